@@ -1,0 +1,117 @@
+import { builtinModules } from 'node:module';
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const NATIVE_ONLY = [
+  '@notifee/',
+  '@react-native-firebase/',
+  '@react-native-community/datetimepicker',
+  'react-native-(background-timer|gifted-charts|image-picker|incall-manager|linear-gradient)',
+  'react-native-(maps|modal-datetime-picker|share|sound|view-shot)',
+];
+
+const folder = (names, message) => ({ regex: `^\\..*/(${names})(/|$)`, message });
+
+const noTooling = folder('dev|test|__tests__|bench', 'Shipped code does not import dev or test code.');
+const noServer = { regex: '(^\\..*/|^@kettlehour/)backend(/|$)', message: 'The app and the server share only rules.' };
+const noApp = { regex: '(^\\..*/|^@kettlehour/)mobile(/|$)', message: 'The app and the server share only rules.' };
+const noAdapters = folder('native', 'Only entry points import native adapters.');
+const noNativeLibraries = { regex: `^(${NATIVE_ONLY.join('|')})`, message: 'Use the service that the entry hands in.' };
+const onlyBelow = (layers) => folder(layers, 'Import only from the layers below this one.');
+
+const restrict = (files, ...patterns) => ({
+  files,
+  ignores: ['**/__tests__/**', 'mobile/dev/**'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [noTooling, ...patterns] }] },
+});
+const restrictApp = (files, ...patterns) => restrict(files, noServer, noAdapters, noNativeLibraries, ...patterns);
+
+const ROLES = ['auth', 'member', 'coach', 'admin'];
+
+export default [
+  { ignores: ['**/dist/', 'mobile/android/', 'mobile/ios/', '**/test-results/', '**/playwright-report/'] },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'no-var': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['*.js', '{backend,bench,dev,test}/**/*.js', '**/__tests__/**/*.js', 'mobile/*.*.js'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['{dev/browser,test/e2e,bench}/**/*.js'], languageOptions: { globals: globals.browser } },
+  { files: ['mobile/__tests__/**/*.js', 'mobile/jest.setup.js'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['mobile/**/*.js', 'dev/browser/**/*.js'],
+    plugins: { react, 'react-hooks': reactHooks },
+    languageOptions: { globals: globals['shared-node-browser'], parserOptions: { ecmaFeatures: { jsx: true } } },
+    settings: { react: { version: 'detect' } },
+    rules: {
+      ...react.configs.recommended.rules,
+      ...react.configs['jsx-runtime'].rules,
+      'react/prop-types': 'off',
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+
+  restrict(['rules/src/**/*.js'], noApp, noServer, {
+    regex: `^(node:|react|axios|pg|express|socket\\.io|(${builtinModules.join('|')})$)`,
+    message: 'Rules are pure: time, ids and data arrive as arguments.',
+  }),
+
+  restrict(['backend/**/*.js'], noApp),
+  restrict(['backend/routes/**/*.js'], noApp, folder('queries', 'Routes call controllers.')),
+  restrict(['backend/controllers/**/*.js'], noApp, onlyBelow('routes')),
+  restrict(['backend/database/**/*.js'], noApp, onlyBelow('routes|controllers')),
+  {
+    files: ['backend/**/*.js'],
+    ignores: ['backend/database/**', 'backend/__tests__/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'CallExpression[callee.property.name="query"]', message: 'SQL lives in database/.' },
+      ],
+    },
+  },
+
+  restrictApp(['mobile/**/*.js']),
+  restrict(['mobile/index.js', 'mobile/src/services/native/**/*.js'], noServer),
+  restrictApp(['mobile/screens/**/*.js'], onlyBelow('navigation|api'), {
+    regex: `^(\\.\\./)+(screens/)?(${ROLES.join('|')})/`,
+    message: 'Common parts serve every role.',
+  }),
+  ...ROLES.map((role) =>
+    restrictApp([`mobile/screens/${role}/**/*.js`], onlyBelow('navigation|api'), {
+      regex: `^(\\.\\./)+(screens/)?(${ROLES.filter((other) => other !== role).join('|')})/`,
+      message: 'Roles share through screens/common.',
+    }),
+  ),
+  restrictApp(
+    ['mobile/components/**/*.js'],
+    folder('navigation|screens|hooks|stores|api', 'Components fetch nothing.'),
+  ),
+  restrictApp(['mobile/src/hooks/**/*.js'], onlyBelow('navigation|screens')),
+  {
+    ...restrictApp(
+      ['mobile/src/{api,stores,services,theme,i18n,utils}/**/*.js'],
+      onlyBelow('navigation|screens|hooks|components'),
+    ),
+    ignores: ['mobile/src/services/native/**'],
+  },
+  {
+    files: ['mobile/{components,screens,navigation}/**/*.js'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Colours live in the theme.' },
+      ],
+    },
+  },
+];
