@@ -1,0 +1,29 @@
+/** A "no" whose message is fit to show. `fields` maps an input's path to its own message. */
+export class Refusal extends Error {
+  constructor(status, code, message, fields) {
+    super(message);
+    this.name = 'Refusal';
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+export const badInput = (fields) => new Refusal(400, 'bad_input', Object.values(fields)[0], fields);
+
+export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to continue');
+
+export const forbidden = (message = 'You do not have access to this') => new Refusal(403, 'forbidden', message);
+
+export const notFound = (subject) => new Refusal(404, 'not_found', `That ${subject} was not found`);
+
+export const ruleRefusal = (code, message, fields) => new Refusal(409, code, message, fields);
+
+/** The clean value, or a 400 that names each wrong field. */
+export const parseInput = (schema, input) => {
+  const outcome = schema.safeParse(input);
+  if (outcome.success) return outcome.data;
+  const fields = {};
+  for (const issue of outcome.error.issues) fields[issue.path.join('.') || 'body'] ??= issue.message;
+  throw badInput(fields);
+};

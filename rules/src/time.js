@@ -1,0 +1,44 @@
+import moment from 'moment-timezone';
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+
+// A date is a YYYY-MM-DD string. An instant is an ISO string, a Date or epoch milliseconds.
+const midnightUtc = (date) => Date.parse(`${date}T00:00:00Z`);
+const utcDate = (ms) => new Date(ms).toISOString().slice(0, 10);
+
+export const epochMs = (instant) => new Date(instant).getTime();
+
+export const timeZoneNames = () => moment.tz.names();
+
+/** The zone's own spelling, or undefined when there is no such zone. */
+export const canonicalZone = (name) => timeZoneNames().find((known) => known.toLowerCase() === name.toLowerCase());
+
+export const offsetMinutes = (instant, timeZone) => 0 - moment.tz.zone(timeZone).utcOffset(epochMs(instant));
+
+const wallClock = (instant, timeZone) =>
+  new Date(epochMs(instant) + offsetMinutes(instant, timeZone) * MINUTE_MS).toISOString();
+
+export const dateIn = (instant, timeZone) => wallClock(instant, timeZone).slice(0, 10);
+
+export const timeIn = (instant, timeZone) => wallClock(instant, timeZone).slice(11, 16);
+
+/** A time that a clock change skips moves forward; one that it repeats takes the first. */
+export const instantAt = (date, time, timeZone) => moment.tz(`${date}T${time}`, timeZone).toISOString();
+
+export const addDays = (date, days) => utcDate(midnightUtc(date) + days * DAY_MS);
+
+export const daysBetween = (from, to) => Math.round((midnightUtc(to) - midnightUtc(from)) / DAY_MS);
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = (date) => new Date(midnightUtc(date)).getUTCDay() || 7;
+
+export const mondayOf = (date) => addDays(date, 1 - weekdayOf(date));
+
+export const datesFrom = (first, count) => Array.from({ length: count }, (_, index) => addDays(first, index));
+
+export const monthOf = (date) => date.slice(0, 7);
+
+export const addMonths = (month, count) => moment.utc(month, 'YYYY-MM').add(count, 'months').format('YYYY-MM');
+
+export const monthRange = (month) => ({ from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) });
