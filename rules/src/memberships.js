@@ -1,0 +1,88 @@
+import moment from 'moment-timezone';
+import { ruleRefusal } from './refusal.js';
+import { addDays } from './time.js';
+
+/**
+ * @typedef {object} Membership
+ * @property {string} id
+ * @property {string} planId
+ * @property {'pending' | 'active' | 'expired'} status
+ * @property {?string} start A date in the box's zone; null while pending.
+ * @property {?string} end The last valid date; null for no expiry.
+ * @property {?number} classesLeft Null where classes are not counted.
+ * @property {number} reserved The open bookings that each hold one of its classes.
+ */
+
+const NO_EXPIRY = '9999-12-31';
+
+export const lastDay = (membership) => membership.end ?? NO_EXPIRY;
+
+export const isCounted = (membership) => membership.classesLeft != null;
+
+export const isValidOn = (membership, date) =>
+  membership.status === 'active' && membership.start <= date && date <= lastDay(membership);
+
+/** Usable today or on a later day. */
+export const isLive = (membership, today) =>
+  membership.status === 'active' && today <= lastDay(membership) && membership.classesLeft !== 0;
+
+/** The classes that no open booking holds. */
+export const freeClasses = (membership) =>
+  isCounted(membership) ? membership.classesLeft - membership.reserved : Infinity;
+
+const compareText = (a, b) => Number(a > b) - Number(a < b);
+
+/** Uncounted first, then the soonest end. Of two passes that end together, the emptier is used up first. */
+export const byPayingOrder = (a, b) =>
+  isCounted(a) - isCounted(b) ||
+  compareText(lastDay(a), lastDay(b)) ||
+  a.classesLeft - b.classesLeft ||
+  compareText(a.id, b.id);
+
+/** The membership that pays for one more class on `date`, if any can. */
+export const payingMembership = (memberships, date) =>
+  memberships.filter((membership) => isValidOn(membership, date) && freeClasses(membership) > 0).sort(byPayingOrder)[0];
+
+const REFUSAL_CODES = ['no_membership', 'membership_dates', 'no_classes_left', 'classes_reserved'];
+
+/** The app answers these by leading to the plans. */
+export const isMembershipRefusal = (code) => REFUSAL_CODES.includes(code);
+
+const dayAndMonth = (date) => moment.utc(date).format('D MMMM');
+
+/** Why none pays on `date`. Staff pass `athleteName`, and the message names that athlete. */
+export const membershipRefusal = (memberships, date, athleteName) => {
+  const [has, whose] = athleteName ? [`${athleteName} has`, `${athleteName}'s`] : ['You have', 'Your'];
+  const active = memberships.filter((membership) => membership.status === 'active');
+  const valid = active.filter((membership) => isValidOn(membership, date));
+  if (valid.some((membership) => membership.classesLeft > 0)) {
+    return ruleRefusal('classes_reserved', `${whose} remaining classes are all reserved`);
+  }
+
+  const unspent = active.filter((membership) => membership.classesLeft !== 0);
+  const [nextStart] = unspent.flatMap(({ start }) => (start > date ? [start] : [])).sort();
+  if (nextStart) return ruleRefusal('membership_dates', `${whose} membership starts on ${dayAndMonth(nextStart)}`);
+  if (valid.length > 0) return ruleRefusal('no_classes_left', `${has} no classes left`);
+
+  const lastEnd = unspent.map(lastDay).sort().pop();
+  return lastEnd
+    ? ruleRefusal('membership_dates', `${whose} membership does not cover classes after ${dayAndMonth(lastEnd)}`)
+    : ruleRefusal('no_membership', `${has} no active membership`);
+};
+
+/**
+ * The dates and balance of a membership activated today. While the member still has a live one of the same plan
+ * it is an early renewal, and loses none of its days.
+ */
+export const activation = ({ planId, durationDays, classCount }, held, today) => {
+  const classesLeft = classCount ?? null;
+  if (durationDays == null) return { start: today, end: null, classesLeft };
+
+  const currentEnd = held
+    .filter((membership) => membership.planId === planId && membership.end != null && isLive(membership, today))
+    .map(lastDay)
+    .sort()
+    .pop();
+  const firstDay = currentEnd ? addDays(currentEnd, 1) : today;
+  return { start: classesLeft == null ? firstDay : today, end: addDays(firstDay, durationDays - 1), classesLeft };
+};
