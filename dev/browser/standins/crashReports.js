@@ -1,0 +1,3 @@
+export const crashReports = {
+  record: (error) => console.error(error),
+};

@@ -1,0 +1,45 @@
+// Inlined, so that the timer sounds offline as it does on a phone.
+import count from '../../../mobile/assets/sounds/count.wav?inline';
+import horn from '../../../mobile/assets/sounds/horn.wav?inline';
+import rest from '../../../mobile/assets/sounds/rest.wav?inline';
+import work from '../../../mobile/assets/sounds/work.wav?inline';
+import { CUE_VIBRATIONS } from '../../../mobile/src/services/cuePatterns.js';
+
+const sounds = {};
+let output;
+let wakeLock;
+
+const load = async ([name, dataUri]) => {
+  const response = await fetch(dataUri);
+  sounds[name] = await new OfflineAudioContext(1, 1, 44100).decodeAudioData(await response.arrayBuffer());
+};
+
+// The browser refuses the lock to a hidden tab, and takes it back when the tab hides.
+const keepScreenOn = () => {
+  if (!document.hidden) wakeLock = navigator.wakeLock?.request().catch(() => null);
+};
+
+// Sound and vibration are refused until the first tap, as when a reload resumes a run.
+const mayMakeNoise = () => navigator.userActivation.hasBeenActive;
+
+export const cues = {
+  open: async () => {
+    keepScreenOn();
+    document.addEventListener('visibilitychange', keepScreenOn);
+    if (mayMakeNoise()) output ??= new AudioContext();
+    await Promise.all(Object.entries({ count, work, rest, horn }).map(load));
+  },
+  play: (cue, { muted }) => {
+    if (!mayMakeNoise()) return;
+    navigator.vibrate?.(CUE_VIBRATIONS[cue]);
+    if (muted || !sounds[cue]) return;
+    output ??= new AudioContext();
+    const source = new AudioBufferSourceNode(output, { buffer: sounds[cue] });
+    source.connect(output.destination);
+    source.start();
+  },
+  close: () => {
+    document.removeEventListener('visibilitychange', keepScreenOn);
+    wakeLock?.then((lock) => lock?.release());
+  },
+};

@@ -1,0 +1,21 @@
+import { background } from './background.js';
+import { capture } from './capture.js';
+import { crashReports } from './crashReports.js';
+import { cues } from './cues.js';
+import DatePicker from './DatePicker.js';
+import Gradient from './Gradient.js';
+import { photos } from './photos.js';
+import { push } from './push.js';
+import { share } from './share.js';
+import TrendLine from './TrendLine.js';
+
+export const browserServices = {
+  push,
+  cues,
+  background,
+  photos,
+  capture,
+  share,
+  crashReports,
+  views: { Gradient, DatePicker, TrendLine },
+};
