@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { flag, id, oneOf, optional } from './fields.js';
+
+const STAFF_STATUSES = ['booked', 'checked_in', 'absent', 'cancelled'];
+
+export const switchInput = z.object({ sessionId: id('a class') });
+
+export const statusInput = z.object({
+  status: oneOf(STAFF_STATUSES, 'a status'),
+  from: optional(oneOf([...STAFF_STATUSES, 'waitlisted'], 'a status')),
+  addSpot: flag().default(false),
+});
+
+export const walkInInput = z.object({
+  userId: id('an athlete'),
+  status: oneOf(['booked', 'checked_in'], 'a status').default('checked_in'),
+  addSpot: flag().default(false),
+});

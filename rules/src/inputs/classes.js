@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { daysBetween } from '../time.js';
+import { date, id, instant, line, oneOf, optional, timeOfDay, whole } from './fields.js';
+
+export const MAX_CAPACITY = 100;
+export const MAX_SCHEDULE_DAYS = 62;
+const MAX_DAILY_TIMES = 24;
+
+const sortedOnce = (values) => [...new Set(values)].sort();
+
+const classType = line('a class type', 60);
+
+const shared = {
+  type: classType,
+  coachId: id('a coach'),
+  durationMin: whole(1, 1440),
+  capacity: whole(1, MAX_CAPACITY),
+};
+
+const pattern = {
+  weekdays: z
+    .array(whole(1, 7), 'Choose at least one day')
+    .min(1, 'Choose at least one day')
+    .max(7, 'Choose at most 7 days')
+    .overwrite(sortedOnce),
+  times: z
+    .array(timeOfDay(), 'Add at least one time')
+    .min(1, 'Add at least one time')
+    .max(MAX_DAILY_TIMES, `Add at most ${MAX_DAILY_TIMES} times`)
+    .overwrite(sortedOnce),
+  until: optional(date()),
+};
+
+export const classInput = z.object({ ...shared, start: instant(), workoutId: optional(id('a workout')) });
+
+export const seriesInput = z
+  .object({ ...shared, ...pattern, from: date() })
+  .refine(({ from, until }) => !until || until >= from, {
+    path: ['until'],
+    error: 'Choose a last date on or after the first',
+  });
+
+export const classScopeInput = z.object({ scope: oneOf(['this', 'following'], 'which classes').default('this') });
+
+export const classChangeInput = classInput.extend(pattern).partial().extend(classScopeInput.shape);
+
+export const scheduleInput = z
+  .object({ from: date(), to: date() })
+  .refine(({ from, to }) => to >= from, { path: ['to'], error: 'Choose a last date on or after the first' })
+  .refine(({ from, to }) => daysBetween(from, to) < MAX_SCHEDULE_DAYS, {
+    path: ['to'],
+    error: `Choose at most ${MAX_SCHEDULE_DAYS} days`,
+  });
+
+export const dayWorkoutInput = z.object({ date: date(), type: classType, workoutId: id('a workout').nullable() });
