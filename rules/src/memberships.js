@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
-import { ruleRefusal } from './refusal.js';
+import { END_BEFORE_START } from './inputs/memberships.js';
+import { badInput, ruleRefusal } from './refusal.js';
 import { addDays } from './time.js';
 
 /**
@@ -85,4 +86,21 @@ export const activation = ({ planId, durationDays, classCount }, held, today) =>
     .pop();
   const firstDay = currentEnd ? addDays(currentEnd, 1) : today;
   return { start: classesLeft == null ? firstDay : today, end: addDays(firstDay, durationDays - 1), classesLeft };
+};
+
+/** The dates and balance after an admin's changes. A counted membership stays counted, and an uncounted one dated. */
+export const adjustment = (membership, changes) => {
+  const { start = membership.start, end = membership.end, classesLeft = membership.classesLeft } = changes;
+  if (!isCounted(membership)) {
+    if (classesLeft != null) throw badInput({ classesLeft: 'This plan does not count classes' });
+    if (end == null) throw badInput({ end: 'Choose a last day' });
+  }
+  if (end != null && end < start) throw badInput({ end: END_BEFORE_START });
+  return { start, end, classesLeft };
+};
+
+/** As an activation, with any dates and balance that the admin carries over. */
+export const grant = (plan, { start, end, classesLeft }, held, today) => {
+  const usual = start ? activation(plan, [], start) : activation(plan, end ? [] : held, today);
+  return adjustment(usual, { end: end ?? usual.end, classesLeft: classesLeft ?? usual.classesLeft });
 };

@@ -4,7 +4,7 @@ CREATE TABLE plans (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   box_id uuid NOT NULL REFERENCES boxes ON DELETE CASCADE,
   name text NOT NULL,
-  price_minor integer NOT NULL CHECK (price_minor >= 0),
+  price_minor bigint NOT NULL CHECK (price_minor >= 0),
   currency text NOT NULL,
   duration_days integer CHECK (duration_days > 0),
   class_count integer CHECK (class_count > 0),
@@ -22,7 +22,7 @@ CREATE TABLE memberships (
   plan_id uuid NOT NULL REFERENCES plans DEFERRABLE INITIALLY DEFERRED,
   -- The plan as it was sold: later edits to the plan do not reach these.
   name text NOT NULL,
-  price_minor integer NOT NULL,
+  price_minor bigint NOT NULL,
   currency text NOT NULL,
   duration_days integer,
   class_count integer,

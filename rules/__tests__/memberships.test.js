@@ -1,0 +1,205 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import fc from 'fast-check';
+import {
+  activation,
+  adjustment,
+  freeClasses,
+  grant,
+  isMembershipRefusal,
+  isValidOn,
+  membershipRefusal,
+  payingMembership,
+} from '../src/memberships.js';
+import { mostUrgent, needsRenewal, standingOn, startsNewPeriod } from '../src/renewals.js';
+import { addDays, daysBetween } from '../src/time.js';
+
+const TODAY = '2027-04-10';
+const day = (offset) => addDays(TODAY, offset);
+
+const MONTHLY = { planId: 'monthly', durationDays: 30, classCount: null };
+const PASS = { planId: 'pass', durationDays: 90, classCount: 10 };
+
+const held = (id, fields) => ({
+  id,
+  planId: id,
+  status: 'active',
+  start: '2027-04-01',
+  end: '2027-04-30',
+  classesLeft: null,
+  reserved: 0,
+  createdAt: '2027-04-01T09:00:00Z',
+  ...fields,
+});
+
+const anyWallet = fc
+  .array(
+    fc.record({
+      planId: fc.constantFrom('a', 'b', 'c'),
+      status: fc.constantFrom('active', 'active', 'active', 'pending', 'expired'),
+      start: fc.integer({ min: -9, max: 3 }).map(day),
+      end: fc.option(fc.integer({ min: 3, max: 12 }).map(day)),
+      classesLeft: fc.option(fc.nat(4)),
+      reserved: fc.nat(2),
+      reminderDismissed: fc.boolean(),
+    }),
+    { maxLength: 6 },
+  )
+  .map((wallet) => wallet.map((fields, index) => held(`m${index}`, fields)));
+
+describe('paying', () => {
+  test('a membership is valid through the whole of its last day', () => {
+    const dates = ['2027-03-31', '2027-04-01', '2027-04-30', '2027-05-01'];
+    assert.deepEqual(
+      dates.map((date) => isValidOn(held('a'), date)),
+      [false, true, true, false],
+    );
+  });
+
+  test('an uncounted one pays first, then the one that ends soonest', () => {
+    const passes = [held('open', { classesLeft: 5, end: null }), held('soon', { classesLeft: 5, end: day(2) })];
+    assert.equal(payingMembership([...passes, held('monthly')], TODAY).id, 'monthly');
+    assert.equal(payingMembership(passes, TODAY).id, 'soon');
+    assert.equal(payingMembership(passes, day(3)).id, 'open');
+  });
+
+  test('one pays exactly when one can, whatever their order', () => {
+    const property = fc.property(anyWallet, fc.nat(14).map(day), (wallet, date) => {
+      const able = wallet.filter((membership) => isValidOn(membership, date) && freeClasses(membership) > 0);
+      const payer = payingMembership(wallet, date);
+      assert.equal(able.includes(payer), able.length > 0);
+      assert.equal(payingMembership([...wallet].reverse(), date), payer);
+      if (!payer) assert.ok(isMembershipRefusal(membershipRefusal(wallet, date).code));
+    });
+    fc.assert(property, { seed: 21, numRuns: 500 });
+  });
+
+  test('a refusal says what stands in the way', () => {
+    const why = (fields, name) => membershipRefusal([held('a', fields)], TODAY, name).message;
+    assert.equal(why({ status: 'pending' }), 'You have no active membership');
+    assert.equal(why({ classesLeft: 1, reserved: 1 }), 'Your remaining classes are all reserved');
+    assert.equal(why({ start: day(2) }), 'Your membership starts on 12 April');
+    assert.equal(why({ end: day(-1) }), 'Your membership does not cover classes after 9 April');
+    assert.equal(why({ classesLeft: 0 }, 'Ana Cruz'), 'Ana Cruz has no classes left');
+  });
+});
+
+describe('activating', () => {
+  test('thirty days from 1 April end on 30 April', () => {
+    assert.deepEqual(activation(MONTHLY, [], '2027-04-01'), {
+      start: '2027-04-01',
+      end: '2027-04-30',
+      classesLeft: null,
+    });
+  });
+
+  test('a count-only plan has no expiry', () => {
+    assert.deepEqual(activation({ ...PASS, durationDays: null }, [], TODAY), {
+      start: TODAY,
+      end: null,
+      classesLeft: 10,
+    });
+  });
+
+  test('an early renewal of a pass works at once, with its days counted from the current end', () => {
+    const renewed = activation(PASS, [held('pass', { classesLeft: 2 })], TODAY);
+    assert.deepEqual(renewed, { start: TODAY, end: '2027-07-29', classesLeft: 10 });
+  });
+
+  test('another plan, a spent pass and an ended membership delay nothing', () => {
+    assert.equal(activation(MONTHLY, [held('other'), held('monthly', { status: 'expired' })], TODAY).start, TODAY);
+    assert.equal(activation(PASS, [held('pass', { classesLeft: 0 })], TODAY).end, day(89));
+  });
+
+  test('early renewals of an uncounted plan follow each other with no gap and no overlap', () => {
+    const property = fc.property(fc.integer({ min: 1, max: 400 }), fc.integer({ min: 2, max: 6 }), (days, times) => {
+      const wallet = [];
+      while (wallet.length < times) {
+        wallet.push(held('monthly', activation({ ...MONTHLY, durationDays: days }, wallet, TODAY)));
+      }
+      return wallet.every(
+        ({ start, end }, index) => start === day(index * days) && daysBetween(start, end) === days - 1,
+      );
+    });
+    fc.assert(property, { seed: 22 });
+  });
+
+  test('a grant takes carried-over dates and balance, and the rest from the plan', () => {
+    assert.deepEqual(grant(PASS, { start: day(-9), classesLeft: 4 }, [], TODAY), {
+      start: day(-9),
+      end: day(80),
+      classesLeft: 4,
+    });
+    assert.equal(grant(MONTHLY, {}, [held('monthly')], TODAY).start, '2027-05-01');
+    assert.equal(grant(MONTHLY, { end: day(3) }, [held('monthly')], TODAY).start, TODAY);
+  });
+
+  test('an adjustment cannot change what kind of membership it is', () => {
+    assert.throws(() => adjustment(held('a'), { classesLeft: 3 }), /does not count classes/);
+    assert.throws(() => adjustment(held('a'), { end: null }), /Choose a last day/);
+    assert.throws(() => adjustment(held('a'), { start: '2027-05-01' }), /cannot be before/);
+    assert.equal(adjustment(held('a', { classesLeft: 3 }), { end: null }).end, null);
+  });
+});
+
+describe('reminding', () => {
+  const urgentOf = (...wallet) => mostUrgent(wallet, TODAY)?.id;
+
+  test('it starts 7 days before the end, or at 2 classes', () => {
+    assert.equal(urgentOf(held('a', { end: day(8) }), held('b', { classesLeft: 3 })), undefined);
+    assert.equal(urgentOf(held('a', { end: day(7) })), 'a');
+    assert.equal(urgentOf(held('a', { classesLeft: 2, end: null })), 'a');
+    assert.equal(urgentOf(held('a', { end: day(-1) })), undefined);
+  });
+
+  test('fewest days come first, then fewest classes', () => {
+    assert.equal(urgentOf(held('five', { end: day(5), classesLeft: 1 }), held('three', { end: day(3) })), 'three');
+    assert.equal(urgentOf(held('a', { end: day(3) }), held('b', { end: day(3), classesLeft: 6 })), 'b');
+  });
+
+  test('one that is renewed, or asked for again, does not remind', () => {
+    const ending = held('a', { end: day(3) });
+    assert.equal(urgentOf(ending, held('b', { planId: 'a', status: 'pending', start: null, end: null })), undefined);
+    assert.equal(urgentOf(ending, held('b', { planId: 'a', start: day(4), end: day(33) })), undefined);
+    assert.equal(urgentOf(ending, held('b', { planId: 'a', status: 'expired' })), 'a');
+  });
+
+  test('of a run of spent passes, only the latest reminds', () => {
+    const spent = { planId: 'pass', classesLeft: 0, end: null };
+    assert.equal(urgentOf(held('a', spent), held('b', { ...spent, createdAt: '2027-04-05T09:00:00Z' })), 'b');
+  });
+
+  test('there is a reminder exactly when one that was not dismissed needs renewal', () => {
+    const property = fc.property(anyWallet, (wallet) => {
+      const due = wallet.filter((each) => !each.reminderDismissed && needsRenewal(each, wallet, TODAY));
+      const urgent = mostUrgent(wallet, TODAY);
+      assert.equal(due.includes(urgent), due.length > 0);
+      assert.ok(due.every(({ end }) => end === null || end >= urgent.end));
+      assert.equal(mostUrgent([...wallet].reverse(), TODAY), urgent);
+    });
+    fc.assert(property, { seed: 23, numRuns: 500 });
+  });
+
+  test('only more days or more classes start a new period', () => {
+    const before = held('a', { classesLeft: 2 });
+    const changes = [{ end: '2027-05-01' }, { end: null }, { classesLeft: 3 }, { classesLeft: 1 }, { end: day(1) }];
+    const outcomes = changes.map((change) => startsNewPeriod(before, { ...before, ...change }));
+    assert.deepEqual(outcomes, [true, true, true, false, false]);
+  });
+});
+
+test('a membership reads as it stands today', () => {
+  const cases = [
+    [{}, 'active', 'active', 20],
+    [{ end: TODAY }, 'active', 'expiring', 0],
+    [{ start: day(1) }, 'active', 'upcoming', 20],
+    [{ classesLeft: 0, end: null }, 'active', 'used_up', null],
+    [{ end: day(-1) }, 'expired', 'expired', null],
+    [{ status: 'expired', endedOn: TODAY }, 'expired', 'ended', null],
+    [{ status: 'pending', start: null, end: null }, 'pending', 'pending', null],
+  ];
+  for (const [fields, ...expected] of cases) {
+    const { status, phase, daysLeft } = standingOn(held('a', fields), TODAY);
+    assert.deepEqual([status, phase, daysLeft], expected);
+  }
+});

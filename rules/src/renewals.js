@@ -1,0 +1,68 @@
+import { isCounted, isValidOn, lastDay } from './memberships.js';
+import { daysBetween, epochMs } from './time.js';
+
+export const REMIND_AT_DAYS = 7;
+export const REMIND_AT_CLASSES = 2;
+
+/** 0 on its last day; null with no expiry. */
+export const daysLeft = ({ end }, today) => (end == null ? null : daysBetween(today, end));
+
+export const isEndingSoon = (membership, today) => (daysLeft(membership, today) ?? Infinity) <= REMIND_AT_DAYS;
+
+const isRunningOut = (membership, today) =>
+  isValidOn(membership, today) &&
+  (isEndingSoon(membership, today) || (isCounted(membership) && membership.classesLeft <= REMIND_AT_CLASSES));
+
+const takesOver = (other, membership, today) =>
+  other.status === 'active' &&
+  lastDay(other) >= lastDay(membership) &&
+  (epochMs(other.createdAt) > epochMs(membership.createdAt) || !isRunningOut(other, today));
+
+/** The same plan has been requested again, or bought again to follow it. */
+const isRenewed = (membership, held, today) =>
+  held.some(
+    (other) =>
+      other.id !== membership.id &&
+      other.planId === membership.planId &&
+      (other.status === 'pending' || takesOver(other, membership, today)),
+  );
+
+export const needsRenewal = (membership, held, today) =>
+  isRunningOut(membership, today) && !isRenewed(membership, held, today);
+
+const byUrgency = (a, b) =>
+  daysBetween(lastDay(b), lastDay(a)) ||
+  (a.classesLeft ?? Infinity) - (b.classesLeft ?? Infinity) ||
+  (a.id < b.id ? -1 : 1);
+
+/** Of one member's memberships in one box, the one to remind about: fewest days, then fewest classes. */
+export const mostUrgent = (held, today) =>
+  held
+    .filter((membership) => !membership.reminderDismissed && needsRenewal(membership, held, today))
+    .sort(byUrgency)[0];
+
+/** Extended or topped up: a new period, which may remind again. */
+export const startsNewPeriod = (before, after) =>
+  lastDay(after) > lastDay(before) || after.classesLeft > before.classesLeft;
+
+/** @returns {'pending' | 'ended' | 'expired' | 'used_up' | 'upcoming' | 'expiring' | 'active'} */
+export const phaseOf = (membership, today) => {
+  if (membership.status === 'pending') return 'pending';
+  if (membership.endedOn) return 'ended';
+  if (membership.status === 'expired' || lastDay(membership) < today) return 'expired';
+  if (membership.classesLeft === 0) return 'used_up';
+  if (membership.start > today) return 'upcoming';
+  return isRunningOut(membership, today) ? 'expiring' : 'active';
+};
+
+/** A membership as a reader sees it today. */
+export const standingOn = (membership, today) => {
+  const phase = phaseOf(membership, today);
+  const isOver = phase === 'ended' || phase === 'expired';
+  return {
+    ...membership,
+    status: isOver ? 'expired' : membership.status,
+    phase,
+    daysLeft: isOver ? null : daysLeft(membership, today),
+  };
+};
