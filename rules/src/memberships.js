@@ -44,10 +44,8 @@ export const byPayingOrder = (a, b) =>
 export const payingMembership = (memberships, date) =>
   memberships.filter((membership) => isValidOn(membership, date) && freeClasses(membership) > 0).sort(byPayingOrder)[0];
 
-const REFUSAL_CODES = ['no_membership', 'membership_dates', 'no_classes_left', 'classes_reserved'];
-
 /** The app answers these by leading to the plans. */
-export const isMembershipRefusal = (code) => REFUSAL_CODES.includes(code);
+export const isMembershipRefusal = (code) => /^membership_/.test(code);
 
 const dayAndMonth = (date) => moment.utc(date).format('D MMMM');
 
@@ -57,18 +55,18 @@ export const membershipRefusal = (memberships, date, athleteName) => {
   const active = memberships.filter((membership) => membership.status === 'active');
   const valid = active.filter((membership) => isValidOn(membership, date));
   if (valid.some((membership) => membership.classesLeft > 0)) {
-    return ruleRefusal('classes_reserved', `${whose} remaining classes are all reserved`);
+    return ruleRefusal('membership_reserved', `${whose} remaining classes are all reserved`);
   }
 
   const unspent = active.filter((membership) => membership.classesLeft !== 0);
   const [nextStart] = unspent.flatMap(({ start }) => (start > date ? [start] : [])).sort();
   if (nextStart) return ruleRefusal('membership_dates', `${whose} membership starts on ${dayAndMonth(nextStart)}`);
-  if (valid.length > 0) return ruleRefusal('no_classes_left', `${has} no classes left`);
+  if (valid.length > 0) return ruleRefusal('membership_used_up', `${has} no classes left`);
 
   const lastEnd = unspent.map(lastDay).sort().pop();
   return lastEnd
     ? ruleRefusal('membership_dates', `${whose} membership does not cover classes after ${dayAndMonth(lastEnd)}`)
-    : ruleRefusal('no_membership', `${has} no active membership`);
+    : ruleRefusal('membership_none', `${has} no active membership`);
 };
 
 /**
