@@ -1,0 +1,96 @@
+import moment from 'moment-timezone';
+import { hasEnded, hasStarted } from '../classTimes.js';
+import { ruleRefusal } from '../refusal.js';
+import { epochMs } from '../time.js';
+import { reassignHolds } from './coverage.js';
+import { byId, liveBookingsIn, notify } from './draft.js';
+import { clashFor, classDate } from './eligibility.js';
+import { moveTo, promote, tellMember } from './moves.js';
+import { claimsTime, seatsTaken } from './seats.js';
+
+const membersIn = (draft, session) => liveBookingsIn(draft, session).flatMap(({ userId }) => userId ?? []);
+
+const isRetimed = ({ before, session }) => before.start !== session.start || before.durationMin !== session.durationMin;
+
+const applyEdit = (draft, { id, ...fields }) => {
+  const session = byId(draft.sessions, id);
+  const before = { ...session };
+  Object.assign(session, fields);
+
+  const taken = seatsTaken(session);
+  if (session.capacity < before.capacity && session.capacity < taken) {
+    const when = moment.tz(before.start, draft.box.timeZone).format('D MMMM [at] HH:mm');
+    const message = `${taken} spots are taken on ${when}, so the capacity cannot go below that`;
+    throw ruleRefusal('capacity_below_seats', message, { capacity: message });
+  }
+  if (isRetimed({ before, session }) && hasEnded(before, draft.now) && taken > 0) {
+    throw ruleRefusal('class_finished', 'This class has finished, so its time cannot change');
+  }
+  return { before, session };
+};
+
+const carryBookings = (draft, { before, session }) => {
+  const isPostponed = classDate(draft, before) !== classDate(draft, session) && !hasStarted(session, draft.now);
+  const bookings = liveBookingsIn(draft, session);
+  for (const booking of bookings) {
+    Object.assign(booking, { start: session.start, durationMin: session.durationMin });
+    if (isPostponed && !booking.userId) moveTo(draft, booking, 'cancelled');
+    // Being here today says nothing about another day.
+    if (isPostponed && booking.status === 'checked_in') moveTo(draft, booking, 'booked');
+  }
+  return bookings.filter(({ userId }) => userId);
+};
+
+const cancelInvalid = (draft, carried) => {
+  const cancelFor = (booking, reason) => {
+    tellMember(draft, booking, 'booking_cancelled', { reason });
+    moveTo(draft, booking, 'cancelled');
+  };
+  // Where two moved classes now collide, the member keeps the earlier one.
+  for (const booking of carried.sort((a, b) => epochMs(b.start) - epochMs(a.start))) {
+    const claim = { userId: booking.userId, session: booking, ignoring: booking };
+    if (claimsTime(booking) && clashFor(draft, claim)) cancelFor(booking, 'overlap');
+  }
+  for (const userId of new Set(carried.map((booking) => booking.userId))) {
+    for (const booking of reassignHolds(draft, userId)) cancelFor(booking, 'membership');
+  }
+};
+
+const tellOfEdit = (draft, { before, session }) => {
+  if (hasEnded(session, draft.now)) return;
+  const userIds = membersIn(draft, session);
+  if (isRetimed({ before, session })) {
+    notify(draft, userIds, 'class_moved', session, { previousStart: before.start, durationMin: session.durationMin });
+  }
+  if (before.coachId !== session.coachId) {
+    notify(draft, userIds, 'class_coach_changed', session, { coachId: session.coachId });
+  }
+};
+
+const removeClass = (draft, id) => {
+  const session = byId(draft.sessions, id);
+  if (hasEnded(session, draft.now)) throw ruleRefusal('class_finished', 'This class has finished, so it is kept');
+  notify(draft, membersIn(draft, session), 'class_cancelled', session);
+  for (const booking of liveBookingsIn(draft, session)) moveTo(draft, booking, 'cancelled');
+  draft.removedIds.push(id);
+};
+
+/** Deletes and edits classes as one change. An edit is a class's `id` with its new field values. */
+export const changeClasses = (draft, { edits = [], removedIds = [] }) => {
+  for (const id of removedIds) removeClass(draft, id);
+  const applied = edits.map((edit) => applyEdit(draft, edit));
+  cancelInvalid(
+    draft,
+    applied.filter(isRetimed).flatMap((edit) => carryBookings(draft, edit)),
+  );
+  for (const edit of applied) tellOfEdit(draft, edit);
+  // Last, so that nobody is promoted into a seat that the same change takes away.
+  for (const session of draft.sessions) promote(draft, session);
+};
+
+/** What an admin sees before confirming. */
+export const impactOf = ({ editedIds, removedIds, notices, changes }) => ({
+  classes: editedIds.length + removedIds.length,
+  people: new Set(notices.flatMap(({ userIds }) => userIds)).size,
+  cancellations: changes.filter(({ to }) => to === 'cancelled').length,
+});

@@ -1,0 +1,42 @@
+import { hasEnded } from '../classTimes.js';
+import { dateIn } from '../time.js';
+
+/** How many bookings of a class have each status. */
+export const tallyOf = (bookings) => {
+  const tally = { booked: 0, checked_in: 0, absent: 0, waitlisted: 0 };
+  for (const { status } of bookings) if (status in tally) tally[status] += 1;
+  return tally;
+};
+
+/** Athletes who are here or expected. This never exceeds the capacity. */
+export const seatsInUse = ({ tally }) => tally.booked + tally.checked_in;
+
+/** An absent athlete's seat stays taken until a coach gives it away. */
+export const seatsTaken = (session) => seatsInUse(session) + session.tally.absent;
+
+export const spotsLeft = (session) => Math.max(0, session.capacity - seatsTaken(session));
+
+export const availabilityOf = (session, now) => ({
+  spotsLeft: spotsLeft(session),
+  waitlistCount: hasEnded(session, now) ? 0 : session.tally.waitlisted,
+});
+
+export const isOpen = ({ status }) => status === 'booked' || status === 'waitlisted';
+
+/** Whether a booking keeps its member from other classes at that time. */
+export const claimsTime = (booking) => isOpen(booking) || booking.status === 'checked_in';
+
+/** A seat holds one class of a pass until its day ends; a waitlist place, until the class ends. */
+export const holdsClass = (booking, now, timeZone) =>
+  booking.status === 'waitlisted'
+    ? !hasEnded(booking, now)
+    : booking.status === 'booked' && dateIn(booking.start, timeZone) >= dateIn(now, timeZone);
+
+/** A class's bookings, given in order of arrival, less the cancelled and lapsed ones, each with its `waitPos`. */
+export const lineUp = (session, bookings, now) => {
+  const isOver = hasEnded(session, now);
+  let waiting = 0;
+  return bookings
+    .filter(({ status }) => status !== 'cancelled' && !(isOver && status === 'waitlisted'))
+    .map((booking) => ({ ...booking, waitPos: booking.status === 'waitlisted' ? (waiting += 1) : null }));
+};
