@@ -1,0 +1,3 @@
+export default {
+  'GET /health': { allow: 'anyone' },
+};

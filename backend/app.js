@@ -1,0 +1,41 @@
+import { notFound } from '@kettlehour/rules/refusal';
+import express from 'express';
+import helmet from 'helmet';
+import pinoHttp from 'pino-http';
+import { admit } from './middleware/admit.js';
+import { jsonBody } from './middleware/body.js';
+import { dispatch } from './middleware/dispatch.js';
+import { answerErrors } from './middleware/errors.js';
+
+// A path can hold a secret, such as a calendar link, so the log names the route instead.
+const describeRequest = (request, response, { responseTime }) => ({
+  method: request.method,
+  route: request.route?.path,
+  status: response.statusCode,
+  ms: responseTime,
+});
+
+const logRequests = (logger) =>
+  pinoHttp({
+    logger,
+    quietReqLogger: true,
+    quietResLogger: true,
+    customSuccessObject: describeRequest,
+    customErrorObject: (request, response, _error, entry) => describeRequest(request, response, entry),
+  });
+
+export const createApp = (context, routes) => {
+  const app = express();
+  app.disable('x-powered-by');
+  app.set('trust proxy', context.settings.trustedProxies);
+  app.use('/api', logRequests(context.log), helmet({ crossOriginResourcePolicy: { policy: 'same-site' } }));
+  for (const [signature, route] of Object.entries(routes)) {
+    const [method, path] = signature.split(' ');
+    if (!route.access) throw new Error(`${signature} does not say who may call it`);
+    const steps = [admit(context, route.access), route.upload ?? jsonBody, dispatch(context, route)];
+    app[method.toLowerCase()](`/api${path}`, ...steps);
+  }
+  app.use('/api', (_request, _response, next) => next(notFound('address')));
+  app.use('/api', answerErrors(context.log));
+  return app;
+};

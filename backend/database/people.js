@@ -1,0 +1,10 @@
+import { identifier, sql } from './sql.js';
+
+export const photoUrl = (alias) => sql`('/api/photos/' || ${identifier(alias)}.photo_id)`;
+
+/** `{ id, name, photoUrl }` for an alias of `users`, or null where an outer join found nobody. */
+export const person = (alias) => {
+  const user = identifier(alias);
+  return sql`CASE WHEN ${user}.id IS NOT NULL
+    THEN json_build_object('id', ${user}.id, 'name', ${user}.name, 'photoUrl', ${photoUrl(alias)}) END`;
+};

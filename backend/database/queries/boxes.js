@@ -1,0 +1,23 @@
+import { inserted, sql } from '../sql.js';
+
+const boxesOf = (userId) => sql`
+  SELECT b.id, b.name, b.time_zone, b.address, b.phone, b.email, b.website, b.lat, b.lng, b.terms_text,
+    b.booking_window_days, b.join_code, m.role, m.leaderboard_opt_in, m.monthly_opt_in, m.opt_in_asked
+  FROM box_members m JOIN boxes b ON b.id = m.box_id
+  WHERE m.user_id = ${userId}`;
+
+const withCodeForAdmins = ({ joinCode, ...box }) => (box.role === 'admin' ? { ...box, joinCode } : box);
+
+export const listMyBoxes = async (db, userId) =>
+  (await db.all`${boxesOf(userId)} ORDER BY m.joined_at, b.name`).map(withCodeForAdmins);
+
+export const findMyBox = async (db, userId, boxId) =>
+  (await db.all`${boxesOf(userId)} AND b.id = ${boxId}`).map(withCodeForAdmins)[0];
+
+/** Undefined when the join code is taken. */
+export const insertBox = (db, box) => db.one`
+  INSERT INTO boxes ${inserted(box)} ON CONFLICT (join_code) DO NOTHING RETURNING id`;
+
+/** False for someone who already belongs. */
+export const insertMember = async (db, member) =>
+  (await db.run`INSERT INTO box_members ${inserted(member)} ON CONFLICT DO NOTHING`) === 1;

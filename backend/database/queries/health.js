@@ -1,0 +1,1 @@
+export const pingDatabase = (db) => db.run`SELECT 1`;

@@ -1,0 +1,95 @@
+import { EVENTS } from '@kettlehour/rules/events';
+import pLimit from 'p-limit';
+import { statementsOn } from './sql.js';
+
+// One writer holds the box's lock and one waits at it. The rest wait here, holding no connection,
+// so a rush on one box leaves the pool to everyone else.
+const WRITERS_PER_BOX = 2;
+
+const createBoxQueues = () => {
+  const queues = new Map();
+  return async (boxId, task) => {
+    if (!queues.has(boxId)) queues.set(boxId, { limit: pLimit(WRITERS_PER_BOX), writers: 0 });
+    const queue = queues.get(boxId);
+    queue.writers += 1;
+    try {
+      return await queue.limit(task);
+    } finally {
+      queue.writers -= 1;
+      if (queue.writers === 0) queues.delete(boxId);
+    }
+  };
+};
+
+/** Gives `write(work, boxIds)`, which runs `work(tx)` in one transaction that holds those boxes' locks. */
+export const createWriter = ({ pool, clock, realtime, reactions }) => {
+  const inBoxQueue = createBoxQueues();
+
+  const transactionOn = (connection, unanswered, afterCommit) => {
+    const tx = {
+      ...statementsOn(connection),
+      now: clock.now(),
+      lockBox: (boxId) => tx.run`SELECT pg_advisory_xact_lock(uuid_hash_extended(${boxId}, 0))`,
+      sendAhead: (statement) => {
+        unanswered.push(
+          statement.then(
+            () => undefined,
+            (error) => error,
+          ),
+        );
+      },
+      announce: (audience, event, payload) => {
+        afterCommit.push(() => realtime.announce(audience, event, payload));
+      },
+      changed: (audience, ...subjects) => {
+        for (const subject of subjects) tx.announce(audience, EVENTS.changed, { subject, boxId: audience.box });
+      },
+      recheckSockets: (audience) => {
+        afterCommit.push(() => realtime.recheck(audience));
+      },
+      enqueue: (name, payload = {}, { runAt = null, key = null } = {}) => tx.run`
+        SELECT FROM graphile_worker.add_job(${name}, ${JSON.stringify(payload)}, run_at => ${runAt}, job_key => ${key})`,
+      raise: async (name, detail) => {
+        for (const subject of reactions) await subject[name]?.(tx, detail);
+      },
+    };
+    return tx;
+  };
+
+  const transact = async (work, boxIds, afterCommit) => {
+    const client = await pool.connect();
+    let isOpen = true;
+    let brokenBy;
+    // A straggler must not run outside the transaction, or inside the connection's next one.
+    const query = (statement) =>
+      isOpen ? client.query(statement) : Promise.reject(new Error('The transaction has ended'));
+    const unanswered = [];
+    const firstFailure = async () => (await Promise.all(unanswered)).find(Boolean);
+    const tx = transactionOn({ query }, unanswered, afterCommit);
+    try {
+      tx.sendAhead(query('BEGIN'));
+      for (const boxId of boxIds) tx.sendAhead(tx.lockBox(boxId));
+      const outcome = await work(tx);
+      isOpen = false;
+      const { command } = await client.query('COMMIT');
+      // After a failed statement PostgreSQL answers COMMIT with ROLLBACK, and no error.
+      if (command !== 'COMMIT') throw new Error('The transaction was rolled back by an earlier failure');
+      return outcome;
+    } catch (error) {
+      isOpen = false;
+      await client.query('ROLLBACK').catch((failure) => (brokenBy = failure));
+      throw (await firstFailure()) ?? error;
+    } finally {
+      client.release(brokenBy);
+    }
+  };
+
+  return async (work, boxIds = []) => {
+    const inLockOrder = boxIds.toSorted();
+    const afterCommit = [];
+    const run = () => transact(work, inLockOrder, afterCommit);
+    const outcome = await (inLockOrder.length > 0 ? inBoxQueue(inLockOrder[0], run) : run());
+    await Promise.all(afterCommit.map((effect) => effect()));
+    return outcome;
+  };
+};

@@ -1,0 +1,39 @@
+const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+const escape = (text) => text.replace(/[&<>"']/g, (character) => ENTITIES[character]);
+
+const FONT = "Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
+
+const paragraphHtml = (text) => `<p style="margin:16px 0 0;font-size:16px;line-height:24px">${escape(text)}</p>`;
+
+const figureHtml = (figure) =>
+  `<p style="margin:20px 0 0;padding:18px 12px;border-radius:12px;background:#f3ebfe;color:#3700b3;text-align:center;
+    font-size:30px;line-height:36px;font-weight:800;letter-spacing:2px">${escape(figure)}</p>`;
+
+// Tables and inline styles are what every mail program draws alike.
+const letterHtml = ({ subject, heading, figure, paragraphs, footer }) => `<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1">
+<title>${escape(subject)}</title>
+</head>
+<body style="margin:0;padding:24px 12px;background:#f2f2f7">
+<table role="presentation" align="center" width="100%" cellpadding="0" cellspacing="0"
+  style="max-width:520px;table-layout:fixed;overflow-wrap:break-word;font-family:${FONT};color:#1a1a1a">
+<tr><td style="padding:20px 28px;border-radius:16px 16px 0 0;background:#6200ee;color:#ffffff;
+  font-size:20px;font-weight:800">Kettlehour</td></tr>
+<tr><td style="padding:28px;border-radius:0 0 16px 16px;background:#ffffff">
+<h1 style="margin:0;font-size:24px;line-height:30px;font-weight:800">${escape(heading)}</h1>
+${figure ? figureHtml(figure) : ''}
+${paragraphs.map(paragraphHtml).join('\n')}
+</td></tr>
+<tr><td style="padding:16px 28px;font-size:13px;line-height:19px;color:#555555">${escape(footer)}</td></tr>
+</table>
+</body>
+</html>`;
+
+/** Every part is plain text. `figure` is the one thing to see at a glance, such as a code or a time. */
+export const layOut = ({ subject, heading = subject, figure, paragraphs, footer = 'Sent by Kettlehour.' }) => ({
+  text: [heading, figure, ...paragraphs, footer].filter(Boolean).join('\n\n'),
+  html: letterHtml({ subject, heading, figure, paragraphs, footer }),
+});

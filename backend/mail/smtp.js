@@ -1,0 +1,10 @@
+import nodemailer from 'nodemailer';
+
+/** A mailer is `{ send({ to, subject, text, html }) }`. It rejects when the message was not taken. */
+export const createSmtpMailer = ({ smtpUrl, mailFrom }) => {
+  const transport = nodemailer.createTransport(
+    { url: smtpUrl, connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 },
+    { from: mailFrom },
+  );
+  return { send: (message) => transport.sendMail(message) };
+};

@@ -1,0 +1,29 @@
+import { forbidden, notFound } from '@kettlehour/rules/refusal';
+import { isStaff } from '@kettlehour/rules/roles';
+import { findStanding } from '../database/queries/access.js';
+
+export const anyone = { open: true };
+
+export const signedIn = {};
+
+// `:id` names a box, or a row of `table` that has a `box_id`. `subject` completes "That … was not found".
+const boxGuard =
+  (allows, refusal) =>
+  (table = 'boxes', subject = 'box') => ({ table, subject, allows, refusal });
+
+export const member = boxGuard(() => true);
+
+export const staff = boxGuard(isStaff, 'Only coaches and admins can do this');
+
+export const admin = boxGuard((role) => role === 'admin', 'Only admins can do this');
+
+/** An outsider is not told whether the row exists. */
+export const checkStanding = (access, box) => {
+  if (!box) throw notFound(access.subject);
+  if (!access.allows(box.role)) throw forbidden(access.refusal);
+  return box;
+};
+
+/** A guard for an id that is not in the path. Gives the same `box` as a route's guard. */
+export const requireAccess = async (db, userId, access, id) =>
+  checkStanding(access, await findStanding(db, userId, { table: access.table, id }));

@@ -1,0 +1,26 @@
+class FileAnswer {
+  constructor(body, headers) {
+    this.body = body;
+    this.headers = headers;
+  }
+}
+
+/** What a controller returns to answer with something other than JSON. */
+export const fileAnswer = (type, body, headers) => new FileAnswer(body, { 'Content-Type': type, ...headers });
+
+export const replyOf = (answer) => {
+  if (answer instanceof FileAnswer) return { status: 200, ...answer };
+  return answer === undefined ? { status: 204, body: null } : { status: 200, body: JSON.stringify(answer) };
+};
+
+export const refusalReply = ({ status, code, message, fields }) => ({
+  status,
+  body: JSON.stringify({ error: { code, message, fields } }),
+});
+
+export const sendReply = (response, { status, body, headers }) => {
+  response.status(status).setHeader('Cache-Control', 'no-store');
+  if (headers) response.set(headers);
+  else if (body !== null) response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.end(body);
+};

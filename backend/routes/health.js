@@ -1,0 +1,6 @@
+import { checkHealth } from '../controllers/health.js';
+import { anyone } from '../middleware/access.js';
+
+export default {
+  'GET /health': { access: anyone, handle: checkHealth },
+};

@@ -1,0 +1,21 @@
+import { hash, randomBytes, randomInt } from 'node:crypto';
+import argon2 from 'argon2';
+
+// No 0, O, 1, I or L, and neither half of 2/Z, 5/S, 8/B and U/V has its look-alike beside it.
+const JOIN_CODE_ALPHABET = '23456789ACDEFHJKMNPRTVWXY';
+
+const randomText = (alphabet, length) => Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
+
+export const newJoinCode = () => randomText(JOIN_CODE_ALPHABET, 8);
+
+export const newSignInCode = () => randomText('0123456789', 6);
+
+export const newToken = () => randomBytes(32).toString('base64url');
+
+export const digest = (text) => hash('sha256', text, 'buffer');
+
+// Keyboards differ in how they compose accents, so both sides normalise.
+export const hashSecret = (secret) =>
+  argon2.hash(secret.normalize('NFKC'), { memoryCost: 19_456, timeCost: 2, parallelism: 1 });
+
+export const matchesSecret = (secretHash, secret) => argon2.verify(secretHash, secret.normalize('NFKC'));

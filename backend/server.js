@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import { systemClock } from './clock.js';
+import { migrate } from './database/migrate.js';
+import { createPool } from './database/pool.js';
+import { createLog } from './log.js';
+import { createSmtpMailer } from './mail/smtp.js';
+import { createService } from './service.js';
+import { readSettings } from './settings.js';
+
+const start = async () => {
+  const settings = readSettings(process.env);
+  const log = createLog(settings.logLevel);
+  const pool = createPool(settings, log);
+  await migrate(pool, log);
+  const service = await createService({ pool, mailer: createSmtpMailer(settings), clock: systemClock, log, settings });
+  await service.startJobs();
+  return { service, pool, log, port: await service.listen() };
+};
+
+const { service, pool, log, port } = await start().catch((error) => {
+  console.error(`Kettlehour cannot start: ${error.message || error.code}`);
+  process.exit(1);
+});
+const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+log.info({ port }, 'Kettlehour is listening');
+
+await stopSignal;
+await service.stop();
+await pool.end();
+log.info('Kettlehour has stopped');

@@ -1,0 +1,18 @@
+import { parseCronItems, run } from 'graphile-worker';
+import { workerLogger } from './log.js';
+
+export const startWorker = ({ pool, log, jobs, runJob }) => {
+  const names = Object.keys(jobs);
+  const timetable = names
+    .filter((name) => jobs[name].cron)
+    // The key keeps a failing job from piling up behind itself.
+    .map((name) => ({ task: name, match: jobs[name].cron, options: { jobKey: `cron:${name}` } }));
+  return run({
+    pgPool: pool,
+    logger: workerLogger(log),
+    concurrency: 3,
+    noHandleSignals: true,
+    taskList: Object.fromEntries(names.map((name) => [name, async (payload) => void (await runJob(name, payload))])),
+    parsedCronItems: parseCronItems(timetable),
+  });
+};

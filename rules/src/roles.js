@@ -1,0 +1,3 @@
+export const ROLES = ['member', 'coach', 'admin'];
+
+export const isStaff = (role) => role === 'coach' || role === 'admin';

@@ -1,0 +1,21 @@
+import { loadTable } from '../../backend/loadFolder.js';
+
+export const routes = await loadTable(new URL('../../backend/routes/', import.meta.url));
+
+export const accessTable = await loadTable(new URL('../../backend/__tests__/access/', import.meta.url));
+
+/** A new gym, and a row's valid request as one of the five callers would send it there. */
+export const arrangeCall = async (server, signature, callerName) => {
+  const [gym, outsider] = await Promise.all([server.createGym(), server.signUp('Otto Berg')]);
+  await server.createBox(outsider, { name: 'Harbour Strength' });
+  const caller = { ...gym, outsider, stranger: server.stranger }[callerName];
+  const actor = callerName === 'stranger' ? gym.member : caller;
+  const request = await accessTable[signature].request?.({ server, ...gym, actor });
+  return { caller, request: { ...request, params: { id: gym.box.id, ...request?.params } } };
+};
+
+export const sendCall = (caller, signature, { params, query, body, headers }) => {
+  const [method, pattern] = signature.split(' ');
+  const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
+  return caller.send(method, query ? `${path}?${new URLSearchParams(query)}` : path, body, headers);
+};
