@@ -1,5 +1,3 @@
--- Up Migration
-
 CREATE TABLE plans (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   box_id uuid NOT NULL REFERENCES boxes ON DELETE CASCADE,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CURRENCIES, readPrice } from '../prices.js';
-import { date, flag, id, line, oneOf, optional, paragraph, whole } from './fields.js';
+import { date, id, line, oneOf, optional, paragraph, whole } from './fields.js';
 
 const MAX_PRICE_MINOR = 999_999_999_999;
 const MAX_DAYS = 3660;
@@ -30,7 +30,6 @@ export const planInput = z
     durationDays: optional(whole(1, MAX_DAYS)),
     classCount: optional(whole(1, MAX_CLASSES)),
     terms: optional(paragraph(MAX_PLAN_TERMS)),
-    archived: flag().optional(),
   })
   // Also beside other errors, so that a form shows them all at once.
   .superRefine(checkPlan, { when: ({ value }) => typeof value === 'object' && value !== null })

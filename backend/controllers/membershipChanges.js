@@ -1,0 +1,132 @@
+import { activation, adjustment, grant } from '@kettlehour/rules/memberships';
+import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
+import { standingOn, startsNewPeriod } from '@kettlehour/rules/renewals';
+import { dateIn } from '@kettlehour/rules/time';
+import { listAdminIds } from '../database/queries/belonging.js';
+import { findMyBox } from '../database/queries/boxes.js';
+import {
+  deleteMembership,
+  insertLedgerLine,
+  insertMembership,
+  listHeld,
+  listPending,
+  updateMembership,
+} from '../database/queries/memberships.js';
+import { findPlan } from '../database/queries/plans.js';
+import { readWallet, requireMembership, requireOwnMembership } from './memberships.js';
+
+const asSold = async (tx, box, planId) => {
+  const plan = await findPlan(tx, box.id, planId);
+  if (!plan) throw notFound('plan');
+  const { id, archived, ...terms } = plan;
+  if (archived) throw ruleRefusal('plan_archived', `${plan.name} is no longer on sale`);
+  return { ...terms, planId: id, createdAt: tx.now };
+};
+
+const checkPending = (membership) => {
+  if (membership.status !== 'pending') throw ruleRefusal('not_pending', 'This request has already been activated');
+  return membership;
+};
+
+const checkSold = (membership) => {
+  if (membership.status === 'pending') throw ruleRefusal('still_pending', 'Activate or decline this request first');
+  if (membership.status === 'expired') throw ruleRefusal('already_ended', 'This membership has ended');
+  return membership;
+};
+
+const recordBalance = async ({ tx, user, body }, before, { classesLeft }, reason) => {
+  if (classesLeft === (before.classesLeft ?? null)) return;
+  const line = { reason, change: classesLeft - (before.classesLeft ?? 0), balance: classesLeft, note: body?.note };
+  await insertLedgerLine(tx, { ...line, membershipId: before.id, at: tx.now, byUserId: user.id });
+};
+
+const announce = async (tx, box, userId) => {
+  const adminIds = await listAdminIds(tx, box.id);
+  tx.changed({ user: [userId, ...adminIds] }, 'memberships');
+  tx.changed({ user: adminIds }, 'admin', 'people');
+  return adminIds;
+};
+
+const notify = ({ tx, box, user }, userIds, kind, { id, name, userId, start, end, classesLeft }) =>
+  tx.raise('notice', {
+    userIds: userIds.filter((each) => each !== user.id),
+    boxId: box.id,
+    kind,
+    data: { membershipId: id, planName: name, userId, start, end, classesLeft },
+  });
+
+const readBack = async (tx, box, { id, userId }) =>
+  (await readWallet(tx, box, userId, tx.now)).items.find((each) => each.id === id);
+
+/** Lets the member's open bookings follow a change of dates or balance, and gives the membership as it then stands. */
+const settle = async ({ tx, box }, membership) => {
+  await tx.raise('membershipsChanged', { boxId: box.id, userId: membership.userId });
+  await announce(tx, box, membership.userId);
+  return readBack(tx, box, membership);
+};
+
+const welcome = async (call, membership, period, reason) => {
+  await recordBalance(call, membership, period, reason);
+  const active = await settle(call, membership);
+  await notify(call, [active.userId], 'membership_activated', active);
+  return active;
+};
+
+export const listRequests = async ({ db, box }) => ({ items: await listPending(db, box.id) });
+
+export const requestMembership = async (call) => {
+  const { tx, box, user, body } = call;
+  const sold = await asSold(tx, box, body.planId);
+  const saved = await insertMembership(tx, { ...sold, userId: user.id, status: 'pending' });
+  if (!saved) throw ruleRefusal('already_requested', `You have already requested ${sold.name}`);
+  const request = await readBack(tx, box, saved);
+  await notify(call, await announce(tx, box, user.id), 'membership_requested', request);
+  return request;
+};
+
+const dropRequest = async ({ tx, box }, request) => {
+  await deleteMembership(tx, checkPending(request).id);
+  await announce(tx, box, request.userId);
+};
+
+export const withdrawRequest = async (call) =>
+  dropRequest(call, await requireOwnMembership(call.tx, call.user, call.params.id));
+
+export const declineRequest = async (call) => {
+  const request = await requireMembership(call.tx, call.params.id);
+  await dropRequest(call, request);
+  await notify(call, [request.userId], 'membership_declined', request);
+};
+
+export const activateMembership = async (call) => {
+  const { tx, box, params, now } = call;
+  const request = checkPending(await requireMembership(tx, params.id));
+  const period = activation(request, await listHeld(tx, box, request.userId, now), dateIn(now, box.timeZone));
+  await updateMembership(tx, request.id, { ...period, status: 'active' });
+  return welcome(call, request, period, 'activated');
+};
+
+export const grantMembership = async (call) => {
+  const { tx, box, params, body, now } = call;
+  if (!(await findMyBox(tx, params.userId, box.id))) throw notFound('member');
+  const sold = await asSold(tx, box, body.planId);
+  const period = grant(sold, body, await listHeld(tx, box, params.userId, now), dateIn(now, box.timeZone));
+  const saved = await insertMembership(tx, { ...sold, ...period, userId: params.userId, status: 'active' });
+  return welcome(call, saved, period, 'granted');
+};
+
+export const adjustMembership = async (call) => {
+  const before = checkSold(await requireMembership(call.tx, call.params.id));
+  const period = adjustment(before, call.body);
+  const freshReminder = startsNewPeriod(before, period) && { reminderSentAt: null, reminderDismissedAt: null };
+  await updateMembership(call.tx, before.id, { ...period, ...freshReminder });
+  await recordBalance(call, before, period, 'adjusted');
+  return settle(call, before);
+};
+
+export const endMembership = async (call) => {
+  const today = dateIn(call.now, call.box.timeZone);
+  const membership = checkSold(standingOn(await requireMembership(call.tx, call.params.id), today));
+  await updateMembership(call.tx, membership.id, { status: 'expired', endedOn: today });
+  return settle(call, membership);
+};

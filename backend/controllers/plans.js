@@ -1,0 +1,35 @@
+import { dateIn } from '@kettlehour/rules/time';
+import {
+  deleteUnsoldPlan,
+  insertPlan,
+  listPlansOnSale,
+  listPlansWithSales,
+  updatePlan,
+} from '../database/queries/plans.js';
+
+const announcePlans = (tx, box) => tx.changed({ box: box.id }, 'plans', 'admin');
+
+export const listPlans = async ({ db, box }) => ({ items: await listPlansOnSale(db, box.id) });
+
+export const listAllPlans = async ({ db, box, now }) => ({
+  items: await listPlansWithSales(db, box.id, dateIn(now, box.timeZone)),
+});
+
+export const createPlan = ({ tx, box, body }) => {
+  announcePlans(tx, box);
+  return insertPlan(tx, { ...body, boxId: box.id });
+};
+
+export const editPlan = ({ tx, box, params, body }) => {
+  announcePlans(tx, box);
+  return updatePlan(tx, params.id, body);
+};
+
+export const restorePlan = (call) => editPlan({ ...call, body: { archived: false } });
+
+export const removePlan = async ({ tx, box, params }) => {
+  const archived = !(await deleteUnsoldPlan(tx, params.id));
+  if (archived) await updatePlan(tx, params.id, { archived });
+  announcePlans(tx, box);
+  return { archived };
+};

@@ -1,0 +1,31 @@
+import { person } from '../people.js';
+
+export const listAdminIds = async (db, boxId) =>
+  (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role = 'admin'`).map(
+    ({ userId }) => userId,
+  );
+
+export const listMemberIds = async (db, boxId) =>
+  (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId}`).map(({ userId }) => userId);
+
+/** The boxes that have no other admin, each with the people who could take it over, coaches first. */
+export const listSoleAdminBoxes = (db, userId) => db.all`
+  SELECT b.id, b.name, (
+    SELECT coalesce(jsonb_agg(${person('u')}::jsonb || jsonb_build_object('role', other.role)
+      ORDER BY other.role, u.name), '[]')
+    FROM box_members other JOIN users u ON u.id = other.user_id
+    WHERE other.box_id = b.id AND other.user_id <> mine.user_id
+  ) AS candidates
+  FROM box_members mine JOIN boxes b ON b.id = mine.box_id
+  WHERE mine.user_id = ${userId} AND mine.role = 'admin'
+    AND NOT EXISTS (SELECT FROM box_members WHERE box_id = b.id AND role = 'admin' AND user_id <> mine.user_id)
+  ORDER BY b.name`;
+
+/** False for someone who does not belong to the box. */
+export const makeAdmin = async (db, boxId, userId) =>
+  (await db.run`UPDATE box_members SET role = 'admin' WHERE box_id = ${boxId} AND user_id = ${userId}`) > 0;
+
+export const deleteMember = (db, boxId, userId) => db.run`
+  DELETE FROM box_members WHERE box_id = ${boxId} AND user_id = ${userId}`;
+
+export const deleteBox = (db, id) => db.run`DELETE FROM boxes WHERE id = ${id}`;

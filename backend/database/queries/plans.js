@@ -1,0 +1,33 @@
+import { assigned, inserted, sql } from '../sql.js';
+
+const planFields = sql`p.id, p.box_id, p.name, p.price_minor, p.currency, p.duration_days, p.class_count, p.terms,
+  p.archived`;
+
+// Unlimited plans from the shortest, then passes from the largest.
+const shelfOrder = sql`p.class_count DESC NULLS FIRST, p.duration_days, p.name, p.id`;
+
+export const listPlansOnSale = (db, boxId) => db.all`
+  SELECT ${planFields} FROM plans p WHERE p.box_id = ${boxId} AND NOT p.archived ORDER BY ${shelfOrder}`;
+
+export const listPlansWithSales = (db, boxId, today) => db.all`
+  SELECT ${planFields}, coalesce(live.holders, 0) AS holders,
+    EXISTS (SELECT FROM memberships WHERE plan_id = p.id) AS sold
+  FROM plans p LEFT JOIN (
+    SELECT plan_id, count(DISTINCT user_id) AS holders FROM memberships
+    WHERE box_id = ${boxId} AND status = 'active' AND (end_date >= ${today} OR end_date IS NULL)
+      AND classes_left IS DISTINCT FROM 0
+    GROUP BY plan_id
+  ) live ON live.plan_id = p.id
+  WHERE p.box_id = ${boxId} ORDER BY p.archived, ${shelfOrder}`;
+
+export const findPlan = (db, boxId, id) => db.one`
+  SELECT ${planFields} FROM plans p WHERE p.id = ${id} AND p.box_id = ${boxId}`;
+
+export const insertPlan = (db, plan) => db.one`INSERT INTO plans AS p ${inserted(plan)} RETURNING ${planFields}`;
+
+export const updatePlan = (db, id, changes) => db.one`
+  UPDATE plans p SET ${assigned(changes)} WHERE p.id = ${id} RETURNING ${planFields}`;
+
+export const deleteUnsoldPlan = async (db, id) =>
+  (await db.run`DELETE FROM plans p WHERE id = ${id} AND NOT EXISTS (SELECT FROM memberships WHERE plan_id = p.id)`) >
+  0;
