@@ -1,4 +1,4 @@
-import { addDays, dateIn, epochMs, MINUTE_MS } from './time.js';
+import { addDays, dateIn, epochMs, instantAt, MINUTE_MS } from './time.js';
 
 // A session here is anything with `start` and `durationMin`.
 
@@ -22,3 +22,9 @@ export const bookingOpensOn = (session, box) =>
 
 /** Back to back is no overlap. */
 export const overlaps = (one, other) => epochMs(one.start) < classEnd(other) && epochMs(other.start) < classEnd(one);
+
+/** The instants between which the classes of the box dates `first` to `last` start. */
+export const startsWithin = (first, last, timeZone) => ({
+  from: instantAt(first, '00:00', timeZone),
+  before: instantAt(addDays(last, 1), '00:00', timeZone),
+});

@@ -106,9 +106,13 @@ export const changeSeriesFrom = ({ series, anchor, classes }, change, at) => {
   const wasMade = ({ slot }) =>
     usedSlots.has(slot) || (slotDate(slot) <= series.filledThrough && isInPattern(before, slot));
 
+  const workoutOf = ({ id }) => id === anchor.id && 'workoutId' in change && { workoutId: change.workoutId };
+
   return {
     series: after,
-    edits: moved.filter((session) => !isDropped(session)).map((session) => ({ ...session, ...shared })),
+    edits: moved
+      .filter((session) => !isDropped(session))
+      .map((session) => ({ ...session, ...shared, ...workoutOf(session) })),
     removedIds: moved.filter(isDropped).map(({ id }) => id),
     added: classesBetween(after, firstDay, after.filledThrough, timeZone).filter(
       (session) => !wasMade(session) && !hasStarted(session, now),

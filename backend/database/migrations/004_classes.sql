@@ -17,7 +17,7 @@ CREATE TABLE workouts (
   work_sec integer,
   rest_sec integer,
   reps_per_round integer,
-  -- A deleted workout is archived while classes that have started still show it.
+  -- A deleted workout is archived, since past classes and results still show it.
   archived boolean NOT NULL DEFAULT false,
   CHECK ((elite IS NULL) = (advanced IS NULL))
 );

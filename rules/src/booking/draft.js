@@ -4,7 +4,7 @@
  * switch can never be stored.
  *
  * @typedef {object} State
- * @property {number} now Epoch milliseconds.
+ * @property {string} now
  * @property {() => string} newId
  * @property {?string} actorId Who asked; null for upkeep.
  * @property {{id, timeZone, bookingWindowDays}} box
@@ -33,16 +33,6 @@ export const notify = (draft, userIds, kind, session, detail) => {
   const data = { sessionId: session.id, type: session.type, start: session.start, ...detail };
   draft.notices.push({ userIds, boxId: draft.box.id, kind, data });
 };
-
-export const bookingView = ({ id, sessionId, userId, status, waitPos = null, membershipId, createdAt }) => ({
-  id,
-  sessionId,
-  userId,
-  status,
-  waitPos,
-  membershipId,
-  createdAt,
-});
 
 /** Runs `step(draft)`. The outcome has its `answer` and only what changed; a new booking's `from` is null. */
 export const decide = (state, step) => {

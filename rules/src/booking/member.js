@@ -2,10 +2,11 @@ import moment from 'moment-timezone';
 import { bookingOpensOn, checkInOpensAt, hasEnded, hasStarted, isCheckInOpen } from '../classTimes.js';
 import { ruleRefusal } from '../refusal.js';
 import { dateIn, timeIn } from '../time.js';
-import { bookingView, byId, liveBookingsIn, sessionOf } from './draft.js';
+import { byId, liveBookingsIn, sessionOf } from './draft.js';
 import { clashFor, classDate, payerFor, requireFreeTime, requirePayer } from './eligibility.js';
 import { addBooking, moveTo, release } from './moves.js';
 import { isOpen, spotsLeft } from './seats.js';
+import { bookingView } from './views.js';
 
 // What a member does with their own bookings. Each step answers with the booking.
 

@@ -33,7 +33,7 @@ export const addBooking = (draft, { userId, session }) => {
     userId,
     status: null,
     membershipId: null,
-    createdAt: new Date(draft.now).toISOString(),
+    createdAt: draft.now,
     start: session.start,
     durationMin: session.durationMin,
     box: draft.box,

@@ -31,12 +31,3 @@ export const holdsClass = (booking, now, timeZone) =>
   booking.status === 'waitlisted'
     ? !hasEnded(booking, now)
     : booking.status === 'booked' && dateIn(booking.start, timeZone) >= dateIn(now, timeZone);
-
-/** A class's bookings, given in order of arrival, less the cancelled and lapsed ones, each with its `waitPos`. */
-export const lineUp = (session, bookings, now) => {
-  const isOver = hasEnded(session, now);
-  let waiting = 0;
-  return bookings
-    .filter(({ status }) => status !== 'cancelled' && !(isOver && status === 'waitlisted'))
-    .map((booking) => ({ ...booking, waitPos: booking.status === 'waitlisted' ? (waiting += 1) : null }));
-};

@@ -1,9 +1,10 @@
 import { MAX_CAPACITY } from '../inputs/classes.js';
 import { notFound, ruleRefusal } from '../refusal.js';
-import { bookingView, byId, liveBookingsIn, sessionOf } from './draft.js';
+import { byId, liveBookingsIn, sessionOf } from './draft.js';
 import { requireFreeTime, requirePayer } from './eligibility.js';
 import { addBooking, moveTo, release, tellMember, tellPromoted } from './moves.js';
 import { claimsTime, holdsClass, seatsInUse } from './seats.js';
+import { bookingView } from './views.js';
 
 // What a coach does on a roster, at any time before or after the class. Each step answers with the booking.
 

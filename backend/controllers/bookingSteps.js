@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { announcementsOf } from '@kettlehour/rules/booking/announcements';
+import { changeClasses } from '@kettlehour/rules/booking/classChanges';
+import { decide } from '@kettlehour/rules/booking/draft';
+import { listBookedClassIds, listBookedUserIds } from '../database/queries/bookings.js';
+import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
+import { deleteClasses } from '../database/queries/classes.js';
+
+/**
+ * Loads a scope and lets one step of the booking rules decide on it. Nothing is stored yet.
+ *
+ * @param scope `{ boxId, actorId, userIds, sessionIds }` name the people and classes in question. `rosterIds` are the
+ *   classes whose bookings are loaded whole. `claimsTime` locks the people, which guards overlap across boxes.
+ */
+export const weigh = async (tx, scope, step) => {
+  const { actorId = null, userIds, sessionIds, rosterIds = sessionIds, since = tx.now, claimsTime } = scope;
+  // Two statements: one that waited for a lock would still see the rows as they were before the wait.
+  const [, state] = await Promise.all([
+    claimsTime && lockUsers(tx, userIds),
+    loadState(tx, { ...scope, sessionIds: [...new Set(sessionIds)], rosterIds, since }),
+  ]);
+  return decide({ ...state, actorId, now: tx.now, newId: randomUUID }, step);
+};
+
+/** Stores an outcome and tells whoever it concerns. The transaction must hold the box's lock. */
+export const carryOut = async (tx, outcome) => {
+  const { boxId, changes, editedIds, removedIds } = outcome;
+  await saveOutcome(tx, outcome);
+  if (changes.length > 0) await tx.raise('bookingsChanged', { boxId, changes });
+  for (const notice of outcome.notices) await tx.raise('notice', notice);
+  // Only now, so that the reactions above could still read the classes.
+  if (removedIds.length > 0) await deleteClasses(tx, removedIds);
+  if (editedIds.length + removedIds.length > 0) {
+    await tx.raise('classesChanged', { boxId, sessionIds: editedIds, removedIds });
+  }
+  for (const announcement of announcementsOf(outcome)) tx.announce(...announcement);
+  return outcome.answer;
+};
+
+export const runStep = async (tx, scope, step) => carryOut(tx, await weigh(tx, scope, step));
+
+export const scopeOfBooking = ({ boxId, sessionId, userId }, actorId) => ({
+  boxId,
+  actorId,
+  userIds: userId ? [userId] : [],
+  sessionIds: [sessionId],
+});
+
+export const weighClassChanges = async (tx, { boxId, actorId, edits = [], removedIds = [] }) => {
+  const changedIds = [...edits.map(({ id }) => id), ...removedIds];
+  const userIds = await listBookedUserIds(tx, changedIds);
+  const claimsTime = edits.some((edit) => 'start' in edit || 'durationMin' in edit);
+  // A move can shift which membership pays for what, and so reach the members' other classes.
+  const reachedIds = claimsTime ? await listBookedClassIds(tx, boxId, userIds, tx.now) : [];
+  const [since] = [tx.now, ...edits.flatMap(({ start }) => start ?? [])].sort();
+  const scope = { boxId, actorId, userIds, sessionIds: [...changedIds, ...reachedIds], since, claimsTime };
+  return weigh(tx, scope, (draft) => changeClasses(draft, { edits, removedIds }));
+};
+
+export const runClassChanges = async (tx, changes) => carryOut(tx, await weighClassChanges(tx, changes));

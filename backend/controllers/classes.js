@@ -1,0 +1,72 @@
+import { impactOf } from '@kettlehour/rules/booking/classChanges';
+import { forbidden, notFound } from '@kettlehour/rules/refusal';
+import { changeSeriesFrom, endSeriesAt, slotDate } from '@kettlehour/rules/series';
+import { findClass, listSeriesClasses } from '../database/queries/classes.js';
+import { findSeries } from '../database/queries/series.js';
+import { carryOut, weighClassChanges } from './bookingSteps.js';
+import { checkChoices } from './classChoices.js';
+import { readClass } from './schedule.js';
+import { addClasses, saveSeries } from './series.js';
+
+// A plan is { edits, removedIds } and, for "this and following", the new `series` with its `added` classes.
+
+const COACH_FIELDS = ['workoutId', 'capacity'];
+
+export const createClass = async (call) => {
+  const { tx, box, body } = call;
+  await checkChoices(tx, box.id, body);
+  const [{ id }] = await addClasses(tx, box.id, [{ ...body, boxId: box.id }]);
+  return readClass(tx, id, call);
+};
+
+/** The class and, where the scope reaches further, its series with the classes from that day on. */
+const loadReach = async (db, id, scope) => {
+  const anchor = await findClass(db, id);
+  if (!anchor) throw notFound('class');
+  if (scope === 'this' || !anchor.seriesId) return { anchor };
+  const [series, classes] = await Promise.all([
+    findSeries(db, anchor.seriesId),
+    listSeriesClasses(db, anchor.seriesId, slotDate(anchor.slot)),
+  ]);
+  return { anchor, series, classes };
+};
+
+const planChange = async ({ tx, box, params, body, now }) => {
+  const { scope, weekdays, times, until, ...fields } = body;
+  const isCoachChange = scope === 'this' && Object.keys(fields).every((field) => COACH_FIELDS.includes(field));
+  if (box.role !== 'admin' && !isCoachChange) throw forbidden("Coaches can change only a class's workout and capacity");
+
+  const reach = await loadReach(tx, params.id, scope);
+  // A past class may keep a coach who has left, but the series cannot take them on.
+  await checkChoices(tx, box.id, fields, { ...reach.anchor, ...(reach.series && { coachId: reach.series.coachId }) });
+  return reach.series
+    ? changeSeriesFrom(reach, body, { now, timeZone: box.timeZone })
+    : { edits: [{ id: params.id, ...fields }] };
+};
+
+const planDeletion = async (db, { params, query, now }) => {
+  const reach = await loadReach(db, params.id, query.scope);
+  return reach.series ? endSeriesAt(reach, { now }) : { removedIds: [params.id] };
+};
+
+const weighPlan = (db, { box, user, now }, { edits, removedIds }) =>
+  weighClassChanges({ ...db, now }, { boxId: box.id, actorId: user.id, edits, removedIds });
+
+const carryOutPlan = async (call, plan) => {
+  const outcome = await weighPlan(call.tx, call, plan);
+  await carryOut(call.tx, outcome);
+  if (plan.series) await saveSeries(call.tx, plan);
+  return outcome;
+};
+
+export const previewChange = async (call) => impactOf(await weighPlan(call.tx, call, await planChange(call)));
+
+export const changeClass = async (call) => {
+  const { removedIds } = await carryOutPlan(call, await planChange(call));
+  return removedIds.includes(call.params.id) ? undefined : readClass(call.tx, call.params.id, call);
+};
+
+export const previewDeletion = async (call) =>
+  impactOf(await weighPlan(call.db, call, await planDeletion(call.db, call)));
+
+export const deleteClass = async (call) => impactOf(await carryOutPlan(call, await planDeletion(call.tx, call)));

@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
+import { fillSeries, startSeries } from '@kettlehour/rules/series';
+import { insertClasses } from '../database/queries/classes.js';
+import { listUnfinishedSeries, upsertSeries } from '../database/queries/series.js';
+import { checkChoices } from './classChoices.js';
+
+export const addClasses = (tx, boxId, classes) => {
+  for (const announcement of timetableAnnouncements(boxId)) tx.announce(...announcement);
+  return insertClasses(tx, classes);
+};
+
+export const saveSeries = async (tx, { series, added = [] }) => {
+  await upsertSeries(tx, series);
+  if (added.length > 0) await addClasses(tx, series.boxId, added);
+  return series;
+};
+
+export const createSeries = async ({ tx, box, body, now }) => {
+  await checkChoices(tx, box.id, body);
+  return saveSeries(tx, startSeries({ id: randomUUID(), boxId: box.id, ...body }, { now, timeZone: box.timeZone }));
+};
+
+export const extendSeriesOf = async (tx, boxId) => {
+  for (const { series, timeZone } of await listUnfinishedSeries(tx, boxId)) {
+    const filled = fillSeries(series, { now: tx.now, timeZone });
+    if (filled.series.filledThrough !== series.filledThrough) await saveSeries(tx, filled);
+  }
+};

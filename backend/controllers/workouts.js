@@ -1,0 +1,52 @@
+import { checkInOpensAt, startsWithin } from '@kettlehour/rules/classTimes';
+import { workoutInput } from '@kettlehour/rules/inputs/workouts';
+import { notFound, parseInput } from '@kettlehour/rules/refusal';
+import { epochMs } from '@kettlehour/rules/time';
+import { searchKey } from '@kettlehour/rules/typed';
+import { listClassesBetween, listFutureClasses } from '../database/queries/classes.js';
+import {
+  archiveWorkout,
+  findWorkout,
+  insertWorkout,
+  listWorkouts,
+  updateWorkout,
+} from '../database/queries/workouts.js';
+import { runClassChanges } from './bookingSteps.js';
+import { checkChoices } from './classChoices.js';
+
+const putOnClasses = (tx, boxId, classes, workoutId) =>
+  runClassChanges(tx, { boxId, edits: classes.map(({ id }) => ({ id, workoutId })) });
+
+export const showWorkouts = async ({ db, box }) => ({ items: await listWorkouts(db, box.id) });
+
+export const createWorkout = ({ tx, box, body }) => {
+  tx.changed({ box: box.id }, 'workouts');
+  return insertWorkout(tx, { ...body, boxId: box.id });
+};
+
+export const changeWorkout = async ({ tx, box, params, body }) => {
+  const current = await findWorkout(tx, box.id, params.id);
+  if (!current) throw notFound('workout');
+  const workout = await updateWorkout(tx, params.id, parseInput(workoutInput, { ...current, ...body }));
+  await tx.raise('workoutChanged', { boxId: box.id, workoutId: workout.id });
+  tx.changed({ box: box.id }, 'workouts', 'schedule', 'class', 'roster', 'leaderboard');
+  return workout;
+};
+
+export const deleteWorkout = async ({ tx, box, params, now }) => {
+  // Results can be logged from the moment check-in opens, so those classes keep the workout.
+  const planned = (await listFutureClasses(tx, box.id, now)).filter(
+    (session) => session.workoutId === params.id && checkInOpensAt(session) > epochMs(now),
+  );
+  await putOnClasses(tx, box.id, planned, null);
+  await archiveWorkout(tx, params.id);
+  tx.changed({ box: box.id }, 'workouts');
+};
+
+export const setDayWorkout = async ({ tx, box, body }) => {
+  await checkChoices(tx, box.id, body);
+  const day = await listClassesBetween(tx, box.id, startsWithin(body.date, body.date, box.timeZone));
+  const classes = day.filter(({ type }) => searchKey(type) === searchKey(body.type));
+  await putOnClasses(tx, box.id, classes, body.workoutId);
+  return { classes: classes.length };
+};

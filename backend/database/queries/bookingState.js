@@ -1,0 +1,73 @@
+import { sql } from '../sql.js';
+import { BOOKING_FIELDS, LOOK_BACK, TALLY } from './bookings.js';
+
+// Reads the state that the booking rules decide on, and stores their outcome. The caller holds the box's lock.
+
+/** In id order, so that two boxes never wait for each other. */
+export const lockUsers = (tx, userIds) =>
+  tx.run`SELECT FROM users WHERE id = ANY(${userIds}) ORDER BY id FOR NO KEY UPDATE`;
+
+const list = (rows) => sql`to_json(ARRAY(${rows}))`;
+
+export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, since }) => db.one`
+  SELECT
+    (SELECT json_build_object('id', id, 'timeZone', time_zone, 'bookingWindowDays', booking_window_days)
+      FROM boxes WHERE id = ${boxId}) AS box,
+    ${list(sql`
+      SELECT json_build_object(
+        'id', c.id, 'type', c.type, 'coachId', c.coach_id, 'start', iso(c.starts_at), 'durationMin', c.duration_min,
+        'capacity', c.capacity, 'workoutId', c.workout_id, 'slot', c.slot, 'version', c.version, 'tally', ${TALLY})
+      FROM unnest(${sessionIds}::uuid[]) wanted (id), LATERAL (SELECT * FROM classes WHERE id = wanted.id LIMIT 1) c
+      WHERE c.box_id = ${boxId}`)} AS sessions,
+    ${list(sql`
+      SELECT json_build_object(
+        ${BOOKING_FIELDS}, 'start', iso(b.starts_at),
+        'durationMin', (extract(epoch FROM b.ends_at - b.starts_at) / 60)::integer,
+        'box', (SELECT json_build_object('id', id, 'name', name, 'timeZone', time_zone) FROM boxes WHERE id = b.box_id))
+      FROM bookings b
+      WHERE (b.user_id = ANY(${userIds}) AND b.status <> 'cancelled' AND b.starts_at > (
+          SELECT least(${since}::timestamptz, min(starts_at)) - ${LOOK_BACK} FROM classes WHERE id = ANY(${sessionIds})))
+        ${rosterIds.length > 0 ? sql`OR b.session_id = ANY(${rosterIds})` : sql``}
+      ORDER BY b.arrival`)} AS bookings,
+    ${list(sql`
+      SELECT json_build_object(
+        'id', id, 'userId', user_id, 'status', status, 'start', start_date, 'end', end_date, 'classesLeft', classes_left)
+      FROM memberships WHERE user_id = ANY(${userIds}) AND box_id = ${boxId}`)} AS memberships,
+    ${list(sql`
+      SELECT json_build_object(
+        'id', u.id, 'name', u.name, 'role', (SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = u.id))
+      FROM users u WHERE u.id = ANY(${userIds})`)} AS people`;
+
+const insertBooking = (tx, { id, sessionId, userId, status, membershipId, createdAt }) => tx.run`
+  INSERT INTO bookings (id, session_id, box_id, starts_at, ends_at, user_id, status, membership_id, created_at)
+  SELECT ${id}, id, box_id, starts_at, ends_at, ${userId}, ${status}, ${membershipId}, ${createdAt}
+  FROM classes WHERE id = ${sessionId}`;
+
+const updateBooking = (tx, { id, status, membershipId }) =>
+  tx.run`UPDATE bookings SET status = ${status}, membership_id = ${membershipId} WHERE id = ${id}`;
+
+const updateVersion = (tx, { id, version }) => tx.run`UPDATE classes SET version = ${version} WHERE id = ${id}`;
+
+const updateClass = (tx, { id, type, coachId, start, durationMin, capacity, workoutId, slot, version }) => tx.run`
+  UPDATE classes SET type = ${type}, coach_id = ${coachId}, starts_at = ${start},
+    ends_at = ${start}::timestamptz + make_interval(mins => ${durationMin}),
+    capacity = ${capacity}, workout_id = ${workoutId}, slot = ${slot}, version = ${version}
+  WHERE id = ${id}`;
+
+const updateBalance = (tx, { id, classesLeft }) =>
+  tx.run`UPDATE memberships SET classes_left = ${classesLeft} WHERE id = ${id}`;
+
+const insertLedgerLine = (tx, { membershipId, reason, change, balance, sessionId }, { now, actorId }) => tx.run`
+  INSERT INTO membership_ledger (membership_id, at, reason, change, balance, by_user_id, session_id)
+  VALUES (${membershipId}, ${now}, ${reason}, ${change}, ${balance}, ${actorId}, ${sessionId})`;
+
+/** One round trip, however much changed. */
+export const saveOutcome = (tx, outcome) =>
+  Promise.all([
+    ...outcome.sessions.map((session) =>
+      outcome.editedIds.includes(session.id) ? updateClass(tx, session) : updateVersion(tx, session),
+    ),
+    ...outcome.bookings.map((booking) => (booking.from ? updateBooking(tx, booking) : insertBooking(tx, booking))),
+    ...outcome.memberships.map((membership) => updateBalance(tx, membership)),
+    ...outcome.ledger.map((line) => insertLedgerLine(tx, line, outcome)),
+  ]);

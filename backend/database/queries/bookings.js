@@ -1,0 +1,61 @@
+import { person } from '../people.js';
+import { identifier, sql } from '../sql.js';
+
+// No class, and no day, is longer: a booking that began before this can neither overlap nor hold anything.
+export const LOOK_BACK = sql`interval '26 hours'`;
+
+/**
+ * How many classes of the membership under `alias` are held by open bookings: `holdsClass` of the rules, for lists.
+ * `timeZone` is the box's, as a value or a fragment.
+ */
+export const reservedSql = (alias, now, timeZone) => sql`(
+  SELECT count(*) FROM bookings held
+  WHERE held.membership_id = ${identifier(alias)}.id AND held.starts_at > ${now}::timestamptz - ${LOOK_BACK}
+    AND CASE held.status
+      WHEN 'waitlisted' THEN held.ends_at > ${now}
+      WHEN 'booked' THEN held.starts_at >= date_trunc('day', ${now}::timestamptz, ${timeZone})
+    END)`;
+
+/** The `tally` of class `c`. */
+export const TALLY = sql`(
+  SELECT json_build_object(
+    'booked', count(*) FILTER (WHERE status = 'booked'),
+    'checked_in', count(*) FILTER (WHERE status = 'checked_in'),
+    'absent', count(*) FILTER (WHERE status = 'absent'),
+    'waitlisted', count(*) FILTER (WHERE status = 'waitlisted'))
+  FROM bookings WHERE session_id = c.id)`;
+
+export const BOOKING_FIELDS = sql`
+  'id', b.id, 'sessionId', b.session_id, 'userId', b.user_id, 'status', b.status,
+  'membershipId', b.membership_id, 'createdAt', iso(b.created_at)`;
+
+/** The bookings of class `c` in order of arrival, each with its `athlete`. */
+export const CLASS_BOOKINGS = sql`(
+  SELECT coalesce(json_agg(json_build_object(
+    ${BOOKING_FIELDS}, 'athlete', (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id)) ORDER BY b.arrival), '[]')
+  FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled')`;
+
+export const findRoster = (db, sessionId) => db.one`
+  SELECT c.starts_at AS start, c.duration_min, ${CLASS_BOOKINGS} AS bookings FROM classes c WHERE c.id = ${sessionId}`;
+
+export const findBooking = (db, id) => db.one`SELECT id, box_id, session_id, user_id FROM bookings WHERE id = ${id}`;
+
+export const findBookedSeat = (db, sessionId, userId) => db.one`
+  SELECT id, box_id, session_id, user_id FROM bookings
+  WHERE session_id = ${sessionId} AND user_id = ${userId} AND status = 'booked'`;
+
+export const listBookedUserIds = async (db, sessionIds) =>
+  (
+    await db.all`
+      SELECT DISTINCT user_id FROM bookings
+      WHERE session_id = ANY(${sessionIds}) AND status <> 'cancelled' AND user_id IS NOT NULL`
+  ).map(({ userId }) => userId);
+
+/** The box's classes in which these members may still hold something. */
+export const listBookedClassIds = async (db, boxId, userIds, now) =>
+  (
+    await db.all`
+      SELECT DISTINCT session_id FROM bookings
+      WHERE user_id = ANY(${userIds}) AND starts_at > ${now}::timestamptz - ${LOOK_BACK}
+        AND box_id = ${boxId} AND status <> 'cancelled'`
+  ).map(({ sessionId }) => sessionId);

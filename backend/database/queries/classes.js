@@ -1,0 +1,34 @@
+import { sql } from '../sql.js';
+
+const CLASSES = sql`
+  SELECT id, type, coach_id, starts_at AS start, duration_min, capacity, workout_id, series_id, slot FROM classes`;
+
+export const findClass = (db, id) => db.one`${CLASSES} WHERE id = ${id}`;
+
+export const listClassesBetween = (db, boxId, { from, before }) =>
+  db.all`${CLASSES} WHERE box_id = ${boxId} AND starts_at >= ${from} AND starts_at < ${before}`;
+
+export const listFutureClasses = (db, boxId, now) =>
+  db.all`${CLASSES} WHERE box_id = ${boxId} AND starts_at > ${now} ORDER BY starts_at`;
+
+export const listSeriesClasses = (db, seriesId, firstDate) =>
+  db.all`${CLASSES} WHERE series_id = ${seriesId} AND slot >= ${firstDate} ORDER BY slot`;
+
+export const insertClasses = (db, classes) => db.all`
+  INSERT INTO classes (box_id, type, coach_id, starts_at, ends_at, capacity, workout_id, series_id, slot)
+  SELECT "boxId", type, "coachId", start, start + make_interval(mins => "durationMin"), capacity, "workoutId",
+    "seriesId", slot
+  FROM json_to_recordset(${JSON.stringify(classes)}) AS new (
+    "boxId" uuid, type text, "coachId" uuid, start timestamptz, "durationMin" integer, capacity integer,
+    "workoutId" uuid, "seriesId" uuid, slot text)
+  RETURNING id`;
+
+export const deleteClasses = (db, ids) => db.run`DELETE FROM classes WHERE id = ANY(${ids})`;
+
+/** The longest-serving admin other than `userId`. */
+export const findOtherAdmin = (db, boxId, userId) => db.one`
+  SELECT user_id AS id FROM box_members WHERE box_id = ${boxId} AND role = 'admin' AND user_id <> ${userId}
+  ORDER BY joined_at, user_id LIMIT 1`;
+
+export const findTimeZone = async (db, boxId) =>
+  (await db.one`SELECT time_zone FROM boxes WHERE id = ${boxId}`).timeZone;

@@ -1,0 +1,36 @@
+import { person, photoUrl } from '../people.js';
+import { sql } from '../sql.js';
+import { CLASS_BOOKINGS, TALLY } from './bookings.js';
+import { SERIES } from './series.js';
+import { WORKOUT } from './workouts.js';
+
+const classColumns = (viewerId) => sql`
+  c.id, c.box_id, c.type, c.coach_id, iso(c.starts_at) AS start, c.duration_min, c.capacity, c.series_id, c.workout_id,
+  c.version, ${TALLY} AS tally,
+  (SELECT title FROM workouts WHERE id = c.workout_id) AS workout_title,
+  to_json(ARRAY(
+    SELECT (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id) FROM bookings b
+    WHERE b.session_id = c.id AND b.status IN ('booked', 'checked_in') AND b.user_id IS NOT NULL
+    ORDER BY b.arrival LIMIT 3)) AS faces,
+  (SELECT json_build_object(
+      'id', mine.id, 'sessionId', c.id, 'status', mine.status,
+      'waitPos', CASE WHEN mine.status = 'waitlisted' THEN (
+        SELECT count(*) FROM bookings WHERE session_id = c.id AND status = 'waitlisted' AND arrival <= mine.arrival) END)
+    FROM bookings mine
+    WHERE mine.session_id = c.id AND mine.user_id = ${viewerId} AND mine.status <> 'cancelled') AS my_booking`;
+
+export const listSchedule = (db, { boxId, viewerId, from, before }) => db.all`
+  SELECT ${classColumns(viewerId)}, (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach
+  FROM classes c WHERE c.box_id = ${boxId} AND c.starts_at >= ${from} AND c.starts_at < ${before}
+  ORDER BY c.starts_at, c.type, c.id`;
+
+export const findClassDetail = (db, id, viewerId) => db.one`
+  SELECT ${classColumns(viewerId)}, ${CLASS_BOOKINGS} AS bookings,
+    (SELECT json_build_object(
+        'id', u.id, 'name', u.name, 'photoUrl', ${photoUrl('u')},
+        'specialty', coalesce(m.specialty, ''), 'bio', coalesce(m.bio, ''))
+      FROM users u LEFT JOIN box_members m ON m.box_id = c.box_id AND m.user_id = u.id
+      WHERE u.id = c.coach_id) AS coach,
+    (SELECT ${WORKOUT} FROM workouts w WHERE w.id = c.workout_id) AS workout,
+    (SELECT ${SERIES} FROM class_series s WHERE s.id = c.series_id) AS series
+  FROM classes c WHERE c.id = ${id}`;

@@ -1,0 +1,26 @@
+import { assigned, inserted, sql } from '../sql.js';
+
+/** Series `s`. */
+export const SERIES = sql`json_build_object(
+  'id', s.id, 'boxId', s.box_id, 'type', s.type, 'coachId', s.coach_id, 'weekdays', s.weekdays, 'times', s.times,
+  'from', s.from_date, 'until', s.until_date, 'durationMin', s.duration_min, 'capacity', s.capacity,
+  'filledThrough', s.filled_through)`;
+
+const UNFINISHED = sql`(s.until_date IS NULL OR s.until_date > s.filled_through)`;
+
+export const findSeries = async (db, id) =>
+  (await db.one`SELECT ${SERIES} AS series FROM class_series s WHERE s.id = ${id}`).series;
+
+export const listBoxesWithSeries = (db) => db.all`SELECT DISTINCT s.box_id FROM class_series s WHERE ${UNFINISHED}`;
+
+export const listUnfinishedSeries = (db, boxId) => db.all`
+  SELECT ${SERIES} AS series, b.time_zone FROM class_series s JOIN boxes b ON b.id = s.box_id
+  WHERE s.box_id = ${boxId} AND ${UNFINISHED}`;
+
+export const upsertSeries = (db, { from, until, ...fields }) => {
+  const row = { ...fields, fromDate: from, untilDate: until };
+  return db.run`INSERT INTO class_series ${inserted(row)} ON CONFLICT (id) DO UPDATE SET ${assigned(row)}`;
+};
+
+export const replaceSeriesCoach = (db, boxId, coachId, successorId) =>
+  db.run`UPDATE class_series SET coach_id = ${successorId} WHERE box_id = ${boxId} AND coach_id = ${coachId}`;

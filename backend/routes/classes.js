@@ -1,0 +1,24 @@
+import {
+  classChangeInput,
+  classInput,
+  classScopeInput,
+  scheduleInput,
+  seriesInput,
+} from '@kettlehour/rules/inputs/classes';
+import { changeClass, createClass, deleteClass, previewChange, previewDeletion } from '../controllers/classes.js';
+import { showClass, showSchedule } from '../controllers/schedule.js';
+import { createSeries } from '../controllers/series.js';
+import { admin, member, staff } from '../middleware/access.js';
+
+const classAdmin = admin('classes', 'class');
+
+export default {
+  'GET /boxes/:id/schedule': { access: member(), query: scheduleInput, handle: showSchedule },
+  'GET /classes/:id': { access: member('classes', 'class'), handle: showClass },
+  'POST /boxes/:id/classes': { access: admin(), lock: true, body: classInput, handle: createClass },
+  'POST /boxes/:id/class-series': { access: admin(), lock: true, body: seriesInput, handle: createSeries },
+  'PATCH /classes/:id': { access: staff('classes', 'class'), lock: true, body: classChangeInput, handle: changeClass },
+  'POST /classes/:id/change-impact': { access: classAdmin, body: classChangeInput, handle: previewChange },
+  'DELETE /classes/:id': { access: classAdmin, lock: true, query: classScopeInput, handle: deleteClass },
+  'GET /classes/:id/delete-impact': { access: classAdmin, query: classScopeInput, handle: previewDeletion },
+};
