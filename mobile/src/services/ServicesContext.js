@@ -13,8 +13,9 @@ import { createContext, useContext } from 'react';
  * @property {Photos} photos
  * @property {(view: object, size: {width: number, height: number}) => Promise<string>} capture
  *   A PNG data URI of a mounted view, at that size in pixels.
- * @property {(content: {message?: string, image?: string, fileName?: string}) => Promise<boolean>} share
- *   Opens the system share sheet; `image` is a data URI. False when the person cancels.
+ * @property {(content: {message?: string, image?: string, json?: string, fileName?: string}) => Promise<boolean>} share
+ *   Opens the system share sheet. `image` (a PNG data URI) or `json` goes as the file `fileName`, extension included.
+ *   False when the person cancels.
  * @property {{record: (error: Error) => void}} crashReports
  * @property {Views} views
  *
