@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Kettlehour</string>
+</resources>
