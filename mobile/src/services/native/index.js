@@ -1,0 +1,24 @@
+import { Platform } from 'react-native';
+import { background } from './background';
+import BoxMap from './BoxMap';
+import { capture } from './capture';
+import { startCrashReports } from './crashReports';
+import { createCues } from './cues';
+import DatePicker from './DatePicker';
+import Gradient from './Gradient';
+import { photos } from './photos';
+import { share } from './share';
+import TrendLine from './TrendLine';
+
+// Google's map crashes without a key. Apple's needs none.
+const canShowMap = () => Platform.OS === 'ios' || Boolean(process.env.GOOGLE_MAPS_API_KEY);
+
+export const createAdapters = () => ({
+  cues: createCues(),
+  background,
+  photos,
+  capture,
+  share,
+  crashReports: startCrashReports(),
+  views: { Gradient, DatePicker, TrendLine, ...(canShowMap() && { BoxMap }) },
+});
