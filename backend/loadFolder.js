@@ -1,11 +1,12 @@
 import { readdir } from 'node:fs/promises';
 
-/** The default export of each file in a folder, in name order. */
-export const loadFolder = async (folderUrl) => {
+/** Each file of a folder, in name order. */
+export const loadModules = async (folderUrl) => {
   const names = (await readdir(folderUrl)).filter((name) => name.endsWith('.js')).sort();
-  const modules = await Promise.all(names.map((name) => import(new URL(name, folderUrl))));
-  return modules.map((module) => module.default);
+  return Promise.all(names.map((name) => import(new URL(name, folderUrl))));
 };
+
+export const loadFolder = async (folderUrl) => (await loadModules(folderUrl)).map((module) => module.default);
 
 /** One object from a folder whose files each export a part of it. */
 export const loadTable = async (folderUrl) => {

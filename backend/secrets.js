@@ -1,7 +1,7 @@
 import { hash, randomBytes, randomInt } from 'node:crypto';
 import argon2 from 'argon2';
 
-// No 0, O, 1, I or L, and neither half of 2/Z, 5/S, 8/B and U/V has its look-alike beside it.
+// No two of these look alike.
 const JOIN_CODE_ALPHABET = '23456789ACDEFHJKMNPRTVWXY';
 
 const randomText = (alphabet, length) => Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
@@ -18,4 +18,6 @@ export const digest = (text) => hash('sha256', text, 'buffer');
 export const hashSecret = (secret) =>
   argon2.hash(secret.normalize('NFKC'), { memoryCost: 19_456, timeCost: 2, parallelism: 1 });
 
-export const matchesSecret = (secretHash, secret) => argon2.verify(secretHash, secret.normalize('NFKC'));
+/** With no hash to match, it takes as long to say no. */
+export const matchesSecret = (secretHash, secret) =>
+  secretHash ? argon2.verify(secretHash, secret.normalize('NFKC')) : hashSecret(secret).then(() => false);

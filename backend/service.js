@@ -3,9 +3,14 @@ import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { statementsOn } from './database/sql.js';
 import { createWriter } from './database/transactions.js';
+import { createLimits } from './limits.js';
 import { loadFolder, loadTable } from './loadFolder.js';
 import { createRealtime } from './realtime/realtime.js';
 import { startWorker } from './worker.js';
+
+const STOP_GRACE_MS = 8000;
+// Longer than proxies keep an idle connection, so that they never reuse one as it closes.
+const KEEP_ALIVE_MS = 125_000;
 
 const folder = (name) => new URL(`${name}/`, import.meta.url);
 
@@ -19,9 +24,9 @@ export const createService = async ({ pool, mailer, clock, log, settings, extraR
   const db = statementsOn(pool);
   const realtime = createRealtime({ pool, db, clock, log });
   const write = createWriter({ pool, clock, realtime, reactions });
-  const context = { db, write, mailer, clock, log, settings };
+  const context = { db, write, limits: createLimits(pool), mailer, clock, log, settings };
   const app = createApp(context, { ...routes, ...extraRoutes });
-  const httpServer = createServer(app);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   realtime.attach(httpServer);
   const runJob = (name, payload = {}) => jobs[name].run({ ...context, payload, now: clock.now() });
   let worker;
@@ -39,6 +44,13 @@ export const createService = async ({ pool, mailer, clock, log, settings, extraR
       await once(httpServer.listen(settings.port, settings.host), 'listening');
       return httpServer.address().port;
     },
-    stop: () => Promise.all([realtime.close(), worker?.stop()]),
+    /** Takes no new work, and gives requests that are under way time to finish. */
+    stop: async () => {
+      const closeIdle = setInterval(() => httpServer.closeIdleConnections(), 50);
+      const deadline = setTimeout(() => httpServer.closeAllConnections(), STOP_GRACE_MS);
+      await Promise.all([realtime.close(), worker?.stop()]);
+      clearInterval(closeIdle);
+      clearTimeout(deadline);
+    },
   };
 };

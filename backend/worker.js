@@ -5,8 +5,8 @@ export const startWorker = ({ pool, log, jobs, runJob }) => {
   const names = Object.keys(jobs);
   const timetable = names
     .filter((name) => jobs[name].cron)
-    // The key keeps a failing job from piling up behind itself.
-    .map((name) => ({ task: name, match: jobs[name].cron, options: { jobKey: `cron:${name}` } }));
+    // The key keeps a failing job from piling up, and the priority puts it ahead of a backlog of mail.
+    .map((name) => ({ task: name, match: jobs[name].cron, options: { jobKey: `cron:${name}`, priority: -1 } }));
   return run({
     pgPool: pool,
     logger: workerLogger(log),

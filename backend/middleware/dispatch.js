@@ -1,4 +1,5 @@
 import { parseInput } from '@kettlehour/rules/refusal';
+import { networkOf } from '../limits.js';
 import { requireAccess } from './access.js';
 import { writeOnce } from './idempotency.js';
 import { replyOf, sendReply } from './replies.js';
@@ -20,7 +21,7 @@ export const dispatch = (context, route) => {
   const read = (input) => replyTo({ ...input, settings, db });
 
   const write = async (input, request) => {
-    const prepared = await route.prepare?.({ ...input, settings, db, limits, address: request.ip });
+    const prepared = await route.prepare?.({ ...input, settings, db, limits, network: networkOf(request.ip) });
     const call = { ...input, settings, boxIds: route.lock ? [input.box.id] : [], ...prepared };
     return writeOnce(context, call, async (tx) => {
       // The caller may have left the box, or lost a role, while waiting for its lock. That is asked in

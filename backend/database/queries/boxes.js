@@ -1,4 +1,4 @@
-import { inserted, sql } from '../sql.js';
+import { assigned, inserted, sql } from '../sql.js';
 
 const boxesOf = (userId) => sql`
   SELECT b.id, b.name, b.time_zone, b.address, b.phone, b.email, b.website, b.lat, b.lng, b.terms_text,
@@ -21,3 +21,9 @@ export const insertBox = (db, box) => db.one`
 /** False for someone who already belongs. */
 export const insertMember = async (db, member) =>
   (await db.run`INSERT INTO box_members ${inserted(member)} ON CONFLICT DO NOTHING`) === 1;
+
+export const findBoxIdByCode = async (db, code) => (await db.one`SELECT id FROM boxes WHERE join_code = ${code}`)?.id;
+
+export const updateOptIns = (db, boxId, userId, optIns) => db.one`
+  UPDATE box_members SET ${assigned({ ...optIns, optInAsked: true })} WHERE box_id = ${boxId} AND user_id = ${userId}
+  RETURNING box_id, user_id, role, leaderboard_opt_in, monthly_opt_in, opt_in_asked`;

@@ -1,5 +1,5 @@
 import { photoUrl } from '../people.js';
-import { inserted, sql } from '../sql.js';
+import { assigned, inserted, sql } from '../sql.js';
 
 const userFields = sql`u.id, u.name, u.email, ${photoUrl('u')} AS photo_url, u.weight_unit, u.created_at`;
 
@@ -11,3 +11,11 @@ export const insertUser = (db, user) => db.one`
 
 export const findPasswordHash = async (db, id) =>
   (await db.one`SELECT password_hash FROM users WHERE id = ${id}`)?.passwordHash;
+
+export const findCredentials = (db, email) => db.one`SELECT id, password_hash FROM users WHERE email = ${email}`;
+
+export const lockUserWithPassword = (db, id, passwordHash) => db.one`
+  SELECT ${userFields} FROM users u WHERE u.id = ${id} AND u.password_hash = ${passwordHash} FOR NO KEY UPDATE`;
+
+export const updateUser = (db, id, changes) => db.one`
+  UPDATE users u SET ${assigned({ id, ...changes })} WHERE u.id = ${id} RETURNING ${userFields}`;

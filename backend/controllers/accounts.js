@@ -1,0 +1,45 @@
+import { Refusal, ruleRefusal } from '@kettlehour/rules/refusal';
+import { listMyBoxes } from '../database/queries/boxes.js';
+import { findCredentials, findUser, insertUser, lockUserWithPassword } from '../database/queries/users.js';
+import { hashSecret, matchesSecret } from '../secrets.js';
+import { openLogin } from './logins.js';
+
+const EMAIL_TAKEN = 'That address has an account already. Sign in, or reset its password';
+
+const wrongSignIn = () => new Refusal(401, 'wrong_sign_in', 'That e-mail address and password do not match');
+
+export const checkSignUp = async ({ limits, network, body }) => {
+  await limits.count({ signUpsPerNetwork: network });
+  return { passwordHash: await hashSecret(body.password) };
+};
+
+export const signUp = async ({ tx, body, passwordHash, now }) => {
+  const user = await insertUser(tx, { name: body.name, email: body.email, passwordHash, createdAt: now });
+  if (!user) throw ruleRefusal('email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
+  return openLogin(tx, user);
+};
+
+export const checkSignIn = ({ db, limits, network, body: { email, password } }) => {
+  const counted = {
+    passwordsPerAccountAndNetwork: `${email} ${network}`,
+    passwordsPerAccount: email,
+    passwordsPerNetwork: network,
+  };
+  return limits.guess(counted, async () => {
+    const credentials = await findCredentials(db, email);
+    if (!(await matchesSecret(credentials?.passwordHash, password))) throw wrongSignIn();
+    return { credentials };
+  });
+};
+
+export const signIn = async ({ tx, credentials }) => {
+  // The password may have been reset while it was being checked.
+  const user = await lockUserWithPassword(tx, credentials.id, credentials.passwordHash);
+  if (!user) throw wrongSignIn();
+  return openLogin(tx, user);
+};
+
+export const showMe = async ({ db, user: { id } }) => {
+  const [user, boxes] = await Promise.all([findUser(db, id), listMyBoxes(db, id)]);
+  return { user, boxes };
+};

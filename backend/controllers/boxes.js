@@ -1,0 +1,38 @@
+import { notFound, Refusal } from '@kettlehour/rules/refusal';
+import { findBoxIdByCode, findMyBox, insertBox, insertMember, updateOptIns } from '../database/queries/boxes.js';
+import { newJoinCode } from '../secrets.js';
+
+const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
+
+export const limitNewBoxes = ({ limits, user }) => limits.count({ boxesPerAccount: user.id });
+
+export const createBox = async ({ tx, user, body, now }) => {
+  let box;
+  while (!box) box = await insertBox(tx, { ...body, joinCode: newJoinCode(), createdAt: now });
+  await insertMember(tx, { boxId: box.id, userId: user.id, role: 'admin', joinedAt: now });
+  tx.changed({ user: user.id }, 'me');
+  return findMyBox(tx, user.id, box.id);
+};
+
+export const checkJoinCode = ({ db, limits, network, user, body }) =>
+  limits.guess({ joinCodesPerAccount: user.id, joinCodesPerNetwork: network }, async () => {
+    const boxId = await findBoxIdByCode(db, body.code);
+    if (!boxId) throw new Refusal(404, 'unknown_code', UNKNOWN_CODE, { code: UNKNOWN_CODE });
+    return { boxIds: [boxId] };
+  });
+
+export const joinBox = async ({ tx, user, boxIds: [boxId], now }) => {
+  if (await insertMember(tx, { boxId, userId: user.id, joinedAt: now })) {
+    tx.changed({ user: user.id }, 'me');
+    tx.changed({ box: boxId }, 'people', 'admin');
+  }
+  return findMyBox(tx, user.id, boxId);
+};
+
+export const setOptIns = async ({ tx, box, user, body }) => {
+  const standing = await updateOptIns(tx, box.id, user.id, body);
+  if (!standing) throw notFound('box');
+  await tx.raise('optInsChanged', standing);
+  tx.changed({ user: user.id }, 'me');
+  return standing;
+};

@@ -1,0 +1,15 @@
+export const deleteExpiredLogins = (db, now) => db.run`DELETE FROM logins WHERE expires_at <= ${now}`;
+
+export const deleteExpiredCodes = (db, now) => db.run`DELETE FROM sign_in_codes WHERE expires_at <= ${now}`;
+
+export const deleteRepliesBefore = (db, instant) => db.run`DELETE FROM idempotency_keys WHERE created_at < ${instant}`;
+
+export const deleteExpiredCounters = (db, nowMs) => db.run`DELETE FROM rate_limits WHERE expire < ${nowMs}`;
+
+export const deleteAbandonedJobs = (db) => db.run`
+  SELECT FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts))`;
+
+// Left alone, the jobs of a killed process stay locked for four hours. Locks carry the database's time.
+export const freeStrandedJobs = (db) => db.run`
+  SELECT graphile_worker.force_unlock_workers(
+    ARRAY(SELECT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '10 minutes'))`;

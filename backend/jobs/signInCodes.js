@@ -1,0 +1,5 @@
+import { mailCode } from '../controllers/signInCodes.js';
+
+export default {
+  mailSignInCode: { run: mailCode },
+};

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { email, line } from './fields.js';
+
+export const personName = () => line('your name', 80);
+
+// A password is taken as typed: its spaces and case count.
+const password = (label) => z.string(`Enter ${label}`).min(1, `Enter ${label}`).max(200, 'Use at most 200 characters');
+
+export const knownPassword = () => password('your password');
+
+const newPassword = () => password('a password').min(8, 'Use at least 8 characters');
+
+const CODE_SHAPE = 'Enter the six digits from the e-mail';
+
+const mailedCode = () =>
+  z
+    .string(CODE_SHAPE)
+    .overwrite((text) => text.normalize('NFKC').replace(/[\s\u200b-\u2015-]/g, ''))
+    .regex(/^\d{6}$/, CODE_SHAPE);
+
+export const signUpInput = z.object({ name: personName(), email: email(), password: newPassword() });
+
+export const signInInput = z.object({ email: email(), password: knownPassword() });
+
+export const refreshInput = z.object({ refreshToken: z.string('Send the refresh token') });
+
+export const requestCodeInput = z.object({ email: email() });
+
+export const redeemCodeInput = z.object({ email: email(), code: mailedCode(), password: newPassword().nullish() });
+
+export const changePasswordInput = z.object({ currentPassword: knownPassword(), password: newPassword() });

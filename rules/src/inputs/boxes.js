@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { email, flag, line, optional, paragraph, timeZone } from './fields.js';
+
+const PHONE_SHAPE = 'Enter a phone number like +1 555 010 0199';
+const WEBSITE_SHAPE = 'Enter a web address like example.com';
+const CODE_SHAPE = 'Enter the 8 letters and digits of the code';
+
+const phone = () =>
+  line('a phone number', 40)
+    // A number copied from a contact card brings direction marks and typographic dashes.
+    .transform((text) => text.replace(/[\u200e\u200f\u202a-\u202e]/g, '').replace(/[\u2010-\u2015]/g, '-'))
+    .refine((text) => /^\+?\d{3,20}$/.test(text.replace(/[ ()./-]/g, '')), PHONE_SHAPE);
+
+const website = () =>
+  line('a web address', 200)
+    .transform((text) => text.replace(/^(https?:\/\/)?/i, (scheme) => scheme.toLowerCase() || 'https://'))
+    .refine((text) => /^https?:\/\/[^\s/?#:@.\\]+(\.[^\s/?#:@.\\]+)+(:\d+)?([/?#]\S*)?$/.test(text), WEBSITE_SHAPE);
+
+// Degrees never reach a thousand, so "59,913" is not ambiguous here.
+const readDegrees = (value) => {
+  const typed = typeof value === 'string' && /^([+-]?\d+([.,]\d+)?)\s*°?$/.exec(value.trim().replace('−', '-'));
+  return typed ? Number(typed[1].replace(',', '.')) : value;
+};
+
+const degrees = (limit) => {
+  const range = `Enter degrees from -${limit} to ${limit}`;
+  return z.preprocess(readDegrees, z.number(range).min(-limit, range).max(limit, range));
+};
+
+export const boxInput = z.object({
+  name: line('the name of the box', 80),
+  timeZone: timeZone(),
+  address: optional(line('an address', 200)),
+  phone: optional(phone()),
+  email: optional(email()),
+  website: optional(website()),
+  lat: optional(degrees(90)),
+  lng: optional(degrees(180)),
+  termsText: paragraph(20_000).optional(),
+});
+
+export const joinBoxInput = z.object({
+  code: z
+    .string(CODE_SHAPE)
+    .overwrite((text) => text.normalize('NFKC').replace(/[\s\u200b-\u2015−-]/g, ''))
+    .toUpperCase()
+    .regex(/^[A-Z0-9]{8}$/, CODE_SHAPE),
+});
+
+export const optInsInput = z
+  .object({ leaderboardOptIn: flag().optional(), monthlyOptIn: flag().optional() })
+  .refine((choice) => (choice.leaderboardOptIn ?? choice.monthlyOptIn) !== undefined, 'Choose what to turn on or off');
