@@ -18,5 +18,8 @@ export const queryOnce = async (url, text, values) => {
 export const createDatabase = (name) =>
   queryOnce(urlOfDatabase('postgres'), `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
 
-export const dropDatabase = (name) =>
-  queryOnce(urlOfDatabase('postgres'), `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`);
+export const dropDatabase = (name, { force } = {}) =>
+  queryOnce(
+    urlOfDatabase('postgres'),
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} ${force ? 'WITH (FORCE)' : ''}`,
+  );

@@ -5,5 +5,5 @@ import { createDatabase, dropDatabase, urlOfDatabase } from '../../dev/postgres.
 export const createTestDatabase = async () => {
   const name = `kettlehour_test_${randomBytes(6).toString('hex')}`;
   await createDatabase(name);
-  return { url: urlOfDatabase(name), drop: () => dropDatabase(name) };
+  return { url: urlOfDatabase(name), drop: () => dropDatabase(name, { force: true }) };
 };
