@@ -28,10 +28,34 @@ const restrict = (files, ...patterns) => ({
 });
 const restrictApp = (files, ...patterns) => restrict(files, noServer, noAdapters, noNativeLibraries, ...patterns);
 
+const notOnPhones = { message: 'Node and browsers have this, but Hermes on a phone may not.' };
+const membersOf = (object, properties) => properties.map((property) => ({ object, property, ...notOnPhones }));
+const HERMES_GAPS = {
+  'no-restricted-globals': [
+    'error',
+    ...['BroadcastChannel', 'FinalizationRegistry', 'Iterator', 'ReadableStream', 'TextDecoder', 'WebAssembly']
+      .concat('crypto', 'localStorage', 'navigator', 'sessionStorage', 'structuredClone')
+      .map((name) => ({ name, ...notOnPhones })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...['formatRange', 'formatToParts', 'toReversed', 'toSorted', 'toSpliced', 'with']
+      .concat('isDisjointFrom', 'isSubsetOf', 'isSupersetOf', 'symmetricDifference')
+      .map((property) => ({ property, ...notOnPhones })),
+    ...membersOf('Intl', ['DisplayNames', 'DurationFormat', 'ListFormat', 'Locale', 'PluralRules']),
+    ...membersOf('Intl', ['RelativeTimeFormat', 'Segmenter', 'supportedValuesOf']),
+    ...membersOf('Array', ['fromAsync']),
+    ...membersOf('Map', ['groupBy']),
+    ...membersOf('Object', ['groupBy']),
+    ...membersOf('Promise', ['try', 'withResolvers']),
+    ...membersOf('AbortSignal', ['any', 'timeout']),
+  ],
+};
+
 const ROLES = ['auth', 'member', 'coach', 'admin'];
 
 export default [
-  { ignores: ['**/dist/', 'mobile/android/', 'mobile/ios/', '**/test-results/', '**/playwright-report/'] },
+  { ignores: ['**/dist/', 'mobile/{android,ios,vendor}/', '**/test-results/', '**/playwright-report/'] },
   js.configs.recommended,
   {
     rules: {
@@ -59,6 +83,12 @@ export default [
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
     },
+  },
+
+  { files: ['{mobile,rules/src}/**/*.js'], ignores: ['**/__tests__/**', 'mobile/*.*.js'], rules: HERMES_GAPS },
+  {
+    files: ['mobile/src/services/native/*.js'],
+    languageOptions: { globals: { process: 'readonly', require: 'readonly' } },
   },
 
   restrict(['rules/src/**/*.js'], noApp, noServer, {

@@ -1,4 +1,3 @@
-/* global require */
 import { TurboModuleRegistry } from 'react-native';
 
 // Without its Firebase file, an iOS build has no native module and an Android build has no app.

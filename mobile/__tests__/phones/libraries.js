@@ -1,0 +1,43 @@
+// Mocks of the libraries that need a phone. Import this before any adapter.
+import { Platform } from 'react-native';
+
+jest.mock('react-native-background-timer', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  setTimeout: (callback, ms) => setTimeout(callback, ms),
+  clearTimeout: (timeout) => clearTimeout(timeout),
+}));
+
+jest.mock('react-native-incall-manager', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+  setKeepScreenOn: jest.fn(),
+}));
+
+jest.mock('react-native-sound', () => {
+  const Sound = jest.fn((file, _folder, onLoad) => {
+    onLoad(null);
+    return { file, play: jest.fn(), release: jest.fn() };
+  });
+  return Object.assign(Sound, { MAIN_BUNDLE: 'bundle', setCategory: jest.fn() });
+});
+
+jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'data:image/png;base64,AAAA') }));
+jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn(() => []) }));
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: jest.fn(() => 'crashlytics'),
+  recordError: jest.fn(),
+}));
+
+export const runOn = (platform) => {
+  Platform.OS = platform;
+};
+
+afterEach(() => {
+  runOn('ios');
+  jest.clearAllMocks();
+});

@@ -1,0 +1,69 @@
+import { runOn } from './libraries';
+import { PixelRatio } from 'react-native';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import Share from 'react-native-share';
+import { captureRef } from 'react-native-view-shot';
+import { capture } from '../../src/services/native/capture';
+import { photos } from '../../src/services/native/photos';
+import { share } from '../../src/services/native/share';
+
+describe('photos', () => {
+  test('a picked photo is ready to upload under a real media type', async () => {
+    launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///a.jpg', fileName: 'a.jpg', type: 'image/jpg' }] });
+
+    expect(await photos.pick('gallery')).toEqual({
+      outcome: 'picked',
+      uri: 'file:///a.jpg',
+      upload: { uri: 'file:///a.jpg', name: 'a.jpg', type: 'image/jpeg' },
+    });
+  });
+
+  test.each([
+    [{ didCancel: true }, 'cancelled'],
+    [{ errorCode: 'permission' }, 'denied'],
+    [{ errorCode: 'camera_unavailable' }, 'unavailable'],
+    [{ errorCode: 'others' }, 'unavailable'],
+  ])('the camera’s answer %j is %s', async (answer, outcome) => {
+    launchCamera.mockResolvedValue(answer);
+    expect(await photos.pick('camera')).toEqual({ outcome });
+  });
+});
+
+test.each([
+  ['ios', { width: 360, height: 640 }],
+  ['android', { width: 1080, height: 1920 }],
+])('a capture on a 3x screen asks %s for 1080 by 1920 pixels', async (platform, size) => {
+  runOn(platform);
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+  await capture('card', { width: 1080, height: 1920 });
+
+  expect(captureRef).toHaveBeenCalledWith('card', { format: 'png', result: 'data-uri', ...size });
+});
+
+describe('share', () => {
+  test.each([
+    ['ios', 'fran.png'],
+    ['android', 'fran'],
+  ])('an image gets one extension on %s', async (platform, filename) => {
+    runOn(platform);
+    const url = 'data:image/png;base64,AAAA';
+
+    expect(await share({ image: url, fileName: 'fran.png' })).toBe(true);
+    expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({ url, filename, useInternalStorage: true }));
+  });
+
+  test('JSON keeps accents and emoji', async () => {
+    const data = { name: 'Zoë Łuk 李 💪' };
+    await share({ json: JSON.stringify(data), fileName: 'me.json' });
+
+    const [, base64] = Share.open.mock.lastCall[0].url.split(',');
+    expect(JSON.parse(Buffer.from(base64, 'base64').toString())).toEqual(data);
+  });
+
+  test('cancelling is no error', async () => {
+    Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
+
+    expect(await share({ message: 'Join us' })).toBe(false);
+    expect(Share.open).toHaveBeenCalledWith({ message: 'Join us', failOnCancel: false });
+  });
+});
