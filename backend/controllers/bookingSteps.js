@@ -25,7 +25,7 @@ export const weigh = async (tx, scope, step) => {
 /** Stores an outcome and tells whoever it concerns. The transaction must hold the box's lock. */
 export const carryOut = async (tx, outcome) => {
   const { boxId, changes, editedIds, removedIds } = outcome;
-  await saveOutcome(tx, outcome);
+  tx.sendAhead(saveOutcome(tx, outcome));
   if (changes.length > 0) await tx.raise('bookingsChanged', { boxId, changes });
   for (const notice of outcome.notices) await tx.raise('notice', notice);
   // Only now, so that the reactions above could still read the classes.

@@ -1,6 +1,7 @@
-import { passClassesOn, withdrawBookings } from '../controllers/bookingUpkeep.js';
+import { passClassesOn, recoverBookings, withdrawBookings } from '../controllers/bookingUpkeep.js';
 
 export default {
+  membershipsChanged: recoverBookings,
   memberLeft: async (tx, leaver) => {
     await withdrawBookings(tx, leaver);
     await passClassesOn(tx, leaver);

@@ -1,0 +1,68 @@
+import { checkInOpensAt, isCheckInOpen } from '@kettlehour/rules/classTimes';
+import { slotDate, startSeries } from '@kettlehour/rules/series';
+import { addDays, dateIn, epochMs, MINUTE_MS } from '@kettlehour/rules/time';
+import { extendSeriesOf, saveSeries } from '../../backend/controllers/series.js';
+import { insertWorkout } from '../../backend/database/queries/workouts.js';
+import { BOXES, HISTORY_DAYS, NORTHSIDE } from './gym/boxes.js';
+import { extraClassId } from './gym/crowd.js';
+import { DANA } from './gym/people.js';
+import { workoutIdOf, workoutOfTheDay, WORKOUTS } from './gym/workouts.js';
+
+const PROGRAMMED_DAYS = 14;
+const QUARTER_MS = 15 * MINUTE_MS;
+const HOUR_MS = 60 * MINUTE_MS;
+
+export const seed = async ({ tx, now }) => {
+  for (const box of BOXES) {
+    const { id: boxId, timeZone } = box;
+    const from = addDays(dateIn(now, timeZone), -HISTORY_DAYS);
+    for (const workout of WORKOUTS) await insertWorkout(tx, { ...workout, id: workoutIdOf(box, workout), boxId });
+    for (const { demand, ...series } of box.timetable) {
+      await saveSeries(tx, startSeries({ ...series, boxId, from }, { now, timeZone }));
+    }
+  }
+};
+
+const programme = async (tx, box, now) => {
+  const blank = await tx.all`
+    SELECT id, slot FROM classes
+    WHERE series_id = ANY(${box.timetable.map(({ id }) => id)}) AND type = 'WOD' AND workout_id IS NULL AND version = 0
+      AND slot < ${addDays(dateIn(now, box.timeZone), PROGRAMMED_DAYS)}`;
+  await Promise.all(
+    blank.map(
+      ({ id, slot }) =>
+        tx.run`UPDATE classes SET workout_id = ${workoutOfTheDay(box, slotDate(slot))} WHERE id = ${id}`,
+    ),
+  );
+};
+
+/** Whatever the hour, some class is open for check-in until the next top-up. */
+const ensureClassNow = async (tx, box, now) => {
+  const nextTopUp = epochMs(now) + HOUR_MS;
+  const nearby = await tx.all`
+    SELECT starts_at AS start, duration_min FROM classes
+    WHERE box_id = ${box.id} AND workout_id IS NOT NULL AND ends_at > ${now} ORDER BY starts_at LIMIT 10`;
+  if (nearby.some((session) => checkInOpensAt(session) <= epochMs(now) && isCheckInOpen(session, nextTopUp))) return;
+
+  // Up to half an hour from now, but still today.
+  const lastQuarter = epochMs(now) - (epochMs(now) % QUARTER_MS);
+  const today = dateIn(now, box.timeZone);
+  const startMs = [2, 1, 0]
+    .map((quarters) => lastQuarter + quarters * QUARTER_MS)
+    .find((ms) => dateIn(ms, box.timeZone) === today);
+  const [start, end] = [startMs, lastQuarter + 2 * QUARTER_MS + HOUR_MS].map((ms) => new Date(ms).toISOString());
+  await tx.run`
+    INSERT INTO classes (id, box_id, type, coach_id, starts_at, ends_at, capacity, workout_id)
+    SELECT ${extraClassId(start)}, box_id, 'WOD', user_id, ${start}, ${end}, 16, ${workoutOfTheDay(box, today)}
+    FROM box_members WHERE box_id = ${box.id} AND user_id = ${DANA.id} AND role <> 'member'
+    ON CONFLICT (id) DO NOTHING`;
+};
+
+export const topUp = async ({ tx, now }) => {
+  for (const box of BOXES) {
+    await tx.lockBox(box.id);
+    await extendSeriesOf(tx, box.id);
+    await programme(tx, box, now);
+  }
+  await ensureClassNow(tx, NORTHSIDE, now);
+};
