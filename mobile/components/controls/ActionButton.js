@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import { themedStyles } from '../../src/theme';
+import Icon from '../basics/Icon';
+import Row from '../basics/Row';
+import Spinner from '../basics/Spinner';
+import Tap from '../basics/Tap';
+import Text from '../basics/Text';
+
+const TEXT_TONES = {
+  main: 'onFill',
+  soft: 'brand',
+  danger: 'danger',
+  plain: 'ink',
+  onHero: 'heroDeep',
+  glass: 'onHero',
+};
+
+/** `kind` is a key of TEXT_TONES; the last two sit on a hero card. `label` replaces the title for screen readers. */
+const ActionButton = ({ title, label = title, icon, kind = 'main', small, grow, busy, disabled, style, ...rest }) => {
+  const styles = useStyles();
+  const tone = TEXT_TONES[kind];
+  return (
+    <Tap
+      label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.button, styles[kind], small && styles.small, grow && styles.grow, busy && styles.busy, style]}
+      {...rest}
+    >
+      <Row gap={6} style={[styles.content, busy && styles.hidden]}>
+        {icon && <Icon name={icon} size={small ? 18 : 20} tone={tone} />}
+        <Text variant="action" size={small ? 14 : 16} tone={tone} center style={styles.title}>
+          {title}
+        </Text>
+      </Row>
+      {busy && <Spinner tone={tone} style={StyleSheet.absoluteFill} />}
+    </Tap>
+  );
+};
+
+const useStyles = themedStyles(({ colors, tints, radii }) => ({
+  button: {
+    minHeight: 54,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: radii.card,
+    justifyContent: 'center',
+  },
+  small: { minHeight: 44, minWidth: 66, borderRadius: radii.button },
+  grow: { flex: 1, paddingHorizontal: 6 },
+  busy: { opacity: 1 },
+  content: { justifyContent: 'center' },
+  hidden: { opacity: 0 },
+  title: { flexShrink: 1 },
+  main: { backgroundColor: colors.brand },
+  soft: { backgroundColor: tints.brand.soft },
+  danger: { backgroundColor: tints.danger.soft },
+  plain: { backgroundColor: tints.inkSoft.soft },
+  onHero: { backgroundColor: colors.onHero },
+  glass: { backgroundColor: colors.heroGlass },
+}));
+
+export default ActionButton;

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import Tap from '../basics/Tap';
+import Text from '../basics/Text';
+
+const Link = ({ title, tone = 'highlight', style, ...rest }) => (
+  <Tap style={[styles.link, style]} {...rest}>
+    <Text variant="action" tone={tone} center>
+      {title}
+    </Text>
+  </Tap>
+);
+
+const styles = StyleSheet.create({ link: { minHeight: 44, minWidth: 44, justifyContent: 'center' } });
+
+export default Link;

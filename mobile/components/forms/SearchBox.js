@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import TextBox from './TextBox';
+
+const SearchBox = ({ label, value, onChange, ...rest }) => {
+  const { t } = useTranslation();
+  const clear = { icon: 'close-circle', label: t('common.clearSearch'), onPress: () => onChange('') };
+  return (
+    <TextBox
+      icon="magnify"
+      keyboard="search"
+      label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      button={value !== '' && clear}
+      {...rest}
+    />
+  );
+};
+
+export default SearchBox;

@@ -1,0 +1,33 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Icon from '../basics/Icon';
+import Text from '../basics/Text';
+import Dropdown from '../controls/Dropdown';
+import Field from './Field';
+import FieldBox from './FieldBox';
+
+const SelectField = ({ form, name, label, hint, icon, options }) => {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const chosen = options.find((option) => option.value === field.value);
+  const unchosen = { value: field.value, title: t('common.choose') };
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <Dropdown
+        label={label}
+        options={chosen ? options : [unchosen, ...options]}
+        value={field.value}
+        onChange={field.onChange}
+      >
+        <FieldBox icon={icon} invalid={fieldState.invalid}>
+          <Text tone={chosen ? 'ink' : 'inkFaint'} lines={1} grow>
+            {(chosen ?? unchosen).title}
+          </Text>
+          <Icon name="chevron-down" />
+        </FieldBox>
+      </Dropdown>
+    </Field>
+  );
+};
+
+export default SelectField;

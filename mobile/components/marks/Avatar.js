@@ -1,0 +1,34 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { useServices } from '../../src/services/ServicesContext';
+import { useTheme } from '../../src/theme';
+import { monogramOf } from '../../src/utils/personText';
+import Icon from '../basics/Icon';
+import Text from '../basics/Text';
+
+/** A null `person` is a former member. The monogram stays under the photo, for when that cannot load. */
+const Avatar = ({ person, size = 40, style }) => {
+  const { colors, faceColors } = useTheme();
+  const { serverUrl } = useServices();
+  const backgroundColor = person
+    ? faceColors[parseInt(person.id.slice(-6), 16) % faceColors.length]
+    : colors.phaseLeadIn;
+  return (
+    <View
+      aria-hidden
+      style={[styles.face, { width: size, height: size, borderRadius: size / 2, backgroundColor }, style]}
+    >
+      {person ? (
+        <Text variant="action" tone="onHero" size={Math.round(size * 0.36)} allowFontScaling={false}>
+          {monogramOf(person)}
+        </Text>
+      ) : (
+        <Icon name="account-outline" size={size * 0.55} tone="onHero" />
+      )}
+      {person?.photoUrl && <Image source={{ uri: serverUrl + person.photoUrl }} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ face: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } });
+
+export default Avatar;

@@ -1,0 +1,29 @@
+import { useEffect, useId } from 'react';
+import { create } from 'zustand';
+import Dialog from './Dialog';
+import { useMessages } from './messages';
+import Toast from './Toast';
+
+const useLayers = create(() => ({ ids: [] }));
+
+/** A sheet covers the app's own layer, so each has one more, and only the newest draws. */
+const MessageLayer = () => {
+  const id = useId();
+  const isNewest = useLayers(({ ids }) => ids[0] === id);
+  const { toast, question } = useMessages();
+
+  useEffect(() => {
+    useLayers.setState(({ ids }) => ({ ids: [id, ...ids] }));
+    return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+
+  if (!isNewest) return null;
+  return (
+    <>
+      {toast && <Toast shown={toast} />}
+      {question && <Dialog {...question} />}
+    </>
+  );
+};
+
+export default MessageLayer;

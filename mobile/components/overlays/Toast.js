@@ -1,0 +1,63 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../../src/theme';
+import Icon from '../basics/Icon';
+import Text from '../basics/Text';
+import Link from '../controls/Link';
+import { toast } from './messages';
+
+const GLANCE_MS = 3000;
+const DECISION_MS = 8000;
+
+const Toast = ({ shown }) => {
+  const { tone, icon, message, action } = shown;
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const lift = useSharedValue(-24);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: lift.value }] }));
+
+  useEffect(() => {
+    lift.value = withTiming(0, { duration: 160 });
+    AccessibilityInfo.announceForAccessibility(shown.message);
+    const timeout = setTimeout(toast.hide, shown.action || shown.tone === 'danger' ? DECISION_MS : GLANCE_MS);
+    return () => clearTimeout(timeout);
+  }, [shown, lift]);
+
+  const handleAction = () => {
+    toast.hide();
+    action.onPress();
+  };
+
+  return (
+    <Animated.View role="alert" style={[styles.toast, !action && styles.untouchable, { top: top + 6 }, slide]}>
+      <Icon name={icon} size={22} tone={tone} />
+      <Text variant="action" grow style={styles.message}>
+        {message}
+      </Text>
+      {action && <Link title={action.title} onPress={handleAction} />}
+    </Animated.View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, radii }) => ({
+  toast: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.fieldLine,
+    backgroundColor: colors.field,
+    boxShadow: `0 6px 20px ${colors.phaseShade}`,
+  },
+  untouchable: { pointerEvents: 'none' },
+  message: { paddingVertical: 15 },
+}));
+
+export default Toast;

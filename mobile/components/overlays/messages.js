@@ -1,0 +1,37 @@
+import { create } from 'zustand';
+import i18n from '../../src/i18n';
+
+export const useMessages = create(() => ({ toast: null, question: null }));
+
+const toastIn = (tone, icon) => (message, action) => useMessages.setState({ toast: { tone, icon, message, action } });
+
+/** One line from the top, with an optional action {title, onPress}. */
+export const toast = {
+  success: toastIn('positive', 'check-circle'),
+  info: toastIn('highlight', 'information'),
+  failure: toastIn('danger', 'alert-circle'),
+  hide: () => useMessages.setState({ toast: null }),
+};
+
+/** Asks {title, message, yes, no?, kind?} in the app's dialog. Resolves to true for yes. */
+export const confirm = (question) =>
+  new Promise((resolve) => {
+    const answer = (agreed) => {
+      useMessages.setState({ question: null });
+      resolve(agreed);
+    };
+    useMessages.setState({ question: { ...question, answer } });
+  });
+
+export const confirmDiscard = () =>
+  confirm({
+    title: i18n.t('common.unsaved.title'),
+    message: i18n.t('common.unsaved.message'),
+    yes: i18n.t('common.unsaved.discard'),
+    no: i18n.t('common.unsaved.keep'),
+  });
+
+export const clearMessages = () => {
+  toast.hide();
+  useMessages.getState().question?.answer(false);
+};

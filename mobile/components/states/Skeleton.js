@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { themedStyles } from '../../src/theme';
+import Column from '../basics/Column';
+import Card from '../surfaces/Card';
+
+const Skeleton = ({ rows = 4, padded }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Column accessible role="progressbar" aria-label={t('common.loading')} gap={10} style={padded && styles.padded}>
+      {Array.from({ length: rows }, (_, index) => (
+        <Card key={index} style={[styles.card, { opacity: 1 - index / (rows + 1) }]}>
+          <View style={styles.block} />
+          <Column grow gap={10}>
+            <View style={styles.line} />
+            <View style={[styles.line, styles.short]} />
+          </Column>
+        </Card>
+      ))}
+    </Column>
+  );
+};
+
+const useStyles = themedStyles(({ tints, radii, space }) => ({
+  padded: { padding: space.page },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  block: { width: 50, height: 50, borderRadius: radii.tile, backgroundColor: tints.inkSoft.soft },
+  line: { width: '70%', height: 12, borderRadius: 6, backgroundColor: tints.inkSoft.soft },
+  short: { width: '40%' },
+}));
+
+export default Skeleton;

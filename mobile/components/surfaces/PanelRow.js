@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import Column from '../basics/Column';
+import Icon from '../basics/Icon';
+import Tap from '../basics/Tap';
+import Text from '../basics/Text';
+import IconTile from '../marks/IconTile';
+
+/** An `icon` or any `lead`, a title over a `detail` (text or a node), then `children` at the end. */
+const PanelRow = ({ icon, tone, lead, title, detail, chevron = true, style, children, ...rest }) => {
+  const Frame = rest.onPress ? Tap : View;
+  return (
+    <Frame style={[styles.row, style]} {...rest}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : lead}
+      <Column grow gap={1}>
+        <Text variant="cardTitle" tone={tone === 'danger' ? tone : 'ink'} lines={2}>
+          {title}
+        </Text>
+        {typeof detail === 'string'
+          ? detail !== '' && (
+              <Text variant="detail" tone="inkSoft">
+                {detail}
+              </Text>
+            )
+          : detail}
+      </Column>
+      {children}
+      {rest.onPress && chevron && <Icon name="chevron-right" />}
+    </Frame>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 56,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+});
+
+export default PanelRow;

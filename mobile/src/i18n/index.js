@@ -1,0 +1,47 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import account from './en/account.json';
+import admin from './en/admin.json';
+import auth from './en/auth.json';
+import boxInfo from './en/boxInfo.json';
+import calendar from './en/calendar.json';
+import coach from './en/coach.json';
+import common from './en/common.json';
+import community from './en/community.json';
+import memberships from './en/memberships.json';
+import notifications from './en/notifications.json';
+import progress from './en/progress.json';
+import results from './en/results.json';
+import schedule from './en/schedule.json';
+import share from './en/share.json';
+import timer from './en/timer.json';
+
+const translation = {
+  account,
+  admin,
+  auth,
+  boxInfo,
+  calendar,
+  coach,
+  common,
+  community,
+  memberships,
+  notifications,
+  progress,
+  results,
+  schedule,
+  share,
+  timer,
+};
+
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // React renders text as text, so escaping would show entities.
+  interpolation: { escapeValue: false },
+  saveMissing: true,
+  missingKeyHandler: (_languages, _namespace, key) => console.error(`No text for "${key}"`),
+});
+
+export default i18next;

@@ -1,0 +1,55 @@
+const fixed = {
+  hero: '#6200ee',
+  heroDeep: '#3700b3',
+  onHero: '#ffffff',
+  onHeroSoft: '#e4d6ff',
+  heroGlass: '#ffffff29',
+  scrim: '#00000080',
+  banner: '#3a3a3c',
+  phaseLeadIn: '#4b5563',
+  phaseWork: '#15803d',
+  phaseRest: '#c62828',
+  phaseDone: '#1d4ed8',
+  phaseShade: '#00000033',
+  gold: '#e0a100',
+  silver: '#98a2b3',
+  bronze: '#c0703a',
+};
+
+export const lightColors = {
+  ...fixed,
+  canvas: '#f8f8f8',
+  surface: '#ffffff',
+  line: '#e0e0e0',
+  ink: '#1a1a1a',
+  inkSoft: '#555555',
+  inkFaint: '#626262',
+  brand: '#6200ee',
+  highlight: '#005cc4',
+  onFill: '#ffffff',
+  positive: '#17702f',
+  waiting: '#9c4600',
+  danger: '#b92222',
+  field: '#ffffff',
+  fieldLine: '#cccccc',
+};
+
+export const darkColors = {
+  ...fixed,
+  canvas: '#0f0f0f',
+  surface: '#1c1c1e',
+  line: '#2c2c2e',
+  ink: '#f2f2f7',
+  inkSoft: '#aeaeb2',
+  inkFaint: '#98989d',
+  brand: '#bb86fc',
+  highlight: '#4db6ff',
+  onFill: '#000000',
+  positive: '#30d158',
+  waiting: '#fbbf24',
+  danger: '#ff6b61',
+  field: '#2c2c2e',
+  fieldLine: '#3a3a3c',
+};
+
+export const faceColors = ['#b45309', '#1d4ed8', '#be123c', '#4f46e5', '#047857', '#0e7490', '#a21caf'];

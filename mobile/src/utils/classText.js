@@ -1,0 +1,1 @@
+export const classTitle = ({ type, workoutTitle }) => (workoutTitle ? `${type} · ${workoutTitle}` : type);

@@ -1,0 +1,38 @@
+import { daysBetween, epochMs, MINUTE_MS, offsetMinutes } from '@kettlehour/rules/time';
+import moment from 'moment';
+import i18n from '../i18n';
+
+/** Read as UTC, so that no phone's zone moves a YYYY-MM-DD date. */
+export const formatDateAs = (date, pattern) => moment.utc(date).format(pattern);
+
+export const formatDay = (date) => formatDateAs(date, 'dddd D MMMM');
+export const formatShortDay = (date) => formatDateAs(date, 'ddd D MMM');
+export const formatDate = (date) => formatDateAs(date, 'D MMM YYYY');
+export const formatMonth = (month) => formatDateAs(month, 'MMMM YYYY');
+
+export const phoneDate = (instant) => moment(instant).format('YYYY-MM-DD');
+export const phoneTime = (instant) => moment(instant).format('HH:mm');
+
+const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
+
+/** "Yesterday", "Today" or "Tomorrow"; undefined for other days. */
+export const nearDay = (date, today) => {
+  const key = NEAR_DAYS[daysBetween(today, date)];
+  return key && i18n.t(key);
+};
+
+export const formatSince = (instant, now) => {
+  const minutes = Math.floor((now - epochMs(instant)) / MINUTE_MS);
+  const hours = Math.floor(minutes / 60);
+  if (minutes < 1) return i18n.t('common.since.now');
+  if (hours < 1) return i18n.t('common.since.minutes', { count: minutes });
+  if (hours < 24) return i18n.t('common.since.hours', { count: hours });
+  if (hours < 24 * 7) return i18n.t('common.since.days', { count: Math.floor(hours / 24) });
+  return formatDate(phoneDate(instant));
+};
+
+export const zoneCity = (timeZone) => timeZone.split('/').pop().replace(/_/g, ' ');
+
+/** The zone's city when its clocks differ from the phone's at that instant; otherwise undefined. */
+export const foreignZone = (instant, timeZone) =>
+  offsetMinutes(instant, timeZone) === moment(instant).utcOffset() ? undefined : zoneCity(timeZone);
