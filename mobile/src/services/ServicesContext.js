@@ -4,6 +4,7 @@ import { createContext, useContext } from 'react';
  * Everything outside the app's own code. An entry point builds it and hands it to App.
  *
  * @typedef {object} Services
+ * @property {string} serverUrl
  * @property {object} api The server's calls, by resource: see api/index.js.
  * @property {object} realtime The socket: see realtime.js.
  * @property {object} storage An AsyncStorage.

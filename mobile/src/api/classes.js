@@ -1,0 +1,7 @@
+export default (http) => ({
+  schedule: (boxId, from, to) => http.list(`/boxes/${boxId}/schedule`, { from, to }),
+  get: (id) => http.get(`/classes/${id}`),
+  change: (id, changes) => http.patch(`/classes/${id}`, changes),
+  workouts: (boxId) => http.list(`/boxes/${boxId}/workouts`),
+  setDayWorkout: (boxId, body) => http.put(`/boxes/${boxId}/day-workout`, body),
+});

@@ -1,0 +1,47 @@
+import account from './account';
+import admin from './admin';
+import auth from './auth';
+import bookings from './bookings';
+import boxes from './boxes';
+import calendar from './calendar';
+import classes from './classes';
+import coaching from './coaching';
+import community from './community';
+import memberships from './memberships';
+import notifications from './notifications';
+import progress from './progress';
+import results from './results';
+import timerSessions from './timerSessions';
+
+const RESOURCES = {
+  account,
+  admin,
+  auth,
+  bookings,
+  boxes,
+  calendar,
+  classes,
+  coaching,
+  community,
+  memberships,
+  notifications,
+  progress,
+  results,
+  timerSessions,
+};
+
+/** The server's calls by resource. `request({method, path, body, params})` gives the body or throws a Refusal. */
+export const createApi = (request) => {
+  const write = (method) => (path, body, params) => request({ method, path, body, params });
+  const get = (path, params) => request({ method: 'GET', path, params });
+  const http = {
+    get,
+    list: async (path, params) => (await get(path, params)).items,
+    post: write('POST'),
+    put: write('PUT'),
+    patch: write('PATCH'),
+    delete: write('DELETE'),
+  };
+  const resources = Object.entries(RESOURCES).map(([name, calls]) => [name, calls(http)]);
+  return { ...Object.fromEntries(resources), health: () => get('/health'), send: request };
+};

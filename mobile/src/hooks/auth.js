@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { confirm } from '../../components';
+import { forgetCache } from '../services/queryCache';
+import { useServices } from '../services/ServicesContext';
+import { enterAccount, leaveAccount, useAccount } from '../stores/account';
+import { eraseStoresOf } from '../stores/keptStore';
+import { useOutbox } from '../stores/outbox';
+
+export const useSignIn = () => {
+  const { auth } = useServices().api;
+  const entering = (call) => async (input) => enterAccount(await call(input));
+  return {
+    signIn: entering(auth.signIn),
+    signUp: entering(auth.signUp),
+    redeemCode: entering(auth.redeemCode),
+    requestCode: auth.requestCode,
+  };
+};
+
+export const useSignOut = () => {
+  const { t } = useTranslation();
+  const { api, storage } = useServices();
+
+  const signOut = async () => {
+    const count = useOutbox.getState().entries.filter(({ state }) => state !== 'sent').length;
+    const warning = {
+      title: t('common.sync.signOutTitle'),
+      message: t('common.sync.signOutMessage', { count }),
+      yes: t('common.sync.signOut'),
+    };
+    if (count > 0 && !(await confirm(warning))) return;
+    const { userId, refreshToken } = useAccount.getState();
+    leaveAccount();
+    // Offline, the tokens are forgotten here and expire there.
+    await Promise.allSettled([api.auth.signOut(refreshToken), forgetCache(storage, userId)]);
+  };
+
+  /** For a deleted account: nothing of it stays on the phone. */
+  const eraseAccount = async (userId) => {
+    leaveAccount();
+    await Promise.all([forgetCache(storage, userId), eraseStoresOf(userId)]);
+  };
+
+  return { signOut, eraseAccount };
+};

@@ -1,0 +1,89 @@
+import { isContested } from '@kettlehour/rules/classOffers';
+import { isMembershipRefusal } from '@kettlehour/rules/memberships';
+import { timeIn } from '@kettlehour/rules/time';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { confirm, toast } from '../../components';
+import { MY_BOOKING_SUBJECTS, patchClass } from '../services/liveUpdates';
+import { openScreen } from '../stores/place';
+import { tellFailure, useOnline, useWrite } from './server';
+
+/** What a member does with one class. `buttonFor(action)` gives that action's `busy` and `disabled`. */
+export const useBookingActions = (session, timeZone) => {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const online = useOnline();
+  const [pending, setPending] = useState(null);
+  const { send } = useWrite((api, call) => call(api.bookings), { refreshes: MY_BOOKING_SUBJECTS });
+  const time = timeIn(session.start, timeZone);
+
+  const showBooking = (sessionId, myBooking) =>
+    patchClass(queryClient, sessionId, (shown) => ({ ...shown, myBooking }));
+
+  const wayOut = ({ code }) => {
+    if (code === 'class_full') return { title: t('schedule.joinWaitlist'), onPress: book };
+    const seePlans = () => openScreen('Memberships', undefined, { boxId: session.boxId });
+    return isMembershipRefusal(code) && { title: t('schedule.seePlans'), onPress: seePlans };
+  };
+
+  const attempt = async (action, call, onDone) => {
+    setPending(action);
+    try {
+      const booking = await send(call);
+      showBooking(session.id, booking.status === 'cancelled' ? null : booking);
+      onDone(booking);
+    } catch (error) {
+      if (wayOut(error)) toast.failure(error.message, wayOut(error));
+      else tellFailure(error, () => attempt(action, call, onDone));
+    }
+    setPending(null);
+  };
+
+  const book = () =>
+    attempt(
+      'book',
+      (bookings) => bookings.book(session.id),
+      ({ waitPos }) =>
+        waitPos
+          ? toast.info(t('schedule.told.waitlisted', { time, place: waitPos }))
+          : toast.success(t('schedule.told.booked', { time })),
+    );
+
+  const switchFrom = (old) =>
+    attempt(
+      'switch',
+      (bookings) => bookings.switchTo(old.myBooking.id, session.id),
+      () => {
+        showBooking(old.id, null);
+        toast.success(t('schedule.told.switched', { from: timeIn(old.start, timeZone), to: time }));
+      },
+    );
+
+  const cancel = async () => {
+    const words = `schedule.giveUp.${session.myBooking.status}`;
+    const question = {
+      title: t(`${words}.title`),
+      message: t(`${words}.message`),
+      yes: t(`${words}.action`),
+      no: t('schedule.giveUp.keep'),
+    };
+    if (isContested(session) && !(await confirm(question))) return;
+    await attempt(
+      'cancel',
+      (bookings) => bookings.cancel(session.myBooking.id),
+      () => toast.success(t(`${words}.told`, { time })),
+    );
+  };
+
+  const checkIn = () =>
+    attempt(
+      'checkIn',
+      (bookings) => bookings.checkIn(session.myBooking.id),
+      () => toast.success(t('schedule.told.checkedIn')),
+    );
+
+  const buttonFor = (action) => ({ busy: pending === action, disabled: !online || pending !== null });
+
+  return { book, switchFrom, cancel, checkIn, buttonFor };
+};

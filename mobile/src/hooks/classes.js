@@ -1,0 +1,39 @@
+import { addDays, dateIn, mondayOf } from '@kettlehour/rules/time';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useServices } from '../services/ServicesContext';
+import { useRoom } from './live';
+import { useRead } from './server';
+
+const weekKey = (boxId, monday) => ['schedule', boxId, monday];
+const readWeek = (api, boxId, monday) => api.classes.schedule(boxId, monday, addDays(monday, 6));
+
+/** The `week` query round a box date, and that `day`'s classes. The weeks on both sides are fetched ahead. */
+export const useSchedule = (box, date) => {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const monday = mondayOf(date);
+  const week = useRead(weekKey(box.id, monday), () => readWeek(api, box.id, monday));
+
+  useEffect(() => {
+    if (!week.isSuccess) return;
+    for (const other of [addDays(monday, 7), addDays(monday, -7)]) {
+      queryClient.prefetchQuery({ queryKey: weekKey(box.id, other), queryFn: () => readWeek(api, box.id, other) });
+    }
+  }, [api, queryClient, box.id, monday, week.isSuccess]);
+
+  const day = useMemo(
+    () => week.data?.filter(({ start }) => dateIn(start, box.timeZone) === date) ?? [],
+    [week.data, box.timeZone, date],
+  );
+  return { week, day };
+};
+
+/** One class with its coach, workout and attendees, kept live. */
+export const useClass = (sessionId) => {
+  useRoom('class', sessionId);
+  return useRead(['class', sessionId], (api) => api.classes.get(sessionId));
+};
+
+/** The box's workouts, for staff. */
+export const useWorkouts = (boxId) => useRead(['workouts', boxId], (api) => api.classes.workouts(boxId));

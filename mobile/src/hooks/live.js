@@ -1,0 +1,27 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { keepConnected } from '../services/connection';
+import { followServer } from '../services/liveUpdates';
+import { refreshSubjects } from '../services/queryCache';
+import { useServices } from '../services/ServicesContext';
+import { syncOutbox } from '../services/sync';
+
+/** Stays in a `box` or `class` room while mounted. */
+export const useRoom = (kind, id) => {
+  const { realtime } = useServices();
+  useEffect(() => (id ? realtime.join(kind, id) : undefined), [realtime, kind, id]);
+};
+
+/** The socket, its events and the outbox, for as long as someone is signed in. */
+export const useServerLink = () => {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const stops = [
+      followServer(services.realtime, queryClient),
+      keepConnected(services, queryClient),
+      syncOutbox(services.api, ({ refreshes }) => refreshSubjects(queryClient, refreshes)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [services, queryClient]);
+};

@@ -1,0 +1,63 @@
+import { onlineManager, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { toast } from '../../components';
+import { isPassing } from '../api/failures';
+import i18n from '../i18n';
+import { refreshSubjects } from '../services/queryCache';
+import { useServices } from '../services/ServicesContext';
+
+export const useOnline = () => useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+
+/** A cached read. Its key starts with a subject, and names the box wherever the answer depends on it. */
+export const useRead = (queryKey, read, options) => {
+  const { api } = useServices();
+  return useQuery({ queryKey, queryFn: () => read(api), ...options });
+};
+
+const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
+
+/** A read of `{items, nextCursor}` pages, whose data is the items so far. */
+export const usePagedRead = (queryKey, read, options) => {
+  const { api } = useServices();
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => read(api, pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: joinPages,
+    ...options,
+  });
+};
+
+export const tellFailure = (error, retry) => {
+  // The sign-in screen is already taking over.
+  if (error.status === 401) return;
+  toast.failure(error.message, isPassing(error) ? { title: i18n.t('common.retry'), onPress: retry } : undefined);
+};
+
+/**
+ * A write that needs the server now, after which the `refreshes` subjects are read again.
+ * `send` throws a failure, for a form to show. `run` shows it in a toast, and resolves to whether it worked.
+ */
+export const useWrite = (write, { refreshes = [], onDone } = {}) => {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const {
+    mutateAsync: send,
+    isPending: busy,
+    variables: input,
+  } = useMutation({
+    mutationFn: (variables) => write(api, variables),
+    onSuccess: (answer, variables) => void onDone?.(answer, variables),
+    onSettled: () => void refreshSubjects(queryClient, refreshes),
+  });
+  const run = (variables) =>
+    send(variables).then(
+      () => true,
+      (error) => {
+        tellFailure(error, () => run(variables));
+        return false;
+      },
+    );
+  return { send, run, busy, input };
+};

@@ -1,0 +1,44 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+const POLL_MS = 10_000;
+const PROBE_MS = 3000;
+
+// Online means that our server answers, so NetInfo's own check against a third party is off.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Keeps the socket up and the reads fresh: live while it is connected, polled while it is not. Returns the stop. */
+export const keepConnected = ({ api, realtime }, queryClient) => {
+  let live = false;
+  const probe = () => api.health().catch(() => {});
+  const every = (ms, work) => {
+    const interval = setInterval(() => focusManager.isFocused() && work(), ms);
+    return () => clearInterval(interval);
+  };
+
+  const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  const stops = [
+    () => appState.remove(),
+    NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected === false) onlineManager.setOnline(false);
+      else if (!onlineManager.isOnline()) probe();
+    }),
+    onlineManager.subscribe((online) => online && realtime.connect()),
+    realtime.on('connect', () => {
+      live = true;
+      onlineManager.setOnline(true);
+      queryClient.invalidateQueries();
+    }),
+    realtime.on('disconnect', () => {
+      live = false;
+      probe();
+    }),
+    realtime.on('connect_error', probe),
+    every(PROBE_MS, () => onlineManager.isOnline() || probe()),
+    every(POLL_MS, () => live || queryClient.invalidateQueries({}, { cancelRefetch: false })),
+    realtime.disconnect,
+  ];
+  realtime.connect();
+  return () => stops.forEach((stop) => stop());
+};

@@ -1,0 +1,55 @@
+import { io } from 'socket.io-client';
+import { useAccount } from '../stores/account';
+
+const AFTER_REFUSAL_MS = 1000;
+const LONGEST_WAIT_MS = 30_000;
+
+export const createRealtime = (serverUrl, renewTokens) => {
+  const socket = io(serverUrl, {
+    autoConnect: false,
+    transports: ['websocket'],
+    reconnectionDelayMax: LONGEST_WAIT_MS,
+    auth: (send) => send({ token: useAccount.getState().token }),
+  });
+  const rooms = new Set();
+  let wanted = false;
+  let refusals = 0;
+
+  // Socket.IO backs off by itself, except after the server has turned it away.
+  const comeBack = async () => {
+    if (socket.active || !wanted) return;
+    await renewTokens().catch(() => {});
+    setTimeout(() => wanted && socket.connect(), Math.min(AFTER_REFUSAL_MS * (2 ** refusals++ - 1), LONGEST_WAIT_MS));
+  };
+  socket.on('connect_error', comeBack);
+  socket.on('disconnect', comeBack);
+  socket.on('connect', () => {
+    refusals = 0;
+    for (const { kind, id } of rooms) socket.emit(`${kind}:join`, id);
+  });
+
+  return {
+    /** Also cuts a backoff short. */
+    connect: () => {
+      wanted = true;
+      if (!socket.connected) socket.disconnect().connect();
+    },
+    disconnect: () => {
+      wanted = false;
+      socket.disconnect();
+    },
+    on: (event, handler) => {
+      socket.on(event, handler);
+      return () => void socket.off(event, handler);
+    },
+    join: (kind, id) => {
+      const room = { kind, id };
+      rooms.add(room);
+      if (socket.connected) socket.emit(`${kind}:join`, id);
+      return () => {
+        rooms.delete(room);
+        if (socket.connected && ![...rooms].some((other) => other.id === id)) socket.emit(`${kind}:leave`, id);
+      };
+    },
+  };
+};
