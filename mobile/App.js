@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard, MessageLayer } from './components';
+import SignedIn from './navigation/SignedIn';
+import SignedOut from './navigation/SignedOut';
+import './src/i18n';
+import { ServicesContext } from './src/services/ServicesContext';
+import { reopenAccount, useAccount } from './src/stores/account';
+import { useAppearance } from './src/stores/appearance';
+import { ThemeContext, themes } from './src/theme';
+
+const App = ({ services }) => {
+  const [opened, setOpened] = useState(false);
+  const userId = useAccount((account) => account.userId);
+  const systemTheme = useColorScheme();
+  const theme = themes[useAppearance().theme] ?? themes[systemTheme] ?? themes.light;
+
+  useEffect(() => {
+    reopenAccount(services.storage).then(() => setOpened(true));
+  }, [services.storage]);
+
+  return (
+    <ServicesContext value={services}>
+      <ThemeContext value={theme}>
+        <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.canvas }}>
+          <SafeAreaProvider>
+            <StatusBar barStyle={theme.dark || !userId ? 'light-content' : 'dark-content'} />
+            <CrashGuard>{opened && (userId ? <SignedIn key={userId} userId={userId} /> : <SignedOut />)}</CrashGuard>
+            <MessageLayer />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ThemeContext>
+    </ServicesContext>
+  );
+};
+
+export default App;

@@ -1,0 +1,44 @@
+import { useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useMe } from '../src/hooks/me';
+import { useDestination } from '../src/stores/place';
+import { fullScreens, screens } from './routes';
+import Stack from './Stack';
+import Tabs from './Tabs';
+import { tabsFor } from './tabSets';
+import ThemedContainer from './ThemedContainer';
+
+const WITH_BOX = { screens: { Tabs, ...fullScreens }, first: 'Tabs' };
+const WITHOUT_BOX = { screens: { ...screens, ...fullScreens }, first: 'AddBox' };
+
+const goTo = (navigation, me, { name, params }) => {
+  if (name in fullScreens) return navigation.navigate(name, params, { pop: true });
+  if (!me.box) return navigation.navigate(WITHOUT_BOX.first, undefined, { pop: true });
+  const tabs = tabsFor(me);
+  const ownTab = tabs.find(({ root }) => root === name);
+  const tab = ownTab ?? tabs[navigation.getRootState().routes[0].state?.index ?? 0];
+  const inTab = ownTab ? { screen: name, params, pop: true } : { screen: name, params, initial: false };
+  return navigation.navigate('Tabs', { screen: tab.name, params: inTab }, { pop: true });
+};
+
+/** The screens of one box in one mode. It is mounted anew when either changes. */
+const BoxNavigator = () => {
+  const me = useMe();
+  const navigation = useNavigationContainerRef();
+  const [ready, setReady] = useState(false);
+  const { route } = useDestination();
+
+  useEffect(() => {
+    if (!ready || !route) return;
+    useDestination.setState({ route: null });
+    goTo(navigation, me, route);
+  }, [ready, route, navigation, me]);
+
+  return (
+    <ThemedContainer ref={navigation} onReady={() => setReady(true)}>
+      <Stack {...(me.box ? WITH_BOX : WITHOUT_BOX)} />
+    </ThemedContainer>
+  );
+};
+
+export default BoxNavigator;

@@ -1,0 +1,53 @@
+import { isStaff } from '@kettlehour/rules/roles';
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useMemo, useState } from 'react';
+import { clearMessages } from '../components';
+import OpeningScreen from '../screens/auth/OpeningScreen';
+import NotificationRelay from '../screens/common/notifications/NotificationRelay';
+import TimerKeeper from '../screens/member/timer/TimerKeeper';
+import { useRoom, useServerLink } from '../src/hooks/live';
+import { MeContext, useMeQuery } from '../src/hooks/me';
+import { cacheOnDevice, createQueryClient } from '../src/services/queryCache';
+import { useServices } from '../src/services/ServicesContext';
+import { usePlace } from '../src/stores/place';
+import BoxNavigator from './BoxNavigator';
+
+const Person = () => {
+  const meQuery = useMeQuery();
+  const place = usePlace();
+  const me = useMemo(() => {
+    if (!meQuery.data) return null;
+    const { user, boxes } = meQuery.data;
+    const box = boxes.find(({ id }) => id === place.boxId) ?? boxes[0];
+    return { user, boxes, box, mode: box && isStaff(box.role) ? place.mode : 'member' };
+  }, [meQuery.data, place]);
+
+  useServerLink();
+  useRoom('box', me?.box?.id);
+  useEffect(() => clearMessages, []);
+
+  if (!me) return <OpeningScreen query={meQuery} />;
+  return (
+    <MeContext value={me}>
+      <BoxNavigator key={`${me.box?.id}/${me.mode}`} />
+      <NotificationRelay />
+      <TimerKeeper />
+    </MeContext>
+  );
+};
+
+const Restored = () => (useIsRestoring() ? null : <Person />);
+
+/** Each person has a cache of their own, so a late reply for one cannot reach the next. */
+const SignedIn = ({ userId }) => {
+  const { storage } = useServices();
+  const [cache] = useState(() => ({ client: createQueryClient(), persistOptions: cacheOnDevice(storage, userId) }));
+  return (
+    <PersistQueryClientProvider {...cache}>
+      <Restored />
+    </PersistQueryClientProvider>
+  );
+};
+
+export default SignedIn;

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Tap, Text } from '../components';
+import RunningBar from '../screens/member/timer/RunningBar';
+import { themedStyles } from '../src/theme';
+
+const TabBar = ({ tabs, state, navigation, insets }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View>
+      <RunningBar />
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routes.map((route, index) => {
+          const { root, icon } = tabs[index];
+          const selected = index === state.index;
+          const tone = selected ? 'highlight' : 'inkFaint';
+          const handlePress = () => {
+            // The tab's stack hears this, and goes back to its first screen.
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (!selected) navigation.navigate(route.name);
+          };
+          return (
+            <Tap key={route.key} role="tab" aria-selected={selected} onPress={handlePress} style={styles.tab}>
+              <Icon name={icon} size={25} tone={tone} />
+              <Text variant="label" size={11} tone={tone} lines={1} allowFontScaling={false}>
+                {t(`common.tabs.${root}`)}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
+  tab: { flex: 1, minHeight: 62, alignItems: 'center', justifyContent: 'center', gap: 3 },
+}));
+
+export default TabBar;

@@ -1,0 +1,27 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTheme } from '../src/theme';
+
+const NO_TITLE = { enabled: false };
+
+const ThemedContainer = (props) => {
+  const { dark, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        primary: colors.highlight,
+        background: colors.canvas,
+        card: colors.surface,
+        text: colors.ink,
+        border: colors.line,
+        notification: colors.danger,
+      },
+    }),
+    [dark, colors],
+  );
+  return <NavigationContainer theme={theme} documentTitle={NO_TITLE} {...props} />;
+};
+
+export default ThemedContainer;

@@ -1,0 +1,3 @@
+export const screens = {};
+
+export const fullScreens = {};

@@ -1,0 +1,34 @@
+import { requestCodeInput } from '@kettlehour/rules/inputs/accounts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton, Text, TextField } from '../../components';
+import { useSignIn } from '../../src/hooks/auth';
+import { useInputForm } from '../../src/hooks/forms';
+import AuthPage from './AuthPage';
+import RedeemCode from './RedeemCode';
+
+/** `purpose` is signIn or reset. */
+const CodeScreen = ({ route: { params } }) => {
+  const { t } = useTranslation();
+  const { requestCode } = useSignIn();
+  const [sentTo, setSentTo] = useState(null);
+  const form = useInputForm(requestCodeInput, { email: params.email }, async ({ email }) => {
+    await requestCode(email);
+    setSentTo(email);
+  });
+  return (
+    <AuthPage title={t(`auth.code.${params.purpose}.title`)}>
+      {sentTo ? (
+        <RedeemCode email={sentTo} purpose={params.purpose} onChangeAddress={() => setSentTo(null)} />
+      ) : (
+        <>
+          <Text tone="inkSoft">{t('auth.code.intro')}</Text>
+          <TextField form={form} name="email" label={t('auth.email')} icon="email-outline" keyboard="email" last />
+          <SubmitButton form={form} title={t('auth.code.send')} />
+        </>
+      )}
+    </AuthPage>
+  );
+};
+
+export default CodeScreen;

@@ -1,0 +1,40 @@
+import { signUpInput } from '@kettlehour/rules/inputs/accounts';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton, TextField } from '../../components';
+import { useSignIn } from '../../src/hooks/auth';
+import { useInputForm } from '../../src/hooks/forms';
+import NewPassword from '../common/NewPassword';
+import AuthPage from './AuthPage';
+
+const SignUpScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const form = useInputForm(signUpInput, { name: '', email: route.params.email, password: '' }, useSignIn().signUp);
+  return (
+    <AuthPage
+      title={t('auth.signUp.title')}
+      other={{ question: t('auth.signUp.other'), title: t('auth.signIn.title'), onPress: () => navigation.goBack() }}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t('auth.name')}
+        icon="account-outline"
+        keyboard="name"
+        autoComplete="name"
+        next="email"
+      />
+      <TextField
+        form={form}
+        name="email"
+        label={t('auth.email')}
+        icon="email-outline"
+        keyboard="email"
+        next="password"
+      />
+      <NewPassword form={form} label={t('auth.password')} />
+      <SubmitButton form={form} title={t('auth.signUp.action')} />
+    </AuthPage>
+  );
+};
+
+export default SignUpScreen;

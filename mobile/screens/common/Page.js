@@ -1,0 +1,64 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppBar, IconButton, Scroller, Text } from '../../components';
+import { useMe } from '../../src/hooks/me';
+import { themedStyles } from '../../src/theme';
+import HomeBar from './frame/HomeBar';
+import OfflineBanner from './frame/OfflineBanner';
+import RefusedBanner from './frame/RefusedBanner';
+
+const Banners = ({ offlineNote }) =>
+  useIsFocused() && (
+    <>
+      <OfflineBanner note={offlineNote} />
+      <RefusedBanner />
+    </>
+  );
+
+/**
+ * The frame of every signed-in screen. With a `title` its bar leads back and holds `actions`; with none it is
+ * the box's bar. The content scrolls unless it is `fixed`, for a screen that brings its own list.
+ */
+const Page = ({ title, actions, footer, fixed, onRefresh, offlineNote, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const hasTabBar = Boolean(useMe().box);
+  return (
+    <View style={[styles.page, { paddingLeft: left, paddingRight: right, paddingBottom: hasTabBar ? 0 : bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        {title === undefined ? (
+          <HomeBar />
+        ) : (
+          <AppBar>
+            <IconButton icon="chevron-left" size={30} label={t('common.back')} onPress={() => navigation.goBack()} />
+            <Text role="heading" variant="section" lines={1} grow>
+              {title}
+            </Text>
+            {actions}
+          </AppBar>
+        )}
+        <Banners offlineNote={offlineNote} />
+        {fixed ? <View style={styles.page}>{children}</View> : <Scroller onRefresh={onRefresh}>{children}</Scroller>}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  page: { flex: 1, backgroundColor: colors.canvas },
+  footer: {
+    gap: 8,
+    paddingHorizontal: space.page,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+}));
+
+export default Page;

@@ -1,0 +1,68 @@
+import { hasEnded } from '@kettlehour/rules/classTimes';
+import { timeIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Meter, Row, Tap, Text } from '../../../components';
+import { useNow } from '../../../src/hooks/clock';
+import { classTitle } from '../../../src/utils/classText';
+import { nameOf } from '../../../src/utils/personText';
+
+const Seats = ({ session }) => {
+  const { t } = useTranslation();
+  const { capacity, spotsLeft, waitlistCount, attendedCount } = session;
+  const isOver = hasEnded(session, useNow());
+  const left = t(spotsLeft > 0 ? 'schedule.spotsLeft' : 'schedule.full', { count: spotsLeft || waitlistCount });
+  return (
+    <Row gap={6}>
+      <Meter
+        share={(isOver ? attendedCount : capacity - spotsLeft) / capacity}
+        tone={isOver || spotsLeft > 0 ? 'highlight' : 'waiting'}
+        style={styles.meter}
+      />
+      <Text variant="meta" tone="inkFaint" style={styles.shrinks}>
+        {isOver ? t('schedule.attended', { count: attendedCount }) : left}
+      </Text>
+    </Row>
+  );
+};
+
+/** A class in a list. `side` sits at its right, `children` beneath, and `detail` replaces the coach's name. */
+const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), side, onPress, children }) => {
+  const { t } = useTranslation();
+  const time = timeIn(session.start, timeZone);
+  return (
+    <Card role="group" aria-label={`${time} ${session.type}`} tone={tone} style={styles.card}>
+      <Row gap={6}>
+        <Tap onPress={onPress} style={styles.summary}>
+          <Column style={styles.when}>
+            <Text variant="figure">{time}</Text>
+            <Text variant="meta" tone="inkFaint">
+              {t('common.minutes', { count: session.durationMin })}
+            </Text>
+          </Column>
+          <Column grow gap={1}>
+            <Text variant="cardTitle" lines={2}>
+              {classTitle(session)}
+            </Text>
+            <Text variant="detail" tone="inkSoft" lines={1}>
+              {detail}
+            </Text>
+            <Seats session={session} />
+          </Column>
+        </Tap>
+        {side}
+      </Row>
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12 },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  when: { minWidth: 62 },
+  meter: { flex: 1, minWidth: 14, maxWidth: 44 },
+  shrinks: { flexShrink: 1 },
+});
+
+export default ClassCard;

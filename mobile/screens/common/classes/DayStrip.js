@@ -1,0 +1,77 @@
+import { addDays, datesFrom, mondayOf } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton, Link, Row, SwipePages, Tap, Text } from '../../../components';
+import { useBoxToday } from '../../../src/hooks/me';
+import { themedStyles, useTheme } from '../../../src/theme';
+import { formatDateAs, formatDay, formatMonth } from '../../../src/utils/dateText';
+
+/** One week of the box's days. `dots` maps a date to the tones of its marks. */
+const DayStrip = ({ date, onChange, dots = {} }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const today = useBoxToday();
+  const handleTurn = (step) => onChange(addDays(date, 7 * step));
+  return (
+    <View style={styles.strip}>
+      <Row gap={0}>
+        <Text role="heading" variant="section" grow>
+          {formatMonth(date)}
+        </Text>
+        {date !== today && <Link title={t('common.today')} onPress={() => onChange(today)} style={styles.back} />}
+        <IconButton icon="chevron-left" label={t('schedule.previousWeek')} onPress={() => handleTurn(-1)} />
+        <IconButton icon="chevron-right" label={t('schedule.nextWeek')} onPress={() => handleTurn(1)} />
+      </Row>
+      <SwipePages onTurn={handleTurn}>
+        <Row role="radiogroup" aria-label={t('schedule.day')} gap={0}>
+          {datesFrom(mondayOf(date), 7).map((day) => {
+            const chosen = day === date;
+            const tone = (chosen && 'onFill') || (day === today && 'highlight');
+            return (
+              <Tap
+                key={day}
+                role="radio"
+                aria-checked={chosen}
+                label={formatDay(day)}
+                onPress={() => onChange(day)}
+                style={[styles.day, day === today && styles.today, chosen && styles.chosen]}
+              >
+                <Text variant="meta" tone={tone || 'inkFaint'} maxFontSizeMultiplier={1.3}>
+                  {formatDateAs(day, 'ddd')}
+                </Text>
+                <Text variant="section" tone={tone || 'ink'} maxFontSizeMultiplier={1.3}>
+                  {formatDateAs(day, 'D')}
+                </Text>
+                <Row gap={3} style={styles.dots}>
+                  {dots[day]?.slice(0, 3).map((dot, index) => (
+                    <View key={index} style={[styles.dot, { backgroundColor: colors[chosen ? 'onFill' : dot] }]} />
+                  ))}
+                </Row>
+              </Tap>
+            );
+          })}
+        </Row>
+      </SwipePages>
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, tints, radii }) => ({
+  strip: { marginTop: -10 },
+  back: { paddingHorizontal: 8 },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  today: { borderColor: tints.highlight.edge },
+  chosen: { backgroundColor: colors.highlight, borderColor: colors.highlight },
+  dots: { height: 7 },
+  dot: { width: 5, height: 5, borderRadius: 3 },
+}));
+
+export default DayStrip;

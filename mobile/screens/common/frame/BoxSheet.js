@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Icon, Panel, PanelRow, Sheet } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { usePlace } from '../../../src/stores/place';
+import { zoneCity } from '../../../src/utils/dateText';
+
+const BoxSheet = ({ onClose }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { boxes, box: current } = useMe();
+  const handleChoose = (boxId) => {
+    onClose();
+    usePlace.setState({ boxId });
+  };
+  const handleAdd = () => {
+    onClose();
+    navigation.navigate('AddBox');
+  };
+  return (
+    <Sheet title={t('auth.boxes.mine')} onClose={onClose}>
+      <Panel role="radiogroup" aria-label={t('auth.boxes.mine')}>
+        {boxes.map(({ id, name, role, timeZone }) => (
+          <PanelRow
+            key={id}
+            role="radio"
+            aria-checked={id === current.id}
+            icon="kettlebell"
+            tone={id === current.id ? 'brand' : 'inkSoft'}
+            title={name}
+            detail={`${t(`common.roles.${role}`)} · ${zoneCity(timeZone)}`}
+            chevron={false}
+            onPress={() => handleChoose(id)}
+          >
+            {id === current.id && <Icon name="check-circle" size={22} tone="highlight" />}
+          </PanelRow>
+        ))}
+      </Panel>
+      <ActionButton kind="soft" icon="plus" title={t('auth.boxes.add')} onPress={handleAdd} />
+    </Sheet>
+  );
+};
+
+export default BoxSheet;

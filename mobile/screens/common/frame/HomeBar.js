@@ -1,0 +1,60 @@
+import { isStaff } from '@kettlehour/rules/roles';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppBar, Avatar, Icon, StatusPill, Tap, Text } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { usePlace } from '../../../src/stores/place';
+import InboxBell from '../notifications/InboxBell';
+import BoxSheet from './BoxSheet';
+
+const HomeBar = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user, box, mode } = useMe();
+  const [switching, setSwitching] = useState(false);
+  const otherMode = mode === 'coach' ? 'member' : 'coach';
+  return (
+    <AppBar>
+      <Tap label={t('common.bar.profile')} onPress={() => navigation.navigate('Profile')} style={styles.target}>
+        <Avatar person={user} size={34} />
+      </Tap>
+      {box ? (
+        <Tap label={t('common.bar.box', { name: box.name })} onPress={() => setSwitching(true)} style={styles.box}>
+          <Text variant="section" lines={1} style={styles.name}>
+            {box.name}
+          </Text>
+          <Icon name="chevron-down" />
+        </Tap>
+      ) : (
+        <Text variant="section" grow>
+          {t('common.appName')}
+        </Text>
+      )}
+      {isStaff(box?.role) && (
+        <Tap
+          label={t(`common.bar.toMode.${otherMode}`)}
+          onPress={() => usePlace.setState({ mode: otherMode })}
+          style={styles.target}
+        >
+          <StatusPill
+            icon="swap-horizontal"
+            tone={mode === 'coach' ? 'brand' : 'inkSoft'}
+            title={t(`common.roles.${mode}`)}
+          />
+        </Tap>
+      )}
+      <InboxBell />
+      {switching && <BoxSheet onClose={() => setSwitching(false)} />}
+    </AppBar>
+  );
+};
+
+const styles = StyleSheet.create({
+  target: { minWidth: 44, minHeight: 44, alignItems: 'center', justifyContent: 'center' },
+  box: { flex: 1, minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  name: { flexShrink: 1 },
+});
+
+export default HomeBar;

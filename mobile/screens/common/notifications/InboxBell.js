@@ -1,0 +1,3 @@
+const InboxBell = () => null;
+
+export default InboxBell;

@@ -1,0 +1,3 @@
+const NotificationRelay = () => null;
+
+export default NotificationRelay;

@@ -1,0 +1,3 @@
+const StreakPill = () => null;
+
+export default StreakPill;

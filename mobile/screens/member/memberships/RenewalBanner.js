@@ -1,0 +1,3 @@
+const RenewalBanner = () => null;
+
+export default RenewalBanner;

@@ -1,0 +1,3 @@
+const ClassResultCard = () => null;
+
+export default ClassResultCard;

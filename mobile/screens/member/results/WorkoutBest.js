@@ -1,0 +1,3 @@
+const WorkoutBest = () => null;
+
+export default WorkoutBest;

@@ -1,0 +1,3 @@
+const ClassReviewCard = () => null;
+
+export default ClassReviewCard;

@@ -1,0 +1,3 @@
+const ReviewPrompt = () => null;
+
+export default ReviewPrompt;

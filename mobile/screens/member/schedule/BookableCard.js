@@ -1,0 +1,46 @@
+import { offersFor } from '@kettlehour/rules/classOffers';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Faces, Row, StatusPill } from '../../../components';
+import { useBookingActions } from '../../../src/hooks/bookings';
+import { useNow } from '../../../src/hooks/clock';
+import ClassCard from '../../common/classes/ClassCard';
+import { standingIn } from './standing';
+import SwitchButton from './SwitchButton';
+
+const BookableCard = ({ session, sameDay, box }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const actions = useBookingActions(session, box.timeZone);
+  const offers = offersFor(session, { sameDay, box, now });
+  const standing = standingIn(session, offers, now);
+  const card = {
+    session,
+    timeZone: box.timeZone,
+    onPress: () => navigation.navigate('ClassDetail', { sessionId: session.id }),
+  };
+  const book = { small: true, title: t('schedule.book'), onPress: actions.book, ...actions.buttonFor('book') };
+
+  if (standing) return <ClassCard {...card} tone={standing.tone} side={<StatusPill {...standing} />} />;
+  if (offers.switchFrom.length === 0) {
+    return <ClassCard {...card} side={<ActionButton kind={session.spotsLeft > 0 ? 'main' : 'soft'} {...book} />} />;
+  }
+  return (
+    <ClassCard {...card} side={<Faces people={session.faces} />}>
+      <Row>
+        <SwitchButton
+          small
+          grow
+          session={session}
+          sources={offers.switchFrom}
+          timeZone={box.timeZone}
+          actions={actions}
+        />
+        <ActionButton grow kind="soft" {...book} />
+      </Row>
+    </ClassCard>
+  );
+};
+
+export default BookableCard;

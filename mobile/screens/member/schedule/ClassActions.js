@@ -1,0 +1,60 @@
+import { checkInOpensAt } from '@kettlehour/rules/classTimes';
+import { timeIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Row, Text } from '../../../components';
+import { useBookingActions } from '../../../src/hooks/bookings';
+import SwitchButton from './SwitchButton';
+
+const ClassActions = ({ session, offers }) => {
+  const { t } = useTranslation();
+  const { timeZone, myBooking, spotsLeft, waitlistCount } = session;
+  const actions = useBookingActions(session, timeZone);
+  const canSwitch = offers.switchFrom.length > 0;
+  const note =
+    (offers.book && spotsLeft === 0 && t('schedule.class.joinsWaitlist', { place: waitlistCount + 1 })) ||
+    (myBooking?.status === 'booked' &&
+      !offers.checkIn &&
+      t('schedule.class.checkInOpens', { time: timeIn(checkInOpensAt(session), timeZone) }));
+  return (
+    <>
+      {note && (
+        <Text variant="meta" tone="inkFaint" center>
+          {note}
+        </Text>
+      )}
+      <Row gap={10}>
+        {canSwitch && (
+          <SwitchButton grow session={session} sources={offers.switchFrom} timeZone={timeZone} actions={actions} />
+        )}
+        {offers.book && (
+          <ActionButton
+            grow
+            kind={canSwitch ? 'soft' : 'main'}
+            title={t('schedule.book')}
+            onPress={actions.book}
+            {...actions.buttonFor('book')}
+          />
+        )}
+        {offers.cancel && (
+          <ActionButton
+            grow
+            kind="danger"
+            title={t(`schedule.giveUp.${myBooking.status}.action`)}
+            onPress={actions.cancel}
+            {...actions.buttonFor('cancel')}
+          />
+        )}
+        {offers.checkIn && (
+          <ActionButton
+            grow
+            title={t('schedule.checkIn')}
+            onPress={actions.checkIn}
+            {...actions.buttonFor('checkIn')}
+          />
+        )}
+      </Row>
+    </>
+  );
+};
+
+export default ClassActions;

@@ -1,0 +1,52 @@
+import { offersFor } from '@kettlehour/rules/classOffers';
+import { dateIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '../../../components';
+import { useClass, useSchedule } from '../../../src/hooks/classes';
+import { useNow } from '../../../src/hooks/clock';
+import { useMe } from '../../../src/hooks/me';
+import Page from '../../common/Page';
+import ClassResultCard from '../results/ClassResultCard';
+import ClassReviewCard from '../reviews/ClassReviewCard';
+import Attendees from './Attendees';
+import ClassActions from './ClassActions';
+import ClassHero from './ClassHero';
+import ClassWorkout from './ClassWorkout';
+import CoachCard from './CoachCard';
+import { standingIn } from './standing';
+
+const ClassDetailScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const me = useMe();
+  const now = useNow();
+  const query = useClass(route.params.sessionId);
+  const session = query.error?.status === 404 ? undefined : query.data;
+  const box = me.boxes.find(({ id }) => id === session?.boxId) ?? me.box;
+  const { day } = useSchedule(box, dateIn(session?.start ?? now, box.timeZone));
+  const offers = session && offersFor(session, { sameDay: day, box, now });
+  const hasActions = offers && (offers.book || offers.cancel || offers.checkIn);
+
+  return (
+    <Page
+      title={t('schedule.class.title')}
+      onRefresh={query.refetch}
+      offlineNote={t('schedule.class.offline')}
+      footer={hasActions && <ClassActions session={session} offers={offers} />}
+    >
+      <Loaded query={query}>
+        {() => (
+          <>
+            <ClassHero session={session} standing={standingIn(session, offers, now)} isOver={offers.isOver} />
+            <ClassWorkout session={session} />
+            <ClassResultCard session={session} />
+            <ClassReviewCard session={session} />
+            <CoachCard coach={session.coach} />
+            <Attendees attendees={session.attendees} isOver={offers.isOver} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+};
+
+export default ClassDetailScreen;

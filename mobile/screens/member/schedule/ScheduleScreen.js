@@ -1,0 +1,94 @@
+import { addDays, dateIn, mondayOf } from '@kettlehour/rules/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Empty, Loaded } from '../../../components';
+import { useSchedule } from '../../../src/hooks/classes';
+import { useNow } from '../../../src/hooks/clock';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { openScreen } from '../../../src/stores/place';
+import { formatShortDay, phoneDate, phoneTime } from '../../../src/utils/dateText';
+import { bookingLook } from '../../common/classes/bookingLook';
+import DayStrip from '../../common/classes/DayStrip';
+import ZoneNote from '../../common/classes/ZoneNote';
+import Page from '../../common/Page';
+import RenewalBanner from '../memberships/RenewalBanner';
+import ReviewPrompt from '../reviews/ReviewPrompt';
+import BookableCard from './BookableCard';
+import ScheduleFilters, { passesFilters } from './ScheduleFilters';
+
+const dotsOf = (sessions, timeZone, now) => {
+  const dots = {};
+  for (const session of sessions) {
+    const look = bookingLook(session, now);
+    if (look) (dots[dateIn(session.start, timeZone)] ??= []).push(look.tone);
+  }
+  return dots;
+};
+
+const savedWhen = (savedAt, now) =>
+  phoneDate(savedAt) === phoneDate(now) ? phoneTime(savedAt) : formatShortDay(phoneDate(savedAt));
+
+const ScheduleScreen = ({ route: { params } }) => {
+  const { t } = useTranslation();
+  const { box } = useMe();
+  const now = useNow();
+  const today = useBoxToday();
+  // A day picked here holds until another screen sends new params.
+  const [picked, setPicked] = useState(null);
+  const date = (picked && picked.params === params ? picked.date : params?.date) ?? today;
+  const setDate = (day) => setPicked({ params, date: day === today ? undefined : day });
+  const [filters, setFilters] = useState({});
+  const { week, day } = useSchedule(box, date);
+  const sessions = week.data ?? [];
+  const shown = day.filter((session) => passesFilters(session, filters));
+
+  const wayOn = () => {
+    const next = sessions.map(({ start }) => dateIn(start, box.timeZone)).find((other) => other > date);
+    if (next) return { title: t('schedule.empty.next', { day: formatShortDay(next) }), onPress: () => setDate(next) };
+    if (box.role === 'admin') {
+      return { title: t('schedule.empty.add'), onPress: () => openScreen('AdminHome', undefined, { mode: 'coach' }) };
+    }
+    return { title: t('schedule.empty.nextWeek'), onPress: () => setDate(addDays(mondayOf(date), 7)) };
+  };
+
+  const renderDay = () => {
+    if (day.length === 0) {
+      return (
+        <Empty
+          icon="calendar-blank-outline"
+          title={t('schedule.empty.title')}
+          hint={t('schedule.empty.hint')}
+          action={wayOn()}
+        />
+      );
+    }
+    if (shown.length === 0) {
+      const action = { title: t('schedule.noMatch.clear'), onPress: () => setFilters({}) };
+      return (
+        <Empty
+          icon="filter-outline"
+          title={t('schedule.noMatch.title')}
+          hint={t('schedule.noMatch.hint', { count: day.length })}
+          action={action}
+        />
+      );
+    }
+    return shown.map((session) => <BookableCard key={session.id} session={session} sameDay={day} box={box} />);
+  };
+
+  return (
+    <Page
+      onRefresh={week.refetch}
+      offlineNote={week.data && t('schedule.offline', { when: savedWhen(week.dataUpdatedAt, now) })}
+    >
+      <RenewalBanner />
+      <ReviewPrompt />
+      <DayStrip date={date} onChange={setDate} dots={dotsOf(sessions, box.timeZone, now)} />
+      <ScheduleFilters sessions={sessions} filters={filters} onChange={setFilters} />
+      <ZoneNote date={date} timeZone={box.timeZone} />
+      <Loaded query={week}>{renderDay}</Loaded>
+    </Page>
+  );
+};
+
+export default ScheduleScreen;

@@ -1,0 +1,3 @@
+const RunningBar = () => null;
+
+export default RunningBar;

@@ -1,0 +1,3 @@
+const TimerKeeper = () => null;
+
+export default TimerKeeper;
