@@ -69,7 +69,10 @@ export default [
     files: ['*.js', '{backend,bench,dev,test}/**/*.js', '**/__tests__/**/*.js', 'mobile/*.*.js'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['{dev/browser,test/e2e,bench}/**/*.js'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['{dev/browser,test/e2e,bench}/**/*.js', 'test/support/browser.js'],
+    languageOptions: { globals: globals.browser },
+  },
   { files: ['mobile/__tests__/**/*.js', 'mobile/jest.setup.js'], languageOptions: { globals: globals.jest } },
   {
     files: ['mobile/**/*.js', 'dev/browser/**/*.js'],
