@@ -1,0 +1,1 @@
+export { buildPreview as default } from '../../support/browser.js';
