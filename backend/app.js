@@ -3,7 +3,7 @@ import express from 'express';
 import helmet from 'helmet';
 import pinoHttp from 'pino-http';
 import { admit } from './middleware/admit.js';
-import { jsonBody } from './middleware/body.js';
+import { readBody } from './middleware/body.js';
 import { dispatch } from './middleware/dispatch.js';
 import { answerErrors } from './middleware/errors.js';
 
@@ -32,7 +32,7 @@ export const createApp = (context, routes) => {
   for (const [signature, route] of Object.entries(routes)) {
     const [method, path] = signature.split(' ');
     if (!route.access) throw new Error(`${signature} does not say who may call it`);
-    const steps = [admit(context, route.access), route.upload ?? jsonBody, dispatch(context, route)];
+    const steps = [admit(context, route.access), readBody(route.upload), dispatch(context, route)];
     app[method.toLowerCase()](`/api${path}`, ...steps);
   }
   app.use('/api', (_request, _response, next) => next(notFound('address')));

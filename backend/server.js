@@ -7,6 +7,8 @@ import { createSmtpMailer } from './mail/smtp.js';
 import { createService } from './service.js';
 import { readSettings } from './settings.js';
 
+const STOP_DEADLINE_MS = 25_000;
+
 const start = async () => {
   const settings = readSettings(process.env);
   const log = createLog(settings.logLevel);
@@ -25,6 +27,8 @@ const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT
 log.info({ port }, 'Kettlehour is listening');
 
 await stopSignal;
+// An unreachable database must not keep the process from ending.
+setTimeout(() => process.exit(1), STOP_DEADLINE_MS).unref();
 await service.stop();
 await pool.end();
 log.info('Kettlehour has stopped');

@@ -22,7 +22,7 @@ export const createService = async ({ pool, mailer, clock, log, settings, extraR
     loadFolder(folder('reactions')),
   ]);
   const db = statementsOn(pool);
-  const realtime = createRealtime({ pool, db, clock, log });
+  const realtime = await createRealtime({ pool, db, clock, log });
   const write = createWriter({ pool, clock, realtime, reactions });
   const context = { db, write, limits: createLimits(pool), mailer, clock, log, settings };
   const app = createApp(context, { ...routes, ...extraRoutes });

@@ -12,6 +12,8 @@ export const startWorker = ({ pool, log, jobs, runJob }) => {
     logger: workerLogger(log),
     concurrency: 3,
     noHandleSignals: true,
+    // Only batched outcomes are saved again after a lost connection. Unbatched, that loss ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(names.map((name) => [name, async (payload) => void (await runJob(name, payload))])),
     parsedCronItems: parseCronItems(timetable),
   });

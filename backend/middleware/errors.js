@@ -1,5 +1,4 @@
 import { badInput, Refusal, ruleRefusal } from '@kettlehour/rules/refusal';
-import { MulterError } from 'multer';
 import pg from 'pg';
 import { refusalReply, sendReply } from './replies.js';
 
@@ -7,13 +6,11 @@ const DATA_EXCEPTION_CLASS = '22';
 // A foreign key, unique or exclusion constraint: another request got there first.
 const LOST_RACE_CODES = ['23503', '23505', '23P01'];
 
-const tooLarge = () => new Refusal(413, 'too_large', 'That is too large to send');
-const unreadable = () => badInput({ body: 'That request could not be read' });
+export const serverError = () => new Refusal(500, 'server_error', 'Something went wrong on our side. Try again');
 
 const requestRefusal = (error) => {
   if (error instanceof Refusal) return error;
-  if (error.status === 413 || error.code === 'LIMIT_FILE_SIZE') return tooLarge();
-  if (error instanceof MulterError || (error.status >= 400 && error.status < 500)) return unreadable();
+  if (error instanceof URIError) return badInput({ path: 'That address could not be read' });
 };
 
 const failureRefusal = (error) => {
@@ -21,7 +18,7 @@ const failureRefusal = (error) => {
     if (error.code.startsWith(DATA_EXCEPTION_CLASS)) return badInput({ body: 'One of the values cannot be stored' });
     if (LOST_RACE_CODES.includes(error.code)) return ruleRefusal('conflict', 'This has just changed. Try again');
   }
-  return new Refusal(500, 'server_error', 'Something went wrong on our side. Try again');
+  return serverError();
 };
 
 export const answerErrors = (log) => (error, request, response, _next) => {

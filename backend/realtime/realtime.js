@@ -1,47 +1,20 @@
+import { EventEmitter, once } from 'node:events';
 import { EVENTS } from '@kettlehour/rules/events';
-import { Refusal } from '@kettlehour/rules/refusal';
 import { MINUTE_MS } from '@kettlehour/rules/time';
-import pLimit from 'p-limit';
 import { Server } from 'socket.io';
 import { createSharedAdapter } from './adapter.js';
 import { thinAvailability } from './availability.js';
-import { identify, joinRoom, leaveRoom, recheckSockets, roomsOf } from './rooms.js';
+import { serveConnections } from './connections.js';
+import { recheckSockets, roomsOf } from './rooms.js';
 
-export const createRealtime = (context) => {
+const LIVE_SUBJECTS = ['schedule', 'class', 'roster', 'leaderboard', 'feed', 'inbox'];
+
+export const createRealtime = async (context) => {
   const { pool, log } = context;
-  const io = new Server({ serveClient: false, maxHttpBufferSize: 16_384, adapter: createSharedAdapter(pool, log) });
-
-  const describe = (error) => {
-    if (error instanceof Refusal) return { code: error.code, message: error.message };
-    log.error({ err: error }, 'A socket request failed');
-    return { code: 'server_error', message: 'Something went wrong on our side. Try again' };
-  };
-
-  io.use((socket, next) =>
-    identify(context, socket).then(next, (error) => {
-      const data = describe(error);
-      next(Object.assign(new Error(data.message), { data }));
-    }),
-  );
-
-  io.on('connection', (socket) => {
-    socket.join(roomsOf({ user: socket.data.userId }));
-    // In order, so that a leave never overtakes the join before it.
-    const inTurn = pLimit(1);
-    const answer = (event, act) =>
-      socket.on(event, async (...args) => {
-        const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
-        const outcome = await inTurn(act, args[0]).then(
-          () => ({ ok: true }),
-          (error) => ({ error: describe(error) }),
-        );
-        acknowledge?.(outcome);
-      });
-    for (const kind of ['box', 'class']) {
-      answer(`${kind}:join`, (id) => joinRoom(context, socket, kind, id));
-      answer(`${kind}:leave`, (id) => leaveRoom(socket, kind, id));
-    }
-  });
+  const link = new EventEmitter();
+  const adapter = createSharedAdapter(pool, log, () => link.emit('up'));
+  const io = new Server({ serveClient: false, maxHttpBufferSize: 100_000, adapter });
+  serveConnections(io, context);
 
   const recheckHere = (rooms) => {
     const sockets = [...io.sockets.sockets.values()];
@@ -51,6 +24,13 @@ export const createRealtime = (context) => {
   io.on('recheck', recheckHere);
   // Word from another process can be lost.
   const sweep = setInterval(recheckHere, MINUTE_MS);
+
+  await once(link, 'up');
+  // Sockets stay connected through a database outage, so they must be told that they may have missed events.
+  link.on('up', () => {
+    recheckHere();
+    for (const subject of LIVE_SUBJECTS) io.local.emit(EVENTS.changed, { subject });
+  });
 
   const emit = (audience, event, payload) => {
     const rooms = roomsOf(audience);
