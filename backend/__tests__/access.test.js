@@ -1,11 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { accessTable, arrangeCall, routes, sendCall } from '../../test/support/accessTable.js';
+import { accessTable, allowedCallers, arrangeCall, CALLERS, routes, sendCall } from '../../test/support/accessTable.js';
 import { startTestServer } from '../../test/support/server.js';
-
-// The outsider is the admin of another box.
-const CALLERS = ['stranger', 'outsider', 'member', 'coach', 'admin'];
-const LEVELS = ['anyone', 'signedIn', 'member', 'staff', 'admin'];
 
 const server = await startTestServer();
 after(server.stop);
@@ -14,8 +10,8 @@ test('the table has a row for every route, and no others', () => {
   assert.deepEqual(Object.keys(accessTable).sort(), Object.keys(routes).sort());
 });
 
-for (const [signature, { allow }] of Object.entries(accessTable)) {
-  const allowed = Array.isArray(allow) ? allow : CALLERS.slice(LEVELS.indexOf(allow));
+for (const signature of Object.keys(accessTable)) {
+  const allowed = allowedCallers(signature);
 
   test(`${signature} is open to ${allowed.join(', ')}`, async () => {
     const start = server.clock.now();

@@ -4,6 +4,15 @@ export const routes = await loadTable(new URL('../../backend/routes/', import.me
 
 export const accessTable = await loadTable(new URL('../../backend/__tests__/access/', import.meta.url));
 
+// The outsider is the admin of another box.
+export const CALLERS = ['stranger', 'outsider', 'member', 'coach', 'admin'];
+const LEVELS = ['anyone', 'signedIn', 'member', 'staff', 'admin'];
+
+export const allowedCallers = (signature) => {
+  const { allow } = accessTable[signature];
+  return Array.isArray(allow) ? allow : CALLERS.slice(LEVELS.indexOf(allow));
+};
+
 /** A new gym, and a row's valid request as one of the five callers would send it there. */
 export const arrangeCall = async (server, signature, callerName) => {
   const [gym, outsider] = await Promise.all([server.createGym(), server.signUp('Otto Berg')]);

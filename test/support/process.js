@@ -26,20 +26,21 @@ export const spawnServer = async (databaseUrl, variables) => {
   const child = spawn(process.execPath, [SERVER_ENTRY], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'close').then(([code]) => smtp.stop().then(() => code));
   const logged = [];
-  const port = await new Promise((resolve, reject) => {
-    createInterface(child.stdout).on('line', (line) => {
-      const entry = JSON.parse(line);
-      logged.push(entry);
-      if (entry.port) resolve(entry.port);
+  const lines = createInterface(child.stdout).on('line', (line) => logged.push(line));
+  const untilLogged = (pattern) =>
+    logged.find((line) => pattern.test(line)) ??
+    new Promise((resolve, reject) => {
+      lines.on('line', (line) => pattern.test(line) && resolve(line));
+      exited.then((code) => reject(new Error(`The server exited with code ${code}`)));
     });
-    exited.then((code) => reject(new Error(`The server exited with code ${code}`)));
-  });
+  const { port } = JSON.parse(await untilLogged(/is listening/));
   const url = `http://127.0.0.1:${port}`;
 
   return {
     url,
     smtp,
     logged,
+    untilLogged,
     as: (person) => createClient(url, person?.token),
     connect: (person) => connectSocket(url, person.token),
     /** Gives the exit code. */
