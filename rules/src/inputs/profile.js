@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { searchKey } from '../typed.js';
+import { knownPassword, personName } from './accounts.js';
+import { id, line, oneOf, optional, paragraph } from './fields.js';
+
+export const MAX_BIO = 300;
+export const MAX_PHOTO_MB = 12;
+
+export const profileInput = z.object({
+  name: personName().optional(),
+  weightUnit: oneOf(['kg', 'lb'], 'kg or lb').optional(),
+});
+
+export const coachProfileInput = z.object({
+  specialty: optional(line('a specialty', 60)).transform((text) => text ?? ''),
+  bio: paragraph(MAX_BIO).default(''),
+});
+
+export const confirmsBoxName = (typed, box) => searchKey(typed) === searchKey(box.name);
+
+const boxName = () => line('the name of the box', 200);
+const successor = () => id('who takes over');
+
+export const closeBoxInput = z.object({ name: boxName() });
+
+/** The last admin names who takes over. */
+export const leaveBoxInput = z.object({ successorId: optional(successor()) });
+
+/** `boxes` says what becomes of each box with no other admin: a successor, or its typed name to close it. */
+export const deleteAccountInput = z.object({
+  password: knownPassword(),
+  boxes: z
+    .array(
+      z.object({ boxId: id('a box'), successorId: optional(successor()), name: optional(boxName()) }),
+      'Send a list',
+    )
+    .max(200, 'List at most 200 boxes')
+    .default([]),
+});
