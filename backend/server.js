@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { systemClock } from './clock.js';
 import { migrate } from './database/migrate.js';
 import { createPool } from './database/pool.js';
@@ -23,7 +22,8 @@ const { service, pool, log, port } = await start().catch((error) => {
   console.error(`Kettlehour cannot start: ${error.message || error.code}`);
   process.exit(1);
 });
-const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+// The listeners stay, because under npm one Ctrl-C arrives twice.
+const stopSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 log.info({ port }, 'Kettlehour is listening');
 
 await stopSignal;
