@@ -42,6 +42,8 @@ const Sheet = ({ title, dirty, tall, onClose, children }) => {
             topInset={top + 12}
             snapPoints={tall ? TALL : undefined}
             enableDynamicSizing={!tall}
+            detached
+            enableOverDrag={false}
             enableContentPanningGesture={false}
             enablePanDownToClose={!dirty}
             onClose={onClose}

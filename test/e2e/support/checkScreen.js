@@ -34,6 +34,10 @@ const seriousFaults = async (page) => {
 export const checkScreen = async (page, name) => {
   const folder = process.env.SCREENSHOTS;
   const viewport = page.viewportSize();
+  // A sheet is measured off screen before it slides in.
+  for (const close of await page.getByRole('dialog').getByRole('button', { name: 'Close', exact: true }).all()) {
+    await close.click({ trial: true });
+  }
   for (const { colorScheme, audited, ...size } of LOOKS.filter((look) => look.audited || folder)) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(size);
