@@ -1,1 +1,7 @@
-export default () => ({});
+export default (http) => ({
+  save: (body) => http.post('/results', body),
+  remove: (sessionId, userId) => http.delete(`/classes/${sessionId}/results/${userId}`),
+  myBest: (workoutId) => http.get(`/workouts/${workoutId}/my-best`),
+  leaderboard: (sessionId) => http.get(`/classes/${sessionId}/leaderboard`),
+  boards: (boxId, date) => http.list(`/boxes/${boxId}/boards`, { date }),
+});

@@ -1,0 +1,45 @@
+import { person } from '../people.js';
+import { inserted, sql } from '../sql.js';
+import { WORKOUT } from './workouts.js';
+
+const SCORE_FIELDS = sql`
+  'scoreSec', r.score_sec, 'rounds', r.rounds, 'reps', r.reps, 'capped', r.capped, 'rx', r.rx`;
+
+/** The score of result `r`. */
+export const SCORE = sql`json_build_object(${SCORE_FIELDS})`;
+
+/** A class with its workout, and how one athlete stands in it. */
+export const findSeat = (db, sessionId, userId) => db.one`
+  SELECT c.id, c.box_id, c.coach_id, c.starts_at AS start, c.duration_min, c.workout_id,
+    (SELECT ${WORKOUT} FROM workouts w WHERE w.id = c.workout_id) AS workout,
+    (SELECT status FROM bookings WHERE session_id = c.id AND user_id = ${userId} AND status <> 'cancelled'),
+    (SELECT ${person('u')} FROM box_members m JOIN users u ON u.id = m.user_id
+      WHERE m.box_id = c.box_id AND m.user_id = ${userId}) AS athlete
+  FROM classes c WHERE c.id = ${sessionId}`;
+
+export const upsertResult = (db, result) => db.one`
+  INSERT INTO results ${inserted(result)}
+  ON CONFLICT (session_id, user_id) DO UPDATE SET (score_sec, rounds, reps, capped, rx, entered_by) =
+    (excluded.score_sec, excluded.rounds, excluded.reps, excluded.capped, excluded.rx, excluded.entered_by)
+  RETURNING id, session_id, workout_id, user_id, score_sec, rounds, reps, capped, rx, entered_by, created_at`;
+
+export const deleteResult = (db, sessionId, userId) =>
+  db.run`DELETE FROM results WHERE session_id = ${sessionId} AND user_id = ${userId}`;
+
+export const listMyScores = (db, workoutId, userId) => db.all`
+  SELECT session_id, score_sec, rounds, reps, capped, rx FROM results
+  WHERE workout_id = ${workoutId} AND user_id = ${userId} ORDER BY arrival`;
+
+/** Whether a result of these classes, or of this workout, no longer fits how its class is scored. */
+export const hasMisfitResults = async (db, { sessionIds, workoutId }) =>
+  Boolean(
+    await db.one`
+      SELECT FROM results r JOIN classes c ON c.id = r.session_id LEFT JOIN workouts w ON w.id = c.workout_id
+      WHERE ${workoutId ? sql`r.workout_id = ${workoutId}` : sql`r.session_id = ANY(${sessionIds})`}
+        AND w.score_type IS DISTINCT FROM r.score_type
+      LIMIT 1`,
+  );
+
+export const followClassWorkouts = (db, sessionIds) => db.run`
+  UPDATE results r SET workout_id = c.workout_id FROM classes c
+  WHERE c.id = r.session_id AND r.session_id = ANY(${sessionIds}) AND r.workout_id <> c.workout_id`;

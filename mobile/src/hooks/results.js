@@ -1,0 +1,62 @@
+import { boardFor } from '@kettlehour/rules/leaderboard';
+import { useMemo } from 'react';
+import i18n from '../i18n';
+import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
+import { queueWrite } from '../stores/outbox';
+import { classTitle } from '../utils/classText';
+import { useMe } from './me';
+import { useUnsynced } from './outbox';
+import { useRead } from './server';
+
+const queue = (session, score, titleKey, call) =>
+  queueWrite({
+    kind: 'result',
+    record: `result/${session.id}`,
+    title: i18n.t(titleKey, { title: classTitle(session) }),
+    data: { sessionId: session.id, score },
+    refreshes: ['leaderboard', 'month', 'timerSessions', ...MY_BOOKING_SUBJECTS],
+    call,
+  });
+
+/** Saves my result for a class through the outbox. */
+export const queueResult = (session, score) =>
+  queue(session, score, 'results.entry.queued', (api) => api.results.save({ sessionId: session.id, ...score }));
+
+export const queueResultRemoval = (session, userId) =>
+  queue(session, null, 'results.entry.queuedDelete', (api) => api.results.remove(session.id, userId));
+
+/** The box that a class belongs to, which need not be the chosen one. */
+export const useBoxOf = (session) => {
+  const { boxes, box } = useMe();
+  return boxes.find(({ id }) => id === session?.boxId) ?? box;
+};
+
+/**
+ * A class's `board`, with my result that is still in the outbox laid over it, and that `unsynced` entry.
+ * A refused one stays off the board. `session` may still be loading.
+ */
+export const useLeaderboard = (sessionId, session) => {
+  const { user } = useMe();
+  const isPublic = useBoxOf(session).leaderboardOptIn;
+  const query = useRead(['leaderboard', sessionId], (api) => api.results.leaderboard(sessionId));
+  const unsynced = useUnsynced('result', query)
+    .filter(({ data }) => data.sessionId === sessionId)
+    .pop();
+  const workout = session?.workout;
+
+  const board = useMemo(() => {
+    if (!unsynced || unsynced.state === 'refused' || !workout) return query.data;
+    const others = query.data?.items.filter(({ userId }) => userId !== user.id) ?? [];
+    const { score } = unsynced.data;
+    const mine = score ? [{ ...score, userId: user.id, athlete: user, isPublic }] : [];
+    return boardFor(user.id, [...others, ...mine], workout);
+  }, [query.data, unsynced, workout, user, isPublic]);
+
+  return { query, board, unsynced };
+};
+
+export const useMyBest = (workoutId) =>
+  useRead(['leaderboard', 'best', workoutId], (api) => api.results.myBest(workoutId));
+
+export const useBoards = (boxId, date) =>
+  useRead(['leaderboard', 'day', boxId, date], (api) => api.results.boards(boxId, date));

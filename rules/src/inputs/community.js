@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { date, optional, paragraph } from './fields.js';
+
+export const MAX_STARS = 5;
+
+const STARS = `Choose 1 to ${MAX_STARS} stars`;
+
+export const reviewInput = z.object({
+  stars: z.int(STARS).min(1, STARS).max(MAX_STARS, STARS),
+  text: optional(paragraph(1000)).transform((text) => text ?? ''),
+});
+
+export const boardsQuery = z.object({ date: date() });

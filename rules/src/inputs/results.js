@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { scoreTypeOf } from '../scores.js';
+import { formatDuration } from '../typed.js';
+import { duration, flag, id, optional, whole } from './fields.js';
+
+const MAX_SCORE_SEC = 24 * 3600;
+const NO_SCORE = { scoreSec: null, rounds: null, reps: null, capped: false };
+
+const totalReps = whole(0, 99999);
+
+const finishTime = (capSec) =>
+  duration(1, MAX_SCORE_SEC).refine((seconds) => !capSec || seconds <= capSec, {
+    error: () => `That is past the ${formatDuration(capSec)} cap. Choose Capped and enter your reps`,
+  });
+
+const extraReps = (repsPerRound) =>
+  optional(totalReps)
+    .transform((reps) => reps ?? 0)
+    .refine((reps) => !repsPerRound || reps < repsPerRound, `${repsPerRound} reps make a full round`);
+
+const fieldsOf = ({ scoreType, capSec, repsPerRound }, capped) => {
+  if (scoreType === 'rounds_reps') return { rounds: whole(0, 999), reps: extraReps(repsPerRound) };
+  if (scoreType === 'reps') return { reps: totalReps };
+  return capped ? { capped: flag(), reps: totalReps } : { scoreSec: finishTime(capSec) };
+};
+
+// Only the fields of the score's type are read, so what a form's hidden fields hold is neither checked nor kept.
+const scoreFor = (workoutOf) =>
+  z.looseObject({}, 'Enter a score').transform((typed, context) => {
+    const fields = { ...fieldsOf(workoutOf(typed), typed.capped), rx: z.boolean('Choose Rx or scaled') };
+    const { data, error } = z.object(fields).safeParse(typed, { jitless: true });
+    for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
+    return { ...NO_SCORE, ...data };
+  });
+
+/** A score for a workout: anything with `scoreType`, and perhaps `capSec` and `repsPerRound`. */
+export const scoreInput = (workout) => scoreFor(() => workout);
+
+/** A score with no workout, whose own fields say what type it is. */
+export const anyScoreInput = scoreFor((typed) => ({ scoreType: scoreTypeOf(typed) }));
+
+/** The score's fields pass through, to be checked once the class's workout is known. */
+export const resultInput = z.looseObject(
+  { sessionId: optional(id('a class')), userId: optional(id('an athlete')) },
+  'Enter a score',
+);

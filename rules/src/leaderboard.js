@@ -1,0 +1,26 @@
+import { bandOf, compareScores, gapOf } from './scores.js';
+
+// Results come in order of entry, each with `userId` and `isPublic`. The sort is stable, which settles ties.
+
+export const PODIUM_SIZE = 3;
+
+/** The top three of the public board. */
+export const podiumOf = (results) =>
+  results
+    .filter(({ isPublic }) => isPublic)
+    .sort(compareScores)
+    .slice(0, PODIUM_SIZE);
+
+/** What one viewer sees: the public results and their own. `place` is a row's step on the podium, if it has one. */
+export const boardFor = (viewerId, results, workout) => {
+  const shown = results.filter(({ isPublic, userId }) => isPublic || userId === viewerId).sort(compareScores);
+  const podium = podiumOf(shown);
+  const items = shown.map((result, index) => ({
+    ...result,
+    rank: index + 1,
+    place: podium.indexOf(result) + 1 || null,
+    band: bandOf(result, workout),
+  }));
+  const mine = items.find(({ userId }) => userId === viewerId);
+  return { items, mine: mine ? { ...mine, gap: gapOf(mine, workout) } : null };
+};
