@@ -1,5 +1,5 @@
-import { impactOf } from '@kettlehour/rules/booking/classChanges';
-import { forbidden, notFound } from '@kettlehour/rules/refusal';
+import { impactOf, ownFieldsOf } from '@kettlehour/rules/booking/classChanges';
+import { notFound } from '@kettlehour/rules/refusal';
 import { changeSeriesFrom, endSeriesAt, slotDate } from '@kettlehour/rules/series';
 import { findClass, listSeriesClasses } from '../database/queries/classes.js';
 import { findSeries } from '../database/queries/series.js';
@@ -9,8 +9,6 @@ import { readClass } from './schedule.js';
 import { addClasses, saveSeries } from './series.js';
 
 // A plan is { edits, removedIds } and, for "this and following", the new `series` with its `added` classes.
-
-const COACH_FIELDS = ['workoutId', 'capacity'];
 
 export const createClass = async (call) => {
   const { tx, box, body } = call;
@@ -32,11 +30,8 @@ const loadReach = async (db, id, scope) => {
 };
 
 const planChange = async ({ tx, box, params, body, now }) => {
-  const { scope, weekdays, times, until, ...fields } = body;
-  const isCoachChange = scope === 'this' && Object.keys(fields).every((field) => COACH_FIELDS.includes(field));
-  if (box.role !== 'admin' && !isCoachChange) throw forbidden("Coaches can change only a class's workout and capacity");
-
-  const reach = await loadReach(tx, params.id, scope);
+  const fields = ownFieldsOf(body, box.role);
+  const reach = await loadReach(tx, params.id, body.scope);
   // A past class may keep a coach who has left, but the series cannot take them on.
   await checkChoices(tx, box.id, fields, { ...reach.anchor, ...(reach.series && { coachId: reach.series.coachId }) });
   return reach.series

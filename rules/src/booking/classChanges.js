@@ -1,12 +1,21 @@
 import moment from 'moment-timezone';
 import { hasEnded, hasStarted } from '../classTimes.js';
-import { ruleRefusal } from '../refusal.js';
+import { forbidden, ruleRefusal } from '../refusal.js';
 import { epochMs } from '../time.js';
 import { reassignHolds } from './coverage.js';
 import { byId, liveBookingsIn, notify } from './draft.js';
 import { clashFor, classDate } from './eligibility.js';
 import { moveTo, promote, tellMember } from './moves.js';
 import { claimsTime, seatsTaken } from './seats.js';
+
+const COACH_FIELDS = ['workoutId', 'capacity'];
+
+/** The part of a requested change that belongs to the class itself, if someone of that role may ask for it. */
+export const ownFieldsOf = ({ scope, weekdays, times, until, ...fields }, role) => {
+  const isCoachChange = scope === 'this' && Object.keys(fields).every((field) => COACH_FIELDS.includes(field));
+  if (role !== 'admin' && !isCoachChange) throw forbidden("Coaches can change only a class's workout and capacity");
+  return fields;
+};
 
 const membersIn = (draft, session) => liveBookingsIn(draft, session).flatMap(({ userId }) => userId ?? []);
 

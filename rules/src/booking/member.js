@@ -1,11 +1,13 @@
 import moment from 'moment-timezone';
 import { bookingOpensOn, checkInOpensAt, hasEnded, hasStarted, isCheckInOpen } from '../classTimes.js';
-import { ruleRefusal } from '../refusal.js';
+import { forbidden, ruleRefusal } from '../refusal.js';
+import { isStaff } from '../roles.js';
 import { dateIn, timeIn } from '../time.js';
 import { byId, liveBookingsIn, sessionOf } from './draft.js';
 import { clashFor, classDate, payerFor, requireFreeTime, requirePayer } from './eligibility.js';
 import { addBooking, moveTo, release } from './moves.js';
 import { isOpen, spotsLeft } from './seats.js';
+import { setStatus } from './staff.js';
 import { bookingView } from './views.js';
 
 // What a member does with their own bookings. Each step answers with the booking.
@@ -14,6 +16,12 @@ const CLOSED = {
   cancelled: 'That booking was cancelled',
   checked_in: 'You are already checked in. Ask your coach to change that',
   absent: 'You are marked absent. Ask your coach to change that',
+};
+
+const ownBooking = (draft, id) => {
+  const booking = byId(draft.bookings, id);
+  if (booking.userId !== draft.actorId) throw forbidden('That booking belongs to someone else');
+  return booking;
 };
 
 const requireOpen = (booking) => {
@@ -47,7 +55,8 @@ const admit = (draft, claim) => {
   return requirePayer(draft, claim);
 };
 
-export const book = (draft, { sessionId, userId }) => {
+export const book = (draft, { sessionId }) => {
+  const userId = draft.actorId;
   const session = byId(draft.sessions, sessionId);
   const payer = admit(draft, { session, userId });
   const booking = addBooking(draft, { session, userId });
@@ -57,7 +66,7 @@ export const book = (draft, { sessionId, userId }) => {
 };
 
 export const cancel = (draft, { bookingId }) => {
-  const booking = byId(draft.bookings, bookingId);
+  const booking = ownBooking(draft, bookingId);
   if (booking.status !== 'cancelled') {
     requireReleasable(draft, booking);
     release(draft, booking);
@@ -66,7 +75,7 @@ export const cancel = (draft, { bookingId }) => {
 };
 
 export const switchClass = (draft, { bookingId, sessionId }) => {
-  const old = byId(draft.bookings, bookingId);
+  const old = ownBooking(draft, bookingId);
   const session = byId(draft.sessions, sessionId);
   requireReleasable(draft, old);
   if (!session || classDate(draft, session) !== classDate(draft, old)) {
@@ -90,8 +99,12 @@ export const switchClass = (draft, { bookingId, sessionId }) => {
   return bookingView(booking);
 };
 
-export const checkIn = (draft, { bookingId }) => {
-  const booking = byId(draft.bookings, bookingId);
+/** `role` is the actor's: staff may check anyone else in. */
+export const checkIn = (draft, { bookingId, role }) => {
+  if (isStaff(role) && byId(draft.bookings, bookingId).userId !== draft.actorId) {
+    return setStatus(draft, { bookingId, status: 'checked_in' });
+  }
+  const booking = ownBooking(draft, bookingId);
   if (booking.status === 'checked_in') return bookingView(booking);
 
   requireOpen(booking);

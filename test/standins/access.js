@@ -1,0 +1,33 @@
+import { byId } from '@kettlehour/rules/booking/draft';
+import { forbidden, notFound } from '@kettlehour/rules/refusal';
+import { isStaff } from '@kettlehour/rules/roles';
+
+export const standingIn = (world, boxId, userId) =>
+  world.members.find((standing) => standing.boxId === boxId && standing.userId === userId);
+
+/** A box as one of its people sees it. */
+export const boxFor = (world, { boxId, role, leaderboardOptIn, monthlyOptIn, optInAsked }) => {
+  const { joinCode, ...box } = byId(world.boxes, boxId);
+  return { ...box, role, leaderboardOptIn, monthlyOptIn, optInAsked, ...(role === 'admin' && { joinCode }) };
+};
+
+export const personOf = (world, userId) => {
+  const user = byId(world.users, userId);
+  return user ? { id: user.id, name: user.name, photoUrl: user.photoUrl } : null;
+};
+
+const guard =
+  (allows) =>
+  (table = 'boxes', subject = 'box') =>
+  (world, user, id) => {
+    const standing = standingIn(world, table === 'boxes' ? id : byId(world[table], id)?.boxId, user.id);
+    if (!standing) throw notFound(subject);
+    if (!allows(standing.role)) throw forbidden();
+    return boxFor(world, standing);
+  };
+
+export const member = guard(() => true);
+
+export const staff = guard(isStaff);
+
+export const admin = guard((role) => role === 'admin');

@@ -1,0 +1,43 @@
+import { announcementsOf } from '@kettlehour/rules/booking/announcements';
+import { byId, decide } from '@kettlehour/rules/booking/draft';
+import { tallyOf } from '@kettlehour/rules/booking/seats';
+import { bookingView } from '@kettlehour/rules/booking/views';
+import { standingIn } from './access.js';
+
+export const bookingsOf = (world, session) => world.bookings.filter(({ sessionId }) => sessionId === session.id);
+
+/** The whole world as the booking rules read it. */
+export const stateOf = ({ world, box, user, now }) => ({
+  now,
+  box,
+  actorId: user.id,
+  newId: world.newId,
+  sessions: world.classes
+    .filter(({ boxId }) => boxId === box.id)
+    .map((session) => ({ ...session, tally: tallyOf(bookingsOf(world, session)) })),
+  bookings: world.bookings.map((booking) => {
+    const { start, durationMin, boxId } = byId(world.classes, booking.sessionId);
+    return { ...booking, start, durationMin, box: byId(world.boxes, boxId) };
+  }),
+  memberships: world.memberships.filter(({ boxId }) => boxId === box.id),
+  people: world.users.map(({ id, name }) => ({ id, name, role: standingIn(world, box.id, id)?.role ?? null })),
+});
+
+const store = (rows, row) => {
+  const stored = byId(rows, row.id);
+  if (stored) Object.assign(stored, row);
+  else rows.push(row);
+};
+
+/** Decides one step of the booking rules, stores and announces it, and gives the outcome. */
+export const runStep = (call, step) => {
+  const { world } = call;
+  const outcome = decide(stateOf(call), step);
+  for (const { tally, ...session } of outcome.sessions) store(world.classes, session);
+  for (const booking of outcome.bookings) store(world.bookings, { ...bookingView(booking), boxId: outcome.boxId });
+  for (const membership of outcome.memberships) store(world.memberships, membership);
+  world.classes = world.classes.filter(({ id }) => !outcome.removedIds.includes(id));
+  world.bookings = world.bookings.filter(({ sessionId }) => !outcome.removedIds.includes(sessionId));
+  for (const announcement of announcementsOf(outcome)) world.announce(...announcement);
+  return outcome;
+};

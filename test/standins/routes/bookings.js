@@ -1,0 +1,27 @@
+import { book, cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
+import { setStatus, walkIn } from '@kettlehour/rules/booking/staff';
+import { statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
+import { member, staff } from '../access.js';
+import { runStep } from '../bookingSteps.js';
+
+const onClass = (guard, step, body) => ({
+  access: guard('classes', 'class'),
+  body,
+  handle: (call) => runStep(call, (draft) => step(draft, { ...call.body, sessionId: call.params.id })).answer,
+});
+
+const onBooking = (guard, step, body) => ({
+  access: guard('bookings', 'booking'),
+  body,
+  handle: (call) =>
+    runStep(call, (draft) => step(draft, { ...call.body, bookingId: call.params.id, role: call.box.role })).answer,
+});
+
+export default {
+  'POST /classes/:id/bookings': onClass(member, book),
+  'POST /classes/:id/walk-ins': onClass(staff, walkIn, walkInInput),
+  'POST /bookings/:id/cancel': onBooking(member, cancel),
+  'POST /bookings/:id/switch': onBooking(member, switchClass, switchInput),
+  'POST /bookings/:id/check-in': onBooking(member, checkIn),
+  'PUT /bookings/:id/status': onBooking(staff, setStatus, statusInput),
+};

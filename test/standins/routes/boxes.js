@@ -1,0 +1,45 @@
+import { boxInput, joinBoxInput, optInsInput } from '@kettlehour/rules/inputs/boxes';
+import { Refusal } from '@kettlehour/rules/refusal';
+import { boxFor, member, standingIn } from '../access.js';
+
+const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
+
+const BLANK_BOX = {
+  address: null,
+  phone: null,
+  email: null,
+  website: null,
+  lat: null,
+  lng: null,
+  termsText: '',
+  bookingWindowDays: null,
+};
+const NEWCOMER = { leaderboardOptIn: false, monthlyOptIn: false, optInAsked: false, specialty: '', bio: '' };
+
+const admit = (world, boxId, userId, role) => {
+  if (!standingIn(world, boxId, userId)) world.members.push({ boxId, userId, role, ...NEWCOMER });
+  return boxFor(world, standingIn(world, boxId, userId));
+};
+
+const createBox = ({ world, user, body }) => {
+  const id = world.newId();
+  world.boxes.push({ ...BLANK_BOX, ...body, id, joinCode: `KHXM${id.slice(-4)}` });
+  return admit(world, id, user.id, 'admin');
+};
+
+const joinBox = ({ world, user, body }) => {
+  const box = world.boxes.find(({ joinCode }) => joinCode === body.code);
+  if (!box) throw new Refusal(404, 'unknown_code', UNKNOWN_CODE, { code: UNKNOWN_CODE });
+  return admit(world, box.id, user.id, 'member');
+};
+
+const setOptIns = ({ world, user, box, body }) => {
+  const { specialty, bio, ...standing } = Object.assign(standingIn(world, box.id, user.id), body, { optInAsked: true });
+  return standing;
+};
+
+export default {
+  'POST /boxes': { body: boxInput, handle: createBox },
+  'POST /boxes/join': { body: joinBoxInput, handle: joinBox },
+  'PATCH /boxes/:id/me': { access: member(), body: optInsInput, handle: setOptIns },
+};

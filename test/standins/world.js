@@ -1,0 +1,59 @@
+import { notFound, parseInput, signedOut } from '@kettlehour/rules/refusal';
+import { createEmitter } from './emitter.js';
+import accounts from './routes/accounts.js';
+import bookings from './routes/bookings.js';
+import boxes from './routes/boxes.js';
+import classes from './routes/classes.js';
+import memberships from './routes/memberships.js';
+
+// A route is { open?, access?, body?, query?, handle }, as on the server. Its handler takes
+// { world, user, box, params, query, body, now }.
+const ROUTES = { ...accounts, ...bookings, ...boxes, ...classes, ...memberships };
+
+const TABLES = ['users', 'boxes', 'members', 'plans', 'memberships', 'workouts', 'series', 'classes', 'bookings'];
+
+const overTheWire = (value) => (value === undefined ? undefined : JSON.parse(JSON.stringify(value)));
+
+const findRoute = (routes, method, path) => {
+  for (const [signature, route] of Object.entries(routes)) {
+    const match = new RegExp(`^${signature.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(`${method} ${path}`);
+    if (match) return { route, params: { ...match.groups } };
+  }
+  throw notFound(`call (${method} ${path})`);
+};
+
+/**
+ * The server's main calls and events, in memory. Every decision comes from the rules; this only stores and looks up.
+ * `requestWith(getToken)` is what `createApi` takes, and `realtimeWith(getToken)` is the app's realtime service.
+ */
+export const createWorld = ({ now = () => new Date().toISOString(), routes: extraRoutes } = {}) => {
+  let lastId = 0;
+  const world = {
+    ...Object.fromEntries(TABLES.map((table) => [table, []])),
+    now,
+    routes: { ...ROUTES, ...extraRoutes },
+    newId: () => `00000000-0000-4000-8000-${String((lastId += 1)).padStart(12, '0')}`,
+    userWith: (token) => world.users.find((user) => user.token === token),
+  };
+
+  const requestWith =
+    (getToken) =>
+    async ({ method, path, body, params: query }) => {
+      const { route, params } = findRoute(world.routes, method, path);
+      const user = world.userWith(getToken());
+      if (!route.open && !user) throw signedOut();
+      return overTheWire(
+        await route.handle({
+          world,
+          user,
+          params,
+          now: world.now(),
+          box: route.access?.(world, user, params.id),
+          query: route.query ? parseInput(route.query, query ?? {}) : query,
+          body: route.body ? parseInput(route.body, overTheWire(body) ?? {}) : body,
+        }),
+      );
+    };
+
+  return Object.assign(world, { requestWith }, createEmitter(world));
+};
