@@ -1,1 +1,3 @@
-export const fullScreens = {};
+import ShareComposerScreen from '../../screens/member/share/ShareComposerScreen';
+
+export const fullScreens = { ShareComposer: ShareComposerScreen };

@@ -1,0 +1,79 @@
+import moment from 'moment';
+import i18n from '../../../src/i18n';
+import { formatDate, formatMonth } from '../../../src/utils/dateText';
+import { nameOf } from '../../../src/utils/personText';
+
+const MEDALS = ['gold', 'silver', 'bronze'];
+const NOTE_LENGTH = 90;
+
+const t = (key, values) => i18n.t(`share.card.${key}`, values);
+
+// Hermes has no plural rules, so i18next can't make ordinals.
+const ordinal = (place) => moment.localeData().ordinal(place);
+
+const noteOf = (description) => {
+  const note = (description ?? '').trim().replace(/(:?)\s*\n\s*/g, (_, colon) => (colon ? ': ' : ' · '));
+  return note.length > NOTE_LENGTH ? `${note.slice(0, NOTE_LENGTH).replace(/[\s·,]+\S*$/, '')}…` : note;
+};
+
+const classHeading = ({ boxName, workout, date }) => ({ boxName, title: workout.title, when: formatDate(date) });
+
+const podiumCard = (params) => {
+  const places = params.podium.map(({ athlete, score, rx }, index) => ({
+    athlete,
+    score,
+    name: nameOf(athlete),
+    place: index + 1,
+    medal: MEDALS[index],
+    // Without it, a faster scaled score below an Rx one would look like a mistake.
+    division: params.podium.every((row) => row.rx) ? null : t(rx ? 'rx' : 'scaled'),
+  }));
+  const summary = places.map(({ place, name, score }) => `${ordinal(place)} ${name} ${score}`).join(', ');
+  return { ...classHeading(params), places, summary };
+};
+
+const withFeat = (heading, { athlete, figure, figureLabel, facts, ...rest }) => ({
+  ...heading,
+  feat: { athlete, name: nameOf(athlete), figure, figureLabel, facts, ...rest },
+  summary: [nameOf(athlete), `${figureLabel} ${figure}`, ...facts.map(({ phrase }) => phrase)].join(', '),
+});
+
+const fact = (key, value, phrase = value) => ({ label: t(`labels.${key}`), value: String(value), phrase });
+
+const resultCard = (params) => {
+  const { athlete, score, rx, band, place, outOf } = params.result;
+  return withFeat(classHeading(params), {
+    athlete,
+    figure: score,
+    figureLabel: t(`labels.${params.workout.scoreType}`),
+    facts: [
+      fact('division', t(rx ? 'rx' : 'scaled')),
+      band && fact('band', band),
+      outOf > 1 && fact('place', t('place', { place: ordinal(place), outOf })),
+    ].filter(Boolean),
+    note: noteOf(params.workout.description),
+  });
+};
+
+const championCard = ({ boxName, month, champion }) =>
+  withFeat(
+    { boxName, title: t('champion'), when: formatMonth(month) },
+    {
+      athlete: champion.athlete,
+      figure: String(champion.points),
+      figureLabel: t('labels.points'),
+      facts: ['checkIns', 'podiums', 'prs']
+        .filter((key) => champion[key] > 0)
+        .map((key) => fact(key, champion[key], t(key, { count: champion[key] }))),
+      crowned: true,
+    },
+  );
+
+const CARDS = { podium: podiumCard, result: resultCard, champion: championCard };
+
+/** The styles that the composer's route params have data for. */
+export const stylesOf = ({ podium, result, champion }) =>
+  [podium?.length > 0 && 'podium', result && 'result', champion && 'champion'].filter(Boolean);
+
+/** A card's words: a heading and a spoken summary, with either a podium's `places` or one athlete's `feat`. */
+export const cardContent = (style, params) => CARDS[style](params);
