@@ -1,0 +1,22 @@
+import { addMovement, LIFT, logEntry, logReading, SLED_PUSH, WAIST } from '../../../test/support/progress.js';
+
+// Each write names a row of the member's, which nobody else may touch.
+const onMembers = (arrange, bodyOf) => ({
+  allow: ['member'],
+  request: async ({ member }) => {
+    const row = await arrange(member);
+    return { params: { id: row.id }, body: bodyOf?.(row) };
+  },
+});
+
+export default {
+  'GET /movements': { allow: 'signedIn' },
+  'PUT /movements/:id': onMembers(addMovement, () => SLED_PUSH),
+  'DELETE /movements/:id': onMembers(addMovement),
+  'GET /pr-entries': { allow: 'signedIn' },
+  'PUT /pr-entries/:id': onMembers(logEntry, ({ movementId }) => ({ ...LIFT, movementId, note: 'With a belt' })),
+  'DELETE /pr-entries/:id': onMembers(logEntry),
+  'GET /body-metrics': { allow: 'signedIn' },
+  'PUT /body-metrics/:id': onMembers(logReading, () => WAIST),
+  'DELETE /body-metrics/:id': onMembers(logReading),
+};

@@ -1,0 +1,18 @@
+import { inserted, sql } from '../sql.js';
+
+const FIELDS = sql`id, name, category, kinds, aliases, description, user_id IS NOT NULL AS own`;
+
+const seenBy = (userId) => sql`SELECT ${FIELDS} FROM movements WHERE (user_id IS NULL OR user_id = ${userId})`;
+
+export const listMovements = (db, userId) => db.all`${seenBy(userId)} ORDER BY name COLLATE "C", id`;
+
+export const findMovement = (db, userId, id) => db.one`${seenBy(userId)} AND id = ${id}`;
+
+/** Undefined when the id is someone else's or the catalogue's. */
+export const upsertMovement = (db, movement) => db.one`
+  INSERT INTO movements ${inserted(movement)}
+  ON CONFLICT (id) DO UPDATE SET name = excluded.name, category = excluded.category, kinds = excluded.kinds
+  WHERE movements.user_id = excluded.user_id RETURNING ${FIELDS}`;
+
+export const deleteMovement = (db, userId, id) =>
+  db.run`DELETE FROM movements WHERE id = ${id} AND user_id = ${userId}`;

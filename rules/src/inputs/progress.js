@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { CATEGORIES } from '../progress/movements.js';
+import { KIND_UNITS, PR_KINDS } from '../progress/prs.js';
+import { rounded } from '../progress/units.js';
+import { badInput } from '../refusal.js';
+import { date, decimal, duration, id, line, oneOf, optional, whole } from './fields.js';
+
+const amount = (min, max) => decimal(min, max).transform((value) => rounded(value, 2));
+
+const PR_VALUES = { kg: amount(0.25, 600), lb: amount(0.5, 1320), reps: whole(1, 5000), s: duration(1, 24 * 3600) };
+
+const BODY_VALUES = {
+  weight: { kg: amount(20, 400), lb: amount(44, 880) },
+  body_fat: { '%': amount(1, 75) },
+  other: {
+    cm: amount(0.1, 300),
+    in: amount(0.1, 120),
+    kg: amount(0.1, 400),
+    lb: amount(0.1, 880),
+    '%': amount(0.1, 100),
+    bpm: whole(20, 250),
+  },
+};
+
+export const bodyUnitsOf = (kind) => Object.keys(BODY_VALUES[kind]);
+
+/** The kind decides which units are allowed, and the unit which values. */
+const byKindAndUnit = (kinds, unitsOf, fieldsOf) =>
+  z.discriminatedUnion(
+    'kind',
+    kinds.map((kind) =>
+      z.discriminatedUnion(
+        'unit',
+        unitsOf(kind).map((unit) =>
+          z.object({ kind: z.literal(kind), unit: z.literal(unit), date: date(), ...fieldsOf(kind, unit) }),
+        ),
+        `Choose a unit: ${unitsOf(kind).join(', ')}`,
+      ),
+    ),
+    'Choose what was measured',
+  );
+
+export const prEntryInput = byKindAndUnit(
+  PR_KINDS,
+  (kind) => KIND_UNITS[kind],
+  (_kind, unit) => ({ movementId: id('a movement'), value: PR_VALUES[unit], note: optional(line('a note', 140)) }),
+);
+
+export const bodyMetricInput = byKindAndUnit(Object.keys(BODY_VALUES), bodyUnitsOf, (kind, unit) => ({
+  value: BODY_VALUES[kind][unit],
+  ...(kind === 'other' && { label: line('a name', 40) }),
+}));
+
+export const movementInput = z.object({
+  name: line('a name', 60),
+  category: oneOf(CATEGORIES, 'a category'),
+  kinds: z
+    .array(oneOf(PR_KINDS, 'what to track'), 'Choose what to track')
+    .min(1, 'Choose what to track')
+    .transform((chosen) => PR_KINDS.filter((kind) => chosen.includes(kind))),
+});
+
+export const refuseFuture = (entry, today) => {
+  if (entry.date > today) throw badInput({ date: 'Choose today or an earlier day' });
+};

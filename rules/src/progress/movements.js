@@ -1,0 +1,62 @@
+import { searchKey } from '../typed.js';
+import { splitBy } from './logs.js';
+import { bestOf, markPrs, meritOf, PR_KINDS } from './prs.js';
+import { dimensionOf } from './units.js';
+
+export const CATEGORIES = ['barbell', 'gymnastics', 'conditioning'];
+
+const nameKey = (text) => searchKey(text).replace(/[&+]/g, 'and').replace(/,/g, '');
+
+const singular = (key) => (key.length > 2 ? key.replace(/(ch)es$|s$/, '$1') : key);
+
+/** Every word of the query is in the movement's name or in one of its other names. */
+export const matchesMovement = ({ name, aliases }, query) => {
+  const keys = [name, ...aliases].map(nameKey);
+  return query.split(/\s+/).every((word) => keys.some((key) => key.includes(singular(nameKey(word)))));
+};
+
+export const isSameName = (one, other) => singular(nameKey(one)) === singular(nameKey(other));
+
+/**
+ * Each movement with its marked `logs` by kind, and the `best` of its most usual kind that has entries.
+ * A kind that the movement no longer offers stays while it has entries.
+ */
+export const withLogs = (movements, log) => {
+  const byMovement = splitBy(log, ({ movementId }) => movementId);
+  return movements.map((movement) => {
+    const byKind = splitBy(byMovement.get(movement.id) ?? [], ({ kind }) => kind);
+    const kinds = [...new Set([...movement.kinds, ...PR_KINDS.filter((kind) => byKind.has(kind))])];
+    const logs = Object.fromEntries(kinds.map((kind) => [kind, markPrs(byKind.get(kind) ?? [])]));
+    return { ...movement, kinds, logs, best: kinds.map((kind) => bestOf(logs[kind])).find(Boolean) };
+  });
+};
+
+const compareText = (one, other) => Number(one > other) - Number(one < other);
+
+// Padding the numbers puts "500 m Row" before "2,000 m Row".
+const alphabetKey = ({ name }) => nameKey(name).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
+
+// Weights, reps and times cannot be compared with each other, so they follow one another.
+const dimensionRank = ({ unit }) => ['mass', 'reps', 's'].indexOf(dimensionOf(unit));
+
+const byBest = (compare) => (one, other) =>
+  one.best && other.best ? compare(one.best, other.best) : Number(!one.best) - Number(!other.best);
+
+const ORDERS = {
+  name: () => 0,
+  date: byBest((one, other) => compareText(other.date, one.date)),
+  best: byBest((one, other) => dimensionRank(one) - dimensionRank(other) || meritOf(other) - meritOf(one)),
+};
+
+export const MOVEMENT_ORDERS = Object.keys(ORDERS);
+
+/** By category, then by `order`, then by name. */
+export const sortMovements = (movements, order) => {
+  const names = new Map(movements.map((movement) => [movement, alphabetKey(movement)]));
+  return [...movements].sort(
+    (one, other) =>
+      CATEGORIES.indexOf(one.category) - CATEGORIES.indexOf(other.category) ||
+      ORDERS[order](one, other) ||
+      compareText(names.get(one), names.get(other)),
+  );
+};
