@@ -1,0 +1,64 @@
+import { sql } from '../sql.js';
+import { wants } from './notificationPrefs.js';
+
+const MOST_COUNTED = 100;
+
+// What the wording needs of notification `n`.
+const NOTICE = sql`
+  n.id, n.arrival, n.user_id, n.box_id, n.kind, n.data, iso(n.created_at) AS created_at, n.read_at IS NOT NULL AS read,
+  (SELECT name FROM boxes WHERE id = n.box_id) AS box_name,
+  (SELECT time_zone FROM boxes WHERE id = n.box_id) AS time_zone,
+  (SELECT name FROM users WHERE id = n.person_id) AS person_name`;
+
+/** Gives the new rows: none for someone whose `toggle` is off, or who was told of that `key` before. */
+export const insertNotifications = (db, { userIds, boxId, personId, kind, data, key, toggle, now }) => db.all`
+  WITH n AS (
+    INSERT INTO notifications (user_id, box_id, person_id, kind, data, key, created_at)
+    SELECT u.id, ${boxId}, ${personId}, ${kind}, ${JSON.stringify(data)}, ${key}, ${now}
+    FROM users u WHERE u.id = ANY(${userIds}) ${toggle ? sql`AND ${wants(sql`u.id`, toggle)}` : sql``}
+    ORDER BY u.id ON CONFLICT DO NOTHING RETURNING *)
+  SELECT ${NOTICE},
+    EXISTS (SELECT FROM logins l JOIN devices d ON d.login_id = l.id WHERE l.user_id = n.user_id) AS has_device
+  FROM n`;
+
+export const findNotification = (db, id) => db.one`SELECT ${NOTICE} FROM notifications n WHERE n.id = ${id}`;
+
+export const listNotifications = (db, userId, cursor, size) => db.all`
+  SELECT ${NOTICE} FROM notifications n
+  WHERE n.user_id = ${userId} ${cursor ? sql`AND (n.created_at, n.arrival) < (${cursor[0]}, ${cursor[1]})` : sql``}
+  ORDER BY n.created_at DESC, n.arrival DESC LIMIT ${size + 1}`;
+
+export const countUnread = (db, userId) => db.one`
+  SELECT count(*) FROM (SELECT FROM notifications WHERE user_id = ${userId} AND read_at IS NULL LIMIT ${MOST_COUNTED}) n`;
+
+export const markRead = (db, userId, id, now) => db.run`
+  UPDATE notifications SET read_at = coalesce(read_at, ${now}) WHERE id = ${id} AND user_id = ${userId}`;
+
+export const markInboxRead = (db, userId, now) => db.run`
+  UPDATE notifications SET read_at = ${now} WHERE user_id = ${userId} AND read_at IS NULL`;
+
+export const deleteByKey = (db, userId, key) =>
+  db.run`DELETE FROM notifications WHERE key = ${key} AND user_id = ${userId}`;
+
+export const deleteBoxNotifications = (db, boxId, userId) =>
+  db.run`DELETE FROM notifications WHERE user_id = ${userId} AND box_id = ${boxId}`;
+
+export const deleteNotificationsBefore = (db, instant) =>
+  db.run`DELETE FROM notifications WHERE created_at < ${instant}`;
+
+export const listClassesStarting = (db, after, until) => db.all`
+  SELECT id AS session_id, box_id, type, starts_at AS start FROM classes
+  WHERE starts_at > ${after} AND starts_at <= ${until}`;
+
+/** Those with a seat who still need the reminder. Whoever booked or was promoted after `dueAt` knows already. */
+export const listUnreminded = async (db, { sessionId, start, key, dueAt }) => {
+  const rows = await db.all`
+    SELECT b.user_id FROM bookings b
+    WHERE b.session_id = ${sessionId} AND b.starts_at = ${start} AND b.status = 'booked' AND b.created_at <= ${dueAt}
+      AND b.user_id IS NOT NULL AND ${wants(sql`b.user_id`, 'classReminder')}
+      AND NOT EXISTS (
+        SELECT FROM notifications n
+        WHERE n.user_id = b.user_id AND n.created_at >= ${dueAt}
+          AND (n.key = ${key} OR n.data ->> 'bookingId' = b.id::text))`;
+  return rows.map(({ userId }) => userId);
+};

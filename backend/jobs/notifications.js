@@ -1,0 +1,15 @@
+import { DAY_MS, epochMs } from '@kettlehour/rules/time';
+import { sendClassReminders } from '../controllers/classReminders.js';
+import { mailNotification } from '../controllers/notices.js';
+import { deleteNotificationsBefore } from '../database/queries/notifications.js';
+
+const KEPT_MS = 180 * DAY_MS;
+
+export default {
+  mailNotification: { run: mailNotification },
+  classReminders: { cron: '* * * * *', run: sendClassReminders },
+  pruneInboxes: {
+    cron: '41 3 * * *',
+    run: ({ db, now }) => deleteNotificationsBefore(db, new Date(epochMs(now) - KEPT_MS)),
+  },
+};

@@ -1,0 +1,139 @@
+import moment from 'moment-timezone';
+import { REMIND_AT_DAYS } from '../renewals.js';
+import { dateIn, timeIn } from '../time.js';
+
+// A notice here is { kind, data, boxName, timeZone, personName }. It may be read days later, so none says "today".
+
+const MOST_LISTED = 12;
+
+const formatDate = (date, pattern) => moment.utc(Date.parse(date)).format(pattern);
+const dayOf = (instant, timeZone) => formatDate(dateIn(instant, timeZone), 'ddd D MMM');
+const when = (instant, timeZone) => `${dayOf(instant, timeZone)} at ${timeIn(instant, timeZone)}`;
+const classAt = ({ type, start }, timeZone) => `${type} on ${when(start, timeZone)}`;
+const classes = (count) => (count === 1 ? '1 class' : `${count} classes`);
+
+const describeMove = ({ type, start, previousStart, durationMin }, timeZone) => {
+  const was = classAt({ type, start: previousStart }, timeZone);
+  if (start === previousStart) return `${was} now lasts ${durationMin} min.`;
+  const isSameDay = dateIn(start, timeZone) === dateIn(previousStart, timeZone);
+  return `${was} has moved to ${isSameDay ? timeIn(start, timeZone) : when(start, timeZone)}.`;
+};
+
+const CANCEL_REASONS = {
+  overlap: 'it has moved onto another of your classes',
+  membership: 'no membership of yours covers it',
+  staff: 'a coach took you off the list',
+};
+
+const CHEERED = { pr: 'PR', podium: 'podium', checkin: 'check-in', champion: 'month' };
+
+const describeRenewal = ({ planName, end, daysLeft, classesLeft }) => {
+  if (daysLeft != null && daysLeft <= REMIND_AT_DAYS) return `${planName} ends on ${formatDate(end, 'dddd D MMMM')}.`;
+  return `${planName} has ${classesLeft === 0 ? 'no classes' : classes(classesLeft)} left.`;
+};
+
+const describeActivation = ({ planName, start, end }) =>
+  `${planName} is valid from ${formatDate(start, 'D MMM')}${end ? ` to ${formatDate(end, 'D MMM YYYY')}` : ''}.`;
+
+// `many` is the title of a bundle, and `next` is the e-mail's last paragraph.
+const WORDS = {
+  waitlist_promoted: {
+    title: () => "You're off the waitlist",
+    many: (count) => `You're off ${count} waitlists`,
+    body: (data, { timeZone }) => `You have a spot in ${classAt(data, timeZone)}.`,
+    next: 'If you cannot make it, cancel in the app so that the next person gets the spot.',
+  },
+  class_reminder: {
+    title: ({ type, start }, { timeZone }) => `${type} starts at ${timeIn(start, timeZone)}`,
+    body: ({ start }, { timeZone }) => `You're booked for ${dayOf(start, timeZone)}. See you on the floor.`,
+    next: 'Check in from the app when you arrive. If you cannot make it, cancel so that someone else gets the spot.',
+  },
+  class_cancelled: {
+    title: () => 'Class cancelled',
+    many: (count) => `${count} classes cancelled`,
+    body: (data, { timeZone }) => `${classAt(data, timeZone)} will not take place.`,
+    next: 'Nothing is taken from your membership. Open the schedule in the app to book another class.',
+  },
+  class_moved: {
+    title: () => 'Class time changed',
+    many: (count) => `${count} class times changed`,
+    body: (data, { timeZone }) => describeMove(data, timeZone),
+    next: 'You keep your place. If the new time does not suit you, switch or cancel in the app.',
+  },
+  class_coach_changed: {
+    title: () => 'New coach',
+    many: (count) => `New coach for ${count} classes`,
+    body: (data, { timeZone, personName }) => `${personName} now coaches ${classAt(data, timeZone)}.`,
+  },
+  booking_cancelled: {
+    title: () => 'Booking cancelled',
+    many: (count) => `${count} bookings cancelled`,
+    body: (data, { timeZone }) => `You are no longer in ${classAt(data, timeZone)}: ${CANCEL_REASONS[data.reason]}.`,
+    next: 'Open the app to book another class, or ask at the front desk.',
+  },
+  classes_reassigned: {
+    title: ({ count }) => `${classes(count)} passed to you`,
+    body: ({ start }, { timeZone }) => `A coach has stepped down. You first stand in on ${when(start, timeZone)}.`,
+  },
+  membership_requested: {
+    title: () => 'Membership request',
+    body: ({ planName }, { personName }) => `${personName} asked for ${planName}.`,
+  },
+  membership_activated: { title: () => 'Membership activated', body: describeActivation },
+  membership_declined: {
+    title: () => 'Request declined',
+    body: ({ planName }) => `Your request for ${planName} was declined. The front desk can tell you more.`,
+  },
+  renewal: {
+    title: () => 'Time to renew',
+    body: describeRenewal,
+    next: 'Re-enroll under Memberships in the app, then pay at the front desk.',
+  },
+  box_handed_over: {
+    title: () => "You're now an admin",
+    body: ({ boxName }) => `${boxName} has been handed over to you.`,
+  },
+  box_closed: {
+    title: ({ boxName }) => `${boxName} has closed`,
+    body: () => 'Your bookings and memberships there have ended.',
+    next: 'Your account, timer history, PRs and body measures stay with you.',
+  },
+  cheer: {
+    title: () => 'You got a cheer',
+    body: ({ itemKind }, { personName }) => `${personName} cheered your ${CHEERED[itemKind]}.`,
+  },
+  podium: {
+    title: () => 'You made the podium',
+    body: (data, { timeZone }) => `${['First', 'Second', 'Third'][data.rank - 1]} in ${classAt(data, timeZone)}.`,
+  },
+  champion: {
+    title: () => "You're Athlete of the Month",
+    body: ({ month }) => `You won ${formatDate(month, 'MMMM YYYY')}. Your champion card is ready to share.`,
+  },
+};
+
+export const wordNotice = (notice) => {
+  const words = WORDS[notice.kind];
+  const body = words.body(notice.data, notice);
+  const more = notice.data.others?.length;
+  if (!more) return { title: words.title(notice.data, notice), body };
+  return { title: words.many(more + 1), body: `${body} This also affects ${classes(more)} after it.` };
+};
+
+const SHOWS_START = ['waitlist_promoted', 'class_reminder', 'class_moved'];
+
+/** The parts of a notice's e-mail, all plain text. */
+export const wordLetter = (notice) => {
+  const { kind, data, boxName, timeZone } = notice;
+  const { title } = wordNotice(notice);
+  const all = [data, ...(data.others ?? [])];
+  const lines = all.slice(0, MOST_LISTED).map((each) => WORDS[kind].body(each, notice));
+  if (all.length > MOST_LISTED) lines.push(`This also affects ${classes(all.length - MOST_LISTED)} after these.`);
+  const showsStart = SHOWS_START.includes(kind) && all.length === 1;
+  return {
+    subject: boxName ? `${title} · ${boxName}` : title,
+    heading: title,
+    figure: showsStart ? `${dayOf(data.start, timeZone)}, ${timeIn(data.start, timeZone)}` : undefined,
+    paragraphs: [...lines, WORDS[kind].next],
+  };
+};
