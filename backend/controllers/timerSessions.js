@@ -1,0 +1,43 @@
+import { notFound } from '@kettlehour/rules/refusal';
+import { dateIn } from '@kettlehour/rules/time';
+import { leadersOf } from '@kettlehour/rules/timer/history';
+import { listMyBoxes } from '../database/queries/boxes.js';
+import {
+  deleteTimerSession,
+  holdOwnClass,
+  listNamedAttempts,
+  listTimerSessions,
+  listTimerTotals,
+  upsertTimerSession,
+} from '../database/queries/timerSessions.js';
+import { pageOf } from '../paging.js';
+
+const PAGE_SIZE = 50;
+
+const announce = (tx, userId) => tx.changed({ user: userId }, 'timerSessions', 'streak');
+
+const dateAtOwnBox = async (tx, { userId, at }) => dateIn(at, (await listMyBoxes(tx, userId))[0]?.timeZone ?? 'UTC');
+
+export const keepTimerSession = async (tx, session) => {
+  const date = session.date ?? (await dateAtOwnBox(tx, session));
+  // A session can arrive days late, when its class is gone or its box was left. It is then kept as a solo one.
+  const linked = session.sessionId && (await holdOwnClass(tx, session.userId, session.sessionId));
+  announce(tx, session.userId);
+  return upsertTimerSession(tx, { ...session, date, sessionId: linked?.id ?? null });
+};
+
+export const saveTimerSession = ({ tx, user, params, body }) =>
+  keepTimerSession(tx, { ...body, id: params.id, userId: user.id });
+
+export const removeTimerSession = async ({ tx, user, params }) => {
+  if ((await deleteTimerSession(tx, user.id, params.id)) === 0) throw notFound('timer session');
+  announce(tx, user.id);
+};
+
+export const showTimerSessions = async ({ db, user, query }) =>
+  pageOf(await listTimerSessions(db, user.id, query, PAGE_SIZE), PAGE_SIZE, ({ at, id }) => [at, id]);
+
+export const showTimerSummary = async ({ db, user }) => {
+  const [totals, attempts] = await Promise.all([listTimerTotals(db, user.id), listNamedAttempts(db, user.id)]);
+  return { totals, leaders: leadersOf(attempts).flat() };
+};

@@ -1,0 +1,34 @@
+import { assigned, inserted, sql } from '../sql.js';
+
+const CLASS_RESULT = sql`CASE WHEN t.session_id IS NOT NULL THEN (
+  SELECT json_build_object('scoreSec', r.score_sec, 'rounds', r.rounds, 'reps', r.reps, 'capped', r.capped, 'rx', r.rx)
+  FROM results r WHERE r.session_id = t.session_id AND r.user_id = t.user_id) END`;
+
+const ATTEMPT = sql`t.id, t.mode, iso(t.at) AS at, t.workout_key, t.session_id, t.result, ${CLASS_RESULT} AS class_result`;
+
+const SESSION = sql`${ATTEMPT}, t.user_id, t.config, t.date, t.elapsed_sec, t.rounds_done, t.reps_done, t.splits, t.title`;
+
+/** The class, if it is in one of the person's boxes. It cannot be deleted until the commit. */
+export const holdOwnClass = (db, userId, sessionId) => db.one`
+  SELECT c.id FROM classes c JOIN box_members m ON m.box_id = c.box_id AND m.user_id = ${userId}
+  WHERE c.id = ${sessionId} FOR KEY SHARE OF c`;
+
+export const upsertTimerSession = (db, { userId, id, ...fields }) => db.one`
+  INSERT INTO timer_sessions AS t ${inserted({ userId, id, ...fields })}
+  ON CONFLICT (user_id, id) DO UPDATE SET ${assigned(fields)} RETURNING ${SESSION}`;
+
+export const deleteTimerSession = (db, userId, id) =>
+  db.run`DELETE FROM timer_sessions WHERE user_id = ${userId} AND id = ${id}`;
+
+export const listTimerSessions = (db, userId, { mode, cursor }, size) => db.all`
+  SELECT ${SESSION} FROM timer_sessions t
+  WHERE t.user_id = ${userId} ${mode ? sql`AND t.mode = ${mode}` : sql``}
+    ${cursor ? sql`AND (t.at, t.id) < (${cursor[0]}, ${cursor[1]})` : sql``}
+  ORDER BY t.at DESC, t.id DESC LIMIT ${size + 1}`;
+
+export const listTimerTotals = (db, userId) => db.all`
+  SELECT mode, count(*) AS sessions, sum(elapsed_sec) AS seconds FROM timer_sessions
+  WHERE user_id = ${userId} GROUP BY mode ORDER BY mode`;
+
+export const listNamedAttempts = (db, userId) =>
+  db.all`SELECT ${ATTEMPT} FROM timer_sessions t WHERE t.user_id = ${userId} AND t.workout_key IS NOT NULL`;

@@ -1,0 +1,7 @@
+import { sessionOfScore } from '@kettlehour/rules/timer/sessions';
+import { keepTimerSession } from '../controllers/timerSessions.js';
+
+export default {
+  soloResultPosted: (tx, { id, userId, score }) =>
+    keepTimerSession(tx, { ...sessionOfScore(score, tx.now), id, userId }),
+};

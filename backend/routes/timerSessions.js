@@ -1,0 +1,19 @@
+import { id, instant, optional } from '@kettlehour/rules/inputs/fields';
+import { timerMode, timerSessionInput } from '@kettlehour/rules/inputs/timer';
+import {
+  removeTimerSession,
+  saveTimerSession,
+  showTimerSessions,
+  showTimerSummary,
+} from '../controllers/timerSessions.js';
+import { signedIn } from '../middleware/access.js';
+import { pageQuery } from '../paging.js';
+
+const historyQuery = pageQuery(instant(), id()).extend({ mode: optional(timerMode()) });
+
+export default {
+  'GET /timer-sessions': { access: signedIn, query: historyQuery, handle: showTimerSessions },
+  'GET /timer-sessions/summary': { access: signedIn, handle: showTimerSummary },
+  'PUT /timer-sessions/:id': { access: signedIn, body: timerSessionInput, handle: saveTimerSession },
+  'DELETE /timer-sessions/:id': { access: signedIn, handle: removeTimerSession },
+};

@@ -1,0 +1,58 @@
+import { resultRefusal } from '@kettlehour/rules/afterClass';
+import { finish, runState } from '@kettlehour/rules/timer/engine';
+import { prefillOf, soloWorkoutOf } from '@kettlehour/rules/timer/sessions';
+import { useQueryClient } from '@tanstack/react-query';
+import { useShallow } from 'zustand/react/shallow';
+import { confirm } from '../../components';
+import i18n from '../i18n';
+import { openScreen } from '../stores/place';
+import { beginRun, changeRun, liveRun, useRunStore, useTick } from '../stores/timer';
+import { timerName } from '../utils/timerText';
+
+export const useRun = () => useRunStore(({ run }) => run);
+
+/** The named parts of the run's state. A tick redraws only those whose parts it changed. */
+export const useRunState = (run, ...names) =>
+  useTick(
+    useShallow(({ now }) => {
+      const state = runState(run, now);
+      return Object.fromEntries(names.map((name) => [name, state[name]]));
+    }),
+  );
+
+/** Starts a timer and shows it. One that is past its lead-in is finished first, if the athlete agrees. */
+export const startTimer = async (timer) => {
+  const running = liveRun();
+  if (running && runState(running, Date.now()).phase !== 'lead_in') {
+    const agreed = await confirm({
+      title: i18n.t('timer.replace.title', { name: timerName(running) }),
+      message: i18n.t('timer.replace.message'),
+      yes: i18n.t('timer.replace.yes'),
+      kind: 'main',
+    });
+    if (!agreed) return;
+    changeRun(finish);
+  }
+  beginRun(timer);
+  openScreen('TimerRun');
+};
+
+/** Why I cannot log a result for this class now, if there is a reason. */
+export const myResultRefusal = (classSession, now) =>
+  resultRefusal({ session: classSession, status: classSession.myBooking?.status, now });
+
+/** Gives the [name, params] of a session's Result entry: its class's, unless that would refuse it, or else the solo one. */
+export const useResultRoute = () => {
+  const queryClient = useQueryClient();
+  return (session) => {
+    const { sessionId, classResult, result } = session;
+    const linked = sessionId && queryClient.getQueryData(['class', sessionId]);
+    if (classResult) return ['ResultEntry', { sessionId }];
+    const refusal = linked && myResultRefusal(linked, Date.now());
+    if (!sessionId || refusal) return ['TimerResult', { session, reason: refusal?.message }];
+    return [
+      'ResultEntry',
+      { sessionId, prefill: result ?? prefillOf(session, linked?.workout ?? soloWorkoutOf(session)) },
+    ];
+  };
+};

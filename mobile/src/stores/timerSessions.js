@@ -1,0 +1,16 @@
+import i18n from '../i18n';
+import { timerName } from '../utils/timerText';
+import { queueWrite } from './outbox';
+
+export const TIMER_WRITE = 'timerSession';
+
+/** Changes the history through the outbox. `action` is add, edit or remove. */
+export const queueSession = (action, session) =>
+  queueWrite({
+    kind: TIMER_WRITE,
+    record: `${TIMER_WRITE}/${session.id}`,
+    title: i18n.t(`timer.queued.${action}`, { name: timerName(session) }),
+    data: { action, session },
+    refreshes: ['timerSessions', 'streak'],
+    call: (api) => (action === 'remove' ? api.timerSessions.remove(session.id) : api.timerSessions.save(session)),
+  });

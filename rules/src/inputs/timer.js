@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { configFor, LIMITS, MODES, MOST_REPS, MOST_TAPS, TIMER_MODES } from '../timer/modes.js';
+import { readDuration, readNumber } from '../typed.js';
+import { date, duration, id, instant, line, oneOf, optional, whole } from './fields.js';
+import { anyScoreInput } from './results.js';
+
+const LONGEST_SESSION_SEC = 24 * 3600;
+
+/** A setting's typed value, in or out of range. Nobody means 12 seconds by "AMRAP 12", so a bare length is minutes. */
+export const readSetting = ({ unit }, text) => {
+  if (unit === 'count') return readNumber(text);
+  const seconds = readDuration(text);
+  return seconds && unit === 'minutes' && !text.normalize('NFKC').includes(':') ? seconds * 60 : seconds;
+};
+
+const settingInput = (setting) => {
+  const inRange = (setting.unit === 'count' ? whole : duration)(setting.min, setting.max);
+  const typed = z.preprocess(
+    (value) => (typeof value === 'string' ? (readSetting(setting, value) ?? value) : value),
+    inRange,
+  );
+  return setting.isOptional ? optional(typed) : typed;
+};
+
+/** A mode's own settings, which give a whole config. */
+export const timerSettingsInput = (mode) =>
+  z
+    .object(Object.fromEntries(MODES[mode].settings.map((setting) => [setting.name, settingInput(setting)])))
+    .transform((values) => configFor(mode, values));
+
+export const timerMode = () => oneOf(TIMER_MODES, 'a timer mode');
+
+const orElse = (schema, fallback) => optional(schema).transform((value) => value || fallback);
+const recorded = (name, unused = 0) => orElse(whole(0, LIMITS[name].max), unused);
+const title = orElse(line('a name', 80), null);
+
+export const timerNameInput = z.object({ title });
+
+export const timerSessionInput = z.object(
+  {
+    mode: timerMode(),
+    config: z.object(
+      {
+        leadIn: recorded('leadIn'),
+        work: recorded('work'),
+        rest: recorded('rest'),
+        rounds: recorded('rounds'),
+        cap: recorded('cap', null),
+      },
+      'Send the timer’s settings',
+    ),
+    at: instant(),
+    date: optional(date()),
+    elapsedSec: whole(0, LONGEST_SESSION_SEC),
+    roundsDone: orElse(whole(0, MOST_TAPS), 0),
+    repsDone: orElse(whole(0, MOST_REPS), 0),
+    splits: orElse(
+      z
+        .array(whole(0, LONGEST_SESSION_SEC), 'Send a list of seconds')
+        .max(MOST_TAPS, `Send at most ${MOST_TAPS} splits`),
+      [],
+    ),
+    title,
+    sessionId: orElse(id('a class'), null),
+    result: orElse(anyScoreInput, null),
+  },
+  'Send a timer session',
+);

@@ -1,0 +1,84 @@
+import { compareScores, scoreTypeOf } from '../scores.js';
+import { configFor } from './modes.js';
+import { workoutKeyOf } from './sessions.js';
+
+export const scoreOf = (session) => session.classResult ?? session.result;
+
+const descending = (one, other) => Number(one < other) - Number(one > other);
+
+export const newestFirst = (one, other) => descending(one.at, other.at) || descending(one.id, other.id);
+
+const betterFirst = (one, other) => compareScores(scoreOf(one), scoreOf(other)) || newestFirst(other, one);
+
+/** The best attempt and the runner-up at each workout that was scored more than once. A tie goes to the earlier. */
+export const leadersOf = (sessions) => {
+  const workouts = new Map();
+  for (const session of sessions) {
+    const score = scoreOf(session);
+    if (!score || !session.workoutKey) continue;
+    const key = `${scoreTypeOf(score)}/${session.workoutKey}`;
+    const [best, ...rest] = [...(workouts.get(key) ?? []), session].sort(betterFirst);
+    // Two timers in one class share its result, and are one attempt.
+    const second = rest.find(({ sessionId }) => !sessionId || sessionId !== best.sessionId);
+    workouts.set(key, second ? [best, second] : [best]);
+  }
+  return [...workouts.values()].filter((leaders) => leaders.length > 1);
+};
+
+/** A session's share of the totals, or its removal from them when `sign` is -1. */
+export const tallyOf = ({ mode, elapsedSec }, sign = 1) => ({ mode, sessions: sign, seconds: sign * elapsedSec });
+
+/**
+ * The history as it will be once the outbox is through, for one `mode` or all. `stored` is what the phone has loaded,
+ * and `summary` covers the rest. `changes` are { session, action: add | edit | remove }, and `classScores` are
+ * { sessionId, score }, both in order.
+ */
+export const historyOf = ({ stored, summary, changes, classScores, mode }) => {
+  const known = new Map([...summary.leaders, ...stored].map((session) => [session.id, session]));
+  const listed = new Set(stored.map(({ id }) => id));
+  const tallies = [...summary.totals];
+
+  for (const { session, action } of changes) {
+    const before = known.get(session.id);
+    if (action === 'remove') {
+      if (known.delete(session.id)) tallies.push(tallyOf(session, -1));
+      continue;
+    }
+    // A session whose reply was lost is both stored and waiting.
+    if (action === 'add' && !before) tallies.push(tallyOf(session));
+    const classResult = before?.sessionId === session.sessionId ? before.classResult : null;
+    known.set(session.id, { ...session, classResult, workoutKey: workoutKeyOf(session) });
+    listed.add(session.id);
+  }
+
+  const scores = new Map(classScores.map(({ sessionId, score }) => [sessionId, score]));
+  const isShown = (item) => !mode || item.mode === mode;
+  const sessions = [...known.values()]
+    .filter(isShown)
+    .map((session) =>
+      scores.has(session.sessionId) ? { ...session, classResult: scores.get(session.sessionId) } : session,
+    );
+  const sum = (key) => tallies.filter(isShown).reduce((total, tally) => total + tally[key], 0);
+
+  return {
+    sessions: sessions.filter(({ id }) => listed.has(id)).sort(newestFirst),
+    bestIds: new Set(leadersOf(sessions).map(([best]) => best.id)),
+    count: sum('sessions'),
+    seconds: sum('seconds'),
+  };
+};
+
+/** A session's timer, to run again with no class. */
+export const timerOf = ({ mode, config, title }) => ({ mode, config: configFor(mode, config), title });
+
+/** The latest `count` different timers, whatever their lead-in. */
+export const recentTimers = (sessions, count) => {
+  const timers = new Map();
+  for (const session of sessions) {
+    if (timers.size === count) break;
+    const timer = timerOf(session);
+    const key = JSON.stringify([timer.mode, timer.title ?? { ...timer.config, leadIn: 0 }]);
+    if (!timers.has(key)) timers.set(key, timer);
+  }
+  return [...timers.values()];
+};

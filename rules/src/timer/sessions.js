@@ -1,0 +1,66 @@
+import { BENCHMARKS } from '../benchmarks.js';
+import { scoreTypeOf } from '../scores.js';
+import { searchKey } from '../typed.js';
+import { runState, splitsOf } from './engine.js';
+import { MODES, NO_SETTINGS } from './modes.js';
+
+/** The history's record of a finished run. `date` is the day on the phone. */
+export const sessionOf = (run, date) => {
+  const { elapsedSec, roundsDone } = runState(run, run.finishedAt);
+  return {
+    id: run.id,
+    mode: run.mode,
+    config: run.config,
+    at: new Date(run.startedAt).toISOString(),
+    date,
+    elapsedSec,
+    roundsDone,
+    repsDone: run.reps,
+    splits: splitsOf(run),
+    title: run.title ?? null,
+    sessionId: run.sessionId ?? null,
+    result: null,
+  };
+};
+
+const MODE_OF_SCORE = { time: 'for_time', rounds_reps: 'amrap', reps: 'amrap' };
+
+/** The record of a solo result that was logged with no timer. */
+export const sessionOfScore = (result, at) => ({
+  mode: MODE_OF_SCORE[scoreTypeOf(result)],
+  config: NO_SETTINGS,
+  at,
+  elapsedSec: result.scoreSec ?? 0,
+  roundsDone: result.rounds ?? 0,
+  repsDone: 0,
+  splits: [],
+  title: null,
+  sessionId: null,
+  result,
+});
+
+export const isCapped = ({ mode, config, elapsedSec }) =>
+  MODES[mode].scoreType === 'time' && Boolean(config.cap) && elapsedSec >= config.cap;
+
+/** How a session with no class is scored. One that is named after a benchmark knows its reps. */
+export const soloWorkoutOf = ({ mode, title }) => ({
+  scoreType: MODES[mode].scoreType,
+  repsPerRound: BENCHMARKS.find((known) => known.format === mode && known.title === title)?.repsPerRound,
+});
+
+/** As much of a score as the timer knows, for a workout's `scoreType` and `repsPerRound`. */
+export const prefillOf = (session, { scoreType, repsPerRound }) => {
+  const reps = session.repsDone || session.roundsDone * (repsPerRound ?? 0) || null;
+  if (scoreType === 'rounds_reps') return { rounds: session.roundsDone };
+  if (scoreType === 'reps') return { reps };
+  return isCapped(session) ? { capped: true, reps } : { scoreSec: session.elapsedSec };
+};
+
+// A plain clock may time a hold as well as a sprint, so neither longer nor shorter is better.
+const UNRANKED_MODES = ['stopwatch', 'countdown'];
+
+/** Equal for attempts at one workout: the same name, mode and amount of work. Null where none can be compared. */
+export const workoutKeyOf = ({ title, mode, config: { work, rest, rounds, cap } }) =>
+  title && !UNRANKED_MODES.includes(mode)
+    ? [mode, work, rest, rounds, mode === 'amrap' ? cap : 0, searchKey(title)].join('/')
+    : null;
