@@ -1,8 +1,8 @@
 import { Refusal } from '@kettlehour/rules/refusal';
 import i18n from '../i18n';
 
-/** `code` is offline, timeout or server. */
-export const noAnswer = (code, status = 0) => new Refusal(status, code, i18n.t(`common.failure.${code}`));
+/** `code` is offline or timeout. */
+export const noAnswer = (code) => new Refusal(0, code, i18n.t(`common.failure.${code}`));
 
 /** The server has not judged the request, so sending it again may work. */
 export const isPassing = ({ status }) => status === 0 || status === 408 || status === 429 || status >= 500;

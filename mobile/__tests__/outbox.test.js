@@ -1,0 +1,81 @@
+import { badInput, Refusal } from '@kettlehour/rules/refusal';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { syncOutbox } from '../src/services/sync';
+import { enterAccount, leaveAccount, reopenAccount } from '../src/stores/account';
+import { queueWrite, useOutbox } from '../src/stores/outbox';
+
+const SERVER_ERROR = new Refusal(500, 'server_error', 'Something went wrong');
+
+const signIn = (id) => enterAccount({ token: id, refreshToken: id, user: { id } });
+const queue = (record, path) => queueWrite({ kind: 'note', record, call: (api) => api.send({ method: 'PUT', path }) });
+const states = () => useOutbox.getState().entries.map(({ request, state }) => `${request.path} ${state}`);
+
+let send;
+let stop;
+const startSync = () => {
+  stop?.();
+  stop = syncOutbox({ send }, () => {});
+};
+const sentPaths = () => send.mock.calls.map(([{ path }]) => path);
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+  await reopenAccount(AsyncStorage);
+  signIn('mia');
+  send = jest.fn(async () => ({}));
+  startSync();
+});
+
+test('three 500s are retried under one key', async () => {
+  for (let count = 0; count < 3; count += 1) send.mockRejectedValueOnce(SERVER_ERROR);
+  queue('a', 'a1');
+  await jest.advanceTimersByTimeAsync(7000);
+  expect(states()).toEqual(['a1 sent']);
+  expect(send).toHaveBeenCalledTimes(4);
+  expect(new Set(send.mock.calls.map(([{ key }]) => key)).size).toBe(1);
+});
+
+test('a refused entry is kept with its reason, the next one syncs, and a mended one replaces it', async () => {
+  send.mockRejectedValueOnce(badInput({ value: 'Enter a number' }));
+  queue('a', 'a1');
+  queue('b', 'b1');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(states()).toEqual(['a1 refused', 'b1 sent']);
+  expect(useOutbox.getState().entries[0].reason).toBe('Enter a number');
+  queue('a', 'a2');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(states()).toEqual(['b1 sent', 'a2 sent']);
+});
+
+test('an entry that keeps failing holds up only its own record', async () => {
+  send.mockImplementation(async ({ path }) => path === 'a1' && Promise.reject(SERVER_ERROR));
+  queue('a', 'a1');
+  queue('a', 'a2');
+  queue('b', 'b1');
+  await jest.advanceTimersByTimeAsync(3_600_000);
+  expect(states()).toEqual(['a1 waiting', 'a2 waiting', 'b1 sent']);
+  send.mockClear().mockResolvedValue({});
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(sentPaths()).toEqual(['a1', 'a2']);
+});
+
+test('the outbox outlives a restart and a forced sign-out, and never syncs as someone else', async () => {
+  onlineManager.setOnline(false);
+  queue('a', 'a1');
+  queue('b', 'b1');
+  leaveAccount();
+  await reopenAccount(AsyncStorage);
+  signIn('bo');
+  startSync();
+  onlineManager.setOnline(true);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(sentPaths()).toEqual([]);
+
+  signIn('mia');
+  startSync();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(sentPaths()).toEqual(['a1', 'b1']);
+});
