@@ -78,7 +78,7 @@ export const removeResult = async ({ tx, box, user, params: { id: sessionId, use
 
 export const showMyBest = async ({ db, user, params }) => {
   const scores = await listMyScores(db, params.id, user.id);
-  return { best: scores.sort(compareScores)[0] ?? null, attempts: scores.length };
+  return { best: scores.sort(compareScores)[0] ?? null };
 };
 
 export const keepScoreType = async (tx, change) => {

@@ -14,8 +14,6 @@ CREATE TABLE results (
   capped boolean NOT NULL DEFAULT false,
   rx boolean NOT NULL,
   entered_by uuid REFERENCES users ON DELETE SET NULL,
-  -- An athlete hears of a podium once, however often the board is corrected.
-  podium_told boolean NOT NULL DEFAULT false,
   created_at timestamptz NOT NULL,
   UNIQUE (session_id, user_id),
   CHECK ((score_sec IS NOT NULL) = (score_type = 'time' AND NOT capped)),

@@ -53,8 +53,6 @@ CREATE UNIQUE INDEX feed_one_pr ON feed_items (pr_entry_id, box_id);
 CREATE TABLE cheers (
   item_id uuid NOT NULL REFERENCES feed_items ON DELETE CASCADE,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  -- A cheer that was taken back keeps its row, so that giving it again sends no second notification.
-  given boolean NOT NULL DEFAULT true,
   PRIMARY KEY (item_id, user_id)
 );
 

@@ -2,11 +2,9 @@ import { person } from '../people.js';
 import { inserted, sql } from '../sql.js';
 import { WORKOUT } from './workouts.js';
 
-const SCORE_FIELDS = sql`
-  'scoreSec', r.score_sec, 'rounds', r.rounds, 'reps', r.reps, 'capped', r.capped, 'rx', r.rx`;
-
 /** The score of result `r`. */
-export const SCORE = sql`json_build_object(${SCORE_FIELDS})`;
+export const SCORE = sql`json_build_object(
+  'scoreSec', r.score_sec, 'rounds', r.rounds, 'reps', r.reps, 'capped', r.capped, 'rx', r.rx)`;
 
 /** A class with its workout, and how one athlete stands in it. */
 export const findSeat = (db, sessionId, userId) => db.one`

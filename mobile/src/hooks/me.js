@@ -32,9 +32,10 @@ export const useAddBox = (way) => {
   });
 };
 
-/** Takes `leaderboardOptIn`, `monthlyOptIn` or both, for the chosen box. */
-export const useSetOptIns = () => {
-  const { box } = useMe();
+/** Takes `leaderboardOptIn`, `monthlyOptIn` or both, for the chosen box or for `otherBox`. */
+export const useSetOptIns = (otherBox) => {
+  const me = useMe();
+  const box = otherBox ?? me.box;
   const changeMyBoxes = useChangeMyBoxes();
   return useWrite((api, optIns) => api.boxes.setOptIns(box.id, optIns), {
     refreshes: ['me', 'leaderboard', 'feed', 'month'],

@@ -17,3 +17,9 @@ export const formatScoreValue = (value, scoreType) =>
 /** "50 s", "1:20" or "48 reps". */
 export const formatGap = (gap, scoreType) =>
   scoreType === 'time' && gap < 60 ? i18n.t('results.score.seconds', { count: gap }) : formatScoreValue(gap, scoreType);
+
+/** "1st", "12th" or "23rd". */
+export const formatPlace = (place) => {
+  const ending = Math.floor(place / 10) % 10 === 1 ? undefined : ['th', 'st', 'nd', 'rd'][place % 10];
+  return i18n.t(`results.ordinal.${ending ?? 'th'}`, { place });
+};

@@ -1,0 +1,56 @@
+import { classEnd } from '@kettlehour/rules/classTimes';
+import { podiumOf } from '@kettlehour/rules/leaderboard';
+import { dateIn, DAY_MS, epochMs, MINUTE_MS, monthOf } from '@kettlehour/rules/time';
+import { listClassTimes, listPodiumCards, replacePodiumCards } from '../database/queries/feedCards.js';
+import { listClassesScoredBy, listStandingsByClass } from '../database/queries/leaderboards.js';
+import { announceFeed } from './feed.js';
+
+// Results trickle in after a class, and the first to log one has not won yet.
+const SETTLING_MS = 15 * MINUTE_MS;
+
+const iso = (ms) => new Date(ms).toISOString();
+
+// The cards show from the end of the class. A millisecond between them puts the winner on top.
+const cardsOf = (session, results) =>
+  podiumOf(results).map(({ userId }, index) => ({
+    sessionId: session.id,
+    userId,
+    place: index + 1,
+    at: iso(classEnd(session) - index),
+    month: monthOf(dateIn(session.start, session.timeZone)),
+  }));
+
+const planAnnouncements = async (tx, session) => {
+  const { id: sessionId, boxId } = session;
+  const [end, now] = [classEnd(session), epochMs(tx.now)];
+  if (end > now) await tx.enqueue('revealPodium', { boxId }, { runAt: iso(end), key: `reveal:${sessionId}` });
+  if (end < now - DAY_MS) return;
+  const runAt = iso(Math.max(end, now) + SETTLING_MS);
+  await tx.enqueue('congratulatePodium', { sessionId }, { runAt, key: `congratulate:${sessionId}` });
+};
+
+/** Brings the podium cards, and so the points, of these classes in line with their boards. Needs the box's lock. */
+export const syncPodiums = async (tx, { boxId, sessionIds, leaverId }) => {
+  const [classes, standings] = await Promise.all([
+    listClassTimes(tx, sessionIds),
+    listStandingsByClass(tx, sessionIds),
+  ]);
+  const staying = ({ id }) => standings.get(id).filter(({ userId }) => userId !== leaverId);
+  const cards = classes.flatMap((session) => cardsOf(session, staying(session)));
+  const changed = new Set((await replacePodiumCards(tx, boxId, sessionIds, cards)).map(({ sessionId }) => sessionId));
+  for (const session of classes.filter(({ id }) => changed.has(id))) await planAnnouncements(tx, session);
+  if (changed.size > 0) announceFeed(tx, boxId);
+};
+
+/** After an athlete came onto the box's boards or went off them. */
+export const syncPodiumsOf = async (tx, { boxId, userId, leaverId }) =>
+  syncPodiums(tx, { boxId, leaverId, sessionIds: await listClassesScoredBy(tx, boxId, userId) });
+
+export const congratulatePodium = async (tx, sessionId) => {
+  const [[session], cards] = await Promise.all([listClassTimes(tx, [sessionId]), listPodiumCards(tx, sessionId)]);
+  for (const { userId, place } of cards) {
+    const { boxId, type, start } = session;
+    const data = { sessionId, type, start, rank: place };
+    await tx.raise('notice', { userIds: [userId], boxId, kind: 'podium', key: `podium:${sessionId}`, data });
+  }
+};

@@ -1,0 +1,57 @@
+import { person } from '../people.js';
+import { sql } from '../sql.js';
+import { SCORE } from './results.js';
+
+// Asked at every read, so that opting out also hides what was posted before.
+const shownAt = (now) => sql`f.at <= ${now} AND (f.kind = 'checkin' OR (
+  SELECT CASE f.kind WHEN 'champion' THEN m.monthly_opt_in ELSE m.leaderboard_opt_in END
+  FROM box_members m WHERE m.box_id = f.box_id AND m.user_id = f.user_id))`;
+
+const personWith = (id) => sql`(SELECT ${person('u')} FROM users u WHERE u.id = ${id})`;
+
+const CLASS_FIELDS = sql`'sessionId', c.id, 'type', c.type, 'start', iso(c.starts_at)`;
+
+const ATTENDING = sql`FROM bookings b WHERE b.session_id = c.id AND b.status = 'checked_in'`;
+
+const PAYLOAD = sql`CASE f.kind
+  WHEN 'podium' THEN (
+    SELECT json_build_object(${CLASS_FIELDS}, 'place', f.place,
+      'workoutTitle', (SELECT title FROM workouts WHERE id = c.workout_id),
+      'score', (SELECT ${SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = f.user_id))
+    FROM classes c WHERE c.id = f.session_id)
+  WHEN 'checkin' THEN (
+    SELECT json_build_object(${CLASS_FIELDS}, 'coach', ${personWith(sql`c.coach_id`)},
+      'count', (SELECT count(*) ${ATTENDING}),
+      'faces', ARRAY(SELECT ${personWith(sql`b.user_id`)} ${ATTENDING} ORDER BY b.arrival LIMIT 3))
+    FROM classes c WHERE c.id = f.session_id)
+  WHEN 'champion' THEN (
+    SELECT json_build_object('month', month, 'points', points, 'checkIns', check_ins, 'podiums', podiums, 'prs', prs)
+    FROM closed_months WHERE box_id = f.box_id AND month = f.month)
+  END`;
+
+const cheerColumns = (viewerId) => sql`
+  LATERAL (SELECT count(*) AS cheers, count(*) FILTER (WHERE user_id = ${viewerId}) > 0 AS cheered
+    FROM cheers WHERE item_id = f.id) applause`;
+
+export const listFeed = (db, { boxId, viewerId, now, cursor, size }) => db.all`
+  SELECT f.id, f.box_id, f.user_id, f.kind, iso(f.at) AS at, ${personWith(sql`f.user_id`)} AS athlete,
+    ${PAYLOAD} AS payload, applause.*
+  FROM (
+    SELECT * FROM feed_items f
+    WHERE f.box_id = ${boxId} AND ${shownAt(now)} ${cursor ? sql`AND (f.at, f.id) < (${cursor[0]}, ${cursor[1]})` : sql``}
+    ORDER BY f.at DESC, f.id DESC LIMIT ${size + 1}
+  ) f, ${cheerColumns(viewerId)}
+  ORDER BY f.at DESC, f.id DESC`;
+
+/** The card cannot be withdrawn until the transaction ends. */
+export const holdCard = (db, id, now) =>
+  db.one`SELECT f.id, f.kind, f.user_id FROM feed_items f WHERE f.id = ${id} AND ${shownAt(now)} FOR KEY SHARE`;
+
+export const insertCheer = (db, itemId, userId) =>
+  db.run`INSERT INTO cheers (item_id, user_id) VALUES (${itemId}, ${userId}) ON CONFLICT DO NOTHING`;
+
+export const deleteCheer = (db, itemId, userId) =>
+  db.run`DELETE FROM cheers WHERE item_id = ${itemId} AND user_id = ${userId}`;
+
+export const countCheers = (db, itemId, viewerId) =>
+  db.one`SELECT applause.* FROM feed_items f, ${cheerColumns(viewerId)} WHERE f.id = ${itemId}`;

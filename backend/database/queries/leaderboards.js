@@ -1,0 +1,38 @@
+import { person } from '../people.js';
+import { sql } from '../sql.js';
+import { WORKOUT } from './workouts.js';
+
+// A result is on the board while its athlete is checked in and belongs to the box.
+const standings = (which) => sql`
+  SELECT r.session_id, r.user_id, r.score_sec, r.rounds, r.reps, r.capped, r.rx, m.leaderboard_opt_in AS is_public,
+    (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete
+  FROM results r,
+    LATERAL (SELECT leaderboard_opt_in FROM box_members WHERE box_id = r.box_id AND user_id = r.user_id LIMIT 1) m
+  WHERE ${which} AND 'checked_in' =
+    (SELECT status FROM bookings WHERE session_id = r.session_id AND user_id = r.user_id AND status <> 'cancelled')
+  ORDER BY r.arrival`;
+
+/** Hidden results too: the rules decide who sees what. */
+export const listStandings = (db, sessionId) => db.all`${standings(sql`r.session_id = ${sessionId}`)}`;
+
+export const listStandingsByClass = async (db, sessionIds) => {
+  const byClass = new Map(sessionIds.map((id) => [id, []]));
+  const rows = await db.all`${standings(sql`r.session_id = ANY(${sessionIds})`)}`;
+  for (const row of rows) byClass.get(row.sessionId).push(row);
+  return byClass;
+};
+
+export const findClassWorkout = (db, sessionId) => db.one`
+  SELECT ${WORKOUT} AS workout FROM classes c JOIN workouts w ON w.id = c.workout_id WHERE c.id = ${sessionId}`;
+
+export const listScoredClasses = (db, boxId, { from, before }) => db.all`
+  SELECT c.id, c.type, c.starts_at AS start, c.duration_min,
+    (SELECT ${WORKOUT} FROM workouts w WHERE w.id = c.workout_id) AS workout
+  FROM classes c
+  WHERE c.box_id = ${boxId} AND c.starts_at >= ${from} AND c.starts_at < ${before} AND c.workout_id IS NOT NULL
+  ORDER BY c.starts_at, c.type, c.id`;
+
+export const listClassesScoredBy = async (db, boxId, userId) =>
+  (await db.all`SELECT session_id FROM results WHERE user_id = ${userId} AND box_id = ${boxId}`).map(
+    ({ sessionId }) => sessionId,
+  );

@@ -1,0 +1,39 @@
+import { person } from '../people.js';
+import { inserted, sql } from '../sql.js';
+
+/** The month's tallies of everyone who did anything, in order of joining the box. */
+export const listTallies = (db, boxId, month, { from, before }) => db.all`
+  SELECT tally.*, m.monthly_opt_in AS takes_part, (SELECT ${person('u')} FROM users u WHERE u.id = m.user_id) AS athlete
+  FROM (
+    SELECT user_id, coalesce(check_ins, 0) AS check_ins, coalesce(podiums, 0) AS podiums, coalesce(prs, 0) AS prs
+    FROM (
+      SELECT user_id, count(*) AS check_ins FROM bookings
+      WHERE box_id = ${boxId} AND status = 'checked_in' AND starts_at >= ${from} AND starts_at < ${before}
+      GROUP BY user_id
+    ) attended FULL JOIN (
+      SELECT user_id, count(*) FILTER (WHERE kind = 'podium') AS podiums, count(*) FILTER (WHERE kind = 'pr') AS prs
+      FROM feed_items WHERE box_id = ${boxId} AND month = ${month} AND kind IN ('pr', 'podium')
+      GROUP BY user_id
+    ) earned USING (user_id)
+  ) tally JOIN box_members m ON m.box_id = ${boxId} AND m.user_id = tally.user_id
+  ORDER BY m.joined_at, m.user_id`;
+
+// A champion who has left has no opt-in to show their name by, and stays as a former member.
+export const listChampions = (db, { boxId, viewerId, month }) => db.all`
+  SELECT c.month, ${person('u')} AS athlete, c.points, c.check_ins, c.podiums, c.prs
+  FROM closed_months c
+    LEFT JOIN box_members m ON m.box_id = c.box_id AND m.user_id = c.user_id
+    LEFT JOIN users u ON u.id = m.user_id
+  WHERE c.box_id = ${boxId} ${month ? sql`AND c.month = ${month}` : sql``}
+    AND c.points > 0 AND (m.monthly_opt_in IS NOT false OR m.user_id = ${viewerId})
+  ORDER BY c.month DESC`;
+
+const CLOSINGS = sql`
+  SELECT b.id, b.time_zone, b.created_at, (SELECT max(month) FROM closed_months WHERE box_id = b.id) AS last_closed
+  FROM boxes b`;
+
+export const listClosings = (db) => db.all`${CLOSINGS}`;
+
+export const findClosing = (db, boxId) => db.one`${CLOSINGS} WHERE b.id = ${boxId}`;
+
+export const insertClosedMonth = (db, closed) => db.run`INSERT INTO closed_months ${inserted(closed)}`;

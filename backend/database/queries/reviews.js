@@ -1,0 +1,26 @@
+import { person } from '../people.js';
+import { inserted, sql } from '../sql.js';
+
+const REVIEW = sql`id, session_id, user_id, coach_id, stars, text, created_at`;
+
+export const findReview = (db, sessionId, userId) =>
+  db.one`SELECT ${REVIEW} FROM reviews WHERE session_id = ${sessionId} AND user_id = ${userId}`;
+
+export const upsertReview = (db, review) => db.one`
+  INSERT INTO reviews ${inserted(review)}
+  ON CONFLICT (session_id, user_id) DO UPDATE SET (stars, text) = (excluded.stars, excluded.text)
+  RETURNING ${REVIEW}`;
+
+export const deleteReview = (db, sessionId, userId) =>
+  db.run`DELETE FROM reviews WHERE session_id = ${sessionId} AND user_id = ${userId}`;
+
+/** The last class that someone attended in a box, if it started after `since` and they have not reviewed it. */
+export const findClassToReview = (db, { boxId, userId, since, now }) => db.one`
+  SELECT c.id, c.type, c.starts_at AS start, (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach
+  FROM classes c
+  WHERE c.id = (
+      SELECT session_id FROM bookings
+      WHERE user_id = ${userId} AND starts_at > ${since} AND ends_at <= ${now}
+        AND box_id = ${boxId} AND status = 'checked_in'
+      ORDER BY starts_at DESC LIMIT 1)
+    AND NOT EXISTS (SELECT FROM reviews WHERE session_id = c.id AND user_id = ${userId})`;

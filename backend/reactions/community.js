@@ -1,0 +1,26 @@
+import { announceFeed } from '../controllers/feed.js';
+import { syncPodiums, syncPodiumsOf } from '../controllers/podiums.js';
+import { announceBoard } from '../controllers/results.js';
+import { syncCheckInCards } from '../database/queries/feedCards.js';
+
+export default {
+  resultChanged: (tx, { boxId, sessionId }) => syncPodiums(tx, { boxId, sessionIds: [sessionId] }),
+
+  bookingsChanged: async (tx, { boxId, changes }) => {
+    const attendance = changes.filter(({ from, to }) => from === 'checked_in' || to === 'checked_in');
+    if (attendance.length === 0) return;
+    const sessionIds = [...new Set(attendance.map(({ sessionId }) => sessionId))];
+    await Promise.all([syncCheckInCards(tx, sessionIds, tx.now), syncPodiums(tx, { boxId, sessionIds })]);
+    for (const sessionId of sessionIds) announceBoard(tx, boxId, sessionId);
+    announceFeed(tx, boxId);
+  },
+
+  classesChanged: syncPodiums,
+
+  optInsChanged: async (tx, { boxId, userId }) => {
+    await syncPodiumsOf(tx, { boxId, userId });
+    tx.changed({ box: boxId }, 'leaderboard', 'feed', 'month');
+  },
+
+  memberLeft: (tx, { boxId, userId }) => syncPodiumsOf(tx, { boxId, userId, leaverId: userId }),
+};

@@ -1,0 +1,39 @@
+import { MAX_STARS } from '@kettlehour/rules/inputs/community';
+import { useTranslation } from 'react-i18next';
+import { Icon, IconButton, Row } from '../../../components';
+
+const STARS = Array.from({ length: MAX_STARS }, (_, index) => index + 1);
+
+/** A rating. With `onChange` and a `label`, each star is a button. */
+const Stars = ({ value, size = 16, label, onChange }) => {
+  const { t } = useTranslation();
+  const iconOf = (star) => (star <= value ? 'star' : 'star-outline');
+  const toneOf = (star) => (star <= value ? 'gold' : 'inkFaint');
+  if (!onChange) {
+    return (
+      <Row accessible role="img" aria-label={t('community.review.stars', { count: value })} gap={1}>
+        {STARS.map((star) => (
+          <Icon key={star} name={iconOf(star)} tone={toneOf(star)} size={size} />
+        ))}
+      </Row>
+    );
+  }
+  return (
+    <Row role="radiogroup" aria-label={label} gap={4}>
+      {STARS.map((star) => (
+        <IconButton
+          key={star}
+          role="radio"
+          aria-checked={star === value}
+          label={t('community.review.stars', { count: star })}
+          icon={iconOf(star)}
+          tone={toneOf(star)}
+          size={size}
+          onPress={() => onChange(star)}
+        />
+      ))}
+    </Row>
+  );
+};
+
+export default Stars;

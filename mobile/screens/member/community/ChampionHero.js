@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar, Column, HeroCard, Row, Text } from '../../../components';
+import { themedStyles } from '../../../src/theme';
+import { nameOf } from '../../../src/utils/personText';
+import { championTitle } from './feats';
+import ShareChampion from './ShareChampion';
+
+const ChampionHero = ({ champion }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <HeroCard>
+      <Row gap={14}>
+        <Avatar person={champion.athlete} size={60} style={styles.face} />
+        <Column grow>
+          <Text variant="caps" tone="onHeroSoft">
+            {championTitle(champion.month)}
+          </Text>
+          <Text variant="title" size={24} tone="onHero" lines={2}>
+            {nameOf(champion.athlete)}
+          </Text>
+          <Text variant="detail" tone="onHeroSoft">
+            {t('community.month.points', { count: champion.points })}
+          </Text>
+        </Column>
+        <ShareChampion champion={champion} label={t('community.month.share')} tone="onHero" style={styles.share} />
+      </Row>
+    </HeroCard>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  face: { borderWidth: 3, borderColor: colors.gold },
+  share: { marginHorizontal: -8 },
+}));
+
+export default ChampionHero;

@@ -1,0 +1,28 @@
+import { timeIn } from '@kettlehour/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Faces, Panel, PanelRow } from '../../../components';
+import { useNow } from '../../../src/hooks/clock';
+import { useMe } from '../../../src/hooks/me';
+import { formatSince } from '../../../src/utils/dateText';
+import { firstNameOf } from '../../../src/utils/personText';
+
+const CheckInCard = ({ card }) => {
+  const { sessionId, type, start, coach, count, faces } = card.payload;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = `${timeIn(start, useMe().box.timeZone)} ${type}`;
+  const since = formatSince(card.at, useNow());
+  return (
+    <Panel>
+      <PanelRow
+        lead={<Faces people={faces} />}
+        title={t('community.feed.checkedIn', { count })}
+        detail={`${t('community.feed.classWith', { title, coach: firstNameOf(coach) })} · ${since}`}
+        onPress={() => navigation.navigate('ClassDetail', { sessionId })}
+      />
+    </Panel>
+  );
+};
+
+export default CheckInCard;

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Segments } from '../../../components';
+import { themedStyles } from '../../../src/theme';
+import Page from '../../common/Page';
+import Boards from './Boards';
+import Feed from './Feed';
+import Month from './Month';
+
+const TABS = { feed: Feed, boards: Boards, month: Month };
+
+const CommunityScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const tab = route.params?.tab ?? 'feed';
+  const Content = TABS[tab];
+  return (
+    <Page fixed>
+      <Segments
+        label={t('community.views')}
+        options={Object.keys(TABS).map((value) => ({ value, title: t(`community.tabs.${value}`) }))}
+        value={tab}
+        onChange={(chosen) => navigation.setParams({ tab: chosen })}
+        style={styles.tabs}
+      />
+      <Content listStyle={styles.list} />
+    </Page>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  tabs: { margin: space.page, marginBottom: space.cards },
+  list: { padding: space.page, paddingTop: 0 },
+}));
+
+export default CommunityScreen;

@@ -1,0 +1,77 @@
+import { POINTS } from '@kettlehour/rules/monthlyRanking';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Empty, Heading, Loaded, LongList, Meter, Text } from '../../../components';
+import { useMonth } from '../../../src/hooks/community';
+import { useMe } from '../../../src/hooks/me';
+import PrivateNote from '../results/PrivateNote';
+import RankRow from '../results/RankRow';
+import ChampionHero from './ChampionHero';
+import MyMonth from './MyMonth';
+
+const Month = ({ listStyle }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user, box } = useMe();
+  const query = useMonth(box.id);
+  const { month, items = [], mine, champion } = query.data ?? {};
+
+  const renderRow = ({ item }) => (
+    <RankRow
+      row={item}
+      count={items.length}
+      spoken={[t('community.month.points', { count: item.points })]}
+      detail={
+        <Meter
+          share={item.points / items[0].points}
+          tone={item.userId === user.id ? 'highlight' : 'brand'}
+          style={styles.meter}
+        />
+      }
+    >
+      <Text variant="figure" style={styles.points}>
+        {item.points}
+      </Text>
+    </RankRow>
+  );
+
+  return (
+    <LongList
+      joined
+      data={items}
+      keyExtractor={({ userId }) => userId}
+      renderItem={renderRow}
+      onRefresh={query.refetch}
+      contentContainerStyle={listStyle}
+      header={
+        month && (
+          <>
+            {champion && <ChampionHero champion={champion} />}
+            <MyMonth month={month} mine={mine} rankedCount={items.length} />
+            <PrivateNote box={box} optIn="monthlyOptIn" hint={t('community.month.privateHint')} />
+            <Heading
+              title={t('community.month.ranking')}
+              link={{ title: t('community.hall.title'), onPress: () => navigation.navigate('HallOfFame') }}
+            />
+          </>
+        )
+      }
+      empty={
+        <Loaded query={query}>
+          {() => (
+            <Empty
+              icon="crown-outline"
+              title={t('community.month.empty')}
+              hint={t('community.month.emptyHint', POINTS)}
+            />
+          )}
+        </Loaded>
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({ meter: { marginTop: 3 }, points: { minWidth: 38, textAlign: 'right' } });
+
+export default Month;

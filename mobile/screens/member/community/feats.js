@@ -1,0 +1,35 @@
+import { POINTS } from '@kettlehour/rules/monthlyRanking';
+import { timeIn } from '@kettlehour/rules/time';
+import i18n from '../../../src/i18n';
+import { formatDateAs } from '../../../src/utils/dateText';
+import { formatPlace, formatRx, formatScore } from '../../../src/utils/scoreText';
+import { medalTone } from '../results/RankMark';
+
+export const championTitle = (month) => i18n.t('community.month.champion', { month: formatDateAs(month, 'MMMM') });
+
+/** "18 check-ins · 6 podiums · 2 PRs" */
+export const formatTally = (tally) =>
+  Object.keys(POINTS)
+    .filter((part) => tally[part] > 0)
+    .map((part) => i18n.t(`community.month.tally.${part}`, { count: tally[part] }))
+    .join(' · ');
+
+/** By kind, what a card shows of its payload, and the screen that it `opens`. */
+export const FEATS = {
+  podium: ({ sessionId, type, start, place, workoutTitle, score }, { box }) => ({
+    icon: 'trophy',
+    tone: medalTone(place),
+    title: i18n.t('community.feed.placeIn', { place: formatPlace(place), title: workoutTitle }),
+    detail: `${timeIn(start, box.timeZone)} ${type} · ${formatRx(score)}`,
+    figure: formatScore(score),
+    opens: ['Leaderboard', { sessionId }],
+  }),
+  champion: (champion) => ({
+    icon: 'crown',
+    tone: 'brand',
+    title: championTitle(champion.month),
+    detail: formatTally(champion),
+    figure: i18n.t('community.month.points', { count: champion.points }),
+    opens: ['HallOfFame'],
+  }),
+};

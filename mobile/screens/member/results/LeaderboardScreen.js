@@ -1,0 +1,124 @@
+import { POINTS } from '@kettlehour/rules/monthlyRanking';
+import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Empty, IconButton, Loaded, LongList, Row, Segments, Text } from '../../../components';
+import { useClass } from '../../../src/hooks/classes';
+import { useBoxOf, useLeaderboard } from '../../../src/hooks/results';
+import { useOnline } from '../../../src/hooks/server';
+import { formatDateAs, formatDay } from '../../../src/utils/dateText';
+import Page from '../../common/Page';
+import SyncPill from '../../common/SyncPill';
+import BoardRow from './BoardRow';
+import LivePill from './LivePill';
+import MyStanding from './MyStanding';
+import OptInSheet from './OptInSheet';
+import Podium from './Podium';
+import PrivateNote from './PrivateNote';
+import ResultPrompt from './ResultPrompt';
+import { shareParamsOf } from './shareParams';
+
+const VIEWS = ['ranking', 'podium'];
+
+const LeaderboardScreen = ({ navigation, route }) => {
+  const { sessionId } = route.params;
+  const { t } = useTranslation();
+  const online = useOnline();
+  const focused = useIsFocused();
+  const [view, setView] = useState('ranking');
+  const classQuery = useClass(sessionId);
+  const session = classQuery.error?.status === 404 ? undefined : classQuery.data;
+  const box = useBoxOf(session);
+  const { query, board, unsynced } = useLeaderboard(sessionId, session);
+  const noResults = <Empty icon="podium-gold" title={t('results.board.empty')} hint={t('results.board.emptyHint')} />;
+
+  if (!session?.workout || !board) {
+    return (
+      <Page title={t('results.board.title')}>
+        <Loaded query={session ? query : classQuery}>{() => noResults}</Loaded>
+      </Page>
+    );
+  }
+
+  const { items, mine } = board;
+  const { workout, start } = session;
+  const date = dateIn(start, box.timeZone);
+  const podium = items.filter(({ place }) => place);
+  const shareButton = (style) => ({
+    icon: 'share-variant-outline',
+    label: t(style === 'result' ? 'results.board.shareResult' : 'results.board.sharePodium'),
+    onPress: () => navigation.navigate('ShareComposer', shareParamsOf({ session, board, box, style })),
+  });
+
+  const renderStanding = () => (
+    <>
+      <ResultPrompt session={session} mine={mine} unsynced={unsynced} />
+      {mine && (
+        <>
+          <MyStanding
+            mine={mine}
+            count={items.length}
+            workout={workout}
+            onEdit={() => navigation.navigate('ResultEntry', { sessionId })}
+          />
+          <PrivateNote box={box} optIn="leaderboardOptIn" hint={t('results.board.privateHint')} />
+        </>
+      )}
+      {unsynced?.state === 'waiting' && (
+        <Row>
+          <SyncPill entry={unsynced} />
+        </Row>
+      )}
+      {items.length === 0 && noResults}
+    </>
+  );
+
+  const renderPodium = () =>
+    podium.length === 0 ? (
+      <Empty icon="trophy-outline" title={t('results.board.noPodium')} hint={t('results.board.noPodiumHint')} />
+    ) : (
+      <>
+        <Podium title={workout.title} detail={formatDay(date)} rows={podium} />
+        <ActionButton title={t('results.board.sharePodium')} {...shareButton('podium')} />
+        <Text variant="meta" tone="inkFaint" center>
+          {t('results.board.podiumNote', { points: POINTS.podiums })}
+        </Text>
+      </>
+    );
+
+  return (
+    <Page
+      fixed
+      title={`${workout.title} · ${formatDateAs(date, 'ddd')} ${timeIn(start, box.timeZone)}`}
+      actions={
+        <>
+          {online && <LivePill />}
+          <IconButton disabled={items.length === 0} {...shareButton(mine ? 'result' : 'podium')} />
+        </>
+      }
+    >
+      <LongList
+        joined
+        data={view === 'ranking' ? items : []}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => <BoardRow row={item} count={items.length} />}
+        onRefresh={query.refetch}
+        header={
+          <>
+            <Segments
+              label={t('results.board.views')}
+              options={VIEWS.map((value) => ({ value, title: t(`results.board.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+            {view === 'ranking' ? renderStanding() : renderPodium()}
+          </>
+        }
+      />
+      {mine && !box.optInAsked && !box.leaderboardOptIn && online && focused && <OptInSheet box={box} />}
+    </Page>
+  );
+};
+
+export default LeaderboardScreen;

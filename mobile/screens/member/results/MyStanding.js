@@ -1,0 +1,68 @@
+import { bandAbove, bandProgress } from '@kettlehour/rules/scores';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, HeroCard, IconButton, Meter, Row, Text } from '../../../components';
+import { formatGap, formatPlace, formatRx, formatScore, formatScoreValue } from '../../../src/utils/scoreText';
+import Figure from './Figure';
+
+const MyStanding = ({ mine, count, workout, onEdit }) => {
+  const { t } = useTranslation();
+  const { scoreType, bands } = workout;
+  const bandName = (band) => t(`common.bands.${band}`);
+  const threshold = (band) => `${bandName(band)} ${formatScoreValue(bands[band], scoreType)}`;
+  const isDeveloping = mine.band === 'in_development';
+
+  const describeGap = () => {
+    if (mine.capped) return t('results.board.beatCap');
+    if (mine.gap === null) return t('results.board.topBand');
+    return t('results.board.gap', { gap: formatGap(mine.gap, scoreType), band: bandName(bandAbove(mine.band)) });
+  };
+
+  return (
+    <HeroCard style={styles.card}>
+      <Row>
+        <Text variant="caps" tone="onHeroSoft" grow>
+          {t('results.board.you', { place: formatPlace(mine.rank), count })}
+        </Text>
+        <IconButton
+          icon="pencil-outline"
+          size={18}
+          tone="onHero"
+          label={t('results.card.edit')}
+          onPress={onEdit}
+          style={styles.edit}
+        />
+      </Row>
+      <Row>
+        <Figure text={formatScore(mine)} size={46} tone="onHero" />
+        <Column grow>
+          <Text variant="section" tone="onHero" style={styles.end}>
+            {bands ? bandName(mine.band) : formatRx(mine)}
+          </Text>
+          {bands && (
+            <Text variant="detail" tone="onHeroSoft" style={styles.end}>
+              {describeGap()}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {bands && (
+        <Column gap={8}>
+          <Meter tone="onHero" share={bandProgress(mine, workout)} />
+          <Row>
+            <Text variant="detail" tone="onHeroSoft" grow>
+              {isDeveloping ? '' : threshold('advanced')}
+            </Text>
+            <Text variant="detail" tone="onHeroSoft">
+              {threshold(isDeveloping ? 'advanced' : 'elite')}
+            </Text>
+          </Row>
+        </Column>
+      )}
+    </HeroCard>
+  );
+};
+
+const styles = StyleSheet.create({ card: { gap: 2 }, edit: { margin: -14 }, end: { textAlign: 'right' } });
+
+export default MyStanding;

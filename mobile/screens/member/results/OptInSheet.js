@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Panel, Sheet, Text, ToggleRow } from '../../../components';
+import { useSetOptIns } from '../../../src/hooks/me';
+
+/** The question that follows someone's first result in a box. Closing it is a no. */
+const OptInSheet = ({ box }) => {
+  const { t } = useTranslation();
+  const setOptIns = useSetOptIns(box);
+  const [monthlyOptIn, setMonthlyOptIn] = useState(false);
+  const [answered, setAnswered] = useState(false);
+  const answer = (optIns) => () => {
+    setAnswered(true);
+    setOptIns.run(optIns);
+  };
+  if (answered) return null;
+  return (
+    <Sheet title={t('results.optIn.title')} onClose={answer({ leaderboardOptIn: false })}>
+      <Text tone="inkSoft">{t('results.optIn.about', { box: box.name })}</Text>
+      <Panel>
+        <ToggleRow
+          title={t('results.optIn.monthly')}
+          detail={t('results.optIn.monthlyHint')}
+          value={monthlyOptIn}
+          onChange={setMonthlyOptIn}
+        />
+      </Panel>
+      <ActionButton title={t('results.optIn.yes')} onPress={answer({ leaderboardOptIn: true, monthlyOptIn })} />
+      <ActionButton
+        small
+        kind="plain"
+        title={t('results.optIn.no')}
+        onPress={answer({ leaderboardOptIn: false, monthlyOptIn })}
+      />
+      <Text variant="meta" tone="inkFaint" center>
+        {t('results.optIn.later')}
+      </Text>
+    </Sheet>
+  );
+};
+
+export default OptInSheet;

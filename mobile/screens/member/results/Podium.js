@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Column, HeroCard, Icon, Text } from '../../../components';
+import { themedStyles, useTheme } from '../../../src/theme';
+import { formatPlace, formatRx, formatScore } from '../../../src/utils/scoreText';
+import { medalTone } from './RankMark';
+import Figure from './Figure';
+
+const STEPS = [
+  { place: 2, height: 112, face: 56 },
+  { place: 1, height: 148, face: 72 },
+  { place: 3, height: 88, face: 56 },
+];
+
+const Step = ({ place, height, face, row }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const medal = useTheme().colors[medalTone(place)];
+  const who = row ? `${row.athlete.name}, ${formatScore(row)}` : t('results.board.openStep');
+  return (
+    <Column grow gap={2} accessible role="group" aria-label={`${formatPlace(place)}, ${who}`} style={styles.step}>
+      {row ? (
+        <>
+          <Avatar person={row.athlete} size={face} style={[styles.face, { borderColor: medal }]} />
+          <Text variant="action" tone="onHero" center lines={2} style={styles.name}>
+            {row.athlete.name}
+          </Text>
+          <Figure text={formatScore(row)} tone="onHero" />
+          <Text variant="meta" tone="onHeroSoft">
+            {formatRx(row)}
+          </Text>
+        </>
+      ) : (
+        <Text variant="label" tone="onHeroSoft">
+          {who}
+        </Text>
+      )}
+      <View style={[styles.block, { minHeight: height, borderColor: medal }]}>
+        <Icon name={row ? 'trophy' : 'trophy-outline'} tone={medalTone(place)} size={face * 0.62} />
+        <Text variant="figure" size={22} tone="onHero">
+          {formatPlace(place)}
+        </Text>
+      </View>
+    </Column>
+  );
+};
+
+const Podium = ({ title, detail, rows }) => {
+  const styles = useStyles();
+  return (
+    <HeroCard style={styles.card}>
+      <Text variant="caps" tone="onHeroSoft" center>
+        {detail}
+      </Text>
+      <Text variant="title" tone="onHero" center>
+        {title}
+      </Text>
+      <View style={styles.steps}>
+        {STEPS.map((step) => (
+          <Step key={step.place} {...step} row={rows[step.place - 1]} />
+        ))}
+      </View>
+    </HeroCard>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { gap: 2, paddingTop: 20, paddingBottom: 0 },
+  steps: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, marginTop: 16 },
+  step: { alignItems: 'center' },
+  face: { marginBottom: 4, borderWidth: 3 },
+  name: { alignSelf: 'stretch' },
+  block: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    marginTop: 6,
+    paddingTop: 12,
+    borderTopWidth: 4,
+    borderTopLeftRadius: 4,
+    borderTopRightRadius: 4,
+    backgroundColor: colors.phaseShade,
+  },
+}));
+
+export default Podium;

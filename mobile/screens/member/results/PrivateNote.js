@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Callout, Icon } from '../../../components';
+import { useSetOptIns } from '../../../src/hooks/me';
+
+/** Shown while `optIn`, one of the box's two, is off. */
+const PrivateNote = ({ box, optIn, hint }) => {
+  const { t } = useTranslation();
+  const setOptIns = useSetOptIns(box);
+  if (box[optIn]) return null;
+  return (
+    <Callout tone="inkSoft" lead={<Icon name="eye-off-outline" />} title={t('results.board.private')} detail={hint}>
+      <ActionButton
+        small
+        title={t('results.board.join')}
+        busy={setOptIns.busy}
+        onPress={() => setOptIns.run({ [optIn]: true })}
+      />
+    </Callout>
+  );
+};
+
+export default PrivateNote;

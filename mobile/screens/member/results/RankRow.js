@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar, PanelRow, PanelSlice } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { themedStyles } from '../../../src/theme';
+import { formatPlace } from '../../../src/utils/scoreText';
+import RankMark from './RankMark';
+
+/** One athlete in a ranking of `count`. `spoken` lists what a screen reader says after their place and name. */
+const RankRow = ({ row: { rank, place, athlete }, count, spoken, detail, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isMine = athlete.id === useMe().user.id;
+  const name = isMine ? t('common.you') : athlete.name;
+  return (
+    <PanelSlice first={rank === 1} last={rank === count}>
+      <PanelRow
+        accessible
+        role="group"
+        aria-label={[formatPlace(rank), name, ...spoken].filter(Boolean).join(', ')}
+        lead={
+          <>
+            <RankMark rank={rank} place={place} />
+            <Avatar person={athlete} size={38} />
+          </>
+        }
+        title={name}
+        detail={detail}
+        style={isMine && styles.mine}
+      >
+        {children}
+      </PanelRow>
+    </PanelSlice>
+  );
+};
+
+const useStyles = themedStyles(({ colors, tints }) => ({
+  mine: { paddingLeft: 11, borderLeftWidth: 3, borderColor: colors.highlight, backgroundColor: tints.highlight.wash },
+}));
+
+export default RankRow;

@@ -1,0 +1,22 @@
+import { resultRefusal } from '@kettlehour/rules/afterClass';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../components';
+import { useNow } from '../../../src/hooks/clock';
+
+/** Leads to Result entry where my result was refused, or where I could log one and have not. */
+const ResultPrompt = ({ session, mine, unsynced }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const onPress = () => navigation.navigate('ResultEntry', { sessionId: session.id });
+  if (unsynced?.state === 'refused') {
+    const words = { title: t('common.sync.refused'), detail: unsynced.reason };
+    return <Callout tone="danger" icon="cloud-alert-outline" onPress={onPress} {...words} />;
+  }
+  if (mine || resultRefusal({ session, status: session.myBooking?.status, now })) return null;
+  const words = { label: t('results.card.log'), title: t('results.card.log'), detail: t('results.card.logHint') };
+  return <Callout tone="brand" icon="pencil-plus-outline" onPress={onPress} {...words} />;
+};
+
+export default ResultPrompt;

@@ -1,0 +1,20 @@
+import { dateIn } from '@kettlehour/rules/time';
+import i18n from '../../../src/i18n';
+import { formatScore } from '../../../src/utils/scoreText';
+
+const lineOf = (row) => ({ athlete: row.athlete, score: formatScore(row), rx: row.rx });
+
+/** What the share composer needs for a class. */
+export const shareParamsOf = ({ session, board: { items, mine }, box, style }) => ({
+  style,
+  boxName: box.name,
+  date: dateIn(session.start, box.timeZone),
+  workout: session.workout,
+  podium: items.filter(({ place }) => place).map(lineOf),
+  result: mine && {
+    ...lineOf(mine),
+    band: mine.band && i18n.t(`common.bands.${mine.band}`),
+    place: mine.rank,
+    outOf: items.length,
+  },
+});

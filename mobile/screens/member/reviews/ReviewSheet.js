@@ -1,0 +1,54 @@
+import { reviewInput } from '@kettlehour/rules/inputs/community';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, confirm, Field, Sheet, SubmitButton, TextField, toast } from '../../../components';
+import { useInputForm } from '../../../src/hooks/forms';
+import { useSetReview } from '../../../src/hooks/reviews';
+import { nameOf } from '../../../src/utils/personText';
+import Stars from '../../common/results/Stars';
+
+/** `review` is the one to edit; a new one may start from `stars`. */
+const ReviewSheet = ({ session, review, stars = 0, onClose }) => {
+  const { t } = useTranslation();
+  const setReview = useSetReview(session.id);
+  const form = useInputForm(
+    reviewInput,
+    { stars: review?.stars ?? stars, text: review?.text ?? '' },
+    async (values) => {
+      await setReview.send(values);
+      onClose();
+      toast.success(t('community.review.thanks'));
+    },
+  );
+  const { field, fieldState } = useController({ control: form.control, name: 'stars' });
+  const label = t('community.feed.classWith', { title: session.type, coach: nameOf(session.coach) });
+
+  const handleDelete = async () => {
+    const question = { title: t('community.review.deleteTitle'), yes: t('common.delete') };
+    if ((await confirm(question)) && (await setReview.run(null))) onClose();
+  };
+
+  return (
+    <Sheet title={t('community.review.rate')} dirty={form.dirty} onClose={onClose}>
+      <Field
+        label={label}
+        hint={t(field.value ? `community.review.words.${field.value}` : 'community.review.tapStar')}
+        error={fieldState.error?.message}
+      >
+        <Stars label={label} value={field.value} size={38} onChange={field.onChange} />
+      </Field>
+      <TextField
+        multiline
+        form={form}
+        name="text"
+        label={t('community.review.text')}
+        placeholder={t('community.review.placeholder')}
+        hint={t('community.review.readers')}
+      />
+      <SubmitButton form={form} title={t('community.review.send')} />
+      {review && <ActionButton small kind="danger" title={t('community.review.delete')} onPress={handleDelete} />}
+    </Sheet>
+  );
+};
+
+export default ReviewSheet;
