@@ -107,8 +107,8 @@ const WORDS = {
     body: (data, { timeZone }) => `${['First', 'Second', 'Third'][data.rank - 1]} in ${classAt(data, timeZone)}.`,
   },
   champion: {
-    title: () => "You're Athlete of the Month",
-    body: ({ month }) => `You won ${formatDate(month, 'MMMM YYYY')}. Your champion card is ready to share.`,
+    title: () => 'Athlete of the Month',
+    body: ({ month }) => `${formatDate(month, 'MMMM YYYY')} has its champion. See who joins the hall of fame.`,
   },
 };
 

@@ -1,3 +1,32 @@
-const StreakPill = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Sheet, StatusPill, Tap, Text } from '../../../components';
+import { useStreak } from '../../../src/hooks/calendar';
+import StreakSummary from './StreakSummary';
+
+const StreakPill = () => {
+  const { t } = useTranslation();
+  const streak = useStreak();
+  const [open, setOpen] = useState(false);
+  if (!streak?.current) return null;
+  return (
+    <>
+      <Tap onPress={() => setOpen(true)} style={styles.target}>
+        <StatusPill icon="fire" tone="waiting" title={t('calendar.streak.days', { count: streak.current })} />
+      </Tap>
+      {open && (
+        <Sheet title={t('calendar.streak.title')} onClose={() => setOpen(false)}>
+          <StreakSummary streak={streak} />
+          <Text variant="detail" tone="inkSoft">
+            {t('calendar.streak.rule')}
+          </Text>
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ target: { minHeight: 44, justifyContent: 'center' } });
 
 export default StreakPill;

@@ -1,0 +1,44 @@
+import { person } from '../people.js';
+import { sql } from '../sql.js';
+import { LOOK_BACK, TALLY } from './bookings.js';
+import { SCORE } from './results.js';
+
+const MOST_UPCOMING = 300;
+
+/** Whether booking `mine` is a live one of that person, in a box that they still belong to. */
+export const isOnCalendar = (userId, now) => sql`
+  mine.user_id = ${userId} AND mine.status <> 'cancelled' AND (mine.status <> 'waitlisted' OR mine.ends_at > ${now})
+  AND array_position(ARRAY(SELECT box_id FROM box_members WHERE user_id = ${userId}), mine.box_id) IS NOT NULL`;
+
+// OFFSET 0 keeps the planner from trading these look-ups by key for a scan of every class.
+const myClasses = (userId, now, range) => sql`
+  SELECT c.id, c.box_id, c.type, c.coach_id, iso(c.starts_at) AS start, c.duration_min, c.capacity, c.workout_id,
+    c.version, ${TALLY} AS tally,
+    (SELECT time_zone FROM boxes WHERE id = c.box_id) AS time_zone,
+    (SELECT title FROM workouts WHERE id = c.workout_id) AS workout_title,
+    (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach,
+    (SELECT ${SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = mine.user_id) AS result,
+    json_build_object('id', mine.id, 'sessionId', c.id, 'status', mine.status, 'waitPos', (
+      SELECT nullif(count(*), 0) FROM bookings ahead
+      WHERE mine.status = 'waitlisted' AND ahead.session_id = c.id AND ahead.status = 'waitlisted'
+        AND ahead.arrival <= mine.arrival)) AS my_booking
+  FROM bookings mine, LATERAL (SELECT * FROM classes WHERE id = mine.session_id OFFSET 0) c
+  WHERE ${isOnCalendar(userId, now)} AND ${range}
+  ORDER BY mine.starts_at`;
+
+export const listMyClasses = (db, { userId, from, before, now }) =>
+  db.all`${myClasses(userId, now, sql`mine.starts_at >= ${from} AND mine.starts_at < ${before}`)}`;
+
+export const listMyUpcoming = (db, userId, now) => db.all`
+  ${myClasses(userId, now, sql`mine.starts_at > ${now}::timestamptz - ${LOOK_BACK} AND mine.ends_at > ${now}`)}
+  LIMIT ${MOST_UPCOMING}`;
+
+/** Results need no look of their own: one for a class checks its athlete in, and a solo one has a timer session. */
+export const listTrainingDays = async (db, userId) => {
+  const { days } = await db.one`
+    SELECT to_json(ARRAY(
+      SELECT (b.starts_at AT TIME ZONE box.time_zone)::date
+      FROM bookings b JOIN boxes box ON box.id = b.box_id WHERE b.user_id = ${userId} AND b.status = 'checked_in'
+      UNION SELECT date FROM timer_sessions WHERE user_id = ${userId})) AS days`;
+  return days;
+};

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconTile, PanelRow, Text } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { themedStyles } from '../../../src/theme';
+import { phoneTime } from '../../../src/utils/dateText';
+import { subjectOf } from './subjects';
+
+const InboxRow = ({ notice, onPress }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { boxes } = useMe();
+  const { icon, tone } = subjectOf(notice);
+  const boxName = boxes.length > 1 && boxes.find(({ id }) => id === notice.boxId)?.name;
+  return (
+    <PanelRow
+      lead={<IconTile icon={icon} tone={tone} />}
+      title={notice.title}
+      detail={
+        <>
+          <Text variant="detail" tone="inkSoft">
+            {notice.body}
+          </Text>
+          <Text variant="meta" tone="inkFaint" lines={1} style={styles.when}>
+            {[phoneTime(notice.createdAt), boxName].filter(Boolean).join(' · ')}
+          </Text>
+        </>
+      }
+      chevron={false}
+      onPress={onPress}
+      style={[styles.row, !notice.read && styles.unread]}
+    >
+      {!notice.read && <View role="img" aria-label={t('notifications.unread')} style={styles.dot} />}
+    </PanelRow>
+  );
+};
+
+const useStyles = themedStyles(({ colors, tints }) => ({
+  row: { alignItems: 'flex-start', paddingVertical: 12, paddingRight: 30 },
+  unread: { backgroundColor: tints.highlight.wash },
+  when: { marginTop: 3 },
+  dot: {
+    position: 'absolute',
+    top: 18,
+    right: 14,
+    width: 9,
+    height: 9,
+    borderRadius: 5,
+    backgroundColor: colors.highlight,
+  },
+}));
+
+export default InboxRow;

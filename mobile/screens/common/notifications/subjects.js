@@ -1,0 +1,49 @@
+import { isStaff } from '@kettlehour/rules/roles';
+import { dateIn } from '@kettlehour/rules/time';
+import { useMe } from '../../../src/hooks/me';
+import { useMarkRead } from '../../../src/hooks/notifications';
+import { openScreen } from '../../../src/stores/place';
+
+// A destination is [screen, params, mode]. A tab needs the mode that has it.
+const theClass = ({ data, count }) => (count > 1 ? ['Upcoming'] : ['ClassDetail', { sessionId: data.sessionId }]);
+const thatDay = ({ data }, box) => ['Schedule', { date: dateIn(data.start, box.timeZone) }, 'member'];
+const memberships = () => ['Memberships'];
+const community = (tab) => () => ['Community', { tab }, 'member'];
+const forAdmin = (screen) => (_notice, box) => box.role === 'admin' && [screen, undefined, 'coach'];
+const myClasses = (_notice, box) => isStaff(box.role) && ['CoachClasses', undefined, 'coach'];
+const theBoard = ({ data }) => ['Leaderboard', { sessionId: data.sessionId }];
+
+const SUBJECTS = {
+  waitlist_promoted: { icon: 'account-arrow-up-outline', tone: 'positive', opens: theClass },
+  class_reminder: { icon: 'alarm', tone: 'highlight', opens: theClass },
+  class_cancelled: { icon: 'calendar-remove-outline', tone: 'danger', opens: thatDay },
+  class_moved: { icon: 'calendar-clock-outline', tone: 'waiting', opens: theClass },
+  class_coach_changed: { icon: 'whistle-outline', tone: 'highlight', opens: theClass },
+  booking_cancelled: { icon: 'calendar-remove-outline', tone: 'danger', opens: thatDay },
+  classes_reassigned: { icon: 'whistle-outline', tone: 'waiting', opens: myClasses },
+  membership_requested: { icon: 'card-account-details-outline', opens: forAdmin('AdminRequests') },
+  membership_activated: { icon: 'card-account-details-outline', tone: 'positive', opens: memberships },
+  membership_declined: { icon: 'card-account-details-outline', tone: 'danger', opens: memberships },
+  renewal: { icon: 'autorenew', tone: 'waiting', opens: memberships },
+  box_handed_over: { icon: 'shield-crown-outline', opens: forAdmin('AdminHome') },
+  box_closed: { icon: 'door-closed-lock', tone: 'inkSoft' },
+  cheer: { icon: 'hand-clap', opens: community('feed') },
+  podium: { icon: 'podium', opens: theBoard },
+  champion: { icon: 'crown-outline', opens: community('month') },
+};
+
+/** A server that is newer than the app may send a kind that is not listed. */
+export const subjectOf = ({ kind }) => SUBJECTS[kind] ?? { icon: 'bell-outline' };
+
+/** Marks a notification read and opens what it is about, in its own box. */
+export const useOpenNotification = () => {
+  const { boxes } = useMe();
+  const { readOne } = useMarkRead();
+  return (notice) => {
+    // A reminder that the phone fired by itself has no inbox row to mark.
+    if (notice.read === false) readOne(notice.id);
+    const box = boxes.find(({ id }) => id === notice.boxId);
+    const [screen, params, mode] = (box && subjectOf(notice).opens?.(notice, box)) || [];
+    if (screen) openScreen(screen, params, { boxId: box.id, ...(mode && { mode }) });
+  };
+};

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { Heading, Loaded, Panel, PanelRow } from '../../../components';
+import { openScreen } from '../../../src/stores/place';
+import EntryCard from './EntryCard';
+import { dayTitle } from './entryText';
+
+const ChosenDay = ({ date, today, query, entries, onChoose }) => {
+  const { t } = useTranslation();
+  const mine = entries.filter((entry) => entry.date === date);
+  const words = date < today ? 'calendar.emptyDay.past' : 'calendar.emptyDay.ahead';
+  return (
+    <>
+      <Heading
+        title={dayTitle(date, today)}
+        link={date !== today && { title: t('common.today'), onPress: () => onChoose(today) }}
+      />
+      <Loaded query={query} rows={1}>
+        {() =>
+          mine.length > 0 ? (
+            mine.map((entry) => <EntryCard key={entry.id} entry={entry} />)
+          ) : (
+            <Panel>
+              <PanelRow
+                icon={date < today ? 'calendar-blank-outline' : 'calendar-plus'}
+                title={t(`${words}.title`)}
+                detail={t(`${words}.hint`)}
+                onPress={() => openScreen('Schedule', { date })}
+              />
+            </Panel>
+          )
+        }
+      </Loaded>
+    </>
+  );
+};
+
+export default ChosenDay;

@@ -1,0 +1,39 @@
+import { offersFor } from '@kettlehour/rules/classOffers';
+import { StyleSheet } from 'react-native';
+import { StatusPill } from '../../../components';
+import { useNow } from '../../../src/hooks/clock';
+import { useMe } from '../../../src/hooks/me';
+import { bookingLook } from '../../common/classes/bookingLook';
+import ClassCard from '../../common/classes/ClassCard';
+import EntryActions from './EntryActions';
+import EntryResult from './EntryResult';
+import { placeOf } from './entryText';
+import { useOpenInBox } from './useOpenInBox';
+
+/** One of my classes, with all that I can do about it. */
+const EntryCard = ({ entry }) => {
+  const now = useNow();
+  const open = useOpenInBox();
+  const place = placeOf(entry, useMe().box);
+  const look = bookingLook(entry, now);
+  const offers = offersFor(entry, { box: entry.box, now });
+  // A waitlist place can lapse a moment before its list is drawn again.
+  if (!look) return null;
+  return (
+    <ClassCard
+      session={entry}
+      timeZone={entry.box.timeZone}
+      tone={look.tone}
+      side={<StatusPill {...look} />}
+      onPress={() => open('ClassDetail', entry)}
+    >
+      {place !== '' && <StatusPill icon="map-marker-outline" title={place} style={styles.place} />}
+      {(offers.cancel || offers.checkIn) && <EntryActions entry={entry} offers={offers} />}
+      <EntryResult entry={entry} />
+    </ClassCard>
+  );
+};
+
+const styles = StyleSheet.create({ place: { alignSelf: 'flex-start' } });
+
+export default EntryCard;

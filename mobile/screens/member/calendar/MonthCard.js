@@ -1,0 +1,43 @@
+import { MARKS } from '@kettlehour/rules/calendar';
+import { useTranslation } from 'react-i18next';
+import { Card, IconButton, Row, SwipePages, Text } from '../../../components';
+import { themedStyles } from '../../../src/theme';
+import { formatMonth } from '../../../src/utils/dateText';
+import DayMark from './DayMark';
+import MonthGrid from './MonthGrid';
+
+const MonthCard = ({ month, onTurn, ...grid }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <Row gap={0}>
+        <IconButton icon="chevron-left" label={t('calendar.previousMonth')} onPress={() => onTurn(-1)} />
+        <Text role="heading" aria-live="polite" variant="section" center grow>
+          {formatMonth(month)}
+        </Text>
+        <IconButton icon="chevron-right" label={t('calendar.nextMonth')} onPress={() => onTurn(1)} />
+      </Row>
+      <SwipePages onTurn={onTurn}>
+        <MonthGrid month={month} {...grid} />
+      </SwipePages>
+      <Row wrap style={styles.legend}>
+        {MARKS.map((mark) => (
+          <Row key={mark} gap={4}>
+            <DayMark mark={mark} />
+            <Text variant="meta" tone="inkSoft">
+              {t(`calendar.marks.${mark}`)}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+    </Card>
+  );
+};
+
+const useStyles = themedStyles(({ radii }) => ({
+  card: { gap: 0, padding: 4, overflow: 'hidden', borderRadius: radii.panel },
+  legend: { justifyContent: 'space-evenly', columnGap: 4, paddingTop: 6, paddingBottom: 10 },
+}));
+
+export default MonthCard;

@@ -1,0 +1,105 @@
+import { MARKS, weeksOf } from '@kettlehour/rules/calendar';
+import { datesFrom, mondayOf } from '@kettlehour/rules/time';
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { Row, Tap, Text } from '../../../components';
+import i18n from '../../../src/i18n';
+import { themedStyles } from '../../../src/theme';
+import { formatDateAs, formatDay, formatMonth } from '../../../src/utils/dateText';
+import DayMark from './DayMark';
+
+const describeDay = (date, marks) => {
+  const counts = MARKS.filter((mark) => marks.includes(mark)).map((mark) =>
+    i18n.t(`calendar.counts.${mark}`, { count: marks.filter((other) => other === mark).length }),
+  );
+  return [formatDay(date), ...counts].join(', ');
+};
+
+const DayCell = ({ date, marks = [], isToday, isChosen, onChoose }) => {
+  const styles = useStyles();
+  return (
+    <Tap
+      role="radio"
+      aria-checked={isChosen}
+      label={describeDay(date, marks)}
+      onPress={() => onChoose(date)}
+      style={styles.cell}
+    >
+      <View style={[styles.circle, isToday && styles.today, isChosen && styles.chosen]}>
+        <Text
+          variant={isToday || isChosen ? 'cardTitle' : 'body'}
+          tone={(isChosen && 'onFill') || (isToday && 'highlight') || 'ink'}
+          maxFontSizeMultiplier={1.2}
+        >
+          {Number(date.slice(8))}
+        </Text>
+      </View>
+      {marks.length > 0 && (
+        <Row gap={3} style={styles.marks}>
+          {marks.slice(0, 3).map((mark, index) => (
+            <DayMark key={index} mark={mark} />
+          ))}
+        </Row>
+      )}
+    </Tap>
+  );
+};
+
+// Choosing a day draws two cells again, not the month.
+const Day = memo(DayCell);
+
+const MonthGrid = ({ month, entries, today, chosen, onChoose }) => {
+  const styles = useStyles();
+  const marksByDate = useMemo(() => {
+    const marks = {};
+    for (const { date, mark } of entries) (marks[date] ??= []).push(mark);
+    return marks;
+  }, [entries]);
+  return (
+    <View role="radiogroup" aria-label={formatMonth(month)}>
+      <Row aria-hidden gap={0} style={styles.weekdays}>
+        {datesFrom(mondayOf(today), 7).map((date) => (
+          <Text key={date} variant="pill" tone="inkFaint" center grow>
+            {formatDateAs(date, 'dd')[0]}
+          </Text>
+        ))}
+      </Row>
+      {weeksOf(month).map((week, row) => (
+        <Row key={row} gap={0}>
+          {week.map((date, column) =>
+            date ? (
+              <Day
+                key={column}
+                date={date}
+                marks={marksByDate[date]}
+                isToday={date === today}
+                isChosen={date === chosen}
+                onChoose={onChoose}
+              />
+            ) : (
+              <View key={column} style={styles.cell} />
+            ),
+          )}
+        </Row>
+      ))}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  weekdays: { paddingTop: 4, paddingBottom: 8 },
+  cell: { flex: 1, height: 46, alignItems: 'center' },
+  circle: {
+    width: 34,
+    height: 34,
+    borderRadius: 17,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  today: { borderWidth: 1.5, borderColor: colors.highlight },
+  chosen: { backgroundColor: colors.highlight },
+  marks: { height: 11 },
+}));
+
+export default MonthGrid;

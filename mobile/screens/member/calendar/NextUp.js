@@ -1,0 +1,67 @@
+import { timeIn } from '@kettlehour/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, Heading, Panel, PanelRow, StatusPill, Text } from '../../../components';
+import { useUpcoming } from '../../../src/hooks/calendar';
+import { useNow } from '../../../src/hooks/clock';
+import { useMe } from '../../../src/hooks/me';
+import { classTitle } from '../../../src/utils/classText';
+import { formatDateAs } from '../../../src/utils/dateText';
+import { bookingLook } from '../../common/classes/bookingLook';
+import { placeOf } from './entryText';
+import { useOpenInBox } from './useOpenInBox';
+
+const SHOWN = 3;
+
+const DateBlock = ({ date }) => (
+  <Column style={styles.date}>
+    <Text variant="caps" tone="inkFaint">
+      {formatDateAs(date, 'MMM')}
+    </Text>
+    <Text variant="figure" size={24}>
+      {formatDateAs(date, 'D')}
+    </Text>
+  </Column>
+);
+
+const NextUp = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const { box } = useMe();
+  const open = useOpenInBox();
+  const { entries } = useUpcoming();
+  if (entries.length === 0) return null;
+  const all = {
+    title: t('calendar.upcoming.all', { count: entries.length }),
+    onPress: () => navigation.navigate('Upcoming'),
+  };
+  return (
+    <>
+      <Heading title={t('calendar.upcoming.title')} link={entries.length > 1 && all} />
+      <Panel>
+        {entries.slice(0, SHOWN).map((entry) => {
+          const when = `${formatDateAs(entry.date, 'dddd')} ${timeIn(entry.start, entry.box.timeZone)}`;
+          return (
+            <PanelRow
+              key={entry.id}
+              lead={<DateBlock date={entry.date} />}
+              title={classTitle(entry)}
+              detail={[when, placeOf(entry, box)].filter(Boolean).join('\n')}
+              chevron={false}
+              onPress={() => open('ClassDetail', entry)}
+            >
+              <StatusPill {...bookingLook(entry, now)} />
+            </PanelRow>
+          );
+        })}
+      </Panel>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ date: { minWidth: 36, alignItems: 'center' } });
+
+export default memo(NextUp);

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { ActionButton, Callout, Card, confirm, Loaded, Row, Sheet, Text, toast } from '../../../components';
+import { useCalendarLink } from '../../../src/hooks/calendar';
+import { useServices } from '../../../src/services/ServicesContext';
+
+const Address = ({ url }) => {
+  const { t } = useTranslation();
+  const { share } = useServices();
+  const handleOpen = () =>
+    Linking.openURL(url.replace(/^https?/, 'webcal')).catch(() => toast.failure(t('calendar.link.noApp')));
+  const handleShare = () => share({ message: url }).catch(() => toast.failure(t('calendar.link.notShared')));
+  return (
+    <>
+      <Card>
+        <Text variant="caps" tone="inkFaint">
+          {t('calendar.link.yours')}
+        </Text>
+        <Text selectable variant="detail">
+          {url}
+        </Text>
+      </Card>
+      <ActionButton icon="calendar-export" title={t('calendar.link.open')} onPress={handleOpen} />
+      <ActionButton kind="soft" icon="share-variant-outline" title={t('calendar.link.share')} onPress={handleShare} />
+    </>
+  );
+};
+
+/** Both ways of ending a link ask first, since the calendars that use it stop for good. */
+const EndButton = ({ way, write, kind }) => {
+  const { t } = useTranslation();
+  const words = `calendar.link.${way}`;
+  const handlePress = async () => {
+    const question = { title: t(`${words}.title`), message: t('calendar.link.stops'), yes: t(`${words}.yes`) };
+    if ((await confirm(question)) && (await write.run())) toast.success(t(`${words}.told`));
+  };
+  return <ActionButton small grow kind={kind} title={t(`${words}.action`)} busy={write.busy} onPress={handlePress} />;
+};
+
+const SubscribeSheet = ({ onClose }) => {
+  const { t } = useTranslation();
+  const { query, replace, remove } = useCalendarLink();
+  return (
+    <Sheet title={t('calendar.link.title')} onClose={onClose}>
+      <Text tone="inkSoft">{t('calendar.link.about')}</Text>
+      <Loaded query={query} rows={1}>
+        {({ id, url }) =>
+          id ? (
+            <>
+              {url ? (
+                <Address url={url} />
+              ) : (
+                <Callout
+                  tone="positive"
+                  icon="link-variant"
+                  title={t('calendar.link.elsewhere')}
+                  detail={t('calendar.link.elsewhereHint')}
+                />
+              )}
+              <Text variant="detail" tone="inkSoft">
+                {t('calendar.link.private')}
+              </Text>
+              <Row>
+                <EndButton way="replace" write={replace} kind="plain" />
+                <EndButton way="remove" write={remove} kind="danger" />
+              </Row>
+            </>
+          ) : (
+            <ActionButton title={t('calendar.link.create')} busy={replace.busy} onPress={() => replace.run()} />
+          )
+        }
+      </Loaded>
+    </Sheet>
+  );
+};
+
+export default SubscribeSheet;

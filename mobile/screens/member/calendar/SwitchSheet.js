@@ -1,0 +1,64 @@
+import { offersFor } from '@kettlehour/rules/classOffers';
+import { timeIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { Empty, Loaded, Sheet, StatusPill, Text } from '../../../components';
+import { useBookingActions } from '../../../src/hooks/bookings';
+import { useSchedule } from '../../../src/hooks/classes';
+import { useNow } from '../../../src/hooks/clock';
+import { formatDay } from '../../../src/utils/dateText';
+import ClassCard from '../../common/classes/ClassCard';
+import SwitchButton from '../schedule/SwitchButton';
+import { useOpenInBox } from './useOpenInBox';
+
+const Target = ({ session, entry, onPress }) => {
+  const { t } = useTranslation();
+  const { timeZone } = entry.box;
+  const actions = useBookingActions(session, timeZone);
+  const card = { session, timeZone, onPress };
+  if (session.spotsLeft === 0) {
+    return <ClassCard {...card} side={<StatusPill title={t('schedule.full', { count: 0 })} />} />;
+  }
+  return (
+    <ClassCard {...card}>
+      <SwitchButton small kind="soft" session={session} sources={[entry]} timeZone={timeZone} actions={actions} />
+    </ClassCard>
+  );
+};
+
+/** The other classes of an entry's day. It closes with the entry, once that has been switched away. */
+const SwitchSheet = ({ entry, onClose }) => {
+  const { t } = useTranslation();
+  const now = useNow();
+  const open = useOpenInBox();
+  const { box, date } = entry;
+  const { week, day } = useSchedule(box, date);
+  const targets = day.filter((session) => session.id !== entry.id && offersFor(session, { box, now }).book);
+  const handleOpen = (session) => {
+    onClose();
+    open('ClassDetail', session);
+  };
+  return (
+    <Sheet title={t('schedule.switching.from', { time: timeIn(entry.start, box.timeZone) })} onClose={onClose}>
+      <Loaded query={week} rows={2}>
+        {() =>
+          targets.length === 0 ? (
+            <Empty
+              icon="swap-horizontal"
+              title={t('calendar.switching.none')}
+              hint={t('calendar.switching.noneHint')}
+            />
+          ) : (
+            <>
+              <Text tone="inkSoft">{t('calendar.switching.hint', { day: formatDay(date) })}</Text>
+              {targets.map((session) => (
+                <Target key={session.id} session={session} entry={entry} onPress={() => handleOpen(session)} />
+              ))}
+            </>
+          )
+        }
+      </Loaded>
+    </Sheet>
+  );
+};
+
+export default SwitchSheet;

@@ -1,0 +1,11 @@
+import i18n from '../../../src/i18n';
+import { foreignZone, formatDay, nearDay } from '../../../src/utils/dateText';
+
+/** "Today, Tuesday 12 January". */
+export const dayTitle = (date, today) => [nearDay(date, today), formatDay(date)].filter(Boolean).join(', ');
+
+/** The box of a class outside the chosen one, and its zone when the phone's clock differs; otherwise empty. */
+export const placeOf = ({ box, start }, chosenBox) => {
+  const city = foreignZone(start, box.timeZone);
+  return [box.id !== chosenBox.id && box.name, city && i18n.t('calendar.zone', { city })].filter(Boolean).join(' · ');
+};

@@ -1,0 +1,77 @@
+import { markOf } from '@kettlehour/rules/calendar';
+import { hasEnded } from '@kettlehour/rules/classTimes';
+import { streaksOn, trainingWeek } from '@kettlehour/rules/streaks';
+import { addMonths, dateIn } from '@kettlehour/rules/time';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useServices } from '../services/ServicesContext';
+import { useNow } from './clock';
+import { useBoxToday, useMe } from './me';
+import { useRead, useWrite } from './server';
+
+const FETCHED_AHEAD = [1, -1, 2, -2];
+const LINK = ['calendarLink'];
+
+/** A query's classes as `entries`, each with its `box`, its `date` there and its `mark`. */
+const useEntries = (query) => {
+  const { boxes } = useMe();
+  const now = useNow();
+  return useMemo(
+    () =>
+      (query.data ?? []).flatMap((session) => {
+        const box = boxes.find(({ id }) => id === session.boxId);
+        const mark = markOf(session, now);
+        return box && mark ? { ...session, box, mark, date: dateIn(session.start, box.timeZone) } : [];
+      }),
+    [query.data, boxes, now],
+  );
+};
+
+/** My classes of a month, in all my boxes. Two months on each side are fetched ahead. */
+export const useCalendarMonth = (month) => {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const query = useRead(['calendar', month], () => api.calendar.month(month));
+  useEffect(() => {
+    for (const other of FETCHED_AHEAD.map((step) => addMonths(month, step))) {
+      queryClient.prefetchQuery({ queryKey: ['calendar', other], queryFn: () => api.calendar.month(other) });
+    }
+  }, [api, queryClient, month]);
+  return { query, entries: useEntries(query) };
+};
+
+/** My classes that have not ended, soonest first. */
+export const useUpcoming = () => {
+  const now = useNow();
+  const query = useRead(['calendar', 'upcoming'], (api) => api.calendar.upcoming());
+  const saved = useEntries(query);
+  return { query, entries: useMemo(() => saved.filter((entry) => !hasEnded(entry, now)), [saved, now]) };
+};
+
+/** `{current, longest, week}`, or undefined until it is known. It is counted here so that it stays true offline. */
+export const useStreak = () => {
+  const { timeZone } = useMe().box;
+  const today = useBoxToday();
+  const { data } = useRead(['streak', timeZone], (api) => api.calendar.streak(timeZone));
+  return useMemo(() => {
+    if (!data) return undefined;
+    const { current, longest } = streaksOn(data.days, today);
+    return { current, longest: Math.max(longest, data.longest), week: trainingWeek(data.days, today) };
+  }, [data, today]);
+};
+
+/** The link is `{id, url}`. `id` is null with no link, and only the phone that made one knows its `url`. */
+export const useCalendarLink = () => {
+  const queryClient = useQueryClient();
+  const read = async (api) => {
+    const link = await api.calendar.link();
+    const kept = queryClient.getQueryData(LINK);
+    return kept?.id === link.id ? kept : link;
+  };
+  const keeping = { refreshes: LINK, onDone: (link) => queryClient.setQueryData(LINK, link || { id: null }) };
+  return {
+    query: useRead(LINK, read, { staleTime: 0, meta: { keep: true } }),
+    replace: useWrite((api) => api.calendar.replaceLink(), keeping),
+    remove: useWrite((api) => api.calendar.removeLink(), keeping),
+  };
+};

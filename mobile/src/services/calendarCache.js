@@ -1,0 +1,13 @@
+import { dateIn, epochMs, monthOf } from '@kettlehour/rules/time';
+
+const byStart = (one, other) => epochMs(one.start) - epochMs(other.start);
+
+/** Puts a class that I have just booked into the saved calendar, so it is there even if the signal drops now. */
+export const addToCalendar = (queryClient, session, timeZone) => {
+  for (const list of [monthOf(dateIn(session.start, timeZone)), 'upcoming']) {
+    queryClient.setQueryData(
+      ['calendar', list],
+      (saved) => saved && [...saved.filter(({ id }) => id !== session.id), session].sort(byStart),
+    );
+  }
+};
