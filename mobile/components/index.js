@@ -5,6 +5,8 @@ export { default as Row } from './basics/Row';
 export { default as Spinner } from './basics/Spinner';
 export { default as Tap } from './basics/Tap';
 export { default as Text } from './basics/Text';
+export { default as Sparkline } from './charts/Sparkline';
+export { default as TrendGraph } from './charts/TrendGraph';
 export { default as ActionButton } from './controls/ActionButton';
 export { default as Chip } from './controls/Chip';
 export { default as Chips } from './controls/Chips';

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+import { useTrend } from './useTrend';
+
+const HEIGHT = 56;
+
+/** A TrendGraph's line alone, for a card that says its figures in words. */
+const Sparkline = (trend) => {
+  const { line, onLayout } = useTrend({ ...trend, height: HEIGHT });
+  return (
+    <View aria-hidden onLayout={onLayout} style={styles.plot}>
+      <View style={StyleSheet.absoluteFill}>{line}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ plot: { height: HEIGHT } });
+
+export default Sparkline;

@@ -1,0 +1,21 @@
+import { useMemo, useState } from 'react';
+import { useServices } from '../../src/services/ServicesContext';
+import { useTheme } from '../../src/theme';
+import { layOutTrend } from './layOutTrend';
+
+/** The `layout` and the drawn `line` of a trend, once `onLayout` has told it the plot's width. */
+export const useTrend = ({ points, from, to, scale = 'decimal', tone = 'brand', height }) => {
+  const { views } = useServices();
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+
+  const trend = useMemo(() => {
+    if (width === 0 || points.length === 0) return {};
+    const { TrendLine } = views;
+    const layout = layOutTrend({ points, from, to, scale, width, height });
+    const look = { color: colors[tone], dotFill: colors.surface, showDots: layout.showDots };
+    return { layout, line: <TrendLine width={width} height={height} points={layout.spots} {...look} /> };
+  }, [views, colors, points, from, to, scale, tone, width, height]);
+
+  return { ...trend, width, onLayout: ({ nativeEvent }) => setWidth(nativeEvent.layout.width) };
+};
