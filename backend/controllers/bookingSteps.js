@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { announcementsOf } from '@kettlehour/rules/booking/announcements';
 import { changeClasses } from '@kettlehour/rules/booking/classChanges';
 import { decide } from '@kettlehour/rules/booking/draft';
+import { bundleNotices } from '@kettlehour/rules/notices/bundles';
 import { listBookedClassIds, listBookedUserIds } from '../database/queries/bookings.js';
 import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
 import { deleteClasses } from '../database/queries/classes.js';
@@ -27,7 +28,7 @@ export const carryOut = async (tx, outcome) => {
   const { boxId, changes, editedIds, removedIds } = outcome;
   tx.sendAhead(saveOutcome(tx, outcome));
   if (changes.length > 0) await tx.raise('bookingsChanged', { boxId, changes });
-  for (const notice of outcome.notices) await tx.raise('notice', notice);
+  for (const notice of bundleNotices(outcome.notices)) await tx.raise('notice', notice);
   // Only now, so that the reactions above could still read the classes.
   if (removedIds.length > 0) await deleteClasses(tx, removedIds);
   if (editedIds.length + removedIds.length > 0) {

@@ -35,6 +35,12 @@ export const addAthlete = async (server, gym, { name, plan = PASS, ...carried } 
   return { ...person, membership: await grantPlan(gym, person, plan, carried) };
 };
 
+/** `[gym, ...athletes]`, each athlete with a 10-class pass. */
+export const gymWith = async (server, ...names) => {
+  const gym = await server.createGym();
+  return [gym, ...(await Promise.all(names.map((name) => addAthlete(server, gym, { name }))))];
+};
+
 export const book = (person, session) => person.post(`/classes/${session.id}/bookings`);
 
 /** In turn, so that the order of arrival is theirs. */

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { seriesInput } from '../src/inputs/classes.js';
+import { parseInput } from '../src/refusal.js';
+import { changeSeriesFrom, fillSeries, startSeries } from '../src/series.js';
+import { addDays, dateIn, datesFrom, daysBetween, timeIn, weekdayOf } from '../src/time.js';
+
+const COACH_ID = '00000000-0000-4000-8000-000000000001';
+const FIELDS = { type: 'WOD', coachId: COACH_ID, durationMin: 60, capacity: 16, from: '2027-03-01' };
+const AT = { now: '2027-03-01T05:00:00.000Z', timeZone: 'UTC' };
+
+/** Mondays at 06:00 and 18:00 for three weeks, changed from the second Monday's first class. */
+const change = (fields, deletedSlot) => {
+  const { series, added } = startSeries(
+    { ...FIELDS, weekdays: [1], times: ['06:00', '18:00'], until: '2027-03-15' },
+    AT,
+  );
+  const classes = added
+    .slice(2)
+    .flatMap((session) => (session.slot === deletedSlot ? [] : { ...session, id: session.slot }));
+  return changeSeriesFrom({ series, anchor: classes[0], classes }, fields, AT);
+};
+
+const slotsOf = (classes) => classes.map(({ slot }) => slot);
+
+test('a series keeps its weekdays and local times, stays 8 weeks ahead and makes no class twice', () => {
+  const property = fc.property(
+    fc.constantFrom('America/New_York', 'Europe/Oslo', 'Australia/Lord_Howe', 'Asia/Kathmandu', 'Pacific/Auckland'),
+    fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
+    fc.subarray(['00:00', '06:00', '18:30', '23:45'], { minLength: 1 }),
+    fc.array(fc.nat(80), { maxLength: 5 }),
+    (timeZone, weekdays, times, pauses) => {
+      let today = FIELDS.from;
+      let { series, added: classes } = startSeries({ ...FIELDS, weekdays, times }, { now: today, timeZone });
+      for (const days of pauses) {
+        today = addDays(today, days);
+        const filled = fillSeries(series, { now: today, timeZone });
+        [series, classes] = [filled.series, [...classes, ...filled.added]];
+      }
+      assert.ok(series.filledThrough >= addDays(today, 56));
+      const days = datesFrom(FIELDS.from, daysBetween(FIELDS.from, series.filledThrough) + 1);
+      const expected = days.filter((date) => weekdays.includes(weekdayOf(date))).length * times.length;
+      assert.deepEqual([classes.length, new Set(slotsOf(classes)).size], [expected, expected]);
+      for (const { start } of classes) {
+        assert.ok(weekdays.includes(weekdayOf(dateIn(start, timeZone))) && times.includes(timeIn(start, timeZone)));
+      }
+    },
+  );
+  fc.assert(property, { seed: 20270314, numRuns: 60 });
+});
+
+test('a new start moves only that time of day', () => {
+  const plan = change({ start: '2027-03-08T06:15:00.000Z' });
+  assert.deepEqual(plan.series.times, ['06:15', '18:00']);
+  assert.deepEqual(
+    plan.edits.flatMap(({ start }) => start ?? []),
+    ['2027-03-08T06:15:00.000Z', '2027-03-15T06:15:00.000Z'],
+  );
+  assert.deepEqual([plan.removedIds, plan.added], [[], []]);
+});
+
+test('a new pattern drops and adds classes, and brings no deleted one back', () => {
+  const plan = change({ weekdays: [1, 3], times: ['06:00'], until: '2027-03-22' }, '2027-03-15T06:00');
+  assert.deepEqual(plan.removedIds, ['2027-03-08T18:00', '2027-03-15T18:00']);
+  assert.deepEqual(slotsOf(plan.added), ['2027-03-10T06:00', '2027-03-17T06:00', '2027-03-22T06:00']);
+});
+
+test('an earlier last date drops the classes after it', () => {
+  assert.deepEqual(change({ until: '2027-03-14' }).removedIds, ['2027-03-15T06:00', '2027-03-15T18:00']);
+});
+
+test('fields that a form sends unchanged are not spread over the series', () => {
+  const { edits } = change({ type: 'WOD', coachId: COACH_ID, capacity: 20 });
+  assert.deepEqual(edits[3], { id: '2027-03-15T18:00', slot: '2027-03-15T18:00', capacity: 20 });
+});
+
+test('following classes cannot move to another day or onto a time that the series has', () => {
+  assert.throws(() => change({ start: '2027-03-09T06:00:00.000Z' }), { status: 400, message: /weekdays/ });
+  assert.throws(() => change({ start: '2027-03-08T18:00:00.000Z' }), { status: 400, message: /already has/ });
+});
+
+test('a series takes times as people type them', () => {
+  const { times, weekdays } = parseInput(seriesInput, {
+    ...FIELDS,
+    weekdays: [3, 1, 3],
+    times: ['6 pm', '6.00', '18:00'],
+  });
+  assert.deepEqual({ times, weekdays }, { times: ['06:00', '18:00'], weekdays: [1, 3] });
+});

@@ -1,0 +1,44 @@
+import { runStep } from '../../../test/standins/bookingSteps.js';
+import { createWorld } from '../../../test/standins/world.js';
+import { at } from '../../../test/support/classes.js';
+import { book } from '../../src/booking/member.js';
+import { lineUp } from '../../src/booking/views.js';
+
+/** One box in memory, on which steps of the booking rules run. People go by their names. */
+export const createDesk = (boxFields) => {
+  const world = createWorld();
+  const box = { id: 'box', name: 'Forge', timeZone: 'UTC', bookingWindowDays: null, ...boxFields };
+  world.boxes.push(box);
+  const add = (table, row) => world[table][world[table].push({ id: world.newId(), boxId: box.id, ...row }) - 1];
+
+  const desk = {
+    world,
+    now: at('05:00'),
+    addClass: (start, fields) =>
+      add('classes', { type: 'WOD', start, durationMin: 60, capacity: 16, version: 0, ...fields }),
+    addMembership: (userId, fields) => {
+      if (!world.users.some(({ id }) => id === userId)) {
+        add('users', { id: userId, name: userId });
+        add('members', { userId, role: 'member' });
+      }
+      return add('memberships', {
+        userId,
+        status: 'active',
+        start: '2027-01-01',
+        end: null,
+        classesLeft: null,
+        ...fields,
+      });
+    },
+    run: (actorId, step, input) =>
+      runStep({ world, box, user: { id: actorId }, now: desk.now }, (draft) => step(draft, input)),
+    book: (userId, session) => desk.run(userId, book, { sessionId: session.id }).answer,
+    lineUp: (session) =>
+      lineUp(
+        session,
+        world.bookings.filter(({ sessionId }) => sessionId === session.id),
+        desk.now,
+      ).map(({ userId, status, waitPos }) => [userId, status, waitPos].filter(Boolean).join(' ')),
+  };
+  return desk;
+};

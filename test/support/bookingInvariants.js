@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+
+const having = (bookings, ...statuses) => bookings.filter(({ status }) => statuses.includes(status));
+
+/** What must hold after any mix of booking calls. For boxes in UTC, and written apart from the rules that it checks. */
+export const assertBookingInvariants = ({ classes, bookings, memberships, now }) => {
+  const spans = new Map(
+    classes.map(({ id, start, durationMin }) => [
+      id,
+      { start, end: new Date(Date.parse(start) + durationMin * 60_000).toISOString(), day: start.slice(0, 10) },
+    ]),
+  );
+  const live = having(bookings, 'booked', 'waitlisted', 'checked_in', 'absent').map((booking) => ({
+    ...booking,
+    ...spans.get(booking.sessionId),
+  }));
+
+  for (const { id, capacity, start } of classes) {
+    const roster = live.filter(({ sessionId }) => sessionId === id);
+    const isWaitedFor = start > now && having(roster, 'waitlisted').length > 0;
+    assert.ok(having(roster, 'booked', 'checked_in').length <= capacity, 'A class is overfilled');
+    assert.equal(new Set(roster.map(({ userId }) => userId)).size, roster.length, 'Someone is in a class twice');
+    assert.ok(
+      !isWaitedFor || having(roster, 'booked', 'checked_in', 'absent').length >= capacity,
+      'Someone waits for a free seat',
+    );
+  }
+
+  const claims = having(live, 'booked', 'waitlisted', 'checked_in');
+  for (const one of claims) {
+    const clashes = (other) =>
+      other !== one && other.userId === one.userId && other.start < one.end && one.start < other.end;
+    assert.ok(!claims.some(clashes), 'Someone is in two classes at once');
+  }
+
+  const holds = [
+    ...having(live, 'booked').filter(({ day }) => day >= now.slice(0, 10)),
+    ...having(live, 'waitlisted').filter(({ end }) => end > now),
+  ];
+  for (const { membershipId, day } of holds.filter(({ end }) => end > now)) {
+    const payer = memberships.find(({ id }) => id === membershipId);
+    assert.ok(
+      payer?.status === 'active' && payer.start <= day && day <= (payer.end ?? day),
+      'An open booking is not covered',
+    );
+  }
+  for (const { id, classesLeft } of memberships.filter((membership) => membership.classesLeft != null)) {
+    const held = holds.filter(({ membershipId }) => membershipId === id).length;
+    assert.ok(held <= classesLeft, 'A pass holds more classes than it has');
+  }
+};
