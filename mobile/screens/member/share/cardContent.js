@@ -5,6 +5,7 @@ import { nameOf } from '../../../src/utils/personText';
 
 const MEDALS = ['gold', 'silver', 'bronze'];
 const NOTE_LENGTH = 90;
+const UNFINISHED_END = /( ·|,)[^·,]{0,24}$| \S*$/;
 
 const t = (key, values) => i18n.t(`share.card.${key}`, values);
 
@@ -13,7 +14,7 @@ const ordinal = (place) => moment.localeData().ordinal(place);
 
 const noteOf = (description) => {
   const note = (description ?? '').trim().replace(/(:?)\s*\n\s*/g, (_, colon) => (colon ? ': ' : ' · '));
-  return note.length > NOTE_LENGTH ? `${note.slice(0, NOTE_LENGTH).replace(/[\s·,]+\S*$/, '')}…` : note;
+  return note.length > NOTE_LENGTH ? `${note.slice(0, NOTE_LENGTH).replace(UNFINISHED_END, '')}…` : note;
 };
 
 const classHeading = ({ boxName, workout, date }) => ({ boxName, title: workout.title, when: formatDate(date) });

@@ -5,7 +5,7 @@ const SPACE_WIDTH = 0.22;
 
 // Upper bounds in ems for Barlow Condensed Bold, then for the wider fonts that stand in for other scripts.
 const WIDTHS = [
-  [/[I1:.,'’!]/, 0.29],
+  [/[I1:.,'’!\u00a0]/, 0.29],
   [/[W@%&ÆŒ]/, 0.78],
   [/[MN]/, 0.56],
   [/[!-\u024f]/, 0.49],
@@ -27,10 +27,14 @@ const countLines = (wordWidths, lineWidth) => {
   return lines;
 };
 
-/** The largest font size, up to `size`, at which `text` in capitals fits a box without breaking a word. */
-export const fitText = (text, { size, width, height = size * LINE_HEIGHT }) => {
-  const wordWidths = text.toUpperCase().split(/\s+/).map(widthOf);
+/** The largest font size, up to `size`, at which `text` in capitals fits a box, or one line if that has no height. */
+export const fitText = (text, { size, width, height = 0 }) => {
+  const wordWidths = text.toUpperCase().replace(/-/g, '- ').split(' ').map(widthOf);
+  const fits = (fontSize) => {
+    const lines = countLines(wordWidths, width / fontSize);
+    return lines === 1 || lines * fontSize * LINE_HEIGHT <= height;
+  };
   let fitted = size;
-  while (fitted > SMALLEST_SIZE && countLines(wordWidths, width / fitted) * fitted * LINE_HEIGHT > height) fitted -= 1;
+  while (fitted > SMALLEST_SIZE && !fits(fitted)) fitted -= 1;
   return fitted;
 };

@@ -46,7 +46,7 @@ const Feat = ({ name, figure, figureLabel, facts, note, crowned, compact }) => (
   <Column gap={14}>
     <Row gap={10}>
       {crowned && <Icon name="crown" size={48} tone="gold" />}
-      <Headline keepCase size={compact ? 38 : 48} width={400} height={compact ? 56 : 72}>
+      <Headline keepCase size={(compact ? 38 : 48) * (crowned ? 1.5 : 1)} width={400} height={compact ? 56 : 72}>
         {name}
       </Headline>
     </Row>

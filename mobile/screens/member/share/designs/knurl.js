@@ -73,20 +73,24 @@ const Feat = ({ name, figure, figureLabel, facts, note, crowned, compact }) => {
     <Column gap={compact ? 12 : 18}>
       {crowned && !compact && <Icon name="crown" size={88} tone="gold" />}
       <Column>
-        <Headline size={compact ? 40 : 56} height={compact ? 66 : 100}>
+        <Headline size={(compact ? 40 : 56) * (crowned ? 2 : 1)} height={compact ? 66 : 124}>
           {name}
         </Headline>
         <Row gap={14}>
-          <Headline size={compact ? 140 : 250} width={crowned ? 340 : undefined} tone={crowned ? 'gold' : 'brand'}>
+          <Headline
+            size={(compact ? 140 : 250) * (crowned ? 0.7 : 1)}
+            width={crowned ? 340 : undefined}
+            tone={crowned ? 'gold' : 'brand'}
+          >
             {figure}
           </Headline>
           {crowned && <Label size={20}>{figureLabel}</Label>}
         </Row>
       </Column>
-      <Row wrap gap={10}>
+      <Row wrap>
         {facts.map(({ label, phrase }) => (
           <View key={label} style={styles.tag}>
-            <Headline size={28}>{phrase}</Headline>
+            <Headline size={26}>{phrase}</Headline>
           </View>
         ))}
       </Row>
@@ -106,7 +110,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.phaseLeadIn,
   },
   plate: { alignItems: 'center', justifyContent: 'center', borderRadius: 6 },
-  tag: { paddingHorizontal: 12, paddingVertical: 7, borderWidth: 2.5, borderColor: colors.ink },
+  tag: { paddingHorizontal: 10, paddingVertical: 7, borderWidth: 2.5, borderColor: colors.ink },
 }));
 
 /** A black poster on a barbell's grip: loaded sleeves, or one huge score. */

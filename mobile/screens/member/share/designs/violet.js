@@ -83,8 +83,8 @@ const Feat = ({ athlete, name, figure, figureLabel, facts, note, crowned, compac
   const styles = useStyles();
   const score = (
     <View style={styles.centered}>
-      {crowned && <Icon name="crown" size={compact ? 48 : 64} tone="gold" />}
-      <Headline keepCase size={compact ? 104 : 140} width={compact ? undefined : 270}>
+      {crowned && <Medallist athlete={athlete} icon="crown" medal="gold" size={compact ? 56 : 96} />}
+      <Headline keepCase size={(compact ? 104 : 140) / (crowned ? 2 : 1)} width={compact ? undefined : 270}>
         {figure}
       </Headline>
       <Label>{figureLabel}</Label>
@@ -94,10 +94,12 @@ const Feat = ({ athlete, name, figure, figureLabel, facts, note, crowned, compac
     <Column gap={compact ? 14 : 20} style={styles.centered}>
       {compact ? score : <Dial tone={crowned ? 'gold' : 'ink'}>{score}</Dial>}
       <Row gap={12}>
-        <View style={styles.ring}>
-          <Avatar person={athlete} size={44} />
-        </View>
-        <Headline keepCase size={42} width={390} height={60}>
+        {!crowned && (
+          <View style={styles.ring}>
+            <Avatar person={athlete} size={44} />
+          </View>
+        )}
+        <Headline keepCase center={crowned} size={crowned ? 72 : 42} width={390} height={crowned ? 84 : 60}>
           {name}
         </Headline>
       </Row>
