@@ -10,8 +10,8 @@ export const reopenAccount = async (storage) => {
 };
 
 export const enterAccount = ({ token, refreshToken, user }) => {
-  showStoresOf(user.id);
   useAccount.setState({ userId: user.id, token, refreshToken });
+  showStoresOf(user.id);
 };
 
 export const leaveAccount = () => {
