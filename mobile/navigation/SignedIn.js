@@ -13,6 +13,9 @@ import { useServices } from '../src/services/ServicesContext';
 import { usePlace } from '../src/stores/place';
 import BoxNavigator from './BoxNavigator';
 
+// The calendar shows every box, so the app listens to all of them.
+const BoxRoom = ({ id }) => useRoom('box', id);
+
 const Person = () => {
   const meQuery = useMeQuery();
   const place = usePlace();
@@ -24,13 +27,15 @@ const Person = () => {
   }, [meQuery.data, place]);
 
   useServerLink();
-  useRoom('box', me?.box?.id);
   useEffect(() => clearMessages, []);
 
   if (!me) return <OpeningScreen query={meQuery} />;
   return (
     <MeContext value={me}>
       <BoxNavigator key={`${me.box?.id}/${me.mode}`} />
+      {me.boxes.map(({ id }) => (
+        <BoxRoom key={id} id={id} />
+      ))}
       <NotificationRelay />
       <TimerKeeper />
     </MeContext>

@@ -1,29 +1,45 @@
 import { EVENTS } from '@kettlehour/rules/events';
+import { addToCalendar } from './calendarCache';
 import { refreshSubjects } from './queryCache';
 
 /** What a change to one of my bookings can alter. */
 export const MY_BOOKING_SUBJECTS = ['schedule', 'class', 'calendar', 'streak', 'memberships'];
 
-/** Changes a class in every cached schedule week and in its own page. */
+/** Changes a class in every cached schedule week and calendar list, and in its own page. */
 export const patchClass = (queryClient, sessionId, change) => {
-  queryClient.setQueriesData({ queryKey: ['schedule'] }, (week) =>
-    week?.some(({ id }) => id === sessionId)
-      ? week.map((session) => (session.id === sessionId ? change(session) : session))
-      : undefined,
-  );
-  queryClient.setQueryData(['class', sessionId], (session) => session && change(session));
+  let newlyMine;
+  const patch = (session) => {
+    if (session?.id !== sessionId) return session;
+    const changed = change(session);
+    if (changed.myBooking && !session.myBooking) newlyMine ??= changed;
+    return changed;
+  };
+  for (const subject of ['schedule', 'calendar']) {
+    queryClient.setQueriesData({ queryKey: [subject] }, (list) =>
+      list?.some(({ id }) => id === sessionId) ? list.map(patch) : undefined,
+    );
+  }
+  queryClient.setQueryData(['class', sessionId], patch);
+  if (newlyMine) addToCalendar(queryClient, newlyMine);
 };
 
 // Counts are patched in place, so that a rush does not make every phone in the box fetch the week again.
 const applyAvailability = (queryClient, { boxId, sessionId, ...counts }) => {
-  let isMine = false;
+  let mine;
   patchClass(queryClient, sessionId, (session) => {
-    isMine ||= Boolean(session.myBooking);
+    mine ??= session.myBooking;
     return session.version < counts.version ? { ...session, ...counts } : session;
   });
-  const isLoading = queryClient.isFetching({ queryKey: ['schedule', boxId] }) > 0;
-  queryClient.invalidateQueries({ queryKey: ['schedule', boxId], refetchType: 'none' });
-  return [['class', sessionId], ['roster', sessionId], ...(isMine || isLoading ? [['schedule', boxId]] : [])];
+  const [schedule, calendar] = [['schedule', boxId], ['calendar']];
+  const isLoading = (queryKey) => queryClient.isFetching({ queryKey }) > 0;
+  for (const queryKey of [schedule, calendar]) queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  return [
+    ['class', sessionId],
+    ['roster', sessionId],
+    (mine || isLoading(schedule)) && schedule,
+    // The counts do not say where in the line I stand.
+    mine && (mine.status === 'waitlisted' || isLoading(calendar)) && calendar,
+  ].filter(Boolean);
 };
 
 /** Turns the server's events into fresh reads. Returns the stop. */
