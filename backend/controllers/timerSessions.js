@@ -1,6 +1,7 @@
 import { notFound } from '@kettlehour/rules/refusal';
 import { dateIn } from '@kettlehour/rules/time';
 import { leadersOf } from '@kettlehour/rules/timer/history';
+import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
 import { listMyBoxes } from '../database/queries/boxes.js';
 import {
   deleteTimerSession,
@@ -23,7 +24,7 @@ export const keepTimerSession = async (tx, session) => {
   // A session can arrive days late, when its class is gone or its box was left. It is then kept as a solo one.
   const linked = session.sessionId && (await holdOwnClass(tx, session.userId, session.sessionId));
   announce(tx, session.userId);
-  return upsertTimerSession(tx, { ...session, date, sessionId: linked?.id ?? null });
+  return upsertTimerSession(tx, { ...session, date, sessionId: linked?.id ?? null, workoutKey: workoutKeyOf(session) });
 };
 
 export const saveTimerSession = ({ tx, user, params, body }) =>

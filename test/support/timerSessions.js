@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 /** The body of a saved AMRAP 12, with any fields replaced. */
 export const timerSession = (fields) => ({
   mode: 'amrap',
@@ -27,3 +29,5 @@ export const timedSession = (title, scoreSec, date) =>
     title,
     result: { scoreSec, rounds: null, reps: null, capped: false, rx: true },
   });
+
+export const saveSession = (person, session) => person.put(`/timer-sessions/${randomUUID()}`, session);

@@ -20,7 +20,7 @@ export const useRunState = (run, ...names) =>
     }),
   );
 
-/** Starts a timer and shows it. One that is past its lead-in is finished first, if the athlete agrees. */
+/** Starts a timer and shows it. False if the athlete would rather keep the one that is running. */
 export const startTimer = async (timer) => {
   const running = liveRun();
   if (running && runState(running, Date.now()).phase !== 'lead_in') {
@@ -30,11 +30,12 @@ export const startTimer = async (timer) => {
       yes: i18n.t('timer.replace.yes'),
       kind: 'main',
     });
-    if (!agreed) return;
+    if (!agreed) return false;
     changeRun(finish);
   }
   beginRun(timer);
   openScreen('TimerRun');
+  return true;
 };
 
 /** Why I cannot log a result for this class now, if there is a reason. */

@@ -47,6 +47,7 @@ export const changeRun = (action) => {
 };
 
 export const reopenRun = (run) => {
+  if (liveRun()) return;
   queueSession('remove', sessionOfRun(run));
   useRunStore.setState({ run: reopen(run) });
 };

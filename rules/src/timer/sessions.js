@@ -43,8 +43,8 @@ export const isCapped = ({ mode, config, elapsedSec }) =>
   MODES[mode].scoreType === 'time' && Boolean(config.cap) && elapsedSec >= config.cap;
 
 /** How a session with no class is scored. One that is named after a benchmark knows its reps. */
-export const soloWorkoutOf = ({ mode, title }) => ({
-  scoreType: MODES[mode].scoreType,
+export const soloWorkoutOf = ({ mode, title, result }) => ({
+  scoreType: result ? scoreTypeOf(result) : MODES[mode].scoreType,
   repsPerRound: BENCHMARKS.find((known) => known.format === mode && known.title === title)?.repsPerRound,
 });
 

@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { addAthlete, at, book, createClass, createWorkout } from '../../test/support/classes.js';
+import { startTestServer } from '../../test/support/server.js';
+import { saveSession, timedSession, timerSession } from '../../test/support/timerSessions.js';
+
+const server = await startTestServer();
+after(server.stop);
+
+const historyOf = async (person) => (await person.get('/timer-sessions')).items;
+
+test('pages hold every session once, also when they share a start, and totals cover them all', async () => {
+  const ann = await server.signUp('Ann');
+  for (let count = 0; count < 53; count += 1) await saveSession(ann, timerSession());
+
+  const first = await ann.get('/timer-sessions');
+  const second = await ann.get(`/timer-sessions?cursor=${first.nextCursor}`);
+  assert.deepEqual([first.items.length, second.items.length, second.nextCursor], [50, 3, null]);
+  assert.equal(new Set([...first.items, ...second.items].map(({ id }) => id)).size, 53);
+  assert.deepEqual((await ann.get('/timer-sessions/summary')).totals, [
+    { mode: 'amrap', sessions: 53, seconds: 53 * 720 },
+  ]);
+});
+
+test('a linked session shows its class result, which competes with solo attempts', async () => {
+  const gym = await server.createGym();
+  const athlete = await addAthlete(server, gym);
+  const { id: sessionId } = await createClass(gym, { start: at('05:15'), workoutId: (await createWorkout(gym)).id });
+  await book(athlete, { id: sessionId });
+  const solo = await saveSession(athlete, timedSession('Fran', 320, '2027-02-01'));
+  const linked = await saveSession(athlete, { ...timedSession('Fran', 300, '2027-03-01'), sessionId, result: null });
+  await gym.coach.post('/results', { sessionId, userId: athlete.id, scoreSec: 301, rx: true });
+
+  assert.equal((await historyOf(athlete))[0].classResult.scoreSec, 301);
+  assert.deepEqual(
+    (await athlete.get('/timer-sessions/summary')).leaders.map(({ id }) => id),
+    [linked.id, solo.id],
+  );
+});
+
+test('a session outlives its class, and never links to a class of another box', async () => {
+  const gym = await server.createGym();
+  const { id: sessionId } = await createClass(gym);
+  const outsider = await server.signUp('Olu');
+  assert.equal((await saveSession(outsider, timerSession({ sessionId }))).sessionId, null);
+
+  assert.equal((await saveSession(gym.member, timerSession({ sessionId }))).sessionId, sessionId);
+  await gym.admin.delete(`/classes/${sessionId}`);
+  await saveSession(gym.member, timerSession({ sessionId }));
+  assert.deepEqual(
+    (await historyOf(gym.member)).map((session) => session.sessionId),
+    [null, null],
+  );
+});
+
+test('a session sent with no date takes the day at the athlete’s box, and refreshes the streak', async () => {
+  const { member } = await server.createGym({ timeZone: 'Australia/Sydney' });
+  const socket = await server.connect(member);
+  const bare = { mode: 'stopwatch', config: {}, elapsedSec: 90, at: '2027-01-31T19:00:00Z' };
+
+  assert.equal((await saveSession(member, bare)).date, '2027-02-01');
+  assert.ok(await socket.next('changed', ({ subject }) => subject === 'streak'));
+});
+
+test('a result with no class goes to the timer history', async () => {
+  const ann = await server.signUp('Ann');
+  const { id } = await ann.post('/results', { scoreSec: 307, rx: true });
+  const [session] = await historyOf(ann);
+  assert.deepEqual([session.id, session.mode, session.result.scoreSec], [id, 'for_time', 307]);
+});

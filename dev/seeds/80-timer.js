@@ -1,0 +1,81 @@
+import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
+import { addDays, dateIn, datesFrom, epochMs, instantAt, MINUTE_MS } from '@kettlehour/rules/time';
+import { configFor, MODES, timerForWorkout } from '@kettlehour/rules/timer/modes';
+import { plannedSec } from '@kettlehour/rules/timer/plan';
+import { keepTimerSession } from '../../backend/controllers/timerSessions.js';
+import { WORKOUT } from '../../backend/database/queries/workouts.js';
+import { NORTHSIDE } from './gym/boxes.js';
+import { chance, demoId } from './gym/chance.js';
+import { ALEX, DANA, JON, MAYA } from './gym/people.js';
+
+const { timeZone } = NORTHSIDE;
+const DAYS = 70;
+const SHARE_OF_DAYS = new Map([
+  [MAYA, 0.4],
+  [DANA, 0.3],
+  [ALEX, 0.15],
+  [JON, 0.08],
+]);
+
+const solo = (mode, values, title = null) => ({ mode, config: configFor(mode, values), title });
+const benchmark = (name) => timerForWorkout(BENCHMARKS.find(({ title }) => title === name));
+const rx = (figures) => ({ scoreSec: null, rounds: null, reps: null, capped: false, rx: true, ...figures });
+
+// Each takes `between(low, high)`, which is how that day went.
+const SOLO_WORK = [
+  (between) => ({ ...solo('amrap'), result: rx({ rounds: between(6, 9), reps: between(2, 20) }) }),
+  (between) => ({ ...benchmark('Grace'), result: rx({ scoreSec: between(215, 290) }) }),
+  (between) => ({ ...benchmark('Helen'), result: rx({ scoreSec: between(640, 760) }) }),
+  (between) => ({ ...solo('tabata', {}, 'Tabata squats'), result: rx({ reps: between(112, 140) }) }),
+  () => solo('emom', { rounds: 12 }),
+  () => solo('tabata'),
+];
+
+/** Rounds that slow a little as the athlete tires, and add up to `seconds`. */
+const splitsOver = (seconds, count, id) => {
+  const weights = Array.from({ length: count }, (_, round) => 1 + (0.3 * round) / count + 0.14 * chance(id, round));
+  const sumTo = (end) => weights.slice(0, end).reduce((sum, weight) => sum + weight, 0);
+  const clockAt = (round) => Math.round((seconds * sumTo(round)) / sumTo(count));
+  return weights.map((_, round) => clockAt(round + 1) - clockAt(round));
+};
+
+const keep = (tx, session, score) => {
+  const { id, mode, config, at } = session;
+  const elapsedSec = score?.scoreSec ?? plannedSec(session);
+  const isTapped = MODES[mode].counter === 'taps';
+  const roundsDone = mode === 'amrap' ? (score.rounds ?? 0) : config.rounds;
+  const splits = isTapped ? splitsOver(elapsedSec - (mode === 'amrap' ? 25 : 0), roundsDone, id) : [];
+  return keepTimerSession(tx, { ...session, date: dateIn(at, timeZone), elapsedSec, roundsDone, splits });
+};
+
+const timeClasses = async (tx, since) => {
+  const results = await tx.all`
+    SELECT r.id, r.session_id, r.score_sec, r.rounds, c.starts_at, ${WORKOUT} AS workout
+    FROM results r JOIN classes c ON c.id = r.session_id JOIN workouts w ON w.id = r.workout_id
+    WHERE r.user_id = ${MAYA.id} AND NOT r.capped AND c.ends_at > ${since ?? '-infinity'} AND c.ends_at <= ${tx.now}
+      AND NOT EXISTS (SELECT FROM timer_sessions t WHERE t.session_id = c.id AND t.user_id = r.user_id)`;
+  for (const { id, sessionId, startsAt, workout, ...score } of results.filter(
+    (row) => chance('timed', row.sessionId) < 0.5,
+  )) {
+    const at = new Date(epochMs(startsAt) + 24 * MINUTE_MS).toISOString();
+    await keep(tx, { ...timerForWorkout(workout), id, userId: MAYA.id, sessionId, at }, score);
+  }
+};
+
+const trainAlone = async (tx, since) => {
+  for (const [{ id: userId }, share] of SHARE_OF_DAYS) {
+    for (const date of datesFrom(addDays(dateIn(tx.now, timeZone), 1 - DAYS), DAYS)) {
+      const id = demoId('timer', userId, date);
+      const between = (low, high) => low + Math.floor(chance(id, low, high) * (high - low));
+      const overBy = instantAt(date, '15:30', timeZone);
+      if (chance(id) > share || overBy > tx.now || (since && epochMs(overBy) <= epochMs(since))) continue;
+      const work = SOLO_WORK[between(0, SOLO_WORK.length)](between);
+      await keep(tx, { ...work, id, userId, at: instantAt(date, `14:${between(10, 60)}`, timeZone) }, work.result);
+    }
+  }
+};
+
+export const topUp = async ({ tx, since }) => {
+  await timeClasses(tx, since);
+  await trainAlone(tx, since);
+};

@@ -1,0 +1,39 @@
+import { timerNameInput } from '@kettlehour/rules/inputs/timer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Panel, PanelRow, Sheet, SubmitButton, TextField } from '../../../../components';
+import { useInputForm } from '../../../../src/hooks/forms';
+
+const NameSheet = ({ title, onSave, onClose }) => {
+  const { t } = useTranslation();
+  const form = useInputForm(timerNameInput, { title: title ?? '' }, (named) => {
+    onSave(named);
+    onClose();
+  });
+  return (
+    <Sheet title={t('timer.result.addName')} dirty={form.dirty} onClose={onClose}>
+      <TextField last form={form} name="title" keyboard="name" label={t('timer.result.name')} />
+      <SubmitButton form={form} title={t('common.save')} />
+    </Sheet>
+  );
+};
+
+const NameRow = ({ title, onSave }) => {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Panel>
+        <PanelRow
+          icon="pencil-outline"
+          title={title ?? t('timer.result.addName')}
+          detail={t('timer.result.nameHint')}
+          onPress={() => setOpen(true)}
+        />
+      </Panel>
+      {open && <NameSheet title={title} onSave={onSave} onClose={() => setOpen(false)} />}
+    </>
+  );
+};
+
+export default NameRow;

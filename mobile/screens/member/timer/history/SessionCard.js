@@ -1,0 +1,55 @@
+import { scoreOf } from '@kettlehour/rules/timer/history';
+import { formatDuration } from '@kettlehour/rules/typed';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, PanelRow, StatusPill, Text } from '../../../../components';
+import { phoneTime } from '../../../../src/utils/dateText';
+import { formatRx, formatScore } from '../../../../src/utils/scoreText';
+import { lapContext, modeName, timerName } from '../../../../src/utils/timerText';
+import SyncPill from '../../../common/SyncPill';
+import { MODE_ICONS } from '../looks';
+import SessionDetail from './SessionDetail';
+
+const SessionCard = ({ session, entry, isBest, isOpen, onToggle }) => {
+  const { t } = useTranslation();
+  const score = scoreOf(session);
+  const figure = score ? formatScore(score) : formatDuration(session.elapsedSec);
+  const rounds =
+    session.roundsDone > 0 && t('timer.rounds', { count: session.roundsDone, context: lapContext(session) });
+  const kind = session.title ? modeName(session.mode) : t('timer.solo');
+  const facts = [
+    phoneTime(session.at),
+    session.sessionId ? t('timer.history.inClass') : kind,
+    score ? formatRx(score) : rounds,
+  ];
+  return (
+    <Card role="group" aria-label={timerName(session)} style={styles.card}>
+      <PanelRow
+        icon={MODE_ICONS[session.mode]}
+        title={timerName(session)}
+        detail={facts.filter(Boolean).join(' · ')}
+        chevron={false}
+        aria-expanded={isOpen}
+        onPress={onToggle}
+        style={styles.row}
+      >
+        <Column gap={2} style={styles.end}>
+          <Text variant="figure" size={score?.capped ? 20 : 27}>
+            {figure}
+          </Text>
+          {isBest && <StatusPill icon="star" tone="positive" title={t('timer.history.best')} />}
+          <SyncPill entry={entry} />
+        </Column>
+      </PanelRow>
+      {isOpen && <SessionDetail session={session} entry={entry} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  row: { paddingVertical: 12 },
+  end: { alignItems: 'flex-end' },
+});
+
+export default SessionCard;

@@ -1,0 +1,83 @@
+import { scoreOf, timerOf } from '@kettlehour/rules/timer/history';
+import { formatDuration } from '@kettlehour/rules/typed';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Column, confirm, IconButton, Row, Text } from '../../../../components';
+import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
+import { queueSession } from '../../../../src/stores/timerSessions';
+import { themedStyles } from '../../../../src/theme';
+import { timerName } from '../../../../src/utils/timerText';
+import SplitBars from './SplitBars';
+
+const timesOf = ({ elapsedSec, splits }) => ({
+  elapsed: elapsedSec,
+  ...(splits.length > 1 && {
+    fastest: Math.min(...splits),
+    average: Math.round(splits.reduce((sum, seconds) => sum + seconds) / splits.length),
+  }),
+});
+
+/** The open part of a session's card. `entry` is its unsynced outbox entry. */
+const SessionDetail = ({ session, entry }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const resultRoute = useResultRoute();
+
+  const handleDelete = async () => {
+    const agreed = await confirm({
+      title: t('timer.history.deleteTitle', { name: timerName(session) }),
+      message: t(session.classResult ? 'timer.history.deleteLinkedMessage' : 'timer.history.deleteMessage'),
+      yes: t('common.delete'),
+    });
+    if (agreed) queueSession('remove', session);
+  };
+
+  return (
+    <Column gap={10} style={styles.detail}>
+      {session.splits.length > 0 && <SplitBars session={session} />}
+      <Text variant="meta" tone="inkSoft">
+        {Object.entries(timesOf(session))
+          .map(([name, seconds]) => t(`timer.history.${name}`, { time: formatDuration(seconds) }))
+          .join(' · ')}
+      </Text>
+      {entry?.reason && (
+        <Text variant="label" tone="danger">
+          {entry.reason}
+        </Text>
+      )}
+      <Row>
+        <ActionButton
+          small
+          grow
+          kind="soft"
+          icon="replay"
+          title={t('timer.history.runAgain')}
+          onPress={() => startTimer(timerOf(session))}
+        />
+        <ActionButton
+          small
+          grow
+          kind="plain"
+          title={t(scoreOf(session) ? 'timer.history.editResult' : 'timer.logResult')}
+          onPress={() => navigation.navigate(...resultRoute(session))}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          size={20}
+          tone="danger"
+          label={t('timer.history.delete')}
+          onPress={handleDelete}
+          style={styles.delete}
+        />
+      </Row>
+    </Column>
+  );
+};
+
+const useStyles = themedStyles(({ tints, radii }) => ({
+  detail: { paddingHorizontal: 14, paddingBottom: 14 },
+  delete: { borderRadius: radii.button, backgroundColor: tints.danger.soft },
+}));
+
+export default SessionDetail;

@@ -1,0 +1,99 @@
+import { TIMER_MODES } from '@kettlehour/rules/timer/modes';
+import { formatDuration } from '@kettlehour/rules/typed';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chips, Empty, FigureTiles, Heading, Loaded, LongList } from '../../../../components';
+import { useNow } from '../../../../src/hooks/clock';
+import { useTimerHistory } from '../../../../src/hooks/timerHistory';
+import { openScreen } from '../../../../src/stores/place';
+import { formatDate, formatDay, nearDay, phoneDate } from '../../../../src/utils/dateText';
+import { modeName } from '../../../../src/utils/timerText';
+import Page from '../../../common/Page';
+import SessionCard from './SessionCard';
+
+const withDays = (sessions) =>
+  sessions.flatMap((session, index) =>
+    session.date === sessions[index - 1]?.date ? session : [{ id: `day/${session.id}`, day: session.date }, session],
+  );
+
+const rowType = ({ day }) => (day ? 'day' : 'session');
+
+const dayTitle = (date, today) =>
+  nearDay(date, today) ?? (date.slice(0, 4) === today.slice(0, 4) ? formatDay(date) : formatDate(date));
+
+const hoursAndMinutes = (seconds) =>
+  `${Math.floor(seconds / 3600)}:${String(Math.floor(seconds / 60) % 60).padStart(2, '0')}`;
+
+const Totals = ({ history: { query, count, seconds, bestIds } }) => {
+  const { t } = useTranslation();
+  const figures = [
+    { value: count, label: t('timer.history.sessions', { count }) },
+    seconds < 3600
+      ? { value: formatDuration(seconds), label: t('timer.history.minutes') }
+      : { value: hoursAndMinutes(seconds), label: t('timer.history.hours') },
+    { value: bestIds.size, label: t('timer.history.bests', { count: bestIds.size }) },
+  ];
+  // Until the server has answered once, this phone's own sessions may be only a part.
+  return <FigureTiles figures={query.data ? figures : figures.map(({ label }) => ({ label }))} />;
+};
+
+const TimerHistoryScreen = () => {
+  const { t } = useTranslation();
+  const today = phoneDate(useNow());
+  const [mode, setMode] = useState();
+  const [toggledId, setToggledId] = useState();
+  const history = useTimerHistory(mode);
+  const rows = useMemo(() => withDays(history.sessions), [history.sessions]);
+  const openId = toggledId === undefined ? history.sessions[0]?.id : toggledId;
+  const modes = [{ title: t('timer.history.all') }, ...TIMER_MODES.map((value) => ({ value, title: modeName(value) }))];
+
+  const renderRow = ({ item }) =>
+    item.day ? (
+      <Heading variant="caps" title={dayTitle(item.day, today)} />
+    ) : (
+      <SessionCard
+        session={item}
+        entry={history.entryOf(item)}
+        isBest={history.bestIds.has(item.id)}
+        isOpen={item.id === openId}
+        onToggle={() => setToggledId(item.id === openId ? null : item.id)}
+      />
+    );
+
+  const renderEmpty = () =>
+    mode ? (
+      <Empty
+        icon="filter-off-outline"
+        title={t('timer.history.noMatch', { mode: modeName(mode) })}
+        action={{ title: t('timer.history.noMatchAction'), onPress: () => setMode(undefined) }}
+      />
+    ) : (
+      <Empty
+        icon="history"
+        title={t('timer.history.empty')}
+        hint={t('timer.history.emptyHint')}
+        action={{ title: t('timer.history.emptyAction'), onPress: () => openScreen('TimerSetup') }}
+      />
+    );
+
+  return (
+    <Page fixed title={t('timer.history.title')} offlineNote={t('timer.history.offline')}>
+      <LongList
+        data={rows}
+        renderItem={renderRow}
+        getItemType={rowType}
+        pages={history.pages}
+        onRefresh={history.query.refetch}
+        header={
+          <>
+            <Totals history={history} />
+            <Chips scroll label={t('timer.setup.mode')} options={modes} value={mode} onChange={setMode} />
+          </>
+        }
+        empty={<Loaded query={history.pages}>{renderEmpty}</Loaded>}
+      />
+    </Page>
+  );
+};
+
+export default TimerHistoryScreen;

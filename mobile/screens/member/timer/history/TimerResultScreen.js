@@ -1,0 +1,49 @@
+import { prefillOf, soloWorkoutOf } from '@kettlehour/rules/timer/sessions';
+import { formatDuration } from '@kettlehour/rules/typed';
+import { useTranslation } from 'react-i18next';
+import { Callout, toast } from '../../../../components';
+import { useResultRoute } from '../../../../src/hooks/timer';
+import { queueSession } from '../../../../src/stores/timerSessions';
+import { formatShortDay } from '../../../../src/utils/dateText';
+import { timerName } from '../../../../src/utils/timerText';
+import ResultForm from '../../../common/results/ResultForm';
+import ClassChoices from './ClassChoices';
+import NameRow from './NameRow';
+
+/** Result entry for a solo `session`. `reason` says why its class would not take the result. */
+const TimerResultScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { session, reason } = route.params;
+  const resultRoute = useResultRoute();
+  const workout = soloWorkoutOf(session);
+
+  const edit = (changes) => {
+    const edited = { ...session, ...changes };
+    queueSession('edit', edited);
+    return edited;
+  };
+
+  const keepResult = (result) => {
+    edit({ result, sessionId: null });
+    toast.hide();
+    navigation.popTo('TimerHistory');
+  };
+
+  return (
+    <ResultForm
+      key={`${session.id}/${session.elapsedSec}`}
+      heading={timerName(session)}
+      detail={[t('timer.solo'), formatShortDay(session.date), formatDuration(session.elapsedSec)].join(' · ')}
+      workout={workout}
+      score={session.result ?? prefillOf(session, workout)}
+      onSave={keepResult}
+      onDelete={session.result ? () => keepResult(null) : undefined}
+    >
+      {reason && <Callout icon="link-variant-off" title={t('timer.result.staysSolo')} detail={reason} />}
+      <NameRow title={session.title} onSave={(named) => navigation.setParams({ session: edit(named) })} />
+      <ClassChoices at={session.at} onChoose={(sessionId) => navigation.replace(...resultRoute(edit({ sessionId })))} />
+    </ResultForm>
+  );
+};
+
+export default TimerResultScreen;

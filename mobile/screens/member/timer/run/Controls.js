@@ -1,0 +1,68 @@
+import { isPaused, pause, resume } from '@kettlehour/rules/timer/engine';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { confirm, Icon, Row, Tap, Text } from '../../../../components';
+import { changeRun } from '../../../../src/stores/timer';
+import { themedStyles } from '../../../../src/theme';
+
+const Control = ({ icon, title, onPress }) => {
+  const styles = useStyles();
+  return (
+    <Tap label={title} onPress={onPress} style={styles.control}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={34} tone="onHero" />
+      </View>
+      <Text variant="action" size={15} tone="onHero" maxFontSizeMultiplier={1.2}>
+        {title}
+      </Text>
+    </Tap>
+  );
+};
+
+const Controls = ({ run, phase, onFinish, onDiscard }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const paused = isPaused(run);
+  const hasBegun = phase !== 'lead_in';
+
+  const handleDiscard = async () => {
+    const question = { title: t('timer.run.discardTitle'), message: t('timer.run.discardMessage') };
+    if (await confirm({ ...question, yes: t('timer.run.discard') })) onDiscard();
+  };
+
+  return (
+    <Row gap={0} style={styles.controls}>
+      <Control
+        icon={paused ? 'play' : 'pause'}
+        title={t(paused ? 'timer.run.resume' : 'timer.run.pause')}
+        onPress={() => changeRun(paused ? resume : pause)}
+      />
+      {/* The middle place is always kept, so that pausing moves no button from under the thumb. */}
+      <View style={styles.control}>
+        {paused && hasBegun && (
+          <Control icon="trash-can-outline" title={t('timer.run.discard')} onPress={handleDiscard} />
+        )}
+      </View>
+      {hasBegun ? (
+        <Control icon="flag-checkered" title={t('timer.run.finish')} onPress={onFinish} />
+      ) : (
+        <Control icon="close" title={t('common.cancel')} onPress={onDiscard} />
+      )}
+    </Row>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  controls: { justifyContent: 'center' },
+  control: { width: 82, alignItems: 'center', gap: 6 },
+  disc: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 36,
+    backgroundColor: colors.phaseShade,
+  },
+}));
+
+export default Controls;

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton, Row, Text } from '../../../../components';
+import { useTimerSettings } from '../../../../src/stores/timer';
+import { timerFormat } from '../../../../src/utils/timerText';
+
+const RunHeader = ({ run, isDone, onLeave }) => {
+  const { t } = useTranslation();
+  const muted = useTimerSettings((settings) => settings.muted);
+  return (
+    <Row>
+      <IconButton
+        icon="chevron-down"
+        size={30}
+        tone="onHero"
+        label={t(isDone ? 'common.close' : 'timer.run.leave')}
+        onPress={onLeave}
+      />
+      <Text variant="section" tone="onHero" lines={1} center grow>
+        {[run.title, timerFormat(run)].filter(Boolean).join(' · ')}
+      </Text>
+      <IconButton
+        role="switch"
+        aria-checked={muted}
+        icon={muted ? 'volume-off' : 'volume-high'}
+        size={26}
+        tone="onHero"
+        label={t('timer.run.mute')}
+        onPress={() => useTimerSettings.setState({ muted: !muted })}
+      />
+    </Row>
+  );
+};
+
+export default RunHeader;

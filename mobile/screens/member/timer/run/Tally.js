@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { Text } from '../../../../components';
+
+/** The round count in large capitals. */
+const Tally = ({ tone = 'onHero', narrow, children }) => (
+  <Text variant="figure" tone={tone} size={narrow ? 32 : 44} allowFontScaling={false} center style={styles.tally}>
+    {children}
+  </Text>
+);
+
+const styles = StyleSheet.create({ tally: { textTransform: 'uppercase' } });
+
+export default Tally;

@@ -1,0 +1,45 @@
+import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Callout, IconButton, Text } from '../../../../components';
+import { formatShortDay } from '../../../../src/utils/dateText';
+
+/** The workout that the next run is named after, and the class that it is linked to. */
+const ChosenWorkout = ({ title, description, linked, onRemove }) => {
+  const { t } = useTranslation();
+  const origin = linked
+    ? t('timer.setup.linked', {
+        type: linked.type,
+        day: formatShortDay(dateIn(linked.start, linked.timeZone)),
+        time: timeIn(linked.start, linked.timeZone),
+      })
+    : t('timer.setup.named');
+  const detail = (
+    <>
+      {Boolean(description) && (
+        <Text variant="detail" lines={3}>
+          {description.replace(/\n+/g, ' · ')}
+        </Text>
+      )}
+      <Text variant="meta" tone="inkSoft">
+        {origin}
+      </Text>
+    </>
+  );
+  return (
+    <Callout tone="brand" icon={linked ? 'link-variant' : 'dumbbell'} title={title} detail={detail}>
+      <IconButton
+        icon="close"
+        size={20}
+        tone="inkSoft"
+        label={t('timer.setup.unlink', { title })}
+        onPress={onRemove}
+        style={styles.remove}
+      />
+    </Callout>
+  );
+};
+
+const styles = StyleSheet.create({ remove: { margin: -10 } });
+
+export default ChosenWorkout;

@@ -1,0 +1,54 @@
+import { TIMER_MODES } from '@kettlehour/rules/timer/modes';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Tap, Text } from '../../../../components';
+import { themedStyles } from '../../../../src/theme';
+import { modeName } from '../../../../src/utils/timerText';
+import { MODE_ICONS } from '../looks';
+
+const ModeGrid = ({ value, onChange }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={t('timer.setup.mode')} style={styles.grid}>
+      {TIMER_MODES.map((mode) => {
+        const selected = mode === value;
+        const tone = selected ? 'onFill' : 'ink';
+        return (
+          <Tap
+            key={mode}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => selected || onChange(mode)}
+            style={styles.cell}
+          >
+            <View style={[styles.tile, selected && styles.selected]}>
+              <Icon name={MODE_ICONS[mode]} size={26} tone={tone} />
+              <Text variant="action" size={12} tone={tone} lines={1} adjustsFontSizeToFit>
+                {modeName(mode)}
+              </Text>
+            </View>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = themedStyles(({ colors, radii }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  cell: { width: '25%', padding: 3 },
+  tile: {
+    minHeight: 70,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.brand, backgroundColor: colors.brand },
+}));
+
+export default ModeGrid;

@@ -1,0 +1,63 @@
+import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
+import { recentTimers } from '@kettlehour/rules/timer/history';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Chip, Column, Heading } from '../../../../components';
+import { useSchedule } from '../../../../src/hooks/classes';
+import { useBoxToday, useMe } from '../../../../src/hooks/me';
+import { useTimerHistory } from '../../../../src/hooks/timerHistory';
+import { themedStyles } from '../../../../src/theme';
+import { timerName } from '../../../../src/utils/timerText';
+
+const RECENT_COUNT = 6;
+
+const Shelf = ({ title, children }) => {
+  const styles = useStyles();
+  return (
+    <Column role="group" aria-label={title} gap={4}>
+      <Heading variant="caps" title={title} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.shelf}
+        contentContainerStyle={styles.chips}
+      >
+        {children}
+      </ScrollView>
+    </Column>
+  );
+};
+
+/** Timers that one tap sets up: my classes of today, recent sessions and the benchmarks. */
+const QuickTimers = ({ onClass, onTimer, onWorkout }) => {
+  const { t } = useTranslation();
+  const { day } = useSchedule(useMe().box, useBoxToday());
+  const classes = day.filter(({ myBooking, workoutId }) => workoutId && myBooking);
+  const recent = recentTimers(useTimerHistory().sessions, RECENT_COUNT);
+  return (
+    <>
+      {classes.length + recent.length > 0 && (
+        <Shelf title={t('timer.setup.recent')}>
+          {classes.map(({ id, workoutTitle }) => (
+            <Chip key={id} title={t('timer.setup.todays', { title: workoutTitle })} onPress={() => onClass(id)} />
+          ))}
+          {recent.map((timer, index) => (
+            <Chip key={index} title={timerName(timer)} onPress={() => onTimer(timer)} />
+          ))}
+        </Shelf>
+      )}
+      <Shelf title={t('timer.setup.benchmarks')}>
+        {BENCHMARKS.map((workout) => (
+          <Chip key={workout.title} title={workout.title} onPress={() => onWorkout(workout)} />
+        ))}
+      </Shelf>
+    </>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  shelf: { marginHorizontal: -space.page, marginBottom: -5 },
+  chips: { gap: 6, paddingHorizontal: space.page },
+}));
+
+export default QuickTimers;

@@ -1,0 +1,93 @@
+import { timerSettingsInput } from '@kettlehour/rules/inputs/timer';
+import { configFor, MODES, timerForWorkout } from '@kettlehour/rules/timer/modes';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ActionButton, Heading, Panel } from '../../../../components';
+import { useInputForm } from '../../../../src/hooks/forms';
+import { startTimer } from '../../../../src/hooks/timer';
+import { rememberTimer, useTimerSettings } from '../../../../src/stores/timer';
+import Page from '../../../common/Page';
+import ChosenWorkout from './ChosenWorkout';
+import ClassLoader from './ClassLoader';
+import CueSettings from './CueSettings';
+import ModeGrid from './ModeGrid';
+import PlanStrip from './PlanStrip';
+import QuickTimers from './QuickTimers';
+import SettingRow, { settingText } from './SettingRow';
+
+const lastTimerOf = (mode) => ({ mode, config: configFor(mode, useTimerSettings.getState().configs[mode]) });
+
+const textsOf = ({ mode, config }) =>
+  Object.fromEntries(MODES[mode].settings.map((setting) => [setting.name, settingText(setting, config[setting.name])]));
+
+const TimerSetupScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const [chosen, setChosen] = useState(() => lastTimerOf(useTimerSettings.getState().mode));
+  const [wantedClassId, setWantedClassId] = useState(null);
+  const { mode, title, linked } = chosen;
+  const schema = useMemo(() => timerSettingsInput(mode), [mode]);
+
+  const form = useInputForm(schema, textsOf(chosen), async (config) => {
+    Keyboard.dismiss();
+    // The link is for this run alone, or a later warm-up would offer to replace the class's result.
+    if (await startTimer({ mode, config, title, sessionId: linked?.id })) choose({ mode, config });
+  });
+
+  const choose = (timer) => {
+    setChosen(timer);
+    setWantedClassId(null);
+    rememberTimer(timer);
+    form.reset(textsOf(timer));
+  };
+
+  const chooseWorkout = (workout, session) =>
+    choose({
+      ...timerForWorkout(workout, lastTimerOf(workout.format).config.leadIn),
+      description: workout.description,
+      linked: session,
+    });
+
+  const handleSettled = () => {
+    const { data: config } = schema.safeParse(form.getValues());
+    if (config) rememberTimer({ mode, config });
+  };
+
+  useEffect(() => {
+    if (!route.params?.sessionId) return;
+    setWantedClassId(route.params.sessionId);
+    navigation.setParams({ sessionId: undefined });
+  }, [navigation, route.params]);
+
+  return (
+    <Page
+      offlineNote={t('timer.setup.offline')}
+      footer={<ActionButton icon="play" title={t('timer.setup.start')} onPress={form.submit} />}
+    >
+      <Heading variant="title" title={t('timer.setup.title')}>
+        <ActionButton
+          small
+          kind="soft"
+          icon="history"
+          title={t('timer.setup.history')}
+          onPress={() => navigation.navigate('TimerHistory')}
+        />
+      </Heading>
+      {wantedClassId && (
+        <ClassLoader sessionId={wantedClassId} onLoaded={(session) => chooseWorkout(session.workout, session)} />
+      )}
+      {title && <ChosenWorkout {...chosen} onRemove={() => setChosen({ mode, config: chosen.config })} />}
+      <ModeGrid value={mode} onChange={(other) => choose(lastTimerOf(other))} />
+      <Panel key={mode}>
+        {MODES[mode].settings.map((setting) => (
+          <SettingRow key={setting.name} form={form} setting={setting} onSettled={handleSettled} />
+        ))}
+      </Panel>
+      <PlanStrip form={form} schema={schema} mode={mode} />
+      <QuickTimers onClass={setWantedClassId} onTimer={choose} onWorkout={chooseWorkout} />
+      <CueSettings />
+    </Page>
+  );
+};
+
+export default TimerSetupScreen;

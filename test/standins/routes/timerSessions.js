@@ -1,0 +1,67 @@
+import { EVENTS } from '@kettlehour/rules/events';
+import { timerSessionInput } from '@kettlehour/rules/inputs/timer';
+import { notFound } from '@kettlehour/rules/refusal';
+import { leadersOf, newestFirst } from '@kettlehour/rules/timer/history';
+import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
+
+const ownSessions = ({ world, user }) => world.timerSessions.filter(({ userId }) => userId === user.id);
+
+const viewOf = (world, session) => {
+  const logged = world.results.find(
+    ({ sessionId, userId }) => sessionId === session.sessionId && userId === session.userId,
+  );
+  const { scoreSec, rounds, reps, capped, rx } = logged ?? {};
+  return {
+    ...session,
+    workoutKey: workoutKeyOf(session),
+    classResult: logged ? { scoreSec, rounds, reps, capped, rx } : null,
+  };
+};
+
+const historyOf = (call) =>
+  ownSessions(call)
+    .map((session) => viewOf(call.world, session))
+    .sort(newestFirst);
+
+const replace = ({ world, user }, id, ...sessions) => {
+  world.timerSessions = [
+    ...world.timerSessions.filter((kept) => kept.userId !== user.id || kept.id !== id),
+    ...sessions,
+  ];
+  world.announce({ user: user.id }, EVENTS.changed, { subject: 'timerSessions' });
+};
+
+export const keepTimerSession = (call, fields) => {
+  const session = { ...fields, userId: call.user.id, date: fields.date ?? fields.at.slice(0, 10) };
+  replace(call, session.id, session);
+  return viewOf(call.world, session);
+};
+
+const remove = (call) => {
+  if (!ownSessions(call).some(({ id }) => id === call.params.id)) throw notFound('timer session');
+  replace(call, call.params.id);
+};
+
+const list = (call) => ({
+  items: historyOf(call).filter(({ mode }) => mode === (call.query?.mode ?? mode)),
+  nextCursor: null,
+});
+
+const summarise = (call) => {
+  const sessions = historyOf(call);
+  const totals = [...new Set(sessions.map(({ mode }) => mode))].sort().map((mode) => {
+    const ofMode = sessions.filter((session) => session.mode === mode);
+    return { mode, sessions: ofMode.length, seconds: ofMode.reduce((sum, { elapsedSec }) => sum + elapsedSec, 0) };
+  });
+  return { totals, leaders: leadersOf(sessions).flat() };
+};
+
+export default {
+  'GET /timer-sessions': { handle: list },
+  'GET /timer-sessions/summary': { handle: summarise },
+  'PUT /timer-sessions/:id': {
+    body: timerSessionInput,
+    handle: (call) => keepTimerSession(call, { ...call.body, ...call.params }),
+  },
+  'DELETE /timer-sessions/:id': { handle: remove },
+};
