@@ -1,0 +1,120 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fitText } from '../screens/member/share/fitText';
+import { createGym, openApp, tap } from './support';
+
+const athlete = (name) => ({ id: 'a1b2c3', name, photoUrl: null });
+
+const FRAN = {
+  style: 'podium',
+  boxName: 'Forge Fitness',
+  date: '2027-03-01',
+  workout: { title: 'Fran', description: '21-15-9:\nThrusters\nPull-ups', scoreType: 'time' },
+  podium: [
+    { athlete: athlete('Eva Sol'), score: '2:58', rx: true },
+    { athlete: athlete('Jon Park'), score: '2:41', rx: false },
+  ],
+  result: { athlete: athlete('Mia Tanaka'), score: '3:50', rx: true, band: 'Advanced', place: 22, outOf: 30 },
+};
+
+const CHAMPION = {
+  style: 'champion',
+  boxName: 'Forge Fitness',
+  month: '2027-02',
+  champion: { athlete: athlete('Eva Sol'), points: 47, checkIns: 22, podiums: 1, prs: 0 },
+};
+
+const DESIGNS = ['Violet', 'Knurl', 'Chalk'];
+
+const openComposer = async (params) => openApp(await createGym(), { open: ['ShareComposer', params] });
+const expectOnCard = (...words) => words.forEach((word) => expect(screen.getByText(word)).toBeOnTheScreen());
+const queryButton = (name) => screen.queryByRole('button', { name });
+
+const addPhoto = async ({ photos }) => {
+  photos.pick.mockResolvedValue({ outcome: 'picked', uri: 'file:///lift.jpg' });
+  await tap('Add photo');
+  return screen.getByTestId('card-photo');
+};
+
+test.each(DESIGNS)('%s draws the podium and my result', async (design) => {
+  await openComposer(FRAN);
+  await tap(design, { role: 'radio' });
+  expectOnCard('Fran', '1 Mar 2027', 'Eva Sol', '2:58', 'Jon Park', '2:41', 'Scaled');
+  expect(screen.queryByText('3:50')).toBeNull();
+
+  await tap('Result', { role: 'tab' });
+  expectOnCard('Mia Tanaka', '3:50', 'Rx', 'Advanced', '22nd of 30', '21-15-9: Thrusters · Pull-ups');
+  expect(screen.queryByText('Eva Sol')).toBeNull();
+});
+
+test.each(DESIGNS)('%s draws the champion, with no style to choose', async (design) => {
+  await openComposer(CHAMPION);
+  await tap(design, { role: 'radio' });
+
+  expectOnCard('Athlete of the Month', 'February 2027', 'Eva Sol', '47');
+  expect(screen.getByRole('img', { name: /22 check-ins, 1 podium$/ })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Style')).toBeNull();
+});
+
+test('with nobody on the public podium, the card is my result', async () => {
+  await openComposer({ ...FRAN, podium: [] });
+
+  expect(await screen.findByText('3:50')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Style')).toBeNull();
+});
+
+test('sharing sends a 1080 by 1920 image, and cancelling is no error', async () => {
+  const { capture, share } = await openComposer(FRAN);
+  share.mockResolvedValue(false);
+  await tap('Share card');
+
+  expect(capture.mock.lastCall[1]).toEqual({ width: 1080, height: 1920 });
+  expect(share).toHaveBeenCalledWith({ image: 'data:image/png;base64,', fileName: 'kettlehour-podium-2027-03-01.png' });
+  expect(screen.queryByText(/could not/)).toBeNull();
+});
+
+test('a failed capture says so and can be tried again', async () => {
+  const { capture, share } = await openComposer(FRAN);
+  capture.mockRejectedValueOnce(new Error('Out of memory'));
+  await tap('Share card');
+  expect(screen.getByText('The card could not be shared. Try again.')).toBeOnTheScreen();
+
+  await tap('Share card');
+  expect(share).toHaveBeenCalledTimes(1);
+});
+
+test('sharing waits for the photo to load, and the photo can be removed', async () => {
+  const photo = await addPhoto(await openComposer(FRAN));
+  expect(queryButton('Share card')).toBeDisabled();
+  fireEvent(photo, 'load');
+  expect(queryButton('Share card')).toBeEnabled();
+
+  await tap('Remove photo');
+  expect(screen.queryByTestId('card-photo')).toBeNull();
+});
+
+test('a photo that cannot be read leaves the card ready to share without it', async () => {
+  fireEvent(await addPhoto(await openComposer(FRAN)), 'error');
+
+  expect(screen.getByText('That photo could not be read. Try another.')).toBeOnTheScreen();
+  expect(queryButton('Share card')).toBeEnabled();
+});
+
+test('a cancelled pick keeps the photo option, and denied access drops it', async () => {
+  const { photos } = await openComposer(FRAN);
+  await tap('Add photo');
+  photos.pick.mockResolvedValue({ outcome: 'denied' });
+  await tap('Add photo');
+  await tap('Take photo');
+
+  expect(photos.pick.mock.calls).toEqual([['gallery'], ['gallery'], ['camera']]);
+  expect(queryButton(/^(Add|Take) photo/)).toBeNull();
+});
+
+test('lettering shrinks only as far as it must, and wraps where it has the height', () => {
+  const line = { size: 100, width: 460 };
+  const title = 'Memorial Day partner chipper';
+
+  expect(fitText('Fran', line)).toBe(100);
+  expect(fitText(title, line)).toBeLessThan(40);
+  expect(fitText(title, { ...line, height: 130 })).toBe(60);
+});
