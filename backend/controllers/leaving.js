@@ -1,4 +1,4 @@
-import { confirmsBoxName } from '@kettlehour/rules/inputs/profile';
+import { confirmsBoxName, typeToClose } from '@kettlehour/rules/inputs/profile';
 import { badInput, ruleRefusal } from '@kettlehour/rules/refusal';
 import {
   deleteBox,
@@ -44,7 +44,7 @@ export const removeFromBox = async (tx, box, userId) => {
 };
 
 const close = async (tx, box, userId, typedName) => {
-  if (!confirmsBoxName(typedName, box)) throw badInput({ name: `Type "${box.name}" to close it` });
+  if (!confirmsBoxName(typedName, box)) throw badInput({ name: typeToClose(box) });
   const memberIds = await listMemberIds(tx, box.id);
   const userIds = memberIds.filter((id) => id !== userId);
   await tx.raise('notice', { userIds, boxId: null, kind: 'box_closed', data: { boxName: box.name } });

@@ -13,7 +13,7 @@ import {
   updateMembership,
 } from '../database/queries/memberships.js';
 import { findPlan } from '../database/queries/plans.js';
-import { readWallet, requireMembership, requireOwnMembership } from './memberships.js';
+import { readStanding, requireMembership, requireOwnMembership } from './memberships.js';
 
 const asSold = async (tx, box, planId) => {
   const plan = await findPlan(tx, box.id, planId);
@@ -55,14 +55,11 @@ const notify = ({ tx, box, user }, userIds, kind, { id, name, userId, start, end
     data: { membershipId: id, planName: name, userId, start, end, classesLeft },
   });
 
-const readBack = async (tx, box, { id, userId }) =>
-  (await readWallet(tx, box, userId, tx.now)).items.find((each) => each.id === id);
-
 /** Lets the member's open bookings follow a change of dates or balance, and gives the membership as it then stands. */
 const settle = async ({ tx, box }, membership) => {
   await tx.raise('membershipsChanged', { boxId: box.id, userId: membership.userId });
   await announce(tx, box, membership.userId);
-  return readBack(tx, box, membership);
+  return readStanding(tx, box, membership, tx.now);
 };
 
 const welcome = async (call, membership, period, reason) => {
@@ -79,7 +76,7 @@ export const requestMembership = async (call) => {
   const sold = await asSold(tx, box, body.planId);
   const saved = await insertMembership(tx, { ...sold, userId: user.id, status: 'pending' });
   if (!saved) throw ruleRefusal('already_requested', `You have already requested ${sold.name}`);
-  const request = await readBack(tx, box, saved);
+  const request = await readStanding(tx, box, saved, tx.now);
   await notify(call, await announce(tx, box, user.id), 'membership_requested', request);
   return request;
 };

@@ -10,11 +10,14 @@ import {
   updateMembership,
 } from '../database/queries/memberships.js';
 
-export const readWallet = async (db, box, userId, now) => {
+const readWallet = async (db, box, userId, now) => {
   const today = dateIn(now, box.timeZone);
   const held = await listHeld(db, box, userId, now);
   return { items: held.map((each) => standingOn(each, today)), reminderId: mostUrgent(held, today)?.id ?? null };
 };
+
+export const readStanding = async (db, box, { id, userId }, now) =>
+  (await readWallet(db, box, userId, now)).items.find((each) => each.id === id);
 
 export const requireMembership = async (db, id) => {
   const membership = await findMembership(db, id);
@@ -32,9 +35,12 @@ export const listMyMemberships = ({ db, box, user, now }) => readWallet(db, box,
 
 export const listPersonMemberships = ({ db, box, params, now }) => readWallet(db, box, params.userId, now);
 
-export const readLedger = async ({ db, box, user, params }) => {
-  if (box.role !== 'admin') await requireOwnMembership(db, user, params.id);
-  return { items: await listLedger(db, params.id) };
+export const readLedger = async ({ db, box, user, params, now }) => {
+  const stored = await (box.role === 'admin'
+    ? requireMembership(db, params.id)
+    : requireOwnMembership(db, user, params.id));
+  const [membership, items] = await Promise.all([readStanding(db, box, stored, now), listLedger(db, stored.id)]);
+  return { membership, items };
 };
 
 export const dismissReminder = async ({ tx, box, user, params, now }) => {

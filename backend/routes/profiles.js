@@ -1,4 +1,5 @@
 import { coachProfileInput, profileInput } from '@kettlehour/rules/inputs/profile';
+import { exportMyData } from '../controllers/personalData.js';
 import { encodePhoto, removePhoto, setPhoto, showPhoto } from '../controllers/photos.js';
 import { editCoachProfile, editProfile, showBoxInfo } from '../controllers/profiles.js';
 import { anyone, member, signedIn, staff } from '../middleware/access.js';
@@ -6,6 +7,7 @@ import { photoUpload } from '../middleware/photoUpload.js';
 
 export default {
   'PATCH /me': { access: signedIn, body: profileInput, handle: editProfile },
+  'GET /me/export': { access: signedIn, handle: exportMyData },
   'PUT /me/photo': { access: signedIn, upload: photoUpload, prepare: encodePhoto, handle: setPhoto },
   'DELETE /me/photo': { access: signedIn, handle: removePhoto },
   // An image view sends no token. The address is random, and given only to those who may see the person.

@@ -97,8 +97,12 @@ export const adjustment = (membership, changes) => {
   return { start, end, classesLeft };
 };
 
+/** What a grant gives where the admin fills in nothing. With a date of its own it is no renewal. */
+export const usualGrant = (plan, { start, end }, held, today) =>
+  activation(plan, start || end ? [] : held, start ?? today);
+
 /** As an activation, with any dates and balance that the admin carries over. */
-export const grant = (plan, { start, end, classesLeft }, held, today) => {
-  const usual = start ? activation(plan, [], start) : activation(plan, end ? [] : held, today);
-  return adjustment(usual, { end: end ?? usual.end, classesLeft: classesLeft ?? usual.classesLeft });
+export const grant = (plan, carried, held, today) => {
+  const usual = usualGrant(plan, carried, held, today);
+  return adjustment(usual, { end: carried.end ?? usual.end, classesLeft: carried.classesLeft ?? usual.classesLeft });
 };

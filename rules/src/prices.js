@@ -19,7 +19,13 @@ const DECIMALS = new Map(
 
 export const CURRENCIES = [...DECIMALS.keys()].sort();
 
-export const currencyDecimals = (currency) => DECIMALS.get(currency);
+const currencyDecimals = (currency) => DECIMALS.get(currency);
+
+const ZONE_CURRENCIES = { 'Europe/London': 'GBP', 'Pacific/Auckland': 'NZD', Europe: 'EUR', Australia: 'AUD' };
+
+/** What a box's first plan form starts with. */
+export const likelyCurrency = (timeZone) =>
+  ZONE_CURRENCIES[timeZone] ?? ZONE_CURRENCIES[timeZone.split('/')[0]] ?? 'USD';
 
 const minorPerMajor = (currency) => 10 ** currencyDecimals(currency);
 

@@ -3,6 +3,7 @@ import { anyPhotoForm } from '../../../test/support/photos.js';
 
 export default {
   'PATCH /me': { allow: 'signedIn', request: () => ({ body: { name: 'Mia T.', weightUnit: 'lb' } }) },
+  'GET /me/export': { allow: 'signedIn' },
   'PUT /me/photo': { allow: 'signedIn', request: async () => ({ body: await anyPhotoForm() }) },
   'DELETE /me/photo': { allow: 'signedIn' },
   'GET /photos/:id': {

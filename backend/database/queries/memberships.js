@@ -1,6 +1,7 @@
 import { REMIND_AT_CLASSES, REMIND_AT_DAYS } from '@kettlehour/rules/renewals';
 import { person } from '../people.js';
 import { assigned, inserted, sql } from '../sql.js';
+import { reservedSql } from './bookings.js';
 
 const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.price_minor, m.currency, m.duration_days,
   m.class_count, m.terms, m.status, m.start_date AS start, m.end_date AS end, m.classes_left, m.ended_on, m.created_at,
@@ -8,9 +9,7 @@ const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.pri
 
 /** All that one member holds or has held in a box, newest first. */
 export const listHeld = (db, box, userId, now) => db.all`
-  SELECT ${membershipFields}, (
-    SELECT count(*) FROM bookings WHERE membership_id = m.id AND (status = 'waitlisted' AND ends_at > ${now}
-      OR status = 'booked' AND starts_at >= date_trunc('day', ${now}::timestamptz, ${box.timeZone}))) AS reserved
+  SELECT ${membershipFields}, ${reservedSql('m', now, box.timeZone)} AS reserved
   FROM memberships m WHERE m.user_id = ${userId} AND m.box_id = ${box.id}
   ORDER BY m.created_at DESC, m.start_date DESC, m.id`;
 

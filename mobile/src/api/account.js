@@ -1,1 +1,20 @@
-export default () => ({});
+const photoForm = (upload) => {
+  const form = new FormData();
+  form.append('photo', upload);
+  return form;
+};
+
+export default (http) => ({
+  edit: (changes) => http.patch('/me', changes),
+  changePassword: (body) => http.post('/me/change-password', body),
+  setPhoto: (upload) => http.put('/me/photo', photoForm(upload)),
+  removePhoto: () => http.delete('/me/photo'),
+  exportData: () => http.get('/me/export'),
+  handOvers: () => http.list('/me/hand-overs'),
+  remove: (body) => http.delete('/me', body),
+
+  boxInfo: (boxId) => http.get(`/boxes/${boxId}/info`),
+  editCoachProfile: (boxId, body) => http.put(`/boxes/${boxId}/coach-profile`, body),
+  leaveBox: (boxId, successorId) => http.post(`/boxes/${boxId}/leave`, { successorId }),
+  closeBox: (boxId, name) => http.post(`/boxes/${boxId}/close`, { name }),
+});

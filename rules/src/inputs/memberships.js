@@ -5,7 +5,7 @@ import { date, id, line, oneOf, optional, paragraph, whole } from './fields.js';
 const MAX_PRICE_MINOR = 999_999_999_999;
 const MAX_DAYS = 3660;
 const MAX_CLASSES = 1000;
-export const MAX_PLAN_TERMS = 4000;
+const MAX_PLAN_TERMS = 4000;
 
 const PRICE_TOO_HIGH = 'Enter a lower price';
 

@@ -18,6 +18,8 @@ export const coachProfileInput = z.object({
 
 export const confirmsBoxName = (typed, box) => searchKey(typed) === searchKey(box.name);
 
+export const typeToClose = (box) => `Type "${box.name}" to close it`;
+
 const boxName = () => line('the name of the box', 200);
 const successor = () => id('who takes over');
 
@@ -26,14 +28,23 @@ export const closeBoxInput = z.object({ name: boxName() });
 /** The last admin names who takes over. */
 export const leaveBoxInput = z.object({ successorId: optional(successor()) });
 
+const boxFate = z.object({ boxId: id('a box'), successorId: optional(successor()), name: optional(boxName()) });
+
 /** `boxes` says what becomes of each box with no other admin: a successor, or its typed name to close it. */
 export const deleteAccountInput = z.object({
   password: knownPassword(),
-  boxes: z
-    .array(
-      z.object({ boxId: id('a box'), successorId: optional(successor()), name: optional(boxName()) }),
-      'Send a list',
-    )
-    .max(200, 'List at most 200 boxes')
-    .default([]),
+  boxes: z.array(boxFate, 'Send a list').max(200, 'List at most 200 boxes').default([]),
 });
+
+const chosenFate = (box) =>
+  z.discriminatedUnion('way', [
+    z.object({ way: z.literal('handOver'), boxId: id(), successorId: successor() }),
+    z.object({
+      way: z.literal('close'),
+      boxId: id(),
+      name: boxName().refine((typed) => confirmsBoxName(typed, box), typeToClose(box)),
+    }),
+  ]);
+
+/** The same choices as a form holds them, one for each of `boxes`. Only the chosen `way`'s field is kept. */
+export const boxFatesInput = (boxes) => z.object({ boxes: z.tuple(boxes.map(chosenFate)) });

@@ -1,3 +1,67 @@
-const RenewalBanner = () => null;
+import { isLive } from '@kettlehour/rules/memberships';
+import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout } from '../../../components';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { queueDismissal, useMyMemberships, useReminder, useRequestPlan } from '../../../src/hooks/memberships';
+import { usePlans } from '../../../src/hooks/plans';
+import { PENDING_ICON } from '../../common/memberships/membershipLook';
+import Reminder from './Reminder';
+
+const PlanPrompt = ({ held, onPress }) => {
+  const { t } = useTranslation();
+  const { box } = useMe();
+  const today = useBoxToday();
+  if (held.some((membership) => isLive(membership, today))) return null;
+
+  const request = held.find(({ phase }) => phase === 'pending');
+  if (request) {
+    const title = t('memberships.prompt.pending', { name: request.name });
+    return <Callout icon={PENDING_ICON} title={title} detail={t('memberships.payAtDesk')} onPress={onPress} />;
+  }
+  // Staff often hold no plan, and would never be rid of this.
+  if (box.role !== 'member') return null;
+  return (
+    <Callout
+      tone="brand"
+      icon="ticket-outline"
+      title={t('memberships.prompt.title')}
+      detail={t('memberships.prompt.detail')}
+      onPress={onPress}
+    />
+  );
+};
+
+/** The most urgent renewal reminder. Away from the plans, it also leads there someone who cannot book yet. */
+const RenewalBanner = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const mine = useMyMemberships();
+  const plans = usePlans();
+  const urgent = useReminder(mine);
+  const request = useRequestPlan();
+  const openPlans = useRoute().name !== 'Memberships' && (() => navigation.navigate('Memberships'));
+
+  // The next reminder waits for the next visit, so it never lands under the finger that answered this one.
+  const [answered, setAnswered] = useState(false);
+  useFocusEffect(useCallback(() => () => setAnswered(false), []));
+
+  if (!mine.data || answered) return null;
+  if (!urgent) return openPlans && <PlanPrompt held={mine.data} onPress={openPlans} />;
+
+  const handleDismiss = () => {
+    setAnswered(true);
+    queueDismissal(urgent);
+  };
+  const handleRenew = async () => setAnswered(await request.run(urgent.planId));
+
+  const isOffSale = plans.data?.every(({ id }) => id !== urgent.planId);
+  const action = isOffSale
+    ? openPlans && { title: t('memberships.plans.title'), onPress: openPlans }
+    : { title: t('memberships.reminder.renew'), disabled: request.busy, onPress: handleRenew };
+
+  return <Reminder key={urgent.id} membership={urgent} action={action} onDismiss={handleDismiss} />;
+};
 
 export default RenewalBanner;

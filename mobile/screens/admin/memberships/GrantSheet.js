@@ -1,0 +1,70 @@
+import { grantInput } from '@kettlehour/rules/inputs/memberships';
+import { usualGrant } from '@kettlehour/rules/memberships';
+import { formatPrice } from '@kettlehour/rules/prices';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Loaded, SelectField, Sheet, SubmitButton } from '../../../components';
+import { useInputForm } from '../../../src/hooks/forms';
+import { useBoxToday } from '../../../src/hooks/me';
+import { useGrant } from '../../../src/hooks/memberships';
+import { usePlans } from '../../../src/hooks/plans';
+import { dotted } from '../../../src/utils/membershipText';
+import NoPlans from './NoPlans';
+import PeriodFields from './PeriodFields';
+
+const BLANK = { planId: '', start: null, end: null, classesLeft: '', note: '' };
+
+const GrantSheet = ({ userId, held, onClose }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useBoxToday();
+  const plans = usePlans();
+  const grant = useGrant(userId);
+  const planOf = ({ planId }) => plans.data?.find(({ id }) => id === planId);
+
+  const form = useInputForm(grantInput, BLANK, (typed) =>
+    // A balance typed for a pass stays behind when an unlimited plan is chosen instead.
+    grant.send(planOf(typed)?.classCount ? typed : { ...typed, classesLeft: null }).then(onClose),
+  );
+  const values = form.watch();
+  const plan = planOf(values);
+
+  const handleAddPlan = () => {
+    onClose();
+    navigation.navigate('AdminPlanForm');
+  };
+
+  const renderForm = (onSale) => {
+    if (onSale.length === 0) return <NoPlans onAdd={handleAddPlan} />;
+    return (
+      <>
+        <SelectField
+          form={form}
+          name="planId"
+          label={t('memberships.manage.plan')}
+          hint={plan && t('memberships.manage.grantHint')}
+          icon="ticket-outline"
+          options={onSale.map((each) => ({ value: each.id, title: dotted(each.name, formatPrice(each)) }))}
+        />
+        {plan && (
+          <PeriodFields
+            form={form}
+            counted={plan.classCount !== null}
+            usual={usualGrant({ ...plan, planId: plan.id }, values, held, today)}
+          />
+        )}
+        <SubmitButton form={form} title={t('memberships.manage.grantAction')} />
+      </>
+    );
+  };
+
+  return (
+    <Sheet title={t('memberships.manage.grantTitle')} dirty={form.dirty} onClose={onClose}>
+      <Loaded query={plans} rows={2}>
+        {renderForm}
+      </Loaded>
+    </Sheet>
+  );
+};
+
+export default GrantSheet;

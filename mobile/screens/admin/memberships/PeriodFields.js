@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { DateField, TextField } from '../../../components';
+import { formatDate } from '../../../src/utils/dateText';
+
+/** A membership's dates, and its balance where it is `counted`. `usual` is what an empty field stands for. */
+const PeriodFields = ({ form, counted, usual, balanceHint }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <DateField
+        form={form}
+        name="start"
+        label={t('memberships.detail.start')}
+        placeholder={usual && formatDate(usual.start)}
+        optional={Boolean(usual)}
+      />
+      <DateField
+        form={form}
+        name="end"
+        label={t('memberships.detail.end')}
+        placeholder={usual?.end ? formatDate(usual.end) : t('memberships.noExpiry')}
+        optional={Boolean(usual) || counted}
+      />
+      {counted && (
+        <>
+          <TextField
+            form={form}
+            name="classesLeft"
+            label={t('memberships.manage.classesLeft')}
+            placeholder={usual && String(usual.classesLeft)}
+            hint={balanceHint}
+            keyboard="whole"
+          />
+          <TextField
+            form={form}
+            name="note"
+            label={t('memberships.manage.note')}
+            hint={t('memberships.manage.noteHint')}
+            last
+          />
+        </>
+      )}
+    </>
+  );
+};
+
+export default PeriodFields;

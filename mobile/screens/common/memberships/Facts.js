@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+import { Panel, Row, Text } from '../../../components';
+
+/** A panel of `facts` ({label, value}), whose values are text or a node. */
+const Facts = ({ facts }) => (
+  <Panel>
+    {facts.map(({ label, value }) => (
+      <Row key={label} accessible style={styles.fact}>
+        <Text tone="inkSoft" grow>
+          {label}
+        </Text>
+        {typeof value === 'string' ? <Text variant="cardTitle">{value}</Text> : value}
+      </Row>
+    ))}
+  </Panel>
+);
+
+const styles = StyleSheet.create({ fact: { minHeight: 46, paddingHorizontal: 14, paddingVertical: 6 } });
+
+export default Facts;

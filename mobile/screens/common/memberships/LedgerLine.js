@@ -1,0 +1,46 @@
+import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, PanelRow, Text } from '../../../components';
+import { formatDate } from '../../../src/utils/dateText';
+import { dotted } from '../../../src/utils/membershipText';
+
+const LOOKS = {
+  activated: { icon: 'ticket-outline', tone: 'brand' },
+  granted: { icon: 'gift-outline', tone: 'brand' },
+  adjusted: { icon: 'pencil-outline', tone: 'highlight' },
+  check_in: { icon: 'check', tone: 'positive' },
+  check_in_undone: { icon: 'undo', tone: 'waiting' },
+};
+
+const LedgerLine = ({ line: { at, reason, change, balance, note, by, session }, holderId, timeZone }) => {
+  const { t } = useTranslation();
+  const when = `${formatDate(dateIn(at, timeZone))}, ${timeIn(at, timeZone)}`;
+  const why = dotted(
+    session && `${timeIn(session.start, timeZone)} ${session.type}`,
+    note,
+    by && by.id !== holderId && t('memberships.ledger.by', { name: by.name }),
+  );
+
+  return (
+    <PanelRow
+      accessible
+      {...LOOKS[reason]}
+      title={t(`memberships.ledger.reasons.${reason}`)}
+      detail={why ? `${when}\n${why}` : when}
+    >
+      <Column style={styles.figures}>
+        <Text variant="figure" size={22} tone={change > 0 ? 'positive' : 'ink'}>
+          {change < 0 ? `−${-change}` : `+${change}`}
+        </Text>
+        <Text variant="meta" tone="inkFaint">
+          {t('memberships.left', { left: balance })}
+        </Text>
+      </Column>
+    </PanelRow>
+  );
+};
+
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } });
+
+export default LedgerLine;

@@ -1,0 +1,24 @@
+import { PanelRow } from '../../../components';
+import { useBoxToday } from '../../../src/hooks/me';
+import { balanceText, dotted, periodText } from '../../../src/utils/membershipText';
+import { PENDING_ICON, phaseTone, planIcon } from './membershipLook';
+import PhasePill from './PhasePill';
+
+/** A `bare` one leaves out its pill, to make room for a button beside it. */
+const MembershipRow = ({ membership, bare, ...row }) => {
+  const today = useBoxToday();
+  return (
+    <PanelRow
+      icon={membership.phase === 'pending' ? PENDING_ICON : planIcon(membership)}
+      tone={phaseTone(membership)}
+      title={membership.name}
+      detail={dotted(balanceText(membership), periodText(membership, today))}
+      chevron={false}
+      {...row}
+    >
+      {!bare && <PhasePill membership={membership} />}
+    </PanelRow>
+  );
+};
+
+export default MembershipRow;

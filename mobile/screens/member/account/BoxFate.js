@@ -1,0 +1,49 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card, ChoiceField, Column, SelectField, Text } from '../../../components';
+import BoxNameField from './BoxNameField';
+
+export const undecidedFate = ({ id, candidates }) => ({
+  boxId: id,
+  way: candidates.length > 0 ? 'handOver' : 'close',
+  successorId: '',
+  name: '',
+});
+
+/** The last admin's choice for one box, held at `index` of the form's `boxes`. */
+const BoxFate = ({ form, index, box }) => {
+  const { t } = useTranslation();
+  const at = `boxes.${index}`;
+  const way = useWatch({ control: form.control, name: `${at}.way` });
+  const hasOthers = box.candidates.length > 0;
+  const ways = ['handOver', 'close'].map((value) => ({ value, title: t(`account.fate.${value}`) }));
+  const candidates = box.candidates.map(({ id, name, role }) => ({
+    value: id,
+    title: role === 'member' ? name : t('account.fate.candidate', { name, role: t(`common.roles.${role}`) }),
+  }));
+
+  return (
+    <Card tone="waiting" role="group" aria-label={box.name}>
+      <Column gap={2}>
+        <Text variant="cardTitle">{t('account.fate.onlyAdmin', { name: box.name })}</Text>
+        <Text variant="detail" tone="inkSoft">
+          {t(hasOthers ? 'account.fate.choose' : 'account.fate.alone')}
+        </Text>
+      </Column>
+      {hasOthers && <ChoiceField form={form} name={`${at}.way`} options={ways} segmented />}
+      {way === 'close' ? (
+        <BoxNameField form={form} name={`${at}.name`} box={box} />
+      ) : (
+        <SelectField
+          form={form}
+          name={`${at}.successorId`}
+          label={t('account.fate.successor')}
+          icon="shield-crown-outline"
+          options={candidates}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default BoxFate;

@@ -1,0 +1,25 @@
+import { closeBoxInput } from '@kettlehour/rules/inputs/profile';
+import { useTranslation } from 'react-i18next';
+import { SubmitButton } from '../../../components';
+import { useDepart } from '../../../src/hooks/account';
+import { useInputForm } from '../../../src/hooks/forms';
+import { useMe } from '../../../src/hooks/me';
+import Page from '../../common/Page';
+import BoxNameField from './BoxNameField';
+import Consequences from './Consequences';
+
+const CloseBoxScreen = () => {
+  const { t } = useTranslation();
+  const { box } = useMe();
+  const form = useInputForm(closeBoxInput, { name: '' }, useDepart().send);
+
+  return (
+    <Page title={t('account.close.title')}>
+      <Consequences step="close" name={box.name} />
+      <BoxNameField form={form} name="name" box={box} />
+      <SubmitButton form={form} kind="danger" title={t('account.close.action')} />
+    </Page>
+  );
+};
+
+export default CloseBoxScreen;

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Field, Heading, Segments } from '../../../components';
+import { useEditProfile } from '../../../src/hooks/account';
+import { useMe } from '../../../src/hooks/me';
+import { useAppearance } from '../../../src/stores/appearance';
+
+/** `titles` maps each value to its words. */
+const Choice = ({ label, titles, ...segments }) => (
+  <Field label={label}>
+    <Segments
+      label={label}
+      options={Object.entries(titles).map(([value, title]) => ({ value, title }))}
+      {...segments}
+    />
+  </Field>
+);
+
+const DisplaySettings = () => {
+  const { t } = useTranslation();
+  const { user } = useMe();
+  const { theme } = useAppearance();
+  const { run, busy, input } = useEditProfile();
+
+  return (
+    <>
+      <Heading variant="caps" title={t('account.settings.display')} />
+      <Card>
+        <Choice
+          label={t('account.settings.weights')}
+          titles={t('account.settings.units', { returnObjects: true })}
+          value={(busy ? input : user).weightUnit}
+          onChange={(weightUnit) => run({ weightUnit })}
+        />
+        <Choice
+          label={t('account.settings.theme')}
+          titles={t('account.settings.themes', { returnObjects: true })}
+          value={theme}
+          onChange={(picked) => useAppearance.setState({ theme: picked })}
+        />
+      </Card>
+    </>
+  );
+};
+
+export default DisplaySettings;

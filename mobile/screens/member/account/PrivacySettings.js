@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Heading, Panel, ToggleRow } from '../../../components';
+import { useMe, useSetOptIns } from '../../../src/hooks/me';
+
+const OptIn = ({ name, ...look }) => {
+  const { t } = useTranslation();
+  const { box } = useMe();
+  const { run, busy, input } = useSetOptIns();
+  return (
+    <ToggleRow
+      {...look}
+      title={t(`account.settings.${name}`)}
+      detail={t(`account.settings.${name}Hint`)}
+      value={(busy ? input : box)[name]}
+      onChange={(value) => run({ [name]: value })}
+    />
+  );
+};
+
+const PrivacySettings = () => {
+  const { t } = useTranslation();
+  const { box } = useMe();
+  return (
+    <>
+      <Heading variant="caps" title={t('account.settings.privacy', { name: box.name })} />
+      <Panel>
+        <OptIn name="leaderboardOptIn" icon="podium" tone="highlight" />
+        <OptIn name="monthlyOptIn" icon="trophy-outline" tone="waiting" />
+      </Panel>
+    </>
+  );
+};
+
+export default PrivacySettings;

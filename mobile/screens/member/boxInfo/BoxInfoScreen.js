@@ -1,0 +1,89 @@
+import { timeIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Column, Heading, HeroCard, Loaded, Mark, Panel, PanelRow, Text, toast } from '../../../components';
+import { useBoxInfo } from '../../../src/hooks/account';
+import { useNow } from '../../../src/hooks/clock';
+import { useMe } from '../../../src/hooks/me';
+import { useServices } from '../../../src/services/ServicesContext';
+import { themedStyles } from '../../../src/theme';
+import { foreignZone } from '../../../src/utils/dateText';
+import Page from '../../common/Page';
+import CoachCard from '../schedule/CoachCard';
+import { contactLinks, hasLocation } from './contactLinks';
+
+const BoxInfoScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { BoxMap } = useServices().views;
+  const { box } = useMe();
+  const now = useNow();
+  const info = useBoxInfo();
+  const links = contactLinks(box);
+  const city = foreignZone(now, box.timeZone);
+  const handleOpen = (url) => Linking.openURL(url).catch(() => toast.failure(t('boxInfo.cannotOpen')));
+
+  return (
+    <Page title={t('boxInfo.title')} onRefresh={info.refetch}>
+      <HeroCard style={styles.hero}>
+        <Column grow gap={4}>
+          <Text role="heading" variant="title" tone="onHero">
+            {box.name}
+          </Text>
+          {Boolean(box.address) && (
+            <Text tone="onHeroSoft" selectable>
+              {box.address}
+            </Text>
+          )}
+          {city && (
+            <Text variant="label" tone="onHeroSoft">
+              {t('boxInfo.localTime', { time: timeIn(now, box.timeZone), city })}
+            </Text>
+          )}
+        </Column>
+        <Mark size={56} />
+      </HeroCard>
+      {BoxMap && hasLocation(box) && (
+        <BoxMap lat={box.lat} lng={box.lng} title={t('boxInfo.map', { name: box.name })} style={styles.map} />
+      )}
+      <Panel>
+        {links.map(({ way, url, detail, ...look }) => (
+          <PanelRow
+            key={way}
+            role="link"
+            {...look}
+            title={t(`boxInfo.${way}`)}
+            detail={detail ?? t('boxInfo.openMaps')}
+            onPress={() => handleOpen(url)}
+          />
+        ))}
+        {links.length === 0 && (
+          <PanelRow
+            icon="phone-off-outline"
+            tone="inkSoft"
+            title={t('boxInfo.noContact')}
+            detail={t('boxInfo.noContactHint')}
+          />
+        )}
+        <PanelRow
+          icon="file-document-outline"
+          tone="inkSoft"
+          title={t('memberships.terms.title')}
+          detail={t('boxInfo.termsHint')}
+          onPress={() => navigation.navigate('Terms')}
+        />
+      </Panel>
+      <Heading title={t('boxInfo.instructors')} />
+      <Loaded query={info} rows={3}>
+        {({ instructors }) => instructors.map((coach) => <CoachCard key={coach.id} coach={coach} />)}
+      </Loaded>
+    </Page>
+  );
+};
+
+const useStyles = themedStyles(({ radii }) => ({
+  hero: { flexDirection: 'row', alignItems: 'center', paddingVertical: 20 },
+  map: { height: 170, borderRadius: radii.panel, overflow: 'hidden' },
+}));
+
+export default BoxInfoScreen;

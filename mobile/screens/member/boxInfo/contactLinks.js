@@ -1,0 +1,33 @@
+import { Platform } from 'react-native';
+
+export const hasLocation = ({ lat, lng }) => lat != null && lng != null;
+
+const directionsUrl = (box) => {
+  const place = hasLocation(box) ? `${box.lat},${box.lng}` : encodeURIComponent(box.address);
+  return Platform.OS === 'android' ? `geo:0,0?q=${place}` : `https://maps.apple.com/?daddr=${place}`;
+};
+
+// In "+44 (0)20…" the bracketed zero is not dialled.
+const dialled = (phone) => phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '');
+
+/** The ways to reach a box that it has filled in, each with the system link that opens it. */
+export const contactLinks = (box) => {
+  const { address, phone, email, website } = box;
+  return [
+    (address || hasLocation(box)) && {
+      way: 'directions',
+      icon: 'map-marker-outline',
+      tone: 'brand',
+      url: directionsUrl(box),
+    },
+    phone && { way: 'call', icon: 'phone-outline', tone: 'positive', detail: phone, url: `tel:${dialled(phone)}` },
+    email && { way: 'email', icon: 'email-outline', tone: 'highlight', detail: email, url: `mailto:${email}` },
+    website && {
+      way: 'website',
+      icon: 'web',
+      tone: 'waiting',
+      detail: website.replace(/^https?:\/\/|\/$/g, ''),
+      url: website,
+    },
+  ].filter(Boolean);
+};

@@ -1,0 +1,86 @@
+import { isCounted } from '@kettlehour/rules/memberships';
+import { daysBetween } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Card, Column, HeroCard, Meter, Row, Text } from '../../../components';
+import { useBoxToday } from '../../../src/hooks/me';
+import { dotted, periodText } from '../../../src/utils/membershipText';
+import PhasePill from '../../common/memberships/PhasePill';
+import Punches from './Punches';
+import ReEnrollButton from './ReEnrollButton';
+
+const HERO = {
+  Frame: HeroCard,
+  ink: 'onHero',
+  soft: 'onHeroSoft',
+  mark: 'onHero',
+  pill: 'onHero',
+  main: 'onHero',
+  second: 'glass',
+  size: 52,
+};
+const PLAIN = { Frame: Card, ink: 'ink', soft: 'inkSoft', mark: 'highlight', main: 'soft', second: 'plain', size: 40 };
+
+/** A membership that can be used today. `renewal` is open, requested, or absent where it cannot be renewed. */
+const MembershipCard = ({ membership, hero, renewal, onOpen }) => {
+  const { t } = useTranslation();
+  const today = useBoxToday();
+  const { Frame, ...look } = hero ? HERO : PLAIN;
+  const { name, start, end, classesLeft, daysLeft, reserved } = membership;
+  const counted = isCounted(membership);
+  const count = counted ? classesLeft : daysLeft;
+  const unit = counted ? 'classesLeft' : 'daysLeft';
+  const action = t(counted ? 'memberships.card.usage' : 'memberships.card.details');
+
+  return (
+    <Frame role="group" aria-label={name} style={styles.card}>
+      <Row>
+        <Text variant="section" tone={look.ink} grow>
+          {name}
+        </Text>
+        <PhasePill membership={membership} tone={look.pill} />
+      </Row>
+      <Row gap={10}>
+        {count > 0 && (
+          <Text variant="figure" size={look.size} tone={look.mark}>
+            {count}
+          </Text>
+        )}
+        <Column grow>
+          <Text variant="cardTitle" tone={look.ink}>
+            {t(`memberships.card.${count > 0 ? unit : 'lastDay'}`, { count })}
+          </Text>
+          <Text variant="detail" tone={look.soft}>
+            {dotted(
+              counted && reserved > 0 && t('memberships.reserved', { count: reserved }),
+              periodText(membership, today),
+            )}
+          </Text>
+        </Column>
+      </Row>
+      {counted ? (
+        <Punches membership={membership} tone={look.mark} />
+      ) : (
+        <Meter share={(daysLeft + 1) / (daysBetween(start, end) + 1)} tone={look.mark} />
+      )}
+      <Row style={styles.actions}>
+        {renewal === 'open' && <ReEnrollButton membership={membership} kind={look.main} grow />}
+        {renewal === 'requested' && (
+          <ActionButton small grow disabled kind={look.main} icon="check" title={t('memberships.requested')} />
+        )}
+        <ActionButton
+          small
+          grow
+          kind={look.second}
+          title={action}
+          label={t('memberships.card.open', { action, name })}
+          onPress={onOpen}
+        />
+      </Row>
+    </Frame>
+  );
+};
+
+const styles = StyleSheet.create({ card: { gap: 6 }, actions: { marginTop: 8 } });
+
+export default MembershipCard;

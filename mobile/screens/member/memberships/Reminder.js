@@ -1,0 +1,42 @@
+import { isCounted } from '@kettlehour/rules/memberships';
+import { isEndingSoon } from '@kettlehour/rules/renewals';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Icon, IconButton, Link, Text } from '../../../components';
+import { useBoxToday } from '../../../src/hooks/me';
+import SwipeAway from './SwipeAway';
+
+const titleKey = (membership, today) => {
+  if (membership.classesLeft === 0) return 'usedUp';
+  return isEndingSoon(membership, today) ? 'ends' : 'low';
+};
+
+/** `action` holds the props of its link. */
+const Reminder = ({ membership, action, onDismiss }) => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'memberships.reminder' });
+  const today = useBoxToday();
+  const { name, daysLeft, classesLeft } = membership;
+
+  return (
+    <SwipeAway onGone={onDismiss}>
+      <Card tone="waiting" role="group" aria-label={t('label')} style={styles.card}>
+        <Icon name="clock-alert-outline" size={24} tone="waiting" />
+        <Column grow gap={1} style={styles.words}>
+          <Text variant="cardTitle">{t(titleKey(membership, today), { name, count: daysLeft ?? 0 })}</Text>
+          <Text variant="detail" tone="inkSoft">
+            {isCounted(membership) ? t('classesLeft', { count: classesLeft }) : t('keepTraining')}
+          </Text>
+        </Column>
+        {action && <Link {...action} />}
+        <IconButton icon="close" size={20} tone="inkSoft" label={t('dismiss')} onPress={onDismiss} />
+      </Card>
+    </SwipeAway>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: 8, paddingRight: 0 },
+  words: { marginLeft: 8, marginRight: 4 },
+});
+
+export default Reminder;

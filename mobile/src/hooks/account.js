@@ -1,0 +1,76 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { toast } from '../../components';
+import i18n from '../i18n';
+import { useServices } from '../services/ServicesContext';
+import { phoneDate } from '../utils/dateText';
+import { useSignOut } from './auth';
+import { useMe } from './me';
+import { useRead, useWrite } from './server';
+
+const useUserWrite = (write) => {
+  const queryClient = useQueryClient();
+  return useWrite(write, { onDone: (user) => queryClient.setQueryData(['me'], (me) => ({ ...me, user })) });
+};
+
+/** Takes `name`, `weightUnit` or both. */
+export const useEditProfile = () => useUserWrite((api, changes) => api.account.edit(changes));
+
+/** Takes a picked photo's `upload`, or nothing to remove the photo. */
+export const useSetPhoto = () =>
+  useUserWrite((api, upload) => (upload ? api.account.setPhoto(upload) : api.account.removePhoto()));
+
+export const useChangePassword = () =>
+  useWrite((api, body) => api.account.changePassword(body), {
+    onDone: () => toast.success(i18n.t('account.password.changed')),
+  });
+
+export const useBoxInfo = () => {
+  const { box } = useMe();
+  return useRead(['boxInfo', box.id], (api) => api.account.boxInfo(box.id));
+};
+
+export const useEditCoachProfile = () => {
+  const { box } = useMe();
+  return useWrite((api, body) => api.account.editCoachProfile(box.id, body), {
+    refreshes: ['boxInfo', 'class'],
+    onDone: () => toast.success(i18n.t('account.coach.saved')),
+  });
+};
+
+export const useExport = () => {
+  const { share } = useServices();
+  return useWrite(async (api) =>
+    share({
+      json: JSON.stringify(await api.account.exportData(), null, 2),
+      fileName: `kettlehour-${phoneDate(Date.now())}.json`,
+    }),
+  );
+};
+
+/** The boxes whose only admin I am, each with the `candidates` who could take it over. */
+export const useHandOvers = () =>
+  useRead(['people', 'handOvers'], (api) => api.account.handOvers(), { staleTime: 0, meta: { keep: false } });
+
+/** Leaves the chosen box, with any `successorId`; or closes it, given its typed `name`. */
+export const useDepart = () => {
+  const { box } = useMe();
+  const queryClient = useQueryClient();
+  return useWrite(
+    ({ account }, { name, successorId }) =>
+      name ? account.closeBox(box.id, name) : account.leaveBox(box.id, successorId),
+    {
+      refreshes: ['me', 'calendar', 'inbox'],
+      onDone: (_answer, { name }) => {
+        queryClient.setQueryData(['me'], (me) => ({ ...me, boxes: me.boxes.filter(({ id }) => id !== box.id) }));
+        queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(box.id) });
+        toast.success(i18n.t(name ? 'account.close.done' : 'account.leave.done', { name: box.name }));
+      },
+    },
+  );
+};
+
+export const useDeleteAccount = () => {
+  const { user } = useMe();
+  const { eraseAccount } = useSignOut();
+  return useWrite((api, body) => api.account.remove(body), { onDone: () => eraseAccount(user.id) });
+};

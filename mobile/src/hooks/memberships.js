@@ -1,0 +1,90 @@
+import { formatPrice } from '@kettlehour/rules/prices';
+import { mostUrgent, standingOn } from '@kettlehour/rules/renewals';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { toast } from '../../components';
+import i18n from '../i18n';
+import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
+import { queueWrite } from '../stores/outbox';
+import { useBoxToday, useMe } from './me';
+import { useUnsynced } from './outbox';
+import { useRead, useWrite } from './server';
+
+const heldKey = (boxId, userId) => ['memberships', boxId, userId];
+const requestsKey = (boxId) => ['memberships', boxId, 'requests'];
+
+// A list that was saved on the phone days ago still counts down.
+const useHeld = (userId, read) => {
+  const { box } = useMe();
+  const today = useBoxToday();
+  const select = useCallback((held) => held.map((each) => standingOn(each, today)), [today]);
+  return useRead(heldKey(box.id, userId), (api) => read(api.memberships, box.id), { select });
+};
+
+export const useMyMemberships = () => useHeld(useMe().user.id, (calls, boxId) => calls.mine(boxId));
+
+export const usePersonMemberships = (userId) => useHeld(userId, (calls, boxId) => calls.heldBy(boxId, userId));
+
+export const useRequests = () => {
+  const { box } = useMe();
+  return useRead(requestsKey(box.id), (api) => api.memberships.requests(box.id));
+};
+
+export const useLedger = (id) => useRead(['memberships', 'ledger', id], (api) => api.memberships.ledger(id));
+
+/** The most urgent of my memberships, leaving out those whose dismissal is still on its way. */
+export const useReminder = (mine) => {
+  const today = useBoxToday();
+  const dismissedIds = useUnsynced('reminder', mine).map(({ data }) => data.id);
+  const overlay = (each) => (dismissedIds.includes(each.id) ? { ...each, reminderDismissed: true } : each);
+  return mine.data && mostUrgent(mine.data.map(overlay), today);
+};
+
+export const queueDismissal = ({ id, name }) =>
+  queueWrite({
+    kind: 'reminder',
+    record: `reminder/${id}`,
+    title: i18n.t('memberships.reminder.queued', { name }),
+    data: { id },
+    refreshes: ['memberships'],
+    call: (api) => api.memberships.dismissReminder(id),
+  });
+
+/** A write that answers with the changed membership, or with nothing when it removes the request that it was given. */
+const useMembershipWrite = (write, outcome) => {
+  const queryClient = useQueryClient();
+  return useWrite((api, input) => write(api.memberships, input), {
+    refreshes: ['admin', 'people', 'plans', ...MY_BOOKING_SUBJECTS],
+    onDone: (saved, input) => {
+      const membership = saved || input;
+      const { id, boxId, userId, name, priceMinor } = membership;
+      const others = (list) => list?.filter((each) => each.id !== id);
+      queryClient.setQueryData(requestsKey(boxId), others);
+      queryClient.setQueryData(heldKey(boxId, userId), (held) =>
+        held && saved ? [saved, ...others(held)] : others(held),
+      );
+      const context = priceMinor === 0 ? 'free' : undefined;
+      toast.success(i18n.t(`memberships.done.${outcome}`, { name, price: formatPrice(membership), context }));
+    },
+  });
+};
+
+export const useRequestPlan = () => {
+  const { box } = useMe();
+  return useMembershipWrite((calls, planId) => calls.request(box.id, planId), 'requested');
+};
+
+export const useWithdraw = () => useMembershipWrite((calls, { id }) => calls.withdraw(id), 'withdrawn');
+
+export const useActivate = () => useMembershipWrite((calls, { id }) => calls.activate(id), 'activated');
+
+export const useDecline = () => useMembershipWrite((calls, { id }) => calls.decline(id), 'declined');
+
+export const useGrant = (userId) => {
+  const { box } = useMe();
+  return useMembershipWrite((calls, body) => calls.grant(box.id, userId, body), 'granted');
+};
+
+export const useAdjust = (id) => useMembershipWrite((calls, changes) => calls.adjust(id, changes), 'adjusted');
+
+export const useEnd = (id) => useMembershipWrite((calls) => calls.end(id), 'ended');

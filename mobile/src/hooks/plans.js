@@ -1,0 +1,34 @@
+import { toast } from '../../components';
+import i18n from '../i18n';
+import { useMe } from './me';
+import { useRead, useWrite } from './server';
+
+const refreshes = ['plans', 'admin'];
+
+export const usePlans = () => {
+  const { box } = useMe();
+  return useRead(['plans', box.id], (api) => api.memberships.plans(box.id));
+};
+
+/** For admins: archived plans too, each with its `holders`. */
+export const useAllPlans = () => {
+  const { box } = useMe();
+  return useRead(['plans', box.id, 'all'], (api) => api.memberships.allPlans(box.id));
+};
+
+/** The writes of one plan's form. With no `planId`, `save` makes a new plan. */
+export const usePlanWrites = (planId) => {
+  const { box } = useMe();
+  const tell = (outcome) => toast.success(i18n.t(`memberships.planForm.${outcome}`));
+  return {
+    save: useWrite(
+      ({ memberships }, plan) => (planId ? memberships.editPlan(planId, plan) : memberships.createPlan(box.id, plan)),
+      { refreshes, onDone: () => tell(planId ? 'saved' : 'created') },
+    ),
+    remove: useWrite((api) => api.memberships.removePlan(planId), {
+      refreshes,
+      onDone: ({ archived }) => tell(archived ? 'archived' : 'deleted'),
+    }),
+    restore: useWrite((api) => api.memberships.restorePlan(planId), { refreshes, onDone: () => tell('created') }),
+  };
+};
