@@ -194,7 +194,7 @@ test("a day's workout goes on every class of that type, and deleting it spares c
   assert.deepEqual(await gym.coach.get(`/boxes/${gym.box.id}/workouts`), { items: [] });
 });
 
-test('a workout is edited field by field, and its score type is fixed once it has results', async () => {
+test('a workout is edited field by field, and results fix its score type and keep their class', async () => {
   const [gym, ann] = await gymWith(server, 'Ann');
   const workout = await createWorkout(gym);
   const edit = (fields) => gym.admin.patch(`/workouts/${workout.id}`, fields);
@@ -213,4 +213,5 @@ test('a workout is edited field by field, and its score type is fixed once it ha
   await assert.rejects(edit({ format: 'tabata', scoreType: 'reps', bands: null }), { code: 'score_type_fixed' });
   const cindy = await createWorkout(gym, { title: 'Cindy' });
   await assert.rejects(change(gym, session, { workoutId: cindy.id }), { code: 'score_type_fixed' });
+  await assert.rejects(gym.admin.delete(`/classes/${session.id}`), { code: 'class_has_results' });
 });

@@ -1,7 +1,7 @@
 import { impactOf, ownFieldsOf } from '@kettlehour/rules/booking/classChanges';
-import { notFound } from '@kettlehour/rules/refusal';
+import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { changeSeriesFrom, endSeriesAt, slotDate } from '@kettlehour/rules/series';
-import { findClass, listSeriesClasses } from '../database/queries/classes.js';
+import { anyHasResults, findClass, listSeriesClasses } from '../database/queries/classes.js';
 import { findSeries } from '../database/queries/series.js';
 import { carryOut, weighClassChanges } from './bookingSteps.js';
 import { checkChoices } from './classChoices.js';
@@ -44,8 +44,12 @@ const planDeletion = async (db, { params, query, now }) => {
   return reach.series ? endSeriesAt(reach, { now }) : { removedIds: [params.id] };
 };
 
-const weighPlan = (db, { box, user, now }, { edits, removedIds }) =>
-  weighClassChanges({ ...db, now }, { boxId: box.id, actorId: user.id, edits, removedIds });
+const weighPlan = async (db, { box, user, now }, { edits, removedIds }) => {
+  if (removedIds && (await anyHasResults(db, removedIds))) {
+    throw ruleRefusal('class_has_results', 'Athletes have logged results in this class, so it is kept');
+  }
+  return weighClassChanges({ ...db, now }, { boxId: box.id, actorId: user.id, edits, removedIds });
+};
 
 const carryOutPlan = async (call, plan) => {
   const outcome = await weighPlan(call.tx, call, plan);

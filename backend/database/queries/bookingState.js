@@ -9,7 +9,16 @@ export const lockUsers = (tx, userIds) =>
 
 const list = (rows) => sql`to_json(ARRAY(${rows}))`;
 
+// A check-in can be given back to a pass whose dates have been changed since.
+const orPaidFor = (sessionIds) =>
+  sql`OR id IN (SELECT membership_id FROM bookings WHERE session_id = ANY(${sessionIds}))`;
+
+/** Bookings and memberships that were over before `since` and before these classes stay unread. */
 export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, since }) => db.one`
+  WITH sessions AS (
+    SELECT c.* FROM unnest(${sessionIds}::uuid[]) wanted (id),
+      LATERAL (SELECT * FROM classes WHERE id = wanted.id LIMIT 1) c
+    WHERE c.box_id = ${boxId})
   SELECT
     (SELECT json_build_object('id', id, 'timeZone', time_zone, 'bookingWindowDays', booking_window_days)
       FROM boxes WHERE id = ${boxId}) AS box,
@@ -17,26 +26,27 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, since }) 
       SELECT json_build_object(
         'id', c.id, 'type', c.type, 'coachId', c.coach_id, 'start', iso(c.starts_at), 'durationMin', c.duration_min,
         'capacity', c.capacity, 'workoutId', c.workout_id, 'slot', c.slot, 'version', c.version, 'tally', ${TALLY})
-      FROM unnest(${sessionIds}::uuid[]) wanted (id), LATERAL (SELECT * FROM classes WHERE id = wanted.id LIMIT 1) c
-      WHERE c.box_id = ${boxId}`)} AS sessions,
+      FROM sessions c`)} AS sessions,
     ${list(sql`
       SELECT json_build_object(
         ${BOOKING_FIELDS}, 'start', iso(b.starts_at),
         'durationMin', (extract(epoch FROM b.ends_at - b.starts_at) / 60)::integer,
         'box', (SELECT json_build_object('id', id, 'name', name, 'timeZone', time_zone) FROM boxes WHERE id = b.box_id))
       FROM bookings b
-      WHERE (b.user_id = ANY(${userIds}) AND b.status <> 'cancelled' AND b.starts_at > (
-          SELECT least(${since}::timestamptz, min(starts_at)) - ${LOOK_BACK} FROM classes WHERE id = ANY(${sessionIds})))
+      WHERE (b.user_id = ANY(${userIds}) AND b.status <> 'cancelled' AND b.starts_at > earliest)
         ${rosterIds.length > 0 ? sql`OR b.session_id = ANY(${rosterIds})` : sql``}
       ORDER BY b.arrival`)} AS bookings,
     ${list(sql`
       SELECT json_build_object(
         'id', id, 'userId', user_id, 'status', status, 'start', start_date, 'end', end_date, 'classesLeft', classes_left)
-      FROM memberships WHERE user_id = ANY(${userIds}) AND box_id = ${boxId}`)} AS memberships,
+      FROM memberships
+      WHERE user_id = ANY(${userIds}) AND box_id = ${boxId} AND (
+        coalesce(end_date, 'infinity') >= earliest::date ${rosterIds.length > 0 ? orPaidFor(rosterIds) : sql``})`)} AS memberships,
     ${list(sql`
       SELECT json_build_object(
         'id', u.id, 'name', u.name, 'role', (SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = u.id))
-      FROM users u WHERE u.id = ANY(${userIds})`)} AS people`;
+      FROM users u WHERE u.id = ANY(${userIds})`)} AS people
+  FROM (SELECT least(${since}::timestamptz, min(starts_at)) - ${LOOK_BACK} AS earliest FROM sessions) reach`;
 
 const insertBooking = (tx, { id, sessionId, userId, status, membershipId, createdAt }) => tx.run`
   INSERT INTO bookings (id, session_id, box_id, starts_at, ends_at, user_id, status, membership_id, created_at)

@@ -23,6 +23,9 @@ export const insertClasses = (db, classes) => db.all`
     "workoutId" uuid, "seriesId" uuid, slot text)
   RETURNING id`;
 
+export const anyHasResults = async (db, ids) =>
+  Boolean(await db.one`SELECT FROM results WHERE session_id = ANY(${ids}) LIMIT 1`);
+
 export const deleteClasses = (db, ids) => db.run`DELETE FROM classes WHERE id = ANY(${ids})`;
 
 /** The longest-serving admin other than `userId`. */
