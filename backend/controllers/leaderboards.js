@@ -1,5 +1,5 @@
 import { startsWithin } from '@kettlehour/rules/classTimes';
-import { boardFor } from '@kettlehour/rules/leaderboard';
+import { boardFor, summaryFor } from '@kettlehour/rules/leaderboard';
 import {
   findClassWorkout,
   listScoredClasses,
@@ -14,13 +14,8 @@ export const showLeaderboard = async ({ db, user, params }) => {
 
 export const showBoards = async ({ db, box, user, query }) => {
   const classes = await listScoredClasses(db, box.id, startsWithin(query.date, query.date, box.timeZone));
-  const standings = await listStandingsByClass(
-    db,
-    classes.map(({ id }) => id),
-  );
-  const summaryOf = (session) => {
-    const { items, mine } = boardFor(user.id, standings.get(session.id), session.workout);
-    return { ...session, resultCount: items.length, leaders: items.filter(({ place }) => place), mine };
-  };
-  return { items: classes.map(summaryOf) };
+  const sessionIds = classes.map(({ id }) => id);
+  const standings = await listStandingsByClass(db, sessionIds);
+  const summarise = (session) => ({ ...session, ...summaryFor(user.id, standings.get(session.id), session.workout) });
+  return { items: classes.map(summarise) };
 };

@@ -30,7 +30,10 @@ const closeMonth = async (tx, box, month) => {
   await insertClosedMonth(tx, { boxId, month, userId, points, checkIns, podiums, prs });
   if (!userId) return;
   await insertCard(tx, { boxId, kind: 'champion', userId, month, at: tx.now });
-  await tx.raise('notice', { userIds: await listMemberIds(tx, boxId), boxId, kind: 'champion', data: { month } });
+  const tell = (userIds, won) => tx.raise('notice', { userIds, boxId, kind: 'champion', data: { month, won } });
+  const others = (await listMemberIds(tx, boxId)).filter((id) => id !== userId);
+  await tell([userId], true);
+  await tell(others, false);
   announceFeed(tx, boxId);
 };
 

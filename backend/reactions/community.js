@@ -1,7 +1,7 @@
 import { announceFeed } from '../controllers/feed.js';
 import { syncPodiums, syncPodiumsOf } from '../controllers/podiums.js';
 import { announceBoard } from '../controllers/results.js';
-import { syncCheckInCards } from '../database/queries/feedCards.js';
+import { syncCheckInCards, syncPrCards } from '../database/queries/feedCards.js';
 
 export default {
   resultChanged: (tx, { boxId, sessionId }) => syncPodiums(tx, { boxId, sessionIds: [sessionId] }),
@@ -16,6 +16,10 @@ export default {
   },
 
   classesChanged: syncPodiums,
+
+  prsChanged: async (tx, { userId }) => {
+    for (const { boxId } of await syncPrCards(tx, userId)) announceFeed(tx, boxId);
+  },
 
   optInsChanged: async (tx, { boxId, userId }) => {
     await syncPodiumsOf(tx, { boxId, userId });

@@ -2,7 +2,7 @@ import { pointsOf } from '@kettlehour/rules/monthlyRanking';
 import { addDays, addMonths, dateIn, instantAt, monthOf } from '@kettlehour/rules/time';
 import { closeMonthsOf } from '../../backend/controllers/months.js';
 import { syncPodiums } from '../../backend/controllers/podiums.js';
-import { syncCheckInCards } from '../../backend/database/queries/feedCards.js';
+import { syncCheckInCards, syncPrCards } from '../../backend/database/queries/feedCards.js';
 import { insertClosedMonth } from '../../backend/database/queries/months.js';
 import { BOXES, HISTORY_DAYS } from './gym/boxes.js';
 import { chance } from './gym/chance.js';
@@ -19,7 +19,7 @@ export const seed = async ({ tx, now }) => {
     const veterans = box.people.filter(({ optedIn, joinedDaysAgo }) => optedIn && joinedDaysAgo > 300);
     for (let back = 1; back <= EARLIER_CHAMPIONS; back += 1) {
       const upTo = (limit, name) => Math.floor(chance(name, box.id, back) * limit);
-      const tally = { checkIns: 16 + upTo(7, 'check-ins'), podiums: 6 + upTo(7, 'podiums'), prs: 1 + upTo(3, 'prs') };
+      const tally = { checkIns: 21 + upTo(6, 'check-ins'), podiums: 13 + upTo(8, 'podiums'), prs: 1 + upTo(3, 'prs') };
       const closed = { boxId: box.id, month: addMonths(firstMonthOf(box, now), -back) };
       const userId = veterans[upTo(veterans.length, 'champion')].id;
       await insertClosedMonth(tx, { ...closed, userId, ...tally, points: pointsOf(tally) });
@@ -43,6 +43,7 @@ export const topUp = async ({ tx, now, since }) => {
     const classes = await tx.all`SELECT id FROM classes WHERE box_id = ${box.id} AND ends_at > ${since ?? '-infinity'}`;
     const sessionIds = classes.map(({ id }) => id);
     await syncCheckInCards(tx, sessionIds, now);
+    await Promise.all(box.people.map(({ id }) => syncPrCards(tx, id)));
     await syncPodiums(quietly(now), { boxId: box.id, sessionIds });
 
     const current = monthOf(dateIn(now, box.timeZone));

@@ -24,3 +24,9 @@ export const boardFor = (viewerId, results, workout) => {
   const mine = items.find(({ userId }) => userId === viewerId);
   return { items, mine: mine ? { ...mine, gap: gapOf(mine, workout) } : null };
 };
+
+/** The same board in brief. */
+export const summaryFor = (viewerId, results, workout) => {
+  const { items, mine } = boardFor(viewerId, results, workout);
+  return { resultCount: items.length, leaders: items.filter(({ place }) => place), mine };
+};

@@ -4,13 +4,28 @@ import accounts from './routes/accounts.js';
 import bookings from './routes/bookings.js';
 import boxes from './routes/boxes.js';
 import classes from './routes/classes.js';
+import community from './routes/community.js';
 import memberships from './routes/memberships.js';
+import results from './routes/results.js';
 
 // A route is { open?, access?, body?, query?, handle }, as on the server. Its handler takes
 // { world, user, box, params, query, body, now }.
-const ROUTES = { ...accounts, ...bookings, ...boxes, ...classes, ...memberships };
+const ROUTES = { ...accounts, ...bookings, ...boxes, ...classes, ...community, ...memberships, ...results };
 
-const TABLES = ['users', 'boxes', 'members', 'plans', 'memberships', 'workouts', 'series', 'classes', 'bookings'];
+const TABLES = [
+  'users',
+  'boxes',
+  'members',
+  'plans',
+  'memberships',
+  'workouts',
+  'series',
+  'classes',
+  'bookings',
+  'results',
+  'reviews',
+  'cheers',
+];
 
 const overTheWire = (value) => (value === undefined ? undefined : JSON.parse(JSON.stringify(value)));
 

@@ -37,7 +37,7 @@ CREATE TABLE feed_items (
   user_id uuid,
   session_id uuid REFERENCES classes ON DELETE CASCADE,
   place integer CHECK (place BETWEEN 1 AND 3),
-  pr_entry_id uuid,
+  pr_entry_id uuid REFERENCES scoring_prs ON DELETE CASCADE,
   -- The month that a podium or PR earns points in, or that a champion won.
   month text COLLATE "C",
   FOREIGN KEY (box_id, user_id) REFERENCES box_members ON DELETE CASCADE

@@ -24,6 +24,10 @@ const PAYLOAD = sql`CASE f.kind
       'count', (SELECT count(*) ${ATTENDING}),
       'faces', ARRAY(SELECT ${personWith(sql`b.user_id`)} ${ATTENDING} ORDER BY b.arrival LIMIT 3))
     FROM classes c WHERE c.id = f.session_id)
+  WHEN 'pr' THEN (
+    SELECT json_build_object('kind', p.kind, 'date', p.date, 'value', p.value, 'unit', p.unit, 'margin', p.margin,
+      'movement', (SELECT json_build_object('name', name, 'category', category) FROM movements WHERE id = p.movement_id))
+    FROM scoring_prs p WHERE p.entry_id = f.pr_entry_id)
   WHEN 'champion' THEN (
     SELECT json_build_object('month', month, 'points', points, 'checkIns', check_ins, 'podiums', podiums, 'prs', prs)
     FROM closed_months WHERE box_id = f.box_id AND month = f.month)

@@ -1,7 +1,7 @@
 import { timeIn } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Faces, Panel, PanelRow } from '../../../components';
+import { Faces, Panel, PanelRow, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { formatSince } from '../../../src/utils/dateText';
@@ -18,9 +18,14 @@ const CheckInCard = ({ card }) => {
       <PanelRow
         lead={<Faces people={faces} />}
         title={t('community.feed.checkedIn', { count })}
-        detail={`${t('community.feed.classWith', { title, coach: firstNameOf(coach) })} · ${since}`}
+        detail={t('community.feed.classWith', { title, coach: firstNameOf(coach) })}
         onPress={() => navigation.navigate('ClassDetail', { sessionId })}
-      />
+        chevron={false}
+      >
+        <Text variant="meta" tone="inkFaint">
+          {since}
+        </Text>
+      </PanelRow>
     </Panel>
   );
 };

@@ -2,6 +2,7 @@ import { POINTS } from '@kettlehour/rules/monthlyRanking';
 import { timeIn } from '@kettlehour/rules/time';
 import i18n from '../../../src/i18n';
 import { formatDateAs } from '../../../src/utils/dateText';
+import { CATEGORY_LOOKS, describePr } from '../../../src/utils/progressText';
 import { formatPlace, formatRx, formatScore } from '../../../src/utils/scoreText';
 import { medalTone } from '../results/RankMark';
 
@@ -16,6 +17,11 @@ export const formatTally = (tally) =>
 
 /** By kind, what a card shows of its payload, and the screen that it `opens`. */
 export const FEATS = {
+  pr: ({ movement, ...pr }, { user }) => {
+    const { kind, value, margin } = describePr(pr, user.weightUnit);
+    const title = pr.kind === 'time' ? movement.name : `${movement.name} · ${kind}`;
+    return { ...CATEGORY_LOOKS[movement.category], title, detail: margin, figure: value };
+  },
   podium: ({ sessionId, type, start, place, workoutTitle, score }, { box }) => ({
     icon: 'trophy',
     tone: medalTone(place),

@@ -3,7 +3,7 @@ import { Text } from '../../../components';
 /** A score or other figure, whose words are set smaller than its numbers. */
 const Figure = ({ text, size = 26, tone }) => (
   <Text variant="figure" size={size} tone={tone}>
-    {text.split(/([^\d:.,]+)/).map((part, index) =>
+    {text.split(/([^\d\s:.,+]+)/).map((part, index) =>
       index % 2 === 0 ? (
         part
       ) : (

@@ -53,6 +53,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
 
   return (
     <ResultForm
+      key={JSON.stringify(route.params)}
       heading={workout.title}
       detail={`${formatShortDay(dateIn(start, timeZone))} · ${timeIn(start, timeZone)} ${type}`}
       workout={workout}

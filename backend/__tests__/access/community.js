@@ -1,0 +1,60 @@
+import { at, createWorkout, MONDAY } from '../../../test/support/classes.js';
+import { createScoredClass, readFeed } from '../../../test/support/community.js';
+import { grantPlan } from '../../../test/support/memberships.js';
+
+/** A class that `athlete` attended earlier this morning. */
+const finishedClass = async (gym, athlete = gym.member) => {
+  await grantPlan(gym, athlete);
+  const session = await createScoredClass(gym, [], { start: at('03:00') });
+  await gym.admin.post(`/classes/${session.id}/walk-ins`, { userId: athlete.id, status: 'checked_in' });
+  return session;
+};
+
+const onClass = async (gym) => ({ params: { id: (await finishedClass(gym)).id } });
+
+const onCard = async (gym) => {
+  await finishedClass(gym);
+  const [{ id }] = await readFeed(gym, gym.admin);
+  return { params: { id } };
+};
+
+export default {
+  'POST /results': {
+    allow: 'member',
+    request: async (gym) => ({
+      body: { sessionId: (await finishedClass(gym)).id, userId: gym.member.id, capped: true, reps: 81, rx: true },
+    }),
+  },
+  'DELETE /classes/:id/results/:userId': {
+    allow: 'staff',
+    request: async (gym) => ({ params: { id: (await finishedClass(gym, gym.coach)).id, userId: gym.coach.id } }),
+  },
+  'GET /workouts/:id/my-best': {
+    allow: 'member',
+    request: async (gym) => ({ params: { id: (await createWorkout(gym)).id } }),
+  },
+  'GET /classes/:id/leaderboard': { allow: 'member', request: onClass },
+  'GET /boxes/:id/boards': { allow: 'member', request: () => ({ query: { date: MONDAY } }) },
+  'GET /boxes/:id/feed': { allow: 'member' },
+  'PUT /feed-items/:id/cheer': { allow: 'member', request: onCard },
+  'DELETE /feed-items/:id/cheer': { allow: 'member', request: onCard },
+  'GET /boxes/:id/month': { allow: 'member' },
+  'GET /boxes/:id/hall-of-fame': { allow: 'member' },
+  'GET /classes/:id/review': { allow: 'member', request: onClass },
+  'PUT /classes/:id/review': {
+    allow: 'member',
+    request: async (gym) => ({
+      params: {
+        id: (
+          await finishedClass(
+            gym,
+            [gym.admin, gym.coach].find(({ id }) => id === gym.actor.id),
+          )
+        ).id,
+      },
+      body: { stars: 4, text: 'Good pacing advice' },
+    }),
+  },
+  'DELETE /classes/:id/review': { allow: 'member', request: onClass },
+  'GET /boxes/:id/review-prompt': { allow: 'member' },
+};

@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import { at, balanceOf, createWorkout } from '../../test/support/classes.js';
+import { MONDAY_MORNING } from '../../test/support/clock.js';
+import {
+  addRivals,
+  createScoredClass,
+  feedLines,
+  logResult,
+  namesOnBoard,
+  readBoard,
+  runClass,
+} from '../../test/support/community.js';
+import { startTestServer } from '../../test/support/server.js';
+
+const server = await startTestServer();
+after(server.stop);
+beforeEach(() => server.clock.set(MONDAY_MORNING));
+
+test('an athlete and their coach saving at once leave one result and use one class', async () => {
+  const gym = await server.createGym();
+  const [ann] = await addRivals(server, gym, 'Ann');
+  const session = await createScoredClass(gym, [ann]);
+  const save = (person) => logResult(person, session, { userId: ann.id, scoreSec: 200 });
+  const saved = await Promise.all([ann, gym.coach, ann, gym.coach].map(save));
+  assert.equal(new Set(saved.map(({ id }) => id)).size, 1);
+  assert.deepEqual(await balanceOf(gym, ann), [9, 0]);
+});
+
+test('a result logged days later still checks a booked athlete in', async () => {
+  const gym = await server.createGym();
+  const [ann] = await addRivals(server, gym, 'Ann');
+  const session = await createScoredClass(gym, [ann], { workout: { title: 'Cindy' } });
+  server.clock.set(at('12:00', '2027-03-04'));
+  await logResult(ann, session, { rounds: 18, reps: 12 });
+  const { band, gap } = (await readBoard(ann, session)).mine;
+  assert.deepEqual([band, gap], ['advanced', 48]);
+  assert.deepEqual(await balanceOf(gym, ann), [9, 0]);
+});
+
+test('a result with no class goes to the timer history', async () => {
+  const sam = await server.signUp();
+  const { id } = await sam.post('/results', { rounds: 5, reps: 3, rx: false });
+  const [session] = (await sam.get('/timer-sessions')).items;
+  assert.equal(session.id, id);
+  assert.deepEqual(session.result, { scoreSec: null, rounds: 5, reps: 3, capped: false, rx: false });
+});
+
+test('how a class is scored is fixed once it has results, which follow it to a workout of the same type', async () => {
+  const gym = await server.createGym();
+  const [ann] = await addRivals(server, gym, 'Ann');
+  const session = await runClass(gym, [ann], [200]);
+  const [cindy, grace] = await Promise.all(['Cindy', 'Grace'].map((title) => createWorkout(gym, { title })));
+  const fixed = { status: 409, code: 'score_type_fixed' };
+  const setWorkout = (workoutId) => gym.coach.patch(`/classes/${session.id}`, { workoutId });
+  const recount = { format: 'tabata', scoreType: 'reps', bands: null };
+
+  await assert.rejects(gym.admin.patch(`/workouts/${session.workoutId}`, recount), fixed);
+  await assert.rejects(setWorkout(cindy.id), fixed);
+  await assert.rejects(setWorkout(null), fixed);
+  await setWorkout(grace.id);
+  assert.equal((await ann.get(`/workouts/${grace.id}/my-best`)).best.scoreSec, 200);
+  assert.deepEqual(await ann.get(`/workouts/${session.workoutId}/my-best`), { best: null });
+});
+
+test('my best of a workout is mine alone, with Rx above a faster scaled time', async () => {
+  const gym = await server.createGym();
+  const [ann, bo] = await addRivals(server, gym, 'Ann', 'Bo');
+  const { workoutId } = await runClass(gym, [ann, bo], [312, 150]);
+  const again = await createScoredClass(gym, [ann], { start: at('07:00'), workoutId });
+  server.clock.set(at('08:00'));
+  await logResult(ann, again, { scoreSec: 240, rx: false });
+  assert.equal((await ann.get(`/workouts/${workoutId}/my-best`)).best.scoreSec, 312);
+});
+
+for (const [way, depart] of Object.entries({
+  'leaves the box': (person, box) => person.post(`/boxes/${box.id}/leave`),
+  'deletes their account': (person) => person.delete('/me', { password: person.password }),
+})) {
+  test(`when the winner ${way}, the rest move up`, async () => {
+    const gym = await server.createGym();
+    const athletes = await addRivals(server, gym, 'Ann', 'Bo', 'Cy', 'Di');
+    const session = await runClass(gym, athletes, [100, 200, 300, 400]);
+    server.clock.set(at('07:00'));
+    await depart(athletes[0], gym.box);
+    assert.deepEqual(await namesOnBoard(gym.member, session), ['Bo', 'Cy', 'Di']);
+    assert.deepEqual(await feedLines(gym), ['podium Bo 1', 'podium Cy 2', 'podium Di 3', 'checkin 4']);
+  });
+}
+
+test('a deleted account takes its results and reviews, and leaves those that it entered for others', async () => {
+  const gym = await server.createGym();
+  const [ann, bo] = await addRivals(server, gym, 'Ann', 'Bo');
+  await server.setRole(gym.box, ann, 'coach');
+  const session = await runClass(gym, [ann, bo], [100]);
+  await logResult(ann, session, { userId: bo.id, scoreSec: 200 });
+  server.clock.set(at('07:00'));
+  await ann.put(`/classes/${session.id}/review`, { stars: 5 });
+  await ann.delete('/me', { password: ann.password });
+  assert.deepEqual(await server.db.all`SELECT user_id, entered_by FROM results WHERE session_id = ${session.id}`, [
+    { userId: bo.id, enteredBy: null },
+  ]);
+  assert.deepEqual(await server.db.all`SELECT FROM reviews WHERE session_id = ${session.id}`, []);
+});

@@ -1,0 +1,93 @@
+import { resultRefusal } from '@kettlehour/rules/afterClass';
+import { byId } from '@kettlehour/rules/booking/draft';
+import { setStatus } from '@kettlehour/rules/booking/staff';
+import { EVENTS } from '@kettlehour/rules/events';
+import { boardsQuery } from '@kettlehour/rules/inputs/community';
+import { anyScoreInput, resultInput, scoreInput } from '@kettlehour/rules/inputs/results';
+import { boardFor, summaryFor } from '@kettlehour/rules/leaderboard';
+import { parseInput } from '@kettlehour/rules/refusal';
+import { compareScores } from '@kettlehour/rules/scores';
+import { dateIn } from '@kettlehour/rules/time';
+import { member, personOf, staff, standingIn } from '../access.js';
+import { bookingsOf, runStep } from '../bookingSteps.js';
+
+export const seatOf = (world, session, userId) =>
+  bookingsOf(world, session).find((booking) => booking.userId === userId && booking.status !== 'cancelled');
+
+export const isOf = (sessionId, userId) => (row) => row.sessionId === sessionId && row.userId === userId;
+
+export const standingsOf = (world, session) =>
+  world.results.flatMap(({ id, workoutId, enteredBy, createdAt, ...result }) => {
+    const standing = standingIn(world, session.boxId, result.userId);
+    if (result.sessionId !== session.id || !standing) return [];
+    if (seatOf(world, session, result.userId)?.status !== 'checked_in') return [];
+    return { ...result, isPublic: standing.leaderboardOptIn, athlete: personOf(world, result.userId) };
+  });
+
+const boxToEnterIn = ({ world, user }, sessionId, userId) =>
+  (userId === user.id ? member : staff)('classes', 'class')(world, user, sessionId);
+
+const announce = (world, boxId, sessionId) => {
+  world.announce({ box: boxId, class: sessionId }, EVENTS.leaderboard, { boxId, sessionId });
+  world.announce({ box: boxId }, EVENTS.feed, { boxId });
+};
+
+const postResult = (call) => {
+  const { world, user, body, now } = call;
+  const { sessionId = null, userId = user.id } = body;
+  const fresh = { id: world.newId(), sessionId, workoutId: null, userId, enteredBy: user.id, createdAt: now };
+  if (!sessionId) return { ...fresh, ...parseInput(anyScoreInput, body) };
+
+  const box = boxToEnterIn(call, sessionId, userId);
+  const session = byId(world.classes, sessionId);
+  const seat = seatOf(world, session, userId);
+  const athleteName = userId !== user.id && personOf(world, userId).name;
+  const refusal = resultRefusal({ session, status: seat?.status, now, athleteName });
+  if (refusal) throw refusal;
+  const score = parseInput(scoreInput(byId(world.workouts, session.workoutId)), body);
+
+  runStep({ ...call, box }, (draft) => setStatus(draft, { bookingId: seat.id, status: 'checked_in' }));
+  const result = world.results.find(isOf(sessionId, userId)) ?? fresh;
+  if (result === fresh) world.results.push(fresh);
+  Object.assign(result, score, { workoutId: session.workoutId, enteredBy: user.id });
+  announce(world, box.id, sessionId);
+  return result;
+};
+
+const removeResult = (call) => {
+  const { world, params } = call;
+  const box = boxToEnterIn(call, params.id, params.userId);
+  world.results = world.results.filter((result) => !isOf(params.id, params.userId)(result));
+  announce(world, box.id, params.id);
+};
+
+const showLeaderboard = ({ world, user, params }) => {
+  const session = byId(world.classes, params.id);
+  return boardFor(user.id, standingsOf(world, session), byId(world.workouts, session.workoutId));
+};
+
+const showBoards = ({ world, user, box, query }) => ({
+  items: world.classes
+    .filter(
+      ({ boxId, start, workoutId }) => boxId === box.id && workoutId && dateIn(start, box.timeZone) === query.date,
+    )
+    .sort((one, other) => one.start.localeCompare(other.start))
+    .map((session) => {
+      const { id, type, start, durationMin } = session;
+      const workout = byId(world.workouts, session.workoutId);
+      return { id, type, start, durationMin, workout, ...summaryFor(user.id, standingsOf(world, session), workout) };
+    }),
+});
+
+const showMyBest = ({ world, user, params }) => {
+  const mine = world.results.filter(({ userId, workoutId }) => userId === user.id && workoutId === params.id);
+  return { best: mine.sort(compareScores)[0] ?? null };
+};
+
+export default {
+  'POST /results': { body: resultInput, handle: postResult },
+  'DELETE /classes/:id/results/:userId': { handle: removeResult },
+  'GET /classes/:id/leaderboard': { access: member('classes', 'class'), handle: showLeaderboard },
+  'GET /boxes/:id/boards': { access: member(), query: boardsQuery, handle: showBoards },
+  'GET /workouts/:id/my-best': { access: member('workouts', 'workout'), handle: showMyBest },
+};
