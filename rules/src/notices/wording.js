@@ -107,8 +107,11 @@ const WORDS = {
     body: (data, { timeZone }) => `${['First', 'Second', 'Third'][data.rank - 1]} in ${classAt(data, timeZone)}.`,
   },
   champion: {
-    title: () => 'Athlete of the Month',
-    body: ({ month }) => `${formatDate(month, 'MMMM YYYY')} has its champion. See who joins the hall of fame.`,
+    title: ({ won }) => (won ? "You're Athlete of the Month" : 'New Athlete of the Month'),
+    body: ({ month, won }) =>
+      won
+        ? `You won ${formatDate(month, 'MMMM YYYY')}. Your champion card is ready to share.`
+        : `${formatDate(month, 'MMMM YYYY')} has its champion. See who joins the hall of fame.`,
   },
 };
 
