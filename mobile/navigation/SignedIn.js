@@ -8,6 +8,7 @@ import NotificationRelay from '../screens/common/notifications/NotificationRelay
 import TimerKeeper from '../screens/member/timer/TimerKeeper';
 import { useRoom, useServerLink } from '../src/hooks/live';
 import { MeContext, useMeQuery } from '../src/hooks/me';
+import { useProgressOnDevice } from '../src/hooks/progress';
 import { cacheOnDevice, createQueryClient } from '../src/services/queryCache';
 import { useServices } from '../src/services/ServicesContext';
 import { usePlace } from '../src/stores/place';
@@ -27,6 +28,7 @@ const Person = () => {
   }, [meQuery.data, place]);
 
   useServerLink();
+  useProgressOnDevice();
   useEffect(() => clearMessages, []);
 
   if (!me) return <OpeningScreen query={meQuery} />;

@@ -15,8 +15,11 @@ export const syncOutbox = (api, onSettled) => {
   let stopped = false;
   const isRunning = () => !stopped && useAccount.getState().userId === owner;
 
-  const nextEntry = () =>
-    useOutbox.getState().entries.find(({ state, record }) => state === 'waiting' && !resting.has(record));
+  const nextEntry = () => {
+    const unsent = useOutbox.getState().entries.filter(({ state }) => state !== 'sent');
+    const isHeld = ({ record, after }) => resting.has(record) || (after && unsent.some((one) => one.record === after));
+    return unsent.find((entry) => entry.state === 'waiting' && !isHeld(entry));
+  };
 
   const rest = ({ id, record }) => {
     const count = failures.get(id) ?? 0;

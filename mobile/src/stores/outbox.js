@@ -16,6 +16,7 @@ const changeEntries = (change) => useOutbox.setState(({ entries }) => ({ entries
  * Queues the one write that `call(api)` makes. Writes to one `record` are sent in order, and a new one
  * replaces a refused one of its `kind`. `title` names it to the person, `data` is for the screens that
  * show it meanwhile, and `refreshes` lists the subjects to read again once it is through.
+ * It waits while the record that `after` names has writes that are not through.
  */
 export const queueWrite = ({ call, ...entry }) => {
   const isMended = ({ state, kind, record }) => state === 'refused' && kind === entry.kind && record === entry.record;

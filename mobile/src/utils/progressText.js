@@ -1,11 +1,19 @@
+import { directionOf } from '@kettlehour/rules/progress/prs';
 import { asSeenBy } from '@kettlehour/rules/progress/units';
 import { formatDuration } from '@kettlehour/rules/typed';
 import i18n from '../i18n';
+import { formatDate } from './dateText';
 
 export const CATEGORY_LOOKS = {
   barbell: { icon: 'weight-lifter', tone: 'brand' },
   gymnastics: { icon: 'gymnastics', tone: 'positive' },
   conditioning: { icon: 'rowing', tone: 'highlight' },
+};
+
+export const MEASURE_LOOKS = {
+  weight: { icon: 'scale-bathroom', tone: 'brand' },
+  body_fat: { icon: 'percent-outline', tone: 'highlight' },
+  other: { icon: 'tape-measure', tone: 'positive' },
 };
 
 /** "102.5" or "7:24": an amount as it is typed. */
@@ -16,14 +24,27 @@ const withUnit = ({ value, unit }) => i18n.t(`progress.amounts.${unit}`, { count
 /** "102.5 kg", "34 reps" or "7:24". */
 export const formatAmount = (amount) => (amount.unit === 's' ? formatValue(amount) : withUnit(amount));
 
-/** A difference, which reads "11 s" where a time would read "0:11". */
-export const formatGap = (gap) => (gap.value < 60 ? withUnit(gap) : formatAmount(gap));
+/** "Up 5 kg", "Down 2 cm" or "11 s faster", from a signed difference. */
+export const formatChange = (change, unit) => {
+  if (change === 0) return i18n.t('progress.change.none');
+  const gap = { value: Math.abs(change), unit };
+  const [less, more] = unit === 's' ? ['faster', 'slower'] : ['down', 'up'];
+  return i18n.t(`progress.change.${change < 0 ? less : more}`, {
+    gap: gap.value < 60 ? withUnit(gap) : formatAmount(gap),
+  });
+};
 
 /** `{kind: "1RM", value: "102.5 kg", margin: "Up 5 kg"}` for a viewer who chose `weightUnit`. */
-export const describePr = ({ kind, value, unit, margin }, weightUnit) => ({
-  kind: i18n.t(`progress.kinds.${kind}`),
-  value: formatAmount(asSeenBy({ value, unit }, weightUnit)),
-  margin: i18n.t(kind === 'time' ? 'progress.change.faster' : 'progress.change.up', {
-    gap: formatGap(asSeenBy({ value: margin, unit }, weightUnit)),
-  }),
-});
+export const describePr = ({ kind, value, unit, margin }, weightUnit) => {
+  const gain = asSeenBy({ value: margin, unit }, weightUnit);
+  return {
+    kind: i18n.t(`progress.kinds.${kind}`),
+    value: formatAmount(asSeenBy({ value, unit }, weightUnit)),
+    margin: formatChange(directionOf(kind) * gain.value, gain.unit),
+  };
+};
+
+export const summariseEntry = (name, entry) =>
+  i18n.t('progress.entry.summary', { name, amount: formatAmount(entry), date: formatDate(entry.date) });
+
+export const measureName = ({ kind, label }) => label ?? i18n.t(`progress.body.kinds.${kind}`);

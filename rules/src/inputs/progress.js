@@ -7,7 +7,13 @@ import { date, decimal, duration, id, line, oneOf, optional, whole } from './fie
 
 const amount = (min, max) => decimal(min, max).transform((value) => rounded(value, 2));
 
-const PR_VALUES = { kg: amount(0.25, 600), lb: amount(0.5, 1320), reps: whole(1, 5000), s: duration(1, 24 * 3600) };
+// A typed "7" could be minutes or seconds, and the wrong guess would stand as a PR.
+const clockTime = z.preprocess(
+  (value) => (typeof value === 'string' && !value.normalize('NFKC').includes(':') ? undefined : value),
+  duration(1, 24 * 3600),
+);
+
+const PR_VALUES = { kg: amount(0.25, 600), lb: amount(0.5, 1320), reps: whole(1, 5000), s: clockTime };
 
 const BODY_VALUES = {
   weight: { kg: amount(20, 400), lb: amount(44, 880) },

@@ -18,7 +18,7 @@ export const matchesMovement = ({ name, aliases }, query) => {
 export const isSameName = (one, other) => singular(nameKey(one)) === singular(nameKey(other));
 
 /**
- * Each movement with its marked `logs` by kind, and the `best` of its most usual kind that has entries.
+ * Each movement with its marked `logs` by kind, their `bests`, and as `best` that of its most usual kind.
  * A kind that the movement no longer offers stays while it has entries.
  */
 export const withLogs = (movements, log) => {
@@ -27,7 +27,8 @@ export const withLogs = (movements, log) => {
     const byKind = splitBy(byMovement.get(movement.id) ?? [], ({ kind }) => kind);
     const kinds = [...new Set([...movement.kinds, ...PR_KINDS.filter((kind) => byKind.has(kind))])];
     const logs = Object.fromEntries(kinds.map((kind) => [kind, markPrs(byKind.get(kind) ?? [])]));
-    return { ...movement, kinds, logs, best: kinds.map((kind) => bestOf(logs[kind])).find(Boolean) };
+    const bests = kinds.map((kind) => bestOf(logs[kind])).filter(Boolean);
+    return { ...movement, kinds, logs, bests, best: bests[0] };
   });
 };
 

@@ -7,6 +7,8 @@ export const KIND_UNITS = { '1rm': ['kg', 'lb'], max_weight: ['kg', 'lb'], max_r
 
 export const PR_KINDS = Object.keys(KIND_UNITS);
 
+export const unitFor = (kind, weightUnit) => (KIND_UNITS[kind].includes(weightUnit) ? weightUnit : KIND_UNITS[kind][0]);
+
 const SCORING_DAYS = 7;
 
 /** 1 where more is better, and -1 where less is. */

@@ -1,0 +1,50 @@
+import { addDays, dateIn, instantAt } from '@kettlehour/rules/time';
+import { rescoreMovements } from '../../backend/controllers/prEntries.js';
+import { upsertBodyMetric } from '../../backend/database/queries/bodyMetrics.js';
+import { listMovements } from '../../backend/database/queries/movements.js';
+import { upsertPrEntry } from '../../backend/database/queries/prEntries.js';
+import { BOXES, NORTHSIDE } from './gym/boxes.js';
+import { chance } from './gym/chance.js';
+import { liftsOf, readingsOf } from './gym/logbooks.js';
+import { ALEX, DANA, JON, MAYA } from './gym/people.js';
+
+const LOGIN_BUILDS = { [MAYA.id]: 1, [JON.id]: 1.2, [DANA.id]: 1.15, [ALEX.id]: 1.45 };
+
+const homeZoneOf = (person) => BOXES.find(({ people }) => people.includes(person)).timeZone;
+
+export const topUp = async ({ tx, now, since }) => {
+  const { first } = await tx.one`SELECT min(at) AS first FROM demo_runs`;
+  const origin = dateIn(first ?? now, NORTHSIDE.timeZone);
+  const userIds = new Set((await tx.all`SELECT id FROM users`).map(({ id }) => id));
+  const movementIds = new Map((await listMovements(tx, null)).map(({ name, id }) => [name, id]));
+  const everyone = [...new Set(BOXES.flatMap(({ people }) => people))];
+
+  for (const person of everyone.filter(({ id, joinedDaysAgo }) => userIds.has(id) && joinedDaysAgo > 0)) {
+    const timeZone = homeZoneOf(person);
+    const isLogin = person.id in LOGIN_BUILDS;
+    const athlete = { id: person.id, build: LOGIN_BUILDS[person.id] ?? 0.7 + 0.7 * chance('build', person.id) };
+    const from = since
+      ? dateIn(since, timeZone)
+      : addDays(origin, isLogin ? -365 : -Math.min(person.joinedDaysAgo, 200));
+    const period = { origin, from, to: dateIn(now, timeZone) };
+    const dueOf = (rows) =>
+      rows
+        .map((row) => {
+          const time = `${chance('hour', row.id) < 0.5 ? '07' : '18'}:${20 + Math.floor(chance('minute', row.id) * 40)}`;
+          return { ...row, userId: person.id, loggedAt: instantAt(row.date, time, timeZone) };
+        })
+        .filter(({ loggedAt }) => loggedAt <= now && loggedAt > (since ?? ''));
+
+    const lifts = dueOf(liftsOf(athlete, period, isLogin)).map(({ name, ...lift }) => ({
+      ...lift,
+      movementId: movementIds.get(name),
+    }));
+    const readings = isLogin ? dueOf(readingsOf(athlete, period)) : [];
+    await Promise.all([
+      ...lifts.map((lift) => upsertPrEntry(tx, lift)),
+      ...readings.map(({ loggedAt, ...reading }) => upsertBodyMetric(tx, reading)),
+    ]);
+    const changed = lifts.map(({ movementId }) => movementId);
+    if (changed.length > 0) await rescoreMovements(tx, person.id, changed);
+  }
+};

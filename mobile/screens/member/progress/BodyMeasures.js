@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Scroller, Text } from '../../../components';
+import MeasureCard from './MeasureCard';
+import ReadingSheet, { NEW_MEASURE } from './ReadingSheet';
+
+const BodyMeasures = ({ measures, onRefresh }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [adding, setAdding] = useState(null);
+  return (
+    <Scroller onRefresh={onRefresh}>
+      {measures.map((measure) => (
+        <MeasureCard
+          key={measure.key}
+          measure={measure}
+          onOpen={() => navigation.navigate('Measure', { measureKey: measure.key })}
+          onAdd={() => setAdding(measure)}
+        />
+      ))}
+      <ActionButton
+        kind="soft"
+        icon="plus"
+        title={t('progress.body.addMeasure')}
+        onPress={() => setAdding(NEW_MEASURE)}
+      />
+      <Text variant="meta" tone="inkFaint" center>
+        {t('progress.body.private')}
+      </Text>
+      {adding && <ReadingSheet measure={adding} onClose={() => setAdding(null)} />}
+    </Scroller>
+  );
+};
+
+export default BodyMeasures;

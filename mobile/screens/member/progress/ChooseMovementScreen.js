@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '../../../components';
+import { useMovements } from '../../../src/hooks/progress';
+import Page from '../../common/Page';
+import MovementList from './MovementList';
+
+const ChooseMovementScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const handleOpen = (movementId) => navigation.replace('Movement', { movementId, adding: true });
+  return (
+    <Page fixed title={t('progress.list.choose')} offlineNote={t('progress.offline')}>
+      <Loaded padded query={useMovements()}>
+        {(movements) => <MovementList choosing movements={movements} onOpen={handleOpen} />}
+      </Loaded>
+    </Page>
+  );
+};
+
+export default ChooseMovementScreen;

@@ -1,0 +1,74 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  ActionButton,
+  ChoiceField,
+  Column,
+  confirm,
+  DateField,
+  SubmitButton,
+  TextField,
+  toast,
+} from '../../../components';
+import { usePhoneToday } from '../../../src/hooks/progress';
+import { removeRow } from '../../../src/stores/progress';
+import { themedStyles } from '../../../src/theme';
+import { summariseEntry } from '../../../src/utils/progressText';
+
+const KEYBOARDS = { s: 'punctuated', reps: 'whole', bpm: 'whole' };
+
+/** The value, unit, date and buttons of an `entry` in the `log` of `name`. `children` are more fields. */
+const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onClose, children }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const today = usePhoneToday();
+  const unit = useWatch({ control: form.control, name: 'unit' });
+  const options = units.map((value) => ({ value, title: t(`progress.units.${value}`) }));
+  const unitField = (
+    <ChoiceField segmented form={form} name="unit" label={t('progress.entry.unit')} options={options} />
+  );
+
+  const handleDelete = async () => {
+    const title = summariseEntry(name, entry);
+    if (!(await confirm({ title: t('progress.entry.deleteTitle'), message: title, yes: t('common.delete') }))) return;
+    onClose();
+    removeRow(log, entry.id, t('progress.entry.removal', { title }));
+    toast.success(t('progress.entry.deleted'));
+  };
+
+  return (
+    <>
+      {units.length > 2 && unitField}
+      <View style={styles.amount}>
+        <Column grow>
+          <TextField
+            last
+            form={form}
+            name="value"
+            label={label}
+            hint={hint}
+            unit={units.length === 2 ? undefined : t(`progress.units.${unit}`)}
+            keyboard={KEYBOARDS[unit] ?? 'decimal'}
+            autoFocus={autoFocus}
+            inputStyle={styles.value}
+          />
+        </Column>
+        {units.length === 2 && <View style={styles.toggle}>{unitField}</View>}
+      </View>
+      <DateField form={form} name="date" label={t('progress.entry.date')} max={today} />
+      {children}
+      <SubmitButton form={form} title={t('progress.entry.save')} style={styles.save} />
+      {entry.id && <ActionButton small kind="danger" title={t('progress.entry.delete')} onPress={handleDelete} />}
+    </>
+  );
+};
+
+const useStyles = themedStyles(({ fonts }) => ({
+  amount: { flexDirection: 'row', gap: 10 },
+  value: { fontFamily: fonts.figure, fontSize: 28 },
+  toggle: { width: 108 },
+  save: { marginTop: 4 },
+}));
+
+export default EntryForm;

@@ -1,0 +1,85 @@
+import { prEntryInput, refuseFuture } from '@kettlehour/rules/inputs/progress';
+import { bestOf, KIND_UNITS, markPrs, unitFor } from '@kettlehour/rules/progress/prs';
+import { asSeenBy } from '@kettlehour/rules/progress/units';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as newId } from 'uuid';
+import { Segments, Sheet, TextField, toast } from '../../../components';
+import { useInputForm } from '../../../src/hooks/forms';
+import { useMe } from '../../../src/hooks/me';
+import { usePhoneToday } from '../../../src/hooks/progress';
+import { saveRow } from '../../../src/stores/progress';
+import { formatAmount, formatValue, summariseEntry } from '../../../src/utils/progressText';
+import Celebration from './Celebration';
+import EntryForm from './EntryForm';
+
+/** Adds to a movement's log, or edits an `entry` that has an id. A new best turns the sheet into its celebration. */
+const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
+  const { t } = useTranslation();
+  const { weightUnit } = useMe().user;
+  const today = usePhoneToday();
+  const [id] = useState(() => entry.id ?? newId());
+  const [pr, setPr] = useState(null);
+
+  const handleSave = (fields) => {
+    refuseFuture(fields, today);
+    const saved = { id, ...fields };
+    const earlier = movement.logs[saved.kind];
+    saveRow('entries', saved, summariseEntry(movement.name, saved));
+    onSaved(saved);
+    const best = !entry.id && bestOf(markPrs([...earlier, saved]));
+    if (best && best.id === id && best.beaten) return setPr(best);
+    onClose();
+    toast.success(t(earlier.length > 0 ? 'progress.entry.saved' : 'progress.entry.baseline'));
+  };
+  const form = useInputForm(
+    prEntryInput,
+    {
+      movementId: movement.id,
+      kind: entry.kind,
+      value: entry.id ? formatValue(entry) : '',
+      unit: entry.unit,
+      date: entry.date ?? today,
+      note: entry.note ?? '',
+    },
+    handleSave,
+  );
+  const [kind, unit] = useWatch({ control: form.control, name: ['kind', 'unit'] });
+  const toBeat = !entry.id && bestOf(movement.logs[kind]);
+
+  const handleKind = (chosen) => {
+    if (!KIND_UNITS[chosen].includes(unit)) form.setValue('unit', unitFor(chosen, weightUnit));
+    form.setValue('kind', chosen);
+    form.clearErrors('value');
+  };
+
+  return (
+    <Sheet title={movement.name} dirty={form.dirty && !pr} onClose={onClose}>
+      {pr ? (
+        <Celebration pr={pr} onDone={onClose} />
+      ) : (
+        <>
+          {kinds.length > 1 && (
+            <Segments label={t('progress.entry.kind')} options={kinds} value={kind} onChange={handleKind} />
+          )}
+          <EntryForm
+            form={form}
+            log="entries"
+            name={movement.name}
+            entry={entry}
+            label={t(`progress.entry.values.${kind}`)}
+            hint={toBeat && t('progress.entry.toBeat', { best: formatAmount(asSeenBy(toBeat, weightUnit)) })}
+            units={KIND_UNITS[kind]}
+            autoFocus={!entry.id}
+            onClose={onClose}
+          >
+            <TextField last form={form} name="note" label={t('progress.entry.note')} />
+          </EntryForm>
+        </>
+      )}
+    </Sheet>
+  );
+};
+
+export default EntrySheet;

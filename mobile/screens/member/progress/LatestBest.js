@@ -1,0 +1,51 @@
+import { inDateOrder } from '@kettlehour/rules/progress/logs';
+import { asSeenBy, changeIn } from '@kettlehour/rules/progress/units';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Column, Empty, HeroCard, Row, StatusPill, Text } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { formatDate } from '../../../src/utils/dateText';
+import { formatAmount, formatChange } from '../../../src/utils/progressText';
+
+/** The newest PR, or the newest baseline while there is none. */
+const LatestBest = ({ movements, onLog }) => {
+  const { t } = useTranslation();
+  const { weightUnit } = useMe().user;
+  const action = { title: t('progress.list.log'), icon: 'plus', onPress: onLog };
+  const bests = movements.flatMap(({ name, bests: ofKinds }) => ofKinds.map((best) => ({ ...best, name })));
+  const prs = bests.filter(({ beaten }) => beaten);
+  const latest = inDateOrder(prs.length > 0 ? prs : bests).pop();
+  if (!latest) {
+    return (
+      <Empty icon="chart-line" title={t('progress.list.empty')} hint={t('progress.list.emptyHint')} action={action} />
+    );
+  }
+
+  const amount = asSeenBy(latest, weightUnit);
+  const gain = latest.beaten && formatChange(changeIn(latest.beaten, latest, amount.unit), amount.unit);
+  return (
+    <HeroCard>
+      <Row wrap style={styles.spread}>
+        <Text variant="caps" tone="onHeroSoft">
+          {t(gain ? 'progress.list.latestPr' : 'progress.list.toBeat', { date: formatDate(latest.date) })}
+        </Text>
+        {gain && <StatusPill tone="onHero" icon="trophy-outline" title={gain} />}
+      </Row>
+      <Row style={styles.foot}>
+        <Column grow>
+          <Text variant="figure" size={44} tone="onHero">
+            {formatAmount(amount)}
+          </Text>
+          <Text variant="cardTitle" tone="onHero" lines={2}>
+            {t('progress.entry.of', { name: latest.name, kind: t(`progress.kinds.${latest.kind}`) })}
+          </Text>
+        </Column>
+        <ActionButton small kind="onHero" {...action} />
+      </Row>
+    </HeroCard>
+  );
+};
+
+const styles = StyleSheet.create({ spread: { justifyContent: 'space-between' }, foot: { alignItems: 'flex-end' } });
+
+export default LatestBest;

@@ -1,0 +1,108 @@
+import { valueIn } from '@kettlehour/rules/progress/units';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  ActionButton,
+  Column,
+  Empty,
+  Heading,
+  Icon,
+  LongList,
+  PanelSlice,
+  StatusPill,
+  Tap,
+  Text,
+} from '../../../components';
+import { formatDate } from '../../../src/utils/dateText';
+import { formatAmount } from '../../../src/utils/progressText';
+import Page from '../../common/Page';
+import SyncPill from '../../common/SyncPill';
+
+const EntryRow = ({ entry, unit, onPress }) => {
+  const { t } = useTranslation();
+  const amount = formatAmount({ value: valueIn(entry, unit), unit });
+  const date = formatDate(entry.date);
+  const mark = entry.beaten && t('progress.entry.pr');
+  const unsynced = entry.write && entry.write.state !== 'sent' && t(`common.sync.${entry.write.state}`);
+  return (
+    <Tap
+      label={[date, amount, mark, entry.note, unsynced].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Column grow gap={2} style={styles.words}>
+        <Text>{date}</Text>
+        {entry.note && (
+          <Text variant="meta" tone="inkSoft" lines={2}>
+            {entry.note}
+          </Text>
+        )}
+        <SyncPill entry={entry.write} />
+      </Column>
+      {mark && <StatusPill tone="positive" title={mark} />}
+      <Text variant="figure" size={22} style={styles.amount}>
+        {amount}
+      </Text>
+      <Icon name="chevron-right" />
+    </Tap>
+  );
+};
+
+/** The screen of one `log` (oldest first): `children`, then its entries. `onOpen` gets an entry, or {} for a new one. */
+const LogPage = ({ title, action, log, unit, emptyHint, onOpen, onRefresh, children }) => {
+  const { t } = useTranslation();
+  const newestFirst = useMemo(() => [...log].reverse(), [log]);
+  const handleAdd = () => onOpen({});
+  const actions = (
+    <>
+      {action}
+      <ActionButton small icon="plus" title={t('progress.entry.add')} onPress={handleAdd} style={styles.add} />
+    </>
+  );
+  return (
+    <Page fixed title={title} actions={actions} offlineNote={t('progress.offline')}>
+      <LongList
+        joined
+        data={newestFirst}
+        header={
+          <>
+            {children}
+            {log.length > 0 && <Heading variant="caps" title={t('progress.entry.heading')} />}
+          </>
+        }
+        renderItem={({ item, index }) => (
+          <PanelSlice first={index === 0} last={index === log.length - 1}>
+            <EntryRow entry={item} unit={unit} onPress={() => onOpen(item)} />
+          </PanelSlice>
+        )}
+        empty={
+          <Empty
+            icon="chart-line"
+            title={t('progress.entry.none')}
+            hint={emptyHint}
+            action={{ kind: 'soft', title: t('progress.entry.first'), onPress: handleAdd }}
+          />
+        }
+        onRefresh={onRefresh}
+      />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  add: { marginRight: 6, paddingRight: 16, borderRadius: 22 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 48,
+    paddingVertical: 8,
+    paddingLeft: 14,
+    paddingRight: 10,
+  },
+  words: { alignItems: 'flex-start' },
+  amount: { minWidth: 66, textAlign: 'right' },
+});
+
+export default LogPage;

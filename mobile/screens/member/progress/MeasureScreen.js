@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMeasures } from '../../../src/hooks/progress';
+import { MEASURE_LOOKS, measureName } from '../../../src/utils/progressText';
+import LogPage from './LogPage';
+import MissingLog from './MissingLog';
+import ReadingSheet from './ReadingSheet';
+import TrendCard from './TrendCard';
+
+const MeasureScreen = ({ route: { params } }) => {
+  const { t } = useTranslation();
+  const measures = useMeasures();
+  const measure = measures.data?.find(({ key }) => key === params.measureKey);
+  const [reading, setReading] = useState(null);
+  if (!measure) return <MissingLog query={measures} />;
+
+  const { kind, readings, unit } = measure;
+  return (
+    <>
+      <LogPage
+        title={measureName(measure)}
+        log={readings}
+        unit={unit}
+        emptyHint={t('progress.body.noneHint')}
+        onOpen={setReading}
+        onRefresh={measures.refetch}
+      >
+        {readings.length > 0 && <TrendCard log={readings} unit={unit} tone={MEASURE_LOOKS[kind].tone} />}
+      </LogPage>
+      {reading && <ReadingSheet measure={measure} reading={reading} onClose={() => setReading(null)} />}
+    </>
+  );
+};
+
+export default MeasureScreen;

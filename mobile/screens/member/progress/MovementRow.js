@@ -1,0 +1,42 @@
+import { asSeenBy } from '@kettlehour/rules/progress/units';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, Heading, PanelRow, PanelSlice, Text } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { formatDate } from '../../../src/utils/dateText';
+import { CATEGORY_LOOKS, formatAmount } from '../../../src/utils/progressText';
+import SyncPill from '../../common/SyncPill';
+
+/** A movement with its best. The `first` of a category carries the heading. */
+const MovementRow = ({ movement: { name, category, best, write }, first, last, onPress }) => {
+  const { t } = useTranslation();
+  const { weightUnit } = useMe().user;
+  const detail = (
+    <Column gap={3} style={styles.detail}>
+      {best && (
+        <Text variant="meta" tone="inkSoft">
+          {t('progress.list.best', { kind: t(`progress.kinds.${best.kind}`), date: formatDate(best.date) })}
+        </Text>
+      )}
+      <SyncPill entry={write ?? best?.write} />
+    </Column>
+  );
+  return (
+    <Column gap={10} style={last && styles.last}>
+      {first && <Heading variant="caps" title={t(`progress.categories.${category}`)} />}
+      <PanelSlice first={first} last={last}>
+        <PanelRow {...CATEGORY_LOOKS[category]} title={name} detail={detail} chevron={!best} onPress={onPress}>
+          {best && (
+            <Text variant="figure" size={24}>
+              {formatAmount(asSeenBy(best, weightUnit))}
+            </Text>
+          )}
+        </PanelRow>
+      </PanelSlice>
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({ detail: { alignItems: 'flex-start' }, last: { paddingBottom: 10 } });
+
+export default MovementRow;

@@ -1,0 +1,68 @@
+import { movementInput } from '@kettlehour/rules/inputs/progress';
+import { CATEGORIES, isSameName } from '@kettlehour/rules/progress/movements';
+import { PR_KINDS } from '@kettlehour/rules/progress/prs';
+import { badInput } from '@kettlehour/rules/refusal';
+import { useTranslation } from 'react-i18next';
+import { v4 as newId } from 'uuid';
+import { ActionButton, ChoiceField, confirm, Sheet, SubmitButton, TextField } from '../../../components';
+import { useInputForm } from '../../../src/hooks/forms';
+import { removeRow, saveRow } from '../../../src/stores/progress';
+
+/** Edits the person's own `movement`, or adds one, starting from `name`. */
+const MovementSheet = ({ movements, movement, name, onAdded, onDeleted, onClose }) => {
+  const { t } = useTranslation();
+  const start = movement ?? { name, category: 'barbell', kinds: ['1rm'] };
+
+  const handleSave = (fields) => {
+    const id = movement?.id ?? newId();
+    const namesake = movements.find((other) => other.id !== id && isSameName(other.name, fields.name));
+    if (namesake) throw badInput({ name: t('progress.movement.taken', { name: namesake.name }) });
+    saveRow('movements', { id, ...fields }, fields.name);
+    onClose();
+    onAdded?.(id);
+  };
+  const form = useInputForm(
+    movementInput,
+    { name: start.name, category: start.category, kinds: start.kinds },
+    handleSave,
+  );
+
+  const handleDelete = async () => {
+    const question = {
+      title: t('progress.movement.deleteTitle', { name: movement.name }),
+      message: t('progress.movement.deleteMessage', { count: Object.values(movement.logs).flat().length }),
+      yes: t('common.delete'),
+    };
+    if (!(await confirm(question))) return;
+    onDeleted();
+    removeRow('movements', movement.id, t('progress.entry.removal', { title: movement.name }));
+  };
+
+  const optionsOf = (group, values) => values.map((value) => ({ value, title: t(`progress.${group}.${value}`) }));
+  return (
+    <Sheet
+      title={t(movement ? 'progress.movement.edit' : 'progress.movement.new')}
+      dirty={form.dirty}
+      onClose={onClose}
+    >
+      <TextField form={form} name="name" label={t('progress.movement.name')} keyboard="name" />
+      <ChoiceField
+        form={form}
+        name="category"
+        label={t('progress.movement.category')}
+        options={optionsOf('categories', CATEGORIES)}
+      />
+      <ChoiceField
+        form={form}
+        name="kinds"
+        label={t('progress.movement.kinds')}
+        hint={t('progress.movement.kindsHint')}
+        options={optionsOf('kinds', PR_KINDS)}
+      />
+      <SubmitButton form={form} title={t('progress.movement.save')} />
+      {movement && <ActionButton small kind="danger" title={t('progress.movement.delete')} onPress={handleDelete} />}
+    </Sheet>
+  );
+};
+
+export default MovementSheet;

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Loaded, Segments } from '../../../components';
+import { useMeasures, useMovements } from '../../../src/hooks/progress';
+import { themedStyles } from '../../../src/theme';
+import Page from '../../common/Page';
+import BodyMeasures from './BodyMeasures';
+import LatestBest from './LatestBest';
+import MovementList from './MovementList';
+
+const ProgressScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [tab, setTab] = useState('movements');
+  const movements = useMovements();
+  const measures = useMeasures();
+  const options = ['movements', 'body'].map((value) => ({ value, title: t(`progress.tabs.${value}`) }));
+
+  const renderMovements = (all) => (
+    <MovementList
+      movements={all}
+      intro={<LatestBest movements={all} onLog={() => navigation.navigate('ChooseMovement')} />}
+      onOpen={(movementId) => navigation.navigate('Movement', { movementId })}
+      onRefresh={movements.refetch}
+    />
+  );
+  const renderBody = (all) => <BodyMeasures measures={all} onRefresh={measures.refetch} />;
+
+  return (
+    <Page fixed offlineNote={t('progress.offline')}>
+      <Segments label={t('progress.title')} options={options} value={tab} onChange={setTab} style={styles.tabs} />
+      <Loaded padded query={tab === 'body' ? measures : movements}>
+        {tab === 'body' ? renderBody : renderMovements}
+      </Loaded>
+    </Page>
+  );
+};
+
+// The list beneath brings its own padding, which the tabs reach into.
+const useStyles = themedStyles(({ space }) => ({
+  tabs: { margin: space.page, marginBottom: space.cards - space.page, zIndex: 1 },
+}));
+
+export default ProgressScreen;

@@ -1,0 +1,68 @@
+import { bodyMetricInput, bodyUnitsOf, refuseFuture } from '@kettlehour/rules/inputs/progress';
+import { dimensionOf } from '@kettlehour/rules/progress/units';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as newId } from 'uuid';
+import { Sheet, TextField, toast } from '../../../components';
+import { useInputForm } from '../../../src/hooks/forms';
+import { usePhoneToday } from '../../../src/hooks/progress';
+import { saveRow } from '../../../src/stores/progress';
+import { formatValue, measureName, summariseEntry } from '../../../src/utils/progressText';
+import EntryForm from './EntryForm';
+
+export const NEW_MEASURE = { kind: 'other', label: '', unit: 'cm' };
+
+/** Adds to a body `measure`, or edits a `reading` that has an id. NEW_MEASURE also asks for a name. */
+const ReadingSheet = ({ measure, reading = {}, onClose }) => {
+  const { t } = useTranslation();
+  const today = usePhoneToday();
+  const [id] = useState(() => reading.id ?? newId());
+  const isNew = measure === NEW_MEASURE;
+  const name = isNew ? t('progress.body.newMeasure') : measureName(measure);
+  const units = bodyUnitsOf(measure.kind).filter((unit) => isNew || dimensionOf(unit) === dimensionOf(measure.unit));
+
+  const handleSave = (fields) => {
+    refuseFuture(fields, today);
+    saveRow('readings', { id, ...fields }, summariseEntry(measureName(fields), fields));
+    onClose();
+    toast.success(t('progress.entry.saved'));
+  };
+  const form = useInputForm(
+    bodyMetricInput,
+    {
+      kind: measure.kind,
+      label: measure.label,
+      value: reading.id ? formatValue(reading) : '',
+      unit: reading.unit ?? measure.unit,
+      date: reading.date ?? today,
+    },
+    handleSave,
+  );
+
+  return (
+    <Sheet title={name} dirty={form.dirty} onClose={onClose}>
+      {isNew && (
+        <TextField
+          autoFocus
+          form={form}
+          name="label"
+          label={t('progress.body.name')}
+          hint={t('progress.body.nameHint')}
+          next="value"
+        />
+      )}
+      <EntryForm
+        form={form}
+        log="readings"
+        name={name}
+        entry={reading}
+        label={t(`progress.entry.values.${measure.kind}`)}
+        units={units}
+        autoFocus={!isNew && !reading.id}
+        onClose={onClose}
+      />
+    </Sheet>
+  );
+};
+
+export default ReadingSheet;

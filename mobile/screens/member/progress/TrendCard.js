@@ -1,0 +1,74 @@
+import { bestOf } from '@kettlehour/rules/progress/prs';
+import { valueIn } from '@kettlehour/rules/progress/units';
+import { addDays } from '@kettlehour/rules/time';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Chips, Column, Row, Text, TrendGraph } from '../../../components';
+import { usePhoneToday } from '../../../src/hooks/progress';
+import { formatDate } from '../../../src/utils/dateText';
+import { formatAmount } from '../../../src/utils/progressText';
+import Change from './Change';
+
+const RANGE_DAYS = { month: 30, quarter: 91, year: 365, all: undefined };
+const SCALES = { s: 'seconds', reps: 'whole', bpm: 'whole' };
+
+export const pointsOf = (log, unit) => log.map((entry) => ({ date: entry.date, value: valueIn(entry, unit) }));
+
+/** A log's graph under its latest entry, or under its best when it is `ranked`. */
+const TrendCard = ({ log, unit, ranked, tone }) => {
+  const { t } = useTranslation();
+  const today = usePhoneToday();
+  const [range, setRange] = useState('all');
+  const from = RANGE_DAYS[range] && addDays(today, -RANGE_DAYS[range]);
+  const shown = useMemo(() => (from ? log.filter(({ date }) => date >= from) : log), [log, from]);
+  const points = useMemo(() => pointsOf(shown, unit), [shown, unit]);
+
+  const lead = ranked ? bestOf(log) : log[log.length - 1];
+  // A best is measured against the one that stood before the range's first PR.
+  const start = ranked ? shown.find(({ beaten }) => beaten)?.beaten : shown[0];
+  const describe = ({ date, value }) => `${formatAmount({ value, unit })} · ${formatDate(date)}`;
+  const [first, last] = [points[0], points[points.length - 1]].map((point) => point && describe(point));
+
+  return (
+    <Card style={styles.card}>
+      <Column gap={2}>
+        <Text variant="caps" tone="inkFaint">
+          {t(ranked ? 'progress.trend.best' : 'progress.trend.latest', { date: formatDate(lead.date) })}
+        </Text>
+        <Row wrap style={styles.figures}>
+          <Text variant="figure" size={46}>
+            {formatAmount({ value: valueIn(lead, unit), unit })}
+          </Text>
+          <Change from={start} to={lead} unit={unit} tone={ranked ? 'positive' : tone} />
+        </Row>
+      </Column>
+      <TrendGraph
+        points={points}
+        from={from}
+        to={from && today}
+        scale={SCALES[unit]}
+        tone={tone}
+        label={t('progress.trend.graph', { count: points.length, first, last })}
+        describe={describe}
+        empty={t('progress.trend.none')}
+      />
+      <View style={styles.ranges}>
+        <Chips
+          label={t('progress.trend.range')}
+          options={Object.keys(RANGE_DAYS).map((value) => ({ value, title: t(`progress.trend.ranges.${value}`) }))}
+          value={range}
+          onChange={setRange}
+        />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: 6, paddingBottom: 8 },
+  figures: { justifyContent: 'space-between', rowGap: 0 },
+  ranges: { alignItems: 'center' },
+});
+
+export default TrendCard;

@@ -1,0 +1,70 @@
+import { measuresOf } from '@kettlehour/rules/progress/body';
+import { withLogs } from '@kettlehour/rules/progress/movements';
+import { useMemo } from 'react';
+import { writeKindOf } from '../stores/progress';
+import { phoneDate } from '../utils/dateText';
+import { useNow } from './clock';
+import { useMe } from './me';
+import { useUnsynced } from './outbox';
+import { useRead } from './server';
+
+const UNWATCHED = { notifyOnChangeProps: [] };
+const OWN_MOVEMENT = { own: true, aliases: [], description: '' };
+
+// Android limits the size of a stored value, so fields that no screen shows are left behind.
+const slim = ({ userId, loggedAt, ...row }) => row;
+
+const useLogRead = (log, options) =>
+  useRead(['progress', log], async (api) => (await api.progress[log].list()).map(slim), {
+    meta: { keep: true },
+    ...options,
+  });
+
+/** Keeps all of Progress on the phone, so that it works offline before its tab was ever opened. */
+export const useProgressOnDevice = () => {
+  useLogRead('movements', UNWATCHED);
+  useLogRead('entries', UNWATCHED);
+  useLogRead('readings', UNWATCHED);
+};
+
+/** A log's query, and its rows with the outbox laid over them. An unsynced row has its outbox entry as `write`. */
+const useLog = (log, defaults) => {
+  const query = useLogRead(log);
+  const writes = useUnsynced(writeKindOf(log), query);
+  const rows = useMemo(() => {
+    if (!query.data) return undefined;
+    const byId = new Map(query.data.map((row) => [row.id, row]));
+    for (const write of writes) {
+      if (write.data) byId.set(write.record, { ...defaults, ...write.data, id: write.record, write });
+      else if (write.state !== 'refused') byId.delete(write.record);
+    }
+    return [...byId.values()];
+  }, [query.data, writes, defaults]);
+  return [rows, query];
+};
+
+const asQuery = (data, queries) => ({
+  data,
+  error: queries.find(({ error }) => error)?.error,
+  isPaused: queries.some(({ isPaused }) => isPaused),
+  refetch: () => Promise.all(queries.map((query) => query.refetch())),
+});
+
+/** Reads as a query of every movement with its logs and best: see `withLogs`. */
+export const useMovements = () => {
+  const [movements, movementsQuery] = useLog('movements', OWN_MOVEMENT);
+  const [entries, entriesQuery] = useLog('entries');
+  const data = useMemo(() => movements && entries && withLogs(movements, entries), [movements, entries]);
+  return asQuery(data, [movementsQuery, entriesQuery]);
+};
+
+/** Reads as a query of the body measures: see `measuresOf`. */
+export const useMeasures = () => {
+  const { weightUnit } = useMe().user;
+  const [readings, query] = useLog('readings');
+  const data = useMemo(() => readings && measuresOf(readings, weightUnit), [readings, weightUnit]);
+  return asQuery(data, [query]);
+};
+
+/** A personal log follows the phone's calendar, not a box's. */
+export const usePhoneToday = () => phoneDate(useNow());
