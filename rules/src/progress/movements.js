@@ -7,12 +7,16 @@ export const CATEGORIES = ['barbell', 'gymnastics', 'conditioning'];
 
 const nameKey = (text) => searchKey(text).replace(/[&+]/g, 'and').replace(/,/g, '');
 
-const singular = (key) => (key.length > 2 ? key.replace(/(ch)es$|s$/, '$1') : key);
+// Short names such as OHS keep their s.
+const singular = (key) => (key.length > 3 ? key.replace(/(ch)es$|s$/, '$1') : key);
 
-/** Every word of the query is in the movement's name or in one of its other names. */
+/** Every word of the query is in the movement's name, or starts a word of one of its other names. */
 export const matchesMovement = ({ name, aliases }, query) => {
-  const keys = [name, ...aliases].map(nameKey);
-  return query.split(/\s+/).every((word) => keys.some((key) => key.includes(singular(nameKey(word)))));
+  const otherWords = aliases.flatMap((alias) => [alias, ...alias.split(/[ -]/)]).map(nameKey);
+  return query
+    .split(/\s+/)
+    .map((word) => singular(nameKey(word)))
+    .every((word) => nameKey(name).includes(word) || otherWords.some((other) => `${other}s`.startsWith(word)));
 };
 
 export const isSameName = (one, other) => singular(nameKey(one)) === singular(nameKey(other));

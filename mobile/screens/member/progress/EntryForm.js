@@ -1,12 +1,13 @@
-import { useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   ActionButton,
-  ChoiceField,
   Column,
   confirm,
   DateField,
+  Field,
+  Segments,
   SubmitButton,
   TextField,
   toast,
@@ -23,10 +24,22 @@ const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onCl
   const { t } = useTranslation();
   const styles = useStyles();
   const today = usePhoneToday();
-  const unit = useWatch({ control: form.control, name: 'unit' });
+  const { value: unit, onChange } = useController({ control: form.control, name: 'unit' }).field;
   const options = units.map((value) => ({ value, title: t(`progress.units.${value}`) }));
+  const handleUnit = (chosen) => {
+    onChange(chosen);
+    form.clearErrors('value');
+  };
   const unitField = (
-    <ChoiceField segmented form={form} name="unit" label={t('progress.entry.unit')} options={options} />
+    <Field label={t('progress.entry.unit')}>
+      <Segments
+        label={t('progress.entry.unit')}
+        options={options}
+        value={unit}
+        onChange={handleUnit}
+        style={styles.units}
+      />
+    </Field>
   );
 
   const handleDelete = async () => {
@@ -67,6 +80,7 @@ const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onCl
 const useStyles = themedStyles(({ fonts }) => ({
   amount: { flexDirection: 'row', gap: 10 },
   value: { fontFamily: fonts.figure, fontSize: 28 },
+  units: { minHeight: 52 },
   toggle: { width: 108 },
   save: { marginTop: 4 },
 }));

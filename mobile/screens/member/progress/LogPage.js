@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
     paddingRight: 10,
   },
   words: { alignItems: 'flex-start' },
-  amount: { minWidth: 66, textAlign: 'right' },
+  amount: { minWidth: 78, textAlign: 'right' },
 });
 
 export default LogPage;

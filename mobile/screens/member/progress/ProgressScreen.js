@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded, Segments } from '../../../components';
+import { Column, Loaded, Segments } from '../../../components';
 import { useMeasures, useMovements } from '../../../src/hooks/progress';
 import { themedStyles } from '../../../src/theme';
 import Page from '../../common/Page';
@@ -28,7 +28,9 @@ const ProgressScreen = ({ navigation }) => {
 
   return (
     <Page fixed offlineNote={t('progress.offline')}>
-      <Segments label={t('progress.title')} options={options} value={tab} onChange={setTab} style={styles.tabs} />
+      <Column style={styles.tabs}>
+        <Segments label={t('progress.title')} options={options} value={tab} onChange={setTab} />
+      </Column>
       <Loaded padded query={tab === 'body' ? measures : movements}>
         {tab === 'body' ? renderBody : renderMovements}
       </Loaded>
@@ -36,9 +38,15 @@ const ProgressScreen = ({ navigation }) => {
   );
 };
 
-// The list beneath brings its own padding, which the tabs reach into.
-const useStyles = themedStyles(({ space }) => ({
-  tabs: { margin: space.page, marginBottom: space.cards - space.page, zIndex: 1 },
+// The list beneath brings its own padding, which the tabs cover.
+const useStyles = themedStyles(({ colors, space }) => ({
+  tabs: {
+    zIndex: 1,
+    padding: space.page,
+    paddingBottom: space.cards,
+    marginBottom: -space.page,
+    backgroundColor: colors.canvas,
+  },
 }));
 
 export default ProgressScreen;
