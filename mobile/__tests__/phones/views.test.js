@@ -35,7 +35,7 @@ test('the gradient runs corner to corner', () => {
   expect(screen.UNSAFE_getByType(LinearGradient).props).toMatchObject({ start: { x: 0, y: 0 }, end: { x: 1, y: 1 } });
 });
 
-test('the trend line keeps the uneven distances between its points', () => {
+test('the trend line keeps the uneven distances between its points, and is tinted to its end', () => {
   const points = [
     { x: 10, y: 100 },
     { x: 30, y: 80 },
@@ -47,6 +47,9 @@ test('the trend line keeps the uneven distances between its points', () => {
   const drawn = line.props.d.match(/-?[\d.]+/g).map(Number);
   // The chart's own canvas starts 4 to the left of the view and 15 above it.
   expect(drawn).toEqual(points.flatMap(({ x, y }) => [x + 4, y + 15]));
+
+  const tint = screen.UNSAFE_getAllByType(Path).find(({ props }) => props.fill?.startsWith('url'));
+  expect(tint.props.d).toMatch(/L\s*294 20\s+L\s*294 /);
 });
 
 describe('the date picker', () => {

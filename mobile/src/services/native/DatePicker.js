@@ -30,6 +30,7 @@ const DatePicker = ({ mode, title, value, min, max, onPick, onCancel }) => {
       minimumDate={mode === 'date' && min ? atNoon(min).startOf('day').toDate() : undefined}
       maximumDate={mode === 'date' && max ? atNoon(max).endOf('day').toDate() : undefined}
       display={Platform.OS === 'ios' ? DISPLAYS_ON_IOS[mode] : 'default'}
+      modalPropsIOS={{ supportedOrientations: ['portrait', 'landscape'] }}
       accessibilityLabel={title}
       isDarkModeEnabled={dark}
       themeVariant={dark ? 'dark' : 'light'}

@@ -9,6 +9,11 @@ const CHART_LIFT = 1;
 
 const TrendLine = ({ width, height, points, color, dotFill, showDots }) => {
   const chartHeight = height + 2 * BLEED;
+  // Given each point's x, the chart would print it, so it gets the gap to the next. Its tint goes by the mean gap.
+  const data = points.map(({ x, y }, index) => ({
+    value: height + BLEED - CHART_LIFT - y,
+    spacing: (points[index + 1]?.x ?? x) - x,
+  }));
 
   return (
     <View pointerEvents="none" style={{ width, height }}>
@@ -19,13 +24,12 @@ const TrendLine = ({ width, height, points, color, dotFill, showDots }) => {
             disableScroll
             hideAxesAndRules
             hideDataPoints
-            data={points.map(({ x, y }) => ({ x, value: height + BLEED - CHART_LIFT - y }))}
+            data={data}
             width={width + 2 * BLEED}
             height={chartHeight}
             maxValue={chartHeight}
-            xScale={1}
-            xOffset={0}
-            initialSpacing={BLEED}
+            spacing={(points.at(-1).x - points[0].x) / (points.length - 1)}
+            initialSpacing={BLEED + points[0].x}
             endSpacing={BLEED}
             overflowBottom={0}
             xAxisThickness={0}
