@@ -1,5 +1,5 @@
 import { addAthlete, at, book, bookAll, createClass, createWorkout, lineUpOf } from '../support/classes.js';
-import { button, checkScreen, classCard, expect, test, text } from './support/index.js';
+import { button, checkScreen, classCard, expect, tab, test, text } from './support/index.js';
 
 const gymWith = async (server, ...names) => {
   const gym = await server.createGym();
@@ -44,6 +44,8 @@ test('Acceptance 3: Class switch', async ({ server, openApp }) => {
   await book(ann, morning);
   const page = await openApp(ann);
   await expect(classCard(page, '07:00')).toContainText('Booked');
+  await tab(page, 'Calendar').click();
+  await tab(page, 'Schedule').click();
   await checkScreen(page, 'schedule');
 
   await button(classCard(page, '18:00'), 'Switch here').click();
