@@ -7,10 +7,20 @@ import classes from './routes/classes.js';
 import community from './routes/community.js';
 import memberships from './routes/memberships.js';
 import results from './routes/results.js';
+import timerSessions from './routes/timerSessions.js';
 
 // A route is { open?, access?, body?, query?, handle }, as on the server. Its handler takes
 // { world, user, box, params, query, body, now }.
-const ROUTES = { ...accounts, ...bookings, ...boxes, ...classes, ...community, ...memberships, ...results };
+const ROUTES = {
+  ...accounts,
+  ...bookings,
+  ...boxes,
+  ...classes,
+  ...community,
+  ...memberships,
+  ...results,
+  ...timerSessions,
+};
 
 const TABLES = [
   'users',
@@ -23,6 +33,7 @@ const TABLES = [
   'classes',
   'bookings',
   'results',
+  'timerSessions',
   'reviews',
   'cheers',
 ];

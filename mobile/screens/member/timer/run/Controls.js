@@ -27,7 +27,7 @@ const Controls = ({ run, phase, onFinish, onDiscard }) => {
 
   const handleDiscard = async () => {
     const question = { title: t('timer.run.discardTitle'), message: t('timer.run.discardMessage') };
-    if (await confirm({ ...question, yes: t('timer.run.discard') })) onDiscard();
+    if (await confirm({ ...question, yes: t('timer.run.discardYes') })) onDiscard();
   };
 
   return (
