@@ -28,15 +28,24 @@ test('sessions are grouped by day, and a filter narrows the list and the totals,
   for (const total of ['Sessions: 2', 'Minutes: 7:48', 'Best: 1']) expect(screen.getByLabelText(total)).toBeVisible();
 });
 
-test('a mode’s sessions are found beyond the pages that are loaded', async () => {
+test('a mode’s older sessions are found, and a deleted one stays gone while their pages reload', async () => {
   const gym = await gymWith(timerSession(), timedSession('Grace', 240, '2025-05-01'));
   const [recent, old] = gym.world.timerSessions;
+  let isSlow = false;
   const page = ({ query: { mode, cursor } }) =>
-    cursor ? new Promise(() => {}) : { items: [mode ? old : recent], nextCursor: mode ? null : 'more' };
+    cursor || (mode && isSlow)
+      ? new Promise(() => {})
+      : { items: [mode ? old : recent], nextCursor: mode ? null : 'more' };
   await openHistory(gym, { 'GET /timer-sessions': page });
   expect(screen.queryByText('Grace')).toBeNull();
   await tap('For Time', { role: 'radio' });
   expect(screen.getByText('Grace')).toBeVisible();
+
+  isSlow = true;
+  await tap('Delete session');
+  await tap('Delete');
+  expect(screen.getByLabelText('Sessions: 0')).toBeVisible();
+  expect(screen.queryByText('Grace')).toBeNull();
 });
 
 test('a session that is deleted offline goes at once, and from the server later', async () => {

@@ -2,56 +2,61 @@ import { historyOf, newestFirst } from '@kettlehour/rules/timer/history';
 import { useMemo } from 'react';
 import { TIMER_WRITE } from '../stores/timerSessions';
 import { useUnsynced } from './outbox';
-import { usePagedRead } from './server';
+import { usePagedRead, useRead } from './server';
 
 const KEPT = { keep: true };
-const NOTHING = { items: [], summary: { totals: [], leaders: [] } };
+const NO_SUMMARY = { totals: [], leaders: [] };
 
 // The summary is kept with the first page, so that the outbox is laid over totals and rows of the same moment.
-const readPage = async (api, cursor) => {
-  const [page, summary] = await Promise.all([
-    api.timerSessions.page(undefined, cursor),
-    cursor ? undefined : api.timerSessions.summary(),
-  ]);
+const readLatest = async (api) => {
+  const [page, summary] = await Promise.all([api.timerSessions.page(), api.timerSessions.summary()]);
   return { ...page, summary };
 };
 
-const withSummary = ({ pages }) => ({ items: pages.flatMap(({ items }) => items), summary: pages[0].summary });
-
-const dataOf = ({ data }) => data;
-const isRefused = ({ state }) => state === 'refused';
-
-/**
- * The history of one `mode` or of all, with the outbox laid over it: see `historyOf`. `query` is its first read,
- * `pages` the read that leads further back, and `entryOf` gives a session's unsynced outbox entry.
- */
-export const useTimerHistory = (mode) => {
-  const query = usePagedRead(['timerSessions', 'all'], readPage, { select: withSummary, meta: KEPT });
-  // A mode is filtered on the phone, so it works offline. Its own read only adds what is older than the rest.
-  const needsOlder = Boolean(mode) && query.hasNextPage;
-  const ofMode = usePagedRead(['timerSessions', 'mode', mode], (api, cursor) => api.timerSessions.page(mode, cursor), {
-    enabled: needsOlder,
-    meta: KEPT,
-  });
+const useUnsyncedFor = (query) => {
   const writes = useUnsynced(TIMER_WRITE, query);
   const results = useUnsynced('result', query);
+  return useMemo(() => [...writes, ...results], [writes, results]);
+};
+
+// A refused session stays in view, to be mended or discarded. A refused delete or class result never happened.
+const changesIn = (entries) => {
+  const shown = entries.filter(({ state, data }) => state !== 'refused' || ['add', 'edit'].includes(data.action));
+  const dataOf = (wanted) => shown.filter(({ kind }) => kind === wanted).map(({ data }) => data);
+  return { changes: dataOf(TIMER_WRITE), classScores: dataOf('result') };
+};
+
+/**
+ * The history of one `mode` or of all, with the outbox laid over it: see `historyOf`. `query` reads the latest
+ * sessions, which are filtered on the phone, and `pages` the ones before them, if `goesBack`.
+ * `entryOf` gives a session's unsynced outbox entry.
+ */
+export const useTimerHistory = ({ mode, goesBack = false } = {}) => {
+  const query = useRead(['timerSessions', 'latest'], readLatest, { meta: KEPT });
+  const hasOlder = goesBack && Boolean(query.data?.nextCursor);
+  const older = usePagedRead(['timerSessions', 'pages', mode], (api, cursor) => api.timerSessions.page(mode, cursor), {
+    enabled: hasOlder,
+    meta: KEPT,
+  });
+  const unsynced = useUnsyncedFor(query);
+  const unsyncedOlder = useUnsyncedFor(older);
 
   const history = useMemo(() => {
-    const { items, summary } = query.data ?? NOTHING;
-    const isOlder = (session) => needsOlder && newestFirst(items[items.length - 1], session) < 0;
-    const unsent = [...writes, ...results].filter(({ state }) => state !== 'sent');
+    const { items = [], summary = NO_SUMMARY } = query.data ?? {};
+    // The older pages can lag behind, so they first catch up with what the latest read already holds.
+    const caughtUp = historyOf({
+      stored: older.data ?? [],
+      summary: NO_SUMMARY,
+      ...changesIn(unsyncedOlder.filter((entry) => !unsynced.includes(entry))),
+    });
+    const rest = caughtUp.sessions.filter((session) => hasOlder && newestFirst(items[items.length - 1], session) < 0);
+    const unsent = unsynced.filter(({ state }) => state !== 'sent');
     return {
-      ...historyOf({
-        stored: [...items, ...(ofMode.data ?? []).filter(isOlder)],
-        summary,
-        changes: writes.filter((entry) => !isRefused(entry) || entry.data.action !== 'remove').map(dataOf),
-        classScores: results.filter((entry) => !isRefused(entry)).map(dataOf),
-        mode,
-      }),
+      ...historyOf({ stored: [...items, ...rest], summary, mode, ...changesIn(unsynced) }),
       entryOf: ({ id, sessionId }) =>
         unsent.find(({ data }) => data.session?.id === id || data.sessionId === sessionId),
     };
-  }, [query.data, ofMode.data, needsOlder, writes, results, mode]);
+  }, [query.data, older.data, hasOlder, unsynced, unsyncedOlder, mode]);
 
-  return { ...history, query, pages: needsOlder ? ofMode : query };
+  return { ...history, query, pages: hasOlder ? older : query };
 };

@@ -34,7 +34,9 @@ const scoredSec = (run, position) => Math.max(Math.floor(position / 1000) - run.
 
 /** Seconds for each tapped round. They add up to the clock at the last tap. */
 export const splitsOf = (run) =>
-  run.taps.map((tap) => scoredSec(run, positionAt(run, tap))).map((at, index, all) => at - (all[index - 1] ?? 0));
+  run.taps
+    .map((tap) => scoredSec(run, positionAt(run, tap)))
+    .map((at, index, all) => Math.max(at - (all[index - 1] ?? 0), 0));
 
 /** What the screen shows. `share` is how much of the ring is filled, from 0 to 1. */
 export const runState = (run, now) => {

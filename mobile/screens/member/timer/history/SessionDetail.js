@@ -6,16 +6,22 @@ import { ActionButton, Column, confirm, IconButton, Row, Text } from '../../../.
 import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { themedStyles } from '../../../../src/theme';
-import { timerName } from '../../../../src/utils/timerText';
+import { timerFormat, timerName } from '../../../../src/utils/timerText';
+import useIsNarrow from '../useIsNarrow';
 import SplitBars from './SplitBars';
 
-const timesOf = ({ elapsedSec, splits }) => ({
-  elapsed: elapsedSec,
-  ...(splits.length > 1 && {
-    fastest: Math.min(...splits),
-    average: Math.round(splits.reduce((sum, seconds) => sum + seconds) / splits.length),
-  }),
-});
+/** What the card's own row leaves out. */
+const factsOf = (session, t) => {
+  const { title, elapsedSec, splits } = session;
+  const score = scoreOf(session);
+  const time = (name, seconds) => t(`timer.history.${name}`, { time: formatDuration(Math.round(seconds)) });
+  return [
+    title && timerFormat(session),
+    score && elapsedSec > 0 && score.scoreSec !== elapsedSec && time('elapsed', elapsedSec),
+    splits.length > 1 && time('fastest', Math.min(...splits)),
+    splits.length > 1 && time('average', splits.reduce((sum, seconds) => sum + seconds) / splits.length),
+  ].filter(Boolean);
+};
 
 /** The open part of a session's card. `entry` is its unsynced outbox entry. */
 const SessionDetail = ({ session, entry }) => {
@@ -23,6 +29,8 @@ const SessionDetail = ({ session, entry }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const resultRoute = useResultRoute();
+  const isNarrow = useIsNarrow();
+  const facts = factsOf(session, t);
 
   const handleDelete = async () => {
     const agreed = await confirm({
@@ -36,11 +44,11 @@ const SessionDetail = ({ session, entry }) => {
   return (
     <Column gap={10} style={styles.detail}>
       {session.splits.length > 0 && <SplitBars session={session} />}
-      <Text variant="meta" tone="inkSoft">
-        {Object.entries(timesOf(session))
-          .map(([name, seconds]) => t(`timer.history.${name}`, { time: formatDuration(seconds) }))
-          .join(' · ')}
-      </Text>
+      {facts.length > 0 && (
+        <Text variant="meta" tone="inkSoft">
+          {facts.join(' · ')}
+        </Text>
+      )}
       {entry?.reason && (
         <Text variant="label" tone="danger">
           {entry.reason}
@@ -51,7 +59,7 @@ const SessionDetail = ({ session, entry }) => {
           small
           grow
           kind="soft"
-          icon="replay"
+          icon={isNarrow ? undefined : 'replay'}
           title={t('timer.history.runAgain')}
           onPress={() => startTimer(timerOf(session))}
         />

@@ -42,7 +42,7 @@ const TimerHistoryScreen = () => {
   const today = phoneDate(useNow());
   const [mode, setMode] = useState();
   const [toggledId, setToggledId] = useState();
-  const history = useTimerHistory(mode);
+  const history = useTimerHistory({ mode, goesBack: true });
   const rows = useMemo(() => withDays(history.sessions), [history.sessions]);
   const openId = toggledId === undefined ? history.sessions[0]?.id : toggledId;
   const modes = [{ title: t('timer.history.all') }, ...TIMER_MODES.map((value) => ({ value, title: modeName(value) }))];
@@ -83,7 +83,9 @@ const TimerHistoryScreen = () => {
         renderItem={renderRow}
         getItemType={rowType}
         pages={history.pages}
-        onRefresh={history.query.refetch}
+        onRefresh={() =>
+          Promise.all([history.query, history.pages].map((read) => read.refetch({ cancelRefetch: false })))
+        }
         header={
           <>
             <Totals history={history} />

@@ -1,7 +1,7 @@
 import { reopen, runState } from '@kettlehour/rules/timer/engine';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Column, Icon, Row, Text } from '../../../../components';
+import { ActionButton, Column, confirm, Icon, Row, Text } from '../../../../components';
 import { useRunState } from '../../../../src/hooks/timer';
 import { reopenRun } from '../../../../src/stores/timer';
 import { lapContext } from '../../../../src/utils/timerText';
@@ -11,6 +11,12 @@ const Ending = ({ run, narrow, onLogResult, onClose }) => {
   const { t } = useTranslation();
   const { roundsDone } = useRunState(run, 'roundsDone');
   const hadTimeLeft = runState(reopen(run), run.finishedAt).phase !== 'done';
+
+  const handleKeepGoing = async () => {
+    const question = { title: t('timer.run.notDoneTitle'), message: t('timer.run.notDoneMessage'), kind: 'main' };
+    if (await confirm({ ...question, yes: t('timer.run.notDone') })) reopenRun(run);
+  };
+
   return (
     <Column gap={10}>
       <Column>
@@ -26,9 +32,7 @@ const Ending = ({ run, narrow, onLogResult, onClose }) => {
       </Column>
       <ActionButton kind="onHero" title={t('timer.logResult')} onPress={onLogResult} />
       <Row gap={10}>
-        {hadTimeLeft && (
-          <ActionButton grow kind="glass" title={t('timer.run.notDone')} onPress={() => reopenRun(run)} />
-        )}
+        {hadTimeLeft && <ActionButton grow kind="glass" title={t('timer.run.notDone')} onPress={handleKeepGoing} />}
         <ActionButton grow kind="glass" title={t('common.done')} onPress={onClose} />
       </Row>
     </Column>

@@ -5,10 +5,12 @@ import { Icon, Tap, Text } from '../../../../components';
 import { themedStyles } from '../../../../src/theme';
 import { modeName } from '../../../../src/utils/timerText';
 import { MODE_ICONS } from '../looks';
+import useIsNarrow from '../useIsNarrow';
 
 const ModeGrid = ({ value, onChange }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View role="radiogroup" aria-label={t('timer.setup.mode')} style={styles.grid}>
       {TIMER_MODES.map((mode) => {
@@ -24,7 +26,7 @@ const ModeGrid = ({ value, onChange }) => {
           >
             <View style={[styles.tile, selected && styles.selected]}>
               <Icon name={MODE_ICONS[mode]} size={26} tone={tone} />
-              <Text variant="action" size={12} tone={tone} lines={1} adjustsFontSizeToFit>
+              <Text variant="action" size={isNarrow ? 11 : 12} tone={tone} lines={1} adjustsFontSizeToFit>
                 {modeName(mode)}
               </Text>
             </View>

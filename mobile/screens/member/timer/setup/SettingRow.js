@@ -5,8 +5,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { IconButton, IconTile, PanelRow, Row, Text } from '../../../../components';
+import { IconButton, PanelRow, Row, Text } from '../../../../components';
 import { themedStyles, useTheme } from '../../../../src/theme';
+import useIsNarrow from '../useIsNarrow';
 
 const LOOKS = {
   work: { icon: 'play', tone: 'positive' },
@@ -27,6 +28,7 @@ const SettingRow = ({ form, setting, onSettled }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, dark } = useTheme();
+  const isNarrow = useIsNarrow();
   const [focused, setFocused] = useState(false);
   const { field, fieldState } = useController({ control: form.control, name: setting.name });
   const label = t(`timer.settings.${setting.label}`);
@@ -56,7 +58,7 @@ const SettingRow = ({ form, setting, onSettled }) => {
 
   return (
     <View>
-      <PanelRow lead={<IconTile {...LOOKS[setting.label]} />} title={label} style={styles.row}>
+      <PanelRow {...(!isNarrow && LOOKS[setting.label])} title={label} style={styles.row}>
         <Row gap={0}>
           <IconButton
             icon="minus-circle-outline"

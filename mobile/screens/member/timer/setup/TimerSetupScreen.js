@@ -1,9 +1,9 @@
 import { timerSettingsInput } from '@kettlehour/rules/inputs/timer';
 import { configFor, MODES, timerForWorkout } from '@kettlehour/rules/timer/modes';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ActionButton, Heading, Panel } from '../../../../components';
+import { ActionButton, Heading, Panel, Scroller } from '../../../../components';
 import { useInputForm } from '../../../../src/hooks/forms';
 import { startTimer } from '../../../../src/hooks/timer';
 import { rememberTimer, useTimerSettings } from '../../../../src/stores/timer';
@@ -25,6 +25,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(() => lastTimerOf(useTimerSettings.getState().mode));
   const [wantedClassId, setWantedClassId] = useState(null);
+  const scroller = useRef(null);
   const { mode, title, linked } = chosen;
   const schema = useMemo(() => timerSettingsInput(mode), [mode]);
 
@@ -39,6 +40,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
     setWantedClassId(null);
     rememberTimer(timer);
     form.reset(textsOf(timer));
+    scroller.current?.scrollTo({ y: 0 });
   };
 
   const chooseWorkout = (workout, session) =>
@@ -61,31 +63,34 @@ const TimerSetupScreen = ({ navigation, route }) => {
 
   return (
     <Page
+      fixed
       offlineNote={t('timer.setup.offline')}
       footer={<ActionButton icon="play" title={t('timer.setup.start')} onPress={form.submit} />}
     >
-      <Heading variant="title" title={t('timer.setup.title')}>
-        <ActionButton
-          small
-          kind="soft"
-          icon="history"
-          title={t('timer.setup.history')}
-          onPress={() => navigation.navigate('TimerHistory')}
-        />
-      </Heading>
-      {wantedClassId && (
-        <ClassLoader sessionId={wantedClassId} onLoaded={(session) => chooseWorkout(session.workout, session)} />
-      )}
-      {title && <ChosenWorkout {...chosen} onRemove={() => setChosen({ mode, config: chosen.config })} />}
-      <ModeGrid value={mode} onChange={(other) => choose(lastTimerOf(other))} />
-      <Panel key={mode}>
-        {MODES[mode].settings.map((setting) => (
-          <SettingRow key={setting.name} form={form} setting={setting} onSettled={handleSettled} />
-        ))}
-      </Panel>
-      <PlanStrip form={form} schema={schema} mode={mode} />
-      <QuickTimers onClass={setWantedClassId} onTimer={choose} onWorkout={chooseWorkout} />
-      <CueSettings />
+      <Scroller ref={scroller}>
+        <Heading variant="title" title={t('timer.setup.title')}>
+          <ActionButton
+            small
+            kind="soft"
+            icon="history"
+            title={t('timer.setup.history')}
+            onPress={() => navigation.navigate('TimerHistory')}
+          />
+        </Heading>
+        {wantedClassId && (
+          <ClassLoader sessionId={wantedClassId} onLoaded={(session) => chooseWorkout(session.workout, session)} />
+        )}
+        {title && <ChosenWorkout {...chosen} onRemove={() => setChosen({ mode, config: chosen.config })} />}
+        <ModeGrid value={mode} onChange={(other) => choose(lastTimerOf(other))} />
+        <Panel key={mode}>
+          {MODES[mode].settings.map((setting) => (
+            <SettingRow key={setting.name} form={form} setting={setting} onSettled={handleSettled} />
+          ))}
+        </Panel>
+        <PlanStrip form={form} schema={schema} mode={mode} />
+        <QuickTimers onClass={setWantedClassId} onTimer={choose} onWorkout={chooseWorkout} />
+        <CueSettings />
+      </Scroller>
     </Page>
   );
 };
