@@ -60,3 +60,4 @@ export const tab = (within, name) => within.getByRole('tab', { name, exact: true
 export const field = (within, name) => within.getByRole('textbox', { name, exact: true });
 export const text = (within, words) => within.getByText(words, { exact: true }).filter({ visible: true });
 export const classCard = (within, name) => within.getByRole('group', { name });
+export const row = (within, title) => within.getByRole('button', { name: new RegExp(`^${title}`) });

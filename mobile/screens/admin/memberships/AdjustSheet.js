@@ -24,7 +24,7 @@ const AdjustSheet = ({ membership, onOpenDetail, onClose }) => {
     const question = {
       title: t('memberships.manage.endTitle', { name }),
       message: t('memberships.manage.endMessage', { count: reserved }),
-      yes: t('memberships.manage.end'),
+      yes: t('memberships.manage.endYes'),
     };
     if ((await confirm(question)) && (await ending.run())) onClose();
   };

@@ -1,0 +1,51 @@
+import { addDays, dateIn, DAY_MS, epochMs } from '@kettlehour/rules/time';
+import { adjustMembership, grantMembership, requestMembership } from '../../backend/controllers/membershipChanges.js';
+import { createPlan, removePlan } from '../../backend/controllers/plans.js';
+import { listHeld, updateMembership } from '../../backend/database/queries/memberships.js';
+import { NORTHSIDE } from './gym/boxes.js';
+import { ALEX, JON, MAYA } from './gym/people.js';
+
+const box = NORTHSIDE;
+const { pass, yearly } = box.plans;
+
+const dayFrom = (now, days) => addDays(dateIn(now, box.timeZone), days);
+
+const passesOf = async ({ tx, now }, person) =>
+  (await listHeld(tx, box, person.id, now)).filter(({ planId }) => planId === pass.id);
+
+/** A request of Maya's, a course that is no longer sold, and a top-up in Jon's ledger. */
+export const seed = async ({ tx, now }) => {
+  const asAdmin = { tx, now, box, user: ALEX };
+  await requestMembership({ ...asAdmin, user: MAYA, body: { planId: yearly.id } });
+
+  const terms = 'Four weeks of coached basics.';
+  const course = await createPlan({
+    ...asAdmin,
+    body: { name: 'Foundations Course', priceMinor: 9900, currency: pass.currency, durationDays: 28, terms },
+  });
+  const taken = await grantMembership({
+    ...asAdmin,
+    user: MAYA,
+    params: { userId: MAYA.id },
+    body: { planId: course.id, start: dayFrom(now, -MAYA.joinedDaysAgo) },
+  });
+  await updateMembership(tx, taken.id, { createdAt: new Date(epochMs(now) - MAYA.joinedDaysAgo * DAY_MS) });
+  await removePlan({ ...asAdmin, params: course });
+
+  const [current] = await passesOf(asAdmin, JON);
+  await adjustMembership({
+    ...asAdmin,
+    params: current,
+    body: { classesLeft: current.classesLeft + 1, note: 'Brought a friend' },
+  });
+};
+
+/** Maya always has a pass that is about to end, unless someone has renewed or ended it. */
+export const topUp = async ({ tx, now }) => {
+  const passes = await passesOf({ tx, now }, MAYA);
+  const isOnSale = await tx.one`
+    SELECT FROM plans JOIN box_members USING (box_id) WHERE id = ${pass.id} AND user_id = ${MAYA.id} AND NOT archived`;
+  if (!isOnSale || passes.some(({ status, end }) => status !== 'active' || !(end < dayFrom(now, 0)))) return;
+  const body = { planId: pass.id, end: dayFrom(now, 3), classesLeft: 2 };
+  await grantMembership({ tx, now, box, user: MAYA, params: { userId: MAYA.id }, body });
+};

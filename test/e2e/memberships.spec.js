@@ -1,0 +1,131 @@
+import { book, createClass } from '../support/classes.js';
+import { grantPlan, MONTHLY, PASS } from '../support/memberships.js';
+import { button, checkScreen, expect, field, row, tab, test, text } from './support/index.js';
+
+const card = (page, name) => page.getByRole('group', { name, exact: true });
+const banner = (page) => card(page, 'Renewal reminder');
+
+const openMemberships = async (page) => {
+  await button(page, 'Profile and settings').click();
+  await row(page, 'Memberships').click();
+};
+
+/** Drags a finger across the screen from the middle of `target`. */
+const swipe = async (page, target, distance) => {
+  await target.hover();
+  const { x, y, width, height } = await target.boundingBox();
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...shifts) =>
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: shifts.map((shift) => ({ x: x + width / 2 + shift, y: y + height / 2 })),
+    });
+  await touch('touchStart', 0);
+  for (let step = 1; step <= 10; step += 1) await touch('touchMove', (distance * step) / 10);
+  await touch('touchEnd');
+};
+
+test('Acceptance 10: Most urgent reminder', async ({ server, openApp }) => {
+  const gym = await server.createGym();
+  const wallet = () => gym.member.get(`/boxes/${gym.box.id}/memberships`);
+  const inFiveDays = await grantPlan(gym, gym.member, MONTHLY, { end: '2027-03-06' });
+  await grantPlan(gym, gym.member, PASS, { end: '2027-03-04' });
+  const page = await openApp(gym.member, { hasTouch: true });
+  await expect(banner(page)).toContainText('10-Class Pass ends in 3 days');
+  await checkScreen(page, 'schedule-reminder');
+
+  await swipe(page, button(page, 'Renew'), -240);
+  await expect(banner(page)).toBeHidden();
+  await expect.poll(async () => (await wallet()).reminderId).toBe(inFiveDays.id);
+  await expect(banner(page)).toBeHidden();
+  expect((await wallet()).items, 'a swipe that starts on Renew is no tap').toHaveLength(2);
+
+  await page.reload();
+  await expect(banner(page)).toContainText('Unlimited Monthly ends in 5 days');
+  await expect(banner(await openApp(gym.member))).toContainText('Unlimited Monthly ends in 5 days');
+});
+
+test('a member reads what is left, re-enrolls in one tap and withdraws the request', async ({ server, openApp }) => {
+  const gym = await server.createGym({ termsText: 'Be on the floor five minutes early.' });
+  await grantPlan(gym, gym.member, MONTHLY, { start: '2027-01-01' });
+  await grantPlan(gym, gym.member, { ...PASS, terms: 'Not transferable.' }, { end: '2027-03-04', classesLeft: 2 });
+  await book(gym.member, await createClass(gym));
+  const page = await openApp(gym.member);
+  await openMemberships(page);
+  await expect(card(page, '10-Class Pass')).toContainText('1 reserved · Ends Thu 4 Mar');
+  await checkScreen(page, 'memberships');
+
+  await button(page, 'Usage of 10-Class Pass').click();
+  await expect(page.getByText('by Ada Lindqvist')).toBeVisible();
+  await checkScreen(page, 'membership-usage');
+  await button(page, 'Back').click();
+  await button(page, 'Terms and policies').click();
+  await expect(text(page, 'Be on the floor five minutes early.')).toBeVisible();
+  await checkScreen(page, 'terms');
+  await button(page, 'Back').click();
+
+  await button(page, 'Re-enroll in Unlimited Monthly').click();
+  await expect(text(page, 'Requested. Pay €139 at the front desk')).toBeVisible();
+  await text(page, 'Pending').click();
+  await button(page, 'Withdraw request').click();
+  await expect(button(page, 'Re-enroll in Unlimited Monthly')).toBeVisible();
+});
+
+test('an admin sells a plan, activates, adjusts, ends and grants it, and the member follows live', async ({
+  server,
+  openApp,
+}) => {
+  const gym = await server.createGym({ timeZone: 'Europe/Lisbon' });
+  const name = 'Early-Bird Strength & Conditioning 12-Pack';
+  const desk = await openApp(gym.admin, { mode: 'coach' });
+  await tab(desk, 'Admin').click();
+  await row(desk, 'Plans').click();
+  await button(desk, 'New plan').click();
+  await desk.getByRole('radio', { name: '10-Class Pass' }).click();
+  await field(desk, 'Name').fill(name);
+  await field(desk, 'Classes').fill('12');
+  await field(desk, 'Price').fill('1,395');
+  await button(desk, 'Create plan').click();
+  await expect(desk.getByText('could be thousands or decimals')).toBeVisible();
+  await checkScreen(desk, 'plan-form');
+  await field(desk, 'Price').fill('139,50');
+  await button(desk, 'Create plan').click();
+  await expect(text(desk, '€139.50')).toBeVisible();
+  await checkScreen(desk, 'admin-plans');
+  await button(desk, 'Back').click();
+
+  const phone = await openApp(gym.member);
+  await row(phone, 'Choose a plan to start booking').click();
+  await row(phone, name).click();
+  await checkScreen(phone, 'plan-sheet');
+  await button(phone, 'Request this plan').click();
+
+  await row(desk, '1 request').click();
+  await expect(text(desk, 'Mia Tanaka')).toBeVisible();
+  await checkScreen(desk, 'admin-requests');
+  await button(desk, 'Activate').click();
+  await expect(text(desk, 'No requests waiting')).toBeVisible();
+  await expect(card(phone, name)).toContainText('12classes left');
+
+  await button(desk, 'Back').click();
+  await row(desk, 'People').click();
+  await row(desk, 'Mia Tanaka').click();
+  await row(desk, name).click();
+  await field(desk, 'Classes left').fill('5');
+  await checkScreen(desk, 'membership-adjust');
+  await button(desk, 'Save').click();
+  await expect(card(phone, name)).toContainText('5classes left');
+
+  await row(desk, name).click();
+  await button(desk, 'End now').click();
+  await button(desk, 'End membership').click();
+  await expect(text(phone, 'No active membership')).toBeVisible();
+  await checkScreen(phone, 'memberships-ended');
+
+  await button(desk, 'Grant').click();
+  await desk.getByRole('combobox', { name: 'Plan' }).selectOption({ index: 1 });
+  await field(desk, 'Classes left').fill('7');
+  await checkScreen(desk, 'membership-grant');
+  await button(desk, 'Grant membership').click();
+  await expect(card(phone, name)).toContainText('7classes left');
+});
