@@ -43,7 +43,7 @@ test('a switch offers the classes with a seat, and shows before the month is rea
   gym.world.routes['GET /calendar'].handle = () => new Promise(() => {});
 
   await tap('Switch');
-  expect(screen.getByLabelText('12:00 WOD')).not.toHaveTextContent(/Switch here/);
+  expect(screen.getByLabelText('12:00 WOD')).not.toHaveTextContent(/Switch/);
   await tap('Switch here');
   expect(screen.getByText('Switched from 07:00 to 18:00')).toBeOnTheScreen();
   expect(screen.getByLabelText('18:00 WOD')).toHaveTextContent(/Booked/);

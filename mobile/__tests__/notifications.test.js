@@ -10,8 +10,10 @@ import { createRecorders } from './support/recorders';
 let gym;
 let session;
 let booking;
+let inbox;
 beforeEach(async () => {
   gym = await createGym();
+  inbox = [];
   session = await gym.addClass('07:00');
   booking = await gym.member.api.bookings.book(session.id);
 });
@@ -20,6 +22,7 @@ const openPhone = (options) => {
   const prefs = { classReminder: true, waitlist: true, renewal: true, community: true };
   const answers = {
     ...calendarAnswers(gym),
+    'GET /notifications': { items: inbox },
     'GET /me/notification-prefs': prefs,
     'PATCH /me/notification-prefs': ({ body }) => Object.assign(prefs, body),
   };
@@ -47,6 +50,7 @@ const elsewhere = async (change) => {
 const announce = (kind, title) => {
   const data = { sessionId: session.id, start: session.start };
   const notice = { id: kind, boxId: gym.box.id, kind, title, body: 'WOD at 07:00.', data, count: 1, read: false };
+  inbox.unshift({ ...notice, createdAt: new Date().toISOString() });
   return elsewhere(() => gym.world.announce({ user: gym.member.id }, EVENTS.notification, notice));
 };
 
@@ -91,6 +95,17 @@ test("the gateway gets a promotion, but not the server's copy of its own reminde
   await announce('class_reminder', 'WOD starts at 07:00');
   await announce('waitlist_promoted', 'You are in');
   expect(push.schedule.mock.calls.map(([{ title }]) => title)).toEqual(['You are in']);
+});
+
+test('what the socket missed reaches the gateway on reconnecting, and what came before the launch does not', async () => {
+  await announce('class_moved', 'Before the launch');
+  const app = await openPhone();
+  app.push.schedule.mockClear();
+  await app.cutNetwork();
+  await announce('waitlist_promoted', 'You are in');
+  expect(app.push.schedule).not.toHaveBeenCalled();
+  await app.restoreNetwork();
+  expect(app.push.schedule.mock.calls.map(([{ title }]) => title)).toEqual(['You are in']);
 });
 
 test('with no gateway, a toast carries the notification and opens its class', async () => {

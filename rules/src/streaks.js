@@ -1,12 +1,12 @@
-import { addDays, datesFrom, daysBetween, mondayOf, weekdayOf } from './time.js';
+import { addDays, datesFrom, DAY_MS, mondayOf, weekdayOf } from './time.js';
 
 // `days` are the dates on which someone trained. Monday to Saturday are required; Sunday neither adds nor breaks.
 
-const A_MONDAY = '1969-12-29';
+const A_MONDAY = Date.parse('1969-12-29');
 
 /** Numbers the required days in a row, so that Monday follows Saturday. A Sunday has the next Monday's number. */
 const placeOf = (date) => {
-  const days = daysBetween(A_MONDAY, date);
+  const days = (Date.parse(date) - A_MONDAY) / DAY_MS;
   return { place: days - Math.floor(days / 7), isSunday: days % 7 === 6 };
 };
 

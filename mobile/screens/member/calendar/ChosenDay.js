@@ -1,11 +1,15 @@
+import { monthOf } from '@kettlehour/rules/time';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Heading, Loaded, Panel, PanelRow } from '../../../components';
+import { useCalendarMonth } from '../../../src/hooks/calendar';
 import { openScreen } from '../../../src/stores/place';
 import EntryCard from './EntryCard';
 import { dayTitle } from './entryText';
 
-const ChosenDay = ({ date, today, query, entries, onChoose }) => {
+const ChosenDay = ({ date, today, onChoose }) => {
   const { t } = useTranslation();
+  const { query, entries } = useCalendarMonth(monthOf(date));
   const mine = entries.filter((entry) => entry.date === date);
   const words = date < today ? 'calendar.emptyDay.past' : 'calendar.emptyDay.ahead';
   return (
@@ -34,4 +38,4 @@ const ChosenDay = ({ date, today, query, entries, onChoose }) => {
   );
 };
 
-export default ChosenDay;
+export default memo(ChosenDay);

@@ -16,7 +16,7 @@ const EntryActions = ({ entry, offers }) => {
         <>
           <ActionButton
             kind="danger"
-            title={entry.mark === 'booked' ? t('common.cancel') : giveUp}
+            title={offers.checkIn ? t('common.cancel') : giveUp}
             label={giveUp}
             onPress={cancel}
             {...button('cancel')}

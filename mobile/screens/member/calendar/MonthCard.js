@@ -35,9 +35,18 @@ const MonthCard = ({ month, onTurn, ...grid }) => {
   );
 };
 
-const useStyles = themedStyles(({ radii }) => ({
+const useStyles = themedStyles(({ colors, radii }) => ({
   card: { gap: 0, padding: 4, overflow: 'hidden', borderRadius: radii.panel },
-  legend: { justifyContent: 'space-evenly', columnGap: 4, paddingTop: 6, paddingBottom: 10 },
+  legend: {
+    justifyContent: 'space-evenly',
+    columnGap: 4,
+    marginHorizontal: -4,
+    marginTop: 2,
+    paddingTop: 10,
+    paddingBottom: 6,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
 }));
 
 export default MonthCard;

@@ -35,7 +35,7 @@ const DayCell = ({ date, marks = [], isToday, isChosen, onChoose }) => {
         </Text>
       </View>
       {marks.length > 0 && (
-        <Row gap={3} style={styles.marks}>
+        <Row gap={3} style={[styles.marks, !isToday && !isChosen && styles.tucked]}>
           {marks.slice(0, 3).map((mark, index) => (
             <DayMark key={index} mark={mark} />
           ))}
@@ -100,6 +100,8 @@ const useStyles = themedStyles(({ colors }) => ({
   today: { borderWidth: 1.5, borderColor: colors.highlight },
   chosen: { backgroundColor: colors.highlight },
   marks: { height: 11 },
+  // With no circle to clear, marks move up so that they read as this day's and not the next week's.
+  tucked: { marginTop: -5 },
 }));
 
 export default MonthGrid;

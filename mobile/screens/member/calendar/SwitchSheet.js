@@ -14,15 +14,14 @@ const Target = ({ session, entry, onPress }) => {
   const { t } = useTranslation();
   const { timeZone } = entry.box;
   const actions = useBookingActions(session, timeZone);
-  const card = { session, timeZone, onPress };
-  if (session.spotsLeft === 0) {
-    return <ClassCard {...card} side={<StatusPill title={t('schedule.full', { count: 0 })} />} />;
-  }
-  return (
-    <ClassCard {...card}>
-      <SwitchButton small kind="soft" session={session} sources={[entry]} timeZone={timeZone} actions={actions} />
-    </ClassCard>
-  );
+  const button = { small: true, icon: null, title: t('calendar.switching.open'), label: t('schedule.switchHere') };
+  const side =
+    session.spotsLeft > 0 ? (
+      <SwitchButton session={session} sources={[entry]} timeZone={timeZone} actions={actions} {...button} />
+    ) : (
+      <StatusPill title={t('schedule.full', { count: 0 })} />
+    );
+  return <ClassCard session={session} timeZone={timeZone} side={side} onPress={onPress} />;
 };
 
 /** The other classes of an entry's day. It closes with the entry, once that has been switched away. */

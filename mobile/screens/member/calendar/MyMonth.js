@@ -1,0 +1,55 @@
+import { addMonths, monthOf } from '@kettlehour/rules/time';
+import { useCallback, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FigureTiles } from '../../../components';
+import { useCalendarMonth } from '../../../src/hooks/calendar';
+import { useBoxToday } from '../../../src/hooks/me';
+import ChosenDay from './ChosenDay';
+import MonthCard from './MonthCard';
+
+/** The month's figures, its grid and the chosen day. */
+const MyMonth = ({ streak }) => {
+  const { t } = useTranslation();
+  const today = useBoxToday();
+  // Empty while it follows today, so that midnight moves it on.
+  const [picked, setPicked] = useState({});
+  const month = picked.month ?? monthOf(today);
+  const { query, entries } = useCalendarMonth(month);
+  const date = picked.date ?? (month === monthOf(today) ? today : (entries[0]?.date ?? `${month}-01`));
+  // The grid answers a tap first, and the day's cards follow.
+  const listedDate = useDeferredValue(date);
+
+  const handleChoose = useCallback(
+    (day) => setPicked(day === today ? {} : { month: monthOf(day), date: day }),
+    [today],
+  );
+  const handleTurn = (step) => setPicked({ month: addMonths(month, step) });
+
+  const figureOf = (mark) => ({
+    label: t(`calendar.marks.${mark}`),
+    value: query.data && entries.filter((entry) => entry.mark === mark).length,
+  });
+  const figures = [
+    figureOf('attended'),
+    // A month that is over has nothing booked.
+    figureOf(month < monthOf(today) ? 'missed' : 'booked'),
+    { label: t('calendar.streak.figure'), value: streak?.current },
+  ];
+
+  return (
+    <>
+      <FigureTiles figures={figures} />
+      <MonthCard
+        month={month}
+        entries={entries}
+        today={today}
+        chosen={date}
+        onChoose={handleChoose}
+        onTurn={handleTurn}
+      />
+      <ChosenDay date={listedDate} today={today} onChoose={handleChoose} />
+    </>
+  );
+};
+
+export default MyMonth;
