@@ -6,6 +6,7 @@ import boxes from './routes/boxes.js';
 import classes from './routes/classes.js';
 import community from './routes/community.js';
 import memberships from './routes/memberships.js';
+import progress from './routes/progress.js';
 import results from './routes/results.js';
 import timerSessions from './routes/timerSessions.js';
 
@@ -18,6 +19,7 @@ const ROUTES = {
   ...classes,
   ...community,
   ...memberships,
+  ...progress,
   ...results,
   ...timerSessions,
 };
@@ -32,6 +34,9 @@ const TABLES = [
   'series',
   'classes',
   'bookings',
+  'movements',
+  'prEntries',
+  'bodyMetrics',
   'results',
   'timerSessions',
   'reviews',

@@ -45,7 +45,7 @@ export const scoringPrs = (log, timeZone) => {
     const prs = markPrs(entries).filter((entry) => entry.beaten && isTimely(entry));
     return [...splitBy(prs, ({ date }) => date).values()].map((day) => {
       const best = day[day.length - 1];
-      return { ...best, margin: marginOver(day[0].beaten, best) };
+      return { ...best, margin: Math.max(...day.map(({ beaten }) => marginOver(beaten, best))) };
     });
   });
 };

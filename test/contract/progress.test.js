@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { addMovement, findMovement, LIFT, logEntry, logReading } from '../support/progress.js';
+import { describeContract } from './backends.js';
+
+describeContract('Progress', (backend) => {
+  it('keeps one entry however often it is sent, in its first place, and tells the owner’s other devices', async () => {
+    const ann = await backend.signUp('Ann');
+    const tablet = await backend.listen(ann);
+    const loggedAt = backend.clock.now();
+    const { id, movementId } = await logEntry(ann);
+    const second = await logEntry(ann, { date: '2027-01-04' });
+    backend.clock.advance(1000);
+    const edited = await logEntry(ann, { id, value: '62,5' });
+
+    assert.deepEqual(edited, { ...LIFT, id, movementId, userId: ann.id, value: 62.5, note: null, loggedAt });
+    assert.deepEqual(await ann.get('/pr-entries'), { items: [edited, second] });
+    assert.ok(await tablet.next('changed', ({ subject }) => subject === 'progress'));
+  });
+
+  it('keeps a movement and its entries to their owner, and deletes them together', async () => {
+    const [ann, bo] = [await backend.signUp('Ann'), await backend.signUp('Bo')];
+    const { id: movementId } = await addMovement(ann);
+    const entry = await logEntry(ann, { movementId, kind: 'max_weight' });
+
+    assert.equal((await findMovement(ann, 'Sled Push')).own, true);
+    assert.equal(await findMovement(bo, 'Sled Push'), undefined);
+    assert.deepEqual((await bo.get('/pr-entries')).items, []);
+    await assert.rejects(logEntry(bo, { movementId, kind: 'max_weight' }), { status: 404 });
+    await assert.rejects(logEntry(bo, { id: entry.id }), { status: 404 });
+    assert.deepEqual((await ann.get('/pr-entries')).items, [entry]);
+
+    await ann.delete(`/movements/${movementId}`);
+    assert.deepEqual((await ann.get('/pr-entries')).items, []);
+  });
+
+  it('saves, edits and deletes body readings, which nobody else sees', async () => {
+    const [ann, bo] = [await backend.signUp('Ann'), await backend.signUp('Bo')];
+    const { id, date } = await logReading(ann);
+    const weight = await logReading(ann, { id, kind: 'weight', value: ' 62.5 ', unit: 'kg' });
+
+    assert.deepEqual(weight, { id, userId: ann.id, kind: 'weight', label: null, value: 62.5, unit: 'kg', date });
+    assert.deepEqual((await ann.get('/body-metrics')).items, [weight]);
+    assert.deepEqual((await bo.get('/body-metrics')).items, []);
+    await ann.delete(`/body-metrics/${id}`);
+    assert.deepEqual((await ann.get('/body-metrics')).items, []);
+  });
+});
