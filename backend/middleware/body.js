@@ -5,10 +5,11 @@ const MAX_DEPTH = 12;
 
 const parseJson = express.json({ limit: '256kb' });
 
-const parserRefusal = (error) =>
-  error.status === 413 || error.code === 'LIMIT_FILE_SIZE'
-    ? new Refusal(413, 'too_large', 'That is too large to send')
-    : badInput({ body: 'That request could not be read' });
+const asRefusal = (error) => {
+  if (error instanceof Refusal) return error;
+  if (error.status === 413) return new Refusal(413, 'too_large', 'That is too large to send');
+  return badInput({ body: 'That request could not be read' });
+};
 
 const checkValue = (value, path) => {
   if (typeof value === 'string' && value.includes('\0')) {
@@ -21,7 +22,7 @@ const checkValue = (value, path) => {
 
 /** Parses a body, and refuses what no route takes, whatever its schema. */
 export const readBody = (parse = parseJson) => [
-  (request, response, next) => parse(request, response, (error) => next(error && parserRefusal(error))),
+  (request, response, next) => parse(request, response, (error) => next(error && asRefusal(error))),
   (request, _response, next) => {
     checkValue(request.body, []);
     checkValue(request.query, []);
