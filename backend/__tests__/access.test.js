@@ -7,7 +7,8 @@ const server = await startTestServer();
 after(server.stop);
 
 test('the table has a row for every route, and no others', () => {
-  assert.deepEqual(Object.keys(accessTable).sort(), Object.keys(routes).sort());
+  const unmatched = Object.keys({ ...routes, ...accessTable }).filter((key) => !(routes[key] && accessTable[key]));
+  assert.deepEqual(unmatched, []);
 });
 
 for (const signature of Object.keys(accessTable)) {

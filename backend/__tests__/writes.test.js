@@ -13,7 +13,7 @@ const signals = new EventEmitter();
 
 const addMark = async ({ tx, box, user, body }) => {
   const mark = await tx.one`INSERT INTO marks (box_id) VALUES (${box.id}) RETURNING id`;
-  await tx.enqueue('mail', { userId: user.id, subject: 'Marked', paragraphs: [] });
+  await tx.enqueue('mailSignInCode', { userId: user.id });
   tx.announce({ user: user.id }, 'marked', mark);
   if (body.ending === 'refusal') throw ruleRefusal('no', 'Not today');
   if (body.ending === 'failure') tx.sendAhead(tx.run`SELECT FROM no_such_table`);
