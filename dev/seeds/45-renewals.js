@@ -13,7 +13,7 @@ const dayFrom = (now, days) => addDays(dateIn(now, box.timeZone), days);
 const passesOf = async ({ tx, now }, person) =>
   (await listHeld(tx, box, person.id, now)).filter(({ planId }) => planId === pass.id);
 
-/** A request of Maya's, a course that is no longer sold, and a top-up in Jon's ledger. */
+/** A request of Maya's, and a course that she took and that is no longer sold. */
 export const seed = async ({ tx, now }) => {
   const asAdmin = { tx, now, box, user: ALEX };
   await requestMembership({ ...asAdmin, user: MAYA, body: { planId: yearly.id } });
@@ -31,21 +31,25 @@ export const seed = async ({ tx, now }) => {
   });
   await updateMembership(tx, taken.id, { createdAt: new Date(epochMs(now) - MAYA.joinedDaysAgo * DAY_MS) });
   await removePlan({ ...asAdmin, params: course });
+};
 
-  const [current] = await passesOf(asAdmin, JON);
-  await adjustMembership({
-    ...asAdmin,
-    params: current,
-    body: { classesLeft: current.classesLeft + 1, note: 'Brought a friend' },
-  });
+const giveJonAClass = async ({ tx, now }) => {
+  const [current] = await passesOf({ tx, now }, JON);
+  const body = { classesLeft: current.classesLeft + 1, note: 'Brought a friend' };
+  await adjustMembership({ tx, now, box, user: ALEX, params: current, body });
 };
 
 /** Maya always has a pass that is about to end, unless someone has renewed or ended it. */
-export const topUp = async ({ tx, now }) => {
+const keepMayaExpiring = async ({ tx, now }) => {
   const passes = await passesOf({ tx, now }, MAYA);
   const isOnSale = await tx.one`
     SELECT FROM plans JOIN box_members USING (box_id) WHERE id = ${pass.id} AND user_id = ${MAYA.id} AND NOT archived`;
   if (!isOnSale || passes.some(({ status, end }) => status !== 'active' || !(end < dayFrom(now, 0)))) return;
   const body = { planId: pass.id, end: dayFrom(now, 3), classesLeft: 2 };
   await grantMembership({ tx, now, box, user: MAYA, params: { userId: MAYA.id }, body });
+};
+
+export const topUp = async (run) => {
+  if (run.since === null) await giveJonAClass(run);
+  await keepMayaExpiring(run);
 };

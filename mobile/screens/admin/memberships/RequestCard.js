@@ -24,7 +24,7 @@ const RequestCard = ({ request }) => {
     const question = {
       title: t('memberships.requests.declineTitle'),
       message: t('memberships.requests.declineMessage', { name }),
-      yes: t('memberships.requests.decline'),
+      yes: t('memberships.requests.declineYes'),
     };
     if (await confirm(question)) decline.run(request);
   };

@@ -15,9 +15,11 @@ const LOOKS = {
 
 const LedgerLine = ({ line: { at, reason, change, balance, note, by, session }, holderId, timeZone }) => {
   const { t } = useTranslation();
-  const when = `${formatDate(dateIn(at, timeZone))}, ${timeIn(at, timeZone)}`;
+  const dayOf = (instant) => formatDate(dateIn(instant, timeZone));
+  const when = `${dayOf(at)}, ${timeIn(at, timeZone)}`;
   const why = dotted(
-    session && `${timeIn(session.start, timeZone)} ${session.type}`,
+    session?.type,
+    session && dayOf(session.start) !== dayOf(at) && dayOf(session.start),
     note,
     by && by.id !== holderId && t('memberships.ledger.by', { name: by.name }),
   );

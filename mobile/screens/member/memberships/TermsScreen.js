@@ -1,9 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Empty, Heading, IconTile, Row, Text } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Empty, Heading, IconTile, Row, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { usePlans } from '../../../src/hooks/plans';
 import { planIcon } from '../../common/memberships/membershipLook';
 import Page from '../../common/Page';
+
+// People head a paragraph with a few words on a line of their own.
+const HEADED = /^([^\s*•-].{0,38}[^\s.,;!])\n([\s\S]+)$/;
+
+const Clause = ({ text }) => {
+  const [, heading, body = text] = HEADED.exec(text) ?? [];
+  return (
+    <Column gap={2}>
+      {heading && <Text variant="cardTitle">{heading}</Text>}
+      <Text tone={heading ? 'inkSoft' : 'ink'} selectable>
+        {body}
+      </Text>
+    </Column>
+  );
+};
 
 const TermsScreen = () => {
   const { t } = useTranslation();
@@ -15,11 +31,9 @@ const TermsScreen = () => {
       {box.termsText ? (
         <>
           <Heading variant="title" title={box.name} />
-          <Card>
-            {box.termsText.split(/\n{2,}/).map((paragraph, index) => (
-              <Text key={index} selectable>
-                {paragraph}
-              </Text>
+          <Card style={styles.clauses}>
+            {box.termsText.split(/\n{2,}/).map((text, index) => (
+              <Clause key={index} text={text} />
             ))}
           </Card>
         </>
@@ -47,5 +61,7 @@ const TermsScreen = () => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ clauses: { gap: 16 } });
 
 export default TermsScreen;
