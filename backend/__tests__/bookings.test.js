@@ -46,6 +46,40 @@ test('a retried booking gets the first answer and books once', async () => {
   assert.deepEqual(await lineUpOf(gym, session), ['Ann booked']);
 });
 
+test('of several who book at once, those refused hold nobody up', async () => {
+  const [gym, ann, bo, cy] = await gymWith(server, 'Ann', 'Bo', 'Cy');
+  await book(bo, await createClass(gym, { start: at('18:30') }));
+  const session = await createClass(gym);
+  const answers = await Promise.all(
+    [gym.member, ann, bo, cy].map((person) => book(person, session).catch((error) => error)),
+  );
+  assert.deepEqual(
+    answers.map(({ code, userId }) => code ?? userId),
+    ['membership_none', ann.id, 'overlap', cy.id],
+  );
+  assert.deepEqual((await lineUpOf(gym, session)).sort(), ['Ann booked', 'Cy booked']);
+});
+
+test('someone removed while their booking waits for the lock gets no seat', async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const session = await createClass(gym);
+  const isWaitedFor = (tx) =>
+    tx.one`SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`;
+
+  const [refused] = await server.write(
+    async (tx) => {
+      await tx.run`DELETE FROM box_members WHERE user_id = ${ann.id}`;
+      const booking = assert.rejects(book(ann, session), { status: 404 });
+      while (!(await isWaitedFor(tx)));
+      return [booking];
+    },
+    [gym.box.id],
+  );
+
+  await refused;
+  assert.deepEqual(await lineUpOf(gym, session), []);
+});
+
 test('a waitlist place lapses with the class, and an unused seat is reserved until the day ends', async () => {
   const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
   await bookAll([ann, bo], await createClass(gym, { capacity: 1 }));

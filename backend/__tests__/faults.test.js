@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addDays, dateIn } from '@kettlehour/rules/time';
+import pLimit from 'p-limit';
 import { grantPlan } from '../../test/support/memberships.js';
 import { spawnServer } from '../../test/support/process.js';
 import { startTestServer } from '../../test/support/server.js';
@@ -10,6 +11,8 @@ const SWITCHERS = 30;
 const BOOKERS = 50;
 const SEATS = 20;
 const FAULT_AFTER_REPLIES = 15;
+// Sent all at once, the bookings could share one transaction and be over before the fault.
+const CALLS_IN_FLIGHT = 20;
 
 // This server arranges and inspects. The faults strike a second one, whose connections carry their own name.
 const steady = await startTestServer({ clock: systemClock });
@@ -60,10 +63,11 @@ const send = (server, { person, path, body }) => server.as(person).post(path, bo
 
 /** Each call's booking, or undefined where it got no confirmation. */
 const rushWithFault = (server, calls, strike) => {
+  const inTurn = pLimit(CALLS_IN_FLIGHT);
   let replies = 0;
   return Promise.all(
     calls.map(async (call) => {
-      const booking = await send(server, call).catch(() => undefined);
+      const booking = await inTurn(send, server, call).catch(() => undefined);
       replies += 1;
       if (replies === FAULT_AFTER_REPLIES) await strike();
       return booking;

@@ -14,13 +14,13 @@ import { deleteClasses } from '../database/queries/classes.js';
  *   classes whose bookings are loaded whole. `claimsTime` locks the people, which guards overlap across boxes.
  */
 export const weigh = async (tx, scope, step) => {
-  const { actorId = null, userIds, sessionIds, rosterIds = sessionIds, since = tx.now, claimsTime } = scope;
+  const { actorId = null, askerIds, userIds, sessionIds, rosterIds = sessionIds, since = tx.now, claimsTime } = scope;
   // Two statements: one that waited for a lock would still see the rows as they were before the wait.
   const [, state] = await Promise.all([
     claimsTime && lockUsers(tx, userIds),
     loadState(tx, { ...scope, sessionIds: [...new Set(sessionIds)], rosterIds, since }),
   ]);
-  return decide({ ...state, actorId, now: tx.now, newId: randomUUID }, step);
+  return decide({ ...state, actorId, askerIds, now: tx.now, newId: randomUUID }, step);
 };
 
 /** Stores an outcome and tells whoever it concerns. The transaction must hold the box's lock. */

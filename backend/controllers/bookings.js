@@ -1,16 +1,18 @@
-import { book, cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
+import { bookInTurn, cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
 import { setStatus, walkIn } from '@kettlehour/rules/booking/staff';
 import { notFound } from '@kettlehour/rules/refusal';
 import { findBooking } from '../database/queries/bookings.js';
 import { runStep, scopeOfBooking } from './bookingSteps.js';
 
 // A new booking needs the class's tally and not its roster, so its cost does not grow during a rush.
-export const bookClass = ({ tx, box, user, params }) =>
-  runStep(
+export const bookClass = ({ tx, box, users, params }) => {
+  const userIds = users.map(({ id }) => id);
+  return runStep(
     tx,
-    { boxId: box.id, actorId: user.id, userIds: [user.id], sessionIds: [params.id], rosterIds: [], claimsTime: true },
-    (draft) => book(draft, { sessionId: params.id }),
+    { boxId: box.id, askerIds: userIds, userIds, sessionIds: [params.id], rosterIds: [], claimsTime: true },
+    (draft) => bookInTurn(draft, { sessionId: params.id }),
   );
+};
 
 export const addWalkIn = ({ tx, box, user, params, body }) =>
   runStep(

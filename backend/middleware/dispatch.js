@@ -1,6 +1,7 @@
 import { parseInput } from '@kettlehour/rules/refusal';
 import { networkOf } from '../limits.js';
 import { requireAccess } from './access.js';
+import { writeInBatches } from './batches.js';
 import { writeOnce } from './idempotency.js';
 import { replyOf, sendReply } from './replies.js';
 
@@ -20,7 +21,7 @@ export const dispatch = (context, route) => {
 
   const read = (input) => replyTo({ ...input, settings, db });
 
-  const write = async (input, request) => {
+  const writeAlone = async (input, request) => {
     const prepared = await route.prepare?.({ ...input, settings, db, limits, network: networkOf(request.ip) });
     const call = { ...input, settings, boxIds: route.lock ? [input.box.id] : [], ...prepared };
     return writeOnce(context, call, async (tx) => {
@@ -34,6 +35,8 @@ export const dispatch = (context, route) => {
       return answer.value;
     });
   };
+
+  const write = route.handleBatch ? writeInBatches(context, route) : writeAlone;
 
   return async (request, response) => {
     const run = request.method === 'GET' || request.method === 'HEAD' ? read : write;

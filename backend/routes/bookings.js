@@ -13,7 +13,7 @@ import { member, staff } from '../middleware/access.js';
 const ownBooking = { access: member('bookings', 'booking'), lock: true };
 
 export default {
-  'POST /classes/:id/bookings': { access: member('classes', 'class'), lock: true, handle: bookClass },
+  'POST /classes/:id/bookings': { access: member('classes', 'class'), handleBatch: bookClass },
   'POST /bookings/:id/cancel': { ...ownBooking, handle: cancelBooking },
   'POST /bookings/:id/switch': { ...ownBooking, body: switchInput, handle: switchBooking },
   'POST /bookings/:id/check-in': { ...ownBooking, handle: checkInBooking },

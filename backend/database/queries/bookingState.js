@@ -48,10 +48,18 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, since }) 
       FROM users u WHERE u.id = ANY(${userIds})`)} AS people
   FROM (SELECT least(${since}::timestamptz, min(starts_at)) - ${LOOK_BACK} AS earliest FROM sessions) reach`;
 
-const insertBooking = (tx, { id, sessionId, userId, status, membershipId, createdAt }) => tx.run`
-  INSERT INTO bookings (id, session_id, box_id, starts_at, ends_at, user_id, status, membership_id, created_at)
-  SELECT ${id}, id, box_id, starts_at, ends_at, ${userId}, ${status}, ${membershipId}, ${createdAt}
-  FROM classes WHERE id = ${sessionId}`;
+const insertBookings = (tx, bookings) => {
+  const column = (field) => bookings.map((booking) => booking[field]);
+  return tx.run`
+    INSERT INTO bookings (id, session_id, box_id, starts_at, ends_at, user_id, status, membership_id, created_at)
+    SELECT new.id, c.id, c.box_id, c.starts_at, c.ends_at, new.user_id, new.status, new.membership_id, new.created_at
+    FROM unnest(
+        ${column('id')}::uuid[], ${column('sessionId')}::uuid[], ${column('userId')}::uuid[], ${column('status')}::text[],
+        ${column('membershipId')}::uuid[], ${column('createdAt')}::timestamptz[]
+      ) WITH ORDINALITY new (id, session_id, user_id, status, membership_id, created_at, place),
+      LATERAL (SELECT * FROM classes WHERE id = new.session_id LIMIT 1) c
+    ORDER BY new.place`;
+};
 
 const updateBooking = (tx, { id, status, membershipId }) =>
   tx.run`UPDATE bookings SET status = ${status}, membership_id = ${membershipId} WHERE id = ${id}`;
@@ -72,12 +80,15 @@ const insertLedgerLine = (tx, { membershipId, reason, change, balance, sessionId
   VALUES (${membershipId}, ${now}, ${reason}, ${change}, ${balance}, ${actorId}, ${sessionId})`;
 
 /** One round trip, however much changed. */
-export const saveOutcome = (tx, outcome) =>
-  Promise.all([
+export const saveOutcome = (tx, outcome) => {
+  const added = outcome.bookings.filter(({ from }) => !from);
+  return Promise.all([
     ...outcome.sessions.map((session) =>
       outcome.editedIds.includes(session.id) ? updateClass(tx, session) : updateVersion(tx, session),
     ),
-    ...outcome.bookings.map((booking) => (booking.from ? updateBooking(tx, booking) : insertBooking(tx, booking))),
+    ...outcome.bookings.filter(({ from }) => from).map((booking) => updateBooking(tx, booking)),
+    added.length > 0 && insertBookings(tx, added),
     ...outcome.memberships.map((membership) => updateBalance(tx, membership)),
     ...outcome.ledger.map((line) => insertLedgerLine(tx, line, outcome)),
   ]);
+};

@@ -10,7 +10,7 @@ const changed = (audience, boxId, subjects) =>
 export const timetableAnnouncements = (boxId) =>
   changed({ box: boxId }, boxId, ['schedule', 'class', 'roster', 'calendar', 'admin']);
 
-export const announcementsOf = ({ now, actorId, boxId, sessions, editedIds, removedIds, bookings, notices }) => {
+export const announcementsOf = ({ now, askerIds, boxId, sessions, editedIds, removedIds, bookings, notices }) => {
   const availability = sessions.map((session) => [
     { box: boxId, class: session.id },
     EVENTS.availability,
@@ -26,7 +26,9 @@ export const announcementsOf = ({ now, actorId, boxId, sessions, editedIds, remo
     ]);
 
   // Whoever asked has the answer, and refetches unprompted.
-  const bystanders = [...new Set(bookings.flatMap(({ userId }) => (userId && userId !== actorId ? userId : [])))];
+  const bystanders = [
+    ...new Set(bookings.flatMap(({ userId }) => (userId && !askerIds.includes(userId) ? userId : []))),
+  ];
 
   return [
     ...availability,

@@ -7,6 +7,7 @@
  * @property {string} now
  * @property {() => string} newId
  * @property {?string} actorId Who asked; null for upkeep.
+ * @property {string[]} [askerIds] In its place, where several people ask at once.
  * @property {{id, timeZone, bookingWindowDays}} box
  * @property {{id, type, coachId, start, durationMin, capacity, workoutId, slot, version, tally}[]} sessions
  *   The classes in question. `tally` counts all their bookings, so booking needs none of them loaded.
@@ -71,6 +72,7 @@ export const decide = (state, step) => {
     answer,
     now: state.now,
     actorId: state.actorId,
+    askerIds: state.askerIds ?? [state.actorId],
     boxId: state.box.id,
     bookings,
     changes,

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { bookingOpensOn, checkInOpensAt, hasEnded, hasStarted, isCheckInOpen } from '../classTimes.js';
-import { forbidden, ruleRefusal } from '../refusal.js';
+import { forbidden, notFound, Refusal, ruleRefusal } from '../refusal.js';
 import { isStaff } from '../roles.js';
 import { dateIn, timeIn } from '../time.js';
 import { byId, liveBookingsIn, sessionOf } from './draft.js';
@@ -58,12 +58,24 @@ const admit = (draft, claim) => {
 export const book = (draft, { sessionId }) => {
   const userId = draft.actorId;
   const session = byId(draft.sessions, sessionId);
+  if (!session || !byId(draft.people, userId)?.role) throw notFound('class');
   const payer = admit(draft, { session, userId });
   const booking = addBooking(draft, { session, userId });
   const isFull = spotsLeft(session) === 0;
   moveTo(draft, booking, isFull ? 'waitlisted' : 'booked', payer);
   return bookingView({ ...booking, waitPos: isFull ? session.tally.waitlisted : null });
 };
+
+/** Books one class for each of `askerIds`. `book` refuses before it changes anything, so a refusal is just an answer. */
+export const bookInTurn = (draft, { sessionId }) =>
+  draft.askerIds.map((actorId) => {
+    try {
+      return book({ ...draft, actorId }, { sessionId });
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  });
 
 export const cancel = (draft, { bookingId }) => {
   const booking = ownBooking(draft, bookingId);

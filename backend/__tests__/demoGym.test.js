@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { isCheckInOpen } from '@kettlehour/rules/classTimes';
+import { addDays, dateIn, instantAt } from '@kettlehour/rules/time';
+import { refreshDemo } from '../../dev/demo.js';
+import { NORTHSIDE } from '../../dev/seeds/gym/boxes.js';
+import { JON, MAYA } from '../../dev/seeds/gym/people.js';
+import { book, readSchedule } from '../../test/support/classes.js';
+import { createClient } from '../../test/support/client.js';
+import { lastingToken } from '../../test/support/people.js';
+import { startTestServer } from '../../test/support/server.js';
+
+const server = await startTestServer();
+after(server.stop);
+
+const signedIn = async ({ id }) => createClient(server.url, await lastingToken(server.db, id));
+
+for (const [when, today, time] of [
+  ['when seeded at night', '2027-03-01', '03:10'],
+  ['ten weeks later, just before midnight', '2027-05-08', '23:50'],
+]) {
+  test(`the demo gym has something to check into, switch and book ${when}`, async () => {
+    const now = instantAt(today, time, NORTHSIDE.timeZone);
+    server.clock.set(now);
+    await refreshDemo(server.write);
+    const [maya, jon] = await Promise.all([MAYA, JON].map(signedIn));
+    const classes = await readSchedule({ box: NORTHSIDE }, maya, today, addDays(today, 1));
+    const tomorrow = classes.filter(({ start }) => dateIn(start, NORTHSIDE.timeZone) > today);
+
+    const open = classes.find((session) => isCheckInOpen(session, now) && session.myBooking?.status === 'booked');
+    assert.equal((await maya.post(`/bookings/${open.myBooking.id}/check-in`)).status, 'checked_in');
+
+    const seat = tomorrow.find(({ myBooking }) => myBooking?.status === 'booked').myBooking;
+    const free = tomorrow.find(({ myBooking, spotsLeft }) => !myBooking && spotsLeft > 1);
+    assert.equal((await maya.post(`/bookings/${seat.id}/switch`, { sessionId: free.id })).status, 'booked');
+    assert.equal((await book(jon, free)).status, 'booked');
+    assert.ok(tomorrow.some(({ waitlistCount }) => waitlistCount > 0));
+
+    const unbalanced = await server.db.all`
+      SELECT id FROM memberships m
+      WHERE classes_left IS DISTINCT FROM (SELECT sum(change) FROM membership_ledger WHERE membership_id = m.id)`;
+    assert.deepEqual(unbalanced, []);
+  });
+}
