@@ -1,9 +1,13 @@
 import { deleteLink } from '../database/queries/calendarLinks.js';
 
+const peopleOf = (changes) => ({ user: changes.flatMap(({ userId }) => userId ?? []) });
+
 export default {
   bookingsChanged: (tx, { changes }) => {
-    const attendance = changes.filter(({ userId, from, to }) => userId && [from, to].includes('checked_in'));
-    if (attendance.length > 0) tx.changed({ user: attendance.map(({ userId }) => userId) }, 'streak');
+    const attendance = changes.filter(({ from, to }) => [from, to].includes('checked_in'));
+    // Whoever asked is told too, since their other phones hold the same calendar and reminders.
+    tx.changed(peopleOf(changes), 'calendar');
+    tx.changed(peopleOf(attendance), 'streak');
   },
   resultChanged: (tx, { userId }) => tx.changed({ user: userId }, 'calendar'),
   // Whoever held the account before must not go on reading where its owner trains.

@@ -5,6 +5,7 @@ import { Server } from 'socket.io';
 import { createSharedAdapter } from './adapter.js';
 import { thinAvailability } from './availability.js';
 import { serveConnections } from './connections.js';
+import { gatherPeople } from './gather.js';
 import { recheckSockets, roomsOf } from './rooms.js';
 
 const LIVE_SUBJECTS = ['schedule', 'class', 'roster', 'leaderboard', 'feed', 'inbox'];
@@ -38,11 +39,18 @@ export const createRealtime = async (context) => {
     if (rooms.length > 0) io.to(rooms).emit(event, payload);
   };
   const emitAvailability = thinAvailability((audience, payload) => emit(audience, EVENTS.availability, payload));
+  // Every booking of a rush changes someone's calendar, and every event costs a statement.
+  const emitCalendars = gatherPeople((user) => emit({ user }, EVENTS.changed, { subject: 'calendar' }));
+
+  const announce = (audience, event, payload) => {
+    if (event === EVENTS.availability) emitAvailability(audience, payload);
+    else if (payload?.subject === 'calendar' && !audience.box) emitCalendars(audience.user);
+    else emit(audience, event, payload);
+  };
 
   return {
     attach: (httpServer) => io.attach(httpServer),
-    announce: (audience, event, payload) =>
-      event === EVENTS.availability ? emitAvailability(audience, payload) : emit(audience, event, payload),
+    announce,
     recheck: (audience) => {
       io.serverSideEmit('recheck', roomsOf(audience));
       return recheckHere(roomsOf(audience));

@@ -78,6 +78,10 @@ test('the calendar shows two boxes, follows them live, switches, cancels and ope
   await button(page, 'Back').click();
   await expect(figure(page, 'Booked: 1')).toBeVisible();
 
+  // Booked from another phone.
+  await book(athlete, evening);
+  await expect(figure(page, 'Booked: 2')).toBeVisible();
+
   await page.cutNetwork();
   await page.reload();
   await tab(page, 'Calendar').click();
