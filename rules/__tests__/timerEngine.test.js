@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { timerSessionInput } from '../src/inputs/timer.js';
 import { cuesOf, dueCue } from '../src/timer/cues.js';
 import {
   finish,
@@ -16,6 +17,7 @@ import {
 } from '../src/timer/engine.js';
 import { configFor, LONGEST_RUN_SEC, TIMER_MODES } from '../src/timer/modes.js';
 import { phasesOf, plannedSec } from '../src/timer/plan.js';
+import { sessionOf } from '../src/timer/sessions.js';
 
 const START = Date.parse('2027-03-01T06:00:00.123Z');
 const at = (seconds) => START + seconds * 1000;
@@ -190,4 +192,22 @@ test('an app that wakes late on every second still plays every cue, in order', (
     );
   });
   fc.assert(playsAll, { seed: 33 });
+});
+
+test('the server takes every session that a run can give, even on a phone whose clock jumps', () => {
+  const longest = fc.constant(begin('tabata', { work: 3600, rest: 3600, rounds: 99 }));
+  const deeds = fc.array(
+    fc.tuple(fc.constantFrom(pause, resume, tapRound, undoRound), fc.integer({ min: -60, max: 200 })),
+    { size: 'medium' },
+  );
+  const isTaken = fc.property(
+    fc.oneof(anyRun, longest),
+    deeds,
+    fc.integer({ min: -60, max: 1e6 }),
+    (fresh, done, end) => {
+      const run = done.reduce((before, [action, second]) => action(before, at(second)), fresh);
+      assert.equal(timerSessionInput.safeParse(sessionOf(finish(run, at(end)), '2027-03-01')).error, undefined);
+    },
+  );
+  fc.assert(isTaken, { seed: 36, numRuns: 300 });
 });

@@ -4,7 +4,7 @@ import { readDuration, readNumber } from '../typed.js';
 import { date, duration, id, instant, line, oneOf, optional, whole } from './fields.js';
 import { anyScoreInput } from './results.js';
 
-const LONGEST_SESSION_SEC = 24 * 3600;
+const LONGEST_SESSION_SEC = LIMITS.rounds.max * (LIMITS.work.max + LIMITS.rest.max);
 
 /** A setting's typed value, in or out of range. Nobody means 12 seconds by "AMRAP 12", so a bare length is minutes. */
 export const readSetting = ({ unit }, text) => {

@@ -26,7 +26,7 @@ export const leadersOf = (sessions) => {
 };
 
 /** A session's share of the totals, or its removal from them when `sign` is -1. */
-export const tallyOf = ({ mode, elapsedSec }, sign = 1) => ({ mode, sessions: sign, seconds: sign * elapsedSec });
+const tallyOf = ({ mode, elapsedSec }, sign = 1) => ({ mode, sessions: sign, seconds: sign * elapsedSec });
 
 /**
  * The history as it will be once the outbox is through, for one `mode` or all. `stored` is what the phone has loaded,

@@ -57,10 +57,10 @@ export const prefillOf = (session, { scoreType, repsPerRound }) => {
 };
 
 // A plain clock may time a hold as well as a sprint, so neither longer nor shorter is better.
-const UNRANKED_MODES = ['stopwatch', 'countdown'];
+export const canHaveBest = (mode) => mode !== 'stopwatch' && mode !== 'countdown';
 
 /** Equal for attempts at one workout: the same name, mode and amount of work. Null where none can be compared. */
 export const workoutKeyOf = ({ title, mode, config: { work, rest, rounds, cap } }) =>
-  title && !UNRANKED_MODES.includes(mode)
+  title && canHaveBest(mode)
     ? [mode, work, rest, rounds, mode === 'amrap' ? cap : 0, searchKey(title)].join('/')
     : null;

@@ -1,4 +1,5 @@
 import { timerNameInput } from '@kettlehour/rules/inputs/timer';
+import { canHaveBest } from '@kettlehour/rules/timer/sessions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow, Sheet, SubmitButton, TextField } from '../../../../components';
@@ -18,7 +19,7 @@ const NameSheet = ({ title, onSave, onClose }) => {
   );
 };
 
-const NameRow = ({ title, onSave }) => {
+const NameRow = ({ session: { title, mode }, onSave }) => {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
@@ -27,7 +28,7 @@ const NameRow = ({ title, onSave }) => {
         <PanelRow
           icon="pencil-outline"
           title={title ?? t('timer.result.addName')}
-          detail={t('timer.result.nameHint')}
+          detail={canHaveBest(mode) && t('timer.result.nameHint')}
           onPress={() => setOpen(true)}
         />
       </Panel>

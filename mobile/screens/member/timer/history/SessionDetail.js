@@ -6,7 +6,7 @@ import { ActionButton, Column, confirm, IconButton, Row, Text } from '../../../.
 import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { themedStyles } from '../../../../src/theme';
-import { timerFormat, timerName } from '../../../../src/utils/timerText';
+import { lapContext, modeName, timerFormat, timerName } from '../../../../src/utils/timerText';
 import useIsNarrow from '../useIsNarrow';
 import SplitBars from './SplitBars';
 
@@ -14,10 +14,12 @@ import SplitBars from './SplitBars';
 const factsOf = (session, t) => {
   const { title, elapsedSec, splits } = session;
   const score = scoreOf(session);
-  const time = (name, seconds) => t(`timer.history.${name}`, { time: formatDuration(Math.round(seconds)) });
+  const time = (name, seconds, more) =>
+    t(`timer.history.${name}`, { time: formatDuration(Math.round(seconds)), ...more });
   return [
-    title && timerFormat(session),
+    title && timerFormat(session) !== modeName(session.mode) && timerFormat(session),
     score && elapsedSec > 0 && score.scoreSec !== elapsedSec && time('elapsed', elapsedSec),
+    splits.length === 1 && time('split', splits[0], { number: 1, context: lapContext(session) }),
     splits.length > 1 && time('fastest', Math.min(...splits)),
     splits.length > 1 && time('average', splits.reduce((sum, seconds) => sum + seconds) / splits.length),
   ].filter(Boolean);
@@ -43,7 +45,7 @@ const SessionDetail = ({ session, entry }) => {
 
   return (
     <Column gap={10} style={styles.detail}>
-      {session.splits.length > 0 && <SplitBars session={session} />}
+      {session.splits.length > 1 && <SplitBars session={session} />}
       {facts.length > 0 && (
         <Text variant="meta" tone="inkSoft">
           {facts.join(' · ')}

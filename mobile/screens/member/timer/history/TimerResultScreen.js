@@ -40,7 +40,7 @@ const TimerResultScreen = ({ navigation, route }) => {
       onDelete={session.result ? () => keepResult(null) : undefined}
     >
       {reason && <Callout icon="link-variant-off" title={t('timer.result.staysSolo')} detail={reason} />}
-      <NameRow title={session.title} onSave={(named) => navigation.setParams({ session: edit(named) })} />
+      <NameRow session={session} onSave={(named) => navigation.setParams({ session: edit(named) })} />
       <ClassChoices at={session.at} onChoose={(sessionId) => navigation.replace(...resultRoute(edit({ sessionId })))} />
     </ResultForm>
   );

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { IconButton, PanelRow, Row, Text } from '../../../../components';
+import { IconButton, IconTile, PanelRow, Row, Text } from '../../../../components';
 import { themedStyles, useTheme } from '../../../../src/theme';
 import useIsNarrow from '../useIsNarrow';
 
@@ -58,7 +58,7 @@ const SettingRow = ({ form, setting, onSettled }) => {
 
   return (
     <View>
-      <PanelRow {...(!isNarrow && LOOKS[setting.label])} title={label} style={styles.row}>
+      <PanelRow lead={!isNarrow && <IconTile {...LOOKS[setting.label]} />} title={label} style={styles.row}>
         <Row gap={0}>
           <IconButton
             icon="minus-circle-outline"
