@@ -27,6 +27,8 @@ for (const [when, today, time] of [
     const classes = await readSchedule({ box: NORTHSIDE }, maya, today, addDays(today, 1));
     const tomorrow = classes.filter(({ start }) => dateIn(start, NORTHSIDE.timeZone) > today);
 
+    assert.equal((await maya.get('/me')).boxes[0].id, NORTHSIDE.id);
+
     const open = classes.find((session) => isCheckInOpen(session, now) && session.myBooking?.status === 'booked');
     assert.equal((await maya.post(`/bookings/${open.myBooking.id}/check-in`)).status, 'checked_in');
 

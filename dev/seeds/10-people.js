@@ -33,7 +33,8 @@ export const seed = async ({ tx, now, passwordHashOf }) => {
         role,
         specialty,
         bio,
-        joinedAt: daysAgo(joinedDaysAgo),
+        // The app opens on the box that was joined first.
+        joinedAt: daysAgo(joinedDaysAgo - BOXES.indexOf(box)),
         ...optIns,
       });
     }
