@@ -62,6 +62,16 @@ test('an entry that keeps failing holds up only its own record', async () => {
   expect(sentPaths()).toEqual(['a1', 'a2']);
 });
 
+test('a write waits for the record that it comes after, and so do later writes to its own', async () => {
+  send.mockRejectedValueOnce(SERVER_ERROR);
+  queue('a', 'a1');
+  queueWrite({ kind: 'note', record: 'b', after: 'a', call: (api) => api.send({ method: 'PUT', path: 'b1' }) });
+  queue('b', 'b2');
+  queue('c', 'c1');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(sentPaths()).toEqual(['a1', 'c1', 'a1', 'b1', 'b2']);
+});
+
 test('the outbox outlives a restart and a forced sign-out, and never syncs as someone else', async () => {
   onlineManager.setOnline(false);
   queue('a', 'a1');

@@ -3,6 +3,7 @@ import { button, checkScreen, expect, field, tab, test, text } from './support/i
 
 const entries = (page) => page.getByRole('button', { name: /^\d+ \w{3} \d{4}, / });
 const graph = (page) => page.getByRole('img', { name: /^Graph of/ });
+const search = (page, words) => page.getByRole('searchbox', { name: 'Search movements' }).fill(words);
 const openRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
 
 const saveEntry = async (page, label, value) => {
@@ -22,7 +23,7 @@ test('a first PR, then one offline that survives a reload and reaches a second p
   await checkScreen(page, 'progress-empty');
 
   await button(page, 'Log a PR').click();
-  await field(page, 'Search movements').fill('c&j');
+  await search(page, 'c&j');
   await checkScreen(page, 'progress-choose');
   await openRow(page, 'Clean and Jerk');
   await saveEntry(page, 'Weight', '6,2,5');
@@ -70,7 +71,7 @@ test('a phone that never opened Progress adds a movement and body measures offli
   await tab(page, 'Progress').click();
 
   const name = 'Single-arm Dumbbell Overhead Squat, left';
-  await field(page, 'Search movements').fill(name);
+  await search(page, name);
   await button(page, 'Add your own movement').click();
   await checkScreen(page, 'progress-own-movement');
   await button(page, 'Save movement').click();

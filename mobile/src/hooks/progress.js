@@ -1,5 +1,6 @@
 import { measuresOf } from '@kettlehour/rules/progress/body';
 import { withLogs } from '@kettlehour/rules/progress/movements';
+import { MINUTE_MS } from '@kettlehour/rules/time';
 import { useMemo } from 'react';
 import { writeKindOf } from '../stores/progress';
 import { phoneDate } from '../utils/dateText';
@@ -8,7 +9,12 @@ import { useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useRead } from './server';
 
-const UNWATCHED = { notifyOnChangeProps: [] };
+// Logs that no screen shows yet stay out of the 10 s polling.
+const UNWATCHED = {
+  notifyOnChangeProps: [],
+  enabled: ({ state }) => Date.now() - state.dataUpdatedAt > 5 * MINUTE_MS,
+};
+
 const OWN_MOVEMENT = { own: true, aliases: [], description: '' };
 
 // Android limits the size of a stored value, so fields that no screen shows are left behind.

@@ -17,8 +17,9 @@ export const syncOutbox = (api, onSettled) => {
 
   const nextEntry = () => {
     const unsent = useOutbox.getState().entries.filter(({ state }) => state !== 'sent');
-    const isHeld = ({ record, after }) => resting.has(record) || (after && unsent.some((one) => one.record === after));
-    return unsent.find((entry) => entry.state === 'waiting' && !isHeld(entry));
+    const records = new Set(unsent.map(({ record }) => record));
+    const held = new Set(unsent.filter(({ after }) => records.has(after)).map(({ record }) => record));
+    return unsent.find(({ state, record }) => state === 'waiting' && !resting.has(record) && !held.has(record));
   };
 
   const rest = ({ id, record }) => {
