@@ -6,15 +6,15 @@ import { insertCard } from '../database/queries/feedCards.js';
 import { findClosing, insertClosedMonth, listChampions, listTallies } from '../database/queries/months.js';
 import { announceFeed } from './feed.js';
 
-const talliesOf = (db, box, month) => {
+const talliesOf = (db, box, month, viewerId = null) => {
   const { from, to } = monthRange(month);
-  return listTallies(db, box.id, month, startsWithin(from, to, box.timeZone));
+  return listTallies(db, { boxId: box.id, viewerId, month, ...startsWithin(from, to, box.timeZone) });
 };
 
 export const showMonth = async ({ db, box, user, now }) => {
   const month = monthOf(dateIn(now, box.timeZone));
   const [tallies, [champion = null]] = await Promise.all([
-    talliesOf(db, box, month),
+    talliesOf(db, box, month, user.id),
     listChampions(db, { boxId: box.id, viewerId: user.id, month: addMonths(month, -1) }),
   ]);
   return { month, ...monthFor(user.id, tallies), champion };

@@ -15,12 +15,14 @@ export const podiumOf = (results) =>
 export const boardFor = (viewerId, results, workout) => {
   const shown = results.filter(({ isPublic, userId }) => isPublic || userId === viewerId).sort(compareScores);
   const podium = podiumOf(shown);
-  const items = shown.map((result, index) => ({
-    ...result,
-    rank: index + 1,
-    place: podium.indexOf(result) + 1 || null,
-    band: bandOf(result, workout),
-  }));
+  // A spread with keys after it is several times slower, which shows on a long board.
+  const items = shown.map((result, index) =>
+    Object.assign({}, result, {
+      rank: index + 1,
+      place: podium.indexOf(result) + 1 || null,
+      band: bandOf(result, workout),
+    }),
+  );
   const mine = items.find(({ userId }) => userId === viewerId);
   return { items, mine: mine ? { ...mine, gap: gapOf(mine, workout) } : null };
 };

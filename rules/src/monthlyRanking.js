@@ -11,7 +11,7 @@ export const pointsOf = ({ checkIns, podiums, prs }) =>
 /** Those who take part and have points, best first. Tallies come in order of joining the box, which settles ties. */
 export const rankMonth = (tallies) =>
   tallies
-    .map((tally) => ({ ...tally, points: pointsOf(tally) }))
+    .map((tally) => ({ points: pointsOf(tally), ...tally }))
     .filter(({ takesPart, points }) => takesPart && points > 0)
     .sort((one, other) => other.points - one.points || other.checkIns - one.checkIns || other.prs - one.prs);
 

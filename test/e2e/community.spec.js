@@ -92,7 +92,7 @@ test('the feed takes a cheer, and holds still when a card arrives above the read
   await expect(page.getByRole('checkbox', { name: 'Cheer Bo Lund, 1 cheer' })).toBeChecked();
   await checkScreen(page, 'feed');
 
-  const cardOf = ({ name }) => row(page, `${LONG_NAME}, ${name} · 1RM`);
+  const cardOf = ({ name }) => row(page, `${LONG_NAME}, ${name} 1RM`);
   const reading = cardOf(lifts.at(-3));
   await reading.evaluate((card) => card.scrollIntoView());
   await expect(cardOf(lifts.at(-6))).toBeInViewport();

@@ -1,8 +1,8 @@
 import { person } from '../people.js';
 import { inserted, sql } from '../sql.js';
 
-/** The month's tallies of everyone who did anything, in order of joining the box. */
-export const listTallies = (db, boxId, month, { from, before }) => db.all`
+/** The month's tallies of those who take part, and of the viewer, in order of joining the box. */
+export const listTallies = (db, { boxId, viewerId, month, from, before }) => db.all`
   SELECT tally.*, m.monthly_opt_in AS takes_part, (SELECT ${person('u')} FROM users u WHERE u.id = m.user_id) AS athlete
   FROM (
     SELECT user_id, coalesce(check_ins, 0) AS check_ins, coalesce(podiums, 0) AS podiums, coalesce(prs, 0) AS prs
@@ -16,6 +16,7 @@ export const listTallies = (db, boxId, month, { from, before }) => db.all`
       GROUP BY user_id
     ) earned USING (user_id)
   ) tally JOIN box_members m ON m.box_id = ${boxId} AND m.user_id = tally.user_id
+  WHERE m.monthly_opt_in OR m.user_id = ${viewerId}
   ORDER BY m.joined_at, m.user_id`;
 
 // A champion who has left has no opt-in to show their name by, and stays as a former member.

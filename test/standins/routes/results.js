@@ -8,8 +8,10 @@ import { boardFor, summaryFor } from '@kettlehour/rules/leaderboard';
 import { parseInput } from '@kettlehour/rules/refusal';
 import { compareScores } from '@kettlehour/rules/scores';
 import { dateIn } from '@kettlehour/rules/time';
+import { sessionOfScore } from '@kettlehour/rules/timer/sessions';
 import { member, personOf, staff, standingIn } from '../access.js';
 import { bookingsOf, runStep } from '../bookingSteps.js';
+import { keepTimerSession } from './timerSessions.js';
 
 export const seatOf = (world, session, userId) =>
   bookingsOf(world, session).find((booking) => booking.userId === userId && booking.status !== 'cancelled');
@@ -36,7 +38,11 @@ const postResult = (call) => {
   const { world, user, body, now } = call;
   const { sessionId = null, userId = user.id } = body;
   const fresh = { id: world.newId(), sessionId, workoutId: null, userId, enteredBy: user.id, createdAt: now };
-  if (!sessionId) return { ...fresh, ...parseInput(anyScoreInput, body) };
+  if (!sessionId) {
+    const score = parseInput(anyScoreInput, body);
+    keepTimerSession(call, { ...sessionOfScore(score, now), id: fresh.id });
+    return { ...fresh, ...score };
+  }
 
   const box = boxToEnterIn(call, sessionId, userId);
   const session = byId(world.classes, sessionId);

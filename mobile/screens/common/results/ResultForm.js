@@ -10,10 +10,15 @@ import ScoreFields, { scoreValues } from './ScoreFields';
 const ResultForm = ({ heading, detail, workout, score, onSave, onDelete, children }) => {
   const { t } = useTranslation();
   const form = useInputForm(scoreInput(workout), scoreValues(score), onSave);
+  const { saving: savingRef } = form;
   useLeaveGuard(form);
 
   const handleDelete = async () => {
-    if (await confirm({ title: t('results.entry.deleteTitle'), yes: t('common.delete') })) onDelete();
+    if (!(await confirm({ title: t('results.entry.deleteTitle'), yes: t('common.delete') }))) return;
+    // What was typed goes with the result, so leaving needs no second question.
+    savingRef.current = true;
+    await onDelete();
+    savingRef.current = false;
   };
 
   return (

@@ -18,8 +18,8 @@ export const formatTally = (tally) =>
 /** By kind, what a card shows of its payload, and the screen that it `opens`. */
 export const FEATS = {
   pr: ({ movement, ...pr }, { user }) => {
-    const { kind, value, margin } = describePr(pr, user.weightUnit);
-    const title = pr.kind === 'time' ? movement.name : `${movement.name} · ${kind}`;
+    const { value, margin } = describePr(pr, user.weightUnit);
+    const title = i18n.t(`community.feed.pr.${pr.kind}`, { name: movement.name });
     return { ...CATEGORY_LOOKS[movement.category], title, detail: margin, figure: value };
   },
   podium: ({ sessionId, type, start, place, workoutTitle, score }, { box }) => ({

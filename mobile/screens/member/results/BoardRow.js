@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row, Text } from '../../../components';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
 import RankRow from './RankRow';
 import Figure from './Figure';
 
+// Below this, a capped score on one line would squeeze the band.
+const NARROW_PX = 360;
+
 const BoardRow = ({ row, count }) => {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   return (
     <RankRow
       row={row}
@@ -22,11 +26,11 @@ const BoardRow = ({ row, count }) => {
         </Row>
       }
     >
-      <Figure text={formatScore(row)} />
+      <Figure text={formatScore(row)} style={row.capped && width < NARROW_PX && styles.stacked} />
     </RankRow>
   );
 };
 
-const styles = StyleSheet.create({ detail: { rowGap: 2 } });
+const styles = StyleSheet.create({ detail: { rowGap: 2 }, stacked: { maxWidth: 60, textAlign: 'right' } });
 
 export default BoardRow;

@@ -1,9 +1,9 @@
 import { Text } from '../../../components';
 
 /** A score or other figure, whose words are set smaller than its numbers. */
-const Figure = ({ text, size = 26, tone }) => (
-  <Text variant="figure" size={size} tone={tone}>
-    {text.split(/([^\d\s:.,+]+)/).map((part, index) =>
+const Figure = ({ text, size = 26, tone, ...rest }) => (
+  <Text variant="figure" size={size} tone={tone} {...rest}>
+    {text.split(/([^\d\s:.,+]\D*)/).map((part, index) =>
       index % 2 === 0 ? (
         part
       ) : (

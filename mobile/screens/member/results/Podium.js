@@ -12,6 +12,9 @@ const STEPS = [
   { place: 3, height: 88, face: 56 },
 ];
 
+// The first name over the rest, so that a narrow step breaks no word.
+const nameLines = ({ name }) => name.split(/ (.+)/, 2);
+
 const Step = ({ place, height, face, row }) => {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -22,10 +25,12 @@ const Step = ({ place, height, face, row }) => {
       {row ? (
         <>
           <Avatar person={row.athlete} size={face} style={[styles.face, { borderColor: medal }]} />
-          <Text variant="action" tone="onHero" center lines={2} style={styles.name}>
-            {row.athlete.name}
-          </Text>
-          <Figure text={formatScore(row)} tone="onHero" />
+          {nameLines(row.athlete).map((line, index) => (
+            <Text key={index} variant="action" tone="onHero" center lines={1} style={styles.name}>
+              {line}
+            </Text>
+          ))}
+          <Figure text={formatScore(row)} tone="onHero" center />
           <Text variant="meta" tone="onHeroSoft">
             {formatRx(row)}
           </Text>
