@@ -43,7 +43,7 @@ const recordBalance = async ({ tx, user, body }, before, { classesLeft }, reason
 const announce = async (tx, box, userId) => {
   const adminIds = await listAdminIds(tx, box.id);
   tx.changed({ user: [userId, ...adminIds] }, 'memberships');
-  tx.changed({ user: adminIds }, 'admin', 'people');
+  tx.changed({ user: adminIds }, 'admin', 'people', 'plans');
   return adminIds;
 };
 

@@ -84,7 +84,8 @@ test('a failed load is not taken for having no membership', async () => {
 });
 
 test('the plan form checks the price against its currency, and asks before dropping what was typed', async () => {
-  await openApp(gym, { person: gym.admin, open: ['AdminPlans'] });
+  const answers = { 'GET /boxes/:id/plans/all': { items: gym.world.plans } };
+  await openApp(gym, { person: gym.admin, open: ['AdminPlans'], answers });
   await tap('New plan');
   await tap('Unlimited Monthly', { role: 'radio' });
   await type('Price', '139,505');

@@ -28,4 +28,8 @@ export const makeAdmin = async (db, boxId, userId) =>
 export const deleteMember = (db, boxId, userId) => db.run`
   DELETE FROM box_members WHERE box_id = ${boxId} AND user_id = ${userId}`;
 
-export const deleteBox = (db, id) => db.run`DELETE FROM boxes WHERE id = ${id}`;
+export const deleteBox = async (db, id) => {
+  // Classes first: the box's own cascade would start by unlinking every booking from its membership.
+  await db.run`DELETE FROM classes WHERE box_id = ${id}`;
+  await db.run`DELETE FROM boxes WHERE id = ${id}`;
+};
