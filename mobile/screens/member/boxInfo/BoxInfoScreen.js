@@ -1,6 +1,6 @@
 import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, View } from 'react-native';
 import { Column, Heading, HeroCard, Loaded, Mark, Panel, PanelRow, Text, toast } from '../../../components';
 import { useBoxInfo } from '../../../src/hooks/account';
 import { useNow } from '../../../src/hooks/clock';
@@ -41,7 +41,9 @@ const BoxInfoScreen = ({ navigation }) => {
             </Text>
           )}
         </Column>
-        <Mark size={56} />
+        <View aria-hidden>
+          <Mark size={56} />
+        </View>
       </HeroCard>
       {BoxMap && hasLocation(box) && (
         <BoxMap lat={box.lat} lng={box.lng} title={t('boxInfo.map', { name: box.name })} style={styles.map} />
