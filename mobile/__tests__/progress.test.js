@@ -151,6 +151,7 @@ test('an entry waits for its new movement, however often that fails', async () =
   await seeText('Its entry is deleted with it.');
   await tap('Delete');
   expect([world.movements, world.prEntries]).toEqual([[], []]);
+  await seeText('No movement matches');
 });
 
 test('a refused entry is kept and marked, holds up no other, and can be mended', async () => {
@@ -188,6 +189,11 @@ test('body measures show their latest value and change', async () => {
   await tap('in', { role: 'tab' });
   await save('Value', '31');
   await seeText('Down 0.9 in');
+
+  await tap(/Waist.*Down 0.9 in/);
+  await tap(/, 31 in$/);
+  await save('Name', 'Chest');
+  expect(entries()).toEqual(['1 Mar 2027, 81 cm']);
 });
 
 test('a failed load says so and offers a retry', async () => {

@@ -63,6 +63,9 @@ test('a first PR, then one offline that survives a reload and reaches a second p
 test('a phone that never opened Progress adds a movement and body measures offline', async ({ server, openApp }) => {
   const { member } = await server.createGym();
   await logReading(member, { kind: 'weight', unit: 'kg', value: 70.4, date: '2027-01-11' });
+  for (const date of ['2026-09-01', '2026-10-15', '2027-02-01']) {
+    await logReading(member, { kind: 'body_fat', unit: '%', value: 18, date });
+  }
   const page = await openApp(member);
   const keptLogs = () => page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('"progress"')));
   await expect.poll(keptLogs).toHaveLength(3);
@@ -95,8 +98,9 @@ test('a phone that never opened Progress adds a movement and body measures offli
   await expect(text(page, 'Waiting to sync')).toHaveCount(0);
   const { id: movementId } = await findMovement(member, name);
   expect((await member.get('/pr-entries')).items).toMatchObject([{ movementId, value: 22.5 }]);
-  expect((await member.get('/body-metrics')).items.map(({ value }) => value)).toEqual([70.4, 69.1, 81]);
-  await openRow(page, 'Waist');
+  expect((await member.get('/body-metrics')).items.map(({ value }) => value)).toEqual([70.4, 18, 18, 18, 69.1, 81]);
+  await openRow(page, 'Body fat');
+  await expect(entries(page)).toHaveCount(3);
   await checkScreen(page, 'progress-measure');
 });
 

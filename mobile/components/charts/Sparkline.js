@@ -13,6 +13,6 @@ const Sparkline = (trend) => {
   );
 };
 
-const styles = StyleSheet.create({ plot: { height: HEIGHT } });
+const styles = StyleSheet.create({ plot: { height: HEIGHT, marginTop: 6 } });
 
 export default Sparkline;

@@ -29,9 +29,13 @@ const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
     saveRow('entries', saved, summariseEntry(movement.name, saved));
     onSaved(saved);
     const best = !entry.id && bestOf(markPrs([...earlier, saved]));
-    if (best && best.id === id && best.beaten) return setPr(best);
-    onClose();
-    toast.success(t(earlier.length > 0 ? 'progress.entry.saved' : 'progress.entry.baseline'));
+    if (best && best.id === id && best.beaten) {
+      toast.hide();
+      setPr(best);
+    } else {
+      onClose();
+      toast.success(t(earlier.length > 0 ? 'progress.entry.saved' : 'progress.entry.baseline'));
+    }
   };
   const form = useInputForm(
     prEntryInput,

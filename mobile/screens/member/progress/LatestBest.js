@@ -31,21 +31,21 @@ const LatestBest = ({ movements, onLog }) => {
         </Text>
         {gain && <StatusPill tone="onHero" icon="trophy-outline" title={gain} />}
       </Row>
-      <Row style={styles.foot}>
-        <Column grow>
-          <Text variant="figure" size={44} tone="onHero">
+      <Column gap={2}>
+        <Text variant="section" tone="onHero" lines={2}>
+          {t('progress.entry.of', { name: latest.name, kind: t(`progress.kinds.${latest.kind}`) })}
+        </Text>
+        <Row wrap style={styles.spread}>
+          <Text variant="figure" size={40} tone="onHero">
             {formatAmount(amount)}
           </Text>
-          <Text variant="cardTitle" tone="onHero" lines={2}>
-            {t('progress.entry.of', { name: latest.name, kind: t(`progress.kinds.${latest.kind}`) })}
-          </Text>
-        </Column>
-        <ActionButton small kind="onHero" {...action} />
-      </Row>
+          <ActionButton small kind="onHero" {...action} />
+        </Row>
+      </Column>
     </HeroCard>
   );
 };
 
-const styles = StyleSheet.create({ spread: { justifyContent: 'space-between' }, foot: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ spread: { justifyContent: 'space-between' } });
 
 export default LatestBest;

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   ActionButton,
-  Column,
   Empty,
   Heading,
   Icon,
   LongList,
   PanelSlice,
+  Row,
   StatusPill,
   Tap,
   Text,
@@ -18,6 +18,9 @@ import { formatDate } from '../../../src/utils/dateText';
 import { formatAmount } from '../../../src/utils/progressText';
 import Page from '../../common/Page';
 import SyncPill from '../../common/SyncPill';
+
+// A longer name may be cut short beside the button, so the page spells it out.
+const BAR_LETTERS = 18;
 
 const EntryRow = ({ entry, unit, onPress }) => {
   const { t } = useTranslation();
@@ -31,42 +34,42 @@ const EntryRow = ({ entry, unit, onPress }) => {
       onPress={onPress}
       style={styles.row}
     >
-      <Column grow gap={2} style={styles.words}>
-        <Text>{date}</Text>
-        {entry.note && (
-          <Text variant="meta" tone="inkSoft" lines={2}>
-            {entry.note}
-          </Text>
-        )}
-        <SyncPill entry={entry.write} />
-      </Column>
-      {mark && <StatusPill tone="positive" title={mark} />}
-      <Text variant="figure" size={22} style={styles.amount}>
-        {amount}
-      </Text>
-      <Icon name="chevron-right" />
+      <Row gap={6}>
+        <Text grow>{date}</Text>
+        {mark && <StatusPill tone="positive" title={mark} />}
+        <Text variant="figure" size={22} style={styles.amount}>
+          {amount}
+        </Text>
+        <Icon name="chevron-right" />
+      </Row>
+      {entry.note && (
+        <Text variant="meta" tone="inkSoft">
+          {entry.note}
+        </Text>
+      )}
+      {unsynced && (
+        <Row>
+          <SyncPill entry={entry.write} />
+        </Row>
+      )}
     </Tap>
   );
 };
 
 /** The screen of one `log` (oldest first): `children`, then its entries. `onOpen` gets an entry, or {} for a new one. */
-const LogPage = ({ title, action, log, unit, emptyHint, onOpen, onRefresh, children }) => {
+const LogPage = ({ title, log, unit, emptyHint, onOpen, onRefresh, children }) => {
   const { t } = useTranslation();
   const newestFirst = useMemo(() => [...log].reverse(), [log]);
   const handleAdd = () => onOpen({});
-  const actions = (
-    <>
-      {action}
-      <ActionButton small icon="plus" title={t('progress.entry.add')} onPress={handleAdd} style={styles.add} />
-    </>
-  );
+  const add = <ActionButton small icon="plus" title={t('progress.entry.add')} onPress={handleAdd} style={styles.add} />;
   return (
-    <Page fixed title={title} actions={actions} offlineNote={t('progress.offline')}>
+    <Page fixed title={title} actions={add} offlineNote={t('progress.offline')}>
       <LongList
         joined
         data={newestFirst}
         header={
           <>
+            {title.length > BAR_LETTERS && <Text variant="sheetTitle">{title}</Text>}
             {children}
             {log.length > 0 && <Heading variant="caps" title={t('progress.entry.heading')} />}
           </>
@@ -92,16 +95,7 @@ const LogPage = ({ title, action, log, unit, emptyHint, onOpen, onRefresh, child
 
 const styles = StyleSheet.create({
   add: { marginRight: 6, paddingRight: 16, borderRadius: 22 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: 48,
-    paddingVertical: 8,
-    paddingLeft: 14,
-    paddingRight: 10,
-  },
-  words: { alignItems: 'flex-start' },
+  row: { justifyContent: 'center', gap: 1, minHeight: 48, paddingVertical: 9, paddingLeft: 14, paddingRight: 10 },
   amount: { minWidth: 78, textAlign: 'right' },
 });
 

@@ -1,15 +1,22 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, Loaded } from '../../../components';
+import { Loaded } from '../../../components';
 import Page from '../../common/Page';
 
-/** Stands in for a movement or measure that is still loading, or was deleted while it was open. */
+/** Stands in for a movement or measure that is still loading, and leaves one that was deleted. */
 const MissingLog = ({ query }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isDeleted = query.data !== undefined;
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) navigation.goBack();
+    }, [isDeleted, navigation]),
+  );
   return (
     <Page title={t('progress.title')}>
-      <Loaded query={query}>
-        {() => <Empty icon="delete-outline" tone="inkSoft" title={t('progress.gone')} hint={t('progress.goneHint')} />}
-      </Loaded>
+      <Loaded query={query}>{() => null}</Loaded>
     </Page>
   );
 };

@@ -2,7 +2,7 @@ import { bestOf, unitFor } from '@kettlehour/rules/progress/prs';
 import { asSeenBy } from '@kettlehour/rules/progress/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Segments, Text } from '../../../components';
+import { Heading, Segments, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useMovements } from '../../../src/hooks/progress';
 import EntrySheet from './EntrySheet';
@@ -12,7 +12,7 @@ import MovementSheet from './MovementSheet';
 import Percentages from './Percentages';
 import TrendCard from './TrendCard';
 
-const MovementScreen = ({ navigation, route: { params } }) => {
+const MovementScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const { weightUnit } = useMe().user;
   const movements = useMovements();
@@ -32,17 +32,19 @@ const MovementScreen = ({ navigation, route: { params } }) => {
     <>
       <LogPage
         title={movement.name}
-        action={
-          movement.own && (
-            <IconButton icon="pencil-outline" label={t('progress.movement.edit')} onPress={() => setEditing(true)} />
-          )
-        }
         log={log}
         unit={unit}
         emptyHint={t(`progress.kindHints.${kind}`)}
         onOpen={setEntry}
         onRefresh={movements.refetch}
       >
+        {movement.own && (
+          <Heading
+            variant="caps"
+            title={t('progress.movement.own')}
+            link={{ title: t('progress.movement.edit'), onPress: () => setEditing(true) }}
+          />
+        )}
         {movement.description !== '' && <Text tone="inkSoft">{movement.description}</Text>}
         {kinds.length > 1 && (
           <Segments label={t('progress.entry.kind')} options={kinds} value={kind} onChange={setKind} />
@@ -59,14 +61,7 @@ const MovementScreen = ({ navigation, route: { params } }) => {
           onClose={() => setEntry(null)}
         />
       )}
-      {editing && (
-        <MovementSheet
-          movements={movements.data}
-          movement={movement}
-          onDeleted={() => navigation.goBack()}
-          onClose={() => setEditing(false)}
-        />
-      )}
+      {editing && <MovementSheet movements={movements.data} movement={movement} onClose={() => setEditing(false)} />}
     </>
   );
 };

@@ -9,7 +9,7 @@ import { useInputForm } from '../../../src/hooks/forms';
 import { removeRow, saveRow } from '../../../src/stores/progress';
 
 /** Edits the person's own `movement`, or adds one, starting from `name`. */
-const MovementSheet = ({ movements, movement, name, onAdded, onDeleted, onClose }) => {
+const MovementSheet = ({ movements, movement, name, onAdded, onClose }) => {
   const { t } = useTranslation();
   const start = movement ?? { name, category: 'barbell', kinds: ['1rm'] };
 
@@ -34,7 +34,7 @@ const MovementSheet = ({ movements, movement, name, onAdded, onDeleted, onClose 
       yes: t('common.delete'),
     };
     if (!(await confirm(question))) return;
-    onDeleted();
+    onClose();
     removeRow('movements', movement.id, t('progress.entry.removal', { title: movement.name }));
   };
 

@@ -12,12 +12,13 @@ import EntryForm from './EntryForm';
 
 export const NEW_MEASURE = { kind: 'other', label: '', unit: 'cm' };
 
-/** Adds to a body `measure`, or edits a `reading` that has an id. NEW_MEASURE also asks for a name. */
+/** Adds to a body `measure` or to NEW_MEASURE, or edits a `reading` that has an id. */
 const ReadingSheet = ({ measure, reading = {}, onClose }) => {
   const { t } = useTranslation();
   const today = usePhoneToday();
   const [id] = useState(() => reading.id ?? newId());
   const isNew = measure === NEW_MEASURE;
+  const asksName = isNew || reading.kind === 'other';
   const name = isNew ? t('progress.body.newMeasure') : measureName(measure);
   const units = bodyUnitsOf(measure.kind).filter((unit) => isNew || dimensionOf(unit) === dimensionOf(measure.unit));
 
@@ -41,9 +42,9 @@ const ReadingSheet = ({ measure, reading = {}, onClose }) => {
 
   return (
     <Sheet title={name} dirty={form.dirty} onClose={onClose}>
-      {isNew && (
+      {asksName && (
         <TextField
-          autoFocus
+          autoFocus={isNew}
           form={form}
           name="label"
           label={t('progress.body.name')}
