@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../../components';
 import { useMovements } from '../../../src/hooks/progress';
@@ -6,7 +7,10 @@ import MovementList from './MovementList';
 
 const ChooseMovementScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const handleOpen = (movementId) => navigation.replace('Movement', { movementId, adding: true });
+  const handleOpen = useCallback(
+    (movementId) => navigation.replace('Movement', { movementId, adding: true }),
+    [navigation],
+  );
   return (
     <Page fixed title={t('progress.list.choose')} offlineNote={t('progress.offline')}>
       <Loaded padded query={useMovements()}>

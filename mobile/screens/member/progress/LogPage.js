@@ -1,5 +1,5 @@
 import { valueIn } from '@kettlehour/rules/progress/units';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -60,6 +60,14 @@ const EntryRow = ({ entry, unit, onPress }) => {
 const LogPage = ({ title, log, unit, emptyHint, onOpen, onRefresh, children }) => {
   const { t } = useTranslation();
   const newestFirst = useMemo(() => [...log].reverse(), [log]);
+  const renderEntry = useCallback(
+    ({ item, index }) => (
+      <PanelSlice first={index === 0} last={index === log.length - 1}>
+        <EntryRow entry={item} unit={unit} onPress={() => onOpen(item)} />
+      </PanelSlice>
+    ),
+    [log.length, unit, onOpen],
+  );
   const handleAdd = () => onOpen({});
   const add = <ActionButton small icon="plus" title={t('progress.entry.add')} onPress={handleAdd} style={styles.add} />;
   return (
@@ -74,11 +82,7 @@ const LogPage = ({ title, log, unit, emptyHint, onOpen, onRefresh, children }) =
             {log.length > 0 && <Heading variant="caps" title={t('progress.entry.heading')} />}
           </>
         }
-        renderItem={({ item, index }) => (
-          <PanelSlice first={index === 0} last={index === log.length - 1}>
-            <EntryRow entry={item} unit={unit} onPress={() => onOpen(item)} />
-          </PanelSlice>
-        )}
+        renderItem={renderEntry}
         empty={
           <Empty
             icon="chart-line"

@@ -1,5 +1,5 @@
 import { matchesMovement, MOVEMENT_ORDERS, sortMovements } from '@kettlehour/rules/progress/movements';
-import { useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Chips, Dropdown, Empty, LongList, Row, SearchBox } from '../../../components';
@@ -29,6 +29,13 @@ const MovementList = ({ movements, intro, choosing, onOpen, onRefresh }) => {
   const rows = useMemo(
     () => inGroups(sorted.filter((movement) => (showsAll ? matchesMovement(movement, query) : movement.best))),
     [sorted, showsAll, query],
+  );
+
+  // Typing, and saving on the screen above, show before the rows are drawn again.
+  const shownRows = useDeferredValue(rows);
+  const renderRow = useCallback(
+    ({ item: { id, ...row } }) => <MovementRow {...row} onPress={() => onOpen(id)} />,
+    [onOpen],
   );
 
   const optionsOf = (group, values) => values.map((value) => ({ value, title: t(`progress.list.${group}.${value}`) }));
@@ -65,11 +72,9 @@ const MovementList = ({ movements, intro, choosing, onOpen, onRefresh }) => {
     <>
       <LongList
         joined
-        data={rows}
+        data={shownRows}
         header={header}
-        renderItem={({ item }) => (
-          <MovementRow movement={item.movement} first={item.first} last={item.last} onPress={() => onOpen(item.id)} />
-        )}
+        renderItem={renderRow}
         empty={<Empty icon="magnify" title={t('progress.list.noMatch')} hint={t('progress.list.noMatchHint')} />}
         ListFooterComponent={
           <ActionButton

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Loaded, Segments } from '../../../components';
 import { useMeasures, useMovements } from '../../../src/hooks/progress';
@@ -15,12 +15,13 @@ const ProgressScreen = ({ navigation }) => {
   const movements = useMovements();
   const measures = useMeasures();
   const options = ['movements', 'body'].map((value) => ({ value, title: t(`progress.tabs.${value}`) }));
+  const handleOpen = useCallback((movementId) => navigation.navigate('Movement', { movementId }), [navigation]);
 
   const renderMovements = (all) => (
     <MovementList
       movements={all}
       intro={<LatestBest movements={all} onLog={() => navigation.navigate('ChooseMovement')} />}
-      onOpen={(movementId) => navigation.navigate('Movement', { movementId })}
+      onOpen={handleOpen}
       onRefresh={movements.refetch}
     />
   );

@@ -1,7 +1,7 @@
 import { bestOf } from '@kettlehour/rules/progress/prs';
 import { valueIn } from '@kettlehour/rules/progress/units';
 import { addDays } from '@kettlehour/rules/time';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Chips, Column, Row, Text, TrendGraph } from '../../../components';
@@ -71,4 +71,4 @@ const styles = StyleSheet.create({
   ranges: { alignItems: 'center' },
 });
 
-export default TrendCard;
+export default memo(TrendCard);
