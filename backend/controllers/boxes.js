@@ -1,6 +1,15 @@
-import { notFound, Refusal } from '@kettlehour/rules/refusal';
-import { findBoxIdByCode, findMyBox, insertBox, insertMember, updateOptIns } from '../database/queries/boxes.js';
+import { badInput, notFound, Refusal } from '@kettlehour/rules/refusal';
+import { listAdminIds, listMemberIds } from '../database/queries/belonging.js';
+import {
+  findBoxIdByCode,
+  findMyBox,
+  insertBox,
+  insertMember,
+  updateBox,
+  updateOptIns,
+} from '../database/queries/boxes.js';
 import { newJoinCode } from '../secrets.js';
+import { keepLocalTimes } from './bookingUpkeep.js';
 
 const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
 
@@ -11,6 +20,30 @@ export const createBox = async ({ tx, user, body, now }) => {
   while (!box) box = await insertBox(tx, { ...body, joinCode: newJoinCode(), createdAt: now });
   await insertMember(tx, { boxId: box.id, userId: user.id, role: 'admin', joinedAt: now });
   tx.changed({ user: user.id }, 'me');
+  return findMyBox(tx, user.id, box.id);
+};
+
+export const changeBox = async ({ tx, box, user, body }) => {
+  const [before, , after, memberIds] = await Promise.all([
+    findMyBox(tx, user.id, box.id),
+    updateBox(tx, box.id, body),
+    findMyBox(tx, user.id, box.id),
+    listMemberIds(tx, box.id),
+  ]);
+  if (('lat' in body || 'lng' in body) && (after.lat === null) !== (after.lng === null)) {
+    throw badInput({ [after.lat === null ? 'lat' : 'lng']: 'Enter both latitude and longitude, or neither' });
+  }
+  if (body.timeZone) await keepLocalTimes(tx, { boxId: box.id, previousTimeZone: before.timeZone });
+  // By person, to reach those who have another of their boxes open.
+  tx.changed({ user: memberIds }, 'me', 'boxInfo', 'calendar');
+  return after;
+};
+
+export const replaceJoinCode = async ({ tx, box, user }) => {
+  let joinCode = newJoinCode();
+  while (await findBoxIdByCode(tx, joinCode)) joinCode = newJoinCode();
+  await updateBox(tx, box.id, { joinCode });
+  tx.changed({ user: await listAdminIds(tx, box.id) }, 'me');
   return findMyBox(tx, user.id, box.id);
 };
 

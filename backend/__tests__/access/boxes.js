@@ -13,6 +13,8 @@ const NEW_BOX = {
 export default {
   'POST /boxes': { allow: 'signedIn', request: () => ({ body: NEW_BOX }) },
   'POST /boxes/join': { allow: 'signedIn', request: ({ box }) => ({ body: { code: box.joinCode } }) },
+  'PATCH /boxes/:id': { allow: 'admin', request: () => ({ body: { ...NEW_BOX, bookingWindowDays: 14 } }) },
+  'POST /boxes/:id/join-code': { allow: 'admin' },
   'PATCH /boxes/:id/me': {
     allow: 'member',
     request: () => ({ body: { leaderboardOptIn: true, monthlyOptIn: false } }),

@@ -18,6 +18,8 @@ export const findMyBox = async (db, userId, boxId) =>
 export const insertBox = (db, box) => db.one`
   INSERT INTO boxes ${inserted(box)} ON CONFLICT (join_code) DO NOTHING RETURNING id`;
 
+export const updateBox = (db, id, changes) => db.run`UPDATE boxes SET ${assigned({ id, ...changes })} WHERE id = ${id}`;
+
 /** False for someone who already belongs. */
 export const insertMember = async (db, member) =>
   (await db.run`INSERT INTO box_members ${inserted(member)} ON CONFLICT DO NOTHING`) === 1;

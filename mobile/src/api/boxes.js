@@ -1,5 +1,10 @@
 export default (http) => ({
   create: (body) => http.post('/boxes', body),
   join: (body) => http.post('/boxes/join', body),
+  change: (boxId, changes) => http.patch(`/boxes/${boxId}`, changes),
+  replaceJoinCode: (boxId) => http.post(`/boxes/${boxId}/join-code`),
+  people: (boxId) => http.list(`/boxes/${boxId}/members`),
+  setRole: (boxId, userId, body) => http.patch(`/boxes/${boxId}/members/${userId}`, body),
+  removePerson: (boxId, userId) => http.delete(`/boxes/${boxId}/members/${userId}`),
   setOptIns: (boxId, optIns) => http.patch(`/boxes/${boxId}/me`, optIns),
 });

@@ -1,8 +1,11 @@
 import { z } from 'zod';
-import { email, flag, line, optional, paragraph, timeZone } from './fields.js';
+import { readCoordinates } from '../coordinates.js';
+import { ROLES } from '../roles.js';
+import { email, flag, id, line, oneOf, optional, paragraph, timeZone, whole } from './fields.js';
 
 const PHONE_SHAPE = 'Enter a phone number like +1 555 010 0199';
 const WEBSITE_SHAPE = 'Enter a web address like example.com';
+const LOCATION_SHAPE = 'Enter latitude and longitude, like 59.9139, 10.7522';
 const CODE_SHAPE = 'Enter the 8 letters and digits of the code';
 
 const phone = () =>
@@ -38,6 +41,20 @@ export const boxInput = z.object({
   lng: optional(degrees(180)),
   termsText: paragraph(20_000).optional(),
 });
+
+const boxDetails = boxInput.extend({ bookingWindowDays: optional(whole(0, 365)) });
+
+export const boxChangeInput = boxDetails.partial();
+
+/** The form takes the pin as one text, since that is how a maps app copies it. */
+export const boxFormInput = boxDetails
+  .extend({ location: optional(line('a location', 100).refine(readCoordinates, LOCATION_SHAPE)) })
+  .transform(({ location, ...box }) => ({ ...box, lat: null, lng: null, ...(location && readCoordinates(location)) }));
+
+export const roleInput = z.object({ role: oneOf(ROLES, 'a role'), successorId: optional(id('the next admin')) });
+
+/** The last admin cannot step down without one. */
+export const stepDownInput = roleInput.extend({ successorId: id('the next admin') });
 
 export const joinBoxInput = z.object({
   code: z

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { daysBetween } from '../time.js';
+import { daysBetween, instantAt } from '../time.js';
 import { date, id, instant, line, oneOf, optional, timeOfDay, whole } from './fields.js';
 
 export const MAX_CAPACITY = 100;
@@ -43,6 +43,19 @@ export const seriesInput = z
 export const classScopeInput = z.object({ scope: oneOf(['this', 'following'], 'which classes').default('this') });
 
 export const classChangeInput = classInput.extend(pattern).partial().extend(classScopeInput.shape);
+
+// On a form, `start` is the time of day on `date`.
+const oneClass = classInput.extend({ date: date(), start: timeOfDay() });
+
+/** The one form for classes. Its `scope` is `weekly` or `once` for new ones, and it gives the body of that call. */
+export const classFormInput = (timeZone) =>
+  z
+    .discriminatedUnion('scope', [
+      seriesInput.safeExtend({ scope: z.literal('weekly') }),
+      oneClass.extend({ scope: z.enum(['once', 'this']) }),
+      oneClass.omit({ workoutId: true }).extend({ ...pattern, scope: z.literal('following') }),
+    ])
+    .transform(({ date: day, ...body }) => (day ? { ...body, start: instantAt(day, body.start, timeZone) } : body));
 
 export const scheduleInput = z
   .object({ from: date(), to: date() })

@@ -12,6 +12,17 @@ export const SCORE_TYPES = {
 
 export const WORKOUT_FORMATS = Object.keys(SCORE_TYPES);
 
+/** The timer settings that each format has. */
+export const CLOCK_FIELDS = {
+  for_time: ['capSec'],
+  rft: ['rounds', 'capSec'],
+  amrap: ['capSec'],
+  emom: ['rounds'],
+  tabata: ['workSec', 'restSec', 'rounds'],
+};
+
+export const hasRepsPerRound = ({ format }) => ['rft', 'amrap', 'emom'].includes(format);
+
 const MAX_WORKOUT_SEC = 6 * 3600;
 
 const isUnset = (value) => value == null || (typeof value === 'string' && value.trim() === '');
@@ -65,6 +76,22 @@ export const workoutInput = z
     path: ['repsPerRound'],
     error: 'Enter the reps in a round, so that scores can be compared with the bands',
   });
+
+const asMinutes = (text) => (/^\s*\d+\s*$/.test(text) ? `${text.trim()}:00` : text);
+
+const fromForm = ({ capSec, rounds, workSec, restSec, ...workout }) => {
+  const clock = Object.entries({ capSec: asMinutes(capSec), rounds, workSec, restSec });
+  const { format, scoreType, bands } = workout;
+  return {
+    ...workout,
+    ...Object.fromEntries(clock.map(([name, text]) => [name, CLOCK_FIELDS[format].includes(name) ? text : null])),
+    ...(!hasRepsPerRound(workout) && { repsPerRound: null }),
+    ...(scoreType === 'time' && { bands: { elite: asMinutes(bands.elite), advanced: asMinutes(bands.advanced) } }),
+  };
+};
+
+/** The form counts caps and bands in minutes, so its "20" is 20:00. What the chosen format hides is dropped. */
+export const workoutFormInput = z.preprocess(fromForm, workoutInput);
 
 /** Any of a workout's fields. They depend on each other, so `workoutInput` checks them once laid over the rest. */
 export const workoutChangeInput = z.looseObject({}, 'Send the fields to change');

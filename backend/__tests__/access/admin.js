@@ -1,0 +1,11 @@
+const someone = async ({ server, box }) => ({ userId: (await server.addMember(box)).id });
+
+export default {
+  'GET /boxes/:id/overview': { allow: 'admin' },
+  'GET /boxes/:id/members': { allow: 'staff' },
+  'PATCH /boxes/:id/members/:userId': {
+    allow: 'admin',
+    request: async (gym) => ({ params: await someone(gym), body: { role: 'coach', successorId: gym.coach.id } }),
+  },
+  'DELETE /boxes/:id/members/:userId': { allow: 'admin', request: async (gym) => ({ params: await someone(gym) }) },
+};

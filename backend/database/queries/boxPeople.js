@@ -1,0 +1,24 @@
+import { photoUrl } from '../people.js';
+import { sql } from '../sql.js';
+
+export const listPeople = (db, boxId, { withEmail }) => db.all`
+  SELECT u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, m.joined_at ${withEmail ? sql`, u.email` : sql``}
+  FROM box_members m JOIN users u ON u.id = m.user_id
+  WHERE m.box_id = ${boxId} ORDER BY lower(u.name), u.id`;
+
+const membershipsOf = (boxId) => sql`
+  SELECT id, user_id, plan_id, name, status, start_date AS start, end_date AS end, classes_left, created_at
+  FROM memberships WHERE box_id = ${boxId}`;
+
+/** Requests, and memberships whose last day has not passed. Each part is one range of the index. */
+export const listCurrentMemberships = (db, boxId, today) => db.all`
+  ${membershipsOf(boxId)} AND status = 'pending'
+  UNION ALL ${membershipsOf(boxId)} AND status = 'active' AND end_date >= ${today}
+  UNION ALL ${membershipsOf(boxId)} AND status = 'active' AND end_date IS NULL`;
+
+export const findRole = async (db, boxId, userId) =>
+  (await db.one`SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = ${userId}`)?.role;
+
+export const updateRole = (db, boxId, userId, role) => db.one`
+  UPDATE box_members SET role = ${role} WHERE box_id = ${boxId} AND user_id = ${userId}
+  RETURNING box_id, user_id, role`;

@@ -1,0 +1,20 @@
+/** `week` holds the instants round the seven box dates from today. Seats are those of the 168 hours up to `now`. */
+export const findFigures = (db, boxId, now, week) => db.one`
+  SELECT people.*, seats.*,
+    (SELECT count(*) FROM plans WHERE box_id = ${boxId} AND NOT archived) AS plans,
+    (SELECT count(*) FROM classes WHERE box_id = ${boxId} AND starts_at >= ${week.from} AND starts_at < ${week.before})
+      AS weekly_classes,
+    EXISTS (SELECT FROM classes WHERE box_id = ${boxId}) AS has_classes,
+    (SELECT max(starts_at) FROM classes WHERE box_id = ${boxId} AND starts_at >= ${week.from} AND workout_id IS NOT NULL)
+      AS last_planned
+  FROM (
+    SELECT count(*) AS members, count(*) FILTER (WHERE role = 'coach') AS coaches,
+      count(*) FILTER (WHERE role = 'admin') AS admins
+    FROM box_members WHERE box_id = ${boxId}
+  ) people, (
+    SELECT coalesce(sum(c.capacity), 0) AS seats, coalesce(sum(least(c.capacity, (
+      SELECT count(*) FROM bookings WHERE session_id = c.id AND status IN ('booked', 'checked_in', 'absent')
+    ))), 0) AS seats_taken
+    FROM classes c
+    WHERE c.box_id = ${boxId} AND c.starts_at > ${now}::timestamptz - interval '168 hours' AND c.starts_at <= ${now}
+  ) seats`;

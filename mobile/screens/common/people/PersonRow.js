@@ -1,0 +1,29 @@
+import { isStaff } from '@kettlehour/rules/roles';
+import { useTranslation } from 'react-i18next';
+import { Avatar, PanelRow, StatusPill } from '../../../components';
+
+const Standing = ({ person }) => {
+  const { t } = useTranslation();
+  if (isStaff(person.role)) return <StatusPill tone="brand" title={t(`common.roles.${person.role}`)} />;
+  if (person.requested) return <StatusPill tone="waiting" title={t('admin.people.requested')} />;
+  return person.expiring && <StatusPill tone="waiting" title={t('admin.people.expiring')} />;
+};
+
+/** One of the box's people. `detail` replaces their plan, and other props go to the PanelRow. */
+const PersonRow = ({ person, detail, ...row }) => {
+  const { t } = useTranslation();
+  const { planName, classesLeft } = person;
+  const plan = classesLeft === null ? planName : t('admin.people.pass', { planName, count: classesLeft });
+  return (
+    <PanelRow
+      lead={<Avatar person={person} />}
+      title={person.name}
+      detail={detail ?? plan ?? t('admin.people.noMembership')}
+      {...row}
+    >
+      <Standing person={person} />
+    </PanelRow>
+  );
+};
+
+export default PersonRow;
