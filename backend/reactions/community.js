@@ -3,6 +3,8 @@ import { syncPodiums, syncPodiumsOf } from '../controllers/podiums.js';
 import { announceBoard } from '../controllers/results.js';
 import { syncCheckInCards, syncPrCards } from '../database/queries/feedCards.js';
 
+const SUBJECTS = ['leaderboard', 'feed', 'month'];
+
 export default {
   resultChanged: (tx, { boxId, sessionId }) => syncPodiums(tx, { boxId, sessionIds: [sessionId] }),
 
@@ -15,7 +17,10 @@ export default {
     announceFeed(tx, boxId);
   },
 
-  classesChanged: syncPodiums,
+  classesChanged: async (tx, { boxId, sessionIds }) => {
+    await syncPodiums(tx, { boxId, sessionIds });
+    tx.changed({ box: boxId }, ...SUBJECTS);
+  },
 
   prsChanged: async (tx, { userId }) => {
     for (const { boxId } of await syncPrCards(tx, userId)) announceFeed(tx, boxId);
@@ -23,7 +28,7 @@ export default {
 
   optInsChanged: async (tx, { boxId, userId }) => {
     await syncPodiumsOf(tx, { boxId, userId });
-    tx.changed({ box: boxId }, 'leaderboard', 'feed', 'month');
+    tx.changed({ box: boxId }, ...SUBJECTS);
   },
 
   memberLeft: (tx, { boxId, userId }) => syncPodiumsOf(tx, { boxId, userId, leaverId: userId }),

@@ -3,9 +3,8 @@ import { followClassWorkouts } from '../database/queries/results.js';
 
 export default {
   workoutChanged: keepScoreType,
-  classesChanged: async (tx, { boxId, sessionIds }) => {
+  classesChanged: async (tx, { sessionIds }) => {
     await keepScoreType(tx, { sessionIds });
     await followClassWorkouts(tx, sessionIds);
-    tx.changed({ box: boxId }, 'leaderboard');
   },
 };

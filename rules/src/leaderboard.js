@@ -2,7 +2,7 @@ import { bandOf, compareScores, gapOf } from './scores.js';
 
 // Results come in order of entry, each with `userId` and `isPublic`. The sort is stable, which settles ties.
 
-export const PODIUM_SIZE = 3;
+const PODIUM_SIZE = 3;
 
 /** The top three of the public board. */
 export const podiumOf = (results) =>
