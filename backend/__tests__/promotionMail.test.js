@@ -37,9 +37,10 @@ const untilMailJobs = async (isReached) => {
 /** All that has been sent. A last letter, sent once no job is left, shows that no more is coming. */
 const collectMail = async () => {
   await untilMailJobs((jobs) => jobs.length === 0);
-  await server.write((tx) => tx.enqueue('mail', { userId: gym.admin.id, subject: 'The end', paragraphs: [] }));
+  await server.write((tx) => tx.enqueue('mailSignInCode', { userId: gym.admin.id }));
   const letters = [];
-  for (let letter; (letter = await smtp.next()).subject !== 'The end';) letters.push([letter.to.text, letter.subject]);
+  for (let letter; (letter = await smtp.next()).subject !== 'Your Kettlehour code';)
+    letters.push([letter.to.text, letter.subject]);
   return letters;
 };
 

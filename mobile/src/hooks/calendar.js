@@ -27,17 +27,21 @@ const useEntries = (query) => {
   );
 };
 
-/** My classes of a month, in all my boxes. Two months on each side are fetched ahead. */
+/** My classes of a month, in all my boxes. */
 export const useCalendarMonth = (month) => {
+  const query = useRead(['calendar', month], (api) => api.calendar.month(month));
+  return { query, entries: useEntries(query) };
+};
+
+/** Fetches the two months on each side before they are asked for. */
+export const useNeighbourMonths = (month) => {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const query = useRead(['calendar', month], () => api.calendar.month(month));
   useEffect(() => {
     for (const other of FETCHED_AHEAD.map((step) => addMonths(month, step))) {
       queryClient.prefetchQuery({ queryKey: ['calendar', other], queryFn: () => api.calendar.month(other) });
     }
   }, [api, queryClient, month]);
-  return { query, entries: useEntries(query) };
 };
 
 /** My classes that have not ended, soonest first. */

@@ -136,7 +136,7 @@ export const wordLetter = (notice) => {
   return {
     subject: boxName ? `${title} · ${boxName}` : title,
     heading: title,
-    figure: showsStart ? `${dayOf(data.start, timeZone)}, ${timeIn(data.start, timeZone)}` : undefined,
+    figure: showsStart ? moment.tz(data.start, timeZone).format('ddd HH:mm') : undefined,
     paragraphs: [...lines, WORDS[kind].next],
   };
 };

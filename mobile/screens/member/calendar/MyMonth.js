@@ -2,7 +2,7 @@ import { addMonths, monthOf } from '@kettlehour/rules/time';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureTiles } from '../../../components';
-import { useCalendarMonth } from '../../../src/hooks/calendar';
+import { useCalendarMonth, useNeighbourMonths } from '../../../src/hooks/calendar';
 import { useBoxToday } from '../../../src/hooks/me';
 import ChosenDay from './ChosenDay';
 import MonthCard from './MonthCard';
@@ -18,6 +18,7 @@ const MyMonth = ({ streak }) => {
   const date = picked.date ?? (month === monthOf(today) ? today : (entries[0]?.date ?? `${month}-01`));
   // The grid answers a tap first, and the day's cards follow.
   const listedDate = useDeferredValue(date);
+  useNeighbourMonths(monthOf(listedDate));
 
   const handleChoose = useCallback(
     (day) => setPicked(day === today ? {} : { month: monthOf(day), date: day }),
