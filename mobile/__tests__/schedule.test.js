@@ -125,3 +125,13 @@ test('after a box switch nothing of the earlier box shows', async () => {
   expect(await screen.findByText('No classes scheduled')).toBeOnTheScreen();
   expect(screen.queryByText('07:00', { includeHiddenElements: true })).toBeNull();
 });
+
+test('late in the day, earlier classes fold away behind a button', async () => {
+  for (const time of ['06:00', '07:00', '12:00', '18:00']) await gym.addClass(time);
+  jest.setSystemTime(new Date('2027-03-01T17:00:00Z'));
+  await openApp(gym);
+  expect(screen.queryByText('06:00')).toBeNull();
+  expect(card('12:00 WOD').getByText('Past')).toBeOnTheScreen();
+  await tap('Show 2 earlier classes');
+  expect(card('06:00 WOD').getByText('Past')).toBeOnTheScreen();
+});

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../src/theme';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
+import IconButton from '../controls/IconButton';
 import Link from '../controls/Link';
 import { toast } from './messages';
 
@@ -13,6 +15,7 @@ const DECISION_MS = 8000;
 
 const Toast = ({ shown }) => {
   const { tone, icon, message, action } = shown;
+  const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const lift = useSharedValue(-24);
@@ -37,6 +40,16 @@ const Toast = ({ shown }) => {
         {message}
       </Text>
       {action && <Link title={action.title} onPress={handleAction} />}
+      {action && (
+        <IconButton
+          icon="close"
+          size={20}
+          tone="inkSoft"
+          label={t('common.hideMessage')}
+          onPress={toast.hide}
+          style={styles.close}
+        />
+      )}
     </Animated.View>
   );
 };
@@ -57,6 +70,7 @@ const useStyles = themedStyles(({ colors, radii }) => ({
     boxShadow: `0 6px 20px ${colors.phaseShade}`,
   },
   untouchable: { pointerEvents: 'none' },
+  close: { marginHorizontal: -10 },
   message: { paddingVertical: 15 },
 }));
 

@@ -13,7 +13,7 @@ import ZoneNote from '../../common/classes/ZoneNote';
 import Page from '../../common/Page';
 import RenewalBanner from '../memberships/RenewalBanner';
 import ReviewPrompt from '../reviews/ReviewPrompt';
-import BookableCard from './BookableCard';
+import DayClasses from './DayClasses';
 import ScheduleFilters, { passesFilters } from './ScheduleFilters';
 
 const dotsOf = (sessions, timeZone, now) => {
@@ -73,7 +73,7 @@ const ScheduleScreen = ({ route: { params } }) => {
         />
       );
     }
-    return shown.map((session) => <BookableCard key={session.id} session={session} sameDay={day} box={box} />);
+    return <DayClasses key={date} shown={shown} sameDay={day} box={box} />;
   };
 
   return (
