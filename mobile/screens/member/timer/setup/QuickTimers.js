@@ -1,4 +1,5 @@
 import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
+import { timeIn } from '@kettlehour/rules/time';
 import { recentTimers } from '@kettlehour/rules/timer/history';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -31,15 +32,20 @@ const Shelf = ({ title, children }) => {
 /** Timers that one tap sets up: my classes of today, recent sessions and the benchmarks. */
 const QuickTimers = ({ onClass, onTimer, onWorkout }) => {
   const { t } = useTranslation();
-  const { day } = useSchedule(useMe().box, useBoxToday());
+  const { box } = useMe();
+  const { day } = useSchedule(box, useBoxToday());
   const classes = day.filter(({ myBooking, workoutId }) => workoutId && myBooking);
+  const titleOf = ({ start, workoutTitle }) =>
+    classes.length > 1
+      ? `${timeIn(start, box.timeZone)} ${workoutTitle}`
+      : t('timer.setup.todays', { title: workoutTitle });
   const recent = recentTimers(useTimerHistory().sessions, RECENT_COUNT);
   return (
     <>
       {classes.length + recent.length > 0 && (
         <Shelf title={t('timer.setup.recent')}>
-          {classes.map(({ id, workoutTitle }) => (
-            <Chip key={id} title={t('timer.setup.todays', { title: workoutTitle })} onPress={() => onClass(id)} />
+          {classes.map((session) => (
+            <Chip key={session.id} title={titleOf(session)} onPress={() => onClass(session.id)} />
           ))}
           {recent.map((timer, index) => (
             <Chip key={index} title={timerName(timer)} onPress={() => onTimer(timer)} />
