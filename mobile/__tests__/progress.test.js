@@ -190,7 +190,7 @@ test('body measures show their latest value and change', async () => {
   await save('Value', '31');
   await seeText('Down 0.9 in');
 
-  await tap(/Waist.*Down 0.9 in/);
+  await tap('Down 0.9 in');
   await tap(/, 31 in$/);
   await save('Name', 'Chest');
   expect(entries()).toEqual(['1 Mar 2027, 81 cm']);

@@ -72,7 +72,7 @@ const TrendGraph = ({ label, describe, empty, tone = 'brand', ...trend }) => {
             {tick.label}
           </AxisLabel>
         ))}
-        {line}
+        <View>{line}</View>
         {shown && <Readout spot={shown} width={width} tone={tone} words={describe(shown.point)} />}
       </View>
     </View>

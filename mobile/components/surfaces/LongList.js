@@ -1,10 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../src/theme';
 import Spinner from '../basics/Spinner';
 import usePullToRefresh from './usePullToRefresh';
 
 const Gap = () => <View style={useStyles().gap} />;
+
+// FlashList throws when a row's size arrives after the list has shrunk past that row.
+const Cell = ({ index: _index, onLayout, ...view }) => {
+  const report = useRef(null);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => void (report.current = null);
+  }, [onLayout]);
+  return <View onLayout={(event) => report.current?.(event)} {...view} />;
+};
 
 const idOf = (item) => item.id;
 
@@ -18,6 +29,7 @@ const LongList = ({ header, empty, pages, joined, onRefresh, ...rest }) => {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       refreshControl={usePullToRefresh(onRefresh)}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={joined ? undefined : Gap}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}

@@ -31,7 +31,7 @@ const LatestBest = ({ movements, onLog }) => {
         </Text>
         {gain && <StatusPill tone="onHero" icon="trophy-outline" title={gain} />}
       </Row>
-      <Column gap={2}>
+      <Column gap={6}>
         <Text variant="section" tone="onHero" lines={2}>
           {t('progress.entry.of', { name: latest.name, kind: t(`progress.kinds.${latest.kind}`) })}
         </Text>

@@ -1,5 +1,5 @@
 import { matchesMovement, MOVEMENT_ORDERS, sortMovements } from '@kettlehour/rules/progress/movements';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Chips, Dropdown, Empty, LongList, Row, SearchBox } from '../../../components';
@@ -31,8 +31,6 @@ const MovementList = ({ movements, intro, choosing, onOpen, onRefresh }) => {
     [sorted, showsAll, query],
   );
 
-  // Typing, and saving on the screen above, show before the rows are drawn again.
-  const shownRows = useDeferredValue(rows);
   const renderRow = useCallback(
     ({ item: { id, ...row } }) => <MovementRow {...row} onPress={() => onOpen(id)} />,
     [onOpen],
@@ -72,7 +70,7 @@ const MovementList = ({ movements, intro, choosing, onOpen, onRefresh }) => {
     <>
       <LongList
         joined
-        data={shownRows}
+        data={rows}
         header={header}
         renderItem={renderRow}
         empty={<Empty icon="magnify" title={t('progress.list.noMatch')} hint={t('progress.list.noMatchHint')} />}
