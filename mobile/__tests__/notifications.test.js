@@ -111,7 +111,7 @@ test('what the socket missed reaches the gateway on reconnecting, and what came 
 test('with no gateway, a toast carries the notification and opens its class', async () => {
   const app = await openPhone({ push: undefined });
   await announce('waitlist_promoted', 'You are in');
-  expect(screen.getByText('You are in. WOD at 07:00.')).toBeOnTheScreen();
+  expect(screen.getByText('You are in')).toBeOnTheScreen();
   await tap('View');
   expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
   expect(callsTo(app, '/notifications/waitlist_promoted/read')).toEqual(['POST']);

@@ -16,7 +16,7 @@ const NotificationRelay = () => {
   useArrivals((notice) => {
     const action = subjectOf(notice).opens && { title: t('notifications.open'), onPress: () => open(notice) };
     if (showOnPhone) showOnPhone(notice);
-    else toast.info(t('notifications.toast', { title: notice.title, body: notice.body }), action);
+    else toast.info(notice.title, action);
   });
 
   const handleTap = useEffectEvent((notice) => open(notice));
