@@ -29,7 +29,7 @@ const listVisits = (tx, box, since) => tx.all`
     EXISTS (SELECT FROM reviews r WHERE r.session_id = c.id AND r.user_id = b.user_id) AS has_review
   FROM bookings b JOIN classes c ON c.id = b.session_id
   WHERE b.box_id = ${box.id} AND b.status = 'checked_in' AND b.user_id = ANY(${box.people.map(({ id }) => id)})
-    AND c.ends_at > ${since ?? '-infinity'}
+    AND c.starts_at + interval '15 minutes' <= ${tx.now} AND c.ends_at > ${since ?? '-infinity'}
   ORDER BY c.starts_at, b.arrival`;
 
 const logResult = (tx, box, { sessionId, userId, workoutId, at }) => {

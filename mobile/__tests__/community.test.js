@@ -129,7 +129,7 @@ test('the review prompt can be dismissed, and the class can still be rated from 
   afterClass();
   await openApp(gym);
   await tap('Not now');
-  expect(screen.queryByText('How was WOD?')).toBeNull();
+  expect(screen.queryByText('How was your class?')).toBeNull();
   await tap(/05:15/);
   await tap('3 stars', { role: 'radio' });
   await tap('Send review');

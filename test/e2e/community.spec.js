@@ -143,14 +143,14 @@ test('after a class, the prompt leads to a review that Class detail then shows',
   await runClass(gym, [ann], [312]);
   server.clock.set(at('06:20'));
   const page = await openApp(ann);
-  await expect(text(page, 'How was WOD?')).toBeVisible();
+  await expect(text(page, 'How was your class?')).toBeVisible();
   await checkScreen(page, 'review-prompt');
   await button(page, 'Rate').click();
   await page.getByRole('radio', { name: '4 stars' }).click();
   await field(page, 'Feedback (optional)').fill('Good cues on the thrusters.');
   await checkScreen(page, 'review');
   await button(page, 'Send review').click();
-  await expect(text(page, 'How was WOD?')).toBeHidden();
+  await expect(text(page, 'How was your class?')).toBeHidden();
   await openClass(page);
   await expect(button(page, 'Edit your review')).toContainText('Good cues on the thrusters.');
   await checkScreen(page, 'class-reviewed');

@@ -1,4 +1,4 @@
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,9 +18,9 @@ const ReviewPrompt = () => {
   const { session, dismiss } = useReviewPrompt(box.id);
   const [rated, setRated] = useState(null);
 
-  const describe = ({ start, coach }) => {
+  const describe = ({ type, start, coach }) => {
     const date = dateIn(start, box.timeZone);
-    const title = `${nearDay(date, today) ?? formatShortDay(date)} ${timeIn(start, box.timeZone)}`;
+    const title = `${nearDay(date, today) ?? formatShortDay(date)} · ${type}`;
     return t('community.feed.classWith', { title, coach: firstNameOf(coach) });
   };
 
@@ -30,7 +30,7 @@ const ReviewPrompt = () => {
         <Callout
           tone="brand"
           lead={<Icon name="star-outline" tone="brand" size={22} />}
-          title={t('community.review.prompt', { type: session.type })}
+          title={t('community.review.prompt')}
           detail={describe(session)}
         >
           <Link title={t('community.review.rateShort')} onPress={() => setRated(session)} />
