@@ -29,6 +29,8 @@ const LEFT_OUT = {
   idempotency_keys: 'short-lived copies of replies',
   scoring_prs: 'derived from pr_entries',
   class_series: "the box's timetable",
+  draft_entries: "a coach's unposted typing",
+  coach_notes: "for the box's staff only",
 };
 
 const server = await startTestServer();

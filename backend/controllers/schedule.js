@@ -1,7 +1,6 @@
-import { classDetailView, classView, lineUp } from '@kettlehour/rules/booking/views';
+import { classDetailView, classView } from '@kettlehour/rules/booking/views';
 import { startsWithin } from '@kettlehour/rules/classTimes';
 import { notFound } from '@kettlehour/rules/refusal';
-import { findRoster } from '../database/queries/bookings.js';
 import { findClassDetail, listSchedule } from '../database/queries/schedule.js';
 
 export const showSchedule = async ({ db, box, user, query, now }) => {
@@ -17,9 +16,3 @@ export const readClass = async (db, id, { box, user, now }) => {
 };
 
 export const showClass = (call) => readClass(call.db, call.params.id, call);
-
-export const showRoster = async ({ db, params, now }) => {
-  const roster = await findRoster(db, params.id);
-  if (!roster) throw notFound('class');
-  return { items: lineUp(roster, roster.bookings, now) };
-};

@@ -7,7 +7,6 @@ import {
   setBookingStatus,
   switchBooking,
 } from '../controllers/bookings.js';
-import { showRoster } from '../controllers/schedule.js';
 import { member, staff } from '../middleware/access.js';
 
 const ownBooking = { access: member('bookings', 'booking'), lock: true };
@@ -24,5 +23,4 @@ export default {
     handle: setBookingStatus,
   },
   'POST /classes/:id/walk-ins': { access: staff('classes', 'class'), lock: true, body: walkInInput, handle: addWalkIn },
-  'GET /classes/:id/roster': { access: staff('classes', 'class'), handle: showRoster },
 };

@@ -4,6 +4,7 @@ import accounts from './routes/accounts.js';
 import bookings from './routes/bookings.js';
 import boxes from './routes/boxes.js';
 import classes from './routes/classes.js';
+import coaching from './routes/coaching.js';
 import community from './routes/community.js';
 import memberships from './routes/memberships.js';
 import progress from './routes/progress.js';
@@ -17,6 +18,7 @@ const ROUTES = {
   ...bookings,
   ...boxes,
   ...classes,
+  ...coaching,
   ...community,
   ...memberships,
   ...progress,
@@ -41,6 +43,7 @@ const TABLES = [
   'timerSessions',
   'reviews',
   'cheers',
+  'drafts',
 ];
 
 const overTheWire = (value) => (value === undefined ? undefined : JSON.parse(JSON.stringify(value)));

@@ -36,7 +36,6 @@ const WORKOUT = { ...BENCHMARKS.find(({ title }) => title === 'Helen'), workSec:
 export default {
   'GET /boxes/:id/schedule': { allow: 'member', request: () => ({ query: { from: MONDAY, to: MONDAY } }) },
   'GET /classes/:id': { allow: 'member', request: onClass() },
-  'GET /classes/:id/roster': { allow: 'staff', request: onClass() },
 
   'POST /classes/:id/bookings': {
     allow: 'member',

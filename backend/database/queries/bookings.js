@@ -35,9 +35,6 @@ export const CLASS_BOOKINGS = sql`(
     ${BOOKING_FIELDS}, 'athlete', (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id)) ORDER BY b.arrival), '[]')
   FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled')`;
 
-export const findRoster = (db, sessionId) => db.one`
-  SELECT c.starts_at AS start, c.duration_min, ${CLASS_BOOKINGS} AS bookings FROM classes c WHERE c.id = ${sessionId}`;
-
 export const findBooking = (db, id) => db.one`SELECT id, box_id, session_id, user_id FROM bookings WHERE id = ${id}`;
 
 export const findBookedSeat = (db, sessionId, userId) => db.one`

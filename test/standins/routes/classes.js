@@ -12,7 +12,7 @@ import { bookingsOf, runStep } from '../bookingSteps.js';
 
 const BLANK_WORKOUT = { bands: null, capSec: null, rounds: null, workSec: null, restSec: null, repsPerRound: null };
 
-const rosterOf = ({ world, now }, session) =>
+export const rosterOf = ({ world, now }, session) =>
   lineUp(session, bookingsOf(world, session), now).map((booking) => ({
     ...booking,
     athlete: personOf(world, booking.userId),
@@ -90,10 +90,6 @@ const createWorkout = ({ world, box, body }) => {
 export default {
   'GET /boxes/:id/schedule': { access: member(), query: scheduleInput, handle: showSchedule },
   'GET /classes/:id': { access: member('classes', 'class'), handle: (call) => detailOf(call, call.params.id) },
-  'GET /classes/:id/roster': {
-    access: staff('classes', 'class'),
-    handle: (call) => ({ items: rosterOf(call, byId(call.world.classes, call.params.id)) }),
-  },
   'POST /boxes/:id/classes': {
     access: admin(),
     body: classInput,

@@ -34,7 +34,7 @@ const announce = (world, boxId, sessionId) => {
   world.announce({ box: boxId }, EVENTS.feed, { boxId });
 };
 
-const postResult = (call) => {
+export const postResult = (call) => {
   const { world, user, body, now } = call;
   const { sessionId = null, userId = user.id } = body;
   const fresh = { id: world.newId(), sessionId, workoutId: null, userId, enteredBy: user.id, createdAt: now };

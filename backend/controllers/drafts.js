@@ -1,0 +1,17 @@
+import { draftView, mergeEntries } from '@kettlehour/rules/coaching/drafts';
+import { listDraftEntries, listOpenDrafts, mergeDraftEntries } from '../database/queries/drafts.js';
+
+const keyOf = ({ box, user, params }) => ({ boxId: box.id, sessionId: params.id, coachId: user.id });
+
+const readDraft = async (db, key) => draftView(key, await listDraftEntries(db, key));
+
+export const showDraft = (call) => readDraft(call.db, keyOf(call));
+
+export const saveDraft = async (call) => {
+  const { tx, user, body } = call;
+  await mergeDraftEntries(tx, keyOf(call), mergeEntries(body.data.entries));
+  tx.changed({ user: user.id }, 'drafts');
+  return readDraft(tx, keyOf(call));
+};
+
+export const showOpenDrafts = async ({ db, box, user }) => ({ items: await listOpenDrafts(db, box.id, user.id) });

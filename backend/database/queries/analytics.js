@@ -1,0 +1,38 @@
+import { person } from '../people.js';
+import { sql } from '../sql.js';
+
+/** The `groups` of `periodFigures`. Weeks count from the box date `firstDay`, which begins at `from`. */
+export const sumFinishedClasses = (db, { box, coachId, firstDay, from, now }) => db.all`
+  SELECT week, weekday, hour, count(*) AS classes, sum(capacity) AS capacity, sum(least(expected, capacity)) AS taken,
+    sum(expected) AS expected, sum(check_ins) AS check_ins
+  FROM (
+    SELECT (local::date - ${firstDay}::date) / 7 AS week, date_part('isodow', local)::int AS weekday,
+      date_part('hour', local)::int AS hour, c.capacity, seats.*
+    FROM classes c, timezone(${box.timeZone}::text, c.starts_at) AS local, LATERAL (
+      SELECT count(*)::int AS expected, count(*) FILTER (WHERE status = 'checked_in')::int AS check_ins
+      FROM bookings WHERE session_id = c.id AND status IN ('booked', 'checked_in', 'absent')) seats
+    WHERE c.box_id = ${box.id} AND c.starts_at >= ${from} AND c.starts_at < ${now} AND c.ends_at <= ${now}
+      ${coachId ? sql`AND c.coach_id = ${coachId}` : sql``}) finished
+  GROUP BY GROUPING SETS ((week), (weekday, hour)) ORDER BY hour, weekday`;
+
+const aboutCoach = (coachId) => (coachId ? sql`AND r.coach_id = ${coachId}` : sql``);
+
+export const countStars = (db, { boxId, coachId, from }) => db.all`
+  SELECT r.stars, count(*) FROM reviews r
+  WHERE r.box_id = ${boxId} AND r.created_at >= ${from} ${aboutCoach(coachId)} GROUP BY r.stars`;
+
+const REVIEWS = sql`
+  SELECT r.id, r.stars, r.text, r.created_at,
+    (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete,
+    (SELECT ${person('u')} FROM users u WHERE u.id = r.coach_id) AS coach,
+    (SELECT json_build_object('id', id, 'type', type, 'start', iso(starts_at)) FROM classes WHERE id = r.session_id)
+      AS session
+  FROM reviews r`;
+
+export const listClassReviews = (db, { sessionId, coachId }) => db.all`
+  ${REVIEWS} WHERE r.session_id = ${sessionId} ${aboutCoach(coachId)} ORDER BY r.created_at DESC, r.id DESC`;
+
+export const listWrittenReviews = (db, { boxId, coachId, cursor, size }) => db.all`
+  ${REVIEWS} WHERE r.box_id = ${boxId} AND r.text <> '' ${aboutCoach(coachId)}
+    ${cursor ? sql`AND (r.created_at, r.id) < (${cursor[0]}, ${cursor[1]})` : sql``}
+  ORDER BY r.created_at DESC, r.id DESC LIMIT ${size + 1}`;

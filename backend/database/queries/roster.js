@@ -1,0 +1,27 @@
+import { person } from '../people.js';
+import { BOOKING_FIELDS } from './bookings.js';
+import { NOTE } from './notes.js';
+import { SCORE } from './results.js';
+
+export const findRoster = (db, sessionId) => db.one`
+  SELECT c.starts_at AS start, c.duration_min, (
+    SELECT coalesce(json_agg(json_build_object(
+      ${BOOKING_FIELDS},
+      'athlete', (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id),
+      'classesLeft', (SELECT classes_left FROM memberships WHERE id = b.membership_id),
+      'firstClass', b.user_id IS NOT NULL AND (
+        SELECT past.id FROM bookings past
+        WHERE past.user_id = b.user_id AND past.starts_at < b.starts_at AND past.box_id = b.box_id
+          AND past.status = 'checked_in'
+        ORDER BY past.starts_at DESC LIMIT 1) IS NULL,
+      'result', (SELECT ${SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = b.user_id),
+      'latestNote', (
+        SELECT ${NOTE} FROM coach_notes n WHERE n.athlete_id = b.user_id AND n.box_id = b.box_id
+        ORDER BY n.arrival DESC LIMIT 1)
+    ) ORDER BY b.arrival), '[]')
+    FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled') AS bookings
+  FROM classes c WHERE c.id = ${sessionId}`;
+
+export const findLoggedResult = (db, sessionId, userId) => db.one`
+  SELECT ${SCORE} AS logged, u.name AS athlete_name FROM results r JOIN users u ON u.id = r.user_id
+  WHERE r.session_id = ${sessionId} AND r.user_id = ${userId}`;

@@ -1,0 +1,111 @@
+import { tallyOf } from '../booking/seats.js';
+import { MAX_STARS } from '../inputs/community.js';
+import { bandOf, BANDS, scoreValue } from '../scores.js';
+import { addDays, dateIn, daysBetween } from '../time.js';
+
+export const PERIOD_WEEKS = [4, 12];
+export const RECENT_WEEKS = 4;
+export const ATHLETE_WEEKS = 12;
+const AWAY_DAYS = 14;
+
+const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
+
+/** A whole percentage, or null of nothing. */
+export const percentOf = (part, whole) => (whole > 0 ? Math.round((100 * part) / whole) : null);
+
+/** The mean of the finishers' scores, as a score; null with none. */
+export const averageScore = (scores, workout) => {
+  const finishers = scores.filter(({ capped }) => !capped);
+  if (finishers.length === 0) return null;
+  const mean = (valueOf) => Math.round(sum(finishers, valueOf) / finishers.length);
+  const value = mean((score) => scoreValue(score, workout));
+  const { scoreType, repsPerRound } = workout;
+  if (scoreType !== 'rounds_reps') return scoreType === 'time' ? { scoreSec: value } : { reps: value };
+  return repsPerRound
+    ? { rounds: Math.floor(value / repsPerRound), reps: value % repsPerRound }
+    : { rounds: mean(({ rounds }) => rounds * 10) / 10, reps: value };
+};
+
+/** A class in figures, from its roster. As on the board, a result counts while its athlete is checked in. */
+export const classFigures = (rows, workout) => {
+  const tally = tallyOf(rows);
+  const expected = tally.booked + tally.checked_in + tally.absent;
+  const scores = rows.flatMap(({ status, result }) => (workout && status === 'checked_in' && result) || []);
+  const averageOf = (rx) =>
+    averageScore(
+      scores.filter((score) => score.rx === rx),
+      workout,
+    );
+  const countIn = (band) => scores.filter((score) => bandOf(score, workout) === band).length;
+  return {
+    tally,
+    expected,
+    attendance: percentOf(tally.checked_in, expected),
+    resultCount: scores.length,
+    cappedCount: scores.filter(({ capped }) => capped).length,
+    averages: { rx: averageOf(true), scaled: averageOf(false) },
+    bands: workout?.bands ? BANDS.map((band) => ({ band, count: countIn(band) })) : null,
+  };
+};
+
+/** Runs of seven days, oldest first, the last of which ends today: no week is a stub. */
+export const weeksUpTo = (today, count) =>
+  Array.from({ length: count }, (_, index) => {
+    const to = addDays(today, 7 * (index + 1 - count));
+    return { from: addDays(to, -6), to };
+  });
+
+/**
+ * A period in figures. `groups` are sums over finished classes ({classes, capacity, taken, expected, checkIns}): once
+ * by `week`, an index of `weeks`, and once by `weekday` and `hour`.
+ */
+export const periodFigures = (weeks, groups) => {
+  const figuresOf = (some) => {
+    const total = (name) => sum(some, (group) => group[name]);
+    return {
+      classes: total('classes'),
+      checkIns: total('checkIns'),
+      attendance: percentOf(total('checkIns'), total('expected')),
+      fill: percentOf(total('taken'), total('capacity')),
+    };
+  };
+  const slots = groups.filter(({ week }) => week === null);
+  return {
+    ...figuresOf(slots),
+    weeks: weeks.map((dates, index) => ({ ...dates, ...figuresOf(groups.filter(({ week }) => week === index)) })),
+    slots: slots.map((slot) => ({ weekday: slot.weekday, hour: slot.hour, ...figuresOf([slot]) })),
+  };
+};
+
+/** `ratings` are {stars}, each standing for `count` reviews or one. `spread` counts them from one star up. */
+export const ratingOf = (ratings) => {
+  const countOf = (some) => sum(some, ({ count = 1 }) => count);
+  const total = countOf(ratings);
+  const starTotal = sum(ratings, ({ stars, count = 1 }) => stars * count);
+  return {
+    count: total,
+    average: total > 0 ? Math.round((10 * starTotal) / total) / 10 : null,
+    spread: Array.from({ length: MAX_STARS }, (_, index) =>
+      countOf(ratings.filter(({ stars }) => stars === index + 1)),
+    ),
+  };
+};
+
+/** One athlete over `weeks`, from their `visits` ({date, attended}): each class where they were expected. */
+export const athleteFigures = (weeks, visits) => {
+  const dates = visits.filter(({ attended }) => attended).map(({ date }) => date);
+  return {
+    checkIns: dates.length,
+    missed: visits.length - dates.length,
+    attendance: percentOf(dates.length, visits.length),
+    weeks: weeks.map(({ from, to }) => ({
+      from,
+      to,
+      checkIns: dates.filter((date) => date >= from && date <= to).length,
+    })),
+  };
+};
+
+/** A member who has not come for two weeks. One who never came counts from the day they joined. */
+export const isAway = ({ role, lastVisit, joinedAt }, today, timeZone) =>
+  role === 'member' && daysBetween(lastVisit ?? dateIn(joinedAt, timeZone), today) >= AWAY_DAYS;

@@ -1,0 +1,65 @@
+import { seatsInUse, tallyOf } from '../booking/seats.js';
+import { ruleRefusal } from '../refusal.js';
+import { REMIND_AT_CLASSES } from '../renewals.js';
+import { compareScores } from '../scores.js';
+import { searchKey } from '../typed.js';
+
+// A row is a booking with its `athlete`, `classesLeft` and posted `result`.
+
+/** Where a tap moves a row. */
+export const NEXT_STATUS = { booked: 'checked_in', checked_in: 'absent', absent: 'booked', waitlisted: 'booked' };
+
+/** A walk-in has no booking until it syncs, and a former member has nothing else. */
+export const rowKey = (row) => row.userId ?? row.id;
+
+export const isPassLow = ({ classesLeft }) => classesLeft != null && classesLeft <= REMIND_AT_CLASSES;
+
+const usesSeat = (status) => status === 'booked' || status === 'checked_in';
+
+/** Whether a move needs a seat that the class does not have. A walk-in has no `from`. */
+export const needsSpot = (rows, capacity, { from, status }) =>
+  usesSeat(status) && !usesSeat(from) && seatsInUse({ tally: tallyOf(rows) }) >= capacity;
+
+const changed = (row, { status = row.status, result = row.result }) => {
+  const used = (status === 'checked_in') - (row.status === 'checked_in');
+  return { ...row, status, result, classesLeft: row.classesLeft == null ? null : Math.max(0, row.classesLeft - used) };
+};
+
+/** The roster as it will be once `changes` ({athlete, status?, result?, isWalkIn?}) are through. */
+export const withChanges = (rows, changes) => {
+  const byKey = new Map(rows.map((row) => [rowKey(row), row]));
+  for (const change of changes) {
+    const { athlete, isWalkIn } = change;
+    const row = byKey.get(athlete.id) ?? (isWalkIn && { id: null, userId: athlete.id, athlete, result: null });
+    if (row) byKey.set(athlete.id, changed(row, change));
+  }
+  let waiting = 0;
+  return [...byKey.values()].map((row) => ({ ...row, waitPos: row.status === 'waitlisted' ? (waiting += 1) : null }));
+};
+
+const inReadingOrder = (one, other) =>
+  (one.waitPos ?? 0) - (other.waitPos ?? 0) ||
+  !one.athlete - !other.athlete ||
+  (searchKey(one.athlete?.name ?? '') < searchKey(other.athlete?.name ?? '') ? -1 : 1);
+
+/**
+ * `rows` in the places that they have among those already `shown`, so that none moves under a finger: someone who has
+ * gone stays as cancelled, and newcomers go last. With nothing shown, that is by name and then the waitlist.
+ */
+export const keepPlaces = (shown, rows) => {
+  const unplaced = new Map(rows.map((row) => [rowKey(row), row]));
+  const placed = shown.map((before) => {
+    const row = unplaced.get(rowKey(before));
+    unplaced.delete(rowKey(before));
+    return row ?? { ...before, status: 'cancelled', waitPos: null };
+  });
+  return [...placed, ...[...unplaced.values()].sort(inReadingOrder)];
+};
+
+export const isSameScore = (one, other) => Boolean(one && other) && compareScores(one, other) === 0;
+
+/** A coach replaces only the result that they have seen, which is `from`. */
+export const replaceRefusal = ({ logged, from, score, athleteName }) =>
+  logged && !isSameScore(logged, from) && !isSameScore(logged, score)
+    ? ruleRefusal('result_conflict', `${athleteName} has a different result by now. Check it, then post again`)
+    : undefined;

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { PERIOD_WEEKS } from '../coaching/analytics.js';
+import { flag, id, instant, oneOf, optional, paragraph } from './fields.js';
+import { anyScoreInput } from './results.js';
+
+export const MAX_FIGURE_LENGTH = 12;
+const MAX_NOTE_LENGTH = 2000;
+const MAX_DRAFT_ENTRIES = 300;
+
+// A draft holds text as it was typed, however far that got. It is judged as a score when it is posted.
+const figure = paragraph(MAX_FIGURE_LENGTH).default('');
+
+const typedScore = z.object(
+  { scoreSec: figure, rounds: figure, reps: figure, capped: flag().default(false), rx: flag().default(true) },
+  'Enter a score',
+);
+
+const entry = z.object(
+  { userId: id('an athlete'), values: typedScore.nullable(), editedAt: instant() },
+  'Enter a score',
+);
+
+const entries = z
+  .array(entry, 'Send a list of entries')
+  .max(MAX_DRAFT_ENTRIES, `Send at most ${MAX_DRAFT_ENTRIES} entries`);
+
+export const draftInput = z.object({ data: z.object({ entries }, 'Send a list of entries') });
+
+export const rosterResultInput = z.object({ score: anyScoreInput, from: optional(anyScoreInput) });
+
+export const noteTextInput = z.object({ text: paragraph(MAX_NOTE_LENGTH).min(1, 'Write a note') });
+
+export const noteInput = noteTextInput.extend({ athleteId: id('an athlete') });
+
+export const whoseQuery = z.object({ whose: oneOf(['mine', 'all'], 'mine or all').default('all') });
+
+export const analyticsQuery = whoseQuery.extend({
+  weeks: oneOf(PERIOD_WEEKS.map(String), `${PERIOD_WEEKS.join(' or ')} weeks`)
+    .transform(Number)
+    .default(PERIOD_WEEKS[0]),
+});

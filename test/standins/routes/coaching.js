@@ -1,0 +1,77 @@
+import { byId } from '@kettlehour/rules/booking/draft';
+import { draftView, mergeEntries } from '@kettlehour/rules/coaching/drafts';
+import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
+import { EVENTS } from '@kettlehour/rules/events';
+import { draftInput, rosterResultInput } from '@kettlehour/rules/inputs/coaching';
+import { anyScoreInput } from '@kettlehour/rules/inputs/results';
+import { personOf, staff, standingIn } from '../access.js';
+import { rosterOf } from './classes.js';
+import { isOf, postResult } from './results.js';
+
+const classStaff = staff('classes', 'class');
+
+const scoreOf = (world, sessionId, userId) => {
+  const result = world.results.find(isOf(sessionId, userId));
+  return result ? anyScoreInput.parse(result) : null;
+};
+
+const showRoster = (call) => {
+  const { world, params } = call;
+  const session = byId(world.classes, params.id);
+  const earlier = world.classes.filter(({ boxId, start }) => boxId === session.boxId && start < session.start);
+  const visits = world.bookings.filter(({ status, sessionId }) => status === 'checked_in' && byId(earlier, sessionId));
+  return {
+    items: rosterOf(call, session).map((row) => ({
+      ...row,
+      classesLeft: byId(world.memberships, row.membershipId)?.classesLeft ?? null,
+      firstClass: !visits.some(({ userId }) => userId === row.userId),
+      result: scoreOf(world, session.id, row.userId),
+      latestNote: null,
+    })),
+  };
+};
+
+const postFromRoster = (call) => {
+  const { world, body } = call;
+  const { id: sessionId, userId } = call.params;
+  const logged = scoreOf(world, sessionId, userId);
+  const refusal = replaceRefusal({ ...body, logged, athleteName: personOf(world, userId).name });
+  if (refusal) throw refusal;
+  return postResult({ ...call, body: { ...body.score, sessionId, userId } });
+};
+
+const draftOf = ({ world, user, params }) =>
+  world.drafts.find(({ sessionId, coachId }) => sessionId === params.id && coachId === user.id) ?? {
+    sessionId: params.id,
+    coachId: user.id,
+    entries: [],
+  };
+
+const showDraft = (call) => draftView(draftOf(call), draftOf(call).entries);
+
+const saveDraft = (call) => {
+  const { world, box, user, body } = call;
+  const draft = draftOf(call);
+  if (!world.drafts.includes(draft)) world.drafts.push(draft);
+  const entries = body.data.entries.filter(({ userId }) => standingIn(world, box.id, userId));
+  draft.entries = mergeEntries(draft.entries, entries);
+  world.announce({ user: user.id }, EVENTS.changed, { subject: 'drafts' });
+  return showDraft(call);
+};
+
+const showOpenDrafts = ({ world, box, user }) => ({
+  items: world.drafts.flatMap((draft) => {
+    const { id, boxId, type, start } = byId(world.classes, draft.sessionId) ?? {};
+    const entries = draft.entries.filter(({ values }) => values);
+    const isOpen = boxId === box.id && draft.coachId === user.id && entries.length > 0;
+    return isOpen ? { session: { id, boxId, type, start }, entries } : [];
+  }),
+});
+
+export default {
+  'GET /classes/:id/roster': { access: classStaff, handle: showRoster },
+  'PUT /classes/:id/results/:userId': { access: classStaff, body: rosterResultInput, handle: postFromRoster },
+  'GET /classes/:id/draft': { access: classStaff, handle: showDraft },
+  'PUT /classes/:id/draft': { access: classStaff, body: draftInput, handle: saveDraft },
+  'GET /boxes/:id/drafts': { access: staff(), handle: showOpenDrafts },
+};
