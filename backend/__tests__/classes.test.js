@@ -191,7 +191,7 @@ test("a day's workout goes on every class of that type, and deleting it spares c
 
   await gym.admin.delete(`/workouts/${workout.id}`);
   assert.deepEqual(await titles(), ['Fran', null, null, null]);
-  assert.deepEqual(await gym.coach.get(`/boxes/${gym.box.id}/workouts`), { items: [] });
+  assert.deepEqual(await gym.coach.get(`/boxes/${gym.box.id}/workouts`), { items: [], nextCursor: null });
 });
 
 test('a workout is edited field by field, and results fix its score type and keep their class', async () => {

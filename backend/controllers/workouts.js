@@ -11,13 +11,19 @@ import {
   listWorkouts,
   updateWorkout,
 } from '../database/queries/workouts.js';
+import { pageOf } from '../paging.js';
 import { runClassChanges } from './bookingSteps.js';
 import { checkChoices } from './classChoices.js';
+
+const PAGE_SIZE = 30;
 
 const putOnClasses = (tx, boxId, classes, workoutId) =>
   runClassChanges(tx, { boxId, edits: classes.map(({ id }) => ({ id, workoutId })) });
 
-export const showWorkouts = async ({ db, box }) => ({ items: await listWorkouts(db, box.id) });
+export const showWorkouts = async ({ db, box, query }) => {
+  const page = pageOf(await listWorkouts(db, box.id, query, PAGE_SIZE), PAGE_SIZE, ({ position }) => [position]);
+  return { ...page, items: page.items.map(({ workout }) => workout) };
+};
 
 export const createWorkout = ({ tx, box, body }) => {
   tx.changed({ box: box.id }, 'workouts');

@@ -1,12 +1,15 @@
 import { dayWorkoutInput } from '@kettlehour/rules/inputs/classes';
+import { optional, paragraph, whole } from '@kettlehour/rules/inputs/fields';
 import { workoutChangeInput, workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { changeWorkout, createWorkout, deleteWorkout, setDayWorkout, showWorkouts } from '../controllers/workouts.js';
 import { admin, staff } from '../middleware/access.js';
+import { pageQuery } from '../paging.js';
 
+const libraryQuery = pageQuery(whole(0, Number.MAX_SAFE_INTEGER)).extend({ search: optional(paragraph(200)) });
 const workoutAdmin = { access: admin('workouts', 'workout'), lock: true };
 
 export default {
-  'GET /boxes/:id/workouts': { access: staff(), handle: showWorkouts },
+  'GET /boxes/:id/workouts': { access: staff(), query: libraryQuery, handle: showWorkouts },
   'POST /boxes/:id/workouts': { access: admin(), body: workoutInput, handle: createWorkout },
   'PATCH /workouts/:id': { ...workoutAdmin, body: workoutChangeInput, handle: changeWorkout },
   'DELETE /workouts/:id': { ...workoutAdmin, handle: deleteWorkout },

@@ -77,7 +77,7 @@ export default {
   'DELETE /classes/:id': { allow: 'admin', request: onSeriesClass(following) },
   'GET /classes/:id/delete-impact': { allow: 'admin', request: onSeriesClass(following) },
 
-  'GET /boxes/:id/workouts': { allow: 'staff' },
+  'GET /boxes/:id/workouts': { allow: 'staff', request: () => ({ query: { search: 'fran' } }) },
   'POST /boxes/:id/workouts': { allow: 'admin', request: () => ({ body: WORKOUT }) },
   'PATCH /workouts/:id': { allow: 'admin', request: onWorkout(WORKOUT) },
   'DELETE /workouts/:id': { allow: 'admin', request: onWorkout() },

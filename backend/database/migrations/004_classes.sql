@@ -5,10 +5,13 @@ CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE TABLE workouts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   box_id uuid NOT NULL REFERENCES boxes ON DELETE CASCADE,
+  position bigint GENERATED ALWAYS AS IDENTITY,
   title text NOT NULL,
   format text NOT NULL CHECK (format IN ('for_time', 'amrap', 'emom', 'tabata', 'rft')),
   score_type text NOT NULL CHECK (score_type IN ('time', 'rounds_reps', 'reps')),
   description text NOT NULL DEFAULT '',
+  -- The title and description with no case, accents or spaces.
+  search_key text NOT NULL DEFAULT '',
   -- Band thresholds: seconds for a time score, total reps otherwise.
   elite integer,
   advanced integer,
@@ -22,7 +25,7 @@ CREATE TABLE workouts (
   CHECK ((elite IS NULL) = (advanced IS NULL))
 );
 
-CREATE INDEX workouts_by_box ON workouts (box_id);
+CREATE INDEX workouts_by_box ON workouts (box_id, position);
 
 -- The pattern from which classes after filled_through are made. Days up to it are never filled again, so a deleted
 -- class stays deleted.

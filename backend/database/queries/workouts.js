@@ -1,3 +1,4 @@
+import { searchKey } from '@kettlehour/rules/typed';
 import { assigned, inserted, sql } from '../sql.js';
 
 /** Workout `w`. */
@@ -11,15 +12,20 @@ export const WORKOUT = sql`json_build_object(
 const rowOf = ({ bands, description, ...fields }) => ({
   ...fields,
   description: description ?? '',
+  searchKey: searchKey(`${fields.title}/${description ?? ''}`),
   elite: bands?.elite ?? null,
   advanced: bands?.advanced ?? null,
 });
 
 const current = (boxId) =>
-  sql`SELECT ${WORKOUT} AS workout FROM workouts w WHERE w.box_id = ${boxId} AND NOT w.archived`;
+  sql`SELECT ${WORKOUT} AS workout, w.position FROM workouts w WHERE w.box_id = ${boxId} AND NOT w.archived`;
 
-export const listWorkouts = async (db, boxId) =>
-  (await db.all`${current(boxId)} ORDER BY lower(w.title), w.id`).map(({ workout }) => workout);
+/** Rows of `workout` and `position`, newest first. */
+export const listWorkouts = (db, boxId, { search, cursor }, size) => db.all`
+  ${current(boxId)}
+    ${search ? sql`AND strpos(w.search_key, ${searchKey(search)}) > 0` : sql``}
+    ${cursor ? sql`AND w.position < ${cursor[0]}` : sql``}
+  ORDER BY w.position DESC LIMIT ${size + 1}`;
 
 export const findWorkout = async (db, boxId, id) => (await db.one`${current(boxId)} AND w.id = ${id}`)?.workout;
 

@@ -1,9 +1,9 @@
 import { addDays, dateIn, mondayOf } from '@kettlehour/rules/time';
-import { useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { useRoom } from './live';
-import { useRead } from './server';
+import { usePagedRead, useRead } from './server';
 
 const weekKey = (boxId, monday) => ['schedule', boxId, monday];
 const readWeek = (api, boxId, monday) => api.classes.schedule(boxId, monday, addDays(monday, 6));
@@ -35,5 +35,9 @@ export const useClass = (sessionId) => {
   return useRead(['class', sessionId], (api) => api.classes.get(sessionId));
 };
 
-/** The box's workouts, for staff. */
-export const useWorkouts = (boxId) => useRead(['workouts', boxId], (api) => api.classes.workouts(boxId));
+/** The box's workouts, newest first, for staff. Searches are not kept on the phone. */
+export const useWorkouts = (boxId, search = '') =>
+  usePagedRead(['workouts', boxId, search], (api, cursor) => api.classes.workouts(boxId, search, cursor), {
+    placeholderData: keepPreviousData,
+    ...(search && { meta: { keep: false } }),
+  });

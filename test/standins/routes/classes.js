@@ -7,6 +7,7 @@ import { startsWithin } from '@kettlehour/rules/classTimes';
 import { classChangeInput, classInput, scheduleInput, seriesInput } from '@kettlehour/rules/inputs/classes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { startSeries } from '@kettlehour/rules/series';
+import { matchesSearch } from '@kettlehour/rules/typed';
 import { admin, member, personOf, staff, standingIn } from '../access.js';
 import { bookingsOf, runStep } from '../bookingSteps.js';
 
@@ -100,7 +101,12 @@ export default {
   'DELETE /classes/:id': { access: admin('classes', 'class'), handle: deleteClass },
   'GET /boxes/:id/workouts': {
     access: staff(),
-    handle: ({ world, box }) => ({ items: world.workouts.filter(({ boxId }) => boxId === box.id) }),
+    handle: ({ world, box, query }) => ({
+      items: world.workouts
+        .filter(({ boxId, title }) => boxId === box.id && matchesSearch(title, query?.search ?? ''))
+        .reverse(),
+      nextCursor: null,
+    }),
   },
   'POST /boxes/:id/workouts': { access: admin(), body: workoutInput, handle: createWorkout },
 };
