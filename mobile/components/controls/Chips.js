@@ -3,7 +3,7 @@ import { themedStyles } from '../../src/theme';
 import Chip from './Chip';
 
 /** One of `options` ({value, title}), or several when `value` is an array. They wrap, or `scroll` across the page. */
-const Chips = ({ label, options, value, onChange, scroll }) => {
+const Chips = ({ label, options, value, onChange, scroll, children }) => {
   const styles = useStyles();
   const several = Array.isArray(value);
   const chips = (
@@ -22,6 +22,7 @@ const Chips = ({ label, options, value, onChange, scroll }) => {
           />
         );
       })}
+      {children}
     </View>
   );
   if (!scroll) return chips;

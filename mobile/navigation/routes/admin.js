@@ -1,1 +1,21 @@
-export const screens = {};
+import BoxDetailsScreen from '../../screens/admin/box/BoxDetailsScreen';
+import ClassesScreen from '../../screens/admin/classes/ClassesScreen';
+import EditClassScreen from '../../screens/admin/classes/EditClassScreen';
+import NewClassesScreen from '../../screens/admin/classes/NewClassesScreen';
+import AdminHomeScreen from '../../screens/admin/home/AdminHomeScreen';
+import PeopleScreen from '../../screens/admin/people/PeopleScreen';
+import PersonScreen from '../../screens/admin/people/PersonScreen';
+import WorkoutFormScreen from '../../screens/admin/workouts/WorkoutFormScreen';
+import WorkoutsScreen from '../../screens/admin/workouts/WorkoutsScreen';
+
+export const screens = {
+  AdminHome: AdminHomeScreen,
+  AdminClasses: ClassesScreen,
+  AdminNewClasses: NewClassesScreen,
+  AdminEditClass: EditClassScreen,
+  AdminWorkouts: WorkoutsScreen,
+  AdminWorkoutForm: WorkoutFormScreen,
+  AdminPeople: PeopleScreen,
+  AdminPerson: PersonScreen,
+  AdminBox: BoxDetailsScreen,
+};

@@ -1,1 +1,11 @@
-export default () => ({});
+export default (http) => ({
+  overview: (boxId) => http.get(`/boxes/${boxId}/overview`),
+  createClass: (boxId, body) => http.post(`/boxes/${boxId}/classes`, body),
+  createSeries: (boxId, body) => http.post(`/boxes/${boxId}/class-series`, body),
+  changeImpact: (sessionId, changes) => http.post(`/classes/${sessionId}/change-impact`, changes),
+  deleteImpact: (sessionId, scope) => http.get(`/classes/${sessionId}/delete-impact`, { scope }),
+  deleteClass: (sessionId, scope) => http.delete(`/classes/${sessionId}`, undefined, { scope }),
+  createWorkout: (boxId, workout) => http.post(`/boxes/${boxId}/workouts`, workout),
+  changeWorkout: (id, changes) => http.patch(`/workouts/${id}`, changes),
+  deleteWorkout: (id) => http.delete(`/workouts/${id}`),
+});

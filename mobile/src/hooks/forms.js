@@ -8,6 +8,7 @@ import { confirmDiscard } from '../../components';
 /**
  * A react-hook-form checked by a schema from rules. `submit` hands the clean values to `save`, and puts
  * a refusal at the fields it names, or else above the SubmitButton. `dirty` says whether anything was changed.
+ * A `save` that the person calls off gives false, and the edits stay unsaved.
  */
 export const useInputForm = (schema, defaultValues, save) => {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
@@ -23,8 +24,7 @@ export const useInputForm = (schema, defaultValues, save) => {
     if (saving.current) return;
     saving.current = true;
     try {
-      await save(values);
-      form.reset(form.getValues(), { keepValues: true });
+      if ((await save(values)) !== false) form.reset(form.getValues(), { keepValues: true });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       showRefusal(error);
@@ -36,16 +36,21 @@ export const useInputForm = (schema, defaultValues, save) => {
   return { ...form, submit: () => form.handleSubmit(handleValid)(), dirty: form.formState.isDirty, saving };
 };
 
-/** Asks before a screen is left with unsaved edits. Leaving from inside `save` is free. */
+/** Asks before a screen is left with unsaved edits, except from inside `save`. Returns a way back that never asks. */
 export const useLeaveGuard = ({ dirty, saving }) => {
   const navigation = useNavigation();
+  const waived = useRef(false);
   useEffect(
     () =>
       navigation.addListener('beforeRemove', async (event) => {
-        if (!dirty || saving.current) return;
+        if (!dirty || saving.current || waived.current) return;
         event.preventDefault();
         if (await confirmDiscard()) navigation.dispatch(event.data.action);
       }),
     [navigation, dirty, saving],
   );
+  return () => {
+    waived.current = true;
+    navigation.goBack();
+  };
 };

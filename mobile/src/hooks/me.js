@@ -15,7 +15,7 @@ export const useMe = () => useContext(MeContext);
 /** Today's date at the chosen box. */
 export const useBoxToday = () => dateIn(useNow(), useMe().box.timeZone);
 
-const useChangeMyBoxes = () => {
+export const useChangeMyBoxes = () => {
   const queryClient = useQueryClient();
   return (change) => queryClient.setQueryData(['me'], (me) => ({ ...me, boxes: change(me.boxes) }));
 };

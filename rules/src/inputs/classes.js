@@ -44,18 +44,21 @@ export const classScopeInput = z.object({ scope: oneOf(['this', 'following'], 'w
 
 export const classChangeInput = classInput.extend(pattern).partial().extend(classScopeInput.shape);
 
-// On a form, `start` is the time of day on `date`.
-const oneClass = classInput.extend({ date: date(), start: timeOfDay() });
+// On a form, `start` is a time of day.
+const oneClassForm = classInput.extend({ date: date(), start: timeOfDay() });
+const followingForm = z.object({ ...shared, ...pattern, start: timeOfDay() });
 
-/** The one form for classes. Its `scope` is `weekly` or `once` for new ones, and it gives the body of that call. */
-export const classFormInput = (timeZone) =>
-  z
-    .discriminatedUnion('scope', [
-      seriesInput.safeExtend({ scope: z.literal('weekly') }),
-      oneClass.extend({ scope: z.enum(['once', 'this']) }),
-      oneClass.omit({ workoutId: true }).extend({ ...pattern, scope: z.literal('following') }),
-    ])
-    .transform(({ date: day, ...body }) => (day ? { ...body, start: instantAt(day, body.start, timeZone) } : body));
+/**
+ * The class form, which gives the body of a call. `scope` is `weekly` or `once` for new classes, and `this` or
+ * `following` for an edit. The following classes start from the edited one's own `classDate`.
+ */
+export const classFormInput = (scope, timeZone, classDate) => {
+  if (scope === 'weekly') return seriesInput;
+  return (scope === 'following' ? followingForm : oneClassForm).transform(({ date: day = classDate, ...body }) => ({
+    ...body,
+    start: instantAt(day, body.start, timeZone),
+  }));
+};
 
 export const scheduleInput = z
   .object({ from: date(), to: date() })

@@ -1,0 +1,108 @@
+import { formatCoordinates } from '@kettlehour/rules/coordinates';
+import { changedFields } from '@kettlehour/rules/edits';
+import { boxFormInput } from '@kettlehour/rules/inputs/boxes';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  ActionButton,
+  confirm,
+  Heading,
+  SelectField,
+  SubmitButton,
+  TextField,
+  TimeZoneField,
+} from '../../../components';
+import { useChangeBox } from '../../../src/hooks/admin';
+import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { useMe } from '../../../src/hooks/me';
+import { zoneCity } from '../../../src/utils/dateText';
+import Page from '../../common/Page';
+import PinField from './PinField';
+
+const WINDOW_DAYS = [0, 1, 2, 3, 4, 5, 6, 7, 10, 14, 21, 28, 42];
+
+const valuesOf = (box) => ({
+  name: box.name,
+  timeZone: box.timeZone,
+  bookingWindowDays: box.bookingWindowDays,
+  phone: box.phone ?? '',
+  email: box.email ?? '',
+  website: box.website ?? '',
+  address: box.address ?? '',
+  location: box.lat == null || box.lng == null ? '' : formatCoordinates(box),
+  termsText: box.termsText,
+});
+
+const BoxDetailsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  // Edits are measured against the box as the form first showed it.
+  const [box] = useState(useMe().box);
+  const change = useChangeBox();
+
+  const confirmZone = (city) =>
+    confirm({
+      title: t('admin.box.zoneTitle', { city }),
+      message: t('admin.box.zoneMessage', { city }),
+      yes: t('admin.box.zoneYes'),
+      kind: 'main',
+    });
+
+  const form = useInputForm(boxFormInput, valuesOf(box), async (details) => {
+    const edits = changedFields(box, details);
+    if (edits.timeZone && !(await confirmZone(zoneCity(edits.timeZone)))) return false;
+    await change.send(edits);
+    return navigation.goBack();
+  });
+  useLeaveGuard(form);
+
+  const windows = [...new Set([null, ...WINDOW_DAYS, box.bookingWindowDays])].map((count) => ({
+    value: count,
+    title: count === null ? t('admin.box.noLimit') : t('admin.box.daysAhead', { count }),
+  }));
+  const textField = (name, icon, more) => (
+    <TextField form={form} name={name} label={t(`admin.box.${name}`)} icon={icon} {...more} />
+  );
+
+  return (
+    <Page title={t('admin.box.title')} footer={<SubmitButton form={form} title={t('common.save')} />}>
+      {textField('name', 'kettlebell', { keyboard: 'name' })}
+      <TimeZoneField form={form} name="timeZone" label={t('admin.box.timeZone')} />
+      <SelectField
+        form={form}
+        name="bookingWindowDays"
+        label={t('admin.box.window')}
+        icon="calendar-clock-outline"
+        options={windows}
+      />
+      <Heading title={t('admin.box.contact')} />
+      {textField('phone', 'phone-outline', { keyboard: 'phone' })}
+      {textField('email', 'email-outline', { keyboard: 'email', next: 'website' })}
+      {textField('website', 'web', { keyboard: 'url', next: 'address' })}
+      <Heading title={t('admin.box.location')} />
+      {textField('address', 'map-marker-outline', { keyboard: 'name', next: 'location' })}
+      <PinField form={form} />
+      <Heading title={t('admin.box.houseRules')} />
+      <TextField
+        form={form}
+        name="termsText"
+        label={t('admin.box.terms')}
+        placeholder={t('admin.box.termsPlaceholder')}
+        hint={t('admin.box.termsHint')}
+        multiline
+        inputStyle={styles.terms}
+      />
+      <ActionButton
+        small
+        kind="danger"
+        title={t('admin.box.close')}
+        onPress={() => navigation.navigate('CloseBox')}
+        style={styles.apart}
+      />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ terms: { minHeight: 240 }, apart: { marginTop: 10 } });
+
+export default BoxDetailsScreen;

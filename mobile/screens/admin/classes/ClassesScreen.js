@@ -1,0 +1,59 @@
+import { dateIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Empty, Icon, Loaded } from '../../../components';
+import { useSchedule } from '../../../src/hooks/classes';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { dotted } from '../../../src/utils/membershipText';
+import { nameOf } from '../../../src/utils/personText';
+import ClassCard from '../../common/classes/ClassCard';
+import DayStrip from '../../common/classes/DayStrip';
+import ZoneNote from '../../common/classes/ZoneNote';
+import Page from '../../common/Page';
+
+const ClassesScreen = ({ navigation, route: { params } }) => {
+  const { t } = useTranslation();
+  const { box } = useMe();
+  const today = useBoxToday();
+  const date = params?.date ?? today;
+  const { week, day } = useSchedule(box, date);
+  const dots = Object.fromEntries((week.data ?? []).map(({ start }) => [dateIn(start, box.timeZone), ['highlight']]));
+
+  const renderClass = (session) => (
+    <ClassCard
+      key={session.id}
+      session={session}
+      timeZone={box.timeZone}
+      detail={dotted(t(session.seriesId ? 'admin.classes.weekly' : 'admin.classes.once'), nameOf(session.coach))}
+      onPress={() => navigation.navigate('AdminEditClass', { sessionId: session.id })}
+      side={<Icon name="chevron-right" />}
+    />
+  );
+
+  return (
+    <Page
+      title={t('admin.classes.title')}
+      onRefresh={week.refetch}
+      footer={
+        <ActionButton
+          icon="plus"
+          title={t('admin.classes.add')}
+          onPress={() => navigation.navigate('AdminNewClasses', { date: date < today ? today : date })}
+        />
+      }
+    >
+      <DayStrip date={date} onChange={(picked) => navigation.setParams({ date: picked })} dots={dots} />
+      <ZoneNote date={date} timeZone={box.timeZone} />
+      <Loaded query={week}>
+        {() =>
+          day.length > 0 ? (
+            day.map(renderClass)
+          ) : (
+            <Empty icon="calendar-blank-outline" title={t('admin.classes.none')} hint={t('admin.classes.noneHint')} />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+};
+
+export default ClassesScreen;

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { PanelRow, Spinner } from '../../../components';
+import { tellFailure } from '../../../src/hooks/server';
+import { useDeleteClass } from '../../../src/hooks/timetable';
+import { confirmImpact } from './confirmImpact';
+
+const DeleteClassRow = ({ sessionId, scope, onDeleted, ...row }) => {
+  const { t } = useTranslation();
+  const { weigh, remove } = useDeleteClass(sessionId, scope);
+  const busy = weigh.busy || remove.busy;
+
+  const handlePress = async () => {
+    const impact = await weigh.send().catch((error) => tellFailure(error, handlePress));
+    if (impact && (await confirmImpact('delete', impact)) && (await remove.run())) onDeleted();
+  };
+
+  return (
+    <PanelRow
+      tone="danger"
+      title={t(`admin.classForm.delete.${scope}`)}
+      chevron={false}
+      disabled={busy}
+      onPress={handlePress}
+      {...row}
+    >
+      {busy && <Spinner tone="danger" />}
+    </PanelRow>
+  );
+};
+
+export default DeleteClassRow;

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip, Chips, Field } from '../../../components';
+import { useServices } from '../../../src/services/ServicesContext';
+
+const USUAL_TIMES = ['06:00', '07:00', '08:00', '09:00', '10:00', '12:00', '16:00', '17:00', '18:00', '19:00'];
+
+const inOrder = (times) => [...new Set(times)].sort();
+
+/** A series' start times: the usual hours take one tap, and any other the picker. `move` is a time being moved. */
+const TimesField = ({ form, hint, move }) => {
+  const { t } = useTranslation();
+  const { DatePicker } = useServices().views;
+  const { field, fieldState } = useController({ control: form.control, name: 'times' });
+  // A time that is turned off keeps its chip, so that a slip takes one tap to undo.
+  const [offered, setOffered] = useState(() => inOrder([...USUAL_TIMES, ...field.value]));
+  const [picking, setPicking] = useState(false);
+  const label = t('admin.classForm.times');
+
+  const handlePick = (time) => {
+    setPicking(false);
+    setOffered(inOrder([...offered, time]));
+    field.onChange(inOrder([...field.value, time]));
+  };
+  const titleOf = (time) => (time === move?.from && time !== move.to ? t('admin.classForm.moved', move) : time);
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <Chips
+        label={label}
+        options={offered.map((time) => ({ value: time, title: titleOf(time) }))}
+        value={field.value}
+        onChange={(times) => field.onChange(inOrder(times))}
+      >
+        <Chip icon="plus" title={t('admin.classForm.otherTime')} onPress={() => setPicking(true)} />
+      </Chips>
+      {picking && (
+        <DatePicker
+          mode="time"
+          title={t('admin.classForm.time')}
+          value={field.value[field.value.length - 1] ?? USUAL_TIMES[0]}
+          onPick={handlePick}
+          onCancel={() => setPicking(false)}
+        />
+      )}
+    </Field>
+  );
+};
+
+export default TimesField;

@@ -1,0 +1,64 @@
+import { datesFrom, mondayOf, weekdayOf } from '@kettlehour/rules/time';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Field, Row, Tap, Text } from '../../../components';
+import { useBoxToday } from '../../../src/hooks/me';
+import { themedStyles } from '../../../src/theme';
+import { formatDateAs } from '../../../src/utils/dateText';
+
+const WeekdaysField = ({ form }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const week = datesFrom(mondayOf(useBoxToday()), 7);
+  const { field, fieldState } = useController({ control: form.control, name: 'weekdays' });
+  const label = t('admin.classForm.days');
+
+  const renderDay = (date) => {
+    const weekday = weekdayOf(date);
+    const chosen = field.value.includes(weekday);
+    return (
+      <Tap
+        key={weekday}
+        role="checkbox"
+        aria-checked={chosen}
+        label={formatDateAs(date, 'dddd')}
+        onPress={() =>
+          field.onChange(chosen ? field.value.filter((kept) => kept !== weekday) : [...field.value, weekday].sort())
+        }
+        style={styles.target}
+      >
+        <View style={[styles.day, chosen && styles.chosen]}>
+          <Text variant="label" size={12} tone={chosen ? 'onFill' : 'ink'} maxFontSizeMultiplier={1.2}>
+            {formatDateAs(date, 'ddd')}
+          </Text>
+        </View>
+      </Tap>
+    );
+  };
+
+  return (
+    <Field label={label} error={fieldState.error?.message}>
+      <Row role="group" aria-label={label} gap={0} style={styles.week}>
+        {week.map(renderDay)}
+      </Row>
+    </Field>
+  );
+};
+
+const useStyles = themedStyles(({ colors, radii }) => ({
+  week: { marginHorizontal: -2 },
+  target: { flex: 1, paddingHorizontal: 2 },
+  day: {
+    minHeight: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  chosen: { backgroundColor: colors.highlight, borderColor: colors.highlight },
+}));
+
+export default WeekdaysField;

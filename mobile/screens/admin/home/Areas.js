@@ -1,0 +1,63 @@
+import { daysBetween } from '@kettlehour/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Panel, PanelRow } from '../../../components';
+import { useBoxToday } from '../../../src/hooks/me';
+import { formatDateAs, formatShortDay } from '../../../src/utils/dateText';
+
+/** The ways into the admin area. They work before the `overview` has loaded, without their figures. */
+const Areas = ({ overview }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const today = useBoxToday();
+
+  const planning = ({ plannedThrough: last }) => {
+    if (!last) return t('admin.home.unplanned');
+    if (last === today) return t('admin.home.plannedToday');
+    const day = daysBetween(today, last) < 7 ? formatDateAs(last, 'dddd') : formatShortDay(last);
+    return t('admin.home.planned', { day });
+  };
+  const staffing = ({ coaches, admins }) =>
+    t('admin.home.staff', { coaches: t('admin.home.coaches', { count: coaches }), count: admins });
+
+  return (
+    <Panel>
+      <PanelRow
+        icon="calendar-sync-outline"
+        title={t('admin.classes.title')}
+        detail={overview && t('admin.home.classes', { count: overview.weeklyClasses })}
+        onPress={() => navigate('AdminClasses')}
+      />
+      <PanelRow
+        icon="dumbbell"
+        tone="highlight"
+        title={t('admin.workouts.title')}
+        detail={overview && planning(overview)}
+        onPress={() => navigate('AdminWorkouts')}
+      />
+      <PanelRow
+        icon="ticket-outline"
+        tone="positive"
+        title={t('memberships.plans.title')}
+        detail={overview && t('admin.home.plans', { count: overview.plans })}
+        onPress={() => navigate('AdminPlans')}
+      />
+      <PanelRow
+        icon="account-group-outline"
+        tone="waiting"
+        title={t('admin.people.title')}
+        detail={overview && staffing(overview)}
+        onPress={() => navigate('AdminPeople')}
+      />
+      <PanelRow
+        icon="store-cog-outline"
+        tone="inkSoft"
+        title={t('admin.box.title')}
+        detail={t('admin.home.boxHint')}
+        onPress={() => navigate('AdminBox')}
+      />
+    </Panel>
+  );
+};
+
+export default Areas;

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ActionButton, Column, HeroCard, Text } from '../../../components';
+
+const JoinCodeCard = ({ code, onInvite }) => {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  return (
+    <HeroCard role="group" aria-label={t('admin.code.title')} style={styles.card}>
+      <Column>
+        <Text variant="caps" tone="onHeroSoft">
+          {t('admin.code.title')}
+        </Text>
+        <Text variant="figure" tone="onHero" size={width < 360 ? 32 : 40} selectable style={styles.code}>
+          {code}
+        </Text>
+      </Column>
+      <ActionButton
+        small
+        kind="onHero"
+        icon="share-variant-outline"
+        title={t('admin.code.invite')}
+        onPress={onInvite}
+      />
+    </HeroCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  code: { letterSpacing: 2, marginBottom: -4 },
+});
+
+export default JoinCodeCard;

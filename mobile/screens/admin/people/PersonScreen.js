@@ -1,0 +1,81 @@
+import { isStaff } from '@kettlehour/rules/roles';
+import { dateIn } from '@kettlehour/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Avatar, Card, Column, confirm, Empty, Loaded, Row, Text } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { usePeople, useRemovePerson } from '../../../src/hooks/people';
+import { formatDate } from '../../../src/utils/dateText';
+import Page from '../../common/Page';
+import PersonMemberships from '../memberships/PersonMemberships';
+import RoleChoice from './RoleChoice';
+
+const Details = ({ person }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user, box } = useMe();
+  const removal = useRemovePerson(person);
+  const isMe = person.id === user.id;
+
+  const handleRemove = async () => {
+    const question = {
+      title: t('admin.person.removeTitle', { name: person.name }),
+      message: t('admin.person.removeMessage', { context: isStaff(person.role) ? 'staff' : undefined }),
+      yes: t('admin.person.removeYes'),
+    };
+    if ((await confirm(question)) && (await removal.run())) navigation.goBack();
+  };
+
+  return (
+    <>
+      <Card>
+        <Row gap={14}>
+          <Avatar person={person} size={60} />
+          <Column grow gap={2}>
+            <Text variant="section">{person.name}</Text>
+            <Text variant="detail" tone="inkSoft" selectable>
+              {person.email}
+            </Text>
+            <Text variant="meta" tone="inkFaint">
+              {t('admin.person.joined', { date: formatDate(dateIn(person.joinedAt, box.timeZone)) })}
+            </Text>
+          </Column>
+        </Row>
+      </Card>
+      <PersonMemberships userId={person.id} />
+      <RoleChoice person={person} isMe={isMe} />
+      <ActionButton
+        small
+        kind="danger"
+        title={t(isMe ? 'admin.person.leave' : 'admin.person.remove')}
+        busy={removal.busy}
+        onPress={isMe ? () => navigation.navigate('LeaveBox') : handleRemove}
+        style={styles.apart}
+      />
+    </>
+  );
+};
+
+const PersonScreen = ({ route: { params } }) => {
+  const { t } = useTranslation();
+  const people = usePeople();
+  const person = people.data?.find(({ id }) => id === params.userId);
+  return (
+    <Page title={t(`common.roles.${person?.role ?? 'member'}`)} onRefresh={people.refetch}>
+      <Loaded query={people}>
+        {() =>
+          person ? (
+            <Details person={person} />
+          ) : (
+            <Empty icon="account-off-outline" tone="inkSoft" title={t('admin.person.gone')} />
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ apart: { marginTop: 10 } });
+
+export default PersonScreen;

@@ -1,0 +1,67 @@
+import { changedFields } from '@kettlehour/rules/edits';
+import { workoutFormInput } from '@kettlehour/rules/inputs/workouts';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, confirm, SubmitButton, Text } from '../../../components';
+import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { useSetDayWorkout, useWorkoutWrites } from '../../../src/hooks/timetable';
+import { formatShortDay } from '../../../src/utils/dateText';
+import Page from '../../common/Page';
+import Benchmarks from './Benchmarks';
+import WorkoutFields from './WorkoutFields';
+import { workoutValues } from './workoutValues';
+
+/** Edits `workout`, or makes a new one, which then goes on the classes of `putOn` ({date, type}). */
+const WorkoutFormScreen = ({
+  route: {
+    params: { workout, putOn },
+  },
+}) => {
+  const { t } = useTranslation();
+  const { save, remove } = useWorkoutWrites(workout?.id);
+  const setDayWorkout = useSetDayWorkout();
+  const form = useInputForm(workoutFormInput, workoutValues(workout), async (fields) => {
+    const saved = await save.send(changedFields(workout ?? {}, fields));
+    if (putOn) await setDayWorkout.run({ ...putOn, workout: saved });
+    leave();
+  });
+  const leave = useLeaveGuard(form);
+
+  const handleDelete = async () => {
+    const question = {
+      title: t('admin.workoutForm.deleteTitle', { title: workout.title }),
+      message: t('admin.workoutForm.deleteMessage'),
+      yes: t('common.delete'),
+    };
+    if ((await confirm(question)) && (await remove.run())) leave();
+  };
+
+  return (
+    <Page
+      title={t(workout ? 'admin.workoutForm.edit' : 'admin.workouts.add')}
+      footer={
+        <>
+          {putOn && (
+            <Text variant="detail" tone="inkSoft" center>
+              {t('admin.workoutForm.goesOn', { type: putOn.type, day: formatShortDay(putOn.date) })}
+            </Text>
+          )}
+          <SubmitButton form={form} title={t(workout ? 'common.save' : 'admin.workoutForm.create')} />
+        </>
+      }
+    >
+      {!workout && <Benchmarks form={form} />}
+      <WorkoutFields form={form} />
+      {workout && (
+        <ActionButton
+          small
+          kind="danger"
+          title={t('admin.workoutForm.delete')}
+          busy={remove.busy}
+          onPress={handleDelete}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default WorkoutFormScreen;

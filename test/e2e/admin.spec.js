@@ -1,0 +1,208 @@
+import { randomUUID } from 'node:crypto';
+import { bookAll, createSeries, gymWith, lineUpOf, MONDAY, readSchedule } from '../support/classes.js';
+import { button, checkScreen, classCard, expect, field, row, tab, test, text } from './support/index.js';
+
+const tick = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
+const choose = (page, name) => page.getByRole('radio', { name }).click();
+const dialog = (page) => page.getByRole('dialog');
+
+/** Opens a date or time picker and sets it. */
+const pick = async (page, opener, value) => {
+  await row(page, opener).click();
+  await dialog(page).locator('input').fill(value);
+  await button(dialog(page), 'Done').click();
+};
+
+const signUp = async (page, name) => {
+  await button(page, 'Create an account').click();
+  await field(page, 'Name').fill(name);
+  await field(page, 'E-mail').fill(`${randomUUID()}@example.com`);
+  await field(page, 'Password').fill('chalk and barbells');
+  await button(page, 'Create account').click();
+};
+
+const openArea = async (openApp, { admin }, area) => {
+  const page = await openApp(admin, { mode: 'coach' });
+  await tab(page, 'Admin').click();
+  await row(page, area).click();
+  return page;
+};
+
+test('from nothing, an owner opens a box with a 35-class week and its first member books', async ({ openApp }) => {
+  const owner = await openApp(null, {
+    timezoneId: 'Europe/Lisbon',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await signUp(owner, 'Rita Sousa');
+  await choose(owner, 'Create a box');
+  await field(owner, 'Box name').fill('Tejo Strength');
+  await button(owner, 'Create box').click();
+  await button(owner, 'Add classes').click();
+  await expect(text(owner, '0 of 3 done')).toBeVisible();
+  await checkScreen(owner, 'admin-new-box');
+
+  await row(owner, 'Add a plan').click();
+  await choose(owner, 'Unlimited Monthly');
+  await field(owner, 'Price').fill('139');
+  await button(owner, 'Create plan').click();
+
+  await row(owner, 'Schedule your week').click();
+  await button(owner, 'Create classes').click();
+  await expect(text(owner, 'Add at least one time')).toBeVisible();
+  for (const time of ['06:00', '07:00', '09:00', '12:00', '17:00', '18:00']) await tick(owner, time);
+  await pick(owner, 'Other time', '19:15');
+  await checkScreen(owner, 'admin-new-classes');
+  await button(owner, 'Create 35 classes a week').click();
+  await expect(text(owner, '2 of 3 done')).toBeVisible();
+  await expect(row(owner, 'Classes')).toContainText('35 in the next 7 days');
+
+  await row(owner, 'Invite your members').click();
+  await expect(text(owner, 'Invitation shared')).toBeVisible();
+  const [, code] = /code (.+)\.$/.exec(await owner.evaluate('navigator.clipboard.readText()'));
+
+  const member = await openApp(null, { timezoneId: 'Europe/Lisbon' });
+  await signUp(member, 'Tomé Dias');
+  await field(member, 'Join code').fill(code);
+  await button(member, 'Join box').click();
+  await row(member, 'Choose a plan to start booking').click();
+  await expect(row(member, 'Unlimited Monthly')).toContainText('€139');
+  await row(member, 'Unlimited Monthly').click();
+  await button(member, 'Request this plan').click();
+
+  await expect(row(owner, '1 request to approve')).toBeVisible();
+  await expect(text(owner, 'Open your box')).toBeHidden();
+  await checkScreen(owner, 'admin-home');
+  await row(owner, '1 request to approve').click();
+  await button(owner, 'Activate').click();
+
+  await expect(text(member, 'Active')).toBeVisible();
+  await button(member, 'Back').click();
+  await classCard(member, '19:15 WOD').getByRole('button', { name: /^Book/ }).click();
+  await expect(classCard(member, '19:15 WOD')).toContainText('Booked');
+  await button(owner, 'Back').click();
+  await row(owner, 'Classes').click();
+  await expect(classCard(owner, '19:15 WOD')).toContainText('15 spots left');
+});
+
+test('an admin sees who is affected before moving or deleting booked classes', async ({ server, openApp }) => {
+  const [gym, ...athletes] = await gymWith(server, 'Ann', 'Bo', 'Cy');
+  await createSeries(gym, { weekdays: [1, 3], times: ['07:00', '18:00'], capacity: 2, until: '2027-03-10' });
+  const [, evening] = await readSchedule(gym, gym.admin);
+  await bookAll(athletes, evening);
+  const page = await openArea(openApp, gym, 'Classes');
+  await expect(classCard(page, '18:00 WOD')).toBeVisible();
+  await checkScreen(page, 'admin-classes');
+
+  await classCard(page, '18:00 WOD').click();
+  await field(page, 'Capacity').fill('1');
+  await button(page, 'Save').click();
+  await expect(page.getByText('2 spots are taken on 1 March at 18:00')).toBeVisible();
+  await checkScreen(page, 'admin-edit-class');
+  await field(page, 'Capacity').fill('3');
+  await tab(page, 'This and following').click();
+  await pick(page, 'Move the 18:00 classes to', '18:30');
+  await checkScreen(page, 'admin-edit-following');
+  await button(page, 'Save this and following').click();
+  await expect(dialog(page)).toContainText('3 people are affected and will be told. They keep their bookings.');
+  await checkScreen(page, 'admin-impact');
+  await button(page, 'Change').click();
+  await expect(classCard(page, '18:30 WOD')).toBeVisible();
+  expect(await lineUpOf(gym, evening)).toEqual(['Ann booked', 'Bo booked', 'Cy booked']);
+
+  await classCard(page, '18:30 WOD').click();
+  await expect(field(page, 'Capacity')).toHaveValue('3');
+  await row(page, 'Delete this class').click();
+  await expect(dialog(page)).toContainText('3 bookings will be cancelled.');
+  await button(page, 'Delete').click();
+  await expect(classCard(page, '07:00 WOD')).toBeVisible();
+  await expect(classCard(page, '18:30 WOD')).toBeHidden();
+  const starts = (await readSchedule(gym, gym.admin, MONDAY, '2027-03-03')).map(({ start }) => start.slice(8, 16));
+  expect(starts).toEqual(['01T07:00', '03T07:00', '03T18:30']);
+});
+
+test("an admin puts a benchmark and a workout of their own on a day's classes", async ({ server, openApp }) => {
+  const gym = await server.createGym();
+  await createSeries(gym, { weekdays: [1, 2, 3], times: ['07:00', '18:00'] });
+  await createSeries(gym, { type: 'Open Gym', times: ['12:00'] });
+  const page = await openArea(openApp, gym, 'Workouts');
+
+  await row(page, 'WOD').click();
+  await choose(page, 'Cindy');
+  await expect(field(page, 'Elite')).toHaveValue('600');
+  await checkScreen(page, 'admin-workout-form');
+  await button(page, 'Create workout').click();
+  await expect(row(page, 'WOD · Cindy')).toContainText('On 2 classes');
+
+  await choose(page, 'Tuesday 2 March');
+  await row(page, 'WOD').click();
+  await button(dialog(page), 'New workout').click();
+  await field(page, 'Title').fill('Harbour Chipper');
+  await field(page, 'Description').fill('50 wall balls\n40 box jumps\n30 burpees');
+  await field(page, 'Time cap').fill('15');
+  await field(page, 'Elite').fill('7:30');
+  await field(page, 'Advanced').fill('10');
+  await button(page, 'Create workout').click();
+  await expect(row(page, 'WOD · Harbour Chipper')).toBeVisible();
+
+  await choose(page, 'Wednesday 3 March');
+  await row(page, 'WOD').click();
+  await checkScreen(page, 'workout-picker');
+  await dialog(page).getByLabel('Search workouts').fill('Push ups');
+  await expect(dialog(page).getByRole('radio')).toHaveCount(1);
+  await choose(page, 'Cindy');
+  await expect(row(page, 'WOD · Cindy')).toBeVisible();
+  await choose(page, 'Monday 1 March');
+  await expect(row(page, 'Open Gym')).toContainText('no workout yet');
+  await checkScreen(page, 'admin-workouts');
+  await button(page, 'Back').click();
+  await expect(row(page, 'Workouts')).toContainText('Planned through Wednesday');
+
+  const [tuesday] = await readSchedule(gym, gym.member, '2027-03-02');
+  const { workout } = await gym.member.get(`/classes/${tuesday.id}`);
+  expect(workout).toMatchObject({ capSec: 900, bands: { elite: 450, advanced: 600 } });
+});
+
+test("an admin fills in the box's details, removes a member and hands the box over", async ({ server, openApp }) => {
+  const name = 'Maximiliane Featherstonehaugh-Ødegård Jr';
+  const [gym] = await gymWith(server, name);
+  const page = await openArea(openApp, gym, 'Box details and terms');
+  await field(page, 'Website').fill('ftp://forge.example');
+  await field(page, 'Map coordinates').fill('38,7223° N, 9,1393° W');
+  await page.getByLabel('A class opens for booking').selectOption({ label: '7 days ahead' });
+  await field(page, 'Terms and policies').fill('Chalk\nKeep it in the bucket.');
+  await checkScreen(page, 'admin-terms');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Enter a web address like example.com')).toBeVisible();
+  await field(page, 'Box name').fill('Forge Barbell');
+  await checkScreen(page, 'admin-box');
+  await field(page, 'Website').fill('forge.example');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Forge Barbell, change box')).toBeVisible();
+  const [box] = (await gym.member.get('/me')).boxes;
+  expect(box).toMatchObject({ website: 'https://forge.example', lat: 38.7223, lng: -9.1393, bookingWindowDays: 7 });
+
+  await row(page, 'People and roles').click();
+  await expect(row(page, 'Mia Tanaka')).toBeVisible();
+  await checkScreen(page, 'admin-people');
+  await page.getByLabel('Search people').fill('odegard');
+  await expect(row(page, 'Mia Tanaka')).toBeHidden();
+  await row(page, name).click();
+  await expect(row(page, '10-Class Pass')).toBeVisible();
+  await checkScreen(page, 'admin-person');
+  await button(page, 'Remove from the box').click();
+  await button(page, 'Remove').click();
+  await expect(text(page, 'Nobody matches')).toBeVisible();
+
+  const heir = await openApp(gym.member);
+  await expect(text(heir, 'No classes scheduled')).toBeVisible();
+  await button(page, 'Clear the search').click();
+  await row(page, gym.admin.name).click();
+  await tab(page, 'Coach').click();
+  await page.getByLabel('Next admin').selectOption(gym.member.id);
+  await checkScreen(page, 'admin-hand-over');
+  await button(page, 'Hand over and step down').click();
+  await expect(button(heir, 'Switch to coach mode')).toBeVisible();
+  await expect(dialog(page)).toBeHidden();
+  await expect(tab(page, 'Timer')).toBeVisible();
+  await expect(tab(page, 'Admin')).toHaveCount(0);
+});
