@@ -34,7 +34,7 @@ export const startTestServer = async ({ clock = createTestClock(), log = createL
   const service = await build().catch((error) => release().then(() => Promise.reject(error)));
   const url = `http://127.0.0.1:${await service.listen()}`;
   settings.publicUrl ??= url;
-  const { app, db, write, runJob, startJobs } = service;
+  const { app, db, write, runJob } = service;
 
   return {
     ...peopleHelpers({ db, clock, url }),
@@ -47,7 +47,6 @@ export const startTestServer = async ({ clock = createTestClock(), log = createL
     mail,
     stranger: createClient(url),
     connect: (person) => connectSocket(url, person.token),
-    startJobs,
     runJob,
     runDueJobs: async () => {
       for (let job; (job = await takeDueJob(db, clock.now()));) await runJob(job.name, job.payload);

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { refreshEverything } from './queryCache';
 
 const POLL_MS = 10_000;
 const PROBE_MS = 3000;
@@ -28,7 +29,7 @@ export const keepConnected = ({ api, realtime }, queryClient) => {
     realtime.on('connect', () => {
       live = true;
       onlineManager.setOnline(true);
-      queryClient.invalidateQueries();
+      refreshEverything(queryClient);
     }),
     realtime.on('disconnect', () => {
       live = false;

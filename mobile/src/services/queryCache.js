@@ -26,11 +26,20 @@ export const refreshSubjects = (queryClient, subjects) =>
   Promise.all(
     subjects.map(async (subject) => {
       const queryKey = [subject].flat();
-      // A first load that is under way may predate the change, and invalidating alone would settle for it.
-      await queryClient.cancelQueries({ queryKey, type: 'active' });
-      await queryClient.invalidateQueries({ queryKey });
+      // Invalidating does not restart a first load or a read ahead, and their answers may predate the change.
+      const underWay = queryClient
+        .getQueryCache()
+        .findAll({ queryKey, fetchStatus: 'fetching' })
+        .filter((query) => query.state.data === undefined || !query.isActive());
+      await Promise.allSettled([
+        queryClient.invalidateQueries({ queryKey }),
+        ...underWay.map(({ promise }) => promise),
+      ]);
+      await queryClient.invalidateQueries({ predicate: (query) => underWay.includes(query) });
     }),
   );
+
+export const refreshEverything = (queryClient) => refreshSubjects(queryClient, [[]]);
 
 const cachePrefix = (userId) => `cache/${userId}/`;
 

@@ -14,6 +14,7 @@ export const createRealtime = (serverUrl, renewTokens) => {
   const rooms = new Set();
   let wanted = false;
   let refusals = 0;
+  let inRooms;
 
   // Socket.IO backs off by itself, except after the server has turned it away.
   const comeBack = async () => {
@@ -25,7 +26,7 @@ export const createRealtime = (serverUrl, renewTokens) => {
   socket.on('disconnect', comeBack);
   socket.on('connect', () => {
     refusals = 0;
-    for (const { kind, id } of rooms) socket.emit(`${kind}:join`, id);
+    inRooms = Promise.allSettled([...rooms].map(({ kind, id }) => socket.emitWithAck(`${kind}:join`, id)));
   });
 
   return {
@@ -39,8 +40,10 @@ export const createRealtime = (serverUrl, renewTokens) => {
       socket.disconnect();
     },
     on: (event, handler) => {
-      socket.on(event, handler);
-      return () => void socket.off(event, handler);
+      // Connected means back in the rooms, so that nothing falls between a fresh read and the first event.
+      const listener = event === 'connect' ? () => inRooms.then(() => socket.connected && handler()) : handler;
+      socket.on(event, listener);
+      return () => void socket.off(event, listener);
     },
     join: (kind, id) => {
       const room = { kind, id };
