@@ -84,7 +84,7 @@ test('a failed load is not taken for having no membership', async () => {
 });
 
 test('the plan form checks the price against its currency, and asks before dropping what was typed', async () => {
-  const answers = { 'GET /boxes/:id/plans/all': { items: gym.world.plans } };
+  const answers = { 'GET /boxes/:id/plans/all': () => ({ items: [...gym.world.plans] }) };
   await openApp(gym, { person: gym.admin, open: ['AdminPlans'], answers });
   await tap('New plan');
   await tap('Unlimited Monthly', { role: 'radio' });
@@ -96,20 +96,32 @@ test('the plan form checks the price against its currency, and asks before dropp
   await tap('Keep editing');
   await type('Price', '139,50');
   await tap('Create plan');
-  expect(await screen.findByText('$139.50')).toBeOnTheScreen();
+  expect(await screen.findByText('€139.50')).toBeOnTheScreen();
   expect(gym.world.plans[1]).toMatchObject({ priceMinor: 13950, durationDays: 30, classCount: null });
 });
 
-test('declining a request asks first', async () => {
-  const request = { ...(await gym.member.api.memberships.request(gym.box.id, pass.planId)), member: gym.member };
-  const items = [request];
+const openRequests = async () => {
+  await gym.member.api.memberships.request(gym.box.id, pass.planId);
+  const pending = () => gym.world.memberships.filter(({ status }) => status === 'pending');
   const answers = {
-    'GET /boxes/:id/membership-requests': { items },
-    'POST /memberships/:id/decline': () => void items.pop(),
+    'GET /boxes/:id/membership-requests': () => ({ items: pending().map((each) => ({ ...each, member: gym.member })) }),
+    'POST /memberships/:id/decline': () => void gym.world.memberships.pop(),
   };
   await openApp(gym, { person: gym.admin, open: ['AdminRequests'], answers });
+  return pending;
+};
+
+test('an activated request keeps its place, so a second tap cannot land on the next one', async () => {
+  const pending = await openRequests();
+  await tap('Activate');
+  expect(pending()).toEqual([]);
+  expect(screen.getByLabelText('Mia Tanaka · 10-Class Pass')).toHaveTextContent(/Activated$/);
+});
+
+test('declining a request asks first', async () => {
+  const pending = await openRequests();
   await tap('Decline');
-  expect(items).toHaveLength(1);
+  expect(pending()).toHaveLength(1);
   await tap('Decline request');
   expect(screen.getByText('No requests waiting')).toBeOnTheScreen();
 });
@@ -117,7 +129,7 @@ test('declining a request asks first', async () => {
 test('an adjustment sends only what the admin changed', async () => {
   const adjust = jest.fn(({ body }) => ({ ...pass, ...body }));
   const answers = {
-    'GET /boxes/:id/members/:userId': { ...gym.member, role: 'member' },
+    'GET /boxes/:id/members': { items: [{ ...gym.member, role: 'member', joinedAt: pass.createdAt }] },
     'GET /boxes/:id/members/:userId/memberships': { items: [pass] },
     'PATCH /memberships/:id': adjust,
   };

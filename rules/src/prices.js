@@ -57,10 +57,11 @@ export const readPrice = (text, currency) => {
   const decimals = currencyDecimals(currency);
   const typed = amountOf(text, currency);
   if (isAmbiguousNumber(typed)) {
+    const digits = typed.replace(/\D/, '');
     // Three digits after the mark are the thousands of a yen and the decimals of a dinar: minor units either way.
     return decimals === 2
-      ? { problem: `"${typed}" could be thousands or decimals. Leave out the separator, or use two decimals` }
-      : { priceMinor: Number(typed.replace(/\D/, '')) };
+      ? { problem: `That could be thousands or decimals. For thousands, type ${digits}` }
+      : { priceMinor: Number(digits) };
   }
 
   const amount = readNumber(typed);

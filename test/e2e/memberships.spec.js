@@ -104,7 +104,7 @@ test('an admin sells a plan, activates, adjusts, ends and grants it, and the mem
   await expect(text(desk, 'Mia Tanaka')).toBeVisible();
   await checkScreen(desk, 'admin-requests');
   await button(desk, 'Activate').click();
-  await expect(text(desk, 'No requests waiting')).toBeVisible();
+  await expect(text(desk, 'Activated')).toBeVisible();
   await expect(card(phone, name)).toContainText('12classes left');
 
   await button(desk, 'Back').click();

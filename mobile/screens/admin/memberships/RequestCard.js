@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Avatar, Card, confirm, PanelRow, Row } from '../../../components';
+import { ActionButton, Avatar, Card, confirm, Icon, PanelRow, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useActivate, useDecline } from '../../../src/hooks/memberships';
 import { formatSince } from '../../../src/utils/dateText';
@@ -8,8 +8,8 @@ import { dotted } from '../../../src/utils/membershipText';
 import { PENDING_ICON } from '../../common/memberships/membershipLook';
 import Price from '../../common/memberships/Price';
 
-/** A pending membership, headed by its `member` where the list names one. */
-const RequestCard = ({ request }) => {
+/** A pending membership, headed by its `member` if it names one. `onActivate` gets a promise of whether it worked. */
+const RequestCard = ({ request, activated, onActivate }) => {
   const { t } = useTranslation();
   const now = useNow();
   const activate = useActivate();
@@ -19,6 +19,11 @@ const RequestCard = ({ request }) => {
   const head = member
     ? { lead: <Avatar person={member} size={44} />, title: member.name, detail: `${name}\n${asked}` }
     : { icon: PENDING_ICON, tone: 'waiting', title: name, detail: asked };
+
+  const handleActivate = () => {
+    const worked = activate.run(request);
+    onActivate?.(worked);
+  };
 
   const handleDecline = async () => {
     const question = {
@@ -30,33 +35,45 @@ const RequestCard = ({ request }) => {
   };
 
   return (
-    <Card tone={head.tone} role="group" aria-label={dotted(member?.name, name)}>
+    <Card tone={activated ? 'positive' : head.tone} role="group" aria-label={dotted(member?.name, name)}>
       <PanelRow {...head} style={styles.head}>
         <Price of={request} size={28} />
       </PanelRow>
-      <Row>
-        <ActionButton
-          small
-          grow
-          kind="plain"
-          title={t('memberships.requests.decline')}
-          busy={decline.busy}
-          disabled={activate.busy}
-          onPress={handleDecline}
-        />
-        <ActionButton
-          small
-          grow
-          title={t('memberships.requests.activate')}
-          busy={activate.busy}
-          disabled={decline.busy}
-          onPress={() => activate.run(request)}
-        />
-      </Row>
+      {activated ? (
+        <Row style={styles.outcome}>
+          <Icon name="check-circle" tone="positive" />
+          <Text variant="action" tone="positive">
+            {t('memberships.requests.activated')}
+          </Text>
+        </Row>
+      ) : (
+        <Row>
+          <ActionButton
+            small
+            grow
+            kind="plain"
+            title={t('memberships.requests.decline')}
+            busy={decline.busy}
+            disabled={activate.busy}
+            onPress={handleDecline}
+          />
+          <ActionButton
+            small
+            grow
+            title={t('memberships.requests.activate')}
+            busy={activate.busy}
+            disabled={decline.busy}
+            onPress={handleActivate}
+          />
+        </Row>
+      )}
     </Card>
   );
 };
 
-const styles = StyleSheet.create({ head: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  head: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  outcome: { minHeight: 44, justifyContent: 'center' },
+});
 
 export default RequestCard;

@@ -8,12 +8,24 @@ import RequestCard from './RequestCard';
 
 const SEARCH_FROM = 6;
 
+const oldestFirst = (a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
+
 const RequestsScreen = () => {
   const { t } = useTranslation();
   const requests = useRequests();
   const [query, setQuery] = useState('');
+  // An activated request keeps its place for this visit: a double tap must not reach the next, unpaid one.
+  const [tapped, setTapped] = useState([]);
 
-  const renderList = (all) => {
+  const handleActivate = async (request, worked) => {
+    const others = (list) => list.filter(({ id }) => id !== request.id);
+    setTapped((list) => [...others(list), request]);
+    if (!(await worked)) setTapped(others);
+  };
+
+  const renderList = (pending) => {
+    const activated = tapped.filter(({ id }) => pending.every((request) => request.id !== id));
+    const all = [...pending, ...activated].sort(oldestFirst);
     if (all.length === 0) {
       return (
         <Empty
@@ -39,7 +51,14 @@ const RequestsScreen = () => {
         empty={<Empty icon="magnify" tone="inkSoft" title={t('memberships.requests.noMatch')} />}
         onRefresh={requests.refetch}
         // The key keeps a recycled card from inheriting another request's busy buttons.
-        renderItem={({ item }) => <RequestCard key={item.id} request={item} />}
+        renderItem={({ item }) => (
+          <RequestCard
+            key={item.id}
+            request={item}
+            activated={activated.includes(item)}
+            onActivate={(worked) => handleActivate(item, worked)}
+          />
+        )}
       />
     );
   };
