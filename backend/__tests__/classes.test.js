@@ -128,6 +128,46 @@ test('editing this and following leaves earlier classes, carries bookings and sh
   assert.deepEqual([start, capacity], [at('18:30', '2027-05-31'), 10]);
 });
 
+test('one time or one weekday of a series can go its own way, also in weeks that are made later', async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const { id: seriesId } = await createSeries(gym, { weekdays: [1, 2], times: ['07:00', '18:00'] });
+  const [, mondayEvening, tuesdayMorning, tuesdayEvening] = await readMarch(gym);
+  await book(ann, tuesdayEvening);
+
+  const evenings = { scope: 'following', only: 'time', start: at('18:30'), coachId: gym.admin.id };
+  assert.equal((await gym.admin.post(`/classes/${mondayEvening.id}/change-impact`, evenings)).people, 1);
+  assert.ok((await readMarch(gym)).every((session) => session.seriesId === seriesId));
+  await change(gym, mondayEvening, evenings);
+  await change(gym, tuesdayEvening, { scope: 'following', only: 'weekday_time', capacity: 8 });
+  await gym.admin.delete(`/classes/${tuesdayMorning.id}?scope=following&only=weekday_time`);
+  assert.deepEqual(await lineUpOf(gym, tuesdayEvening), ['Ann booked']);
+
+  server.clock.set(at('05:00', '2027-03-29'));
+  await server.runJob('extendSeries');
+  for (const days of [
+    [MONDAY, TUESDAY],
+    ['2027-05-24', '2027-05-25'],
+  ]) {
+    const week = await readSchedule(gym, gym.admin, ...days);
+    assert.deepEqual(
+      week.map(({ start, coachId, capacity }) => [start, coachId, capacity]),
+      [
+        [at('07:00', days[0]), gym.coach.id, 16],
+        [at('18:30', days[0]), gym.admin.id, 16],
+        [at('18:30', days[1]), gym.admin.id, 8],
+      ],
+    );
+  }
+});
+
+test('a time that later weeks have dropped cannot be split off', async () => {
+  const gym = await server.createGym();
+  await createSeries(gym, { times: ['07:00', '18:00'] });
+  const [, evening, nextWeek] = await readMarch(gym);
+  await change(gym, nextWeek, { scope: 'following', times: ['07:00'] });
+  await assert.rejects(change(gym, evening, { scope: 'following', only: 'time', capacity: 8 }), { status: 400 });
+});
+
 test('new weekdays replace the following classes', async () => {
   const gym = await server.createGym();
   await createSeries(gym, { until: '2027-03-21' });

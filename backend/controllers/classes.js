@@ -1,14 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { impactOf, ownFieldsOf } from '@kettlehour/rules/booking/classChanges';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
-import { changeSeriesFrom, endSeriesAt, slotDate } from '@kettlehour/rules/series';
+import { changeSeriesFrom, endSeriesAt, narrowSeries, slotDate } from '@kettlehour/rules/series';
 import { anyHasResults, findClass, listSeriesClasses } from '../database/queries/classes.js';
 import { findSeries } from '../database/queries/series.js';
 import { carryOut, weighClassChanges } from './bookingSteps.js';
 import { checkChoices } from './classChoices.js';
 import { readClass } from './schedule.js';
-import { addClasses, saveSeries } from './series.js';
+import { addClasses, saveSeries, splitSeries } from './series.js';
 
 // A plan is { edits, removedIds } and, for "this and following", the new `series` with its `added` classes.
+// One for `only` some of those also has the `parts` that the series is split into first.
 
 export const createClass = async (call) => {
   const { tx, box, body } = call;
@@ -18,7 +20,7 @@ export const createClass = async (call) => {
 };
 
 /** The class and, where the scope reaches further, its series with the classes from that day on. */
-const loadReach = async (db, id, scope) => {
+const loadReach = async (db, id, { scope, only }) => {
   const anchor = await findClass(db, id);
   if (!anchor) throw notFound('class');
   if (scope === 'this' || !anchor.seriesId) return { anchor };
@@ -26,22 +28,22 @@ const loadReach = async (db, id, scope) => {
     findSeries(db, anchor.seriesId),
     listSeriesClasses(db, anchor.seriesId, slotDate(anchor.slot)),
   ]);
-  return { anchor, series, classes };
+  return only ? narrowSeries({ anchor, series, classes }, only, randomUUID) : { anchor, series, classes };
 };
 
 const planChange = async ({ tx, box, params, body, now }) => {
   const fields = ownFieldsOf(body, box.role);
-  const reach = await loadReach(tx, params.id, body.scope);
+  const reach = await loadReach(tx, params.id, body);
   // A past class may keep a coach who has left, but the series cannot take them on.
   await checkChoices(tx, box.id, fields, { ...reach.anchor, ...(reach.series && { coachId: reach.series.coachId }) });
   return reach.series
-    ? changeSeriesFrom(reach, body, { now, timeZone: box.timeZone })
+    ? { ...changeSeriesFrom(reach, body, { now, timeZone: box.timeZone }), parts: reach.parts }
     : { edits: [{ id: params.id, ...fields }] };
 };
 
 const planDeletion = async (db, { params, query, now }) => {
-  const reach = await loadReach(db, params.id, query.scope);
-  return reach.series ? endSeriesAt(reach, { now }) : { removedIds: [params.id] };
+  const reach = await loadReach(db, params.id, query);
+  return reach.series ? { ...endSeriesAt(reach, { now }), parts: reach.parts } : { removedIds: [params.id] };
 };
 
 const weighPlan = async (db, { box, user, now }, { edits, removedIds }) => {
@@ -53,6 +55,7 @@ const weighPlan = async (db, { box, user, now }, { edits, removedIds }) => {
 
 const carryOutPlan = async (call, plan) => {
   const outcome = await weighPlan(call.tx, call, plan);
+  if (plan.parts) await splitSeries(call.tx, plan.parts);
   await carryOut(call.tx, outcome);
   if (plan.series) await saveSeries(call.tx, plan);
   return outcome;

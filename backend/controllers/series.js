@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
 import { fillSeries, startSeries } from '@kettlehour/rules/series';
 import { insertClasses } from '../database/queries/classes.js';
-import { listUnfinishedSeries, upsertSeries } from '../database/queries/series.js';
+import { adoptClasses, listUnfinishedSeries, upsertSeries } from '../database/queries/series.js';
 import { checkChoices } from './classChoices.js';
 
 export const addClasses = (tx, boxId, classes) => {
@@ -14,6 +14,11 @@ export const saveSeries = async (tx, { series, added = [] }) => {
   await upsertSeries(tx, series);
   if (added.length > 0) await addClasses(tx, series.boxId, added);
   return series;
+};
+
+export const splitSeries = async (tx, [kept, ...others]) => {
+  await upsertSeries(tx, kept);
+  for (const part of others) await Promise.all([upsertSeries(tx, part), adoptClasses(tx, kept.id, part)]);
 };
 
 export const createSeries = async ({ tx, box, body, now }) => {

@@ -55,10 +55,11 @@ test("the class form gives each scope its own fields, at the box's time", () => 
   const shared = { type: 'WOD', coachId, durationMin: 60, capacity: 16 };
   const pattern = { weekdays: [1, 3], times: ['06:00'], until: null };
   const typed = { ...shared, ...pattern, from: '2027-03-08', date: '2027-03-15', start: '06:00', workoutId: null };
-  const bodyFor = (scope) => parseInput(classFormInput(scope, 'America/New_York', '2027-03-08'), typed);
+  const bodyFor = (scope, only) => parseInput(classFormInput({ scope, only }, 'America/New_York', '2027-03-08'), typed);
   assert.deepEqual(bodyFor('weekly'), { ...shared, ...pattern, from: '2027-03-08' });
   assert.deepEqual(bodyFor('once'), { ...shared, start: '2027-03-15T10:00:00.000Z', workoutId: null });
   assert.deepEqual(bodyFor('following'), { ...shared, ...pattern, start: '2027-03-08T11:00:00.000Z' });
+  assert.deepEqual(bodyFor('following', 'time'), { ...shared, until: null, start: '2027-03-08T11:00:00.000Z' });
 });
 
 test('the workout form reads whole numbers as minutes and drops what the format hides', () => {

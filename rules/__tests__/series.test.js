@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { seriesInput } from '../src/inputs/classes.js';
 import { parseInput } from '../src/refusal.js';
-import { changeSeriesFrom, fillSeries, startSeries } from '../src/series.js';
+import { changeSeriesFrom, fillSeries, narrowSeries, startSeries } from '../src/series.js';
 import { addDays, dateIn, datesFrom, daysBetween, timeIn, weekdayOf } from '../src/time.js';
 
 const COACH_ID = '00000000-0000-4000-8000-000000000001';
@@ -87,4 +87,26 @@ test('a series takes times as people type them', () => {
     times: ['6 pm', '6.00', '18:00'],
   });
   assert.deepEqual({ times, weekdays }, { times: ['06:00', '18:00'], weekdays: [1, 3] });
+});
+
+test('the parts of a split series go on making exactly the classes that the whole would have', () => {
+  const property = fc.property(
+    fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
+    fc.subarray(['06:00', '12:00', '18:30'], { minLength: 1 }),
+    fc.nat(8),
+    fc.constantFrom('time', 'weekday_time'),
+    (weekdays, times, place, only) => {
+      const { series, added: classes } = startSeries({ ...FIELDS, id: 'whole', weekdays, times }, AT);
+      const anchor = classes[place];
+      const split = narrowSeries({ series, anchor, classes }, only, () => 'new');
+      const isAlike = ({ slot }) =>
+        slot.slice(11) === anchor.slot.slice(11) &&
+        (only === 'time' || weekdayOf(slot.slice(0, 10)) === weekdayOf(anchor.slot.slice(0, 10)));
+      assert.deepEqual(split.classes, classes.filter(isAlike));
+      assert.equal(split.parts[0].id, 'whole');
+      const madeLater = (part) => slotsOf(fillSeries(part, { ...AT, now: '2027-04-01' }).added);
+      assert.deepEqual(split.parts.flatMap(madeLater).sort(), madeLater(series));
+    },
+  );
+  fc.assert(property, { seed: 20270315, numRuns: 40 });
 });

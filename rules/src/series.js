@@ -50,6 +50,27 @@ export const startSeries = (fields, at) => {
   return fillSeries({ ...fields, until: fields.until ?? null, filledThrough: addDays(fields.from, -1) }, at);
 };
 
+/**
+ * Splits a series so that an edit reaches `only` the anchor's `time`, or its `weekday_time`. `parts` share out the old
+ * pattern: the first keeps its id, and the last is the anchor's.
+ */
+export const narrowSeries = ({ series, anchor, classes }, only, newId) => {
+  if (!isInPattern(series, anchor.slot)) {
+    throw badInput({ only: 'Later weeks no longer have this day and time. Choose this class or the whole series' });
+  }
+  const time = slotTime(anchor.slot);
+  const isReached = (weekday) => only === 'time' || weekday === weekdayOf(slotDate(anchor.slot));
+  const parts = [
+    { weekdays: series.weekdays, times: series.times.filter((other) => other !== time) },
+    { weekdays: series.weekdays.filter((weekday) => !isReached(weekday)), times: [time] },
+    { weekdays: series.weekdays.filter(isReached), times: [time] },
+  ]
+    .filter(({ weekdays, times }) => weekdays.length > 0 && times.length > 0)
+    .map((pattern, index) => ({ ...series, ...pattern, id: index === 0 ? series.id : newId() }));
+  const own = parts[parts.length - 1];
+  return { series: own, anchor, classes: classes.filter(({ slot }) => isInPattern(own, slot)), parts };
+};
+
 const following = (anchor, classes, now) =>
   classes.filter((session) => session.slot >= anchor.slot && !hasEnded(session, now));
 

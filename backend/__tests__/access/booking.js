@@ -72,7 +72,9 @@ export default {
   },
   'POST /classes/:id/change-impact': {
     allow: 'admin',
-    request: onSeriesClass(async (gym) => ({ body: { ...(await oneClass(gym)), ...PATTERN, scope: 'following' } })),
+    request: onSeriesClass(async (gym) => ({
+      body: { ...(await oneClass(gym)), ...PATTERN, scope: 'following', only: 'time' },
+    })),
   },
   'DELETE /classes/:id': { allow: 'admin', request: onSeriesClass(following) },
   'GET /classes/:id/delete-impact': { allow: 'admin', request: onSeriesClass(following) },

@@ -22,5 +22,11 @@ export const upsertSeries = (db, { from, until, ...fields }) => {
   return db.run`INSERT INTO class_series ${inserted(row)} ON CONFLICT (id) DO UPDATE SET ${assigned(row)}`;
 };
 
+/** Moves the classes of a series that are in the pattern of `part` over to it. */
+export const adoptClasses = (db, seriesId, part) => db.run`
+  UPDATE classes SET series_id = ${part.id}
+  WHERE series_id = ${seriesId} AND right(slot, 5) = ANY (${part.times})
+    AND extract(isodow FROM left(slot, 10)::date)::integer = ANY (${part.weekdays})`;
+
 export const replaceSeriesCoach = (db, boxId, coachId, successorId) =>
   db.run`UPDATE class_series SET coach_id = ${successorId} WHERE box_id = ${boxId} AND coach_id = ${coachId}`;

@@ -27,9 +27,10 @@ export const useChangeClass = (sessionId) => ({
   }),
 });
 
-export const useDeleteClass = (sessionId, scope) => ({
-  weigh: useWrite((api) => api.admin.deleteImpact(sessionId, scope)),
-  remove: useWrite((api) => api.admin.deleteClass(sessionId, scope), {
+/** `reach` is `{scope, only?}`. */
+export const useDeleteClass = (sessionId, reach) => ({
+  weigh: useWrite((api) => api.admin.deleteImpact(sessionId, reach)),
+  remove: useWrite((api) => api.admin.deleteClass(sessionId, reach), {
     refreshes,
     onDone: ({ classes }) => tell('classForm.deleted', { count: classes }),
   }),

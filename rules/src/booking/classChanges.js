@@ -11,7 +11,7 @@ import { claimsTime, seatsTaken } from './seats.js';
 const COACH_FIELDS = ['workoutId', 'capacity'];
 
 /** The part of a requested change that belongs to the class itself, if someone of that role may ask for it. */
-export const ownFieldsOf = ({ scope, weekdays, times, until, ...fields }, role) => {
+export const ownFieldsOf = ({ scope, only, weekdays, times, until, ...fields }, role) => {
   const isCoachChange = scope === 'this' && Object.keys(fields).every((field) => COACH_FIELDS.includes(field));
   if (role !== 'admin' && !isCoachChange) throw forbidden("Coaches can change only a class's workout and capacity");
   return fields;

@@ -40,21 +40,26 @@ export const seriesInput = z
     error: 'Choose a last date on or after the first',
   });
 
-export const classScopeInput = z.object({ scope: oneOf(['this', 'following'], 'which classes').default('this') });
+export const classScopeInput = z.object({
+  scope: oneOf(['this', 'following'], 'which classes').default('this'),
+  only: optional(oneOf(['time', 'weekday_time'], 'which classes')),
+});
 
 export const classChangeInput = classInput.extend(pattern).partial().extend(classScopeInput.shape);
 
 // On a form, `start` is a time of day.
 const oneClassForm = classInput.extend({ date: date(), start: timeOfDay() });
 const followingForm = z.object({ ...shared, ...pattern, start: timeOfDay() });
+const narrowedForm = followingForm.omit({ weekdays: true, times: true });
 
 /**
  * The class form, which gives the body of a call. `scope` is `weekly` or `once` for new classes, and `this` or
  * `following` for an edit. The following classes start from the edited one's own `classDate`.
  */
-export const classFormInput = (scope, timeZone, classDate) => {
+export const classFormInput = ({ scope, only }, timeZone, classDate) => {
   if (scope === 'weekly') return seriesInput;
-  return (scope === 'following' ? followingForm : oneClassForm).transform(({ date: day = classDate, ...body }) => ({
+  const laterClassesForm = only ? narrowedForm : followingForm;
+  return (scope === 'following' ? laterClassesForm : oneClassForm).transform(({ date: day = classDate, ...body }) => ({
     ...body,
     start: instantAt(day, body.start, timeZone),
   }));

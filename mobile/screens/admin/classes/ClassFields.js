@@ -10,7 +10,7 @@ import WhenFields from './WhenFields';
 import WorkoutField from './WorkoutField';
 
 /** The class form's fields. `session` is the class being edited, and a `finished` one keeps its time. */
-const ClassFields = ({ form, scope, session, finished }) => {
+const ClassFields = ({ form, scope, only, session, finished }) => {
   const { t } = useTranslation();
   const { user, box } = useMe();
   const date = useWatch({ control: form.control, name: 'date' });
@@ -21,7 +21,7 @@ const ClassFields = ({ form, scope, session, finished }) => {
   return (
     <>
       <TypeField form={form} />
-      {!finished && <WhenFields key={scope} form={form} scope={scope} session={session} />}
+      {!finished && <WhenFields key={scope} form={form} scope={scope} only={only} session={session} />}
       <ZoneNote date={date} timeZone={box.timeZone} />
       <SelectField
         form={form}

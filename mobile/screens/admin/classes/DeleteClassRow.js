@@ -4,9 +4,9 @@ import { tellFailure } from '../../../src/hooks/server';
 import { useDeleteClass } from '../../../src/hooks/timetable';
 import { confirmImpact } from './confirmImpact';
 
-const DeleteClassRow = ({ sessionId, scope, onDeleted, ...row }) => {
+const DeleteClassRow = ({ sessionId, reach, onDeleted, ...row }) => {
   const { t } = useTranslation();
-  const { weigh, remove } = useDeleteClass(sessionId, scope);
+  const { weigh, remove } = useDeleteClass(sessionId, reach);
   const busy = weigh.busy || remove.busy;
 
   const handlePress = async () => {
@@ -17,7 +17,7 @@ const DeleteClassRow = ({ sessionId, scope, onDeleted, ...row }) => {
   return (
     <PanelRow
       tone="danger"
-      title={t(`admin.classForm.delete.${scope}`)}
+      title={t(`admin.classForm.delete.${reach.scope}`)}
       chevron={false}
       disabled={busy}
       onPress={handlePress}

@@ -10,11 +10,12 @@ import { useClass } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useChangeClass } from '../../../src/hooks/timetable';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { formatDateAs, formatShortDay } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
 import ClassFields from './ClassFields';
 import { confirmImpact } from './confirmImpact';
 import DeleteClassRow from './DeleteClassRow';
+import ReachChoice from './ReachChoice';
 import ScopeChoice from './ScopeChoice';
 
 const valuesOf = ({ type, coachId, start, timeZone, durationMin, capacity, workoutId, workoutTitle, series }) => ({
@@ -38,26 +39,27 @@ const EditForm = ({ loaded }) => {
   const finished = hasEnded(session, useNow());
   const { weigh, change } = useChangeClass(session.id);
   const [scope, setScope] = useState('this');
+  const [only, setOnly] = useState();
+  const following = { scope: 'following', only };
+  const reach = scope === 'this' ? { scope } : following;
 
-  const form = useInputForm(classFormInput(scope, session.timeZone, date), values, async (body) => {
-    const edits = changedFields(
-      { ...session.series, ...session, start: instantAt(date, time, session.timeZone) },
-      body,
-    );
-    if (Object.keys(edits).length > 0) {
-      const impact = await weigh.send({ ...edits, scope });
-      const isHarmless = scope === 'this' && impact.people === 0;
-      if (!isHarmless && !(await confirmImpact('change', impact))) return false;
-      await change.send({ ...edits, scope });
-    }
+  const form = useInputForm(classFormInput(reach, session.timeZone, date), values, async (body) => {
+    const shown = { ...session.series, ...session, start: instantAt(date, time, session.timeZone) };
+    const edits = changedFields(shown, body);
+    // Saving the following classes with no edit means "make them like this one".
+    const changes = { ...(scope === 'following' && Object.keys(edits).length === 0 ? body : edits), ...reach };
+    const impact = await weigh.send(changes);
+    const isHarmless = impact.people === 0 && (scope === 'this' || impact.classes === 0);
+    if (!isHarmless && !(await confirmImpact('change', impact))) return false;
+    await change.send(changes);
     return leave();
   });
   const leave = useLeaveGuard(form);
 
-  const day = formatShortDay(date);
+  const when = { day: formatShortDay(date), weekday: formatDateAs(date, 'dddd'), time };
   return (
     <Page
-      title={t('admin.classForm.edit', { day, time })}
+      title={t('admin.classForm.edit', when)}
       footer={<SubmitButton form={form} title={t(`admin.classForm.save.${scope}`)} />}
     >
       {finished && (
@@ -68,24 +70,18 @@ const EditForm = ({ loaded }) => {
           detail={t('admin.classForm.finishedHint')}
         />
       )}
-      {!finished && session.series && (
-        <ScopeChoice
-          scopes={['this', 'following']}
-          value={scope}
-          onChange={setScope}
-          hint={scope === 'following' && t('admin.classForm.followingHint', { day, time })}
-        />
-      )}
-      <ClassFields form={form} scope={scope} session={session} finished={finished} />
+      {!finished && session.series && <ScopeChoice scopes={['this', 'following']} value={scope} onChange={setScope} />}
+      {scope === 'following' && <ReachChoice series={session.series} when={when} value={only} onChange={setOnly} />}
+      <ClassFields form={form} {...reach} session={session} finished={finished} />
       {!finished && (
         <Panel style={styles.apart}>
-          <DeleteClassRow sessionId={session.id} scope="this" icon="trash-can-outline" onDeleted={leave} />
+          <DeleteClassRow sessionId={session.id} reach={{ scope: 'this' }} icon="trash-can-outline" onDeleted={leave} />
           {session.series && (
             <DeleteClassRow
               sessionId={session.id}
-              scope="following"
+              reach={following}
               icon="calendar-remove-outline"
-              detail={t('admin.classForm.endsSeries')}
+              detail={t(`admin.classForm.reach.${only ?? 'series'}`, when)}
               onDeleted={leave}
             />
           )}

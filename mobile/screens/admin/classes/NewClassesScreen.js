@@ -29,7 +29,7 @@ const NewClassesScreen = ({ navigation, route: { params } }) => {
   const create = useCreateClasses();
   const [scope, setScope] = useState('weekly');
   const form = useInputForm(
-    classFormInput(scope, box.timeZone),
+    classFormInput({ scope }, box.timeZone),
     { ...USUAL, type: t('admin.classForm.types.wod'), coachId: user.id, date, from: date },
     async (body) => {
       await create.send(body);

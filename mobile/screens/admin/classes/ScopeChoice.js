@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Field, Segments } from '../../../components';
+import { Segments } from '../../../components';
 
-const ScopeChoice = ({ scopes, hint, ...choice }) => {
+const ScopeChoice = ({ scopes, ...choice }) => {
   const { t } = useTranslation();
   const options = scopes.map((scope) => ({ value: scope, title: t(`admin.classForm.scopes.${scope}`) }));
-  return (
-    <Field hint={hint}>
-      <Segments label={t('admin.classForm.scope')} options={options} {...choice} />
-    </Field>
-  );
+  return <Segments label={t('admin.classForm.scope')} options={options} {...choice} />;
 };
 
 export default ScopeChoice;

@@ -6,8 +6,8 @@ import { useBoxToday } from '../../../src/hooks/me';
 import TimesField from './TimesField';
 import WeekdaysField from './WeekdaysField';
 
-/** When the classes of the form's `scope` take place. */
-const WhenFields = ({ form, scope, session }) => {
+/** When the classes of the form's `scope` take place. With `only`, their days and time are already chosen. */
+const WhenFields = ({ form, scope, only, session }) => {
   const { t } = useTranslation();
   const today = useBoxToday();
   const [from, start] = useWatch({ control: form.control, name: ['from', 'start'] });
@@ -46,8 +46,8 @@ const WhenFields = ({ form, scope, session }) => {
           label={t('admin.classForm.move', { time })}
           hint={t('admin.classForm.moveHint')}
         />
-        <WeekdaysField form={form} />
-        <TimesField form={form} hint={t('admin.classForm.dropHint')} move={{ from: time, to: start }} />
+        {!only && <WeekdaysField form={form} />}
+        {!only && <TimesField form={form} hint={t('admin.classForm.dropHint')} move={{ from: time, to: start }} />}
         {lastDay(dateIn(session.start, session.timeZone))}
       </>
     );

@@ -1,7 +1,7 @@
 import { CLOCK_FIELDS, hasRepsPerRound, SCORE_TYPES, WORKOUT_FORMATS } from '@kettlehour/rules/inputs/workouts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chips, ChoiceField, Field, FieldPair, Heading, TextField } from '../../../components';
+import { ChoiceField, Field, FieldPair, Heading, Segments, TextField } from '../../../components';
 
 const UNITS = { capSec: 'minutes', workSec: 'seconds', restSec: 'seconds' };
 const TABATA = { workSec: '20', restSec: '10', rounds: '8' };
@@ -35,8 +35,7 @@ const WorkoutFields = ({ form }) => {
         multiline
       />
       <Field label={t('admin.workoutForm.format')} error={form.formState.errors.scoreType?.message}>
-        <Chips
-          scroll
+        <Segments
           label={t('admin.workoutForm.format')}
           options={WORKOUT_FORMATS.map((value) => ({ value, title: t(`common.formats.${value}`) }))}
           value={format}
