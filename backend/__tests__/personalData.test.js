@@ -12,6 +12,7 @@ import {
   lineUpOf,
 } from '../../test/support/classes.js';
 import { MONDAY_MORNING } from '../../test/support/clock.js';
+import { saveDraft, typedTime, writeNote } from '../../test/support/coaching.js';
 import { requestPlan } from '../../test/support/memberships.js';
 import { anyPhotoForm } from '../../test/support/photos.js';
 import { addMovement, logEntry, logReading } from '../../test/support/progress.js';
@@ -67,6 +68,10 @@ const addRegular = async (name) => {
   await person.post('/results', { sessionId: past.id, scoreSec: 300, rx: true });
   await person.post('/results', { sessionId: past.id, userId: bo.id, scoreSec: 400, rx: true });
   await person.put(`/classes/${past.id}/review`, { stars: 5, text: `Thanks from ${name}` });
+  await writeNote(gym, coach, person, `${name} has a sore wrist`);
+  await writeNote(gym, person, bo, 'Ready for Rx');
+  await saveDraft(coach, past, typedTime(person, '5:00'));
+  await saveDraft(person, past, typedTime(bo, '6:40'));
   const { items: cards } = await person.get(`/boxes/${box.id}/feed`);
   await person.put(`/feed-items/${cards.find(({ kind }) => kind === 'checkin').id}/cheer`);
   server.clock.set(at('09:00', '2027-04-01'));

@@ -1,6 +1,6 @@
 import { forbidden, notFound } from '@kettlehour/rules/refusal';
-import { findRole } from '../database/queries/boxPeople.js';
-import { deleteNote, listNotes, listStaffIds, upsertNote } from '../database/queries/notes.js';
+import { findRole, listStaffIds } from '../database/queries/boxPeople.js';
+import { deleteNote, listNotes, upsertNote } from '../database/queries/notes.js';
 
 // Members are not told even that a note was written.
 const tellStaff = async (tx, boxId) => tx.changed({ user: await listStaffIds(tx, boxId) }, 'notes', 'roster');

@@ -1,10 +1,16 @@
 import { reviewRefusal } from '@kettlehour/rules/afterClass';
 import { notFound } from '@kettlehour/rules/refusal';
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
+import { listStaffIds } from '../database/queries/boxPeople.js';
 import { findSeat } from '../database/queries/results.js';
 import { deleteReview, findClassToReview, findReview, upsertReview } from '../database/queries/reviews.js';
 
 const PROMPTED_FOR_MS = 2 * DAY_MS;
+
+const announceReview = async (tx, box, user) => {
+  tx.changed({ user: user.id }, 'reviews');
+  tx.changed({ user: await listStaffIds(tx, box.id) }, 'analytics');
+};
 
 export const showMyReview = async ({ db, user, params }) => ({
   review: (await findReview(db, params.id, user.id)) ?? null,
@@ -14,14 +20,14 @@ export const saveReview = async ({ tx, box, user, params, body, now }) => {
   const session = await findSeat(tx, params.id, user.id);
   const refusal = session ? reviewRefusal({ session, status: session.status, now }) : notFound('class');
   if (refusal) throw refusal;
-  tx.changed({ user: user.id }, 'reviews');
+  await announceReview(tx, box, user);
   const subject = { boxId: box.id, sessionId: session.id, coachId: session.coachId };
   return upsertReview(tx, { ...subject, userId: user.id, ...body, createdAt: now });
 };
 
-export const removeReview = async ({ tx, user, params }) => {
+export const removeReview = async ({ tx, box, user, params }) => {
   await deleteReview(tx, params.id, user.id);
-  tx.changed({ user: user.id }, 'reviews');
+  await announceReview(tx, box, user);
 };
 
 export const showReviewPrompt = async ({ db, box, user, now }) => {

@@ -22,3 +22,8 @@ export const findRole = async (db, boxId, userId) =>
 export const updateRole = (db, boxId, userId, role) => db.one`
   UPDATE box_members SET role = ${role} WHERE box_id = ${boxId} AND user_id = ${userId}
   RETURNING box_id, user_id, role`;
+
+export const listStaffIds = async (db, boxId) =>
+  (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role <> 'member'`).map(
+    ({ userId }) => userId,
+  );

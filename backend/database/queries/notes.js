@@ -24,8 +24,3 @@ export const upsertNote = async (db, note) =>
   )?.note;
 
 export const deleteNote = (db, id) => db.one`DELETE FROM coach_notes WHERE id = ${id} RETURNING coach_id`;
-
-export const listStaffIds = async (db, boxId) =>
-  (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role <> 'member'`).map(
-    ({ userId }) => userId,
-  );

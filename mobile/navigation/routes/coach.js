@@ -1,1 +1,15 @@
-export const screens = {};
+import AnalyticsScreen from '../../screens/coach/analytics/AnalyticsScreen';
+import ReviewsScreen from '../../screens/coach/analytics/ReviewsScreen';
+import AthleteScreen from '../../screens/coach/athletes/AthleteScreen';
+import AthletesScreen from '../../screens/coach/athletes/AthletesScreen';
+import CoachClassesScreen from '../../screens/coach/classes/CoachClassesScreen';
+import RosterScreen from '../../screens/coach/roster/RosterScreen';
+
+export const screens = {
+  CoachClasses: CoachClassesScreen,
+  Roster: RosterScreen,
+  Athletes: AthletesScreen,
+  Athlete: AthleteScreen,
+  Analytics: AnalyticsScreen,
+  Reviews: ReviewsScreen,
+};

@@ -19,9 +19,10 @@ const Banners = ({ offlineNote }) =>
 
 /**
  * The frame of every signed-in screen. With a `title` its bar leads back and holds `actions`; with none it is
- * the box's bar. The content scrolls unless it is `fixed`, for a screen that brings its own list.
+ * the box's bar. The content scrolls unless it is `fixed`, for a screen that brings its own list. A `steady`
+ * page has its banners at the foot, where their coming and going moves nothing.
  */
-const Page = ({ title, actions, footer, fixed, onRefresh, offlineNote, children }) => {
+const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -41,8 +42,9 @@ const Page = ({ title, actions, footer, fixed, onRefresh, offlineNote, children 
             {actions}
           </AppBar>
         )}
-        <Banners offlineNote={offlineNote} />
+        {!steady && <Banners offlineNote={offlineNote} />}
         {fixed ? <View style={styles.page}>{children}</View> : <Scroller onRefresh={onRefresh}>{children}</Scroller>}
+        {steady && <Banners offlineNote={offlineNote} />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

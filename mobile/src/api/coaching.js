@@ -1,1 +1,17 @@
-export default () => ({});
+export default (http) => ({
+  roster: (sessionId) => http.list(`/classes/${sessionId}/roster`),
+  setStatus: (bookingId, body) => http.put(`/bookings/${bookingId}/status`, body),
+  addWalkIn: (sessionId, body) => http.post(`/classes/${sessionId}/walk-ins`, body),
+  postResult: (sessionId, userId, body) => http.put(`/classes/${sessionId}/results/${userId}`, body),
+  draft: (sessionId) => http.get(`/classes/${sessionId}/draft`),
+  saveDraft: (sessionId, entries) => http.put(`/classes/${sessionId}/draft`, { data: { entries } }),
+  openDrafts: (boxId) => http.list(`/boxes/${boxId}/drafts`),
+  visitors: (boxId) => http.list(`/boxes/${boxId}/visitors`),
+  athlete: (boxId, userId) => http.get(`/boxes/${boxId}/athletes/${userId}`),
+  notes: (boxId, userId) => http.list(`/boxes/${boxId}/athletes/${userId}/notes`),
+  saveNote: (boxId, id, body) => http.put(`/boxes/${boxId}/notes/${id}`, body),
+  deleteNote: (id) => http.delete(`/notes/${id}`),
+  analytics: (boxId, query) => http.get(`/boxes/${boxId}/analytics`, query),
+  reviews: (boxId, query) => http.get(`/boxes/${boxId}/reviews`, query),
+  classReviews: (sessionId) => http.list(`/classes/${sessionId}/reviews`),
+});

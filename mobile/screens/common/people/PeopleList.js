@@ -9,7 +9,7 @@ import PersonRow from './PersonRow';
  * The box's people under a search field, for a `fixed` page. `header` sits above the field and `filters` beneath it.
  * `keep` narrows the list, and `describe` gives a row's second line.
  */
-const PeopleList = ({ header, filters, keep = () => true, describe, onChoose }) => {
+const PeopleList = ({ header, filters, keep = () => true, describe, onRefresh, onChoose }) => {
   const { t } = useTranslation();
   const people = usePeople();
   const [query, setQuery] = useState('');
@@ -23,7 +23,7 @@ const PeopleList = ({ header, filters, keep = () => true, describe, onChoose }) 
         <LongList
           joined
           data={shown}
-          onRefresh={people.refetch}
+          onRefresh={() => Promise.all([people.refetch(), onRefresh?.()])}
           header={
             <>
               {header}

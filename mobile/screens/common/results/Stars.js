@@ -4,11 +4,11 @@ import { Icon, IconButton, Row } from '../../../components';
 
 const STARS = Array.from({ length: MAX_STARS }, (_, index) => index + 1);
 
-/** A rating. With `onChange` and a `label`, each star is a button. */
+/** A rating, in whole or half stars. With `onChange` and a `label`, each star is a button. */
 const Stars = ({ value, size = 16, label, onChange }) => {
   const { t } = useTranslation();
-  const iconOf = (star) => (star <= value ? 'star' : 'star-outline');
-  const toneOf = (star) => (star <= value ? 'gold' : 'inkFaint');
+  const iconOf = (star) => (star - value === 0.5 && 'star-half-full') || (star <= value ? 'star' : 'star-outline');
+  const toneOf = (star) => (star - value < 1 ? 'gold' : 'inkFaint');
   if (!onChange) {
     return (
       <Row accessible role="img" aria-label={t('community.review.stars', { count: value })} gap={1}>

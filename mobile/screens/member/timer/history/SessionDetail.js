@@ -7,7 +7,7 @@ import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { themedStyles } from '../../../../src/theme';
 import { lapContext, modeName, timerFormat, timerName } from '../../../../src/utils/timerText';
-import useIsNarrow from '../useIsNarrow';
+import useIsNarrow from '../../../common/useIsNarrow';
 import SplitBars from './SplitBars';
 
 /** What the card's own row leaves out. */

@@ -5,7 +5,7 @@ import { Icon, Tap, Text } from '../../../../components';
 import { themedStyles } from '../../../../src/theme';
 import { modeName } from '../../../../src/utils/timerText';
 import { MODE_ICONS } from '../looks';
-import useIsNarrow from '../useIsNarrow';
+import useIsNarrow from '../../../common/useIsNarrow';
 
 const ModeGrid = ({ value, onChange }) => {
   const { t } = useTranslation();

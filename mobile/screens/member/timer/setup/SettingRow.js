@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { IconButton, IconTile, PanelRow, Row, Text } from '../../../../components';
 import { themedStyles, useTheme } from '../../../../src/theme';
-import useIsNarrow from '../useIsNarrow';
+import useIsNarrow from '../../../common/useIsNarrow';
 
 const LOOKS = {
   work: { icon: 'play', tone: 'positive' },

@@ -1,0 +1,68 @@
+import { isAway } from '@kettlehour/rules/coaching/analytics';
+import { dateIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Callout, Column, FigureTiles, Heading, Loaded, Row, Text } from '../../../components';
+import { useAthlete } from '../../../src/hooks/analytics';
+import { useLeaveGuard } from '../../../src/hooks/forms';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { formatDate } from '../../../src/utils/dateText';
+import Page from '../../common/Page';
+import { formatLastVisit, formatPercent } from '../coachText';
+import Notes, { useNotePad } from './Notes';
+import RecentResults from './RecentResults';
+import WeekBars from './WeekBars';
+
+const Record = ({ record }) => {
+  const { t } = useTranslation();
+  const { timeZone } = useMe().box;
+  const today = useBoxToday();
+  const { athlete, joinedAt, lastVisit, checkIns, attendance, missed } = record;
+  const pad = useNotePad(athlete);
+  useLeaveGuard(pad.form);
+  const facts = [
+    lastVisit && formatLastVisit(lastVisit, today),
+    t('coach.athlete.joined', { date: formatDate(dateIn(joinedAt, timeZone)) }),
+  ];
+
+  return (
+    <>
+      <Row gap={12}>
+        <Avatar person={athlete} size={56} />
+        <Column grow gap={2}>
+          <Text role="heading" variant="sheetTitle">
+            {athlete.name}
+          </Text>
+          <Text variant="detail" tone="inkSoft">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+      </Row>
+      {isAway(record, today, timeZone) && (
+        <Callout icon="account-clock-outline" title={t('coach.athlete.away')} detail={t('coach.athlete.awayHint')} />
+      )}
+      <Heading title={t('coach.athlete.period')} />
+      <FigureTiles
+        figures={[
+          { value: checkIns, label: t('coach.analytics.checkIns') },
+          { value: missed, label: t('coach.athlete.missed') },
+          { value: formatPercent(attendance), label: t('coach.analytics.attendance') },
+        ]}
+      />
+      {checkIns > 0 && <WeekBars weeks={record.weeks} />}
+      <Notes pad={pad} />
+      <RecentResults results={record.results} />
+    </>
+  );
+};
+
+const AthleteScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const query = useAthlete(route.params.userId);
+  return (
+    <Page title={t('coach.athlete.title')} onRefresh={query.refetch}>
+      <Loaded query={query}>{(record) => <Record record={record} />}</Loaded>
+    </Page>
+  );
+};
+
+export default AthleteScreen;

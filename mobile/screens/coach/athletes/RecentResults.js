@@ -1,0 +1,50 @@
+import { dateIn } from '@kettlehour/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, Heading, Panel, PanelRow, Text } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { formatShortDay } from '../../../src/utils/dateText';
+import { formatRx, formatScore } from '../../../src/utils/scoreText';
+import BandPill from '../../common/results/BandPill';
+
+const RecentResults = ({ results }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timeZone } = useMe().box;
+  return (
+    <>
+      <Heading title={t('coach.athlete.results')} />
+      <Panel>
+        {results.length === 0 && (
+          <PanelRow
+            icon="podium-gold"
+            tone="inkSoft"
+            title={t('coach.scores.none')}
+            detail={t('coach.athlete.noResultsHint')}
+          />
+        )}
+        {results.map(({ sessionId, start, workoutTitle, score, band }) => (
+          <PanelRow
+            key={sessionId}
+            title={workoutTitle}
+            detail={`${formatShortDay(dateIn(start, timeZone))} · ${formatRx(score)}`}
+            chevron={false}
+            onPress={() => navigation.navigate('Roster', { sessionId })}
+          >
+            <Column style={styles.score}>
+              <Text variant="figure" size={22}>
+                {formatScore(score)}
+              </Text>
+              <BandPill band={band} />
+            </Column>
+          </PanelRow>
+        ))}
+      </Panel>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ score: { alignItems: 'flex-end' } });
+
+export default RecentResults;

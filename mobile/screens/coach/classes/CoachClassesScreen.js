@@ -1,0 +1,104 @@
+import { hasEnded } from '@kettlehour/rules/classTimes';
+import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout, Empty, Heading, Loaded } from '../../../components';
+import { useSchedule } from '../../../src/hooks/classes';
+import { useNow } from '../../../src/hooks/clock';
+import { useOpenDrafts } from '../../../src/hooks/drafts';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useCoachView } from '../../../src/stores/coaching';
+import { formatShortDay, nearDay } from '../../../src/utils/dateText';
+import DayStrip from '../../common/classes/DayStrip';
+import ZoneNote from '../../common/classes/ZoneNote';
+import Page from '../../common/Page';
+import WhoseSegments from '../WhoseSegments';
+import CoachedCard from './CoachedCard';
+import NextClass from './NextClass';
+
+const CoachClassesScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { box, user } = useMe();
+  const now = useNow();
+  const today = useBoxToday();
+  const whose = useCoachView().classes;
+  const setWhose = (classes) => useCoachView.setState({ classes });
+  const [picked, setPicked] = useState(null);
+  const date = picked ?? today;
+  const { week, day } = useSchedule(box, date);
+  const drafts = useOpenDrafts(box.id);
+
+  const dateOf = ({ start }) => dateIn(start, box.timeZone);
+  const isShown = ({ coachId }) => whose === 'all' || coachId === user.id;
+  const inWeek = week.data?.filter(isShown) ?? [];
+  const next = date === today ? inWeek.find((session) => !hasEnded(session, now)) : undefined;
+  const listed = day.filter((session) => isShown(session) && session !== next);
+  const draftOf = (session) => drafts.find(({ id }) => id === session.id);
+  const draftsElsewhere = drafts.filter(({ id }) => ![next, ...listed].some((session) => session?.id === id));
+
+  const dots = {};
+  for (const session of inWeek.filter(({ coachId }) => coachId === user.id)) {
+    (dots[dateOf(session)] ??= []).push(draftOf(session) ? 'waiting' : 'highlight');
+  }
+
+  const renderCards = (sessions, title) =>
+    sessions.length > 0 && (
+      <>
+        {title && <Heading variant="caps" title={title} />}
+        {sessions.map((session) => (
+          <CoachedCard key={session.id} session={session} draft={draftOf(session)} />
+        ))}
+      </>
+    );
+
+  const renderEmpty = () =>
+    day.length === 0 ? (
+      <Empty icon="calendar-blank-outline" title={t('schedule.empty.title')} hint={t('schedule.empty.hint')} />
+    ) : (
+      <Empty
+        icon="whistle-outline"
+        title={t('coach.classes.notMine')}
+        hint={t('coach.classes.notMineHint', { count: day.length })}
+        action={{ title: t('coach.classes.showAll'), kind: 'soft', onPress: () => setWhose('all') }}
+      />
+    );
+
+  const renderDay = () => {
+    if (!day.some(isShown)) return renderEmpty();
+    if (date !== today) return renderCards(listed);
+    const over = listed.filter((session) => hasEnded(session, now));
+    const toCome = listed.filter((session) => !hasEnded(session, now));
+    return (
+      <>
+        {renderCards(toCome, t('coach.classes.later'))}
+        {renderCards(over, t('coach.classes.earlier'))}
+      </>
+    );
+  };
+
+  return (
+    <Page onRefresh={week.refetch} offlineNote={t('coach.classes.offline')}>
+      <DayStrip date={date} dots={dots} onChange={(chosen) => setPicked(chosen === today ? null : chosen)} />
+      <WhoseSegments value={whose} onChange={setWhose} />
+      <ZoneNote date={date} timeZone={box.timeZone} />
+      {next && <NextClass listed={next} draft={draftOf(next)} />}
+      {draftsElsewhere.map((draft) => (
+        <Callout
+          key={draft.id}
+          icon="playlist-edit"
+          title={t('coach.classes.resume')}
+          detail={t('coach.classes.draftOf', {
+            day: nearDay(dateOf(draft), today) ?? formatShortDay(dateOf(draft)),
+            time: timeIn(draft.start, box.timeZone),
+            type: draft.type,
+            count: draft.count,
+          })}
+          onPress={() => navigation.navigate('Roster', { sessionId: draft.id })}
+        />
+      ))}
+      <Loaded query={week}>{renderDay}</Loaded>
+    </Page>
+  );
+};
+
+export default CoachClassesScreen;

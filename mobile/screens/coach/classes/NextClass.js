@@ -1,0 +1,91 @@
+import { classEnd, hasStarted } from '@kettlehour/rules/classTimes';
+import { dateIn, epochMs, MINUTE_MS, timeIn } from '@kettlehour/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Column, HeroCard, Meter, Row, StatusPill, Text } from '../../../components';
+import { useClass } from '../../../src/hooks/classes';
+import { useNow } from '../../../src/hooks/clock';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useRosterQuery } from '../../../src/hooks/roster';
+import { openScreen } from '../../../src/stores/place';
+import { classTitle } from '../../../src/utils/classText';
+import { formatShortDay, nearDay } from '../../../src/utils/dateText';
+import { nameOf } from '../../../src/utils/personText';
+
+const COUNTDOWN_MIN = 90;
+
+/** The class that is on now, or else the next one. `listed` is that class as the schedule has it. */
+const NextClass = ({ listed, draft }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { timeZone } = useMe().box;
+  const now = useNow();
+  const today = useBoxToday();
+  // Both reads put the roster on the phone before the coach walks onto the floor.
+  const session = useClass(listed.id).data ?? listed;
+  useRosterQuery(listed.id);
+
+  const { id: sessionId, start, capacity, spotsLeft, attendedCount, waitlistCount } = session;
+  const date = dateIn(start, timeZone);
+  const isOn = hasStarted(session, now);
+  const minutes = Math.ceil(((isOn ? classEnd(session) : epochMs(start)) - now) / MINUTE_MS);
+  const when =
+    isOn || minutes <= COUNTDOWN_MIN
+      ? t(isOn ? 'coach.classes.endsIn' : 'coach.classes.startsIn', { count: minutes })
+      : (nearDay(date, today) ?? formatShortDay(date));
+  const counts = [
+    t('schedule.class.taken', { taken: capacity - spotsLeft, count: capacity }),
+    attendedCount > 0 && t('coach.classes.checkedIn', { count: attendedCount }),
+    waitlistCount > 0 && t('coach.classes.waiting', { count: waitlistCount }),
+  ];
+
+  return (
+    <HeroCard>
+      <Row>
+        <Text role="heading" variant="caps" tone="onHeroSoft" grow>
+          {t(isOn ? 'coach.classes.now' : 'coach.classes.next')}
+        </Text>
+        <StatusPill tone="onHero" title={when} />
+      </Row>
+      <Row gap={12}>
+        <Text variant="figure" size={44} tone="onHero">
+          {timeIn(start, timeZone)}
+        </Text>
+        <Column grow>
+          <Text variant="section" tone="onHero" lines={2}>
+            {classTitle(session)}
+          </Text>
+          <Text variant="detail" tone="onHeroSoft" lines={1}>
+            {draft ? t('coach.classes.unposted', { count: draft.count }) : nameOf(session.coach)}
+          </Text>
+        </Column>
+      </Row>
+      <Meter tone="onHero" share={(capacity - spotsLeft) / capacity} />
+      <Text variant="detail" tone="onHeroSoft">
+        {counts.filter(Boolean).join(' · ')}
+      </Text>
+      <Row style={styles.actions}>
+        <ActionButton
+          small
+          grow
+          kind="onHero"
+          title={t(draft ? 'coach.classes.resume' : 'coach.classes.openRoster')}
+          onPress={() => navigation.navigate('Roster', { sessionId })}
+        />
+        <ActionButton
+          small
+          grow
+          kind="glass"
+          icon="timer-outline"
+          title={t('schedule.class.startTimer')}
+          onPress={() => openScreen('TimerSetup', { sessionId })}
+        />
+      </Row>
+    </HeroCard>
+  );
+};
+
+const styles = StyleSheet.create({ actions: { marginTop: 4 } });
+
+export default NextClass;

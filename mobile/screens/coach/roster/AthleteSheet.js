@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  Callout,
+  confirm,
+  confirmDiscard,
+  IconButton,
+  Panel,
+  PanelRow,
+  Segments,
+  Sheet,
+} from '../../../components';
+import { queueScore } from '../../../src/hooks/roster';
+import { discardWrite } from '../../../src/stores/outbox';
+import Notes, { useNotePad } from '../athletes/Notes';
+import { formatResult } from '../coachText';
+
+const SEAT_STATUSES = ['booked', 'checked_in', 'absent'];
+
+/** One row of the roster in full: what was refused, its status and result, and the notes. */
+const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const row = rows.find((listed) => listed.userId === userId);
+  const { athlete, status, result, refused, firstClass, classesLeft, latestNote } = row;
+  const pad = useNotePad(athlete, latestNote ? [latestNote] : []);
+  const marks = [
+    firstClass && t('coach.roster.firstClass'),
+    classesLeft !== null && t('coach.roster.pass', { count: classesLeft }),
+  ];
+
+  const handleProfile = async () => {
+    if (pad.form.dirty && !(await confirmDiscard())) return;
+    onClose();
+    navigation.navigate('Athlete', { userId });
+  };
+  const handleDeleteResult = async () => {
+    if (await confirm({ title: t('results.entry.deleteTitle'), yes: t('common.delete') }))
+      queueScore(session, row, null);
+  };
+
+  return (
+    <Sheet title={athlete.name} dirty={pad.form.dirty} onClose={onClose}>
+      {refused.map(({ id, reason }) => (
+        <Callout key={id} tone="danger" title={t('common.sync.refused')} detail={reason}>
+          <ActionButton small kind="danger" title={t('common.sync.discard')} onPress={() => discardWrite(id)} />
+        </Callout>
+      ))}
+      {SEAT_STATUSES.includes(status) && (
+        <Segments
+          label={t('coach.roster.status')}
+          value={status}
+          onChange={(chosen) => chosen !== status && move(row, chosen)}
+          options={SEAT_STATUSES.map((value) => ({ value, title: t(`coach.statuses.${value}`) }))}
+        />
+      )}
+      {status === 'waitlisted' && (
+        <ActionButton small title={t('coach.roster.giveSeat')} onPress={() => move(row, 'booked')} />
+      )}
+      <Panel>
+        {result && (
+          <PanelRow icon="podium-gold" tone="positive" title={formatResult(result)} detail={t('coach.scores.isPosted')}>
+            <IconButton
+              icon="trash-can-outline"
+              size={22}
+              tone="danger"
+              label={t('results.entry.delete')}
+              onPress={handleDeleteResult}
+            />
+          </PanelRow>
+        )}
+        <PanelRow
+          icon="chart-bar"
+          tone="highlight"
+          title={t('coach.roster.profile')}
+          detail={marks.filter(Boolean).join(' · ')}
+          onPress={handleProfile}
+        />
+      </Panel>
+      <Notes pad={pad} />
+    </Sheet>
+  );
+};
+
+export default AthleteSheet;

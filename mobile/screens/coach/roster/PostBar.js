@@ -1,0 +1,56 @@
+import { checkInOpensAt } from '@kettlehour/rules/classTimes';
+import { timeIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Icon, Row, Text } from '../../../components';
+import { useNow } from '../../../src/hooks/clock';
+import { useOnline } from '../../../src/hooks/server';
+
+/** Where the coach's work stands, and the step that follows. */
+const PostBar = ({ desk: { session, rows, scoring, open } }) => {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const opensAt = checkInOpensAt(session);
+  const isOpen = useNow() >= opensAt;
+  const count = scoring.unpostedCount;
+  const waitingCount = rows.flatMap(({ waiting }) => waiting).length;
+  const postedCount = scoring.lines.filter(({ row }) => row.result).length;
+
+  const standing = () => {
+    if (waitingCount > 0) return ['cloud-upload-outline', 'waiting', t('coach.draft.waiting', { count: waitingCount })];
+    if (!session.workout) return ['dumbbell', 'inkSoft', t('coach.workout.needed')];
+    if (!isOpen)
+      return ['clock-outline', 'inkSoft', t('coach.scores.opensAt', { time: timeIn(opensAt, session.timeZone) })];
+    if (count > 0)
+      return ['content-save-check-outline', 'positive', t(online ? 'coach.draft.saved' : 'coach.draft.onPhone')];
+    if (postedCount > 0)
+      return [
+        'cloud-check-outline',
+        'positive',
+        t('coach.scores.progress', { postedCount, count: scoring.lines.length }),
+      ];
+    return [
+      'pencil-outline',
+      'inkSoft',
+      t(scoring.lines.length > 0 ? 'coach.scores.none' : 'coach.scores.checkInFirst'),
+    ];
+  };
+  const [icon, tone, words] = standing();
+  const action = session.workout
+    ? { title: t('coach.scores.post', { count }), disabled: count === 0 || !isOpen, onPress: scoring.post }
+    : { title: t('coach.workout.set'), onPress: () => open('workout') };
+
+  return (
+    <Row>
+      <Icon name={icon} tone={tone} />
+      <Text variant="meta" tone="inkSoft" grow>
+        {words}
+      </Text>
+      <ActionButton style={styles.button} {...action} />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({ button: { maxWidth: '60%', paddingHorizontal: 16 } });
+
+export default PostBar;

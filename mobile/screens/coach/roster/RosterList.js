@@ -1,0 +1,74 @@
+import { tallyOf } from '@kettlehour/rules/booking/seats';
+import { rowKey } from '@kettlehour/rules/coaching/roster';
+import { dateIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Empty, FigureTiles, Heading, Panel, Row, Text, toast } from '../../../components';
+import { useBoxToday } from '../../../src/hooks/me';
+import { openScreen } from '../../../src/stores/place';
+import { formatDay } from '../../../src/utils/dateText';
+import RosterRow from './RosterRow';
+
+const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
+
+const RosterList = ({ desk }) => {
+  const { t } = useTranslation();
+  const { session, rows, move, open } = desk;
+  const today = useBoxToday();
+  const date = dateIn(session.start, session.timeZone);
+  const tally = tallyOf(rows);
+  const expected = rows.filter(({ athlete, status }) => athlete && status === 'booked');
+
+  const handleCheckInAll = () => {
+    for (const row of expected) move(row, 'checked_in');
+    toast.success(t('coach.roster.checkedInAll', { count: expected.length }));
+  };
+
+  return (
+    <>
+      {date !== today && <Heading variant="caps" title={formatDay(date)} />}
+      <FigureTiles
+        figures={COUNTED.map((status) => ({ value: tally[status], label: t(`coach.statuses.${status}`) }))}
+      />
+      <Row>
+        <ActionButton
+          small
+          grow
+          kind="soft"
+          icon="check-all"
+          title={t('coach.roster.checkInAll')}
+          disabled={expected.length === 0}
+          onPress={handleCheckInAll}
+        />
+        <ActionButton
+          small
+          grow
+          kind="soft"
+          icon="timer-outline"
+          title={t('schedule.class.startTimer')}
+          onPress={() => openScreen('TimerSetup', { sessionId: session.id })}
+        />
+      </Row>
+      {rows.length === 0 ? (
+        <Empty
+          icon="account-group-outline"
+          title={t('coach.roster.empty')}
+          hint={t('coach.roster.emptyHint')}
+          action={{ title: t('coach.walkIn.title'), onPress: () => open('walkIn') }}
+        />
+      ) : (
+        <>
+          <Panel>
+            {rows.map((row) => (
+              <RosterRow key={rowKey(row)} row={row} desk={desk} />
+            ))}
+          </Panel>
+          <Text variant="meta" tone="inkFaint" center>
+            {t('coach.roster.hint')}
+          </Text>
+        </>
+      )}
+    </>
+  );
+};
+
+export default RosterList;

@@ -1,0 +1,59 @@
+import { NEXT_STATUS } from '@kettlehour/rules/coaching/roster';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton, Row, Tap } from '../../../components';
+import { nameOf } from '../../../src/utils/personText';
+import RowFace from './RowFace';
+import ScoreBox from './ScoreBox';
+
+/** Its height is the same in every state, so a change never shifts the rows below. */
+const RosterRow = ({ row, desk: { session, scoring, move, open } }) => {
+  const { t } = useTranslation();
+  const { athlete, status, latestNote } = row;
+  const name = nameOf(athlete);
+  const next = athlete && NEXT_STATUS[status];
+  const line = scoring.lines.find((scored) => scored.row === row);
+  const Face = next ? Tap : Row;
+  return (
+    <Row role="group" aria-label={name} gap={0}>
+      <Face onPress={next ? () => move(row, next) : undefined} style={styles.face}>
+        <RowFace row={row} />
+      </Face>
+      {line && <ScoreBox line={line} workout={session.workout} scoring={scoring} />}
+      {athlete && status === 'booked' && (
+        <IconButton
+          icon="account-remove-outline"
+          size={22}
+          tone="inkSoft"
+          label={t('coach.roster.markAbsent', { name })}
+          onPress={() => move(row, 'absent')}
+        />
+      )}
+      {athlete && (
+        <IconButton
+          icon={latestNote ? 'note-text' : 'note-edit-outline'}
+          size={22}
+          tone={latestNote ? 'brand' : 'inkSoft'}
+          label={t(latestNote ? 'coach.roster.readNotes' : 'coach.roster.addNote', { name })}
+          onPress={() => open('athlete', athlete.id)}
+          style={styles.last}
+        />
+      )}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  face: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 64,
+    paddingLeft: 14,
+    paddingRight: 4,
+  },
+  last: { marginRight: 2 },
+});
+
+export default RosterRow;

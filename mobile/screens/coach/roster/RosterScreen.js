@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Loaded } from '../../../components';
+import { useClass } from '../../../src/hooks/classes';
+import { useRoster } from '../../../src/hooks/roster';
+import Page from '../../common/Page';
+import ClassDesk from './ClassDesk';
+
+const isMissing = ({ data, error }) => !data || [403, 404].includes(error?.status);
+
+const Roster = ({ sessionId }) => {
+  const { t } = useTranslation();
+  const session = useClass(sessionId);
+  const { query, rows } = useRoster(sessionId);
+  const missing = [query, session].find(isMissing);
+  if (missing) {
+    return (
+      <Page title={t('coach.roster.title')}>
+        <Loaded query={missing} rows={6} />
+      </Page>
+    );
+  }
+  return (
+    <ClassDesk session={session.data} rows={rows} onRefresh={() => Promise.all([query.refetch(), session.refetch()])} />
+  );
+};
+
+const RosterScreen = ({ route: { params } }) => <Roster key={params.sessionId} sessionId={params.sessionId} />;
+
+export default RosterScreen;

@@ -1,0 +1,55 @@
+import { isPassLow } from '@kettlehour/rules/coaching/roster';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Column, Icon, Row, StatusPill, Text } from '../../../components';
+import { nameOf } from '../../../src/utils/personText';
+import useIsNarrow from '../../common/useIsNarrow';
+
+const LOOKS = {
+  checked_in: { tone: 'positive', icon: 'check' },
+  booked: { tone: 'highlight' },
+  absent: { tone: 'danger', icon: 'close' },
+  waitlisted: { tone: 'waiting' },
+  cancelled: { tone: 'inkSoft' },
+};
+
+const markOf = (row, t) => {
+  if (row.refused.length > 0) return t('common.sync.refused');
+  if (row.waitPos) return t('schedule.people.place', { place: row.waitPos });
+  if (row.firstClass) return t('coach.roster.firstClass');
+  return isPassLow(row) ? t('coach.roster.classesLeft', { count: row.classesLeft }) : '';
+};
+
+const RowFace = ({ row }) => {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const { athlete, status, waiting, refused } = row;
+  return (
+    <>
+      {!isNarrow && <Avatar person={athlete} />}
+      <Column grow gap={2} style={styles.words}>
+        <Row gap={5}>
+          <Text variant="cardTitle" tone={status === 'cancelled' ? 'inkFaint' : 'ink'} lines={1} style={styles.shrinks}>
+            {nameOf(athlete)}
+          </Text>
+          {waiting.length > 0 && (
+            <View role="img" aria-label={t('common.sync.waiting')}>
+              <Icon name="cloud-upload-outline" size={16} tone="waiting" />
+            </View>
+          )}
+        </Row>
+        <Row gap={6}>
+          <StatusPill title={t(`coach.statuses.${status}`)} {...LOOKS[status]} />
+          <Text variant="meta" tone={refused.length > 0 ? 'danger' : 'inkSoft'} lines={1} grow>
+            {markOf(row, t)}
+          </Text>
+        </Row>
+      </Column>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ words: { paddingVertical: 10 }, shrinks: { flexShrink: 1 } });
+
+export default memo(RowFace);

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Chip, Chips, Column, Link, Row, Text } from '../../../components';
+import { formatResult } from '../coachText';
+
+const HINTS = { time: 'results.fields.timeHint', rounds_reps: 'coach.scores.roundsHint', reps: 'results.fields.reps' };
+
+/** Sits on the keyboard while a result is typed. */
+const ScoreBar = ({ desk: { session, scoring } }) => {
+  const { t } = useTranslation();
+  const { active, following, isTyping } = scoring;
+  const { row, values, score, problem } = active;
+  const { scoreType } = session.workout;
+
+  const describe = () => {
+    if (row.result)
+      return t(score ? 'coach.scores.replaces' : 'coach.scores.posted', { score: formatResult(row.result) });
+    return score ? formatResult(score) : t(values.capped ? 'results.fields.repsAtCap' : HINTS[scoreType]);
+  };
+  const handleChoice = (change) => {
+    scoring.edit(active, change);
+    scoring.focus(active);
+  };
+
+  return (
+    <Column style={styles.bar}>
+      <Row gap={12}>
+        <Column grow>
+          <Text variant="cardTitle" lines={1}>
+            {row.athlete.name}
+          </Text>
+          <Text role="status" variant="detail" tone={problem && !isTyping ? 'danger' : 'inkSoft'}>
+            {problem ?? describe()}
+          </Text>
+        </Column>
+        {following && <Link title={t('common.done')} onPress={scoring.finish} />}
+      </Row>
+      <Row gap={6} wrap>
+        <Chips
+          label={t('results.fields.standard')}
+          value={values.rx}
+          onChange={(rx) => handleChoice({ rx })}
+          options={[
+            { value: true, title: t('results.score.rx') },
+            { value: false, title: t('results.score.scaled') },
+          ]}
+        />
+        {scoreType === 'time' && (
+          <Chip
+            role="checkbox"
+            aria-checked={values.capped}
+            selected={values.capped}
+            title={t('results.fields.capped')}
+            onPress={() => handleChoice({ capped: !values.capped })}
+          />
+        )}
+        <ActionButton
+          small
+          title={t(following ? 'coach.scores.next' : 'common.done')}
+          onPress={scoring.advance}
+          style={styles.next}
+        />
+      </Row>
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({ bar: { marginVertical: -4, gap: 2 }, next: { marginLeft: 'auto' } });
+
+export default ScoreBar;

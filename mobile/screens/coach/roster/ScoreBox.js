@@ -1,0 +1,121 @@
+import { figuresOf } from '@kettlehour/rules/coaching/drafts';
+import { MAX_FIGURE_LENGTH } from '@kettlehour/rules/inputs/coaching';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { Icon, Row, Text } from '../../../components';
+import { themedStyles, useTheme } from '../../../src/theme';
+import { scoreValues } from '../../common/results/ScoreFields';
+
+const tagOf = ({ capped, rx }) => {
+  if (capped) return rx ? 'results.fields.capped' : 'coach.scores.cappedScaled';
+  return !rx && 'results.score.scaled';
+};
+
+/** An athlete's result, typed in their row. */
+const ScoreBox = ({ line, workout, scoring }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors, dark } = useTheme();
+  const { row, score, problem } = line;
+  const isActive = scoring.active === line;
+  const isWrong = Boolean(problem) && !(isActive && scoring.isTyping);
+  const isPosted = Boolean(row.result) && !score && !problem;
+  // At rest it shows what was understood, so "307" reads 5:07.
+  const understood = !isActive && !problem && (score ?? row.result);
+  const values = understood ? scoreValues(understood) : line.values;
+  const figures = figuresOf(workout, values);
+  const tag = tagOf(values);
+
+  // Keyed by place: choosing Capped changes the figure, and the keyboard must stay.
+  const renderFigure = (figure, place) => (
+    <Fragment key={place}>
+      {place > 0 && (
+        <Text variant="label" tone="inkFaint">
+          +
+        </Text>
+      )}
+      <TextInput
+        ref={(input) => scoring.register(line, place, input)}
+        aria-label={t(`coach.scores.${figure}`, { name: row.athlete.name })}
+        aria-invalid={isWrong}
+        value={values[figure]}
+        placeholder={t(`coach.scores.blank.${figure}`)}
+        placeholderTextColor={colors.inkFaint}
+        keyboardType={workout.scoreType === 'time' ? 'numbers-and-punctuation' : 'number-pad'}
+        keyboardAppearance={dark ? 'dark' : 'light'}
+        autoCorrect={false}
+        selectTextOnFocus
+        maxLength={MAX_FIGURE_LENGTH}
+        maxFontSizeMultiplier={1.15}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        // The browser's renderer knows submitBehavior only by this older name.
+        blurOnSubmit={false}
+        onFocus={() => scoring.activate(line)}
+        onChangeText={(text) => scoring.edit(line, { [figure]: text })}
+        onSubmitEditing={() => (figures[place + 1] ? scoring.focus(line, place + 1) : scoring.advance())}
+        style={[styles.input, values[figure] === '' && styles.blank]}
+      />
+    </Fragment>
+  );
+
+  return (
+    <Row
+      gap={0}
+      style={[
+        styles.box,
+        figures.length > 1 && styles.wide,
+        isPosted && styles.posted,
+        isActive && styles.active,
+        isWrong && styles.invalid,
+      ]}
+    >
+      {figures.map(renderFigure)}
+      {tag && (
+        <View style={styles.tagLine}>
+          <Text variant="pill" size={10} tone="inkSoft" maxFontSizeMultiplier={1.15} style={styles.tag}>
+            {t(tag)}
+          </Text>
+        </View>
+      )}
+      {isPosted && (
+        <View accessible role="img" aria-label={t('coach.scores.isPosted')} style={styles.tick}>
+          <Icon name="check-circle" size={15} tone="positive" />
+        </View>
+      )}
+    </Row>
+  );
+};
+
+const useStyles = themedStyles(({ colors, tints, fonts, radii }) => ({
+  box: {
+    width: 72,
+    borderRadius: radii.button,
+    borderWidth: 1.5,
+    borderColor: colors.fieldLine,
+    backgroundColor: colors.field,
+  },
+  wide: { width: 84, paddingHorizontal: 3 },
+  posted: { borderColor: tints.positive.edge, backgroundColor: tints.positive.wash },
+  invalid: { borderColor: colors.danger },
+  active: { borderColor: colors.brand },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: 44,
+    padding: 0,
+    fontFamily: fonts.figure,
+    fontSize: 22,
+    textAlign: 'center',
+    color: colors.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  blank: { fontFamily: fonts.regular, fontSize: 11.5 },
+  tagLine: { position: 'absolute', left: -8, right: -8, bottom: -7, alignItems: 'center', pointerEvents: 'none' },
+  tag: { paddingHorizontal: 4, borderRadius: 6, overflow: 'hidden', backgroundColor: colors.surface },
+  tick: { position: 'absolute', top: -6, right: -6, borderRadius: 8, backgroundColor: colors.surface },
+}));
+
+export default ScoreBox;

@@ -1,0 +1,52 @@
+import { matchesSearch } from '@kettlehour/rules/typed';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Empty, Loaded, Panel, SearchBox, Sheet, Text, toast } from '../../../components';
+import PersonRow from '../../common/people/PersonRow';
+
+const MOST_SHOWN = 25;
+
+const WalkInSheet = ({ desk: { rows, people, move }, onClose }) => {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const listed = new Set(rows.filter(({ status }) => status !== 'cancelled').map(({ userId }) => userId));
+
+  const handleChoose = async ({ id, name, photoUrl }) => {
+    if (!(await move({ athlete: { id, name, photoUrl } }, 'checked_in'))) return;
+    onClose();
+    toast.success(t('coach.walkIn.added', { name }));
+  };
+
+  const renderPeople = (everyone) => {
+    const found = everyone.filter(({ id, name }) => !listed.has(id) && matchesSearch(name, query));
+    if (found.length === 0) {
+      return <Empty icon="account-search-outline" title={t('coach.walkIn.none')} hint={t('coach.walkIn.noneHint')} />;
+    }
+    return (
+      <>
+        <Panel>
+          {found.slice(0, MOST_SHOWN).map((person) => (
+            <PersonRow key={person.id} person={person} chevron={false} onPress={() => handleChoose(person)} />
+          ))}
+        </Panel>
+        {found.length > MOST_SHOWN && (
+          <Text variant="detail" tone="inkFaint" center>
+            {t('coach.walkIn.more', { count: found.length - MOST_SHOWN })}
+          </Text>
+        )}
+      </>
+    );
+  };
+
+  return (
+    <Sheet tall title={t('coach.walkIn.title')} onClose={onClose}>
+      <SearchBox label={t('coach.walkIn.search')} value={query} onChange={setQuery} />
+      <Text variant="detail" tone="inkSoft">
+        {t('coach.walkIn.hint')}
+      </Text>
+      <Loaded query={people}>{renderPeople}</Loaded>
+    </Sheet>
+  );
+};
+
+export default WalkInSheet;

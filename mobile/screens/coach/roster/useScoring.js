@@ -1,0 +1,107 @@
+import { readEntry } from '@kettlehour/rules/coaching/drafts';
+import { isSameScore } from '@kettlehour/rules/coaching/roster';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { confirm, toast } from '../../../components';
+import { useDraft } from '../../../src/hooks/drafts';
+import { queueScore } from '../../../src/hooks/roster';
+import { useOnline } from '../../../src/hooks/server';
+import { scoreValues } from '../../common/results/ScoreFields';
+import { formatResult } from '../coachText';
+
+/** A row's typed `values` with their `score` or `problem`. A result that was refused comes back as typed. */
+const lineOf = (row, entries, workout) => {
+  const refused = row.refused.find(({ data }) => data.result)?.data.result;
+  const typed = entries.find(({ userId }) => userId === row.userId)?.values ?? (refused && scoreValues(refused));
+  return { row, values: typed ?? scoreValues(row.result), ...readEntry(typed, workout) };
+};
+
+/** The results of a roster: a line for each checked-in athlete, the `active` one being typed, and posting them. */
+const useScoring = (session, rows) => {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const draft = useDraft(session);
+  const inputs = useRef(new Map());
+  const [activeId, setActiveId] = useState(null);
+  // A half-typed time is no mistake until the coach moves on.
+  const [isTyping, setTyping] = useState(false);
+
+  const lines = rows
+    .filter(({ athlete, status }) => session.workout && athlete && status === 'checked_in')
+    .map((row) => lineOf(row, draft.entries, session.workout));
+  const active = lines.find(({ row }) => row.userId === activeId);
+  const following = active && lines[lines.indexOf(active) + 1];
+  const unposted = lines.filter(({ score, problem }) => score || problem);
+
+  const activate = ({ row }) => {
+    setActiveId(row.userId);
+    setTyping(false);
+  };
+  const edit = ({ row, values }, change) => {
+    setTyping(true);
+    draft.edit([{ userId: row.userId, values: { ...values, ...change } }]);
+  };
+  const focus = (line, place = 0) => {
+    activate(line);
+    inputs.current.get(`${line.row.userId}/${place}`).focus();
+  };
+  const finish = () => {
+    setActiveId(null);
+    Keyboard.dismiss();
+  };
+
+  const advance = () => {
+    const target = active?.problem ? active : following;
+    return target ? focus(target) : finish();
+  };
+
+  const mayReplace = () => {
+    const replaced = unposted.filter(({ row, score }) => row.result && !isSameScore(row.result, score));
+    const describe = ({ row, score }) =>
+      t('coach.scores.replaceLine', {
+        name: row.athlete.name,
+        before: formatResult(row.result),
+        after: formatResult(score),
+      });
+    return (
+      replaced.length === 0 ||
+      confirm({
+        title: t('coach.scores.replaceTitle', { count: replaced.length }),
+        message: replaced.map(describe).join('\n'),
+        yes: t('coach.scores.replace'),
+      })
+    );
+  };
+
+  const post = async () => {
+    const unreadable = unposted.find(({ problem }) => problem);
+    if (unreadable) focus(unreadable);
+    if (unreadable || !(await mayReplace())) return;
+    for (const { row, score } of unposted) queueScore(session, row, score);
+    // What was typed for someone who is still expected waits for their check-in.
+    const isExpected = (userId) => rows.some((row) => row.userId === userId && row.status === 'booked');
+    draft.clear(
+      draft.entries.filter(({ userId, values }) => values && !isExpected(userId)).map(({ userId }) => userId),
+    );
+    toast.success(t(online ? 'coach.scores.sent' : 'coach.scores.queued', { count: unposted.length }));
+  };
+
+  return {
+    draft,
+    lines,
+    active,
+    following,
+    unpostedCount: unposted.length,
+    register: ({ row }, place, input) => void inputs.current.set(`${row.userId}/${place}`, input),
+    isTyping,
+    activate,
+    edit,
+    focus,
+    advance,
+    finish,
+    post,
+  };
+};
+
+export default useScoring;

@@ -1,0 +1,36 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMe } from './me';
+import { useOnline, usePagedRead, useRead } from './server';
+
+const byUser = (visitors) => Object.fromEntries(visitors.map((visitor) => [visitor.userId, visitor]));
+
+/** `{lastVisit, recentVisits}` by user id, for those who came in the last 12 weeks. */
+export const useVisitors = () => {
+  const { box } = useMe();
+  return useRead(['analytics', 'visitors', box.id], (api) => api.coaching.visitors(box.id), { select: byUser });
+};
+
+export const useAthlete = (userId) => {
+  const { box } = useMe();
+  return useRead(['analytics', 'athlete', box.id, userId], (api) => api.coaching.athlete(box.id, userId), {
+    staleTime: 0,
+  });
+};
+
+export const useAnalytics = (whose, weeks) => {
+  const { box } = useMe();
+  return useRead(['analytics', box.id, whose, weeks], (api) => api.coaching.analytics(box.id, { whose, weeks }), {
+    // Offline, the last choice's figures would stay under this choice's name.
+    placeholderData: useOnline() ? keepPreviousData : undefined,
+  });
+};
+
+export const useWrittenReviews = (whose) => {
+  const { box } = useMe();
+  return usePagedRead(['analytics', 'reviews', box.id, whose], (api, cursor) =>
+    api.coaching.reviews(box.id, { whose, cursor }),
+  );
+};
+
+export const useClassReviews = (sessionId) =>
+  useRead(['analytics', 'reviews', sessionId], (api) => api.coaching.classReviews(sessionId));

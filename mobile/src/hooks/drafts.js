@@ -1,0 +1,54 @@
+import { editOf, mergeEntries, openEntries } from '@kettlehour/rules/coaching/drafts';
+import { useFocusEffect } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { keepDraftEdits, sendDraftEdits, useDraftEdits } from '../stores/coaching';
+import { useUnsynced } from './outbox';
+import { useRead } from './server';
+
+const AUTOSAVE_MS = 5000;
+
+const autosave = () => {
+  // The app may have been closed with edits that were not sent yet.
+  sendDraftEdits();
+  const interval = setInterval(sendDraftEdits, AUTOSAVE_MS);
+  const stopWatching = focusManager.subscribe(sendDraftEdits);
+  return () => {
+    clearInterval(interval);
+    stopWatching();
+    sendDraftEdits();
+  };
+};
+
+/** This device's edits that `query` does not hold yet. They are sent every 5 s, and on leaving the screen or the app. */
+const useOwnEdits = (query) => {
+  useFocusEffect(autosave);
+  return [...useUnsynced('draft', query).map(({ data }) => data), ...Object.values(useDraftEdits().edits)];
+};
+
+const entriesIn = (drafts, sessionId) =>
+  drafts.filter(({ session }) => session.id === sessionId).flatMap(({ entries }) => entries);
+
+/** My draft for a class. `edit` takes a list of {userId, values}. */
+export const useDraft = (session) => {
+  const query = useRead(['drafts', session.id], (api) => api.coaching.draft(session.id), { staleTime: 0 });
+  const entries = mergeEntries(query.data?.data.entries ?? [], entriesIn(useOwnEdits(query), session.id));
+  const edit = (changes) =>
+    keepDraftEdits(
+      session,
+      changes.map((change) => editOf(entries, change, Date.now())),
+    );
+  const clear = (userIds) => {
+    edit(userIds.map((userId) => ({ userId, values: null })));
+    sendDraftEdits();
+  };
+  return { entries, edit, clear };
+};
+
+/** My classes that have results typed but not posted, each with their `count`. */
+export const useOpenDrafts = (boxId) => {
+  const query = useRead(['drafts', 'open', boxId], (api) => api.coaching.openDrafts(boxId));
+  const drafts = [...(query.data ?? []), ...useOwnEdits(query)].filter(({ session }) => session.boxId === boxId);
+  return [...new Map(drafts.map(({ session }) => [session.id, session])).values()]
+    .map((session) => ({ ...session, count: openEntries(mergeEntries(entriesIn(drafts, session.id))).length }))
+    .filter(({ count }) => count > 0);
+};

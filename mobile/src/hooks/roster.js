@@ -1,0 +1,114 @@
+import { keepPlaces, withChanges } from '@kettlehour/rules/coaching/roster';
+import { timeIn } from '@kettlehour/rules/time';
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { toast } from '../../components';
+import i18n from '../i18n';
+import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
+import { refreshSubjects } from '../services/queryCache';
+import { queueWrite } from '../stores/outbox';
+import { formatScore } from '../utils/scoreText';
+import { useUnsynced } from './outbox';
+import { useRead, useWrite } from './server';
+
+// Only the roster is read again after each write. The rest can wait until the coach leaves it.
+const ROSTER_ALTERS = [...MY_BOOKING_SUBJECTS, 'people', 'analytics', 'admin'];
+
+// An athlete's status and result share a record, so they arrive in the order of the coach's taps.
+const queueChange = (session, change, { kind, words, call }) =>
+  queueWrite({
+    kind,
+    record: `seat/${session.id}/${change.athlete.id}`,
+    title: i18n.t('coach.roster.queued', {
+      name: change.athlete.name,
+      change: words,
+      title: `${timeIn(session.start, session.timeZone)} ${session.type}`,
+    }),
+    data: { sessionId: session.id, ...change },
+    refreshes: [['roster', session.id]],
+    call,
+  });
+
+/** Moves a row to `status`. A row with no booking yet is a walk-in. */
+export const queueStatus = (session, { id, athlete, status: from }, { status, addSpot }) =>
+  queueChange(
+    session,
+    { athlete, status, isWalkIn: !id },
+    {
+      kind: 'rosterStatus',
+      words: i18n.t(`coach.statuses.${status}`),
+      call: (api) =>
+        id
+          ? api.coaching.setStatus(id, { status, from, addSpot })
+          : api.coaching.addWalkIn(session.id, { userId: athlete.id, status, addSpot }),
+    },
+  );
+
+/** Posts a row's `score`, or deletes its result when that is null. */
+export const queueScore = (session, { athlete, result: from }, score) =>
+  queueChange(
+    session,
+    { athlete, result: score },
+    {
+      kind: 'rosterResult',
+      words: score ? formatScore(score) : i18n.t('coach.scores.deleted'),
+      call: (api) =>
+        score
+          ? api.coaching.postResult(session.id, athlete.id, { score, from })
+          : api.results.remove(session.id, athlete.id),
+    },
+  );
+
+const useKeptPlaces = (rows) => {
+  const [placed, setPlaced] = useState({ from: undefined, rows: [] });
+  if (placed.from !== rows) setPlaced({ from: rows, rows: keepPlaces(placed.rows, rows ?? []) });
+  return placed.rows;
+};
+
+const useRefusalToasts = (writes) => {
+  const told = useRef(null);
+  useEffect(() => {
+    const refused = writes.filter(({ state }) => state === 'refused');
+    const news = told.current && refused.find(({ id }) => !told.current.includes(id));
+    if (news) toast.failure(news.reason);
+    told.current = refused.map(({ id }) => id);
+  }, [writes]);
+};
+
+const useRefreshOnLeaving = () => {
+  const queryClient = useQueryClient();
+  useFocusEffect(useCallback(() => () => void refreshSubjects(queryClient, ROSTER_ALTERS), [queryClient]));
+};
+
+export const useRosterQuery = (sessionId) =>
+  useRead(['roster', sessionId], (api) => api.coaching.roster(sessionId), { staleTime: 0 });
+
+/** Takes what a coach may change in a class: `workoutId` or `capacity`. */
+export const useTuneClass = (sessionId) =>
+  useWrite((api, changes) => api.classes.change(sessionId, changes), { refreshes: ['class', 'roster', 'schedule'] });
+
+/** A class's `rows` with this phone's changes laid over them. Each has its `waiting` and `refused` outbox entries. */
+export const useRoster = (sessionId) => {
+  const query = useRosterQuery(sessionId);
+  const statuses = useUnsynced('rosterStatus', query);
+  const results = useUnsynced('rosterResult', query);
+  const writes = useMemo(
+    () => [...statuses, ...results].filter(({ data }) => data.sessionId === sessionId),
+    [statuses, results, sessionId],
+  );
+  const current = useMemo(() => {
+    const changes = writes.filter(({ state }) => state !== 'refused').map(({ data }) => data);
+    return query.data && withChanges(query.data, changes);
+  }, [query.data, writes]);
+  useRefusalToasts(writes);
+  useRefreshOnLeaving();
+
+  const placed = useKeptPlaces(current);
+  const rows = useMemo(() => {
+    const writesOf = (row, wanted) =>
+      writes.filter(({ data, state }) => data.athlete.id === row.userId && state === wanted);
+    return placed.map((row) => ({ ...row, waiting: writesOf(row, 'waiting'), refused: writesOf(row, 'refused') }));
+  }, [placed, writes]);
+  return { query, rows };
+};
