@@ -97,7 +97,7 @@ test('laying the changed fields over the old ones gives the new, and none is sen
   );
 });
 
-test('a person is listed with the membership in use, and as expiring only until they renew', () => {
+test('a person is listed with the membership in use, and as expiring only with nothing to follow it', () => {
   const today = '2027-03-01';
   const held = { status: 'active', start: '2027-02-01', classesLeft: null, createdAt: '2027-02-01T09:00:00Z' };
   const monthly = { ...held, id: 'a', planId: 'monthly', name: 'Monthly', end: '2027-03-03' };
@@ -106,7 +106,9 @@ test('a person is listed with the membership in use, and as expiring only until 
   const request = { ...monthly, id: 'd', status: 'pending', start: null, end: null };
   const summaryOf = (...memberships) => Object.values(membershipSummary(memberships, today));
   assert.deepEqual(summaryOf(), [null, null, null, false, false]);
-  assert.deepEqual(summaryOf(pass, monthly), ['Monthly', null, '2027-03-03', true, false]);
+  assert.deepEqual(summaryOf({ ...pass, classesLeft: 0 }), summaryOf());
+  assert.deepEqual(summaryOf(monthly), ['Monthly', null, '2027-03-03', true, false]);
+  assert.deepEqual(summaryOf(pass, monthly), ['Monthly', null, '2027-03-03', false, false]);
   assert.deepEqual(summaryOf(next, monthly), ['Monthly', null, '2027-03-03', false, false]);
   assert.deepEqual(summaryOf(request, monthly), ['Monthly', null, '2027-03-03', false, true]);
   assert.deepEqual(summaryOf(next, pass), ['Pass', 6, null, false, false]);

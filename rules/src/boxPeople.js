@@ -1,16 +1,20 @@
 import { byPayingOrder, isLive, isValidOn } from './memberships.js';
-import { needsRenewal } from './renewals.js';
+import { phaseOf } from './renewals.js';
 
-/** What a list of people says of one person's memberships: the one in use, or else the next to start. */
+/**
+ * What a list of people says of one person's memberships: the one in use, or else one that starts later.
+ * They are `expiring` when all that they hold is running out and they have asked for nothing new.
+ */
 export const membershipSummary = (held, today) => {
   const live = held.filter((membership) => isLive(membership, today)).sort(byPayingOrder);
   const shown = live.find((membership) => isValidOn(membership, today)) ?? live[0];
+  const requested = held.some(({ status }) => status === 'pending');
   return {
     planName: shown?.name ?? null,
     classesLeft: shown?.classesLeft ?? null,
     end: shown?.end ?? null,
-    expiring: held.some((membership) => needsRenewal(membership, held, today)),
-    requested: held.some(({ status }) => status === 'pending'),
+    expiring: !requested && live.length > 0 && live.every((membership) => phaseOf(membership, today) === 'expiring'),
+    requested,
   };
 };
 

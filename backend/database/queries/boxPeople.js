@@ -10,11 +10,11 @@ const membershipsOf = (boxId) => sql`
   SELECT id, user_id, plan_id, name, status, start_date AS start, end_date AS end, classes_left, created_at
   FROM memberships WHERE box_id = ${boxId}`;
 
-/** Requests, and memberships whose last day has not passed. Each part is one range of the index. */
+/** Requests, and memberships that have not run out. Each part is one range of the index. */
 export const listCurrentMemberships = (db, boxId, today) => db.all`
   ${membershipsOf(boxId)} AND status = 'pending'
   UNION ALL ${membershipsOf(boxId)} AND status = 'active' AND end_date >= ${today}
-  UNION ALL ${membershipsOf(boxId)} AND status = 'active' AND end_date IS NULL`;
+  UNION ALL ${membershipsOf(boxId)} AND status = 'active' AND end_date IS NULL AND classes_left > 0`;
 
 export const findRole = async (db, boxId, userId) =>
   (await db.one`SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = ${userId}`)?.role;

@@ -7,7 +7,7 @@ export const confirmImpact = (action, { classes, people, cancellations }) => {
   const bookings = i18n.t('admin.impact.cancellations', { count: cancellations });
   return confirm({
     title: i18n.t(`admin.impact.${action}`, { count: classes }),
-    message: people > 0 ? `${affected} ${bookings}` : affected,
+    message: people > 0 ? `${affected}\n${bookings}` : affected,
     yes: i18n.t(action === 'delete' ? 'common.delete' : 'admin.impact.changeYes'),
     no: i18n.t('admin.impact.no'),
     kind: action === 'delete' || cancellations > 0 ? 'danger' : 'main',

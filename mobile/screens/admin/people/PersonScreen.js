@@ -3,7 +3,7 @@ import { dateIn } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Avatar, Card, Column, confirm, Empty, Loaded, Row, Text } from '../../../components';
+import { ActionButton, Avatar, Column, confirm, Empty, Loaded, Panel, PanelRow, Row, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { usePeople, useRemovePerson } from '../../../src/hooks/people';
 import { formatDate } from '../../../src/utils/dateText';
@@ -29,8 +29,8 @@ const Details = ({ person }) => {
 
   return (
     <>
-      <Card>
-        <Row gap={14}>
+      <Panel>
+        <Row gap={14} style={styles.head}>
           <Avatar person={person} size={60} />
           <Column grow gap={2}>
             <Text variant="section">{person.name}</Text>
@@ -42,7 +42,13 @@ const Details = ({ person }) => {
             </Text>
           </Column>
         </Row>
-      </Card>
+        <PanelRow
+          icon="notebook-outline"
+          tone="highlight"
+          title={t('admin.person.training')}
+          onPress={() => navigation.navigate('Athlete', { userId: person.id })}
+        />
+      </Panel>
       <PersonMemberships userId={person.id} />
       <RoleChoice person={person} isMe={isMe} />
       <ActionButton
@@ -76,6 +82,6 @@ const PersonScreen = ({ route: { params } }) => {
   );
 };
 
-const styles = StyleSheet.create({ apart: { marginTop: 10 } });
+const styles = StyleSheet.create({ head: { padding: 14 }, apart: { marginTop: 10 } });
 
 export default PersonScreen;

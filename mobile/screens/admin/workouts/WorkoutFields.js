@@ -1,7 +1,8 @@
 import { CLOCK_FIELDS, hasRepsPerRound, SCORE_TYPES, WORKOUT_FORMATS } from '@kettlehour/rules/inputs/workouts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, Field, FieldPair, Heading, Segments, TextField } from '../../../components';
+import { useWindowDimensions } from 'react-native';
+import { Chips, ChoiceField, Field, FieldPair, Heading, Segments, TextField } from '../../../components';
 
 const UNITS = { capSec: 'minutes', workSec: 'seconds', restSec: 'seconds' };
 const TABATA = { workSec: '20', restSec: '10', rounds: '8' };
@@ -10,6 +11,9 @@ const WorkoutFields = ({ form }) => {
   const { t } = useTranslation();
   const [format, scoreType] = useWatch({ control: form.control, name: ['format', 'scoreType'] });
   const isTimed = scoreType === 'time';
+  const hasScoreChoice = SCORE_TYPES[format].length > 1;
+  const { width, fontScale } = useWindowDimensions();
+  const Formats = width / fontScale < 360 ? Chips : Segments;
 
   const handleFormat = (picked) => {
     if (picked === format) return;
@@ -34,8 +38,11 @@ const WorkoutFields = ({ form }) => {
         placeholder={t('admin.workoutForm.descriptionPlaceholder')}
         multiline
       />
-      <Field label={t('admin.workoutForm.format')} error={form.formState.errors.scoreType?.message}>
-        <Segments
+      <Field
+        label={t('admin.workoutForm.format')}
+        error={hasScoreChoice ? undefined : form.formState.errors.scoreType?.message}
+      >
+        <Formats
           label={t('admin.workoutForm.format')}
           options={WORKOUT_FORMATS.map((value) => ({ value, title: t(`common.formats.${value}`) }))}
           value={format}
@@ -54,7 +61,7 @@ const WorkoutFields = ({ form }) => {
           />
         ))}
       </FieldPair>
-      {SCORE_TYPES[format].length > 1 && (
+      {hasScoreChoice && (
         <ChoiceField
           segmented
           form={form}

@@ -1,6 +1,8 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { useTranslation } from 'react-i18next';
 import { Avatar, PanelRow, StatusPill } from '../../../components';
+import { formatShortDay } from '../../../src/utils/dateText';
+import { dotted } from '../../../src/utils/membershipText';
 
 const Standing = ({ person }) => {
   const { t } = useTranslation();
@@ -12,15 +14,14 @@ const Standing = ({ person }) => {
 /** One of the box's people. `detail` replaces their plan, and other props go to the PanelRow. */
 const PersonRow = ({ person, detail, ...row }) => {
   const { t } = useTranslation();
-  const { planName, classesLeft } = person;
-  const plan = classesLeft === null ? planName : t('admin.people.pass', { planName, count: classesLeft });
+  const { planName, classesLeft, end, expiring } = person;
+  const plan = dotted(
+    planName ?? t('admin.people.noMembership'),
+    classesLeft && t('memberships.left', { left: classesLeft }),
+    expiring && end && t('memberships.ends', { day: formatShortDay(end) }),
+  );
   return (
-    <PanelRow
-      lead={<Avatar person={person} />}
-      title={person.name}
-      detail={detail ?? plan ?? t('admin.people.noMembership')}
-      {...row}
-    >
+    <PanelRow lead={<Avatar person={person} />} title={person.name} detail={detail ?? plan} {...row}>
       <Standing person={person} />
     </PanelRow>
   );
