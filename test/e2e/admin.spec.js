@@ -1,25 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { bookAll, createSeries, gymWith, lineUpOf, MONDAY, readSchedule } from '../support/classes.js';
 import { button, checkScreen, classCard, expect, field, row, tab, test, text } from './support/index.js';
+import { choose, pick } from './support/pickers.js';
 
-const tick = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
-const choose = (page, name) => page.getByRole('radio', { name }).click();
 const dialog = (page) => page.getByRole('dialog');
-
-/** Opens a date or time picker and sets it. */
-const pick = async (page, opener, value) => {
-  await row(page, opener).click();
-  await dialog(page).locator('input').fill(value);
-  await button(dialog(page), 'Done').click();
-};
-
-const signUp = async (page, name) => {
-  await button(page, 'Create an account').click();
-  await field(page, 'Name').fill(name);
-  await field(page, 'E-mail').fill(`${randomUUID()}@example.com`);
-  await field(page, 'Password').fill('chalk and barbells');
-  await button(page, 'Create account').click();
-};
 
 const openArea = async (openApp, { admin }, area) => {
   const page = await openApp(admin, { mode: 'coach' });
@@ -27,62 +10,6 @@ const openArea = async (openApp, { admin }, area) => {
   await row(page, area).click();
   return page;
 };
-
-test('from nothing, an owner opens a box with a 35-class week and its first member books', async ({ openApp }) => {
-  const owner = await openApp(null, {
-    timezoneId: 'Europe/Lisbon',
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
-  await signUp(owner, 'Rita Sousa');
-  await choose(owner, 'Create a box');
-  await field(owner, 'Box name').fill('Tejo Strength');
-  await button(owner, 'Create box').click();
-  await button(owner, 'Add classes').click();
-  await expect(text(owner, '0 of 3 done')).toBeVisible();
-  await checkScreen(owner, 'admin-new-box');
-
-  await row(owner, 'Add a plan').click();
-  await choose(owner, 'Unlimited Monthly');
-  await field(owner, 'Price').fill('139');
-  await button(owner, 'Create plan').click();
-
-  await row(owner, 'Schedule your week').click();
-  await button(owner, 'Create classes').click();
-  await expect(text(owner, 'Add at least one time')).toBeVisible();
-  for (const time of ['06:00', '07:00', '09:00', '12:00', '17:00', '18:00']) await tick(owner, time);
-  await pick(owner, 'Other time', '19:15');
-  await checkScreen(owner, 'admin-new-classes');
-  await button(owner, 'Create 35 classes a week').click();
-  await expect(text(owner, '2 of 3 done')).toBeVisible();
-  await expect(row(owner, 'Classes')).toContainText('35 in the next 7 days');
-
-  await row(owner, 'Invite your members').click();
-  await expect(text(owner, 'Invitation shared')).toBeVisible();
-  const [, code] = /code (.+)\.$/.exec(await owner.evaluate('navigator.clipboard.readText()'));
-
-  const member = await openApp(null, { timezoneId: 'Europe/Lisbon' });
-  await signUp(member, 'Tomé Dias');
-  await field(member, 'Join code').fill(code);
-  await button(member, 'Join box').click();
-  await row(member, 'Choose a plan to start booking').click();
-  await expect(row(member, 'Unlimited Monthly')).toContainText('€139');
-  await row(member, 'Unlimited Monthly').click();
-  await button(member, 'Request this plan').click();
-
-  await expect(row(owner, '1 request to approve')).toBeVisible();
-  await expect(text(owner, 'Open your box')).toBeHidden();
-  await checkScreen(owner, 'admin-home');
-  await row(owner, '1 request to approve').click();
-  await button(owner, 'Activate').click();
-
-  await expect(text(member, 'Active')).toBeVisible();
-  await button(member, 'Back').click();
-  await classCard(member, '19:15 WOD').getByRole('button', { name: /^Book/ }).click();
-  await expect(classCard(member, '19:15 WOD')).toContainText('Booked');
-  await button(owner, 'Back').click();
-  await row(owner, 'Classes').click();
-  await expect(classCard(owner, '19:15 WOD')).toContainText('15 spots left');
-});
 
 test('an admin sees who is affected before moving or deleting booked classes', async ({ server, openApp }) => {
   const [gym, ...athletes] = await gymWith(server, 'Ann', 'Bo', 'Cy');
@@ -190,6 +117,9 @@ test("an admin fills in the box's details, removes a member and hands the box ov
   await row(page, name).click();
   await expect(row(page, '10-Class Pass')).toBeVisible();
   await checkScreen(page, 'admin-person');
+  await row(page, 'Training and notes').click();
+  await expect(button(page, 'Remove from the box')).toBeHidden();
+  await button(page, 'Back').click();
   await button(page, 'Remove from the box').click();
   await button(page, 'Remove').click();
   await expect(text(page, 'Nobody matches')).toBeVisible();

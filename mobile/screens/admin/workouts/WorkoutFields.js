@@ -1,8 +1,8 @@
 import { CLOCK_FIELDS, hasRepsPerRound, SCORE_TYPES, WORKOUT_FORMATS } from '@kettlehour/rules/inputs/workouts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Chips, ChoiceField, Field, FieldPair, Heading, Segments, TextField } from '../../../components';
+import useIsNarrow from '../../common/useIsNarrow';
 
 const UNITS = { capSec: 'minutes', workSec: 'seconds', restSec: 'seconds' };
 const TABATA = { workSec: '20', restSec: '10', rounds: '8' };
@@ -12,8 +12,7 @@ const WorkoutFields = ({ form }) => {
   const [format, scoreType] = useWatch({ control: form.control, name: ['format', 'scoreType'] });
   const isTimed = scoreType === 'time';
   const hasScoreChoice = SCORE_TYPES[format].length > 1;
-  const { width, fontScale } = useWindowDimensions();
-  const Formats = width / fontScale < 360 ? Chips : Segments;
+  const Formats = useIsNarrow() ? Chips : Segments;
 
   const handleFormat = (picked) => {
     if (picked === format) return;
