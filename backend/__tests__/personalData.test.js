@@ -117,6 +117,10 @@ test('a deleted account leaves no trace, its tokens and sockets are dead, and it
   const { person, bo, past, next } = await addRegular('Xanthippe Zwolle');
   const reply = { type: 'Yoga', coachId: person.id, start: at('12:00', '2027-04-07'), durationMin: 60, capacity: 9 };
   await admin.post(`/boxes/${box.id}/classes`, reply, { 'Idempotency-Key': randomUUID() });
+  await coach.put(`/boxes/${box.id}/notes/${randomUUID()}`, {
+    athleteId: person.id,
+    text: 'Xanthippe has a sore wrist',
+  });
   await server.stranger.post('/auth/request-code', { email: person.email });
   const { refreshToken } = await server.stranger.post('/auth/sign-in', person);
   const socket = await server.connect(person);

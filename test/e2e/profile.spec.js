@@ -18,6 +18,11 @@ test('a coach fills in their profile, finds it in Box info, and exports their se
   await row(page, 'Name').click();
   await field(page, 'Name').fill('Maximiliana Featherstonehaugh-Villalobos');
   await button(page, 'Save').click();
+  await row(page, 'Change password').click();
+  await field(page, 'Current password').fill(coach.password);
+  await field(page, 'New password').fill('oars and ergs');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Password changed')).toBeVisible();
   await row(page, 'Coach card').click();
   await field(page, 'Specialty').fill('Rowing');
   await field(page, 'Bio').fill('Ten years on the water.');
