@@ -1,24 +1,27 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { useTranslation } from 'react-i18next';
 import { Avatar, PanelRow, StatusPill } from '../../../components';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { formatDateAs } from '../../../src/utils/dateText';
 import { dotted } from '../../../src/utils/membershipText';
 
 const Standing = ({ person }) => {
   const { t } = useTranslation();
   if (isStaff(person.role)) return <StatusPill tone="brand" title={t(`common.roles.${person.role}`)} />;
   if (person.requested) return <StatusPill tone="waiting" title={t('admin.people.requested')} />;
-  return person.expiring && <StatusPill tone="waiting" title={t('admin.people.expiring')} />;
+  if (!person.expiring) return null;
+  const title = person.classesLeft
+    ? t('admin.people.expiring')
+    : t('memberships.ends', { day: formatDateAs(person.end, 'D MMM') });
+  return <StatusPill tone="waiting" title={title} />;
 };
 
 /** One of the box's people. `detail` replaces their plan, and other props go to the PanelRow. */
 const PersonRow = ({ person, detail, ...row }) => {
   const { t } = useTranslation();
-  const { planName, classesLeft, end, expiring } = person;
+  const { planName, classesLeft } = person;
   const plan = dotted(
     planName ?? t('admin.people.noMembership'),
     classesLeft && t('memberships.left', { left: classesLeft }),
-    expiring && end && t('memberships.ends', { day: formatShortDay(end) }),
   );
   return (
     <PanelRow lead={<Avatar person={person} />} title={person.name} detail={detail ?? plan} {...row}>
