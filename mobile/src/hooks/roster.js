@@ -25,7 +25,7 @@ const queueChange = (session, change, { kind, words, call }) =>
       change: words,
       title: `${timeIn(session.start, session.timeZone)} ${session.type}`,
     }),
-    data: { sessionId: session.id, ...change },
+    data: { sessionId: session.id, words, ...change },
     refreshes: [['roster', session.id]],
     call,
   });

@@ -42,8 +42,8 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
 
   return (
     <Sheet title={athlete.name} dirty={pad.form.dirty} onClose={onClose}>
-      {refused.map(({ id, reason }) => (
-        <Callout key={id} tone="danger" title={t('common.sync.refused')} detail={reason}>
+      {refused.map(({ id, data, reason }) => (
+        <Callout key={id} tone="danger" title={t('coach.roster.refused', { change: data.words })} detail={reason}>
           <ActionButton small kind="danger" title={t('common.sync.discard')} onPress={() => discardWrite(id)} />
         </Callout>
       ))}

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     gap: 10,
     minHeight: 64,
     paddingLeft: 14,
-    paddingRight: 4,
+    paddingRight: 2,
   },
   last: { marginRight: 2 },
 });

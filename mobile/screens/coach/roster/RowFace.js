@@ -6,6 +6,8 @@ import { Avatar, Column, Icon, Row, StatusPill, Text } from '../../../components
 import { nameOf } from '../../../src/utils/personText';
 import useIsNarrow from '../../common/useIsNarrow';
 
+const WIDTH_WITH_AVATAR = 375;
+
 const LOOKS = {
   checked_in: { tone: 'positive', icon: 'check' },
   booked: { tone: 'highlight' },
@@ -23,8 +25,10 @@ const markOf = (row, t) => {
 
 const RowFace = ({ row }) => {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
-  const { athlete, status, waiting, refused } = row;
+  const isNarrow = useIsNarrow(WIDTH_WITH_AVATAR);
+  const { athlete, status, firstClass, waiting, refused } = row;
+  const { tone, icon } = LOOKS[status];
+  const hasLongMark = firstClass || refused.length > 0;
   return (
     <>
       {!isNarrow && <Avatar person={athlete} />}
@@ -40,8 +44,14 @@ const RowFace = ({ row }) => {
           )}
         </Row>
         <Row gap={6}>
-          <StatusPill title={t(`coach.statuses.${status}`)} {...LOOKS[status]} />
-          <Text variant="meta" tone={refused.length > 0 ? 'danger' : 'inkSoft'} lines={1} grow>
+          <StatusPill title={t(`coach.statuses.${status}`)} tone={tone} icon={!hasLongMark && icon} />
+          <Text
+            variant="meta"
+            size={isNarrow ? 11 : undefined}
+            tone={refused.length > 0 ? 'danger' : 'inkSoft'}
+            lines={1}
+            grow
+          >
             {markOf(row, t)}
           </Text>
         </Row>

@@ -19,7 +19,7 @@ const ScoreBar = ({ desk: { session, scoring } }) => {
   };
   const handleChoice = (change) => {
     scoring.edit(active, change);
-    scoring.focus(active);
+    scoring.refocus();
   };
 
   return (

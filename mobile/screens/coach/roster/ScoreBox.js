@@ -52,7 +52,7 @@ const ScoreBox = ({ line, workout, scoring }) => {
         submitBehavior="submit"
         // The browser's renderer knows submitBehavior only by this older name.
         blurOnSubmit={false}
-        onFocus={() => scoring.activate(line)}
+        onFocus={() => scoring.activate(line, place)}
         onChangeText={(text) => scoring.edit(line, { [figure]: text })}
         onSubmitEditing={() => (figures[place + 1] ? scoring.focus(line, place + 1) : scoring.advance())}
         style={[styles.input, values[figure] === '' && styles.blank]}
@@ -79,7 +79,7 @@ const ScoreBox = ({ line, workout, scoring }) => {
           </Text>
         </View>
       )}
-      {isPosted && (
+      {isPosted && row.waiting.length === 0 && (
         <View accessible role="img" aria-label={t('coach.scores.isPosted')} style={styles.tick}>
           <Icon name="check-circle" size={15} tone="positive" />
         </View>

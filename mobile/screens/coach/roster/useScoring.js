@@ -23,19 +23,19 @@ const useScoring = (session, rows) => {
   const online = useOnline();
   const draft = useDraft(session);
   const inputs = useRef(new Map());
-  const [activeId, setActiveId] = useState(null);
+  const [cursor, setCursor] = useState(null);
   // A half-typed time is no mistake until the coach moves on.
   const [isTyping, setTyping] = useState(false);
 
   const lines = rows
     .filter(({ athlete, status }) => session.workout && athlete && status === 'checked_in')
     .map((row) => lineOf(row, draft.entries, session.workout));
-  const active = lines.find(({ row }) => row.userId === activeId);
+  const active = lines.find(({ row }) => row.userId === cursor?.userId);
   const following = active && lines[lines.indexOf(active) + 1];
   const unposted = lines.filter(({ score, problem }) => score || problem);
 
-  const activate = ({ row }) => {
-    setActiveId(row.userId);
+  const activate = ({ row }, place) => {
+    setCursor({ userId: row.userId, place });
     setTyping(false);
   };
   const edit = ({ row, values }, change) => {
@@ -43,11 +43,11 @@ const useScoring = (session, rows) => {
     draft.edit([{ userId: row.userId, values: { ...values, ...change } }]);
   };
   const focus = (line, place = 0) => {
-    activate(line);
-    inputs.current.get(`${line.row.userId}/${place}`).focus();
+    activate(line, place);
+    inputs.current.get(`${line.row.userId}/${place}`)?.focus();
   };
   const finish = () => {
-    setActiveId(null);
+    setCursor(null);
     Keyboard.dismiss();
   };
 
@@ -98,6 +98,7 @@ const useScoring = (session, rows) => {
     activate,
     edit,
     focus,
+    refocus: () => focus(active, cursor.place),
     advance,
     finish,
     post,
