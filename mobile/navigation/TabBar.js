@@ -23,7 +23,7 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
           return (
             <Tap key={route.key} role="tab" aria-selected={selected} onPress={handlePress} style={styles.tab}>
               <Icon name={icon} size={25} tone={tone} />
-              <Text variant="label" size={11} tone={tone} lines={1} allowFontScaling={false}>
+              <Text variant="label" size={11} tone={tone} lines={1} allowFontScaling={false} style={styles.label}>
                 {t(`common.tabs.${root}`)}
               </Text>
             </Tap>
@@ -37,6 +37,7 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
 const useStyles = themedStyles(({ colors }) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
   tab: { flex: 1, minHeight: 62, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  label: { letterSpacing: -0.3 },
 }));
 
 export default TabBar;
