@@ -1,5 +1,3 @@
-import { screens } from './routes';
-
 const tab = (root, icon) => ({ name: `${root}Tab`, root, icon });
 
 const TIMER = tab('TimerSetup', 'timer-outline');
@@ -21,9 +19,7 @@ const COACH = [
 
 const ADMIN = [...COACH, tab('AdminHome', 'shield-crown-outline')];
 
-const allTabsFor = ({ mode, box }) => {
+export const tabsFor = ({ mode, box }) => {
   if (mode === 'member') return MEMBER;
   return box.role === 'admin' ? ADMIN : COACH;
 };
-
-export const tabsFor = (me) => allTabsFor(me).filter(({ root }) => root in screens);
