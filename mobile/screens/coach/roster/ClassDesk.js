@@ -49,7 +49,7 @@ const ClassDesk = ({ session, rows, onRefresh }) => {
       kind: 'main',
     };
     if (addSpot && !(await confirm(question))) return false;
-    if (scoring.active?.row === row) scoring.finish();
+    if (scoring.active?.row.userId === row.athlete.id) scoring.finish();
     queueStatus(session, row, { status, addSpot });
     return true;
   };

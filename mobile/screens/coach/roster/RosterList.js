@@ -1,6 +1,7 @@
 import { tallyOf } from '@kettlehour/rules/booking/seats';
 import { rowKey } from '@kettlehour/rules/coaching/roster';
 import { dateIn } from '@kettlehour/rules/time';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, FigureTiles, Heading, Panel, Row, Text, toast } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
@@ -12,11 +13,23 @@ const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
 
 const RosterList = ({ desk }) => {
   const { t } = useTranslation();
-  const { session, rows, move, open } = desk;
+  const { session, rows, scoring, move, open } = desk;
   const today = useBoxToday();
   const date = dateIn(session.start, session.timeZone);
   const tally = tallyOf(rows);
   const expected = rows.filter(({ athlete, status }) => athlete && status === 'booked');
+
+  // Rows are seldom drawn again, so their handlers reach the current desk through a ref.
+  const deskRef = useRef(desk);
+  useLayoutEffect(() => {
+    deskRef.current = desk;
+  });
+
+  const scoreBoxOf = (row) => {
+    const line = scoring.lines.find((scored) => scored.row === row);
+    const isActive = line === scoring.active;
+    return line && { line, workout: session.workout, isActive, isTyping: isActive && scoring.isTyping };
+  };
 
   const handleCheckInAll = () => {
     for (const row of expected) move(row, 'checked_in');
@@ -59,7 +72,7 @@ const RosterList = ({ desk }) => {
         <>
           <Panel>
             {rows.map((row) => (
-              <RosterRow key={rowKey(row)} row={row} desk={desk} />
+              <RosterRow key={rowKey(row)} row={row} scoreBox={scoreBoxOf(row)} deskRef={deskRef} />
             ))}
           </Panel>
           <Text variant="meta" tone="inkFaint" center>

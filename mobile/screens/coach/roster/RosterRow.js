@@ -1,4 +1,6 @@
 import { NEXT_STATUS } from '@kettlehour/rules/coaching/roster';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, Tap } from '../../../components';
@@ -7,26 +9,26 @@ import RowFace from './RowFace';
 import ScoreBox from './ScoreBox';
 
 /** Its height is the same in every state, so a change never shifts the rows below. */
-const RosterRow = ({ row, desk: { session, scoring, move, open } }) => {
+const RosterRow = ({ row, scoreBox, deskRef }) => {
   const { t } = useTranslation();
   const { athlete, status, latestNote } = row;
   const name = nameOf(athlete);
   const next = athlete && NEXT_STATUS[status];
-  const line = scoring.lines.find((scored) => scored.row === row);
+  const moveTo = (target) => deskRef.current.move(row, target);
   const Face = next ? Tap : Row;
   return (
     <Row role="group" aria-label={name} gap={0}>
-      <Face onPress={next ? () => move(row, next) : undefined} style={styles.face}>
+      <Face onPress={next ? () => moveTo(next) : undefined} style={styles.face}>
         <RowFace row={row} />
       </Face>
-      {line && <ScoreBox line={line} workout={session.workout} scoring={scoring} />}
+      {scoreBox && <ScoreBox {...scoreBox} deskRef={deskRef} />}
       {athlete && status === 'booked' && (
         <IconButton
           icon="account-remove-outline"
           size={22}
           tone="inkSoft"
           label={t('coach.roster.markAbsent', { name })}
-          onPress={() => move(row, 'absent')}
+          onPress={() => moveTo('absent')}
         />
       )}
       {athlete && (
@@ -35,7 +37,7 @@ const RosterRow = ({ row, desk: { session, scoring, move, open } }) => {
           size={22}
           tone={latestNote ? 'brand' : 'inkSoft'}
           label={t(latestNote ? 'coach.roster.readNotes' : 'coach.roster.addNote', { name })}
-          onPress={() => open('athlete', athlete.id)}
+          onPress={() => deskRef.current.open('athlete', athlete.id)}
           style={styles.last}
         />
       )}
@@ -56,4 +58,5 @@ const styles = StyleSheet.create({
   last: { marginRight: 2 },
 });
 
-export default RosterRow;
+// A tap or a keystroke draws only the row that it changed.
+export default memo(RosterRow, (before, after) => replaceEqualDeep(before, after) === before);

@@ -1,5 +1,4 @@
 import { isPassLow } from '@kettlehour/rules/coaching/roster';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Column, Icon, Row, StatusPill, Text } from '../../../components';
@@ -62,4 +61,4 @@ const RowFace = ({ row }) => {
 
 const styles = StyleSheet.create({ words: { paddingVertical: 10 }, shrinks: { flexShrink: 1 } });
 
-export default memo(RowFace);
+export default RowFace;

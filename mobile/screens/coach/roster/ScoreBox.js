@@ -13,13 +13,13 @@ const tagOf = ({ capped, rx }) => {
 };
 
 /** An athlete's result, typed in their row. */
-const ScoreBox = ({ line, workout, scoring }) => {
+const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const { row, score, problem } = line;
-  const isActive = scoring.active === line;
-  const isWrong = Boolean(problem) && !(isActive && scoring.isTyping);
+  const scoring = () => deskRef.current.scoring;
+  const isWrong = Boolean(problem) && !isTyping;
   const isPosted = Boolean(row.result) && !score && !problem;
   // At rest it shows what was understood, so "307" reads 5:07.
   const understood = !isActive && !problem && (score ?? row.result);
@@ -36,7 +36,7 @@ const ScoreBox = ({ line, workout, scoring }) => {
         </Text>
       )}
       <TextInput
-        ref={(input) => scoring.register(line, place, input)}
+        ref={(input) => scoring().register(line, place, input)}
         aria-label={t(`coach.scores.${figure}`, { name: row.athlete.name })}
         aria-invalid={isWrong}
         value={values[figure]}
@@ -52,9 +52,9 @@ const ScoreBox = ({ line, workout, scoring }) => {
         submitBehavior="submit"
         // The browser's renderer knows submitBehavior only by this older name.
         blurOnSubmit={false}
-        onFocus={() => scoring.activate(line, place)}
-        onChangeText={(text) => scoring.edit(line, { [figure]: text })}
-        onSubmitEditing={() => (figures[place + 1] ? scoring.focus(line, place + 1) : scoring.advance())}
+        onFocus={() => scoring().activate(line, place)}
+        onChangeText={(text) => scoring().edit(line, { [figure]: text })}
+        onSubmitEditing={() => (figures[place + 1] ? scoring().focus(line, place + 1) : scoring().advance())}
         style={[styles.input, values[figure] === '' && styles.blank]}
       />
     </Fragment>
