@@ -11,7 +11,7 @@ export const patchClass = (queryClient, sessionId, change) => {
   const patch = (session) => {
     if (session?.id !== sessionId) return session;
     const changed = change(session);
-    if (changed.myBooking && !session.myBooking) newlyMine ??= changed;
+    if (changed.myBooking && changed.myBooking !== session.myBooking) newlyMine ??= changed;
     return changed;
   };
   for (const subject of ['schedule', 'calendar']) {
