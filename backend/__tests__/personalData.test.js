@@ -13,11 +13,12 @@ import {
 } from '../../test/support/classes.js';
 import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { saveDraft, typedTime, writeNote } from '../../test/support/coaching.js';
-import { requestPlan } from '../../test/support/memberships.js';
+import { runClass } from '../../test/support/community.js';
+import { grantPlan, requestPlan } from '../../test/support/memberships.js';
 import { anyPhotoForm } from '../../test/support/photos.js';
 import { addMovement, logEntry, logReading } from '../../test/support/progress.js';
 import { startTestServer } from '../../test/support/server.js';
-import { timerSession } from '../../test/support/timerSessions.js';
+import { saveSession, timerSession } from '../../test/support/timerSessions.js';
 import { PERSONAL_TABLES } from '../database/queries/personalData.js';
 import { identifier } from '../database/sql.js';
 
@@ -55,7 +56,7 @@ const addRegular = async (name) => {
   await person.put(`/boxes/${box.id}/coach-profile`, { bio: `${name} coaches on Fridays.` });
   await person.put('/me/photo', await anyPhotoForm());
   await person.patch('/me/notification-prefs', { renewal: false });
-  await person.put(`/timer-sessions/${randomUUID()}`, timerSession());
+  await saveSession(person, timerSession());
   await Promise.all([addMovement(person), logEntry(person), logReading(person), requestPlan(gym, person)]);
   await createSeries(gym, { coachId: person.id, weekdays: [5] });
 
@@ -79,6 +80,16 @@ const addRegular = async (name) => {
   return { person, bo, past, next };
 };
 
+/** `person` times a class in a box of their own, logs 5:00 there, and closes it. */
+const trainInClosedBox = async (person) => {
+  const garage = { admin: person, box: await server.createBox(person, { name: 'Garage' }) };
+  await grantPlan(garage, person);
+  const start = new Date(Date.parse(server.clock.now()) + 60_000);
+  const { id: sessionId } = await runClass(garage, [person], [300], { start });
+  await saveSession(person, timerSession({ sessionId }));
+  await person.post(`/boxes/${garage.box.id}/close`, garage.box);
+};
+
 const tablesHolding = async (...needles) => {
   const tables = await server.db.all`
     SELECT schemaname, tablename FROM pg_tables WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`;
@@ -99,6 +110,7 @@ test('every table that refers to a user is exported, or left out for a reason', 
 
 test("an export has something in every section, and nobody else's details and no secret", async () => {
   const { person, bo } = await addRegular('Ingrid Quist');
+  await trainInClosedBox(person);
   const data = await person.get('/me/export');
   assert.deepEqual(
     Object.keys(PERSONAL_TABLES).filter((section) => data[section].length === 0),
@@ -121,6 +133,11 @@ test('a deleted account leaves no trace, its tokens and sockets are dead, and it
     athleteId: person.id,
     text: 'Xanthippe has a sore wrist',
   });
+  const nextDoor = await createClass(gym, { start: next.start });
+  await assert.rejects(
+    coach.post(`/classes/${nextDoor.id}/walk-ins`, { userId: person.id }, { 'Idempotency-Key': randomUUID() }),
+    { message: /Xanthippe/ },
+  );
   await server.stranger.post('/auth/request-code', { email: person.email });
   const { refreshToken } = await server.stranger.post('/auth/sign-in', person);
   const socket = await server.connect(person);
@@ -191,6 +208,14 @@ test("closing takes the box's name, tells its members, deletes its data and keep
   );
   await server.runDueJobs();
   assert.deepEqual(await tablesHolding(box.id), []);
+});
+
+test("a closed box leaves its members their streak and their timer history's scores", async () => {
+  server.clock.set(at('09:00', '2027-03-02'));
+  await trainInClosedBox(gym.member);
+  assert.deepEqual((await gym.member.get('/streak?timeZone=UTC')).days, ['2027-03-01', '2027-03-02']);
+  const [{ sessionId, result }] = (await gym.member.get('/timer-sessions')).items;
+  assert.deepEqual([sessionId, result?.scoreSec], [null, 300]);
 });
 
 test("deleting the last admin's account hands over and closes their boxes, all or nothing", async () => {

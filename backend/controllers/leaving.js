@@ -48,8 +48,9 @@ const close = async (tx, box, userId, typedName) => {
   const memberIds = await listMemberIds(tx, box.id);
   const userIds = memberIds.filter((id) => id !== userId);
   await tx.raise('notice', { userIds, boxId: null, kind: 'box_closed', data: { boxName: box.name } });
+  await tx.raise('boxClosing', { boxId: box.id });
   await deleteBox(tx, box.id);
-  tx.changed({ user: memberIds }, 'me', 'calendar', 'inbox');
+  tx.changed({ user: memberIds }, 'me', 'calendar', 'inbox', 'timerSessions');
   tx.recheckSockets({ user: memberIds });
 };
 

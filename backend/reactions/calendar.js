@@ -1,3 +1,4 @@
+import { keepTrainingDays } from '../database/queries/calendar.js';
 import { deleteLink } from '../database/queries/calendarLinks.js';
 
 const peopleOf = (changes) => ({ user: changes.flatMap(({ userId }) => userId ?? []) });
@@ -10,6 +11,7 @@ export default {
     tx.changed(peopleOf(attendance), 'streak');
   },
   resultChanged: (tx, { userId }) => tx.changed({ user: userId }, 'calendar'),
+  boxClosing: (tx, { boxId }) => keepTrainingDays(tx, boxId),
   // Whoever held the account before must not go on reading where its owner trains.
   passwordReset: (tx, { userId }) => deleteLink(tx, userId),
 };

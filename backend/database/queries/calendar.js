@@ -39,6 +39,14 @@ export const listTrainingDays = async (db, userId) => {
     SELECT to_json(ARRAY(
       SELECT (b.starts_at AT TIME ZONE box.time_zone)::date
       FROM bookings b JOIN boxes box ON box.id = b.box_id WHERE b.user_id = ${userId} AND b.status = 'checked_in'
+      UNION SELECT date FROM kept_training_days WHERE user_id = ${userId}
       UNION SELECT date FROM timer_sessions WHERE user_id = ${userId})) AS days`;
   return days;
 };
+
+export const keepTrainingDays = (db, boxId) => db.run`
+  INSERT INTO kept_training_days (user_id, date)
+  SELECT b.user_id, (b.starts_at AT TIME ZONE box.time_zone)::date
+  FROM bookings b JOIN boxes box ON box.id = b.box_id
+  WHERE b.box_id = ${boxId} AND b.status = 'checked_in' AND b.user_id IS NOT NULL
+  ON CONFLICT DO NOTHING`;

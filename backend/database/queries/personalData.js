@@ -24,6 +24,7 @@ export const PERSONAL_TABLES = {
   results: { table: 'results', order: 'created_at', named: sql`${session}, ${workout}` },
   reviews: { table: 'reviews', order: 'created_at', named: session },
   timerSessions: { table: 'timer_sessions', order: 'at' },
+  daysTrainedInClosedBoxes: { table: 'kept_training_days', order: 'date' },
   movements: { table: 'movements', order: 'name' },
   prEntries: { table: 'pr_entries', order: 'date', named: movement },
   bodyMetrics: { table: 'body_metrics', order: 'date' },

@@ -24,7 +24,10 @@ export const listInstructors = (db, boxId) => db.all`
 /** Holds off every new row that would name the user, such as a box joined or created meanwhile. */
 export const lockForDeletion = (db, userId) => db.run`SELECT FROM users WHERE id = ${userId} FOR UPDATE`;
 
-// A reply that is kept for someone else's retry may name the user.
+// A reply that is kept for someone else's retry may name the user: an answer beside their id, a refusal without it.
 export const deleteUser = (db, userId) => db.run`
-  WITH replies AS (DELETE FROM idempotency_keys WHERE strpos(body, ${userId}) > 0)
+  WITH replies AS (
+    DELETE FROM idempotency_keys USING users u
+    WHERE u.id = ${userId}
+      AND strpos(body, CASE status WHEN 409 THEN btrim(to_json(u.name)::text, '"') ELSE u.id::text END) > 0)
   DELETE FROM users WHERE id = ${userId}`;

@@ -1,8 +1,8 @@
 import { assigned, inserted, sql } from '../sql.js';
+import { SCORE } from './results.js';
 
 const CLASS_RESULT = sql`CASE WHEN t.session_id IS NOT NULL THEN (
-  SELECT json_build_object('scoreSec', r.score_sec, 'rounds', r.rounds, 'reps', r.reps, 'capped', r.capped, 'rx', r.rx)
-  FROM results r WHERE r.session_id = t.session_id AND r.user_id = t.user_id) END`;
+  SELECT ${SCORE} FROM results r WHERE r.session_id = t.session_id AND r.user_id = t.user_id) END`;
 
 const ATTEMPT = sql`t.id, t.mode, iso(t.at) AS at, t.workout_key, t.session_id, t.result, ${CLASS_RESULT} AS class_result`;
 
@@ -16,6 +16,11 @@ export const holdOwnClass = (db, userId, sessionId) => db.one`
 export const upsertTimerSession = (db, { userId, id, ...fields }) => db.one`
   INSERT INTO timer_sessions AS t ${inserted({ userId, id, ...fields })}
   ON CONFLICT (user_id, id) DO UPDATE SET ${assigned(fields)} RETURNING ${SESSION}`;
+
+/** Makes the scores of a box's classes the solo scores of the sessions that timed them. */
+export const keepClassScores = (db, boxId) => db.run`
+  UPDATE timer_sessions t SET result = ${SCORE} FROM results r
+  WHERE r.box_id = ${boxId} AND r.session_id = t.session_id AND r.user_id = t.user_id`;
 
 export const deleteTimerSession = (db, userId, id) =>
   db.run`DELETE FROM timer_sessions WHERE user_id = ${userId} AND id = ${id}`;
