@@ -27,3 +27,12 @@ test("people's text stays text in the page and the headers", async () => {
   assert.match(message.html, /&lt;img src=x&gt; &amp; &quot;Co&quot;/);
   assert.equal(message.headers.has('bcc'), false);
 });
+
+test('the error of a refused letter, which is logged and stored, leaves the address out', async () => {
+  smtp.unknown.add('typo@example.com');
+  await assert.rejects(mailer.send({ to: 'typo@example.com', subject: 'Hello', text: 'Hello' }), ({ stack }) => {
+    assert.match(stack, /550/);
+    assert.doesNotMatch(stack, /typo/);
+    return true;
+  });
+});

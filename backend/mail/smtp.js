@@ -6,5 +6,10 @@ export const createSmtpMailer = ({ smtpUrl, mailFrom }) => {
     { url: smtpUrl, connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 },
     { from: mailFrom },
   );
-  return { send: (message) => transport.sendMail(message) };
+  const send = (message) =>
+    transport.sendMail(message).catch((error) => {
+      // A refusal quotes the address, and the error goes into the log and the job queue.
+      throw new Error(error.message.replaceAll(message.to, 'recipient'));
+    });
+  return { send };
 };
