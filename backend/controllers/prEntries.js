@@ -1,12 +1,11 @@
 import { scoringPrs } from '@kettlehour/rules/progress/prs';
-import { badInput, notFound } from '@kettlehour/rules/refusal';
+import { notFound } from '@kettlehour/rules/refusal';
 import { findMovement } from '../database/queries/movements.js';
 import { lockLogs } from '../database/queries/personalLogs.js';
 import {
   deletePrEntry,
   findHomeZone,
   findPrEntry,
-  hasLoggedKind,
   listPrEntries,
   replaceScoringPrs,
   upsertPrEntry,
@@ -31,9 +30,6 @@ export const savePrEntry = async ({ tx, user, params: { id }, body, now }) => {
     requireRoom(tx, 'pr_entries', user.id, id),
   ]);
   if (!movement) throw notFound('movement');
-  if (!movement.kinds.includes(body.kind) && !(await hasLoggedKind(tx, user.id, body))) {
-    throw badInput({ kind: `${movement.name} is not measured that way` });
-  }
   const entry = await upsertPrEntry(tx, { ...body, id, userId: user.id, loggedAt: now });
   if (!entry) throw notFound('entry');
   await rescoreMovements(tx, user.id, [entry.movementId, (earlier ?? entry).movementId]);

@@ -9,10 +9,6 @@ export const listPrEntries = (db, userId, movementIds) => db.all`
 export const findPrEntry = (db, userId, id) => db.one`
   SELECT ${FIELDS} FROM pr_entries WHERE id = ${id} AND user_id = ${userId}`;
 
-export const hasLoggedKind = async (db, userId, { movementId, kind }) =>
-  (await db.run`SELECT FROM pr_entries WHERE movement_id = ${movementId} AND user_id = ${userId} AND kind = ${kind} LIMIT 1`) >
-  0;
-
 /** Undefined when the id is someone else's. */
 export const upsertPrEntry = (db, entry) => db.one`
   INSERT INTO pr_entries ${inserted(entry)}

@@ -23,7 +23,7 @@ export const isSameName = (one, other) => singular(nameKey(one)) === singular(na
 
 /**
  * Each movement with its marked `logs` by kind, their `bests`, and as `best` that of its most usual kind.
- * A kind that the movement no longer offers stays while it has entries.
+ * A kind that the movement does not offer is there while it has entries.
  */
 export const withLogs = (movements, log) => {
   const byMovement = splitBy(log, ({ movementId }) => movementId);
