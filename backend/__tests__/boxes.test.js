@@ -13,6 +13,13 @@ test('whoever creates a box is its admin and sees its join code', async () => {
   assert.deepEqual((await owner.get('/me')).boxes, [box]);
 });
 
+test('a new box takes a whole pin or none', async () => {
+  const owner = await server.signUp();
+  await assert.rejects(owner.post('/boxes', { name: 'Fjord Barbell', timeZone: 'UTC', lat: 59.9 }), {
+    fields: { lng: 'Enter both latitude and longitude, or neither' },
+  });
+});
+
 test('a join code works in any case, with spaces and dashes, and stays hidden from members', async () => {
   const [{ box }, person] = await Promise.all([server.createGym(), server.signUp()]);
   const code = ` ${box.joinCode.slice(0, 4)} – ${box.joinCode.slice(4)}`.toLowerCase();

@@ -13,9 +13,15 @@ import { keepLocalTimes } from './bookingUpkeep.js';
 
 const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
 
+const requireWholePin = ({ lat = null, lng = null }) => {
+  if ((lat === null) === (lng === null)) return;
+  throw badInput({ [lat === null ? 'lat' : 'lng']: 'Enter both latitude and longitude, or neither' });
+};
+
 export const limitNewBoxes = ({ limits, user }) => limits.count({ boxesPerAccount: user.id });
 
 export const createBox = async ({ tx, user, body, now }) => {
+  requireWholePin(body);
   let box;
   while (!box) box = await insertBox(tx, { ...body, joinCode: newJoinCode(), createdAt: now });
   await insertMember(tx, { boxId: box.id, userId: user.id, role: 'admin', joinedAt: now });
@@ -30,9 +36,7 @@ export const changeBox = async ({ tx, box, user, body }) => {
     findMyBox(tx, user.id, box.id),
     listMemberIds(tx, box.id),
   ]);
-  if (('lat' in body || 'lng' in body) && (after.lat === null) !== (after.lng === null)) {
-    throw badInput({ [after.lat === null ? 'lat' : 'lng']: 'Enter both latitude and longitude, or neither' });
-  }
+  requireWholePin(after);
   if (body.timeZone) await keepLocalTimes(tx, { boxId: box.id, previousTimeZone: before.timeZone });
   // By person, to reach those who have another of their boxes open.
   tx.changed({ user: memberIds }, 'me', 'boxInfo', 'calendar');
