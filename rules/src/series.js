@@ -43,11 +43,13 @@ export const fillSeries = (series, at) => {
   return { series: { ...series, filledThrough }, added };
 };
 
-export const startSeries = (fields, at) => {
+export const startSeries = ({ skipPast, ...fields }, at) => {
   if (daysBetween(fields.from, dateIn(at.now, at.timeZone)) > MAX_BACKDATE_DAYS) {
     throw badInput({ from: 'Choose a first date within the past year, or later' });
   }
-  return fillSeries({ ...fields, until: fields.until ?? null, filledThrough: addDays(fields.from, -1) }, at);
+  const empty = { ...fields, until: fields.until ?? null, filledThrough: addDays(fields.from, -1) };
+  const { series, added } = fillSeries(empty, at);
+  return { series, added: added.filter((session) => !(skipPast && hasStarted(session, at.now))) };
 };
 
 /**
@@ -80,13 +82,22 @@ export const endSeriesAt = ({ series, anchor, classes }, { now }) => ({
   removedIds: following(anchor, classes, now).map(({ id }) => id),
 });
 
-const newTimeOfDay = (series, anchor, start, timeZone) => {
+// The pattern is that of the latest weeks. Earlier ones may still have other times, so their classes are asked too.
+const hasBothTimes = ({ series, classes }, one, other) => {
+  const slots = new Set(classes.map(({ slot }) => slot));
+  return (
+    (series.times.includes(one) && series.times.includes(other)) ||
+    classes.some(({ slot }) => slotTime(slot) === one && slots.has(`${slotDate(slot)}T${other}`))
+  );
+};
+
+const newTimeOfDay = ({ series, anchor, classes }, start, timeZone) => {
   if (!start || start === anchor.start) return undefined;
   if (dateIn(start, timeZone) !== dateIn(anchor.start, timeZone)) {
     throw badInput({ start: 'To move the following classes to another day, change the weekdays' });
   }
   const time = timeIn(start, timeZone);
-  if (time !== slotTime(anchor.slot) && series.times.includes(time)) {
+  if (time !== slotTime(anchor.slot) && hasBothTimes({ series, classes }, slotTime(anchor.slot), time)) {
     throw badInput({ start: `This series already has a class at ${time}` });
   }
   return time;
@@ -101,7 +112,7 @@ export const changeSeriesFrom = ({ series, anchor, classes }, change, at) => {
     throw badInput({ until: 'Choose a last date on or after this class' });
   }
 
-  const newTime = newTimeOfDay(series, anchor, change.start, timeZone);
+  const newTime = newTimeOfDay({ series, anchor, classes }, change.start, timeZone);
   const isMoving = (time) => newTime !== undefined && time === slotTime(anchor.slot);
   const afterMove = (list) => [...new Set(list.map((time) => (isMoving(time) ? newTime : time)))].sort();
 
@@ -120,8 +131,11 @@ export const changeSeriesFrom = ({ series, anchor, classes }, change, at) => {
       ? { id, slot: `${slotDate(slot)}T${newTime}`, start: instantAt(dateIn(start, timeZone), newTime, timeZone) }
       : { id, slot },
   );
+  const loses = (part, value) => before[part].includes(value) && !after[part].includes(value);
   const isDropped = ({ slot }) =>
-    slotDate(slot) > after.filledThrough || (isInPattern(before, slot) && !isInPattern(after, slot));
+    slotDate(slot) > after.filledThrough ||
+    loses('weekdays', weekdayOf(slotDate(slot))) ||
+    loses('times', slotTime(slot));
 
   const usedSlots = new Set([...classes, ...moved].map(({ slot }) => slot));
   const wasMade = ({ slot }) =>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daysBetween, instantAt } from '../time.js';
-import { date, id, instant, line, oneOf, optional, timeOfDay, whole } from './fields.js';
+import { date, flag, id, instant, line, oneOf, optional, timeOfDay, whole } from './fields.js';
 
 export const MAX_CAPACITY = 100;
 export const MAX_SCHEDULE_DAYS = 62;
@@ -34,7 +34,7 @@ const pattern = {
 export const classInput = z.object({ ...shared, start: instant(), workoutId: optional(id('a workout')) });
 
 export const seriesInput = z
-  .object({ ...shared, ...pattern, from: date() })
+  .object({ ...shared, ...pattern, from: date(), skipPast: flag().optional() })
   .refine(({ from, until }) => !until || until >= from, {
     path: ['until'],
     error: 'Choose a last date on or after the first',

@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import { at, book, createSeries, gymWith, lineUpOf, MONDAY, readSchedule } from '../../test/support/classes.js';
+import { MONDAY_MORNING } from '../../test/support/clock.js';
+import { noticesOf } from '../../test/support/notices.js';
+import { startTestServer } from '../../test/support/server.js';
+
+const server = await startTestServer();
+after(server.stop);
+beforeEach(() => server.clock.set(MONDAY_MORNING));
+
+const TUESDAY = '2027-03-02';
+
+const change = (gym, session, fields) => gym.admin.patch(`/classes/${session.id}`, fields);
+const readMarch = (gym) => readSchedule(gym, gym.admin, MONDAY, '2027-03-31');
+const startsOf = (classes) => classes.map(({ start }) => start.slice(5, 16));
+const toldTo = (...people) => Promise.all(people.map((person) => noticesOf(server, person)));
+
+test('editing this and following leaves earlier classes, carries bookings and shapes later weeks', async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  await createSeries(gym);
+  const [, , third, fourth] = await readMarch(gym);
+  await book(ann, fourth);
+
+  await change(gym, third, { scope: 'following', start: at('18:30', '2027-03-15'), capacity: 10 });
+
+  assert.deepEqual(startsOf(await readMarch(gym)), [
+    '03-01T18:00',
+    '03-08T18:00',
+    '03-15T18:30',
+    '03-22T18:30',
+    '03-29T18:30',
+  ]);
+  assert.deepEqual([await lineUpOf(gym, fourth), ...(await toldTo(ann))], [['Ann booked'], ['class_moved']]);
+  server.clock.set(at('05:00', '2027-04-05'));
+  await server.runJob('extendSeries');
+  const [{ start, capacity }] = await readSchedule(gym, ann, '2027-05-31');
+  assert.deepEqual([start, capacity], [at('18:30', '2027-05-31'), 10]);
+});
+
+test('one time or one weekday of a series can go its own way, also in weeks that are made later', async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const { id: seriesId } = await createSeries(gym, { weekdays: [1, 2], times: ['07:00', '18:00'] });
+  const [, mondayEvening, tuesdayMorning, tuesdayEvening] = await readMarch(gym);
+  await book(ann, tuesdayEvening);
+
+  const evenings = { scope: 'following', only: 'time', start: at('18:30'), coachId: gym.admin.id };
+  assert.equal((await gym.admin.post(`/classes/${mondayEvening.id}/change-impact`, evenings)).people, 1);
+  assert.ok((await readMarch(gym)).every((session) => session.seriesId === seriesId));
+  await change(gym, mondayEvening, evenings);
+  await change(gym, tuesdayEvening, { scope: 'following', only: 'weekday_time', capacity: 8 });
+  await gym.admin.delete(`/classes/${tuesdayMorning.id}?scope=following&only=weekday_time`);
+  assert.deepEqual(await lineUpOf(gym, tuesdayEvening), ['Ann booked']);
+
+  server.clock.set(at('05:00', '2027-03-29'));
+  await server.runJob('extendSeries');
+  for (const days of [
+    [MONDAY, TUESDAY],
+    ['2027-05-24', '2027-05-25'],
+  ]) {
+    const week = await readSchedule(gym, gym.admin, ...days);
+    assert.deepEqual(
+      week.map(({ start, coachId, capacity }) => [start, coachId, capacity]),
+      [
+        [at('07:00', days[0]), gym.coach.id, 16],
+        [at('18:30', days[0]), gym.admin.id, 16],
+        [at('18:30', days[1]), gym.admin.id, 8],
+      ],
+    );
+  }
+});
+
+test('a time that later weeks have dropped cannot be split off', async () => {
+  const gym = await server.createGym();
+  await createSeries(gym, { times: ['07:00', '18:00'] });
+  const [, evening, nextWeek] = await readMarch(gym);
+  await change(gym, nextWeek, { scope: 'following', times: ['07:00'] });
+  await assert.rejects(change(gym, evening, { scope: 'following', only: 'time', capacity: 8 }), { status: 400 });
+});
+
+test('new weekdays replace the following classes', async () => {
+  const gym = await server.createGym();
+  await createSeries(gym, { until: '2027-03-21' });
+  const [, second] = await readMarch(gym);
+  assert.equal(await change(gym, second, { scope: 'following', weekdays: [2] }), undefined);
+  assert.deepEqual(startsOf(await readMarch(gym)), ['03-01T18:00', '03-09T18:00', '03-16T18:00']);
+});
+
+test('deleted and moved classes of a series are not made again', async () => {
+  const gym = await server.createGym();
+  await createSeries(gym);
+  const [first, second, , fourth] = await readMarch(gym);
+  await gym.admin.delete(`/classes/${first.id}`);
+  await change(gym, second, { start: at('07:00', '2027-03-09') });
+  server.clock.set(at('05:00', TUESDAY));
+  await server.runJob('extendSeries');
+  await gym.admin.delete(`/classes/${fourth.id}?scope=following`);
+
+  server.clock.set(at('05:00', '2027-03-29'));
+  await server.runJob('extendSeries');
+
+  assert.deepEqual(startsOf(await readMarch(gym)), ['03-09T07:00', '03-15T18:00']);
+  assert.deepEqual(await readSchedule(gym, gym.admin, '2027-04-01', '2027-06-01'), []);
+});
+
+test('an edit reaches the weeks before an earlier edit took effect', async () => {
+  const gym = await server.createGym();
+  await createSeries(gym, { weekdays: [1, 3], until: '2027-03-17' });
+  const [first, , , , thirdMonday] = await readMarch(gym);
+  await change(gym, thirdMonday, { scope: 'following', start: at('19:00', '2027-03-15') });
+
+  await change(gym, first, { scope: 'following', weekdays: [1] });
+  assert.deepEqual(startsOf(await readMarch(gym)), ['03-01T18:00', '03-08T18:00', '03-15T19:00']);
+  await change(gym, first, { scope: 'following', start: at('19:00') });
+  assert.deepEqual(startsOf(await readMarch(gym)), ['03-01T19:00', '03-08T19:00', '03-15T19:00']);
+});
+
+test('classes cannot move onto a time that their series keeps only for some more weeks', async () => {
+  const gym = await server.createGym();
+  await createSeries(gym, { times: ['06:00', '18:00'] });
+  const [, evening, , nextEvening] = await readMarch(gym);
+  await change(gym, nextEvening, { scope: 'following', times: ['18:00'] });
+  await assert.rejects(change(gym, evening, { scope: 'following', start: at('06:00') }), {
+    message: 'This series already has a class at 06:00',
+  });
+});
+
+test('a series that starts today can leave out the classes whose time has passed', async () => {
+  const gym = await server.createGym();
+  server.clock.set(at('12:00'));
+  await createSeries(gym, { times: ['06:00', '18:00'], until: '2027-03-08', skipPast: true });
+  assert.deepEqual(startsOf(await readMarch(gym)), ['03-01T18:00', '03-08T06:00', '03-08T18:00']);
+});
