@@ -15,6 +15,7 @@ import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { grantPlan, MONTHLY } from '../../test/support/memberships.js';
 import { noticesOf } from '../../test/support/notices.js';
 import { startTestServer } from '../../test/support/server.js';
+import { deleteBox, deleteMember } from '../database/queries/belonging.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -60,24 +61,43 @@ test('of several who book at once, those refused hold nobody up', async () => {
   assert.deepEqual((await lineUpOf(gym, session)).sort(), ['Ann booked', 'Cy booked']);
 });
 
+/** Books while `work` holds the box's lock, so that the booking is admitted before it and decided after it. */
+const bookBehind = async ({ box }, person, session, work) => {
+  const isWaitedFor = (tx) =>
+    tx.one`SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`;
+  const [reply] = await server.write(
+    async (tx) => {
+      await work(tx);
+      const waiting = person.send('POST', `/classes/${session.id}/bookings`);
+      while (!(await isWaitedFor(tx)));
+      return [waiting];
+    },
+    [box.id],
+  );
+  return reply;
+};
+
 test('someone removed while their booking waits for the lock gets no seat', async () => {
   const [gym, ann] = await gymWith(server, 'Ann');
   const session = await createClass(gym);
-  const isWaitedFor = (tx) =>
-    tx.one`SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`;
+  const { status } = await bookBehind(gym, ann, session, (tx) => deleteMember(tx, gym.box.id, ann.id));
+  assert.deepEqual([status, await lineUpOf(gym, session)], [404, []]);
+});
 
-  const [refused] = await server.write(
-    async (tx) => {
-      await tx.run`DELETE FROM box_members WHERE user_id = ${ann.id}`;
-      const booking = assert.rejects(book(ann, session), { status: 404 });
-      while (!(await isWaitedFor(tx)));
-      return [booking];
-    },
-    [gym.box.id],
-  );
+test('a booking that waits while its box is closed finds no class', async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const { status } = await bookBehind(gym, ann, await createClass(gym), (tx) => deleteBox(tx, gym.box.id));
+  assert.equal(status, 404);
+});
 
-  await refused;
-  assert.deepEqual(await lineUpOf(gym, session), []);
+test('a lapsed waitlist place does not stop a walk-in to the class next door', async () => {
+  const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
+  await bookAll([ann, bo], await createClass(gym, { capacity: 1 }));
+  const openGym = await createClass(gym, { type: 'Open Gym' });
+  const walkIn = () => gym.coach.post(`/classes/${openGym.id}/walk-ins`, { userId: bo.id });
+  await assert.rejects(walkIn(), { code: 'overlap' });
+  server.clock.set(at('19:00'));
+  assert.equal((await walkIn()).status, 'checked_in');
 });
 
 test('a waitlist place lapses with the class, and an unused seat is reserved until the day ends', async () => {

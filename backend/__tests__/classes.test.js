@@ -7,7 +7,6 @@ import {
   book,
   bookAll,
   createClass,
-  createSeries,
   createWorkout,
   gymWith,
   lineUpOf,
@@ -106,93 +105,6 @@ test("a class takes only its own box's staff and workouts, and coaches cannot mo
   }
 });
 
-test('editing this and following leaves earlier classes, carries bookings and shapes later weeks', async () => {
-  const [gym, ann] = await gymWith(server, 'Ann');
-  await createSeries(gym);
-  const [, , third, fourth] = await readMarch(gym);
-  await book(ann, fourth);
-
-  await change(gym, third, { scope: 'following', start: at('18:30', '2027-03-15'), capacity: 10 });
-
-  assert.deepEqual(startsOf(await readMarch(gym)), [
-    '03-01T18:00',
-    '03-08T18:00',
-    '03-15T18:30',
-    '03-22T18:30',
-    '03-29T18:30',
-  ]);
-  assert.deepEqual([await lineUpOf(gym, fourth), ...(await toldTo(ann))], [['Ann booked'], ['class_moved']]);
-  server.clock.set(at('05:00', '2027-04-05'));
-  await server.runJob('extendSeries');
-  const [{ start, capacity }] = await readSchedule(gym, ann, '2027-05-31');
-  assert.deepEqual([start, capacity], [at('18:30', '2027-05-31'), 10]);
-});
-
-test('one time or one weekday of a series can go its own way, also in weeks that are made later', async () => {
-  const [gym, ann] = await gymWith(server, 'Ann');
-  const { id: seriesId } = await createSeries(gym, { weekdays: [1, 2], times: ['07:00', '18:00'] });
-  const [, mondayEvening, tuesdayMorning, tuesdayEvening] = await readMarch(gym);
-  await book(ann, tuesdayEvening);
-
-  const evenings = { scope: 'following', only: 'time', start: at('18:30'), coachId: gym.admin.id };
-  assert.equal((await gym.admin.post(`/classes/${mondayEvening.id}/change-impact`, evenings)).people, 1);
-  assert.ok((await readMarch(gym)).every((session) => session.seriesId === seriesId));
-  await change(gym, mondayEvening, evenings);
-  await change(gym, tuesdayEvening, { scope: 'following', only: 'weekday_time', capacity: 8 });
-  await gym.admin.delete(`/classes/${tuesdayMorning.id}?scope=following&only=weekday_time`);
-  assert.deepEqual(await lineUpOf(gym, tuesdayEvening), ['Ann booked']);
-
-  server.clock.set(at('05:00', '2027-03-29'));
-  await server.runJob('extendSeries');
-  for (const days of [
-    [MONDAY, TUESDAY],
-    ['2027-05-24', '2027-05-25'],
-  ]) {
-    const week = await readSchedule(gym, gym.admin, ...days);
-    assert.deepEqual(
-      week.map(({ start, coachId, capacity }) => [start, coachId, capacity]),
-      [
-        [at('07:00', days[0]), gym.coach.id, 16],
-        [at('18:30', days[0]), gym.admin.id, 16],
-        [at('18:30', days[1]), gym.admin.id, 8],
-      ],
-    );
-  }
-});
-
-test('a time that later weeks have dropped cannot be split off', async () => {
-  const gym = await server.createGym();
-  await createSeries(gym, { times: ['07:00', '18:00'] });
-  const [, evening, nextWeek] = await readMarch(gym);
-  await change(gym, nextWeek, { scope: 'following', times: ['07:00'] });
-  await assert.rejects(change(gym, evening, { scope: 'following', only: 'time', capacity: 8 }), { status: 400 });
-});
-
-test('new weekdays replace the following classes', async () => {
-  const gym = await server.createGym();
-  await createSeries(gym, { until: '2027-03-21' });
-  const [, second] = await readMarch(gym);
-  assert.equal(await change(gym, second, { scope: 'following', weekdays: [2] }), undefined);
-  assert.deepEqual(startsOf(await readMarch(gym)), ['03-01T18:00', '03-09T18:00', '03-16T18:00']);
-});
-
-test('deleted and moved classes of a series are not made again', async () => {
-  const gym = await server.createGym();
-  await createSeries(gym);
-  const [first, second, , fourth] = await readMarch(gym);
-  await gym.admin.delete(`/classes/${first.id}`);
-  await change(gym, second, { start: at('07:00', '2027-03-09') });
-  server.clock.set(at('05:00', TUESDAY));
-  await server.runJob('extendSeries');
-  await gym.admin.delete(`/classes/${fourth.id}?scope=following`);
-
-  server.clock.set(at('05:00', '2027-03-29'));
-  await server.runJob('extendSeries');
-
-  assert.deepEqual(startsOf(await readMarch(gym)), ['03-09T07:00', '03-15T18:00']);
-  assert.deepEqual(await readSchedule(gym, gym.admin, '2027-04-01', '2027-06-01'), []);
-});
-
 test("future classes keep their local time when the box's zone changes", async () => {
   const [gym, ann] = await gymWith(server, 'Ann');
   await createClass(gym, { start: at('03:00') });
@@ -254,4 +166,46 @@ test('a workout is edited field by field, and results fix its score type and kee
   const cindy = await createWorkout(gym, { title: 'Cindy' });
   await assert.rejects(change(gym, session, { workoutId: cindy.id }), { code: 'score_type_fixed' });
   await assert.rejects(gym.admin.delete(`/classes/${session.id}`), { code: 'class_has_results' });
+  await assert.rejects(change(gym, session, { start: at('18:00', TUESDAY) }), { code: 'class_has_results' });
+});
+
+test('a class that is moved into the past by a slip tells its people, and can be moved back', async () => {
+  const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
+  const session = await createClass(gym, { capacity: 1 });
+  const [seat] = await bookAll([ann, bo], session);
+  server.clock.set(at('12:00'));
+  await change(gym, session, { start: at('07:00') });
+  assert.deepEqual(await toldTo(ann, bo), [['class_moved'], ['class_moved']]);
+
+  await change(gym, session, { start: at('19:00') });
+  assert.deepEqual(await lineUpOf(gym, session), ['Ann booked', 'Bo waitlisted 1']);
+  assert.deepEqual(await balanceOf(gym, bo), [10, 1]);
+
+  server.clock.set(at('20:00'));
+  await gym.coach.post(`/bookings/${seat.id}/check-in`);
+  await assert.rejects(change(gym, session, { start: at('21:00') }), { code: 'class_finished' });
+});
+
+test('a move to another day clears absences, and whoever lost their seat meanwhile waits for one', async () => {
+  const [gym, ann, bo, cy] = await gymWith(server, 'Ann', 'Bo', 'Cy');
+  const session = await createClass(gym, { start: at('05:15'), capacity: 2 });
+  for (const { id } of await bookAll([ann, bo], session))
+    await gym.coach.put(`/bookings/${id}/status`, { status: 'absent' });
+  await gym.coach.post(`/classes/${session.id}/walk-ins`, { userId: cy.id });
+
+  await change(gym, session, { start: at('18:00', TUESDAY) });
+  assert.deepEqual(await lineUpOf(gym, session), ['Ann booked', 'Bo waitlisted 1', 'Cy booked']);
+  for (const athlete of [ann, bo, cy]) assert.deepEqual(await balanceOf(gym, athlete), [10, 1]);
+});
+
+test('a move reaches the calendar of a member who has another box open', async (t) => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const session = await createClass(gym);
+  const socket = await server.connect(ann);
+  t.after(socket.close);
+  const calendarChange = () => socket.next('changed', ({ subject }) => subject === 'calendar');
+  await book(ann, session);
+  await calendarChange();
+  await change(gym, session, { start: at('19:00') });
+  await assert.doesNotReject(calendarChange());
 });

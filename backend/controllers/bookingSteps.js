@@ -3,6 +3,7 @@ import { announcementsOf } from '@kettlehour/rules/booking/announcements';
 import { changeClasses } from '@kettlehour/rules/booking/classChanges';
 import { decide } from '@kettlehour/rules/booking/draft';
 import { bundleNotices } from '@kettlehour/rules/notices/bundles';
+import { notFound } from '@kettlehour/rules/refusal';
 import { listBookedClassIds, listBookedUserIds } from '../database/queries/bookings.js';
 import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
 import { deleteClasses } from '../database/queries/classes.js';
@@ -20,6 +21,7 @@ export const weigh = async (tx, scope, step) => {
     claimsTime && lockUsers(tx, userIds),
     loadState(tx, { ...scope, sessionIds: [...new Set(sessionIds)], rosterIds, since }),
   ]);
+  if (!state.box) throw notFound('box');
   return decide({ ...state, actorId, askerIds, now: tx.now, newId: randomUUID }, step);
 };
 

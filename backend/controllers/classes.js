@@ -47,10 +47,12 @@ const planDeletion = async (db, { params, query, now }) => {
 };
 
 const weighPlan = async (db, { box, user, now }, { edits, removedIds }) => {
-  if (removedIds && (await anyHasResults(db, removedIds))) {
-    throw ruleRefusal('class_has_results', 'Athletes have logged results in this class, so it is kept');
+  const outcome = await weighClassChanges({ ...db, now }, { boxId: box.id, actorId: user.id, edits, removedIds });
+  const undoneIds = outcome.changes.filter(({ from }) => from === 'checked_in').map(({ sessionId }) => sessionId);
+  if (await anyHasResults(db, [...outcome.removedIds, ...undoneIds])) {
+    throw ruleRefusal('class_has_results', 'Athletes have logged results in this class, so it stays as it is');
   }
-  return weighClassChanges({ ...db, now }, { boxId: box.id, actorId: user.id, edits, removedIds });
+  return outcome;
 };
 
 const carryOutPlan = async (call, plan) => {

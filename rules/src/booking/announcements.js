@@ -25,10 +25,9 @@ export const announcementsOf = ({ now, askerIds, boxId, sessions, editedIds, rem
       { boxId, sessionId, bookingId },
     ]);
 
+  const concerned = new Set([...bookings.map(({ userId }) => userId), ...notices.flatMap(({ userIds }) => userIds)]);
   // Whoever asked has the answer, and refetches unprompted.
-  const bystanders = [
-    ...new Set(bookings.flatMap(({ userId }) => (userId && !askerIds.includes(userId) ? userId : []))),
-  ];
+  const bystanders = [...concerned].filter((userId) => userId && !askerIds.includes(userId));
 
   return [
     ...availability,

@@ -6,7 +6,7 @@ import { reassignHolds } from './coverage.js';
 import { byId, liveBookingsIn, notify } from './draft.js';
 import { clashFor, classDate } from './eligibility.js';
 import { moveTo, promote, tellMember } from './moves.js';
-import { claimsTime, seatsTaken } from './seats.js';
+import { claimsTime, seatsInUse, seatsTaken } from './seats.js';
 
 const COACH_FIELDS = ['workoutId', 'capacity'];
 
@@ -32,20 +32,29 @@ const applyEdit = (draft, { id, ...fields }) => {
     const message = `${taken} spots are taken on ${when}, so the capacity cannot go below that`;
     throw ruleRefusal('capacity_below_seats', message, { capacity: message });
   }
-  if (isRetimed({ before, session }) && hasEnded(before, draft.now) && taken > 0) {
+  // One with no attendance may be in the past only by a slip, which must stay mendable.
+  const wasHeld = session.tally.checked_in + session.tally.absent > 0;
+  if (isRetimed({ before, session }) && hasEnded(before, draft.now) && wasHeld) {
     throw ruleRefusal('class_finished', 'This class has finished, so its time cannot change');
   }
   return { before, session };
 };
 
+/** Being here or away today says nothing about another day. */
+const clearAttendance = (draft, booking, session) => {
+  if (!booking.userId) moveTo(draft, booking, 'cancelled');
+  if (booking.status === 'checked_in') moveTo(draft, booking, 'booked');
+  if (booking.status === 'absent')
+    moveTo(draft, booking, seatsInUse(session) < session.capacity ? 'booked' : 'waitlisted');
+};
+
 const carryBookings = (draft, { before, session }) => {
-  const isPostponed = classDate(draft, before) !== classDate(draft, session) && !hasStarted(session, draft.now);
+  const isOtherDay = classDate(draft, before) !== classDate(draft, session);
+  const isPostponed = (isOtherDay || hasEnded(before, draft.now)) && !hasStarted(session, draft.now);
   const bookings = liveBookingsIn(draft, session);
   for (const booking of bookings) {
     Object.assign(booking, { start: session.start, durationMin: session.durationMin });
-    if (isPostponed && !booking.userId) moveTo(draft, booking, 'cancelled');
-    // Being here today says nothing about another day.
-    if (isPostponed && booking.status === 'checked_in') moveTo(draft, booking, 'booked');
+    if (isPostponed) clearAttendance(draft, booking, session);
   }
   return bookings.filter(({ userId }) => userId);
 };
@@ -66,7 +75,7 @@ const cancelInvalid = (draft, carried) => {
 };
 
 const tellOfEdit = (draft, { before, session }) => {
-  if (hasEnded(session, draft.now)) return;
+  if (hasEnded(before, draft.now) && hasEnded(session, draft.now)) return;
   const userIds = membersIn(draft, session);
   if (isRetimed({ before, session })) {
     notify(draft, userIds, 'class_moved', session, { previousStart: before.start, durationMin: session.durationMin });

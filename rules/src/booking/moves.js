@@ -15,7 +15,8 @@ const changeBalance = (draft, booking, change, reason) => {
 
 /** Entering checked_in takes a class from `payer`, and leaving it gives the class back. */
 export const moveTo = (draft, booking, status, payer) => {
-  const { tally } = sessionOf(draft, booking);
+  // The class of a lapsed waitlist place need not be loaded.
+  const tally = sessionOf(draft, booking)?.tally ?? {};
   if (booking.status in tally) tally[booking.status] -= 1;
   if (status in tally) tally[status] += 1;
 

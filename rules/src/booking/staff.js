@@ -1,3 +1,4 @@
+import { hasEnded, overlaps } from '../classTimes.js';
 import { MAX_CAPACITY } from '../inputs/classes.js';
 import { notFound, ruleRefusal } from '../refusal.js';
 import { byId, liveBookingsIn, sessionOf } from './draft.js';
@@ -27,6 +28,13 @@ const makeRoom = (session, athleteName, addSpot) => {
   session.capacity += 1;
 };
 
+// A lapsed place is on no roster, so nobody could take it out of the way.
+const dropLapsedPlaces = (draft, { userId, session }) => {
+  for (const place of draft.bookings.filter((each) => each.userId === userId && each.status === 'waitlisted')) {
+    if (hasEnded(place, draft.now) && overlaps(place, session)) moveTo(draft, place, 'cancelled');
+  }
+};
+
 /** Makes a booking booked or checked in, whatever it was. */
 const seat = (draft, booking, status, addSpot) => {
   const { status: from, userId } = booking;
@@ -34,7 +42,10 @@ const seat = (draft, booking, status, addSpot) => {
   const name = nameOf(draft, booking);
   const claim = { session, userId, ignoring: booking, athleteName: userId === draft.actorId ? undefined : name };
 
-  if (!claimsTime(booking)) requireFreeTime(draft, claim);
+  if (!claimsTime(booking)) {
+    dropLapsedPlaces(draft, claim);
+    requireFreeTime(draft, claim);
+  }
   // The class comes back before a payer is sought, or the last class of a pass could not be un-checked.
   if (from === 'checked_in') moveTo(draft, booking, 'booked');
   const needsPayer = status === 'checked_in' || holdsClass({ ...booking, status }, draft.now, draft.box.timeZone);
