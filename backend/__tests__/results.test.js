@@ -102,3 +102,34 @@ test('a deleted account takes its results and reviews, and leaves those that it 
   ]);
   assert.deepEqual(await server.db.all`SELECT FROM reviews WHERE session_id = ${session.id}`, []);
 });
+
+test('an AMRAP that does not say how long a round is has its bands in whole rounds', async () => {
+  const gym = await server.createGym();
+  const [ann] = await addRivals(server, gym, 'Ann');
+  const workout = { title: 'Cindy', repsPerRound: undefined, bands: { elite: 20, advanced: 15 } };
+  const { mine } = await readBoard(ann, await runClass(gym, [ann], [{ rounds: 18, reps: 25 }], { workout }));
+  assert.deepEqual([mine.band, mine.gap], ['advanced', 2]);
+});
+
+test('rounds that are sent for a score in total reps are refused, not dropped', async () => {
+  const gym = await server.createGym();
+  const [ann, bo] = await addRivals(server, gym, 'Ann', 'Bo');
+  const chelsea = await createScoredClass(gym, [ann], { workout: { title: 'Chelsea', scoreType: 'reps' } });
+  const helen = await createScoredClass(gym, [bo], { workout: { title: 'Helen' } });
+  const refusal = { status: 400, message: 'Enter the total reps, with the rounds counted in' };
+  await assert.rejects(logResult(ann, chelsea, { rounds: 18, reps: 12 }), refusal);
+  await assert.rejects(logResult(bo, helen, { capped: true, rounds: 2, reps: 12 }), refusal);
+  assert.equal((await logResult(ann, chelsea, { rounds: 0, reps: 552 })).reps, 552);
+});
+
+test('reviews follow a correction of who coached the class', async () => {
+  const gym = await server.createGym();
+  const [ann] = await addRivals(server, gym, 'Ann');
+  const standIn = await server.addMember(gym.box, { role: 'coach' });
+  const session = await createScoredClass(gym, [ann]);
+  server.clock.set(at('07:00'));
+  await ann.put(`/classes/${session.id}/review`, { stars: 2 });
+  await gym.admin.patch(`/classes/${session.id}`, { coachId: standIn.id });
+  const countReadBy = async (coach) => (await coach.get(`/classes/${session.id}/reviews`)).items.length;
+  assert.deepEqual([await countReadBy(gym.coach), await countReadBy(standIn)], [0, 1]);
+});

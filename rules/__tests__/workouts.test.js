@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { BENCHMARKS } from '../src/benchmarks.js';
-import { workoutInput } from '../src/inputs/workouts.js';
+import { workoutFormInput, workoutInput } from '../src/inputs/workouts.js';
 import { parseInput } from '../src/refusal.js';
 
 const TIMED = { title: 'Sprint', format: 'for_time', scoreType: 'time' };
@@ -23,7 +23,6 @@ test('a workout that could not be scored is refused at the field to mend', () =>
     [{ ...TIMED, bands: { elite: 420, advanced: 300 } }, 'bands.elite'],
     [{ ...TIMED, bands: { elite: '5:00', advanced: '' } }, 'bands.advanced'],
     [{ ...AMRAP, repsPerRound: 30, bands: { elite: 450, advanced: 600 } }, 'bands.elite'],
-    [{ ...AMRAP, bands: { elite: 600, advanced: 450 } }, 'repsPerRound'],
   ]) {
     assert.throws(
       () => parseInput(workoutInput, workout),
@@ -31,4 +30,12 @@ test('a workout that could not be scored is refused at the field to mend', () =>
       field,
     );
   }
+});
+
+test('the form, whose bands are in reps, asks for the reps in a round', () => {
+  const typed = { ...AMRAP, capSec: '20', repsPerRound: '', bands: { elite: '600', advanced: '450' } };
+  assert.throws(
+    () => parseInput(workoutFormInput, typed),
+    ({ fields }) => Object.keys(fields).join() === 'repsPerRound',
+  );
 });

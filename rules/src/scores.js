@@ -17,9 +17,18 @@ export const compareScores = (one, other) =>
   other.rounds - one.rounds ||
   other.reps - one.reps;
 
-/** The one number that bands compare: seconds, or total reps. A capped score has none. */
-export const scoreValue = (score, { scoreType, repsPerRound }) =>
-  scoreType === 'time' ? score.scoreSec : (score.rounds ?? 0) * (repsPerRound ?? 0) + score.reps;
+/** What a workout's bands and gaps count. Rounds cannot be turned into reps without `repsPerRound`. */
+export const bandUnitOf = ({ scoreType, repsPerRound }) => {
+  if (scoreType === 'time') return 'seconds';
+  return scoreType === 'rounds_reps' && !repsPerRound ? 'rounds' : 'reps';
+};
+
+/** The one number that bands compare. A capped score has none. */
+export const scoreValue = ({ scoreSec, rounds, reps }, workout) => {
+  const unit = bandUnitOf(workout);
+  if (unit === 'seconds') return scoreSec;
+  return unit === 'rounds' ? rounds : (rounds ?? 0) * (workout.repsPerRound ?? 0) + reps;
+};
 
 const shortOf = (band, score, workout) =>
   (scoreValue(score, workout) - workout.bands[band]) * (workout.scoreType === 'time' ? 1 : -1);
@@ -33,7 +42,7 @@ export const bandOf = (score, workout) => {
 
 export const bandAbove = (band) => BANDS[BANDS.indexOf(band) - 1] ?? null;
 
-/** Seconds or reps to the band above. Null for Elite, for a capped score and where there are no bands. */
+/** The distance to the band above. Null for Elite, for a capped score and where there are no bands. */
 export const gapOf = (score, workout) => {
   const next = bandAbove(bandOf(score, workout));
   return next && !score.capped ? shortOf(next, score, workout) : null;

@@ -24,3 +24,7 @@ export const findClassToReview = (db, { boxId, userId, since, now }) => db.one`
         AND box_id = ${boxId} AND status = 'checked_in'
       ORDER BY starts_at DESC LIMIT 1)
     AND NOT EXISTS (SELECT FROM reviews WHERE session_id = c.id AND user_id = ${userId})`;
+
+export const followClassCoaches = (db, sessionIds) => db.run`
+  UPDATE reviews r SET coach_id = c.coach_id FROM classes c
+  WHERE c.id = r.session_id AND r.session_id = ANY(${sessionIds}) AND r.coach_id IS DISTINCT FROM c.coach_id`;

@@ -1,3 +1,4 @@
+import { bandUnitOf } from '@kettlehour/rules/scores';
 import { formatDuration } from '@kettlehour/rules/typed';
 import i18n from '../i18n';
 
@@ -10,13 +11,17 @@ export const formatScore = ({ scoreSec, rounds, reps, capped }) => {
 
 export const formatRx = ({ rx }) => i18n.t(rx ? 'results.score.rx' : 'results.score.scaled');
 
-/** A band's threshold, or any other single figure of a score type. */
-export const formatScoreValue = (value, scoreType) =>
-  formatScore(scoreType === 'time' ? { scoreSec: value } : { reps: value });
+/** A threshold of a workout's bands, or any other figure in their unit. */
+export const formatScoreValue = (value, workout) =>
+  workout.scoreType === 'time'
+    ? formatDuration(value)
+    : i18n.t(`results.score.${bandUnitOf(workout)}`, { count: value });
 
 /** "50 s", "1:20" or "48 reps". */
-export const formatGap = (gap, scoreType) =>
-  scoreType === 'time' && gap < 60 ? i18n.t('results.score.seconds', { count: gap }) : formatScoreValue(gap, scoreType);
+export const formatGap = (gap, workout) =>
+  workout.scoreType === 'time' && gap < 60
+    ? i18n.t('results.score.seconds', { count: gap })
+    : formatScoreValue(gap, workout);
 
 /** "1st", "12th" or "23rd". */
 export const formatPlace = (place) => {

@@ -23,7 +23,7 @@ export const averageScore = (scores, workout) => {
   if (scoreType !== 'rounds_reps') return scoreType === 'time' ? { scoreSec: value } : { reps: value };
   return repsPerRound
     ? { rounds: Math.floor(value / repsPerRound), reps: value % repsPerRound }
-    : { rounds: mean(({ rounds }) => rounds * 10) / 10, reps: value };
+    : { rounds: mean(({ rounds }) => rounds * 10) / 10, reps: mean(({ reps }) => reps) };
 };
 
 /** A class in figures, from its roster. As on the board, a result counts while its athlete is checked in. */

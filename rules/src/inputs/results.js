@@ -30,6 +30,10 @@ const scoreFor = (workoutOf) =>
     const fields = { ...fieldsOf(workoutOf(typed), typed.capped), rx: z.boolean('Choose Rx or scaled') };
     const { data, error } = z.object(fields).safeParse(typed, { jitless: true });
     for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
+    // A form's fields hold text. A number was meant, and without it "18 + 12" would be kept as 12 reps.
+    if (fields.reps && !fields.rounds && typeof typed.rounds === 'number' && typed.rounds > 0) {
+      context.addIssue({ code: 'custom', path: ['reps'], message: 'Enter the total reps, with the rounds counted in' });
+    }
     return { ...NO_SCORE, ...data };
   });
 

@@ -71,10 +71,6 @@ export const workoutInput = z
   .refine(({ format, scoreType }) => SCORE_TYPES[format].includes(scoreType), {
     path: ['scoreType'],
     error: 'Choose a score type that fits the format',
-  })
-  .refine(({ scoreType, bands, repsPerRound }) => scoreType !== 'rounds_reps' || !bands || repsPerRound != null, {
-    path: ['repsPerRound'],
-    error: 'Enter the reps in a round, so that scores can be compared with the bands',
   });
 
 const asMinutes = (text) => (/^\s*\d+\s*$/.test(text) ? `${text.trim()}:00` : text);
@@ -91,7 +87,12 @@ const fromForm = ({ capSec, rounds, workSec, restSec, ...workout }) => {
 };
 
 /** The form counts caps and bands in minutes, so its "20" is 20:00. What the chosen format hides is dropped. */
-export const workoutFormInput = z.preprocess(fromForm, workoutInput);
+export const workoutFormInput = z
+  .preprocess(fromForm, workoutInput)
+  .refine(({ scoreType, bands, repsPerRound }) => scoreType !== 'rounds_reps' || !bands || repsPerRound != null, {
+    path: ['repsPerRound'],
+    error: 'Enter the reps in a round, so that scores can be compared with the bands',
+  });
 
 /** Any of a workout's fields. They depend on each other, so `workoutInput` checks them once laid over the rest. */
 export const workoutChangeInput = z.looseObject({}, 'Send the fields to change');

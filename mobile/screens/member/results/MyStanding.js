@@ -7,15 +7,15 @@ import Figure from './Figure';
 
 const MyStanding = ({ mine, count, workout, onEdit }) => {
   const { t } = useTranslation();
-  const { scoreType, bands } = workout;
+  const { bands } = workout;
   const bandName = (band) => t(`common.bands.${band}`);
-  const threshold = (band) => `${bandName(band)} ${formatScoreValue(bands[band], scoreType)}`;
+  const threshold = (band) => `${bandName(band)} ${formatScoreValue(bands[band], workout)}`;
   const isDeveloping = mine.band === 'in_development';
 
   const describeGap = () => {
     if (mine.capped) return t('results.board.beatCap');
     if (mine.gap === null) return t('results.board.topBand');
-    return t('results.board.gap', { gap: formatGap(mine.gap, scoreType), band: bandName(bandAbove(mine.band)) });
+    return t('results.board.gap', { gap: formatGap(mine.gap, workout), band: bandName(bandAbove(mine.band)) });
   };
 
   return (

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Card, Panel, PanelRow, Row, StatusPill, Text } from '../../../components';
 import { openScreen } from '../../../src/stores/place';
+import { formatScoreValue } from '../../../src/utils/scoreText';
 import WorkoutBest from '../results/WorkoutBest';
 
 const ClassWorkout = ({ session }) => {
@@ -22,11 +23,7 @@ const ClassWorkout = ({ session }) => {
     );
   }
 
-  const threshold = (band) => {
-    const value = workout.bands[band];
-    const score = workout.scoreType === 'time' ? formatDuration(value) : t('schedule.class.reps', { count: value });
-    return `${t(`common.bands.${band}`)} ${score}`;
-  };
+  const threshold = (band) => `${t(`common.bands.${band}`)} ${formatScoreValue(workout.bands[band], workout)}`;
   const cap = workout.capSec && formatDuration(workout.capSec);
 
   return (
