@@ -1,5 +1,6 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { dismissQuestion } from '../components';
 import { useMe } from '../src/hooks/me';
 import { useDestination } from '../src/stores/place';
 import { fullScreens, screens } from './routes';
@@ -21,7 +22,7 @@ const goTo = (navigation, me, { name, params }) => {
   return navigation.navigate('Tabs', { screen: tab.name, params: inTab }, { pop: true });
 };
 
-/** The screens of one box in one mode. It is mounted anew when either changes. */
+/** The screens of one box for a member, a coach or an admin. It is mounted anew when either changes. */
 const BoxNavigator = () => {
   const me = useMe();
   const navigation = useNavigationContainerRef();
@@ -33,6 +34,7 @@ const BoxNavigator = () => {
     useDestination.setState({ route: null });
     goTo(navigation, me, route);
   }, [ready, route, navigation, me]);
+  useEffect(() => dismissQuestion, []);
 
   return (
     <ThemedContainer ref={navigation} onReady={() => setReady(true)}>

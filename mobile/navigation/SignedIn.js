@@ -2,7 +2,7 @@ import { isStaff } from '@kettlehour/rules/roles';
 import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useMemo, useState } from 'react';
-import { clearMessages } from '../components';
+import { toast } from '../components';
 import OpeningScreen from '../screens/auth/OpeningScreen';
 import NotificationRelay from '../screens/common/notifications/NotificationRelay';
 import TimerKeeper from '../screens/member/timer/TimerKeeper';
@@ -29,12 +29,12 @@ const Person = () => {
 
   useServerLink();
   useProgressOnDevice();
-  useEffect(() => clearMessages, []);
+  useEffect(() => toast.hide, []);
 
   if (!me) return <OpeningScreen query={meQuery} />;
   return (
     <MeContext value={me}>
-      <BoxNavigator key={`${me.box?.id}/${me.mode}`} />
+      <BoxNavigator key={`${me.box?.id}/${me.mode === 'coach' ? me.box.role : me.mode}`} />
       {me.boxes.map(({ id }) => (
         <BoxRoom key={id} id={id} />
       ))}

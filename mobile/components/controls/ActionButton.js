@@ -47,7 +47,7 @@ const useStyles = themedStyles(({ colors, tints, radii }) => ({
     justifyContent: 'center',
   },
   small: { minHeight: 44, minWidth: 66, borderRadius: radii.button },
-  grow: { flex: 1, paddingHorizontal: 6 },
+  grow: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 6 },
   busy: { opacity: 1 },
   content: { justifyContent: 'center' },
   hidden: { opacity: 0 },

@@ -1,13 +1,14 @@
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 import Dialog from './Dialog';
-import { useMessages } from './messages';
+import { dismissQuestion, useMessages } from './messages';
+import Overlay from './Overlay';
 import Toast from './Toast';
 
 const useLayers = create(() => ({ ids: [] }));
 
 /** A sheet covers the app's own layer, so each has one more, and only the newest draws. */
-const MessageLayer = () => {
+const MessageLayer = ({ inSheet }) => {
   const id = useId();
   const isNewest = useLayers(({ ids }) => ids[0] === id);
   const { toast, question } = useMessages();
@@ -21,7 +22,12 @@ const MessageLayer = () => {
   return (
     <>
       {toast && <Toast shown={toast} />}
-      {question && <Dialog {...question} />}
+      {question && inSheet && <Dialog {...question} />}
+      {question && !inSheet && (
+        <Overlay title={question.title} onBack={dismissQuestion}>
+          <Dialog {...question} />
+        </Overlay>
+      )}
     </>
   );
 };

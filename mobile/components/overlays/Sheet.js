@@ -1,6 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../../src/theme';
@@ -8,7 +9,8 @@ import Row from '../basics/Row';
 import Text from '../basics/Text';
 import IconButton from '../controls/IconButton';
 import MessageLayer from './MessageLayer';
-import { confirmDiscard } from './messages';
+import { confirmDiscard, dismissQuestion, useMessages, useUnsavedEdits } from './messages';
+import Overlay from './Overlay';
 
 const QUICK = { duration: 180 };
 const TALL = ['92%'];
@@ -20,17 +22,17 @@ const Ground = ({ style }) => <View style={[style, useStyles().ground]} />;
 const Sheet = ({ title, dirty, tall, onClose, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const isAsking = useMessages(({ question }) => question !== null);
+  const isInView = useIsFocused();
+  useUnsavedEdits(dirty);
   const handleClose = async () => {
     if (!dirty || (await confirmDiscard())) onClose();
   };
+  // A notification can open another screen. The sheet then waits, with its edits, for the way back.
+  if (!isInView) return null;
   return (
-    <Modal
-      transparent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={handleClose}
-    >
+    <Overlay title={title} onBack={isAsking ? dismissQuestion : handleClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <GestureHandlerRootView>
           <Pressable accessible={false} tabIndex={-1} onPress={handleClose} style={StyleSheet.absoluteFill} />
@@ -51,7 +53,10 @@ const Sheet = ({ title, dirty, tall, onClose, children }) => {
             backgroundComponent={Ground}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: bottom + 24 }]}>
+              <View
+                aria-hidden={isAsking}
+                style={[styles.content, { marginLeft: left, marginRight: right, paddingBottom: bottom + 24 }]}
+              >
                 <Row>
                   <Text role="heading" variant="sheetTitle" grow>
                     {title}
@@ -68,10 +73,10 @@ const Sheet = ({ title, dirty, tall, onClose, children }) => {
               </View>
             </BottomSheetScrollView>
           </BottomSheet>
-          <MessageLayer />
+          <MessageLayer inSheet />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 };
 

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import i18n from '../../src/i18n';
 
@@ -12,6 +13,8 @@ export const toast = {
   failure: toastIn('danger', 'alert-circle'),
   hide: () => useMessages.setState({ toast: null }),
 };
+
+export const dismissQuestion = () => useMessages.getState().question?.answer(false);
 
 /** Asks {title, message, yes, no?, kind?} in the app's dialog. Resolves to true for yes. */
 export const confirm = (question) =>
@@ -31,7 +34,14 @@ export const confirmDiscard = () =>
     no: i18n.t('common.unsaved.keep'),
   });
 
-export const clearMessages = () => {
-  toast.hide();
-  useMessages.getState().question?.answer(false);
-};
+let formsWithEdits = 0;
+
+export const useUnsavedEdits = (dirty) =>
+  useEffect(() => {
+    if (!dirty) return undefined;
+    formsWithEdits += 1;
+    return () => void (formsWithEdits -= 1);
+  }, [dirty]);
+
+/** Whether every open screen and sheet may be closed. It asks if any holds unsaved edits. */
+export const mayCloseAll = async () => formsWithEdits === 0 || confirmDiscard();

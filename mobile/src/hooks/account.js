@@ -4,7 +4,7 @@ import i18n from '../i18n';
 import { useServices } from '../services/ServicesContext';
 import { phoneDate } from '../utils/dateText';
 import { useSignOut } from './auth';
-import { useMe } from './me';
+import { forgetBox, useMe } from './me';
 import { useRead, useWrite } from './server';
 
 const useUserWrite = (write) => {
@@ -62,7 +62,7 @@ export const useDepart = () => {
       refreshes: ['me', 'calendar', 'inbox'],
       onDone: (_answer, { name }) => {
         queryClient.setQueryData(['me'], (me) => ({ ...me, boxes: me.boxes.filter(({ id }) => id !== box.id) }));
-        queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(box.id) });
+        forgetBox(queryClient, box.id);
         toast.success(i18n.t(name ? 'account.close.done' : 'account.leave.done', { name: box.name }));
       },
     },

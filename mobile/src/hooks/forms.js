@@ -3,7 +3,7 @@ import { Refusal } from '@kettlehour/rules/refusal';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { get, useForm } from 'react-hook-form';
-import { confirmDiscard } from '../../components';
+import { confirmDiscard, useUnsavedEdits } from '../../components';
 
 /**
  * A react-hook-form checked by a schema from rules. `submit` hands the clean values to `save`, and puts
@@ -40,6 +40,7 @@ export const useInputForm = (schema, defaultValues, save) => {
 export const useLeaveGuard = ({ dirty, saving }) => {
   const navigation = useNavigation();
   const waived = useRef(false);
+  useUnsavedEdits(dirty);
   useEffect(
     () =>
       navigation.addListener('beforeRemove', async (event) => {

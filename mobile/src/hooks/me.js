@@ -1,19 +1,57 @@
+import { ROLES } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
-import { openScreen } from '../stores/place';
+import { mayCloseAll, toast } from '../../components';
+import i18n from '../i18n';
+import { openScreen, usePlace } from '../stores/place';
 import { useNow } from './clock';
 import { useRead, useWrite } from './server';
 
 export const MeContext = createContext(null);
 
-export const useMeQuery = () => useRead(['me'], (api) => api.auth.me(), { meta: { keep: true } });
+export const forgetBox = (queryClient, boxId) =>
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(boxId) });
+
+// Screens and tabs go with a box or a role, and the person must learn why.
+const tellLosses = (queryClient, boxes) => {
+  for (const { id, name, role } of queryClient.getQueryData(['me'])?.boxes ?? []) {
+    const kept = boxes.find((box) => box.id === id);
+    if (!kept) {
+      forgetBox(queryClient, id);
+      toast.info(i18n.t('auth.boxes.lost.box', { name }));
+    } else if (ROLES.indexOf(kept.role) < ROLES.indexOf(role)) {
+      toast.info(i18n.t(`auth.boxes.lost.${role}`, { name }));
+    }
+  }
+};
+
+export const useMeQuery = () => {
+  const queryClient = useQueryClient();
+  const read = async (api) => {
+    const me = await api.auth.me();
+    tellLosses(queryClient, me.boxes);
+    return me;
+  };
+  return useRead(['me'], read, { meta: { keep: true } });
+};
 
 /** `{user, boxes, box, mode}`. `box` is undefined until the person has joined one. */
 export const useMe = () => useContext(MeContext);
 
 /** Today's date at the chosen box. */
 export const useBoxToday = () => dateIn(useNow(), useMe().box.timeZone);
+
+/** Moves to `place` ({boxId?, mode?}), which closes every screen. Resolves to false if unsaved edits are kept instead. */
+export const useMoveTo = () => {
+  const me = useMe();
+  return async (place) => {
+    const { boxId = me.box.id, mode = me.mode } = place;
+    const agreed = (boxId === me.box.id && mode === me.mode) || (await mayCloseAll());
+    if (agreed) usePlace.setState(place);
+    return agreed;
+  };
+};
 
 export const useChangeMyBoxes = () => {
   const queryClient = useQueryClient();

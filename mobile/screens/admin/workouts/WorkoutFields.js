@@ -1,8 +1,7 @@
 import { CLOCK_FIELDS, hasRepsPerRound, SCORE_TYPES, WORKOUT_FORMATS } from '@kettlehour/rules/inputs/workouts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chips, ChoiceField, Field, FieldPair, Heading, Segments, TextField } from '../../../components';
-import useIsNarrow from '../../common/useIsNarrow';
+import { Chips, ChoiceField, Field, FieldPair, Heading, Segments, TextField, useIsNarrow } from '../../../components';
 
 const UNITS = { capSec: 'minutes', workSec: 'seconds', restSec: 'seconds' };
 const TABATA = { workSec: '20', restSec: '10', rounds: '8' };

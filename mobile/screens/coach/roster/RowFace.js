@@ -1,9 +1,8 @@
 import { isPassLow } from '@kettlehour/rules/coaching/roster';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Column, Icon, Row, StatusPill, Text } from '../../../components';
+import { Avatar, Column, Icon, Row, StatusPill, Text, useIsNarrow } from '../../../components';
 import { nameOf } from '../../../src/utils/personText';
-import useIsNarrow from '../../common/useIsNarrow';
 
 const WIDTH_WITH_AVATAR = 375;
 

@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Icon, Panel, PanelRow, Sheet } from '../../../components';
-import { useMe } from '../../../src/hooks/me';
-import { usePlace } from '../../../src/stores/place';
+import { useMe, useMoveTo } from '../../../src/hooks/me';
 import { zoneCity } from '../../../src/utils/dateText';
 
 const BoxSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { boxes, box: current } = useMe();
-  const handleChoose = (boxId) => {
-    onClose();
-    usePlace.setState({ boxId });
-  };
+  const moveTo = useMoveTo();
+  const handleChoose = (boxId) => moveTo({ boxId }).then(onClose);
   const handleAdd = () => {
     onClose();
     navigation.navigate('AddBox');

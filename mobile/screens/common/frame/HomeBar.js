@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppBar, Avatar, Icon, StatusPill, Tap, Text } from '../../../components';
-import { useMe } from '../../../src/hooks/me';
-import { usePlace } from '../../../src/stores/place';
+import { useMe, useMoveTo } from '../../../src/hooks/me';
 import InboxBell from '../notifications/InboxBell';
 import BoxSheet from './BoxSheet';
 
@@ -13,6 +12,7 @@ const HomeBar = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, box, mode } = useMe();
+  const moveTo = useMoveTo();
   const [switching, setSwitching] = useState(false);
   const otherMode = mode === 'coach' ? 'member' : 'coach';
   return (
@@ -35,7 +35,7 @@ const HomeBar = () => {
       {isStaff(box?.role) && (
         <Tap
           label={t(`common.bar.toMode.${otherMode}`)}
-          onPress={() => usePlace.setState({ mode: otherMode })}
+          onPress={() => moveTo({ mode: otherMode })}
           style={styles.target}
         >
           <StatusPill

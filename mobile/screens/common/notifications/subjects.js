@@ -1,6 +1,6 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
-import { useMe } from '../../../src/hooks/me';
+import { useMe, useMoveTo } from '../../../src/hooks/me';
 import { useMarkRead } from '../../../src/hooks/notifications';
 import { openScreen } from '../../../src/stores/place';
 
@@ -39,11 +39,12 @@ export const subjectOf = ({ kind }) => SUBJECTS[kind] ?? { icon: 'bell-outline' 
 export const useOpenNotification = () => {
   const { boxes } = useMe();
   const { readOne } = useMarkRead();
-  return (notice) => {
+  const moveTo = useMoveTo();
+  return async (notice) => {
     // A reminder that the phone fired by itself has no inbox row to mark.
     if (notice.read === false) readOne(notice.id);
     const box = boxes.find(({ id }) => id === notice.boxId);
     const [screen, params, mode] = (box && subjectOf(notice).opens?.(notice, box)) || [];
-    if (screen) openScreen(screen, params, { boxId: box.id, ...(mode && { mode }) });
+    if (screen && (await moveTo({ boxId: box.id, ...(mode && { mode }) }))) openScreen(screen, params);
   };
 };

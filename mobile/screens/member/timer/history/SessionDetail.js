@@ -2,12 +2,11 @@ import { scoreOf, timerOf } from '@kettlehour/rules/timer/history';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Column, confirm, IconButton, Row, Text } from '../../../../components';
+import { ActionButton, Column, confirm, IconButton, Row, Text, useIsNarrow } from '../../../../components';
 import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { themedStyles } from '../../../../src/theme';
 import { lapContext, modeName, timerFormat, timerName } from '../../../../src/utils/timerText';
-import useIsNarrow from '../../../common/useIsNarrow';
 import SplitBars from './SplitBars';
 
 /** What the card's own row leaves out. */

@@ -1,11 +1,10 @@
 import { TIMER_MODES } from '@kettlehour/rules/timer/modes';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Tap, Text } from '../../../../components';
+import { Icon, Tap, Text, useIsNarrow } from '../../../../components';
 import { themedStyles } from '../../../../src/theme';
 import { modeName } from '../../../../src/utils/timerText';
 import { MODE_ICONS } from '../looks';
-import useIsNarrow from '../../../common/useIsNarrow';
 
 const ModeGrid = ({ value, onChange }) => {
   const { t } = useTranslation();

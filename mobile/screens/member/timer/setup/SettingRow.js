@@ -5,9 +5,8 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { IconButton, IconTile, PanelRow, Row, Text } from '../../../../components';
+import { IconButton, IconTile, PanelRow, Row, Text, useIsNarrow } from '../../../../components';
 import { themedStyles, useTheme } from '../../../../src/theme';
-import useIsNarrow from '../../../common/useIsNarrow';
 
 const LOOKS = {
   work: { icon: 'play', tone: 'positive' },
