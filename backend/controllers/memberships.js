@@ -1,3 +1,4 @@
+import { splitBy } from '@kettlehour/rules/lists';
 import { forbidden, notFound } from '@kettlehour/rules/refusal';
 import { mostUrgent, needsRenewal, standingOn } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
@@ -63,11 +64,7 @@ const remind = async (tx, box, userId) => {
 
 /** Tells each member of their most urgent membership, once a period. Only a box with someone to tell is locked. */
 export const sendRenewalReminders = async ({ db, now, write }) => {
-  const wallets = new Map();
-  for (const membership of await listReminderCandidates(db, now)) {
-    const holder = `${membership.boxId} ${membership.userId}`;
-    wallets.set(holder, [...(wallets.get(holder) ?? []), membership]);
-  }
+  const wallets = splitBy(await listReminderCandidates(db, now), ({ boxId, userId }) => `${boxId} ${userId}`);
   for (const held of wallets.values()) {
     const [{ boxId, userId, timeZone }] = held;
     const urgent = mostUrgent(held, dateIn(now, timeZone));

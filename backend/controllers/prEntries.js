@@ -1,10 +1,10 @@
 import { scoringPrs } from '@kettlehour/rules/progress/prs';
 import { notFound } from '@kettlehour/rules/refusal';
+import { findHomeZone } from '../database/queries/boxes.js';
 import { findMovement } from '../database/queries/movements.js';
 import { lockLogs } from '../database/queries/personalLogs.js';
 import {
   deletePrEntry,
-  findHomeZone,
   findPrEntry,
   listPrEntries,
   replaceScoringPrs,

@@ -2,7 +2,7 @@ import { notFound } from '@kettlehour/rules/refusal';
 import { dateIn } from '@kettlehour/rules/time';
 import { leadersOf } from '@kettlehour/rules/timer/history';
 import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
-import { listMyBoxes } from '../database/queries/boxes.js';
+import { findHomeZone } from '../database/queries/boxes.js';
 import {
   deleteTimerSession,
   holdOwnClass,
@@ -17,10 +17,8 @@ const PAGE_SIZE = 50;
 
 const announce = (tx, userId) => tx.changed({ user: userId }, 'timerSessions', 'streak');
 
-const dateAtOwnBox = async (tx, { userId, at }) => dateIn(at, (await listMyBoxes(tx, userId))[0]?.timeZone ?? 'UTC');
-
 export const keepTimerSession = async (tx, session) => {
-  const date = session.date ?? (await dateAtOwnBox(tx, session));
+  const date = session.date ?? dateIn(session.at, await findHomeZone(tx, session.userId));
   // A session can arrive days late, when its class is gone or its box was left. It is then kept as a solo one.
   const linked = session.sessionId && (await holdOwnClass(tx, session.userId, session.sessionId));
   announce(tx, session.userId);

@@ -1,15 +1,14 @@
+import { usesSeat } from './booking/seats.js';
 import { checkInOpensAt, hasEnded } from './classTimes.js';
 import { ruleRefusal } from './refusal.js';
 import { epochMs } from './time.js';
 
 // Who may log a result or write a review. `status` is that of their booking; each gives the refusal, or nothing.
 
-const hasSeat = (status) => status === 'booked' || status === 'checked_in';
-
 /** `athleteName` is given when staff enter it for someone else. */
 export const resultRefusal = ({ session, status, now, athleteName }) => {
   if (!session.workoutId) return ruleRefusal('no_workout', 'This class has no workout to score yet');
-  if (!hasSeat(status)) {
+  if (!usesSeat(status)) {
     const who = athleteName ? `${athleteName} is` : 'You are';
     return ruleRefusal('no_seat', `${who} ${status === 'absent' ? 'marked absent from' : 'not booked in'} this class`);
   }
@@ -20,7 +19,7 @@ export const resultRefusal = ({ session, status, now, athleteName }) => {
 };
 
 export const reviewRefusal = ({ session, status, now }) => {
-  if (!hasSeat(status)) return ruleRefusal('no_seat', 'Only those who were in this class can review it');
+  if (!usesSeat(status)) return ruleRefusal('no_seat', 'Only those who were in this class can review it');
   if (!hasEnded(session, now)) return ruleRefusal('class_not_over', 'You can review this class once it has ended');
   return undefined;
 };

@@ -1,3 +1,4 @@
+import { splitBy } from './lists.js';
 import { byPayingOrder, isLive, isValidOn } from './memberships.js';
 import { phaseOf } from './renewals.js';
 
@@ -19,9 +20,4 @@ export const membershipSummary = (held, today) => {
 };
 
 /** A Map from each holder's id to their memberships. */
-export const heldByPerson = (memberships) => {
-  const held = new Map();
-  for (const membership of memberships)
-    held.set(membership.userId, [...(held.get(membership.userId) ?? []), membership]);
-  return held;
-};
+export const heldByPerson = (memberships) => splitBy(memberships, ({ userId }) => userId);

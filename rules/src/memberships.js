@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import { END_BEFORE_START } from './inputs/memberships.js';
+import { compareText } from './lists.js';
 import { badInput, ruleRefusal } from './refusal.js';
 import { addDays } from './time.js';
 
@@ -30,8 +31,6 @@ export const isLive = (membership, today) =>
 /** The classes that no open booking holds. */
 export const freeClasses = (membership) =>
   isCounted(membership) ? membership.classesLeft - membership.reserved : Infinity;
-
-const compareText = (a, b) => Number(a > b) - Number(a < b);
 
 /** Uncounted first, then the soonest end. Of two passes that end together, the emptier is used up first. */
 export const byPayingOrder = (a, b) =>

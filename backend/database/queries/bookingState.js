@@ -1,5 +1,6 @@
 import { sql } from '../sql.js';
 import { BOOKING_FIELDS, LOOK_BACK, TALLY } from './bookings.js';
+import { insertLedgerLine } from './memberships.js';
 
 // Reads the state that the booking rules decide on, and stores their outcome. The caller holds the box's lock.
 
@@ -75,10 +76,6 @@ const updateClass = (tx, { id, type, coachId, start, durationMin, capacity, work
 const updateBalance = (tx, { id, classesLeft }) =>
   tx.run`UPDATE memberships SET classes_left = ${classesLeft} WHERE id = ${id}`;
 
-const insertLedgerLine = (tx, { membershipId, reason, change, balance, sessionId }, { now, actorId }) => tx.run`
-  INSERT INTO membership_ledger (membership_id, at, reason, change, balance, by_user_id, session_id)
-  VALUES (${membershipId}, ${now}, ${reason}, ${change}, ${balance}, ${actorId}, ${sessionId})`;
-
 /** One round trip, however much changed. */
 export const saveOutcome = (tx, outcome) => {
   const added = outcome.bookings.filter(({ from }) => !from);
@@ -89,6 +86,6 @@ export const saveOutcome = (tx, outcome) => {
     ...outcome.bookings.filter(({ from }) => from).map((booking) => updateBooking(tx, booking)),
     added.length > 0 && insertBookings(tx, added),
     ...outcome.memberships.map((membership) => updateBalance(tx, membership)),
-    ...outcome.ledger.map((line) => insertLedgerLine(tx, line, outcome)),
+    ...outcome.ledger.map((line) => insertLedgerLine(tx, { ...line, at: outcome.now, byUserId: outcome.actorId })),
   ]);
 };

@@ -29,3 +29,11 @@ export const findBoxIdByCode = async (db, code) => (await db.one`SELECT id FROM 
 export const updateOptIns = (db, boxId, userId, optIns) => db.one`
   UPDATE box_members SET ${assigned({ ...optIns, optInAsked: true })} WHERE box_id = ${boxId} AND user_id = ${userId}
   RETURNING box_id, user_id, role, leaderboard_opt_in, monthly_opt_in, opt_in_asked`;
+
+/** A person has no time zone, so the box they joined first lends its own. */
+export const findHomeZone = async (db, userId) => {
+  const box = await db.one`
+    SELECT b.time_zone FROM box_members m JOIN boxes b ON b.id = m.box_id
+    WHERE m.user_id = ${userId} ORDER BY m.joined_at, b.id LIMIT 1`;
+  return box?.timeZone ?? 'UTC';
+};

@@ -19,14 +19,6 @@ export const upsertPrEntry = (db, entry) => db.one`
 export const deletePrEntry = (db, userId, id) => db.one`
   DELETE FROM pr_entries WHERE id = ${id} AND user_id = ${userId} RETURNING movement_id`;
 
-/** A person has no time zone, so the box they joined first lends its own. */
-export const findHomeZone = async (db, userId) => {
-  const box = await db.one`
-    SELECT b.time_zone FROM box_members m JOIN boxes b ON b.id = m.box_id
-    WHERE m.user_id = ${userId} ORDER BY m.joined_at, b.id LIMIT 1`;
-  return box?.timeZone ?? 'UTC';
-};
-
 /** Makes `prs` the scoring PRs of those movements. One that still scores keeps its row, and so its feed card. */
 export const replaceScoringPrs = (db, userId, movementIds, prs) => db.run`
   WITH wanted AS (

@@ -1,4 +1,4 @@
-import { splitBy } from '@kettlehour/rules/progress/logs';
+import { splitBy } from '@kettlehour/rules/lists';
 import { daysBetween } from '@kettlehour/rules/time';
 import { dateTicks, valueTicks } from './axes';
 

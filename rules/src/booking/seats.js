@@ -8,6 +8,8 @@ export const tallyOf = (bookings) => {
   return tally;
 };
 
+export const usesSeat = (status) => status === 'booked' || status === 'checked_in';
+
 /** Athletes who are here or expected. This never exceeds the capacity. */
 export const seatsInUse = ({ tally }) => tally.booked + tally.checked_in;
 

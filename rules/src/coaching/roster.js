@@ -1,4 +1,4 @@
-import { seatsInUse, tallyOf } from '../booking/seats.js';
+import { seatsInUse, tallyOf, usesSeat } from '../booking/seats.js';
 import { ruleRefusal } from '../refusal.js';
 import { REMIND_AT_CLASSES } from '../renewals.js';
 import { compareScores } from '../scores.js';
@@ -13,8 +13,6 @@ export const NEXT_STATUS = { booked: 'checked_in', checked_in: 'absent', absent:
 export const rowKey = (row) => row.userId ?? row.id;
 
 export const isPassLow = ({ classesLeft }) => classesLeft != null && classesLeft <= REMIND_AT_CLASSES;
-
-const usesSeat = (status) => status === 'booked' || status === 'checked_in';
 
 /** Whether a move needs a seat that the class does not have. A walk-in has no `from`. */
 export const needsSpot = (rows, capacity, { from, status }) =>

@@ -3,7 +3,7 @@ import { daysBetween, instantAt } from '../time.js';
 import { date, flag, id, instant, line, oneOf, optional, timeOfDay, whole } from './fields.js';
 
 export const MAX_CAPACITY = 100;
-export const MAX_SCHEDULE_DAYS = 62;
+const MAX_SCHEDULE_DAYS = 62;
 const MAX_DAILY_TIMES = 24;
 
 const sortedOnce = (values) => [...new Set(values)].sort();

@@ -1,5 +1,6 @@
+import { splitBy } from '../lists.js';
 import { searchKey } from '../typed.js';
-import { inDateOrder, splitBy } from './logs.js';
+import { inDateOrder } from './logs.js';
 import { asSeenBy, dimensionOf } from './units.js';
 
 /** Readings with one key share a graph: "Waist" in cm and "waist" in inches do. */

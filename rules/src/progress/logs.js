@@ -9,14 +9,3 @@ export const inDateOrder = (log) =>
       return one.entry.date < other.entry.date ? -1 : 1;
     })
     .map(({ entry }) => entry);
-
-/** A Map from each key to its part of the log. */
-export const splitBy = (log, keyOf) => {
-  const parts = new Map();
-  for (const entry of log) {
-    const key = keyOf(entry);
-    if (parts.has(key)) parts.get(key).push(entry);
-    else parts.set(key, [entry]);
-  }
-  return parts;
-};

@@ -1,5 +1,5 @@
+import { compareText, splitBy } from '../lists.js';
 import { searchKey } from '../typed.js';
-import { splitBy } from './logs.js';
 import { bestOf, markPrs, meritOf, PR_KINDS } from './prs.js';
 import { dimensionOf } from './units.js';
 
@@ -35,8 +35,6 @@ export const withLogs = (movements, log) => {
     return { ...movement, kinds, logs, bests, best: bests[0] };
   });
 };
-
-const compareText = (one, other) => Number(one > other) - Number(one < other);
 
 // Padding the numbers puts "500 m Row" before "2,000 m Row".
 const alphabetKey = ({ name }) => nameKey(name).replace(/\d+/g, (digits) => digits.padStart(6, '0'));

@@ -1,5 +1,6 @@
+import { splitBy } from '../lists.js';
 import { dateIn, daysBetween } from '../time.js';
-import { inDateOrder, splitBy } from './logs.js';
+import { inDateOrder } from './logs.js';
 import { changeIn, magnitudeOf } from './units.js';
 
 /** The units that each kind of entry takes. */

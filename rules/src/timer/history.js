@@ -1,12 +1,11 @@
+import { compareText } from '../lists.js';
 import { compareScores, scoreTypeOf } from '../scores.js';
 import { configFor } from './modes.js';
 import { workoutKeyOf } from './sessions.js';
 
 export const scoreOf = (session) => session.classResult ?? session.result;
 
-const descending = (one, other) => Number(one < other) - Number(one > other);
-
-export const newestFirst = (one, other) => descending(one.at, other.at) || descending(one.id, other.id);
+export const newestFirst = (one, other) => compareText(other.at, one.at) || compareText(other.id, one.id);
 
 const betterFirst = (one, other) => compareScores(scoreOf(one), scoreOf(other)) || newestFirst(other, one);
 

@@ -1,0 +1,13 @@
+/** By code unit, so the same on every phone and server. */
+export const compareText = (one, other) => Number(one > other) - Number(one < other);
+
+/** A Map from each key to its part of the list. */
+export const splitBy = (list, keyOf) => {
+  const parts = new Map();
+  for (const item of list) {
+    const key = keyOf(item);
+    if (parts.has(key)) parts.get(key).push(item);
+    else parts.set(key, [item]);
+  }
+  return parts;
+};
