@@ -20,7 +20,7 @@ const crowdedGym = (size) => gymWith(server, ...upTo(size).map((number) => `Athl
 const pick = (list, number) => list[number % list.length];
 const via = (number, person) => pick(processes, number).as(person);
 
-/** The answer, or the code of a rule's refusal. A deadlock would be a 500, and fails the test. */
+/** The answer, or the code of a rule's refusal. */
 const orRefusal = (request) =>
   request.catch((error) => (error.status === 409 ? { refused: error.code } : Promise.reject(error)));
 
@@ -47,6 +47,8 @@ afterEach(async () => {
       OR coalesce(-sum(line.change) FILTER (WHERE line.reason LIKE 'check_in%'), 0)
         <> (SELECT count(*) FROM bookings WHERE membership_id = m.id AND status = 'checked_in')`;
   assert.deepEqual(unbalanced, []);
+  const { deadlocks } = await db.one`SELECT deadlocks FROM pg_stat_database WHERE datname = current_database()`;
+  assert.equal(deadlocks, 0);
 });
 
 for (const [people, capacity] of [

@@ -6,6 +6,7 @@ import { DAY_MS } from '@kettlehour/rules/time';
 import { z } from 'zod';
 import { mailedCode, signIn } from '../../test/support/accounts.js';
 import { startTestServer } from '../../test/support/server.js';
+import { lockForDeletion } from '../database/queries/profiles.js';
 import { createLog } from '../log.js';
 import { member as anyMember } from '../middleware/access.js';
 
@@ -62,6 +63,25 @@ test('a refused or failed write leaves no row, job or event', async () => {
   assert.deepEqual(await socket.next('marked'), kept);
   await server.runDueJobs();
   assert.deepEqual([await marksIn(box), server.mail.length], [1, 1]);
+});
+
+test('the loser of a deadlock runs again, and is stored and announced once', async () => {
+  const { box, member, coach } = await server.createGym();
+  const socket = await server.connect(member);
+  const bothHoldOne = Promise.all([member, coach].map(({ id }) => once(signals, id)));
+  const cross = (first, second) =>
+    write(async (tx) => {
+      await tx.run`INSERT INTO marks (box_id) VALUES (${box.id})`;
+      tx.announce({ user: member.id }, 'crossed', {});
+      await lockForDeletion(tx, first.id);
+      signals.emit(first.id);
+      await bothHoldOne;
+      await lockForDeletion(tx, second.id);
+    });
+  await Promise.all([cross(member, coach), cross(coach, member)]);
+  await Promise.all([socket.next('crossed'), socket.next('crossed')]);
+  await socket.ask('box:join', box.id);
+  assert.deepEqual([await marksIn(box), socket.heard.length], [2, 2]);
 });
 
 test('copies with one key, at once or later, get the first answer and write once', async () => {

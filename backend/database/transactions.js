@@ -6,6 +6,10 @@ import { statementsOn } from './sql.js';
 // so a rush on one box leaves the pool to everyone else.
 const WRITERS_PER_BOX = 2;
 
+// Closing a box or deleting an account cascades through rows that a cheer or a PR locks in the other order.
+const DEADLOCK = '40P01';
+const MOST_TRIES = 3;
+
 const createBoxQueues = () => {
   const queues = new Map();
   return async (boxId, task) => {
@@ -87,7 +91,12 @@ export const createWriter = ({ pool, clock, realtime, reactions }) => {
   return async (work, boxIds = []) => {
     const inLockOrder = boxIds.toSorted();
     const afterCommit = [];
-    const run = () => transact(work, inLockOrder, afterCommit);
+    const run = (tries = 1) =>
+      transact(work, inLockOrder, afterCommit).catch((error) => {
+        if (error.code !== DEADLOCK || tries === MOST_TRIES) throw error;
+        afterCommit.length = 0;
+        return run(tries + 1);
+      });
     const outcome = await (inLockOrder.length > 0 ? inBoxQueue(inLockOrder[0], run) : run());
     await Promise.all(afterCommit.map((effect) => effect()));
     return outcome;
