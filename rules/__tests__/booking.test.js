@@ -172,3 +172,9 @@ test('where two lengthened classes collide, a member keeps the earlier one', () 
   assert.deepEqual(classes.map(desk.lineUp), [['Ann booked'], []]);
   assert.deepEqual(toldOf(outcome), ['Ann booking_cancelled overlap', 'Ann class_moved']);
 });
+
+test('a change to a class that has gone meanwhile is not found', () => {
+  for (const change of [{ removedIds: ['gone'] }, { edits: [{ id: 'gone', capacity: 5 }] }]) {
+    assert.throws(() => createDesk().run('admin', changeClasses, change), { status: 404 });
+  }
+});

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { hasEnded, hasStarted } from '../classTimes.js';
-import { forbidden, ruleRefusal } from '../refusal.js';
+import { forbidden, notFound, ruleRefusal } from '../refusal.js';
 import { epochMs } from '../time.js';
 import { reassignHolds } from './coverage.js';
 import { byId, liveBookingsIn, notify } from './draft.js';
@@ -17,12 +17,19 @@ export const ownFieldsOf = ({ scope, only, weekdays, times, until, ...fields }, 
   return fields;
 };
 
+// A preview takes no lock, so its class can be deleted under it.
+const requireClass = (draft, id) => {
+  const session = byId(draft.sessions, id);
+  if (!session) throw notFound('class');
+  return session;
+};
+
 const membersIn = (draft, session) => liveBookingsIn(draft, session).flatMap(({ userId }) => userId ?? []);
 
 const isRetimed = ({ before, session }) => before.start !== session.start || before.durationMin !== session.durationMin;
 
 const applyEdit = (draft, { id, ...fields }) => {
-  const session = byId(draft.sessions, id);
+  const session = requireClass(draft, id);
   const before = { ...session };
   Object.assign(session, fields);
 
@@ -86,7 +93,7 @@ const tellOfEdit = (draft, { before, session }) => {
 };
 
 const removeClass = (draft, id) => {
-  const session = byId(draft.sessions, id);
+  const session = requireClass(draft, id);
   if (hasEnded(session, draft.now)) throw ruleRefusal('class_finished', 'This class has finished, so it is kept');
   notify(draft, membersIn(draft, session), 'class_cancelled', session);
   for (const booking of liveBookingsIn(draft, session)) moveTo(draft, booking, 'cancelled');
