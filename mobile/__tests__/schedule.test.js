@@ -135,3 +135,11 @@ test('late in the day, earlier classes fold away behind a button', async () => {
   await tap('Show 2 earlier classes');
   expect(card('06:00 WOD').getByText('Past')).toBeOnTheScreen();
 });
+
+test('wifi that swallows every call counts as offline', async () => {
+  await gym.addClass('07:00');
+  const { realtime } = await openApp(gym, { answers: { 'GET /health': () => Promise.reject(noAnswer('timeout')) } });
+  realtime.disconnect();
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
+});

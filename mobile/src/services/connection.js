@@ -12,7 +12,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Keeps the socket up and the reads fresh: live while it is connected, polled while it is not. Returns the stop. */
 export const keepConnected = ({ api, realtime }, queryClient) => {
   let live = false;
-  const probe = () => api.health().catch(() => {});
+  // One slow call is just slow. Wifi that also swallows the socket and this probe is as good as none.
+  const probe = () => api.health().catch(() => live || onlineManager.setOnline(false));
   const every = (ms, work) => {
     const interval = setInterval(() => focusManager.isFocused() && work(), ms);
     return () => clearInterval(interval);
