@@ -214,8 +214,10 @@ test("a closed box leaves its members their streak and their timer history's sco
   server.clock.set(at('09:00', '2027-03-02'));
   await trainInClosedBox(gym.member);
   assert.deepEqual((await gym.member.get('/streak?timeZone=UTC')).days, ['2027-03-01', '2027-03-02']);
-  const [{ sessionId, result }] = (await gym.member.get('/timer-sessions')).items;
-  assert.deepEqual([sessionId, result?.scoreSec], [null, 300]);
+  const [kept] = (await gym.member.get('/timer-sessions')).items;
+  assert.deepEqual([kept.sessionId, kept.result?.scoreSec], [null, 300]);
+  const lateRetry = { ...kept, sessionId: randomUUID(), result: null };
+  assert.deepEqual((await gym.member.put(`/timer-sessions/${kept.id}`, lateRetry)).result, kept.result);
 });
 
 test("deleting the last admin's account hands over and closes their boxes, all or nothing", async () => {

@@ -19,10 +19,14 @@ const announce = (tx, userId) => tx.changed({ user: userId }, 'timerSessions', '
 
 export const keepTimerSession = async (tx, session) => {
   const date = session.date ?? dateIn(session.at, await findHomeZone(tx, session.userId));
-  // A session can arrive days late, when its class is gone or its box was left. It is then kept as a solo one.
-  const linked = session.sessionId && (await holdOwnClass(tx, session.userId, session.sessionId));
+  // A session can arrive days late, when its class is gone or its box was left. A new one is then kept as a solo
+  // one, and a stored one keeps the class and score that it has.
+  const isCutOff = session.sessionId && !(await holdOwnClass(tx, session.userId, session.sessionId));
+  const link = isCutOff
+    ? { sessionId: undefined, result: session.result ?? undefined }
+    : { sessionId: session.sessionId ?? null };
   announce(tx, session.userId);
-  return upsertTimerSession(tx, { ...session, date, sessionId: linked?.id ?? null, workoutKey: workoutKeyOf(session) });
+  return upsertTimerSession(tx, { ...session, ...link, date, workoutKey: workoutKeyOf(session) });
 };
 
 export const saveTimerSession = ({ tx, user, params, body }) =>
