@@ -6,6 +6,7 @@ import { admit } from './middleware/admit.js';
 import { readBody } from './middleware/body.js';
 import { dispatch } from './middleware/dispatch.js';
 import { answerErrors } from './middleware/errors.js';
+import { paceWrites } from './middleware/pacing.js';
 
 // A path can hold a secret, such as a calendar link, so the log names the route instead.
 const describeRequest = (request, response, { responseTime }) => ({
@@ -28,6 +29,7 @@ export const createApp = (context, routes) => {
   const app = express();
   app.disable('x-powered-by');
   app.set('trust proxy', context.settings.trustedProxies);
+  app.use('/api', paceWrites());
   app.use('/api', logRequests(context.log), helmet({ crossOriginResourcePolicy: { policy: 'same-site' } }));
   for (const [signature, route] of Object.entries(routes)) {
     const [method, path] = signature.split(' ');
