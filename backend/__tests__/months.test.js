@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
+import { addMonths } from '@kettlehour/rules/time';
 import { at } from '../../test/support/classes.js';
 import { MONDAY_MORNING } from '../../test/support/clock.js';
 import {
@@ -17,6 +18,7 @@ import {
 import { spawnServer } from '../../test/support/process.js';
 import { logEntry } from '../../test/support/progress.js';
 import { startTestServer } from '../../test/support/server.js';
+import { insertClosedMonth } from '../database/queries/months.js';
 
 const APRIL_FIRST = at('00:01', '2027-04-01');
 
@@ -136,4 +138,18 @@ test('a champion who opts out shows only to themselves, and one who is deleted s
   await ann.delete('/me', { password: ann.password });
   assert.deepEqual(await hallLines(gym), ['2027-03 former 5']);
   assert.deepEqual(await feedLines(gym), ['checkin 2']);
+});
+
+test('the hall of fame comes two years at a time', async () => {
+  const { gym, ann } = await gymWithPoints();
+  const months = Array.from({ length: 26 }, (_, index) => addMonths('2027-02', -index));
+  for (const month of months)
+    await insertClosedMonth(server.db, { boxId: gym.box.id, month, userId: ann.id, points: 2 });
+  const first = await ann.get(`/boxes/${gym.box.id}/hall-of-fame`);
+  const second = await ann.get(`/boxes/${gym.box.id}/hall-of-fame?cursor=${first.nextCursor}`);
+  assert.deepEqual(
+    [first, second].map(({ items }) => items.map(({ month }) => month)),
+    [months.slice(0, 24), months.slice(24)],
+  );
+  assert.equal(second.nextCursor, null);
 });

@@ -13,7 +13,7 @@ export const showPeople = async ({ db, box, now }) => {
     listCurrentMemberships(db, box.id, today),
   ]);
   const held = heldByPerson(memberships);
-  return { items: people.map((person) => ({ ...person, ...membershipSummary(held.get(person.id) ?? [], today) })) };
+  return { items: people.map((person) => Object.assign(person, membershipSummary(held.get(person.id) ?? [], today))) };
 };
 
 const roleOf = async (tx, box, userId) => {

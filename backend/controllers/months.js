@@ -4,7 +4,10 @@ import { addMonths, dateIn, monthOf, monthRange } from '@kettlehour/rules/time';
 import { listMemberIds } from '../database/queries/belonging.js';
 import { insertCard } from '../database/queries/feedCards.js';
 import { findClosing, insertClosedMonth, listChampions, listTallies } from '../database/queries/months.js';
+import { pageOf } from '../paging.js';
 import { announceFeed } from './feed.js';
+
+const PAGE_SIZE = 24;
 
 const talliesOf = (db, box, month, viewerId = null) => {
   const { from, to } = monthRange(month);
@@ -20,9 +23,10 @@ export const showMonth = async ({ db, box, user, now }) => {
   return { month, ...monthFor(user.id, tallies), champion };
 };
 
-export const showHallOfFame = async ({ db, box, user }) => ({
-  items: await listChampions(db, { boxId: box.id, viewerId: user.id }),
-});
+export const showHallOfFame = async ({ db, box, user, query: { cursor } }) => {
+  const rows = await listChampions(db, { boxId: box.id, viewerId: user.id, cursor, limit: PAGE_SIZE + 1 });
+  return pageOf(rows, PAGE_SIZE, ({ month }) => [month]);
+};
 
 const closeMonth = async (tx, box, month) => {
   const boxId = box.id;

@@ -1,3 +1,4 @@
+import { month } from '@kettlehour/rules/inputs/calendar';
 import { boardsQuery, reviewInput } from '@kettlehour/rules/inputs/community';
 import { id, instant } from '@kettlehour/rules/inputs/fields';
 import { giveCheer, showFeed, takeCheerBack } from '../controllers/feed.js';
@@ -17,7 +18,7 @@ export default {
   'PUT /feed-items/:id/cheer': { access: cardMember, handle: giveCheer },
   'DELETE /feed-items/:id/cheer': { access: cardMember, handle: takeCheerBack },
   'GET /boxes/:id/month': { access: member(), handle: showMonth },
-  'GET /boxes/:id/hall-of-fame': { access: member(), handle: showHallOfFame },
+  'GET /boxes/:id/hall-of-fame': { access: member(), query: pageQuery(month()), handle: showHallOfFame },
   'GET /classes/:id/review': { access: classMember, handle: showMyReview },
   'PUT /classes/:id/review': { access: classMember, lock: true, body: reviewInput, handle: saveReview },
   'DELETE /classes/:id/review': { access: classMember, handle: removeReview },

@@ -89,7 +89,7 @@ CREATE TABLE bookings (
     WHERE (status IN ('booked', 'waitlisted', 'checked_in')) DEFERRABLE INITIALLY DEFERRED
 );
 
-CREATE UNIQUE INDEX bookings_one_live ON bookings (session_id, user_id) WHERE status <> 'cancelled';
+CREATE UNIQUE INDEX bookings_one_live ON bookings (session_id, user_id) INCLUDE (status) WHERE status <> 'cancelled';
 CREATE INDEX bookings_by_class ON bookings (session_id, arrival);
 CREATE INDEX bookings_by_member ON bookings (user_id, starts_at);
 CREATE INDEX bookings_by_membership ON bookings (membership_id, starts_at);

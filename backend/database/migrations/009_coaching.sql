@@ -13,6 +13,7 @@ CREATE TABLE draft_entries (
 );
 
 CREATE INDEX draft_entries_open ON draft_entries (box_id, coach_id) WHERE typed IS NOT NULL;
+CREATE INDEX draft_entries_by_coach ON draft_entries (box_id, coach_id);
 CREATE INDEX draft_entries_by_athlete ON draft_entries (box_id, athlete_id);
 
 CREATE TABLE coach_notes (

@@ -8,7 +8,7 @@ export const sumFinishedClasses = (db, { box, coachId, firstDay, from, now }) =>
   FROM (
     SELECT (local::date - ${firstDay}::date) / 7 AS week, date_part('isodow', local)::int AS weekday,
       date_part('hour', local)::int AS hour, c.capacity, seats.*
-    FROM classes c, timezone(${box.timeZone}::text, c.starts_at) AS local, LATERAL (
+    FROM classes c, LATERAL (SELECT c.starts_at AT TIME ZONE ${box.timeZone} AS local OFFSET 0) clock, LATERAL (
       SELECT count(*)::int AS expected, count(*) FILTER (WHERE status = 'checked_in')::int AS check_ins
       FROM bookings WHERE session_id = c.id AND status IN ('booked', 'checked_in', 'absent')) seats
     WHERE c.box_id = ${box.id} AND c.starts_at >= ${from} AND c.starts_at < ${now} AND c.ends_at <= ${now}

@@ -1,5 +1,3 @@
-import { person } from '../people.js';
-
 export const listAdminIds = async (db, boxId) =>
   (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role = 'admin'`).map(
     ({ userId }) => userId,
@@ -11,7 +9,7 @@ export const listMemberIds = async (db, boxId) =>
 /** The boxes that have no other admin, each with the people who could take it over, coaches first. */
 export const listSoleAdminBoxes = (db, userId) => db.all`
   SELECT b.id, b.name, (
-    SELECT coalesce(jsonb_agg(${person('u')}::jsonb || jsonb_build_object('role', other.role)
+    SELECT coalesce(json_agg(json_build_object('id', u.id, 'name', u.name, 'role', other.role)
       ORDER BY other.role, u.name), '[]')
     FROM box_members other JOIN users u ON u.id = other.user_id
     WHERE other.box_id = b.id AND other.user_id <> mine.user_id

@@ -2,12 +2,13 @@ import { photoUrl } from '../people.js';
 import { sql } from '../sql.js';
 
 export const listPeople = (db, boxId, { withEmail }) => db.all`
-  SELECT u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, m.joined_at ${withEmail ? sql`, u.email` : sql``}
+  SELECT u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, iso(m.joined_at) AS joined_at
+    ${withEmail ? sql`, u.email` : sql``}
   FROM box_members m JOIN users u ON u.id = m.user_id
   WHERE m.box_id = ${boxId} ORDER BY lower(u.name), u.id`;
 
 const membershipsOf = (boxId) => sql`
-  SELECT id, user_id, plan_id, name, status, start_date AS start, end_date AS end, classes_left, created_at
+  SELECT id, user_id, plan_id, name, status, start_date AS start, end_date AS end, classes_left, iso(created_at) AS created_at
   FROM memberships WHERE box_id = ${boxId}`;
 
 /** Requests, and memberships that have not run out. Each part is one range of the index. */

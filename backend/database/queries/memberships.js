@@ -55,7 +55,8 @@ export const listReminderCandidates = (db, now) => db.all`
       AND reminder_sent_at IS NULL AND reminder_dismissed_at IS NULL
       AND (end_date - today <= ${REMIND_AT_DAYS} OR classes_left <= ${REMIND_AT_CLASSES})
   ) due
-  JOIN memberships m ON m.box_id = b.id AND m.user_id = due.user_id AND (m.end_date >= today OR m.end_date IS NULL)`;
+  CROSS JOIN LATERAL (SELECT * FROM memberships WHERE user_id = due.user_id OFFSET 0) m
+  WHERE m.box_id = b.id AND (m.end_date >= today OR m.end_date IS NULL)`;
 
 /** False when it had been sent already. */
 export const markReminderSent = async (db, id, now) =>

@@ -15,19 +15,20 @@ export const listTallies = (db, { boxId, viewerId, month, from, before }) => db.
       FROM feed_items WHERE box_id = ${boxId} AND month = ${month} AND kind IN ('pr', 'podium')
       GROUP BY user_id
     ) earned USING (user_id)
-  ) tally JOIN box_members m ON m.box_id = ${boxId} AND m.user_id = tally.user_id
+  ) tally, LATERAL (SELECT * FROM box_members WHERE box_id = ${boxId} AND user_id = tally.user_id OFFSET 0) m
   WHERE m.monthly_opt_in OR m.user_id = ${viewerId}
   ORDER BY m.joined_at, m.user_id`;
 
 // A champion who has left has no opt-in to show their name by, and stays as a former member.
-export const listChampions = (db, { boxId, viewerId, month }) => db.all`
+export const listChampions = (db, { boxId, viewerId, month, cursor, limit = 1 }) => db.all`
   SELECT c.month, ${person('u')} AS athlete, c.points, c.check_ins, c.podiums, c.prs
   FROM closed_months c
     LEFT JOIN box_members m ON m.box_id = c.box_id AND m.user_id = c.user_id
     LEFT JOIN users u ON u.id = m.user_id
   WHERE c.box_id = ${boxId} ${month ? sql`AND c.month = ${month}` : sql``}
+    ${cursor ? sql`AND c.month < ${cursor[0]}` : sql``}
     AND c.points > 0 AND (m.monthly_opt_in IS NOT false OR m.user_id = ${viewerId})
-  ORDER BY c.month DESC`;
+  ORDER BY c.month DESC LIMIT ${limit}`;
 
 const CLOSINGS = sql`
   SELECT b.id, b.time_zone, b.created_at, (SELECT max(month) FROM closed_months WHERE box_id = b.id) AS last_closed

@@ -24,4 +24,5 @@ export const useCheer = (card) => {
 
 export const useMonth = (boxId) => useRead(['month', boxId], (api) => api.community.month(boxId));
 
-export const useHallOfFame = (boxId) => useRead(['month', boxId, 'hall'], (api) => api.community.hallOfFame(boxId));
+export const useHallOfFame = (boxId) =>
+  usePagedRead(['month', boxId, 'hall'], (api, cursor) => api.community.hallOfFame(boxId, cursor));

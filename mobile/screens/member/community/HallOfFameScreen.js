@@ -33,6 +33,7 @@ const HallOfFameScreen = () => {
       <LongList
         joined
         data={earlier}
+        pages={query}
         keyExtractor={({ month }) => month}
         renderItem={renderChampion}
         onRefresh={query.refetch}
