@@ -23,8 +23,12 @@ export const arrangeCall = async (server, signature, callerName) => {
   return { caller, request: { ...request, params: { id: gym.box.id, ...request?.params } } };
 };
 
-export const sendCall = (caller, signature, { params, query, body, headers }) => {
-  const [method, pattern] = signature.split(' ');
+export const pathOf = (pattern, { params, query }) => {
   const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
-  return caller.send(method, query ? `${path}?${new URLSearchParams(query)}` : path, body, headers);
+  return query ? `${path}?${new URLSearchParams(query)}` : path;
+};
+
+export const sendCall = (caller, signature, request) => {
+  const [method, pattern] = signature.split(' ');
+  return caller.send(method, pathOf(pattern, request), request.body, request.headers);
 };
