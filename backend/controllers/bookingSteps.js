@@ -51,8 +51,9 @@ export const scopeOfBooking = ({ boxId, sessionId, userId }, actorId) => ({
 
 export const weighClassChanges = async (tx, { boxId, actorId, edits = [], removedIds = [] }) => {
   const changedIds = [...edits.map(({ id }) => id), ...removedIds];
-  const userIds = await listBookedUserIds(tx, changedIds);
   const claimsTime = edits.some((edit) => 'start' in edit || 'durationMin' in edit);
+  // Only a move weighs the members' other bookings. Short of that, a deletion gives a check-in back to its pass.
+  const userIds = await listBookedUserIds(tx, changedIds, claimsTime ? undefined : 'checked_in');
   // A move can shift which membership pays for what, and so reach the members' other classes.
   const reachedIds = claimsTime ? await listBookedClassIds(tx, boxId, userIds, tx.now) : [];
   const [since] = [tx.now, ...edits.flatMap(({ start }) => start ?? [])].sort();

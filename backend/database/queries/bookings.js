@@ -41,11 +41,12 @@ export const findBookedSeat = (db, sessionId, userId) => db.one`
   SELECT id, box_id, session_id, user_id FROM bookings
   WHERE session_id = ${sessionId} AND user_id = ${userId} AND status = 'booked'`;
 
-export const listBookedUserIds = async (db, sessionIds) =>
+export const listBookedUserIds = async (db, sessionIds, status) =>
   (
     await db.all`
       SELECT DISTINCT user_id FROM bookings
-      WHERE session_id = ANY(${sessionIds}) AND status <> 'cancelled' AND user_id IS NOT NULL`
+      WHERE session_id = ANY(${sessionIds}) AND status <> 'cancelled' AND user_id IS NOT NULL
+        ${status ? sql`AND status = ${status}` : sql``}`
   ).map(({ userId }) => userId);
 
 /** The box's classes in which these members may still hold something. */
