@@ -8,6 +8,7 @@ import { themedStyles } from '../../src/theme';
 import Row from '../basics/Row';
 import Text from '../basics/Text';
 import IconButton from '../controls/IconButton';
+import AfterFirstFrame from '../states/AfterFirstFrame';
 import MessageLayer from './MessageLayer';
 import { confirmDiscard, dismissQuestion, useMessages, useUnsavedEdits } from './messages';
 import Overlay from './Overlay';
@@ -36,43 +37,45 @@ const Sheet = ({ title, dirty, tall, onClose, children }) => {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <GestureHandlerRootView>
           <Pressable accessible={false} tabIndex={-1} onPress={handleClose} style={StyleSheet.absoluteFill} />
-          <BottomSheet
-            accessible={false}
-            accessibilityRole="none"
-            accessibilityLabel={null}
-            animationConfigs={QUICK}
-            topInset={top + 12}
-            snapPoints={tall ? TALL : undefined}
-            enableDynamicSizing={!tall}
-            detached
-            enableOverDrag={false}
-            enableContentPanningGesture={false}
-            enablePanDownToClose={!dirty}
-            onClose={onClose}
-            handleComponent={Grip}
-            backgroundComponent={Ground}
-          >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                aria-hidden={isAsking}
-                style={[styles.content, { marginLeft: left, marginRight: right, paddingBottom: bottom + 24 }]}
-              >
-                <Row>
-                  <Text role="heading" variant="sheetTitle" grow>
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon="close"
-                    tone="inkSoft"
-                    label={t('common.close')}
-                    onPress={handleClose}
-                    style={styles.close}
-                  />
-                </Row>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
+          <AfterFirstFrame>
+            <BottomSheet
+              accessible={false}
+              accessibilityRole="none"
+              accessibilityLabel={null}
+              animationConfigs={QUICK}
+              topInset={top + 12}
+              snapPoints={tall ? TALL : undefined}
+              enableDynamicSizing={!tall}
+              detached
+              enableOverDrag={false}
+              enableContentPanningGesture={false}
+              enablePanDownToClose={!dirty}
+              onClose={onClose}
+              handleComponent={Grip}
+              backgroundComponent={Ground}
+            >
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <View
+                  aria-hidden={isAsking}
+                  style={[styles.content, { marginLeft: left, marginRight: right, paddingBottom: bottom + 24 }]}
+                >
+                  <Row>
+                    <Text role="heading" variant="sheetTitle" grow>
+                      {title}
+                    </Text>
+                    <IconButton
+                      icon="close"
+                      tone="inkSoft"
+                      label={t('common.close')}
+                      onPress={handleClose}
+                      style={styles.close}
+                    />
+                  </Row>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+            </BottomSheet>
+          </AfterFirstFrame>
           <MessageLayer inSheet />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppBar, IconButton, Scroller, Text } from '../../components';
+import { AfterFirstFrame, AppBar, IconButton, Scroller, Text } from '../../components';
 import { useMe } from '../../src/hooks/me';
 import { themedStyles } from '../../src/theme';
 import HomeBar from './frame/HomeBar';
@@ -28,6 +28,7 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, c
   const navigation = useNavigation();
   const { left, right, bottom } = useSafeAreaInsets();
   const hasTabBar = Boolean(useMe().box);
+  const content = <AfterFirstFrame>{children}</AfterFirstFrame>;
   return (
     <View style={[styles.page, { paddingLeft: left, paddingRight: right, paddingBottom: hasTabBar ? 0 : bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -43,7 +44,7 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, c
           </AppBar>
         )}
         {!steady && <Banners offlineNote={offlineNote} />}
-        {fixed ? <View style={styles.page}>{children}</View> : <Scroller onRefresh={onRefresh}>{children}</Scroller>}
+        {fixed ? <View style={styles.page}>{content}</View> : <Scroller onRefresh={onRefresh}>{content}</Scroller>}
         {steady && <Banners offlineNote={offlineNote} />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>

@@ -8,10 +8,16 @@ import { useServices } from '../services/ServicesContext';
 
 export const useOnline = () => useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 
+// A query redraws its screen only for the fields that have been read, and `Loaded` may mount after they change.
+const watchOutcome = (query) => {
+  for (const field of ['data', 'error', 'isPaused']) Reflect.get(query, field);
+  return query;
+};
+
 /** A cached read. Its key starts with a subject, and names the box wherever the answer depends on it. */
 export const useRead = (queryKey, read, options) => {
   const { api } = useServices();
-  return useQuery({ queryKey, queryFn: () => read(api), ...options });
+  return watchOutcome(useQuery({ queryKey, queryFn: () => read(api), ...options }));
 };
 
 const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
@@ -19,7 +25,7 @@ const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
 /** A read of `{items, nextCursor}` pages, whose data is the items so far. */
 export const usePagedRead = (queryKey, read, options) => {
   const { api } = useServices();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => read(api, pageParam ?? undefined),
     initialPageParam: null,
@@ -27,6 +33,7 @@ export const usePagedRead = (queryKey, read, options) => {
     select: joinPages,
     ...options,
   });
+  return watchOutcome(query);
 };
 
 export const tellFailure = (error, retry) => {

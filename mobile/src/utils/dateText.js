@@ -3,7 +3,7 @@ import moment from 'moment';
 import i18n from '../i18n';
 
 /** Read as UTC, so that no phone's zone moves a YYYY-MM-DD date. */
-export const formatDateAs = (date, pattern) => moment.utc(date).format(pattern);
+export const formatDateAs = (date, pattern) => moment.utc(epochMs(date)).format(pattern);
 
 export const formatDay = (date) => formatDateAs(date, 'dddd D MMMM');
 export const formatShortDay = (date) => formatDateAs(date, 'ddd D MMM');

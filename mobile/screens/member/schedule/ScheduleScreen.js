@@ -1,7 +1,7 @@
 import { addDays, dateIn, mondayOf } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, Loaded } from '../../../components';
+import { Deferred, Empty, Loaded } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
@@ -84,9 +84,11 @@ const ScheduleScreen = ({ route: { params } }) => {
       <RenewalBanner />
       <ReviewPrompt />
       <DayStrip date={date} onChange={setDate} dots={dotsOf(sessions, box.timeZone, now)} />
-      <ScheduleFilters sessions={sessions} filters={filters} onChange={setFilters} />
-      <ZoneNote date={date} timeZone={box.timeZone} />
-      <Loaded query={week}>{renderDay}</Loaded>
+      <Deferred>
+        <ScheduleFilters sessions={sessions} filters={filters} onChange={setFilters} />
+        <ZoneNote date={date} timeZone={box.timeZone} />
+        <Loaded query={week}>{renderDay}</Loaded>
+      </Deferred>
     </Page>
   );
 };
