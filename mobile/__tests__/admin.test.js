@@ -73,7 +73,7 @@ test("the home shows a running box's figures, and shares its code only until it 
     [OVERVIEW]: { ...NEW_BOX, ...running },
     'POST /boxes/:id/join-code': () => ({ ...gym.box, ...Object.assign(gym.world.boxes[0], { joinCode: 'K7QM4XNP' }) }),
   });
-  expect(screen.getByLabelText('Seats filled: 82%')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Spots filled: 82%')).toBeOnTheScreen();
   for (const words of ['3 requests to approve', 'Planned through Saturday', '3 coaches, 1 admin']) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }

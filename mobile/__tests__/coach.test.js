@@ -135,7 +135,17 @@ test('Athletes finds who has been away for two weeks', async () => {
   }));
   const answers = { 'GET /boxes/:id/members': { items: people }, 'GET /boxes/:id/visitors': { items: visitors } };
   await openApp(gym, { person: gym.admin, mode: 'coach', answers, open: ['Athletes'] });
-  expect(await screen.findByText('Here yesterday · 3 in 4 wk')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Here yesterday.*3 visits in 4 weeks/ })).toBeOnTheScreen();
   await tap('Away 2 weeks · 1', { role: 'radio' });
   expect(namesInOrder()).toEqual(['Ben Ito']);
+});
+
+test('a finished class counts those who came, and not the spots that were taken', async () => {
+  const gym = await createGym();
+  await gym.member.api.bookings.book((await gym.addClass('05:15')).id);
+  jest.setSystemTime(new Date('2027-03-01T07:00:00Z'));
+  await openApp(gym, { person: gym.admin, mode: 'coach' });
+  const card = await screen.findByLabelText('05:15 WOD');
+  expect(card).toHaveTextContent(/0 attended/);
+  expect(card).not.toHaveTextContent(/of 16/);
 });

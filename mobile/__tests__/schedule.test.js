@@ -53,7 +53,7 @@ test('a seat that someone waits for is given up only after a question', async ()
   await openApp(gym);
 
   await tap('Switch here');
-  expect(screen.getByText(/Someone is waiting for this seat/)).toBeOnTheScreen();
+  expect(screen.getByText(/Someone is waiting for this spot/)).toBeOnTheScreen();
   await tap('Close');
   await tap(/^07:00/);
   expect(screen.getByText('Bo Berg')).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { toast } from '../components';
 import OpeningScreen from '../screens/auth/OpeningScreen';
 import NotificationRelay from '../screens/common/notifications/NotificationRelay';
 import TimerKeeper from '../screens/member/timer/TimerKeeper';
+import { useMyClassesOnDevice } from '../src/hooks/calendar';
 import { useRoom, useServerLink } from '../src/hooks/live';
 import { MeContext, useMeQuery } from '../src/hooks/me';
 import { useProgressOnDevice } from '../src/hooks/progress';
@@ -16,6 +17,8 @@ import BoxNavigator from './BoxNavigator';
 
 // The calendar shows every box, so the app listens to all of them.
 const BoxRoom = ({ id }) => useRoom('box', id);
+
+const MyClassesOnDevice = () => useMyClassesOnDevice();
 
 const Person = () => {
   const meQuery = useMeQuery();
@@ -38,6 +41,7 @@ const Person = () => {
       {me.boxes.map(({ id }) => (
         <BoxRoom key={id} id={id} />
       ))}
+      <MyClassesOnDevice />
       <NotificationRelay />
       <TimerKeeper />
     </MeContext>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, Tap, Text } from '../components';
 import RunningBar from '../screens/member/timer/RunningBar';
 import { themedStyles } from '../src/theme';
@@ -7,6 +7,7 @@ import { themedStyles } from '../src/theme';
 const TabBar = ({ tabs, state, navigation, insets }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < 350;
   return (
     <View>
       <RunningBar />
@@ -23,7 +24,14 @@ const TabBar = ({ tabs, state, navigation, insets }) => {
           return (
             <Tap key={route.key} role="tab" aria-selected={selected} onPress={handlePress} style={styles.tab}>
               <Icon name={icon} size={25} tone={tone} />
-              <Text variant="label" size={11} tone={tone} lines={1} allowFontScaling={false} style={styles.label}>
+              <Text
+                variant="label"
+                size={isNarrow ? 10 : 11}
+                tone={tone}
+                lines={1}
+                allowFontScaling={false}
+                style={styles.label}
+              >
                 {t(`common.tabs.${root}`)}
               </Text>
             </Tap>

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useMe } from '../src/hooks/me';
 import { screens } from './routes';
 import Stack from './Stack';
@@ -9,13 +10,16 @@ const { Navigator, Screen } = createBottomTabNavigator();
 
 const OPTIONS = { headerShown: false };
 
+// A browser takes a detached screen's size away, and its list would lose its place.
+const DETACHES = Platform.OS !== 'web';
+
 const Tabs = () => {
   const tabs = tabsFor(useMe());
   return (
     <Navigator screenOptions={OPTIONS} tabBar={(bar) => <TabBar tabs={tabs} {...bar} />}>
       {tabs.map(({ name, root }) => (
         <Screen key={name} name={name}>
-          {() => <Stack screens={screens} first={root} />}
+          {() => <Stack screens={screens} first={root} detachInactiveScreens={DETACHES} />}
         </Screen>
       ))}
     </Navigator>

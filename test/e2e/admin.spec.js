@@ -129,7 +129,7 @@ test("an admin fills in the box's details, removes a member and hands the box ov
   await button(page, 'Clear the search').click();
   await row(page, gym.admin.name).click();
   await tab(page, 'Coach').click();
-  await page.getByLabel('Next admin').selectOption(gym.member.id);
+  await page.getByLabel('New admin').selectOption(gym.member.id);
   await checkScreen(page, 'admin-hand-over');
   await button(page, 'Hand over and step down').click();
   await expect(button(heir, 'Switch to coach mode')).toBeVisible();

@@ -52,7 +52,7 @@ test('Acceptance 8: Coach check-in', async ({ server, openApp }) => {
   await expect(group(phone, '10-Class Pass')).toContainText(/2\s*classes left/);
 
   await tab(page, 'Athletes').click();
-  await expect(row(page, 'Ana Cruz')).toContainText('Here today · 1 in 4 wk');
+  await expect(row(page, 'Ana Cruz')).toContainText(/Here today.*1 visit in 4 weeks/);
   await checkScreen(page, 'athletes');
 });
 
@@ -175,7 +175,8 @@ test('a coach sets up a class, follows check-ins live, seats a walk-in and score
   await row(page, 'Capacity').click();
   await field(page, 'Spots in this class').fill('12');
   await button(page, 'Save').click();
-  await expect(text(page, 'The class has 12 spots')).toBeVisible();
+  await expect(row(page, 'Capacity')).toContainText('12 spots');
+  await button(page, 'Close').click();
   await button(page, 'Start timer').click();
   await expect(page.getByRole('radio', { name: /AMRAP/ })).toBeChecked();
 });

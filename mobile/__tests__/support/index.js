@@ -25,7 +25,10 @@ const settle = async () => {
 };
 
 export const tap = async (name, { role = 'button', within = screen } = {}) => {
-  fireEvent.press(await within.findByRole(role, { name }));
+  const control = await within.findByRole(role, { name });
+  // Booking buttons rest for a moment after an answer.
+  if (control.props.accessibilityState?.disabled) await pass(400);
+  fireEvent.press(control);
   await settle();
 };
 

@@ -1,6 +1,8 @@
 import { Text as NativeText } from 'react-native';
 import { themedStyles, useTheme } from '../../src/theme';
 
+const LARGE_FACES = ['figure', 'title'];
+
 /** `variant` names a face in theme/type.js and `tone` a colour. `grow` takes the free width of a row. */
 const Text = ({ variant = 'body', tone = 'ink', size, center, grow, lines, style, ...rest }) => {
   const styles = useStyles();
@@ -8,7 +10,7 @@ const Text = ({ variant = 'body', tone = 'ink', size, center, grow, lines, style
   return (
     <NativeText
       numberOfLines={lines}
-      maxFontSizeMultiplier={variant === 'figure' ? 1.2 : 1.6}
+      maxFontSizeMultiplier={LARGE_FACES.includes(variant) ? 1.2 : 1.6}
       style={[
         styles[variant],
         { color: colors[tone] },

@@ -5,6 +5,7 @@ import Row from '../basics/Row';
 import Spinner from '../basics/Spinner';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
+import useIsNarrow from '../basics/useIsNarrow';
 
 const TEXT_TONES = {
   main: 'onFill',
@@ -19,6 +20,8 @@ const TEXT_TONES = {
 const ActionButton = ({ title, label = title, icon, kind = 'main', small, grow, busy, disabled, style, ...rest }) => {
   const styles = useStyles();
   const tone = TEXT_TONES[kind];
+  // Buttons that share a row have room for large words, or for their icons.
+  const isCrowded = useIsNarrow(310) && grow;
   return (
     <Tap
       label={label}
@@ -28,8 +31,15 @@ const ActionButton = ({ title, label = title, icon, kind = 'main', small, grow, 
       {...rest}
     >
       <Row gap={6} style={[styles.content, busy && styles.hidden]}>
-        {icon && <Icon name={icon} size={small ? 18 : 20} tone={tone} />}
-        <Text variant="action" size={small ? 14 : 16} tone={tone} center style={styles.title}>
+        {icon && !isCrowded && <Icon name={icon} size={small ? 18 : 20} tone={tone} />}
+        <Text
+          variant="action"
+          size={small ? 14 : 16}
+          tone={tone}
+          center
+          maxFontSizeMultiplier={grow ? 1.3 : 1.6}
+          style={styles.title}
+        >
           {title}
         </Text>
       </Row>

@@ -29,6 +29,7 @@ const Chips = ({ label, options, value, onChange, scroll, children }) => {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.bleed}
       contentContainerStyle={styles.inset}

@@ -4,7 +4,7 @@ import Text from '../basics/Text';
 
 const Link = ({ title, tone = 'highlight', style, ...rest }) => (
   <Tap style={[styles.link, style]} {...rest}>
-    <Text variant="action" tone={tone} center>
+    <Text variant="action" tone={tone} center maxFontSizeMultiplier={1.3}>
       {title}
     </Text>
   </Tap>

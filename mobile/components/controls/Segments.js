@@ -18,7 +18,7 @@ const Segments = ({ label, options, value, onChange, style }) => {
             style={styles.target}
           >
             <View style={[styles.segment, selected && styles.selected]}>
-              <Text variant="label" tone={selected ? 'onFill' : 'inkSoft'} center>
+              <Text variant="label" tone={selected ? 'onFill' : 'inkSoft'} center maxFontSizeMultiplier={1.3}>
                 {option.title}
               </Text>
             </View>

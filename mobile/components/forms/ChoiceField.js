@@ -8,7 +8,7 @@ const ChoiceField = ({ form, name, label, hint, options, segmented }) => {
   const { field, fieldState } = useController({ control: form.control, name });
   const Choices = segmented ? Segments : Chips;
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       <Choices label={label} options={options} value={field.value} onChange={field.onChange} />
     </Field>
   );

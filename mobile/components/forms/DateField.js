@@ -17,7 +17,7 @@ const DateField = ({ form, name, label, hint, placeholder, mode = 'date', min, m
     field.onChange(picked);
   };
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       <PickerBox
         label={label}
         icon={isDate ? 'calendar-outline' : 'clock-outline'}

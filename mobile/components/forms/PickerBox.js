@@ -2,17 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
+import useIsNarrow from '../basics/useIsNarrow';
 import IconButton from '../controls/IconButton';
 import FieldBox from './FieldBox';
 
 /** Looks like a field, and opens a picker. */
 const PickerBox = ({ label, icon, text, placeholder, invalid, onPress, onClear }) => {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const shown = text ?? placeholder ?? t('common.choose');
   return (
     <View>
       <Tap label={`${label}: ${shown}`} onPress={onPress}>
-        <FieldBox icon={icon} invalid={invalid} style={onClear && styles.clearable}>
+        <FieldBox icon={!isNarrow && icon} invalid={invalid} style={onClear && styles.clearable}>
           <Text tone={text ? 'ink' : 'inkFaint'} grow>
             {shown}
           </Text>

@@ -12,7 +12,7 @@ const SelectField = ({ form, name, label, hint, icon, options }) => {
   const chosen = options.find((option) => option.value === field.value);
   const unchosen = { value: field.value, title: t('common.choose') };
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       <Dropdown
         label={label}
         options={chosen ? options : [unchosen, ...options]}

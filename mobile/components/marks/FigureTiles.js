@@ -12,7 +12,7 @@ const FigureTiles = ({ figures }) => {
           <Text variant="figure" tone="highlight" size={28} lines={1}>
             {value ?? '–'}
           </Text>
-          <Text variant="meta" tone="inkFaint" size={figures.length > 3 ? 11 : 12} center>
+          <Text variant="meta" tone="inkFaint" size={figures.length > 3 ? 11 : 12} center maxFontSizeMultiplier={1.25}>
             {label}
           </Text>
         </View>

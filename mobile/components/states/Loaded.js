@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import Empty from './Empty';
 import Skeleton from './Skeleton';
 
+/** What was deleted or closed to this person must not live on from the cache. */
+export const isGone = (error) => [403, 404].includes(error?.status);
+
 /** Calls `children` with a query's data, or shows why there is none. Other props go to the Skeleton. */
 const Loaded = ({ query, children, ...skeleton }) => {
   const { t } = useTranslation();
-  // What was deleted or closed to this person must not live on from the cache.
-  const gone = [403, 404].includes(query.error?.status);
-  if (gone) return <Empty icon="eye-off-outline" tone="inkSoft" title={query.error.message} />;
+  if (isGone(query.error)) return <Empty icon="eye-off-outline" tone="inkSoft" title={query.error.message} />;
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) {
     return (

@@ -1,17 +1,26 @@
+import { createContext, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { themedStyles } from '../../src/theme';
 import usePullToRefresh from './usePullToRefresh';
 
-const Scroller = ({ onRefresh, ...rest }) => {
+/** A ref to the scroller that holds the reader of this context. */
+export const ScrollerContext = createContext(null);
+
+const Scroller = ({ ref, onRefresh, ...rest }) => {
   const styles = useStyles();
+  const ownRef = useRef(null);
+  const scroller = ref ?? ownRef;
   return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      refreshControl={usePullToRefresh(onRefresh)}
-      contentContainerStyle={styles.content}
-      {...rest}
-    />
+    <ScrollerContext value={scroller}>
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(onRefresh)}
+        contentContainerStyle={styles.content}
+        {...rest}
+      />
+    </ScrollerContext>
   );
 };
 

@@ -37,7 +37,7 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, c
         ) : (
           <AppBar>
             <IconButton icon="chevron-left" size={30} label={t('common.back')} onPress={() => navigation.goBack()} />
-            <Text role="heading" variant="section" lines={1} grow>
+            <Text role="heading" variant="section" lines={1} grow maxFontSizeMultiplier={1.2}>
               {title}
             </Text>
             {actions}

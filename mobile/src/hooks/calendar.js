@@ -1,16 +1,20 @@
 import { markOf } from '@kettlehour/rules/calendar';
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { streaksOn, trainingWeek } from '@kettlehour/rules/streaks';
-import { addMonths, dateIn } from '@kettlehour/rules/time';
+import { addMonths, dateIn, DAY_MS, epochMs, monthOf } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useServices } from '../services/ServicesContext';
+import { phoneDate } from '../utils/dateText';
 import { useNow } from './clock';
 import { useBoxToday, useMe } from './me';
 import { useRead, useWrite } from './server';
 
 const FETCHED_AHEAD = [1, -1, 2, -2];
 const LINK = ['calendarLink'];
+
+const fetchMonthAhead = (queryClient, api, month) =>
+  queryClient.prefetchQuery({ queryKey: ['calendar', month], queryFn: () => api.calendar.month(month) });
 
 /** A query's classes as `entries`, each with its `box`, its `date` there and its `mark`. */
 const useEntries = (query) => {
@@ -38,18 +42,35 @@ export const useNeighbourMonths = (month) => {
   const { api } = useServices();
   const queryClient = useQueryClient();
   useEffect(() => {
-    for (const other of FETCHED_AHEAD.map((step) => addMonths(month, step))) {
-      queryClient.prefetchQuery({ queryKey: ['calendar', other], queryFn: () => api.calendar.month(other) });
-    }
+    for (const step of FETCHED_AHEAD) fetchMonthAhead(queryClient, api, addMonths(month, step));
   }, [api, queryClient, month]);
 };
+
+const useUpcomingRead = () => useRead(['calendar', 'upcoming'], (api) => api.calendar.upcoming());
 
 /** My classes that have not ended, soonest first. */
 export const useUpcoming = () => {
   const now = useNow();
-  const query = useRead(['calendar', 'upcoming'], (api) => api.calendar.upcoming());
+  const query = useUpcomingRead();
   const saved = useEntries(query);
   return { query, entries: useMemo(() => saved.filter((entry) => !hasEnded(entry, now)), [saved, now]) };
+};
+
+/** Keeps this month and my classes of the next 24 hours on the phone, so that their timers and results work offline. */
+export const useMyClassesOnDevice = () => {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const now = useNow();
+  const month = monthOf(phoneDate(now));
+  const upcoming = useUpcomingRead().data;
+  const soonCount = upcoming?.filter(({ start }) => epochMs(start) - now < DAY_MS).length;
+  useEffect(() => {
+    if (!upcoming) return;
+    fetchMonthAhead(queryClient, api, month);
+    for (const { id } of upcoming.slice(0, soonCount)) {
+      queryClient.prefetchQuery({ queryKey: ['class', id], queryFn: () => api.classes.get(id) });
+    }
+  }, [api, queryClient, month, upcoming, soonCount]);
 };
 
 /** `{current, longest, week}`, or undefined until it is known. It is counted here so that it stays true offline. */

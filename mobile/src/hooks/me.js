@@ -39,6 +39,12 @@ export const useMeQuery = () => {
 /** `{user, boxes, box, mode}`. `box` is undefined until the person has joined one. */
 export const useMe = () => useContext(MeContext);
 
+/** The box that a class belongs to, which need not be the chosen one. */
+export const useBoxOf = (session) => {
+  const { boxes, box } = useMe();
+  return boxes.find(({ id }) => id === session?.boxId) ?? box;
+};
+
 /** Today's date at the chosen box. */
 export const useBoxToday = () => dateIn(useNow(), useMe().box.timeZone);
 

@@ -4,7 +4,7 @@ import i18n from '../i18n';
 import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
 import { queueWrite } from '../stores/outbox';
 import { classTitle } from '../utils/classText';
-import { useMe } from './me';
+import { useBoxOf, useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useRead } from './server';
 
@@ -24,12 +24,6 @@ export const queueResult = (session, score) =>
 
 export const queueResultRemoval = (session, userId) =>
   queue(session, null, 'results.entry.queuedDelete', (api) => api.results.remove(session.id, userId));
-
-/** The box that a class belongs to, which need not be the chosen one. */
-export const useBoxOf = (session) => {
-  const { boxes, box } = useMe();
-  return boxes.find(({ id }) => id === session?.boxId) ?? box;
-};
 
 /**
  * A class's `board`, with my result that is still in the outbox laid over it, and that `unsynced` entry.

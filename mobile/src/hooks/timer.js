@@ -8,6 +8,7 @@ import i18n from '../i18n';
 import { openScreen } from '../stores/place';
 import { beginRun, changeRun, liveRun, useRunStore, useTick } from '../stores/timer';
 import { timerName } from '../utils/timerText';
+import { useMe } from './me';
 
 export const useRun = () => useRunStore(({ run }) => run);
 
@@ -42,13 +43,18 @@ export const startTimer = async (timer) => {
 export const myResultRefusal = (classSession, now) =>
   resultRefusal({ session: classSession, status: classSession.myBooking?.status, now });
 
-/** Gives the [name, params] of a session's Result entry: its class's, unless that would refuse it, or else the solo one. */
+/**
+ * Gives the [name, params] of a session's Result entry: its class's, unless that would refuse it, or else the solo one.
+ * A coach who timed a class for others enters their results on its roster.
+ */
 export const useResultRoute = () => {
   const queryClient = useQueryClient();
+  const { box, mode } = useMe();
   return (session) => {
     const { sessionId, classResult, result } = session;
     const linked = sessionId && queryClient.getQueryData(['class', sessionId]);
     if (classResult) return ['ResultEntry', { sessionId }];
+    if (mode === 'coach' && linked?.boxId === box.id && !linked.myBooking) return ['Roster', { sessionId }];
     const refusal = linked && myResultRefusal(linked, Date.now());
     if (!sessionId || refusal) return ['TimerResult', { session, reason: refusal?.message }];
     return [

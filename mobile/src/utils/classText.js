@@ -1,1 +1,3 @@
-export const classTitle = ({ type, workoutTitle }) => (workoutTitle ? `${type} · ${workoutTitle}` : type);
+import { dotted } from './dotted';
+
+export const classTitle = ({ type, workoutTitle }) => dotted(type, workoutTitle);

@@ -1,13 +1,11 @@
 import { daysBetween } from '@kettlehour/rules/time';
 import i18n from '../i18n';
 import { formatDate, formatShortDay } from './dateText';
+import { dotted } from './dotted';
 
 const HALF_A_YEAR = 182;
 
 const say = (key, values) => i18n.t(`memberships.${key}`, values);
-
-/** The parts that there are, as one line. */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
 const dayText = (date, today) =>
   Math.abs(daysBetween(today, date)) < HALF_A_YEAR ? formatShortDay(date) : formatDate(date);

@@ -1,5 +1,6 @@
 import { bandUnitOf } from '@kettlehour/rules/scores';
 import { formatDuration } from '@kettlehour/rules/typed';
+import moment from 'moment';
 import i18n from '../i18n';
 
 /** "5:07", "Capped + 81", "18 + 12" or "120 reps". */
@@ -12,10 +13,14 @@ export const formatScore = ({ scoreSec, rounds, reps, capped }) => {
 export const formatRx = ({ rx }) => i18n.t(rx ? 'results.score.rx' : 'results.score.scaled');
 
 /** A threshold of a workout's bands, or any other figure in their unit. */
-export const formatScoreValue = (value, workout) =>
+const formatScoreValue = (value, workout) =>
   workout.scoreType === 'time'
     ? formatDuration(value)
     : i18n.t(`results.score.${bandUnitOf(workout)}`, { count: value });
+
+/** "Elite 3:00". */
+export const formatThreshold = (band, workout) =>
+  `${i18n.t(`common.bands.${band}`)} ${formatScoreValue(workout.bands[band], workout)}`;
 
 /** "50 s", "1:20" or "48 reps". */
 export const formatGap = (gap, workout) =>
@@ -24,7 +29,7 @@ export const formatGap = (gap, workout) =>
     : formatScoreValue(gap, workout);
 
 /** "1st", "12th" or "23rd". */
-export const formatPlace = (place) => {
-  const ending = Math.floor(place / 10) % 10 === 1 ? undefined : ['th', 'st', 'nd', 'rd'][place % 10];
-  return i18n.t(`results.ordinal.${ending ?? 'th'}`, { place });
-};
+export const formatPlace = (place) => moment.localeData().ordinal(place);
+
+/** "2nd of 14". */
+export const formatStanding = (place, count) => i18n.t('results.card.standing', { place: formatPlace(place), count });

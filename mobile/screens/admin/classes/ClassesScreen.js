@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Icon, Loaded } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
-import { dotted } from '../../../src/utils/membershipText';
+import { dotted } from '../../../src/utils/dotted';
 import { nameOf } from '../../../src/utils/personText';
 import ClassCard from '../../common/classes/ClassCard';
 import DayStrip from '../../common/classes/DayStrip';

@@ -26,7 +26,7 @@ const TimesField = ({ form, hint, move }) => {
   const titleOf = (time) => (time === move?.from && time !== move.to ? t('admin.classForm.moved', move) : time);
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>
       <Chips
         label={label}
         options={offered.map((time) => ({ value: time, title: titleOf(time) }))}

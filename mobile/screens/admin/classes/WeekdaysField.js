@@ -2,10 +2,11 @@ import { datesFrom, mondayOf, weekdayOf } from '@kettlehour/rules/time';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Field, Row, Tap, Text } from '../../../components';
+import { Field, Tap, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { themedStyles } from '../../../src/theme';
 import { formatDateAs } from '../../../src/utils/dateText';
+import WeekRow from '../../common/classes/WeekRow';
 
 const WeekdaysField = ({ form }) => {
   const { t } = useTranslation();
@@ -38,16 +39,15 @@ const WeekdaysField = ({ form }) => {
   };
 
   return (
-    <Field label={label} error={fieldState.error?.message}>
-      <Row role="group" aria-label={label} gap={0} style={styles.week}>
+    <Field ref={field.ref} label={label} error={fieldState.error?.message}>
+      <WeekRow role="group" aria-label={label}>
         {week.map(renderDay)}
-      </Row>
+      </WeekRow>
     </Field>
   );
 };
 
 const useStyles = themedStyles(({ colors, radii }) => ({
-  week: { marginHorizontal: -2 },
   target: { flex: 1, paddingHorizontal: 2 },
   day: {
     minHeight: 44,

@@ -18,7 +18,7 @@ const WorkoutField = ({ form }) => {
   };
 
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field ref={field.ref} label={label} error={fieldState.error?.message}>
       <PickerBox
         label={label}
         icon="dumbbell"

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ActionButton, Column, HeroCard, Text } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Column, HeroCard, Text, useIsNarrow } from '../../../components';
 
 const JoinCodeCard = ({ code, onInvite }) => {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow(360);
   return (
     <HeroCard role="group" aria-label={t('admin.code.title')} style={styles.card}>
       <Column>
         <Text variant="caps" tone="onHeroSoft">
           {t('admin.code.title')}
         </Text>
-        <Text variant="figure" tone="onHero" size={width < 360 ? 32 : 40} selectable style={styles.code}>
+        <Text variant="figure" tone="onHero" size={isNarrow ? 32 : 40} selectable style={styles.code}>
           {code}
         </Text>
       </Column>

@@ -8,7 +8,7 @@ import { useInputForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useGrant } from '../../../src/hooks/memberships';
 import { usePlans } from '../../../src/hooks/plans';
-import { dotted } from '../../../src/utils/membershipText';
+import { dotted } from '../../../src/utils/dotted';
 import NoPlans from './NoPlans';
 import PeriodFields from './PeriodFields';
 

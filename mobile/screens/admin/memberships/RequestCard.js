@@ -4,7 +4,7 @@ import { ActionButton, Avatar, Card, confirm, Icon, PanelRow, Row, Text } from '
 import { useNow } from '../../../src/hooks/clock';
 import { useActivate, useDecline } from '../../../src/hooks/memberships';
 import { formatSince } from '../../../src/utils/dateText';
-import { dotted } from '../../../src/utils/membershipText';
+import { dotted } from '../../../src/utils/dotted';
 import { PENDING_ICON } from '../../common/memberships/membershipLook';
 import Price from '../../common/memberships/Price';
 

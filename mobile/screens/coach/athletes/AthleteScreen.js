@@ -6,6 +6,7 @@ import { useAthlete } from '../../../src/hooks/analytics';
 import { useLeaveGuard } from '../../../src/hooks/forms';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { formatDate } from '../../../src/utils/dateText';
+import { dotted } from '../../../src/utils/dotted';
 import Page from '../../common/Page';
 import { formatLastVisit, formatPercent } from '../coachText';
 import Notes, { useNotePad } from './Notes';
@@ -33,7 +34,7 @@ const Record = ({ record }) => {
             {athlete.name}
           </Text>
           <Text variant="detail" tone="inkSoft">
-            {facts.filter(Boolean).join(' · ')}
+            {dotted(...facts)}
           </Text>
         </Column>
       </Row>

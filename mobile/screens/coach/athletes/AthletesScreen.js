@@ -23,11 +23,16 @@ const AthleteList = ({ visitors, onRefresh, onChoose }) => {
   const describe = (person) => {
     const { lastVisit, recentVisits } = visitors[person.id] ?? {};
     return (
-      <Text variant="detail" tone={away.has(person) ? 'waiting' : 'inkSoft'}>
-        {lastVisit
-          ? `${formatLastVisit(lastVisit, today)} · ${t('coach.athletes.recent', { count: recentVisits })}`
-          : t('coach.athletes.never')}
-      </Text>
+      <>
+        <Text variant="detail" tone={away.has(person) ? 'waiting' : 'inkSoft'}>
+          {lastVisit ? formatLastVisit(lastVisit, today) : t('coach.athletes.never')}
+        </Text>
+        {recentVisits > 0 && (
+          <Text variant="meta" tone="inkFaint">
+            {t('coach.athletes.recent', { count: recentVisits })}
+          </Text>
+        )}
+      </>
     );
   };
 

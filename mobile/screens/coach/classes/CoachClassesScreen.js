@@ -53,7 +53,17 @@ const CoachClassesScreen = ({ navigation }) => {
 
   const renderEmpty = () =>
     day.length === 0 ? (
-      <Empty icon="calendar-blank-outline" title={t('schedule.empty.title')} hint={t('schedule.empty.hint')} />
+      <Empty
+        icon="calendar-blank-outline"
+        title={t('schedule.empty.title')}
+        hint={t('schedule.empty.hint')}
+        action={
+          box.role === 'admin' && {
+            title: t('schedule.empty.add'),
+            onPress: () => navigation.navigate('AdminNewClasses'),
+          }
+        }
+      />
     ) : (
       <Empty
         icon="whistle-outline"

@@ -1,7 +1,9 @@
+import { hasEnded } from '@kettlehour/rules/classTimes';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, Tap, Text } from '../../../components';
+import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import ClassCard from '../../common/classes/ClassCard';
 
@@ -10,6 +12,7 @@ const CoachedCard = ({ session, draft }) => {
   const navigation = useNavigation();
   const { capacity, spotsLeft } = session;
   const taken = capacity - spotsLeft;
+  const isOver = hasEnded(session, useNow());
   const handleOpen = () => navigation.navigate('Roster', { sessionId: session.id });
   return (
     <ClassCard
@@ -18,14 +21,18 @@ const CoachedCard = ({ session, draft }) => {
       tone={draft && 'waiting'}
       onPress={handleOpen}
       side={
-        <Tap label={t('schedule.class.taken', { taken, count: capacity })} onPress={handleOpen} style={styles.count}>
-          <Text variant="figure" tone="highlight">
-            {taken}
-          </Text>
-          <Text variant="meta" tone="inkFaint">
-            {t('coach.classes.outOf', { capacity })}
-          </Text>
-        </Tap>
+        isOver ? (
+          <Icon name="chevron-right" />
+        ) : (
+          <Tap label={t('schedule.class.taken', { taken, count: capacity })} onPress={handleOpen} style={styles.count}>
+            <Text variant="figure" tone="highlight">
+              {taken}
+            </Text>
+            <Text variant="meta" tone="inkFaint">
+              {t('coach.classes.outOf', { capacity })}
+            </Text>
+          </Tap>
+        )
       }
     >
       {draft && (

@@ -11,6 +11,7 @@ import { useRosterQuery } from '../../../src/hooks/roster';
 import { openScreen } from '../../../src/stores/place';
 import { classTitle } from '../../../src/utils/classText';
 import { formatShortDay, nearDay } from '../../../src/utils/dateText';
+import { dotted } from '../../../src/utils/dotted';
 import { nameOf } from '../../../src/utils/personText';
 
 const COUNTDOWN_MIN = 90;
@@ -63,7 +64,7 @@ const NextClass = ({ listed, draft }) => {
       </Row>
       <Meter tone="onHero" share={(capacity - spotsLeft) / capacity} />
       <Text variant="detail" tone="onHeroSoft">
-        {counts.filter(Boolean).join(' · ')}
+        {dotted(...counts)}
       </Text>
       <Row style={styles.actions}>
         <ActionButton

@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import { queueScore } from '../../../src/hooks/roster';
 import { discardWrite } from '../../../src/stores/outbox';
+import { dotted } from '../../../src/utils/dotted';
 import Notes, { useNotePad } from '../athletes/Notes';
 import { formatResult } from '../coachText';
 
@@ -74,7 +75,7 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
           icon="chart-bar"
           tone="highlight"
           title={t('coach.roster.profile')}
-          detail={marks.filter(Boolean).join(' · ')}
+          detail={dotted(...marks)}
           onPress={handleProfile}
         />
       </Panel>

@@ -9,7 +9,6 @@ import { classTitle } from '../../../src/utils/classText';
 import Page from '../../common/Page';
 import ClassAnalytics from '../analytics/ClassAnalytics';
 import AthleteSheet from './AthleteSheet';
-import CapacitySheet from './CapacitySheet';
 import ClassWorkoutSheet from './ClassWorkoutSheet';
 import OptionsSheet from './OptionsSheet';
 import PostBar from './PostBar';
@@ -20,7 +19,6 @@ import WalkInSheet from './WalkInSheet';
 
 const SHEETS = {
   athlete: AthleteSheet,
-  capacity: CapacitySheet,
   options: OptionsSheet,
   walkIn: WalkInSheet,
   workout: ClassWorkoutSheet,

@@ -1,11 +1,19 @@
 import { openEntries } from '@kettlehour/rules/coaching/drafts';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { confirm, Panel, PanelRow, Sheet } from '../../../components';
+import CapacitySheet from './CapacitySheet';
+import ClassWorkoutSheet from './ClassWorkoutSheet';
 
-const OptionsSheet = ({ desk: { session, scoring, open }, onClose }) => {
+const EDITORS = { workout: ClassWorkoutSheet, capacity: CapacitySheet };
+
+const OptionsSheet = ({ desk, onClose }) => {
+  const { session, scoring } = desk;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [editing, setEditing] = useState(null);
+  const Editor = EDITORS[editing];
   const drafted = openEntries(scoring.draft.entries);
   const unposted = t('coach.classes.unposted', { count: drafted.length });
 
@@ -27,14 +35,14 @@ const OptionsSheet = ({ desk: { session, scoring, open }, onClose }) => {
           icon="dumbbell"
           title={t('coach.workout.title')}
           detail={session.workoutTitle ?? t('coach.workout.none')}
-          onPress={() => open('workout')}
+          onPress={() => setEditing('workout')}
         />
         <PanelRow
           icon="account-group-outline"
           tone="highlight"
           title={t('coach.options.capacity')}
           detail={t('coach.options.spots', { count: session.capacity })}
-          onPress={() => open('capacity')}
+          onPress={() => setEditing('capacity')}
         />
         {session.workout && (
           <PanelRow
@@ -63,6 +71,7 @@ const OptionsSheet = ({ desk: { session, scoring, open }, onClose }) => {
           />
         )}
       </Panel>
+      {Editor && <Editor desk={desk} onClose={() => setEditing(null)} />}
     </Sheet>
   );
 };

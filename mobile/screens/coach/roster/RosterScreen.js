@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Loaded } from '../../../components';
+import { isGone, Loaded } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
 import { useRoster } from '../../../src/hooks/roster';
 import Page from '../../common/Page';
 import ClassDesk from './ClassDesk';
 
-const isMissing = ({ data, error }) => !data || [403, 404].includes(error?.status);
+const isMissing = ({ data, error }) => !data || isGone(error);
 
 const Roster = ({ sessionId }) => {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { IconButton, Link, Row, SwipePages, Tap, Text } from '../../../component
 import { useBoxToday } from '../../../src/hooks/me';
 import { themedStyles, useTheme } from '../../../src/theme';
 import { formatDateAs, formatDay, formatMonth } from '../../../src/utils/dateText';
+import WeekRow from './WeekRow';
 
 /** One week of the box's days. `dots` maps a date to the tones of its marks. */
 const DayStrip = ({ date, onChange, dots = {} }) => {
@@ -24,7 +25,7 @@ const DayStrip = ({ date, onChange, dots = {} }) => {
         <IconButton icon="chevron-right" label={t('schedule.nextWeek')} onPress={() => handleTurn(1)} />
       </Row>
       <SwipePages onTurn={handleTurn}>
-        <Row role="radiogroup" aria-label={t('schedule.day')} gap={0}>
+        <WeekRow role="radiogroup" aria-label={t('schedule.day')}>
           {datesFrom(mondayOf(date), 7).map((day) => {
             const chosen = day === date;
             const tone = (chosen && 'onFill') || (day === today && 'highlight');
@@ -51,7 +52,7 @@ const DayStrip = ({ date, onChange, dots = {} }) => {
               </Tap>
             );
           })}
-        </Row>
+        </WeekRow>
       </SwipePages>
     </View>
   );

@@ -22,7 +22,7 @@ const HomeBar = () => {
       </Tap>
       {box ? (
         <Tap label={t('common.bar.box', { name: box.name })} onPress={() => setSwitching(true)} style={styles.box}>
-          <Text variant="section" lines={1} style={styles.name}>
+          <Text variant="section" lines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
             {box.name}
           </Text>
           <Icon name="chevron-down" />

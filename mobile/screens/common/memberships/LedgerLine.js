@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, PanelRow, Text } from '../../../components';
 import { formatDate } from '../../../src/utils/dateText';
-import { dotted } from '../../../src/utils/membershipText';
+import { dotted } from '../../../src/utils/dotted';
 
 const LOOKS = {
   activated: { icon: 'ticket-outline', tone: 'brand' },

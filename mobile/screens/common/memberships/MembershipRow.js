@@ -1,6 +1,7 @@
 import { PanelRow } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
-import { balanceText, dotted, periodText } from '../../../src/utils/membershipText';
+import { dotted } from '../../../src/utils/dotted';
+import { balanceText, periodText } from '../../../src/utils/membershipText';
 import { PENDING_ICON, phaseTone, planIcon } from './membershipLook';
 import PhasePill from './PhasePill';
 

@@ -4,6 +4,7 @@ import { IconTile, PanelRow, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { themedStyles } from '../../../src/theme';
 import { phoneTime } from '../../../src/utils/dateText';
+import { dotted } from '../../../src/utils/dotted';
 import { subjectOf } from './subjects';
 
 const InboxRow = ({ notice, onPress }) => {
@@ -22,7 +23,7 @@ const InboxRow = ({ notice, onPress }) => {
             {notice.body}
           </Text>
           <Text variant="meta" tone="inkFaint" lines={1} style={styles.when}>
-            {[phoneTime(notice.createdAt), boxName].filter(Boolean).join(' · ')}
+            {dotted(phoneTime(notice.createdAt), boxName)}
           </Text>
         </>
       }

@@ -2,7 +2,7 @@ import { isStaff } from '@kettlehour/rules/roles';
 import { useTranslation } from 'react-i18next';
 import { Avatar, PanelRow, StatusPill } from '../../../components';
 import { formatDateAs } from '../../../src/utils/dateText';
-import { dotted } from '../../../src/utils/membershipText';
+import { dotted } from '../../../src/utils/dotted';
 
 const Standing = ({ person }) => {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { scoreInput } from '@kettlehour/rules/inputs/results';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, confirm, HeroCard, IconButton, SubmitButton, Text } from '../../../components';
+import { Card, confirm, HeroCard, IconButton, SubmitButton, Text, toast } from '../../../components';
 import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
 import Page from '../Page';
 import ScoreFields, { scoreValues } from './ScoreFields';
@@ -9,7 +9,11 @@ import ScoreFields, { scoreValues } from './ScoreFields';
 /** The Result entry page, for a class or a solo session. `score` fills the fields; `children` follow them. */
 const ResultForm = ({ heading, detail, workout, score, onSave, onDelete, children }) => {
   const { t } = useTranslation();
-  const form = useInputForm(scoreInput(workout), scoreValues(score), onSave);
+  const form = useInputForm(scoreInput(workout), scoreValues(score), (saved) => {
+    // The timer's offer to keep going ends here.
+    toast.hide();
+    return onSave(saved);
+  });
   const { saving: savingRef } = form;
   useLeaveGuard(form);
 

@@ -7,6 +7,7 @@ import { useInputForm } from '../../../src/hooks/forms';
 import { useAddBox, useMe } from '../../../src/hooks/me';
 import { firstNameOf } from '../../../src/utils/personText';
 import Page from '../../common/Page';
+import RunningBar from '../timer/RunningBar';
 import ChoiceCard from './ChoiceCard';
 
 const ICONS = { join: 'account-group-outline', create: 'store-plus-outline' };
@@ -22,6 +23,7 @@ const AddBoxScreen = () => {
   return (
     <Page title={box && t('auth.boxes.add')}>
       <Column gap={16}>
+        {!box && <RunningBar />}
         {!box && (
           <Column gap={4}>
             <Heading variant="title" title={t('auth.boxes.welcome', { name: firstNameOf(user) })} />

@@ -1,4 +1,5 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { StatusPill } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
@@ -8,12 +9,11 @@ import ClassCard from '../../common/classes/ClassCard';
 import EntryActions from './EntryActions';
 import EntryResult from './EntryResult';
 import { placeOf } from './entryText';
-import { useOpenInBox } from './useOpenInBox';
 
 /** One of my classes, with all that I can do about it. */
 const EntryCard = ({ entry }) => {
   const now = useNow();
-  const open = useOpenInBox();
+  const navigation = useNavigation();
   const place = placeOf(entry, useMe().box);
   const look = bookingLook(entry, now);
   const offers = offersFor(entry, { box: entry.box, now });
@@ -25,7 +25,7 @@ const EntryCard = ({ entry }) => {
       timeZone={entry.box.timeZone}
       tone={look.tone}
       side={<StatusPill {...look} />}
-      onPress={() => open('ClassDetail', entry)}
+      onPress={() => navigation.navigate('ClassDetail', { sessionId: entry.id })}
     >
       {place !== '' && <StatusPill icon="map-marker-outline" title={place} style={styles.place} />}
       {(offers.cancel || offers.checkIn) && <EntryActions entry={entry} offers={offers} />}

@@ -1,22 +1,22 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
 import { hasStarted } from '@kettlehour/rules/classTimes';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Icon, StatusPill, Tap, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { themedStyles } from '../../../src/theme';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
-import { useOpenInBox } from './useOpenInBox';
 
 /** My score, which leads to the board; or, once the class is under way, the way to log one. */
 const EntryResult = ({ entry }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useNow();
-  const open = useOpenInBox();
+  const navigation = useNavigation();
   const { result, myBooking } = entry;
   if (result) {
     return (
-      <Tap onPress={() => open('Leaderboard', entry)} style={styles.result}>
+      <Tap onPress={() => navigation.navigate('Leaderboard', { sessionId: entry.id })} style={styles.result}>
         <Icon name="trophy-outline" size={18} />
         <Text variant="label" tone="inkSoft" grow>
           {t('calendar.result')}
@@ -36,7 +36,7 @@ const EntryResult = ({ entry }) => {
       kind="soft"
       icon="pencil-outline"
       title={t('calendar.logResult')}
-      onPress={() => open('ResultEntry', entry)}
+      onPress={() => navigation.navigate('ResultEntry', { sessionId: entry.id })}
     />
   );
 };

@@ -1,5 +1,6 @@
 import { MARKS } from '@kettlehour/rules/calendar';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card, IconButton, Row, SwipePages, Text } from '../../../components';
 import { themedStyles } from '../../../src/theme';
 import { formatMonth } from '../../../src/utils/dateText';
@@ -9,8 +10,10 @@ import MonthGrid from './MonthGrid';
 const MonthCard = ({ month, onTurn, ...grid }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Inside the page's margins, a day would be narrower than a thumb.
+  const isSmall = useWindowDimensions().width < 350;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isSmall && styles.edgeToEdge]}>
       <Row gap={0}>
         <IconButton icon="chevron-left" label={t('calendar.previousMonth')} onPress={() => onTurn(-1)} />
         <Text role="heading" aria-live="polite" variant="section" center grow>
@@ -35,8 +38,9 @@ const MonthCard = ({ month, onTurn, ...grid }) => {
   );
 };
 
-const useStyles = themedStyles(({ colors, radii }) => ({
+const useStyles = themedStyles(({ colors, radii, space }) => ({
   card: { gap: 0, padding: 4, overflow: 'hidden', borderRadius: radii.panel },
+  edgeToEdge: { marginHorizontal: -space.page, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
   legend: {
     justifyContent: 'space-evenly',
     columnGap: 4,

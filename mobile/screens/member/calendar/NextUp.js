@@ -11,7 +11,6 @@ import { classTitle } from '../../../src/utils/classText';
 import { formatDateAs } from '../../../src/utils/dateText';
 import { bookingLook } from '../../common/classes/bookingLook';
 import { placeOf } from './entryText';
-import { useOpenInBox } from './useOpenInBox';
 
 const SHOWN = 3;
 
@@ -31,7 +30,6 @@ const NextUp = () => {
   const navigation = useNavigation();
   const now = useNow();
   const { box } = useMe();
-  const open = useOpenInBox();
   const { entries } = useUpcoming();
   if (entries.length === 0) return null;
   const all = {
@@ -51,7 +49,7 @@ const NextUp = () => {
               title={classTitle(entry)}
               detail={[when, placeOf(entry, box)].filter(Boolean).join('\n')}
               chevron={false}
-              onPress={() => open('ClassDetail', entry)}
+              onPress={() => navigation.navigate('ClassDetail', { sessionId: entry.id })}
             >
               <StatusPill {...bookingLook(entry, now)} />
             </PanelRow>

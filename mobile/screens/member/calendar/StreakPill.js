@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Sheet, StatusPill, Tap, Text } from '../../../components';
+import { Sheet, StatusPill, Tap, Text, useIsNarrow } from '../../../components';
 import { useStreak } from '../../../src/hooks/calendar';
 import StreakSummary from './StreakSummary';
 
@@ -9,11 +9,13 @@ const StreakPill = () => {
   const { t } = useTranslation();
   const streak = useStreak();
   const [open, setOpen] = useState(false);
+  const isNarrow = useIsNarrow(385);
   if (!streak?.current) return null;
+  const words = t('calendar.streak.days', { count: streak.current });
   return (
     <>
-      <Tap onPress={() => setOpen(true)} style={styles.target}>
-        <StatusPill icon="fire" tone="waiting" title={t('calendar.streak.days', { count: streak.current })} />
+      <Tap label={words} onPress={() => setOpen(true)} style={styles.target}>
+        <StatusPill icon="fire" tone="waiting" title={isNarrow ? streak.current : words} />
       </Tap>
       {open && (
         <Sheet title={t('calendar.streak.title')} onClose={() => setOpen(false)}>
@@ -27,6 +29,6 @@ const StreakPill = () => {
   );
 };
 
-const styles = StyleSheet.create({ target: { minHeight: 44, justifyContent: 'center' } });
+const styles = StyleSheet.create({ target: { minWidth: 44, minHeight: 44, justifyContent: 'center' } });
 
 export default StreakPill;

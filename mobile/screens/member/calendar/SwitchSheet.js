@@ -1,5 +1,6 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { timeIn } from '@kettlehour/rules/time';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, Sheet, StatusPill, Text } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
@@ -8,7 +9,6 @@ import { useNow } from '../../../src/hooks/clock';
 import { formatDay } from '../../../src/utils/dateText';
 import ClassCard from '../../common/classes/ClassCard';
 import SwitchButton from '../schedule/SwitchButton';
-import { useOpenInBox } from './useOpenInBox';
 
 const Target = ({ session, entry, onPress }) => {
   const { t } = useTranslation();
@@ -28,13 +28,13 @@ const Target = ({ session, entry, onPress }) => {
 const SwitchSheet = ({ entry, onClose }) => {
   const { t } = useTranslation();
   const now = useNow();
-  const open = useOpenInBox();
+  const navigation = useNavigation();
   const { box, date } = entry;
   const { week, day } = useSchedule(box, date);
   const targets = day.filter((session) => session.id !== entry.id && offersFor(session, { box, now }).book);
   const handleOpen = (session) => {
     onClose();
-    open('ClassDetail', session);
+    navigation.navigate('ClassDetail', { sessionId: session.id });
   };
   return (
     <Sheet title={t('schedule.switching.from', { time: timeIn(entry.start, box.timeZone) })} onClose={onClose}>

@@ -9,7 +9,7 @@ import { medalTone } from '../results/RankMark';
 export const championTitle = (month) => i18n.t('community.month.champion', { month: formatDateAs(month, 'MMMM') });
 
 /** "18 check-ins · 6 podiums · 2 PRs" */
-export const formatTally = (tally) =>
+const formatTally = (tally) =>
   Object.keys(POINTS)
     .filter((part) => tally[part] > 0)
     .map((part) => i18n.t(`community.month.tally.${part}`, { count: tally[part] }))

@@ -16,7 +16,7 @@ import RenewalBanner from './RenewalBanner';
 
 const MembershipsScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { box } = useMe();
+  const { box, boxes } = useMe();
   const mine = useMyMemberships();
   const plans = usePlans();
   const [openPlanId, setOpenPlanId] = useState(null);
@@ -86,6 +86,7 @@ const MembershipsScreen = ({ navigation }) => {
 
   return (
     <Page title={t('memberships.title')} onRefresh={() => Promise.all([mine.refetch(), plans.refetch()])}>
+      {boxes.length > 1 && <Heading variant="caps" title={box.name} />}
       <RenewalBanner />
       <Loaded query={mine} rows={2}>
         {renderMine}

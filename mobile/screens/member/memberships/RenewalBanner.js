@@ -9,11 +9,11 @@ import { usePlans } from '../../../src/hooks/plans';
 import { PENDING_ICON } from '../../common/memberships/membershipLook';
 import Reminder from './Reminder';
 
-const PlanPrompt = ({ held, onPress }) => {
+const PlanPrompt = ({ held, otherwise, onPress }) => {
   const { t } = useTranslation();
   const { box } = useMe();
   const today = useBoxToday();
-  if (held.some((membership) => isLive(membership, today))) return null;
+  if (held.some((membership) => isLive(membership, today))) return otherwise;
 
   const request = held.find(({ phase }) => phase === 'pending');
   if (request) {
@@ -21,7 +21,7 @@ const PlanPrompt = ({ held, onPress }) => {
     return <Callout icon={PENDING_ICON} title={title} detail={t('memberships.payAtDesk')} onPress={onPress} />;
   }
   // Staff often hold no plan, and would never be rid of this.
-  if (box.role !== 'member') return null;
+  if (box.role !== 'member') return otherwise;
   return (
     <Callout
       tone="brand"
@@ -33,8 +33,11 @@ const PlanPrompt = ({ held, onPress }) => {
   );
 };
 
-/** The most urgent renewal reminder. Away from the plans, it also leads there someone who cannot book yet. */
-const RenewalBanner = () => {
+/**
+ * The most urgent renewal reminder. Away from the plans, it also leads there someone who cannot book yet.
+ * With nothing to say, it leaves its place to `otherwise`.
+ */
+const RenewalBanner = ({ otherwise }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const mine = useMyMemberships();
@@ -48,7 +51,7 @@ const RenewalBanner = () => {
   useFocusEffect(useCallback(() => () => setAnswered(false), []));
 
   if (!mine.data || answered) return null;
-  if (!urgent) return openPlans && <PlanPrompt held={mine.data} onPress={openPlans} />;
+  if (!urgent) return openPlans && <PlanPrompt held={mine.data} otherwise={otherwise} onPress={openPlans} />;
 
   const handleDismiss = () => {
     setAnswered(true);

@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Row, Text } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Column, Row, Text, useIsNarrow } from '../../../components';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
 import RankRow from './RankRow';
 import Figure from './Figure';
 
-// Below this, a capped score on one line would squeeze the band.
-const NARROW_PX = 360;
-
 const BoardRow = ({ row, count }) => {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow(360);
+  const standard = (
+    <Text variant="meta" tone="inkSoft">
+      {formatRx(row)}
+    </Text>
+  );
   return (
     <RankRow
       row={row}
@@ -20,17 +22,22 @@ const BoardRow = ({ row, count }) => {
       detail={
         <Row wrap gap={6} style={styles.detail}>
           <BandPill band={row.band} />
-          <Text variant="meta" tone="inkSoft">
-            {formatRx(row)}
-          </Text>
+          {!isNarrow && standard}
         </Row>
       }
     >
-      <Figure text={formatScore(row)} style={row.capped && width < NARROW_PX && styles.stacked} />
+      <Column style={styles.score}>
+        <Figure text={formatScore(row)} style={row.capped && isNarrow && styles.stacked} />
+        {isNarrow && standard}
+      </Column>
     </RankRow>
   );
 };
 
-const styles = StyleSheet.create({ detail: { rowGap: 2 }, stacked: { maxWidth: 60, textAlign: 'right' } });
+const styles = StyleSheet.create({
+  detail: { rowGap: 2 },
+  score: { alignItems: 'flex-end' },
+  stacked: { maxWidth: 60, textAlign: 'right' },
+});
 
 export default BoardRow;

@@ -3,9 +3,21 @@ import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Empty, IconButton, Loaded, LongList, Row, Segments, Text } from '../../../components';
+import {
+  ActionButton,
+  Empty,
+  IconButton,
+  isGone,
+  Loaded,
+  LongList,
+  Row,
+  Segments,
+  Text,
+  useIsNarrow,
+} from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
-import { useBoxOf, useLeaderboard } from '../../../src/hooks/results';
+import { useBoxOf } from '../../../src/hooks/me';
+import { useLeaderboard } from '../../../src/hooks/results';
 import { useOnline } from '../../../src/hooks/server';
 import { formatDateAs, formatDay } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
@@ -25,10 +37,11 @@ const LeaderboardScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;
   const { t } = useTranslation();
   const online = useOnline();
+  const isNarrow = useIsNarrow();
   const focused = useIsFocused();
   const [view, setView] = useState('ranking');
   const classQuery = useClass(sessionId);
-  const session = classQuery.error?.status === 404 ? undefined : classQuery.data;
+  const session = isGone(classQuery.error) ? undefined : classQuery.data;
   const box = useBoxOf(session);
   const { query, board, unsynced } = useLeaderboard(sessionId, session);
   const noResults = <Empty icon="podium-gold" title={t('results.board.empty')} hint={t('results.board.emptyHint')} />;
@@ -93,7 +106,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
       title={`${workout.title} · ${formatDateAs(date, 'ddd')} ${timeIn(start, box.timeZone)}`}
       actions={
         <>
-          {online && <LivePill />}
+          {online && !isNarrow && <LivePill />}
           <IconButton disabled={items.length === 0} {...shareButton(mine ? 'result' : 'podium')} />
         </>
       }

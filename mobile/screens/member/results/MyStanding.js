@@ -2,14 +2,13 @@ import { bandAbove, bandProgress } from '@kettlehour/rules/scores';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, HeroCard, IconButton, Meter, Row, Text } from '../../../components';
-import { formatGap, formatPlace, formatRx, formatScore, formatScoreValue } from '../../../src/utils/scoreText';
+import { formatGap, formatPlace, formatRx, formatScore, formatThreshold } from '../../../src/utils/scoreText';
 import Figure from './Figure';
 
 const MyStanding = ({ mine, count, workout, onEdit }) => {
   const { t } = useTranslation();
   const { bands } = workout;
   const bandName = (band) => t(`common.bands.${band}`);
-  const threshold = (band) => `${bandName(band)} ${formatScoreValue(bands[band], workout)}`;
   const isDeveloping = mine.band === 'in_development';
 
   const describeGap = () => {
@@ -51,10 +50,10 @@ const MyStanding = ({ mine, count, workout, onEdit }) => {
           <Meter tone="onHero" share={bandProgress(mine, workout)} />
           <Row>
             <Text variant="detail" tone="onHeroSoft" grow>
-              {isDeveloping ? '' : threshold('advanced')}
+              {isDeveloping ? '' : formatThreshold('advanced', workout)}
             </Text>
             <Text variant="detail" tone="onHeroSoft">
-              {threshold(isDeveloping ? 'advanced' : 'elite')}
+              {formatThreshold(isDeveloping ? 'advanced' : 'elite', workout)}
             </Text>
           </Row>
         </Column>

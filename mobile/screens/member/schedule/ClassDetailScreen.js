@@ -1,10 +1,10 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
-import { Loaded } from '../../../components';
+import { isGone, Loaded } from '../../../components';
 import { useClass, useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
-import { useMe } from '../../../src/hooks/me';
+import { useBoxOf, useMe } from '../../../src/hooks/me';
 import Page from '../../common/Page';
 import ClassResultCard from '../results/ClassResultCard';
 import ClassReviewCard from '../reviews/ClassReviewCard';
@@ -20,15 +20,15 @@ const ClassDetailScreen = ({ route }) => {
   const me = useMe();
   const now = useNow();
   const query = useClass(route.params.sessionId);
-  const session = query.error?.status === 404 ? undefined : query.data;
-  const box = me.boxes.find(({ id }) => id === session?.boxId) ?? me.box;
+  const session = isGone(query.error) ? undefined : query.data;
+  const box = useBoxOf(session);
   const { day } = useSchedule(box, dateIn(session?.start ?? now, box.timeZone));
   const offers = session && offersFor(session, { sameDay: day, box, now });
   const hasActions = offers && (offers.book || offers.cancel || offers.checkIn);
 
   return (
     <Page
-      title={t('schedule.class.title')}
+      title={box === me.box ? t('schedule.class.title') : t('schedule.class.titleAt', { name: box.name })}
       onRefresh={query.refetch}
       offlineNote={t('schedule.class.offline')}
       footer={hasActions && <ClassActions session={session} offers={offers} />}

@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Card, Panel, PanelRow, Row, StatusPill, Text } from '../../../components';
 import { openScreen } from '../../../src/stores/place';
-import { formatScoreValue } from '../../../src/utils/scoreText';
+import { dotted } from '../../../src/utils/dotted';
+import { formatThreshold } from '../../../src/utils/scoreText';
 import WorkoutBest from '../results/WorkoutBest';
 
 const ClassWorkout = ({ session }) => {
@@ -23,7 +24,6 @@ const ClassWorkout = ({ session }) => {
     );
   }
 
-  const threshold = (band) => `${t(`common.bands.${band}`)} ${formatScoreValue(workout.bands[band], workout)}`;
   const cap = workout.capSec && formatDuration(workout.capSec);
 
   return (
@@ -37,7 +37,9 @@ const ClassWorkout = ({ session }) => {
       </Row>
       {Boolean(workout.description) && <Text>{workout.description}</Text>}
       {workout.bands && (
-        <Text variant="meta" tone="inkFaint">{`${threshold('elite')} · ${threshold('advanced')}`}</Text>
+        <Text variant="meta" tone="inkFaint">
+          {dotted(formatThreshold('elite', workout), formatThreshold('advanced', workout))}
+        </Text>
       )}
       <WorkoutBest session={session} />
       <Row>

@@ -81,8 +81,7 @@ const ScheduleScreen = ({ route: { params } }) => {
       onRefresh={week.refetch}
       offlineNote={week.data && t('schedule.offline', { when: savedWhen(week.dataUpdatedAt, now) })}
     >
-      <RenewalBanner />
-      <ReviewPrompt />
+      <RenewalBanner otherwise={<ReviewPrompt />} />
       <DayStrip date={date} onChange={setDate} dots={dotsOf(sessions, box.timeZone, now)} />
       <Deferred>
         <ScheduleFilters sessions={sessions} filters={filters} onChange={setFilters} />

@@ -1,16 +1,13 @@
-import moment from 'moment';
 import i18n from '../../../src/i18n';
 import { formatDate, formatMonth } from '../../../src/utils/dateText';
 import { nameOf } from '../../../src/utils/personText';
+import { formatPlace, formatRx, formatStanding } from '../../../src/utils/scoreText';
+import { medalTone } from '../results/RankMark';
 
-const MEDALS = ['gold', 'silver', 'bronze'];
 const NOTE_LENGTH = 90;
 const UNFINISHED_END = /( ·|,)[^·,]{0,24}$| \S*$/;
 
 const t = (key, values) => i18n.t(`share.card.${key}`, values);
-
-// Hermes has no plural rules, so i18next can't make ordinals.
-const ordinal = (place) => moment.localeData().ordinal(place);
 
 const noteOf = (description) => {
   const note = (description ?? '').trim().replace(/(:?)\s*\n\s*/g, (_, colon) => (colon ? ': ' : ' · '));
@@ -25,11 +22,11 @@ const podiumCard = (params) => {
     score,
     name: nameOf(athlete),
     place: index + 1,
-    medal: MEDALS[index],
+    medal: medalTone(index + 1),
     // Without it, a faster scaled score below an Rx one would look like a mistake.
-    division: params.podium.every((row) => row.rx) ? null : t(rx ? 'rx' : 'scaled'),
+    division: params.podium.every((row) => row.rx) ? null : formatRx({ rx }),
   }));
-  const summary = places.map(({ place, name, score }) => `${ordinal(place)} ${name} ${score}`).join(', ');
+  const summary = places.map(({ place, name, score }) => `${formatPlace(place)} ${name} ${score}`).join(', ');
   return { ...classHeading(params), places, summary };
 };
 
@@ -48,9 +45,9 @@ const resultCard = (params) => {
     figure: score,
     figureLabel: t(`labels.${params.workout.scoreType}`),
     facts: [
-      fact('division', t(rx ? 'rx' : 'scaled')),
+      fact('division', formatRx({ rx })),
       band && fact('band', band),
-      outOf > 1 && fact('place', t('place', { place: ordinal(place), outOf })),
+      outOf > 1 && fact('place', formatStanding(place, outOf)),
     ].filter(Boolean),
     note: noteOf(params.workout.description),
   });
@@ -65,7 +62,7 @@ const championCard = ({ boxName, month, champion }) =>
       figureLabel: t('labels.points'),
       facts: ['checkIns', 'podiums', 'prs']
         .filter((key) => champion[key] > 0)
-        .map((key) => fact(key, champion[key], t(key, { count: champion[key] }))),
+        .map((key) => fact(key, champion[key], i18n.t(`community.month.tally.${key}`, { count: champion[key] }))),
       crowned: true,
     },
   );

@@ -1,10 +1,11 @@
 import { prefillOf, soloWorkoutOf } from '@kettlehour/rules/timer/sessions';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
-import { Callout, toast } from '../../../../components';
+import { Callout } from '../../../../components';
 import { useResultRoute } from '../../../../src/hooks/timer';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { formatShortDay } from '../../../../src/utils/dateText';
+import { dotted } from '../../../../src/utils/dotted';
 import { timerName } from '../../../../src/utils/timerText';
 import ResultForm from '../../../common/results/ResultForm';
 import ClassChoices from './ClassChoices';
@@ -25,7 +26,6 @@ const TimerResultScreen = ({ navigation, route }) => {
 
   const keepResult = (result) => {
     edit({ result, sessionId: null });
-    toast.hide();
     navigation.popTo('TimerHistory');
   };
 
@@ -33,7 +33,7 @@ const TimerResultScreen = ({ navigation, route }) => {
     <ResultForm
       key={`${session.id}/${session.elapsedSec}`}
       heading={timerName(session)}
-      detail={[t('timer.solo'), formatShortDay(session.date), formatDuration(session.elapsedSec)].join(' · ')}
+      detail={dotted(t('timer.solo'), formatShortDay(session.date), formatDuration(session.elapsedSec))}
       workout={workout}
       score={session.result ?? prefillOf(session, workout)}
       onSave={keepResult}

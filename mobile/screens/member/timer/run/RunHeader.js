@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Text } from '../../../../components';
 import { useTimerSettings } from '../../../../src/stores/timer';
+import { dotted } from '../../../../src/utils/dotted';
 import { timerFormat } from '../../../../src/utils/timerText';
 
 const RunHeader = ({ run, isDone, onLeave }) => {
@@ -16,7 +17,7 @@ const RunHeader = ({ run, isDone, onLeave }) => {
         onPress={onLeave}
       />
       <Text variant="section" tone="onHero" lines={1} center grow>
-        {[run.title, timerFormat(run)].filter(Boolean).join(' · ')}
+        {dotted(run.title, timerFormat(run))}
       </Text>
       <IconButton
         role="switch"

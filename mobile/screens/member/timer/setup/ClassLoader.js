@@ -14,6 +14,16 @@ const ClassLoader = ({ sessionId, onLoaded }) => {
 
   if (data?.workout) return null;
   if (isFetching) return <Skeleton rows={1} />;
+  if (data) {
+    return (
+      <Callout
+        icon="dumbbell"
+        tone="inkSoft"
+        title={t('schedule.class.noWorkout')}
+        detail={t('timer.setup.noWorkoutHint')}
+      />
+    );
+  }
   return (
     <Callout
       icon="cloud-off-outline"

@@ -10,6 +10,7 @@ const ModeGrid = ({ value, onChange }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const width = useIsNarrow(310) ? '33.33%' : '25%';
   return (
     <View role="radiogroup" aria-label={t('timer.setup.mode')} style={styles.grid}>
       {TIMER_MODES.map((mode) => {
@@ -21,7 +22,7 @@ const ModeGrid = ({ value, onChange }) => {
             role="radio"
             aria-checked={selected}
             onPress={() => selected || onChange(mode)}
-            style={styles.cell}
+            style={[styles.cell, { width }]}
           >
             <View style={[styles.tile, selected && styles.selected]}>
               <Icon name={MODE_ICONS[mode]} size={26} tone={tone} />
@@ -38,7 +39,7 @@ const ModeGrid = ({ value, onChange }) => {
 
 const useStyles = themedStyles(({ colors, radii }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { width: '25%', padding: 3 },
+  cell: { padding: 3 },
   tile: {
     minHeight: 70,
     alignItems: 'center',

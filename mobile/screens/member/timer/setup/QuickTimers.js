@@ -19,6 +19,7 @@ const Shelf = ({ title, children }) => {
       <Heading variant="caps" title={title} />
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.shelf}
         contentContainerStyle={styles.chips}

@@ -1,0 +1,22 @@
+import { button, expect, tab, test } from './support/index.js';
+
+const SMALL = { viewport: { width: 320, height: 568 } };
+
+const widthOf = async (control) => Math.round((await control.boundingBox()).width);
+
+test('on a small phone, days stay wide enough and a mistake scrolls into view', async ({ server, openApp }) => {
+  const { admin } = await server.createGym();
+  const page = await openApp(admin, SMALL);
+  const tuesday = page.getByRole('radio', { name: 'Tuesday 2 March' });
+  expect(await widthOf(tuesday)).toBeGreaterThanOrEqual(44);
+  await tab(page, 'Calendar').click();
+  await expect(button(page, 'Next month')).toBeVisible();
+  expect(await widthOf(tuesday)).toBeGreaterThanOrEqual(44);
+
+  await button(page, 'Switch to coach mode').click();
+  await expect(tab(page, 'Classes')).toBeVisible();
+  await button(page, 'Add classes').click();
+  expect(await widthOf(page.getByRole('checkbox', { name: 'Tuesday' }))).toBeGreaterThanOrEqual(44);
+  await button(page, 'Create classes').click();
+  await expect(page.getByRole('alert')).toBeInViewport();
+});
