@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import pLimit from 'p-limit';
 
-const WRITES_PER_TURN = 2;
+const WRITES_PER_TURN = 4;
 
 /**
  * Lets a few writes in on each turn of the event loop, in order of arrival. Hundreds that started together would
