@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme } from '../../src/theme';
 
 const Icon = ({ name, size = 20, tone = 'inkSoft', style }) => {
@@ -6,4 +7,4 @@ const Icon = ({ name, size = 20, tone = 'inkSoft', style }) => {
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[tone]} style={style} />;
 };
 
-export default Icon;
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { themedStyles, useTheme } from '../../src/theme';
 
@@ -26,4 +27,4 @@ const Text = ({ variant = 'body', tone = 'ink', size, center, grow, lines, style
 
 const useStyles = themedStyles(({ type }) => ({ ...type, center: { textAlign: 'center' }, grow: { flex: 1 } }));
 
-export default Text;
+export default memo(Text);

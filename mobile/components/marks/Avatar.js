@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useServices } from '../../src/services/ServicesContext';
 import { useTheme } from '../../src/theme';
@@ -31,4 +32,4 @@ const Avatar = ({ person, size = 40, style }) => {
 
 const styles = StyleSheet.create({ face: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } });
 
-export default Avatar;
+export default memo(Avatar);

@@ -1,6 +1,6 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppBar, Avatar, Icon, StatusPill, Tap, Text } from '../../../components';
@@ -57,4 +57,4 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
 });
 
-export default HomeBar;
+export default memo(HomeBar);
