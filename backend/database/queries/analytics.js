@@ -10,7 +10,7 @@ export const sumFinishedClasses = (db, { box, coachId, firstDay, from, now }) =>
       date_part('hour', local)::int AS hour, c.capacity, seats.*
     FROM classes c, LATERAL (SELECT c.starts_at AT TIME ZONE ${box.timeZone} AS local OFFSET 0) clock, LATERAL (
       SELECT count(*)::int AS expected, count(*) FILTER (WHERE status = 'checked_in')::int AS check_ins
-      FROM bookings WHERE session_id = c.id AND status IN ('booked', 'checked_in', 'absent')) seats
+      FROM bookings WHERE session_id = c.id AND status <> 'cancelled' AND status <> 'waitlisted') seats
     WHERE c.box_id = ${box.id} AND c.starts_at >= ${from} AND c.starts_at < ${now} AND c.ends_at <= ${now}
       ${coachId ? sql`AND c.coach_id = ${coachId}` : sql``}) finished
   GROUP BY GROUPING SETS ((week), (weekday, hour)) ORDER BY hour, weekday`;

@@ -9,10 +9,9 @@ export const listMemberIds = async (db, boxId) =>
 /** The boxes that have no other admin, each with the people who could take it over, coaches first. */
 export const listSoleAdminBoxes = (db, userId) => db.all`
   SELECT b.id, b.name, (
-    SELECT coalesce(json_agg(json_build_object('id', u.id, 'name', u.name, 'role', other.role)
-      ORDER BY other.role, u.name), '[]')
-    FROM box_members other JOIN users u ON u.id = other.user_id
-    WHERE other.box_id = b.id AND other.user_id <> mine.user_id
+    SELECT coalesce(json_agg(candidate), '[]') FROM (
+      SELECT u.id, u.name, other.role FROM box_members other JOIN users u ON u.id = other.user_id
+      WHERE other.box_id = b.id AND other.user_id <> mine.user_id ORDER BY other.role, u.name) candidate
   ) AS candidates
   FROM box_members mine JOIN boxes b ON b.id = mine.box_id
   WHERE mine.user_id = ${userId} AND mine.role = 'admin'

@@ -1,9 +1,8 @@
-import { person } from '../people.js';
+import { person, photoUrl } from '../people.js';
 import { inserted, sql } from '../sql.js';
 
-/** The month's tallies of those who take part, and of the viewer, in order of joining the box. */
-export const listTallies = (db, { boxId, viewerId, month, from, before }) => db.all`
-  SELECT tally.*, m.monthly_opt_in AS takes_part, (SELECT ${person('u')} FROM users u WHERE u.id = m.user_id) AS athlete
+const tallies = ({ boxId, viewerId, month, from, before }) => sql`
+  SELECT tally.*, m.monthly_opt_in AS takes_part, u.name, ${photoUrl('u')} AS photo_url
   FROM (
     SELECT user_id, coalesce(check_ins, 0) AS check_ins, coalesce(podiums, 0) AS podiums, coalesce(prs, 0) AS prs
     FROM (
@@ -15,9 +14,25 @@ export const listTallies = (db, { boxId, viewerId, month, from, before }) => db.
       FROM feed_items WHERE box_id = ${boxId} AND month = ${month} AND kind IN ('pr', 'podium')
       GROUP BY user_id
     ) earned USING (user_id)
-  ) tally, LATERAL (SELECT * FROM box_members WHERE box_id = ${boxId} AND user_id = tally.user_id OFFSET 0) m
-  WHERE m.monthly_opt_in OR m.user_id = ${viewerId}
+  ) tally,
+    LATERAL (
+      SELECT user_id, monthly_opt_in, joined_at FROM box_members WHERE box_id = ${boxId} AND user_id = tally.user_id
+        AND (monthly_opt_in OR user_id = ${viewerId}) OFFSET 0) m,
+    LATERAL (SELECT name, photo_id FROM users WHERE id = m.user_id OFFSET 0) u
   ORDER BY m.joined_at, m.user_id`;
+
+// Hundreds of people cost less to shape here than as JSON in the statement.
+const withAthlete = ({ userId, checkIns, podiums, prs, takesPart, name, photoUrl }) => ({
+  userId,
+  checkIns,
+  podiums,
+  prs,
+  takesPart,
+  athlete: { id: userId, name, photoUrl },
+});
+
+/** The month's tallies of those who take part, and of the viewer, in order of joining the box. */
+export const listTallies = async (db, wanted) => (await db.all`${tallies(wanted)}`).map(withAthlete);
 
 // A champion who has left has no opt-in to show their name by, and stays as a former member.
 export const listChampions = (db, { boxId, viewerId, month, cursor, limit = 1 }) => db.all`

@@ -1,6 +1,7 @@
 /** `week` holds the instants round the seven box dates from today. Seats are those of the 168 hours up to `now`. */
 export const findFigures = (db, boxId, now, week) => db.one`
   SELECT people.*, seats.*,
+    (SELECT count(*) FROM box_members WHERE box_id = ${boxId}) AS members,
     (SELECT count(*) FROM plans WHERE box_id = ${boxId} AND NOT archived) AS plans,
     (SELECT count(*) FROM classes WHERE box_id = ${boxId} AND starts_at >= ${week.from} AND starts_at < ${week.before})
       AS weekly_classes,
@@ -8,9 +9,8 @@ export const findFigures = (db, boxId, now, week) => db.one`
     (SELECT max(starts_at) FROM classes WHERE box_id = ${boxId} AND starts_at >= ${week.from} AND workout_id IS NOT NULL)
       AS last_planned
   FROM (
-    SELECT count(*) AS members, count(*) FILTER (WHERE role = 'coach') AS coaches,
-      count(*) FILTER (WHERE role = 'admin') AS admins
-    FROM box_members WHERE box_id = ${boxId}
+    SELECT count(*) FILTER (WHERE role = 'coach') AS coaches, count(*) FILTER (WHERE role = 'admin') AS admins
+    FROM box_members WHERE box_id = ${boxId} AND role <> 'member'
   ) people, (
     SELECT coalesce(sum(c.capacity), 0) AS seats, coalesce(sum(least(c.capacity, (
       SELECT count(*) FROM bookings WHERE session_id = c.id AND status IN ('booked', 'checked_in', 'absent')
