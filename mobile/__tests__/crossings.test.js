@@ -163,3 +163,26 @@ test('the review prompt waits while Schedule has something to say about membersh
   expect(await screen.findByText('Choose a plan to start booking')).toBeOnTheScreen();
   expect(screen.queryByText('How was your class?')).toBeNull();
 });
+
+test.each([
+  [['waitlist_promoted', 'class_reminder', 'class_moved', 'class_coach_changed'], 'heading', 'Class'],
+  [['class_cancelled', 'booking_cancelled'], 'tab', 'Schedule'],
+  [['membership_activated', 'membership_declined', 'renewal'], 'heading', 'Memberships'],
+  [['classes_reassigned'], 'tab', 'Classes'],
+  [['membership_requested'], 'heading', 'Requests'],
+  [['box_handed_over'], 'tab', 'Admin'],
+  [['cheer'], 'tab', 'Feed'],
+  [['champion'], 'tab', 'Month'],
+  [['podium'], 'tab', 'Ranking'],
+])('a tap on %p leads out of a running timer to the %s %s', async (kinds, role, name) => {
+  const { id: sessionId, start } = await addFran();
+  const { push } = await openApp(gym, { person: gym.admin, open: ['TimerSetup'] });
+  const [hearTap] = push.onMessage.mock.lastCall;
+  await tap('Start');
+  for (const kind of kinds) {
+    await jumpTo('TimerRun');
+    await act(async () => hearTap({ kind, boxId: gym.box.id, data: { sessionId, start } }));
+    expect(await screen.findByRole(role, { name, ...(role === 'tab' && { selected: true }) })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Back to For Time' })).toBeOnTheScreen();
+  }
+});

@@ -1,4 +1,4 @@
-import { button, expect, tab, test } from './support/index.js';
+import { button, expect, row, tab, test } from './support/index.js';
 
 const SMALL = { viewport: { width: 320, height: 568 } };
 
@@ -19,4 +19,14 @@ test('on a small phone, days stay wide enough and a mistake scrolls into view', 
   expect(await widthOf(page.getByRole('checkbox', { name: 'Tuesday' }))).toBeGreaterThanOrEqual(44);
   await button(page, 'Create classes').click();
   await expect(page.getByRole('alert')).toBeInViewport();
+});
+
+test('a long list is where it was left after Back', async ({ server, openApp }) => {
+  const { box, coach } = await server.createGym();
+  for (let number = 10; number < 20; number += 1) await server.addMember(box, { name: `Zed ${number}` });
+  const page = await openApp(coach, { ...SMALL, mode: 'coach' });
+  await tab(page, 'Athletes').click();
+  await row(page, 'Zed 12').click();
+  await button(page, 'Back').click();
+  await expect(row(page, 'Zed 12')).toBeInViewport();
 });
