@@ -35,3 +35,7 @@ body {
 #root {
   display: flex;
 }
+/* As on a phone, a double tap selects nothing unless the text asks for it. */
+body:not(:has(iframe)) {
+  user-select: none;
+}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { themedStyles, useTheme } from '../../src/theme';
 
-const LARGE_FACES = ['figure', 'title'];
+const LARGE_FACES = ['figure', 'title', 'sheetTitle'];
 
 /** `variant` names a face in theme/type.js and `tone` a colour. `grow` takes the free width of a row. */
 const Text = ({ variant = 'body', tone = 'ink', size, center, grow, lines, style, ...rest }) => {

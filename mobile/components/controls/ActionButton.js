@@ -37,7 +37,7 @@ const ActionButton = ({ title, label = title, icon, kind = 'main', small, grow, 
           size={small ? 14 : 16}
           tone={tone}
           center
-          maxFontSizeMultiplier={grow ? 1.3 : 1.6}
+          maxFontSizeMultiplier={grow || small ? 1.3 : 1.6}
           style={styles.title}
         >
           {title}

@@ -10,7 +10,7 @@ const StatusPill = ({ title, icon, tone = 'inkSoft', style }) => {
   return (
     <Row gap={4} style={[styles.pill, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="pill" tone={tone} lines={1} style={styles.title}>
+      <Text variant="pill" tone={tone} lines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </Text>
     </Row>

@@ -12,7 +12,7 @@ const PanelRow = ({ icon, tone, lead, title, detail, chevron = true, style, chil
     <Frame style={[styles.row, style]} {...rest}>
       {icon ? <IconTile icon={icon} tone={tone} /> : lead}
       <Column grow gap={1}>
-        <Text variant="cardTitle" tone={tone === 'danger' ? tone : 'ink'} lines={2}>
+        <Text variant="cardTitle" tone={tone === 'danger' ? tone : 'ink'} lines={3}>
           {title}
         </Text>
         {typeof detail === 'string'

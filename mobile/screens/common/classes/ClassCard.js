@@ -2,7 +2,7 @@ import { hasEnded } from '@kettlehour/rules/classTimes';
 import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Meter, Row, Tap, Text } from '../../../components';
+import { Card, Column, Meter, Row, Tap, Text, useIsNarrow } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { classTitle } from '../../../src/utils/classText';
 import { nameOf } from '../../../src/utils/personText';
@@ -30,17 +30,20 @@ const Seats = ({ session }) => {
 const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), side, onPress, children }) => {
   const { t } = useTranslation();
   const time = timeIn(session.start, timeZone);
+  // Large text leaves no room for the time beside the title.
+  const isStacked = useIsNarrow(280);
+  const When = isStacked ? Row : Column;
   return (
     <Card role="group" aria-label={`${time} ${session.type}`} tone={tone} style={styles.card}>
       <Row gap={6}>
-        <Tap onPress={onPress} style={styles.summary}>
-          <Column style={styles.when}>
+        <Tap onPress={onPress} style={isStacked ? styles.stack : styles.summary}>
+          <When style={styles.when}>
             <Text variant="figure">{time}</Text>
             <Text variant="meta" tone="inkFaint">
               {t('common.minutes', { count: session.durationMin })}
             </Text>
-          </Column>
-          <Column grow gap={1}>
+          </When>
+          <Column grow={!isStacked} gap={1}>
             <Text variant="cardTitle" lines={2}>
               {classTitle(session)}
             </Text>
@@ -60,6 +63,7 @@ const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), si
 const styles = StyleSheet.create({
   card: { paddingVertical: 12 },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  stack: { flex: 1 },
   when: { minWidth: 62 },
   meter: { flex: 1, minWidth: 14, maxWidth: 44 },
   shrinks: { flexShrink: 1 },

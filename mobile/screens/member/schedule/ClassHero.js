@@ -21,7 +21,7 @@ const ClassHero = ({ session, standing, isOver }) => {
         </Text>
         {pill && <StatusPill {...pill} tone="onHero" />}
       </Row>
-      <Text variant="figure" size={44} tone="onHero">
+      <Text variant="figure" size={44} tone="onHero" allowFontScaling={false}>
         {`${timeIn(start, timeZone)} – ${timeIn(classEnd(session), timeZone)}`}
       </Text>
       <Text variant="action" tone="onHero">{`${session.type} · ${seats}`}</Text>
