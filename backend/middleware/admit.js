@@ -1,10 +1,14 @@
 import { id } from '@kettlehour/rules/inputs/fields';
 import { notFound, signedOut } from '@kettlehour/rules/refusal';
+import { limitFunction } from 'p-limit';
 import { findCaller } from '../database/queries/access.js';
 import { digest } from '../secrets.js';
 import { checkStanding } from './access.js';
 import { idempotencyKeyOf } from './idempotency.js';
 import { sendReply } from './replies.js';
+
+// The rest of a rush on one route waits here, and not in the pool's queue ahead of everyone's reads.
+const WRITERS_AT_ONCE = 3;
 
 const uuid = id();
 
@@ -24,15 +28,16 @@ const tokenOf = (request) => {
 };
 
 /** Settles who is calling and whether they may, before any of the body is read. */
-export const admit =
-  ({ db, clock }, access) =>
-  async (request, response, next) => {
+export const admit = ({ db, clock }, access) => {
+  const findWriter = limitFunction(findCaller, { concurrency: WRITERS_AT_ONCE });
+  return async (request, response, next) => {
     const params = readParams(request.params);
     const admitted = { params, now: clock.now() };
     if (!access.open) {
       const keyHash = idempotencyKeyOf(request);
       const row = access.table && { table: access.table, id: params.id };
-      const caller = await findCaller(db, { tokenHash: digest(tokenOf(request)), now: admitted.now, row, keyHash });
+      const find = request.method === 'GET' ? findCaller : findWriter;
+      const caller = await find(db, { tokenHash: digest(tokenOf(request)), now: admitted.now, row, keyHash });
       if (!caller) throw signedOut();
       if (caller.firstReply) return sendReply(response, caller.firstReply);
       admitted.user = { id: caller.userId, loginId: caller.loginId };
@@ -43,3 +48,4 @@ export const admit =
     response.locals.admitted = admitted;
     next();
   };
+};

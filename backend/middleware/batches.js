@@ -1,5 +1,5 @@
 import { Refusal } from '@kettlehour/rules/refusal';
-import { findFirstReply, insertFirstReply } from '../database/queries/access.js';
+import { insertFirstReplies, listFirstReplies } from '../database/queries/access.js';
 import { refusalReply, replyOf } from './replies.js';
 
 const MAX_BATCH = 50;
@@ -7,22 +7,21 @@ const KEPT_STATUSES = [200, 409];
 
 const answerTogether = async (tx, route, calls) => {
   // A copy of a request may have been answered while this one waited for the lock.
-  const firstReplies = await Promise.all(
-    calls.map(({ user, keyHash }) => keyHash && findFirstReply(tx, user.id, keyHash)),
-  );
+  const firstReplies = await listFirstReplies(tx, calls);
   const fresh = calls.filter((_, index) => !firstReplies[index]);
   const [{ box, params }] = calls;
   const answers = await route.handleBatch({ tx, box, params, users: fresh.map(({ user }) => user) });
 
-  return calls.map((call, index) => {
+  const replies = calls.map((call, index) => {
     if (firstReplies[index]) return firstReplies[index];
     const answer = answers[fresh.indexOf(call)];
-    const reply = answer instanceof Refusal ? refusalReply(answer) : replyOf(answer);
-    if (call.keyHash && KEPT_STATUSES.includes(reply.status)) {
-      tx.sendAhead(insertFirstReply(tx, { userId: call.user.id, keyHash: call.keyHash, now: tx.now, reply }));
-    }
-    return reply;
+    return answer instanceof Refusal ? refusalReply(answer) : replyOf(answer);
   });
+  const kept = fresh
+    .map((call) => ({ ...call, reply: replies[calls.indexOf(call)] }))
+    .filter(({ keyHash, reply }) => keyHash && KEPT_STATUSES.includes(reply.status));
+  tx.sendAhead(insertFirstReplies(tx, kept, tx.now));
+  return replies;
 };
 
 /**

@@ -33,6 +33,22 @@ export const insertFirstReply = (db, { userId, keyHash, reply, now }, onConflict
 
 export const offerFirstReply = (db, entry) => insertFirstReply(db, entry, sql`ON CONFLICT DO NOTHING`);
 
+const keyColumns = (calls) =>
+  sql`${calls.map(({ user }) => user.id)}::uuid[], ${calls.map(({ keyHash }) => keyHash)}::bytea[]`;
+
+/** A reply or null for each of `calls`, in their order. */
+export const listFirstReplies = async (db, calls) => {
+  const rows = await db.all`
+    SELECT ${firstReply(sql`asked.user_id`, sql`asked.key_hash`)} AS reply
+    FROM unnest(${keyColumns(calls)}) WITH ORDINALITY asked (user_id, key_hash, place) ORDER BY place`;
+  return rows.map(({ reply }) => reply);
+};
+
+export const insertFirstReplies = (db, calls, now) => db.run`
+  INSERT INTO idempotency_keys (user_id, key_hash, status, body, created_at)
+  SELECT *, ${now} FROM unnest(${keyColumns(calls)},
+    ${calls.map(({ reply }) => reply.status)}::smallint[], ${calls.map(({ reply }) => reply.body)}::text[])`;
+
 export const listLiveLogins = (db, loginIds, now) => db.all`
   SELECT l.id, ARRAY(SELECT box_id FROM box_members WHERE user_id = l.user_id) AS box_ids
   FROM logins l WHERE l.id = ANY(${loginIds}) AND l.expires_at > ${now}`;
