@@ -1,4 +1,5 @@
 import { notFound } from '@kettlehour/rules/refusal';
+import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import pinoHttp from 'pino-http';
@@ -31,6 +32,8 @@ export const createApp = (context, routes) => {
   app.set('trust proxy', context.settings.trustedProxies);
   app.use('/api', paceWrites());
   app.use('/api', logRequests(context.log), helmet({ crossOriginResourcePolicy: { policy: 'same-site' } }));
+  // For slow gym wifi. Small answers fit in a packet or two as they are.
+  app.use('/api', compression({ threshold: '2kb' }));
   for (const [signature, route] of Object.entries(routes)) {
     const [method, path] = signature.split(' ');
     if (!route.access) throw new Error(`${signature} does not say who may call it`);

@@ -131,3 +131,12 @@ test('a series that starts today can leave out the classes whose time has passed
   await createSeries(gym, { times: ['06:00', '18:00'], until: '2027-03-08', skipPast: true });
   assert.deepEqual(startsOf(await readMarch(gym)), ['03-01T18:00', '03-08T06:00', '03-08T18:00']);
 });
+
+test("a week's schedule travels compressed", async () => {
+  await createSeries(gym, { weekdays: [1, 2, 3, 4, 5], times: ['07:00', '18:00'] });
+  const answer = await fetch(`${server.url}/api/boxes/${gym.box.id}/schedule?from=2027-03-01&to=2027-03-07`, {
+    headers: { Authorization: `Bearer ${gym.member.token}`, 'Accept-Encoding': 'gzip' },
+  });
+  assert.equal(answer.headers.get('Content-Encoding'), 'gzip');
+  assert.equal((await answer.json()).items.length, 10);
+});
