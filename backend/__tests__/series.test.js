@@ -133,6 +133,7 @@ test('a series that starts today can leave out the classes whose time has passed
 });
 
 test("a week's schedule travels compressed", async () => {
+  const gym = await server.createGym();
   await createSeries(gym, { weekdays: [1, 2, 3, 4, 5], times: ['07:00', '18:00'] });
   const answer = await fetch(`${server.url}/api/boxes/${gym.box.id}/schedule?from=2027-03-01&to=2027-03-07`, {
     headers: { Authorization: `Bearer ${gym.member.token}`, 'Accept-Encoding': 'gzip' },
