@@ -8,7 +8,8 @@ export { checkScreen } from './checkScreen.js';
 export { expect };
 
 // The browser itself logs every refusal and cut connection.
-const isTraffic = (text) => /^(Failed to load resource|WebSocket connection to)/.test(text);
+const isTraffic = (text) =>
+  /^(Failed to load resource|WebSocket connection to|WebSocket is already in CLOSING)/.test(text);
 
 export const test = base.extend({
   preview: [
