@@ -218,3 +218,17 @@ test('the workout library pages from the newest, and is searched by title or mov
   await gym.admin.patch(`/workouts/${oldest.id}`, { description: '30 muscle-ups' });
   assert.deepEqual(titlesOf(await read({ search: 'Muscle ups' })), ['Søren']);
 });
+
+test('a search with more matches than a page gives each of them once, newest first', async () => {
+  const gym = await server.createGym();
+  const titles = Array.from({ length: 60 }, (_, index) => `Ladder ${index}`);
+  for (const title of ['Cindy', ...titles, 'Grace']) await createWorkout(gym, { title });
+  const found = [];
+  let cursor;
+  do {
+    const page = await gym.coach.get(`/boxes/${gym.box.id}/workouts?search=ladder${cursor ? `&cursor=${cursor}` : ''}`);
+    found.push(...page.items.map(({ title }) => title));
+    cursor = page.nextCursor;
+  } while (cursor);
+  assert.deepEqual(found, titles.reverse());
+});

@@ -179,11 +179,7 @@ test('the last admin leaves only by handing the box to another of its members', 
   await assert.rejects(leave(admin.id), { status: 400 });
   await assert.rejects(leave((await server.signUp()).id), { status: 400 });
 
-  const [{ candidates }] = (await admin.get('/me/hand-overs')).items;
-  assert.deepEqual(
-    candidates.map(({ role }) => role),
-    ['coach', 'member'],
-  );
+  assert.deepEqual((await admin.get('/me/hand-overs')).items, [{ id: box.id, name: box.name, hasOthers: true }]);
   await leave(coach.id);
   assert.deepEqual(await boxesOf(coach), ['Forge Fitness admin']);
   assert.deepEqual(await kindsToldTo(coach), ['box_handed_over']);

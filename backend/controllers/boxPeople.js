@@ -1,19 +1,53 @@
-import { heldByPerson, membershipSummary } from '@kettlehour/rules/boxPeople';
+import { currentSince, heldByPerson, membershipSummary } from '@kettlehour/rules/boxPeople';
 import { notFound } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
-import { findRole, listCurrentMemberships, listPeople, updateRole } from '../database/queries/boxPeople.js';
+import {
+  findPerson,
+  findRole,
+  listCurrentMemberships,
+  listCurrentPeople,
+  listLapsedPeople,
+  updateRole,
+} from '../database/queries/boxPeople.js';
+import { pageOf } from '../paging.js';
 import { passClassesOn } from './bookingUpkeep.js';
 import { checkNotLastAdmin, handOver, removeFromBox } from './leaving.js';
 
+const PAGE_SIZE = 30;
+
+const viewOf = (box, today) => ({ since: currentSince(today), withEmail: box.role === 'admin' });
+
+const summariesByPerson = async (db, boxId, today) => {
+  const held = heldByPerson(await listCurrentMemberships(db, boxId, today));
+  return new Map(Array.from(held, ([userId, memberships]) => [userId, membershipSummary(memberships, today)]));
+};
+
 export const showPeople = async ({ db, box, now }) => {
   const today = dateIn(now, box.timeZone);
-  const [people, memberships] = await Promise.all([
-    listPeople(db, box.id, { withEmail: box.role === 'admin' }),
-    listCurrentMemberships(db, box.id, today),
+  const [people, summaries] = await Promise.all([
+    listCurrentPeople(db, box, viewOf(box, today)),
+    summariesByPerson(db, box.id, today),
   ]);
-  const held = heldByPerson(memberships);
-  return { items: people.map((person) => Object.assign(person, membershipSummary(held.get(person.id) ?? [], today))) };
+  const none = membershipSummary([], today);
+  return { items: people.map((person) => Object.assign(person, summaries.get(person.id) ?? none)) };
+};
+
+export const showLapsedPeople = async ({ db, box, query, now }) => {
+  const today = dateIn(now, box.timeZone);
+  const people = await listLapsedPeople(db, box, { ...query, ...viewOf(box, today) }, PAGE_SIZE);
+  const rows = people.map((person) => ({ ...person, ...membershipSummary([], today), lapsed: true }));
+  return pageOf(rows, PAGE_SIZE, ({ joinedAt, id }) => [joinedAt, id]);
+};
+
+export const showPerson = async ({ db, box, params: { userId }, now }) => {
+  const today = dateIn(now, box.timeZone);
+  const [person, held] = await Promise.all([
+    findPerson(db, box.id, userId),
+    listCurrentMemberships(db, box.id, today, userId),
+  ]);
+  if (!person) throw notFound('member');
+  return { ...person, ...membershipSummary(held, today) };
 };
 
 const roleOf = async (tx, box, userId) => {

@@ -83,7 +83,10 @@ test('someone with no box reaches Settings and signs out', async () => {
 test('an admin who is alone leaves by typing the name of the box', async () => {
   const gym = await createGym();
   const close = jest.fn(() => void gym.world.members.splice(0));
-  const answers = { 'GET /me/hand-overs': { items: [{ ...gym.box, candidates: [] }] }, 'POST /boxes/:id/close': close };
+  const answers = {
+    'GET /me/hand-overs': { items: [{ ...gym.box, hasOthers: false }] },
+    'POST /boxes/:id/close': close,
+  };
   await openApp(gym, { person: gym.admin, open: ['LeaveBox'], answers });
   await type('Name of the box', 'Forge');
   await tap('Close this box for good');

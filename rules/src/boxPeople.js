@@ -1,6 +1,12 @@
 import { splitBy } from './lists.js';
 import { byPayingOrder, isLive, isValidOn } from './memberships.js';
 import { phaseOf } from './renewals.js';
+import { addDays } from './time.js';
+
+export const LAPSE_DAYS = 90;
+
+/** A member who joined before this date, and has held no membership since, has lapsed. */
+export const currentSince = (today) => addDays(today, -LAPSE_DAYS);
 
 /**
  * What a list of people says of one person's memberships: the one in use, or else one that starts later.

@@ -1,4 +1,5 @@
 import { bookAll, createSeries, gymWith, lineUpOf, MONDAY, readSchedule } from '../support/classes.js';
+import { createPlan } from '../support/memberships.js';
 import { button, checkScreen, classCard, expect, field, row, tab, test, text } from './support/index.js';
 import { choose, pick } from './support/pickers.js';
 
@@ -129,11 +130,65 @@ test("an admin fills in the box's details, removes a member and hands the box ov
   await button(page, 'Clear the search').click();
   await row(page, gym.admin.name).click();
   await tab(page, 'Coach').click();
-  await page.getByLabel('New admin').selectOption(gym.member.id);
+  await page.getByRole('button', { name: /^New admin/ }).click();
+  await expect(row(dialog(page), 'Cole Rivera')).toBeVisible();
+  await checkScreen(page, 'admin-successor');
+  await row(dialog(page), 'Mia Tanaka').click();
   await checkScreen(page, 'admin-hand-over');
   await button(page, 'Hand over and step down').click();
   await expect(button(heir, 'Switch to coach mode')).toBeVisible();
   await expect(dialog(page)).toBeHidden();
   await expect(tab(page, 'Timer')).toBeVisible();
   await expect(tab(page, 'Admin')).toHaveCount(0);
+});
+
+test('lapsed members are found on request, to be given a plan, removed or handed the box', async ({
+  server,
+  openApp,
+}) => {
+  const admin = await server.signUp('Ada Lindqvist');
+  const gym = { admin, box: await server.createBox(admin) };
+  const [, , heir] = await Promise.all(
+    ['Zoë Sørensen', 'Ben Ito', 'Noor Haddad'].map((name) =>
+      server.addMember(gym.box, { name, joinedAt: '2025-01-06T09:00:00Z' }),
+    ),
+  );
+  await createPlan(gym);
+  const page = await openArea(openApp, gym, 'People and roles');
+  const filter = (name) => page.getByRole('radio', { name });
+  await expect(filter('Current · 1')).toBeVisible();
+  await page.getByLabel('Search people').fill('zoe sor');
+  await row(page, 'Zoë Sørensen').click();
+  await button(page, 'Grant').click();
+  await page.getByRole('combobox', { name: 'Plan' }).selectOption({ index: 1 });
+  await dialog(page)
+    .getByRole('button', { name: /^Grant/ })
+    .click();
+  await expect(row(page, 'Unlimited Monthly')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(filter('Current · 2')).toBeVisible();
+
+  await button(page, 'Clear the search').click();
+  await filter('Lapsed').click();
+  await expect(row(page, 'Ben Ito')).toBeVisible();
+  await expect(row(page, 'Zoë Sørensen')).toBeHidden();
+  await checkScreen(page, 'admin-lapsed');
+  await row(page, 'Ben Ito').click();
+  await button(page, 'Remove from the box').click();
+  await button(page, 'Remove').click();
+  await expect(row(page, 'Noor Haddad')).toBeVisible();
+  await expect(row(page, 'Ben Ito')).toBeHidden();
+
+  await filter('Current · 2').click();
+  await page.cutNetwork();
+  await page.getByLabel('Search people').fill('lindq');
+  await expect(text(page, 'Lapsed members show once you are back online.')).toBeVisible();
+  await checkScreen(page, 'admin-people-offline');
+  await row(page, admin.name).click();
+  await page.restoreNetwork();
+  await tab(page, 'Coach').click();
+  await page.getByRole('button', { name: /^New admin/ }).click();
+  await row(dialog(page), 'Noor Haddad').click();
+  await button(page, 'Hand over and step down').click();
+  await expect.poll(async () => (await heir.get('/me')).boxes[0].role).toBe('admin');
 });

@@ -68,7 +68,16 @@ test('the last admin hands one box over and closes another while deleting their 
   await button(page, 'Delete my account').click();
   await expect(text(page, 'Choose who takes over')).toBeVisible();
   await checkScreen(page, 'delete-account');
-  await page.getByRole('combobox', { name: 'New admin' }).selectOption({ label: 'Cole Rivera (Coach)' });
+  const chooseCole = async () => {
+    await page.getByRole('button', { name: /^New admin/ }).click();
+    await row(page, 'Cole Rivera').click();
+  };
+  await chooseCole();
+  for (const way of ['Close it', 'Hand it over'])
+    await tab(page.getByRole('group', { name: 'Forge Fitness' }), way).click();
+  await button(page, 'Delete my account').click();
+  await expect(text(page, 'Choose who takes over')).toBeVisible();
+  await chooseCole();
   await button(page, 'Delete my account').click();
   await expect(text(page, 'That password is not right')).toBeVisible();
   await field(page, 'Your password').fill(admin.password);

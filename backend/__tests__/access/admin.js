@@ -3,6 +3,8 @@ const someone = async ({ server, box }) => ({ userId: (await server.addMember(bo
 export default {
   'GET /boxes/:id/overview': { allow: 'admin' },
   'GET /boxes/:id/members': { allow: 'staff' },
+  'GET /boxes/:id/lapsed-members': { allow: 'staff', request: () => ({ query: { search: 'ann' } }) },
+  'GET /boxes/:id/members/:userId': { allow: 'admin', request: async (gym) => ({ params: await someone(gym) }) },
   'PATCH /boxes/:id/members/:userId': {
     allow: 'admin',
     request: async (gym) => ({ params: await someone(gym), body: { role: 'coach', successorId: gym.coach.id } }),

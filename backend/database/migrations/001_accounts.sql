@@ -1,3 +1,5 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
 -- Instants inside JSON that SQL builds read the same as those that the driver converts.
 CREATE FUNCTION iso(instant timestamptz) RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
 RETURN to_char(instant AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
@@ -6,12 +8,16 @@ CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE CHECK (email = lower(email)),
   name text NOT NULL,
+  -- The name and address with no case, accents or spaces.
+  name_key text NOT NULL,
+  email_key text NOT NULL,
   password_hash text NOT NULL,
   email_proved boolean NOT NULL DEFAULT false,
   weight_unit text NOT NULL DEFAULT 'kg' CHECK (weight_unit IN ('kg', 'lb')),
   photo_id uuid,
   created_at timestamptz NOT NULL
 );
+CREATE INDEX users_search ON users USING gin (name_key gin_trgm_ops, email_key gin_trgm_ops) WITH (fastupdate = off);
 
 -- One per signed-in device.
 CREATE TABLE logins (

@@ -27,4 +27,5 @@ CREATE TABLE box_members (
   PRIMARY KEY (box_id, user_id)
 );
 CREATE INDEX ON box_members (user_id);
+CREATE INDEX box_members_by_joining ON box_members (box_id, joined_at, user_id);
 CREATE INDEX box_staff ON box_members (box_id) WHERE role <> 'member';

@@ -41,7 +41,8 @@ CREATE TABLE memberships (
 );
 
 CREATE INDEX memberships_by_member ON memberships (user_id, box_id);
-CREATE INDEX memberships_by_box ON memberships (box_id, status, end_date);
+CREATE INDEX memberships_by_box ON memberships (box_id, status, end_date) INCLUDE (user_id);
+CREATE INDEX memberships_ended_early ON memberships (box_id, ended_on) WHERE ended_on IS NOT NULL;
 CREATE INDEX memberships_by_plan ON memberships (plan_id);
 CREATE UNIQUE INDEX memberships_one_request ON memberships (user_id, plan_id) WHERE status = 'pending';
 

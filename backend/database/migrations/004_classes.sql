@@ -1,6 +1,7 @@
 -- Up Migration
 
 CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
 
 CREATE TABLE workouts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -26,6 +27,7 @@ CREATE TABLE workouts (
 );
 
 CREATE INDEX workouts_by_box ON workouts (box_id, position);
+CREATE INDEX workouts_search ON workouts USING gin (box_id, search_key gin_trgm_ops) WITH (fastupdate = off);
 
 -- The pattern from which classes after filled_through are made. Days up to it are never filled again, so a deleted
 -- class stays deleted.

@@ -6,13 +6,9 @@ export const listAdminIds = async (db, boxId) =>
 export const listMemberIds = async (db, boxId) =>
   (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId}`).map(({ userId }) => userId);
 
-/** The boxes that have no other admin, each with the people who could take it over, coaches first. */
+/** The boxes that have no other admin, and whether each has anyone who could take it over. */
 export const listSoleAdminBoxes = (db, userId) => db.all`
-  SELECT b.id, b.name, (
-    SELECT coalesce(json_agg(candidate), '[]') FROM (
-      SELECT u.id, u.name, other.role FROM box_members other JOIN users u ON u.id = other.user_id
-      WHERE other.box_id = b.id AND other.user_id <> mine.user_id ORDER BY other.role, u.name) candidate
-  ) AS candidates
+  SELECT b.id, b.name, EXISTS (SELECT FROM box_members WHERE box_id = b.id AND user_id <> mine.user_id) AS has_others
   FROM box_members mine JOIN boxes b ON b.id = mine.box_id
   WHERE mine.user_id = ${userId} AND mine.role = 'admin'
     AND NOT EXISTS (SELECT FROM box_members WHERE box_id = b.id AND role = 'admin' AND user_id <> mine.user_id)

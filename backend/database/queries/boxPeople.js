@@ -1,21 +1,67 @@
 import { photoUrl } from '../people.js';
+import { containing, suitsTrigrams } from '../search.js';
 import { sql } from '../sql.js';
 
-export const listPeople = (db, boxId, { withEmail }) => db.all`
-  SELECT u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, iso(m.joined_at) AS joined_at
-    ${withEmail ? sql`, u.email` : sql``}
-  FROM box_members m JOIN users u ON u.id = m.user_id
-  WHERE m.box_id = ${boxId} ORDER BY lower(u.name), u.id`;
+/** User `u`, who belongs as `m`. */
+const personFields = (withEmail) => sql`
+  u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, iso(m.joined_at) AS joined_at
+  ${withEmail ? sql`, u.email` : sql``}`;
 
-const membershipsOf = (boxId) => sql`
-  SELECT id, user_id, plan_id, name, status, start_date AS start, end_date AS end, classes_left, iso(created_at) AS created_at
-  FROM memberships WHERE box_id = ${boxId}`;
+/** Staff, and whoever has asked for a plan, or has joined or held one `since` a date. The rest have lapsed. */
+const currentIds = (box, since) => {
+  const from = sql`(${since}::timestamp AT TIME ZONE ${box.timeZone})`;
+  const holders = sql`SELECT user_id FROM memberships held WHERE box_id = ${box.id}`;
+  return sql`ARRAY(
+    SELECT user_id FROM box_members WHERE box_id = ${box.id} AND role <> 'member'
+    UNION SELECT user_id FROM box_members WHERE box_id = ${box.id} AND joined_at BETWEEN ${from} AND 'infinity'
+    UNION ${holders} AND status = 'pending'
+    UNION ${holders} AND status = 'active' AND end_date BETWEEN ${since} AND 'infinity'
+    UNION ${holders} AND ended_on >= ${since}
+    UNION ${holders} AND status = 'active' AND end_date IS NULL
+      AND (classes_left > 0 OR (SELECT max(at) FROM membership_ledger WHERE membership_id = held.id) >= ${from}))`;
+};
 
-/** Requests, and memberships that have not run out. Each part is one range of the index. */
-export const listCurrentMemberships = (db, boxId, today) => db.all`
-  ${membershipsOf(boxId)} AND status = 'pending'
-  UNION ALL ${membershipsOf(boxId)} AND status = 'active' AND end_date >= ${today}
-  UNION ALL ${membershipsOf(boxId)} AND status = 'active' AND end_date IS NULL AND classes_left > 0`;
+export const listCurrentPeople = (db, box, { since, withEmail }) => db.all`
+  SELECT ${personFields(withEmail)}
+  FROM box_members m, LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
+  WHERE m.box_id = ${box.id} AND m.user_id = ANY (${currentIds(box, since)})
+  ORDER BY lower(u.name), u.id`;
+
+/** Members `m` with their users `u`. The index finds a search's few matches first, and each is then looked up. */
+const membersMatching = (boxId, search, withEmail) => {
+  const members = sql`SELECT * FROM box_members WHERE box_id = ${boxId}`;
+  const users = sql`SELECT * FROM users
+    ${search ? sql`WHERE name_key LIKE ${containing(search)}` : sql``}
+    ${search && withEmail ? sql`OR email_key LIKE ${containing(search)}` : sql``}`;
+  return suitsTrigrams(search)
+    ? sql`(${users}) u, LATERAL (${members} AND user_id = u.id OFFSET 0) m`
+    : sql`(${members}) m JOIN (${users}) u ON u.id = m.user_id`;
+};
+
+/**
+ * The latest to join come first. Only someone who may see addresses can search by one.
+ * The array stops the planner from sizing its hash of the current people for the box's whole history.
+ */
+export const listLapsedPeople = (db, box, { since, withEmail, search, cursor }, size) => db.all`
+  SELECT ${personFields(withEmail)} FROM ${membersMatching(box.id, search, withEmail)}
+  WHERE m.user_id NOT IN (SELECT unnest(${currentIds(box, since)}))
+    ${cursor ? sql`AND (m.joined_at, m.user_id) < (${cursor[0]}, ${cursor[1]})` : sql``}
+  ORDER BY m.joined_at DESC, m.user_id DESC LIMIT ${size + 1}`;
+
+export const findPerson = (db, boxId, userId) => db.one`
+  SELECT ${personFields(true)} FROM box_members m JOIN users u ON u.id = m.user_id
+  WHERE m.box_id = ${boxId} AND m.user_id = ${userId}`;
+
+/** Requests, and memberships that have not run out, of everyone or of `userId`. Each part is one range of an index. */
+export const listCurrentMemberships = (db, boxId, today, userId) => {
+  const held = sql`
+    SELECT id, user_id, name, status, start_date AS start, end_date AS end, classes_left
+    FROM memberships WHERE box_id = ${boxId} ${userId ? sql`AND user_id = ${userId}` : sql``}`;
+  return db.all`
+    ${held} AND status = 'pending'
+    UNION ALL ${held} AND status = 'active' AND end_date >= ${today}
+    UNION ALL ${held} AND status = 'active' AND end_date IS NULL AND classes_left > 0`;
+};
 
 export const findRole = async (db, boxId, userId) =>
   (await db.one`SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = ${userId}`)?.role;

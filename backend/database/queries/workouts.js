@@ -1,4 +1,5 @@
 import { searchKey } from '@kettlehour/rules/typed';
+import { containing, suitsTrigrams } from '../search.js';
 import { assigned, inserted, sql } from '../sql.js';
 
 /** Workout `w`. */
@@ -17,17 +18,30 @@ const rowOf = ({ bands, description, ...fields }) => ({
   advanced: bands?.advanced ?? null,
 });
 
-const current = (boxId) =>
-  sql`SELECT ${WORKOUT} AS workout, w.position FROM workouts w WHERE w.box_id = ${boxId} AND NOT w.archived`;
+const current = (boxId) => sql`workouts w WHERE w.box_id = ${boxId} AND NOT w.archived`;
+
+const PAGES_TRIED_FIRST = 10;
+
+/** A common word fills its page from the newest workouts. Only a rarer one has the index find every match. */
+const enoughMatches = (workouts, matches, size) => sql`
+  WITH newest AS (
+    SELECT * FROM (${workouts} ORDER BY w.position DESC LIMIT ${size * PAGES_TRIED_FIRST}) w
+    WHERE ${matches} ORDER BY w.position DESC LIMIT ${size + 1})
+  SELECT * FROM newest WHERE (SELECT count(*) FROM newest) > ${size}
+  UNION ALL (${workouts} AND ${matches} AND (SELECT count(*) FROM newest) <= ${size} OFFSET 0)`;
 
 /** Rows of `workout` and `position`, newest first. */
-export const listWorkouts = (db, boxId, { search, cursor }, size) => db.all`
-  ${current(boxId)}
-    ${search ? sql`AND strpos(w.search_key, ${searchKey(search)}) > 0` : sql``}
-    ${cursor ? sql`AND w.position < ${cursor[0]}` : sql``}
-  ORDER BY w.position DESC LIMIT ${size + 1}`;
+export const listWorkouts = (db, boxId, { search, cursor }, size) => {
+  const workouts = sql`SELECT * FROM ${current(boxId)} ${cursor ? sql`AND w.position < ${cursor[0]}` : sql``}`;
+  const matches = search ? sql`w.search_key LIKE ${containing(search)}` : sql`true`;
+  const found = suitsTrigrams(search) ? enoughMatches(workouts, matches, size) : sql`${workouts} AND ${matches}`;
+  return db.all`
+    SELECT ${WORKOUT} AS workout, w.position
+    FROM (SELECT * FROM (${found}) w ORDER BY w.position DESC LIMIT ${size + 1}) w ORDER BY w.position DESC`;
+};
 
-export const findWorkout = async (db, boxId, id) => (await db.one`${current(boxId)} AND w.id = ${id}`)?.workout;
+export const findWorkout = async (db, boxId, id) =>
+  (await db.one`SELECT ${WORKOUT} AS workout FROM ${current(boxId)} AND w.id = ${id}`)?.workout;
 
 export const insertWorkout = async (db, workout) =>
   (await db.one`INSERT INTO workouts AS w ${inserted(rowOf(workout))} RETURNING ${WORKOUT} AS workout`).workout;

@@ -47,7 +47,7 @@ export const useExport = () => {
   );
 };
 
-/** The boxes whose only admin I am, each with the `candidates` who could take it over. */
+/** The boxes whose only admin I am, each with `hasOthers` if anyone could take it over. */
 export const useHandOvers = () =>
   useRead(['people', 'handOvers'], (api) => api.account.handOvers(), { staleTime: 0, meta: { keep: false } });
 

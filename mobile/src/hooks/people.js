@@ -1,12 +1,47 @@
+import { searchKey } from '@kettlehour/rules/typed';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { toast } from '../../components';
 import i18n from '../i18n';
 import { useMe } from './me';
-import { useRead, useWrite } from './server';
+import { usePagedRead, useRead, useWrite } from './server';
 
-/** Everyone in the chosen box, for staff. */
-export const usePeople = () => {
+const useCurrentPeople = (boxId) => useRead(['people', boxId], (api) => api.boxes.people(boxId));
+
+/** The chosen box's people who have not lapsed, for staff. */
+export const usePeople = () => useCurrentPeople(useMe().box.id);
+
+/** Anyone in the chosen box, for admins. Only someone whom the current list lacks costs a request. */
+export const usePerson = (userId) => {
   const { box } = useMe();
-  return useRead(['people', box.id], (api) => api.boxes.people(box.id));
+  const people = usePeople();
+  const listed = people.data?.find(({ id }) => id === userId);
+  const unlisted = useRead(['people', box.id, 'person', userId], (api) => api.boxes.person(box.id, userId), {
+    enabled: !listed,
+    meta: { keep: false },
+  });
+  return listed ? { data: listed, error: people.error, refetch: people.refetch } : unlisted;
+};
+
+const keyOf = ({ name, email = '' }) => searchKey(`${name}/${email}`);
+
+/**
+ * Who is `found` by a search: the matches among the `current` people on the phone, then, `withLapsed`, those in the
+ * `lapsed` pages from the server.
+ */
+export const usePeopleSearch = (boxId, text, { withLapsed }) => {
+  const wanted = searchKey(text);
+  const current = useCurrentPeople(boxId);
+  const lapsed = usePagedRead(
+    ['people', boxId, 'lapsed', wanted],
+    (api, cursor) => api.boxes.lapsedPeople(boxId, wanted, cursor),
+    { enabled: withLapsed, placeholderData: keepPreviousData, meta: { keep: false } },
+  );
+  const keys = useMemo(() => new Map(current.data?.map((person) => [person.id, keyOf(person)])), [current.data]);
+  const onPhone = current.data?.filter(({ id }) => keys.get(id).includes(wanted)) ?? [];
+  // The pages may be those of the last search, or older than someone's return.
+  const onServer = lapsed.data?.filter((person) => !keys.has(person.id) && keyOf(person).includes(wanted)) ?? [];
+  return withLapsed ? { current, lapsed, found: [...onPhone, ...onServer] } : { current, found: onPhone };
 };
 
 const refreshes = ['me', 'people', 'admin', 'boxInfo', 'schedule', 'class'];

@@ -1,37 +1,37 @@
 import { stepDownInput } from '@kettlehour/rules/inputs/boxes';
-import { isStaff } from '@kettlehour/rules/roles';
 import { useTranslation } from 'react-i18next';
-import { Link, SelectField, Sheet, SubmitButton, Text } from '../../../components';
+import { Link, Loaded, Sheet, SubmitButton, Text } from '../../../components';
+import { useHandOvers } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
-import { usePeople, useSetRole } from '../../../src/hooks/people';
+import { useSetRole } from '../../../src/hooks/people';
+import SuccessorField from '../../common/people/SuccessorField';
 
 /** The last admin takes a lesser `role` by naming the next one, or closes the box. */
 const HandOverSheet = ({ role, onCloseBox, onClose }) => {
   const { t } = useTranslation();
   const { user, box } = useMe();
   const form = useInputForm(stepDownInput, { role, successorId: '' }, useSetRole(user).send);
-  const others = usePeople()
-    .data.filter(({ id }) => id !== user.id)
-    .sort((a, b) => isStaff(b.role) - isStaff(a.role));
+  const handOvers = useHandOvers();
+  const isAlone = handOvers.data?.some(({ id, hasOthers }) => id === box.id && !hasOthers);
 
   return (
     <Sheet title={t('admin.person.handOver')} onClose={onClose}>
-      <Text tone="inkSoft">
-        {t(others.length > 0 ? 'admin.person.handOverHint' : 'admin.person.alone', { name: box.name })}
-      </Text>
-      {others.length > 0 && (
-        <>
-          <SelectField
-            form={form}
-            name="successorId"
-            label={t('admin.person.successor')}
-            icon="shield-crown-outline"
-            options={others.map(({ id, name, email }) => ({ value: id, title: `${name} (${email})` }))}
-          />
-          <SubmitButton form={form} title={t('admin.person.handOverYes')} />
-        </>
-      )}
+      <Loaded query={handOvers} rows={1}>
+        {() => (
+          <>
+            <Text tone="inkSoft">
+              {t(isAlone ? 'admin.person.alone' : 'admin.person.handOverHint', { name: box.name })}
+            </Text>
+            {!isAlone && (
+              <>
+                <SuccessorField form={form} name="successorId" boxId={box.id} />
+                <SubmitButton form={form} title={t('admin.person.handOverYes')} />
+              </>
+            )}
+          </>
+        )}
+      </Loaded>
       <Link tone="danger" title={t('admin.box.close')} onPress={onCloseBox} />
     </Sheet>
   );

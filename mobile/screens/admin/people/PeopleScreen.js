@@ -7,16 +7,17 @@ import Page from '../../common/Page';
 import PeopleList from '../../common/people/PeopleList';
 
 const FILTERS = {
-  all: () => true,
+  current: () => true,
   staff: ({ role }) => isStaff(role),
   expiring: ({ expiring }) => expiring,
   noMembership: ({ planName }) => planName === null,
+  lapsed: ({ lapsed }) => lapsed,
 };
 
 const PeopleScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const people = usePeople().data ?? [];
-  const [filter, setFilter] = useState('all');
+  const [filter, setFilter] = useState('current');
   const options = Object.entries(FILTERS).map(([value, keep]) => ({
     value,
     title: t(`admin.people.filters.${value}`, { total: people.filter(keep).length }),
@@ -27,6 +28,7 @@ const PeopleScreen = ({ navigation }) => {
       <PeopleList
         filters={<Chips scroll label={t('admin.people.show')} options={options} value={filter} onChange={setFilter} />}
         keep={FILTERS[filter]}
+        withLapsed={filter === 'lapsed'}
         onChoose={({ id }) => navigation.navigate('AdminPerson', { userId: id })}
       />
     </Page>

@@ -3,9 +3,9 @@ import { dateIn } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Avatar, Column, confirm, Empty, Loaded, Panel, PanelRow, Row, Text } from '../../../components';
+import { ActionButton, Avatar, Column, confirm, Loaded, Panel, PanelRow, Row, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
-import { usePeople, useRemovePerson } from '../../../src/hooks/people';
+import { usePerson, useRemovePerson } from '../../../src/hooks/people';
 import { formatDate } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
 import PersonMemberships from '../memberships/PersonMemberships';
@@ -65,19 +65,10 @@ const Details = ({ person }) => {
 
 const PersonScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
-  const people = usePeople();
-  const person = people.data?.find(({ id }) => id === params.userId);
+  const query = usePerson(params.userId);
   return (
-    <Page title={t(`common.roles.${person?.role ?? 'member'}`)} onRefresh={people.refetch}>
-      <Loaded query={people}>
-        {() =>
-          person ? (
-            <Details person={person} />
-          ) : (
-            <Empty icon="account-off-outline" tone="inkSoft" title={t('admin.person.gone')} />
-          )
-        }
-      </Loaded>
+    <Page title={t(`common.roles.${query.data?.role ?? 'member'}`)} onRefresh={query.refetch}>
+      <Loaded query={query}>{(person) => <Details person={person} />}</Loaded>
     </Page>
   );
 };

@@ -10,7 +10,7 @@ const RoleChoice = ({ person, isMe }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const setRole = useSetRole(person);
-  const hasOtherAdmin = usePeople().data.some(({ id, role }) => role === 'admin' && id !== person.id);
+  const hasOtherAdmin = usePeople().data?.some(({ id, role }) => role === 'admin' && id !== person.id);
   const [lesserRole, setLesserRole] = useState(null);
   const shown = setRole.busy ? setRole.input.role : person.role;
 

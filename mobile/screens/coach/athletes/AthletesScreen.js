@@ -45,7 +45,7 @@ const AthleteList = ({ visitors, onRefresh, onChoose }) => {
           value={onlyAway}
           onChange={setOnlyAway}
           options={[
-            { value: false, title: t('coach.athletes.everyone', { count: people?.length }) },
+            { value: false, title: t('coach.athletes.current', { count: people?.length }) },
             { value: true, title: t('coach.athletes.away', { count: away.size }) },
           ]}
         />

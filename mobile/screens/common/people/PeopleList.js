@@ -1,29 +1,33 @@
 import { searchKey } from '@kettlehour/rules/typed';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, Loaded, LongList, PanelSlice, SearchBox } from '../../../components';
-import { usePeople } from '../../../src/hooks/people';
+import { Loaded, LongList, PanelSlice, SearchBox } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { usePeopleSearch } from '../../../src/hooks/people';
 import PersonRow from './PersonRow';
+import SearchOutcome from './SearchOutcome';
 
 /**
  * The box's people under a search field, for a `fixed` page. `header` sits above the field and `filters` beneath it.
  * `keep` narrows the list, and `describe` gives a row's second line.
+ * Lapsed members are there in a search, or `withLapsed`.
  */
-const PeopleList = ({ header, filters, keep = () => true, describe, onRefresh, onChoose }) => {
+const PeopleList = ({ header, filters, keep = () => true, withLapsed, describe, onRefresh, onChoose }) => {
   const { t } = useTranslation();
-  const people = usePeople();
+  const { box } = useMe();
   const [query, setQuery] = useState('');
-  const keys = useMemo(() => people.data?.map(({ name, email = '' }) => searchKey(`${name}/${email}`)), [people.data]);
-  const wanted = searchKey(query);
-  const shown = people.data?.filter((person, index) => keys[index].includes(wanted) && keep(person));
+  const isSearch = searchKey(query) !== '';
+  const { current, lapsed, found } = usePeopleSearch(box.id, query, { withLapsed: withLapsed || isSearch });
+  const shown = found.filter(keep);
 
   return (
-    <Loaded query={people} padded>
+    <Loaded query={current} padded>
       {() => (
         <LongList
           joined
           data={shown}
-          onRefresh={() => Promise.all([people.refetch(), onRefresh?.()])}
+          pages={lapsed}
+          onRefresh={() => Promise.all([current.refetch(), lapsed?.refetch(), onRefresh?.()])}
           header={
             <>
               {header}
@@ -31,13 +35,7 @@ const PeopleList = ({ header, filters, keep = () => true, describe, onRefresh, o
               {filters}
             </>
           }
-          empty={
-            <Empty
-              icon="account-search-outline"
-              title={t(wanted ? 'admin.people.noMatch' : 'admin.people.nobody')}
-              hint={t(wanted ? 'admin.people.noMatchHint' : 'admin.people.nobodyHint')}
-            />
-          }
+          ListFooterComponent={<SearchOutcome lapsed={lapsed} isSearch={isSearch} isEmpty={shown.length === 0} />}
           renderItem={({ item, index }) => (
             <PanelSlice first={index === 0} last={index === shown.length - 1}>
               <PersonRow person={item} detail={describe?.(item)} onPress={() => onChoose(item)} />

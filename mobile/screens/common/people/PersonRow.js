@@ -7,6 +7,7 @@ import { dotted } from '../../../src/utils/dotted';
 const Standing = ({ person }) => {
   const { t } = useTranslation();
   if (isStaff(person.role)) return <StatusPill tone="brand" title={t(`common.roles.${person.role}`)} />;
+  if (person.lapsed) return <StatusPill tone="inkSoft" title={t('admin.people.lapsed')} />;
   if (person.requested) return <StatusPill tone="waiting" title={t('admin.people.requested')} />;
   if (!person.expiring) return null;
   const title = person.classesLeft

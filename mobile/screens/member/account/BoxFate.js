@@ -1,11 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceField, Column, SelectField, Text } from '../../../components';
+import { Card, ChoiceField, Column, Text } from '../../../components';
+import SuccessorField from '../../common/people/SuccessorField';
 import BoxNameField from './BoxNameField';
 
-export const undecidedFate = ({ id, candidates }) => ({
+export const undecidedFate = ({ id, hasOthers }) => ({
   boxId: id,
-  way: candidates.length > 0 ? 'handOver' : 'close',
+  way: hasOthers ? 'handOver' : 'close',
   successorId: '',
   name: '',
 });
@@ -15,12 +16,8 @@ const BoxFate = ({ form, index, box }) => {
   const { t } = useTranslation();
   const at = `boxes.${index}`;
   const way = useWatch({ control: form.control, name: `${at}.way` });
-  const hasOthers = box.candidates.length > 0;
+  const { hasOthers } = box;
   const ways = ['handOver', 'close'].map((value) => ({ value, title: t(`account.fate.${value}`) }));
-  const candidates = box.candidates.map(({ id, name, role }) => ({
-    value: id,
-    title: role === 'member' ? name : t('account.fate.candidate', { name, role: t(`common.roles.${role}`) }),
-  }));
 
   return (
     <Card tone="waiting" role="group" aria-label={box.name}>
@@ -34,13 +31,7 @@ const BoxFate = ({ form, index, box }) => {
       {way === 'close' ? (
         <BoxNameField form={form} name={`${at}.name`} box={box} />
       ) : (
-        <SelectField
-          form={form}
-          name={`${at}.successorId`}
-          label={t('account.fate.successor')}
-          icon="shield-crown-outline"
-          options={candidates}
-        />
+        <SuccessorField form={form} name={`${at}.successorId`} boxId={box.id} />
       )}
     </Card>
   );
