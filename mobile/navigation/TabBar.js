@@ -1,42 +1,49 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, Tap, Text } from '../components';
 import RunningBar from '../screens/member/timer/RunningBar';
 import { themedStyles } from '../src/theme';
 
-const TabBar = ({ tabs, state, navigation, insets }) => {
+const TabButton = ({ name, root, icon, routeKey, selected, navigation }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < 350;
+  const tone = selected ? 'highlight' : 'inkFaint';
+  const handlePress = () => {
+    // The tab's stack hears this, and goes back to its first screen.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!selected) navigation.navigate(name);
+  };
+  return (
+    <Tap role="tab" aria-selected={selected} onPress={handlePress} style={styles.tab}>
+      <Icon name={icon} size={25} tone={tone} />
+      <Text
+        variant="label"
+        size={isNarrow ? 10 : 11}
+        tone={tone}
+        lines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {t(`common.tabs.${root}`)}
+      </Text>
+    </Tap>
+  );
+};
+
+// The bar is drawn again whenever a screen opens or closes in any tab.
+const Tab = memo(TabButton);
+
+const TabBar = ({ tabs, state, navigation, insets }) => {
+  const styles = useStyles();
   return (
     <View>
       <RunningBar />
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {state.routes.map((route, index) => {
-          const { root, icon } = tabs[index];
-          const selected = index === state.index;
-          const tone = selected ? 'highlight' : 'inkFaint';
-          const handlePress = () => {
-            // The tab's stack hears this, and goes back to its first screen.
-            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!selected) navigation.navigate(route.name);
-          };
-          return (
-            <Tap key={route.key} role="tab" aria-selected={selected} onPress={handlePress} style={styles.tab}>
-              <Icon name={icon} size={25} tone={tone} />
-              <Text
-                variant="label"
-                size={isNarrow ? 10 : 11}
-                tone={tone}
-                lines={1}
-                allowFontScaling={false}
-                style={styles.label}
-              >
-                {t(`common.tabs.${root}`)}
-              </Text>
-            </Tap>
-          );
-        })}
+        {state.routes.map(({ key }, index) => (
+          <Tab key={key} {...tabs[index]} routeKey={key} selected={index === state.index} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

@@ -28,7 +28,6 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, c
   const navigation = useNavigation();
   const { left, right, bottom } = useSafeAreaInsets();
   const hasTabBar = Boolean(useMe().box);
-  const content = <AfterFirstFrame>{children}</AfterFirstFrame>;
   return (
     <View style={[styles.page, { paddingLeft: left, paddingRight: right, paddingBottom: hasTabBar ? 0 : bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -44,7 +43,9 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, c
           </AppBar>
         )}
         {!steady && <Banners offlineNote={offlineNote} />}
-        {fixed ? <View style={styles.page}>{content}</View> : <Scroller onRefresh={onRefresh}>{content}</Scroller>}
+        <View style={styles.page}>
+          <AfterFirstFrame>{fixed ? children : <Scroller onRefresh={onRefresh}>{children}</Scroller>}</AfterFirstFrame>
+        </View>
         {steady && <Banners offlineNote={offlineNote} />}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
