@@ -1,11 +1,7 @@
-import { enableScreens } from 'react-native-screens';
 import App from '../../mobile/App.js';
 import { connectServer } from '../../mobile/src/services/connectServer.js';
 import { browserServices } from './standins/index.js';
 import { openTabStorage } from './tabStorage.js';
-
-// On by default only on phones. Without it, the keyboard can reach tabs that are out of view.
-enableScreens();
 
 const [storage] = await Promise.all([openTabStorage(), ...[...document.fonts].map((font) => font.load())]);
 const services = { ...connectServer(window.location.origin), storage, ...browserServices };

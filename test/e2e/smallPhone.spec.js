@@ -30,3 +30,17 @@ test('a long list is where it was left after Back', async ({ server, openApp }) 
   await button(page, 'Back').click();
   await expect(row(page, 'Zed 12')).toBeInViewport();
 });
+
+test('a screen that is out of view takes no focus', async ({ server, openApp }) => {
+  const page = await openApp((await server.createGym()).member, SMALL);
+  const nextWeek = await button(page, 'Next week').elementHandle();
+  const takesFocus = () =>
+    nextWeek.evaluate((control) => {
+      control.focus();
+      return control.matches(':focus');
+    });
+  await tab(page, 'Calendar').click();
+  await expect.poll(takesFocus).toBe(false);
+  await tab(page, 'Schedule').click();
+  await expect.poll(takesFocus).toBe(true);
+});
