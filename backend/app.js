@@ -6,7 +6,7 @@ import pinoHttp from 'pino-http';
 import { admit } from './middleware/admit.js';
 import { readBody } from './middleware/body.js';
 import { dispatch } from './middleware/dispatch.js';
-import { answerErrors } from './middleware/errors.js';
+import { errorHandler } from './middleware/errors.js';
 import { paceWrites } from './middleware/pacing.js';
 
 // A path can hold a secret, such as a calendar link, so the log names the route instead.
@@ -41,6 +41,6 @@ export const createApp = (context, routes) => {
     app[method.toLowerCase()](`/api${path}`, ...steps);
   }
   app.use('/api', (_request, _response, next) => next(notFound('address')));
-  app.use('/api', answerErrors(context.log));
+  app.use('/api', errorHandler(context.log));
   return app;
 };

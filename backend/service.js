@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
-import { statementsOn } from './database/sql.js';
+import { createDb } from './database/sql.js';
 import { createWriter } from './database/transactions.js';
 import { createLimits } from './limits.js';
 import { loadFolder, loadTable } from './loadFolder.js';
@@ -21,7 +21,7 @@ export const createService = async ({ pool, mailer, clock, log, settings, extraR
     loadTable(folder('jobs')),
     loadFolder(folder('reactions')),
   ]);
-  const db = statementsOn(pool);
+  const db = createDb(pool);
   const realtime = await createRealtime({ pool, db, clock, log });
   const write = createWriter({ pool, clock, realtime, reactions });
   const context = { db, write, limits: createLimits(pool), mailer, clock, log, settings };

@@ -7,7 +7,7 @@ import SignedIn from './navigation/SignedIn';
 import SignedOut from './navigation/SignedOut';
 import './src/i18n';
 import { ServicesContext } from './src/services/ServicesContext';
-import { reopenAccount, useAccount } from './src/stores/account';
+import { restoreAccount, useAccount } from './src/stores/account';
 import { useAppearance } from './src/stores/appearance';
 import { ThemeContext, themes } from './src/theme';
 
@@ -18,7 +18,7 @@ const App = ({ services }) => {
   const theme = themes[useAppearance().theme] ?? themes[systemTheme] ?? themes.light;
 
   useEffect(() => {
-    reopenAccount(services.storage).then(() => setOpened(true));
+    restoreAccount(services.storage).then(() => setOpened(true));
   }, [services.storage]);
 
   return (

@@ -16,7 +16,7 @@ import {
 import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { noticesOf } from '../../test/support/notices.js';
 import { startTestServer } from '../../test/support/server.js';
-import { keepLocalTimes } from '../controllers/bookingUpkeep.js';
+import { rezoneFutureClasses } from '../controllers/bookingUpkeep.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -111,7 +111,7 @@ test("future classes keep their local time when the box's zone changes", async (
   for (const time of ['17:00', '18:00']) await book(ann, await createClass(gym, { start: at(time) }));
 
   await server.db.run`UPDATE boxes SET time_zone = 'Europe/Oslo' WHERE id = ${gym.box.id}`;
-  await server.write((tx) => keepLocalTimes(tx, { boxId: gym.box.id, previousTimeZone: 'UTC' }), [gym.box.id]);
+  await server.write((tx) => rezoneFutureClasses(tx, { boxId: gym.box.id, previousTimeZone: 'UTC' }), [gym.box.id]);
 
   const classes = await readSchedule(gym, ann);
   assert.deepEqual(startsOf(classes), ['03-01T03:00', '03-01T16:00', '03-01T17:00']);

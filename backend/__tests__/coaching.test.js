@@ -25,17 +25,17 @@ test('a row tapped all the way round leaves the pass, the ledger and the attenda
   const [ann] = await addRivals(server, gym, 'Ann');
   const { bookings } = await createScoredClass(gym, [ann]);
   const tapTo = (status, from) => gym.coach.put(`/bookings/${bookings[0].id}/status`, { status, from });
-  const standing = async () => ({
+  const figures = async () => ({
     balance: await balanceOf(gym, ann),
     ledger: (await ledgerOf(ann)).reduce((sum, change) => sum + change),
     checkIns: (await readAthlete(gym, ann)).checkIns,
     feed: await feedLines(gym),
     ranking: await rankingLines(gym),
   });
-  const before = await standing();
+  const before = await figures();
 
   await tapTo('checked_in', 'booked');
-  assert.deepEqual(await standing(), {
+  assert.deepEqual(await figures(), {
     balance: [9, 0],
     ledger: 9,
     checkIns: 1,
@@ -44,7 +44,7 @@ test('a row tapped all the way round leaves the pass, the ledger and the attenda
   });
   await tapTo('absent', 'checked_in');
   await tapTo('booked', 'absent');
-  assert.deepEqual(await standing(), before);
+  assert.deepEqual(await figures(), before);
 });
 
 test('a member and two coaches checking in at the same instant charge once', async () => {

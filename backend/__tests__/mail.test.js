@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startSmtpServer } from '../../test/support/smtp.js';
-import { layOut } from '../mail/layout.js';
+import { renderMail } from '../mail/layout.js';
 import { createSmtpMailer } from '../mail/smtp.js';
 
 const smtp = await startSmtpServer();
@@ -9,7 +9,7 @@ after(smtp.stop);
 const mailer = createSmtpMailer({ smtpUrl: smtp.url, mailFrom: 'Kettlehour <hello@example.com>' });
 
 const deliver = async (letter) => {
-  await mailer.send({ to: 'mia@example.com', subject: letter.subject, ...layOut(letter) });
+  await mailer.send({ to: 'mia@example.com', subject: letter.subject, ...renderMail(letter) });
   return smtp.next();
 };
 

@@ -59,9 +59,9 @@ export const showAthlete = async (call) => {
   const period = periodOf(call, ATHLETE_WEEKS);
   const found = await findAthlete(call.db, { ...period, userId: call.params.userId });
   if (!found) throw notFound('athlete');
-  const { visits, results, ...standing } = found;
+  const { visits, results, ...profile } = found;
   return {
-    ...standing,
+    ...profile,
     ...athleteFigures(period.weeks, visits),
     results: results.map(({ workout, ...result }) => ({
       ...result,

@@ -1,12 +1,12 @@
 import { notFound } from '@kettlehour/rules/refusal';
 import { deleteBodyMetric, listBodyMetrics, upsertBodyMetric } from '../database/queries/bodyMetrics.js';
-import { requireBegunDate, requireRoom } from './personalLogs.js';
+import { requirePastOrToday, requireLogSpace } from './personalLogs.js';
 
 export const showBodyMetrics = async ({ db, user }) => ({ items: await listBodyMetrics(db, user.id) });
 
 export const saveBodyMetric = async ({ tx, user, params: { id }, body, now }) => {
-  requireBegunDate(body, now);
-  await requireRoom(tx, 'body_metrics', user.id, id);
+  requirePastOrToday(body, now);
+  await requireLogSpace(tx, 'body_metrics', user.id, id);
   const metric = await upsertBodyMetric(tx, { ...body, id, userId: user.id });
   if (!metric) throw notFound('reading');
   tx.changed({ user: user.id }, 'progress');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { announcementsOf } from '@kettlehour/rules/booking/announcements';
 import { changeClasses } from '@kettlehour/rules/booking/classChanges';
-import { decide } from '@kettlehour/rules/booking/draft';
+import { decide } from '@kettlehour/rules/booking/decide';
 import { bundleNotices } from '@kettlehour/rules/notices/bundles';
 import { notFound } from '@kettlehour/rules/refusal';
 import { listBookedClassIds, listBookedUserIds } from '../database/queries/bookings.js';
@@ -14,19 +14,19 @@ import { deleteClasses } from '../database/queries/classes.js';
  * @param scope `{ boxId, actorId, userIds, sessionIds }` name the people and classes in question. `rosterIds` are the
  *   classes whose bookings are loaded whole. `claimsTime` locks the people, which guards overlap across boxes.
  */
-export const weigh = async (tx, scope, step) => {
+export const planChange = async (tx, scope, step) => {
   const { actorId = null, askerIds, userIds, sessionIds, rosterIds = sessionIds, since = tx.now, claimsTime } = scope;
   // Two statements: one that waited for a lock would still see the rows as they were before the wait.
-  const [, state] = await Promise.all([
+  const [, loaded] = await Promise.all([
     claimsTime && lockUsers(tx, userIds),
     loadState(tx, { ...scope, sessionIds: [...new Set(sessionIds)], rosterIds, since }),
   ]);
-  if (!state.box) throw notFound('box');
-  return decide({ ...state, actorId, askerIds, now: tx.now, newId: randomUUID }, step);
+  if (!loaded.box) throw notFound('box');
+  return decide({ ...loaded, actorId, askerIds, now: tx.now, newId: randomUUID }, step);
 };
 
 /** Stores an outcome and tells whoever it concerns. The transaction must hold the box's lock. */
-export const carryOut = async (tx, outcome) => {
+export const applyChange = async (tx, outcome) => {
   const { boxId, changes, editedIds, removedIds } = outcome;
   tx.sendAhead(saveOutcome(tx, outcome));
   if (changes.length > 0) await tx.raise('bookingsChanged', { boxId, changes });
@@ -40,7 +40,7 @@ export const carryOut = async (tx, outcome) => {
   return outcome.answer;
 };
 
-export const runStep = async (tx, scope, step) => carryOut(tx, await weigh(tx, scope, step));
+export const runChange = async (tx, scope, step) => applyChange(tx, await planChange(tx, scope, step));
 
 export const scopeOfBooking = ({ boxId, sessionId, userId }, actorId) => ({
   boxId,
@@ -49,7 +49,7 @@ export const scopeOfBooking = ({ boxId, sessionId, userId }, actorId) => ({
   sessionIds: [sessionId],
 });
 
-export const weighClassChanges = async (tx, { boxId, actorId, edits = [], removedIds = [] }) => {
+export const planClassChanges = async (tx, { boxId, actorId, edits = [], removedIds = [] }) => {
   const changedIds = [...edits.map(({ id }) => id), ...removedIds];
   const claimsTime = edits.some((edit) => 'start' in edit || 'durationMin' in edit);
   // Only a move weighs the members' other bookings. Short of that, a deletion gives a check-in back to its pass.
@@ -58,7 +58,7 @@ export const weighClassChanges = async (tx, { boxId, actorId, edits = [], remove
   const reachedIds = claimsTime ? await listBookedClassIds(tx, boxId, userIds, tx.now) : [];
   const [since] = [tx.now, ...edits.flatMap(({ start }) => start ?? [])].sort();
   const scope = { boxId, actorId, userIds, sessionIds: [...changedIds, ...reachedIds], since, claimsTime };
-  return weigh(tx, scope, (draft) => changeClasses(draft, { edits, removedIds }));
+  return planChange(tx, scope, (state) => changeClasses(state, { edits, removedIds }));
 };
 
-export const runClassChanges = async (tx, changes) => carryOut(tx, await weighClassChanges(tx, changes));
+export const runClassChanges = async (tx, changes) => applyChange(tx, await planClassChanges(tx, changes));

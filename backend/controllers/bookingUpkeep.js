@@ -1,10 +1,10 @@
-import { recover, withdraw } from '@kettlehour/rules/booking/coverage';
+import { recheckCoverage, withdraw } from '@kettlehour/rules/booking/coverage';
 import { setStatus } from '@kettlehour/rules/booking/staff';
 import { rezoneClasses } from '@kettlehour/rules/series';
 import { findBookedSeat, listBookedClassIds } from '../database/queries/bookings.js';
 import { findOtherAdmin, findTimeZone, listFutureClasses } from '../database/queries/classes.js';
 import { replaceSeriesCoach } from '../database/queries/series.js';
-import { runClassChanges, runStep, scopeOfBooking } from './bookingSteps.js';
+import { runClassChanges, runChange, scopeOfBooking } from './bookingSteps.js';
 
 // What other subjects ask of bookings. Each runs in the caller's transaction, which must hold the box's lock.
 
@@ -13,11 +13,11 @@ const forMember =
   async (tx, { boxId, userId }) => {
     const sessionIds = await listBookedClassIds(tx, boxId, [userId], tx.now);
     if (sessionIds.length === 0) return;
-    await runStep(tx, { boxId, userIds: [userId], sessionIds }, (draft) => step(draft, { userId }));
+    await runChange(tx, { boxId, userIds: [userId], sessionIds }, (state) => step(state, { userId }));
   };
 
 /** After a member's memberships changed: moves or cancels the open bookings that are no longer covered. */
-export const recoverBookings = forMember(recover);
+export const recheckBookings = forMember(recheckCoverage);
 
 export const withdrawBookings = forMember(withdraw);
 
@@ -25,13 +25,13 @@ export const withdrawBookings = forMember(withdraw);
 export const checkInForResult = async (tx, { sessionId, userId, actorId }) => {
   const booking = await findBookedSeat(tx, sessionId, userId);
   if (!booking) return;
-  await runStep(tx, scopeOfBooking(booking, actorId), (draft) =>
-    setStatus(draft, { bookingId: booking.id, status: 'checked_in' }),
+  await runChange(tx, scopeOfBooking(booking, actorId), (state) =>
+    setStatus(state, { bookingId: booking.id, status: 'checked_in' }),
   );
 };
 
 /** Gives the future classes and the series of someone who stops coaching to an admin. */
-export const passClassesOn = async (tx, { boxId, userId }) => {
+export const reassignClasses = async (tx, { boxId, userId }) => {
   const [successor, future] = await Promise.all([
     findOtherAdmin(tx, boxId, userId),
     listFutureClasses(tx, boxId, tx.now),
@@ -46,7 +46,7 @@ export const passClassesOn = async (tx, { boxId, userId }) => {
 };
 
 /** After a box's time zone changed: its future classes keep their time on the wall clock. */
-export const keepLocalTimes = async (tx, { boxId, previousTimeZone }) => {
+export const rezoneFutureClasses = async (tx, { boxId, previousTimeZone }) => {
   const [timeZone, classes] = await Promise.all([findTimeZone(tx, boxId), listFutureClasses(tx, boxId, tx.now)]);
   if (timeZone === previousTimeZone) return;
   await runClassChanges(tx, { boxId, edits: rezoneClasses(classes, previousTimeZone, timeZone) });

@@ -2,23 +2,23 @@ import { bookInTurn, cancel, checkIn, switchClass } from '@kettlehour/rules/book
 import { setStatus, walkIn } from '@kettlehour/rules/booking/staff';
 import { notFound } from '@kettlehour/rules/refusal';
 import { findBooking } from '../database/queries/bookings.js';
-import { runStep, scopeOfBooking } from './bookingSteps.js';
+import { runChange, scopeOfBooking } from './bookingSteps.js';
 
 // A new booking needs the class's tally and not its roster, so its cost does not grow during a rush.
 export const bookClass = ({ tx, box, users, params }) => {
   const userIds = users.map(({ id }) => id);
-  return runStep(
+  return runChange(
     tx,
     { boxId: box.id, askerIds: userIds, userIds, sessionIds: [params.id], rosterIds: [], claimsTime: true },
-    (draft) => bookInTurn(draft, { sessionId: params.id }),
+    (state) => bookInTurn(state, { sessionId: params.id }),
   );
 };
 
 export const addWalkIn = ({ tx, box, user, params, body }) =>
-  runStep(
+  runChange(
     tx,
     { boxId: box.id, actorId: user.id, userIds: [body.userId], sessionIds: [params.id], claimsTime: true },
-    (draft) => walkIn(draft, { ...body, sessionId: params.id }),
+    (state) => walkIn(state, { ...body, sessionId: params.id }),
   );
 
 const onBooking =
@@ -28,8 +28,8 @@ const onBooking =
     if (!booking) throw notFound('booking');
     const scope = scopeOfBooking(booking, user.id);
     const sessionIds = scope.sessionIds.concat(body?.sessionId ?? []);
-    return runStep(tx, { ...scope, sessionIds, claimsTime }, (draft) =>
-      step(draft, { ...body, bookingId: booking.id, role: box.role }),
+    return runChange(tx, { ...scope, sessionIds, claimsTime }, (state) =>
+      step(state, { ...body, bookingId: booking.id, role: box.role }),
     );
   };
 

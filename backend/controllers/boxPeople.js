@@ -1,4 +1,4 @@
-import { currentSince, heldByPerson, membershipSummary } from '@kettlehour/rules/boxPeople';
+import { currentSince, membershipsByPerson, membershipSummary } from '@kettlehour/rules/boxPeople';
 import { notFound } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
@@ -11,7 +11,7 @@ import {
   updateRole,
 } from '../database/queries/boxPeople.js';
 import { pageOf } from '../paging.js';
-import { passClassesOn } from './bookingUpkeep.js';
+import { reassignClasses } from './bookingUpkeep.js';
 import { checkNotLastAdmin, handOver, removeFromBox } from './leaving.js';
 
 const PAGE_SIZE = 30;
@@ -19,8 +19,8 @@ const PAGE_SIZE = 30;
 const viewOf = (box, today) => ({ since: currentSince(today), withEmail: box.role === 'admin' });
 
 const summariesByPerson = async (db, boxId, today) => {
-  const held = heldByPerson(await listCurrentMemberships(db, boxId, today));
-  return new Map(Array.from(held, ([userId, memberships]) => [userId, membershipSummary(memberships, today)]));
+  const byPerson = membershipsByPerson(await listCurrentMemberships(db, boxId, today));
+  return new Map(Array.from(byPerson, ([userId, memberships]) => [userId, membershipSummary(memberships, today)]));
 };
 
 export const showPeople = async ({ db, box, now }) => {
@@ -42,12 +42,12 @@ export const showLapsedPeople = async ({ db, box, query, now }) => {
 
 export const showPerson = async ({ db, box, params: { userId }, now }) => {
   const today = dateIn(now, box.timeZone);
-  const [person, held] = await Promise.all([
+  const [person, memberships] = await Promise.all([
     findPerson(db, box.id, userId),
     listCurrentMemberships(db, box.id, today, userId),
   ]);
   if (!person) throw notFound('member');
-  return { ...person, ...membershipSummary(held, today) };
+  return { ...person, ...membershipSummary(memberships, today) };
 };
 
 const roleOf = async (tx, box, userId) => {
@@ -62,11 +62,11 @@ export const changeRole = async ({ tx, box, params: { userId }, body: { role, su
     if (successorId) await handOver(tx, box, userId, successorId);
     await checkNotLastAdmin(tx, box, userId);
   }
-  const standing = await updateRole(tx, box.id, userId, role);
-  if (isStaff(previous) && !isStaff(role)) await passClassesOn(tx, { boxId: box.id, userId });
+  const boxMember = await updateRole(tx, box.id, userId, role);
+  if (isStaff(previous) && !isStaff(role)) await reassignClasses(tx, { boxId: box.id, userId });
   tx.changed({ user: userId }, 'me');
   tx.changed({ box: box.id }, 'people', 'admin', 'boxInfo');
-  return standing;
+  return boxMember;
 };
 
 export const removePerson = async ({ tx, box, params: { userId } }) => {

@@ -9,7 +9,7 @@ import {
   updateOptIns,
 } from '../database/queries/boxes.js';
 import { newJoinCode } from '../secrets.js';
-import { keepLocalTimes } from './bookingUpkeep.js';
+import { rezoneFutureClasses } from './bookingUpkeep.js';
 
 const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
 
@@ -37,7 +37,7 @@ export const changeBox = async ({ tx, box, user, body }) => {
     listMemberIds(tx, box.id),
   ]);
   requireWholePin(after);
-  if (body.timeZone) await keepLocalTimes(tx, { boxId: box.id, previousTimeZone: before.timeZone });
+  if (body.timeZone) await rezoneFutureClasses(tx, { boxId: box.id, previousTimeZone: before.timeZone });
   // By person, to reach those who have another of their boxes open.
   tx.changed({ user: memberIds }, 'me', 'boxInfo', 'calendar');
   return after;
@@ -67,9 +67,9 @@ export const joinBox = async ({ tx, user, boxIds: [boxId], now }) => {
 };
 
 export const setOptIns = async ({ tx, box, user, body }) => {
-  const standing = await updateOptIns(tx, box.id, user.id, body);
-  if (!standing) throw notFound('box');
-  await tx.raise('optInsChanged', standing);
+  const boxMember = await updateOptIns(tx, box.id, user.id, body);
+  if (!boxMember) throw notFound('box');
+  await tx.raise('optInsChanged', boxMember);
   tx.changed({ user: user.id }, 'me');
-  return standing;
+  return boxMember;
 };

@@ -9,7 +9,7 @@ import {
   listSubscribedClasses,
   saveLink,
 } from '../database/queries/calendarLinks.js';
-import { fileAnswer } from '../middleware/replies.js';
+import { fileResponse } from '../middleware/replies.js';
 import { digest, newToken } from '../secrets.js';
 
 const HISTORY_MS = 90 * DAY_MS;
@@ -58,5 +58,5 @@ export const showSubscription = async ({ db, params, now }) => {
     ttl: REFRESH_SEC,
     events: sessions.map((session) => eventOf(session, { wantsAlarms, now })),
   });
-  return fileAnswer('text/calendar; charset=utf-8', `${calendar}\r\n`);
+  return fileResponse('text/calendar; charset=utf-8', `${calendar}\r\n`);
 };

@@ -4,7 +4,7 @@ import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { changeSeriesFrom, endSeriesAt, narrowSeries, slotDate } from '@kettlehour/rules/series';
 import { anyHasResults, findClass, listSeriesClasses } from '../database/queries/classes.js';
 import { findSeries } from '../database/queries/series.js';
-import { carryOut, weighClassChanges } from './bookingSteps.js';
+import { applyChange, planClassChanges } from './bookingSteps.js';
 import { checkChoices } from './classChoices.js';
 import { readClass } from './schedule.js';
 import { addClasses, saveSeries, splitSeries } from './series.js';
@@ -31,7 +31,7 @@ const loadReach = async (db, id, { scope, only }) => {
   return only ? narrowSeries({ anchor, series, classes }, only, randomUUID) : { anchor, series, classes };
 };
 
-const planChange = async ({ tx, box, params, body, now }) => {
+const editsFor = async ({ tx, box, params, body, now }) => {
   const fields = ownFieldsOf(body, box.role);
   const reach = await loadReach(tx, params.id, body);
   // A past class may keep a coach who has left, but the series cannot take them on.
@@ -41,13 +41,13 @@ const planChange = async ({ tx, box, params, body, now }) => {
     : { edits: [{ id: params.id, ...fields }] };
 };
 
-const planDeletion = async (db, { params, query, now }) => {
+const deletionsFor = async (db, { params, query, now }) => {
   const reach = await loadReach(db, params.id, query);
   return reach.series ? { ...endSeriesAt(reach, { now }), parts: reach.parts } : { removedIds: [params.id] };
 };
 
-const weighPlan = async (db, { box, user, now }, { edits, removedIds }) => {
-  const outcome = await weighClassChanges({ ...db, now }, { boxId: box.id, actorId: user.id, edits, removedIds });
+const planEdits = async (db, { box, user, now }, { edits, removedIds }) => {
+  const outcome = await planClassChanges({ ...db, now }, { boxId: box.id, actorId: user.id, edits, removedIds });
   const undoneIds = outcome.changes.filter(({ from }) => from === 'checked_in').map(({ sessionId }) => sessionId);
   if (await anyHasResults(db, [...outcome.removedIds, ...undoneIds])) {
     throw ruleRefusal('class_has_results', 'Athletes have logged results in this class, so it stays as it is');
@@ -55,22 +55,22 @@ const weighPlan = async (db, { box, user, now }, { edits, removedIds }) => {
   return outcome;
 };
 
-const carryOutPlan = async (call, plan) => {
-  const outcome = await weighPlan(call.tx, call, plan);
+const applyEdits = async (call, plan) => {
+  const outcome = await planEdits(call.tx, call, plan);
   if (plan.parts) await splitSeries(call.tx, plan.parts);
-  await carryOut(call.tx, outcome);
+  await applyChange(call.tx, outcome);
   if (plan.series) await saveSeries(call.tx, plan);
   return outcome;
 };
 
-export const previewChange = async (call) => impactOf(await weighPlan(call.tx, call, await planChange(call)));
+export const previewChange = async (call) => impactOf(await planEdits(call.tx, call, await editsFor(call)));
 
 export const changeClass = async (call) => {
-  const { removedIds } = await carryOutPlan(call, await planChange(call));
+  const { removedIds } = await applyEdits(call, await editsFor(call));
   return removedIds.includes(call.params.id) ? undefined : readClass(call.tx, call.params.id, call);
 };
 
 export const previewDeletion = async (call) =>
-  impactOf(await weighPlan(call.db, call, await planDeletion(call.db, call)));
+  impactOf(await planEdits(call.db, call, await deletionsFor(call.db, call)));
 
-export const deleteClass = async (call) => impactOf(await carryOutPlan(call, await planDeletion(call.tx, call)));
+export const deleteClass = async (call) => impactOf(await applyEdits(call, await deletionsFor(call.tx, call)));

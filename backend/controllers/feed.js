@@ -1,6 +1,6 @@
 import { EVENTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
-import { countCheers, deleteCheer, holdCard, insertCheer, listFeed } from '../database/queries/feed.js';
+import { countCheers, deleteCheer, lockCard, insertCheer, listFeed } from '../database/queries/feed.js';
 import { pageOf } from '../paging.js';
 
 const PAGE_SIZE = 20;
@@ -19,7 +19,7 @@ export const showFeed = async ({ db, box, user, query: { cursor }, now }) => {
 const changeCheer =
   (change) =>
   async ({ tx, box, user, params, now }) => {
-    const card = await holdCard(tx, params.id, now);
+    const card = await lockCard(tx, params.id, now);
     if (!card) throw notFound('card');
     await change(tx, { card, boxId: box.id, userId: user.id });
     tx.changed({ box: box.id }, 'feed');

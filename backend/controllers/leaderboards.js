@@ -3,19 +3,19 @@ import { boardFor, summaryFor } from '@kettlehour/rules/leaderboard';
 import {
   findClassWorkout,
   listScoredClasses,
-  listStandings,
-  listStandingsByClass,
+  listBoardEntries,
+  listBoardEntriesByClass,
 } from '../database/queries/leaderboards.js';
 
 export const showLeaderboard = async ({ db, user, params }) => {
-  const [scored, results] = await Promise.all([findClassWorkout(db, params.id), listStandings(db, params.id)]);
+  const [scored, results] = await Promise.all([findClassWorkout(db, params.id), listBoardEntries(db, params.id)]);
   return boardFor(user.id, scored ? results : [], scored?.workout);
 };
 
 export const showBoards = async ({ db, box, user, query }) => {
   const classes = await listScoredClasses(db, box.id, startsWithin(query.date, query.date, box.timeZone));
   const sessionIds = classes.map(({ id }) => id);
-  const standings = await listStandingsByClass(db, sessionIds);
-  const summarise = (session) => ({ ...session, ...summaryFor(user.id, standings.get(session.id), session.workout) });
+  const entries = await listBoardEntriesByClass(db, sessionIds);
+  const summarise = (session) => ({ ...session, ...summaryFor(user.id, entries.get(session.id), session.workout) });
   return { items: classes.map(summarise) };
 };

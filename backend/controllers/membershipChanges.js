@@ -1,6 +1,6 @@
 import { activation, adjustment, grant } from '@kettlehour/rules/memberships';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
-import { standingOn, startsNewPeriod } from '@kettlehour/rules/renewals';
+import { membershipView, startsNewPeriod } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
 import { listAdminIds } from '../database/queries/belonging.js';
 import { findMyBox } from '../database/queries/boxes.js';
@@ -8,12 +8,12 @@ import {
   deleteMembership,
   insertLedgerLine,
   insertMembership,
-  listHeld,
+  listMemberships,
   listPending,
   updateMembership,
 } from '../database/queries/memberships.js';
 import { findPlan } from '../database/queries/plans.js';
-import { readStanding, requireMembership, requireOwnMembership } from './memberships.js';
+import { readMembership, requireMembership, requireOwnMembership } from './memberships.js';
 
 const asSold = async (tx, box, planId) => {
   const plan = await findPlan(tx, box.id, planId);
@@ -59,7 +59,7 @@ const notify = ({ tx, box, user }, userIds, kind, { id, name, userId, start, end
 const settle = async ({ tx, box }, membership) => {
   await tx.raise('membershipsChanged', { boxId: box.id, userId: membership.userId });
   await announce(tx, box, membership.userId);
-  return readStanding(tx, box, membership, tx.now);
+  return readMembership(tx, box, membership, tx.now);
 };
 
 const welcome = async (call, membership, period, reason) => {
@@ -76,7 +76,7 @@ export const requestMembership = async (call) => {
   const sold = await asSold(tx, box, body.planId);
   const saved = await insertMembership(tx, { ...sold, userId: user.id, status: 'pending' });
   if (!saved) throw ruleRefusal('already_requested', `You have already requested ${sold.name}`);
-  const request = await readStanding(tx, box, saved, tx.now);
+  const request = await readMembership(tx, box, saved, tx.now);
   await notify(call, await announce(tx, box, user.id), 'membership_requested', request);
   return request;
 };
@@ -98,7 +98,7 @@ export const declineRequest = async (call) => {
 export const activateMembership = async (call) => {
   const { tx, box, params, now } = call;
   const request = checkPending(await requireMembership(tx, params.id));
-  const period = activation(request, await listHeld(tx, box, request.userId, now), dateIn(now, box.timeZone));
+  const period = activation(request, await listMemberships(tx, box, request.userId, now), dateIn(now, box.timeZone));
   await updateMembership(tx, request.id, { ...period, status: 'active' });
   return welcome(call, request, period, 'activated');
 };
@@ -107,7 +107,7 @@ export const grantMembership = async (call) => {
   const { tx, box, params, body, now } = call;
   if (!(await findMyBox(tx, params.userId, box.id))) throw notFound('member');
   const sold = await asSold(tx, box, body.planId);
-  const period = grant(sold, body, await listHeld(tx, box, params.userId, now), dateIn(now, box.timeZone));
+  const period = grant(sold, body, await listMemberships(tx, box, params.userId, now), dateIn(now, box.timeZone));
   const saved = await insertMembership(tx, { ...sold, ...period, userId: params.userId, status: 'active' });
   return welcome(call, saved, period, 'granted');
 };
@@ -123,7 +123,7 @@ export const adjustMembership = async (call) => {
 
 export const endMembership = async (call) => {
   const today = dateIn(call.now, call.box.timeZone);
-  const membership = checkSold(standingOn(await requireMembership(call.tx, call.params.id), today));
+  const membership = checkSold(membershipView(await requireMembership(call.tx, call.params.id), today));
   await updateMembership(call.tx, membership.id, { status: 'expired', endedOn: today });
   return settle(call, membership);
 };

@@ -3,7 +3,7 @@ import { monthFor, monthsToClose, rankMonth } from '@kettlehour/rules/monthlyRan
 import { addMonths, dateIn, monthOf, monthRange } from '@kettlehour/rules/time';
 import { listMemberIds } from '../database/queries/belonging.js';
 import { insertCard } from '../database/queries/feedCards.js';
-import { findClosing, insertClosedMonth, listChampions, listTallies } from '../database/queries/months.js';
+import { findMonthStatus, insertClosedMonth, listChampions, listTallies } from '../database/queries/months.js';
 import { pageOf } from '../paging.js';
 import { announceFeed } from './feed.js';
 
@@ -43,6 +43,6 @@ const closeMonth = async (tx, box, month) => {
 
 /** Closes every month that is over. The caller holds the box's lock, so a second process finds nothing left. */
 export const closeMonthsOf = async (tx, boxId) => {
-  const box = await findClosing(tx, boxId);
+  const box = await findMonthStatus(tx, boxId);
   for (const month of box ? monthsToClose(box, tx.now) : []) await closeMonth(tx, box, month);
 };

@@ -1,14 +1,14 @@
 import { notFound } from '@kettlehour/rules/refusal';
 import { deleteMovement, listMovements, upsertMovement } from '../database/queries/movements.js';
 import { lockLogs } from '../database/queries/personalLogs.js';
-import { requireRoom } from './personalLogs.js';
+import { requireLogSpace } from './personalLogs.js';
 import { rescoreMovements } from './prEntries.js';
 
 export const showMovements = async ({ db, user }) => ({ items: await listMovements(db, user.id) });
 
 // A repeated name is let in: two phones can each add it offline, and refusing one would strand its entries.
 export const saveMovement = async ({ tx, user, params: { id }, body }) => {
-  await requireRoom(tx, 'movements', user.id, id);
+  await requireLogSpace(tx, 'movements', user.id, id);
   const movement = await upsertMovement(tx, { ...body, id, userId: user.id });
   if (!movement) throw notFound('movement');
   tx.changed({ user: user.id }, 'progress');

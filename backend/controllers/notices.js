@@ -1,9 +1,9 @@
 import { hasStarted } from '@kettlehour/rules/classTimes';
 import { EVENTS } from '@kettlehour/rules/events';
 import { NOTICE_KINDS } from '@kettlehour/rules/notices/kinds';
-import { wordLetter } from '@kettlehour/rules/notices/wording';
+import { mailText } from '@kettlehour/rules/notices/wording';
 import { findNotification, insertNotifications } from '../database/queries/notifications.js';
-import { sendLetter } from '../mail/send.js';
+import { sendMail } from '../mail/send.js';
 import { inboxItem } from './inbox.js';
 
 /** Makes the inbox rows, socket events and mail jobs of a notice, which all stand or fall with the transaction. */
@@ -25,5 +25,5 @@ export const mailNotification = async ({ payload, now, ...context }) => {
   if (!notice || (notice.kind === 'class_reminder' && hasStarted(notice.data, now))) return;
   const sender = notice.boxName ? `Sent by Kettlehour for ${notice.boxName}.` : 'Sent by Kettlehour.';
   const footer = NOTICE_KINDS[notice.kind].toggle ? `${sender} You can turn these off in the app's Settings.` : sender;
-  await sendLetter(context, notice.userId, { ...wordLetter(notice), footer });
+  await sendMail(context, notice.userId, { ...mailText(notice), footer });
 };

@@ -1,19 +1,20 @@
-import { heldByPerson, membershipSummary } from '@kettlehour/rules/boxPeople';
+import { membershipsByPerson, membershipSummary } from '@kettlehour/rules/boxPeople';
 import { startsWithin } from '@kettlehour/rules/classTimes';
 import { addDays, dateIn } from '@kettlehour/rules/time';
 import { listCurrentMemberships } from '../database/queries/boxPeople.js';
-import { findFigures } from '../database/queries/overview.js';
+import { findOverview } from '../database/queries/overview.js';
 
 export const showOverview = async ({ db, box, now }) => {
   const today = dateIn(now, box.timeZone);
   const [{ lastPlanned, ...figures }, memberships] = await Promise.all([
-    findFigures(db, box.id, now, startsWithin(today, addDays(today, 6), box.timeZone)),
+    findOverview(db, box.id, now, startsWithin(today, addDays(today, 6), box.timeZone)),
     listCurrentMemberships(db, box.id, today),
   ]);
   return {
     ...figures,
     requests: memberships.filter(({ status }) => status === 'pending').length,
-    expiring: [...heldByPerson(memberships).values()].filter((held) => membershipSummary(held, today).expiring).length,
+    expiring: [...membershipsByPerson(memberships).values()].filter((own) => membershipSummary(own, today).expiring)
+      .length,
     plannedThrough: lastPlanned && dateIn(lastPlanned, box.timeZone),
   };
 };

@@ -10,11 +10,11 @@ const MOST_ROWS = {
   body_metrics: [10_000, 'body readings'],
 };
 
-export const requireRoom = async (tx, table, userId, id) => {
+export const requireLogSpace = async (tx, table, userId, id) => {
   const [most, things] = MOST_ROWS[table];
   if ((await countOtherRows(tx, table, userId, id)) < most) return;
   throw ruleRefusal('log_full', `You can keep ${most.toLocaleString('en')} ${things}. Delete one to add another`);
 };
 
 // The phone may be anywhere, so a date is in the future only when it has begun nowhere.
-export const requireBegunDate = (entry, now) => refuseFuture(entry, dateIn(now, 'Pacific/Kiritimati'));
+export const requirePastOrToday = (entry, now) => refuseFuture(entry, dateIn(now, 'Pacific/Kiritimati'));

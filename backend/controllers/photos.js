@@ -1,7 +1,7 @@
 import { badInput, notFound } from '@kettlehour/rules/refusal';
 import sharp from 'sharp';
 import { deletePhoto, findPhoto, savePhoto } from '../database/queries/profiles.js';
-import { fileAnswer } from '../middleware/replies.js';
+import { fileResponse } from '../middleware/replies.js';
 import { publishProfile } from './profiles.js';
 
 const SIDE_PX = 384;
@@ -38,5 +38,5 @@ export const removePhoto = async ({ tx, user }) => {
 export const showPhoto = async ({ db, params }) => {
   const photo = await findPhoto(db, params.id);
   if (!photo) throw notFound('photo');
-  return fileAnswer('image/jpeg', photo.jpeg, { 'Cache-Control': 'private, max-age=31536000, immutable' });
+  return fileResponse('image/jpeg', photo.jpeg, { 'Cache-Control': 'private, max-age=31536000, immutable' });
 };

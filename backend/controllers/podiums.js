@@ -2,7 +2,7 @@ import { classEnd } from '@kettlehour/rules/classTimes';
 import { podiumOf } from '@kettlehour/rules/leaderboard';
 import { dateIn, DAY_MS, epochMs, MINUTE_MS, monthOf } from '@kettlehour/rules/time';
 import { listClassTimes, listPodiumCards, replacePodiumCards } from '../database/queries/feedCards.js';
-import { listClassesScoredBy, listStandingsByClass } from '../database/queries/leaderboards.js';
+import { listClassesScoredBy, listBoardEntriesByClass } from '../database/queries/leaderboards.js';
 import { announceFeed } from './feed.js';
 
 // Results trickle in after a class, and the first to log one has not won yet.
@@ -31,11 +31,11 @@ const planAnnouncements = async (tx, session) => {
 
 /** Brings the podium cards, and so the points, of these classes in line with their boards. Needs the box's lock. */
 export const syncPodiums = async (tx, { boxId, sessionIds, leaverId }) => {
-  const [classes, standings] = await Promise.all([
+  const [classes, entries] = await Promise.all([
     listClassTimes(tx, sessionIds),
-    listStandingsByClass(tx, sessionIds),
+    listBoardEntriesByClass(tx, sessionIds),
   ]);
-  const staying = ({ id }) => standings.get(id).filter(({ userId }) => userId !== leaverId);
+  const staying = ({ id }) => entries.get(id).filter(({ userId }) => userId !== leaverId);
   const cards = classes.flatMap((session) => cardsOf(session, staying(session)));
   const changed = new Set((await replacePodiumCards(tx, boxId, sessionIds, cards)).map(({ sessionId }) => sessionId));
   for (const session of classes.filter(({ id }) => changed.has(id))) await planAnnouncements(tx, session);

@@ -10,7 +10,7 @@ import {
   replaceScoringPrs,
   upsertPrEntry,
 } from '../database/queries/prEntries.js';
-import { requireBegunDate, requireRoom } from './personalLogs.js';
+import { requirePastOrToday, requireLogSpace } from './personalLogs.js';
 
 export const rescoreMovements = async (tx, userId, movementIds) => {
   const [log, timeZone] = await Promise.all([listPrEntries(tx, userId, movementIds), findHomeZone(tx, userId)]);
@@ -22,12 +22,12 @@ export const rescoreMovements = async (tx, userId, movementIds) => {
 export const showPrEntries = async ({ db, user }) => ({ items: await listPrEntries(db, user.id) });
 
 export const savePrEntry = async ({ tx, user, params: { id }, body, now }) => {
-  requireBegunDate(body, now);
+  requirePastOrToday(body, now);
   tx.sendAhead(lockLogs(tx, user.id));
   const [movement, earlier] = await Promise.all([
     findMovement(tx, user.id, body.movementId),
     findPrEntry(tx, user.id, id),
-    requireRoom(tx, 'pr_entries', user.id, id),
+    requireLogSpace(tx, 'pr_entries', user.id, id),
   ]);
   if (!movement) throw notFound('movement');
   const entry = await upsertPrEntry(tx, { ...body, id, userId: user.id, loggedAt: now });

@@ -81,7 +81,7 @@ export const showMyBest = async ({ db, user, params }) => {
   return { best: scores.sort(compareScores)[0] ?? null };
 };
 
-export const keepScoreType = async (tx, change) => {
+export const requireSameScoreType = async (tx, change) => {
   if (!(await hasMisfitResults(tx, change))) return;
   const [field, message] = change.workoutId
     ? ['scoreType', 'This workout has results, so how it is scored cannot change']

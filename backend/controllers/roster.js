@@ -1,4 +1,4 @@
-import { lineUp } from '@kettlehour/rules/booking/views';
+import { withWaitPositions } from '@kettlehour/rules/booking/views';
 import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
 import { notFound } from '@kettlehour/rules/refusal';
 import { findLoggedResult, findRoster } from '../database/queries/roster.js';
@@ -7,7 +7,7 @@ import { saveResult } from './results.js';
 export const showRoster = async ({ db, params, now }) => {
   const roster = await findRoster(db, params.id);
   if (!roster) throw notFound('class');
-  return { items: lineUp(roster, roster.bookings, now) };
+  return { items: withWaitPositions(roster, roster.bookings, now) };
 };
 
 export const postFromRoster = async ({ tx, user, params: { id: sessionId, userId }, body }) => {

@@ -1,8 +1,8 @@
 import { Refusal, ruleRefusal } from '@kettlehour/rules/refusal';
 import { epochMs, MINUTE_MS } from '@kettlehour/rules/time';
-import { replaceCode, returnTry, spendTry, useUpCode } from '../database/queries/signInCodes.js';
+import { replaceCode, refundCodeAttempt, countCodeAttempt, consumeCode } from '../database/queries/signInCodes.js';
 import { findCredentials, findUser, updateUser } from '../database/queries/users.js';
-import { sendLetter } from '../mail/send.js';
+import { sendMail } from '../mail/send.js';
 import { hashSecret, matchesSecret, newSignInCode } from '../secrets.js';
 import { openLogin } from './logins.js';
 import { setPassword } from './passwords.js';
@@ -31,7 +31,7 @@ export const mailCode = async ({ payload: { userId }, db, mailer, now }) => {
   const code = newSignInCode();
   const expiresAt = new Date(epochMs(now) + CODE_MINUTES * MINUTE_MS);
   await replaceCode(db, { userId, codeHash: await hashSecret(code), expiresAt });
-  await sendLetter({ db, mailer }, userId, {
+  await sendMail({ db, mailer }, userId, {
     subject: 'Your Kettlehour code',
     heading: 'Here is your code',
     figure: code,
@@ -44,12 +44,12 @@ export const mailCode = async ({ payload: { userId }, db, mailer, now }) => {
 
 export const checkCode = async ({ db, limits, network, now, body: { email, code, password } }) => {
   const stored = await limits.guess({ codesPerAccount: email, codesPerNetwork: network }, async () => {
-    const live = await spendTry(db, { email, now, maxTries: MAX_TRIES });
+    const live = await countCodeAttempt(db, { email, now, maxTries: MAX_TRIES });
     if (!(await matchesSecret(live?.codeHash, code))) throw wrongCode();
     return live;
   });
   if (!password && !stored.emailProved) {
-    await returnTry(db, stored);
+    await refundCodeAttempt(db, stored);
     throw ruleRefusal('password_required', 'Choose a new password to confirm that this account is yours');
   }
   return { stored, passwordHash: password && (await hashSecret(password)) };
@@ -57,7 +57,7 @@ export const checkCode = async ({ db, limits, network, now, body: { email, code,
 
 export const redeemCode = async ({ tx, stored, passwordHash }) => {
   const user = await updateUser(tx, stored.userId, { emailProved: true });
-  if (!(await useUpCode(tx, stored))) throw wrongCode();
+  if (!(await consumeCode(tx, stored))) throw wrongCode();
   if (passwordHash) {
     await setPassword(tx, user.id, passwordHash);
     await tx.raise('passwordReset', { userId: user.id });

@@ -5,7 +5,7 @@ import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
 import { findHomeZone } from '../database/queries/boxes.js';
 import {
   deleteTimerSession,
-  holdOwnClass,
+  lockOwnClass,
   listNamedAttempts,
   listTimerSessions,
   listTimerTotals,
@@ -17,11 +17,11 @@ const PAGE_SIZE = 50;
 
 const announce = (tx, userId) => tx.changed({ user: userId }, 'timerSessions', 'streak');
 
-export const keepTimerSession = async (tx, session) => {
+export const storeTimerSession = async (tx, session) => {
   const date = session.date ?? dateIn(session.at, await findHomeZone(tx, session.userId));
   // A session can arrive days late, when its class is gone or its box was left. A new one is then kept as a solo
   // one, and a stored one keeps the class and score that it has.
-  const isCutOff = session.sessionId && !(await holdOwnClass(tx, session.userId, session.sessionId));
+  const isCutOff = session.sessionId && !(await lockOwnClass(tx, session.userId, session.sessionId));
   const link = isCutOff
     ? { sessionId: undefined, result: session.result ?? undefined }
     : { sessionId: session.sessionId ?? null };
@@ -30,7 +30,7 @@ export const keepTimerSession = async (tx, session) => {
 };
 
 export const saveTimerSession = ({ tx, user, params, body }) =>
-  keepTimerSession(tx, { ...body, id: params.id, userId: user.id });
+  storeTimerSession(tx, { ...body, id: params.id, userId: user.id });
 
 export const removeTimerSession = async ({ tx, user, params }) => {
   if ((await deleteTimerSession(tx, user.id, params.id)) === 0) throw notFound('timer session');

@@ -63,7 +63,7 @@ const execute = async (client, strings, values) => {
 };
 
 /** Template tags that run prepared statements on a pool or on one connection. */
-export const statementsOn = (client) => ({
+export const createDb = (client) => ({
   all: async (strings, ...values) => (await execute(client, strings, values)).rows,
   one: async (strings, ...values) => (await execute(client, strings, values)).rows[0],
   run: async (strings, ...values) => (await execute(client, strings, values)).count,

@@ -1,6 +1,6 @@
 import { EVENTS } from '@kettlehour/rules/events';
 import pLimit from 'p-limit';
-import { statementsOn } from './sql.js';
+import { createDb } from './sql.js';
 
 // One writer holds the box's lock and one waits at it. The rest wait here, holding no connection,
 // so a rush on one box leaves the pool to everyone else.
@@ -31,7 +31,7 @@ export const createWriter = ({ pool, clock, realtime, reactions }) => {
 
   const transactionOn = (connection, unanswered, afterCommit) => {
     const tx = {
-      ...statementsOn(connection),
+      ...createDb(connection),
       now: clock.now(),
       lockBox: (boxId) => tx.run`SELECT pg_advisory_xact_lock(uuid_hash_extended(${boxId}, 0))`,
       sendAhead: (statement) => {

@@ -2,7 +2,7 @@ import { monthsToClose } from '@kettlehour/rules/monthlyRanking';
 import { announceFeed } from '../controllers/feed.js';
 import { closeMonthsOf } from '../controllers/months.js';
 import { congratulatePodium } from '../controllers/podiums.js';
-import { listClosings } from '../database/queries/months.js';
+import { listMonthStatuses } from '../database/queries/months.js';
 
 export default {
   revealPodium: { run: ({ payload, write }) => write((tx) => announceFeed(tx, payload.boxId)) },
@@ -11,7 +11,7 @@ export default {
     // Midnight falls on a quarter of an hour in every zone.
     cron: '1,16,31,46 * * * *',
     run: async ({ db, now, write }) => {
-      const due = (await listClosings(db)).filter((box) => monthsToClose(box, now).length > 0);
+      const due = (await listMonthStatuses(db)).filter((box) => monthsToClose(box, now).length > 0);
       for (const { id } of due) await write((tx) => closeMonthsOf(tx, id), [id]);
     },
   },

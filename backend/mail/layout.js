@@ -10,7 +10,7 @@ const figureHtml = (figure) =>
     font-size:30px;line-height:36px;font-weight:800;letter-spacing:2px">${escape(figure)}</p>`;
 
 // Tables and inline styles are what every mail program draws alike.
-const letterHtml = ({ subject, heading, figure, paragraphs, footer }) => `<!doctype html>
+const mailHtml = ({ subject, heading, figure, paragraphs, footer }) => `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
@@ -33,7 +33,7 @@ ${paragraphs.map(paragraphHtml).join('\n')}
 </html>`;
 
 /** Every part is plain text. `figure` is the one thing to see at a glance, such as a code or a time. */
-export const layOut = ({ subject, heading = subject, figure, paragraphs, footer = 'Sent by Kettlehour.' }) => ({
+export const renderMail = ({ subject, heading = subject, figure, paragraphs, footer = 'Sent by Kettlehour.' }) => ({
   text: [heading, figure, ...paragraphs, footer].filter(Boolean).join('\n\n'),
-  html: letterHtml({ subject, heading, figure, paragraphs, footer }),
+  html: mailHtml({ subject, heading, figure, paragraphs, footer }),
 });

@@ -1,8 +1,8 @@
 import { findUser } from '../database/queries/users.js';
-import { layOut } from './layout.js';
+import { renderMail } from './layout.js';
 
 /** The address is read at sending time, so nothing goes to an account that was deleted meanwhile. */
-export const sendLetter = async ({ db, mailer }, userId, letter) => {
+export const sendMail = async ({ db, mailer }, userId, letter) => {
   const user = await findUser(db, userId);
-  if (user) await mailer.send({ to: user.email, subject: letter.subject, ...layOut(letter) });
+  if (user) await mailer.send({ to: user.email, subject: letter.subject, ...renderMail(letter) });
 };

@@ -1,6 +1,6 @@
 import { forbidden, notFound } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
-import { findStanding } from '../database/queries/access.js';
+import { findBoxAccess } from '../database/queries/access.js';
 
 export const anyone = { open: true };
 
@@ -18,7 +18,7 @@ export const staff = boxGuard(isStaff, 'Only coaches and admins can do this');
 export const admin = boxGuard((role) => role === 'admin', 'Only admins can do this');
 
 /** An outsider is not told whether the row exists. */
-export const checkStanding = (access, box) => {
+export const checkAccess = (access, box) => {
   if (!box) throw notFound(access.subject);
   if (!access.allows(box.role)) throw forbidden(access.refusal);
   return box;
@@ -26,4 +26,4 @@ export const checkStanding = (access, box) => {
 
 /** A guard for an id that is not in the path. Gives the same `box` as a route's guard. */
 export const requireAccess = async (db, userId, access, id) =>
-  checkStanding(access, await findStanding(db, userId, { table: access.table, id }));
+  checkAccess(access, await findBoxAccess(db, userId, { table: access.table, id }));

@@ -3,7 +3,7 @@ import { notFound, signedOut } from '@kettlehour/rules/refusal';
 import { limitFunction } from 'p-limit';
 import { findCaller } from '../database/queries/access.js';
 import { digest } from '../secrets.js';
-import { checkStanding } from './access.js';
+import { checkAccess } from './access.js';
 import { idempotencyKeyOf } from './idempotency.js';
 import { sendReply } from './replies.js';
 
@@ -41,7 +41,7 @@ export const admit = ({ db, clock }, access) => {
       if (!caller) throw signedOut();
       if (caller.firstReply) return sendReply(response, caller.firstReply);
       admitted.user = { id: caller.userId, loginId: caller.loginId };
-      admitted.box = row && checkStanding(access, caller.box);
+      admitted.box = row && checkAccess(access, caller.box);
       admitted.keyHash = keyHash;
     }
     if (Object.values(params).includes(null)) throw notFound('item');

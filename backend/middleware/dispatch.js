@@ -27,11 +27,11 @@ export const dispatch = (context, route) => {
     return writeOnce(context, call, async (tx) => {
       // The caller may have left the box, or lost a role, while waiting for its lock. That is asked in
       // the same round trip as the controller's first statement, and a "no" undoes the controller's work.
-      const [standing, answer] = await Promise.allSettled([
+      const [access, answer] = await Promise.allSettled([
         route.lock && requireAccess(tx, call.user.id, route.access, call.params.id),
         replyTo({ ...call, tx, now: tx.now }),
       ]);
-      if (standing.reason ?? answer.reason) throw standing.reason ?? answer.reason;
+      if (access.reason ?? answer.reason) throw access.reason ?? answer.reason;
       return answer.value;
     });
   };

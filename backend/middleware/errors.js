@@ -21,7 +21,7 @@ const failureRefusal = (error) => {
   return serverError();
 };
 
-export const answerErrors = (log) => (error, request, response, _next) => {
+export const errorHandler = (log) => (error, request, response, _next) => {
   const refusal = requestRefusal(error);
   if (!refusal) log.error({ err: error, method: request.method, route: request.route?.path }, 'A request failed');
   if (refusal?.retryAfterSec) response.set('Retry-After', refusal.retryAfterSec);

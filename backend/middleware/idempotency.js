@@ -1,5 +1,5 @@
 import { Refusal } from '@kettlehour/rules/refusal';
-import { findFirstReply, insertFirstReply, offerFirstReply } from '../database/queries/access.js';
+import { findReply, insertReply, insertReplyIfNew } from '../database/queries/access.js';
 import { digest } from '../secrets.js';
 import { refusalReply } from './replies.js';
 
@@ -18,13 +18,13 @@ export const writeOnce = async ({ db, write }, { user, keyHash, boxIds, now }, w
   try {
     return await write(async (tx) => {
       const reply = await work(tx);
-      tx.sendAhead(insertFirstReply(tx, { ...key, reply }));
+      tx.sendAhead(insertReply(tx, { ...key, reply }));
       return reply;
     }, boxIds);
   } catch (error) {
     if (error instanceof Refusal && error.status === 409)
-      await offerFirstReply(db, { ...key, reply: refusalReply(error) });
-    const reply = await findFirstReply(db, user.id, keyHash);
+      await insertReplyIfNew(db, { ...key, reply: refusalReply(error) });
+    const reply = await findReply(db, user.id, keyHash);
     if (!reply) throw error;
     return reply;
   }

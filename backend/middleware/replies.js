@@ -1,4 +1,4 @@
-class FileAnswer {
+class FileResponse {
   constructor(body, headers) {
     this.body = body;
     this.headers = headers;
@@ -6,10 +6,10 @@ class FileAnswer {
 }
 
 /** What a controller returns to answer with something other than JSON. */
-export const fileAnswer = (type, body, headers) => new FileAnswer(body, { 'Content-Type': type, ...headers });
+export const fileResponse = (type, body, headers) => new FileResponse(body, { 'Content-Type': type, ...headers });
 
 export const replyOf = (answer) => {
-  if (answer instanceof FileAnswer) return { status: 200, ...answer };
+  if (answer instanceof FileResponse) return { status: 200, ...answer };
   return answer === undefined ? { status: 204, body: null } : { status: 200, body: JSON.stringify(answer) };
 };
 

@@ -1,9 +1,9 @@
-import { passClassesOn, recoverBookings, withdrawBookings } from '../controllers/bookingUpkeep.js';
+import { reassignClasses, recheckBookings, withdrawBookings } from '../controllers/bookingUpkeep.js';
 
 export default {
-  membershipsChanged: recoverBookings,
+  membershipsChanged: recheckBookings,
   memberLeft: async (tx, leaver) => {
     await withdrawBookings(tx, leaver);
-    await passClassesOn(tx, leaver);
+    await reassignClasses(tx, leaver);
   },
 };

@@ -1,5 +1,5 @@
-import { endAllHeld } from '../database/queries/memberships.js';
+import { endAllMemberships } from '../database/queries/memberships.js';
 
 export default {
-  memberLeft: (tx, leaver) => endAllHeld(tx, leaver, tx.now),
+  memberLeft: (tx, leaver) => endAllMemberships(tx, leaver, tx.now),
 };

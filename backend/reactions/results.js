@@ -1,10 +1,10 @@
-import { keepScoreType } from '../controllers/results.js';
+import { requireSameScoreType } from '../controllers/results.js';
 import { followClassWorkouts } from '../database/queries/results.js';
 
 export default {
-  workoutChanged: keepScoreType,
+  workoutChanged: requireSameScoreType,
   classesChanged: async (tx, { sessionIds }) => {
-    await keepScoreType(tx, { sessionIds });
+    await requireSameScoreType(tx, { sessionIds });
     await followClassWorkouts(tx, sessionIds);
   },
 };

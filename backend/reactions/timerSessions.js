@@ -1,9 +1,9 @@
 import { sessionOfScore } from '@kettlehour/rules/timer/sessions';
-import { keepTimerSession } from '../controllers/timerSessions.js';
+import { storeTimerSession } from '../controllers/timerSessions.js';
 import { keepClassScores } from '../database/queries/timerSessions.js';
 
 export default {
   soloResultPosted: (tx, { id, userId, score }) =>
-    keepTimerSession(tx, { ...sessionOfScore(score, tx.now), id, userId }),
+    storeTimerSession(tx, { ...sessionOfScore(score, tx.now), id, userId }),
   boxClosing: (tx, { boxId }) => keepClassScores(tx, boxId),
 };

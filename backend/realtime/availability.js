@@ -1,7 +1,7 @@
 const QUIET_MS = 40;
 
 /** Sends a class's first change at once, and of those that follow closely only the newest. */
-export const thinAvailability = (send) => {
+export const throttleAvailability = (send) => {
   const bursts = new Map();
 
   const sendNewest = (sessionId) => {

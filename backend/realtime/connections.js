@@ -1,7 +1,7 @@
 import { Refusal } from '@kettlehour/rules/refusal';
 import pLimit from 'p-limit';
 import { serverError } from '../middleware/errors.js';
-import { identify, joinRoom, leaveRoom, roomsOf } from './rooms.js';
+import { authenticateSocket, joinRoom, leaveRoom, roomsOf } from './rooms.js';
 
 const MAX_WAITING_REQUESTS = 250;
 
@@ -14,7 +14,7 @@ export const serveConnections = (io, context) => {
   };
 
   io.use((socket, next) =>
-    identify(context, socket).then(next, (error) => {
+    authenticateSocket(context, socket).then(next, (error) => {
       const data = describe(error);
       next(Object.assign(new Error(data.message), { data }));
     }),

@@ -1,7 +1,7 @@
 const GATHER_MS = 40;
 
 /** Calls `send` once for all the people who are named within a moment of each other. */
-export const gatherPeople = (send) => {
+export const batchRecipients = (send) => {
   const people = new Set();
 
   const flush = () => {

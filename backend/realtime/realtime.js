@@ -3,9 +3,9 @@ import { EVENTS } from '@kettlehour/rules/events';
 import { MINUTE_MS } from '@kettlehour/rules/time';
 import { Server } from 'socket.io';
 import { createSharedAdapter } from './adapter.js';
-import { thinAvailability } from './availability.js';
+import { throttleAvailability } from './availability.js';
 import { serveConnections } from './connections.js';
-import { gatherPeople } from './gather.js';
+import { batchRecipients } from './gather.js';
 import { recheckSockets, roomsOf } from './rooms.js';
 
 const LIVE_SUBJECTS = ['schedule', 'class', 'roster', 'leaderboard', 'feed', 'inbox'];
@@ -38,9 +38,9 @@ export const createRealtime = async (context) => {
     // To Socket.IO, no rooms means everybody.
     if (rooms.length > 0) io.to(rooms).emit(event, payload);
   };
-  const emitAvailability = thinAvailability((audience, payload) => emit(audience, EVENTS.availability, payload));
+  const emitAvailability = throttleAvailability((audience, payload) => emit(audience, EVENTS.availability, payload));
   // Every booking of a rush changes someone's calendar, and every event costs a statement.
-  const emitCalendars = gatherPeople((user) => emit({ user }, EVENTS.changed, { subject: 'calendar' }));
+  const emitCalendars = batchRecipients((user) => emit({ user }, EVENTS.changed, { subject: 'calendar' }));
 
   const announce = (audience, event, payload) => {
     if (event === EVENTS.availability) emitAvailability(audience, payload);

@@ -11,7 +11,7 @@ const roomId = id();
 export const roomsOf = (audience) =>
   Object.entries(audience).flatMap(([kind, ids]) => [ids ?? []].flat().map((each) => `${kind}:${each}`));
 
-export const identify = async ({ db, clock }, socket) => {
+export const authenticateSocket = async ({ db, clock }, socket) => {
   const { token } = socket.handshake.auth;
   const caller = typeof token === 'string' && (await findCaller(db, { tokenHash: digest(token), now: clock.now() }));
   if (!caller) throw signedOut();

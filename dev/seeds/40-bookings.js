@@ -1,6 +1,6 @@
-import { byId } from '@kettlehour/rules/booking/draft';
+import { byId } from '@kettlehour/rules/booking/decide';
 import { isCheckInOpen } from '@kettlehour/rules/classTimes';
-import { weigh } from '../../backend/controllers/bookingSteps.js';
+import { planChange } from '../../backend/controllers/bookingSteps.js';
 import { saveOutcome } from '../../backend/database/queries/bookingState.js';
 import { BOXES } from './gym/boxes.js';
 import { demandFor, fillClass, settleEnded } from './gym/crowd.js';
@@ -19,13 +19,13 @@ const fillBox = async (tx, box, since) => {
   const classes = rows.filter((row) => demandFor(box, row));
   const scope = { boxId: box.id, userIds: box.people.map(({ id }) => id), sessionIds: classes.map(({ id }) => id) };
 
-  const outcome = await weigh(tx, scope, (draft) => {
-    settleEnded(draft);
-    const people = box.people.filter(({ id }) => byId(draft.people, id)?.role);
+  const outcome = await planChange(tx, scope, (state) => {
+    settleEnded(state);
+    const people = box.people.filter(({ id }) => byId(state.people, id)?.role);
     const visits = new Map();
     for (const row of inFillingOrder(classes, tx.now)) {
-      const session = byId(draft.sessions, row.id);
-      if (session.version === 0) fillClass(draft, { session, demand: demandFor(box, row), people, visits });
+      const session = byId(state.sessions, row.id);
+      if (session.version === 0) fillClass(state, { session, demand: demandFor(box, row), people, visits });
     }
   });
 

@@ -1,7 +1,7 @@
 import { addDays, dateIn, DAY_MS, epochMs } from '@kettlehour/rules/time';
 import { adjustMembership, grantMembership, requestMembership } from '../../backend/controllers/membershipChanges.js';
 import { createPlan, removePlan } from '../../backend/controllers/plans.js';
-import { listHeld, updateMembership } from '../../backend/database/queries/memberships.js';
+import { listMemberships, updateMembership } from '../../backend/database/queries/memberships.js';
 import { NORTHSIDE } from './gym/boxes.js';
 import { ALEX, JON, MAYA } from './gym/people.js';
 
@@ -11,7 +11,7 @@ const { pass, yearly } = box.plans;
 const dayFrom = (now, days) => addDays(dateIn(now, box.timeZone), days);
 
 const passesOf = async ({ tx, now }, person) =>
-  (await listHeld(tx, box, person.id, now)).filter(({ planId }) => planId === pass.id);
+  (await listMemberships(tx, box, person.id, now)).filter(({ planId }) => planId === pass.id);
 
 /** A request of Maya's, and a course that she took and that is no longer sold. */
 export const seed = async ({ tx, now }) => {

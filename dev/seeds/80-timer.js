@@ -2,7 +2,7 @@ import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
 import { addDays, dateIn, datesFrom, epochMs, instantAt, MINUTE_MS } from '@kettlehour/rules/time';
 import { configFor, MODES, timerForWorkout } from '@kettlehour/rules/timer/modes';
 import { plannedSec } from '@kettlehour/rules/timer/plan';
-import { keepTimerSession } from '../../backend/controllers/timerSessions.js';
+import { storeTimerSession } from '../../backend/controllers/timerSessions.js';
 import { WORKOUT } from '../../backend/database/queries/workouts.js';
 import { NORTHSIDE } from './gym/boxes.js';
 import { chance, demoId } from './gym/chance.js';
@@ -45,7 +45,7 @@ const keep = (tx, session, score) => {
   const isTapped = MODES[mode].counter === 'taps';
   const roundsDone = mode === 'amrap' ? (score.rounds ?? 0) : config.rounds;
   const splits = isTapped ? splitsOver(elapsedSec - (mode === 'amrap' ? 25 : 0), roundsDone, id) : [];
-  return keepTimerSession(tx, { ...session, date: dateIn(at, timeZone), elapsedSec, roundsDone, splits });
+  return storeTimerSession(tx, { ...session, date: dateIn(at, timeZone), elapsedSec, roundsDone, splits });
 };
 
 const timeClasses = async (tx, since) => {

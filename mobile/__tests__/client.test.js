@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { createClient } from '../src/api/client';
-import { enterAccount, reopenAccount, useAccount } from '../src/stores/account';
+import { setAccount, restoreAccount, useAccount } from '../src/stores/account';
 
 const SIGNED_OUT = { status: 401, data: { error: { code: 'signed_out', message: 'Sign in to continue' } } };
 const FRESH = { status: 200, data: { token: 'fresh', refreshToken: 'next' } };
@@ -22,8 +22,8 @@ const withExpiredToken = (refresh) =>
 beforeEach(async () => {
   jest.useFakeTimers();
   onlineManager.setOnline(true);
-  await reopenAccount(AsyncStorage);
-  enterAccount({ token: 'stale', refreshToken: 'first', user: { id: 'mia' } });
+  await restoreAccount(AsyncStorage);
+  setAccount({ token: 'stale', refreshToken: 'first', user: { id: 'mia' } });
 });
 
 const timesOut = async (answer) => {
@@ -73,7 +73,7 @@ test.each([FINE, SIGNED_OUT])(
   'a late reply ($status) is neither shown to the next person nor retried as them',
   async (reply) => {
     const server = jest.fn(() => {
-      enterAccount({ token: 'other', refreshToken: 'other', user: { id: 'bo' } });
+      setAccount({ token: 'other', refreshToken: 'other', user: { id: 'bo' } });
       return reply;
     });
     await expect(clientOf(server)(BOOK)).rejects.toMatchObject({ status: 401 });

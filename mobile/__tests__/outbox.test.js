@@ -2,12 +2,12 @@ import { badInput, Refusal } from '@kettlehour/rules/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { syncOutbox } from '../src/services/sync';
-import { enterAccount, leaveAccount, reopenAccount } from '../src/stores/account';
+import { setAccount, clearAccount, restoreAccount } from '../src/stores/account';
 import { queueWrite, useOutbox } from '../src/stores/outbox';
 
 const SERVER_ERROR = new Refusal(500, 'server_error', 'Something went wrong');
 
-const signIn = (id) => enterAccount({ token: id, refreshToken: id, user: { id } });
+const signIn = (id) => setAccount({ token: id, refreshToken: id, user: { id } });
 const queue = (record, path) => queueWrite({ kind: 'note', record, call: (api) => api.send({ method: 'PUT', path }) });
 const states = () => useOutbox.getState().entries.map(({ request, state }) => `${request.path} ${state}`);
 
@@ -23,7 +23,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
-  await reopenAccount(AsyncStorage);
+  await restoreAccount(AsyncStorage);
   signIn('mia');
   send = jest.fn(async () => ({}));
   startSync();
@@ -76,8 +76,8 @@ test('the outbox outlives a restart and a forced sign-out, and never syncs as so
   onlineManager.setOnline(false);
   queue('a', 'a1');
   queue('b', 'b1');
-  leaveAccount();
-  await reopenAccount(AsyncStorage);
+  clearAccount();
+  await restoreAccount(AsyncStorage);
   signIn('bo');
   startSync();
   onlineManager.setOnline(true);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { leaveAccount } from '../src/stores/account';
+import { clearAccount } from '../src/stores/account';
 import { createGym, openApp, pass, tap, type } from './support';
 
 const openTimer = async (mode) => {
@@ -85,7 +85,7 @@ test('mute and the speaker switch reach the cues, and signing out stops them', a
   await tap('Start');
   await tap('Mute', { role: 'switch' });
   await pass(7000);
-  act(leaveAccount);
+  act(clearAccount);
   await pass(5000);
 
   expect(cues.open).toHaveBeenCalledWith({ speaker: true });

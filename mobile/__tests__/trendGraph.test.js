@@ -9,7 +9,7 @@ import { ServicesContext } from '../src/services/ServicesContext';
 
 const SIZE = { width: 280, height: 132 };
 const point = (day, value) => ({ date: addDays('2026-01-01', day), value });
-const layOut = (points, more) => layOutTrend({ points, scale: 'decimal', ...SIZE, ...more });
+const renderMail = (points, more) => layOutTrend({ points, scale: 'decimal', ...SIZE, ...more });
 const labels = (ticks) => ticks.map(({ label }) => label);
 
 const LINES = {
@@ -50,9 +50,9 @@ test.each(Object.entries(LINES))('the phone’s chart draws %s through the laid-
   const numbers = drawnPaths()
     .find(({ strokeWidth, fill }) => strokeWidth === 3 && fill === 'none')
     .d.match(/-?[\d.]+/g);
-  const drawn = numbers.slice(-2 * layOut(points).spots.length);
+  const drawn = numbers.slice(-2 * renderMail(points).spots.length);
   // The chart's own origin lies outside the plot, so places are compared from the first point.
-  layOut(points).spots.forEach(({ x, y }, index, [first]) => {
+  renderMail(points).spots.forEach(({ x, y }, index, [first]) => {
     expect(drawn[2 * index] - drawn[0]).toBeCloseTo(x - first.x);
     expect(drawn[2 * index + 1] - drawn[1]).toBeCloseTo(y - first.y);
   });
@@ -71,13 +71,13 @@ test('a touch shows the nearest value, also of two on one day', () => {
 });
 
 test('distance follows time, and axes take round figures', () => {
-  const { spots, levels, dates } = layOut([point(0, 80), point(30, 83), point(300, 105)]);
+  const { spots, levels, dates } = renderMail([point(0, 80), point(30, 83), point(300, 105)]);
   expect((spots[2].x - spots[0].x) / (spots[1].x - spots[0].x)).toBeCloseTo(10);
   expect(labels(levels)).toEqual(['80', '90', '100', '110']);
   expect(labels(dates)).toEqual(['2026', 'Mar', 'May', 'Jul', 'Sep']);
   const levelsOf = (values, scale) =>
     labels(
-      layOut(
+      renderMail(
         values.map((value) => point(0, value)),
         { scale },
       ).levels,
@@ -91,7 +91,7 @@ test('1,000 entries are thinned, and keep both ends and the extremes', () => {
   const points = [...LINES['1,000 entries']];
   points[500] = point(500, 200);
   points[501] = point(501, 20);
-  const { spots, showDots } = layOut(points);
+  const { spots, showDots } = renderMail(points);
   expect(showDots).toBe(false);
   expect(spots.length).toBeLessThan(80);
   expect(spots.map((spot) => spot.point)).toEqual(expect.arrayContaining([0, 500, 501, 999].map((at) => points[at])));
@@ -107,7 +107,7 @@ test('any log stays inside the plot, in order, under labels that do not touch', 
     fc.constantFrom('decimal', 'seconds'),
     fc.integer({ min: 200, max: 700 }),
     (points, scale, width) => {
-      const { spots, levels, dates } = layOut(points, { scale, width });
+      const { spots, levels, dates } = renderMail(points, { scale, width });
       const gaps = (places) => places.slice(1).map(({ x }, index) => x - places[index].x);
       expect([...spots, ...dates].filter(({ x }) => !(x >= 0 && x <= width))).toEqual([]);
       expect(spots.filter(({ y }) => !(y >= 0 && y <= SIZE.height))).toEqual([]);

@@ -7,7 +7,7 @@ import OpeningScreen from '../screens/auth/OpeningScreen';
 import NotificationRelay from '../screens/common/notifications/NotificationRelay';
 import TimerKeeper from '../screens/member/timer/TimerKeeper';
 import { useMyClassesOnDevice } from '../src/hooks/calendar';
-import { useRoom, useServerLink } from '../src/hooks/live';
+import { useRoom, useServerConnection } from '../src/hooks/live';
 import { MeContext, useMeQuery } from '../src/hooks/me';
 import { useProgressOnDevice } from '../src/hooks/progress';
 import { cacheOnDevice, createQueryClient } from '../src/services/queryCache';
@@ -30,7 +30,7 @@ const Person = () => {
     return { user, boxes, box, mode: box && isStaff(box.role) ? place.mode : 'member' };
   }, [meQuery.data, place]);
 
-  useServerLink();
+  useServerConnection();
   useProgressOnDevice();
   useEffect(() => toast.hide, []);
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { at } from '../../test/support/classes.js';
 import { changeClasses } from '../src/booking/classChanges.js';
-import { recover, withdraw } from '../src/booking/coverage.js';
+import { recheckCoverage, withdraw } from '../src/booking/coverage.js';
 import { cancel, checkIn, switchClass } from '../src/booking/member.js';
 import { setStatus, walkIn } from '../src/booking/staff.js';
 import { createDesk } from './support/desk.js';
@@ -65,7 +65,7 @@ test('an unused seat holds its class until the day ends, and a waitlist place un
     desk.now = released;
     assert.equal(desk.book(name, tomorrow).status, 'booked');
   }
-  assert.deepEqual(desk.lineUp(today), ['Ann booked']);
+  assert.deepEqual(desk.withWaitPositions(today), ['Ann booked']);
 });
 
 test('a waitlist place counts for overlap, and cannot check in', () => {
@@ -83,7 +83,7 @@ test('a switch gives the old seat to the first in line, and booking it again mea
   const outcome = desk.run('Ann', switchClass, { bookingId: seat.id, sessionId: evening.id });
   desk.book('Ann', morning);
   assert.deepEqual(toldOf(outcome), ['Bo waitlist_promoted']);
-  assert.deepEqual(desk.lineUp(morning), ['Bo booked', 'Cy waitlisted 1', 'Ann waitlisted 2']);
+  assert.deepEqual(desk.withWaitPositions(morning), ['Bo booked', 'Cy waitlisted 1', 'Ann waitlisted 2']);
 });
 
 test('once a class starts, members cannot leave it and nobody is promoted', () => {
@@ -98,7 +98,7 @@ test('once a class starts, members cannot leave it and nobody is promoted', () =
   assert.deepEqual(toldOf(desk.run('coach', setStatus, { bookingId, status: 'cancelled' })), [
     'Ann booking_cancelled staff',
   ]);
-  assert.deepEqual(desk.lineUp(session), ['Bo waitlisted 1']);
+  assert.deepEqual(desk.withWaitPositions(session), ['Bo waitlisted 1']);
 });
 
 test('after the end, only staff can check a member in', () => {
@@ -135,7 +135,7 @@ test('when a pass shrinks, bookings move to another membership and the latest is
   desk.book('Bo', classes[0]);
 
   pass.classesLeft = 1;
-  const outcome = desk.run(null, recover, { userId: 'Ann' });
+  const outcome = desk.run(null, recheckCoverage, { userId: 'Ann' });
 
   const [evening, morning, noon] = desk.world.bookings;
   assert.deepEqual([morning.membershipId, noon.membershipId, evening.status], [pass.id, spare.id, 'cancelled']);
@@ -143,7 +143,7 @@ test('when a pass shrinks, bookings move to another membership and the latest is
 });
 
 test('neither an ended membership nor leaving rewrites a class that is over', () => {
-  for (const step of [recover, withdraw]) {
+  for (const step of [recheckCoverage, withdraw]) {
     const desk = createDesk();
     const membership = desk.addMembership('Ann');
     const classes = [at('07:00'), at('18:00')].map((start) => desk.addClass(start));
@@ -151,7 +151,7 @@ test('neither an ended membership nor leaving rewrites a class that is over', ()
     desk.now = at('12:00');
     membership.status = 'expired';
     desk.run(null, step, { userId: 'Ann' });
-    assert.deepEqual(classes.map(desk.lineUp), [['Ann booked'], []]);
+    assert.deepEqual(classes.map(desk.withWaitPositions), [['Ann booked'], []]);
   }
 });
 
@@ -161,7 +161,7 @@ test('a class that moves to another day gives back its check-ins', () => {
   const session = desk.addClass(at('05:15'));
   desk.run('Ann', checkIn, { bookingId: desk.book('Ann', session).id });
   desk.run('admin', changeClasses, { edits: [{ id: session.id, start: at('07:00', TUESDAY) }] });
-  assert.deepEqual([desk.lineUp(session), pass.classesLeft], [['Ann booked'], 1]);
+  assert.deepEqual([desk.withWaitPositions(session), pass.classesLeft], [['Ann booked'], 1]);
 });
 
 test('where two lengthened classes collide, a member keeps the earlier one', () => {
@@ -169,7 +169,7 @@ test('where two lengthened classes collide, a member keeps the earlier one', () 
   const classes = [at('06:00'), at('07:00')].map((start) => desk.addClass(start));
   for (const session of classes) desk.book('Ann', session);
   const outcome = desk.run('admin', changeClasses, { edits: classes.map(({ id }) => ({ id, durationMin: 75 })) });
-  assert.deepEqual(classes.map(desk.lineUp), [['Ann booked'], []]);
+  assert.deepEqual(classes.map(desk.withWaitPositions), [['Ann booked'], []]);
   assert.deepEqual(toldOf(outcome), ['Ann booking_cancelled overlap', 'Ann class_moved']);
 });
 

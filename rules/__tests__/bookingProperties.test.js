@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { assertBookingInvariants } from '../../test/support/bookingInvariants.js';
 import { at } from '../../test/support/classes.js';
 import { changeClasses } from '../src/booking/classChanges.js';
-import { recover, withdraw } from '../src/booking/coverage.js';
+import { recheckCoverage, withdraw } from '../src/booking/coverage.js';
 import { book, cancel, checkIn, switchClass } from '../src/booking/member.js';
 import { tallyOf } from '../src/booking/seats.js';
 import { setStatus, walkIn } from '../src/booking/staff.js';
@@ -64,7 +64,7 @@ const ACTIONS = {
       membership,
       pick([{ status: 'expired' }, { end: '2027-03-01' }, { classesLeft: membership.classesLeft && 1 }], number),
     );
-    return desk.run(null, recover, { userId: membership.userId });
+    return desk.run(null, recheckCoverage, { userId: membership.userId });
   },
   leave: (desk, { userId }) => desk.run(null, withdraw, { userId }),
   wait: (desk, { number }) => {

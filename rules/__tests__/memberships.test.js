@@ -11,7 +11,7 @@ import {
   membershipRefusal,
   payingMembership,
 } from '../src/memberships.js';
-import { mostUrgent, needsRenewal, standingOn, startsNewPeriod } from '../src/renewals.js';
+import { mostUrgent, needsRenewal, membershipView, startsNewPeriod } from '../src/renewals.js';
 import { addDays, daysBetween } from '../src/time.js';
 
 const TODAY = '2027-04-10';
@@ -199,7 +199,7 @@ test('a membership reads as it stands today', () => {
     [{ status: 'pending', start: null, end: null }, 'pending', 'pending', null],
   ];
   for (const [fields, ...expected] of cases) {
-    const { status, phase, daysLeft } = standingOn(held('a', fields), TODAY);
+    const { status, phase, daysLeft } = membershipView(held('a', fields), TODAY);
     assert.deepEqual([status, phase, daysLeft], expected);
   }
 });

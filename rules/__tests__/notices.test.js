@@ -4,12 +4,12 @@ import fc from 'fast-check';
 import { bundleNotices } from '../src/notices/bundles.js';
 import { NOTICE_KINDS } from '../src/notices/kinds.js';
 import { localReminders } from '../src/notices/reminders.js';
-import { wordLetter, wordNotice } from '../src/notices/wording.js';
+import { mailText, noticeText } from '../src/notices/wording.js';
 import { addDays } from '../src/time.js';
 
 const WOD = { sessionId: 'a', type: 'WOD', start: '2027-01-31T19:00:00.000Z' };
 const inSydney = (kind, data) => ({ kind, data, boxName: 'Harbour', timeZone: 'Australia/Sydney', personName: 'Jon' });
-const bodyOf = (kind, data) => wordNotice(inSydney(kind, data)).body;
+const bodyOf = (kind, data) => noticeText(inSydney(kind, data)).body;
 
 test('every kind has words, and every mailed one a whole letter', () => {
   const plan = { planName: 'Pass', end: '2027-03-01', daysLeft: 3, classesLeft: 2 };
@@ -17,7 +17,7 @@ test('every kind has words, and every mailed one a whole letter', () => {
   const data = { ...WOD, ...plan, ...rest, itemKind: 'pr', rank: 2, month: '2027-01' };
   for (const [kind, { mail }] of Object.entries(NOTICE_KINDS)) {
     const notice = inSydney(kind, data);
-    const texts = [...Object.values(wordNotice(notice)), ...(mail ? wordLetter(notice).paragraphs : [])];
+    const texts = [...Object.values(noticeText(notice)), ...(mail ? mailText(notice).paragraphs : [])];
     for (const text of texts) assert.doesNotMatch(text, /^$|undefined|null|NaN|Invalid|_|2027-/, kind);
   }
 });
@@ -41,7 +41,7 @@ test('a renewal names whichever is running out', () => {
 });
 
 test('a long bundle lists its first classes and counts the rest', () => {
-  const letter = wordLetter(inSydney('class_cancelled', { ...WOD, others: Array(39).fill(WOD) }));
+  const letter = mailText(inSydney('class_cancelled', { ...WOD, others: Array(39).fill(WOD) }));
   assert.equal(letter.subject, '40 classes cancelled · Harbour');
   assert.equal(letter.paragraphs.at(-2), 'This also affects 28 classes after these.');
 });

@@ -4,8 +4,8 @@ import fc from 'fast-check';
 import { bodyMetricInput, movementInput, prEntryInput } from '../src/inputs/progress.js';
 import { measuresOf } from '../src/progress/body.js';
 import { isSameName, matchesMovement, sortMovements, withLogs } from '../src/progress/movements.js';
-import { bestOf, markPrs, meritOf, percentOf, scoringPrs } from '../src/progress/prs.js';
-import { asSeenBy, valueIn } from '../src/progress/units.js';
+import { bestOf, markPrs, sortValueOf, percentOf, scoringPrs } from '../src/progress/prs.js';
+import { inPreferredUnit, valueIn } from '../src/progress/units.js';
 import { parseInput } from '../src/refusal.js';
 import { addDays } from '../src/time.js';
 
@@ -53,10 +53,10 @@ test('after 100 kg, 220 lb is no PR and 225 lb is', () => {
 });
 
 test('a weight shows as typed in its own unit and to one decimal in the other', () => {
-  const seen = (entry, unit) => asSeenBy(entry, unit).value;
+  const seen = (entry, unit) => inPreferredUnit(entry, unit).value;
   assert.deepEqual([seen(lift(225, 1, POUNDS), 'lb'), seen(lift(100, 1), 'lb')], [225, 220.5]);
   assert.deepEqual([seen(lift(61.25, 1), 'kg'), seen(lift(0.1, 1, POUNDS), 'kg')], [61.25, 0.05]);
-  assert.deepEqual(asSeenBy(lift(12, 1, COUNTED), 'lb'), { value: 12, unit: 'reps' });
+  assert.deepEqual(inPreferredUnit(lift(12, 1, COUNTED), 'lb'), { value: 12, unit: 'reps' });
 });
 
 test('typing back a converted best is never a PR', () => {
@@ -108,7 +108,7 @@ test('in any mix of units, a scoring PR beats every earlier day by a margin abov
     assert.equal(new Set(prs.map(({ date }) => date)).size, prs.length);
     for (const pr of prs) {
       assert.ok(pr.margin > 0);
-      assert.ok(log.every((entry) => entry.date >= pr.date || meritOf(entry) < meritOf(pr)));
+      assert.ok(log.every((entry) => entry.date >= pr.date || sortValueOf(entry) < sortValueOf(pr)));
     }
   });
   fc.assert(isSound, { seed: 73, numRuns: 500 });

@@ -1,21 +1,21 @@
-import { splitBy } from './lists.js';
+import { groupBy } from './lists.js';
 import { byPayingOrder, isLive, isValidOn } from './memberships.js';
 import { phaseOf } from './renewals.js';
 import { addDays } from './time.js';
 
 export const LAPSE_DAYS = 90;
 
-/** A member who joined before this date, and has held no membership since, has lapsed. */
+/** A member who joined before this date, and has had no membership since, has lapsed. */
 export const currentSince = (today) => addDays(today, -LAPSE_DAYS);
 
 /**
  * What a list of people says of one person's memberships: the one in use, or else one that starts later.
  * They are `expiring` when all that they hold is running out and they have asked for nothing new.
  */
-export const membershipSummary = (held, today) => {
-  const live = held.filter((membership) => isLive(membership, today)).sort(byPayingOrder);
+export const membershipSummary = (memberships, today) => {
+  const live = memberships.filter((membership) => isLive(membership, today)).sort(byPayingOrder);
   const shown = live.find((membership) => isValidOn(membership, today)) ?? live[0];
-  const requested = held.some(({ status }) => status === 'pending');
+  const requested = memberships.some(({ status }) => status === 'pending');
   return {
     planName: shown?.name ?? null,
     classesLeft: shown?.classesLeft ?? null,
@@ -26,4 +26,4 @@ export const membershipSummary = (held, today) => {
 };
 
 /** A Map from each holder's id to their memberships. */
-export const heldByPerson = (memberships) => splitBy(memberships, ({ userId }) => userId);
+export const membershipsByPerson = (memberships) => groupBy(memberships, ({ userId }) => userId);

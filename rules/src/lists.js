@@ -2,7 +2,7 @@
 export const compareText = (one, other) => Number(one > other) - Number(one < other);
 
 /** A Map from each key to its part of the list. */
-export const splitBy = (list, keyOf) => {
+export const groupBy = (list, keyOf) => {
   const parts = new Map();
   for (const item of list) {
     const key = keyOf(item);

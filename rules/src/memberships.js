@@ -12,7 +12,7 @@ import { addDays } from './time.js';
  * @property {?string} start A date in the box's zone; null while pending.
  * @property {?string} end The last valid date; null for no expiry.
  * @property {?number} classesLeft Null where classes are not counted.
- * @property {number} reserved The open bookings that each hold one of its classes.
+ * @property {number} reserved The open bookings that each reserve one of its classes.
  */
 
 const NO_EXPIRY = '9999-12-31';
@@ -28,7 +28,7 @@ export const isValidOn = (membership, date) =>
 export const isLive = (membership, today) =>
   membership.status === 'active' && today <= lastDay(membership) && membership.classesLeft !== 0;
 
-/** The classes that no open booking holds. */
+/** The classes that no open booking reserves. */
 export const freeClasses = (membership) =>
   isCounted(membership) ? membership.classesLeft - membership.reserved : Infinity;
 
@@ -72,11 +72,11 @@ export const membershipRefusal = (memberships, date, athleteName) => {
  * The dates and balance of a membership activated today. While the member still has a live one of the same plan
  * it is an early renewal, and loses none of its days.
  */
-export const activation = ({ planId, durationDays, classCount }, held, today) => {
+export const activation = ({ planId, durationDays, classCount }, memberships, today) => {
   const classesLeft = classCount ?? null;
   if (durationDays == null) return { start: today, end: null, classesLeft };
 
-  const currentEnd = held
+  const currentEnd = memberships
     .filter((membership) => membership.planId === planId && membership.end != null && isLive(membership, today))
     .map(lastDay)
     .sort()
@@ -97,11 +97,11 @@ export const adjustment = (membership, changes) => {
 };
 
 /** What a grant gives where the admin fills in nothing. With a date of its own it is no renewal. */
-export const usualGrant = (plan, { start, end }, held, today) =>
-  activation(plan, start || end ? [] : held, start ?? today);
+export const usualGrant = (plan, { start, end }, memberships, today) =>
+  activation(plan, start || end ? [] : memberships, start ?? today);
 
 /** As an activation, with any dates and balance that the admin carries over. */
-export const grant = (plan, carried, held, today) => {
-  const usual = usualGrant(plan, carried, held, today);
+export const grant = (plan, carried, memberships, today) => {
+  const usual = usualGrant(plan, carried, memberships, today);
   return adjustment(usual, { end: carried.end ?? usual.end, classesLeft: carried.classesLeft ?? usual.classesLeft });
 };

@@ -19,16 +19,16 @@ const takesOver = (other, membership, today) =>
   (epochMs(other.createdAt) > epochMs(membership.createdAt) || !isRunningOut(other, today));
 
 /** The same plan has been requested again, or bought again to follow it. */
-const isRenewed = (membership, held, today) =>
-  held.some(
+const isRenewed = (membership, memberships, today) =>
+  memberships.some(
     (other) =>
       other.id !== membership.id &&
       other.planId === membership.planId &&
       (other.status === 'pending' || takesOver(other, membership, today)),
   );
 
-export const needsRenewal = (membership, held, today) =>
-  isRunningOut(membership, today) && !isRenewed(membership, held, today);
+export const needsRenewal = (membership, memberships, today) =>
+  isRunningOut(membership, today) && !isRenewed(membership, memberships, today);
 
 const byUrgency = (a, b) =>
   daysBetween(lastDay(b), lastDay(a)) ||
@@ -36,9 +36,9 @@ const byUrgency = (a, b) =>
   (a.id < b.id ? -1 : 1);
 
 /** Of one member's memberships in one box, the one to remind about: fewest days, then fewest classes. */
-export const mostUrgent = (held, today) =>
-  held
-    .filter((membership) => !membership.reminderDismissed && needsRenewal(membership, held, today))
+export const mostUrgent = (memberships, today) =>
+  memberships
+    .filter((membership) => !membership.reminderDismissed && needsRenewal(membership, memberships, today))
     .sort(byUrgency)[0];
 
 /** Extended or topped up: a new period, which may remind again. */
@@ -56,7 +56,7 @@ export const phaseOf = (membership, today) => {
 };
 
 /** A membership as a reader sees it today. */
-export const standingOn = (membership, today) => {
+export const membershipView = (membership, today) => {
   const phase = phaseOf(membership, today);
   const isOver = phase === 'ended' || phase === 'expired';
   return {

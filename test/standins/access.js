@@ -1,9 +1,9 @@
-import { byId } from '@kettlehour/rules/booking/draft';
+import { byId } from '@kettlehour/rules/booking/decide';
 import { forbidden, notFound } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 
-export const standingIn = (world, boxId, userId) =>
-  world.members.find((standing) => standing.boxId === boxId && standing.userId === userId);
+export const memberOf = (world, boxId, userId) =>
+  world.members.find((boxMember) => boxMember.boxId === boxId && boxMember.userId === userId);
 
 /** A box as one of its people sees it. */
 export const boxFor = (world, { boxId, role, leaderboardOptIn, monthlyOptIn, optInAsked }) => {
@@ -20,10 +20,10 @@ const guard =
   (allows) =>
   (table = 'boxes', subject = 'box') =>
   (world, user, id) => {
-    const standing = standingIn(world, table === 'boxes' ? id : byId(world[table], id)?.boxId, user.id);
-    if (!standing) throw notFound(subject);
-    if (!allows(standing.role)) throw forbidden();
-    return boxFor(world, standing);
+    const boxMember = memberOf(world, table === 'boxes' ? id : byId(world[table], id)?.boxId, user.id);
+    if (!boxMember) throw notFound(subject);
+    if (!allows(boxMember.role)) throw forbidden();
+    return boxFor(world, boxMember);
   };
 
 export const member = guard(() => true);

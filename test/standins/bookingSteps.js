@@ -1,8 +1,8 @@
 import { announcementsOf } from '@kettlehour/rules/booking/announcements';
-import { byId, decide } from '@kettlehour/rules/booking/draft';
+import { byId, decide } from '@kettlehour/rules/booking/decide';
 import { tallyOf } from '@kettlehour/rules/booking/seats';
 import { bookingView } from '@kettlehour/rules/booking/views';
-import { standingIn } from './access.js';
+import { memberOf } from './access.js';
 
 export const bookingsOf = (world, session) => world.bookings.filter(({ sessionId }) => sessionId === session.id);
 
@@ -20,7 +20,7 @@ export const stateOf = ({ world, box, user, now }) => ({
     return { ...booking, start, durationMin, box: byId(world.boxes, boxId) };
   }),
   memberships: world.memberships.filter(({ boxId }) => boxId === box.id),
-  people: world.users.map(({ id, name }) => ({ id, name, role: standingIn(world, box.id, id)?.role ?? null })),
+  people: world.users.map(({ id, name }) => ({ id, name, role: memberOf(world, box.id, id)?.role ?? null })),
 });
 
 const store = (rows, row) => {
@@ -30,7 +30,7 @@ const store = (rows, row) => {
 };
 
 /** Decides one step of the booking rules, stores and announces it, and gives the outcome. */
-export const runStep = (call, step) => {
+export const runChange = (call, step) => {
   const { world } = call;
   const outcome = decide(stateOf(call), step);
   for (const { tally, ...session } of outcome.sessions) store(world.classes, session);

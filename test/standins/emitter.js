@@ -1,5 +1,5 @@
-import { byId } from '@kettlehour/rules/booking/draft';
-import { standingIn } from './access.js';
+import { byId } from '@kettlehour/rules/booking/decide';
+import { memberOf } from './access.js';
 
 /** Socket.IO's part, in process: rooms per box, class and person, open only to that box's people. */
 export const createEmitter = (world) => {
@@ -9,7 +9,7 @@ export const createEmitter = (world) => {
     if (kind === 'user') return id === client.userId;
     const boxId = kind === 'box' ? id : byId(world.classes, id)?.boxId;
     return (
-      standingIn(world, boxId, client.userId) && [...client.rooms].some((room) => room.kind === kind && room.id === id)
+      memberOf(world, boxId, client.userId) && [...client.rooms].some((room) => room.kind === kind && room.id === id)
     );
   };
 

@@ -1,7 +1,7 @@
 import { identifier, sql } from '../sql.js';
 
 /** How `userId` stands in the box that owns row `id` of `table`; null for an outsider. */
-const standing = (userId, { table, id }) => sql`(
+const boxAccess = (userId, { table, id }) => sql`(
   SELECT json_build_object(
     'id', b.id, 'name', b.name, 'timeZone', b.time_zone, 'bookingWindowDays', b.booking_window_days,
     'role', m.role, 'leaderboardOptIn', m.leaderboard_opt_in, 'monthlyOptIn', m.monthly_opt_in)
@@ -9,7 +9,7 @@ const standing = (userId, { table, id }) => sql`(
   WHERE m.user_id = ${userId}
     AND m.box_id = ${table === 'boxes' ? id : sql`(SELECT box_id FROM ${identifier(table)} WHERE id = ${id})`})`;
 
-export const findStanding = async (db, userId, row) => (await db.one`SELECT ${standing(userId, row)} AS box`).box;
+export const findBoxAccess = async (db, userId, row) => (await db.one`SELECT ${boxAccess(userId, row)} AS box`).box;
 
 const firstReply = (userId, keyHash) => sql`(
   SELECT json_build_object('status', status, 'body', body) FROM idempotency_keys
@@ -18,20 +18,20 @@ const firstReply = (userId, keyHash) => sql`(
 /** All that admits a request, in one statement. */
 export const findCaller = (db, { tokenHash, now, row, keyHash }) => db.one`
   SELECT l.user_id, l.id AS login_id,
-    ${row ? standing(sql`l.user_id`, row) : sql`NULL`} AS box,
+    ${row ? boxAccess(sql`l.user_id`, row) : sql`NULL`} AS box,
     ${keyHash ? firstReply(sql`l.user_id`, keyHash) : sql`NULL`} AS first_reply
   FROM login_tokens t JOIN logins l ON l.id = t.login_id
   WHERE t.token_hash = ${tokenHash} AND t.token_expires_at > ${now}`;
 
-export const findFirstReply = async (db, userId, keyHash) =>
+export const findReply = async (db, userId, keyHash) =>
   (await db.one`SELECT ${firstReply(userId, keyHash)} AS reply`).reply;
 
 /** Fails, and so undoes its transaction, when that key has a reply already. */
-export const insertFirstReply = (db, { userId, keyHash, reply, now }, onConflict = sql``) => db.run`
+export const insertReply = (db, { userId, keyHash, reply, now }, onConflict = sql``) => db.run`
   INSERT INTO idempotency_keys (user_id, key_hash, status, body, created_at)
   VALUES (${userId}, ${keyHash}, ${reply.status}, ${reply.body}, ${now}) ${onConflict}`;
 
-export const offerFirstReply = (db, entry) => insertFirstReply(db, entry, sql`ON CONFLICT DO NOTHING`);
+export const insertReplyIfNew = (db, entry) => insertReply(db, entry, sql`ON CONFLICT DO NOTHING`);
 
 const keyColumns = (calls) =>
   sql`${calls.map(({ user }) => user.id)}::uuid[], ${calls.map(({ keyHash }) => keyHash)}::bytea[]`;

@@ -5,7 +5,7 @@ import { identifier, sql } from '../sql.js';
 export const LOOK_BACK = sql`interval '26 hours'`;
 
 /**
- * How many classes of the membership under `alias` are held by open bookings: `holdsClass` of the rules, for lists.
+ * How many classes of the membership under `alias` are held by open bookings: `reservesClass` of the rules, for lists.
  * `timeZone` is the box's, as a value or a fragment.
  */
 export const reservedSql = (alias, now, timeZone) => sql`(

@@ -48,7 +48,7 @@ export const listFeed = (db, { boxId, viewerId, now, cursor, size }) => db.all`
   ORDER BY f.at DESC, f.id DESC`;
 
 /** The card cannot be withdrawn until the transaction ends. */
-export const holdCard = (db, id, now) =>
+export const lockCard = (db, id, now) =>
   db.one`SELECT f.id, f.kind, f.user_id FROM feed_items f WHERE f.id = ${id} AND ${shownAt(now)} FOR KEY SHARE`;
 
 export const insertCheer = (db, itemId, userId) =>

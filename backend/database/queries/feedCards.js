@@ -42,14 +42,14 @@ export const syncCheckInCards = (db, sessionIds, now) => db.run`
 
 /** Each PR that scores has a card in every box that its athlete had joined by then. Gives those that show any of it. */
 export const syncPrCards = (db, userId) => db.all`
-  WITH standings AS (
+  WITH my_boxes AS (
     SELECT * FROM box_members WHERE user_id = ${userId} FOR KEY SHARE
   ), posted AS (
     INSERT INTO feed_items AS f (box_id, kind, user_id, pr_entry_id, at, month)
     SELECT m.box_id, 'pr', p.user_id, p.entry_id, p.logged_at, to_char(p.date, 'YYYY-MM')
-    FROM standings m JOIN scoring_prs p ON p.user_id = ${userId} AND p.logged_at >= m.joined_at
+    FROM my_boxes m JOIN scoring_prs p ON p.user_id = ${userId} AND p.logged_at >= m.joined_at
     ON CONFLICT (pr_entry_id, box_id) DO UPDATE SET month = excluded.month WHERE f.month <> excluded.month
   )
-  SELECT box_id FROM standings WHERE leaderboard_opt_in OR monthly_opt_in`;
+  SELECT box_id FROM my_boxes WHERE leaderboard_opt_in OR monthly_opt_in`;
 
 export const insertCard = (db, card) => db.run`INSERT INTO feed_items ${inserted(card)}`;

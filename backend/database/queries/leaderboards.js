@@ -3,7 +3,7 @@ import { sql } from '../sql.js';
 import { WORKOUT } from './workouts.js';
 
 // A result is on the board while its athlete is checked in and belongs to the box.
-const standings = (which) => sql`
+const boardEntries = (which) => sql`
   SELECT r.session_id, r.user_id, r.score_sec, r.rounds, r.reps, r.capped, r.rx, m.leaderboard_opt_in AS is_public,
     (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete
   FROM results r,
@@ -13,11 +13,11 @@ const standings = (which) => sql`
   ORDER BY r.arrival`;
 
 /** Hidden results too: the rules decide who sees what. */
-export const listStandings = (db, sessionId) => db.all`${standings(sql`r.session_id = ${sessionId}`)}`;
+export const listBoardEntries = (db, sessionId) => db.all`${boardEntries(sql`r.session_id = ${sessionId}`)}`;
 
-export const listStandingsByClass = async (db, sessionIds) => {
+export const listBoardEntriesByClass = async (db, sessionIds) => {
   const byClass = new Map(sessionIds.map((id) => [id, []]));
-  const rows = await db.all`${standings(sql`r.session_id = ANY(${sessionIds})`)}`;
+  const rows = await db.all`${boardEntries(sql`r.session_id = ANY(${sessionIds})`)}`;
   for (const row of rows) byClass.get(row.sessionId).push(row);
   return byClass;
 };

@@ -8,7 +8,7 @@ const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.pri
   m.reminder_dismissed_at IS NOT NULL AS reminder_dismissed`;
 
 /** All that one member holds or has held in a box, newest first. */
-export const listHeld = (db, box, userId, now) => db.all`
+export const listMemberships = (db, box, userId, now) => db.all`
   SELECT ${membershipFields}, ${reservedSql('m', now, box.timeZone)} AS reserved
   FROM memberships m WHERE m.user_id = ${userId} AND m.box_id = ${box.id}
   ORDER BY m.created_at DESC, m.start_date DESC, m.id`;
@@ -30,7 +30,7 @@ export const updateMembership = (db, id, { start, end, ...changes }) => db.run`
 
 export const deleteMembership = (db, id) => db.run`DELETE FROM memberships WHERE id = ${id}`;
 
-export const endAllHeld = (db, { boxId, userId }, now) => db.run`
+export const endAllMemberships = (db, { boxId, userId }, now) => db.run`
   WITH requests AS (DELETE FROM memberships WHERE box_id = ${boxId} AND user_id = ${userId} AND status = 'pending')
   UPDATE memberships SET status = 'expired', ended_on = today
   FROM (SELECT (${now}::timestamptz AT TIME ZONE time_zone)::date AS today FROM boxes WHERE id = ${boxId}) box

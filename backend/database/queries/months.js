@@ -49,8 +49,8 @@ const CLOSINGS = sql`
   SELECT b.id, b.time_zone, b.created_at, (SELECT max(month) FROM closed_months WHERE box_id = b.id) AS last_closed
   FROM boxes b`;
 
-export const listClosings = (db) => db.all`${CLOSINGS}`;
+export const listMonthStatuses = (db) => db.all`${CLOSINGS}`;
 
-export const findClosing = (db, boxId) => db.one`${CLOSINGS} WHERE b.id = ${boxId}`;
+export const findMonthStatus = (db, boxId) => db.one`${CLOSINGS} WHERE b.id = ${boxId}`;
 
 export const insertClosedMonth = (db, closed) => db.run`INSERT INTO closed_months ${inserted(closed)}`;

@@ -1,5 +1,5 @@
 /** `week` holds the instants round the seven box dates from today. Seats are those of the 168 hours up to `now`. */
-export const findFigures = (db, boxId, now, week) => db.one`
+export const findOverview = (db, boxId, now, week) => db.one`
   SELECT people.*, seats.*,
     (SELECT count(*) FROM box_members WHERE box_id = ${boxId}) AS members,
     (SELECT count(*) FROM plans WHERE box_id = ${boxId} AND NOT archived) AS plans,

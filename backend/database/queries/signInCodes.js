@@ -4,14 +4,14 @@ export const replaceCode = (db, code) => db.run`
   INSERT INTO sign_in_codes ${inserted(code)}
   ON CONFLICT (user_id) DO UPDATE SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`;
 
-export const spendTry = (db, { email, now, maxTries }) => db.one`
+export const countCodeAttempt = (db, { email, now, maxTries }) => db.one`
   UPDATE sign_in_codes c SET tries = tries + 1 FROM users u
   WHERE u.id = c.user_id AND u.email = ${email} AND c.expires_at > ${now} AND c.tries < ${maxTries}
   RETURNING c.user_id, c.code_hash, u.email_proved`;
 
-export const returnTry = (db, { userId, codeHash }) => db.run`
+export const refundCodeAttempt = (db, { userId, codeHash }) => db.run`
   UPDATE sign_in_codes SET tries = tries - 1 WHERE user_id = ${userId} AND code_hash = ${codeHash}`;
 
 /** False when another request used it first. */
-export const useUpCode = async (db, { userId, codeHash }) =>
+export const consumeCode = async (db, { userId, codeHash }) =>
   (await db.run`DELETE FROM sign_in_codes WHERE user_id = ${userId} AND code_hash = ${codeHash}`) === 1;

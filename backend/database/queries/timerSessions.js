@@ -9,7 +9,7 @@ const ATTEMPT = sql`t.id, t.mode, iso(t.at) AS at, t.workout_key, t.session_id, 
 const SESSION = sql`${ATTEMPT}, t.user_id, t.config, t.date, t.elapsed_sec, t.rounds_done, t.reps_done, t.splits, t.title`;
 
 /** The class, if it is in one of the person's boxes. It cannot be deleted until the commit. */
-export const holdOwnClass = (db, userId, sessionId) => db.one`
+export const lockOwnClass = (db, userId, sessionId) => db.one`
   SELECT c.id FROM classes c JOIN box_members m ON m.box_id = c.box_id AND m.user_id = ${userId}
   WHERE c.id = ${sessionId} FOR KEY SHARE OF c`;
 

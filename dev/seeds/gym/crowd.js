@@ -1,5 +1,5 @@
-import { sessionOf } from '@kettlehour/rules/booking/draft';
-import { clashFor, classDate, payerFor } from '@kettlehour/rules/booking/eligibility';
+import { sessionOf } from '@kettlehour/rules/booking/decide';
+import { overlapFor, classDate, payerFor } from '@kettlehour/rules/booking/eligibility';
 import { addBooking, moveTo } from '@kettlehour/rules/booking/moves';
 import { spotsLeft } from '@kettlehour/rules/booking/seats';
 import { hasEnded, isCheckInOpen } from '@kettlehour/rules/classTimes';
@@ -9,7 +9,7 @@ import { NORTHSIDE } from './boxes.js';
 import { chance, demoId } from './chance.js';
 import { JON, MAYA } from './people.js';
 
-// Steps on a draft of the booking rules, so that seats, balances and the ledger come out as in real use.
+// Steps of the booking rules, so that seats, balances and the ledger come out as in real use.
 
 const ABSENT_SHARE = 0.07;
 const EXTRA_CLASS_DEMAND = 0.75;
@@ -24,18 +24,18 @@ export const demandFor = (box, { id, seriesId, start }) =>
 
 const bookingIdOf = ({ sessionId, userId }) => demoId('booking', sessionId, userId);
 
-const daysAhead = (draft, session) => daysBetween(dateIn(draft.now, draft.box.timeZone), classDate(draft, session));
+const daysAhead = (state, session) => daysBetween(dateIn(state.now, state.box.timeZone), classDate(state, session));
 
 const turnout = ({ userId, start }) =>
   userId !== MAYA.id && chance('absent', userId, start) < ABSENT_SHARE ? 'absent' : 'checked_in';
 
 /** Maya has a streak behind her, a class to check into now, a seat to switch and a waitlist place. */
-const mayaWants = (draft, session, demand) => {
-  const days = daysAhead(draft, session);
-  const date = classDate(draft, session);
-  const time = timeIn(session.start, draft.box.timeZone);
-  if (draft.box.id !== NORTHSIDE.id) return days === 5 && time === '06:30';
-  if (isCheckInOpen(session, draft.now)) return session.workoutId != null;
+const mayaWants = (state, session, demand) => {
+  const days = daysAhead(state, session);
+  const date = classDate(state, session);
+  const time = timeIn(session.start, state.box.timeZone);
+  if (state.box.id !== NORTHSIDE.id) return days === 5 && time === '06:30';
+  if (isCheckInOpen(session, state.now)) return session.workoutId != null;
   if (demand > 1) return days === 1;
   if (time !== '07:00' && time !== '09:00') return false;
   if (days > 0) return [1, 3, 7].includes(days);
@@ -43,25 +43,25 @@ const mayaWants = (draft, session, demand) => {
   return days >= -MAYA_STREAK_DAYS || chance('maya', date) < 0.7;
 };
 
-const enrol = (draft, session, person) => {
+const enrol = (state, session, person) => {
   const claim = { session, userId: person.id };
-  const payer = payerFor(draft, claim);
-  if (!payer || (person === JON && freeClasses(payer) <= JON_KEEPS_CLASSES) || clashFor(draft, claim)) return false;
+  const payer = payerFor(state, claim);
+  if (!payer || (person === JON && freeClasses(payer) <= JON_KEEPS_CLASSES) || overlapFor(state, claim)) return false;
 
-  const booking = addBooking(draft, claim);
+  const booking = addBooking(state, claim);
   booking.id = bookingIdOf(booking);
-  booking.createdAt = new Date(Math.min(epochMs(draft.now), epochMs(session.start) - DAY_MS)).toISOString();
-  const isEarlyBird = person !== MAYA && isCheckInOpen(session, draft.now) && chance('early', booking.id) < 0.4;
-  if (spotsLeft(session) === 0) moveTo(draft, booking, 'waitlisted', payer);
-  else if (hasEnded(session, draft.now)) moveTo(draft, booking, turnout(booking), payer);
-  else moveTo(draft, booking, isEarlyBird ? 'checked_in' : 'booked', payer);
+  booking.createdAt = new Date(Math.min(epochMs(state.now), epochMs(session.start) - DAY_MS)).toISOString();
+  const isEarlyBird = person !== MAYA && isCheckInOpen(session, state.now) && chance('early', booking.id) < 0.4;
+  if (spotsLeft(session) === 0) moveTo(state, booking, 'waitlisted', payer);
+  else if (hasEnded(session, state.now)) moveTo(state, booking, turnout(booking), payer);
+  else moveTo(state, booking, isEarlyBird ? 'checked_in' : 'booked', payer);
   return true;
 };
 
 /** Fills an empty class. `visits` counts each person's classes per day, which keeps doubles rare. */
-export const fillClass = (draft, { session, demand, people, visits }) => {
-  const days = daysAhead(draft, session);
-  const isOver = hasEnded(session, draft.now);
+export const fillClass = (state, { session, demand, people, visits }) => {
+  const days = daysAhead(state, session);
+  const isOver = hasEnded(session, state.now);
   const visitKey = (person) => `${person.id} ${days}`;
   const isAround = (person) => (isOver ? -days >= (person.awayDays ?? 0) : person !== JON && !(person.awayDays > 1));
   const eagerness = (person) =>
@@ -76,22 +76,22 @@ export const fillClass = (draft, { session, demand, people, visits }) => {
 
   const wanted = Math.round(session.capacity * demand * (0.85 + 0.3 * chance('demand', session.start)));
   const size = isOver ? Math.min(wanted, session.capacity) : wanted;
-  const mayaPlace = mayaWants(draft, session, demand) ? Math.min(size - 1, demand > 1 ? session.capacity + 1 : 3) : -1;
+  const mayaPlace = mayaWants(state, session, demand) ? Math.min(size - 1, demand > 1 ? session.capacity + 1 : 3) : -1;
   for (let place = 0; place < size; place += 1) {
     if (place === mayaPlace) queue.unshift(MAYA);
-    while (queue.length > 0 && !enrol(draft, session, queue[0])) queue.shift();
+    while (queue.length > 0 && !enrol(state, session, queue[0])) queue.shift();
     const person = queue.shift();
     if (person) visits.set(visitKey(person), (visits.get(visitKey(person)) ?? 0) + 1);
   }
 };
 
 /** The seed's own bookings in classes that have ended since become attendance. */
-export const settleEnded = (draft) => {
-  for (const booking of draft.bookings) {
-    const session = sessionOf(draft, booking);
-    const isDue = session && booking.status === 'booked' && hasEnded(session, draft.now);
+export const settleEnded = (state) => {
+  for (const booking of state.bookings) {
+    const session = sessionOf(state, booking);
+    const isDue = session && booking.status === 'booked' && hasEnded(session, state.now);
     if (!isDue || booking.id !== bookingIdOf(booking)) continue;
-    const payer = payerFor(draft, { session, userId: booking.userId, ignoring: booking });
-    moveTo(draft, booking, payer ? turnout(booking) : 'absent', payer);
+    const payer = payerFor(state, { session, userId: booking.userId, ignoring: booking });
+    moveTo(state, booking, payer ? turnout(booking) : 'absent', payer);
   }
 };

@@ -5,7 +5,7 @@ import { MONDAY_MORNING } from '../../../test/support/clock';
 import App from '../../App';
 import { createApi } from '../../src/api';
 import { noAnswer } from '../../src/api/failures';
-import { enterAccount, reopenAccount, useAccount } from '../../src/stores/account';
+import { setAccount, restoreAccount, useAccount } from '../../src/stores/account';
 import { openScreen, usePlace } from '../../src/stores/place';
 import { createRecorders } from './recorders';
 
@@ -65,8 +65,8 @@ export const openApp = async (
     ...handedIn,
   };
 
-  await reopenAccount(AsyncStorage);
-  if (person) enterAccount({ ...person, user: person });
+  await restoreAccount(AsyncStorage);
+  if (person) setAccount({ ...person, user: person });
   usePlace.setState({ mode });
   if (open) openScreen(...open);
   render(<App services={services} />);

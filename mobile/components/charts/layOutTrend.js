@@ -1,4 +1,4 @@
-import { splitBy } from '@kettlehour/rules/lists';
+import { groupBy } from '@kettlehour/rules/lists';
 import { daysBetween } from '@kettlehour/rules/time';
 import { dateTicks, valueTicks } from './axes';
 
@@ -9,7 +9,7 @@ const COLUMN_WIDTH = 8;
 
 /** Days from `start`. The entries of one day are spread across it, so that none hides another. */
 const timesOf = (points, start) =>
-  [...splitBy(points, ({ date }) => date)].flatMap(([date, day]) =>
+  [...groupBy(points, ({ date }) => date)].flatMap(([date, day]) =>
     day.map((_, index) => daysBetween(start, date) + (index + 1) / (day.length + 1) - 0.5),
   );
 
@@ -17,7 +17,7 @@ const timesOf = (points, start) =>
 const thinned = (spots, width) => {
   if (spots.length <= (2 * width) / COLUMN_WIDTH) return spots;
   const kept = new Set([spots[0], spots[spots.length - 1]]);
-  for (const column of splitBy(spots, ({ x }) => Math.floor(x / COLUMN_WIDTH)).values()) {
+  for (const column of groupBy(spots, ({ x }) => Math.floor(x / COLUMN_WIDTH)).values()) {
     kept.add(column.reduce((top, spot) => (spot.y < top.y ? spot : top)));
     kept.add(column.reduce((bottom, spot) => (spot.y > bottom.y ? spot : bottom)));
   }

@@ -44,4 +44,4 @@ export const useUnsavedEdits = (dirty) =>
   }, [dirty]);
 
 /** Whether every open screen and sheet may be closed. It asks if any holds unsaved edits. */
-export const mayCloseAll = async () => formsWithEdits === 0 || confirmDiscard();
+export const confirmCloseAll = async () => formsWithEdits === 0 || confirmDiscard();

@@ -3,8 +3,8 @@ import { MINUTE_MS } from '@kettlehour/rules/time';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { v4 as newId } from 'uuid';
-import { leaveAccount, useAccount } from '../stores/account';
-import { isPassing, noAnswer } from './failures';
+import { clearAccount, useAccount } from '../stores/account';
+import { isRetryable, noAnswer } from './failures';
 
 const TIMEOUT_MS = 15_000;
 const RETRY_WINDOW_MS = 5 * MINUTE_MS;
@@ -43,7 +43,7 @@ export const createClient = (serverUrl, adapter) => {
       const fresh = await exchange({ method: 'POST', path: '/auth/refresh', body: { refreshToken } });
       if (isStillWanted()) await useAccount.setState({ token: fresh.token, refreshToken: fresh.refreshToken });
     } catch (error) {
-      if (error.status === 401 && isStillWanted()) leaveAccount();
+      if (error.status === 401 && isStillWanted()) clearAccount();
       throw error;
     } finally {
       renewal = null;
@@ -80,7 +80,7 @@ export const createClient = (serverUrl, adapter) => {
       unanswered.clear();
       return body;
     } catch (error) {
-      if (isPassing(error)) unanswered.set(words, { key, at: Date.now() });
+      if (isRetryable(error)) unanswered.set(words, { key, at: Date.now() });
       throw error;
     }
   };

@@ -5,4 +5,4 @@ import i18n from '../i18n';
 export const noAnswer = (code) => new Refusal(0, code, i18n.t(`common.failure.${code}`));
 
 /** The server has not judged the request, so sending it again may work. */
-export const isPassing = ({ status }) => status === 0 || status === 408 || status === 429 || status >= 500;
+export const isRetryable = ({ status }) => status === 0 || status === 408 || status === 429 || status >= 500;

@@ -52,7 +52,7 @@ export const useHandOvers = () =>
   useRead(['people', 'handOvers'], (api) => api.account.handOvers(), { staleTime: 0, meta: { keep: false } });
 
 /** Leaves the chosen box, with any `successorId`; or closes it, given its typed `name`. */
-export const useDepart = () => {
+export const useLeaveBox = () => {
   const { box } = useMe();
   const queryClient = useQueryClient();
   return useWrite(

@@ -4,7 +4,7 @@ import { useServices } from '../services/ServicesContext';
 import { useInbox } from './notifications';
 
 /** Calls `onArrival` once for each notification that comes while the app is open, also if the socket missed it. */
-export const useArrivals = (onArrival) => {
+export const useNewNotifications = (onArrival) => {
   const { realtime } = useServices();
   const { data: inbox, isFetchedAfterMount } = useInbox();
   const known = useRef(new Set());

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { confirm } from '../../components';
 import { forgetCache } from '../services/queryCache';
 import { useServices } from '../services/ServicesContext';
-import { enterAccount, leaveAccount, useAccount } from '../stores/account';
+import { setAccount, clearAccount, useAccount } from '../stores/account';
 import { eraseStoresOf } from '../stores/keptStore';
 import { useOutbox } from '../stores/outbox';
 
 export const useSignIn = () => {
   const { auth } = useServices().api;
-  const entering = (call) => async (input) => enterAccount(await call(input));
+  const entering = (call) => async (input) => setAccount(await call(input));
   return {
     signIn: entering(auth.signIn),
     signUp: entering(auth.signUp),
@@ -30,14 +30,14 @@ export const useSignOut = () => {
     };
     if (count > 0 && !(await confirm(warning))) return;
     const { userId, refreshToken } = useAccount.getState();
-    leaveAccount();
+    clearAccount();
     // Offline, the tokens are forgotten here and expire there.
     await Promise.allSettled([api.auth.signOut(refreshToken), forgetCache(storage, userId)]);
   };
 
   /** For a deleted account: nothing of it stays on the phone. */
   const eraseAccount = async (userId) => {
-    leaveAccount();
+    clearAccount();
     await Promise.all([forgetCache(storage, userId), eraseStoresOf(userId)]);
   };
 

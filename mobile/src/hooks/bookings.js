@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { confirm, toast } from '../../components';
 import { MY_BOOKING_SUBJECTS, patchClass } from '../services/liveUpdates';
 import { openScreen } from '../stores/place';
-import { tellFailure, useOnline, useWrite } from './server';
+import { reportFailure, useOnline, useWrite } from './server';
 
 const DOUBLE_TAP_MS = 350;
 const UNDIMMED = { opacity: 1 };
@@ -44,7 +44,7 @@ export const useBookingActions = (session, timeZone) => {
       onDone(booking);
     } catch (error) {
       if (wayOut(error)) toast.failure(error.message, wayOut(error));
-      else tellFailure(error, () => attempt(action, call, onDone));
+      else reportFailure(error, () => attempt(action, call, onDone));
     }
     setPending(null);
   };

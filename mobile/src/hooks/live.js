@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { keepConnected } from '../services/connection';
-import { followServer } from '../services/liveUpdates';
+import { subscribeToEvents } from '../services/liveUpdates';
 import { refreshSubjects } from '../services/queryCache';
 import { useServices } from '../services/ServicesContext';
 import { syncOutbox } from '../services/sync';
@@ -13,12 +13,12 @@ export const useRoom = (kind, id) => {
 };
 
 /** The socket, its events and the outbox, for as long as someone is signed in. */
-export const useServerLink = () => {
+export const useServerConnection = () => {
   const services = useServices();
   const queryClient = useQueryClient();
   useEffect(() => {
     const stops = [
-      followServer(services.realtime, queryClient),
+      subscribeToEvents(services.realtime, queryClient),
       keepConnected(services, queryClient),
       syncOutbox(services.api, ({ refreshes }) => refreshSubjects(queryClient, refreshes)),
     ];

@@ -2,7 +2,7 @@ import { ROLES } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
-import { mayCloseAll, toast } from '../../components';
+import { confirmCloseAll, toast } from '../../components';
 import i18n from '../i18n';
 import { openScreen, usePlace } from '../stores/place';
 import { useNow } from './clock';
@@ -53,7 +53,7 @@ export const useMoveTo = () => {
   const me = useMe();
   return async (place) => {
     const { boxId = me.box.id, mode = me.mode } = place;
-    const agreed = (boxId === me.box.id && mode === me.mode) || (await mayCloseAll());
+    const agreed = (boxId === me.box.id && mode === me.mode) || (await confirmCloseAll());
     if (agreed) usePlace.setState(place);
     return agreed;
   };

@@ -1,5 +1,5 @@
 import { formatPrice } from '@kettlehour/rules/prices';
-import { mostUrgent, standingOn } from '@kettlehour/rules/renewals';
+import { mostUrgent, membershipView } from '@kettlehour/rules/renewals';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { toast } from '../../components';
@@ -10,20 +10,20 @@ import { useBoxToday, useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useRead, useWrite } from './server';
 
-const heldKey = (boxId, userId) => ['memberships', boxId, userId];
+const membershipsKey = (boxId, userId) => ['memberships', boxId, userId];
 const requestsKey = (boxId) => ['memberships', boxId, 'requests'];
 
 // A list that was saved on the phone days ago still counts down.
-const useHeld = (userId, read) => {
+const useMembershipsOf = (userId, read) => {
   const { box } = useMe();
   const today = useBoxToday();
-  const select = useCallback((held) => held.map((each) => standingOn(each, today)), [today]);
-  return useRead(heldKey(box.id, userId), (api) => read(api.memberships, box.id), { select });
+  const select = useCallback((memberships) => memberships.map((each) => membershipView(each, today)), [today]);
+  return useRead(membershipsKey(box.id, userId), (api) => read(api.memberships, box.id), { select });
 };
 
-export const useMyMemberships = () => useHeld(useMe().user.id, (calls, boxId) => calls.mine(boxId));
+export const useMyMemberships = () => useMembershipsOf(useMe().user.id, (calls, boxId) => calls.mine(boxId));
 
-export const usePersonMemberships = (userId) => useHeld(userId, (calls, boxId) => calls.heldBy(boxId, userId));
+export const usePersonMemberships = (userId) => useMembershipsOf(userId, (calls, boxId) => calls.heldBy(boxId, userId));
 
 export const useRequests = () => {
   const { box } = useMe();
@@ -60,8 +60,8 @@ const useMembershipWrite = (write, outcome) => {
       const { id, boxId, userId, name, priceMinor } = membership;
       const others = (list) => list?.filter((each) => each.id !== id);
       queryClient.setQueryData(requestsKey(boxId), others);
-      queryClient.setQueryData(heldKey(boxId, userId), (held) =>
-        held && saved ? [saved, ...others(held)] : others(held),
+      queryClient.setQueryData(membershipsKey(boxId, userId), (memberships) =>
+        memberships && saved ? [saved, ...others(memberships)] : others(memberships),
       );
       const context = priceMinor === 0 ? 'free' : undefined;
       toast.success(i18n.t(`memberships.done.${outcome}`, { name, price: formatPrice(membership), context }));

@@ -85,7 +85,7 @@ export const useRosterQuery = (sessionId) =>
   useRead(['roster', sessionId], (api) => api.coaching.roster(sessionId), { staleTime: 0 });
 
 /** Takes what a coach may change in a class: `workoutId` or `capacity`. */
-export const useTuneClass = (sessionId) =>
+export const useUpdateClass = (sessionId) =>
   useWrite((api, changes) => api.classes.change(sessionId, changes), { refreshes: ['class', 'roster', 'schedule'] });
 
 /** A class's `rows` with this phone's changes laid over them. Each has its `waiting` and `refused` outbox entries. */

@@ -1,7 +1,7 @@
 import { onlineManager, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { toast } from '../../components';
-import { isPassing } from '../api/failures';
+import { isRetryable } from '../api/failures';
 import i18n from '../i18n';
 import { refreshSubjects } from '../services/queryCache';
 import { useServices } from '../services/ServicesContext';
@@ -36,10 +36,10 @@ export const usePagedRead = (queryKey, read, options) => {
   return watchOutcome(query);
 };
 
-export const tellFailure = (error, retry) => {
+export const reportFailure = (error, retry) => {
   // The sign-in screen is already taking over.
   if (error.status === 401) return;
-  toast.failure(error.message, isPassing(error) ? { title: i18n.t('common.retry'), onPress: retry } : undefined);
+  toast.failure(error.message, isRetryable(error) ? { title: i18n.t('common.retry'), onPress: retry } : undefined);
 };
 
 /**
@@ -62,7 +62,7 @@ export const useWrite = (write, { refreshes = [], onDone } = {}) => {
     send(variables).then(
       () => true,
       (error) => {
-        tellFailure(error, () => run(variables));
+        reportFailure(error, () => run(variables));
         return false;
       },
     );

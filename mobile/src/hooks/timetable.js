@@ -18,9 +18,9 @@ export const useCreateClasses = () => {
   });
 };
 
-/** `weigh` takes the same changes, and only gives their impact. */
+/** `preview` takes the same changes, and only gives their impact. */
 export const useChangeClass = (sessionId) => ({
-  weigh: useWrite((api, changes) => api.admin.changeImpact(sessionId, changes)),
+  preview: useWrite((api, changes) => api.admin.changeImpact(sessionId, changes)),
   change: useWrite((api, changes) => api.classes.change(sessionId, changes), {
     refreshes,
     onDone: () => tell('classForm.saved'),
@@ -29,7 +29,7 @@ export const useChangeClass = (sessionId) => ({
 
 /** `reach` is `{scope, only?}`. */
 export const useDeleteClass = (sessionId, reach) => ({
-  weigh: useWrite((api) => api.admin.deleteImpact(sessionId, reach)),
+  preview: useWrite((api) => api.admin.deleteImpact(sessionId, reach)),
   remove: useWrite((api) => api.admin.deleteClass(sessionId, reach), {
     refreshes,
     onDone: ({ classes }) => tell('classForm.deleted', { count: classes }),

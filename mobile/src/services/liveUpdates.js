@@ -43,7 +43,7 @@ const applyAvailability = (queryClient, { boxId, sessionId, ...counts }) => {
 };
 
 /** Turns the server's events into fresh reads. Returns the stop. */
-export const followServer = (realtime, queryClient) => {
+export const subscribeToEvents = (realtime, queryClient) => {
   const reading = new Map();
 
   // One read per key at a time, and one more if events came meanwhile: a burst never starves a slow link.

@@ -17,13 +17,13 @@ export const createRealtime = (serverUrl, renewTokens) => {
   let inRooms;
 
   // Socket.IO backs off by itself, except after the server has turned it away.
-  const comeBack = async () => {
+  const reconnect = async () => {
     if (socket.active || !wanted) return;
     await renewTokens().catch(() => {});
     setTimeout(() => wanted && socket.connect(), Math.min(AFTER_REFUSAL_MS * (2 ** refusals++ - 1), LONGEST_WAIT_MS));
   };
-  socket.on('connect_error', comeBack);
-  socket.on('disconnect', comeBack);
+  socket.on('connect_error', reconnect);
+  socket.on('disconnect', reconnect);
   socket.on('connect', () => {
     refusals = 0;
     inRooms = Promise.allSettled([...rooms].map(({ kind, id }) => socket.emitWithAck(`${kind}:join`, id)));

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { isPassing } from '../api/failures';
+import { isRetryable } from '../api/failures';
 import { useAccount } from '../stores/account';
 import { settleWrite, useOutbox } from '../stores/outbox';
 
@@ -41,7 +41,7 @@ export const syncOutbox = (api, onSettled) => {
     try {
       await api.send({ ...request, key: id });
     } catch (error) {
-      if (isPassing(error) || error.status === 401) return null;
+      if (isRetryable(error) || error.status === 401) return null;
       const isAlreadyGone = error.status === 404 && request.method === 'DELETE';
       if (!isAlreadyGone) return { state: 'refused', reason: error.message, code: error.code };
     }

@@ -3,7 +3,7 @@ import { finish, isPaused, msToNextSecond, runState } from '@kettlehour/rules/ti
 import { changeRun, liveRun, useRunStore, useTick, useTimerSettings } from '../stores/timer';
 
 /** Wakes on each second of the run to play its cue, move the clock and notice the end. Returns the stop. */
-export const driveTimer = ({ cues, background }) => {
+export const startTicker = ({ cues, background }) => {
   let cancelWake;
   let isAwake = false;
   let openedWith = null;

@@ -4,17 +4,17 @@ const NOBODY = { userId: null, token: null, refreshToken: null };
 
 export const useAccount = deviceStore('account', NOBODY);
 
-export const reopenAccount = async (storage) => {
+export const restoreAccount = async (storage) => {
   await openStores(storage);
   showStoresOf(useAccount.getState().userId);
 };
 
-export const enterAccount = ({ token, refreshToken, user }) => {
+export const setAccount = ({ token, refreshToken, user }) => {
   useAccount.setState({ userId: user.id, token, refreshToken });
   showStoresOf(user.id);
 };
 
-export const leaveAccount = () => {
+export const clearAccount = () => {
   useAccount.setState(NOBODY);
   showStoresOf(null);
 };

@@ -1,3 +1,3 @@
-import { dotted } from './dotted';
+import { joinWithDots } from './joinWithDots';
 
-export const classTitle = ({ type, workoutTitle }) => dotted(type, workoutTitle);
+export const classTitle = ({ type, workoutTitle }) => joinWithDots(type, workoutTitle);

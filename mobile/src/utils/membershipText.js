@@ -1,7 +1,7 @@
 import { daysBetween } from '@kettlehour/rules/time';
 import i18n from '../i18n';
 import { formatDate, formatShortDay } from './dateText';
-import { dotted } from './dotted';
+import { joinWithDots } from './joinWithDots';
 
 const HALF_A_YEAR = 182;
 
@@ -12,7 +12,7 @@ const dayText = (date, today) =>
 
 /** "10 classes · 90 days" */
 export const planSummary = ({ classCount, durationDays }) =>
-  dotted(
+  joinWithDots(
     classCount && say('classes', { count: classCount }),
     durationDays ? say('days', { count: durationDays }) : say('noExpiry'),
   );

@@ -1,5 +1,5 @@
 import { directionOf } from '@kettlehour/rules/progress/prs';
-import { asSeenBy } from '@kettlehour/rules/progress/units';
+import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { formatDuration } from '@kettlehour/rules/typed';
 import i18n from '../i18n';
 import { formatDate } from './dateText';
@@ -36,10 +36,10 @@ export const formatChange = (change, unit) => {
 
 /** `{kind: "1RM", value: "102.5 kg", margin: "Up 5 kg"}` for a viewer who chose `weightUnit`. */
 export const describePr = ({ kind, value, unit, margin }, weightUnit) => {
-  const gain = asSeenBy({ value: margin, unit }, weightUnit);
+  const gain = inPreferredUnit({ value: margin, unit }, weightUnit);
   return {
     kind: i18n.t(`progress.kinds.${kind}`),
-    value: formatAmount(asSeenBy({ value, unit }, weightUnit)),
+    value: formatAmount(inPreferredUnit({ value, unit }, weightUnit)),
     margin: formatChange(directionOf(kind) * gain.value, gain.unit),
   };
 };

@@ -32,4 +32,4 @@ export const formatGap = (gap, workout) =>
 export const formatPlace = (place) => moment.localeData().ordinal(place);
 
 /** "2nd of 14". */
-export const formatStanding = (place, count) => i18n.t('results.card.standing', { place: formatPlace(place), count });
+export const formatRank = (place, count) => i18n.t('results.card.rank', { place: formatPlace(place), count });

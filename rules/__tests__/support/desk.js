@@ -1,8 +1,8 @@
-import { runStep } from '../../../test/standins/bookingSteps.js';
+import { runChange } from '../../../test/standins/bookingSteps.js';
 import { createWorld } from '../../../test/standins/world.js';
 import { at } from '../../../test/support/classes.js';
 import { book } from '../../src/booking/member.js';
-import { lineUp } from '../../src/booking/views.js';
+import { withWaitPositions } from '../../src/booking/views.js';
 
 /** One box in memory, on which steps of the booking rules run. People go by their names. */
 export const createDesk = (boxFields) => {
@@ -31,10 +31,10 @@ export const createDesk = (boxFields) => {
       });
     },
     run: (actorId, step, input) =>
-      runStep({ world, box, user: { id: actorId }, now: desk.now }, (draft) => step(draft, input)),
+      runChange({ world, box, user: { id: actorId }, now: desk.now }, (state) => step(state, input)),
     book: (userId, session) => desk.run(userId, book, { sessionId: session.id }).answer,
-    lineUp: (session) =>
-      lineUp(
+    withWaitPositions: (session) =>
+      withWaitPositions(
         session,
         world.bookings.filter(({ sessionId }) => sessionId === session.id),
         desk.now,

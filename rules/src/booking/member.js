@@ -3,8 +3,8 @@ import { bookingOpensOn, checkInOpensAt, hasEnded, hasStarted, isCheckInOpen } f
 import { forbidden, notFound, Refusal, ruleRefusal } from '../refusal.js';
 import { isStaff } from '../roles.js';
 import { dateIn, timeIn } from '../time.js';
-import { byId, liveBookingsIn, sessionOf } from './draft.js';
-import { clashFor, classDate, payerFor, requireFreeTime, requirePayer } from './eligibility.js';
+import { byId, liveBookingsIn, sessionOf } from './decide.js';
+import { overlapFor, classDate, payerFor, requireFreeTime, requirePayer } from './eligibility.js';
 import { addBooking, moveTo, release } from './moves.js';
 import { isOpen, spotsLeft } from './seats.js';
 import { setStatus } from './staff.js';
@@ -18,9 +18,9 @@ const CLOSED = {
   absent: 'You are marked absent. Ask your coach to change that',
 };
 
-const ownBooking = (draft, id) => {
-  const booking = byId(draft.bookings, id);
-  if (booking.userId !== draft.actorId) throw forbidden('That booking belongs to someone else');
+const ownBooking = (state, id) => {
+  const booking = byId(state.bookings, id);
+  if (booking.userId !== state.actorId) throw forbidden('That booking belongs to someone else');
   return booking;
 };
 
@@ -28,109 +28,109 @@ const requireOpen = (booking) => {
   if (!isOpen(booking)) throw ruleRefusal('booking_closed', CLOSED[booking.status]);
 };
 
-const requireNotStarted = (draft, session) => {
-  if (!hasStarted(session, draft.now)) return;
-  throw ruleRefusal('class_started', `The ${timeIn(session.start, draft.box.timeZone)} class has already started`);
+const requireNotStarted = (state, session) => {
+  if (!hasStarted(session, state.now)) return;
+  throw ruleRefusal('class_started', `The ${timeIn(session.start, state.box.timeZone)} class has already started`);
 };
 
-const requireReleasable = (draft, booking) => {
+const requireReleasable = (state, booking) => {
   requireOpen(booking);
-  requireNotStarted(draft, booking);
+  requireNotStarted(state, booking);
 };
 
 /** Checks all that a booking needs but a free seat, and gives the membership that pays. */
-const admit = (draft, claim) => {
+const requireBookable = (state, claim) => {
   const { session, userId } = claim;
-  const held = liveBookingsIn(draft, session).find((booking) => booking.userId === userId);
-  requireNotStarted(draft, session);
-  if (held) {
-    const place = held.status === 'waitlisted' ? 'are already on the waitlist for' : 'have already booked';
+  const existing = liveBookingsIn(state, session).find((booking) => booking.userId === userId);
+  requireNotStarted(state, session);
+  if (existing) {
+    const place = existing.status === 'waitlisted' ? 'are already on the waitlist for' : 'have already booked';
     throw ruleRefusal('already_booked', `You ${place} this class`);
   }
-  const opensOn = bookingOpensOn(session, draft.box);
-  if (opensOn && opensOn > dateIn(draft.now, draft.box.timeZone)) {
+  const opensOn = bookingOpensOn(session, state.box);
+  if (opensOn && opensOn > dateIn(state.now, state.box.timeZone)) {
     throw ruleRefusal('booking_not_open', `Booking opens on ${moment.utc(opensOn).format('dddd D MMMM')}`);
   }
-  requireFreeTime(draft, claim);
-  return requirePayer(draft, claim);
+  requireFreeTime(state, claim);
+  return requirePayer(state, claim);
 };
 
-export const book = (draft, { sessionId }) => {
-  const userId = draft.actorId;
-  const session = byId(draft.sessions, sessionId);
-  if (!session || !byId(draft.people, userId)?.role) throw notFound('class');
-  const payer = admit(draft, { session, userId });
-  const booking = addBooking(draft, { session, userId });
+export const book = (state, { sessionId }) => {
+  const userId = state.actorId;
+  const session = byId(state.sessions, sessionId);
+  if (!session || !byId(state.people, userId)?.role) throw notFound('class');
+  const payer = requireBookable(state, { session, userId });
+  const booking = addBooking(state, { session, userId });
   const isFull = spotsLeft(session) === 0;
-  moveTo(draft, booking, isFull ? 'waitlisted' : 'booked', payer);
+  moveTo(state, booking, isFull ? 'waitlisted' : 'booked', payer);
   return bookingView({ ...booking, waitPos: isFull ? session.tally.waitlisted : null });
 };
 
 /** Books one class for each of `askerIds`. `book` refuses before it changes anything, so a refusal is just an answer. */
-export const bookInTurn = (draft, { sessionId }) =>
-  draft.askerIds.map((actorId) => {
+export const bookInTurn = (state, { sessionId }) =>
+  state.askerIds.map((actorId) => {
     try {
-      return book({ ...draft, actorId }, { sessionId });
+      return book({ ...state, actorId }, { sessionId });
     } catch (error) {
       if (error instanceof Refusal) return error;
       throw error;
     }
   });
 
-export const cancel = (draft, { bookingId }) => {
-  const booking = ownBooking(draft, bookingId);
+export const cancel = (state, { bookingId }) => {
+  const booking = ownBooking(state, bookingId);
   if (booking.status !== 'cancelled') {
-    requireReleasable(draft, booking);
-    release(draft, booking);
+    requireReleasable(state, booking);
+    release(state, booking);
   }
   return bookingView(booking);
 };
 
-export const switchClass = (draft, { bookingId, sessionId }) => {
-  const old = ownBooking(draft, bookingId);
-  const session = byId(draft.sessions, sessionId);
-  requireReleasable(draft, old);
-  if (!session || classDate(draft, session) !== classDate(draft, old)) {
+export const switchClass = (state, { bookingId, sessionId }) => {
+  const old = ownBooking(state, bookingId);
+  const session = byId(state.sessions, sessionId);
+  requireReleasable(state, old);
+  if (!session || classDate(state, session) !== classDate(state, old)) {
     throw ruleRefusal('switch_other_day', 'You can switch only to a class of this box on the same day');
   }
 
   const claim = { session, userId: old.userId };
-  const payer = admit(draft, { ...claim, ignoring: old });
+  const payer = requireBookable(state, { ...claim, ignoring: old });
   if (spotsLeft(session) === 0) {
-    const couldWait = !clashFor(draft, claim) && payerFor(draft, claim);
-    const [wanted, kept] = [session, old].map(({ start }) => timeIn(start, draft.box.timeZone));
+    const couldWait = !overlapFor(state, claim) && payerFor(state, claim);
+    const [wanted, kept] = [session, old].map(({ start }) => timeIn(start, state.box.timeZone));
     throw ruleRefusal(
       couldWait ? 'class_full' : 'class_full_no_waitlist',
       `The ${wanted} class is full. You keep your ${kept} ${old.status === 'booked' ? 'spot' : 'waitlist place'}`,
     );
   }
 
-  release(draft, old);
-  const booking = addBooking(draft, claim);
-  moveTo(draft, booking, 'booked', payer);
+  release(state, old);
+  const booking = addBooking(state, claim);
+  moveTo(state, booking, 'booked', payer);
   return bookingView(booking);
 };
 
 /** `role` is the actor's: staff may check anyone else in. */
-export const checkIn = (draft, { bookingId, role }) => {
-  if (isStaff(role) && byId(draft.bookings, bookingId).userId !== draft.actorId) {
-    return setStatus(draft, { bookingId, status: 'checked_in' });
+export const checkIn = (state, { bookingId, role }) => {
+  if (isStaff(role) && byId(state.bookings, bookingId).userId !== state.actorId) {
+    return setStatus(state, { bookingId, status: 'checked_in' });
   }
-  const booking = ownBooking(draft, bookingId);
+  const booking = ownBooking(state, bookingId);
   if (booking.status === 'checked_in') return bookingView(booking);
 
   requireOpen(booking);
   if (booking.status === 'waitlisted')
     throw ruleRefusal('no_seat', 'You are on the waitlist. Ask your coach for a spot');
-  if (!isCheckInOpen(booking, draft.now)) {
-    const opens = moment.tz(checkInOpensAt(booking), draft.box.timeZone).format('HH:mm [on] D MMMM');
-    const isLate = hasEnded(booking, draft.now);
+  if (!isCheckInOpen(booking, state.now)) {
+    const opens = moment.tz(checkInOpensAt(booking), state.box.timeZone).format('HH:mm [on] D MMMM');
+    const isLate = hasEnded(booking, state.now);
     throw ruleRefusal(
       'check_in_closed',
       isLate ? 'This class has ended. Ask your coach to check you in' : `Check-in opens at ${opens}`,
     );
   }
-  const claim = { session: sessionOf(draft, booking), userId: booking.userId, ignoring: booking };
-  moveTo(draft, booking, 'checked_in', requirePayer(draft, claim));
+  const claim = { session: sessionOf(state, booking), userId: booking.userId, ignoring: booking };
+  moveTo(state, booking, 'checked_in', requirePayer(state, claim));
   return bookingView(booking);
 };

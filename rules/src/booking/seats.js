@@ -28,8 +28,8 @@ export const isOpen = ({ status }) => status === 'booked' || status === 'waitlis
 /** Whether a booking keeps its member from other classes at that time. */
 export const claimsTime = (booking) => isOpen(booking) || booking.status === 'checked_in';
 
-/** A seat holds one class of a pass until its day ends; a waitlist place, until the class ends. */
-export const holdsClass = (booking, now, timeZone) =>
+/** A seat reserves one class of a pass until its day ends; a waitlist place, until the class ends. */
+export const reservesClass = (booking, now, timeZone) =>
   booking.status === 'waitlisted'
     ? !hasEnded(booking, now)
     : booking.status === 'booked' && dateIn(booking.start, timeZone) >= dateIn(now, timeZone);

@@ -17,7 +17,7 @@ export const bookingView = ({ id, sessionId, userId, status, waitPos = null, mem
 });
 
 /** A class's bookings, given in order of arrival, less the cancelled and lapsed ones, each with its `waitPos`. */
-export const lineUp = (session, bookings, now) => {
+export const withWaitPositions = (session, bookings, now) => {
   let waiting = 0;
   return bookings
     .filter((booking) => isShown(booking, session, now))
@@ -37,7 +37,7 @@ export const classView = (session, now) => {
 /** Each of `bookings` has its `athlete`. Members see who is in, and nothing of who pays. */
 export const classDetailView = ({ bookings, ...session }, now) => ({
   ...classView(session, now),
-  attendees: lineUp(session, bookings, now).map(({ id, athlete, status, waitPos }) => ({
+  attendees: withWaitPositions(session, bookings, now).map(({ id, athlete, status, waitPos }) => ({
     bookingId: id,
     person: athlete,
     status,

@@ -1,5 +1,5 @@
 import { epochMs, MINUTE_MS } from '../time.js';
-import { wordNotice } from './wording.js';
+import { noticeText } from './wording.js';
 
 export const REMINDER_LEAD_MIN = 60;
 
@@ -19,6 +19,6 @@ export const localReminders = (sessions) =>
     .slice(0, MOST_ON_A_PHONE)
     .map(({ id, type, start, box }) => {
       const notice = { kind: 'class_reminder', boxId: box.id, data: { sessionId: id, type, start } };
-      const words = wordNotice({ ...notice, timeZone: box.timeZone });
+      const words = noticeText({ ...notice, timeZone: box.timeZone });
       return { id: reminderKey(notice.data), at: reminderTime({ start }), ...words, data: notice };
     });

@@ -115,7 +115,7 @@ const WORDS = {
   },
 };
 
-export const wordNotice = (notice) => {
+export const noticeText = (notice) => {
   const words = WORDS[notice.kind];
   const body = words.body(notice.data, notice);
   const more = notice.data.others?.length;
@@ -126,9 +126,9 @@ export const wordNotice = (notice) => {
 const SHOWS_START = ['waitlist_promoted', 'class_reminder', 'class_moved'];
 
 /** The parts of a notice's e-mail, all plain text. */
-export const wordLetter = (notice) => {
+export const mailText = (notice) => {
   const { kind, data, boxName, timeZone } = notice;
-  const { title } = wordNotice(notice);
+  const { title } = noticeText(notice);
   const all = [data, ...(data.others ?? [])];
   const lines = all.slice(0, MOST_LISTED).map((each) => WORDS[kind].body(each, notice));
   if (all.length > MOST_LISTED) lines.push(`This also affects ${classes(all.length - MOST_LISTED)} after these.`);

@@ -1,7 +1,7 @@
-import { splitBy } from '../lists.js';
+import { groupBy } from '../lists.js';
 import { searchKey } from '../typed.js';
 import { inDateOrder } from './logs.js';
-import { asSeenBy, dimensionOf } from './units.js';
+import { inPreferredUnit, dimensionOf } from './units.js';
 
 /** Readings with one key share a graph: "Waist" in cm and "waist" in inches do. */
 export const measureKey = ({ kind, label, unit }) =>
@@ -9,11 +9,11 @@ export const measureKey = ({ kind, label, unit }) =>
 
 /** Weight, body fat and then each named measure, with the `unit` to show and its `readings`, oldest first. */
 export const measuresOf = (log, weightUnit) => {
-  const parts = new Map([['weight', []], ['body_fat', []], ...splitBy(log, measureKey)]);
+  const parts = new Map([['weight', []], ['body_fat', []], ...groupBy(log, measureKey)]);
   return [...parts].map(([key, part]) => {
     const readings = inDateOrder(part);
     const latest = readings[readings.length - 1];
     if (!latest) return { key, kind: key, label: null, unit: key === 'weight' ? weightUnit : '%', readings };
-    return { key, kind: latest.kind, label: latest.label, unit: asSeenBy(latest, weightUnit).unit, readings };
+    return { key, kind: latest.kind, label: latest.label, unit: inPreferredUnit(latest, weightUnit).unit, readings };
   });
 };

@@ -1,6 +1,6 @@
-import { compareText, splitBy } from '../lists.js';
+import { compareText, groupBy } from '../lists.js';
 import { searchKey } from '../typed.js';
-import { bestOf, markPrs, meritOf, PR_KINDS } from './prs.js';
+import { bestOf, markPrs, sortValueOf, PR_KINDS } from './prs.js';
 import { dimensionOf } from './units.js';
 
 export const CATEGORIES = ['barbell', 'gymnastics', 'conditioning'];
@@ -26,9 +26,9 @@ export const isSameName = (one, other) => singular(nameKey(one)) === singular(na
  * A kind that the movement does not offer is there while it has entries.
  */
 export const withLogs = (movements, log) => {
-  const byMovement = splitBy(log, ({ movementId }) => movementId);
+  const byMovement = groupBy(log, ({ movementId }) => movementId);
   return movements.map((movement) => {
-    const byKind = splitBy(byMovement.get(movement.id) ?? [], ({ kind }) => kind);
+    const byKind = groupBy(byMovement.get(movement.id) ?? [], ({ kind }) => kind);
     const kinds = [...new Set([...movement.kinds, ...PR_KINDS.filter((kind) => byKind.has(kind))])];
     const logs = Object.fromEntries(kinds.map((kind) => [kind, markPrs(byKind.get(kind) ?? [])]));
     const bests = kinds.map((kind) => bestOf(logs[kind])).filter(Boolean);
@@ -48,7 +48,7 @@ const byBest = (compare) => (one, other) =>
 const ORDERS = {
   name: () => 0,
   date: byBest((one, other) => compareText(other.date, one.date)),
-  best: byBest((one, other) => dimensionRank(one) - dimensionRank(other) || meritOf(other) - meritOf(one)),
+  best: byBest((one, other) => dimensionRank(one) - dimensionRank(other) || sortValueOf(other) - sortValueOf(one)),
 };
 
 export const MOVEMENT_ORDERS = Object.keys(ORDERS);

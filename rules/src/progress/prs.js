@@ -1,4 +1,4 @@
-import { splitBy } from '../lists.js';
+import { groupBy } from '../lists.js';
 import { dateIn, daysBetween } from '../time.js';
 import { inDateOrder } from './logs.js';
 import { changeIn, magnitudeOf } from './units.js';
@@ -16,7 +16,7 @@ const SCORING_DAYS = 7;
 export const directionOf = (kind) => (kind === 'time' ? -1 : 1);
 
 /** Higher for the better of two entries of one kind. */
-export const meritOf = (entry) => directionOf(entry.kind) * magnitudeOf(entry);
+export const sortValueOf = (entry) => directionOf(entry.kind) * magnitudeOf(entry);
 
 const marginOver = (earlier, entry) => directionOf(entry.kind) * changeIn(earlier, entry, entry.unit);
 
@@ -28,7 +28,7 @@ export const markPrs = (log) => {
   let top;
   return inDateOrder(log).map((entry) => {
     const earlier = top;
-    if (!top || meritOf(entry) > meritOf(top)) top = entry;
+    if (!top || sortValueOf(entry) > sortValueOf(top)) top = entry;
     return earlier && top === entry && marginOver(earlier, entry) > 0 ? { ...entry, beaten: earlier } : entry;
   });
 };
@@ -42,9 +42,9 @@ export const bestOf = (marked) => marked.reduce((best, entry) => (entry.beaten ?
  */
 export const scoringPrs = (log, timeZone) => {
   const isTimely = ({ date, loggedAt }) => Math.abs(daysBetween(date, dateIn(loggedAt, timeZone))) <= SCORING_DAYS;
-  return [...splitBy(log, ({ movementId, kind }) => `${movementId} ${kind}`).values()].flatMap((entries) => {
+  return [...groupBy(log, ({ movementId, kind }) => `${movementId} ${kind}`).values()].flatMap((entries) => {
     const prs = markPrs(entries).filter((entry) => entry.beaten && isTimely(entry));
-    return [...splitBy(prs, ({ date }) => date).values()].map((day) => {
+    return [...groupBy(prs, ({ date }) => date).values()].map((day) => {
       const best = day[day.length - 1];
       return { ...best, margin: Math.max(...day.map(({ beaten }) => marginOver(beaten, best))) };
     });

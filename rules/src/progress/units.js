@@ -20,7 +20,7 @@ export const valueIn = (amount, unit) => {
 };
 
 /** The amount as someone who chose `weightUnit` reads it. */
-export const asSeenBy = (amount, weightUnit) => {
+export const inPreferredUnit = (amount, weightUnit) => {
   const unit = dimensionOf(amount.unit) === 'mass' ? weightUnit : amount.unit;
   return { value: valueIn(amount, unit), unit };
 };

@@ -26,7 +26,7 @@ const signIn = ({ world, body }) => {
 
 const showMe = ({ world, user }) => ({
   user: accountOf(user),
-  boxes: world.members.filter(({ userId }) => userId === user.id).map((standing) => boxFor(world, standing)),
+  boxes: world.members.filter(({ userId }) => userId === user.id).map((boxMember) => boxFor(world, boxMember)),
 });
 
 export default {

@@ -2,19 +2,19 @@ import { book, cancel, checkIn, switchClass } from '@kettlehour/rules/booking/me
 import { setStatus, walkIn } from '@kettlehour/rules/booking/staff';
 import { statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
 import { member, staff } from '../access.js';
-import { runStep } from '../bookingSteps.js';
+import { runChange } from '../bookingSteps.js';
 
 const onClass = (guard, step, body) => ({
   access: guard('classes', 'class'),
   body,
-  handle: (call) => runStep(call, (draft) => step(draft, { ...call.body, sessionId: call.params.id })).answer,
+  handle: (call) => runChange(call, (state) => step(state, { ...call.body, sessionId: call.params.id })).answer,
 });
 
 const onBooking = (guard, step, body) => ({
   access: guard('bookings', 'booking'),
   body,
   handle: (call) =>
-    runStep(call, (draft) => step(draft, { ...call.body, bookingId: call.params.id, role: call.box.role })).answer,
+    runChange(call, (state) => step(state, { ...call.body, bookingId: call.params.id, role: call.box.role })).answer,
 });
 
 export default {

@@ -1,6 +1,6 @@
 import { boxInput, joinBoxInput, optInsInput } from '@kettlehour/rules/inputs/boxes';
 import { Refusal } from '@kettlehour/rules/refusal';
-import { boxFor, member, standingIn } from '../access.js';
+import { boxFor, member, memberOf } from '../access.js';
 
 const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
 
@@ -17,8 +17,8 @@ const BLANK_BOX = {
 const NEWCOMER = { leaderboardOptIn: false, monthlyOptIn: false, optInAsked: false, specialty: '', bio: '' };
 
 const admit = (world, boxId, userId, role) => {
-  if (!standingIn(world, boxId, userId)) world.members.push({ boxId, userId, role, ...NEWCOMER });
-  return boxFor(world, standingIn(world, boxId, userId));
+  if (!memberOf(world, boxId, userId)) world.members.push({ boxId, userId, role, ...NEWCOMER });
+  return boxFor(world, memberOf(world, boxId, userId));
 };
 
 const createBox = ({ world, user, body }) => {
@@ -34,8 +34,8 @@ const joinBox = ({ world, user, body }) => {
 };
 
 const setOptIns = ({ world, user, box, body }) => {
-  const { specialty, bio, ...standing } = Object.assign(standingIn(world, box.id, user.id), body, { optInAsked: true });
-  return standing;
+  const { specialty, bio, ...boxMember } = Object.assign(memberOf(world, box.id, user.id), body, { optInAsked: true });
+  return boxMember;
 };
 
 export default {

@@ -1,20 +1,20 @@
 import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
 import { changeClasses, impactOf, ownFieldsOf } from '@kettlehour/rules/booking/classChanges';
-import { byId } from '@kettlehour/rules/booking/draft';
+import { byId } from '@kettlehour/rules/booking/decide';
 import { tallyOf } from '@kettlehour/rules/booking/seats';
-import { classDetailView, classView, lineUp } from '@kettlehour/rules/booking/views';
+import { classDetailView, classView, withWaitPositions } from '@kettlehour/rules/booking/views';
 import { startsWithin } from '@kettlehour/rules/classTimes';
 import { classChangeInput, classInput, scheduleInput, seriesInput } from '@kettlehour/rules/inputs/classes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { startSeries } from '@kettlehour/rules/series';
 import { matchesSearch } from '@kettlehour/rules/typed';
-import { admin, member, personOf, staff, standingIn } from '../access.js';
-import { bookingsOf, runStep } from '../bookingSteps.js';
+import { admin, member, personOf, staff, memberOf } from '../access.js';
+import { bookingsOf, runChange } from '../bookingSteps.js';
 
 const BLANK_WORKOUT = { bands: null, capSec: null, rounds: null, workSec: null, restSec: null, repsPerRound: null };
 
 export const rosterOf = ({ world, now }, session) =>
-  lineUp(session, bookingsOf(world, session), now).map((booking) => ({
+  withWaitPositions(session, bookingsOf(world, session), now).map((booking) => ({
     ...booking,
     athlete: personOf(world, booking.userId),
   }));
@@ -37,7 +37,7 @@ const joined = (call, session) => {
 const detailOf = (call, id) => {
   const { world, box, now } = call;
   const session = joined(call, byId(world.classes, id));
-  const { specialty, bio } = standingIn(world, box.id, session.coachId);
+  const { specialty, bio } = memberOf(world, box.id, session.coachId);
   return {
     ...classDetailView({ ...session, bookings: rosterOf(call, session) }, now),
     timeZone: box.timeZone,
@@ -74,12 +74,12 @@ const createSeries = (call) => {
 
 const changeClass = (call) => {
   const edit = { id: call.params.id, ...ownFieldsOf(call.body, call.box.role) };
-  runStep(call, (draft) => changeClasses(draft, { edits: [edit] }));
+  runChange(call, (state) => changeClasses(state, { edits: [edit] }));
   return detailOf(call, edit.id);
 };
 
 const deleteClass = (call) =>
-  impactOf(runStep(call, (draft) => changeClasses(draft, { removedIds: [call.params.id] })));
+  impactOf(runChange(call, (state) => changeClasses(state, { removedIds: [call.params.id] })));
 
 const createWorkout = ({ world, box, body }) => {
   const workout = { ...BLANK_WORKOUT, ...body, id: world.newId(), boxId: box.id, description: body.description ?? '' };

@@ -1,10 +1,10 @@
-import { byId } from '@kettlehour/rules/booking/draft';
+import { byId } from '@kettlehour/rules/booking/decide';
 import { draftView, mergeEntries } from '@kettlehour/rules/coaching/drafts';
 import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
 import { EVENTS } from '@kettlehour/rules/events';
 import { draftInput, rosterResultInput } from '@kettlehour/rules/inputs/coaching';
 import { anyScoreInput } from '@kettlehour/rules/inputs/results';
-import { personOf, staff, standingIn } from '../access.js';
+import { personOf, staff, memberOf } from '../access.js';
 import { rosterOf } from './classes.js';
 import { isOf, postResult } from './results.js';
 
@@ -53,7 +53,7 @@ const saveDraft = (call) => {
   const { world, box, user, body } = call;
   const draft = draftOf(call);
   if (!world.drafts.includes(draft)) world.drafts.push(draft);
-  const entries = body.data.entries.filter(({ userId }) => standingIn(world, box.id, userId));
+  const entries = body.data.entries.filter(({ userId }) => memberOf(world, box.id, userId));
   draft.entries = mergeEntries(draft.entries, entries);
   world.announce({ user: user.id }, EVENTS.changed, { subject: 'drafts' });
   return showDraft(call);

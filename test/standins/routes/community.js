@@ -1,5 +1,5 @@
 import { reviewRefusal } from '@kettlehour/rules/afterClass';
-import { byId } from '@kettlehour/rules/booking/draft';
+import { byId } from '@kettlehour/rules/booking/decide';
 import { classEnd, hasEnded } from '@kettlehour/rules/classTimes';
 import { reviewInput } from '@kettlehour/rules/inputs/community';
 import { podiumOf } from '@kettlehour/rules/leaderboard';
@@ -7,7 +7,7 @@ import { monthFor } from '@kettlehour/rules/monthlyRanking';
 import { dateIn, monthOf } from '@kettlehour/rules/time';
 import { member, personOf } from '../access.js';
 import { bookingsOf } from '../bookingSteps.js';
-import { isOf, seatOf, standingsOf } from './results.js';
+import { isOf, seatOf, boardEntriesOf } from './results.js';
 
 // Cards and points are worked out at each read, from check-ins and podiums. PRs and closed months need the server.
 
@@ -27,7 +27,7 @@ const cardsOf = (world, session, now) => {
     athlete: personOf(world, userId),
     payload: { sessionId, type, start, ...payload },
   });
-  const podium = hasEnded(session, now) ? podiumOf(standingsOf(world, session)) : [];
+  const podium = hasEnded(session, now) ? podiumOf(boardEntriesOf(world, session)) : [];
   const workoutTitle = byId(world.workouts, session.workoutId)?.title;
   const coach = personOf(world, session.coachId);
   return [
@@ -71,7 +71,7 @@ const showMonth = ({ world, user, box, now }) => {
       athlete: personOf(world, userId),
       takesPart: monthlyOptIn,
       checkIns: countIn((session) => attendeesOf(world, session), userId),
-      podiums: countIn((session) => podiumOf(standingsOf(world, session)), userId),
+      podiums: countIn((session) => podiumOf(boardEntriesOf(world, session)), userId),
       prs: 0,
     }));
   return { month, ...monthFor(user.id, tallies), champion: null };

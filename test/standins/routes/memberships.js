@@ -1,10 +1,10 @@
-import { byId } from '@kettlehour/rules/booking/draft';
+import { byId } from '@kettlehour/rules/booking/decide';
 import { membershipsFor } from '@kettlehour/rules/booking/eligibility';
 import { EVENTS } from '@kettlehour/rules/events';
 import { planInput, requestInput } from '@kettlehour/rules/inputs/memberships';
 import { activation } from '@kettlehour/rules/memberships';
 import { notFound } from '@kettlehour/rules/refusal';
-import { mostUrgent, standingOn } from '@kettlehour/rules/renewals';
+import { mostUrgent, membershipView } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
 import { admin, member } from '../access.js';
 import { stateOf } from '../bookingSteps.js';
@@ -22,7 +22,7 @@ const todayOf = ({ now, box }) => dateIn(now, box.timeZone);
 
 const heldBy = (call, userId) => membershipsFor(stateOf(call), { userId }).reverse();
 
-const viewOf = (call, { id, userId }) => standingOn(byId(heldBy(call, userId), id), todayOf(call));
+const viewOf = (call, { id, userId }) => membershipView(byId(heldBy(call, userId), id), todayOf(call));
 
 const plansOf = ({ world, box }) => world.plans.filter(({ boxId }) => boxId === box.id);
 

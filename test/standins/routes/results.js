@@ -1,5 +1,5 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
-import { byId } from '@kettlehour/rules/booking/draft';
+import { byId } from '@kettlehour/rules/booking/decide';
 import { setStatus } from '@kettlehour/rules/booking/staff';
 import { EVENTS } from '@kettlehour/rules/events';
 import { boardsQuery } from '@kettlehour/rules/inputs/community';
@@ -9,21 +9,21 @@ import { parseInput } from '@kettlehour/rules/refusal';
 import { compareScores } from '@kettlehour/rules/scores';
 import { dateIn } from '@kettlehour/rules/time';
 import { sessionOfScore } from '@kettlehour/rules/timer/sessions';
-import { member, personOf, staff, standingIn } from '../access.js';
-import { bookingsOf, runStep } from '../bookingSteps.js';
-import { keepTimerSession } from './timerSessions.js';
+import { member, personOf, staff, memberOf } from '../access.js';
+import { bookingsOf, runChange } from '../bookingSteps.js';
+import { storeTimerSession } from './timerSessions.js';
 
 export const seatOf = (world, session, userId) =>
   bookingsOf(world, session).find((booking) => booking.userId === userId && booking.status !== 'cancelled');
 
 export const isOf = (sessionId, userId) => (row) => row.sessionId === sessionId && row.userId === userId;
 
-export const standingsOf = (world, session) =>
+export const boardEntriesOf = (world, session) =>
   world.results.flatMap(({ id, workoutId, enteredBy, createdAt, ...result }) => {
-    const standing = standingIn(world, session.boxId, result.userId);
-    if (result.sessionId !== session.id || !standing) return [];
+    const boxMember = memberOf(world, session.boxId, result.userId);
+    if (result.sessionId !== session.id || !boxMember) return [];
     if (seatOf(world, session, result.userId)?.status !== 'checked_in') return [];
-    return { ...result, isPublic: standing.leaderboardOptIn, athlete: personOf(world, result.userId) };
+    return { ...result, isPublic: boxMember.leaderboardOptIn, athlete: personOf(world, result.userId) };
   });
 
 const boxToEnterIn = ({ world, user }, sessionId, userId) =>
@@ -40,7 +40,7 @@ export const postResult = (call) => {
   const fresh = { id: world.newId(), sessionId, workoutId: null, userId, enteredBy: user.id, createdAt: now };
   if (!sessionId) {
     const score = parseInput(anyScoreInput, body);
-    keepTimerSession(call, { ...sessionOfScore(score, now), id: fresh.id });
+    storeTimerSession(call, { ...sessionOfScore(score, now), id: fresh.id });
     return { ...fresh, ...score };
   }
 
@@ -52,7 +52,7 @@ export const postResult = (call) => {
   if (refusal) throw refusal;
   const score = parseInput(scoreInput(byId(world.workouts, session.workoutId)), body);
 
-  runStep({ ...call, box }, (draft) => setStatus(draft, { bookingId: seat.id, status: 'checked_in' }));
+  runChange({ ...call, box }, (state) => setStatus(state, { bookingId: seat.id, status: 'checked_in' }));
   const result = world.results.find(isOf(sessionId, userId)) ?? fresh;
   if (result === fresh) world.results.push(fresh);
   Object.assign(result, score, { workoutId: session.workoutId, enteredBy: user.id });
@@ -69,7 +69,7 @@ const removeResult = (call) => {
 
 const showLeaderboard = ({ world, user, params }) => {
   const session = byId(world.classes, params.id);
-  return boardFor(user.id, standingsOf(world, session), byId(world.workouts, session.workoutId));
+  return boardFor(user.id, boardEntriesOf(world, session), byId(world.workouts, session.workoutId));
 };
 
 const showBoards = ({ world, user, box, query }) => ({
@@ -81,7 +81,7 @@ const showBoards = ({ world, user, box, query }) => ({
     .map((session) => {
       const { id, type, start, durationMin } = session;
       const workout = byId(world.workouts, session.workoutId);
-      return { id, type, start, durationMin, workout, ...summaryFor(user.id, standingsOf(world, session), workout) };
+      return { id, type, start, durationMin, workout, ...summaryFor(user.id, boardEntriesOf(world, session), workout) };
     }),
 });
 

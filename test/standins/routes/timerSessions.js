@@ -31,7 +31,7 @@ const replace = ({ world, user }, id, ...sessions) => {
   world.announce({ user: user.id }, EVENTS.changed, { subject: 'timerSessions' });
 };
 
-export const keepTimerSession = (call, fields) => {
+export const storeTimerSession = (call, fields) => {
   const session = { ...fields, userId: call.user.id, date: fields.date ?? fields.at.slice(0, 10) };
   replace(call, session.id, session);
   return viewOf(call.world, session);
@@ -61,7 +61,7 @@ export default {
   'GET /timer-sessions/summary': { handle: summarise },
   'PUT /timer-sessions/:id': {
     body: timerSessionInput,
-    handle: (call) => keepTimerSession(call, { ...call.body, ...call.params }),
+    handle: (call) => storeTimerSession(call, { ...call.body, ...call.params }),
   },
   'DELETE /timer-sessions/:id': { handle: remove },
 };

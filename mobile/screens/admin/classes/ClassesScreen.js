@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Icon, Loaded } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { nameOf } from '../../../src/utils/personText';
 import ClassCard from '../../common/classes/ClassCard';
 import DayStrip from '../../common/classes/DayStrip';
@@ -23,7 +23,7 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
       key={session.id}
       session={session}
       timeZone={box.timeZone}
-      detail={dotted(t(session.seriesId ? 'admin.classes.weekly' : 'admin.classes.once'), nameOf(session.coach))}
+      detail={joinWithDots(t(session.seriesId ? 'admin.classes.weekly' : 'admin.classes.once'), nameOf(session.coach))}
       onPress={() => navigation.navigate('AdminEditClass', { sessionId: session.id })}
       side={<Icon name="chevron-right" />}
     />

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { PanelRow, Spinner } from '../../../components';
-import { tellFailure } from '../../../src/hooks/server';
+import { reportFailure } from '../../../src/hooks/server';
 import { useDeleteClass } from '../../../src/hooks/timetable';
 import { confirmImpact } from './confirmImpact';
 
 const DeleteClassRow = ({ sessionId, reach, onDeleted, ...row }) => {
   const { t } = useTranslation();
-  const { weigh, remove } = useDeleteClass(sessionId, reach);
-  const busy = weigh.busy || remove.busy;
+  const { preview, remove } = useDeleteClass(sessionId, reach);
+  const busy = preview.busy || remove.busy;
 
   const handlePress = async () => {
-    const impact = await weigh.send().catch((error) => tellFailure(error, handlePress));
+    const impact = await preview.send().catch((error) => reportFailure(error, handlePress));
     if (impact && (await confirmImpact('delete', impact)) && (await remove.run())) onDeleted();
   };
 

@@ -37,7 +37,7 @@ const EditForm = ({ loaded }) => {
   const values = valuesOf(session);
   const { date, start: time } = values;
   const finished = hasEnded(session, useNow());
-  const { weigh, change } = useChangeClass(session.id);
+  const { preview, change } = useChangeClass(session.id);
   const [scope, setScope] = useState('this');
   const [only, setOnly] = useState();
   const following = { scope: 'following', only };
@@ -48,7 +48,7 @@ const EditForm = ({ loaded }) => {
     const edits = changedFields(shown, body);
     // Saving the following classes with no edit means "make them like this one".
     const changes = { ...(scope === 'following' && Object.keys(edits).length === 0 ? body : edits), ...reach };
-    const impact = await weigh.send(changes);
+    const impact = await preview.send(changes);
     const isHarmless = impact.people === 0 && (scope === 'this' || impact.classes === 0);
     if (!isHarmless && !(await confirmImpact('change', impact))) return false;
     await change.send(changes);

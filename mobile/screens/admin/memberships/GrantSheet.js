@@ -8,7 +8,7 @@ import { useInputForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useGrant } from '../../../src/hooks/memberships';
 import { usePlans } from '../../../src/hooks/plans';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import NoPlans from './NoPlans';
 import PeriodFields from './PeriodFields';
 
@@ -44,7 +44,7 @@ const GrantSheet = ({ userId, held, onClose }) => {
           label={t('memberships.manage.plan')}
           hint={plan && t('memberships.manage.grantHint')}
           icon="ticket-outline"
-          options={onSale.map((each) => ({ value: each.id, title: dotted(each.name, formatPrice(each)) }))}
+          options={onSale.map((each) => ({ value: each.id, title: joinWithDots(each.name, formatPrice(each)) }))}
         />
         {plan && (
           <PeriodFields

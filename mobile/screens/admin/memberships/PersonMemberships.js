@@ -25,7 +25,7 @@ const PersonMemberships = ({ userId }) => {
     navigation.navigate('MembershipDetail', { membershipId: id });
   };
 
-  const renderHeld = (all) => {
+  const renderMemberships = (all) => {
     const requests = all.filter(({ phase }) => phase === 'pending');
     const sold = all.filter(({ phase }) => phase !== 'pending');
     const shown = [
@@ -70,7 +70,7 @@ const PersonMemberships = ({ userId }) => {
         link={{ title: t('memberships.manage.grant'), onPress: () => setGranting(true) }}
       />
       <Loaded query={held} rows={2}>
-        {renderHeld}
+        {renderMemberships}
       </Loaded>
       {granting && <GrantSheet userId={userId} held={held.data ?? []} onClose={() => setGranting(false)} />}
       {adjusting && (

@@ -4,7 +4,7 @@ import { ActionButton, Avatar, Card, confirm, Icon, PanelRow, Row, Text } from '
 import { useNow } from '../../../src/hooks/clock';
 import { useActivate, useDecline } from '../../../src/hooks/memberships';
 import { formatSince } from '../../../src/utils/dateText';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { PENDING_ICON } from '../../common/memberships/membershipLook';
 import Price from '../../common/memberships/Price';
 
@@ -35,7 +35,7 @@ const RequestCard = ({ request, activated, onActivate }) => {
   };
 
   return (
-    <Card tone={activated ? 'positive' : head.tone} role="group" aria-label={dotted(member?.name, name)}>
+    <Card tone={activated ? 'positive' : head.tone} role="group" aria-label={joinWithDots(member?.name, name)}>
       <PanelRow {...head} style={styles.head}>
         <Price of={request} size={28} />
       </PanelRow>

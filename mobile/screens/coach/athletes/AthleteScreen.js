@@ -6,7 +6,7 @@ import { useAthlete } from '../../../src/hooks/analytics';
 import { useLeaveGuard } from '../../../src/hooks/forms';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { formatDate } from '../../../src/utils/dateText';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import Page from '../../common/Page';
 import { formatLastVisit, formatPercent } from '../coachText';
 import Notes, { useNotePad } from './Notes';
@@ -34,7 +34,7 @@ const Record = ({ record }) => {
             {athlete.name}
           </Text>
           <Text variant="detail" tone="inkSoft">
-            {dotted(...facts)}
+            {joinWithDots(...facts)}
           </Text>
         </Column>
       </Row>

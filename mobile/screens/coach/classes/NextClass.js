@@ -11,7 +11,7 @@ import { useRosterQuery } from '../../../src/hooks/roster';
 import { openScreen } from '../../../src/stores/place';
 import { classTitle } from '../../../src/utils/classText';
 import { formatShortDay, nearDay } from '../../../src/utils/dateText';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { nameOf } from '../../../src/utils/personText';
 
 const COUNTDOWN_MIN = 90;
@@ -64,7 +64,7 @@ const NextClass = ({ listed, draft }) => {
       </Row>
       <Meter tone="onHero" share={(capacity - spotsLeft) / capacity} />
       <Text variant="detail" tone="onHeroSoft">
-        {dotted(...counts)}
+        {joinWithDots(...counts)}
       </Text>
       <Row style={styles.actions}>
         <ActionButton

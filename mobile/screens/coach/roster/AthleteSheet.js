@@ -13,7 +13,7 @@ import {
 } from '../../../components';
 import { queueScore } from '../../../src/hooks/roster';
 import { discardWrite } from '../../../src/stores/outbox';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import Notes, { useNotePad } from '../athletes/Notes';
 import { formatResult } from '../coachText';
 
@@ -75,7 +75,7 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
           icon="chart-bar"
           tone="highlight"
           title={t('coach.roster.profile')}
-          detail={dotted(...marks)}
+          detail={joinWithDots(...marks)}
           onPress={handleProfile}
         />
       </Panel>

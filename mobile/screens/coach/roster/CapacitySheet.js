@@ -2,13 +2,13 @@ import { classInput } from '@kettlehour/rules/inputs/classes';
 import { useTranslation } from 'react-i18next';
 import { Sheet, SubmitButton, TextField, toast } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
-import { useTuneClass } from '../../../src/hooks/roster';
+import { useUpdateClass } from '../../../src/hooks/roster';
 
 const capacityInput = classInput.pick({ capacity: true });
 
 const CapacitySheet = ({ desk: { session }, onClose }) => {
   const { t } = useTranslation();
-  const tune = useTuneClass(session.id);
+  const tune = useUpdateClass(session.id);
   const form = useInputForm(capacityInput, { capacity: String(session.capacity) }, async ({ capacity }) => {
     await tune.send({ capacity });
     onClose();

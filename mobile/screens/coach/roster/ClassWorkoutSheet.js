@@ -2,14 +2,14 @@ import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel, toast, ToggleRow } from '../../../components';
-import { useTuneClass } from '../../../src/hooks/roster';
+import { useUpdateClass } from '../../../src/hooks/roster';
 import { useSetDayWorkout } from '../../../src/hooks/timetable';
 import WorkoutPicker from '../../common/classes/WorkoutPicker';
 
 const ClassWorkoutSheet = ({ desk: { session }, onClose }) => {
   const { t } = useTranslation();
   const [wholeDay, setWholeDay] = useState(false);
-  const tune = useTuneClass(session.id);
+  const tune = useUpdateClass(session.id);
   const setDayWorkout = useSetDayWorkout();
   const { type, start, timeZone } = session;
 

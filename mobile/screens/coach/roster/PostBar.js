@@ -16,7 +16,7 @@ const PostBar = ({ desk: { session, rows, scoring, open } }) => {
   const waitingCount = rows.flatMap(({ waiting }) => waiting).length;
   const postedCount = scoring.lines.filter(({ row }) => row.result).length;
 
-  const standing = () => {
+  const progress = () => {
     if (waitingCount > 0) return ['cloud-upload-outline', 'waiting', t('coach.draft.waiting', { count: waitingCount })];
     if (!session.workout) return ['dumbbell', 'inkSoft', t('coach.workout.needed')];
     if (!isOpen)
@@ -35,7 +35,7 @@ const PostBar = ({ desk: { session, rows, scoring, open } }) => {
       t(scoring.lines.length > 0 ? 'coach.scores.none' : 'coach.scores.checkInFirst'),
     ];
   };
-  const [icon, tone, words] = standing();
+  const [icon, tone, words] = progress();
   const action = session.workout
     ? { title: t('coach.scores.post', { count }), disabled: count === 0 || !isOpen, onPress: scoring.post }
     : { title: t('coach.workout.set'), onPress: () => open('workout') };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, PanelRow, Text } from '../../../components';
 import { formatDate } from '../../../src/utils/dateText';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const LOOKS = {
   activated: { icon: 'ticket-outline', tone: 'brand' },
@@ -17,7 +17,7 @@ const LedgerLine = ({ line: { at, reason, change, balance, note, by, session }, 
   const { t } = useTranslation();
   const dayOf = (instant) => formatDate(dateIn(instant, timeZone));
   const when = `${dayOf(at)}, ${timeIn(at, timeZone)}`;
-  const why = dotted(
+  const why = joinWithDots(
     session?.type,
     session && dayOf(session.start) !== dayOf(at) && dayOf(session.start),
     note,

@@ -4,7 +4,7 @@ import { IconTile, PanelRow, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { themedStyles } from '../../../src/theme';
 import { phoneTime } from '../../../src/utils/dateText';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { subjectOf } from './subjects';
 
 const InboxRow = ({ notice, onPress }) => {
@@ -23,7 +23,7 @@ const InboxRow = ({ notice, onPress }) => {
             {notice.body}
           </Text>
           <Text variant="meta" tone="inkFaint" lines={1} style={styles.when}>
-            {dotted(phoneTime(notice.createdAt), boxName)}
+            {joinWithDots(phoneTime(notice.createdAt), boxName)}
           </Text>
         </>
       }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components';
-import { useArrivals } from '../../../src/hooks/arrivals';
+import { useNewNotifications } from '../../../src/hooks/arrivals';
 import { usePhoneNotifications } from '../../../src/hooks/phoneNotifications';
 import { useServices } from '../../../src/services/ServicesContext';
 import { subjectOf, useOpenNotification } from './subjects';
@@ -13,7 +13,7 @@ const NotificationRelay = () => {
   const showOnPhone = usePhoneNotifications();
   const open = useOpenNotification();
 
-  useArrivals((notice) => {
+  useNewNotifications((notice) => {
     const action = subjectOf(notice).opens && { title: t('notifications.open'), onPress: () => open(notice) };
     if (showOnPhone) showOnPhone(notice);
     else toast.info(notice.title, action);

@@ -2,9 +2,9 @@ import { isStaff } from '@kettlehour/rules/roles';
 import { useTranslation } from 'react-i18next';
 import { Avatar, PanelRow, StatusPill } from '../../../components';
 import { formatDateAs } from '../../../src/utils/dateText';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 
-const Standing = ({ person }) => {
+const MembershipPill = ({ person }) => {
   const { t } = useTranslation();
   if (isStaff(person.role)) return <StatusPill tone="brand" title={t(`common.roles.${person.role}`)} />;
   if (person.lapsed) return <StatusPill tone="inkSoft" title={t('admin.people.lapsed')} />;
@@ -20,13 +20,13 @@ const Standing = ({ person }) => {
 const PersonRow = ({ person, detail, ...row }) => {
   const { t } = useTranslation();
   const { planName, classesLeft } = person;
-  const plan = dotted(
+  const plan = joinWithDots(
     planName ?? t('admin.people.noMembership'),
     classesLeft && t('memberships.left', { left: classesLeft }),
   );
   return (
     <PanelRow lead={<Avatar person={person} />} title={person.name} detail={detail ?? plan} {...row}>
-      <Standing person={person} />
+      <MembershipPill person={person} />
     </PanelRow>
   );
 };

@@ -1,7 +1,7 @@
 import { closeBoxInput } from '@kettlehour/rules/inputs/profile';
 import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../../components';
-import { useDepart } from '../../../src/hooks/account';
+import { useLeaveBox } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import Page from '../../common/Page';
@@ -11,7 +11,7 @@ import Consequences from './Consequences';
 const CloseBoxScreen = () => {
   const { t } = useTranslation();
   const { box } = useMe();
-  const form = useInputForm(closeBoxInput, { name: '' }, useDepart().send);
+  const form = useInputForm(closeBoxInput, { name: '' }, useLeaveBox().send);
 
   return (
     <Page title={t('account.close.title')}>

@@ -1,7 +1,7 @@
 import { boxFatesInput } from '@kettlehour/rules/inputs/profile';
 import { useTranslation } from 'react-i18next';
 import { Loaded, SubmitButton } from '../../../components';
-import { useDepart, useHandOvers } from '../../../src/hooks/account';
+import { useLeaveBox, useHandOvers } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import Page from '../../common/Page';
@@ -11,7 +11,7 @@ import Consequences from './Consequences';
 /** `handOver` is given when the box has no other admin. */
 const LeaveForm = ({ box, handOver }) => {
   const { t } = useTranslation();
-  const depart = useDepart();
+  const depart = useLeaveBox();
   const undecided = handOver ? [handOver] : [];
   const form = useInputForm(boxFatesInput(undecided), { boxes: undecided.map(undecidedFate) }, ({ boxes }) =>
     depart.send(boxes[0] ?? {}),

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Heading, Panel, PanelRow, StatusPill, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useMyMemberships } from '../../../src/hooks/memberships';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { balanceText } from '../../../src/utils/membershipText';
 import Page from '../../common/Page';
 import CoachProfileSheet from './CoachProfileSheet';
@@ -20,7 +20,7 @@ const MembershipsRow = ({ onPress }) => {
   const { t } = useTranslation();
   const held = useMyMemberships().data ?? [];
   const [inUse] = held.filter(({ phase }) => phase === 'active' || phase === 'expiring').sort(byPayingOrder);
-  const detail = inUse ? dotted(inUse.name, balanceText(inUse)) : t('account.profile.membershipsHint');
+  const detail = inUse ? joinWithDots(inUse.name, balanceText(inUse)) : t('account.profile.membershipsHint');
   return <PanelRow icon="ticket-outline" title={t('memberships.title')} detail={detail} onPress={onPress} />;
 };
 

@@ -1,6 +1,6 @@
 import i18n from '../../../src/i18n';
 import { foreignZone, formatDay, nearDay } from '../../../src/utils/dateText';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 /** "Today, Tuesday 12 January". */
 export const dayTitle = (date, today) => [nearDay(date, today), formatDay(date)].filter(Boolean).join(', ');
@@ -8,5 +8,5 @@ export const dayTitle = (date, today) => [nearDay(date, today), formatDay(date)]
 /** The box of a class outside the chosen one, and its zone when the phone's clock differs; otherwise empty. */
 export const placeOf = ({ box, start }, chosenBox) => {
   const city = foreignZone(start, box.timeZone);
-  return dotted(box.id !== chosenBox.id && box.name, city && i18n.t('calendar.zone', { city }));
+  return joinWithDots(box.id !== chosenBox.id && box.name, city && i18n.t('calendar.zone', { city }));
 };

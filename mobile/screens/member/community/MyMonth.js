@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, FigureTiles, Heading, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { formatDateAs } from '../../../src/utils/dateText';
-import { formatStanding } from '../../../src/utils/scoreText';
+import { formatRank } from '../../../src/utils/scoreText';
 
 const PARTS = Object.keys(POINTS);
 
@@ -14,7 +14,7 @@ const MyMonth = ({ month, mine, rankedCount }) => {
   const daysLeft = Math.max(0, daysBetween(useBoxToday(), monthRange(month).to));
   const notes = [
     ...PARTS.map((part) => t('community.month.sum', { each: POINTS[part], points: mine[part] * POINTS[part] })),
-    mine.rank ? formatStanding(mine.rank, rankedCount) : t('community.month.unranked'),
+    mine.rank ? formatRank(mine.rank, rankedCount) : t('community.month.unranked'),
   ];
   return (
     <>

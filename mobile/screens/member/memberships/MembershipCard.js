@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Card, Column, HeroCard, Meter, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { periodText } from '../../../src/utils/membershipText';
 import PhasePill from '../../common/memberships/PhasePill';
 import Punches from './Punches';
@@ -52,7 +52,7 @@ const MembershipCard = ({ membership, hero, renewal, onOpen }) => {
             {t(`memberships.card.${count > 0 ? unit : 'lastDay'}`, { count })}
           </Text>
           <Text variant="detail" tone={look.soft}>
-            {dotted(
+            {joinWithDots(
               counted && reserved > 0 && t('memberships.reserved', { count: reserved }),
               periodText(membership, today),
             )}

@@ -1,6 +1,6 @@
 import { prEntryInput, refuseFuture } from '@kettlehour/rules/inputs/progress';
 import { bestOf, KIND_UNITS, markPrs, unitFor } from '@kettlehour/rules/progress/prs';
-import { asSeenBy } from '@kettlehour/rules/progress/units';
+import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -73,7 +73,7 @@ const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
             name={movement.name}
             entry={entry}
             label={t(`progress.entry.values.${kind}`)}
-            hint={toBeat && t('progress.entry.toBeat', { best: formatAmount(asSeenBy(toBeat, weightUnit)) })}
+            hint={toBeat && t('progress.entry.toBeat', { best: formatAmount(inPreferredUnit(toBeat, weightUnit)) })}
             units={KIND_UNITS[kind]}
             autoFocus={!entry.id}
             onClose={onClose}

@@ -1,5 +1,5 @@
 import { inDateOrder } from '@kettlehour/rules/progress/logs';
-import { asSeenBy, changeIn } from '@kettlehour/rules/progress/units';
+import { inPreferredUnit, changeIn } from '@kettlehour/rules/progress/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, Empty, HeroCard, Row, StatusPill, Text } from '../../../components';
@@ -21,7 +21,7 @@ const LatestBest = ({ movements, onLog }) => {
     );
   }
 
-  const amount = asSeenBy(latest, weightUnit);
+  const amount = inPreferredUnit(latest, weightUnit);
   const gain = latest.beaten && formatChange(changeIn(latest.beaten, latest, amount.unit), amount.unit);
   return (
     <HeroCard>

@@ -1,4 +1,4 @@
-import { asSeenBy } from '@kettlehour/rules/progress/units';
+import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Heading, PanelRow, PanelSlice, Text } from '../../../components';
@@ -28,7 +28,7 @@ const MovementRow = ({ movement: { name, category, best, write }, first, last, o
         <PanelRow {...CATEGORY_LOOKS[category]} title={name} detail={detail} chevron={!best} onPress={onPress}>
           {best && (
             <Text variant="figure" size={24}>
-              {formatAmount(asSeenBy(best, weightUnit))}
+              {formatAmount(inPreferredUnit(best, weightUnit))}
             </Text>
           )}
         </PanelRow>

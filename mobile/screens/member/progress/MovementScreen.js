@@ -1,5 +1,5 @@
 import { bestOf, unitFor } from '@kettlehour/rules/progress/prs';
-import { asSeenBy } from '@kettlehour/rules/progress/units';
+import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Heading, Segments, Text } from '../../../components';
@@ -50,7 +50,7 @@ const MovementScreen = ({ route: { params } }) => {
           <Segments label={t('progress.entry.kind')} options={kinds} value={kind} onChange={setKind} />
         )}
         {best && <TrendCard key={kind} ranked log={log} unit={unit} />}
-        {best && kind === '1rm' && <Percentages max={asSeenBy(best, weightUnit)} />}
+        {best && kind === '1rm' && <Percentages max={inPreferredUnit(best, weightUnit)} />}
       </LogPage>
       {entry && (
         <EntrySheet

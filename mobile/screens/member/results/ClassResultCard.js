@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow, Row, Text } from '../../../components';
 import { useLeaderboard } from '../../../src/hooks/results';
-import { dotted } from '../../../src/utils/dotted';
-import { formatRx, formatScore, formatStanding } from '../../../src/utils/scoreText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { formatRx, formatScore, formatRank } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
 import SyncPill from '../../common/SyncPill';
 import ResultPrompt from './ResultPrompt';
@@ -27,7 +27,7 @@ const MyResult = ({ session }) => {
               <Row wrap gap={6}>
                 {unsynced?.state === 'waiting' ? <SyncPill entry={unsynced} /> : <BandPill band={mine.band} />}
                 <Text variant="meta" tone="inkSoft">
-                  {dotted(formatRx(mine), formatStanding(mine.rank, board.items.length))}
+                  {joinWithDots(formatRx(mine), formatRank(mine.rank, board.items.length))}
                 </Text>
               </Row>
             }

@@ -24,7 +24,7 @@ import Page from '../../common/Page';
 import SyncPill from '../../common/SyncPill';
 import BoardRow from './BoardRow';
 import LivePill from './LivePill';
-import MyStanding from './MyStanding';
+import MyRank from './MyRank';
 import OptInSheet from './OptInSheet';
 import Podium from './Podium';
 import PrivateNote from './PrivateNote';
@@ -64,12 +64,12 @@ const LeaderboardScreen = ({ navigation, route }) => {
     onPress: () => navigation.navigate('ShareComposer', shareParamsOf({ session, board, box, style })),
   });
 
-  const renderStanding = () => (
+  const renderRanking = () => (
     <>
       <ResultPrompt session={session} mine={mine} unsynced={unsynced} />
       {mine && (
         <>
-          <MyStanding
+          <MyRank
             mine={mine}
             count={items.length}
             workout={workout}
@@ -125,7 +125,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
               value={view}
               onChange={setView}
             />
-            {view === 'ranking' ? renderStanding() : renderPodium()}
+            {view === 'ranking' ? renderRanking() : renderPodium()}
           </>
         }
       />

@@ -5,7 +5,7 @@ import { Column, HeroCard, IconButton, Meter, Row, Text } from '../../../compone
 import { formatGap, formatPlace, formatRx, formatScore, formatThreshold } from '../../../src/utils/scoreText';
 import Figure from './Figure';
 
-const MyStanding = ({ mine, count, workout, onEdit }) => {
+const MyRank = ({ mine, count, workout, onEdit }) => {
   const { t } = useTranslation();
   const { bands } = workout;
   const bandName = (band) => t(`common.bands.${band}`);
@@ -64,4 +64,4 @@ const MyStanding = ({ mine, count, workout, onEdit }) => {
 
 const styles = StyleSheet.create({ card: { gap: 2 }, edit: { margin: -14 }, end: { textAlign: 'right' } });
 
-export default MyStanding;
+export default MyRank;

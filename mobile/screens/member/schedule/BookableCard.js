@@ -5,7 +5,7 @@ import { ActionButton, Faces, Row, StatusPill } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
 import { useNow } from '../../../src/hooks/clock';
 import ClassCard from '../../common/classes/ClassCard';
-import { standingIn } from './standing';
+import { statusPillOf } from './statusPill';
 import SwitchButton from './SwitchButton';
 
 const BookableCard = ({ session, sameDay, box }) => {
@@ -14,7 +14,7 @@ const BookableCard = ({ session, sameDay, box }) => {
   const now = useNow();
   const actions = useBookingActions(session, box.timeZone);
   const offers = offersFor(session, { sameDay, box, now });
-  const standing = standingIn(session, offers, now);
+  const status = statusPillOf(session, offers, now);
   const card = {
     session,
     timeZone: box.timeZone,
@@ -22,7 +22,7 @@ const BookableCard = ({ session, sameDay, box }) => {
   };
   const book = { small: true, title: t('schedule.book'), onPress: actions.book, ...actions.buttonFor('book') };
 
-  if (standing) return <ClassCard {...card} tone={standing.tone} side={<StatusPill {...standing} />} />;
+  if (status) return <ClassCard {...card} tone={status.tone} side={<StatusPill {...status} />} />;
   if (offers.switchFrom.length === 0) {
     return <ClassCard {...card} side={<ActionButton kind={session.spotsLeft > 0 ? 'main' : 'soft'} {...book} />} />;
   }

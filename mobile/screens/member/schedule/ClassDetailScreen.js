@@ -13,7 +13,7 @@ import ClassActions from './ClassActions';
 import ClassHero from './ClassHero';
 import ClassWorkout from './ClassWorkout';
 import CoachCard from './CoachCard';
-import { standingIn } from './standing';
+import { statusPillOf } from './statusPill';
 
 const ClassDetailScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ const ClassDetailScreen = ({ route }) => {
       <Loaded query={query}>
         {() => (
           <>
-            <ClassHero session={session} standing={standingIn(session, offers, now)} isOver={offers.isOver} />
+            <ClassHero session={session} status={statusPillOf(session, offers, now)} isOver={offers.isOver} />
             <ClassWorkout session={session} />
             <ClassResultCard session={session} />
             <ClassReviewCard session={session} />

@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 import { HeroCard, Row, StatusPill, Text } from '../../../components';
 import { foreignZone, formatDay } from '../../../src/utils/dateText';
 
-const ClassHero = ({ session, standing, isOver }) => {
+const ClassHero = ({ session, status, isOver }) => {
   const { t } = useTranslation();
   const { start, timeZone, capacity, spotsLeft, attendedCount } = session;
   const city = foreignZone(start, timeZone);
   const seats = isOver
     ? t('schedule.attended', { count: attendedCount })
     : t('schedule.class.taken', { taken: capacity - spotsLeft, count: capacity });
-  const pill = standing ?? (spotsLeft === 0 && { title: t('schedule.full', { count: 0 }) });
+  const pill = status ?? (spotsLeft === 0 && { title: t('schedule.full', { count: 0 }) });
   return (
     <HeroCard style={styles.hero}>
       <Row style={styles.top}>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Card, Panel, PanelRow, Row, StatusPill, Text } from '../../../components';
 import { openScreen } from '../../../src/stores/place';
-import { dotted } from '../../../src/utils/dotted';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatThreshold } from '../../../src/utils/scoreText';
 import WorkoutBest from '../results/WorkoutBest';
 
@@ -38,7 +38,7 @@ const ClassWorkout = ({ session }) => {
       {Boolean(workout.description) && <Text>{workout.description}</Text>}
       {workout.bands && (
         <Text variant="meta" tone="inkFaint">
-          {dotted(formatThreshold('elite', workout), formatThreshold('advanced', workout))}
+          {joinWithDots(formatThreshold('elite', workout), formatThreshold('advanced', workout))}
         </Text>
       )}
       <WorkoutBest session={session} />

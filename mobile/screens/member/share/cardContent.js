@@ -1,7 +1,7 @@
 import i18n from '../../../src/i18n';
 import { formatDate, formatMonth } from '../../../src/utils/dateText';
 import { nameOf } from '../../../src/utils/personText';
-import { formatPlace, formatRx, formatStanding } from '../../../src/utils/scoreText';
+import { formatPlace, formatRx, formatRank } from '../../../src/utils/scoreText';
 import { medalTone } from '../results/RankMark';
 
 const NOTE_LENGTH = 90;
@@ -47,7 +47,7 @@ const resultCard = (params) => {
     facts: [
       fact('division', formatRx({ rx })),
       band && fact('band', band),
-      outOf > 1 && fact('place', formatStanding(place, outOf)),
+      outOf > 1 && fact('place', formatRank(place, outOf)),
     ].filter(Boolean),
     note: noteOf(params.workout.description),
   });

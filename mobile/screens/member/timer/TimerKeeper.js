@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useServices } from '../../../src/services/ServicesContext';
-import { driveTimer } from '../../../src/services/timerTicker';
+import { startTicker } from '../../../src/services/timerTicker';
 import { openScreen } from '../../../src/stores/place';
 import { liveRun } from '../../../src/stores/timer';
 
@@ -9,7 +9,7 @@ const TimerKeeper = () => {
   const services = useServices();
   useEffect(() => {
     if (liveRun()) openScreen('TimerRun');
-    return driveTimer(services);
+    return startTicker(services);
   }, [services]);
   return null;
 };

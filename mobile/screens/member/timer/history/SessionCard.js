@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, PanelRow, StatusPill, Text } from '../../../../components';
 import { phoneTime } from '../../../../src/utils/dateText';
-import { dotted } from '../../../../src/utils/dotted';
+import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../../src/utils/scoreText';
 import { lapContext, modeName, timerName } from '../../../../src/utils/timerText';
 import SyncPill from '../../../common/SyncPill';
@@ -28,7 +28,7 @@ const SessionCard = ({ session, entry, isBest, isOpen, onToggle }) => {
       <PanelRow
         icon={MODE_ICONS[session.mode]}
         title={timerName(session)}
-        detail={dotted(...facts)}
+        detail={joinWithDots(...facts)}
         chevron={false}
         aria-expanded={isOpen}
         onPress={onToggle}

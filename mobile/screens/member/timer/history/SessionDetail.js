@@ -6,7 +6,7 @@ import { ActionButton, Column, confirm, IconButton, Row, Text, useIsNarrow } fro
 import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { themedStyles } from '../../../../src/theme';
-import { dotted } from '../../../../src/utils/dotted';
+import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { lapContext, modeName, timerFormat, timerName } from '../../../../src/utils/timerText';
 import SplitBars from './SplitBars';
 
@@ -48,7 +48,7 @@ const SessionDetail = ({ session, entry }) => {
       {session.splits.length > 1 && <SplitBars session={session} />}
       {facts.length > 0 && (
         <Text variant="meta" tone="inkSoft">
-          {dotted(...facts)}
+          {joinWithDots(...facts)}
         </Text>
       )}
       {entry?.reason && (

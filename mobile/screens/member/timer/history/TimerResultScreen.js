@@ -5,7 +5,7 @@ import { Callout } from '../../../../components';
 import { useResultRoute } from '../../../../src/hooks/timer';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { formatShortDay } from '../../../../src/utils/dateText';
-import { dotted } from '../../../../src/utils/dotted';
+import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { timerName } from '../../../../src/utils/timerText';
 import ResultForm from '../../../common/results/ResultForm';
 import ClassChoices from './ClassChoices';
@@ -33,7 +33,7 @@ const TimerResultScreen = ({ navigation, route }) => {
     <ResultForm
       key={`${session.id}/${session.elapsedSec}`}
       heading={timerName(session)}
-      detail={dotted(t('timer.solo'), formatShortDay(session.date), formatDuration(session.elapsedSec))}
+      detail={joinWithDots(t('timer.solo'), formatShortDay(session.date), formatDuration(session.elapsedSec))}
       workout={workout}
       score={session.result ?? prefillOf(session, workout)}
       onSave={keepResult}

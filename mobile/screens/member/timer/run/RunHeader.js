@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Text } from '../../../../components';
 import { useTimerSettings } from '../../../../src/stores/timer';
-import { dotted } from '../../../../src/utils/dotted';
+import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { timerFormat } from '../../../../src/utils/timerText';
 
 const RunHeader = ({ run, isDone, onLeave }) => {
@@ -17,7 +17,7 @@ const RunHeader = ({ run, isDone, onLeave }) => {
         onPress={onLeave}
       />
       <Text variant="section" tone="onHero" lines={1} center grow>
-        {dotted(run.title, timerFormat(run))}
+        {joinWithDots(run.title, timerFormat(run))}
       </Text>
       <IconButton
         role="switch"

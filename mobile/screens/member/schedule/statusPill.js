@@ -3,7 +3,7 @@ import { formatDateAs } from '../../../src/utils/dateText';
 import { bookingLook } from '../../common/classes/bookingLook';
 
 /** The StatusPill props that say where I stand with a class; undefined while it can be booked. */
-export const standingIn = (session, offers, now) => {
+export const statusPillOf = (session, offers, now) => {
   if (offers.book) return undefined;
   if (offers.opensOn) return { title: i18n.t('schedule.opens', { day: formatDateAs(offers.opensOn, 'D MMM') }) };
   return (

@@ -1,5 +1,5 @@
 /**
- * Every booking rule is a step on a draft: a private copy of the state, which the step may change freely.
+ * Every booking rule is a step on a private copy of the loaded state, which the step may change freely.
  * `decide` turns the difference into an outcome for the caller to store. A step that refuses throws, so half of a
  * switch can never be stored.
  *
@@ -24,32 +24,32 @@ const copies = (rows) => rows.map((row) => ({ ...row }));
 
 export const byId = (rows, id) => rows.find((row) => row.id === id);
 
-export const sessionOf = (draft, booking) => byId(draft.sessions, booking.sessionId);
+export const sessionOf = (state, booking) => byId(state.sessions, booking.sessionId);
 
-export const liveBookingsIn = (draft, session) =>
-  draft.bookings.filter(({ sessionId, status }) => sessionId === session.id && status !== 'cancelled');
+export const liveBookingsIn = (state, session) =>
+  state.bookings.filter(({ sessionId, status }) => sessionId === session.id && status !== 'cancelled');
 
-export const notify = (draft, userIds, kind, session, detail) => {
+export const notify = (state, userIds, kind, session, detail) => {
   if (userIds.length === 0) return;
   const data = { sessionId: session.id, type: session.type, start: session.start, ...detail };
-  draft.notices.push({ userIds, boxId: draft.box.id, kind, data });
+  state.notices.push({ userIds, boxId: state.box.id, kind, data });
 };
 
-/** Runs `step(draft)`. The outcome has its `answer` and only what changed; a new booking's `from` is null. */
-export const decide = (state, step) => {
-  const draft = {
-    ...state,
-    sessions: state.sessions.map((session) => ({ ...session, tally: { ...session.tally } })),
-    bookings: copies(state.bookings),
-    memberships: copies(state.memberships),
+/** Runs `step(state)`. The outcome has its `answer` and only what changed; a new booking's `from` is null. */
+export const decide = (loaded, step) => {
+  const state = {
+    ...loaded,
+    sessions: loaded.sessions.map((session) => ({ ...session, tally: { ...session.tally } })),
+    bookings: copies(loaded.bookings),
+    memberships: copies(loaded.memberships),
     removedIds: [],
     ledger: [],
     notices: [],
   };
-  const answer = step(draft);
+  const answer = step(state);
 
-  const bookings = draft.bookings.flatMap((booking, index) => {
-    const before = state.bookings[index];
+  const bookings = state.bookings.flatMap((booking, index) => {
+    const before = loaded.bookings[index];
     const isSame = before?.status === booking.status && before.membershipId === booking.membershipId;
     return isSame ? [] : [{ ...booking, from: before?.status ?? null }];
   });
@@ -63,28 +63,28 @@ export const decide = (state, step) => {
       from,
       to: status,
     }));
-  const editedIds = draft.sessions
-    .filter((session, index) => CLASS_FIELDS.some((field) => session[field] !== state.sessions[index][field]))
+  const editedIds = state.sessions
+    .filter((session, index) => CLASS_FIELDS.some((field) => session[field] !== loaded.sessions[index][field]))
     .map(({ id }) => id);
   const touchedIds = new Set([...editedIds, ...changes.map(({ sessionId }) => sessionId)]);
 
   return {
     answer,
-    now: state.now,
-    actorId: state.actorId,
-    askerIds: state.askerIds ?? [state.actorId],
-    boxId: state.box.id,
+    now: loaded.now,
+    actorId: loaded.actorId,
+    askerIds: loaded.askerIds ?? [loaded.actorId],
+    boxId: loaded.box.id,
     bookings,
     changes,
-    sessions: draft.sessions
-      .filter(({ id }) => touchedIds.has(id) && !draft.removedIds.includes(id))
+    sessions: state.sessions
+      .filter(({ id }) => touchedIds.has(id) && !state.removedIds.includes(id))
       .map((session) => ({ ...session, version: session.version + 1 })),
     editedIds,
-    removedIds: draft.removedIds,
-    memberships: draft.memberships.filter(
-      ({ classesLeft }, index) => classesLeft !== state.memberships[index].classesLeft,
+    removedIds: state.removedIds,
+    memberships: state.memberships.filter(
+      ({ classesLeft }, index) => classesLeft !== loaded.memberships[index].classesLeft,
     ),
-    ledger: draft.ledger,
-    notices: draft.notices,
+    ledger: state.ledger,
+    notices: state.notices,
   };
 };
