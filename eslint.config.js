@@ -28,6 +28,13 @@ const restrict = (files, ...patterns) => ({
 });
 const restrictApp = (files, ...patterns) => restrict(files, noServer, noAdapters, noNativeLibraries, ...patterns);
 
+const forbid = (files, message, selectors) => ({
+  files,
+  rules: { 'no-restricted-syntax': ['error', ...selectors.map((selector) => ({ selector, message }))] },
+});
+
+const PURE = 'Rules are pure: time, ids and data arrive as arguments.';
+
 const notOnPhones = { message: 'Node and browsers have this, but Hermes on a phone may not.' };
 const membersOf = (object, properties) => properties.map((property) => ({ object, property, ...notOnPhones }));
 const HERMES_GAPS = {
@@ -95,24 +102,37 @@ export default [
   },
 
   restrict(['rules/src/**/*.js'], noApp, noServer, {
-    regex: `^(node:|react|axios|pg|express|socket\\.io|(${builtinModules.join('|')})$)`,
-    message: 'Rules are pure: time, ids and data arrive as arguments.',
+    regex: `^(node:|react|uuid|axios|pg|express|socket\\.io|(${builtinModules.join('|')})$)`,
+    message: PURE,
   }),
+  forbid(['rules/src/**/*.js'], PURE, [
+    'MemberExpression[object.name=/^(Date|moment)$/][property.name="now"]',
+    'MemberExpression[object.name="Math"][property.name="random"]',
+    'MemberExpression[property.name=/^(fromNow|toNow|guess)$/]',
+    ':matches(NewExpression, CallExpression)[callee.name=/^(Date|moment)$/][arguments.length=0]',
+    'CallExpression[callee.object.name="moment"][callee.property.name="utc"][arguments.length=0]',
+    'CallExpression[callee.object.name="moment"][callee.property.name="tz"][arguments.length<2]',
+  ]),
 
   restrict(['backend/**/*.js'], noApp),
-  restrict(['backend/routes/**/*.js'], noApp, folder('queries', 'Routes call controllers.')),
-  restrict(['backend/controllers/**/*.js'], noApp, onlyBelow('routes')),
-  restrict(['backend/database/**/*.js'], noApp, onlyBelow('routes|controllers')),
+  restrict(['backend/routes/**/*.js'], noApp, folder('queries|services', 'Routes call controllers.')),
+  restrict(['backend/controllers/**/*.js'], noApp, onlyBelow('routes|jobs'), {
+    regex: '^\\./|/controllers/',
+    message: 'What controllers share belongs in services/.',
+  }),
+  restrict(['backend/jobs/**/*.js'], noApp, onlyBelow('routes|controllers|middleware')),
+  restrict(['backend/{services,mail}/**/*.js'], noApp, onlyBelow('routes|jobs|controllers|middleware')),
+  restrict(['backend/database/**/*.js'], noApp, onlyBelow('routes|jobs|controllers|middleware|services')),
   {
-    files: ['backend/**/*.js'],
+    ...forbid(['backend/**/*.js'], 'SQL lives in database/.', [
+      'TaggedTemplateExpression',
+      'CallExpression[callee.property.name="query"]',
+    ]),
     ignores: ['backend/database/**', 'backend/__tests__/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'CallExpression[callee.property.name="query"]', message: 'SQL lives in database/.' },
-      ],
-    },
   },
+  forbid(['backend/database/**/*.js'], 'Time zones come from the rules: pass an instant, or use localTime.', [
+    'TemplateElement[value.raw=/at time zone|date_trunc|timezone\\(/i]',
+  ]),
 
   restrictApp(['mobile/**/*.js']),
   restrict(['mobile/index.js', 'mobile/src/services/native/**/*.js'], noServer),

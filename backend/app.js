@@ -3,7 +3,7 @@ import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import pinoHttp from 'pino-http';
-import { admit } from './middleware/admit.js';
+import { authenticate } from './middleware/authenticate.js';
 import { readBody } from './middleware/body.js';
 import { dispatch } from './middleware/dispatch.js';
 import { errorHandler } from './middleware/errors.js';
@@ -37,7 +37,7 @@ export const createApp = (context, routes) => {
   for (const [signature, route] of Object.entries(routes)) {
     const [method, path] = signature.split(' ');
     if (!route.access) throw new Error(`${signature} does not say who may call it`);
-    const steps = [admit(context, route.access), readBody(route.upload), dispatch(context, route)];
+    const steps = [authenticate(context, route), readBody(route.upload), dispatch(context, route)];
     app[method.toLowerCase()](`/api${path}`, ...steps);
   }
   app.use('/api', (_request, _response, next) => next(notFound('address')));

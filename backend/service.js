@@ -3,27 +3,21 @@ import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { createDb } from './database/sql.js';
 import { createWriter } from './database/transactions.js';
+import { jobs } from './jobs/index.js';
 import { createLimits } from './limits.js';
-import { loadFolder, loadTable } from './loadFolder.js';
 import { createRealtime } from './realtime/realtime.js';
+import { routes } from './routes/index.js';
 import { startWorker } from './worker.js';
 
 const STOP_GRACE_MS = 8000;
 // Longer than proxies keep an idle connection, so that they never reuse one as it closes.
 const KEEP_ALIVE_MS = 125_000;
 
-const folder = (name) => new URL(`${name}/`, import.meta.url);
-
 /** The whole server, built from the parts that an entry point hands in. The database is already migrated. */
 export const createService = async ({ pool, mailer, clock, log, settings, extraRoutes }) => {
-  const [routes, jobs, reactions] = await Promise.all([
-    loadTable(folder('routes')),
-    loadTable(folder('jobs')),
-    loadFolder(folder('reactions')),
-  ]);
   const db = createDb(pool);
   const realtime = await createRealtime({ pool, db, clock, log });
-  const write = createWriter({ pool, clock, realtime, reactions });
+  const write = createWriter({ pool, clock, realtime });
   const context = { db, write, limits: createLimits(pool), mailer, clock, log, settings };
   const app = createApp(context, { ...routes, ...extraRoutes });
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);

@@ -1,7 +1,10 @@
-import { loadModules } from '../backend/loadFolder.js';
 import { hashSecret } from '../backend/secrets.js';
+import { loadModules } from './loadModules.js';
+import { BOXES } from './seeds/gym/boxes.js';
 
 const subjects = await loadModules(new URL('seeds/', import.meta.url));
+
+const BOX_IDS = BOXES.map(({ id }) => id);
 
 export const demoLogins = subjects.flatMap((subject) => subject.logins ?? []);
 
@@ -31,4 +34,4 @@ export const refreshDemo = (write) =>
     for (const subject of subjects) await subject.topUp?.(parts);
     await tx.run`INSERT INTO demo_runs VALUES (${tx.now})`;
     await tx.run`ANALYZE`;
-  });
+  }, BOX_IDS);

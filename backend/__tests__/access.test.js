@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { accessTable, allowedCallers, arrangeCall, CALLERS, routes, sendCall } from '../../test/support/accessTable.js';
+import { accessTable, allowedCallers, arrangeCall, CALLERS, sendCall } from '../../test/support/accessTable.js';
 import { startTestServer } from '../../test/support/server.js';
+import { routes } from '../routes/index.js';
 
 const server = await startTestServer();
 after(server.stop);

@@ -16,6 +16,7 @@ import {
 import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { MONTHLY, requestPlan } from '../../test/support/memberships.js';
 import { noticesOf } from '../../test/support/notices.js';
+import { race } from '../../test/support/race.js';
 import { startTestServer } from '../../test/support/server.js';
 
 const server = await startTestServer();
@@ -121,10 +122,11 @@ test('the last admin steps down only by naming another of the box', async () => 
 test('two admins who demote each other at the same moment leave one', async () => {
   const gym = await server.createGym();
   await server.setRole(gym.box, gym.coach, 'admin');
-  await Promise.allSettled([
+  const { refusals } = await race([
     gym.admin.patch(pathOf(gym, gym.coach), { role: 'coach' }),
     gym.coach.patch(pathOf(gym, gym.admin), { role: 'coach' }),
   ]);
+  assert.deepEqual(refusals, ['forbidden']);
   assert.deepEqual((await peopleOf(gym, gym.admin)).map(({ role }) => role).sort(), ['admin', 'coach', 'member']);
 });
 

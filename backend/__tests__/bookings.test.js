@@ -15,7 +15,7 @@ import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { grantPlan, MONTHLY } from '../../test/support/memberships.js';
 import { noticesOf } from '../../test/support/notices.js';
 import { startTestServer } from '../../test/support/server.js';
-import { deleteBox, deleteMember } from '../database/queries/belonging.js';
+import { deleteBox, deleteMember } from '../database/queries/boxMembers.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -235,7 +235,7 @@ test("a leaver's seat goes to the waitlist, and their future classes to an admin
   const session = await createClass(gym, { capacity: 1 });
   await bookAll([gym.coach, ann], session);
 
-  await server.write((tx) => tx.raise('memberLeft', { boxId: gym.box.id, userId: gym.coach.id }), [gym.box.id]);
+  await gym.coach.post(`/boxes/${gym.box.id}/leave`);
 
   assert.deepEqual(await lineUpOf(gym, session), ['Ann booked']);
   assert.deepEqual(

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import ICAL from 'ical.js';
+import { mailedCode } from '../../test/support/accounts.js';
 import { addAthlete, at, book, bookAll, createClass } from '../../test/support/classes.js';
 import { startTestServer } from '../../test/support/server.js';
 
@@ -85,6 +86,7 @@ test('a link stops when it is replaced or turned off, and when the password is r
   assert.deepEqual([await statusOf(second), await athlete.get('/me/calendar-link')], [404, { id: null }]);
 
   const third = await athlete.put('/me/calendar-link');
-  await server.write((tx) => tx.raise('passwordReset', { userId: athlete.id }));
+  const code = await mailedCode(server, athlete.email);
+  await server.stranger.post('/auth/redeem-code', { email: athlete.email, code, password: 'a fresh password' });
   assert.equal(await statusOf(third), 404);
 });

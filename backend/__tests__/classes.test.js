@@ -16,7 +16,7 @@ import {
 import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { noticesOf } from '../../test/support/notices.js';
 import { startTestServer } from '../../test/support/server.js';
-import { rezoneFutureClasses } from '../controllers/bookingUpkeep.js';
+import { rezoneFutureClasses } from '../services/classChanges.js';
 
 const server = await startTestServer();
 after(server.stop);

@@ -3,6 +3,7 @@ import { after, beforeEach, test } from 'node:test';
 import { addAthlete, at, balanceOf, book, bookAll, createClass, lineUpOf } from '../../test/support/classes.js';
 import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { createPlan, grantPlan, MONTHLY, PASS, requestPlan } from '../../test/support/memberships.js';
+import { race } from '../../test/support/race.js';
 import { startTestServer } from '../../test/support/server.js';
 
 const server = await startTestServer();
@@ -60,12 +61,13 @@ test("a membership's dates are the box's", async () => {
 });
 
 test('racing taps make one request and one activation', async () => {
-  const race = async (call) => (await Promise.allSettled([call(), call(), call()])).flatMap(({ value }) => value ?? []);
+  const thrice = (call) => race([call(), call(), call()]);
   const plan = await createPlan(gym, PASS);
-  const requests = await race(() => request({ planId: plan.id }));
-  assert.equal(requests.length, 1);
-  assert.equal((await race(() => activate(requests[0]))).length, 1);
-  assert.equal((await member.get(`/memberships/${requests[0].id}/ledger`)).items.length, 1);
+  const requests = await thrice(() => request({ planId: plan.id }));
+  assert.deepEqual(requests.refusals, ['already_requested', 'already_requested']);
+  const [pending] = requests.answers;
+  assert.deepEqual((await thrice(() => activate(pending))).refusals, ['not_pending', 'not_pending']);
+  assert.equal((await member.get(`/memberships/${pending.id}/ledger`)).items.length, 1);
 });
 
 test('a request can be withdrawn or declined and made again, but not once it is active', async () => {

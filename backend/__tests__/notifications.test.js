@@ -5,13 +5,14 @@ import { addAthlete, at, book, createClass, createSeries, readSchedule } from '.
 import { inboxOf, mailOf } from '../../test/support/inbox.js';
 import { requestPlan } from '../../test/support/memberships.js';
 import { startTestServer } from '../../test/support/server.js';
+import { sendNotice } from '../services/notices.js';
 
 const server = await startTestServer();
 after(server.stop);
 
 const DATA = { type: 'WOD', start: at('18:00'), planName: 'Pass', classesLeft: 2, rank: 1 };
 const noticeFor = ({ box, member }, kind, more) => ({ userIds: [member.id], boxId: box.id, kind, data: DATA, ...more });
-const raise = (...notice) => server.write((tx) => tx.raise('notice', noticeFor(...notice)));
+const notify = (...notice) => server.write((tx) => sendNotice(tx, noticeFor(...notice)));
 const kindsHeard = (socket) =>
   socket.heard.filter(({ event }) => event === 'notification:new').map(({ payload }) => payload.kind);
 
@@ -49,9 +50,9 @@ for (const [toggle, silenced] of Object.entries(GOVERNED)) {
     const socket = await server.connect(gym.member);
     const rest = Object.values(GOVERNED).filter((kind) => kind !== silenced);
 
-    await raise(gym, silenced);
+    await notify(gym, silenced);
     assert.deepEqual([await inboxOf(gym.member), await mailOf(server, gym.member)], [[], []]);
-    for (const kind of rest) await raise(gym, kind);
+    for (const kind of rest) await notify(gym, kind);
     await socket.next('notification:new', ({ kind }) => kind === rest.at(-1));
     assert.deepEqual(kindsHeard(socket), rest);
   });
@@ -61,12 +62,12 @@ test('a change that is rolled back tells nobody', async () => {
   const gym = await server.createGym();
   const socket = await server.connect(gym.member);
   const failing = server.write(async (tx) => {
-    await tx.raise('notice', noticeFor(gym, 'class_cancelled'));
+    await sendNotice(tx, noticeFor(gym, 'class_cancelled'));
     throw new Error('A later step failed');
   });
   await assert.rejects(failing, /later step/);
   assert.deepEqual([await inboxOf(gym.member), await mailOf(server, gym.member)], [[], []]);
-  await raise(gym, 'podium');
+  await notify(gym, 'podium');
   await socket.next('notification:new');
   assert.deepEqual(kindsHeard(socket), ['podium']);
 });
@@ -97,7 +98,7 @@ test('the inbox pages from the newest, counts what is unread and tells of a key 
   const gym = await server.createGym();
   const { member } = gym;
   const types = Array.from({ length: 35 }, (_, index) => `Class ${index}`);
-  for (const type of [...types, types[0]]) await raise(gym, 'podium', { key: type, data: { ...DATA, type } });
+  for (const type of [...types, types[0]]) await notify(gym, 'podium', { key: type, data: { ...DATA, type } });
   const first = await member.get('/notifications');
   const second = await member.get(`/notifications?cursor=${first.nextCursor}`);
   assert.deepEqual(
@@ -128,7 +129,7 @@ test('a notification follows a new name, and goes with the account that it names
 
 test("a box's notifications go when I leave it, and its closing is told", async () => {
   const gym = await server.createGym();
-  await raise(gym, 'podium', { userIds: [gym.member.id, gym.coach.id] });
+  await notify(gym, 'podium', { userIds: [gym.member.id, gym.coach.id] });
   await gym.member.post(`/boxes/${gym.box.id}/leave`, {});
   assert.deepEqual([(await inboxOf(gym.member)).length, (await inboxOf(gym.coach)).length], [0, 1]);
 
@@ -144,9 +145,9 @@ test("a box's notifications go when I leave it, and its closing is told", async 
 
 test('notifications are kept for 180 days', async () => {
   const gym = await server.createGym();
-  await raise(gym, 'podium');
+  await notify(gym, 'podium');
   server.clock.advance(2 * DAY_MS);
-  await raise(gym, 'renewal');
+  await notify(gym, 'renewal');
   server.clock.advance(179 * DAY_MS);
   await server.runJob('pruneInboxes');
   assert.deepEqual(await inboxOf(gym.member), ['Time to renew: Pass has 2 classes left.']);

@@ -61,10 +61,7 @@ test('a leave sent right behind a join holds', async () => {
 test('someone who leaves the box is put out of its rooms', async () => {
   const gym = await gymWithClass();
   const socket = await inRooms(gym, gym.member);
-  await server.write(async (tx) => {
-    await tx.raise('memberLeft', { boxId: gym.box.id, userId: gym.member.id });
-    await tx.run`DELETE FROM box_members WHERE user_id = ${gym.member.id}`;
-  });
+  await gym.member.post(`/boxes/${gym.box.id}/leave`);
   assert.equal(await firstWord(gym, gym.member, socket), 'person');
 });
 

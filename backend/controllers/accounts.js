@@ -2,7 +2,7 @@ import { Refusal, ruleRefusal } from '@kettlehour/rules/refusal';
 import { listMyBoxes } from '../database/queries/boxes.js';
 import { findCredentials, findUser, insertUser, lockUserWithPassword } from '../database/queries/users.js';
 import { hashSecret, matchesSecret } from '../secrets.js';
-import { openLogin } from './logins.js';
+import { openLogin } from '../services/logins.js';
 
 const EMAIL_TAKEN = 'That address has an account already. Sign in, or reset its password';
 

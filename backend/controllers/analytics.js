@@ -59,9 +59,10 @@ export const showAthlete = async (call) => {
   const period = periodOf(call, ATHLETE_WEEKS);
   const found = await findAthlete(call.db, { ...period, userId: call.params.userId });
   if (!found) throw notFound('athlete');
-  const { visits, results, ...profile } = found;
+  const { lastVisitAt, visits, results, ...profile } = found;
   return {
     ...profile,
+    lastVisit: lastVisitAt && dateIn(lastVisitAt, call.box.timeZone),
     ...athleteFigures(period.weeks, visits),
     results: results.map(({ workout, ...result }) => ({
       ...result,

@@ -1,6 +1,6 @@
 import { notFound } from '@kettlehour/rules/refusal';
 import { deleteBodyMetric, listBodyMetrics, upsertBodyMetric } from '../database/queries/bodyMetrics.js';
-import { requirePastOrToday, requireLogSpace } from './personalLogs.js';
+import { requireLogSpace, requirePastOrToday } from '../services/personalLogs.js';
 
 export const showBodyMetrics = async ({ db, user }) => ({ items: await listBodyMetrics(db, user.id) });
 

@@ -1,18 +1,12 @@
-import { bookInTurn, cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
+import { cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
 import { setStatus, walkIn } from '@kettlehour/rules/booking/staff';
 import { notFound } from '@kettlehour/rules/refusal';
 import { findBooking } from '../database/queries/bookings.js';
-import { runChange, scopeOfBooking } from './bookingSteps.js';
+import { runChange, scopeOfBooking } from '../services/bookingChanges.js';
+import { bookMembers } from '../services/bookings.js';
 
-// A new booking needs the class's tally and not its roster, so its cost does not grow during a rush.
-export const bookClass = ({ tx, box, users, params }) => {
-  const userIds = users.map(({ id }) => id);
-  return runChange(
-    tx,
-    { boxId: box.id, askerIds: userIds, userIds, sessionIds: [params.id], rosterIds: [], claimsTime: true },
-    (state) => bookInTurn(state, { sessionId: params.id }),
-  );
-};
+export const bookClass = ({ tx, box, users, params }) =>
+  bookMembers(tx, { boxId: box.id, sessionId: params.id, userIds: users.map(({ id }) => id) });
 
 export const addWalkIn = ({ tx, box, user, params, body }) =>
   runChange(

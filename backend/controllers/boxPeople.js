@@ -11,8 +11,8 @@ import {
   updateRole,
 } from '../database/queries/boxPeople.js';
 import { pageOf } from '../paging.js';
-import { reassignClasses } from './bookingUpkeep.js';
-import { checkNotLastAdmin, handOver, removeFromBox } from './leaving.js';
+import { checkNotLastAdmin, handOver, removeFromBox } from '../services/boxMembers.js';
+import { reassignClasses } from '../services/classChanges.js';
 
 const PAGE_SIZE = 30;
 

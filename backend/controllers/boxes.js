@@ -1,5 +1,4 @@
-import { badInput, notFound, Refusal } from '@kettlehour/rules/refusal';
-import { listAdminIds, listMemberIds } from '../database/queries/belonging.js';
+import { badInput, Refusal } from '@kettlehour/rules/refusal';
 import {
   findBoxIdByCode,
   findMyBox,
@@ -8,8 +7,11 @@ import {
   updateBox,
   updateOptIns,
 } from '../database/queries/boxes.js';
+import { listAdminIds, listMemberIds } from '../database/queries/boxMembers.js';
+import { admin, member, requireAccess } from '../middleware/access.js';
 import { newJoinCode } from '../secrets.js';
-import { rezoneFutureClasses } from './bookingUpkeep.js';
+import { rezoneFutureClasses } from '../services/classChanges.js';
+import { syncPodiumsOf } from '../services/podiums.js';
 
 const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
 
@@ -29,15 +31,17 @@ export const createBox = async ({ tx, user, body, now }) => {
   return findMyBox(tx, user.id, box.id);
 };
 
+export const checkBoxReplay = ({ db, user }, { id, joinCode }) =>
+  requireAccess(db, user.id, joinCode ? admin() : member(), id);
+
 export const changeBox = async ({ tx, box, user, body }) => {
-  const [before, , after, memberIds] = await Promise.all([
-    findMyBox(tx, user.id, box.id),
+  const [, after, memberIds] = await Promise.all([
     updateBox(tx, box.id, body),
     findMyBox(tx, user.id, box.id),
     listMemberIds(tx, box.id),
   ]);
   requireWholePin(after);
-  if (body.timeZone) await rezoneFutureClasses(tx, { boxId: box.id, previousTimeZone: before.timeZone });
+  if (body.timeZone) await rezoneFutureClasses(tx, { boxId: box.id, previousTimeZone: box.timeZone });
   // By person, to reach those who have another of their boxes open.
   tx.changed({ user: memberIds }, 'me', 'boxInfo', 'calendar');
   return after;
@@ -68,8 +72,8 @@ export const joinBox = async ({ tx, user, boxIds: [boxId], now }) => {
 
 export const setOptIns = async ({ tx, box, user, body }) => {
   const boxMember = await updateOptIns(tx, box.id, user.id, body);
-  if (!boxMember) throw notFound('box');
-  await tx.raise('optInsChanged', boxMember);
+  await syncPodiumsOf(tx, { boxId: box.id, userId: user.id });
+  tx.changed({ box: box.id }, 'leaderboard', 'feed', 'month');
   tx.changed({ user: user.id }, 'me');
   return boxMember;
 };

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { impactOf, ownFieldsOf } from '@kettlehour/rules/booking/classChanges';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
-import { changeSeriesFrom, endSeriesAt, narrowSeries, slotDate } from '@kettlehour/rules/series';
+import { changeSeriesFrom, endSeriesAt, narrowSeries, slotDate, startSeries } from '@kettlehour/rules/series';
 import { anyHasResults, findClass, listSeriesClasses } from '../database/queries/classes.js';
 import { findSeries } from '../database/queries/series.js';
-import { applyChange, planClassChanges } from './bookingSteps.js';
-import { checkChoices } from './classChoices.js';
-import { readClass } from './schedule.js';
-import { addClasses, saveSeries, splitSeries } from './series.js';
+import { applyChange } from '../services/bookingChanges.js';
+import { planClassChanges } from '../services/classChanges.js';
+import { checkChoices } from '../services/classChoices.js';
+import { readClass } from '../services/classes.js';
+import { addClasses, saveSeries, splitSeries } from '../services/series.js';
 
 // A plan is { edits, removedIds } and, for "this and following", the new `series` with its `added` classes.
 // One for `only` some of those also has the `parts` that the series is split into first.
@@ -74,3 +75,8 @@ export const previewDeletion = async (call) =>
   impactOf(await planEdits(call.db, call, await deletionsFor(call.db, call)));
 
 export const deleteClass = async (call) => impactOf(await applyEdits(call, await deletionsFor(call.tx, call)));
+
+export const createSeries = async ({ tx, box, body, now }) => {
+  await checkChoices(tx, box.id, body);
+  return saveSeries(tx, startSeries({ id: randomUUID(), boxId: box.id, ...body }, { now, timeZone: box.timeZone }));
+};

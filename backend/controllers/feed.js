@@ -1,15 +1,9 @@
-import { EVENTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
 import { countCheers, deleteCheer, lockCard, insertCheer, listFeed } from '../database/queries/feed.js';
 import { pageOf } from '../paging.js';
+import { sendNotice } from '../services/notices.js';
 
 const PAGE_SIZE = 20;
-
-/** Whatever makes or withdraws a card also moves the month's points. */
-export const announceFeed = (tx, boxId) => {
-  tx.announce({ box: boxId }, EVENTS.feed, { boxId });
-  tx.changed({ box: boxId }, 'month');
-};
 
 export const showFeed = async ({ db, box, user, query: { cursor }, now }) => {
   const rows = await listFeed(db, { boxId: box.id, viewerId: user.id, now, cursor, size: PAGE_SIZE });
@@ -29,7 +23,7 @@ const changeCheer =
 export const giveCheer = changeCheer(async (tx, { card, boxId, userId }) => {
   if (!(await insertCheer(tx, card.id, userId)) || !card.userId || card.userId === userId) return;
   const data = { userId, itemKind: card.kind };
-  await tx.raise('notice', { userIds: [card.userId], boxId, kind: 'cheer', key: `cheer:${card.id}:${userId}`, data });
+  await sendNotice(tx, { userIds: [card.userId], boxId, kind: 'cheer', key: `cheer:${card.id}:${userId}`, data });
 });
 
 export const takeCheerBack = changeCheer((tx, { card, userId }) => deleteCheer(tx, card.id, userId));

@@ -1,15 +1,9 @@
-import { noticeText } from '@kettlehour/rules/notices/wording';
 import { notFound } from '@kettlehour/rules/refusal';
 import { countUnread, listNotifications, markInboxRead, markRead } from '../database/queries/notifications.js';
 import { pageOf } from '../paging.js';
+import { inboxItem } from '../services/notices.js';
 
 const PAGE_SIZE = 30;
-
-export const inboxItem = (notice) => {
-  const { id, boxId, kind, createdAt, read } = notice;
-  const { others = [], ...data } = notice.data;
-  return { id, boxId, kind, ...noticeText(notice), data, count: others.length + 1, createdAt, read };
-};
 
 export const showInbox = async ({ db, user, query }) => {
   const rows = await listNotifications(db, user.id, query.cursor, PAGE_SIZE);

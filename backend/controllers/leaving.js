@@ -1,54 +1,21 @@
 import { confirmsBoxName, typeToClose } from '@kettlehour/rules/inputs/profile';
 import { badInput, ruleRefusal } from '@kettlehour/rules/refusal';
-import {
-  deleteBox,
-  deleteMember,
-  listAdminIds,
-  listMemberIds,
-  listSoleAdminBoxes,
-  makeAdmin,
-} from '../database/queries/belonging.js';
 import { listMyBoxes } from '../database/queries/boxes.js';
+import { deleteBox, listMemberIds, listSoleAdminBoxes } from '../database/queries/boxMembers.js';
+import { keepTrainingDays } from '../database/queries/calendar.js';
 import { deleteUser, lockForDeletion } from '../database/queries/profiles.js';
-import { confirmPassword } from './passwords.js';
-import { announcePerson } from './profiles.js';
-
-/** Refuses when `userId` is the box's only admin. The caller holds the box's lock. */
-export const checkNotLastAdmin = async (tx, box, userId) => {
-  const adminIds = await listAdminIds(tx, box.id);
-  if (adminIds.length === 1 && adminIds[0] === userId) {
-    throw ruleRefusal('last_admin', `You are the only admin of ${box.name}. Hand it over or close it first`);
-  }
-};
-
-export const handOver = async (tx, box, fromId, successorId) => {
-  if (successorId === fromId || !(await makeAdmin(tx, box.id, successorId))) {
-    throw badInput({ successorId: `Choose another member of ${box.name}` });
-  }
-  await tx.raise('notice', {
-    userIds: [successorId],
-    boxId: box.id,
-    kind: 'box_handed_over',
-    data: { boxName: box.name },
-  });
-  tx.changed({ user: successorId }, 'me');
-};
-
-/** Takes someone out of a box, whose lock the caller holds. Reactions free their seats and end their memberships. */
-export const removeFromBox = async (tx, box, userId) => {
-  await checkNotLastAdmin(tx, box, userId);
-  await tx.raise('memberLeft', { boxId: box.id, userId });
-  await deleteMember(tx, box.id, userId);
-  announcePerson(tx, [box]);
-  tx.changed({ user: await listAdminIds(tx, box.id) }, 'admin', 'memberships');
-};
+import { keepClassScores } from '../database/queries/timerSessions.js';
+import { handOver, removeFromBox } from '../services/boxMembers.js';
+import { sendNotice } from '../services/notices.js';
+import { confirmPassword } from '../services/passwords.js';
 
 const close = async (tx, box, userId, typedName) => {
   if (!confirmsBoxName(typedName, box)) throw badInput({ name: typeToClose(box) });
   const memberIds = await listMemberIds(tx, box.id);
   const userIds = memberIds.filter((id) => id !== userId);
-  await tx.raise('notice', { userIds, boxId: null, kind: 'box_closed', data: { boxName: box.name } });
-  await tx.raise('boxClosing', { boxId: box.id });
+  await sendNotice(tx, { userIds, boxId: null, kind: 'box_closed', data: { boxName: box.name } });
+  await keepTrainingDays(tx, box);
+  await keepClassScores(tx, box.id);
   await deleteBox(tx, box.id);
   tx.changed({ user: memberIds }, 'me', 'calendar', 'inbox', 'timerSessions');
   tx.recheckSockets({ user: memberIds });
@@ -64,11 +31,7 @@ const depart = async (tx, box, userId, { successorId, name } = {}) => {
 
 export const listHandOvers = async ({ db, user }) => ({ items: await listSoleAdminBoxes(db, user.id) });
 
-export const leaveBox = async ({ tx, box, user, body }) => {
-  // Only someone who is still an admin now that the lock is won may name a successor.
-  const role = (await listAdminIds(tx, box.id)).includes(user.id) ? 'admin' : 'member';
-  await depart(tx, { ...box, role }, user.id, body);
-};
+export const leaveBox = ({ tx, box, user, body }) => depart(tx, box, user.id, body);
 
 export const closeBox = ({ tx, box, user, body }) => close(tx, box, user.id, body.name);
 

@@ -2,8 +2,8 @@ import { activation, adjustment, grant } from '@kettlehour/rules/memberships';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { membershipView, startsNewPeriod } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
-import { listAdminIds } from '../database/queries/belonging.js';
 import { findMyBox } from '../database/queries/boxes.js';
+import { listAdminIds } from '../database/queries/boxMembers.js';
 import {
   deleteMembership,
   insertLedgerLine,
@@ -13,7 +13,9 @@ import {
   updateMembership,
 } from '../database/queries/memberships.js';
 import { findPlan } from '../database/queries/plans.js';
-import { readMembership, requireMembership, requireOwnMembership } from './memberships.js';
+import { recheckBookings } from '../services/bookings.js';
+import { readMembership, requireMembership, requireOwnMembership } from '../services/memberships.js';
+import { sendNotice } from '../services/notices.js';
 
 const asSold = async (tx, box, planId) => {
   const plan = await findPlan(tx, box.id, planId);
@@ -34,10 +36,10 @@ const checkSold = (membership) => {
   return membership;
 };
 
-const recordBalance = async ({ tx, user, body }, before, { classesLeft }, reason) => {
+const recordBalance = async ({ tx, box, user, body }, before, { classesLeft }, reason) => {
   if (classesLeft === (before.classesLeft ?? null)) return;
   const line = { reason, change: classesLeft - (before.classesLeft ?? 0), balance: classesLeft, note: body?.note };
-  await insertLedgerLine(tx, { ...line, membershipId: before.id, at: tx.now, byUserId: user.id });
+  await insertLedgerLine(tx, box.id, { ...line, membershipId: before.id, at: tx.now, byUserId: user.id });
 };
 
 const announce = async (tx, box, userId) => {
@@ -48,7 +50,7 @@ const announce = async (tx, box, userId) => {
 };
 
 const notify = ({ tx, box, user }, userIds, kind, { id, name, userId, start, end, classesLeft }) =>
-  tx.raise('notice', {
+  sendNotice(tx, {
     userIds: userIds.filter((each) => each !== user.id),
     boxId: box.id,
     kind,
@@ -56,15 +58,15 @@ const notify = ({ tx, box, user }, userIds, kind, { id, name, userId, start, end
   });
 
 /** Lets the member's open bookings follow a change of dates or balance, and gives the membership as it then stands. */
-const settle = async ({ tx, box }, membership) => {
-  await tx.raise('membershipsChanged', { boxId: box.id, userId: membership.userId });
+const afterMembershipChanged = async ({ tx, box }, membership) => {
+  await recheckBookings(tx, { boxId: box.id, userId: membership.userId });
   await announce(tx, box, membership.userId);
   return readMembership(tx, box, membership, tx.now);
 };
 
-const welcome = async (call, membership, period, reason) => {
+const afterActivation = async (call, membership, period, reason) => {
   await recordBalance(call, membership, period, reason);
-  const active = await settle(call, membership);
+  const active = await afterMembershipChanged(call, membership);
   await notify(call, [active.userId], 'membership_activated', active);
   return active;
 };
@@ -82,7 +84,7 @@ export const requestMembership = async (call) => {
 };
 
 const dropRequest = async ({ tx, box }, request) => {
-  await deleteMembership(tx, checkPending(request).id);
+  await deleteMembership(tx, checkPending(request));
   await announce(tx, box, request.userId);
 };
 
@@ -99,8 +101,8 @@ export const activateMembership = async (call) => {
   const { tx, box, params, now } = call;
   const request = checkPending(await requireMembership(tx, params.id));
   const period = activation(request, await listMemberships(tx, box, request.userId, now), dateIn(now, box.timeZone));
-  await updateMembership(tx, request.id, { ...period, status: 'active' });
-  return welcome(call, request, period, 'activated');
+  await updateMembership(tx, request, { ...period, status: 'active' });
+  return afterActivation(call, request, period, 'activated');
 };
 
 export const grantMembership = async (call) => {
@@ -109,21 +111,21 @@ export const grantMembership = async (call) => {
   const sold = await asSold(tx, box, body.planId);
   const period = grant(sold, body, await listMemberships(tx, box, params.userId, now), dateIn(now, box.timeZone));
   const saved = await insertMembership(tx, { ...sold, ...period, userId: params.userId, status: 'active' });
-  return welcome(call, saved, period, 'granted');
+  return afterActivation(call, saved, period, 'granted');
 };
 
 export const adjustMembership = async (call) => {
   const before = checkSold(await requireMembership(call.tx, call.params.id));
   const period = adjustment(before, call.body);
   const freshReminder = startsNewPeriod(before, period) && { reminderSentAt: null, reminderDismissedAt: null };
-  await updateMembership(call.tx, before.id, { ...period, ...freshReminder });
+  await updateMembership(call.tx, before, { ...period, ...freshReminder });
   await recordBalance(call, before, period, 'adjusted');
-  return settle(call, before);
+  return afterMembershipChanged(call, before);
 };
 
 export const endMembership = async (call) => {
   const today = dateIn(call.now, call.box.timeZone);
   const membership = checkSold(membershipView(await requireMembership(call.tx, call.params.id), today));
-  await updateMembership(call.tx, membership.id, { status: 'expired', endedOn: today });
-  return settle(call, membership);
+  await updateMembership(call.tx, membership, { status: 'expired', endedOn: today });
+  return afterMembershipChanged(call, membership);
 };

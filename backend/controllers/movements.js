@@ -1,8 +1,8 @@
 import { notFound } from '@kettlehour/rules/refusal';
 import { deleteMovement, listMovements, upsertMovement } from '../database/queries/movements.js';
 import { lockLogs } from '../database/queries/personalLogs.js';
-import { requireLogSpace } from './personalLogs.js';
-import { rescoreMovements } from './prEntries.js';
+import { requireLogSpace } from '../services/personalLogs.js';
+import { rescoreMovements } from '../services/prs.js';
 
 export const showMovements = async ({ db, user }) => ({ items: await listMovements(db, user.id) });
 

@@ -2,7 +2,7 @@ import { badInput, notFound } from '@kettlehour/rules/refusal';
 import sharp from 'sharp';
 import { deletePhoto, findPhoto, savePhoto } from '../database/queries/profiles.js';
 import { fileResponse } from '../middleware/replies.js';
-import { publishProfile } from './profiles.js';
+import { publishProfile } from '../services/profiles.js';
 
 const SIDE_PX = 384;
 const MAX_MEGAPIXELS = 64;

@@ -1,23 +1,9 @@
-import { scoringPrs } from '@kettlehour/rules/progress/prs';
 import { notFound } from '@kettlehour/rules/refusal';
-import { findHomeZone } from '../database/queries/boxes.js';
 import { findMovement } from '../database/queries/movements.js';
 import { lockLogs } from '../database/queries/personalLogs.js';
-import {
-  deletePrEntry,
-  findPrEntry,
-  listPrEntries,
-  replaceScoringPrs,
-  upsertPrEntry,
-} from '../database/queries/prEntries.js';
-import { requirePastOrToday, requireLogSpace } from './personalLogs.js';
-
-export const rescoreMovements = async (tx, userId, movementIds) => {
-  const [log, timeZone] = await Promise.all([listPrEntries(tx, userId, movementIds), findHomeZone(tx, userId)]);
-  await replaceScoringPrs(tx, userId, movementIds, scoringPrs(log, timeZone));
-  await tx.raise('prsChanged', { userId });
-  tx.changed({ user: userId }, 'progress');
-};
+import { deletePrEntry, findPrEntry, listPrEntries, upsertPrEntry } from '../database/queries/prEntries.js';
+import { requireLogSpace, requirePastOrToday } from '../services/personalLogs.js';
+import { rescoreMovements } from '../services/prs.js';
 
 export const showPrEntries = async ({ db, user }) => ({ items: await listPrEntries(db, user.id) });
 

@@ -1,20 +1,7 @@
-import { findMyBox, listMyBoxes } from '../database/queries/boxes.js';
+import { findMyBox } from '../database/queries/boxes.js';
 import { listInstructors, updateCoachProfile } from '../database/queries/profiles.js';
-import { findUser, updateUser } from '../database/queries/users.js';
-
-// The reads in which one person shows to others.
-const SHOWING_PEOPLE = ['schedule', 'class', 'people', 'boxInfo', 'roster', 'leaderboard', 'feed', 'month'];
-
-export const announcePerson = (tx, boxes) => {
-  for (const { id } of boxes) tx.changed({ box: id }, ...SHOWING_PEOPLE);
-};
-
-/** Gives the user after a change, and tells their other devices. With `isPublic`, their boxes too. */
-export const publishProfile = async (tx, userId, { isPublic }) => {
-  tx.changed({ user: userId }, 'me');
-  if (isPublic) announcePerson(tx, await listMyBoxes(tx, userId));
-  return findUser(tx, userId);
-};
+import { updateUser } from '../database/queries/users.js';
+import { publishProfile } from '../services/profiles.js';
 
 export const editProfile = async ({ tx, user, body }) => {
   if (Object.keys(body).length > 0) await updateUser(tx, user.id, body);

@@ -2,7 +2,7 @@ import { withWaitPositions } from '@kettlehour/rules/booking/views';
 import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
 import { notFound } from '@kettlehour/rules/refusal';
 import { findLoggedResult, findRoster } from '../database/queries/roster.js';
-import { saveResult } from './results.js';
+import { saveResult } from '../services/results.js';
 
 export const showRoster = async ({ db, params, now }) => {
   const roster = await findRoster(db, params.id);

@@ -12,8 +12,9 @@ import {
   updateWorkout,
 } from '../database/queries/workouts.js';
 import { pageOf } from '../paging.js';
-import { runClassChanges } from './bookingSteps.js';
-import { checkChoices } from './classChoices.js';
+import { runClassChanges } from '../services/classChanges.js';
+import { checkChoices } from '../services/classChoices.js';
+import { requireSameScoreType } from '../services/scoreTypes.js';
 
 const PAGE_SIZE = 30;
 
@@ -34,7 +35,7 @@ export const changeWorkout = async ({ tx, box, params, body }) => {
   const current = await findWorkout(tx, box.id, params.id);
   if (!current) throw notFound('workout');
   const workout = await updateWorkout(tx, params.id, parseInput(workoutInput, { ...current, ...body }));
-  await tx.raise('workoutChanged', { boxId: box.id, workoutId: workout.id });
+  await requireSameScoreType(tx, { workoutId: workout.id });
   tx.changed({ box: box.id }, 'workouts', 'schedule', 'class', 'roster', 'leaderboard');
   return workout;
 };

@@ -10,6 +10,8 @@ const WRITERS_PER_BOX = 2;
 const DEADLOCK = '40P01';
 const MOST_TRIES = 3;
 
+const lockBox = (tx, boxId) => tx.run`SELECT pg_advisory_xact_lock(uuid_hash_extended(${boxId}, 0))`;
+
 const createBoxQueues = () => {
   const queues = new Map();
   return async (boxId, task) => {
@@ -26,14 +28,16 @@ const createBoxQueues = () => {
 };
 
 /** Gives `write(work, boxIds)`, which runs `work(tx)` in one transaction that holds those boxes' locks. */
-export const createWriter = ({ pool, clock, realtime, reactions }) => {
+export const createWriter = ({ pool, clock, realtime }) => {
   const inBoxQueue = createBoxQueues();
 
-  const transactionOn = (connection, unanswered, afterCommit) => {
+  const transactionOn = (connection, boxIds, unanswered, afterCommit) => {
     const tx = {
       ...createDb(connection),
       now: clock.now(),
-      lockBox: (boxId) => tx.run`SELECT pg_advisory_xact_lock(uuid_hash_extended(${boxId}, 0))`,
+      requireLock: (boxId) => {
+        if (!boxIds.includes(boxId)) throw new Error("Seats and balances change only under their box's lock");
+      },
       sendAhead: (statement) => {
         unanswered.push(
           statement.then(
@@ -53,9 +57,6 @@ export const createWriter = ({ pool, clock, realtime, reactions }) => {
       },
       enqueue: (name, payload = {}, { runAt = null, key = null } = {}) => tx.run`
         SELECT FROM graphile_worker.add_job(${name}, ${JSON.stringify(payload)}, run_at => ${runAt}, job_key => ${key})`,
-      raise: async (name, detail) => {
-        for (const subject of reactions) await subject[name]?.(tx, detail);
-      },
     };
     return tx;
   };
@@ -69,10 +70,10 @@ export const createWriter = ({ pool, clock, realtime, reactions }) => {
       isOpen ? client.query(statement) : Promise.reject(new Error('The transaction has ended'));
     const unanswered = [];
     const firstFailure = async () => (await Promise.all(unanswered)).find(Boolean);
-    const tx = transactionOn({ query }, unanswered, afterCommit);
+    const tx = transactionOn({ query }, boxIds, unanswered, afterCommit);
     try {
       tx.sendAhead(query('BEGIN'));
-      for (const boxId of boxIds) tx.sendAhead(tx.lockBox(boxId));
+      for (const boxId of boxIds) tx.sendAhead(lockBox(tx, boxId));
       const outcome = await work(tx);
       isOpen = false;
       const { command } = await client.query('COMMIT');

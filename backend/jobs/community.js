@@ -1,8 +1,8 @@
 import { monthsToClose } from '@kettlehour/rules/monthlyRanking';
-import { announceFeed } from '../controllers/feed.js';
-import { closeMonthsOf } from '../controllers/months.js';
-import { congratulatePodium } from '../controllers/podiums.js';
 import { listMonthStatuses } from '../database/queries/months.js';
+import { announceFeed } from '../services/announcements.js';
+import { closeMonthsOf } from '../services/months.js';
+import { congratulatePodium } from '../services/podiums.js';
 
 export default {
   revealPodium: { run: ({ payload, write }) => write((tx) => announceFeed(tx, payload.boxId)) },

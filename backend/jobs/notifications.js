@@ -1,7 +1,7 @@
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
-import { sendClassReminders } from '../controllers/classReminders.js';
-import { mailNotification } from '../controllers/notices.js';
 import { deleteNotificationsBefore } from '../database/queries/notifications.js';
+import { sendClassReminders } from '../services/classReminders.js';
+import { mailNotification } from '../services/notices.js';
 
 const KEPT_MS = 180 * DAY_MS;
 

@@ -1,4 +1,4 @@
-import { sendRenewalReminders } from '../controllers/memberships.js';
+import { sendRenewalReminders } from '../services/renewalReminders.js';
 
 export default {
   renewalReminders: { cron: '*/5 * * * *', run: sendRenewalReminders },

@@ -1,5 +1,5 @@
-import { extendSeriesOf } from '../controllers/series.js';
 import { listBoxesWithSeries } from '../database/queries/series.js';
+import { extendSeriesOf } from '../services/series.js';
 
 export default {
   extendSeries: {

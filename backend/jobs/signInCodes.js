@@ -1,4 +1,4 @@
-import { mailCode } from '../controllers/signInCodes.js';
+import { mailCode } from '../services/signInCodes.js';
 
 export default {
   mailSignInCode: { run: mailCode },

@@ -1,6 +1,6 @@
 import { badInput, Refusal, ruleRefusal } from '@kettlehour/rules/refusal';
 import pg from 'pg';
-import { refusalReply, sendReply } from './replies.js';
+import { replyOf, sendReply } from './replies.js';
 
 const DATA_EXCEPTION_CLASS = '22';
 // A foreign key, unique or exclusion constraint: another request got there first.
@@ -25,5 +25,5 @@ export const errorHandler = (log) => (error, request, response, _next) => {
   const refusal = requestRefusal(error);
   if (!refusal) log.error({ err: error, method: request.method, route: request.route?.path }, 'A request failed');
   if (refusal?.retryAfterSec) response.set('Retry-After', refusal.retryAfterSec);
-  sendReply(response, refusalReply(refusal ?? failureRefusal(error)));
+  sendReply(response, replyOf(refusal ?? failureRefusal(error)));
 };

@@ -1,31 +1,26 @@
-import { Refusal } from '@kettlehour/rules/refusal';
-import { findReply, insertReply, insertReplyIfNew } from '../database/queries/access.js';
+import { insertReplies } from '../database/queries/access.js';
 import { digest } from '../secrets.js';
-import { refusalReply } from './replies.js';
+import { checkAccess } from './access.js';
+
+const STORED_STATUSES = [200, 204, 409];
 
 export const idempotencyKeyOf = ({ method, path, headers }) => {
   const key = headers['idempotency-key'];
   return method === 'POST' && key ? digest(`${path} ${key}`) : undefined;
 };
 
-/**
- * Runs a write and keeps its reply in the same transaction. Of two copies that race, the one that
- * finds the key taken is rolled back and gives the other's reply.
- */
-export const writeOnce = async ({ db, write }, { user, keyHash, boxIds, now }, work) => {
-  if (!keyHash) return write(work, boxIds);
-  const key = { userId: user.id, keyHash, now };
-  try {
-    return await write(async (tx) => {
-      const reply = await work(tx);
-      tx.sendAhead(insertReply(tx, { ...key, reply }));
-      return reply;
-    }, boxIds);
-  } catch (error) {
-    if (error instanceof Refusal && error.status === 409)
-      await insertReplyIfNew(db, { ...key, reply: refusalReply(error) });
-    const reply = await findReply(db, user.id, keyHash);
-    if (!reply) throw error;
-    return reply;
-  }
+/** Refuses a caller who may not make this call, and gives the stored reply if it is a repeat. */
+export const checkCaller = async (route, call) => {
+  const { box, storedReply } = call;
+  // An empty reply gives nothing away, and its write may be what ended the access, as leaving a box does.
+  if (storedReply?.status === 204) return storedReply;
+  if (route.access.table) checkAccess(route.access, box);
+  if (storedReply?.status === 200) await route.checkReplay?.(call, JSON.parse(storedReply.body));
+  return storedReply;
+};
+
+/** Fails, and so undoes its transaction, when a copy of one of these calls has stored its reply first. */
+export const storeReplies = (tx, calls) => {
+  const kept = calls.filter(({ keyHash, reply }) => keyHash && STORED_STATUSES.includes(reply.status));
+  if (kept.length > 0) tx.sendAhead(insertReplies(tx, kept, tx.now));
 };

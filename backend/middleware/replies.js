@@ -1,3 +1,5 @@
+import { Refusal } from '@kettlehour/rules/refusal';
+
 class FileResponse {
   constructor(body, headers) {
     this.body = body;
@@ -8,15 +10,16 @@ class FileResponse {
 /** What a controller returns to answer with something other than JSON. */
 export const fileResponse = (type, body, headers) => new FileResponse(body, { 'Content-Type': type, ...headers });
 
-export const replyOf = (answer) => {
-  if (answer instanceof FileResponse) return { status: 200, ...answer };
-  return answer === undefined ? { status: 204, body: null } : { status: 200, body: JSON.stringify(answer) };
-};
-
-export const refusalReply = ({ status, code, message, fields }) => ({
+const refusalReply = ({ status, code, message, fields }) => ({
   status,
   body: JSON.stringify({ error: { code, message, fields } }),
 });
+
+export const replyOf = (answer) => {
+  if (answer instanceof Refusal) return refusalReply(answer);
+  if (answer instanceof FileResponse) return { status: 200, ...answer };
+  return answer === undefined ? { status: 204, body: null } : { status: 200, body: JSON.stringify(answer) };
+};
 
 export const sendReply = (response, { status, body, headers }) => {
   response.status(status).setHeader('Cache-Control', 'no-store');

@@ -5,7 +5,7 @@ import { Server } from 'socket.io';
 import { createSharedAdapter } from './adapter.js';
 import { throttleAvailability } from './availability.js';
 import { serveConnections } from './connections.js';
-import { batchRecipients } from './gather.js';
+import { batchRecipients } from './batchRecipients.js';
 import { recheckSockets, roomsOf } from './rooms.js';
 
 const LIVE_SUBJECTS = ['schedule', 'class', 'roster', 'leaderboard', 'feed', 'inbox'];
@@ -40,11 +40,11 @@ export const createRealtime = async (context) => {
   };
   const emitAvailability = throttleAvailability((audience, payload) => emit(audience, EVENTS.availability, payload));
   // Every booking of a rush changes someone's calendar, and every event costs a statement.
-  const emitCalendars = batchRecipients((user) => emit({ user }, EVENTS.changed, { subject: 'calendar' }));
+  const emitToPeople = batchRecipients((user, payload) => emit({ user }, EVENTS.changed, payload));
 
   const announce = (audience, event, payload) => {
     if (event === EVENTS.availability) emitAvailability(audience, payload);
-    else if (payload?.subject === 'calendar' && !audience.box) emitCalendars(audience.user);
+    else if (event === EVENTS.changed && !audience.box && !audience.class) emitToPeople(audience.user, payload);
     else emit(audience, event, payload);
   };
 

@@ -9,18 +9,13 @@ import {
 } from '../controllers/bookings.js';
 import { member, staff } from '../middleware/access.js';
 
-const ownBooking = { access: member('bookings', 'booking'), lock: true };
+const bookingMember = member('bookings', 'booking');
 
 export default {
   'POST /classes/:id/bookings': { access: member('classes', 'class'), handleBatch: bookClass },
-  'POST /bookings/:id/cancel': { ...ownBooking, handle: cancelBooking },
-  'POST /bookings/:id/switch': { ...ownBooking, body: switchInput, handle: switchBooking },
-  'POST /bookings/:id/check-in': { ...ownBooking, handle: checkInBooking },
-  'PUT /bookings/:id/status': {
-    access: staff('bookings', 'booking'),
-    lock: true,
-    body: statusInput,
-    handle: setBookingStatus,
-  },
-  'POST /classes/:id/walk-ins': { access: staff('classes', 'class'), lock: true, body: walkInInput, handle: addWalkIn },
+  'POST /bookings/:id/cancel': { access: bookingMember, handle: cancelBooking },
+  'POST /bookings/:id/switch': { access: bookingMember, body: switchInput, handle: switchBooking },
+  'POST /bookings/:id/check-in': { access: bookingMember, handle: checkInBooking },
+  'PUT /bookings/:id/status': { access: staff('bookings', 'booking'), body: statusInput, handle: setBookingStatus },
+  'POST /classes/:id/walk-ins': { access: staff('classes', 'class'), body: walkInInput, handle: addWalkIn },
 };

@@ -10,6 +10,6 @@ export default {
   'GET /boxes/:id/members': { access: staff(), handle: showPeople },
   'GET /boxes/:id/lapsed-members': { access: staff(), query: lapsedQuery, handle: showLapsedPeople },
   'GET /boxes/:id/members/:userId': { access: admin(), handle: showPerson },
-  'PATCH /boxes/:id/members/:userId': { access: admin(), lock: true, body: roleInput, handle: changeRole },
-  'DELETE /boxes/:id/members/:userId': { access: admin(), lock: true, handle: removePerson },
+  'PATCH /boxes/:id/members/:userId': { access: admin(), body: roleInput, handle: changeRole },
+  'DELETE /boxes/:id/members/:userId': { access: admin(), handle: removePerson },
 };

@@ -1,6 +1,7 @@
 import { boxChangeInput, boxInput, joinBoxInput, optInsInput } from '@kettlehour/rules/inputs/boxes';
 import {
   changeBox,
+  checkBoxReplay,
   checkJoinCode,
   createBox,
   joinBox,
@@ -11,9 +12,21 @@ import {
 import { admin, member, signedIn } from '../middleware/access.js';
 
 export default {
-  'POST /boxes': { access: signedIn, body: boxInput, prepare: limitNewBoxes, handle: createBox },
-  'POST /boxes/join': { access: signedIn, body: joinBoxInput, prepare: checkJoinCode, handle: joinBox },
-  'PATCH /boxes/:id': { access: admin(), body: boxChangeInput, lock: true, handle: changeBox },
-  'POST /boxes/:id/join-code': { access: admin(), lock: true, handle: replaceJoinCode },
-  'PATCH /boxes/:id/me': { access: member(), body: optInsInput, lock: true, handle: setOptIns },
+  'POST /boxes': {
+    access: signedIn,
+    body: boxInput,
+    prepare: limitNewBoxes,
+    handle: createBox,
+    checkReplay: checkBoxReplay,
+  },
+  'POST /boxes/join': {
+    access: signedIn,
+    body: joinBoxInput,
+    prepare: checkJoinCode,
+    handle: joinBox,
+    checkReplay: checkBoxReplay,
+  },
+  'PATCH /boxes/:id': { access: admin(), body: boxChangeInput, handle: changeBox },
+  'POST /boxes/:id/join-code': { access: admin(), handle: replaceJoinCode },
+  'PATCH /boxes/:id/me': { access: member(), body: optInsInput, handle: setOptIns },
 };

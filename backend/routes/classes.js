@@ -5,9 +5,15 @@ import {
   scheduleInput,
   seriesInput,
 } from '@kettlehour/rules/inputs/classes';
-import { changeClass, createClass, deleteClass, previewChange, previewDeletion } from '../controllers/classes.js';
+import {
+  changeClass,
+  createClass,
+  createSeries,
+  deleteClass,
+  previewChange,
+  previewDeletion,
+} from '../controllers/classes.js';
 import { showClass, showSchedule } from '../controllers/schedule.js';
-import { createSeries } from '../controllers/series.js';
 import { admin, member, staff } from '../middleware/access.js';
 
 const classAdmin = admin('classes', 'class');
@@ -15,10 +21,10 @@ const classAdmin = admin('classes', 'class');
 export default {
   'GET /boxes/:id/schedule': { access: member(), query: scheduleInput, handle: showSchedule },
   'GET /classes/:id': { access: member('classes', 'class'), handle: showClass },
-  'POST /boxes/:id/classes': { access: admin(), lock: true, body: classInput, handle: createClass },
-  'POST /boxes/:id/class-series': { access: admin(), lock: true, body: seriesInput, handle: createSeries },
-  'PATCH /classes/:id': { access: staff('classes', 'class'), lock: true, body: classChangeInput, handle: changeClass },
+  'POST /boxes/:id/classes': { access: admin(), body: classInput, handle: createClass },
+  'POST /boxes/:id/class-series': { access: admin(), body: seriesInput, handle: createSeries },
+  'PATCH /classes/:id': { access: staff('classes', 'class'), body: classChangeInput, handle: changeClass },
   'POST /classes/:id/change-impact': { access: classAdmin, body: classChangeInput, handle: previewChange },
-  'DELETE /classes/:id': { access: classAdmin, lock: true, query: classScopeInput, handle: deleteClass },
+  'DELETE /classes/:id': { access: classAdmin, query: classScopeInput, handle: deleteClass },
   'GET /classes/:id/delete-impact': { access: classAdmin, query: classScopeInput, handle: previewDeletion },
 };

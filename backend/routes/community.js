@@ -20,7 +20,7 @@ export default {
   'GET /boxes/:id/month': { access: member(), handle: showMonth },
   'GET /boxes/:id/hall-of-fame': { access: member(), query: pageQuery(month()), handle: showHallOfFame },
   'GET /classes/:id/review': { access: classMember, handle: showMyReview },
-  'PUT /classes/:id/review': { access: classMember, lock: true, body: reviewInput, handle: saveReview },
+  'PUT /classes/:id/review': { access: classMember, body: reviewInput, handle: saveReview },
   'DELETE /classes/:id/review': { access: classMember, handle: removeReview },
   'GET /boxes/:id/review-prompt': { access: member(), handle: showReviewPrompt },
 };

@@ -4,7 +4,7 @@ import { admin, member, signedIn } from '../middleware/access.js';
 
 export default {
   'GET /me/hand-overs': { access: signedIn, handle: listHandOvers },
-  'POST /boxes/:id/leave': { access: member(), lock: true, body: leaveBoxInput, handle: leaveBox },
-  'POST /boxes/:id/close': { access: admin(), lock: true, body: closeBoxInput, handle: closeBox },
+  'POST /boxes/:id/leave': { access: member(), body: leaveBoxInput, handle: leaveBox },
+  'POST /boxes/:id/close': { access: admin(), body: closeBoxInput, handle: closeBox },
   'DELETE /me': { access: signedIn, body: deleteAccountInput, prepare: checkDeletion, handle: deleteAccount },
 };

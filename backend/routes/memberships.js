@@ -12,26 +12,21 @@ import {
 import { dismissReminder, listMyMemberships, listPersonMemberships, readLedger } from '../controllers/memberships.js';
 import { admin, member } from '../middleware/access.js';
 
-const holder = member('memberships', 'membership');
-const byAdmin = { access: admin('memberships', 'membership'), lock: true };
+const membershipMember = member('memberships', 'membership');
+const membershipAdmin = admin('memberships', 'membership');
 
 export default {
   'GET /boxes/:id/memberships': { access: member(), handle: listMyMemberships },
-  'POST /boxes/:id/memberships': { access: member(), lock: true, body: requestInput, handle: requestMembership },
-  'GET /memberships/:id/ledger': { access: holder, handle: readLedger },
-  'POST /memberships/:id/withdraw': { access: holder, lock: true, handle: withdrawRequest },
-  'POST /memberships/:id/dismiss-reminder': { access: holder, lock: true, handle: dismissReminder },
+  'POST /boxes/:id/memberships': { access: member(), body: requestInput, handle: requestMembership },
+  'GET /memberships/:id/ledger': { access: membershipMember, handle: readLedger },
+  'POST /memberships/:id/withdraw': { access: membershipMember, handle: withdrawRequest },
+  'POST /memberships/:id/dismiss-reminder': { access: membershipMember, handle: dismissReminder },
 
   'GET /boxes/:id/membership-requests': { access: admin(), handle: listRequests },
   'GET /boxes/:id/members/:userId/memberships': { access: admin(), handle: listPersonMemberships },
-  'POST /boxes/:id/members/:userId/memberships': {
-    access: admin(),
-    lock: true,
-    body: grantInput,
-    handle: grantMembership,
-  },
-  'POST /memberships/:id/activate': { ...byAdmin, handle: activateMembership },
-  'POST /memberships/:id/decline': { ...byAdmin, handle: declineRequest },
-  'PATCH /memberships/:id': { ...byAdmin, body: adjustInput, handle: adjustMembership },
-  'POST /memberships/:id/end': { ...byAdmin, handle: endMembership },
+  'POST /boxes/:id/members/:userId/memberships': { access: admin(), body: grantInput, handle: grantMembership },
+  'POST /memberships/:id/activate': { access: membershipAdmin, handle: activateMembership },
+  'POST /memberships/:id/decline': { access: membershipAdmin, handle: declineRequest },
+  'PATCH /memberships/:id': { access: membershipAdmin, body: adjustInput, handle: adjustMembership },
+  'POST /memberships/:id/end': { access: membershipAdmin, handle: endMembership },
 };

@@ -6,12 +6,12 @@ import { admin, staff } from '../middleware/access.js';
 import { pageQuery } from '../paging.js';
 
 const libraryQuery = pageQuery(whole(0, Number.MAX_SAFE_INTEGER)).extend({ search: optional(paragraph(200)) });
-const workoutAdmin = { access: admin('workouts', 'workout'), lock: true };
+const workoutAdmin = admin('workouts', 'workout');
 
 export default {
   'GET /boxes/:id/workouts': { access: staff(), query: libraryQuery, handle: showWorkouts },
   'POST /boxes/:id/workouts': { access: admin(), body: workoutInput, handle: createWorkout },
-  'PATCH /workouts/:id': { ...workoutAdmin, body: workoutChangeInput, handle: changeWorkout },
-  'DELETE /workouts/:id': { ...workoutAdmin, handle: deleteWorkout },
-  'PUT /boxes/:id/day-workout': { access: staff(), lock: true, body: dayWorkoutInput, handle: setDayWorkout },
+  'PATCH /workouts/:id': { access: workoutAdmin, body: workoutChangeInput, handle: changeWorkout },
+  'DELETE /workouts/:id': { access: workoutAdmin, handle: deleteWorkout },
+  'PUT /boxes/:id/day-workout': { access: staff(), body: dayWorkoutInput, handle: setDayWorkout },
 };

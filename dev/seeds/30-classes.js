@@ -1,8 +1,8 @@
 import { checkInOpensAt, isCheckInOpen } from '@kettlehour/rules/classTimes';
 import { slotDate, startSeries } from '@kettlehour/rules/series';
 import { addDays, dateIn, epochMs, MINUTE_MS } from '@kettlehour/rules/time';
-import { extendSeriesOf, saveSeries } from '../../backend/controllers/series.js';
 import { insertWorkout } from '../../backend/database/queries/workouts.js';
+import { extendSeriesOf, saveSeries } from '../../backend/services/series.js';
 import { BOXES, HISTORY_DAYS, NORTHSIDE } from './gym/boxes.js';
 import { extraClassId } from './gym/crowd.js';
 import { DANA } from './gym/people.js';
@@ -60,7 +60,6 @@ const ensureClassNow = async (tx, box, now) => {
 
 export const topUp = async ({ tx, now }) => {
   for (const box of BOXES) {
-    await tx.lockBox(box.id);
     await extendSeriesOf(tx, box.id);
     await programme(tx, box, now);
   }

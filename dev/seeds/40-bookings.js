@@ -1,7 +1,7 @@
 import { byId } from '@kettlehour/rules/booking/decide';
 import { isCheckInOpen } from '@kettlehour/rules/classTimes';
-import { planChange } from '../../backend/controllers/bookingSteps.js';
 import { saveOutcome } from '../../backend/database/queries/bookingState.js';
+import { planChange } from '../../backend/services/bookingChanges.js';
 import { BOXES } from './gym/boxes.js';
 import { demandFor, fillClass, settleEnded } from './gym/crowd.js';
 
@@ -29,7 +29,7 @@ const fillBox = async (tx, box, since) => {
     }
   });
 
-  // Stored without reactions or notices: later seeds make the history that follows from it.
+  // Stored without cards or notices: later seeds make the history that follows from it.
   await saveOutcome(tx, outcome);
   await tx.run`
     UPDATE membership_ledger line SET at = least(c.starts_at, line.at), by_user_id = c.coach_id
@@ -37,6 +37,5 @@ const fillBox = async (tx, box, since) => {
 };
 
 export const topUp = async ({ tx, since }) => {
-  for (const box of BOXES) await tx.lockBox(box.id);
   for (const box of BOXES) await fillBox(tx, box, since);
 };

@@ -29,7 +29,7 @@ export const seed = async ({ tx, now }) => {
     params: { userId: MAYA.id },
     body: { planId: course.id, start: dayFrom(now, -MAYA.joinedDaysAgo) },
   });
-  await updateMembership(tx, taken.id, { createdAt: new Date(epochMs(now) - MAYA.joinedDaysAgo * DAY_MS) });
+  await updateMembership(tx, taken, { createdAt: new Date(epochMs(now) - MAYA.joinedDaysAgo * DAY_MS) });
   await removePlan({ ...asAdmin, params: course });
 };
 

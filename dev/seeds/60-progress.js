@@ -1,8 +1,8 @@
 import { addDays, dateIn, instantAt } from '@kettlehour/rules/time';
-import { rescoreMovements } from '../../backend/controllers/prEntries.js';
 import { upsertBodyMetric } from '../../backend/database/queries/bodyMetrics.js';
 import { listMovements } from '../../backend/database/queries/movements.js';
 import { upsertPrEntry } from '../../backend/database/queries/prEntries.js';
+import { rescoreMovements } from '../../backend/services/prs.js';
 import { BOXES, NORTHSIDE } from './gym/boxes.js';
 import { chance } from './gym/chance.js';
 import { liftsOf, readingsOf } from './gym/logbooks.js';

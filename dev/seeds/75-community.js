@@ -1,9 +1,9 @@
 import { pointsOf } from '@kettlehour/rules/monthlyRanking';
 import { addDays, addMonths, dateIn, instantAt, monthOf } from '@kettlehour/rules/time';
-import { closeMonthsOf } from '../../backend/controllers/months.js';
-import { syncPodiums } from '../../backend/controllers/podiums.js';
 import { syncCheckInCards, syncPrCards } from '../../backend/database/queries/feedCards.js';
 import { insertClosedMonth } from '../../backend/database/queries/months.js';
+import { recordFinishedMonths } from '../../backend/services/months.js';
+import { syncPodiums } from '../../backend/services/podiums.js';
 import { BOXES, HISTORY_DAYS } from './gym/boxes.js';
 import { chance } from './gym/chance.js';
 import { ALEX, DANA, JON, MAYA, NOOR } from './gym/people.js';
@@ -38,7 +38,7 @@ const cheerCards = (tx, box, since) => tx.run`
 
 export const topUp = async ({ tx, now, since }) => {
   // History notifies nobody.
-  const quietly = (at) => ({ ...tx, now: at, raise: () => {}, enqueue: () => {} });
+  const quietly = (at) => ({ ...tx, now: at, enqueue: () => {} });
   for (const box of BOXES) {
     const classes = await tx.all`SELECT id FROM classes WHERE box_id = ${box.id} AND ends_at > ${since ?? '-infinity'}`;
     const sessionIds = classes.map(({ id }) => id);
@@ -48,7 +48,7 @@ export const topUp = async ({ tx, now, since }) => {
 
     const current = monthOf(dateIn(now, box.timeZone));
     for (let month = firstMonthOf(box, now); month <= current; month = addMonths(month, 1)) {
-      await closeMonthsOf(quietly(instantAt(`${month}-01`, '00:00', box.timeZone)), box.id);
+      await recordFinishedMonths(quietly(instantAt(`${month}-01`, '00:00', box.timeZone)), box.id);
     }
     await cheerCards(tx, box, since);
   }

@@ -45,7 +45,7 @@ const edit =
     desk.run('admin', changeClasses, { edits: [{ id: sessionId, ...fieldsOf(number) }] });
 
 const ACTIONS = {
-  book: (desk, { userId, sessionId }) => desk.run(userId, book, { sessionId }),
+  book: (desk, { userId, sessionId }) => desk.run(userId, book, { sessionId, userId }),
   cancel: asOwner(cancel),
   switch: asOwner(switchClass),
   checkIn: asOwner(checkIn),

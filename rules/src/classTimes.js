@@ -1,4 +1,4 @@
-import { addDays, dateIn, epochMs, instantAt, MINUTE_MS } from './time.js';
+import { addDays, dateIn, epochMs, MINUTE_MS, startOfDay } from './time.js';
 
 // A session here is anything with `start` and `durationMin`.
 
@@ -25,6 +25,6 @@ export const overlaps = (one, other) => epochMs(one.start) < classEnd(other) && 
 
 /** The instants between which the classes of the box dates `first` to `last` start. */
 export const startsWithin = (first, last, timeZone) => ({
-  from: instantAt(first, '00:00', timeZone),
-  before: instantAt(addDays(last, 1), '00:00', timeZone),
+  from: startOfDay(first, timeZone),
+  before: startOfDay(addDays(last, 1), timeZone),
 });

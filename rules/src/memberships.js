@@ -24,9 +24,10 @@ export const isCounted = (membership) => membership.classesLeft != null;
 export const isValidOn = (membership, date) =>
   membership.status === 'active' && membership.start <= date && date <= lastDay(membership);
 
+export const isUnexpired = (membership, today) => membership.status === 'active' && today <= lastDay(membership);
+
 /** Usable today or on a later day. */
-export const isLive = (membership, today) =>
-  membership.status === 'active' && today <= lastDay(membership) && membership.classesLeft !== 0;
+export const isLive = (membership, today) => isUnexpired(membership, today) && membership.classesLeft !== 0;
 
 /** The classes that no open booking reserves. */
 export const freeClasses = (membership) =>

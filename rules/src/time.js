@@ -16,6 +16,12 @@ export const canonicalZone = (name) => timeZoneNames().find((known) => known.toL
 
 export const offsetMinutes = (instant, timeZone) => 0 - moment.tz.zone(timeZone).utcOffset(epochMs(instant));
 
+/** The instants at which a zone's clock `changes` in a period, and its `offsets` in minutes before, between and after. */
+export const zoneOffsets = (timeZone, { from, before }) => {
+  const changes = moment.tz.zone(timeZone).untils.filter((ms) => ms > epochMs(from) && ms < epochMs(before));
+  return { changes, offsets: [from, ...changes].map((instant) => offsetMinutes(instant, timeZone)) };
+};
+
 const wallClock = (instant, timeZone) =>
   new Date(epochMs(instant) + offsetMinutes(instant, timeZone) * MINUTE_MS).toISOString();
 
@@ -25,6 +31,8 @@ export const timeIn = (instant, timeZone) => wallClock(instant, timeZone).slice(
 
 /** A time that a clock change skips moves forward; one that it repeats takes the first. */
 export const instantAt = (date, time, timeZone) => moment.tz(`${date}T${time}`, timeZone).toISOString();
+
+export const startOfDay = (date, timeZone) => instantAt(date, '00:00', timeZone);
 
 export const addDays = (date, days) => utcDate(midnightUtc(date) + days * DAY_MS);
 

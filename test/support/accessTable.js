@@ -1,8 +1,8 @@
-import { loadTable } from '../../backend/loadFolder.js';
+import { loadModules } from '../../dev/loadModules.js';
 
-export const routes = await loadTable(new URL('../../backend/routes/', import.meta.url));
+const subjects = await loadModules(new URL('../../backend/__tests__/access/', import.meta.url));
 
-export const accessTable = await loadTable(new URL('../../backend/__tests__/access/', import.meta.url));
+export const accessTable = Object.assign({}, ...subjects.map((subject) => subject.default));
 
 // The outsider is the admin of another box.
 export const CALLERS = ['stranger', 'outsider', 'member', 'coach', 'admin'];

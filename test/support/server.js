@@ -34,13 +34,14 @@ export const startTestServer = async ({ clock = createTestClock(), log = createL
   const service = await build().catch((error) => release().then(() => Promise.reject(error)));
   const url = `http://127.0.0.1:${await service.listen()}`;
   settings.publicUrl ??= url;
-  const { app, db, write, runJob } = service;
+  const { app, httpServer, db, write, runJob } = service;
 
   return {
     ...peopleHelpers({ db, clock, url }),
     url,
     databaseUrl: database.url,
     app,
+    httpServer,
     db,
     write,
     clock,

@@ -1,3 +1,5 @@
+import { sendNotice } from '../../services/notices.js';
+
 export default {
   'GET /notifications': { allow: 'signedIn' },
   'GET /notifications/unread': { allow: 'signedIn' },
@@ -6,7 +8,7 @@ export default {
     allow: ['member'],
     request: async ({ server, box, member }) => {
       const notice = { userIds: [member.id], boxId: box.id, kind: 'champion', data: { month: '2027-02' } };
-      await server.write((tx) => tx.raise('notice', notice));
+      await server.write((tx) => sendNotice(tx, notice));
       return { params: { id: (await member.get('/notifications')).items[0].id } };
     },
   },

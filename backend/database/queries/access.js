@@ -1,6 +1,6 @@
 import { identifier, sql } from '../sql.js';
 
-/** How `userId` stands in the box that owns row `id` of `table`; null for an outsider. */
+/** The box that owns row `id` of `table`, with the role that `userId` has in it; null for an outsider. */
 const boxAccess = (userId, { table, id }) => sql`(
   SELECT json_build_object(
     'id', b.id, 'name', b.name, 'timeZone', b.time_zone, 'bookingWindowDays', b.booking_window_days,
@@ -11,7 +11,7 @@ const boxAccess = (userId, { table, id }) => sql`(
 
 export const findBoxAccess = async (db, userId, row) => (await db.one`SELECT ${boxAccess(userId, row)} AS box`).box;
 
-const firstReply = (userId, keyHash) => sql`(
+const storedReply = (userId, keyHash) => sql`(
   SELECT json_build_object('status', status, 'body', body) FROM idempotency_keys
   WHERE user_id = ${userId} AND key_hash = ${keyHash})`;
 
@@ -19,35 +19,28 @@ const firstReply = (userId, keyHash) => sql`(
 export const findCaller = (db, { tokenHash, now, row, keyHash }) => db.one`
   SELECT l.user_id, l.id AS login_id,
     ${row ? boxAccess(sql`l.user_id`, row) : sql`NULL`} AS box,
-    ${keyHash ? firstReply(sql`l.user_id`, keyHash) : sql`NULL`} AS first_reply
+    ${keyHash ? storedReply(sql`l.user_id`, keyHash) : sql`NULL`} AS stored_reply
   FROM login_tokens t JOIN logins l ON l.id = t.login_id
   WHERE t.token_hash = ${tokenHash} AND t.token_expires_at > ${now}`;
 
 export const findReply = async (db, userId, keyHash) =>
-  (await db.one`SELECT ${firstReply(userId, keyHash)} AS reply`).reply;
-
-/** Fails, and so undoes its transaction, when that key has a reply already. */
-export const insertReply = (db, { userId, keyHash, reply, now }, onConflict = sql``) => db.run`
-  INSERT INTO idempotency_keys (user_id, key_hash, status, body, created_at)
-  VALUES (${userId}, ${keyHash}, ${reply.status}, ${reply.body}, ${now}) ${onConflict}`;
-
-export const insertReplyIfNew = (db, entry) => insertReply(db, entry, sql`ON CONFLICT DO NOTHING`);
+  (await db.one`SELECT ${storedReply(userId, keyHash)} AS reply`).reply;
 
 const keyColumns = (calls) =>
   sql`${calls.map(({ user }) => user.id)}::uuid[], ${calls.map(({ keyHash }) => keyHash)}::bytea[]`;
 
-/** A reply or null for each of `calls`, in their order. */
-export const listFirstReplies = async (db, calls) => {
-  const rows = await db.all`
-    SELECT ${firstReply(sql`asked.user_id`, sql`asked.key_hash`)} AS reply
-    FROM unnest(${keyColumns(calls)}) WITH ORDINALITY asked (user_id, key_hash, place) ORDER BY place`;
-  return rows.map(({ reply }) => reply);
-};
+/** The `box` and `storedReply` of each of `calls`, in their order. */
+export const listCallers = (db, calls, row) => db.all`
+  SELECT ${boxAccess(sql`asked.user_id`, row)} AS box, ${storedReply(sql`asked.user_id`, sql`asked.key_hash`)} AS stored_reply
+  FROM unnest(${keyColumns(calls)}) WITH ORDINALITY asked (user_id, key_hash, place) ORDER BY place`;
 
-export const insertFirstReplies = (db, calls, now) => db.run`
+export const insertReplies = (db, calls, now, onConflict = sql``) => db.run`
   INSERT INTO idempotency_keys (user_id, key_hash, status, body, created_at)
   SELECT *, ${now} FROM unnest(${keyColumns(calls)},
-    ${calls.map(({ reply }) => reply.status)}::smallint[], ${calls.map(({ reply }) => reply.body)}::text[])`;
+    ${calls.map(({ reply }) => reply.status)}::smallint[], ${calls.map(({ reply }) => reply.body)}::text[])
+  ${onConflict}`;
+
+export const insertReplyIfNew = (db, call) => insertReplies(db, [call], call.now, sql`ON CONFLICT DO NOTHING`);
 
 export const listLiveLogins = (db, loginIds, now) => db.all`
   SELECT l.id, ARRAY(SELECT box_id FROM box_members WHERE user_id = l.user_id) AS box_ids

@@ -1,3 +1,4 @@
+import { localTime } from '../localTime.js';
 import { person } from '../people.js';
 import { sql } from '../sql.js';
 
@@ -8,7 +9,8 @@ export const sumFinishedClasses = (db, { box, coachId, firstDay, from, now }) =>
   FROM (
     SELECT (local::date - ${firstDay}::date) / 7 AS week, date_part('isodow', local)::int AS weekday,
       date_part('hour', local)::int AS hour, c.capacity, seats.*
-    FROM classes c, LATERAL (SELECT c.starts_at AT TIME ZONE ${box.timeZone} AS local OFFSET 0) clock, LATERAL (
+    FROM classes c, LATERAL (
+      SELECT ${localTime(sql`c.starts_at`, box.timeZone, { from, before: now })} AS local OFFSET 0) clock, LATERAL (
       SELECT count(*)::int AS expected, count(*) FILTER (WHERE status = 'checked_in')::int AS check_ins
       FROM bookings WHERE session_id = c.id AND status <> 'cancelled' AND status <> 'waitlisted') seats
     WHERE c.box_id = ${box.id} AND c.starts_at >= ${from} AND c.starts_at < ${now} AND c.ends_at <= ${now}

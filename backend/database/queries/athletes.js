@@ -1,21 +1,23 @@
+import { localTime } from '../localTime.js';
 import { person } from '../people.js';
+import { sql } from '../sql.js';
 import { SCORE } from './results.js';
 import { WORKOUT } from './workouts.js';
 
 export const listVisitors = (db, { box, from, before, recentFrom }) => db.all`
-  SELECT user_id, (max(starts_at) AT TIME ZONE ${box.timeZone})::date AS last_visit,
+  SELECT user_id, ${localTime(sql`max(starts_at)`, box.timeZone, { from, before })}::date AS last_visit,
     count(*) FILTER (WHERE starts_at >= ${recentFrom}) AS recent_visits
   FROM bookings WHERE box_id = ${box.id} AND status = 'checked_in' AND starts_at >= ${from} AND starts_at < ${before}
   GROUP BY user_id HAVING user_id IS NOT NULL`;
 
 export const findAthlete = (db, { box, userId, from, before, now }) => db.one`
   SELECT ${person('u')} AS athlete, m.role, m.joined_at,
-    (SELECT (b.starts_at AT TIME ZONE ${box.timeZone})::date FROM bookings b
+    (SELECT b.starts_at FROM bookings b
       WHERE b.user_id = m.user_id AND b.starts_at < ${before} AND b.box_id = m.box_id AND b.status = 'checked_in'
-      ORDER BY b.starts_at DESC LIMIT 1) AS last_visit,
+      ORDER BY b.starts_at DESC LIMIT 1) AS last_visit_at,
     to_json(ARRAY(
       SELECT json_build_object(
-        'date', (b.starts_at AT TIME ZONE ${box.timeZone})::date, 'attended', b.status = 'checked_in')
+        'date', ${localTime(sql`b.starts_at`, box.timeZone, { from, before })}::date, 'attended', b.status = 'checked_in')
       FROM bookings b
       WHERE b.user_id = m.user_id AND b.starts_at >= ${from} AND b.starts_at < ${before} AND b.box_id = m.box_id
         AND (b.status IN ('checked_in', 'absent') OR b.status = 'booked' AND b.ends_at <= ${now}))) AS visits,

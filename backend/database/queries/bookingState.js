@@ -2,7 +2,7 @@ import { sql } from '../sql.js';
 import { BOOKING_FIELDS, LOOK_BACK, TALLY } from './bookings.js';
 import { insertLedgerLine } from './memberships.js';
 
-// Reads the state that the booking rules decide on, and stores their outcome. The caller holds the box's lock.
+// Reads the state that the booking rules decide on, and stores their outcome.
 
 /** In id order, so that two boxes never wait for each other. */
 export const lockUsers = (tx, userIds) =>
@@ -78,6 +78,7 @@ const updateBalance = (tx, { id, classesLeft }) =>
 
 /** One round trip, however much changed. */
 export const saveOutcome = (tx, outcome) => {
+  tx.requireLock(outcome.boxId);
   const added = outcome.bookings.filter(({ from }) => !from);
   return Promise.all([
     ...outcome.sessions.map((session) =>
@@ -86,6 +87,8 @@ export const saveOutcome = (tx, outcome) => {
     ...outcome.bookings.filter(({ from }) => from).map((booking) => updateBooking(tx, booking)),
     added.length > 0 && insertBookings(tx, added),
     ...outcome.memberships.map((membership) => updateBalance(tx, membership)),
-    ...outcome.ledger.map((line) => insertLedgerLine(tx, { ...line, at: outcome.now, byUserId: outcome.actorId })),
+    ...outcome.ledger.map((line) =>
+      insertLedgerLine(tx, outcome.boxId, { ...line, at: outcome.now, byUserId: outcome.actorId }),
+    ),
   ]);
 };

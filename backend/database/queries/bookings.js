@@ -1,20 +1,16 @@
+import { dateIn, startOfDay } from '@kettlehour/rules/time';
 import { person } from '../people.js';
-import { identifier, sql } from '../sql.js';
+import { sql } from '../sql.js';
 
-// No class, and no day, is longer: a booking that began before this can neither overlap nor hold anything.
+// No class, and no day, is longer: a booking that began before this can neither overlap nor reserve anything.
 export const LOOK_BACK = sql`interval '26 hours'`;
 
-/**
- * How many classes of the membership under `alias` are held by open bookings: `reservesClass` of the rules, for lists.
- * `timeZone` is the box's, as a value or a fragment.
- */
-export const reservedSql = (alias, now, timeZone) => sql`(
-  SELECT count(*) FROM bookings held
-  WHERE held.membership_id = ${identifier(alias)}.id AND held.starts_at > ${now}::timestamptz - ${LOOK_BACK}
-    AND CASE held.status
-      WHEN 'waitlisted' THEN held.ends_at > ${now}
-      WHEN 'booked' THEN held.starts_at >= date_trunc('day', ${now}::timestamptz, ${timeZone})
-    END)`;
+/** The rules' `reservesClass`, for booking `b`. */
+export const reservesClassSql = (now, timeZone) => sql`(
+  b.starts_at > ${now}::timestamptz - ${LOOK_BACK} AND CASE b.status
+    WHEN 'waitlisted' THEN b.ends_at > ${now}
+    WHEN 'booked' THEN b.starts_at >= ${startOfDay(dateIn(now, timeZone), timeZone)}
+  END)`;
 
 /** The `tally` of class `c`. */
 export const TALLY = sql`(
@@ -49,7 +45,7 @@ export const listBookedUserIds = async (db, sessionIds, status) =>
         ${status ? sql`AND status = ${status}` : sql``}`
   ).map(({ userId }) => userId);
 
-/** The box's classes in which these members may still hold something. */
+/** The box's classes in which these members may still have an open booking. */
 export const listBookedClassIds = async (db, boxId, userIds, now) =>
   (
     await db.all`

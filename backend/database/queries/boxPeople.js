@@ -1,6 +1,8 @@
+import { startOfDay } from '@kettlehour/rules/time';
 import { photoUrl } from '../people.js';
 import { containing, suitsTrigrams } from '../search.js';
 import { sql } from '../sql.js';
+import { isLiveSql } from './memberships.js';
 
 /** User `u`, who belongs as `m`. */
 const personFields = (withEmail) => sql`
@@ -9,8 +11,8 @@ const personFields = (withEmail) => sql`
 
 /** Staff, and whoever has asked for a plan, or has joined or held one `since` a date. The rest have lapsed. */
 const currentIds = (box, since) => {
-  const from = sql`(${since}::timestamp AT TIME ZONE ${box.timeZone})`;
-  const holders = sql`SELECT user_id FROM memberships held WHERE box_id = ${box.id}`;
+  const from = startOfDay(since, box.timeZone);
+  const holders = sql`SELECT user_id FROM memberships pass WHERE box_id = ${box.id}`;
   return sql`ARRAY(
     SELECT user_id FROM box_members WHERE box_id = ${box.id} AND role <> 'member'
     UNION SELECT user_id FROM box_members WHERE box_id = ${box.id} AND joined_at BETWEEN ${from} AND 'infinity'
@@ -18,7 +20,7 @@ const currentIds = (box, since) => {
     UNION ${holders} AND status = 'active' AND end_date BETWEEN ${since} AND 'infinity'
     UNION ${holders} AND ended_on >= ${since}
     UNION ${holders} AND status = 'active' AND end_date IS NULL
-      AND (classes_left > 0 OR (SELECT max(at) FROM membership_ledger WHERE membership_id = held.id) >= ${from}))`;
+      AND (classes_left > 0 OR (SELECT max(at) FROM membership_ledger WHERE membership_id = pass.id) >= ${from}))`;
 };
 
 export const listCurrentPeople = (db, box, { since, withEmail }) => db.all`
@@ -52,15 +54,12 @@ export const findPerson = (db, boxId, userId) => db.one`
   SELECT ${personFields(true)} FROM box_members m JOIN users u ON u.id = m.user_id
   WHERE m.box_id = ${boxId} AND m.user_id = ${userId}`;
 
-/** Requests, and memberships that have not run out, of everyone or of `userId`. Each part is one range of an index. */
+/** Requests and live memberships, of everyone or of `userId`. */
 export const listCurrentMemberships = (db, boxId, today, userId) => {
-  const held = sql`
+  const memberships = sql`
     SELECT id, user_id, name, status, start_date AS start, end_date AS end, classes_left
     FROM memberships WHERE box_id = ${boxId} ${userId ? sql`AND user_id = ${userId}` : sql``}`;
-  return db.all`
-    ${held} AND status = 'pending'
-    UNION ALL ${held} AND status = 'active' AND end_date >= ${today}
-    UNION ALL ${held} AND status = 'active' AND end_date IS NULL AND classes_left > 0`;
+  return db.all`${memberships} AND status = 'pending' UNION ALL ${memberships} AND ${isLiveSql(today)}`;
 };
 
 export const findRole = async (db, boxId, userId) =>

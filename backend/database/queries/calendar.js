@@ -1,3 +1,5 @@
+import { dateIn } from '@kettlehour/rules/time';
+import { localTime } from '../localTime.js';
 import { person } from '../people.js';
 import { sql } from '../sql.js';
 import { LOOK_BACK, TALLY } from './bookings.js';
@@ -35,18 +37,21 @@ export const listMyUpcoming = (db, userId, now) => db.all`
 
 /** Results need no look of their own: one for a class checks its athlete in, and a solo one has a timer session. */
 export const listTrainingDays = async (db, userId) => {
-  const { days } = await db.one`
-    SELECT to_json(ARRAY(
-      SELECT (b.starts_at AT TIME ZONE box.time_zone)::date
-      FROM bookings b JOIN boxes box ON box.id = b.box_id WHERE b.user_id = ${userId} AND b.status = 'checked_in'
-      UNION SELECT date FROM kept_training_days WHERE user_id = ${userId}
-      UNION SELECT date FROM timer_sessions WHERE user_id = ${userId})) AS days`;
-  return days;
+  const { visits, dates } = await db.one`
+    SELECT
+      to_json(ARRAY(
+        SELECT json_build_object('timeZone', (SELECT time_zone FROM boxes WHERE id = box_id),
+          'starts', json_agg(date_part('epoch', starts_at) * 1000))
+        FROM bookings WHERE user_id = ${userId} AND status = 'checked_in' GROUP BY box_id)) AS visits,
+      to_json(ARRAY(
+        SELECT date FROM kept_training_days WHERE user_id = ${userId}
+        UNION SELECT date FROM timer_sessions WHERE user_id = ${userId})) AS dates`;
+  const classDates = visits.flatMap(({ timeZone, starts }) => starts.map((start) => dateIn(start, timeZone)));
+  return [...new Set([...classDates, ...dates])];
 };
 
-export const keepTrainingDays = (db, boxId) => db.run`
+export const keepTrainingDays = (db, box) => db.run`
   INSERT INTO kept_training_days (user_id, date)
-  SELECT b.user_id, (b.starts_at AT TIME ZONE box.time_zone)::date
-  FROM bookings b JOIN boxes box ON box.id = b.box_id
-  WHERE b.box_id = ${boxId} AND b.status = 'checked_in' AND b.user_id IS NOT NULL
+  SELECT user_id, ${localTime(sql`starts_at`, box.timeZone)}::date
+  FROM bookings WHERE box_id = ${box.id} AND status = 'checked_in' AND user_id IS NOT NULL
   ON CONFLICT DO NOTHING`;

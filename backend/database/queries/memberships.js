@@ -1,15 +1,21 @@
 import { REMIND_AT_CLASSES, REMIND_AT_DAYS } from '@kettlehour/rules/renewals';
+import { addDays } from '@kettlehour/rules/time';
 import { person } from '../people.js';
 import { assigned, inserted, sql } from '../sql.js';
-import { reservedSql } from './bookings.js';
+import { reservesClassSql } from './bookings.js';
 
 const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.price_minor, m.currency, m.duration_days,
   m.class_count, m.terms, m.status, m.start_date AS start, m.end_date AS end, m.classes_left, m.ended_on, m.created_at,
   m.reminder_dismissed_at IS NOT NULL AS reminder_dismissed`;
 
+/** The rules' `isUnexpired` and `isLive`, for a row of `memberships`. */
+export const isUnexpiredSql = (today) => sql`(status = 'active' AND (end_date >= ${today} OR end_date IS NULL))`;
+export const isLiveSql = (today) => sql`(${isUnexpiredSql(today)} AND classes_left IS DISTINCT FROM 0)`;
+
 /** All that one member holds or has held in a box, newest first. */
 export const listMemberships = (db, box, userId, now) => db.all`
-  SELECT ${membershipFields}, ${reservedSql('m', now, box.timeZone)} AS reserved
+  SELECT ${membershipFields},
+    (SELECT count(*) FROM bookings b WHERE b.membership_id = m.id AND ${reservesClassSql(now, box.timeZone)}) AS reserved
   FROM memberships m WHERE m.user_id = ${userId} AND m.box_id = ${box.id}
   ORDER BY m.created_at DESC, m.start_date DESC, m.id`;
 
@@ -21,22 +27,35 @@ export const listPending = (db, boxId) => db.all`
   WHERE m.box_id = ${boxId} AND m.status = 'pending' ORDER BY m.created_at, m.id`;
 
 /** Undefined when the member has a pending request for that plan already. */
-export const insertMembership = (db, { start, end, ...membership }) => db.one`
-  INSERT INTO memberships ${inserted({ ...membership, startDate: start, endDate: end })}
-  ON CONFLICT DO NOTHING RETURNING id, user_id`;
+export const insertMembership = (tx, { start, end, ...membership }) => {
+  tx.requireLock(membership.boxId);
+  return tx.one`
+    INSERT INTO memberships ${inserted({ ...membership, startDate: start, endDate: end })}
+    ON CONFLICT DO NOTHING RETURNING id, user_id`;
+};
 
-export const updateMembership = (db, id, { start, end, ...changes }) => db.run`
-  UPDATE memberships SET ${assigned({ ...changes, startDate: start, endDate: end })} WHERE id = ${id}`;
+export const updateMembership = (tx, { id, boxId }, { start, end, ...changes }) => {
+  tx.requireLock(boxId);
+  return tx.run`UPDATE memberships SET ${assigned({ ...changes, startDate: start, endDate: end })} WHERE id = ${id}`;
+};
 
-export const deleteMembership = (db, id) => db.run`DELETE FROM memberships WHERE id = ${id}`;
+export const deleteMembership = (tx, { id, boxId }) => {
+  tx.requireLock(boxId);
+  return tx.run`DELETE FROM memberships WHERE id = ${id}`;
+};
 
-export const endAllMemberships = (db, { boxId, userId }, now) => db.run`
-  WITH requests AS (DELETE FROM memberships WHERE box_id = ${boxId} AND user_id = ${userId} AND status = 'pending')
-  UPDATE memberships SET status = 'expired', ended_on = today
-  FROM (SELECT (${now}::timestamptz AT TIME ZONE time_zone)::date AS today FROM boxes WHERE id = ${boxId}) box
-  WHERE box_id = ${boxId} AND user_id = ${userId} AND status = 'active' AND (end_date >= today OR end_date IS NULL)`;
+export const endAllMemberships = (tx, { boxId, userId }, today) => {
+  tx.requireLock(boxId);
+  return tx.run`
+    WITH requests AS (DELETE FROM memberships WHERE box_id = ${boxId} AND user_id = ${userId} AND status = 'pending')
+    UPDATE memberships SET status = 'expired', ended_on = ${today}
+    WHERE box_id = ${boxId} AND user_id = ${userId} AND ${isUnexpiredSql(today)}`;
+};
 
-export const insertLedgerLine = (db, line) => db.run`INSERT INTO membership_ledger ${inserted(line)}`;
+export const insertLedgerLine = (tx, boxId, line) => {
+  tx.requireLock(boxId);
+  return tx.run`INSERT INTO membership_ledger ${inserted(line)}`;
+};
 
 export const listLedger = (db, membershipId) => db.all`
   SELECT l.id, l.at, l.reason, l.change, l.balance, l.note, ${person('u')} AS by,
@@ -44,19 +63,23 @@ export const listLedger = (db, membershipId) => db.all`
   FROM membership_ledger l LEFT JOIN users u ON u.id = l.by_user_id LEFT JOIN classes c ON c.id = l.session_id
   WHERE l.membership_id = ${membershipId} ORDER BY l.position DESC`;
 
-/** The current memberships of each member who has one that runs out and has not been announced. */
-export const listReminderCandidates = (db, now) => db.all`
-  SELECT ${membershipFields}, m.reminder_sent_at, b.time_zone
-  FROM boxes b
-  CROSS JOIN LATERAL (SELECT (${now}::timestamptz AT TIME ZONE b.time_zone)::date AS today) clock
-  CROSS JOIN LATERAL (
-    SELECT DISTINCT user_id FROM memberships
-    WHERE box_id = b.id AND status = 'active' AND (end_date >= today OR end_date IS NULL)
-      AND reminder_sent_at IS NULL AND reminder_dismissed_at IS NULL
-      AND (end_date - today <= ${REMIND_AT_DAYS} OR classes_left <= ${REMIND_AT_CLASSES})
-  ) due
-  CROSS JOIN LATERAL (SELECT * FROM memberships WHERE user_id = due.user_id OFFSET 0) m
-  WHERE m.box_id = b.id AND (m.end_date >= today OR m.end_date IS NULL)`;
+/**
+ * The recent memberships of each member who may have one that runs out and has not been announced. No box is more than
+ * a day from `utcToday`, so this finds a few too many and the rules decide.
+ */
+export const listReminderCandidates = (db, utcToday) => {
+  const isRecent = isUnexpiredSql(addDays(utcToday, -1));
+  return db.all`
+    SELECT ${membershipFields}, m.reminder_sent_at, b.time_zone
+    FROM boxes b
+    CROSS JOIN LATERAL (
+      SELECT DISTINCT user_id FROM memberships
+      WHERE box_id = b.id AND ${isRecent} AND reminder_sent_at IS NULL AND reminder_dismissed_at IS NULL
+        AND (end_date <= ${addDays(utcToday, REMIND_AT_DAYS + 1)} OR classes_left <= ${REMIND_AT_CLASSES})
+    ) due
+    CROSS JOIN LATERAL (SELECT * FROM memberships WHERE user_id = due.user_id OFFSET 0) m
+    WHERE m.box_id = b.id AND (status = 'pending' OR ${isRecent})`;
+};
 
 /** False when it had been sent already. */
 export const markReminderSent = async (db, id, now) =>

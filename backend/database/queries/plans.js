@@ -1,4 +1,5 @@
 import { assigned, inserted, sql } from '../sql.js';
+import { isLiveSql } from './memberships.js';
 
 const planFields = sql`p.id, p.box_id, p.name, p.price_minor, p.currency, p.duration_days, p.class_count, p.terms,
   p.archived`;
@@ -14,8 +15,7 @@ export const listPlansWithSales = (db, boxId, today) => db.all`
     EXISTS (SELECT FROM memberships WHERE plan_id = p.id) AS sold
   FROM plans p LEFT JOIN (
     SELECT plan_id, count(DISTINCT user_id) AS holders FROM memberships
-    WHERE box_id = ${boxId} AND status = 'active' AND (end_date >= ${today} OR end_date IS NULL)
-      AND classes_left IS DISTINCT FROM 0
+    WHERE box_id = ${boxId} AND ${isLiveSql(today)}
     GROUP BY plan_id
   ) live ON live.plan_id = p.id
   WHERE p.box_id = ${boxId} ORDER BY p.archived, ${shelfOrder}`;

@@ -32,7 +32,7 @@ export const createDesk = (boxFields) => {
     },
     run: (actorId, step, input) =>
       runChange({ world, box, user: { id: actorId }, now: desk.now }, (state) => step(state, input)),
-    book: (userId, session) => desk.run(userId, book, { sessionId: session.id }).answer,
+    book: (userId, session) => desk.run(userId, book, { sessionId: session.id, userId }).answer,
     withWaitPositions: (session) =>
       withWaitPositions(
         session,

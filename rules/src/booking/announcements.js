@@ -10,7 +10,7 @@ const changed = (audience, boxId, subjects) =>
 export const timetableAnnouncements = (boxId) =>
   changed({ box: boxId }, boxId, ['schedule', 'class', 'roster', 'calendar', 'admin']);
 
-export const announcementsOf = ({ now, askerIds, boxId, sessions, editedIds, removedIds, bookings, notices }) => {
+export const announcementsOf = ({ now, boxId, sessions, editedIds, removedIds, bookings, notices }) => {
   const availability = sessions.map((session) => [
     { box: boxId, class: session.id },
     EVENTS.availability,
@@ -26,13 +26,13 @@ export const announcementsOf = ({ now, askerIds, boxId, sessions, editedIds, rem
     ]);
 
   const concerned = new Set([...bookings.map(({ userId }) => userId), ...notices.flatMap(({ userIds }) => userIds)]);
-  // Whoever asked has the answer, and refetches unprompted.
-  const bystanders = [...concerned].filter((userId) => userId && !askerIds.includes(userId));
+  // Whoever asked is told too, since their other phones show the same calendar and reminders.
+  const userIds = [...concerned].filter(Boolean);
 
   return [
     ...availability,
     ...promotions,
-    ...(bystanders.length > 0 ? changed({ user: bystanders }, boxId, ['calendar', 'memberships']) : []),
+    ...(userIds.length > 0 ? changed({ user: userIds }, boxId, ['calendar', 'memberships']) : []),
     ...(editedIds.length + removedIds.length > 0 ? timetableAnnouncements(boxId) : []),
   ];
 };

@@ -7,7 +7,6 @@
  * @property {string} now
  * @property {() => string} newId
  * @property {?string} actorId Who asked; null for upkeep.
- * @property {string[]} [askerIds] In its place, where several people ask at once.
  * @property {{id, timeZone, bookingWindowDays}} box
  * @property {{id, type, coachId, start, durationMin, capacity, workoutId, slot, version, tally}[]} sessions
  *   The classes in question. `tally` counts all their bookings, so booking needs none of them loaded.
@@ -72,7 +71,6 @@ export const decide = (loaded, step) => {
     answer,
     now: loaded.now,
     actorId: loaded.actorId,
-    askerIds: loaded.askerIds ?? [loaded.actorId],
     boxId: loaded.box.id,
     bookings,
     changes,

@@ -55,8 +55,7 @@ const requireBookable = (state, claim) => {
   return requirePayer(state, claim);
 };
 
-export const book = (state, { sessionId }) => {
-  const userId = state.actorId;
+export const book = (state, { sessionId, userId }) => {
   const session = byId(state.sessions, sessionId);
   if (!session || !byId(state.people, userId)?.role) throw notFound('class');
   const payer = requireBookable(state, { session, userId });
@@ -66,11 +65,11 @@ export const book = (state, { sessionId }) => {
   return bookingView({ ...booking, waitPos: isFull ? session.tally.waitlisted : null });
 };
 
-/** Books one class for each of `askerIds`. `book` refuses before it changes anything, so a refusal is just an answer. */
-export const bookInTurn = (state, { sessionId }) =>
-  state.askerIds.map((actorId) => {
+/** Books one class for each of `userIds`. `book` refuses before it changes anything, so a refusal is just an answer. */
+export const bookEach = (state, { sessionId, userIds }) =>
+  userIds.map((userId) => {
     try {
-      return book({ ...state, actorId }, { sessionId });
+      return book(state, { sessionId, userId });
     } catch (error) {
       if (error instanceof Refusal) return error;
       throw error;

@@ -7,7 +7,8 @@ import { runChange } from '../bookingSteps.js';
 const onClass = (guard, step, body) => ({
   access: guard('classes', 'class'),
   body,
-  handle: (call) => runChange(call, (state) => step(state, { ...call.body, sessionId: call.params.id })).answer,
+  handle: (call) =>
+    runChange(call, (state) => step(state, { userId: call.user.id, ...call.body, sessionId: call.params.id })).answer,
 });
 
 const onBooking = (guard, step, body) => ({

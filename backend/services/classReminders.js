@@ -1,6 +1,7 @@
 import { REMINDER_LEAD_MIN, reminderKey, reminderTime } from '@kettlehour/rules/notices/reminders';
 import { epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { deleteByKey, listClassesStarting, listUnreminded } from '../database/queries/notifications.js';
+import { sendNotice } from './notices.js';
 
 /** Looks at the whole coming hour, so a server that was down catches up. Only a box with someone to tell is locked. */
 export const sendClassReminders = async ({ db, now, write }) => {
@@ -9,7 +10,7 @@ export const sendClassReminders = async ({ db, now, write }) => {
     const key = reminderKey(data);
     const due = { ...data, key, dueAt: new Date(reminderTime(data)) };
     const remind = async (tx) =>
-      tx.raise('notice', { userIds: await listUnreminded(tx, due), boxId, kind: 'class_reminder', data, key });
+      sendNotice(tx, { userIds: await listUnreminded(tx, due), boxId, kind: 'class_reminder', data, key });
     if ((await listUnreminded(db, due)).length > 0) await write(remind, [boxId]);
   }
 };

@@ -1,13 +1,18 @@
 import { hasStarted } from '@kettlehour/rules/classTimes';
 import { EVENTS } from '@kettlehour/rules/events';
 import { NOTICE_KINDS } from '@kettlehour/rules/notices/kinds';
-import { mailText } from '@kettlehour/rules/notices/wording';
+import { mailText, noticeText } from '@kettlehour/rules/notices/wording';
 import { findNotification, insertNotifications } from '../database/queries/notifications.js';
 import { sendMail } from '../mail/send.js';
-import { inboxItem } from './inbox.js';
+
+export const inboxItem = (notice) => {
+  const { id, boxId, kind, createdAt, read } = notice;
+  const { others = [], ...data } = notice.data;
+  return { id, boxId, kind, ...noticeText(notice), data, count: others.length + 1, createdAt, read };
+};
 
 /** Makes the inbox rows, socket events and mail jobs of a notice, which all stand or fall with the transaction. */
-export const deliverNotice = async (tx, { userIds, boxId, kind, data, key }) => {
+export const sendNotice = async (tx, { userIds, boxId, kind, data, key }) => {
   if (userIds.length === 0) return;
   const { toggle, mail } = NOTICE_KINDS[kind];
   const personId = data.coachId ?? data.userId;

@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
-import { fillSeries, startSeries } from '@kettlehour/rules/series';
+import { fillSeries } from '@kettlehour/rules/series';
 import { insertClasses } from '../database/queries/classes.js';
 import { adoptClasses, listUnfinishedSeries, upsertSeries } from '../database/queries/series.js';
-import { checkChoices } from './classChoices.js';
 
 export const addClasses = (tx, boxId, classes) => {
   for (const announcement of timetableAnnouncements(boxId)) tx.announce(...announcement);
@@ -19,11 +17,6 @@ export const saveSeries = async (tx, { series, added = [] }) => {
 export const splitSeries = async (tx, [kept, ...others]) => {
   await upsertSeries(tx, kept);
   for (const part of others) await Promise.all([upsertSeries(tx, part), adoptClasses(tx, kept.id, part)]);
-};
-
-export const createSeries = async ({ tx, box, body, now }) => {
-  await checkChoices(tx, box.id, body);
-  return saveSeries(tx, startSeries({ id: randomUUID(), boxId: box.id, ...body }, { now, timeZone: box.timeZone }));
 };
 
 export const extendSeriesOf = async (tx, boxId) => {

@@ -3,7 +3,8 @@ import { podiumOf } from '@kettlehour/rules/leaderboard';
 import { dateIn, DAY_MS, epochMs, MINUTE_MS, monthOf } from '@kettlehour/rules/time';
 import { listClassTimes, listPodiumCards, replacePodiumCards } from '../database/queries/feedCards.js';
 import { listClassesScoredBy, listBoardEntriesByClass } from '../database/queries/leaderboards.js';
-import { announceFeed } from './feed.js';
+import { announceFeed } from './announcements.js';
+import { sendNotice } from './notices.js';
 
 // Results trickle in after a class, and the first to log one has not won yet.
 const SETTLING_MS = 15 * MINUTE_MS;
@@ -51,6 +52,6 @@ export const congratulatePodium = async (tx, sessionId) => {
   for (const { userId, place } of cards) {
     const { boxId, type, start } = session;
     const data = { sessionId, type, start, rank: place };
-    await tx.raise('notice', { userIds: [userId], boxId, kind: 'podium', key: `podium:${sessionId}`, data });
+    await sendNotice(tx, { userIds: [userId], boxId, kind: 'podium', key: `podium:${sessionId}`, data });
   }
 };

@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { reservesClass } from '@kettlehour/rules/booking/seats';
+import { classEnd } from '@kettlehour/rules/classTimes';
+import { isLive, isUnexpired } from '@kettlehour/rules/memberships';
+import { addDays, dateIn, epochMs, MINUTE_MS, timeIn, timeZoneNames } from '@kettlehour/rules/time';
+import fc from 'fast-check';
+import { MONDAY } from '../../test/support/classes.js';
+import { startTestServer } from '../../test/support/server.js';
+import { localTime } from '../database/localTime.js';
+import { reservesClassSql } from '../database/queries/bookings.js';
+import { isLiveSql, isUnexpiredSql } from '../database/queries/memberships.js';
+import { sql } from '../database/sql.js';
+
+// Where SQL repeats a rule for speed, the two must agree.
+
+const server = await startTestServer();
+after(server.stop);
+const { db } = server;
+
+const holdsFor = (...parts) => fc.assert(fc.asyncProperty(...parts), { seed: 20270301, numRuns: 500 });
+
+const iso = (ms) => new Date(ms).toISOString();
+const quarterHours = (max, min = 0) => fc.noBias(fc.integer({ min, max })).map((count) => count * 15 * MINUTE_MS);
+const anyInstant = quarterHours(3 * 365 * 96).map((ms) => epochMs('2026-01-01') + ms);
+const anyZone = fc.constantFrom(...timeZoneNames());
+
+test('a live membership', () => {
+  const anyMembership = fc.record({
+    status: fc.constantFrom('pending', 'active', 'expired'),
+    end: fc.constantFrom(null, addDays(MONDAY, -1), MONDAY, addDays(MONDAY, 1)),
+    classesLeft: fc.constantFrom(null, 0, 1),
+  });
+  return holdsFor(anyMembership, async (membership) => {
+    const { status, end, classesLeft } = membership;
+    const row = await db.one`
+      SELECT ${isLiveSql(MONDAY)} AS live, ${isUnexpiredSql(MONDAY)} AS unexpired
+      FROM (SELECT ${status}::text AS status, ${end}::date AS end_date, ${classesLeft}::int AS classes_left) m`;
+    assert.deepEqual(row, { live: isLive(membership, MONDAY), unexpired: isUnexpired(membership, MONDAY) });
+  });
+});
+
+test('a booking that reserves a class', () => {
+  const anyStatus = fc.constantFrom('booked', 'booked', 'waitlisted', 'checked_in', 'absent', 'cancelled');
+  return holdsFor(anyStatus, anyInstant, quarterHours(8, -110), anyZone, async (status, now, gap, timeZone) => {
+    const booking = { status, start: iso(now + gap), durationMin: 60 };
+    const count = await db.run`
+      SELECT FROM (VALUES (${status}::text, ${booking.start}::timestamptz, ${iso(classEnd(booking))}::timestamptz))
+        b (status, starts_at, ends_at)
+      WHERE ${reservesClassSql(iso(now), timeZone)}`;
+    assert.equal(count === 1, reservesClass(booking, iso(now), timeZone));
+  });
+});
+
+test('the wall clock, in every zone that a box can choose', () =>
+  holdsFor(anyInstant, anyZone, async (instant, timeZone) => {
+    const { local } = await db.one`SELECT to_json(${localTime(sql`${iso(instant)}::timestamptz`, timeZone)}) AS local`;
+    assert.equal(local, `${dateIn(instant, timeZone)}T${timeIn(instant, timeZone)}:00`);
+  }));

@@ -1,5 +1,0 @@
-import { followClassCoaches } from '../database/queries/reviews.js';
-
-export default {
-  classesChanged: (tx, { sessionIds }) => followClassCoaches(tx, sessionIds),
-};

@@ -1,6 +1,0 @@
-export default {
-  memberLeft: (tx, { userId }) => {
-    tx.changed({ user: userId }, 'me');
-    tx.recheckSockets({ user: userId });
-  },
-};

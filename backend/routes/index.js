@@ -1,0 +1,41 @@
+import accounts from './accounts.js';
+import bookings from './bookings.js';
+import boxPeople from './boxPeople.js';
+import boxes from './boxes.js';
+import calendar from './calendar.js';
+import classes from './classes.js';
+import coaching from './coaching.js';
+import community from './community.js';
+import health from './health.js';
+import leaving from './leaving.js';
+import memberships from './memberships.js';
+import notifications from './notifications.js';
+import overview from './overview.js';
+import plans from './plans.js';
+import profiles from './profiles.js';
+import progress from './progress.js';
+import results from './results.js';
+import timerSessions from './timerSessions.js';
+import workouts from './workouts.js';
+
+export const routes = {
+  ...accounts,
+  ...bookings,
+  ...boxPeople,
+  ...boxes,
+  ...calendar,
+  ...classes,
+  ...coaching,
+  ...community,
+  ...health,
+  ...leaving,
+  ...memberships,
+  ...notifications,
+  ...overview,
+  ...plans,
+  ...profiles,
+  ...progress,
+  ...results,
+  ...timerSessions,
+  ...workouts,
+};

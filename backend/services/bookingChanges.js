@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { announcementsOf } from '@kettlehour/rules/booking/announcements';
+import { decide } from '@kettlehour/rules/booking/decide';
+import { bundleNotices } from '@kettlehour/rules/notices/bundles';
+import { notFound } from '@kettlehour/rules/refusal';
+import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
+import { deleteClasses } from '../database/queries/classes.js';
+import { syncCheckInCards } from '../database/queries/feedCards.js';
+import { followClassWorkouts } from '../database/queries/results.js';
+import { followClassCoaches } from '../database/queries/reviews.js';
+import { announceBoard, announceFeed } from './announcements.js';
+import { withdrawReminders } from './classReminders.js';
+import { sendNotice } from './notices.js';
+import { syncPodiums } from './podiums.js';
+import { requireSameScoreType } from './scoreTypes.js';
+
+/**
+ * Loads a scope and lets one step of the booking rules decide on it. Nothing is stored yet.
+ *
+ * @param scope `{ boxId, actorId, userIds, sessionIds }` name the people and classes in question. `rosterIds` are the
+ *   classes whose bookings are loaded whole. `claimsTime` locks the people, which guards overlap across boxes.
+ */
+export const planChange = async (tx, scope, step) => {
+  const { actorId = null, userIds, sessionIds, rosterIds = sessionIds, since = tx.now, claimsTime } = scope;
+  // Two statements: one that waited for a lock would still see the rows as they were before the wait.
+  const [, loaded] = await Promise.all([
+    claimsTime && lockUsers(tx, userIds),
+    loadState(tx, { ...scope, sessionIds: [...new Set(sessionIds)], rosterIds, since }),
+  ]);
+  if (!loaded.box) throw notFound('box');
+  return decide({ ...loaded, actorId, now: tx.now, newId: randomUUID }, step);
+};
+
+const afterAttendanceChanged = async (tx, boxId, changes) => {
+  const sessionIds = [...new Set(changes.map(({ sessionId }) => sessionId))];
+  await Promise.all([syncCheckInCards(tx, sessionIds, tx.now), syncPodiums(tx, { boxId, sessionIds })]);
+  for (const sessionId of sessionIds) announceBoard(tx, boxId, sessionId);
+  announceFeed(tx, boxId);
+  tx.changed({ user: changes.flatMap(({ userId }) => userId ?? []) }, 'streak');
+};
+
+const afterBookingsChanged = async (tx, boxId, changes) => {
+  const attendance = changes.filter(({ from, to }) => from === 'checked_in' || to === 'checked_in');
+  if (attendance.length > 0) await afterAttendanceChanged(tx, boxId, attendance);
+  await withdrawReminders(tx, changes);
+};
+
+const afterClassesChanged = async (tx, boxId, sessionIds) => {
+  await syncPodiums(tx, { boxId, sessionIds });
+  await requireSameScoreType(tx, { sessionIds });
+  await followClassWorkouts(tx, sessionIds);
+  await followClassCoaches(tx, sessionIds);
+  tx.changed({ box: boxId }, 'leaderboard', 'feed', 'month');
+};
+
+/** Stores an outcome of `planChange` with all that follows from it, and tells whoever it concerns. */
+export const applyChange = async (tx, outcome) => {
+  const { boxId, changes, editedIds, removedIds } = outcome;
+  tx.sendAhead(saveOutcome(tx, outcome));
+  if (changes.length > 0) await afterBookingsChanged(tx, boxId, changes);
+  for (const notice of bundleNotices(outcome.notices)) await sendNotice(tx, notice);
+  // Only now, because the steps above still read the classes.
+  if (removedIds.length > 0) await deleteClasses(tx, removedIds);
+  if (editedIds.length + removedIds.length > 0) await afterClassesChanged(tx, boxId, editedIds);
+  for (const announcement of announcementsOf(outcome)) tx.announce(...announcement);
+  return outcome.answer;
+};
+
+export const runChange = async (tx, scope, step) => applyChange(tx, await planChange(tx, scope, step));
+
+export const scopeOfBooking = ({ boxId, sessionId, userId }, actorId) => ({
+  boxId,
+  actorId,
+  userIds: userId ? [userId] : [],
+  sessionIds: [sessionId],
+});

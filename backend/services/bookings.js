@@ -1,0 +1,34 @@
+import { recheckCoverage, withdraw } from '@kettlehour/rules/booking/coverage';
+import { bookEach } from '@kettlehour/rules/booking/member';
+import { setStatus } from '@kettlehour/rules/booking/staff';
+import { findBookedSeat, listBookedClassIds } from '../database/queries/bookings.js';
+import { runChange, scopeOfBooking } from './bookingChanges.js';
+
+/** Books one class for each of `userIds` in turn, and gives a booking or a `Refusal` for each. */
+export const bookMembers = (tx, { boxId, sessionId, userIds }) =>
+  // A new booking needs the class's tally and not its roster, so its cost does not grow during a rush.
+  runChange(tx, { boxId, userIds, sessionIds: [sessionId], rosterIds: [], claimsTime: true }, (state) =>
+    bookEach(state, { sessionId, userIds }),
+  );
+
+const forMember =
+  (step) =>
+  async (tx, { boxId, userId }) => {
+    const sessionIds = await listBookedClassIds(tx, boxId, [userId], tx.now);
+    if (sessionIds.length === 0) return;
+    await runChange(tx, { boxId, userIds: [userId], sessionIds }, (state) => step(state, { userId }));
+  };
+
+/** After a member's memberships changed: moves or cancels the open bookings that are no longer covered. */
+export const recheckBookings = forMember(recheckCoverage);
+
+export const withdrawBookings = forMember(withdraw);
+
+/** Checks a booked athlete in, however late. Any other status is left as it is. */
+export const checkInForResult = async (tx, { sessionId, userId, actorId }) => {
+  const booking = await findBookedSeat(tx, sessionId, userId);
+  if (!booking) return;
+  await runChange(tx, scopeOfBooking(booking, actorId), (state) =>
+    setStatus(state, { bookingId: booking.id, status: 'checked_in' }),
+  );
+};

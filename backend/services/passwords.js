@@ -1,0 +1,25 @@
+import { Refusal } from '@kettlehour/rules/refusal';
+import { deleteOtherLogins } from '../database/queries/logins.js';
+import { findPasswordHash, updateUser } from '../database/queries/users.js';
+import { matchesSecret } from '../secrets.js';
+
+// Not a 401, which would tell the app that its login has ended.
+export const wrongPassword = (field) => {
+  const message = 'That password is not right';
+  return new Refusal(403, 'wrong_password', message, { [field]: message });
+};
+
+/** For a `prepare` step: refuses at `field` unless this is the caller's password. Gives its hash. */
+export const confirmPassword = ({ db, limits, user }, password, field = 'password') =>
+  limits.guess({ passwordsPerAccount: user.id }, async () => {
+    const passwordHash = await findPasswordHash(db, user.id);
+    if (!(await matchesSecret(passwordHash, password))) throw wrongPassword(field);
+    return passwordHash;
+  });
+
+/** Signs out every device but the one of `keptLoginId`. */
+export const setPassword = async (tx, userId, passwordHash, keptLoginId = null) => {
+  await updateUser(tx, userId, { passwordHash });
+  await deleteOtherLogins(tx, userId, keptLoginId);
+  tx.recheckSockets({ user: userId });
+};

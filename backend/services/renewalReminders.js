@@ -1,0 +1,28 @@
+import { groupBy } from '@kettlehour/rules/lists';
+import { mostUrgent } from '@kettlehour/rules/renewals';
+import { dateIn } from '@kettlehour/rules/time';
+import { listReminderCandidates, markReminderSent } from '../database/queries/memberships.js';
+import { readMemberships } from './memberships.js';
+import { sendNotice } from './notices.js';
+
+const remind = async (tx, box, userId) => {
+  const { items, reminderId } = await readMemberships(tx, box, userId, tx.now);
+  if (!reminderId || !(await markReminderSent(tx, reminderId, tx.now))) return;
+  const { name, end, daysLeft, classesLeft } = items.find(({ id }) => id === reminderId);
+  const data = { membershipId: reminderId, planName: name, end, daysLeft, classesLeft };
+  await sendNotice(tx, { userIds: [userId], boxId: box.id, kind: 'renewal', data });
+  tx.changed({ user: userId }, 'memberships');
+};
+
+/** Tells each member of their most urgent membership, once a period. Only a box with someone to tell is locked. */
+export const sendRenewalReminders = async ({ db, now, write }) => {
+  const byMember = groupBy(
+    await listReminderCandidates(db, dateIn(now, 'UTC')),
+    ({ boxId, userId }) => `${boxId} ${userId}`,
+  );
+  for (const memberships of byMember.values()) {
+    const [{ boxId, userId, timeZone }] = memberships;
+    const urgent = mostUrgent(memberships, dateIn(now, timeZone));
+    if (urgent && !urgent.reminderSentAt) await write((tx) => remind(tx, { id: boxId, timeZone }, userId), [boxId]);
+  }
+};

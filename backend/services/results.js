@@ -1,0 +1,42 @@
+import { resultRefusal } from '@kettlehour/rules/afterClass';
+import { scoreInput } from '@kettlehour/rules/inputs/results';
+import { notFound, parseInput } from '@kettlehour/rules/refusal';
+import { deleteResult, findSeat, upsertResult } from '../database/queries/results.js';
+import { announceBoard } from './announcements.js';
+import { checkInForResult } from './bookings.js';
+import { syncPodiums } from './podiums.js';
+
+const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
+  await syncPodiums(tx, { boxId, sessionIds: [sessionId] });
+  announceBoard(tx, boxId, sessionId);
+  tx.changed({ user: userId }, 'calendar', 'timerSessions');
+};
+
+/** Saves or replaces an athlete's result, and checks them in. `score` is as typed. The caller holds the box's lock. */
+export const saveResult = async (tx, { sessionId, userId, actorId, score }) => {
+  const session = await findSeat(tx, sessionId, userId);
+  if (!session) throw notFound('class');
+  const { boxId, workout, status, athlete } = session;
+  if (!athlete) throw notFound('athlete');
+  const refusal = resultRefusal({ session, status, now: tx.now, athleteName: userId !== actorId && athlete.name });
+  if (refusal) throw refusal;
+  const clean = parseInput(scoreInput(workout), score);
+
+  if (status === 'booked') await checkInForResult(tx, { sessionId, userId, actorId });
+  const result = await upsertResult(tx, {
+    boxId,
+    sessionId,
+    userId,
+    workoutId: workout.id,
+    scoreType: workout.scoreType,
+    ...clean,
+    enteredBy: actorId,
+    createdAt: tx.now,
+  });
+  await afterResultChanged(tx, { boxId, sessionId, userId });
+  return result;
+};
+
+export const withdrawResult = async (tx, result) => {
+  if (await deleteResult(tx, result.sessionId, result.userId)) await afterResultChanged(tx, result);
+};

@@ -1,0 +1,18 @@
+import { dateIn } from '@kettlehour/rules/time';
+import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
+import { findHomeZone } from '../database/queries/boxes.js';
+import { lockOwnClass, upsertTimerSession } from '../database/queries/timerSessions.js';
+
+export const announceTimerSessions = (tx, userId) => tx.changed({ user: userId }, 'timerSessions', 'streak');
+
+export const storeTimerSession = async (tx, session) => {
+  const date = session.date ?? dateIn(session.at, await findHomeZone(tx, session.userId));
+  // A session can arrive days late, when its class is gone or its box was left. A new one is then kept as a solo
+  // one, and a stored one keeps the class and score that it has.
+  const isCutOff = session.sessionId && !(await lockOwnClass(tx, session.userId, session.sessionId));
+  const link = isCutOff
+    ? { sessionId: undefined, result: session.result ?? undefined }
+    : { sessionId: session.sessionId ?? null };
+  announceTimerSessions(tx, session.userId);
+  return upsertTimerSession(tx, { ...session, ...link, date, workoutKey: workoutKeyOf(session) });
+};
