@@ -3,11 +3,11 @@ import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import pinoHttp from 'pino-http';
+import { createAdmission } from './middleware/admission.js';
 import { authenticate } from './middleware/authenticate.js';
 import { readBody } from './middleware/body.js';
 import { dispatch } from './middleware/dispatch.js';
 import { errorHandler } from './middleware/errors.js';
-import { paceWrites } from './middleware/pacing.js';
 
 // A path can hold a secret, such as a calendar link, so the log names the route instead.
 const describeRequest = (request, response, { responseTime }) => ({
@@ -28,16 +28,17 @@ const logRequests = (logger) =>
 
 export const createApp = (context, routes) => {
   const app = express();
+  const admission = createAdmission();
   app.disable('x-powered-by');
   app.set('trust proxy', context.settings.trustedProxies);
-  app.use('/api', paceWrites());
+  app.use('/api', admission.enter);
   app.use('/api', logRequests(context.log), helmet({ crossOriginResourcePolicy: { policy: 'same-site' } }));
   // For slow gym wifi. Small answers fit in a packet or two as they are.
   app.use('/api', compression({ threshold: '2kb' }));
   for (const [signature, route] of Object.entries(routes)) {
     const [method, path] = signature.split(' ');
     if (!route.access) throw new Error(`${signature} does not say who may call it`);
-    const steps = [authenticate(context, route), readBody(route.upload), dispatch(context, route)];
+    const steps = [authenticate(context, route), admission.leave, readBody(route.upload), dispatch(context, route)];
     app[method.toLowerCase()](`/api${path}`, ...steps);
   }
   app.use('/api', (_request, _response, next) => next(notFound('address')));
