@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../../components';
-import { forgetCache } from '../services/queryCache';
+import { forgetCache } from '../services/deviceCache';
 import { useServices } from '../services/ServicesContext';
 import { setAccount, clearAccount, useAccount } from '../stores/account';
 import { eraseStoresOf } from '../stores/keptStore';
