@@ -27,13 +27,30 @@ const CANCEL_REASONS = {
 
 const CHEERED = { pr: 'PR', podium: 'podium', checkin: 'check-in', champion: 'month' };
 
+const describeBalance = (classesLeft) => `${classesLeft === 0 ? 'no classes' : classes(classesLeft)} left`;
+
 const describeRenewal = ({ planName, end, daysLeft, classesLeft }) => {
   if (daysLeft != null && daysLeft <= REMIND_AT_DAYS) return `${planName} ends on ${formatDate(end, 'dddd D MMMM')}.`;
-  return `${planName} has ${classesLeft === 0 ? 'no classes' : classes(classesLeft)} left.`;
+  return `${planName} has ${describeBalance(classesLeft)}.`;
 };
 
 const describeActivation = ({ planName, start, end }) =>
   `${planName} is valid from ${formatDate(start, 'D MMM')}${end ? ` to ${formatDate(end, 'D MMM YYYY')}` : ''}.`;
+
+const describeAdjustment = ({ classesLeft, renewalStart, note, ...period }) =>
+  [
+    describeActivation(period),
+    classesLeft != null && `It has ${describeBalance(classesLeft)}.`,
+    renewalStart && `Your renewal now starts on ${formatDate(renewalStart, 'D MMM')}.`,
+    note && `Reason: ${note}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+const describeRemoval = ({ bookings }) => {
+  const cancelled = bookings === 1 ? 'Your booking is cancelled. ' : `Your ${bookings} bookings are cancelled. `;
+  return `An admin removed you. ${bookings > 0 ? cancelled : ''}Any membership you had there has ended.`;
+};
 
 // `many` is the title of a bundle, and `next` is the e-mail's last paragraph.
 const WORDS = {
@@ -84,6 +101,18 @@ const WORDS = {
     title: () => 'Request declined',
     body: ({ planName }) => `Your request for ${planName} was declined. The front desk can tell you more.`,
   },
+  membership_adjusted: { title: () => 'Membership changed', body: describeAdjustment },
+  membership_cut: {
+    title: () => 'Membership reduced',
+    body: describeAdjustment,
+    next: 'The front desk can tell you more.',
+  },
+  membership_ended: {
+    title: () => 'Membership ended',
+    body: ({ planName }) => `The box has ended your ${planName}.`,
+    next: 'The front desk can tell you more.',
+  },
+  unused_drop_in: { title: ({ planName }) => planName, body: ({ classesLeft }) => `${describeBalance(classesLeft)}.` },
   renewal: {
     title: () => 'Time to renew',
     body: describeRenewal,
@@ -92,6 +121,11 @@ const WORDS = {
   box_handed_over: {
     title: () => "You're now an admin",
     body: ({ boxName }) => `${boxName} has been handed over to you.`,
+  },
+  removed_from_box: {
+    title: ({ boxName }) => `You're no longer in ${boxName}`,
+    body: describeRemoval,
+    next: 'Your account, timer history, PRs and body measures stay with you. To join again, ask the box to let you back.',
   },
   box_closed: {
     title: ({ boxName }) => `${boxName} has closed`,
