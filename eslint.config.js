@@ -148,9 +148,9 @@ export default [
   ),
   restrictApp(
     ['mobile/components/**/*.js'],
-    folder('navigation|screens|hooks|stores|api', 'Components fetch nothing.'),
+    folder('navigation|screens|hooks|stores(?!/messages$)|api', 'Components fetch nothing.'),
   ),
-  restrictApp(['mobile/src/hooks/**/*.js'], onlyBelow('navigation|screens')),
+  restrictApp(['mobile/src/hooks/**/*.js'], onlyBelow('navigation|screens|components')),
   {
     ...restrictApp(
       ['mobile/src/{api,stores,services,theme,i18n,utils}/**/*.js'],

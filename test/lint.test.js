@@ -16,6 +16,8 @@ const BREACHES = [
   ['backend/database/a.js', 'export const a = (db) => db.one`SELECT now() AT TIME ZONE zone`;', /Time zones/],
   ['backend/a.js', "import '../dev/demo.js';", /Shipped code/],
   ['mobile/components/basics/A.js', "import '../../src/hooks/me';", /fetch nothing/],
+  ['mobile/components/basics/A.js', "import '../../src/stores/outbox';", /fetch nothing/],
+  ['mobile/src/hooks/a.js', "import '../../components';", /layers below/],
   ['mobile/screens/coach/A.js', "import '../admin/home/Areas';", /Roles share/],
   ['mobile/screens/coach/A.js', "import 'react-native-share';", /entry hands in/],
 ];

@@ -52,4 +52,11 @@ export { default as PanelRow } from './surfaces/PanelRow';
 export { default as PanelSlice } from './surfaces/PanelSlice';
 export { default as Scroller } from './surfaces/Scroller';
 export { default as ToggleRow } from './surfaces/ToggleRow';
-export { confirm, confirmDiscard, dismissQuestion, confirmCloseAll, toast, useUnsavedEdits } from './overlays/messages';
+export {
+  confirm,
+  confirmDiscard,
+  dismissQuestion,
+  confirmCloseAll,
+  toast,
+  useUnsavedEdits,
+} from '../src/stores/messages';

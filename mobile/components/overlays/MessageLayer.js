@@ -1,7 +1,7 @@
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
+import { dismissQuestion, useMessages } from '../../src/stores/messages';
 import Dialog from './Dialog';
-import { dismissQuestion, useMessages } from './messages';
 import Overlay from './Overlay';
 import Toast from './Toast';
 

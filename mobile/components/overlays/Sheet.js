@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { confirmDiscard, dismissQuestion, useMessages, useUnsavedEdits } from '../../src/stores/messages';
 import { themedStyles } from '../../src/theme';
 import Row from '../basics/Row';
 import Text from '../basics/Text';
 import IconButton from '../controls/IconButton';
 import AfterFirstFrame from '../states/AfterFirstFrame';
 import MessageLayer from './MessageLayer';
-import { confirmDiscard, dismissQuestion, useMessages, useUnsavedEdits } from './messages';
 import Overlay from './Overlay';
 
 const QUICK = { duration: 180 };

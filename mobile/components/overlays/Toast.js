@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast } from '../../src/stores/messages';
 import { themedStyles } from '../../src/theme';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
 import IconButton from '../controls/IconButton';
 import Link from '../controls/Link';
-import { toast } from './messages';
 
 const GLANCE_MS = 3000;
 const DECISION_MS = 8000;

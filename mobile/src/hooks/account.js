@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { toast } from '../../components';
 import i18n from '../i18n';
 import { useServices } from '../services/ServicesContext';
+import { toast } from '../stores/messages';
 import { phoneDate } from '../utils/dateText';
 import { useSignOut } from './auth';
 import { forgetBox, useMe } from './me';

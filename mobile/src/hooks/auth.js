@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../components';
 import { forgetCache } from '../services/deviceCache';
 import { useServices } from '../services/ServicesContext';
 import { setAccount, clearAccount, useAccount } from '../stores/account';
 import { eraseStoresOf } from '../stores/keptStore';
+import { confirm } from '../stores/messages';
 import { useOutbox } from '../stores/outbox';
 
 export const useSignIn = () => {

@@ -4,8 +4,8 @@ import { timeIn } from '@kettlehour/rules/time';
 import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, toast } from '../../components';
 import { MY_BOOKING_SUBJECTS, patchClass } from '../services/liveUpdates';
+import { confirm, toast } from '../stores/messages';
 import { openScreen } from '../stores/place';
 import { reportFailure, useOnline, useWrite } from './server';
 

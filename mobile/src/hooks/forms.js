@@ -3,7 +3,7 @@ import { Refusal } from '@kettlehour/rules/refusal';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { get, useForm } from 'react-hook-form';
-import { confirmDiscard, useUnsavedEdits } from '../../components';
+import { confirmDiscard, useUnsavedEdits } from '../stores/messages';
 
 /**
  * A react-hook-form checked by a schema from rules. `submit` hands the clean values to `save`, and puts

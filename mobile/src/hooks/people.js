@@ -1,8 +1,8 @@
 import { searchKey } from '@kettlehour/rules/typed';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { toast } from '../../components';
 import i18n from '../i18n';
+import { toast } from '../stores/messages';
 import { useMe } from './me';
 import { usePagedRead, useRead, useWrite } from './server';
 

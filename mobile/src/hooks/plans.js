@@ -1,5 +1,5 @@
-import { toast } from '../../components';
 import i18n from '../i18n';
+import { toast } from '../stores/messages';
 import { useMe } from './me';
 import { useRead, useWrite } from './server';
 

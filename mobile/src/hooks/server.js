@@ -1,10 +1,10 @@
 import { onlineManager, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { toast } from '../../components';
 import { isRetryable } from '../api/failures';
 import i18n from '../i18n';
 import { refreshSubjects } from '../services/queryCache';
 import { useServices } from '../services/ServicesContext';
+import { toast } from '../stores/messages';
 
 export const useOnline = () => useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 

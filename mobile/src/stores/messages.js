@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import i18n from '../../src/i18n';
+import i18n from '../i18n';
 
 export const useMessages = create(() => ({ toast: null, question: null }));
 
