@@ -1,4 +1,4 @@
-import { byId } from '@kettlehour/rules/booking/decide';
+import { personById, sessionById } from '@kettlehour/rules/booking/lookups';
 import { isCheckInOpen } from '@kettlehour/rules/classTimes';
 import { saveOutcome } from '../../backend/database/queries/bookingState.js';
 import { planChange } from '../../backend/services/bookingChanges.js';
@@ -21,10 +21,10 @@ const fillBox = async (tx, box, since) => {
 
   const outcome = await planChange(tx, scope, (state) => {
     settleEnded(state);
-    const people = box.people.filter(({ id }) => byId(state.people, id)?.role);
+    const people = box.people.filter(({ id }) => personById(state, id)?.role);
     const visits = new Map();
     for (const row of inFillingOrder(classes, tx.now)) {
-      const session = byId(state.sessions, row.id);
+      const session = sessionById(state, row.id);
       if (session.version === 0) fillClass(state, { session, demand: demandFor(box, row), people, visits });
     }
   });

@@ -1,5 +1,5 @@
-import { sessionOf } from '@kettlehour/rules/booking/decide';
 import { overlapFor, classDate, payerFor } from '@kettlehour/rules/booking/eligibility';
+import { sessionOf } from '@kettlehour/rules/booking/lookups';
 import { addBooking, moveTo } from '@kettlehour/rules/booking/moves';
 import { spotsLeft } from '@kettlehour/rules/booking/seats';
 import { hasEnded, isCheckInOpen } from '@kettlehour/rules/classTimes';

@@ -3,10 +3,11 @@ import { hasEnded, hasStarted } from '../classTimes.js';
 import { forbidden, notFound, ruleRefusal } from '../refusal.js';
 import { epochMs } from '../time.js';
 import { reassignReservations } from './coverage.js';
-import { byId, liveBookingsIn, notify } from './decide.js';
-import { overlapFor, classDate } from './eligibility.js';
+import { notify } from './decide.js';
+import { clashesOf, classDate, overlapFor } from './eligibility.js';
+import { liveBookingsIn, sessionById } from './lookups.js';
 import { moveTo, promote, tellMember } from './moves.js';
-import { claimsTime, seatsInUse, seatsTaken } from './seats.js';
+import { seatsInUse, seatsTaken } from './seats.js';
 
 const COACH_FIELDS = ['workoutId', 'capacity'];
 
@@ -19,7 +20,7 @@ export const ownFieldsOf = ({ scope, only, weekdays, times, until, ...fields }, 
 
 // A preview takes no lock, so its class can be deleted under it.
 const requireClass = (state, id) => {
-  const session = byId(state.sessions, id);
+  const session = sessionById(state, id);
   if (!session) throw notFound('class');
   return session;
 };
@@ -71,12 +72,15 @@ const cancelInvalid = (state, carried) => {
     tellMember(state, booking, 'booking_cancelled', { reason });
     moveTo(state, booking, 'cancelled');
   };
+  const userIds = [...new Set(carried.map(({ userId }) => userId))];
+  const clashes = new Set(userIds.flatMap((userId) => clashesOf(state, userId)));
+  const clashing = carried.filter((booking) => clashes.has(booking));
   // Where two moved classes now collide, the member keeps the earlier one.
-  for (const booking of carried.sort((a, b) => epochMs(b.start) - epochMs(a.start))) {
+  for (const booking of clashing.sort((a, b) => epochMs(b.start) - epochMs(a.start))) {
     const claim = { userId: booking.userId, session: booking, ignoring: booking };
-    if (claimsTime(booking) && overlapFor(state, claim)) cancelFor(booking, 'overlap');
+    if (overlapFor(state, claim)) cancelFor(booking, 'overlap');
   }
-  for (const userId of new Set(carried.map((booking) => booking.userId))) {
+  for (const userId of userIds) {
     for (const booking of reassignReservations(state, userId)) cancelFor(booking, 'membership');
   }
 };

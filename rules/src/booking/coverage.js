@@ -1,12 +1,12 @@
 import { hasEnded, hasStarted } from '../classTimes.js';
 import { isCounted, payingMembership } from '../memberships.js';
 import { epochMs } from '../time.js';
-import { classDate, membershipsFor, payerFor } from './eligibility.js';
+import { classDate } from './eligibility.js';
+import { bookingsOf, membershipsOf } from './lookups.js';
 import { release, tellMember } from './moves.js';
 import { reservesClass, isOpen } from './seats.js';
 
-const bookingsHere = (state, userId) =>
-  state.bookings.filter((booking) => booking.userId === userId && booking.box.id === state.box.id);
+const bookingsHere = (state, userId) => bookingsOf(state, userId).filter((booking) => booking.box.id === state.box.id);
 
 /**
  * Gives each of a member's reservations a membership that can pay for it, earliest class first, and returns the
@@ -16,18 +16,19 @@ export const reassignReservations = (state, userId) => {
   const reservations = bookingsHere(state, userId)
     .filter((booking) => reservesClass(booking, state.now, state.box.timeZone))
     .sort((a, b) => epochMs(a.start) - epochMs(b.start));
-  const previousPayers = reservations.map(({ membershipId }) => membershipId);
-  for (const booking of reservations) booking.membershipId = null;
+  const memberships = membershipsOf(state, userId).map((membership) => ({ ...membership, reserved: 0 }));
+  const reserve = (booking, choices) => {
+    const payer = payingMembership(choices, classDate(state, booking));
+    booking.membershipId = payer?.id ?? null;
+    if (payer) payer.reserved += 1;
+  };
 
   // Bookings that are still covered go first, so that a displaced one never takes their class.
-  reservations.forEach((booking, index) => {
-    const choices = membershipsFor(state, { userId }).filter(
-      (membership) => membership.id === previousPayers[index] || !isCounted(membership),
-    );
-    booking.membershipId = payingMembership(choices, classDate(state, booking))?.id ?? null;
-  });
-  for (const booking of reservations)
-    booking.membershipId ??= payerFor(state, { userId, session: booking })?.id ?? null;
+  for (const booking of reservations) {
+    const ownOrUncounted = memberships.filter((each) => each.id === booking.membershipId || !isCounted(each));
+    reserve(booking, ownOrUncounted);
+  }
+  for (const booking of reservations) if (!booking.membershipId) reserve(booking, memberships);
 
   return reservations.filter((booking) => !booking.membershipId && !hasEnded(booking, state.now));
 };

@@ -1,3 +1,5 @@
+import { withLookups } from './lookups.js';
+
 /**
  * Every booking rule is a step on a private copy of the loaded state, which the step may change freely.
  * `decide` turns the difference into an outcome for the caller to store. A step that refuses throws, so half of a
@@ -23,11 +25,6 @@ const copies = (rows) => rows.map((row) => ({ ...row }));
 
 export const byId = (rows, id) => rows.find((row) => row.id === id);
 
-export const sessionOf = (state, booking) => byId(state.sessions, booking.sessionId);
-
-export const liveBookingsIn = (state, session) =>
-  state.bookings.filter(({ sessionId, status }) => sessionId === session.id && status !== 'cancelled');
-
 export const notify = (state, userIds, kind, session, detail) => {
   if (userIds.length === 0) return;
   const data = { sessionId: session.id, type: session.type, start: session.start, ...detail };
@@ -36,7 +33,7 @@ export const notify = (state, userIds, kind, session, detail) => {
 
 /** Runs `step(state)`. The outcome has its `answer` and only what changed; a new booking's `from` is null. */
 export const decide = (loaded, step) => {
-  const state = {
+  const state = withLookups({
     ...loaded,
     sessions: loaded.sessions.map((session) => ({ ...session, tally: { ...session.tally } })),
     bookings: copies(loaded.bookings),
@@ -44,7 +41,7 @@ export const decide = (loaded, step) => {
     removedIds: [],
     ledger: [],
     notices: [],
-  };
+  });
   const answer = step(state);
 
   const bookings = state.bookings.flatMap((booking, index) => {
@@ -66,6 +63,7 @@ export const decide = (loaded, step) => {
     .filter((session, index) => CLASS_FIELDS.some((field) => session[field] !== loaded.sessions[index][field]))
     .map(({ id }) => id);
   const touchedIds = new Set([...editedIds, ...changes.map(({ sessionId }) => sessionId)]);
+  for (const id of state.removedIds) touchedIds.delete(id);
 
   return {
     answer,
@@ -75,7 +73,7 @@ export const decide = (loaded, step) => {
     bookings,
     changes,
     sessions: state.sessions
-      .filter(({ id }) => touchedIds.has(id) && !state.removedIds.includes(id))
+      .filter(({ id }) => touchedIds.has(id))
       .map((session) => ({ ...session, version: session.version + 1 })),
     editedIds,
     removedIds: state.removedIds,

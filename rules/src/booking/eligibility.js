@@ -1,14 +1,15 @@
-import { overlaps } from '../classTimes.js';
+import { classEnd, overlaps } from '../classTimes.js';
 import { membershipRefusal, payingMembership } from '../memberships.js';
 import { ruleRefusal } from '../refusal.js';
-import { dateIn, timeIn } from '../time.js';
+import { dateIn, epochMs, timeIn } from '../time.js';
+import { bookingsOf, membershipsOf } from './lookups.js';
 import { claimsTime, reservesClass } from './seats.js';
 
 // A claim is one member's wish for one class: { userId, session, ignoring?, athleteName? }. `ignoring` is a booking
 // whose time and reserved class do not count against it. With `athleteName`, for staff, a refusal names the athlete.
 
 const otherBookings = (state, { userId, ignoring }) =>
-  state.bookings.filter((booking) => booking.userId === userId && booking !== ignoring);
+  bookingsOf(state, userId).filter((booking) => booking !== ignoring);
 
 export const classDate = (state, session) => dateIn(session.start, state.box.timeZone);
 
@@ -17,12 +18,10 @@ export const membershipsFor = (state, claim) => {
   const reservations = otherBookings(state, claim).filter((booking) =>
     reservesClass(booking, state.now, state.box.timeZone),
   );
-  return state.memberships
-    .filter(({ userId }) => userId === claim.userId)
-    .map((membership) => ({
-      ...membership,
-      reserved: reservations.filter(({ membershipId }) => membershipId === membership.id).length,
-    }));
+  return membershipsOf(state, claim.userId).map((membership) => ({
+    ...membership,
+    reserved: reservations.filter(({ membershipId }) => membershipId === membership.id).length,
+  }));
 };
 
 export const payerFor = (state, claim) =>
@@ -30,6 +29,19 @@ export const payerFor = (state, claim) =>
 
 export const overlapFor = (state, claim) =>
   otherBookings(state, claim).find((booking) => claimsTime(booking) && overlaps(booking, claim.session));
+
+/** Those of a member's bookings that overlap another. */
+export const clashesOf = (state, userId) => {
+  const claims = bookingsOf(state, userId)
+    .filter(claimsTime)
+    .sort((a, b) => epochMs(a.start) - epochMs(b.start));
+  let busyUntil = 0;
+  return claims.filter((booking, index) => {
+    const startsTooSoon = epochMs(booking.start) < busyUntil;
+    busyUntil = Math.max(busyUntil, classEnd(booking));
+    return startsTooSoon || (index + 1 < claims.length && overlaps(booking, claims[index + 1]));
+  });
+};
 
 export const requirePayer = (state, claim) => {
   const payer = payerFor(state, claim);

@@ -3,8 +3,8 @@ import { bookingOpensOn, checkInOpensAt, hasEnded, hasStarted, isCheckInOpen } f
 import { forbidden, notFound, Refusal, ruleRefusal } from '../refusal.js';
 import { isStaff } from '../roles.js';
 import { dateIn, timeIn } from '../time.js';
-import { byId, liveBookingsIn, sessionOf } from './decide.js';
 import { overlapFor, classDate, payerFor, requireFreeTime, requirePayer } from './eligibility.js';
+import { bookingById, liveBookingsIn, personById, sessionById, sessionOf } from './lookups.js';
 import { addBooking, moveTo, release } from './moves.js';
 import { isOpen, spotsLeft } from './seats.js';
 import { setStatus } from './staff.js';
@@ -19,7 +19,7 @@ const CLOSED = {
 };
 
 const ownBooking = (state, id) => {
-  const booking = byId(state.bookings, id);
+  const booking = bookingById(state, id);
   if (booking.userId !== state.actorId) throw forbidden('That booking belongs to someone else');
   return booking;
 };
@@ -56,8 +56,8 @@ const requireBookable = (state, claim) => {
 };
 
 export const book = (state, { sessionId, userId }) => {
-  const session = byId(state.sessions, sessionId);
-  if (!session || !byId(state.people, userId)?.role) throw notFound('class');
+  const session = sessionById(state, sessionId);
+  if (!session || !personById(state, userId)?.role) throw notFound('class');
   const payer = requireBookable(state, { session, userId });
   const booking = addBooking(state, { session, userId });
   const isFull = spotsLeft(session) === 0;
@@ -87,7 +87,7 @@ export const cancel = (state, { bookingId }) => {
 
 export const switchClass = (state, { bookingId, sessionId }) => {
   const old = ownBooking(state, bookingId);
-  const session = byId(state.sessions, sessionId);
+  const session = sessionById(state, sessionId);
   requireReleasable(state, old);
   if (!session || classDate(state, session) !== classDate(state, old)) {
     throw ruleRefusal('switch_other_day', 'You can switch only to a class of this box on the same day');
@@ -112,7 +112,7 @@ export const switchClass = (state, { bookingId, sessionId }) => {
 
 /** `role` is the actor's: staff may check anyone else in. */
 export const checkIn = (state, { bookingId, role }) => {
-  if (isStaff(role) && byId(state.bookings, bookingId).userId !== state.actorId) {
+  if (isStaff(role) && bookingById(state, bookingId).userId !== state.actorId) {
     return setStatus(state, { bookingId, status: 'checked_in' });
   }
   const booking = ownBooking(state, bookingId);

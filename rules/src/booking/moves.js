@@ -1,12 +1,13 @@
 import { hasEnded, hasStarted } from '../classTimes.js';
 import { isCounted } from '../memberships.js';
-import { byId, liveBookingsIn, notify, sessionOf } from './decide.js';
+import { notify } from './decide.js';
+import { appendBooking, liveBookingsIn, membershipById, sessionOf } from './lookups.js';
 import { spotsLeft } from './seats.js';
 
 // The small moves that every rule is made of. They keep tallies, balances and the ledger in step, and refuse nothing.
 
 const changeBalance = (state, booking, change, reason) => {
-  const membership = byId(state.memberships, booking.membershipId);
+  const membership = membershipById(state, booking.membershipId);
   if (!membership || !isCounted(membership)) return;
   membership.classesLeft += change;
   const { id: membershipId, classesLeft: balance } = membership;
@@ -39,7 +40,7 @@ export const addBooking = (state, { userId, session }) => {
     durationMin: session.durationMin,
     box: state.box,
   };
-  state.bookings.push(booking);
+  appendBooking(state, booking);
   return booking;
 };
 

@@ -1,8 +1,8 @@
 import { hasEnded, overlaps } from '../classTimes.js';
 import { MAX_CAPACITY } from '../inputs/classes.js';
 import { notFound, ruleRefusal } from '../refusal.js';
-import { byId, liveBookingsIn, sessionOf } from './decide.js';
 import { requireFreeTime, requirePayer } from './eligibility.js';
+import { bookingById, bookingsOf, liveBookingsIn, personById, sessionById, sessionOf } from './lookups.js';
 import { addBooking, moveTo, release, tellMember, tellPromoted } from './moves.js';
 import { claimsTime, reservesClass, seatsInUse } from './seats.js';
 import { bookingView } from './views.js';
@@ -17,7 +17,7 @@ const IN_WORDS = {
   cancelled: 'no longer booked',
 };
 
-const nameOf = (state, booking) => byId(state.people, booking.userId).name;
+const nameOf = (state, booking) => personById(state, booking.userId).name;
 
 const makeRoom = (session, athleteName, addSpot) => {
   if (seatsInUse(session) < session.capacity) return;
@@ -30,7 +30,7 @@ const makeRoom = (session, athleteName, addSpot) => {
 
 // A lapsed place is on no roster, so nobody could take it out of the way.
 const dropLapsedPlaces = (state, { userId, session }) => {
-  for (const place of state.bookings.filter((each) => each.userId === userId && each.status === 'waitlisted')) {
+  for (const place of bookingsOf(state, userId).filter(({ status }) => status === 'waitlisted')) {
     if (hasEnded(place, state.now) && overlaps(place, session)) moveTo(state, place, 'cancelled');
   }
 };
@@ -58,7 +58,7 @@ const seat = (state, booking, status, addSpot) => {
 
 /** `from` is the status that the coach last saw. */
 export const setStatus = (state, { bookingId, status, from, addSpot }) => {
-  const booking = byId(state.bookings, bookingId);
+  const booking = bookingById(state, bookingId);
   if (booking.status === status) return bookingView(booking);
   if (!booking.userId) throw ruleRefusal('booking_closed', "A former member's attendance cannot be changed");
 
@@ -80,8 +80,8 @@ export const setStatus = (state, { bookingId, status, from, addSpot }) => {
 
 /** An athlete who is on the roster already keeps that booking, so a repeat changes nothing. */
 export const walkIn = (state, { sessionId, userId, status, addSpot }) => {
-  if (!byId(state.people, userId)?.role) throw notFound('athlete');
-  const session = byId(state.sessions, sessionId);
+  if (!personById(state, userId)?.role) throw notFound('athlete');
+  const session = sessionById(state, sessionId);
   const booking =
     liveBookingsIn(state, session).find((existing) => existing.userId === userId) ??
     addBooking(state, { session, userId });

@@ -1,5 +1,6 @@
 import { byId } from '@kettlehour/rules/booking/decide';
 import { membershipsFor } from '@kettlehour/rules/booking/eligibility';
+import { withLookups } from '@kettlehour/rules/booking/lookups';
 import { EVENTS } from '@kettlehour/rules/events';
 import { planInput, requestInput } from '@kettlehour/rules/inputs/memberships';
 import { activation } from '@kettlehour/rules/memberships';
@@ -20,7 +21,7 @@ const REQUEST = {
 
 const todayOf = ({ now, box }) => dateIn(now, box.timeZone);
 
-const heldBy = (call, userId) => membershipsFor(stateOf(call), { userId }).reverse();
+const heldBy = (call, userId) => membershipsFor(withLookups(stateOf(call)), { userId }).reverse();
 
 const viewOf = (call, { id, userId }) => membershipView(byId(heldBy(call, userId), id), todayOf(call));
 
