@@ -1,5 +1,6 @@
-import { classEnd, overlaps } from '../classTimes.js';
+import { classEnd, hasEnded, overlaps } from '../classTimes.js';
 import { membershipRefusal, payingMembership } from '../memberships.js';
+import { checkQuota } from '../quotas.js';
 import { ruleRefusal } from '../refusal.js';
 import { dateIn, epochMs, timeIn } from '../time.js';
 import { bookingsOf, membershipsOf } from './lookups.js';
@@ -47,6 +48,13 @@ export const requirePayer = (state, claim) => {
   const payer = payerFor(state, claim);
   if (payer) return payer;
   throw membershipRefusal(membershipsFor(state, claim), classDate(state, claim.session), claim.athleteName);
+};
+
+export const requireBookingQuota = (state, userId) => {
+  const upcoming = bookingsOf(state, userId).filter(
+    (booking) => booking.box.id === state.box.id && claimsTime(booking) && !hasEnded(booking, state.now),
+  );
+  checkQuota('upcomingBookings', upcoming.length + 1);
 };
 
 export const requireFreeTime = (state, claim) => {

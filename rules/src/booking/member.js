@@ -1,9 +1,10 @@
 import moment from 'moment-timezone';
 import { bookingOpensOn, checkInOpensAt, hasEnded, hasStarted, isCheckInOpen } from '../classTimes.js';
+import { checkQuota } from '../quotas.js';
 import { forbidden, notFound, Refusal, ruleRefusal } from '../refusal.js';
 import { isStaff } from '../roles.js';
 import { dateIn, timeIn } from '../time.js';
-import { overlapFor, classDate, payerFor, requireFreeTime, requirePayer } from './eligibility.js';
+import { overlapFor, classDate, payerFor, requireBookingQuota, requireFreeTime, requirePayer } from './eligibility.js';
 import { bookingById, liveBookingsIn, personById, sessionById, sessionOf } from './lookups.js';
 import { addBooking, moveTo, release } from './moves.js';
 import { isOpen, spotsLeft } from './seats.js';
@@ -59,8 +60,10 @@ export const book = (state, { sessionId, userId }) => {
   const session = sessionById(state, sessionId);
   if (!session || !personById(state, userId)?.role) throw notFound('class');
   const payer = requireBookable(state, { session, userId });
-  const booking = addBooking(state, { session, userId });
   const isFull = spotsLeft(session) === 0;
+  requireBookingQuota(state, userId);
+  if (isFull) checkQuota('waitlist', session.tally.waitlisted + 1);
+  const booking = addBooking(state, { session, userId });
   moveTo(state, booking, isFull ? 'waitlisted' : 'booked', payer);
   return bookingView({ ...booking, waitPos: isFull ? session.tally.waitlisted : null });
 };

@@ -1,7 +1,7 @@
 import { hasEnded, overlaps } from '../classTimes.js';
 import { MAX_CAPACITY } from '../inputs/classes.js';
 import { notFound, ruleRefusal } from '../refusal.js';
-import { requireFreeTime, requirePayer } from './eligibility.js';
+import { requireBookingQuota, requireFreeTime, requirePayer } from './eligibility.js';
 import { bookingById, bookingsOf, liveBookingsIn, personById, sessionById, sessionOf } from './lookups.js';
 import { addBooking, moveTo, release, tellMember, tellPromoted } from './moves.js';
 import { claimsTime, reservesClass, seatsInUse } from './seats.js';
@@ -45,6 +45,7 @@ const seat = (state, booking, status, addSpot) => {
   if (!claimsTime(booking)) {
     dropLapsedPlaces(state, claim);
     requireFreeTime(state, claim);
+    if (!hasEnded(session, state.now)) requireBookingQuota(state, userId);
   }
   // The class comes back before a payer is sought, or the last class of a pass could not be un-checked.
   if (from === 'checked_in') moveTo(state, booking, 'booked');
