@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
 import { deleteBodyMetric, listBodyMetrics, upsertBodyMetric } from '../database/queries/bodyMetrics.js';
 import { requireLogSpace, requirePastOrToday } from '../services/personalLogs.js';
@@ -9,11 +10,11 @@ export const saveBodyMetric = async ({ tx, user, params: { id }, body, now }) =>
   await requireLogSpace(tx, 'body_metrics', user.id, id);
   const metric = await upsertBodyMetric(tx, { ...body, id, userId: user.id });
   if (!metric) throw notFound('reading');
-  tx.changed({ user: user.id }, 'progress');
+  tx.changed({ user: user.id }, SUBJECTS.progress);
   return metric;
 };
 
 export const removeBodyMetric = async ({ tx, user, params }) => {
   if ((await deleteBodyMetric(tx, user.id, params.id)) === 0) throw notFound('reading');
-  tx.changed({ user: user.id }, 'progress');
+  tx.changed({ user: user.id }, SUBJECTS.progress);
 };

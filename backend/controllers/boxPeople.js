@@ -1,4 +1,5 @@
 import { currentSince, membershipsByPerson, membershipSummary } from '@kettlehour/rules/boxPeople';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
@@ -64,8 +65,8 @@ export const changeRole = async ({ tx, box, params: { userId }, body: { role, su
   }
   const boxMember = await updateRole(tx, box.id, userId, role);
   if (isStaff(previous) && !isStaff(role)) await reassignClasses(tx, { boxId: box.id, userId });
-  tx.changed({ user: userId }, 'me');
-  tx.changed({ box: box.id }, 'people', 'admin', 'boxInfo');
+  tx.changed({ user: userId }, SUBJECTS.me);
+  tx.changed({ box: box.id }, SUBJECTS.people, SUBJECTS.admin, SUBJECTS.boxInfo);
   return boxMember;
 };
 

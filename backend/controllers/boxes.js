@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { badInput, Refusal } from '@kettlehour/rules/refusal';
 import {
   findBoxIdByCode,
@@ -27,7 +28,7 @@ export const createBox = async ({ tx, user, body, now }) => {
   let box;
   while (!box) box = await insertBox(tx, { ...body, joinCode: newJoinCode(), createdAt: now });
   await insertMember(tx, { boxId: box.id, userId: user.id, role: 'admin', joinedAt: now });
-  tx.changed({ user: user.id }, 'me');
+  tx.changed({ user: user.id }, SUBJECTS.me);
   return findMyBox(tx, user.id, box.id);
 };
 
@@ -43,7 +44,7 @@ export const changeBox = async ({ tx, box, user, body }) => {
   requireWholePin(after);
   if (body.timeZone) await rezoneFutureClasses(tx, { boxId: box.id, previousTimeZone: box.timeZone });
   // By person, to reach those who have another of their boxes open.
-  tx.changed({ user: memberIds }, 'me', 'boxInfo', 'calendar');
+  tx.changed({ user: memberIds }, SUBJECTS.me, SUBJECTS.boxInfo, SUBJECTS.calendar);
   return after;
 };
 
@@ -51,7 +52,7 @@ export const replaceJoinCode = async ({ tx, box, user }) => {
   let joinCode = newJoinCode();
   while (await findBoxIdByCode(tx, joinCode)) joinCode = newJoinCode();
   await updateBox(tx, box.id, { joinCode });
-  tx.changed({ user: await listAdminIds(tx, box.id) }, 'me');
+  tx.changed({ user: await listAdminIds(tx, box.id) }, SUBJECTS.me);
   return findMyBox(tx, user.id, box.id);
 };
 
@@ -64,8 +65,8 @@ export const checkJoinCode = ({ db, limits, network, user, body }) =>
 
 export const joinBox = async ({ tx, user, boxIds: [boxId], now }) => {
   if (await insertMember(tx, { boxId, userId: user.id, joinedAt: now })) {
-    tx.changed({ user: user.id }, 'me');
-    tx.changed({ box: boxId }, 'people', 'admin');
+    tx.changed({ user: user.id }, SUBJECTS.me);
+    tx.changed({ box: boxId }, SUBJECTS.people, SUBJECTS.admin);
   }
   return findMyBox(tx, user.id, boxId);
 };
@@ -73,7 +74,7 @@ export const joinBox = async ({ tx, user, boxIds: [boxId], now }) => {
 export const setOptIns = async ({ tx, box, user, body }) => {
   const boxMember = await updateOptIns(tx, box.id, user.id, body);
   await syncPodiumsOf(tx, { boxId: box.id, userId: user.id });
-  tx.changed({ box: box.id }, 'leaderboard', 'feed', 'month');
-  tx.changed({ user: user.id }, 'me');
+  tx.changed({ box: box.id }, SUBJECTS.leaderboard, SUBJECTS.feed, SUBJECTS.month);
+  tx.changed({ user: user.id }, SUBJECTS.me);
   return boxMember;
 };

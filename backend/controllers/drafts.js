@@ -1,4 +1,5 @@
 import { draftView, mergeEntries } from '@kettlehour/rules/coaching/drafts';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { listDraftEntries, listOpenDrafts, mergeDraftEntries } from '../database/queries/drafts.js';
 
 const keyOf = ({ box, user, params }) => ({ boxId: box.id, sessionId: params.id, coachId: user.id });
@@ -10,7 +11,7 @@ export const showDraft = (call) => readDraft(call.db, keyOf(call));
 export const saveDraft = async (call) => {
   const { tx, user, body } = call;
   await mergeDraftEntries(tx, keyOf(call), mergeEntries(body.data.entries));
-  tx.changed({ user: user.id }, 'drafts');
+  tx.changed({ user: user.id }, SUBJECTS.drafts);
   return readDraft(tx, keyOf(call));
 };
 

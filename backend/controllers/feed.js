@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
 import { countCheers, deleteCheer, lockCard, insertCheer, listFeed } from '../database/queries/feed.js';
 import { pageOf } from '../paging.js';
@@ -16,7 +17,7 @@ const changeCheer =
     const card = await lockCard(tx, params.id, now);
     if (!card) throw notFound('card');
     await change(tx, { card, boxId: box.id, userId: user.id });
-    tx.changed({ box: box.id }, 'feed');
+    tx.changed({ box: box.id }, SUBJECTS.feed);
     return countCheers(tx, card.id, user.id);
   };
 

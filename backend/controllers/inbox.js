@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
 import { countUnread, listNotifications, markInboxRead, markRead } from '../database/queries/notifications.js';
 import { pageOf } from '../paging.js';
@@ -15,9 +16,9 @@ export const showUnreadCount = ({ db, user }) => countUnread(db, user.id);
 
 export const readNotification = async ({ tx, user, params, now }) => {
   if (!(await markRead(tx, user.id, params.id, now))) throw notFound('notification');
-  tx.changed({ user: user.id }, 'inbox');
+  tx.changed({ user: user.id }, SUBJECTS.inbox);
 };
 
 export const readInbox = async ({ tx, user, now }) => {
-  if (await markInboxRead(tx, user.id, now)) tx.changed({ user: user.id }, 'inbox');
+  if (await markInboxRead(tx, user.id, now)) tx.changed({ user: user.id }, SUBJECTS.inbox);
 };

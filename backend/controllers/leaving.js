@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { confirmsBoxName, typeToClose } from '@kettlehour/rules/inputs/profile';
 import { badInput, ruleRefusal } from '@kettlehour/rules/refusal';
 import { listMyBoxes } from '../database/queries/boxes.js';
@@ -17,7 +18,7 @@ const close = async (tx, box, userId, typedName) => {
   await keepTrainingDays(tx, box);
   await keepClassScores(tx, box.id);
   await deleteBox(tx, box.id);
-  tx.changed({ user: memberIds }, 'me', 'calendar', 'inbox', 'timerSessions');
+  tx.changed({ user: memberIds }, SUBJECTS.me, SUBJECTS.calendar, SUBJECTS.inbox, SUBJECTS.timerSessions);
   tx.recheckSockets({ user: memberIds });
 };
 

@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { activation, adjustment, grant } from '@kettlehour/rules/memberships';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { membershipView, startsNewPeriod } from '@kettlehour/rules/renewals';
@@ -44,8 +45,8 @@ const recordBalance = async ({ tx, box, user, body }, before, { classesLeft }, r
 
 const announce = async (tx, box, userId) => {
   const adminIds = await listAdminIds(tx, box.id);
-  tx.changed({ user: [userId, ...adminIds] }, 'memberships');
-  tx.changed({ user: adminIds }, 'admin', 'people', 'plans');
+  tx.changed({ user: [userId, ...adminIds] }, SUBJECTS.memberships);
+  tx.changed({ user: adminIds }, SUBJECTS.admin, SUBJECTS.people, SUBJECTS.plans);
   return adminIds;
 };
 

@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { needsRenewal } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
 import { listLedger, updateMembership } from '../database/queries/memberships.js';
@@ -21,5 +22,5 @@ export const dismissReminder = async ({ tx, box, user, params, now }) => {
   if (needsRenewal(membership, [], dateIn(now, box.timeZone))) {
     await updateMembership(tx, membership, { reminderDismissedAt: now });
   }
-  tx.changed({ user: user.id }, 'memberships');
+  tx.changed({ user: user.id }, SUBJECTS.memberships);
 };

@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
 import { deleteMovement, listMovements, upsertMovement } from '../database/queries/movements.js';
 import { lockLogs } from '../database/queries/personalLogs.js';
@@ -11,7 +12,7 @@ export const saveMovement = async ({ tx, user, params: { id }, body }) => {
   await requireLogSpace(tx, 'movements', user.id, id);
   const movement = await upsertMovement(tx, { ...body, id, userId: user.id });
   if (!movement) throw notFound('movement');
-  tx.changed({ user: user.id }, 'progress');
+  tx.changed({ user: user.id }, SUBJECTS.progress);
   return movement;
 };
 

@@ -1,9 +1,11 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { forbidden, notFound } from '@kettlehour/rules/refusal';
 import { findRole, listStaffIds } from '../database/queries/boxPeople.js';
 import { deleteNote, listNotes, upsertNote } from '../database/queries/notes.js';
 
 // Members are not told even that a note was written.
-const tellStaff = async (tx, boxId) => tx.changed({ user: await listStaffIds(tx, boxId) }, 'notes', 'roster');
+const tellStaff = async (tx, boxId) =>
+  tx.changed({ user: await listStaffIds(tx, boxId) }, SUBJECTS.notes, SUBJECTS.roster);
 
 export const showNotes = async ({ db, box, params }) => ({ items: await listNotes(db, box.id, params.userId) });
 

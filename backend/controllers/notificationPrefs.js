@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { TOGGLES } from '@kettlehour/rules/notices/kinds';
 import { deleteDevice, findPrefs, saveDevice, savePrefs } from '../database/queries/notificationPrefs.js';
 
@@ -6,7 +7,7 @@ const ALL_ON = Object.fromEntries(TOGGLES.map((toggle) => [toggle, true]));
 export const showPrefs = async ({ db, user }) => (await findPrefs(db, user.id)) ?? ALL_ON;
 
 export const changePrefs = ({ tx, user, body }) => {
-  tx.changed({ user: user.id }, 'notificationPrefs');
+  tx.changed({ user: user.id }, SUBJECTS.notificationPrefs);
   return savePrefs(tx, { userId: user.id, ...body });
 };
 

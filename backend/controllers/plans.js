@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { dateIn } from '@kettlehour/rules/time';
 import {
   deleteUnsoldPlan,
@@ -7,7 +8,7 @@ import {
   updatePlan,
 } from '../database/queries/plans.js';
 
-const announcePlans = (tx, box) => tx.changed({ box: box.id }, 'plans', 'admin');
+const announcePlans = (tx, box) => tx.changed({ box: box.id }, SUBJECTS.plans, SUBJECTS.admin);
 
 export const listPlans = async ({ db, box }) => ({ items: await listPlansOnSale(db, box.id) });
 

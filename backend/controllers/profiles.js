@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { findMyBox } from '../database/queries/boxes.js';
 import { listInstructors, updateCoachProfile } from '../database/queries/profiles.js';
 import { updateUser } from '../database/queries/users.js';
@@ -9,7 +10,7 @@ export const editProfile = async ({ tx, user, body }) => {
 };
 
 export const editCoachProfile = ({ tx, box, user, body }) => {
-  tx.changed({ box: box.id }, 'boxInfo', 'class');
+  tx.changed({ box: box.id }, SUBJECTS.boxInfo, SUBJECTS.class);
   return updateCoachProfile(tx, box.id, user.id, body);
 };
 

@@ -1,4 +1,5 @@
 import { reviewRefusal } from '@kettlehour/rules/afterClass';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
 import { listStaffIds } from '../database/queries/boxPeople.js';
@@ -8,8 +9,8 @@ import { deleteReview, findClassToReview, findReview, upsertReview } from '../da
 const PROMPTED_FOR_MS = 2 * DAY_MS;
 
 const announceReview = async (tx, box, user) => {
-  tx.changed({ user: user.id }, 'reviews');
-  tx.changed({ user: await listStaffIds(tx, box.id) }, 'analytics');
+  tx.changed({ user: user.id }, SUBJECTS.reviews);
+  tx.changed({ user: await listStaffIds(tx, box.id) }, SUBJECTS.analytics);
 };
 
 export const showMyReview = async ({ db, user, params }) => ({

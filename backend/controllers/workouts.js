@@ -1,4 +1,5 @@
 import { checkInOpensAt, startsWithin } from '@kettlehour/rules/classTimes';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { notFound, parseInput } from '@kettlehour/rules/refusal';
 import { epochMs } from '@kettlehour/rules/time';
@@ -27,7 +28,7 @@ export const showWorkouts = async ({ db, box, query }) => {
 };
 
 export const createWorkout = ({ tx, box, body }) => {
-  tx.changed({ box: box.id }, 'workouts');
+  tx.changed({ box: box.id }, SUBJECTS.workouts);
   return insertWorkout(tx, { ...body, boxId: box.id });
 };
 
@@ -36,7 +37,14 @@ export const changeWorkout = async ({ tx, box, params, body }) => {
   if (!current) throw notFound('workout');
   const workout = await updateWorkout(tx, params.id, parseInput(workoutInput, { ...current, ...body }));
   await requireSameScoreType(tx, { workoutId: workout.id });
-  tx.changed({ box: box.id }, 'workouts', 'schedule', 'class', 'roster', 'leaderboard');
+  tx.changed(
+    { box: box.id },
+    SUBJECTS.workouts,
+    SUBJECTS.schedule,
+    SUBJECTS.class,
+    SUBJECTS.roster,
+    SUBJECTS.leaderboard,
+  );
   return workout;
 };
 
@@ -47,7 +55,7 @@ export const deleteWorkout = async ({ tx, box, params, now }) => {
   );
   await putOnClasses(tx, box.id, planned, null);
   await archiveWorkout(tx, params.id);
-  tx.changed({ box: box.id }, 'workouts');
+  tx.changed({ box: box.id }, SUBJECTS.workouts);
 };
 
 export const setDayWorkout = async ({ tx, box, body }) => {

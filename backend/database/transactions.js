@@ -1,4 +1,4 @@
-import { EVENTS } from '@kettlehour/rules/events';
+import { changedEvents } from '@kettlehour/rules/events';
 import pLimit from 'p-limit';
 import { createDb } from './sql.js';
 
@@ -50,7 +50,7 @@ export const createWriter = ({ pool, clock, realtime }) => {
         afterCommit.push(() => realtime.announce(audience, event, payload));
       },
       changed: (audience, ...subjects) => {
-        for (const subject of subjects) tx.announce(audience, EVENTS.changed, { subject, boxId: audience.box });
+        for (const announcement of changedEvents(audience, subjects)) tx.announce(...announcement);
       },
       recheckSockets: (audience) => {
         afterCommit.push(() => realtime.recheck(audience));

@@ -1,5 +1,5 @@
 import { EventEmitter, once } from 'node:events';
-import { EVENTS } from '@kettlehour/rules/events';
+import { EVENTS, SUBJECTS } from '@kettlehour/rules/events';
 import { MINUTE_MS } from '@kettlehour/rules/time';
 import { Server } from 'socket.io';
 import { createSharedAdapter } from './adapter.js';
@@ -8,7 +8,14 @@ import { serveConnections } from './connections.js';
 import { batchRecipients } from './batchRecipients.js';
 import { recheckSockets, roomsOf } from './rooms.js';
 
-const LIVE_SUBJECTS = ['schedule', 'class', 'roster', 'leaderboard', 'feed', 'inbox'];
+const LIVE_SUBJECTS = [
+  SUBJECTS.schedule,
+  SUBJECTS.class,
+  SUBJECTS.roster,
+  SUBJECTS.leaderboard,
+  SUBJECTS.feed,
+  SUBJECTS.inbox,
+];
 
 export const createRealtime = async (context) => {
   const { pool, log } = context;

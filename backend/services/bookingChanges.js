@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { announcementsOf } from '@kettlehour/rules/booking/announcements';
 import { decide } from '@kettlehour/rules/booking/decide';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { bundleNotices } from '@kettlehour/rules/notices/bundles';
 import { notFound } from '@kettlehour/rules/refusal';
 import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
@@ -36,7 +37,7 @@ const afterAttendanceChanged = async (tx, boxId, changes) => {
   await Promise.all([syncCheckInCards(tx, sessionIds, tx.now), syncPodiums(tx, { boxId, sessionIds })]);
   for (const sessionId of sessionIds) announceBoard(tx, boxId, sessionId);
   announceFeed(tx, boxId);
-  tx.changed({ user: changes.flatMap(({ userId }) => userId ?? []) }, 'streak');
+  tx.changed({ user: changes.flatMap(({ userId }) => userId ?? []) }, SUBJECTS.streak);
 };
 
 const afterBookingsChanged = async (tx, boxId, changes) => {
@@ -50,7 +51,7 @@ const afterClassesChanged = async (tx, boxId, sessionIds) => {
   await requireSameScoreType(tx, { sessionIds });
   await followClassWorkouts(tx, sessionIds);
   await followClassCoaches(tx, sessionIds);
-  tx.changed({ box: boxId }, 'leaderboard', 'feed', 'month');
+  tx.changed({ box: boxId }, SUBJECTS.leaderboard, SUBJECTS.feed, SUBJECTS.month);
 };
 
 /** Stores an outcome of `planChange` with all that follows from it, and tells whoever it concerns. */

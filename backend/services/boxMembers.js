@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { badInput, ruleRefusal } from '@kettlehour/rules/refusal';
 import { dateIn } from '@kettlehour/rules/time';
 import { deleteMember, listAdminIds, makeAdmin } from '../database/queries/boxMembers.js';
@@ -27,7 +28,7 @@ export const handOver = async (tx, box, fromId, successorId) => {
     kind: 'box_handed_over',
     data: { boxName: box.name },
   });
-  tx.changed({ user: successorId }, 'me');
+  tx.changed({ user: successorId }, SUBJECTS.me);
 };
 
 export const removeFromBox = async (tx, box, userId) => {
@@ -40,7 +41,7 @@ export const removeFromBox = async (tx, box, userId) => {
   await deleteBoxNotifications(tx, box.id, userId);
   await deleteMember(tx, box.id, userId);
   announcePerson(tx, [box]);
-  tx.changed({ user: userId }, 'me', 'inbox');
-  tx.changed({ user: await listAdminIds(tx, box.id) }, 'admin', 'memberships');
+  tx.changed({ user: userId }, SUBJECTS.me, SUBJECTS.inbox);
+  tx.changed({ user: await listAdminIds(tx, box.id) }, SUBJECTS.admin, SUBJECTS.memberships);
   tx.recheckSockets({ user: userId });
 };

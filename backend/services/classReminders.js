@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { REMINDER_LEAD_MIN, reminderKey, reminderTime } from '@kettlehour/rules/notices/reminders';
 import { epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { deleteByKey, listClassesStarting, listUnreminded } from '../database/queries/notifications.js';
@@ -19,6 +20,6 @@ export const sendClassReminders = async ({ db, now, write }) => {
 export const withdrawReminders = async (tx, changes) => {
   for (const change of changes) {
     if (change.to !== 'cancelled' || reminderTime(change) > epochMs(tx.now)) continue;
-    if (await deleteByKey(tx, change.userId, reminderKey(change))) tx.changed({ user: change.userId }, 'inbox');
+    if (await deleteByKey(tx, change.userId, reminderKey(change))) tx.changed({ user: change.userId }, SUBJECTS.inbox);
   }
 };

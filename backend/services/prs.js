@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { scoringPrs } from '@kettlehour/rules/progress/prs';
 import { findHomeZone } from '../database/queries/boxes.js';
 import { syncPrCards } from '../database/queries/feedCards.js';
@@ -8,5 +9,5 @@ export const rescoreMovements = async (tx, userId, movementIds) => {
   const [log, timeZone] = await Promise.all([listPrEntries(tx, userId, movementIds), findHomeZone(tx, userId)]);
   await replaceScoringPrs(tx, userId, movementIds, scoringPrs(log, timeZone));
   for (const { boxId } of await syncPrCards(tx, userId)) announceFeed(tx, boxId);
-  tx.changed({ user: userId }, 'progress');
+  tx.changed({ user: userId }, SUBJECTS.progress);
 };

@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { groupBy } from '@kettlehour/rules/lists';
 import { mostUrgent } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
@@ -11,7 +12,7 @@ const remind = async (tx, box, userId) => {
   const { name, end, daysLeft, classesLeft } = items.find(({ id }) => id === reminderId);
   const data = { membershipId: reminderId, planName: name, end, daysLeft, classesLeft };
   await sendNotice(tx, { userIds: [userId], boxId: box.id, kind: 'renewal', data });
-  tx.changed({ user: userId }, 'memberships');
+  tx.changed({ user: userId }, SUBJECTS.memberships);
 };
 
 /** Tells each member of their most urgent membership, once a period. Only a box with someone to tell is locked. */

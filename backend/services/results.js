@@ -1,4 +1,5 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { scoreInput } from '@kettlehour/rules/inputs/results';
 import { notFound, parseInput } from '@kettlehour/rules/refusal';
 import { deleteResult, findSeat, upsertResult } from '../database/queries/results.js';
@@ -9,7 +10,7 @@ import { syncPodiums } from './podiums.js';
 const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
   await syncPodiums(tx, { boxId, sessionIds: [sessionId] });
   announceBoard(tx, boxId, sessionId);
-  tx.changed({ user: userId }, 'calendar', 'timerSessions');
+  tx.changed({ user: userId }, SUBJECTS.calendar, SUBJECTS.timerSessions);
 };
 
 /** Saves or replaces an athlete's result, and checks them in. `score` is as typed. The caller holds the box's lock. */

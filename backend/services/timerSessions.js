@@ -1,9 +1,11 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { dateIn } from '@kettlehour/rules/time';
 import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
 import { findHomeZone } from '../database/queries/boxes.js';
 import { lockOwnClass, upsertTimerSession } from '../database/queries/timerSessions.js';
 
-export const announceTimerSessions = (tx, userId) => tx.changed({ user: userId }, 'timerSessions', 'streak');
+export const announceTimerSessions = (tx, userId) =>
+  tx.changed({ user: userId }, SUBJECTS.timerSessions, SUBJECTS.streak);
 
 export const storeTimerSession = async (tx, session) => {
   const date = session.date ?? dateIn(session.at, await findHomeZone(tx, session.userId));

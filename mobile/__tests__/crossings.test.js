@@ -1,4 +1,4 @@
-import { EVENTS } from '@kettlehour/rules/events';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal, RefreshControl } from 'react-native';
 import { openScreen } from '../src/stores/place';
@@ -23,7 +23,7 @@ const jumpTo = async (name) => {
 const setRole = async ({ id }, role) => {
   const { world } = gym;
   world.members = world.members.flatMap((row) => (row.userId !== id ? row : role ? { ...row, role } : []));
-  await act(async () => world.announce({ user: id }, EVENTS.changed, { subject: 'me' }));
+  await act(async () => world.changed({ user: id }, SUBJECTS.me));
   await pass(50);
 };
 

@@ -1,4 +1,5 @@
 import { byId } from '@kettlehour/rules/booking/decide';
+import { changedEvents } from '@kettlehour/rules/events';
 import { memberOf } from './access.js';
 
 /** Socket.IO's part, in process: rooms per box, class and person, open only to that box's people. */
@@ -26,6 +27,10 @@ export const createEmitter = (world) => {
     }
   };
 
+  const changed = (audience, ...subjects) => {
+    for (const announcement of changedEvents(audience, subjects)) announce(...announcement);
+  };
+
   const realtimeWith = (getToken) => {
     const client = { userId: null, rooms: new Set(), listeners: new Set() };
     const keep = (set, entry) => {
@@ -49,5 +54,5 @@ export const createEmitter = (world) => {
     };
   };
 
-  return { announce, realtimeWith };
+  return { announce, changed, realtimeWith };
 };

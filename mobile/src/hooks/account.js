@@ -1,3 +1,5 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useQueryClient } from '@tanstack/react-query';
 import i18n from '../i18n';
 import { useServices } from '../services/ServicesContext';
@@ -9,7 +11,7 @@ import { useRead, useWrite } from './server';
 
 const useUserWrite = (write) => {
   const queryClient = useQueryClient();
-  return useWrite(write, { onDone: (user) => queryClient.setQueryData(['me'], (me) => ({ ...me, user })) });
+  return useWrite(write, { onDone: (user) => queryClient.setQueryData(queryKeys.me(), (me) => ({ ...me, user })) });
 };
 
 /** Takes `name`, `weightUnit` or both. */
@@ -26,13 +28,13 @@ export const useChangePassword = () =>
 
 export const useBoxInfo = () => {
   const { box } = useMe();
-  return useRead(['boxInfo', box.id], (api) => api.account.boxInfo(box.id));
+  return useRead(queryKeys.boxInfo(box.id), (api) => api.account.boxInfo(box.id));
 };
 
 export const useEditCoachProfile = () => {
   const { box } = useMe();
   return useWrite((api, body) => api.account.editCoachProfile(box.id, body), {
-    refreshes: ['boxInfo', 'class'],
+    refreshes: [SUBJECTS.boxInfo, SUBJECTS.class],
     onDone: () => toast.success(i18n.t('account.coach.saved')),
   });
 };
@@ -49,7 +51,7 @@ export const useExport = () => {
 
 /** The boxes whose only admin I am, each with `hasOthers` if anyone could take it over. */
 export const useHandOvers = () =>
-  useRead(['people', 'handOvers'], (api) => api.account.handOvers(), { staleTime: 0, meta: { keep: false } });
+  useRead(queryKeys.handOvers(), (api) => api.account.handOvers(), { staleTime: 0, meta: { keep: false } });
 
 /** Leaves the chosen box, with any `successorId`; or closes it, given its typed `name`. */
 export const useLeaveBox = () => {
@@ -59,9 +61,12 @@ export const useLeaveBox = () => {
     ({ account }, { name, successorId }) =>
       name ? account.closeBox(box.id, name) : account.leaveBox(box.id, successorId),
     {
-      refreshes: ['me', 'calendar', 'inbox'],
+      refreshes: [SUBJECTS.me, SUBJECTS.calendar, SUBJECTS.inbox],
       onDone: (_answer, { name }) => {
-        queryClient.setQueryData(['me'], (me) => ({ ...me, boxes: me.boxes.filter(({ id }) => id !== box.id) }));
+        queryClient.setQueryData(queryKeys.me(), (me) => ({
+          ...me,
+          boxes: me.boxes.filter(({ id }) => id !== box.id),
+        }));
         forgetBox(queryClient, box.id);
         toast.success(i18n.t(name ? 'account.close.done' : 'account.leave.done', { name: box.name }));
       },

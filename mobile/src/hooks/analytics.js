@@ -1,3 +1,4 @@
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMe } from './me';
 import { useOnline, usePagedRead, useRead } from './server';
@@ -7,19 +8,19 @@ const byUser = (visitors) => Object.fromEntries(visitors.map((visitor) => [visit
 /** `{lastVisit, recentVisits}` by user id, for those who came in the last 12 weeks. */
 export const useVisitors = () => {
   const { box } = useMe();
-  return useRead(['analytics', 'visitors', box.id], (api) => api.coaching.visitors(box.id), { select: byUser });
+  return useRead(queryKeys.visitors(box.id), (api) => api.coaching.visitors(box.id), { select: byUser });
 };
 
 export const useAthlete = (userId) => {
   const { box } = useMe();
-  return useRead(['analytics', 'athlete', box.id, userId], (api) => api.coaching.athlete(box.id, userId), {
+  return useRead(queryKeys.athlete(box.id, userId), (api) => api.coaching.athlete(box.id, userId), {
     staleTime: 0,
   });
 };
 
 export const useAnalytics = (whose, weeks) => {
   const { box } = useMe();
-  return useRead(['analytics', box.id, whose, weeks], (api) => api.coaching.analytics(box.id, { whose, weeks }), {
+  return useRead(queryKeys.analytics(box.id, whose, weeks), (api) => api.coaching.analytics(box.id, { whose, weeks }), {
     // Offline, the last choice's figures would stay under this choice's name.
     placeholderData: useOnline() ? keepPreviousData : undefined,
   });
@@ -27,10 +28,10 @@ export const useAnalytics = (whose, weeks) => {
 
 export const useWrittenReviews = (whose) => {
   const { box } = useMe();
-  return usePagedRead(['analytics', 'reviews', box.id, whose], (api, cursor) =>
+  return usePagedRead(queryKeys.writtenReviews(box.id, whose), (api, cursor) =>
     api.coaching.reviews(box.id, { whose, cursor }),
   );
 };
 
 export const useClassReviews = (sessionId) =>
-  useRead(['analytics', 'reviews', sessionId], (api) => api.coaching.classReviews(sessionId));
+  useRead(queryKeys.classReviews(sessionId), (api) => api.coaching.classReviews(sessionId));

@@ -1,5 +1,6 @@
 import { markOf } from '@kettlehour/rules/calendar';
 import { hasEnded } from '@kettlehour/rules/classTimes';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { streaksOn, trainingWeek } from '@kettlehour/rules/streaks';
 import { addMonths, dateIn, DAY_MS, epochMs, monthOf } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
@@ -11,10 +12,10 @@ import { useBoxToday, useMe } from './me';
 import { useRead, useWrite } from './server';
 
 const FETCHED_AHEAD = [1, -1, 2, -2];
-const LINK = ['calendarLink'];
+const LINK = queryKeys.calendarLink();
 
 const fetchMonthAhead = (queryClient, api, month) =>
-  queryClient.prefetchQuery({ queryKey: ['calendar', month], queryFn: () => api.calendar.month(month) });
+  queryClient.prefetchQuery({ queryKey: queryKeys.calendarMonth(month), queryFn: () => api.calendar.month(month) });
 
 /** A query's classes as `entries`, each with its `box`, its `date` there and its `mark`. */
 const useEntries = (query) => {
@@ -33,7 +34,7 @@ const useEntries = (query) => {
 
 /** My classes of a month, in all my boxes. */
 export const useCalendarMonth = (month) => {
-  const query = useRead(['calendar', month], (api) => api.calendar.month(month));
+  const query = useRead(queryKeys.calendarMonth(month), (api) => api.calendar.month(month));
   return { query, entries: useEntries(query) };
 };
 
@@ -46,7 +47,7 @@ export const useNeighbourMonths = (month) => {
   }, [api, queryClient, month]);
 };
 
-const useUpcomingRead = () => useRead(['calendar', 'upcoming'], (api) => api.calendar.upcoming());
+const useUpcomingRead = () => useRead(queryKeys.upcoming(), (api) => api.calendar.upcoming());
 
 /** My classes that have not ended, soonest first. */
 export const useUpcoming = () => {
@@ -68,7 +69,7 @@ export const useMyClassesOnDevice = () => {
     if (!upcoming) return;
     fetchMonthAhead(queryClient, api, month);
     for (const { id } of upcoming.slice(0, soonCount)) {
-      queryClient.prefetchQuery({ queryKey: ['class', id], queryFn: () => api.classes.get(id) });
+      queryClient.prefetchQuery({ queryKey: queryKeys.class(id), queryFn: () => api.classes.get(id) });
     }
   }, [api, queryClient, month, upcoming, soonCount]);
 };
@@ -77,7 +78,7 @@ export const useMyClassesOnDevice = () => {
 export const useStreak = () => {
   const { timeZone } = useMe().box;
   const today = useBoxToday();
-  const { data } = useRead(['streak', timeZone], (api) => api.calendar.streak(timeZone));
+  const { data } = useRead(queryKeys.streak(timeZone), (api) => api.calendar.streak(timeZone));
   return useMemo(() => {
     if (!data) return undefined;
     const { current, longest } = streaksOn(data.days, today);
@@ -93,7 +94,7 @@ export const useCalendarLink = () => {
     const kept = queryClient.getQueryData(LINK);
     return kept?.id === link.id ? kept : link;
   };
-  const keeping = { refreshes: LINK, onDone: (link) => queryClient.setQueryData(LINK, link || { id: null }) };
+  const keeping = { refreshes: [LINK], onDone: (link) => queryClient.setQueryData(LINK, link || { id: null }) };
   return {
     query: useRead(LINK, read, { staleTime: 0, meta: { keep: true } }),
     replace: useWrite((api) => api.calendar.replaceLink(), keeping),

@@ -1,3 +1,4 @@
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { addDays, dateIn, mondayOf } from '@kettlehour/rules/time';
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -5,7 +6,6 @@ import { useServices } from '../services/ServicesContext';
 import { useRoom } from './live';
 import { usePagedRead, useRead } from './server';
 
-const weekKey = (boxId, monday) => ['schedule', boxId, monday];
 const readWeek = (api, boxId, monday) => api.classes.schedule(boxId, monday, addDays(monday, 6));
 
 /** The `week` query round a box date, and that `day`'s classes. The weeks on both sides are fetched ahead. */
@@ -13,12 +13,15 @@ export const useSchedule = (box, date) => {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const monday = mondayOf(date);
-  const week = useRead(weekKey(box.id, monday), () => readWeek(api, box.id, monday));
+  const week = useRead(queryKeys.scheduleWeek(box.id, monday), () => readWeek(api, box.id, monday));
 
   useEffect(() => {
     if (!week.isSuccess) return;
     for (const other of [addDays(monday, 7), addDays(monday, -7)]) {
-      queryClient.prefetchQuery({ queryKey: weekKey(box.id, other), queryFn: () => readWeek(api, box.id, other) });
+      queryClient.prefetchQuery({
+        queryKey: queryKeys.scheduleWeek(box.id, other),
+        queryFn: () => readWeek(api, box.id, other),
+      });
     }
   }, [api, queryClient, box.id, monday, week.isSuccess]);
 
@@ -32,12 +35,12 @@ export const useSchedule = (box, date) => {
 /** One class with its coach, workout and attendees, kept live. */
 export const useClass = (sessionId) => {
   useRoom('class', sessionId);
-  return useRead(['class', sessionId], (api) => api.classes.get(sessionId));
+  return useRead(queryKeys.class(sessionId), (api) => api.classes.get(sessionId));
 };
 
 /** The box's workouts, newest first, for staff. Searches are not kept on the phone. */
 export const useWorkouts = (boxId, search = '') =>
-  usePagedRead(['workouts', boxId, search], (api, cursor) => api.classes.workouts(boxId, search, cursor), {
+  usePagedRead(queryKeys.workouts(boxId, search), (api, cursor) => api.classes.workouts(boxId, search, cursor), {
     placeholderData: keepPreviousData,
     ...(search && { meta: { keep: false } }),
   });

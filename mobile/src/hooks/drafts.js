@@ -1,4 +1,5 @@
 import { editOf, mergeEntries, openEntries } from '@kettlehour/rules/coaching/drafts';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useFocusEffect } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { keepDraftEdits, sendDraftEdits, useDraftEdits } from '../stores/coaching';
@@ -30,7 +31,7 @@ const entriesIn = (drafts, sessionId) =>
 
 /** My draft for a class. `edit` takes a list of {userId, values}. */
 export const useDraft = (session) => {
-  const query = useRead(['drafts', session.id], (api) => api.coaching.draft(session.id), { staleTime: 0 });
+  const query = useRead(queryKeys.draft(session.id), (api) => api.coaching.draft(session.id), { staleTime: 0 });
   const entries = mergeEntries(query.data?.data.entries ?? [], entriesIn(useOwnEdits(query), session.id));
   const edit = (changes) =>
     keepDraftEdits(
@@ -46,7 +47,7 @@ export const useDraft = (session) => {
 
 /** My classes that have results typed but not posted, each with their `count`. */
 export const useOpenDrafts = (boxId) => {
-  const query = useRead(['drafts', 'open', boxId], (api) => api.coaching.openDrafts(boxId));
+  const query = useRead(queryKeys.openDrafts(boxId), (api) => api.coaching.openDrafts(boxId));
   const drafts = [...(query.data ?? []), ...useOwnEdits(query)].filter(({ session }) => session.boxId === boxId);
   return [...new Map(drafts.map(({ session }) => [session.id, session])).values()]
     .map((session) => ({ ...session, count: openEntries(mergeEntries(entriesIn(drafts, session.id))).length }))

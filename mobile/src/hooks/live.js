@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { keepConnected } from '../services/connection';
 import { subscribeToEvents } from '../services/liveUpdates';
-import { refreshSubjects } from '../services/queryCache';
+import { refreshQueries } from '../services/refresh';
 import { useServices } from '../services/ServicesContext';
 import { syncOutbox } from '../services/sync';
 
@@ -20,7 +20,7 @@ export const useServerConnection = () => {
     const stops = [
       subscribeToEvents(services.realtime, queryClient),
       keepConnected(services, queryClient),
-      syncOutbox(services.api, ({ refreshes }) => refreshSubjects(queryClient, refreshes)),
+      syncOutbox(services.api, ({ refreshes }) => refreshQueries(queryClient, refreshes)),
     ];
     return () => stops.forEach((stop) => stop());
   }, [services, queryClient]);

@@ -1,3 +1,5 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { ROLES } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
@@ -15,7 +17,7 @@ export const forgetBox = (queryClient, boxId) =>
 
 // Screens and tabs go with a box or a role, and the person must learn why.
 const tellLosses = (queryClient, boxes) => {
-  for (const { id, name, role } of queryClient.getQueryData(['me'])?.boxes ?? []) {
+  for (const { id, name, role } of queryClient.getQueryData(queryKeys.me())?.boxes ?? []) {
     const kept = boxes.find((box) => box.id === id);
     if (!kept) {
       forgetBox(queryClient, id);
@@ -33,7 +35,7 @@ export const useMeQuery = () => {
     tellLosses(queryClient, me.boxes);
     return me;
   };
-  return useRead(['me'], read, { meta: { keep: true } });
+  return useRead(queryKeys.me(), read, { meta: { keep: true } });
 };
 
 /** `{user, boxes, box, mode}`. `box` is undefined until the person has joined one. */
@@ -61,14 +63,14 @@ export const useMoveTo = () => {
 
 export const useChangeMyBoxes = () => {
   const queryClient = useQueryClient();
-  return (change) => queryClient.setQueryData(['me'], (me) => ({ ...me, boxes: change(me.boxes) }));
+  return (change) => queryClient.setQueryData(queryKeys.me(), (me) => ({ ...me, boxes: change(me.boxes) }));
 };
 
-/** Joins or creates a box, as `way` says, and opens its schedule. */
-export const useAddBox = (way) => {
+/** A write that answers with a box of mine, whose schedule it then opens. */
+const useAddBox = (write) => {
   const changeMyBoxes = useChangeMyBoxes();
-  return useWrite((api, input) => api.boxes[way](input), {
-    refreshes: ['me'],
+  return useWrite(write, {
+    refreshes: [SUBJECTS.me],
     onDone: (box) => {
       changeMyBoxes((boxes) => [...boxes.filter(({ id }) => id !== box.id), box]);
       openScreen('Schedule', undefined, { boxId: box.id, mode: 'member' });
@@ -76,13 +78,17 @@ export const useAddBox = (way) => {
   });
 };
 
+export const useJoinBox = () => useAddBox((api, body) => api.boxes.join(body));
+
+export const useCreateBox = () => useAddBox((api, body) => api.boxes.create(body));
+
 /** Takes `leaderboardOptIn`, `monthlyOptIn` or both, for the chosen box or for `otherBox`. */
 export const useSetOptIns = (otherBox) => {
   const me = useMe();
   const box = otherBox ?? me.box;
   const changeMyBoxes = useChangeMyBoxes();
   return useWrite((api, optIns) => api.boxes.setOptIns(box.id, optIns), {
-    refreshes: ['me', 'leaderboard', 'feed', 'month'],
+    refreshes: [SUBJECTS.me, SUBJECTS.leaderboard, SUBJECTS.feed, SUBJECTS.month],
     onDone: (_answer, optIns) =>
       changeMyBoxes((boxes) =>
         boxes.map((mine) => (mine.id === box.id ? { ...mine, ...optIns, optInAsked: true } : mine)),

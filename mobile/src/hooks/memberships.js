@@ -1,4 +1,6 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { formatPrice } from '@kettlehour/rules/prices';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { mostUrgent, membershipView } from '@kettlehour/rules/renewals';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -10,15 +12,12 @@ import { useBoxToday, useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useRead, useWrite } from './server';
 
-const membershipsKey = (boxId, userId) => ['memberships', boxId, userId];
-const requestsKey = (boxId) => ['memberships', boxId, 'requests'];
-
 // A list that was saved on the phone days ago still counts down.
 const useMembershipsOf = (userId, read) => {
   const { box } = useMe();
   const today = useBoxToday();
   const select = useCallback((memberships) => memberships.map((each) => membershipView(each, today)), [today]);
-  return useRead(membershipsKey(box.id, userId), (api) => read(api.memberships, box.id), { select });
+  return useRead(queryKeys.memberships(box.id, userId), (api) => read(api.memberships, box.id), { select });
 };
 
 export const useMyMemberships = () => useMembershipsOf(useMe().user.id, (calls, boxId) => calls.mine(boxId));
@@ -27,10 +26,10 @@ export const usePersonMemberships = (userId) => useMembershipsOf(userId, (calls,
 
 export const useRequests = () => {
   const { box } = useMe();
-  return useRead(requestsKey(box.id), (api) => api.memberships.requests(box.id));
+  return useRead(queryKeys.membershipRequests(box.id), (api) => api.memberships.requests(box.id));
 };
 
-export const useLedger = (id) => useRead(['memberships', 'ledger', id], (api) => api.memberships.ledger(id));
+export const useLedger = (id) => useRead(queryKeys.ledger(id), (api) => api.memberships.ledger(id));
 
 /** The most urgent of my memberships, leaving out those whose dismissal is still on its way. */
 export const useReminder = (mine) => {
@@ -46,7 +45,7 @@ export const queueDismissal = ({ id, name }) =>
     record: `reminder/${id}`,
     title: i18n.t('memberships.reminder.queued', { name }),
     data: { id },
-    refreshes: ['memberships'],
+    refreshes: [SUBJECTS.memberships],
     call: (api) => api.memberships.dismissReminder(id),
   });
 
@@ -54,13 +53,13 @@ export const queueDismissal = ({ id, name }) =>
 const useMembershipWrite = (write, outcome) => {
   const queryClient = useQueryClient();
   return useWrite((api, input) => write(api.memberships, input), {
-    refreshes: ['admin', 'people', 'plans', ...MY_BOOKING_SUBJECTS],
+    refreshes: [SUBJECTS.admin, SUBJECTS.people, SUBJECTS.plans, ...MY_BOOKING_SUBJECTS],
     onDone: (saved, input) => {
       const membership = saved || input;
       const { id, boxId, userId, name, priceMinor } = membership;
       const others = (list) => list?.filter((each) => each.id !== id);
-      queryClient.setQueryData(requestsKey(boxId), others);
-      queryClient.setQueryData(membershipsKey(boxId, userId), (memberships) =>
+      queryClient.setQueryData(queryKeys.membershipRequests(boxId), others);
+      queryClient.setQueryData(queryKeys.memberships(boxId, userId), (memberships) =>
         memberships && saved ? [saved, ...others(memberships)] : others(memberships),
       );
       const context = priceMinor === 0 ? 'free' : undefined;

@@ -1,3 +1,5 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { v4 as newId } from 'uuid';
 import i18n from '../i18n';
 import { queueWrite } from '../stores/outbox';
@@ -8,7 +10,7 @@ import { useRead } from './server';
 /** The staff's notes on an athlete, newest first. `known` stands in for them until they have been read. */
 export const useNotes = (athlete, known = []) => {
   const { box, user } = useMe();
-  const query = useRead(['notes', box.id, athlete.id], (api) => api.coaching.notes(box.id, athlete.id));
+  const query = useRead(queryKeys.notes(box.id, athlete.id), (api) => api.coaching.notes(box.id, athlete.id));
   const unsynced = useUnsynced('note', query).filter(
     ({ data }) => data.boxId === box.id && data.athleteId === athlete.id,
   );
@@ -23,7 +25,7 @@ export const useNotes = (athlete, known = []) => {
       record: `note/${note.id}`,
       title: i18n.t(titleKey, { name: athlete.name }),
       data: { ...note, boxId: box.id, athleteId: athlete.id },
-      refreshes: ['notes', 'roster'],
+      refreshes: [SUBJECTS.notes, SUBJECTS.roster],
       call,
     });
   const add = ({ text }) => {

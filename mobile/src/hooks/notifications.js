@@ -1,12 +1,14 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { usePagedRead, useRead, useWrite } from './server';
 
-const LIST = ['inbox', 'list'];
-const UNREAD = ['inbox', 'unread'];
-const PREFS = ['notificationPrefs'];
-const PERMISSION = ['pushPermission'];
+const LIST = queryKeys.inbox();
+const UNREAD = queryKeys.unreadCount();
+const PREFS = queryKeys.notificationPrefs();
+const PERMISSION = queryKeys.pushPermission();
 
 export const useInbox = () => usePagedRead(LIST, (api, cursor) => api.notifications.list(cursor));
 
@@ -23,7 +25,7 @@ export const useMarkRead = () => {
       queryClient.setQueryData(UNREAD, (unread) => unread && { count: id ? Math.max(0, unread.count - 1) : 0 });
       return id ? api.notifications.read(id) : api.notifications.readAll();
     },
-    { refreshes: ['inbox'] },
+    { refreshes: [SUBJECTS.inbox] },
   );
   // Opening a notification offline is no failure worth a message.
   return { readOne: (id) => send(id).catch(() => {}), readAll: () => run() };
@@ -35,7 +37,7 @@ export const useNotificationPrefs = () => {
   const query = useRead(PREFS, (api) => api.notifications.prefs(), { meta: { keep: true } });
   const [unanswered, setUnanswered] = useState([]);
   const { run } = useWrite((api, changes) => api.notifications.setPrefs(changes), {
-    refreshes: PREFS,
+    refreshes: [PREFS],
     onDone: (_answer, changes) => queryClient.setQueryData(PREFS, (saved) => ({ ...saved, ...changes })),
   });
   const change = async (changes) => {

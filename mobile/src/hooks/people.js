@@ -1,3 +1,5 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { searchKey } from '@kettlehour/rules/typed';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -6,7 +8,7 @@ import { toast } from '../stores/messages';
 import { useMe } from './me';
 import { usePagedRead, useRead, useWrite } from './server';
 
-const useCurrentPeople = (boxId) => useRead(['people', boxId], (api) => api.boxes.people(boxId));
+const useCurrentPeople = (boxId) => useRead(queryKeys.people(boxId), (api) => api.boxes.people(boxId));
 
 /** The chosen box's people who have not lapsed, for staff. */
 export const usePeople = () => useCurrentPeople(useMe().box.id);
@@ -16,7 +18,7 @@ export const usePerson = (userId) => {
   const { box } = useMe();
   const people = usePeople();
   const listed = people.data?.find(({ id }) => id === userId);
-  const unlisted = useRead(['people', box.id, 'person', userId], (api) => api.boxes.person(box.id, userId), {
+  const unlisted = useRead(queryKeys.person(box.id, userId), (api) => api.boxes.person(box.id, userId), {
     enabled: !listed,
     meta: { keep: false },
   });
@@ -33,7 +35,7 @@ export const usePeopleSearch = (boxId, text, { withLapsed }) => {
   const wanted = searchKey(text);
   const current = useCurrentPeople(boxId);
   const lapsed = usePagedRead(
-    ['people', boxId, 'lapsed', wanted],
+    queryKeys.lapsedPeople(boxId, wanted),
     (api, cursor) => api.boxes.lapsedPeople(boxId, wanted, cursor),
     { enabled: withLapsed, placeholderData: keepPreviousData, meta: { keep: false } },
   );
@@ -44,7 +46,7 @@ export const usePeopleSearch = (boxId, text, { withLapsed }) => {
   return withLapsed ? { current, lapsed, found: [...onPhone, ...onServer] } : { current, found: onPhone };
 };
 
-const refreshes = ['me', 'people', 'admin', 'boxInfo', 'schedule', 'class'];
+const refreshes = [SUBJECTS.me, SUBJECTS.people, SUBJECTS.admin, SUBJECTS.boxInfo, SUBJECTS.schedule, SUBJECTS.class];
 
 /** Takes `{role, successorId?}`. */
 export const useSetRole = (person) => {

@@ -1,19 +1,21 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import i18n from '../i18n';
 import { toast } from '../stores/messages';
 import { useMe } from './me';
 import { useRead, useWrite } from './server';
 
-const refreshes = ['plans', 'admin'];
+const refreshes = [SUBJECTS.plans, SUBJECTS.admin];
 
 export const usePlans = () => {
   const { box } = useMe();
-  return useRead(['plans', box.id], (api) => api.memberships.plans(box.id));
+  return useRead(queryKeys.plans(box.id), (api) => api.memberships.plans(box.id));
 };
 
 /** For admins: archived plans too, each with its `holders`. */
 export const useAllPlans = () => {
   const { box } = useMe();
-  return useRead(['plans', box.id, 'all'], (api) => api.memberships.allPlans(box.id));
+  return useRead(queryKeys.allPlans(box.id), (api) => api.memberships.allPlans(box.id));
 };
 
 /** The writes of one plan's form. With no `planId`, `save` makes a new plan. */

@@ -1,8 +1,9 @@
 import { measuresOf } from '@kettlehour/rules/progress/body';
 import { withLogs } from '@kettlehour/rules/progress/movements';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { MINUTE_MS } from '@kettlehour/rules/time';
 import { useMemo } from 'react';
-import { writeKindOf } from '../stores/progress';
+import { LOGS, writeKindOf } from '../stores/progress';
 import { phoneDate } from '../utils/dateText';
 import { useNow } from './clock';
 import { useMe } from './me';
@@ -21,16 +22,16 @@ const OWN_MOVEMENT = { own: true, aliases: [], description: '' };
 const slim = ({ userId, loggedAt, ...row }) => row;
 
 const useLogRead = (log, options) =>
-  useRead(['progress', log], async (api) => (await api.progress[log].list()).map(slim), {
+  useRead(queryKeys.progressLog(log.name), async (api) => (await log.callsOf(api).list()).map(slim), {
     meta: { keep: true },
     ...options,
   });
 
 /** Keeps all of Progress on the phone, so that it works offline before its tab was ever opened. */
 export const useProgressOnDevice = () => {
-  useLogRead('movements', UNWATCHED);
-  useLogRead('entries', UNWATCHED);
-  useLogRead('readings', UNWATCHED);
+  useLogRead(LOGS.movements, UNWATCHED);
+  useLogRead(LOGS.entries, UNWATCHED);
+  useLogRead(LOGS.readings, UNWATCHED);
 };
 
 /** A log's query, and its rows with the outbox laid over them. An unsynced row has its outbox entry as `write`. */
@@ -58,8 +59,8 @@ const asQuery = (data, queries) => ({
 
 /** Reads as a query of every movement with its logs and best: see `withLogs`. */
 export const useMovements = () => {
-  const [movements, movementsQuery] = useLog('movements', OWN_MOVEMENT);
-  const [entries, entriesQuery] = useLog('entries');
+  const [movements, movementsQuery] = useLog(LOGS.movements, OWN_MOVEMENT);
+  const [entries, entriesQuery] = useLog(LOGS.entries);
   const data = useMemo(() => movements && entries && withLogs(movements, entries), [movements, entries]);
   return asQuery(data, [movementsQuery, entriesQuery]);
 };
@@ -67,7 +68,7 @@ export const useMovements = () => {
 /** Reads as a query of the body measures: see `measuresOf`. */
 export const useMeasures = () => {
   const { weightUnit } = useMe().user;
-  const [readings, query] = useLog('readings');
+  const [readings, query] = useLog(LOGS.readings);
   const data = useMemo(() => readings && measuresOf(readings, weightUnit), [readings, weightUnit]);
   return asQuery(data, [query]);
 };

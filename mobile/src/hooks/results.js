@@ -1,4 +1,6 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { boardFor } from '@kettlehour/rules/leaderboard';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useMemo } from 'react';
 import i18n from '../i18n';
 import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
@@ -14,7 +16,7 @@ const queue = (session, score, titleKey, call) =>
     record: `result/${session.id}`,
     title: i18n.t(titleKey, { title: classTitle(session) }),
     data: { sessionId: session.id, score },
-    refreshes: ['leaderboard', 'month', 'timerSessions', ...MY_BOOKING_SUBJECTS],
+    refreshes: [SUBJECTS.leaderboard, SUBJECTS.month, SUBJECTS.timerSessions, ...MY_BOOKING_SUBJECTS],
     call,
   });
 
@@ -32,7 +34,7 @@ export const queueResultRemoval = (session, userId) =>
 export const useLeaderboard = (sessionId, session) => {
   const { user } = useMe();
   const isPublic = useBoxOf(session).leaderboardOptIn;
-  const query = useRead(['leaderboard', sessionId], (api) => api.results.leaderboard(sessionId));
+  const query = useRead(queryKeys.leaderboard(sessionId), (api) => api.results.leaderboard(sessionId));
   const unsynced = useUnsynced('result', query)
     .filter(({ data }) => data.sessionId === sessionId)
     .pop();
@@ -49,8 +51,7 @@ export const useLeaderboard = (sessionId, session) => {
   return { query, board, unsynced };
 };
 
-export const useMyBest = (workoutId) =>
-  useRead(['leaderboard', 'best', workoutId], (api) => api.results.myBest(workoutId));
+export const useMyBest = (workoutId) => useRead(queryKeys.myBest(workoutId), (api) => api.results.myBest(workoutId));
 
 export const useBoards = (boxId, date) =>
-  useRead(['leaderboard', 'day', boxId, date], (api) => api.results.boards(boxId, date));
+  useRead(queryKeys.dayBoards(boxId, date), (api) => api.results.boards(boxId, date));

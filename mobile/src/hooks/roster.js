@@ -1,11 +1,13 @@
 import { keepPlaces, withChanges } from '@kettlehour/rules/coaching/roster';
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { timeIn } from '@kettlehour/rules/time';
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import i18n from '../i18n';
 import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
-import { refreshSubjects } from '../services/queryCache';
+import { refreshQueries } from '../services/refresh';
 import { toast } from '../stores/messages';
 import { queueWrite } from '../stores/outbox';
 import { formatScore } from '../utils/scoreText';
@@ -13,7 +15,7 @@ import { useUnsynced } from './outbox';
 import { useRead, useWrite } from './server';
 
 // Only the roster is read again after each write. The rest can wait until the coach leaves it.
-const ROSTER_ALTERS = [...MY_BOOKING_SUBJECTS, 'people', 'analytics', 'admin'];
+const ROSTER_ALTERS = [...MY_BOOKING_SUBJECTS, SUBJECTS.people, SUBJECTS.analytics, SUBJECTS.admin];
 
 // An athlete's status and result share a record, so they arrive in the order of the coach's taps.
 const queueChange = (session, change, { kind, words, call }) =>
@@ -26,7 +28,7 @@ const queueChange = (session, change, { kind, words, call }) =>
       title: `${timeIn(session.start, session.timeZone)} ${session.type}`,
     }),
     data: { sessionId: session.id, words, ...change },
-    refreshes: [['roster', session.id]],
+    refreshes: [queryKeys.roster(session.id)],
     call,
   });
 
@@ -78,15 +80,17 @@ const useRefusalToasts = (writes) => {
 
 const useRefreshOnLeaving = () => {
   const queryClient = useQueryClient();
-  useFocusEffect(useCallback(() => () => void refreshSubjects(queryClient, ROSTER_ALTERS), [queryClient]));
+  useFocusEffect(useCallback(() => () => void refreshQueries(queryClient, ROSTER_ALTERS), [queryClient]));
 };
 
 export const useRosterQuery = (sessionId) =>
-  useRead(['roster', sessionId], (api) => api.coaching.roster(sessionId), { staleTime: 0 });
+  useRead(queryKeys.roster(sessionId), (api) => api.coaching.roster(sessionId), { staleTime: 0 });
 
 /** Takes what a coach may change in a class: `workoutId` or `capacity`. */
 export const useUpdateClass = (sessionId) =>
-  useWrite((api, changes) => api.classes.change(sessionId, changes), { refreshes: ['class', 'roster', 'schedule'] });
+  useWrite((api, changes) => api.classes.change(sessionId, changes), {
+    refreshes: [SUBJECTS.class, SUBJECTS.roster, SUBJECTS.schedule],
+  });
 
 /** A class's `rows` with this phone's changes laid over them. Each has its `waiting` and `refused` outbox entries. */
 export const useRoster = (sessionId) => {

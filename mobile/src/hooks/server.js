@@ -2,7 +2,7 @@ import { onlineManager, useInfiniteQuery, useMutation, useQuery, useQueryClient 
 import { useSyncExternalStore } from 'react';
 import { isRetryable } from '../api/failures';
 import i18n from '../i18n';
-import { refreshSubjects } from '../services/queryCache';
+import { refreshQueries } from '../services/refresh';
 import { useServices } from '../services/ServicesContext';
 import { toast } from '../stores/messages';
 
@@ -56,7 +56,7 @@ export const useWrite = (write, { refreshes = [], onDone } = {}) => {
   } = useMutation({
     mutationFn: (variables) => write(api, variables),
     onSuccess: (answer, variables) => void onDone?.(answer, variables),
-    onSettled: () => void refreshSubjects(queryClient, refreshes),
+    onSettled: () => void refreshQueries(queryClient, refreshes),
   });
   const run = (variables) =>
     send(variables).then(

@@ -1,4 +1,5 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { finish, runState } from '@kettlehour/rules/timer/engine';
 import { prefillOf, soloWorkoutOf } from '@kettlehour/rules/timer/sessions';
 import { useQueryClient } from '@tanstack/react-query';
@@ -52,7 +53,7 @@ export const useResultRoute = () => {
   const { box, mode } = useMe();
   return (session) => {
     const { sessionId, classResult, result } = session;
-    const linked = sessionId && queryClient.getQueryData(['class', sessionId]);
+    const linked = sessionId && queryClient.getQueryData(queryKeys.class(sessionId));
     if (classResult) return ['ResultEntry', { sessionId }];
     if (mode === 'coach' && linked?.boxId === box.id && !linked.myBooking) return ['Roster', { sessionId }];
     const refusal = linked && myResultRefusal(linked, Date.now());

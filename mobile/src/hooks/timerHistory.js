@@ -1,3 +1,4 @@
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { historyOf, newestFirst } from '@kettlehour/rules/timer/history';
 import { useMemo } from 'react';
 import { TIMER_WRITE } from '../stores/timerSessions';
@@ -32,12 +33,16 @@ const changesIn = (entries) => {
  * `entryOf` gives a session's unsynced outbox entry.
  */
 export const useTimerHistory = ({ mode, goesBack = false } = {}) => {
-  const query = useRead(['timerSessions', 'latest'], readLatest, { meta: KEPT });
+  const query = useRead(queryKeys.latestTimerSessions(), readLatest, { meta: KEPT });
   const hasOlder = goesBack && Boolean(query.data?.nextCursor);
-  const older = usePagedRead(['timerSessions', 'pages', mode], (api, cursor) => api.timerSessions.page(mode, cursor), {
-    enabled: hasOlder,
-    meta: KEPT,
-  });
+  const older = usePagedRead(
+    queryKeys.olderTimerSessions(mode),
+    (api, cursor) => api.timerSessions.page(mode, cursor),
+    {
+      enabled: hasOlder,
+      meta: KEPT,
+    },
+  );
   const unsynced = useUnsyncedFor(query);
   const unsyncedOlder = useUnsyncedFor(older);
 

@@ -1,9 +1,10 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import i18n from '../i18n';
 import { toast } from '../stores/messages';
 import { useMe } from './me';
 import { useWrite } from './server';
 
-const refreshes = ['schedule', 'class', 'roster', 'calendar', 'admin'];
+const refreshes = [SUBJECTS.schedule, SUBJECTS.class, SUBJECTS.roster, SUBJECTS.calendar, SUBJECTS.admin];
 const tell = (outcome, values) => toast.success(i18n.t(`admin.${outcome}`, values));
 
 /** Takes the body of a new class or of a new series. */
@@ -52,7 +53,7 @@ export const useSetDayWorkout = () => {
 /** With no `workoutId`, `save` makes a new workout. */
 export const useWorkoutWrites = (workoutId) => {
   const { box } = useMe();
-  const subjects = ['workouts', ...refreshes];
+  const subjects = [SUBJECTS.workouts, ...refreshes];
   return {
     save: useWrite(
       ({ admin }, fields) => (workoutId ? admin.changeWorkout(workoutId, fields) : admin.createWorkout(box.id, fields)),

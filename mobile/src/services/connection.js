@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { refreshEverything } from './queryCache';
+import { refreshEverything } from './refresh';
 
 const POLL_MS = 10_000;
 const PROBE_MS = 3000;

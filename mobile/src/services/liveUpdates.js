@@ -1,9 +1,16 @@
-import { EVENTS } from '@kettlehour/rules/events';
+import { EVENTS, SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { addToCalendar } from './calendarCache';
-import { refreshSubjects } from './queryCache';
+import { refreshQueries } from './refresh';
 
 /** What a change to one of my bookings can alter. */
-export const MY_BOOKING_SUBJECTS = ['schedule', 'class', 'calendar', 'streak', 'memberships'];
+export const MY_BOOKING_SUBJECTS = [
+  SUBJECTS.schedule,
+  SUBJECTS.class,
+  SUBJECTS.calendar,
+  SUBJECTS.streak,
+  SUBJECTS.memberships,
+];
 
 /** Changes a class in every cached schedule week and calendar list, and in its own page. */
 export const patchClass = (queryClient, sessionId, change) => {
@@ -14,12 +21,12 @@ export const patchClass = (queryClient, sessionId, change) => {
     if (changed.myBooking && changed.myBooking !== session.myBooking) newlyMine ??= changed;
     return changed;
   };
-  for (const subject of ['schedule', 'calendar']) {
+  for (const subject of [SUBJECTS.schedule, SUBJECTS.calendar]) {
     queryClient.setQueriesData({ queryKey: [subject] }, (list) =>
       list?.some(({ id }) => id === sessionId) ? list.map(patch) : undefined,
     );
   }
-  queryClient.setQueryData(['class', sessionId], patch);
+  queryClient.setQueryData(queryKeys.class(sessionId), patch);
   if (newlyMine) addToCalendar(queryClient, newlyMine);
 };
 
@@ -30,12 +37,12 @@ const applyAvailability = (queryClient, { boxId, sessionId, ...counts }) => {
     mine ??= session.myBooking;
     return session.version < counts.version ? { ...session, ...counts } : session;
   });
-  const [schedule, calendar] = [['schedule', boxId], ['calendar']];
+  const [schedule, calendar] = [queryKeys.schedule(boxId), [SUBJECTS.calendar]];
   const isLoading = (queryKey) => queryClient.isFetching({ queryKey }) > 0;
   for (const queryKey of [schedule, calendar]) queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
   return [
-    ['class', sessionId],
-    ['roster', sessionId],
+    queryKeys.class(sessionId),
+    queryKeys.roster(sessionId),
     (mine || isLoading(schedule)) && schedule,
     // The counts do not say where in the line I stand.
     mine && (mine.status === 'waitlisted' || isLoading(calendar)) && calendar,
@@ -54,7 +61,7 @@ export const subscribeToEvents = (realtime, queryClient) => {
     if (isBusy) return;
     while (reading.get(name) === 'wanted') {
       reading.set(name, 'started');
-      await refreshSubjects(queryClient, [key]);
+      await refreshQueries(queryClient, [key]);
     }
     reading.delete(name);
   };
@@ -62,9 +69,9 @@ export const subscribeToEvents = (realtime, queryClient) => {
   const keysOf = {
     [EVENTS.availability]: (event) => applyAvailability(queryClient, event),
     [EVENTS.promoted]: () => MY_BOOKING_SUBJECTS,
-    [EVENTS.leaderboard]: ({ sessionId }) => ['leaderboard', ['roster', sessionId]],
-    [EVENTS.feed]: () => ['feed'],
-    [EVENTS.notification]: () => ['inbox'],
+    [EVENTS.leaderboard]: ({ sessionId }) => [SUBJECTS.leaderboard, queryKeys.roster(sessionId)],
+    [EVENTS.feed]: () => [SUBJECTS.feed],
+    [EVENTS.notification]: () => [SUBJECTS.inbox],
     [EVENTS.changed]: ({ subject }) => [subject],
   };
   const stops = Object.entries(keysOf).map(([event, keys]) =>

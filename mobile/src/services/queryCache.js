@@ -15,23 +15,3 @@ export const createQueryClient = () =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-
-/** Reads again the queries whose keys start with these subjects; an array is a longer start. */
-export const refreshSubjects = (queryClient, subjects) =>
-  Promise.all(
-    subjects.map(async (subject) => {
-      const queryKey = [subject].flat();
-      // Invalidating does not restart a first load or a read ahead, and their answers may predate the change.
-      const underWay = queryClient
-        .getQueryCache()
-        .findAll({ queryKey, fetchStatus: 'fetching' })
-        .filter((query) => query.state.data === undefined || !query.isActive());
-      await Promise.allSettled([
-        queryClient.invalidateQueries({ queryKey }),
-        ...underWay.map(({ promise }) => promise),
-      ]);
-      await queryClient.invalidateQueries({ predicate: (query) => underWay.includes(query) });
-    }),
-  );
-
-export const refreshEverything = (queryClient) => refreshSubjects(queryClient, [[]]);

@@ -1,4 +1,5 @@
 import { mergeEntries } from '@kettlehour/rules/coaching/drafts';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import i18n from '../i18n';
 import { personStore } from './keptStore';
 import { queueWrite } from './outbox';
@@ -25,7 +26,7 @@ export const sendDraftEdits = () => {
       record: `draft/${session.id}`,
       title: i18n.t('coach.draft.queued', { title: session.type }),
       data: { session, entries },
-      refreshes: ['drafts'],
+      refreshes: [SUBJECTS.drafts],
       call: (api) => api.coaching.saveDraft(session.id, entries),
     });
   }

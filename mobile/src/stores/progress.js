@@ -1,10 +1,18 @@
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { discardWrite, queueWrite, useOutbox } from './outbox';
 
-// A `log` is movements, entries or readings. `title` names the change if the server refuses it.
+export const LOGS = {
+  movements: { name: 'movements', callsOf: (api) => api.progress.movements },
+  entries: { name: 'entries', callsOf: (api) => api.progress.entries },
+  readings: { name: 'readings', callsOf: (api) => api.progress.readings },
+};
 
-export const writeKindOf = (log) => `progress/${log}`;
+// A `log` is one of `LOGS`. `title` names the change if the server refuses it.
 
-const queueChange = (log, change) => queueWrite({ kind: writeKindOf(log), refreshes: [['progress', log]], ...change });
+export const writeKindOf = (log) => `progress/${log.name}`;
+
+const queueChange = (log, change) =>
+  queueWrite({ kind: writeKindOf(log), refreshes: [queryKeys.progressLog(log.name)], ...change });
 
 export const saveRow = (log, { id, ...body }, title) =>
   queueChange(log, {
@@ -12,12 +20,12 @@ export const saveRow = (log, { id, ...body }, title) =>
     record: id,
     after: body.movementId,
     data: body,
-    call: (api) => api.progress[log].save(id, body),
+    call: (api) => log.callsOf(api).save(id, body),
   });
 
 export const removeRow = (log, id, title) => {
   // A movement takes its entries with it, the unsent ones too.
   const orphans = useOutbox.getState().entries.filter(({ after }) => after === id);
   orphans.forEach((write) => discardWrite(write.id));
-  queueChange(log, { title, record: id, call: (api) => api.progress[log].remove(id) });
+  queueChange(log, { title, record: id, call: (api) => log.callsOf(api).remove(id) });
 };

@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import i18n from '../i18n';
 import { timerName } from '../utils/timerText';
 import { queueWrite } from './outbox';
@@ -11,6 +12,6 @@ export const queueSession = (action, session) =>
     record: `${TIMER_WRITE}/${session.id}`,
     title: i18n.t(`timer.queued.${action}`, { name: timerName(session) }),
     data: { action, session },
-    refreshes: ['timerSessions', 'streak'],
+    refreshes: [SUBJECTS.timerSessions, SUBJECTS.streak],
     call: (api) => (action === 'remove' ? api.timerSessions.remove(session.id) : api.timerSessions.save(session)),
   });

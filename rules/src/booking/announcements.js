@@ -1,14 +1,15 @@
-import { EVENTS } from '../events.js';
+import { changedEvents, EVENTS, SUBJECTS } from '../events.js';
 import { availabilityOf } from './seats.js';
-
-// An announcement is [audience, event, payload]. An audience is { box, class, user }, any of them.
-
-const changed = (audience, boxId, subjects) =>
-  subjects.map((subject) => [audience, EVENTS.changed, { subject, boxId }]);
 
 /** Classes were made, edited or deleted. */
 export const timetableAnnouncements = (boxId) =>
-  changed({ box: boxId }, boxId, ['schedule', 'class', 'roster', 'calendar', 'admin']);
+  changedEvents({ box: boxId }, [
+    SUBJECTS.schedule,
+    SUBJECTS.class,
+    SUBJECTS.roster,
+    SUBJECTS.calendar,
+    SUBJECTS.admin,
+  ]);
 
 export const announcementsOf = ({ now, boxId, sessions, editedIds, removedIds, bookings, notices }) => {
   const availability = sessions.map((session) => [
@@ -32,7 +33,9 @@ export const announcementsOf = ({ now, boxId, sessions, editedIds, removedIds, b
   return [
     ...availability,
     ...promotions,
-    ...(userIds.length > 0 ? changed({ user: userIds }, boxId, ['calendar', 'memberships']) : []),
+    ...(userIds.length > 0
+      ? changedEvents({ user: userIds }, [SUBJECTS.calendar, SUBJECTS.memberships], { boxId })
+      : []),
     ...(editedIds.length + removedIds.length > 0 ? timetableAnnouncements(boxId) : []),
   ];
 };

@@ -1,7 +1,7 @@
 import { byId } from '@kettlehour/rules/booking/decide';
 import { draftView, mergeEntries } from '@kettlehour/rules/coaching/drafts';
 import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
-import { EVENTS } from '@kettlehour/rules/events';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { draftInput, rosterResultInput } from '@kettlehour/rules/inputs/coaching';
 import { anyScoreInput } from '@kettlehour/rules/inputs/results';
 import { personOf, staff, memberOf } from '../access.js';
@@ -55,7 +55,7 @@ const saveDraft = (call) => {
   if (!world.drafts.includes(draft)) world.drafts.push(draft);
   const entries = body.data.entries.filter(({ userId }) => memberOf(world, box.id, userId));
   draft.entries = mergeEntries(draft.entries, entries);
-  world.announce({ user: user.id }, EVENTS.changed, { subject: 'drafts' });
+  world.changed({ user: user.id }, SUBJECTS.drafts);
   return showDraft(call);
 };
 

@@ -1,7 +1,7 @@
 import { byId } from '@kettlehour/rules/booking/decide';
 import { membershipsFor } from '@kettlehour/rules/booking/eligibility';
 import { withLookups } from '@kettlehour/rules/booking/lookups';
-import { EVENTS } from '@kettlehour/rules/events';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { planInput, requestInput } from '@kettlehour/rules/inputs/memberships';
 import { activation } from '@kettlehour/rules/memberships';
 import { notFound } from '@kettlehour/rules/refusal';
@@ -53,7 +53,7 @@ const activate = (call) => {
   Object.assign(membership, activation(membership, heldBy(call, membership.userId), todayOf(call)), {
     status: 'active',
   });
-  call.world.announce({ user: membership.userId }, EVENTS.changed, { subject: 'memberships' });
+  call.world.changed({ user: membership.userId }, SUBJECTS.memberships);
   return viewOf(call, membership);
 };
 

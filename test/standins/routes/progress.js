@@ -1,4 +1,4 @@
-import { EVENTS } from '@kettlehour/rules/events';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { bodyMetricInput, movementInput, prEntryInput } from '@kettlehour/rules/inputs/progress';
 import { notFound } from '@kettlehour/rules/refusal';
 
@@ -19,7 +19,7 @@ const movementsOf = (call) => [...CATALOGUE, ...ownRows(call, 'movements')];
 
 /** `complete` gives the fields that the server adds to a body. */
 const logRoutes = (path, { table, subject, body, complete, list = (call) => ownRows(call, table) }) => {
-  const announce = ({ world, user }) => world.announce({ user: user.id }, EVENTS.changed, { subject: 'progress' });
+  const announce = ({ world, user }) => world.changed({ user: user.id }, SUBJECTS.progress);
 
   const save = (call) => {
     const { world, user, params } = call;

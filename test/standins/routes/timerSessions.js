@@ -1,4 +1,4 @@
-import { EVENTS } from '@kettlehour/rules/events';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { timerSessionInput } from '@kettlehour/rules/inputs/timer';
 import { notFound } from '@kettlehour/rules/refusal';
 import { leadersOf, newestFirst } from '@kettlehour/rules/timer/history';
@@ -28,7 +28,7 @@ const replace = ({ world, user }, id, ...sessions) => {
     ...world.timerSessions.filter((kept) => kept.userId !== user.id || kept.id !== id),
     ...sessions,
   ];
-  world.announce({ user: user.id }, EVENTS.changed, { subject: 'timerSessions' });
+  world.changed({ user: user.id }, SUBJECTS.timerSessions);
 };
 
 export const storeTimerSession = (call, fields) => {

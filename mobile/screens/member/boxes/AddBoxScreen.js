@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Heading, Row, SubmitButton, Text, TextField, TimeZoneField } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
-import { useAddBox, useMe } from '../../../src/hooks/me';
+import { useCreateBox, useJoinBox, useMe } from '../../../src/hooks/me';
 import { firstNameOf } from '../../../src/utils/personText';
 import Page from '../../common/Page';
 import RunningBar from '../timer/RunningBar';
@@ -18,8 +18,8 @@ const AddBoxScreen = () => {
   const { t } = useTranslation();
   const { user, box } = useMe();
   const [way, setWay] = useState('join');
-  const joining = useInputForm(joinBoxInput, { code: '' }, useAddBox('join').send);
-  const creating = useInputForm(boxInput, { name: '', timeZone: phoneZone() }, useAddBox('create').send);
+  const joining = useInputForm(joinBoxInput, { code: '' }, useJoinBox().send);
+  const creating = useInputForm(boxInput, { name: '', timeZone: phoneZone() }, useCreateBox().send);
   return (
     <Page title={box && t('auth.boxes.add')}>
       <Column gap={16}>

@@ -1,9 +1,10 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Heading, Panel, PanelRow } from '../../../components';
 import { useStreak } from '../../../src/hooks/calendar';
-import { refreshSubjects } from '../../../src/services/queryCache';
+import { refreshQueries } from '../../../src/services/refresh';
 import Page from '../../common/Page';
 import MyMonth from './MyMonth';
 import NextUp from './NextUp';
@@ -16,7 +17,10 @@ const CalendarScreen = () => {
   const streak = useStreak();
   const [subscribing, setSubscribing] = useState(false);
   return (
-    <Page onRefresh={() => refreshSubjects(queryClient, ['calendar', 'streak'])} offlineNote={t('calendar.offline')}>
+    <Page
+      onRefresh={() => refreshQueries(queryClient, [SUBJECTS.calendar, SUBJECTS.streak])}
+      offlineNote={t('calendar.offline')}
+    >
       <MyMonth streak={streak} />
       <NextUp />
       {streak && (

@@ -9,7 +9,7 @@ import { Segments, Sheet, TextField, toast } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import { usePhoneToday } from '../../../src/hooks/progress';
-import { saveRow } from '../../../src/stores/progress';
+import { LOGS, saveRow } from '../../../src/stores/progress';
 import { formatAmount, formatValue, summariseEntry } from '../../../src/utils/progressText';
 import Celebration from './Celebration';
 import EntryForm from './EntryForm';
@@ -26,7 +26,7 @@ const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
     refuseFuture(fields, today);
     const saved = { id, ...fields };
     const earlier = movement.logs[saved.kind];
-    saveRow('entries', saved, summariseEntry(movement.name, saved));
+    saveRow(LOGS.entries, saved, summariseEntry(movement.name, saved));
     onSaved(saved);
     const best = !entry.id && bestOf(markPrs([...earlier, saved]));
     if (best && best.id === id && best.beaten) {
@@ -69,7 +69,7 @@ const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
           )}
           <EntryForm
             form={form}
-            log="entries"
+            log={LOGS.entries}
             name={movement.name}
             entry={entry}
             label={t(`progress.entry.values.${kind}`)}

@@ -6,7 +6,7 @@ import { v4 as newId } from 'uuid';
 import { Sheet, TextField, toast } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { usePhoneToday } from '../../../src/hooks/progress';
-import { saveRow } from '../../../src/stores/progress';
+import { LOGS, saveRow } from '../../../src/stores/progress';
 import { formatValue, measureName, summariseEntry } from '../../../src/utils/progressText';
 import EntryForm from './EntryForm';
 
@@ -24,7 +24,7 @@ const ReadingSheet = ({ measure, reading = {}, onClose }) => {
 
   const handleSave = (fields) => {
     refuseFuture(fields, today);
-    saveRow('readings', { id, ...fields }, summariseEntry(measureName(fields), fields));
+    saveRow(LOGS.readings, { id, ...fields }, summariseEntry(measureName(fields), fields));
     onClose();
     toast.success(t('progress.entry.saved'));
   };
@@ -54,7 +54,7 @@ const ReadingSheet = ({ measure, reading = {}, onClose }) => {
       )}
       <EntryForm
         form={form}
-        log="readings"
+        log={LOGS.readings}
         name={name}
         entry={reading}
         label={t(`progress.entry.values.${measure.kind}`)}

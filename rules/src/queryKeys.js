@@ -1,0 +1,60 @@
+import { SUBJECTS } from './events.js';
+
+/**
+ * The key of every read that the app caches. A subject alone, or a shorter key, stands for all the keys that it starts.
+ * Phones store these values with their cached reads and their outbox, so changing one needs a migration.
+ */
+export const queryKeys = {
+  me: () => [SUBJECTS.me],
+  boxInfo: (boxId) => [SUBJECTS.boxInfo, boxId],
+  overview: (boxId) => [SUBJECTS.admin, boxId, 'overview'],
+
+  schedule: (boxId) => [SUBJECTS.schedule, boxId],
+  scheduleWeek: (boxId, monday) => [SUBJECTS.schedule, boxId, monday],
+  class: (sessionId) => [SUBJECTS.class, sessionId],
+  workouts: (boxId, search) => [SUBJECTS.workouts, boxId, search],
+
+  calendarMonth: (month) => [SUBJECTS.calendar, month],
+  upcoming: () => [SUBJECTS.calendar, 'upcoming'],
+  calendarLink: () => [SUBJECTS.calendarLink],
+  streak: (timeZone) => [SUBJECTS.streak, timeZone],
+
+  leaderboard: (sessionId) => [SUBJECTS.leaderboard, sessionId],
+  dayBoards: (boxId, date) => [SUBJECTS.leaderboard, 'day', boxId, date],
+  myBest: (workoutId) => [SUBJECTS.leaderboard, 'best', workoutId],
+  feed: (boxId) => [SUBJECTS.feed, boxId],
+  monthRanking: (boxId) => [SUBJECTS.month, boxId],
+  hallOfFame: (boxId) => [SUBJECTS.month, boxId, 'hall'],
+  myReview: (sessionId) => [SUBJECTS.reviews, sessionId],
+  reviewPrompt: (boxId) => [SUBJECTS.reviews, 'prompt', boxId],
+
+  progressLog: (name) => [SUBJECTS.progress, name],
+  latestTimerSessions: () => [SUBJECTS.timerSessions, 'latest'],
+  olderTimerSessions: (mode) => [SUBJECTS.timerSessions, 'pages', mode],
+
+  plans: (boxId) => [SUBJECTS.plans, boxId],
+  allPlans: (boxId) => [SUBJECTS.plans, boxId, 'all'],
+  memberships: (boxId, userId) => [SUBJECTS.memberships, boxId, userId],
+  membershipRequests: (boxId) => [SUBJECTS.memberships, boxId, 'requests'],
+  ledger: (membershipId) => [SUBJECTS.memberships, 'ledger', membershipId],
+
+  inbox: () => [SUBJECTS.inbox, 'list'],
+  unreadCount: () => [SUBJECTS.inbox, 'unread'],
+  notificationPrefs: () => [SUBJECTS.notificationPrefs],
+  pushPermission: () => [SUBJECTS.pushPermission],
+
+  people: (boxId) => [SUBJECTS.people, boxId],
+  person: (boxId, userId) => [SUBJECTS.people, boxId, 'person', userId],
+  lapsedPeople: (boxId, search) => [SUBJECTS.people, boxId, 'lapsed', search],
+  handOvers: () => [SUBJECTS.people, 'handOvers'],
+
+  roster: (sessionId) => [SUBJECTS.roster, sessionId],
+  notes: (boxId, userId) => [SUBJECTS.notes, boxId, userId],
+  draft: (sessionId) => [SUBJECTS.drafts, sessionId],
+  openDrafts: (boxId) => [SUBJECTS.drafts, 'open', boxId],
+  analytics: (boxId, whose, weeks) => [SUBJECTS.analytics, boxId, whose, weeks],
+  visitors: (boxId) => [SUBJECTS.analytics, 'visitors', boxId],
+  athlete: (boxId, userId) => [SUBJECTS.analytics, 'athlete', boxId, userId],
+  writtenReviews: (boxId, whose) => [SUBJECTS.analytics, 'reviews', boxId, whose],
+  classReviews: (sessionId) => [SUBJECTS.analytics, 'reviews', sessionId],
+};
