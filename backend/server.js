@@ -32,3 +32,5 @@ setTimeout(() => process.exit(1), STOP_DEADLINE_MS).unref();
 await service.stop();
 await pool.end();
 log.info('Kettlehour has stopped');
+// Idle connections to the mail server would keep the process alive.
+process.exit();

@@ -29,7 +29,7 @@ test("people's text stays text in the page and the headers", async () => {
 });
 
 test('the error of a refused letter, which is logged and stored, leaves the address out', async () => {
-  smtp.unknown.add('typo@example.com');
+  smtp.refusals.set('typo@example.com', '550 <typo@example.com> is unknown');
   await assert.rejects(mailer.send({ to: 'typo@example.com', subject: 'Hello', text: 'Hello' }), ({ stack }) => {
     assert.match(stack, /550/);
     assert.doesNotMatch(stack, /typo/);

@@ -5,7 +5,6 @@ import {
   deleteExpiredCounters,
   deleteExpiredLogins,
   deleteRepliesBefore,
-  unlockStaleJobs,
 } from '../database/queries/cleanUp.js';
 
 const REPLY_KEPT_MS = 2 * DAY_MS;
@@ -19,7 +18,6 @@ export default {
       await deleteRepliesBefore(db, new Date(epochMs(now) - REPLY_KEPT_MS));
       await deleteExpiredCounters(db, epochMs(now));
       await deleteAbandonedJobs(db);
-      await unlockStaleJobs(db);
     },
   },
 };

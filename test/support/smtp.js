@@ -2,24 +2,34 @@ import { EventEmitter, once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** A real mail server on loopback, which can go down and come back on the same port. It refuses `unknown` addresses. */
+/**
+ * A real mail server on loopback, which can go down and come back on the same port.
+ * `refusals` maps a recipient, a sender or a login's name to a reply such as '550 No such user'.
+ */
 export const startSmtpServer = async () => {
   const messages = [];
   const arrivals = new EventEmitter();
-  const unknown = new Set();
+  const refusals = new Map();
   let server;
+  let held;
 
-  const onRcptTo = ({ address }, _session, done) => done(unknown.has(address) && new Error(`<${address}> is unknown`));
+  const refusalOf = (name) => {
+    const reply = refusals.get(name);
+    return reply && Object.assign(new Error(reply.slice(4)), { responseCode: Number(reply.slice(0, 3)) });
+  };
+  const onAddress = ({ address }, _session, done) => done(refusalOf(address));
+  const onAuth = ({ username }, _session, done) => done(refusalOf(username), { user: username });
 
-  const onData = async (stream, _session, done) => {
-    messages.push(await simpleParser(stream));
-    done();
+  const onData = async (stream, session, done) => {
+    messages.push({ ...(await simpleParser(stream)), connectionId: session.id });
     arrivals.emit('message');
+    await held;
+    done();
   };
 
   const listen = async (port) => {
     const options = { authOptional: true, disabledCommands: ['STARTTLS'], disableReverseLookup: true, closeTimeout: 1 };
-    server = new SMTPServer({ ...options, onRcptTo, onData });
+    server = new SMTPServer({ ...options, onAuth, onMailFrom: onAddress, onRcptTo: onAddress, onData });
     // A sender that is killed resets its connection.
     server.on('error', () => {});
     await once(server.listen(port, '127.0.0.1'), 'listening');
@@ -29,10 +39,18 @@ export const startSmtpServer = async () => {
 
   return {
     url: `smtp://127.0.0.1:${port}`,
-    unknown,
+    refusals,
+    /** What has arrived and `next` has not taken. */
+    messages,
     next: async () => {
       if (messages.length === 0) await once(arrivals, 'message');
       return messages.shift();
+    },
+    /** Messages still arrive, but their senders wait for the answer until the returned function is called. */
+    hold: () => {
+      let release;
+      held = new Promise((resolve) => (release = resolve));
+      return release;
     },
     stop: () => new Promise((resolve) => server.close(resolve)),
     restart: () => listen(port),

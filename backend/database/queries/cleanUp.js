@@ -8,8 +8,3 @@ export const deleteExpiredCounters = (db, nowMs) => db.run`DELETE FROM rate_limi
 
 export const deleteAbandonedJobs = (db) => db.run`
   SELECT FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts))`;
-
-// Left alone, the jobs of a killed process stay locked for four hours. Locks carry the database's time.
-export const unlockStaleJobs = (db) => db.run`
-  SELECT graphile_worker.force_unlock_workers(
-    ARRAY(SELECT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '10 minutes'))`;
