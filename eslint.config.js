@@ -153,11 +153,13 @@ export default [
   restrictApp(['mobile/src/hooks/**/*.js'], onlyBelow('navigation|screens|components')),
   {
     ...restrictApp(
-      ['mobile/src/{api,stores,services,theme,i18n,utils}/**/*.js'],
+      ['mobile/src/{services,theme,i18n,utils}/**/*.js'],
       onlyBelow('navigation|screens|hooks|components'),
     ),
     ignores: ['mobile/src/services/native/**'],
   },
+  restrictApp(['mobile/src/stores/**/*.js'], onlyBelow('navigation|screens|hooks|components|services')),
+  restrictApp(['mobile/src/api/**/*.js'], onlyBelow('navigation|screens|hooks|components|services|stores')),
   {
     files: ['mobile/{components,screens,navigation}/**/*.js'],
     rules: {

@@ -18,6 +18,8 @@ const BREACHES = [
   ['mobile/components/basics/A.js', "import '../../src/hooks/me';", /fetch nothing/],
   ['mobile/components/basics/A.js', "import '../../src/stores/outbox';", /fetch nothing/],
   ['mobile/src/hooks/a.js', "import '../../components';", /layers below/],
+  ['mobile/src/api/a.js', "import '../stores/account';", /layers below/],
+  ['mobile/src/stores/a.js', "import '../services/sync';", /layers below/],
   ['mobile/screens/coach/A.js', "import '../admin/home/Areas';", /Roles share/],
   ['mobile/screens/coach/A.js', "import 'react-native-share';", /entry hands in/],
 ];

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { createClient } from '../src/api/client';
-import { setAccount, restoreAccount, useAccount } from '../src/stores/account';
+import { setAccount, restoreAccount, storedAccount, useAccount } from '../src/stores/account';
 
 const SIGNED_OUT = { status: 401, data: { error: { code: 'signed_out', message: 'Sign in to continue' } } };
 const FRESH = { status: 200, data: { token: 'fresh', refreshToken: 'next' } };
@@ -11,7 +11,8 @@ const BOOK = { method: 'POST', path: '/classes/1/bookings' };
 
 const silence = ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject));
 
-const clientOf = (server) => createClient('http://server.test', async (config) => server(config)).request;
+const clientOf = (server) =>
+  createClient('http://server.test', storedAccount, async (config) => server(config)).request;
 
 const withExpiredToken = (refresh) =>
   clientOf((config) => {

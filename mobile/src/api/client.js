@@ -3,7 +3,6 @@ import { MINUTE_MS } from '@kettlehour/rules/time';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { v4 as newId } from 'uuid';
-import { clearAccount, useAccount } from '../stores/account';
 import { isRetryable, noAnswer } from './failures';
 
 const TIMEOUT_MS = 15_000;
@@ -12,7 +11,8 @@ const RETRY_WINDOW_MS = 5 * MINUTE_MS;
 // A wifi login page or a proxy answers too, but not in our JSON.
 const isOurs = ({ status, data }) => status === 204 || (status < 400 ? typeof data === 'object' : data?.error?.code);
 
-export const createClient = (serverUrl, adapter) => {
+/** `account` holds the sign-in: `get()` gives its `userId` and tokens, beside `setTokens(tokens)` and `clear()`. */
+export const createClient = (serverUrl, account, adapter) => {
   const http = axios.create({ baseURL: `${serverUrl}/api`, validateStatus: null, adapter });
   const unanswered = new Map();
   let renewal = null;
@@ -37,13 +37,13 @@ export const createClient = (serverUrl, adapter) => {
   };
 
   const renew = async () => {
-    const { refreshToken } = useAccount.getState();
-    const isStillWanted = () => useAccount.getState().refreshToken === refreshToken;
+    const { refreshToken } = account.get();
+    const isStillWanted = () => account.get().refreshToken === refreshToken;
     try {
       const fresh = await exchange({ method: 'POST', path: '/auth/refresh', body: { refreshToken } });
-      if (isStillWanted()) await useAccount.setState({ token: fresh.token, refreshToken: fresh.refreshToken });
+      if (isStillWanted()) await account.setTokens(fresh);
     } catch (error) {
-      if (error.status === 401 && isStillWanted()) clearAccount();
+      if (error.status === 401 && isStillWanted()) account.clear();
       throw error;
     } finally {
       renewal = null;
@@ -53,18 +53,18 @@ export const createClient = (serverUrl, adapter) => {
   const renewTokens = () => (renewal ??= renew());
 
   const asSignedIn = async (call) => {
-    const { userId, token } = useAccount.getState();
+    const { userId, token } = account.get();
     const requireSamePerson = () => {
-      if (useAccount.getState().userId !== userId) throw signedOut();
+      if (account.get().userId !== userId) throw signedOut();
     };
     try {
       return await exchange(call, token).finally(requireSamePerson);
     } catch (error) {
       requireSamePerson();
       if (error.status !== 401 || !userId) throw error;
-      if (useAccount.getState().token === token) await renewTokens();
+      if (account.get().token === token) await renewTokens();
       requireSamePerson();
-      return exchange(call, useAccount.getState().token).finally(requireSamePerson);
+      return exchange(call, account.get().token).finally(requireSamePerson);
     }
   };
 

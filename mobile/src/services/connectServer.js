@@ -1,8 +1,9 @@
 import { createApi } from '../api';
 import { createClient } from '../api/client';
+import { storedAccount } from '../stores/account';
 import { createRealtime } from './realtime';
 
 export const connectServer = (serverUrl) => {
-  const { request, renewTokens } = createClient(serverUrl);
+  const { request, renewTokens } = createClient(serverUrl, storedAccount);
   return { serverUrl, api: createApi(request), realtime: createRealtime(serverUrl, renewTokens) };
 };

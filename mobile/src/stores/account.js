@@ -18,3 +18,10 @@ export const clearAccount = () => {
   useAccount.setState(NOBODY);
   showStoresOf(null);
 };
+
+/** The sign-in, as the API client takes it. */
+export const storedAccount = {
+  get: useAccount.getState,
+  setTokens: ({ token, refreshToken }) => useAccount.setState({ token, refreshToken }),
+  clear: clearAccount,
+};
