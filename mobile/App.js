@@ -5,11 +5,18 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard, MessageLayer } from './components';
 import SignedIn from './navigation/SignedIn';
 import SignedOut from './navigation/SignedOut';
+import UnreadableScreen from './screens/auth/UnreadableScreen';
 import './src/i18n';
 import { ServicesContext } from './src/services/ServicesContext';
 import { restoreAccount, useAccount } from './src/stores/account';
 import { useAppearance } from './src/stores/appearance';
+import { useUnreadable } from './src/stores/keptStore';
 import { ThemeContext, themes } from './src/theme';
+
+const Screens = ({ userId }) => {
+  if (useUnreadable((errors) => Object.keys(errors).length > 0)) return <UnreadableScreen />;
+  return userId ? <SignedIn key={userId} userId={userId} /> : <SignedOut />;
+};
 
 const App = ({ services }) => {
   const [opened, setOpened] = useState(false);
@@ -27,7 +34,7 @@ const App = ({ services }) => {
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.canvas }}>
           <SafeAreaProvider>
             <StatusBar barStyle={theme.dark || !userId ? 'light-content' : 'dark-content'} />
-            <CrashGuard>{opened && (userId ? <SignedIn key={userId} userId={userId} /> : <SignedOut />)}</CrashGuard>
+            <CrashGuard>{opened && <Screens userId={userId} />}</CrashGuard>
             <MessageLayer />
           </SafeAreaProvider>
         </GestureHandlerRootView>

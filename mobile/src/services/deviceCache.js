@@ -1,10 +1,30 @@
 import { DAY_MS } from '@kettlehour/rules/time';
 import { useAccount } from '../stores/account';
 import { readKeys, removeKeys } from '../utils/storageKeys';
+import { upgrade, versionOf } from '../utils/versions';
+import { CACHE_MIGRATIONS } from './cacheMigrations';
 
 const KEPT_MS = 45 * DAY_MS;
 
 const cachePrefix = (userId) => `cache/${userId}/`;
+
+const migrationsOf = ({ queryKey: [subject] }) => CACHE_MIGRATIONS[subject] ?? [];
+
+const serialize = (query) => {
+  const state = { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+  return JSON.stringify({ ...query, state, version: versionOf(migrationsOf(query)) });
+};
+
+/** Null for a read that cannot be brought into today's shape. The server still has it. */
+const deserialize = (text) => {
+  try {
+    const { version = 1, ...query } = JSON.parse(text);
+    const data = upgrade(query.state.data, version, migrationsOf(query), query.queryKey);
+    return data === undefined ? null : { ...query, state: { ...query.state, data } };
+  } catch {
+    return null;
+  }
+};
 
 /** A key per query: Android limits the size of one value, and a change rewrites only its own read. */
 export const cacheOnDevice = (storage, userId) => {
@@ -14,7 +34,9 @@ export const cacheOnDevice = (storage, userId) => {
 
   const persister = {
     restoreClient: async () => {
-      const queries = Object.values(await readKeys(storage, prefix)).map((text) => JSON.parse(text));
+      const saved = Object.entries(await readKeys(storage, prefix)).map(([key, text]) => [key, deserialize(text)]);
+      await Promise.all(saved.map(([key, query]) => query || storage.removeItem(key)));
+      const queries = saved.flatMap(([, query]) => query ?? []);
       savedAt = stamps(queries);
       return { timestamp: Date.now(), buster: '', clientState: { queries, mutations: [] } };
     },
@@ -24,16 +46,7 @@ export const cacheOnDevice = (storage, userId) => {
       savedAt = stamps(queries);
       const saves = queries
         .filter(({ queryHash }) => before.get(queryHash) !== savedAt.get(queryHash))
-        .map((query) => {
-          const state = {
-            ...query.state,
-            status: 'success',
-            error: null,
-            fetchFailureReason: null,
-            isInvalidated: true,
-          };
-          return storage.setItem(prefix + query.queryHash, JSON.stringify({ ...query, state }));
-        });
+        .map((query) => storage.setItem(prefix + query.queryHash, serialize(query)));
       const dropped = [...before.keys()].filter((hash) => !savedAt.has(hash));
       await Promise.all([...saves, ...dropped.map((hash) => storage.removeItem(prefix + hash))]);
     },
