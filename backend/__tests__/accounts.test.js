@@ -143,3 +143,18 @@ test('a new password needs the current one and signs out the other devices', asy
   await assert.rejects(signIn(server, person), { status: 401 });
   await signIn(server, { ...person, password: 'a new password' });
 });
+
+test('a device that was signed out from elsewhere learns why', async () => {
+  const person = await server.signUp();
+  const tablet = await signIn(server, person);
+  const password = 'a new password';
+  await person.post('/me/change-password', { currentPassword: person.password, password });
+  const phone = await signIn(server, { ...person, password });
+  await person.delete('/me', { password });
+  await assert.rejects(refresh(tablet), { ...SIGNED_OUT, message: /password was changed/ });
+  await assert.rejects(refresh(phone), { ...SIGNED_OUT, message: /has been deleted/ });
+
+  clock.advance(181 * DAY_MS);
+  await server.runJob('cleanUp');
+  await assert.rejects(refresh(tablet), { ...SIGNED_OUT, message: /has expired/ });
+});

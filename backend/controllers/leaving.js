@@ -4,6 +4,7 @@ import { badInput, ruleRefusal } from '@kettlehour/rules/refusal';
 import { listMyBoxes } from '../database/queries/boxes.js';
 import { deleteBox, listMemberIds, listSoleAdminBoxes } from '../database/queries/boxMembers.js';
 import { keepTrainingDays } from '../database/queries/calendar.js';
+import { revokeLogins } from '../database/queries/logins.js';
 import { deleteUser, lockForDeletion } from '../database/queries/profiles.js';
 import { keepClassScores } from '../database/queries/timerSessions.js';
 import { handOver, removeFromBox } from '../services/boxMembers.js';
@@ -52,6 +53,7 @@ export const deleteAccount = async ({ tx, user, body, boxIds }) => {
       body.boxes.find(({ boxId }) => boxId === box.id),
     );
   }
+  await revokeLogins(tx, { userId: user.id, reason: 'account_deleted' });
   await deleteUser(tx, user.id);
   tx.recheckSockets({ user: user.id });
 };

@@ -1,5 +1,5 @@
 import { Refusal } from '@kettlehour/rules/refusal';
-import { deleteOtherLogins } from '../database/queries/logins.js';
+import { revokeLogins } from '../database/queries/logins.js';
 import { findPasswordHash, updateUser } from '../database/queries/users.js';
 import { matchesSecret } from '../secrets.js';
 
@@ -20,6 +20,6 @@ export const confirmPassword = ({ db, limits, user }, password, field = 'passwor
 /** Signs out every device but the one of `keptLoginId`. */
 export const setPassword = async (tx, userId, passwordHash, keptLoginId = null) => {
   await updateUser(tx, userId, { passwordHash });
-  await deleteOtherLogins(tx, userId, keptLoginId);
+  await revokeLogins(tx, { userId, reason: 'password_changed', keptLoginId });
   tx.recheckSockets({ user: userId });
 };

@@ -11,7 +11,7 @@ export class Refusal extends Error {
 
 export const badInput = (fields) => new Refusal(400, 'bad_input', Object.values(fields)[0], fields);
 
-export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to continue');
+export const signedOut = (message = 'Sign in to continue') => new Refusal(401, 'signed_out', message);
 
 export const forbidden = (message = 'You do not have access to this') => new Refusal(403, 'forbidden', message);
 

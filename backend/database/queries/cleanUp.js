@@ -1,4 +1,6 @@
-export const deleteExpiredLogins = (db, now) => db.run`DELETE FROM logins WHERE expires_at <= ${now}`;
+export const deleteExpiredLogins = (db, now) => db.run`
+  WITH revoked AS (DELETE FROM revoked_tokens WHERE expires_at <= ${now})
+  DELETE FROM logins WHERE expires_at <= ${now}`;
 
 export const deleteExpiredCodes = (db, now) => db.run`DELETE FROM sign_in_codes WHERE expires_at <= ${now}`;
 

@@ -22,5 +22,12 @@ export const deleteLogin = (db, refreshHash) => db.one`
   DELETE FROM logins WHERE id = (SELECT login_id FROM login_tokens WHERE refresh_hash = ${refreshHash})
   RETURNING user_id`;
 
-export const deleteOtherLogins = (db, userId, keptLoginId) => db.run`
-  DELETE FROM logins WHERE user_id = ${userId} AND id IS DISTINCT FROM ${keptLoginId}`;
+/** Ends a person's logins, and leaves the `reason` for each device to find. */
+export const revokeLogins = (db, { userId, reason, keptLoginId = null }) => db.run`
+  WITH ended AS (
+    DELETE FROM logins WHERE user_id = ${userId} AND id IS DISTINCT FROM ${keptLoginId} RETURNING id, expires_at)
+  INSERT INTO revoked_tokens (refresh_hash, reason, expires_at)
+  SELECT t.refresh_hash, ${reason}, ended.expires_at FROM ended JOIN login_tokens t ON t.login_id = ended.id`;
+
+export const findRevokeReason = async (db, refreshHash) =>
+  (await db.one`SELECT reason FROM revoked_tokens WHERE refresh_hash = ${refreshHash}`)?.reason;
