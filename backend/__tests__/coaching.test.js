@@ -131,6 +131,36 @@ test("reviews are read by that class's coach and the admins only", async () => {
   assert.deepEqual(await seenBy(colleague), [0, [], null]);
 });
 
+test('a review does not count while its author is absent or is the coach, and they can still delete it', async () => {
+  const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
+  const session = await createScoredClass(gym, [ann, bo]);
+  const path = `/classes/${session.id}/review`;
+  server.clock.set(at('07:00'));
+  await ann.put(path, { stars: 1, text: 'Too early' });
+  await bo.put(path, { stars: 5, text: 'Great cues' });
+  const counted = async () => [
+    (await gym.admin.get(`/classes/${session.id}/reviews`)).items.length,
+    (await gym.admin.get(`/boxes/${gym.box.id}/reviews`)).items.length,
+    (await gym.admin.get(`/boxes/${gym.box.id}/analytics`)).rating.average,
+  ];
+
+  await setAttendance(gym, session.bookings[0], 'absent');
+  assert.deepEqual(await counted(), [1, 1, 5]);
+  await setAttendance(gym, session.bookings[0], 'checked_in');
+  assert.deepEqual(await counted(), [2, 2, 3]);
+  await setAttendance(gym, session.bookings[0], 'absent');
+  await ann.delete(path);
+  assert.deepEqual(await ann.get(path), { review: null });
+
+  await setAttendance(gym, session.bookings[1], 'checked_in');
+  await server.setRole(gym.box, bo, 'coach');
+  await gym.admin.patch(`/classes/${session.id}`, { coachId: bo.id });
+  assert.deepEqual(await counted(), [0, 0, null]);
+  await bo.delete(path);
+  await assert.rejects(bo.put(path, { stars: 5, text: '' }), { status: 409, code: 'own_class' });
+  assert.deepEqual(await bo.get(`/boxes/${gym.box.id}/review-prompt`), { session: null });
+});
+
 test("weeks, weekdays and hours are the box's, and match figures worked out on paper", async () => {
   const gym = await server.createGym({ timeZone: 'Australia/Sydney' });
   const athletes = await Promise.all(['Ann', 'Bo', 'Cy'].map((name) => addAthlete(server, gym, { name })));

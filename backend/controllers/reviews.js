@@ -19,7 +19,8 @@ export const showMyReview = async ({ db, user, params }) => ({
 
 export const saveReview = async ({ tx, box, user, params, body, now }) => {
   const session = await findSeat(tx, params.id, user.id);
-  const refusal = session ? reviewRefusal({ session, status: session.status, now }) : notFound('class');
+  if (!session) throw notFound('class');
+  const refusal = reviewRefusal({ session, status: session.status, now, isCoach: session.coachId === user.id });
   if (refusal) throw refusal;
   await announceReview(tx, box, user);
   const subject = { boxId: box.id, sessionId: session.id, coachId: session.coachId };

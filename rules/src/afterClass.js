@@ -18,7 +18,8 @@ export const resultRefusal = ({ session, status, now, athleteName }) => {
   return undefined;
 };
 
-export const reviewRefusal = ({ session, status, now }) => {
+export const reviewRefusal = ({ session, status, now, isCoach }) => {
+  if (isCoach) return ruleRefusal('own_class', 'You cannot review a class that you coached');
   if (!usesSeat(status)) return ruleRefusal('no_seat', 'Only those who were in this class can review it');
   if (!hasEnded(session, now)) return ruleRefusal('class_not_over', 'You can review this class once it has ended');
   return undefined;

@@ -17,11 +17,15 @@ export const sumFinishedClasses = (db, { box, coachId, firstDay, from, now }) =>
       ${coachId ? sql`AND c.coach_id = ${coachId}` : sql``}) finished
   GROUP BY GROUPING SETS ((week), (weekday, hour)) ORDER BY hour, weekday`;
 
-const aboutCoach = (coachId) => (coachId ? sql`AND r.coach_id = ${coachId}` : sql``);
+/** A review counts while its author has a seat in the class and is not its coach. Either can be corrected later. */
+const countsFor = (coachId) => sql`r.user_id IS DISTINCT FROM r.coach_id
+  AND (SELECT status FROM bookings WHERE session_id = r.session_id AND user_id = r.user_id AND status <> 'cancelled')
+    IN ('booked', 'checked_in')
+  ${coachId ? sql`AND r.coach_id = ${coachId}` : sql``}`;
 
 export const countStars = (db, { boxId, coachId, from }) => db.all`
   SELECT r.stars, count(*) FROM reviews r
-  WHERE r.box_id = ${boxId} AND r.created_at >= ${from} ${aboutCoach(coachId)} GROUP BY r.stars`;
+  WHERE r.box_id = ${boxId} AND r.created_at >= ${from} AND ${countsFor(coachId)} GROUP BY r.stars`;
 
 const REVIEWS = sql`
   SELECT r.id, r.stars, r.text, r.created_at,
@@ -32,9 +36,9 @@ const REVIEWS = sql`
   FROM reviews r`;
 
 export const listClassReviews = (db, { sessionId, coachId }) => db.all`
-  ${REVIEWS} WHERE r.session_id = ${sessionId} ${aboutCoach(coachId)} ORDER BY r.created_at DESC, r.id DESC`;
+  ${REVIEWS} WHERE r.session_id = ${sessionId} AND ${countsFor(coachId)} ORDER BY r.created_at DESC, r.id DESC`;
 
 export const listWrittenReviews = (db, { boxId, coachId, cursor, size }) => db.all`
-  ${REVIEWS} WHERE r.box_id = ${boxId} AND r.text <> '' ${aboutCoach(coachId)}
+  ${REVIEWS} WHERE r.box_id = ${boxId} AND r.text <> '' AND ${countsFor(coachId)}
     ${cursor ? sql`AND (r.created_at, r.id) < (${cursor[0]}, ${cursor[1]})` : sql``}
   ORDER BY r.created_at DESC, r.id DESC LIMIT ${size + 1}`;

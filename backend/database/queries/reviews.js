@@ -14,7 +14,7 @@ export const upsertReview = (db, review) => db.one`
 export const deleteReview = (db, sessionId, userId) =>
   db.run`DELETE FROM reviews WHERE session_id = ${sessionId} AND user_id = ${userId}`;
 
-/** The last class that someone attended in a box, if it started after `since` and they have not reviewed it. */
+/** The last class that someone attended in a box, if it started after `since` and is theirs to review still. */
 export const findClassToReview = (db, { boxId, userId, since, now }) => db.one`
   SELECT c.id, c.type, c.starts_at AS start, (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach
   FROM classes c
@@ -23,6 +23,7 @@ export const findClassToReview = (db, { boxId, userId, since, now }) => db.one`
       WHERE user_id = ${userId} AND starts_at > ${since} AND ends_at <= ${now}
         AND box_id = ${boxId} AND status = 'checked_in'
       ORDER BY starts_at DESC LIMIT 1)
+    AND c.coach_id IS DISTINCT FROM ${userId}
     AND NOT EXISTS (SELECT FROM reviews WHERE session_id = c.id AND user_id = ${userId})`;
 
 export const followClassCoaches = (db, sessionIds) => db.run`

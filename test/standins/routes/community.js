@@ -83,7 +83,8 @@ const removeReview = ({ world, user, params }) => {
 
 const saveReview = ({ world, user, params, body, now }) => {
   const session = byId(world.classes, params.id);
-  const refusal = reviewRefusal({ session, status: seatOf(world, session, user.id)?.status, now });
+  const status = seatOf(world, session, user.id)?.status;
+  const refusal = reviewRefusal({ session, status, now, isCoach: session.coachId === user.id });
   if (refusal) throw refusal;
   const isMine = isOf(session.id, user.id);
   const fresh = { id: world.newId(), sessionId: session.id, userId: user.id, coachId: session.coachId, createdAt: now };
@@ -96,7 +97,7 @@ const showReviewPrompt = ({ world, user, box, now }) => {
     .filter((session) => hasEnded(session, now) && seatOf(world, session, user.id)?.status === 'checked_in')
     .sort((one, other) => one.start.localeCompare(other.start))
     .pop();
-  if (!last || world.reviews.some(isOf(last.id, user.id))) return { session: null };
+  if (!last || last.coachId === user.id || world.reviews.some(isOf(last.id, user.id))) return { session: null };
   return { session: { id: last.id, type: last.type, start: last.start, coach: personOf(world, last.coachId) } };
 };
 
