@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { addAthlete, at, balanceOf, book, bookAll, createClass, lineUpOf } from '../../test/support/classes.js';
 import { MONDAY_MORNING } from '../../test/support/clock.js';
+import { inboxOf, mailOf } from '../../test/support/inbox.js';
 import { createPlan, grantPlan, MONTHLY, PASS, requestPlan } from '../../test/support/memberships.js';
 import { race } from '../../test/support/race.js';
 import { startTestServer } from '../../test/support/server.js';
@@ -119,7 +120,6 @@ test('the ledger holds every change of the balance, with why and by whom', async
   assert.deepEqual(await balanceOf(gym, member), [3, 1]);
   server.clock.set(at('18:00'));
   await gym.coach.put(`/bookings/${booking.id}/status`, { status: 'checked_in' });
-  await adjust(pass, { end: '2027-12-31' });
   await adjust(pass, { classesLeft: 6, note: 'Make-up classes' });
 
   const { items } = await member.get(`/memberships/${pass.id}/ledger`);
@@ -137,6 +137,63 @@ test('the ledger holds every change of the balance, with why and by whom', async
       ['granted', 3, 3, admin.name, 'Paper card'],
     ],
   );
+});
+
+test('a change of dates keeps its reason, and the waiting renewal moves along', async () => {
+  const monthly = await grantPlan(gym, member, MONTHLY, { note: 'Paid in cash' });
+  const renewal = await activate(await request(monthly));
+  await book(member, await createClass(gym, { start: at('18:00', '2027-04-02') }));
+  await adjust(monthly, { end: '2027-04-06', note: 'Flu' });
+
+  const standing = (await wallet()).items.map(({ start, end, reserved }) => `${start} ${end} ${reserved}`);
+  assert.deepEqual(standing, ['2027-04-07 2027-05-06 0', '2027-03-01 2027-04-06 1']);
+  const linesOf = async ({ id }) =>
+    (await member.get(`/memberships/${id}/ledger`)).items.map(({ reason, note, dates }) => [
+      reason,
+      note,
+      dates?.to.end,
+    ]);
+  assert.deepEqual(await linesOf(monthly), [
+    ['adjusted', 'Flu', '2027-04-06'],
+    ['granted', 'Paid in cash', undefined],
+  ]);
+  assert.deepEqual(await linesOf(renewal), [['adjusted', 'Flu', '2027-05-06']]);
+  assert.deepEqual(await inboxOf(member, 'membership_adjusted'), [
+    'Membership changed: Unlimited Monthly is valid from 1 Mar to 6 Apr 2027. Your renewal now starts on 7 Apr. Reason: Flu',
+  ]);
+  assert.deepEqual(await mailOf(server, member), []);
+});
+
+test('a member with no bookings hears of a cut and of an end, once each and by e-mail too', async () => {
+  const pass = await grantPlan(gym, member, PASS);
+  await adjust(pass, { classesLeft: 4 });
+  await adjust(pass, { classesLeft: 4 });
+  await admin.post(`/memberships/${pass.id}/end`);
+  assert.deepEqual((await inboxOf(member)).slice(0, -1), [
+    'Membership ended: The box has ended your 10-Class Pass.',
+    'Membership reduced: 10-Class Pass is valid from 1 Mar to 29 May 2027. It has 4 classes left.',
+  ]);
+  assert.equal((await mailOf(server, member)).length, 2);
+});
+
+test('a grant that is already over is recorded, and the member hears nothing until it can be used', async () => {
+  const past = await grantPlan(gym, member, MONTHLY, { start: '2027-01-01' });
+  await grantPlan(gym, member, PASS, { classesLeft: 0 });
+  await adjust(past, { end: '2027-01-20' });
+  assert.equal(past.phase, 'expired');
+  assert.deepEqual(await inboxOf(member), []);
+  await adjust(past, { end: '2027-03-20' });
+  assert.equal((await toldOf(member, 'membership_adjusted')).length, 1);
+});
+
+test('an unused drop-in says "1 class left" in the app, and is neither mailed nor expiring', async () => {
+  const dropIn = await grantPlan(gym, member, { ...PASS, name: 'Drop-in', classCount: 1, durationDays: 7 });
+  await server.runJob('renewalReminders');
+  assert.deepEqual([dropIn.phase, (await wallet()).reminderId], ['active', dropIn.id]);
+  assert.deepEqual((await inboxOf(member)).slice(0, -1), ['Drop-in: 1 class left.']);
+  assert.deepEqual(await mailOf(server, member), []);
+  assert.equal((await admin.get(`/boxes/${box.id}/overview`)).expiring, 0);
+  assert.equal((await admin.get(`/boxes/${box.id}/members/${member.id}`)).expiring, false);
 });
 
 test('a smaller balance or an earlier end cancels the latest bookings, and says why', async () => {

@@ -1,5 +1,5 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { activation, adjustment, grant } from '@kettlehour/rules/memberships';
+import { activation, adjustment, grant, isCut, isLive, movedRenewals } from '@kettlehour/rules/memberships';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { membershipView, startsNewPeriod } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
@@ -37,10 +37,17 @@ const checkSold = (membership) => {
   return membership;
 };
 
-const recordBalance = async ({ tx, box, user, body }, before, { classesLeft }, reason) => {
-  if (classesLeft === (before.classesLeft ?? null)) return;
-  const line = { reason, change: classesLeft - (before.classesLeft ?? 0), balance: classesLeft, note: body?.note };
+const datesOf = ({ start, end }) => ({ start, end });
+
+/** Adds a ledger line for a changed balance, changed dates or a typed reason. False when there is none of those. */
+const recordChange = async ({ tx, box, user, body }, before, after, reason) => {
+  const { classesLeft: balance } = after;
+  const hasMoved = before.start && (before.start !== after.start || before.end !== after.end);
+  if (balance === (before.classesLeft ?? null) && !hasMoved && !body?.note) return false;
+  const dates = hasMoved ? { from: datesOf(before), to: datesOf(after) } : null;
+  const line = { reason, change: (balance ?? 0) - (before.classesLeft ?? 0), balance, dates, note: body?.note };
   await insertLedgerLine(tx, box.id, { ...line, membershipId: before.id, at: tx.now, byUserId: user.id });
+  return true;
 };
 
 const announce = async (tx, box, userId) => {
@@ -50,12 +57,12 @@ const announce = async (tx, box, userId) => {
   return adminIds;
 };
 
-const notify = ({ tx, box, user }, userIds, kind, { id, name, userId, start, end, classesLeft }) =>
+const notify = ({ tx, box, user }, userIds, kind, { id, name, userId, start, end, classesLeft }, detail) =>
   sendNotice(tx, {
     userIds: userIds.filter((each) => each !== user.id),
     boxId: box.id,
     kind,
-    data: { membershipId: id, planName: name, userId, start, end, classesLeft },
+    data: { membershipId: id, planName: name, userId, start, end, classesLeft, ...detail },
   });
 
 /** Lets the member's open bookings follow a change of dates or balance, and gives the membership as it then stands. */
@@ -66,10 +73,11 @@ const afterMembershipChanged = async ({ tx, box }, membership) => {
 };
 
 const afterActivation = async (call, membership, period, reason) => {
-  await recordBalance(call, membership, period, reason);
-  const active = await afterMembershipChanged(call, membership);
-  await notify(call, [active.userId], 'membership_activated', active);
-  return active;
+  await recordChange(call, membership, period, reason);
+  const saved = await afterMembershipChanged(call, membership);
+  const isUsable = isLive(saved, dateIn(call.now, call.box.timeZone));
+  if (isUsable) await notify(call, [saved.userId], 'membership_activated', saved);
+  return saved;
 };
 
 export const listRequests = async ({ db, box }) => ({ items: await listPending(db, box.id) });
@@ -115,18 +123,39 @@ export const grantMembership = async (call) => {
   return afterActivation(call, saved, period, 'granted');
 };
 
-export const adjustMembership = async (call) => {
-  const before = checkSold(await requireMembership(call.tx, call.params.id));
-  const period = adjustment(before, call.body);
+const savePeriod = async (call, before, { start, end, classesLeft }) => {
+  const period = { start, end, classesLeft };
   const freshReminder = startsNewPeriod(before, period) && { reminderSentAt: null, reminderDismissedAt: null };
   await updateMembership(call.tx, before, { ...period, ...freshReminder });
-  await recordBalance(call, before, period, 'adjusted');
-  return afterMembershipChanged(call, before);
+  return recordChange(call, before, period, 'adjusted');
+};
+
+export const adjustMembership = async (call) => {
+  const { tx, box, params, body, now } = call;
+  const today = dateIn(now, box.timeZone);
+  const before = checkSold(await requireMembership(tx, params.id));
+  const period = adjustment(before, body);
+  if (!(await savePeriod(call, before, period))) return readMembership(tx, box, before, now);
+
+  const memberships = await listMemberships(tx, box, before.userId, now);
+  const renewals = movedRenewals(before, period.end, memberships, today);
+  for (const moved of renewals) {
+    const waiting = memberships.find(({ id }) => id === moved.id);
+    await savePeriod(call, waiting, moved);
+  }
+
+  const after = await afterMembershipChanged(call, before);
+  if (isLive(before, today) || isLive(after, today)) {
+    const kind = isLive(before, today) && isCut(before, after) ? 'membership_cut' : 'membership_adjusted';
+    await notify(call, [after.userId], kind, after, { note: body.note, renewalStart: renewals[0]?.start });
+  }
+  return after;
 };
 
 export const endMembership = async (call) => {
   const today = dateIn(call.now, call.box.timeZone);
   const membership = checkSold(membershipView(await requireMembership(call.tx, call.params.id), today));
   await updateMembership(call.tx, membership, { status: 'expired', endedOn: today });
+  if (isLive(membership, today)) await notify(call, [membership.userId], 'membership_ended', membership);
   return afterMembershipChanged(call, membership);
 };

@@ -1,6 +1,6 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { groupBy } from '@kettlehour/rules/lists';
-import { mostUrgent } from '@kettlehour/rules/renewals';
+import { isUnusedDropIn, mostUrgent } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
 import { listReminderCandidates, markReminderSent } from '../database/queries/memberships.js';
 import { readMemberships } from './memberships.js';
@@ -9,9 +9,11 @@ import { sendNotice } from './notices.js';
 const remind = async (tx, box, userId) => {
   const { items, reminderId } = await readMemberships(tx, box, userId, tx.now);
   if (!reminderId || !(await markReminderSent(tx, reminderId, tx.now))) return;
-  const { name, end, daysLeft, classesLeft } = items.find(({ id }) => id === reminderId);
+  const membership = items.find(({ id }) => id === reminderId);
+  const { name, end, daysLeft, classesLeft } = membership;
+  const kind = isUnusedDropIn(membership) ? 'unused_drop_in' : 'renewal';
   const data = { membershipId: reminderId, planName: name, end, daysLeft, classesLeft };
-  await sendNotice(tx, { userIds: [userId], boxId: box.id, kind: 'renewal', data });
+  await sendNotice(tx, { userIds: [userId], boxId: box.id, kind, data });
   tx.changed({ user: userId }, SUBJECTS.memberships);
 };
 

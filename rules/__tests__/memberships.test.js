@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
+import { membershipSummary } from '../src/boxPeople.js';
 import {
   activation,
   adjustment,
   freeClasses,
   grant,
+  isCut,
   isMembershipRefusal,
   isValidOn,
   membershipRefusal,
+  movedRenewals,
   payingMembership,
 } from '../src/memberships.js';
 import { mostUrgent, needsRenewal, membershipView, startsNewPeriod } from '../src/renewals.js';
@@ -142,6 +145,59 @@ describe('activating', () => {
   });
 });
 
+describe('changing dates', () => {
+  const april = held('monthly');
+  const renewal = (id, start, end, fields) => held(id, { planId: 'monthly', start, end, ...fields });
+  const may = renewal('may', '2027-05-01', '2027-05-30');
+  const movesOf = (end, ...others) =>
+    movedRenewals(april, end, [april, ...others], TODAY).map((each) => `${each.id} ${each.start} ${each.end}`);
+
+  test('a waiting renewal follows the last day, but starts no earlier than today', () => {
+    assert.deepEqual(movesOf('2027-05-07', may), ['may 2027-05-08 2027-06-06']);
+    assert.deepEqual(movesOf('2027-04-20', may), ['may 2027-04-21 2027-05-20']);
+    assert.deepEqual(movesOf('2027-04-02', may), ['may 2027-04-10 2027-05-09']);
+    assert.deepEqual(movesOf(april.end, may), []);
+  });
+
+  test('one that waits after a gap moves only out of the way', () => {
+    const june = renewal('june', '2027-06-01', '2027-06-30');
+    assert.deepEqual(movesOf('2027-04-20', june), []);
+    assert.deepEqual(movesOf('2027-05-31', june), []);
+    assert.deepEqual(movesOf('2027-06-02', june), ['june 2027-06-03 2027-07-02']);
+  });
+
+  test('another plan, an ended renewal and one that has started stay where they are', () => {
+    const others = [{ ...may, planId: 'other' }, { ...may, status: 'expired' }, renewal('running', TODAY, may.end)];
+    assert.deepEqual(movesOf('2027-05-07', ...others), []);
+  });
+
+  test('after any changes, a run of renewals has no gap or overlap, and the others keep their days', () => {
+    const anyChange = fc.record({ index: fc.nat(3), days: fc.integer({ min: 1, max: 200 }) });
+    const property = fc.property(fc.array(anyChange), (changes) => {
+      const lengths = [30, 30, 30, 30];
+      let wallet = lengths.map((_, index) => renewal(`m${index}`, day(index * 30), day(index * 30 + 29)));
+      for (const { index, days } of changes) {
+        const end = addDays(wallet[index].start, days - 1);
+        const changed = [{ ...wallet[index], end }, ...movedRenewals(wallet[index], end, wallet, TODAY)];
+        wallet = wallet.map((each) => changed.find(({ id }) => id === each.id) ?? each);
+        lengths[index] = days;
+      }
+      wallet.forEach(({ start, end }, index) => {
+        assert.equal(start, index === 0 ? TODAY : addDays(wallet[index - 1].end, 1));
+        assert.equal(daysBetween(start, end) + 1, lengths[index]);
+      });
+    });
+    fc.assert(property, { seed: 24 });
+  });
+
+  test('a cut is a later start, an earlier end or fewer classes', () => {
+    const before = held('a', { classesLeft: 2 });
+    const cuts = (change) => isCut(before, { ...before, ...change });
+    assert.deepEqual([{ start: day(1) }, { end: day(1) }, { classesLeft: 1 }].map(cuts), [true, true, true]);
+    assert.deepEqual([{ start: day(-20) }, { end: null }, { classesLeft: 3 }].map(cuts), [false, false, false]);
+  });
+});
+
 describe('reminding', () => {
   const urgentOf = (...wallet) => mostUrgent(wallet, TODAY)?.id;
 
@@ -162,6 +218,24 @@ describe('reminding', () => {
     assert.equal(urgentOf(ending, held('b', { planId: 'a', status: 'pending', start: null, end: null })), undefined);
     assert.equal(urgentOf(ending, held('b', { planId: 'a', start: day(4), end: day(33) })), undefined);
     assert.equal(urgentOf(ending, held('b', { planId: 'a', status: 'expired' })), 'a');
+  });
+
+  test('of two passes of one plan that are both running out, the earlier reminds, whichever was bought first', () => {
+    const three = held('three', { planId: 'pass', end: day(3), classesLeft: 6 });
+    const five = held('five', { planId: 'pass', end: day(5), classesLeft: 6 });
+    const later = { createdAt: '2027-04-05T09:00:00Z' };
+    assert.equal(urgentOf(three, { ...five, ...later }), 'three');
+    assert.equal(urgentOf({ ...three, ...later }, five), 'three');
+    assert.equal(urgentOf({ ...three, classesLeft: 0 }, five), 'five');
+  });
+
+  test('an unused drop-in reminds, but neither makes its holder expiring nor hides that they are', () => {
+    const dropIn = held('dropIn', { classCount: 1, classesLeft: 1, end: day(3) });
+    assert.equal(urgentOf(dropIn), 'dropIn');
+    assert.equal(membershipView(dropIn, TODAY).phase, 'active');
+    assert.equal(membershipSummary([dropIn], TODAY).expiring, false);
+    assert.equal(membershipSummary([dropIn, held('monthly', { end: day(3) })], TODAY).expiring, true);
+    assert.equal(membershipSummary([{ ...dropIn, classCount: 10 }], TODAY).expiring, true);
   });
 
   test('of a run of spent passes, only the latest reminds', () => {

@@ -1,6 +1,6 @@
 import { groupBy } from './lists.js';
 import { byPayingOrder, isLive, isValidOn } from './memberships.js';
-import { phaseOf } from './renewals.js';
+import { isUnusedDropIn, phaseOf } from './renewals.js';
 import { addDays } from './time.js';
 
 export const LAPSE_DAYS = 90;
@@ -8,19 +8,25 @@ export const LAPSE_DAYS = 90;
 /** A member who joined before this date, and has had no membership since, has lapsed. */
 export const currentSince = (today) => addDays(today, -LAPSE_DAYS);
 
+export const NEWCOMER_DAYS = 14;
+
+/** Whoever joined on or after this date is new. */
+export const newSince = (today) => addDays(today, 1 - NEWCOMER_DAYS);
+
 /**
  * What a list of people says of one person's memberships: the one in use, or else one that starts later.
- * They are `expiring` when all that they hold is running out and they have asked for nothing new.
+ * They are `expiring` when all that they hold, a drop-in aside, is running out and they have asked for nothing new.
  */
 export const membershipSummary = (memberships, today) => {
   const live = memberships.filter((membership) => isLive(membership, today)).sort(byPayingOrder);
   const shown = live.find((membership) => isValidOn(membership, today)) ?? live[0];
   const requested = memberships.some(({ status }) => status === 'pending');
+  const renewable = live.filter((membership) => !isUnusedDropIn(membership));
   return {
     planName: shown?.name ?? null,
     classesLeft: shown?.classesLeft ?? null,
     end: shown?.end ?? null,
-    expiring: !requested && live.length > 0 && live.every((membership) => phaseOf(membership, today) === 'expiring'),
+    expiring: !requested && renewable.length > 0 && renewable.every((each) => phaseOf(each, today) === 'expiring'),
     requested,
   };
 };

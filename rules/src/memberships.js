@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 import { END_BEFORE_START } from './inputs/memberships.js';
 import { compareText } from './lists.js';
 import { badInput, ruleRefusal } from './refusal.js';
-import { addDays } from './time.js';
+import { addDays, daysBetween } from './time.js';
 
 /**
  * @typedef {object} Membership
@@ -95,6 +95,28 @@ export const adjustment = (membership, changes) => {
   }
   if (end != null && end < start) throw badInput({ end: END_BEFORE_START });
   return { start, end, classesLeft };
+};
+
+/** Whether a change takes days or classes away. */
+export const isCut = (before, after) =>
+  after.start > before.start || lastDay(after) < lastDay(before) || after.classesLeft < before.classesLeft;
+
+/**
+ * The renewals that wait behind a membership, with the dates that they get when its last day becomes `end`. Each
+ * keeps its length and moves out of the way; one that followed with no gap also moves back, but not before today.
+ */
+export const movedRenewals = (membership, end, memberships, today) => {
+  const [next] = memberships
+    .filter((other) => other.planId === membership.planId && other.status === 'active' && other.end != null)
+    .filter(({ start }) => start > today && start > lastDay(membership))
+    .sort((a, b) => compareText(a.start, b.start));
+  if (!next || end == null) return [];
+
+  const shift = daysBetween(next.start, end < today ? today : addDays(end, 1));
+  const hadGap = daysBetween(membership.end, next.start) > 1;
+  if (shift === 0 || (shift < 0 && hadGap)) return [];
+  const moved = { ...next, start: addDays(next.start, shift), end: addDays(next.end, shift) };
+  return [moved, ...movedRenewals(next, moved.end, memberships, today)];
 };
 
 /** What a grant gives where the admin fills in nothing. With a date of its own it is no renewal. */

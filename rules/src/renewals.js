@@ -1,4 +1,4 @@
-import { isCounted, isValidOn, lastDay } from './memberships.js';
+import { isCounted, isLive, isValidOn, lastDay } from './memberships.js';
 import { daysBetween, epochMs } from './time.js';
 
 export const REMIND_AT_DAYS = 7;
@@ -13,10 +13,16 @@ const isRunningOut = (membership, today) =>
   isValidOn(membership, today) &&
   (isEndingSoon(membership, today) || (isCounted(membership) && membership.classesLeft <= REMIND_AT_CLASSES));
 
-const takesOver = (other, membership, today) =>
-  other.status === 'active' &&
-  lastDay(other) >= lastDay(membership) &&
-  (epochMs(other.createdAt) > epochMs(membership.createdAt) || !isRunningOut(other, today));
+/** Sold with so few classes that it reminds from its first day. Until one is used, there is nothing to renew. */
+export const isUnusedDropIn = (membership) =>
+  isCounted(membership) && membership.classCount <= Math.min(REMIND_AT_CLASSES, membership.classesLeft);
+
+// One that is running out itself takes over only from a spent pass, which has nothing left to lose.
+const takesOver = (other, membership, today) => {
+  const outlasts = other.status === 'active' && lastDay(other) >= lastDay(membership);
+  if (membership.classesLeft !== 0) return outlasts && !isRunningOut(other, today);
+  return isLive(other, today) || (outlasts && epochMs(other.createdAt) > epochMs(membership.createdAt));
+};
 
 /** The same plan has been requested again, or bought again to follow it. */
 const isRenewed = (membership, memberships, today) =>
@@ -52,7 +58,7 @@ export const phaseOf = (membership, today) => {
   if (membership.status === 'expired' || lastDay(membership) < today) return 'expired';
   if (membership.classesLeft === 0) return 'used_up';
   if (membership.start > today) return 'upcoming';
-  return isRunningOut(membership, today) ? 'expiring' : 'active';
+  return isRunningOut(membership, today) && !isUnusedDropIn(membership) ? 'expiring' : 'active';
 };
 
 /** A membership as a reader sees it today. */

@@ -58,7 +58,7 @@ export const insertLedgerLine = (tx, boxId, line) => {
 };
 
 export const listLedger = (db, membershipId) => db.all`
-  SELECT l.id, l.at, l.reason, l.change, l.balance, l.note, ${person('u')} AS by,
+  SELECT l.id, l.at, l.reason, l.change, l.balance, l.dates, l.note, ${person('u')} AS by,
     CASE WHEN c.id IS NOT NULL THEN json_build_object('id', c.id, 'type', c.type, 'start', iso(c.starts_at)) END AS session
   FROM membership_ledger l LEFT JOIN users u ON u.id = l.by_user_id LEFT JOIN classes c ON c.id = l.session_id
   WHERE l.membership_id = ${membershipId} ORDER BY l.position DESC`;
