@@ -148,6 +148,7 @@ test('removing a member ends their membership, gives their seat to the waitlist 
   await assert.rejects(gym.admin.delete(pathOf(gym, ann)), { status: 404 });
   await assert.rejects(gym.admin.patch(pathOf(gym, ann), { role: 'coach' }), { status: 404 });
 
+  await gym.admin.delete(`/boxes/${gym.box.id}/removed-members/${ann.id}`);
   await server.join(gym.box, ann);
   await assert.rejects(book(ann, session), { code: 'membership_none' });
 });

@@ -58,3 +58,8 @@ test('each opt-in is set alone, in one box, and even a no counts as asked', asyn
   assert.deepEqual([elsewhere.leaderboardOptIn, elsewhere.optInAsked], [false, false]);
   await assert.rejects(choose({}), { status: 400 });
 });
+
+test('joining the month leaves the leaderboard question open', async () => {
+  const { box, member } = await server.createGym();
+  assert.equal((await member.patch(`/boxes/${box.id}/me`, { monthlyOptIn: true })).optInAsked, false);
+});

@@ -52,6 +52,9 @@ const kindsToldTo = async (person) => (await person.get('/notifications')).items
 const addRegular = async (name) => {
   const person = await addAthlete(server, gym, { name });
   await server.setRole(box, person, 'coach');
+  const former = await server.createGym();
+  await server.join(former.box, person);
+  await former.admin.delete(`/boxes/${former.box.id}/members/${person.id}`);
   await person.patch(`/boxes/${box.id}/me`, { leaderboardOptIn: true, monthlyOptIn: true });
   await person.put(`/boxes/${box.id}/coach-profile`, { bio: `${name} coaches on Fridays.` });
   await person.put('/me/photo', await anyPhotoForm());
@@ -196,7 +199,7 @@ test("closing takes the box's name, tells its members, deletes its data and keep
   await assert.rejects(admin.post(`/boxes/${box.id}/close`, { name: 'Forge' }), { status: 400 });
   await admin.post(`/boxes/${box.id}/close`, { name: ' forge fitness ' });
 
-  assert.deepEqual(await kindsToldTo(person), ['box_closed']);
+  assert.deepEqual(await kindsToldTo(person), ['box_closed', 'removed_from_box']);
   const { boxes, timerSessions, prEntries, bodyMetrics } = await person.get('/me/export');
   assert.deepEqual(
     [boxes, timerSessions, prEntries, bodyMetrics].map(({ length }) => length),

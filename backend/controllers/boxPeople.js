@@ -3,6 +3,7 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
+import { listAdminIds } from '../database/queries/boxMembers.js';
 import {
   findPerson,
   findRole,
@@ -11,9 +12,12 @@ import {
   listLapsedPeople,
   updateRole,
 } from '../database/queries/boxPeople.js';
+import { deleteRemoval, insertRemoval, listRemovedPeople } from '../database/queries/removedMembers.js';
 import { pageOf } from '../paging.js';
 import { checkNotLastAdmin, handOver, removeFromBox } from '../services/boxMembers.js';
 import { reassignClasses } from '../services/classChanges.js';
+import { issueJoinCode } from '../services/joinCodes.js';
+import { sendNotice } from '../services/notices.js';
 
 const PAGE_SIZE = 30;
 
@@ -70,7 +74,23 @@ export const changeRole = async ({ tx, box, params: { userId }, body: { role, su
   return boxMember;
 };
 
-export const removePerson = async ({ tx, box, params: { userId } }) => {
+export const removePerson = async ({ tx, box, user, params: { userId }, body }) => {
   await roleOf(tx, box, userId);
-  await removeFromBox(tx, box, userId);
+  const bookings = await removeFromBox(tx, box, userId);
+  if (body.replaceJoinCode) await issueJoinCode(tx, box.id);
+  // An admin who removes themselves has only left.
+  if (userId === user.id) return;
+  await insertRemoval(tx, { boxId: box.id, userId, removedAt: tx.now });
+  const data = { boxName: box.name, bookings };
+  await sendNotice(tx, { userIds: [userId], boxId: null, kind: 'removed_from_box', data });
+};
+
+export const showRemovedPeople = async ({ db, box, query }) => {
+  const people = await listRemovedPeople(db, box.id, query.cursor, PAGE_SIZE);
+  return pageOf(people, PAGE_SIZE, ({ removedAt, id }) => [removedAt, id]);
+};
+
+export const letPersonBack = async ({ tx, box, params: { userId } }) => {
+  await deleteRemoval(tx, box.id, userId);
+  tx.changed({ user: await listAdminIds(tx, box.id) }, SUBJECTS.people);
 };

@@ -8,13 +8,16 @@ import {
   updateBox,
   updateOptIns,
 } from '../database/queries/boxes.js';
-import { listAdminIds, listMemberIds } from '../database/queries/boxMembers.js';
+import { listMemberIds } from '../database/queries/boxMembers.js';
+import { isRemoved } from '../database/queries/removedMembers.js';
 import { admin, member, requireAccess } from '../middleware/access.js';
 import { newJoinCode } from '../secrets.js';
 import { rezoneFutureClasses } from '../services/classChanges.js';
+import { issueJoinCode } from '../services/joinCodes.js';
 import { syncPodiumsOf } from '../services/podiums.js';
 
 const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
+const REMOVED = 'You were removed from this box. Ask its admin to let you back';
 
 const requireWholePin = ({ lat = null, lng = null }) => {
   if ((lat === null) === (lng === null)) return;
@@ -49,10 +52,7 @@ export const changeBox = async ({ tx, box, user, body }) => {
 };
 
 export const replaceJoinCode = async ({ tx, box, user }) => {
-  let joinCode = newJoinCode();
-  while (await findBoxIdByCode(tx, joinCode)) joinCode = newJoinCode();
-  await updateBox(tx, box.id, { joinCode });
-  tx.changed({ user: await listAdminIds(tx, box.id) }, SUBJECTS.me);
+  await issueJoinCode(tx, box.id);
   return findMyBox(tx, user.id, box.id);
 };
 
@@ -64,6 +64,7 @@ export const checkJoinCode = ({ db, limits, network, user, body }) =>
   });
 
 export const joinBox = async ({ tx, user, boxIds: [boxId], now }) => {
+  if (await isRemoved(tx, boxId, user.id)) throw new Refusal(403, 'removed_from_box', REMOVED, { code: REMOVED });
   if (await insertMember(tx, { boxId, userId: user.id, joinedAt: now })) {
     tx.changed({ user: user.id }, SUBJECTS.me);
     tx.changed({ box: boxId }, SUBJECTS.people, SUBJECTS.admin);

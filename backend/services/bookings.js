@@ -2,7 +2,7 @@ import { recheckCoverage, withdraw } from '@kettlehour/rules/booking/coverage';
 import { bookEach } from '@kettlehour/rules/booking/member';
 import { setStatus } from '@kettlehour/rules/booking/staff';
 import { findBookedSeat, listBookedClassIds } from '../database/queries/bookings.js';
-import { runChange, scopeOfBooking } from './bookingChanges.js';
+import { applyChange, planChange, runChange, scopeOfBooking } from './bookingChanges.js';
 
 /** Books one class for each of `userIds` in turn, and gives a booking or a `Refusal` for each. */
 export const bookMembers = (tx, { boxId, sessionId, userIds }) =>
@@ -11,12 +11,15 @@ export const bookMembers = (tx, { boxId, sessionId, userIds }) =>
     bookEach(state, { sessionId, userIds }),
   );
 
+/** Runs `step` on a member's bookings, and gives how many of them it cancelled. */
 const forMember =
   (step) =>
   async (tx, { boxId, userId }) => {
     const sessionIds = await listBookedClassIds(tx, boxId, [userId], tx.now);
-    if (sessionIds.length === 0) return;
-    await runChange(tx, { boxId, userIds: [userId], sessionIds }, (state) => step(state, { userId }));
+    if (sessionIds.length === 0) return 0;
+    const outcome = await planChange(tx, { boxId, userIds: [userId], sessionIds }, (state) => step(state, { userId }));
+    await applyChange(tx, outcome);
+    return outcome.changes.filter((change) => change.userId === userId && change.to === 'cancelled').length;
   };
 
 /** After a member's memberships changed: moves or cancels the open bookings that are no longer covered. */

@@ -31,10 +31,11 @@ export const handOver = async (tx, box, fromId, successorId) => {
   tx.changed({ user: successorId }, SUBJECTS.me);
 };
 
+/** Gives the number of bookings that it cancelled. */
 export const removeFromBox = async (tx, box, userId) => {
   const leaver = { boxId: box.id, userId };
   await checkNotLastAdmin(tx, box, userId);
-  await withdrawBookings(tx, leaver);
+  const cancelled = await withdrawBookings(tx, leaver);
   await reassignClasses(tx, leaver);
   await syncPodiumsOf(tx, { ...leaver, leaverId: userId });
   await endAllMemberships(tx, leaver, dateIn(tx.now, box.timeZone));
@@ -44,4 +45,5 @@ export const removeFromBox = async (tx, box, userId) => {
   tx.changed({ user: userId }, SUBJECTS.me, SUBJECTS.inbox);
   tx.changed({ user: await listAdminIds(tx, box.id) }, SUBJECTS.admin, SUBJECTS.memberships);
   tx.recheckSockets({ user: userId });
+  return cancelled;
 };

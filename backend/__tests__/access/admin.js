@@ -9,5 +9,13 @@ export default {
     allow: 'admin',
     request: async (gym) => ({ params: await someone(gym), body: { role: 'coach', successorId: gym.coach.id } }),
   },
-  'DELETE /boxes/:id/members/:userId': { allow: 'admin', request: async (gym) => ({ params: await someone(gym) }) },
+  'DELETE /boxes/:id/members/:userId': {
+    allow: 'admin',
+    request: async (gym) => ({ params: await someone(gym), body: { replaceJoinCode: false } }),
+  },
+  'GET /boxes/:id/removed-members': { allow: 'admin' },
+  'DELETE /boxes/:id/removed-members/:userId': {
+    allow: 'admin',
+    request: async (gym) => ({ params: await someone(gym) }),
+  },
 };

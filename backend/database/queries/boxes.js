@@ -26,8 +26,10 @@ export const insertMember = async (db, member) =>
 
 export const findBoxIdByCode = async (db, code) => (await db.one`SELECT id FROM boxes WHERE join_code = ${code}`)?.id;
 
+/** `opt_in_asked` is about the leaderboard, so a choice about the month alone leaves that question open. */
 export const updateOptIns = (db, boxId, userId, optIns) => db.one`
-  UPDATE box_members SET ${assigned({ ...optIns, optInAsked: true })} WHERE box_id = ${boxId} AND user_id = ${userId}
+  UPDATE box_members SET ${assigned(optIns)}, opt_in_asked = opt_in_asked OR ${optIns.leaderboardOptIn !== undefined}
+  WHERE box_id = ${boxId} AND user_id = ${userId}
   RETURNING box_id, user_id, role, leaderboard_opt_in, monthly_opt_in, opt_in_asked`;
 
 /** A person has no time zone, so the box they joined first lends its own. */

@@ -12,6 +12,7 @@ const movement = sql`(SELECT name FROM movements WHERE id = t.movement_id) AS mo
  */
 export const PERSONAL_TABLES = {
   boxes: { table: 'box_members', order: 'joined_at', named: box },
+  removals: { table: 'removed_members', order: 'removed_at', named: box },
   memberships: { table: 'memberships', order: 'created_at', named: box },
   membershipUsage: {
     table: 'membership_ledger',

@@ -56,6 +56,8 @@ export const roleInput = z.object({ role: oneOf(ROLES, 'a role'), successorId: o
 /** The last admin cannot step down without one. */
 export const stepDownInput = roleInput.extend({ successorId: id('the next admin') });
 
+export const removalInput = z.object({ replaceJoinCode: flag().optional() });
+
 export const joinBoxInput = z.object({
   code: z
     .string(CODE_SHAPE)

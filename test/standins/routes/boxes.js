@@ -34,7 +34,8 @@ const joinBox = ({ world, user, body }) => {
 };
 
 const setOptIns = ({ world, user, box, body }) => {
-  const { specialty, bio, ...boxMember } = Object.assign(memberOf(world, box.id, user.id), body, { optInAsked: true });
+  const answered = body.leaderboardOptIn !== undefined && { optInAsked: true };
+  const { specialty, bio, ...boxMember } = Object.assign(memberOf(world, box.id, user.id), body, answered);
   return boxMember;
 };
 
