@@ -64,6 +64,22 @@ test('a file that is too large or no photo gets a clear refusal, and the old pho
   assert.equal((await person.get('/me')).user.photoUrl, photoUrl);
 });
 
+test('the largest photos are all saved when they come at once, and none stays in memory', async () => {
+  const person = await server.signUp();
+  const largest = () => plainImage(8000, 8000);
+  const files = await Promise.all(
+    [largest().jpeg(), largest().png(), largest().webp({ effort: 0 })].map((image) => image.toBuffer()),
+  );
+  const saved = await Promise.all(files.map((bytes) => person.put('/me/photo', photoForm(bytes))));
+  assert.equal(new Set(saved.map(({ photoUrl }) => photoUrl)).size, 3);
+  assert.equal(sharp.cache().items.current, 0);
+});
+
+test('a photo that would unpack to half a gigabyte is refused', async () => {
+  const forPrint = await plainImage(8000, 8000).toColourspace('cmyk').jpeg({ progressive: true }).toBuffer();
+  await assert.rejects((await server.signUp()).put('/me/photo', photoForm(forPrint)), { message: /smaller copy/ });
+});
+
 test("box info lists the staff with that box's specialty and bio, and no join code for members", async () => {
   const { box, coach, member } = await server.createGym({ phone: '+353 20 910 0142' });
   const ownBox = await server.createBox(coach);
