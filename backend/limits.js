@@ -1,12 +1,14 @@
 import { Refusal } from '@kettlehour/rules/refusal';
 import ipaddr from 'ipaddr.js';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import pLimit from 'p-limit';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { digest } from './secrets.js';
 
 const QUARTER_HOUR = 900;
 const DAY = 86_400;
+const AT_ONCE = 2;
 
-// A whole gym can share one network, so the tight limits are per account.
+// Counted in PostgreSQL, across processes. A whole gym can share one network, so the tight limits are per account.
 export const LIMITS = {
   signUpsPerNetwork: { points: 1500, duration: QUARTER_HOUR },
   passwordsPerAccountAndNetwork: { points: 10, duration: QUARTER_HOUR },
@@ -22,6 +24,13 @@ export const LIMITS = {
   boxesPerAccount: { points: 50, duration: DAY },
 };
 
+// Counted per account in each process's memory, so that a call costs no statement more.
+export const RATES = {
+  writes: { points: 3000, duration: 300, things: 'changes' },
+  photos: { points: 30, duration: QUARTER_HOUR, things: 'photos' },
+  exports: { points: 30, duration: QUARTER_HOUR, things: 'exports' },
+};
+
 /** An IPv6 subscriber holds a whole /64, so that is what counts as one network. */
 export const networkOf = (address = '') => {
   if (!ipaddr.isValid(address)) return 'unknown';
@@ -29,40 +38,59 @@ export const networkOf = (address = '') => {
   return parsed.kind() === 'ipv6' ? parsed.parts.slice(0, 4).join(':') : parsed.toString();
 };
 
-const tooMany = (waitMs) => {
+const tooMany = (waitMs, things = 'tries') => {
   const minutes = Math.max(2, Math.ceil(waitMs / 60_000));
   const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} minutes`;
-  const refusal = new Refusal(429, 'too_many_tries', `Too many tries. Try again in ${wait}`);
+  const refusal = new Refusal(429, 'too_many_tries', `Too many ${things}. Try again in ${wait}`);
   return Object.assign(refusal, { retryAfterSec: Math.ceil(waitMs / 1000) });
 };
 
-/** Counters in PostgreSQL, so that they hold across processes. `keys` maps names in LIMITS to who is counted. */
+const consume = (limiter, key, things) =>
+  limiter.consume(key).catch((error) => {
+    throw error instanceof RateLimiterRes ? tooMany(error.msBeforeNext, things) : error;
+  });
+
+const limitersOf = (limits, create) =>
+  Object.fromEntries(Object.entries(limits).map(([name, limit]) => [name, create({ ...limit, keyPrefix: name })]));
+
+/** `keys` maps names in LIMITS to who is counted, the narrowest first: whom it stops cannot use up the wider ones. */
 export const createLimits = (pool) => {
   const store = { storeClient: pool, tableName: 'rate_limits', tableCreated: true, clearExpiredByTimeout: false };
-  const limiters = Object.fromEntries(
-    Object.entries(LIMITS).map(([name, limit]) => [
-      name,
-      new RateLimiterPostgres({ ...store, ...limit, keyPrefix: name }),
-    ]),
-  );
+  const limiters = limitersOf(LIMITS, (limit) => new RateLimiterPostgres({ ...store, ...limit }));
+  const rates = limitersOf(RATES, (rate) => new RateLimiterMemory(rate));
   const countersOf = (keys) => Object.entries(keys).map(([name, key]) => [limiters[name], digest(key).toString('hex')]);
+  // A crowd on one network all wait for one row, and would hold every connection meanwhile.
+  const [countInTurn, guessInTurn] = [pLimit(AT_ONCE), pLimit(AT_ONCE)];
 
   const count = async (keys) => {
-    try {
-      // In order, so that someone whom a narrow limit stops cannot use up the wider ones.
-      for (const [limiter, key] of countersOf(keys)) await limiter.consume(key);
-    } catch (error) {
-      throw error instanceof RateLimiterRes ? tooMany(error.msBeforeNext) : error;
+    for (const [limiter, key] of countersOf(keys)) await consume(limiter, key);
+  };
+
+  const requireUnspent = async (keys) => {
+    for (const [limiter, key] of countersOf(keys)) {
+      // Adding nothing, unlike reading, waits its turn behind the wrong guesses that are being counted.
+      const { remainingPoints, msBeforeNext } = await limiter.penalty(key, 0);
+      if (remainingPoints === 0) throw tooMany(msBeforeNext);
     }
   };
 
-  /** Counts a guess before it is checked, so parallel guesses gain nothing, and takes it back unless `check` throws. */
   const guess = async (keys, check) => {
-    await count(keys);
-    const outcome = await check();
-    await Promise.all(countersOf(keys).map(([limiter, key]) => limiter.reward(key)));
+    await requireUnspent(keys);
+    const outcome = await check().catch(async (error) => {
+      if (error instanceof Refusal) await count(keys);
+      throw error;
+    });
+    await requireUnspent(keys);
     return outcome;
   };
 
-  return { count, guess };
+  return {
+    count: (keys) => countInTurn(count, keys),
+    /**
+     * Counts a guess only if `check` refuses it. Once the limit is reached, right and wrong ones that were under way
+     * get the same 429, so parallel guesses gain nothing.
+     */
+    guess: (keys, check) => guessInTurn(guess, keys, check),
+    countCall: (rate, userId) => consume(rates[rate], userId, RATES[rate].things),
+  };
 };

@@ -18,7 +18,7 @@ const variables = z.object({
   HOST: z.string().optional(),
   PORT: whole(0, 65_535, 3000),
   DATABASE_POOL_SIZE: whole(5, 200, 12),
-  TRUSTED_PROXIES: whole(0, 10, 0),
+  TRUSTED_PROXIES: whole(0, 10, 'loopback'),
   LOG_LEVEL: z.enum(LOG_LEVELS, `one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 

@@ -1,18 +1,23 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { signIn } from '../../test/support/accounts.js';
+import { forbidden } from '@kettlehour/rules/refusal';
+import pg from 'pg';
+import { mailedCode } from '../../test/support/accounts.js';
 import { createClient } from '../../test/support/client.js';
+import { photoForm } from '../../test/support/photos.js';
+import { spawnServer } from '../../test/support/process.js';
+import { race } from '../../test/support/race.js';
 import { startTestServer } from '../../test/support/server.js';
-import { networkOf } from '../limits.js';
+import { createLimits, networkOf } from '../limits.js';
 
-const server = await startTestServer({ settings: { trustedProxies: 1 } });
+const server = await startTestServer();
 after(server.stop);
 const { stranger } = server;
 
 const times = (count, act) => Promise.all(Array.from({ length: count }, (_, index) => act(index)));
 const countOf = (replies, status) => replies.filter((reply) => reply.status === status).length;
-const signInFrom = (forwardedFor, email, password) =>
-  stranger.send('POST', '/auth/sign-in', { email, password }, { 'X-Forwarded-For': forwardedFor });
+const signInFrom = (forwardedFor, email, password, client = stranger) =>
+  client.send('POST', '/auth/sign-in', { email, password }, { 'X-Forwarded-For': forwardedFor });
 
 test('ten wrong passwords stop that network, whatever it claims to be, and not the owner elsewhere', async () => {
   const { email, password } = await server.signUp();
@@ -30,9 +35,63 @@ test('guesses at one account from many networks are stopped too', async () => {
   assert.equal(countOf(await times(33, (index) => signInFrom(`198.51.100.${index}`, email, 'a guess')), 429), 3);
 });
 
-test('right passwords are not counted', async () => {
+test('50 right passwords at once are not counted, even after nine wrong ones', async () => {
+  const { email, password } = await server.signUp();
+  await times(9, () => signInFrom('203.0.113.7', email, 'a guess'));
+  assert.equal(countOf(await times(50, () => signInFrom('203.0.113.7', email, password)), 200), 50);
+  assert.equal((await signInFrom('203.0.113.7', email, 'a guess')).status, 401);
+  assert.equal((await signInFrom('203.0.113.7', email, password)).status, 429);
+});
+
+test('a right guess that is under way while another process reaches the limit is refused', async (t) => {
+  const pool = new pg.Pool({ connectionString: server.databaseUrl });
+  t.after(() => pool.end());
+  const [here, there] = [createLimits(pool), createLimits(pool)];
+  const keys = { joinCodesPerAccount: 'someone' };
+  const tenWrong = () => race(Array.from({ length: 10 }, () => there.guess(keys, () => Promise.reject(forbidden()))));
+  await assert.rejects(here.guess(keys, tenWrong), { status: 429 });
+});
+
+test('a password reset ends the lockout on every network', async () => {
   const person = await server.signUp();
-  for (let visit = 0; visit < 12; visit += 1) assert.equal((await signIn(server, person)).user.id, person.id);
+  const { email } = person;
+  await times(30, (index) => signInFrom(`198.51.100.${index % 3}`, email, 'a guess'));
+  assert.equal((await signInFrom('198.51.100.9', email, person.password)).status, 429);
+
+  const password = 'a brand new one';
+  await stranger.post('/auth/redeem-code', { email, code: await mailedCode(server, email), password });
+  assert.equal((await signInFrom('198.51.100.1', email, password)).status, 200);
+});
+
+test('with no setting, the production server takes the address from a proxy on loopback, and 0 turns that off', async (t) => {
+  for (const [TRUSTED_PROXIES, statusElsewhere] of [
+    ['', 200],
+    ['0', 429],
+  ]) {
+    const spawned = await spawnServer(server.databaseUrl, { TRUSTED_PROXIES });
+    t.after(() => spawned.stop());
+    const { email, password } = await server.signUp();
+    await times(10, () => signInFrom('203.0.113.7', email, 'a guess', spawned.as()));
+    assert.equal((await signInFrom('203.0.113.8', email, password, spawned.as())).status, statusElsewhere);
+  }
+});
+
+test('an account gets 3,000 changes in five minutes, and then still reads while others still write', async () => {
+  const [flooder, other] = await Promise.all([server.signUp(), server.signUp()]);
+  for (let wave = 0; wave < 100; wave += 1) {
+    assert.equal(countOf(await times(30, () => flooder.send('PATCH', '/me', { name: '' })), 400), 30);
+  }
+  const { status, headers, body } = await flooder.send('PATCH', '/me', { name: 'Flo' });
+  assert.deepEqual([status, Number(headers.get('Retry-After')) <= 300], [429, true]);
+  assert.match(body.error.message, /^Too many changes\. Try again in \d minutes$/);
+  assert.equal((await flooder.get('/me')).user.name, flooder.name);
+  assert.equal((await other.patch('/me', { name: 'Otto' })).name, 'Otto');
+});
+
+test('an account gets 30 photos and 30 exports in a quarter of an hour', async () => {
+  const person = await server.signUp();
+  assert.equal(countOf(await times(32, () => person.send('PUT', '/me/photo', photoForm(''))), 429), 2);
+  assert.equal(countOf(await times(32, () => person.send('GET', '/me/export')), 200), 30);
 });
 
 test('an address gets five codes in a quarter of an hour, known or not', async () => {

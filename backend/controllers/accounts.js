@@ -19,14 +19,16 @@ export const signUp = async ({ tx, body, passwordHash, now }) => {
   return openLogin(tx, user);
 };
 
-export const checkSignIn = ({ db, limits, network, body: { email, password } }) => {
+export const checkSignIn = async ({ db, limits, network, body: { email, password } }) => {
+  const credentials = await findCredentials(db, email);
+  // Guesses are at one password, so a new one ends the lockout on every network.
+  const target = `${email} ${credentials?.passwordHash}`;
   const counted = {
-    passwordsPerAccountAndNetwork: `${email} ${network}`,
-    passwordsPerAccount: email,
+    passwordsPerAccountAndNetwork: `${target} ${network}`,
+    passwordsPerAccount: target,
     passwordsPerNetwork: network,
   };
   return limits.guess(counted, async () => {
-    const credentials = await findCredentials(db, email);
     if (!(await matchesSecret(credentials?.passwordHash, password))) throw wrongSignIn();
     return { credentials };
   });

@@ -2,6 +2,8 @@ import pLimit from 'p-limit';
 
 const WRITES_AT_ONCE = 4;
 
+export const isRead = ({ method }) => method === 'GET' || method === 'HEAD';
+
 /**
  * Lets a few writes at a time between `enter` and `leave`, in order of arrival. Hundreds that had their tokens checked
  * together would fill the event loop and the pool's queue, and every read would wait behind all of them.
@@ -18,7 +20,7 @@ export const createAdmission = () => {
     });
 
   return {
-    enter: (request, response, next) => (request.method === 'GET' ? next() : inTurn(admit, response, next)),
+    enter: (request, response, next) => (isRead(request) ? next() : inTurn(admit, response, next)),
     leave: (_request, response, next) => {
       response.locals.leaveAdmission?.();
       next();

@@ -2,6 +2,7 @@ import { id } from '@kettlehour/rules/inputs/fields';
 import { notFound, signedOut } from '@kettlehour/rules/refusal';
 import { findCaller } from '../database/queries/access.js';
 import { digest } from '../secrets.js';
+import { isRead } from './admission.js';
 import { checkCaller, idempotencyKeyOf } from './idempotency.js';
 import { sendReply } from './replies.js';
 
@@ -24,7 +25,7 @@ const tokenOf = (request) => {
 
 /** Settles who is calling and whether they may, before any of the body is read. */
 export const authenticate =
-  ({ db, clock }, route) =>
+  ({ db, clock, limits }, route) =>
   async (request, response, next) => {
     const { access } = route;
     const call = { params: readParams(request.params), now: clock.now() };
@@ -36,6 +37,8 @@ export const authenticate =
       Object.assign(call, { user: { id: caller.userId, loginId: caller.loginId }, box: caller.box, keyHash });
       const storedReply = await checkCaller(route, { ...call, db, storedReply: caller.storedReply });
       if (storedReply) return sendReply(response, storedReply);
+      const rate = route.rate ?? (isRead(request) ? null : 'writes');
+      if (rate) await limits.countCall(rate, caller.userId);
     }
     if (Object.values(call.params).includes(null)) throw notFound('item');
     response.locals.call = call;

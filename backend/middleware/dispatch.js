@@ -1,5 +1,6 @@
 import { parseInput } from '@kettlehour/rules/refusal';
 import { networkOf } from '../limits.js';
+import { isRead } from './admission.js';
 import { writeInBatches } from './batches.js';
 import { replyOf, sendReply } from './replies.js';
 import { replyAfterFailure, runWrite } from './writes.js';
@@ -28,7 +29,7 @@ export const dispatch = (context, route) => {
   };
 
   return async (request, response) => {
-    const answer = request.method === 'GET' || request.method === 'HEAD' ? answerRead : answerWrite;
-    sendReply(response, await answer(withInput(route, request, { ...response.locals.call, settings }), request));
+    const answer = isRead(request) ? answerRead : answerWrite;
+    await sendReply(response, await answer(withInput(route, request, { ...response.locals.call, settings }), request));
   };
 };

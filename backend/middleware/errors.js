@@ -24,6 +24,7 @@ const failureRefusal = (error) => {
 export const errorHandler = (log) => (error, request, response, _next) => {
   const refusal = requestRefusal(error);
   if (!refusal) log.error({ err: error, method: request.method, route: request.route?.path }, 'A request failed');
+  if (response.headersSent) return;
   if (refusal?.retryAfterSec) response.set('Retry-After', refusal.retryAfterSec);
   sendReply(response, replyOf(refusal ?? failureRefusal(error)));
 };

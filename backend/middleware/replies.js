@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@kettlehour/rules/refusal';
 
 class FileResponse {
@@ -7,7 +9,7 @@ class FileResponse {
   }
 }
 
-/** What a controller returns to answer with something other than JSON. */
+/** What a controller returns to answer with something other than JSON, or with a stream. */
 export const fileResponse = (type, body, headers) => new FileResponse(body, { 'Content-Type': type, ...headers });
 
 const refusalReply = ({ status, code, message, fields }) => ({
@@ -21,9 +23,16 @@ export const replyOf = (answer) => {
   return answer === undefined ? { status: 204, body: null } : { status: 200, body: JSON.stringify(answer) };
 };
 
+// A stream that fails cuts the connection, so that half an answer never passes for a whole one.
+const sendStream = (body, response) =>
+  pipeline(body, response).catch((error) => {
+    const hasCallerLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (!hasCallerLeft) throw error;
+  });
+
 export const sendReply = (response, { status, body, headers }) => {
   response.status(status).setHeader('Cache-Control', 'no-store');
   if (headers) response.set(headers);
   else if (body !== null) response.setHeader('Content-Type', 'application/json; charset=utf-8');
-  response.end(body);
+  return body instanceof Readable ? sendStream(body, response) : response.end(body);
 };

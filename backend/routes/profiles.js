@@ -7,8 +7,8 @@ import { photoUpload } from '../middleware/photoUpload.js';
 
 export default {
   'PATCH /me': { access: signedIn, body: profileInput, handle: editProfile },
-  'GET /me/export': { access: signedIn, handle: exportMyData },
-  'PUT /me/photo': { access: signedIn, upload: photoUpload, prepare: encodePhoto, handle: setPhoto },
+  'GET /me/export': { access: signedIn, rate: 'exports', handle: exportMyData },
+  'PUT /me/photo': { access: signedIn, rate: 'photos', upload: photoUpload, prepare: encodePhoto, handle: setPhoto },
   'DELETE /me/photo': { access: signedIn, handle: removePhoto },
   // An image view sends no token. The address is random, and given only to those who may see the person.
   'GET /photos/:id': { access: anyone, handle: showPhoto },

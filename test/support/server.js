@@ -20,7 +20,7 @@ const takeDueJob = (db, now) => db.one`
 /** The real server in this process, on a database and a loopback port of its own. */
 export const startTestServer = async ({ clock = createTestClock(), log = createLog('error'), ...options } = {}) => {
   const database = await createTestDatabase();
-  const defaults = { databaseUrl: database.url, poolSize: 5, host: '127.0.0.1', port: 0, trustedProxies: 0 };
+  const defaults = { databaseUrl: database.url, poolSize: 5, host: '127.0.0.1', port: 0, trustedProxies: 'loopback' };
   const settings = { ...defaults, ...options.settings };
   const pool = createPool(settings, log);
   const mail = [];
