@@ -24,6 +24,7 @@ test('sign-up tidies the name and address, and signs in', async () => {
   assert.deepEqual(user, {
     name: 'Zoë Ng',
     email: 'zoe@example.com',
+    emailProved: false,
     photoUrl: null,
     weightUnit: 'kg',
     createdAt: clock.now(),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startSmtpServer } from '../../test/support/smtp.js';
 import { renderMail } from '../mail/layout.js';
-import { createSmtpMailer } from '../mail/smtp.js';
+import { AddressRefused, createSmtpMailer } from '../mail/smtp.js';
 
 const smtp = await startSmtpServer();
 after(smtp.stop);
@@ -35,4 +35,30 @@ test('the error of a refused letter, which is logged and stored, leaves the addr
     assert.doesNotMatch(stack, /typo/);
     return true;
   });
+});
+
+test('only a refusal of the address is final: faults of the server, the sender or its login are not', async () => {
+  const smtpUrl = smtp.url.replace('//', '//gym:secret@');
+  const isFinal = async (refused, reply) => {
+    smtp.refusals.set(refused, reply);
+    const sending = createSmtpMailer({ smtpUrl, mailFrom: 'hello@example.com' });
+    const error = await sending.send({ to: 'author@example.com', text: 'Hello' }).catch((failure) => failure);
+    smtp.refusals.delete(refused);
+    assert.ok(error.message.includes(reply.slice(0, 3)));
+    return error instanceof AddressRefused;
+  };
+  const cases = [
+    [true, '550 <author@example.com> is unknown'],
+    [true, '550 5.1.1 User unknown in relay recipient table'],
+    [true, '553 Mailbox name not allowed'],
+    [false, '450 4.2.0 Greylisted'],
+    [false, '550 relay not permitted'],
+    [false, '550 5.7.1 Client host blocked'],
+    [false, '553 5.1.8 Sender address rejected'],
+    [false, '530 Authentication required'],
+    [false, '550 Not verified', 'hello@example.com'],
+    [false, '535 Wrong password', 'gym'],
+  ];
+  for (const [expected, reply, refused = 'author@example.com'] of cases)
+    assert.equal(await isFinal(refused, reply), expected, reply);
 });

@@ -27,6 +27,8 @@ const LEFT_OUT = {
   photos: 'exported as `photo`',
   logins: 'secrets',
   sign_in_codes: 'secrets',
+  email_codes: 'secrets',
+  former_emails: 'gone as soon as its mail has left',
   calendar_links: 'secrets',
   idempotency_keys: 'short-lived copies of replies',
   scoring_prs: 'derived from pr_entries',

@@ -1,17 +1,11 @@
-import { Refusal, ruleRefusal } from '@kettlehour/rules/refusal';
+import { ruleRefusal } from '@kettlehour/rules/refusal';
 import { deleteLink } from '../database/queries/calendarLinks.js';
 import { refundCodeAttempt, countCodeAttempt, consumeCode } from '../database/queries/signInCodes.js';
 import { findCredentials, updateUser } from '../database/queries/users.js';
 import { hashSecret, matchesSecret } from '../secrets.js';
+import { enqueueCode, MAX_CODE_TRIES, wrongCode } from '../services/codes.js';
 import { openLogin } from '../services/logins.js';
 import { setPassword } from '../services/passwords.js';
-
-const MAX_TRIES = 5;
-
-const wrongCode = () => {
-  const message = 'That code is wrong or has expired. Check it, or ask for a new one';
-  return new Refusal(401, 'wrong_code', message, { code: message });
-};
 
 export const limitCodeMails = ({ limits, network, body }) =>
   limits.count({ codeMailsPerAccount: body.email, codeMailsPerNetwork: network });
@@ -19,14 +13,14 @@ export const limitCodeMails = ({ limits, network, body }) =>
 export const requestCode = async ({ tx, body }) => {
   // An unknown address gets a job too, so that the reply takes as long.
   const userId = (await findCredentials(tx, body.email))?.id ?? null;
-  await tx.enqueue('mailSignInCode', { userId }, { key: `signInCode:${userId}` });
+  await enqueueCode(tx, 'mailSignInCode', userId);
   return { ok: true };
 };
 
 export const checkCode = async ({ db, limits, network, now, body: { email, code, password } }) => {
   const stored = await limits.guess({ codesPerAccount: email, codesPerNetwork: network }, async () => {
-    const live = await countCodeAttempt(db, { email, now, maxTries: MAX_TRIES });
-    if (!(await matchesSecret(live?.codeHash, code))) throw wrongCode();
+    const live = await countCodeAttempt(db, { email, now, maxTries: MAX_CODE_TRIES });
+    if (!(await matchesSecret(live?.codeHash, code))) throw wrongCode(401);
     return live;
   });
   if (!password && !stored.emailProved) {
@@ -38,7 +32,7 @@ export const checkCode = async ({ db, limits, network, now, body: { email, code,
 
 export const redeemCode = async ({ tx, stored, passwordHash }) => {
   const user = await updateUser(tx, stored.userId, { emailProved: true });
-  if (!(await consumeCode(tx, stored))) throw wrongCode();
+  if (!(await consumeCode(tx, stored))) throw wrongCode(401);
   if (passwordHash) {
     await setPassword(tx, user.id, passwordHash);
     // Whoever had the account before must not go on reading where its owner trains.

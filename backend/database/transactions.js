@@ -1,5 +1,6 @@
 import { changedEvents } from '@kettlehour/rules/events';
 import pLimit from 'p-limit';
+import { PRIORITY } from './jobPriorities.js';
 import { createDb } from './sql.js';
 
 // One writer holds the box's lock and one waits at it. The rest wait here, holding no connection,
@@ -55,8 +56,9 @@ export const createWriter = ({ pool, clock, realtime }) => {
       recheckSockets: (audience) => {
         afterCommit.push(() => realtime.recheck(audience));
       },
-      enqueue: (name, payload = {}, { runAt = null, key = null } = {}) => tx.run`
-        SELECT FROM graphile_worker.add_job(${name}, ${JSON.stringify(payload)}, run_at => ${runAt}, job_key => ${key})`,
+      enqueue: (name, payload = {}, { runAt = null, key = null, priority = PRIORITY.usual } = {}) => tx.run`
+        SELECT FROM graphile_worker.add_job(
+          ${name}, ${JSON.stringify(payload)}, run_at => ${runAt}, job_key => ${key}, priority => ${priority})`,
     };
     return tx;
   };

@@ -6,8 +6,11 @@ import {
   deleteExpiredLogins,
   deleteRepliesBefore,
 } from '../database/queries/cleanUp.js';
+import { deleteExpiredEmailCodes, deleteFormerEmailsBefore } from '../database/queries/emails.js';
+import { deleteUnprovedMailBefore } from '../database/queries/mail.js';
 
 const REPLY_KEPT_MS = 2 * DAY_MS;
+const MAIL_RETRIED_MS = 5 * DAY_MS;
 
 export default {
   cleanUp: {
@@ -15,6 +18,9 @@ export default {
     run: async ({ db, now }) => {
       await deleteExpiredLogins(db, now);
       await deleteExpiredCodes(db, now);
+      await deleteExpiredEmailCodes(db, now);
+      await deleteFormerEmailsBefore(db, new Date(epochMs(now) - MAIL_RETRIED_MS));
+      await deleteUnprovedMailBefore(db, new Date(epochMs(now) - DAY_MS));
       await deleteRepliesBefore(db, new Date(epochMs(now) - REPLY_KEPT_MS));
       await deleteExpiredCounters(db, epochMs(now));
       await deleteAbandonedJobs(db);

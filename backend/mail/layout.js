@@ -1,7 +1,4 @@
-const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
-const escape = (text) => text.replace(/[&<>"']/g, (character) => ENTITIES[character]);
-
-const FONT = "Inter,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
+import { escape, FONT } from './html.js';
 
 const paragraphHtml = (text) => `<p style="margin:16px 0 0;font-size:16px;line-height:24px">${escape(text)}</p>`;
 
@@ -9,8 +6,10 @@ const figureHtml = (figure) =>
   `<p style="margin:20px 0 0;padding:18px 12px;border-radius:12px;background:#f3ebfe;color:#3700b3;text-align:center;
     font-size:30px;line-height:36px;font-weight:800;letter-spacing:2px">${escape(figure)}</p>`;
 
+const unsubscribeHtml = (url) => ` <a href="${escape(url)}" style="color:#3700b3">Unsubscribe</a>`;
+
 // Tables and inline styles are what every mail program draws alike.
-const mailHtml = ({ subject, heading, figure, paragraphs, footer }) => `<!doctype html>
+const mailHtml = ({ subject, heading, figure, paragraphs, footer, unsubscribeUrl }) => `<!doctype html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
@@ -27,13 +26,16 @@ const mailHtml = ({ subject, heading, figure, paragraphs, footer }) => `<!doctyp
 ${figure ? figureHtml(figure) : ''}
 ${paragraphs.map(paragraphHtml).join('\n')}
 </td></tr>
-<tr><td style="padding:16px 28px;font-size:13px;line-height:19px;color:#555555">${escape(footer)}</td></tr>
+<tr><td style="padding:16px 28px;font-size:13px;line-height:19px;color:#555555">
+${escape(footer)}${unsubscribeUrl ? unsubscribeHtml(unsubscribeUrl) : ''}
+</td></tr>
 </table>
 </body>
 </html>`;
 
 /** Every part is plain text. `figure` is the one thing to see at a glance, such as a code or a time. */
-export const renderMail = ({ subject, heading = subject, figure, paragraphs, footer = 'Sent by Kettlehour.' }) => ({
-  text: [heading, figure, ...paragraphs, footer].filter(Boolean).join('\n\n'),
-  html: mailHtml({ subject, heading, figure, paragraphs, footer }),
-});
+export const renderMail = ({ subject, heading = subject, footer = 'Sent by Kettlehour.', ...letter }) => {
+  const { figure, paragraphs, unsubscribeUrl } = letter;
+  const lines = [heading, figure, ...paragraphs, footer, unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`];
+  return { text: lines.filter(Boolean).join('\n\n'), html: mailHtml({ subject, heading, footer, ...letter }) };
+};

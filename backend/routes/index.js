@@ -6,6 +6,7 @@ import calendar from './calendar.js';
 import classes from './classes.js';
 import coaching from './coaching.js';
 import community from './community.js';
+import emails from './emails.js';
 import health from './health.js';
 import leaving from './leaving.js';
 import memberships from './memberships.js';
@@ -27,6 +28,7 @@ export const routes = {
   ...classes,
   ...coaching,
   ...community,
+  ...emails,
   ...health,
   ...leaving,
   ...memberships,

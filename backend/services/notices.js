@@ -2,6 +2,7 @@ import { hasStarted } from '@kettlehour/rules/classTimes';
 import { EVENTS } from '@kettlehour/rules/events';
 import { NOTICE_KINDS } from '@kettlehour/rules/notices/kinds';
 import { mailText, noticeText } from '@kettlehour/rules/notices/wording';
+import { PRIORITY } from '../database/jobPriorities.js';
 import { findNotification, insertNotifications } from '../database/queries/notifications.js';
 import { sendMail } from '../mail/send.js';
 
@@ -14,13 +15,14 @@ export const inboxItem = (notice) => {
 /** Makes the inbox rows, socket events and mail jobs of a notice, which all stand or fall with the transaction. */
 export const sendNotice = async (tx, { userIds, boxId, kind, data, key }) => {
   if (userIds.length === 0) return;
-  const { toggle, mail } = NOTICE_KINDS[kind];
+  const { toggle, mail, urgent } = NOTICE_KINDS[kind];
   const personId = data.coachId ?? data.userId;
   const rows = await insertNotifications(tx, { userIds, boxId, personId, kind, data, key, toggle, now: tx.now });
+  const priority = urgent ? PRIORITY.urgent : PRIORITY.usual;
   for (const row of rows) {
     tx.announce({ user: row.userId }, EVENTS.notification, inboxItem(row));
     const isMailed = mail === 'always' || (mail === 'noDevice' && !row.hasDevice);
-    if (isMailed) tx.sendAhead(tx.enqueue('mailNotification', { id: row.id }));
+    if (isMailed) tx.sendAhead(tx.enqueue('mailNotification', { id: row.id }, { priority }));
   }
 };
 
@@ -28,7 +30,11 @@ export const mailNotification = async ({ payload, now, ...context }) => {
   const notice = await findNotification(context.db, payload.id);
   // A retry can come after the reminder was withdrawn, or too late to be of use.
   if (!notice || (notice.kind === 'class_reminder' && hasStarted(notice.data, now))) return;
-  const sender = notice.boxName ? `Sent by Kettlehour for ${notice.boxName}.` : 'Sent by Kettlehour.';
-  const footer = NOTICE_KINDS[notice.kind].toggle ? `${sender} You can turn these off in the app's Settings.` : sender;
-  await sendMail(context, notice.userId, { ...mailText(notice), footer });
+  await sendMail(context, notice.userId, {
+    ...mailText(notice),
+    id: notice.id,
+    toggle: NOTICE_KINDS[notice.kind].toggle,
+    allowance: notice.kind === 'waitlist_promoted' ? 'promotions' : undefined,
+    footer: notice.boxName ? `Sent by Kettlehour for ${notice.boxName}.` : undefined,
+  });
 };

@@ -1,4 +1,5 @@
 import { Refusal } from '@kettlehour/rules/refusal';
+import { deleteEmailRequest } from '../database/queries/emails.js';
 import { revokeLogins } from '../database/queries/logins.js';
 import { findPasswordHash, updateUser } from '../database/queries/users.js';
 import { matchesSecret } from '../secrets.js';
@@ -21,5 +22,6 @@ export const confirmPassword = ({ db, limits, user }, password, field = 'passwor
 export const setPassword = async (tx, userId, passwordHash, keptLoginId = null) => {
   await updateUser(tx, userId, { passwordHash });
   await revokeLogins(tx, { userId, reason: 'password_changed', keptLoginId });
+  await deleteEmailRequest(tx, userId);
   tx.recheckSockets({ user: userId });
 };

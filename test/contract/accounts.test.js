@@ -10,7 +10,15 @@ describeContract('Accounts, boxes and memberships', (backend) => {
     const login = await stranger.post('/auth/sign-in', { email: ` ${email.toUpperCase()} `, password });
 
     assert.deepEqual(await backend.clientFor(login.token).get('/me'), {
-      user: { id, name: 'Ann', email, photoUrl: null, weightUnit: 'kg', createdAt: backend.clock.now() },
+      user: {
+        id,
+        name: 'Ann',
+        email,
+        emailProved: false,
+        photoUrl: null,
+        weightUnit: 'kg',
+        createdAt: backend.clock.now(),
+      },
       boxes: [],
     });
     await assert.rejects(stranger.post('/auth/sign-in', { email, password: 'a wrong guess' }), {

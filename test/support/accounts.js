@@ -13,3 +13,17 @@ export const mailedCode = async (server, email) => {
   await server.runDueJobs();
   return codeIn(server.mail.findLast(({ to }) => to === email));
 };
+
+/** The code that proves `email` to a signed-in person: their own address, or one to move to. */
+export const addressCode = async (server, person, email = person.email) => {
+  if (email === person.email) await person.post('/me/email/request-code');
+  else await person.post('/me/email/request-change', { email, password: person.password });
+  await server.runDueJobs();
+  return codeIn(server.mail.findLast(({ to }) => to === email));
+};
+
+/** As after a sign-up. The helpers make people whose address is proved. */
+export const unprove = ({ db }, person) => db.run`UPDATE users SET email_proved = false WHERE id = ${person.id}`;
+
+export const unsubscribeToken = async ({ db }, person) =>
+  (await db.one`SELECT unsubscribe_token FROM users WHERE id = ${person.id}`).unsubscribeToken;

@@ -8,6 +8,9 @@ const PREFS = sql`class_reminder, waitlist, renewal, community`;
 
 export const findPrefs = (db, userId) => db.one`SELECT ${PREFS} FROM notification_prefs WHERE user_id = ${userId}`;
 
+export const findSubscriber = (db, { token, toggle }) => db.one`
+  SELECT u.id, ${wants(sql`u.id`, toggle)} AS is_on FROM users u WHERE u.unsubscribe_token = ${token}`;
+
 export const savePrefs = (db, prefs) => db.one`
   INSERT INTO notification_prefs ${inserted(prefs)} ON CONFLICT (user_id) DO UPDATE SET ${assigned(prefs)}
   RETURNING ${PREFS}`;

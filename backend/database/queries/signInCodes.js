@@ -15,3 +15,5 @@ export const refundCodeAttempt = (db, { userId, codeHash }) => db.run`
 /** False when another request used it first. */
 export const consumeCode = async (db, { userId, codeHash }) =>
   (await db.run`DELETE FROM sign_in_codes WHERE user_id = ${userId} AND code_hash = ${codeHash}`) === 1;
+
+export const deleteCode = (db, userId) => db.run`DELETE FROM sign_in_codes WHERE user_id = ${userId}`;

@@ -2,7 +2,7 @@ import { searchKey } from '@kettlehour/rules/typed';
 import { photoUrl } from '../people.js';
 import { assigned, inserted, sql } from '../sql.js';
 
-const userFields = sql`u.id, u.name, u.email, ${photoUrl('u')} AS photo_url, u.weight_unit, u.created_at`;
+const userFields = sql`u.id, u.name, u.email, u.email_proved, ${photoUrl('u')} AS photo_url, u.weight_unit, u.created_at`;
 
 const withKeys = (user) => ({
   ...user,

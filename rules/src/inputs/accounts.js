@@ -29,3 +29,7 @@ export const requestCodeInput = z.object({ email: email() });
 export const redeemCodeInput = z.object({ email: email(), code: mailedCode(), password: newPassword().nullish() });
 
 export const changePasswordInput = z.object({ currentPassword: knownPassword(), password: newPassword() });
+
+export const changeEmailInput = z.object({ email: email(), password: knownPassword() });
+
+export const confirmEmailInput = z.object({ email: email(), code: mailedCode() });

@@ -1,13 +1,16 @@
 export const TOGGLES = ['classReminder', 'waitlist', 'renewal', 'community'];
 
-/** A kind with no `toggle` is always told. `mail` is 'always', or 'noDevice' where a phone can say it instead. */
+/**
+ * A kind with no `toggle` is always told. `mail` is 'always', or 'noDevice' where a phone can say it instead.
+ * Mail is `urgent` when it changes whether or when to come, and then passes the rest.
+ */
 export const NOTICE_KINDS = {
-  waitlist_promoted: { toggle: 'waitlist', mail: 'always' },
+  waitlist_promoted: { toggle: 'waitlist', mail: 'always', urgent: true },
   class_reminder: { toggle: 'classReminder', mail: 'noDevice' },
-  class_cancelled: { mail: 'always' },
-  class_moved: { mail: 'always' },
+  class_cancelled: { mail: 'always', urgent: true },
+  class_moved: { mail: 'always', urgent: true },
   class_coach_changed: {},
-  booking_cancelled: { mail: 'always' },
+  booking_cancelled: { mail: 'always', urgent: true },
   classes_reassigned: {},
   membership_requested: {},
   membership_activated: {},
@@ -18,8 +21,8 @@ export const NOTICE_KINDS = {
   unused_drop_in: { toggle: 'renewal' },
   renewal: { toggle: 'renewal', mail: 'always' },
   box_handed_over: {},
-  removed_from_box: { mail: 'always' },
-  box_closed: { mail: 'always' },
+  removed_from_box: { mail: 'always', urgent: true },
+  box_closed: { mail: 'always', urgent: true },
   cheer: { toggle: 'community' },
   podium: { toggle: 'community' },
   champion: { toggle: 'community' },

@@ -13,7 +13,15 @@ const signUp = ({ world, body, now }) => {
     throw ruleRefusal('email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
   }
   const id = world.newId();
-  const user = { id, ...body, photoUrl: null, weightUnit: 'kg', createdAt: now, token: `token-${id}` };
+  const user = {
+    id,
+    ...body,
+    emailProved: false,
+    photoUrl: null,
+    weightUnit: 'kg',
+    createdAt: now,
+    token: `token-${id}`,
+  };
   world.users.push(user);
   return loginOf(user);
 };

@@ -1,0 +1,42 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { findSubscriber, savePrefs } from '../database/queries/notificationPrefs.js';
+import { renderPage } from '../mail/page.js';
+import { fileResponse } from '../middleware/replies.js';
+
+const WORDS = {
+  classReminder: { name: 'Class reminders', effect: 'No reminder will come before your classes.' },
+  waitlist: { name: 'Waitlist notices', effect: 'You will still be booked when a spot frees up, but not told.' },
+  renewal: { name: 'Renewal reminders', effect: 'No reminder will come when a membership is about to run out.' },
+  community: { name: 'Community notices', effect: 'You will not hear of cheers, podiums and champions.' },
+};
+
+const WAY_BACK = "This goes for e-mail and for the app. You can turn them on again in the app's Settings.";
+
+const DEAD_LINK = {
+  heading: 'This link no longer works',
+  paragraphs: [
+    'The account has been deleted or has moved to another address.',
+    "If it is yours, choose what you are told in the app's Settings.",
+  ],
+};
+
+const wordsFor = ({ isOn }, { name, effect }) => ({
+  heading: isOn ? `Turn off ${name.toLowerCase()}?` : `${name} are off`,
+  paragraphs: [effect, WAY_BACK],
+  button: isOn && 'Turn off',
+});
+
+const pageFor = (subscriber, toggle) =>
+  fileResponse('text/html; charset=utf-8', renderPage(subscriber ? wordsFor(subscriber, WORDS[toggle]) : DEAD_LINK));
+
+/** Only asks, because mail scanners open every link. */
+export const showUnsubscribe = async ({ db, params }) => pageFor(await findSubscriber(db, params), params.toggle);
+
+export const unsubscribe = async ({ tx, params }) => {
+  const subscriber = await findSubscriber(tx, params);
+  if (subscriber?.isOn) {
+    await savePrefs(tx, { userId: subscriber.id, [params.toggle]: false });
+    tx.changed({ user: subscriber.id }, SUBJECTS.notificationPrefs);
+  }
+  return pageFor(subscriber && { isOn: false }, params.toggle);
+};

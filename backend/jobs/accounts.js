@@ -1,0 +1,8 @@
+import { mailEmailCode, mailFormerEmail } from '../services/emails.js';
+import { mailSignInCode } from '../services/signInCodes.js';
+
+export default {
+  mailSignInCode: { run: mailSignInCode },
+  mailEmailCode: { run: mailEmailCode },
+  mailFormerEmail: { run: mailFormerEmail },
+};

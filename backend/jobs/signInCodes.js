@@ -1,5 +1,0 @@
-import { mailCode } from '../services/signInCodes.js';
-
-export default {
-  mailSignInCode: { run: mailCode },
-};

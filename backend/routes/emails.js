@@ -1,0 +1,37 @@
+import { changeEmailInput, confirmEmailInput } from '@kettlehour/rules/inputs/accounts';
+import { TOGGLES } from '@kettlehour/rules/notices/kinds';
+import { z } from 'zod';
+import {
+  checkConfirmation,
+  checkEmailChange,
+  checkEmailCode,
+  confirmEmail,
+  requestConfirmation,
+  requestEmailChange,
+} from '../controllers/emails.js';
+import { showUnsubscribe, unsubscribe } from '../controllers/unsubscribe.js';
+import { anyone, signedIn } from '../middleware/access.js';
+
+const link = z.object({
+  token: z.guid('That link is not complete'),
+  toggle: z.enum(TOGGLES, 'That link is not complete'),
+});
+
+export default {
+  'POST /me/email/request-code': { access: signedIn, prepare: checkConfirmation, handle: requestConfirmation },
+  'POST /me/email/request-change': {
+    access: signedIn,
+    body: changeEmailInput,
+    prepare: checkEmailChange,
+    handle: requestEmailChange,
+  },
+  'POST /me/email/confirm': {
+    access: signedIn,
+    body: confirmEmailInput,
+    prepare: checkEmailCode,
+    handle: confirmEmail,
+  },
+  // A mail program cannot sign in, so the address is the secret.
+  'GET /unsubscribe/:token/:toggle': { access: anyone, params: link, handle: showUnsubscribe },
+  'POST /unsubscribe/:token/:toggle': { access: anyone, params: link, handle: unsubscribe },
+};
