@@ -159,3 +159,11 @@ test('a device that was signed out from elsewhere learns why', async () => {
   await server.runJob('cleanUp');
   await assert.rejects(refresh(tablet), { ...SIGNED_OUT, message: /has expired/ });
 });
+
+test('a repeated password change does not call the old password wrong', async () => {
+  const person = await server.signUp();
+  const change = { currentPassword: person.password, password: 'a new password' };
+  await person.post('/me/change-password', change);
+  assert.equal((await person.send('POST', '/me/change-password', change)).status, 204);
+  await signIn(server, { ...person, password: change.password });
+});

@@ -3,7 +3,8 @@ import { hashSecret } from '../secrets.js';
 import { confirmPassword, setPassword, wrongPassword } from '../services/passwords.js';
 
 export const checkPasswordChange = async ({ body, ...call }) => ({
-  currentHash: await confirmPassword(call, body.currentPassword, 'currentPassword'),
+  // A change whose reply was lost is sent again, and finds the new password already in place.
+  currentHash: await confirmPassword(call, [body.currentPassword, body.password], 'currentPassword'),
   passwordHash: await hashSecret(body.password),
 });
 

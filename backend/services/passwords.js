@@ -10,12 +10,12 @@ export const wrongPassword = (field) => {
   return new Refusal(403, 'wrong_password', message, { [field]: message });
 };
 
-/** For a `prepare` step: refuses at `field` unless this is the caller's password. Gives its hash. */
+/** For a `prepare` step: refuses at `field` unless the caller's password is this, or one of these. Gives its hash. */
 export const confirmPassword = ({ db, limits, user }, password, field = 'password') =>
   limits.guess({ passwordsPerAccount: user.id }, async () => {
     const passwordHash = await findPasswordHash(db, user.id);
-    if (!(await matchesSecret(passwordHash, password))) throw wrongPassword(field);
-    return passwordHash;
+    for (const typed of [password].flat()) if (await matchesSecret(passwordHash, typed)) return passwordHash;
+    throw wrongPassword(field);
   });
 
 /** Signs out every device but the one of `keptLoginId`. */
