@@ -97,6 +97,13 @@ test('copies of a write that takes no lock also write once', async () => {
   for (const answer of answers) assert.deepEqual((await owner.get('/me')).boxes, [answer]);
 });
 
+test('only a stored reply is marked as replayed', async () => {
+  const { box, member } = await server.createGym();
+  const send = () => member.send('POST', `/boxes/${box.id}/marks`, {}, { 'Idempotency-Key': 'key' });
+  assert.equal((await send()).headers.get('Idempotent-Replayed'), null);
+  assert.equal((await send()).headers.get('Idempotent-Replayed'), 'true');
+});
+
 test('a key belongs to one person and one path', async () => {
   const [{ box, member, coach }, other] = await Promise.all([server.createGym(), server.createGym()]);
   await server.join(other.box, member);

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { removalRefusal } from '@kettlehour/rules/coaching/roster';
 import { anyScoreInput } from '@kettlehour/rules/inputs/results';
 import { badInput, forbidden, parseInput } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 import { compareScores } from '@kettlehour/rules/scores';
 import { sessionOfScore } from '@kettlehour/rules/timer/sessions';
 import { listMyScores } from '../database/queries/results.js';
+import { findLoggedResult } from '../database/queries/roster.js';
 import { member, requireAccess } from '../middleware/access.js';
 import { saveResult, withdrawResult } from '../services/results.js';
 import { storeTimerSession } from '../services/timerSessions.js';
@@ -40,8 +42,11 @@ export const postResult = async (call) => {
   return saveResult(tx, { sessionId, userId, actorId: user.id, score: body });
 };
 
-export const removeResult = async ({ tx, box, user, params: { id: sessionId, userId } }) => {
+export const removeResult = async ({ tx, box, user, params: { id: sessionId, userId }, body: { from } }) => {
   checkMayEnterFor(userId, user, box);
+  const { logged, athleteName } = (await findLoggedResult(tx, sessionId, userId)) ?? {};
+  const refusal = removalRefusal({ logged, from, athleteName: userId !== user.id && athleteName });
+  if (refusal) throw refusal;
   await withdrawResult(tx, { boxId: box.id, sessionId, userId });
 };
 

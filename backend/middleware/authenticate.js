@@ -30,7 +30,7 @@ export const authenticate =
     const { access } = route;
     const call = { params: readParams(request.params), now: clock.now() };
     if (!access.open) {
-      const keyHash = idempotencyKeyOf(request);
+      const keyHash = idempotencyKeyOf(route, request);
       const row = access.table && { table: access.table, id: call.params.id };
       const caller = await findCaller(db, { tokenHash: digest(tokenOf(request)), now: call.now, row, keyHash });
       if (!caller) throw signedOut();

@@ -4,9 +4,10 @@ import { checkAccess } from './access.js';
 
 const STORED_STATUSES = [200, 204, 409];
 
-export const idempotencyKeyOf = ({ method, path, headers }) => {
+export const idempotencyKeyOf = (route, { method, path, headers }) => {
   const key = headers['idempotency-key'];
-  return method === 'POST' && key ? digest(`${path} ${key}`) : undefined;
+  if (key && method === 'POST') return digest(`${path} ${key}`);
+  return key && route.keyed ? digest(`${method} ${path} ${key}`) : undefined;
 };
 
 /** Refuses a caller who may not make this call, and gives the stored reply if it is a repeat. */

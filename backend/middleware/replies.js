@@ -30,8 +30,9 @@ const sendStream = (body, response) =>
     if (!hasCallerLeft) throw error;
   });
 
-export const sendReply = (response, { status, body, headers }) => {
+export const sendReply = (response, { status, body, headers, isReplay }) => {
   response.status(status).setHeader('Cache-Control', 'no-store');
+  if (isReplay) response.setHeader('Idempotent-Replayed', 'true');
   if (headers) response.set(headers);
   else if (body !== null) response.setHeader('Content-Type', 'application/json; charset=utf-8');
   return body instanceof Readable ? sendStream(body, response) : response.end(body);

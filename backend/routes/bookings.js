@@ -16,6 +16,11 @@ export default {
   'POST /bookings/:id/cancel': { access: bookingMember, handle: cancelBooking },
   'POST /bookings/:id/switch': { access: bookingMember, body: switchInput, handle: switchBooking },
   'POST /bookings/:id/check-in': { access: bookingMember, handle: checkInBooking },
-  'PUT /bookings/:id/status': { access: staff('bookings', 'booking'), body: statusInput, handle: setBookingStatus },
+  'PUT /bookings/:id/status': {
+    access: staff('bookings', 'booking'),
+    body: statusInput,
+    keyed: true,
+    handle: setBookingStatus,
+  },
   'POST /classes/:id/walk-ins': { access: staff('classes', 'class'), body: walkInInput, handle: addWalkIn },
 };

@@ -18,15 +18,20 @@ const reviewsQuery = pageQuery(instant(), id()).extend(whoseQuery.shape);
 
 export default {
   'GET /classes/:id/roster': { access: classStaff, handle: showRoster },
-  'PUT /classes/:id/results/:userId': { access: classStaff, body: rosterResultInput, handle: postFromRoster },
+  'PUT /classes/:id/results/:userId': {
+    access: classStaff,
+    body: rosterResultInput,
+    keyed: true,
+    handle: postFromRoster,
+  },
   'GET /classes/:id/draft': { access: classStaff, handle: showDraft },
   'PUT /classes/:id/draft': { access: classStaff, body: draftInput, handle: saveDraft },
   'GET /boxes/:id/drafts': { access: staff(), handle: showOpenDrafts },
   'GET /boxes/:id/visitors': { access: staff(), handle: showVisitors },
   'GET /boxes/:id/athletes/:userId': { access: staff(), handle: showAthlete },
   'GET /boxes/:id/athletes/:userId/notes': { access: staff(), handle: showNotes },
-  'PUT /boxes/:id/notes/:noteId': { access: staff(), body: noteInput, handle: saveNote },
-  'DELETE /notes/:id': { access: staff('coach_notes', 'note'), handle: removeNote },
+  'PUT /boxes/:id/notes/:noteId': { access: staff(), body: noteInput, keyed: true, handle: saveNote },
+  'DELETE /notes/:id': { access: staff('coach_notes', 'note'), keyed: true, handle: removeNote },
   'GET /boxes/:id/analytics': { access: staff(), query: analyticsQuery, handle: showAnalytics },
   'GET /boxes/:id/reviews': { access: staff(), query: reviewsQuery, handle: showReviews },
   'GET /classes/:id/reviews': { access: classStaff, handle: showClassReviews },

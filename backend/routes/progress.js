@@ -6,12 +6,12 @@ import { signedIn } from '../middleware/access.js';
 
 export default {
   'GET /movements': { access: signedIn, handle: showMovements },
-  'PUT /movements/:id': { access: signedIn, body: movementInput, handle: saveMovement },
-  'DELETE /movements/:id': { access: signedIn, handle: removeMovement },
+  'PUT /movements/:id': { access: signedIn, body: movementInput, keyed: true, handle: saveMovement },
+  'DELETE /movements/:id': { access: signedIn, keyed: true, handle: removeMovement },
   'GET /pr-entries': { access: signedIn, handle: showPrEntries },
-  'PUT /pr-entries/:id': { access: signedIn, body: prEntryInput, handle: savePrEntry },
-  'DELETE /pr-entries/:id': { access: signedIn, handle: removePrEntry },
+  'PUT /pr-entries/:id': { access: signedIn, body: prEntryInput, keyed: true, handle: savePrEntry },
+  'DELETE /pr-entries/:id': { access: signedIn, keyed: true, handle: removePrEntry },
   'GET /body-metrics': { access: signedIn, handle: showBodyMetrics },
-  'PUT /body-metrics/:id': { access: signedIn, body: bodyMetricInput, handle: saveBodyMetric },
-  'DELETE /body-metrics/:id': { access: signedIn, handle: removeBodyMetric },
+  'PUT /body-metrics/:id': { access: signedIn, body: bodyMetricInput, keyed: true, handle: saveBodyMetric },
+  'DELETE /body-metrics/:id': { access: signedIn, keyed: true, handle: removeBodyMetric },
 };

@@ -1,4 +1,4 @@
-import { resultInput } from '@kettlehour/rules/inputs/results';
+import { resultInput, resultRemovalInput } from '@kettlehour/rules/inputs/results';
 import { checkResultReplay, lockResultBox, postResult, removeResult, showMyBest } from '../controllers/results.js';
 import { member, signedIn } from '../middleware/access.js';
 
@@ -10,6 +10,11 @@ export default {
     handle: postResult,
     checkReplay: checkResultReplay,
   },
-  'DELETE /classes/:id/results/:userId': { access: member('classes', 'class'), handle: removeResult },
+  'DELETE /classes/:id/results/:userId': {
+    access: member('classes', 'class'),
+    body: resultRemovalInput,
+    keyed: true,
+    handle: removeResult,
+  },
   'GET /workouts/:id/my-best': { access: member('workouts', 'workout'), handle: showMyBest },
 };

@@ -14,6 +14,6 @@ const historyQuery = pageQuery(instant(), id()).extend({ mode: optional(timerMod
 export default {
   'GET /timer-sessions': { access: signedIn, query: historyQuery, handle: showTimerSessions },
   'GET /timer-sessions/summary': { access: signedIn, handle: showTimerSummary },
-  'PUT /timer-sessions/:id': { access: signedIn, body: timerSessionInput, handle: saveTimerSession },
-  'DELETE /timer-sessions/:id': { access: signedIn, handle: removeTimerSession },
+  'PUT /timer-sessions/:id': { access: signedIn, body: timerSessionInput, keyed: true, handle: saveTimerSession },
+  'DELETE /timer-sessions/:id': { access: signedIn, keyed: true, handle: removeTimerSession },
 };

@@ -1,6 +1,7 @@
 import { badInput, Refusal } from '@kettlehour/rules/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { noAnswer } from '../src/api/failures';
 import { syncOutbox } from '../src/services/sync';
 import { setAccount, clearAccount, restoreAccount } from '../src/stores/account';
 import { queueWrite, useOutbox } from '../src/stores/outbox';
@@ -60,6 +61,35 @@ test('an entry that keeps failing holds up only its own record', async () => {
   send.mockClear().mockResolvedValue({});
   await jest.advanceTimersByTimeAsync(60_000);
   expect(sentPaths()).toEqual(['a1', 'a2']);
+});
+
+test('an entry that keeps failing holds up its whole group', async () => {
+  send.mockRejectedValueOnce(SERVER_ERROR);
+  for (const path of ['a1', 'b1']) {
+    queueWrite({ kind: 'note', record: path, group: 'class', call: (api) => api.send({ method: 'PUT', path }) });
+  }
+  queue('c', 'c1');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(sentPaths()).toEqual(['a1', 'c1', 'a1', 'b1']);
+});
+
+test('nothing overtakes an entry that got no answer', async () => {
+  send.mockRejectedValueOnce(noAnswer('timeout'));
+  queue('a', 'a1');
+  queue('b', 'b1');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(sentPaths()).toEqual(['a1', 'a1', 'b1']);
+});
+
+test('resends back off while reads get through and replies to writes are lost', async () => {
+  send.mockImplementation(async () => {
+    onlineManager.setOnline(false);
+    setTimeout(() => onlineManager.setOnline(true), 300);
+    throw noAnswer('offline');
+  });
+  queue('a', 'a1');
+  await jest.advanceTimersByTimeAsync(8000);
+  expect(send).toHaveBeenCalledTimes(4);
 });
 
 test('a write waits for the record that it comes after, and so do later writes to its own', async () => {

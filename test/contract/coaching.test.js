@@ -12,6 +12,26 @@ describeContract('Coaching', (backend) => {
     return { gym, ...gym, athletes, session: await createScoredClass(gym, athletes) };
   };
 
+  it('deletes only the result that the caller saw, or any if they do not say', async () => {
+    const { gym, admin, session, athletes } = await openClass();
+    const [ann] = athletes;
+    const path = `/classes/${session.id}/results/${ann.id}`;
+    const saw = (scoreSec) => ({ from: { scoreSec, rx: true } });
+    const logged = async () => (await readRoster(gym, session))[0].result?.scoreSec;
+    await logResult(ann, session, 280);
+
+    await assert.rejects(admin.delete(path, saw(300)), { code: 'result_conflict', message: /^Ann has a different/ });
+    await assert.rejects(ann.delete(path, saw(300)), { code: 'result_conflict', message: /^You have a different/ });
+    assert.equal(await logged(), 280);
+    await admin.delete(path, saw(280));
+    await admin.delete(path, saw(280));
+    assert.equal(await logged(), undefined);
+
+    await logResult(ann, session, 270);
+    await admin.delete(path);
+    assert.equal(await logged(), undefined);
+  });
+
   it('keeps a draft as it was typed, tells the coach’s other devices, and publishes nothing', async () => {
     const { gym, admin, session, athletes } = await openClass();
     const empty = { sessionId: session.id, coachId: admin.id, data: { entries: [] }, updatedAt: null };

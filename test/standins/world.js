@@ -11,7 +11,7 @@ import progress from './routes/progress.js';
 import results from './routes/results.js';
 import timerSessions from './routes/timerSessions.js';
 
-// A route is { open?, access?, body?, query?, handle }, as on the server. Its handler takes
+// A route is { open?, access?, body?, query?, keyed?, handle }, as on the server. Its handler takes
 // { world, user, box, params, query, body, now }.
 const ROUTES = {
   ...accounts,
@@ -70,13 +70,16 @@ export const createWorld = ({ now = () => new Date().toISOString(), routes: extr
     userWith: (token) => world.users.find((user) => user.token === token),
   };
 
+  const replies = new Map();
+
   const requestWith =
     (getToken) =>
-    async ({ method, path, body, params: query }) => {
+    async ({ method, path, body, params: query, key }) => {
       const { route, params } = findRoute(world.routes, method, path);
       const user = world.userWith(getToken());
       if (!route.open && !user) throw signedOut();
-      return overTheWire(
+      if (replies.has(key)) return replies.get(key);
+      const reply = overTheWire(
         await route.handle({
           world,
           user,
@@ -87,6 +90,8 @@ export const createWorld = ({ now = () => new Date().toISOString(), routes: extr
           body: route.body ? parseInput(route.body, overTheWire(body) ?? {}) : body,
         }),
       );
+      if (key && (method === 'POST' || route.keyed)) replies.set(key, reply);
+      return reply;
     };
 
   return Object.assign(world, { requestWith }, createEmitter(world));

@@ -12,7 +12,7 @@ const boxAccess = (userId, { table, id }) => sql`(
 export const findBoxAccess = async (db, userId, row) => (await db.one`SELECT ${boxAccess(userId, row)} AS box`).box;
 
 const storedReply = (userId, keyHash) => sql`(
-  SELECT json_build_object('status', status, 'body', body) FROM idempotency_keys
+  SELECT json_build_object('status', status, 'body', body, 'isReplay', true) FROM idempotency_keys
   WHERE user_id = ${userId} AND key_hash = ${keyHash})`;
 
 /** All that admits a request, in one statement. */

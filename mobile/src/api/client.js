@@ -1,12 +1,10 @@
 import { Refusal, signedOut } from '@kettlehour/rules/refusal';
-import { MINUTE_MS } from '@kettlehour/rules/time';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
-import { v4 as newId } from 'uuid';
-import { isRetryable, noAnswer } from './failures';
+import { atMostOnce } from './atMostOnce';
+import { noAnswer } from './failures';
 
 const TIMEOUT_MS = 15_000;
-const RETRY_WINDOW_MS = 5 * MINUTE_MS;
 
 // A wifi login page or a proxy answers too, but not in our JSON.
 const isOurs = ({ status, data }) => status === 204 || (status < 400 ? typeof data === 'object' : data?.error?.code);
@@ -14,10 +12,12 @@ const isOurs = ({ status, data }) => status === 204 || (status < 400 ? typeof da
 /** `account` holds the sign-in: `get()` gives its `userId` and tokens, beside `setTokens(tokens)` and `clear()`. */
 export const createClient = (serverUrl, account, adapter) => {
   const http = axios.create({ baseURL: `${serverUrl}/api`, validateStatus: null, adapter });
-  const unanswered = new Map();
+  let lastStarted = 0;
+  let lastAnswered = 0;
   let renewal = null;
 
   const exchange = async ({ method, path, body, params, key }, token) => {
+    const number = (lastStarted += 1);
     // Our own timer: on Android, axios reports its timeout as a lost network.
     const stop = new AbortController();
     const timeout = setTimeout(() => stop.abort(), TIMEOUT_MS);
@@ -27,11 +27,14 @@ export const createClient = (serverUrl, account, adapter) => {
     );
     clearTimeout(timeout);
 
-    if (!answer && stop.signal.aborted) throw noAnswer('timeout');
-    const reached = Boolean(answer && isOurs(answer));
-    onlineManager.setOnline(reached);
-    if (!reached) throw noAnswer('offline');
-    if (answer.status < 400) return answer.data;
+    if (!answer || !isOurs(answer)) {
+      // Once a later call has been answered, this one says nothing about the network.
+      if (number > lastAnswered) onlineManager.setOnline(false);
+      throw noAnswer(stop.signal.aborted ? 'timeout' : 'offline');
+    }
+    lastAnswered = Math.max(lastAnswered, number);
+    onlineManager.setOnline(true);
+    if (answer.status < 400) return { body: answer.data, isReplay: Boolean(answer.headers['idempotent-replayed']) };
     const { code, message, fields } = answer.data.error;
     throw new Refusal(answer.status, code, message, fields);
   };
@@ -41,7 +44,7 @@ export const createClient = (serverUrl, account, adapter) => {
     const isStillWanted = () => account.get().refreshToken === refreshToken;
     try {
       const fresh = await exchange({ method: 'POST', path: '/auth/refresh', body: { refreshToken } });
-      if (isStillWanted()) await account.setTokens(fresh);
+      if (isStillWanted()) await account.setTokens(fresh.body);
     } catch (error) {
       if (error.status === 401 && isStillWanted()) account.clear();
       throw error;
@@ -68,27 +71,12 @@ export const createClient = (serverUrl, account, adapter) => {
     }
   };
 
-  // A write with no answer may have landed, so its repeat carries the same key. Once another write is
-  // answered, the same words are a new wish: book, cancel, book.
-  const atMostOnce = async (call) => {
-    const words = JSON.stringify(call);
-    const earlier = unanswered.get(words);
-    const key = earlier?.at > Date.now() - RETRY_WINDOW_MS ? earlier.key : newId();
-    unanswered.delete(words);
-    try {
-      const body = await asSignedIn({ ...call, key });
-      unanswered.clear();
-      return body;
-    } catch (error) {
-      if (isRetryable(error)) unanswered.set(words, { key, at: Date.now() });
-      throw error;
-    }
-  };
+  const write = atMostOnce(asSignedIn);
 
-  const request = (call) => {
+  const send = (call) => {
     if (call.path.startsWith('/auth/')) return exchange(call);
-    return call.method === 'GET' || call.key ? asSignedIn(call) : atMostOnce(call);
+    return call.method === 'GET' || call.key ? asSignedIn(call) : write(call);
   };
 
-  return { request, renewTokens };
+  return { request: async (call) => (await send(call)).body, renewTokens };
 };

@@ -4,7 +4,7 @@ import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useMemo } from 'react';
 import i18n from '../i18n';
 import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
-import { queueWrite } from '../stores/outbox';
+import { classGroup, queueWrite } from '../stores/outbox';
 import { classTitle } from '../utils/classText';
 import { useBoxOf, useMe } from './me';
 import { useUnsynced } from './outbox';
@@ -14,6 +14,7 @@ const queue = (session, score, titleKey, call) =>
   queueWrite({
     kind: 'result',
     record: `result/${session.id}`,
+    group: classGroup(session.id),
     title: i18n.t(titleKey, { title: classTitle(session) }),
     data: { sessionId: session.id, score },
     refreshes: [SUBJECTS.leaderboard, SUBJECTS.month, SUBJECTS.timerSessions, ...MY_BOOKING_SUBJECTS],
@@ -24,8 +25,11 @@ const queue = (session, score, titleKey, call) =>
 export const queueResult = (session, score) =>
   queue(session, score, 'results.entry.queued', (api) => api.results.save({ sessionId: session.id, ...score }));
 
-export const queueResultRemoval = (session, userId) =>
-  queue(session, null, 'results.entry.queuedDelete', (api) => api.results.remove(session.id, userId));
+/** Deletes my row of a class's board, unless its score has changed by the time the server hears. */
+export const queueResultRemoval = (session, { userId, scoreSec, rounds, reps, capped, rx }) =>
+  queue(session, null, 'results.entry.queuedDelete', (api) =>
+    api.results.remove(session.id, userId, { from: { scoreSec, rounds, reps, capped, rx } }),
+  );
 
 /**
  * A class's `board`, with my result that is still in the outbox laid over it, and that `unsynced` entry.

@@ -9,7 +9,7 @@ import i18n from '../i18n';
 import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
 import { refreshQueries } from '../services/refresh';
 import { toast } from '../stores/messages';
-import { queueWrite } from '../stores/outbox';
+import { classGroup, queueWrite } from '../stores/outbox';
 import { formatScore } from '../utils/scoreText';
 import { useUnsynced } from './outbox';
 import { useRead, useWrite } from './server';
@@ -17,11 +17,11 @@ import { useRead, useWrite } from './server';
 // Only the roster is read again after each write. The rest can wait until the coach leaves it.
 const ROSTER_ALTERS = [...MY_BOOKING_SUBJECTS, SUBJECTS.people, SUBJECTS.analytics, SUBJECTS.admin];
 
-// An athlete's status and result share a record, so they arrive in the order of the coach's taps.
 const queueChange = (session, change, { kind, words, call }) =>
   queueWrite({
     kind,
     record: `seat/${session.id}/${change.athlete.id}`,
+    group: classGroup(session.id),
     title: i18n.t('coach.roster.queued', {
       name: change.athlete.name,
       change: words,
@@ -58,7 +58,7 @@ export const queueScore = (session, { athlete, result: from }, score) =>
       call: (api) =>
         score
           ? api.coaching.postResult(session.id, athlete.id, { score, from })
-          : api.results.remove(session.id, athlete.id),
+          : api.results.remove(session.id, athlete.id, { from }),
     },
   );
 

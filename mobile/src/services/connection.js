@@ -12,8 +12,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Keeps the socket up and the reads fresh: live while it is connected, polled while it is not. Returns the stop. */
 export const keepConnected = ({ api, realtime }, queryClient) => {
   let live = false;
-  // One slow call is just slow. Wifi that also swallows the socket and this probe is as good as none.
-  const probe = () => api.health().catch(() => live || onlineManager.setOnline(false));
+  // The client notes whether each call was answered, so a probe has only to be made.
+  const probe = () => api.health().catch(() => {});
   const every = (ms, work) => {
     const interval = setInterval(() => focusManager.isFocused() && work(), ms);
     return () => clearInterval(interval);

@@ -1,81 +1,74 @@
 import { onlineManager } from '@tanstack/react-query';
-import { isRetryable } from '../api/failures';
+import { isRetryable, isUnanswered } from '../api/failures';
 import { useAccount } from '../stores/account';
 import { settleWrite, useOutbox } from '../stores/outbox';
 
 const FIRST_WAIT_MS = 1000;
-const LONGEST_WAIT_MS = 60_000;
+const LONGEST_WAIT_MS = 15_000;
+const EVERY_GROUP = Symbol('every group');
+
+const isAlreadyGone = ({ request }, { status }) => status === 404 && request.method === 'DELETE';
 
 /** Sends the signed-in person's outbox whenever the server can be reached. Returns the stop. */
 export const syncOutbox = (api, onSettled) => {
   const owner = useAccount.getState().userId;
   const failures = new Map();
-  const resting = new Map();
+  const paused = new Map();
   let sending = false;
   let stopped = false;
   const isRunning = () => !stopped && useAccount.getState().userId === owner;
 
   const nextEntry = () => {
+    if (!isRunning() || !onlineManager.isOnline() || paused.has(EVERY_GROUP)) return undefined;
     const unsent = useOutbox.getState().entries.filter(({ state }) => state !== 'sent');
     const records = new Set(unsent.map(({ record }) => record));
-    const held = new Set(unsent.filter(({ after }) => records.has(after)).map(({ record }) => record));
-    return unsent.find(({ state, record }) => state === 'waiting' && !resting.has(record) && !held.has(record));
+    const blocked = new Set(unsent.filter(({ after }) => records.has(after)).map(({ group }) => group));
+    return unsent.find(({ state, group }) => state === 'waiting' && !paused.has(group) && !blocked.has(group));
   };
 
-  const rest = ({ id, record }) => {
-    const count = failures.get(id) ?? 0;
-    failures.set(id, count + 1);
-    const wake = () => {
-      resting.delete(record);
+  // Coming back online does not cut the wait short: reads may well get through while writes do not.
+  const backOff = (entry, error) => {
+    const count = failures.get(entry.id) ?? 0;
+    failures.set(entry.id, count + 1);
+    const group = isUnanswered(error) ? EVERY_GROUP : entry.group;
+    const resume = () => {
+      paused.delete(group);
       drain();
     };
-    resting.set(record, setTimeout(wake, Math.min(FIRST_WAIT_MS * 2 ** count, LONGEST_WAIT_MS)));
+    paused.set(group, setTimeout(resume, Math.min(FIRST_WAIT_MS * 2 ** count, LONGEST_WAIT_MS)));
   };
 
-  const wakeAll = () => {
-    resting.forEach((timeout) => clearTimeout(timeout));
-    resting.clear();
+  const settle = (entry, error) => {
+    const outcome =
+      error && !isAlreadyGone(entry, error)
+        ? { state: 'refused', reason: error.message, code: error.code }
+        : { state: 'sent', sentAt: Date.now() };
+    settleWrite(entry.id, outcome);
+    onSettled(entry);
   };
 
-  const outcomeOf = async ({ id, request }) => {
-    try {
-      await api.send({ ...request, key: id });
-    } catch (error) {
-      if (isRetryable(error) || error.status === 401) return null;
-      const isAlreadyGone = error.status === 404 && request.method === 'DELETE';
-      if (!isAlreadyGone) return { state: 'refused', reason: error.message, code: error.code };
-    }
-    return { state: 'sent', sentAt: Date.now() };
+  const send = async (entry) => {
+    const error = await api.send({ ...entry.request, key: entry.id }).then(
+      () => null,
+      (failure) => failure,
+    );
+    if (!isRunning()) return;
+    if (error && (isRetryable(error) || error.status === 401)) backOff(entry, error);
+    else settle(entry, error);
   };
 
   const drain = async () => {
     if (sending) return;
     sending = true;
-    while (isRunning() && onlineManager.isOnline() && nextEntry()) {
-      const entry = nextEntry();
-      const outcome = await outcomeOf(entry);
-      if (!isRunning()) break;
-      if (outcome) {
-        settleWrite(entry.id, outcome);
-        onSettled(entry);
-      } else {
-        rest(entry);
-      }
-    }
+    for (let entry = nextEntry(); entry; entry = nextEntry()) await send(entry);
     sending = false;
   };
 
-  const stops = [
-    useOutbox.subscribe(drain),
-    onlineManager.subscribe(() => {
-      wakeAll();
-      drain();
-    }),
-    wakeAll,
-  ];
+  const stops = [useOutbox.subscribe(drain), onlineManager.subscribe(drain)];
   drain();
   return () => {
     stopped = true;
     stops.forEach((stop) => stop());
+    paused.forEach((timeout) => clearTimeout(timeout));
   };
 };

@@ -5,25 +5,37 @@ import { personStore } from './keptStore';
 // Sent entries linger, so that a read made before they arrived can still be brought up to date.
 const SENT_KEPT = 100;
 
+/** The group of a class's attendance and results. Each depends on those before it: a walk-in takes an absentee's spot. */
+export const classGroup = (sessionId) => `class/${sessionId}`;
+
+const addGroups = ({ entries }) => ({
+  entries: entries.map((entry) => ({
+    ...entry,
+    group: entry.data?.sessionId ? classGroup(entry.data.sessionId) : entry.record,
+  })),
+});
+
 /** Entries in order, each `waiting`, `refused` (with `reason` and `code`) or `sent` (with `sentAt`). */
-export const useOutbox = personStore('outbox', { entries: [] });
+export const useOutbox = personStore('outbox', { entries: [] }, [addGroups]);
 
 const requests = createApi((request) => request);
 
 const changeEntries = (change) => useOutbox.setState(({ entries }) => ({ entries: change(entries) }));
 
 /**
- * Queues the one write that `call(api)` makes. Writes to one `record` are sent in order, and a new one
- * replaces a refused one of its `kind`. `title` names it to the person, `data` is for the screens that
- * show it meanwhile, and `refreshes` lists the subjects to read again once it is through.
+ * Queues the one write that `call(api)` makes, and gives its id. Writes to one `record`, or to a wider `group`, are
+ * sent in order, and a new one replaces a refused one of its `kind` and record. `title` names it to the person, `data`
+ * is for the screens that show it meanwhile, and `refreshes` lists the subjects to read again once it is through.
  * It waits while the record that `after` names has writes that are not through.
  */
 export const queueWrite = ({ call, ...entry }) => {
+  const id = newId();
   const isMended = ({ state, kind, record }) => state === 'refused' && kind === entry.kind && record === entry.record;
   changeEntries((entries) => [
     ...entries.filter((earlier) => !isMended(earlier)),
-    { ...entry, id: newId(), request: call(requests), state: 'waiting' },
+    { group: entry.record, ...entry, id, request: call(requests), state: 'waiting' },
   ]);
+  return id;
 };
 
 export const discardWrite = (id) => changeEntries((entries) => entries.filter((entry) => entry.id !== id));

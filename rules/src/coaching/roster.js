@@ -61,3 +61,10 @@ export const replaceRefusal = ({ logged, from, score, athleteName }) =>
   logged && !isSameScore(logged, from) && !isSameScore(logged, score)
     ? ruleRefusal('result_conflict', `${athleteName} has a different result by now. Check it, then post again`)
     : undefined;
+
+/** The same goes for deleting one, if the caller says what they saw. `athleteName` is absent for their own. */
+export const removalRefusal = ({ logged, from, athleteName }) => {
+  if (!logged || !from || isSameScore(logged, from)) return undefined;
+  const holder = athleteName ? `${athleteName} has` : 'You have';
+  return ruleRefusal('result_conflict', `${holder} a different result by now, so it was kept`);
+};

@@ -48,3 +48,6 @@ export const resultInput = z.looseObject(
   { sessionId: optional(id('a class')), userId: optional(id('an athlete')) },
   'Enter a score',
 );
+
+/** `from` is the score that the caller last saw. */
+export const resultRemovalInput = z.object({ from: optional(anyScoreInput) });

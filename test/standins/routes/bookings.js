@@ -24,5 +24,5 @@ export default {
   'POST /bookings/:id/cancel': onBooking(member, cancel),
   'POST /bookings/:id/switch': onBooking(member, switchClass, switchInput),
   'POST /bookings/:id/check-in': onBooking(member, checkIn),
-  'PUT /bookings/:id/status': onBooking(staff, setStatus, statusInput),
+  'PUT /bookings/:id/status': { ...onBooking(staff, setStatus, statusInput), keyed: true },
 };

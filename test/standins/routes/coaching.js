@@ -70,7 +70,12 @@ const showOpenDrafts = ({ world, box, user }) => ({
 
 export default {
   'GET /classes/:id/roster': { access: classStaff, handle: showRoster },
-  'PUT /classes/:id/results/:userId': { access: classStaff, body: rosterResultInput, handle: postFromRoster },
+  'PUT /classes/:id/results/:userId': {
+    access: classStaff,
+    body: rosterResultInput,
+    keyed: true,
+    handle: postFromRoster,
+  },
   'GET /classes/:id/draft': { access: classStaff, handle: showDraft },
   'PUT /classes/:id/draft': { access: classStaff, body: draftInput, handle: saveDraft },
   'GET /boxes/:id/drafts': { access: staff(), handle: showOpenDrafts },

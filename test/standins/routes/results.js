@@ -1,9 +1,10 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
 import { byId } from '@kettlehour/rules/booking/decide';
 import { setStatus } from '@kettlehour/rules/booking/staff';
+import { removalRefusal } from '@kettlehour/rules/coaching/roster';
 import { EVENTS } from '@kettlehour/rules/events';
 import { boardsQuery } from '@kettlehour/rules/inputs/community';
-import { anyScoreInput, resultInput, scoreInput } from '@kettlehour/rules/inputs/results';
+import { anyScoreInput, resultInput, resultRemovalInput, scoreInput } from '@kettlehour/rules/inputs/results';
 import { boardFor, summaryFor } from '@kettlehour/rules/leaderboard';
 import { parseInput } from '@kettlehour/rules/refusal';
 import { compareScores } from '@kettlehour/rules/scores';
@@ -61,8 +62,12 @@ export const postResult = (call) => {
 };
 
 const removeResult = (call) => {
-  const { world, params } = call;
+  const { world, user, params, body } = call;
   const box = boxToEnterIn(call, params.id, params.userId);
+  const logged = world.results.find(isOf(params.id, params.userId));
+  const athleteName = params.userId !== user.id && personOf(world, params.userId).name;
+  const refusal = removalRefusal({ ...body, logged, athleteName });
+  if (refusal) throw refusal;
   world.results = world.results.filter((result) => !isOf(params.id, params.userId)(result));
   announce(world, box.id, params.id);
 };
@@ -92,7 +97,7 @@ const showMyBest = ({ world, user, params }) => {
 
 export default {
   'POST /results': { body: resultInput, handle: postResult },
-  'DELETE /classes/:id/results/:userId': { handle: removeResult },
+  'DELETE /classes/:id/results/:userId': { body: resultRemovalInput, keyed: true, handle: removeResult },
   'GET /classes/:id/leaderboard': { access: member('classes', 'class'), handle: showLeaderboard },
   'GET /boxes/:id/boards': { access: member(), query: boardsQuery, handle: showBoards },
   'GET /workouts/:id/my-best': { access: member('workouts', 'workout'), handle: showMyBest },

@@ -7,6 +7,7 @@ import { ActionButton, Column, HeroCard, Meter, Row, StatusPill, Text } from '..
 import { useClass } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { usePeople } from '../../../src/hooks/people';
 import { useRosterQuery } from '../../../src/hooks/roster';
 import { openScreen } from '../../../src/stores/place';
 import { classTitle } from '../../../src/utils/classText';
@@ -23,9 +24,10 @@ const NextClass = ({ listed, draft }) => {
   const { timeZone } = useMe().box;
   const now = useNow();
   const today = useBoxToday();
-  // Both reads put the roster on the phone before the coach walks onto the floor.
+  // These reads put the roster and its walk-in list on the phone before the coach walks onto the floor.
   const session = useClass(listed.id).data ?? listed;
   useRosterQuery(listed.id);
+  usePeople();
 
   const { id: sessionId, start, capacity, spotsLeft, attendedCount, waitlistCount } = session;
   const date = dateIn(start, timeZone);

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Callout, Empty, Loaded, Skeleton } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
-import { useMe } from '../../../src/hooks/me';
 import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/hooks/results';
 import { formatShortDay } from '../../../src/utils/dateText';
 import { formatScore } from '../../../src/utils/scoreText';
@@ -14,7 +13,6 @@ import ResultForm from '../../common/results/ResultForm';
 const ResultEntryScreen = ({ navigation, route }) => {
   const { sessionId, prefill } = route.params;
   const { t } = useTranslation();
-  const { user } = useMe();
   const now = useNow();
   const classQuery = useClass(sessionId);
   const session = classQuery.data;
@@ -47,7 +45,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
     navigation.popTo('Leaderboard', { sessionId });
   };
   const handleDelete = () => {
-    queueResultRemoval(session, user.id);
+    queueResultRemoval(session, mine);
     navigation.goBack();
   };
 

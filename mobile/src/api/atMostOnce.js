@@ -1,0 +1,45 @@
+import { MINUTE_MS } from '@kettlehour/rules/time';
+import { v4 as newId } from 'uuid';
+import { isRetryable } from './failures';
+
+// After this long with no repeat, the same words are a new action: tomorrow's drop-in is not today's.
+const REPEAT_WINDOW_MS = 60 * MINUTE_MS;
+
+/** What a write is about: the record that it answers with, or else the one that its path starts from. */
+const targetOf = ({ path }, answer) => answer?.body?.id ?? path.split('/')[2];
+
+/**
+ * Gives each POST an Idempotency-Key. One that got no answer may have landed, so its repeats carry the same key,
+ * whatever else is written meanwhile. `send` gives `{body, isReplay}`.
+ */
+export const atMostOnce = (send) => {
+  const unanswered = new Map();
+
+  const sendUnder = async (key, call) => {
+    const answer = await send({ ...call, key });
+    for (const action of unanswered.values()) {
+      if (action.key !== key) action.changedSince.push(targetOf(call), targetOf(call, answer));
+    }
+    return answer;
+  };
+
+  const post = async (call) => {
+    const words = JSON.stringify(call);
+    const isRepeat = unanswered.get(words)?.triedAt > Date.now() - REPEAT_WINDOW_MS;
+    const action = isRepeat ? unanswered.get(words) : { key: newId(), changedSince: [] };
+    unanswered.set(words, { ...action, triedAt: Date.now() });
+    try {
+      const answer = await sendUnder(action.key, call);
+      unanswered.delete(words);
+      // Book, cancel, book: the first answer names a record that the person has since changed, so they want another.
+      if (!answer.isReplay || !action.changedSince.includes(targetOf(call, answer))) return answer;
+    } catch (error) {
+      if (!isRetryable(error)) unanswered.delete(words);
+      // The server repeats a refusal too, though its reason may be gone.
+      if (!isRepeat || error.status !== 409) throw error;
+    }
+    return post(call);
+  };
+
+  return (call) => (call.method === 'POST' ? post(call) : sendUnder(undefined, call));
+};
