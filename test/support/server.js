@@ -17,8 +17,13 @@ const takeDueJob = (db, now) => db.one`
   ) due
   WHERE job.id = due.id RETURNING due.task_identifier AS name, job.payload`;
 
-/** The real server in this process, on a database and a loopback port of its own. */
-export const startTestServer = async ({ clock = createTestClock(), log = createLog('error'), ...options } = {}) => {
+/** The real server in this process, on a database and a loopback port of its own. `restore(url)` fills it first. */
+export const startTestServer = async ({
+  clock = createTestClock(),
+  log = createLog('error'),
+  restore,
+  ...options
+} = {}) => {
   const database = await createTestDatabase();
   const defaults = { databaseUrl: database.url, poolSize: 5, host: '127.0.0.1', port: 0, trustedProxies: 'loopback' };
   const settings = { ...defaults, ...options.settings };
@@ -28,6 +33,7 @@ export const startTestServer = async ({ clock = createTestClock(), log = createL
   const release = () => pool.end().then(database.drop);
 
   const build = async () => {
+    await restore?.(database.url);
     await migrate(pool, log);
     return createService({ pool, mailer, clock, log, ...options, settings });
   };

@@ -28,11 +28,11 @@ export const test = base.extend({
     await use(preview);
   },
 
-  /** `openApp(person?, {mode, boxId, ...browser options})` is a new phone whose clock starts at the server's. */
+  /** `openApp(person?, {mode, boxId, isCut, ...browser options})` is a new phone whose clock starts at the server's. */
   openApp: async ({ browser, server }, use) => {
     const contexts = [];
     const complaints = [];
-    await use(async (person, { mode, boxId, ...options } = {}) => {
+    await use(async (person, { mode, boxId, isCut, ...options } = {}) => {
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         timezoneId: 'UTC',
@@ -42,6 +42,7 @@ export const test = base.extend({
       await context.clock.install({ time: server.clock.now() });
       if (person) await signInDevice(context, person, { mode, boxId });
       const network = await networkSwitch(context);
+      if (isCut) await network.cutNetwork();
       const page = await context.newPage();
       page.on('pageerror', (error) => complaints.push(error.stack));
       page.on('console', (line) => {

@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { after, test } from 'node:test';
+import { queryOnce } from '../../dev/postgres.js';
+import { at } from '../../test/support/classes.js';
+import { createClient } from '../../test/support/client.js';
+import { PASSWORD } from '../../test/support/people.js';
+import {
+  readFixture,
+  RELEASED_ANSWERS,
+  RELEASED_PHONE,
+  releasedClock,
+  restoreReleased,
+} from '../../test/support/released.js';
+import { startTestServer } from '../../test/support/server.js';
+
+const countRows = async (url) => {
+  const tables = await queryOnce(url, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
+  const names = [...tables.map(({ tablename }) => tablename), 'graphile_worker.jobs'];
+  const counts = names.map((name) => `(SELECT count(*)::int FROM ${name}) AS "${name}"`);
+  return (await queryOnce(url, `SELECT ${counts.join()}`))[0];
+};
+
+let releasedCounts;
+const restore = async (url) => {
+  await restoreReleased(url);
+  releasedCounts = await countRows(url);
+};
+const server = await startTestServer({ clock: releasedClock(), restore });
+after(server.stop);
+
+const signIn = async (email) =>
+  createClient(server.url, (await server.stranger.post('/auth/sign-in', { email, password: PASSWORD })).token);
+
+/** `answer` without the fields that have been added since `released`. */
+const withoutAdditions = (answer, released) => {
+  if (!(answer instanceof Object && released instanceof Object)) return answer;
+  if (Array.isArray(answer)) return answer.map((item, index) => withoutAdditions(item, released[index]));
+  return Object.fromEntries(Object.keys(released).map((key) => [key, withoutAdditions(answer[key], released[key])]));
+};
+
+test('the released migrations are unchanged', () => {
+  const lines = readFixture('migrations.sha256').trim().split('\n');
+  assert.equal(lines.length, 12);
+  for (const [checksum, name] of lines.map((line) => line.split('  '))) {
+    const text = readFileSync(new URL(`../database/migrations/${name}`, import.meta.url));
+    assert.equal(createHash('sha256').update(text).digest('hex'), checksum, `${name} is released: add a new migration`);
+  }
+});
+
+test('every table had rows, and the migrations lose none', async () => {
+  const counts = await countRows(server.databaseUrl);
+  for (const [table, count] of Object.entries(releasedCounts)) {
+    assert.ok(count > 0 && counts[table] >= count, `${table} had ${count} rows and has ${counts[table]}`);
+  }
+});
+
+test('people sign in with their passwords, and read what they read before', async () => {
+  const people = {};
+  for (const { email, path, answer } of RELEASED_ANSWERS.reads) {
+    people[email] ??= await signIn(email);
+    assert.deepEqual({ [path]: withoutAdditions(await people[email].get(path), answer) }, { [path]: answer });
+  }
+});
+
+test('a write that is repeated across the upgrade gets its stored reply', async () => {
+  for (const { email, path, body, key, status, answer } of RELEASED_ANSWERS.replies) {
+    const reply = await (await signIn(email)).send('POST', path, body, { 'Idempotency-Key': key });
+    assert.deepEqual([reply.status, reply.body], [status, answer]);
+  }
+});
+
+test('a refresh token, a sign-in code and a calendar link still work', async () => {
+  // The code was mailed at 18:20.
+  server.clock.set(at('18:25'));
+  const { refreshToken } = RELEASED_PHONE['store/device/account'].state;
+  assert.ok((await server.stranger.post('/auth/refresh', { refreshToken })).token);
+  assert.equal((await server.stranger.post('/auth/redeem-code', RELEASED_ANSWERS.signInCode)).user.name, 'Eva Sol');
+  assert.match(await server.stranger.get(RELEASED_ANSWERS.calendarPath), /DTSTART:20270301T180000Z/);
+});
+
+test('the jobs that were waiting are done', async () => {
+  server.clock.set(at('19:15'));
+  await server.runDueJobs();
+  assert.deepEqual(server.mail.map(({ to }) => to).sort(), ['cole@example.com', 'eva@example.com', 'jon@example.com']);
+  const [{ kind, data }] = (await (await signIn('ben@example.com')).get('/notifications')).items;
+  assert.deepEqual([kind, data.start], ['podium', at('18:00')]);
+});
