@@ -39,3 +39,8 @@ body {
 body:not(:has(iframe)) {
   user-select: none;
 }
+/* The app's fields draw their own focus. */
+input[dir],
+textarea {
+  outline: none;
+}

@@ -6,6 +6,7 @@ import DatePicker from './DatePicker.js';
 import Gradient from './Gradient.js';
 import { photos } from './photos.js';
 import { push } from './push.js';
+import { rendererProps } from './rendererProps.js';
 import { share } from './share.js';
 import TrendLine from './TrendLine.js';
 
@@ -17,5 +18,6 @@ export const browserServices = {
   capture,
   share,
   crashReports,
+  rendererProps,
   views: { Gradient, DatePicker, TrendLine },
 };

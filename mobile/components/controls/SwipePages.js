@@ -1,5 +1,6 @@
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useRendererProps } from '../../src/services/ServicesContext';
 
 const TURN_DISTANCE = 48;
 
@@ -7,6 +8,7 @@ const TURN_DISTANCE = 48;
 const SwipePages = ({ onTurn, children }) => {
   const shift = useSharedValue(0);
   const follow = useAnimatedStyle(() => ({ transform: [{ translateX: shift.value }] }));
+  const rendererProps = useRendererProps('sidewaysSwipe');
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-16, 16])
@@ -20,7 +22,7 @@ const SwipePages = ({ onTurn, children }) => {
     })
     .onFinalize(() => shift.set(withTiming(0, { duration: 160 })));
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe} {...rendererProps}>
       <Animated.View style={follow}>{children}</Animated.View>
     </GestureDetector>
   );

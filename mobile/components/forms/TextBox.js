@@ -62,8 +62,6 @@ const useStyles = themedStyles(({ colors, fonts }) => ({
     fontFamily: fonts.regular,
     fontSize: 16,
     color: colors.ink,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 112, paddingVertical: 13, textAlignVertical: 'top' },
   button: { marginRight: -11 },

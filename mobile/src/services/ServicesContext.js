@@ -19,6 +19,8 @@ import { createContext, useContext } from 'react';
  *   False when the person cancels.
  * @property {{record: (error: Error) => void}} crashReports
  * @property {Views} views
+ * @property {{tabs, tabStack, sidewaysSwipe, inputThatKeepsFocus}} [rendererProps] More props for those parts, where
+ *   the renderer is not a phone's.
  *
  * @typedef {object} PushGateway
  * @property {() => Promise<{permission: Permission, token?: string}>} register Asks the person if it must.
@@ -60,3 +62,5 @@ import { createContext, useContext } from 'react';
 export const ServicesContext = createContext(null);
 
 export const useServices = () => useContext(ServicesContext);
+
+export const useRendererProps = (part) => useServices().rendererProps?.[part];

@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon, Row, Text } from '../../../components';
+import { useRendererProps } from '../../../src/services/ServicesContext';
 import { themedStyles, useTheme } from '../../../src/theme';
 import { scoreValues } from '../../common/results/ScoreFields';
 
@@ -17,6 +18,7 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, dark } = useTheme();
+  const rendererProps = useRendererProps('inputThatKeepsFocus');
   const { row, score, problem } = line;
   const scoring = () => deskRef.current.scoring;
   const isWrong = Boolean(problem) && !isTyping;
@@ -50,8 +52,7 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
         maxFontSizeMultiplier={1.15}
         enterKeyHint="next"
         submitBehavior="submit"
-        // The browser's renderer knows submitBehavior only by this older name.
-        blurOnSubmit={false}
+        {...rendererProps}
         onFocus={() => scoring().activate(line, place)}
         onChangeText={(text) => scoring().edit(line, { [figure]: text })}
         onSubmitEditing={() => (figures[place + 1] ? scoring().focus(line, place + 1) : scoring().advance())}
@@ -109,8 +110,6 @@ const useStyles = themedStyles(({ colors, tints, fonts, radii }) => ({
     fontSize: 22,
     textAlign: 'center',
     color: colors.ink,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   blank: { fontFamily: fonts.regular, fontSize: 11.5 },
   tagLine: { position: 'absolute', left: -8, right: -8, bottom: -7, alignItems: 'center', pointerEvents: 'none' },

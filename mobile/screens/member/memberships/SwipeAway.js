@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useRendererProps } from '../../../src/services/ServicesContext';
 
 const AWAY_DISTANCE = 96;
 // A flick counts for where it would be this many seconds later.
@@ -15,6 +16,7 @@ const SwipeAway = ({ onGone, children }) => {
     transform: [{ translateX: shift.value }],
   }));
 
+  const rendererProps = useRendererProps('sidewaysSwipe');
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-12, 12])
@@ -28,7 +30,7 @@ const SwipeAway = ({ onGone, children }) => {
     });
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
+    <GestureDetector gesture={swipe} {...rendererProps}>
       <Animated.View style={follow}>{children}</Animated.View>
     </GestureDetector>
   );

@@ -118,8 +118,6 @@ const useStyles = themedStyles(({ colors, fonts, radii }) => ({
     fontSize: 27,
     textAlign: 'center',
     color: colors.ink,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   long: { fontSize: 21 },
   focused: { borderColor: colors.highlight },
