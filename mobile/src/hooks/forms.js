@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { changedFields } from '@kettlehour/rules/edits';
 import { Refusal } from '@kettlehour/rules/refusal';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
@@ -8,7 +9,7 @@ import { confirmDiscard, useUnsavedEdits } from '../stores/messages';
 /**
  * A react-hook-form checked by a schema from rules. `submit` hands the clean values to `save`, and puts
  * a refusal at the fields it names, or else above the SubmitButton. `dirty` says whether anything was changed.
- * A `save` that the person calls off gives false, and the edits stay unsaved.
+ * A `save` that the person calls off gives false, and the edits stay unsaved. `submitTo` takes another `save`.
  */
 export const useInputForm = (schema, defaultValues, save) => {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
@@ -20,11 +21,11 @@ export const useInputForm = (schema, defaultValues, save) => {
     if (shown.length === 0) form.setError('root', { message });
   };
 
-  const handleValid = async (values) => {
+  const handleValid = async (values, saveValues) => {
     if (saving.current) return;
     saving.current = true;
     try {
-      if ((await save(values)) !== false) form.reset(form.getValues(), { keepValues: true });
+      if ((await saveValues(values)) !== false) form.reset(form.getValues(), { keepValues: true });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       showRefusal(error);
@@ -33,7 +34,36 @@ export const useInputForm = (schema, defaultValues, save) => {
     }
   };
 
-  return { ...form, submit: () => form.handleSubmit(handleValid)(), dirty: form.formState.isDirty, saving };
+  const submitTo = (saveValues) => form.handleSubmit((values) => handleValid(values, saveValues))();
+
+  return { ...form, submit: () => submitTo(save), submitTo, dirty: form.formState.isDirty, saving };
+};
+
+/**
+ * The form of a record that may change while it is open. Fields that were not edited follow `current`.
+ * `save(changes, values)` gets the clean values that differ from it, or all of them if the record `isNew`, and is not
+ * called when none do. `onDone` follows either way, unless `save` gives false.
+ */
+export const useEditForm = (schema, current, { isNew, save, onDone }) => {
+  const changesIn = (values) => changedFields((!isNew && schema.safeParse(current).data) || {}, values);
+  const saveChanges = (values) => {
+    const changes = changesIn(values);
+    return Object.keys(changes).length > 0 ? save(changes, values) : undefined;
+  };
+  const form = useInputForm(schema, current, async (values) => (await saveChanges(values)) !== false && onDone?.());
+
+  const { reset, getValues } = form;
+  const followed = useRef(current);
+  useEffect(() => {
+    if (JSON.stringify(current) === JSON.stringify(followed.current)) return;
+    const edits = changedFields(followed.current, getValues());
+    const kept = { keepErrors: true, keepIsSubmitted: true, keepFieldsRef: true };
+    followed.current = current;
+    reset(current, { ...kept, keepValues: true });
+    reset({ ...current, ...edits }, { ...kept, keepDefaultValues: true });
+  });
+
+  return { ...form, saveChanges };
 };
 
 /** Asks before a screen is left with unsaved edits, except from inside `save`. Returns a way back that never asks. */

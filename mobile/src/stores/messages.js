@@ -16,9 +16,10 @@ export const toast = {
 
 export const dismissQuestion = () => useMessages.getState().question?.answer(false);
 
-/** Asks {title, message, yes, no?, kind?} in the app's dialog. Resolves to true for yes. */
+/** Asks {title, message, yes, no?, kind?} in the app's dialog. Resolves to true for yes. See also `useConfirm`. */
 export const confirm = (question) =>
   new Promise((resolve) => {
+    dismissQuestion();
     const answer = (agreed) => {
       useMessages.setState({ question: null });
       resolve(agreed);
