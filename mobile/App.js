@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashGuard, MessageLayer } from './components';
+import { CrashGuard, MessageLayer, TapGuard } from './components';
 import SignedIn from './navigation/SignedIn';
 import SignedOut from './navigation/SignedOut';
 import UnreadableScreen from './screens/auth/UnreadableScreen';
@@ -34,8 +34,10 @@ const App = ({ services }) => {
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.canvas }}>
           <SafeAreaProvider>
             <StatusBar barStyle={theme.dark || !userId ? 'light-content' : 'dark-content'} />
-            <CrashGuard>{opened && <Screens userId={userId} />}</CrashGuard>
-            <MessageLayer />
+            <TapGuard>
+              <CrashGuard>{opened && <Screens userId={userId} />}</CrashGuard>
+              <MessageLayer />
+            </TapGuard>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </ThemeContext>

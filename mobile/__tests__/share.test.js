@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fitText } from '../screens/member/share/fitText';
-import { createGym, openApp, tap } from './support';
+import { createGym, openApp, pass, tap } from './support';
 
 const athlete = (name) => ({ id: 'a1b2c3', name, photoUrl: null });
 
@@ -32,6 +32,7 @@ const queryButton = (name) => screen.queryByRole('button', { name });
 const addPhoto = async ({ photos }) => {
   photos.pick.mockResolvedValue({ outcome: 'picked', uri: 'file:///lift.jpg' });
   await tap('Add photo');
+  await pass(300);
   return screen.getByTestId('card-photo');
 };
 

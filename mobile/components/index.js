@@ -52,6 +52,7 @@ export { default as PanelRow } from './surfaces/PanelRow';
 export { default as PanelSlice } from './surfaces/PanelSlice';
 export { default as Scroller } from './surfaces/Scroller';
 export { default as ToggleRow } from './surfaces/ToggleRow';
+export { default as TapGuard, useTapGuard } from './taps/TapGuard';
 export {
   confirm,
   confirmDiscard,

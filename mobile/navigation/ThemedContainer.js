@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useTapGuard } from '../components';
 import { useTheme } from '../src/theme';
 
 const NO_TITLE = { enabled: false };
 
 const ThemedContainer = (props) => {
   const { dark, colors } = useTheme();
+  const tapGuard = useTapGuard();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -21,7 +23,7 @@ const ThemedContainer = (props) => {
     }),
     [dark, colors],
   );
-  return <NavigationContainer theme={theme} documentTitle={NO_TITLE} {...props} />;
+  return <NavigationContainer theme={theme} documentTitle={NO_TITLE} onStateChange={tapGuard.look} {...props} />;
 };
 
 export default ThemedContainer;

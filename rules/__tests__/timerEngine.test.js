@@ -145,6 +145,12 @@ const live = (fresh, steps, look) => {
   }
 };
 
+test('no round is counted during a pause', () => {
+  const paused = pause(tapAt(begin('amrap'), 60), at(70));
+  assert.equal(tapAt(paused, 75).taps.length, 1);
+  assert.equal(tapAt(resume(paused, at(80)), 85).taps.length, 2);
+});
+
 test('any pattern of pauses, gaps and restarts gives the state of an unbroken run', () => {
   const agrees = fc.property(anyRun, anySteps, (fresh, steps) => {
     let unbroken = fresh;

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { MONDAY_MORNING } from '../../../test/support/clock';
 import App from '../../App';
+import { PAUSE_MS } from '../../components/taps/createTapGuard';
 import { createApi } from '../../src/api';
 import { noAnswer } from '../../src/api/failures';
 import { setAccount, restoreAccount, useAccount } from '../../src/stores/account';
@@ -24,10 +25,13 @@ const settle = async () => {
   for (let step = 0; step < 4; step += 1) await pass(1);
 };
 
+/** Presses a control, after the pause of one that has just appeared. Fails if it stays disabled. */
 export const tap = async (name, { role = 'button', within = screen } = {}) => {
-  const control = await within.findByRole(role, { name });
-  // Booking buttons rest for a moment after an answer.
-  if (control.props.accessibilityState?.disabled) await pass(400);
+  let control = await within.findByRole(role, { name });
+  if (control.props.accessibilityState?.disabled) {
+    await pass(PAUSE_MS);
+    control = await within.findByRole(role, { name, disabled: false });
+  }
   fireEvent.press(control);
   await settle();
 };

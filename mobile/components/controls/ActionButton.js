@@ -25,6 +25,7 @@ const ActionButton = ({ title, label = title, icon, kind = 'main', small, grow, 
   return (
     <Tap
       label={label}
+      meaning={title}
       aria-busy={busy}
       disabled={disabled || busy}
       style={[styles.button, styles[kind], small && styles.small, grow && styles.grow, busy && styles.busy, style]}

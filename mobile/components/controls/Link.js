@@ -3,7 +3,7 @@ import Tap from '../basics/Tap';
 import Text from '../basics/Text';
 
 const Link = ({ title, tone = 'highlight', style, ...rest }) => (
-  <Tap style={[styles.link, style]} {...rest}>
+  <Tap meaning={title} style={[styles.link, style]} {...rest}>
     <Text variant="action" tone={tone} center maxFontSizeMultiplier={1.3}>
       {title}
     </Text>

@@ -21,7 +21,7 @@ const MessageLayer = ({ inSheet }) => {
   if (!isNewest) return null;
   return (
     <>
-      {toast && <Toast shown={toast} />}
+      {toast && <Toast shown={toast} inSheet={inSheet} />}
       {question && inSheet && <Dialog {...question} />}
       {question && !inSheet && (
         <Overlay title={question.title} onBack={dismissQuestion}>

@@ -1,15 +1,17 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirmDiscard, dismissQuestion, useMessages, useUnsavedEdits } from '../../src/stores/messages';
 import { themedStyles } from '../../src/theme';
 import Row from '../basics/Row';
+import Tap from '../basics/Tap';
 import Text from '../basics/Text';
 import IconButton from '../controls/IconButton';
 import AfterFirstFrame from '../states/AfterFirstFrame';
+import { InSheetContext } from '../taps/useTapPause';
 import MessageLayer from './MessageLayer';
 import Overlay from './Overlay';
 
@@ -36,45 +38,47 @@ const Sheet = ({ title, dirty, tall, onClose, children }) => {
     <Overlay title={title} onBack={isAsking ? dismissQuestion : handleClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <GestureHandlerRootView>
-          <Pressable accessible={false} tabIndex={-1} onPress={handleClose} style={StyleSheet.absoluteFill} />
+          <Tap role="none" accessible={false} tabIndex={-1} onPress={handleClose} style={StyleSheet.absoluteFill} />
           <AfterFirstFrame>
-            <BottomSheet
-              accessible={false}
-              accessibilityRole="none"
-              accessibilityLabel={null}
-              animationConfigs={QUICK}
-              topInset={top + 12}
-              snapPoints={tall ? TALL : undefined}
-              enableDynamicSizing={!tall}
-              detached
-              enableOverDrag={false}
-              enableContentPanningGesture={false}
-              enablePanDownToClose={!dirty}
-              onClose={onClose}
-              handleComponent={Grip}
-              backgroundComponent={Ground}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View
-                  aria-hidden={isAsking}
-                  style={[styles.content, { marginLeft: left, marginRight: right, paddingBottom: bottom + 24 }]}
-                >
-                  <Row>
-                    <Text role="heading" variant="sheetTitle" grow>
-                      {title}
-                    </Text>
-                    <IconButton
-                      icon="close"
-                      tone="inkSoft"
-                      label={t('common.close')}
-                      onPress={handleClose}
-                      style={styles.close}
-                    />
-                  </Row>
-                  {children}
-                </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
+            <InSheetContext value>
+              <BottomSheet
+                accessible={false}
+                accessibilityRole="none"
+                accessibilityLabel={null}
+                animationConfigs={QUICK}
+                topInset={top + 12}
+                snapPoints={tall ? TALL : undefined}
+                enableDynamicSizing={!tall}
+                detached
+                enableOverDrag={false}
+                enableContentPanningGesture={false}
+                enablePanDownToClose={!dirty}
+                onClose={onClose}
+                handleComponent={Grip}
+                backgroundComponent={Ground}
+              >
+                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                  <View
+                    aria-hidden={isAsking}
+                    style={[styles.content, { marginLeft: left, marginRight: right, paddingBottom: bottom + 24 }]}
+                  >
+                    <Row>
+                      <Text role="heading" variant="sheetTitle" grow>
+                        {title}
+                      </Text>
+                      <IconButton
+                        icon="close"
+                        tone="inkSoft"
+                        label={t('common.close')}
+                        onPress={handleClose}
+                        style={styles.close}
+                      />
+                    </Row>
+                    {children}
+                  </View>
+                </BottomSheetScrollView>
+              </BottomSheet>
+            </InSheetContext>
           </AfterFirstFrame>
           <MessageLayer inSheet />
         </GestureHandlerRootView>

@@ -9,16 +9,19 @@ import Icon from '../basics/Icon';
 import Text from '../basics/Text';
 import IconButton from '../controls/IconButton';
 import Link from '../controls/Link';
+import { APP_BAR_HEIGHT } from '../surfaces/AppBar';
 
 const GLANCE_MS = 3000;
 const DECISION_MS = 8000;
+const GAP = 6;
 
-const Toast = ({ shown }) => {
+/** It keeps clear of the way back: below the app's bar, and above a sheet. */
+const Toast = ({ shown, inSheet }) => {
   const { tone, icon, message, action } = shown;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const lift = useSharedValue(-24);
+  const top = useSafeAreaInsets().top + (inSheet ? 0 : APP_BAR_HEIGHT) + GAP;
+  const lift = useSharedValue(-2 * GAP);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: lift.value }] }));
 
   useEffect(() => {
@@ -34,7 +37,7 @@ const Toast = ({ shown }) => {
   };
 
   return (
-    <Animated.View role="alert" style={[styles.toast, !action && styles.untouchable, { top: top + 6 }, slide]}>
+    <Animated.View role="alert" style={[styles.toast, !action && styles.untouchable, { top }, slide]}>
       <Icon name={icon} size={22} tone={tone} />
       <Text variant="action" grow style={styles.message}>
         {message}

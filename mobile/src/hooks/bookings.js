@@ -1,7 +1,7 @@
 import { isContested } from '@kettlehour/rules/classOffers';
 import { isMembershipRefusal } from '@kettlehour/rules/memberships';
 import { timeIn } from '@kettlehour/rules/time';
-import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MY_BOOKING_SUBJECTS, patchClass } from '../services/liveUpdates';
@@ -9,20 +9,12 @@ import { confirm, toast } from '../stores/messages';
 import { openScreen } from '../stores/place';
 import { reportFailure, useOnline, useWrite } from './server';
 
-const DOUBLE_TAP_MS = 350;
-const UNDIMMED = { opacity: 1 };
-
-// An answer puts other buttons under the finger, Cancel among them, and the second half of a double tap must miss them.
-const REST = { mutationKey: ['rest'], mutationFn: () => new Promise((over) => setTimeout(over, DOUBLE_TAP_MS)) };
-
 /** What a member does with one class. `buttonFor(action)` gives the props of that action's button. */
 export const useBookingActions = (session, timeZone) => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const online = useOnline();
   const [pending, setPending] = useState(null);
-  const { mutate: rest } = useMutation(REST);
-  const isResting = useIsMutating({ mutationKey: REST.mutationKey }) > 0;
   const { send } = useWrite((api, call) => call(api.bookings), { refreshes: MY_BOOKING_SUBJECTS });
   const time = timeIn(session.start, timeZone);
 
@@ -39,7 +31,6 @@ export const useBookingActions = (session, timeZone) => {
     setPending(action);
     try {
       const booking = await send(call);
-      rest();
       showBooking(session.id, booking.status === 'cancelled' ? null : booking);
       onDone(booking);
     } catch (error) {
@@ -92,10 +83,7 @@ export const useBookingActions = (session, timeZone) => {
       () => toast.success(t('schedule.told.checkedIn')),
     );
 
-  const buttonFor = (action) => {
-    const isBlocked = !online || pending !== null;
-    return { busy: pending === action, disabled: isBlocked || isResting, style: isResting && !isBlocked && UNDIMMED };
-  };
+  const buttonFor = (action) => ({ busy: pending === action, disabled: !online || pending !== null });
 
   return { book, switchFrom, cancel, checkIn, buttonFor };
 };

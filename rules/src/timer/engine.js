@@ -80,7 +80,10 @@ export const resume = (run, now) =>
   isPaused(run) ? { ...run, pauses: run.pauses.map(({ from, to }) => ({ from, to: to ?? now })) } : run;
 
 export const tapRound = (run, now) =>
-  MODES[run.mode].counter === 'taps' && runState(run, now).phase === 'work' && run.taps.length < MOST_TAPS
+  MODES[run.mode].counter === 'taps' &&
+  runState(run, now).phase === 'work' &&
+  !isPaused(run) &&
+  run.taps.length < MOST_TAPS
     ? { ...run, taps: [...run.taps, Math.max(now, ...run.taps.slice(-1))] }
     : run;
 

@@ -8,7 +8,7 @@ import { themedStyles } from '../../../../src/theme';
 const Control = ({ icon, title, onPress }) => {
   const styles = useStyles();
   return (
-    <Tap label={title} onPress={onPress} style={styles.control}>
+    <Tap label={title} meaning={title} onPress={onPress} style={styles.control}>
       <View style={styles.disc}>
         <Icon name={icon} size={34} tone="onHero" />
       </View>

@@ -1,4 +1,4 @@
-import { tapRound, undoRound } from '@kettlehour/rules/timer/engine';
+import { isPaused, tapRound, undoRound } from '@kettlehour/rules/timer/engine';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, IconButton, Tap, Text } from '../../../../components';
@@ -26,7 +26,7 @@ const RoundPad = ({ run, phase, narrow }) => {
     <View style={styles.frame}>
       <Tap
         label={`${t('timer.run.add', { context })}, ${tally}`}
-        disabled={phase !== 'work'}
+        disabled={phase !== 'work' || isPaused(run)}
         onPress={() => changeRun(tapRound)}
         style={styles.pad}
       >

@@ -1,0 +1,59 @@
+export const PAUSE_MS = 300;
+// How long a slow phone may take to draw what a tap brings.
+const FOLLOW_MS = 1000;
+
+/**
+ * Keeps the second half of a double tap off whatever the first half brought under the finger, by pausing that control
+ * alone. A control is `{isAt(y), setPaused(isPaused)}`.
+ */
+export const createTapGuard = () => {
+  const controls = new Set();
+  const pauses = new Map();
+  let lastTap = null;
+
+  const pause = (control) => {
+    lastTap.seen.add(control);
+    const resume = () => {
+      pauses.delete(control);
+      control.setPaused(false);
+    };
+    clearTimeout(pauses.get(control));
+    pauses.set(control, setTimeout(resume, PAUSE_MS));
+    control.setPaused(true);
+  };
+
+  const pauseIfUnderTap = (control) => {
+    if (!lastTap.seen.has(control) && control.isAt(lastTap.y)) pause(control);
+  };
+
+  /** If the tapped control has left its place, pauses what is there now. */
+  const look = () => {
+    if (!lastTap || (controls.has(lastTap.control) && lastTap.control.isAt(lastTap.y))) return;
+    lastTap.followedUntil = Date.now() + FOLLOW_MS;
+    controls.forEach(pauseIfUnderTap);
+  };
+
+  const isFollowing = () => Date.now() < lastTap?.followedUntil;
+
+  return {
+    look,
+    tapped: (control, y, act) => {
+      // A busy phone can deliver the second tap before it has drawn the pause.
+      if (pauses.has(control)) return;
+      lastTap = { control, y, seen: new WeakSet([control]), followedUntil: Date.now() + FOLLOW_MS };
+      setTimeout(look);
+      act();
+    },
+    /** The control is new, or now does something else. One that `slides` in may pass under any finger. */
+    appeared: (control, { slides }) => {
+      controls.add(control);
+      if (control === lastTap?.control || (isFollowing() && control.isAt(slides ? undefined : lastTap.y)))
+        pause(control);
+    },
+    removed: (control) => {
+      controls.delete(control);
+      // What takes its place is not laid out until React's commit is over.
+      if (control === lastTap?.control) queueMicrotask(look);
+    },
+  };
+};
