@@ -73,13 +73,15 @@ test('an empty audience is nobody', async () => {
   assert.equal(await socket.next('word'), 'person');
 });
 
-test('a burst of availability is thinned to its first and its newest', async () => {
+test('a burst of availability is thinned to its newest', async () => {
   const person = await server.signUp();
   const socket = await server.connect(person);
   await server.write((tx) => {
     for (const version of [1, 2, 5, 3, 4])
       tx.announce({ user: person.id }, 'availability', { sessionId: 'a', version });
   });
-  await Promise.all([1, 5].map((wanted) => socket.next('availability', ({ version }) => version === wanted)));
+  await announce({ user: person.id }, 'over');
+  await socket.next('word');
+  assert.equal((await socket.next('availability')).version, 5);
   assert.equal(socket.heard.length, 2);
 });

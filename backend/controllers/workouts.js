@@ -13,6 +13,7 @@ import {
   updateWorkout,
 } from '../database/queries/workouts.js';
 import { pageOf } from '../paging.js';
+import { announceWorkoutEdit } from '../services/announcements.js';
 import { runClassChanges } from '../services/classChanges.js';
 import { checkChoices } from '../services/classChoices.js';
 import { requireSameScoreType } from '../services/scoreTypes.js';
@@ -37,14 +38,7 @@ export const changeWorkout = async ({ tx, box, params, body }) => {
   if (!current) throw notFound('workout');
   const workout = await updateWorkout(tx, params.id, parseInput(workoutInput, { ...current, ...body }));
   await requireSameScoreType(tx, { workoutId: workout.id });
-  tx.changed(
-    { box: box.id },
-    SUBJECTS.workouts,
-    SUBJECTS.schedule,
-    SUBJECTS.class,
-    SUBJECTS.roster,
-    SUBJECTS.leaderboard,
-  );
+  await announceWorkoutEdit(tx, box, workout.id);
   return workout;
 };
 

@@ -3,19 +3,9 @@ import { EVENTS, SUBJECTS } from '@kettlehour/rules/events';
 import { MINUTE_MS } from '@kettlehour/rules/time';
 import { Server } from 'socket.io';
 import { createSharedAdapter } from './adapter.js';
-import { throttleAvailability } from './availability.js';
+import { batchEvents } from './batches.js';
 import { serveConnections } from './connections.js';
-import { batchRecipients } from './batchRecipients.js';
 import { recheckSockets, roomsOf } from './rooms.js';
-
-const LIVE_SUBJECTS = [
-  SUBJECTS.schedule,
-  SUBJECTS.class,
-  SUBJECTS.roster,
-  SUBJECTS.leaderboard,
-  SUBJECTS.feed,
-  SUBJECTS.inbox,
-];
 
 export const createRealtime = async (context) => {
   const { pool, log } = context;
@@ -37,22 +27,24 @@ export const createRealtime = async (context) => {
   // Sockets stay connected through a database outage, so they must be told that they may have missed events.
   link.on('up', () => {
     recheckHere();
-    for (const subject of LIVE_SUBJECTS) io.local.emit(EVENTS.changed, { subject });
+    for (const subject of Object.values(SUBJECTS)) io.local.emit(EVENTS.changed, { subject });
   });
 
-  const emit = (audience, event, payload) => {
-    const rooms = roomsOf(audience);
-    // To Socket.IO, no rooms means everybody.
-    if (rooms.length > 0) io.to(rooms).emit(event, payload);
+  const emitHere = (batch) => {
+    for (const [rooms, event, payload] of batch) io.local.to(rooms).emit(event, payload);
   };
-  const emitAvailability = throttleAvailability((audience, payload) => emit(audience, EVENTS.availability, payload));
-  // Every booking of a rush changes someone's calendar, and every event costs a statement.
-  const emitToPeople = batchRecipients((user, payload) => emit({ user }, EVENTS.changed, payload));
+  io.on('events', (json) => emitHere(JSON.parse(json)));
+  // Each message to the other processes costs a statement, so a whole batch is one. The adapter packs a large
+  // message in a format that turns undefined into null, which JSON text is safe from.
+  const addToBatch = batchEvents((batch) => {
+    io.serverSideEmit('events', JSON.stringify(batch));
+    emitHere(batch);
+  });
 
   const announce = (audience, event, payload) => {
-    if (event === EVENTS.availability) emitAvailability(audience, payload);
-    else if (event === EVENTS.changed && !audience.box && !audience.class) emitToPeople(audience.user, payload);
-    else emit(audience, event, payload);
+    const rooms = roomsOf(audience);
+    // To Socket.IO, no rooms means everybody.
+    if (rooms.length > 0) addToBatch(rooms, event, payload);
   };
 
   return {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { announcementsOf } from '@kettlehour/rules/booking/announcements';
+import { announcementsOf, changesAttendance } from '@kettlehour/rules/booking/announcements';
 import { decide } from '@kettlehour/rules/booking/decide';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { bundleNotices } from '@kettlehour/rules/notices/bundles';
@@ -7,9 +7,9 @@ import { notFound } from '@kettlehour/rules/refusal';
 import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
 import { deleteClasses } from '../database/queries/classes.js';
 import { syncCheckInCards } from '../database/queries/feedCards.js';
-import { followClassWorkouts } from '../database/queries/results.js';
+import { followClassWorkouts, listScoredClassIds } from '../database/queries/results.js';
 import { followClassCoaches } from '../database/queries/reviews.js';
-import { announceBoard, announceFeed } from './announcements.js';
+import { announceAll, announceBoards, announceFeed, announceToStaff } from './announcements.js';
 import { withdrawReminders } from './classReminders.js';
 import { sendNotice } from './notices.js';
 import { syncPodiums } from './podiums.js';
@@ -32,26 +32,38 @@ export const planChange = async (tx, scope, step) => {
   return decide({ ...loaded, actorId, now: tx.now, newId: randomUUID }, step);
 };
 
+const userIdsOf = (rows) => [...new Set(rows.flatMap(({ userId }) => userId ?? []))];
+
 const afterAttendanceChanged = async (tx, boxId, changes) => {
   const sessionIds = [...new Set(changes.map(({ sessionId }) => sessionId))];
-  await Promise.all([syncCheckInCards(tx, sessionIds, tx.now), syncPodiums(tx, { boxId, sessionIds })]);
-  for (const sessionId of sessionIds) announceBoard(tx, boxId, sessionId);
+  const userIds = userIdsOf(changes);
+  const [scoredIds] = await Promise.all([
+    listScoredClassIds(tx, sessionIds, userIds),
+    syncCheckInCards(tx, sessionIds, tx.now),
+    syncPodiums(tx, { boxId, sessionIds }),
+    announceToStaff(tx, { boxId, userIds }, SUBJECTS.analytics, SUBJECTS.memberships),
+  ]);
+  // A result is on the board only while its athlete is checked in.
+  if (scoredIds.length > 0) await announceBoards(tx, scoredIds);
   announceFeed(tx, boxId);
-  tx.changed({ user: changes.flatMap(({ userId }) => userId ?? []) }, SUBJECTS.streak);
 };
 
 const afterBookingsChanged = async (tx, boxId, changes) => {
-  const attendance = changes.filter(({ from, to }) => from === 'checked_in' || to === 'checked_in');
+  const attendance = changes.filter(changesAttendance);
   if (attendance.length > 0) await afterAttendanceChanged(tx, boxId, attendance);
   await withdrawReminders(tx, changes);
 };
 
-const afterClassesChanged = async (tx, boxId, sessionIds) => {
+const afterClassesChanged = async (tx, { boxId, editedIds: sessionIds, editedBookings }) => {
   await syncPodiums(tx, { boxId, sessionIds });
   await requireSameScoreType(tx, { sessionIds });
   await followClassWorkouts(tx, sessionIds);
   await followClassCoaches(tx, sessionIds);
-  tx.changed({ box: boxId }, SUBJECTS.leaderboard, SUBJECTS.feed, SUBJECTS.month);
+  // Only a class that someone attended has cards, points, results or reviews.
+  const attended = editedBookings.filter(({ status }) => status === 'checked_in');
+  if (attended.length === 0) return;
+  tx.changed({ box: boxId }, SUBJECTS.feed, SUBJECTS.month, SUBJECTS.analytics);
+  tx.changed({ user: userIdsOf(attended) }, SUBJECTS.streak, SUBJECTS.leaderboard, SUBJECTS.timerSessions);
 };
 
 /** Stores an outcome of `planChange` with all that follows from it, and tells whoever it concerns. */
@@ -62,8 +74,8 @@ export const applyChange = async (tx, outcome) => {
   for (const notice of bundleNotices(outcome.notices)) await sendNotice(tx, notice);
   // Only now, because the steps above still read the classes.
   if (removedIds.length > 0) await deleteClasses(tx, removedIds);
-  if (editedIds.length + removedIds.length > 0) await afterClassesChanged(tx, boxId, editedIds);
-  for (const announcement of announcementsOf(outcome)) tx.announce(...announcement);
+  if (editedIds.length + removedIds.length > 0) await afterClassesChanged(tx, outcome);
+  announceAll(tx, announcementsOf(outcome));
   return outcome.answer;
 };
 

@@ -30,7 +30,10 @@ const planAnnouncements = async (tx, session) => {
   await tx.enqueue('congratulatePodium', { sessionId }, { runAt, key: `congratulate:${sessionId}` });
 };
 
-/** Brings the podium cards, and so the points, of these classes in line with their boards. Needs the box's lock. */
+/**
+ * Brings the podium cards, and so the points, of these classes in line with their boards, and gives those cards.
+ * Needs the box's lock.
+ */
 export const syncPodiums = async (tx, { boxId, sessionIds, leaverId }) => {
   const [classes, entries] = await Promise.all([
     listClassTimes(tx, sessionIds),
@@ -41,6 +44,7 @@ export const syncPodiums = async (tx, { boxId, sessionIds, leaverId }) => {
   const changed = new Set((await replacePodiumCards(tx, boxId, sessionIds, cards)).map(({ sessionId }) => sessionId));
   for (const session of classes.filter(({ id }) => changed.has(id))) await planAnnouncements(tx, session);
   if (changed.size > 0) announceFeed(tx, boxId);
+  return cards;
 };
 
 /** After an athlete came onto the box's boards or went off them. */

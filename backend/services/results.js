@@ -3,14 +3,16 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { scoreInput } from '@kettlehour/rules/inputs/results';
 import { notFound, parseInput } from '@kettlehour/rules/refusal';
 import { deleteResult, findSeat, upsertResult } from '../database/queries/results.js';
-import { announceBoard } from './announcements.js';
+import { announceBoards } from './announcements.js';
 import { checkInForResult } from './bookings.js';
 import { syncPodiums } from './podiums.js';
 
 const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
-  await syncPodiums(tx, { boxId, sessionIds: [sessionId] });
-  announceBoard(tx, boxId, sessionId);
-  tx.changed({ user: userId }, SUBJECTS.calendar, SUBJECTS.timerSessions);
+  const sessionIds = [sessionId];
+  const [podium] = await Promise.all([syncPodiums(tx, { boxId, sessionIds }), announceBoards(tx, sessionIds)]);
+  // A podium card shows the score, which can change while the places stay.
+  if (podium.some((card) => card.userId === userId)) tx.changed({ box: boxId }, SUBJECTS.feed);
+  tx.changed({ user: userId }, SUBJECTS.calendar, SUBJECTS.timerSessions, SUBJECTS.leaderboard);
 };
 
 /** Saves or replaces an athlete's result, and checks them in. `score` is as typed. The caller holds the box's lock. */

@@ -44,7 +44,7 @@ const heldBy = ({ schedule, withdraw }) => {
 
 const elsewhere = async (change) => {
   await act(async () => void (await change()));
-  await pass(10);
+  await pass(50);
 };
 
 const announce = (kind, title) => {

@@ -1,16 +1,18 @@
-/** What the server sends over the socket. No event holds a score or a name: listeners refetch. */
+import { dateIn } from './time.js';
+
+/** What the server sends over the socket. No event holds a score or a name: listeners refetch. Dates are the box's. */
 export const EVENTS = {
-  /** Box and class rooms: { boxId, sessionId, spotsLeft, waitlistCount, version } */
+  /** Box and class rooms: { boxId, sessionId, date, capacity, spotsLeft, waitlistCount, attendedCount, version } */
   availability: 'availability',
-  /** The promoted member: { boxId, sessionId, bookingId } */
+  /** The promoted member: { boxId, sessionId, date, bookingId } */
   promoted: 'waitlist:promoted',
-  /** Box and class rooms: { boxId, sessionId } */
+  /** Box and class rooms: { boxId, sessionId, date } */
   leaderboard: 'leaderboard:update',
   /** Box room: { boxId } */
   feed: 'feed:new',
   /** Its addressee: the inbox row */
   notification: 'notification:new',
-  /** Any room: { subject, boxId? } */
+  /** Any room: { subject, boxId?, sessionIds?, dates?, userIds? }. A list that is left out stands for all. */
   changed: 'changed',
 };
 
@@ -48,10 +50,24 @@ export const requireSubject = (subject) => {
   return subject;
 };
 
+// A change to a whole series names only its dates, which keeps the event small.
+const MOST_CLASSES_NAMED = 50;
+
+const distinct = (values) => [...new Set(values)];
+
+/** The fields by which a `changed` event names these classes, each with its `id` and `start`. */
+export const aboutClasses = (classes, timeZone) => {
+  const sessionIds = distinct(classes.map(({ id }) => id));
+  const dates = distinct(classes.map(({ start }) => dateIn(start, timeZone)));
+  return sessionIds.length > MOST_CLASSES_NAMED ? { dates } : { sessionIds, dates };
+};
+
 /** One announcement, [audience, event, payload], for each subject. An audience is { box, class, user }, any of them. */
-export const changedEvents = (audience, subjects, about) =>
-  subjects.map((subject) => [
+export const changedEvents = (audience, subjects, about) => {
+  if (about?.userIds && (audience.box || audience.class)) throw new Error('An event for a room names no person');
+  return subjects.map((subject) => [
     audience,
     EVENTS.changed,
     { subject: requireSubject(subject), boxId: audience.box, ...about },
   ]);
+};

@@ -36,6 +36,7 @@ export const queryKeys = {
   allPlans: (boxId) => [SUBJECTS.plans, boxId, 'all'],
   memberships: (boxId, userId) => [SUBJECTS.memberships, boxId, userId],
   membershipRequests: (boxId) => [SUBJECTS.memberships, boxId, 'requests'],
+  ledgers: () => [SUBJECTS.memberships, 'ledger'],
   ledger: (membershipId) => [SUBJECTS.memberships, 'ledger', membershipId],
 
   inbox: () => [SUBJECTS.inbox, 'list'],

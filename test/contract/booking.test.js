@@ -74,11 +74,18 @@ describeContract('Booking', (backend) => {
     assert.equal((await ann.post(`/bookings/${seat.id}/cancel`)).status, 'cancelled');
 
     assert.deepEqual(await lineUpOf(gym, session), ['Bo booked', 'Cy waitlisted 1']);
-    const where = { boxId: gym.box.id, sessionId: session.id };
+    const where = { boxId: gym.box.id, sessionId: session.id, date: '2027-03-01' };
     assert.deepEqual(await inBox.next('waitlist:promoted'), { ...where, bookingId: place.id });
     for (const listener of [inBox, inClass]) {
       const availability = await listener.next('availability', ({ version }) => version === 4);
-      assert.deepEqual(availability, { ...where, spotsLeft: 0, waitlistCount: 1, version: 4 });
+      assert.deepEqual(availability, {
+        ...where,
+        capacity: 1,
+        spotsLeft: 0,
+        waitlistCount: 1,
+        attendedCount: 0,
+        version: 4,
+      });
     }
     assert.ok(inClass.heard.every(({ event }) => event !== 'waitlist:promoted'));
   });

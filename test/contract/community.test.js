@@ -40,7 +40,11 @@ describeContract('Community', (backend) => {
     const row = { ...own, athlete, isPublic: true, rank: 1, place: 1, band: 'advanced' };
     assert.deepEqual(await readBoard(ann, session), { items: [row], mine: { ...row, gap: 50 } });
     assert.deepEqual(await readBoard(bo, session), { items: [row], mine: null });
-    assert.deepEqual(await events.next('leaderboard:update'), { boxId: gym.box.id, sessionId: session.id });
+    assert.deepEqual(await events.next('leaderboard:update'), {
+      boxId: gym.box.id,
+      sessionId: session.id,
+      date: '2027-03-01',
+    });
     assert.deepEqual(await lineUpOf(gym, session), ['Ann checked_in']);
     assert.deepEqual(await balanceOf(gym, ann), [9, 0]);
   });

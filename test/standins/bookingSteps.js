@@ -1,7 +1,8 @@
-import { announcementsOf } from '@kettlehour/rules/booking/announcements';
+import { announcementsOf, changesAttendance } from '@kettlehour/rules/booking/announcements';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
 import { tallyOf } from '@kettlehour/rules/booking/seats';
 import { bookingView } from '@kettlehour/rules/booking/views';
+import { EVENTS } from '@kettlehour/rules/events';
 import { memberOf } from './access.js';
 
 export const bookingsOf = (world, session) => world.bookings.filter(({ sessionId }) => sessionId === session.id);
@@ -39,5 +40,7 @@ export const runChange = (call, step) => {
   world.classes = world.classes.filter(({ id }) => !outcome.removedIds.includes(id));
   world.bookings = world.bookings.filter(({ sessionId }) => !outcome.removedIds.includes(sessionId));
   for (const announcement of announcementsOf(outcome)) world.announce(...announcement);
+  const { boxId, changes } = outcome;
+  if (changes.some(changesAttendance)) world.announce({ box: boxId }, EVENTS.feed, { boxId });
   return outcome;
 };

@@ -23,4 +23,4 @@ export const upsertNote = async (db, note) =>
       RETURNING ${NOTE} AS note`
   )?.note;
 
-export const deleteNote = (db, id) => db.one`DELETE FROM coach_notes WHERE id = ${id} RETURNING coach_id`;
+export const deleteNote = (db, id) => db.one`DELETE FROM coach_notes WHERE id = ${id} RETURNING coach_id, athlete_id`;

@@ -41,3 +41,10 @@ export const hasMisfitResults = async (db, { sessionIds, workoutId }) =>
 export const followClassWorkouts = (db, sessionIds) => db.run`
   UPDATE results r SET workout_id = c.workout_id FROM classes c
   WHERE c.id = r.session_id AND r.session_id = ANY(${sessionIds}) AND r.workout_id <> c.workout_id`;
+
+/** Those of these classes in which any of these athletes has a result. */
+export const listScoredClassIds = async (db, sessionIds, userIds) =>
+  (
+    await db.all`
+      SELECT DISTINCT session_id FROM results WHERE session_id = ANY(${sessionIds}) AND user_id = ANY(${userIds})`
+  ).map(({ sessionId }) => sessionId);

@@ -34,3 +34,6 @@ export const findClassDetail = (db, id, viewerId) => db.one`
     (SELECT ${WORKOUT} FROM workouts w WHERE w.id = c.workout_id) AS workout,
     (SELECT ${SERIES} FROM class_series s WHERE s.id = c.series_id) AS series
   FROM classes c WHERE c.id = ${id}`;
+
+export const listClassesWithWorkout = (db, workoutId) =>
+  db.all`SELECT id, starts_at AS start FROM classes WHERE workout_id = ${workoutId}`;

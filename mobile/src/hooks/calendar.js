@@ -4,7 +4,7 @@ import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { streaksOn, trainingWeek } from '@kettlehour/rules/streaks';
 import { addMonths, dateIn, DAY_MS, epochMs, monthOf } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { phoneDate } from '../utils/dateText';
 import { useNow } from './clock';
@@ -63,15 +63,17 @@ export const useMyClassesOnDevice = () => {
   const queryClient = useQueryClient();
   const now = useNow();
   const month = monthOf(phoneDate(now));
-  const upcoming = useUpcomingRead().data;
-  const soonCount = upcoming?.filter(({ start }) => epochMs(start) - now < DAY_MS).length;
-  useEffect(() => {
-    if (!upcoming) return;
+  const { data: upcoming, dataUpdatedAt } = useUpcomingRead();
+  const soon = upcoming?.filter(({ start }) => epochMs(start) - now < DAY_MS);
+  const readAhead = useEffectEvent(() => {
+    if (!soon) return;
     fetchMonthAhead(queryClient, api, month);
-    for (const { id } of upcoming.slice(0, soonCount)) {
+    for (const { id } of soon) {
       queryClient.prefetchQuery({ queryKey: queryKeys.class(id), queryFn: () => api.classes.get(id) });
     }
-  }, [api, queryClient, month, upcoming, soonCount]);
+  });
+  // New counts leave `dataUpdatedAt` as it is, so a classmate's booking or check-in costs no read.
+  useEffect(() => readAhead(), [month, dataUpdatedAt, soon?.length]);
 };
 
 /** `{current, longest, week}`, or undefined until it is known. It is counted here so that it stays true offline. */

@@ -33,9 +33,9 @@ export const useSchedule = (box, date) => {
 };
 
 /** One class with its coach, workout and attendees, kept live. */
-export const useClass = (sessionId) => {
+export const useClass = (sessionId, options) => {
   useRoom('class', sessionId);
-  return useRead(queryKeys.class(sessionId), (api) => api.classes.get(sessionId));
+  return useRead(queryKeys.class(sessionId), (api) => api.classes.get(sessionId), options);
 };
 
 /** The box's workouts, newest first, for staff. Searches are not kept on the phone. */

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { keepConnected } from '../services/connection';
-import { subscribeToEvents } from '../services/liveUpdates';
 import { refreshQueries } from '../services/refresh';
 import { useServices } from '../services/ServicesContext';
 import { syncOutbox } from '../services/sync';
@@ -18,7 +17,6 @@ export const useServerConnection = () => {
   const queryClient = useQueryClient();
   useEffect(() => {
     const stops = [
-      subscribeToEvents(services.realtime, queryClient),
       keepConnected(services, queryClient),
       syncOutbox(services.api, ({ refreshes }) => refreshQueries(queryClient, refreshes)),
     ];

@@ -8,10 +8,11 @@ import { toast } from '../stores/messages';
 import { useMe } from './me';
 import { usePagedRead, useRead, useWrite } from './server';
 
-const useCurrentPeople = (boxId) => useRead(queryKeys.people(boxId), (api) => api.boxes.people(boxId));
+const useCurrentPeople = (boxId, options) =>
+  useRead(queryKeys.people(boxId), (api) => api.boxes.people(boxId), options);
 
 /** The chosen box's people who have not lapsed, for staff. */
-export const usePeople = () => useCurrentPeople(useMe().box.id);
+export const usePeople = (options) => useCurrentPeople(useMe().box.id, options);
 
 /** Anyone in the chosen box, for admins. Only someone whom the current list lacks costs a request. */
 export const usePerson = (userId) => {

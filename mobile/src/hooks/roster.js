@@ -83,8 +83,8 @@ const useRefreshOnLeaving = () => {
   useFocusEffect(useCallback(() => () => void refreshQueries(queryClient, ROSTER_ALTERS), [queryClient]));
 };
 
-export const useRosterQuery = (sessionId) =>
-  useRead(queryKeys.roster(sessionId), (api) => api.coaching.roster(sessionId), { staleTime: 0 });
+export const useRosterQuery = (sessionId, options) =>
+  useRead(queryKeys.roster(sessionId), (api) => api.coaching.roster(sessionId), { staleTime: 0, ...options });
 
 /** Takes what a coach may change in a class: `workoutId` or `capacity`. */
 export const useUpdateClass = (sessionId) =>

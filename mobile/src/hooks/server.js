@@ -5,6 +5,7 @@ import i18n from '../i18n';
 import { refreshQueries } from '../services/refresh';
 import { useServices } from '../services/ServicesContext';
 import { toast } from '../stores/messages';
+import { useWhileInView } from './inView';
 
 export const useOnline = () => useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 
@@ -14,10 +15,10 @@ const watchOutcome = (query) => {
   return query;
 };
 
-/** A cached read. Its key starts with a subject, and names the box wherever the answer depends on it. */
+/** A cached read. Its key comes from `queryKeys`, and names the box wherever the answer depends on it. */
 export const useRead = (queryKey, read, options) => {
   const { api } = useServices();
-  return watchOutcome(useQuery({ queryKey, queryFn: () => read(api), ...options }));
+  return watchOutcome(useQuery(useWhileInView({ queryKey, queryFn: () => read(api), ...options })));
 };
 
 const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
@@ -25,7 +26,7 @@ const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
 /** A read of `{items, nextCursor}` pages, whose data is the items so far. */
 export const usePagedRead = (queryKey, read, options) => {
   const { api } = useServices();
-  const query = useInfiniteQuery({
+  const paging = useWhileInView({
     queryKey,
     queryFn: ({ pageParam }) => read(api, pageParam ?? undefined),
     initialPageParam: null,
@@ -33,7 +34,7 @@ export const usePagedRead = (queryKey, read, options) => {
     select: joinPages,
     ...options,
   });
-  return watchOutcome(query);
+  return watchOutcome(useInfiniteQuery(paging));
 };
 
 export const reportFailure = (error, retry) => {

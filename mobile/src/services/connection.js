@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { refreshEverything } from './refresh';
+import { subscribeToEvents } from './liveUpdates';
+import { expireEverything, pollQueries, refreshEverything } from './refresh';
 
 const POLL_MS = 10_000;
 const PROBE_MS = 3000;
@@ -27,6 +28,8 @@ export const keepConnected = ({ api, realtime }, queryClient) => {
       else if (!onlineManager.isOnline()) probe();
     }),
     onlineManager.subscribe((online) => online && realtime.connect()),
+    focusManager.subscribe((isInForeground) => isInForeground || expireEverything(queryClient)),
+    subscribeToEvents(realtime, queryClient),
     realtime.on('connect', () => {
       live = true;
       onlineManager.setOnline(true);
@@ -38,7 +41,7 @@ export const keepConnected = ({ api, realtime }, queryClient) => {
     }),
     realtime.on('connect_error', probe),
     every(PROBE_MS, () => onlineManager.isOnline() || probe()),
-    every(POLL_MS, () => live || queryClient.invalidateQueries({}, { cancelRefetch: false })),
+    every(POLL_MS, () => live || pollQueries(queryClient)),
     realtime.disconnect,
   ];
   realtime.connect();

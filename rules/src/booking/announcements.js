@@ -1,41 +1,77 @@
-import { changedEvents, EVENTS, SUBJECTS } from '../events.js';
+import { hasEnded } from '../classTimes.js';
+import { aboutClasses, changedEvents, EVENTS, SUBJECTS } from '../events.js';
+import { dateIn } from '../time.js';
 import { availabilityOf } from './seats.js';
 
-/** Classes were made, edited or deleted. */
-export const timetableAnnouncements = (boxId) =>
-  changedEvents({ box: boxId }, [
-    SUBJECTS.schedule,
-    SUBJECTS.class,
-    SUBJECTS.roster,
-    SUBJECTS.calendar,
-    SUBJECTS.admin,
-  ]);
+const TIMETABLE_SUBJECTS = [SUBJECTS.schedule, SUBJECTS.class, SUBJECTS.roster, SUBJECTS.leaderboard, SUBJECTS.admin];
 
-export const announcementsOf = ({ now, boxId, sessions, editedIds, removedIds, bookings, notices }) => {
-  const availability = sessions.map((session) => [
+/** The classes that `about` names were made, edited or deleted. */
+export const timetableAnnouncements = (boxId, about) => changedEvents({ box: boxId }, TIMETABLE_SUBJECTS, about);
+
+export const changesAttendance = ({ from, to }) => (from === 'checked_in') !== (to === 'checked_in');
+
+const availabilityAnnouncements = ({ now, boxId, timeZone, sessions }) =>
+  sessions.map((session) => [
     { box: boxId, class: session.id },
     EVENTS.availability,
-    { boxId, sessionId: session.id, ...availabilityOf(session, now), version: session.version },
+    {
+      boxId,
+      sessionId: session.id,
+      date: dateIn(session.start, timeZone),
+      capacity: session.capacity,
+      ...availabilityOf(session, now),
+      attendedCount: session.tally.checked_in,
+      version: session.version,
+    },
   ]);
 
-  const promotions = notices
+const promotionAnnouncements = ({ boxId, timeZone, notices }) =>
+  notices
     .filter(({ kind }) => kind === 'waitlist_promoted')
-    .map(({ userIds, data: { sessionId, bookingId } }) => [
+    .map(({ userIds, data: { sessionId, start, bookingId } }) => [
       { user: userIds },
       EVENTS.promoted,
-      { boxId, sessionId, bookingId },
+      { boxId, sessionId, date: dateIn(start, timeZone), bookingId },
     ]);
 
-  const concerned = new Set([...bookings.map(({ userId }) => userId), ...notices.flatMap(({ userIds }) => userIds)]);
-  // Whoever asked is told too, since their other phones show the same calendar and reminders.
-  const userIds = [...concerned].filter(Boolean);
-
+const subjectsOfBooking = (booking, now) => {
+  const isAttendance = changesAttendance({ from: booking.from, to: booking.status });
   return [
-    ...availability,
-    ...promotions,
-    ...(userIds.length > 0
-      ? changedEvents({ user: userIds }, [SUBJECTS.calendar, SUBJECTS.memberships], { boxId })
-      : []),
-    ...(editedIds.length + removedIds.length > 0 ? timetableAnnouncements(boxId) : []),
+    SUBJECTS.schedule,
+    SUBJECTS.calendar,
+    SUBJECTS.memberships,
+    ...(isAttendance ? [SUBJECTS.streak] : []),
+    ...(isAttendance && hasEnded(booking, now) ? [SUBJECTS.reviews] : []),
   ];
 };
+
+// Whoever asked is told too, since their other phones show the same schedule, calendar and reminders.
+const personalAnnouncements = ({ now, boxId, timeZone, bookings, editedBookings }) => {
+  const byUser = new Map();
+  const add = ({ userId, sessionId, start }, subjects) => {
+    if (!userId) return;
+    if (!byUser.has(userId)) byUser.set(userId, { subjects: new Set(), classes: [] });
+    byUser.get(userId).classes.push({ id: sessionId, start });
+    for (const subject of subjects) byUser.get(userId).subjects.add(subject);
+  };
+  for (const booking of bookings) add(booking, subjectsOfBooking(booking, now));
+  for (const booking of editedBookings) add(booking, [SUBJECTS.calendar]);
+
+  return [...byUser].flatMap(([user, { subjects, classes }]) =>
+    changedEvents({ user }, [...subjects], { boxId, ...aboutClasses(classes, timeZone) }),
+  );
+};
+
+const editAnnouncements = ({ boxId, timeZone, sessions, editedIds, formerSessions }) => {
+  if (formerSessions.length === 0) return [];
+  const edited = new Set(editedIds);
+  const classes = [...formerSessions, ...sessions.filter(({ id }) => edited.has(id))];
+  return timetableAnnouncements(boxId, aboutClasses(classes, timeZone));
+};
+
+export const announcementsOf = (outcome) => [
+  ...availabilityAnnouncements(outcome),
+  ...promotionAnnouncements(outcome),
+  ...personalAnnouncements(outcome),
+  ...editAnnouncements(outcome),
+];

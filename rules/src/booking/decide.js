@@ -19,7 +19,8 @@ import { withLookups } from './lookups.js';
  * @property {{id, name, role}[]} people `role` is null for someone who has left the box.
  */
 
-const CLASS_FIELDS = ['type', 'coachId', 'start', 'durationMin', 'capacity', 'workoutId', 'slot'];
+const CALENDAR_FIELDS = ['type', 'coachId', 'start', 'durationMin', 'workoutId'];
+const CLASS_FIELDS = [...CALENDAR_FIELDS, 'capacity', 'slot'];
 
 const copies = (rows) => rows.map((row) => ({ ...row }));
 
@@ -31,7 +32,11 @@ export const notify = (state, userIds, kind, session, detail) => {
   state.notices.push({ userIds, boxId: state.box.id, kind, data });
 };
 
-/** Runs `step(state)`. The outcome has its `answer` and only what changed; a new booking's `from` is null. */
+/**
+ * Runs `step(state)`. The outcome has its `answer` and only what changed; a new booking's `from` is null.
+ * `formerSessions` are the edited and removed classes as they were. `editedBookings` are those, both before and after,
+ * whose class now reads differently on a calendar.
+ */
 export const decide = (loaded, step) => {
   const state = withLookups({
     ...loaded,
@@ -59,9 +64,13 @@ export const decide = (loaded, step) => {
       from,
       to: status,
     }));
-  const editedIds = state.sessions
-    .filter((session, index) => CLASS_FIELDS.some((field) => session[field] !== loaded.sessions[index][field]))
-    .map(({ id }) => id);
+  const idsChangedIn = (fields) =>
+    state.sessions
+      .filter((session, index) => fields.some((field) => session[field] !== loaded.sessions[index][field]))
+      .map(({ id }) => id);
+  const editedIds = idsChangedIn(CLASS_FIELDS);
+  const calendarIds = new Set(idsChangedIn(CALENDAR_FIELDS));
+  const formerIds = new Set([...editedIds, ...state.removedIds]);
   const touchedIds = new Set([...editedIds, ...changes.map(({ sessionId }) => sessionId)]);
   for (const id of state.removedIds) touchedIds.delete(id);
 
@@ -70,6 +79,7 @@ export const decide = (loaded, step) => {
     now: loaded.now,
     actorId: loaded.actorId,
     boxId: loaded.box.id,
+    timeZone: loaded.box.timeZone,
     bookings,
     changes,
     sessions: state.sessions
@@ -77,6 +87,10 @@ export const decide = (loaded, step) => {
       .map((session) => ({ ...session, version: session.version + 1 })),
     editedIds,
     removedIds: state.removedIds,
+    formerSessions: loaded.sessions.filter(({ id }) => formerIds.has(id)),
+    editedBookings: [...loaded.bookings, ...state.bookings].filter(
+      ({ sessionId, status }) => calendarIds.has(sessionId) && status !== 'cancelled',
+    ),
     memberships: state.memberships.filter(
       ({ classesLeft }, index) => classesLeft !== loaded.memberships[index].classesLeft,
     ),

@@ -30,8 +30,9 @@ export const boardEntriesOf = (world, session) =>
 const boxToEnterIn = ({ world, user }, sessionId, userId) =>
   (userId === user.id ? member : staff)('classes', 'class')(world, user, sessionId);
 
-const announce = (world, boxId, sessionId) => {
-  world.announce({ box: boxId, class: sessionId }, EVENTS.leaderboard, { boxId, sessionId });
+const announce = (world, { id: boxId, timeZone }, sessionId) => {
+  const date = dateIn(byId(world.classes, sessionId).start, timeZone);
+  world.announce({ box: boxId, class: sessionId }, EVENTS.leaderboard, { boxId, sessionId, date });
   world.announce({ box: boxId }, EVENTS.feed, { boxId });
 };
 
@@ -57,7 +58,7 @@ export const postResult = (call) => {
   const result = world.results.find(isOf(sessionId, userId)) ?? fresh;
   if (result === fresh) world.results.push(fresh);
   Object.assign(result, score, { workoutId: session.workoutId, enteredBy: user.id });
-  announce(world, box.id, sessionId);
+  announce(world, box, sessionId);
   return result;
 };
 
@@ -69,7 +70,7 @@ const removeResult = (call) => {
   const refusal = removalRefusal({ ...body, logged, athleteName });
   if (refusal) throw refusal;
   world.results = world.results.filter((result) => !isOf(params.id, params.userId)(result));
-  announce(world, box.id, params.id);
+  announce(world, box, params.id);
 };
 
 const showLeaderboard = ({ world, user, params }) => {

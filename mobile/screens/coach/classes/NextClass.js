@@ -25,9 +25,9 @@ const NextClass = ({ listed, draft }) => {
   const now = useNow();
   const today = useBoxToday();
   // These reads put the roster and its walk-in list on the phone before the coach walks onto the floor.
-  const session = useClass(listed.id).data ?? listed;
-  useRosterQuery(listed.id);
-  usePeople();
+  const session = useClass(listed.id, { inBackground: true }).data ?? listed;
+  useRosterQuery(listed.id, { inBackground: true });
+  usePeople({ inBackground: true });
 
   const { id: sessionId, start, capacity, spotsLeft, attendedCount, waitlistCount } = session;
   const date = dateIn(start, timeZone);

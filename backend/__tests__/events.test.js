@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { STALE_KEYS } from '@kettlehour/rules/eventKeys';
+import { changedEvents, SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { at, book, createClass, createWorkout, gymWith, MONDAY } from '../../test/support/classes.js';
+import { addRivals, createScoredClass, logResult, setAttendance } from '../../test/support/community.js';
+import { startTestServer } from '../../test/support/server.js';
+import { batchEvents } from '../realtime/batches.js';
+
+const server = await startTestServer();
+after(server.stop);
+
+const sendMarker = (people, marker) =>
+  server.write((tx) => tx.announce({ user: people.map(({ id }) => id) }, marker, {}));
+
+/** What each of `people` hears of a change, and `stales(key)` for whether their phone would take that read as stale. */
+const overhear = async ({ box }, people, change) => {
+  const sockets = await Promise.all(people.map((person) => server.connect(person)));
+  const drain = async (marker) => {
+    await sendMarker(people, marker);
+    await Promise.all(sockets.map((socket) => socket.next(marker)));
+    return sockets.map(({ heard }) => heard.splice(0).filter(({ event }) => event in STALE_KEYS));
+  };
+  await Promise.all(sockets.map((socket) => socket.ask('box:join', box.id)));
+  await drain('before');
+  await change();
+  const heard = await drain('after');
+  for (const socket of sockets) socket.close();
+  return heard.map((events) => {
+    const keys = events.flatMap(({ event, payload }) => STALE_KEYS[event](payload));
+    return { events, stales: (key) => keys.some((start) => start.every((part, index) => part === key[index])) };
+  });
+};
+
+const readsOfToday = ({ box }, person) => ({
+  week: queryKeys.scheduleWeek(box.id, MONDAY),
+  upcoming: queryKeys.upcoming(),
+  streak: queryKeys.streak(box.timeZone),
+  memberships: queryKeys.memberships(box.id, person.id),
+  boards: queryKeys.dayBoards(box.id, MONDAY),
+  feed: queryKeys.feed(box.id),
+  month: queryKeys.monthRanking(box.id),
+});
+
+const staleOf = (gym, person, { stales }) =>
+  Object.entries(readsOfToday(gym, person)).flatMap(([name, key]) => (stales(key) ? name : []));
+
+test("a check-in reaches the feed and the month, the athlete's own reads, and names the athlete only to staff", async () => {
+  const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
+  const seat = await book(ann, await createClass(gym, { start: at('05:15') }));
+  const [own, other, staff] = await overhear(gym, [ann, bo, gym.admin], () => setAttendance(gym, seat, 'checked_in'));
+
+  assert.deepEqual(staleOf(gym, ann, own), ['week', 'upcoming', 'streak', 'memberships', 'feed', 'month']);
+  assert.deepEqual(staleOf(gym, bo, other), ['feed', 'month']);
+  assert.ok(!JSON.stringify(other.events).includes(ann.id));
+  assert.ok(staff.stales(queryKeys.memberships(gym.box.id, ann.id)));
+  assert.ok(!staff.stales(queryKeys.memberships(gym.box.id, bo.id)));
+});
+
+test('a capacity edit 40 days away reaches only its own week', async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const { id } = await createClass(gym, { start: at('18:00', '2027-04-10') });
+  const [heard] = await overhear(gym, [ann], () => gym.admin.patch(`/classes/${id}`, { capacity: 20 }));
+  assert.deepEqual(staleOf(gym, ann, heard), []);
+  assert.ok(heard.stales(queryKeys.scheduleWeek(gym.box.id, '2027-04-05')));
+});
+
+test("a move names both dates, by the box's clock", async () => {
+  const gym = await server.createGym({ timeZone: 'Pacific/Auckland' });
+  const { id } = await createClass(gym, { start: at('18:00', '2027-03-07') });
+  const move = () => gym.admin.patch(`/classes/${id}`, { start: at('18:00', '2027-03-16') });
+  const [{ events }] = await overhear(gym, [gym.member], move);
+  assert.deepEqual(events.find(({ payload }) => payload.subject === 'schedule').payload, {
+    subject: 'schedule',
+    boxId: gym.box.id,
+    sessionIds: [id],
+    dates: ['2027-03-08', '2027-03-17'],
+  });
+});
+
+test("a workout's new title reaches the calendar of those who are booked", async () => {
+  const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
+  const { id: workoutId } = await createWorkout(gym);
+  await book(ann, await createClass(gym, { workoutId }));
+  const heard = await overhear(gym, [ann, bo], () => gym.admin.patch(`/workouts/${workoutId}`, { title: 'Frankie' }));
+  assert.deepEqual(
+    heard.map(({ stales }) => stales(queryKeys.upcoming())),
+    [true, false],
+  );
+});
+
+test('a corrected score reaches the feed, though its place stays', async () => {
+  const gym = await server.createGym();
+  const [ann] = await addRivals(server, gym, 'Ann');
+  const session = await createScoredClass(gym, [ann], { start: at('05:15') });
+  await logResult(ann, session, { scoreSec: 300 });
+  const [heard] = await overhear(gym, [gym.member], () => logResult(ann, session, { scoreSec: 290 }));
+  assert.deepEqual(staleOf(gym, gym.member, heard), ['boards', 'feed']);
+});
+
+test('a misspelt subject, or a person named to a room, throws', async () => {
+  await assert.rejects(
+    server.write((tx) => tx.changed({ user: 'a' }, SUBJECTS.shedule)),
+    /not one of SUBJECTS/,
+  );
+  assert.throws(() => changedEvents({ box: 'a' }, [SUBJECTS.notes], { userIds: ['b'] }), /names no person/);
+});
+
+test('a burst of events is one message, whatever classes and people they name', (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout', 'setImmediate'] });
+  const batches = [];
+  const add = batchEvents((batch) => batches.push(batch));
+  add(['user:a'], 'changed', { dates: [1] });
+  t.mock.timers.tick(1);
+  for (const [user, date] of Object.entries({ b: 1, c: 2, d: 1 })) {
+    add([`user:${user}`], 'changed', { dates: [date] });
+    t.mock.timers.tick(5);
+  }
+  t.mock.timers.tick(100);
+  assert.deepEqual(
+    batches.map((batch) => batch.map(([rooms]) => rooms)),
+    [[['user:a']], [['user:b', 'user:d'], ['user:c']]],
+  );
+});

@@ -1,0 +1,142 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+import { at } from '../../test/support/classes';
+import { createQueryClient } from '../src/services/queryCache';
+import { refreshQueries } from '../src/services/refresh';
+import { createGym, openApp, pass, tap } from './support';
+import { calendarAnswers } from './support/calendar';
+
+let gym;
+let session;
+let seat;
+beforeEach(async () => {
+  gym = await createGym();
+  session = await gym.addClass('05:15', { workoutId: (await gym.addWorkout('Fran')).id });
+  seat = await (await gym.addMember('Bo Berg')).api.bookings.book(session.id);
+});
+
+const settle = async () => {
+  for (let step = 0; step < 4; step += 1) await pass(50);
+};
+
+const openTab = (name) => tap(name, { role: 'tab' });
+
+/** A phone that has shown these tabs, and is on the last. `readsOf(change)` lists the reads that a change causes. */
+const openPhone = async (tabs, options) => {
+  const app = await openApp(gym, { answers: calendarAnswers(gym), ...options });
+  for (const name of tabs) await openTab(name);
+  await settle();
+  const readsOf = async (change) => {
+    app.request.mockClear();
+    await change();
+    await settle();
+    const reads = app.request.mock.calls.filter(([{ method }]) => method === 'GET');
+    return reads.map(([{ path }]) => path.replace(/[0-9a-f-]{36}/g, ':id')).sort();
+  };
+  return { ...app, readsOf };
+};
+
+const elsewhere = (write) => () => act(write);
+const checkIn = elsewhere(() => gym.admin.api.coaching.setStatus(seat.id, { status: 'checked_in' }));
+const setCapacity = ({ id }, capacity) => elsewhere(() => gym.admin.api.classes.change(id, { capacity }));
+
+describe("a classmate's check-in", () => {
+  beforeEach(() => gym.member.api.bookings.book(session.id));
+
+  test.each([
+    ['Schedule', []],
+    ['Calendar', []],
+    ['Community', ['/boxes/:id/feed']],
+  ])('on %s reads %j', async (tab, reads) => {
+    const phone = await openPhone(['Calendar', 'Community', tab]);
+    expect(await phone.readsOf(checkIn)).toEqual(reads);
+  });
+
+  test("costs the class's page one read", async () => {
+    const phone = await openPhone([], { open: ['ClassDetail', { sessionId: session.id }] });
+    expect(await phone.readsOf(checkIn)).toEqual(['/classes/:id']);
+  });
+
+  test('is read once when the feed comes back into view', async () => {
+    const phone = await openPhone(['Community', 'Schedule']);
+    await phone.readsOf(checkIn);
+    expect(await phone.readsOf(() => openTab('Community'))).toContain('/boxes/:id/feed');
+    await openTab('Schedule');
+    expect(await phone.readsOf(() => openTab('Community'))).not.toContain('/boxes/:id/feed');
+  });
+});
+
+test.each(['Schedule', 'Calendar', 'Community'])('a capacity edit 40 days away costs %s no read', async (tab) => {
+  const faraway = await gym.addClass('18:00', { start: at('18:00', '2027-04-10') });
+  const phone = await openPhone(['Calendar', 'Community', tab]);
+  expect(await phone.readsOf(setCapacity(faraway, 20))).toEqual([]);
+});
+
+test('a capacity edit in the week on screen costs one read', async () => {
+  const phone = await openPhone(['Calendar', 'Community', 'Schedule']);
+  expect(await phone.readsOf(setCapacity(session, 9))).toEqual(['/boxes/:id/schedule']);
+  expect(screen.getByText(/^8 /)).toBeOnTheScreen();
+});
+
+test('a booking made on another phone takes Book off the Schedule, and is kept for offline', async () => {
+  const phone = await openPhone([]);
+  expect(screen.getByRole('button', { name: /^Book/ })).toBeOnTheScreen();
+  const reads = await phone.readsOf(elsewhere(() => gym.member.api.bookings.book(session.id)));
+  expect(screen.queryByRole('button', { name: /^Book/ })).toBeNull();
+  expect(reads).toEqual([
+    '/boxes/:id/memberships',
+    '/boxes/:id/schedule',
+    '/calendar',
+    '/calendar/upcoming',
+    '/classes/:id',
+  ]);
+});
+
+test('a class moved to another week leaves the one on screen', async () => {
+  const phone = await openPhone([]);
+  await phone.readsOf(elsewhere(() => gym.admin.api.classes.change(session.id, { start: at('05:15', '2027-03-10') })));
+  expect(screen.queryByText('05:15')).toBeNull();
+});
+
+test('a new class reaches Boards', async () => {
+  const phone = await openPhone(['Community', 'Boards']);
+  const { id: workoutId } = await gym.addWorkout('Cindy');
+  expect(await phone.readsOf(elsewhere(() => gym.addClass('05:20', { workoutId })))).toEqual(['/boxes/:id/boards']);
+  expect(screen.getByText(/Cindy/)).toBeOnTheScreen();
+});
+
+test("a coach's next roster stays fresh behind another tab", async () => {
+  const phone = await openPhone(['Timer'], { person: gym.admin, mode: 'coach' });
+  expect(await phone.readsOf(checkIn)).toEqual(['/classes/:id', '/classes/:id/roster']);
+});
+
+test('changes that come during a slow read cost one more read after it', async () => {
+  const phone = await openPhone([]);
+  const answer = phone.request.getMockImplementation();
+  let release;
+  phone.request.mockImplementationOnce(async (call) => {
+    const old = await answer(call);
+    await new Promise((resolve) => (release = resolve));
+    return old;
+  });
+  await phone.readsOf(setCapacity(session, 10));
+  for (const capacity of [9, 8]) expect(await phone.readsOf(setCapacity(session, capacity))).toEqual([]);
+  expect(await phone.readsOf(elsewhere(async () => release()))).toEqual(['/boxes/:id/schedule']);
+  expect(screen.getByText(/^7 /)).toBeOnTheScreen();
+});
+
+test.each([
+  ['a reconnect', async (phone) => (await phone.cutNetwork(), phone.restoreNetwork())],
+  ['a spell in the background', () => act(async () => [false, true].forEach((on) => focusManager.setFocused(on)))],
+])('after %s a screen out of view reads when it comes back', async (_name, interrupt) => {
+  const phone = await openPhone(['Community', 'Schedule']);
+  const reads = await phone.readsOf(() => interrupt(phone));
+  expect(reads).toContain('/boxes/:id/schedule');
+  expect(reads).not.toContain('/boxes/:id/feed');
+  expect(await phone.readsOf(() => openTab('Community'))).toContain('/boxes/:id/feed');
+});
+
+test('a misspelt subject throws', () => {
+  expect(() => refreshQueries(createQueryClient(), [SUBJECTS.shedule])).toThrow('not one of SUBJECTS');
+});

@@ -1,0 +1,27 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useContext, useEffect, useEffectEvent } from 'react';
+
+const isOutdated = ({ state }) => state.isInvalidated || state.data === undefined;
+
+/**
+ * Gives a query's options, changed so that it reads only while its screen is in view and catches up on coming back.
+ * One that is `inBackground`, or outside every screen, always reads.
+ */
+export const useWhileInView = ({ inBackground, ...options }) => {
+  const queryClient = useQueryClient();
+  const navigation = useContext(NavigationContext);
+  const { queryKey, enabled = true } = options;
+
+  const catchUp = useEffectEvent(() =>
+    queryClient.refetchQueries(
+      { queryKey, exact: true, type: 'active', predicate: isOutdated },
+      { cancelRefetch: false },
+    ),
+  );
+  // Not useIsFocused, which would redraw two whole screens at each change of tab.
+  useEffect(() => navigation?.addListener('focus', () => catchUp()), [navigation]);
+
+  if (inBackground || !navigation) return options;
+  return { ...options, enabled: () => enabled && navigation.isFocused() };
+};

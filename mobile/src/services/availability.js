@@ -1,0 +1,40 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { mondayOf, monthOf } from '@kettlehour/rules/time';
+
+const isOnlyAttendance = (session, counts) =>
+  session.attendedCount !== counts.attendedCount &&
+  session.spotsLeft === counts.spotsLeft &&
+  session.waitlistCount === counts.waitlistCount;
+
+// My own card also shows my place in the line and, on the schedule, who else is in.
+const showsMoreThanCounts = ({ myBooking }, isSchedule) =>
+  myBooking?.status === 'waitlisted' || (isSchedule && Boolean(myBooking));
+
+/**
+ * Writes a class's new counts into the lists that hold it, so that a rush does not make every phone in the box fetch
+ * the week again. Gives the keys of those that need a read even so.
+ */
+export const applyAvailability = (queryClient, { boxId, sessionId, date, ...counts }) => {
+  const lists = [
+    queryKeys.scheduleWeek(boxId, mondayOf(date)),
+    queryKeys.calendarMonth(monthOf(date)),
+    queryKeys.upcoming(),
+  ];
+  const toRead = [];
+  for (const queryKey of lists) {
+    const { data, dataUpdatedAt: updatedAt, fetchStatus } = queryClient.getQueryState(queryKey) ?? {};
+    const isSchedule = queryKey[0] === SUBJECTS.schedule;
+    const session = data?.find(({ id }) => id === sessionId);
+    // An answer on its way may hold the older counts.
+    if (fetchStatus === 'fetching' && (isSchedule || session)) toRead.push(queryKey);
+    if (!session || session.version >= counts.version) continue;
+
+    // The rest of the list is no newer for the patch.
+    const patched = data.map((each) => (each === session ? { ...session, ...counts } : each));
+    queryClient.setQueryData(queryKey, patched, { updatedAt });
+    queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    if (showsMoreThanCounts(session, isSchedule) && !isOnlyAttendance(session, counts)) toRead.push(queryKey);
+  }
+  return toRead;
+};
