@@ -7,6 +7,9 @@ const photoForm = (upload) => {
 export default (http) => ({
   edit: (changes) => http.patch('/me', changes),
   changePassword: (body) => http.post('/me/change-password', body),
+  requestEmailCode: () => http.post('/me/email/request-code'),
+  requestEmailChange: (body) => http.post('/me/email/request-change', body),
+  confirmEmail: (body) => http.post('/me/email/confirm', body),
   setPhoto: (upload) => http.put('/me/photo', photoForm(upload)),
   removePhoto: () => http.delete('/me/photo'),
   exportData: () => http.get('/me/export'),

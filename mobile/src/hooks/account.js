@@ -26,6 +26,21 @@ export const useChangePassword = () =>
     onDone: () => toast.success(i18n.t('account.password.changed')),
   });
 
+/** Takes a new `email` with the `password`, or nothing for the address that the account has. */
+export const useRequestEmailCode = (onDone) =>
+  useWrite(({ account }, change) => (change ? account.requestEmailChange(change) : account.requestEmailCode()), {
+    onDone,
+  });
+
+export const useConfirmEmail = () => {
+  const { email } = useMe().user;
+  return useUserWrite(async (api, body) => {
+    const user = await api.account.confirmEmail(body);
+    toast.success(i18n.t(user.email === email ? 'account.email.confirmed' : 'account.email.changed'));
+    return user;
+  });
+};
+
 export const useBoxInfo = () => {
   const { box } = useMe();
   return useRead(queryKeys.boxInfo(box.id), (api) => api.account.boxInfo(box.id));

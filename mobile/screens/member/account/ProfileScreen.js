@@ -10,11 +10,12 @@ import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { balanceText } from '../../../src/utils/membershipText';
 import Page from '../../common/Page';
 import CoachProfileSheet from './CoachProfileSheet';
+import EmailSheet from './EmailSheet';
 import NameSheet from './NameSheet';
 import PasswordSheet from './PasswordSheet';
 import ProfilePhoto from './ProfilePhoto';
 
-const SHEETS = { name: NameSheet, password: PasswordSheet, coach: CoachProfileSheet };
+const SHEETS = { name: NameSheet, email: EmailSheet, password: PasswordSheet, coach: CoachProfileSheet };
 
 const MembershipsRow = ({ onPress }) => {
   const { t } = useTranslation();
@@ -22,6 +23,21 @@ const MembershipsRow = ({ onPress }) => {
   const [inUse] = held.filter(({ phase }) => phase === 'active' || phase === 'expiring').sort(byPayingOrder);
   const detail = inUse ? joinWithDots(inUse.name, balanceText(inUse)) : t('account.profile.membershipsHint');
   return <PanelRow icon="ticket-outline" title={t('memberships.title')} detail={detail} onPress={onPress} />;
+};
+
+const EmailRow = ({ user, onPress }) => {
+  const { t } = useTranslation();
+  const detail = (
+    <Column gap={4}>
+      <Text variant="detail" tone="inkSoft" lines={1}>
+        {user.email}
+      </Text>
+      {user.emailProved === false && (
+        <StatusPill tone="waiting" title={t('account.email.unconfirmed')} style={styles.pill} />
+      )}
+    </Column>
+  );
+  return <PanelRow icon="email-outline" tone="highlight" title={t('auth.email')} detail={detail} onPress={onPress} />;
 };
 
 const ProfileScreen = ({ navigation }) => {
@@ -77,6 +93,7 @@ const ProfileScreen = ({ navigation }) => {
           detail={user.name}
           onPress={() => setEditing('name')}
         />
+        <EmailRow user={user} onPress={() => setEditing('email')} />
         {isStaff(box?.role) && (
           <PanelRow
             icon="whistle-outline"
@@ -100,6 +117,7 @@ const ProfileScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   head: { alignItems: 'center', paddingVertical: 10 },
+  pill: { alignSelf: 'flex-start' },
   words: { alignSelf: 'stretch' },
 });
 
