@@ -1,11 +1,16 @@
 import i18n from '../i18n';
 
+/** A name's words, without what is in brackets or has no letters: "Sam Roy (Coach) 🔥" has two. */
+const wordsOf = (name) => name.replace(/[([（].*?([)\]）]|$)/g, ' ').match(/\p{L}\S*/gu) ?? [];
+
 export const nameOf = (person) => person?.name ?? i18n.t('common.formerMember');
 
-export const firstNameOf = (person) => (person ? person.name.split(' ')[0] : nameOf(person));
+export const firstNameOf = (person) => (person && wordsOf(person.name)[0]) ?? nameOf(person);
 
 export const monogramOf = ({ name }) => {
-  const words = name.split(' ');
+  const words = wordsOf(name);
+  // A flag is two characters.
+  if (words.length === 0) return (name.match(/\p{L}/u) ?? name.match(/\p{Regional_Indicator}{2}|./u))[0].toUpperCase();
   const ends = words.length > 1 ? [words[0], words[words.length - 1]] : words;
   return ends
     .map((word) => Array.from(word)[0])
