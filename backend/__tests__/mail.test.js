@@ -28,6 +28,14 @@ test("people's text stays text in the page and the headers", async () => {
   assert.equal(message.headers.has('bcc'), false);
 });
 
+test('a letter reaches a domain in another script, and a refusal leaves out its xn-- spelling too', async () => {
+  const letter = { to: 'ana@müller.example', subject: 'Hello', text: 'Hello' };
+  await mailer.send(letter);
+  assert.equal((await smtp.next()).to.text, letter.to);
+  smtp.refusals.set(letter.to, '550 <ana@xn--mller-kva.example> is unknown');
+  await assert.rejects(mailer.send(letter), /550 <recipient> is unknown/);
+});
+
 test('the error of a refused letter, which is logged and stored, leaves the address out', async () => {
   smtp.refusals.set('typo@example.com', '550 <typo@example.com> is unknown');
   await assert.rejects(mailer.send({ to: 'typo@example.com', subject: 'Hello', text: 'Hello' }), ({ stack }) => {

@@ -24,6 +24,16 @@ test('prices are read as people type them', () => {
     ['45.000', 'CLP', 45000],
     ['12.500', 'KWD', 12500],
     ['12,5', 'KWD', 12500],
+    ['899 kr', 'SEK', 89900],
+    ['kr. 899,-', 'DKK', 89900],
+    ['899:-', 'SEK', 89900],
+    ['149,99 zł', 'PLN', 14999],
+    ['R$ 250', 'BRL', 25000],
+    ['$.50', 'USD', 50],
+    ['Rs. 2500', 'INR', 250000],
+    ['Rs.50/-', 'PKR', 5000],
+    ['1,20,000', 'INR', 12000000],
+    ['\u200f50 000 IQD', 'IQD', 50000000],
   ];
   for (const [typed, currency, priceMinor] of cases)
     assert.deepEqual(readPrice(typed, currency), { priceMinor }, typed);
@@ -31,9 +41,11 @@ test('prices are read as people type them', () => {
 
 test('a price that is unclear is refused with its cause', () => {
   assert.match(readPrice('1,250', 'EUR').problem, /thousands or decimals/);
+  for (const typed of ['50,000', '50.000']) assert.match(readPrice(typed, 'IQD').problem, /For thousands, type 50000/);
+  assert.match(readPrice('1,250', 'KWD').problem, /For decimals, type 1,2500/);
   assert.match(readPrice('139,50', 'JPY').problem, /JPY prices have no decimals/);
   assert.match(readPrice('1.2345', 'EUR').problem, /at most 2 decimals/);
-  for (const typed of ['', '-5', 'free', '1,3,9', '$139'])
+  for (const typed of ['', '-5', 'free', '1,3,9', '$139', '899 kr', '5k', '12€50'])
     assert.match(readPrice(typed, 'EUR').problem, /Enter a price/);
 });
 
@@ -45,7 +57,18 @@ test('prices show decimals only where there are some', () => {
 
 test('any price survives being opened in the form and saved again', () => {
   const readsBack = (price) => readPrice(priceText(price), price.currency).priceMinor === price.priceMinor;
-  fc.assert(fc.property(anyPrice, readsBack), { seed: 31, numRuns: 1000 });
+  fc.assert(fc.property(anyPrice, readsBack), {
+    seed: 31,
+    numRuns: 1000,
+    examples: [[{ priceMinor: 50125, currency: 'IQD' }]],
+  });
+});
+
+test('a price is read back with the sign that it is shown with', () => {
+  for (const currency of CURRENCIES) {
+    const price = readPrice('25', currency);
+    assert.deepEqual(readPrice(formatPrice({ ...price, currency }), currency), price, currency);
+  }
 });
 
 test('what the plan form gives passes the server unchanged', () => {

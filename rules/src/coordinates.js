@@ -1,3 +1,5 @@
+import { tidyNumber } from './typed.js';
+
 const DECIMAL = '\\d{1,3}[.,]\\d+';
 const SIXTIETHS = '[0-5]?\\d(?:[.,]\\d+)?';
 // Whole degrees are refused: they miss by miles, and "59,10" could as well be one number.
@@ -17,7 +19,7 @@ const degreesOf = ([sign, decimal, whole, minutes, seconds, side]) => {
 
 /** `{lat, lng}` from a pin as maps apps copy it, such as "59.9139, 10.7522" or "59,9139° N, 10,7522° E". */
 export const readCoordinates = (text) => {
-  const parts = PAIR.exec(plainMarks(text).trim().toUpperCase());
+  const parts = PAIR.exec(tidyNumber(plainMarks(text)).toUpperCase());
   if (!parts) return undefined;
   const [lat, lng] = [parts.slice(1, 7), parts.slice(7)].map(degreesOf);
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : undefined;

@@ -1,6 +1,11 @@
 /** By code unit, so the same on every phone and server. */
 export const compareText = (one, other) => Number(one > other) - Number(one < other);
 
+/** In the order of a dictionary: Álvaro, ben, Zoe. On a phone, `localeCompare` can build a collator for each call. */
+export const compareNames = new Intl.Collator('en').compare;
+
+export const byName = (one, other) => compareNames(one.name, other.name) || compareText(one.id, other.id);
+
 /** A Map from each key to its part of the list. */
 export const groupBy = (list, keyOf) => {
   const parts = new Map();

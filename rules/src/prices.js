@@ -1,4 +1,5 @@
-import { isAmbiguousNumber, readNumber } from './typed.js';
+import signOf from 'currency-symbol-map';
+import { isAmbiguousNumber, readNumber, tidyNumber } from './typed.js';
 
 // ISO 4217 by number of decimals. Intl is no source for these: phones and servers disagree on HUF, IDR and others.
 const CODES_BY_DECIMALS = {
@@ -39,29 +40,59 @@ export const formatPrice = ({ priceMinor, currency }) => {
   return (priceMinor / minorPerMajor(currency)).toLocaleString('en', style);
 };
 
-/** The bare amount, for a form field. */
-export const priceText = ({ priceMinor, currency }) =>
-  (priceMinor / minorPerMajor(currency)).toFixed(shownDecimals(priceMinor, currency));
-
-// Only the currency's own code and sign go, so "$139" is never taken for euros.
-const amountOf = (text, currency) => {
-  const sign = formatPrice({ priceMinor: 0, currency }).replace(/[\d\s]/g, '');
-  return [currency, sign, sign.replace(/[A-Z]/g, '')]
-    .reduce((typed, mark) => typed.replace(mark, ''), text.normalize('NFKC').toUpperCase())
-    .trim()
-    .replace(/[.,][-–—]+$/, '');
+/**
+ * Three digits after a mark are the thousands of a yen. After a point they are the decimals of a dinar, except in Iraq,
+ * where prices run to thousands. Anything else could be either.
+ */
+const isUnclear = (amount, currency) => {
+  const decimals = currencyDecimals(currency);
+  const isDinars = decimals === 3 && currency !== 'IQD' && amount.includes('.');
+  return isAmbiguousNumber(amount) && decimals > 0 && !isDinars;
 };
 
-/** `{priceMinor}` from "139", "139,50" or "¥12,000", or else a `{problem}` that is fit to show. */
+/** The bare amount, for a form field. */
+export const priceText = ({ priceMinor, currency }) => {
+  const amount = (priceMinor / minorPerMajor(currency)).toFixed(shownDecimals(priceMinor, currency));
+  return isUnclear(amount, currency) ? `${amount}0` : amount;
+};
+
+// In everyday use beside the official sign.
+const OTHER_SIGNS = { INR: 'Rs', CHF: 'Fr', JPY: '円', CNY: '元' };
+
+// The point of "Rs.50" ends the sign.
+const plain = (text) =>
+  tidyNumber(text)
+    .toUpperCase()
+    .replace(/([\p{L}/])\./gu, '$1');
+
+/** Only the currency's own code and signs go, so "$139" and "899 kr" are never taken for euros. */
+const amountOf = (text, currency) => {
+  const shown = formatPrice({ priceMinor: 0, currency }).replace('0', '');
+  const signs = [currency, shown, signOf(currency), OTHER_SIGNS[currency]]
+    .filter(Boolean)
+    .map(plain)
+    .flatMap((sign) => [sign, ...(sign.match(/\p{Sc}/u) ?? [])])
+    .sort((one, other) => other.length - one.length);
+  const withoutSigns = (end) => signs.reduce((rest, sign) => rest.replace(sign, ''), end);
+  return plain(text)
+    .replace(/^\D+|\D+$/g, withoutSigns)
+    .trim()
+    .replace(/[.,:/][-–—]+$/, '');
+};
+
+/** `{priceMinor}` from "139", "139,50", "899 kr" or "¥12,000", or else a `{problem}` that is fit to show. */
 export const readPrice = (text, currency) => {
   const decimals = currencyDecimals(currency);
   const typed = amountOf(text, currency);
   if (isAmbiguousNumber(typed)) {
     const digits = typed.replace(/\D/, '');
-    // Three digits after the mark are the thousands of a yen and the decimals of a dinar: minor units either way.
-    return decimals === 2
-      ? { problem: `That could be thousands or decimals. For thousands, type ${digits}` }
+    const orDecimals = decimals === 3 ? `. For decimals, type ${typed}0` : '';
+    return isUnclear(typed, currency)
+      ? { problem: `That could be thousands or decimals. For thousands, type ${digits}${orDecimals}` }
       : { priceMinor: Number(digits) };
+  }
+  if (/\d/.test(typed) && /[\p{L}\p{Sc}]/u.test(typed)) {
+    return { problem: `Enter a price in ${currency}, or choose another currency` };
   }
 
   const amount = readNumber(typed);

@@ -1,3 +1,5 @@
+import { byName } from '@kettlehour/rules/lists';
+
 export const listAdminIds = async (db, boxId) =>
   (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role = 'admin'`).map(
     ({ userId }) => userId,
@@ -7,12 +9,14 @@ export const listMemberIds = async (db, boxId) =>
   (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId}`).map(({ userId }) => userId);
 
 /** The boxes that have no other admin, and whether each has anyone who could take it over. */
-export const listSoleAdminBoxes = (db, userId) => db.all`
-  SELECT b.id, b.name, EXISTS (SELECT FROM box_members WHERE box_id = b.id AND user_id <> mine.user_id) AS has_others
-  FROM box_members mine JOIN boxes b ON b.id = mine.box_id
-  WHERE mine.user_id = ${userId} AND mine.role = 'admin'
-    AND NOT EXISTS (SELECT FROM box_members WHERE box_id = b.id AND role = 'admin' AND user_id <> mine.user_id)
-  ORDER BY b.name`;
+export const listSoleAdminBoxes = async (db, userId) => {
+  const boxes = await db.all`
+    SELECT b.id, b.name, EXISTS (SELECT FROM box_members WHERE box_id = b.id AND user_id <> mine.user_id) AS has_others
+    FROM box_members mine JOIN boxes b ON b.id = mine.box_id
+    WHERE mine.user_id = ${userId} AND mine.role = 'admin'
+      AND NOT EXISTS (SELECT FROM box_members WHERE box_id = b.id AND role = 'admin' AND user_id <> mine.user_id)`;
+  return boxes.sort(byName);
+};
 
 /** False for someone who does not belong to the box. */
 export const makeAdmin = async (db, boxId, userId) =>

@@ -1,6 +1,8 @@
+import { byName } from '@kettlehour/rules/lists';
+import { searchWords } from '@kettlehour/rules/search';
 import { startOfDay } from '@kettlehour/rules/time';
 import { photoUrl } from '../people.js';
-import { containing, suitsTrigrams } from '../search.js';
+import { hasWordsSql, suitsTrigrams } from '../search.js';
 import { sql } from '../sql.js';
 import { isLiveSql } from './memberships.js';
 
@@ -23,19 +25,23 @@ const currentIds = (box, since) => {
       AND (classes_left > 0 OR (SELECT max(at) FROM membership_ledger WHERE membership_id = pass.id) >= ${from}))`;
 };
 
-export const listCurrentPeople = (db, box, { since, withEmail }) => db.all`
-  SELECT ${personFields(withEmail)}
-  FROM box_members m, LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
-  WHERE m.box_id = ${box.id} AND m.user_id = ANY (${currentIds(box, since)})
-  ORDER BY lower(u.name), u.id`;
+/** By name. The keys bring the rows nearly into order, which spares the collator most of its comparisons. */
+export const listCurrentPeople = async (db, box, { since, withEmail }) => {
+  const people = await db.all`
+    SELECT ${personFields(withEmail)}
+    FROM box_members m, LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
+    WHERE m.box_id = ${box.id} AND m.user_id = ANY (${currentIds(box, since)})
+    ORDER BY u.name_key COLLATE "C"`;
+  return people.sort(byName);
+};
 
 /** Members `m` with their users `u`. The index finds a search's few matches first, and each is then looked up. */
 const membersMatching = (boxId, search, withEmail) => {
   const members = sql`SELECT * FROM box_members WHERE box_id = ${boxId}`;
-  const users = sql`SELECT * FROM users
-    ${search ? sql`WHERE name_key LIKE ${containing(search)}` : sql``}
-    ${search && withEmail ? sql`OR email_key LIKE ${containing(search)}` : sql``}`;
-  return suitsTrigrams(search)
+  const words = searchWords(search ?? '');
+  const users = sql`SELECT * FROM users WHERE ${hasWordsSql(sql`name_key`, words)}
+    ${search && withEmail ? sql`OR ${hasWordsSql(sql`email_key`, [words.join('')])}` : sql``}`;
+  return words.some(suitsTrigrams)
     ? sql`(${users}) u, LATERAL (${members} AND user_id = u.id OFFSET 0) m`
     : sql`(${members}) m JOIN (${users}) u ON u.id = m.user_id`;
 };

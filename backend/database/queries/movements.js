@@ -1,10 +1,11 @@
+import { byName } from '@kettlehour/rules/lists';
 import { inserted, sql } from '../sql.js';
 
 const FIELDS = sql`id, name, category, kinds, aliases, description, user_id IS NOT NULL AS own`;
 
 const seenBy = (userId) => sql`SELECT ${FIELDS} FROM movements WHERE (user_id IS NULL OR user_id = ${userId})`;
 
-export const listMovements = (db, userId) => db.all`${seenBy(userId)} ORDER BY name COLLATE "C", id`;
+export const listMovements = async (db, userId) => (await db.all`${seenBy(userId)}`).sort(byName);
 
 export const findMovement = (db, userId, id) => db.one`${seenBy(userId)} AND id = ${id}`;
 

@@ -1,24 +1,34 @@
+import { byName } from '@kettlehour/rules/lists';
 import { assigned, inserted, sql } from '../sql.js';
 import { isLiveSql } from './memberships.js';
 
 const planFields = sql`p.id, p.box_id, p.name, p.price_minor, p.currency, p.duration_days, p.class_count, p.terms,
   p.archived`;
 
+const NO_LIMIT = Number.MAX_SAFE_INTEGER;
+
 // Unlimited plans from the shortest, then passes from the largest.
-const shelfOrder = sql`p.class_count DESC NULLS FIRST, p.duration_days, p.name, p.id`;
+const byShelfOrder = (one, other) =>
+  one.archived - other.archived ||
+  (other.classCount ?? NO_LIMIT) - (one.classCount ?? NO_LIMIT) ||
+  (one.durationDays ?? NO_LIMIT) - (other.durationDays ?? NO_LIMIT) ||
+  byName(one, other);
 
-export const listPlansOnSale = (db, boxId) => db.all`
-  SELECT ${planFields} FROM plans p WHERE p.box_id = ${boxId} AND NOT p.archived ORDER BY ${shelfOrder}`;
+export const listPlansOnSale = async (db, boxId) =>
+  (await db.all`SELECT ${planFields} FROM plans p WHERE p.box_id = ${boxId} AND NOT p.archived`).sort(byShelfOrder);
 
-export const listPlansWithSales = (db, boxId, today) => db.all`
-  SELECT ${planFields}, coalesce(live.holders, 0) AS holders,
-    EXISTS (SELECT FROM memberships WHERE plan_id = p.id) AS sold
-  FROM plans p LEFT JOIN (
-    SELECT plan_id, count(DISTINCT user_id) AS holders FROM memberships
-    WHERE box_id = ${boxId} AND ${isLiveSql(today)}
-    GROUP BY plan_id
-  ) live ON live.plan_id = p.id
-  WHERE p.box_id = ${boxId} ORDER BY p.archived, ${shelfOrder}`;
+export const listPlansWithSales = async (db, boxId, today) => {
+  const plans = await db.all`
+    SELECT ${planFields}, coalesce(live.holders, 0) AS holders,
+      EXISTS (SELECT FROM memberships WHERE plan_id = p.id) AS sold
+    FROM plans p LEFT JOIN (
+      SELECT plan_id, count(DISTINCT user_id) AS holders FROM memberships
+      WHERE box_id = ${boxId} AND ${isLiveSql(today)}
+      GROUP BY plan_id
+    ) live ON live.plan_id = p.id
+    WHERE p.box_id = ${boxId}`;
+  return plans.sort(byShelfOrder);
+};
 
 export const findPlan = (db, boxId, id) => db.one`
   SELECT ${planFields} FROM plans p WHERE p.id = ${id} AND p.box_id = ${boxId}`;

@@ -1,3 +1,4 @@
+import { byName } from '@kettlehour/rules/lists';
 import { photoUrl } from '../people.js';
 
 export const savePhoto = (db, userId, jpeg) => db.run`
@@ -16,10 +17,13 @@ export const updateCoachProfile = (db, boxId, userId, { specialty, bio }) => db.
   UPDATE box_members SET specialty = ${specialty}, bio = ${bio} WHERE box_id = ${boxId} AND user_id = ${userId}
   RETURNING specialty, bio`;
 
-export const listInstructors = (db, boxId) => db.all`
-  SELECT u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, m.specialty, m.bio
-  FROM box_members m JOIN users u ON u.id = m.user_id
-  WHERE m.box_id = ${boxId} AND m.role <> 'member' ORDER BY u.name, u.id`;
+export const listInstructors = async (db, boxId) => {
+  const staff = await db.all`
+    SELECT u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, m.specialty, m.bio
+    FROM box_members m JOIN users u ON u.id = m.user_id
+    WHERE m.box_id = ${boxId} AND m.role <> 'member'`;
+  return staff.sort(byName);
+};
 
 /** Holds off every new row that would name the user, such as a box joined or created meanwhile. */
 export const lockForDeletion = (db, userId) => db.run`SELECT FROM users WHERE id = ${userId} FOR UPDATE`;

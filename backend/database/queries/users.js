@@ -1,4 +1,4 @@
-import { searchKey } from '@kettlehour/rules/typed';
+import { searchable } from '@kettlehour/rules/search';
 import { photoUrl } from '../people.js';
 import { assigned, inserted, sql } from '../sql.js';
 
@@ -6,8 +6,8 @@ const userFields = sql`u.id, u.name, u.email, u.email_proved, ${photoUrl('u')} A
 
 const withKeys = (user) => ({
   ...user,
-  nameKey: user.name && searchKey(user.name),
-  emailKey: user.email && searchKey(user.email),
+  nameKey: user.name && searchable(user.name),
+  emailKey: user.email && searchable(user.email),
 });
 
 export const findUser = (db, id) => db.one`SELECT ${userFields} FROM users u WHERE u.id = ${id}`;

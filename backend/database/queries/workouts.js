@@ -1,5 +1,5 @@
-import { searchKey } from '@kettlehour/rules/typed';
-import { containing, suitsTrigrams } from '../search.js';
+import { searchable, searchStems } from '@kettlehour/rules/search';
+import { hasWordsSql, suitsTrigrams } from '../search.js';
 import { assigned, inserted, sql } from '../sql.js';
 
 /** Workout `w`. */
@@ -13,7 +13,7 @@ export const WORKOUT = sql`json_build_object(
 const rowOf = ({ bands, description, ...fields }) => ({
   ...fields,
   description: description ?? '',
-  searchKey: searchKey(`${fields.title}/${description ?? ''}`),
+  searchKey: searchable(`${fields.title}/${description ?? ''}`),
   elite: bands?.elite ?? null,
   advanced: bands?.advanced ?? null,
 });
@@ -33,8 +33,9 @@ const enoughMatches = (workouts, matches, size) => sql`
 /** Rows of `workout` and `position`, newest first. */
 export const listWorkouts = (db, boxId, { search, cursor }, size) => {
   const workouts = sql`SELECT * FROM ${current(boxId)} ${cursor ? sql`AND w.position < ${cursor[0]}` : sql``}`;
-  const matches = search ? sql`w.search_key LIKE ${containing(search)}` : sql`true`;
-  const found = suitsTrigrams(search) ? enoughMatches(workouts, matches, size) : sql`${workouts} AND ${matches}`;
+  const words = searchStems(search ?? '');
+  const matches = hasWordsSql(sql`w.search_key`, words);
+  const found = words.some(suitsTrigrams) ? enoughMatches(workouts, matches, size) : sql`${workouts} AND ${matches}`;
   return db.all`
     SELECT ${WORKOUT} AS workout, w.position
     FROM (SELECT * FROM (${found}) w ORDER BY w.position DESC LIMIT ${size + 1}) w ORDER BY w.position DESC`;

@@ -1,5 +1,5 @@
 import { timeIn, timeZoneNames } from '@kettlehour/rules/time';
-import { matchesSearch } from '@kettlehour/rules/typed';
+import { matchesSearch } from '@kettlehour/rules/search';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
-import { searchKey } from '@kettlehour/rules/typed';
+import { hasWords, searchable, searchWords } from '@kettlehour/rules/search';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import i18n from '../i18n';
@@ -26,24 +26,27 @@ export const usePerson = (userId) => {
   return listed ? { data: listed, error: people.error, refetch: people.refetch } : unlisted;
 };
 
-const keyOf = ({ name, email = '' }) => searchKey(`${name}/${email}`);
+const keysOf = ({ name, email = '' }) => ({ name: searchable(name), email: searchable(email) });
 
 /**
  * Who is `found` by a search: the matches among the `current` people on the phone, then, `withLapsed`, those in the
  * `lapsed` pages from the server.
  */
 export const usePeopleSearch = (boxId, text, { withLapsed }) => {
-  const wanted = searchKey(text);
+  const words = searchWords(text);
+  const wanted = words.join(' ');
+  // An address must hold the search in one piece, or "Ana M" would find every Ana at a .com.
+  const matches = ({ name, email }) => hasWords(name, words) || email.includes(words.join(''));
   const current = useCurrentPeople(boxId);
   const lapsed = usePagedRead(
     queryKeys.lapsedPeople(boxId, wanted),
     (api, cursor) => api.boxes.lapsedPeople(boxId, wanted, cursor),
     { enabled: withLapsed, placeholderData: keepPreviousData, meta: { keep: false } },
   );
-  const keys = useMemo(() => new Map(current.data?.map((person) => [person.id, keyOf(person)])), [current.data]);
-  const onPhone = current.data?.filter(({ id }) => keys.get(id).includes(wanted)) ?? [];
+  const keys = useMemo(() => new Map(current.data?.map((person) => [person.id, keysOf(person)])), [current.data]);
+  const onPhone = current.data?.filter(({ id }) => matches(keys.get(id))) ?? [];
   // The pages may be those of the last search, or older than someone's return.
-  const onServer = lapsed.data?.filter((person) => !keys.has(person.id) && keyOf(person).includes(wanted)) ?? [];
+  const onServer = lapsed.data?.filter((person) => !keys.has(person.id) && matches(keysOf(person))) ?? [];
   return withLapsed ? { current, lapsed, found: [...onPhone, ...onServer] } : { current, found: onPhone };
 };
 

@@ -1,8 +1,8 @@
 import { seatsInUse, tallyOf, usesSeat } from '../booking/seats.js';
+import { compareNames } from '../lists.js';
 import { ruleRefusal } from '../refusal.js';
 import { REMIND_AT_CLASSES } from '../renewals.js';
 import { compareScores } from '../scores.js';
-import { searchKey } from '../typed.js';
 
 // A row is a booking with its `athlete`, `classesLeft` and posted `result`.
 
@@ -38,7 +38,7 @@ export const withChanges = (rows, changes) => {
 const inReadingOrder = (one, other) =>
   (one.waitPos ?? 0) - (other.waitPos ?? 0) ||
   !one.athlete - !other.athlete ||
-  (searchKey(one.athlete?.name ?? '') < searchKey(other.athlete?.name ?? '') ? -1 : 1);
+  compareNames(one.athlete?.name ?? '', other.athlete?.name ?? '');
 
 /**
  * `rows` in the places that they have among those already `shown`, so that none moves under a finger: someone who has

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { tidyNumber } from '../typed.js';
 import { email, line } from './fields.js';
 
 export const personName = () => line('your name', 80);
@@ -15,7 +16,7 @@ const CODE_SHAPE = 'Enter the six digits from the e-mail';
 const mailedCode = () =>
   z
     .string(CODE_SHAPE)
-    .overwrite((text) => text.normalize('NFKC').replace(/[\s\u200b-\u2015-]/g, ''))
+    .overwrite((text) => tidyNumber(text).replace(/[\s\p{Dash}]/gu, ''))
     .regex(/^\d{6}$/, CODE_SHAPE);
 
 export const signUpInput = z.object({ name: personName(), email: email(), password: newPassword() });

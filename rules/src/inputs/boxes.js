@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { readCoordinates } from '../coordinates.js';
 import { ROLES } from '../roles.js';
+import { tidy, tidyNumber } from '../typed.js';
 import { email, flag, id, line, oneOf, optional, paragraph, timeZone, whole } from './fields.js';
 
 const PHONE_SHAPE = 'Enter a phone number like +1 555 010 0199';
@@ -11,12 +12,12 @@ const CODE_SHAPE = 'Enter the 8 letters and digits of the code';
 const phone = () =>
   line('a phone number', 40)
     // A number copied from a contact card brings direction marks and typographic dashes.
-    .transform((text) => text.replace(/[\u200e\u200f\u202a-\u202e]/g, '').replace(/[\u2010-\u2015]/g, '-'))
+    .transform((text) => tidyNumber(text).replace(/[\u2010-\u2015]/g, '-'))
     .refine((text) => /^\+?\d{3,20}$/.test(text.replace(/[ ()./-]/g, '')), PHONE_SHAPE);
 
 const website = () =>
   line('a web address', 200)
-    .transform((text) => text.replace(/^(https?:\/\/)?/i, (scheme) => scheme.toLowerCase() || 'https://'))
+    .transform((text) => tidy(text).replace(/^(https?:\/\/)?/i, (scheme) => scheme.toLowerCase() || 'https://'))
     .refine((text) => /^https?:\/\/[^\s/?#:@.\\]+(\.[^\s/?#:@.\\]+)+(:\d+)?([/?#]\S*)?$/.test(text), WEBSITE_SHAPE);
 
 // Degrees never reach a thousand, so "59,913" is not ambiguous here.
@@ -61,7 +62,7 @@ export const removalInput = z.object({ replaceJoinCode: flag().optional() });
 export const joinBoxInput = z.object({
   code: z
     .string(CODE_SHAPE)
-    .overwrite((text) => text.normalize('NFKC').replace(/[\s\u200b-\u2015−-]/g, ''))
+    .overwrite((text) => tidy(text).replace(/[\s\p{Dash}]/gu, ''))
     .toUpperCase()
     .regex(/^[A-Z0-9]{8}$/, CODE_SHAPE),
 });

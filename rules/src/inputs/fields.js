@@ -1,6 +1,15 @@
 import { z } from 'zod';
+import { isEmail, readEmail } from '../emails.js';
 import { canonicalZone } from '../time.js';
-import { formatDuration, isAmbiguousNumber, readDuration, readNumber, readTimeOfDay } from '../typed.js';
+import {
+  formatDuration,
+  isAmbiguousNumber,
+  isBareNumber,
+  readDuration,
+  readNumber,
+  readTimeOfDay,
+  tidy,
+} from '../typed.js';
 
 // Each field takes a clean value or the text of a form, so one schema serves the form and the server.
 
@@ -41,11 +50,10 @@ export const line = (label, max) =>
 export const email = () =>
   z
     .string('Enter an e-mail address')
-    .trim()
-    .toLowerCase()
+    .overwrite(tidy)
     .min(1, 'Enter an e-mail address')
     .max(254, 'Use at most 254 characters')
-    .pipe(z.email('Enter an e-mail address like name@example.com'));
+    .pipe(z.string().overwrite(readEmail).refine(isEmail, 'Enter an e-mail address like name@example.com'));
 
 const numberMessage = ({ input }) =>
   typeof input === 'string' && isAmbiguousNumber(input)
@@ -60,11 +68,15 @@ export const decimal = (min, max) => fromText(readNumber, numberBetween(min, max
 export const whole = (min, max) => fromText(readNumber, numberBetween(min, max).int('Enter a whole number'));
 
 /** Seconds. */
-export const duration = (min, max) => {
+export const duration = (min, max, example = '5:07') => {
   const range = `Enter ${formatDuration(min)} to ${formatDuration(max)}`;
-  const shape = 'Enter minutes and seconds, like 5:07';
+  const shape = `Enter minutes and seconds, like ${example}`;
   return fromText(readDuration, z.number(shape).int(shape).min(min, range).max(max, range));
 };
+
+/** Seconds of a score. As text it needs its separator, since a wrong guess at "507" or "9" would stand as a result. */
+export const scoreTime = (max) =>
+  z.preprocess((value) => (typeof value === 'string' && isBareNumber(value) ? NaN : value), duration(1, max));
 
 export const timeOfDay = () =>
   fromText(readTimeOfDay, z.string('Choose a time').regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time like 18:00'));

@@ -1,25 +1,27 @@
 import { compareText, groupBy } from '../lists.js';
-import { searchKey } from '../typed.js';
+import { searchable, searchStems, stemOf } from '../search.js';
 import { bestOf, markPrs, sortValueOf, PR_KINDS } from './prs.js';
 import { dimensionOf } from './units.js';
 
 export const CATEGORIES = ['barbell', 'gymnastics', 'conditioning'];
 
-const nameKey = (text) => searchKey(text).replace(/[&+]/g, 'and').replace(/,/g, '');
+const withAnd = (text) => text.replace(/[&+]/g, 'and');
 
-// Short names such as OHS keep their s.
-const singular = (key) => (key.length > 3 ? key.replace(/(ch)es$|s$/, '$1') : key);
+const nameKey = (text) => withAnd(searchable(text));
 
 /** Every word of the query is in the movement's name, or starts a word of one of its other names. */
 export const matchesMovement = ({ name, aliases }, query) => {
-  const otherWords = aliases.flatMap((alias) => [alias, ...alias.split(/[ -]/)]).map(nameKey);
-  return query
-    .split(/\s+/)
-    .map((word) => singular(nameKey(word)))
-    .every((word) => nameKey(name).includes(word) || otherWords.some((other) => `${other}s`.startsWith(word)));
+  const startsAlias = (word) =>
+    aliases.flatMap((alias) => [alias, ...alias.split(/[ -]/)]).some((other) => `${nameKey(other)}s`.startsWith(word));
+  return searchStems(query)
+    .map(withAnd)
+    .every((word) => nameKey(name).includes(word) || startsAlias(word));
 };
 
-export const isSameName = (one, other) => singular(nameKey(one)) === singular(nameKey(other));
+// "Carry" and "calorie" lose their endings, as their plurals do.
+const nameStem = (name) => stemOf(nameKey(name)).replace(/(ie|y)$/, '');
+
+export const isSameName = (one, other) => nameStem(one) === nameStem(other);
 
 /**
  * Each movement with its marked `logs` by kind, their `bests`, and as `best` that of its most usual kind.

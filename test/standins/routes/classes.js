@@ -7,7 +7,7 @@ import { startsWithin } from '@kettlehour/rules/classTimes';
 import { classChangeInput, classInput, scheduleInput, seriesInput } from '@kettlehour/rules/inputs/classes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { startSeries } from '@kettlehour/rules/series';
-import { matchesSearch } from '@kettlehour/rules/typed';
+import { matchesSearch } from '@kettlehour/rules/search';
 import { admin, member, personOf, staff, memberOf } from '../access.js';
 import { bookingsOf, runChange } from '../bookingSteps.js';
 

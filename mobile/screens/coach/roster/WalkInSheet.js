@@ -1,4 +1,4 @@
-import { matchesSearch } from '@kettlehour/rules/typed';
+import { matchesSearch } from '@kettlehour/rules/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, Panel, SearchBox, Sheet, Text, toast } from '../../../components';

@@ -21,7 +21,13 @@ export const contactLinks = (box) => {
       url: directionsUrl(box),
     },
     phone && { way: 'call', icon: 'phone-outline', tone: 'positive', detail: phone, url: `tel:${dialled(phone)}` },
-    email && { way: 'email', icon: 'email-outline', tone: 'highlight', detail: email, url: `mailto:${email}` },
+    email && {
+      way: 'email',
+      icon: 'email-outline',
+      tone: 'highlight',
+      detail: email,
+      url: `mailto:${encodeURI(email)}`,
+    },
     website && {
       way: 'website',
       icon: 'web',

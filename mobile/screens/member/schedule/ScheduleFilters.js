@@ -1,3 +1,4 @@
+import { compareNames } from '@kettlehour/rules/lists';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Dropdown, Row } from '../../../components';
@@ -23,7 +24,7 @@ const ScheduleFilters = ({ sessions, filters, onChange }) => {
           // The choice stays in the list through weeks that do not have it.
           const found = [...sessions.map(optionOf), ...(chosen ? [chosen] : [])];
           const byValue = new Map(found.map((option) => [option.value, option]));
-          const options = [...byValue.values()].sort((one, other) => one.title.localeCompare(other.title));
+          const options = [...byValue.values()].sort((one, other) => compareNames(one.title, other.title));
           return (
             <Dropdown
               key={facet}
