@@ -171,7 +171,7 @@ test("a benchmark replaces another freely but asks before replacing the admin's 
   await tap('Cindy', { role: 'radio' });
   await tap('Keep editing');
 
-  await type('Elite', '12');
+  await type('Elite, minutes', '12');
   await tap('Create workout');
   expect(screen.getByText('Elite must be faster than Advanced')).toBeOnTheScreen();
   await tap('Tabata', { role: 'tab' });
@@ -195,7 +195,7 @@ test('editing a workout sends only what changed', async () => {
   const workout = await gym.addWorkout('Cindy');
   const app = await openAdmin(['AdminWorkouts'], { 'PATCH /workouts/:id': workout });
   await tap(/^Cindy/);
-  await type('Length', '12');
+  await type('Length, minutes', '12');
   await tap('Save');
   expect(sent(app, 'PATCH')).toEqual([{ capSec: 720 }]);
 });

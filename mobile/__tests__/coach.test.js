@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createGym, openApp, pass, tap, type } from './support';
 
 const rowOf = (name) => within(screen.getByLabelText(name));
@@ -62,6 +62,41 @@ test('the draft reaches the server within 5 s, and at once on leaving', async ()
   await tap('Back');
   expect(await drafted()).toEqual(['3:31']);
   expect(screen.getByRole('button', { name: 'Resume logging' })).toBeOnTheScreen();
+});
+
+test('507 shows as 5:07, and a lone 9 stays a draft until it is minutes or seconds', async () => {
+  const { gym } = await openRoster();
+  await tap('Check in all');
+  await type('Time for Mia Tanaka', '507');
+  expect(screen.getByLabelText('Time for Mia Tanaka')).toHaveDisplayValue('5:07');
+  await type('Time for Ben Ito', '9');
+  await tap('Back');
+  await tap('Resume logging');
+  await tap('Post 2 results');
+  expect(screen.getByLabelText('Time for Ben Ito')).toHaveDisplayValue('9');
+  expect(screen.getByText('Type 900 for 9:00, or 009 for 0:09')).toBeOnTheScreen();
+  expect(gym.world.results).toEqual([]);
+
+  await type('Time for Ben Ito', '900');
+  await tap('Done');
+  await tap('Post 2 results');
+  expect(gym.world.results).toMatchObject([{ scoreSec: 540 }, { scoreSec: 307 }]);
+});
+
+test('a stored draft of 507 is 507 seconds, also after Scaled is chosen', async () => {
+  const { gym, session, ben } = await openRoster();
+  await tap('Check in all');
+  await tap('Back');
+  const entry = { userId: ben.id, values: { scoreSec: '507' }, editedAt: new Date().toISOString() };
+  await elsewhere(() => gym.admin.api.coaching.saveDraft(session.id, [entry]));
+  await tap(/Resume logging|Open roster/);
+  const box = await screen.findByLabelText('Time for Ben Ito');
+  await act(async () => fireEvent(box, 'focus'));
+  await tap('Scaled', { role: 'radio' });
+  expect(box).toHaveDisplayValue('8:27');
+  await tap('Done');
+  await tap('Post 1 result');
+  expect(gym.world.results).toMatchObject([{ scoreSec: 507, rx: false }]);
 });
 
 test('a time that cannot be read holds up posting, and capped and scaled results post', async () => {

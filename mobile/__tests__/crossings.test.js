@@ -48,7 +48,8 @@ test('a booked class and its month that were never opened work offline', async (
   await tap('Calendar', { role: 'tab' });
   await tap(/^05:15/);
   await tap('Log your result');
-  await type('Time', '5:07');
+  await type('Time, minutes', '5');
+  await type('Time, seconds', '07');
   await tap('Save result');
   await app.restoreNetwork();
   expect(gym.world.results).toMatchObject([{ scoreSec: 307 }]);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { clearAccount } from '../src/stores/account';
-import { createGym, openApp, pass, tap, type } from './support';
+import { createGym, openApp, pass, tap, timeShown, type } from './support';
 
 const openTimer = async (mode) => {
   const gym = await createGym();
@@ -21,7 +21,7 @@ test('settings out of range get a message at the field, keep what was typed and 
   await type('Lead-in', '61');
   await tap('Start');
 
-  expect(screen.getByText('Enter minutes and seconds, like 5:07')).toBeVisible();
+  expect(screen.getByText('Enter minutes and seconds, like 5.07')).toBeVisible();
   expect(screen.getByText('Enter 0:00 to 1:00')).toBeVisible();
   expect(screen.getByLabelText('Work')).toHaveDisplayValue('5:75');
   expect(cues.open).not.toHaveBeenCalled();
@@ -113,14 +113,14 @@ test('a Finish that was pressed by mistake is taken back', async () => {
   await tap('Start');
   await pass(15_000);
   await tap('Finish');
-  expect(screen.getByLabelText('Time')).toHaveDisplayValue('0:05');
+  expect(timeShown('Time')).toBe('0:05');
 
   await pass(2000);
   await tap('Keep going');
   expect(clock()).toHaveTextContent('0:07');
   await pass(3000);
   await tap('Finish');
-  expect(screen.getByLabelText('Time')).toHaveDisplayValue('0:10');
+  expect(timeShown('Time')).toBe('0:10');
   expect(gym.world.timerSessions).toMatchObject([{ elapsedSec: 10 }]);
 });
 

@@ -18,6 +18,7 @@ export { default as Segments } from './controls/Segments';
 export { default as SwipePages } from './controls/SwipePages';
 export { default as ChoiceField } from './forms/ChoiceField';
 export { default as DateField } from './forms/DateField';
+export { default as DurationField } from './forms/DurationField';
 export { default as Field } from './forms/Field';
 export { default as FieldBox } from './forms/FieldBox';
 export { default as FieldPair } from './forms/FieldPair';

@@ -9,9 +9,12 @@ import { MODES, stepSetting, timerForWorkout } from '../src/timer/modes.js';
 const read = (mode, typed) => parseInput(timerSettingsInput(mode), { leadIn: '10', ...typed });
 
 test('a length is read as people type it, and a bare one is minutes', () => {
-  const lengths = ['5:07', ' 05:07 ', '1:02:03', '12', '５：０７'].map((cap) => read('amrap', { cap }).cap);
-  assert.deepEqual(lengths, [307, 307, 3723, 720, 307]);
-  assert.throws(() => read('amrap', { cap: '5:75' }), { fields: { cap: 'Enter minutes and seconds, like 5:07' } });
+  const lengths = ['5:07', ' 05:07 ', '1:02:03', '12', '５：０７', '7.30', '7,30'].map(
+    (cap) => read('amrap', { cap }).cap,
+  );
+  assert.deepEqual(lengths, [307, 307, 3723, 720, 307, 450, 450]);
+  assert.equal(read('tabata', { work: '90', rest: '10', rounds: '8' }).work, 90);
+  assert.throws(() => read('amrap', { cap: '5:75' }), { fields: { cap: 'Enter minutes and seconds, like 5.07' } });
 });
 
 test('a mode keeps only its own settings, and a blank cap is none', () => {

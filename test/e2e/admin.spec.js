@@ -68,9 +68,11 @@ test("an admin puts a benchmark and a workout of their own on a day's classes", 
   await button(dialog(page), 'New workout').click();
   await field(page, 'Title').fill('Harbour Chipper');
   await field(page, 'Description').fill('50 wall balls\n40 box jumps\n30 burpees');
-  await field(page, 'Time cap').fill('15');
-  await field(page, 'Elite').fill('7:30');
-  await field(page, 'Advanced').fill('10');
+  await field(page, 'Time cap, minutes').fill('15');
+  await field(page, 'Elite, minutes').fill('7');
+  await field(page, 'Elite, seconds').fill('30');
+  await field(page, 'Advanced, minutes').fill('10');
+  await checkScreen(page, 'admin-workout-times');
   await button(page, 'Create workout').click();
   await expect(row(page, 'WOD · Harbour Chipper')).toBeVisible();
 

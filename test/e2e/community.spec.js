@@ -16,7 +16,9 @@ const openBoard = async (page) => {
 };
 
 const enterTime = async (page, time) => {
-  await field(page, 'Time').fill(time);
+  const [minutes, seconds] = time.split(':');
+  await field(page, 'Time, minutes').fill(minutes);
+  await field(page, 'Time, seconds').fill(seconds);
   await button(page, 'Save result').click();
 };
 
@@ -58,7 +60,7 @@ test('Acceptance 7: Band and gap', async ({ server, openApp }) => {
   await openClass(page);
   await button(page, 'Log your result').click();
   await expect(text(page, 'Saving checks you in')).toBeVisible();
-  await enterTime(page, '5:75');
+  await enterTime(page, '5.5:');
   await expect(text(page, 'Enter minutes and seconds, like 5:07')).toBeVisible();
   await checkScreen(page, 'result-entry');
   await enterTime(page, '5:50');

@@ -107,7 +107,8 @@ test('Acceptance 11: Offline timer', async ({ server, openApp }) => {
     await roundPad(page).click();
   }
   await button(page, 'Log result').click();
-  await expect(field(page, 'Time')).toHaveValue('5:07');
+  await expect(field(page, 'Time, minutes')).toHaveValue('5');
+  await expect(field(page, 'Time, seconds')).toHaveValue('07');
   await checkScreen(page, 'timer-result');
   await button(page, 'Save result').click();
 

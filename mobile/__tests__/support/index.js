@@ -36,6 +36,10 @@ export const tap = async (name, { role = 'button', within = screen } = {}) => {
   await settle();
 };
 
+/** What the minutes and seconds boxes of a time hold, as "5:07". */
+export const timeShown = (label) =>
+  ['minutes', 'seconds'].map((part) => screen.getByLabelText(`${label}, ${part}`).props.value).join(':');
+
 export const type = async (label, text) => {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settle();

@@ -1,5 +1,8 @@
+import { MAX_FIGURE_LENGTH } from '../inputs/coaching.js';
 import { scoreInput } from '../inputs/results.js';
 import { epochMs } from '../time.js';
+import { withColons } from '../timeEntry.js';
+import { formatDuration, isBareNumber, readDuration } from '../typed.js';
 
 // A draft has one entry per athlete: { userId, values, editedAt }. `values` is a score as typed, or null once it has
 // been posted or discarded. That null is kept, so that a late copy cannot bring the score back.
@@ -38,9 +41,33 @@ export const figuresOf = ({ scoreType }, { capped }) => {
   return scoreType === 'time' && !capped ? ['scoreSec'] : ['reps'];
 };
 
+// In a draft, a time of bare digits is a count of seconds. So the one or two digits that could still become minutes or
+// seconds are kept with a question mark: "9?".
+const UNDECIDED = /^(\d\d?)\?$/;
+
+/** What a draft keeps for the text of a time box. */
+export const draftTime = (text) =>
+  withColons(text)
+    .slice(0, MAX_FIGURE_LENGTH)
+    .replace(/^\d\d?$/, '$&?');
+
+/** What the box shows for a draft's time. */
+export const shownTime = (kept) =>
+  isBareNumber(kept) ? formatDuration(readDuration(kept)) : kept.replace(UNDECIDED, '$1');
+
+const minutesOrSeconds = (count) => {
+  const [minutes, seconds] = [count * 60, count].map(formatDuration);
+  const keysOf = (time) => time.replace(/:/g, '');
+  return `Type ${keysOf(minutes)} for ${minutes}, or ${keysOf(seconds)} for ${seconds}`;
+};
+
 /** `{score}`, `{problem}` with its message, or `{}` while nothing is typed. */
 export const readEntry = (values, workout) => {
   if (!values || !workout || !isTyped(values, figuresOf(workout, values))) return {};
-  const { data, error } = scoreInput(workout).safeParse(values);
-  return error ? { problem: error.issues[0].message } : { score: data };
+  const scoreSec = shownTime(values.scoreSec);
+  const { data, error } = scoreInput(workout).safeParse({ ...values, scoreSec });
+  if (!error) return { score: data };
+  const [{ path, message }] = error.issues;
+  const isUndecided = path[0] === 'scoreSec' && /^[1-9]\d?$/.test(scoreSec);
+  return { problem: isUndecided ? minutesOrSeconds(Number(scoreSec)) : message };
 };

@@ -3,17 +3,11 @@ import { CATEGORIES } from '../progress/movements.js';
 import { KIND_UNITS, PR_KINDS } from '../progress/prs.js';
 import { rounded } from '../progress/units.js';
 import { badInput } from '../refusal.js';
-import { date, decimal, duration, id, line, oneOf, optional, whole } from './fields.js';
+import { date, decimal, id, line, oneOf, optional, scoreTime, whole } from './fields.js';
 
 const amount = (min, max) => decimal(min, max).transform((value) => rounded(value, 2));
 
-// A typed "7" could be minutes or seconds, and the wrong guess would stand as a PR.
-const clockTime = z.preprocess(
-  (value) => (typeof value === 'string' && !value.normalize('NFKC').includes(':') ? undefined : value),
-  duration(1, 24 * 3600),
-);
-
-const PR_VALUES = { kg: amount(0.25, 600), lb: amount(0.5, 1320), reps: whole(1, 5000), s: clockTime };
+const PR_VALUES = { kg: amount(0.25, 600), lb: amount(0.5, 1320), reps: whole(1, 5000), s: scoreTime(24 * 3600) };
 
 const BODY_VALUES = {
   weight: { kg: amount(20, 400), lb: amount(44, 880) },

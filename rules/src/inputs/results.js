@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { scoreTypeOf } from '../scores.js';
 import { formatDuration } from '../typed.js';
-import { duration, flag, id, optional, whole } from './fields.js';
+import { flag, id, optional, scoreTime, whole } from './fields.js';
 
 const MAX_SCORE_SEC = 24 * 3600;
 const NO_SCORE = { scoreSec: null, rounds: null, reps: null, capped: false };
@@ -9,7 +9,7 @@ const NO_SCORE = { scoreSec: null, rounds: null, reps: null, capped: false };
 const totalReps = whole(0, 99999);
 
 const finishTime = (capSec) =>
-  duration(1, MAX_SCORE_SEC).refine((seconds) => !capSec || seconds <= capSec, {
+  scoreTime(MAX_SCORE_SEC).refine((seconds) => !capSec || seconds <= capSec, {
     error: () => `That is past the ${formatDuration(capSec)} cap. Choose Capped and enter your reps`,
   });
 

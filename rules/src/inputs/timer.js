@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { configFor, LIMITS, MODES, MOST_REPS, MOST_TAPS, TIMER_MODES } from '../timer/modes.js';
-import { readDuration, readNumber } from '../typed.js';
+import { isBareNumber, readDuration, readNumber } from '../typed.js';
 import { date, duration, id, instant, line, oneOf, optional, whole } from './fields.js';
 import { anyScoreInput } from './results.js';
 
@@ -10,11 +10,13 @@ const LONGEST_SESSION_SEC = LIMITS.rounds.max * (LIMITS.work.max + LIMITS.rest.m
 export const readSetting = ({ unit }, text) => {
   if (unit === 'count') return readNumber(text);
   const seconds = readDuration(text);
-  return seconds && unit === 'minutes' && !text.normalize('NFKC').includes(':') ? seconds * 60 : seconds;
+  return seconds && unit === 'minutes' && isBareNumber(text) ? seconds * 60 : seconds;
 };
 
 const settingInput = (setting) => {
-  const inRange = (setting.unit === 'count' ? whole : duration)(setting.min, setting.max);
+  const { unit, min, max } = setting;
+  // A setting is typed on the decimal pad, which has no colon.
+  const inRange = unit === 'count' ? whole(min, max) : duration(min, max, '5.07');
   const typed = z.preprocess(
     (value) => (typeof value === 'string' ? (readSetting(setting, value) ?? value) : value),
     inRange,

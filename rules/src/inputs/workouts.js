@@ -73,20 +73,17 @@ export const workoutInput = z
     error: 'Choose a score type that fits the format',
   });
 
-const asMinutes = (text) => (/^\s*\d+\s*$/.test(text) ? `${text.trim()}:00` : text);
-
 const fromForm = ({ capSec, rounds, workSec, restSec, ...workout }) => {
-  const clock = Object.entries({ capSec: asMinutes(capSec), rounds, workSec, restSec });
-  const { format, scoreType, bands } = workout;
+  const clock = Object.entries({ capSec, rounds, workSec, restSec });
+  const { format } = workout;
   return {
     ...workout,
     ...Object.fromEntries(clock.map(([name, text]) => [name, CLOCK_FIELDS[format].includes(name) ? text : null])),
     ...(!hasRepsPerRound(workout) && { repsPerRound: null }),
-    ...(scoreType === 'time' && { bands: { elite: asMinutes(bands.elite), advanced: asMinutes(bands.advanced) } }),
   };
 };
 
-/** The form counts caps and bands in minutes, so its "20" is 20:00. What the chosen format hides is dropped. */
+/** What the chosen format hides is dropped. */
 export const workoutFormInput = z
   .preprocess(fromForm, workoutInput)
   .refine(({ scoreType, bands, repsPerRound }) => scoreType !== 'rounds_reps' || !bands || repsPerRound != null, {

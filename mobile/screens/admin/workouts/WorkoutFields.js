@@ -1,16 +1,29 @@
 import { CLOCK_FIELDS, hasRepsPerRound, SCORE_TYPES, WORKOUT_FORMATS } from '@kettlehour/rules/inputs/workouts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chips, ChoiceField, Field, FieldPair, Heading, Segments, TextField, useIsNarrow } from '../../../components';
+import {
+  Chips,
+  ChoiceField,
+  Column,
+  DurationField,
+  Field,
+  FieldPair,
+  Heading,
+  Segments,
+  TextField,
+  useIsNarrow,
+} from '../../../components';
 
-const UNITS = { capSec: 'minutes', workSec: 'seconds', restSec: 'seconds' };
 const TABATA = { workSec: '20', restSec: '10', rounds: '8' };
+const BANDS = ['elite', 'advanced'];
 
 const WorkoutFields = ({ form }) => {
   const { t } = useTranslation();
   const [format, scoreType] = useWatch({ control: form.control, name: ['format', 'scoreType'] });
   const isTimed = scoreType === 'time';
   const hasScoreChoice = SCORE_TYPES[format].length > 1;
+  const counts = CLOCK_FIELDS[format].filter((name) => name !== 'capSec');
+  const bandOf = (band) => ({ form, name: `bands.${band}`, label: t(`common.bands.${band}`) });
   const Formats = useIsNarrow() ? Chips : Segments;
 
   const handleFormat = (picked) => {
@@ -47,18 +60,23 @@ const WorkoutFields = ({ form }) => {
           onChange={handleFormat}
         />
       </Field>
-      <FieldPair>
-        {CLOCK_FIELDS[format].map((name) => (
-          <TextField
-            key={name}
-            form={form}
-            name={name}
-            label={t(`admin.workoutForm.${name}`, { context: format })}
-            unit={UNITS[name] && t(`admin.units.${UNITS[name]}`)}
-            keyboard={name === 'capSec' ? 'punctuated' : 'whole'}
-          />
-        ))}
-      </FieldPair>
+      {counts.length > 0 && (
+        <FieldPair>
+          {counts.map((name) => (
+            <TextField
+              key={name}
+              form={form}
+              name={name}
+              label={t(`admin.workoutForm.${name}`, { context: format })}
+              unit={name === 'rounds' ? undefined : t('admin.units.seconds')}
+              keyboard="whole"
+            />
+          ))}
+        </FieldPair>
+      )}
+      {CLOCK_FIELDS[format].includes('capSec') && (
+        <DurationField form={form} name="capSec" label={t('admin.workoutForm.capSec', { context: format })} />
+      )}
       {hasScoreChoice && (
         <ChoiceField
           segmented
@@ -73,18 +91,19 @@ const WorkoutFields = ({ form }) => {
       )}
       <Heading title={t('admin.workoutForm.bands')} />
       <Field hint={t(`admin.workoutForm.bandsHint.${scoreType}`)}>
-        <FieldPair>
-          {['elite', 'advanced'].map((band) => (
-            <TextField
-              key={band}
-              form={form}
-              name={`bands.${band}`}
-              label={t(`common.bands.${band}`)}
-              unit={t(isTimed ? 'admin.units.minutes' : 'admin.units.reps')}
-              keyboard={isTimed ? 'punctuated' : 'whole'}
-            />
-          ))}
-        </FieldPair>
+        {isTimed ? (
+          <Column gap={12}>
+            {BANDS.map((band) => (
+              <DurationField key={band} {...bandOf(band)} />
+            ))}
+          </Column>
+        ) : (
+          <FieldPair>
+            {BANDS.map((band) => (
+              <TextField key={band} {...bandOf(band)} unit={t('admin.units.reps')} keyboard="whole" />
+            ))}
+          </FieldPair>
+        )}
       </Field>
     </>
   );

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, Chip, Chips, Column, Link, Row, Text } from '../../../components';
 import { formatResult } from '../coachText';
 
-const HINTS = { time: 'results.fields.timeHint', rounds_reps: 'coach.scores.roundsHint', reps: 'results.fields.reps' };
+const HINTS = { time: 'coach.scores.timeHint', rounds_reps: 'coach.scores.roundsHint', reps: 'results.fields.reps' };
 
 /** Sits on the keyboard while a result is typed. */
 const ScoreBar = ({ desk: { session, scoring } }) => {

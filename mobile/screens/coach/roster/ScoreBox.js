@@ -1,4 +1,4 @@
-import { figuresOf } from '@kettlehour/rules/coaching/drafts';
+import { draftTime, figuresOf, shownTime } from '@kettlehour/rules/coaching/drafts';
 import { MAX_FIGURE_LENGTH } from '@kettlehour/rules/inputs/coaching';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
   const scoring = () => deskRef.current.scoring;
   const isWrong = Boolean(problem) && !isTyping;
   const isPosted = Boolean(row.result) && !score && !problem;
-  // At rest it shows what was understood, so "307" reads 5:07.
+  // At rest it shows what was understood, so "05:07" reads 5:07.
   const understood = !isActive && !problem && (score ?? row.result);
   const values = understood ? scoreValues(understood) : line.values;
   const figures = figuresOf(workout, values);
@@ -41,10 +41,10 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
         ref={(input) => scoring().register(line, place, input)}
         aria-label={t(`coach.scores.${figure}`, { name: row.athlete.name })}
         aria-invalid={isWrong}
-        value={values[figure]}
+        value={figure === 'scoreSec' ? shownTime(values.scoreSec) : values[figure]}
         placeholder={t(`coach.scores.blank.${figure}`)}
         placeholderTextColor={colors.inkFaint}
-        keyboardType={workout.scoreType === 'time' ? 'numbers-and-punctuation' : 'number-pad'}
+        keyboardType="number-pad"
         keyboardAppearance={dark ? 'dark' : 'light'}
         autoCorrect={false}
         selectTextOnFocus
@@ -54,7 +54,7 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
         submitBehavior="submit"
         {...rendererProps}
         onFocus={() => scoring().activate(line, place)}
-        onChangeText={(text) => scoring().edit(line, { [figure]: text })}
+        onChangeText={(text) => scoring().edit(line, { [figure]: figure === 'scoreSec' ? draftTime(text) : text })}
         onSubmitEditing={() => (figures[place + 1] ? scoring().focus(line, place + 1) : scoring().advance())}
         style={[styles.input, values[figure] === '' && styles.blank]}
       />

@@ -1,7 +1,7 @@
-import { formatDuration, readDuration } from '@kettlehour/rules/typed';
+import { formatDuration } from '@kettlehour/rules/typed';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, Column, FieldPair, TextField } from '../../../components';
+import { ChoiceField, Column, DurationField, FieldPair, TextField } from '../../../components';
 import { themedStyles } from '../../../src/theme';
 
 /** A form's starting values, from a score, a part of one, or nothing. */
@@ -17,12 +17,9 @@ export const scoreValues = (score) => ({
 const ScoreFields = ({ form, workout: { scoreType, repsPerRound } }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [capped, typedTime] = useWatch({ control: form.control, name: ['capped', 'scoreSec'] });
+  const capped = useWatch({ control: form.control, name: 'capped' });
   const figure = { form, keyboard: 'whole', placeholder: '0', selectTextOnFocus: true, inputStyle: styles.figure };
   const isTimed = scoreType === 'time';
-  const timeHint = /^\s*\d{1,5}\s*$/.test(typedTime)
-    ? t('results.fields.bareSeconds', { time: formatDuration(readDuration(typedTime)) })
-    : t('results.fields.timeHint');
 
   const renderFigures = () => {
     if (scoreType === 'rounds_reps') {
@@ -35,8 +32,8 @@ const ScoreFields = ({ form, workout: { scoreType, repsPerRound } }) => {
       );
     }
     if (isTimed && !capped) {
-      const time = { keyboard: 'punctuated', placeholder: '0:00', hint: timeHint };
-      return <TextField key="time" {...figure} {...time} name="scoreSec" label={t('results.fields.time')} />;
+      const large = { inputStyle: styles.figure, maxFontSizeMultiplier: 1.15 };
+      return <DurationField {...large} form={form} name="scoreSec" label={t('results.fields.time')} />;
     }
     return <TextField {...figure} name="reps" label={t(`results.fields.${isTimed ? 'repsAtCap' : 'reps'}`)} />;
   };

@@ -6,6 +6,7 @@ import {
   Column,
   confirm,
   DateField,
+  DurationField,
   Field,
   Segments,
   SubmitButton,
@@ -17,7 +18,7 @@ import { removeRow } from '../../../src/stores/progress';
 import { themedStyles } from '../../../src/theme';
 import { summariseEntry } from '../../../src/utils/progressText';
 
-const KEYBOARDS = { s: 'punctuated', reps: 'whole', bpm: 'whole' };
+const KEYBOARDS = { reps: 'whole', bpm: 'whole' };
 
 /** The value, unit, date and buttons of an `entry` in the `log` of `name`. `children` are more fields. */
 const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onClose, children }) => {
@@ -25,16 +26,16 @@ const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onCl
   const styles = useStyles();
   const today = usePhoneToday();
   const { value: unit, onChange } = useController({ control: form.control, name: 'unit' }).field;
-  const options = units.map((value) => ({ value, title: t(`progress.units.${value}`) }));
   const handleUnit = (chosen) => {
     onChange(chosen);
     form.clearErrors('value');
   };
-  const unitField = (
+  const valueField = { last: true, form, name: 'value', label, hint, autoFocus, inputStyle: styles.value };
+  const unitField = units.length > 1 && (
     <Field label={t('progress.entry.unit')}>
       <Segments
         label={t('progress.entry.unit')}
-        options={options}
+        options={units.map((value) => ({ value, title: t(`progress.units.${value}`) }))}
         value={unit}
         onChange={handleUnit}
         style={styles.units}
@@ -55,17 +56,15 @@ const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onCl
       {units.length > 2 && unitField}
       <View style={styles.amount}>
         <Column grow>
-          <TextField
-            last
-            form={form}
-            name="value"
-            label={label}
-            hint={hint}
-            unit={units.length === 2 ? undefined : t(`progress.units.${unit}`)}
-            keyboard={KEYBOARDS[unit] ?? 'decimal'}
-            autoFocus={autoFocus}
-            inputStyle={styles.value}
-          />
+          {unit === 's' ? (
+            <DurationField {...valueField} />
+          ) : (
+            <TextField
+              {...valueField}
+              unit={units.length === 2 ? undefined : t(`progress.units.${unit}`)}
+              keyboard={KEYBOARDS[unit] ?? 'decimal'}
+            />
+          )}
         </Column>
         {units.length === 2 && <View style={styles.toggle}>{unitField}</View>}
       </View>

@@ -72,7 +72,7 @@ const SettingRow = ({ form, setting, onSettled }) => {
             value={typed}
             placeholder={setting.isOptional ? t('timer.setup.none') : undefined}
             placeholderTextColor={colors.inkFaint}
-            keyboardType={setting.unit === 'count' ? 'number-pad' : 'numbers-and-punctuation'}
+            keyboardType={setting.unit === 'count' ? 'number-pad' : 'decimal-pad'}
             keyboardAppearance={dark ? 'dark' : 'light'}
             enterKeyHint="done"
             autoCorrect={false}

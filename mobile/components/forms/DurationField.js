@@ -1,0 +1,67 @@
+import { joinDuration, splitDuration } from '@kettlehour/rules/timeEntry';
+import { useRef, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Field from './Field';
+import FieldPair from './FieldPair';
+import TextBox from './TextBox';
+
+/** A minutes box and a seconds box over one form value, such as "5:07". The return key submits from the `last` field. */
+const DurationField = ({ form, name, label, hint, last, autoFocus, ...box }) => {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const secondsBox = useRef(null);
+  const [typed, setTyped] = useState(null);
+  // The boxes show what was typed until the form's value is set from elsewhere.
+  const boxes = typed && joinDuration(typed) === field.value ? typed : splitDuration(field.value);
+
+  const handleChange = (change) => {
+    const changed = { ...boxes, ...change };
+    setTyped(changed);
+    field.onChange(joinDuration(changed));
+  };
+  // Seconds past 59 carry over. An empty box gets no zeros, since it may be typed in next.
+  const handleBlur = () => {
+    field.onBlur();
+    const read = splitDuration(field.value);
+    if (read.minutes === '') return;
+    const settled = (part) => (boxes[part] === '' && Number(read[part]) === 0 ? '' : read[part]);
+    setTyped({ minutes: settled('minutes'), seconds: settled('seconds') });
+  };
+  const boxOf = (part) => ({
+    label: t(`common.duration.${part}`, { label }),
+    unit: t(`common.duration.units.${part}`),
+    value: boxes[part],
+    keyboard: 'whole',
+    maxLength: 8,
+    selectTextOnFocus: true,
+    invalid: fieldState.invalid,
+    onChangeText: (text) => handleChange({ [part]: text }),
+    onBlur: handleBlur,
+    ...box,
+  });
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <FieldPair>
+        <TextBox
+          {...boxOf('minutes')}
+          ref={field.ref}
+          placeholder="0"
+          autoFocus={autoFocus}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => secondsBox.current.focus()}
+        />
+        <TextBox
+          {...boxOf('seconds')}
+          ref={secondsBox}
+          placeholder="00"
+          {...(last && { enterKeyHint: 'done', onSubmitEditing: form.submit })}
+        />
+      </FieldPair>
+    </Field>
+  );
+};
+
+export default DurationField;
