@@ -78,7 +78,21 @@ test('pounds are compared with kilograms converted, and a PR is celebrated with 
   await seeText('Up 4.5 lb');
   await seeText('Beats 220.5 lb from 1 Feb 2027');
   await tap('Done');
-  expect(entries()).toEqual(['1 Feb 2027, 220.5 lb', '1 Mar 2027, 220 lb', '1 Mar 2027, 225 lb, PR']);
+  expect(entries()).toEqual(['1 Feb 2027, 100 kg, 220.5 lb', '1 Mar 2027, 220 lb', '1 Mar 2027, 225 lb, PR']);
+});
+
+test('pounds logged while the setting is kilograms show as typed, with an offer to switch', async () => {
+  const { world } = await openProgress([[185, '2027-02-01', 'lb']]);
+  await seeText('185 lb');
+  expect(screen.queryByText(/83\.9/)).toBeNull();
+  await tap(/Back Squat/);
+  expect(entries()).toEqual(['1 Feb 2027, 185 lb']);
+  expect(screen.queryByText(/83\.9/)).toBeNull();
+
+  await tap('Switch to lb');
+  await seeText('Of your 1RM, in lb');
+  expect(screen.queryByText('Switch to lb')).toBeNull();
+  expect(world.users.filter(({ weightUnit }) => weightUnit === 'lb')).toHaveLength(1);
 });
 
 test('editing, back-dating and deleting put the PR marks right, offline too', async () => {
@@ -121,9 +135,10 @@ test('the form offers the kinds that suit the movement', async () => {
   await tap(/Fran/);
   await tap('Add entry');
   expect(screen.queryByRole('tab', { name: '1RM' })).toBeNull();
-  await save('Time', '5:75');
+  await save('Time, minutes', '5.5');
   await seeText('Enter minutes and seconds, like 5:07');
-  await save('Time', '05:07');
+  await type('Time, minutes', '5');
+  await save('Time, seconds', '7');
   expect(world.prEntries[1]).toMatchObject({ kind: 'time', value: 307, unit: 's' });
 });
 

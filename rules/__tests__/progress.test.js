@@ -198,7 +198,7 @@ test('a named measure gathers its spellings and units', () => {
   assert.deepEqual(
     measuresOf(log, 'lb').map(({ kind, label, unit, readings }) => [label ?? kind, unit, readings.length]),
     [
-      ['weight', 'lb', 1],
+      ['weight', 'kg', 1],
       ['body_fat', '%', 0],
       ['waist', 'in', 2],
     ],

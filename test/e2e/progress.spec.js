@@ -116,7 +116,7 @@ test('the list sorts, and a graph of 1,000 entries takes a range and a touch', a
   const page = await openApp(member);
   await tab(page, 'Progress').click();
   const rows = page.getByRole('button', { name: /1RM · / });
-  await expect(rows).toHaveText([/Back Squat/, /Deadlift.*142\.9 kg/]);
+  await expect(rows).toHaveText([/Back Squat/, /Deadlift.*315 lb/]);
   await page.getByRole('combobox', { name: 'Sort by' }).selectOption('best');
   const heightOf = async (name) => (await rows.filter({ hasText: name }).boundingBox()).y;
   await expect.poll(async () => (await heightOf('Deadlift')) < (await heightOf('Back Squat'))).toBe(true);
@@ -130,4 +130,20 @@ test('the list sorts, and a graph of 1,000 entries takes a range and a touch', a
   await expect(graph(page)).toHaveAccessibleName(/^Graph of 42 entries/);
   await page.getByRole('radio', { name: '1M' }).click();
   await expect(text(page, 'No entries in this range')).toBeVisible();
+});
+
+test('pounds show as typed beside kilograms, and one tap makes them the usual unit', async ({ server, openApp }) => {
+  const { member } = await server.createGym();
+  await logEntry(member, { value: 80, date: '2027-01-10' });
+  await logEntry(member, { value: 185, unit: 'lb', date: '2027-02-10' });
+  const page = await openApp(member);
+  await tab(page, 'Progress').click();
+  await openRow(page, 'Back Squat');
+  await expect(button(page, '10 Feb 2027, 185 lb, PR')).toBeVisible();
+  await expect(button(page, '10 Jan 2027, 80 kg, 176.4 lb')).toBeVisible();
+  await checkScreen(page, 'progress-pounds');
+
+  await button(page, 'Switch to lb').click();
+  await expect(text(page, 'Of your 1RM, in lb')).toBeVisible();
+  expect((await member.get('/me')).user.weightUnit).toBe('lb');
 });

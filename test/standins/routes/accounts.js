@@ -1,4 +1,5 @@
 import { signInInput, signUpInput } from '@kettlehour/rules/inputs/accounts';
+import { profileInput } from '@kettlehour/rules/inputs/profile';
 import { Refusal, ruleRefusal } from '@kettlehour/rules/refusal';
 import { boxFor } from '../access.js';
 
@@ -43,4 +44,5 @@ export default {
   'POST /auth/sign-in': { open: true, body: signInInput, handle: signIn },
   'POST /auth/sign-out': { open: true, handle: () => {} },
   'GET /me': { handle: showMe },
+  'PATCH /me': { body: profileInput, handle: ({ user, body }) => accountOf(Object.assign(user, body)) },
 };

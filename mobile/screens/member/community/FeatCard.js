@@ -27,7 +27,7 @@ const FeatCard = ({ card }) => {
   const { tints } = useTheme();
   const navigation = useNavigation();
   const since = formatSince(card.at, useNow());
-  const { icon, tone, title, detail, figure, opens } = FEATS[card.kind](card.payload, useMe());
+  const { icon, tone, title, detail, figure, opens } = FEATS[card.kind](card.payload, useMe(), card.athlete);
   const Frame = opens ? Tap : Row;
   return (
     <Card role="group" aria-label={`${card.athlete.name}, ${title}`}>

@@ -17,8 +17,8 @@ const formatTally = (tally) =>
 
 /** By kind, what a card shows of its payload, and the screen that it `opens`. */
 export const FEATS = {
-  pr: ({ movement, ...pr }, { user }) => {
-    const { value, margin } = describePr(pr, user.weightUnit);
+  pr: ({ movement, ...pr }, { user }, athlete) => {
+    const { value, margin } = describePr(pr, athlete.id === user.id ? pr.unit : user.weightUnit);
     const title = i18n.t(`community.feed.pr.${pr.kind}`, { name: movement.name });
     return { ...CATEGORY_LOOKS[movement.category], title, detail: margin, figure: value };
   },

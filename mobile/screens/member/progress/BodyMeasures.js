@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Scroller, Text } from '../../../components';
 import MeasureCard from './MeasureCard';
 import ReadingSheet, { NEW_MEASURE } from './ReadingSheet';
+import UnitOffer from './UnitOffer';
 
 const BodyMeasures = ({ measures, onRefresh }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [adding, setAdding] = useState(null);
+  const weights = measures.find(({ kind }) => kind === 'weight').readings;
   return (
     <Scroller onRefresh={onRefresh}>
+      <UnitOffer latest={weights[weights.length - 1]} />
       {measures.map((measure) => (
         <MeasureCard
           key={measure.key}

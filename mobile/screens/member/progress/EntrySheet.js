@@ -73,7 +73,7 @@ const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
             name={movement.name}
             entry={entry}
             label={t(`progress.entry.values.${kind}`)}
-            hint={toBeat && t('progress.entry.toBeat', { best: formatAmount(inPreferredUnit(toBeat, weightUnit)) })}
+            hint={toBeat && t('progress.entry.toBeat', { best: formatAmount(inPreferredUnit(toBeat, unit)) })}
             units={KIND_UNITS[kind]}
             autoFocus={!entry.id}
             onClose={onClose}

@@ -1,16 +1,14 @@
 import { inDateOrder } from '@kettlehour/rules/progress/logs';
-import { inPreferredUnit, changeIn } from '@kettlehour/rules/progress/units';
+import { changeIn } from '@kettlehour/rules/progress/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, Empty, HeroCard, Row, StatusPill, Text } from '../../../components';
-import { useMe } from '../../../src/hooks/me';
 import { formatDate } from '../../../src/utils/dateText';
 import { formatAmount, formatChange } from '../../../src/utils/progressText';
 
 /** The newest PR, or the newest baseline while there is none. */
 const LatestBest = ({ movements, onLog }) => {
   const { t } = useTranslation();
-  const { weightUnit } = useMe().user;
   const action = { title: t('progress.list.log'), icon: 'plus', onPress: onLog };
   const bests = movements.flatMap(({ name, bests: ofKinds }) => ofKinds.map((best) => ({ ...best, name })));
   const prs = bests.filter(({ beaten }) => beaten);
@@ -21,8 +19,7 @@ const LatestBest = ({ movements, onLog }) => {
     );
   }
 
-  const amount = inPreferredUnit(latest, weightUnit);
-  const gain = latest.beaten && formatChange(changeIn(latest.beaten, latest, amount.unit), amount.unit);
+  const gain = latest.beaten && formatChange(changeIn(latest.beaten, latest, latest.unit), latest.unit);
   return (
     <HeroCard>
       <Row wrap style={styles.spread}>
@@ -37,7 +34,7 @@ const LatestBest = ({ movements, onLog }) => {
         </Text>
         <Row wrap style={styles.spread}>
           <Text variant="figure" size={40} tone="onHero">
-            {formatAmount(amount)}
+            {formatAmount(latest)}
           </Text>
           <ActionButton small kind="onHero" {...action} />
         </Row>

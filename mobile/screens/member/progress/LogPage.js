@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   ActionButton,
+  Column,
   Empty,
   Heading,
   Icon,
@@ -24,22 +25,30 @@ const BAR_LETTERS = 18;
 
 const EntryRow = ({ entry, unit, onPress }) => {
   const { t } = useTranslation();
-  const amount = formatAmount({ value: valueIn(entry, unit), unit });
+  const amount = formatAmount(entry);
+  const converted = entry.unit !== unit && formatAmount({ value: valueIn(entry, unit), unit });
   const date = formatDate(entry.date);
   const mark = entry.beaten && t('progress.entry.pr');
   const unsynced = entry.write && entry.write.state !== 'sent' && t(`common.sync.${entry.write.state}`);
   return (
     <Tap
-      label={[date, amount, mark, entry.note, unsynced].filter(Boolean).join(', ')}
+      label={[date, amount, converted, mark, entry.note, unsynced].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
       <Row gap={6}>
         <Text grow>{date}</Text>
         {mark && <StatusPill tone="positive" title={mark} />}
-        <Text variant="figure" size={22} style={styles.amount}>
-          {amount}
-        </Text>
+        <Column gap={0} style={styles.amount}>
+          <Text variant="figure" size={22}>
+            {amount}
+          </Text>
+          {converted && (
+            <Text variant="meta" tone="inkSoft">
+              {converted}
+            </Text>
+          )}
+        </Column>
         <Icon name="chevron-right" />
       </Row>
       {entry.note && (
@@ -56,7 +65,10 @@ const EntryRow = ({ entry, unit, onPress }) => {
   );
 };
 
-/** The screen of one `log` (oldest first): `children`, then its entries. `onOpen` gets an entry, or {} for a new one. */
+/**
+ * The screen of one `log` (oldest first): `children`, then its entries, as typed and also in the graph's `unit`.
+ * `onOpen` gets an entry, or {} for a new one.
+ */
 const LogPage = ({ title, log, unit, emptyHint, onOpen, onRefresh, children }) => {
   const { t } = useTranslation();
   const newestFirst = useMemo(() => [...log].reverse(), [log]);
@@ -100,7 +112,7 @@ const LogPage = ({ title, log, unit, emptyHint, onOpen, onRefresh, children }) =
 const styles = StyleSheet.create({
   add: { marginRight: 6, paddingRight: 16, borderRadius: 22 },
   row: { justifyContent: 'center', gap: 1, minHeight: 48, paddingVertical: 9, paddingLeft: 14, paddingRight: 10 },
-  amount: { minWidth: 78, textAlign: 'right' },
+  amount: { minWidth: 78, alignItems: 'flex-end' },
 });
 
 export default LogPage;

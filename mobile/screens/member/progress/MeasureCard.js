@@ -1,4 +1,3 @@
-import { valueIn } from '@kettlehour/rules/progress/units';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -32,7 +31,7 @@ const MeasureCard = ({ measure, onOpen, onAdd }) => {
         {latest && (
           <Row wrap style={styles.figures}>
             <Text variant="figure" size={36}>
-              {formatAmount({ value: valueIn(latest, unit), unit })}
+              {formatAmount(latest)}
             </Text>
             <Change from={readings[0]} to={latest} unit={unit} tone={tone} />
           </Row>

@@ -6,6 +6,7 @@ import LogPage from './LogPage';
 import MissingLog from './MissingLog';
 import ReadingSheet from './ReadingSheet';
 import TrendCard from './TrendCard';
+import UnitOffer from './UnitOffer';
 
 const MeasureScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ const MeasureScreen = ({ route: { params } }) => {
         onRefresh={measures.refetch}
       >
         {readings.length > 0 && <TrendCard log={readings} unit={unit} tone={MEASURE_LOOKS[kind].tone} />}
+        {kind === 'weight' && <UnitOffer latest={readings[readings.length - 1]} />}
       </LogPage>
       {reading && <ReadingSheet measure={measure} reading={reading} onClose={() => setReading(null)} />}
     </>

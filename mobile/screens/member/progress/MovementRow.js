@@ -1,8 +1,6 @@
-import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Heading, PanelRow, PanelSlice, Text } from '../../../components';
-import { useMe } from '../../../src/hooks/me';
 import { formatDate } from '../../../src/utils/dateText';
 import { CATEGORY_LOOKS, formatAmount } from '../../../src/utils/progressText';
 import SyncPill from '../../common/SyncPill';
@@ -10,7 +8,6 @@ import SyncPill from '../../common/SyncPill';
 /** A movement with its best. The `first` of a category carries the heading. */
 const MovementRow = ({ movement: { name, category, best, write }, first, last, onPress }) => {
   const { t } = useTranslation();
-  const { weightUnit } = useMe().user;
   const detail = (
     <Column gap={3} style={styles.detail}>
       {best && (
@@ -28,7 +25,7 @@ const MovementRow = ({ movement: { name, category, best, write }, first, last, o
         <PanelRow {...CATEGORY_LOOKS[category]} title={name} detail={detail} chevron={!best} onPress={onPress}>
           {best && (
             <Text variant="figure" size={24}>
-              {formatAmount(inPreferredUnit(best, weightUnit))}
+              {formatAmount(best)}
             </Text>
           )}
         </PanelRow>

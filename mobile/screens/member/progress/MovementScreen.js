@@ -11,6 +11,7 @@ import MissingLog from './MissingLog';
 import MovementSheet from './MovementSheet';
 import Percentages from './Percentages';
 import TrendCard from './TrendCard';
+import UnitOffer from './UnitOffer';
 
 const MovementScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ const MovementScreen = ({ route: { params } }) => {
       <LogPage
         title={movement.name}
         log={log}
-        unit={unit}
+        unit={best?.unit}
         emptyHint={t(`progress.kindHints.${kind}`)}
         onOpen={setEntry}
         onRefresh={movements.refetch}
@@ -49,7 +50,8 @@ const MovementScreen = ({ route: { params } }) => {
         {kinds.length > 1 && (
           <Segments label={t('progress.entry.kind')} options={kinds} value={kind} onChange={setKind} />
         )}
-        {best && <TrendCard key={kind} ranked log={log} unit={unit} />}
+        {best && <TrendCard key={kind} ranked log={log} unit={best.unit} />}
+        <UnitOffer latest={log[log.length - 1]} />
         {best && kind === '1rm' && <Percentages max={inPreferredUnit(best, weightUnit)} />}
       </LogPage>
       {entry && (
