@@ -1,4 +1,4 @@
-import { statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
+import { cancelInput, statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
 import {
   addWalkIn,
   bookClass,
@@ -13,7 +13,7 @@ const bookingMember = member('bookings', 'booking');
 
 export default {
   'POST /classes/:id/bookings': { access: member('classes', 'class'), handleBatch: bookClass },
-  'POST /bookings/:id/cancel': { access: bookingMember, handle: cancelBooking },
+  'POST /bookings/:id/cancel': { access: bookingMember, body: cancelInput, handle: cancelBooking },
   'POST /bookings/:id/switch': { access: bookingMember, body: switchInput, handle: switchBooking },
   'POST /bookings/:id/check-in': { access: bookingMember, handle: checkInBooking },
   'PUT /bookings/:id/status': {

@@ -5,8 +5,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MY_BOOKING_SUBJECTS, patchClass } from '../services/liveUpdates';
-import { confirm, toast } from '../stores/messages';
+import { toast } from '../stores/messages';
 import { openScreen } from '../stores/place';
+import { useConfirm } from './questions';
 import { reportFailure, useOnline, useWrite } from './server';
 
 /** What a member does with one class. `buttonFor(action)` gives the props of that action's button. */
@@ -14,6 +15,7 @@ export const useBookingActions = (session, timeZone) => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const online = useOnline();
+  const confirm = useConfirm(session.myBooking?.id, session.myBooking?.status, session.start);
   const [pending, setPending] = useState(null);
   const { send } = useWrite((api, call) => call(api.bookings), { refreshes: MY_BOOKING_SUBJECTS });
   const time = timeIn(session.start, timeZone);
@@ -53,7 +55,7 @@ export const useBookingActions = (session, timeZone) => {
   const switchFrom = (old) =>
     attempt(
       'switch',
-      (bookings) => bookings.switchTo(old.myBooking.id, session.id),
+      (bookings) => bookings.switchTo(old.myBooking.id, session.id, old.myBooking.status),
       () => {
         showBooking(old.id, null);
         toast.success(t('schedule.told.switched', { from: timeIn(old.start, timeZone), to: time }));
@@ -71,7 +73,7 @@ export const useBookingActions = (session, timeZone) => {
     if (isContested(session) && !(await confirm(question))) return;
     await attempt(
       'cancel',
-      (bookings) => bookings.cancel(session.myBooking.id),
+      (bookings) => bookings.cancel(session.myBooking.id, session.myBooking.status),
       () => toast.success(t(`${words}.told`, { time })),
     );
   };

@@ -34,8 +34,13 @@ const requireNotStarted = (state, session) => {
   throw ruleRefusal('class_started', `The ${timeIn(session.start, state.box.timeZone)} class has already started`);
 };
 
-const requireReleasable = (state, booking) => {
+/** `from` is the status that the member saw. Giving up a waitlist place must not cost the seat that it has become. */
+const requireReleasable = (state, booking, from) => {
   requireOpen(booking);
+  if (from === 'waitlisted' && booking.status === 'booked') {
+    const time = timeIn(booking.start, state.box.timeZone);
+    throw ruleRefusal('already_promoted', `A spot just opened, so you are now booked for the ${time} class`);
+  }
   requireNotStarted(state, booking);
 };
 
@@ -79,19 +84,19 @@ export const bookEach = (state, { sessionId, userIds }) =>
     }
   });
 
-export const cancel = (state, { bookingId }) => {
+export const cancel = (state, { bookingId, from }) => {
   const booking = ownBooking(state, bookingId);
   if (booking.status !== 'cancelled') {
-    requireReleasable(state, booking);
+    requireReleasable(state, booking, from);
     release(state, booking);
   }
   return bookingView(booking);
 };
 
-export const switchClass = (state, { bookingId, sessionId }) => {
+export const switchClass = (state, { bookingId, sessionId, from }) => {
   const old = ownBooking(state, bookingId);
   const session = sessionById(state, sessionId);
-  requireReleasable(state, old);
+  requireReleasable(state, old, from);
   if (!session || classDate(state, session) !== classDate(state, old)) {
     throw ruleRefusal('switch_other_day', 'You can switch only to a class of this box on the same day');
   }

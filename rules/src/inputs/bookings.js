@@ -3,7 +3,9 @@ import { flag, id, oneOf, optional } from './fields.js';
 
 const STAFF_STATUSES = ['booked', 'checked_in', 'absent', 'cancelled'];
 
-export const switchInput = z.object({ sessionId: id('a class') });
+export const cancelInput = z.object({ from: optional(oneOf(['booked', 'waitlisted'], 'a status')) });
+
+export const switchInput = cancelInput.extend({ sessionId: id('a class') });
 
 export const statusInput = z.object({
   status: oneOf(STAFF_STATUSES, 'a status'),

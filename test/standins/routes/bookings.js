@@ -1,6 +1,6 @@
 import { book, cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
 import { setStatus, walkIn } from '@kettlehour/rules/booking/staff';
-import { statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
+import { cancelInput, statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
 import { member, staff } from '../access.js';
 import { runChange } from '../bookingSteps.js';
 
@@ -21,7 +21,7 @@ const onBooking = (guard, step, body) => ({
 export default {
   'POST /classes/:id/bookings': onClass(member, book),
   'POST /classes/:id/walk-ins': onClass(staff, walkIn, walkInInput),
-  'POST /bookings/:id/cancel': onBooking(member, cancel),
+  'POST /bookings/:id/cancel': onBooking(member, cancel, cancelInput),
   'POST /bookings/:id/switch': onBooking(member, switchClass, switchInput),
   'POST /bookings/:id/check-in': onBooking(member, checkIn),
   'PUT /bookings/:id/status': { ...onBooking(staff, setStatus, statusInput), keyed: true },
