@@ -43,6 +43,8 @@ export const announceBoards = async (tx, sessionIds) => {
   }
 };
 
+export const announceWithdrawal = (tx, boxId) => tx.announce({ box: boxId }, EVENTS.withdrawn, { boxId });
+
 // The reads in which one person shows to others.
 const SHOWING_PEOPLE = [
   SUBJECTS.schedule,

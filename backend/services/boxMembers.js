@@ -4,7 +4,7 @@ import { dateIn } from '@kettlehour/rules/time';
 import { deleteMember, listAdminIds, makeAdmin } from '../database/queries/boxMembers.js';
 import { endAllMemberships } from '../database/queries/memberships.js';
 import { deleteBoxNotifications } from '../database/queries/notifications.js';
-import { announcePerson } from './announcements.js';
+import { announcePerson, announceWithdrawal } from './announcements.js';
 import { withdrawBookings } from './bookings.js';
 import { reassignClasses } from './classChanges.js';
 import { sendNotice } from './notices.js';
@@ -42,6 +42,7 @@ export const removeFromBox = async (tx, box, userId) => {
   await deleteBoxNotifications(tx, box.id, userId);
   await deleteMember(tx, box.id, userId);
   announcePerson(tx, [box]);
+  announceWithdrawal(tx, box.id);
   tx.changed({ user: userId }, SUBJECTS.me, SUBJECTS.inbox);
   tx.changed({ user: await listAdminIds(tx, box.id) }, SUBJECTS.admin, SUBJECTS.memberships);
   tx.recheckSockets({ user: userId });

@@ -35,6 +35,7 @@ export const STALE_KEYS = {
     queryKeys.roster(sessionId),
   ],
   [EVENTS.feed]: ({ boxId }) => [queryKeys.feed(boxId)],
+  [EVENTS.withdrawn]: ({ boxId }) => [[SUBJECTS.leaderboard], queryKeys.feed(boxId), queryKeys.monthRanking(boxId)],
   [EVENTS.notification]: () => [[SUBJECTS.inbox]],
   [EVENTS.changed]: (change) => NARROWED[change.subject]?.(change) ?? [[change.subject]],
 };

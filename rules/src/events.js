@@ -10,6 +10,8 @@ export const EVENTS = {
   leaderboard: 'leaderboard:update',
   /** Box room: { boxId } */
   feed: 'feed:new',
+  /** Box room, when someone opts out or leaves: { boxId } */
+  withdrawn: 'athlete:withdrawn',
   /** Its addressee: the inbox row */
   notification: 'notification:new',
   /** Any room: { subject, boxId?, sessionIds?, dates?, userIds? }. A list that is left out stands for all. */

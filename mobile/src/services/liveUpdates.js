@@ -32,11 +32,18 @@ export const patchClass = (queryClient, sessionId, change) => {
   if (newlyMine) addToCalendar(queryClient, newlyMine);
 };
 
+// A saved board that is merely stale would still show whoever withdrew: offline, and while it is read again.
+const forgetSavedBoards = (queryClient, payload) => {
+  for (const queryKey of STALE_KEYS[EVENTS.withdrawn](payload))
+    queryClient.resetQueries({ queryKey, type: 'inactive' });
+};
+
 /** Turns the server's events into fresh reads. Returns the stop. */
 export const subscribeToEvents = (realtime, queryClient) => {
   const queue = createRefreshQueue(queryClient);
   const stops = [
     realtime.on(EVENTS.availability, (payload) => queue.add(applyAvailability(queryClient, payload))),
+    realtime.on(EVENTS.withdrawn, (payload) => forgetSavedBoards(queryClient, payload)),
     ...Object.entries(STALE_KEYS).map(([event, keysOf]) => realtime.on(event, (payload) => queue.add(keysOf(payload)))),
     queue.stop,
   ];

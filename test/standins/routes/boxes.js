@@ -1,3 +1,4 @@
+import { EVENTS } from '@kettlehour/rules/events';
 import { boxInput, joinBoxInput, optInsInput } from '@kettlehour/rules/inputs/boxes';
 import { Refusal } from '@kettlehour/rules/refusal';
 import { boxFor, member, memberOf } from '../access.js';
@@ -36,6 +37,7 @@ const joinBox = ({ world, user, body }) => {
 const setOptIns = ({ world, user, box, body }) => {
   const answered = body.leaderboardOptIn !== undefined && { optInAsked: true };
   const { specialty, bio, ...boxMember } = Object.assign(memberOf(world, box.id, user.id), body, answered);
+  if (Object.values(body).includes(false)) world.announce({ box: box.id }, EVENTS.withdrawn, { boxId: box.id });
   return boxMember;
 };
 

@@ -29,7 +29,6 @@ import OptInSheet from './OptInSheet';
 import Podium from './Podium';
 import PrivateNote from './PrivateNote';
 import ResultPrompt from './ResultPrompt';
-import { shareParamsOf } from './shareParams';
 
 const VIEWS = ['ranking', 'podium'];
 
@@ -61,7 +60,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
   const shareButton = (style) => ({
     icon: 'share-variant-outline',
     label: t(style === 'result' ? 'results.board.shareResult' : 'results.board.sharePodium'),
-    onPress: () => navigation.navigate('ShareComposer', shareParamsOf({ session, board, box, style })),
+    onPress: () => navigation.navigate('ShareComposer', { sessionId, style }),
   });
 
   const renderRanking = () => (

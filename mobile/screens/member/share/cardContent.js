@@ -16,18 +16,18 @@ const noteOf = (description) => {
 
 const classHeading = ({ boxName, workout, date }) => ({ boxName, title: workout.title, when: formatDate(date) });
 
-const podiumCard = (params) => {
-  const places = params.podium.map(({ athlete, score, rx }, index) => ({
+const podiumCard = (subject) => {
+  const places = subject.podium.map(({ athlete, score, rx }, index) => ({
     athlete,
     score,
     name: nameOf(athlete),
     place: index + 1,
     medal: medalTone(index + 1),
     // Without it, a faster scaled score below an Rx one would look like a mistake.
-    division: params.podium.every((row) => row.rx) ? null : formatRx({ rx }),
+    division: subject.podium.every((row) => row.rx) ? null : formatRx({ rx }),
   }));
   const summary = places.map(({ place, name, score }) => `${formatPlace(place)} ${name} ${score}`).join(', ');
-  return { ...classHeading(params), places, summary };
+  return { ...classHeading(subject), places, summary };
 };
 
 const withFeat = (heading, { athlete, figure, figureLabel, facts, ...rest }) => ({
@@ -38,18 +38,18 @@ const withFeat = (heading, { athlete, figure, figureLabel, facts, ...rest }) => 
 
 const fact = (key, value, phrase = value) => ({ label: t(`labels.${key}`), value: String(value), phrase });
 
-const resultCard = (params) => {
-  const { athlete, score, rx, band, place, outOf } = params.result;
-  return withFeat(classHeading(params), {
+const resultCard = (subject) => {
+  const { athlete, score, rx, band, place, outOf } = subject.result;
+  return withFeat(classHeading(subject), {
     athlete,
     figure: score,
-    figureLabel: t(`labels.${params.workout.scoreType}`),
+    figureLabel: t(`labels.${subject.workout.scoreType}`),
     facts: [
       fact('division', formatRx({ rx })),
       band && fact('band', band),
       outOf > 1 && fact('place', formatRank(place, outOf)),
     ].filter(Boolean),
-    note: noteOf(params.workout.description),
+    note: noteOf(subject.workout.description),
   });
 };
 
@@ -69,9 +69,9 @@ const championCard = ({ boxName, month, champion }) =>
 
 const CARDS = { podium: podiumCard, result: resultCard, champion: championCard };
 
-/** The styles that the composer's route params have data for. */
+/** The styles that a subject has data for. */
 export const stylesOf = ({ podium, result, champion }) =>
-  [podium?.length > 0 && 'podium', result && 'result', champion && 'champion'].filter(Boolean);
+  [podium?.length > 0 && 'podium', result && 'result', champion?.athlete && 'champion'].filter(Boolean);
 
 /** A card's words: a heading and a spoken summary, with either a podium's `places` or one athlete's `feat`. */
-export const cardContent = (style, params) => CARDS[style](params);
+export const cardContent = (style, subject) => CARDS[style](subject);

@@ -5,8 +5,7 @@ import { formatScore } from '../../../src/utils/scoreText';
 const lineOf = (row) => ({ athlete: row.athlete, score: formatScore(row), rx: row.rx });
 
 /** What the share composer needs for a class. */
-export const shareParamsOf = ({ session, board: { items, mine }, box, style }) => ({
-  style,
+export const classSubject = ({ session, board: { items, mine }, box }) => ({
   boxName: box.name,
   date: dateIn(session.start, box.timeZone),
   workout: session.workout,
