@@ -1,16 +1,22 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout, Skeleton } from '../../../../components';
 import { useClass } from '../../../../src/hooks/classes';
+import { useReadAgain } from '../../../../src/hooks/freshness';
 
-/** Stands in for a class's workout until `onLoaded` has it. */
-const ClassLoader = ({ sessionId, onLoaded }) => {
+/** Hands a class to `onLoaded` whenever its workout changes, and stands in for one that is missing. */
+const ClassLoader = ({ sessionId, onLoaded, onChecked }) => {
   const { t } = useTranslation();
-  const { data, isFetching } = useClass(sessionId);
+  const query = useClass(sessionId);
+  const { data, isFetching } = query;
+  const isChecking = useReadAgain(query);
 
+  const handOver = useEffectEvent(() => data && onLoaded(data));
+  useEffect(() => void handOver(), [data?.workout]);
+  const reportChecked = useEffectEvent(onChecked);
   useEffect(() => {
-    if (data?.workout) onLoaded(data);
-  }, [data, onLoaded]);
+    if (!isChecking) reportChecked();
+  }, [isChecking]);
 
   if (data?.workout) return null;
   if (isFetching) return <Skeleton rows={1} />;

@@ -21,10 +21,13 @@ const lastTimerOf = (mode) => ({ mode, config: configFor(mode, useTimerSettings.
 const textsOf = ({ mode, config }) =>
   Object.fromEntries(MODES[mode].settings.map((setting) => [setting.name, settingText(setting, config[setting.name])]));
 
+// A new key loads the class afresh, also when it is the one that is already followed.
+const follow = (sessionId) => (before) => ({ sessionId, key: (before?.key ?? 0) + 1, isChecking: true });
+
 const TimerSetupScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(() => lastTimerOf(useTimerSettings.getState().mode));
-  const [wantedClassId, setWantedClassId] = useState(null);
+  const [followedClass, setFollowedClass] = useState(null);
   const scroller = useRef(null);
   const { mode, title, linked } = chosen;
   const schema = useMemo(() => timerSettingsInput(mode), [mode]);
@@ -37,7 +40,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
 
   const choose = (timer) => {
     setChosen(timer);
-    setWantedClassId(null);
+    if (!timer.linked) setFollowedClass(null);
     rememberTimer(timer);
     form.reset(textsOf(timer));
     scroller.current?.scrollTo({ y: 0 });
@@ -50,6 +53,13 @@ const TimerSetupScreen = ({ navigation, route }) => {
       linked: session,
     });
 
+  const dropWorkout = () => setChosen({ mode, config: chosen.config });
+
+  const handleRemove = () => {
+    dropWorkout();
+    setFollowedClass(null);
+  };
+
   const handleSettled = () => {
     const { data: config } = schema.safeParse(form.getValues());
     if (config) rememberTimer({ mode, config });
@@ -57,7 +67,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
 
   useEffect(() => {
     if (!route.params?.sessionId) return;
-    setWantedClassId(route.params.sessionId);
+    setFollowedClass(follow(route.params.sessionId));
     navigation.setParams({ sessionId: undefined });
   }, [navigation, route.params]);
 
@@ -65,7 +75,14 @@ const TimerSetupScreen = ({ navigation, route }) => {
     <Page
       fixed
       offlineNote={t('timer.setup.offline')}
-      footer={<ActionButton icon="play" title={t('timer.setup.start')} onPress={form.submit} />}
+      footer={
+        <ActionButton
+          icon="play"
+          title={t('timer.setup.start')}
+          busy={followedClass?.isChecking}
+          onPress={form.submit}
+        />
+      }
     >
       <Scroller ref={scroller}>
         <Heading variant="title" title={t('timer.setup.title')}>
@@ -77,10 +94,15 @@ const TimerSetupScreen = ({ navigation, route }) => {
             onPress={() => navigation.navigate('TimerHistory')}
           />
         </Heading>
-        {wantedClassId && (
-          <ClassLoader sessionId={wantedClassId} onLoaded={(session) => chooseWorkout(session.workout, session)} />
+        {followedClass && (
+          <ClassLoader
+            key={followedClass.key}
+            sessionId={followedClass.sessionId}
+            onLoaded={(session) => (session.workout ? chooseWorkout(session.workout, session) : dropWorkout())}
+            onChecked={() => setFollowedClass({ ...followedClass, isChecking: false })}
+          />
         )}
-        {title && <ChosenWorkout {...chosen} onRemove={() => setChosen({ mode, config: chosen.config })} />}
+        {title && <ChosenWorkout {...chosen} onRemove={handleRemove} />}
         <ModeGrid value={mode} onChange={(other) => choose(lastTimerOf(other))} />
         <Panel key={mode}>
           {MODES[mode].settings.map((setting) => (
@@ -88,7 +110,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
           ))}
         </Panel>
         <PlanStrip form={form} schema={schema} mode={mode} />
-        <QuickTimers onClass={setWantedClassId} onTimer={choose} onWorkout={chooseWorkout} />
+        <QuickTimers onClass={(id) => setFollowedClass(follow(id))} onTimer={choose} onWorkout={chooseWorkout} />
         <CueSettings />
       </Scroller>
     </Page>
