@@ -1,7 +1,10 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { withChanges } from '@kettlehour/rules/inputs/changes';
+import { planInput } from '@kettlehour/rules/inputs/memberships';
 import { dateIn } from '@kettlehour/rules/time';
 import {
   deleteUnsoldPlan,
+  findPlan,
   insertPlan,
   listPlansOnSale,
   listPlansWithSales,
@@ -24,6 +27,11 @@ export const createPlan = ({ tx, box, body }) => {
 export const editPlan = ({ tx, box, params, body }) => {
   announcePlans(tx, box);
   return updatePlan(tx, params.id, body);
+};
+
+export const changePlan = async (call) => {
+  const current = await findPlan(call.tx, call.box.id, call.params.id);
+  return editPlan({ ...call, body: withChanges(planInput, current, call.body, 'plan') });
 };
 
 export const restorePlan = (call) => editPlan({ ...call, body: { archived: false } });

@@ -1,5 +1,7 @@
 import { reviewRefusal } from '@kettlehour/rules/afterClass';
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { withChanges } from '@kettlehour/rules/inputs/changes';
+import { reviewInput } from '@kettlehour/rules/inputs/community';
 import { notFound } from '@kettlehour/rules/refusal';
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
 import { listStaffIds } from '../database/queries/boxPeople.js';
@@ -25,6 +27,11 @@ export const saveReview = async ({ tx, box, user, params, body, now }) => {
   await announceReview(tx, box, user);
   const subject = { boxId: box.id, sessionId: session.id, coachId: session.coachId };
   return upsertReview(tx, { ...subject, userId: user.id, ...body, createdAt: now });
+};
+
+export const changeReview = async (call) => {
+  const current = await findReview(call.tx, call.params.id, call.user.id);
+  return saveReview({ ...call, body: withChanges(reviewInput, current, call.body, 'review') });
 };
 
 export const removeReview = async ({ tx, box, user, params }) => {

@@ -1,7 +1,8 @@
 import { checkInOpensAt, startsWithin } from '@kettlehour/rules/classTimes';
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { withChanges } from '@kettlehour/rules/inputs/changes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
-import { notFound, parseInput } from '@kettlehour/rules/refusal';
+import { notFound } from '@kettlehour/rules/refusal';
 import { epochMs } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
 import { listClassesBetween, listFutureClasses } from '../database/queries/classes.js';
@@ -28,6 +29,12 @@ export const showWorkouts = async ({ db, box, query }) => {
   return { ...page, items: page.items.map(({ workout }) => workout) };
 };
 
+export const showWorkout = async ({ db, box, params }) => {
+  const workout = await findWorkout(db, box.id, params.id);
+  if (!workout) throw notFound('workout');
+  return workout;
+};
+
 export const createWorkout = ({ tx, box, body }) => {
   tx.changed({ box: box.id }, SUBJECTS.workouts);
   return insertWorkout(tx, { ...body, boxId: box.id });
@@ -35,8 +42,7 @@ export const createWorkout = ({ tx, box, body }) => {
 
 export const changeWorkout = async ({ tx, box, params, body }) => {
   const current = await findWorkout(tx, box.id, params.id);
-  if (!current) throw notFound('workout');
-  const workout = await updateWorkout(tx, params.id, parseInput(workoutInput, { ...current, ...body }));
+  const workout = await updateWorkout(tx, params.id, withChanges(workoutInput, current, body, 'workout'));
   await requireSameScoreType(tx, { workoutId: workout.id });
   await announceWorkoutEdit(tx, box, workout.id);
   return workout;

@@ -1,10 +1,11 @@
 import { month } from '@kettlehour/rules/inputs/calendar';
+import { changesInput } from '@kettlehour/rules/inputs/changes';
 import { boardsQuery, reviewInput } from '@kettlehour/rules/inputs/community';
 import { id, instant } from '@kettlehour/rules/inputs/fields';
 import { giveCheer, showFeed, takeCheerBack } from '../controllers/feed.js';
 import { showBoards, showLeaderboard } from '../controllers/leaderboards.js';
 import { showHallOfFame, showMonth } from '../controllers/months.js';
-import { removeReview, saveReview, showMyReview, showReviewPrompt } from '../controllers/reviews.js';
+import { changeReview, removeReview, saveReview, showMyReview, showReviewPrompt } from '../controllers/reviews.js';
 import { member } from '../middleware/access.js';
 import { pageQuery } from '../paging.js';
 
@@ -21,6 +22,7 @@ export default {
   'GET /boxes/:id/hall-of-fame': { access: member(), query: pageQuery(month()), handle: showHallOfFame },
   'GET /classes/:id/review': { access: classMember, handle: showMyReview },
   'PUT /classes/:id/review': { access: classMember, body: reviewInput, handle: saveReview },
+  'PATCH /classes/:id/review': { access: classMember, body: changesInput, handle: changeReview },
   'DELETE /classes/:id/review': { access: classMember, handle: removeReview },
   'GET /boxes/:id/review-prompt': { access: member(), handle: showReviewPrompt },
 };

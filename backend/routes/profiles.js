@@ -1,7 +1,8 @@
+import { changesInput } from '@kettlehour/rules/inputs/changes';
 import { coachProfileInput, profileInput } from '@kettlehour/rules/inputs/profile';
 import { exportMyData } from '../controllers/personalData.js';
 import { encodePhoto, removePhoto, setPhoto, showPhoto } from '../controllers/photos.js';
-import { editCoachProfile, editProfile, showBoxInfo } from '../controllers/profiles.js';
+import { changeCoachProfile, editCoachProfile, editProfile, showBoxInfo } from '../controllers/profiles.js';
 import { anyone, member, signedIn, staff } from '../middleware/access.js';
 import { photoUpload } from '../middleware/photoUpload.js';
 
@@ -14,4 +15,5 @@ export default {
   'GET /photos/:id': { access: anyone, handle: showPhoto },
   'GET /boxes/:id/info': { access: member(), handle: showBoxInfo },
   'PUT /boxes/:id/coach-profile': { access: staff(), body: coachProfileInput, handle: editCoachProfile },
+  'PATCH /boxes/:id/coach-profile': { access: staff(), body: changesInput, handle: changeCoachProfile },
 };

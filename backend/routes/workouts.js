@@ -1,7 +1,15 @@
+import { changesInput } from '@kettlehour/rules/inputs/changes';
 import { dayWorkoutInput } from '@kettlehour/rules/inputs/classes';
 import { optional, paragraph, whole } from '@kettlehour/rules/inputs/fields';
-import { workoutChangeInput, workoutInput } from '@kettlehour/rules/inputs/workouts';
-import { changeWorkout, createWorkout, deleteWorkout, setDayWorkout, showWorkouts } from '../controllers/workouts.js';
+import { workoutInput } from '@kettlehour/rules/inputs/workouts';
+import {
+  changeWorkout,
+  createWorkout,
+  deleteWorkout,
+  setDayWorkout,
+  showWorkout,
+  showWorkouts,
+} from '../controllers/workouts.js';
 import { admin, staff } from '../middleware/access.js';
 import { pageQuery } from '../paging.js';
 
@@ -11,7 +19,8 @@ const workoutAdmin = admin('workouts', 'workout');
 export default {
   'GET /boxes/:id/workouts': { access: staff(), query: libraryQuery, handle: showWorkouts },
   'POST /boxes/:id/workouts': { access: admin(), body: workoutInput, handle: createWorkout },
-  'PATCH /workouts/:id': { access: workoutAdmin, body: workoutChangeInput, handle: changeWorkout },
+  'GET /workouts/:id': { access: staff('workouts', 'workout'), handle: showWorkout },
+  'PATCH /workouts/:id': { access: workoutAdmin, body: changesInput, handle: changeWorkout },
   'DELETE /workouts/:id': { access: workoutAdmin, handle: deleteWorkout },
   'PUT /boxes/:id/day-workout': { access: staff(), body: dayWorkoutInput, handle: setDayWorkout },
 };

@@ -81,6 +81,7 @@ export default {
 
   'GET /boxes/:id/workouts': { allow: 'staff', request: () => ({ query: { search: 'fran' } }) },
   'POST /boxes/:id/workouts': { allow: 'admin', request: () => ({ body: WORKOUT }) },
+  'GET /workouts/:id': { allow: 'staff', request: onWorkout() },
   'PATCH /workouts/:id': { allow: 'admin', request: onWorkout(WORKOUT) },
   'DELETE /workouts/:id': { allow: 'admin', request: onWorkout() },
   'PUT /boxes/:id/day-workout': {

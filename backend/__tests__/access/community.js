@@ -5,7 +5,8 @@ import { grantPlan } from '../../../test/support/memberships.js';
 /** A class that `athlete` attended earlier this morning. */
 const finishedClass = async (gym, athlete = gym.member) => {
   await grantPlan(gym, athlete);
-  const session = await createScoredClass(gym, [], { start: at('03:00') });
+  const { id: coachId } = athlete === gym.coach ? gym.admin : gym.coach;
+  const session = await createScoredClass(gym, [], { start: at('03:00'), coachId });
   await gym.admin.post(`/classes/${session.id}/walk-ins`, { userId: athlete.id, status: 'checked_in' });
   return session;
 };
@@ -16,6 +17,14 @@ const onCard = async (gym) => {
   await finishedClass(gym);
   const [{ id }] = await readFeed(gym, gym.admin);
   return { params: { id } };
+};
+
+const onReview = async (gym) => {
+  const author = [gym.admin, gym.coach].find(({ id }) => id === gym.actor.id) ?? gym.member;
+  const { id } = await finishedClass(gym, author);
+  const body = { stars: 4, text: 'Good pacing advice' };
+  await author.put(`/classes/${id}/review`, body);
+  return { params: { id }, body };
 };
 
 export default {
@@ -41,20 +50,8 @@ export default {
   'GET /boxes/:id/month': { allow: 'member' },
   'GET /boxes/:id/hall-of-fame': { allow: 'member' },
   'GET /classes/:id/review': { allow: 'member', request: onClass },
-  'PUT /classes/:id/review': {
-    allow: 'member',
-    request: async (gym) => ({
-      params: {
-        id: (
-          await finishedClass(
-            gym,
-            [gym.admin, gym.coach].find(({ id }) => id === gym.actor.id),
-          )
-        ).id,
-      },
-      body: { stars: 4, text: 'Good pacing advice' },
-    }),
-  },
+  'PUT /classes/:id/review': { allow: 'member', request: onReview },
+  'PATCH /classes/:id/review': { allow: 'member', request: onReview },
   'DELETE /classes/:id/review': { allow: 'member', request: onClass },
   'GET /boxes/:id/review-prompt': { allow: 'member' },
 };

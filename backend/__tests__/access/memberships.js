@@ -12,6 +12,7 @@ export default {
   'GET /boxes/:id/plans': { allow: 'member' },
   'GET /boxes/:id/plans/all': { allow: 'admin' },
   'POST /boxes/:id/plans': { allow: 'admin', request: () => ({ body: planBody }) },
+  'PATCH /plans/:id': { allow: 'admin', request: on(createPlan, planBody) },
   'PUT /plans/:id': { allow: 'admin', request: on(createPlan, planBody) },
   'DELETE /plans/:id': { allow: 'admin', request: on(createPlan) },
   'POST /plans/:id/restore': { allow: 'admin', request: on(createPlan) },

@@ -14,6 +14,7 @@ export default {
     },
   },
   'GET /boxes/:id/info': { allow: 'member' },
+  'PATCH /boxes/:id/coach-profile': { allow: 'staff', request: () => ({ body: { specialty: 'Rowing' } }) },
   'PUT /boxes/:id/coach-profile': { allow: 'staff', request: () => ({ body: { specialty: 'Rowing', bio: 'Hello.' } }) },
 
   'GET /me/hand-overs': { allow: 'signedIn' },

@@ -17,7 +17,7 @@ export default (http) => ({
   remove: (body) => http.delete('/me', body),
 
   boxInfo: (boxId) => http.get(`/boxes/${boxId}/info`),
-  editCoachProfile: (boxId, body) => http.put(`/boxes/${boxId}/coach-profile`, body),
+  editCoachProfile: (boxId, changes) => http.patch(`/boxes/${boxId}/coach-profile`, changes),
   leaveBox: (boxId, successorId) => http.post(`/boxes/${boxId}/leave`, { successorId }),
   closeBox: (boxId, name) => http.post(`/boxes/${boxId}/close`, { name }),
 });

@@ -2,7 +2,7 @@ export default (http) => ({
   plans: (boxId) => http.list(`/boxes/${boxId}/plans`),
   allPlans: (boxId) => http.list(`/boxes/${boxId}/plans/all`),
   createPlan: (boxId, plan) => http.post(`/boxes/${boxId}/plans`, plan),
-  editPlan: (id, plan) => http.put(`/plans/${id}`, plan),
+  editPlan: (id, changes) => http.patch(`/plans/${id}`, changes),
   removePlan: (id) => http.delete(`/plans/${id}`),
   restorePlan: (id) => http.post(`/plans/${id}/restore`),
 

@@ -90,6 +90,3 @@ export const workoutFormInput = z
     path: ['repsPerRound'],
     error: 'Enter the reps in a round, so that scores can be compared with the bands',
   });
-
-/** Any of a workout's fields. They depend on each other, so `workoutInput` checks them once laid over the rest. */
-export const workoutChangeInput = z.looseObject({}, 'Send the fields to change');

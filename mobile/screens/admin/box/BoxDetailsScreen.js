@@ -1,7 +1,5 @@
 import { formatCoordinates } from '@kettlehour/rules/coordinates';
-import { changedFields } from '@kettlehour/rules/edits';
 import { boxFormInput } from '@kettlehour/rules/inputs/boxes';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -14,8 +12,9 @@ import {
   TimeZoneField,
 } from '../../../components';
 import { useChangeBox } from '../../../src/hooks/admin';
-import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
-import { useMe } from '../../../src/hooks/me';
+import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { useReadAgain } from '../../../src/hooks/freshness';
+import { useMe, useMeQuery } from '../../../src/hooks/me';
 import { zoneCity } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
 import PinField from './PinField';
@@ -36,8 +35,8 @@ const valuesOf = (box) => ({
 
 const BoxDetailsScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  // Edits are measured against the box as the form first showed it.
-  const [box] = useState(useMe().box);
+  const { box } = useMe();
+  useReadAgain(useMeQuery());
   const change = useChangeBox();
 
   const confirmZone = (city) =>
@@ -48,11 +47,12 @@ const BoxDetailsScreen = ({ navigation }) => {
       kind: 'main',
     });
 
-  const form = useInputForm(boxFormInput, valuesOf(box), async (details) => {
-    const edits = changedFields(box, details);
-    if (edits.timeZone && !(await confirmZone(zoneCity(edits.timeZone)))) return false;
-    await change.send(edits);
-    return navigation.goBack();
+  const form = useEditForm(boxFormInput, valuesOf(box), {
+    save: async (changes) => {
+      if (changes.timeZone && !(await confirmZone(zoneCity(changes.timeZone)))) return false;
+      return change.send(changes);
+    },
+    onDone: navigation.goBack,
   });
   useLeaveGuard(form);
 

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { confirm, toast } from '../../../components';
+import { toast } from '../../../components';
 import { useReplaceJoinCode } from '../../../src/hooks/admin';
 import { useMe } from '../../../src/hooks/me';
+import { useConfirm } from '../../../src/hooks/questions';
 import { useServices } from '../../../src/services/ServicesContext';
 
 /** The box's `code` in two groups of four, with the ways to pass it on and to replace it. */
@@ -9,6 +10,7 @@ const useJoinCode = () => {
   const { t } = useTranslation();
   const { share } = useServices();
   const { box } = useMe();
+  const confirm = useConfirm(box.joinCode);
   const replacement = useReplaceJoinCode();
   const code = box.joinCode.replace(/.{4}/, '$& ');
 

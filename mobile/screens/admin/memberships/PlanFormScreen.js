@@ -1,10 +1,12 @@
 import { planInput } from '@kettlehour/rules/inputs/memberships';
 import { likelyCurrency, priceText } from '@kettlehour/rules/prices';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, confirm, SubmitButton, Text } from '../../../components';
-import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { ActionButton, SubmitButton, Text } from '../../../components';
+import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMe } from '../../../src/hooks/me';
 import { useAllPlans, usePlanWrites } from '../../../src/hooks/plans';
+import { useConfirm } from '../../../src/hooks/questions';
 import Page from '../../common/Page';
 import PlanFields from './PlanFields';
 
@@ -20,12 +22,18 @@ const valuesOf = (plan, usualCurrency) => ({
 const PlanFormScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
   const { box } = useMe();
-  const plan = params?.plan;
-  const usualCurrency = useAllPlans().data?.[0]?.currency ?? likelyCurrency(box.timeZone);
+  const plans = useAllPlans();
+  useReadAgain(plans);
+  const plan = plans.data?.find(({ id }) => id === params?.plan?.id) ?? params?.plan;
+  const usualCurrency = plans.data?.[0]?.currency ?? likelyCurrency(box.timeZone);
   const { save, remove, restore } = usePlanWrites(plan?.id);
-  const form = useInputForm(planInput, valuesOf(plan, usualCurrency), async (values) => {
-    await save.send(values);
-    navigation.goBack();
+  const confirm = useConfirm(plan?.sold);
+  const form = useEditForm(planInput, valuesOf(plan, usualCurrency), {
+    isNew: !plan,
+    // An amount means nothing without the currency that it was typed in.
+    save: (changes, { priceMinor, currency }) =>
+      save.send('priceMinor' in changes || 'currency' in changes ? { ...changes, priceMinor, currency } : changes),
+    onDone: navigation.goBack,
   });
   useLeaveGuard(form);
 
@@ -42,9 +50,14 @@ const PlanFormScreen = ({ navigation, route: { params } }) => {
     await leaveAfter(remove);
   };
 
+  const handleRestore = () =>
+    form.submitTo(async (values) => {
+      await form.saveChanges(values);
+      await leaveAfter(restore);
+    });
+
   const saleButton = () => {
-    if (plan.archived)
-      return { kind: 'soft', title: t('memberships.planForm.restore'), onPress: () => leaveAfter(restore) };
+    if (plan.archived) return { kind: 'soft', title: t('memberships.planForm.restore'), onPress: handleRestore };
     if (plan.sold)
       return { kind: 'danger', title: t('memberships.planForm.archive'), onPress: () => leaveAfter(remove) };
     return { kind: 'danger', title: t('memberships.planForm.delete'), onPress: handleDelete };

@@ -2,8 +2,9 @@ import { ROLES } from '@kettlehour/rules/roles';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, Field, Heading, Segments } from '../../../components';
+import { Field, Heading, Segments } from '../../../components';
 import { usePeople, useSetRole } from '../../../src/hooks/people';
+import { useConfirm } from '../../../src/hooks/questions';
 import HandOverSheet from './HandOverSheet';
 
 const RoleChoice = ({ person, isMe }) => {
@@ -11,6 +12,7 @@ const RoleChoice = ({ person, isMe }) => {
   const navigation = useNavigation();
   const setRole = useSetRole(person);
   const hasOtherAdmin = usePeople().data?.some(({ id, role }) => role === 'admin' && id !== person.id);
+  const confirm = useConfirm(person.role, isMe && hasOtherAdmin);
   const [lesserRole, setLesserRole] = useState(null);
   const shown = setRole.busy ? setRole.input.role : person.role;
 

@@ -1,21 +1,23 @@
 import { coachProfileInput, MAX_BIO } from '@kettlehour/rules/inputs/profile';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Sheet, SubmitButton, Text, TextField } from '../../../components';
 import { useBoxInfo, useEditCoachProfile } from '../../../src/hooks/account';
-import { useInputForm } from '../../../src/hooks/forms';
+import { useEditForm } from '../../../src/hooks/forms';
+import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMe } from '../../../src/hooks/me';
 
 const CoachProfileSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const { user, box } = useMe();
   const info = useBoxInfo();
+  useReadAgain(info);
   const edit = useEditCoachProfile();
   const { specialty = '', bio = '' } = info.data?.instructors.find(({ id }) => id === user.id) ?? {};
-  const form = useInputForm(coachProfileInput, { specialty, bio }, (values) => edit.send(values).then(onClose));
-
-  const { reset } = form;
-  useEffect(() => reset({ specialty, bio }, { keepDirtyValues: true }), [reset, specialty, bio]);
+  const form = useEditForm(
+    coachProfileInput,
+    { specialty, bio },
+    { save: (changes) => edit.send(changes), onDone: onClose },
+  );
 
   return (
     <Sheet title={t('account.coach.title')} dirty={form.dirty} onClose={onClose}>

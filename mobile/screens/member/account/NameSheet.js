@@ -2,14 +2,16 @@ import { profileInput } from '@kettlehour/rules/inputs/profile';
 import { useTranslation } from 'react-i18next';
 import { Sheet, SubmitButton, TextField } from '../../../components';
 import { useEditProfile } from '../../../src/hooks/account';
-import { useInputForm } from '../../../src/hooks/forms';
-import { useMe } from '../../../src/hooks/me';
+import { useEditForm } from '../../../src/hooks/forms';
+import { useReadAgain } from '../../../src/hooks/freshness';
+import { useMe, useMeQuery } from '../../../src/hooks/me';
 
 const NameSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const { name } = useMe().user;
+  useReadAgain(useMeQuery());
   const edit = useEditProfile();
-  const form = useInputForm(profileInput, { name }, (values) => edit.send(values).then(onClose));
+  const form = useEditForm(profileInput, { name }, { save: (changes) => edit.send(changes), onDone: onClose });
 
   return (
     <Sheet title={t('account.profile.nameTitle')} dirty={form.dirty} onClose={onClose}>

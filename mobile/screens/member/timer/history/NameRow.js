@@ -3,14 +3,11 @@ import { canHaveBest } from '@kettlehour/rules/timer/sessions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow, Sheet, SubmitButton, TextField } from '../../../../components';
-import { useInputForm } from '../../../../src/hooks/forms';
+import { useEditForm } from '../../../../src/hooks/forms';
 
 const NameSheet = ({ title, onSave, onClose }) => {
   const { t } = useTranslation();
-  const form = useInputForm(timerNameInput, { title: title ?? '' }, (named) => {
-    onSave(named);
-    onClose();
-  });
+  const form = useEditForm(timerNameInput, { title: title ?? '' }, { save: (named) => onSave(named), onDone: onClose });
   return (
     <Sheet title={t('timer.result.addName')} dirty={form.dirty} onClose={onClose}>
       <TextField last form={form} name="title" keyboard="name" label={t('timer.result.name')} />
