@@ -1,27 +1,51 @@
 import { randomUUID } from 'node:crypto';
-import { impactOf, ownFieldsOf } from '@kettlehour/rules/booking/classChanges';
+import { requireMayChange } from '@kettlehour/rules/booking/classChanges';
+import { hasEnded } from '@kettlehour/rules/classTimes';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
-import { changeSeriesFrom, endSeriesAt, narrowSeries, slotDate, startSeries } from '@kettlehour/rules/series';
+import { mayDuplicate, requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
+import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
+import { startSeries } from '@kettlehour/rules/series/fill';
+import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
+import { slotDate } from '@kettlehour/rules/series/slots';
 import { anyHasResults, findClass, listSeriesClasses } from '../database/queries/classes.js';
 import { findSeries } from '../database/queries/series.js';
+import { digest } from '../secrets.js';
 import { applyChange } from '../services/bookingChanges.js';
 import { planClassChanges } from '../services/classChanges.js';
 import { checkChoices } from '../services/classChoices.js';
 import { readClass } from '../services/classes.js';
-import { addClasses, saveSeries, splitSeries } from '../services/series.js';
+import { addClasses, loadTimetable, saveSeries, splitSeries } from '../services/series.js';
 
-// A plan is { edits, removedIds } and, for "this and following", the new `series` with its `added` classes.
-// One for `only` some of those also has the `parts` that the series is split into first.
+// A preview and the write that follows it make the same decision: a `plan` for the classes and their series, and its
+// `outcome` for the bookings. The preview describes it, and the write stores it.
+
+const atOf = ({ box, now }) => ({ now, timeZone: box.timeZone, newId: randomUUID });
+
+const requireNew = async ({ tx, box, now }, plan) =>
+  requireNoDuplicates(plan, await loadTimetable(tx, box.id, now), box.timeZone);
 
 export const createClass = async (call) => {
-  const { tx, box, body } = call;
-  await checkChoices(tx, box.id, body);
-  const [{ id }] = await addClasses(tx, box.id, [{ ...body, boxId: box.id }]);
+  const { tx, box } = call;
+  const { refuseDuplicates, ...fields } = call.body;
+  await checkChoices(tx, box.id, fields);
+  const added = [{ ...fields, boxId: box.id }];
+  if (refuseDuplicates) await requireNew(call, { added });
+  const [{ id }] = await addClasses(tx, box.id, added);
   return readClass(tx, id, call);
 };
 
+export const createSeries = async (call) => {
+  const { tx, box } = call;
+  const { refuseDuplicates, ...fields } = call.body;
+  await checkChoices(tx, box.id, fields);
+  const plan = startSeries({ id: randomUUID(), boxId: box.id, ...fields }, atOf(call));
+  if (refuseDuplicates) await requireNew(call, plan);
+  await saveSeries(tx, plan);
+  return { ...plan.series, classes: plan.added.length };
+};
+
 /** The class and, where the scope reaches further, its series with the classes from that day on. */
-const loadReach = async (db, id, { scope, only }) => {
+const loadReach = async (db, id, { scope }) => {
   const anchor = await findClass(db, id);
   if (!anchor) throw notFound('class');
   if (scope === 'this' || !anchor.seriesId) return { anchor };
@@ -29,54 +53,64 @@ const loadReach = async (db, id, { scope, only }) => {
     findSeries(db, anchor.seriesId),
     listSeriesClasses(db, anchor.seriesId, slotDate(anchor.slot)),
   ]);
-  return only ? narrowSeries({ anchor, series, classes }, only, randomUUID) : { anchor, series, classes };
+  return { anchor, series, classes };
 };
 
-const editsFor = async ({ tx, box, params, body, now }) => {
-  const fields = ownFieldsOf(body, box.role);
-  const reach = await loadReach(tx, params.id, body);
-  // A past class may keep a coach who has left, but the series cannot take them on.
-  await checkChoices(tx, box.id, fields, { ...reach.anchor, ...(reach.series && { coachId: reach.series.coachId }) });
-  return reach.series
-    ? { ...changeSeriesFrom(reach, body, { now, timeZone: box.timeZone }), parts: reach.parts }
-    : { edits: [{ id: params.id, ...fields }] };
-};
-
-const deletionsFor = async (db, { params, query, now }) => {
-  const reach = await loadReach(db, params.id, query);
-  return reach.series ? { ...endSeriesAt(reach, { now }), parts: reach.parts } : { removedIds: [params.id] };
-};
-
-const planEdits = async (db, { box, user, now }, { edits, removedIds }) => {
-  const outcome = await planClassChanges({ ...db, now }, { boxId: box.id, actorId: user.id, edits, removedIds });
+const decideOn = async (db, { box, user, now }, plan) => {
+  const outcome = await planClassChanges({ ...db, now }, { ...plan, boxId: box.id, actorId: user.id });
   const undoneIds = outcome.changes.filter(({ from }) => from === 'checked_in').map(({ sessionId }) => sessionId);
-  if (await anyHasResults(db, [...outcome.removedIds, ...undoneIds])) {
+  const repairedIds = outcome.answer.edited
+    .filter(({ before, session }) => before.start !== session.start && hasEnded(before, now))
+    .map(({ session }) => session.id);
+  if (await anyHasResults(db, [...outcome.removedIds, ...undoneIds, ...repairedIds])) {
     throw ruleRefusal('class_has_results', 'Athletes have logged results in this class, so it stays as it is');
   }
-  return outcome;
+  return { plan, outcome };
 };
 
-const applyEdits = async (call, plan) => {
-  const outcome = await planEdits(call.tx, call, plan);
-  if (plan.parts) await splitSeries(call.tx, plan.parts);
-  await applyChange(call.tx, outcome);
-  if (plan.series) await saveSeries(call.tx, plan);
-  return outcome;
+const decideEdit = async (call) => {
+  const { tx, box, params } = call;
+  const { impactToken, ...change } = call.body;
+  requireMayChange(change, box.role);
+  const reach = await loadReach(tx, params.id, change);
+  // A past class may keep a coach who has left, but the series cannot take them on.
+  await checkChoices(tx, box.id, change, { ...reach.anchor, ...(reach.series && { coachId: reach.series.coachId }) });
+  return decideOn(tx, call, planEdit(reach, change, atOf(call)));
 };
 
-export const previewChange = async (call) => impactOf(await planEdits(call.tx, call, await editsFor(call)));
+const decideDeletion = async (db, call) => {
+  const { params, query } = call;
+  return decideOn(db, call, planDeletion(await loadReach(db, params.id, query), query, atOf(call)));
+};
+
+const describe = async (db, { box, body = {}, now }, decision) => {
+  const timetable = mayDuplicate(body) ? await loadTimetable(db, box.id, now) : undefined;
+  const impact = impactOf({ ...decision, timetable }, box.timeZone);
+  return { ...impact, token: digest(JSON.stringify(impact)).toString('hex') };
+};
+
+const store = async (tx, { plan, outcome }) => {
+  if (plan.split) await splitSeries(tx, plan);
+  await applyChange(tx, outcome);
+  if (plan.series) await saveSeries(tx, plan);
+};
+
+export const previewChange = async (call) => describe(call.tx, call, await decideEdit(call));
 
 export const changeClass = async (call) => {
-  const { removedIds } = await applyEdits(call, await editsFor(call));
-  return removedIds.includes(call.params.id) ? undefined : readClass(call.tx, call.params.id, call);
+  const { tx, params, body } = call;
+  const decision = await decideEdit(call);
+  if (body.impactToken) requireAgreed(await describe(tx, call, decision), body.impactToken);
+  await store(tx, decision);
+  return decision.outcome.removedIds.includes(params.id) ? undefined : readClass(tx, params.id, call);
 };
 
-export const previewDeletion = async (call) =>
-  impactOf(await planEdits(call.db, call, await deletionsFor(call.db, call)));
+export const previewDeletion = async (call) => describe(call.db, call, await decideDeletion(call.db, call));
 
-export const deleteClass = async (call) => impactOf(await applyEdits(call, await deletionsFor(call.tx, call)));
-
-export const createSeries = async ({ tx, box, body, now }) => {
-  await checkChoices(tx, box.id, body);
-  return saveSeries(tx, startSeries({ id: randomUUID(), boxId: box.id, ...body }, { now, timeZone: box.timeZone }));
+export const deleteClass = async (call) => {
+  const decision = await decideDeletion(call.tx, call);
+  const impact = await describe(call.tx, call, decision);
+  requireAgreed(impact, call.query.impactToken);
+  await store(call.tx, decision);
+  return impact;
 };

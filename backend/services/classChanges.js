@@ -1,12 +1,12 @@
 import { changeClasses } from '@kettlehour/rules/booking/classChanges';
-import { rezoneClasses } from '@kettlehour/rules/series';
+import { rezoneClasses } from '@kettlehour/rules/series/slots';
 import { listBookedClassIds, listBookedUserIds } from '../database/queries/bookings.js';
 import { findOtherAdmin, findTimeZone, listFutureClasses } from '../database/queries/classes.js';
 import { replaceSeriesCoach } from '../database/queries/series.js';
 import { applyChange, planChange } from './bookingChanges.js';
 import { sendNotice } from './notices.js';
 
-export const planClassChanges = async (tx, { boxId, actorId, edits = [], removedIds = [] }) => {
+export const planClassChanges = async (tx, { boxId, actorId, edits = [], removedIds = [], added }) => {
   const changedIds = [...edits.map(({ id }) => id), ...removedIds];
   const claimsTime = edits.some((edit) => 'start' in edit || 'durationMin' in edit);
   // Only a move weighs the members' other bookings. Short of that, a deletion gives a check-in back to its pass.
@@ -15,7 +15,7 @@ export const planClassChanges = async (tx, { boxId, actorId, edits = [], removed
   const reachedIds = claimsTime ? await listBookedClassIds(tx, boxId, userIds, tx.now) : [];
   const [since] = [tx.now, ...edits.flatMap(({ start }) => start ?? [])].sort();
   const scope = { boxId, actorId, userIds, sessionIds: [...changedIds, ...reachedIds], since, claimsTime };
-  return planChange(tx, scope, (state) => changeClasses(state, { edits, removedIds }));
+  return planChange(tx, scope, (state) => changeClasses(state, { edits, removedIds, added }));
 };
 
 export const runClassChanges = async (tx, changes) => applyChange(tx, await planClassChanges(tx, changes));

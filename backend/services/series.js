@@ -1,6 +1,6 @@
 import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
-import { fillSeries } from '@kettlehour/rules/series';
-import { insertClasses } from '../database/queries/classes.js';
+import { fillSeries } from '@kettlehour/rules/series/fill';
+import { insertClasses, listFutureClasses } from '../database/queries/classes.js';
 import { adoptClasses, listUnfinishedSeries, upsertSeries } from '../database/queries/series.js';
 
 export const addClasses = (tx, boxId, classes) => {
@@ -11,12 +11,20 @@ export const addClasses = (tx, boxId, classes) => {
 export const saveSeries = async (tx, { series, added = [] }) => {
   await upsertSeries(tx, series);
   if (added.length > 0) await addClasses(tx, series.boxId, added);
-  return series;
 };
 
-export const splitSeries = async (tx, [kept, ...others]) => {
-  await upsertSeries(tx, kept);
-  for (const part of others) await Promise.all([upsertSeries(tx, part), adoptClasses(tx, kept.id, part)]);
+/** Gives the classes that a plan is about a series of their own, as yet unchanged. */
+export const splitSeries = (tx, { previous, split: { rest, ...named } }) =>
+  Promise.all([
+    upsertSeries(tx, rest),
+    upsertSeries(tx, previous),
+    adoptClasses(tx, rest.id, { ...named, id: previous.id }),
+  ]);
+
+/** A box's upcoming classes, and the series that will make more. */
+export const loadTimetable = async (db, boxId, now) => {
+  const [classes, unfinished] = await Promise.all([listFutureClasses(db, boxId, now), listUnfinishedSeries(db, boxId)]);
+  return { classes, series: unfinished.map(({ series }) => series) };
 };
 
 export const extendSeriesOf = async (tx, boxId) => {

@@ -1,5 +1,6 @@
 import { checkInOpensAt, isCheckInOpen } from '@kettlehour/rules/classTimes';
-import { slotDate, startSeries } from '@kettlehour/rules/series';
+import { startSeries } from '@kettlehour/rules/series/fill';
+import { slotDate } from '@kettlehour/rules/series/slots';
 import { addDays, dateIn, epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { insertWorkout } from '../../backend/database/queries/workouts.js';
 import { extendSeriesOf, saveSeries } from '../../backend/services/series.js';

@@ -166,10 +166,14 @@ test('the review prompt waits while Schedule has something to say about membersh
 });
 
 test.each([
-  [['waitlist_promoted', 'class_reminder', 'class_moved', 'class_coach_changed'], 'heading', 'Class'],
+  [
+    ['waitlist_promoted', 'class_reminder', 'class_moved', 'class_type_changed', 'class_coach_changed'],
+    'heading',
+    'Class',
+  ],
   [['class_cancelled', 'booking_cancelled'], 'tab', 'Schedule'],
   [['membership_activated', 'membership_declined', 'renewal'], 'heading', 'Memberships'],
-  [['classes_reassigned'], 'tab', 'Classes'],
+  [['classes_reassigned', 'coaching_assigned', 'coaching_cancelled'], 'tab', 'Classes'],
   [['membership_requested'], 'heading', 'Requests'],
   [['box_handed_over'], 'tab', 'Admin'],
   [['cheer'], 'tab', 'Feed'],

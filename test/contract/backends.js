@@ -1,5 +1,6 @@
 import { after, before, beforeEach, describe } from 'node:test';
 import { EVENTS } from '@kettlehour/rules/events';
+import { extendSeries } from '../standins/routes/timetable.js';
 import { createWorld } from '../standins/world.js';
 import { createClient } from '../support/client.js';
 import { createTestClock, MONDAY_MORNING } from '../support/clock.js';
@@ -40,7 +41,7 @@ const inMemory = (clock) => {
     return { next, heard };
   };
 
-  return { clientFor, listen, stop: () => {} };
+  return { clientFor, listen, extendSeries: () => extendSeries(world), stop: () => {} };
 };
 
 const onServer = async (clock) => {
@@ -50,7 +51,12 @@ const onServer = async (clock) => {
     for (const [kind, id] of rooms) await socket.ask(`${kind}:join`, id);
     return socket;
   };
-  return { clientFor: (token) => createClient(server.url, token), listen, stop: server.stop };
+  return {
+    clientFor: (token) => createClient(server.url, token),
+    listen,
+    extendSeries: () => server.runJob('extendSeries'),
+    stop: server.stop,
+  };
 };
 
 /** People and gyms made through the public calls alone. */
@@ -62,6 +68,9 @@ const publicHelpers = (backend) => {
     const { token, user } = await backend.clientFor().post('/auth/sign-up', account);
     return { ...user, token, password: PASSWORD, ...backend.clientFor(token) };
   };
+
+  const signIn = async ({ email, password }) =>
+    backend.clientFor((await backend.clientFor().post('/auth/sign-in', { email, password })).token);
 
   const openGym = async (fields) => {
     const admin = await signUp('Ada');
@@ -75,7 +84,13 @@ const publicHelpers = (backend) => {
     return person;
   };
 
-  return { signUp, openGym, enrol, addAthlete: async (gym, name, plan) => enrol(gym, await signUp(name), plan) };
+  return {
+    signUp,
+    signIn,
+    openGym,
+    enrol,
+    addAthlete: async (gym, name, plan) => enrol(gym, await signUp(name), plan),
+  };
 };
 
 /** Declares the same tests for the in-memory API and for the real server. */

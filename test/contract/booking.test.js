@@ -56,6 +56,7 @@ describeContract('Booking', (backend) => {
       timeZone: 'UTC',
       coach: { ...item.coach, specialty: '', bio: '' },
       workout: { ...workout, bands: { elite: 180, advanced: 420 }, capSec: 600, rounds: null },
+      slot: null,
       series: null,
       attendees: [
         { bookingId: seat.id, person: asPerson(ann), status: 'booked', waitPos: null },

@@ -10,6 +10,7 @@ import memberships from './routes/memberships.js';
 import progress from './routes/progress.js';
 import results from './routes/results.js';
 import timerSessions from './routes/timerSessions.js';
+import timetable from './routes/timetable.js';
 
 // A route is { open?, access?, body?, query?, keyed?, handle }, as on the server. Its handler takes
 // { world, user, box, params, query, body, now }.
@@ -24,6 +25,7 @@ const ROUTES = {
   ...progress,
   ...results,
   ...timerSessions,
+  ...timetable,
 };
 
 const TABLES = [

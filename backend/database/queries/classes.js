@@ -3,7 +3,9 @@ import { sql } from '../sql.js';
 const CLASSES = sql`
   SELECT id, type, coach_id, starts_at AS start, duration_min, capacity, workout_id, series_id, slot FROM classes`;
 
-export const findClass = (db, id) => db.one`${CLASSES} WHERE id = ${id}`;
+export const findClass = (db, id) => db.one`
+  SELECT c.*, EXISTS (SELECT FROM bookings WHERE session_id = c.id AND status = 'checked_in') AS attended
+  FROM (${CLASSES} WHERE id = ${id}) c`;
 
 export const listClassesBetween = (db, boxId, { from, before }) =>
   db.all`${CLASSES} WHERE box_id = ${boxId} AND starts_at >= ${from} AND starts_at < ${before}`;

@@ -25,7 +25,7 @@ export const listSchedule = (db, { boxId, viewerId, from, before }) => db.all`
   ORDER BY c.starts_at, c.type, c.id`;
 
 export const findClassDetail = (db, id, viewerId) => db.one`
-  SELECT ${classColumns(viewerId)}, ${CLASS_BOOKINGS} AS bookings,
+  SELECT ${classColumns(viewerId)}, c.slot, ${CLASS_BOOKINGS} AS bookings,
     (SELECT json_build_object(
         'id', u.id, 'name', u.name, 'photoUrl', ${photoUrl('u')},
         'specialty', coalesce(m.specialty, ''), 'bio', coalesce(m.bio, ''))

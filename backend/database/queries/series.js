@@ -4,7 +4,7 @@ import { assigned, inserted, sql } from '../sql.js';
 export const SERIES = sql`json_build_object(
   'id', s.id, 'boxId', s.box_id, 'type', s.type, 'coachId', s.coach_id, 'weekdays', s.weekdays, 'times', s.times,
   'from', s.from_date, 'until', s.until_date, 'durationMin', s.duration_min, 'capacity', s.capacity,
-  'filledThrough', s.filled_through)`;
+  'except', s.exceptions, 'filledThrough', s.filled_through)`;
 
 const UNFINISHED = sql`(s.until_date IS NULL OR s.until_date > s.filled_through)`;
 
@@ -17,8 +17,8 @@ export const listUnfinishedSeries = (db, boxId) => db.all`
   SELECT ${SERIES} AS series, b.time_zone FROM class_series s JOIN boxes b ON b.id = s.box_id
   WHERE s.box_id = ${boxId} AND ${UNFINISHED}`;
 
-export const upsertSeries = (db, { from, until, ...fields }) => {
-  const row = { ...fields, fromDate: from, untilDate: until };
+export const upsertSeries = (db, { from, until, except, ...fields }) => {
+  const row = { ...fields, fromDate: from, untilDate: until, exceptions: JSON.stringify(except) };
   return db.run`INSERT INTO class_series ${inserted(row)} ON CONFLICT (id) DO UPDATE SET ${assigned(row)}`;
 };
 

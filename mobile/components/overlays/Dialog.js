@@ -6,7 +6,7 @@ import Row from '../basics/Row';
 import Text from '../basics/Text';
 import ActionButton from '../controls/ActionButton';
 
-const Dialog = ({ title, message, yes, no, kind = 'danger', answer }) => {
+const Dialog = ({ title, message, details, yes, no, kind = 'danger', answer }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -18,6 +18,7 @@ const Dialog = ({ title, message, yes, no, kind = 'danger', answer }) => {
         {message && (
           <ScrollView alwaysBounceVertical={false}>
             <Text tone="inkSoft">{message}</Text>
+            {details}
           </ScrollView>
         )}
         <Row gap={10} style={styles.answers}>

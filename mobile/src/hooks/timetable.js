@@ -7,31 +7,35 @@ import { useWrite } from './server';
 const refreshes = [SUBJECTS.schedule, SUBJECTS.class, SUBJECTS.roster, SUBJECTS.calendar, SUBJECTS.admin];
 const tell = (outcome, values) => toast.success(i18n.t(`admin.${outcome}`, values));
 
+const tellCreated = ({ classes = 1 }, { weekdays = [], times = [] }) => {
+  const weekly = weekdays.length * times.length;
+  // The dates may be too few for any class to repeat.
+  if (weekly > 0 && classes > weekly) tell('classForm.createdWeek', { count: weekly });
+  else tell('classForm.created', { count: classes });
+};
+
 /** Takes the body of a new class or of a new series. */
 export const useCreateClasses = () => {
   const { box } = useMe();
   return useWrite(({ admin }, body) => (body.weekdays ? admin.createSeries : admin.createClass)(box.id, body), {
     refreshes,
-    onDone: (_answer, { weekdays, times }) =>
-      weekdays
-        ? tell('classForm.createdWeek', { count: weekdays.length * times.length })
-        : tell('classForm.createdOne'),
+    onDone: tellCreated,
   });
 };
 
-/** `preview` takes the same changes, and only gives their impact. */
+/** `preview` takes the same changes as `write`, and only gives their impact. */
 export const useChangeClass = (sessionId) => ({
   preview: useWrite((api, changes) => api.admin.changeImpact(sessionId, changes)),
-  change: useWrite((api, changes) => api.classes.change(sessionId, changes), {
+  write: useWrite((api, changes) => api.classes.change(sessionId, changes), {
     refreshes,
     onDone: () => tell('classForm.saved'),
   }),
 });
 
-/** `reach` is `{scope, only?}`. */
-export const useDeleteClass = (sessionId, reach) => ({
-  preview: useWrite((api) => api.admin.deleteImpact(sessionId, reach)),
-  remove: useWrite((api) => api.admin.deleteClass(sessionId, reach), {
+/** Both take `{scope, only?}`. */
+export const useDeleteClass = (sessionId) => ({
+  preview: useWrite((api, reach) => api.admin.deleteImpact(sessionId, reach)),
+  write: useWrite((api, reach) => api.admin.deleteClass(sessionId, reach), {
     refreshes,
     onDone: ({ classes }) => tell('classForm.deleted', { count: classes }),
   }),

@@ -16,7 +16,7 @@ export const toast = {
 
 export const dismissQuestion = () => useMessages.getState().question?.answer(false);
 
-/** Asks {title, message, yes, no?, kind?} in the app's dialog. Resolves to true for yes. See also `useConfirm`. */
+/** Asks {title, message, details?, yes, no?, kind?} in the app's dialog. Resolves to true for yes. See also `useConfirm`. */
 export const confirm = (question) =>
   new Promise((resolve) => {
     dismissQuestion();

@@ -2,8 +2,8 @@ import moment from 'moment-timezone';
 import { hasEnded, hasStarted } from '../classTimes.js';
 import { forbidden, notFound, ruleRefusal } from '../refusal.js';
 import { epochMs } from '../time.js';
+import { isRetimed, tellOfAddition, tellOfEdit, tellOfRemoval } from './classNotices.js';
 import { reassignReservations } from './coverage.js';
-import { notify } from './decide.js';
 import { clashesOf, classDate, overlapFor } from './eligibility.js';
 import { liveBookingsIn, sessionById } from './lookups.js';
 import { moveTo, promote, tellMember } from './moves.js';
@@ -11,11 +11,9 @@ import { seatsInUse, seatsTaken } from './seats.js';
 
 const COACH_FIELDS = ['workoutId', 'capacity'];
 
-/** The part of a requested change that belongs to the class itself, if someone of that role may ask for it. */
-export const ownFieldsOf = ({ scope, only, weekdays, times, until, ...fields }, role) => {
+export const requireMayChange = ({ scope, only, weekdays, times, until, ...fields }, role) => {
   const isCoachChange = scope === 'this' && Object.keys(fields).every((field) => COACH_FIELDS.includes(field));
   if (role !== 'admin' && !isCoachChange) throw forbidden("Coaches can change only a class's workout and capacity");
-  return fields;
 };
 
 // A preview takes no lock, so its class can be deleted under it.
@@ -25,9 +23,8 @@ const requireClass = (state, id) => {
   return session;
 };
 
-const membersIn = (state, session) => liveBookingsIn(state, session).flatMap(({ userId }) => userId ?? []);
-
-const isRetimed = ({ before, session }) => before.start !== session.start || before.durationMin !== session.durationMin;
+// One that nobody attended may be in the past only by a slip, which must stay mendable.
+const wasHeld = (session, now) => hasEnded(session, now) && session.tally.checked_in > 0;
 
 const applyEdit = (state, { id, ...fields }) => {
   const session = requireClass(state, id);
@@ -40,9 +37,7 @@ const applyEdit = (state, { id, ...fields }) => {
     const message = `${taken} spots are taken on ${when}, so the capacity cannot go below that`;
     throw ruleRefusal('capacity_below_seats', message, { capacity: message });
   }
-  // One with no attendance may be in the past only by a slip, which must stay mendable.
-  const wasHeld = session.tally.checked_in + session.tally.absent > 0;
-  if (isRetimed({ before, session }) && hasEnded(before, state.now) && wasHeld) {
+  if (isRetimed({ before, session }) && wasHeld(before, state.now)) {
     throw ruleRefusal('class_finished', 'This class has finished, so its time cannot change');
   }
   return { before, session };
@@ -85,41 +80,29 @@ const cancelInvalid = (state, carried) => {
   }
 };
 
-const tellOfEdit = (state, { before, session }) => {
-  if (hasEnded(before, state.now) && hasEnded(session, state.now)) return;
-  const userIds = membersIn(state, session);
-  if (isRetimed({ before, session })) {
-    notify(state, userIds, 'class_moved', session, { previousStart: before.start, durationMin: session.durationMin });
-  }
-  if (before.coachId !== session.coachId) {
-    notify(state, userIds, 'class_coach_changed', session, { coachId: session.coachId });
-  }
-};
-
 const removeClass = (state, id) => {
   const session = requireClass(state, id);
-  if (hasEnded(session, state.now)) throw ruleRefusal('class_finished', 'This class has finished, so it is kept');
-  notify(state, membersIn(state, session), 'class_cancelled', session);
+  if (wasHeld(session, state.now)) throw ruleRefusal('class_finished', 'This class has finished, so it is kept');
+  tellOfRemoval(state, session);
   for (const booking of liveBookingsIn(state, session)) moveTo(state, booking, 'cancelled');
   state.removedIds.push(id);
+  return session;
 };
 
-/** Deletes and edits classes as one change. An edit is a class's `id` with its new field values. */
-export const changeClasses = (state, { edits = [], removedIds = [] }) => {
-  for (const id of removedIds) removeClass(state, id);
-  const applied = edits.map((edit) => applyEdit(state, edit));
+/**
+ * Deletes and edits classes as one change, of which the classes that a series has `added` are part. An edit is a class's
+ * `id` with its new field values. Answers with the classes `removed`, and those `edited` as { before, session }.
+ */
+export const changeClasses = (state, { edits = [], removedIds = [], added = [] }) => {
+  const removed = removedIds.map((id) => removeClass(state, id));
+  const edited = edits.map((edit) => applyEdit(state, edit));
   cancelInvalid(
     state,
-    applied.filter(isRetimed).flatMap((edit) => carryBookings(state, edit)),
+    edited.filter(isRetimed).flatMap((edit) => carryBookings(state, edit)),
   );
-  for (const edit of applied) tellOfEdit(state, edit);
+  for (const edit of edited) tellOfEdit(state, edit);
+  for (const session of added) tellOfAddition(state, session);
   // Last, so that nobody is promoted into a seat that the same change takes away.
   for (const session of state.sessions) promote(state, session);
+  return { edited, removed };
 };
-
-/** What an admin sees before confirming. */
-export const impactOf = ({ editedIds, removedIds, notices, changes }) => ({
-  classes: editedIds.length + removedIds.length,
-  people: new Set(notices.flatMap(({ userIds }) => userIds)).size,
-  cancellations: changes.filter(({ to }) => to === 'cancelled').length,
-});

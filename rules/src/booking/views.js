@@ -37,6 +37,7 @@ export const classView = (session, now) => {
 /** Each of `bookings` has its `athlete`. Members see who is in, and nothing of who pays. */
 export const classDetailView = ({ bookings, ...session }, now) => ({
   ...classView(session, now),
+  slot: session.slot,
   attendees: withWaitPositions(session, bookings, now).map(({ id, athlete, status, waitPos }) => ({
     bookingId: id,
     person: athlete,

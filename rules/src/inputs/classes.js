@@ -31,10 +31,14 @@ const pattern = {
   until: optional(date()),
 };
 
-export const classInput = z.object({ ...shared, start: instant(), workoutId: optional(id('a workout')) });
+const classFields = z.object({ ...shared, start: instant(), workoutId: optional(id('a workout')) });
+
+const refuseDuplicates = flag().optional();
+
+export const classInput = classFields.extend({ refuseDuplicates });
 
 export const seriesInput = z
-  .object({ ...shared, ...pattern, from: date(), skipPast: flag().optional() })
+  .object({ ...shared, ...pattern, from: date(), skipPast: flag().optional(), refuseDuplicates })
   .refine(({ from, until }) => !until || until >= from, {
     path: ['until'],
     error: 'Choose a last date on or after the first',
@@ -43,12 +47,13 @@ export const seriesInput = z
 export const classScopeInput = z.object({
   scope: oneOf(['this', 'following'], 'which classes').default('this'),
   only: optional(oneOf(['time', 'weekday_time'], 'which classes')),
+  impactToken: optional(line('the token of a preview', 64)),
 });
 
-export const classChangeInput = classInput.extend(pattern).partial().extend(classScopeInput.shape);
+export const classChangeInput = classFields.extend(pattern).partial().extend(classScopeInput.shape);
 
 // On a form, `start` is a time of day.
-const oneClassForm = classInput.extend({ date: date(), start: timeOfDay() });
+const oneClassForm = classFields.extend({ date: date(), start: timeOfDay() });
 const followingForm = z.object({ ...shared, ...pattern, start: timeOfDay() });
 const narrowedForm = followingForm.omit({ weekdays: true, times: true });
 

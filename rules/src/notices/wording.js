@@ -12,12 +12,23 @@ const when = (instant, timeZone) => `${dayOf(instant, timeZone)} at ${timeIn(ins
 const classAt = ({ type, start }, timeZone) => `${type} on ${when(start, timeZone)}`;
 const classes = (count) => (count === 1 ? '1 class' : `${count} classes`);
 
-const describeMove = ({ type, start, previousStart, durationMin }, timeZone) => {
-  const was = classAt({ type, start: previousStart }, timeZone);
-  if (start === previousStart) return `${was} now lasts ${durationMin} min.`;
-  const isSameDay = dateIn(start, timeZone) === dateIn(previousStart, timeZone);
-  return `${was} has moved to ${isSameDay ? timeIn(start, timeZone) : when(start, timeZone)}.`;
+const newStart = ({ start, previousStart }, timeZone) =>
+  dateIn(start, timeZone) === dateIn(previousStart, timeZone) ? timeIn(start, timeZone) : when(start, timeZone);
+
+const describeChange = ({ type, start, previousType, previousStart, durationMin }, timeZone) => {
+  const news = [
+    previousStart && `has moved to ${newStart({ start, previousStart }, timeZone)}`,
+    previousType && `is now ${type}`,
+    durationMin && `now lasts ${durationMin} min`,
+  ];
+  const was = classAt({ type: previousType ?? type, start: previousStart ?? start }, timeZone);
+  return `${was} ${news.filter(Boolean).join(' and ')}.`;
 };
+
+const describeMove = ({ type, start, previousStart, durationMin }, timeZone) =>
+  describeChange({ type, start, ...(start === previousStart ? { durationMin } : { previousStart }) }, timeZone);
+
+const SEE_YOUR_CLASSES = 'Your classes are in the app, under Classes in coach mode.';
 
 const CANCEL_REASONS = {
   overlap: 'it has moved onto another of your classes',
@@ -77,6 +88,12 @@ const WORDS = {
     body: (data, { timeZone }) => describeMove(data, timeZone),
     next: 'You keep your place. If the new time does not suit you, switch or cancel in the app.',
   },
+  class_type_changed: {
+    title: () => 'Class type changed',
+    many: (count) => `New type for ${count} classes`,
+    body: (data, { timeZone }) => describeChange(data, timeZone),
+    next: 'You keep your place. If it does not suit you, switch or cancel in the app.',
+  },
   class_coach_changed: {
     title: () => 'New coach',
     many: (count) => `New coach for ${count} classes`,
@@ -87,6 +104,30 @@ const WORDS = {
     many: (count) => `${count} bookings cancelled`,
     body: (data, { timeZone }) => `You are no longer in ${classAt(data, timeZone)}: ${CANCEL_REASONS[data.reason]}.`,
     next: 'Open the app to book another class, or ask at the front desk.',
+  },
+  coaching_assigned: {
+    title: () => 'A class for you to coach',
+    many: (count) => `${count} classes for you to coach`,
+    body: (data, { timeZone }) => `You now coach ${classAt(data, timeZone)}.`,
+    next: SEE_YOUR_CLASSES,
+  },
+  coaching_unassigned: {
+    title: () => 'Your class has a new coach',
+    many: (count) => `${count} of your classes have a new coach`,
+    body: (data, { timeZone }) => `You no longer coach ${classAt(data, timeZone)}.`,
+    next: SEE_YOUR_CLASSES,
+  },
+  coaching_changed: {
+    title: () => 'Your class has changed',
+    many: (count) => `${count} of your classes have changed`,
+    body: (data, { timeZone }) => describeChange(data, timeZone),
+    next: SEE_YOUR_CLASSES,
+  },
+  coaching_cancelled: {
+    title: () => 'Your class is cancelled',
+    many: (count) => `${count} of your classes are cancelled`,
+    body: (data, { timeZone }) => `${classAt(data, timeZone)} will not take place.`,
+    next: SEE_YOUR_CLASSES,
   },
   classes_reassigned: {
     title: ({ count }) => `${classes(count)} passed to you`,

@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { PanelRow, Spinner } from '../../../components';
 import { reportFailure } from '../../../src/hooks/server';
 import { useDeleteClass } from '../../../src/hooks/timetable';
-import { confirmImpact } from './confirmImpact';
+import { useConfirmedWrite } from './useConfirmedWrite';
 
 const DeleteClassRow = ({ sessionId, reach, onDeleted, ...row }) => {
   const { t } = useTranslation();
-  const { preview, remove } = useDeleteClass(sessionId, reach);
-  const busy = preview.busy || remove.busy;
+  const calls = useDeleteClass(sessionId);
+  const remove = useConfirmedWrite('delete', calls);
+  const busy = calls.preview.busy || calls.write.busy;
 
   const handlePress = async () => {
-    const impact = await preview.send().catch((error) => reportFailure(error, handlePress));
-    if (impact && (await confirmImpact('delete', impact)) && (await remove.run())) onDeleted();
+    if (await remove(reach).catch((error) => reportFailure(error, handlePress))) onDeleted();
   };
 
   return (

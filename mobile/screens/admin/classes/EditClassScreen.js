@@ -1,87 +1,105 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
-import { changedFields } from '@kettlehour/rules/edits';
 import { classFormInput } from '@kettlehour/rules/inputs/classes';
-import { dateIn, instantAt, timeIn } from '@kettlehour/rules/time';
+import { editToMatch } from '@kettlehour/rules/series/edits';
+import { isMovedAlone, slotAt, slotDate, slotTime } from '@kettlehour/rules/series/slots';
+import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Callout, Loaded, Panel, Skeleton, SubmitButton } from '../../../components';
+import { Callout, Loaded, Panel, SubmitButton } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
-import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useChangeClass } from '../../../src/hooks/timetable';
 import { formatDateAs, formatShortDay } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
 import ClassFields from './ClassFields';
-import { confirmImpact } from './confirmImpact';
 import DeleteClassRow from './DeleteClassRow';
-import ReachChoice from './ReachChoice';
+import ReachChoice, { waysToNarrow } from './ReachChoice';
 import ScopeChoice from './ScopeChoice';
+import { useConfirmedWrite } from './useConfirmedWrite';
 
-const valuesOf = ({ type, coachId, start, timeZone, durationMin, capacity, workoutId, workoutTitle, series }) => ({
-  type,
-  coachId,
-  workoutId,
-  workoutTitle,
-  date: dateIn(start, timeZone),
-  start: timeIn(start, timeZone),
-  durationMin: String(durationMin),
-  capacity: String(capacity),
-  ...(series && { weekdays: series.weekdays, times: series.times, until: series.until }),
+const valuesOf = (session, scope) => {
+  const { type, coachId, start, slot, timeZone, durationMin, capacity, workoutId, workoutTitle, series } = session;
+  return {
+    type,
+    coachId,
+    workoutId,
+    workoutTitle,
+    date: dateIn(start, timeZone),
+    start: scope === 'following' ? slotTime(slot) : timeIn(start, timeZone),
+    durationMin: String(durationMin),
+    capacity: String(capacity),
+    ...(series && { weekdays: series.weekdays, times: series.times, until: series.until }),
+  };
+};
+
+const wordsFor = (slot) => ({
+  day: formatShortDay(slotDate(slot)),
+  weekday: formatDateAs(slotDate(slot), 'dddd'),
+  time: slotTime(slot),
 });
 
-const EditForm = ({ loaded }) => {
+const EditForm = ({ session }) => {
   const { t } = useTranslation();
-  // Edits are measured against the class as the form first showed it.
-  const [session] = useState(loaded);
-  const values = valuesOf(session);
-  const { date, start: time } = values;
-  const finished = hasEnded(session, useNow());
-  const { preview, change } = useChangeClass(session.id);
-  const [scope, setScope] = useState('this');
-  const [only, setOnly] = useState();
+  const { slot, timeZone } = session;
+  const isPast = hasEnded(session, useNow());
+  const finished = isPast && session.attendedCount > 0;
+  // The following classes are named by this one's slot, wherever it has been moved.
+  const weekly = slot && !finished ? wordsFor(slot) : undefined;
+
+  const [chosenScope, setScope] = useState('this');
+  const [chosenOnly, setOnly] = useState();
+  const scope = weekly ? chosenScope : 'this';
+  const only = weekly && waysToNarrow(session).find((way) => way === chosenOnly);
   const following = { scope: 'following', only };
   const reach = scope === 'this' ? { scope } : following;
 
-  const form = useInputForm(classFormInput(reach, session.timeZone, date), values, async (body) => {
-    const shown = { ...session.series, ...session, start: instantAt(date, time, session.timeZone) };
-    const edits = changedFields(shown, body);
-    // Saving the following classes with no edit means "make them like this one".
-    const changes = { ...(scope === 'following' && Object.keys(edits).length === 0 ? body : edits), ...reach };
-    const impact = await preview.send(changes);
-    const isHarmless = impact.people === 0 && (scope === 'this' || impact.classes === 0);
-    if (!isHarmless && !(await confirmImpact('change', impact))) return false;
-    await change.send(changes);
-    return leave();
-  });
+  const change = useConfirmedWrite('change', useChangeClass(session.id));
+  const save = (changes) => change({ ...changes, ...reach });
+  const values = valuesOf(session, scope);
+  const form = useEditForm(classFormInput(reach, timeZone, values.date), values, { save, onDone: () => leave() });
   const leave = useLeaveGuard(form);
 
-  const when = { day: formatShortDay(date), weekday: formatDateAs(date, 'dddd'), time };
+  const match = scope === 'following' && !form.dirty ? editToMatch(session, timeZone) : {};
+  const submit =
+    Object.keys(match).length > 0
+      ? { title: t('admin.classForm.match'), onPress: () => form.submitTo(async () => (await save(match)) && leave()) }
+      : { title: t(`admin.classForm.save.${scope}`) };
+
   return (
     <Page
-      title={t('admin.classForm.edit', when)}
-      footer={<SubmitButton form={form} title={t(`admin.classForm.save.${scope}`)} />}
+      title={t('admin.classForm.edit', wordsFor(slotAt(session.start, timeZone)))}
+      footer={<SubmitButton form={form} {...submit} />}
     >
-      {finished && (
+      {isPast && (
         <Callout
           icon="flag-checkered"
           tone="inkSoft"
-          title={t('admin.classForm.finished')}
-          detail={t('admin.classForm.finishedHint')}
+          title={t(finished ? 'admin.classForm.finished' : 'admin.classForm.past')}
+          detail={t(finished ? 'admin.classForm.finishedHint' : 'admin.classForm.pastHint')}
         />
       )}
-      {!finished && session.series && <ScopeChoice scopes={['this', 'following']} value={scope} onChange={setScope} />}
-      {scope === 'following' && <ReachChoice series={session.series} when={when} value={only} onChange={setOnly} />}
+      {scope === 'following' && isMovedAlone(session, timeZone) && (
+        <Callout
+          icon="calendar-clock-outline"
+          tone="highlight"
+          title={t('admin.classForm.movedAlone', weekly)}
+          detail={t('admin.classForm.movedAloneHint', weekly)}
+        />
+      )}
+      {weekly && <ScopeChoice scopes={['this', 'following']} value={scope} onChange={setScope} />}
+      {scope === 'following' && <ReachChoice session={session} when={weekly} value={only} onChange={setOnly} />}
       <ClassFields form={form} {...reach} session={session} finished={finished} />
       {!finished && (
         <Panel style={styles.apart}>
           <DeleteClassRow sessionId={session.id} reach={{ scope: 'this' }} icon="trash-can-outline" onDeleted={leave} />
-          {session.series && (
+          {weekly && (
             <DeleteClassRow
               sessionId={session.id}
               reach={following}
               icon="calendar-remove-outline"
-              detail={t(`admin.classForm.reach.${only ?? 'series'}`, when)}
+              detail={t(`admin.classForm.reach.${only ?? 'series'}`, weekly)}
               onDeleted={leave}
             />
           )}
@@ -94,12 +112,10 @@ const EditForm = ({ loaded }) => {
 const EditClassScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const query = useClass(params.sessionId);
-  // The form must not start from a saved copy that is about to be replaced.
-  const isCurrent = query.isFetchedAfterMount || !query.isFetching;
-  if (query.data && isCurrent) return <EditForm loaded={query.data} />;
+  if (query.data) return <EditForm session={query.data} />;
   return (
     <Page title={t('admin.classes.title')}>
-      <Loaded query={query}>{() => <Skeleton />}</Loaded>
+      <Loaded query={query} />
     </Page>
   );
 };

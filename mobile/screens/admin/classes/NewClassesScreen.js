@@ -6,6 +6,7 @@ import { SubmitButton } from '../../../components';
 import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useCreateClasses } from '../../../src/hooks/timetable';
+import { confirm } from '../../../src/stores/messages';
 import Page from '../../common/Page';
 import ClassFields from './ClassFields';
 import ScopeChoice from './ScopeChoice';
@@ -28,14 +29,29 @@ const NewClassesScreen = ({ navigation, route: { params } }) => {
   const date = params?.date ?? today;
   const create = useCreateClasses();
   const [scope, setScope] = useState('weekly');
+
+  const add = (body) =>
+    create.send({ ...body, refuseDuplicates: true }).catch(async (error) => {
+      if (error.code !== 'duplicate_classes') throw error;
+      const agreed = await confirm({
+        title: t('admin.classForm.again.title'),
+        message: t('admin.classForm.again.message', { found: error.message }),
+        yes: t('admin.classForm.again.yes'),
+        no: t('admin.impact.no'),
+        kind: 'main',
+      });
+      return agreed && create.send(body);
+    });
+
   const form = useInputForm(
     classFormInput({ scope }, box.timeZone),
     { ...USUAL, type: t('admin.classForm.types.wod'), coachId: user.id, date, from: date },
     async (body) => {
-      await create.send(body);
+      if (!(await add(body))) return false;
       // The list that named a day opens on the first day of what was made.
       if (params?.date) navigation.popTo('AdminClasses', { date: body.from ?? dateIn(body.start, box.timeZone) });
       else navigation.goBack();
+      return true;
     },
   );
   useLeaveGuard(form);

@@ -1,18 +1,24 @@
+import { canNarrow, reachedTimes } from '@kettlehour/rules/series/split';
 import { useTranslation } from 'react-i18next';
 import { Chips, Field } from '../../../components';
 
-/** Narrows "this and following" to one time, or to one weekday and time. No `value` is the whole series. */
-const ReachChoice = ({ series: { weekdays, times }, when, value, onChange }) => {
-  const { t } = useTranslation();
-  const weekly = { series: weekdays.length * times.length, time: weekdays.length, weekday_time: 1 };
-  if (weekly.series === 1) return null;
+/** The values of `only` that reach different classes from this one, widest first. Undefined is the whole series. */
+export const waysToNarrow = ({ series, slot }) => {
+  if (!canNarrow(series, slot)) return [undefined];
+  const [all, atTime] = [undefined, 'time'].map((only) => reachedTimes(series, slot, only).length);
+  return [undefined, ...(atTime > 1 && atTime < all ? ['time'] : []), ...(all > 1 ? ['weekday_time'] : [])];
+};
 
-  // With one weekday or one time, "every 18:00" is the same as another choice.
-  const ways = [undefined, ...(weekdays.length > 1 && times.length > 1 ? ['time'] : []), 'weekday_time'];
+/** Narrows "this and following" to one time, or to one weekday and time. `when` words the class's slot. */
+const ReachChoice = ({ session, when, value, onChange }) => {
+  const { t } = useTranslation();
+  const ways = waysToNarrow(session);
+  if (ways.length === 1) return null;
+
   const options = ways.map((only) => ({ value: only, title: t(`admin.classForm.reach.${only ?? 'series'}`, when) }));
   const label = t('admin.classForm.reachFrom', when);
   const hint = t(value ? 'admin.classForm.splitHint' : 'admin.classForm.reachHint', {
-    count: weekly[value ?? 'series'],
+    count: reachedTimes(session.series, session.slot, value).length,
   });
   return (
     <Field label={label} hint={hint}>

@@ -1,8 +1,9 @@
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { slotDate, slotTime } from '@kettlehour/rules/series/slots';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, FieldPair } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { formatWeekly } from '../../../src/utils/seriesText';
 import TimesField from './TimesField';
 import WeekdaysField from './WeekdaysField';
 
@@ -36,7 +37,9 @@ const WhenFields = ({ form, scope, only, session }) => {
     );
   }
   if (scope === 'following') {
-    const time = timeIn(session.start, session.timeZone);
+    const time = slotTime(session.slot);
+    const lacking = session.series.except.map((gap) => formatWeekly({ weekdays: [gap.weekday], times: [gap.time] }));
+    const hint = t('admin.classForm.dropHint', { count: lacking.length, lacking: lacking.join(', ') });
     return (
       <>
         <DateField
@@ -47,8 +50,8 @@ const WhenFields = ({ form, scope, only, session }) => {
           hint={t('admin.classForm.moveHint')}
         />
         {!only && <WeekdaysField form={form} />}
-        {!only && <TimesField form={form} hint={t('admin.classForm.dropHint')} move={{ from: time, to: start }} />}
-        {lastDay(dateIn(session.start, session.timeZone))}
+        {!only && <TimesField form={form} hint={hint} move={{ from: time, to: start }} />}
+        {lastDay(slotDate(session.slot))}
       </>
     );
   }

@@ -1,0 +1,103 @@
+import { hasEnded, hasStarted } from '../classTimes.js';
+import { ruleRefusal } from '../refusal.js';
+import { addDays } from '../time.js';
+import { duplicatesOf } from './duplicates.js';
+import { timeAfter } from './edits.js';
+import { SHARED_FIELDS } from './fill.js';
+import { linesOf, nextWeekday } from './lines.js';
+import { isAmong, slotAt, slotDate, slotTime, weeklyTimesOf } from './slots.js';
+
+const FIELDS = [...SHARED_FIELDS, 'workoutId'];
+
+// Later than any date that an input takes.
+const NO_END = '2999-12-31';
+
+const differences = (before, after) => FIELDS.filter((field) => before[field] !== after[field]);
+
+const classRuns = ({ edited, removed }, added, timeZone) => {
+  const runOf = (action, { start, slot }, detail) => {
+    const first = slotAt(start, timeZone);
+    return { action, first, last: first, alone: first !== slot, ...detail };
+  };
+  const moveOf = ({ before, session }) => {
+    const [from, to] = [before, session].map(({ start }) => slotAt(start, timeZone));
+    const newDate = slotDate(to) === slotDate(from) ? undefined : slotDate(to);
+    return runOf('move', before, { newDate, newTime: slotTime(to) });
+  };
+  return [
+    ...removed.map((session) => runOf('delete', session)),
+    ...edited.filter(({ before, session }) => before.start !== session.start).map(moveOf),
+    ...edited.flatMap(({ before, session }) =>
+      differences(before, session).length > 0 ? runOf('change', before) : [],
+    ),
+    ...added.map((session) => runOf('add', session)),
+  ];
+};
+
+/** What a plan does to the weeks whose classes do not exist yet. */
+const laterRuns = ({ previous, series, move }) => {
+  const runOf = (action, { weekday, time }, afterDates, through, detail) => {
+    const first = nextWeekday(addDays([...afterDates].sort().pop(), 1), weekday);
+    const last = through === NO_END ? null : `${nextWeekday(addDays(through, -6), weekday)}T${time}`;
+    return first <= through ? [{ action, first: `${first}T${time}`, last, ...detail }] : [];
+  };
+  const [oldEnd, newEnd] = [previous.until ?? NO_END, series.until ?? NO_END];
+  const [sharedEnd] = [oldEnd, newEnd].sort();
+  const made = previous.filledThrough;
+  const moved = ({ weekday, time }) => ({ weekday, time: timeAfter(move, time) });
+  const [had, has] = [weeklyTimesOf(previous), weeklyTimesOf(series)];
+  const [isOld, isKept] = [isAmong(had.map(moved)), isAmong(has)];
+  const isChanged = differences(previous, series).length > 0;
+
+  const runsOfOld = (old) => {
+    if (!isKept(moved(old))) return runOf('delete', old, [made], oldEnd);
+    return [
+      ...runOf('delete', old, [made, newEnd], oldEnd),
+      ...(old.time === move?.from ? runOf('move', old, [made], sharedEnd, { newTime: move.to }) : []),
+      ...(isChanged ? runOf('change', old, [made], sharedEnd) : []),
+    ];
+  };
+  const runsOfNew = (each) => runOf('add', each, [series.filledThrough, ...(isOld(each) ? [oldEnd] : [])], newEnd);
+  return [...had.flatMap(runsOfOld), ...has.flatMap(runsOfNew)];
+};
+
+const countTold = (notices) => new Set(notices.flatMap(({ userIds }) => userIds)).size;
+
+/**
+ * What an admin sees before confirming. It is read off the very `plan` and `outcome` that would be stored.
+ * `timetable` is what the box has now, for a change that may make duplicates.
+ */
+export const impactOf = ({ plan, outcome, timetable }, timeZone) => {
+  const { answer, notices, changes, now } = outcome;
+  const { added = [], previous, series } = plan;
+  const moves = answer.edited.filter(({ before, session }) => before.start !== session.start);
+  const fields = new Set([
+    ...answer.edited.flatMap(({ before, session }) => differences(before, session)),
+    ...(series ? differences(previous, series) : []),
+  ]);
+  const later = series ? laterRuns(plan) : [];
+  const isAltered = ({ before, session }) => before.start !== session.start || differences(before, session).length > 0;
+  const isForCoach = ({ kind }) => kind.startsWith('coaching_');
+  return {
+    classes: answer.edited.filter(isAltered).length + answer.removed.length,
+    added: added.length,
+    people: countTold(notices.filter((notice) => !isForCoach(notice))),
+    coaches: countTold(notices.filter(isForCoach)),
+    cancellations: changes.filter(({ to }) => to === 'cancelled').length,
+    lines: linesOf([...classRuns(answer, added, timeZone), ...later]),
+    laterWeeks: later.length > 0,
+    fields: FIELDS.filter((field) => fields.has(field)),
+    intoPast: moves
+      .filter(({ before, session }) => hasStarted(session, now) && !hasEnded(before, now))
+      .map(({ session }) => slotAt(session.start, timeZone))
+      .sort(),
+    duplicates: timetable ? duplicatesOf({ ...plan, edited: answer.edited }, timetable, timeZone) : [],
+  };
+};
+
+/** Refuses a change that would no longer do what its caller agreed to, if they sent the token of that impact. */
+export const requireAgreed = ({ token }, impactToken) => {
+  if (impactToken && impactToken !== token) {
+    throw ruleRefusal('impact_changed', 'These classes or their bookings have just changed. Check and confirm again');
+  }
+};

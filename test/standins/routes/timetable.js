@@ -1,0 +1,122 @@
+import { hash } from 'node:crypto';
+import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
+import { changeClasses, requireMayChange } from '@kettlehour/rules/booking/classChanges';
+import { byId, decide } from '@kettlehour/rules/booking/decide';
+import { classChangeInput, classInput, classScopeInput, seriesInput } from '@kettlehour/rules/inputs/classes';
+import { requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
+import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
+import { fillSeries, startSeries } from '@kettlehour/rules/series/fill';
+import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
+import { isAmong, slotDate, weeklyTimeOf, weeklyTimesOf } from '@kettlehour/rules/series/slots';
+import { admin, staff } from '../access.js';
+import { bookingsOf, runChange, stateOf } from '../bookingSteps.js';
+import { detailOf } from './classes.js';
+
+const atOf = ({ world, box, now }) => ({ now, timeZone: box.timeZone, newId: world.newId });
+
+const timetableOf = ({ world, box, now }) => ({
+  classes: world.classes.filter(({ boxId, start }) => boxId === box.id && start > now),
+  series: world.series.filter(({ boxId }) => boxId === box.id),
+});
+
+const addClasses = ({ world, box }, sessions) => {
+  const blank = { boxId: box.id, workoutId: null, seriesId: null, slot: null, version: 0 };
+  const added = sessions.map((session) => ({ ...blank, ...session, id: world.newId() }));
+  world.classes.push(...added);
+  for (const announcement of timetableAnnouncements(box.id)) world.announce(...announcement);
+  return added;
+};
+
+const saveSeries = (call, { series, added = [] }) => {
+  call.world.series = [...call.world.series.filter(({ id }) => id !== series.id), series];
+  addClasses(call, added);
+};
+
+/** The server's hourly job. */
+export const extendSeries = (world) => {
+  for (const series of world.series) {
+    const call = { world, box: byId(world.boxes, series.boxId), now: world.now() };
+    saveSeries(call, fillSeries(series, atOf(call)));
+  }
+};
+
+const createClass = (call) => {
+  const { refuseDuplicates, ...fields } = call.body;
+  if (refuseDuplicates) requireNoDuplicates({ added: [fields] }, timetableOf(call), call.box.timeZone);
+  return detailOf(call, addClasses(call, [fields])[0].id);
+};
+
+const createSeries = (call) => {
+  const { refuseDuplicates, ...fields } = call.body;
+  const plan = startSeries({ id: call.world.newId(), boxId: call.box.id, ...fields }, atOf(call));
+  if (refuseDuplicates) requireNoDuplicates(plan, timetableOf(call), call.box.timeZone);
+  saveSeries(call, plan);
+  return { ...plan.series, classes: plan.added.length };
+};
+
+const reachOf = ({ world, params }, { scope }) => {
+  const session = byId(world.classes, params.id);
+  const anchor = { ...session, attended: bookingsOf(world, session).some(({ status }) => status === 'checked_in') };
+  if (scope === 'this' || !anchor.seriesId) return { anchor };
+  const classes = world.classes.filter(
+    ({ seriesId, slot }) => seriesId === anchor.seriesId && slot >= slotDate(anchor.slot),
+  );
+  return { anchor, series: byId(world.series, anchor.seriesId), classes };
+};
+
+const editOf = (call) => {
+  const { impactToken, ...change } = call.body;
+  requireMayChange(change, call.box.role);
+  return planEdit(reachOf(call, change), change, atOf(call));
+};
+
+const deletionOf = (call) => planDeletion(reachOf(call, call.query), call.query, atOf(call));
+
+const describe = (call, plan) => {
+  const outcome = decide(stateOf(call), (state) => changeClasses(state, plan));
+  const impact = impactOf({ plan, outcome, timetable: timetableOf(call) }, call.box.timeZone);
+  return { ...impact, token: hash('sha256', JSON.stringify(impact)) };
+};
+
+const carryOut = (call, plan, { impactToken }) => {
+  const impact = describe(call, plan);
+  requireAgreed(impact, impactToken);
+  if (plan.split) {
+    const isLeaving = isAmong(weeklyTimesOf(plan.split));
+    for (const session of call.world.classes.filter(({ seriesId }) => seriesId === plan.split.rest.id)) {
+      if (isLeaving(weeklyTimeOf(session.slot))) session.seriesId = plan.series.id;
+    }
+    saveSeries(call, { series: plan.split.rest });
+  }
+  runChange(call, (state) => changeClasses(state, plan));
+  if (plan.series) saveSeries(call, plan);
+  return impact;
+};
+
+const changeClass = (call) => {
+  carryOut(call, editOf(call), call.body);
+  return byId(call.world.classes, call.params.id) && detailOf(call, call.params.id);
+};
+
+const classAdmin = admin('classes', 'class');
+
+export default {
+  'POST /boxes/:id/classes': { access: admin(), body: classInput, handle: createClass },
+  'POST /boxes/:id/class-series': { access: admin(), body: seriesInput, handle: createSeries },
+  'PATCH /classes/:id': { access: staff('classes', 'class'), body: classChangeInput, handle: changeClass },
+  'POST /classes/:id/change-impact': {
+    access: classAdmin,
+    body: classChangeInput,
+    handle: (call) => describe(call, editOf(call)),
+  },
+  'DELETE /classes/:id': {
+    access: classAdmin,
+    query: classScopeInput,
+    handle: (call) => carryOut(call, deletionOf(call), call.query),
+  },
+  'GET /classes/:id/delete-impact': {
+    access: classAdmin,
+    query: classScopeInput,
+    handle: (call) => describe(call, deletionOf(call)),
+  },
+};
