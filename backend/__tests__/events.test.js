@@ -66,6 +66,14 @@ test('a capacity edit 40 days away reaches only its own week', async () => {
   assert.ok(heard.stales(queryKeys.scheduleWeek(gym.box.id, '2027-04-05')));
 });
 
+test('a new class reaches the week and the boards of its own date', async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const [today] = await overhear(gym, [ann], () => createClass(gym));
+  const [later] = await overhear(gym, [ann], () => createClass(gym, { start: at('18:00', '2027-04-10') }));
+  assert.deepEqual(staleOf(gym, ann, today), ['week', 'boards']);
+  assert.deepEqual(staleOf(gym, ann, later), []);
+});
+
 test("a move names both dates, by the box's clock", async () => {
   const gym = await server.createGym({ timeZone: 'Pacific/Auckland' });
   const { id } = await createClass(gym, { start: at('18:00', '2027-03-07') });

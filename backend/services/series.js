@@ -1,11 +1,13 @@
-import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
 import { fillSeries } from '@kettlehour/rules/series/fill';
 import { insertClasses, listFutureClasses } from '../database/queries/classes.js';
 import { adoptClasses, listUnfinishedSeries, upsertSeries } from '../database/queries/series.js';
+import { announceNewClasses } from './announcements.js';
 
-export const addClasses = (tx, boxId, classes) => {
-  for (const announcement of timetableAnnouncements(boxId)) tx.announce(...announcement);
-  return insertClasses(tx, classes);
+export const addClasses = async (tx, boxId, classes) => {
+  const added = await insertClasses(tx, classes);
+  const sessionIds = added.map(({ id }) => id);
+  await announceNewClasses(tx, boxId, sessionIds);
+  return added;
 };
 
 export const saveSeries = async (tx, { series, added = [] }) => {

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
 import { changeClasses, requireMayChange } from '@kettlehour/rules/booking/classChanges';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
+import { aboutClasses } from '@kettlehour/rules/events';
 import { classChangeInput, classInput, classScopeInput, seriesInput } from '@kettlehour/rules/inputs/classes';
 import { requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
@@ -23,7 +24,8 @@ const addClasses = ({ world, box }, sessions) => {
   const blank = { boxId: box.id, workoutId: null, seriesId: null, slot: null, version: 0 };
   const added = sessions.map((session) => ({ ...blank, ...session, id: world.newId() }));
   world.classes.push(...added);
-  for (const announcement of timetableAnnouncements(box.id)) world.announce(...announcement);
+  const about = aboutClasses(added, box.timeZone);
+  for (const announcement of timetableAnnouncements(box.id, about)) world.announce(...announcement);
   return added;
 };
 
