@@ -18,8 +18,8 @@ const test = base.extend({
 
 const group = (page, name) => page.getByRole('group', { name }).first();
 
-const openOffline = (openApp, { url }) => {
-  const items = Object.entries(RELEASED_PHONE).map(([key, value]) => ({
+const openOffline = (openApp, { url }, stored = RELEASED_PHONE) => {
+  const items = Object.entries(stored).map(([key, value]) => ({
     name: `phone-1/${key}`,
     value: JSON.stringify(value),
   }));
@@ -134,4 +134,16 @@ test('its outbox reaches the upgraded server, and late copies of it change nothi
     expect(headers.has('Idempotent-Replayed'), request.path).toBe(!request.path.endsWith('/draft'));
   }
   expect(await readBack(cole)).toEqual(DELIVERED);
+});
+
+test('a draft that was typed as a count of seconds posts those seconds', async ({ server, openApp }) => {
+  const stored = JSON.parse(JSON.stringify(RELEASED_PHONE).replace('"6:21"', '"507"'));
+  const page = await openOffline(openApp, server, stored);
+  await button(page, 'Leave the timer running').click();
+  await button(page, 'Resume logging').click();
+  await expect(field(page, 'Time for Eva Sol')).toHaveValue('8:27');
+  await page.getByRole('button', { name: /^Post \d/ }).click();
+  await page.restoreNetwork();
+  const roster = async () => (await readBack(createClient(server.url, token))).roster;
+  await expect.poll(roster).toContainEqual(['Eva Sol', 'checked_in', 507]);
 });
