@@ -8,6 +8,11 @@ test('a local time holds across a clock change', () => {
   assert.equal(instantAt('2027-03-15', '06:00', 'America/New_York'), '2027-03-15T10:00:00.000Z');
 });
 
+test('a time that a clock change skips moves forward, and one that it repeats takes the first', () => {
+  assert.equal(instantAt('2027-03-14', '02:30', 'America/New_York'), '2027-03-14T07:30:00.000Z');
+  assert.equal(instantAt('2027-11-07', '01:30', 'America/New_York'), '2027-11-07T05:30:00.000Z');
+});
+
 test('the date and time in a zone agree with Intl', () => {
   const zones = fc.constantFrom('Australia/Sydney', 'America/Los_Angeles', 'Asia/Kathmandu', 'Europe/Lisbon');
   const agrees = fc.property(fc.integer({ min: 1.6e12, max: 1.9e12 }), zones, (instant, timeZone) => {

@@ -30,7 +30,10 @@ export const dateIn = (instant, timeZone) => wallClock(instant, timeZone).slice(
 export const timeIn = (instant, timeZone) => wallClock(instant, timeZone).slice(11, 16);
 
 /** A time that a clock change skips moves forward; one that it repeats takes the first. */
-export const instantAt = (date, time, timeZone) => moment.tz(`${date}T${time}`, timeZone).toISOString();
+export const instantAt = (date, time, timeZone) => {
+  const wallMs = Date.parse(`${date}T${time}Z`);
+  return new Date(wallMs + moment.tz.zone(timeZone).parse(wallMs) * MINUTE_MS).toJSON();
+};
 
 export const startOfDay = (date, timeZone) => instantAt(date, '00:00', timeZone);
 
