@@ -52,15 +52,22 @@ test('a right guess that is under way while another process reaches the limit is
   await assert.rejects(here.guess(keys, tenWrong), { status: 429 });
 });
 
-test('a password reset ends the lockout on every network', async () => {
+test('a password reset ends the lockout on every network, and for confirming the password', async () => {
   const person = await server.signUp();
   const { email } = person;
   await times(30, (index) => signInFrom(`198.51.100.${index % 3}`, email, 'a guess'));
+  await times(30, () => person.send('DELETE', '/me', { password: 'a guess' }));
   assert.equal((await signInFrom('198.51.100.9', email, person.password)).status, 429);
+  await assert.rejects(person.delete('/me', { password: person.password }), { status: 429 });
 
   const password = 'a brand new one';
-  await stranger.post('/auth/redeem-code', { email, code: await mailedCode(server, email), password });
+  const { token } = await stranger.post('/auth/redeem-code', {
+    email,
+    code: await mailedCode(server, email),
+    password,
+  });
   assert.equal((await signInFrom('198.51.100.1', email, password)).status, 200);
+  assert.equal((await createClient(server.url, token).send('DELETE', '/me', { password })).status, 204);
 });
 
 test('with no setting, the production server takes the address from a proxy on loopback, and 0 turns that off', async (t) => {

@@ -1,13 +1,14 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
 import { deleteBodyMetric, listBodyMetrics, upsertBodyMetric } from '../database/queries/bodyMetrics.js';
-import { requireLogSpace, requirePastOrToday } from '../services/personalLogs.js';
+import { requirePastOrToday } from '../services/personalLogs.js';
+import { requireRoom } from '../services/quotas.js';
 
 export const showBodyMetrics = async ({ db, user }) => ({ items: await listBodyMetrics(db, user.id) });
 
 export const saveBodyMetric = async ({ tx, user, params: { id }, body, now }) => {
   requirePastOrToday(body, now);
-  await requireLogSpace(tx, 'body_metrics', user.id, id);
+  await requireRoom(tx, 'bodyMetrics', { userId: user.id, id });
   const metric = await upsertBodyMetric(tx, { ...body, id, userId: user.id });
   if (!metric) throw notFound('reading');
   tx.changed({ user: user.id }, SUBJECTS.progress);

@@ -15,6 +15,7 @@ import { newJoinCode } from '../secrets.js';
 import { rezoneFutureClasses } from '../services/classChanges.js';
 import { issueJoinCode } from '../services/joinCodes.js';
 import { syncPodiumsOf } from '../services/podiums.js';
+import { requireRoom } from '../services/quotas.js';
 
 const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
 const REMOVED = 'You were removed from this box. Ask its admin to let you back';
@@ -28,6 +29,7 @@ export const limitNewBoxes = ({ limits, user }) => limits.count({ boxesPerAccoun
 
 export const createBox = async ({ tx, user, body, now }) => {
   requireWholePin(body);
+  await requireRoom(tx, 'boxes', { userId: user.id });
   let box;
   while (!box) box = await insertBox(tx, { ...body, joinCode: newJoinCode(), createdAt: now });
   await insertMember(tx, { boxId: box.id, userId: user.id, role: 'admin', joinedAt: now });
@@ -56,16 +58,25 @@ export const replaceJoinCode = async ({ tx, box, user }) => {
   return findMyBox(tx, user.id, box.id);
 };
 
-export const checkJoinCode = ({ db, limits, network, user, body }) =>
-  limits.guess({ joinCodesPerAccount: user.id, joinCodesPerNetwork: network }, async () => {
-    const boxId = await findBoxIdByCode(db, body.code);
-    if (!boxId) throw new Refusal(404, 'unknown_code', UNKNOWN_CODE, { code: UNKNOWN_CODE });
-    return { boxIds: [boxId] };
-  });
+const requireBoxIdOf = async (db, code) => {
+  const boxId = await findBoxIdByCode(db, code);
+  if (!boxId) throw new Refusal(404, 'unknown_code', UNKNOWN_CODE, { code: UNKNOWN_CODE });
+  return boxId;
+};
 
-export const joinBox = async ({ tx, user, boxIds: [boxId], now }) => {
+export const checkJoinCode = ({ db, limits, network, user, body }) =>
+  limits.guess({ joinCodesPerAccount: user.id, joinCodesPerNetwork: network }, async () => ({
+    boxIds: [await requireBoxIdOf(db, body.code)],
+  }));
+
+export const joinBox = async ({ tx, user, body, boxIds: [boxId], now }) => {
+  // The box may have closed while this waited for its lock.
+  await requireBoxIdOf(tx, body.code);
   if (await isRemoved(tx, boxId, user.id)) throw new Refusal(403, 'removed_from_box', REMOVED, { code: REMOVED });
-  if (await insertMember(tx, { boxId, userId: user.id, joinedAt: now })) {
+  if (!(await findMyBox(tx, user.id, boxId))) {
+    await requireRoom(tx, 'boxes', { userId: user.id });
+    await requireRoom(tx, 'members', { boxId });
+    await insertMember(tx, { boxId, userId: user.id, joinedAt: now });
     tx.changed({ user: user.id }, SUBJECTS.me);
     tx.changed({ box: boxId }, SUBJECTS.people, SUBJECTS.admin);
   }

@@ -1,26 +1,16 @@
-import { SUBJECTS } from '@kettlehour/rules/events';
 import { confirmsBoxName, typeToClose } from '@kettlehour/rules/inputs/profile';
 import { badInput, ruleRefusal } from '@kettlehour/rules/refusal';
 import { listMyBoxes } from '../database/queries/boxes.js';
-import { deleteBox, listMemberIds, listSoleAdminBoxes } from '../database/queries/boxMembers.js';
-import { keepTrainingDays } from '../database/queries/calendar.js';
+import { listSoleAdminBoxes } from '../database/queries/boxMembers.js';
 import { revokeLogins } from '../database/queries/logins.js';
 import { deleteUser, lockForDeletion } from '../database/queries/profiles.js';
-import { keepClassScores } from '../database/queries/timerSessions.js';
 import { handOver, removeFromBox } from '../services/boxMembers.js';
-import { sendNotice } from '../services/notices.js';
+import { closeBoxAs } from '../services/closedBoxes.js';
 import { confirmPassword } from '../services/passwords.js';
 
 const close = async (tx, box, userId, typedName) => {
   if (!confirmsBoxName(typedName, box)) throw badInput({ name: typeToClose(box) });
-  const memberIds = await listMemberIds(tx, box.id);
-  const userIds = memberIds.filter((id) => id !== userId);
-  await sendNotice(tx, { userIds, boxId: null, kind: 'box_closed', data: { boxName: box.name } });
-  await keepTrainingDays(tx, box);
-  await keepClassScores(tx, box.id);
-  await deleteBox(tx, box.id);
-  tx.changed({ user: memberIds }, SUBJECTS.me, SUBJECTS.calendar, SUBJECTS.inbox, SUBJECTS.timerSessions);
-  tx.recheckSockets({ user: memberIds });
+  await closeBoxAs(tx, box, userId);
 };
 
 const depart = async (tx, box, userId, { successorId, name } = {}) => {

@@ -17,6 +17,7 @@ import { findPlan } from '../database/queries/plans.js';
 import { recheckBookings } from '../services/bookings.js';
 import { readMembership, requireMembership, requireOwnMembership } from '../services/memberships.js';
 import { sendNotice } from '../services/notices.js';
+import { requireRoom } from '../services/quotas.js';
 
 const asSold = async (tx, box, planId) => {
   const plan = await findPlan(tx, box.id, planId);
@@ -85,6 +86,8 @@ export const listRequests = async ({ db, box }) => ({ items: await listPending(d
 export const requestMembership = async (call) => {
   const { tx, box, user, body } = call;
   const sold = await asSold(tx, box, body.planId);
+  await requireRoom(tx, 'requests', { boxId: box.id, userId: user.id });
+  await requireRoom(tx, 'memberships', { boxId: box.id, userId: user.id });
   const saved = await insertMembership(tx, { ...sold, userId: user.id, status: 'pending' });
   if (!saved) throw ruleRefusal('already_requested', `You have already requested ${sold.name}`);
   const request = await readMembership(tx, box, saved, tx.now);
@@ -119,6 +122,7 @@ export const grantMembership = async (call) => {
   if (!(await findMyBox(tx, params.userId, box.id))) throw notFound('member');
   const sold = await asSold(tx, box, body.planId);
   const period = grant(sold, body, await listMemberships(tx, box, params.userId, now), dateIn(now, box.timeZone));
+  await requireRoom(tx, 'memberships', { boxId: box.id, userId: params.userId });
   const saved = await insertMembership(tx, { ...sold, ...period, userId: params.userId, status: 'active' });
   return afterActivation(call, saved, period, 'granted');
 };

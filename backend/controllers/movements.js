@@ -2,14 +2,14 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
 import { deleteMovement, listMovements, upsertMovement } from '../database/queries/movements.js';
 import { lockLogs } from '../database/queries/personalLogs.js';
-import { requireLogSpace } from '../services/personalLogs.js';
 import { rescoreMovements } from '../services/prs.js';
+import { requireRoom } from '../services/quotas.js';
 
 export const showMovements = async ({ db, user }) => ({ items: await listMovements(db, user.id) });
 
 // A repeated name is let in: two phones can each add it offline, and refusing one would strand its entries.
 export const saveMovement = async ({ tx, user, params: { id }, body }) => {
-  await requireLogSpace(tx, 'movements', user.id, id);
+  await requireRoom(tx, 'movements', { userId: user.id, id });
   const movement = await upsertMovement(tx, { ...body, id, userId: user.id });
   if (!movement) throw notFound('movement');
   tx.changed({ user: user.id }, SUBJECTS.progress);

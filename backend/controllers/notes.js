@@ -3,6 +3,7 @@ import { forbidden, notFound } from '@kettlehour/rules/refusal';
 import { findRole } from '../database/queries/boxPeople.js';
 import { deleteNote, listNotes, upsertNote } from '../database/queries/notes.js';
 import { announceToStaff } from '../services/announcements.js';
+import { requireRoom } from '../services/quotas.js';
 
 // Members are not told even that a note was written.
 const tellStaff = (tx, boxId, { athleteId }) =>
@@ -12,6 +13,7 @@ export const showNotes = async ({ db, box, params }) => ({ items: await listNote
 
 export const saveNote = async ({ tx, box, user, params, body, now }) => {
   if (!(await findRole(tx, box.id, body.athleteId))) throw notFound('athlete');
+  await requireRoom(tx, 'notes', { boxId: box.id, userId: body.athleteId, id: params.noteId });
   const note = await upsertNote(tx, { ...body, id: params.noteId, boxId: box.id, coachId: user.id, at: now });
   if (!note) throw notFound('note');
   await tellStaff(tx, box.id, note);

@@ -2,8 +2,9 @@ import { notFound } from '@kettlehour/rules/refusal';
 import { findMovement } from '../database/queries/movements.js';
 import { lockLogs } from '../database/queries/personalLogs.js';
 import { deletePrEntry, findPrEntry, listPrEntries, upsertPrEntry } from '../database/queries/prEntries.js';
-import { requireLogSpace, requirePastOrToday } from '../services/personalLogs.js';
+import { requirePastOrToday } from '../services/personalLogs.js';
 import { rescoreMovements } from '../services/prs.js';
+import { requireRoom } from '../services/quotas.js';
 
 export const showPrEntries = async ({ db, user }) => ({ items: await listPrEntries(db, user.id) });
 
@@ -13,7 +14,7 @@ export const savePrEntry = async ({ tx, user, params: { id }, body, now }) => {
   const [movement, earlier] = await Promise.all([
     findMovement(tx, user.id, body.movementId),
     findPrEntry(tx, user.id, id),
-    requireLogSpace(tx, 'pr_entries', user.id, id),
+    requireRoom(tx, 'prEntries', { userId: user.id, id }),
   ]);
   if (!movement) throw notFound('movement');
   const entry = await upsertPrEntry(tx, { ...body, id, userId: user.id, loggedAt: now });

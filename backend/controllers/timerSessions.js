@@ -7,12 +7,15 @@ import {
   listTimerTotals,
 } from '../database/queries/timerSessions.js';
 import { pageOf } from '../paging.js';
+import { requireRoom } from '../services/quotas.js';
 import { announceTimerSessions, storeTimerSession } from '../services/timerSessions.js';
 
 const PAGE_SIZE = 50;
 
-export const saveTimerSession = ({ tx, user, params, body }) =>
-  storeTimerSession(tx, { ...body, id: params.id, userId: user.id });
+export const saveTimerSession = async ({ tx, user, params: { id }, body }) => {
+  await requireRoom(tx, 'timerSessions', { userId: user.id, id });
+  return storeTimerSession(tx, { ...body, id, userId: user.id });
+};
 
 export const removeTimerSession = async ({ tx, user, params }) => {
   if ((await deleteTimerSession(tx, user.id, params.id)) === 0) throw notFound('timer session');

@@ -6,6 +6,7 @@ import { bundleNotices } from '@kettlehour/rules/notices/bundles';
 import { notFound } from '@kettlehour/rules/refusal';
 import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
 import { deleteClasses } from '../database/queries/classes.js';
+import { clearBooking } from '../database/queries/closedBoxes.js';
 import { syncCheckInCards } from '../database/queries/feedCards.js';
 import { followClassWorkouts, listScoredClassIds } from '../database/queries/results.js';
 import { followClassCoaches } from '../database/queries/reviews.js';
@@ -19,7 +20,8 @@ import { requireSameScoreType } from './scoreTypes.js';
  * Loads a scope and lets one step of the booking rules decide on it. Nothing is stored yet.
  *
  * @param scope `{ boxId, actorId, userIds, sessionIds }` name the people and classes in question. `rosterIds` are the
- *   classes whose bookings are loaded whole. `claimsTime` locks the people, which guards overlap across boxes.
+ *   classes whose live bookings are all loaded, and `bookingId` is loaded with them even if cancelled. `claimsTime`
+ *   locks the people, which guards overlap across boxes.
  */
 export const planChange = async (tx, scope, step) => {
   const { actorId = null, userIds, sessionIds, rosterIds = sessionIds, since = tx.now, claimsTime } = scope;
@@ -29,7 +31,10 @@ export const planChange = async (tx, scope, step) => {
     loadState(tx, { ...scope, sessionIds: [...new Set(sessionIds)], rosterIds, since }),
   ]);
   if (!loaded.box) throw notFound('box');
-  return decide({ ...loaded, actorId, now: tx.now, newId: randomUUID }, step);
+  // What is left of a closed box counts for nothing, but the table would still refuse an overlap with it.
+  if (claimsTime) for (const booking of loaded.bookings) if (booking.box.closed) await clearBooking(tx, booking);
+  const bookings = loaded.bookings.filter(({ box }) => !box.closed);
+  return decide({ ...loaded, bookings, actorId, now: tx.now, newId: randomUUID }, step);
 };
 
 const userIdsOf = (rows) => [...new Set(rows.flatMap(({ userId }) => userId ?? []))];
@@ -81,7 +86,8 @@ export const applyChange = async (tx, outcome) => {
 
 export const runChange = async (tx, scope, step) => applyChange(tx, await planChange(tx, scope, step));
 
-export const scopeOfBooking = ({ boxId, sessionId, userId }, actorId) => ({
+export const scopeOfBooking = ({ id, boxId, sessionId, userId }, actorId) => ({
+  bookingId: id,
   boxId,
   actorId,
   userIds: userId ? [userId] : [],

@@ -11,12 +11,13 @@ export const wrongPassword = (field) => {
 };
 
 /** For a `prepare` step: refuses at `field` unless the caller's password is this, or one of these. Gives its hash. */
-export const confirmPassword = ({ db, limits, user }, password, field = 'password') =>
-  limits.guess({ passwordsPerAccount: user.id }, async () => {
-    const passwordHash = await findPasswordHash(db, user.id);
+export const confirmPassword = async ({ db, limits, user }, password, field = 'password') => {
+  const passwordHash = await findPasswordHash(db, user.id);
+  return limits.guess({ passwordsPerAccount: `${user.id} ${passwordHash}` }, async () => {
     for (const typed of [password].flat()) if (await matchesSecret(passwordHash, typed)) return passwordHash;
     throw wrongPassword(field);
   });
+};
 
 /** Signs out every device but the one of `keptLoginId`. */
 export const setPassword = async (tx, userId, passwordHash, keptLoginId = null) => {

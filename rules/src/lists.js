@@ -16,3 +16,6 @@ export const groupBy = (list, keyOf) => {
   }
   return parts;
 };
+
+export const chunksOf = (list, size) =>
+  Array.from({ length: Math.ceil(list.length / size) }, (_, index) => list.slice(index * size, (index + 1) * size));

@@ -1,3 +1,4 @@
+import { openBoxIdsOf } from '../closed.js';
 import { identifier, sql } from '../sql.js';
 
 /** The box that owns row `id` of `table`, with the role that `userId` has in it; null for an outsider. */
@@ -6,7 +7,7 @@ const boxAccess = (userId, { table, id }) => sql`(
     'id', b.id, 'name', b.name, 'timeZone', b.time_zone, 'bookingWindowDays', b.booking_window_days,
     'role', m.role, 'leaderboardOptIn', m.leaderboard_opt_in, 'monthlyOptIn', m.monthly_opt_in)
   FROM box_members m JOIN boxes b ON b.id = m.box_id
-  WHERE m.user_id = ${userId}
+  WHERE m.user_id = ${userId} AND NOT b.closed
     AND m.box_id = ${table === 'boxes' ? id : sql`(SELECT box_id FROM ${identifier(table)} WHERE id = ${id})`})`;
 
 export const findBoxAccess = async (db, userId, row) => (await db.one`SELECT ${boxAccess(userId, row)} AS box`).box;
@@ -43,5 +44,5 @@ export const insertReplies = (db, calls, now, onConflict = sql``) => db.run`
 export const insertReplyIfNew = (db, call) => insertReplies(db, [call], call.now, sql`ON CONFLICT DO NOTHING`);
 
 export const listLiveLogins = (db, loginIds, now) => db.all`
-  SELECT l.id, ARRAY(SELECT box_id FROM box_members WHERE user_id = l.user_id) AS box_ids
+  SELECT l.id, ${openBoxIdsOf(sql`l.user_id`)} AS box_ids
   FROM logins l WHERE l.id = ANY(${loginIds}) AND l.expires_at > ${now}`;

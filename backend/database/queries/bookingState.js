@@ -10,19 +10,23 @@ export const lockUsers = (tx, userIds) =>
 
 const list = (rows) => sql`to_json(ARRAY(${rows}))`;
 
+// Booking and cancelling can be repeated without end, so a class's cancelled bookings stay unread.
+const orOnRoster = (sessionIds, bookingId) =>
+  sql`OR (b.session_id = ANY(${sessionIds}) AND b.status <> 'cancelled') OR b.id = ${bookingId}`;
+
 // A check-in can be given back to a pass whose dates have been changed since.
 const orPaidFor = (sessionIds) =>
   sql`OR id IN (SELECT membership_id FROM bookings WHERE session_id = ANY(${sessionIds}))`;
 
 /** Bookings and memberships that were over before `since` and before these classes stay unread. */
-export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, since }) => db.one`
+export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, bookingId, since }) => db.one`
   WITH sessions AS (
     SELECT c.* FROM unnest(${sessionIds}::uuid[]) wanted (id),
       LATERAL (SELECT * FROM classes WHERE id = wanted.id LIMIT 1) c
     WHERE c.box_id = ${boxId})
   SELECT
     (SELECT json_build_object('id', id, 'timeZone', time_zone, 'bookingWindowDays', booking_window_days)
-      FROM boxes WHERE id = ${boxId}) AS box,
+      FROM boxes WHERE id = ${boxId} AND NOT closed) AS box,
     ${list(sql`
       SELECT json_build_object(
         'id', c.id, 'type', c.type, 'coachId', c.coach_id, 'start', iso(c.starts_at), 'durationMin', c.duration_min,
@@ -32,10 +36,11 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, since }) 
       SELECT json_build_object(
         ${BOOKING_FIELDS}, 'start', iso(b.starts_at),
         'durationMin', (extract(epoch FROM b.ends_at - b.starts_at) / 60)::integer,
-        'box', (SELECT json_build_object('id', id, 'name', name, 'timeZone', time_zone) FROM boxes WHERE id = b.box_id))
+        'box', (SELECT json_build_object('id', id, 'name', name, 'timeZone', time_zone, 'closed', closed)
+          FROM boxes WHERE id = b.box_id))
       FROM bookings b
       WHERE (b.user_id = ANY(${userIds}) AND b.status <> 'cancelled' AND b.starts_at > earliest)
-        ${rosterIds.length > 0 ? sql`OR b.session_id = ANY(${rosterIds})` : sql``}
+        ${rosterIds.length > 0 ? orOnRoster(rosterIds, bookingId) : sql``}
       ORDER BY b.arrival`)} AS bookings,
     ${list(sql`
       SELECT json_build_object(
@@ -67,11 +72,17 @@ const updateBooking = (tx, { id, status, membershipId }) =>
 
 const updateVersion = (tx, { id, version }) => tx.run`UPDATE classes SET version = ${version} WHERE id = ${id}`;
 
-const updateClass = (tx, { id, type, coachId, start, durationMin, capacity, workoutId, slot, version }) => tx.run`
-  UPDATE classes SET type = ${type}, coach_id = ${coachId}, starts_at = ${start},
-    ends_at = ${start}::timestamptz + make_interval(mins => ${durationMin}),
-    capacity = ${capacity}, workout_id = ${workoutId}, slot = ${slot}, version = ${version}
-  WHERE id = ${id}`;
+export const updateClasses = (tx, boxId, classes) => {
+  tx.requireLock(boxId);
+  return tx.run`
+    UPDATE classes c SET type = new.type, coach_id = "coachId", starts_at = start,
+      ends_at = start + make_interval(mins => "durationMin"),
+      capacity = new.capacity, workout_id = "workoutId", slot = new.slot, version = new.version
+    FROM json_to_recordset(${JSON.stringify(classes)}) AS new (
+      id uuid, type text, "coachId" uuid, start timestamptz, "durationMin" integer, capacity integer,
+      "workoutId" uuid, slot text, version integer)
+    WHERE c.id = new.id`;
+};
 
 const updateBalance = (tx, { id, classesLeft }) =>
   tx.run`UPDATE memberships SET classes_left = ${classesLeft} WHERE id = ${id}`;
@@ -79,11 +90,12 @@ const updateBalance = (tx, { id, classesLeft }) =>
 /** One round trip, however much changed. */
 export const saveOutcome = (tx, outcome) => {
   tx.requireLock(outcome.boxId);
+  const editedIds = new Set(outcome.editedIds);
+  const edited = outcome.sessions.filter(({ id }) => editedIds.has(id));
   const added = outcome.bookings.filter(({ from }) => !from);
   return Promise.all([
-    ...outcome.sessions.map((session) =>
-      outcome.editedIds.includes(session.id) ? updateClass(tx, session) : updateVersion(tx, session),
-    ),
+    edited.length > 0 && updateClasses(tx, outcome.boxId, edited),
+    ...outcome.sessions.filter(({ id }) => !editedIds.has(id)).map((session) => updateVersion(tx, session)),
     ...outcome.bookings.filter(({ from }) => from).map((booking) => updateBooking(tx, booking)),
     added.length > 0 && insertBookings(tx, added),
     ...outcome.memberships.map((membership) => updateBalance(tx, membership)),

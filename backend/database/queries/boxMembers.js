@@ -13,7 +13,7 @@ export const listSoleAdminBoxes = async (db, userId) => {
   const boxes = await db.all`
     SELECT b.id, b.name, EXISTS (SELECT FROM box_members WHERE box_id = b.id AND user_id <> mine.user_id) AS has_others
     FROM box_members mine JOIN boxes b ON b.id = mine.box_id
-    WHERE mine.user_id = ${userId} AND mine.role = 'admin'
+    WHERE mine.user_id = ${userId} AND mine.role = 'admin' AND NOT b.closed
       AND NOT EXISTS (SELECT FROM box_members WHERE box_id = b.id AND role = 'admin' AND user_id <> mine.user_id)`;
   return boxes.sort(byName);
 };
@@ -24,9 +24,3 @@ export const makeAdmin = async (db, boxId, userId) =>
 
 export const deleteMember = (db, boxId, userId) => db.run`
   DELETE FROM box_members WHERE box_id = ${boxId} AND user_id = ${userId}`;
-
-export const deleteBox = async (db, id) => {
-  // Classes first: the box's own cascade would start by unlinking every booking from its membership.
-  await db.run`DELETE FROM classes WHERE box_id = ${id}`;
-  await db.run`DELETE FROM boxes WHERE id = ${id}`;
-};

@@ -4,7 +4,7 @@ const boxesOf = (userId) => sql`
   SELECT b.id, b.name, b.time_zone, b.address, b.phone, b.email, b.website, b.lat, b.lng, b.terms_text,
     b.booking_window_days, b.join_code, m.role, m.leaderboard_opt_in, m.monthly_opt_in, m.opt_in_asked
   FROM box_members m JOIN boxes b ON b.id = m.box_id
-  WHERE m.user_id = ${userId}`;
+  WHERE m.user_id = ${userId} AND NOT b.closed`;
 
 const withCodeForAdmins = ({ joinCode, ...box }) => (box.role === 'admin' ? { ...box, joinCode } : box);
 
@@ -36,6 +36,6 @@ export const updateOptIns = (db, boxId, userId, optIns) => db.one`
 export const findHomeZone = async (db, userId) => {
   const box = await db.one`
     SELECT b.time_zone FROM box_members m JOIN boxes b ON b.id = m.box_id
-    WHERE m.user_id = ${userId} ORDER BY m.joined_at, b.id LIMIT 1`;
+    WHERE m.user_id = ${userId} AND NOT b.closed ORDER BY m.joined_at, b.id LIMIT 1`;
   return box?.timeZone ?? 'UTC';
 };

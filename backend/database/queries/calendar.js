@@ -1,5 +1,5 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { localTime } from '../localTime.js';
+import { openBoxIdsOf } from '../closed.js';
 import { person } from '../people.js';
 import { sql } from '../sql.js';
 import { LOOK_BACK, TALLY } from './bookings.js';
@@ -10,7 +10,7 @@ const MOST_UPCOMING = 300;
 /** Whether booking `mine` is a live one of that person, in a box that they still belong to. */
 export const isOnCalendar = (userId, now) => sql`
   mine.user_id = ${userId} AND mine.status <> 'cancelled' AND (mine.status <> 'waitlisted' OR mine.ends_at > ${now})
-  AND array_position(ARRAY(SELECT box_id FROM box_members WHERE user_id = ${userId}), mine.box_id) IS NOT NULL`;
+  AND array_position(${openBoxIdsOf(userId)}, mine.box_id) IS NOT NULL`;
 
 // OFFSET 0 keeps the planner from trading these look-ups by key for a scan of every class.
 const myClasses = (userId, now, range) => sql`
@@ -49,9 +49,3 @@ export const listTrainingDays = async (db, userId) => {
   const classDates = visits.flatMap(({ timeZone, starts }) => starts.map((start) => dateIn(start, timeZone)));
   return [...new Set([...classDates, ...dates])];
 };
-
-export const keepTrainingDays = (db, box) => db.run`
-  INSERT INTO kept_training_days (user_id, date)
-  SELECT user_id, ${localTime(sql`starts_at`, box.timeZone)}::date
-  FROM bookings WHERE box_id = ${box.id} AND status = 'checked_in' AND user_id IS NOT NULL
-  ON CONFLICT DO NOTHING`;

@@ -1,5 +1,7 @@
 import { sql } from '../sql.js';
 
+const MOST_OPEN = 200;
+
 const ENTRIES = sql`coalesce(json_agg(json_build_object(
   'userId', d.athlete_id, 'values', d.typed, 'editedAt', iso(d.edited_at)) ORDER BY d.athlete_id), '[]')`;
 
@@ -24,4 +26,4 @@ export const listOpenDrafts = (db, boxId, coachId) => db.all`
     ${ENTRIES} AS entries
   FROM draft_entries d JOIN classes c ON c.id = d.session_id
   WHERE d.box_id = ${boxId} AND d.coach_id = ${coachId} AND d.typed IS NOT NULL
-  GROUP BY c.id ORDER BY c.starts_at DESC`;
+  GROUP BY c.id ORDER BY c.starts_at DESC LIMIT ${MOST_OPEN}`;

@@ -1,4 +1,5 @@
-import { inserted } from '../sql.js';
+import { isClosed } from '../closed.js';
+import { inserted, sql } from '../sql.js';
 
 export const listClassTimes = (db, sessionIds) => db.all`
   SELECT c.id, c.box_id, c.type, c.starts_at AS start, c.duration_min,
@@ -43,7 +44,7 @@ export const syncCheckInCards = (db, sessionIds, now) => db.run`
 /** Each PR that scores has a card in every box that its athlete had joined by then. Gives those that show any of it. */
 export const syncPrCards = (db, userId) => db.all`
   WITH my_boxes AS (
-    SELECT * FROM box_members WHERE user_id = ${userId} FOR KEY SHARE
+    SELECT * FROM box_members WHERE user_id = ${userId} AND NOT ${isClosed(sql`box_id`)} FOR KEY SHARE
   ), posted AS (
     INSERT INTO feed_items AS f (box_id, kind, user_id, pr_entry_id, at, month)
     SELECT m.box_id, 'pr', p.user_id, p.entry_id, p.logged_at, to_char(p.date, 'YYYY-MM')

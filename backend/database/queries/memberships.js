@@ -4,6 +4,8 @@ import { person } from '../people.js';
 import { assigned, inserted, sql } from '../sql.js';
 import { reservesClassSql } from './bookings.js';
 
+const MOST_LEDGER_LINES = 3000;
+
 const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.price_minor, m.currency, m.duration_days,
   m.class_count, m.terms, m.status, m.start_date AS start, m.end_date AS end, m.classes_left, m.ended_on, m.created_at,
   m.reminder_dismissed_at IS NOT NULL AS reminder_dismissed`;
@@ -61,7 +63,7 @@ export const listLedger = (db, membershipId) => db.all`
   SELECT l.id, l.at, l.reason, l.change, l.balance, l.dates, l.note, ${person('u')} AS by,
     CASE WHEN c.id IS NOT NULL THEN json_build_object('id', c.id, 'type', c.type, 'start', iso(c.starts_at)) END AS session
   FROM membership_ledger l LEFT JOIN users u ON u.id = l.by_user_id LEFT JOIN classes c ON c.id = l.session_id
-  WHERE l.membership_id = ${membershipId} ORDER BY l.position DESC`;
+  WHERE l.membership_id = ${membershipId} ORDER BY l.position DESC LIMIT ${MOST_LEDGER_LINES}`;
 
 /**
  * The recent memberships of each member who may have one that runs out and has not been announced. No box is more than
@@ -78,7 +80,7 @@ export const listReminderCandidates = (db, utcToday) => {
         AND (end_date <= ${addDays(utcToday, REMIND_AT_DAYS + 1)} OR classes_left <= ${REMIND_AT_CLASSES})
     ) due
     CROSS JOIN LATERAL (SELECT * FROM memberships WHERE user_id = due.user_id OFFSET 0) m
-    WHERE m.box_id = b.id AND (status = 'pending' OR ${isRecent})`;
+    WHERE NOT b.closed AND m.box_id = b.id AND (status = 'pending' OR ${isRecent})`;
 };
 
 /** False when it had been sent already. */

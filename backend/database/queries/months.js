@@ -47,10 +47,10 @@ export const listChampions = (db, { boxId, viewerId, month, cursor, limit = 1 })
 
 const CLOSINGS = sql`
   SELECT b.id, b.time_zone, b.created_at, (SELECT max(month) FROM closed_months WHERE box_id = b.id) AS last_closed
-  FROM boxes b`;
+  FROM boxes b WHERE NOT b.closed`;
 
 export const listMonthStatuses = (db) => db.all`${CLOSINGS}`;
 
-export const findMonthStatus = (db, boxId) => db.one`${CLOSINGS} WHERE b.id = ${boxId}`;
+export const findMonthStatus = (db, boxId) => db.one`${CLOSINGS} AND b.id = ${boxId}`;
 
 export const insertClosedMonth = (db, closed) => db.run`INSERT INTO closed_months ${inserted(closed)}`;

@@ -1,7 +1,10 @@
+import { isClosed } from '../closed.js';
 import { sql } from '../sql.js';
 import { wants } from './notificationPrefs.js';
 
 const MOST_COUNTED = 100;
+
+const IS_SHOWN = sql`NOT ${isClosed(sql`n.box_id`)}`;
 
 // What the wording needs of notification `n`.
 const NOTICE = sql`
@@ -15,21 +18,25 @@ export const insertNotifications = (db, { userIds, boxId, personId, kind, data, 
   WITH n AS (
     INSERT INTO notifications (user_id, box_id, person_id, kind, data, key, created_at)
     SELECT u.id, ${boxId}, ${personId}, ${kind}, ${JSON.stringify(data)}, ${key}, ${now}
-    FROM users u WHERE u.id = ANY(${userIds}) ${toggle ? sql`AND ${wants(sql`u.id`, toggle)}` : sql``}
+    FROM users u WHERE u.id = ANY(${userIds}) AND NOT ${isClosed(sql`${boxId}::uuid`)}
+      ${toggle ? sql`AND ${wants(sql`u.id`, toggle)}` : sql``}
     ORDER BY u.id ON CONFLICT DO NOTHING RETURNING *)
   SELECT ${NOTICE},
     EXISTS (SELECT FROM logins l JOIN devices d ON d.login_id = l.id WHERE l.user_id = n.user_id) AS has_device
   FROM n`;
 
-export const findNotification = (db, id) => db.one`SELECT ${NOTICE} FROM notifications n WHERE n.id = ${id}`;
+export const findNotification = (db, id) =>
+  db.one`SELECT ${NOTICE} FROM notifications n WHERE n.id = ${id} AND ${IS_SHOWN}`;
 
 export const listNotifications = (db, userId, cursor, size) => db.all`
   SELECT ${NOTICE} FROM notifications n
-  WHERE n.user_id = ${userId} ${cursor ? sql`AND (n.created_at, n.arrival) < (${cursor[0]}, ${cursor[1]})` : sql``}
+  WHERE n.user_id = ${userId} AND ${IS_SHOWN}
+    ${cursor ? sql`AND (n.created_at, n.arrival) < (${cursor[0]}, ${cursor[1]})` : sql``}
   ORDER BY n.created_at DESC, n.arrival DESC LIMIT ${size + 1}`;
 
 export const countUnread = (db, userId) => db.one`
-  SELECT count(*) FROM (SELECT FROM notifications WHERE user_id = ${userId} AND read_at IS NULL LIMIT ${MOST_COUNTED}) n`;
+  SELECT count(*) FROM (
+    SELECT FROM notifications n WHERE user_id = ${userId} AND read_at IS NULL AND ${IS_SHOWN} LIMIT ${MOST_COUNTED}) n`;
 
 export const markRead = (db, userId, id, now) => db.run`
   UPDATE notifications SET read_at = coalesce(read_at, ${now}) WHERE id = ${id} AND user_id = ${userId}`;
@@ -48,7 +55,7 @@ export const deleteNotificationsBefore = (db, instant) =>
 
 export const listClassesStarting = (db, after, until) => db.all`
   SELECT id AS session_id, box_id, type, starts_at AS start FROM classes
-  WHERE starts_at > ${after} AND starts_at <= ${until}`;
+  WHERE starts_at > ${after} AND starts_at <= ${until} AND NOT ${isClosed(sql`box_id`)}`;
 
 /** Those with a seat who still need the reminder. Whoever booked or was promoted after `dueAt` knows already. */
 export const listUnreminded = async (db, { sessionId, start, key, dueAt }) => {

@@ -1,5 +1,7 @@
+import { isClosed } from '../closed.js';
 import { identifier, sql } from '../sql.js';
 
+const boxId = sql`t.box_id`;
 const box = sql`(SELECT name FROM boxes WHERE id = t.box_id) AS box`;
 const session = sql`(
   SELECT json_build_object('type', type, 'start', iso(starts_at)) FROM classes WHERE id = t.session_id) AS class`;
@@ -8,36 +10,69 @@ const movement = sql`(SELECT name FROM movements WHERE id = t.movement_id) AS mo
 
 /**
  * The tables of an export, with every column. `named` spells out the ids that would mean nothing outside the app,
- * and `owned` picks the person's rows where `user_id` does not. A test fails for a table that is missing here.
+ * and `owned` picks the person's rows where `user_id` does not. A table that grows large has `pagedBy`, a UUID that is
+ * unique among them, and one whose rows go with a box has `boxId`. A test fails for a table that is missing here.
  */
 export const PERSONAL_TABLES = {
-  boxes: { table: 'box_members', order: 'joined_at', named: box },
-  removals: { table: 'removed_members', order: 'removed_at', named: box },
-  memberships: { table: 'memberships', order: 'created_at', named: box },
+  boxes: { table: 'box_members', order: 'joined_at', boxId, named: box },
+  removals: { table: 'removed_members', order: 'removed_at', boxId, named: box },
+  memberships: { table: 'memberships', order: 'created_at', pagedBy: 'id', boxId, named: box },
   membershipUsage: {
     table: 'membership_ledger',
     order: 'position',
+    pagedBy: 'id',
+    boxId: sql`(SELECT box_id FROM memberships WHERE id = t.membership_id)`,
     named: session,
     owned: (userId) => sql`membership_id IN (SELECT id FROM memberships WHERE user_id = ${userId})`,
   },
-  bookings: { table: 'bookings', order: 'starts_at', named: sql`${box}, ${session}` },
-  classesCoached: { table: 'classes', order: 'starts_at', named: box, owned: (userId) => sql`coach_id = ${userId}` },
-  results: { table: 'results', order: 'created_at', named: sql`${session}, ${workout}` },
-  reviews: { table: 'reviews', order: 'created_at', named: session },
-  timerSessions: { table: 'timer_sessions', order: 'at' },
+  bookings: { table: 'bookings', order: 'starts_at', pagedBy: 'id', boxId, named: sql`${box}, ${session}` },
+  classesCoached: {
+    table: 'classes',
+    order: 'starts_at',
+    pagedBy: 'id',
+    boxId,
+    named: box,
+    owned: (userId) => sql`coach_id = ${userId}`,
+  },
+  results: { table: 'results', order: 'created_at', pagedBy: 'id', boxId, named: sql`${session}, ${workout}` },
+  reviews: { table: 'reviews', order: 'created_at', pagedBy: 'id', boxId, named: session },
+  timerSessions: { table: 'timer_sessions', order: 'at', pagedBy: 'id' },
   daysTrainedInClosedBoxes: { table: 'kept_training_days', order: 'date' },
   movements: { table: 'movements', order: 'name' },
-  prEntries: { table: 'pr_entries', order: 'date', named: movement },
-  bodyMetrics: { table: 'body_metrics', order: 'date' },
-  feedItems: { table: 'feed_items', order: 'at', named: box },
-  cheers: { table: 'cheers', order: 'item_id' },
-  monthsWon: { table: 'closed_months', order: 'month', named: box },
-  notifications: { table: 'notifications', order: 'created_at' },
+  prEntries: { table: 'pr_entries', order: 'date', pagedBy: 'id', named: movement },
+  bodyMetrics: { table: 'body_metrics', order: 'date', pagedBy: 'id' },
+  feedItems: { table: 'feed_items', order: 'at', pagedBy: 'id', boxId, named: box },
+  cheers: {
+    table: 'cheers',
+    order: 'item_id',
+    pagedBy: 'item_id',
+    boxId: sql`(SELECT box_id FROM feed_items WHERE id = t.item_id)`,
+  },
+  monthsWon: { table: 'closed_months', order: 'month', boxId, named: box },
+  notifications: { table: 'notifications', order: 'created_at', pagedBy: 'id', boxId },
   notificationPrefs: { table: 'notification_prefs', order: 'user_id' },
 };
 
-export const listPersonalRows = (db, { table, order, named, owned }, userId) => db.all`
-  SELECT t.* ${named ? sql`, ${named}` : sql``} FROM ${identifier(table)} t
-  WHERE ${owned?.(userId) ?? sql`user_id = ${userId}`} ORDER BY t.${identifier(order)}`;
+const columnsOf = ({ named }) => sql`t.* ${named ? sql`, ${named}` : sql``}`;
+
+const ownRows = ({ table, owned }, userId) =>
+  sql`${identifier(table)} t WHERE ${owned?.(userId) ?? sql`user_id = ${userId}`}`;
+
+const exportedRows = (source, userId) => sql`
+  ${ownRows(source, userId)} ${source.boxId ? sql`AND NOT ${isClosed(source.boxId)}` : sql``}
+  ORDER BY t.${identifier(source.order)}`;
+
+export const listPersonalRows = (db, source, userId) =>
+  db.all`SELECT ${columnsOf(source)} FROM ${exportedRows(source, userId)}`;
+
+export const listPersonalKeys = async (db, source, userId) =>
+  (
+    await db.one`SELECT to_json(ARRAY(SELECT t.${identifier(source.pagedBy)} FROM ${exportedRows(source, userId)})) AS keys`
+  ).keys;
+
+export const listPersonalPage = (db, source, userId, keys) => db.all`
+  SELECT ${columnsOf(source)} FROM unnest(${keys}::uuid[]) WITH ORDINALITY wanted (key, place),
+    LATERAL (SELECT * FROM ${ownRows(source, userId)} AND t.${identifier(source.pagedBy)} = wanted.key OFFSET 0) t
+  ORDER BY wanted.place`;
 
 export const findOwnPhoto = (db, userId) => db.one`SELECT jpeg FROM photos WHERE user_id = ${userId}`;

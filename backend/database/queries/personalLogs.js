@@ -1,7 +1,2 @@
-import { identifier } from '../sql.js';
-
 /** Makes one person's writes take turns, so that each works out their PRs from all that came before. */
 export const lockLogs = (db, userId) => db.run`SELECT pg_advisory_xact_lock(uuid_hash_extended(${userId}, 0))`;
-
-export const countOtherRows = async (db, table, userId, id) =>
-  (await db.one`SELECT count(*) FROM ${identifier(table)} WHERE user_id = ${userId} AND id <> ${id}`).count;

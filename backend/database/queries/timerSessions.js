@@ -1,26 +1,36 @@
+import { CLOSED_BOXES, isClosed } from '../closed.js';
 import { assigned, inserted, sql } from '../sql.js';
 import { SCORE } from './results.js';
 
 const CLASS_RESULT = sql`CASE WHEN t.session_id IS NOT NULL THEN (
   SELECT ${SCORE} FROM results r WHERE r.session_id = t.session_id AND r.user_id = t.user_id) END`;
 
-const ATTEMPT = sql`t.id, t.mode, iso(t.at) AS at, t.workout_key, t.session_id, t.result, ${CLASS_RESULT} AS class_result`;
+const SOLO_RESULT = sql`coalesce((${CLASS_RESULT})::jsonb, t.result)`;
+
+// Nearly always no box is closed, and then no class is looked up.
+export const IN_CLOSED_BOX = sql`
+  EXISTS (${CLOSED_BOXES}) AND ${isClosed(sql`(SELECT box_id FROM classes WHERE id = t.session_id)`)}`;
+
+// A session of a closed box already reads as the solo one that it is about to become.
+const ATTEMPT = sql`t.id, t.mode, iso(t.at) AS at, t.workout_key,
+  CASE WHEN ${IN_CLOSED_BOX} THEN NULL ELSE t.session_id END AS session_id,
+  CASE WHEN ${IN_CLOSED_BOX} THEN ${SOLO_RESULT} ELSE t.result END AS result,
+  CASE WHEN ${IN_CLOSED_BOX} THEN NULL ELSE ${CLASS_RESULT} END AS class_result`;
 
 const SESSION = sql`${ATTEMPT}, t.user_id, t.config, t.date, t.elapsed_sec, t.rounds_done, t.reps_done, t.splits, t.title`;
 
 /** The class, if it is in one of the person's boxes. It cannot be deleted until the commit. */
 export const lockOwnClass = (db, userId, sessionId) => db.one`
   SELECT c.id FROM classes c JOIN box_members m ON m.box_id = c.box_id AND m.user_id = ${userId}
-  WHERE c.id = ${sessionId} FOR KEY SHARE OF c`;
+  WHERE c.id = ${sessionId} AND NOT ${isClosed(sql`c.box_id`)} FOR KEY SHARE OF c`;
 
 export const upsertTimerSession = (db, { userId, id, ...fields }) => db.one`
   INSERT INTO timer_sessions AS t ${inserted({ userId, id, ...fields })}
   ON CONFLICT (user_id, id) DO UPDATE SET ${assigned(fields)} RETURNING ${SESSION}`;
 
-/** Makes the scores of a box's classes the solo scores of the sessions that timed them. */
-export const keepClassScores = (db, boxId) => db.run`
-  UPDATE timer_sessions t SET result = ${SCORE} FROM results r
-  WHERE r.box_id = ${boxId} AND r.session_id = t.session_id AND r.user_id = t.user_id`;
+/** Unlinks the sessions `t` that `which` picks from their classes, whose scores become their own. */
+export const makeSolo = (db, which) =>
+  db.run`UPDATE timer_sessions t SET result = ${SOLO_RESULT}, session_id = NULL WHERE ${which}`;
 
 export const deleteTimerSession = (db, userId, id) =>
   db.run`DELETE FROM timer_sessions WHERE user_id = ${userId} AND id = ${id}`;
