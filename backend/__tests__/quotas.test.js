@@ -14,6 +14,17 @@ const { db } = server;
 
 const full = (message) => ({ status: 409, code: 'quota_reached', message });
 
+test('a box has 500 plans, even when the last are added at once', async () => {
+  const gym = await server.createGym();
+  await db.run`
+    INSERT INTO plans (box_id, name, price_minor, currency, duration_days)
+    SELECT ${gym.box.id}, 'Monthly', 100, 'EUR', 30 FROM generate_series(1, 498)`;
+  const { answers, refusals } = await race([1, 2, 3].map(() => createPlan(gym)));
+  assert.deepEqual(refusals, ['quota_reached']);
+  await gym.admin.delete(`/plans/${answers[0].id}`);
+  assert.ok(await createPlan(gym));
+});
+
 test('notes from before their quota can still be edited, and other athletes get new ones', async () => {
   const gym = await server.createGym();
   const { box, admin, coach, member } = gym;

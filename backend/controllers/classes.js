@@ -14,6 +14,7 @@ import { applyChange } from '../services/bookingChanges.js';
 import { planClassChanges } from '../services/classChanges.js';
 import { checkChoices } from '../services/classChoices.js';
 import { readClass } from '../services/classes.js';
+import { requireClassRoom } from '../services/quotas.js';
 import { addClasses, loadTimetable, saveSeries, splitSeries } from '../services/series.js';
 
 // A preview and the write that follows it make the same decision: a `plan` for the classes and their series, and its
@@ -29,6 +30,7 @@ export const createClass = async (call) => {
   const { refuseDuplicates, ...fields } = call.body;
   await checkChoices(tx, box.id, fields);
   const added = [{ ...fields, boxId: box.id }];
+  await requireClassRoom(tx, box, { added });
   if (refuseDuplicates) await requireNew(call, { added });
   const [{ id }] = await addClasses(tx, box.id, added);
   return readClass(tx, id, call);
@@ -39,6 +41,7 @@ export const createSeries = async (call) => {
   const { refuseDuplicates, ...fields } = call.body;
   await checkChoices(tx, box.id, fields);
   const plan = startSeries({ id: randomUUID(), boxId: box.id, ...fields }, atOf(call));
+  await requireClassRoom(tx, box, plan);
   if (refuseDuplicates) await requireNew(call, plan);
   await saveSeries(tx, plan);
   return { ...plan.series, classes: plan.added.length };
@@ -57,6 +60,7 @@ const loadReach = async (db, id, { scope }) => {
 };
 
 const decideOn = async (db, { box, user, now }, plan) => {
+  await requireClassRoom({ ...db, now }, box, plan);
   const outcome = await planClassChanges({ ...db, now }, { ...plan, boxId: box.id, actorId: user.id });
   const undoneIds = outcome.changes.filter(({ from }) => from === 'checked_in').map(({ sessionId }) => sessionId);
   const repairedIds = outcome.answer.edited

@@ -10,6 +10,7 @@ import {
   listPlansWithSales,
   updatePlan,
 } from '../database/queries/plans.js';
+import { requireRoom } from '../services/quotas.js';
 
 const announcePlans = (tx, box) => tx.changed({ box: box.id }, SUBJECTS.plans, SUBJECTS.admin);
 
@@ -19,7 +20,8 @@ export const listAllPlans = async ({ db, box, now }) => ({
   items: await listPlansWithSales(db, box.id, dateIn(now, box.timeZone)),
 });
 
-export const createPlan = ({ tx, box, body }) => {
+export const createPlan = async ({ tx, box, body }) => {
+  await requireRoom(tx, 'plans', { boxId: box.id });
   announcePlans(tx, box);
   return insertPlan(tx, { ...body, boxId: box.id });
 };

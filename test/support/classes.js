@@ -22,6 +22,13 @@ export const createSeries = (gym, fields) =>
     ...fields,
   });
 
+/** Every hour of every day. Each `room` has a class type and a minute of its own. */
+export const largestSeries = (room) => ({
+  type: `Room ${room}`,
+  weekdays: [1, 2, 3, 4, 5, 6, 7],
+  times: Array.from({ length: 24 }, (_, hour) => [hour, room].map((part) => `${part}`.padStart(2, '0')).join(':')),
+});
+
 /** The benchmark that `fields.title` names, or else Fran, with `fields` laid over it. */
 export const createWorkout = ({ box, admin }, fields) =>
   admin.post(`/boxes/${box.id}/workouts`, {

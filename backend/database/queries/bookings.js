@@ -53,3 +53,10 @@ export const listBookedClassIds = async (db, boxId, userIds, now) =>
       WHERE user_id = ANY(${userIds}) AND starts_at > ${now}::timestamptz - ${LOOK_BACK}
         AND box_id = ${boxId} AND status <> 'cancelled'`
   ).map(({ sessionId }) => sessionId);
+
+export const listFutureBookedIds = async (db, boxId, now) =>
+  (
+    await db.all`
+      SELECT id FROM classes c, LATERAL (SELECT FROM bookings WHERE session_id = c.id AND status <> 'cancelled' LIMIT 1) b
+      WHERE c.box_id = ${boxId} AND c.starts_at > ${now}`
+  ).map(({ id }) => id);

@@ -1,7 +1,8 @@
 import { sql } from '../sql.js';
 
 const CLASSES = sql`
-  SELECT id, type, coach_id, starts_at AS start, duration_min, capacity, workout_id, series_id, slot FROM classes`;
+  SELECT id, type, coach_id, starts_at AS start, duration_min, capacity, workout_id, series_id, slot, version
+  FROM classes`;
 
 export const findClass = (db, id) => db.one`
   SELECT c.*, EXISTS (SELECT FROM bookings WHERE session_id = c.id AND status = 'checked_in') AS attended

@@ -19,10 +19,10 @@ const classColumns = (viewerId) => sql`
     FROM bookings mine
     WHERE mine.session_id = c.id AND mine.user_id = ${viewerId} AND mine.status <> 'cancelled') AS my_booking`;
 
-export const listSchedule = (db, { boxId, viewerId, from, before }) => db.all`
+export const listSchedule = (db, { boxId, viewerId, from, before, limit }) => db.all`
   SELECT ${classColumns(viewerId)}, (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach
   FROM classes c WHERE c.box_id = ${boxId} AND c.starts_at >= ${from} AND c.starts_at < ${before}
-  ORDER BY c.starts_at, c.type, c.id`;
+  ORDER BY c.starts_at, c.type, c.id LIMIT ${limit}`;
 
 export const findClassDetail = (db, id, viewerId) => db.one`
   SELECT ${classColumns(viewerId)}, c.slot, ${CLASS_BOOKINGS} AS bookings,
