@@ -27,12 +27,13 @@ export const atMostOnce = (send) => {
     const words = JSON.stringify(call);
     const isRepeat = unanswered.get(words)?.triedAt > Date.now() - REPEAT_WINDOW_MS;
     const action = isRepeat ? unanswered.get(words) : { key: newId(), changedSince: [] };
+    const changedBefore = [...action.changedSince];
     unanswered.set(words, { ...action, triedAt: Date.now() });
     try {
       const answer = await sendUnder(action.key, call);
       unanswered.delete(words);
       // Book, cancel, book: the first answer names a record that the person has since changed, so they want another.
-      if (!answer.isReplay || !action.changedSince.includes(targetOf(call, answer))) return answer;
+      if (!answer.isReplay || !changedBefore.includes(targetOf(call, answer))) return answer;
     } catch (error) {
       if (!isRetryable(error)) unanswered.delete(words);
       // The server repeats a refusal too, though its reason may be gone.

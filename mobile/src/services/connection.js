@@ -13,8 +13,8 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Keeps the socket up and the reads fresh: live while it is connected, polled while it is not. Returns the stop. */
 export const keepConnected = ({ api, realtime }, queryClient) => {
   let live = false;
-  // The client notes whether each call was answered, so a probe has only to be made.
-  const probe = () => api.health().catch(() => {});
+  // A server that fails this probe while the socket is down is as good as none.
+  const probe = () => api.health().catch(() => live || onlineManager.setOnline(false));
   const every = (ms, work) => {
     const interval = setInterval(() => focusManager.isFocused() && work(), ms);
     return () => clearInterval(interval);

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { isRetryable, isUnanswered } from '../api/failures';
+import { isRetryable } from '../api/failures';
 import { useAccount } from '../stores/account';
 import { settleWrite, useOutbox } from '../stores/outbox';
 
@@ -30,7 +30,8 @@ export const syncOutbox = (api, onSettled) => {
   const backOff = (entry, error) => {
     const count = failures.get(entry.id) ?? 0;
     failures.set(entry.id, count + 1);
-    const group = isUnanswered(error) ? EVERY_GROUP : entry.group;
+    // A server fault may be this entry's own. Silence or a rate limit would meet the next one too.
+    const group = error.status >= 500 ? entry.group : EVERY_GROUP;
     const resume = () => {
       paused.delete(group);
       drain();
