@@ -122,3 +122,24 @@ test('a finished class shows who attended', async ({ server, openApp }) => {
   await expect(text(page, 'Bo Berg')).toBeVisible();
   await expect(text(page, 'Ann Ames')).toBeHidden();
 });
+
+test('a booking whose reply is lost shows no failure, and can be cancelled and made again', async ({
+  server,
+  openApp,
+}) => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const session = await createClass(gym);
+  const page = await openApp(ann);
+  const card = classCard(page, '18:00');
+  await page.route('**/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+  await button(card, 'Book').click();
+  await expect(text(card, 'Booked')).toBeVisible();
+  expect(await page.getByText(/^No connection/).count()).toBe(0);
+  await openClass(page, '18:00');
+  await button(page, 'Cancel booking').click();
+  await button(page, 'Back').click();
+  await button(card, 'Book').click();
+  await expect(text(card, 'Booked')).toBeVisible();
+  expect(await lineUpOf(gym, session)).toEqual(['Ann booked']);
+});

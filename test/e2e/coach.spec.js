@@ -131,6 +131,33 @@ test('sixteen check-ins and results made offline arrive once and in order, and a
   await expect.poll(() => namesOnBoard(gym.admin, session)).toEqual(names);
 });
 
+test('an absence, a walk-in for that spot and his result arrive in order after a stall', async ({
+  server,
+  openApp,
+}) => {
+  const [gym, , ...athletes] = await gymWith(server, 'Abe Ward', 'Ana Cruz', 'Ben Ito');
+  const session = await createScoredClass(gym, athletes, { capacity: 2 });
+  const page = await openRoster(openApp, gym.coach);
+  let isStalled = true;
+  await page.route('**/api/**', (route) => isStalled || route.fallback());
+
+  await button(page, 'Mark Ana Cruz absent').click();
+  await button(page, 'Add a walk-in').click();
+  await row(page, 'Abe Ward').click();
+  await typeTimes(page, ['Abe Ward'], ['5:07']);
+  await button(page, 'Post 1 result').click();
+  await expect(text(page, 'Saved on this phone')).toBeVisible();
+  await checkScreen(page, 'roster-stalled');
+  await page.clock.fastForward(15_000);
+  await expect(text(page, 'Offline')).toBeVisible();
+
+  isStalled = false;
+  await expect(text(page, '1 result posted')).toBeVisible();
+  await checkScreen(page, 'roster-caught-up');
+  expect(await lineUpOf(gym, session)).toEqual(['Ana Cruz absent', 'Ben Ito booked', 'Abe Ward checked_in']);
+  expect((await readRoster(gym, session))[2].result.scoreSec).toBe(307);
+});
+
 test('a coach sets up a class, follows check-ins live, seats a walk-in and scores rounds', async ({
   server,
   openApp,

@@ -4,7 +4,9 @@ import { timeIn } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isUnanswered } from '../api/failures';
 import { MY_BOOKING_SUBJECTS, patchClass } from '../services/liveUpdates';
+import { watchBookingAction } from '../services/lostReplies';
 import { toast } from '../stores/messages';
 import { openScreen } from '../stores/place';
 import { useConfirm } from './questions';
@@ -31,13 +33,16 @@ export const useBookingActions = (session, timeZone) => {
 
   const attempt = async (action, call, onDone) => {
     setPending(action);
+    const unlessLanded = watchBookingAction(queryClient, session.id, action);
     try {
       const booking = await send(call);
       showBooking(session.id, booking.status === 'cancelled' ? null : booking);
       onDone(booking);
     } catch (error) {
+      const report = () => reportFailure(error, () => attempt(action, call, onDone));
       if (wayOut(error)) toast.failure(error.message, wayOut(error));
-      else reportFailure(error, () => attempt(action, call, onDone));
+      else if (isUnanswered(error)) unlessLanded(report);
+      else report();
     }
     setPending(null);
   };

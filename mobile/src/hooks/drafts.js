@@ -2,8 +2,8 @@ import { editOf, mergeEntries, openEntries } from '@kettlehour/rules/coaching/dr
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useFocusEffect } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
-import { keepDraftEdits, sendDraftEdits, useDraftEdits } from '../stores/coaching';
-import { useUnsynced } from './outbox';
+import { draftRecord, keepDraftEdits, sendDraftEdits, useDraftEdits } from '../stores/coaching';
+import { useUnsentWrite, useUnsynced } from './outbox';
 import { useRead } from './server';
 
 const AUTOSAVE_MS = 5000;
@@ -42,7 +42,9 @@ export const useDraft = (session) => {
     edit(userIds.map((userId) => ({ userId, values: null })));
     sendDraftEdits();
   };
-  return { entries, edit, clear };
+  const unsent = useUnsentWrite(draftRecord(session.id));
+  const hasEdits = useDraftEdits(({ edits }) => session.id in edits);
+  return { entries, edit, clear, isSynced: !unsent && !hasEdits };
 };
 
 /** My classes that have results typed but not posted, each with their `count`. */

@@ -3,6 +3,7 @@ import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { v4 as newId } from 'uuid';
 import i18n from '../i18n';
 import { queueWrite } from '../stores/outbox';
+import { reportQueued } from '../stores/reportQueued';
 import { useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useRead } from './server';
@@ -19,8 +20,8 @@ export const useNotes = (athlete, known = []) => {
     return entry.data.text ? [{ ...entry.data, coach: user, coachId: user.id, entry }, ...others] : others;
   }, query.data ?? known);
 
-  const queue = (titleKey, note, call) =>
-    queueWrite({
+  const queue = (titleKey, note, call) => {
+    const id = queueWrite({
       kind: 'note',
       record: `note/${note.id}`,
       title: i18n.t(titleKey, { name: athlete.name }),
@@ -28,6 +29,8 @@ export const useNotes = (athlete, known = []) => {
       refreshes: [SUBJECTS.notes, SUBJECTS.roster],
       call,
     });
+    reportQueued([id]);
+  };
   const add = ({ text }) => {
     const id = newId();
     queue('coach.notes.queued', { id, text, at: new Date().toISOString() }, (api) =>

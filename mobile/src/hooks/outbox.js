@@ -9,5 +9,9 @@ export const useUnsynced = (kind, { dataUpdatedAt }) =>
     ),
   );
 
+/** The first write to `record` that the server has not taken. */
+export const useUnsentWrite = (record) =>
+  useOutbox(({ entries }) => entries.find((entry) => entry.record === record && entry.state !== 'sent'));
+
 export const useRefusedWrites = () =>
   useOutbox(useShallow(({ entries }) => entries.filter(({ state }) => state === 'refused')));

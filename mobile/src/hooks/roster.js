@@ -73,7 +73,7 @@ const useRefusalToasts = (writes) => {
   useEffect(() => {
     const refused = writes.filter(({ state }) => state === 'refused');
     const news = told.current && refused.find(({ id }) => !told.current.includes(id));
-    if (news) toast.failure(news.reason);
+    if (news) toast.failure(i18n.t('common.sync.refusedBecause', { reason: news.reason }));
     told.current = refused.map(({ id }) => id);
   }, [writes]);
 };
@@ -112,7 +112,12 @@ export const useRoster = (sessionId) => {
   const rows = useMemo(() => {
     const writesOf = (row, wanted) =>
       writes.filter(({ data, state }) => data.athlete.id === row.userId && state === wanted);
-    return placed.map((row) => ({ ...row, waiting: writesOf(row, 'waiting'), refused: writesOf(row, 'refused') }));
+    return placed.map((row) => ({
+      ...row,
+      waiting: writesOf(row, 'waiting'),
+      refused: writesOf(row, 'refused'),
+      isResultSynced: !writesOf(row, 'waiting').some(({ data }) => data.result),
+    }));
   }, [placed, writes]);
   return { query, rows };
 };

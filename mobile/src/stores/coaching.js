@@ -18,12 +18,14 @@ export const keepDraftEdits = ({ id, boxId, type, start }, entries) =>
     },
   }));
 
+export const draftRecord = (sessionId) => `draft/${sessionId}`;
+
 export const sendDraftEdits = () => {
   const drafts = Object.values(useDraftEdits.getState().edits);
   for (const { session, entries } of drafts) {
     queueWrite({
       kind: 'draft',
-      record: `draft/${session.id}`,
+      record: draftRecord(session.id),
       title: i18n.t('coach.draft.queued', { title: session.type }),
       data: { session, entries },
       refreshes: [SUBJECTS.drafts],

@@ -27,5 +27,5 @@ export const removeRow = (log, id, title) => {
   // A movement takes its entries with it, the unsent ones too.
   const orphans = useOutbox.getState().entries.filter(({ after }) => after === id);
   orphans.forEach((write) => discardWrite(write.id));
-  queueChange(log, { title, record: id, call: (api) => log.callsOf(api).remove(id) });
+  return queueChange(log, { title, record: id, call: (api) => log.callsOf(api).remove(id) });
 };

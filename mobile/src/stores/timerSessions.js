@@ -5,11 +5,13 @@ import { queueWrite } from './outbox';
 
 export const TIMER_WRITE = 'timerSession';
 
+export const sessionRecord = (id) => `${TIMER_WRITE}/${id}`;
+
 /** Changes the history through the outbox. `action` is add, edit or remove. */
 export const queueSession = (action, session) =>
   queueWrite({
     kind: TIMER_WRITE,
-    record: `${TIMER_WRITE}/${session.id}`,
+    record: sessionRecord(session.id),
     title: i18n.t(`timer.queued.${action}`, { name: timerName(session) }),
     data: { action, session },
     refreshes: [SUBJECTS.timerSessions, SUBJECTS.streak],

@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import { queueScore } from '../../../src/hooks/roster';
 import { discardWrite } from '../../../src/stores/outbox';
+import { reportQueued } from '../../../src/stores/reportQueued';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import Notes, { useNotePad } from '../athletes/Notes';
 import { formatResult } from '../coachText';
@@ -38,7 +39,7 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
   };
   const handleDeleteResult = async () => {
     if (await confirm({ title: t('results.entry.deleteTitle'), yes: t('common.delete') }))
-      queueScore(session, row, null);
+      reportQueued([queueScore(session, row, null)]);
   };
 
   return (
@@ -61,7 +62,12 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
       )}
       <Panel>
         {result && (
-          <PanelRow icon="podium-gold" tone="positive" title={formatResult(result)} detail={t('coach.scores.isPosted')}>
+          <PanelRow
+            icon="podium-gold"
+            tone="positive"
+            title={formatResult(result)}
+            detail={t(row.isResultSynced ? 'coach.scores.isPosted' : 'common.sync.onPhone')}
+          >
             <IconButton
               icon="trash-can-outline"
               size={22}

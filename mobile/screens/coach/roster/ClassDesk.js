@@ -33,7 +33,7 @@ const ClassDesk = ({ session, rows, onRefresh }) => {
   // Read now, so that a walk-in can be added once the wifi has gone.
   const people = usePeople();
 
-  /** Resolves to whether the row moved. */
+  /** Resolves to the id of the queued write, or to false if the row stays. */
   const move = async (row, status) => {
     if (row.status && !row.id) {
       toast.info(t('coach.walkIn.notSynced'));
@@ -48,8 +48,7 @@ const ClassDesk = ({ session, rows, onRefresh }) => {
     };
     if (addSpot && !(await confirm(question))) return false;
     if (scoring.active?.row.userId === row.athlete.id) scoring.finish();
-    queueStatus(session, row, { status, addSpot });
-    return true;
+    return queueStatus(session, row, { status, addSpot });
   };
 
   const open = (name, userId) => {

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Icon, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
-import { useOnline } from '../../../src/hooks/server';
 
 /** Where the coach's work stands, and the step that follows. */
 const PostBar = ({ desk: { session, rows, scoring, open } }) => {
   const { t } = useTranslation();
-  const online = useOnline();
   const opensAt = checkInOpensAt(session);
   const isOpen = useNow() >= opensAt;
   const count = scoring.unpostedCount;
@@ -22,7 +20,11 @@ const PostBar = ({ desk: { session, rows, scoring, open } }) => {
     if (!isOpen)
       return ['clock-outline', 'inkSoft', t('coach.scores.opensAt', { time: timeIn(opensAt, session.timeZone) })];
     if (count > 0)
-      return ['content-save-check-outline', 'positive', t(online ? 'coach.draft.saved' : 'coach.draft.onPhone')];
+      return [
+        'content-save-check-outline',
+        'positive',
+        t(scoring.draft.isSynced ? 'coach.draft.saved' : 'coach.draft.onPhone'),
+      ];
     if (postedCount > 0)
       return [
         'cloud-check-outline',

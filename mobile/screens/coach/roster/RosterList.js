@@ -3,9 +3,10 @@ import { rowKey } from '@kettlehour/rules/coaching/roster';
 import { dateIn } from '@kettlehour/rules/time';
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Empty, FigureTiles, Heading, Panel, Row, Text, toast } from '../../../components';
+import { ActionButton, Empty, FigureTiles, Heading, Panel, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { openScreen } from '../../../src/stores/place';
+import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatDay } from '../../../src/utils/dateText';
 import RosterRow from './RosterRow';
 
@@ -31,9 +32,9 @@ const RosterList = ({ desk }) => {
     return line && { line, workout: session.workout, isActive, isTyping: isActive && scoring.isTyping };
   };
 
-  const handleCheckInAll = () => {
-    for (const row of expected) move(row, 'checked_in');
-    toast.success(t('coach.roster.checkedInAll', { count: expected.length }));
+  const handleCheckInAll = async () => {
+    const ids = await Promise.all(expected.map((row) => move(row, 'checked_in')));
+    reportQueued(ids, t('coach.roster.checkedInAll', { count: expected.length }));
   };
 
   return (

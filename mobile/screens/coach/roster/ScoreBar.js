@@ -13,8 +13,8 @@ const ScoreBar = ({ desk: { session, scoring } }) => {
   const { scoreType } = session.workout;
 
   const describe = () => {
-    if (row.result)
-      return t(score ? 'coach.scores.replaces' : 'coach.scores.posted', { score: formatResult(row.result) });
+    const saved = row.isResultSynced ? 'coach.scores.posted' : 'coach.scores.onPhone';
+    if (row.result) return t(score ? 'coach.scores.replaces' : saved, { score: formatResult(row.result) });
     return score ? formatResult(score) : t(values.capped ? 'results.fields.repsAtCap' : HINTS[scoreType]);
   };
   const handleChoice = (change) => {

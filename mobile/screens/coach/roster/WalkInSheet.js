@@ -1,7 +1,8 @@
 import { matchesSearch } from '@kettlehour/rules/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, Loaded, Panel, SearchBox, Sheet, Text, toast } from '../../../components';
+import { Empty, Loaded, Panel, SearchBox, Sheet, Text } from '../../../components';
+import { reportQueued } from '../../../src/stores/reportQueued';
 import PersonRow from '../../common/people/PersonRow';
 
 const MOST_SHOWN = 25;
@@ -12,9 +13,10 @@ const WalkInSheet = ({ desk: { rows, people, move }, onClose }) => {
   const listed = new Set(rows.filter(({ status }) => status !== 'cancelled').map(({ userId }) => userId));
 
   const handleChoose = async ({ id, name, photoUrl }) => {
-    if (!(await move({ athlete: { id, name, photoUrl } }, 'checked_in'))) return;
+    const writeId = await move({ athlete: { id, name, photoUrl } }, 'checked_in');
+    if (!writeId) return;
     onClose();
-    toast.success(t('coach.walkIn.added', { name }));
+    reportQueued([writeId], t('coach.walkIn.added', { name }));
   };
 
   const renderPeople = (everyone) => {

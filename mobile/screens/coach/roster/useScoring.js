@@ -3,10 +3,10 @@ import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { confirm, toast } from '../../../components';
+import { confirm } from '../../../components';
 import { useDraft } from '../../../src/hooks/drafts';
 import { queueScore } from '../../../src/hooks/roster';
-import { useOnline } from '../../../src/hooks/server';
+import { reportQueued } from '../../../src/stores/reportQueued';
 import { scoreValues } from '../../common/results/ScoreFields';
 import { formatResult } from '../coachText';
 
@@ -20,7 +20,6 @@ const lineOf = (row, entries, workout) => {
 /** The results of a roster: a line for each checked-in athlete, the `active` one being typed, and posting them. */
 const useScoring = (session, rows) => {
   const { t } = useTranslation();
-  const online = useOnline();
   const draft = useDraft(session);
   const inputs = useRef(new Map());
   const [cursor, setCursor] = useState(null);
@@ -78,13 +77,13 @@ const useScoring = (session, rows) => {
     const unreadable = unposted.find(({ problem }) => problem);
     if (unreadable) focus(unreadable);
     if (unreadable || !(await mayReplace())) return;
-    for (const { row, score } of unposted) queueScore(session, row, score);
+    const ids = unposted.map(({ row, score }) => queueScore(session, row, score));
     // What was typed for someone who is still expected waits for their check-in.
     const isExpected = (userId) => rows.some((row) => row.userId === userId && row.status === 'booked');
     draft.clear(
       draft.entries.filter(({ userId, values }) => values && !isExpected(userId)).map(({ userId }) => userId),
     );
-    toast.success(t(online ? 'coach.scores.sent' : 'coach.scores.queued', { count: unposted.length }));
+    reportQueued(ids, t('coach.scores.sent', { count: unposted.length }));
   };
 
   return {

@@ -11,10 +11,10 @@ import {
   Segments,
   SubmitButton,
   TextField,
-  toast,
 } from '../../../components';
 import { usePhoneToday } from '../../../src/hooks/progress';
 import { removeRow } from '../../../src/stores/progress';
+import { reportQueued } from '../../../src/stores/reportQueued';
 import { themedStyles } from '../../../src/theme';
 import { summariseEntry } from '../../../src/utils/progressText';
 
@@ -47,8 +47,8 @@ const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onCl
     const title = summariseEntry(name, entry);
     if (!(await confirm({ title: t('progress.entry.deleteTitle'), message: title, yes: t('common.delete') }))) return;
     onClose();
-    removeRow(log, entry.id, t('progress.entry.removal', { title }));
-    toast.success(t('progress.entry.deleted'));
+    const writeId = removeRow(log, entry.id, t('progress.entry.removal', { title }));
+    reportQueued([writeId], t('progress.entry.deleted'));
   };
 
   return (

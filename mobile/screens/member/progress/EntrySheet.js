@@ -5,11 +5,12 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
-import { Segments, Sheet, TextField, toast } from '../../../components';
+import { Segments, Sheet, TextField } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import { usePhoneToday } from '../../../src/hooks/progress';
 import { LOGS, saveRow } from '../../../src/stores/progress';
+import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatAmount, formatValue, summariseEntry } from '../../../src/utils/progressText';
 import Celebration from './Celebration';
 import EntryForm from './EntryForm';
@@ -26,15 +27,15 @@ const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
     refuseFuture(fields, today);
     const saved = { id, ...fields };
     const earlier = movement.logs[saved.kind];
-    saveRow(LOGS.entries, saved, summariseEntry(movement.name, saved));
+    const writeId = saveRow(LOGS.entries, saved, summariseEntry(movement.name, saved));
     onSaved(saved);
     const best = !entry.id && bestOf(markPrs([...earlier, saved]));
     if (best && best.id === id && best.beaten) {
-      toast.hide();
+      reportQueued([writeId]);
       setPr(best);
     } else {
       onClose();
-      toast.success(t(earlier.length > 0 ? 'progress.entry.saved' : 'progress.entry.baseline'));
+      reportQueued([writeId], t(earlier.length > 0 ? 'progress.entry.saved' : 'progress.entry.baseline'));
     }
   };
   const form = useInputForm(

@@ -7,6 +7,7 @@ import { v4 as newId } from 'uuid';
 import { ActionButton, ChoiceField, confirm, Sheet, SubmitButton, TextField } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { LOGS, removeRow, saveRow } from '../../../src/stores/progress';
+import { reportQueued } from '../../../src/stores/reportQueued';
 
 /** Edits the person's own `movement`, or adds one, starting from `name`. */
 const MovementSheet = ({ movements, movement, name, onAdded, onClose }) => {
@@ -17,7 +18,7 @@ const MovementSheet = ({ movements, movement, name, onAdded, onClose }) => {
     const id = movement?.id ?? newId();
     const namesake = movements.find((other) => other.id !== id && isSameName(other.name, fields.name));
     if (namesake) throw badInput({ name: t('progress.movement.taken', { name: namesake.name }) });
-    saveRow(LOGS.movements, { id, ...fields }, fields.name);
+    reportQueued([saveRow(LOGS.movements, { id, ...fields }, fields.name)]);
     onClose();
     onAdded?.(id);
   };
@@ -35,7 +36,7 @@ const MovementSheet = ({ movements, movement, name, onAdded, onClose }) => {
     };
     if (!(await confirm(question))) return;
     onClose();
-    removeRow(LOGS.movements, movement.id, t('progress.entry.removal', { title: movement.name }));
+    reportQueued([removeRow(LOGS.movements, movement.id, t('progress.entry.removal', { title: movement.name }))]);
   };
 
   const optionsOf = (group, values) => values.map((value) => ({ value, title: t(`progress.${group}.${value}`) }));

@@ -3,10 +3,11 @@ import { dimensionOf } from '@kettlehour/rules/progress/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
-import { Sheet, TextField, toast } from '../../../components';
+import { Sheet, TextField } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { usePhoneToday } from '../../../src/hooks/progress';
 import { LOGS, saveRow } from '../../../src/stores/progress';
+import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatValue, measureName, summariseEntry } from '../../../src/utils/progressText';
 import EntryForm from './EntryForm';
 
@@ -24,9 +25,9 @@ const ReadingSheet = ({ measure, reading = {}, onClose }) => {
 
   const handleSave = (fields) => {
     refuseFuture(fields, today);
-    saveRow(LOGS.readings, { id, ...fields }, summariseEntry(measureName(fields), fields));
+    const writeId = saveRow(LOGS.readings, { id, ...fields }, summariseEntry(measureName(fields), fields));
     onClose();
-    toast.success(t('progress.entry.saved'));
+    reportQueued([writeId], t('progress.entry.saved'));
   };
   const form = useInputForm(
     bodyMetricInput,

@@ -5,6 +5,7 @@ import { Callout, Empty, Loaded, Skeleton } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/hooks/results';
+import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatShortDay } from '../../../src/utils/dateText';
 import { formatScore } from '../../../src/utils/scoreText';
 import Page from '../../common/Page';
@@ -41,11 +42,11 @@ const ResultEntryScreen = ({ navigation, route }) => {
   const mine = board?.mine;
   const refused = unsynced?.state === 'refused' ? unsynced : undefined;
   const handleSave = (score) => {
-    queueResult(session, score);
+    reportQueued([queueResult(session, score)]);
     navigation.popTo('Leaderboard', { sessionId });
   };
   const handleDelete = () => {
-    queueResultRemoval(session, mine);
+    reportQueued([queueResultRemoval(session, mine)]);
     navigation.goBack();
   };
 

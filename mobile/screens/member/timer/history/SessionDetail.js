@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, confirm, IconButton, Row, Text, useIsNarrow } from '../../../../components';
 import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
+import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { themedStyles } from '../../../../src/theme';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
@@ -40,7 +41,7 @@ const SessionDetail = ({ session, entry }) => {
       message: t(session.classResult ? 'timer.history.deleteLinkedMessage' : 'timer.history.deleteMessage'),
       yes: t('common.delete'),
     });
-    if (agreed) queueSession('remove', session);
+    if (agreed) reportQueued([queueSession('remove', session)]);
   };
 
   return (

@@ -3,6 +3,7 @@ import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../../components';
 import { useResultRoute } from '../../../../src/hooks/timer';
+import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { formatShortDay } from '../../../../src/utils/dateText';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
@@ -20,7 +21,7 @@ const TimerResultScreen = ({ navigation, route }) => {
 
   const edit = (changes) => {
     const edited = { ...session, ...changes };
-    queueSession('edit', edited);
+    reportQueued([queueSession('edit', edited)]);
     return edited;
   };
 

@@ -2,14 +2,23 @@ import { reopen, runState } from '@kettlehour/rules/timer/engine';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, confirm, Icon, Row, Text } from '../../../../components';
+import { useUnsentWrite } from '../../../../src/hooks/outbox';
 import { useRunState } from '../../../../src/hooks/timer';
 import { reopenRun } from '../../../../src/stores/timer';
+import { sessionRecord } from '../../../../src/stores/timerSessions';
 import { lapContext } from '../../../../src/utils/timerText';
 import Tally from './Tally';
+
+const SAVE_STATES = {
+  waiting: { icon: 'cloud-upload-outline', words: 'common.sync.onPhone' },
+  refused: { icon: 'cloud-alert-outline', words: 'common.sync.refused' },
+  sent: { icon: 'check-circle', words: 'timer.run.saved' },
+};
 
 const Ending = ({ run, narrow, onLogResult, onClose }) => {
   const { t } = useTranslation();
   const { roundsDone } = useRunState(run, 'roundsDone');
+  const { icon, words } = SAVE_STATES[useUnsentWrite(sessionRecord(run.id))?.state ?? 'sent'];
   const hadTimeLeft = runState(reopen(run), run.finishedAt).phase !== 'done';
 
   const handleKeepGoing = async () => {
@@ -24,9 +33,9 @@ const Ending = ({ run, narrow, onLogResult, onClose }) => {
           <Tally narrow={narrow}>{t('timer.rounds', { count: roundsDone, context: lapContext(run) })}</Tally>
         )}
         <Row gap={5} style={styles.saved}>
-          <Icon name="check-circle" size={17} tone="onHero" />
+          <Icon name={icon} size={17} tone="onHero" />
           <Text variant="action" tone="onHero">
-            {t('timer.run.saved')}
+            {t(words)}
           </Text>
         </Row>
       </Column>
