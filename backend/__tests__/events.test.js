@@ -107,6 +107,15 @@ test('a corrected score reaches the feed, though its place stays', async () => {
   assert.deepEqual(staleOf(gym, gym.member, heard), ['boards', 'feed']);
 });
 
+test("an adjusted pass reaches the staff's rosters, and no other member", async () => {
+  const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
+  const { sessionId, membershipId } = await book(ann, await createClass(gym));
+  const adjust = () => gym.admin.patch(`/memberships/${membershipId}`, { classesLeft: 4 });
+  const [staff, other] = await overhear(gym, [gym.coach, bo], adjust);
+  assert.ok(staff.stales(queryKeys.roster(sessionId)));
+  assert.deepEqual(other.events, []);
+});
+
 test('a misspelt subject, or a person named to a room, throws', async () => {
   await assert.rejects(
     server.write((tx) => tx.changed({ user: 'a' }, SUBJECTS.shedule)),

@@ -14,6 +14,7 @@ import {
   updateMembership,
 } from '../database/queries/memberships.js';
 import { findPlan } from '../database/queries/plans.js';
+import { announceToStaff } from '../services/announcements.js';
 import { recheckBookings } from '../services/bookings.js';
 import { readMembership, requireMembership, requireOwnMembership } from '../services/memberships.js';
 import { sendNotice } from '../services/notices.js';
@@ -53,7 +54,9 @@ const recordChange = async ({ tx, box, user, body }, before, after, reason) => {
 
 const announce = async (tx, box, userId) => {
   const adminIds = await listAdminIds(tx, box.id);
-  tx.changed({ user: [userId, ...adminIds] }, SUBJECTS.memberships);
+  tx.changed({ user: userId }, SUBJECTS.memberships);
+  // A roster shows what is left of each pass.
+  await announceToStaff(tx, { boxId: box.id, userIds: [userId] }, SUBJECTS.memberships, SUBJECTS.roster);
   tx.changed({ user: adminIds }, SUBJECTS.admin, SUBJECTS.people, SUBJECTS.plans);
   return adminIds;
 };
