@@ -18,7 +18,7 @@ const depart = async (tx, box, userId, { successorId, name } = {}) => {
     if (name) return close(tx, box, userId, name);
     if (successorId) await handOver(tx, box, userId, successorId);
   }
-  return removeFromBox(tx, box, userId);
+  await removeFromBox(tx, box, userId);
 };
 
 export const listHandOvers = async ({ db, user }) => ({ items: await listSoleAdminBoxes(db, user.id) });
