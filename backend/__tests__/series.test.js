@@ -245,6 +245,14 @@ test('classes that are already on the schedule are refused on request, also in w
   assert.equal((await readSchedule(gym, gym.admin)).length, 3);
 });
 
+test('a weekly time that another series has is warned of, also before any class has it', async () => {
+  const gym = await server.createGym();
+  await createSeries(gym, { weekdays: [1, 4] });
+  const [last] = await readSchedule(gym, gym.admin, '2027-05-03');
+  const { duplicates } = await preview(gym, last, { scope: 'following', only: 'weekday_time', weekdays: [4] });
+  assert.deepEqual(duplicates, ['2027-05-06T18:00']);
+});
+
 test('a series says how many classes it made, and one that would have none is refused', async () => {
   const gym = await server.createGym();
   assert.equal((await createSeries(gym, { weekdays: [1, 2, 3, 4, 5], until: TUESDAY })).classes, 2);

@@ -64,7 +64,7 @@ export default {
   'POST /boxes/:id/classes': { allow: 'admin', request: async (gym) => ({ body: await oneClass(gym) }) },
   'POST /boxes/:id/class-series': {
     allow: 'admin',
-    request: (gym) => ({ body: { ...shared(gym), ...PATTERN, from: MONDAY } }),
+    request: (gym) => ({ body: { ...shared(gym), ...PATTERN, from: MONDAY, refuseDuplicates: false } }),
   },
   'PATCH /classes/:id': {
     allow: 'staff',
@@ -73,7 +73,7 @@ export default {
   'POST /classes/:id/change-impact': {
     allow: 'admin',
     request: onSeriesClass(async (gym) => ({
-      body: { ...(await oneClass(gym)), ...PATTERN, scope: 'following', only: 'time' },
+      body: { ...(await oneClass(gym)), ...PATTERN, scope: 'following', only: 'time', impactToken: 'f00d' },
     })),
   },
   'DELETE /classes/:id': { allow: 'admin', request: onSeriesClass(following) },

@@ -31,7 +31,8 @@ export const mayDuplicate = (change) => PLACING_FIELDS.some((field) => field in 
 const keyOf = ({ slot, type }) => `${slot} ${type}`;
 
 /** The local dates and times at which a plan, with its `edited` classes, would make a new duplicate. */
-export const duplicatesOf = ({ edited = [], removedIds = [], added = [], series, split }, timetable, timeZone) => {
+export const duplicatesOf = (plan, timetable, timeZone) => {
+  const { edited = [], removedIds = [], added = [], previous, series, split } = plan;
   const placeOf = ({ start, type }) => ({ slot: slotAt(start, timeZone), type: searchKey(type) });
   const moved = edited
     .filter(({ before, session }) => keyOf(placeOf(before)) !== keyOf(placeOf(session)))
@@ -41,7 +42,7 @@ export const duplicatesOf = ({ edited = [], removedIds = [], added = [], series,
 
   const isOwn = ({ id }) => id === (split?.rest ?? series)?.id;
   const othersMake = isComingIn([...timetable.series.filter((each) => !isOwn(each)), ...(split ? [split.rest] : [])]);
-  const [wouldHaveMade, willMake] = [isComingIn(timetable.series.filter(isOwn)), isComingIn(series ? [series] : [])];
+  const [wouldHaveMade, willMake] = [previous, series].map((own) => isComingIn(own ? [own] : []));
   // A weekly time can be new to the series while no class has it yet.
   const nextWeek = series
     ? slotsBetween(series, addDays(series.filledThrough, 1), addDays(series.filledThrough, 7))
