@@ -89,3 +89,13 @@ test('a cancel or a switch takes a reminder back, and none is e-mailed once the 
   server.clock.set(at('18:00'));
   for (const person of people) assert.deepEqual(await mailOf(server, person), []);
 });
+
+test('a reminder that is still waiting when its class moves is not mailed', async () => {
+  const { gym, session, people } = await arrange(1);
+  await remindAt('17:00');
+  await gym.admin.patch(`/classes/${session.id}`, { start: at('20:00') });
+  assert.deepEqual(
+    (await mailOf(server, people[0])).map(({ subject }) => subject),
+    ['Class time changed · Forge Fitness'],
+  );
+});

@@ -11,6 +11,7 @@ import { startTcpProxy } from '../../test/support/tcpProxy.js';
 import { until } from '../../test/support/until.js';
 import { systemClock } from '../clock.js';
 import { createPool } from '../database/pool.js';
+import { createWriter } from '../database/transactions.js';
 import { createLog } from '../log.js';
 
 /** `steady` arranges and inspects, and runs no jobs. `victim` is a production process behind `proxy`. */
@@ -22,7 +23,8 @@ const arrange = async (context) => {
   return { steady, proxy, victim };
 };
 
-const comingClass = (gym) => createClass(gym, { start: new Date(Date.now() + 2 * DAY_MS) });
+// The admin coaches it, so only athletes get mail.
+const comingClass = ({ box, admin }) => createClass({ box, admin }, { start: new Date(Date.now() + 2 * DAY_MS) });
 const statusOf = async (client, path) => (await client.send('GET', path)).status;
 const untilMailed = ({ db }) =>
   until(async () => (await db.run`SELECT FROM graphile_worker.jobs WHERE task_identifier LIKE 'mail%'`) === 0);
@@ -99,6 +101,21 @@ describe('outages', { concurrency: true, timeout: 180_000 }, () => {
     await steady.stranger.post('/auth/request-code', { email: athlete.email });
     assert.equal((await victim.smtp.next()).to.text, athlete.email);
     assert.equal(await victim.stop(), 0);
+  });
+
+  test("a write whose connection goes silent fails, and does not keep its box's lock", async (context) => {
+    const steady = await startTestServer();
+    const proxy = await startTcpProxy(steady.databaseUrl);
+    const pool = createPool({ databaseUrl: proxy.url }, createLog('silent'));
+    context.after(() => pool.end().then(proxy.stop).then(steady.stop));
+    const gym = await steady.createGym();
+    const cutOff = async (tx) => {
+      await tx.run`UPDATE boxes SET name = 'Half done'`;
+      proxy.silence();
+    };
+    await assert.rejects(createWriter({ pool, clock: systemClock })(cutOff, [gym.box.id]), /went silent/);
+    await createClass(gym);
+    assert.equal((await gym.admin.get('/me')).boxes[0].name, gym.box.name);
   });
 
   test('a long statement, and a write that waits for its lock, are not taken for silence', async (context) => {

@@ -10,7 +10,7 @@ import { SERVER_ENTRY, spawnServer } from '../../test/support/process.js';
 
 // Both start at once on an empty database, so both try to migrate it.
 const database = await createTestDatabase();
-const [first, second] = await Promise.all([spawnServer(database.url), spawnServer(database.url)]);
+const [first, second] = await Promise.all([0, 1].map(() => spawnServer(database.url, { TRUSTED_PROXIES: '0' })));
 after(() => Promise.all([first.stop(), second.stop()]).then(database.drop));
 
 const PASSWORD = 'kettle bells';

@@ -1,6 +1,6 @@
-import { monthsToClose } from '@kettlehour/rules/monthlyRanking';
-import { listMonthStatuses } from '../database/queries/months.js';
+import { listBoxesWithMonthToClose } from '../database/queries/months.js';
 import { announceFeed } from '../services/announcements.js';
+import { forEachBox } from '../services/eachBox.js';
 import { closeMonthsOf } from '../services/months.js';
 import { congratulatePodium } from '../services/podiums.js';
 
@@ -10,9 +10,9 @@ export default {
   closeMonths: {
     // Midnight falls on a quarter of an hour in every zone.
     cron: '1,16,31,46 * * * *',
-    run: async ({ db, now, write }) => {
-      const due = (await listMonthStatuses(db)).filter((box) => monthsToClose(box, now).length > 0);
-      for (const { id } of due) await write((tx) => closeMonthsOf(tx, id), [id]);
+    run: async (context) => {
+      const due = await listBoxesWithMonthToClose(context.db, context.now);
+      await forEachBox(context, due, ({ boxId }) => context.write((tx) => closeMonthsOf(tx, boxId), [boxId]));
     },
   },
 };

@@ -3,7 +3,7 @@ import { EVENTS } from '@kettlehour/rules/events';
 import { NOTICE_KINDS } from '@kettlehour/rules/notices/kinds';
 import { mailText, noticeText } from '@kettlehour/rules/notices/wording';
 import { PRIORITY } from '../database/jobPriorities.js';
-import { findNotification, insertNotifications } from '../database/queries/notifications.js';
+import { findNotification, hasMoved, insertNotifications } from '../database/queries/notifications.js';
 import { sendMail } from '../mail/send.js';
 
 export const inboxItem = (notice) => {
@@ -26,10 +26,13 @@ export const sendNotice = async (tx, { userIds, boxId, kind, data, key }) => {
   }
 };
 
+// A reminder can wait until it is of no use, or be overtaken by the mail that moves its class.
+const isOutdated = async (db, { kind, data }, now) =>
+  kind === 'class_reminder' && (hasStarted(data, now) || hasMoved(db, data));
+
 export const mailNotification = async ({ payload, now, ...context }) => {
   const notice = await findNotification(context.db, payload.id);
-  // A retry can come after the reminder was withdrawn, or too late to be of use.
-  if (!notice || (notice.kind === 'class_reminder' && hasStarted(notice.data, now))) return;
+  if (!notice || (await isOutdated(context.db, notice, now))) return;
   await sendMail(context, notice.userId, {
     ...mailText(notice),
     id: notice.id,

@@ -3,6 +3,7 @@ import { groupBy } from '@kettlehour/rules/lists';
 import { isUnusedDropIn, mostUrgent } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
 import { listReminderCandidates, markReminderSent } from '../database/queries/memberships.js';
+import { forEachBox } from './eachBox.js';
 import { readMemberships } from './memberships.js';
 import { sendNotice } from './notices.js';
 
@@ -18,14 +19,15 @@ const remind = async (tx, box, userId) => {
 };
 
 /** Tells each member of their most urgent membership, once a period. Only a box with someone to tell is locked. */
-export const sendRenewalReminders = async ({ db, now, write }) => {
+export const sendRenewalReminders = async (context) => {
+  const { db, now, write } = context;
   const byMember = groupBy(
     await listReminderCandidates(db, dateIn(now, 'UTC')),
     ({ boxId, userId }) => `${boxId} ${userId}`,
   );
-  for (const memberships of byMember.values()) {
-    const [{ boxId, userId, timeZone }] = memberships;
+  const members = [...byMember.values()].map((memberships) => ({ ...memberships[0], memberships }));
+  await forEachBox(context, members, async ({ boxId, userId, timeZone, memberships }) => {
     const urgent = mostUrgent(memberships, dateIn(now, timeZone));
     if (urgent && !urgent.reminderSentAt) await write((tx) => remind(tx, { id: boxId, timeZone }, userId), [boxId]);
-  }
+  });
 };

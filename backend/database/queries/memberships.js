@@ -70,17 +70,20 @@ export const listLedger = (db, membershipId) => db.all`
  * a day from `utcToday`, so this finds a few too many and the rules decide.
  */
 export const listReminderCandidates = (db, utcToday) => {
-  const isRecent = isUnexpiredSql(addDays(utcToday, -1));
+  const since = addDays(utcToday, -1);
+  const unreminded = sql`
+    SELECT box_id, user_id FROM memberships
+    WHERE status = 'active' AND reminder_sent_at IS NULL AND reminder_dismissed_at IS NULL`;
   return db.all`
     SELECT ${membershipFields}, m.reminder_sent_at, b.time_zone
-    FROM boxes b
-    CROSS JOIN LATERAL (
-      SELECT DISTINCT user_id FROM memberships
-      WHERE box_id = b.id AND ${isRecent} AND reminder_sent_at IS NULL AND reminder_dismissed_at IS NULL
-        AND (end_date <= ${addDays(utcToday, REMIND_AT_DAYS + 1)} OR classes_left <= ${REMIND_AT_CLASSES})
+    FROM (
+      ${unreminded} AND end_date BETWEEN ${since} AND ${addDays(utcToday, REMIND_AT_DAYS + 1)}
+      UNION
+      ${unreminded} AND classes_left BETWEEN 0 AND ${REMIND_AT_CLASSES} AND coalesce(end_date, 'infinity') >= ${since}
     ) due
+    JOIN boxes b ON b.id = due.box_id AND NOT b.closed
     CROSS JOIN LATERAL (SELECT * FROM memberships WHERE user_id = due.user_id OFFSET 0) m
-    WHERE NOT b.closed AND m.box_id = b.id AND (status = 'pending' OR ${isRecent})`;
+    WHERE m.box_id = b.id AND (status = 'pending' OR ${isUnexpiredSql(since)})`;
 };
 
 /** False when it had been sent already. */

@@ -1,5 +1,6 @@
 import { person, photoUrl } from '../people.js';
 import { inserted, sql } from '../sql.js';
+import { boxesWithDates } from './boxDates.js';
 
 const tallies = ({ boxId, viewerId, month, from, before }) => sql`
   SELECT tally.*, m.monthly_opt_in AS takes_part, u.name, ${photoUrl('u')} AS photo_url
@@ -45,12 +46,16 @@ export const listChampions = (db, { boxId, viewerId, month, cursor, limit = 1 })
     AND c.points > 0 AND (m.monthly_opt_in IS NOT false OR m.user_id = ${viewerId})
   ORDER BY c.month DESC LIMIT ${limit}`;
 
-const CLOSINGS = sql`
+/** The boxes for which `monthsToClose` has any. */
+export const listBoxesWithMonthToClose = async (db, now) => db.all`
+  SELECT b.id AS box_id FROM ${await boxesWithDates(db, now)} b
+  WHERE (b.created_at < b.month_start) IS NOT false
+    AND NOT EXISTS (
+      SELECT FROM closed_months
+      WHERE box_id = b.id AND month >= to_char(b.today - interval '1 month', 'YYYY-MM') OFFSET 0)`;
+
+export const findMonthStatus = (db, boxId) => db.one`
   SELECT b.id, b.time_zone, b.created_at, (SELECT max(month) FROM closed_months WHERE box_id = b.id) AS last_closed
-  FROM boxes b WHERE NOT b.closed`;
-
-export const listMonthStatuses = (db) => db.all`${CLOSINGS}`;
-
-export const findMonthStatus = (db, boxId) => db.one`${CLOSINGS} AND b.id = ${boxId}`;
+  FROM boxes b WHERE b.id = ${boxId} AND NOT b.closed`;
 
 export const insertClosedMonth = (db, closed) => db.run`INSERT INTO closed_months ${inserted(closed)}`;

@@ -1,3 +1,5 @@
+import { REMINDER_LEAD_MIN } from '@kettlehour/rules/notices/reminders';
+import { epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { isClosed } from '../closed.js';
 import { sql } from '../sql.js';
 import { wants } from './notificationPrefs.js';
@@ -53,19 +55,27 @@ export const deleteBoxNotifications = (db, boxId, userId) =>
 export const deleteNotificationsBefore = (db, instant) =>
   db.run`DELETE FROM notifications WHERE created_at < ${instant}`;
 
-export const listClassesStarting = (db, after, until) => db.all`
-  SELECT id AS session_id, box_id, type, starts_at AS start FROM classes
-  WHERE starts_at > ${after} AND starts_at <= ${until} AND NOT ${isClosed(sql`box_id`)}`;
+// The rules' `reminderKey` and `reminderTime`, for booking `b`.
+const REMINDER_KEY = sql`'reminder/' || b.session_id || '/' || (extract(epoch FROM b.starts_at) * 1000)::bigint`;
+const REMINDER_TIME = sql`b.starts_at - ${REMINDER_LEAD_MIN} * interval '1 minute'`;
 
-/** Those with a seat who still need the reminder. Whoever booked or was promoted after `dueAt` knows already. */
-export const listUnreminded = async (db, { sessionId, start, key, dueAt }) => {
-  const rows = await db.all`
-    SELECT b.user_id FROM bookings b
-    WHERE b.session_id = ${sessionId} AND b.starts_at = ${start} AND b.status = 'booked' AND b.created_at <= ${dueAt}
+/**
+ * The classes of the coming hour, or only `sessionId`, each with the `userIds` who have a seat and still need the
+ * reminder. Whoever booked or was promoted within that hour knows already.
+ */
+export const listUnreminded = (db, now, sessionId) => db.all`
+  SELECT c.id AS session_id, c.box_id, c.type, c.starts_at AS start, due.user_ids
+  FROM classes c, LATERAL (
+    SELECT array_agg(b.user_id) AS user_ids FROM bookings b
+    WHERE b.session_id = c.id AND b.status = 'booked' AND b.created_at <= ${REMINDER_TIME}
       AND b.user_id IS NOT NULL AND ${wants(sql`b.user_id`, 'classReminder')}
       AND NOT EXISTS (
         SELECT FROM notifications n
-        WHERE n.user_id = b.user_id AND n.created_at >= ${dueAt}
-          AND (n.key = ${key} OR n.data ->> 'bookingId' = b.id::text))`;
-  return rows.map(({ userId }) => userId);
-};
+        WHERE n.user_id = b.user_id AND n.created_at >= ${REMINDER_TIME}
+          AND (n.key = ${REMINDER_KEY} OR n.data ->> 'bookingId' = b.id::text) OFFSET 0)
+  ) due
+  WHERE c.starts_at > ${now} AND c.starts_at <= ${new Date(epochMs(now) + REMINDER_LEAD_MIN * MINUTE_MS)}
+    ${sessionId ? sql`AND c.id = ${sessionId}` : sql``} AND NOT ${isClosed(sql`c.box_id`)} AND due.user_ids IS NOT NULL`;
+
+export const hasMoved = async (db, { sessionId, start }) =>
+  (await db.run`SELECT FROM classes WHERE id = ${sessionId} AND starts_at <> ${start}`) > 0;

@@ -1,4 +1,6 @@
+import { HORIZON_DAYS } from '@kettlehour/rules/series/fill';
 import { assigned, inserted, sql } from '../sql.js';
+import { boxesWithDates } from './boxDates.js';
 
 /** Series `s`. */
 export const SERIES = sql`json_build_object(
@@ -11,7 +13,11 @@ const UNFINISHED = sql`(s.until_date IS NULL OR s.until_date > s.filled_through)
 export const findSeries = async (db, id) =>
   (await db.one`SELECT ${SERIES} AS series FROM class_series s WHERE s.id = ${id}`).series;
 
-export const listBoxesWithSeries = (db) => db.all`SELECT DISTINCT s.box_id FROM class_series s WHERE ${UNFINISHED}`;
+/** The boxes with a series that ends short of its horizon, as `fillSeries` sees it. */
+export const listBoxesToExtend = async (db, now) => db.all`
+  SELECT DISTINCT s.box_id FROM class_series s JOIN ${await boxesWithDates(db, now)} b ON b.id = s.box_id
+  WHERE ${UNFINISHED}
+    AND (b.today IS NULL OR s.filled_through < greatest(s.from_date, b.today) + ${HORIZON_DAYS}::integer)`;
 
 export const listUnfinishedSeries = (db, boxId) => db.all`
   SELECT ${SERIES} AS series, b.time_zone FROM class_series s JOIN boxes b ON b.id = s.box_id

@@ -7,7 +7,7 @@ import { isAmong, slotStart, weeklyTimesOf } from './slots.js';
 // `at` is { now, timeZone }.
 
 /** Eight weeks and one more, so that a server that was down for days still has eight. */
-const HORIZON_DAYS = 63;
+export const HORIZON_DAYS = 63;
 const MAX_BACKDATE_DAYS = 366;
 
 export const SHARED_FIELDS = ['type', 'coachId', 'durationMin', 'capacity'];
