@@ -1,6 +1,7 @@
 import { book, createClass } from '../support/classes.js';
 import { grantPlan, MONTHLY, PASS } from '../support/memberships.js';
 import { button, checkScreen, expect, field, row, tab, test, text } from './support/index.js';
+import { pick } from './support/pickers.js';
 
 const card = (page, name) => page.getByRole('group', { name, exact: true });
 const banner = (page) => card(page, 'Renewal reminder');
@@ -128,4 +129,46 @@ test('an admin sells a plan, activates, adjusts, ends and grants it, and the mem
   await checkScreen(desk, 'membership-grant');
   await button(desk, 'Grant membership').click();
   await expect(card(phone, name)).toContainText('7classes left');
+});
+
+test('an extension moves the renewal and keeps its reason, and a past grant claims nothing', async ({
+  server,
+  openApp,
+}) => {
+  const gym = await server.createGym();
+  const { box, admin, member } = gym;
+  const { planId } = await grantPlan(gym, member, MONTHLY);
+  await admin.post(`/boxes/${box.id}/members/${member.id}/memberships`, { planId });
+  await grantPlan(gym, member, { ...PASS, name: 'Drop-in', classCount: 1 });
+
+  const page = await openApp(admin, { mode: 'coach' });
+  await tab(page, 'Admin').click();
+  await row(page, 'People and roles').click();
+  await row(page, member.name).click();
+  await row(page, 'Unlimited Monthly.*Active').click();
+  await pick(page, 'Last day', '2027-04-06');
+  await field(page, 'Reason (optional)').fill('A week of flu');
+  await expect(text(page, 'Their renewal moves along: 7 Apr 2027 to 6 May 2027.')).toBeVisible();
+  await checkScreen(page, 'membership-extend');
+  await button(page, 'Save').click();
+  await expect(row(page, 'Unlimited Monthly.*Up next')).toContainText('Starts Wed 7 Apr');
+
+  await button(page, 'Grant').click();
+  await page.getByRole('combobox', { name: 'Plan' }).selectOption(planId);
+  await pick(page, 'First day', '2027-01-01');
+  await expect(text(page, 'This ended on 30 Jan 2027, so they cannot book with it.')).toBeVisible();
+  await checkScreen(page, 'membership-past-grant');
+  await button(page, 'Grant membership').click();
+  await expect(text(page, 'Unlimited Monthly recorded. It has already expired')).toBeVisible();
+
+  await row(page, 'Unlimited Monthly.*Active').click();
+  await button(page, 'Details').click();
+  await expect(page.getByText(/Last day: 6 Apr 2027 \(was 30 Mar 2027\)\s+A week of flu/)).toBeVisible();
+  await checkScreen(page, 'membership-changes');
+
+  const phone = await openApp(member);
+  const reminder = banner(phone);
+  await expect(reminder).toContainText('1 class left');
+  await expect(reminder).not.toContainText(/Renew|running low/);
+  await checkScreen(phone, 'membership-drop-in');
 });

@@ -56,13 +56,13 @@ const useMembershipWrite = (write, outcome) => {
     refreshes: [SUBJECTS.admin, SUBJECTS.people, SUBJECTS.plans, ...MY_BOOKING_SUBJECTS],
     onDone: (saved, input) => {
       const membership = saved || input;
-      const { id, boxId, userId, name, priceMinor } = membership;
+      const { id, boxId, userId, name, priceMinor, phase } = membership;
       const others = (list) => list?.filter((each) => each.id !== id);
       queryClient.setQueryData(queryKeys.membershipRequests(boxId), others);
       queryClient.setQueryData(queryKeys.memberships(boxId, userId), (memberships) =>
         memberships && saved ? [saved, ...others(memberships)] : others(memberships),
       );
-      const context = priceMinor === 0 ? 'free' : undefined;
+      const context = phase === 'pending' && priceMinor === 0 ? 'free' : phase;
       toast.success(i18n.t(`memberships.done.${outcome}`, { name, price: formatPrice(membership), context }));
     },
   });

@@ -17,6 +17,10 @@ export const planSummary = ({ classCount, durationDays }) =>
     durationDays ? say('days', { count: durationDays }) : say('noExpiry'),
   );
 
+/** "1 Mar 2027 to 30 Mar 2027" */
+export const datesText = ({ start, end }) =>
+  say(end ? 'fromTo' : 'from', { start: formatDate(start), end: end && formatDate(end) });
+
 /** "Ends Fri 15 Jan", or whichever date matters in its phase. */
 export const periodText = ({ phase, start, end, endedOn }, today) => {
   if (phase === 'upcoming') return say('starts', { day: dayText(start, today) });

@@ -1,24 +1,32 @@
 import { adjustInput } from '@kettlehour/rules/inputs/memberships';
-import { isCounted } from '@kettlehour/rules/memberships';
+import { isCounted, isLive, movedRenewals } from '@kettlehour/rules/memberships';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, confirm, Row, Sheet, SubmitButton, Text } from '../../../components';
-import { useInputForm } from '../../../src/hooks/forms';
+import { ActionButton, Row, Sheet, SubmitButton, Text } from '../../../components';
+import { useEditForm } from '../../../src/hooks/forms';
+import { useBoxToday } from '../../../src/hooks/me';
 import { useAdjust, useEnd } from '../../../src/hooks/memberships';
+import { useConfirm } from '../../../src/hooks/questions';
+import { datesText } from '../../../src/utils/membershipText';
 import PeriodFields from './PeriodFields';
 
-const AdjustSheet = ({ membership, onOpenDetail, onClose }) => {
+/** `held` is all of that member's memberships. */
+const AdjustSheet = ({ membership, held, onOpenDetail, onClose }) => {
   const { t } = useTranslation();
+  const today = useBoxToday();
   const { id, name, status, start, end, classesLeft, reserved } = membership;
   const counted = isCounted(membership);
   const adjust = useAdjust(id);
   const ending = useEnd(id);
+  const confirm = useConfirm(status, reserved);
 
-  const defaults = { start, end, ...(counted && { classesLeft: String(classesLeft), note: '' }) };
-  const form = useInputForm(adjustInput, defaults, (values) => {
-    // Only what was changed is sent, so new dates never undo a check-in made while this was open.
-    const changes = Object.entries(values).filter(([key, value]) => value !== membership[key]);
-    return adjust.send(Object.fromEntries(changes)).then(onClose);
-  });
+  const current = { start, end, note: '', ...(counted && { classesLeft: String(classesLeft) }) };
+  const form = useEditForm(adjustInput, current, { save: (changes) => adjust.send(changes), onDone: onClose });
+  const renewals = movedRenewals(membership, form.watch('end'), held, today);
+  const effects = [
+    renewals.length > 0 &&
+      t('memberships.manage.renewalMoves', { count: renewals.length, dates: datesText(renewals[0]) }),
+    reserved > 0 && t('memberships.manage.shrinkHint'),
+  ].filter(Boolean);
 
   const handleEnd = async () => {
     const question = {
@@ -34,11 +42,12 @@ const AdjustSheet = ({ membership, onOpenDetail, onClose }) => {
       <PeriodFields
         form={form}
         counted={counted}
+        isTold={isLive(membership, today)}
         balanceHint={reserved > 0 ? t('memberships.manage.reservedHint', { count: reserved }) : undefined}
       />
-      {reserved > 0 && (
+      {effects.length > 0 && (
         <Text variant="detail" tone="waiting">
-          {t('memberships.manage.shrinkHint')}
+          {effects.join(' ')}
         </Text>
       )}
       <SubmitButton form={form} title={t('common.save')} />

@@ -1,13 +1,14 @@
 import { grantInput } from '@kettlehour/rules/inputs/memberships';
-import { usualGrant } from '@kettlehour/rules/memberships';
+import { lastDay, usualGrant } from '@kettlehour/rules/memberships';
 import { formatPrice } from '@kettlehour/rules/prices';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Loaded, SelectField, Sheet, SubmitButton } from '../../../components';
+import { Loaded, SelectField, Sheet, SubmitButton, Text } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useGrant } from '../../../src/hooks/memberships';
 import { usePlans } from '../../../src/hooks/plans';
+import { formatDate } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import NoPlans from './NoPlans';
 import PeriodFields from './PeriodFields';
@@ -28,6 +29,8 @@ const GrantSheet = ({ userId, held, onClose }) => {
   );
   const values = form.watch();
   const plan = planOf(values);
+  const usual = plan && usualGrant({ ...plan, planId: plan.id }, values, held, today);
+  const last = plan && (values.end ?? lastDay(usual));
 
   const handleAddPlan = () => {
     onClose();
@@ -46,12 +49,11 @@ const GrantSheet = ({ userId, held, onClose }) => {
           icon="ticket-outline"
           options={onSale.map((each) => ({ value: each.id, title: joinWithDots(each.name, formatPrice(each)) }))}
         />
-        {plan && (
-          <PeriodFields
-            form={form}
-            counted={plan.classCount !== null}
-            usual={usualGrant({ ...plan, planId: plan.id }, values, held, today)}
-          />
+        {plan && <PeriodFields form={form} counted={plan.classCount !== null} usual={usual} />}
+        {last < today && (
+          <Text variant="detail" tone="waiting">
+            {t('memberships.manage.alreadyOver', { day: formatDate(last) })}
+          </Text>
         )}
         <SubmitButton form={form} title={t('memberships.manage.grantAction')} />
       </>

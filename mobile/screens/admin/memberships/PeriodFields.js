@@ -3,7 +3,7 @@ import { DateField, TextField } from '../../../components';
 import { formatDate } from '../../../src/utils/dateText';
 
 /** A membership's dates, and its balance where it is `counted`. `usual` is what an empty field stands for. */
-const PeriodFields = ({ form, counted, usual, balanceHint }) => {
+const PeriodFields = ({ form, counted, usual, balanceHint, isTold }) => {
   const { t } = useTranslation();
   return (
     <>
@@ -22,24 +22,22 @@ const PeriodFields = ({ form, counted, usual, balanceHint }) => {
         optional={Boolean(usual) || counted}
       />
       {counted && (
-        <>
-          <TextField
-            form={form}
-            name="classesLeft"
-            label={t('memberships.manage.classesLeft')}
-            placeholder={usual && String(usual.classesLeft)}
-            hint={balanceHint}
-            keyboard="whole"
-          />
-          <TextField
-            form={form}
-            name="note"
-            label={t('memberships.manage.note')}
-            hint={t('memberships.manage.noteHint')}
-            last
-          />
-        </>
+        <TextField
+          form={form}
+          name="classesLeft"
+          label={t('memberships.manage.classesLeft')}
+          placeholder={usual && String(usual.classesLeft)}
+          hint={balanceHint}
+          keyboard="whole"
+        />
       )}
+      <TextField
+        form={form}
+        name="note"
+        label={t('memberships.manage.note')}
+        hint={t('memberships.manage.noteHint', { context: isTold ? 'told' : undefined })}
+        last
+      />
     </>
   );
 };

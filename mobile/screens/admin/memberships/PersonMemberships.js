@@ -17,11 +17,12 @@ const PersonMemberships = ({ userId }) => {
   const navigation = useNavigation();
   const held = usePersonMemberships(userId);
   const [granting, setGranting] = useState(false);
-  const [adjusting, setAdjusting] = useState(null);
+  const [adjustingId, setAdjustingId] = useState(null);
   const [showsAll, setShowsAll] = useState(false);
+  const adjusting = held.data?.find(({ id, phase }) => id === adjustingId && phase !== 'ended');
 
   const openDetail = ({ id }) => {
-    setAdjusting(null);
+    setAdjustingId(null);
     navigation.navigate('MembershipDetail', { membershipId: id });
   };
 
@@ -52,7 +53,7 @@ const PersonMemberships = ({ userId }) => {
               key={membership.id}
               membership={membership}
               chevron
-              onPress={() => (membership.phase === 'ended' ? openDetail(membership) : setAdjusting(membership))}
+              onPress={() => (membership.phase === 'ended' ? openDetail(membership) : setAdjustingId(membership.id))}
             />
           ))}
           {shown.length < sold.length && (
@@ -76,8 +77,9 @@ const PersonMemberships = ({ userId }) => {
       {adjusting && (
         <AdjustSheet
           membership={adjusting}
+          held={held.data}
           onOpenDetail={() => openDetail(adjusting)}
-          onClose={() => setAdjusting(null)}
+          onClose={() => setAdjustingId(null)}
         />
       )}
     </>

@@ -13,7 +13,7 @@ const LOOKS = {
   check_in_undone: { icon: 'undo', tone: 'waiting' },
 };
 
-const LedgerLine = ({ line: { at, reason, change, balance, note, by, session }, holderId, timeZone }) => {
+const LedgerLine = ({ line: { at, reason, change, balance, dates, note, by, session }, holderId, timeZone }) => {
   const { t } = useTranslation();
   const dayOf = (instant) => formatDate(dateIn(instant, timeZone));
   const when = `${dayOf(at)}, ${timeIn(at, timeZone)}`;
@@ -23,22 +23,34 @@ const LedgerLine = ({ line: { at, reason, change, balance, note, by, session }, 
     note,
     by && by.id !== holderId && t('memberships.ledger.by', { name: by.name }),
   );
+  const dateText = (date) => (date ? formatDate(date) : t('memberships.noExpiry'));
+  const moves = ['start', 'end']
+    .filter((edge) => dates && dates.from[edge] !== dates.to[edge])
+    .map((edge) =>
+      t('memberships.ledger.moved', {
+        label: t(`memberships.detail.${edge}`),
+        from: dateText(dates.from[edge]),
+        to: dateText(dates.to[edge]),
+      }),
+    );
 
   return (
     <PanelRow
       accessible
       {...LOOKS[reason]}
       title={t(`memberships.ledger.reasons.${reason}`)}
-      detail={why ? `${when}\n${why}` : when}
+      detail={[when, ...moves, why].filter(Boolean).join('\n')}
     >
-      <Column style={styles.figures}>
-        <Text variant="figure" size={22} tone={change > 0 ? 'positive' : 'ink'}>
-          {change < 0 ? `−${-change}` : `+${change}`}
-        </Text>
-        <Text variant="meta" tone="inkFaint">
-          {t('memberships.left', { left: balance })}
-        </Text>
-      </Column>
+      {change !== 0 && (
+        <Column style={styles.figures}>
+          <Text variant="figure" size={22} tone={change > 0 ? 'positive' : 'ink'}>
+            {change < 0 ? `−${-change}` : `+${change}`}
+          </Text>
+          <Text variant="meta" tone="inkFaint">
+            {t('memberships.left', { left: balance })}
+          </Text>
+        </Column>
+      )}
     </PanelRow>
   );
 };

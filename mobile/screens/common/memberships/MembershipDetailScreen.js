@@ -42,6 +42,7 @@ const Summary = ({ membership, lines }) => {
           <Text selectable>{terms}</Text>
         </Card>
       )}
+      {!isCounted(membership) && lines.length > 0 && <Heading title={t('memberships.ledger.changes')} />}
       {isCounted(membership) && (
         <>
           <Heading title={t('memberships.card.usage')} />

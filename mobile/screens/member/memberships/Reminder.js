@@ -1,5 +1,5 @@
 import { isCounted } from '@kettlehour/rules/memberships';
-import { isEndingSoon } from '@kettlehour/rules/renewals';
+import { isEndingSoon, isUnusedDropIn } from '@kettlehour/rules/renewals';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, IconButton, Link, Text } from '../../../components';
@@ -16,13 +16,17 @@ const Reminder = ({ membership, action, onDismiss }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'memberships.reminder' });
   const today = useBoxToday();
   const { name, daysLeft, classesLeft } = membership;
+  const isDropIn = isUnusedDropIn(membership);
+  const tone = isDropIn ? 'highlight' : 'waiting';
 
   return (
     <SwipeAway onGone={onDismiss}>
-      <Card tone="waiting" role="group" aria-label={t('label')} style={styles.card}>
-        <Icon name="clock-alert-outline" size={24} tone="waiting" />
+      <Card tone={tone} role="group" aria-label={t('label')} style={styles.card}>
+        <Icon name={isDropIn ? 'ticket-outline' : 'clock-alert-outline'} size={24} tone={tone} />
         <Column grow gap={1} style={styles.words}>
-          <Text variant="cardTitle">{t(titleKey(membership, today), { name, count: daysLeft ?? 0 })}</Text>
+          <Text variant="cardTitle">
+            {isDropIn ? name : t(titleKey(membership, today), { name, count: daysLeft ?? 0 })}
+          </Text>
           <Text variant="detail" tone="inkSoft">
             {isCounted(membership) ? t('classesLeft', { count: classesLeft }) : t('keepTraining')}
           </Text>

@@ -1,4 +1,5 @@
 import { isLive } from '@kettlehour/rules/memberships';
+import { isUnusedDropIn } from '@kettlehour/rules/renewals';
 import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -64,7 +65,14 @@ const RenewalBanner = ({ otherwise }) => {
     ? openPlans && { title: t('memberships.plans.title'), onPress: openPlans }
     : { title: t('memberships.reminder.renew'), disabled: request.busy, onPress: handleRenew };
 
-  return <Reminder key={urgent.id} membership={urgent} action={action} onDismiss={handleDismiss} />;
+  return (
+    <Reminder
+      key={urgent.id}
+      membership={urgent}
+      action={!isUnusedDropIn(urgent) && action}
+      onDismiss={handleDismiss}
+    />
+  );
 };
 
 export default RenewalBanner;
