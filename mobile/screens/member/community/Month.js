@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { Empty, Heading, Loaded, LongList, Meter, Text } from '../../../components';
 import { useMonth } from '../../../src/hooks/community';
 import { useMe } from '../../../src/hooks/me';
-import PrivateNote from '../results/PrivateNote';
 import RankRow from '../results/RankRow';
 import ChampionHero from './ChampionHero';
+import MonthOptIns from './MonthOptIns';
 import MyMonth from './MyMonth';
 
 const Month = ({ listStyle }) => {
@@ -49,7 +49,7 @@ const Month = ({ listStyle }) => {
           <>
             {champion && <ChampionHero champion={champion} />}
             <MyMonth month={month} mine={mine} rankedCount={items.length} />
-            <PrivateNote box={box} optIn="monthlyOptIn" hint={t('community.month.privateHint')} />
+            <MonthOptIns />
             <Heading
               title={t('community.month.ranking')}
               link={{ title: t('community.hall.title'), onPress: () => navigation.navigate('HallOfFame') }}

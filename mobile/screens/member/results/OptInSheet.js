@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Panel, Sheet, Text, ToggleRow } from '../../../components';
 import { useSetOptIns } from '../../../src/hooks/me';
 
-/** The question that follows someone's first result in a box. Closing it is a no. */
+/** The question that follows someone's first result in a box, or their joining the month. Closing it is a no. */
 const OptInSheet = ({ box }) => {
   const { t } = useTranslation();
   const setOptIns = useSetOptIns(box);
-  const [monthlyOptIn, setMonthlyOptIn] = useState(false);
+  const [monthlyOptIn, setMonthlyOptIn] = useState(box.monthlyOptIn);
   const [answered, setAnswered] = useState(false);
   const answer = (optIns) => () => {
     setAnswered(true);

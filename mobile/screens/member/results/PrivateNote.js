@@ -3,17 +3,22 @@ import { ActionButton, Callout, Icon } from '../../../components';
 import { useSetOptIns } from '../../../src/hooks/me';
 
 /** Shown while `optIn`, one of the box's two, is off. */
-const PrivateNote = ({ box, optIn, hint }) => {
+const PrivateNote = ({ box, optIn, title, hint, onJoined }) => {
   const { t } = useTranslation();
   const setOptIns = useSetOptIns(box);
   if (box[optIn]) return null;
   return (
-    <Callout tone="inkSoft" lead={<Icon name="eye-off-outline" />} title={t('results.board.private')} detail={hint}>
+    <Callout
+      tone="inkSoft"
+      lead={<Icon name="eye-off-outline" />}
+      title={title ?? t('results.board.private')}
+      detail={hint}
+    >
       <ActionButton
         small
         title={t('results.board.join')}
         busy={setOptIns.busy}
-        onPress={() => setOptIns.run({ [optIn]: true })}
+        onPress={async () => (await setOptIns.run({ [optIn]: true })) && onJoined?.()}
       />
     </Callout>
   );

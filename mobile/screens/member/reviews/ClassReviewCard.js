@@ -1,50 +1,84 @@
 import { reviewRefusal } from '@kettlehour/rules/afterClass';
+import { hasEnded } from '@kettlehour/rules/classTimes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Panel, PanelRow, Text } from '../../../components';
+import { Card, Column, Panel, PanelRow, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
+import { useMe } from '../../../src/hooks/me';
 import { useMyReview } from '../../../src/hooks/reviews';
 import { firstNameOf } from '../../../src/utils/personText';
 import Stars from '../../common/results/Stars';
+import DeleteReviewButton from './DeleteReviewButton';
 import ReviewSheet from './ReviewSheet';
 
-const MyReview = ({ session }) => {
+const Invitation = ({ coach, onRate }) => {
   const { t } = useTranslation();
+  return (
+    <Card style={styles.invitation}>
+      <Text variant="cardTitle">{t('community.review.rate')}</Text>
+      {coach && (
+        <Text variant="detail" tone="inkSoft" center>
+          {t('community.review.rateHint', { coach: firstNameOf(coach) })}
+        </Text>
+      )}
+      <Stars label={t('community.review.rate')} value={0} size={32} onChange={onRate} />
+    </Card>
+  );
+};
+
+const ReviewRow = ({ review, ...row }) => {
+  const { t } = useTranslation();
+  return (
+    <PanelRow
+      title={t('community.review.mine')}
+      detail={
+        <>
+          <Stars value={review.stars} size={20} />
+          {review.text !== '' && (
+            <Text variant="detail" tone="inkSoft" lines={3}>
+              {review.text}
+            </Text>
+          )}
+        </>
+      }
+      {...row}
+    />
+  );
+};
+
+const MyReview = ({ session, now }) => {
+  const { t } = useTranslation();
+  const isCoach = useMe().user.id === session.coach?.id;
   const { data } = useMyReview(session.id);
   const [sheet, setSheet] = useState(null);
   if (!data) return null;
   const { review } = data;
+  const status = session.myBooking?.status;
+
+  if (reviewRefusal({ session, status, now, isCoach })) {
+    return (
+      review && (
+        <Panel>
+          <ReviewRow review={review} />
+          <Column gap={10} style={styles.leftOut}>
+            <Text variant="detail" tone="inkSoft">
+              {t('community.review.leftOut', { context: isCoach ? 'coach' : status })}
+            </Text>
+            <DeleteReviewButton sessionId={session.id} />
+          </Column>
+        </Panel>
+      )
+    );
+  }
   return (
     <>
       {review ? (
         <Panel>
-          <PanelRow
-            label={t('community.review.edit')}
-            title={t('community.review.mine')}
-            detail={
-              <>
-                <Stars value={review.stars} size={20} />
-                {review.text !== '' && (
-                  <Text variant="detail" tone="inkSoft" lines={3}>
-                    {review.text}
-                  </Text>
-                )}
-              </>
-            }
-            onPress={() => setSheet({ review })}
-          />
+          <ReviewRow review={review} label={t('community.review.edit')} onPress={() => setSheet({ review })} />
         </Panel>
       ) : (
-        <Card style={styles.invitation}>
-          <Text variant="cardTitle">{t('community.review.rate')}</Text>
-          {session.coach && (
-            <Text variant="detail" tone="inkSoft" center>
-              {t('community.review.rateHint', { coach: firstNameOf(session.coach) })}
-            </Text>
-          )}
-          <Stars label={t('community.review.rate')} value={0} size={32} onChange={(stars) => setSheet({ stars })} />
-        </Card>
+        <Invitation coach={session.coach} onRate={(stars) => setSheet({ stars })} />
       )}
       {sheet && <ReviewSheet session={session} {...sheet} onClose={() => setSheet(null)} />}
     </>
@@ -53,9 +87,12 @@ const MyReview = ({ session }) => {
 
 const ClassReviewCard = ({ session }) => {
   const now = useNow();
-  return reviewRefusal({ session, status: session.myBooking?.status, now }) ? null : <MyReview session={session} />;
+  return hasEnded(session, now) && <MyReview session={session} now={now} />;
 };
 
-const styles = StyleSheet.create({ invitation: { alignItems: 'center', gap: 2, paddingBottom: 8 } });
+const styles = StyleSheet.create({
+  invitation: { alignItems: 'center', gap: 2, paddingBottom: 8 },
+  leftOut: { padding: 14 },
+});
 
 export default ClassReviewCard;

@@ -1,11 +1,12 @@
 import { reviewInput } from '@kettlehour/rules/inputs/community';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, confirm, Field, Sheet, SubmitButton, TextField, toast } from '../../../components';
+import { Field, Sheet, SubmitButton, TextField, toast } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useSetReview } from '../../../src/hooks/reviews';
 import { nameOf } from '../../../src/utils/personText';
 import Stars from '../../common/results/Stars';
+import DeleteReviewButton from './DeleteReviewButton';
 
 /** `review` is the one to edit; a new one may start from `stars`. */
 const ReviewSheet = ({ session, review, stars = 0, onClose }) => {
@@ -22,11 +23,6 @@ const ReviewSheet = ({ session, review, stars = 0, onClose }) => {
   );
   const { field, fieldState } = useController({ control: form.control, name: 'stars' });
   const label = t('community.feed.classWith', { title: session.type, coach: nameOf(session.coach) });
-
-  const handleDelete = async () => {
-    const question = { title: t('community.review.deleteTitle'), yes: t('common.delete') };
-    if ((await confirm(question)) && (await setReview.run(null))) onClose();
-  };
 
   return (
     <Sheet title={t('community.review.rate')} dirty={form.dirty} onClose={onClose}>
@@ -46,7 +42,7 @@ const ReviewSheet = ({ session, review, stars = 0, onClose }) => {
         hint={t('community.review.readers')}
       />
       <SubmitButton form={form} title={t('community.review.send')} />
-      {review && <ActionButton small kind="danger" title={t('community.review.delete')} onPress={handleDelete} />}
+      {review && <DeleteReviewButton sessionId={session.id} onDeleted={onClose} />}
     </Sheet>
   );
 };
