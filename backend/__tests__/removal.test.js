@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { at, book, createClass, gymWith } from '../../test/support/classes.js';
 import { inboxOf, mailOf } from '../../test/support/inbox.js';
+import { requestPlan } from '../../test/support/memberships.js';
 import { startTestServer } from '../../test/support/server.js';
 
 const server = await startTestServer();
@@ -64,4 +65,12 @@ test('someone who leaves, or an admin who removes themselves, is neither barred 
     assert.deepEqual(await inboxOf(person), []);
     assert.equal((await join(person, gym.box)).role, 'member');
   }
+});
+
+test("a former admin's inbox no longer says who asked for a plan", async () => {
+  const gym = await server.createGym();
+  const second = await server.addMember(gym.box, { role: 'admin' });
+  await requestPlan(gym, gym.member);
+  await gym.admin.patch(`/boxes/${gym.box.id}/members/${second.id}`, { role: 'member' });
+  assert.deepEqual([(await inboxOf(gym.admin)).length, (await inboxOf(second)).length], [1, 0]);
 });

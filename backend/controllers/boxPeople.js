@@ -12,6 +12,7 @@ import {
   listLapsedPeople,
   updateRole,
 } from '../database/queries/boxPeople.js';
+import { deleteRequestNotices } from '../database/queries/memberships.js';
 import { deleteRemoval, insertRemoval, listRemovedPeople } from '../database/queries/removedMembers.js';
 import { pageOf } from '../paging.js';
 import { checkNotLastAdmin, handOver, removeFromBox } from '../services/boxMembers.js';
@@ -66,6 +67,7 @@ export const changeRole = async ({ tx, box, params: { userId }, body: { role, su
   if (previous === 'admin' && role !== 'admin') {
     if (successorId) await handOver(tx, box, userId, successorId);
     await checkNotLastAdmin(tx, box, userId);
+    await deleteRequestNotices(tx, box.id, userId);
   }
   const boxMember = await updateRole(tx, box.id, userId, role);
   if (isStaff(previous) && !isStaff(role)) await reassignClasses(tx, { boxId: box.id, userId });

@@ -10,7 +10,7 @@ import { useMyClassesOnDevice } from '../src/hooks/calendar';
 import { useRoom, useServerConnection } from '../src/hooks/live';
 import { MeContext, useMeQuery } from '../src/hooks/me';
 import { useProgressOnDevice } from '../src/hooks/progress';
-import { cacheOnDevice } from '../src/services/deviceCache';
+import { cacheOnDevice, forgetCacheAtSignOut } from '../src/services/deviceCache';
 import { createQueryClient } from '../src/services/queryCache';
 import { useServices } from '../src/services/ServicesContext';
 import { usePlace } from '../src/stores/place';
@@ -55,6 +55,7 @@ const Restored = () => (useIsRestoring() ? null : <Person />);
 const SignedIn = ({ userId }) => {
   const { storage } = useServices();
   const [cache] = useState(() => ({ client: createQueryClient(), persistOptions: cacheOnDevice(storage, userId) }));
+  useEffect(() => forgetCacheAtSignOut(storage, userId), [storage, userId]);
   return (
     <PersistQueryClientProvider {...cache}>
       <Restored />

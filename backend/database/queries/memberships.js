@@ -89,3 +89,7 @@ export const listReminderCandidates = (db, utcToday) => {
 /** False when it had been sent already. */
 export const markReminderSent = async (db, id, now) =>
   (await db.run`UPDATE memberships SET reminder_sent_at = ${now} WHERE id = ${id} AND reminder_sent_at IS NULL`) > 0;
+
+/** They say who asked for which plan, which is for admins to know. */
+export const deleteRequestNotices = (db, boxId, userId) => db.run`
+  DELETE FROM notifications WHERE user_id = ${userId} AND box_id = ${boxId} AND kind = 'membership_requested'`;

@@ -1,13 +1,15 @@
 import { signInInput } from '@kettlehour/rules/inputs/accounts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Link, SubmitButton, TextField } from '../../components';
+import { ActionButton, Callout, Link, SubmitButton, TextField } from '../../components';
 import { useSignIn } from '../../src/hooks/auth';
 import { useInputForm } from '../../src/hooks/forms';
+import { useForcedSignOut } from '../../src/stores/account';
 import AuthPage from './AuthPage';
 
 const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const { reason } = useForcedSignOut();
   const form = useInputForm(signInInput, { email: '', password: '' }, useSignIn().signIn);
   const open = (screen, params) => () => navigation.navigate(screen, { email: form.getValues('email'), ...params });
   return (
@@ -16,6 +18,7 @@ const SignInScreen = ({ navigation }) => {
       title={t('auth.signIn.title')}
       other={{ question: t('auth.signIn.other'), title: t('auth.signUp.title'), onPress: open('SignUp') }}
     >
+      {reason && <Callout role="alert" icon="logout" title={t('auth.signIn.signedOut')} detail={reason} />}
       <TextField
         form={form}
         name="email"

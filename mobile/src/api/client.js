@@ -9,7 +9,7 @@ const TIMEOUT_MS = 15_000;
 // A wifi login page or a proxy answers too, but not in our JSON.
 const isOurs = ({ status, data }) => status === 204 || (status < 400 ? typeof data === 'object' : data?.error?.code);
 
-/** `account` holds the sign-in: `get()` gives its `userId` and tokens, beside `setTokens(tokens)` and `clear()`. */
+/** `account` holds the sign-in: `get()` gives its `userId` and tokens, beside `setTokens(tokens)` and `clear(reason)`. */
 export const createClient = (serverUrl, account, adapter) => {
   const http = axios.create({ baseURL: `${serverUrl}/api`, validateStatus: null, adapter });
   let lastStarted = 0;
@@ -46,7 +46,7 @@ export const createClient = (serverUrl, account, adapter) => {
       const fresh = await exchange({ method: 'POST', path: '/auth/refresh', body: { refreshToken } });
       if (isStillWanted()) await account.setTokens(fresh.body);
     } catch (error) {
-      if (error.status === 401 && isStillWanted()) account.clear();
+      if (error.status === 401 && isStillWanted()) account.clear(error.message);
       throw error;
     } finally {
       renewal = null;

@@ -2,11 +2,12 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useQueryClient } from '@tanstack/react-query';
 import i18n from '../i18n';
+import { eraseLostAccess } from '../services/lostAccess';
 import { useServices } from '../services/ServicesContext';
 import { toast } from '../stores/messages';
 import { phoneDate } from '../utils/dateText';
 import { useSignOut } from './auth';
-import { forgetBox, useMe } from './me';
+import { useMe } from './me';
 import { useRead, useWrite } from './server';
 
 const useUserWrite = (write) => {
@@ -78,11 +79,10 @@ export const useLeaveBox = () => {
     {
       refreshes: [SUBJECTS.me, SUBJECTS.calendar, SUBJECTS.inbox],
       onDone: (_answer, { name }) => {
-        queryClient.setQueryData(queryKeys.me(), (me) => ({
-          ...me,
-          boxes: me.boxes.filter(({ id }) => id !== box.id),
-        }));
-        forgetBox(queryClient, box.id);
+        const me = queryClient.getQueryData(queryKeys.me());
+        const boxes = me.boxes.filter(({ id }) => id !== box.id);
+        eraseLostAccess(queryClient, boxes);
+        queryClient.setQueryData(queryKeys.me(), { ...me, boxes });
         toast.success(i18n.t(name ? 'account.close.done' : 'account.leave.done', { name: box.name }));
       },
     },

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { forgetCache } from '../services/deviceCache';
 import { useServices } from '../services/ServicesContext';
 import { setAccount, clearAccount, useAccount } from '../stores/account';
 import { eraseStoresOf } from '../stores/keptStore';
@@ -19,7 +18,7 @@ export const useSignIn = () => {
 
 export const useSignOut = () => {
   const { t } = useTranslation();
-  const { api, storage } = useServices();
+  const { api } = useServices();
 
   const signOut = async () => {
     const count = useOutbox.getState().entries.filter(({ state }) => state !== 'sent').length;
@@ -29,16 +28,16 @@ export const useSignOut = () => {
       yes: t('common.sync.signOut'),
     };
     if (count > 0 && !(await confirm(warning))) return;
-    const { userId, refreshToken } = useAccount.getState();
+    const { refreshToken } = useAccount.getState();
     clearAccount();
     // Offline, the tokens are forgotten here and expire there.
-    await Promise.allSettled([api.auth.signOut(refreshToken), forgetCache(storage, userId)]);
+    await Promise.allSettled([api.auth.signOut(refreshToken)]);
   };
 
   /** For a deleted account: nothing of it stays on the phone. */
   const eraseAccount = async (userId) => {
     clearAccount();
-    await Promise.all([forgetCache(storage, userId), eraseStoresOf(userId)]);
+    await eraseStoresOf(userId);
   };
 
   return { signOut, eraseAccount };

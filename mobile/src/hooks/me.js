@@ -1,10 +1,10 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
-import { ROLES } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import i18n from '../i18n';
+import { eraseLostAccess } from '../services/lostAccess';
 import { confirmCloseAll, toast } from '../stores/messages';
 import { openScreen, usePlace } from '../stores/place';
 import { useNow } from './clock';
@@ -12,27 +12,20 @@ import { useRead, useWrite } from './server';
 
 export const MeContext = createContext(null);
 
-export const forgetBox = (queryClient, boxId) =>
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(boxId) });
-
 // Screens and tabs go with a box or a role, and the person must learn why.
-const tellLosses = (queryClient, boxes) => {
-  for (const { id, name, role } of queryClient.getQueryData(queryKeys.me())?.boxes ?? []) {
-    const kept = boxes.find((box) => box.id === id);
-    if (!kept) {
-      forgetBox(queryClient, id);
-      toast.info(i18n.t('auth.boxes.lost.box', { name }));
-    } else if (ROLES.indexOf(kept.role) < ROLES.indexOf(role)) {
-      toast.info(i18n.t(`auth.boxes.lost.${role}`, { name }));
-    }
-  }
+const tellLosses = ({ lost, unsent }, boxes) => {
+  const news = lost.map(({ id, name, role }) =>
+    i18n.t(`auth.boxes.lost.${boxes.some((box) => box.id === id) ? role : 'box'}`, { name }),
+  );
+  if (unsent > 0) news.push(i18n.t('auth.boxes.lost.unsent', { count: unsent }));
+  if (news.length > 0) toast.info(news.join('. '));
 };
 
 export const useMeQuery = () => {
   const queryClient = useQueryClient();
   const read = async (api) => {
     const me = await api.auth.me();
-    tellLosses(queryClient, me.boxes);
+    tellLosses(eraseLostAccess(queryClient, me.boxes), me.boxes);
     return me;
   };
   return useRead(queryKeys.me(), read, { meta: { keep: true } });
@@ -89,9 +82,9 @@ export const useSetOptIns = (otherBox) => {
   const changeMyBoxes = useChangeMyBoxes();
   return useWrite((api, optIns) => api.boxes.setOptIns(box.id, optIns), {
     refreshes: [SUBJECTS.me, SUBJECTS.leaderboard, SUBJECTS.feed, SUBJECTS.month],
-    onDone: (_answer, optIns) =>
+    onDone: ({ leaderboardOptIn, monthlyOptIn, optInAsked }) =>
       changeMyBoxes((boxes) =>
-        boxes.map((mine) => (mine.id === box.id ? { ...mine, ...optIns, optInAsked: true } : mine)),
+        boxes.map((mine) => (mine.id === box.id ? { ...mine, leaderboardOptIn, monthlyOptIn, optInAsked } : mine)),
       ),
   });
 };

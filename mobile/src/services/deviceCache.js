@@ -8,6 +8,8 @@ const KEPT_MS = 45 * DAY_MS;
 
 const cachePrefix = (userId) => `cache/${userId}/`;
 
+const forgetCache = (storage, userId) => removeKeys(storage, cachePrefix(userId));
+
 const migrationsOf = ({ queryKey: [subject] }) => CACHE_MIGRATIONS[subject] ?? [];
 
 const serialize = (query) => {
@@ -59,4 +61,6 @@ export const cacheOnDevice = (storage, userId) => {
   return { persister, dehydrateOptions: { shouldDehydrateQuery } };
 };
 
-export const forgetCache = (storage, userId) => removeKeys(storage, cachePrefix(userId));
+/** Erases the person's reads when their sign-in ends, by their own choice or not. Returns the stop. */
+export const forgetCacheAtSignOut = (storage, userId) =>
+  useAccount.subscribe((account) => account.userId !== userId && forgetCache(storage, userId));

@@ -4,6 +4,9 @@ const NOBODY = { userId: null, token: null, refreshToken: null };
 
 export const useAccount = deviceStore('account', NOBODY);
 
+/** Why the server ended the last sign-in, kept until the next one. */
+export const useForcedSignOut = deviceStore('forcedSignOut', { reason: null });
+
 export const restoreAccount = async (storage) => {
   await openStores(storage);
   showStoresOf(useAccount.getState().userId);
@@ -11,6 +14,7 @@ export const restoreAccount = async (storage) => {
 
 export const setAccount = ({ token, refreshToken, user }) => {
   useAccount.setState({ userId: user.id, token, refreshToken });
+  useForcedSignOut.setState({ reason: null });
   showStoresOf(user.id);
 };
 
@@ -23,5 +27,8 @@ export const clearAccount = () => {
 export const storedAccount = {
   get: useAccount.getState,
   setTokens: ({ token, refreshToken }) => useAccount.setState({ token, refreshToken }),
-  clear: clearAccount,
+  clear: (reason) => {
+    useForcedSignOut.setState({ reason });
+    clearAccount();
+  },
 };
