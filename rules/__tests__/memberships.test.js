@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { membershipSummary } from '../src/boxPeople.js';
+import { isNewcomer, membershipSummary } from '../src/boxPeople.js';
 import {
   activation,
   adjustment,
@@ -276,4 +276,12 @@ test('a membership reads as it stands today', () => {
     const { status, phase, daysLeft } = membershipView(held('a', fields), TODAY);
     assert.deepEqual([status, phase, daysLeft], expected);
   }
+});
+
+test("someone is new for 14 of the box's days", () => {
+  const joined = { joinedAt: '2027-03-27T20:00:00.000Z' };
+  assert.deepEqual(
+    ['UTC', 'Australia/Sydney'].map((timeZone) => isNewcomer(joined, TODAY, timeZone)),
+    [false, true],
+  );
 });

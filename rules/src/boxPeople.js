@@ -1,7 +1,7 @@
-import { groupBy } from './lists.js';
+import { compareText, groupBy } from './lists.js';
 import { byPayingOrder, isLive, isValidOn } from './memberships.js';
 import { isUnusedDropIn, phaseOf } from './renewals.js';
-import { addDays } from './time.js';
+import { addDays, dateIn, daysBetween } from './time.js';
 
 export const LAPSE_DAYS = 90;
 
@@ -10,8 +10,10 @@ export const currentSince = (today) => addDays(today, -LAPSE_DAYS);
 
 export const NEWCOMER_DAYS = 14;
 
-/** Whoever joined on or after this date is new. */
-export const newSince = (today) => addDays(today, 1 - NEWCOMER_DAYS);
+export const isNewcomer = ({ joinedAt }, today, timeZone) =>
+  daysBetween(dateIn(joinedAt, timeZone), today) < NEWCOMER_DAYS;
+
+export const byLatestJoined = (a, b) => compareText(b.joinedAt, a.joinedAt);
 
 /**
  * What a list of people says of one person's memberships: the one in use, or else one that starts later.

@@ -47,6 +47,7 @@ export const queryKeys = {
   people: (boxId) => [SUBJECTS.people, boxId],
   person: (boxId, userId) => [SUBJECTS.people, boxId, 'person', userId],
   lapsedPeople: (boxId, search) => [SUBJECTS.people, boxId, 'lapsed', search],
+  removedPeople: (boxId) => [SUBJECTS.people, boxId, 'removed'],
   handOvers: () => [SUBJECTS.people, 'handOvers'],
 
   roster: (sessionId) => [SUBJECTS.roster, sessionId],

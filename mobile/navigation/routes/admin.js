@@ -5,6 +5,7 @@ import NewClassesScreen from '../../screens/admin/classes/NewClassesScreen';
 import AdminHomeScreen from '../../screens/admin/home/AdminHomeScreen';
 import PeopleScreen from '../../screens/admin/people/PeopleScreen';
 import PersonScreen from '../../screens/admin/people/PersonScreen';
+import RemovedScreen from '../../screens/admin/people/RemovedScreen';
 import WorkoutFormScreen from '../../screens/admin/workouts/WorkoutFormScreen';
 import WorkoutsScreen from '../../screens/admin/workouts/WorkoutsScreen';
 
@@ -17,5 +18,6 @@ export const screens = {
   AdminWorkoutForm: WorkoutFormScreen,
   AdminPeople: PeopleScreen,
   AdminPerson: PersonScreen,
+  AdminRemoved: RemovedScreen,
   AdminBox: BoxDetailsScreen,
 };

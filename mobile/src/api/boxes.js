@@ -7,6 +7,8 @@ export default (http) => ({
   lapsedPeople: (boxId, search, cursor) => http.get(`/boxes/${boxId}/lapsed-members`, { search, cursor }),
   person: (boxId, userId) => http.get(`/boxes/${boxId}/members/${userId}`),
   setRole: (boxId, userId, body) => http.patch(`/boxes/${boxId}/members/${userId}`, body),
-  removePerson: (boxId, userId) => http.delete(`/boxes/${boxId}/members/${userId}`),
+  removePerson: (boxId, userId, body) => http.delete(`/boxes/${boxId}/members/${userId}`, body),
+  removedPeople: (boxId, cursor) => http.get(`/boxes/${boxId}/removed-members`, { cursor }),
+  letBack: (boxId, userId) => http.delete(`/boxes/${boxId}/removed-members/${userId}`),
   setOptIns: (boxId, optIns) => http.patch(`/boxes/${boxId}/me`, optIns),
 });

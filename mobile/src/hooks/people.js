@@ -1,3 +1,4 @@
+import { isNewcomer } from '@kettlehour/rules/boxPeople';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { hasWords, searchable, searchWords } from '@kettlehour/rules/search';
@@ -5,7 +6,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import i18n from '../i18n';
 import { toast } from '../stores/messages';
-import { useMe } from './me';
+import { useBoxToday, useMe } from './me';
 import { usePagedRead, useRead, useWrite } from './server';
 
 const useCurrentPeople = (boxId, options) =>
@@ -13,6 +14,13 @@ const useCurrentPeople = (boxId, options) =>
 
 /** The chosen box's people who have not lapsed, for staff. */
 export const usePeople = (options) => useCurrentPeople(useMe().box.id, options);
+
+/** Tells whether someone else has joined the chosen box lately. */
+export const useIsNewcomer = () => {
+  const { user, box } = useMe();
+  const today = useBoxToday();
+  return (person) => person.id !== user.id && isNewcomer(person, today, box.timeZone);
+};
 
 /** Anyone in the chosen box, for admins. Only someone whom the current list lacks costs a request. */
 export const usePerson = (userId) => {
@@ -61,10 +69,29 @@ export const useSetRole = (person) => {
   });
 };
 
+/** Takes `{replaceJoinCode}`. */
 export const useRemovePerson = (person) => {
   const { box } = useMe();
-  return useWrite((api) => api.boxes.removePerson(box.id, person.id), {
+  return useWrite((api, body) => api.boxes.removePerson(box.id, person.id, body), {
     refreshes,
-    onDone: () => toast.success(i18n.t('admin.person.removed', { name: person.name })),
+    onDone: (_answer, { replaceJoinCode }) =>
+      toast.success(
+        i18n.t('admin.person.removed', { name: person.name, context: replaceJoinCode ? 'newCode' : undefined }),
+      ),
+  });
+};
+
+export const useRemovedPeople = () => {
+  const { box } = useMe();
+  return usePagedRead(queryKeys.removedPeople(box.id), (api, cursor) => api.boxes.removedPeople(box.id, cursor), {
+    meta: { keep: false },
+  });
+};
+
+export const useLetBack = () => {
+  const { box } = useMe();
+  return useWrite((api, { id }) => api.boxes.letBack(box.id, id), {
+    refreshes: [queryKeys.removedPeople(box.id)],
+    onDone: (_answer, { name }) => toast.success(i18n.t('admin.removed.done', { name })),
   });
 };

@@ -5,6 +5,7 @@ import Page from '../../common/Page';
 import Areas from './Areas';
 import Checklist from './Checklist';
 import JoinCodeCard from './JoinCodeCard';
+import Newcomers from './Newcomers';
 import useJoinCode from './useJoinCode';
 
 const shareFilled = ({ seats, seatsTaken }) => (seats > 0 ? `${Math.round((100 * seatsTaken) / seats)}%` : null);
@@ -44,6 +45,7 @@ const AdminHomeScreen = ({ navigation }) => {
           </>
         )}
       </Loaded>
+      <Newcomers />
       <Areas overview={query.data} />
     </Page>
   );

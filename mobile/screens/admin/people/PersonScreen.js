@@ -1,31 +1,23 @@
-import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Avatar, Column, confirm, Loaded, Panel, PanelRow, Row, Text } from '../../../components';
+import { ActionButton, Avatar, Column, Loaded, Panel, PanelRow, Row, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
-import { usePerson, useRemovePerson } from '../../../src/hooks/people';
+import { usePerson } from '../../../src/hooks/people';
 import { formatDate } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
 import PersonMemberships from '../memberships/PersonMemberships';
+import RemoveSheet from './RemoveSheet';
 import RoleChoice from './RoleChoice';
 
 const Details = ({ person }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, box } = useMe();
-  const removal = useRemovePerson(person);
+  const [removing, setRemoving] = useState(false);
   const isMe = person.id === user.id;
-
-  const handleRemove = async () => {
-    const question = {
-      title: t('admin.person.removeTitle', { name: person.name }),
-      message: t('admin.person.removeMessage', { context: isStaff(person.role) ? 'staff' : undefined }),
-      yes: t('admin.person.removeYes'),
-    };
-    if ((await confirm(question)) && (await removal.run())) navigation.goBack();
-  };
 
   return (
     <>
@@ -55,10 +47,12 @@ const Details = ({ person }) => {
         small
         kind="danger"
         title={t(isMe ? 'admin.person.leave' : 'admin.person.remove')}
-        busy={removal.busy}
-        onPress={isMe ? () => navigation.navigate('LeaveBox') : handleRemove}
+        onPress={() => (isMe ? navigation.navigate('LeaveBox') : setRemoving(true))}
         style={styles.apart}
       />
+      {removing && (
+        <RemoveSheet person={person} onRemoved={() => navigation.goBack()} onClose={() => setRemoving(false)} />
+      )}
     </>
   );
 };

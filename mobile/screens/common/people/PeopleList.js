@@ -9,16 +9,17 @@ import SearchOutcome from './SearchOutcome';
 
 /**
  * The box's people under a search field, for a `fixed` page. `header` sits above the field and `filters` beneath it.
- * `keep` narrows the list, and `describe` gives a row's second line.
+ * `keep` narrows the list, `order` sorts it, and `describe` gives a row's second line.
  * Lapsed members are there in a search, or `withLapsed`.
  */
-const PeopleList = ({ header, filters, keep = () => true, withLapsed, describe, onRefresh, onChoose }) => {
+const PeopleList = ({ header, filters, keep = () => true, order, withLapsed, describe, onRefresh, onChoose }) => {
   const { t } = useTranslation();
   const { box } = useMe();
   const [query, setQuery] = useState('');
   const isSearch = searchKey(query) !== '';
   const { current, lapsed, found } = usePeopleSearch(box.id, query, { withLapsed: withLapsed || isSearch });
   const shown = found.filter(keep);
+  if (order) shown.sort(order);
 
   return (
     <Loaded query={current} padded>

@@ -1,0 +1,34 @@
+import { isStaff } from '@kettlehour/rules/roles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Panel, Sheet, Text, ToggleRow } from '../../../components';
+import { useRemovePerson } from '../../../src/hooks/people';
+
+const RemoveSheet = ({ person, onRemoved, onClose }) => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'admin.person' });
+  const removal = useRemovePerson(person);
+  const [replaceJoinCode, setReplaceJoinCode] = useState(false);
+
+  return (
+    <Sheet title={t('removeTitle', { name: person.name })} onClose={onClose}>
+      <Text tone="inkSoft">{t('removeMessage', { context: isStaff(person.role) ? 'staff' : undefined })}</Text>
+      <Text tone="inkSoft">{t('removeBar')}</Text>
+      <Panel>
+        <ToggleRow
+          title={t('replaceCode')}
+          detail={t('replaceCodeHint')}
+          value={replaceJoinCode}
+          onChange={setReplaceJoinCode}
+        />
+      </Panel>
+      <ActionButton
+        kind="danger"
+        title={t('removeYes')}
+        busy={removal.busy}
+        onPress={async () => (await removal.run({ replaceJoinCode })) && onRemoved()}
+      />
+    </Sheet>
+  );
+};
+
+export default RemoveSheet;
