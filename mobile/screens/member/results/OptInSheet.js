@@ -7,7 +7,8 @@ import { useSetOptIns } from '../../../src/hooks/me';
 const OptInSheet = ({ box }) => {
   const { t } = useTranslation();
   const setOptIns = useSetOptIns(box);
-  const [monthlyOptIn, setMonthlyOptIn] = useState(box.monthlyOptIn);
+  // Undefined until its switch is touched, so that an answer leaves the month as it is.
+  const [monthlyOptIn, setMonthlyOptIn] = useState();
   const [answered, setAnswered] = useState(false);
   const answer = (optIns) => () => {
     setAnswered(true);
@@ -21,7 +22,7 @@ const OptInSheet = ({ box }) => {
         <ToggleRow
           title={t('results.optIn.monthly')}
           detail={t('results.optIn.monthlyHint')}
-          value={monthlyOptIn}
+          value={monthlyOptIn ?? box.monthlyOptIn}
           onChange={setMonthlyOptIn}
         />
       </Panel>
