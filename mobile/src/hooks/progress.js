@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import { LOGS, writeKindOf } from '../stores/progress';
 import { phoneDate } from '../utils/dateText';
 import { useNow } from './clock';
+import { useReadAgain } from './freshness';
 import { useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useRead } from './server';
@@ -33,6 +34,9 @@ export const useProgressOnDevice = () => {
   useLogRead(LOGS.entries, UNWATCHED);
   useLogRead(LOGS.readings, UNWATCHED);
 };
+
+/** For a form that edits a row of `log`. */
+export const useReadLogAgain = (log, isEditing) => useReadAgain(useLogRead(log), isEditing);
 
 /** A log's query, and its rows with the outbox laid over them. An unsynced row has its outbox entry as `write`. */
 const useLog = (log, defaults) => {

@@ -1,22 +1,12 @@
 import { noteTextInput } from '@kettlehour/rules/inputs/coaching';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Avatar,
-  Column,
-  confirm,
-  Heading,
-  IconButton,
-  Panel,
-  Row,
-  SubmitButton,
-  Text,
-  TextField,
-} from '../../../components';
+import { Avatar, Column, Heading, IconButton, Panel, Row, SubmitButton, Text, TextField } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import { useNotes } from '../../../src/hooks/notes';
+import { useConfirm } from '../../../src/hooks/questions';
 import { formatSince } from '../../../src/utils/dateText';
 import { firstNameOf } from '../../../src/utils/personText';
 import SyncPill from '../../common/SyncPill';
@@ -33,6 +23,7 @@ export const useNotePad = (athlete, known) => {
 
 const Note = ({ note, onDelete }) => {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const { user, box } = useMe();
   const now = useNow();
   const handleDelete = async () => {

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   Callout,
-  confirm,
   confirmDiscard,
   IconButton,
   Panel,
@@ -11,6 +10,7 @@ import {
   Segments,
   Sheet,
 } from '../../../components';
+import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore } from '../../../src/hooks/roster';
 import { discardWrite } from '../../../src/stores/outbox';
 import { reportQueued } from '../../../src/stores/reportQueued';
@@ -26,6 +26,7 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
   const navigation = useNavigation();
   const row = rows.find((listed) => listed.userId === userId);
   const { athlete, status, result, refused, firstClass, classesLeft, latestNote } = row;
+  const confirm = useConfirm(result && formatResult(result));
   const pad = useNotePad(athlete, latestNote ? [latestNote] : []);
   const marks = [
     firstClass && t('coach.roster.firstClass'),

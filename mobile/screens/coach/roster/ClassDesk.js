@@ -2,8 +2,9 @@ import { needsSpot } from '@kettlehour/rules/coaching/roster';
 import { timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, IconButton, Row, Segments, toast } from '../../../components';
+import { IconButton, Row, Segments, toast } from '../../../components';
 import { usePeople } from '../../../src/hooks/people';
+import { useConfirm } from '../../../src/hooks/questions';
 import { queueStatus } from '../../../src/hooks/roster';
 import { classTitle } from '../../../src/utils/classText';
 import Page from '../../common/Page';
@@ -27,6 +28,7 @@ const SHEETS = {
 /** A class whose roster has loaded. Its parts share one `desk`. */
 const ClassDesk = ({ session, rows, onRefresh }) => {
   const { t } = useTranslation();
+  const confirm = useConfirm(needsSpot(rows, session.capacity, { status: 'checked_in' }));
   const [view, setView] = useState('roster');
   const [sheet, setSheet] = useState(null);
   const scoring = useScoring(session, rows);

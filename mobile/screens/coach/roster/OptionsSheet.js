@@ -2,7 +2,8 @@ import { openEntries } from '@kettlehour/rules/coaching/drafts';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirm, Panel, PanelRow, Sheet } from '../../../components';
+import { Panel, PanelRow, Sheet } from '../../../components';
+import { useConfirm } from '../../../src/hooks/questions';
 import CapacitySheet from './CapacitySheet';
 import ClassWorkoutSheet from './ClassWorkoutSheet';
 
@@ -15,6 +16,7 @@ const OptionsSheet = ({ desk, onClose }) => {
   const [editing, setEditing] = useState(null);
   const Editor = EDITORS[editing];
   const drafted = openEntries(scoring.draft.entries);
+  const confirm = useConfirm(drafted.length);
   const unposted = t('coach.classes.unposted', { count: drafted.length });
 
   const goTo = (screen) => {

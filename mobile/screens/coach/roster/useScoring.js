@@ -3,8 +3,8 @@ import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { confirm } from '../../../components';
 import { useDraft } from '../../../src/hooks/drafts';
+import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore } from '../../../src/hooks/roster';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { scoreValues } from '../../common/results/ScoreFields';
@@ -20,6 +20,7 @@ const lineOf = (row, entries, workout) => {
 /** The results of a roster: a line for each checked-in athlete, the `active` one being typed, and posting them. */
 const useScoring = (session, rows) => {
   const { t } = useTranslation();
+  const confirm = useConfirm(rows.flatMap(({ result }) => (result ? formatResult(result) : [])));
   const draft = useDraft(session);
   const inputs = useRef(new Map());
   const [cursor, setCursor] = useState(null);

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, confirm, Icon, Panel, PanelRow, Sheet, Tap, Text } from '../../../components';
+import { ActionButton, Icon, Panel, PanelRow, Sheet, Tap, Text } from '../../../components';
 import { useRefusedWrites } from '../../../src/hooks/outbox';
+import { useConfirm } from '../../../src/hooks/questions';
 import { discardWrite } from '../../../src/stores/outbox';
 import { themedStyles } from '../../../src/theme';
 
 const Refusals = ({ entries }) => {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const styles = useStyles();
   const [open, setOpen] = useState(false);
   const title = t('common.sync.refusedCount', { count: entries.length });

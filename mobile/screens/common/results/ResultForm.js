@@ -1,18 +1,27 @@
 import { scoreInput } from '@kettlehour/rules/inputs/results';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, confirm, HeroCard, IconButton, SubmitButton, Text, toast } from '../../../components';
-import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { Card, HeroCard, IconButton, SubmitButton, Text, toast } from '../../../components';
+import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { useConfirm } from '../../../src/hooks/questions';
 import Page from '../Page';
 import ScoreFields, { scoreValues } from './ScoreFields';
 
-/** The Result entry page, for a class or a solo session. `score` fills the fields; `children` follow them. */
-const ResultForm = ({ heading, detail, workout, score, onSave, onDelete, children }) => {
+/**
+ * The Result entry page, for a class or a solo session. An unsaved `prefill` or else the `saved` score fills the
+ * fields, and `children` follow them.
+ */
+const ResultForm = ({ heading, detail, workout, saved, prefill, onSave, onDone, onDelete, children }) => {
   const { t } = useTranslation();
-  const form = useInputForm(scoreInput(workout), scoreValues(score), (saved) => {
-    // The timer's offer to keep going ends here.
-    toast.hide();
-    return onSave(saved);
+  const confirm = useConfirm(scoreValues(saved));
+  const form = useEditForm(scoreInput(workout), scoreValues(prefill ?? saved), {
+    isNew: Boolean(prefill) || !saved,
+    save: (_changes, score) => {
+      // The timer's offer to keep going ends here.
+      toast.hide();
+      onSave(score);
+    },
+    onDone,
   });
   const { saving: savingRef } = form;
   useLeaveGuard(form);

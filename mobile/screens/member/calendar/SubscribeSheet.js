@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { ActionButton, Callout, Card, confirm, Loaded, Row, Sheet, Text, toast } from '../../../components';
+import { ActionButton, Callout, Card, Loaded, Row, Sheet, Text, toast } from '../../../components';
 import { useCalendarLink } from '../../../src/hooks/calendar';
+import { useConfirm } from '../../../src/hooks/questions';
 import { useServices } from '../../../src/services/ServicesContext';
 
 const Address = ({ url }) => {
@@ -30,6 +31,7 @@ const Address = ({ url }) => {
 const EndButton = ({ way, write, kind }) => {
   const { t } = useTranslation();
   const words = `calendar.link.${way}`;
+  const confirm = useConfirm();
   const handlePress = async () => {
     const question = { title: t(`${words}.title`), message: t('calendar.link.stops'), yes: t(`${words}.yes`) };
     if ((await confirm(question)) && (await write.run())) toast.success(t(`${words}.told`));

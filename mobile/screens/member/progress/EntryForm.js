@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import {
   ActionButton,
   Column,
-  confirm,
   DateField,
   DurationField,
   Field,
@@ -13,6 +12,7 @@ import {
   TextField,
 } from '../../../components';
 import { usePhoneToday } from '../../../src/hooks/progress';
+import { useConfirm } from '../../../src/hooks/questions';
 import { removeRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { themedStyles } from '../../../src/theme';
@@ -23,6 +23,7 @@ const KEYBOARDS = { reps: 'whole', bpm: 'whole' };
 /** The value, unit, date and buttons of an `entry` in the `log` of `name`. `children` are more fields. */
 const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onClose, children }) => {
   const { t } = useTranslation();
+  const confirm = useConfirm(entry.value, entry.date);
   const styles = useStyles();
   const today = usePhoneToday();
   const { value: unit, onChange } = useController({ control: form.control, name: 'unit' }).field;

@@ -6,9 +6,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { Segments, Sheet, TextField } from '../../../components';
-import { useInputForm } from '../../../src/hooks/forms';
+import { useEditForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
-import { usePhoneToday } from '../../../src/hooks/progress';
+import { usePhoneToday, useReadLogAgain } from '../../../src/hooks/progress';
 import { LOGS, saveRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatAmount, formatValue, summariseEntry } from '../../../src/utils/progressText';
@@ -22,8 +22,9 @@ const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
   const today = usePhoneToday();
   const [id] = useState(() => entry.id ?? newId());
   const [pr, setPr] = useState(null);
+  useReadLogAgain(LOGS.entries, Boolean(entry.id));
 
-  const handleSave = (fields) => {
+  const handleSave = (_changes, fields) => {
     refuseFuture(fields, today);
     const saved = { id, ...fields };
     const earlier = movement.logs[saved.kind];
@@ -38,7 +39,7 @@ const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
       reportQueued([writeId], t(earlier.length > 0 ? 'progress.entry.saved' : 'progress.entry.baseline'));
     }
   };
-  const form = useInputForm(
+  const form = useEditForm(
     prEntryInput,
     {
       movementId: movement.id,
@@ -48,7 +49,7 @@ const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
       date: entry.date ?? today,
       note: entry.note ?? '',
     },
-    handleSave,
+    { isNew: !entry.id, save: handleSave, onDone: entry.id && onClose },
   );
   const [kind, unit] = useWatch({ control: form.control, name: ['kind', 'unit'] });
   const toBeat = !entry.id && bestOf(movement.logs[kind]);

@@ -29,7 +29,13 @@ const MeasureScreen = ({ route: { params } }) => {
         {readings.length > 0 && <TrendCard log={readings} unit={unit} tone={MEASURE_LOOKS[kind].tone} />}
         {kind === 'weight' && <UnitOffer latest={readings[readings.length - 1]} />}
       </LogPage>
-      {reading && <ReadingSheet measure={measure} reading={reading} onClose={() => setReading(null)} />}
+      {reading && (
+        <ReadingSheet
+          measure={measure}
+          reading={readings.find(({ id }) => id === reading.id) ?? reading}
+          onClose={() => setReading(null)}
+        />
+      )}
     </>
   );
 };

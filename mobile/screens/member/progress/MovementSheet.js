@@ -4,8 +4,10 @@ import { PR_KINDS } from '@kettlehour/rules/progress/prs';
 import { badInput } from '@kettlehour/rules/refusal';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
-import { ActionButton, ChoiceField, confirm, Sheet, SubmitButton, TextField } from '../../../components';
-import { useInputForm } from '../../../src/hooks/forms';
+import { ActionButton, ChoiceField, Sheet, SubmitButton, TextField } from '../../../components';
+import { useEditForm } from '../../../src/hooks/forms';
+import { useReadLogAgain } from '../../../src/hooks/progress';
+import { useConfirm } from '../../../src/hooks/questions';
 import { LOGS, removeRow, saveRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 
@@ -13,25 +15,27 @@ import { reportQueued } from '../../../src/stores/reportQueued';
 const MovementSheet = ({ movements, movement, name, onAdded, onClose }) => {
   const { t } = useTranslation();
   const start = movement ?? { name, category: 'barbell', kinds: ['1rm'] };
+  const entryCount = Object.values(movement?.logs ?? {}).flat().length;
+  const confirm = useConfirm(entryCount);
+  useReadLogAgain(LOGS.movements, Boolean(movement));
 
-  const handleSave = (fields) => {
+  const handleSave = (_changes, fields) => {
     const id = movement?.id ?? newId();
     const namesake = movements.find((other) => other.id !== id && isSameName(other.name, fields.name));
     if (namesake) throw badInput({ name: t('progress.movement.taken', { name: namesake.name }) });
     reportQueued([saveRow(LOGS.movements, { id, ...fields }, fields.name)]);
-    onClose();
     onAdded?.(id);
   };
-  const form = useInputForm(
+  const form = useEditForm(
     movementInput,
     { name: start.name, category: start.category, kinds: start.kinds },
-    handleSave,
+    { isNew: !movement, save: handleSave, onDone: onClose },
   );
 
   const handleDelete = async () => {
     const question = {
       title: t('progress.movement.deleteTitle', { name: movement.name }),
-      message: t('progress.movement.deleteMessage', { count: Object.values(movement.logs).flat().length }),
+      message: t('progress.movement.deleteMessage', { count: entryCount }),
       yes: t('common.delete'),
     };
     if (!(await confirm(question))) return;

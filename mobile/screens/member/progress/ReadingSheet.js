@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { Sheet, TextField } from '../../../components';
-import { useInputForm } from '../../../src/hooks/forms';
-import { usePhoneToday } from '../../../src/hooks/progress';
+import { useEditForm } from '../../../src/hooks/forms';
+import { usePhoneToday, useReadLogAgain } from '../../../src/hooks/progress';
 import { LOGS, saveRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatValue, measureName, summariseEntry } from '../../../src/utils/progressText';
@@ -18,18 +18,18 @@ const ReadingSheet = ({ measure, reading = {}, onClose }) => {
   const { t } = useTranslation();
   const today = usePhoneToday();
   const [id] = useState(() => reading.id ?? newId());
+  useReadLogAgain(LOGS.readings, Boolean(reading.id));
   const isNew = measure === NEW_MEASURE;
   const asksName = isNew || reading.kind === 'other';
   const name = isNew ? t('progress.body.newMeasure') : measureName(measure);
   const units = bodyUnitsOf(measure.kind).filter((unit) => isNew || dimensionOf(unit) === dimensionOf(measure.unit));
 
-  const handleSave = (fields) => {
+  const handleSave = (_changes, fields) => {
     refuseFuture(fields, today);
     const writeId = saveRow(LOGS.readings, { id, ...fields }, summariseEntry(measureName(fields), fields));
-    onClose();
     reportQueued([writeId], t('progress.entry.saved'));
   };
-  const form = useInputForm(
+  const form = useEditForm(
     bodyMetricInput,
     {
       kind: measure.kind,
@@ -38,7 +38,7 @@ const ReadingSheet = ({ measure, reading = {}, onClose }) => {
       unit: reading.unit ?? measure.unit,
       date: reading.date ?? today,
     },
-    handleSave,
+    { isNew: !reading.id, save: handleSave, onDone: onClose },
   );
 
   return (

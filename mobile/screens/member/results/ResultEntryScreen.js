@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout, Empty, Loaded, Skeleton } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
+import { useReadAgain } from '../../../src/hooks/freshness';
 import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/hooks/results';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatShortDay } from '../../../src/utils/dateText';
@@ -18,11 +19,12 @@ const ResultEntryScreen = ({ navigation, route }) => {
   const classQuery = useClass(sessionId);
   const session = classQuery.data;
   const { query, board, unsynced } = useLeaderboard(sessionId, session);
+  const isChecking = useReadAgain(query);
   const status = session?.myBooking?.status;
   const refusal = session && resultRefusal({ session, status, now });
 
   // The fields start from the saved result, so they wait for it unless the timer filled them.
-  if (!session || refusal || (query.isLoading && !query.failureCount && !prefill)) {
+  if (!session || refusal || (isChecking && !board && !prefill)) {
     return (
       <Page title={t('results.entry.title')}>
         <Loaded query={classQuery}>
@@ -41,10 +43,6 @@ const ResultEntryScreen = ({ navigation, route }) => {
   const { start, timeZone, type, workout } = session;
   const mine = board?.mine;
   const refused = unsynced?.state === 'refused' ? unsynced : undefined;
-  const handleSave = (score) => {
-    reportQueued([queueResult(session, score)]);
-    navigation.popTo('Leaderboard', { sessionId });
-  };
   const handleDelete = () => {
     reportQueued([queueResultRemoval(session, mine)]);
     navigation.goBack();
@@ -56,8 +54,10 @@ const ResultEntryScreen = ({ navigation, route }) => {
       heading={workout.title}
       detail={`${formatShortDay(dateIn(start, timeZone))} · ${timeIn(start, timeZone)} ${type}`}
       workout={workout}
-      score={prefill ?? refused?.data.score ?? mine}
-      onSave={handleSave}
+      saved={mine}
+      prefill={prefill ?? refused?.data.score}
+      onSave={(score) => reportQueued([queueResult(session, score)])}
+      onDone={() => navigation.popTo('Leaderboard', { sessionId })}
       onDelete={mine && handleDelete}
     >
       {refused && (

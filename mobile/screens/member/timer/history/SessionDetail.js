@@ -2,7 +2,8 @@ import { scoreOf, timerOf } from '@kettlehour/rules/timer/history';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Column, confirm, IconButton, Row, Text, useIsNarrow } from '../../../../components';
+import { ActionButton, Column, IconButton, Row, Text, useIsNarrow } from '../../../../components';
+import { useConfirm } from '../../../../src/hooks/questions';
 import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
@@ -29,6 +30,7 @@ const factsOf = (session, t) => {
 /** The open part of a session's card. `entry` is its unsynced outbox entry. */
 const SessionDetail = ({ session, entry }) => {
   const { t } = useTranslation();
+  const confirm = useConfirm(Boolean(session.classResult));
   const styles = useStyles();
   const navigation = useNavigation();
   const resultRoute = useResultRoute();

@@ -2,7 +2,9 @@ import { prefillOf, soloWorkoutOf } from '@kettlehour/rules/timer/sessions';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../../components';
+import { useReadAgain } from '../../../../src/hooks/freshness';
 import { useResultRoute } from '../../../../src/hooks/timer';
+import { useTimerHistory } from '../../../../src/hooks/timerHistory';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { formatShortDay } from '../../../../src/utils/dateText';
@@ -15,7 +17,10 @@ import NameRow from './NameRow';
 /** Result entry for a solo `session`. `reason` says why its class would not take the result. */
 const TimerResultScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { session, reason } = route.params;
+  const { session: opened, reason } = route.params;
+  const { sessions, query } = useTimerHistory();
+  useReadAgain(query);
+  const session = sessions.find(({ id }) => id === opened.id) ?? opened;
   const resultRoute = useResultRoute();
   const workout = soloWorkoutOf(session);
 
@@ -25,9 +30,11 @@ const TimerResultScreen = ({ navigation, route }) => {
     return edited;
   };
 
-  const keepResult = (result) => {
-    edit({ result, sessionId: null });
-    navigation.popTo('TimerHistory');
+  const keepResult = (result) => edit({ result, sessionId: null });
+  const leave = () => navigation.popTo('TimerHistory');
+  const handleDelete = () => {
+    keepResult(null);
+    leave();
   };
 
   return (
@@ -36,9 +43,11 @@ const TimerResultScreen = ({ navigation, route }) => {
       heading={timerName(session)}
       detail={joinWithDots(t('timer.solo'), formatShortDay(session.date), formatDuration(session.elapsedSec))}
       workout={workout}
-      score={session.result ?? prefillOf(session, workout)}
+      saved={session.result}
+      prefill={session.result ? undefined : prefillOf(session, workout)}
       onSave={keepResult}
-      onDelete={session.result ? () => keepResult(null) : undefined}
+      onDone={leave}
+      onDelete={session.result ? handleDelete : undefined}
     >
       {reason && <Callout icon="link-variant-off" title={t('timer.result.staysSolo')} detail={reason} />}
       <NameRow session={session} onSave={(named) => navigation.setParams({ session: edit(named) })} />

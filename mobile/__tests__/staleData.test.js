@@ -1,0 +1,202 @@
+import { act, screen, within } from '@testing-library/react-native';
+import { openScreen } from '../src/stores/place';
+import { createGym, openApp, pass, tap, timeShown, type } from './support';
+
+// A change made straight in `gym.world` is one whose event the phone missed.
+
+let gym;
+beforeEach(async () => {
+  gym = await createGym();
+});
+
+const meanwhile = async (change) => {
+  await act(async () => change());
+  for (let step = 0; step < 4; step += 1) await pass(500);
+};
+const writesOf = ({ request }) =>
+  request.mock.calls.flat().filter(({ method, path }) => method !== 'GET' && path !== '/me/device');
+const stall = ({ request }) => request.mockImplementation(() => new Promise(() => {}));
+const openAsAdmin = (open, answers) => openApp(gym, { person: gym.admin, mode: 'coach', open, answers });
+
+const bookedClass = async (benchmark) => {
+  const { id } = await gym.addClass('05:15', { workoutId: (await gym.addWorkout(benchmark)).id });
+  await gym.member.api.bookings.book(id);
+  return id;
+};
+
+const logPublicly = async ({ api }, sessionId, scoreSec) => {
+  await api.boxes.setOptIns(gym.box.id, { leaderboardOptIn: true });
+  await api.results.save({ sessionId, scoreSec, rx: true });
+};
+
+describe('the result form', () => {
+  const openBoard = async () => {
+    const sessionId = await bookedClass('Fran');
+    await logPublicly(gym.member, sessionId, 71);
+    return openApp(gym, { open: ['Leaderboard', { sessionId }] });
+  };
+
+  test("holds the coach's correction, and writes nothing back", async () => {
+    const app = await openBoard();
+    Object.assign(gym.world.results[0], { scoreSec: 105, rx: false });
+    await tap('Edit your result');
+    expect(timeShown('Time')).toBe('1:45');
+    expect(screen.getByRole('tab', { name: 'Scaled' })).toBeSelected();
+
+    await tap('Save result');
+    expect(await screen.findByRole('button', { name: 'Edit your result' })).toBeOnTheScreen();
+    expect(writesOf(app)).toEqual([]);
+  });
+
+  test('opens at once on a stalled network', async () => {
+    stall(await openBoard());
+    await tap('Edit your result');
+    expect(timeShown('Time')).toBe('1:11');
+  });
+});
+
+describe('the plan form', () => {
+  const openPlans = () =>
+    openAsAdmin(['AdminPlans'], {
+      'GET /boxes/:id/plans/all': () => ({ items: gym.world.plans }),
+      'PATCH /plans/:id': ({ body }) => Object.assign(gym.world.plans[0], body),
+      'POST /plans/:id/restore': () => Object.assign(gym.world.plans[0], { archived: false }),
+    });
+  const changePlan = (changes) =>
+    meanwhile(() => {
+      Object.assign(gym.world.plans[0], changes);
+      gym.world.changed({ box: gym.box.id }, 'plans');
+    });
+
+  test('follows a new price, keeps what was typed, and sends only that', async () => {
+    const app = await openPlans();
+    gym.world.plans[0].priceMinor = 16000;
+    await tap(/10-Class Pass/);
+    expect(screen.getByLabelText('Price')).toHaveDisplayValue('160');
+
+    await type('Name', 'Ten');
+    await changePlan({ name: 'Punch card', priceMinor: 17000 });
+    expect(screen.getByLabelText('Price')).toHaveDisplayValue('170');
+    await tap('Back');
+    await tap('Keep editing');
+    await tap('Save');
+    expect(writesOf(app).map(({ body }) => body)).toEqual([{ name: 'Ten' }]);
+  });
+
+  test.each(['Save', 'Back'])('closes without a word on %s when only someone else changed it', async (button) => {
+    const app = await openPlans();
+    await tap(/10-Class Pass/);
+    await changePlan({ priceMinor: 17000 });
+    await tap(button);
+    expect(await screen.findByRole('button', { name: 'New plan' })).toBeOnTheScreen();
+    expect(screen.queryByText(/saved|Discard/)).toBeNull();
+    expect(writesOf(app)).toEqual([]);
+  });
+
+  test('puts a plan back on sale at the price typed, and not at one it cannot read', async () => {
+    gym.world.plans[0].archived = true;
+    await openPlans();
+    await tap(/10-Class Pass/);
+    await type('Price', 'lots');
+    await tap('Put back on sale');
+    expect(gym.world.plans[0].archived).toBe(true);
+
+    await type('Price', '175');
+    await tap('Put back on sale');
+    expect(gym.world.plans[0]).toMatchObject({ priceMinor: 17500, archived: false });
+    expect(await screen.findByRole('button', { name: 'New plan' })).toBeOnTheScreen();
+  });
+});
+
+describe("today's timer", () => {
+  test('follows the workout, whenever it is changed', async () => {
+    await bookedClass('Cindy');
+    await openApp(gym, { open: ['TimerSetup'] });
+    await tap(/^Today/);
+    await tap('Tabata', { role: 'radio' });
+    gym.world.workouts[0].capSec = 900;
+    await tap(/^Today/);
+    expect(screen.getByLabelText('Length')).toHaveDisplayValue('15:00');
+
+    gym.world.workouts[0].capSec = 720;
+    await meanwhile(() => gym.world.changed({ box: gym.box.id }, 'class'));
+    expect(screen.getByLabelText('Length')).toHaveDisplayValue('12:00');
+  });
+
+  test('keeps a length that was typed while others book, and starts on a stalled network', async () => {
+    const sessionId = await bookedClass('Cindy');
+    const app = await openApp(gym, { open: ['TimerSetup'] });
+    await tap(/^Today/);
+    await type('Length', '10:00');
+    await meanwhile(async () => (await gym.addMember('Eva Sol')).api.bookings.book(sessionId));
+    expect(screen.getByLabelText('Length')).toHaveDisplayValue('10:00');
+
+    stall(app);
+    await tap(/^Today/);
+    expect(screen.getByLabelText('Length')).toHaveDisplayValue('20:00');
+    await pass(1000);
+    await tap('Start');
+    expect(screen.getByText('Get ready')).toBeOnTheScreen();
+  });
+});
+
+describe('leaving the waitlist', () => {
+  const askToLeave = async () => {
+    const { id: sessionId } = await gym.addClass('18:00', { capacity: 1 });
+    const eva = await gym.addMember('Eva Sol');
+    const seat = await eva.api.bookings.book(sessionId);
+    await gym.member.api.bookings.book(sessionId);
+    await (await gym.addMember('Jon Park')).api.bookings.book(sessionId);
+    const app = await openApp(gym, { open: ['ClassDetail', { sessionId }] });
+    await tap('Leave waitlist');
+    expect(screen.getByText('Give up your place in line?')).toBeOnTheScreen();
+    return { app, promote: () => eva.api.bookings.cancel(seat.id) };
+  };
+
+  test('is no longer asked once the member has a seat', async () => {
+    await meanwhile((await askToLeave()).promote);
+    expect(screen.queryByText('Give up your place in line?')).toBeNull();
+    expect(gym.world.bookings[1].status).toBe('booked');
+  });
+
+  test('keeps a seat that the phone has not heard of', async () => {
+    const { app, promote } = await askToLeave();
+    await meanwhile(app.realtime.disconnect);
+    await promote();
+    await tap('Leave waitlist', { within: within(screen.getByLabelText('Give up your place in line?')) });
+    expect(screen.getByText(/you are now booked for the 18:00 class/)).toBeOnTheScreen();
+    expect(gym.world.bookings[1].status).toBe('booked');
+  });
+});
+
+describe('someone who opts out', () => {
+  const openBoard = async () => {
+    const sessionId = await bookedClass('Fran');
+    const eva = await gym.addMember('Eva Sol');
+    await eva.api.bookings.book(sessionId);
+    await logPublicly(eva, sessionId, 178);
+    await logPublicly(gym.member, sessionId, 230);
+    const app = await openApp(gym, { open: ['Leaderboard', { sessionId }] });
+    return { app, sessionId, optOut: () => eva.api.boxes.setOptIns(gym.box.id, { leaderboardOptIn: false }) };
+  };
+
+  test('leaves a card that is being composed', async () => {
+    const { optOut } = await openBoard();
+    await tap(/^Share/);
+    await tap('Podium', { role: 'tab' });
+    expect(screen.getByRole('img', { name: /1st Eva Sol/ })).toBeOnTheScreen();
+    await meanwhile(optOut);
+    expect(screen.getByRole('img', { name: /1st Mia Tanaka 3:50$/ })).toBeOnTheScreen();
+  });
+
+  test('is not on a board that was saved before', async () => {
+    const { app, sessionId, optOut } = await openBoard();
+    expect(await screen.findByText('2:58')).toBeOnTheScreen();
+    await tap('Back');
+    await meanwhile(optOut);
+    await app.cutNetwork();
+    await meanwhile(() => openScreen('Leaderboard', { sessionId }));
+    expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+    expect(screen.queryByText('2:58')).toBeNull();
+  });
+});
