@@ -111,7 +111,7 @@ test('no recurring job works for it', async () => {
   const before = await countRows();
   for (const now of [at('08:30'), at('08:30', '2027-04-01')]) {
     server.clock.set(now);
-    for (const job of ['classReminders', 'renewalReminders', 'closeMonths']) await server.runJob(job);
+    for (const job of ['classReminders', 'renewalReminders', 'closeMonths', 'extendSeries']) await server.runJob(job);
   }
   assert.deepEqual(await countRows(), before);
 });

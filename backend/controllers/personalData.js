@@ -12,7 +12,7 @@ import {
 import { findUser } from '../database/queries/users.js';
 import { fileResponse } from '../middleware/replies.js';
 
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 100;
 
 // All exports share one connection, a page at a time. A slow download holds its page and nobody's turn.
 const inTurn = pLimit(1);

@@ -4,7 +4,7 @@ import { chunksOf } from '@kettlehour/rules/lists';
 import { rezoneClasses } from '@kettlehour/rules/series/slots';
 import { listBookedClassIds, listBookedUserIds, listFutureBookedIds } from '../database/queries/bookings.js';
 import { updateClasses } from '../database/queries/bookingState.js';
-import { findOtherAdmin, findTimeZone, listFutureClasses } from '../database/queries/classes.js';
+import { findFutureIds, findOtherAdmin, findTimeZone, listClasses } from '../database/queries/classes.js';
 import { replaceSeriesCoach } from '../database/queries/series.js';
 import { applyChange, planChange } from './bookingChanges.js';
 import { sendNotice } from './notices.js';
@@ -29,37 +29,37 @@ export const runClassChanges = async (tx, changes) => applyChange(tx, await plan
  * For a change to a whole timetable. Booked classes bear on each other, so the rules decide on them together. The rest
  * concern nobody and go a few at a time, with other requests served in between.
  */
-const editFutureClasses = async (tx, boxId, classes, editsOf) => {
+const editFutureClasses = async (tx, boxId, ids, editsOf) => {
   const bookedIds = new Set(await listFutureBookedIds(tx, boxId, tx.now));
-  const booked = classes.filter(({ id }) => bookedIds.has(id));
-  const empty = classes.filter(({ id }) => !bookedIds.has(id));
+  const booked = ids.filter((id) => bookedIds.has(id));
+  const empty = ids.filter((id) => !bookedIds.has(id));
   for (const chunk of chunksOf(empty, CLASSES_PER_STATEMENT)) {
-    const edits = editsOf(chunk);
-    const edited = chunk.map((session, index) => ({ ...session, ...edits[index], version: session.version + 1 }));
+    const classes = await listClasses(tx, chunk);
+    const edits = editsOf(classes);
+    const edited = classes.map((session, index) => ({ ...session, ...edits[index], version: session.version + 1 }));
     await updateClasses(tx, boxId, edited);
   }
-  if (booked.length > 0) await runClassChanges(tx, { boxId, edits: editsOf(booked) });
+  if (booked.length > 0) await runClassChanges(tx, { boxId, edits: editsOf(await listClasses(tx, booked)) });
   for (const announcement of timetableAnnouncements(boxId)) tx.announce(...announcement);
 };
 
 /** Gives the future classes and the series of someone who stops coaching to an admin. */
 export const reassignClasses = async (tx, { boxId, userId }) => {
-  const [successor, future] = await Promise.all([
+  const [successor, { ids, start }] = await Promise.all([
     findOtherAdmin(tx, boxId, userId),
-    listFutureClasses(tx, boxId, tx.now),
+    findFutureIds(tx, { boxId, coachId: userId }, tx.now),
   ]);
   if (!successor) return;
   await replaceSeriesCoach(tx, boxId, userId, successor.id);
-  const classes = future.filter(({ coachId }) => coachId === userId);
-  if (classes.length === 0) return;
-  await editFutureClasses(tx, boxId, classes, (some) => some.map(({ id }) => ({ id, coachId: successor.id })));
-  const data = { count: classes.length, start: classes[0].start };
+  if (ids.length === 0) return;
+  await editFutureClasses(tx, boxId, ids, (some) => some.map(({ id }) => ({ id, coachId: successor.id })));
+  const data = { count: ids.length, start };
   await sendNotice(tx, { userIds: [successor.id], boxId, kind: 'classes_reassigned', data });
 };
 
 /** After a box's time zone changed: its future classes keep their time on the wall clock. */
 export const rezoneFutureClasses = async (tx, { boxId, previousTimeZone }) => {
-  const [timeZone, classes] = await Promise.all([findTimeZone(tx, boxId), listFutureClasses(tx, boxId, tx.now)]);
+  const [timeZone, { ids }] = await Promise.all([findTimeZone(tx, boxId), findFutureIds(tx, { boxId }, tx.now)]);
   if (timeZone === previousTimeZone) return;
-  await editFutureClasses(tx, boxId, classes, (some) => rezoneClasses(some, previousTimeZone, timeZone));
+  await editFutureClasses(tx, boxId, ids, (some) => rezoneClasses(some, previousTimeZone, timeZone));
 };

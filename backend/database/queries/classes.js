@@ -14,6 +14,14 @@ export const listClassesBetween = (db, boxId, { from, before }) =>
 export const listFutureClasses = (db, boxId, now) =>
   db.all`${CLASSES} WHERE box_id = ${boxId} AND starts_at > ${now} ORDER BY starts_at`;
 
+/** The `ids` of a box's future classes, or of one coach's, and the first one's `start`. */
+export const findFutureIds = (db, { boxId, coachId }, now) => db.one`
+  SELECT coalesce(json_agg(id), '[]') AS ids, min(starts_at) AS start FROM classes
+  WHERE box_id = ${boxId} AND starts_at > ${now} ${coachId ? sql`AND coach_id = ${coachId}` : sql``}`;
+
+export const listClasses = (db, ids) =>
+  db.all`SELECT c.* FROM unnest(${ids}::uuid[]) wanted (id), LATERAL (${CLASSES} WHERE id = wanted.id OFFSET 0) c`;
+
 export const listSeriesClasses = (db, seriesId, firstDate) =>
   db.all`${CLASSES} WHERE series_id = ${seriesId} AND slot >= ${firstDate} ORDER BY slot`;
 
