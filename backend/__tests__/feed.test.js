@@ -10,6 +10,7 @@ import {
   rankingLines,
   readFeed,
   runClass,
+  setAttendance,
   setOptIns,
 } from '../../test/support/community.js';
 import { logEntry } from '../../test/support/progress.js';
@@ -106,6 +107,66 @@ test('a cheer tells the athlete once, however often it is given, and never for t
   assert.equal(await countNotices(ann, 'cheer'), 1);
   await setOptIns(gym, ann, false);
   await assert.rejects(gym.member.put(cheer), { status: 404 });
+});
+
+const cheerAll = async () => {
+  for (const { id } of await readFeed(gym, bo)) await bo.put(`/feed-items/${id}/cheer`);
+};
+
+const cheersOnFeed = async () => (await readFeed(gym, bo)).map(({ kind, cheers }) => `${kind} ${cheers}`);
+
+test('a withdrawn card earns nothing and takes no cheer, and comes back with those that it had', async () => {
+  const { bookings } = await runClass(gym, [ann], [200]);
+  server.clock.set(at('07:00'));
+  await cheerAll();
+  const [card] = await readFeed(gym, bo);
+  await setAttendance(gym, bookings[0], 'absent');
+  assert.deepEqual([await feedLines(gym), await rankingLines(gym)], [[], []]);
+  await assert.rejects(gym.member.put(`/feed-items/${card.id}/cheer`), { status: 404 });
+
+  await setAttendance(gym, bookings[0], 'checked_in');
+  await setOptIns(gym, ann, false);
+  await setOptIns(gym, ann, true);
+  assert.deepEqual([await cheersOnFeed(), await rankingLines(gym)], [['podium 1', 'checkin 1'], ['Ann 5']]);
+});
+
+test("a day's PR keeps its cheers through a better one, a deletion and a mended slip", async () => {
+  const expectCard = async (value) =>
+    assert.deepEqual(
+      [await feedLines(gym), await cheersOnFeed(), await rankingLines(gym)],
+      [[`pr Ann ${value}`], ['pr 1'], ['Ann 5']],
+    );
+  const first = await logPr(ann);
+  await cheerAll();
+  const better = await logEntry(ann, { value: 110 });
+  await expectCard(110);
+  await ann.delete(`/pr-entries/${better.id}`);
+  await expectCard(105);
+  await logEntry(ann, { ...first, value: 10.6 });
+  await logEntry(ann, { ...first, value: 106 });
+  await expectCard(106);
+
+  server.clock.set(at('05:00', '2027-03-02'));
+  await logEntry(ann, { value: 115, date: '2027-03-02' });
+  assert.deepEqual(await cheersOnFeed(), ['pr 0', 'pr 1']);
+});
+
+test('a podium notice follows its place, and goes with it', async () => {
+  const placesTold = async (person) =>
+    (await person.get('/notifications')).items.flatMap(({ kind, body }) =>
+      kind === 'podium' ? body.split(' ')[0] : [],
+    );
+  const session = await runClass(gym, [ann, bo], [200, 300]);
+  await runJobsAt(at('06:30'));
+  assert.deepEqual(await placesTold(ann), ['First']);
+
+  const socket = await server.connect(ann);
+  await logResult(bo, session, 100);
+  assert.deepEqual([await placesTold(ann), await placesTold(bo)], [['Second'], ['First']]);
+  await socket.next('changed', ({ subject }) => subject === 'inbox');
+  await bo.delete(`/classes/${session.id}/results/${bo.id}`);
+  await runJobsAt(at('07:00'));
+  assert.deepEqual([await placesTold(ann), await placesTold(bo)], [['First'], []]);
 });
 
 test('pages neither repeat nor skip a card, with equal times and a new card in between', async () => {

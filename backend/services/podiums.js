@@ -1,7 +1,13 @@
 import { classEnd } from '@kettlehour/rules/classTimes';
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { podiumOf } from '@kettlehour/rules/leaderboard';
 import { dateIn, DAY_MS, epochMs, MINUTE_MS, monthOf } from '@kettlehour/rules/time';
-import { listClassTimes, listPodiumCards, replacePodiumCards } from '../database/queries/feedCards.js';
+import {
+  correctPodiumNotices,
+  listClassTimes,
+  lockPodiumCards,
+  replacePodiumCards,
+} from '../database/queries/feedCards.js';
 import { listClassesScoredBy, listBoardEntriesByClass } from '../database/queries/leaderboards.js';
 import { announceFeed } from './announcements.js';
 import { sendNotice } from './notices.js';
@@ -30,8 +36,17 @@ const planAnnouncements = async (tx, session) => {
   await tx.enqueue('congratulatePodium', { sessionId }, { runAt, key: `congratulate:${sessionId}` });
 };
 
+const noticeKey = (sessionId) => `podium:${sessionId}`;
+
+const correctNotices = async (tx, sessionIds, cards) => {
+  const places = cards.map(({ sessionId, userId, place }) => ({ key: noticeKey(sessionId), userId, place }));
+  for (const { userId } of await correctPodiumNotices(tx, sessionIds.map(noticeKey), places)) {
+    tx.changed({ user: userId }, SUBJECTS.inbox);
+  }
+};
+
 /**
- * Brings the podium cards, and so the points, of these classes in line with their boards, and gives those cards.
+ * Brings the podium cards, points and notices of these classes in line with their boards, and gives those cards.
  * Needs the box's lock.
  */
 export const syncPodiums = async (tx, { boxId, sessionIds, leaverId }) => {
@@ -43,7 +58,10 @@ export const syncPodiums = async (tx, { boxId, sessionIds, leaverId }) => {
   const cards = classes.flatMap((session) => cardsOf(session, staying(session)));
   const changed = new Set((await replacePodiumCards(tx, boxId, sessionIds, cards)).map(({ sessionId }) => sessionId));
   for (const session of classes.filter(({ id }) => changed.has(id))) await planAnnouncements(tx, session);
-  if (changed.size > 0) announceFeed(tx, boxId);
+  if (changed.size > 0) {
+    await correctNotices(tx, [...changed], cards);
+    announceFeed(tx, boxId);
+  }
   return cards;
 };
 
@@ -52,10 +70,10 @@ export const syncPodiumsOf = async (tx, { boxId, userId, leaverId }) =>
   syncPodiums(tx, { boxId, leaverId, sessionIds: await listClassesScoredBy(tx, boxId, userId) });
 
 export const congratulatePodium = async (tx, sessionId) => {
-  const [[session], cards] = await Promise.all([listClassTimes(tx, [sessionId]), listPodiumCards(tx, sessionId)]);
+  const [[session], cards] = await Promise.all([listClassTimes(tx, [sessionId]), lockPodiumCards(tx, sessionId)]);
   for (const { userId, place } of cards) {
     const { boxId, type, start } = session;
     const data = { sessionId, type, start, rank: place };
-    await sendNotice(tx, { userIds: [userId], boxId, kind: 'podium', key: `podium:${sessionId}`, data });
+    await sendNotice(tx, { userIds: [userId], boxId, kind: 'podium', key: noticeKey(sessionId), data });
   }
 };

@@ -3,7 +3,7 @@ import { sql } from '../sql.js';
 import { SCORE } from './results.js';
 
 // Asked at every read, so that opting out also hides what was posted before.
-const shownAt = (now) => sql`f.at <= ${now} AND (f.kind = 'checkin' OR (
+const shownAt = (now) => sql`f.at <= ${now} AND NOT f.withdrawn AND (f.kind = 'checkin' OR (
   SELECT CASE f.kind WHEN 'champion' THEN m.monthly_opt_in ELSE m.leaderboard_opt_in END
   FROM box_members m WHERE m.box_id = f.box_id AND m.user_id = f.user_id))`;
 
@@ -47,7 +47,7 @@ export const listFeed = (db, { boxId, viewerId, now, cursor, size }) => db.all`
   ) f, ${cheerColumns(viewerId)}
   ORDER BY f.at DESC, f.id DESC`;
 
-/** The card cannot be withdrawn until the transaction ends. */
+/** The card cannot be deleted until the transaction ends. */
 export const lockCard = (db, id, now) =>
   db.one`SELECT f.id, f.kind, f.user_id FROM feed_items f WHERE f.id = ${id} AND ${shownAt(now)} FOR KEY SHARE`;
 

@@ -1,6 +1,9 @@
 import { isClosed } from '../closed.js';
 import { inserted, sql } from '../sql.js';
 
+// With no month, a card earns no points.
+const WITHDRAW = sql`UPDATE feed_items SET withdrawn = true, month = NULL WHERE NOT withdrawn`;
+
 export const listClassTimes = (db, sessionIds) => db.all`
   SELECT c.id, c.box_id, c.type, c.starts_at AS start, c.duration_min,
     (SELECT time_zone FROM boxes WHERE id = c.box_id)
@@ -12,21 +15,36 @@ export const replacePodiumCards = (db, boxId, sessionIds, cards) => db.all`
     SELECT * FROM json_to_recordset(${JSON.stringify(cards)})
       AS card ("sessionId" uuid, "userId" uuid, place integer, at timestamptz, month text)
   ), withdrawn AS (
-    DELETE FROM feed_items
-    WHERE session_id = ANY(${sessionIds}) AND kind = 'podium'
+    ${WITHDRAW} AND session_id = ANY(${sessionIds}) AND kind = 'podium'
       AND (session_id, user_id) NOT IN (SELECT "sessionId", "userId" FROM wanted)
     RETURNING session_id
   ), posted AS (
     INSERT INTO feed_items AS f (box_id, kind, session_id, user_id, place, at, month)
     SELECT ${boxId}, 'podium', * FROM wanted
-    ON CONFLICT (session_id, user_id) DO UPDATE SET (place, at, month) = (excluded.place, excluded.at, excluded.month)
-      WHERE (f.place, f.at, f.month) <> (excluded.place, excluded.at, excluded.month)
+    ON CONFLICT (session_id, user_id) DO UPDATE
+      SET (place, at, month, withdrawn) = (excluded.place, excluded.at, excluded.month, false)
+      WHERE f.withdrawn OR (f.place, f.at, f.month) <> (excluded.place, excluded.at, excluded.month)
     RETURNING session_id
   )
   SELECT * FROM withdrawn UNION SELECT * FROM posted`;
 
-export const listPodiumCards = (db, sessionId) =>
-  db.all`SELECT user_id, place FROM feed_items WHERE session_id = ${sessionId} AND kind = 'podium'`;
+/** The places cannot change until the transaction ends. */
+export const lockPodiumCards = (db, sessionId) => db.all`
+  SELECT user_id, place FROM feed_items WHERE session_id = ${sessionId} AND kind = 'podium' AND NOT withdrawn FOR SHARE`;
+
+/** Gives the notices with these keys their `places` ({key, userId, place}), and deletes the rest. Lists whose changed. */
+export const correctPodiumNotices = (db, keys, places) => db.all`
+  WITH held AS (
+    SELECT * FROM json_to_recordset(${JSON.stringify(places)}) AS held (key text, "userId" uuid, place jsonb)
+  ), lost AS (
+    DELETE FROM notifications WHERE key = ANY(${keys}) AND (key, user_id) NOT IN (SELECT key, "userId" FROM held)
+    RETURNING user_id
+  ), moved AS (
+    UPDATE notifications n SET data = jsonb_set(n.data, '{rank}', held.place) FROM held
+    WHERE n.key = ANY(${keys}) AND n.key = held.key AND n.user_id = held."userId" AND n.data -> 'rank' <> held.place
+    RETURNING n.user_id
+  )
+  SELECT * FROM lost UNION SELECT * FROM moved`;
 
 /** Each of these classes has a card exactly while someone is checked in. */
 export const syncCheckInCards = (db, sessionIds, now) => db.run`
@@ -34,23 +52,46 @@ export const syncCheckInCards = (db, sessionIds, now) => db.run`
     SELECT DISTINCT box_id, session_id, starts_at FROM bookings
     WHERE session_id = ANY(${sessionIds}) AND status = 'checked_in'
   ), withdrawn AS (
-    DELETE FROM feed_items
-    WHERE session_id = ANY(${sessionIds}) AND kind = 'checkin' AND session_id NOT IN (SELECT session_id FROM attended)
+    ${WITHDRAW} AND session_id = ANY(${sessionIds}) AND kind = 'checkin'
+      AND session_id NOT IN (SELECT session_id FROM attended)
   )
-  INSERT INTO feed_items (box_id, kind, session_id, at)
+  INSERT INTO feed_items AS f (box_id, kind, session_id, at)
   SELECT box_id, 'checkin', session_id, least(starts_at, ${now}) FROM attended
-  ON CONFLICT DO NOTHING`;
+  ON CONFLICT (session_id) WHERE kind = 'checkin' DO UPDATE SET withdrawn = false, at = excluded.at WHERE f.withdrawn`;
 
-/** Each PR that scores has a card in every box that its athlete had joined by then. Gives those that show any of it. */
-export const syncPrCards = (db, userId) => db.all`
+const PR_KEY = sql`concat_ws('/', p.movement_id, p.kind, to_char(p.date, 'YYYY-MM-DD'))`;
+
+const withdrawPrCards = (db, userId) =>
+  db.run`${WITHDRAW} AND user_id = ${userId} AND kind = 'pr' AND pr_entry_id IS NULL`;
+
+const passOnPrCards = (db, userId) => db.run`
+  UPDATE feed_items card SET pr_entry_id = heir.entry_id, at = heir.logged_at, withdrawn = false
+  FROM (
+    SELECT DISTINCT ON (f.box_id, p.entry_id) f.id, p.entry_id, p.logged_at
+    FROM feed_items f JOIN box_members m USING (box_id, user_id)
+      JOIN scoring_prs p ON p.user_id = f.user_id AND ${PR_KEY} = f.pr_key AND p.logged_at >= m.joined_at
+    WHERE f.user_id = ${userId} AND f.withdrawn
+      AND NOT EXISTS (SELECT FROM feed_items WHERE pr_entry_id = p.entry_id AND box_id = f.box_id)
+    ORDER BY f.box_id, p.entry_id, f.at DESC
+  ) heir WHERE card.id = heir.id`;
+
+const postPrCards = (db, userId) => db.all`
   WITH my_boxes AS (
     SELECT * FROM box_members WHERE user_id = ${userId} AND NOT ${isClosed(sql`box_id`)} FOR KEY SHARE
   ), posted AS (
-    INSERT INTO feed_items AS f (box_id, kind, user_id, pr_entry_id, at, month)
-    SELECT m.box_id, 'pr', p.user_id, p.entry_id, p.logged_at, to_char(p.date, 'YYYY-MM')
+    INSERT INTO feed_items AS f (box_id, kind, user_id, pr_entry_id, pr_key, at, month)
+    SELECT m.box_id, 'pr', p.user_id, p.entry_id, ${PR_KEY}, p.logged_at, to_char(p.date, 'YYYY-MM')
     FROM my_boxes m JOIN scoring_prs p ON p.user_id = ${userId} AND p.logged_at >= m.joined_at
-    ON CONFLICT (pr_entry_id, box_id) DO UPDATE SET month = excluded.month WHERE f.month <> excluded.month
+    ON CONFLICT (pr_entry_id, box_id) DO UPDATE SET (month, pr_key) = (excluded.month, excluded.pr_key)
+      WHERE (f.month, f.pr_key) IS DISTINCT FROM (excluded.month, excluded.pr_key)
   )
   SELECT box_id FROM my_boxes WHERE leaderboard_opt_in OR monthly_opt_in`;
+
+/**
+ * Each PR that scores has a card in every box that its athlete had joined by then: that of the same day's PR that it
+ * replaces, or a new one. Gives the boxes that show any of it.
+ */
+export const syncPrCards = async (tx, userId) =>
+  (await Promise.all([withdrawPrCards(tx, userId), passOnPrCards(tx, userId), postPrCards(tx, userId)])).pop();
 
 export const insertCard = (db, card) => db.run`INSERT INTO feed_items ${inserted(card)}`;
