@@ -166,7 +166,7 @@ test("a day's workout goes on every class of that type, and deleting it spares c
     type: ' wod',
     workoutId: workout.id,
   });
-  assert.deepEqual([answer, await titles()], [{ classes: 2 }, ['Fran', null, 'Fran', null]]);
+  assert.deepEqual([answer, await titles()], [{ classes: 2, kept: 0 }, ['Fran', null, 'Fran', null]]);
 
   await gym.admin.delete(`/workouts/${workout.id}`);
   assert.deepEqual(await titles(), ['Fran', null, null, null]);

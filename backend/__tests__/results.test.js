@@ -58,9 +58,24 @@ test('how a class is scored is fixed once it has results, which follow it to a w
   await assert.rejects(gym.admin.patch(`/workouts/${session.workoutId}`, recount), fixed);
   await assert.rejects(setWorkout(cindy.id), fixed);
   await assert.rejects(setWorkout(null), fixed);
+  assert.equal((await gym.coach.post(`/classes/${session.id}/change-impact`, { workoutId: grace.id })).results, 1);
   await setWorkout(grace.id);
   assert.equal((await ann.get(`/workouts/${grace.id}/my-best`)).best.scoreSec, 200);
   assert.deepEqual(await ann.get(`/workouts/${session.workoutId}/my-best`), { best: null });
+});
+
+test('a round cannot become as short as the extra reps of a logged result', async () => {
+  const gym = await server.createGym();
+  const athletes = await addRivals(server, gym, 'Ann', 'Bo');
+  const session = await runClass(gym, athletes, [{ rounds: 18, reps: 25 }, { rounds: 19 }], {
+    workout: { title: 'Cindy' },
+  });
+  const setRound = (repsPerRound) => gym.admin.patch(`/workouts/${session.workoutId}`, { repsPerRound });
+  const { id: workoutId } = await createWorkout(gym, { title: 'Mary', repsPerRound: 20 });
+  const refusal = { code: 'round_too_short', message: /ends in \+ 25/ };
+  await assert.rejects(setRound(25), refusal);
+  await assert.rejects(gym.coach.patch(`/classes/${session.id}`, { workoutId }), refusal);
+  assert.equal((await setRound(26)).repsPerRound, 26);
 });
 
 test('my best of a workout is mine alone, with Rx above a faster scaled time', async () => {

@@ -1,6 +1,12 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { renamedReadings } from '@kettlehour/rules/progress/body';
 import { notFound } from '@kettlehour/rules/refusal';
-import { deleteBodyMetric, listBodyMetrics, upsertBodyMetric } from '../database/queries/bodyMetrics.js';
+import {
+  deleteBodyMetric,
+  listBodyMetrics,
+  relabelBodyMetrics,
+  upsertBodyMetric,
+} from '../database/queries/bodyMetrics.js';
 import { requirePastOrToday } from '../services/personalLogs.js';
 import { requireRoom } from '../services/quotas.js';
 
@@ -13,6 +19,12 @@ export const saveBodyMetric = async ({ tx, user, params: { id }, body, now }) =>
   if (!metric) throw notFound('reading');
   tx.changed({ user: user.id }, SUBJECTS.progress);
   return metric;
+};
+
+export const renameMeasure = async ({ tx, user, body }) => {
+  const ids = renamedReadings(await listBodyMetrics(tx, user.id), body).map(({ id }) => id);
+  tx.changed({ user: user.id }, SUBJECTS.progress);
+  return { renamed: await relabelBodyMetrics(tx, ids, body.label) };
 };
 
 export const removeBodyMetric = async ({ tx, user, params }) => {

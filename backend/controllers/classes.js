@@ -7,8 +7,11 @@ import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { startSeries } from '@kettlehour/rules/series/fill';
 import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
 import { slotDate } from '@kettlehour/rules/series/slots';
+import { requireSwapFits, swappedClass } from '@kettlehour/rules/workoutChanges';
 import { anyHasResults, findClass, listSeriesClasses } from '../database/queries/classes.js';
+import { listClassScores } from '../database/queries/results.js';
 import { findSeries } from '../database/queries/series.js';
+import { findWorkout } from '../database/queries/workouts.js';
 import { digest } from '../secrets.js';
 import { applyChange } from '../services/bookingChanges.js';
 import { planClassChanges } from '../services/classChanges.js';
@@ -59,6 +62,17 @@ const loadReach = async (db, id, { scope }) => {
   return { anchor, series, classes };
 };
 
+const countMovedResults = async (db, boxId, outcome) => {
+  const session = swappedClass(outcome);
+  if (!session) return 0;
+  const [results, workout] = await Promise.all([
+    listClassScores(db, [session.id]),
+    findWorkout(db, boxId, session.workoutId),
+  ]);
+  requireSwapFits(results, workout);
+  return results.length;
+};
+
 const decideOn = async (db, { box, user, now }, plan) => {
   await requireClassRoom({ ...db, now }, box, plan);
   const outcome = await planClassChanges({ ...db, now }, { ...plan, boxId: box.id, actorId: user.id });
@@ -69,7 +83,7 @@ const decideOn = async (db, { box, user, now }, plan) => {
   if (await anyHasResults(db, [...outcome.removedIds, ...undoneIds, ...repairedIds])) {
     throw ruleRefusal('class_has_results', 'Athletes have logged results in this class, so it stays as it is');
   }
-  return { plan, outcome };
+  return { plan, outcome, results: await countMovedResults(db, box.id, outcome) };
 };
 
 const decideEdit = async (call) => {

@@ -1,7 +1,9 @@
+import { requireResultFits } from '@kettlehour/rules/inputs/timer';
 import { notFound } from '@kettlehour/rules/refusal';
 import { leadersOf } from '@kettlehour/rules/timer/history';
 import {
   deleteTimerSession,
+  findTimerSession,
   listNamedAttempts,
   listTimerSessions,
   listTimerTotals,
@@ -13,7 +15,11 @@ import { announceTimerSessions, storeTimerSession } from '../services/timerSessi
 const PAGE_SIZE = 50;
 
 export const saveTimerSession = async ({ tx, user, params: { id }, body }) => {
-  await requireRoom(tx, 'timerSessions', { userId: user.id, id });
+  const [stored] = await Promise.all([
+    findTimerSession(tx, user.id, id),
+    requireRoom(tx, 'timerSessions', { userId: user.id, id }),
+  ]);
+  requireResultFits(body, stored);
   return storeTimerSession(tx, { ...body, id, userId: user.id });
 };
 

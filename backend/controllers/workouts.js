@@ -5,7 +5,9 @@ import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { notFound } from '@kettlehour/rules/refusal';
 import { epochMs } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
+import { requireEditFits } from '@kettlehour/rules/workoutChanges';
 import { listClassesBetween, listFutureClasses } from '../database/queries/classes.js';
+import { listClassScores, listWorkoutScores } from '../database/queries/results.js';
 import {
   archiveWorkout,
   findWorkout,
@@ -17,12 +19,16 @@ import { pageOf } from '../paging.js';
 import { announceWorkoutEdit } from '../services/announcements.js';
 import { runClassChanges } from '../services/classChanges.js';
 import { checkChoices } from '../services/classChoices.js';
-import { requireSameScoreType } from '../services/scoreTypes.js';
 
 const PAGE_SIZE = 30;
 
-const putOnClasses = (tx, boxId, classes, workoutId) =>
-  runClassChanges(tx, { boxId, edits: classes.map(({ id }) => ({ id, workoutId })) });
+/** A class with results keeps the workout that it has. Gives the number of those. */
+const putOnClasses = async (tx, boxId, classes, workoutId) => {
+  const ids = classes.filter((session) => session.workoutId !== workoutId).map(({ id }) => id);
+  const kept = new Set((await listClassScores(tx, ids)).map(({ sessionId }) => sessionId));
+  await runClassChanges(tx, { boxId, edits: ids.filter((id) => !kept.has(id)).map((id) => ({ id, workoutId })) });
+  return kept.size;
+};
 
 export const showWorkouts = async ({ db, box, query }) => {
   const page = pageOf(await listWorkouts(db, box.id, query, PAGE_SIZE), PAGE_SIZE, ({ position }) => [position]);
@@ -43,7 +49,7 @@ export const createWorkout = ({ tx, box, body }) => {
 export const changeWorkout = async ({ tx, box, params, body }) => {
   const current = await findWorkout(tx, box.id, params.id);
   const workout = await updateWorkout(tx, params.id, withChanges(workoutInput, current, body, 'workout'));
-  await requireSameScoreType(tx, { workoutId: workout.id });
+  requireEditFits(await listWorkoutScores(tx, workout.id), current, workout);
   await announceWorkoutEdit(tx, box, workout.id);
   return workout;
 };
@@ -62,6 +68,6 @@ export const setDayWorkout = async ({ tx, box, body }) => {
   await checkChoices(tx, box.id, body);
   const day = await listClassesBetween(tx, box.id, startsWithin(body.date, body.date, box.timeZone));
   const classes = day.filter(({ type }) => searchKey(type) === searchKey(body.type));
-  await putOnClasses(tx, box.id, classes, body.workoutId);
-  return { classes: classes.length };
+  const kept = await putOnClasses(tx, box.id, classes, body.workoutId);
+  return { classes: classes.length - kept, kept };
 };

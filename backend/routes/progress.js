@@ -1,5 +1,5 @@
-import { bodyMetricInput, movementInput, prEntryInput } from '@kettlehour/rules/inputs/progress';
-import { removeBodyMetric, saveBodyMetric, showBodyMetrics } from '../controllers/bodyMetrics.js';
+import { bodyMetricInput, measureRenameInput, movementInput, prEntryInput } from '@kettlehour/rules/inputs/progress';
+import { removeBodyMetric, renameMeasure, saveBodyMetric, showBodyMetrics } from '../controllers/bodyMetrics.js';
 import { removeMovement, saveMovement, showMovements } from '../controllers/movements.js';
 import { removePrEntry, savePrEntry, showPrEntries } from '../controllers/prEntries.js';
 import { signedIn } from '../middleware/access.js';
@@ -12,6 +12,7 @@ export default {
   'PUT /pr-entries/:id': { access: signedIn, body: prEntryInput, keyed: true, handle: savePrEntry },
   'DELETE /pr-entries/:id': { access: signedIn, keyed: true, handle: removePrEntry },
   'GET /body-metrics': { access: signedIn, handle: showBodyMetrics },
+  'POST /body-metrics/rename': { access: signedIn, body: measureRenameInput, handle: renameMeasure },
   'PUT /body-metrics/:id': { access: signedIn, body: bodyMetricInput, keyed: true, handle: saveBodyMetric },
   'DELETE /body-metrics/:id': { access: signedIn, keyed: true, handle: removeBodyMetric },
 };

@@ -14,7 +14,6 @@ import { announceAll, announceBoards, announceFeed, announceToStaff } from './an
 import { withdrawReminders } from './classReminders.js';
 import { sendNotice } from './notices.js';
 import { syncPodiums } from './podiums.js';
-import { requireSameScoreType } from './scoreTypes.js';
 
 /**
  * Loads a scope and lets one step of the booking rules decide on it. Nothing is stored yet.
@@ -61,7 +60,6 @@ const afterBookingsChanged = async (tx, boxId, changes) => {
 
 const afterClassesChanged = async (tx, { boxId, editedIds: sessionIds, editedBookings }) => {
   await syncPodiums(tx, { boxId, sessionIds });
-  await requireSameScoreType(tx, { sessionIds });
   await followClassWorkouts(tx, sessionIds);
   await followClassCoaches(tx, sessionIds);
   // Only a class that someone attended has cards, points, results or reviews.

@@ -3,6 +3,7 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { scoreInput } from '@kettlehour/rules/inputs/results';
 import { notFound, parseInput } from '@kettlehour/rules/refusal';
 import { deleteResult, findSeat, upsertResult } from '../database/queries/results.js';
+import { clearClassScores } from '../database/queries/timerSessions.js';
 import { announceBoards } from './announcements.js';
 import { checkInForResult } from './bookings.js';
 import { syncPodiums } from './podiums.js';
@@ -16,12 +17,13 @@ const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
 };
 
 /** Saves or replaces an athlete's result, and checks them in. `score` is as typed. The caller holds the box's lock. */
-export const saveResult = async (tx, { sessionId, userId, actorId, score }) => {
+export const saveResult = async (tx, { sessionId, userId, actorId, workoutId, score }) => {
   const session = await findSeat(tx, sessionId, userId);
   if (!session) throw notFound('class');
   const { boxId, workout, status, athlete } = session;
   if (!athlete) throw notFound('athlete');
-  const refusal = resultRefusal({ session, status, now: tx.now, athleteName: userId !== actorId && athlete.name });
+  const athleteName = userId !== actorId && athlete.name;
+  const refusal = resultRefusal({ session, status, now: tx.now, athleteName, workoutId });
   if (refusal) throw refusal;
   const clean = parseInput(scoreInput(workout), score);
 
@@ -41,5 +43,7 @@ export const saveResult = async (tx, { sessionId, userId, actorId, score }) => {
 };
 
 export const withdrawResult = async (tx, result) => {
-  if (await deleteResult(tx, result.sessionId, result.userId)) await afterResultChanged(tx, result);
+  if (!(await deleteResult(tx, result.sessionId, result.userId))) return;
+  tx.sendAhead(clearClassScores(tx, result));
+  await afterResultChanged(tx, result);
 };

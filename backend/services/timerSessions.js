@@ -2,7 +2,12 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { dateIn } from '@kettlehour/rules/time';
 import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
 import { findHomeZone } from '../database/queries/boxes.js';
-import { lockOwnClass, upsertTimerSession } from '../database/queries/timerSessions.js';
+import {
+  clearClassScores,
+  findTimerSession,
+  lockOwnClass,
+  upsertTimerSession,
+} from '../database/queries/timerSessions.js';
 
 export const announceTimerSessions = (tx, userId) =>
   tx.changed({ user: userId }, SUBJECTS.timerSessions, SUBJECTS.streak);
@@ -15,6 +20,8 @@ export const storeTimerSession = async (tx, session) => {
   const link = isCutOff
     ? { sessionId: undefined, result: session.result ?? undefined }
     : { sessionId: session.sessionId ?? null };
+  if (link.sessionId && session.result) await clearClassScores(tx, session);
   announceTimerSessions(tx, session.userId);
-  return upsertTimerSession(tx, { ...session, ...link, date, workoutKey: workoutKeyOf(session) });
+  tx.sendAhead(upsertTimerSession(tx, { ...session, ...link, date, workoutKey: workoutKeyOf(session) }));
+  return findTimerSession(tx, session.userId, session.id);
 };

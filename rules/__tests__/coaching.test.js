@@ -101,6 +101,22 @@ test('a typed entry is blank, a score or a problem, and hidden figures do not co
   assert.equal(openEntries([{ values: null }, { values: typed() }, { values: typed({ reps: '0' }) }]).length, 1);
 });
 
+test('an entry that was typed for another type of workout is never read as a score', () => {
+  const inReps = { scoreType: 'reps' };
+  for (const [values, workout, text] of [
+    [{ rounds: '18', reps: '12' }, inReps, '18 + 12'],
+    [{ rounds: '18', reps: '12' }, FRAN, '18 + 12'],
+    [{ rounds: '18', reps: '12', capped: true }, FRAN, '18 + 12'],
+    [{ reps: '81', capped: true }, inReps, 'Capped + 81'],
+    [{ scoreSec: '5:07' }, CINDY, '5:07'],
+  ]) {
+    const problem = `${text} was typed for another workout. Enter it again`;
+    assert.deepEqual(readEntry(typed(values), workout), { values: typed(), problem });
+  }
+  assert.deepEqual(readEntry(typed({ rounds: '18', scoreSec: '5:07' }), FRAN), { score: score({ scoreSec: 307 }) });
+  assert.deepEqual(readEntry(typed({ scoreSec: '5:07', reps: '120' }), inReps), { score: score({ reps: 120 }) });
+});
+
 test('a fixed class gives the figures worked out on paper', () => {
   const scored = (fields) => rowOf('Ann', 'checked_in', { result: score(fields) });
   const rows = [

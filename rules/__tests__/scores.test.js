@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { anyScoreInput, scoreInput } from '../src/inputs/results.js';
 import { boardFor, podiumOf } from '../src/leaderboard.js';
 import { parseInput } from '../src/refusal.js';
-import { bandAbove, bandOf, bandProgress, compareScores, gapOf } from '../src/scores.js';
+import { bandAbove, bandOf, bandProgress, BANDS, compareScores, gapOf } from '../src/scores.js';
 
 const SEEDED = { seed: 20270301, numRuns: 300 };
 
@@ -103,6 +103,20 @@ test("others' hidden results change nothing that a viewer sees, and everyone see
   fc.assert(fc.property(classes, fc.nat(5), holds), SEEDED);
 });
 
+test('a better score in rounds is never in a lower band, however long a round has become', () => {
+  const scores = fc.tuple(fc.integer({ min: 14, max: 21 }), fc.nat(60)).map((figures) => rounds(...figures));
+  const holds = (pair, repsPerRound) => {
+    const [better, worse] = pair
+      .sort(compareScores)
+      .map((each) => BANDS.indexOf(bandOf(each, { ...ROUNDS, repsPerRound })));
+    assert.ok(better <= worse);
+  };
+  fc.assert(fc.property(fc.tuple(scores, scores), fc.integer({ min: 20, max: 30 }), holds), {
+    ...SEEDED,
+    examples: [[[rounds(21, 29), rounds(20, 55)], 20]],
+  });
+});
+
 test('a typed score becomes a clean one, whatever the hidden fields hold', () => {
   const open = { scoreType: 'time' };
   for (const [workout, typed, clean] of [
@@ -123,6 +137,11 @@ test('a wrong score gets a message at its field', () => {
     [TIMED, { scoreSec: '5:75' }, { scoreSec: 'Enter minutes and seconds, like 5:07' }],
     [TIMED, { scoreSec: '10:01' }, { scoreSec: 'That is past the 10:00 cap. Choose Capped and enter your reps' }],
     [TIMED, { capped: true, reps: '' }, { reps: 'Enter a number' }],
+    [
+      { scoreType: 'time' },
+      { capped: true, reps: 81 },
+      { capped: 'This workout has no time cap, so enter a finish time' },
+    ],
     [ROUNDS, { rounds: '5', reps: '30' }, { reps: '30 reps make a full round' }],
     [ROUNDS, { rounds: '5,5' }, { rounds: 'Enter a whole number' }],
     [REPS, { reps: 10, rx: undefined }, { rx: 'Choose Rx or scaled' }],

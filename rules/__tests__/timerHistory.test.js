@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { timedSession, timerSession } from '../../test/support/timerSessions.js';
 import { addDays } from '../src/time.js';
+import { requireResultFits } from '../src/inputs/timer.js';
 import { historyOf, leadersOf, newestFirst, recentTimers } from '../src/timer/history.js';
 import { prefillOf, soloWorkoutOf, workoutKeyOf } from '../src/timer/sessions.js';
 
@@ -23,6 +24,42 @@ test('the result is prefilled with what the timer knows', () => {
   assert.deepEqual(prefill({ mode: 'for_time' }), { capped: true, reps: null });
   assert.deepEqual(prefill({ mode: 'rft', title: 'DT' }), { capped: true, reps: 81 });
   assert.deepEqual(prefill({ mode: 'tabata', repsDone: 96 }), { reps: 96 });
+});
+
+test('an RFT that was stopped with rounds to go is no finish, unless no round was tapped', () => {
+  const prefill = (roundsDone, cap) => {
+    const session = timerSession({
+      mode: 'rft',
+      title: 'Helen',
+      config: { rounds: 3, cap },
+      elapsedSec: 95,
+      roundsDone,
+    });
+    return prefillOf(session, soloWorkoutOf(session));
+  };
+  assert.deepEqual([prefill(1, 960), prefill(1, null)], [{ capped: true, reps: 33 }, {}]);
+  assert.deepEqual([prefill(0, 960), prefill(3, 960)], [{ scoreSec: 95 }, { scoreSec: 95 }]);
+});
+
+test('a score that a session already has is let through, whatever its cap', () => {
+  const session = timerSession({ mode: 'for_time', config: { cap: 60 }, result: attempt(0, 'Fran', 300).result });
+  assert.throws(() => requireResultFits(session, undefined), /past the 1:00 cap/);
+  assert.doesNotThrow(() => requireResultFits({ ...session, title: 'Fran' }, session));
+});
+
+test('a waiting class result leaves a false start bare, and moves to the session that it was saved from', () => {
+  const score = attempt(0, 'Fran', 280).result;
+  const run = (day, elapsedSec) => attempt(day, 'Fran', 0, { sessionId: 'class', result: null, elapsedSec });
+  const stored = [run(3, 280), run(2, 200), run(1, 8)];
+  const scored = (changes) =>
+    historyOf({
+      stored,
+      summary: summaryOf(stored),
+      changes,
+      classScores: [{ sessionId: 'class', score }],
+    }).sessions.flatMap(({ classResult, elapsedSec }) => (classResult ? elapsedSec : []));
+  assert.deepEqual(scored([]), [280]);
+  assert.deepEqual(scored([{ action: 'edit', session: { ...stored[1], result: score } }]), [200]);
 });
 
 test('a best needs a second attempt, Rx beats scaled, and a tie stays with the first', () => {

@@ -5,9 +5,15 @@ import { epochMs } from './time.js';
 
 // Who may log a result or write a review. `status` is that of their booking; each gives the refusal, or nothing.
 
-/** `athleteName` is given when staff enter it for someone else. */
-export const resultRefusal = ({ session, status, now, athleteName }) => {
+/** `athleteName` is given when staff enter it for someone else, and `workoutId` is the one that was scored. */
+export const resultRefusal = ({ session, status, now, athleteName, workoutId }) => {
   if (!session.workoutId) return ruleRefusal('no_workout', 'This class has no workout to score yet');
+  if (workoutId && workoutId !== session.workoutId) {
+    return ruleRefusal(
+      'workout_changed',
+      'This class has a different workout by now. Check the score, then save again',
+    );
+  }
   if (!usesSeat(status)) {
     const who = athleteName ? `${athleteName} is` : 'You are';
     return ruleRefusal('no_seat', `${who} ${status === 'absent' ? 'marked absent from' : 'not booked in'} this class`);

@@ -27,7 +27,9 @@ export const bandUnitOf = ({ scoreType, repsPerRound }) => {
 export const scoreValue = ({ scoreSec, rounds, reps }, workout) => {
   const unit = bandUnitOf(workout);
   if (unit === 'seconds') return scoreSec;
-  return unit === 'rounds' ? rounds : (rounds ?? 0) * (workout.repsPerRound ?? 0) + reps;
+  if (unit === 'rounds') return rounds;
+  // As in the order, extra reps never make up a round, also in a result that is older than the round's length.
+  return rounds == null ? reps : rounds * workout.repsPerRound + Math.min(reps, workout.repsPerRound - 1);
 };
 
 const shortOf = (band, score, workout) =>

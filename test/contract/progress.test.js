@@ -34,6 +34,19 @@ describeContract('Progress', (backend) => {
     assert.deepEqual((await ann.get('/pr-entries')).items, []);
   });
 
+  it('renames every reading of one measure of mine, and no other', async () => {
+    const [ann, bo] = [await backend.signUp('Ann'), await backend.signUp('Bo')];
+    for (const fields of [{}, { label: 'waist', unit: 'in', value: 31 }, { label: 'Chest' }])
+      await logReading(ann, fields);
+    await logReading(bo);
+    const labelsOf = async (person) => (await person.get('/body-metrics')).items.map(({ label }) => label);
+
+    assert.deepEqual(await ann.post('/body-metrics/rename', { from: 'Waist', unit: 'cm', label: 'Belly' }), {
+      renamed: 2,
+    });
+    assert.deepEqual([await labelsOf(ann), await labelsOf(bo)], [['Belly', 'Belly', 'Chest'], ['Waist']]);
+  });
+
   it('saves, edits and deletes body readings, which nobody else sees', async () => {
     const [ann, bo] = [await backend.signUp('Ann'), await backend.signUp('Bo')];
     const { id, date } = await logReading(ann);

@@ -17,6 +17,10 @@ export default {
   'PUT /pr-entries/:id': onMembers(logEntry, ({ movementId }) => ({ ...LIFT, movementId, note: 'With a belt' })),
   'DELETE /pr-entries/:id': onMembers(logEntry),
   'GET /body-metrics': { allow: 'signedIn' },
+  'POST /body-metrics/rename': {
+    allow: 'signedIn',
+    request: () => ({ body: { from: 'Waist', unit: 'cm', label: 'Belly' } }),
+  },
   'PUT /body-metrics/:id': onMembers(logReading, () => WAIST),
   'DELETE /body-metrics/:id': onMembers(logReading),
 };

@@ -12,5 +12,8 @@ export const upsertBodyMetric = (db, metric) => db.one`
     unit = excluded.unit, date = excluded.date
   WHERE body_metrics.user_id = excluded.user_id RETURNING ${FIELDS}`;
 
+export const relabelBodyMetrics = (db, ids, label) => db.run`
+  UPDATE body_metrics SET label = ${label} WHERE id = ANY(${ids}) AND kind = 'other'`;
+
 export const deleteBodyMetric = (db, userId, id) => db.run`
   DELETE FROM body_metrics WHERE id = ${id} AND user_id = ${userId}`;

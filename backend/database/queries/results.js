@@ -15,10 +15,15 @@ export const findSeat = (db, sessionId, userId) => db.one`
       WHERE m.box_id = c.box_id AND m.user_id = ${userId}) AS athlete
   FROM classes c WHERE c.id = ${sessionId}`;
 
+const figuresOf = (row) => sql`${row}.score_sec, ${row}.rounds, ${row}.reps, ${row}.capped, ${row}.rx`;
+
+/** Only an unchanged score keeps its place in a tie. */
 export const upsertResult = (db, result) => db.one`
-  INSERT INTO results ${inserted(result)}
+  INSERT INTO results AS r ${inserted(result)}
   ON CONFLICT (session_id, user_id) DO UPDATE SET (score_sec, rounds, reps, capped, rx, entered_by) =
-    (excluded.score_sec, excluded.rounds, excluded.reps, excluded.capped, excluded.rx, excluded.entered_by)
+    (${figuresOf(sql`excluded`)}, excluded.entered_by),
+    arrival = CASE WHEN (${figuresOf(sql`r`)}) IS DISTINCT FROM (${figuresOf(sql`excluded`)})
+      THEN excluded.arrival ELSE r.arrival END
   RETURNING id, session_id, workout_id, user_id, score_sec, rounds, reps, capped, rx, entered_by, created_at`;
 
 export const deleteResult = (db, sessionId, userId) =>
@@ -28,15 +33,11 @@ export const listMyScores = (db, workoutId, userId) => db.all`
   SELECT session_id, score_sec, rounds, reps, capped, rx FROM results
   WHERE workout_id = ${workoutId} AND user_id = ${userId} ORDER BY arrival`;
 
-/** Whether a result of these classes, or of this workout, no longer fits how its class is scored. */
-export const hasMisfitResults = async (db, { sessionIds, workoutId }) =>
-  Boolean(
-    await db.one`
-      SELECT FROM results r JOIN classes c ON c.id = r.session_id LEFT JOIN workouts w ON w.id = c.workout_id
-      WHERE ${workoutId ? sql`r.workout_id = ${workoutId}` : sql`r.session_id = ANY(${sessionIds})`}
-        AND w.score_type IS DISTINCT FROM r.score_type
-      LIMIT 1`,
-  );
+export const listClassScores = (db, sessionIds) =>
+  db.all`SELECT session_id, score_type, reps FROM results WHERE session_id = ANY(${sessionIds})`;
+
+export const listWorkoutScores = (db, workoutId) =>
+  db.all`SELECT DISTINCT score_type, reps FROM results WHERE workout_id = ${workoutId}`;
 
 export const followClassWorkouts = (db, sessionIds) => db.run`
   UPDATE results r SET workout_id = c.workout_id FROM classes c

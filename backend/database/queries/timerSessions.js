@@ -1,9 +1,16 @@
+import { FALSE_START_SEC } from '@kettlehour/rules/timer/history';
 import { CLOSED_BOXES, isClosed } from '../closed.js';
 import { assigned, inserted, sql } from '../sql.js';
 import { SCORE } from './results.js';
 
+// `sessionThatTimed` of the rules, as part of a statement.
 const CLASS_RESULT = sql`CASE WHEN t.session_id IS NOT NULL THEN (
-  SELECT ${SCORE} FROM results r WHERE r.session_id = t.session_id AND r.user_id = t.user_id) END`;
+  SELECT ${SCORE} FROM results r WHERE r.session_id = t.session_id AND r.user_id = t.user_id AND t.id = (
+    SELECT run.id FROM timer_sessions run
+    WHERE run.session_id = r.session_id AND run.user_id = r.user_id
+      AND (run.result IS NOT NULL OR run.elapsed_sec >= coalesce(r.score_sec / 2.0, ${FALSE_START_SEC}))
+    ORDER BY run.result IS NULL, coalesce(abs(run.elapsed_sec - r.score_sec), -run.elapsed_sec), run.at DESC, run.id DESC
+    LIMIT 1)) END`;
 
 const SOLO_RESULT = sql`coalesce((${CLASS_RESULT})::jsonb, t.result)`;
 
@@ -24,9 +31,16 @@ export const lockOwnClass = (db, userId, sessionId) => db.one`
   SELECT c.id FROM classes c JOIN box_members m ON m.box_id = c.box_id AND m.user_id = ${userId}
   WHERE c.id = ${sessionId} AND NOT ${isClosed(sql`c.box_id`)} FOR KEY SHARE OF c`;
 
-export const upsertTimerSession = (db, { userId, id, ...fields }) => db.one`
+export const findTimerSession = (db, userId, id) =>
+  db.one`SELECT ${SESSION} FROM timer_sessions t WHERE t.user_id = ${userId} AND t.id = ${id}`;
+
+/** Takes the score that was saved for a class off the person's sessions in it. */
+export const clearClassScores = (db, { userId, sessionId }) => db.run`
+  UPDATE timer_sessions SET result = NULL WHERE session_id = ${sessionId} AND user_id = ${userId} AND result IS NOT NULL`;
+
+export const upsertTimerSession = (db, { userId, id, ...fields }) => db.run`
   INSERT INTO timer_sessions AS t ${inserted({ userId, id, ...fields })}
-  ON CONFLICT (user_id, id) DO UPDATE SET ${assigned(fields)} RETURNING ${SESSION}`;
+  ON CONFLICT (user_id, id) DO UPDATE SET ${assigned(fields)}`;
 
 /** Unlinks the sessions `t` that `which` picks from their classes, whose scores become their own. */
 export const makeSolo = (db, which) =>

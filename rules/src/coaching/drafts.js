@@ -61,9 +61,30 @@ const minutesOrSeconds = (count) => {
   return `Type ${keysOf(minutes)} for ${minutes}, or ${keysOf(seconds)} for ${seconds}`;
 };
 
-/** `{score}`, `{problem}` with its message, or `{}` while nothing is typed. */
+/** The text of a score that was typed while the class had a workout of another type. */
+const leftoverOf = (values, workout) => {
+  const { scoreSec, rounds, reps, capped } = values;
+  const has = (figure) => isTyped(values, [figure]);
+  // Every type has reps, so only another figure shows that an entry is of this one.
+  const [first] = figuresOf(workout, values);
+  if (first !== 'reps' && has(first)) return undefined;
+  if (has('rounds')) return `${rounds} + ${reps || 0}`;
+  if (workout.scoreType === 'time') return undefined;
+  return has('reps') ? capped && `Capped + ${reps}` : has('scoreSec') && shownTime(scoreSec);
+};
+
+/**
+ * `{score}`, `{problem}` with its message, or `{}` while nothing is typed. An entry for another type of workout is a
+ * problem that comes with blank `values` to start again from.
+ */
 export const readEntry = (values, workout) => {
-  if (!values || !workout || !isTyped(values, figuresOf(workout, values))) return {};
+  if (!values || !workout) return {};
+  const leftover = leftoverOf(values, workout);
+  if (leftover) {
+    const blank = { ...values, scoreSec: '', rounds: '', reps: '', capped: false };
+    return { values: blank, problem: `${leftover} was typed for another workout. Enter it again` };
+  }
+  if (!isTyped(values, figuresOf(workout, values))) return {};
   const scoreSec = shownTime(values.scoreSec);
   const { data, error } = scoreInput(workout).safeParse({ ...values, scoreSec });
   if (!error) return { score: data };

@@ -26,7 +26,11 @@ const entries = z
 
 export const draftInput = z.object({ data: z.object({ entries }, 'Send a list of entries') });
 
-export const rosterResultInput = z.object({ score: anyScoreInput, from: optional(anyScoreInput) });
+export const rosterResultInput = z.object({
+  score: anyScoreInput,
+  from: optional(anyScoreInput),
+  workoutId: optional(id('a workout')),
+});
 
 export const noteTextInput = z.object({ text: paragraph(MAX_NOTE_LENGTH).min(1, 'Write a note') });
 

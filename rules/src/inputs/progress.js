@@ -46,10 +46,18 @@ export const prEntryInput = byKindAndUnit(
   (_kind, unit) => ({ movementId: id('a movement'), value: PR_VALUES[unit], note: optional(line('a note', 140)) }),
 );
 
+const measureName = line('a name', 40);
+
 export const bodyMetricInput = byKindAndUnit(Object.keys(BODY_VALUES), bodyUnitsOf, (kind, unit) => ({
   value: BODY_VALUES[kind][unit],
-  ...(kind === 'other' && { label: line('a name', 40) }),
+  ...(kind === 'other' && { label: measureName }),
 }));
+
+export const measureRenameInput = z.object({
+  from: measureName,
+  unit: oneOf(bodyUnitsOf('other'), 'a unit'),
+  label: measureName,
+});
 
 export const movementInput = z.object({
   name: line('a name', 60),

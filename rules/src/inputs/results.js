@@ -18,10 +18,12 @@ const extraReps = (repsPerRound) =>
     .transform((reps) => reps ?? 0)
     .refine((reps) => !repsPerRound || reps < repsPerRound, `${repsPerRound} reps make a full round`);
 
-const fieldsOf = ({ scoreType, capSec, repsPerRound }, capped) => {
+const atCap = (mayBeCapped) => flag().refine(() => mayBeCapped, 'This workout has no time cap, so enter a finish time');
+
+const fieldsOf = ({ scoreType, capSec, repsPerRound, mayBeCapped = Boolean(capSec) }, capped) => {
   if (scoreType === 'rounds_reps') return { rounds: whole(0, 999), reps: extraReps(repsPerRound) };
   if (scoreType === 'reps') return { reps: totalReps };
-  return capped ? { capped: flag(), reps: totalReps } : { scoreSec: finishTime(capSec) };
+  return capped ? { capped: atCap(mayBeCapped), reps: totalReps } : { scoreSec: finishTime(capSec) };
 };
 
 // Only the fields of the score's type are read, so what a form's hidden fields hold is neither checked nor kept.
@@ -41,11 +43,11 @@ const scoreFor = (workoutOf) =>
 export const scoreInput = (workout) => scoreFor(() => workout);
 
 /** A score with no workout, whose own fields say what type it is. */
-export const anyScoreInput = scoreFor((typed) => ({ scoreType: scoreTypeOf(typed) }));
+export const anyScoreInput = scoreFor((typed) => ({ scoreType: scoreTypeOf(typed), mayBeCapped: true }));
 
 /** The score's fields pass through, to be checked once the class's workout is known. */
 export const resultInput = z.looseObject(
-  { sessionId: optional(id('a class')), userId: optional(id('an athlete')) },
+  { sessionId: optional(id('a class')), userId: optional(id('an athlete')), workoutId: optional(id('a workout')) },
   'Enter a score',
 );
 

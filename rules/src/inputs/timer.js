@@ -1,8 +1,11 @@
 import { z } from 'zod';
+import { isSameScore } from '../coaching/roster.js';
+import { parseInput } from '../refusal.js';
 import { configFor, LIMITS, MODES, MOST_REPS, MOST_TAPS, TIMER_MODES } from '../timer/modes.js';
+import { soloWorkoutOf } from '../timer/sessions.js';
 import { isBareNumber, readDuration, readNumber } from '../typed.js';
 import { date, duration, id, instant, line, oneOf, optional, whole } from './fields.js';
-import { anyScoreInput } from './results.js';
+import { anyScoreInput, scoreInput } from './results.js';
 
 const LONGEST_SESSION_SEC = LIMITS.rounds.max * (LIMITS.work.max + LIMITS.rest.max);
 
@@ -68,3 +71,12 @@ export const timerSessionInput = z.object(
   },
   'Send a timer session',
 );
+
+/** A solo score must fit its timer's cap, unless the `stored` session has it already. A class judges its own. */
+export const requireResultFits = (session, stored) => {
+  const { result, sessionId } = session;
+  const isKnown = [stored?.result, stored?.classResult].some((score) => isSameScore(score, result));
+  if (!result || sessionId || isKnown) return;
+  const { scoreType, capSec } = soloWorkoutOf(session);
+  parseInput(z.object({ result: scoreInput({ scoreType, capSec }) }), session);
+};

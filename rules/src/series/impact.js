@@ -65,9 +65,10 @@ const countTold = (notices) => new Set(notices.flatMap(({ userIds }) => userIds)
 
 /**
  * What an admin sees before confirming. It is read off the very `plan` and `outcome` that would be stored.
- * `timetable` is what the box has now, for a change that may make duplicates.
+ * `timetable` is what the box has now, for a change that may make duplicates. `results` counts those that would pass
+ * to another workout.
  */
-export const impactOf = ({ plan, outcome, timetable }, timeZone) => {
+export const impactOf = ({ plan, outcome, timetable, results = 0 }, timeZone) => {
   const { answer, notices, changes, now } = outcome;
   const { added = [], previous, series } = plan;
   const moves = answer.edited.filter(({ before, session }) => before.start !== session.start);
@@ -84,6 +85,7 @@ export const impactOf = ({ plan, outcome, timetable }, timeZone) => {
     people: countTold(notices.filter((notice) => !isForCoach(notice))),
     coaches: countTold(notices.filter(isForCoach)),
     cancellations: changes.filter(({ to }) => to === 'cancelled').length,
+    results,
     lines: linesOf([...classRuns(answer, added, timeZone), ...later]),
     laterWeeks: later.length > 0,
     fields: FIELDS.filter((field) => fields.has(field)),

@@ -7,6 +7,23 @@ export const scoreOf = (session) => session.classResult ?? session.result;
 
 export const newestFirst = (one, other) => compareText(other.at, one.at) || compareText(other.id, one.id);
 
+/** Beside a score that is no time, a run shorter than this was a false start. Beside a time, one of less than half. */
+export const FALSE_START_SEC = 60;
+
+/**
+ * Which of one person's sessions in a class has its `score`: the one that it was saved from, or else the one nearest
+ * to its time, or the longest. It may be none.
+ */
+export const sessionThatTimed = (sessions, { scoreSec }) => {
+  const distanceOf = ({ elapsedSec }) => (scoreSec ? Math.abs(elapsedSec - scoreSec) : -elapsedSec);
+  const isFalseStart = ({ result, elapsedSec }) => !result && elapsedSec < (scoreSec / 2 || FALSE_START_SEC);
+  return sessions
+    .filter((session) => !isFalseStart(session))
+    .sort(
+      (one, other) => !one.result - !other.result || distanceOf(one) - distanceOf(other) || newestFirst(one, other),
+    )[0];
+};
+
 const betterFirst = (one, other) => compareScores(scoreOf(one), scoreOf(other)) || newestFirst(other, one);
 
 /** The best attempt and the runner-up at each workout that was scored more than once. A tie goes to the earlier. */
@@ -24,6 +41,8 @@ export const leadersOf = (sessions) => {
   return [...workouts.values()].filter((leaders) => leaders.length > 1);
 };
 
+const NO_SCORES = { result: null, classResult: null };
+
 /** A session's share of the totals, or its removal from them when `sign` is -1. */
 const tallyOf = ({ mode, elapsedSec }, sign = 1) => ({ mode, sessions: sign, seconds: sign * elapsedSec });
 
@@ -37,6 +56,9 @@ export const historyOf = ({ stored, summary, changes, classScores, mode }) => {
   const listed = new Set(stored.map(({ id }) => id));
   const tallies = [...summary.totals];
 
+  const sessionsIn = (sessionId) => [...known.values()].filter((session) => session.sessionId === sessionId);
+  const change = (sessions, fields) => sessions.forEach((session) => known.set(session.id, { ...session, ...fields }));
+
   for (const { session, action } of changes) {
     const before = known.get(session.id);
     if (action === 'remove') {
@@ -46,17 +68,19 @@ export const historyOf = ({ stored, summary, changes, classScores, mode }) => {
     // A session whose reply was lost is both stored and waiting.
     if (action === 'add' && !before) tallies.push(tallyOf(session));
     const classResult = before?.sessionId === session.sessionId ? before.classResult : null;
+    if (session.sessionId && session.result) change(sessionsIn(session.sessionId), NO_SCORES);
     known.set(session.id, { ...session, classResult, workoutKey: workoutKeyOf(session) });
     listed.add(session.id);
   }
 
-  const scores = new Map(classScores.map(({ sessionId, score }) => [sessionId, score]));
+  for (const [sessionId, score] of new Map(classScores.map((each) => [each.sessionId, each.score]))) {
+    change(sessionsIn(sessionId), score ? { classResult: null } : NO_SCORES);
+    const timed = score && sessionThatTimed(sessionsIn(sessionId), score);
+    if (timed) change([timed], { classResult: score });
+  }
+
   const isShown = (item) => !mode || item.mode === mode;
-  const sessions = [...known.values()]
-    .filter(isShown)
-    .map((session) =>
-      scores.has(session.sessionId) ? { ...session, classResult: scores.get(session.sessionId) } : session,
-    );
+  const sessions = [...known.values()].filter(isShown);
   const sum = (key) => tallies.filter(isShown).reduce((total, tally) => total + tally[key], 0);
 
   return {

@@ -42,18 +42,26 @@ export const sessionOfScore = (result, at) => ({
 export const isCapped = ({ mode, config, elapsedSec }) =>
   MODES[mode].scoreType === 'time' && Boolean(config.cap) && elapsedSec >= config.cap;
 
+/** Stopped with rounds to go. Someone who tapped none was not counting. */
+export const isCutShort = ({ mode, config, roundsDone }) =>
+  mode === 'rft' && roundsDone > 0 && roundsDone < config.rounds;
+
 /** How a session with no class is scored. One that is named after a benchmark knows its reps. */
-export const soloWorkoutOf = ({ mode, title, result }) => ({
+export const soloWorkoutOf = ({ mode, config, title, result }) => ({
   scoreType: result ? scoreTypeOf(result) : MODES[mode].scoreType,
+  capSec: config.cap,
   repsPerRound: BENCHMARKS.find((known) => known.format === mode && known.title === title)?.repsPerRound,
 });
 
-/** As much of a score as the timer knows, for a workout's `scoreType` and `repsPerRound`. */
-export const prefillOf = (session, { scoreType, repsPerRound }) => {
-  const reps = session.repsDone || session.roundsDone * (repsPerRound ?? 0) || null;
-  if (scoreType === 'rounds_reps') return { rounds: session.roundsDone };
+/** The session's own score if it is of the workout's type, or else as much of one as the timer knows. */
+export const prefillOf = (session, { scoreType, capSec, repsPerRound }) => {
+  const { result, elapsedSec, roundsDone, repsDone } = session;
+  if (result && scoreTypeOf(result) === scoreType) return result;
+  const reps = repsDone || roundsDone * (repsPerRound ?? 0) || null;
+  if (scoreType === 'rounds_reps') return { rounds: roundsDone };
   if (scoreType === 'reps') return { reps };
-  return isCapped(session) ? { capped: true, reps } : { scoreSec: session.elapsedSec };
+  if (!isCapped(session) && !isCutShort(session)) return { scoreSec: elapsedSec };
+  return capSec ? { capped: true, reps } : {};
 };
 
 // A plain clock may time a hold as well as a sprint, so neither longer nor shorter is better.

@@ -1,5 +1,7 @@
+import { byId } from '@kettlehour/rules/booking/decide';
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { bodyMetricInput, movementInput, prEntryInput } from '@kettlehour/rules/inputs/progress';
+import { bodyMetricInput, measureRenameInput, movementInput, prEntryInput } from '@kettlehour/rules/inputs/progress';
+import { renamedReadings } from '@kettlehour/rules/progress/body';
 import { notFound } from '@kettlehour/rules/refusal';
 
 // A sample: the whole catalogue comes with the migrations.
@@ -47,7 +49,16 @@ const logRoutes = (path, { table, subject, body, complete, list = (call) => ownR
   };
 };
 
+const renameMeasure = (call) => {
+  const { world, user, body } = call;
+  const renamed = renamedReadings(ownRows(call, 'bodyMetrics'), body);
+  world.bodyMetrics = world.bodyMetrics.map((reading) => byId(renamed, reading.id) ?? reading);
+  world.changed({ user: user.id }, SUBJECTS.progress);
+  return { renamed: renamed.length };
+};
+
 export default {
+  'POST /body-metrics/rename': { body: measureRenameInput, handle: renameMeasure },
   ...logRoutes('/movements', {
     table: 'movements',
     subject: 'movement',

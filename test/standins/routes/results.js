@@ -1,7 +1,7 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
 import { byId } from '@kettlehour/rules/booking/decide';
 import { setStatus } from '@kettlehour/rules/booking/staff';
-import { removalRefusal } from '@kettlehour/rules/coaching/roster';
+import { isSameScore, removalRefusal } from '@kettlehour/rules/coaching/roster';
 import { EVENTS } from '@kettlehour/rules/events';
 import { boardsQuery } from '@kettlehour/rules/inputs/community';
 import { anyScoreInput, resultInput, resultRemovalInput, scoreInput } from '@kettlehour/rules/inputs/results';
@@ -12,7 +12,7 @@ import { dateIn } from '@kettlehour/rules/time';
 import { sessionOfScore } from '@kettlehour/rules/timer/sessions';
 import { member, personOf, staff, memberOf } from '../access.js';
 import { bookingsOf, runChange } from '../bookingSteps.js';
-import { storeTimerSession } from './timerSessions.js';
+import { clearClassScores, storeTimerSession } from './timerSessions.js';
 
 export const seatOf = (world, session, userId) =>
   bookingsOf(world, session).find((booking) => booking.userId === userId && booking.status !== 'cancelled');
@@ -50,13 +50,15 @@ export const postResult = (call) => {
   const session = byId(world.classes, sessionId);
   const seat = seatOf(world, session, userId);
   const athleteName = userId !== user.id && personOf(world, userId).name;
-  const refusal = resultRefusal({ session, status: seat?.status, now, athleteName });
+  const refusal = resultRefusal({ session, status: seat?.status, now, athleteName, workoutId: body.workoutId });
   if (refusal) throw refusal;
   const score = parseInput(scoreInput(byId(world.workouts, session.workoutId)), body);
 
   runChange({ ...call, box }, (state) => setStatus(state, { bookingId: seat.id, status: 'checked_in' }));
   const result = world.results.find(isOf(sessionId, userId)) ?? fresh;
-  if (result === fresh) world.results.push(fresh);
+  if (result === fresh || !isSameScore(result, score)) {
+    world.results = [...world.results.filter((other) => other !== result), result];
+  }
   Object.assign(result, score, { workoutId: session.workoutId, enteredBy: user.id });
   announce(world, box, sessionId);
   return result;
@@ -69,6 +71,7 @@ const removeResult = (call) => {
   const athleteName = params.userId !== user.id && personOf(world, params.userId).name;
   const refusal = removalRefusal({ ...body, logged, athleteName });
   if (refusal) throw refusal;
+  if (logged) clearClassScores(world, logged);
   world.results = world.results.filter((result) => !isOf(params.id, params.userId)(result));
   announce(world, box, params.id);
 };

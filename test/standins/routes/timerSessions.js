@@ -1,20 +1,29 @@
+import { byId } from '@kettlehour/rules/booking/decide';
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { timerSessionInput } from '@kettlehour/rules/inputs/timer';
+import { requireResultFits, timerSessionInput } from '@kettlehour/rules/inputs/timer';
 import { notFound } from '@kettlehour/rules/refusal';
-import { leadersOf, newestFirst } from '@kettlehour/rules/timer/history';
+import { leadersOf, newestFirst, sessionThatTimed } from '@kettlehour/rules/timer/history';
 import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
 
 const ownSessions = ({ world, user }) => world.timerSessions.filter(({ userId }) => userId === user.id);
+
+const sessionsIn = (world, { sessionId, userId }) =>
+  world.timerSessions.filter((session) => session.sessionId === sessionId && session.userId === userId);
+
+export const clearClassScores = (world, result) => {
+  for (const session of sessionsIn(world, result)) session.result = null;
+};
 
 const viewOf = (world, session) => {
   const logged = world.results.find(
     ({ sessionId, userId }) => sessionId === session.sessionId && userId === session.userId,
   );
   const { scoreSec, rounds, reps, capped, rx } = logged ?? {};
+  const isOwn = logged && sessionThatTimed(sessionsIn(world, session), logged) === session;
   return {
     ...session,
     workoutKey: workoutKeyOf(session),
-    classResult: logged ? { scoreSec, rounds, reps, capped, rx } : null,
+    classResult: isOwn ? { scoreSec, rounds, reps, capped, rx } : null,
   };
 };
 
@@ -33,8 +42,15 @@ const replace = ({ world, user }, id, ...sessions) => {
 
 export const storeTimerSession = (call, fields) => {
   const session = { ...fields, userId: call.user.id, date: fields.date ?? fields.at.slice(0, 10) };
+  if (!byId(call.world.classes, session.sessionId)) session.sessionId = null;
+  else if (session.result) clearClassScores(call.world, session);
   replace(call, session.id, session);
   return viewOf(call.world, session);
+};
+
+const save = (call) => {
+  requireResultFits(call.body, byId(historyOf(call), call.params.id));
+  return storeTimerSession(call, { ...call.body, ...call.params });
 };
 
 const remove = (call) => {
@@ -59,9 +75,6 @@ const summarise = (call) => {
 export default {
   'GET /timer-sessions': { handle: list },
   'GET /timer-sessions/summary': { handle: summarise },
-  'PUT /timer-sessions/:id': {
-    body: timerSessionInput,
-    handle: (call) => storeTimerSession(call, { ...call.body, ...call.params }),
-  },
+  'PUT /timer-sessions/:id': { body: timerSessionInput, handle: save },
   'DELETE /timer-sessions/:id': { handle: remove },
 };

@@ -3,12 +3,22 @@ import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements'
 import { changeClasses, requireMayChange } from '@kettlehour/rules/booking/classChanges';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
 import { aboutClasses } from '@kettlehour/rules/events';
-import { classChangeInput, classInput, classScopeInput, seriesInput } from '@kettlehour/rules/inputs/classes';
+import {
+  classChangeInput,
+  classInput,
+  classScopeInput,
+  dayWorkoutInput,
+  seriesInput,
+} from '@kettlehour/rules/inputs/classes';
+import { scoreTypeOf } from '@kettlehour/rules/scores';
 import { requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { fillSeries, startSeries } from '@kettlehour/rules/series/fill';
 import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
 import { isAmong, slotDate, weeklyTimeOf, weeklyTimesOf } from '@kettlehour/rules/series/slots';
+import { dateIn } from '@kettlehour/rules/time';
+import { searchKey } from '@kettlehour/rules/typed';
+import { requireSwapFits, swappedClass } from '@kettlehour/rules/workoutChanges';
 import { admin, staff } from '../access.js';
 import { bookingsOf, runChange, stateOf } from '../bookingSteps.js';
 import { detailOf } from './classes.js';
@@ -74,9 +84,23 @@ const editOf = (call) => {
 
 const deletionOf = (call) => planDeletion(reachOf(call, call.query), call.query, atOf(call));
 
+const scoresIn = (world, { id }) =>
+  world.results
+    .filter(({ sessionId }) => sessionId === id)
+    .map((result) => ({ ...result, scoreType: scoreTypeOf(result) }));
+
+const countMovedResults = (world, outcome) => {
+  const session = swappedClass(outcome);
+  if (!session) return 0;
+  const results = scoresIn(world, session);
+  requireSwapFits(results, byId(world.workouts, session.workoutId));
+  return results.length;
+};
+
 const describe = (call, plan) => {
   const outcome = decide(stateOf(call), (state) => changeClasses(state, plan));
-  const impact = impactOf({ plan, outcome, timetable: timetableOf(call) }, call.box.timeZone);
+  const results = countMovedResults(call.world, outcome);
+  const impact = impactOf({ plan, outcome, results, timetable: timetableOf(call) }, call.box.timeZone);
   return { ...impact, token: hash('sha256', JSON.stringify(impact)) };
 };
 
@@ -100,14 +124,25 @@ const changeClass = (call) => {
   return byId(call.world.classes, call.params.id) && detailOf(call, call.params.id);
 };
 
+const setDayWorkout = (call) => {
+  const { world, box } = call;
+  const { date, type, workoutId } = call.body;
+  const day = world.classes.filter(({ boxId, start }) => boxId === box.id && dateIn(start, box.timeZone) === date);
+  const classes = day.filter((session) => searchKey(session.type) === searchKey(type));
+  const open = classes.filter((session) => session.workoutId === workoutId || scoresIn(world, session).length === 0);
+  runChange(call, (state) => changeClasses(state, { edits: open.map(({ id }) => ({ id, workoutId })) }));
+  return { classes: open.length, kept: classes.length - open.length };
+};
+
 const classAdmin = admin('classes', 'class');
 
 export default {
   'POST /boxes/:id/classes': { access: admin(), body: classInput, handle: createClass },
   'POST /boxes/:id/class-series': { access: admin(), body: seriesInput, handle: createSeries },
+  'PUT /boxes/:id/day-workout': { access: staff(), body: dayWorkoutInput, handle: setDayWorkout },
   'PATCH /classes/:id': { access: staff('classes', 'class'), body: classChangeInput, handle: changeClass },
   'POST /classes/:id/change-impact': {
-    access: classAdmin,
+    access: staff('classes', 'class'),
     body: classChangeInput,
     handle: (call) => describe(call, editOf(call)),
   },

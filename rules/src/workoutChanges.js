@@ -1,0 +1,40 @@
+import { ruleRefusal } from './refusal.js';
+
+// What logged results allow to be changed about their workout. Each result has its `scoreType` and `reps`.
+
+const refuse = (code, field, message) => {
+  throw ruleRefusal(code, message, { [field]: message });
+};
+
+const isScoredOtherwise = (results, workout) => results.some(({ scoreType }) => scoreType !== workout?.scoreType);
+
+// Extra reps that made up a full round would rank below a score that they add up to more than.
+const requireLongerRound = (results, { scoreType, repsPerRound }, field) => {
+  const most = results.reduce((highest, { reps }) => Math.max(highest, reps), 0);
+  if (scoreType === 'rounds_reps' && repsPerRound && most >= repsPerRound) {
+    refuse('round_too_short', field, `A logged result ends in + ${most}, so a round needs more reps than that`);
+  }
+};
+
+/** For a class with `results` that is given another `workout`, or none. */
+export const requireSwapFits = (results, workout) => {
+  if (isScoredOtherwise(results, workout)) {
+    refuse(
+      'score_type_fixed',
+      'workoutId',
+      'This class has results, so it needs a workout that is scored the same way',
+    );
+  }
+  if (workout) requireLongerRound(results, workout, 'workoutId');
+};
+
+export const requireEditFits = (results, before, workout) => {
+  if (isScoredOtherwise(results, workout)) {
+    refuse('score_type_fixed', 'scoreType', 'This workout has results, so how it is scored cannot change');
+  }
+  if (workout.repsPerRound !== before.repsPerRound) requireLongerRound(results, workout, 'repsPerRound');
+};
+
+/** The class that a class edit gives another workout. An edit of a series reaches no other's. */
+export const swappedClass = ({ answer }) =>
+  answer.edited.find(({ before, session }) => before.workoutId !== session.workoutId)?.session;
