@@ -4,5 +4,6 @@ export default (http) => {
     save: (id, body) => http.put(`${path}/${id}`, body),
     remove: (id) => http.delete(`${path}/${id}`),
   });
-  return { movements: log('/movements'), entries: log('/pr-entries'), readings: log('/body-metrics') };
+  const readings = { ...log('/body-metrics'), rename: (body) => http.post('/body-metrics/rename', body) };
+  return { movements: log('/movements'), entries: log('/pr-entries'), readings };
 };

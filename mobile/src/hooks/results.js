@@ -1,3 +1,4 @@
+import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { boardFor } from '@kettlehour/rules/leaderboard';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
@@ -23,7 +24,9 @@ const queue = (session, score, titleKey, call) =>
 
 /** Saves my result for a class through the outbox. */
 export const queueResult = (session, score) =>
-  queue(session, score, 'results.entry.queued', (api) => api.results.save({ sessionId: session.id, ...score }));
+  queue(session, score, 'results.entry.queued', (api) =>
+    api.results.save({ sessionId: session.id, workoutId: session.workoutId, ...score }),
+  );
 
 /** Deletes my row of a class's board, unless its score has changed by the time the server hears. */
 export const queueResultRemoval = (session, { userId, scoreSec, rounds, reps, capped, rx }) =>
@@ -46,8 +49,9 @@ export const useLeaderboard = (sessionId, session) => {
 
   const board = useMemo(() => {
     if (!unsynced || unsynced.state === 'refused' || !workout) return query.data;
-    const others = query.data?.items.filter(({ userId }) => userId !== user.id) ?? [];
     const { score } = unsynced.data;
+    if (isSameScore(score, query.data?.mine)) return query.data;
+    const others = query.data?.items.filter(({ userId }) => userId !== user.id) ?? [];
     const mine = score ? [{ ...score, userId: user.id, athlete: user, isPublic }] : [];
     return boardFor(user.id, [...others, ...mine], workout);
   }, [query.data, unsynced, workout, user, isPublic]);

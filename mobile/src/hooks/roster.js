@@ -57,7 +57,7 @@ export const queueScore = (session, { athlete, result: from }, score) =>
       words: score ? formatScore(score) : i18n.t('coach.scores.deleted'),
       call: (api) =>
         score
-          ? api.coaching.postResult(session.id, athlete.id, { score, from })
+          ? api.coaching.postResult(session.id, athlete.id, { score, from, workoutId: session.workoutId })
           : api.results.remove(session.id, athlete.id, { from }),
     },
   );
@@ -86,7 +86,7 @@ const useRefreshOnLeaving = () => {
 export const useRosterQuery = (sessionId, options) =>
   useRead(queryKeys.roster(sessionId), (api) => api.coaching.roster(sessionId), { staleTime: 0, ...options });
 
-/** Takes what a coach may change in a class: `workoutId` or `capacity`. */
+/** Takes a change to a class that needs no question, such as its `capacity`. */
 export const useUpdateClass = (sessionId) =>
   useWrite((api, changes) => api.classes.change(sessionId, changes), {
     refreshes: [SUBJECTS.class, SUBJECTS.roster, SUBJECTS.schedule],

@@ -24,11 +24,11 @@ export const useCreateClasses = () => {
 };
 
 /** `preview` takes the same changes as `write`, and only gives their impact. */
-export const useChangeClass = (sessionId) => ({
+export const useChangeClass = (sessionId, onDone = () => tell('classForm.saved')) => ({
   preview: useWrite((api, changes) => api.admin.changeImpact(sessionId, changes)),
   write: useWrite((api, changes) => api.classes.change(sessionId, changes), {
     refreshes,
-    onDone: () => tell('classForm.saved'),
+    onDone,
   }),
 });
 
@@ -41,16 +41,19 @@ export const useDeleteClass = (sessionId) => ({
   }),
 });
 
+const tellDayWorkout = ({ classes: count, kept }, { workout }) => {
+  const done = i18n.t(`admin.workouts.${workout ? 'putOn' : 'takenOff'}`, { title: workout?.title, count });
+  if (kept === 0) return toast.success(done);
+  const passedOver = i18n.t('admin.workouts.kept', { count: kept });
+  return toast.info(count > 0 ? `${done}. ${passedOver}` : passedOver);
+};
+
 /** Takes `{date, type, workout}`. A null workout takes that day's off. */
 export const useSetDayWorkout = () => {
   const { box } = useMe();
   return useWrite(
     (api, { workout, ...classes }) => api.classes.setDayWorkout(box.id, { ...classes, workoutId: workout?.id ?? null }),
-    {
-      refreshes,
-      onDone: ({ classes: count }, { workout }) =>
-        workout ? tell('workouts.putOn', { title: workout.title, count }) : tell('workouts.takenOff'),
-    },
+    { refreshes, onDone: tellDayWorkout },
   );
 };
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PanelRow, Spinner } from '../../../components';
 import { reportFailure } from '../../../src/hooks/server';
 import { useDeleteClass } from '../../../src/hooks/timetable';
-import { useConfirmedWrite } from './useConfirmedWrite';
+import { useConfirmedWrite } from '../../common/classes/useConfirmedWrite';
 
 const DeleteClassRow = ({ sessionId, reach, onDeleted, ...row }) => {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import ClassFields from './ClassFields';
 import DeleteClassRow from './DeleteClassRow';
 import ReachChoice, { waysToNarrow } from './ReachChoice';
 import ScopeChoice from './ScopeChoice';
-import { useConfirmedWrite } from './useConfirmedWrite';
+import { useConfirmedWrite } from '../../common/classes/useConfirmedWrite';
 
 const valuesOf = (session, scope) => {
   const { type, coachId, start, slot, timeZone, durationMin, capacity, workoutId, workoutTitle, series } = session;

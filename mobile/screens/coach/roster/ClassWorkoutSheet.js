@@ -2,23 +2,28 @@ import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel, toast, ToggleRow } from '../../../components';
-import { useUpdateClass } from '../../../src/hooks/roster';
-import { useSetDayWorkout } from '../../../src/hooks/timetable';
+import { reportFailure } from '../../../src/hooks/server';
+import { useChangeClass, useSetDayWorkout } from '../../../src/hooks/timetable';
+import { useConfirmedWrite } from '../../common/classes/useConfirmedWrite';
 import WorkoutPicker from '../../common/classes/WorkoutPicker';
 
 const ClassWorkoutSheet = ({ desk: { session }, onClose }) => {
   const { t } = useTranslation();
   const [wholeDay, setWholeDay] = useState(false);
-  const tune = useUpdateClass(session.id);
+  const tell = ({ workoutTitle: title }) =>
+    toast.success(t(`coach.workout.${title ? 'chosen' : 'cleared'}`, { title }));
+  const change = useConfirmedWrite('change', useChangeClass(session.id, tell));
   const setDayWorkout = useSetDayWorkout();
   const { type, start, timeZone } = session;
 
-  const handlePick = async (workout) => {
+  const putOnClass = (workout) =>
+    change({ scope: 'this', workoutId: workout?.id ?? null }).catch((error) =>
+      reportFailure(error, () => putOnClass(workout)),
+    );
+
+  const handlePick = (workout) => {
     onClose();
-    if (wholeDay) await setDayWorkout.run({ date: dateIn(start, timeZone), type, workout });
-    else if (await tune.run({ workoutId: workout?.id ?? null })) {
-      toast.success(workout ? t('coach.workout.chosen', { title: workout.title }) : t('coach.workout.cleared'));
-    }
+    return wholeDay ? setDayWorkout.run({ date: dateIn(start, timeZone), type, workout }) : putOnClass(workout);
   };
 
   return (

@@ -10,7 +10,7 @@ const ScoreBar = ({ desk: { session, scoring } }) => {
   const { t } = useTranslation();
   const { active, following, isTyping } = scoring;
   const { row, values, score, problem } = active;
-  const { scoreType } = session.workout;
+  const { scoreType, capSec } = session.workout;
 
   const describe = () => {
     const saved = row.isResultSynced ? 'coach.scores.posted' : 'coach.scores.onPhone';
@@ -45,7 +45,7 @@ const ScoreBar = ({ desk: { session, scoring } }) => {
             { value: false, title: t('results.score.scaled') },
           ]}
         />
-        {scoreType === 'time' && (
+        {scoreType === 'time' && (capSec > 0 || values.capped) && (
           <Chip
             role="checkbox"
             aria-checked={values.capped}

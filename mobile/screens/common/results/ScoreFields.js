@@ -14,7 +14,7 @@ export const scoreValues = (score) => ({
 });
 
 /** The fields of a form that is checked by `scoreInput(workout)`. */
-const ScoreFields = ({ form, workout: { scoreType, repsPerRound } }) => {
+const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound } }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const capped = useWatch({ control: form.control, name: 'capped' });
@@ -40,7 +40,7 @@ const ScoreFields = ({ form, workout: { scoreType, repsPerRound } }) => {
 
   return (
     <Column gap={14}>
-      {isTimed && (
+      {isTimed && (capSec > 0 || capped) && (
         <ChoiceField
           segmented
           form={form}

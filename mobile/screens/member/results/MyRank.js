@@ -2,6 +2,7 @@ import { bandAbove, bandProgress } from '@kettlehour/rules/scores';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, HeroCard, IconButton, Meter, Row, Text } from '../../../components';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatGap, formatPlace, formatRx, formatScore, formatThreshold } from '../../../src/utils/scoreText';
 import Figure from './Figure';
 
@@ -36,7 +37,7 @@ const MyRank = ({ mine, count, workout, onEdit }) => {
         <Figure text={formatScore(mine)} size={46} tone="onHero" />
         <Column grow>
           <Text variant="section" tone="onHero" style={styles.end}>
-            {bands ? bandName(mine.band) : formatRx(mine)}
+            {bands ? joinWithDots(bandName(mine.band), !mine.rx && formatRx(mine)) : formatRx(mine)}
           </Text>
           {bands && (
             <Text variant="detail" tone="onHeroSoft" style={styles.end}>

@@ -1,12 +1,12 @@
 import { timerSettingsInput } from '@kettlehour/rules/inputs/timer';
 import { configFor, MODES, timerForWorkout } from '@kettlehour/rules/timer/modes';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ActionButton, Heading, Panel, Scroller } from '../../../../components';
 import { useInputForm } from '../../../../src/hooks/forms';
 import { startTimer } from '../../../../src/hooks/timer';
-import { rememberTimer, useTimerSettings } from '../../../../src/stores/timer';
+import { rememberTimer, useRunStore, useTimerSettings } from '../../../../src/stores/timer';
 import Page from '../../../common/Page';
 import ChosenWorkout from './ChosenWorkout';
 import ClassLoader from './ClassLoader';
@@ -34,8 +34,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
 
   const form = useInputForm(schema, textsOf(chosen), async (config) => {
     Keyboard.dismiss();
-    // The link is for this run alone, or a later warm-up would offer to replace the class's result.
-    if (await startTimer({ mode, config, title, sessionId: linked?.id })) choose({ mode, config });
+    if (await startTimer({ mode, config, title, sessionId: linked?.id })) choose({ ...chosen, config });
   });
 
   const choose = (timer) => {
@@ -59,6 +58,12 @@ const TimerSetupScreen = ({ navigation, route }) => {
     dropWorkout();
     setFollowedClass(null);
   };
+
+  // The link lasts until a run has ended, or a later warm-up would offer to replace the class's result.
+  const handleRun = useEffectEvent(({ run }, before) => {
+    if (title && run?.title === title && run.finishedAt && !before.run?.finishedAt) handleRemove();
+  });
+  useEffect(() => useRunStore.subscribe((state, before) => handleRun(state, before)), []);
 
   const handleSettled = () => {
     const { data: config } = schema.safeParse(form.getValues());

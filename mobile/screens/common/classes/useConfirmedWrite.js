@@ -5,13 +5,14 @@ import ImpactDetails from './ImpactDetails';
 
 const say = (key, values) => i18n.t(`admin.impact.${key}`, values);
 
-const concernsNobody = ({ people, coaches, cancellations, intoPast, duplicates }) =>
-  people + coaches + cancellations + intoPast.length + duplicates.length === 0;
+const concernsNobody = ({ people, coaches, cancellations, results, intoPast, duplicates }) =>
+  people + coaches + cancellations + results + intoPast.length + duplicates.length === 0;
 
 const questionOf = (action, impact) => {
-  const { classes, added, laterWeeks, people, coaches, cancellations, intoPast, lines } = impact;
+  const { classes, added, laterWeeks, people, coaches, cancellations, results, intoPast, lines } = impact;
   const sentences = [
-    (people > 0 || cancellations === 0) && say('people', { count: people }),
+    results > 0 && say('results', { count: results }),
+    (people > 0 || cancellations + results === 0) && say('people', { count: people }),
     people + cancellations > 0 && say('cancellations', { count: cancellations }),
     coaches > 0 && say('coaches', { count: coaches }),
   ];
@@ -20,7 +21,10 @@ const questionOf = (action, impact) => {
     message: sentences.filter(Boolean).join(' '),
     yes: action === 'delete' ? i18n.t('common.delete') : say('changeYes'),
     no: say('no'),
-    kind: cancellations + intoPast.length > 0 || lines.some((line) => line.action === 'delete') ? 'danger' : 'main',
+    kind:
+      cancellations + results + intoPast.length > 0 || lines.some((line) => line.action === 'delete')
+        ? 'danger'
+        : 'main',
   };
 };
 
