@@ -1,5 +1,6 @@
 import { Refusal } from '@kettlehour/rules/refusal';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { timerSession } from '../../test/support/timerSessions';
 import { formatPlace } from '../src/utils/scoreText';
 import { createGym, openApp, pass, tap, timeShown, type } from './support';
 
@@ -12,6 +13,8 @@ const bookedIn = async (benchmark) => {
   return { gym, sessionId, logTime };
 };
 
+const timedRun = ({ world }, fields) => timerSession({ id: world.newId(), ...fields });
+
 const afterClass = () => jest.setSystemTime(new Date('2027-03-01T06:30:00Z'));
 
 test('places take their English endings', () => {
@@ -22,7 +25,7 @@ test('places take their English endings', () => {
 
 test('a result saved offline is on my board at once, and reaches the server later', async () => {
   const { gym, sessionId } = await bookedIn('Cindy');
-  const app = await openApp(gym, { open: ['ResultEntry', { sessionId, prefill: { rounds: 18, reps: null } }] });
+  const app = await openApp(gym, { open: ['ResultEntry', { sessionId, timed: timedRun(gym, { roundsDone: 18 }) }] });
   await app.cutNetwork();
   await type('Extra reps', '12');
   await tap('Save result');
@@ -51,7 +54,7 @@ test('a refused result stays off the board, and keeps its reason and its score t
 test("the timer's score says which result it would replace", async () => {
   const { gym, sessionId, logTime } = await bookedIn('Fran');
   await logTime(312);
-  await openApp(gym, { open: ['ResultEntry', { sessionId, prefill: { scoreSec: 290 } }] });
+  await openApp(gym, { open: ['ResultEntry', { sessionId, timed: timedRun(gym, { elapsedSec: 290 }) }] });
   expect(await screen.findByText('This replaces your 5:12')).toBeOnTheScreen();
   expect(timeShown('Time')).toBe('4:50');
   expect(screen.queryByText('Saving checks you in')).toBeNull();
@@ -91,7 +94,7 @@ test('the opt-in question follows the first result, and its answer is saved', as
   const { gym, sessionId } = await bookedIn('Fran');
   const bo = await gym.addMember('Bo Lund');
   await bo.api.send({ method: 'POST', path: `/classes/${sessionId}/bookings` });
-  await openApp(gym, { person: bo, open: ['ResultEntry', { sessionId, prefill: { scoreSec: 180 } }] });
+  await openApp(gym, { person: bo, open: ['ResultEntry', { sessionId, timed: timedRun(gym, { elapsedSec: 180 }) }] });
   await tap('Save result');
   await tap('Athlete of the Month', { role: 'switch' });
   await tap('Show my results');

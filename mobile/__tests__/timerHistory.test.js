@@ -69,7 +69,7 @@ test('a refused result is kept, with its reason', async () => {
   for (const words of ['3 + 0', 'Not saved', 'Choose a date and time']) expect(screen.getByText(words)).toBeVisible();
 });
 
-test('a solo session is named, and then logged for that day’s class', async () => {
+test('a solo session is named, linked to that day’s class only by Save, and unlinked again', async () => {
   const gym = await gymWith(timerSession());
   const { id: sessionId } = await gym.addClass('05:15', { workoutId: (await gym.addWorkout('Cindy')).id });
   await gym.member.api.bookings.book(sessionId);
@@ -81,7 +81,16 @@ test('a solo session is named, and then logged for that day’s class', async ()
   await tap(/WOD · Cindy/);
 
   expect(screen.getByLabelText('Rounds')).toHaveDisplayValue('3');
+  expect(gym.world.timerSessions).toMatchObject([{ title: 'Half Cindy', sessionId: null }]);
+  await tap('Save result');
   expect(gym.world.timerSessions).toMatchObject([{ title: 'Half Cindy', sessionId }]);
+
+  await tap('Keep them private');
+  await tap('Back');
+  await tap('Unlink from class');
+  await tap('Unlink');
+  expect(gym.world.timerSessions).toMatchObject([{ sessionId: null, result: { rounds: 3 } }]);
+  expect(gym.world.results).toMatchObject([{ rounds: 3 }]);
 });
 
 test('Run again starts the same timer, and asks before it ends one that is running', async () => {

@@ -1,4 +1,4 @@
-import { measuresOf } from '@kettlehour/rules/progress/body';
+import { measuresOf, renamedReadings } from '@kettlehour/rules/progress/body';
 import { withLogs } from '@kettlehour/rules/progress/movements';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { MINUTE_MS } from '@kettlehour/rules/time';
@@ -46,8 +46,11 @@ const useLog = (log, defaults) => {
     if (!query.data) return undefined;
     const byId = new Map(query.data.map((row) => [row.id, row]));
     for (const write of writes) {
-      if (write.data) byId.set(write.record, { ...defaults, ...write.data, id: write.record, write });
-      else if (write.state !== 'refused') byId.delete(write.record);
+      const { data, record: id, state } = write;
+      if (data && !data.renaming) byId.set(id, { ...defaults, ...data, id, write });
+      else if (state === 'refused') continue;
+      else if (data) for (const row of renamedReadings([...byId.values()], data.renaming)) byId.set(row.id, row);
+      else byId.delete(id);
     }
     return [...byId.values()];
   }, [query.data, writes, defaults]);

@@ -1,7 +1,6 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { finish, runState } from '@kettlehour/rules/timer/engine';
-import { prefillOf, soloWorkoutOf } from '@kettlehour/rules/timer/sessions';
 import { useQueryClient } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import i18n from '../i18n';
@@ -52,15 +51,12 @@ export const useResultRoute = () => {
   const queryClient = useQueryClient();
   const { box, mode } = useMe();
   return (session) => {
-    const { sessionId, classResult, result } = session;
+    const { sessionId, classResult } = session;
     const linked = sessionId && queryClient.getQueryData(queryKeys.class(sessionId));
     if (classResult) return ['ResultEntry', { sessionId }];
     if (mode === 'coach' && linked?.boxId === box.id && !linked.myBooking) return ['Roster', { sessionId }];
     const refusal = linked && myResultRefusal(linked, Date.now());
     if (!sessionId || refusal) return ['TimerResult', { session, reason: refusal?.message }];
-    return [
-      'ResultEntry',
-      { sessionId, prefill: result ?? prefillOf(session, linked?.workout ?? soloWorkoutOf(session)) },
-    ];
+    return ['ResultEntry', { sessionId, timed: session }];
   };
 };

@@ -23,6 +23,15 @@ export const saveRow = (log, { id, ...body }, title) =>
     call: (api) => log.callsOf(api).save(id, body),
   });
 
+/** Takes `{from, unit, label}`. */
+export const renameMeasure = (renaming, title) =>
+  queueChange(LOGS.readings, {
+    title,
+    record: `measure/${renaming.from}`,
+    data: { renaming },
+    call: (api) => api.progress.readings.rename(renaming),
+  });
+
 export const removeRow = (log, id, title) => {
   // A movement takes its entries with it, the unsent ones too.
   const orphans = useOutbox.getState().entries.filter(({ after }) => after === id);

@@ -1,4 +1,4 @@
-import { readEntry } from '@kettlehour/rules/coaching/drafts';
+import { openEntries, readEntry } from '@kettlehour/rules/coaching/drafts';
 import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,6 +33,8 @@ const useScoring = (session, rows) => {
   const active = lines.find(({ row }) => row.userId === cursor?.userId);
   const following = active && lines[lines.indexOf(active) + 1];
   const unposted = lines.filter(({ score, problem }) => score || problem);
+  // What was typed for anyone else waits for their check-in.
+  const hasLine = ({ userId }) => lines.some(({ row }) => row.userId === userId);
 
   const activate = ({ row }, place) => {
     setCursor({ userId: row.userId, place });
@@ -79,11 +81,7 @@ const useScoring = (session, rows) => {
     if (unreadable) focus(unreadable);
     if (unreadable || !(await mayReplace())) return;
     const ids = unposted.map(({ row, score }) => queueScore(session, row, score));
-    // What was typed for someone who is still expected waits for their check-in.
-    const isExpected = (userId) => rows.some((row) => row.userId === userId && row.status === 'booked');
-    draft.clear(
-      draft.entries.filter(({ userId, values }) => values && !isExpected(userId)).map(({ userId }) => userId),
-    );
+    draft.clear(draft.entries.filter((entry) => entry.values && hasLine(entry)).map(({ userId }) => userId));
     reportQueued(ids, t('coach.scores.sent', { count: unposted.length }));
   };
 
@@ -93,6 +91,7 @@ const useScoring = (session, rows) => {
     active,
     following,
     unpostedCount: unposted.length,
+    heldCount: openEntries(draft.entries).filter((entry) => !hasLine(entry)).length,
     register: ({ row }, place, input) => void inputs.current.set(`${row.userId}/${place}`, input),
     isTyping,
     activate,

@@ -1,5 +1,7 @@
 import { bodyMetricInput, bodyUnitsOf, refuseFuture } from '@kettlehour/rules/inputs/progress';
+import { kindNamed } from '@kettlehour/rules/progress/body';
 import { dimensionOf } from '@kettlehour/rules/progress/units';
+import { parseInput } from '@kettlehour/rules/refusal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
@@ -20,11 +22,11 @@ const ReadingSheet = ({ measure, reading = {}, onClose }) => {
   const [id] = useState(() => reading.id ?? newId());
   useReadLogAgain(LOGS.readings, Boolean(reading.id));
   const isNew = measure === NEW_MEASURE;
-  const asksName = isNew || reading.kind === 'other';
   const name = isNew ? t('progress.body.newMeasure') : measureName(measure);
   const units = bodyUnitsOf(measure.kind).filter((unit) => isNew || dimensionOf(unit) === dimensionOf(measure.unit));
 
-  const handleSave = (_changes, fields) => {
+  const handleSave = (_changes, typed) => {
+    const fields = isNew ? parseInput(bodyMetricInput, { ...typed, kind: kindNamed(typed) }) : typed;
     refuseFuture(fields, today);
     const writeId = saveRow(LOGS.readings, { id, ...fields }, summariseEntry(measureName(fields), fields));
     reportQueued([writeId], t('progress.entry.saved'));
@@ -43,7 +45,7 @@ const ReadingSheet = ({ measure, reading = {}, onClose }) => {
 
   return (
     <Sheet title={name} dirty={form.dirty} onClose={onClose}>
-      {asksName && (
+      {isNew && (
         <TextField
           autoFocus={isNew}
           form={form}

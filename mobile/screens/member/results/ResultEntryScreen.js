@@ -1,19 +1,25 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
+import { scoreTypeOf } from '@kettlehour/rules/scores';
 import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { prefillOf } from '@kettlehour/rules/timer/sessions';
 import { useTranslation } from 'react-i18next';
-import { Callout, Empty, Loaded, Skeleton } from '../../../components';
+import { Callout, Empty, isGone, Loaded, Skeleton } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/hooks/results';
 import { reportQueued } from '../../../src/stores/reportQueued';
+import { queueSession } from '../../../src/stores/timerSessions';
 import { formatShortDay } from '../../../src/utils/dateText';
 import { formatScore } from '../../../src/utils/scoreText';
 import Page from '../../common/Page';
 import ResultForm from '../../common/results/ResultForm';
+import ResultNotes from '../timer/history/ResultNotes';
+import TimerResultScreen from '../timer/history/TimerResultScreen';
 
+/** My result for a class. Saving links the `timed` session to it, which keeps the score if the class cannot. */
 const ResultEntryScreen = ({ navigation, route }) => {
-  const { sessionId, prefill } = route.params;
+  const { sessionId, timed } = route.params;
   const { t } = useTranslation();
   const now = useNow();
   const classQuery = useClass(sessionId);
@@ -21,10 +27,17 @@ const ResultEntryScreen = ({ navigation, route }) => {
   const { query, board, unsynced } = useLeaderboard(sessionId, session);
   const isChecking = useReadAgain(query);
   const status = session?.myBooking?.status;
-  const refusal = session && resultRefusal({ session, status, now });
+  const refusal =
+    timed && isGone(classQuery.error) ? classQuery.error : session && resultRefusal({ session, status, now });
+
+  if (timed && refusal && !session?.workout) {
+    return (
+      <TimerResultScreen navigation={navigation} route={{ params: { session: timed, reason: refusal.message } }} />
+    );
+  }
 
   // The fields start from the saved result, so they wait for it unless the timer filled them.
-  if (!session || refusal || (isChecking && !board && !prefill)) {
+  if (!session || (!timed && (refusal || (isChecking && !board)))) {
     return (
       <Page title={t('results.entry.title')}>
         <Loaded query={classQuery}>
@@ -41,8 +54,16 @@ const ResultEntryScreen = ({ navigation, route }) => {
   }
 
   const { start, timeZone, type, workout } = session;
-  const mine = board?.mine;
+  const mine = refusal ? undefined : board?.mine;
   const refused = unsynced?.state === 'refused' ? unsynced : undefined;
+  const typed = refused?.data.score;
+  const typedBefore = typed && scoreTypeOf(typed) === workout.scoreType ? typed : undefined;
+
+  const handleSave = (result) => {
+    const ids = refusal ? [] : [queueResult(session, result)];
+    if (timed) ids.push(queueSession('edit', { ...timed, result, sessionId: refusal ? null : sessionId }));
+    reportQueued(ids);
+  };
   const handleDelete = () => {
     reportQueued([queueResultRemoval(session, mine)]);
     navigation.goBack();
@@ -50,27 +71,28 @@ const ResultEntryScreen = ({ navigation, route }) => {
 
   return (
     <ResultForm
-      key={JSON.stringify(route.params)}
+      key={JSON.stringify([route.params, workout.scoreType])}
       heading={workout.title}
       detail={`${formatShortDay(dateIn(start, timeZone))} · ${timeIn(start, timeZone)} ${type}`}
       workout={workout}
       saved={mine}
-      prefill={prefill ?? refused?.data.score}
-      onSave={(score) => reportQueued([queueResult(session, score)])}
-      onDone={() => navigation.popTo('Leaderboard', { sessionId })}
+      prefill={timed ? prefillOf(timed, workout) : typedBefore}
+      onSave={handleSave}
+      onDone={() => (refusal ? navigation.popTo('TimerHistory') : navigation.popTo('Leaderboard', { sessionId }))}
       onDelete={mine && handleDelete}
     >
+      {timed && <ResultNotes session={timed} reason={refusal?.message} />}
       {refused && (
         <Callout tone="danger" icon="cloud-alert-outline" title={t('common.sync.refused')} detail={refused.reason} />
       )}
-      {prefill && mine && (
+      {timed && mine && (
         <Callout
           icon="swap-horizontal"
           title={t('results.entry.replaces', { score: formatScore(mine) })}
           detail={t('results.entry.replacesHint')}
         />
       )}
-      {status === 'booked' && (
+      {status === 'booked' && !refusal && (
         <Callout
           tone="highlight"
           icon="account-check-outline"

@@ -46,6 +46,17 @@ const SessionDetail = ({ session, entry }) => {
     if (agreed) reportQueued([queueSession('remove', session)]);
   };
 
+  const handleUnlink = async () => {
+    const agreed = await confirm({
+      title: t('timer.history.unlinkTitle'),
+      message: t(session.classResult ? 'timer.history.unlinkScoredMessage' : 'timer.history.unlinkMessage'),
+      yes: t('timer.history.unlinkYes'),
+      kind: 'main',
+    });
+    const solo = { ...session, sessionId: null, result: session.result ?? session.classResult };
+    if (agreed) reportQueued([queueSession('edit', solo)]);
+  };
+
   return (
     <Column gap={10} style={styles.detail}>
       {session.splits.length > 1 && <SplitBars session={session} />}
@@ -84,6 +95,15 @@ const SessionDetail = ({ session, entry }) => {
           style={styles.delete}
         />
       </Row>
+      {session.sessionId && (
+        <ActionButton
+          small
+          kind="plain"
+          icon="link-variant-off"
+          title={t('timer.history.unlink')}
+          onPress={handleUnlink}
+        />
+      )}
     </Column>
   );
 };

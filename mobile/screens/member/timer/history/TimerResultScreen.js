@@ -1,9 +1,7 @@
 import { prefillOf, soloWorkoutOf } from '@kettlehour/rules/timer/sessions';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
-import { Callout } from '../../../../components';
 import { useReadAgain } from '../../../../src/hooks/freshness';
-import { useResultRoute } from '../../../../src/hooks/timer';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
@@ -13,6 +11,7 @@ import { timerName } from '../../../../src/utils/timerText';
 import ResultForm from '../../../common/results/ResultForm';
 import ClassChoices from './ClassChoices';
 import NameRow from './NameRow';
+import ResultNotes from './ResultNotes';
 
 /** Result entry for a solo `session`. `reason` says why its class would not take the result. */
 const TimerResultScreen = ({ navigation, route }) => {
@@ -21,7 +20,6 @@ const TimerResultScreen = ({ navigation, route }) => {
   const { sessions, query } = useTimerHistory();
   useReadAgain(query);
   const session = sessions.find(({ id }) => id === opened.id) ?? opened;
-  const resultRoute = useResultRoute();
   const workout = soloWorkoutOf(session);
 
   const edit = (changes) => {
@@ -49,9 +47,12 @@ const TimerResultScreen = ({ navigation, route }) => {
       onDone={leave}
       onDelete={session.result ? handleDelete : undefined}
     >
-      {reason && <Callout icon="link-variant-off" title={t('timer.result.staysSolo')} detail={reason} />}
+      <ResultNotes session={session} reason={reason} />
       <NameRow session={session} onSave={(named) => navigation.setParams({ session: edit(named) })} />
-      <ClassChoices at={session.at} onChoose={(sessionId) => navigation.replace(...resultRoute(edit({ sessionId })))} />
+      <ClassChoices
+        at={session.at}
+        onChoose={(sessionId) => navigation.replace('ResultEntry', { sessionId, timed: session })}
+      />
     </ResultForm>
   );
 };
