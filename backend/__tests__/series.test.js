@@ -253,6 +253,17 @@ test('a weekly time that another series has is warned of, also before any class 
   assert.deepEqual(duplicates, ['2027-05-06T18:00']);
 });
 
+test('a new pattern is announced for the classes that stay as they are', async (t) => {
+  const gym = await server.createGym();
+  await createSeries(gym, { until: TUESDAY });
+  const [first] = await readMarch(gym);
+  const socket = await server.connect(gym.admin);
+  t.after(socket.close);
+  await socket.ask('box:join', gym.box.id);
+  await change(gym, first, { scope: 'following', weekdays: [1, 2] });
+  await assert.doesNotReject(socket.next('changed', ({ subject, sessionIds }) => subject === 'class' && !sessionIds));
+});
+
 test('a series says how many classes it made, and one that would have none is refused', async () => {
   const gym = await server.createGym();
   assert.equal((await createSeries(gym, { weekdays: [1, 2, 3, 4, 5], until: TUESDAY })).classes, 2);

@@ -87,3 +87,15 @@ test('the jobs that were waiting are done', async () => {
   const [{ kind, data }] = (await (await signIn('ben@example.com')).get('/notifications')).items;
   assert.deepEqual([kind, data.start], ['podium', at('18:00')]);
 });
+
+test('a series can be moved and made longer', async () => {
+  const { email, path, answer } = RELEASED_ANSWERS.reads.find((read) => read.path.includes('/schedule'));
+  const admin = await signIn(email);
+  const { id } = answer.items.find(({ seriesId }) => seriesId);
+  await admin.patch(`/classes/${id}`, { scope: 'following', start: at('08:00', '2027-03-02'), until: '2027-03-16' });
+  const { items } = await admin.get(path.replace(/\?.*/, '?from=2027-03-02&to=2027-03-31'));
+  assert.deepEqual(
+    items.map(({ start }) => start),
+    ['2027-03-02', '2027-03-09', '2027-03-16'].map((date) => at('08:00', date)),
+  );
+});

@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { fillSeries } from '@kettlehour/rules/series/fill';
 import { insertClasses, listFutureClasses } from '../database/queries/classes.js';
 import { adoptClasses, listUnfinishedSeries, upsertSeries } from '../database/queries/series.js';
@@ -10,7 +11,9 @@ export const addClasses = async (tx, boxId, classes) => {
   return added;
 };
 
-export const saveSeries = async (tx, { series, added = [] }) => {
+export const saveSeries = async (tx, { previous, series, added = [] }) => {
+  // Every class's detail holds its series, also where the class itself is unchanged.
+  if (previous) tx.changed({ box: series.boxId }, SUBJECTS.class);
   await upsertSeries(tx, series);
   if (added.length > 0) await addClasses(tx, series.boxId, added);
 };

@@ -60,6 +60,20 @@ test('the form follows what others change, and an edit of the capacity moves not
   ]);
 });
 
+test('a day or time that someone else ticks or unticks meanwhile stays so', async () => {
+  const sessionId = await addSeries({ weekdays: [1, 2], until: '2027-03-07' });
+  await openAdmin('AdminEditClass', { sessionId });
+  await tap('This and following', { role: 'tab' });
+  await tap('Sunday', { role: 'checkbox' });
+  await gym.admin.api.classes.change(sessionId, { scope: 'following', weekdays: [1, 6], times: ['18:00', '20:15'] });
+  await pass(1000);
+  expect(screen.getByRole('checkbox', { name: '20:15' })).toBeChecked();
+
+  await tap('Save this and following');
+  await tap('Change');
+  expect(gym.world.series).toMatchObject([{ weekdays: [1, 6, 7], times: ['18:00', '20:15'] }]);
+});
+
 test('a form with no edit claims no save', async () => {
   await openAdmin('AdminEditClass', { sessionId: await addSeries() });
   await tap('Save');

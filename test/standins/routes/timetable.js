@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
 import { changeClasses, requireMayChange } from '@kettlehour/rules/booking/classChanges';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
-import { aboutClasses } from '@kettlehour/rules/events';
+import { aboutClasses, SUBJECTS } from '@kettlehour/rules/events';
 import {
   classChangeInput,
   classInput,
@@ -39,9 +39,10 @@ const addClasses = ({ world, box }, sessions) => {
   return added;
 };
 
-const saveSeries = (call, { series, added = [] }) => {
+const saveSeries = (call, { previous, series, added = [] }) => {
   call.world.series = [...call.world.series.filter(({ id }) => id !== series.id), series];
   addClasses(call, added);
+  if (previous) call.world.changed({ box: series.boxId }, SUBJECTS.class);
 };
 
 /** The server's hourly job. */

@@ -18,6 +18,7 @@ import DeleteClassRow from './DeleteClassRow';
 import ReachChoice, { waysToNarrow } from './ReachChoice';
 import ScopeChoice from './ScopeChoice';
 import { useConfirmedWrite } from '../../common/classes/useConfirmedWrite';
+import { useFollowedTicks } from './useFollowedTicks';
 
 const valuesOf = (session, scope) => {
   const { type, coachId, start, slot, timeZone, durationMin, capacity, workoutId, workoutTitle, series } = session;
@@ -60,6 +61,8 @@ const EditForm = ({ session }) => {
   const values = valuesOf(session, scope);
   const form = useEditForm(classFormInput(reach, timeZone, values.date), values, { save, onDone: () => leave() });
   const leave = useLeaveGuard(form);
+  useFollowedTicks(form, 'weekdays', values.weekdays);
+  useFollowedTicks(form, 'times', values.times);
 
   const match = scope === 'following' && !form.dirty ? editToMatch(session, timeZone) : {};
   const submit =

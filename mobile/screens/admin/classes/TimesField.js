@@ -14,14 +14,18 @@ const TimesField = ({ form, hint, move }) => {
   const { DatePicker } = useServices().views;
   const { field, fieldState } = useController({ control: form.control, name: 'times' });
   // A time that is turned off keeps its chip, so that a slip takes one tap to undo.
-  const [offered, setOffered] = useState(() => inOrder([...USUAL_TIMES, ...field.value]));
+  const [kept, setKept] = useState(USUAL_TIMES);
+  const offered = inOrder([...kept, ...field.value]);
   const [picking, setPicking] = useState(false);
   const label = t('admin.classForm.times');
 
+  const handleChange = (times) => {
+    setKept(offered);
+    field.onChange(inOrder(times));
+  };
   const handlePick = (time) => {
     setPicking(false);
-    setOffered(inOrder([...offered, time]));
-    field.onChange(inOrder([...field.value, time]));
+    handleChange([...field.value, time]);
   };
   const titleOf = (time) => (time === move?.from && time !== move.to ? t('admin.classForm.moved', move) : time);
 
@@ -31,7 +35,7 @@ const TimesField = ({ form, hint, move }) => {
         label={label}
         options={offered.map((time) => ({ value: time, title: titleOf(time) }))}
         value={field.value}
-        onChange={(times) => field.onChange(inOrder(times))}
+        onChange={handleChange}
       >
         <Chip icon="plus" title={t('admin.classForm.otherTime')} onPress={() => setPicking(true)} />
       </Chips>
