@@ -15,7 +15,8 @@ import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { grantPlan, MONTHLY } from '../../test/support/memberships.js';
 import { noticesOf } from '../../test/support/notices.js';
 import { startTestServer } from '../../test/support/server.js';
-import { deleteBox, deleteMember } from '../database/queries/boxMembers.js';
+import { deleteMember } from '../database/queries/boxMembers.js';
+import { markClosed } from '../database/queries/closedBoxes.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -86,7 +87,7 @@ test('someone removed while their booking waits for the lock gets no seat', asyn
 
 test('a booking that waits while its box is closed finds no class', async () => {
   const [gym, ann] = await gymWith(server, 'Ann');
-  const { status } = await bookBehind(gym, ann, await createClass(gym), (tx) => deleteBox(tx, gym.box.id));
+  const { status } = await bookBehind(gym, ann, await createClass(gym), (tx) => markClosed(tx, gym.box.id));
   assert.equal(status, 404);
 });
 

@@ -1,19 +1,25 @@
 import { cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
-import { setStatus, walkIn } from '@kettlehour/rules/booking/staff';
+import { setAthleteStatus, setStatus, walkIn } from '@kettlehour/rules/booking/staff';
 import { notFound } from '@kettlehour/rules/refusal';
-import { findBooking } from '../database/queries/bookings.js';
+import { findBooking, findLiveBooking } from '../database/queries/bookings.js';
 import { runChange, scopeOfBooking } from '../services/bookingChanges.js';
 import { bookMembers } from '../services/bookings.js';
 
 export const bookClass = ({ tx, box, users, params }) =>
   bookMembers(tx, { boxId: box.id, sessionId: params.id, userIds: users.map(({ id }) => id) });
 
-export const addWalkIn = ({ tx, box, user, params, body }) =>
-  runChange(
-    tx,
-    { boxId: box.id, actorId: user.id, userIds: [body.userId], sessionIds: [params.id], claimsTime: true },
-    (state) => walkIn(state, { ...body, sessionId: params.id }),
-  );
+const onAthlete =
+  (step) =>
+  async ({ tx, box, user, params, body }) => {
+    const seat = { sessionId: params.id, userId: params.userId ?? body.userId };
+    const booking = await findLiveBooking(tx, seat.sessionId, seat.userId);
+    const scope = scopeOfBooking(booking ?? { ...seat, boxId: box.id }, user.id);
+    return runChange(tx, { ...scope, claimsTime: true }, (state) => step(state, { ...body, ...seat }));
+  };
+
+export const addWalkIn = onAthlete(walkIn);
+
+export const setRosterStatus = onAthlete(setAthleteStatus);
 
 const onBooking =
   (step, { claimsTime } = {}) =>

@@ -5,6 +5,7 @@ import {
   cancelBooking,
   checkInBooking,
   setBookingStatus,
+  setRosterStatus,
   switchBooking,
 } from '../controllers/bookings.js';
 import { member, staff } from '../middleware/access.js';
@@ -21,6 +22,12 @@ export default {
     body: statusInput,
     keyed: true,
     handle: setBookingStatus,
+  },
+  'PUT /classes/:id/roster/:userId': {
+    access: staff('classes', 'class'),
+    body: statusInput,
+    keyed: true,
+    handle: setRosterStatus,
   },
   'POST /classes/:id/walk-ins': { access: staff('classes', 'class'), body: walkInInput, handle: addWalkIn },
 };

@@ -84,10 +84,10 @@ export const applyChange = async (tx, outcome) => {
 
 export const runChange = async (tx, scope, step) => applyChange(tx, await planChange(tx, scope, step));
 
-export const scopeOfBooking = ({ id, boxId, sessionId, userId }, actorId) => ({
+export const scopeOfBooking = ({ id, boxId, sessionId, userId, rivalClassIds = [] }, actorId) => ({
   bookingId: id,
   boxId,
   actorId,
   userIds: userId ? [userId] : [],
-  sessionIds: [sessionId],
+  sessionIds: [sessionId, ...rivalClassIds],
 });

@@ -1,7 +1,7 @@
 import { recheckCoverage, withdraw } from '@kettlehour/rules/booking/coverage';
 import { bookEach } from '@kettlehour/rules/booking/member';
 import { setStatus } from '@kettlehour/rules/booking/staff';
-import { findBookedSeat, listBookedClassIds } from '../database/queries/bookings.js';
+import { findLiveBooking, listBookedClassIds } from '../database/queries/bookings.js';
 import { applyChange, planChange, runChange, scopeOfBooking } from './bookingChanges.js';
 
 /** Books one class for each of `userIds` in turn, and gives a booking or a `Refusal` for each. */
@@ -29,8 +29,8 @@ export const withdrawBookings = forMember(withdraw);
 
 /** Checks a booked athlete in, however late. Any other status is left as it is. */
 export const checkInForResult = async (tx, { sessionId, userId, actorId }) => {
-  const booking = await findBookedSeat(tx, sessionId, userId);
-  if (!booking) return;
+  const booking = await findLiveBooking(tx, sessionId, userId);
+  if (booking?.status !== 'booked') return;
   await runChange(tx, scopeOfBooking(booking, actorId), (state) =>
     setStatus(state, { bookingId: booking.id, status: 'checked_in' }),
   );

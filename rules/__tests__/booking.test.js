@@ -49,7 +49,7 @@ test("booking opens at midnight in the box's zone", () => {
   assert.equal(desk.book('Ann', session).status, 'booked');
 });
 
-test('an unused seat holds its class until the day ends, and a waitlist place until the class ends', () => {
+test('an unused seat holds its class until the class ends, and a waitlist place until it starts', () => {
   const desk = createDesk();
   const [today, tomorrow] = [desk.addClass(at('07:00'), { capacity: 1 }), desk.addClass(at('07:00', TUESDAY))];
   for (const name of ['Ann', 'Bo']) {
@@ -57,8 +57,8 @@ test('an unused seat holds its class until the day ends, and a waitlist place un
     desk.book(name, today);
   }
   for (const [name, held, released] of [
-    ['Bo', at('07:59'), at('08:00')],
-    ['Ann', at('23:59'), at('00:00', TUESDAY)],
+    ['Bo', at('06:59'), at('07:00')],
+    ['Ann', at('07:59'), at('08:00')],
   ]) {
     desk.now = held;
     assert.throws(() => desk.book(name, tomorrow), { code: 'membership_reserved' });
@@ -86,7 +86,7 @@ test('a switch gives the old seat to the first in line, and booking it again mea
   assert.deepEqual(desk.withWaitPositions(morning), ['Bo booked', 'Cy waitlisted 1', 'Ann waitlisted 2']);
 });
 
-test('once a class starts, members cannot leave it and nobody is promoted', () => {
+test('once a class starts, nobody can give up a seat and nobody is promoted', () => {
   const desk = deskWith('Ann', 'Bo');
   const session = desk.addClass(at('07:00'), { capacity: 1 });
   const [{ id: bookingId }] = ['Ann', 'Bo'].map((name) => desk.book(name, session));

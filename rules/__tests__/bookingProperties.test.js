@@ -5,9 +5,11 @@ import { assertBookingInvariants } from '../../test/support/bookingInvariants.js
 import { at } from '../../test/support/classes.js';
 import { changeClasses } from '../src/booking/classChanges.js';
 import { recheckCoverage, withdraw } from '../src/booking/coverage.js';
+import { byId } from '../src/booking/decide.js';
 import { book, cancel, checkIn, switchClass } from '../src/booking/member.js';
 import { tallyOf } from '../src/booking/seats.js';
 import { setStatus, walkIn } from '../src/booking/staff.js';
+import { hasEnded, hasStarted } from '../src/classTimes.js';
 import { Refusal } from '../src/refusal.js';
 import { epochMs, MINUTE_MS } from '../src/time.js';
 import { createDesk } from './support/desk.js';
@@ -108,6 +110,17 @@ const assertNobodySkipped = ({ bookings }, { changes }) => {
   }
 };
 
+const balancesOf = ({ memberships }) => new Map(memberships.map(({ id, classesLeft }) => [id, classesLeft]));
+
+const assertLedgerAddsUp = (world, before, { ledger }) => {
+  const running = new Map(before);
+  for (const { membershipId, change, balance } of ledger) {
+    assert.ok(balance >= 0 && balance === running.get(membershipId) + change);
+    running.set(membershipId, balance);
+  }
+  assert.deepEqual(running, balancesOf(world));
+};
+
 test('no run of member, coach and admin actions breaks a rule', () => {
   const effective = new Set();
   const property = fc.property(fc.array(anyAction, { minLength: 30, maxLength: 80 }), (actions) => {
@@ -115,11 +128,13 @@ test('no run of member, coach and admin actions breaks a rule', () => {
     for (const action of actions) {
       const [name] = action;
       const worth = worthOfPasses(desk.world);
+      const balances = balancesOf(desk.world);
       const outcome = attempt(desk, action);
       assertBookingInvariants({ ...desk.world, now: desk.now });
       if (name !== 'shrink') assert.deepEqual(worthOfPasses(desk.world), worth);
       if (!outcome) continue;
 
+      if (name !== 'shrink') assertLedgerAddsUp(desk.world, balances, outcome);
       if (outcome.changes.length > 0) effective.add(name);
       if (name !== 'setStatus') assertNobodySkipped(desk.world, outcome);
       for (const { id, tally } of outcome.sessions) {
@@ -129,4 +144,79 @@ test('no run of member, coach and admin actions breaks a rule', () => {
   });
   fc.assert(property, { seed: 20270301, numRuns: 400 });
   assert.deepEqual([...effective, 'wait'].sort(), Object.keys(ACTIONS).sort());
+});
+
+const anyHistory = fc.array(anyAction, { minLength: 10, maxLength: 60 });
+
+const gymAfter = (actions) => {
+  const desk = smallGym();
+  for (const action of actions) attempt(desk, action);
+  return desk;
+};
+
+test('whatever came before, a class that has ended and a waitlist that has started stop no booking', () => {
+  const gaveWay = new Set();
+  const property = fc.property(anyHistory, (actions) => {
+    const desk = gymAfter(actions);
+    const { world, now } = desk;
+    const blocksNothing = ({ status, sessionId }) =>
+      (status === 'waitlisted' ? hasStarted : hasEnded)(byId(world.classes, sessionId), now);
+    const far = Array.from({ length: 6 }, (_, day) => desk.addClass(at('18:00', `2027-04-0${day + 1}`)));
+
+    for (const userId of ['Ann', 'Cy', 'Ed']) {
+      const pass = world.memberships.find((membership) => membership.userId === userId);
+      if (pass.status !== 'active' || pass.end) continue;
+      const open = world.bookings.filter(
+        ({ membershipId, status }) => membershipId === pass.id && ['booked', 'waitlisted'].includes(status),
+      );
+      const free = pass.classesLeft - open.filter((booking) => !blocksNothing(booking)).length;
+      for (const session of far.slice(0, free)) desk.book(userId, session);
+      assert.throws(() => desk.book(userId, far[free]), { code: /^membership_/ });
+      for (const { status } of open.filter(blocksNothing)) gaveWay.add(status);
+    }
+    for (const { id, userId } of world.bookings.filter(({ status }) => status === 'waitlisted')) {
+      assert.equal(desk.run(userId, cancel, { bookingId: id }).answer.status, 'cancelled');
+    }
+  });
+  fc.assert(property, { seed: 20270301, numRuns: 400 });
+  assert.deepEqual([...gaveWay].sort(), ['booked', 'waitlisted']);
+});
+
+test('a late check-in is always kept, costs one class and one booking at most, and its undoing gives back no more', () => {
+  const endings = new Set();
+  const property = fc.property(anyHistory, fc.array(fc.boolean(), { maxLength: 4 }), (actions, attendsNext) => {
+    const desk = gymAfter([...actions, ['wait', 0, 0, 3]]);
+    const { world, now } = desk;
+    for (const [day, attends] of attendsNext.entries()) {
+      desk.addClass(at('18:00', `2027-04-0${day + 1}`));
+      for (const who of NAMES.keys()) attempt(desk, [attends ? 'walkIn' : 'book', who, world.classes.length - 1, 0]);
+    }
+    desk.addMembership('Cy', { classesLeft: 1 });
+    const mark = (bookingId, status) => {
+      const balances = balancesOf(world);
+      const outcome = desk.run('coach', setStatus, { bookingId, status });
+      assertBookingInvariants({ ...world, now });
+      assertLedgerAddsUp(world, balances, outcome);
+      return outcome;
+    };
+
+    const isMissed = ({ status, sessionId }) => status === 'booked' && hasEnded(byId(world.classes, sessionId), now);
+    for (const { id, userId } of world.bookings.filter(isMissed)) {
+      const before = balancesOf(world);
+      const { answer, ledger, bookings, notices } = mark(id, 'checked_in');
+      const displaced = bookings.filter((booking) => booking.userId === userId && booking.id !== id);
+      assert.equal(answer.status, 'checked_in');
+      assert.ok(displaced.length <= ledger.length && ledger.length <= 1);
+      assert.deepEqual(
+        notices.filter(({ data }) => data.reason === 'late_check_in').map(({ data }) => data.sessionId),
+        displaced.filter(({ status }) => status === 'cancelled').map(({ sessionId }) => sessionId),
+      );
+      endings.add(answer.membershipId ? (displaced[0]?.status ?? 'paid') : 'free');
+
+      mark(id, 'absent');
+      assert.deepEqual(balancesOf(world), before);
+    }
+  });
+  fc.assert(property, { seed: 20270301, numRuns: 300 });
+  for (const ending of ['paid', 'free', 'booked', 'cancelled']) assert.ok(endings.has(ending), ending);
 });

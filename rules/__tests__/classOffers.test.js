@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { isContested, offersFor } from '../src/classOffers.js';
+import { isContested, isPlainSwitch, offersFor } from '../src/classOffers.js';
 
 const box = { timeZone: 'UTC', bookingWindowDays: null };
 const at = (hour) => Date.UTC(2027, 2, 8, hour);
@@ -13,12 +13,18 @@ const classAt = (hour, status, more) => ({
   ...more,
 });
 
-test('a switch replaces a seat, and a waitlist place only when there is no seat', () => {
+test('a switch replaces a seat until its class starts, or a waitlist place until it ends', () => {
   const [started, seat, place] = [classAt(6, 'booked'), classAt(9, 'booked'), classAt(12, 'waitlisted')];
   const sources = (sameDay) => offersFor(classAt(18), { sameDay, box, now: at(6) }).switchFrom;
-  assert.deepEqual(sources([started, seat, place]), [seat]);
-  assert.deepEqual(sources([started, place]), [place]);
+  assert.deepEqual(sources([started, seat, place]), [seat, place]);
+  assert.deepEqual(sources([classAt(5, 'waitlisted'), classAt(6, 'waitlisted')]), [classAt(6, 'waitlisted')]);
   assert.deepEqual(sources([classAt(9, 'checked_in')]), []);
+});
+
+test('only a switch from one seat that nobody waits for is plain', () => {
+  const [seat, place] = ['booked', 'waitlisted'].map((status) => classAt(9, status, { waitlistCount: 0 }));
+  const choices = [[seat], [place], [seat, place], [seat, seat], [{ ...seat, waitlistCount: 1 }]];
+  assert.deepEqual(choices.map(isPlainSwitch), [true, false, false, false, false]);
 });
 
 test('a full class offers Book but no switch', () => {
@@ -40,12 +46,12 @@ test('a place is contested when someone stands behind it', () => {
   );
 });
 
-test('Book is never offered beside Cancel, and neither once the class has started', () => {
+test('Book is never offered beside Cancel, and after the start only a waitlist can be left', () => {
   const hour = fc.integer({ min: 0, max: 23 });
   const status = fc.constantFrom(null, 'booked', 'waitlisted', 'checked_in', 'absent');
   const holds = (start, now, mine) => {
     const { book, cancel } = offersFor(classAt(start, mine), { box, now: at(now) });
-    return book + cancel <= (now < start ? 1 : 0);
+    return book + cancel <= (now < start || (now === start && mine === 'waitlisted') ? 1 : 0);
   };
   fc.assert(fc.property(hour, hour, status, holds), { seed: 20270301 });
 });

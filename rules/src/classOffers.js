@@ -3,14 +3,9 @@ import { dateIn } from './time.js';
 
 // What the app offers on a class, read from schedule items. The server has the last word.
 
-const canGiveUp = (session, now) =>
-  ['booked', 'waitlisted'].includes(session.myBooking?.status) && !hasStarted(session, now);
-
-/** That day's seats; with none, that day's waitlist places. */
-const switchSources = (sameDay, now) => {
-  const open = sameDay.filter((session) => canGiveUp(session, now));
-  const seats = open.filter(({ myBooking }) => myBooking.status === 'booked');
-  return seats.length > 0 ? seats : open;
+const canGiveUp = (session, now) => {
+  const status = session.myBooking?.status;
+  return status === 'waitlisted' ? !hasEnded(session, now) : status === 'booked' && !hasStarted(session, now);
 };
 
 export const offersFor = (session, { sameDay = [], box, now }) => {
@@ -21,7 +16,7 @@ export const offersFor = (session, { sameDay = [], box, now }) => {
   return {
     book,
     opensOn: isEarly ? opensOn : null,
-    switchFrom: book && session.spotsLeft > 0 ? switchSources(sameDay, now) : [],
+    switchFrom: book && session.spotsLeft > 0 ? sameDay.filter((other) => canGiveUp(other, now)) : [],
     cancel: canGiveUp(session, now),
     checkIn: session.myBooking?.status === 'booked' && isCheckInOpen(session, now),
     isOver: hasEnded(session, now),
@@ -30,3 +25,7 @@ export const offersFor = (session, { sameDay = [], box, now }) => {
 
 /** Whether someone else would move into my seat or waitlist place, so that I could not have it back. */
 export const isContested = ({ myBooking, waitlistCount }) => waitlistCount > (myBooking.waitPos ?? 0);
+
+/** A switch needs no question when all it can give up is one seat, which could be had back. */
+export const isPlainSwitch = (sources) =>
+  sources.length === 1 && sources[0].myBooking.status === 'booked' && !isContested(sources[0]);

@@ -15,7 +15,15 @@ export const signedOut = (message = 'Sign in to continue') => new Refusal(401, '
 
 export const forbidden = (message = 'You do not have access to this') => new Refusal(403, 'forbidden', message);
 
-export const notFound = (subject) => new Refusal(404, 'not_found', `That ${subject} was not found`);
+// To those who had it on their schedule, a deleted class is a cancelled one. A booking goes only with its class.
+const CANCELLED = ['class', 'booking'];
+
+export const notFound = (subject) =>
+  new Refusal(
+    404,
+    'not_found',
+    CANCELLED.includes(subject) ? 'That class was cancelled' : `That ${subject} was not found`,
+  );
 
 export const ruleRefusal = (code, message, fields) => new Refusal(409, code, message, fields);
 

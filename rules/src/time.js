@@ -14,6 +14,8 @@ export const timeZoneNames = () => moment.tz.names();
 /** The zone's own spelling, or undefined when there is no such zone. */
 export const canonicalZone = (name) => timeZoneNames().find((known) => known.toLowerCase() === name.toLowerCase());
 
+export const zoneCity = (timeZone) => timeZone.split('/').pop().replace(/_/g, ' ');
+
 export const offsetMinutes = (instant, timeZone) => 0 - moment.tz.zone(timeZone).utcOffset(epochMs(instant));
 
 /** The instants at which a zone's clock `changes` in a period, and its `offsets` in minutes before, between and after. */

@@ -35,7 +35,9 @@ export const runChange = (call, step) => {
   const { world } = call;
   const outcome = decide(stateOf(call), step);
   for (const { tally, ...session } of outcome.sessions) store(world.classes, session);
-  for (const booking of outcome.bookings) store(world.bookings, { ...bookingView(booking), boxId: outcome.boxId });
+  for (const { isWalkIn, hasAddedSpot, ...booking } of outcome.bookings) {
+    store(world.bookings, { ...bookingView(booking), isWalkIn, hasAddedSpot, boxId: outcome.boxId });
+  }
   for (const membership of outcome.memberships) store(world.memberships, membership);
   world.classes = world.classes.filter(({ id }) => !outcome.removedIds.includes(id));
   world.bookings = world.bookings.filter(({ sessionId }) => !outcome.removedIds.includes(sessionId));

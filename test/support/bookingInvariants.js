@@ -26,18 +26,16 @@ export const assertBookingInvariants = ({ classes, bookings, memberships, now })
     );
   }
 
-  const claims = having(live, 'booked', 'waitlisted', 'checked_in');
+  const inLine = having(live, 'waitlisted').filter(({ start }) => start > now);
+  const claims = [...having(live, 'booked', 'checked_in'), ...inLine];
   for (const one of claims) {
     const clashes = (other) =>
       other !== one && other.userId === one.userId && other.start < one.end && one.start < other.end;
     assert.ok(!claims.some(clashes), 'Someone is in two classes at once');
   }
 
-  const holds = [
-    ...having(live, 'booked').filter(({ day }) => day >= now.slice(0, 10)),
-    ...having(live, 'waitlisted').filter(({ end }) => end > now),
-  ];
-  for (const { membershipId, day } of holds.filter(({ end }) => end > now)) {
+  const holds = [...having(live, 'booked').filter(({ end }) => end > now), ...inLine];
+  for (const { membershipId, day } of holds) {
     const payer = memberships.find(({ id }) => id === membershipId);
     assert.ok(
       payer?.status === 'active' && payer.start <= day && day <= (payer.end ?? day),

@@ -53,6 +53,14 @@ export default {
     allow: 'staff',
     request: onBooking(() => ({ body: { status: 'checked_in', from: 'booked', addSpot: false } })),
   },
+  'PUT /classes/:id/roster/:userId': {
+    allow: 'staff',
+    request: async (gym) => {
+      await grantPlan(gym, gym.member, PASS);
+      const { sessionId: id, userId } = await book(gym.member, await createClass(gym));
+      return { params: { id, userId }, body: { status: 'checked_in', from: 'booked', addSpot: false } };
+    },
+  },
   'POST /classes/:id/walk-ins': {
     allow: 'staff',
     request: onClass(async (gym) => {

@@ -57,12 +57,15 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, bookingId
 const insertBookings = (tx, bookings) => {
   const column = (field) => bookings.map((booking) => booking[field]);
   return tx.run`
-    INSERT INTO bookings (id, session_id, box_id, starts_at, ends_at, user_id, status, membership_id, created_at)
-    SELECT new.id, c.id, c.box_id, c.starts_at, c.ends_at, new.user_id, new.status, new.membership_id, new.created_at
+    INSERT INTO bookings (
+      id, session_id, box_id, starts_at, ends_at, user_id, status, membership_id, created_at, is_walk_in, has_added_spot)
+    SELECT new.id, c.id, c.box_id, c.starts_at, c.ends_at, new.user_id, new.status, new.membership_id, new.created_at,
+      new.is_walk_in, new.has_added_spot
     FROM unnest(
         ${column('id')}::uuid[], ${column('sessionId')}::uuid[], ${column('userId')}::uuid[], ${column('status')}::text[],
-        ${column('membershipId')}::uuid[], ${column('createdAt')}::timestamptz[]
-      ) WITH ORDINALITY new (id, session_id, user_id, status, membership_id, created_at, place),
+        ${column('membershipId')}::uuid[], ${column('createdAt')}::timestamptz[],
+        ${column('isWalkIn')}::boolean[], ${column('hasAddedSpot')}::boolean[]
+      ) WITH ORDINALITY new (id, session_id, user_id, status, membership_id, created_at, is_walk_in, has_added_spot, place),
       LATERAL (SELECT * FROM classes WHERE id = new.session_id LIMIT 1) c
     ORDER BY new.place`;
 };

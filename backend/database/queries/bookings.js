@@ -1,15 +1,14 @@
-import { dateIn, startOfDay } from '@kettlehour/rules/time';
 import { person } from '../people.js';
 import { sql } from '../sql.js';
 
-// No class, and no day, is longer: a booking that began before this can neither overlap nor reserve anything.
+// No class is longer: a booking that began before this can neither overlap nor reserve anything.
 export const LOOK_BACK = sql`interval '26 hours'`;
 
 /** The rules' `reservesClass`, for booking `b`. */
-export const reservesClassSql = (now, timeZone) => sql`(
+export const reservesClassSql = (now) => sql`(
   b.starts_at > ${now}::timestamptz - ${LOOK_BACK} AND CASE b.status
-    WHEN 'waitlisted' THEN b.ends_at > ${now}
-    WHEN 'booked' THEN b.starts_at >= ${startOfDay(dateIn(now, timeZone), timeZone)}
+    WHEN 'waitlisted' THEN b.starts_at > ${now}
+    WHEN 'booked' THEN b.ends_at > ${now}
   END)`;
 
 /** The `tally` of class `c`. */
@@ -23,7 +22,8 @@ export const TALLY = sql`(
 
 export const BOOKING_FIELDS = sql`
   'id', b.id, 'sessionId', b.session_id, 'userId', b.user_id, 'status', b.status,
-  'membershipId', b.membership_id, 'createdAt', iso(b.created_at)`;
+  'membershipId', b.membership_id, 'createdAt', iso(b.created_at),
+  'isWalkIn', b.is_walk_in, 'hasAddedSpot', b.has_added_spot`;
 
 /** The bookings of class `c` in order of arrival, each with its `athlete`. */
 export const CLASS_BOOKINGS = sql`(
@@ -31,11 +31,18 @@ export const CLASS_BOOKINGS = sql`(
     ${BOOKING_FIELDS}, 'athlete', (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id)) ORDER BY b.arrival), '[]')
   FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled')`;
 
-export const findBooking = (db, id) => db.one`SELECT id, box_id, session_id, user_id FROM bookings WHERE id = ${id}`;
+// `rivalClassIds` are the classes from which a late check-in could take its class of the pass back.
+const findOne = (tx, condition) => tx.one`
+  SELECT id, box_id, session_id, user_id, status, ARRAY(
+    SELECT b.session_id FROM bookings b
+    WHERE own.ends_at <= ${tx.now} AND b.membership_id = own.membership_id AND ${reservesClassSql(tx.now)}
+      AND (SELECT classes_left FROM memberships WHERE id = own.membership_id) > 0) AS rival_class_ids
+  FROM bookings own WHERE ${condition}`;
 
-export const findBookedSeat = (db, sessionId, userId) => db.one`
-  SELECT id, box_id, session_id, user_id FROM bookings
-  WHERE session_id = ${sessionId} AND user_id = ${userId} AND status = 'booked'`;
+export const findBooking = (tx, id) => findOne(tx, sql`id = ${id}`);
+
+export const findLiveBooking = (tx, sessionId, userId) =>
+  findOne(tx, sql`session_id = ${sessionId} AND user_id = ${userId} AND status <> 'cancelled'`);
 
 export const listBookedUserIds = async (db, sessionIds, status) =>
   (

@@ -17,7 +17,7 @@ export const isLiveSql = (today) => sql`(${isUnexpiredSql(today)} AND classes_le
 /** All that one member holds or has held in a box, newest first. */
 export const listMemberships = (db, box, userId, now) => db.all`
   SELECT ${membershipFields},
-    (SELECT count(*) FROM bookings b WHERE b.membership_id = m.id AND ${reservesClassSql(now, box.timeZone)}) AS reserved
+    (SELECT count(*) FROM bookings b WHERE b.membership_id = m.id AND ${reservesClassSql(now)}) AS reserved
   FROM memberships m WHERE m.user_id = ${userId} AND m.box_id = ${box.id}
   ORDER BY m.created_at DESC, m.start_date DESC, m.id`;
 

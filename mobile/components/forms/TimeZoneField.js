@@ -1,9 +1,8 @@
-import { timeIn, timeZoneNames } from '@kettlehour/rules/time';
+import { timeIn, timeZoneNames, zoneCity } from '@kettlehour/rules/time';
 import { matchesSearch } from '@kettlehour/rules/search';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { zoneCity } from '../../src/utils/dateText';
 import Text from '../basics/Text';
 import Sheet from '../overlays/Sheet';
 import Empty from '../states/Empty';

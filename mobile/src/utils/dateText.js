@@ -1,4 +1,4 @@
-import { daysBetween, epochMs, MINUTE_MS, offsetMinutes } from '@kettlehour/rules/time';
+import { daysBetween, epochMs, MINUTE_MS, offsetMinutes, zoneCity } from '@kettlehour/rules/time';
 import moment from 'moment';
 import i18n from '../i18n';
 
@@ -30,8 +30,6 @@ export const formatSince = (instant, now) => {
   if (hours < 24 * 7) return i18n.t('common.since.days', { count: Math.floor(hours / 24) });
   return formatDate(phoneDate(instant));
 };
-
-export const zoneCity = (timeZone) => timeZone.split('/').pop().replace(/_/g, ' ');
 
 /** The zone's city when its clocks differ from the phone's at that instant; otherwise undefined. */
 export const foreignZone = (instant, timeZone) =>

@@ -10,11 +10,11 @@ const bookingsHere = (state, userId) => bookingsOf(state, userId).filter((bookin
 
 /**
  * Gives each of a member's reservations a membership that can pay for it, earliest class first, and returns the
- * bookings that are left without one. A seat in a class that has ended only loses its reservation: it is history.
+ * bookings that are left without one.
  */
 export const reassignReservations = (state, userId) => {
   const reservations = bookingsHere(state, userId)
-    .filter((booking) => reservesClass(booking, state.now, state.box.timeZone))
+    .filter((booking) => reservesClass(booking, state.now))
     .sort((a, b) => epochMs(a.start) - epochMs(b.start));
   const memberships = membershipsOf(state, userId).map((membership) => ({ ...membership, reserved: 0 }));
   const reserve = (booking, choices) => {
@@ -30,7 +30,7 @@ export const reassignReservations = (state, userId) => {
   }
   for (const booking of reservations) if (!booking.membershipId) reserve(booking, memberships);
 
-  return reservations.filter((booking) => !booking.membershipId && !hasEnded(booking, state.now));
+  return reservations.filter((booking) => !booking.membershipId);
 };
 
 /** After a member's memberships have changed. */

@@ -12,7 +12,8 @@ import { withLookups } from './lookups.js';
  * @property {{id, timeZone, bookingWindowDays}} box
  * @property {{id, type, coachId, start, durationMin, capacity, workoutId, slot, version, tally}[]} sessions
  *   The classes in question. `tally` counts all their bookings, so booking needs none of them loaded.
- * @property {{id, sessionId, userId, status, membershipId, createdAt, start, durationMin, box}[]} bookings
+ * @property {{id, sessionId, userId, status, membershipId, createdAt, isWalkIn, hasAddedSpot, start, durationMin,
+ *   box}[]} bookings
  *   In order of arrival: those of the people in question, in every box ({id, name, timeZone}), and the waitlist of
  *   each class where a seat may come free.
  * @property {{id, userId, status, start, end, classesLeft}[]} memberships Those people's, in this box.

@@ -2,7 +2,7 @@ import { classEnd, hasEnded, overlaps } from '../classTimes.js';
 import { membershipRefusal, payingMembership } from '../memberships.js';
 import { checkQuota } from '../quotas.js';
 import { ruleRefusal } from '../refusal.js';
-import { dateIn, epochMs, timeIn } from '../time.js';
+import { dateIn, epochMs, timeIn, zoneCity } from '../time.js';
 import { bookingsOf, membershipsOf } from './lookups.js';
 import { claimsTime, reservesClass } from './seats.js';
 
@@ -16,9 +16,7 @@ export const classDate = (state, session) => dateIn(session.start, state.box.tim
 
 /** The member's memberships, each with the count of classes that their other bookings reserve. */
 export const membershipsFor = (state, claim) => {
-  const reservations = otherBookings(state, claim).filter((booking) =>
-    reservesClass(booking, state.now, state.box.timeZone),
-  );
+  const reservations = otherBookings(state, claim).filter((booking) => reservesClass(booking, state.now));
   return membershipsOf(state, claim.userId).map((membership) => ({
     ...membership,
     reserved: reservations.filter(({ membershipId }) => membershipId === membership.id).length,
@@ -29,12 +27,12 @@ export const payerFor = (state, claim) =>
   payingMembership(membershipsFor(state, claim), classDate(state, claim.session));
 
 export const overlapFor = (state, claim) =>
-  otherBookings(state, claim).find((booking) => claimsTime(booking) && overlaps(booking, claim.session));
+  otherBookings(state, claim).find((booking) => claimsTime(booking, state.now) && overlaps(booking, claim.session));
 
 /** Those of a member's bookings that overlap another. */
 export const clashesOf = (state, userId) => {
   const claims = bookingsOf(state, userId)
-    .filter(claimsTime)
+    .filter((booking) => claimsTime(booking, state.now))
     .sort((a, b) => epochMs(a.start) - epochMs(b.start));
   let busyUntil = 0;
   return claims.filter((booking, index) => {
@@ -52,7 +50,7 @@ export const requirePayer = (state, claim) => {
 
 export const requireBookingQuota = (state, userId) => {
   const upcoming = bookingsOf(state, userId).filter(
-    (booking) => booking.box.id === state.box.id && claimsTime(booking) && !hasEnded(booking, state.now),
+    (booking) => booking.box.id === state.box.id && claimsTime(booking, state.now) && !hasEnded(booking, state.now),
   );
   checkQuota('upcomingBookings', upcoming.length + 1);
 };
@@ -63,5 +61,7 @@ export const requireFreeTime = (state, claim) => {
   // Staff are not told where else an athlete trains.
   if (claim.athleteName) throw ruleRefusal('overlap', `${claim.athleteName} has another class at this time`);
   const elsewhere = clash.box.id === state.box.id ? '' : ` at ${clash.box.name}`;
-  throw ruleRefusal('overlap', `Overlaps your ${timeIn(clash.start, clash.box.timeZone)} class${elsewhere}`);
+  const time = timeIn(clash.start, clash.box.timeZone);
+  const zone = time === timeIn(clash.start, state.box.timeZone) ? '' : ` (${zoneCity(clash.box.timeZone)} time)`;
+  throw ruleRefusal('overlap', `Overlaps your ${time} class${elsewhere}${zone}`);
 };

@@ -41,7 +41,7 @@ const requireReleasable = (state, booking, from) => {
     const time = timeIn(booking.start, state.box.timeZone);
     throw ruleRefusal('already_promoted', `A spot just opened, so you are now booked for the ${time} class`);
   }
-  requireNotStarted(state, booking);
+  if (booking.status === 'booked') requireNotStarted(state, booking);
 };
 
 /** Checks all that a booking needs but a free seat, and gives the membership that pays. */
@@ -97,8 +97,9 @@ export const switchClass = (state, { bookingId, sessionId, from }) => {
   const old = ownBooking(state, bookingId);
   const session = sessionById(state, sessionId);
   requireReleasable(state, old, from);
-  if (!session || classDate(state, session) !== classDate(state, old)) {
-    throw ruleRefusal('switch_other_day', 'You can switch only to a class of this box on the same day');
+  if (!session) throw ruleRefusal('switch_other_day', 'That class was cancelled, or is in another box');
+  if (classDate(state, session) !== classDate(state, old)) {
+    throw ruleRefusal('switch_other_day', 'You can switch only to a class on the same day');
   }
 
   const claim = { session, userId: old.userId };

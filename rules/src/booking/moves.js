@@ -16,8 +16,7 @@ const changeBalance = (state, booking, change, reason) => {
 
 /** Entering checked_in takes a class from `payer`, and leaving it gives the class back. */
 export const moveTo = (state, booking, status, payer) => {
-  // The class of a lapsed waitlist place need not be loaded.
-  const tally = sessionOf(state, booking)?.tally ?? {};
+  const { tally } = sessionOf(state, booking);
   if (booking.status in tally) tally[booking.status] -= 1;
   if (status in tally) tally[status] += 1;
 
@@ -28,7 +27,7 @@ export const moveTo = (state, booking, status, payer) => {
 };
 
 /** A booking with no status yet, last in order of arrival. */
-export const addBooking = (state, { userId, session }) => {
+export const addBooking = (state, { userId, session, isWalkIn = false }) => {
   const booking = {
     id: state.newId(),
     sessionId: session.id,
@@ -36,6 +35,8 @@ export const addBooking = (state, { userId, session }) => {
     status: null,
     membershipId: null,
     createdAt: state.now,
+    isWalkIn,
+    hasAddedSpot: false,
     start: session.start,
     durationMin: session.durationMin,
     box: state.box,

@@ -1,5 +1,4 @@
-import { hasEnded } from '../classTimes.js';
-import { dateIn } from '../time.js';
+import { hasEnded, hasStarted } from '../classTimes.js';
 
 /** How many bookings of a class have each status. */
 export const tallyOf = (bookings) => {
@@ -25,11 +24,12 @@ export const availabilityOf = (session, now) => ({
 
 export const isOpen = ({ status }) => status === 'booked' || status === 'waitlisted';
 
-/** Whether a booking keeps its member from other classes at that time. */
-export const claimsTime = (booking) => isOpen(booking) || booking.status === 'checked_in';
+/** Nobody moves up once a class has started, so from then on a waitlist place blocks nothing. */
+const isInLine = (booking, now) => booking.status === 'waitlisted' && !hasStarted(booking, now);
 
-/** A seat reserves one class of a pass until its day ends; a waitlist place, until the class ends. */
-export const reservesClass = (booking, now, timeZone) =>
-  booking.status === 'waitlisted'
-    ? !hasEnded(booking, now)
-    : booking.status === 'booked' && dateIn(booking.start, timeZone) >= dateIn(now, timeZone);
+/** Whether a booking keeps its member from other classes at that time. */
+export const claimsTime = (booking, now) => usesSeat(booking.status) || isInLine(booking, now);
+
+/** A seat reserves one class of a pass until the class ends; a waitlist place, until it starts. */
+export const reservesClass = (booking, now) =>
+  isInLine(booking, now) || (booking.status === 'booked' && !hasEnded(booking, now));

@@ -1,10 +1,11 @@
-import { hasEnded, overlaps } from '../classTimes.js';
+import { hasEnded, isCheckInOpen } from '../classTimes.js';
 import { MAX_CAPACITY } from '../inputs/classes.js';
 import { notFound, ruleRefusal } from '../refusal.js';
 import { requireBookingQuota, requireFreeTime, requirePayer } from './eligibility.js';
-import { bookingById, bookingsOf, liveBookingsIn, personById, sessionById, sessionOf } from './lookups.js';
+import { checkInLate } from './lateCheckIn.js';
+import { bookingById, liveBookingsIn, personById, sessionById, sessionOf } from './lookups.js';
 import { addBooking, moveTo, release, tellMember, tellPromoted } from './moves.js';
-import { claimsTime, reservesClass, seatsInUse } from './seats.js';
+import { claimsTime, seatsInUse, spotsLeft, usesSeat } from './seats.js';
 import { bookingView } from './views.js';
 
 // What a coach does on a roster, at any time before or after the class. Each step answers with the booking.
@@ -28,13 +29,6 @@ const makeRoom = (session, athleteName, addSpot) => {
   session.capacity += 1;
 };
 
-// A lapsed place is on no roster, so nobody could take it out of the way.
-const dropLapsedPlaces = (state, { userId, session }) => {
-  for (const place of bookingsOf(state, userId).filter(({ status }) => status === 'waitlisted')) {
-    if (hasEnded(place, state.now) && overlaps(place, session)) moveTo(state, place, 'cancelled');
-  }
-};
-
 /** Makes a booking booked or checked in, whatever it was. */
 const seat = (state, booking, status, addSpot) => {
   const { status: from, userId } = booking;
@@ -42,19 +36,37 @@ const seat = (state, booking, status, addSpot) => {
   const name = nameOf(state, booking);
   const claim = { session, userId, ignoring: booking, athleteName: userId === state.actorId ? undefined : name };
 
-  if (!claimsTime(booking)) {
-    dropLapsedPlaces(state, claim);
+  const isOver = hasEnded(session, state.now);
+  // Whoever had a seat was covered then, so what their pass holds by now is no reason to refuse.
+  const isLate = isOver && (usesSeat(from) || from === 'absent');
+
+  if (!claimsTime(booking, state.now)) {
     requireFreeTime(state, claim);
-    if (!hasEnded(session, state.now)) requireBookingQuota(state, userId);
+    if (!isOver) requireBookingQuota(state, userId);
   }
   // The class comes back before a payer is sought, or the last class of a pass could not be un-checked.
   if (from === 'checked_in') moveTo(state, booking, 'booked');
-  const needsPayer = status === 'checked_in' || reservesClass({ ...booking, status }, state.now, state.box.timeZone);
-  const payer = needsPayer ? requirePayer(state, claim) : undefined;
-  if (from !== 'booked' && from !== 'checked_in') makeRoom(session, name, addSpot);
+  const payer = isLate ? undefined : requirePayer(state, claim);
+  if (!usesSeat(from)) makeRoom(session, name, addSpot);
 
-  moveTo(state, booking, status, payer);
+  if (isLate && status === 'checked_in') checkInLate(state, booking);
+  else moveTo(state, booking, status, payer);
   if (from === 'waitlisted') tellPromoted(state, booking);
+};
+
+/** A walk-in who is taken off around the time of the class was a slip, and never knew of it. */
+export const isToldOfRemoval = ({ isWalkIn }, session, now) =>
+  !hasEnded(session, now) && !(isWalkIn && isCheckInOpen(session, now));
+
+const remove = (state, booking) => {
+  const session = sessionOf(state, booking);
+  if (isToldOfRemoval(booking, session, state.now))
+    tellMember(state, booking, 'booking_cancelled', { reason: 'staff' });
+  // A spot that was added for them goes with them, and not to the waitlist.
+  if (booking.hasAddedSpot && spotsLeft(session) === 0) {
+    session.capacity = Math.max(1, session.capacity - 1, seatsInUse(session) - usesSeat(booking.status));
+  }
+  release(state, booking);
 };
 
 /** `from` is the status that the coach last saw. */
@@ -68,8 +80,7 @@ export const setStatus = (state, { bookingId, status, from, addSpot }) => {
   if (booking.status === 'cancelled') throw ruleRefusal('booking_closed', current);
 
   if (status === 'cancelled') {
-    tellMember(state, booking, 'booking_cancelled', { reason: 'staff' });
-    release(state, booking);
+    remove(state, booking);
   } else if (status === 'absent') {
     if (booking.status === 'waitlisted') throw ruleRefusal('no_seat', `${current}, with no spot to be absent from`);
     moveTo(state, booking, 'absent');
@@ -83,9 +94,18 @@ export const setStatus = (state, { bookingId, status, from, addSpot }) => {
 export const walkIn = (state, { sessionId, userId, status, addSpot }) => {
   if (!personById(state, userId)?.role) throw notFound('athlete');
   const session = sessionById(state, sessionId);
-  const booking =
-    liveBookingsIn(state, session).find((existing) => existing.userId === userId) ??
-    addBooking(state, { session, userId });
+  const { capacity } = session;
+  const listed = liveBookingsIn(state, session).find((booking) => booking.userId === userId);
+  const booking = listed ?? addBooking(state, { session, userId, isWalkIn: true });
   if (booking.status !== status && booking.status !== 'checked_in') seat(state, booking, status, addSpot);
+  if (!listed) booking.hasAddedSpot = session.capacity > capacity;
   return bookingView(booking);
+};
+
+/** `setStatus` for a walk-in whose booking the coach's phone has not seen yet. Removing nobody answers nothing. */
+export const setAthleteStatus = (state, { sessionId, userId, ...change }) => {
+  const booking = liveBookingsIn(state, sessionById(state, sessionId)).find((listed) => listed.userId === userId);
+  if (booking) return setStatus(state, { ...change, bookingId: booking.id });
+  if (change.status !== 'cancelled') throw ruleRefusal('booking_closed', 'That athlete is not on this roster');
+  return undefined;
 };

@@ -28,7 +28,9 @@ export const withChanges = (rows, changes) => {
   const byKey = new Map(rows.map((row) => [rowKey(row), row]));
   for (const change of changes) {
     const { athlete, isWalkIn } = change;
-    const row = byKey.get(athlete.id) ?? (isWalkIn && { id: null, userId: athlete.id, athlete, result: null });
+    const listed = byKey.get(athlete.id);
+    const isNew = isWalkIn && (!listed || listed.status === 'cancelled');
+    const row = isNew ? { id: null, userId: athlete.id, athlete, isWalkIn, result: null } : listed;
     if (row) byKey.set(athlete.id, changed(row, change));
   }
   let waiting = 0;

@@ -33,6 +33,7 @@ const SEE_YOUR_CLASSES = 'Your classes are in the app, under Classes in coach mo
 const CANCEL_REASONS = {
   overlap: 'it has moved onto another of your classes',
   membership: 'no membership of yours covers it',
+  late_check_in: 'a late check-in for an earlier class took its class of your pass',
   staff: 'a coach took you off the list',
 };
 

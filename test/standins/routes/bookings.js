@@ -1,5 +1,5 @@
 import { book, cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
-import { setStatus, walkIn } from '@kettlehour/rules/booking/staff';
+import { setAthleteStatus, setStatus, walkIn } from '@kettlehour/rules/booking/staff';
 import { cancelInput, statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
 import { member, staff } from '../access.js';
 import { runChange } from '../bookingSteps.js';
@@ -8,7 +8,9 @@ const onClass = (guard, step, body) => ({
   access: guard('classes', 'class'),
   body,
   handle: (call) =>
-    runChange(call, (state) => step(state, { userId: call.user.id, ...call.body, sessionId: call.params.id })).answer,
+    runChange(call, (state) =>
+      step(state, { userId: call.params.userId ?? call.user.id, ...call.body, sessionId: call.params.id }),
+    ).answer,
 });
 
 const onBooking = (guard, step, body) => ({
@@ -21,6 +23,7 @@ const onBooking = (guard, step, body) => ({
 export default {
   'POST /classes/:id/bookings': onClass(member, book),
   'POST /classes/:id/walk-ins': onClass(staff, walkIn, walkInInput),
+  'PUT /classes/:id/roster/:userId': { ...onClass(staff, setAthleteStatus, statusInput), keyed: true },
   'POST /bookings/:id/cancel': onBooking(member, cancel, cancelInput),
   'POST /bookings/:id/switch': onBooking(member, switchClass, switchInput),
   'POST /bookings/:id/check-in': onBooking(member, checkIn),

@@ -1,5 +1,6 @@
 import { formatCoordinates } from '@kettlehour/rules/coordinates';
 import { boxFormInput } from '@kettlehour/rules/inputs/boxes';
+import { zoneCity } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -15,7 +16,6 @@ import { useChangeBox } from '../../../src/hooks/admin';
 import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMe, useMeQuery } from '../../../src/hooks/me';
-import { zoneCity } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
 import PinField from './PinField';
 

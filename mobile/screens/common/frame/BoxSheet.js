@@ -1,8 +1,8 @@
+import { zoneCity } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Icon, Panel, PanelRow, Sheet } from '../../../components';
 import { useMe, useMoveTo } from '../../../src/hooks/me';
-import { zoneCity } from '../../../src/utils/dateText';
 
 const BoxSheet = ({ onClose }) => {
   const { t } = useTranslation();
