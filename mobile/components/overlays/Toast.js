@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast } from '../../src/stores/messages';
 import { themedStyles } from '../../src/theme';
+import Column from '../basics/Column';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
 import IconButton from '../controls/IconButton';
@@ -17,7 +18,7 @@ const GAP = 6;
 
 /** It keeps clear of the way back: below the app's bar, and above a sheet. */
 const Toast = ({ shown, inSheet }) => {
-  const { tone, icon, message, action } = shown;
+  const { tone, icon, message, action, detail } = shown;
   const { t } = useTranslation();
   const styles = useStyles();
   const top = useSafeAreaInsets().top + (inSheet ? 0 : APP_BAR_HEIGHT) + GAP;
@@ -26,8 +27,9 @@ const Toast = ({ shown, inSheet }) => {
 
   useEffect(() => {
     lift.value = withTiming(0, { duration: 160 });
-    AccessibilityInfo.announceForAccessibility(shown.message);
-    const timeout = setTimeout(toast.hide, shown.action || shown.tone === 'danger' ? DECISION_MS : GLANCE_MS);
+    AccessibilityInfo.announceForAccessibility([shown.message, shown.detail].filter(Boolean).join('. '));
+    const isGlance = !shown.action && !shown.detail && shown.tone !== 'danger';
+    const timeout = setTimeout(toast.hide, isGlance ? GLANCE_MS : DECISION_MS);
     return () => clearTimeout(timeout);
   }, [shown, lift]);
 
@@ -39,9 +41,10 @@ const Toast = ({ shown, inSheet }) => {
   return (
     <Animated.View role="alert" style={[styles.toast, !action && styles.untouchable, { top }, slide]}>
       <Icon name={icon} size={22} tone={tone} />
-      <Text variant="action" grow style={styles.message}>
-        {message}
-      </Text>
+      <Column grow gap={2} style={styles.message}>
+        <Text variant="action">{message}</Text>
+        {detail && <Text variant="detail" tone="inkSoft" lines={4}>{detail}</Text>}
+      </Column>
       {action && <Link title={action.title} onPress={handleAction} />}
       {action && (
         <IconButton

@@ -1,4 +1,5 @@
 import { isContested } from '@kettlehour/rules/classOffers';
+import { hasStarted } from '@kettlehour/rules/classTimes';
 import { isMembershipRefusal } from '@kettlehour/rules/memberships';
 import { timeIn } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
@@ -8,7 +9,7 @@ import { isUnanswered } from '../api/failures';
 import { MY_BOOKING_SUBJECTS, patchClass } from '../services/liveUpdates';
 import { watchBookingAction } from '../services/lostReplies';
 import { toast } from '../stores/messages';
-import { openScreen } from '../stores/place';
+import { useOpenAt } from './place';
 import { useConfirm } from './questions';
 import { reportFailure, useOnline, useWrite } from './server';
 
@@ -17,6 +18,7 @@ export const useBookingActions = (session, timeZone) => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const online = useOnline();
+  const openAt = useOpenAt();
   const confirm = useConfirm(session.myBooking?.id, session.myBooking?.status, session.start);
   const [pending, setPending] = useState(null);
   const { send } = useWrite((api, call) => call(api.bookings), { refreshes: MY_BOOKING_SUBJECTS });
@@ -27,7 +29,7 @@ export const useBookingActions = (session, timeZone) => {
 
   const wayOut = ({ code }) => {
     if (code === 'class_full') return { title: t('schedule.joinWaitlist'), onPress: book };
-    const seePlans = () => openScreen('Memberships', undefined, { boxId: session.boxId });
+    const seePlans = () => openAt({ boxId: session.boxId }, 'Memberships');
     return isMembershipRefusal(code) && { title: t('schedule.seePlans'), onPress: seePlans };
   };
 
@@ -75,7 +77,7 @@ export const useBookingActions = (session, timeZone) => {
       yes: t(`${words}.action`),
       no: t('schedule.giveUp.keep'),
     };
-    if (isContested(session) && !(await confirm(question))) return;
+    if (isContested(session) && !hasStarted(session, Date.now()) && !(await confirm(question))) return;
     await attempt(
       'cancel',
       (bookings) => bookings.cancel(session.myBooking.id, session.myBooking.status),

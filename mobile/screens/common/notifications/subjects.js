@@ -1,8 +1,8 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
-import { useMe, useMoveTo } from '../../../src/hooks/me';
+import { useMe } from '../../../src/hooks/me';
 import { useMarkRead } from '../../../src/hooks/notifications';
-import { openScreen } from '../../../src/stores/place';
+import { useOpenAt } from '../../../src/hooks/place';
 
 // A destination is [screen, params, mode]. A tab needs the mode that has it.
 const theClass = ({ data, count }) => (count > 1 ? ['Upcoming'] : ['ClassDetail', { sessionId: data.sessionId }]);
@@ -49,12 +49,12 @@ export const subjectOf = ({ kind }) => SUBJECTS[kind] ?? { icon: 'bell-outline' 
 export const useOpenNotification = () => {
   const { boxes } = useMe();
   const { readOne } = useMarkRead();
-  const moveTo = useMoveTo();
-  return async (notice) => {
+  const openAt = useOpenAt();
+  return (notice) => {
     // A reminder that the phone fired by itself has no inbox row to mark.
     if (notice.read === false) readOne(notice.id);
     const box = boxes.find(({ id }) => id === notice.boxId);
     const [screen, params, mode] = (box && subjectOf(notice).opens?.(notice, box)) || [];
-    if (screen && (await moveTo({ boxId: box.id, ...(mode && { mode }) }))) openScreen(screen, params);
+    if (screen) openAt({ boxId: box.id, ...(mode && { mode }) }, screen, params);
   };
 };

@@ -15,7 +15,7 @@ const ReviewPrompt = () => {
   const { box } = useMe();
   const today = useBoxToday();
   const online = useOnline();
-  const { session, dismiss } = useReviewPrompt(box.id);
+  const { session, dismiss } = useReviewPrompt(box);
   const [rated, setRated] = useState(null);
 
   const describe = ({ type, start, coach }) => {

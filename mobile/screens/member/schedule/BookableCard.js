@@ -7,6 +7,7 @@ import { useNow } from '../../../src/hooks/clock';
 import ClassCard from '../../common/classes/ClassCard';
 import { statusPillOf } from './statusPill';
 import SwitchButton from './SwitchButton';
+import SwitchNote from './SwitchNote';
 
 const BookableCard = ({ session, sameDay, box }) => {
   const { t } = useTranslation();
@@ -39,6 +40,7 @@ const BookableCard = ({ session, sameDay, box }) => {
         />
         <ActionButton grow kind="soft" {...book} />
       </Row>
+      <SwitchNote sources={offers.switchFrom} timeZone={box.timeZone} />
     </ClassCard>
   );
 };

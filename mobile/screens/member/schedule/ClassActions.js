@@ -1,17 +1,21 @@
-import { checkInOpensAt } from '@kettlehour/rules/classTimes';
+import { checkInOpensAt, hasStarted } from '@kettlehour/rules/classTimes';
 import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Row, Text } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
+import { useNow } from '../../../src/hooks/clock';
 import SwitchButton from './SwitchButton';
+import SwitchNote from './SwitchNote';
 
 const ClassActions = ({ session, offers }) => {
   const { t } = useTranslation();
   const { timeZone, myBooking, spotsLeft, waitlistCount } = session;
+  const now = useNow();
   const actions = useBookingActions(session, timeZone);
   const canSwitch = offers.switchFrom.length > 0;
   const note =
     (offers.book && spotsLeft === 0 && t('schedule.class.joinsWaitlist', { place: waitlistCount + 1 })) ||
+    (myBooking?.status === 'waitlisted' && hasStarted(session, now) && t('schedule.class.waitlistStopped')) ||
     (myBooking?.status === 'booked' &&
       !offers.checkIn &&
       t('schedule.class.checkInOpens', { time: timeIn(checkInOpensAt(session), timeZone) }));
@@ -22,6 +26,7 @@ const ClassActions = ({ session, offers }) => {
           {note}
         </Text>
       )}
+      {canSwitch && <SwitchNote center sources={offers.switchFrom} timeZone={timeZone} />}
       <Row gap={10}>
         {canSwitch && (
           <SwitchButton grow session={session} sources={offers.switchFrom} timeZone={timeZone} actions={actions} />

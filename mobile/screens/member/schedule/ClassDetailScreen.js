@@ -1,10 +1,11 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
-import { isGone, Loaded } from '../../../components';
+import { Empty, isGone, Loaded } from '../../../components';
 import { useClass, useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxOf, useMe } from '../../../src/hooks/me';
+import { useOpenAt } from '../../../src/hooks/place';
 import Page from '../../common/Page';
 import ClassResultCard from '../results/ClassResultCard';
 import ClassReviewCard from '../reviews/ClassReviewCard';
@@ -14,6 +15,22 @@ import ClassHero from './ClassHero';
 import ClassWorkout from './ClassWorkout';
 import CoachCard from './CoachCard';
 import { statusPillOf } from './statusPill';
+
+const CancelledClass = () => {
+  const { t } = useTranslation();
+  const openAt = useOpenAt();
+  return (
+    <Page title={t('schedule.class.title')}>
+      <Empty
+        icon="calendar-remove-outline"
+        tone="danger"
+        title={t('schedule.class.cancelled.title')}
+        hint={t('schedule.class.cancelled.hint')}
+        action={{ title: t('schedule.class.cancelled.action'), onPress: () => openAt({ mode: 'member' }, 'Schedule') }}
+      />
+    </Page>
+  );
+};
 
 const ClassDetailScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -25,6 +42,7 @@ const ClassDetailScreen = ({ route }) => {
   const { day } = useSchedule(box, dateIn(session?.start ?? now, box.timeZone));
   const offers = session && offersFor(session, { sameDay: day, box, now });
   const hasActions = offers && (offers.book || offers.cancel || offers.checkIn);
+  if (query.error?.status === 404) return <CancelledClass />;
 
   return (
     <Page

@@ -1,54 +1,65 @@
-import { isContested } from '@kettlehour/rules/classOffers';
+import { isContested, isPlainSwitch } from '@kettlehour/rules/classOffers';
 import { timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Card, Sheet, Text } from '../../../components';
+import { ActionButton, Card, Row, Sheet, StatusPill, Text } from '../../../components';
+import { useNow } from '../../../src/hooks/clock';
 import { classTitle } from '../../../src/utils/classText';
+import { bookingLook } from '../../common/classes/bookingLook';
 
-const losesSeat = (source) => source.myBooking.status === 'booked' && isContested(source);
+const Source = ({ source, timeZone, onChoose }) => {
+  const { t } = useTranslation();
+  const look = bookingLook(source, useNow());
+  const time = timeIn(source.start, timeZone);
+  const loss =
+    source.myBooking.status === 'waitlisted'
+      ? t('schedule.switching.losesPlace')
+      : isContested(source) && t('schedule.switching.contested', { count: source.waitlistCount });
+  return (
+    <Card tone={look?.tone}>
+      <Row>
+        <Text variant="cardTitle" grow>{`${time} ${classTitle(source)}`}</Text>
+        <StatusPill {...look} />
+      </Row>
+      {loss && (
+        <Text variant="detail" tone="inkSoft">
+          {loss}
+        </Text>
+      )}
+      <ActionButton small title={t('schedule.switching.from', { time })} onPress={onChoose} />
+    </Card>
+  );
+};
 
-/** One tap, unless there are several `sources` to choose from or the old seat could not be had back. */
+/** One tap for a plain switch. Otherwise it asks, and the question closes when one of the `sources` changes. */
 const SwitchButton = ({ session, sources, timeZone, actions, ...button }) => {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
+  const facts = sources.map(({ start, myBooking }) => [start, myBooking.id, myBooking.status]).join();
+  const [askedAbout, setAskedAbout] = useState(null);
+  if (askedAbout && askedAbout !== facts) setAskedAbout(null);
+
   const handleChoose = (source) => {
-    setAsking(false);
+    setAskedAbout(null);
     actions.switchFrom(source);
   };
-  const handlePress = () => (sources.length > 1 || losesSeat(sources[0]) ? setAsking(true) : handleChoose(sources[0]));
   return (
     <>
       <ActionButton
         icon="swap-horizontal"
         title={t('schedule.switchHere')}
-        onPress={handlePress}
+        onPress={() => (isPlainSwitch(sources) ? handleChoose(sources[0]) : setAskedAbout(facts))}
         {...actions.buttonFor('switch')}
         {...button}
       />
-      {asking && (
+      {askedAbout && (
         <Sheet
           title={t('schedule.switching.title', { time: timeIn(session.start, timeZone) })}
-          onClose={() => setAsking(false)}
+          onClose={() => setAskedAbout(null)}
         >
           {sources.length > 1 && <Text tone="inkSoft">{t('schedule.switching.which')}</Text>}
-          {sources.map((source) => {
-            const time = timeIn(source.start, timeZone);
-            return (
-              <Card key={source.id} tone={losesSeat(source) ? 'waiting' : undefined}>
-                <Text variant="cardTitle">{`${time} ${classTitle(source)}`}</Text>
-                {losesSeat(source) && (
-                  <Text variant="detail" tone="inkSoft">
-                    {t('schedule.switching.contested', { count: source.waitlistCount })}
-                  </Text>
-                )}
-                <ActionButton
-                  small
-                  title={t('schedule.switching.from', { time })}
-                  onPress={() => handleChoose(source)}
-                />
-              </Card>
-            );
-          })}
+          {sources.map((source) => (
+            <Source key={source.id} source={source} timeZone={timeZone} onChoose={() => handleChoose(source)} />
+          ))}
         </Sheet>
       )}
     </>
