@@ -112,6 +112,7 @@ test('with no gateway, a toast carries the notification and opens its class', as
   const app = await openPhone({ push: undefined });
   await announce('waitlist_promoted', 'You are in');
   expect(screen.getByText('You are in')).toBeOnTheScreen();
+  expect(screen.getByText('WOD at 07:00.')).toBeOnTheScreen();
   await tap('View');
   expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeOnTheScreen();
   expect(callsTo(app, '/notifications/waitlist_promoted/read')).toEqual(['POST']);

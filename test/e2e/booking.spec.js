@@ -40,12 +40,13 @@ test('Acceptance 3: Class switch', async ({ server, openApp }) => {
   const morning = await createClass(gym, { start: at('07:00'), workoutId });
   const evening = await createClass(gym, { workoutId });
   await bookAll(others, evening);
-  await bookAll([...others, ann], await createClass(gym, { start: at('12:15'), type: 'Olympic Lifting', capacity: 1 }));
+  await bookAll(others, await createClass(gym, { start: at('12:15'), type: 'Olympic Lifting', capacity: 1 }));
   await book(ann, morning);
   const page = await openApp(ann);
   await expect(classCard(page, '07:00')).toContainText('Booked');
   await tab(page, 'Calendar').click();
   await tab(page, 'Schedule').click();
+  await expect(classCard(page, '18:00')).toContainText('Switching gives up your 07:00 spot.');
   await checkScreen(page, 'schedule');
 
   await button(classCard(page, '18:00'), 'Switch here').click();

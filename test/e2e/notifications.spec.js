@@ -56,6 +56,7 @@ test('what was missed while away is in the inbox, and opens in its own box', asy
   await expect(text(page, 'Yesterday')).toBeVisible();
   await checkScreen(page, 'inbox');
   await text(page, 'Rowing on Mon 1 Mar at 18:00 has moved to 19:00.').click();
+  await expect(page.getByRole('alert')).toHaveText(/Changed box to Harbour Strength/);
   await expect(button(page, 'Cancel booking')).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(page, 'Harbour Strength, change box')).toBeVisible();

@@ -43,7 +43,11 @@ const Toast = ({ shown, inSheet }) => {
       <Icon name={icon} size={22} tone={tone} />
       <Column grow gap={2} style={styles.message}>
         <Text variant="action">{message}</Text>
-        {detail && <Text variant="detail" tone="inkSoft" lines={4}>{detail}</Text>}
+        {detail && (
+          <Text variant="detail" tone="inkSoft" lines={4}>
+            {detail}
+          </Text>
+        )}
       </Column>
       {action && <Link title={action.title} onPress={handleAction} />}
       {action && (

@@ -1,6 +1,7 @@
 export default (http) => ({
   roster: (sessionId) => http.list(`/classes/${sessionId}/roster`),
   setStatus: (bookingId, body) => http.put(`/bookings/${bookingId}/status`, body),
+  setAthleteStatus: (sessionId, userId, body) => http.put(`/classes/${sessionId}/roster/${userId}`, body),
   addWalkIn: (sessionId, body) => http.post(`/classes/${sessionId}/walk-ins`, body),
   postResult: (sessionId, userId, body) => http.put(`/classes/${sessionId}/results/${userId}`, body),
   draft: (sessionId) => http.get(`/classes/${sessionId}/draft`),

@@ -32,18 +32,19 @@ const queueChange = (session, change, { kind, words, call }) =>
     call,
   });
 
-/** Moves a row to `status`. A row with no booking yet is a walk-in. */
+/** Moves a row to `status`. A row with no status is a new walk-in, and has no `id` until that has synced. */
 export const queueStatus = (session, { id, athlete, status: from }, { status, addSpot }) =>
   queueChange(
     session,
-    { athlete, status, isWalkIn: !id },
+    { athlete, status, isWalkIn: !from },
     {
       kind: 'rosterStatus',
       words: i18n.t(`coach.statuses.${status}`),
-      call: (api) =>
-        id
-          ? api.coaching.setStatus(id, { status, from, addSpot })
-          : api.coaching.addWalkIn(session.id, { userId: athlete.id, status, addSpot }),
+      call: ({ coaching }) => {
+        if (!from) return coaching.addWalkIn(session.id, { userId: athlete.id, status, addSpot });
+        const body = { status, from, addSpot };
+        return id ? coaching.setStatus(id, body) : coaching.setAthleteStatus(session.id, athlete.id, body);
+      },
     },
   );
 

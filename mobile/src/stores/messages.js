@@ -4,7 +4,8 @@ import i18n from '../i18n';
 
 export const useMessages = create(() => ({ toast: null, question: null }));
 
-const toastIn = (tone, icon) => (message, action, detail) => useMessages.setState({ toast: { tone, icon, message, action, detail } });
+const toastIn = (tone, icon) => (message, action, detail) =>
+  useMessages.setState({ toast: { tone, icon, message, action, detail } });
 
 /** One line from the top, with an optional action {title, onPress} and a `detail` beneath it. */
 export const toast = {

@@ -42,6 +42,12 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
     if (await confirm({ title: t('results.entry.deleteTitle'), yes: t('common.delete') }))
       reportQueued([queueScore(session, row, null)]);
   };
+  const handleRemove = async () => {
+    const writeId = await move(row, 'cancelled');
+    if (!writeId) return;
+    if (!pad.form.dirty) onClose();
+    reportQueued([writeId], t('coach.roster.remove.done', { name: athlete.name }));
+  };
 
   return (
     <Sheet title={athlete.name} dirty={pad.form.dirty} onClose={onClose}>
@@ -85,6 +91,15 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
           detail={joinWithDots(...marks)}
           onPress={handleProfile}
         />
+        {status !== 'cancelled' && (
+          <PanelRow
+            icon="account-minus-outline"
+            tone="danger"
+            title={t('coach.roster.remove.action')}
+            chevron={false}
+            onPress={handleRemove}
+          />
+        )}
       </Panel>
       <Notes pad={pad} />
     </Sheet>

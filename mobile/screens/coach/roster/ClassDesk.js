@@ -1,11 +1,8 @@
-import { needsSpot } from '@kettlehour/rules/coaching/roster';
 import { timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Row, Segments, toast } from '../../../components';
+import { IconButton, Row, Segments } from '../../../components';
 import { usePeople } from '../../../src/hooks/people';
-import { useConfirm } from '../../../src/hooks/questions';
-import { queueStatus } from '../../../src/hooks/roster';
 import { classTitle } from '../../../src/utils/classText';
 import Page from '../../common/Page';
 import ClassAnalytics from '../analytics/ClassAnalytics';
@@ -15,6 +12,7 @@ import OptionsSheet from './OptionsSheet';
 import PostBar from './PostBar';
 import RosterList from './RosterList';
 import ScoreBar from './ScoreBar';
+import useMove from './useMove';
 import useScoring from './useScoring';
 import WalkInSheet from './WalkInSheet';
 
@@ -28,30 +26,12 @@ const SHEETS = {
 /** A class whose roster has loaded. Its parts share one `desk`. */
 const ClassDesk = ({ session, rows, onRefresh }) => {
   const { t } = useTranslation();
-  const confirm = useConfirm(needsSpot(rows, session.capacity, { status: 'checked_in' }));
   const [view, setView] = useState('roster');
   const [sheet, setSheet] = useState(null);
   const scoring = useScoring(session, rows);
+  const move = useMove(session, rows, scoring);
   // Read now, so that a walk-in can be added once the wifi has gone.
   const people = usePeople();
-
-  /** Resolves to the id of the queued write, or to false if the row stays. */
-  const move = async (row, status) => {
-    if (row.status && !row.id) {
-      toast.info(t('coach.walkIn.notSynced'));
-      return false;
-    }
-    const addSpot = needsSpot(rows, session.capacity, { from: row.status, status });
-    const question = {
-      title: t('coach.roster.fullTitle'),
-      message: t('coach.roster.fullMessage', { name: row.athlete.name }),
-      yes: t('coach.roster.addSpot'),
-      kind: 'main',
-    };
-    if (addSpot && !(await confirm(question))) return false;
-    if (scoring.active?.row.userId === row.athlete.id) scoring.finish();
-    return queueStatus(session, row, { status, addSpot });
-  };
 
   const open = (name, userId) => {
     scoring.finish();

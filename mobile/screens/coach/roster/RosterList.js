@@ -1,10 +1,12 @@
 import { tallyOf } from '@kettlehour/rules/booking/seats';
+import { checkInOpensAt } from '@kettlehour/rules/classTimes';
 import { rowKey } from '@kettlehour/rules/coaching/roster';
-import { dateIn } from '@kettlehour/rules/time';
+import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, FigureTiles, Heading, Panel, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useConfirm } from '../../../src/hooks/questions';
 import { openScreen } from '../../../src/stores/place';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatDay } from '../../../src/utils/dateText';
@@ -19,6 +21,7 @@ const RosterList = ({ desk }) => {
   const date = dateIn(session.start, session.timeZone);
   const tally = tallyOf(rows);
   const expected = rows.filter(({ athlete, status }) => athlete && status === 'booked');
+  const confirm = useConfirm(session.start, expected.map(rowKey));
 
   // Rows are seldom drawn again, so their handlers reach the current desk through a ref.
   const deskRef = useRef(desk);
@@ -33,6 +36,13 @@ const RosterList = ({ desk }) => {
   };
 
   const handleCheckInAll = async () => {
+    const question = {
+      title: t('coach.roster.early.title', { count: expected.length }),
+      message: t('coach.roster.early.message', { day: formatDay(date), time: timeIn(session.start, session.timeZone) }),
+      yes: t('coach.roster.early.yes'),
+      kind: 'main',
+    };
+    if (Date.now() < checkInOpensAt(session) && !(await confirm(question))) return;
     const ids = await Promise.all(expected.map((row) => move(row, 'checked_in')));
     reportQueued(ids, t('coach.roster.checkedInAll', { count: expected.length }));
   };

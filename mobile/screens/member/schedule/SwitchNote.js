@@ -10,7 +10,10 @@ const SwitchNote = ({ sources, timeZone, center }) => {
     <Text variant="meta" tone="inkFaint" center={center}>
       {sources.length > 1
         ? t('schedule.switching.givesUp.oneOf', { count: sources.length })
-        : t(`schedule.switching.givesUp.${myBooking.status}`, { time: timeIn(start, timeZone), place: myBooking.waitPos })}
+        : t(`schedule.switching.givesUp.${myBooking.status}`, {
+            time: timeIn(start, timeZone),
+            place: myBooking.waitPos,
+          })}
     </Text>
   );
 };

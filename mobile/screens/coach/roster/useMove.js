@@ -1,0 +1,41 @@
+import { isSameScore, needsSpot } from '@kettlehour/rules/coaching/roster';
+import { useState } from 'react';
+import { useConfirm } from '../../../src/hooks/questions';
+import { queueScore, queueStatus } from '../../../src/hooks/roster';
+import { moveQuestion } from './moveQuestion';
+
+const hasChanged = (before, rows) => {
+  const { status, result } = rows.find(({ userId }) => userId === before.userId);
+  return status !== before.status || (result !== before.result && !isSameScore(result, before.result));
+};
+
+/** Gives `move(row, status)`, which resolves to the id of the queued write, or to false if the row stays. */
+const useMove = (session, rows, scoring) => {
+  const [askedAbout, setAskedAbout] = useState(null);
+  const isFull = needsSpot(rows, session.capacity, { status: 'checked_in' });
+  const confirm = useConfirm(isFull, Boolean(askedAbout?.status) && hasChanged(askedAbout, rows));
+
+  const ask = async (row, question) => {
+    setAskedAbout(row);
+    const agreed = await confirm(question);
+    setAskedAbout(null);
+    return agreed;
+  };
+
+  const dropScores = (row) => {
+    if (row.result) queueScore(session, row, null);
+    if (scoring.draft.entries.some(({ userId, values }) => userId === row.userId && values))
+      scoring.draft.clear([row.userId]);
+  };
+
+  return async (row, status) => {
+    const change = { status, addSpot: needsSpot(rows, session.capacity, { from: row.status, status }) };
+    const question = moveQuestion(session, row, change);
+    if (question && !(await ask(row, question))) return false;
+    if (scoring.active?.row.userId === row.athlete.id) scoring.finish();
+    if (status === 'cancelled') dropScores(row);
+    return queueStatus(session, row, change);
+  };
+};
+
+export default useMove;
