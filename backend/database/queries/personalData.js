@@ -9,9 +9,10 @@ const workout = sql`(SELECT title FROM workouts WHERE id = t.workout_id) AS work
 const movement = sql`(SELECT name FROM movements WHERE id = t.movement_id) AS movement`;
 
 /**
- * The tables of an export, with every column. `named` spells out the ids that would mean nothing outside the app,
- * and `owned` picks the person's rows where `user_id` does not. A table that grows large has `pagedBy`, a UUID that is
- * unique among them, and one whose rows go with a box has `boxId`. A test fails for a table that is missing here.
+ * The tables of an export, whole unless `columns` leaves a secret out. `named` spells out the ids that would mean
+ * nothing outside the app, and `owned` picks the person's rows where `user_id` does not. A table that grows large has
+ * `pagedBy`, a UUID that is unique among them, and one whose rows go with a box has `boxId`. A test fails for a table
+ * that is missing here.
  */
 export const PERSONAL_TABLES = {
   boxes: { table: 'box_members', order: 'joined_at', boxId, named: box },
@@ -51,9 +52,11 @@ export const PERSONAL_TABLES = {
   monthsWon: { table: 'closed_months', order: 'month', boxId, named: box },
   notifications: { table: 'notifications', order: 'created_at', pagedBy: 'id', boxId },
   notificationPrefs: { table: 'notification_prefs', order: 'user_id' },
+  pendingEmails: { table: 'email_codes', order: 'user_id', columns: sql`t.email, t.expires_at` },
+  formerEmails: { table: 'former_emails', order: 'changed_at' },
 };
 
-const columnsOf = ({ named }) => sql`t.* ${named ? sql`, ${named}` : sql``}`;
+const columnsOf = ({ columns = sql`t.*`, named }) => sql`${columns} ${named ? sql`, ${named}` : sql``}`;
 
 const ownRows = ({ table, owned }, userId) =>
   sql`${identifier(table)} t WHERE ${owned?.(userId) ?? sql`user_id = ${userId}`}`;
