@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { MINUTE_MS } from '@kettlehour/rules/time';
+import { DAY_MS, MINUTE_MS } from '@kettlehour/rules/time';
 import { addressCode, mailedCode, signIn, unprove, unsubscribeToken } from '../../test/support/accounts.js';
 import { startTestServer } from '../../test/support/server.js';
+import { sendNotice } from '../services/notices.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -52,6 +53,19 @@ test('an address changes only with the password and the code, and the old one is
   assert.deepEqual([notice.subject, more], ['Your Kettlehour address has changed', []]);
   assert.equal(notice.text.includes(email), false);
   assert.equal(await server.db.run`SELECT FROM former_emails`, 0);
+});
+
+test('an old address that has had its ten mails is told the next day', async () => {
+  const { box, member } = await server.createGym();
+  await unprove(server, member);
+  const data = { type: 'WOD', start: clock.now() };
+  const notice = { userIds: [member.id], boxId: box.id, kind: 'class_cancelled', data };
+  await server.write((tx) => Promise.all(Array.from({ length: 10 }, () => sendNotice(tx, notice))));
+  await move(member, newAddress());
+  assert.equal((await mailTo(member.email)).length, 10);
+
+  clock.advance(DAY_MS);
+  assert.equal((await mailTo(member.email))[10].subject, 'Your Kettlehour address has changed');
 });
 
 test('a taken address answers like a free one, gets no code, and keeps its account', async () => {

@@ -32,12 +32,17 @@ const claimAllowance = async (tx, mail) => {
   return left;
 };
 
-/** Anyone can sign up with a stranger's address, so one that is not proved gets ten a day of each `allowance`. */
+/**
+ * Anyone can sign up with a stranger's address, so one that is not proved gets ten a day of each `allowance`.
+ * Gives false when that is used up.
+ */
 export const sendToAddress = async (context, { email, emailProved }, { id, allowance = 'other', ...letter }) => {
-  if (emailProved) return deliver(context, email, letter);
-  const left = await context.write((tx) => claimAllowance(tx, { addressHash: digest(email), allowance, mailId: id }));
+  const claim = (tx) => claimAllowance(tx, { addressHash: digest(email), allowance, mailId: id });
+  const left = emailProved ? Infinity : await context.write(claim);
+  if (left <= 0) return false;
   const paragraphs = left === 1 ? [...letter.paragraphs, LAST_ONE] : letter.paragraphs;
-  if (left > 0) await deliver(context, email, { ...letter, paragraphs });
+  await deliver(context, email, { ...letter, paragraphs });
+  return true;
 };
 
 /** The account is read at sending time, so nothing goes to one that was deleted, or turned `toggle` off, meanwhile. */

@@ -1,3 +1,4 @@
+import { DAY_MS, epochMs } from '@kettlehour/rules/time';
 import { deleteFormerEmail, findEmailRequest, findFormerEmail, saveEmailCode } from '../database/queries/emails.js';
 import { deliver, sendToAddress } from '../mail/send.js';
 import { isTooLate, makeCode } from './codes.js';
@@ -34,9 +35,10 @@ export const mailEmailCode = async (context) => {
   if (await saveEmailCode(db, { userId: payload.userId, email, ...code })) await deliver(context, email, letter);
 };
 
+/** No inbox repeats this warning, so it waits for the next day when the address has had its fill. */
 export const mailFormerEmail = async ({ payload: { id }, ...context }) => {
   const former = await findFormerEmail(context.db, id);
   if (!former) return;
-  await sendToAddress(context, former, { id, ...CHANGED });
-  await deleteFormerEmail(context.db, id);
+  if (await sendToAddress(context, former, { id, ...CHANGED })) return deleteFormerEmail(context.db, id);
+  await context.write((tx) => tx.enqueue('mailFormerEmail', { id }, { runAt: new Date(epochMs(tx.now) + DAY_MS) }));
 };
