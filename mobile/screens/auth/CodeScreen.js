@@ -1,9 +1,10 @@
 import { requestCodeInput } from '@kettlehour/rules/inputs/accounts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitButton, Text, TextField } from '../../components';
+import { SubmitButton, Text } from '../../components';
 import { useSignIn } from '../../src/hooks/auth';
 import { useInputForm } from '../../src/hooks/forms';
+import EmailField from '../common/EmailField';
 import AuthPage from './AuthPage';
 import RedeemCode from './RedeemCode';
 
@@ -23,7 +24,7 @@ const CodeScreen = ({ route: { params } }) => {
       ) : (
         <>
           <Text tone="inkSoft">{t('auth.code.intro')}</Text>
-          <TextField form={form} name="email" label={t('auth.email')} icon="email-outline" keyboard="email" last />
+          <EmailField form={form} last />
           <SubmitButton form={form} title={t('auth.code.send')} />
         </>
       )}

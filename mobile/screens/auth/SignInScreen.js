@@ -5,6 +5,7 @@ import { ActionButton, Callout, Link, SubmitButton, TextField } from '../../comp
 import { useSignIn } from '../../src/hooks/auth';
 import { useInputForm } from '../../src/hooks/forms';
 import { useForcedSignOut } from '../../src/stores/account';
+import EmailField from '../common/EmailField';
 import AuthPage from './AuthPage';
 
 const SignInScreen = ({ navigation }) => {
@@ -19,14 +20,7 @@ const SignInScreen = ({ navigation }) => {
       other={{ question: t('auth.signIn.other'), title: t('auth.signUp.title'), onPress: open('SignUp') }}
     >
       {reason && <Callout role="alert" icon="logout" title={t('auth.signIn.signedOut')} detail={reason} />}
-      <TextField
-        form={form}
-        name="email"
-        label={t('auth.email')}
-        icon="email-outline"
-        keyboard="email"
-        next="password"
-      />
+      <EmailField form={form} next="password" />
       <TextField
         form={form}
         name="password"

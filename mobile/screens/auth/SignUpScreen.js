@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SubmitButton, TextField } from '../../components';
 import { useSignIn } from '../../src/hooks/auth';
 import { useInputForm } from '../../src/hooks/forms';
+import EmailField from '../common/EmailField';
 import NewPassword from '../common/NewPassword';
 import AuthPage from './AuthPage';
 
@@ -23,14 +24,7 @@ const SignUpScreen = ({ navigation, route }) => {
         autoComplete="name"
         next="email"
       />
-      <TextField
-        form={form}
-        name="email"
-        label={t('auth.email')}
-        icon="email-outline"
-        keyboard="email"
-        next="password"
-      />
+      <EmailField form={form} next="password" />
       <NewPassword form={form} label={t('auth.password')} />
       <SubmitButton form={form} title={t('auth.signUp.action')} />
     </AuthPage>

@@ -5,6 +5,7 @@ import { ActionButton, Callout, Link, Sheet, SubmitButton, Text, TextField } fro
 import { useRequestEmailCode } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
+import EmailField from '../../common/EmailField';
 import EmailCode from './EmailCode';
 
 const Unconfirmed = ({ email, request, onChangeAddress }) => {
@@ -24,14 +25,7 @@ const NewAddress = ({ form }) => {
   return (
     <>
       <Text tone="inkSoft">{t('account.email.howToChange')}</Text>
-      <TextField
-        form={form}
-        name="email"
-        label={t('account.email.new')}
-        icon="email-outline"
-        keyboard="email"
-        next="password"
-      />
+      <EmailField form={form} label={t('account.email.new')} next="password" />
       <TextField
         form={form}
         name="password"
