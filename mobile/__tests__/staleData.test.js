@@ -108,6 +108,26 @@ describe('the plan form', () => {
   });
 });
 
+test('the workout form starts from the workout as it is now', async () => {
+  const workout = await gym.addWorkout('Fran');
+  await openAsAdmin(['AdminWorkoutForm', { workout }], { 'GET /workouts/:id': { ...workout, title: 'Heavy Fran' } });
+  expect(await screen.findByDisplayValue('Heavy Fran')).toBeOnTheScreen();
+});
+
+test('a review is edited from what another phone wrote, and only its stars are sent', async () => {
+  const sessionId = await bookedClass('Fran');
+  jest.setSystemTime(new Date('2027-03-01T06:30:00Z'));
+  await gym.member.api.community.saveReview(sessionId, { stars: 3, text: 'Good' });
+  const app = await openApp(gym, { open: ['ClassDetail', { sessionId }] });
+  gym.world.reviews[0].text = 'Good pacing';
+  await tap(/^Edit.*review/);
+  expect(await screen.findByDisplayValue('Good pacing')).toBeOnTheScreen();
+  await tap(/^5 stars/, { role: 'radio' });
+  await tap(/^Send/);
+  expect(writesOf(app).map(({ body }) => body)).toEqual([{ stars: 5 }]);
+  expect(gym.world.reviews).toMatchObject([{ stars: 5, text: 'Good pacing' }]);
+});
+
 describe("today's timer", () => {
   test('follows the workout, whenever it is changed', async () => {
     await bookedClass('Cindy');

@@ -12,6 +12,7 @@ export const queryKeys = {
   schedule: (boxId) => [SUBJECTS.schedule, boxId],
   scheduleWeek: (boxId, monday) => [SUBJECTS.schedule, boxId, monday],
   class: (sessionId) => [SUBJECTS.class, sessionId],
+  workout: (workoutId) => [SUBJECTS.workouts, workoutId],
   workouts: (boxId, search) => [SUBJECTS.workouts, boxId, search],
 
   calendarMonth: (month) => [SUBJECTS.calendar, month],

@@ -44,3 +44,11 @@ export const useWorkouts = (boxId, search = '') =>
     placeholderData: keepPreviousData,
     ...(search && { meta: { keep: false } }),
   });
+
+export const useWorkout = (workoutId) =>
+  useRead(queryKeys.workout(workoutId), (api) => api.classes.workout(workoutId), {
+    enabled: Boolean(workoutId),
+    // The list's copy opens the form, and may be newer than one left over from its last opening.
+    gcTime: 0,
+    meta: { keep: false },
+  });

@@ -15,17 +15,21 @@ const CLOCK_SLACK_MS = 3 * MINUTE_MS;
 export const useMyReview = (sessionId) =>
   useRead(queryKeys.myReview(sessionId), (api) => api.community.myReview(sessionId));
 
-/** Takes a review's fields, or null to delete it. */
-export const useSetReview = (sessionId) => {
+const useReviewWrite = (sessionId, write) => {
   const queryClient = useQueryClient();
-  return useWrite(
-    (api, review) => (review ? api.community.saveReview(sessionId, review) : api.community.removeReview(sessionId)),
-    {
-      refreshes: [SUBJECTS.reviews],
-      onDone: (_answer, review) => queryClient.setQueryData(queryKeys.myReview(sessionId), { review }),
-    },
-  );
+  return useWrite(write, {
+    refreshes: [SUBJECTS.reviews],
+    onDone: (review) => queryClient.setQueryData(queryKeys.myReview(sessionId), { review: review || null }),
+  });
 };
+
+/** Takes a review's fields if it `isNew`, or else the changed ones. */
+export const useSaveReview = (sessionId, isNew) =>
+  useReviewWrite(sessionId, ({ community }, fields) =>
+    isNew ? community.saveReview(sessionId, fields) : community.changeReview(sessionId, fields),
+  );
+
+export const useRemoveReview = (sessionId) => useReviewWrite(sessionId, (api) => api.community.removeReview(sessionId));
 
 /** No event tells that a class has ended, so the clock makes the prompt stale. */
 const useExpirePromptAfterClass = (box) => {

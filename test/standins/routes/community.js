@@ -1,6 +1,7 @@
 import { reviewRefusal } from '@kettlehour/rules/afterClass';
 import { byId } from '@kettlehour/rules/booking/decide';
 import { classEnd, hasEnded } from '@kettlehour/rules/classTimes';
+import { changesInput, withChanges } from '@kettlehour/rules/inputs/changes';
 import { reviewInput } from '@kettlehour/rules/inputs/community';
 import { podiumOf } from '@kettlehour/rules/leaderboard';
 import { monthFor } from '@kettlehour/rules/monthlyRanking';
@@ -77,6 +78,11 @@ const showMonth = ({ world, user, box, now }) => {
   return { month, ...monthFor(user.id, tallies), champion: null };
 };
 
+const changeReview = (call) => {
+  const current = call.world.reviews.find(isOf(call.params.id, call.user.id));
+  return saveReview({ ...call, body: withChanges(reviewInput, current, call.body, 'review') });
+};
+
 const removeReview = ({ world, user, params }) => {
   world.reviews = world.reviews.filter((review) => !isOf(params.id, user.id)(review));
 };
@@ -113,6 +119,7 @@ export default {
     handle: ({ world, user, params }) => ({ review: world.reviews.find(isOf(params.id, user.id)) ?? null }),
   },
   'PUT /classes/:id/review': { access: classMember, body: reviewInput, handle: saveReview },
+  'PATCH /classes/:id/review': { access: classMember, body: changesInput, handle: changeReview },
   'DELETE /classes/:id/review': { access: classMember, handle: removeReview },
   'GET /boxes/:id/review-prompt': { access: member(), handle: showReviewPrompt },
 };

@@ -10,6 +10,7 @@ import { Callout, Loaded, Panel, SubmitButton } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { useReadAgain } from '../../../src/hooks/freshness';
 import { useChangeClass } from '../../../src/hooks/timetable';
 import { formatDateAs, formatShortDay } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
@@ -115,6 +116,7 @@ const EditForm = ({ session }) => {
 const EditClassScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const query = useClass(params.sessionId);
+  useReadAgain(query);
   if (query.data) return <EditForm session={query.data} />;
   return (
     <Page title={t('admin.classes.title')}>

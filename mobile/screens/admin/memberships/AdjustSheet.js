@@ -3,8 +3,9 @@ import { isCounted, isLive, movedRenewals } from '@kettlehour/rules/memberships'
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Row, Sheet, SubmitButton, Text } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
+import { useReadAgain } from '../../../src/hooks/freshness';
 import { useBoxToday } from '../../../src/hooks/me';
-import { useAdjust, useEnd } from '../../../src/hooks/memberships';
+import { useAdjust, useEnd, usePersonMemberships } from '../../../src/hooks/memberships';
 import { useConfirm } from '../../../src/hooks/questions';
 import { datesText } from '../../../src/utils/membershipText';
 import PeriodFields from './PeriodFields';
@@ -15,6 +16,7 @@ const AdjustSheet = ({ membership, held, onOpenDetail, onClose }) => {
   const today = useBoxToday();
   const { id, name, status, start, end, classesLeft, reserved } = membership;
   const counted = isCounted(membership);
+  useReadAgain(usePersonMemberships(membership.userId));
   const adjust = useAdjust(id);
   const ending = useEnd(id);
   const confirm = useConfirm(status, reserved);

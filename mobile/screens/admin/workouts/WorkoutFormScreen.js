@@ -1,8 +1,9 @@
-import { changedFields } from '@kettlehour/rules/edits';
 import { workoutFormInput } from '@kettlehour/rules/inputs/workouts';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, confirm, SubmitButton, Text } from '../../../components';
-import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { ActionButton, isGone, SubmitButton, Text } from '../../../components';
+import { useWorkout } from '../../../src/hooks/classes';
+import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { useConfirm } from '../../../src/hooks/questions';
 import { useSetDayWorkout, useWorkoutWrites } from '../../../src/hooks/timetable';
 import { formatShortDay } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
@@ -11,18 +12,20 @@ import WorkoutFields from './WorkoutFields';
 import { workoutValues } from './workoutValues';
 
 /** Edits `workout`, or makes a new one, which then goes on the classes of `putOn` ({date, type}). */
-const WorkoutFormScreen = ({
-  route: {
-    params: { workout, putOn },
-  },
-}) => {
+const WorkoutFormScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
+  const { putOn } = params;
+  const { data: workout = params.workout, error } = useWorkout(params.workout?.id);
+  const confirm = useConfirm(workout?.title, isGone(error));
   const { save, remove } = useWorkoutWrites(workout?.id);
   const setDayWorkout = useSetDayWorkout();
-  const form = useInputForm(workoutFormInput, workoutValues(workout), async (fields) => {
-    const saved = await save.send(changedFields(workout ?? {}, fields));
-    if (putOn) await setDayWorkout.run({ ...putOn, workout: saved });
-    leave();
+  const form = useEditForm(workoutFormInput, workoutValues(workout), {
+    isNew: !workout,
+    save: async (changes) => {
+      const saved = await save.send(changes);
+      if (putOn) await setDayWorkout.run({ ...putOn, workout: saved });
+    },
+    onDone: () => leave(),
   });
   const leave = useLeaveGuard(form);
 

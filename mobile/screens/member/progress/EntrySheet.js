@@ -16,10 +16,12 @@ import Celebration from './Celebration';
 import EntryForm from './EntryForm';
 
 /** Adds to a movement's log, or edits an `entry` that has an id. A new best turns the sheet into its celebration. */
-const EntrySheet = ({ movement, kinds, entry, onSaved, onClose }) => {
+const EntrySheet = ({ movement, kinds, entry: opened, onSaved, onClose }) => {
   const { t } = useTranslation();
   const { weightUnit } = useMe().user;
   const today = usePhoneToday();
+  const entries = Object.values(movement.logs).flat();
+  const entry = entries.find(({ id }) => id === opened.id) ?? opened;
   const [id] = useState(() => entry.id ?? newId());
   const [pr, setPr] = useState(null);
   useReadLogAgain(LOGS.entries, Boolean(entry.id));

@@ -75,7 +75,7 @@ const MyReview = ({ session, now }) => {
     <>
       {review ? (
         <Panel>
-          <ReviewRow review={review} label={t('community.review.edit')} onPress={() => setSheet({ review })} />
+          <ReviewRow review={review} label={t('community.review.edit')} onPress={() => setSheet({})} />
         </Panel>
       ) : (
         <Invitation coach={session.coach} onRate={(stars) => setSheet({ stars })} />

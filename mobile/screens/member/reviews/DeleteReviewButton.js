@@ -1,22 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton, confirm } from '../../../components';
-import { useSetReview } from '../../../src/hooks/reviews';
+import { ActionButton } from '../../../components';
+import { useConfirm } from '../../../src/hooks/questions';
+import { useRemoveReview } from '../../../src/hooks/reviews';
 
 const DeleteReviewButton = ({ sessionId, onDeleted }) => {
   const { t } = useTranslation();
-  const setReview = useSetReview(sessionId);
+  const confirm = useConfirm();
+  const removal = useRemoveReview(sessionId);
   const handleDelete = async () => {
     const question = { title: t('community.review.deleteTitle'), yes: t('common.delete') };
-    if ((await confirm(question)) && (await setReview.run(null))) onDeleted?.();
+    if ((await confirm(question)) && (await removal.run())) onDeleted?.();
   };
   return (
-    <ActionButton
-      small
-      kind="danger"
-      title={t('community.review.delete')}
-      busy={setReview.busy}
-      onPress={handleDelete}
-    />
+    <ActionButton small kind="danger" title={t('community.review.delete')} busy={removal.busy} onPress={handleDelete} />
   );
 };
 

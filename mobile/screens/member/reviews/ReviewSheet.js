@@ -2,23 +2,30 @@ import { reviewInput } from '@kettlehour/rules/inputs/community';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field, Sheet, SubmitButton, TextField, toast } from '../../../components';
-import { useInputForm } from '../../../src/hooks/forms';
-import { useSetReview } from '../../../src/hooks/reviews';
+import { useEditForm } from '../../../src/hooks/forms';
+import { useReadAgain } from '../../../src/hooks/freshness';
+import { useMyReview, useSaveReview } from '../../../src/hooks/reviews';
 import { nameOf } from '../../../src/utils/personText';
 import Stars from '../../common/results/Stars';
 import DeleteReviewButton from './DeleteReviewButton';
 
-/** `review` is the one to edit; a new one may start from `stars`. */
-const ReviewSheet = ({ session, review, stars = 0, onClose }) => {
+/** Edits my review of a class. A new one may start from `stars`. */
+const ReviewSheet = ({ session, stars = 0, onClose }) => {
   const { t } = useTranslation();
-  const setReview = useSetReview(session.id);
-  const form = useInputForm(
+  const query = useMyReview(session.id);
+  useReadAgain(query);
+  const review = query.data?.review;
+  const saveReview = useSaveReview(session.id, !review);
+  const form = useEditForm(
     reviewInput,
     { stars: review?.stars ?? stars, text: review?.text ?? '' },
-    async (values) => {
-      await setReview.send(values);
-      onClose();
-      toast.success(t('community.review.thanks'));
+    {
+      isNew: !review,
+      save: async (changes) => {
+        await saveReview.send(changes);
+        toast.success(t('community.review.thanks'));
+      },
+      onDone: onClose,
     },
   );
   const { field, fieldState } = useController({ control: form.control, name: 'stars' });
