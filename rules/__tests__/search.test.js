@@ -68,6 +68,7 @@ test('a plural finds its movement', () => {
     ['Push Press', 'presse'],
     ['Snatch', 'snatches'],
     ['Box Jump', 'boxes'],
+    ['Pull-up', 'pull ups'],
     ['Farmer Carry', 'carries'],
   ]) {
     assert.ok(matchesMovement({ name, aliases: [] }, plural), plural);

@@ -20,7 +20,8 @@ export const hasWords = (searched, words) => words.every((word) => searched.incl
 export const matchesSearch = (text, query) => query === '' || hasWords(searchable(text), searchWords(query));
 
 /** What a word's singular and plural both start with: "press" of "presses". Short names such as OHS keep their s. */
-export const stemOf = (word) => (word.length > 3 ? word.replace(/(ss|ch|sh|x)es?$|ies$|([^s])s$/, '$1$2') : word);
+export const stemOf = (word) =>
+  word.length > 3 || word === 'ups' ? word.replace(/(ss|ch|sh|x)es?$|ies$|([^s])s$/, '$1$2') : word;
 
 /** For movements and workouts. People's names have no plural. */
 export const searchStems = (query) => searchWords(query).map(stemOf);
