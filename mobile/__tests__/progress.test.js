@@ -88,9 +88,11 @@ test('pounds logged while the setting is kilograms show as typed, with an offer 
   await tap(/Back Squat/);
   expect(entries()).toEqual(['1 Feb 2027, 185 lb']);
   expect(screen.queryByText(/83\.9/)).toBeNull();
+  await seeText('Of your 1RM, in lb');
+  expect(screen.getByLabelText('80% 67 kg: 148')).toBeOnTheScreen();
 
   await tap('Switch to lb');
-  await seeText('Of your 1RM, in lb');
+  expect(await screen.findByLabelText('80%: 148')).toBeOnTheScreen();
   expect(screen.queryByText('Switch to lb')).toBeNull();
   expect(world.users.filter(({ weightUnit }) => weightUnit === 'lb')).toHaveLength(1);
 });

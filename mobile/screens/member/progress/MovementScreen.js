@@ -1,5 +1,4 @@
 import { bestOf, unitFor } from '@kettlehour/rules/progress/prs';
-import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Heading, Segments, Text } from '../../../components';
@@ -52,7 +51,7 @@ const MovementScreen = ({ route: { params } }) => {
         )}
         {best && <TrendCard key={kind} ranked log={log} unit={best.unit} />}
         <UnitOffer latest={log[log.length - 1]} />
-        {best && kind === '1rm' && <Percentages max={inPreferredUnit(best, weightUnit)} />}
+        {best && kind === '1rm' && <Percentages max={best} />}
       </LogPage>
       {entry && (
         <EntrySheet

@@ -1,7 +1,10 @@
 import { percentOf } from '@kettlehour/rules/progress/prs';
+import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, FigureTiles, Heading } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { formatAmount } from '../../../src/utils/progressText';
 
 const USUAL = [[60, 70, 80, 90]];
 const ALL = [
@@ -10,14 +13,19 @@ const ALL = [
   [90, 95, 100, 105],
 ];
 
+/** In the unit of `max`, like the headline above them, and also in the usual unit where that is the other one. */
 const Percentages = ({ max }) => {
   const { t } = useTranslation();
+  const usual = inPreferredUnit(max, useMe().user.weightUnit);
   const [whole, setWhole] = useState(false);
   const link = {
     title: t(whole ? 'progress.movement.fewer' : 'progress.movement.more'),
     onPress: () => setWhole(!whole),
   };
-  const figureOf = (percent) => ({ value: percentOf(max, percent), label: `${percent}%` });
+  const figureOf = (percent) => {
+    const converted = usual.unit !== max.unit && formatAmount({ ...usual, value: percentOf(usual, percent) });
+    return { value: percentOf(max, percent), label: converted ? `${percent}%\n${converted}` : `${percent}%` };
+  };
   return (
     <>
       <Heading variant="caps" title={t('progress.movement.percentages', { unit: max.unit })} link={link} />
