@@ -119,3 +119,8 @@ test('the outbox outlives a restart and a forced sign-out, and never syncs as so
   await jest.advanceTimersByTimeAsync(0);
   expect(sentPaths()).toEqual(['a1', 'b1']);
 });
+
+test("a kind of write that is not listed as the staff's or anyone's cannot be queued", () => {
+  expect(() => queueWrite({ kind: 'injuryFlag', record: 'a', call: (api) => api.health() })).toThrow('injuryFlag');
+  expect(useOutbox.getState().entries).toEqual([]);
+});

@@ -2,7 +2,7 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { isStaff, ROLES } from '@kettlehour/rules/roles';
 import { useDraftEdits } from '../stores/coaching';
-import { discardWrite, useOutbox } from '../stores/outbox';
+import { discardWrite, isStaffWrite, useOutbox } from '../stores/outbox';
 
 // These list what may stay, so a subject that is added later is erased until it is named here.
 const OWN_SUBJECTS = [
@@ -26,8 +26,6 @@ const MEMBER_SUBJECTS = [
   SUBJECTS.schedule,
 ];
 
-const STAFF_WRITES = ['draft', 'note', 'rosterResult', 'rosterStatus'];
-
 const boxOfClass = (queryClient, sessionId) => queryClient.getQueryData(queryKeys.class(sessionId))?.boxId;
 
 /** A read stays only if its subject may, or if it is plainly about another box. */
@@ -50,7 +48,7 @@ const eraseStaffWork = (queryClient, boxes) => {
   const keptEdits = edits.filter(([, draft]) => !isLost(draft));
   if (keptEdits.length < edits.length) useDraftEdits.setState({ edits: Object.fromEntries(keptEdits) });
 
-  const writes = useOutbox.getState().entries.filter(({ kind, data }) => STAFF_WRITES.includes(kind) && isLost(data));
+  const writes = useOutbox.getState().entries.filter((entry) => isStaffWrite(entry) && isLost(entry.data));
   for (const { id } of writes) discardWrite(id);
   return edits.length - keptEdits.length + writes.filter(({ state }) => state !== 'sent').length;
 };

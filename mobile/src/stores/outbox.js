@@ -5,6 +5,22 @@ import { personStore } from './keptStore';
 // Sent entries linger, so that a read made before they arrived can still be brought up to date.
 const SENT_KEPT = 100;
 
+/** Every kind of entry, with who may make it. Staff work leaves the phone with the role. */
+const AUTHORS = {
+  draft: 'staff',
+  note: 'staff',
+  rosterResult: 'staff',
+  rosterStatus: 'staff',
+  'progress/entries': 'anyone',
+  'progress/movements': 'anyone',
+  'progress/readings': 'anyone',
+  reminder: 'anyone',
+  result: 'anyone',
+  timerSession: 'anyone',
+};
+
+export const isStaffWrite = ({ kind }) => AUTHORS[kind] === 'staff';
+
 /** The group of a class's attendance and results. Each depends on those before it: a walk-in takes an absentee's spot. */
 export const classGroup = (sessionId) => `class/${sessionId}`;
 
@@ -29,6 +45,7 @@ const changeEntries = (change) => useOutbox.setState(({ entries }) => ({ entries
  * It waits while the record that `after` names has writes that are not through.
  */
 export const queueWrite = ({ call, ...entry }) => {
+  if (!AUTHORS[entry.kind]) throw new Error(`Add the outbox kind "${entry.kind}" to AUTHORS`);
   const id = newId();
   const isMended = ({ state, kind, record }) => state === 'refused' && kind === entry.kind && record === entry.record;
   changeEntries((entries) => [
