@@ -1,6 +1,8 @@
+import { notFound } from '@kettlehour/rules/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { createClient } from '../src/api/client';
+import { noAnswer } from '../src/api/failures';
 import { setAccount, restoreAccount, storedAccount, useAccount } from '../src/stores/account';
 
 const SIGNED_OUT = { status: 401, data: { error: { code: 'signed_out', message: 'Sign in to continue' } } };
@@ -92,6 +94,26 @@ describe('a write whose reply was lost', () => {
     const request = await afterLosing(BOOK);
     await request({ method: 'POST', path: `/bookings/record-1/${step}` });
     expect(await request(BOOK)).toEqual({ id: 'record-3' });
+  });
+
+  test.each([
+    ['is made anew once someone else has undone it', async () => null, { id: 'record-2' }],
+    ['is made anew once its record is gone', () => Promise.reject(notFound('class')), { id: 'record-2' }],
+    [
+      'answers with its record as it is now',
+      async ({ id }) => ({ id, waitPos: null }),
+      { id: 'record-1', waitPos: null },
+    ],
+  ])('%s', async (_name, reread, answer) => {
+    const request = await afterLosing({ ...BOOK, reread });
+    expect(await request({ ...BOOK, reread })).toEqual(answer);
+  });
+
+  test('keeps its key while its record cannot be read again', async () => {
+    const reread = jest.fn(async (record) => record).mockRejectedValueOnce(noAnswer('offline'));
+    const request = await afterLosing({ ...GRANT, reread });
+    await expect(request({ ...GRANT, reread })).rejects.toMatchObject({ code: 'offline' });
+    expect(await request({ ...GRANT, reread })).toEqual({ id: 'record-1' });
   });
 
   test('is judged anew if that reply was a refusal', async () => {

@@ -79,6 +79,9 @@ test('a call whose answer is lost times out at 15 s, and Retry books once', asyn
   const session = await createClass(gym);
   const page = await openApp(ann);
   await page.route('**/classes/*/bookings', (route) => route.fetch().then(() => new Promise(() => {})), { times: 1 });
+  await expect(button(page, 'Book')).toBeEnabled();
+  // A read that showed the booking would leave nothing to retry.
+  await page.route(/\/api\/.*(schedule|calendar)/, () => {});
 
   await button(page, 'Book').click();
   await expect.poll(() => lineUpOf(gym, session)).toEqual(['Ann Ames booked']);
@@ -142,5 +145,20 @@ test('a booking whose reply is lost shows no failure, and can be cancelled and m
   await button(page, 'Back').click();
   await button(card, 'Book').click();
   await expect(text(card, 'Booked')).toBeVisible();
+  expect(await lineUpOf(gym, session)).toEqual(['Ann booked']);
+});
+
+test('a booking whose reply is lost is made again after a cancel on another device', async ({ server, openApp }) => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const session = await createClass(gym);
+  const page = await openApp(ann);
+  await page.route('**/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+  await button(page, 'Book').click();
+  await expect(text(classCard(page, '18:00'), 'Booked')).toBeVisible();
+  const { myBooking } = await ann.get(`/classes/${session.id}`);
+  await ann.post(`/bookings/${myBooking.id}/cancel`);
+  await button(page, 'Book').click();
+  await expect(page.getByRole('alert')).toHaveText(/You're in at 18:00/);
   expect(await lineUpOf(gym, session)).toEqual(['Ann booked']);
 });

@@ -8,9 +8,21 @@ const REPEAT_WINDOW_MS = 60 * MINUTE_MS;
 /** What a write is about: the record that it answers with, or else the one that its path starts from. */
 const targetOf = ({ path }, answer) => answer?.body?.id ?? path.split('/')[2];
 
+const unlessGone = (error) => (error.status === 404 ? undefined : Promise.reject(error));
+
+/** A replayed answer as it stands now, or nothing if the action must be made anew. */
+const upToDate = async (call, answer, changedHere) => {
+  // Book, cancel, book: the first answer names a record that the person has since changed, so they want another.
+  if (changedHere.includes(targetOf(call, answer))) return undefined;
+  if (!call.reread) return answer;
+  const body = await call.reread(answer.body).catch(unlessGone);
+  return body && { body };
+};
+
 /**
  * Gives each POST an Idempotency-Key. One that got no answer may have landed, so its repeats carry the same key,
- * whatever else is written meanwhile. `send` gives `{body, isReplay}`.
+ * whatever else is written meanwhile. `send` gives `{body, isReplay}`. A replayed answer may be out of date, so a
+ * call's `reread(answer)` gives that record as it is now, or nothing if someone has since undone the write.
  */
 export const atMostOnce = (send) => {
   const unanswered = new Map();
@@ -31,9 +43,9 @@ export const atMostOnce = (send) => {
     unanswered.set(words, { ...action, triedAt: Date.now() });
     try {
       const answer = await sendUnder(action.key, call);
+      const current = answer.isReplay ? await upToDate(call, answer, changedBefore) : answer;
       unanswered.delete(words);
-      // Book, cancel, book: the first answer names a record that the person has since changed, so they want another.
-      if (!answer.isReplay || !changedBefore.includes(targetOf(call, answer))) return answer;
+      if (current) return current;
     } catch (error) {
       if (!isRetryable(error)) unanswered.delete(words);
       // The server repeats a refusal too, though its reason may be gone.

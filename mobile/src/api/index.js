@@ -37,7 +37,7 @@ export const createApi = (request) => {
   const http = {
     get,
     list: async (path, params) => (await get(path, params)).items,
-    post: write('POST'),
+    post: (path, body, { reread } = {}) => request({ method: 'POST', path, body, reread }),
     put: write('PUT'),
     patch: write('PATCH'),
     delete: write('DELETE'),
