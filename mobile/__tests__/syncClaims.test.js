@@ -155,3 +155,25 @@ test.each([
   expect(await screen.findByText('Booked')).toBeOnTheScreen();
   expect(screen.queryByText(/^No connection/)).toBeNull();
 });
+
+test('"No connection" goes when a re-enrollment whose reply was lost shows as requested', async () => {
+  const gym = await createGym();
+  gym.world.memberships[0].end = '2027-03-04';
+  await openApp(gym, { open: ['Memberships'] });
+  const route = gym.world.routes['POST /boxes/:id/memberships'];
+  const handle = jest.fn(async (request) => {
+    route.handle(request);
+    throw noAnswer('offline');
+  });
+  gym.world.routes['POST /boxes/:id/memberships'] = { ...route, handle };
+
+  handle.mockRejectedValueOnce(noAnswer('offline'));
+  await tap(/^Re-enroll/);
+  await pass(2000);
+  expect(screen.getByText(/^No connection/)).toBeOnTheScreen();
+
+  await tap('Retry');
+  await pass(2000);
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect(screen.queryByText(/^No connection/)).toBeNull();
+});

@@ -50,10 +50,11 @@ export const queueDismissal = ({ id, name }) =>
   });
 
 /** A write that answers with the changed membership, or with nothing when it removes the request that it was given. */
-const useMembershipWrite = (write, outcome) => {
+const useMembershipWrite = (write, outcome, isShownBy) => {
   const queryClient = useQueryClient();
   return useWrite((api, input) => write(api.memberships, input), {
     refreshes: [SUBJECTS.admin, SUBJECTS.people, SUBJECTS.plans, ...MY_BOOKING_SUBJECTS],
+    isShownBy,
     onDone: (saved, input) => {
       const membership = saved || input;
       const { id, boxId, userId, name, priceMinor, phase } = membership;
@@ -68,16 +69,22 @@ const useMembershipWrite = (write, outcome) => {
   });
 };
 
+const requestsIn = (memberships) => memberships.filter(({ status }) => status === 'pending');
+
+const isSettled = (memberships, { id }) => !requestsIn(memberships).some((request) => request.id === id);
+
 export const useRequestPlan = () => {
-  const { box } = useMe();
-  return useMembershipWrite((calls, planId) => calls.request(box.id, planId), 'requested');
+  const { box, user } = useMe();
+  const isRequested = (memberships, planId) =>
+    requestsIn(memberships).some((request) => request.planId === planId && request.userId === user.id);
+  return useMembershipWrite((calls, planId) => calls.request(box.id, planId), 'requested', isRequested);
 };
 
-export const useWithdraw = () => useMembershipWrite((calls, { id }) => calls.withdraw(id), 'withdrawn');
+export const useWithdraw = () => useMembershipWrite((calls, { id }) => calls.withdraw(id), 'withdrawn', isSettled);
 
-export const useActivate = () => useMembershipWrite((calls, { id }) => calls.activate(id), 'activated');
+export const useActivate = () => useMembershipWrite((calls, { id }) => calls.activate(id), 'activated', isSettled);
 
-export const useDecline = () => useMembershipWrite((calls, { id }) => calls.decline(id), 'declined');
+export const useDecline = () => useMembershipWrite((calls, { id }) => calls.decline(id), 'declined', isSettled);
 
 export const useGrant = (userId) => {
   const { box } = useMe();
@@ -86,4 +93,7 @@ export const useGrant = (userId) => {
 
 export const useAdjust = (id) => useMembershipWrite((calls, changes) => calls.adjust(id, changes), 'adjusted');
 
-export const useEnd = (id) => useMembershipWrite((calls) => calls.end(id), 'ended');
+export const useEnd = (id) => {
+  const isEnded = (memberships) => memberships.some((each) => each.id === id && each.endedOn);
+  return useMembershipWrite((calls) => calls.end(id), 'ended', isEnded);
+};

@@ -1,7 +1,8 @@
 import { onlineManager, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { isRetryable } from '../api/failures';
+import { isRetryable, isUnanswered } from '../api/failures';
 import i18n from '../i18n';
+import { watchWrite } from '../services/lostReplies';
 import { refreshQueries } from '../services/refresh';
 import { useServices } from '../services/ServicesContext';
 import { toast } from '../stores/messages';
@@ -46,8 +47,9 @@ export const reportFailure = (error, retry) => {
 /**
  * A write that needs the server now, after which the `refreshes` subjects are read again.
  * `send` throws a failure, for a form to show. `run` shows it in a toast, and resolves to whether it worked.
+ * With `isShownBy(rows, variables)`, the toast of a lost reply goes once one of those reads shows that it did work.
  */
-export const useWrite = (write, { refreshes = [], onDone } = {}) => {
+export const useWrite = (write, { refreshes = [], onDone, isShownBy } = {}) => {
   const { api } = useServices();
   const queryClient = useQueryClient();
   const {
@@ -59,13 +61,17 @@ export const useWrite = (write, { refreshes = [], onDone } = {}) => {
     onSuccess: (answer, variables) => void onDone?.(answer, variables),
     onSettled: () => void refreshQueries(queryClient, refreshes),
   });
-  const run = (variables) =>
-    send(variables).then(
+  const run = (variables) => {
+    const unlessLanded = isShownBy && watchWrite(queryClient, refreshes, (rows) => isShownBy(rows, variables));
+    return send(variables).then(
       () => true,
       (error) => {
-        reportFailure(error, () => run(variables));
+        const report = () => reportFailure(error, () => run(variables));
+        if (unlessLanded && isUnanswered(error)) unlessLanded(report);
+        else report();
         return false;
       },
     );
+  };
   return { send, run, busy, input };
 };

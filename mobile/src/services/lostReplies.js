@@ -12,16 +12,13 @@ const STATUSES_AFTER = {
 };
 
 /**
- * A booking action whose reply is lost may still have worked, which the next read shows. Call this as it starts.
- * It gives `unlessLanded(showToast)`, which keeps a failure up only while no read has shown that.
+ * A write whose reply is lost may still have worked, which `isShownBy` sees in the rows of the next read of `subjects`.
+ * Call this as it starts. It gives `unlessLanded(showToast)`, which keeps a failure up only until then.
  */
-export const watchBookingAction = (queryClient, sessionId, action) => {
+export const watchWrite = (queryClient, subjects, isShownBy) => {
   const cache = queryClient.getQueryCache();
-  const showsOutcome = ({ state }) => {
-    const session = [state.data].flat().find((listed) => listed?.id === sessionId);
-    return STATUSES_AFTER[action].includes(session?.myBooking?.status);
-  };
-  const reads = cache.getAll().filter((query) => CLASS_SUBJECTS.includes(query.queryKey[0]) && !showsOutcome(query));
+  const showsOutcome = ({ state }) => isShownBy([state.data ?? []].flat());
+  const reads = cache.getAll().filter((query) => subjects.includes(query.queryKey[0]) && !showsOutcome(query));
 
   return (showToast) => {
     if (reads.some(showsOutcome)) return;
@@ -33,3 +30,8 @@ export const watchBookingAction = (queryClient, sessionId, action) => {
     });
   };
 };
+
+export const watchBookingAction = (queryClient, sessionId, action) =>
+  watchWrite(queryClient, CLASS_SUBJECTS, (classes) =>
+    STATUSES_AFTER[action].includes(classes.find(({ id }) => id === sessionId)?.myBooking?.status),
+  );
