@@ -54,9 +54,9 @@ const launch = async (world, network) => {
 
 /** Takes a step if the roster screen would offer it, and gives the rows as the coach then sees them. */
 const takeStep = (session, rows, athlete, { status, result }) => {
-  const row = rows.find(({ userId }) => userId === athlete.id) ?? { athlete };
+  const row = rows.find((listed) => listed.userId === athlete.id && listed.status !== 'cancelled') ?? { athlete };
   const isWalkIn = !row.status;
-  if (isWalkIn || (status && row.id)) {
+  if (isWalkIn || status) {
     const move = { from: row.status, status: isWalkIn ? 'checked_in' : status };
     queueStatus(session, row, { ...move, addSpot: needsSpot(rows, CAPACITY, move) });
     return withChanges(rows, [{ athlete, status: move.status, isWalkIn }]);
@@ -105,7 +105,7 @@ const score = (scoreSec) => ({ scoreSec, rounds: null, reps: null, capped: false
 const anyStep = fc.record({
   who: fc.nat(NAMES.length - 1),
   change: fc.oneof(
-    fc.record({ status: fc.constantFrom('checked_in', 'checked_in', 'absent', 'booked') }),
+    fc.record({ status: fc.constantFrom('checked_in', 'checked_in', 'absent', 'booked', 'cancelled') }),
     fc.record({ result: fc.constantFrom(score(240), score(307), null) }),
   ),
   pauseMs: fc.constantFrom(0, 500, 5000, 20_000),
