@@ -53,9 +53,9 @@ test("a coach corrects a class's workout, and is told how many results go along"
   const page = await openApp(gym.coach);
   await button(page, 'Switch to coach mode').click();
   await button(page, 'Open roster').click();
-  await text(page, 'Cy Moss').click();
+  await text(page, 'Cy Moss').first().click();
   await field(page, 'Time for Cy Moss').fill('412');
-  await text(page, 'Cy Moss').click();
+  await text(page, 'Cy Moss').first().click();
   await expect(page.getByText(/^1 score is kept/)).toBeVisible();
   await checkScreen(page, 'roster-score-kept');
 
