@@ -32,14 +32,14 @@ export const checkResultReplay = ({ db, user }, { sessionId }) =>
 
 export const postResult = async (call) => {
   const { tx, user, body } = call;
-  const { sessionId, workoutId } = body;
+  const { sessionId, workoutId, ignoreCap } = body;
   const userId = body.userId ?? user.id;
   if (!sessionId) {
     if (userId !== user.id) throw badInput({ sessionId: 'Choose a class' });
     return postSoloResult(call);
   }
   checkMayEnterFor(userId, user, await requireAccess(tx, user.id, classMember, sessionId));
-  return saveResult(tx, { sessionId, userId, actorId: user.id, workoutId, score: body });
+  return saveResult(tx, { sessionId, userId, actorId: user.id, workoutId, ignoreCap, score: body });
 };
 
 export const removeResult = async ({ tx, box, user, params: { id: sessionId, userId }, body: { from } }) => {

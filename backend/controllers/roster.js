@@ -13,5 +13,5 @@ export const showRoster = async ({ db, params, now }) => {
 export const postFromRoster = async ({ tx, user, params: { id: sessionId, userId }, body }) => {
   const refusal = replaceRefusal({ ...body, ...(await findLoggedResult(tx, sessionId, userId)) });
   if (refusal) throw refusal;
-  return saveResult(tx, { sessionId, userId, actorId: user.id, workoutId: body.workoutId, score: body.score });
+  return saveResult(tx, { ...body, sessionId, userId, actorId: user.id });
 };

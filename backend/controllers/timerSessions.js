@@ -14,13 +14,13 @@ import { announceTimerSessions, storeTimerSession } from '../services/timerSessi
 
 const PAGE_SIZE = 50;
 
-export const saveTimerSession = async ({ tx, user, params: { id }, body }) => {
+export const saveTimerSession = async ({ tx, user, params: { id }, body: { ignoreCap, ...session } }) => {
   const [stored] = await Promise.all([
     findTimerSession(tx, user.id, id),
     requireRoom(tx, 'timerSessions', { userId: user.id, id }),
   ]);
-  requireResultFits(body, stored);
-  return storeTimerSession(tx, { ...body, id, userId: user.id });
+  if (!ignoreCap) requireResultFits(session, stored);
+  return storeTimerSession(tx, { ...session, id, userId: user.id });
 };
 
 export const removeTimerSession = async ({ tx, user, params }) => {

@@ -17,7 +17,7 @@ const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
 };
 
 /** Saves or replaces an athlete's result, and checks them in. `score` is as typed. The caller holds the box's lock. */
-export const saveResult = async (tx, { sessionId, userId, actorId, workoutId, score }) => {
+export const saveResult = async (tx, { sessionId, userId, actorId, workoutId, ignoreCap, score }) => {
   const session = await findSeat(tx, sessionId, userId);
   if (!session) throw notFound('class');
   const { boxId, workout, status, athlete } = session;
@@ -25,7 +25,7 @@ export const saveResult = async (tx, { sessionId, userId, actorId, workoutId, sc
   const athleteName = userId !== actorId && athlete.name;
   const refusal = resultRefusal({ session, status, now: tx.now, athleteName, workoutId });
   if (refusal) throw refusal;
-  const clean = parseInput(scoreInput(workout), score);
+  const clean = parseInput(scoreInput({ ...workout, ignoreCap }), score);
 
   if (status === 'booked') await checkInForResult(tx, { sessionId, userId, actorId });
   const result = await upsertResult(tx, {

@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { timedSession } from '../../test/support/timerSessions';
 import { openScreen } from '../src/stores/place';
 import { createGym, openApp, pass, tap, timeShown, type } from './support';
 
@@ -88,4 +90,22 @@ describe('a class that is deleted leaves the typed score as a solo one', () => {
     await pass(5000);
     expect(world.timerSessions).toMatchObject(SOLO);
   });
+});
+
+test('Capped scores with no cap that the first release queued are still delivered', async () => {
+  const gym = await createGym();
+  const workout = await gym.addWorkout('Fran', { capSec: null });
+  const { id: sessionId } = await gym.addClass('05:15', { workoutId: workout.id });
+  await gym.member.api.bookings.book(sessionId);
+  const score = { scoreSec: null, rounds: null, reps: 81, capped: true, rx: true };
+  const session = { ...timedSession('Fran', 300, '2027-03-01'), id: gym.world.newId(), result: score };
+  const entries = [
+    ['result', { sessionId, score }, 'POST', '/results', { sessionId, ...score }],
+    ['timerSession', { action: 'edit', session }, 'PUT', `/timer-sessions/${session.id}`, session],
+  ].map(([kind, data, method, path, body]) => {
+    return { id: kind, kind, record: kind, data, refreshes: [], request: { method, path, body }, state: 'waiting' };
+  });
+  await AsyncStorage.setItem(`store/${gym.member.id}/outbox`, JSON.stringify({ state: { entries }, version: 1 }));
+  await openApp(gym);
+  expect([gym.world.results, gym.world.timerSessions]).toMatchObject([[score], [{ result: score }]]);
 });

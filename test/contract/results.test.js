@@ -65,7 +65,7 @@ describeContract('Results', (backend) => {
     assert.deepEqual(await namesOnBoard(ann, session), ['Bo', 'Ann']);
   });
 
-  it('refuses Capped with no cap and a finish past the cap, in a class and alone', async () => {
+  it('refuses Capped with no cap and a finish past the cap, in a class and alone, unless told to ignore it', async () => {
     const { gym, ann } = await rivals();
     const session = await createScoredClass(gym, [ann], { workout: { capSec: null } });
     const capped = { capped: true, reps: 81, rx: true };
@@ -73,6 +73,16 @@ describeContract('Results', (backend) => {
     await assert.rejects(logResult(ann, session, capped), { status: 400, message: /no time cap/ });
     await assert.rejects(saveSession(ann, { ...solo, result: capped }), { status: 400, message: /no time cap/ });
     await assert.rejects(saveSession(ann, { ...solo, config: { cap: 600 } }), { message: /past the 10:00 cap/ });
+
+    const excused = [
+      await logResult(ann, session, { ...capped, ignoreCap: true }),
+      await gym.admin.put(`/classes/${session.id}/results/${ann.id}`, { score: capped, ignoreCap: true }),
+      (await saveSession(ann, { ...solo, result: capped, ignoreCap: true })).result,
+    ];
+    assert.deepEqual(
+      excused.map(({ reps }) => reps),
+      [81, 81, 81],
+    );
   });
 
   it('gives a class result to the one session that timed it', async () => {

@@ -31,8 +31,17 @@ const addGroups = ({ entries }) => ({
   })),
 });
 
+// These scores were typed before their cap was checked, and the athlete could not enter them again.
+const excuseCaps = ({ entries }) => ({
+  entries: entries.map((entry) => {
+    const { data, request } = entry;
+    const isExcused = (data?.score ?? data?.result)?.capped || (data?.session?.result && request.body);
+    return isExcused ? { ...entry, request: { ...request, body: { ...request.body, ignoreCap: true } } } : entry;
+  }),
+});
+
 /** Entries in order, each `waiting`, `refused` (with `reason` and `code`) or `sent` (with `sentAt`). */
-export const useOutbox = personStore('outbox', { entries: [] }, [addGroups]);
+export const useOutbox = personStore('outbox', { entries: [] }, [addGroups, excuseCaps]);
 
 const requests = createApi((request) => request);
 

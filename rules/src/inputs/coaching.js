@@ -30,6 +30,7 @@ export const rosterResultInput = z.object({
   score: anyScoreInput,
   from: optional(anyScoreInput),
   workoutId: optional(id('a workout')),
+  ignoreCap: flag().optional(),
 });
 
 export const noteTextInput = z.object({ text: paragraph(MAX_NOTE_LENGTH).min(1, 'Write a note') });

@@ -20,10 +20,10 @@ const extraReps = (repsPerRound) =>
 
 const atCap = (mayBeCapped) => flag().refine(() => mayBeCapped, 'This workout has no time cap, so enter a finish time');
 
-const fieldsOf = ({ scoreType, capSec, repsPerRound, mayBeCapped = Boolean(capSec) }, capped) => {
+const fieldsOf = ({ scoreType, capSec, repsPerRound, ignoreCap }, capped) => {
   if (scoreType === 'rounds_reps') return { rounds: whole(0, 999), reps: extraReps(repsPerRound) };
   if (scoreType === 'reps') return { reps: totalReps };
-  return capped ? { capped: atCap(mayBeCapped), reps: totalReps } : { scoreSec: finishTime(capSec) };
+  return capped ? { capped: atCap(ignoreCap || capSec > 0), reps: totalReps } : { scoreSec: finishTime(capSec) };
 };
 
 // Only the fields of the score's type are read, so what a form's hidden fields hold is neither checked nor kept.
@@ -39,15 +39,20 @@ const scoreFor = (workoutOf) =>
     return { ...NO_SCORE, ...data };
   });
 
-/** A score for a workout: anything with `scoreType`, and perhaps `capSec` and `repsPerRound`. */
+/** A score for a workout: anything with `scoreType`, and perhaps `capSec`, `repsPerRound` and `ignoreCap`. */
 export const scoreInput = (workout) => scoreFor(() => workout);
 
 /** A score with no workout, whose own fields say what type it is. */
-export const anyScoreInput = scoreFor((typed) => ({ scoreType: scoreTypeOf(typed), mayBeCapped: true }));
+export const anyScoreInput = scoreFor((typed) => ({ scoreType: scoreTypeOf(typed), ignoreCap: true }));
 
 /** The score's fields pass through, to be checked once the class's workout is known. */
 export const resultInput = z.looseObject(
-  { sessionId: optional(id('a class')), userId: optional(id('an athlete')), workoutId: optional(id('a workout')) },
+  {
+    sessionId: optional(id('a class')),
+    userId: optional(id('an athlete')),
+    workoutId: optional(id('a workout')),
+    ignoreCap: flag().optional(),
+  },
   'Enter a score',
 );
 

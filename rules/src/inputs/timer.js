@@ -4,7 +4,7 @@ import { parseInput } from '../refusal.js';
 import { configFor, LIMITS, MODES, MOST_REPS, MOST_TAPS, TIMER_MODES } from '../timer/modes.js';
 import { soloWorkoutOf } from '../timer/sessions.js';
 import { isBareNumber, readDuration, readNumber } from '../typed.js';
-import { date, duration, id, instant, line, oneOf, optional, whole } from './fields.js';
+import { date, duration, flag, id, instant, line, oneOf, optional, whole } from './fields.js';
 import { anyScoreInput, scoreInput } from './results.js';
 
 const LONGEST_SESSION_SEC = LIMITS.rounds.max * (LIMITS.work.max + LIMITS.rest.max);
@@ -68,6 +68,7 @@ export const timerSessionInput = z.object(
     title,
     sessionId: orElse(id('a class'), null),
     result: orElse(anyScoreInput, null),
+    ignoreCap: flag().optional(),
   },
   'Send a timer session',
 );

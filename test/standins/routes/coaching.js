@@ -37,7 +37,7 @@ const postFromRoster = (call) => {
   const logged = scoreOf(world, sessionId, userId);
   const refusal = replaceRefusal({ ...body, logged, athleteName: personOf(world, userId).name });
   if (refusal) throw refusal;
-  return postResult({ ...call, body: { ...body.score, sessionId, userId, workoutId: body.workoutId } });
+  return postResult({ ...call, body: { ...body, ...body.score, sessionId, userId } });
 };
 
 const draftOf = ({ world, user, params }) =>

@@ -52,7 +52,7 @@ export const postResult = (call) => {
   const athleteName = userId !== user.id && personOf(world, userId).name;
   const refusal = resultRefusal({ session, status: seat?.status, now, athleteName, workoutId: body.workoutId });
   if (refusal) throw refusal;
-  const score = parseInput(scoreInput(byId(world.workouts, session.workoutId)), body);
+  const score = parseInput(scoreInput({ ...byId(world.workouts, session.workoutId), ignoreCap: body.ignoreCap }), body);
 
   runChange({ ...call, box }, (state) => setStatus(state, { bookingId: seat.id, status: 'checked_in' }));
   const result = world.results.find(isOf(sessionId, userId)) ?? fresh;

@@ -49,8 +49,9 @@ export const storeTimerSession = (call, fields) => {
 };
 
 const save = (call) => {
-  requireResultFits(call.body, byId(historyOf(call), call.params.id));
-  return storeTimerSession(call, { ...call.body, ...call.params });
+  const { ignoreCap, ...session } = call.body;
+  if (!ignoreCap) requireResultFits(session, byId(historyOf(call), call.params.id));
+  return storeTimerSession(call, { ...session, ...call.params });
 };
 
 const remove = (call) => {
