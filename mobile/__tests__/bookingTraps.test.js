@@ -94,8 +94,8 @@ describe('a roster', () => {
   const statuses = () => gym.world.bookings.map(({ status }) => status);
 
   /** Mia is booked into Fran, and Bo is not. */
-  const openRoster = async (start = at('05:15')) => {
-    const { id: sessionId } = await gym.addClass('05:15', { start, workoutId: (await gym.addWorkout('Fran')).id });
+  const openRoster = async (fields) => {
+    const { id: sessionId } = await gym.addClass('05:15', { ...fields, workoutId: (await gym.addWorkout('Fran')).id });
     await gym.member.api.bookings.book(sessionId);
     const answers = {
       'GET /boxes/:id/members': { items: [{ id: bo.id, name: bo.name, role: 'member', classesLeft: null }] },
@@ -136,15 +136,18 @@ describe('a roster', () => {
     expect(gym.world.memberships.map(({ classesLeft }) => classesLeft)).toEqual([10, 10]);
   });
 
-  test('takes someone back who was removed offline, and moves the new booking', async () => {
-    const app = await openRoster();
+  test('takes someone back who was removed offline, with the spot that went too, and moves the new booking', async () => {
+    const app = await openRoster({ capacity: 1 });
     await addBo();
+    await tap('Add a spot');
+    await pass(100);
     await pass(100);
     await app.cutNetwork();
     await tap('Add a note on Bo Berg');
     await tap('Remove from this class');
     await tap('Remove');
     await addBo();
+    await tap('Add a spot');
     await tap(/^(BB)?\s*Bo Berg/);
     await app.restoreNetwork();
     await pass(100);
@@ -152,7 +155,7 @@ describe('a roster', () => {
   });
 
   test("asks before it checks in all of tomorrow's class", async () => {
-    await openRoster(at('18:00', '2027-03-02'));
+    await openRoster({ start: at('18:00', '2027-03-02') });
     await tap('Check in all');
     expect(screen.getByText(/not until Tuesday 2 March at 18:00/)).toBeOnTheScreen();
     expect(statuses()).toEqual(['booked']);

@@ -9,10 +9,14 @@ const hasChanged = (before, rows) => {
   return status !== before.status || (result !== before.result && !isSameScore(result, before.result));
 };
 
+// The spot that was added for a walk-in goes with them, before the class says so.
+const losesSpot = ({ hasAddedSpot, status, waiting }) => hasAddedSpot && status === 'cancelled' && waiting.length > 0;
+
 /** Gives `move(row, status)`, which resolves to the id of the queued write, or to false if the row stays. */
 const useMove = (session, rows, scoring) => {
   const [askedAbout, setAskedAbout] = useState(null);
-  const isFull = needsSpot(rows, session.capacity, { status: 'checked_in' });
+  const capacity = session.capacity - rows.filter(losesSpot).length;
+  const isFull = needsSpot(rows, capacity, { status: 'checked_in' });
   const confirm = useConfirm(isFull, Boolean(askedAbout?.status) && hasChanged(askedAbout, rows));
 
   const ask = async (row, question) => {
@@ -29,7 +33,7 @@ const useMove = (session, rows, scoring) => {
   };
 
   return async (row, status) => {
-    const change = { status, addSpot: needsSpot(rows, session.capacity, { from: row.status, status }) };
+    const change = { status, addSpot: needsSpot(rows, capacity, { from: row.status, status }) };
     const question = moveQuestion(session, row, change);
     if (question && !(await ask(row, question))) return false;
     if (scoring.active?.row.userId === row.athlete.id) scoring.finish();
