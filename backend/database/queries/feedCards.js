@@ -34,14 +34,14 @@ export const lockPodiumCards = (db, sessionId) => db.all`
 
 /** Gives the notices with these keys their `places` ({key, userId, place}), and deletes the rest. Lists whose changed. */
 export const correctPodiumNotices = (db, keys, places) => db.all`
-  WITH held AS (
-    SELECT * FROM json_to_recordset(${JSON.stringify(places)}) AS held (key text, "userId" uuid, place jsonb)
+  WITH podium AS (
+    SELECT * FROM json_to_recordset(${JSON.stringify(places)}) AS podium (key text, "userId" uuid, place jsonb)
   ), lost AS (
-    DELETE FROM notifications WHERE key = ANY(${keys}) AND (key, user_id) NOT IN (SELECT key, "userId" FROM held)
+    DELETE FROM notifications WHERE key = ANY(${keys}) AND (key, user_id) NOT IN (SELECT key, "userId" FROM podium)
     RETURNING user_id
   ), moved AS (
-    UPDATE notifications n SET data = jsonb_set(n.data, '{rank}', held.place) FROM held
-    WHERE n.key = ANY(${keys}) AND n.key = held.key AND n.user_id = held."userId" AND n.data -> 'rank' <> held.place
+    UPDATE notifications n SET data = jsonb_set(n.data, '{rank}', podium.place) FROM podium
+    WHERE n.key = ANY(${keys}) AND n.key = podium.key AND n.user_id = podium."userId" AND n.data -> 'rank' <> podium.place
     RETURNING n.user_id
   )
   SELECT * FROM lost UNION SELECT * FROM moved`;

@@ -24,7 +24,7 @@ const requireClass = (state, id) => {
 };
 
 // One that nobody attended may be in the past only by a slip, which must stay mendable.
-const wasHeld = (session, now) => hasEnded(session, now) && session.tally.checked_in > 0;
+const tookPlace = (session, now) => hasEnded(session, now) && session.tally.checked_in > 0;
 
 const applyEdit = (state, { id, ...fields }) => {
   const session = requireClass(state, id);
@@ -37,7 +37,7 @@ const applyEdit = (state, { id, ...fields }) => {
     const message = `${taken} spots are taken on ${when}, so the capacity cannot go below that`;
     throw ruleRefusal('capacity_below_seats', message, { capacity: message });
   }
-  if (isRetimed({ before, session }) && wasHeld(before, state.now)) {
+  if (isRetimed({ before, session }) && tookPlace(before, state.now)) {
     throw ruleRefusal('class_finished', 'This class has finished, so its time cannot change');
   }
   return { before, session };
@@ -82,7 +82,7 @@ const cancelInvalid = (state, carried) => {
 
 const removeClass = (state, id) => {
   const session = requireClass(state, id);
-  if (wasHeld(session, state.now)) throw ruleRefusal('class_finished', 'This class has finished, so it is kept');
+  if (tookPlace(session, state.now)) throw ruleRefusal('class_finished', 'This class has finished, so it is kept');
   tellOfRemoval(state, session);
   for (const booking of liveBookingsIn(state, session)) moveTo(state, booking, 'cancelled');
   state.removedIds.push(id);

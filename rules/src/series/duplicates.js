@@ -38,7 +38,7 @@ export const duplicatesOf = (plan, timetable, timeZone) => {
     .filter(({ before, session }) => keyOf(placeOf(before)) !== keyOf(placeOf(session)))
     .map(({ session }) => session);
   const gone = new Set([...removedIds, ...moved.map(({ id }) => id)]);
-  const standing = timetable.classes.filter(({ id }) => !gone.has(id)).map(placeOf);
+  const remaining = timetable.classes.filter(({ id }) => !gone.has(id)).map(placeOf);
 
   const isOwn = ({ id }) => id === (split?.rest ?? series)?.id;
   const othersMake = isComingIn([...timetable.series.filter((each) => !isOwn(each)), ...(split ? [split.rest] : [])]);
@@ -53,10 +53,10 @@ export const duplicatesOf = (plan, timetable, timeZone) => {
     ...nextWeek.map((slot) => ({ slot, type: searchKey(series.type) })).filter(isNewlyComing),
   ];
 
-  const together = groupBy([...standing, ...placed], keyOf);
+  const together = groupBy([...remaining, ...placed], keyOf);
   const duplicates = [
     ...placed.filter((place) => together.get(keyOf(place)).length > 1 || othersMake(place)),
-    ...standing.filter(isNewlyComing),
+    ...remaining.filter(isNewlyComing),
   ];
   return [...new Set(duplicates.map(({ slot }) => slot))].sort();
 };

@@ -19,8 +19,8 @@ const SHEETS = { name: NameSheet, email: EmailSheet, password: PasswordSheet, co
 
 const MembershipsRow = ({ onPress }) => {
   const { t } = useTranslation();
-  const held = useMyMemberships().data ?? [];
-  const [inUse] = held.filter(({ phase }) => phase === 'active' || phase === 'expiring').sort(byPayingOrder);
+  const memberships = useMyMemberships().data ?? [];
+  const [inUse] = memberships.filter(({ phase }) => phase === 'active' || phase === 'expiring').sort(byPayingOrder);
   const detail = inUse ? joinWithDots(inUse.name, balanceText(inUse)) : t('account.profile.membershipsHint');
   return <PanelRow icon="ticket-outline" title={t('memberships.title')} detail={detail} onPress={onPress} />;
 };

@@ -21,16 +21,16 @@ const MembershipsScreen = ({ navigation }) => {
   const plans = usePlans();
   const [openPlanId, setOpenPlanId] = useState(null);
 
-  const held = mine.data ?? [];
+  const memberships = mine.data ?? [];
   const onSale = plans.data ?? [];
-  const inPhase = (...phases) => held.filter(({ phase }) => phases.includes(phase)).sort(byPayingOrder);
+  const inPhase = (...phases) => memberships.filter(({ phase }) => phases.includes(phase)).sort(byPayingOrder);
   const planOf = (id) => onSale.find((plan) => plan.id === id);
   const requestFor = (id) => inPhase('pending').find(({ planId }) => planId === id);
-  const isLapsed = (id) => held.every((each) => each.planId !== id || isPast(each));
+  const isLapsed = (id) => memberships.every((each) => each.planId !== id || isPast(each));
   const handleOpen = ({ id }) => navigation.navigate('MembershipDetail', { membershipId: id });
 
   const renderMine = () => {
-    if (held.every(isPast)) {
+    if (memberships.every(isPast)) {
       return (
         onSale.length > 0 && (
           <Empty icon="ticket-outline" title={t('memberships.none.title')} hint={t('memberships.none.hint')} />
@@ -99,7 +99,7 @@ const MembershipsScreen = ({ navigation }) => {
         {renderPlans}
       </Loaded>
       <PastMemberships
-        past={held.filter(isPast)}
+        past={memberships.filter(isPast)}
         lapsedPlanIds={onSale.map(({ id }) => id).filter(isLapsed)}
         onOpen={handleOpen}
       />

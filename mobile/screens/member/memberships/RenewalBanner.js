@@ -10,13 +10,13 @@ import { usePlans } from '../../../src/hooks/plans';
 import { PENDING_ICON } from '../../common/memberships/membershipLook';
 import Reminder from './Reminder';
 
-const PlanPrompt = ({ held, otherwise, onPress }) => {
+const PlanPrompt = ({ memberships, otherwise, onPress }) => {
   const { t } = useTranslation();
   const { box } = useMe();
   const today = useBoxToday();
-  if (held.some((membership) => isLive(membership, today))) return otherwise;
+  if (memberships.some((membership) => isLive(membership, today))) return otherwise;
 
-  const request = held.find(({ phase }) => phase === 'pending');
+  const request = memberships.find(({ phase }) => phase === 'pending');
   if (request) {
     const title = t('memberships.prompt.pending', { name: request.name });
     return <Callout icon={PENDING_ICON} title={title} detail={t('memberships.payAtDesk')} onPress={onPress} />;
@@ -52,7 +52,7 @@ const RenewalBanner = ({ otherwise }) => {
   useFocusEffect(useCallback(() => () => setAnswered(false), []));
 
   if (!mine.data || answered) return null;
-  if (!urgent) return openPlans && <PlanPrompt held={mine.data} otherwise={otherwise} onPress={openPlans} />;
+  if (!urgent) return openPlans && <PlanPrompt memberships={mine.data} otherwise={otherwise} onPress={openPlans} />;
 
   const handleDismiss = () => {
     setAnswered(true);
