@@ -1,37 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { STALE_KEYS } from '@kettlehour/rules/eventKeys';
-import { changedEvents, SUBJECTS } from '@kettlehour/rules/events';
+import { changedEvents, EVENTS, SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { at, book, createClass, createWorkout, gymWith, MONDAY } from '../../test/support/classes.js';
-import { addRivals, createScoredClass, logResult, setAttendance } from '../../test/support/community.js';
+import { addRivals, createScoredClass, logResult, setAttendance, setOptIns } from '../../test/support/community.js';
+import { overhear } from '../../test/support/events.js';
 import { startTestServer } from '../../test/support/server.js';
 import { batchEvents } from '../realtime/batches.js';
 
 const server = await startTestServer();
 after(server.stop);
-
-const sendMarker = (people, marker) =>
-  server.write((tx) => tx.announce({ user: people.map(({ id }) => id) }, marker, {}));
-
-/** What each of `people` hears of a change, and `stales(key)` for whether their phone would take that read as stale. */
-const overhear = async ({ box }, people, change) => {
-  const sockets = await Promise.all(people.map((person) => server.connect(person)));
-  const drain = async (marker) => {
-    await sendMarker(people, marker);
-    await Promise.all(sockets.map((socket) => socket.next(marker)));
-    return sockets.map(({ heard }) => heard.splice(0).filter(({ event }) => event in STALE_KEYS));
-  };
-  await Promise.all(sockets.map((socket) => socket.ask('box:join', box.id)));
-  await drain('before');
-  await change();
-  const heard = await drain('after');
-  for (const socket of sockets) socket.close();
-  return heard.map((events) => {
-    const keys = events.flatMap(({ event, payload }) => STALE_KEYS[event](payload));
-    return { events, stales: (key) => keys.some((start) => start.every((part, index) => part === key[index])) };
-  });
-};
 
 const readsOfToday = ({ box }, person) => ({
   week: queryKeys.scheduleWeek(box.id, MONDAY),
@@ -49,7 +27,9 @@ const staleOf = (gym, person, { stales }) =>
 test("a check-in reaches the feed and the month, the athlete's own reads, and names the athlete only to staff", async () => {
   const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
   const seat = await book(ann, await createClass(gym, { start: at('05:15') }));
-  const [own, other, staff] = await overhear(gym, [ann, bo, gym.admin], () => setAttendance(gym, seat, 'checked_in'));
+  const [own, other, staff] = await overhear(server, gym, [ann, bo, gym.admin], () =>
+    setAttendance(gym, seat, 'checked_in'),
+  );
 
   assert.deepEqual(staleOf(gym, ann, own), ['week', 'upcoming', 'streak', 'memberships', 'feed', 'month']);
   assert.deepEqual(staleOf(gym, bo, other), ['feed', 'month']);
@@ -61,15 +41,15 @@ test("a check-in reaches the feed and the month, the athlete's own reads, and na
 test('a capacity edit 40 days away reaches only its own week', async () => {
   const [gym, ann] = await gymWith(server, 'Ann');
   const { id } = await createClass(gym, { start: at('18:00', '2027-04-10') });
-  const [heard] = await overhear(gym, [ann], () => gym.admin.patch(`/classes/${id}`, { capacity: 20 }));
+  const [heard] = await overhear(server, gym, [ann], () => gym.admin.patch(`/classes/${id}`, { capacity: 20 }));
   assert.deepEqual(staleOf(gym, ann, heard), []);
   assert.ok(heard.stales(queryKeys.scheduleWeek(gym.box.id, '2027-04-05')));
 });
 
 test('a new class reaches the week and the boards of its own date', async () => {
   const [gym, ann] = await gymWith(server, 'Ann');
-  const [today] = await overhear(gym, [ann], () => createClass(gym));
-  const [later] = await overhear(gym, [ann], () => createClass(gym, { start: at('18:00', '2027-04-10') }));
+  const [today] = await overhear(server, gym, [ann], () => createClass(gym));
+  const [later] = await overhear(server, gym, [ann], () => createClass(gym, { start: at('18:00', '2027-04-10') }));
   assert.deepEqual(staleOf(gym, ann, today), ['week', 'boards']);
   assert.deepEqual(staleOf(gym, ann, later), []);
 });
@@ -78,7 +58,7 @@ test("a move names both dates, by the box's clock", async () => {
   const gym = await server.createGym({ timeZone: 'Pacific/Auckland' });
   const { id } = await createClass(gym, { start: at('18:00', '2027-03-07') });
   const move = () => gym.admin.patch(`/classes/${id}`, { start: at('18:00', '2027-03-16') });
-  const [{ events }] = await overhear(gym, [gym.member], move);
+  const [{ events }] = await overhear(server, gym, [gym.member], move);
   assert.deepEqual(events.find(({ payload }) => payload.subject === 'schedule').payload, {
     subject: 'schedule',
     boxId: gym.box.id,
@@ -91,7 +71,9 @@ test("a workout's new title reaches the calendar of those who are booked", async
   const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
   const { id: workoutId } = await createWorkout(gym);
   await book(ann, await createClass(gym, { workoutId }));
-  const heard = await overhear(gym, [ann, bo], () => gym.admin.patch(`/workouts/${workoutId}`, { title: 'Frankie' }));
+  const heard = await overhear(server, gym, [ann, bo], () =>
+    gym.admin.patch(`/workouts/${workoutId}`, { title: 'Frankie' }),
+  );
   assert.deepEqual(
     heard.map(({ stales }) => stales(queryKeys.upcoming())),
     [true, false],
@@ -103,7 +85,7 @@ test('a corrected score reaches the feed, though its place stays', async () => {
   const [ann] = await addRivals(server, gym, 'Ann');
   const session = await createScoredClass(gym, [ann], { start: at('05:15') });
   await logResult(ann, session, { scoreSec: 300 });
-  const [heard] = await overhear(gym, [gym.member], () => logResult(ann, session, { scoreSec: 290 }));
+  const [heard] = await overhear(server, gym, [gym.member], () => logResult(ann, session, { scoreSec: 290 }));
   assert.deepEqual(staleOf(gym, gym.member, heard), ['boards', 'feed']);
 });
 
@@ -111,9 +93,21 @@ test("an adjusted pass reaches the staff's rosters, and no other member", async 
   const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
   const { sessionId, membershipId } = await book(ann, await createClass(gym));
   const adjust = () => gym.admin.patch(`/memberships/${membershipId}`, { classesLeft: 4 });
-  const [staff, other] = await overhear(gym, [gym.coach, bo], adjust);
+  const [staff, other] = await overhear(server, gym, [gym.coach, bo], adjust);
   assert.ok(staff.stales(queryKeys.roster(sessionId)));
   assert.deepEqual(other.events, []);
+});
+
+test('opting out makes phones drop their saved boards, and declining to opt in does not', async () => {
+  const gym = await server.createGym();
+  const [ann] = await addRivals(server, gym, 'Ann');
+  const withdraws = async (...choice) => {
+    const [{ events }] = await overhear(server, gym, [gym.coach], () => setOptIns(gym, ...choice));
+    return events.some(({ event }) => event === EVENTS.withdrawn);
+  };
+  assert.equal(await withdraws(ann, true, false), true);
+  assert.equal(await withdraws(ann, false, true), true);
+  assert.equal(await withdraws(gym.member, false), false);
 });
 
 test('a misspelt subject, or a person named to a room, throws', async () => {

@@ -72,7 +72,7 @@ export const changeRole = async ({ tx, box, params: { userId }, body: { role, su
   const boxMember = await updateRole(tx, box.id, userId, role);
   if (isStaff(previous) && !isStaff(role)) await reassignClasses(tx, { boxId: box.id, userId });
   tx.changed({ user: userId }, SUBJECTS.me);
-  tx.changed({ box: box.id }, SUBJECTS.people, SUBJECTS.admin, SUBJECTS.boxInfo);
+  tx.changed({ box: box.id }, SUBJECTS.people, SUBJECTS.admin, SUBJECTS.boxInfo, SUBJECTS.analytics);
   return boxMember;
 };
 

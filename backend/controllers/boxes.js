@@ -12,6 +12,7 @@ import { listMemberIds } from '../database/queries/boxMembers.js';
 import { isRemoved } from '../database/queries/removedMembers.js';
 import { admin, member, requireAccess } from '../middleware/access.js';
 import { newJoinCode } from '../secrets.js';
+import { announceWithdrawal } from '../services/announcements.js';
 import { rezoneFutureClasses } from '../services/classChanges.js';
 import { issueJoinCode } from '../services/joinCodes.js';
 import { syncPodiumsOf } from '../services/podiums.js';
@@ -50,6 +51,8 @@ export const changeBox = async ({ tx, box, user, body }) => {
   if (body.timeZone) await rezoneFutureClasses(tx, { boxId: box.id, previousTimeZone: box.timeZone });
   // By person, to reach those who have another of their boxes open.
   tx.changed({ user: memberIds }, SUBJECTS.me, SUBJECTS.boxInfo, SUBJECTS.calendar);
+  // Streaks, days left, the month and the analytics all go by the box's dates.
+  if (after.timeZone !== box.timeZone) tx.changed({ box: box.id }, ...Object.values(SUBJECTS));
   return after;
 };
 
@@ -86,6 +89,7 @@ export const joinBox = async ({ tx, user, body, boxIds: [boxId], now }) => {
 export const setOptIns = async ({ tx, box, user, body }) => {
   const boxMember = await updateOptIns(tx, box.id, user.id, body);
   await syncPodiumsOf(tx, { boxId: box.id, userId: user.id });
+  if (Object.keys(body).some((optIn) => box[optIn] && !boxMember[optIn])) announceWithdrawal(tx, box.id);
   tx.changed({ box: box.id }, SUBJECTS.leaderboard, SUBJECTS.feed, SUBJECTS.month);
   tx.changed({ user: user.id }, SUBJECTS.me);
   return boxMember;

@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { REMINDER_LEAD_MIN } from '@kettlehour/rules/notices/reminders';
 import { notFound } from '@kettlehour/rules/refusal';
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
@@ -21,10 +22,14 @@ export const showLink = async ({ db, user }) => (await findLink(db, user.id)) ??
 export const replaceLink = async ({ tx, user, settings }) => {
   const token = newToken();
   const { id } = await saveLink(tx, user.id, digest(token));
+  tx.changed({ user: user.id }, SUBJECTS.calendarLink);
   return { id, url: `${settings.publicUrl}/api/calendars/${token}/classes.ics` };
 };
 
-export const removeLink = async ({ tx, user }) => void (await deleteLink(tx, user.id));
+export const removeLink = async ({ tx, user }) => {
+  await deleteLink(tx, user.id);
+  tx.changed({ user: user.id }, SUBJECTS.calendarLink);
+};
 
 const eventOf = (session, { wantsAlarms, now }) => {
   const { type, workoutTitle, coachName, boxName, address } = session;

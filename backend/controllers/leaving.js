@@ -1,3 +1,4 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
 import { confirmsBoxName, typeToClose } from '@kettlehour/rules/inputs/profile';
 import { badInput, ruleRefusal } from '@kettlehour/rules/refusal';
 import { listMyBoxes } from '../database/queries/boxes.js';
@@ -42,6 +43,8 @@ export const deleteAccount = async ({ tx, user, body, boxIds }) => {
       user.id,
       body.boxes.find(({ boxId }) => boxId === box.id),
     );
+    // Other people's notices that name this person go with the account.
+    tx.changed({ box: box.id }, SUBJECTS.inbox);
   }
   await revokeLogins(tx, { userId: user.id, reason: 'account_deleted' });
   await deleteUser(tx, user.id);

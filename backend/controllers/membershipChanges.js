@@ -1,4 +1,4 @@
-import { SUBJECTS } from '@kettlehour/rules/events';
+import { SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
 import { activation, adjustment, grant, isCut, isLive, movedRenewals } from '@kettlehour/rules/memberships';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { membershipView, startsNewPeriod } from '@kettlehour/rules/renewals';
@@ -55,9 +55,7 @@ const recordChange = async ({ tx, box, user, body }, before, after, reason) => {
 const announce = async (tx, box, userId) => {
   const adminIds = await listAdminIds(tx, box.id);
   tx.changed({ user: userId }, SUBJECTS.memberships);
-  // A roster shows what is left of each pass.
-  await announceToStaff(tx, { boxId: box.id, userIds: [userId] }, SUBJECTS.memberships, SUBJECTS.roster);
-  tx.changed({ user: adminIds }, SUBJECTS.admin, SUBJECTS.people, SUBJECTS.plans);
+  await announceToStaff(tx, { boxId: box.id, userIds: [userId] }, ...SHOWING_BALANCES);
   return adminIds;
 };
 

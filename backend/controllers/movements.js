@@ -1,6 +1,11 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { notFound } from '@kettlehour/rules/refusal';
-import { deleteMovement, listMovements, upsertMovement } from '../database/queries/movements.js';
+import {
+  deleteMovement,
+  listBoxesShowingMovement,
+  listMovements,
+  upsertMovement,
+} from '../database/queries/movements.js';
 import { lockLogs } from '../database/queries/personalLogs.js';
 import { rescoreMovements } from '../services/prs.js';
 import { requireRoom } from '../services/quotas.js';
@@ -13,6 +18,8 @@ export const saveMovement = async ({ tx, user, params: { id }, body }) => {
   const movement = await upsertMovement(tx, { ...body, id, userId: user.id });
   if (!movement) throw notFound('movement');
   tx.changed({ user: user.id }, SUBJECTS.progress);
+  // A PR's card shows its movement's name.
+  for (const { boxId } of await listBoxesShowingMovement(tx, user.id, id)) tx.changed({ box: boxId }, SUBJECTS.feed);
   return movement;
 };
 

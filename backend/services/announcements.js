@@ -1,5 +1,5 @@
 import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
-import { aboutClasses, changedEvents, EVENTS, SUBJECTS } from '@kettlehour/rules/events';
+import { aboutClasses, changedEvents, EVENTS, SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
 import { dateIn } from '@kettlehour/rules/time';
 import { listBookedUserIds } from '../database/queries/bookings.js';
 import { listStaffIds } from '../database/queries/boxPeople.js';
@@ -55,8 +55,12 @@ const SHOWING_PEOPLE = [
   SUBJECTS.leaderboard,
   SUBJECTS.feed,
   SUBJECTS.month,
+  SUBJECTS.analytics,
+  SUBJECTS.notes,
+  SUBJECTS.drafts,
 ];
 
-export const announcePerson = (tx, boxes) => {
-  for (const { id } of boxes) tx.changed({ box: id }, ...SHOWING_PEOPLE);
+export const announcePerson = async (tx, { boxId, userId }) => {
+  tx.changed({ box: boxId }, ...SHOWING_PEOPLE);
+  await announceToStaff(tx, { boxId, userIds: [userId] }, ...SHOWING_BALANCES);
 };

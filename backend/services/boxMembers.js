@@ -41,10 +41,9 @@ export const removeFromBox = async (tx, box, userId) => {
   await endAllMemberships(tx, leaver, dateIn(tx.now, box.timeZone));
   await deleteBoxNotifications(tx, box.id, userId);
   await deleteMember(tx, box.id, userId);
-  announcePerson(tx, [box]);
+  await announcePerson(tx, leaver);
   announceWithdrawal(tx, box.id);
-  tx.changed({ user: userId }, SUBJECTS.me, SUBJECTS.inbox);
-  tx.changed({ user: await listAdminIds(tx, box.id) }, SUBJECTS.admin, SUBJECTS.memberships);
+  tx.changed({ user: userId }, SUBJECTS.me, SUBJECTS.calendar, SUBJECTS.inbox);
   tx.recheckSockets({ user: userId });
   return cancelled;
 };

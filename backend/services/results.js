@@ -4,13 +4,17 @@ import { scoreInput } from '@kettlehour/rules/inputs/results';
 import { notFound, parseInput } from '@kettlehour/rules/refusal';
 import { deleteResult, findSeat, upsertResult } from '../database/queries/results.js';
 import { clearClassScores } from '../database/queries/timerSessions.js';
-import { announceBoards } from './announcements.js';
+import { announceBoards, announceToStaff } from './announcements.js';
 import { checkInForResult } from './bookings.js';
 import { syncPodiums } from './podiums.js';
 
 const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
   const sessionIds = [sessionId];
-  const [podium] = await Promise.all([syncPodiums(tx, { boxId, sessionIds }), announceBoards(tx, sessionIds)]);
+  const [podium] = await Promise.all([
+    syncPodiums(tx, { boxId, sessionIds }),
+    announceBoards(tx, sessionIds),
+    announceToStaff(tx, { boxId, userIds: [userId] }, SUBJECTS.analytics),
+  ]);
   // A podium card shows the score, which can change while the places stay.
   if (podium.some((card) => card.userId === userId)) tx.changed({ box: boxId }, SUBJECTS.feed);
   tx.changed({ user: userId }, SUBJECTS.calendar, SUBJECTS.timerSessions, SUBJECTS.leaderboard);

@@ -47,6 +47,15 @@ export const SUBJECTS = {
   workouts: 'workouts',
 };
 
+/** The staff's reads that follow someone's memberships and what is left of them. */
+export const SHOWING_BALANCES = [
+  SUBJECTS.memberships,
+  SUBJECTS.roster,
+  SUBJECTS.people,
+  SUBJECTS.plans,
+  SUBJECTS.admin,
+];
+
 export const requireSubject = (subject) => {
   if (!Object.values(SUBJECTS).includes(subject)) throw new Error(`"${subject}" is not one of SUBJECTS`);
   return subject;

@@ -17,3 +17,7 @@ export const upsertMovement = (db, movement) => db.one`
 
 export const deleteMovement = (db, userId, id) =>
   db.run`DELETE FROM movements WHERE id = ${id} AND user_id = ${userId}`;
+
+export const listBoxesShowingMovement = (db, userId, id) => db.all`
+  SELECT DISTINCT f.box_id FROM pr_entries p JOIN feed_items f ON f.pr_entry_id = p.id
+  WHERE p.user_id = ${userId} AND p.movement_id = ${id}`;
