@@ -25,8 +25,8 @@ const PostBar = ({ desk: { session, rows, scoring, open } }) => {
         'positive',
         t(scoring.draft.isSynced ? 'coach.draft.saved' : 'coach.draft.onPhone'),
       ];
-    if (scoring.heldCount > 0)
-      return ['account-clock-outline', 'waiting', t('coach.draft.held', { count: scoring.heldCount })];
+    if (scoring.unlistedCount > 0)
+      return ['account-clock-outline', 'waiting', t('coach.draft.unlisted', { count: scoring.unlistedCount })];
     if (postedCount > 0)
       return [
         'cloud-check-outline',

@@ -91,7 +91,7 @@ const useScoring = (session, rows) => {
     active,
     following,
     unpostedCount: unposted.length,
-    heldCount: openEntries(draft.entries).filter((entry) => !hasLine(entry)).length,
+    unlistedCount: openEntries(draft.entries).filter((entry) => !hasLine(entry)).length,
     register: ({ row }, place, input) => void inputs.current.set(`${row.userId}/${place}`, input),
     isTyping,
     activate,
