@@ -5,12 +5,13 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { bundleNotices } from '@kettlehour/rules/notices/bundles';
 import { notFound } from '@kettlehour/rules/refusal';
 import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
+import { listStaffIds } from '../database/queries/boxPeople.js';
 import { deleteClasses } from '../database/queries/classes.js';
 import { clearBooking } from '../database/queries/closedBoxes.js';
 import { syncCheckInCards } from '../database/queries/feedCards.js';
 import { followClassWorkouts, listScoredClassIds } from '../database/queries/results.js';
 import { followClassCoaches } from '../database/queries/reviews.js';
-import { announceAll, announceBoards, announceFeed, announceToStaff } from './announcements.js';
+import { announceAll, announceBoards, announceFeed } from './announcements.js';
 import { withdrawReminders } from './classReminders.js';
 import { sendNotice } from './notices.js';
 import { syncPodiums } from './podiums.js';
@@ -25,15 +26,16 @@ import { syncPodiums } from './podiums.js';
 export const planChange = async (tx, scope, step) => {
   const { actorId = null, userIds, sessionIds, rosterIds = sessionIds, since = tx.now, claimsTime } = scope;
   // Two statements: one that waited for a lock would still see the rows as they were before the wait.
-  const [, loaded] = await Promise.all([
+  const [, loaded, staffIds] = await Promise.all([
     claimsTime && lockUsers(tx, userIds),
     loadState(tx, { ...scope, sessionIds: [...new Set(sessionIds)], rosterIds, since }),
+    listStaffIds(tx, scope.boxId),
   ]);
   if (!loaded.box) throw notFound('box');
   // What is left of a closed box counts for nothing, but the table would still refuse an overlap with it.
   if (claimsTime) for (const booking of loaded.bookings) if (booking.box.closed) await clearBooking(tx, booking);
   const bookings = loaded.bookings.filter(({ box }) => !box.closed);
-  return decide({ ...loaded, bookings, actorId, now: tx.now, newId: randomUUID }, step);
+  return { ...decide({ ...loaded, bookings, actorId, now: tx.now, newId: randomUUID }, step), staffIds };
 };
 
 const userIdsOf = (rows) => [...new Set(rows.flatMap(({ userId }) => userId ?? []))];
@@ -45,7 +47,6 @@ const afterAttendanceChanged = async (tx, boxId, changes) => {
     listScoredClassIds(tx, sessionIds, userIds),
     syncCheckInCards(tx, sessionIds, tx.now),
     syncPodiums(tx, { boxId, sessionIds }),
-    announceToStaff(tx, { boxId, userIds }, SUBJECTS.analytics, SUBJECTS.memberships),
   ]);
   // A result is on the board only while its athlete is checked in.
   if (scoredIds.length > 0) await announceBoards(tx, scoredIds);
@@ -65,8 +66,9 @@ const afterClassesChanged = async (tx, { boxId, editedIds: sessionIds, editedBoo
   // Only a class that someone attended has cards, points, results or reviews.
   const attended = editedBookings.filter(({ status }) => status === 'checked_in');
   if (attended.length === 0) return;
-  tx.changed({ box: boxId }, SUBJECTS.feed, SUBJECTS.month, SUBJECTS.analytics);
-  tx.changed({ user: userIdsOf(attended) }, SUBJECTS.streak, SUBJECTS.leaderboard, SUBJECTS.timerSessions);
+  tx.changed({ box: boxId }, SUBJECTS.feed, SUBJECTS.month);
+  const athletes = { user: userIdsOf(attended) };
+  tx.changed(athletes, SUBJECTS.streak, SUBJECTS.leaderboard, SUBJECTS.timerSessions, SUBJECTS.reviews);
 };
 
 /** Stores an outcome of `planChange` with all that follows from it, and tells whoever it concerns. */

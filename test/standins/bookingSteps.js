@@ -3,6 +3,7 @@ import { byId, decide } from '@kettlehour/rules/booking/decide';
 import { tallyOf } from '@kettlehour/rules/booking/seats';
 import { bookingView } from '@kettlehour/rules/booking/views';
 import { EVENTS } from '@kettlehour/rules/events';
+import { isStaff } from '@kettlehour/rules/roles';
 import { memberOf } from './access.js';
 
 export const bookingsOf = (world, session) => world.bookings.filter(({ sessionId }) => sessionId === session.id);
@@ -41,7 +42,10 @@ export const runChange = (call, step) => {
   for (const membership of outcome.memberships) store(world.memberships, membership);
   world.classes = world.classes.filter(({ id }) => !outcome.removedIds.includes(id));
   world.bookings = world.bookings.filter(({ sessionId }) => !outcome.removedIds.includes(sessionId));
-  for (const announcement of announcementsOf(outcome)) world.announce(...announcement);
+  const staffIds = world.members
+    .filter((each) => each.boxId === call.box.id && isStaff(each.role))
+    .map(({ userId }) => userId);
+  for (const announcement of announcementsOf({ ...outcome, staffIds })) world.announce(...announcement);
   const { boxId, changes } = outcome;
   if (changes.some(changesAttendance)) world.announce({ box: boxId }, EVENTS.feed, { boxId });
   return outcome;

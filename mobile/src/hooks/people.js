@@ -2,18 +2,34 @@ import { isNewcomer } from '@kettlehour/rules/boxPeople';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { hasWords, searchable, searchWords } from '@kettlehour/rules/search';
-import { keepPreviousData } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import i18n from '../i18n';
+import { useServices } from '../services/ServicesContext';
 import { toast } from '../stores/messages';
+import { useNow } from './clock';
 import { useBoxToday, useMe } from './me';
 import { usePagedRead, useRead, useWrite } from './server';
 
-const useCurrentPeople = (boxId, options) =>
-  useRead(queryKeys.people(boxId), (api) => api.boxes.people(boxId), options);
+const useCurrentPeople = (boxId) => useRead(queryKeys.people(boxId), (api) => api.boxes.people(boxId));
 
 /** The chosen box's people who have not lapsed, for staff. */
-export const usePeople = (options) => useCurrentPeople(useMe().box.id, options);
+export const usePeople = () => useCurrentPeople(useMe().box.id);
+
+/** Keeps them on the phone for walk-ins offline. Check-ins keep changing the list, so it is read once a minute at most. */
+export const usePeopleOnDevice = () => {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const { id } = useMe().box;
+  const minute = useNow();
+  useEffect(() => {
+    queryClient.prefetchQuery({
+      queryKey: queryKeys.people(id),
+      queryFn: () => api.boxes.people(id),
+      staleTime: Infinity,
+    });
+  }, [api, queryClient, id, minute]);
+};
 
 /** Tells whether someone else has joined the chosen box lately. */
 export const useIsNewcomer = () => {

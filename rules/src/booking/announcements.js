@@ -1,9 +1,17 @@
 import { hasEnded } from '../classTimes.js';
-import { aboutClasses, changedEvents, EVENTS, SUBJECTS } from '../events.js';
+import { aboutClasses, changedEvents, EVENTS, SHOWING_BALANCES, SUBJECTS } from '../events.js';
 import { dateIn } from '../time.js';
 import { availabilityOf } from './seats.js';
 
-const TIMETABLE_SUBJECTS = [SUBJECTS.schedule, SUBJECTS.class, SUBJECTS.roster, SUBJECTS.leaderboard, SUBJECTS.admin];
+const TIMETABLE_SUBJECTS = [
+  SUBJECTS.schedule,
+  SUBJECTS.class,
+  SUBJECTS.roster,
+  SUBJECTS.leaderboard,
+  SUBJECTS.admin,
+  SUBJECTS.analytics,
+  SUBJECTS.drafts,
+];
 
 /** The classes that `about` names were made, edited or deleted. */
 export const timetableAnnouncements = (boxId, about) => changedEvents({ box: boxId }, TIMETABLE_SUBJECTS, about);
@@ -62,6 +70,20 @@ const personalAnnouncements = ({ now, boxId, timeZone, bookings, editedBookings 
   );
 };
 
+const isMarked = (status) => status === 'checked_in' || status === 'absent';
+
+const staffAnnouncements = ({ boxId, staffIds, bookings, memberships }) => {
+  if (bookings.length === 0) return [];
+  const changesMarks = bookings.some(({ from, status }) => isMarked(from) || isMarked(status));
+  const subjects = new Set([
+    SUBJECTS.memberships,
+    ...(changesMarks ? [SUBJECTS.roster, SUBJECTS.analytics, SUBJECTS.admin] : []),
+    ...(memberships.length > 0 ? SHOWING_BALANCES : []),
+  ]);
+  const userIds = [...new Set(bookings.flatMap(({ userId }) => userId ?? []))];
+  return changedEvents({ user: staffIds }, [...subjects], { boxId, userIds });
+};
+
 const editAnnouncements = ({ boxId, timeZone, sessions, editedIds, formerSessions }) => {
   if (formerSessions.length === 0) return [];
   const edited = new Set(editedIds);
@@ -69,9 +91,11 @@ const editAnnouncements = ({ boxId, timeZone, sessions, editedIds, formerSession
   return timetableAnnouncements(boxId, aboutClasses(classes, timeZone));
 };
 
+/** For an outcome of `decide`, with its box's `staffIds`. */
 export const announcementsOf = (outcome) => [
   ...availabilityAnnouncements(outcome),
   ...promotionAnnouncements(outcome),
   ...personalAnnouncements(outcome),
+  ...staffAnnouncements(outcome),
   ...editAnnouncements(outcome),
 ];

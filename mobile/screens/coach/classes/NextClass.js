@@ -7,7 +7,7 @@ import { ActionButton, Column, HeroCard, Meter, Row, StatusPill, Text } from '..
 import { useClass } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
-import { usePeople } from '../../../src/hooks/people';
+import { usePeopleOnDevice } from '../../../src/hooks/people';
 import { useRosterQuery } from '../../../src/hooks/roster';
 import { openScreen } from '../../../src/stores/place';
 import { classTitle } from '../../../src/utils/classText';
@@ -27,7 +27,7 @@ const NextClass = ({ listed, draft }) => {
   // These reads put the roster and its walk-in list on the phone before the coach walks onto the floor.
   const session = useClass(listed.id, { inBackground: true }).data ?? listed;
   useRosterQuery(listed.id, { inBackground: true });
-  usePeople({ inBackground: true });
+  usePeopleOnDevice();
 
   const { id: sessionId, start, capacity, spotsLeft, attendedCount, waitlistCount } = session;
   const date = dateIn(start, timeZone);

@@ -2,7 +2,7 @@ import { timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Segments } from '../../../components';
-import { usePeople } from '../../../src/hooks/people';
+import { usePeopleOnDevice } from '../../../src/hooks/people';
 import { classTitle } from '../../../src/utils/classText';
 import Page from '../../common/Page';
 import ClassAnalytics from '../analytics/ClassAnalytics';
@@ -30,8 +30,7 @@ const ClassDesk = ({ session, rows, onRefresh }) => {
   const [sheet, setSheet] = useState(null);
   const scoring = useScoring(session, rows);
   const move = useMove(session, rows, scoring);
-  // Read now, so that a walk-in can be added once the wifi has gone.
-  const people = usePeople();
+  usePeopleOnDevice();
 
   const open = (name, userId) => {
     scoring.finish();
@@ -41,7 +40,7 @@ const ClassDesk = ({ session, rows, onRefresh }) => {
     scoring.finish();
     setView(chosen);
   };
-  const desk = { session, rows, people, scoring, move, open };
+  const desk = { session, rows, scoring, move, open };
   const OpenSheet = SHEETS[sheet?.name];
   const Bar = scoring.active ? ScoreBar : PostBar;
 

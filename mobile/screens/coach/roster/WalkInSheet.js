@@ -2,13 +2,15 @@ import { matchesSearch } from '@kettlehour/rules/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, Panel, SearchBox, Sheet, Text } from '../../../components';
+import { usePeople } from '../../../src/hooks/people';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import PersonRow from '../../common/people/PersonRow';
 
 const MOST_SHOWN = 25;
 
-const WalkInSheet = ({ desk: { rows, people, move }, onClose }) => {
+const WalkInSheet = ({ desk: { rows, move }, onClose }) => {
   const { t } = useTranslation();
+  const people = usePeople();
   const [query, setQuery] = useState('');
   const listed = new Set(rows.filter(({ status }) => status !== 'cancelled').map(({ userId }) => userId));
 

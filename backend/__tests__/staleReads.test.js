@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { at, book, createClass, MONDAY } from '../../test/support/classes.js';
+import { writeNote } from '../../test/support/coaching.js';
+import { addRivals, createScoredClass, logResult, setAttendance } from '../../test/support/community.js';
+import { overhear } from '../../test/support/events.js';
+import { requestPlan } from '../../test/support/memberships.js';
+import { addMovement, logEntry } from '../../test/support/progress.js';
+import { startTestServer } from '../../test/support/server.js';
+
+const server = await startTestServer();
+after(server.stop);
+
+const gym = await server.createGym();
+const { box, admin, coach } = gym;
+const [ann, bo] = await addRivals(server, gym, 'Ann', 'Bo');
+const past = await createScoredClass(gym, [], { start: at('03:00') });
+const next = await createClass(gym, { start: at('05:15') });
+const boxPath = `/boxes/${box.id}`;
+
+const MEMBER_READS = [
+  [queryKeys.me(), '/me'],
+  [queryKeys.class(next.id), `/classes/${next.id}`],
+  [queryKeys.calendarMonth('2027-03'), '/calendar?month=2027-03'],
+  [queryKeys.calendarLink(), '/me/calendar-link'],
+  [queryKeys.streak('UTC'), '/streak?timeZone=UTC'],
+  [queryKeys.leaderboard(past.id), `/classes/${past.id}/leaderboard`],
+  [queryKeys.dayBoards(box.id, MONDAY), `${boxPath}/boards?date=${MONDAY}`],
+  [queryKeys.feed(box.id), `${boxPath}/feed`],
+  [queryKeys.monthRanking(box.id), `${boxPath}/month`],
+  [queryKeys.reviewPrompt(box.id), `${boxPath}/review-prompt`],
+  [queryKeys.memberships(box.id, ann.id), `${boxPath}/memberships`],
+];
+
+const COACH_READS = [
+  [queryKeys.roster(past.id), `/classes/${past.id}/roster`],
+  [queryKeys.roster(next.id), `/classes/${next.id}/roster`],
+  [queryKeys.people(box.id), `${boxPath}/members`],
+  [queryKeys.athlete(box.id, ann.id), `${boxPath}/athletes/${ann.id}`],
+  [queryKeys.notes(box.id, ann.id), `${boxPath}/athletes/${ann.id}/notes`],
+  [queryKeys.visitors(box.id), `${boxPath}/visitors`],
+  [queryKeys.analytics(box.id, 'mine', 4), `${boxPath}/analytics?whose=mine&weeks=4`],
+  [queryKeys.classReviews(past.id), `/classes/${past.id}/reviews`],
+];
+
+const ADMIN_READS = [
+  [queryKeys.overview(box.id), `${boxPath}/overview`],
+  [queryKeys.allPlans(box.id), `${boxPath}/plans/all`],
+  [queryKeys.membershipRequests(box.id), `${boxPath}/membership-requests`],
+  [queryKeys.memberships(box.id, ann.id), `${boxPath}/members/${ann.id}/memberships`],
+  [queryKeys.unreadCount(), '/notifications/unread'],
+];
+
+const PHONES = [
+  { person: ann, reads: MEMBER_READS },
+  { person: coach, reads: COACH_READS },
+  { person: admin, reads: ADMIN_READS },
+];
+
+const readAll = () =>
+  Promise.all(PHONES.map(({ person, reads }) => Promise.all(reads.map(([, path]) => person.get(path)))));
+
+/** Makes a change, and fails if a read's answer changed with no event that makes its phone read it again. */
+const follow = async (change) => {
+  let answer;
+  const before = await readAll();
+  const people = PHONES.map(({ person }) => person);
+  const heard = await overhear(server, gym, people, async () => (answer = await change()));
+  const now = await readAll();
+  assert.notDeepEqual(now, before);
+  const stale = PHONES.flatMap(({ reads }, phone) =>
+    reads.filter(
+      ([key], read) => !isDeepStrictEqual(now[phone][read], before[phone][read]) && !heard[phone].stales(key),
+    ),
+  );
+  assert.deepEqual(stale, []);
+  return answer;
+};
+
+const walkIn = ({ id }) => coach.post(`/classes/${past.id}/walk-ins`, { userId: id, status: 'checked_in' });
+
+test("every read that one morning's changes alter is told to the phone that shows it", async () => {
+  await follow(() => walkIn(bo));
+  await follow(() => bo.put(`/classes/${past.id}/review`, { stars: 4, text: 'Good pacing' }));
+  await follow(() => requestPlan(gym, bo));
+  await follow(() => bo.patch('/me', { name: 'Bob' }));
+  await follow(() => bo.delete('/me', { password: bo.password, boxes: [] }));
+
+  const seat = await follow(() => book(ann, next));
+  await follow(() => walkIn(ann));
+  await follow(() => setAttendance(gym, seat, 'absent'));
+  await follow(() => logResult(ann, past, 300));
+  await follow(() => admin.patch(`/workouts/${past.workoutId}`, { title: 'Frankie' }));
+  await follow(() => admin.patch(`/classes/${past.id}`, { type: 'Strength' }));
+  await follow(() => createClass(gym, { start: at('01:00') }));
+  await follow(() => admin.patch(`/memberships/${ann.membership.id}`, { classesLeft: 2 }));
+  await follow(() => writeNote(gym, coach, ann, 'Left knee'));
+  await follow(() => coach.patch('/me', { name: 'Colin' }));
+
+  const movement = await addMovement(ann);
+  const push = { movementId: movement.id, kind: 'max_weight' };
+  await logEntry(ann, { ...push, value: 90, date: '2027-02-20' });
+  await follow(() => logEntry(ann, push));
+  await follow(() => ann.put(`/movements/${movement.id}`, { ...movement, name: 'Prowler' }));
+
+  await follow(() => ann.put('/me/calendar-link'));
+  await follow(() => ann.delete('/me/calendar-link'));
+  await follow(() => admin.patch(`${boxPath}/members/${ann.id}`, { role: 'coach' }));
+  await follow(() => admin.patch(boxPath, { timeZone: 'America/Vancouver' }));
+});
