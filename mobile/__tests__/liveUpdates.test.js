@@ -1,9 +1,11 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { focusManager } from '@tanstack/react-query';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { MINUTE_MS } from '@kettlehour/rules/time';
+import { focusManager, InfiniteQueryObserver } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { at } from '../../test/support/classes';
 import { createQueryClient } from '../src/services/queryCache';
-import { refreshQueries } from '../src/services/refresh';
+import { createRefreshQueue, refreshQueries } from '../src/services/refresh';
 import { createGym, openApp, pass, tap } from './support';
 import { calendarAnswers } from './support/calendar';
 
@@ -40,6 +42,18 @@ const openPhone = async (tabs, options) => {
 const elsewhere = (write) => () => act(write);
 const checkIn = elsewhere(() => gym.admin.api.coaching.setStatus(seat.id, { status: 'checked_in' }));
 const setCapacity = ({ id }, capacity) => elsewhere(() => gym.admin.api.classes.change(id, { capacity }));
+
+/** The server answers the phone's next call at once, but the reply waits for the function that this gives. */
+const delayNextReply = ({ request }) => {
+  const answer = request.getMockImplementation();
+  let release;
+  request.mockImplementationOnce(async (call) => {
+    const reply = await answer(call);
+    await new Promise((resolve) => (release = resolve));
+    return reply;
+  });
+  return elsewhere(async () => release());
+};
 
 describe("a classmate's check-in", () => {
   beforeEach(() => gym.member.api.bookings.book(session.id));
@@ -113,17 +127,51 @@ test("a coach's next roster stays fresh behind another tab", async () => {
 
 test('changes that come during a slow read cost one more read after it', async () => {
   const phone = await openPhone([]);
-  const answer = phone.request.getMockImplementation();
-  let release;
-  phone.request.mockImplementationOnce(async (call) => {
-    const old = await answer(call);
-    await new Promise((resolve) => (release = resolve));
-    return old;
-  });
+  const release = delayNextReply(phone);
   await phone.readsOf(setCapacity(session, 10));
   for (const capacity of [9, 8]) expect(await phone.readsOf(setCapacity(session, capacity))).toEqual([]);
-  expect(await phone.readsOf(elsewhere(async () => release()))).toEqual(['/boxes/:id/schedule']);
+  expect(await phone.readsOf(release)).toEqual(['/boxes/:id/schedule']);
   expect(screen.getByText(/^7 /)).toBeOnTheScreen();
+});
+
+test('a booking whose reply comes after its events leaves a page out of view due for its read', async () => {
+  await gym.addClass('19:00', { start: at('19:00', '2027-03-05') });
+  const phone = await openPhone([]);
+  await tap(/^Fri/, { role: 'radio' });
+  await phone.readsOf(() => tap(/^19:00/));
+  await phone.readsOf(() => tap('Back'));
+  await pass(1000);
+  const release = delayNextReply(phone);
+  await phone.readsOf(() => tap(/^Book/));
+  await phone.readsOf(release);
+  expect(await phone.readsOf(() => tap(/^19:00/))).toContain('/classes/:id');
+});
+
+test("check-ins cost a coach's walk-in list one read a minute, and none without them", async () => {
+  const answers = { 'GET /boxes/:id/members': { items: [] } };
+  const open = ['Roster', { sessionId: session.id }];
+  const phone = await openPhone([], { person: gym.admin, mode: 'coach', answers, open });
+  expect(await phone.readsOf(checkIn)).not.toContain('/boxes/:id/members');
+  expect(await phone.readsOf(() => pass(MINUTE_MS))).toContain('/boxes/:id/members');
+  expect(await phone.readsOf(() => pass(MINUTE_MS))).not.toContain('/boxes/:id/members');
+});
+
+test('a change is read though the list fetches its next page first', async () => {
+  const queryClient = createQueryClient();
+  const queryKey = queryKeys.feed(gym.box.id);
+  let news = 'old';
+  const paging = { queryKey, queryFn: async () => news, initialPageParam: 0, getNextPageParam: () => 1 };
+  const list = new InfiniteQueryObserver(queryClient, paging);
+  const unsubscribe = list.subscribe(() => {});
+  const queue = createRefreshQueue(queryClient);
+  await settle();
+  news = 'new';
+  queue.add([queryKey]);
+  list.fetchNextPage();
+  await settle();
+  expect(queryClient.getQueryData(queryKey).pages).toEqual(['new', 'new']);
+  unsubscribe();
+  queue.stop();
 });
 
 test.each([

@@ -30,6 +30,9 @@ export const patchClass = (queryClient, sessionId, change) => {
   }
   queryClient.setQueryData(queryKeys.class(sessionId), patch);
   if (newlyMine) addToCalendar(queryClient, newlyMine);
+  // The cache takes a patch for a fresh read, so a screen out of view would never catch up.
+  for (const subject of [SUBJECTS.schedule, SUBJECTS.calendar, SUBJECTS.class])
+    queryClient.invalidateQueries({ queryKey: [subject], refetchType: 'none' });
 };
 
 // A saved board that is merely stale would still show whoever withdrew: offline, and while it is read again.

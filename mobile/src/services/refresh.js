@@ -48,8 +48,8 @@ export const createRefreshQueue = (queryClient) => {
   const flushSoon = () => (timeout ??= setTimeout(flush, GATHER_MS));
 
   const unsubscribe = cache.subscribe(({ query, action }) => {
-    // A read that starts after the event already holds its change.
-    if (action?.type === 'fetch') waiting.delete(query);
+    // A read that starts after the event already holds its change, unless it only adds a page.
+    if (action?.type === 'fetch' && !action.meta?.fetchMore) waiting.delete(query);
     else if (action && waiting.has(query)) flushSoon();
   });
 
