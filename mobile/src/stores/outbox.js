@@ -24,24 +24,22 @@ export const isStaffWrite = ({ kind }) => AUTHORS[kind] === 'staff';
 /** The group of a class's attendance and results. Each depends on those before it: a walk-in takes an absentee's spot. */
 export const classGroup = (sessionId) => `class/${sessionId}`;
 
-const addGroups = ({ entries }) => ({
-  entries: entries.map((entry) => ({
-    ...entry,
-    group: entry.data?.sessionId ? classGroup(entry.data.sessionId) : entry.record,
-  })),
+const withGroup = (entry) => ({
+  ...entry,
+  group: entry.data?.sessionId ? classGroup(entry.data.sessionId) : entry.record,
 });
 
 // These scores were typed before their cap was checked, and the athlete could not enter them again.
-const excuseCaps = ({ entries }) => ({
-  entries: entries.map((entry) => {
-    const { data, request } = entry;
-    const isExcused = (data?.score ?? data?.result)?.capped || (data?.session?.result && request.body);
-    return isExcused ? { ...entry, request: { ...request, body: { ...request.body, ignoreCap: true } } } : entry;
-  }),
-});
+const withCapExcused = (entry) => {
+  const { data, request } = entry;
+  const isExcused = (data?.score ?? data?.result)?.capped || (data?.session?.result && request.body);
+  return isExcused ? { ...entry, request: { ...request, body: { ...request.body, ignoreCap: true } } } : entry;
+};
+
+const fromVersion1 = ({ entries }) => ({ entries: entries.map(withGroup).map(withCapExcused) });
 
 /** Entries in order, each `waiting`, `refused` (with `reason` and `code`) or `sent` (with `sentAt`). */
-export const useOutbox = personStore('outbox', { entries: [] }, [addGroups, excuseCaps]);
+export const useOutbox = personStore('outbox', { entries: [] }, [fromVersion1]);
 
 const requests = createApi((request) => request);
 
