@@ -105,6 +105,17 @@ describeContract('Results', (backend) => {
     assert.deepEqual(await scored(), []);
   });
 
+  it('corrects the score that a session keeps of its class result, but not one of its own', async () => {
+    const { gym, ann, bo } = await rivals();
+    const session = await runClass(gym, [ann, bo], [300, 300]);
+    const keptAfterCorrection = async (person, seconds) => {
+      await saveSession(person, { ...timedSession('Fran', seconds, MONDAY), sessionId: session.id });
+      await logResult(gym.admin, session, { userId: person.id, scoreSec: 345 });
+      return (await person.get('/timer-sessions')).items[0].result.scoreSec;
+    };
+    assert.deepEqual([await keptAfterCorrection(ann, 300), await keptAfterCorrection(bo, 280)], [345, 280]);
+  });
+
   it('gives a score in rounds to the longest session, and never to a false start', async () => {
     const { gym, ann } = await rivals();
     const { id: sessionId } = await runClass(gym, [ann], [{ rounds: 18 }], { workout: { title: 'Cindy' } });

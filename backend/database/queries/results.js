@@ -17,14 +17,21 @@ export const findSeat = (db, sessionId, userId) => db.one`
 
 const figuresOf = (row) => sql`${row}.score_sec, ${row}.rounds, ${row}.reps, ${row}.capped, ${row}.rx`;
 
-/** Only an unchanged score keeps its place in a tie. */
+/** Only an unchanged score keeps its place in a tie. A timer session's copy of the old score is corrected with it. */
 export const upsertResult = (db, result) => db.one`
-  INSERT INTO results AS r ${inserted(result)}
-  ON CONFLICT (session_id, user_id) DO UPDATE SET (score_sec, rounds, reps, capped, rx, entered_by) =
-    (${figuresOf(sql`excluded`)}, excluded.entered_by),
-    arrival = CASE WHEN (${figuresOf(sql`r`)}) IS DISTINCT FROM (${figuresOf(sql`excluded`)})
-      THEN excluded.arrival ELSE r.arrival END
-  RETURNING id, session_id, workout_id, user_id, score_sec, rounds, reps, capped, rx, entered_by, created_at`;
+  WITH saved AS (
+    INSERT INTO results AS r ${inserted(result)}
+    ON CONFLICT (session_id, user_id) DO UPDATE SET (score_sec, rounds, reps, capped, rx, entered_by) =
+      (${figuresOf(sql`excluded`)}, excluded.entered_by),
+      arrival = CASE WHEN (${figuresOf(sql`r`)}) IS DISTINCT FROM (${figuresOf(sql`excluded`)})
+        THEN excluded.arrival ELSE r.arrival END
+    RETURNING id, session_id, workout_id, user_id, score_sec, rounds, reps, capped, rx, entered_by, created_at
+  ), corrected AS (
+    UPDATE timer_sessions SET result = (SELECT ${SCORE} FROM saved r)
+    WHERE session_id = ${result.sessionId} AND user_id = ${result.userId}
+      AND result = (SELECT ${SCORE} FROM results r JOIN saved USING (id))::jsonb
+  )
+  SELECT * FROM saved`;
 
 export const deleteResult = (db, sessionId, userId) =>
   db.run`DELETE FROM results WHERE session_id = ${sessionId} AND user_id = ${userId}`;

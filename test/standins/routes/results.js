@@ -12,7 +12,7 @@ import { dateIn } from '@kettlehour/rules/time';
 import { sessionOfScore } from '@kettlehour/rules/timer/sessions';
 import { member, personOf, staff, memberOf } from '../access.js';
 import { bookingsOf, runChange } from '../bookingSteps.js';
-import { clearClassScores, storeTimerSession } from './timerSessions.js';
+import { clearClassScores, correctClassScores, storeTimerSession } from './timerSessions.js';
 
 export const seatOf = (world, session, userId) =>
   bookingsOf(world, session).find((booking) => booking.userId === userId && booking.status !== 'cancelled');
@@ -59,6 +59,7 @@ export const postResult = (call) => {
   if (result === fresh || !isSameScore(result, score)) {
     world.results = [...world.results.filter((other) => other !== result), result];
   }
+  if (result !== fresh) correctClassScores(world, result, score);
   Object.assign(result, score, { workoutId: session.workoutId, enteredBy: user.id });
   announce(world, box, sessionId);
   return result;

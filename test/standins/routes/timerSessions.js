@@ -1,4 +1,5 @@
 import { byId } from '@kettlehour/rules/booking/decide';
+import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { requireResultFits, timerSessionInput } from '@kettlehour/rules/inputs/timer';
 import { notFound } from '@kettlehour/rules/refusal';
@@ -12,6 +13,10 @@ const sessionsIn = (world, { sessionId, userId }) =>
 
 export const clearClassScores = (world, result) => {
   for (const session of sessionsIn(world, result)) session.result = null;
+};
+
+export const correctClassScores = (world, result, score) => {
+  for (const session of sessionsIn(world, result)) if (isSameScore(session.result, result)) session.result = score;
 };
 
 const viewOf = (world, session) => {
