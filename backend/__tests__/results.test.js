@@ -78,6 +78,23 @@ test('a round cannot become as short as the extra reps of a logged result', asyn
   assert.equal((await setRound(26)).repsPerRound, 26);
 });
 
+test("a workout's edit counts its results in every class, and notices one more", async () => {
+  const gym = await server.createGym();
+  const [ann, bo, cy] = await addRivals(server, gym, 'Ann', 'Bo', 'Cy');
+  const { workoutId } = await runClass(gym, [ann], [200]);
+  const other = await runClass(gym, [bo, cy], [210], { workoutId });
+  const path = `/workouts/${workoutId}`;
+  const preview = () => gym.admin.post(`${path}/change-impact`, { title: 'Grace' });
+  const retitle = ({ token }) => gym.admin.patch(path, { title: 'Grace', impactToken: token });
+
+  const seen = await preview();
+  await logResult(cy, other, 220);
+  await assert.rejects(retitle(seen), { code: 'impact_changed' });
+  const again = await preview();
+  assert.deepEqual([seen.results, again.results, (await gym.admin.get(path)).title], [2, 3, 'Fran']);
+  assert.equal((await retitle(again)).title, 'Grace');
+});
+
 test('my best of a workout is mine alone, with Rx above a faster scaled time', async () => {
   const gym = await server.createGym();
   const [ann, bo] = await addRivals(server, gym, 'Ann', 'Bo');

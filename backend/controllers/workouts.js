@@ -3,9 +3,10 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { withChanges } from '@kettlehour/rules/inputs/changes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { notFound } from '@kettlehour/rules/refusal';
+import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { epochMs } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
-import { requireEditFits } from '@kettlehour/rules/workoutChanges';
+import { editImpactOf, requireEditFits } from '@kettlehour/rules/workoutChanges';
 import { listClassesBetween, listFutureClasses } from '../database/queries/classes.js';
 import { listClassScores, listWorkoutScores } from '../database/queries/results.js';
 import {
@@ -46,10 +47,20 @@ export const createWorkout = ({ tx, box, body }) => {
   return insertWorkout(tx, { ...body, boxId: box.id });
 };
 
-export const changeWorkout = async ({ tx, box, params, body }) => {
-  const current = await findWorkout(tx, box.id, params.id);
-  const workout = await updateWorkout(tx, params.id, withChanges(workoutInput, current, body, 'workout'));
-  requireEditFits(await listWorkoutScores(tx, workout.id), current, workout);
+const decideEdit = async ({ tx, box, params, body }) => {
+  const [current, results] = await Promise.all([findWorkout(tx, box.id, params.id), listWorkoutScores(tx, params.id)]);
+  const edited = withChanges(workoutInput, current, body, 'workout');
+  requireEditFits(results, current, edited);
+  return { edited, impact: editImpactOf(results) };
+};
+
+export const previewWorkoutChange = async (call) => (await decideEdit(call)).impact;
+
+export const changeWorkout = async (call) => {
+  const { tx, box, params, body } = call;
+  const { edited, impact } = await decideEdit(call);
+  requireAgreed(impact, body.impactToken);
+  const workout = await updateWorkout(tx, params.id, edited);
   await announceWorkoutEdit(tx, box, workout.id);
   return workout;
 };

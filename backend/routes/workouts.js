@@ -6,6 +6,7 @@ import {
   changeWorkout,
   createWorkout,
   deleteWorkout,
+  previewWorkoutChange,
   setDayWorkout,
   showWorkout,
   showWorkouts,
@@ -21,6 +22,7 @@ export default {
   'POST /boxes/:id/workouts': { access: admin(), body: workoutInput, handle: createWorkout },
   'GET /workouts/:id': { access: staff('workouts', 'workout'), handle: showWorkout },
   'PATCH /workouts/:id': { access: workoutAdmin, body: changesInput, handle: changeWorkout },
+  'POST /workouts/:id/change-impact': { access: workoutAdmin, body: changesInput, handle: previewWorkoutChange },
   'DELETE /workouts/:id': { access: workoutAdmin, handle: deleteWorkout },
   'PUT /boxes/:id/day-workout': { access: staff(), body: dayWorkoutInput, handle: setDayWorkout },
 };

@@ -192,13 +192,33 @@ test("a benchmark replaces another freely but asks before replacing the admin's 
   ]);
 });
 
-test('editing a workout sends only what changed', async () => {
-  const workout = await gym.addWorkout('Cindy');
-  const app = await openAdmin(['AdminWorkouts'], { 'PATCH /workouts/:id': workout });
-  await tap(/^Cindy/);
-  await type('Length, minutes', '12');
-  await tap('Save');
-  expect(sent(app, 'PATCH')).toEqual([{ capSec: 720 }]);
+describe('editing a workout', () => {
+  const EDIT = { capSec: 720, impactToken: 'seen' };
+
+  const shortenCindy = async (results) => {
+    const app = await openAdmin(['AdminWorkouts'], {
+      'POST /workouts/:id/change-impact': { results, token: 'seen' },
+      'PATCH /workouts/:id': await gym.addWorkout('Cindy'),
+    });
+    await tap(/^Cindy/);
+    await type('Length, minutes', '12');
+    await tap('Save');
+    return app;
+  };
+
+  test('sends only what changed', async () => {
+    expect(sent(await shortenCindy(0), 'PATCH')).toEqual([EDIT]);
+  });
+
+  test('asks first when it has results, and a no keeps what was typed', async () => {
+    const app = await shortenCindy(3);
+    expect(screen.getByText(/^3 logged results/)).toBeOnTheScreen();
+    await tap('Go back');
+    expect(sent(app, 'PATCH')).toEqual([]);
+    await tap('Save');
+    await tap('Change');
+    expect(sent(app, 'PATCH')).toEqual([EDIT]);
+  });
 });
 
 test('people can be narrowed to the expiring, and a role changes only once it is confirmed', async () => {

@@ -71,6 +71,9 @@ describe('a class with results', () => {
     const { gym, session, grace } = await openWorkouts();
     await tap(/Grace/, { role: 'radio' });
     expect(screen.getByText(/^2 results are logged here/)).toBeOnTheScreen();
+    await act(() => gym.member.api.results.remove(session.id, gym.member.id));
+    await tap('Change');
+    expect(await screen.findByText(/^1 result is logged here/)).toBeOnTheScreen();
     expect(gym.world.classes).toMatchObject([{ workoutId: session.workoutId }]);
     await tap('Change');
     expect(gym.world.classes).toMatchObject([{ workoutId: grace.id }]);

@@ -35,6 +35,12 @@ export const requireEditFits = (results, before, workout) => {
   if (workout.repsPerRound !== before.repsPerRound) requireLongerRound(results, workout, 'repsPerRound');
 };
 
+/** What an admin sees before an edit. Each of the workout's `scores` has the `count` of its results. */
+export const editImpactOf = (scores) => {
+  const results = scores.reduce((total, { count }) => total + count, 0);
+  return { results, token: String(results) };
+};
+
 /** The class that a class edit gives another workout. An edit of a series reaches no other's. */
 export const swappedClass = ({ answer }) =>
   answer.edited.find(({ before, session }) => before.workoutId !== session.workoutId)?.session;

@@ -1,5 +1,5 @@
 import { createWorkout } from '../support/classes.js';
-import { addRivals, createScoredClass, runClass } from '../support/community.js';
+import { addRivals, createScoredClass, logResult, runClass } from '../support/community.js';
 import { logReading } from '../support/progress.js';
 import { saveSession, timerSession } from '../support/timerSessions.js';
 import { button, checkScreen, expect, field, row, tab, test, text } from './support/index.js';
@@ -67,6 +67,27 @@ test("a coach corrects a class's workout, and is told how many results go along"
   await button(page, 'Change').click();
   await expect(text(page, 'The workout is Grace')).toBeVisible();
   expect((await athletes[0].get(`/workouts/${grace.id}/my-best`)).best.scoreSec).toBe(200);
+});
+
+test('an admin who edits a workout is told of its results, and of one more', async ({ server, openApp }) => {
+  const gym = await server.createGym();
+  const [ann, bo] = await addRivals(server, gym, 'Ann Berg', 'Bo Lund');
+  const session = await runClass(gym, [ann, bo], [200]);
+  const page = await openApp(gym.admin, { mode: 'coach' });
+  await tab(page, 'Admin').click();
+  await row(page, 'Workouts').click();
+  await page.getByRole('button', { name: /^Fran/ }).click();
+  await field(page, 'Title').fill('Grace');
+  await button(page, 'Save').click();
+  await expect(page.getByText(/^1 logged result/)).toBeVisible();
+  await checkScreen(page, 'admin-workout-results');
+
+  await logResult(bo, session, 300);
+  await button(page, 'Change').click();
+  await expect(text(page, 'Fran now has 2 results. Still change it?')).toBeVisible();
+  await button(page, 'Change').click();
+  await expect(text(page, 'Grace is saved')).toBeVisible();
+  expect((await ann.get(`/classes/${session.id}`)).workoutTitle).toBe('Grace');
 });
 
 test('a body measure is renamed as a whole', async ({ server, openApp }) => {

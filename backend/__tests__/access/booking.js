@@ -91,6 +91,7 @@ export default {
   'POST /boxes/:id/workouts': { allow: 'admin', request: () => ({ body: WORKOUT }) },
   'GET /workouts/:id': { allow: 'staff', request: onWorkout() },
   'PATCH /workouts/:id': { allow: 'admin', request: onWorkout(WORKOUT) },
+  'POST /workouts/:id/change-impact': { allow: 'admin', request: onWorkout(WORKOUT) },
   'DELETE /workouts/:id': { allow: 'admin', request: onWorkout() },
   'PUT /boxes/:id/day-workout': {
     allow: 'staff',

@@ -43,8 +43,8 @@ export const listMyScores = (db, workoutId, userId) => db.all`
 export const listClassScores = (db, sessionIds) =>
   db.all`SELECT session_id, score_type, reps FROM results WHERE session_id = ANY(${sessionIds})`;
 
-export const listWorkoutScores = (db, workoutId) =>
-  db.all`SELECT DISTINCT score_type, reps FROM results WHERE workout_id = ${workoutId}`;
+export const listWorkoutScores = (db, workoutId) => db.all`
+  SELECT score_type, reps, count(*)::integer FROM results WHERE workout_id = ${workoutId} GROUP BY score_type, reps`;
 
 export const followClassWorkouts = (db, sessionIds) => db.run`
   UPDATE results r SET workout_id = c.workout_id FROM classes c

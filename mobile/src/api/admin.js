@@ -22,5 +22,6 @@ export default (http) => ({
   deleteClass: (sessionId, reach) => http.delete(`/classes/${sessionId}`, undefined, reach),
   createWorkout: (boxId, workout) => http.post(`/boxes/${boxId}/workouts`, workout),
   changeWorkout: (id, changes) => http.patch(`/workouts/${id}`, changes),
+  workoutChangeImpact: (id, changes) => http.post(`/workouts/${id}/change-impact`, changes),
   deleteWorkout: (id) => http.delete(`/workouts/${id}`),
 });

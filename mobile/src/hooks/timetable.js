@@ -57,11 +57,12 @@ export const useSetDayWorkout = () => {
   );
 };
 
-/** With no `workoutId`, `save` makes a new workout. */
+/** With no `workoutId`, `save` makes a new workout. `preview` only gives the impact of an edit. */
 export const useWorkoutWrites = (workoutId) => {
   const { box } = useMe();
   const subjects = [SUBJECTS.workouts, ...refreshes];
   return {
+    preview: useWrite((api, changes) => api.admin.workoutChangeImpact(workoutId, changes)),
     save: useWrite(
       ({ admin }, fields) => (workoutId ? admin.changeWorkout(workoutId, fields) : admin.createWorkout(box.id, fields)),
       { refreshes: subjects, onDone: ({ title }) => tell('workoutForm.saved', { title }) },

@@ -100,6 +100,6 @@ export const impactOf = ({ plan, outcome, timetable, results = 0 }, timeZone) =>
 /** Refuses a change that would no longer do what its caller agreed to, if they sent the token of that impact. */
 export const requireAgreed = ({ token }, impactToken) => {
   if (impactToken && impactToken !== token) {
-    throw ruleRefusal('impact_changed', 'These classes or their bookings have just changed. Check and confirm again');
+    throw ruleRefusal('impact_changed', 'What this would affect has just changed. Check and confirm again');
   }
 };

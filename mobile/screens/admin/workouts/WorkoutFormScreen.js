@@ -6,6 +6,7 @@ import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useSetDayWorkout, useWorkoutWrites } from '../../../src/hooks/timetable';
 import { formatShortDay } from '../../../src/utils/dateText';
+import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
 import Page from '../../common/Page';
 import Benchmarks from './Benchmarks';
 import WorkoutFields from './WorkoutFields';
@@ -17,14 +18,27 @@ const WorkoutFormScreen = ({ route: { params } }) => {
   const { putOn } = params;
   const { data: workout = params.workout, error } = useWorkout(params.workout?.id);
   const confirm = useConfirm(workout?.title, isGone(error));
-  const { save, remove } = useWorkoutWrites(workout?.id);
+  const { preview, save, remove } = useWorkoutWrites(workout?.id);
   const setDayWorkout = useSetDayWorkout();
+
+  const create = async (fields) => {
+    const saved = await save.send(fields);
+    if (putOn) await setDayWorkout.run({ ...putOn, workout: saved });
+  };
+
+  const mayReachResults = ({ results: count }, isAgain) =>
+    count === 0 ||
+    confirm({
+      title: t(`admin.workoutForm.${isAgain ? 'changeAgainTitle' : 'changeTitle'}`, { title: workout.title, count }),
+      message: t('admin.workoutForm.changeMessage', { count }),
+      yes: t('admin.impact.changeYes'),
+      no: t('admin.impact.no'),
+    });
+  const change = (changes) => writeIfAgreed({ preview, write: save }, changes, mayReachResults);
+
   const form = useEditForm(workoutFormInput, workoutValues(workout), {
     isNew: !workout,
-    save: async (changes) => {
-      const saved = await save.send(changes);
-      if (putOn) await setDayWorkout.run({ ...putOn, workout: saved });
-    },
+    save: workout ? change : create,
     onDone: () => leave(),
   });
   const leave = useLeaveGuard(form);

@@ -1,6 +1,7 @@
 import { useBoxToday } from '../../../src/hooks/me';
 import i18n from '../../../src/i18n';
 import { confirm, toast } from '../../../src/stores/messages';
+import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
 import ImpactDetails from './ImpactDetails';
 
 const say = (key, values) => i18n.t(`admin.impact.${key}`, values);
@@ -28,29 +29,18 @@ const questionOf = (action, impact) => {
   };
 };
 
-/**
- * Gives a function that shows what a `change` or a `delete` would do, and does it if the admin agrees. If it would do
- * something else by then, they are asked again. It resolves to whether it was done, and throws a failure.
- */
-export const useConfirmedWrite = (action, { preview, write }) => {
+/** Gives a function that shows what a `change` or a `delete` would do, and does it if the admin agrees. */
+export const useConfirmedWrite = (action, writes) => {
   const today = useBoxToday();
 
-  const attempt = async (input, isAgain) => {
-    const impact = await preview.send(input);
-    if (impact.lines.length === 0) {
-      toast.info(say('nothing'));
-      return false;
-    }
-    const isPlain = action === 'change' && input.scope === 'this' && !isAgain && concernsNobody(impact);
-    const details = <ImpactDetails impact={impact} today={today} isAgain={isAgain} />;
-    if (!isPlain && !(await confirm({ ...questionOf(action, impact), details }))) return false;
-    try {
-      await write.send({ ...input, impactToken: impact.token });
-      return true;
-    } catch (error) {
-      if (error.code !== 'impact_changed') throw error;
-      return attempt(input, true);
-    }
-  };
-  return (input) => attempt(input, false);
+  return (input) =>
+    writeIfAgreed(writes, input, (impact, isAgain) => {
+      if (impact.lines.length === 0) {
+        toast.info(say('nothing'));
+        return false;
+      }
+      const isPlain = action === 'change' && input.scope === 'this' && !isAgain && concernsNobody(impact);
+      const details = <ImpactDetails impact={impact} today={today} isAgain={isAgain} />;
+      return isPlain || confirm({ ...questionOf(action, impact), details });
+    });
 };
