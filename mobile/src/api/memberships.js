@@ -22,7 +22,7 @@ export default (http) => ({
   dismissReminder: (id) => http.post(`/memberships/${id}/dismiss-reminder`),
 
   requests: (boxId) => http.list(`/boxes/${boxId}/membership-requests`),
-  heldBy: (boxId, userId) => http.list(`/boxes/${boxId}/members/${userId}/memberships`),
+  ofPerson: (boxId, userId) => http.list(`/boxes/${boxId}/members/${userId}/memberships`),
   grant: (boxId, userId, body) => addTo(http, `/boxes/${boxId}/members/${userId}/memberships`, body),
   activate: (id) => http.post(`/memberships/${id}/activate`),
   decline: (id) => http.post(`/memberships/${id}/decline`),

@@ -22,7 +22,8 @@ const useMembershipsOf = (userId, read) => {
 
 export const useMyMemberships = () => useMembershipsOf(useMe().user.id, (calls, boxId) => calls.mine(boxId));
 
-export const usePersonMemberships = (userId) => useMembershipsOf(userId, (calls, boxId) => calls.heldBy(boxId, userId));
+export const usePersonMemberships = (userId) =>
+  useMembershipsOf(userId, (calls, boxId) => calls.ofPerson(boxId, userId));
 
 export const useRequests = () => {
   const { box } = useMe();
