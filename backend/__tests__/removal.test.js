@@ -74,3 +74,16 @@ test("a former admin's inbox no longer says who asked for a plan", async () => {
   await gym.admin.patch(`/boxes/${gym.box.id}/members/${second.id}`, { role: 'member' });
   assert.deepEqual([(await inboxOf(gym.admin)).length, (await inboxOf(second)).length], [1, 0]);
 });
+
+test('a removed person is not told that their class was cancelled, and a stranger learns nothing of it', async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const session = await createClass(gym);
+  const { id } = await book(ann, session);
+  await remove(gym, ann);
+  const outside = { status: 404, code: 'not_in_box', message: 'You are no longer in that box' };
+  await assert.rejects(ann.get(`/classes/${session.id}`), outside);
+  await assert.rejects(ann.post(`/bookings/${id}/cancel`), outside);
+  await assert.rejects(ann.post('/results', { sessionId: session.id, scoreSec: 307, rx: true }), outside);
+  const { admin: stranger } = await server.createGym();
+  await assert.rejects(stranger.get(`/classes/${session.id}`), { code: 'not_found' });
+});

@@ -1,6 +1,6 @@
-import { forbidden, notFound } from '@kettlehour/rules/refusal';
+import { forbidden, noLongerInBox, notFound } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
-import { findBoxAccess } from '../database/queries/access.js';
+import { findBoxAccess, wasInBox } from '../database/queries/access.js';
 
 export const anyone = { open: true };
 
@@ -17,13 +17,14 @@ export const staff = boxGuard(isStaff, 'Only coaches and admins can do this');
 
 export const admin = boxGuard((role) => role === 'admin', 'Only admins can do this');
 
-/** An outsider is not told whether the row exists. */
-export const checkAccess = (access, box) => {
-  if (!box) throw notFound(access.subject);
+/** An outsider is not told whether the row exists. Someone who used to belong is not told that it is gone. */
+export const checkAccess = async (db, userId, access, id, box) => {
+  if (!box)
+    throw (await wasInBox(db, userId, { table: access.table, id })) ? noLongerInBox() : notFound(access.subject);
   if (!access.allows(box.role)) throw forbidden(access.refusal);
   return box;
 };
 
 /** A guard for an id that is not in the path. Gives the same `box` as a route's guard. */
 export const requireAccess = async (db, userId, access, id) =>
-  checkAccess(access, await findBoxAccess(db, userId, { table: access.table, id }));
+  checkAccess(db, userId, access, id, await findBoxAccess(db, userId, { table: access.table, id }));

@@ -12,10 +12,10 @@ export const idempotencyKeyOf = (route, { method, path, headers }) => {
 
 /** Refuses a caller who may not make this call, and gives the stored reply if it is a repeat. */
 export const checkCaller = async (route, call) => {
-  const { box, storedReply } = call;
+  const { db, user, params, box, storedReply } = call;
   // An empty reply gives nothing away, and its write may be what ended the access, as leaving a box does.
   if (storedReply?.status === 204) return storedReply;
-  if (route.access.table) checkAccess(route.access, box);
+  if (route.access.table) await checkAccess(db, user.id, route.access, params.id, box);
   if (storedReply?.status === 200) await route.checkReplay?.(call, JSON.parse(storedReply.body));
   return storedReply;
 };

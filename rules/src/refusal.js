@@ -25,6 +25,8 @@ export const notFound = (subject) =>
     CANCELLED.includes(subject) ? 'That class was cancelled' : `That ${subject} was not found`,
   );
 
+export const noLongerInBox = () => new Refusal(404, 'not_in_box', 'You are no longer in that box');
+
 export const ruleRefusal = (code, message, fields) => new Refusal(409, code, message, fields);
 
 /** The clean value, or a 400 that names each wrong field. */

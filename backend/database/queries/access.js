@@ -1,16 +1,27 @@
 import { openBoxIdsOf } from '../closed.js';
 import { identifier, sql } from '../sql.js';
 
-/** The box that owns row `id` of `table`, with the role that `userId` has in it; null for an outsider. */
-const boxAccess = (userId, { table, id }) => sql`(
+const boxIdOf = ({ table, id }) =>
+  table === 'boxes' ? id : sql`(SELECT box_id FROM ${identifier(table)} WHERE id = ${id})`;
+
+/** The box that owns a `row` ({table, id}), with the role that `userId` has in it; null for an outsider. */
+const boxAccess = (userId, row) => sql`(
   SELECT json_build_object(
     'id', b.id, 'name', b.name, 'timeZone', b.time_zone, 'bookingWindowDays', b.booking_window_days,
     'role', m.role, 'leaderboardOptIn', m.leaderboard_opt_in, 'monthlyOptIn', m.monthly_opt_in)
   FROM box_members m JOIN boxes b ON b.id = m.box_id
   WHERE m.user_id = ${userId} AND NOT b.closed
-    AND m.box_id = ${table === 'boxes' ? id : sql`(SELECT box_id FROM ${identifier(table)} WHERE id = ${id})`})`;
+    AND m.box_id = ${boxIdOf(row)})`;
 
 export const findBoxAccess = async (db, userId, row) => (await db.one`SELECT ${boxAccess(userId, row)} AS box`).box;
+
+/** Whether an outsider to the box that owns `row` was removed from it, or has booked there. */
+export const wasInBox = async (db, userId, row) =>
+  Boolean(
+    await db.one`
+    SELECT box_id FROM removed_members WHERE user_id = ${userId} AND box_id = ${boxIdOf(row)}
+    UNION ALL SELECT box_id FROM bookings WHERE user_id = ${userId} AND box_id = ${boxIdOf(row)} LIMIT 1`,
+  );
 
 const storedReply = (userId, keyHash) => sql`(
   SELECT json_build_object('status', status, 'body', body, 'isReplay', true) FROM idempotency_keys

@@ -42,7 +42,7 @@ const ClassDetailScreen = ({ route }) => {
   const { day } = useSchedule(box, dateIn(session?.start ?? now, box.timeZone));
   const offers = session && offersFor(session, { sameDay: day, box, now });
   const hasActions = offers && (offers.book || offers.cancel || offers.checkIn);
-  if (query.error?.status === 404) return <CancelledClass />;
+  if (query.error?.code === 'not_found') return <CancelledClass />;
 
   return (
     <Page
