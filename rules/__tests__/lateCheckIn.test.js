@@ -71,3 +71,10 @@ test('a missed class that is put off until later never shares a last class with 
   desk.run('admin', changeClasses, { edits: [{ id: missed.sessionId, start: at('20:00') }] });
   assert.deepEqual(statuses(), ['cancelled', 'booked']);
 });
+
+test('a missed class that is put off to before the newer booking does not take its class', () => {
+  const { desk, missed, bookAt, statuses } = afterMissedClass(1);
+  bookAt('18:00');
+  desk.run('admin', changeClasses, { edits: [{ id: missed.sessionId, start: at('12:00') }] });
+  assert.deepEqual(statuses(), ['cancelled', 'booked']);
+});

@@ -7,7 +7,7 @@ import { reassignReservations } from './coverage.js';
 import { clashesOf, classDate, overlapFor } from './eligibility.js';
 import { liveBookingsIn, sessionById } from './lookups.js';
 import { moveTo, promote, tellMember } from './moves.js';
-import { seatsInUse, seatsTaken } from './seats.js';
+import { reservesClass, seatsInUse, seatsTaken } from './seats.js';
 
 const COACH_FIELDS = ['workoutId', 'capacity'];
 
@@ -56,8 +56,11 @@ const carryBookings = (state, { before, session }) => {
   const isPostponed = (isOtherDay || hasEnded(before, state.now)) && !hasStarted(session, state.now);
   const bookings = liveBookingsIn(state, session);
   for (const booking of bookings) {
+    const hadClass = booking.status === 'checked_in' || reservesClass(booking, state.now);
     Object.assign(booking, { start: session.start, durationMin: session.durationMin });
     if (isPostponed) clearAttendance(state, booking, session);
+    // One that had let go of its class of the pass gets only what the member's other bookings leave over.
+    if (!hadClass && reservesClass(booking, state.now)) booking.membershipId = null;
   }
   return bookings.filter(({ userId }) => userId);
 };
