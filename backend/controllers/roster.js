@@ -1,13 +1,29 @@
+import { cancelledByCheckIn } from '@kettlehour/rules/booking/lateCheckIn';
+import { withLookups } from '@kettlehour/rules/booking/lookups';
+import { isMissed } from '@kettlehour/rules/booking/seats';
 import { withWaitPositions } from '@kettlehour/rules/booking/views';
 import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
 import { notFound } from '@kettlehour/rules/refusal';
+import { loadState } from '../database/queries/bookingState.js';
 import { findLoggedResult, findRoster } from '../database/queries/roster.js';
 import { saveResult } from '../services/results.js';
 
-export const showRoster = async ({ db, params, now }) => {
-  const roster = await findRoster(db, params.id);
+/** The state of those who missed the class and pay with a pass, if there are any. */
+const loadMissed = async ({ db, box, params, now }, { bookings, ...session }) => {
+  const userIds = bookings
+    .filter(({ status, classesLeft }) => classesLeft > 0 && isMissed({ ...session, status }, now))
+    .map(({ userId }) => userId);
+  if (userIds.length === 0) return null;
+  const scope = { boxId: box.id, userIds, sessionIds: [params.id], rosterIds: [], since: now };
+  return withLookups({ ...(await loadState(db, scope)), box, now });
+};
+
+export const showRoster = async (call) => {
+  const roster = await findRoster(call.db, call.params.id);
   if (!roster) throw notFound('class');
-  return { items: withWaitPositions(roster, roster.bookings, now) };
+  const state = await loadMissed(call, roster);
+  const rows = roster.bookings.map((row) => ({ ...row, checkInCancels: state && cancelledByCheckIn(state, row.id) }));
+  return { items: withWaitPositions(roster, rows, call.now) };
 };
 
 export const postFromRoster = async ({ tx, user, params: { id: sessionId, userId }, body }) => {

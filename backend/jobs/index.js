@@ -1,4 +1,5 @@
 import accounts from './accounts.js';
+import bookings from './bookings.js';
 import cleanUp from './cleanUp.js';
 import closedBoxes from './closedBoxes.js';
 import community from './community.js';
@@ -8,6 +9,7 @@ import series from './series.js';
 
 export const jobs = {
   ...accounts,
+  ...bookings,
   ...cleanUp,
   ...closedBoxes,
   ...community,

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { announcementsOf, changesAttendance } from '@kettlehour/rules/booking/announcements';
 import { decide } from '@kettlehour/rules/booking/decide';
+import { SETTLE_AFTER_MIN } from '@kettlehour/rules/booking/lateCheckIn';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { bundleNotices } from '@kettlehour/rules/notices/bundles';
 import { notFound } from '@kettlehour/rules/refusal';
+import { epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
 import { listStaffIds } from '../database/queries/boxPeople.js';
 import { deleteClasses } from '../database/queries/classes.js';
@@ -71,11 +73,17 @@ const afterClassesChanged = async (tx, { boxId, editedIds: sessionIds, editedBoo
   tx.changed(athletes, SUBJECTS.streak, SUBJECTS.leaderboard, SUBJECTS.timerSessions, SUBJECTS.reviews);
 };
 
+const settleLater = (tx, boxId, userId) => {
+  const runAt = new Date(epochMs(tx.now) + SETTLE_AFTER_MIN * MINUTE_MS);
+  return tx.enqueue('settlePasses', { boxId, userId }, { runAt, key: `settle:${boxId}:${userId}` });
+};
+
 /** Stores an outcome of `planChange` with all that follows from it, and tells whoever it concerns. */
 export const applyChange = async (tx, outcome) => {
   const { boxId, changes, editedIds, removedIds } = outcome;
   tx.sendAhead(saveOutcome(tx, outcome));
   if (changes.length > 0) await afterBookingsChanged(tx, boxId, changes);
+  for (const userId of outcome.overbookedUserIds) await settleLater(tx, boxId, userId);
   for (const notice of bundleNotices(outcome.notices)) await sendNotice(tx, notice);
   // Only now, because the steps above still read the classes.
   if (removedIds.length > 0) await deleteClasses(tx, removedIds);

@@ -1,4 +1,5 @@
 import { recheckCoverage, withdraw } from '@kettlehour/rules/booking/coverage';
+import { settlePasses } from '@kettlehour/rules/booking/lateCheckIn';
 import { bookEach } from '@kettlehour/rules/booking/member';
 import { setStatus } from '@kettlehour/rules/booking/staff';
 import { findLiveBooking, listBookedClassIds } from '../database/queries/bookings.js';
@@ -26,6 +27,8 @@ const forMember =
 export const recheckBookings = forMember(recheckCoverage);
 
 export const withdrawBookings = forMember(withdraw);
+
+export const settleBookings = forMember(settlePasses);
 
 /** Checks a booked athlete in, however late. Any other status is left as it is. */
 export const checkInForResult = async (tx, { sessionId, userId, actorId }) => {

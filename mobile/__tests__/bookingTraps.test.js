@@ -163,6 +163,39 @@ describe('a roster', () => {
     expect(statuses()).toEqual(['checked_in']);
   });
 
+  /** The class has ended on an open roster, and Mia has one class left. */
+  const endClass = async () => {
+    for (const membership of gym.world.memberships) membership.classesLeft = 1;
+    const evening = await gym.addClass('18:00');
+    const app = await openRoster({ start: at('05:01'), durationMin: 1 });
+    await screen.findByText('Mia Tanaka');
+    jest.setSystemTime(new Date(at('05:03')));
+    return { ...app, rebook: () => elsewhere(() => gym.member.api.bookings.book(evening.id)).then(() => pass(100)) };
+  };
+
+  test.each([
+    ['a tap', /^(MT)?\s*Mia Tanaka/],
+    ['Check in all', 'Check in all'],
+  ])('asks before %s cancels a newer booking', async (_way, control) => {
+    await (await endClass()).rebook();
+    await tap(control);
+    expect(screen.getByText(/^Mia Tanaka has since booked Monday 1 March at 18:00/)).toBeOnTheScreen();
+    expect(statuses()).toEqual(['booked', 'booked']);
+    await tap('Check in anyway');
+    expect(statuses()).toEqual(['checked_in', 'cancelled']);
+  });
+
+  test('leaves a newer booking that it could not know of when taps run on to Absent', async () => {
+    const app = await endClass();
+    await app.cutNetwork();
+    await tap(/^(MT)?\s*Mia Tanaka/);
+    await tap(/^(MT)?\s*Mia Tanaka/);
+    await app.rebook();
+    await app.restoreNetwork();
+    await pass(100);
+    expect(statuses()).toEqual(['absent', 'booked']);
+  });
+
   test('names the result of someone who is marked absent, and drops the question when it changes', async () => {
     await openRoster();
     await tap('Check in all');

@@ -6,6 +6,7 @@ import { at } from '../../test/support/classes.js';
 import { changeClasses } from '../src/booking/classChanges.js';
 import { recheckCoverage, withdraw } from '../src/booking/coverage.js';
 import { byId } from '../src/booking/decide.js';
+import { cancelledByCheckIn } from '../src/booking/lateCheckIn.js';
 import { book, cancel, checkIn, switchClass } from '../src/booking/member.js';
 import { tallyOf } from '../src/booking/seats.js';
 import { setStatus, walkIn } from '../src/booking/staff.js';
@@ -203,6 +204,7 @@ test('a late check-in is always kept, costs one class and one booking at most, a
     const isMissed = ({ status, sessionId }) => status === 'booked' && hasEnded(byId(world.classes, sessionId), now);
     for (const { id, userId } of world.bookings.filter(isMissed)) {
       const before = balancesOf(world);
+      const warned = desk.run('coach', cancelledByCheckIn, id).answer;
       const { answer, ledger, bookings, notices } = mark(id, 'checked_in');
       const displaced = bookings.filter((booking) => booking.userId === userId && booking.id !== id);
       assert.equal(answer.status, 'checked_in');
@@ -211,6 +213,7 @@ test('a late check-in is always kept, costs one class and one booking at most, a
         notices.filter(({ data }) => data.reason === 'late_check_in').map(({ data }) => data.sessionId),
         displaced.filter(({ status }) => status === 'cancelled').map(({ sessionId }) => sessionId),
       );
+      assert.equal(warned?.sessionId, displaced.find(({ status }) => status === 'cancelled')?.sessionId);
       endings.add(answer.membershipId ? (displaced[0]?.status ?? 'paid') : 'free');
 
       mark(id, 'absent');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { EVENTS } from '@kettlehour/rules/events';
 import { at, balanceOf, book, bookAll, createClass, createWorkout, lineUpOf } from '../support/classes.js';
 import { logResult, setAttendance } from '../support/community.js';
 import { PASS } from '../support/memberships.js';
@@ -60,6 +61,16 @@ describeContract('Started and ended classes, and walk-ins', (backend) => {
       assert.deepEqual(await balanceOf(gym, ann), [0, 0]);
     });
   }
+
+  it('says on the roster which booking a late check-in would cancel', async () => {
+    const { gym, ann, first, evening, newer } = await rebookLastClass();
+    const warning = async () => (await gym.admin.get(`/classes/${first.id}/roster`)).items[0].checkInCancels;
+    assert.deepEqual(await warning(), { sessionId: evening.id, start: evening.start, status: 'booked' });
+    const desk = await backend.listen(gym.admin);
+    await ann.post(`/bookings/${newer.id}/cancel`);
+    await desk.next(EVENTS.changed, ({ subject, sessionIds }) => subject === 'roster' && sessionIds[0] === first.id);
+    assert.equal(await warning(), null);
+  });
 
   it('charges nothing for a late check-in whose class is spent, and gives nothing back for it', async () => {
     const { gym, ann, missed, newer } = await rebookLastClass();

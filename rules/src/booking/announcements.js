@@ -84,6 +84,12 @@ const staffAnnouncements = ({ boxId, staffIds, bookings, memberships }) => {
   return changedEvents({ user: staffIds }, [...subjects], { boxId, userIds });
 };
 
+const missedAnnouncements = ({ boxId, timeZone, staffIds, missedBookings }) => {
+  if (missedBookings.length === 0) return [];
+  const classes = missedBookings.map(({ sessionId: id, start }) => ({ id, start }));
+  return changedEvents({ user: staffIds }, [SUBJECTS.roster], { boxId, ...aboutClasses(classes, timeZone) });
+};
+
 const editAnnouncements = ({ boxId, timeZone, sessions, editedIds, formerSessions }) => {
   if (formerSessions.length === 0) return [];
   const edited = new Set(editedIds);
@@ -97,5 +103,6 @@ export const announcementsOf = (outcome) => [
   ...promotionAnnouncements(outcome),
   ...personalAnnouncements(outcome),
   ...staffAnnouncements(outcome),
+  ...missedAnnouncements(outcome),
   ...editAnnouncements(outcome),
 ];

@@ -1,4 +1,5 @@
 import { withLookups } from './lookups.js';
+import { isMissed } from './seats.js';
 
 /**
  * Every booking rule is a step on a private copy of the loaded state, which the step may change freely.
@@ -36,7 +37,8 @@ export const notify = (state, userIds, kind, session, detail) => {
 /**
  * Runs `step(state)`. The outcome has its `answer` and only what changed; a new booking's `from` is null.
  * `formerSessions` are the edited and removed classes as they were. `editedBookings` are those, both before and after,
- * whose class now reads differently on a calendar.
+ * whose class now reads differently on a calendar. `missedBookings` share a membership with a changed one, so checking
+ * them in may now cost something else.
  */
 export const decide = (loaded, step) => {
   const state = withLookups({
@@ -45,6 +47,7 @@ export const decide = (loaded, step) => {
     bookings: copies(loaded.bookings),
     memberships: copies(loaded.memberships),
     removedIds: [],
+    overbookedUserIds: [],
     ledger: [],
     notices: [],
   });
@@ -74,6 +77,7 @@ export const decide = (loaded, step) => {
   const formerIds = new Set([...editedIds, ...state.removedIds]);
   const touchedIds = new Set([...editedIds, ...changes.map(({ sessionId }) => sessionId)]);
   for (const id of state.removedIds) touchedIds.delete(id);
+  const payerIds = new Set(bookings.flatMap(({ membershipId }) => membershipId ?? []));
 
   return {
     answer,
@@ -95,6 +99,10 @@ export const decide = (loaded, step) => {
     memberships: state.memberships.filter(
       ({ classesLeft }, index) => classesLeft !== loaded.memberships[index].classesLeft,
     ),
+    missedBookings: state.bookings.filter(
+      (booking) => payerIds.has(booking.membershipId) && isMissed(booking, loaded.now),
+    ),
+    overbookedUserIds: state.overbookedUserIds,
     ledger: state.ledger,
     notices: state.notices,
   };

@@ -1,26 +1,33 @@
 import { isCounted, isValidOn } from '../memberships.js';
 import { classDate, payerFor } from './eligibility.js';
-import { bookingsOf, membershipById } from './lookups.js';
+import { bookingById, bookingsOf, membershipById, membershipsOf } from './lookups.js';
 import { moveTo, release, tellMember } from './moves.js';
-import { reservesClass } from './seats.js';
+import { isMissed, reservesClass } from './seats.js';
 
 // A class that has ended reserves nothing, so the class of the pass that it held may be booked again, or even spent.
 
+export const SETTLE_AFTER_MIN = 5;
+
+const freePayer = (state, booking) => payerFor(state, { session: booking, userId: booking.userId });
+
 const latePayer = (state, booking) => {
   const own = membershipById(state, booking.membershipId);
-  const free = payerFor(state, { session: booking, userId: booking.userId });
+  const free = freePayer(state, booking);
   if (free && !isCounted(free)) return free;
   if (!own || !isValidOn(own, classDate(state, booking))) return free;
   return own.classesLeft > 0 ? own : undefined;
 };
 
-/** The newest of the bookings that `pass` can no longer pay for move to another membership, or are cancelled. */
+/** The newest of the bookings that `pass` pays for, past the first `count`. */
+const reservationsBeyond = (state, pass, count) =>
+  bookingsOf(state, pass.userId)
+    .filter((booking) => booking.membershipId === pass.id && reservesClass(booking, state.now))
+    .slice(count);
+
+/** The bookings that `pass` can no longer pay for move to another membership, or are cancelled. */
 const displaceNewest = (state, pass) => {
-  const reservations = bookingsOf(state, pass.userId).filter(
-    (booking) => booking.membershipId === pass.id && reservesClass(booking, state.now),
-  );
-  for (const booking of reservations.slice(pass.classesLeft)) {
-    const payer = payerFor(state, { session: booking, userId: pass.userId });
+  for (const booking of reservationsBeyond(state, pass, pass.classesLeft)) {
+    const payer = freePayer(state, booking);
     if (payer) {
       booking.membershipId = payer.id;
     } else {
@@ -30,10 +37,29 @@ const displaceNewest = (state, pass) => {
   }
 };
 
-/** Checks in someone who had a seat in a class that has ended. With nothing left to charge, no membership pays. */
-export const checkInLate = (state, booking) => {
+/**
+ * Checks in someone who had a seat in a class that has ended. With nothing left to charge, no membership pays.
+ * A `tentative` check-in may be a tap on its way to Absent, so it leaves newer bookings to `settlePasses`.
+ */
+export const checkInLate = (state, booking, { tentative }) => {
   const payer = latePayer(state, booking);
   booking.membershipId = payer?.id ?? null;
   moveTo(state, booking, 'checked_in');
-  if (payer && isCounted(payer)) displaceNewest(state, payer);
+  if (!payer || !isCounted(payer)) return;
+  if (!tentative) displaceNewest(state, payer);
+  else if (reservationsBeyond(state, payer, payer.classesLeft).length > 0) state.overbookedUserIds.push(payer.userId);
+};
+
+/** Due `SETTLE_AFTER_MIN` after a tentative check-in. If that was undone meanwhile, there is nothing to do. */
+export const settlePasses = (state, { userId }) => {
+  for (const pass of membershipsOf(state, userId).filter(isCounted)) displaceNewest(state, pass);
+};
+
+/** The newer booking, as { sessionId, start, status }, that checking a missed one in would cancel; or null. */
+export const cancelledByCheckIn = (state, bookingId) => {
+  const booking = bookingById(state, bookingId);
+  const payer = booking && isMissed(booking, state.now) && latePayer(state, booking);
+  if (!payer || !isCounted(payer)) return null;
+  const lost = reservationsBeyond(state, payer, payer.classesLeft - 1).find((newer) => !freePayer(state, newer));
+  return lost ? { sessionId: lost.sessionId, start: lost.start, status: lost.status } : null;
 };

@@ -24,6 +24,10 @@ export const availabilityOf = (session, now) => ({
 
 export const isOpen = ({ status }) => status === 'booked' || status === 'waitlisted';
 
+/** A seat in a class that ended with no check-in. */
+export const isMissed = (booking, now) =>
+  (booking.status === 'booked' || booking.status === 'absent') && hasEnded(booking, now);
+
 /** Nobody moves up once a class has started, so from then on a waitlist place blocks nothing. */
 const isInLine = (booking, now) => booking.status === 'waitlisted' && !hasStarted(booking, now);
 

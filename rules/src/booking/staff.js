@@ -30,15 +30,15 @@ const makeRoom = (session, athleteName, addSpot) => {
 };
 
 /** Makes a booking booked or checked in, whatever it was. */
-const seat = (state, booking, status, addSpot) => {
+const seat = (state, booking, { status, addSpot, tentative }) => {
   const { status: from, userId } = booking;
   const session = sessionOf(state, booking);
   const name = nameOf(state, booking);
   const claim = { session, userId, ignoring: booking, athleteName: userId === state.actorId ? undefined : name };
 
   const isOver = hasEnded(session, state.now);
-  // Whoever had a seat was covered then, so what their pass holds by now is no reason to refuse.
-  const isLate = isOver && (usesSeat(from) || from === 'absent');
+  // Whoever had a seat, or was given one from the waitlist, was covered then, whatever their pass has left by now.
+  const isLate = isOver && (usesSeat(from) || from === 'absent' || (from === 'waitlisted' && status === 'booked'));
 
   if (!claimsTime(booking, state.now)) {
     requireFreeTime(state, claim);
@@ -49,7 +49,7 @@ const seat = (state, booking, status, addSpot) => {
   const payer = isLate ? undefined : requirePayer(state, claim);
   if (!usesSeat(from)) makeRoom(session, name, addSpot);
 
-  if (isLate && status === 'checked_in') checkInLate(state, booking);
+  if (isLate && status === 'checked_in') checkInLate(state, booking, { tentative });
   else moveTo(state, booking, status, payer);
   if (from === 'waitlisted') tellPromoted(state, booking);
 };
@@ -70,7 +70,7 @@ const remove = (state, booking) => {
 };
 
 /** `from` is the status that the coach last saw. */
-export const setStatus = (state, { bookingId, status, from, addSpot }) => {
+export const setStatus = (state, { bookingId, status, from, addSpot, tentative }) => {
   const booking = bookingById(state, bookingId);
   if (booking.status === status) return bookingView(booking);
   if (!booking.userId) throw ruleRefusal('booking_closed', "A former member's attendance cannot be changed");
@@ -85,7 +85,7 @@ export const setStatus = (state, { bookingId, status, from, addSpot }) => {
     if (booking.status === 'waitlisted') throw ruleRefusal('no_seat', `${current}, with no spot to be absent from`);
     moveTo(state, booking, 'absent');
   } else {
-    seat(state, booking, status, addSpot);
+    seat(state, booking, { status, addSpot, tentative });
   }
   return bookingView(booking);
 };
@@ -97,7 +97,7 @@ export const walkIn = (state, { sessionId, userId, status, addSpot }) => {
   const { capacity } = session;
   const listed = liveBookingsIn(state, session).find((booking) => booking.userId === userId);
   const booking = listed ?? addBooking(state, { session, userId, isWalkIn: true });
-  if (booking.status !== status && booking.status !== 'checked_in') seat(state, booking, status, addSpot);
+  if (booking.status !== status && booking.status !== 'checked_in') seat(state, booking, { status, addSpot });
   if (!listed) booking.hasAddedSpot = session.capacity > capacity;
   return bookingView(booking);
 };

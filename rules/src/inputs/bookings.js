@@ -11,6 +11,7 @@ export const statusInput = z.object({
   status: oneOf(STAFF_STATUSES, 'a status'),
   from: optional(oneOf([...STAFF_STATUSES, 'waitlisted'], 'a status')),
   addSpot: flag().default(false),
+  tentative: flag().default(false),
 });
 
 export const walkInInput = z.object({

@@ -1,10 +1,13 @@
 import { byId } from '@kettlehour/rules/booking/decide';
+import { cancelledByCheckIn } from '@kettlehour/rules/booking/lateCheckIn';
+import { withLookups } from '@kettlehour/rules/booking/lookups';
 import { draftView, mergeEntries } from '@kettlehour/rules/coaching/drafts';
 import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { draftInput, rosterResultInput } from '@kettlehour/rules/inputs/coaching';
 import { anyScoreInput } from '@kettlehour/rules/inputs/results';
 import { personOf, staff, memberOf } from '../access.js';
+import { stateOf } from '../bookingSteps.js';
 import { rosterOf } from './classes.js';
 import { isOf, postResult } from './results.js';
 
@@ -20,10 +23,12 @@ const showRoster = (call) => {
   const session = byId(world.classes, params.id);
   const earlier = world.classes.filter(({ boxId, start }) => boxId === session.boxId && start < session.start);
   const visits = world.bookings.filter(({ status, sessionId }) => status === 'checked_in' && byId(earlier, sessionId));
+  const state = withLookups(stateOf(call));
   return {
     items: rosterOf(call, session).map((row) => ({
       ...row,
       classesLeft: byId(world.memberships, row.membershipId)?.classesLeft ?? null,
+      checkInCancels: cancelledByCheckIn(state, row.id),
       firstClass: !visits.some(({ userId }) => userId === row.userId),
       result: scoreOf(world, session.id, row.userId),
       latestNote: null,

@@ -1,7 +1,6 @@
 import { tallyOf } from '@kettlehour/rules/booking/seats';
-import { checkInOpensAt } from '@kettlehour/rules/classTimes';
 import { rowKey } from '@kettlehour/rules/coaching/roster';
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, FigureTiles, Heading, Panel, Row, Text } from '../../../components';
@@ -10,6 +9,7 @@ import { useConfirm } from '../../../src/hooks/questions';
 import { openScreen } from '../../../src/stores/place';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatDay } from '../../../src/utils/dateText';
+import { checkInAllQuestion } from './moveQuestion';
 import RosterRow from './RosterRow';
 
 const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
@@ -21,7 +21,10 @@ const RosterList = ({ desk }) => {
   const date = dateIn(session.start, session.timeZone);
   const tally = tallyOf(rows);
   const expected = rows.filter(({ athlete, status }) => athlete && status === 'booked');
-  const confirm = useConfirm(session.start, expected.map(rowKey));
+  const confirm = useConfirm(
+    session.start,
+    expected.map((row) => [rowKey(row), row.checkInCancels]),
+  );
 
   // Rows are seldom drawn again, so their handlers reach the current desk through a ref.
   const deskRef = useRef(desk);
@@ -36,14 +39,9 @@ const RosterList = ({ desk }) => {
   };
 
   const handleCheckInAll = async () => {
-    const question = {
-      title: t('coach.roster.early.title', { count: expected.length }),
-      message: t('coach.roster.early.message', { day: formatDay(date), time: timeIn(session.start, session.timeZone) }),
-      yes: t('coach.roster.early.yes'),
-      kind: 'main',
-    };
-    if (Date.now() < checkInOpensAt(session) && !(await confirm(question))) return;
-    const ids = await Promise.all(expected.map((row) => move(row, 'checked_in')));
+    const question = checkInAllQuestion(session, expected);
+    if (question && !(await confirm(question))) return;
+    const ids = await Promise.all(expected.map((row) => move(row, 'checked_in', { isAgreed: true })));
     reportQueued(ids, t('coach.roster.checkedInAll', { count: expected.length }));
   };
 

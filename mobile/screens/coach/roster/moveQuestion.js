@@ -1,8 +1,19 @@
 import { isToldOfRemoval } from '@kettlehour/rules/booking/staff';
+import { checkInOpensAt } from '@kettlehour/rules/classTimes';
+import { dateIn, timeIn } from '@kettlehour/rules/time';
 import i18n from '../../../src/i18n';
+import { formatDay } from '../../../src/utils/dateText';
 import { formatResult } from '../coachText';
 
 const say = (key, values) => i18n.t(`coach.roster.${key}`, values);
+
+const whenIs = ({ start }, { timeZone }) => ({
+  day: formatDay(dateIn(start, timeZone)),
+  time: timeIn(start, timeZone),
+});
+
+const describeLoss = (session, { athlete, checkInCancels }) =>
+  say(`late.${checkInCancels.status}`, { name: athlete.name, ...whenIs(checkInCancels, session) });
 
 const aboutRemoval = (session, row) => ({
   title: say('remove.title', { name: row.athlete.name }),
@@ -20,12 +31,28 @@ const aboutRemoval = (session, row) => ({
 export const moveQuestion = (session, row, { status, addSpot }) => {
   const { name } = row.athlete;
   if (status === 'cancelled') return aboutRemoval(session, row);
-  if (addSpot)
-    return { title: say('fullTitle'), message: say('fullMessage', { name }), yes: say('addSpot'), kind: 'main' };
+  const loss = status === 'checked_in' && row.checkInCancels && describeLoss(session, row);
+  if (addSpot) {
+    const message = [say('fullMessage', { name }), loss].filter(Boolean).join(' ');
+    return { title: say('fullTitle'), message, yes: say('addSpot'), kind: 'main' };
+  }
+  if (loss) return { title: say('late.title', { name }), message: loss, yes: say('late.yes') };
   if (row.status !== 'checked_in' || !row.result) return undefined;
   return {
     title: say('hasResult.title', { name }),
     message: say('hasResult.message', { score: formatResult(row.result) }),
     yes: say(`hasResult.${status}`),
   };
+};
+
+/** The same for Check in all. */
+export const checkInAllQuestion = (session, rows) => {
+  const count = rows.length;
+  if (Date.now() < checkInOpensAt(session)) {
+    const message = say('early.message', whenIs(session, session));
+    return { title: say('early.title', { count }), message, yes: say('early.yes'), kind: 'main' };
+  }
+  const losses = rows.filter(({ checkInCancels }) => checkInCancels).map((row) => describeLoss(session, row));
+  if (losses.length === 0) return undefined;
+  return { title: say('late.titleAll', { count }), message: losses.join('\n\n'), yes: say('late.yes') };
 };

@@ -5,14 +5,21 @@ import { queueScore, queueStatus } from '../../../src/hooks/roster';
 import { moveQuestion } from './moveQuestion';
 
 const hasChanged = (before, rows) => {
-  const { status, result } = rows.find(({ userId }) => userId === before.userId);
-  return status !== before.status || (result !== before.result && !isSameScore(result, before.result));
+  const { status, result, checkInCancels } = rows.find(({ userId }) => userId === before.userId);
+  return (
+    status !== before.status ||
+    checkInCancels?.sessionId !== before.checkInCancels?.sessionId ||
+    (result !== before.result && !isSameScore(result, before.result))
+  );
 };
 
 // The spot that was added for a walk-in goes with them, before the class says so.
 const losesSpot = ({ hasAddedSpot, status, waiting }) => hasAddedSpot && status === 'cancelled' && waiting.length > 0;
 
-/** Gives `move(row, status)`, which resolves to the id of the queued write, or to false if the row stays. */
+/**
+ * Gives `move(row, status, { isAgreed? })`, which resolves to the id of the queued write, or to false if the row stays.
+ * With `isAgreed` the caller has asked already.
+ */
 const useMove = (session, rows, scoring) => {
   const [askedAbout, setAskedAbout] = useState(null);
   const capacity = session.capacity - rows.filter(losesSpot).length;
@@ -32,9 +39,14 @@ const useMove = (session, rows, scoring) => {
       scoring.draft.clear([row.userId]);
   };
 
-  return async (row, status) => {
-    const change = { status, addSpot: needsSpot(rows, capacity, { from: row.status, status }) };
-    const question = moveQuestion(session, row, change);
+  return async (row, status, { isAgreed } = {}) => {
+    const change = {
+      status,
+      addSpot: needsSpot(rows, capacity, { from: row.status, status }),
+      // By the time it arrives, it may cost a booking that the coach was never asked about.
+      tentative: status === 'checked_in' && !row.checkInCancels,
+    };
+    const question = !isAgreed && moveQuestion(session, row, change);
     if (question && !(await ask(row, question))) return false;
     if (scoring.active?.row.userId === row.athlete.id) scoring.finish();
     if (status === 'cancelled') dropScores(row);
