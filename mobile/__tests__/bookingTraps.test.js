@@ -90,6 +90,19 @@ test('the review prompt comes when the class ends, and is then read no more', as
   expect(request.mock.calls.filter(([{ path }]) => path.endsWith('/review-prompt'))).toEqual([]);
 });
 
+test('the form of a late result says that it costs a newer booking', async () => {
+  for (const membership of gym.world.memberships) membership.classesLeft = 1;
+  const { id: sessionId } = await gym.addClass('05:01', {
+    durationMin: 1,
+    workoutId: (await gym.addWorkout('Fran')).id,
+  });
+  await gym.member.api.bookings.book(sessionId);
+  jest.setSystemTime(new Date(at('05:03')));
+  await gym.member.api.bookings.book((await gym.addClass('18:00')).id);
+  await openApp(gym, { open: ['ResultEntry', { sessionId }] });
+  expect(await screen.findByText(/Your newest booking is cancelled/)).toBeOnTheScreen();
+});
+
 describe('a roster', () => {
   const statuses = () => gym.world.bookings.map(({ status }) => status);
 

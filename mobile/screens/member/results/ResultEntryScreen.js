@@ -16,6 +16,7 @@ import Page from '../../common/Page';
 import ResultForm from '../../common/results/ResultForm';
 import ResultNotes from '../timer/history/ResultNotes';
 import TimerResultScreen from '../timer/history/TimerResultScreen';
+import CheckInNote from './CheckInNote';
 
 /** My result for a class. Saving links the `timed` session to it, which keeps the score if the class cannot. */
 const ResultEntryScreen = ({ navigation, route }) => {
@@ -92,14 +93,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
           detail={t('results.entry.replacesHint')}
         />
       )}
-      {status === 'booked' && !refusal && (
-        <Callout
-          tone="highlight"
-          icon="account-check-outline"
-          title={t('results.entry.checksIn')}
-          detail={t('results.entry.checksInHint')}
-        />
-      )}
+      {status === 'booked' && !refusal && <CheckInNote session={session} />}
     </ResultForm>
   );
 };
