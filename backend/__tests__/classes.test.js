@@ -7,6 +7,7 @@ import {
   book,
   bookAll,
   createClass,
+  createSeries,
   createWorkout,
   gymWith,
   lineUpOf,
@@ -55,15 +56,26 @@ test('a coach hears what others do to their classes, and not what they do themse
   await edit(gym.admin, { coachId: gym.admin.id });
   server.clock.advance(1000);
   const other = await createClass(gym, { start: at('07:00') });
+  server.clock.advance(1000);
   assert.equal((await gym.admin.delete(`/classes/${other.id}`)).coaches, 1);
 
   assert.deepEqual(await inboxOf(gym.coach), [
     'WOD on Mon 1 Mar at 07:00 will not take place.',
+    'You now coach WOD on Mon 1 Mar at 07:00.',
     'You no longer coach Yoga on Mon 1 Mar at 19:00.',
     'WOD on Mon 1 Mar at 18:00 has moved to 19:00 and is now Yoga.',
     'You now coach WOD on Mon 1 Mar at 18:00.',
   ]);
   assert.deepEqual(await inboxOf(gym.admin), []);
+});
+
+test('a new series is one notice to its coach, and classes that are over are none', async () => {
+  const gym = await server.createGym();
+  await createClass(gym, { start: at('03:00') });
+  await createSeries(gym, { from: '2027-02-15', until: '2027-03-15' });
+  assert.deepEqual(await inboxOf(gym.coach), [
+    'You now coach WOD on Mon 1 Mar at 18:00. This also affects 2 classes after it.',
+  ]);
 });
 
 test('a move is previewed, then cancels what it makes invalid and fills those seats', async () => {
@@ -194,6 +206,22 @@ test('a workout is edited field by field, and results fix its score type and kee
   await assert.rejects(change(gym, session, { workoutId: cindy.id }), { code: 'score_type_fixed' });
   await assert.rejects(gym.admin.delete(`/classes/${session.id}`), { code: 'class_has_results' });
   await assert.rejects(change(gym, session, { start: at('18:00', TUESDAY) }), { code: 'class_has_results' });
+});
+
+test('a review keeps a class that nobody was checked in to, unless its author is marked absent', async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const session = await createClass(gym, { start: at('06:00') });
+  const seat = await book(ann, session);
+  const path = `/classes/${session.id}`;
+  server.clock.set(at('12:00'));
+  await ann.put(`${path}/review`, { stars: 2 });
+  await assert.rejects(gym.admin.delete(path), { code: 'class_has_reviews' });
+  await assert.rejects(change(gym, session, { start: at('18:00') }), { code: 'class_has_reviews' });
+
+  await gym.admin.put(`/bookings/${seat.id}/status`, { status: 'absent' });
+  await change(gym, session, { start: at('18:00') });
+  assert.deepEqual(await lineUpOf(gym, session), ['Ann booked']);
+  assert.deepEqual(await ann.get(`${path}/review`), { review: null });
 });
 
 test('a class that is moved into the past by a slip tells its people, and can be moved back', async () => {

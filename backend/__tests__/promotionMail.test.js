@@ -22,7 +22,11 @@ const gym = await server.createGym();
 const promoteSomeone = async (prefs = {}) => {
   const [holder, waiter] = [await addAthlete(server, gym), await addAthlete(server, gym)];
   await waiter.patch('/me/notification-prefs', prefs);
-  const session = await createClass(gym, { start: new Date(Date.now() + 2 * DAY_MS), capacity: 1 });
+  const session = await createClass(gym, {
+    start: new Date(Date.now() + 2 * DAY_MS),
+    capacity: 1,
+    coachId: gym.admin.id,
+  });
   const [seat] = await bookAll([holder, waiter], session);
   await Promise.all(processes.map((each) => each.as(holder).post(`/bookings/${seat.id}/cancel`)));
   assert.equal((await waiter.get(`/classes/${session.id}`)).myBooking.status, 'booked');

@@ -10,11 +10,12 @@ import { slotDate } from '@kettlehour/rules/series/slots';
 import { requireSwapFits, swappedClass } from '@kettlehour/rules/workoutChanges';
 import { anyHasResults, findClass, listSeriesClasses } from '../database/queries/classes.js';
 import { listClassScores } from '../database/queries/results.js';
+import { anyHasReviews, deleteClassReviews } from '../database/queries/reviews.js';
 import { findSeries } from '../database/queries/series.js';
 import { findWorkout } from '../database/queries/workouts.js';
 import { digest } from '../secrets.js';
 import { applyChange } from '../services/bookingChanges.js';
-import { planClassChanges } from '../services/classChanges.js';
+import { planClassChanges, runClassChanges } from '../services/classChanges.js';
 import { checkChoices } from '../services/classChoices.js';
 import { readClass } from '../services/classes.js';
 import { requireClassRoom } from '../services/quotas.js';
@@ -28,6 +29,8 @@ const atOf = ({ box, now }) => ({ now, timeZone: box.timeZone, newId: randomUUID
 const requireNew = async ({ tx, box, now }, plan) =>
   requireNoDuplicates(plan, await loadTimetable(tx, box.id, now), box.timeZone);
 
+const tellCoach = ({ tx, box, user }, added) => runClassChanges(tx, { boxId: box.id, actorId: user.id, added });
+
 export const createClass = async (call) => {
   const { tx, box } = call;
   const { refuseDuplicates, ...fields } = call.body;
@@ -36,6 +39,7 @@ export const createClass = async (call) => {
   await requireClassRoom(tx, box, { added });
   if (refuseDuplicates) await requireNew(call, { added });
   const [{ id }] = await addClasses(tx, box.id, added);
+  await tellCoach(call, added);
   return readClass(tx, id, call);
 };
 
@@ -47,6 +51,7 @@ export const createSeries = async (call) => {
   await requireClassRoom(tx, box, plan);
   if (refuseDuplicates) await requireNew(call, plan);
   await saveSeries(tx, plan);
+  await tellCoach(call, plan.added);
   return { ...plan.series, classes: plan.added.length };
 };
 
@@ -73,16 +78,31 @@ const countMovedResults = async (db, boxId, outcome) => {
   return results.length;
 };
 
+/** The finished classes that an outcome moves, as they would be. */
+const repairedIn = ({ answer, now }) =>
+  answer.edited
+    .filter(({ before, session }) => before.start !== session.start && hasEnded(before, now))
+    .map(({ session }) => session);
+
+const requireHistoryKept = async (db, outcome) => {
+  const undoneIds = outcome.changes.filter(({ from }) => from === 'checked_in').map(({ sessionId }) => sessionId);
+  const ids = [...outcome.removedIds, ...undoneIds, ...repairedIn(outcome).map(({ id }) => id)];
+  const [hasResults, hasReviews] = await Promise.all([anyHasResults(db, ids), anyHasReviews(db, ids)]);
+  if (hasResults) {
+    throw ruleRefusal('class_has_results', 'Athletes have logged results in this class, so it stays as it is');
+  }
+  if (hasReviews) {
+    throw ruleRefusal(
+      'class_has_reviews',
+      'This class has reviews, so it stays as it is. If it was not held, mark its athletes absent first',
+    );
+  }
+};
+
 const decideOn = async (db, { box, user, now }, plan) => {
   await requireClassRoom({ ...db, now }, box, plan);
   const outcome = await planClassChanges({ ...db, now }, { ...plan, boxId: box.id, actorId: user.id });
-  const undoneIds = outcome.changes.filter(({ from }) => from === 'checked_in').map(({ sessionId }) => sessionId);
-  const repairedIds = outcome.answer.edited
-    .filter(({ before, session }) => before.start !== session.start && hasEnded(before, now))
-    .map(({ session }) => session.id);
-  if (await anyHasResults(db, [...outcome.removedIds, ...undoneIds, ...repairedIds])) {
-    throw ruleRefusal('class_has_results', 'Athletes have logged results in this class, so it stays as it is');
-  }
+  await requireHistoryKept(db, outcome);
   return { plan, outcome, results: await countMovedResults(db, box.id, outcome) };
 };
 
@@ -109,6 +129,9 @@ const describe = async (db, { box, body = {}, now }, decision) => {
 
 const store = async (tx, { plan, outcome }) => {
   if (plan.split) await splitSeries(tx, plan);
+  // Those marked absent are booked again, which would let their reviews count before the class is held.
+  const reopenedIds = repairedIn(outcome).flatMap((session) => (hasEnded(session, outcome.now) ? [] : session.id));
+  if (reopenedIds.length > 0) await deleteClassReviews(tx, reopenedIds);
   await applyChange(tx, outcome);
   if (plan.series) await saveSeries(tx, plan);
 };

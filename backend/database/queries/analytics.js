@@ -1,6 +1,7 @@
 import { localTime } from '../localTime.js';
 import { person } from '../people.js';
 import { sql } from '../sql.js';
+import { REVIEW_COUNTS } from './reviews.js';
 
 /** The `groups` of `periodFigures`. Weeks count from the box date `firstDay`, which begins at `from`. */
 export const sumFinishedClasses = (db, { box, coachId, firstDay, from, now }) => db.all`
@@ -17,11 +18,7 @@ export const sumFinishedClasses = (db, { box, coachId, firstDay, from, now }) =>
       ${coachId ? sql`AND c.coach_id = ${coachId}` : sql``}) finished
   GROUP BY GROUPING SETS ((week), (weekday, hour)) ORDER BY hour, weekday`;
 
-/** A review counts while its author has a seat in the class and is not its coach. Either can be corrected later. */
-const countsFor = (coachId) => sql`r.user_id IS DISTINCT FROM r.coach_id
-  AND (SELECT status FROM bookings WHERE session_id = r.session_id AND user_id = r.user_id AND status <> 'cancelled')
-    IN ('booked', 'checked_in')
-  ${coachId ? sql`AND r.coach_id = ${coachId}` : sql``}`;
+const countsFor = (coachId) => sql`${REVIEW_COUNTS} ${coachId ? sql`AND r.coach_id = ${coachId}` : sql``}`;
 
 export const countStars = (db, { boxId, coachId, from }) => db.all`
   SELECT r.stars, count(*) FROM reviews r

@@ -3,6 +3,14 @@ import { inserted, sql } from '../sql.js';
 
 const REVIEW = sql`id, session_id, user_id, coach_id, stars, text, created_at`;
 
+/** Review `r` counts while its author has a seat in the class and is not its coach. Either can be corrected later. */
+export const REVIEW_COUNTS = sql`r.user_id IS DISTINCT FROM r.coach_id
+  AND (SELECT status FROM bookings WHERE session_id = r.session_id AND user_id = r.user_id AND status <> 'cancelled')
+    IN ('booked', 'checked_in')`;
+
+export const anyHasReviews = async (db, sessionIds) =>
+  Boolean(await db.one`SELECT FROM reviews r WHERE r.session_id = ANY(${sessionIds}) AND ${REVIEW_COUNTS} LIMIT 1`);
+
 export const findReview = (db, sessionId, userId) =>
   db.one`SELECT ${REVIEW} FROM reviews WHERE session_id = ${sessionId} AND user_id = ${userId}`;
 
@@ -13,6 +21,8 @@ export const upsertReview = (db, review) => db.one`
 
 export const deleteReview = (db, sessionId, userId) =>
   db.run`DELETE FROM reviews WHERE session_id = ${sessionId} AND user_id = ${userId}`;
+
+export const deleteClassReviews = (db, sessionIds) => db.run`DELETE FROM reviews WHERE session_id = ANY(${sessionIds})`;
 
 /** The last class that someone attended in a box, if it started after `since` and is theirs to review still. */
 export const findClassToReview = (db, { boxId, userId, since, now }) => db.one`

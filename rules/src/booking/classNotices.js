@@ -59,4 +59,6 @@ export const tellOfRemoval = (state, session) => {
   tellCoach(state, session, 'coaching_cancelled');
 };
 
-export const tellOfAddition = (state, session) => tellCoach(state, session, 'coaching_assigned');
+export const tellOfAddition = (state, session) => {
+  if (!hasEnded(session, state.now)) tellCoach(state, session, 'coaching_assigned');
+};
