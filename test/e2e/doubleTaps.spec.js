@@ -71,6 +71,7 @@ test('a walk-in tapped twice spares the row under the sheet, and a row counts ev
   await button(page, 'Check in all').click();
   const spot = await middleOf(row(page, 'Ben Ito Checked in'));
   await page.getByRole('button', { name: /walk-in/i }).click();
+  await page.getByLabel('Search by name').fill('Zoe');
 
   await row(page, 'Zoe A').click({ trial: true });
   await tapTwice(page, spot, async () => {

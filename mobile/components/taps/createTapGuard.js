@@ -10,6 +10,7 @@ export const createTapGuard = () => {
   const controls = new Set();
   const pauses = new Map();
   let lastTap = null;
+  let isLookDue = false;
 
   const pause = (control) => {
     lastTap.seen.add(control);
@@ -26,14 +27,26 @@ export const createTapGuard = () => {
     if (!lastTap.seen.has(control) && control.isAt(lastTap.y)) pause(control);
   };
 
+  const hasTappedLeft = () => lastTap && !(controls.has(lastTap.control) && lastTap.control.isAt(lastTap.y));
+
   /** If the tapped control has left its place, pauses what is there now. */
   const look = () => {
-    if (!lastTap || (controls.has(lastTap.control) && lastTap.control.isAt(lastTap.y))) return;
+    if (!hasTappedLeft()) return;
     lastTap.followedUntil = Date.now() + FOLLOW_MS;
     controls.forEach(pauseIfUnderTap);
   };
 
   const isFollowing = () => Date.now() < lastTap?.followedUntil;
+
+  /** A control that comes or goes may push another under the finger. */
+  const lookAfterShift = () => {
+    if (isLookDue || !isFollowing()) return;
+    isLookDue = true;
+    queueMicrotask(() => {
+      isLookDue = false;
+      if (hasTappedLeft()) controls.forEach(pauseIfUnderTap);
+    });
+  };
 
   return {
     look,
@@ -49,11 +62,13 @@ export const createTapGuard = () => {
       controls.add(control);
       if (control === lastTap?.control || (isFollowing() && control.isAt(slides ? undefined : lastTap.y)))
         pause(control);
+      lookAfterShift();
     },
     removed: (control) => {
       controls.delete(control);
       // What takes its place is not laid out until React's commit is over.
       if (control === lastTap?.control) queueMicrotask(look);
+      else lookAfterShift();
     },
   };
 };

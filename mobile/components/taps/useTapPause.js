@@ -3,7 +3,7 @@ import { createContext, useContext, useLayoutEffect, useRef, useState } from 're
 import { useTapGuard } from './TapGuard';
 
 // How far a finger strays between two taps.
-const DRIFT = 8;
+const DRIFT = 16;
 
 export const InSheetContext = createContext(false);
 
