@@ -1,5 +1,6 @@
 import { adjustInput } from '@kettlehour/rules/inputs/memberships';
 import { isCounted, isLive, movedRenewals } from '@kettlehour/rules/memberships';
+import { badInput } from '@kettlehour/rules/refusal';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Row, Sheet, SubmitButton, Text } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
@@ -22,7 +23,11 @@ const AdjustSheet = ({ membership, held, onOpenDetail, onClose }) => {
   const confirm = useConfirm(status, reserved);
 
   const current = { start, end, note: '', ...(counted && { classesLeft: String(classesLeft) }) };
-  const form = useEditForm(adjustInput, current, { save: (changes) => adjust.send(changes), onDone: onClose });
+  const save = ({ note, ...period }) => {
+    if (Object.keys(period).length === 0) throw badInput({ note: t('memberships.manage.reasonAlone') });
+    return adjust.send({ ...period, note });
+  };
+  const form = useEditForm(adjustInput, current, { save, onDone: onClose });
   const renewals = movedRenewals(membership, form.watch('end'), held, today);
   const effects = [
     renewals.length > 0 &&
