@@ -114,6 +114,19 @@ test('the workout form starts from the workout as it is now', async () => {
   expect(await screen.findByDisplayValue('Heavy Fran')).toBeOnTheScreen();
 });
 
+test("an edit to one band keeps someone else's to the other", async () => {
+  const workout = await gym.addWorkout('Fran');
+  let answer;
+  const app = await openAsAdmin(['AdminWorkoutForm', { workout }], {
+    'GET /workouts/:id': () => new Promise((resolve) => (answer = resolve)),
+    'PATCH /workouts/:id': workout,
+  });
+  await type('Elite, minutes', '2');
+  await meanwhile(() => answer({ ...workout, bands: { ...workout.bands, advanced: 540 } }));
+  await tap('Save');
+  expect(writesOf(app).map(({ body }) => body)).toEqual([{ bands: { elite: 120, advanced: 540 } }]);
+});
+
 test('a review is edited from what another phone wrote, and only its stars are sent', async () => {
   const sessionId = await bookedClass('Fran');
   jest.setSystemTime(new Date('2027-03-01T06:30:00Z'));

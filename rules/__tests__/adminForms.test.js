@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { membershipSummary } from '../src/boxPeople.js';
 import { formatCoordinates, readCoordinates } from '../src/coordinates.js';
-import { changedFields } from '../src/edits.js';
+import { changedFields, withEdits } from '../src/edits.js';
 import { boxChangeInput, boxFormInput } from '../src/inputs/boxes.js';
 import { classFormInput } from '../src/inputs/classes.js';
 import { workoutFormInput, workoutInput } from '../src/inputs/workouts.js';
@@ -91,6 +91,7 @@ test('laying the changed fields over the old ones gives the new, and none is sen
     fc.property(fields, fields, (before, after) => {
       const edits = changedFields(before, after);
       assert.deepEqual({ ...before, ...edits }, { ...after });
+      assert.deepEqual(withEdits({ ...after }, { ...before }, { ...before }), { ...after });
       for (const name of Object.keys(edits)) assert.notDeepEqual(edits[name], before[name]);
     }),
     SEEDED,

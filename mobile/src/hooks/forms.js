@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { changedFields } from '@kettlehour/rules/edits';
+import { changedFields, withEdits } from '@kettlehour/rules/edits';
 import { Refusal } from '@kettlehour/rules/refusal';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
@@ -56,11 +56,11 @@ export const useEditForm = (schema, current, { isNew, save, onDone }) => {
   const followed = useRef(current);
   useEffect(() => {
     if (JSON.stringify(current) === JSON.stringify(followed.current)) return;
-    const edits = changedFields(followed.current, getValues());
+    const edited = withEdits(current, followed.current, getValues());
     const kept = { keepErrors: true, keepIsSubmitted: true, keepFieldsRef: true };
     followed.current = current;
     reset(current, { ...kept, keepValues: true });
-    reset({ ...current, ...edits }, { ...kept, keepDefaultValues: true });
+    reset(edited, { ...kept, keepDefaultValues: true });
   });
 
   return { ...form, saveChanges };
