@@ -2,11 +2,13 @@ import { Refusal } from '@kettlehour/rules/refusal';
 import ipaddr from 'ipaddr.js';
 import pLimit from 'p-limit';
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { createQueues } from './queues.js';
 import { digest } from './secrets.js';
 
 const QUARTER_HOUR = 900;
 const DAY = 86_400;
 const AT_ONCE = 2;
+const MOST_WAITING = 500;
 
 // Counted in PostgreSQL, across processes. A whole gym can share one network, so the tight limits are per account.
 export const LIMITS = {
@@ -53,6 +55,16 @@ const consume = (limiter, key, things) =>
 const limitersOf = (limits, create) =>
   Object.fromEntries(Object.entries(limits).map(([name, limit]) => [name, create({ ...limit, keyPrefix: name })]));
 
+/** A network has only a few calls in the queues that everyone shares, so its flood makes nobody else wait long. */
+const queuePerNetwork = () => {
+  const queues = createQueues(AT_ONCE);
+  return async (network, work) => {
+    if (queues.lengthOf(network) < MOST_WAITING) return queues.run(network, work);
+    const refusal = new Refusal(429, 'busy', 'Many people on this network are signing in. Try again in a moment');
+    throw Object.assign(refusal, { retryAfterSec: 5 });
+  };
+};
+
 /** `keys` maps names in LIMITS to who is counted, the narrowest first: whom it stops cannot use up the wider ones. */
 export const createLimits = (pool) => {
   const store = { storeClient: pool, tableName: 'rate_limits', tableCreated: true, clearExpiredByTimeout: false };
@@ -61,6 +73,7 @@ export const createLimits = (pool) => {
   const countersOf = (keys) => Object.entries(keys).map(([name, key]) => [limiters[name], digest(key).toString('hex')]);
   // A crowd on one network all wait for one row, and would hold every connection meanwhile.
   const [countInTurn, guessInTurn] = [pLimit(AT_ONCE), pLimit(AT_ONCE)];
+  const inTurnOf = queuePerNetwork();
 
   const count = async (keys) => {
     for (const [limiter, key] of countersOf(keys)) await consume(limiter, key);
@@ -85,12 +98,16 @@ export const createLimits = (pool) => {
   };
 
   return {
-    count: (keys) => countInTurn(count, keys),
-    /**
-     * Counts a guess only if `check` refuses it. Once the limit is reached, right and wrong ones that were under way
-     * get the same 429, so parallel guesses gain nothing.
-     */
-    guess: (keys, check) => guessInTurn(guess, keys, check),
+    forNetwork: (network) => ({
+      count: (keys) => countInTurn(count, keys),
+      /**
+       * Counts a guess only if `check` refuses it. Once the limit is reached, right and wrong ones that were under way
+       * get the same 429, so parallel guesses gain nothing.
+       */
+      guess: (keys, check) => inTurnOf(network, () => guessInTurn(guess, keys, check)),
+      /** For a hash that no guess comes before. */
+      inTurn: (work) => inTurnOf(network, work),
+    }),
     countCall: (rate, userId) => consume(rates[rate], userId, RATES[rate].things),
   };
 };

@@ -46,10 +46,22 @@ test('50 right passwords at once are not counted, even after nine wrong ones', a
 test('a right guess that is under way while another process reaches the limit is refused', async (t) => {
   const pool = new pg.Pool({ connectionString: server.databaseUrl });
   t.after(() => pool.end());
-  const [here, there] = [createLimits(pool), createLimits(pool)];
+  const [here, there] = ['here', 'there'].map((network) => createLimits(pool).forNetwork(network));
   const keys = { joinCodesPerAccount: 'someone' };
   const tenWrong = () => race(Array.from({ length: 10 }, () => there.guess(keys, () => Promise.reject(forbidden()))));
   await assert.rejects(here.guess(keys, tenWrong), { status: 429 });
+});
+
+test("a network's flood waits behind itself, and is refused past 500", async (t) => {
+  const pool = new pg.Pool({ connectionString: server.databaseUrl });
+  t.after(() => pool.end());
+  const [flooded, other] = ['flooded', 'other'].map(createLimits(pool).forNetwork);
+  let checked = 0;
+  const check = async () => (checked += 1);
+  const flood = race([...Array.from({ length: 500 }, () => flooded.guess({}, check)), flooded.inTurn(check)]);
+  assert.ok((await other.guess({}, check)) < 10);
+  assert.deepEqual((await flood).refusals, ['busy']);
+  assert.equal(await flooded.inTurn(check), 502);
 });
 
 test('a password reset ends the lockout on every network, and for confirming the password', async () => {

@@ -8,10 +8,11 @@ const EMAIL_TAKEN = 'That address has an account already. Sign in, or reset its 
 
 const wrongSignIn = () => new Refusal(401, 'wrong_sign_in', 'That e-mail address and password do not match');
 
-export const checkSignUp = async ({ limits, network, body }) => {
-  await limits.count({ signUpsPerNetwork: network });
-  return { passwordHash: await hashSecret(body.password) };
-};
+export const checkSignUp = ({ limits, network, body }) =>
+  limits.inTurn(async () => {
+    await limits.count({ signUpsPerNetwork: network });
+    return { passwordHash: await hashSecret(body.password) };
+  });
 
 export const signUp = async ({ tx, body, passwordHash, now }) => {
   const user = await insertUser(tx, { name: body.name, email: body.email, passwordHash, createdAt: now });

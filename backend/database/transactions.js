@@ -1,5 +1,5 @@
 import { changedEvents } from '@kettlehour/rules/events';
-import pLimit from 'p-limit';
+import { createQueues } from '../queues.js';
 import { PRIORITY } from './jobPriorities.js';
 import { createDb } from './sql.js';
 
@@ -13,24 +13,9 @@ const MOST_TRIES = 3;
 
 const lockBox = (tx, boxId) => tx.run`SELECT pg_advisory_xact_lock(uuid_hash_extended(${boxId}, 0))`;
 
-const createBoxQueues = () => {
-  const queues = new Map();
-  return async (boxId, task) => {
-    if (!queues.has(boxId)) queues.set(boxId, { limit: pLimit(WRITERS_PER_BOX), writers: 0 });
-    const queue = queues.get(boxId);
-    queue.writers += 1;
-    try {
-      return await queue.limit(task);
-    } finally {
-      queue.writers -= 1;
-      if (queue.writers === 0) queues.delete(boxId);
-    }
-  };
-};
-
 /** Gives `write(work, boxIds)`, which runs `work(tx)` in one transaction that holds those boxes' locks. */
 export const createWriter = ({ pool, clock, realtime }) => {
-  const inBoxQueue = createBoxQueues();
+  const boxQueues = createQueues(WRITERS_PER_BOX);
 
   const transactionOn = (connection, boxIds, unanswered, afterCommit) => {
     const tx = {
@@ -100,7 +85,7 @@ export const createWriter = ({ pool, clock, realtime }) => {
         afterCommit.length = 0;
         return run(tries + 1);
       });
-    const outcome = await (inLockOrder.length > 0 ? inBoxQueue(inLockOrder[0], run) : run());
+    const outcome = await (inLockOrder.length > 0 ? boxQueues.run(inLockOrder[0], run) : run());
     await Promise.all(afterCommit.map((effect) => effect()));
     return outcome;
   };

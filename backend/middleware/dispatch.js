@@ -20,10 +20,12 @@ export const dispatch = (context, route) => {
   const writeAlone = async (call) => (await write((tx) => work(tx, [call]), call.boxIds))[0];
   const transact = route.handleBatch ? writeInBatches(write, work) : writeAlone;
 
+  const limitsFor = (network) => ({ network, limits: limits.forNetwork(network) });
+
   const answerRead = async (call) => replyOf(await route.handle({ ...call, db }));
 
   const answerWrite = async (input, request) => {
-    const prepared = await route.prepare?.({ ...input, db, limits, network: networkOf(request.ip) });
+    const prepared = await route.prepare?.({ ...input, db, ...limitsFor(networkOf(request.ip)) });
     const call = { ...input, boxIds: input.box ? [input.box.id] : [], ...prepared };
     return transact(call).catch((error) => replyAfterFailure(context, route, call, error));
   };
