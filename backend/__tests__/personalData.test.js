@@ -94,9 +94,11 @@ const trainInClosedBox = async (person) => {
   await person.post(`/boxes/${garage.box.id}/close`, garage.box);
 };
 
+// Events that are on their way between processes stay for seconds, which sockets.test.js checks.
 const tablesHolding = async (...needles) => {
   const tables = await server.db.all`
-    SELECT schemaname, tablename FROM pg_tables WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`;
+    SELECT schemaname, tablename FROM pg_tables
+    WHERE schemaname NOT IN ('pg_catalog', 'information_schema') AND tablename <> 'socket_io_attachments'`;
   const patterns = needles.flatMap((text) => [`%${text}%`, `%${Buffer.from(text).toString('hex')}%`]);
   const holds = ({ schemaname, tablename }) => server.db.run`
     SELECT FROM ${identifier(schemaname)}.${identifier(tablename)} whole WHERE CAST(whole AS text) ILIKE ANY(${patterns})`;

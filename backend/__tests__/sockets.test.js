@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestServer } from '../../test/support/server.js';
+import { until } from '../../test/support/until.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -84,4 +85,9 @@ test('a burst of availability is thinned to its newest', async () => {
   await socket.next('word');
   assert.equal((await socket.next('availability')).version, 5);
   assert.equal(socket.heard.length, 2);
+});
+
+test('a large event does not stay in the database', async () => {
+  await server.db.run`INSERT INTO socket_io_attachments (created_at, payload) VALUES (now() - interval '5 s', 'Mia')`;
+  await until(async () => (await server.db.run`SELECT FROM socket_io_attachments`) === 0);
 });

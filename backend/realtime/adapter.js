@@ -1,5 +1,8 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 
+// A large message passes through a table and can hold a notice's words. It is deleted within two of these.
+const CLEAN_UP_MS = 5000;
+
 /** Shares events between processes through PostgreSQL. `onListening` runs at the start and after each outage. */
 export const createSharedAdapter = (pool, log, onListening) => {
   const connect = async () => {
@@ -11,6 +14,9 @@ export const createSharedAdapter = (pool, log, onListening) => {
   };
   return createAdapter(
     { connect, query: pool.query.bind(pool) },
-    { errorHandler: (error) => pool.ending || log.warn({ err: error }, 'An event did not reach the other processes') },
+    {
+      cleanupInterval: CLEAN_UP_MS,
+      errorHandler: (error) => pool.ending || log.warn({ err: error }, 'An event did not reach the other processes'),
+    },
   );
 };
