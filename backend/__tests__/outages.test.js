@@ -103,17 +103,23 @@ describe('outages', { concurrency: true, timeout: 180_000 }, () => {
     assert.equal(await victim.stop(), 0);
   });
 
-  test("a write whose connection goes silent fails, and does not keep its box's lock", async (context) => {
+  test("writes whose connections go silent fail, and neither keep their box's lock nor stay in line for it", async (context) => {
     const steady = await startTestServer();
     const proxy = await startTcpProxy(steady.databaseUrl);
     const pool = createPool({ databaseUrl: proxy.url }, createLog('silent'));
     context.after(() => pool.end().then(proxy.stop).then(steady.stop));
     const gym = await steady.createGym();
+    // This timeout would free the lock too, but only after 20 seconds for each of them.
+    pool.on('acquire', (client) => client.query('SET idle_in_transaction_session_timeout = 0'));
+    const countWaiting = () => steady.db.run`
+      SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`;
     const cutOff = async (tx) => {
       await tx.run`UPDATE boxes SET name = 'Half done'`;
+      await until(countWaiting);
       proxy.silence();
     };
-    await assert.rejects(createWriter({ pool, clock: systemClock })(cutOff, [gym.box.id]), /went silent/);
+    const write = createWriter({ pool, clock: systemClock });
+    await Promise.all([1, 2].map(() => assert.rejects(write(cutOff, [gym.box.id]), /went silent/)));
     await createClass(gym);
     assert.equal((await gym.admin.get('/me')).boxes[0].name, gym.box.name);
   });

@@ -5,22 +5,37 @@ const CHECKS_BEFORE_ASKING = 3;
 
 // A session that waits for its client has lost it. One that has just finished may have its answer on the way.
 const WORKING_SESSIONS = `
-  SELECT pid FROM pg_stat_activity
+  SELECT pid, wait_event_type = 'Lock' AS blocked FROM pg_stat_activity
   WHERE usename = session_user
     AND (state = 'active' AND wait_event_type IS DISTINCT FROM 'Client' OR state_change > now() - interval '2 seconds')`;
 
-/** Asks on a new connection, and gives a test of whether the database is still working for a session. */
-const askWhoIsWorking = async (connectionString) => {
+// After a failover a pid can be someone else's, but hardly with a transaction as old as the silence.
+const END_SESSIONS = `
+  SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+  WHERE pid = ANY($1) AND usename = session_user AND xact_start < now() - interval '5 seconds'`;
+
+const hasSpoken = ({ socket, bytesRead }) => socket.bytesRead !== bytesRead;
+
+const lostAmong = (suspects, working) => {
+  const sessionOf = ({ pid }) => working.find((session) => session.pid === pid);
+  const quiet = suspects.filter((suspect) => !hasSpoken(suspect));
+  // With one lost, those that wait for a lock likely are too, and would each hold it in turn until found out.
+  return quiet.every(sessionOf) ? [] : quiet.filter((suspect) => !sessionOf(suspect) || sessionOf(suspect).blocked);
+};
+
+/** On a new connection, finds the suspects that are lost and ends their sessions, which frees their locks. */
+const endLostSessions = async (connectionString, suspects) => {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 8000, query_timeout: 4000 });
   // The call under way fails with the same error.
   client.on('error', () => {});
   try {
     await client.connect();
-    const { rows } = await client.query(WORKING_SESSIONS);
-    return (pid) => rows.some((row) => row.pid === pid);
+    const lost = lostAmong(suspects, (await client.query(WORKING_SESSIONS)).rows);
+    if (lost.length > 0) await client.query(END_SESSIONS, [lost.map(({ pid }) => pid)]);
+    return lost;
   } catch (error) {
     // A database that has no room for one more connection is still there.
-    return () => error.code === '53300';
+    return error.code === '53300' ? [] : lostAmong(suspects, []);
   } finally {
     client.end();
   }
@@ -36,15 +51,11 @@ export const watchForSilence = (connectionString) => {
   let timer;
   let isAsking = false;
 
-  const hasSpoken = ({ socket, bytesRead }) => socket.bytesRead !== bytesRead;
-
   const closeSilent = async (suspects) => {
     isAsking = true;
-    const isWorking = await askWhoIsWorking(connectionString);
+    const lost = await endLostSessions(connectionString, suspects);
     isAsking = false;
-    for (const suspect of suspects) {
-      if (!hasSpoken(suspect) && !isWorking(suspect.pid)) suspect.socket.destroy(new Error('The database went silent'));
-    }
+    for (const { socket } of lost) socket.destroy(new Error('The database went silent'));
   };
 
   const check = () => {
