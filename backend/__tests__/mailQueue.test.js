@@ -114,6 +114,9 @@ test('mail with a toggle can be stopped in one click, and opening its link chang
 
   const before = await member.get('/me/notification-prefs');
   assert.match(await (await fetch(url)).text(), /Turn off class reminders\?/);
+  for (const lost of ['r', 'classReminder', '/classReminder', 'abc/classReminder']) {
+    assert.match(await (await fetch(url.slice(0, -lost.length))).text(), /<h1>This link is not complete/);
+  }
   assert.deepEqual(await member.get('/me/notification-prefs'), before);
 
   await tell(member, 'class_reminder');

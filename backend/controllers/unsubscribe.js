@@ -1,4 +1,6 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { TOGGLES } from '@kettlehour/rules/notices/kinds';
+import { z } from 'zod';
 import { findSubscriber, savePrefs } from '../database/queries/notificationPrefs.js';
 import { renderPage } from '../mail/page.js';
 import { fileResponse } from '../middleware/replies.js';
@@ -20,17 +22,31 @@ const DEAD_LINK = {
   ],
 };
 
+const CUT_LINK = {
+  heading: 'This link is not complete',
+  paragraphs: [
+    'Nothing has been turned off.',
+    "Open the whole link from the e-mail, or choose what you are told in the app's Settings.",
+  ],
+};
+
+export const unsubscribeLink = z.object({ token: z.guid(CUT_LINK.heading), toggle: z.enum(TOGGLES, CUT_LINK.heading) });
+
 const wordsFor = ({ isOn }, { name, effect }) => ({
   heading: isOn ? `Turn off ${name.toLowerCase()}?` : `${name} are off`,
   paragraphs: [effect, WAY_BACK],
   button: isOn && 'Turn off',
 });
 
-const pageFor = (subscriber, toggle) =>
-  fileResponse('text/html; charset=utf-8', renderPage(subscriber ? wordsFor(subscriber, WORDS[toggle]) : DEAD_LINK));
+const pageOf = (words) => fileResponse('text/html; charset=utf-8', renderPage(words));
+
+const pageFor = (subscriber, toggle) => pageOf(subscriber ? wordsFor(subscriber, WORDS[toggle]) : DEAD_LINK);
 
 /** Only asks, because mail scanners open every link. */
-export const showUnsubscribe = async ({ db, params }) => pageFor(await findSubscriber(db, params), params.toggle);
+export const showUnsubscribe = async ({ db, params }) =>
+  unsubscribeLink.safeParse(params).success
+    ? pageFor(await findSubscriber(db, params), params.toggle)
+    : pageOf(CUT_LINK);
 
 export const unsubscribe = async ({ tx, params }) => {
   const subscriber = await findSubscriber(tx, params);

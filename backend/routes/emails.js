@@ -1,6 +1,4 @@
 import { changeEmailInput, confirmEmailInput } from '@kettlehour/rules/inputs/accounts';
-import { TOGGLES } from '@kettlehour/rules/notices/kinds';
-import { z } from 'zod';
 import {
   checkConfirmation,
   checkEmailChange,
@@ -9,13 +7,8 @@ import {
   requestConfirmation,
   requestEmailChange,
 } from '../controllers/emails.js';
-import { showUnsubscribe, unsubscribe } from '../controllers/unsubscribe.js';
+import { showUnsubscribe, unsubscribe, unsubscribeLink } from '../controllers/unsubscribe.js';
 import { anyone, signedIn } from '../middleware/access.js';
-
-const link = z.object({
-  token: z.guid('That link is not complete'),
-  toggle: z.enum(TOGGLES, 'That link is not complete'),
-});
 
 export default {
   'POST /me/email/request-code': { access: signedIn, prepare: checkConfirmation, handle: requestConfirmation },
@@ -32,6 +25,7 @@ export default {
     handle: confirmEmail,
   },
   // A mail program cannot sign in, so the address is the secret.
-  'GET /unsubscribe/:token/:toggle': { access: anyone, params: link, handle: showUnsubscribe },
-  'POST /unsubscribe/:token/:toggle': { access: anyone, params: link, handle: unsubscribe },
+  'GET /unsubscribe/:token/:toggle': { access: anyone, handle: showUnsubscribe },
+  'GET /unsubscribe/:token': { access: anyone, handle: showUnsubscribe },
+  'POST /unsubscribe/:token/:toggle': { access: anyone, params: unsubscribeLink, handle: unsubscribe },
 };

@@ -15,5 +15,6 @@ export default {
     request: async ({ server, actor }) => ({ body: { email: actor.email, code: await addressCode(server, actor) } }),
   },
   'GET /unsubscribe/:token/:toggle': { allow: 'anyone', request: withLink },
+  'GET /unsubscribe/:token': { allow: 'anyone', request: withLink },
   'POST /unsubscribe/:token/:toggle': { allow: 'anyone', request: withLink },
 };
