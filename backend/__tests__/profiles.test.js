@@ -58,6 +58,7 @@ test('a file that is too large or no photo gets a clear refusal, and the old pho
   await refuses('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 400, /not a photo/);
   await refuses((await plainImage().jpeg().toBuffer()).subarray(0, 600), 400, /not a photo/);
   await refuses(await plainImage(8100, 8000).jpeg().toBuffer(), 400, /64 megapixels/);
+  await refuses(await plainImage(20_001, 10).png().toBuffer(), 400, /smaller copy/);
   await refuses(Buffer.alloc(MAX_PHOTO_MB * 2 ** 20 + 1), 413, /under 12 MB/);
   const cutShort = { 'Content-Type': 'multipart/form-data; boundary=x' };
   await assert.rejects(person.put('/me/photo', '--x\r\nContent-Disp', cutShort), { status: 400 });

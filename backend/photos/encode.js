@@ -8,6 +8,8 @@ import { openImage, squareOf } from './square.js';
 const FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_MEGAPIXELS = 64;
 const MAX_UNPACKED_BYTES = 260e6;
+// Hundreds of lines are held while an image shrinks. A phone's panorama still fits.
+const MAX_WIDTH_PX = 20_000;
 const LARGE_MEGAPIXELS = 4;
 const MOST_WAITING = 10;
 const SQUARE_PROCESS = fileURLToPath(new URL('squareProcess.js', import.meta.url));
@@ -40,7 +42,7 @@ const checkAndSquare = async (bytes) => {
   if (megapixels > MAX_MEGAPIXELS) {
     throw badInput({ photo: `That photo is too large. Choose one of at most ${MAX_MEGAPIXELS} megapixels` });
   }
-  if (unpackedBytes(metadata) > MAX_UNPACKED_BYTES) {
+  if (metadata.width > MAX_WIDTH_PX || unpackedBytes(metadata) > MAX_UNPACKED_BYTES) {
     throw badInput({ photo: 'That photo is too large. Choose a smaller copy of it' });
   }
   return (megapixels > LARGE_MEGAPIXELS ? squareApart(bytes) : squareOf(bytes)).catch(refuseFile);
