@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { groupBy } from '@kettlehour/rules/lists';
 
 const having = (bookings, ...statuses) => bookings.filter(({ status }) => statuses.includes(status));
 
@@ -15,8 +16,9 @@ export const assertBookingInvariants = ({ classes, bookings, memberships, now })
     ...spans.get(booking.sessionId),
   }));
 
+  const rosters = groupBy(live, ({ sessionId }) => sessionId);
   for (const { id, capacity, start } of classes) {
-    const roster = live.filter(({ sessionId }) => sessionId === id);
+    const roster = rosters.get(id) ?? [];
     const isWaitedFor = start > now && having(roster, 'waitlisted').length > 0;
     assert.ok(having(roster, 'booked', 'checked_in').length <= capacity, 'A class is overfilled');
     assert.equal(new Set(roster.map(({ userId }) => userId)).size, roster.length, 'Someone is in a class twice');
@@ -28,10 +30,10 @@ export const assertBookingInvariants = ({ classes, bookings, memberships, now })
 
   const inLine = having(live, 'waitlisted').filter(({ start }) => start > now);
   const claims = [...having(live, 'booked', 'checked_in'), ...inLine];
+  const claimsOf = groupBy(claims, ({ userId }) => userId);
   for (const one of claims) {
-    const clashes = (other) =>
-      other !== one && other.userId === one.userId && other.start < one.end && one.start < other.end;
-    assert.ok(!claims.some(clashes), 'Someone is in two classes at once');
+    const clashes = (other) => other !== one && other.start < one.end && one.start < other.end;
+    assert.ok(!claimsOf.get(one.userId).some(clashes), 'Someone is in two classes at once');
   }
 
   const holds = [...having(live, 'booked').filter(({ end }) => end > now), ...inLine];
