@@ -9,11 +9,14 @@ export const sumFinishedClasses = (db, { box, coachId, firstDay, from, now }) =>
     sum(expected) AS expected, sum(check_ins) AS check_ins
   FROM (
     SELECT (local::date - ${firstDay}::date) / 7 AS week, date_part('isodow', local)::int AS weekday,
-      date_part('hour', local)::int AS hour, c.capacity, seats.*
-    FROM classes c, LATERAL (
-      SELECT ${localTime(sql`c.starts_at`, box.timeZone, { from, before: now })} AS local OFFSET 0) clock, LATERAL (
-      SELECT count(*)::int AS expected, count(*) FILTER (WHERE status = 'checked_in')::int AS check_ins
-      FROM bookings WHERE session_id = c.id AND status <> 'cancelled' AND status <> 'waitlisted') seats
+      date_part('hour', local)::int AS hour, c.capacity,
+      coalesce(expected, 0) AS expected, coalesce(check_ins, 0) AS check_ins
+    FROM classes c LEFT JOIN (
+      SELECT session_id, count(*)::int AS expected, count(*) FILTER (WHERE status = 'checked_in')::int AS check_ins
+      FROM bookings WHERE box_id = ${box.id} AND starts_at >= ${from} AND starts_at < ${now}
+        AND status IN ('booked', 'checked_in', 'absent')
+      GROUP BY starts_at, session_id) seats ON seats.session_id = c.id,
+      LATERAL (SELECT ${localTime(sql`c.starts_at`, box.timeZone, { from, before: now })} AS local OFFSET 0) clock
     WHERE c.box_id = ${box.id} AND c.starts_at >= ${from} AND c.starts_at < ${now} AND c.ends_at <= ${now}
       ${coachId ? sql`AND c.coach_id = ${coachId}` : sql``}) finished
   GROUP BY GROUPING SETS ((week), (weekday, hour)) ORDER BY hour, weekday`;
