@@ -4,7 +4,7 @@ import { bookingById, bookingsOf, membershipById, membershipsOf } from './lookup
 import { moveTo, release, tellMember } from './moves.js';
 import { isMissed, reservesClass } from './seats.js';
 
-// A class that has ended reserves nothing, so the class of the pass that it held may be booked again, or even spent.
+// A class that has ended reserves nothing, so the class of the pass that it had may be booked again, or even spent.
 
 export const SETTLE_AFTER_MIN = 5;
 

@@ -105,7 +105,7 @@ const describe = (call, plan) => {
   return { ...impact, token: hash('sha256', JSON.stringify(impact)) };
 };
 
-const carryOut = (call, plan, { impactToken }) => {
+const applyPlan = (call, plan, { impactToken }) => {
   const impact = describe(call, plan);
   requireAgreed(impact, impactToken);
   if (plan.split) {
@@ -121,7 +121,7 @@ const carryOut = (call, plan, { impactToken }) => {
 };
 
 const changeClass = (call) => {
-  carryOut(call, editOf(call), call.body);
+  applyPlan(call, editOf(call), call.body);
   return byId(call.world.classes, call.params.id) && detailOf(call, call.params.id);
 };
 
@@ -150,7 +150,7 @@ export default {
   'DELETE /classes/:id': {
     access: classAdmin,
     query: classScopeInput,
-    handle: (call) => carryOut(call, deletionOf(call), call.query),
+    handle: (call) => applyPlan(call, deletionOf(call), call.query),
   },
   'GET /classes/:id/delete-impact': {
     access: classAdmin,

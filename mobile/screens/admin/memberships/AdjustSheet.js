@@ -11,8 +11,8 @@ import { useConfirm } from '../../../src/hooks/questions';
 import { datesText } from '../../../src/utils/membershipText';
 import PeriodFields from './PeriodFields';
 
-/** `held` is all of that member's memberships. */
-const AdjustSheet = ({ membership, held, onOpenDetail, onClose }) => {
+/** `memberships` are all that this member has. */
+const AdjustSheet = ({ membership, memberships, onOpenDetail, onClose }) => {
   const { t } = useTranslation();
   const today = useBoxToday();
   const { id, name, status, start, end, classesLeft, reserved } = membership;
@@ -28,7 +28,7 @@ const AdjustSheet = ({ membership, held, onOpenDetail, onClose }) => {
     return adjust.send({ ...period, note });
   };
   const form = useEditForm(adjustInput, current, { save, onDone: onClose });
-  const renewals = movedRenewals(membership, form.watch('end'), held, today);
+  const renewals = movedRenewals(membership, form.watch('end'), memberships, today);
   const effects = [
     renewals.length > 0 &&
       t('memberships.manage.renewalMoves', { count: renewals.length, dates: datesText(renewals[0]) }),

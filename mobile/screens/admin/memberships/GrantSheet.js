@@ -15,7 +15,7 @@ import PeriodFields from './PeriodFields';
 
 const BLANK = { planId: '', start: null, end: null, classesLeft: '', note: '' };
 
-const GrantSheet = ({ userId, held, onClose }) => {
+const GrantSheet = ({ userId, memberships, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useBoxToday();
@@ -29,7 +29,7 @@ const GrantSheet = ({ userId, held, onClose }) => {
   );
   const values = form.watch();
   const plan = planOf(values);
-  const usual = plan && usualGrant({ ...plan, planId: plan.id }, values, held, today);
+  const usual = plan && usualGrant({ ...plan, planId: plan.id }, values, memberships, today);
   const last = plan && (values.end ?? lastDay(usual));
 
   const handleAddPlan = () => {

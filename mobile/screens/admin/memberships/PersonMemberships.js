@@ -15,11 +15,11 @@ const PAST_SHOWN = 2;
 const PersonMemberships = ({ userId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const held = usePersonMemberships(userId);
+  const memberships = usePersonMemberships(userId);
   const [granting, setGranting] = useState(false);
   const [adjustingId, setAdjustingId] = useState(null);
   const [showsAll, setShowsAll] = useState(false);
-  const adjusting = held.data?.find(({ id, phase }) => id === adjustingId && phase !== 'ended');
+  const adjusting = memberships.data?.find(({ id, phase }) => id === adjustingId && phase !== 'ended');
 
   const openDetail = ({ id }) => {
     setAdjustingId(null);
@@ -70,14 +70,16 @@ const PersonMemberships = ({ userId }) => {
         title={t('memberships.title')}
         link={{ title: t('memberships.manage.grant'), onPress: () => setGranting(true) }}
       />
-      <Loaded query={held} rows={2}>
+      <Loaded query={memberships} rows={2}>
         {renderMemberships}
       </Loaded>
-      {granting && <GrantSheet userId={userId} held={held.data ?? []} onClose={() => setGranting(false)} />}
+      {granting && (
+        <GrantSheet userId={userId} memberships={memberships.data ?? []} onClose={() => setGranting(false)} />
+      )}
       {adjusting && (
         <AdjustSheet
           membership={adjusting}
-          held={held.data}
+          memberships={memberships.data}
           onOpenDetail={() => openDetail(adjusting)}
           onClose={() => setAdjustingId(null)}
         />
