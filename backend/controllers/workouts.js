@@ -8,6 +8,7 @@ import { epochMs } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
 import { editImpactOf, requireEditFits } from '@kettlehour/rules/workoutChanges';
 import { listClassesBetween, listFutureClasses } from '../database/queries/classes.js';
+import { listDraftedClasses } from '../database/queries/drafts.js';
 import { listClassScores, listWorkoutScores } from '../database/queries/results.js';
 import {
   archiveWorkout,
@@ -23,10 +24,11 @@ import { checkChoices } from '../services/classChoices.js';
 
 const PAGE_SIZE = 30;
 
-/** A class with results keeps the workout that it has. Gives the number of those. */
+/** A class with results, posted or still in a draft, keeps the workout that it has. Gives the number of those. */
 const putOnClasses = async (tx, boxId, classes, workoutId) => {
   const ids = classes.filter((session) => session.workoutId !== workoutId).map(({ id }) => id);
-  const kept = new Set((await listClassScores(tx, ids)).map(({ sessionId }) => sessionId));
+  const scored = await Promise.all([listClassScores(tx, ids), listDraftedClasses(tx, ids)]);
+  const kept = new Set(scored.flat().map(({ sessionId }) => sessionId));
   await runClassChanges(tx, { boxId, edits: ids.filter((id) => !kept.has(id)).map((id) => ({ id, workoutId })) });
   return kept.size;
 };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { at, createClass, createWorkout, MONDAY } from '../support/classes.js';
+import { saveDraft, typedTime } from '../support/coaching.js';
 import { createScoredClass, logResult, namesOnBoard, runClass, setOptIns } from '../support/community.js';
 import { saveSession, timedSession, timerSession } from '../support/timerSessions.js';
 import { describeContract } from './backends.js';
@@ -27,6 +28,19 @@ describeContract('Results', (backend) => {
     assert.deepEqual(await ann.get(`/workouts/${grace.id}/my-best`), { best: null });
     assert.deepEqual([await putOnDay(null), await titles()], [{ classes: 1, kept: 1 }, ['Fran', null]]);
     assert.deepEqual(await putOnDay(morning.workoutId), { classes: 2, kept: 0 });
+  });
+
+  it('keeps one whose scores are still in a draft out of it too', async () => {
+    const { gym, ann } = await rivals();
+    const [fran, grace] = await Promise.all(['Fran', 'Grace'].map((title) => createWorkout(gym, { title })));
+    const morning = await createClass(gym, { workoutId: fran.id });
+    const putOnDay = () =>
+      gym.admin.put(`/boxes/${gym.box.id}/day-workout`, { date: MONDAY, type: 'WOD', workoutId: grace.id });
+
+    await saveDraft(gym.admin, morning, typedTime(ann, '3:20'));
+    assert.deepEqual(await putOnDay(), { classes: 0, kept: 1 });
+    await saveDraft(gym.admin, morning, typedTime(ann, null, '05:01'));
+    assert.deepEqual(await putOnDay(), { classes: 1, kept: 0 });
   });
 
   it('counts the results that a corrected workout takes along, and notices one more', async () => {

@@ -27,3 +27,7 @@ export const listOpenDrafts = (db, boxId, coachId) => db.all`
   FROM draft_entries d JOIN classes c ON c.id = d.session_id
   WHERE d.box_id = ${boxId} AND d.coach_id = ${coachId} AND d.typed IS NOT NULL
   GROUP BY c.id ORDER BY c.starts_at DESC LIMIT ${MOST_OPEN}`;
+
+export const listDraftedClasses = (db, sessionIds) => db.all`
+  SELECT DISTINCT d.session_id FROM draft_entries d JOIN classes c ON c.id = d.session_id
+  WHERE d.session_id = ANY(${sessionIds}) AND d.typed IS NOT NULL AND c.workout_id IS NOT NULL`;

@@ -125,12 +125,17 @@ const changeClass = (call) => {
   return byId(call.world.classes, call.params.id) && detailOf(call, call.params.id);
 };
 
+const isScored = (world, session) => {
+  const drafts = world.drafts.filter(({ sessionId }) => sessionId === session.id && session.workoutId);
+  return scoresIn(world, session).length > 0 || drafts.some(({ entries }) => entries.some(({ values }) => values));
+};
+
 const setDayWorkout = (call) => {
   const { world, box } = call;
   const { date, type, workoutId } = call.body;
   const day = world.classes.filter(({ boxId, start }) => boxId === box.id && dateIn(start, box.timeZone) === date);
   const classes = day.filter((session) => searchKey(session.type) === searchKey(type));
-  const open = classes.filter((session) => session.workoutId === workoutId || scoresIn(world, session).length === 0);
+  const open = classes.filter((session) => session.workoutId === workoutId || !isScored(world, session));
   runChange(call, (state) => changeClasses(state, { edits: open.map(({ id }) => ({ id, workoutId })) }));
   return { classes: open.length, kept: classes.length - open.length };
 };
