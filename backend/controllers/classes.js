@@ -8,9 +8,9 @@ import { startSeries } from '@kettlehour/rules/series/fill';
 import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
 import { slotDate } from '@kettlehour/rules/series/slots';
 import { requireSwapFits, swappedClass } from '@kettlehour/rules/workoutChanges';
-import { anyHasResults, findClass, listSeriesClasses } from '../database/queries/classes.js';
+import { findClass, findHistory, listSeriesClasses } from '../database/queries/classes.js';
 import { listClassScores } from '../database/queries/results.js';
-import { anyHasReviews, deleteClassReviews } from '../database/queries/reviews.js';
+import { deleteClassReviews } from '../database/queries/reviews.js';
 import { findSeries } from '../database/queries/series.js';
 import { findWorkout } from '../database/queries/workouts.js';
 import { digest } from '../secrets.js';
@@ -87,7 +87,7 @@ const repairedIn = ({ answer, now }) =>
 const requireHistoryKept = async (db, outcome) => {
   const undoneIds = outcome.changes.filter(({ from }) => from === 'checked_in').map(({ sessionId }) => sessionId);
   const ids = [...outcome.removedIds, ...undoneIds, ...repairedIn(outcome).map(({ id }) => id)];
-  const [hasResults, hasReviews] = await Promise.all([anyHasResults(db, ids), anyHasReviews(db, ids)]);
+  const { hasResults, hasReviews } = await findHistory(db, ids);
   if (hasResults) {
     throw ruleRefusal('class_has_results', 'Athletes have logged results in this class, so it stays as it is');
   }

@@ -7,7 +7,6 @@ import { bundleNotices } from '@kettlehour/rules/notices/bundles';
 import { notFound } from '@kettlehour/rules/refusal';
 import { epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
-import { listStaffIds } from '../database/queries/boxPeople.js';
 import { deleteClasses } from '../database/queries/classes.js';
 import { clearBooking } from '../database/queries/closedBoxes.js';
 import { syncCheckInCards } from '../database/queries/feedCards.js';
@@ -28,10 +27,9 @@ import { syncPodiums } from './podiums.js';
 export const planChange = async (tx, scope, step) => {
   const { actorId = null, userIds, sessionIds, rosterIds = sessionIds, since = tx.now, claimsTime } = scope;
   // Two statements: one that waited for a lock would still see the rows as they were before the wait.
-  const [, loaded, staffIds] = await Promise.all([
+  const [, { staffIds, ...loaded }] = await Promise.all([
     claimsTime && lockUsers(tx, userIds),
     loadState(tx, { ...scope, sessionIds: [...new Set(sessionIds)], rosterIds, since }),
-    listStaffIds(tx, scope.boxId),
   ]);
   if (!loaded.box) throw notFound('box');
   // What is left of a closed box counts for nothing, but the table would still refuse an overlap with it.

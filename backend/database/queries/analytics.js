@@ -21,24 +21,27 @@ export const sumFinishedClasses = (db, { box, coachId, firstDay, from, now }) =>
       ${coachId ? sql`AND c.coach_id = ${coachId}` : sql``}) finished
   GROUP BY GROUPING SETS ((week), (weekday, hour)) ORDER BY hour, weekday`;
 
-const countsFor = (coachId) => sql`${REVIEW_COUNTS} ${coachId ? sql`AND r.coach_id = ${coachId}` : sql``}`;
+const aboutCoach = (coachId) => (coachId ? sql`AND r.coach_id = ${coachId}` : sql``);
 
 export const countStars = (db, { boxId, coachId, from }) => db.all`
   SELECT r.stars, count(*) FROM reviews r
-  WHERE r.box_id = ${boxId} AND r.created_at >= ${from} AND ${countsFor(coachId)} GROUP BY r.stars`;
+  WHERE r.box_id = ${boxId} AND r.created_at >= ${from} AND ${REVIEW_COUNTS} ${aboutCoach(coachId)} GROUP BY r.stars`;
 
-const REVIEWS = sql`
-  SELECT r.id, r.stars, r.text, r.created_at,
+const REVIEW_FIELDS = sql`
+  r.id, r.stars, r.text, r.created_at,
     (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete,
     (SELECT ${person('u')} FROM users u WHERE u.id = r.coach_id) AS coach,
     (SELECT json_build_object('id', id, 'type', type, 'start', iso(starts_at)) FROM classes WHERE id = r.session_id)
-      AS session
-  FROM reviews r`;
+      AS session`;
 
 export const listClassReviews = (db, { sessionId, coachId }) => db.all`
-  ${REVIEWS} WHERE r.session_id = ${sessionId} AND ${countsFor(coachId)} ORDER BY r.created_at DESC, r.id DESC`;
+  SELECT ${REVIEW_FIELDS} FROM reviews r
+  WHERE r.session_id = ${sessionId} AND ${REVIEW_COUNTS} ${aboutCoach(coachId)} ORDER BY r.created_at DESC, r.id DESC`;
 
+/** Sorted first, so that only a page's worth have their booking looked up. */
 export const listWrittenReviews = (db, { boxId, coachId, cursor, size }) => db.all`
-  ${REVIEWS} WHERE r.box_id = ${boxId} AND r.text <> '' AND ${countsFor(coachId)}
-    ${cursor ? sql`AND (r.created_at, r.id) < (${cursor[0]}, ${cursor[1]})` : sql``}
-  ORDER BY r.created_at DESC, r.id DESC LIMIT ${size + 1}`;
+  SELECT ${REVIEW_FIELDS} FROM (
+    SELECT * FROM reviews r WHERE r.box_id = ${boxId} AND r.text <> '' ${aboutCoach(coachId)}
+      ${cursor ? sql`AND (r.created_at, r.id) < (${cursor[0]}, ${cursor[1]})` : sql``}
+    ORDER BY r.created_at DESC, r.id DESC OFFSET 0) r
+  WHERE ${REVIEW_COUNTS} ORDER BY r.created_at DESC, r.id DESC LIMIT ${size + 1}`;

@@ -51,7 +51,8 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, bookingId
     ${list(sql`
       SELECT json_build_object(
         'id', u.id, 'name', u.name, 'role', (SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = u.id))
-      FROM users u WHERE u.id = ANY(${userIds})`)} AS people
+      FROM users u WHERE u.id = ANY(${userIds})`)} AS people,
+    ARRAY(SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role <> 'member') AS staff_ids
   FROM (SELECT least(${since}::timestamptz, min(starts_at)) - ${LOOK_BACK} AS earliest FROM sessions) reach`;
 
 const insertBookings = (tx, bookings) => {

@@ -1,7 +1,8 @@
 import { sql } from '../sql.js';
+import { REVIEW_COUNTS } from './reviews.js';
 
 const CLASSES = sql`
-  SELECT id, type, coach_id, starts_at AS start, duration_min, capacity, workout_id, series_id, slot, version
+  SELECT id, type, coach_id, iso(starts_at) AS start, duration_min, capacity, workout_id, series_id, slot, version
   FROM classes`;
 
 export const findClass = (db, id) => db.one`
@@ -34,8 +35,9 @@ export const insertClasses = (db, classes) => db.all`
     "workoutId" uuid, "seriesId" uuid, slot text)
   RETURNING id`;
 
-export const anyHasResults = async (db, ids) =>
-  Boolean(await db.one`SELECT FROM results WHERE session_id = ANY(${ids}) LIMIT 1`);
+export const findHistory = (db, ids) => db.one`
+  SELECT EXISTS (SELECT FROM results WHERE session_id = ANY(${ids})) AS has_results,
+    EXISTS (SELECT FROM reviews r WHERE r.session_id = ANY(${ids}) AND ${REVIEW_COUNTS}) AS has_reviews`;
 
 export const deleteClasses = (db, ids) => db.run`DELETE FROM classes WHERE id = ANY(${ids})`;
 

@@ -8,9 +8,6 @@ export const REVIEW_COUNTS = sql`r.user_id IS DISTINCT FROM r.coach_id
   AND (SELECT status FROM bookings WHERE session_id = r.session_id AND user_id = r.user_id AND status <> 'cancelled')
     IN ('booked', 'checked_in')`;
 
-export const anyHasReviews = async (db, sessionIds) =>
-  Boolean(await db.one`SELECT FROM reviews r WHERE r.session_id = ANY(${sessionIds}) AND ${REVIEW_COUNTS} LIMIT 1`);
-
 export const findReview = (db, sessionId, userId) =>
   db.one`SELECT ${REVIEW} FROM reviews WHERE session_id = ${sessionId} AND user_id = ${userId}`;
 
