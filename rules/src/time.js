@@ -4,7 +4,7 @@ export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 // A date is a YYYY-MM-DD string. An instant is an ISO string, a Date or epoch milliseconds.
-const midnightUtc = (date) => Date.parse(`${date}T00:00:00Z`);
+const midnightUtc = (date) => Date.parse(date);
 const utcDate = (ms) => new Date(ms).toISOString().slice(0, 10);
 
 export const epochMs = (instant) => new Date(instant).getTime();

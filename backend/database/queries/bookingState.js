@@ -1,5 +1,5 @@
 import { sql } from '../sql.js';
-import { BOOKING_FIELDS, LOOK_BACK, TALLY } from './bookings.js';
+import { LOOK_BACK, TALLY } from './bookings.js';
 import { insertLedgerLine } from './memberships.js';
 
 // Reads the state that the booking rules decide on, and stores their outcome.
@@ -8,7 +8,11 @@ import { insertLedgerLine } from './memberships.js';
 export const lockUsers = (tx, userIds) =>
   tx.run`SELECT FROM users WHERE id = ANY(${userIds}) ORDER BY id FOR NO KEY UPDATE`;
 
-const list = (rows) => sql`to_json(ARRAY(${rows}))`;
+// Whole rows turn into JSON faster than json_build_object makes it.
+const list = (rows) => sql`to_json(ARRAY(SELECT item FROM (${rows}) item))`;
+
+const boxOf = (id) => sql`(
+  SELECT json_build_object('id', id, 'name', name, 'timeZone', time_zone, 'closed', closed) FROM boxes WHERE id = ${id})`;
 
 // Booking and cancelling can be repeated without end, so a class's cancelled bookings stay unread.
 const orOnRoster = (sessionIds, bookingId) =>
@@ -28,29 +32,25 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, bookingId
     (SELECT json_build_object('id', id, 'timeZone', time_zone, 'bookingWindowDays', booking_window_days)
       FROM boxes WHERE id = ${boxId} AND NOT closed) AS box,
     ${list(sql`
-      SELECT json_build_object(
-        'id', c.id, 'type', c.type, 'coachId', c.coach_id, 'start', iso(c.starts_at), 'durationMin', c.duration_min,
-        'capacity', c.capacity, 'workoutId', c.workout_id, 'slot', c.slot, 'version', c.version, 'tally', ${TALLY})
+      SELECT c.id, c.type, c.coach_id AS "coachId", iso(c.starts_at) AS start, c.duration_min AS "durationMin",
+        c.capacity, c.workout_id AS "workoutId", c.slot, c.version, ${TALLY} AS tally
       FROM sessions c`)} AS sessions,
     ${list(sql`
-      SELECT json_build_object(
-        ${BOOKING_FIELDS}, 'start', iso(b.starts_at),
-        'durationMin', (extract(epoch FROM b.ends_at - b.starts_at) / 60)::integer,
-        'box', (SELECT json_build_object('id', id, 'name', name, 'timeZone', time_zone, 'closed', closed)
-          FROM boxes WHERE id = b.box_id))
+      SELECT b.id, b.session_id AS "sessionId", b.user_id AS "userId", b.status, b.membership_id AS "membershipId",
+        iso(b.created_at) AS "createdAt", iso(b.starts_at) AS start,
+        (date_part('epoch', b.ends_at - b.starts_at) / 60)::integer AS "durationMin",
+        CASE b.box_id WHEN ${boxId} THEN ${boxOf(boxId)} ELSE ${boxOf(sql`b.box_id`)} END AS box
       FROM bookings b
       WHERE (b.user_id = ANY(${userIds}) AND b.status <> 'cancelled' AND b.starts_at > earliest)
         ${rosterIds.length > 0 ? orOnRoster(rosterIds, bookingId) : sql``}
       ORDER BY b.arrival`)} AS bookings,
     ${list(sql`
-      SELECT json_build_object(
-        'id', id, 'userId', user_id, 'status', status, 'start', start_date, 'end', end_date, 'classesLeft', classes_left)
+      SELECT id, user_id AS "userId", status, start_date AS start, end_date AS end, classes_left AS "classesLeft"
       FROM memberships
       WHERE user_id = ANY(${userIds}) AND box_id = ${boxId} AND (
         coalesce(end_date, 'infinity') >= earliest::date ${rosterIds.length > 0 ? orPaidFor(rosterIds) : sql``})`)} AS memberships,
     ${list(sql`
-      SELECT json_build_object(
-        'id', u.id, 'name', u.name, 'role', (SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = u.id))
+      SELECT u.id, u.name, (SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = u.id)
       FROM users u WHERE u.id = ANY(${userIds})`)} AS people,
     ARRAY(SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role <> 'member') AS staff_ids
   FROM (SELECT least(${since}::timestamptz, min(starts_at)) - ${LOOK_BACK} AS earliest FROM sessions) reach`;

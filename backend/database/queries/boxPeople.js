@@ -1,4 +1,4 @@
-import { byName } from '@kettlehour/rules/lists';
+import { byName, compareText } from '@kettlehour/rules/lists';
 import { searchWords } from '@kettlehour/rules/search';
 import { startOfDay } from '@kettlehour/rules/time';
 import { photoUrl } from '../people.js';
@@ -25,14 +25,13 @@ const currentIds = (box, since) => {
       AND (classes_left > 0 OR (SELECT max(at) FROM membership_ledger WHERE membership_id = pass.id) >= ${from}))`;
 };
 
-/** By name. The keys bring the rows nearly into order, which spares the collator most of its comparisons. */
+/** By name. A plain sort brings the rows nearly into order, which spares the collator most of its comparisons. */
 export const listCurrentPeople = async (db, box, { since, withEmail }) => {
   const people = await db.all`
     SELECT ${personFields(withEmail)}
     FROM box_members m, LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
-    WHERE m.box_id = ${box.id} AND m.user_id = ANY (${currentIds(box, since)})
-    ORDER BY u.name_key COLLATE "C"`;
-  return people.sort(byName);
+    WHERE m.box_id = ${box.id} AND m.user_id = ANY (${currentIds(box, since)})`;
+  return people.sort((one, other) => compareText(one.name, other.name)).sort(byName);
 };
 
 /** Members `m` with their users `u`. The index finds a search's few matches first, and each is then looked up. */
