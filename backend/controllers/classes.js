@@ -15,7 +15,7 @@ import { findSeries } from '../database/queries/series.js';
 import { findWorkout } from '../database/queries/workouts.js';
 import { digest } from '../secrets.js';
 import { applyChange } from '../services/bookingChanges.js';
-import { planClassChanges, runClassChanges } from '../services/classChanges.js';
+import { changedIdsOf, planClassChanges, runClassChanges } from '../services/classChanges.js';
 import { checkChoices } from '../services/classChoices.js';
 import { readClass } from '../services/classes.js';
 import { requireClassRoom } from '../services/quotas.js';
@@ -84,14 +84,13 @@ const repairedIn = ({ answer, now }) =>
     .filter(({ before, session }) => before.start !== session.start && hasEnded(before, now))
     .map(({ session }) => session);
 
-const requireHistoryKept = async (db, outcome) => {
+const requireHistoryKept = (outcome, { scoredIds, reviewedIds }) => {
   const undoneIds = outcome.changes.filter(({ from }) => from === 'checked_in').map(({ sessionId }) => sessionId);
   const ids = [...outcome.removedIds, ...undoneIds, ...repairedIn(outcome).map(({ id }) => id)];
-  const { hasResults, hasReviews } = await findHistory(db, ids);
-  if (hasResults) {
+  if (ids.some((id) => scoredIds.includes(id))) {
     throw ruleRefusal('class_has_results', 'Athletes have logged results in this class, so it stays as it is');
   }
-  if (hasReviews) {
+  if (ids.some((id) => reviewedIds.includes(id))) {
     throw ruleRefusal(
       'class_has_reviews',
       'This class has reviews, so it stays as it is. If it was not held, mark its athletes absent first',
@@ -101,8 +100,11 @@ const requireHistoryKept = async (db, outcome) => {
 
 const decideOn = async (db, { box, user, now }, plan) => {
   await requireClassRoom({ ...db, now }, box, plan);
-  const outcome = await planClassChanges({ ...db, now }, { ...plan, boxId: box.id, actorId: user.id });
-  await requireHistoryKept(db, outcome);
+  const [outcome, history] = await Promise.all([
+    planClassChanges({ ...db, now }, { ...plan, boxId: box.id, actorId: user.id }),
+    findHistory(db, changedIdsOf(plan)),
+  ]);
+  requireHistoryKept(outcome, history);
   return { plan, outcome, results: await countMovedResults(db, box.id, outcome) };
 };
 

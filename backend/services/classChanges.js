@@ -11,8 +11,10 @@ import { sendNotice } from './notices.js';
 
 const CLASSES_PER_STATEMENT = 200;
 
+export const changedIdsOf = ({ edits = [], removedIds = [] }) => [...edits.map(({ id }) => id), ...removedIds];
+
 export const planClassChanges = async (tx, { boxId, actorId, edits = [], removedIds = [], added }) => {
-  const changedIds = [...edits.map(({ id }) => id), ...removedIds];
+  const changedIds = changedIdsOf({ edits, removedIds });
   const claimsTime = edits.some((edit) => 'start' in edit || 'durationMin' in edit);
   // Only a move weighs the members' other bookings. Short of that, a deletion gives a check-in back to its pass.
   const userIds = await listBookedUserIds(tx, changedIds, claimsTime ? undefined : 'checked_in');

@@ -35,9 +35,10 @@ export const insertClasses = (db, classes) => db.all`
     "workoutId" uuid, "seriesId" uuid, slot text)
   RETURNING id`;
 
+/** Which of these classes have results, and which have reviews. */
 export const findHistory = (db, ids) => db.one`
-  SELECT EXISTS (SELECT FROM results WHERE session_id = ANY(${ids})) AS has_results,
-    EXISTS (SELECT FROM reviews r WHERE r.session_id = ANY(${ids}) AND ${REVIEW_COUNTS}) AS has_reviews`;
+  SELECT ARRAY(SELECT session_id FROM results WHERE session_id = ANY(${ids})) AS scored_ids,
+    ARRAY(SELECT session_id FROM reviews r WHERE r.session_id = ANY(${ids}) AND ${REVIEW_COUNTS}) AS reviewed_ids`;
 
 export const deleteClasses = (db, ids) => db.run`DELETE FROM classes WHERE id = ANY(${ids})`;
 
