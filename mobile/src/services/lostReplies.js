@@ -13,16 +13,16 @@ const STATUSES_AFTER = {
 
 /**
  * A write whose reply is lost may still have worked, which `isShownBy` sees in the rows of the next read of `subjects`.
- * Call this as it starts. It gives `unlessLanded(showToast)`, which keeps a failure up only until then.
+ * Call this as it starts. It gives `unlessLanded(tellFailure)`, which keeps a failure up only until then.
  */
 export const watchWrite = (queryClient, subjects, isShownBy) => {
   const cache = queryClient.getQueryCache();
   const showsOutcome = ({ state }) => isShownBy([state.data ?? []].flat());
   const reads = cache.getAll().filter((query) => subjects.includes(query.queryKey[0]) && !showsOutcome(query));
 
-  return (showToast) => {
+  return (tellFailure) => {
     if (reads.some(showsOutcome)) return;
-    showToast();
+    tellFailure();
     const shown = useMessages.getState().toast;
     const stop = cache.subscribe(() => {
       if (useMessages.getState().toast !== shown) stop();
