@@ -37,6 +37,7 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, bookingId
       FROM sessions c`)} AS sessions,
     ${list(sql`
       SELECT b.id, b.session_id AS "sessionId", b.user_id AS "userId", b.status, b.membership_id AS "membershipId",
+        b.is_walk_in AS "isWalkIn", b.has_added_spot AS "hasAddedSpot",
         iso(b.created_at) AS "createdAt", iso(b.starts_at) AS start,
         (date_part('epoch', b.ends_at - b.starts_at) / 60)::integer AS "durationMin",
         CASE b.box_id WHEN ${boxId} THEN ${boxOf(boxId)} ELSE ${boxOf(sql`b.box_id`)} END AS box
