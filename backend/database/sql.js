@@ -12,6 +12,9 @@ export const sql = (strings, ...values) => new Fragment(strings, values);
 
 export const identifier = (name) => new Fragment([pg.escapeIdentifier(name)], []);
 
+/** A query's rows as a JSON array. Whole rows turn into JSON faster than json_build_object makes it. */
+export const jsonList = (rows) => sql`to_json(ARRAY(SELECT item FROM (${rows}) item))`;
+
 const snakeCase = (name) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 

@@ -1,5 +1,6 @@
-import { sql } from '../sql.js';
-import { LOOK_BACK, TALLY } from './bookings.js';
+import { jsonList, sql } from '../sql.js';
+import { BOOKING_FIELDS, LOOK_BACK, TALLY } from './bookings.js';
+import { staffIdsOf } from './boxPeople.js';
 import { insertLedgerLine } from './memberships.js';
 
 // Reads the state that the booking rules decide on, and stores their outcome.
@@ -7,9 +8,6 @@ import { insertLedgerLine } from './memberships.js';
 /** In id order, so that two boxes never wait for each other. */
 export const lockUsers = (tx, userIds) =>
   tx.run`SELECT FROM users WHERE id = ANY(${userIds}) ORDER BY id FOR NO KEY UPDATE`;
-
-// Whole rows turn into JSON faster than json_build_object makes it.
-const list = (rows) => sql`to_json(ARRAY(SELECT item FROM (${rows}) item))`;
 
 const boxOf = (id) => sql`(
   SELECT json_build_object('id', id, 'name', name, 'timeZone', time_zone, 'closed', closed) FROM boxes WHERE id = ${id})`;
@@ -31,29 +29,27 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, bookingId
   SELECT
     (SELECT json_build_object('id', id, 'timeZone', time_zone, 'bookingWindowDays', booking_window_days)
       FROM boxes WHERE id = ${boxId} AND NOT closed) AS box,
-    ${list(sql`
+    ${jsonList(sql`
       SELECT c.id, c.type, c.coach_id AS "coachId", iso(c.starts_at) AS start, c.duration_min AS "durationMin",
         c.capacity, c.workout_id AS "workoutId", c.slot, c.version, ${TALLY} AS tally
       FROM sessions c`)} AS sessions,
-    ${list(sql`
-      SELECT b.id, b.session_id AS "sessionId", b.user_id AS "userId", b.status, b.membership_id AS "membershipId",
-        b.is_walk_in AS "isWalkIn", b.has_added_spot AS "hasAddedSpot",
-        iso(b.created_at) AS "createdAt", iso(b.starts_at) AS start,
+    ${jsonList(sql`
+      SELECT ${BOOKING_FIELDS}, iso(b.starts_at) AS start,
         (date_part('epoch', b.ends_at - b.starts_at) / 60)::integer AS "durationMin",
         CASE b.box_id WHEN ${boxId} THEN ${boxOf(boxId)} ELSE ${boxOf(sql`b.box_id`)} END AS box
       FROM bookings b
       WHERE (b.user_id = ANY(${userIds}) AND b.status <> 'cancelled' AND b.starts_at > earliest)
         ${rosterIds.length > 0 ? orOnRoster(rosterIds, bookingId) : sql``}
       ORDER BY b.arrival`)} AS bookings,
-    ${list(sql`
+    ${jsonList(sql`
       SELECT id, user_id AS "userId", status, start_date AS start, end_date AS end, classes_left AS "classesLeft"
       FROM memberships
       WHERE user_id = ANY(${userIds}) AND box_id = ${boxId} AND (
         coalesce(end_date, 'infinity') >= earliest::date ${rosterIds.length > 0 ? orPaidFor(rosterIds) : sql``})`)} AS memberships,
-    ${list(sql`
+    ${jsonList(sql`
       SELECT u.id, u.name, (SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = u.id)
       FROM users u WHERE u.id = ANY(${userIds})`)} AS people,
-    ARRAY(SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role <> 'member') AS staff_ids
+    ARRAY(${staffIdsOf(boxId)}) AS staff_ids
   FROM (SELECT least(${since}::timestamptz, min(starts_at)) - ${LOOK_BACK} AS earliest FROM sessions) reach`;
 
 const insertBookings = (tx, bookings) => {

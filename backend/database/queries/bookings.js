@@ -1,5 +1,5 @@
 import { person } from '../people.js';
-import { sql } from '../sql.js';
+import { jsonList, sql } from '../sql.js';
 
 // No class is longer: a booking that began before this can neither overlap nor reserve anything.
 export const LOOK_BACK = sql`interval '26 hours'`;
@@ -20,16 +20,15 @@ export const TALLY = sql`(
     'waitlisted', count(*) FILTER (WHERE status = 'waitlisted'))
   FROM bookings WHERE session_id = c.id)`;
 
+/** The columns of booking `b`, for a `jsonList`. */
 export const BOOKING_FIELDS = sql`
-  'id', b.id, 'sessionId', b.session_id, 'userId', b.user_id, 'status', b.status,
-  'membershipId', b.membership_id, 'createdAt', iso(b.created_at),
-  'isWalkIn', b.is_walk_in, 'hasAddedSpot', b.has_added_spot`;
+  b.id, b.session_id AS "sessionId", b.user_id AS "userId", b.status, b.membership_id AS "membershipId",
+  iso(b.created_at) AS "createdAt", b.is_walk_in AS "isWalkIn", b.has_added_spot AS "hasAddedSpot"`;
 
 /** The bookings of class `c` in order of arrival, each with its `athlete`. */
-export const CLASS_BOOKINGS = sql`(
-  SELECT coalesce(json_agg(json_build_object(
-    ${BOOKING_FIELDS}, 'athlete', (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id)) ORDER BY b.arrival), '[]')
-  FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled')`;
+export const CLASS_BOOKINGS = jsonList(sql`
+  SELECT ${BOOKING_FIELDS}, (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id) AS athlete
+  FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled' ORDER BY b.arrival`);
 
 // `rivalClassIds` are the classes from which a late check-in could take its class of the pass back.
 const findOne = (tx, condition) => tx.one`

@@ -11,12 +11,14 @@ const personFields = (withEmail) => sql`
   u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, iso(m.joined_at) AS joined_at
   ${withEmail ? sql`, u.email` : sql``}`;
 
+export const staffIdsOf = (boxId) => sql`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role <> 'member'`;
+
 /** Staff, and whoever has asked for a plan, or has joined or held one `since` a date. The rest have lapsed. */
 const currentIds = (box, since) => {
   const from = startOfDay(since, box.timeZone);
   const holders = sql`SELECT user_id FROM memberships pass WHERE box_id = ${box.id}`;
   return sql`ARRAY(
-    SELECT user_id FROM box_members WHERE box_id = ${box.id} AND role <> 'member'
+    ${staffIdsOf(box.id)}
     UNION SELECT user_id FROM box_members WHERE box_id = ${box.id} AND joined_at BETWEEN ${from} AND 'infinity'
     UNION ${holders} AND status = 'pending'
     UNION ${holders} AND status = 'active' AND end_date BETWEEN ${since} AND 'infinity'
@@ -74,7 +76,4 @@ export const updateRole = (db, boxId, userId, role) => db.one`
   UPDATE box_members SET role = ${role} WHERE box_id = ${boxId} AND user_id = ${userId}
   RETURNING box_id, user_id, role`;
 
-export const listStaffIds = async (db, boxId) =>
-  (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role <> 'member'`).map(
-    ({ userId }) => userId,
-  );
+export const listStaffIds = async (db, boxId) => (await db.all`${staffIdsOf(boxId)}`).map(({ userId }) => userId);

@@ -1,25 +1,23 @@
 import { person } from '../people.js';
+import { jsonList, sql } from '../sql.js';
 import { BOOKING_FIELDS } from './bookings.js';
 import { NOTE } from './notes.js';
 import { SCORE } from './results.js';
 
 export const findRoster = (db, sessionId) => db.one`
-  SELECT c.starts_at AS start, c.duration_min, (
-    SELECT coalesce(json_agg(json_build_object(
-      ${BOOKING_FIELDS},
-      'athlete', (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id),
-      'classesLeft', (SELECT classes_left FROM memberships WHERE id = b.membership_id),
-      'firstClass', b.user_id IS NOT NULL AND (
+  SELECT c.starts_at AS start, c.duration_min, ${jsonList(sql`
+    SELECT ${BOOKING_FIELDS},
+      (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id) AS athlete,
+      (SELECT classes_left FROM memberships WHERE id = b.membership_id) AS "classesLeft",
+      b.user_id IS NOT NULL AND (
         SELECT past.id FROM bookings past
         WHERE past.user_id = b.user_id AND past.starts_at < b.starts_at AND past.box_id = b.box_id
           AND past.status = 'checked_in'
-        ORDER BY past.starts_at DESC LIMIT 1) IS NULL,
-      'result', (SELECT ${SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = b.user_id),
-      'latestNote', (
-        SELECT ${NOTE} FROM coach_notes n WHERE n.athlete_id = b.user_id AND n.box_id = b.box_id
-        ORDER BY n.arrival DESC LIMIT 1)
-    ) ORDER BY b.arrival), '[]')
-    FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled') AS bookings
+        ORDER BY past.starts_at DESC LIMIT 1) IS NULL AS "firstClass",
+      (SELECT ${SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = b.user_id) AS result,
+      (SELECT ${NOTE} FROM coach_notes n WHERE n.athlete_id = b.user_id AND n.box_id = b.box_id
+        ORDER BY n.arrival DESC LIMIT 1) AS "latestNote"
+    FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled' ORDER BY b.arrival`)} AS bookings
   FROM classes c WHERE c.id = ${sessionId}`;
 
 export const findLoggedResult = (db, sessionId, userId) => db.one`
