@@ -1,5 +1,13 @@
 import { SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
-import { activation, adjustment, grant, isCut, isLive, movedRenewals } from '@kettlehour/rules/memberships';
+import {
+  activation,
+  adjustment,
+  anchorAfter,
+  grant,
+  isCut,
+  isLive,
+  movedRenewals,
+} from '@kettlehour/rules/memberships';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { membershipView, startsNewPeriod } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
@@ -131,7 +139,7 @@ export const grantMembership = async (call) => {
 const savePeriod = async (call, before, { start, end, classesLeft }) => {
   const period = { start, end, classesLeft };
   const freshReminder = startsNewPeriod(before, period) && { reminderSentAt: null, reminderDismissedAt: null };
-  await updateMembership(call.tx, before, { ...period, ...freshReminder });
+  await updateMembership(call.tx, before, { ...period, anchorDay: anchorAfter(before, end), ...freshReminder });
   return recordChange(call, before, period, 'adjusted');
 };
 

@@ -145,6 +145,46 @@ describe('activating', () => {
   });
 });
 
+describe('calendar months', () => {
+  const MONTH = { planId: 'month', durationMonths: 1 };
+  const renewed = (first, times, plan = MONTH, dayOf = () => first) => {
+    const wallet = [held('month', activation(plan, [], first))];
+    while (wallet.length <= times) wallet.push(held('month', activation(plan, wallet, dayOf(wallet.at(-1)))));
+    return wallet;
+  };
+
+  test('a month from 1 January, renewed 11 times, ends on 31 December', () => {
+    assert.equal(renewed('2027-01-01', 11).at(-1).end, '2027-12-31');
+  });
+
+  test('a month from 31 January keeps its day through February', () => {
+    const startsFrom = (first) => renewed(first, 2).map(({ start }) => start);
+    assert.deepEqual(startsFrom('2027-01-31'), ['2027-01-31', '2027-02-28', '2027-03-31']);
+    assert.deepEqual(startsFrom('2028-01-30'), ['2028-01-30', '2028-02-29', '2028-03-30']);
+  });
+
+  test('after a gap, or a last day that an admin chose, months count from their own first day', () => {
+    assert.equal(activation(MONTH, renewed('2027-01-31', 0), '2027-03-02').end, '2027-04-01');
+    const carried = held('month', grant(MONTH, { start: '2027-01-31', end: '2027-04-29' }, [], TODAY));
+    assert.equal(activation(MONTH, [carried], TODAY).end, '2027-05-29');
+  });
+
+  test('renewals with no gap end where one plan of all those months would', () => {
+    const anyRun = [
+      fc.nat(1500).map(day),
+      fc.integer({ min: 1, max: 12 }),
+      fc.nat(14),
+      fc.integer({ min: -9, max: 1 }),
+    ];
+    const property = fc.property(...anyRun, (first, durationMonths, times, paidAfter) => {
+      const wallet = renewed(first, times, { ...MONTH, durationMonths }, ({ end }) => addDays(end, paidAfter));
+      const whole = activation({ durationMonths: durationMonths * wallet.length }, [], first);
+      assert.equal(wallet.at(-1).end, whole.end);
+    });
+    fc.assert(property, { seed: 25, numRuns: 300 });
+  });
+});
+
 describe('changing dates', () => {
   const april = held('monthly');
   const renewal = (id, start, end, fields) => held(id, { planId: 'monthly', start, end, ...fields });

@@ -81,7 +81,15 @@ test('what the plan form gives passes the server unchanged', () => {
     terms: '',
   };
   const plan = parseInput(planInput, typed);
-  const clean = { name: 'Ten Pack', priceMinor: 13950, currency: 'EUR', durationDays: null, classCount: 10, terms: '' };
+  const clean = {
+    name: 'Ten Pack',
+    priceMinor: 13950,
+    currency: 'EUR',
+    durationDays: null,
+    durationMonths: null,
+    classCount: 10,
+    terms: '',
+  };
   assert.deepEqual(plan, clean);
   assert.deepEqual(parseInput(planInput, plan), clean);
 });

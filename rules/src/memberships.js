@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 import { END_BEFORE_START } from './inputs/memberships.js';
 import { compareText } from './lists.js';
 import { badInput, ruleRefusal } from './refusal.js';
-import { addDays, daysBetween } from './time.js';
+import { addDays, addMonths, dayInMonth, daysBetween, monthOf } from './time.js';
 
 /**
  * @typedef {object} Membership
@@ -11,6 +11,7 @@ import { addDays, daysBetween } from './time.js';
  * @property {'pending' | 'active' | 'expired'} status
  * @property {?string} start A date in the box's zone; null while pending.
  * @property {?string} end The last valid date; null for no expiry.
+ * @property {?number} anchorDay The day of the month that its months count from; null once its last day was changed.
  * @property {?number} classesLeft Null where classes are not counted.
  * @property {number} reserved The open bookings that each reserve one of its classes.
  */
@@ -69,22 +70,37 @@ export const membershipRefusal = (memberships, date, athleteName) => {
     : ruleRefusal('membership_none', `${has} no active membership`);
 };
 
+/** Months that follow others with no gap keep their day: 31 January, 28 February, 31 March. */
+const monthsFrom = (firstDay, count, earlier) => {
+  const previous = earlier.find(({ end, anchorDay }) => anchorDay && end === addDays(firstDay, -1));
+  const anchorDay = previous?.anchorDay ?? Number(firstDay.slice(8));
+  return { end: addDays(dayInMonth(addMonths(monthOf(firstDay), count), anchorDay), -1), anchorDay };
+};
+
 /**
  * The dates and balance of a membership activated today. While the member still has a live one of the same plan
  * it is an early renewal, and loses none of its days.
  */
-export const activation = ({ planId, durationDays, classCount }, memberships, today) => {
+export const activation = ({ planId, durationDays, durationMonths, classCount }, memberships, today) => {
   const classesLeft = classCount ?? null;
-  if (durationDays == null) return { start: today, end: null, classesLeft };
+  if (!durationDays && !durationMonths) return { start: today, end: null, classesLeft };
 
-  const currentEnd = memberships
-    .filter((membership) => membership.planId === planId && membership.end != null && isLive(membership, today))
+  const ofPlan = memberships.filter((membership) => membership.planId === planId && membership.end != null);
+  const currentEnd = ofPlan
+    .filter((membership) => isLive(membership, today))
     .map(lastDay)
     .sort()
     .pop();
   const firstDay = currentEnd ? addDays(currentEnd, 1) : today;
-  return { start: classesLeft == null ? firstDay : today, end: addDays(firstDay, durationDays - 1), classesLeft };
+  return {
+    start: classesLeft == null ? firstDay : today,
+    ...(durationMonths ? monthsFrom(firstDay, durationMonths, ofPlan) : { end: addDays(firstDay, durationDays - 1) }),
+    classesLeft,
+  };
 };
+
+/** What a membership's last day becoming `end` does to its anchor: months then count from the day after. */
+export const anchorAfter = (membership, end) => (end === membership.end ? membership.anchorDay : null);
 
 /** The dates and balance after an admin's changes. A counted membership stays counted, and an uncounted one dated. */
 export const adjustment = (membership, changes) => {
@@ -126,5 +142,9 @@ export const usualGrant = (plan, { start, end }, memberships, today) =>
 /** As an activation, with any dates and balance that the admin carries over. */
 export const grant = (plan, carried, memberships, today) => {
   const usual = usualGrant(plan, carried, memberships, today);
-  return adjustment(usual, { end: carried.end ?? usual.end, classesLeft: carried.classesLeft ?? usual.classesLeft });
+  const end = carried.end ?? usual.end;
+  return {
+    ...adjustment(usual, { end, classesLeft: carried.classesLeft ?? usual.classesLeft }),
+    ...(usual.anchorDay && { anchorDay: anchorAfter(usual, end) }),
+  };
 };

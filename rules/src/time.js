@@ -54,4 +54,10 @@ export const monthOf = (date) => date.slice(0, 7);
 
 export const addMonths = (month, count) => moment.utc(month, 'YYYY-MM').add(count, 'months').format('YYYY-MM');
 
+/** That day of a month, or its last day if it is too short. */
+export const dayInMonth = (month, day) => {
+  const first = moment.utc(month, 'YYYY-MM');
+  return first.date(Math.min(day, first.daysInMonth())).format('YYYY-MM-DD');
+};
+
 export const monthRange = (month) => ({ from: `${month}-01`, to: addDays(`${addMonths(month, 1)}-01`, -1) });

@@ -7,7 +7,8 @@ import { reservesClassSql } from './bookings.js';
 const MOST_LEDGER_LINES = 3000;
 
 const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.price_minor, m.currency, m.duration_days,
-  m.class_count, m.terms, m.status, m.start_date AS start, m.end_date AS end, m.classes_left, m.ended_on, m.created_at,
+  m.duration_months, m.class_count, m.terms,
+  m.status, m.start_date AS start, m.end_date AS end, m.anchor_day, m.classes_left, m.ended_on, m.created_at,
   m.reminder_dismissed_at IS NOT NULL AS reminder_dismissed`;
 
 /** The rules' `isUnexpired` and `isLive`, for a row of `memberships`. */

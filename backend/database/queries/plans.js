@@ -2,16 +2,19 @@ import { byName } from '@kettlehour/rules/lists';
 import { assigned, inserted, sql } from '../sql.js';
 import { isLiveSql } from './memberships.js';
 
-const planFields = sql`p.id, p.box_id, p.name, p.price_minor, p.currency, p.duration_days, p.class_count, p.terms,
-  p.archived`;
+const planFields = sql`p.id, p.box_id, p.name, p.price_minor, p.currency, p.duration_days, p.duration_months,
+  p.class_count, p.terms, p.archived`;
 
 const NO_LIMIT = Number.MAX_SAFE_INTEGER;
+
+const roughDays = ({ durationDays, durationMonths }) =>
+  durationDays ?? (durationMonths ? durationMonths * 30.5 : NO_LIMIT);
 
 // Unlimited plans from the shortest, then passes from the largest.
 const byShelfOrder = (one, other) =>
   one.archived - other.archived ||
   (other.classCount ?? NO_LIMIT) - (one.classCount ?? NO_LIMIT) ||
-  (one.durationDays ?? NO_LIMIT) - (other.durationDays ?? NO_LIMIT) ||
+  roughDays(one) - roughDays(other) ||
   byName(one, other);
 
 export const listPlansOnSale = async (db, boxId) =>

@@ -4,6 +4,7 @@ import { date, id, line, oneOf, optional, paragraph, whole } from './fields.js';
 
 const MAX_PRICE_MINOR = 999_999_999_999;
 const MAX_DAYS = 3660;
+const MAX_MONTHS = 120;
 const MAX_CLASSES = 1000;
 const MAX_PLAN_TERMS = 4000;
 
@@ -13,7 +14,10 @@ const currency = z.string('Choose a currency').trim().toUpperCase().pipe(oneOf(C
 
 const checkPlan = (plan, context) => {
   const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
-  if (plan.durationDays == null && plan.classCount == null) refuse('durationDays', 'Enter days, classes or both');
+  if ((plan.durationDays ?? plan.durationMonths ?? plan.classCount) == null)
+    refuse('durationDays', 'Enter days, classes or both');
+  if (plan.durationDays != null && plan.durationMonths != null)
+    refuse('durationMonths', 'Enter days or months, not both');
   if (plan.price === undefined && plan.priceMinor === undefined) refuse('priceMinor', 'Enter a price');
   if (typeof plan.price !== 'string' || !CURRENCIES.includes(plan.currency)) return;
   const { priceMinor, problem } = readPrice(plan.price, plan.currency);
@@ -28,15 +32,17 @@ export const planInput = z
     priceMinor: z.int('Enter a price').min(0, 'Enter 0 or more').max(MAX_PRICE_MINOR, PRICE_TOO_HIGH).optional(),
     currency,
     durationDays: optional(whole(1, MAX_DAYS)),
+    durationMonths: optional(whole(1, MAX_MONTHS)),
     classCount: optional(whole(1, MAX_CLASSES)),
     terms: optional(paragraph(MAX_PLAN_TERMS)),
   })
   // Also beside other errors, so that a form shows them all at once.
   .superRefine(checkPlan, { when: ({ value }) => typeof value === 'object' && value !== null })
-  .transform(({ price, durationDays = null, classCount = null, terms, ...plan }) => ({
+  .transform(({ price, durationDays = null, durationMonths = null, classCount = null, terms, ...plan }) => ({
     ...plan,
     ...(price !== undefined && readPrice(price, plan.currency)),
     durationDays,
+    durationMonths,
     classCount,
     terms: terms ?? '',
   }));
