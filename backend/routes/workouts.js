@@ -11,18 +11,18 @@ import {
   showWorkout,
   showWorkouts,
 } from '../controllers/workouts.js';
-import { admin, staff } from '../middleware/access.js';
+import { staff } from '../middleware/access.js';
 import { pageQuery } from '../paging.js';
 
 const libraryQuery = pageQuery(whole(0, Number.MAX_SAFE_INTEGER)).extend({ search: optional(paragraph(200)) });
-const workoutAdmin = admin('workouts', 'workout');
+const workoutStaff = staff('workouts', 'workout');
 
 export default {
   'GET /boxes/:id/workouts': { access: staff(), query: libraryQuery, handle: showWorkouts },
-  'POST /boxes/:id/workouts': { access: admin(), body: workoutInput, handle: createWorkout },
-  'GET /workouts/:id': { access: staff('workouts', 'workout'), handle: showWorkout },
-  'PATCH /workouts/:id': { access: workoutAdmin, body: changesInput, handle: changeWorkout },
-  'POST /workouts/:id/change-impact': { access: workoutAdmin, body: changesInput, handle: previewWorkoutChange },
-  'DELETE /workouts/:id': { access: workoutAdmin, handle: deleteWorkout },
+  'POST /boxes/:id/workouts': { access: staff(), body: workoutInput, handle: createWorkout },
+  'GET /workouts/:id': { access: workoutStaff, handle: showWorkout },
+  'PATCH /workouts/:id': { access: workoutStaff, body: changesInput, handle: changeWorkout },
+  'POST /workouts/:id/change-impact': { access: workoutStaff, body: changesInput, handle: previewWorkoutChange },
+  'DELETE /workouts/:id': { access: workoutStaff, handle: deleteWorkout },
   'PUT /boxes/:id/day-workout': { access: staff(), body: dayWorkoutInput, handle: setDayWorkout },
 };

@@ -5,7 +5,7 @@ import { startsWithin } from '@kettlehour/rules/classTimes';
 import { scheduleInput } from '@kettlehour/rules/inputs/classes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { matchesSearch } from '@kettlehour/rules/search';
-import { admin, member, personOf, staff, memberOf } from '../access.js';
+import { member, personOf, staff, memberOf } from '../access.js';
 import { bookingsOf } from '../bookingSteps.js';
 
 const BLANK_WORKOUT = { bands: null, capSec: null, rounds: null, workSec: null, restSec: null, repsPerRound: null };
@@ -71,5 +71,5 @@ export default {
       nextCursor: null,
     }),
   },
-  'POST /boxes/:id/workouts': { access: admin(), body: workoutInput, handle: createWorkout },
+  'POST /boxes/:id/workouts': { access: staff(), body: workoutInput, handle: createWorkout },
 };

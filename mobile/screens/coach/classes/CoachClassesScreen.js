@@ -2,7 +2,7 @@ import { hasEnded } from '@kettlehour/rules/classTimes';
 import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, Empty, Heading, Loaded } from '../../../components';
+import { ActionButton, Callout, Column, Empty, Heading, Loaded, Row, useIsNarrow } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useOpenDrafts } from '../../../src/hooks/drafts';
@@ -20,6 +20,7 @@ const CoachClassesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { box, user } = useMe();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const today = useBoxToday();
   const whose = useCoachView().classes;
   const setWhose = (classes) => useCoachView.setState({ classes });
@@ -89,7 +90,18 @@ const CoachClassesScreen = ({ navigation }) => {
   return (
     <Page onRefresh={week.refetch} offlineNote={t('coach.classes.offline')}>
       <DayStrip date={date} dots={dots} onChange={(chosen) => setPicked(chosen === today ? null : chosen)} />
-      <WhoseSegments value={whose} onChange={setWhose} />
+      <Row>
+        <Column grow>
+          <WhoseSegments value={whose} onChange={setWhose} />
+        </Column>
+        <ActionButton
+          small
+          kind="soft"
+          icon={!isNarrow && 'dumbbell'}
+          title={t('admin.workouts.title')}
+          onPress={() => navigation.navigate('AdminWorkouts', { date })}
+        />
+      </Row>
       <ZoneNote date={date} timeZone={box.timeZone} />
       {next && <NextClass listed={next} draft={draftOf(next)} />}
       {draftsElsewhere.map((draft) => (

@@ -26,7 +26,7 @@ const WorkoutPicker = ({ chosenId, onPick, onClose, children }) => {
 
   const renderFound = (workouts) => {
     if (workouts.length === 0) {
-      const [title, hint] = search.trim() ? ['noMatch', 'noMatchHint'] : ['none', 'addedByAdmins'];
+      const [title, hint] = search.trim() ? ['noMatch', 'noMatchHint'] : ['none', 'whereToAdd'];
       return <Empty icon="dumbbell" title={t(`admin.workouts.${title}`)} hint={t(`admin.workouts.${hint}`)} />;
     }
     return (
