@@ -53,6 +53,7 @@ test('each opt-in is set alone, in one box, and even a no counts as asked', asyn
     leaderboardOptIn: true,
     monthlyOptIn: true,
     optInAsked: true,
+    division: null,
   });
   const elsewhere = (await member.get('/me')).boxes.find(({ id }) => id === other.box.id);
   assert.deepEqual([elsewhere.leaderboardOptIn, elsewhere.optInAsked], [false, false]);
@@ -62,4 +63,20 @@ test('each opt-in is set alone, in one box, and even a no counts as asked', asyn
 test('joining the month leaves the leaderboard question open', async () => {
   const { box, member } = await server.createGym();
   assert.equal((await member.patch(`/boxes/${box.id}/me`, { monthlyOptIn: true })).optInAsked, false);
+});
+
+test('a division is chosen for one box, opts nobody in, and is in the export', async () => {
+  const [{ box, member }, other] = await Promise.all([server.createGym(), server.createGym()]);
+  server.clock.advance(1000);
+  await server.join(other.box, member);
+  const choose = (division) => member.patch(`/boxes/${box.id}/me`, { division });
+  const divisionsIn = async (path) => (await member.get(path)).boxes.map(({ division }) => division);
+
+  const { division, leaderboardOptIn, optInAsked } = await choose('women');
+  assert.deepEqual([division, leaderboardOptIn, optInAsked], ['women', false, false]);
+  await member.patch(`/boxes/${box.id}/me`, { monthlyOptIn: true });
+  assert.deepEqual(await divisionsIn('/me'), ['women', null]);
+  assert.deepEqual(await divisionsIn('/me/export'), ['women', null]);
+  await assert.rejects(choose('masters'), { status: 400, fields: { division: 'Choose Women, Men or neither' } });
+  assert.equal((await choose(null)).division, null);
 });

@@ -25,7 +25,7 @@ export const seed = async ({ tx, now, passwordHashOf }) => {
   }
   for (const box of BOXES) {
     await insertBox(tx, { id: box.id, ...box.details, createdAt: daysAgo(box.people[0].joinedDaysAgo) });
-    for (const { id, role, specialty, bio, optedIn, joinedDaysAgo } of box.people) {
+    for (const { id, role, specialty, bio, division, optedIn, joinedDaysAgo } of box.people) {
       const optIns = { leaderboardOptIn: optedIn, monthlyOptIn: optedIn, optInAsked: joinedDaysAgo > 0 };
       await insertMember(tx, {
         boxId: box.id,
@@ -33,6 +33,7 @@ export const seed = async ({ tx, now, passwordHashOf }) => {
         role,
         specialty,
         bio,
+        division,
         // The app opens on the box that was joined first.
         joinedAt: daysAgo(joinedDaysAgo - BOXES.indexOf(box)),
         ...optIns,

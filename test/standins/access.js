@@ -6,9 +6,9 @@ export const memberOf = (world, boxId, userId) =>
   world.members.find((boxMember) => boxMember.boxId === boxId && boxMember.userId === userId);
 
 /** A box as one of its people sees it. */
-export const boxFor = (world, { boxId, role, leaderboardOptIn, monthlyOptIn, optInAsked }) => {
+export const boxFor = (world, { boxId, role, leaderboardOptIn, monthlyOptIn, optInAsked, division }) => {
   const { joinCode, ...box } = byId(world.boxes, boxId);
-  return { ...box, role, leaderboardOptIn, monthlyOptIn, optInAsked, ...(role === 'admin' && { joinCode }) };
+  return { ...box, role, leaderboardOptIn, monthlyOptIn, optInAsked, division, ...(role === 'admin' && { joinCode }) };
 };
 
 export const personOf = (world, userId) => {

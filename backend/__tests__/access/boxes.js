@@ -17,6 +17,6 @@ export default {
   'POST /boxes/:id/join-code': { allow: 'admin' },
   'PATCH /boxes/:id/me': {
     allow: 'member',
-    request: () => ({ body: { leaderboardOptIn: true, monthlyOptIn: false } }),
+    request: () => ({ body: { leaderboardOptIn: true, monthlyOptIn: false, division: 'women' } }),
   },
 };

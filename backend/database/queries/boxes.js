@@ -2,7 +2,7 @@ import { assigned, inserted, sql } from '../sql.js';
 
 const boxesOf = (userId) => sql`
   SELECT b.id, b.name, b.time_zone, b.address, b.phone, b.email, b.website, b.lat, b.lng, b.terms_text,
-    b.booking_window_days, b.join_code, m.role, m.leaderboard_opt_in, m.monthly_opt_in, m.opt_in_asked
+    b.booking_window_days, b.join_code, m.role, m.leaderboard_opt_in, m.monthly_opt_in, m.opt_in_asked, m.division
   FROM box_members m JOIN boxes b ON b.id = m.box_id
   WHERE m.user_id = ${userId} AND NOT b.closed`;
 
@@ -30,7 +30,7 @@ export const findBoxIdByCode = async (db, code) => (await db.one`SELECT id FROM 
 export const updateOptIns = (db, boxId, userId, optIns) => db.one`
   UPDATE box_members SET ${assigned(optIns)}, opt_in_asked = opt_in_asked OR ${optIns.leaderboardOptIn !== undefined}
   WHERE box_id = ${boxId} AND user_id = ${userId}
-  RETURNING box_id, user_id, role, leaderboard_opt_in, monthly_opt_in, opt_in_asked`;
+  RETURNING box_id, user_id, role, leaderboard_opt_in, monthly_opt_in, opt_in_asked, division`;
 
 /** A person has no time zone, so the box they joined first lends its own. */
 export const findHomeZone = async (db, userId) => {

@@ -1,5 +1,16 @@
+import { DIVISIONS } from '@kettlehour/rules/divisions';
 import { searchKey } from '@kettlehour/rules/typed';
 import { chance, demoId } from './chance.js';
+
+const FIRST_NAMES = {
+  women: `Maya Dana Priya Kirra Eva Ana Zoë Sofia Amara Chloé Ingrid Leila Hana Grace Clara Niamh Isla Mei Freya Rosa
+    Aoife Bianca Erin Alexandra Lucia Greta Petra Tahlia Sienna`,
+  men: `Jon Alex Tomas Mateo Ben Owen Liam Kenji Felix Ravi Marcus Declan Theo Yusuf Łukasz Diego Callum Idris Viktor
+    Hugo Kofi Nikolai Paul Omar Colm Lachlan Jack Wiremu`,
+};
+
+const divisionOf = (name) =>
+  DIVISIONS.find((division) => FIRST_NAMES[division].split(/\s+/).includes(name.split(' ')[0])) ?? null;
 
 // `keenness` weighs how often someone trains. `plan` names what they buy again and again.
 const person = (name, traits) => ({
@@ -11,6 +22,7 @@ const person = (name, traits) => ({
   keenness: 0.4 + 2 * chance('keenness', name) ** 2,
   joinedDaysAgo: 95 + Math.floor(chance('joined', name) * 500),
   optedIn: chance('opt-in', name) < 0.85,
+  division: divisionOf(name),
   ...traits,
 });
 

@@ -75,16 +75,14 @@ export const useJoinBox = () => useAddBox((api, body) => api.boxes.join(body));
 
 export const useCreateBox = () => useAddBox((api, body) => api.boxes.create(body));
 
-/** Takes `leaderboardOptIn`, `monthlyOptIn` or both, for the chosen box or for `otherBox`. */
+/** Takes any of `leaderboardOptIn`, `monthlyOptIn` and `division`, for the chosen box or for `otherBox`. */
 export const useSetOptIns = (otherBox) => {
   const me = useMe();
   const box = otherBox ?? me.box;
   const changeMyBoxes = useChangeMyBoxes();
   return useWrite((api, optIns) => api.boxes.setOptIns(box.id, optIns), {
     refreshes: [SUBJECTS.me, SUBJECTS.leaderboard, SUBJECTS.feed, SUBJECTS.month],
-    onDone: ({ leaderboardOptIn, monthlyOptIn, optInAsked }) =>
-      changeMyBoxes((boxes) =>
-        boxes.map((mine) => (mine.id === box.id ? { ...mine, leaderboardOptIn, monthlyOptIn, optInAsked } : mine)),
-      ),
+    onDone: ({ boxId, userId, role, ...choices }) =>
+      changeMyBoxes((boxes) => boxes.map((mine) => (mine.id === boxId ? { ...mine, ...choices } : mine))),
   });
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { readCoordinates } from '../coordinates.js';
+import { DIVISIONS } from '../divisions.js';
 import { ROLES } from '../roles.js';
 import { tidy, tidyNumber } from '../typed.js';
 import { email, flag, id, line, oneOf, optional, paragraph, timeZone, whole } from './fields.js';
@@ -67,6 +68,8 @@ export const joinBoxInput = z.object({
     .regex(/^[A-Z0-9]{8}$/, CODE_SHAPE),
 });
 
+export const division = () => optional(oneOf(DIVISIONS, 'Women, Men or neither'));
+
 export const optInsInput = z
-  .object({ leaderboardOptIn: flag().optional(), monthlyOptIn: flag().optional() })
-  .refine((choice) => (choice.leaderboardOptIn ?? choice.monthlyOptIn) !== undefined, 'Choose what to turn on or off');
+  .object({ leaderboardOptIn: flag().optional(), monthlyOptIn: flag().optional(), division: division() })
+  .refine((choice) => Object.values(choice).some((value) => value !== undefined), 'Choose what to turn on or off');

@@ -1,4 +1,4 @@
-import { EVENTS } from '@kettlehour/rules/events';
+import { EVENTS, SUBJECTS } from '@kettlehour/rules/events';
 import { boxInput, joinBoxInput, optInsInput } from '@kettlehour/rules/inputs/boxes';
 import { Refusal } from '@kettlehour/rules/refusal';
 import { boxFor, member, memberOf } from '../access.js';
@@ -15,7 +15,14 @@ const BLANK_BOX = {
   termsText: '',
   bookingWindowDays: null,
 };
-const NEWCOMER = { leaderboardOptIn: false, monthlyOptIn: false, optInAsked: false, specialty: '', bio: '' };
+const NEWCOMER = {
+  leaderboardOptIn: false,
+  monthlyOptIn: false,
+  optInAsked: false,
+  division: null,
+  specialty: '',
+  bio: '',
+};
 
 const admit = (world, boxId, userId, role) => {
   if (!memberOf(world, boxId, userId)) world.members.push({ boxId, userId, role, ...NEWCOMER });
@@ -38,6 +45,7 @@ const setOptIns = ({ world, user, box, body }) => {
   const answered = body.leaderboardOptIn !== undefined && { optInAsked: true };
   const { specialty, bio, ...boxMember } = Object.assign(memberOf(world, box.id, user.id), body, answered);
   if (Object.values(body).includes(false)) world.announce({ box: box.id }, EVENTS.withdrawn, { boxId: box.id });
+  world.changed({ box: box.id }, SUBJECTS.leaderboard);
   return boxMember;
 };
 

@@ -1,19 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Field, Heading, Segments } from '../../../components';
+import { Card, Heading } from '../../../components';
 import { useEditProfile } from '../../../src/hooks/account';
 import { useMe } from '../../../src/hooks/me';
 import { useAppearance } from '../../../src/stores/appearance';
-
-/** `titles` maps each value to its words. */
-const Choice = ({ label, titles, ...segments }) => (
-  <Field label={label}>
-    <Segments
-      label={label}
-      options={Object.entries(titles).map(([value, title]) => ({ value, title }))}
-      {...segments}
-    />
-  </Field>
-);
+import Choice from './Choice';
 
 const DisplaySettings = () => {
   const { t } = useTranslation();

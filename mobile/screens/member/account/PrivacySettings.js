@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Heading, Panel, ToggleRow } from '../../../components';
+import { Card, Heading, Panel, ToggleRow } from '../../../components';
 import { useMe, useSetOptIns } from '../../../src/hooks/me';
+import Choice from './Choice';
 
 const OptIn = ({ name, ...look }) => {
   const { t } = useTranslation();
@@ -17,6 +18,21 @@ const OptIn = ({ name, ...look }) => {
   );
 };
 
+const Division = () => {
+  const { t } = useTranslation();
+  const { box } = useMe();
+  const { run, busy, input } = useSetOptIns();
+  return (
+    <Choice
+      label={t('account.settings.division')}
+      hint={t('account.settings.divisionHint')}
+      titles={{ ...t('common.divisions', { returnObjects: true }), '': t('account.settings.noDivision') }}
+      value={(busy ? input : box).division ?? ''}
+      onChange={(division) => run({ division: division || null })}
+    />
+  );
+};
+
 const PrivacySettings = () => {
   const { t } = useTranslation();
   const { box } = useMe();
@@ -27,6 +43,9 @@ const PrivacySettings = () => {
         <OptIn name="leaderboardOptIn" icon="podium" tone="highlight" />
         <OptIn name="monthlyOptIn" icon="trophy-outline" tone="waiting" />
       </Panel>
+      <Card>
+        <Division />
+      </Card>
     </>
   );
 };

@@ -1,0 +1,8 @@
+/** A member who chooses neither has the division null, and ranks only among everyone. */
+export const DIVISIONS = ['women', 'men'];
+
+/** With no `division`, everyone is. */
+export const isInDivision = (row, division) => !division || row.division === division;
+
+/** Those that any of `rows` is in. */
+export const divisionsAmong = (rows) => DIVISIONS.filter((division) => rows.some((row) => row.division === division));
