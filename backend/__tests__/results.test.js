@@ -11,6 +11,7 @@ import {
   readBoard,
   runClass,
 } from '../../test/support/community.js';
+import { scoreOf } from '../../test/support/scores.js';
 import { startTestServer } from '../../test/support/server.js';
 
 const server = await startTestServer();
@@ -43,7 +44,7 @@ test('a result with no class goes to the timer history', async () => {
   const { id } = await sam.post('/results', { rounds: 5, reps: 3, rx: false });
   const [session] = (await sam.get('/timer-sessions')).items;
   assert.equal(session.id, id);
-  assert.deepEqual(session.result, { scoreSec: null, rounds: 5, reps: 3, capped: false, rx: false });
+  assert.deepEqual(session.result, scoreOf('rounds_reps', { rounds: 5, reps: 3, rx: false }));
 });
 
 test('how a class is scored is fixed once it has results, which follow it to a workout of the same type', async () => {

@@ -21,7 +21,7 @@ const postSoloResult = async ({ tx, user, body, now }) => {
   const solo = { id: randomUUID(), userId: user.id };
   const score = parseInput(anyScoreInput, body);
   await storeTimerSession(tx, { ...sessionOfScore(score, now), ...solo });
-  return { ...solo, sessionId: null, workoutId: null, ...score, enteredBy: user.id, createdAt: now };
+  return { ...solo, sessionId: null, workoutId: null, note: null, ...score, enteredBy: user.id, createdAt: now };
 };
 
 export const lockResultBox = async ({ db, user, body }) =>

@@ -2,13 +2,14 @@ import { checkInOpensAt, startsWithin } from '@kettlehour/rules/classTimes';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { withChanges } from '@kettlehour/rules/inputs/changes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
-import { notFound } from '@kettlehour/rules/refusal';
+import { badInput, notFound } from '@kettlehour/rules/refusal';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { epochMs } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
 import { editImpactOf, requireEditFits } from '@kettlehour/rules/workoutChanges';
 import { listClassesBetween, listFutureClasses } from '../database/queries/classes.js';
 import { listDraftedClasses } from '../database/queries/drafts.js';
+import { isInCatalogue } from '../database/queries/movements.js';
 import { listClassScores, listWorkoutScores } from '../database/queries/results.js';
 import {
   archiveWorkout,
@@ -44,7 +45,15 @@ export const showWorkout = async ({ db, box, params }) => {
   return workout;
 };
 
-export const createWorkout = ({ tx, box, body }) => {
+// Someone's own movement is theirs alone, so a class cannot be given it.
+const checkMovement = async (tx, { movementId }) => {
+  if (movementId && !(await isInCatalogue(tx, movementId))) {
+    throw badInput({ movementId: 'Choose a movement from the catalogue' });
+  }
+};
+
+export const createWorkout = async ({ tx, box, body }) => {
+  await checkMovement(tx, body);
   tx.changed({ box: box.id }, SUBJECTS.workouts);
   return insertWorkout(tx, { ...body, boxId: box.id });
 };
@@ -52,6 +61,7 @@ export const createWorkout = ({ tx, box, body }) => {
 const decideEdit = async ({ tx, box, params, body }) => {
   const [current, results] = await Promise.all([findWorkout(tx, box.id, params.id), listWorkoutScores(tx, params.id)]);
   const edited = withChanges(workoutInput, current, body, 'workout');
+  await checkMovement(tx, edited);
   requireEditFits(results, current, edited);
   return { edited, impact: editImpactOf(results) };
 };

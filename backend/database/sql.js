@@ -25,6 +25,18 @@ const columnsOf = (row) =>
     .filter(([, value]) => value !== undefined)
     .map(([key, value]) => ({ column: identifier(snakeCase(key)), value }));
 
+/** `t.a, t.b` from names in camelCase. */
+export const columnsIn = (table, names) => commaList(names.map((name) => sql`${table}.${identifier(snakeCase(name))}`));
+
+/** The same columns as a JSON object with those names. */
+export const objectIn = (table, names) => {
+  const pairs = names.map((name) => sql`${new Fragment([pg.escapeLiteral(name)], [])}, ${columnsIn(table, [name])}`);
+  return sql`json_build_object(${commaList(pairs)})`;
+};
+
+/** A fragment with no values, as one piece of text that no statement has to put together again. */
+export const fixed = ({ strings, values }) => new Fragment([render(strings, values, Object.freeze([]))], []);
+
 /** `(a, b) VALUES ($1, $2)` from an object's defined keys. */
 export const inserted = (row) => {
   const columns = columnsOf(row);

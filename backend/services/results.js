@@ -37,7 +37,6 @@ export const saveResult = async (tx, { sessionId, userId, actorId, workoutId, ig
     sessionId,
     userId,
     workoutId: workout.id,
-    scoreType: workout.scoreType,
     ...clean,
     enteredBy: actorId,
     createdAt: tx.now,

@@ -1,4 +1,5 @@
 import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
+import { scoreFrom } from '@kettlehour/rules/scores';
 import { addDays, dateIn, datesFrom, epochMs, instantAt, MINUTE_MS } from '@kettlehour/rules/time';
 import { configFor, MODES, timerForWorkout } from '@kettlehour/rules/timer/modes';
 import { plannedSec } from '@kettlehour/rules/timer/plan';
@@ -19,14 +20,14 @@ const SHARE_OF_DAYS = new Map([
 
 const solo = (mode, values, title = null) => ({ mode, config: configFor(mode, values), title });
 const benchmark = (name) => timerForWorkout(BENCHMARKS.find(({ title }) => title === name));
-const rx = (figures) => ({ scoreSec: null, rounds: null, reps: null, capped: false, rx: true, ...figures });
+const rx = (scoreType, figures) => scoreFrom({ scoreType, rx: true, ...figures });
 
 // Each takes `between(low, high)`, which is how that day went.
 const SOLO_WORK = [
-  (between) => ({ ...solo('amrap'), result: rx({ rounds: between(6, 9), reps: between(2, 20) }) }),
-  (between) => ({ ...benchmark('Grace'), result: rx({ scoreSec: between(215, 290) }) }),
-  (between) => ({ ...benchmark('Helen'), result: rx({ scoreSec: between(640, 760) }) }),
-  (between) => ({ ...solo('tabata', {}, 'Tabata squats'), result: rx({ reps: between(112, 140) }) }),
+  (between) => ({ ...solo('amrap'), result: rx('rounds_reps', { rounds: between(6, 9), reps: between(2, 20) }) }),
+  (between) => ({ ...benchmark('Grace'), result: rx('time', { scoreSec: between(215, 290) }) }),
+  (between) => ({ ...benchmark('Helen'), result: rx('time', { scoreSec: between(640, 760) }) }),
+  (between) => ({ ...solo('tabata', {}, 'Tabata squats'), result: rx('reps', { reps: between(112, 140) }) }),
   () => solo('emom', { rounds: 12 }),
   () => solo('tabata'),
 ];

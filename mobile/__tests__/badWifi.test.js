@@ -12,6 +12,7 @@ import { syncOutbox } from '../src/services/sync';
 import { restoreAccount, setAccount, storedAccount } from '../src/stores/account';
 import { useOutbox } from '../src/stores/outbox';
 import { createGym } from './support/gym';
+import { timeScore } from '../../test/support/scores';
 
 const NAMES = ['Ana', 'Ben', 'Eva', 'Jon', 'Li'];
 const CAPACITY = 3;
@@ -100,13 +101,11 @@ const outcomeOf = async (steps, fates) => {
   };
 };
 
-const score = (scoreSec) => ({ scoreSec, rounds: null, reps: null, capped: false, rx: true });
-
 const anyStep = fc.record({
   who: fc.nat(NAMES.length - 1),
   change: fc.oneof(
     fc.record({ status: fc.constantFrom('checked_in', 'checked_in', 'absent', 'booked', 'cancelled') }),
-    fc.record({ result: fc.constantFrom(score(240), score(307), null) }),
+    fc.record({ result: fc.constantFrom(timeScore(240), timeScore(307), null) }),
   ),
   pauseMs: fc.constantFrom(0, 500, 5000, 20_000),
   restarts: fc.constantFrom(false, false, false, true),

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { timedSession } from '../../test/support/timerSessions';
 import { openScreen } from '../src/stores/place';
 import { createGym, openApp, pass, tap, timeShown, type } from './support';
+import { scoreOf } from '../../test/support/scores';
 
 /** Mia is booked into a class, and has its timer set up. */
 const openClassTimer = async (...workout) => {
@@ -97,7 +98,7 @@ test('Capped scores with no cap that the first release queued are still delivere
   const workout = await gym.addWorkout('Fran', { capSec: null });
   const { id: sessionId } = await gym.addClass('05:15', { workoutId: workout.id });
   await gym.member.api.bookings.book(sessionId);
-  const score = { scoreSec: null, rounds: null, reps: 81, capped: true, rx: true };
+  const score = scoreOf('time', { reps: 81, capped: true });
   const session = { ...timedSession('Fran', 300, '2027-03-01'), id: gym.world.newId(), result: score };
   const entries = [
     ['result', { sessionId, score }, 'POST', '/results', { sessionId, ...score }],

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { scoreOf } from '../../test/support/scores.js';
 import { averageScore, classFigures, isAway, ratingOf, weeksUpTo } from '../src/coaching/analytics.js';
 import { editOf, mergeEntries, openEntries, readEntry } from '../src/coaching/drafts.js';
 import { keepPlaces, needsSpot, NEXT_STATUS, withChanges } from '../src/coaching/roster.js';
@@ -9,7 +10,7 @@ const SEEDED = { seed: 20270301, numRuns: 300 };
 const FRAN = { scoreType: 'time', capSec: 600, bands: { elite: 180, advanced: 420 } };
 const CINDY = { scoreType: 'rounds_reps', repsPerRound: 30 };
 
-const score = (fields) => ({ scoreSec: null, rounds: null, reps: null, capped: false, rx: true, ...fields });
+const score = (fields, { scoreType } = FRAN) => scoreOf(scoreType, fields);
 const typed = (fields) => ({ scoreSec: '', rounds: '', reps: '', capped: false, rx: true, ...fields });
 const rowOf = (name, status = 'booked', more = {}) => ({
   userId: name,
@@ -95,7 +96,7 @@ test('a typed entry is blank, a score or a problem, and hidden figures do not co
   assert.deepEqual(readEntry(typed({ scoreSec: '5:', reps: '81', capped: true }), FRAN), {
     score: score({ reps: 81, capped: true }),
   });
-  assert.deepEqual(readEntry(typed({ rounds: '18' }), CINDY), { score: score({ rounds: 18, reps: 0 }) });
+  assert.deepEqual(readEntry(typed({ rounds: '18' }), CINDY), { score: score({ rounds: 18, reps: 0 }, CINDY) });
   assert.match(readEntry(typed({ scoreSec: '5:75' }), FRAN).problem, /like 5:07/);
   assert.match(readEntry(typed({ scoreSec: '10:01' }), FRAN).problem, /past the 10:00 cap/);
   assert.equal(openEntries([{ values: null }, { values: typed() }, { values: typed({ reps: '0' }) }]).length, 1);
@@ -114,7 +115,9 @@ test('an entry that was typed for another type of workout is never read as a sco
     assert.deepEqual(readEntry(typed(values), workout), { values: typed(), problem });
   }
   assert.deepEqual(readEntry(typed({ rounds: '18', scoreSec: '5:07' }), FRAN), { score: score({ scoreSec: 307 }) });
-  assert.deepEqual(readEntry(typed({ scoreSec: '5:07', reps: '120' }), inReps), { score: score({ reps: 120 }) });
+  assert.deepEqual(readEntry(typed({ scoreSec: '5:07', reps: '120' }), inReps), {
+    score: score({ reps: 120 }, inReps),
+  });
 });
 
 test('a fixed class gives the figures worked out on paper', () => {
@@ -131,7 +134,10 @@ test('a fixed class gives the figures worked out on paper', () => {
   ];
   const { attendance, averages, bands, resultCount, cappedCount } = classFigures(rows, FRAN);
   // 7 of 9 is 77.8%; 901 s over 3 is 300.3; 920 s over 2 is 460.
-  assert.deepEqual([attendance, averages.rx, averages.scaled], [78, { scoreSec: 300 }, { scoreSec: 460 }]);
+  assert.deepEqual(
+    [attendance, averages.rx, averages.scaled],
+    [78, { scoreType: 'time', scoreSec: 300 }, { scoreType: 'time', scoreSec: 460 }],
+  );
   assert.deepEqual([bands.map(({ count }) => count), resultCount, cappedCount], [[1, 2, 3], 6, 1]);
 });
 
@@ -141,9 +147,13 @@ test('an empty class has no percentage, averages or bands', () => {
 });
 
 test('rounds average as total reps, or apart from the reps where a round has no known size', () => {
-  const scores = [score({ rounds: 18, reps: 12 }), score({ rounds: 15, reps: 28 })];
-  assert.deepEqual(averageScore(scores, CINDY), { rounds: 17, reps: 5 });
-  assert.deepEqual(averageScore(scores, { ...CINDY, repsPerRound: null }), { rounds: 16.5, reps: 20 });
+  const scores = [score({ rounds: 18, reps: 12 }, CINDY), score({ rounds: 15, reps: 28 }, CINDY)];
+  assert.deepEqual(averageScore(scores, CINDY), { scoreType: 'rounds_reps', rounds: 17, reps: 5 });
+  assert.deepEqual(averageScore(scores, { ...CINDY, repsPerRound: null }), {
+    scoreType: 'rounds_reps',
+    rounds: 16.5,
+    reps: 20,
+  });
 });
 
 test('weeks are whole and end today', () => {

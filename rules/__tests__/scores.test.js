@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { anyScoreInput, scoreInput } from '../src/inputs/results.js';
 import { boardFor, podiumOf } from '../src/leaderboard.js';
 import { parseInput } from '../src/refusal.js';
-import { bandAbove, bandOf, bandProgress, BANDS, compareScores, gapOf } from '../src/scores.js';
+import { bandAbove, bandOf, bandProgress, BANDS, compareScores, gapOf, scoreFrom } from '../src/scores.js';
 
 const SEEDED = { seed: 20270301, numRuns: 300 };
 
@@ -12,11 +12,10 @@ const TIMED = { scoreType: 'time', capSec: 600, bands: { elite: 300, advanced: 4
 const ROUNDS = { scoreType: 'rounds_reps', repsPerRound: 30, bands: { elite: 600, advanced: 450 } };
 const REPS = { scoreType: 'reps', repsPerRound: 8, bands: { elite: 100, advanced: 80 } };
 
-const score = (fields) => ({ scoreSec: null, rounds: null, reps: null, capped: false, rx: true, ...fields });
-const time = (scoreSec, rx = true) => score({ scoreSec, rx });
-const capped = (reps, rx = true) => score({ capped: true, reps, rx });
-const rounds = (count, reps, rx = true) => score({ rounds: count, reps, rx });
-const reps = (count, rx = true) => score({ reps: count, rx });
+const time = (scoreSec, rx = true) => scoreFrom({ scoreType: 'time', scoreSec, rx });
+const capped = (reps, rx = true) => scoreFrom({ scoreType: 'time', capped: true, reps, rx });
+const rounds = (count, reps, rx = true) => scoreFrom({ scoreType: 'rounds_reps', rounds: count, reps, rx });
+const reps = (count, rx = true) => scoreFrom({ scoreType: 'reps', reps: count, rx });
 
 test('bands and gaps hold on both sides of every threshold', () => {
   for (const [workout, result, band, gap] of [

@@ -14,6 +14,8 @@ export const resultRefusal = ({ session, status, now, athleteName, workoutId }) 
       'This class has a different workout by now. Check the score, then save again',
     );
   }
+  if (session.workout?.scoreType === 'none')
+    return ruleRefusal('not_scored', `${session.workout.title} takes no score`);
   if (!usesSeat(status)) {
     const who = athleteName ? `${athleteName} is` : 'You are';
     return ruleRefusal('no_seat', `${who} ${status === 'absent' ? 'marked absent from' : 'not booked in'} this class`);

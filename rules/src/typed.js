@@ -28,13 +28,16 @@ export const readNumber = (text) => {
 /** "507" or "9": as a time, that could be minutes, seconds or both. */
 export const isBareNumber = (text) => /^\d+$/.test(tidyNumber(text));
 
-/** Seconds from "5:07", "1:02:03" or a bare count of seconds. Number pads have no colon, so "5.07" and "5,07" do too. */
+/**
+ * Seconds from "5:07", "1:02:03" or a bare count of seconds. Number pads have no colon, so "5.07" and "5,07" do too.
+ * Tenths can follow minutes and seconds: "1:38.4", "1:38,4" or "1.38.4".
+ */
 export const readDuration = (text) => {
-  const typed = tidyNumber(text)
-    .replace(/\s*:\s*/g, ':')
-    .replace(/^(\d+)[.,](\d+)$/, '$1:$2');
+  const tidied = tidyNumber(text).replace(/\s*:\s*/g, ':');
+  const [, clock = tidied, tenths = 0] = /^(.*[:.,]\d\d)[.,](\d)$/.exec(tidied) ?? [];
+  const typed = clock.replace(/^(\d+)[.,](\d+)$/, '$1:$2');
   if (!/^(\d+(:[0-5]\d){0,2}|:[0-5]\d)$/.test(typed)) return undefined;
-  return typed.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0);
+  return (typed.split(':').reduce((seconds, part) => seconds * 60 + Number(part), 0) * 10 + Number(tenths)) / 10;
 };
 
 /** "06:00" from "6:00", "6.00", "0600", "6h" or "6 am". */
@@ -52,6 +55,12 @@ export const formatDuration = (seconds) => {
   const minutes = Math.floor(seconds / 60);
   const head = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
   return `${head}:${twoDigits(Math.floor(seconds % 60))}`;
+};
+
+/** A score's time, with tenths if it has any: "5:07" or "1:38.4". */
+export const formatTime = (seconds) => {
+  const tenths = Math.round(seconds * 10);
+  return formatDuration(tenths / 10) + (tenths % 10 ? `.${tenths % 10}` : '');
 };
 
 const MARKS = /[\p{Diacritic}\p{Extender}\p{Script=Inherited}\p{Default_Ignorable_Code_Point}]/gu;

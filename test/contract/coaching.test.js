@@ -4,6 +4,7 @@ import { at, book, createClass } from '../support/classes.js';
 import { draftedTimes, readRoster, saveDraft, typedTime } from '../support/coaching.js';
 import { createScoredClass, logResult } from '../support/community.js';
 import { describeContract } from './backends.js';
+import { timeScore } from '../support/scores.js';
 
 describeContract('Coaching', (backend) => {
   const openClass = async () => {
@@ -82,7 +83,7 @@ describeContract('Coaching', (backend) => {
 
     await assert.rejects(post(null), { status: 409, code: 'result_conflict' });
     const [{ result: seen }] = await readRoster(gym, session);
-    assert.deepEqual(seen, { scoreSec: 290, rounds: null, reps: null, capped: false, rx: true });
+    assert.deepEqual(seen, { ...timeScore(290), note: null });
     const posted = await post(seen);
     assert.deepEqual([posted.scoreSec, posted.enteredBy], [307, admin.id]);
     assert.deepEqual(await post(seen), posted);

@@ -14,11 +14,10 @@ import {
   setOptIns,
 } from '../support/community.js';
 import { describeContract } from './backends.js';
+import { timeScore } from '../support/scores.js';
 
 // It ends at 05:30, while the tokens from signing up still work.
 const SHORT = { durationMin: 15 };
-
-const time = (scoreSec) => ({ scoreSec, rounds: null, reps: null, capped: false, rx: true });
 
 describeContract('Community', (backend) => {
   const rivals = async () => {
@@ -34,8 +33,14 @@ describeContract('Community', (backend) => {
     const events = await backend.listen(bo, ['class', session.id]);
     const { id, ...result } = await logResult(ann, session, { scoreSec: '5:50' });
 
-    const own = { sessionId: session.id, userId: ann.id, ...time(350) };
-    assert.deepEqual(result, { ...own, workoutId: session.workoutId, enteredBy: ann.id, createdAt: at('05:00') });
+    const own = { sessionId: session.id, userId: ann.id, ...timeScore(350) };
+    assert.deepEqual(result, {
+      ...own,
+      workoutId: session.workoutId,
+      note: null,
+      enteredBy: ann.id,
+      createdAt: at('05:00'),
+    });
     const athlete = { id: ann.id, name: 'Ann', photoUrl: null };
     const row = { ...own, athlete, isPublic: true, rank: 1, place: 1, band: 'advanced' };
     assert.deepEqual(await readBoard(ann, session), { items: [row], mine: { ...row, gap: 50 } });
@@ -108,7 +113,7 @@ describeContract('Community', (backend) => {
 
     const [card] = await readFeed(gym, ann);
     const where = { sessionId: session.id, type: 'WOD', start: session.start, workoutTitle: 'Fran' };
-    assert.deepEqual(card.payload, { ...where, place: 1, score: time(161) });
+    assert.deepEqual(card.payload, { ...where, place: 1, score: timeScore(161) });
     const cheer = `/feed-items/${card.id}/cheer`;
     await ann.put(cheer);
     assert.deepEqual(await ann.put(cheer), { cheers: 1, cheered: true });

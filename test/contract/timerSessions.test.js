@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { saveSession, timedSession, timerSession } from '../support/timerSessions.js';
 import { describeContract } from './backends.js';
+import { scoreOf } from '../support/scores.js';
 
 describeContract('Timer sessions', (backend) => {
   it('keeps one session however often it is sent, and tells the owner’s other devices', async () => {
@@ -16,7 +17,7 @@ describeContract('Timer sessions', (backend) => {
     );
 
     assert.deepEqual(saved, {
-      ...timerSession({ result: { scoreSec: null, rounds: 3, reps: 0, capped: false, rx: false } }),
+      ...timerSession({ result: scoreOf('rounds_reps', { rounds: 3, reps: 0, rx: false }) }),
       id,
       userId: ann.id,
       workoutKey: null,

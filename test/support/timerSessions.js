@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { timeScore } from './scores.js';
 
 /** The body of a saved AMRAP 12, with any fields replaced. */
 export const timerSession = (fields) => ({
@@ -27,7 +28,7 @@ export const timedSession = (title, scoreSec, date) =>
     roundsDone: 0,
     splits: [],
     title,
-    result: { scoreSec, rounds: null, reps: null, capped: false, rx: true },
+    result: timeScore(scoreSec),
   });
 
 export const saveSession = (person, session) => person.put(`/timer-sessions/${randomUUID()}`, session);

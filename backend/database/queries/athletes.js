@@ -1,7 +1,7 @@
 import { localTime } from '../localTime.js';
 import { person } from '../people.js';
 import { sql } from '../sql.js';
-import { SCORE } from './results.js';
+import { NOTED_SCORE } from './results.js';
 import { WORKOUT } from './workouts.js';
 
 export const listVisitors = (db, { box, from, before, recentFrom }) => db.all`
@@ -22,7 +22,7 @@ export const findAthlete = (db, { box, userId, from, before, now }) => db.one`
       WHERE b.user_id = m.user_id AND b.starts_at >= ${from} AND b.starts_at < ${before} AND b.box_id = m.box_id
         AND (b.status IN ('checked_in', 'absent') OR b.status = 'booked' AND b.ends_at <= ${now}))) AS visits,
     to_json(ARRAY(
-      SELECT json_build_object('sessionId', r.session_id, 'start', iso(b.starts_at), 'score', ${SCORE},
+      SELECT json_build_object('sessionId', r.session_id, 'start', iso(b.starts_at), 'score', ${NOTED_SCORE},
         'workout', (SELECT ${WORKOUT} FROM workouts w WHERE w.id = r.workout_id))
       FROM results r
       JOIN bookings b ON b.session_id = r.session_id AND b.user_id = r.user_id AND b.status = 'checked_in'

@@ -3,7 +3,7 @@ import { openBoxIdsOf } from '../closed.js';
 import { person } from '../people.js';
 import { sql } from '../sql.js';
 import { LOOK_BACK, TALLY } from './bookings.js';
-import { SCORE } from './results.js';
+import { NOTED_SCORE } from './results.js';
 
 const MOST_UPCOMING = 300;
 
@@ -19,7 +19,7 @@ const myClasses = (userId, now, range) => sql`
     (SELECT time_zone FROM boxes WHERE id = c.box_id) AS time_zone,
     (SELECT title FROM workouts WHERE id = c.workout_id) AS workout_title,
     (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach,
-    (SELECT ${SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = mine.user_id) AS result,
+    (SELECT ${NOTED_SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = mine.user_id) AS result,
     json_build_object('id', mine.id, 'sessionId', c.id, 'status', mine.status, 'waitPos', (
       SELECT nullif(count(*), 0) FROM bookings ahead
       WHERE mine.status = 'waitlisted' AND ahead.session_id = c.id AND ahead.status = 'waitlisted'

@@ -1,10 +1,11 @@
 import { person } from '../people.js';
 import { sql } from '../sql.js';
+import { SCORE_COLUMNS } from './results.js';
 import { WORKOUT } from './workouts.js';
 
 // A result is on the board while its athlete is checked in and belongs to the box.
 const boardEntries = (which) => sql`
-  SELECT r.session_id, r.user_id, r.score_sec, r.rounds, r.reps, r.capped, r.rx, m.leaderboard_opt_in AS is_public,
+  SELECT r.session_id, r.user_id, ${SCORE_COLUMNS}, m.leaderboard_opt_in AS is_public,
     (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete
   FROM results r,
     LATERAL (SELECT leaderboard_opt_in FROM box_members WHERE box_id = r.box_id AND user_id = r.user_id LIMIT 1) m

@@ -9,6 +9,9 @@ export const listMovements = async (db, userId) => (await db.all`${seenBy(userId
 
 export const findMovement = (db, userId, id) => db.one`${seenBy(userId)} AND id = ${id}`;
 
+export const isInCatalogue = async (db, id) =>
+  Boolean(await db.one`SELECT id FROM movements WHERE id = ${id} AND user_id IS NULL`);
+
 /** Undefined when the id is someone else's or the catalogue's. */
 export const upsertMovement = (db, movement) => db.one`
   INSERT INTO movements ${inserted(movement)}

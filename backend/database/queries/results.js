@@ -1,10 +1,14 @@
+import { SCORE_FIELDS, scoreFrom } from '@kettlehour/rules/scores';
 import { person } from '../people.js';
-import { inserted, sql } from '../sql.js';
+import { assigned, columnsIn, fixed, inserted, objectIn, sql } from '../sql.js';
 import { WORKOUT } from './workouts.js';
 
-/** The score of result `r`. */
-export const SCORE = sql`json_build_object(
-  'scoreSec', r.score_sec, 'rounds', r.rounds, 'reps', r.reps, 'capped', r.capped, 'rx', r.rx)`;
+/** The score of result `r`, as columns and as JSON. */
+export const SCORE_COLUMNS = fixed(columnsIn(sql`r`, SCORE_FIELDS));
+export const SCORE = fixed(objectIn(sql`r`, SCORE_FIELDS));
+
+/** With its note, which only the athlete and the staff may see. */
+export const NOTED_SCORE = fixed(objectIn(sql`r`, [...SCORE_FIELDS, 'note']));
 
 /** A class with its workout, and how one athlete stands in it. */
 export const findSeat = (db, sessionId, userId) => db.one`
@@ -15,29 +19,33 @@ export const findSeat = (db, sessionId, userId) => db.one`
       WHERE m.box_id = c.box_id AND m.user_id = ${userId}) AS athlete
   FROM classes c WHERE c.id = ${sessionId}`;
 
-const figuresOf = (row) => sql`${row}.score_sec, ${row}.rounds, ${row}.reps, ${row}.capped, ${row}.rx`;
-
-/** Only an unchanged score keeps its place in a tie. A timer session's copy of the old score is corrected with it. */
-export const upsertResult = (db, result) => db.one`
-  WITH saved AS (
-    INSERT INTO results AS r ${inserted(result)}
-    ON CONFLICT (session_id, user_id) DO UPDATE SET (score_sec, rounds, reps, capped, rx, entered_by) =
-      (${figuresOf(sql`excluded`)}, excluded.entered_by),
-      arrival = CASE WHEN (${figuresOf(sql`r`)}) IS DISTINCT FROM (${figuresOf(sql`excluded`)})
-        THEN excluded.arrival ELSE r.arrival END
-    RETURNING id, session_id, workout_id, user_id, score_sec, rounds, reps, capped, rx, entered_by, created_at
-  ), corrected AS (
-    UPDATE timer_sessions SET result = (SELECT ${SCORE} FROM saved r)
-    WHERE session_id = ${result.sessionId} AND user_id = ${result.userId}
-      AND result = (SELECT ${SCORE} FROM results r JOIN saved USING (id))::jsonb
-  )
-  SELECT * FROM saved`;
+/**
+ * Only an unchanged score keeps its place in a tie, and a result with no `note` keeps the one that it had. A timer
+ * session's copy of the old score is corrected with it.
+ */
+export const upsertResult = (db, result) => {
+  const { sets, note, enteredBy } = result;
+  const entry = { ...scoreFrom(result), sets: sets ? JSON.stringify(sets) : null, note, enteredBy };
+  return db.one`
+    WITH saved AS (
+      INSERT INTO results AS r ${inserted({ ...result, ...entry })}
+      ON CONFLICT (session_id, user_id) DO UPDATE SET ${assigned(entry)},
+        arrival = CASE WHEN (${SCORE_COLUMNS}) IS DISTINCT FROM (${columnsIn(sql`excluded`, SCORE_FIELDS)})
+          THEN excluded.arrival ELSE r.arrival END
+      RETURNING id, session_id, workout_id, user_id, ${SCORE_COLUMNS}, note, entered_by, created_at
+    ), corrected AS (
+      UPDATE timer_sessions SET result = (SELECT ${NOTED_SCORE} FROM saved r)
+      WHERE session_id = ${result.sessionId} AND user_id = ${result.userId}
+        AND result - 'note' = (SELECT ${SCORE} FROM results r JOIN saved USING (id))::jsonb
+    )
+    SELECT * FROM saved`;
+};
 
 export const deleteResult = (db, sessionId, userId) =>
   db.run`DELETE FROM results WHERE session_id = ${sessionId} AND user_id = ${userId}`;
 
 export const listMyScores = (db, workoutId, userId) => db.all`
-  SELECT session_id, score_sec, rounds, reps, capped, rx FROM results
+  SELECT session_id, ${SCORE_COLUMNS}, note FROM results r
   WHERE workout_id = ${workoutId} AND user_id = ${userId} ORDER BY arrival`;
 
 export const listClassScores = (db, sessionIds) =>

@@ -2,7 +2,7 @@ import { person } from '../people.js';
 import { jsonList, sql } from '../sql.js';
 import { BOOKING_FIELDS } from './bookings.js';
 import { NOTE } from './notes.js';
-import { SCORE } from './results.js';
+import { NOTED_SCORE } from './results.js';
 
 export const findRoster = (db, sessionId) => db.one`
   SELECT c.starts_at AS start, c.duration_min, ${jsonList(sql`
@@ -14,12 +14,12 @@ export const findRoster = (db, sessionId) => db.one`
         WHERE past.user_id = b.user_id AND past.starts_at < b.starts_at AND past.box_id = b.box_id
           AND past.status = 'checked_in'
         ORDER BY past.starts_at DESC LIMIT 1) IS NULL AS "firstClass",
-      (SELECT ${SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = b.user_id) AS result,
+      (SELECT ${NOTED_SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = b.user_id) AS result,
       (SELECT ${NOTE} FROM coach_notes n WHERE n.athlete_id = b.user_id AND n.box_id = b.box_id
         ORDER BY n.arrival DESC LIMIT 1) AS "latestNote"
     FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled' ORDER BY b.arrival`)} AS bookings
   FROM classes c WHERE c.id = ${sessionId}`;
 
 export const findLoggedResult = (db, sessionId, userId) => db.one`
-  SELECT ${SCORE} AS logged, u.name AS athlete_name FROM results r JOIN users u ON u.id = r.user_id
+  SELECT ${NOTED_SCORE} AS logged, u.name AS athlete_name FROM results r JOIN users u ON u.id = r.user_id
   WHERE r.session_id = ${sessionId} AND r.user_id = ${userId}`;

@@ -8,12 +8,13 @@ export const WORKOUT = sql`json_build_object(
   'description', w.description,
   'bands', CASE WHEN w.elite IS NOT NULL THEN json_build_object('elite', w.elite, 'advanced', w.advanced) END,
   'capSec', w.cap_sec, 'rounds', w.rounds, 'workSec', w.work_sec, 'restSec', w.rest_sec,
-  'repsPerRound', w.reps_per_round)`;
+  'repsPerRound', w.reps_per_round, 'bandUnit', w.band_unit, 'movementId', w.movement_id, 'sets', w.sets)`;
 
-const rowOf = ({ bands, description, ...fields }) => ({
+const rowOf = ({ bands, description, sets, ...fields }) => ({
   ...fields,
   description: description ?? '',
   searchKey: searchable(`${fields.title}/${description ?? ''}`),
+  sets: sets && JSON.stringify(sets),
   elite: bands?.elite ?? null,
   advanced: bands?.advanced ?? null,
 });

@@ -2,6 +2,7 @@ import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { boardFor } from '@kettlehour/rules/leaderboard';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { scoreFrom } from '@kettlehour/rules/scores';
 import { useMemo } from 'react';
 import i18n from '../i18n';
 import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
@@ -29,9 +30,9 @@ export const queueResult = (session, score) =>
   );
 
 /** Deletes my row of a class's board, unless its score has changed by the time the server hears. */
-export const queueResultRemoval = (session, { userId, scoreSec, rounds, reps, capped, rx }) =>
+export const queueResultRemoval = (session, mine) =>
   queue(session, null, 'results.entry.queuedDelete', (api) =>
-    api.results.remove(session.id, userId, { from: { scoreSec, rounds, reps, capped, rx } }),
+    api.results.remove(session.id, mine.userId, { from: scoreFrom(mine) }),
   );
 
 /**

@@ -1,5 +1,6 @@
 import { v4 as newId } from 'uuid';
 import { createApi } from '../api';
+import { withScoreTypes } from '../utils/untypedScores';
 import { personStore } from './keptStore';
 
 // Sent entries linger, so that a read made before they arrived can still be brought up to date.
@@ -38,8 +39,13 @@ const withCapExcused = (entry) => {
 
 const fromVersion1 = ({ entries }) => ({ entries: entries.map(withGroup).map(withCapExcused) });
 
+// A request stays as it is, since it may have been sent once under its key.
+const withTypedScores = (entry) => (entry.data ? { ...entry, data: withScoreTypes(entry.data) } : entry);
+
+const fromVersion2 = ({ entries }) => ({ entries: entries.map(withTypedScores) });
+
 /** Entries in order, each `waiting`, `refused` (with `reason` and `code`) or `sent` (with `sentAt`). */
-export const useOutbox = personStore('outbox', { entries: [] }, [fromVersion1]);
+export const useOutbox = personStore('outbox', { entries: [] }, [fromVersion1, fromVersion2]);
 
 const requests = createApi((request) => request);
 

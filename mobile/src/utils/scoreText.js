@@ -1,22 +1,14 @@
 import { bandUnitOf } from '@kettlehour/rules/scores';
-import { formatDuration } from '@kettlehour/rules/typed';
+import { SCORE_UNITS } from '@kettlehour/rules/scoreTypes';
 import moment from 'moment';
 import i18n from '../i18n';
 
-/** "5:07", "Capped + 81", "18 + 12" or "120 reps". */
-export const formatScore = ({ scoreSec, rounds, reps, capped }) => {
-  if (capped) return i18n.t('results.score.capped', { reps });
-  if (scoreSec != null) return formatDuration(scoreSec);
-  return rounds == null ? i18n.t('results.score.reps', { count: reps }) : `${rounds} + ${reps}`;
-};
+export { formatScore } from '@kettlehour/rules/scores';
 
 export const formatRx = ({ rx }) => i18n.t(rx ? 'results.score.rx' : 'results.score.scaled');
 
 /** A threshold of a workout's bands, or any other figure in their unit. */
-const formatScoreValue = (value, workout) =>
-  workout.scoreType === 'time'
-    ? formatDuration(value)
-    : i18n.t(`results.score.${bandUnitOf(workout)}`, { count: value });
+const formatScoreValue = (value, workout) => SCORE_UNITS[bandUnitOf(workout)].text(value);
 
 /** "Elite 3:00". */
 export const formatThreshold = (band, workout) =>
@@ -24,7 +16,7 @@ export const formatThreshold = (band, workout) =>
 
 /** "50 s", "1:20" or "48 reps". */
 export const formatGap = (gap, workout) =>
-  workout.scoreType === 'time' && gap < 60
+  bandUnitOf(workout) === 'seconds' && gap < 60
     ? i18n.t('results.score.seconds', { count: gap })
     : formatScoreValue(gap, workout);
 

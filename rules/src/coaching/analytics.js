@@ -1,6 +1,8 @@
 import { tallyOf } from '../booking/seats.js';
 import { MAX_STARS } from '../inputs/community.js';
-import { bandOf, BANDS, scoreValue } from '../scores.js';
+import { rounded } from '../progress/units.js';
+import { bandOf, BANDS, bandUnitOf, scoreValue } from '../scores.js';
+import { SCORE_TYPES, SCORE_UNITS } from '../scoreTypes.js';
 import { addDays, dateIn, daysBetween } from '../time.js';
 
 export const PERIOD_WEEKS = [4, 12];
@@ -13,17 +15,19 @@ const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(it
 /** A whole percentage, or null of nothing. */
 export const percentOf = (part, whole) => (whole > 0 ? Math.round((100 * part) / whole) : null);
 
-/** The mean of the finishers' scores, as a score; null with none. */
+/** The mean of the scores that have a value, as a score; null with none. */
 export const averageScore = (scores, workout) => {
-  const finishers = scores.filter(({ capped }) => !capped);
+  const finishers = scores.filter((score) => scoreValue(score, workout) !== null);
   if (finishers.length === 0) return null;
-  const mean = (valueOf) => Math.round(sum(finishers, valueOf) / finishers.length);
-  const value = mean((score) => scoreValue(score, workout));
-  const { scoreType, repsPerRound } = workout;
-  if (scoreType !== 'rounds_reps') return scoreType === 'time' ? { scoreSec: value } : { reps: value };
-  return repsPerRound
-    ? { rounds: Math.floor(value / repsPerRound), reps: value % repsPerRound }
-    : { rounds: mean(({ rounds }) => rounds * 10) / 10, reps: mean(({ reps }) => reps) };
+  const mean = (valueOf, decimals) => rounded(sum(finishers, valueOf) / finishers.length, decimals);
+  const { scoreType } = workout;
+  const unit = bandUnitOf(workout);
+  if (unit === 'rounds')
+    return { scoreType, rounds: mean(({ rounds }) => rounds, 1), reps: mean(({ reps }) => reps, 0) };
+  // Times in whole seconds have no tenths to average.
+  const isWhole = finishers.every(({ scoreSec }) => Number.isInteger(scoreSec));
+  const value = mean((score) => scoreValue(score, workout), isWhole ? 0 : SCORE_UNITS[unit].decimals);
+  return { scoreType, ...SCORE_TYPES[scoreType].figuresAt(value, workout) };
 };
 
 /** A class in figures, from its roster. As on the board, a result counts while its athlete is checked in. */

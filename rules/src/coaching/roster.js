@@ -2,7 +2,7 @@ import { seatsInUse, tallyOf, usesSeat } from '../booking/seats.js';
 import { compareNames } from '../lists.js';
 import { ruleRefusal } from '../refusal.js';
 import { REMIND_AT_CLASSES } from '../renewals.js';
-import { compareScores } from '../scores.js';
+import { SCORE_FIELDS } from '../scores.js';
 
 // A row is a booking with its `athlete`, `classesLeft` and posted `result`.
 
@@ -56,7 +56,16 @@ export const keepPlaces = (shown, rows) => {
   return [...placed, ...[...unplaced.values()].sort(inReadingOrder)];
 };
 
-export const isSameScore = (one, other) => Boolean(one && other) && compareScores(one, other) === 0;
+const PLAIN_FIGURES = SCORE_FIELDS.filter((field) => field !== 'scoreType' && field !== 'sets');
+
+const figuresKey = (score) =>
+  JSON.stringify([
+    PLAIN_FIGURES.map((field) => score[field]),
+    score.sets?.map(({ reps, load, unit, failed }) => [reps, load, unit, failed]),
+  ]);
+
+/** Whether two scores for one workout have the same figures, in every set. Their notes do not count. */
+export const isSameScore = (one, other) => Boolean(one && other) && figuresKey(one) === figuresKey(other);
 
 /** A coach replaces only the result that they have seen, which is `from`. */
 export const replaceRefusal = ({ logged, from, score, athleteName }) =>

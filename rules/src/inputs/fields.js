@@ -67,16 +67,33 @@ export const decimal = (min, max) => fromText(readNumber, numberBetween(min, max
 
 export const whole = (min, max) => fromText(readNumber, numberBetween(min, max).int('Enter a whole number'));
 
-/** Seconds. */
-export const duration = (min, max, example = '5:07') => {
+const timeShape = (example = '5:07') => `Enter minutes and seconds, like ${example}`;
+
+const timeBetween = (seconds, min, max) => {
   const range = `Enter ${formatDuration(min)} to ${formatDuration(max)}`;
-  const shape = `Enter minutes and seconds, like ${example}`;
-  return fromText(readDuration, z.number(shape).int(shape).min(min, range).max(max, range));
+  return fromText(readDuration, seconds.min(min, range).max(max, range));
 };
+
+/** Whole seconds. */
+export const duration = (min, max, example) =>
+  timeBetween(z.number(timeShape(example)).int(timeShape(example)), min, max);
+
+const ONLY_TENTHS = 'Use at most tenths of a second, like 1:38.4';
+const hasHundredths = (input) => typeof input === 'string' && /:\d\d[.,]\d{2,}\s*$/.test(input);
+
+/** Seconds that may have tenths. */
+export const fineDuration = (max) =>
+  timeBetween(
+    z
+      .number({ error: ({ input }) => (hasHundredths(input) ? ONLY_TENTHS : timeShape()) })
+      .refine((seconds) => Math.round(seconds * 10) / 10 === seconds, ONLY_TENTHS),
+    1,
+    max,
+  );
 
 /** Seconds of a score. As text it needs its separator, since a wrong guess at "507" or "9" would stand as a result. */
 export const scoreTime = (max) =>
-  z.preprocess((value) => (typeof value === 'string' && isBareNumber(value) ? NaN : value), duration(1, max));
+  z.preprocess((value) => (typeof value === 'string' && isBareNumber(value) ? NaN : value), fineDuration(max));
 
 export const timeOfDay = () =>
   fromText(readTimeOfDay, z.string('Choose a time').regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time like 18:00'));

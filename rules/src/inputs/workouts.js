@@ -1,16 +1,24 @@
 import { z } from 'zod';
-import { duration, line, oneOf, optional, paragraph, whole } from './fields.js';
+import { SCORE_TYPES } from '../scoreTypes.js';
+import { LOAD_UNITS, MAX_SET_REPS } from '../sets.js';
+import { decimal, duration, fineDuration, id, line, oneOf, optional, paragraph, whole } from './fields.js';
+import { anyLoad, listOfSets, meters } from './figures.js';
+
+const ON_ANY_CLOCK = ['load', 'calories', 'distance', 'hold', 'none'];
+const scoredBy = (...types) => [...new Set([...types, ...ON_ANY_CLOCK])];
 
 /** The score types that each format allows, its usual one first. */
-export const SCORE_TYPES = {
-  for_time: ['time'],
-  rft: ['time'],
-  amrap: ['rounds_reps', 'reps'],
-  emom: ['rounds_reps', 'reps'],
-  tabata: ['reps'],
+export const FORMAT_SCORES = {
+  for_time: scoredBy('time'),
+  rft: scoredBy('time'),
+  amrap: scoredBy('rounds_reps', 'reps'),
+  emom: scoredBy('rounds_reps', 'reps'),
+  tabata: scoredBy('reps'),
+  strength: scoredBy('load', 'reps'),
+  untimed: scoredBy('none', ...Object.keys(SCORE_TYPES)),
 };
 
-export const WORKOUT_FORMATS = Object.keys(SCORE_TYPES);
+export const WORKOUT_FORMATS = Object.keys(FORMAT_SCORES);
 
 /** The timer settings that each format has. */
 export const CLOCK_FIELDS = {
@@ -19,6 +27,8 @@ export const CLOCK_FIELDS = {
   amrap: ['capSec'],
   emom: ['rounds'],
   tabata: ['workSec', 'restSec', 'rounds'],
+  strength: [],
+  untimed: [],
 };
 
 export const hasRepsPerRound = ({ format }) => ['rft', 'amrap', 'emom'].includes(format);
@@ -28,16 +38,15 @@ const MAX_WORKOUT_SEC = 6 * 3600;
 const isUnset = (value) => value == null || (typeof value === 'string' && value.trim() === '');
 
 /** A form's two empty thresholds mean no bands. */
-const bandsOf = (threshold, isOrdered, error) =>
+const orNoBands = (schema) =>
   optional(
     z.preprocess(
       (bands) => (typeof bands === 'object' && isUnset(bands?.elite) && isUnset(bands?.advanced) ? null : bands),
-      z
-        .object({ elite: threshold, advanced: threshold }, 'Enter both bands')
-        .refine(isOrdered, { path: ['elite'], error })
-        .nullable(),
+      schema.nullable(),
     ),
   );
+
+const plannedSet = z.object({ reps: whole(1, MAX_SET_REPS), percent: optional(decimal(1, 200)) }, 'Enter a set');
 
 const shared = {
   title: line('a title', 80),
@@ -48,27 +57,42 @@ const shared = {
   workSec: optional(duration(5, 3600)),
   restSec: optional(duration(5, 3600)),
   repsPerRound: optional(whole(1, 9999)),
+  movementId: optional(id('a movement')),
+  sets: optional(listOfSets(plannedSet)),
+  bandUnit: optional(oneOf(LOAD_UNITS, 'kg or lb')),
 };
 
-const timed = z.object({
-  ...shared,
-  scoreType: z.literal('time'),
-  bands: bandsOf(
-    duration(1, MAX_WORKOUT_SEC),
-    ({ elite, advanced }) => elite < advanced,
-    'Elite must be faster than Advanced',
-  ),
-});
+const count = whole(1, 99999);
+const time = fineDuration(MAX_WORKOUT_SEC);
 
-const counted = z.object({
-  ...shared,
-  scoreType: z.enum(['rounds_reps', 'reps']),
-  bands: bandsOf(whole(1, 99999), ({ elite, advanced }) => elite > advanced, 'Elite must be more reps than Advanced'),
-});
+/** By score type, a threshold's field and the words for a better one. */
+const THRESHOLDS = {
+  time: [time, 'faster'],
+  rounds_reps: [count, 'more reps'],
+  reps: [count, 'more reps'],
+  load: [anyLoad, 'heavier'],
+  calories: [count, 'more calories'],
+  distance: [meters(1), 'further'],
+  hold: [time, 'longer'],
+};
+
+const bandsFor = (scoreType) => {
+  if (!THRESHOLDS[scoreType]) return orNoBands(z.null('A workout with no score has no bands'));
+  const [threshold, better] = THRESHOLDS[scoreType];
+  const isOrdered = ({ elite, advanced }) => (SCORE_TYPES[scoreType].lowerWins ? elite < advanced : elite > advanced);
+  return orNoBands(
+    z
+      .object({ elite: threshold, advanced: threshold }, 'Enter both bands')
+      .refine(isOrdered, { path: ['elite'], error: `Elite must be ${better} than Advanced` }),
+  );
+};
+
+const workoutOfType = (scoreType) =>
+  z.object({ ...shared, scoreType: z.literal(scoreType), bands: bandsFor(scoreType) });
 
 export const workoutInput = z
-  .discriminatedUnion('scoreType', [timed, counted], 'Choose a score type')
-  .refine(({ format, scoreType }) => SCORE_TYPES[format].includes(scoreType), {
+  .discriminatedUnion('scoreType', Object.keys(SCORE_TYPES).map(workoutOfType), 'Choose a score type')
+  .refine(({ format, scoreType }) => FORMAT_SCORES[format].includes(scoreType), {
     path: ['scoreType'],
     error: 'Choose a score type that fits the format',
   });

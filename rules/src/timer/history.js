@@ -1,5 +1,5 @@
 import { compareText } from '../lists.js';
-import { compareScores, scoreTypeOf } from '../scores.js';
+import { compareScores } from '../scores.js';
 import { configFor } from './modes.js';
 import { workoutKeyOf } from './sessions.js';
 
@@ -32,7 +32,7 @@ export const leadersOf = (sessions) => {
   for (const session of sessions) {
     const score = scoreOf(session);
     if (!score || !session.workoutKey) continue;
-    const key = `${scoreTypeOf(score)}/${session.workoutKey}`;
+    const key = `${score.scoreType}/${session.workoutKey}`;
     const [best, ...rest] = [...(workouts.get(key) ?? []), session].sort(betterFirst);
     // Two timers in one class share its result, and are one attempt.
     const second = rest.find(({ sessionId }) => !sessionId || sessionId !== best.sessionId);

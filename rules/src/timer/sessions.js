@@ -1,5 +1,4 @@
 import { BENCHMARKS } from '../benchmarks.js';
-import { scoreTypeOf } from '../scores.js';
 import { searchKey } from '../typed.js';
 import { runState, splitsOf } from './engine.js';
 import { MODES, NO_SETTINGS } from './modes.js';
@@ -23,14 +22,14 @@ export const sessionOf = (run, date) => {
   };
 };
 
-const MODE_OF_SCORE = { time: 'for_time', rounds_reps: 'amrap', reps: 'amrap' };
+const MODE_OF_SCORE = { time: 'for_time', load: 'stopwatch', hold: 'stopwatch' };
 
 /** The record of a solo result that was logged with no timer. */
 export const sessionOfScore = (result, at) => ({
-  mode: MODE_OF_SCORE[scoreTypeOf(result)],
+  mode: MODE_OF_SCORE[result.scoreType] ?? 'amrap',
   config: NO_SETTINGS,
   at,
-  elapsedSec: result.scoreSec ?? 0,
+  elapsedSec: Math.round(result.scoreSec ?? 0),
   roundsDone: result.rounds ?? 0,
   repsDone: 0,
   splits: [],
@@ -48,7 +47,7 @@ export const isCutShort = ({ mode, config, roundsDone }) =>
 
 /** How a session with no class is scored. One that is named after a benchmark knows its reps. */
 export const soloWorkoutOf = ({ mode, config, title, result }) => ({
-  scoreType: result ? scoreTypeOf(result) : MODES[mode].scoreType,
+  scoreType: result?.scoreType ?? MODES[mode].scoreType,
   capSec: config.cap,
   repsPerRound: BENCHMARKS.find((known) => known.format === mode && known.title === title)?.repsPerRound,
 });
@@ -56,7 +55,7 @@ export const soloWorkoutOf = ({ mode, config, title, result }) => ({
 /** The session's own score if it is of the workout's type, or else as much of one as the timer knows. */
 export const prefillOf = (session, { scoreType, capSec, repsPerRound }) => {
   const { result, elapsedSec, roundsDone, repsDone } = session;
-  if (result && scoreTypeOf(result) === scoreType) return result;
+  if (result?.scoreType === scoreType) return result;
   const reps = repsDone || roundsDone * (repsPerRound ?? 0) || null;
   if (scoreType === 'rounds_reps') return { rounds: roundsDone };
   if (scoreType === 'reps') return { reps };

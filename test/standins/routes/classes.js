@@ -8,7 +8,17 @@ import { matchesSearch } from '@kettlehour/rules/search';
 import { member, personOf, staff, memberOf } from '../access.js';
 import { bookingsOf } from '../bookingSteps.js';
 
-const BLANK_WORKOUT = { bands: null, capSec: null, rounds: null, workSec: null, restSec: null, repsPerRound: null };
+const BLANK_WORKOUT = {
+  bands: null,
+  capSec: null,
+  rounds: null,
+  workSec: null,
+  restSec: null,
+  repsPerRound: null,
+  bandUnit: null,
+  movementId: null,
+  sets: null,
+};
 
 export const rosterOf = ({ world, now }, session) =>
   withWaitPositions(session, bookingsOf(world, session), now).map((booking) => ({

@@ -5,7 +5,7 @@ import { draftView, mergeEntries } from '@kettlehour/rules/coaching/drafts';
 import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { draftInput, rosterResultInput } from '@kettlehour/rules/inputs/coaching';
-import { anyScoreInput } from '@kettlehour/rules/inputs/results';
+import { notedScoreFrom } from '@kettlehour/rules/scores';
 import { personOf, staff, memberOf } from '../access.js';
 import { stateOf } from '../bookingSteps.js';
 import { rosterOf } from './classes.js';
@@ -15,7 +15,7 @@ const classStaff = staff('classes', 'class');
 
 const scoreOf = (world, sessionId, userId) => {
   const result = world.results.find(isOf(sessionId, userId));
-  return result ? anyScoreInput.parse(result) : null;
+  return result ? notedScoreFrom(result) : null;
 };
 
 const showRoster = (call) => {

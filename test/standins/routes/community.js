@@ -5,6 +5,7 @@ import { changesInput, withChanges } from '@kettlehour/rules/inputs/changes';
 import { reviewInput } from '@kettlehour/rules/inputs/community';
 import { podiumOf } from '@kettlehour/rules/leaderboard';
 import { monthFor } from '@kettlehour/rules/monthlyRanking';
+import { scoreFrom } from '@kettlehour/rules/scores';
 import { dateIn, monthOf } from '@kettlehour/rules/time';
 import { member, personOf } from '../access.js';
 import { bookingsOf } from '../bookingSteps.js';
@@ -33,8 +34,8 @@ const cardsOf = (world, session, now) => {
   const coach = personOf(world, session.coachId);
   return [
     card('checkin', null, start, { coach, count: faces.length, faces: faces.slice(0, 3) }),
-    ...podium.map(({ userId, scoreSec, rounds, reps, capped, rx }, index) => {
-      const score = { scoreSec, rounds, reps, capped, rx };
+    ...podium.map(({ userId, ...row }, index) => {
+      const score = scoreFrom(row);
       return card('podium', userId, classEnd(session), { place: index + 1, workoutTitle, score });
     }),
   ];

@@ -20,7 +20,7 @@ export const seatOf = (world, session, userId) =>
 export const isOf = (sessionId, userId) => (row) => row.sessionId === sessionId && row.userId === userId;
 
 export const boardEntriesOf = (world, session) =>
-  world.results.flatMap(({ id, workoutId, enteredBy, createdAt, ...result }) => {
+  world.results.flatMap(({ id, workoutId, enteredBy, createdAt, note, ...result }) => {
     const boxMember = memberOf(world, session.boxId, result.userId);
     if (result.sessionId !== session.id || !boxMember) return [];
     if (seatOf(world, session, result.userId)?.status !== 'checked_in') return [];
@@ -39,7 +39,15 @@ const announce = (world, { id: boxId, timeZone }, sessionId) => {
 export const postResult = (call) => {
   const { world, user, body, now } = call;
   const { sessionId = null, userId = user.id } = body;
-  const fresh = { id: world.newId(), sessionId, workoutId: null, userId, enteredBy: user.id, createdAt: now };
+  const fresh = {
+    id: world.newId(),
+    sessionId,
+    workoutId: null,
+    userId,
+    note: null,
+    enteredBy: user.id,
+    createdAt: now,
+  };
   if (!sessionId) {
     const score = parseInput(anyScoreInput, body);
     storeTimerSession(call, { ...sessionOfScore(score, now), id: fresh.id });
@@ -47,19 +55,20 @@ export const postResult = (call) => {
   }
 
   const box = boxToEnterIn(call, sessionId, userId);
-  const session = byId(world.classes, sessionId);
+  const stored = byId(world.classes, sessionId);
+  const session = { ...stored, workout: byId(world.workouts, stored.workoutId) };
   const seat = seatOf(world, session, userId);
   const athleteName = userId !== user.id && personOf(world, userId).name;
   const refusal = resultRefusal({ session, status: seat?.status, now, athleteName, workoutId: body.workoutId });
   if (refusal) throw refusal;
-  const score = parseInput(scoreInput({ ...byId(world.workouts, session.workoutId), ignoreCap: body.ignoreCap }), body);
+  const score = parseInput(scoreInput({ ...session.workout, ignoreCap: body.ignoreCap }), body);
 
   runChange({ ...call, box }, (state) => setStatus(state, { bookingId: seat.id, status: 'checked_in' }));
   const result = world.results.find(isOf(sessionId, userId)) ?? fresh;
   if (result === fresh || !isSameScore(result, score)) {
     world.results = [...world.results.filter((other) => other !== result), result];
   }
-  if (result !== fresh) correctClassScores(world, result, score);
+  if (result !== fresh) correctClassScores(world, result, { note: result.note, ...score });
   Object.assign(result, score, { workoutId: session.workoutId, enteredBy: user.id });
   announce(world, box, sessionId);
   return result;

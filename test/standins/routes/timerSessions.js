@@ -3,6 +3,7 @@ import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { requireResultFits, timerSessionInput } from '@kettlehour/rules/inputs/timer';
 import { notFound } from '@kettlehour/rules/refusal';
+import { notedScoreFrom } from '@kettlehour/rules/scores';
 import { leadersOf, newestFirst, sessionThatTimed } from '@kettlehour/rules/timer/history';
 import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
 
@@ -23,12 +24,11 @@ const viewOf = (world, session) => {
   const logged = world.results.find(
     ({ sessionId, userId }) => sessionId === session.sessionId && userId === session.userId,
   );
-  const { scoreSec, rounds, reps, capped, rx } = logged ?? {};
   const isOwn = logged && sessionThatTimed(sessionsIn(world, session), logged) === session;
   return {
     ...session,
     workoutKey: workoutKeyOf(session),
-    classResult: isOwn ? { scoreSec, rounds, reps, capped, rx } : null,
+    classResult: isOwn ? notedScoreFrom(logged) : null,
   };
 };
 

@@ -10,7 +10,6 @@ import {
   dayWorkoutInput,
   seriesInput,
 } from '@kettlehour/rules/inputs/classes';
-import { scoreTypeOf } from '@kettlehour/rules/scores';
 import { requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { fillSeries, startSeries } from '@kettlehour/rules/series/fill';
@@ -85,10 +84,7 @@ const editOf = (call) => {
 
 const deletionOf = (call) => planDeletion(reachOf(call, call.query), call.query, atOf(call));
 
-const scoresIn = (world, { id }) =>
-  world.results
-    .filter(({ sessionId }) => sessionId === id)
-    .map((result) => ({ ...result, scoreType: scoreTypeOf(result) }));
+const scoresIn = (world, { id }) => world.results.filter(({ sessionId }) => sessionId === id);
 
 const countMovedResults = (world, outcome) => {
   const session = swappedClass(outcome);

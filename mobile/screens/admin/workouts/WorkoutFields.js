@@ -1,18 +1,8 @@
-import { CLOCK_FIELDS, hasRepsPerRound, SCORE_TYPES, WORKOUT_FORMATS } from '@kettlehour/rules/inputs/workouts';
+import { CLOCK_FIELDS, FORMAT_SCORES, hasRepsPerRound, WORKOUT_FORMATS } from '@kettlehour/rules/inputs/workouts';
+import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Chips,
-  ChoiceField,
-  Column,
-  DurationField,
-  Field,
-  FieldPair,
-  Heading,
-  Segments,
-  TextField,
-  useIsNarrow,
-} from '../../../components';
+import { Chips, ChoiceField, Column, DurationField, Field, FieldPair, Heading, TextField } from '../../../components';
 
 const TABATA = { workSec: '20', restSec: '10', rounds: '8' };
 const BANDS = ['elite', 'advanced'];
@@ -21,14 +11,13 @@ const WorkoutFields = ({ form }) => {
   const { t } = useTranslation();
   const [format, scoreType] = useWatch({ control: form.control, name: ['format', 'scoreType'] });
   const isTimed = scoreType === 'time';
-  const hasScoreChoice = SCORE_TYPES[format].length > 1;
+  const hasScoreChoice = FORMAT_SCORES[format].length > 1;
   const counts = CLOCK_FIELDS[format].filter((name) => name !== 'capSec');
   const bandOf = (band) => ({ form, name: `bands.${band}`, label: t(`common.bands.${band}`) });
-  const Formats = useIsNarrow() ? Chips : Segments;
 
   const handleFormat = (picked) => {
     if (picked === format) return;
-    const [usualScore] = SCORE_TYPES[picked];
+    const [usualScore] = FORMAT_SCORES[picked];
     const changes = {
       format: picked,
       scoreType: usualScore,
@@ -53,7 +42,7 @@ const WorkoutFields = ({ form }) => {
         label={t('admin.workoutForm.format')}
         error={hasScoreChoice ? undefined : form.formState.errors.scoreType?.message}
       >
-        <Formats
+        <Chips
           label={t('admin.workoutForm.format')}
           options={WORKOUT_FORMATS.map((value) => ({ value, title: t(`common.formats.${value}`) }))}
           value={format}
@@ -79,11 +68,10 @@ const WorkoutFields = ({ form }) => {
       )}
       {hasScoreChoice && (
         <ChoiceField
-          segmented
           form={form}
           name="scoreType"
           label={t('admin.workoutForm.scoreType')}
-          options={SCORE_TYPES[format].map((value) => ({ value, title: t(`admin.workoutForm.scoreTypes.${value}`) }))}
+          options={FORMAT_SCORES[format].map((value) => ({ value, title: SCORE_TYPES[value].title }))}
         />
       )}
       {hasRepsPerRound({ format }) && (

@@ -1,5 +1,4 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
-import { scoreTypeOf } from '@kettlehour/rules/scores';
 import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { prefillOf } from '@kettlehour/rules/timer/sessions';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +57,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
   const mine = refusal ? undefined : board?.mine;
   const refused = unsynced?.state === 'refused' ? unsynced : undefined;
   const typed = refused?.data.score;
-  const typedBefore = typed && scoreTypeOf(typed) === workout.scoreType ? typed : undefined;
+  const typedBefore = typed?.scoreType === workout.scoreType ? typed : undefined;
 
   const handleSave = (result) => {
     const ids = refusal ? [] : [queueResult(session, result)];

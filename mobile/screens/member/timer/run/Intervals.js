@@ -41,7 +41,7 @@ const Intervals = ({ run, phase, narrow }) => {
       {run.mode === 'tabata' && (
         <Row gap={6} style={styles.reps}>
           <Text aria-live="polite" variant="figure" tone="onHero" size={22} lines={1} grow>
-            {formatScore({ reps: run.reps })}
+            {formatScore({ scoreType: 'reps', reps: run.reps })}
           </Text>
           {[-1, 1, 5].map((count) => (
             <RepButton key={count} count={count} />

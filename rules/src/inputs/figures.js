@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { rounded } from '../progress/units.js';
+import { LOAD_UNITS, MAX_SET_REPS, MAX_SETS } from '../sets.js';
+import { formatDuration, isAmbiguousNumber } from '../typed.js';
+import { decimal, flag, optional, scoreTime, whole } from './fields.js';
+
+// The figures that scores are made of.
+
+const MAX_SCORE_SEC = 24 * 3600;
+
+export const total = whole(0, 99999);
+
+export const roundCount = whole(0, 999);
+
+export const clockTime = scoreTime(MAX_SCORE_SEC);
+
+export const finishTime = (capSec) =>
+  clockTime.refine((seconds) => !capSec || seconds <= capSec, {
+    error: () => `That is past the ${formatDuration(capSec)} cap. Choose Capped and enter your reps`,
+  });
+
+export const extraReps = (repsPerRound) =>
+  optional(total)
+    .transform((reps) => reps ?? 0)
+    .refine((reps) => !repsPerRound || reps < repsPerRound, `${repsPerRound} reps make a full round`);
+
+export const atCap = (mayBeCapped) =>
+  flag().refine(() => mayBeCapped, 'This workout has no time cap, so enter a finish time');
+
+/** Metres have no decimals, so "4,850" and "4.850" can only be thousands. */
+export const meters = (min) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' && isAmbiguousNumber(value) ? value.replace(/[.,]/, '') : value),
+    whole(min, 999999),
+  );
+
+const weight = (min, max) => decimal(min, max).transform((value) => rounded(value, 2));
+
+/** By unit. */
+export const LOADS = { kg: weight(0.25, 600), lb: weight(0.5, 1320) };
+
+export const anyLoad = weight(0.25, 1320);
+
+export const listOfSets = (set) =>
+  z.array(set, 'Enter a set').min(1, 'Enter a set').max(MAX_SETS, `Use at most ${MAX_SETS} sets`);
+
+const setIn = (unit) =>
+  z.object({
+    reps: optional(whole(0, MAX_SET_REPS)),
+    load: LOADS[unit],
+    unit: z.literal(unit),
+    failed: optional(flag()),
+  });
+
+export const liftedSets = listOfSets(
+  z
+    .discriminatedUnion('unit', LOAD_UNITS.map(setIn), 'Choose kg or lb')
+    // No reps is how some people write a miss.
+    .transform(({ reps, load, unit, failed }) => ({ reps: reps || null, load, unit, failed: failed || reps === 0 })),
+);
