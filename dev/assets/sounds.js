@@ -26,6 +26,8 @@ const CUES = {
   work: [tone(0.12, [1319]), tone(0.55, [1760])],
   rest: [tone(0.2, [784]), silence(0.05), tone(0.45, [523])],
   horn: [tone(1.6, [349, 440, 523], BRASS, 0.25)],
+  halfway: [tone(0.14, [1047]), silence(0.07), tone(0.14, [1047])],
+  ten: [tone(0.07, [1319]), silence(0.05), tone(0.07, [1319]), silence(0.05), tone(0.07, [1319])],
 };
 
 const toWave = (samples) => {

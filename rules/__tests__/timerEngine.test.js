@@ -18,6 +18,7 @@ import {
 import { configFor, LONGEST_RUN_SEC, TIMER_MODES } from '../src/timer/modes.js';
 import { phasesOf, plannedSec } from '../src/timer/plan.js';
 import { sessionOf } from '../src/timer/sessions.js';
+import { anyPlan } from './support/plans.js';
 
 const START = Date.parse('2027-03-01T06:00:00.123Z');
 const at = (seconds) => START + seconds * 1000;
@@ -54,6 +55,7 @@ test('each mode counts its own way', () => {
     rft: 'work 1 75',
     stopwatch: 'work 1 75',
     countdown: 'work 1 225',
+    intervals: 'work 1 45',
   });
   assert.equal(glance(begin('stopwatch'), 100_000), `done 0 ${LONGEST_RUN_SEC}`);
 });
@@ -106,7 +108,7 @@ test('3-2-1 leads into every phase and the horn', () => {
   assert.equal(cueSheet(finish(begin('stopwatch'), at(42.5))), '0 work, 42.5 horn');
 });
 
-const anyRun = fc
+const anyPlainRun = fc
   .record({
     mode: fc.constantFrom(...TIMER_MODES),
     leadIn: fc.nat(12),
@@ -116,6 +118,11 @@ const anyRun = fc
     cap: fc.option(fc.integer({ min: 5, max: 200 })),
   })
   .map(({ mode, ...values }) => begin(mode, values));
+
+const anyRun = fc.oneof(
+  anyPlainRun,
+  anyPlan.map((values) => begin('intervals', values)),
+);
 
 // The run goes on unseen for `gapMs`. Then there may be a tap, a pause and a restart of the app.
 const anySteps = fc.array(
@@ -161,7 +168,7 @@ test('any pattern of pauses, gaps and restarts gives the state of an unbroken ru
       assert.deepEqual([runState(run, now), splitsOf(run)], [runState(unbroken, unbrokenNow), splitsOf(unbroken)]);
     });
   });
-  fc.assert(agrees, { seed: 31, numRuns: 300 });
+  fc.assert(agrees, { seed: 31, numRuns: 500 });
 });
 
 test('no cue plays twice or more than half a second late', () => {

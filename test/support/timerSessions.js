@@ -10,9 +10,12 @@ export const timerSession = (fields) => ({
   elapsedSec: 720,
   roundsDone: 3,
   repsDone: 0,
+  roundReps: [],
   splits: [200, 230, 250],
+  splitSteps: [],
   title: null,
   sessionId: null,
+  workoutId: null,
   result: null,
   ...fields,
 });

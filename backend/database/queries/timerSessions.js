@@ -24,7 +24,8 @@ const ATTEMPT = sql`t.id, t.mode, iso(t.at) AS at, t.workout_key,
   CASE WHEN ${IN_CLOSED_BOX} THEN ${SOLO_RESULT} ELSE t.result END AS result,
   CASE WHEN ${IN_CLOSED_BOX} THEN NULL ELSE ${CLASS_RESULT} END AS class_result`;
 
-const SESSION = sql`${ATTEMPT}, t.user_id, t.config, t.date, t.elapsed_sec, t.rounds_done, t.reps_done, t.splits, t.title`;
+const SESSION = sql`${ATTEMPT}, t.user_id, t.config, t.date, t.elapsed_sec, t.rounds_done, t.reps_done, t.round_reps,
+  t.splits, t.split_steps, t.title, t.workout_id`;
 
 /** The class, if it is in one of the person's boxes. It cannot be deleted until the commit. */
 export const lockOwnClass = (db, userId, sessionId) => db.one`

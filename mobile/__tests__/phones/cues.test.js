@@ -20,7 +20,14 @@ afterEach(() => jest.useRealTimers());
 test('opening keeps the screen on and leaves an iPhone’s music alone', async () => {
   await openCues();
 
-  expect(Sound.mock.calls.map(([file]) => file)).toEqual(['count.wav', 'work.wav', 'rest.wav', 'horn.wav']);
+  expect(Sound.mock.calls.map(([file]) => file)).toEqual([
+    'count.wav',
+    'work.wav',
+    'rest.wav',
+    'horn.wav',
+    'halfway.wav',
+    'ten.wav',
+  ]);
   expect(InCallManager.setKeepScreenOn).toHaveBeenLastCalledWith(true);
   expect(InCallManager.start).not.toHaveBeenCalled();
   expect(Sound.setCategory).not.toHaveBeenCalled();

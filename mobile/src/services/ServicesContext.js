@@ -34,7 +34,7 @@ import { createContext, useContext } from 'react';
  *
  * @typedef {object} Cues
  * @property {(options: {speaker: boolean}) => Promise<void>} open Loads the sounds and keeps the screen on.
- * @property {(cue: 'count' | 'work' | 'rest' | 'horn', options: {muted: boolean}) => void} play
+ * @property {(cue: 'count' | 'work' | 'rest' | 'horn' | 'halfway' | 'ten', options: {muted: boolean}) => void} play
  *   Vibrates, and sounds unless muted.
  * @property {() => void} close
  *

@@ -34,8 +34,9 @@ export const startTicker = ({ cues, background }) => {
   const playDueCue = (now) => {
     const { run, cuesPassed } = useRunStore.getState();
     if (!run || !isLoaded) return;
-    const { cue, passed } = dueCue(run, now, cuesPassed);
-    if (cue) cues.play(cue, { muted: useTimerSettings.getState().muted });
+    const settings = useTimerSettings.getState();
+    const { cue, passed } = dueCue(run, now, cuesPassed, settings);
+    if (cue) cues.play(cue, { muted: settings.muted });
     if (passed !== cuesPassed) useRunStore.setState({ cuesPassed: passed });
   };
 

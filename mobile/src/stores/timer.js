@@ -12,13 +12,20 @@ export const useTimerSettings = personStore('timerSettings', {
   configs: {},
   muted: false,
   speaker: false,
+  halfway: false,
+  ten: false,
 });
 
 export const rememberTimer = ({ mode, config }) =>
   useTimerSettings.setState(({ configs }) => ({ mode, configs: { ...configs, [mode]: config } }));
 
+const countRepsByRound = ({ run, cuesPassed }) => {
+  const { reps, ...kept } = run ?? {};
+  return { run: run && { ...kept, roundReps: reps ? [reps] : [] }, cuesPassed };
+};
+
 /** The one run, which stays after its end until the athlete has seen it. */
-export const useRunStore = personStore('timerRun', { run: null, cuesPassed: 0 });
+export const useRunStore = personStore('timerRun', { run: null, cuesPassed: 0 }, [countRepsByRound]);
 
 /** The wall clock at the run's latest second or change. */
 export const useTick = create(() => ({ now: Date.now() }));

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { isSameScore } from '../coaching/roster.js';
 import { parseInput } from '../refusal.js';
+import { SCORE_TYPES } from '../scoreTypes.js';
 import { configFor, LIMITS, MODES, MOST_REPS, MOST_TAPS, TIMER_MODES } from '../timer/modes.js';
+import { PLAN_LIMITS } from '../timer/plan.js';
 import { soloWorkoutOf } from '../timer/sessions.js';
-import { isBareNumber, readDuration, readNumber } from '../typed.js';
+import { formatDuration, isBareNumber, readDuration, readNumber } from '../typed.js';
+import { blocksInput } from './blocks.js';
 import { date, duration, flag, id, instant, line, oneOf, optional, whole } from './fields.js';
 import { anyScoreInput, scoreInput } from './results.js';
 
@@ -16,6 +19,8 @@ export const readSetting = ({ unit }, text) => {
   return seconds && unit === 'minutes' && isBareNumber(text) ? seconds * 60 : seconds;
 };
 
+const SHORT_REST = `Enter 0, or at least ${formatDuration(LIMITS.rest.min)}`;
+
 const settingInput = (setting) => {
   const { unit, min, max } = setting;
   // A setting is typed on the decimal pad, which has no colon.
@@ -24,19 +29,42 @@ const settingInput = (setting) => {
     (value) => (typeof value === 'string' ? (readSetting(setting, value) ?? value) : value),
     inRange,
   );
+  if (setting.name === 'rest') return typed.refine((rest) => rest === 0 || rest >= LIMITS.rest.min, SHORT_REST);
   return setting.isOptional ? optional(typed) : typed;
 };
 
-/** A mode's own settings, which give a whole config. */
+const extras = { blocks: optional(blocksInput), scoreType: optional(oneOf(Object.keys(SCORE_TYPES), 'a score type')) };
+
+/** A mode's own settings, which give a whole config. Blocks leave only the lead-in of the others to be read. */
 export const timerSettingsInput = (mode) =>
-  z
-    .object(Object.fromEntries(MODES[mode].settings.map((setting) => [setting.name, settingInput(setting)])))
-    .transform((values) => configFor(mode, values));
+  z.preprocess(
+    (values) =>
+      mode === 'intervals' && values?.blocks ? { ...values, ...configFor(mode), leadIn: values.leadIn } : values,
+    z
+      .object(
+        {
+          ...Object.fromEntries(MODES[mode].settings.map((setting) => [setting.name, settingInput(setting)])),
+          ...extras,
+        },
+        'Send the timer’s settings',
+      )
+      .transform((values) => configFor(mode, values)),
+  );
 
 export const timerMode = () => oneOf(TIMER_MODES, 'a timer mode');
 
+/** A timer that can be run, { mode, config }, with any `more` fields. */
+export const timerInput = (more) =>
+  z.discriminatedUnion(
+    'mode',
+    TIMER_MODES.map((mode) => z.object({ mode: z.literal(mode), config: timerSettingsInput(mode), ...more })),
+    'Choose a timer mode',
+  );
+
 const orElse = (schema, fallback) => optional(schema).transform((value) => value || fallback);
 const recorded = (name, unused = 0) => orElse(whole(0, LIMITS[name].max), unused);
+const listOf = (name, item, most) =>
+  orElse(z.array(item, `Send a list of ${name}`).max(most, `Send at most ${most} ${name}`), []);
 const title = orElse(line('a name', 80), null);
 
 export const timerNameInput = z.object({ title });
@@ -51,6 +79,7 @@ export const timerSessionInput = z.object(
         rest: recorded('rest'),
         rounds: recorded('rounds'),
         cap: recorded('cap', null),
+        ...extras,
       },
       'Send the timer’s settings',
     ),
@@ -59,14 +88,12 @@ export const timerSessionInput = z.object(
     elapsedSec: whole(0, LONGEST_SESSION_SEC),
     roundsDone: orElse(whole(0, MOST_TAPS), 0),
     repsDone: orElse(whole(0, MOST_REPS), 0),
-    splits: orElse(
-      z
-        .array(whole(0, LONGEST_SESSION_SEC), 'Send a list of seconds')
-        .max(MOST_TAPS, `Send at most ${MOST_TAPS} splits`),
-      [],
-    ),
+    roundReps: listOf('rounds', whole(0, MOST_REPS), PLAN_LIMITS.steps),
+    splits: listOf('splits', whole(0, LONGEST_SESSION_SEC), MOST_TAPS),
+    splitSteps: listOf('steps', whole(0, PLAN_LIMITS.steps - 1), MOST_TAPS),
     title,
     sessionId: orElse(id('a class'), null),
+    workoutId: orElse(id('a workout'), null),
     result: orElse(anyScoreInput, null),
     ignoreCap: flag().optional(),
   },

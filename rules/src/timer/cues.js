@@ -1,26 +1,48 @@
-import { endOf, positionAt } from './engine.js';
-import { phasesOf } from './plan.js';
+import { LONGEST_RUN_SEC } from './modes.js';
+import { isOpen, isWork } from './plan.js';
+import { countUpTo, limitSec, oncePerRun, positionAt, timelineOf } from './timeline.js';
 
 /** A cue that is later than this would mislead, so it is skipped. */
 const GRACE_MS = 500;
 
-/** Every cue of a run in order, as { name, at }, where `at` is a position on the run's clock. */
-export const cuesOf = (run) => {
-  const end = endOf(run);
-  const planned = phasesOf(run).flatMap(({ kind, from, seconds }) => [
-    ...(kind === 'lead_in' ? [] : [{ name: kind, at: from * 1000 }]),
-    ...[3, 2, 1]
-      .filter((left) => left <= seconds)
-      .map((left) => ({ name: 'count', at: (from + seconds - left) * 1000 })),
-  ]);
-  return [...planned.filter(({ at }) => at <= end), { name: 'horn', at: end }];
+/** In a shorter step, these would crowd its start or its 3-2-1. */
+const SHORTEST_WARNED_SEC = 20;
+
+/** Cues that play only where the athlete's `options` have their name set. */
+export const OPTIONAL_CUES = ['halfway', 'ten'];
+
+const warningsOf = (step) => {
+  const { from, sec } = step;
+  const isWarned = sec >= SHORTEST_WARNED_SEC && sec < LONGEST_RUN_SEC;
+  return [
+    ['halfway', Math.ceil(sec / 2), isWarned && isWork(step)],
+    ['ten', 10, isWarned],
+    ...[3, 2, 1].map((left) => ['count', left, left <= sec]),
+  ].flatMap(([name, left, applies]) => (applies ? { name, at: from + (sec - left) * 1000 } : []));
 };
 
+const everyCueOf = oncePerRun((run) => {
+  const { phases, end } = timelineOf(run);
+  const planned = phases.flatMap((step, place) => {
+    const isSilent = step.kind === 'lead_in' || (isOpen(step) && place > 0 && isOpen(phases[place - 1]));
+    return [...(isSilent ? [] : [{ name: step.kind, at: step.from }]), ...(isOpen(step) ? [] : warningsOf(step))];
+  });
+  // An RFT's rounds are open, and its cap is over them all.
+  const cap =
+    run.mode === 'rft' ? warningsOf({ kind: 'work', from: run.config.leadIn * 1000, sec: limitSec(run) }) : [];
+  return [...[...planned, ...cap].filter(({ at }) => at <= end), { name: 'horn', at: end }];
+});
+
+const wantedOf = (cues, options) => cues.filter(({ name }) => options[name] || !OPTIONAL_CUES.includes(name));
+
+/** The cues of a run in order, as far as its taps tell: { name, at }, where `at` is a position on the run's clock. */
+export const cuesOf = (run, options = {}) => wantedOf(everyCueOf(run), options);
+
 /** The `cue` to play now, if any, and how many have `passed`, which the next call takes as `passedBefore`. */
-export const dueCue = (run, now, passedBefore) => {
+export const dueCue = (run, now, passedBefore, options = {}) => {
+  const cues = everyCueOf(run);
   const position = positionAt(run, now);
-  const behind = cuesOf(run).filter(({ at }) => at <= position);
-  const latest = behind[behind.length - 1];
-  const isDue = behind.length > passedBefore && position - latest.at <= GRACE_MS;
-  return { cue: isDue ? latest.name : null, passed: behind.length };
+  const passed = countUpTo(cues, 'at', position);
+  const latest = wantedOf(cues.slice(passedBefore, passed), options).pop();
+  return { cue: latest && position - latest.at <= GRACE_MS ? latest.name : null, passed };
 };

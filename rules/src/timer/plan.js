@@ -1,27 +1,75 @@
-import { LONGEST_RUN_SEC, MODES } from './modes.js';
+import { LONGEST_RUN_SEC, MODES, scoreTypeOfTimer } from './modes.js';
+
+// A plan is blocks in order, each { rounds, steps }. A step is { kind, sec, name }, where `kind` is work or rest and
+// a null `sec` makes it open: it lasts until the athlete taps.
+
+export const PLAN_LIMITS = { blocks: 20, stepsInBlock: 20, steps: 500, seconds: LONGEST_RUN_SEC, name: 40 };
+
+export const isOpen = ({ sec }) => sec === null;
+export const isWork = ({ kind }) => kind === 'work';
+
+/** The plan of a timer in any mode. */
+export const blocksOf = ({ mode, config: { blocks, work, rest, rounds, cap } }) => {
+  if (blocks) return blocks;
+  if (mode === 'rft') return [{ rounds, steps: [{ kind: 'work', sec: null }] }];
+  const steps = [
+    { kind: 'work', sec: work || cap || LONGEST_RUN_SEC },
+    { kind: 'rest', sec: rest },
+  ];
+  return [{ rounds: rounds || 1, steps: steps.filter(({ sec }) => sec > 0) }];
+};
+
+const sumOver = (blocks, valueOf) =>
+  blocks.reduce((all, { rounds, steps }) => all + rounds * steps.reduce((sum, step) => sum + valueOf(step), 0), 0);
+
+export const stepCount = (blocks) => sumOver(blocks, () => 1);
+export const openStepCount = (blocks) => sumOver(blocks, (step) => (isOpen(step) ? 1 : 0));
+export const timedSec = (blocks) => sumOver(blocks, ({ sec }) => sec ?? 0);
+export const roundCount = (blocks) =>
+  blocks.reduce((sum, { rounds, steps }) => sum + (steps.some(isWork) ? rounds : 0), 0);
 
 /** Seconds from the end of the lead-in to the horn, or null where only the athlete ends it. */
-export const plannedSec = ({ mode, config: { work, rest, rounds, cap } }) =>
-  MODES[mode].counter === 'intervals' ? rounds * (work + rest) : work || cap;
+export const plannedSec = (timer) => {
+  const blocks = blocksOf(timer);
+  return MODES[timer.mode].countsUp || openStepCount(blocks) > 0 ? timer.config.cap : timedSec(blocks);
+};
 
-/** Every phase in order, as { kind, round, from, seconds }. `from` counts the lead-in. */
-export const phasesOf = (timer) => {
-  const { leadIn, work, rest, rounds } = timer.config;
-  const phases = [];
-  let from = 0;
-  const add = (kind, round, seconds) => {
-    if (seconds > 0) phases.push({ kind, round, from, seconds });
-    from += seconds;
-  };
+/** Who counts the rounds: the athlete's `taps`, the plan's `intervals`, or nobody. */
+export const counterOf = (timer) => {
+  if (timer.mode !== 'intervals') return MODES[timer.mode].counter;
+  const scoreType = scoreTypeOfTimer(timer);
+  const isTimedByTaps = scoreType === 'time' && plannedSec(timer) !== null;
+  return scoreType === 'rounds_reps' || isTimedByTaps ? 'taps' : 'intervals';
+};
 
-  add('lead_in', 1, leadIn);
-  if (MODES[timer.mode].counter === 'intervals') {
+/**
+ * Every step as it is run, with its `index`, its `block`'s index, and its `round` of that block's `rounds`.
+ * `planRound` counts from 0 through all blocks, and a rest belongs to the round whose work it follows.
+ * `roundsBefore` is how many rounds have had all their work when the step starts.
+ */
+export const stepsOf = (timer) => {
+  const all = [];
+  let planRound = 0;
+  let roundsBefore = 0;
+  blocksOf(timer).forEach(({ rounds, steps }, block) => {
+    const lastWork = steps.map(isWork).lastIndexOf(true);
     for (let round = 1; round <= rounds; round += 1) {
-      add('work', round, work);
-      add('rest', round, rest);
+      for (const [place, step] of steps.entries()) {
+        const endsRound = place === lastWork;
+        if (isWork(step)) planRound = roundsBefore;
+        all.push({ ...step, index: all.length, block, round, rounds, planRound, roundsBefore, endsRound });
+        if (endsRound) roundsBefore += 1;
+      }
     }
-  } else {
-    add('work', 1, plannedSec(timer) ?? LONGEST_RUN_SEC);
-  }
-  return phases;
+  });
+  // Rounds that end on a tap have rests only between them.
+  const [beforeLast, last] = all.slice(-2);
+  return last && !isWork(last) && isWork(beforeLast) && isOpen(beforeLast) ? all.slice(0, -1) : all;
+};
+
+/** The steps, after the lead-in if there is one. */
+export const phasesOf = (timer) => {
+  const steps = stepsOf(timer);
+  const leadIn = { ...steps[0], kind: 'lead_in', sec: timer.config.leadIn, name: null, index: -1, endsRound: false };
+  return leadIn.sec > 0 ? [leadIn, ...steps] : steps;
 };

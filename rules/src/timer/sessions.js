@@ -1,7 +1,9 @@
 import { BENCHMARKS } from '../benchmarks.js';
 import { searchKey } from '../typed.js';
-import { runState, splitsOf } from './engine.js';
+import { repsOf, runState, splitsOf } from './engine.js';
 import { MODES, NO_SETTINGS } from './modes.js';
+import { blocksOf } from './plan.js';
+import { timelineOf } from './timeline.js';
 
 /** The history's record of a finished run. `date` is the day on the phone. */
 export const sessionOf = (run, date) => {
@@ -14,10 +16,13 @@ export const sessionOf = (run, date) => {
     date,
     elapsedSec,
     roundsDone,
-    repsDone: run.reps,
+    repsDone: repsOf(run),
+    roundReps: run.roundReps,
     splits: splitsOf(run),
+    splitSteps: run.mode === 'intervals' ? timelineOf(run).splits.map(({ step }) => step.index) : [],
     title: run.title ?? null,
     sessionId: run.sessionId ?? null,
+    workoutId: run.workoutId ?? null,
     result: null,
   };
 };
@@ -66,8 +71,15 @@ export const prefillOf = (session, { scoreType, capSec, repsPerRound }) => {
 // A plain clock may time a hold as well as a sprint, so neither longer nor shorter is better.
 export const canHaveBest = (mode) => mode !== 'stopwatch' && mode !== 'countdown';
 
+const blockKey = ({ rounds, steps }) => `${rounds}x${steps.map(({ kind, sec }) => `${kind[0]}${sec ?? ''}`).join('')}`;
+
+const workKey = ({ mode, config }) =>
+  mode === 'intervals'
+    ? blocksOf({ mode, config }).map(blockKey)
+    : [config.work, config.rest, config.rounds, mode === 'amrap' ? config.cap : 0];
+
 /** Equal for attempts at one workout: the same name, mode and amount of work. Null where none can be compared. */
-export const workoutKeyOf = ({ title, mode, config: { work, rest, rounds, cap } }) =>
-  title && canHaveBest(mode)
-    ? [mode, work, rest, rounds, mode === 'amrap' ? cap : 0, searchKey(title)].join('/')
+export const workoutKeyOf = (session) =>
+  session.title && canHaveBest(session.mode)
+    ? [session.mode, ...workKey(session), searchKey(session.title)].join('/')
     : null;

@@ -6,6 +6,7 @@ export const MODE_ICONS = {
   rft: 'repeat',
   stopwatch: 'timer-outline',
   countdown: 'timer-sand',
+  intervals: 'view-week-outline',
 };
 
 export const PHASE_TONES = { lead_in: 'phaseLeadIn', work: 'phaseWork', rest: 'phaseRest', done: 'phaseDone' };

@@ -1,4 +1,4 @@
-import { addReps } from '@kettlehour/rules/timer/engine';
+import { repsOf, setReps } from '@kettlehour/rules/timer/engine';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row, Tap, Text } from '../../../../components';
@@ -14,7 +14,7 @@ const RepButton = ({ count }) => {
   return (
     <Tap
       label={count > 0 ? t('timer.run.addReps', { count }) : t('timer.run.removeRep')}
-      onPress={() => changeRun((run) => addReps(run, count))}
+      onPress={() => changeRun((run) => setReps(run, 0, repsOf(run) + count))}
       style={styles.repButton}
     >
       <Text variant="figure" tone="onHero" size={22}>
@@ -41,7 +41,7 @@ const Intervals = ({ run, phase, narrow }) => {
       {run.mode === 'tabata' && (
         <Row gap={6} style={styles.reps}>
           <Text aria-live="polite" variant="figure" tone="onHero" size={22} lines={1} grow>
-            {formatScore({ scoreType: 'reps', reps: run.reps })}
+            {formatScore({ scoreType: 'reps', reps: repsOf(run) })}
           </Text>
           {[-1, 1, 5].map((count) => (
             <RepButton key={count} count={count} />

@@ -15,13 +15,13 @@ const Phases = ({ timer }) => {
   const phases = phasesOf(timer);
   return (
     <Row gap={phases.length > MOST_SPACED_PHASES ? 0.5 : 2}>
-      {phases.map(({ kind, from, seconds }) => (
+      {phases.map(({ kind, index, sec }) => (
         <View
-          key={from}
+          key={index}
           style={[
             styles.phase,
             kind === 'lead_in' && styles.leadIn,
-            { flex: seconds, backgroundColor: colors[PHASE_TONES[kind]] },
+            { flex: sec ?? 60, backgroundColor: colors[PHASE_TONES[kind]] },
           ]}
         />
       ))}

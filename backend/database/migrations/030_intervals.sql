@@ -1,0 +1,10 @@
+ALTER TABLE timer_sessions
+  DROP CONSTRAINT timer_sessions_mode_check,
+  ADD CHECK (mode IN ('for_time', 'amrap', 'emom', 'tabata', 'rft', 'stopwatch', 'countdown', 'intervals')),
+  ADD round_reps integer[] NOT NULL DEFAULT '{}',
+  -- For each split of a plan, its step, counted from 0 through all rounds.
+  ADD split_steps integer[] NOT NULL DEFAULT '{}',
+  -- The part of the class in `session_id`. It is only ever compared, so it needs no foreign key.
+  ADD workout_id uuid;
+
+UPDATE timer_sessions t SET workout_id = c.workout_id FROM classes c WHERE c.id = t.session_id;
