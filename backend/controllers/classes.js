@@ -7,7 +7,7 @@ import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { startSeries } from '@kettlehour/rules/series/fill';
 import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
 import { slotDate } from '@kettlehour/rules/series/slots';
-import { requireSwapFits, swappedClass } from '@kettlehour/rules/workoutChanges';
+import { countMovedResults, partsEditOf } from '@kettlehour/rules/workoutChanges';
 import { findClass, findHistory, listSeriesClasses } from '../database/queries/classes.js';
 import { listClassScores } from '../database/queries/results.js';
 import { deleteClassReviews } from '../database/queries/reviews.js';
@@ -16,7 +16,7 @@ import { findWorkout } from '../database/queries/workouts.js';
 import { digest } from '../secrets.js';
 import { applyChange } from '../services/bookingChanges.js';
 import { changedIdsOf, planClassChanges, runClassChanges } from '../services/classChanges.js';
-import { checkChoices } from '../services/classChoices.js';
+import { checkCoach, withParts } from '../services/classChoices.js';
 import { readClass } from '../services/classes.js';
 import { requireClassRoom } from '../services/quotas.js';
 import { addClasses, loadTimetable, saveSeries, splitSeries } from '../services/series.js';
@@ -34,8 +34,8 @@ const tellCoach = ({ tx, box, user }, added) => runClassChanges(tx, { boxId: box
 export const createClass = async (call) => {
   const { tx, box } = call;
   const { refuseDuplicates, ...fields } = call.body;
-  await checkChoices(tx, box.id, fields);
-  const added = [{ ...fields, boxId: box.id }];
+  await checkCoach(tx, box.id, fields.coachId);
+  const added = [{ ...(await withParts(tx, box.id, fields)), boxId: box.id }];
   await requireClassRoom(tx, box, { added });
   if (refuseDuplicates) await requireNew(call, { added });
   const [{ id }] = await addClasses(tx, box.id, added);
@@ -46,7 +46,7 @@ export const createClass = async (call) => {
 export const createSeries = async (call) => {
   const { tx, box } = call;
   const { refuseDuplicates, ...fields } = call.body;
-  await checkChoices(tx, box.id, fields);
+  await checkCoach(tx, box.id, fields.coachId);
   const plan = startSeries({ id: randomUUID(), boxId: box.id, ...fields }, atOf(call));
   await requireClassRoom(tx, box, plan);
   if (refuseDuplicates) await requireNew(call, plan);
@@ -67,15 +67,15 @@ const loadReach = async (db, id, { scope }) => {
   return { anchor, series, classes };
 };
 
-const countMovedResults = async (db, boxId, outcome) => {
-  const session = swappedClass(outcome);
-  if (!session) return 0;
-  const [results, workout] = await Promise.all([
-    listClassScores(db, [session.id]),
-    findWorkout(db, boxId, session.workoutId),
+/** Refuses an edit that would strand results, and counts those that it passes to another workout. */
+const checkResults = async (db, { box, body }, outcome) => {
+  const edit = partsEditOf(outcome);
+  if (!edit) return 0;
+  const [results, main] = await Promise.all([
+    listClassScores(db, [edit.session.id]),
+    findWorkout(db, box.id, edit.session.workoutId),
   ]);
-  requireSwapFits(results, workout);
-  return results.length;
+  return countMovedResults(edit, { change: body, results, main });
 };
 
 /** The finished classes that an outcome moves, as they would be. */
@@ -98,14 +98,15 @@ const requireHistoryKept = (outcome, { scoredIds, reviewedIds }) => {
   }
 };
 
-const decideOn = async (db, { box, user, now }, plan) => {
+const decideOn = async (db, call, plan) => {
+  const { box, user, now } = call;
   await requireClassRoom({ ...db, now }, box, plan);
   const [outcome, history] = await Promise.all([
     planClassChanges({ ...db, now }, { ...plan, boxId: box.id, actorId: user.id }),
     findHistory(db, changedIdsOf(plan)),
   ]);
   requireHistoryKept(outcome, history);
-  return { plan, outcome, results: await countMovedResults(db, box.id, outcome) };
+  return { plan, outcome, results: await checkResults(db, call, outcome) };
 };
 
 const decideEdit = async (call) => {
@@ -114,8 +115,8 @@ const decideEdit = async (call) => {
   requireMayChange(change, box.role);
   const reach = await loadReach(tx, params.id, change);
   // A past class may keep a coach who has left, but the series cannot take them on.
-  await checkChoices(tx, box.id, change, { ...reach.anchor, ...(reach.series && { coachId: reach.series.coachId }) });
-  return decideOn(tx, call, planEdit(reach, change, atOf(call)));
+  await checkCoach(tx, box.id, change.coachId, (reach.series ?? reach.anchor).coachId);
+  return decideOn(tx, call, planEdit(reach, await withParts(tx, box.id, change, reach.anchor), atOf(call)));
 };
 
 const decideDeletion = async (db, call) => {

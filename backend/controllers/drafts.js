@@ -1,5 +1,6 @@
-import { draftView, mergeEntries } from '@kettlehour/rules/coaching/drafts';
+import { draftEntriesOf, draftView } from '@kettlehour/rules/coaching/drafts';
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { findClass } from '../database/queries/classes.js';
 import { listDraftEntries, listOpenDrafts, mergeDraftEntries } from '../database/queries/drafts.js';
 
 const keyOf = ({ box, user, params }) => ({ boxId: box.id, sessionId: params.id, coachId: user.id });
@@ -9,8 +10,8 @@ const readDraft = async (db, key) => draftView(key, await listDraftEntries(db, k
 export const showDraft = (call) => readDraft(call.db, keyOf(call));
 
 export const saveDraft = async (call) => {
-  const { tx, user, body } = call;
-  await mergeDraftEntries(tx, keyOf(call), mergeEntries(body.data.entries));
+  const { tx, user, params, body } = call;
+  await mergeDraftEntries(tx, keyOf(call), draftEntriesOf(await findClass(tx, params.id), body.data.entries));
   tx.changed({ user: user.id }, SUBJECTS.drafts);
   return readDraft(tx, keyOf(call));
 };

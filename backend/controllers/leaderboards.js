@@ -1,5 +1,6 @@
 import { startsWithin } from '@kettlehour/rules/classTimes';
 import { boardFor, summaryFor } from '@kettlehour/rules/leaderboard';
+import { notFound } from '@kettlehour/rules/refusal';
 import {
   findClassWorkout,
   listScoredClasses,
@@ -7,8 +8,12 @@ import {
   listBoardEntriesByClass,
 } from '../database/queries/leaderboards.js';
 
-export const showLeaderboard = async ({ db, user, params }) => {
-  const [scored, results] = await Promise.all([findClassWorkout(db, params.id), listBoardEntries(db, params.id)]);
+export const showLeaderboard = async ({ db, user, params, query: { workoutId } }) => {
+  const [scored, results] = await Promise.all([
+    findClassWorkout(db, params.id, workoutId),
+    listBoardEntries(db, params.id, workoutId),
+  ]);
+  if (workoutId && !scored) throw notFound('workout');
   return boardFor(user.id, scored ? results : [], scored?.workout);
 };
 

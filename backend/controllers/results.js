@@ -42,12 +42,14 @@ export const postResult = async (call) => {
   return saveResult(tx, { sessionId, userId, actorId: user.id, workoutId, ignoreCap, score: body });
 };
 
-export const removeResult = async ({ tx, box, user, params: { id: sessionId, userId }, body: { from } }) => {
+export const removeResult = async ({ tx, box, user, params: { id: sessionId, userId }, body }) => {
   checkMayEnterFor(userId, user, box);
-  const { logged, athleteName } = (await findLoggedResult(tx, sessionId, userId)) ?? {};
-  const refusal = removalRefusal({ logged, from, athleteName: userId !== user.id && athleteName });
+  const found = await findLoggedResult(tx, { sessionId, userId, workoutId: body.workoutId });
+  if (!found) return;
+  const { logged, workoutId, athleteName } = found;
+  const refusal = removalRefusal({ logged, from: body.from, athleteName: userId !== user.id && athleteName });
   if (refusal) throw refusal;
-  await withdrawResult(tx, { boxId: box.id, sessionId, userId });
+  await withdrawResult(tx, { boxId: box.id, sessionId, userId, workoutId });
 };
 
 export const showMyBest = async ({ db, user, params }) => {

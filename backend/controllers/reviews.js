@@ -20,7 +20,7 @@ export const showMyReview = async ({ db, user, params }) => ({
 });
 
 export const saveReview = async ({ tx, box, user, params, body, now }) => {
-  const session = await findSeat(tx, params.id, user.id);
+  const session = await findSeat(tx, { sessionId: params.id, userId: user.id });
   if (!session) throw notFound('class');
   const refusal = reviewRefusal({ session, status: session.status, now, isCoach: session.coachId === user.id });
   if (refusal) throw refusal;

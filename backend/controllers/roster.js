@@ -22,12 +22,19 @@ export const showRoster = async (call) => {
   const roster = await findRoster(call.db, call.params.id);
   if (!roster) throw notFound('class');
   const state = await loadMissed(call, roster);
-  const rows = roster.bookings.map((row) => ({ ...row, checkInCancels: state && cancelledByCheckIn(state, row.id) }));
-  return { items: withWaitPositions(roster, rows, call.now) };
+  const rows = roster.bookings.map((row) => ({
+    ...row,
+    result: row.results[roster.workoutId] ?? null,
+    checkInCancels: state && cancelledByCheckIn(state, row.id),
+  }));
+  return { items: withWaitPositions(roster, rows, call.now), parts: roster.parts };
 };
 
 export const postFromRoster = async ({ tx, user, params: { id: sessionId, userId }, body }) => {
-  const refusal = replaceRefusal({ ...body, ...(await findLoggedResult(tx, sessionId, userId)) });
+  const refusal = replaceRefusal({
+    ...body,
+    ...(await findLoggedResult(tx, { sessionId, userId, workoutId: body.workoutId })),
+  });
   if (refusal) throw refusal;
   return saveResult(tx, { ...body, sessionId, userId, actorId: user.id });
 };

@@ -2,15 +2,15 @@ import { checkInOpensAt, startsWithin } from '@kettlehour/rules/classTimes';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { withChanges } from '@kettlehour/rules/inputs/changes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
+import { removalOf } from '@kettlehour/rules/parts';
 import { badInput, notFound } from '@kettlehour/rules/refusal';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { epochMs } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
 import { editImpactOf, requireEditFits } from '@kettlehour/rules/workoutChanges';
 import { listClassesBetween, listFutureClasses } from '../database/queries/classes.js';
-import { listDraftedClasses } from '../database/queries/drafts.js';
 import { isInCatalogue } from '../database/queries/movements.js';
-import { listClassScores, listWorkoutScores } from '../database/queries/results.js';
+import { listWorkoutScores } from '../database/queries/results.js';
 import {
   archiveWorkout,
   findWorkout,
@@ -20,19 +20,10 @@ import {
 } from '../database/queries/workouts.js';
 import { pageOf } from '../paging.js';
 import { announceWorkoutEdit } from '../services/announcements.js';
-import { runClassChanges } from '../services/classChanges.js';
-import { checkChoices } from '../services/classChoices.js';
+import { withParts } from '../services/classChoices.js';
+import { putOnClasses } from '../services/parts.js';
 
 const PAGE_SIZE = 30;
-
-/** A class with results, posted or still in a draft, keeps the workout that it has. Gives the number of those. */
-const putOnClasses = async (tx, boxId, classes, workoutId) => {
-  const ids = classes.filter((session) => session.workoutId !== workoutId).map(({ id }) => id);
-  const scored = await Promise.all([listClassScores(tx, ids), listDraftedClasses(tx, ids)]);
-  const kept = new Set(scored.flat().map(({ sessionId }) => sessionId));
-  await runClassChanges(tx, { boxId, edits: ids.filter((id) => !kept.has(id)).map((id) => ({ id, workoutId })) });
-  return kept.size;
-};
 
 export const showWorkouts = async ({ db, box, query }) => {
   const page = pageOf(await listWorkouts(db, box.id, query, PAGE_SIZE), PAGE_SIZE, ({ position }) => [position]);
@@ -80,17 +71,18 @@ export const changeWorkout = async (call) => {
 export const deleteWorkout = async ({ tx, box, params, now }) => {
   // Results can be logged from the moment check-in opens, so those classes keep the workout.
   const planned = (await listFutureClasses(tx, box.id, now)).filter(
-    (session) => session.workoutId === params.id && checkInOpensAt(session) > epochMs(now),
+    (session) => session.workoutIds.includes(params.id) && checkInOpensAt(session) > epochMs(now),
   );
-  await putOnClasses(tx, box.id, planned, null);
+  await putOnClasses(tx, box.id, planned, (session) => removalOf(session, params.id));
   await archiveWorkout(tx, params.id);
   tx.changed({ box: box.id }, SUBJECTS.workouts);
 };
 
 export const setDayWorkout = async ({ tx, box, body }) => {
-  await checkChoices(tx, box.id, body);
   const day = await listClassesBetween(tx, box.id, startsWithin(body.date, body.date, box.timeZone));
   const classes = day.filter(({ type }) => searchKey(type) === searchKey(body.type));
-  const kept = await putOnClasses(tx, box.id, classes, body.workoutId);
+  // A day with no such class refuses a wrong choice like any other.
+  if (classes.length === 0) await withParts(tx, box.id, body);
+  const kept = await putOnClasses(tx, box.id, classes, () => body);
   return { classes: classes.length - kept, kept };
 };

@@ -60,8 +60,8 @@ const afterBookingsChanged = async (tx, boxId, changes) => {
 };
 
 const afterClassesChanged = async (tx, { boxId, editedIds: sessionIds, editedBookings }) => {
-  await syncPodiums(tx, { boxId, sessionIds });
   await followClassWorkouts(tx, sessionIds);
+  await syncPodiums(tx, { boxId, sessionIds });
   await followClassCoaches(tx, sessionIds);
   // Only a class that someone attended has cards, points, results or reviews.
   const attended = editedBookings.filter(({ status }) => status === 'checked_in');

@@ -22,7 +22,7 @@ const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
 
 /** Saves or replaces an athlete's result, and checks them in. `score` is as typed. The caller holds the box's lock. */
 export const saveResult = async (tx, { sessionId, userId, actorId, workoutId, ignoreCap, score }) => {
-  const session = await findSeat(tx, sessionId, userId);
+  const session = await findSeat(tx, { sessionId, userId, workoutId });
   if (!session) throw notFound('class');
   const { boxId, workout, status, athlete } = session;
   if (!athlete) throw notFound('athlete');
@@ -46,7 +46,7 @@ export const saveResult = async (tx, { sessionId, userId, actorId, workoutId, ig
 };
 
 export const withdrawResult = async (tx, result) => {
-  if (!(await deleteResult(tx, result.sessionId, result.userId))) return;
+  if (!(await deleteResult(tx, result))) return;
   tx.sendAhead(clearClassScores(tx, result));
   await afterResultChanged(tx, result);
 };

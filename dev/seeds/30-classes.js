@@ -30,10 +30,10 @@ const programme = async (tx, box, now) => {
     WHERE series_id = ANY(${box.timetable.map(({ id }) => id)}) AND type = 'WOD' AND workout_id IS NULL AND version = 0
       AND slot < ${addDays(dateIn(now, box.timeZone), PROGRAMMED_DAYS)}`;
   await Promise.all(
-    blank.map(
-      ({ id, slot }) =>
-        tx.run`UPDATE classes SET workout_id = ${workoutOfTheDay(box, slotDate(slot))} WHERE id = ${id}`,
-    ),
+    blank.map(({ id, slot }) => {
+      const workoutId = workoutOfTheDay(box, slotDate(slot));
+      return tx.run`UPDATE classes SET workout_id = ${workoutId}, workout_ids = ${[workoutId]} WHERE id = ${id}`;
+    }),
   );
 };
 
@@ -52,9 +52,10 @@ const ensureClassNow = async (tx, box, now) => {
     .map((quarters) => lastQuarter + quarters * QUARTER_MS)
     .find((ms) => dateIn(ms, box.timeZone) === today);
   const [start, end] = [startMs, lastQuarter + 2 * QUARTER_MS + HOUR_MS].map((ms) => new Date(ms).toISOString());
+  const workoutId = workoutOfTheDay(box, today);
   await tx.run`
-    INSERT INTO classes (id, box_id, type, coach_id, starts_at, ends_at, capacity, workout_id)
-    SELECT ${extraClassId(start)}, box_id, 'WOD', user_id, ${start}, ${end}, 16, ${workoutOfTheDay(box, today)}
+    INSERT INTO classes (id, box_id, type, coach_id, starts_at, ends_at, capacity, workout_id, workout_ids)
+    SELECT ${extraClassId(start)}, box_id, 'WOD', user_id, ${start}, ${end}, 16, ${workoutId}, ${[workoutId]}
     FROM box_members WHERE box_id = ${box.id} AND user_id = ${DANA.id} AND role <> 'member'
     ON CONFLICT (id) DO NOTHING`;
 };

@@ -27,10 +27,12 @@ const leaveDraft = async (tx) => {
         WHERE c.box_id = ${NORTHSIDE.id} AND c.coach_id = ${DANA.id} AND c.ends_at <= ${tx.now}
         ORDER BY c.starts_at DESC LIMIT 1)
       ORDER BY arrival DESC LIMIT 3)
-    RETURNING session_id, user_id, score_sec, rx, created_at`;
-  for (const { sessionId, userId, scoreSec, rx, createdAt: editedAt } of taken) {
+    RETURNING session_id, workout_id, user_id, score_sec, rx, created_at`;
+  for (const { sessionId, workoutId, userId, scoreSec, rx, createdAt: editedAt } of taken) {
     const values = { scoreSec: formatDuration(scoreSec), rounds: '', reps: '', capped: false, rx };
-    await mergeDraftEntries(tx, { boxId: NORTHSIDE.id, sessionId, coachId: DANA.id }, [{ userId, values, editedAt }]);
+    await mergeDraftEntries(tx, { boxId: NORTHSIDE.id, sessionId, coachId: DANA.id }, [
+      { userId, workoutId, values, editedAt },
+    ]);
   }
 };
 

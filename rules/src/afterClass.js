@@ -8,7 +8,7 @@ import { epochMs } from './time.js';
 /** `athleteName` is given when staff enter it for someone else, and `workoutId` is the one that was scored. */
 export const resultRefusal = ({ session, status, now, athleteName, workoutId }) => {
   if (!session.workoutId) return ruleRefusal('no_workout', 'This class has no workout to score yet');
-  if (workoutId && workoutId !== session.workoutId) {
+  if (workoutId && !session.workoutIds.includes(workoutId)) {
     return ruleRefusal(
       'workout_changed',
       'This class has a different workout by now. Check the score, then save again',

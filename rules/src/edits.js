@@ -1,4 +1,4 @@
-const differs = (one, other) => JSON.stringify(one) !== JSON.stringify(other);
+export const differs = (one, other) => one !== other && JSON.stringify(one) !== JSON.stringify(other);
 
 const isGroup = (value) => value?.constructor === Object;
 

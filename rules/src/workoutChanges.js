@@ -1,3 +1,5 @@
+import { differs } from './edits.js';
+import { lostBy } from './parts.js';
 import { ruleRefusal } from './refusal.js';
 
 // What logged results allow to be changed about their workout. Each result has its `scoreType` and `reps`.
@@ -41,6 +43,19 @@ export const editImpactOf = (scores) => {
   return { results, token: String(results) };
 };
 
-/** The class that a class edit gives another workout. An edit of a series reaches no other's. */
-export const swappedClass = ({ answer }) =>
-  answer.edited.find(({ before, session }) => before.workoutId !== session.workoutId)?.session;
+/** The class that an edit gives other workouts, as { before, session }. An edit of a series reaches no other's. */
+export const partsEditOf = ({ answer }) =>
+  answer.edited.find(({ before, session }) => differs(before.workoutIds, session.workoutIds));
+
+/**
+ * Counts the class's `results` that pass to its new `main` workout by that edit. They can do so only where the `change`
+ * names that workout alone, which makes it a correction.
+ */
+export const countMovedResults = (edit, { change, results, main }) => {
+  const moved = lostBy(edit, results);
+  if (moved.length > 0 && change.workoutIds) {
+    refuse('part_has_results', 'workoutIds', 'A workout that has results cannot be taken off its class');
+  }
+  requireSwapFits(moved, change.workoutId && main);
+  return moved.length;
+};

@@ -42,7 +42,7 @@ describeContract('Coaching', (backend) => {
     const entry = typedTime(athletes[0], '5:');
     assert.deepEqual(await saveDraft(admin, session, entry), {
       ...empty,
-      data: { entries: [entry] },
+      data: { entries: [{ ...entry, workoutId: session.workoutId }] },
       updatedAt: at('05:00'),
     });
     assert.ok(await tablet.next('changed', ({ subject }) => subject === 'drafts'));
@@ -68,8 +68,12 @@ describeContract('Coaching', (backend) => {
     const listDrafts = async () => (await admin.get(`/boxes/${box.id}/drafts`)).items;
     const entry = typedTime(athletes[0], '5:07');
     await saveDraft(admin, session, entry, typedTime(await backend.signUp('Cy'), '2:00'));
+    const { id, start, workoutId } = session;
     assert.deepEqual(await listDrafts(), [
-      { session: { id: session.id, boxId: box.id, type: 'WOD', start: session.start }, entries: [entry] },
+      {
+        session: { id, boxId: box.id, type: 'WOD', start, workoutId, workoutIds: [workoutId] },
+        entries: [{ ...entry, workoutId }],
+      },
     ]);
     await saveDraft(admin, session, typedTime(athletes[0], null, '05:01'));
     assert.deepEqual(await listDrafts(), []);

@@ -101,8 +101,8 @@ test('with three years of bookings, the next month is there before it is asked f
   const workout = await createWorkout(gym);
   await server.db.run`
     WITH held AS (
-      INSERT INTO classes (box_id, type, coach_id, workout_id, starts_at, ends_at, capacity)
-      SELECT ${gym.box.id}, 'WOD', ${gym.coach.id}, ${workout.id}, start, start + interval '1 hour', 16
+      INSERT INTO classes (box_id, type, coach_id, workout_id, workout_ids, starts_at, ends_at, capacity)
+      SELECT ${gym.box.id}, 'WOD', ${gym.coach.id}, ${workout.id}, ${[workout.id]}, start, start + interval '1 hour', 16
       FROM generate_series('2024-03-01 07:00Z'::timestamptz, '2027-02-28', '1 day') start
       WHERE extract(isodow FROM start) < 6 RETURNING *)
     INSERT INTO bookings (session_id, box_id, starts_at, ends_at, user_id, status, created_at)

@@ -31,7 +31,7 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, bookingId
       FROM boxes WHERE id = ${boxId} AND NOT closed) AS box,
     ${jsonList(sql`
       SELECT c.id, c.type, c.coach_id AS "coachId", iso(c.starts_at) AS start, c.duration_min AS "durationMin",
-        c.capacity, c.workout_id AS "workoutId", c.slot, c.version, ${TALLY} AS tally
+        c.capacity, c.workout_id AS "workoutId", c.workout_ids AS "workoutIds", c.slot, c.version, ${TALLY} AS tally
       FROM sessions c`)} AS sessions,
     ${jsonList(sql`
       SELECT ${BOOKING_FIELDS}, iso(b.starts_at) AS start,
@@ -78,10 +78,11 @@ export const updateClasses = (tx, boxId, classes) => {
   return tx.run`
     UPDATE classes c SET type = new.type, coach_id = "coachId", starts_at = start,
       ends_at = start + make_interval(mins => "durationMin"),
-      capacity = new.capacity, workout_id = "workoutId", slot = new.slot, version = new.version
+      capacity = new.capacity, workout_id = "workoutId", workout_ids = "workoutIds", slot = new.slot,
+      version = new.version
     FROM json_to_recordset(${JSON.stringify(classes)}) AS new (
       id uuid, type text, "coachId" uuid, start timestamptz, "durationMin" integer, capacity integer,
-      "workoutId" uuid, slot text, version integer)
+      "workoutId" uuid, "workoutIds" uuid[], slot text, version integer)
     WHERE c.id = new.id`;
 };
 

@@ -3,7 +3,7 @@ import { openBoxIdsOf } from '../closed.js';
 import { person } from '../people.js';
 import { sql } from '../sql.js';
 import { LOOK_BACK, TALLY } from './bookings.js';
-import { NOTED_SCORE } from './results.js';
+import { IS_MAIN_RESULT, NOTED_SCORE } from './results.js';
 
 const MOST_UPCOMING = 300;
 
@@ -15,11 +15,11 @@ export const isOnCalendar = (userId, now) => sql`
 // OFFSET 0 keeps the planner from trading these look-ups by key for a scan of every class.
 const myClasses = (userId, now, range) => sql`
   SELECT c.id, c.box_id, c.type, c.coach_id, iso(c.starts_at) AS start, c.duration_min, c.capacity, c.workout_id,
-    c.version, ${TALLY} AS tally,
+    to_json(c.workout_ids) AS workout_ids, c.version, ${TALLY} AS tally,
     (SELECT time_zone FROM boxes WHERE id = c.box_id) AS time_zone,
     (SELECT title FROM workouts WHERE id = c.workout_id) AS workout_title,
     (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach,
-    (SELECT ${NOTED_SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = mine.user_id) AS result,
+    (SELECT ${NOTED_SCORE} FROM results r WHERE ${IS_MAIN_RESULT} AND r.user_id = mine.user_id) AS result,
     json_build_object('id', mine.id, 'sessionId', c.id, 'status', mine.status, 'waitPos', (
       SELECT nullif(count(*), 0) FROM bookings ahead
       WHERE mine.status = 'waitlisted' AND ahead.session_id = c.id AND ahead.status = 'waitlisted'

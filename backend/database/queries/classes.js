@@ -2,7 +2,8 @@ import { sql } from '../sql.js';
 import { REVIEW_COUNTS } from './reviews.js';
 
 const CLASSES = sql`
-  SELECT id, type, coach_id, iso(starts_at) AS start, duration_min, capacity, workout_id, series_id, slot, version
+  SELECT id, type, coach_id, iso(starts_at) AS start, duration_min, capacity, workout_id, workout_ids, series_id, slot,
+    version
   FROM classes`;
 
 export const findClass = (db, id) => db.one`
@@ -27,12 +28,12 @@ export const listSeriesClasses = (db, seriesId, firstDate) =>
   db.all`${CLASSES} WHERE series_id = ${seriesId} AND slot >= ${firstDate} ORDER BY slot`;
 
 export const insertClasses = (db, classes) => db.all`
-  INSERT INTO classes (box_id, type, coach_id, starts_at, ends_at, capacity, workout_id, series_id, slot)
+  INSERT INTO classes (box_id, type, coach_id, starts_at, ends_at, capacity, workout_id, workout_ids, series_id, slot)
   SELECT "boxId", type, "coachId", start, start + make_interval(mins => "durationMin"), capacity, "workoutId",
-    "seriesId", slot
+    coalesce("workoutIds", '{}'), "seriesId", slot
   FROM json_to_recordset(${JSON.stringify(classes)}) AS new (
     "boxId" uuid, type text, "coachId" uuid, start timestamptz, "durationMin" integer, capacity integer,
-    "workoutId" uuid, "seriesId" uuid, slot text)
+    "workoutId" uuid, "workoutIds" uuid[], "seriesId" uuid, slot text)
   RETURNING id`;
 
 /** Which of these classes have results, and which have reviews. */

@@ -1,6 +1,6 @@
 import { person } from '../people.js';
 import { sql } from '../sql.js';
-import { SCORE } from './results.js';
+import { IS_MAIN_RESULT, SCORE } from './results.js';
 
 // Asked at every read, so that opting out also hides what was posted before.
 const shownAt = (now) => sql`f.at <= ${now} AND NOT f.withdrawn AND (f.kind = 'checkin' OR (
@@ -17,7 +17,7 @@ const PAYLOAD = sql`CASE f.kind
   WHEN 'podium' THEN (
     SELECT json_build_object(${CLASS_FIELDS}, 'place', f.place,
       'workoutTitle', (SELECT title FROM workouts WHERE id = c.workout_id),
-      'score', (SELECT ${SCORE} FROM results r WHERE r.session_id = c.id AND r.user_id = f.user_id))
+      'score', (SELECT ${SCORE} FROM results r WHERE ${IS_MAIN_RESULT} AND r.user_id = f.user_id))
     FROM classes c WHERE c.id = f.session_id)
   WHEN 'checkin' THEN (
     SELECT json_build_object(${CLASS_FIELDS}, 'coach', ${personWith(sql`c.coach_id`)},

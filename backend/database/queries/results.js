@@ -10,10 +10,16 @@ export const SCORE = fixed(objectIn(sql`r`, SCORE_FIELDS));
 /** With its note, which only the athlete and the staff may see. */
 export const NOTED_SCORE = fixed(objectIn(sql`r`, [...SCORE_FIELDS, 'note']));
 
-/** A class with its workout, and how one athlete stands in it. */
-export const findSeat = (db, sessionId, userId) => db.one`
-  SELECT c.id, c.box_id, c.coach_id, c.starts_at AS start, c.duration_min, c.workout_id,
-    (SELECT ${WORKOUT} FROM workouts w WHERE w.id = c.workout_id) AS workout,
+/** Whether result `r` is for the main workout of class `c`. */
+export const IS_MAIN_RESULT = sql`r.session_id = c.id AND r.workout_id = c.workout_id`;
+
+/** The part of class `c` that a call names, or else its main one. */
+export const partOrMain = (workoutId) => sql`coalesce(${workoutId}, c.workout_id)`;
+
+/** A class with the workout in question, and how one athlete stands in it. */
+export const findSeat = (db, { sessionId, userId, workoutId }) => db.one`
+  SELECT c.id, c.box_id, c.coach_id, c.starts_at AS start, c.duration_min, c.workout_id, c.workout_ids,
+    (SELECT ${WORKOUT} FROM workouts w WHERE w.id = ${partOrMain(workoutId)}) AS workout,
     (SELECT status FROM bookings WHERE session_id = c.id AND user_id = ${userId} AND status <> 'cancelled'),
     (SELECT ${person('u')} FROM box_members m JOIN users u ON u.id = m.user_id
       WHERE m.box_id = c.box_id AND m.user_id = ${userId}) AS athlete
@@ -29,7 +35,7 @@ export const upsertResult = (db, result) => {
   return db.one`
     WITH saved AS (
       INSERT INTO results AS r ${inserted({ ...result, ...entry })}
-      ON CONFLICT (session_id, user_id) DO UPDATE SET ${assigned(entry)},
+      ON CONFLICT (session_id, user_id, workout_id) DO UPDATE SET ${assigned(entry)},
         arrival = CASE WHEN (${SCORE_COLUMNS}) IS DISTINCT FROM (${columnsIn(sql`excluded`, SCORE_FIELDS)})
           THEN excluded.arrival ELSE r.arrival END
       RETURNING id, session_id, workout_id, user_id, ${SCORE_COLUMNS}, note, entered_by, created_at
@@ -41,22 +47,23 @@ export const upsertResult = (db, result) => {
     SELECT * FROM saved`;
 };
 
-export const deleteResult = (db, sessionId, userId) =>
-  db.run`DELETE FROM results WHERE session_id = ${sessionId} AND user_id = ${userId}`;
+export const deleteResult = (db, { sessionId, userId, workoutId }) =>
+  db.run`DELETE FROM results WHERE session_id = ${sessionId} AND user_id = ${userId} AND workout_id = ${workoutId}`;
 
 export const listMyScores = (db, workoutId, userId) => db.all`
   SELECT session_id, ${SCORE_COLUMNS}, note FROM results r
   WHERE workout_id = ${workoutId} AND user_id = ${userId} ORDER BY arrival`;
 
 export const listClassScores = (db, sessionIds) =>
-  db.all`SELECT session_id, score_type, reps FROM results WHERE session_id = ANY(${sessionIds})`;
+  db.all`SELECT session_id, workout_id, score_type, reps FROM results WHERE session_id = ANY(${sessionIds})`;
 
 export const listWorkoutScores = (db, workoutId) => db.all`
   SELECT score_type, reps, count(*)::integer FROM results WHERE workout_id = ${workoutId} GROUP BY score_type, reps`;
 
+/** The results of a main workout that was swapped pass to the one in its place. */
 export const followClassWorkouts = (db, sessionIds) => db.run`
   UPDATE results r SET workout_id = c.workout_id FROM classes c
-  WHERE c.id = r.session_id AND r.session_id = ANY(${sessionIds}) AND r.workout_id <> c.workout_id`;
+  WHERE c.id = r.session_id AND r.session_id = ANY(${sessionIds}) AND r.workout_id <> ALL(c.workout_ids)`;
 
 /** Those of these classes in which any of these athletes has a result. */
 export const listScoredClassIds = async (db, sessionIds, userIds) =>

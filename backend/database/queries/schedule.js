@@ -2,11 +2,11 @@ import { person, photoUrl } from '../people.js';
 import { sql } from '../sql.js';
 import { CLASS_BOOKINGS, TALLY } from './bookings.js';
 import { SERIES } from './series.js';
-import { WORKOUT } from './workouts.js';
+import { PARTS } from './workouts.js';
 
 const classColumns = (viewerId) => sql`
   c.id, c.box_id, c.type, c.coach_id, iso(c.starts_at) AS start, c.duration_min, c.capacity, c.series_id, c.workout_id,
-  c.version, ${TALLY} AS tally,
+  to_json(c.workout_ids) AS workout_ids, c.version, ${TALLY} AS tally,
   (SELECT title FROM workouts WHERE id = c.workout_id) AS workout_title,
   to_json(ARRAY(
     SELECT (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id) FROM bookings b
@@ -31,9 +31,9 @@ export const findClassDetail = (db, id, viewerId) => db.one`
         'specialty', coalesce(m.specialty, ''), 'bio', coalesce(m.bio, ''))
       FROM users u LEFT JOIN box_members m ON m.box_id = c.box_id AND m.user_id = u.id
       WHERE u.id = c.coach_id) AS coach,
-    (SELECT ${WORKOUT} FROM workouts w WHERE w.id = c.workout_id) AS workout,
+    ${PARTS} AS parts,
     (SELECT ${SERIES} FROM class_series s WHERE s.id = c.series_id) AS series
   FROM classes c WHERE c.id = ${id}`;
 
 export const listClassesWithWorkout = (db, workoutId) =>
-  db.all`SELECT id, starts_at AS start FROM classes WHERE workout_id = ${workoutId}`;
+  db.all`SELECT id, starts_at AS start FROM classes WHERE workout_ids @> ${[workoutId]}`;

@@ -5,7 +5,8 @@ import { NOTED_SCORE } from './results.js';
 
 // `sessionThatTimed` of the rules, as part of a statement.
 const CLASS_RESULT = sql`CASE WHEN t.session_id IS NOT NULL THEN (
-  SELECT ${NOTED_SCORE} FROM results r WHERE r.session_id = t.session_id AND r.user_id = t.user_id AND t.id = (
+  SELECT ${NOTED_SCORE} FROM results r WHERE r.session_id = t.session_id AND r.user_id = t.user_id
+  AND r.workout_id = (SELECT workout_id FROM classes WHERE id = t.session_id) AND t.id = (
     SELECT run.id FROM timer_sessions run
     WHERE run.session_id = r.session_id AND run.user_id = r.user_id
       AND (run.result IS NOT NULL OR run.elapsed_sec >= coalesce(r.score_sec / 2.0, ${FALSE_START_SEC}))

@@ -10,6 +10,11 @@ export const WORKOUT = sql`json_build_object(
   'capSec', w.cap_sec, 'rounds', w.rounds, 'workSec', w.work_sec, 'restSec', w.rest_sec,
   'repsPerRound', w.reps_per_round, 'bandUnit', w.band_unit, 'movementId', w.movement_id, 'sets', w.sets)`;
 
+/** The workouts of class `c`, in order. */
+export const PARTS = sql`to_json(ARRAY(
+  SELECT (SELECT ${WORKOUT} FROM workouts w WHERE w.id = part.id) FROM unnest(c.workout_ids) WITH ORDINALITY part (id, place)
+  ORDER BY part.place))`;
+
 const rowOf = ({ bands, description, sets, ...fields }) => ({
   ...fields,
   description: description ?? '',
@@ -44,6 +49,12 @@ export const listWorkouts = (db, boxId, { search, cursor }, size) => {
 
 export const findWorkout = async (db, boxId, id) =>
   (await db.one`SELECT ${WORKOUT} AS workout FROM ${current(boxId)} AND w.id = ${id}`)?.workout;
+
+/** Deleted ones too, which a class may still have. */
+export const listWorkoutKinds = (db, boxId, ids) => db.all`
+  SELECT w.id, w.score_type, w.archived FROM unnest(${ids}::uuid[]) wanted (id),
+    LATERAL (SELECT * FROM workouts WHERE id = wanted.id OFFSET 0) w
+  WHERE w.box_id = ${boxId}`;
 
 export const insertWorkout = async (db, workout) =>
   (await db.one`INSERT INTO workouts AS w ${inserted(rowOf(workout))} RETURNING ${WORKOUT} AS workout`).workout;

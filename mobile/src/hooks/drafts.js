@@ -1,4 +1,4 @@
-import { editOf, mergeEntries, openEntries } from '@kettlehour/rules/coaching/drafts';
+import { draftEntriesOf, editOf, openEntries } from '@kettlehour/rules/coaching/drafts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useFocusEffect } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
@@ -32,11 +32,11 @@ const entriesIn = (drafts, sessionId) =>
 /** My draft for a class. `edit` takes a list of {userId, values}. */
 export const useDraft = (session) => {
   const query = useRead(queryKeys.draft(session.id), (api) => api.coaching.draft(session.id), { staleTime: 0 });
-  const entries = mergeEntries(query.data?.data.entries ?? [], entriesIn(useOwnEdits(query), session.id));
+  const entries = draftEntriesOf(session, query.data?.data.entries ?? [], entriesIn(useOwnEdits(query), session.id));
   const edit = (changes) =>
     keepDraftEdits(
       session,
-      changes.map((change) => editOf(entries, change, Date.now())),
+      changes.map((change) => editOf(entries, { workoutId: session.workoutId, ...change }, Date.now())),
     );
   const clear = (userIds) => {
     edit(userIds.map((userId) => ({ userId, values: null })));
@@ -52,6 +52,9 @@ export const useOpenDrafts = (boxId) => {
   const query = useRead(queryKeys.openDrafts(boxId), (api) => api.coaching.openDrafts(boxId));
   const drafts = [...(query.data ?? []), ...useOwnEdits(query)].filter(({ session }) => session.boxId === boxId);
   return [...new Map(drafts.map(({ session }) => [session.id, session])).values()]
-    .map((session) => ({ ...session, count: openEntries(mergeEntries(entriesIn(drafts, session.id))).length }))
+    .map((session) => ({
+      ...session,
+      count: openEntries(draftEntriesOf(session, entriesIn(drafts, session.id))).length,
+    }))
     .filter(({ count }) => count > 0);
 };

@@ -10,11 +10,14 @@ export const useCoachView = personStore('coachView', { classes: 'mine', analytic
 /** What was typed since the last autosave, by class, as {session, entries}. Each keystroke is on the device at once. */
 export const useDraftEdits = personStore('draftEdits', { edits: {} });
 
-export const keepDraftEdits = ({ id, boxId, type, start }, entries) =>
+export const keepDraftEdits = ({ id, boxId, type, start, workoutId, workoutIds }, entries) =>
   useDraftEdits.setState(({ edits }) => ({
     edits: {
       ...edits,
-      [id]: { session: { id, boxId, type, start }, entries: mergeEntries(entries, edits[id]?.entries ?? []) },
+      [id]: {
+        session: { id, boxId, type, start, workoutId, workoutIds },
+        entries: mergeEntries(entries, edits[id]?.entries ?? []),
+      },
     },
   }));
 

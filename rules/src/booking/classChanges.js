@@ -9,7 +9,7 @@ import { liveBookingsIn, sessionById } from './lookups.js';
 import { moveTo, promote, tellMember } from './moves.js';
 import { reservesClass, seatsInUse, seatsTaken } from './seats.js';
 
-const COACH_FIELDS = ['workoutId', 'capacity'];
+const COACH_FIELDS = ['workoutId', 'workoutIds', 'capacity'];
 
 export const requireMayChange = ({ scope, only, weekdays, times, until, ...fields }, role) => {
   const isCoachChange = scope === 'this' && Object.keys(fields).every((field) => COACH_FIELDS.includes(field));

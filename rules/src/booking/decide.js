@@ -1,3 +1,4 @@
+import { differs } from '../edits.js';
 import { withLookups } from './lookups.js';
 import { isMissed } from './seats.js';
 
@@ -11,7 +12,7 @@ import { isMissed } from './seats.js';
  * @property {() => string} newId
  * @property {?string} actorId Who asked; null for upkeep.
  * @property {{id, timeZone, bookingWindowDays}} box
- * @property {{id, type, coachId, start, durationMin, capacity, workoutId, slot, version, tally}[]} sessions
+ * @property {{id, type, coachId, start, durationMin, capacity, workoutId, workoutIds, slot, version, tally}[]} sessions
  *   The classes in question. `tally` counts all their bookings, so booking needs none of them loaded.
  * @property {{id, sessionId, userId, status, membershipId, createdAt, isWalkIn, hasAddedSpot, start, durationMin,
  *   box}[]} bookings
@@ -21,7 +22,7 @@ import { isMissed } from './seats.js';
  * @property {{id, name, role}[]} people `role` is null for someone who has left the box.
  */
 
-const CALENDAR_FIELDS = ['type', 'coachId', 'start', 'durationMin', 'workoutId'];
+const CALENDAR_FIELDS = ['type', 'coachId', 'start', 'durationMin', 'workoutId', 'workoutIds'];
 const CLASS_FIELDS = [...CALENDAR_FIELDS, 'capacity', 'slot'];
 
 const copies = (rows) => rows.map((row) => ({ ...row }));
@@ -70,7 +71,7 @@ export const decide = (loaded, step) => {
     }));
   const idsChangedIn = (fields) =>
     state.sessions
-      .filter((session, index) => fields.some((field) => session[field] !== loaded.sessions[index][field]))
+      .filter((session, index) => fields.some((field) => differs(session[field], loaded.sessions[index][field])))
       .map(({ id }) => id);
   const editedIds = idsChangedIn(CLASS_FIELDS);
   const calendarIds = new Set(idsChangedIn(CALENDAR_FIELDS));

@@ -38,6 +38,7 @@ export const classView = (session, now) => {
 export const classDetailView = ({ bookings, ...session }, now) => ({
   ...classView(session, now),
   slot: session.slot,
+  workout: session.parts.find(({ id }) => id === session.workoutId) ?? null,
   attendees: withWaitPositions(session, bookings, now).map(({ id, athlete, status, waitPos }) => ({
     bookingId: id,
     person: athlete,

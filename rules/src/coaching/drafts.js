@@ -4,24 +4,41 @@ import { epochMs } from '../time.js';
 import { withColons } from '../timeEntry.js';
 import { formatDuration, isBareNumber, readDuration } from '../typed.js';
 
-// A draft has one entry per athlete: { userId, values, editedAt }. `values` is a score as typed, or null once it has
-// been posted or discarded. That null is kept, so that a late copy cannot bring the score back.
+// A draft has one entry per athlete and workout: { userId, workoutId, values, editedAt }. `values` is a score as typed, or
+// null once it has been posted or discarded. That null is kept, so that a late copy cannot bring the score back.
 
-/** Each athlete's latest entry. Of two from the same instant, the one that came first stays. */
+/** The latest entry of each athlete and workout. Of two from the same instant, the one that came first stays. */
 export const mergeEntries = (...lists) => {
   const latest = new Map();
   for (const entry of lists.flat()) {
-    const known = latest.get(entry.userId);
-    if (!known || known.editedAt < entry.editedAt) latest.set(entry.userId, entry);
+    const key = `${entry.userId}/${entry.workoutId}`;
+    const known = latest.get(key);
+    if (!known || known.editedAt < entry.editedAt) latest.set(key, entry);
   }
   return [...latest.values()];
 };
 
-/** An edit is always later than the entry that it was typed over, even on a phone whose clock is behind. */
-export const editOf = (entries, { userId, values }, now) => {
-  const seen = entries.find((entry) => entry.userId === userId);
-  const editedAt = Math.max(epochMs(now), seen ? epochMs(seen.editedAt) + 1 : 0);
-  return { userId, values, editedAt: new Date(editedAt).toISOString() };
+/** Whether an entry was typed for a workout that the class no longer has. */
+export const isStray = ({ workoutId }, session) =>
+  workoutId !== session.workoutId && !session.workoutIds?.includes(workoutId);
+
+/** A class's draft. An entry that names no workout is for the main one, and one for that replaces older strays. */
+export const draftEntriesOf = (session, ...lists) => {
+  const merged = mergeEntries(
+    lists.flat().map(({ workoutId = session.workoutId, ...entry }) => ({ ...entry, workoutId })),
+  );
+  const isTypedOver = ({ userId, editedAt }) =>
+    merged.some(
+      (other) => other.userId === userId && other.workoutId === session.workoutId && other.editedAt > editedAt,
+    );
+  return merged.filter((entry) => !isStray(entry, session) || !isTypedOver(entry));
+};
+
+/** An edit is always later than the entries that it was typed over, even on a phone whose clock is behind. */
+export const editOf = (entries, change, now) => {
+  const seen = entries.filter(({ userId }) => userId === change.userId);
+  const editedAt = Math.max(epochMs(now), ...seen.map((entry) => epochMs(entry.editedAt) + 1));
+  return { ...change, editedAt: new Date(editedAt).toISOString() };
 };
 
 export const draftView = ({ sessionId, coachId }, entries) => ({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_PARTS, namesParts } from '../parts.js';
 import { daysBetween, instantAt } from '../time.js';
 import { date, flag, id, instant, line, oneOf, optional, timeOfDay, whole } from './fields.js';
 
@@ -31,7 +32,16 @@ const pattern = {
   until: optional(date()),
 };
 
-const classFields = z.object({ ...shared, start: instant(), workoutId: optional(id('a workout')) });
+const parts = {
+  workoutId: optional(id('a workout')),
+  workoutIds: z
+    .array(id('a workout'), 'Send a list of workouts')
+    .max(MAX_PARTS, `Choose at most ${MAX_PARTS} workouts`)
+    .refine((ids) => new Set(ids).size === ids.length, 'Choose each workout only once')
+    .optional(),
+};
+
+const classFields = z.object({ ...shared, ...parts, start: instant() });
 
 const refuseDuplicates = flag().optional();
 
@@ -78,4 +88,6 @@ export const scheduleInput = z
     error: `Choose at most ${MAX_SCHEDULE_DAYS} days`,
   });
 
-export const dayWorkoutInput = z.object({ date: date(), type: classType, workoutId: id('a workout').nullable() });
+export const dayWorkoutInput = z
+  .object({ date: date(), type: classType, ...parts })
+  .refine(namesParts, { path: ['workoutId'], error: 'Choose a workout' });

@@ -16,7 +16,12 @@ const typedScore = z.object(
 );
 
 const entry = z.object(
-  { userId: id('an athlete'), values: typedScore.nullable(), editedAt: instant() },
+  {
+    userId: id('an athlete'),
+    workoutId: optional(id('a workout')).transform((given) => given ?? undefined),
+    values: typedScore.nullable(),
+    editedAt: instant(),
+  },
   'Enter a score',
 );
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { date, optional, paragraph } from './fields.js';
+import { date, id, optional, paragraph } from './fields.js';
 
 export const MAX_STARS = 5;
 
@@ -9,5 +9,7 @@ export const reviewInput = z.object({
   stars: z.int(STARS).min(1, STARS).max(MAX_STARS, STARS),
   text: optional(paragraph(1000)).transform((text) => text ?? ''),
 });
+
+export const leaderboardQuery = z.object({ workoutId: optional(id('a workout')) });
 
 export const boardsQuery = z.object({ date: date() });

@@ -55,4 +55,4 @@ export const resultInput = z.looseObject(
 );
 
 /** `from` is the score that the caller last saw. */
-export const resultRemovalInput = z.object({ from: optional(anyScoreInput) });
+export const resultRemovalInput = z.object({ from: optional(anyScoreInput), workoutId: optional(id('a workout')) });

@@ -116,7 +116,7 @@ const changeSeriesFrom = (reach, change, at) => {
   const { series: previous, anchor, classes, split } = reach;
   const { now, timeZone } = at;
   const { weekdays = previous.weekdays, times = previous.times, until = previous.until } = change;
-  const { start = anchor.start, workoutId = anchor.workoutId } = change;
+  const { start = anchor.start, workoutId = anchor.workoutId, workoutIds = anchor.workoutIds } = change;
   const newEnd = until !== previous.until && until;
   if (newEnd && newEnd < slotDate(anchor.slot)) throw badInput({ until: 'Choose a last date on or after this class' });
 
@@ -130,7 +130,7 @@ const changeSeriesFrom = (reach, change, at) => {
   const changed = following(reach, now).map((session) => ({
     ...classAfter(move, session, timeZone),
     ...shared,
-    ...(session.id === anchor.id && { start, workoutId }),
+    ...(session.id === anchor.id && { start, workoutId, workoutIds }),
   }));
 
   const loses = (part, value) => had[part].includes(value) && !asked[part].includes(value);

@@ -1,4 +1,5 @@
 import { hasEnded, hasStarted } from '../classTimes.js';
+import { differs } from '../edits.js';
 import { ruleRefusal } from '../refusal.js';
 import { addDays } from '../time.js';
 import { duplicatesOf } from './duplicates.js';
@@ -12,7 +13,10 @@ const FIELDS = [...SHARED_FIELDS, 'workoutId'];
 // Later than any date that an input takes.
 const NO_END = '2999-12-31';
 
-const differences = (before, after) => FIELDS.filter((field) => before[field] !== after[field]);
+// `workoutId` stands for all of a class's parts.
+const valueOf = (record, field) => (field === 'workoutId' ? [record.workoutId, record.workoutIds] : record[field]);
+
+const differences = (before, after) => FIELDS.filter((field) => differs(valueOf(before, field), valueOf(after, field)));
 
 const classRuns = ({ edited, removed }, added, timeZone) => {
   const runOf = (action, { start, slot }, detail) => {

@@ -26,6 +26,8 @@ export const rosterOf = ({ world, now }, session) =>
     athlete: personOf(world, booking.userId),
   }));
 
+export const partsOf = (world, session) => session.workoutIds.map((id) => byId(world.workouts, id));
+
 const joined = (call, session) => {
   const { world, user } = call;
   const roster = rosterOf(call, session);
@@ -46,10 +48,9 @@ export const detailOf = (call, id) => {
   const session = joined(call, byId(world.classes, id));
   const { specialty, bio } = memberOf(world, box.id, session.coachId);
   return {
-    ...classDetailView({ ...session, bookings: rosterOf(call, session) }, now),
+    ...classDetailView({ ...session, parts: partsOf(world, session), bookings: rosterOf(call, session) }, now),
     timeZone: box.timeZone,
     coach: { ...session.coach, specialty, bio },
-    workout: byId(world.workouts, session.workoutId) ?? null,
     series: byId(world.series, session.seriesId) ?? null,
   };
 };

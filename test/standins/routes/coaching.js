@@ -1,22 +1,27 @@
 import { byId } from '@kettlehour/rules/booking/decide';
 import { cancelledByCheckIn } from '@kettlehour/rules/booking/lateCheckIn';
 import { withLookups } from '@kettlehour/rules/booking/lookups';
-import { draftView, mergeEntries } from '@kettlehour/rules/coaching/drafts';
+import { draftEntriesOf, draftView } from '@kettlehour/rules/coaching/drafts';
 import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { draftInput, rosterResultInput } from '@kettlehour/rules/inputs/coaching';
 import { notedScoreFrom } from '@kettlehour/rules/scores';
 import { personOf, staff, memberOf } from '../access.js';
 import { stateOf } from '../bookingSteps.js';
-import { rosterOf } from './classes.js';
-import { isOf, postResult } from './results.js';
+import { partsOf, rosterOf } from './classes.js';
+import { postResult, resultOf } from './results.js';
 
 const classStaff = staff('classes', 'class');
 
-const scoreOf = (world, sessionId, userId) => {
-  const result = world.results.find(isOf(sessionId, userId));
+const scoreOf = (world, sessionId, userId, workoutId) => {
+  const result = resultOf(world, { sessionId, userId, workoutId });
   return result ? notedScoreFrom(result) : null;
 };
+
+const scoresOf = (world, session, userId) =>
+  Object.fromEntries(
+    session.workoutIds.map((id) => [id, scoreOf(world, session.id, userId, id)]).filter(([, score]) => score),
+  );
 
 const showRoster = (call) => {
   const { world, params } = call;
@@ -31,15 +36,17 @@ const showRoster = (call) => {
       checkInCancels: cancelledByCheckIn(state, row.id),
       firstClass: !visits.some(({ userId }) => userId === row.userId),
       result: scoreOf(world, session.id, row.userId),
+      results: scoresOf(world, session, row.userId),
       latestNote: null,
     })),
+    parts: partsOf(world, session),
   };
 };
 
 const postFromRoster = (call) => {
   const { world, body } = call;
   const { id: sessionId, userId } = call.params;
-  const logged = scoreOf(world, sessionId, userId);
+  const logged = scoreOf(world, sessionId, userId, body.workoutId);
   const refusal = replaceRefusal({ ...body, logged, athleteName: personOf(world, userId).name });
   if (refusal) throw refusal;
   return postResult({ ...call, body: { ...body, ...body.score, sessionId, userId } });
@@ -59,17 +66,17 @@ const saveDraft = (call) => {
   const draft = draftOf(call);
   if (!world.drafts.includes(draft)) world.drafts.push(draft);
   const entries = body.data.entries.filter(({ userId }) => memberOf(world, box.id, userId));
-  draft.entries = mergeEntries(draft.entries, entries);
+  draft.entries = draftEntriesOf(byId(world.classes, draft.sessionId), draft.entries, entries);
   world.changed({ user: user.id }, SUBJECTS.drafts);
   return showDraft(call);
 };
 
 const showOpenDrafts = ({ world, box, user }) => ({
   items: world.drafts.flatMap((draft) => {
-    const { id, boxId, type, start } = byId(world.classes, draft.sessionId) ?? {};
+    const { id, boxId, type, start, workoutId, workoutIds } = byId(world.classes, draft.sessionId) ?? {};
     const entries = draft.entries.filter(({ values }) => values);
     const isOpen = boxId === box.id && draft.coachId === user.id && entries.length > 0;
-    return isOpen ? { session: { id, boxId, type, start }, entries } : [];
+    return isOpen ? { session: { id, boxId, type, start, workoutId, workoutIds }, entries } : [];
   }),
 });
 

@@ -3,10 +3,10 @@ import { byId } from '@kettlehour/rules/booking/decide';
 import { setStatus } from '@kettlehour/rules/booking/staff';
 import { isSameScore, removalRefusal } from '@kettlehour/rules/coaching/roster';
 import { EVENTS } from '@kettlehour/rules/events';
-import { boardsQuery } from '@kettlehour/rules/inputs/community';
+import { boardsQuery, leaderboardQuery } from '@kettlehour/rules/inputs/community';
 import { anyScoreInput, resultInput, resultRemovalInput, scoreInput } from '@kettlehour/rules/inputs/results';
 import { boardFor, summaryFor } from '@kettlehour/rules/leaderboard';
-import { parseInput } from '@kettlehour/rules/refusal';
+import { notFound, parseInput } from '@kettlehour/rules/refusal';
 import { compareScores } from '@kettlehour/rules/scores';
 import { dateIn } from '@kettlehour/rules/time';
 import { sessionOfScore } from '@kettlehour/rules/timer/sessions';
@@ -19,10 +19,16 @@ export const seatOf = (world, session, userId) =>
 
 export const isOf = (sessionId, userId) => (row) => row.sessionId === sessionId && row.userId === userId;
 
-export const boardEntriesOf = (world, session) =>
+/** With no `workoutId`, that of the main workout. */
+export const resultOf = (world, { sessionId, userId, workoutId }) => {
+  const partId = workoutId ?? byId(world.classes, sessionId).workoutId;
+  return world.results.filter(isOf(sessionId, userId)).find((result) => result.workoutId === partId);
+};
+
+export const boardEntriesOf = (world, session, partId = session.workoutId) =>
   world.results.flatMap(({ id, workoutId, enteredBy, createdAt, note, ...result }) => {
     const boxMember = memberOf(world, session.boxId, result.userId);
-    if (result.sessionId !== session.id || !boxMember) return [];
+    if (result.sessionId !== session.id || workoutId !== partId || !boxMember) return [];
     if (seatOf(world, session, result.userId)?.status !== 'checked_in') return [];
     return { ...result, isPublic: boxMember.leaderboardOptIn, athlete: personOf(world, result.userId) };
   });
@@ -56,7 +62,8 @@ export const postResult = (call) => {
 
   const box = boxToEnterIn(call, sessionId, userId);
   const stored = byId(world.classes, sessionId);
-  const session = { ...stored, workout: byId(world.workouts, stored.workoutId) };
+  const workoutId = body.workoutId ?? stored.workoutId;
+  const session = { ...stored, workout: byId(world.workouts, workoutId) };
   const seat = seatOf(world, session, userId);
   const athleteName = userId !== user.id && personOf(world, userId).name;
   const refusal = resultRefusal({ session, status: seat?.status, now, athleteName, workoutId: body.workoutId });
@@ -64,12 +71,12 @@ export const postResult = (call) => {
   const score = parseInput(scoreInput({ ...session.workout, ignoreCap: body.ignoreCap }), body);
 
   runChange({ ...call, box }, (state) => setStatus(state, { bookingId: seat.id, status: 'checked_in' }));
-  const result = world.results.find(isOf(sessionId, userId)) ?? fresh;
+  const result = resultOf(world, { sessionId, userId, workoutId }) ?? fresh;
   if (result === fresh || !isSameScore(result, score)) {
     world.results = [...world.results.filter((other) => other !== result), result];
   }
   if (result !== fresh) correctClassScores(world, result, { note: result.note, ...score });
-  Object.assign(result, score, { workoutId: session.workoutId, enteredBy: user.id });
+  Object.assign(result, score, { workoutId, enteredBy: user.id });
   announce(world, box, sessionId);
   return result;
 };
@@ -77,18 +84,20 @@ export const postResult = (call) => {
 const removeResult = (call) => {
   const { world, user, params, body } = call;
   const box = boxToEnterIn(call, params.id, params.userId);
-  const logged = world.results.find(isOf(params.id, params.userId));
+  const logged = resultOf(world, { sessionId: params.id, userId: params.userId, workoutId: body.workoutId });
   const athleteName = params.userId !== user.id && personOf(world, params.userId).name;
   const refusal = removalRefusal({ ...body, logged, athleteName });
   if (refusal) throw refusal;
   if (logged) clearClassScores(world, logged);
-  world.results = world.results.filter((result) => !isOf(params.id, params.userId)(result));
+  world.results = world.results.filter((result) => result !== logged);
   announce(world, box, params.id);
 };
 
-const showLeaderboard = ({ world, user, params }) => {
+const showLeaderboard = ({ world, user, params, query }) => {
   const session = byId(world.classes, params.id);
-  return boardFor(user.id, boardEntriesOf(world, session), byId(world.workouts, session.workoutId));
+  const workoutId = query.workoutId ?? session.workoutId;
+  if (workoutId && !session.workoutIds.includes(workoutId)) throw notFound('workout');
+  return boardFor(user.id, boardEntriesOf(world, session, workoutId), byId(world.workouts, workoutId));
 };
 
 const showBoards = ({ world, user, box, query }) => ({
@@ -112,7 +121,11 @@ const showMyBest = ({ world, user, params }) => {
 export default {
   'POST /results': { body: resultInput, handle: postResult },
   'DELETE /classes/:id/results/:userId': { body: resultRemovalInput, keyed: true, handle: removeResult },
-  'GET /classes/:id/leaderboard': { access: member('classes', 'class'), handle: showLeaderboard },
+  'GET /classes/:id/leaderboard': {
+    access: member('classes', 'class'),
+    query: leaderboardQuery,
+    handle: showLeaderboard,
+  },
   'GET /boxes/:id/boards': { access: member(), query: boardsQuery, handle: showBoards },
   'GET /workouts/:id/my-best': { access: member('workouts', 'workout'), handle: showMyBest },
 };

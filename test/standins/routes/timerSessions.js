@@ -22,7 +22,10 @@ export const correctClassScores = (world, result, score) => {
 
 const viewOf = (world, session) => {
   const logged = world.results.find(
-    ({ sessionId, userId }) => sessionId === session.sessionId && userId === session.userId,
+    ({ sessionId, userId, workoutId }) =>
+      sessionId === session.sessionId &&
+      userId === session.userId &&
+      workoutId === byId(world.classes, sessionId).workoutId,
   );
   const isOwn = logged && sessionThatTimed(sessionsIn(world, session), logged) === session;
   return {

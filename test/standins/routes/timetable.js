@@ -10,6 +10,7 @@ import {
   dayWorkoutInput,
   seriesInput,
 } from '@kettlehour/rules/inputs/classes';
+import { arrangeParts, namesParts, NO_PARTS, planParts } from '@kettlehour/rules/parts';
 import { requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { fillSeries, startSeries } from '@kettlehour/rules/series/fill';
@@ -17,7 +18,7 @@ import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
 import { isAmong, slotDate, weeklyTimeOf, weeklyTimesOf } from '@kettlehour/rules/series/slots';
 import { dateIn } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
-import { requireSwapFits, swappedClass } from '@kettlehour/rules/workoutChanges';
+import { countMovedResults, partsEditOf } from '@kettlehour/rules/workoutChanges';
 import { admin, staff } from '../access.js';
 import { bookingsOf, runChange, stateOf } from '../bookingSteps.js';
 import { detailOf } from './classes.js';
@@ -30,7 +31,7 @@ const timetableOf = ({ world, box, now }) => ({
 });
 
 const addClasses = ({ world, box }, sessions) => {
-  const blank = { boxId: box.id, workoutId: null, seriesId: null, slot: null, version: 0 };
+  const blank = { boxId: box.id, ...NO_PARTS, seriesId: null, slot: null, version: 0 };
   const added = sessions.map((session) => ({ ...blank, ...session, id: world.newId() }));
   world.classes.push(...added);
   const about = aboutClasses(added, box.timeZone);
@@ -52,10 +53,13 @@ export const extendSeries = (world) => {
   }
 };
 
+const withParts = ({ world }, change, session = NO_PARTS) =>
+  namesParts(change) ? { ...change, ...arrangeParts(session, change, world.workouts) } : change;
+
 const createClass = (call) => {
   const { refuseDuplicates, ...fields } = call.body;
   if (refuseDuplicates) requireNoDuplicates({ added: [fields] }, timetableOf(call), call.box.timeZone);
-  return detailOf(call, addClasses(call, [fields])[0].id);
+  return detailOf(call, addClasses(call, [withParts(call, fields)])[0].id);
 };
 
 const createSeries = (call) => {
@@ -79,24 +83,31 @@ const reachOf = ({ world, params }, { scope }) => {
 const editOf = (call) => {
   const { impactToken, ...change } = call.body;
   requireMayChange(change, call.box.role);
-  return planEdit(reachOf(call, change), change, atOf(call));
+  const reach = reachOf(call, change);
+  return planEdit(reach, withParts(call, change, reach.anchor), atOf(call));
 };
 
 const deletionOf = (call) => planDeletion(reachOf(call, call.query), call.query, atOf(call));
 
 const scoresIn = (world, { id }) => world.results.filter(({ sessionId }) => sessionId === id);
 
-const countMovedResults = (world, outcome) => {
-  const session = swappedClass(outcome);
-  if (!session) return 0;
-  const results = scoresIn(world, session);
-  requireSwapFits(results, byId(world.workouts, session.workoutId));
-  return results.length;
+const checkResults = ({ world, body }, outcome) => {
+  const edit = partsEditOf(outcome);
+  if (!edit) return 0;
+  const main = byId(world.workouts, edit.session.workoutId);
+  return countMovedResults(edit, { change: body, results: scoresIn(world, edit.session), main });
+};
+
+const followClassWorkouts = (world) => {
+  for (const result of world.results) {
+    const session = byId(world.classes, result.sessionId);
+    if (session && !session.workoutIds.includes(result.workoutId)) result.workoutId = session.workoutId;
+  }
 };
 
 const describe = (call, plan) => {
   const outcome = decide(stateOf(call), (state) => changeClasses(state, plan));
-  const results = countMovedResults(call.world, outcome);
+  const results = checkResults(call, outcome);
   const impact = impactOf({ plan, outcome, results, timetable: timetableOf(call) }, call.box.timeZone);
   return { ...impact, token: hash('sha256', JSON.stringify(impact)) };
 };
@@ -112,6 +123,7 @@ const applyPlan = (call, plan, { impactToken }) => {
     saveSeries(call, { series: plan.split.rest });
   }
   runChange(call, (state) => changeClasses(state, plan));
+  followClassWorkouts(call.world);
   if (plan.series) saveSeries(call, plan);
   return impact;
 };
@@ -121,19 +133,26 @@ const changeClass = (call) => {
   return byId(call.world.classes, call.params.id) && detailOf(call, call.params.id);
 };
 
-const isScored = (world, session) => {
-  const drafts = world.drafts.filter(({ sessionId }) => sessionId === session.id && session.workoutId);
-  return scoresIn(world, session).length > 0 || drafts.some(({ entries }) => entries.some(({ values }) => values));
+const draftedParts = (world) =>
+  world.drafts.flatMap(({ sessionId, entries }) =>
+    entries.flatMap(({ workoutId, values }) => (values ? { sessionId, workoutId } : [])),
+  );
+
+/** Gives the number of classes that stay as they are for their results. */
+export const putOnClasses = (call, classes, changeOf) => {
+  const { world } = call;
+  const scores = [...world.results, ...draftedParts(world)];
+  const { edits, kept } = planParts(classes, changeOf, { workouts: world.workouts, scores });
+  runChange(call, (state) => changeClasses(state, { edits }));
+  return kept;
 };
 
 const setDayWorkout = (call) => {
-  const { world, box } = call;
-  const { date, type, workoutId } = call.body;
-  const day = world.classes.filter(({ boxId, start }) => boxId === box.id && dateIn(start, box.timeZone) === date);
-  const classes = day.filter((session) => searchKey(session.type) === searchKey(type));
-  const open = classes.filter((session) => session.workoutId === workoutId || !isScored(world, session));
-  runChange(call, (state) => changeClasses(state, { edits: open.map(({ id }) => ({ id, workoutId })) }));
-  return { classes: open.length, kept: classes.length - open.length };
+  const { world, box, body } = call;
+  const day = world.classes.filter(({ boxId, start }) => boxId === box.id && dateIn(start, box.timeZone) === body.date);
+  const classes = day.filter((session) => searchKey(session.type) === searchKey(body.type));
+  const kept = putOnClasses(call, classes, () => body);
+  return { classes: classes.length - kept, kept };
 };
 
 const classAdmin = admin('classes', 'class');

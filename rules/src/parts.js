@@ -1,0 +1,48 @@
+import { badInput } from './refusal.js';
+import { isScored } from './scores.js';
+
+// A class's parts are its `workoutIds`, in order. `workoutId` is the main one, and null only if there is none.
+
+export const MAX_PARTS = 8;
+
+export const NO_PARTS = { workoutIds: [], workoutId: null };
+
+/** The last scored one of these workouts, or else the last. */
+export const usualMain = (parts) => parts.filter(isScored).pop() ?? parts[parts.length - 1];
+
+export const namesParts = ({ workoutIds, workoutId }) => workoutIds !== undefined || workoutId !== undefined;
+
+const withMainReplaced = ({ workoutIds, workoutId: main }, workoutId) => {
+  if (workoutIds.includes(workoutId)) return workoutIds;
+  return (main ? workoutIds.map((id) => (id === main ? workoutId : id)) : [workoutId]).filter(Boolean);
+};
+
+/** The parts of a class after a change that `namesParts`. `workouts` holds those of the class and of the change. */
+export const arrangeParts = (session, change, workouts) => {
+  const { workoutId, workoutIds = withMainReplaced(session, workoutId) } = change;
+  if (workoutId && !workoutIds.includes(workoutId)) {
+    throw badInput({ workoutId: "Choose one of the class's workouts as the main one" });
+  }
+  const parts = workoutIds.map((id) => workouts.find((workout) => workout.id === id));
+  return { workoutIds, workoutId: workoutId ?? usualMain(parts)?.id ?? null };
+};
+
+/** The change that takes one part off a class. */
+export const removalOf = ({ workoutIds, workoutId }, removedId) => ({
+  workoutIds: workoutIds.filter((id) => id !== removedId),
+  workoutId: workoutId === removedId ? null : workoutId,
+});
+
+/** Those of a class's results or draft entries whose part it loses by an edit. */
+export const lostBy = ({ before, session }, scores) =>
+  scores.filter(({ workoutId }) => before.workoutIds.includes(workoutId) && !session.workoutIds.includes(workoutId));
+
+/** The `edits` that give classes other parts. One that would lose a part with `scores` is `kept` as it is. */
+export const planParts = (classes, changeOf, { workouts, scores }) => {
+  const edits = classes.flatMap((before) => {
+    const session = { id: before.id, ...arrangeParts(before, changeOf(before), workouts) };
+    const own = scores.filter(({ sessionId }) => sessionId === before.id);
+    return lostBy({ before, session }, own).length > 0 ? [] : session;
+  });
+  return { edits, kept: classes.length - edits.length };
+};
