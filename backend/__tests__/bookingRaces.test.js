@@ -4,7 +4,9 @@ import { addDays } from '@kettlehour/rules/time';
 import fc from 'fast-check';
 import { assertBookingInvariants } from '../../test/support/bookingInvariants.js';
 import { at, book, bookAll, createClass, gymWith, lineUpOf } from '../../test/support/classes.js';
+import { closeDays } from '../../test/support/closures.js';
 import { grantPlan, PASS } from '../../test/support/memberships.js';
+import { noticesOf } from '../../test/support/notices.js';
 import { spawnServer } from '../../test/support/process.js';
 import { startTestServer } from '../../test/support/server.js';
 import { systemClock } from '../clock.js';
@@ -165,4 +167,32 @@ test('a mixed storm in two boxes breaks no rule', async () => {
     accepted > 200 && bookings.length > 40,
     `Only ${accepted} calls and ${bookings.length} bookings went through`,
   );
+});
+
+test('a closure that races bookings, new classes and itself leaves nothing open and tells each member once', async () => {
+  const [gym, ...athletes] = await crowdedGym(20);
+  const classes = await Promise.all(
+    ['07:00', '18:00'].map((time) => createClass(gym, { start: at(time, DAY), capacity: 8 })),
+  );
+  const bookBoth = (athlete, index) => classes.map((session) => book(via(index, athlete), session));
+  await Promise.all(athletes.slice(0, 5).flatMap(bookBoth));
+
+  const outcomes = await Promise.allSettled([
+    ...athletes.slice(5, 12).flatMap(bookBoth),
+    ...[0, 1].flatMap((number) => {
+      const through = { ...gym, admin: via(number, gym.admin) };
+      return [closeDays(through, DAY), createClass(through, { start: at('12:00', DAY) })];
+    }),
+    ...athletes.slice(12).flatMap(bookBoth),
+  ]);
+
+  for (const { reason } of outcomes) assert.ok(!reason || ['not_found', 'day_closed'].includes(reason.code), reason);
+  const { items, closures } = await gym.admin.get(`/boxes/${gym.box.id}/schedule?from=${DAY}&to=${DAY}`);
+  assert.deepEqual([items.length, closures.length], [0, 1]);
+  const bookings = await server.db.all`SELECT user_id, status FROM bookings WHERE box_id = ${gym.box.id}`;
+  assert.deepEqual([...new Set(bookings.map(({ status }) => status))], ['cancelled']);
+  for (const athlete of athletes) {
+    const hadBooked = bookings.some(({ userId }) => userId === athlete.id);
+    assert.deepEqual(await noticesOf(server, athlete), hadBooked ? ['closure Easter'] : []);
+  }
 });

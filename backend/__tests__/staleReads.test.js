@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { at, book, createClass, MONDAY } from '../../test/support/classes.js';
+import { closeDays, reopen } from '../../test/support/closures.js';
 import { writeNote } from '../../test/support/coaching.js';
 import { addRivals, createScoredClass, logResult, setAttendance } from '../../test/support/community.js';
 import { overhear } from '../../test/support/events.js';
@@ -24,6 +25,7 @@ const MEMBER_READS = [
   [queryKeys.me(), '/me'],
   [queryKeys.class(next.id), `/classes/${next.id}`],
   [queryKeys.calendarMonth('2027-03'), '/calendar?month=2027-03'],
+  [queryKeys.closures(box.id), `${boxPath}/closures`],
   [queryKeys.calendarLink(), '/me/calendar-link'],
   [queryKeys.streak('UTC'), '/streak?timeZone=UTC'],
   [queryKeys.leaderboard(past.id), `/classes/${past.id}/leaderboard`],
@@ -104,6 +106,10 @@ test("every read that one morning's changes alter is told to the phone that show
   await logEntry(ann, { ...push, value: 90, date: '2027-02-20' });
   await follow(() => logEntry(ann, push));
   await follow(() => ann.put(`/movements/${movement.id}`, { ...movement, name: 'Prowler' }));
+
+  await book(ann, await createClass(gym, { start: at('18:00', '2027-03-02') }));
+  const closure = await follow(() => closeDays(gym, '2027-03-02'));
+  await follow(() => reopen(gym, closure));
 
   await follow(() => ann.put('/me/calendar-link'));
   await follow(() => ann.delete('/me/calendar-link'));

@@ -1,7 +1,8 @@
 import { classView } from '@kettlehour/rules/booking/views';
 import { streakSummary } from '@kettlehour/rules/streaks';
-import { addDays, dateIn, monthOf } from '@kettlehour/rules/time';
+import { addDays, dateIn, monthOf, monthRange } from '@kettlehour/rules/time';
 import { listMyClasses, listMyUpcoming, listTrainingDays } from '../database/queries/calendar.js';
+import { listMyClosures } from '../database/queries/closures.js';
 
 const entriesOf = (sessions, now) =>
   sessions.map((session) => Object.assign(classView(session, now), { date: dateIn(session.start, session.timeZone) }));
@@ -9,8 +10,11 @@ const entriesOf = (sessions, now) =>
 export const showCalendar = async ({ db, user, query: { month }, now }) => {
   // Each box's month begins at its own midnight, and none is a whole day from UTC's.
   const range = { from: addDays(`${month}-01`, -1), before: addDays(`${month}-01`, 32) };
-  const sessions = await listMyClasses(db, { userId: user.id, ...range, now });
-  return { items: entriesOf(sessions, now).filter(({ date }) => monthOf(date) === month) };
+  const [sessions, closures] = await Promise.all([
+    listMyClasses(db, { userId: user.id, ...range, now }),
+    listMyClosures(db, user.id, monthRange(month)),
+  ]);
+  return { items: entriesOf(sessions, now).filter(({ date }) => monthOf(date) === month), closures };
 };
 
 export const showUpcoming = async ({ db, user, now }) => ({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { requireMayChange } from '@kettlehour/rules/booking/classChanges';
 import { hasEnded } from '@kettlehour/rules/classTimes';
+import { countOpen, movedIn, requireOpenDays } from '@kettlehour/rules/closures';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { mayDuplicate, requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
@@ -13,13 +14,20 @@ import { listClassScores } from '../database/queries/results.js';
 import { deleteClassReviews } from '../database/queries/reviews.js';
 import { findSeries } from '../database/queries/series.js';
 import { findWorkout } from '../database/queries/workouts.js';
-import { digest } from '../secrets.js';
+import { withToken } from '../secrets.js';
 import { applyChange } from '../services/bookingChanges.js';
 import { changedIdsOf, planClassChanges, runClassChanges } from '../services/classChanges.js';
 import { checkCoach, withParts } from '../services/classChoices.js';
 import { readClass } from '../services/classes.js';
 import { requireClassRoom } from '../services/quotas.js';
-import { addClasses, loadTimetable, saveSeries, splitSeries } from '../services/series.js';
+import {
+  addClasses,
+  aroundClosures,
+  loadClosures,
+  loadTimetable,
+  saveSeries,
+  splitSeries,
+} from '../services/series.js';
 
 // A preview and the write that follows it make the same decision: a `plan` for the classes and their series, and its
 // `outcome` for the bookings. The preview describes it, and the write stores it.
@@ -29,6 +37,9 @@ const atOf = ({ box, now }) => ({ now, timeZone: box.timeZone, newId: randomUUID
 const requireNew = async ({ tx, box, now }, plan) =>
   requireNoDuplicates(plan, await loadTimetable(tx, box.id, now), box.timeZone);
 
+const requireOpen = async (db, call, classes) =>
+  requireOpenDays(classes, await loadClosures(db, call.box, classes), atOf(call));
+
 const tellCoach = ({ tx, box, user }, added) => runClassChanges(tx, { boxId: box.id, actorId: user.id, added });
 
 export const createClass = async (call) => {
@@ -36,6 +47,7 @@ export const createClass = async (call) => {
   const { refuseDuplicates, ...fields } = call.body;
   await checkCoach(tx, box.id, fields.coachId);
   const added = [{ ...(await withParts(tx, box.id, fields)), boxId: box.id }];
+  await requireOpen(tx, call, added);
   await requireClassRoom(tx, box, { added });
   if (refuseDuplicates) await requireNew(call, { added });
   const [{ id }] = await addClasses(tx, box.id, added);
@@ -47,12 +59,12 @@ export const createSeries = async (call) => {
   const { tx, box } = call;
   const { refuseDuplicates, ...fields } = call.body;
   await checkCoach(tx, box.id, fields.coachId);
-  const plan = startSeries({ id: randomUUID(), boxId: box.id, ...fields }, atOf(call));
+  const plan = await aroundClosures(tx, box, startSeries({ id: randomUUID(), boxId: box.id, ...fields }, atOf(call)));
   await requireClassRoom(tx, box, plan);
   if (refuseDuplicates) await requireNew(call, plan);
   await saveSeries(tx, plan);
   await tellCoach(call, plan.added);
-  return { ...plan.series, classes: plan.added.length };
+  return { ...plan.series, classes: countOpen(plan.added) };
 };
 
 /** The class and, where the scope reaches further, its series with the classes from that day on. */
@@ -110,13 +122,16 @@ const decideOn = async (db, call, plan) => {
 };
 
 const decideEdit = async (call) => {
-  const { tx, box, params } = call;
+  const { tx, box, user, params, now } = call;
   const { impactToken, ...change } = call.body;
-  requireMayChange(change, box.role);
   const reach = await loadReach(tx, params.id, change);
+  requireMayChange(change, { role: box.role, userId: user.id, anchor: reach.anchor, now });
   // A past class may keep a coach who has left, but the series cannot take them on.
   await checkCoach(tx, box.id, change.coachId, (reach.series ?? reach.anchor).coachId);
-  return decideOn(tx, call, planEdit(reach, await withParts(tx, box.id, change, reach.anchor), atOf(call)));
+  const plan = planEdit(reach, await withParts(tx, box.id, change, reach.anchor), atOf(call));
+  const decision = await decideOn(tx, call, await aroundClosures(tx, box, plan));
+  await requireOpen(tx, call, movedIn(decision.outcome));
+  return decision;
 };
 
 const decideDeletion = async (db, call) => {
@@ -126,8 +141,7 @@ const decideDeletion = async (db, call) => {
 
 const describe = async (db, { box, body = {}, now }, decision) => {
   const timetable = mayDuplicate(body) ? await loadTimetable(db, box.id, now) : undefined;
-  const impact = impactOf({ ...decision, timetable }, box.timeZone);
-  return { ...impact, token: digest(JSON.stringify(impact)).toString('hex') };
+  return withToken(impactOf({ ...decision, timetable }, box.timeZone));
 };
 
 const store = async (tx, { plan, outcome }) => {

@@ -4,6 +4,7 @@ import boxPeople from './boxPeople.js';
 import boxes from './boxes.js';
 import calendar from './calendar.js';
 import classes from './classes.js';
+import closures from './closures.js';
 import coaching from './coaching.js';
 import community from './community.js';
 import emails from './emails.js';
@@ -26,6 +27,7 @@ export const routes = {
   ...boxes,
   ...calendar,
   ...classes,
+  ...closures,
   ...coaching,
   ...community,
   ...emails,

@@ -47,7 +47,7 @@ const editFutureClasses = async (tx, boxId, ids, editsOf) => {
 
 /** Gives the future classes and the series of someone who stops coaching to an admin. */
 export const reassignClasses = async (tx, { boxId, userId }) => {
-  const [successor, { ids, start }] = await Promise.all([
+  const [successor, { ids, ...data }] = await Promise.all([
     findOtherAdmin(tx, boxId, userId),
     findFutureIds(tx, { boxId, coachId: userId }, tx.now),
   ]);
@@ -55,8 +55,7 @@ export const reassignClasses = async (tx, { boxId, userId }) => {
   await replaceSeriesCoach(tx, boxId, userId, successor.id);
   if (ids.length === 0) return;
   await editFutureClasses(tx, boxId, ids, (some) => some.map(({ id }) => ({ id, coachId: successor.id })));
-  const data = { count: ids.length, start };
-  await sendNotice(tx, { userIds: [successor.id], boxId, kind: 'classes_reassigned', data });
+  if (data.count > 0) await sendNotice(tx, { userIds: [successor.id], boxId, kind: 'classes_reassigned', data });
 };
 
 /** After a box's time zone changed: its future classes keep their time on the wall clock. */

@@ -1,6 +1,8 @@
+import { daysOf, skipClosedDays } from '@kettlehour/rules/closures';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { fillSeries } from '@kettlehour/rules/series/fill';
 import { insertClasses, listFutureClasses } from '../database/queries/classes.js';
+import { listClosures } from '../database/queries/closures.js';
 import { adoptClasses, listUnfinishedSeries, upsertSeries } from '../database/queries/series.js';
 import { announceNewClasses } from './announcements.js';
 
@@ -10,6 +12,13 @@ export const addClasses = async (tx, boxId, classes) => {
   await announceNewClasses(tx, boxId, sessionIds);
   return added;
 };
+
+/** The closures that some classes may fall in. */
+export const loadClosures = async (db, box, classes) =>
+  classes.length > 0 ? listClosures(db, box.id, daysOf(classes, box.timeZone)) : [];
+
+export const aroundClosures = async (db, box, plan) =>
+  skipClosedDays(plan, await loadClosures(db, box, plan.added ?? []), box.timeZone);
 
 export const saveSeries = async (tx, { previous, series, added = [] }) => {
   // Every class's detail holds its series, also where the class itself is unchanged.
@@ -35,6 +44,7 @@ export const loadTimetable = async (db, boxId, now) => {
 export const extendSeriesOf = async (tx, boxId) => {
   for (const { series, timeZone } of await listUnfinishedSeries(tx, boxId)) {
     const filled = fillSeries(series, { now: tx.now, timeZone });
-    if (filled.series.filledThrough !== series.filledThrough) await saveSeries(tx, filled);
+    if (filled.series.filledThrough === series.filledThrough) continue;
+    await saveSeries(tx, await aroundClosures(tx, { id: boxId, timeZone }, filled));
   }
 };

@@ -57,6 +57,7 @@ const ensureClassNow = async (tx, box, now) => {
     INSERT INTO classes (id, box_id, type, coach_id, starts_at, ends_at, capacity, workout_id, workout_ids)
     SELECT ${extraClassId(start)}, box_id, 'WOD', user_id, ${start}, ${end}, 16, ${workoutId}, ${[workoutId]}
     FROM box_members WHERE box_id = ${box.id} AND user_id = ${DANA.id} AND role <> 'member'
+      AND NOT EXISTS (SELECT FROM closures WHERE box_id = ${box.id} AND ${today} BETWEEN from_date AND to_date)
     ON CONFLICT (id) DO NOTHING`;
 };
 

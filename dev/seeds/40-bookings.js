@@ -15,6 +15,7 @@ const fillBox = async (tx, box, since) => {
   const rows = await tx.all`
     SELECT id, series_id, starts_at AS start, duration_min FROM classes
     WHERE box_id = ${box.id} AND ends_at > ${since ?? '-infinity'} AND starts_at < ${tx.now}::timestamptz + interval '8 days'
+      AND NOT closed
     ORDER BY starts_at`;
   const classes = rows.filter((row) => demandFor(box, row));
   const scope = { boxId: box.id, userIds: box.people.map(({ id }) => id), sessionIds: classes.map(({ id }) => id) };

@@ -26,6 +26,7 @@ export const SUBJECTS = {
   calendar: 'calendar',
   calendarLink: 'calendarLink',
   class: 'class',
+  closures: 'closures',
   drafts: 'drafts',
   feed: 'feed',
   inbox: 'inbox',

@@ -11,6 +11,7 @@ export const queryKeys = {
 
   schedule: (boxId) => [SUBJECTS.schedule, boxId],
   scheduleWeek: (boxId, monday) => [SUBJECTS.schedule, boxId, monday],
+  closures: (boxId) => [SUBJECTS.closures, boxId],
   class: (sessionId) => [SUBJECTS.class, sessionId],
   workout: (workoutId) => [SUBJECTS.workouts, workoutId],
   workouts: (boxId, search) => [SUBJECTS.workouts, boxId, search],

@@ -13,6 +13,7 @@ export const QUOTAS = {
   weeklyClasses: quota(3500, (n) => `A box can repeat ${n} classes a week. End a series to add another`),
   upcomingClasses: quota(40_000, (n) => `A box can have ${n} upcoming classes. Delete some to add more`),
   upcomingBookings: quota(300, (n) => `One person can have ${n} upcoming bookings in a box`),
+  closures: quota(200, (n) => `A box can have ${n} closures ahead. Reopen one to add another`),
   waitlist: quota(1000, (n) => `The waitlist is full, with ${n} people`),
   plans: quota(500, (n) => `A box can have ${n} plans. Edit or delete one instead`),
   requests: quota(20, (n) => `You have ${n} requests waiting. Withdraw one to send another`),

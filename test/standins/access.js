@@ -21,7 +21,7 @@ const guard =
   (table = 'boxes', subject = 'box') =>
   (world, user, id) => {
     const boxMember = memberOf(world, table === 'boxes' ? id : byId(world[table], id)?.boxId, user.id);
-    if (!boxMember) throw notFound(subject);
+    if (!boxMember || byId(world[table], id).closed) throw notFound(subject);
     if (!allows(boxMember.role)) throw forbidden();
     return boxFor(world, boxMember);
   };

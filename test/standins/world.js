@@ -4,6 +4,7 @@ import accounts from './routes/accounts.js';
 import bookings from './routes/bookings.js';
 import boxes from './routes/boxes.js';
 import classes from './routes/classes.js';
+import closures from './routes/closures.js';
 import coaching from './routes/coaching.js';
 import community from './routes/community.js';
 import memberships from './routes/memberships.js';
@@ -19,6 +20,7 @@ const ROUTES = {
   ...bookings,
   ...boxes,
   ...classes,
+  ...closures,
   ...coaching,
   ...community,
   ...memberships,
@@ -37,6 +39,7 @@ const TABLES = [
   'workouts',
   'series',
   'classes',
+  'closures',
   'bookings',
   'movements',
   'prEntries',

@@ -1,8 +1,12 @@
 import { openBoxIdsOf } from '../closed.js';
 import { identifier, sql } from '../sql.js';
 
-const boxIdOf = ({ table, id }) =>
-  table === 'boxes' ? id : sql`(SELECT box_id FROM ${identifier(table)} WHERE id = ${id})`;
+// A class on a closed day is as good as deleted, until the day is reopened.
+const boxIdOf = ({ table, id }) => {
+  if (table === 'boxes') return id;
+  const isShown = table === 'classes' ? sql`AND NOT closed` : sql``;
+  return sql`(SELECT box_id FROM ${identifier(table)} WHERE id = ${id} ${isShown})`;
+};
 
 /** The box that owns a `row` ({table, id}), with the role that `userId` has in it; null for an outsider. */
 const boxAccess = (userId, row) => sql`(

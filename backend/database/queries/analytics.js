@@ -18,7 +18,7 @@ export const sumFinishedClasses = (db, { box, coachId, firstDay, from, now }) =>
       GROUP BY starts_at, session_id) seats ON seats.session_id = c.id,
       LATERAL (SELECT ${localTime(sql`c.starts_at`, box.timeZone, { from, before: now })} AS local OFFSET 0) clock
     WHERE c.box_id = ${box.id} AND c.starts_at >= ${from} AND c.starts_at < ${now} AND c.ends_at <= ${now}
-      ${coachId ? sql`AND c.coach_id = ${coachId}` : sql``}) finished
+      AND NOT c.closed ${coachId ? sql`AND c.coach_id = ${coachId}` : sql``}) finished
   GROUP BY GROUPING SETS ((week), (weekday, hour)) ORDER BY hour, weekday`;
 
 const aboutCoach = (coachId) => (coachId ? sql`AND r.coach_id = ${coachId}` : sql``);

@@ -31,7 +31,8 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, bookingId
       FROM boxes WHERE id = ${boxId} AND NOT closed) AS box,
     ${jsonList(sql`
       SELECT c.id, c.type, c.coach_id AS "coachId", iso(c.starts_at) AS start, c.duration_min AS "durationMin",
-        c.capacity, c.workout_id AS "workoutId", c.workout_ids AS "workoutIds", c.slot, c.version, ${TALLY} AS tally
+        c.capacity, c.workout_id AS "workoutId", c.workout_ids AS "workoutIds", c.slot, c.closed, c.version,
+        ${TALLY} AS tally
       FROM sessions c`)} AS sessions,
     ${jsonList(sql`
       SELECT ${BOOKING_FIELDS}, iso(b.starts_at) AS start,

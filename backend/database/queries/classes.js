@@ -3,22 +3,24 @@ import { REVIEW_COUNTS } from './reviews.js';
 
 const CLASSES = sql`
   SELECT id, type, coach_id, iso(starts_at) AS start, duration_min, capacity, workout_id, workout_ids, series_id, slot,
-    version
+    version, closed
   FROM classes`;
 
 export const findClass = (db, id) => db.one`
   SELECT c.*, EXISTS (SELECT FROM bookings WHERE session_id = c.id AND status = 'checked_in') AS attended
   FROM (${CLASSES} WHERE id = ${id}) c`;
 
-export const listClassesBetween = (db, boxId, { from, before }) =>
-  db.all`${CLASSES} WHERE box_id = ${boxId} AND starts_at >= ${from} AND starts_at < ${before}`;
+export const listClassesBetween = (db, boxId, { from, before, closed = false }) =>
+  db.all`${CLASSES} WHERE box_id = ${boxId} AND starts_at >= ${from} AND starts_at < ${before} AND closed = ${closed}`;
 
 export const listFutureClasses = (db, boxId, now) =>
   db.all`${CLASSES} WHERE box_id = ${boxId} AND starts_at > ${now} ORDER BY starts_at`;
 
-/** The `ids` of a box's future classes, or of one coach's, and the first one's `start`. */
+/** The `ids` of a box's future classes, or of one coach's, with the `count` and first `start` of the open ones. */
 export const findFutureIds = (db, { boxId, coachId }, now) => db.one`
-  SELECT coalesce(json_agg(id), '[]') AS ids, min(starts_at) AS start FROM classes
+  SELECT coalesce(json_agg(id), '[]') AS ids, count(*) FILTER (WHERE NOT closed),
+    min(starts_at) FILTER (WHERE NOT closed) AS start
+  FROM classes
   WHERE box_id = ${boxId} AND starts_at > ${now} ${coachId ? sql`AND coach_id = ${coachId}` : sql``}`;
 
 export const listClasses = (db, ids) =>
@@ -28,12 +30,13 @@ export const listSeriesClasses = (db, seriesId, firstDate) =>
   db.all`${CLASSES} WHERE series_id = ${seriesId} AND slot >= ${firstDate} ORDER BY slot`;
 
 export const insertClasses = (db, classes) => db.all`
-  INSERT INTO classes (box_id, type, coach_id, starts_at, ends_at, capacity, workout_id, workout_ids, series_id, slot)
+  INSERT INTO classes (
+    box_id, type, coach_id, starts_at, ends_at, capacity, workout_id, workout_ids, series_id, slot, closed)
   SELECT "boxId", type, "coachId", start, start + make_interval(mins => "durationMin"), capacity, "workoutId",
-    coalesce("workoutIds", '{}'), "seriesId", slot
+    coalesce("workoutIds", '{}'), "seriesId", slot, closed IS TRUE
   FROM json_to_recordset(${JSON.stringify(classes)}) AS new (
     "boxId" uuid, type text, "coachId" uuid, start timestamptz, "durationMin" integer, capacity integer,
-    "workoutId" uuid, "workoutIds" uuid[], "seriesId" uuid, slot text)
+    "workoutId" uuid, "workoutIds" uuid[], "seriesId" uuid, slot text, closed boolean)
   RETURNING id`;
 
 /** Which of these classes have results, and which have reviews. */

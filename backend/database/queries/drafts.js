@@ -37,7 +37,7 @@ export const listOpenDrafts = (db, boxId, coachId) => db.all`
   SELECT ${ENTRIES} AS entries, json_build_object('id', c.id, 'boxId', c.box_id, 'type', c.type,
     'start', iso(c.starts_at), 'workoutId', c.workout_id, 'workoutIds', c.workout_ids) AS session
   FROM draft_entries d JOIN classes c ON c.id = d.session_id
-  WHERE d.box_id = ${boxId} AND d.coach_id = ${coachId} AND d.typed IS NOT NULL
+  WHERE d.box_id = ${boxId} AND d.coach_id = ${coachId} AND d.typed IS NOT NULL AND NOT c.closed
   GROUP BY c.id ORDER BY c.starts_at DESC LIMIT ${MOST_OPEN}`;
 
 export const listDraftedParts = (db, sessionIds) => db.all`

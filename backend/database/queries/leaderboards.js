@@ -35,6 +35,7 @@ export const listScoredClasses = (db, boxId, { from, before }) => db.all`
     (SELECT ${WORKOUT} FROM workouts w WHERE w.id = c.workout_id) AS workout
   FROM classes c
   WHERE c.box_id = ${boxId} AND c.starts_at >= ${from} AND c.starts_at < ${before} AND c.workout_id IS NOT NULL
+    AND NOT c.closed
   ORDER BY c.starts_at, c.type, c.id`;
 
 export const listClassesScoredBy = async (db, boxId, userId) =>

@@ -3,11 +3,11 @@ export const findOverview = (db, boxId, now, week) => db.one`
   SELECT people.*, seats.*,
     (SELECT count(*) FROM box_members WHERE box_id = ${boxId}) AS members,
     (SELECT count(*) FROM plans WHERE box_id = ${boxId} AND NOT archived) AS plans,
-    (SELECT count(*) FROM classes WHERE box_id = ${boxId} AND starts_at >= ${week.from} AND starts_at < ${week.before})
-      AS weekly_classes,
+    (SELECT count(*) FROM classes
+      WHERE box_id = ${boxId} AND starts_at >= ${week.from} AND starts_at < ${week.before} AND NOT closed) AS weekly_classes,
     EXISTS (SELECT FROM classes WHERE box_id = ${boxId}) AS has_classes,
-    (SELECT max(starts_at) FROM classes WHERE box_id = ${boxId} AND starts_at >= ${week.from} AND workout_id IS NOT NULL)
-      AS last_planned
+    (SELECT max(starts_at) FROM classes
+      WHERE box_id = ${boxId} AND starts_at >= ${week.from} AND workout_id IS NOT NULL AND NOT closed) AS last_planned
   FROM (
     SELECT count(*) FILTER (WHERE role = 'coach') AS coaches, count(*) FILTER (WHERE role = 'admin') AS admins
     FROM box_members WHERE box_id = ${boxId} AND role <> 'member'
@@ -17,4 +17,5 @@ export const findOverview = (db, boxId, now, week) => db.one`
     ))), 0) AS seats_taken
     FROM classes c
     WHERE c.box_id = ${boxId} AND c.starts_at > ${now}::timestamptz - interval '168 hours' AND c.starts_at <= ${now}
+      AND NOT c.closed
   ) seats`;

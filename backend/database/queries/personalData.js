@@ -33,7 +33,7 @@ export const PERSONAL_TABLES = {
     pagedBy: 'id',
     boxId,
     named: box,
-    owned: (userId) => sql`coach_id = ${userId}`,
+    owned: (userId) => sql`coach_id = ${userId} AND NOT closed`,
   },
   results: { table: 'results', order: 'created_at', pagedBy: 'id', boxId, named: sql`${session}, ${workout}` },
   reviews: { table: 'reviews', order: 'created_at', pagedBy: 'id', boxId, named: session },

@@ -21,7 +21,7 @@ const classColumns = (viewerId) => sql`
 
 export const listSchedule = (db, { boxId, viewerId, from, before, limit }) => db.all`
   SELECT ${classColumns(viewerId)}, (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach
-  FROM classes c WHERE c.box_id = ${boxId} AND c.starts_at >= ${from} AND c.starts_at < ${before}
+  FROM classes c WHERE c.box_id = ${boxId} AND c.starts_at >= ${from} AND c.starts_at < ${before} AND NOT c.closed
   ORDER BY c.starts_at, c.type, c.id LIMIT ${limit}`;
 
 export const findClassDetail = (db, id, viewerId) => db.one`

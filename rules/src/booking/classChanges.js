@@ -11,9 +11,15 @@ import { reservesClass, seatsInUse, seatsTaken } from './seats.js';
 
 const COACH_FIELDS = ['workoutId', 'workoutIds', 'capacity'];
 
-export const requireMayChange = ({ scope, only, weekdays, times, until, ...fields }, role) => {
+/** `anchor` is the class that was opened. */
+export const requireMayChange = (change, { role, userId, anchor, now }) => {
+  if (role === 'admin') return;
+  const { scope, only, weekdays, times, until, coachId = anchor.coachId, ...fields } = change;
   const isCoachChange = scope === 'this' && Object.keys(fields).every((field) => COACH_FIELDS.includes(field));
-  if (role !== 'admin' && !isCoachChange) throw forbidden("Coaches can change only a class's workout and capacity");
+  if (!isCoachChange) throw forbidden("Coaches can change only a class's workout and capacity");
+  if (coachId === anchor.coachId) return;
+  if (anchor.coachId !== userId) throw forbidden('Coaches can hand over only their own classes');
+  if (hasEnded(anchor, now)) throw forbidden('This class has finished, so only an admin can change its coach');
 };
 
 // A preview takes no lock, so its class can be deleted under it.
@@ -108,4 +114,11 @@ export const changeClasses = (state, { edits = [], removedIds = [], added = [] }
   // Last, so that nobody is promoted into a seat that the same change takes away.
   for (const session of state.sessions) promote(state, session);
   return { edited, removed };
+};
+
+/** Cancels every booking and promotes nobody. The closure tells each person once, so there are no notices here. */
+export const closeClasses = (state, { sessionIds }) => {
+  for (const id of sessionIds) {
+    for (const booking of liveBookingsIn(state, { id })) moveTo(state, booking, 'cancelled');
+  }
 };

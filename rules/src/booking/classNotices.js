@@ -16,10 +16,10 @@ export const isRetimed = ({ before, session }) =>
 const isRetyped = ({ before, session }) =>
   before.type !== session.type && searchKey(before.type) !== searchKey(session.type);
 
-/** Nobody is told of their own doing, and upkeep has notices of its own. */
+/** Nobody is told of their own doing or of a closed class, and upkeep has notices of its own. */
 const tellCoach = (state, session, kind, detail) => {
   const { coachId } = session;
-  if (!coachId || !state.actorId || coachId === state.actorId) return;
+  if (!coachId || session.closed || !state.actorId || coachId === state.actorId) return;
   notify(state, [coachId], kind, session, detail);
 };
 

@@ -63,7 +63,7 @@ const requireBookable = (state, claim) => {
 
 export const book = (state, { sessionId, userId }) => {
   const session = sessionById(state, sessionId);
-  if (!session || !personById(state, userId)?.role) throw notFound('class');
+  if (!session || session.closed || !personById(state, userId)?.role) throw notFound('class');
   const payer = requireBookable(state, { session, userId });
   const isFull = spotsLeft(session) === 0;
   requireBookingQuota(state, userId);
@@ -97,7 +97,9 @@ export const switchClass = (state, { bookingId, sessionId, from }) => {
   const old = ownBooking(state, bookingId);
   const session = sessionById(state, sessionId);
   requireReleasable(state, old, from);
-  if (!session) throw ruleRefusal('switch_other_day', 'That class was cancelled, or is in another box');
+  if (!session || session.closed) {
+    throw ruleRefusal('switch_other_day', 'That class was cancelled, or is in another box');
+  }
   if (classDate(state, session) !== classDate(state, old)) {
     throw ruleRefusal('switch_other_day', 'You can switch only to a class on the same day');
   }

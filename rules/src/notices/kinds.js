@@ -17,6 +17,8 @@ export const NOTICE_KINDS = {
   coaching_changed: { mail: 'always', urgent: true },
   coaching_cancelled: { mail: 'always', urgent: true },
   classes_reassigned: {},
+  closure: { mail: 'always', urgent: true },
+  reopened: { mail: 'always', urgent: true },
   membership_requested: {},
   membership_activated: {},
   membership_declined: {},

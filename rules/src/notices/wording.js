@@ -50,19 +50,38 @@ const describeActivation = ({ planName, start, end }) =>
   `${planName} is valid from ${formatDate(start, 'D MMM')}${end ? ` to ${formatDate(end, 'D MMM YYYY')}` : ''}.`;
 
 const describeAdjustment = ({ classesLeft, renewalStart, note, ...period }) =>
-  [
+  sentences(
     describeActivation(period),
     classesLeft != null && `It has ${describeBalance(classesLeft)}.`,
     renewalStart && `Your renewal now starts on ${formatDate(renewalStart, 'D MMM')}.`,
     note && `Reason: ${note}`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 
 const describeRemoval = ({ bookings }) => {
   const cancelled = bookings === 1 ? 'Your booking is cancelled. ' : `Your ${bookings} bookings are cancelled. `;
   return `An admin removed you. ${bookings > 0 ? cancelled : ''}Any membership you had there has ended.`;
 };
+
+const onDays = ({ from, to }) => {
+  const [first, last] = [from, to].map((date) => formatDate(date, 'ddd D MMM'));
+  return from === to ? `on ${first}` : `from ${first} to ${last}`;
+};
+
+const sentences = (...parts) => parts.filter(Boolean).join(' ');
+
+const describeClosure = ({ reason, bookings, coached }) =>
+  sentences(
+    /[.!?…]$/.test(reason) ? reason : `${reason}.`,
+    bookings > 0 && `${bookings === 1 ? 'Your booking is' : `Your ${bookings} bookings are`} cancelled, at no cost.`,
+    coached > 0 && `${coached === 1 ? 'The class you coach is' : `The ${coached} classes you coach are`} off.`,
+  );
+
+const describeReopening = ({ bookings, coached }) =>
+  sentences(
+    'The box is open after all.',
+    bookings > 0 && `To get your ${bookings === 1 ? 'place' : `${bookings} places`} back, book again.`,
+    coached > 0 && `You coach ${classes(coached)} again.`,
+  );
 
 // `many` is the title of a bundle, and `next` is the e-mail's last paragraph.
 const WORDS = {
@@ -133,6 +152,16 @@ const WORDS = {
   classes_reassigned: {
     title: ({ count }) => `${classes(count)} passed to you`,
     body: ({ start }, { timeZone }) => `A coach has stepped down. You first stand in on ${when(start, timeZone)}.`,
+  },
+  closure: {
+    title: (data) => `Closed ${onDays(data)}`,
+    body: describeClosure,
+    next: 'The schedule in the app shows when the box is open again.',
+  },
+  reopened: {
+    title: (data) => `Classes are back ${onDays(data)}`,
+    body: describeReopening,
+    next: 'The classes are on the schedule in the app.',
   },
   membership_requested: {
     title: () => 'Membership request',

@@ -1,4 +1,5 @@
 import { hasEnded, hasStarted } from '../classTimes.js';
+import { countOpen } from '../closures.js';
 import { differs } from '../edits.js';
 import { ruleRefusal } from '../refusal.js';
 import { addDays } from '../time.js';
@@ -84,8 +85,8 @@ export const impactOf = ({ plan, outcome, timetable, results = 0 }, timeZone) =>
   const isAltered = ({ before, session }) => before.start !== session.start || differences(before, session).length > 0;
   const isForCoach = ({ kind }) => kind.startsWith('coaching_');
   return {
-    classes: answer.edited.filter(isAltered).length + answer.removed.length,
-    added: added.length,
+    classes: countOpen([...answer.edited.filter(isAltered).map(({ session }) => session), ...answer.removed]),
+    added: countOpen(added),
     people: countTold(notices.filter((notice) => !isForCoach(notice))),
     coaches: countTold(notices.filter(isForCoach)),
     cancellations: changes.filter(({ to }) => to === 'cancelled').length,

@@ -1,7 +1,7 @@
 import { EVENTS, SUBJECTS } from '@kettlehour/rules/events';
-import { boxInput, joinBoxInput, optInsInput } from '@kettlehour/rules/inputs/boxes';
+import { boxInput, joinBoxInput, optInsInput, roleInput } from '@kettlehour/rules/inputs/boxes';
 import { Refusal } from '@kettlehour/rules/refusal';
-import { boxFor, member, memberOf } from '../access.js';
+import { admin, boxFor, member, memberOf } from '../access.js';
 
 const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
 
@@ -49,8 +49,15 @@ const setOptIns = ({ world, user, box, body }) => {
   return boxMember;
 };
 
+const changeRole = ({ world, box, params: { userId }, body: { role } }) => {
+  memberOf(world, box.id, userId).role = role;
+  world.changed({ user: userId }, SUBJECTS.me);
+  return { boxId: box.id, userId, role };
+};
+
 export default {
   'POST /boxes': { body: boxInput, handle: createBox },
   'POST /boxes/join': { body: joinBoxInput, handle: joinBox },
   'PATCH /boxes/:id/me': { access: member(), body: optInsInput, handle: setOptIns },
+  'PATCH /boxes/:id/members/:userId': { access: admin(), body: roleInput, handle: changeRole },
 };

@@ -7,6 +7,7 @@ import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { matchesSearch } from '@kettlehour/rules/search';
 import { member, personOf, staff, memberOf } from '../access.js';
 import { bookingsOf } from '../bookingSteps.js';
+import { closuresOf } from './closures.js';
 
 const BLANK_WORKOUT = {
   bands: null,
@@ -28,7 +29,7 @@ export const rosterOf = ({ world, now }, session) =>
 
 export const partsOf = (world, session) => session.workoutIds.map((id) => byId(world.workouts, id));
 
-const joined = (call, session) => {
+const joined = (call, { closed, ...session }) => {
   const { world, user } = call;
   const roster = rosterOf(call, session);
   const mine = roster.find(({ userId }) => userId === user.id);
@@ -59,9 +60,9 @@ const showSchedule = (call) => {
   const { world, box, query, now } = call;
   const { from, before } = startsWithin(query.from, query.to, box.timeZone);
   const sessions = world.classes
-    .filter(({ boxId, start }) => boxId === box.id && start >= from && start < before)
+    .filter(({ boxId, start, closed }) => boxId === box.id && !closed && start >= from && start < before)
     .sort((a, b) => a.start.localeCompare(b.start) || a.type.localeCompare(b.type));
-  return { items: sessions.map((session) => classView(joined(call, session), now)) };
+  return { items: sessions.map((session) => classView(joined(call, session), now)), closures: closuresOf(call, query) };
 };
 
 const createWorkout = ({ world, box, body }) => {

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
 import { changeClasses, requireMayChange } from '@kettlehour/rules/booking/classChanges';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
+import { countOpen, movedIn, requireOpenDays, skipClosedDays } from '@kettlehour/rules/closures';
 import { aboutClasses, SUBJECTS } from '@kettlehour/rules/events';
 import {
   classChangeInput,
@@ -11,6 +12,8 @@ import {
   seriesInput,
 } from '@kettlehour/rules/inputs/classes';
 import { arrangeParts, namesParts, NO_PARTS, planParts } from '@kettlehour/rules/parts';
+import { badInput } from '@kettlehour/rules/refusal';
+import { isStaff } from '@kettlehour/rules/roles';
 import { requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { fillSeries, startSeries } from '@kettlehour/rules/series/fill';
@@ -19,11 +22,14 @@ import { isAmong, slotDate, weeklyTimeOf, weeklyTimesOf } from '@kettlehour/rule
 import { dateIn } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
 import { countMovedResults, partsEditOf } from '@kettlehour/rules/workoutChanges';
-import { admin, staff } from '../access.js';
+import { admin, memberOf, staff } from '../access.js';
 import { bookingsOf, runChange, stateOf } from '../bookingSteps.js';
 import { detailOf } from './classes.js';
+import { closuresOf } from './closures.js';
 
 const atOf = ({ world, box, now }) => ({ now, timeZone: box.timeZone, newId: world.newId });
+
+const aroundClosures = (call, plan) => skipClosedDays(plan, closuresOf(call), call.box.timeZone);
 
 const timetableOf = ({ world, box, now }) => ({
   classes: world.classes.filter(({ boxId, start }) => boxId === box.id && start > now),
@@ -49,7 +55,7 @@ const saveSeries = (call, { previous, series, added = [] }) => {
 export const extendSeries = (world) => {
   for (const series of world.series) {
     const call = { world, box: byId(world.boxes, series.boxId), now: world.now() };
-    saveSeries(call, fillSeries(series, atOf(call)));
+    saveSeries(call, aroundClosures(call, fillSeries(series, atOf(call))));
   }
 };
 
@@ -58,16 +64,17 @@ const withParts = ({ world }, change, session = NO_PARTS) =>
 
 const createClass = (call) => {
   const { refuseDuplicates, ...fields } = call.body;
+  requireOpenDays([fields], closuresOf(call), atOf(call));
   if (refuseDuplicates) requireNoDuplicates({ added: [fields] }, timetableOf(call), call.box.timeZone);
   return detailOf(call, addClasses(call, [withParts(call, fields)])[0].id);
 };
 
 const createSeries = (call) => {
   const { refuseDuplicates, ...fields } = call.body;
-  const plan = startSeries({ id: call.world.newId(), boxId: call.box.id, ...fields }, atOf(call));
+  const plan = aroundClosures(call, startSeries({ id: call.world.newId(), boxId: call.box.id, ...fields }, atOf(call)));
   if (refuseDuplicates) requireNoDuplicates(plan, timetableOf(call), call.box.timeZone);
   saveSeries(call, plan);
-  return { ...plan.series, classes: plan.added.length };
+  return { ...plan.series, classes: countOpen(plan.added) };
 };
 
 const reachOf = ({ world, params }, { scope }) => {
@@ -82,9 +89,12 @@ const reachOf = ({ world, params }, { scope }) => {
 
 const editOf = (call) => {
   const { impactToken, ...change } = call.body;
-  requireMayChange(change, call.box.role);
   const reach = reachOf(call, change);
-  return planEdit(reach, withParts(call, change, reach.anchor), atOf(call));
+  requireMayChange(change, { role: call.box.role, userId: call.user.id, anchor: reach.anchor, now: call.now });
+  if (change.coachId && !isStaff(memberOf(call.world, call.box.id, change.coachId)?.role)) {
+    throw badInput({ coachId: 'Choose a coach or an admin of this box' });
+  }
+  return aroundClosures(call, planEdit(reach, withParts(call, change, reach.anchor), atOf(call)));
 };
 
 const deletionOf = (call) => planDeletion(reachOf(call, call.query), call.query, atOf(call));
@@ -107,6 +117,7 @@ const followClassWorkouts = (world) => {
 
 const describe = (call, plan) => {
   const outcome = decide(stateOf(call), (state) => changeClasses(state, plan));
+  requireOpenDays(movedIn(outcome), closuresOf(call), atOf(call));
   const results = checkResults(call, outcome);
   const impact = impactOf({ plan, outcome, results, timetable: timetableOf(call) }, call.box.timeZone);
   return { ...impact, token: hash('sha256', JSON.stringify(impact)) };

@@ -7,6 +7,7 @@ import { useOpenAt } from '../../../src/hooks/place';
 // A destination is [screen, params, mode]. A tab needs the mode that has it.
 const theClass = ({ data, count }) => (count > 1 ? ['Upcoming'] : ['ClassDetail', { sessionId: data.sessionId }]);
 const thatDay = ({ data }, box) => ['Schedule', { date: dateIn(data.start, box.timeZone) }, 'member'];
+const firstDay = ({ data }) => ['Schedule', { date: data.from }, 'member'];
 const memberships = () => ['Memberships'];
 const community = (tab) => () => ['Community', { tab }, 'member'];
 const forAdmin = (screen) => (_notice, box) => box.role === 'admin' && [screen, undefined, 'coach'];
@@ -26,6 +27,8 @@ const SUBJECTS = {
   coaching_changed: { icon: 'calendar-clock-outline', tone: 'waiting', opens: myClasses },
   coaching_cancelled: { icon: 'calendar-remove-outline', tone: 'danger', opens: myClasses },
   classes_reassigned: { icon: 'whistle-outline', tone: 'waiting', opens: myClasses },
+  closure: { icon: 'door-closed', tone: 'danger', opens: firstDay },
+  reopened: { icon: 'door-open', tone: 'positive', opens: firstDay },
   membership_requested: { icon: 'card-account-details-outline', opens: forAdmin('AdminRequests') },
   membership_activated: { icon: 'card-account-details-outline', tone: 'positive', opens: memberships },
   membership_declined: { icon: 'card-account-details-outline', tone: 'danger', opens: memberships },

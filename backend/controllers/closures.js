@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { closureImpact, hasSameDays, requireNotOver } from '@kettlehour/rules/closures';
+import { checkQuota } from '@kettlehour/rules/quotas';
+import { requireAgreed } from '@kettlehour/rules/series/impact';
+import { dateIn } from '@kettlehour/rules/time';
+import { findClosure, listAffected, listClosures } from '../database/queries/closures.js';
+import { withToken } from '../secrets.js';
+import { closeDays, planClosing, reopenDays } from '../services/closures.js';
+
+const listComing = (db, { box, now }) => listClosures(db, box.id, { from: dateIn(now, box.timeZone) });
+
+const decideOn = ({ tx, box, user, body, now }) => {
+  requireNotOver(body, { now, timeZone: box.timeZone });
+  return planClosing(tx, { box, actorId: user.id, from: body.from, to: body.to });
+};
+
+const describe = async (db, plan) => {
+  const userIds = plan.stakes.map(({ id }) => id);
+  return withToken(closureImpact(plan, await listAffected(db, userIds)));
+};
+
+export const showClosures = async (call) => ({ items: await listComing(call.db, call) });
+
+export const previewClosure = async (call) => describe(call.tx, await decideOn(call));
+
+/** Closing the same days again gives the same closure, with the new reason. */
+export const createClosure = async (call) => {
+  const { tx, box } = call;
+  const { impactToken, ...fields } = call.body;
+  const plan = await decideOn(call);
+  const coming = await listComing(tx, call);
+  const same = coming.find((closure) => hasSameDays(closure, fields));
+  if (!same) {
+    checkQuota('closures', coming.length + 1);
+    if (impactToken) requireAgreed(await describe(tx, plan), impactToken);
+  }
+  return closeDays(tx, { ...fields, id: same?.id ?? randomUUID(), boxId: box.id }, plan);
+};
+
+export const reopen = async ({ tx, box, user, params }) =>
+  reopenDays(tx, { box, actorId: user.id, closure: await findClosure(tx, params.id) });

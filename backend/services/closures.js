@@ -1,0 +1,74 @@
+import { closeClasses } from '@kettlehour/rules/booking/classChanges';
+import { startsWithin } from '@kettlehour/rules/classTimes';
+import {
+  classesToReopen,
+  closureAnnouncements,
+  daysOf,
+  noticesFor,
+  sortForClosing,
+  splitAtToday,
+  stakesIn,
+} from '@kettlehour/rules/closures';
+import { listBookedUserIds, listFutureBookedIds } from '../database/queries/bookings.js';
+import { findHistory, listClassesBetween } from '../database/queries/classes.js';
+import {
+  deleteClosure,
+  listClosures,
+  listLostBookings,
+  markCancelledByClosure,
+  saveClosure,
+  setClosed,
+} from '../database/queries/closures.js';
+import { announceAll } from './announcements.js';
+import { applyChange, planChange } from './bookingChanges.js';
+import { sendNotice } from './notices.js';
+
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+/** What closing these days would do. Nothing is stored yet. */
+export const planClosing = async (tx, { box, actorId, from, to }) => {
+  const [classes, futureIds] = await Promise.all([
+    listClassesBetween(tx, box.id, startsWithin(from, to, box.timeZone)),
+    listFutureBookedIds(tx, box.id, tx.now),
+  ]);
+  const { scoredIds } = await findHistory(tx, futureIds);
+  const { closing, staying } = sortForClosing(classes, scoredIds, tx.now);
+  // An empty class gives the booking rules nothing to decide.
+  const bookedIds = new Set(futureIds);
+  const sessionIds = idsOf(closing).filter((id) => bookedIds.has(id));
+  const userIds = await listBookedUserIds(tx, sessionIds, 'checked_in');
+  const scope = { boxId: box.id, actorId, userIds, sessionIds };
+  const outcome = await planChange(tx, scope, (state) => closeClasses(state, { sessionIds }));
+  return { closing, staying, outcome, stakes: stakesIn({ classes: closing, bookings: outcome.changes, actorId }) };
+};
+
+export const closeDays = async (tx, fields, { closing, outcome, stakes }) => {
+  const { id, boxId } = fields;
+  const [closure] = await Promise.all([saveClosure(tx, fields), setClosed(tx, boxId, idsOf(closing), true)]);
+  await markCancelledByClosure(tx, idsOf(outcome.bookings));
+  await applyChange(tx, outcome);
+  for (const notice of noticesFor(stakes, closure)) {
+    await sendNotice(tx, { ...notice, boxId, kind: 'closure', key: `closure:${id}` });
+  }
+  announceAll(tx, closureAnnouncements(boxId));
+  return closure;
+};
+
+export const reopenDays = async (tx, { box, actorId, closure }) => {
+  const at = { now: tx.now, timeZone: box.timeZone };
+  const { past, reopened } = splitAtToday(closure, at);
+  if (!reopened) return;
+  await (past ? saveClosure(tx, past) : deleteClosure(tx, closure.id));
+  const [closed, remaining] = await Promise.all([
+    listClassesBetween(tx, box.id, { ...startsWithin(reopened.from, reopened.to, box.timeZone), closed: true }),
+    listClosures(tx, box.id, reopened),
+  ]);
+  const classes = classesToReopen(closed, remaining, at);
+  const sessionIds = idsOf(classes);
+  const [bookings] = await Promise.all([listLostBookings(tx, sessionIds), setClosed(tx, box.id, sessionIds, false)]);
+  const days = { ...reopened, ...daysOf(classes, box.timeZone) };
+  for (const notice of noticesFor(stakesIn({ classes, bookings, actorId }), days)) {
+    await sendNotice(tx, { ...notice, boxId: box.id, kind: 'reopened' });
+  }
+  announceAll(tx, closureAnnouncements(box.id));
+};
