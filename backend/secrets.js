@@ -28,3 +28,6 @@ export const hashSecret = (secret) =>
 /** With no hash to match, it takes as long to say no. */
 export const matchesSecret = (secretHash, secret) =>
   secretHash ? inTurn(argon2.verify, secretHash, secret.normalize('NFKC')) : hashSecret(secret).then(() => false);
+
+/** A preview's answer, with the token by which the write can tell that it still holds. */
+export const withToken = (impact) => ({ ...impact, token: digest(JSON.stringify(impact)).toString('hex') });

@@ -7,7 +7,7 @@ import { closeDays, reopen } from '../../test/support/closures.js';
 import { writeNote } from '../../test/support/coaching.js';
 import { addRivals, createScoredClass, logResult, setAttendance } from '../../test/support/community.js';
 import { overhear } from '../../test/support/events.js';
-import { requestPlan } from '../../test/support/memberships.js';
+import { grantPlan, pause, requestPlan, THREE_A_WEEK } from '../../test/support/memberships.js';
 import { addMovement, logEntry } from '../../test/support/progress.js';
 import { startTestServer } from '../../test/support/server.js';
 
@@ -34,6 +34,7 @@ const MEMBER_READS = [
   [queryKeys.monthRanking(box.id), `${boxPath}/month`],
   [queryKeys.reviewPrompt(box.id), `${boxPath}/review-prompt`],
   [queryKeys.memberships(box.id, ann.id), `${boxPath}/memberships`],
+  [queryKeys.plans(box.id), `${boxPath}/plans`],
 ];
 
 const COACH_READS = [
@@ -98,6 +99,9 @@ test("every read that one morning's changes alter is told to the phone that show
   await follow(() => admin.patch(`/classes/${past.id}`, { type: 'Strength' }));
   await follow(() => createClass(gym, { start: at('01:00') }));
   await follow(() => admin.patch(`/memberships/${ann.membership.id}`, { classesLeft: 2 }));
+  const staffRate = await follow(() => grantPlan(gym, ann, { ...THREE_A_WEEK, listed: false }));
+  const { pauses } = await follow(() => pause(gym, staffRate, MONDAY, '2027-03-09'));
+  await follow(() => admin.post(`/memberships/${staffRate.id}/pauses/${pauses[0].id}/end`));
   await follow(() => writeNote(gym, coach, ann, 'Left knee'));
   await follow(() => coach.patch('/me', { name: 'Colin' }));
 

@@ -1,6 +1,6 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { withChanges } from '@kettlehour/rules/inputs/changes';
-import { planInput } from '@kettlehour/rules/inputs/memberships';
+import { planInput, withOneLength } from '@kettlehour/rules/inputs/memberships';
 import { dateIn } from '@kettlehour/rules/time';
 import {
   deleteUnsoldPlan,
@@ -14,7 +14,10 @@ import { requireRoom } from '../services/quotas.js';
 
 const announcePlans = (tx, box) => tx.changed({ box: box.id }, SUBJECTS.plans, SUBJECTS.admin);
 
-export const listPlans = async ({ db, box }) => ({ items: await listPlansOnSale(db, box.id) });
+export const listPlans = async ({ db, box, user }) => {
+  const plans = await listPlansOnSale(db, box.id, user.id);
+  return { items: plans.filter(({ listed }) => listed), unlisted: plans.filter(({ listed }) => !listed) };
+};
 
 export const listAllPlans = async ({ db, box, now }) => ({
   items: await listPlansWithSales(db, box.id, dateIn(now, box.timeZone)),
@@ -33,7 +36,7 @@ export const editPlan = ({ tx, box, params, body }) => {
 
 export const changePlan = async (call) => {
   const current = await findPlan(call.tx, call.box.id, call.params.id);
-  return editPlan({ ...call, body: withChanges(planInput, current, call.body, 'plan') });
+  return editPlan({ ...call, body: withChanges(planInput, current, withOneLength(call.body), 'plan') });
 };
 
 export const restorePlan = (call) => editPlan({ ...call, body: { archived: false } });

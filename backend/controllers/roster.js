@@ -5,6 +5,7 @@ import { withWaitPositions } from '@kettlehour/rules/booking/views';
 import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
 import { notFound } from '@kettlehour/rules/refusal';
 import { loadState } from '../database/queries/bookingState.js';
+import { listClasses } from '../database/queries/classes.js';
 import { findLoggedResult, findRoster } from '../database/queries/roster.js';
 import { saveResult } from '../services/results.js';
 
@@ -15,7 +16,16 @@ const loadMissed = async ({ db, box, params, now }, { bookings, ...session }) =>
     .map(({ userId }) => userId);
   if (userIds.length === 0) return null;
   const scope = { boxId: box.id, userIds, sessionIds: [params.id], rosterIds: [], since: now };
-  return withLookups({ ...(await loadState(db, scope)), box, now });
+  const state = await loadState(db, scope);
+  // Their other classes are read only where a membership goes by the type.
+  const isTyped = state.memberships.some(({ classTypes }) => classTypes);
+  const sessions = isTyped
+    ? await listClasses(
+        db,
+        state.bookings.map(({ sessionId }) => sessionId),
+      )
+    : state.sessions;
+  return withLookups({ ...state, sessions, box, now });
 };
 
 export const showRoster = async (call) => {

@@ -1,4 +1,4 @@
-import { adjustInput, grantInput, requestInput } from '@kettlehour/rules/inputs/memberships';
+import { adjustInput, agreedInput, grantInput, pauseInput, requestInput } from '@kettlehour/rules/inputs/memberships';
 import {
   activateMembership,
   adjustMembership,
@@ -10,6 +10,7 @@ import {
   withdrawRequest,
 } from '../controllers/membershipChanges.js';
 import { dismissReminder, listMyMemberships, listPersonMemberships, readLedger } from '../controllers/memberships.js';
+import { pauseMembership, previewPause, previewResumption, resumeMembership } from '../controllers/pauses.js';
 import { admin, member } from '../middleware/access.js';
 
 const membershipMember = member('memberships', 'membership');
@@ -29,4 +30,9 @@ export default {
   'POST /memberships/:id/decline': { access: membershipAdmin, handle: declineRequest },
   'PATCH /memberships/:id': { access: membershipAdmin, body: adjustInput, handle: adjustMembership },
   'POST /memberships/:id/end': { access: membershipAdmin, handle: endMembership },
+
+  'POST /memberships/:id/pauses': { access: membershipAdmin, body: pauseInput, handle: pauseMembership },
+  'POST /memberships/:id/pause-impact': { access: membershipAdmin, body: pauseInput, handle: previewPause },
+  'POST /memberships/:id/pauses/:pauseId/end': { access: membershipAdmin, body: agreedInput, handle: resumeMembership },
+  'POST /memberships/:id/pauses/:pauseId/end-impact': { access: membershipAdmin, handle: previewResumption },
 };

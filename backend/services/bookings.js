@@ -1,4 +1,4 @@
-import { recheckCoverage, withdraw } from '@kettlehour/rules/booking/coverage';
+import { previewCoverage, recheckCoverage, withdraw } from '@kettlehour/rules/booking/coverage';
 import { settlePasses } from '@kettlehour/rules/booking/lateCheckIn';
 import { bookEach } from '@kettlehour/rules/booking/member';
 import { setStatus } from '@kettlehour/rules/booking/staff';
@@ -25,6 +25,13 @@ const forMember =
 
 /** After a member's memberships changed: moves or cancels the open bookings that are no longer covered. */
 export const recheckBookings = forMember(recheckCoverage);
+
+/** What `recheckBookings` would do if the member had these `memberships`. */
+export const previewBookings = async (tx, { boxId, userId, memberships }) => {
+  const scope = { boxId, userIds: [userId], sessionIds: await listBookedClassIds(tx, boxId, [userId], tx.now) };
+  return (await planChange(tx, { ...scope, rosterIds: [] }, (state) => previewCoverage(state, { userId, memberships })))
+    .answer;
+};
 
 export const withdrawBookings = forMember(withdraw);
 

@@ -16,10 +16,11 @@ export const changedIdsOf = ({ edits = [], removedIds = [] }) => [...edits.map((
 export const planClassChanges = async (tx, { boxId, actorId, edits = [], removedIds = [], added }) => {
   const changedIds = changedIdsOf({ edits, removedIds });
   const claimsTime = edits.some((edit) => 'start' in edit || 'durationMin' in edit);
-  // Only a move weighs the members' other bookings. Short of that, a deletion gives a check-in back to its pass.
-  const userIds = await listBookedUserIds(tx, changedIds, claimsTime ? undefined : 'checked_in');
-  // A move can shift which membership pays for what, and so reach the members' other classes.
-  const reachedIds = claimsTime ? await listBookedClassIds(tx, boxId, userIds, tx.now) : [];
+  // A move or a new type can shift which membership pays for what, and so reach the members' other classes.
+  const shiftsPayers = claimsTime || edits.some((edit) => 'type' in edit);
+  // Short of that, a deletion gives a check-in back to its pass.
+  const userIds = await listBookedUserIds(tx, changedIds, shiftsPayers ? undefined : 'checked_in');
+  const reachedIds = shiftsPayers ? await listBookedClassIds(tx, boxId, userIds, tx.now) : [];
   const [since] = [tx.now, ...edits.flatMap(({ start }) => start ?? [])].sort();
   const scope = { boxId, actorId, userIds, sessionIds: [...changedIds, ...reachedIds], since, claimsTime };
   return planChange(tx, scope, (state) => changeClasses(state, { edits, removedIds, added }));

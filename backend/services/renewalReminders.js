@@ -1,6 +1,6 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { groupBy } from '@kettlehour/rules/lists';
-import { isUnusedDropIn, mostUrgent } from '@kettlehour/rules/renewals';
+import { mostUrgent, reminderKind } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
 import { listReminderCandidates, markReminderSent } from '../database/queries/memberships.js';
 import { forEachBox } from './eachBox.js';
@@ -12,9 +12,8 @@ const remind = async (tx, box, userId) => {
   if (!reminderId || !(await markReminderSent(tx, reminderId, tx.now))) return;
   const membership = items.find(({ id }) => id === reminderId);
   const { name, end, daysLeft, classesLeft } = membership;
-  const kind = isUnusedDropIn(membership) ? 'unused_drop_in' : 'renewal';
   const data = { membershipId: reminderId, planName: name, end, daysLeft, classesLeft };
-  await sendNotice(tx, { userIds: [userId], boxId: box.id, kind, data });
+  await sendNotice(tx, { userIds: [userId], boxId: box.id, kind: reminderKind(membership), data });
   tx.changed({ user: userId }, SUBJECTS.memberships);
 };
 

@@ -61,24 +61,24 @@ describe('paying', () => {
 
   test('an uncounted one pays first, then the one that ends soonest', () => {
     const passes = [held('open', { classesLeft: 5, end: null }), held('soon', { classesLeft: 5, end: day(2) })];
-    assert.equal(payingMembership([...passes, held('monthly')], TODAY).id, 'monthly');
-    assert.equal(payingMembership(passes, TODAY).id, 'soon');
-    assert.equal(payingMembership(passes, day(3)).id, 'open');
+    assert.equal(payingMembership([...passes, held('monthly')], { date: TODAY }).id, 'monthly');
+    assert.equal(payingMembership(passes, { date: TODAY }).id, 'soon');
+    assert.equal(payingMembership(passes, { date: day(3) }).id, 'open');
   });
 
   test('one pays exactly when one can, whatever their order', () => {
     const property = fc.property(anyWallet, fc.nat(14).map(day), (wallet, date) => {
       const able = wallet.filter((membership) => isValidOn(membership, date) && freeClasses(membership) > 0);
-      const payer = payingMembership(wallet, date);
+      const payer = payingMembership(wallet, { date });
       assert.equal(able.includes(payer), able.length > 0);
-      assert.equal(payingMembership([...wallet].reverse(), date), payer);
-      if (!payer) assert.ok(isMembershipRefusal(membershipRefusal(wallet, date).code));
+      assert.equal(payingMembership([...wallet].reverse(), { date }), payer);
+      if (!payer) assert.ok(isMembershipRefusal(membershipRefusal(wallet, { date }).code));
     });
     fc.assert(property, { seed: 21, numRuns: 500 });
   });
 
   test('a refusal says what stands in the way', () => {
-    const why = (fields, name) => membershipRefusal([held('a', fields)], TODAY, name).message;
+    const why = (fields, name) => membershipRefusal([held('a', fields)], { date: TODAY }, name).message;
     assert.equal(why({ status: 'pending' }), 'You have no active membership');
     assert.equal(why({ classesLeft: 1, reserved: 1 }), 'Your remaining classes are all reserved');
     assert.equal(why({ start: day(2) }), 'Your membership starts on 12 April');

@@ -12,7 +12,13 @@ const inSydney = (kind, data) => ({ kind, data, boxName: 'Harbour', timeZone: 'A
 const bodyOf = (kind, data) => noticeText(inSydney(kind, data)).body;
 
 test('every kind has words, and every mailed one a whole letter', () => {
-  const plan = { planName: 'Pass', end: '2027-03-01', daysLeft: 3, classesLeft: 2 };
+  const plan = {
+    planName: 'Pass',
+    end: '2027-03-01',
+    daysLeft: 3,
+    classesLeft: 2,
+    pause: { from: '2027-02-10', to: '2027-02-19' },
+  };
   const rest = { previousStart: WOD.start, durationMin: 45, reason: 'staff', count: 2, boxName: 'Harbour' };
   const closure = { from: '2027-03-26', to: '2027-03-29', bookings: 2, coached: 1 };
   const data = { ...WOD, ...plan, ...rest, ...closure, itemKind: 'pr', rank: 2, month: '2027-01' };

@@ -88,6 +88,10 @@ test('what the plan form gives passes the server unchanged', () => {
     durationDays: null,
     durationMonths: null,
     classCount: 10,
+    classesPerWeek: null,
+    classTypes: null,
+    oncePerPerson: false,
+    listed: true,
     terms: '',
   };
   assert.deepEqual(plan, clean);

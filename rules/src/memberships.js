@@ -1,8 +1,8 @@
-import moment from 'moment-timezone';
 import { END_BEFORE_START } from './inputs/memberships.js';
 import { compareText } from './lists.js';
+import { coversType, hasWeeklyLimit, usedInWeek } from './planRules.js';
 import { badInput, ruleRefusal } from './refusal.js';
-import { addDays, addMonths, dayInMonth, daysBetween, monthOf } from './time.js';
+import { addDays, addMonths, dayAndMonth, dayInMonth, daysBetween, monthOf, spanText } from './time.js';
 
 /**
  * @typedef {object} Membership
@@ -14,6 +14,13 @@ import { addDays, addMonths, dayInMonth, daysBetween, monthOf } from './time.js'
  * @property {?number} anchorDay The day of the month that its months count from; null once its last day was changed.
  * @property {?number} classesLeft Null where classes are not counted.
  * @property {number} reserved The open bookings that each reserve one of its classes.
+ * @property {?Object<string, number>} weeks What counts against its weekly limit, by Monday.
+ * @property {{id, from, to, note}[]} pauses
+ *
+ * @typedef {object} Charge A class to pay for.
+ * @property {string} date
+ * @property {string} type
+ * @property {?string} [placedPlanId] The plan in whose week it has its place already, however full that week is.
  */
 
 const NO_EXPIRY = '9999-12-31';
@@ -22,8 +29,14 @@ export const lastDay = (membership) => membership.end ?? NO_EXPIRY;
 
 export const isCounted = (membership) => membership.classesLeft != null;
 
-export const isValidOn = (membership, date) =>
+export const pauseOn = ({ pauses }, date) => pauses?.find(({ from, to }) => from <= date && date <= to);
+
+const runsOn = (membership, date) =>
   membership.status === 'active' && membership.start <= date && date <= lastDay(membership);
+
+export const isValidOn = (membership, date) => runsOn(membership, date) && !pauseOn(membership, date);
+
+export const covers = (membership, { date, type }) => isValidOn(membership, date) && coversType(membership, type);
 
 export const isUnexpired = (membership, today) => membership.status === 'active' && today <= lastDay(membership);
 
@@ -34,35 +47,63 @@ export const isLive = (membership, today) => isUnexpired(membership, today) && m
 export const freeClasses = (membership) =>
   isCounted(membership) ? membership.classesLeft - membership.reserved : Infinity;
 
-/** Uncounted first, then the soonest end. Of two passes that end together, the emptier is used up first. */
+const hasRoomInWeek = (membership, { date, placedPlanId }) =>
+  !hasWeeklyLimit(membership) ||
+  membership.planId === placedPlanId ||
+  usedInWeek(membership, date) < membership.classesPerWeek;
+
+/** What a class costs the member: nothing, one of the week's classes of some types or of any, or one that they bought. */
+const costOf = (membership) => {
+  if (isCounted(membership)) return 3;
+  if (!hasWeeklyLimit(membership)) return 0;
+  return membership.classTypes ? 1 : 2;
+};
+
+/** The cheapest first, then the soonest end. Of two passes that end together, the emptier is used up first. */
 export const byPayingOrder = (a, b) =>
-  isCounted(a) - isCounted(b) ||
+  costOf(a) - costOf(b) ||
   compareText(lastDay(a), lastDay(b)) ||
   a.classesLeft - b.classesLeft ||
   compareText(a.id, b.id);
 
-/** The membership that pays for one more class on `date`, if any can. */
-export const payingMembership = (memberships, date) =>
-  memberships.filter((membership) => isValidOn(membership, date) && freeClasses(membership) > 0).sort(byPayingOrder)[0];
+/** The membership that pays for one more Charge, if any can. */
+export const payingMembership = (memberships, charge) =>
+  memberships
+    .filter(
+      (membership) => covers(membership, charge) && freeClasses(membership) > 0 && hasRoomInWeek(membership, charge),
+    )
+    .sort(byPayingOrder)[0];
 
 /** The app answers these by leading to the plans. */
 export const isMembershipRefusal = (code) => /^membership_/.test(code);
 
-const dayAndMonth = (date) => moment.utc(date).format('D MMMM');
-
-/** Why none pays on `date`. Staff pass `athleteName`, and the message names that athlete. */
-export const membershipRefusal = (memberships, date, athleteName) => {
+/** Why none pays for a Charge. Staff pass `athleteName`, and the message names that athlete. */
+export const membershipRefusal = (memberships, { date, type }, athleteName) => {
   const [has, whose] = athleteName ? [`${athleteName} has`, `${athleteName}'s`] : ['You have', 'Your'];
-  const active = memberships.filter((membership) => membership.status === 'active');
-  const valid = active.filter((membership) => isValidOn(membership, date));
-  if (valid.some((membership) => membership.classesLeft > 0)) {
-    return ruleRefusal('membership_reserved', `${whose} remaining classes are all reserved`);
+  const unspent = memberships.filter(({ status, classesLeft }) => status === 'active' && classesLeft !== 0);
+  const running = unspent.filter((membership) => runsOn(membership, date));
+  const fitting = running.filter((membership) => coversType(membership, type));
+  const covering = fitting.filter((membership) => isValidOn(membership, date));
+
+  const limit = covering.find((membership) => freeClasses(membership) > 0)?.classesPerWeek;
+  if (limit) {
+    const classes = limit === 1 ? '1 class' : `${limit} classes`;
+    return ruleRefusal('membership_weekly_limit', `${has} reached the limit of ${classes} a week`);
+  }
+  if (covering.length > 0) return ruleRefusal('membership_reserved', `${whose} remaining classes are all reserved`);
+  if (fitting.length > 0) {
+    return ruleRefusal('membership_paused', `${whose} membership is paused ${spanText(pauseOn(fitting[0], date))}`);
+  }
+  if (running.length > 0) {
+    const types = [...new Set(running.flatMap(({ classTypes }) => classTypes))].join(', ');
+    return ruleRefusal('membership_class_type', `${whose} membership does not cover ${type}, only ${types}`);
   }
 
-  const unspent = active.filter((membership) => membership.classesLeft !== 0);
   const [nextStart] = unspent.flatMap(({ start }) => (start > date ? [start] : [])).sort();
   if (nextStart) return ruleRefusal('membership_dates', `${whose} membership starts on ${dayAndMonth(nextStart)}`);
-  if (valid.length > 0) return ruleRefusal('membership_used_up', `${has} no classes left`);
+  if (memberships.some((membership) => runsOn(membership, date))) {
+    return ruleRefusal('membership_used_up', `${has} no classes left`);
+  }
 
   const lastEnd = unspent.map(lastDay).sort().pop();
   return lastEnd

@@ -18,6 +18,7 @@ export const QUOTAS = {
   plans: quota(500, (n) => `A box can have ${n} plans. Edit or delete one instead`),
   requests: quota(20, (n) => `You have ${n} requests waiting. Withdraw one to send another`),
   memberships: quota(5000, (n) => `One person can have ${n} memberships in a box. Extend one instead`),
+  pauses: quota(50, (n) => `A membership can have ${n} pauses. Change its last day instead`),
   notes: quota(500, (n) => `An athlete can have ${n} notes. Delete one to add another`),
   timerSessions: ownLog(20_000, 'timer sessions'),
   movements: ownLog(300, 'movements of your own'),

@@ -1,4 +1,5 @@
-import { isCounted, isLive, isValidOn, lastDay } from './memberships.js';
+import { isCounted, isLive, isValidOn, lastDay, pauseOn } from './memberships.js';
+import { hasWeeklyLimit, usedInWeek } from './planRules.js';
 import { daysBetween, epochMs } from './time.js';
 
 export const REMIND_AT_DAYS = 7;
@@ -47,17 +48,23 @@ export const mostUrgent = (memberships, today) =>
     .filter((membership) => !membership.reminderDismissed && needsRenewal(membership, memberships, today))
     .sort(byUrgency)[0];
 
+export const reminderKind = (membership) => {
+  if (isUnusedDropIn(membership)) return 'unused_drop_in';
+  return membership.oncePerPerson ? 'trial_ending' : 'renewal';
+};
+
 /** Extended or topped up: a new period, which may remind again. */
 export const startsNewPeriod = (before, after) =>
   lastDay(after) > lastDay(before) || after.classesLeft > before.classesLeft;
 
-/** @returns {'pending' | 'ended' | 'expired' | 'used_up' | 'upcoming' | 'expiring' | 'active'} */
+/** @returns {'pending' | 'ended' | 'expired' | 'used_up' | 'upcoming' | 'paused' | 'expiring' | 'active'} */
 export const phaseOf = (membership, today) => {
   if (membership.status === 'pending') return 'pending';
   if (membership.endedOn) return 'ended';
   if (membership.status === 'expired' || lastDay(membership) < today) return 'expired';
   if (membership.classesLeft === 0) return 'used_up';
   if (membership.start > today) return 'upcoming';
+  if (pauseOn(membership, today)) return 'paused';
   return isRunningOut(membership, today) && !isUnusedDropIn(membership) ? 'expiring' : 'active';
 };
 
@@ -70,5 +77,6 @@ export const membershipView = (membership, today) => {
     status: isOver ? 'expired' : membership.status,
     phase,
     daysLeft: isOver ? null : daysLeft(membership, today),
+    thisWeek: hasWeeklyLimit(membership) ? usedInWeek(membership, today) : null,
   };
 };

@@ -50,6 +50,12 @@ export const mondayOf = (date) => addDays(date, 1 - weekdayOf(date));
 
 export const datesFrom = (first, count) => Array.from({ length: count }, (_, index) => addDays(first, index));
 
+/** "19 March" */
+export const dayAndMonth = (date) => moment.utc(date).format('D MMMM');
+
+export const spanText = ({ from, to }) =>
+  from === to ? `on ${dayAndMonth(from)}` : `from ${dayAndMonth(from)} to ${dayAndMonth(to)}`;
+
 export const monthOf = (date) => date.slice(0, 7);
 
 export const addMonths = (month, count) => moment.utc(month, 'YYYY-MM').add(count, 'months').format('YYYY-MM');

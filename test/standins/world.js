@@ -8,6 +8,7 @@ import closures from './routes/closures.js';
 import coaching from './routes/coaching.js';
 import community from './routes/community.js';
 import memberships from './routes/memberships.js';
+import pauses from './routes/pauses.js';
 import progress from './routes/progress.js';
 import results from './routes/results.js';
 import timerSessions from './routes/timerSessions.js';
@@ -24,6 +25,7 @@ const ROUTES = {
   ...coaching,
   ...community,
   ...memberships,
+  ...pauses,
   ...progress,
   ...results,
   ...timerSessions,

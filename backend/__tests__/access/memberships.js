@@ -1,12 +1,18 @@
-import { createPlan, grantPlan, PASS, requestPlan } from '../../../test/support/memberships.js';
+import { createPlan, grantPlan, PASS, pause, requestPlan } from '../../../test/support/memberships.js';
 
-const planBody = { ...PASS, price: '150', terms: 'Not transferable.' };
+const planRules = { classesPerWeek: 3, classTypes: ['WOD'], oncePerPerson: true, listed: false };
+const planBody = { ...PASS, ...planRules, price: '150', terms: 'Not transferable.' };
 const period = { start: '2027-03-01', end: '2027-04-15', classesLeft: 4, note: 'From the paper card' };
 
 const on = (arrange, body) => async (gym) => ({ params: { id: (await arrange(gym)).id }, body });
 
 const membersRequest = (gym) => requestPlan(gym, gym.member);
 const membersPass = (gym) => grantPlan(gym, gym.member, PASS);
+const away = { from: '2027-03-10', to: '2027-03-19', note: 'Holiday' };
+const onPause = async (gym) => {
+  const { id, pauses } = await pause(gym, await membersPass(gym), away.from, away.to);
+  return { params: { id, pauseId: pauses[0].id } };
+};
 
 export default {
   'GET /boxes/:id/plans': { allow: 'member' },
@@ -42,4 +48,9 @@ export default {
   'POST /memberships/:id/decline': { allow: 'admin', request: on(membersRequest) },
   'PATCH /memberships/:id': { allow: 'admin', request: on(membersPass, period) },
   'POST /memberships/:id/end': { allow: 'admin', request: on(membersPass) },
+
+  'POST /memberships/:id/pauses': { allow: 'admin', request: on(membersPass, away) },
+  'POST /memberships/:id/pause-impact': { allow: 'admin', request: on(membersPass, away) },
+  'POST /memberships/:id/pauses/:pauseId/end': { allow: 'admin', request: onPause },
+  'POST /memberships/:id/pauses/:pauseId/end-impact': { allow: 'admin', request: onPause },
 };

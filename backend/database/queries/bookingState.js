@@ -20,7 +20,13 @@ const orOnRoster = (sessionIds, bookingId) =>
 const orPaidFor = (sessionIds) =>
   sql`OR id IN (SELECT membership_id FROM bookings WHERE session_id = ANY(${sessionIds}))`;
 
-/** Bookings and memberships that were over before `since` and before these classes stay unread. */
+const WEEK = sql`interval '7 days'`;
+
+// A weekly limit also counts the check-ins of the days before.
+const isInReach = sql`b.starts_at > earliest - ${WEEK} AND (b.starts_at > earliest OR (b.status = 'checked_in'
+  AND (SELECT classes_per_week FROM memberships WHERE id = b.membership_id) IS NOT NULL))`;
+
+/** Bookings and memberships that were over before the week of `since` and of these classes stay unread. */
 export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, bookingId, since }) => db.one`
   WITH sessions AS (
     SELECT c.* FROM unnest(${sessionIds}::uuid[]) wanted (id),
@@ -39,14 +45,16 @@ export const loadState = (db, { boxId, sessionIds, rosterIds, userIds, bookingId
         (date_part('epoch', b.ends_at - b.starts_at) / 60)::integer AS "durationMin",
         CASE b.box_id WHEN ${boxId} THEN ${boxOf(boxId)} ELSE ${boxOf(sql`b.box_id`)} END AS box
       FROM bookings b
-      WHERE (b.user_id = ANY(${userIds}) AND b.status <> 'cancelled' AND b.starts_at > earliest)
+      WHERE (b.user_id = ANY(${userIds}) AND b.status <> 'cancelled' AND ${isInReach})
         ${rosterIds.length > 0 ? orOnRoster(rosterIds, bookingId) : sql``}
       ORDER BY b.arrival`)} AS bookings,
     ${jsonList(sql`
-      SELECT id, user_id AS "userId", status, start_date AS start, end_date AS end, classes_left AS "classesLeft"
+      SELECT id, user_id AS "userId", plan_id AS "planId", status, start_date AS start, end_date AS end,
+        classes_left AS "classesLeft", classes_per_week AS "classesPerWeek", class_types AS "classTypes", pauses
       FROM memberships
       WHERE user_id = ANY(${userIds}) AND box_id = ${boxId} AND (
-        coalesce(end_date, 'infinity') >= earliest::date ${rosterIds.length > 0 ? orPaidFor(rosterIds) : sql``})`)} AS memberships,
+        coalesce(end_date, 'infinity') >= (earliest - ${WEEK})::date
+        ${rosterIds.length > 0 ? orPaidFor(rosterIds) : sql``})`)} AS memberships,
     ${jsonList(sql`
       SELECT u.id, u.name, (SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = u.id)
       FROM users u WHERE u.id = ANY(${userIds})`)} AS people,

@@ -1,5 +1,7 @@
+import { startsWithin } from '@kettlehour/rules/classTimes';
+import { weeksOf } from '@kettlehour/rules/planRules';
 import { REMIND_AT_CLASSES, REMIND_AT_DAYS } from '@kettlehour/rules/renewals';
-import { addDays } from '@kettlehour/rules/time';
+import { addDays, dateIn, mondayOf, startOfDay } from '@kettlehour/rules/time';
 import { person } from '../people.js';
 import { assigned, inserted, sql } from '../sql.js';
 import { reservesClassSql } from './bookings.js';
@@ -7,7 +9,7 @@ import { reservesClassSql } from './bookings.js';
 const MOST_LEDGER_LINES = 3000;
 
 const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.price_minor, m.currency, m.duration_days,
-  m.duration_months, m.class_count, m.terms,
+  m.duration_months, m.class_count, m.classes_per_week, m.class_types, m.once_per_person, m.terms, m.pauses,
   m.status, m.start_date AS start, m.end_date AS end, m.anchor_day, m.classes_left, m.ended_on, m.created_at,
   m.reminder_dismissed_at IS NOT NULL AS reminder_dismissed`;
 
@@ -15,12 +17,34 @@ const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.pri
 export const isUnexpiredSql = (today) => sql`(status = 'active' AND (end_date >= ${today} OR end_date IS NULL))`;
 export const isLiveSql = (today) => sql`(${isUnexpiredSql(today)} AND classes_left IS DISTINCT FROM 0)`;
 
-/** All that one member holds or has held in a box, newest first. */
-export const listMemberships = (db, box, userId, now) => db.all`
-  SELECT ${membershipFields},
-    (SELECT count(*) FROM bookings b WHERE b.membership_id = m.id AND ${reservesClassSql(now)}) AS reserved
-  FROM memberships m WHERE m.user_id = ${userId} AND m.box_id = ${box.id}
-  ORDER BY m.created_at DESC, m.start_date DESC, m.id`;
+/** All that one member holds or has held in a box, newest first. Their `weeks` begin with this one. */
+export const listMemberships = async (db, { id: boxId, timeZone }, userId, now) => {
+  const weekStart = startOfDay(mondayOf(dateIn(now, timeZone)), timeZone);
+  const memberships = await db.all`
+    SELECT ${membershipFields},
+      (SELECT count(*) FROM bookings b WHERE b.membership_id = m.id AND ${reservesClassSql(now)}) AS reserved,
+      CASE WHEN m.classes_per_week IS NOT NULL THEN ARRAY(
+        SELECT iso(b.starts_at) FROM bookings b
+        WHERE b.membership_id = m.id AND b.starts_at >= ${weekStart}
+          AND (b.status = 'checked_in' OR ${reservesClassSql(now)})) END AS starts
+    FROM memberships m WHERE m.user_id = ${userId} AND m.box_id = ${boxId}
+    ORDER BY m.created_at DESC, m.start_date DESC, m.id`;
+  const uses = memberships.flatMap(({ id, starts }) => starts?.map((start) => ({ membershipId: id, start })) ?? []);
+  return memberships.map(({ starts, ...membership }) => ({
+    ...membership,
+    weeks: weeksOf(membership, { memberships, uses, timeZone }),
+  }));
+};
+
+/** The days from `from` to `to` on which a member's memberships of one plan paid for a check-in. */
+export const listCheckInDates = async (db, { timeZone }, { userId, planId }, { from, to }) => {
+  const starts = startsWithin(from, to, timeZone);
+  const checkIns = await db.all`
+    SELECT b.starts_at FROM bookings b JOIN memberships m ON m.id = b.membership_id
+    WHERE b.user_id = ${userId} AND b.starts_at >= ${starts.from} AND b.starts_at < ${starts.before}
+      AND b.status = 'checked_in' AND m.plan_id = ${planId}`;
+  return checkIns.map(({ startsAt }) => dateIn(startsAt, timeZone));
+};
 
 export const findMembership = (db, id) => db.one`SELECT ${membershipFields} FROM memberships m WHERE m.id = ${id}`;
 
@@ -37,9 +61,10 @@ export const insertMembership = (tx, { start, end, ...membership }) => {
     ON CONFLICT DO NOTHING RETURNING id, user_id`;
 };
 
-export const updateMembership = (tx, { id, boxId }, { start, end, ...changes }) => {
+export const updateMembership = (tx, { id, boxId }, { start, end, pauses, ...changes }) => {
   tx.requireLock(boxId);
-  return tx.run`UPDATE memberships SET ${assigned({ ...changes, startDate: start, endDate: end })} WHERE id = ${id}`;
+  const columns = { ...changes, startDate: start, endDate: end, pauses: JSON.stringify(pauses) };
+  return tx.run`UPDATE memberships SET ${assigned(columns)} WHERE id = ${id}`;
 };
 
 export const deleteMembership = (tx, { id, boxId }) => {
@@ -61,7 +86,7 @@ export const insertLedgerLine = (tx, boxId, line) => {
 };
 
 export const listLedger = (db, membershipId) => db.all`
-  SELECT l.id, l.at, l.reason, l.change, l.balance, l.dates, l.note, ${person('u')} AS by,
+  SELECT l.id, l.at, l.reason, l.change, l.balance, l.dates, l.pause, l.note, ${person('u')} AS by,
     CASE WHEN c.id IS NOT NULL THEN json_build_object('id', c.id, 'type', c.type, 'start', iso(c.starts_at)) END AS session
   FROM membership_ledger l LEFT JOIN users u ON u.id = l.by_user_id LEFT JOIN classes c ON c.id = l.session_id
   WHERE l.membership_id = ${membershipId} ORDER BY l.position DESC LIMIT ${MOST_LEDGER_LINES}`;

@@ -3,7 +3,7 @@ import { assigned, inserted, sql } from '../sql.js';
 import { isLiveSql } from './memberships.js';
 
 const planFields = sql`p.id, p.box_id, p.name, p.price_minor, p.currency, p.duration_days, p.duration_months,
-  p.class_count, p.terms, p.archived`;
+  p.class_count, p.classes_per_week, p.class_types, p.once_per_person, p.listed, p.terms, p.archived`;
 
 const NO_LIMIT = Number.MAX_SAFE_INTEGER;
 
@@ -17,8 +17,14 @@ const byShelfOrder = (one, other) =>
   roughDays(one) - roughDays(other) ||
   byName(one, other);
 
-export const listPlansOnSale = async (db, boxId) =>
-  (await db.all`SELECT ${planFields} FROM plans p WHERE p.box_id = ${boxId} AND NOT p.archived`).sort(byShelfOrder);
+/** Those that one person may see: the rules' `isShownTo`. */
+export const listPlansOnSale = async (db, boxId, userId) => {
+  const plans = await db.all`
+    SELECT ${planFields} FROM plans p
+    WHERE p.box_id = ${boxId} AND NOT p.archived AND (p.listed OR p.id = ANY(ARRAY(
+      SELECT plan_id FROM memberships WHERE user_id = ${userId} AND status = 'active')))`;
+  return plans.sort(byShelfOrder);
+};
 
 export const listPlansWithSales = async (db, boxId, today) => {
   const plans = await db.all`

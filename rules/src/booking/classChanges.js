@@ -1,10 +1,10 @@
 import moment from 'moment-timezone';
 import { hasEnded, hasStarted } from '../classTimes.js';
 import { forbidden, notFound, ruleRefusal } from '../refusal.js';
-import { epochMs } from '../time.js';
-import { isRetimed, tellOfAddition, tellOfEdit, tellOfRemoval } from './classNotices.js';
+import { epochMs, mondayOf } from '../time.js';
+import { isRetimed, isRetyped, tellOfAddition, tellOfEdit, tellOfRemoval } from './classNotices.js';
 import { reassignReservations } from './coverage.js';
-import { clashesOf, classDate, overlapFor } from './eligibility.js';
+import { clashesOf, classDate, limitedPlanIdOf, overlapFor } from './eligibility.js';
 import { liveBookingsIn, sessionById } from './lookups.js';
 import { moveTo, promote, tellMember } from './moves.js';
 import { reservesClass, seatsInUse, seatsTaken } from './seats.js';
@@ -59,14 +59,16 @@ const clearAttendance = (state, booking, session) => {
 
 const carryBookings = (state, { before, session }) => {
   const isOtherDay = classDate(state, before) !== classDate(state, session);
+  const isOtherWeek = mondayOf(classDate(state, before)) !== mondayOf(classDate(state, session));
   const isPostponed = (isOtherDay || hasEnded(before, state.now)) && !hasStarted(session, state.now);
   const bookings = liveBookingsIn(state, session);
   for (const booking of bookings) {
     const hadClass = booking.status === 'checked_in' || reservesClass(booking, state.now);
     Object.assign(booking, { start: session.start, durationMin: session.durationMin });
     if (isPostponed) clearAttendance(state, booking, session);
-    // One that had let go of its class of the pass gets only what the member's other bookings leave over.
-    if (!hadClass && reservesClass(booking, state.now)) booking.membershipId = null;
+    // One that had let go of its class of the pass, or is new to its week, gets only what the member's others leave over.
+    const isNewcomer = !hadClass || (isOtherWeek && limitedPlanIdOf(state, booking));
+    if (isNewcomer && reservesClass(booking, state.now)) booking.membershipId = null;
   }
   return bookings.filter(({ userId }) => userId);
 };
@@ -85,7 +87,7 @@ const cancelInvalid = (state, carried) => {
     if (overlapFor(state, claim)) cancelFor(booking, 'overlap');
   }
   for (const userId of userIds) {
-    for (const booking of reassignReservations(state, userId)) cancelFor(booking, 'membership');
+    for (const { booking, reason } of reassignReservations(state, userId)) cancelFor(booking, reason);
   }
 };
 
@@ -107,7 +109,7 @@ export const changeClasses = (state, { edits = [], removedIds = [], added = [] }
   const edited = edits.map((edit) => applyEdit(state, edit));
   cancelInvalid(
     state,
-    edited.filter(isRetimed).flatMap((edit) => carryBookings(state, edit)),
+    edited.filter((edit) => isRetimed(edit) || isRetyped(edit)).flatMap((edit) => carryBookings(state, edit)),
   );
   for (const edit of edited) tellOfEdit(state, edit);
   for (const session of added) tellOfAddition(state, session);

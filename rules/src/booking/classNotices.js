@@ -1,6 +1,6 @@
 import { hasEnded } from '../classTimes.js';
+import { isSameType } from '../planRules.js';
 import { dateIn } from '../time.js';
-import { searchKey } from '../typed.js';
 import { notify } from './decide.js';
 import { classDate } from './eligibility.js';
 import { liveBookingsIn } from './lookups.js';
@@ -12,9 +12,7 @@ const membersIn = (state, session) => liveBookingsIn(state, session).flatMap(({ 
 export const isRetimed = ({ before, session }) =>
   before.start !== session.start || before.durationMin !== session.durationMin;
 
-// A mended capital or accent is the same class.
-const isRetyped = ({ before, session }) =>
-  before.type !== session.type && searchKey(before.type) !== searchKey(session.type);
+export const isRetyped = ({ before, session }) => !isSameType(before.type, session.type);
 
 /** Nobody is told of their own doing or of a closed class, and upkeep has notices of its own. */
 const tellCoach = (state, session, kind, detail) => {

@@ -18,7 +18,8 @@ import { isMissed } from './seats.js';
  *   box}[]} bookings
  *   In order of arrival: those of the people in question, in every box ({id, name, timeZone}), and the waitlist of
  *   each class where a seat may come free.
- * @property {{id, userId, status, start, end, classesLeft}[]} memberships Those people's, in this box.
+ * @property {{id, userId, planId, status, start, end, classesLeft, classesPerWeek, classTypes, pauses}[]} memberships
+ *   Those people's, in this box.
  * @property {{id, name, role}[]} people `role` is null for someone who has left the box.
  */
 

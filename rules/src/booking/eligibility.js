@@ -1,30 +1,61 @@
 import { classEnd, hasEnded, overlaps } from '../classTimes.js';
 import { membershipRefusal, payingMembership } from '../memberships.js';
+import { hasWeeklyLimit, weeksOf } from '../planRules.js';
 import { checkQuota } from '../quotas.js';
 import { ruleRefusal } from '../refusal.js';
 import { dateIn, epochMs, timeIn, zoneCity } from '../time.js';
-import { bookingsOf, membershipsOf } from './lookups.js';
-import { claimsTime, reservesClass } from './seats.js';
+import { bookingsOf, membershipById, membershipsOf, sessionOf } from './lookups.js';
+import { claimsTime, countsInWeek, reservesClass } from './seats.js';
 
 // A claim is one member's wish for one class: { userId, session, ignoring?, athleteName? }. `ignoring` is a booking
-// whose time and reserved class do not count against it. With `athleteName`, for staff, a refusal names the athlete.
+// whose time, reserved class and place in the week do not count against it. With `athleteName`, for staff, a refusal
+// names the athlete.
 
 const otherBookings = (state, { userId, ignoring }) =>
   bookingsOf(state, userId).filter((booking) => booking !== ignoring);
 
 export const classDate = (state, session) => dateIn(session.start, state.box.timeZone);
 
-/** The member's memberships, each with the count of classes that their other bookings reserve. */
+/** The claim that a booking stands for. */
+export const claimOf = (state, booking) => ({
+  userId: booking.userId,
+  session: sessionOf(state, booking),
+  ignoring: booking,
+});
+
+/** The member's memberships, each with the classes that their other bookings have `reserved`, and their `weeks`. */
 export const membershipsFor = (state, claim) => {
-  const reservations = otherBookings(state, claim).filter((booking) => reservesClass(booking, state.now));
-  return membershipsOf(state, claim.userId).map((membership) => ({
+  const memberships = membershipsOf(state, claim.userId);
+  const uses = otherBookings(state, claim).filter((booking) => countsInWeek(booking, state.now));
+  const reservations = uses.filter((booking) => reservesClass(booking, state.now));
+  return memberships.map((membership) => ({
     ...membership,
     reserved: reservations.filter(({ membershipId }) => membershipId === membership.id).length,
+    weeks: weeksOf(membership, { memberships, uses, timeZone: state.box.timeZone }),
   }));
 };
 
-export const payerFor = (state, claim) =>
-  payingMembership(membershipsFor(state, claim), classDate(state, claim.session));
+/** The plan with a weekly limit that pays for a booking, or null. */
+export const limitedPlanIdOf = (state, booking) => {
+  const payer = membershipById(state, booking.membershipId);
+  return payer && hasWeeklyLimit(payer) ? payer.planId : null;
+};
+
+/** A booking keeps its place in the week through a check-in or a correction, and hands it on in a switch. */
+export const chargeOf = (state, { session, ignoring }) => {
+  const hasPlace = ignoring && (ignoring.sessionId === session.id || countsInWeek(ignoring, state.now));
+  return {
+    date: classDate(state, session),
+    type: session.type,
+    placedPlanId: hasPlace ? limitedPlanIdOf(state, ignoring) : null,
+  };
+};
+
+export const payerFor = (state, claim) => payingMembership(membershipsFor(state, claim), chargeOf(state, claim));
+
+/** Why a claim has no payer. */
+export const refusalFor = (state, claim) =>
+  membershipRefusal(membershipsFor(state, claim), chargeOf(state, claim), claim.athleteName);
 
 export const overlapFor = (state, claim) =>
   otherBookings(state, claim).find((booking) => claimsTime(booking, state.now) && overlaps(booking, claim.session));
@@ -45,7 +76,7 @@ export const clashesOf = (state, userId) => {
 export const requirePayer = (state, claim) => {
   const payer = payerFor(state, claim);
   if (payer) return payer;
-  throw membershipRefusal(membershipsFor(state, claim), classDate(state, claim.session), claim.athleteName);
+  throw refusalFor(state, claim);
 };
 
 export const requireBookingQuota = (state, userId) => {

@@ -1,6 +1,6 @@
 import { isCounted, isValidOn } from '../memberships.js';
 import { classDate, payerFor } from './eligibility.js';
-import { bookingById, bookingsOf, membershipById, membershipsOf } from './lookups.js';
+import { bookingById, bookingsOf, membershipById, membershipsOf, sessionOf } from './lookups.js';
 import { moveTo, release, tellMember } from './moves.js';
 import { isMissed, reservesClass } from './seats.js';
 
@@ -8,14 +8,16 @@ import { isMissed, reservesClass } from './seats.js';
 
 export const SETTLE_AFTER_MIN = 5;
 
-const freePayer = (state, booking) => payerFor(state, { session: booking, userId: booking.userId });
+// A booking has all of its class that matters here but the type.
+const freePayer = (state, booking) =>
+  payerFor(state, { session: sessionOf(state, booking) ?? booking, userId: booking.userId });
 
 const latePayer = (state, booking) => {
   const own = membershipById(state, booking.membershipId);
   const free = freePayer(state, booking);
   if (free && !isCounted(free)) return free;
   if (!own || !isValidOn(own, classDate(state, booking))) return free;
-  return own.classesLeft > 0 ? own : undefined;
+  return own.classesLeft === 0 ? undefined : own;
 };
 
 /** The newest of the bookings that `pass` pays for, past the first `count`. */

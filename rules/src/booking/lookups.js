@@ -44,3 +44,9 @@ export const appendBooking = (state, booking) => {
   state.lookups.bookingsByClass.set(sessionId, [...bookingsIn(state, sessionId), booking]);
   state.lookups.bookingsByMember.set(userId, [...bookingsOf(state, userId), booking]);
 };
+
+/** For a preview: the rules then find these for the member, and nothing of them is stored. */
+export const supposeMemberships = ({ lookups }, userId, memberships) => {
+  lookups.membershipsByMember.set(userId, memberships);
+  for (const membership of memberships) lookups.memberships.set(membership.id, membership);
+};

@@ -37,3 +37,6 @@ export const claimsTime = (booking, now) => usesSeat(booking.status) || isInLine
 /** A seat reserves one class of a pass until the class ends; a waitlist place, until it starts. */
 export const reservesClass = (booking, now) =>
   isInLine(booking, now) || (booking.status === 'booked' && !hasEnded(booking, now));
+
+/** Whether a booking counts against a weekly limit. An absence costs nothing here either. */
+export const countsInWeek = (booking, now) => booking.status === 'checked_in' || reservesClass(booking, now);

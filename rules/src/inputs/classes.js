@@ -9,7 +9,8 @@ const MAX_DAILY_TIMES = 24;
 
 const sortedOnce = (values) => [...new Set(values)].sort();
 
-const classType = line('a class type', 60);
+export const classType = line('a class type', 60);
+export const impactToken = optional(line('the token of a preview', 64));
 
 const shared = {
   type: classType,
@@ -57,7 +58,7 @@ export const seriesInput = z
 export const classScopeInput = z.object({
   scope: oneOf(['this', 'following'], 'which classes').default('this'),
   only: optional(oneOf(['time', 'weekday_time'], 'which classes')),
-  impactToken: optional(line('the token of a preview', 64)),
+  impactToken,
 });
 
 export const classChangeInput = classFields.extend(pattern).partial().extend(classScopeInput.shape);

@@ -1,16 +1,31 @@
 import { z } from 'zod';
+import { isSameType } from '../planRules.js';
 import { CURRENCIES, readPrice } from '../prices.js';
-import { date, id, line, oneOf, optional, paragraph, whole } from './fields.js';
+import { daysBetween } from '../time.js';
+import { classType, impactToken } from './classes.js';
+import { date, flag, id, line, oneOf, optional, paragraph, whole } from './fields.js';
 
 const MAX_PRICE_MINOR = 999_999_999_999;
 const MAX_DAYS = 3660;
 const MAX_MONTHS = 120;
 const MAX_CLASSES = 1000;
+const MAX_WEEKLY_CLASSES = 50;
+const MAX_CLASS_TYPES = 50;
+const MAX_PAUSE_DAYS = 730;
 const MAX_PLAN_TERMS = 4000;
 
 const PRICE_TOO_HIGH = 'Enter a lower price';
 
 const currency = z.string('Choose a currency').trim().toUpperCase().pipe(oneOf(CURRENCIES, 'a currency'));
+
+/** None chosen means every type. */
+const classTypes = z
+  .array(classType, 'Choose class types')
+  .max(MAX_CLASS_TYPES, `Choose at most ${MAX_CLASS_TYPES} class types`)
+  .transform((types) => types.filter((type, index) => types.findIndex((each) => isSameType(each, type)) === index))
+  .transform((types) => (types.length > 0 ? types : null));
+
+const NO_RULES = { durationDays: null, durationMonths: null, classCount: null, classesPerWeek: null, classTypes: null };
 
 const checkPlan = (plan, context) => {
   const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
@@ -34,18 +49,27 @@ export const planInput = z
     durationDays: optional(whole(1, MAX_DAYS)),
     durationMonths: optional(whole(1, MAX_MONTHS)),
     classCount: optional(whole(1, MAX_CLASSES)),
+    classesPerWeek: optional(whole(1, MAX_WEEKLY_CLASSES)),
+    classTypes: optional(classTypes),
+    oncePerPerson: flag().default(false),
+    listed: flag().default(true),
     terms: optional(paragraph(MAX_PLAN_TERMS)),
   })
   // Also beside other errors, so that a form shows them all at once.
   .superRefine(checkPlan, { when: ({ value }) => typeof value === 'object' && value !== null })
-  .transform(({ price, durationDays = null, durationMonths = null, classCount = null, terms, ...plan }) => ({
+  .transform(({ price, terms, ...plan }) => ({
+    ...NO_RULES,
     ...plan,
     ...(price !== undefined && readPrice(price, plan.currency)),
-    durationDays,
-    durationMonths,
-    classCount,
     terms: terms ?? '',
   }));
+
+/** Among a plan's changes, a length in one unit replaces that in the other. */
+export const withOneLength = (changes) => ({
+  ...(changes.durationDays && { durationMonths: null }),
+  ...(changes.durationMonths && { durationDays: null }),
+  ...changes,
+});
 
 export const requestInput = z.object({ planId: id('a plan') });
 
@@ -70,3 +94,14 @@ export const grantInput = z
 export const adjustInput = z
   .object({ start: date().optional(), end: optional(date()), classesLeft: whole(0, MAX_CLASSES).optional(), note })
   .refine(...inOrder);
+
+/** With the `impactToken` of a preview, the change is refused if it would no longer do just that. */
+export const agreedInput = z.object({ impactToken });
+
+export const pauseInput = agreedInput
+  .extend({ from: date(), to: date(), note })
+  .refine(({ from, to }) => !(to < from), { path: ['to'], error: END_BEFORE_START })
+  .refine(({ from, to }) => !(daysBetween(from, to) >= MAX_PAUSE_DAYS), {
+    path: ['to'],
+    error: `A pause lasts at most ${MAX_PAUSE_DAYS} days`,
+  });

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 import { REMIND_AT_DAYS } from '../renewals.js';
-import { dateIn, timeIn } from '../time.js';
+import { dateIn, spanText, timeIn } from '../time.js';
 
 // A notice here is { kind, data, boxName, timeZone, personName }. It may be read days later, so none says "today".
 
@@ -33,6 +33,9 @@ const SEE_YOUR_CLASSES = 'Your classes are in the app, under Classes in coach mo
 const CANCEL_REASONS = {
   overlap: 'it has moved onto another of your classes',
   membership: 'no membership of yours covers it',
+  weekly_limit: 'your membership allows no more classes that week',
+  class_type: 'your membership does not cover that type of class',
+  paused: 'your membership is paused then',
   late_check_in: 'a late check-in for an earlier class took its class of your pass',
   staff: 'a coach took you off the list',
 };
@@ -56,6 +59,18 @@ const describeAdjustment = ({ classesLeft, renewalStart, note, ...period }) =>
     renewalStart && `Your renewal now starts on ${formatDate(renewalStart, 'D MMM')}.`,
     note && `Reason: ${note}`,
   );
+
+const describePause =
+  (state) =>
+  ({ planName, pause, end, renewalStart, note }) =>
+    [
+      `${planName} is ${state} ${spanText(pause)}.`,
+      end && `It now ends on ${formatDate(end, 'D MMMM YYYY')}.`,
+      renewalStart && `Your renewal now starts on ${formatDate(renewalStart, 'D MMMM')}.`,
+      note && `Reason: ${note}`,
+    ]
+      .filter(Boolean)
+      .join(' ');
 
 const describeRemoval = ({ bookings }) => {
   const cancelled = bookings === 1 ? 'Your booking is cancelled. ' : `Your ${bookings} bookings are cancelled. `;
@@ -183,11 +198,26 @@ const WORDS = {
     body: ({ planName }) => `The box has ended your ${planName}.`,
     next: 'The front desk can tell you more.',
   },
+  membership_paused: {
+    title: () => 'Membership paused',
+    body: describePause('paused'),
+    next: 'If you are back sooner, the front desk can end the pause.',
+  },
+  membership_resumed: {
+    title: () => 'Pause ended',
+    body: describePause('no longer paused'),
+    next: 'Open the schedule in the app to book your classes.',
+  },
   unused_drop_in: { title: ({ planName }) => planName, body: ({ classesLeft }) => `${describeBalance(classesLeft)}.` },
   renewal: {
     title: () => 'Time to renew',
     body: describeRenewal,
     next: 'Re-enroll under Memberships in the app, then pay at the front desk.',
+  },
+  trial_ending: {
+    title: () => 'Time to choose a plan',
+    body: describeRenewal,
+    next: 'Request a plan under Memberships in the app, then pay at the front desk.',
   },
   box_handed_over: {
     title: () => "You're now an admin",

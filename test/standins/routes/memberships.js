@@ -1,27 +1,31 @@
+import { recheckCoverage } from '@kettlehour/rules/booking/coverage';
 import { byId } from '@kettlehour/rules/booking/decide';
 import { membershipsFor } from '@kettlehour/rules/booking/eligibility';
 import { withLookups } from '@kettlehour/rules/booking/lookups';
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { planInput, requestInput } from '@kettlehour/rules/inputs/memberships';
-import { activation } from '@kettlehour/rules/memberships';
+import { grantInput, planInput, requestInput } from '@kettlehour/rules/inputs/memberships';
+import { activation, grant } from '@kettlehour/rules/memberships';
+import { asRequested, asSold, isShownTo, requireFirstTime } from '@kettlehour/rules/planRules';
 import { notFound } from '@kettlehour/rules/refusal';
 import { mostUrgent, membershipView } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
 import { admin, member } from '../access.js';
-import { stateOf } from '../bookingSteps.js';
+import { runChange, stateOf } from '../bookingSteps.js';
 
 const REQUEST = {
   status: 'pending',
   start: null,
   end: null,
+  anchorDay: null,
   classesLeft: null,
+  pauses: [],
   endedOn: null,
   reminderDismissed: false,
 };
 
-const todayOf = ({ now, box }) => dateIn(now, box.timeZone);
+export const todayOf = ({ now, box }) => dateIn(now, box.timeZone);
 
-const heldBy = (call, userId) => membershipsFor(withLookups(stateOf(call)), { userId }).reverse();
+export const heldBy = (call, userId) => membershipsFor(withLookups(stateOf(call)), { userId }).reverse();
 
 const viewOf = (call, { id, userId }) => membershipView(byId(heldBy(call, userId), id), todayOf(call));
 
@@ -33,34 +37,67 @@ const createPlan = ({ world, box, body }) => {
   return plan;
 };
 
-const listMine = (call) => {
-  const held = heldBy(call, call.user.id);
+const listPlans = (call) => {
+  const plans = plansOf(call).filter((plan) => isShownTo(plan, heldBy(call, call.user.id)));
+  return { items: plans.filter(({ listed }) => listed), unlisted: plans.filter(({ listed }) => !listed) };
+};
+
+const listHeld = (call, userId) => {
+  const held = heldBy(call, userId);
   return { items: held.map((each) => viewOf(call, each)), reminderId: mostUrgent(held, todayOf(call))?.id ?? null };
 };
 
-const requestMembership = (call) => {
-  const { world, user, body, now } = call;
-  const plan = byId(plansOf(call), body.planId);
+const requirePlan = (call) => {
+  const plan = byId(plansOf(call), call.body.planId);
   if (!plan) throw notFound('plan');
-  const { archived, ...sold } = plan;
-  const membership = { ...sold, ...REQUEST, id: world.newId(), planId: plan.id, userId: user.id, createdAt: now };
+  return plan;
+};
+
+const addMembership = ({ world, now }, userId, sold) => {
+  const membership = { ...sold, ...REQUEST, id: world.newId(), userId, createdAt: now };
   world.memberships.push(membership);
+  return membership;
+};
+
+export const afterMembershipChanged = (call, membership) => {
+  runChange(call, (state) => recheckCoverage(state, membership));
+  call.world.changed({ user: membership.userId }, SUBJECTS.memberships, SUBJECTS.plans);
   return viewOf(call, membership);
+};
+
+const begin = (call, membership, period) =>
+  afterMembershipChanged(call, Object.assign(membership, period, { status: 'active' }));
+
+const requestMembership = (call) => {
+  const sold = asRequested(requirePlan(call), heldBy(call, call.user.id));
+  return viewOf(call, addMembership(call, call.user.id, sold));
 };
 
 const activate = (call) => {
-  const membership = byId(call.world.memberships, call.params.id);
-  Object.assign(membership, activation(membership, heldBy(call, membership.userId), todayOf(call)), {
-    status: 'active',
-  });
-  call.world.changed({ user: membership.userId }, SUBJECTS.memberships);
-  return viewOf(call, membership);
+  const request = byId(call.world.memberships, call.params.id);
+  const held = heldBy(call, request.userId);
+  requireFirstTime(request, held, byId(call.world.users, request.userId).name);
+  return begin(call, request, activation(request, held, todayOf(call)));
+};
+
+const grantMembership = (call) => {
+  const { userId } = call.params;
+  const sold = asSold(requirePlan(call));
+  const held = heldBy(call, userId);
+  requireFirstTime(sold, held, byId(call.world.users, userId).name);
+  const period = grant(sold, call.body, held, todayOf(call));
+  return begin(call, addMembership(call, userId, sold), period);
 };
 
 export default {
-  'GET /boxes/:id/plans': { access: member(), handle: (call) => ({ items: plansOf(call) }) },
+  'GET /boxes/:id/plans': { access: member(), handle: listPlans },
   'POST /boxes/:id/plans': { access: admin(), body: planInput, handle: createPlan },
-  'GET /boxes/:id/memberships': { access: member(), handle: listMine },
+  'GET /boxes/:id/memberships': { access: member(), handle: (call) => listHeld(call, call.user.id) },
   'POST /boxes/:id/memberships': { access: member(), body: requestInput, handle: requestMembership },
+  'GET /boxes/:id/members/:userId/memberships': {
+    access: admin(),
+    handle: (call) => listHeld(call, call.params.userId),
+  },
+  'POST /boxes/:id/members/:userId/memberships': { access: admin(), body: grantInput, handle: grantMembership },
   'POST /memberships/:id/activate': { access: admin('memberships', 'membership'), handle: activate },
 };

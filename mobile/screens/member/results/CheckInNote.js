@@ -1,5 +1,5 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
-import { isValidOn, payingMembership } from '@kettlehour/rules/memberships';
+import { covers, freeClasses } from '@kettlehour/rules/memberships';
 import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
@@ -12,9 +12,10 @@ const CheckInNote = ({ session }) => {
   const isLate = hasEnded(session, useNow());
   const date = dateIn(session.start, session.timeZone);
   const covering = (useMyMemberships().data ?? []).filter(
-    (each) => each.boxId === session.boxId && isValidOn(each, date),
+    (each) => each.boxId === session.boxId && covers(each, { date, type: session.type }),
   );
-  const costsBooking = isLate && !payingMembership(covering, date) && covering.some(({ reserved }) => reserved > 0);
+  const costsBooking =
+    isLate && covering.every((each) => freeClasses(each) <= 0) && covering.some(({ reserved }) => reserved > 0);
   return (
     <Callout
       tone={costsBooking ? 'waiting' : 'highlight'}
