@@ -15,9 +15,6 @@ export const newToken = () => randomBytes(32).toString('base64url');
 
 export const digest = (text) => hash('sha256', text, 'buffer');
 
-/** A preview, with the token by which its caller agrees to exactly that. */
-export const withToken = (impact) => ({ ...impact, token: hash('sha256', JSON.stringify(impact)) });
-
 // A hash takes a whole core and one of Node's four worker threads, which compression needs too.
 const inTurn = pLimit(2);
 
