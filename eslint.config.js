@@ -8,7 +8,7 @@ const NATIVE_ONLY = [
   '@notifee/',
   '@react-native-firebase/',
   '@react-native-community/datetimepicker',
-  'react-native-(background-timer|gifted-charts|image-picker|incall-manager|linear-gradient)',
+  'react-native-(background-(actions|timer)|gifted-charts|image-picker|incall-manager|linear-gradient)',
   'react-native-(maps|modal-datetime-picker|share|sound|view-shot)',
 ];
 

@@ -42,6 +42,7 @@ for (const [density, scale] of Object.entries(DENSITIES)) {
   await savePng(`${icon}_round`, draw(48 * scale, { share: 0.68, corner: 48 }));
   await savePng(`${icon}_foreground`, draw(108 * scale, { share: 0.48 }));
   await savePng(`${ANDROID}/drawable-${density}/launch_mark`, draw(288 * scale, { share: 0.44 }));
+  await savePng(`${ANDROID}/drawable-${density}/notification_mark`, draw(24 * scale, { share: 1 }));
 }
 
 // Xcode makes the smaller sizes from this one, and the App Store refuses an alpha channel.

@@ -30,8 +30,8 @@ const CUES = {
   ten: [tone(0.07, [1319]), silence(0.05), tone(0.07, [1319]), silence(0.05), tone(0.07, [1319])],
 };
 
-const toWave = (samples) => {
-  const gain = (PEAK * 0x7fff) / samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+const toWave = (samples, level) => {
+  const gain = (level * 0x7fff) / samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
   const wave = Buffer.alloc(44 + samples.length * 2);
   wave.write('RIFF', 0);
   wave.writeUInt32LE(wave.length - 8, 4);
@@ -49,6 +49,9 @@ const toWave = (samples) => {
   return wave;
 };
 
-for (const [name, parts] of Object.entries(CUES)) {
-  await writeFile(new URL(`../../mobile/assets/sounds/${name}.wav`, import.meta.url), toWave(parts.flat()));
-}
+const save = (name, wave) => writeFile(new URL(`../../mobile/assets/sounds/${name}.wav`, import.meta.url), wave);
+
+for (const [name, parts] of Object.entries(CUES)) await save(name, toWave(parts.flat(), PEAK));
+
+// What an iPhone loops between cues: too low and too faint to hear.
+await save('quiet', toWave(tone(0.5, [20], [1]), 0.0002));

@@ -30,6 +30,18 @@ test('iOS registers every font', () => {
   assert.deepEqual(readText('ios/Kettlehour/Info.plist').match(/[\w-]+\.ttf/g), fonts);
 });
 
+test('both projects declare what cues need on a locked phone', () => {
+  assert.match(readText('ios/Kettlehour/Info.plist'), /UIBackgroundModes<\/key>\s*<array>\s*<string>audio</);
+
+  const library = readText(PACKAGES, 'react-native-background-actions/android/src/main/AndroidManifest.xml');
+  const service = library.match(/package="(.+?)"/)[1] + library.match(/<service android:name="(.+?)"/)[1];
+  const manifest = readText('android/app/src/main/AndroidManifest.xml');
+  assert.match(manifest, new RegExp(`"${service}"\\s+android:foregroundServiceType="mediaPlayback"`));
+  for (const permission of ['FOREGROUND_SERVICE_MEDIA_PLAYBACK', 'MODIFY_AUDIO_SETTINGS']) {
+    assert.ok(manifest.includes(`"android.permission.${permission}"`), permission);
+  }
+});
+
 test('every package path in the Gradle files exists', () => {
   const scripts = ['settings.gradle', 'build.gradle', 'app/build.gradle'].map((file) => readText('android', file));
   const paths = scripts.join().match(/(?<=node_modules\/)[^"%]+/g);

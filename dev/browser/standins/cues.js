@@ -40,6 +40,8 @@ export const cues = {
     source.connect(output.destination);
     source.start();
   },
+  // A hidden tab keeps its output.
+  holdAudio: () => {},
   close: () => {
     document.removeEventListener('visibilitychange', keepScreenOn);
     wakeLock?.then((lock) => lock?.release());

@@ -1,5 +1,6 @@
 // Mocks of the libraries that need a phone. Import this before any adapter.
 import { Platform } from 'react-native';
+import MockedSound from 'react-native-sound';
 
 jest.mock('react-native-background-timer', () => ({
   start: jest.fn(),
@@ -7,6 +8,19 @@ jest.mock('react-native-background-timer', () => ({
   setTimeout: (callback, ms) => setTimeout(callback, ms),
   clearTimeout: (timeout) => clearTimeout(timeout),
 }));
+
+jest.mock('react-native-background-actions', () => {
+  let isRunning = false;
+  return {
+    isRunning: () => isRunning,
+    start: jest.fn(async () => {
+      isRunning = true;
+    }),
+    stop: jest.fn(async () => {
+      isRunning = false;
+    }),
+  };
+});
 
 jest.mock('react-native-incall-manager', () => ({
   start: jest.fn(),
@@ -18,7 +32,17 @@ jest.mock('react-native-incall-manager', () => ({
 jest.mock('react-native-sound', () => {
   const Sound = jest.fn((file, _folder, onLoad) => {
     onLoad(null);
-    return { file, play: jest.fn(), release: jest.fn() };
+    const turn = (isPlaying) => jest.fn(() => Object.assign(sound, { isPlaying }));
+    const sound = {
+      file,
+      isPlaying: false,
+      play: turn(true),
+      pause: turn(false),
+      release: turn(false),
+      setNumberOfLoops: jest.fn(),
+      getCurrentTime: (answer) => answer(0, sound.isPlaying),
+    };
+    return sound;
   });
   return Object.assign(Sound, { MAIN_BUNDLE: 'bundle', setCategory: jest.fn() });
 });
@@ -36,6 +60,8 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 export const runOn = (platform) => {
   Platform.OS = platform;
 };
+
+export const soundOf = (name) => MockedSound.mock.results.findLast(({ value }) => value.file === `${name}.wav`)?.value;
 
 afterEach(() => {
   runOn('ios');

@@ -19,7 +19,7 @@ export const createRecorders = () => ({
     schedule: jest.fn(async () => {}),
     withdraw: jest.fn(async () => {}),
   },
-  cues: { open: jest.fn(async () => {}), play: jest.fn(), close: jest.fn() },
+  cues: { open: jest.fn(async () => {}), play: jest.fn(), holdAudio: jest.fn(), close: jest.fn() },
   background: { start: jest.fn(), after, stop: jest.fn() },
   photos: { pick: jest.fn(async () => ({ outcome: 'cancelled' })) },
   capture: jest.fn(async () => 'data:image/png;base64,'),

@@ -36,9 +36,10 @@ import { createContext, useContext } from 'react';
  * @property {(options: {speaker: boolean}) => Promise<void>} open Loads the sounds and keeps the screen on.
  * @property {(cue: 'count' | 'work' | 'rest' | 'horn' | 'halfway' | 'ten', options: {muted: boolean}) => void} play
  *   Vibrates, and sounds unless muted.
- * @property {() => void} close
+ * @property {(wanted: boolean) => void} holdAudio Keeps the output alive between cues. Call it on every tick.
+ * @property {() => void} close Cuts off a cue that still sounds.
  *
- * @typedef {object} Background Timeouts that also fire behind other apps, between start and stop.
+ * @typedef {object} Background Timeouts that also fire behind other apps or a lock, between start and stop.
  * @property {() => void} start
  * @property {(callback: () => void, ms: number) => () => void} after Returns the cancel.
  * @property {() => void} stop

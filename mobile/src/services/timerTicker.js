@@ -2,6 +2,9 @@ import { dueCue } from '@kettlehour/rules/timer/cues';
 import { finish, isPaused, msToNextSecond, runState } from '@kettlehour/rules/timer/engine';
 import { changeRun, liveRun, useRunStore, useTick, useTimerSettings } from '../stores/timer';
 
+/** Longer than the horn. Android also kills an app that stops its foreground service straight after starting it. */
+const RING_OUT_MS = 2000;
+
 /** Wakes on each second of the run to play its cue, move the clock and notice the end. Returns the stop. */
 export const startTicker = ({ cues, background }) => {
   let cancelWake;
@@ -31,6 +34,12 @@ export const startTicker = ({ cues, background }) => {
     isLoaded = false;
   };
 
+  const sleep = () => {
+    cues.holdAudio(false);
+    if (!liveRun()) closeCues();
+    keepAwake(false);
+  };
+
   const playDueCue = (now) => {
     const { run, cuesPassed } = useRunStore.getState();
     if (!run || !isLoaded) return;
@@ -47,18 +56,23 @@ export const startTicker = ({ cues, background }) => {
     playDueCue(now);
     // Finishing changes the run, which ticks again.
     if (run && runState(run, now).phase === 'done') return changeRun(finish);
-    keepAwake(Boolean(run) && !isPaused(run));
-    if (isAwake) cancelWake = background.after(tick, now + msToNextSecond(run, now) - Date.now());
+    if (run && !isPaused(run)) {
+      keepAwake(true);
+      cues.holdAudio(!useTimerSettings.getState().muted);
+      cancelWake = background.after(tick, now + msToNextSecond(run, now) - Date.now());
+    } else if (openedWith) {
+      cancelWake = background.after(sleep, RING_OUT_MS);
+    }
     useTick.setState({ now });
-    return run ? openCues() : closeCues();
+    return run && openCues();
   };
 
   const stops = [
     useRunStore.subscribe(({ run }, before) => run !== before.run && tick()),
     useTimerSettings.subscribe(({ speaker }, before) => speaker !== before.speaker && tick()),
     () => cancelWake?.(),
-    () => keepAwake(false),
     closeCues,
+    () => keepAwake(false),
   ];
   tick();
   return () => stops.forEach((stop) => stop());

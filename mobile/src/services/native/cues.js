@@ -2,10 +2,10 @@ import { AppState, Platform, Vibration } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import Sound from 'react-native-sound';
 import { CUE_NAMES, CUE_VIBRATIONS } from '../cuePatterns';
-import { background } from './background';
 
-const RING_OUT_MS = 2000;
 const IOS_BUZZ_MS = 400;
+// A locked iPhone suspends an app that is playing nothing, so this loops between the cues.
+const QUIET = 'quiet';
 
 // An iPhone has one length of buzz, and takes the waits from one start to the next.
 const vibrationOf = (cue) => {
@@ -20,15 +20,17 @@ export const createCues = () => {
   const sounds = new Map();
   let loading = null;
   let onSpeaker = false;
+  let isHeld = false;
   let appStateListener;
-  let cancelRelease;
 
-  const load = () => {
+  const load = async () => {
     // On iOS this call would stop the athlete's music, so AppDelegate sets the category there.
     if (Platform.OS === 'android') Sound.setCategory('Playback', true);
-    return Promise.all(
-      CUE_NAMES.map((cue) => new Promise((done) => sounds.set(cue, new Sound(`${cue}.wav`, Sound.MAIN_BUNDLE, done)))),
+    const names = Platform.OS === 'ios' ? [...CUE_NAMES, QUIET] : CUE_NAMES;
+    await Promise.all(
+      names.map((name) => new Promise((done) => sounds.set(name, new Sound(`${name}.wav`, Sound.MAIN_BUNDLE, done)))),
     );
+    sounds.get(QUIET)?.setNumberOfLoops(-1);
   };
 
   const routeToSpeaker = (wanted) => {
@@ -41,22 +43,9 @@ export const createCues = () => {
     onSpeaker = wanted;
   };
 
-  // iOS would replay a sound that is still loaded when a phone call ends.
-  const release = () => {
-    routeToSpeaker(false);
-    sounds.forEach((sound) => sound.release());
-    sounds.clear();
-    loading = null;
-  };
-
-  const stopWatching = () => {
-    cancelRelease?.();
-    appStateListener?.remove();
-  };
-
   return {
     open: async ({ speaker }) => {
-      stopWatching();
+      appStateListener?.remove();
       routeToSpeaker(speaker);
       keepScreenOn();
       // Android ignores the request while the app has no activity.
@@ -67,11 +56,24 @@ export const createCues = () => {
     play: (cue, { muted }) => {
       if (!muted) sounds.get(cue)?.play();
       Vibration.vibrate(vibrationOf(cue));
+      // When a phone call ends, the library resumes the sound that was started last. That must not be an old cue.
+      if (isHeld) sounds.get(QUIET)?.play();
+    },
+    holdAudio: (wanted) => {
+      isHeld = wanted;
+      const loop = sounds.get(QUIET);
+      if (!wanted) return loop?.pause();
+      // A call or unplugged headphones pause it. Only the player knows: `isPlaying()` turns false when any cue ends.
+      return loop?.getCurrentTime((_, isPlaying) => isHeld && !isPlaying && loop.play());
     },
     close: () => {
-      stopWatching();
+      appStateListener.remove();
+      routeToSpeaker(false);
       InCallManager.setKeepScreenOn(false);
-      cancelRelease = background.after(release, RING_OUT_MS);
+      // iOS would replay a sound that is still loaded when a phone call ends.
+      sounds.forEach((sound) => sound.release());
+      sounds.clear();
+      loading = null;
     },
   };
 };
