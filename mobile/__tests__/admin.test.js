@@ -175,7 +175,7 @@ test("a benchmark replaces another freely but asks before replacing the admin's 
   await type('Elite, minutes', '12');
   await tap('Create workout');
   expect(screen.getByText('Elite must be faster than Advanced')).toBeOnTheScreen();
-  await tap('Tabata', { role: 'tab' });
+  await tap('Tabata', { role: 'radio' });
   await tap('Back');
   await tap('Keep editing');
   await tap('Create workout');

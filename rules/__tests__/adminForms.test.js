@@ -75,7 +75,15 @@ test('the workout form drops what the format hides', () => {
     repsPerRound: '30',
     bands: { elite: '4:30', advanced: '7:00' },
   };
-  const hidden = { rounds: null, workSec: null, restSec: null, repsPerRound: null };
+  const hidden = {
+    rounds: null,
+    workSec: null,
+    restSec: null,
+    repsPerRound: null,
+    movementId: null,
+    sets: null,
+    bandUnit: null,
+  };
   const clean = { ...typed, ...hidden, description: null, capSec: 1200, bands: { elite: 270, advanced: 420 } };
   assert.deepEqual(parseInput(workoutInput, parseInput(workoutFormInput, typed)), clean);
 

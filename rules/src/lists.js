@@ -19,3 +19,9 @@ export const groupBy = (list, keyOf) => {
 
 export const chunksOf = (list, size) =>
   Array.from({ length: Math.ceil(list.length / size) }, (_, index) => list.slice(index * size, (index + 1) * size));
+
+/** Neighbours with the same key, as lists. */
+export const runsOf = (items, keyOf) => {
+  const starts = items.flatMap((item, index) => (index > 0 && keyOf(item) === keyOf(items[index - 1]) ? [] : index));
+  return starts.map((start, index) => items.slice(start, starts[index + 1]));
+};

@@ -1,4 +1,4 @@
-import { formatDuration, isBareNumber, readDuration, tidyNumber } from './typed.js';
+import { formatTime, isBareNumber, readDuration, tidyNumber } from './typed.js';
 
 // Typing a time on a number pad, which has no colon: in two boxes, or in one that puts the colon in.
 
@@ -6,16 +6,20 @@ import { formatDuration, isBareNumber, readDuration, tidyNumber } from './typed.
 export const splitDuration = (text) => {
   const total = readDuration(text);
   if (total === undefined || isBareNumber(text)) return { minutes: '', seconds: '' };
-  return { minutes: String(Math.floor(total / 60)), seconds: String(total % 60).padStart(2, '0') };
+  return { minutes: String(Math.floor(total / 60)), seconds: formatTime(total).split(':').pop() };
 };
 
 /** The two boxes as one time, so 350 seconds are "5:50". What cannot be read gives a text that no schema takes. */
 export const joinDuration = (boxes) => {
   const [minutes, seconds] = [boxes.minutes, boxes.seconds].map(tidyNumber);
   if (minutes === '' && seconds === '') return '';
-  if (isBareNumber(minutes + seconds)) return formatDuration(Number(minutes) * 60 + Number(seconds));
+  const [, wholeSeconds, decimals] = /^(\d*)(?:[.,](\d*))?$/.exec(seconds) ?? [];
+  if (wholeSeconds !== undefined && isBareNumber(minutes + wholeSeconds)) {
+    // Hundredths stay in the text, so that the schema can name them.
+    return formatTime(Number(minutes) * 60 + Number(wholeSeconds)) + `.${decimals ?? ''}`.replace(/\.?0*$/, '');
+  }
   const isWholeTimeInFirstBox = !isBareNumber(minutes) && readDuration(minutes) !== undefined;
-  return isWholeTimeInFirstBox ? formatDuration(readDuration(minutes)) : `${minutes} min ${seconds} s`;
+  return isWholeTimeInFirstBox ? formatTime(readDuration(minutes)) : `${minutes} min ${seconds} s`;
 };
 
 /** One box after a keystroke: "507" is "5:07", and "1:234" is "12:34". A separator that was typed keeps its place. */

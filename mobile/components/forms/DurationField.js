@@ -6,8 +6,11 @@ import Field from './Field';
 import FieldPair from './FieldPair';
 import TextBox from './TextBox';
 
-/** A minutes box and a seconds box over one form value, such as "5:07". The return key submits from the `last` field. */
-const DurationField = ({ form, name, label, hint, last, autoFocus, ...box }) => {
+/**
+ * A minutes box and a seconds box over one form value, such as "5:07". With `tenths`, the seconds' pad has a decimal
+ * key. The return key submits from the `last` field.
+ */
+const DurationField = ({ form, name, label, hint, tenths, last, autoFocus, ...box }) => {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const secondsBox = useRef(null);
@@ -57,6 +60,7 @@ const DurationField = ({ form, name, label, hint, last, autoFocus, ...box }) => 
           {...boxOf('seconds')}
           ref={secondsBox}
           placeholder="00"
+          keyboard={tenths ? 'decimal' : 'whole'}
           {...(last && { enterKeyHint: 'done', onSubmitEditing: form.submit })}
         />
       </FieldPair>

@@ -41,8 +41,8 @@ export const LOADS = { kg: weight(0.25, 600), lb: weight(0.5, 1320) };
 
 export const anyLoad = weight(0.25, 1320);
 
-export const listOfSets = (set) =>
-  z.array(set, 'Enter a set').min(1, 'Enter a set').max(MAX_SETS, `Use at most ${MAX_SETS} sets`);
+export const listOfSets = (set, shape = 'Enter a set') =>
+  z.array(set, shape).min(1, 'Enter a set').max(MAX_SETS, `Use at most ${MAX_SETS} sets`);
 
 const setIn = (unit) =>
   z.object({

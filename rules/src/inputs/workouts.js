@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readPlannedSets } from '../plannedSets.js';
 import { SCORE_TYPES } from '../scoreTypes.js';
 import { LOAD_UNITS, MAX_SET_REPS } from '../sets.js';
 import { decimal, duration, fineDuration, id, line, oneOf, optional, paragraph, whole } from './fields.js';
@@ -31,7 +32,11 @@ export const CLOCK_FIELDS = {
   untimed: [],
 };
 
-export const hasRepsPerRound = ({ format }) => ['rft', 'amrap', 'emom'].includes(format);
+export const hasRepsPerRound = ({ format, scoreType }) =>
+  scoreType === 'rounds_reps' || (['rft', 'amrap', 'emom'].includes(format) && !ON_ANY_CLOCK.includes(scoreType));
+
+/** Whether it has a movement and sets to write. */
+export const isLift = ({ format, scoreType }) => format === 'strength' || scoreType === 'load';
 
 const MAX_WORKOUT_SEC = 6 * 3600;
 
@@ -48,6 +53,20 @@ const orNoBands = (schema) =>
 
 const plannedSet = z.object({ reps: whole(1, MAX_SET_REPS), percent: optional(decimal(1, 200)) }, 'Enter a set');
 
+const MAX_SETS_TEXT = 600;
+const SETS_SHAPE = 'Write sets like 5 × 5, 5-3-1 or 4 × 3 at 80%, with one percentage or one for each set';
+
+// Text is one field, so what is wrong with any of its sets is told there.
+const readSets = (text) => {
+  const sets = text.length <= MAX_SETS_TEXT && readPlannedSets(text);
+  return sets && sets.every((set) => plannedSet.safeParse(set).success) ? sets : text;
+};
+
+const plannedSets = z.preprocess(
+  (sets) => (typeof sets === 'string' ? readSets(sets) : sets),
+  listOfSets(plannedSet, SETS_SHAPE),
+);
+
 const shared = {
   title: line('a title', 80),
   format: oneOf(WORKOUT_FORMATS, 'a format'),
@@ -58,7 +77,7 @@ const shared = {
   restSec: optional(duration(5, 3600)),
   repsPerRound: optional(whole(1, 9999)),
   movementId: optional(id('a movement')),
-  sets: optional(listOfSets(plannedSet)),
+  sets: optional(plannedSets),
   bandUnit: optional(oneOf(LOAD_UNITS, 'kg or lb')),
 };
 
@@ -104,6 +123,8 @@ const fromForm = ({ capSec, rounds, workSec, restSec, ...workout }) => {
     ...workout,
     ...Object.fromEntries(clock.map(([name, text]) => [name, CLOCK_FIELDS[format].includes(name) ? text : null])),
     ...(!hasRepsPerRound(workout) && { repsPerRound: null }),
+    ...(!isLift(workout) && { movementId: null, sets: null }),
+    ...(workout.scoreType !== 'load' && { bandUnit: null }),
   };
 };
 

@@ -1,31 +1,39 @@
-import { CLOCK_FIELDS, FORMAT_SCORES, hasRepsPerRound, WORKOUT_FORMATS } from '@kettlehour/rules/inputs/workouts';
+import {
+  CLOCK_FIELDS,
+  FORMAT_SCORES,
+  hasRepsPerRound,
+  isLift,
+  WORKOUT_FORMATS,
+} from '@kettlehour/rules/inputs/workouts';
 import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chips, ChoiceField, Column, DurationField, Field, FieldPair, Heading, TextField } from '../../../components';
+import { Chips, Dropdown, DurationField, Field, FieldPair, Heading, TextField } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import BandFields from './BandFields';
+import LiftFields from './LiftFields';
+import { formBandUnit, workoutValues } from './workoutValues';
 
 const TABATA = { workSec: '20', restSec: '10', rounds: '8' };
-const BANDS = ['elite', 'advanced'];
 
 const WorkoutFields = ({ form }) => {
   const { t } = useTranslation();
-  const [format, scoreType] = useWatch({ control: form.control, name: ['format', 'scoreType'] });
-  const isTimed = scoreType === 'time';
-  const hasScoreChoice = FORMAT_SCORES[format].length > 1;
+  const { weightUnit } = useMe().user;
+  const format = useWatch({ control: form.control, name: 'format' });
+  const { field: score, fieldState: scoreState } = useController({ control: form.control, name: 'scoreType' });
+  const scoreType = score.value;
   const counts = CLOCK_FIELDS[format].filter((name) => name !== 'capSec');
-  const bandOf = (band) => ({ form, name: `bands.${band}`, label: t(`common.bands.${band}`) });
 
+  const change = (changes) => {
+    const values = form.getValues();
+    // Minutes mean nothing as reps.
+    const isSameUnit = formBandUnit(values) === formBandUnit({ ...values, ...changes });
+    const cleared = !isSameUnit && { bands: workoutValues().bands, bandUnit: weightUnit };
+    form.reset({ ...values, ...changes, ...cleared }, { keepDefaultValues: true });
+  };
   const handleFormat = (picked) => {
     if (picked === format) return;
-    const [usualScore] = FORMAT_SCORES[picked];
-    const changes = {
-      format: picked,
-      scoreType: usualScore,
-      ...(picked === 'tabata' && TABATA),
-      // Minutes mean nothing as reps.
-      ...(isTimed !== (usualScore === 'time') && { bands: { elite: '', advanced: '' } }),
-    };
-    form.reset({ ...form.getValues(), ...changes }, { keepDefaultValues: true });
+    change({ format: picked, scoreType: FORMAT_SCORES[picked][0], ...(picked === 'tabata' && TABATA) });
   };
 
   return (
@@ -38,10 +46,7 @@ const WorkoutFields = ({ form }) => {
         placeholder={t('admin.workoutForm.descriptionPlaceholder')}
         multiline
       />
-      <Field
-        label={t('admin.workoutForm.format')}
-        error={hasScoreChoice ? undefined : form.formState.errors.scoreType?.message}
-      >
+      <Field label={t('admin.workoutForm.format')}>
         <Chips
           label={t('admin.workoutForm.format')}
           options={WORKOUT_FORMATS.map((value) => ({ value, title: t(`common.formats.${value}`) }))}
@@ -66,33 +71,22 @@ const WorkoutFields = ({ form }) => {
       {CLOCK_FIELDS[format].includes('capSec') && (
         <DurationField form={form} name="capSec" label={t('admin.workoutForm.capSec', { context: format })} />
       )}
-      {hasScoreChoice && (
-        <ChoiceField
-          form={form}
-          name="scoreType"
-          label={t('admin.workoutForm.scoreType')}
-          options={FORMAT_SCORES[format].map((value) => ({ value, title: SCORE_TYPES[value].title }))}
-        />
-      )}
-      {hasRepsPerRound({ format }) && (
+      <Field ref={score.ref} error={scoreState.error?.message}>
+        <Heading title={t('admin.workoutForm.scoreType')}>
+          <Dropdown
+            selected
+            label={t('admin.workoutForm.scoreType')}
+            options={FORMAT_SCORES[format].map((value) => ({ value, title: SCORE_TYPES[value].title }))}
+            value={scoreType}
+            onChange={(picked) => change({ scoreType: picked })}
+          />
+        </Heading>
+      </Field>
+      {isLift({ format, scoreType }) && <LiftFields form={form} />}
+      {hasRepsPerRound({ format, scoreType }) && (
         <TextField form={form} name="repsPerRound" label={t('admin.workoutForm.repsPerRound')} keyboard="whole" />
       )}
-      <Heading title={t('admin.workoutForm.bands')} />
-      <Field hint={t(`admin.workoutForm.bandsHint.${scoreType}`)}>
-        {isTimed ? (
-          <Column gap={12}>
-            {BANDS.map((band) => (
-              <DurationField key={band} {...bandOf(band)} />
-            ))}
-          </Column>
-        ) : (
-          <FieldPair>
-            {BANDS.map((band) => (
-              <TextField key={band} {...bandOf(band)} unit={t('admin.units.reps')} keyboard="whole" />
-            ))}
-          </FieldPair>
-        )}
-      </Field>
+      <BandFields form={form} />
     </>
   );
 };

@@ -1,10 +1,15 @@
-import { formatDuration } from '@kettlehour/rules/typed';
+import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
+import { bandUnitOf, isScored } from '@kettlehour/rules/scores';
+import { formatDuration, formatTime } from '@kettlehour/rules/typed';
 
 const textOf = (value, format = String) => (value == null ? '' : format(value));
 
+/** What the form's bands are typed in, if anything. It asks for a round's length, so rounds count as reps. */
+export const formBandUnit = (values) => isScored(values) && bandUnitOf({ ...values, repsPerRound: 1 });
+
 /** A workout, a benchmark or nothing, as the form's texts. */
 export const workoutValues = ({ format = 'for_time', scoreType = 'time', bands, ...workout } = {}) => {
-  const threshold = (value) => textOf(value, scoreType === 'time' ? formatDuration : String);
+  const threshold = (value) => textOf(value, formBandUnit({ scoreType }) === 'seconds' ? formatTime : String);
   return {
     title: textOf(workout.title),
     description: textOf(workout.description),
@@ -15,6 +20,9 @@ export const workoutValues = ({ format = 'for_time', scoreType = 'time', bands, 
     workSec: format === 'tabata' ? textOf(workout.workSec) : '',
     restSec: format === 'tabata' ? textOf(workout.restSec) : '',
     repsPerRound: textOf(workout.repsPerRound),
+    movementId: workout.movementId ?? null,
+    sets: textOf(workout.sets, formatPlannedSets),
+    bandUnit: workout.bandUnit ?? 'kg',
     bands: { elite: threshold(bands?.elite), advanced: threshold(bands?.advanced) },
   };
 };
