@@ -30,6 +30,8 @@ const MEMBER_READS = [
   [queryKeys.streak('UTC'), '/streak?timeZone=UTC'],
   [queryKeys.leaderboard(past.id), `/classes/${past.id}/leaderboard`],
   [queryKeys.dayBoards(box.id, MONDAY), `${boxPath}/boards?date=${MONDAY}`],
+  [queryKeys.dayBoard(box.id, MONDAY, 'all'), `${boxPath}/day-boards?date=${MONDAY}`],
+  [queryKeys.dayBoard(box.id, MONDAY, past.workoutId), `${boxPath}/day-board?date=${MONDAY}`],
   [queryKeys.feed(box.id), `${boxPath}/feed`],
   [queryKeys.monthRanking(box.id), `${boxPath}/month`],
   [queryKeys.reviewPrompt(box.id), `${boxPath}/review-prompt`],
@@ -40,6 +42,8 @@ const MEMBER_READS = [
 const COACH_READS = [
   [queryKeys.roster(past.id), `/classes/${past.id}/roster`],
   [queryKeys.roster(next.id), `/classes/${next.id}/roster`],
+  [queryKeys.programming(box.id, MONDAY), `${boxPath}/programming?from=${MONDAY}`],
+  [queryKeys.copyImpact(box.id, {}), `${boxPath}/programming/copy-impact?from=${MONDAY}&to=2027-03-02&days=1`],
   [queryKeys.people(box.id), `${boxPath}/members`],
   [queryKeys.athlete(box.id, ann.id), `${boxPath}/athletes/${ann.id}`],
   [queryKeys.notes(box.id, ann.id), `${boxPath}/athletes/${ann.id}/notes`],
@@ -95,6 +99,7 @@ test("every read that one morning's changes alter is told to the phone that show
   await follow(() => walkIn(ann));
   await follow(() => setAttendance(gym, seat, 'absent'));
   await follow(() => logResult(ann, past, 300));
+  await follow(() => ann.patch(`${boxPath}/me`, { division: 'women' }));
   await follow(() => admin.patch(`/workouts/${past.workoutId}`, { title: 'Frankie' }));
   await follow(() => admin.patch(`/classes/${past.id}`, { type: 'Strength' }));
   await follow(() => createClass(gym, { start: at('01:00') }));

@@ -7,6 +7,7 @@ import {
   RECENT_WEEKS,
   weeksUpTo,
 } from '@kettlehour/rules/coaching/analytics';
+import { withBandsOf } from '@kettlehour/rules/divisions';
 import { notFound } from '@kettlehour/rules/refusal';
 import { bandOf } from '@kettlehour/rules/scores';
 import { dateIn } from '@kettlehour/rules/time';
@@ -67,7 +68,7 @@ export const showAthlete = async (call) => {
     results: results.map(({ workout, ...result }) => ({
       ...result,
       workoutTitle: workout.title,
-      band: bandOf(result.score, workout),
+      band: bandOf(result.score, withBandsOf(workout, profile.division)),
     })),
   };
 };

@@ -12,7 +12,7 @@ import { listMemberIds } from '../database/queries/boxMembers.js';
 import { isRemoved } from '../database/queries/removedMembers.js';
 import { admin, member, requireAccess } from '../middleware/access.js';
 import { newJoinCode } from '../secrets.js';
-import { announceWithdrawal } from '../services/announcements.js';
+import { announceToStaff, announceWithdrawal } from '../services/announcements.js';
 import { rezoneFutureClasses } from '../services/classChanges.js';
 import { issueJoinCode } from '../services/joinCodes.js';
 import { syncPodiumsOf } from '../services/podiums.js';
@@ -92,5 +92,6 @@ export const setOptIns = async ({ tx, box, user, body }) => {
   if (Object.keys(body).some((optIn) => box[optIn] && !boxMember[optIn])) announceWithdrawal(tx, box.id);
   tx.changed({ box: box.id }, SUBJECTS.leaderboard, SUBJECTS.feed, SUBJECTS.month);
   tx.changed({ user: user.id }, SUBJECTS.me);
+  if ('division' in body) await announceToStaff(tx, { boxId: box.id }, SUBJECTS.roster, SUBJECTS.analytics);
   return boxMember;
 };

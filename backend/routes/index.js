@@ -1,4 +1,5 @@
 import accounts from './accounts.js';
+import boards from './boards.js';
 import bookings from './bookings.js';
 import boxPeople from './boxPeople.js';
 import boxes from './boxes.js';
@@ -15,6 +16,7 @@ import notifications from './notifications.js';
 import overview from './overview.js';
 import plans from './plans.js';
 import profiles from './profiles.js';
+import programming from './programming.js';
 import progress from './progress.js';
 import results from './results.js';
 import timerSessions from './timerSessions.js';
@@ -22,6 +24,7 @@ import workouts from './workouts.js';
 
 export const routes = {
   ...accounts,
+  ...boards,
   ...bookings,
   ...boxPeople,
   ...boxes,
@@ -38,6 +41,7 @@ export const routes = {
   ...overview,
   ...plans,
   ...profiles,
+  ...programming,
   ...progress,
   ...results,
   ...timerSessions,

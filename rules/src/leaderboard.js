@@ -1,6 +1,7 @@
+import { withBandsOf } from './divisions.js';
 import { bandOf, compareScores, gapOf } from './scores.js';
 
-// Results come in order of entry, each with `userId` and `isPublic`. The sort is stable, which settles ties.
+// Results come in order of entry, each with `userId`, `division` and `isPublic`. The stable sort settles ties.
 
 const PODIUM_SIZE = 3;
 
@@ -20,11 +21,11 @@ export const boardFor = (viewerId, results, workout) => {
     Object.assign({}, result, {
       rank: index + 1,
       place: podium.indexOf(result) + 1 || null,
-      band: bandOf(result, workout),
+      band: bandOf(result, withBandsOf(workout, result.division)),
     }),
   );
   const mine = items.find(({ userId }) => userId === viewerId);
-  return { items, mine: mine ? { ...mine, gap: gapOf(mine, workout) } : null };
+  return { items, mine: mine ? { ...mine, gap: gapOf(mine, withBandsOf(workout, mine.division)) } : null };
 };
 
 /** The same board in brief. */

@@ -8,6 +8,8 @@ export const queryKeys = {
   me: () => [SUBJECTS.me],
   boxInfo: (boxId) => [SUBJECTS.boxInfo, boxId],
   overview: (boxId) => [SUBJECTS.admin, boxId, 'overview'],
+  programming: (boxId, monday) => [SUBJECTS.admin, boxId, 'programming', monday],
+  copyImpact: (boxId, copy) => [SUBJECTS.admin, boxId, 'copy', copy],
 
   schedule: (boxId) => [SUBJECTS.schedule, boxId],
   scheduleWeek: (boxId, monday) => [SUBJECTS.schedule, boxId, monday],
@@ -23,6 +25,8 @@ export const queryKeys = {
 
   leaderboard: (sessionId) => [SUBJECTS.leaderboard, sessionId],
   dayBoards: (boxId, date) => [SUBJECTS.leaderboard, 'day', boxId, date],
+  dayBoard: (boxId, date, workoutId) => [SUBJECTS.leaderboard, 'day', boxId, date, workoutId],
+  records: (boxId) => [SUBJECTS.leaderboard, 'records', boxId],
   myBest: (workoutId) => [SUBJECTS.leaderboard, 'best', workoutId],
   feed: (boxId) => [SUBJECTS.feed, boxId],
   monthRanking: (boxId) => [SUBJECTS.month, boxId],

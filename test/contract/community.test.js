@@ -42,7 +42,7 @@ describeContract('Community', (backend) => {
       createdAt: at('05:00'),
     });
     const athlete = { id: ann.id, name: 'Ann', photoUrl: null };
-    const row = { ...own, athlete, isPublic: true, rank: 1, place: 1, band: 'advanced' };
+    const row = { ...own, athlete, isPublic: true, division: null, rank: 1, place: 1, band: 'advanced' };
     assert.deepEqual(await readBoard(ann, session), { items: [row], mine: { ...row, gap: 50 } });
     assert.deepEqual(await readBoard(bo, session), { items: [row], mine: null });
     assert.deepEqual(await events.next('leaderboard:update'), {

@@ -1,6 +1,7 @@
 import { notFound, parseInput, signedOut } from '@kettlehour/rules/refusal';
 import { createEmitter } from './emitter.js';
 import accounts from './routes/accounts.js';
+import boards from './routes/boards.js';
 import bookings from './routes/bookings.js';
 import boxes from './routes/boxes.js';
 import classes from './routes/classes.js';
@@ -9,6 +10,7 @@ import coaching from './routes/coaching.js';
 import community from './routes/community.js';
 import memberships from './routes/memberships.js';
 import pauses from './routes/pauses.js';
+import programming from './routes/programming.js';
 import progress from './routes/progress.js';
 import results from './routes/results.js';
 import timerSessions from './routes/timerSessions.js';
@@ -18,6 +20,7 @@ import timetable from './routes/timetable.js';
 // { world, user, box, params, query, body, now }.
 const ROUTES = {
   ...accounts,
+  ...boards,
   ...bookings,
   ...boxes,
   ...classes,
@@ -26,6 +29,7 @@ const ROUTES = {
   ...community,
   ...memberships,
   ...pauses,
+  ...programming,
   ...progress,
   ...results,
   ...timerSessions,

@@ -3,15 +3,19 @@ import { sql } from '../sql.js';
 import { partOrMain, SCORE_COLUMNS } from './results.js';
 import { WORKOUT } from './workouts.js';
 
-// A result is on the board while its athlete is checked in and belongs to the box.
+/** The results `r` that are on a board, with their athletes `m`: those who are checked in and belong to the box. */
+export const onBoard = (which) => sql`
+  results r, LATERAL (
+    SELECT leaderboard_opt_in, division FROM box_members WHERE box_id = r.box_id AND user_id = r.user_id LIMIT 1) m
+  WHERE ${which} AND 'checked_in' =
+    (SELECT status FROM bookings WHERE session_id = r.session_id AND user_id = r.user_id AND status <> 'cancelled')`;
+
+const ENTRY = sql`r.session_id, r.user_id, ${SCORE_COLUMNS}, m.leaderboard_opt_in AS is_public, m.division,
+  (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete`;
+
 const boardEntries = (which, workoutId) => sql`
-  SELECT r.session_id, r.user_id, ${SCORE_COLUMNS}, m.leaderboard_opt_in AS is_public,
-    (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete
-  FROM results r,
-    LATERAL (SELECT leaderboard_opt_in FROM box_members WHERE box_id = r.box_id AND user_id = r.user_id LIMIT 1) m
-  WHERE ${which} AND r.workout_id = (SELECT ${partOrMain(workoutId)} FROM classes c WHERE c.id = r.session_id)
-    AND 'checked_in' =
-    (SELECT status FROM bookings WHERE session_id = r.session_id AND user_id = r.user_id AND status <> 'cancelled')
+  SELECT ${ENTRY} FROM ${onBoard(which)}
+    AND r.workout_id = (SELECT ${partOrMain(workoutId)} FROM classes c WHERE c.id = r.session_id)
   ORDER BY r.arrival`;
 
 /** Hidden results too: the rules decide who sees what. */
@@ -24,6 +28,15 @@ export const listBoardEntriesByClass = async (db, sessionIds) => {
   const rows = await db.all`${boardEntries(sql`r.session_id = ANY(${sessionIds})`)}`;
   for (const row of rows) byClass.get(row.sessionId).push(row);
   return byClass;
+};
+
+/** Of every part, or of one. `IS TRUE` keeps the planner from starting at that workout's whole history. */
+export const listBoardEntriesBetween = (db, boxId, { from, before }, workoutId) => {
+  const classIds = sql`SELECT id FROM classes WHERE box_id = ${boxId} AND starts_at >= ${from} AND starts_at < ${before}`;
+  return db.all`
+    SELECT r.workout_id, ${ENTRY} FROM ${onBoard(sql`r.session_id = ANY(ARRAY(${classIds}))`)}
+      ${workoutId ? sql`AND (r.workout_id = ${workoutId}) IS TRUE` : sql``}
+    ORDER BY r.arrival`;
 };
 
 export const findClassWorkout = (db, sessionId, workoutId) => db.one`

@@ -7,6 +7,7 @@ export const WORKOUT = sql`json_build_object(
   'id', w.id, 'boxId', w.box_id, 'title', w.title, 'format', w.format, 'scoreType', w.score_type,
   'description', w.description,
   'bands', CASE WHEN w.elite IS NOT NULL THEN json_build_object('elite', w.elite, 'advanced', w.advanced) END,
+  'divisionBands', w.division_bands,
   'capSec', w.cap_sec, 'rounds', w.rounds, 'workSec', w.work_sec, 'restSec', w.rest_sec,
   'repsPerRound', w.reps_per_round, 'bandUnit', w.band_unit, 'movementId', w.movement_id, 'sets', w.sets)`;
 

@@ -1,4 +1,5 @@
 import { tallyOf } from '../booking/seats.js';
+import { withBandsOf } from '../divisions.js';
 import { MAX_STARS } from '../inputs/community.js';
 import { rounded } from '../progress/units.js';
 import { bandOf, BANDS, bandUnitOf, scoreValue } from '../scores.js';
@@ -34,13 +35,15 @@ export const averageScore = (scores, workout) => {
 export const classFigures = (rows, workout) => {
   const tally = tallyOf(rows);
   const expected = tally.booked + tally.checked_in + tally.absent;
-  const scores = rows.flatMap(({ status, result }) => (workout && status === 'checked_in' && result) || []);
+  const scored = rows.filter(({ status, result }) => workout && status === 'checked_in' && result);
+  const scores = scored.map(({ result }) => result);
   const averageOf = (rx) =>
     averageScore(
       scores.filter((score) => score.rx === rx),
       workout,
     );
-  const countIn = (band) => scores.filter((score) => bandOf(score, workout) === band).length;
+  const countIn = (band) =>
+    scored.filter(({ result, division }) => bandOf(result, withBandsOf(workout, division)) === band).length;
   return {
     tally,
     expected,
@@ -48,7 +51,7 @@ export const classFigures = (rows, workout) => {
     resultCount: scores.length,
     cappedCount: scores.filter(({ capped }) => capped).length,
     averages: { rx: averageOf(true), scaled: averageOf(false) },
-    bands: workout?.bands ? BANDS.map((band) => ({ band, count: countIn(band) })) : null,
+    bands: workout?.bands || workout?.divisionBands ? BANDS.map((band) => ({ band, count: countIn(band) })) : null,
   };
 };
 

@@ -90,5 +90,5 @@ export const scheduleInput = z
   });
 
 export const dayWorkoutInput = z
-  .object({ date: date(), type: classType, ...parts })
+  .object({ date: date(), type: classType, ...parts, seenIds: parts.workoutIds })
   .refine(namesParts, { path: ['workoutId'], error: 'Choose a workout' });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DIVISIONS } from '../divisions.js';
 import { readPlannedSets } from '../plannedSets.js';
 import { SCORE_TYPES } from '../scoreTypes.js';
 import { LOAD_UNITS, MAX_SET_REPS } from '../sets.js';
@@ -106,8 +107,27 @@ const bandsFor = (scoreType) => {
   );
 };
 
+const byDivision = (valueOf) => Object.fromEntries(DIVISIONS.map((division) => [division, valueOf(division)]));
+
+const divisionBandsFor = (scoreType) =>
+  optional(
+    z
+      .strictObject(
+        byDivision(() => bandsFor(scoreType)),
+        'Send the bands of women, men or both',
+      )
+      .transform((sent) =>
+        Object.values(sent).some(Boolean) ? byDivision((division) => sent[division] ?? null) : null,
+      ),
+  );
+
 const workoutOfType = (scoreType) =>
-  z.object({ ...shared, scoreType: z.literal(scoreType), bands: bandsFor(scoreType) });
+  z.object({
+    ...shared,
+    scoreType: z.literal(scoreType),
+    bands: bandsFor(scoreType),
+    divisionBands: divisionBandsFor(scoreType),
+  });
 
 export const workoutInput = z
   .discriminatedUnion('scoreType', Object.keys(SCORE_TYPES).map(workoutOfType), 'Choose a score type')

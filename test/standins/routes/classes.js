@@ -11,6 +11,7 @@ import { closuresOf } from './closures.js';
 
 const BLANK_WORKOUT = {
   bands: null,
+  divisionBands: null,
   capSec: null,
   rounds: null,
   workSec: null,

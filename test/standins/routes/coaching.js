@@ -6,7 +6,7 @@ import { replaceRefusal } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { draftInput, rosterResultInput } from '@kettlehour/rules/inputs/coaching';
 import { notedScoreFrom } from '@kettlehour/rules/scores';
-import { personOf, staff, memberOf } from '../access.js';
+import { memberOf, personOf, staff } from '../access.js';
 import { stateOf } from '../bookingSteps.js';
 import { partsOf, rosterOf } from './classes.js';
 import { postResult, resultOf } from './results.js';
@@ -37,6 +37,7 @@ const showRoster = (call) => {
       firstClass: !visits.some(({ userId }) => userId === row.userId),
       result: scoreOf(world, session.id, row.userId),
       results: scoresOf(world, session, row.userId),
+      division: memberOf(world, session.boxId, row.userId)?.division ?? null,
       latestNote: null,
     })),
     parts: partsOf(world, session),

@@ -25,13 +25,17 @@ export const resultOf = (world, { sessionId, userId, workoutId }) => {
   return world.results.filter(isOf(sessionId, userId)).find((result) => result.workoutId === partId);
 };
 
-export const boardEntriesOf = (world, session, partId = session.workoutId) =>
-  world.results.flatMap(({ id, workoutId, enteredBy, createdAt, note, ...result }) => {
-    const boxMember = memberOf(world, session.boxId, result.userId);
-    if (result.sessionId !== session.id || workoutId !== partId || !boxMember) return [];
-    if (seatOf(world, session, result.userId)?.status !== 'checked_in') return [];
-    return { ...result, isPublic: boxMember.leaderboardOptIn, athlete: personOf(world, result.userId) };
+export const boardEntriesIn = (world, classes) =>
+  world.results.flatMap(({ id, enteredBy, createdAt, note, ...result }) => {
+    const session = byId(classes, result.sessionId);
+    const boxMember = session && memberOf(world, session.boxId, result.userId);
+    if (!boxMember || seatOf(world, session, result.userId)?.status !== 'checked_in') return [];
+    const { leaderboardOptIn: isPublic, division } = boxMember;
+    return { ...result, isPublic, division, athlete: personOf(world, result.userId) };
   });
+
+export const boardEntriesOf = (world, session, partId = session.workoutId) =>
+  boardEntriesIn(world, [session]).flatMap(({ workoutId, ...entry }) => (workoutId === partId ? entry : []));
 
 const boxToEnterIn = ({ world, user }, sessionId, userId) =>
   (userId === user.id ? member : staff)('classes', 'class')(world, user, sessionId);

@@ -14,6 +14,7 @@ import {
 import { arrangeParts, namesParts, NO_PARTS, planParts } from '@kettlehour/rules/parts';
 import { badInput } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
+import { requireAsSeen } from '@kettlehour/rules/programming';
 import { requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { fillSeries, startSeries } from '@kettlehour/rules/series/fill';
@@ -144,13 +145,13 @@ const changeClass = (call) => {
   return byId(call.world.classes, call.params.id) && detailOf(call, call.params.id);
 };
 
-const draftedParts = (world) =>
+export const draftedParts = (world) =>
   world.drafts.flatMap(({ sessionId, entries }) =>
     entries.flatMap(({ workoutId, values }) => (values ? { sessionId, workoutId } : [])),
   );
 
 /** Gives the number of classes that stay as they are for their results. */
-export const putOnClasses = (call, classes, changeOf) => {
+const putOnClasses = (call, classes, changeOf) => {
   const { world } = call;
   const scores = [...world.results, ...draftedParts(world)];
   const { edits, kept } = planParts(classes, changeOf, { workouts: world.workouts, scores });
@@ -162,6 +163,7 @@ const setDayWorkout = (call) => {
   const { world, box, body } = call;
   const day = world.classes.filter(({ boxId, start }) => boxId === box.id && dateIn(start, box.timeZone) === body.date);
   const classes = day.filter((session) => searchKey(session.type) === searchKey(body.type));
+  requireAsSeen(classes, body, box.timeZone);
   const kept = putOnClasses(call, classes, () => body);
   return { classes: classes.length - kept, kept };
 };

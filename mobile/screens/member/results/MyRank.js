@@ -1,3 +1,4 @@
+import { withBandsOf } from '@kettlehour/rules/divisions';
 import { bandAbove, bandProgress } from '@kettlehour/rules/scores';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,8 +7,9 @@ import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatGap, formatPlace, formatRx, formatScore, formatThreshold } from '../../../src/utils/scoreText';
 import Figure from './Figure';
 
-const MyRank = ({ mine, count, workout, onEdit }) => {
+const MyRank = ({ mine, count, workout: written, onEdit }) => {
   const { t } = useTranslation();
+  const workout = withBandsOf(written, mine.division);
   const { bands } = workout;
   const bandName = (band) => t(`common.bands.${band}`);
   const isDeveloping = mine.band === 'in_development';

@@ -1,0 +1,8 @@
+import { dayBoardQuery, dayBoardsQuery } from '@kettlehour/rules/inputs/boards';
+import { showDayBoard, showDayBoards } from '../controllers/dayBoards.js';
+import { member } from '../middleware/access.js';
+
+export default {
+  'GET /boxes/:id/day-boards': { access: member(), query: dayBoardsQuery, handle: showDayBoards },
+  'GET /boxes/:id/day-board': { access: member(), query: dayBoardQuery, handle: showDayBoard },
+};

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { daysBetween } from '../time.js';
+import { date, line, optional, whole } from './fields.js';
+
+export const programmingQuery = z.object({ from: date() });
+
+// A copy onto its own days would copy something else when repeated.
+export const copyInput = z
+  .object({ from: date(), to: date(), days: whole(1, 7), impactToken: optional(line('the token of a preview', 64)) })
+  .refine(({ from, to, days }) => Math.abs(daysBetween(from, to)) >= days, {
+    path: ['to'],
+    error: 'Choose days other than those being copied',
+  });
