@@ -1,3 +1,4 @@
+import { differs } from './edits.js';
 import { badInput } from './refusal.js';
 import { isScored } from './scores.js';
 
@@ -25,6 +26,13 @@ export const arrangeParts = (session, change, workouts) => {
   }
   const parts = workoutIds.map((id) => workouts.find((workout) => workout.id === id));
   return { workoutIds, workoutId: workoutId ?? usualMain(parts)?.id ?? null };
+};
+
+/** The change that gives a class these parts. A new workout in the main one's place goes alone, so results follow it. */
+export const changeToParts = (session, { workoutIds, workoutId }) => {
+  const isSwap =
+    workoutId && !session.workoutIds.includes(workoutId) && !differs(withMainReplaced(session, workoutId), workoutIds);
+  return isSwap ? { workoutId } : { workoutIds, workoutId };
 };
 
 /** The change that takes one part off a class. */

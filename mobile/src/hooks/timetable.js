@@ -1,6 +1,7 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import i18n from '../i18n';
 import { toast } from '../stores/messages';
+import { partsTitle } from '../utils/classText';
 import { useMe } from './me';
 import { useWrite } from './server';
 
@@ -41,20 +42,21 @@ export const useDeleteClass = (sessionId) => ({
   }),
 });
 
-const tellDayWorkout = ({ classes: count, kept }, { workout }) => {
-  const done = i18n.t(`admin.workouts.${workout ? 'putOn' : 'takenOff'}`, { title: workout?.title, count });
+const tellDayWorkout = ({ classes: count, kept }, { parts }) => {
+  const title = partsTitle(parts);
+  const done = i18n.t(`admin.workouts.${title ? 'putOn' : 'takenOff'}`, { title, count });
   if (kept === 0) return toast.success(done);
   const passedOver = i18n.t('admin.workouts.kept', { count: kept });
   return toast.info(count > 0 ? `${done}. ${passedOver}` : passedOver);
 };
 
-/** Takes `{date, type, workout}`. A null workout takes that day's off. */
+/** Takes `{date, type, workoutIds, workoutId}`, with the `parts` to name once they are on. */
 export const useSetDayWorkout = () => {
   const { box } = useMe();
-  return useWrite(
-    (api, { workout, ...classes }) => api.classes.setDayWorkout(box.id, { ...classes, workoutId: workout?.id ?? null }),
-    { refreshes, onDone: tellDayWorkout },
-  );
+  return useWrite((api, { parts, ...body }) => api.classes.setDayWorkout(box.id, body), {
+    refreshes,
+    onDone: tellDayWorkout,
+  });
 };
 
 /** With no `workoutId`, `save` makes a new workout. `preview` only gives the impact of an edit. */

@@ -1,6 +1,11 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { withScoreTypes } from '../utils/untypedScores';
 
+const withParts = (session) => {
+  const parts = session.workout ? [session.workout] : [];
+  return { ...session, parts, workoutIds: parts.map(({ id }) => id) };
+};
+
 /**
  * By subject, one `(data, queryKey) => data` for each change to the shape of its reads that a screen relies on, oldest
  * first. A read whose migration gives undefined is dropped, and is then missing offline. A paged read is `{pages}`.
@@ -8,6 +13,7 @@ import { withScoreTypes } from '../utils/untypedScores';
 export const CACHE_MIGRATIONS = {
   [SUBJECTS.analytics]: [withScoreTypes],
   [SUBJECTS.calendar]: [withScoreTypes],
+  [SUBJECTS.class]: [withParts],
   [SUBJECTS.feed]: [withScoreTypes],
   [SUBJECTS.leaderboard]: [withScoreTypes],
   [SUBJECTS.roster]: [withScoreTypes],

@@ -1,5 +1,6 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { classFormInput } from '@kettlehour/rules/inputs/classes';
+import { changeToParts, namesParts } from '@kettlehour/rules/parts';
 import { editToMatch } from '@kettlehour/rules/series/edits';
 import { isMovedAlone, slotAt, slotDate, slotTime } from '@kettlehour/rules/series/slots';
 import { dateIn, timeIn } from '@kettlehour/rules/time';
@@ -22,12 +23,13 @@ import { useConfirmedWrite } from '../../common/classes/useConfirmedWrite';
 import { useFollowedTicks } from './useFollowedTicks';
 
 const valuesOf = (session, scope) => {
-  const { type, coachId, start, slot, timeZone, durationMin, capacity, workoutId, workoutTitle, series } = session;
+  const { type, coachId, start, slot, timeZone, durationMin, capacity, workoutId, workoutIds, parts, series } = session;
   return {
     type,
     coachId,
     workoutId,
-    workoutTitle,
+    workoutIds,
+    parts,
     date: dateIn(start, timeZone),
     start: scope === 'following' ? slotTime(slot) : timeIn(start, timeZone),
     durationMin: String(durationMin),
@@ -58,7 +60,8 @@ const EditForm = ({ session }) => {
   const reach = scope === 'this' ? { scope } : following;
 
   const change = useConfirmedWrite('change', useChangeClass(session.id));
-  const save = (changes) => change({ ...changes, ...reach });
+  const save = ({ workoutId, workoutIds, ...changes }, chosen) =>
+    change({ ...changes, ...(namesParts({ workoutId, workoutIds }) && changeToParts(session, chosen)), ...reach });
   const values = valuesOf(session, scope);
   const form = useEditForm(classFormInput(reach, timeZone, values.date), values, { save, onDone: () => leave() });
   const leave = useLeaveGuard(form);

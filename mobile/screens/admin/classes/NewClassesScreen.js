@@ -1,4 +1,5 @@
 import { classFormInput } from '@kettlehour/rules/inputs/classes';
+import { NO_PARTS } from '@kettlehour/rules/parts';
 import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,8 +19,8 @@ const USUAL = {
   start: null,
   durationMin: '60',
   capacity: '16',
-  workoutId: null,
-  workoutTitle: null,
+  ...NO_PARTS,
+  parts: [],
 };
 
 const NewClassesScreen = ({ navigation, route: { params } }) => {

@@ -3,19 +3,29 @@ import { searchKey } from '@kettlehour/rules/typed';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Loaded, Panel, PanelRow, Spinner, Text } from '../../../components';
-import { useSchedule } from '../../../src/hooks/classes';
+import { Loaded, Panel, PanelRow, Spinner, Text } from '../../../components';
+import { useClass, useSchedule } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useSetDayWorkout } from '../../../src/hooks/timetable';
 import DayStrip from '../../common/classes/DayStrip';
-import WorkoutPicker from '../../common/classes/WorkoutPicker';
+import PartsSheet from '../../common/classes/PartsSheet';
 
 /** One line for each type of class in `day`, with those of its classes that have a workout. */
 const linesOf = (day) =>
   [...new Set(day.map(({ type }) => searchKey(type)))].map((key) => {
     const classes = day.filter(({ type }) => searchKey(type) === key);
-    return { type: classes[0].type, count: classes.length, planned: classes.filter(({ workoutId }) => workoutId) };
+    return {
+      type: classes[0].type,
+      count: classes.length,
+      first: classes[0],
+      planned: classes.filter(({ workoutId }) => workoutId),
+    };
   });
+
+const LineSheet = ({ line, ...sheet }) => {
+  const session = useClass((line.planned[0] ?? line.first).id).data;
+  return session ? <PartsSheet parts={session.parts} mainId={session.workoutId} {...sheet} /> : null;
+};
 
 /** Each day's workout for each type of class. */
 const DayPlan = ({ hasLibrary }) => {
@@ -29,15 +39,8 @@ const DayPlan = ({ hasLibrary }) => {
   const planned = (week.data ?? []).filter(({ workoutId }) => workoutId);
   const dots = Object.fromEntries(planned.map(({ start }) => [dateIn(start, box.timeZone), ['highlight']]));
 
-  const writeNew = ({ type }) => {
-    setChoosing(null);
-    navigate('AdminWorkoutForm', { putOn: { date, type } });
-  };
-
-  const handlePick = (workout) => {
-    setChoosing(null);
-    setWorkout.run({ date, type: choosing.type, workout });
-  };
+  const writeNew = ({ type }, parts = { workoutIds: [null] }) =>
+    navigate('AdminWorkoutForm', { putOn: { date, type, ...parts } });
 
   const renderLine = (line) => {
     const { type, count } = line;
@@ -84,19 +87,12 @@ const DayPlan = ({ hasLibrary }) => {
         )}
       </Loaded>
       {choosing && (
-        <WorkoutPicker
-          chosenId={choosing.planned[0]?.workoutId ?? null}
-          onPick={handlePick}
+        <LineSheet
+          line={choosing}
+          onSave={(choice) => setWorkout.run({ date, type: choosing.type, ...choice })}
+          onWrite={(parts) => writeNew(choosing, parts)}
           onClose={() => setChoosing(null)}
-        >
-          <ActionButton
-            small
-            kind="soft"
-            icon="plus"
-            title={t('admin.workouts.add')}
-            onPress={() => writeNew(choosing)}
-          />
-        </WorkoutPicker>
+        />
       )}
     </>
   );

@@ -12,7 +12,7 @@ import Benchmarks from './Benchmarks';
 import WorkoutFields from './WorkoutFields';
 import { workoutValues } from './workoutValues';
 
-/** Edits `workout`, or makes a new one, which then goes on the classes of `putOn` ({date, type}). */
+/** Edits `workout`, or makes a new one, which takes the null's place in `putOn` ({date, type, workoutIds, workoutId}). */
 const WorkoutFormScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const { putOn } = params;
@@ -23,7 +23,8 @@ const WorkoutFormScreen = ({ route: { params } }) => {
 
   const create = async (fields) => {
     const saved = await save.send(fields);
-    if (putOn) await setDayWorkout.run({ ...putOn, workout: saved });
+    if (putOn)
+      await setDayWorkout.run({ ...putOn, workoutIds: putOn.workoutIds.map((id) => id ?? saved.id), parts: [saved] });
   };
 
   const mayReachResults = ({ results: count }, isAgain) =>

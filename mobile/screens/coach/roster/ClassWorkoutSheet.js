@@ -1,37 +1,40 @@
+import { changedFields } from '@kettlehour/rules/edits';
+import { changeToParts, namesParts } from '@kettlehour/rules/parts';
 import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel, toast, ToggleRow } from '../../../components';
 import { reportFailure } from '../../../src/hooks/server';
 import { useChangeClass, useSetDayWorkout } from '../../../src/hooks/timetable';
+import { partsTitle } from '../../../src/utils/classText';
+import PartsSheet from '../../common/classes/PartsSheet';
 import { useConfirmedWrite } from '../../common/classes/useConfirmedWrite';
-import WorkoutPicker from '../../common/classes/WorkoutPicker';
 
 const ClassWorkoutSheet = ({ desk: { session }, onClose }) => {
   const { t } = useTranslation();
   const [wholeDay, setWholeDay] = useState(false);
-  const tell = ({ workoutTitle: title }) =>
-    toast.success(t(`coach.workout.${title ? 'chosen' : 'cleared'}`, { title }));
+  const tell = ({ parts }) =>
+    toast.success(t(`coach.workout.${parts.length > 0 ? 'chosen' : 'cleared'}`, { title: partsTitle(parts) }));
   const change = useConfirmedWrite('change', useChangeClass(session.id, tell));
   const setDayWorkout = useSetDayWorkout();
   const { type, start, timeZone } = session;
 
-  const putOnClass = (workout) =>
-    change({ scope: 'this', workoutId: workout?.id ?? null }).catch((error) =>
-      reportFailure(error, () => putOnClass(workout)),
+  const putOnClass = (choice) =>
+    change({ scope: 'this', ...changeToParts(session, choice) }).catch((error) =>
+      reportFailure(error, () => putOnClass(choice)),
     );
 
-  const handlePick = (workout) => {
-    onClose();
-    return wholeDay ? setDayWorkout.run({ date: dateIn(start, timeZone), type, workout }) : putOnClass(workout);
+  const handleSave = (choice) => {
+    if (wholeDay) return setDayWorkout.run({ date: dateIn(start, timeZone), type, ...choice });
+    return namesParts(changedFields(session, choice)) ? putOnClass(choice) : true;
   };
 
   return (
-    <WorkoutPicker chosenId={session.workoutId} onPick={handlePick} onClose={onClose}>
+    <PartsSheet parts={session.parts} mainId={session.workoutId} onSave={handleSave} onClose={onClose}>
       <Panel>
         <ToggleRow title={t('coach.workout.wholeDay', { type })} value={wholeDay} onChange={setWholeDay} />
       </Panel>
-    </WorkoutPicker>
+    </PartsSheet>
   );
 };
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, Icon, Link, Loaded, Panel, PanelRow, SearchBox, Sheet } from '../../../components';
+import { Empty, Icon, Link, Loaded, Panel, PanelRow, SearchBox } from '../../../components';
 import { useWorkouts } from '../../../src/hooks/classes';
 import { useMe } from '../../../src/hooks/me';
 import WorkoutRow from './WorkoutRow';
 
-/** A sheet of the box's workouts, under any `children`. `onPick` gets one, or null for none. */
-const WorkoutPicker = ({ chosenId, onPick, onClose, children }) => {
+/** The box's workouts, less those that are `taken`. `onPick` gets one, or with `offersNone` perhaps null. */
+const WorkoutChoices = ({ chosenId, taken = [], offersNone, onPick }) => {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const found = useWorkouts(useMe().box.id, search.trim());
@@ -24,14 +24,17 @@ const WorkoutPicker = ({ chosenId, onPick, onClose, children }) => {
     };
   };
 
-  const renderFound = (workouts) => {
+  const renderFound = (all) => {
+    const workouts = all.filter((workout) => !taken.some(({ id }) => id === workout.id));
     if (workouts.length === 0) {
-      const [title, hint] = search.trim() ? ['noMatch', 'noMatchHint'] : ['none', 'whereToAdd'];
+      const [title, hint] = search.trim()
+        ? ['noMatch', 'noMatchHint']
+        : [all.length > 0 ? 'noOthers' : 'none', 'whereToAdd'];
       return <Empty icon="dumbbell" title={t(`admin.workouts.${title}`)} hint={t(`admin.workouts.${hint}`)} />;
     }
     return (
       <Panel role="radiogroup" aria-label={t('admin.workouts.title')}>
-        {search === '' && <PanelRow title={t('admin.workouts.without')} {...choice(null)} />}
+        {offersNone && search === '' && <PanelRow title={t('admin.workouts.without')} {...choice(null)} />}
         {workouts.map((workout) => (
           <WorkoutRow key={workout.id} workout={workout} {...choice(workout)} />
         ))}
@@ -40,8 +43,7 @@ const WorkoutPicker = ({ chosenId, onPick, onClose, children }) => {
   };
 
   return (
-    <Sheet tall title={t('admin.workouts.choose')} onClose={onClose}>
-      {children}
+    <>
       <SearchBox label={t('admin.workouts.search')} value={search} onChange={setSearch} />
       <Loaded query={found}>{renderFound}</Loaded>
       {found.hasNextPage && (
@@ -51,8 +53,8 @@ const WorkoutPicker = ({ chosenId, onPick, onClose, children }) => {
           onPress={() => found.fetchNextPage()}
         />
       )}
-    </Sheet>
+    </>
   );
 };
 
-export default WorkoutPicker;
+export default WorkoutChoices;
