@@ -1,6 +1,8 @@
 /** A member who chooses neither has the division null, and ranks only among everyone. */
 export const DIVISIONS = ['women', 'men'];
 
+export const byDivision = (valueOf) => Object.fromEntries(DIVISIONS.map((division) => [division, valueOf(division)]));
+
 /** With no `division`, everyone is. */
 export const isInDivision = (row, division) => !division || row.division === division;
 

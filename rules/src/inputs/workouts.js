@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DIVISIONS } from '../divisions.js';
+import { byDivision } from '../divisions.js';
 import { readPlannedSets } from '../plannedSets.js';
 import { SCORE_TYPES } from '../scoreTypes.js';
 import { LOAD_UNITS, MAX_SET_REPS } from '../sets.js';
@@ -107,8 +107,6 @@ const bandsFor = (scoreType) => {
   );
 };
 
-const byDivision = (valueOf) => Object.fromEntries(DIVISIONS.map((division) => [division, valueOf(division)]));
-
 const divisionBandsFor = (scoreType) =>
   optional(
     z
@@ -148,10 +146,11 @@ const fromForm = ({ capSec, rounds, workSec, restSec, ...workout }) => {
   };
 };
 
+const hasRoundForBands = ({ scoreType, bands, divisionBands, repsPerRound }) =>
+  scoreType !== 'rounds_reps' || !(bands || divisionBands) || repsPerRound != null;
+
 /** What the chosen format hides is dropped. */
-export const workoutFormInput = z
-  .preprocess(fromForm, workoutInput)
-  .refine(({ scoreType, bands, repsPerRound }) => scoreType !== 'rounds_reps' || !bands || repsPerRound != null, {
-    path: ['repsPerRound'],
-    error: 'Enter the reps in a round, so that scores can be compared with the bands',
-  });
+export const workoutFormInput = z.preprocess(fromForm, workoutInput).refine(hasRoundForBands, {
+  path: ['repsPerRound'],
+  error: 'Enter the reps in a round, so that scores can be compared with the bands',
+});

@@ -1,16 +1,19 @@
+import { DIVISIONS } from '@kettlehour/rules/divisions';
 import { LOAD_UNITS } from '@kettlehour/rules/sets';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, Column, DurationField, Field, FieldPair, TextField } from '../../../components';
+import { ChoiceField, Column, DurationField, Field, FieldPair, Link, Row, TextField } from '../../../components';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formBandUnit } from './workoutValues';
 
 const BANDS = ['elite', 'advanced'];
 const UNITS = LOAD_UNITS.map((value) => ({ value, title: value }));
 
 /** The two thresholds under the form's `name`. */
-const Thresholds = ({ form, name, unit }) => {
+const Thresholds = ({ form, name, unit, whose }) => {
   const { t } = useTranslation();
-  const fieldOf = (band) => ({ form, name: `${name}.${band}`, label: t(`common.bands.${band}`) });
+  const fieldOf = (band) => ({ form, name: `${name}.${band}`, label: joinWithDots(whose, t(`common.bands.${band}`)) });
   if (unit === 'seconds') {
     return (
       <Column gap={12}>
@@ -30,18 +33,50 @@ const Thresholds = ({ form, name, unit }) => {
   );
 };
 
+const DivisionBands = ({ form, unit }) => {
+  const { t } = useTranslation();
+  const typed = useWatch({ control: form.control, name: 'divisionBands' });
+  const [isOpen, setOpen] = useState(false);
+  if (!isOpen && Object.values(typed).some(({ elite, advanced }) => elite || advanced)) setOpen(true);
+  if (!isOpen) {
+    return (
+      <Row>
+        <Link title={t('admin.workoutForm.divisionBands')} onPress={() => setOpen(true)} />
+      </Row>
+    );
+  }
+  return (
+    <Field hint={t('admin.workoutForm.divisionBandsHint')}>
+      <Column gap={12}>
+        {DIVISIONS.map((division) => (
+          <Thresholds
+            key={division}
+            form={form}
+            name={`divisionBands.${division}`}
+            unit={unit}
+            whose={t(`common.divisions.${division}`)}
+          />
+        ))}
+      </Column>
+    </Field>
+  );
+};
+
 const BandFields = ({ form }) => {
   const { t } = useTranslation();
   const [scoreType, bandUnit] = useWatch({ control: form.control, name: ['scoreType', 'bandUnit'] });
   const unit = formBandUnit({ scoreType, bandUnit });
   if (!unit) return <Field hint={t('admin.workoutForm.bandsHint.none')} />;
   return (
-    <Field hint={t(`admin.workoutForm.bandsHint.${scoreType}`)}>
-      <Thresholds form={form} name="bands" unit={unit} />
-      {scoreType === 'load' && (
-        <ChoiceField form={form} name="bandUnit" label={t('admin.workoutForm.bandUnit')} options={UNITS} />
-      )}
-    </Field>
+    <>
+      <Field hint={t(`admin.workoutForm.bandsHint.${scoreType}`)}>
+        <Thresholds form={form} name="bands" unit={unit} />
+        {scoreType === 'load' && (
+          <ChoiceField form={form} name="bandUnit" label={t('admin.workoutForm.bandUnit')} options={UNITS} />
+        )}
+      </Field>
+      <DivisionBands form={form} unit={unit} />
+    </>
   );
 };
 

@@ -28,7 +28,8 @@ const WorkoutFields = ({ form }) => {
     const values = form.getValues();
     // Minutes mean nothing as reps.
     const isSameUnit = formBandUnit(values) === formBandUnit({ ...values, ...changes });
-    const cleared = !isSameUnit && { bands: workoutValues().bands, bandUnit: weightUnit };
+    const { bands, divisionBands } = workoutValues();
+    const cleared = !isSameUnit && { bands, divisionBands, bandUnit: weightUnit };
     form.reset({ ...values, ...changes, ...cleared }, { keepDefaultValues: true });
   };
   const handleFormat = (picked) => {

@@ -1,3 +1,4 @@
+import { byDivision } from '@kettlehour/rules/divisions';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
 import { bandUnitOf, isScored } from '@kettlehour/rules/scores';
 import { formatDuration, formatTime } from '@kettlehour/rules/typed';
@@ -10,6 +11,7 @@ export const formBandUnit = (values) => isScored(values) && bandUnitOf({ ...valu
 /** A workout, a benchmark or nothing, as the form's texts. */
 export const workoutValues = ({ format = 'for_time', scoreType = 'time', bands, ...workout } = {}) => {
   const threshold = (value) => textOf(value, formBandUnit({ scoreType }) === 'seconds' ? formatTime : String);
+  const thresholds = (pair) => ({ elite: threshold(pair?.elite), advanced: threshold(pair?.advanced) });
   return {
     title: textOf(workout.title),
     description: textOf(workout.description),
@@ -23,6 +25,7 @@ export const workoutValues = ({ format = 'for_time', scoreType = 'time', bands, 
     movementId: workout.movementId ?? null,
     sets: textOf(workout.sets, formatPlannedSets),
     bandUnit: workout.bandUnit ?? 'kg',
-    bands: { elite: threshold(bands?.elite), advanced: threshold(bands?.advanced) },
+    bands: thresholds(bands),
+    divisionBands: byDivision((division) => thresholds(workout.divisionBands?.[division])),
   };
 };
