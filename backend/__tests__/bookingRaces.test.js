@@ -8,6 +8,7 @@ import { closeDays } from '../../test/support/closures.js';
 import { grantPlan, PASS } from '../../test/support/memberships.js';
 import { noticesOf } from '../../test/support/notices.js';
 import { spawnServer } from '../../test/support/process.js';
+import { letInOwing, renew, settle } from '../../test/support/renewals.js';
 import { startTestServer } from '../../test/support/server.js';
 import { systemClock } from '../clock.js';
 
@@ -195,4 +196,20 @@ test('a closure that races bookings, new classes and itself leaves nothing open 
     const hadBooked = bookings.some(({ userId }) => userId === athlete.id);
     assert.deepEqual(await noticesOf(server, athlete), hadBooked ? ['closure Easter'] : []);
   }
+});
+
+test('admins who all mark a renewal as paid, or settle a visit, sell one plan and charge once', async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const visitor = await server.addMember(gym.box);
+  const visit = await letInOwing(gym, visitor, await createClass(gym, { start: at('18:00', DAY) }));
+  const atOnce = async (act) => {
+    const answers = await Promise.all(upTo(8).map((number) => orRefusal(act({ admin: via(number, gym.admin) }))));
+    return answers.filter(({ refused }) => !refused).length;
+  };
+  const balancesOf = async (person) =>
+    (await person.get(`/boxes/${gym.box.id}/memberships`)).items.map(({ classesLeft }) => classesLeft);
+
+  assert.equal(await atOnce((desk) => renew(desk, ann.membership)), 1);
+  assert.equal(await atOnce((desk) => settle(desk, visit, { id: ann.membership.planId })), 1);
+  assert.deepEqual([await balancesOf(ann), await balancesOf(visitor)], [[10, 10], [9]]);
 });

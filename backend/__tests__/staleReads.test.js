@@ -9,6 +9,7 @@ import { addRivals, createScoredClass, logResult, setAttendance } from '../../te
 import { overhear } from '../../test/support/events.js';
 import { grantPlan, pause, requestPlan, THREE_A_WEEK } from '../../test/support/memberships.js';
 import { addMovement, logEntry } from '../../test/support/progress.js';
+import { letInOwing, renew, settle, undoRenewal } from '../../test/support/renewals.js';
 import { startTestServer } from '../../test/support/server.js';
 
 const server = await startTestServer();
@@ -54,6 +55,8 @@ const COACH_READS = [
 
 const ADMIN_READS = [
   [queryKeys.overview(box.id), `${boxPath}/overview`],
+  [queryKeys.renewalsDue(box.id), `${boxPath}/renewals`],
+  [queryKeys.paidRenewals(box.id), `${boxPath}/renewals/paid`],
   [queryKeys.allPlans(box.id), `${boxPath}/plans/all`],
   [queryKeys.membershipRequests(box.id), `${boxPath}/membership-requests`],
   [queryKeys.memberships(box.id, ann.id), `${boxPath}/members/${ann.id}/memberships`],
@@ -95,6 +98,11 @@ test("every read that one morning's changes alter is told to the phone that show
   await follow(() => bo.patch('/me', { name: 'Bob' }));
   await follow(() => bo.delete('/me', { password: bo.password, boxes: [] }));
 
+  const cy = await server.addMember(box, { name: 'Cy' });
+  const [waived, settled] = [await follow(() => letInOwing(gym, cy, past)), await letInOwing(gym, cy, next)];
+  await follow(() => admin.post(`/bookings/${waived.id}/waive`));
+  await follow(() => settle(gym, settled, { id: ann.membership.planId }));
+
   const seat = await follow(() => book(ann, next));
   await follow(() => walkIn(ann));
   await follow(() => setAttendance(gym, seat, 'absent'));
@@ -104,6 +112,10 @@ test("every read that one morning's changes alter is told to the phone that show
   await follow(() => admin.patch(`/classes/${past.id}`, { type: 'Strength' }));
   await follow(() => createClass(gym, { start: at('01:00') }));
   await follow(() => admin.patch(`/memberships/${ann.membership.id}`, { classesLeft: 2 }));
+  await follow(() => admin.patch(`/plans/${ann.membership.planId}`, { priceMinor: 16000 }));
+  const renewal = await follow(() => renew(gym, ann.membership));
+  await follow(() => ann.patch('/me', { name: 'Anne' }));
+  await follow(() => undoRenewal(gym, renewal));
   const staffRate = await follow(() => grantPlan(gym, ann, { ...THREE_A_WEEK, listed: false }));
   const { pauses } = await follow(() => pause(gym, staffRate, MONDAY, '2027-03-09'));
   await follow(() => admin.post(`/memberships/${staffRate.id}/pauses/${pauses[0].id}/end`));

@@ -18,6 +18,7 @@ import plans from './plans.js';
 import profiles from './profiles.js';
 import programming from './programming.js';
 import progress from './progress.js';
+import renewals from './renewals.js';
 import results from './results.js';
 import timerSessions from './timerSessions.js';
 import workouts from './workouts.js';
@@ -43,6 +44,7 @@ export const routes = {
   ...profiles,
   ...programming,
   ...progress,
+  ...renewals,
   ...results,
   ...timerSessions,
   ...workouts,

@@ -5,10 +5,11 @@ import { assertBookingInvariants } from '../../test/support/bookingInvariants.js
 import { at } from '../../test/support/classes.js';
 import { changeClasses } from '../src/booking/classChanges.js';
 import { recheckCoverage, withdraw } from '../src/booking/coverage.js';
+import { settleDebt, waiveDebt } from '../src/booking/debts.js';
 import { byId } from '../src/booking/decide.js';
 import { cancelledByCheckIn } from '../src/booking/lateCheckIn.js';
 import { book, cancel, checkIn, switchClass } from '../src/booking/member.js';
-import { tallyOf } from '../src/booking/seats.js';
+import { isOwed, tallyOf } from '../src/booking/seats.js';
 import { setStatus, walkIn } from '../src/booking/staff.js';
 import { hasEnded, hasStarted } from '../src/classTimes.js';
 import { Refusal } from '../src/refusal.js';
@@ -57,7 +58,17 @@ const ACTIONS = {
     return booking && desk.run('coach', setStatus, { bookingId: booking.id, status, addSpot: number % 3 === 0 });
   },
   walkIn: (desk, { userId, sessionId, number }) =>
-    desk.run('coach', walkIn, { userId, sessionId, status: 'checked_in', addSpot: number % 3 === 0 }),
+    desk.run('coach', walkIn, {
+      userId,
+      sessionId,
+      status: 'checked_in',
+      addSpot: number % 3 === 0,
+      owing: number % 2 === 0,
+    }),
+  settle: (desk, { number }) => {
+    const owed = desk.world.bookings.find(isOwed);
+    return owed && desk.run('admin', pick([settleDebt, waiveDebt], number), { bookingId: owed.id });
+  },
   resize: edit((number) => ({ capacity: 1 + (number % 3) })),
   move: edit((number) => ({ start: pick(STARTS, number) })),
   remove: (desk, { sessionId }) =>
@@ -136,7 +147,7 @@ test('no run of member, coach and admin actions breaks a rule', () => {
       if (!outcome) continue;
 
       if (name !== 'shrink') assertLedgerAddsUp(desk.world, balances, outcome);
-      if (outcome.changes.length > 0) effective.add(name);
+      if ((name === 'settle' ? outcome.ledger : outcome.changes).length > 0) effective.add(name);
       if (name !== 'setStatus') assertNobodySkipped(desk.world, outcome);
       for (const { id, tally } of outcome.sessions) {
         assert.deepEqual(tally, tallyOf(desk.world.bookings.filter(({ sessionId }) => sessionId === id)));

@@ -8,6 +8,8 @@ export const queryKeys = {
   me: () => [SUBJECTS.me],
   boxInfo: (boxId) => [SUBJECTS.boxInfo, boxId],
   overview: (boxId) => [SUBJECTS.admin, boxId, 'overview'],
+  renewalsDue: (boxId) => [SUBJECTS.admin, boxId, 'renewals'],
+  paidRenewals: (boxId) => [SUBJECTS.admin, boxId, 'paidRenewals'],
   programming: (boxId, monday) => [SUBJECTS.admin, boxId, 'programming', monday],
   copyImpact: (boxId, copy) => [SUBJECTS.admin, boxId, 'copy', copy],
 

@@ -37,7 +37,13 @@ export const runChange = (call, step) => {
   const outcome = decide(stateOf(call), step);
   for (const { tally, ...session } of outcome.sessions) store(world.classes, session);
   for (const { isWalkIn, hasAddedSpot, ...booking } of outcome.bookings) {
-    store(world.bookings, { ...bookingView(booking), isWalkIn, hasAddedSpot, boxId: outcome.boxId });
+    store(world.bookings, {
+      ...bookingView(booking),
+      isWalkIn,
+      hasAddedSpot,
+      debt: booking.debt,
+      boxId: outcome.boxId,
+    });
   }
   for (const membership of outcome.memberships) store(world.memberships, membership);
   world.classes = world.classes.filter(({ id }) => !outcome.removedIds.includes(id));

@@ -12,6 +12,7 @@ import memberships from './routes/memberships.js';
 import pauses from './routes/pauses.js';
 import programming from './routes/programming.js';
 import progress from './routes/progress.js';
+import renewals from './routes/renewals.js';
 import results from './routes/results.js';
 import timerSessions from './routes/timerSessions.js';
 import timetable from './routes/timetable.js';
@@ -31,6 +32,7 @@ const ROUTES = {
   ...pauses,
   ...programming,
   ...progress,
+  ...renewals,
   ...results,
   ...timerSessions,
   ...timetable,

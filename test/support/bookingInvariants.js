@@ -37,7 +37,7 @@ export const assertBookingInvariants = ({ classes, bookings, memberships, now })
   }
 
   const holds = [...having(live, 'booked').filter(({ end }) => end > now), ...inLine];
-  for (const { membershipId, day } of holds) {
+  for (const { membershipId, day } of holds.filter((hold) => hold.membershipId || !hold.debt)) {
     const payer = memberships.find(({ id }) => id === membershipId);
     assert.ok(
       payer?.status === 'active' && payer.start <= day && day <= (payer.end ?? day),

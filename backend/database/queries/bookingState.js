@@ -65,20 +65,22 @@ const insertBookings = (tx, bookings) => {
   const column = (field) => bookings.map((booking) => booking[field]);
   return tx.run`
     INSERT INTO bookings (
-      id, session_id, box_id, starts_at, ends_at, user_id, status, membership_id, created_at, is_walk_in, has_added_spot)
+      id, session_id, box_id, starts_at, ends_at, user_id, status, membership_id, created_at, is_walk_in, has_added_spot,
+      debt)
     SELECT new.id, c.id, c.box_id, c.starts_at, c.ends_at, new.user_id, new.status, new.membership_id, new.created_at,
-      new.is_walk_in, new.has_added_spot
+      new.is_walk_in, new.has_added_spot, new.debt
     FROM unnest(
         ${column('id')}::uuid[], ${column('sessionId')}::uuid[], ${column('userId')}::uuid[], ${column('status')}::text[],
         ${column('membershipId')}::uuid[], ${column('createdAt')}::timestamptz[],
-        ${column('isWalkIn')}::boolean[], ${column('hasAddedSpot')}::boolean[]
-      ) WITH ORDINALITY new (id, session_id, user_id, status, membership_id, created_at, is_walk_in, has_added_spot, place),
+        ${column('isWalkIn')}::boolean[], ${column('hasAddedSpot')}::boolean[], ${column('debt')}::text[]
+      ) WITH ORDINALITY new (
+        id, session_id, user_id, status, membership_id, created_at, is_walk_in, has_added_spot, debt, place),
       LATERAL (SELECT * FROM classes WHERE id = new.session_id LIMIT 1) c
     ORDER BY new.place`;
 };
 
-const updateBooking = (tx, { id, status, membershipId }) =>
-  tx.run`UPDATE bookings SET status = ${status}, membership_id = ${membershipId} WHERE id = ${id}`;
+const updateBooking = (tx, { id, status, membershipId, debt }) =>
+  tx.run`UPDATE bookings SET status = ${status}, membership_id = ${membershipId}, debt = ${debt} WHERE id = ${id}`;
 
 const updateVersion = (tx, { id, version }) => tx.run`UPDATE classes SET version = ${version} WHERE id = ${id}`;
 

@@ -23,7 +23,7 @@ export const TALLY = sql`(
 /** The columns of booking `b`, for a `jsonList`. */
 export const BOOKING_FIELDS = sql`
   b.id, b.session_id AS "sessionId", b.user_id AS "userId", b.status, b.membership_id AS "membershipId",
-  iso(b.created_at) AS "createdAt", b.is_walk_in AS "isWalkIn", b.has_added_spot AS "hasAddedSpot"`;
+  iso(b.created_at) AS "createdAt", b.is_walk_in AS "isWalkIn", b.has_added_spot AS "hasAddedSpot", b.debt`;
 
 /** The bookings of class `c` in order of arrival, each with its `athlete`. */
 export const CLASS_BOOKINGS = jsonList(sql`
@@ -32,7 +32,7 @@ export const CLASS_BOOKINGS = jsonList(sql`
 
 // `rivalClassIds` are the classes from which a late check-in could take its class of the pass back.
 const findOne = (tx, condition) => tx.one`
-  SELECT id, box_id, session_id, user_id, status, ARRAY(
+  SELECT id, box_id, session_id, user_id, status, membership_id, debt, ARRAY(
     SELECT b.session_id FROM bookings b
     WHERE own.ends_at <= ${tx.now} AND b.membership_id = own.membership_id AND ${reservesClassSql(tx.now)}
       AND (SELECT classes_left FROM memberships WHERE id = own.membership_id) > 0) AS rival_class_ids

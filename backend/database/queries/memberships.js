@@ -11,7 +11,7 @@ const MOST_LEDGER_LINES = 3000;
 const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.price_minor, m.currency, m.duration_days,
   m.duration_months, m.class_count, m.classes_per_week, m.class_types, m.once_per_person, m.terms, m.pauses,
   m.status, m.start_date AS start, m.end_date AS end, m.anchor_day, m.classes_left, m.ended_on, m.created_at,
-  m.reminder_dismissed_at IS NOT NULL AS reminder_dismissed`;
+  m.renews_id, m.reminder_dismissed_at IS NOT NULL AS reminder_dismissed`;
 
 /** The rules' `isUnexpired` and `isLive`, for a row of `memberships`. */
 export const isUnexpiredSql = (today) => sql`(status = 'active' AND (end_date >= ${today} OR end_date IS NULL))`;

@@ -11,7 +11,7 @@ const bookingsHere = (state, userId) => bookingsOf(state, userId).filter((bookin
 
 const reservationsOf = (state, userId) =>
   bookingsHere(state, userId)
-    .filter((booking) => reservesClass(booking, state.now))
+    .filter((booking) => reservesClass(booking, state.now) && (booking.membershipId || !booking.debt))
     .sort((a, b) => epochMs(a.start) - epochMs(b.start));
 
 const LOSS_REASONS = {

@@ -14,7 +14,7 @@ import { isMissed } from './seats.js';
  * @property {{id, timeZone, bookingWindowDays}} box
  * @property {{id, type, coachId, start, durationMin, capacity, workoutId, workoutIds, slot, version, tally}[]} sessions
  *   The classes in question. `tally` counts all their bookings, so booking needs none of them loaded.
- * @property {{id, sessionId, userId, status, membershipId, createdAt, isWalkIn, hasAddedSpot, start, durationMin,
+ * @property {{id, sessionId, userId, status, membershipId, createdAt, isWalkIn, hasAddedSpot, debt, start, durationMin,
  *   box}[]} bookings
  *   In order of arrival: those of the people in question, in every box ({id, name, timeZone}), and the waitlist of
  *   each class where a seat may come free.
@@ -57,7 +57,8 @@ export const decide = (loaded, step) => {
 
   const bookings = state.bookings.flatMap((booking, index) => {
     const before = loaded.bookings[index];
-    const isSame = before?.status === booking.status && before.membershipId === booking.membershipId;
+    const isSame =
+      before?.status === booking.status && before.membershipId === booking.membershipId && before.debt === booking.debt;
     return isSame ? [] : [{ ...booking, from: before?.status ?? null }];
   });
   const changes = bookings

@@ -37,6 +37,7 @@ export const addBooking = (state, { userId, session, isWalkIn = false }) => {
     createdAt: state.now,
     isWalkIn,
     hasAddedSpot: false,
+    debt: null,
     start: session.start,
     durationMin: session.durationMin,
     box: state.box,

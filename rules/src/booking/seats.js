@@ -28,6 +28,9 @@ export const isOpen = ({ status }) => status === 'booked' || status === 'waitlis
 export const isMissed = (booking, now) =>
   (booking.status === 'booked' || booking.status === 'absent') && hasEnded(booking, now);
 
+/** A walk-in who is let in with no plan has an `open` debt, until it is `waived`. Only attending makes it cost. */
+export const isOwed = ({ debt, status, membershipId }) => debt === 'open' && status === 'checked_in' && !membershipId;
+
 /** Nobody moves up once a class has started, so from then on a waitlist place blocks nothing. */
 const isInLine = (booking, now) => booking.status === 'waitlisted' && !hasStarted(booking, now);
 

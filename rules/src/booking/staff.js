@@ -1,7 +1,7 @@
 import { hasEnded, isCheckInOpen } from '../classTimes.js';
 import { MAX_CAPACITY } from '../inputs/classes.js';
 import { notFound, ruleRefusal } from '../refusal.js';
-import { requireBookingQuota, requireFreeTime, requirePayer } from './eligibility.js';
+import { claimOf, payerFor, requireBookingQuota, requireFreeTime, requirePayer } from './eligibility.js';
 import { checkInLate } from './lateCheckIn.js';
 import { bookingById, liveBookingsIn, personById, sessionById, sessionOf } from './lookups.js';
 import { addBooking, moveTo, release, tellMember, tellPromoted } from './moves.js';
@@ -29,6 +29,14 @@ const makeRoom = (session, athleteName, addSpot) => {
   session.capacity += 1;
 };
 
+// Someone who was let in as owing keeps their seat with no membership.
+const findPayer = (state, booking, claim) => {
+  if (!booking.debt) return requirePayer(state, claim);
+  const payer = booking.debt === 'open' ? payerFor(state, claim) : undefined;
+  if (!payer) booking.membershipId = null;
+  return payer;
+};
+
 /** Makes a booking booked or checked in, whatever it was. */
 const seat = (state, booking, { status, addSpot, tentative }) => {
   const { status: from, userId } = booking;
@@ -46,10 +54,10 @@ const seat = (state, booking, { status, addSpot, tentative }) => {
   }
   // The class comes back before a payer is sought, or the last class of a pass could not be un-checked.
   if (from === 'checked_in') moveTo(state, booking, 'booked');
-  const payer = isLate ? undefined : requirePayer(state, claim);
+  const payer = isLate ? undefined : findPayer(state, booking, claim);
   if (!usesSeat(from)) makeRoom(session, name, addSpot);
 
-  if (isLate && status === 'checked_in') checkInLate(state, booking, { tentative });
+  if (isLate && status === 'checked_in' && booking.debt !== 'waived') checkInLate(state, booking, { tentative });
   else moveTo(state, booking, status, payer);
   if (from === 'waitlisted') tellPromoted(state, booking);
 };
@@ -90,14 +98,20 @@ export const setStatus = (state, { bookingId, status, from, addSpot, tentative }
   return bookingView(booking);
 };
 
-/** An athlete who is on the roster already keeps that booking, so a repeat changes nothing. */
-export const walkIn = (state, { sessionId, userId, status, addSpot }) => {
+/**
+ * An athlete who is on the roster already keeps that booking, so a repeat changes nothing. With `owing`, one whom no
+ * membership pays for is let in all the same.
+ */
+export const walkIn = (state, { sessionId, userId, status, addSpot, owing }) => {
   if (!personById(state, userId)?.role) throw notFound('athlete');
   const session = sessionById(state, sessionId);
   const { capacity } = session;
   const listed = liveBookingsIn(state, session).find((booking) => booking.userId === userId);
   const booking = listed ?? addBooking(state, { session, userId, isWalkIn: true });
-  if (booking.status !== status && booking.status !== 'checked_in') seat(state, booking, { status, addSpot });
+  if (booking.status !== status && booking.status !== 'checked_in') {
+    if (owing && !payerFor(state, claimOf(state, booking))) booking.debt ??= 'open';
+    seat(state, booking, { status, addSpot });
+  }
   if (!listed) booking.hasAddedSpot = session.capacity > capacity;
   return bookingView(booking);
 };

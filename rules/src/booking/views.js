@@ -1,12 +1,12 @@
 import { hasEnded } from '../classTimes.js';
-import { availabilityOf } from './seats.js';
+import { availabilityOf, isOwed } from './seats.js';
 
 // The shapes that the API answers with.
 
 const isShown = ({ status }, session, now) =>
   status !== 'cancelled' && !(status === 'waitlisted' && hasEnded(session, now));
 
-export const bookingView = ({ id, sessionId, userId, status, waitPos = null, membershipId, createdAt }) => ({
+export const bookingView = ({ id, sessionId, userId, status, waitPos = null, membershipId, createdAt, debt }) => ({
   id,
   sessionId,
   userId,
@@ -14,6 +14,7 @@ export const bookingView = ({ id, sessionId, userId, status, waitPos = null, mem
   waitPos,
   membershipId,
   createdAt,
+  ...(debt && { owing: isOwed({ debt, status, membershipId }) }),
 });
 
 /** A class's bookings, given in order of arrival, less the cancelled and lapsed ones, each with its `waitPos`. */

@@ -18,4 +18,5 @@ export const walkInInput = z.object({
   userId: id('an athlete'),
   status: oneOf(['booked', 'checked_in'], 'a status').default('checked_in'),
   addSpot: flag().default(false),
+  owing: flag().default(false),
 });

@@ -27,6 +27,7 @@ export const NOTICE_KINDS = {
   membership_ended: { mail: 'always' },
   membership_paused: { mail: 'always' },
   membership_resumed: { mail: 'always' },
+  renewal_undone: {},
   unused_drop_in: { toggle: 'renewal' },
   renewal: { toggle: 'renewal', mail: 'always' },
   trial_ending: { toggle: 'renewal', mail: 'always' },

@@ -198,6 +198,10 @@ const WORDS = {
     body: ({ planName }) => `The box has ended your ${planName}.`,
     next: 'The front desk can tell you more.',
   },
+  renewal_undone: {
+    title: () => 'Renewal undone',
+    body: ({ planName }) => `The renewal of your ${planName} was taken back. The front desk can tell you more.`,
+  },
   membership_paused: {
     title: () => 'Membership paused',
     body: describePause('paused'),

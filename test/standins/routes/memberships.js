@@ -12,7 +12,7 @@ import { dateIn } from '@kettlehour/rules/time';
 import { admin, member } from '../access.js';
 import { runChange, stateOf } from '../bookingSteps.js';
 
-const REQUEST = {
+export const REQUEST = {
   status: 'pending',
   start: null,
   end: null,
@@ -20,6 +20,8 @@ const REQUEST = {
   classesLeft: null,
   pauses: [],
   endedOn: null,
+  renewsId: null,
+  wasRequested: false,
   reminderDismissed: false,
 };
 
@@ -53,7 +55,7 @@ const requirePlan = (call) => {
   return plan;
 };
 
-const addMembership = ({ world, now }, userId, sold) => {
+export const addMembership = ({ world, now }, userId, sold) => {
   const membership = { ...sold, ...REQUEST, id: world.newId(), userId, createdAt: now };
   world.memberships.push(membership);
   return membership;
@@ -65,7 +67,7 @@ export const afterMembershipChanged = (call, membership) => {
   return viewOf(call, membership);
 };
 
-const begin = (call, membership, period) =>
+export const begin = (call, membership, period) =>
   afterMembershipChanged(call, Object.assign(membership, period, { status: 'active' }));
 
 const requestMembership = (call) => {
@@ -92,6 +94,11 @@ const grantMembership = (call) => {
 export default {
   'GET /boxes/:id/plans': { access: member(), handle: listPlans },
   'POST /boxes/:id/plans': { access: admin(), body: planInput, handle: createPlan },
+  'PUT /plans/:id': {
+    access: admin('plans', 'plan'),
+    body: planInput,
+    handle: ({ world, params, body }) => Object.assign(byId(world.plans, params.id), body),
+  },
   'GET /boxes/:id/memberships': { access: member(), handle: (call) => listHeld(call, call.user.id) },
   'POST /boxes/:id/memberships': { access: member(), body: requestInput, handle: requestMembership },
   'GET /boxes/:id/members/:userId/memberships': {

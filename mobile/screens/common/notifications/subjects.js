@@ -37,6 +37,7 @@ const SUBJECTS = {
   membership_ended: { icon: 'card-account-details-outline', tone: 'danger', opens: memberships },
   membership_paused: { icon: 'pause', tone: 'highlight', opens: memberships },
   membership_resumed: { icon: 'play-outline', tone: 'positive', opens: memberships },
+  renewal_undone: { icon: 'undo', tone: 'waiting', opens: memberships },
   trial_ending: { icon: 'clock-alert-outline', tone: 'waiting', opens: memberships },
   unused_drop_in: { icon: 'ticket-outline', tone: 'highlight', opens: memberships },
   renewal: { icon: 'autorenew', tone: 'waiting', opens: memberships },

@@ -1,0 +1,111 @@
+import { requireCovering, requireOwed, settleDebt, waiveDebt } from '@kettlehour/rules/booking/debts';
+import { notFound } from '@kettlehour/rules/refusal';
+import {
+  renewalsDue,
+  requireLossAgreed,
+  requireUndoable,
+  requireUnrenewed,
+  saleOf,
+} from '@kettlehour/rules/renewalsDue';
+import { dateIn } from '@kettlehour/rules/time';
+import { findBooking } from '../database/queries/bookings.js';
+import { findPerson } from '../database/queries/boxPeople.js';
+import { listClasses } from '../database/queries/classes.js';
+import {
+  deleteMembership,
+  insertMembership,
+  listMemberships,
+  updateMembership,
+} from '../database/queries/memberships.js';
+import {
+  findRenewal,
+  listOwedVisits,
+  listRenewalCandidates,
+  listUnusedRenewals,
+  revertToRequest,
+} from '../database/queries/renewals.js';
+import { runChange, scopeOfBooking } from '../services/bookingChanges.js';
+import { previewBookings } from '../services/bookings.js';
+import {
+  afterActivation,
+  afterMembershipChanged,
+  notifyOfMembership,
+  requirePlan,
+} from '../services/membershipChanges.js';
+import { requireMembership } from '../services/memberships.js';
+import { requireRoom } from '../services/quotas.js';
+
+export const listRenewalsDue = async ({ db, box, now }) => {
+  const today = dateIn(now, box.timeZone);
+  const [candidates, owing] = await Promise.all([listRenewalCandidates(db, box, today), listOwedVisits(db, box.id)]);
+  return { items: renewalsDue(candidates, today), owing };
+};
+
+export const listPaidRenewals = async ({ db, box, now }) => ({
+  items: await listUnusedRenewals(db, box.id, dateIn(now, box.timeZone)),
+});
+
+const requireHolder = async ({ tx, box }, userId) => {
+  const [person, memberships] = await Promise.all([
+    findPerson(tx, box.id, userId),
+    listMemberships(tx, box, userId, tx.now),
+  ]);
+  if (!person) throw notFound('member');
+  return { userId, athleteName: person.name, memberships };
+};
+
+const sellPlan = async (call, { userId, athleteName, memberships }, { plan, date, renewsId }) => {
+  const { tx, box } = call;
+  const { request, sold, period } = saleOf(plan, memberships, { date, athleteName });
+  const activated = { ...period, status: 'active', renewsId };
+  if (request) {
+    await updateMembership(tx, request, { ...activated, wasRequested: true });
+    return afterActivation(call, request, period, 'activated');
+  }
+  await requireRoom(tx, 'memberships', { boxId: box.id, userId });
+  const saved = await insertMembership(tx, { ...sold, ...activated, userId, createdAt: tx.now });
+  return afterActivation(call, saved, period, 'activated');
+};
+
+export const renewMembership = async (call) => {
+  const { tx, box, params } = call;
+  const membership = await requireMembership(tx, params.id);
+  const holder = await requireHolder(call, membership.userId);
+  requireUnrenewed(membership, holder.memberships);
+  const plan = await requirePlan(tx, box, membership.planId);
+  return sellPlan(call, holder, { plan, date: dateIn(tx.now, box.timeZone), renewsId: membership.id });
+};
+
+export const undoRenewal = async (call) => {
+  const { tx, box, params, body } = call;
+  const [renewal, use] = await Promise.all([requireMembership(tx, params.id), findRenewal(tx, params.id)]);
+  const { userId, athleteName, memberships } = await requireHolder(call, renewal.userId);
+  requireUndoable(renewal, memberships, use);
+  const left = memberships.filter(({ id }) => id !== renewal.id);
+  requireLossAgreed(await previewBookings(tx, { boxId: box.id, userId, memberships: left }), { ...body, athleteName });
+
+  if (!(use.wasRequested && (await revertToRequest(tx, renewal)))) await deleteMembership(tx, renewal);
+  await notifyOfMembership(call, [userId], 'renewal_undone', renewal);
+  await afterMembershipChanged(call, renewal);
+};
+
+export const waiveVisit = async ({ tx, user, params }) =>
+  runChange(tx, scopeOfBooking(await findBooking(tx, params.id), user.id), (state) =>
+    waiveDebt(state, { bookingId: params.id }),
+  );
+
+const sellForVisit = async (call, { userId, sessionId }) => {
+  const { tx, box, body } = call;
+  const [{ type, start }] = await listClasses(tx, [sessionId]);
+  const plan = requireCovering(await requirePlan(tx, box, body.planId), type);
+  return sellPlan(call, await requireHolder(call, userId), { plan, date: dateIn(start, box.timeZone) });
+};
+
+export const settleVisit = async (call) => {
+  const { tx, user, params, body } = call;
+  const booking = requireOwed(await findBooking(tx, params.id));
+  const sold = body.planId && (await sellForVisit(call, booking));
+  return runChange(tx, scopeOfBooking(booking, user.id), (state) =>
+    settleDebt(state, { bookingId: booking.id, soldId: sold?.id }),
+  );
+};
