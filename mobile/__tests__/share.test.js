@@ -9,17 +9,19 @@ const CHAMPION = {
   champion: { month: '2027-02', athlete: athlete('Eva Sol'), points: 47, checkIns: 22, podiums: 1, prs: 0 },
 };
 
-const mine = { athlete: athlete('Mia Tanaka'), scoreSec: 230, rx: true, band: 'advanced', rank: 22 };
+const mine = { athlete: athlete('Mia Tanaka'), scoreType: 'time', scoreSec: 230, rx: true, band: 'advanced', rank: 22 };
 const ANSWERS = {
   'GET /classes/:id': {
     start: '2027-03-01T05:15:00.000Z',
-    workout: { title: 'Fran', description: '21-15-9:\nThrusters\nPull-ups', scoreType: 'time' },
+    workoutId: 'fran',
+    workoutIds: ['fran'],
+    parts: [{ id: 'fran', title: 'Fran', description: '21-15-9:\nThrusters\nPull-ups', scoreType: 'time' }],
   },
   'GET /classes/:id/leaderboard': {
     mine,
     items: [
-      { athlete: athlete('Eva Sol'), scoreSec: 178, rx: true, place: 1 },
-      { athlete: athlete('Jon Park'), scoreSec: 161, rx: false, place: 2 },
+      { athlete: athlete('Eva Sol'), scoreType: 'time', scoreSec: 178, rx: true, place: 1 },
+      { athlete: athlete('Jon Park'), scoreType: 'time', scoreSec: 161, rx: false, place: 2 },
       ...Array(28).fill(mine),
     ],
   },

@@ -1,5 +1,6 @@
 export { default as Column } from './basics/Column';
 export { default as Icon } from './basics/Icon';
+export { default as LinkedText } from './basics/LinkedText';
 export { default as Mark } from './basics/Mark';
 export { default as Row } from './basics/Row';
 export { default as Spinner } from './basics/Spinner';

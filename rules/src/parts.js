@@ -11,6 +11,17 @@ export const NO_PARTS = { workoutIds: [], workoutId: null };
 /** The last scored one of these workouts, or else the last. */
 export const usualMain = (parts) => parts.filter(isScored).pop() ?? parts[parts.length - 1];
 
+/** A class's detail with one part as its workout, by default the main one, whose id stays in `mainId`. */
+export const partOf = (session, workoutId) => {
+  const id = workoutId ?? session.workoutId;
+  const workout = session.parts.find((part) => part.id === id) ?? null;
+  return { ...session, mainId: session.workoutId, workoutId: id, workout, workoutTitle: workout?.title ?? null };
+};
+
+/** Whether what was entered for `workoutId` shows with a `partOf`. The main one shows what fits no part any more. */
+export const showsWith = (part, workoutId) =>
+  part.workoutId === (part.workoutIds.includes(workoutId) ? workoutId : part.mainId);
+
 export const namesParts = ({ workoutIds, workoutId }) => workoutIds !== undefined || workoutId !== undefined;
 
 const withMainReplaced = ({ workoutIds, workoutId: main }, workoutId) => {

@@ -26,6 +26,7 @@ export const queryKeys = {
   streak: (timeZone) => [SUBJECTS.streak, timeZone],
 
   leaderboard: (sessionId) => [SUBJECTS.leaderboard, sessionId],
+  partBoard: (sessionId, workoutId) => [SUBJECTS.leaderboard, sessionId, workoutId],
   dayBoards: (boxId, date) => [SUBJECTS.leaderboard, 'day', boxId, date],
   dayBoard: (boxId, date, workoutId) => [SUBJECTS.leaderboard, 'day', boxId, date, workoutId],
   records: (boxId) => [SUBJECTS.leaderboard, 'records', boxId],

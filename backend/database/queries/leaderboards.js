@@ -10,8 +10,8 @@ export const onBoard = (which) => sql`
   WHERE ${which} AND 'checked_in' =
     (SELECT status FROM bookings WHERE session_id = r.session_id AND user_id = r.user_id AND status <> 'cancelled')`;
 
-const ENTRY = sql`r.session_id, r.user_id, ${SCORE_COLUMNS}, m.leaderboard_opt_in AS is_public, m.division,
-  (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete`;
+const ENTRY = sql`r.session_id, r.workout_id, r.user_id, ${SCORE_COLUMNS}, m.leaderboard_opt_in AS is_public,
+  m.division, (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete`;
 
 const boardEntries = (which, workoutId) => sql`
   SELECT ${ENTRY} FROM ${onBoard(which)}
@@ -34,7 +34,7 @@ export const listBoardEntriesByClass = async (db, sessionIds) => {
 export const listBoardEntriesBetween = (db, boxId, { from, before }, workoutId) => {
   const classIds = sql`SELECT id FROM classes WHERE box_id = ${boxId} AND starts_at >= ${from} AND starts_at < ${before}`;
   return db.all`
-    SELECT r.workout_id, ${ENTRY} FROM ${onBoard(sql`r.session_id = ANY(ARRAY(${classIds}))`)}
+    SELECT ${ENTRY} FROM ${onBoard(sql`r.session_id = ANY(ARRAY(${classIds}))`)}
       ${workoutId ? sql`AND (r.workout_id = ${workoutId}) IS TRUE` : sql``}
     ORDER BY r.arrival`;
 };

@@ -1,7 +1,8 @@
+import { partOf } from '@kettlehour/rules/parts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { addDays, dateIn, mondayOf } from '@kettlehour/rules/time';
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { useRoom } from './live';
 import { usePagedRead, useRead } from './server';
@@ -37,6 +38,10 @@ export const useClass = (sessionId, options) => {
   useRoom('class', sessionId);
   return useRead(queryKeys.class(sessionId), (api) => api.classes.get(sessionId), options);
 };
+
+/** The same as its `partOf`. */
+export const usePart = (sessionId, workoutId) =>
+  useClass(sessionId, { select: useCallback((session) => partOf(session, workoutId), [workoutId]) });
 
 /** The box's workouts, newest first, for staff. Searches are not kept on the phone. */
 export const useWorkouts = (boxId, search = '') =>

@@ -1,6 +1,7 @@
 import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { boardFor } from '@kettlehour/rules/leaderboard';
+import { showsWith } from '@kettlehour/rules/parts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { scoreFrom } from '@kettlehour/rules/scores';
 import { useMemo } from 'react';
@@ -12,13 +13,16 @@ import { useBoxOf, useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useRead } from './server';
 
+// A `session` here is a class's `partOf`.
+
 const queue = (session, score, titleKey, call) =>
   queueWrite({
     kind: 'result',
     record: `result/${session.id}`,
     group: classGroup(session.id),
     title: i18n.t(titleKey, { title: classTitle(session) }),
-    data: { sessionId: session.id, score },
+    mends: ({ workoutId }) => showsWith(session, workoutId),
+    data: { sessionId: session.id, workoutId: session.workoutId, score },
     refreshes: [SUBJECTS.leaderboard, SUBJECTS.month, SUBJECTS.timerSessions, ...MY_BOOKING_SUBJECTS],
     call,
   });
@@ -32,7 +36,7 @@ export const queueResult = (session, score) =>
 /** Deletes my row of a class's board, unless its score has changed by the time the server hears. */
 export const queueResultRemoval = (session, mine) =>
   queue(session, null, 'results.entry.queuedDelete', (api) =>
-    api.results.remove(session.id, mine.userId, { from: scoreFrom(mine) }),
+    api.results.remove(session.id, mine.userId, { from: scoreFrom(mine), workoutId: session.workoutId }),
   );
 
 /**
@@ -42,17 +46,25 @@ export const queueResultRemoval = (session, mine) =>
 export const useLeaderboard = (sessionId, session) => {
   const { user } = useMe();
   const isPublic = useBoxOf(session).leaderboardOptIn;
-  const query = useRead(queryKeys.leaderboard(sessionId), (api) => api.results.leaderboard(sessionId));
+  const { workout, workoutId, mainId } = session ?? {};
+  // The main board needs no id, so it loads beside its class.
+  const partId = workoutId === mainId ? undefined : workoutId;
+  const key = partId ? queryKeys.partBoard(sessionId, partId) : queryKeys.leaderboard(sessionId);
+  const query = useRead(key, (api) => api.results.leaderboard(sessionId, partId));
   const unsynced = useUnsynced('result', query)
-    .filter(({ data }) => data.sessionId === sessionId)
+    .filter(({ data }) => data.sessionId === sessionId && session && showsWith(session, data.workoutId))
     .pop();
-  const workout = session?.workout;
 
   const board = useMemo(() => {
-    if (!unsynced || unsynced.state === 'refused' || !workout) return query.data;
+    if (!workout) return query.data;
+    // The class, its board and the outbox can each be from before a change of workout.
+    const fits = ({ workoutId: id = workout.id, scoreType = workout.scoreType }) =>
+      id === workout.id && scoreType === workout.scoreType;
+    const stored = query.data?.items.every(fits) ? query.data : undefined;
+    if (!unsynced || unsynced.state === 'refused') return stored;
     const { score } = unsynced.data;
-    if (isSameScore(score, query.data?.mine)) return query.data;
-    const others = query.data?.items.filter(({ userId }) => userId !== user.id) ?? [];
+    if (!fits({ ...unsynced.data, ...score }) || isSameScore(score, stored?.mine)) return stored;
+    const others = stored?.items.filter(({ userId }) => userId !== user.id) ?? [];
     const mine = score ? [{ ...score, userId: user.id, athlete: user, isPublic }] : [];
     return boardFor(user.id, [...others, ...mine], workout);
   }, [query.data, unsynced, workout, user, isPublic]);

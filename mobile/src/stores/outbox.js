@@ -42,7 +42,13 @@ const fromVersion1 = ({ entries }) => ({ entries: entries.map(withGroup).map(wit
 // A request stays as it is, since it may have been sent once under its key.
 const withTypedScores = (entry) => (entry.data ? { ...entry, data: withScoreTypes(entry.data) } : entry);
 
-const fromVersion2 = ({ entries }) => ({ entries: entries.map(withTypedScores) });
+// A result that names no workout is for the main one.
+const withPart = (entry) => {
+  const workoutId = entry.request?.body?.workoutId;
+  return workoutId ? { ...entry, data: { ...entry.data, workoutId } } : entry;
+};
+
+const fromVersion2 = ({ entries }) => ({ entries: entries.map(withTypedScores).map(withPart) });
 
 /** Entries in order, each `waiting`, `refused` (with `reason` and `code`) or `sent` (with `sentAt`). */
 export const useOutbox = personStore('outbox', { entries: [] }, [fromVersion1, fromVersion2]);
@@ -53,14 +59,15 @@ const changeEntries = (change) => useOutbox.setState(({ entries }) => ({ entries
 
 /**
  * Queues the one write that `call(api)` makes, and gives its id. Writes to one `record`, or to a wider `group`, are
- * sent in order, and a new one replaces a refused one of its `kind` and record. `title` names it to the person, `data`
- * is for the screens that show it meanwhile, and `refreshes` lists the subjects to read again once it is through.
- * It waits while the record that `after` names has writes that are not through.
+ * sent in order, and a new one replaces a refused one of its `kind` and record, unless `mends(data)` denies it. `title`
+ * names it to the person, `data` is for the screens that show it meanwhile, and `refreshes` lists the subjects to read
+ * again once it is through. It waits while the record that `after` names has writes that are not through.
  */
-export const queueWrite = ({ call, ...entry }) => {
+export const queueWrite = ({ call, mends = () => true, ...entry }) => {
   if (!AUTHORS[entry.kind]) throw new Error(`Add the outbox kind "${entry.kind}" to AUTHORS`);
   const id = newId();
-  const isMended = ({ state, kind, record }) => state === 'refused' && kind === entry.kind && record === entry.record;
+  const isMended = ({ state, kind, record, data }) =>
+    state === 'refused' && kind === entry.kind && record === entry.record && mends(data);
   changeEntries((entries) => [
     ...entries.filter((earlier) => !isMended(earlier)),
     { group: entry.record, ...entry, id, request: call(requests), state: 'waiting' },

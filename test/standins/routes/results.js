@@ -35,7 +35,7 @@ export const boardEntriesIn = (world, classes) =>
   });
 
 export const boardEntriesOf = (world, session, partId = session.workoutId) =>
-  boardEntriesIn(world, [session]).flatMap(({ workoutId, ...entry }) => (workoutId === partId ? entry : []));
+  boardEntriesIn(world, [session]).filter(({ workoutId }) => workoutId === partId);
 
 const boxToEnterIn = ({ world, user }, sessionId, userId) =>
   (userId === user.id ? member : staff)('classes', 'class')(world, user, sessionId);

@@ -1,13 +1,14 @@
 import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
-import { Column, Heading, HeroCard, Loaded, Mark, Panel, PanelRow, Text, toast } from '../../../components';
+import { View } from 'react-native';
+import { Column, Heading, HeroCard, Loaded, Mark, Panel, PanelRow, Text } from '../../../components';
 import { useBoxInfo } from '../../../src/hooks/account';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useServices } from '../../../src/services/ServicesContext';
 import { themedStyles } from '../../../src/theme';
 import { foreignZone } from '../../../src/utils/dateText';
+import { openLink } from '../../../src/utils/openLink';
 import Page from '../../common/Page';
 import CoachCard from '../schedule/CoachCard';
 import { contactLinks, hasLocation } from './contactLinks';
@@ -21,7 +22,6 @@ const BoxInfoScreen = ({ navigation }) => {
   const info = useBoxInfo();
   const links = contactLinks(box);
   const city = foreignZone(now, box.timeZone);
-  const handleOpen = (url) => Linking.openURL(url).catch(() => toast.failure(t('boxInfo.cannotOpen')));
 
   return (
     <Page title={t('boxInfo.title')} onRefresh={info.refetch}>
@@ -56,7 +56,7 @@ const BoxInfoScreen = ({ navigation }) => {
             {...look}
             title={t(`boxInfo.${way}`)}
             detail={detail ?? t('boxInfo.openMaps')}
-            onPress={() => handleOpen(url)}
+            onPress={() => openLink(url)}
           />
         ))}
         {links.length === 0 && (

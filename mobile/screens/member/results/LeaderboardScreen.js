@@ -15,11 +15,13 @@ import {
   Text,
   useIsNarrow,
 } from '../../../components';
-import { useClass } from '../../../src/hooks/classes';
+import { usePart } from '../../../src/hooks/classes';
 import { useBoxOf } from '../../../src/hooks/me';
 import { useLeaderboard } from '../../../src/hooks/results';
 import { useOnline } from '../../../src/hooks/server';
 import { formatDateAs, formatDay } from '../../../src/utils/dateText';
+import PartChips from '../../common/classes/PartChips';
+import { partParams } from '../../common/classes/partParams';
 import Page from '../../common/Page';
 import SyncPill from '../../common/SyncPill';
 import BoardRow from './BoardRow';
@@ -33,21 +35,23 @@ import ResultPrompt from './ResultPrompt';
 const VIEWS = ['ranking', 'podium'];
 
 const LeaderboardScreen = ({ navigation, route }) => {
-  const { sessionId } = route.params;
+  const { sessionId, workoutId } = route.params;
   const { t } = useTranslation();
   const online = useOnline();
   const isNarrow = useIsNarrow();
   const focused = useIsFocused();
-  const [view, setView] = useState('ranking');
-  const classQuery = useClass(sessionId);
+  const [chosenView, setView] = useState('ranking');
+  const classQuery = usePart(sessionId, workoutId);
   const session = isGone(classQuery.error) ? undefined : classQuery.data;
   const box = useBoxOf(session);
   const { query, board, unsynced } = useLeaderboard(sessionId, session);
   const noResults = <Empty icon="podium-gold" title={t('results.board.empty')} hint={t('results.board.emptyHint')} />;
+  const partChips = session && <PartChips part={session} onChange={(id) => navigation.setParams({ workoutId: id })} />;
 
   if (!session?.workout || !board) {
     return (
       <Page title={t('results.board.title')}>
+        {partChips}
         <Loaded query={session ? query : classQuery}>{() => noResults}</Loaded>
       </Page>
     );
@@ -55,12 +59,15 @@ const LeaderboardScreen = ({ navigation, route }) => {
 
   const { items, mine } = board;
   const { workout, start } = session;
+  // Only the main workout has a podium.
+  const isMain = session.workoutId === session.mainId;
+  const view = isMain ? chosenView : 'ranking';
   const date = dateIn(start, box.timeZone);
   const podium = items.filter(({ place }) => place);
   const shareButton = (style) => ({
     icon: 'share-variant-outline',
     label: t(style === 'result' ? 'results.board.shareResult' : 'results.board.sharePodium'),
-    onPress: () => navigation.navigate('ShareComposer', { sessionId, style }),
+    onPress: () => navigation.navigate('ShareComposer', { sessionId, workoutId, style }),
   });
 
   const renderRanking = () => (
@@ -72,7 +79,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
             mine={mine}
             count={items.length}
             workout={workout}
-            onEdit={() => navigation.navigate('ResultEntry', { sessionId })}
+            onEdit={() => navigation.navigate('ResultEntry', partParams(session))}
           />
           <PrivateNote box={box} optIn="leaderboardOptIn" hint={t('results.board.privateHint')} />
         </>
@@ -106,7 +113,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
       actions={
         <>
           {online && !isNarrow && <LivePill />}
-          <IconButton disabled={items.length === 0} {...shareButton(mine ? 'result' : 'podium')} />
+          <IconButton disabled={isMain ? items.length === 0 : !mine} {...shareButton(mine ? 'result' : 'podium')} />
         </>
       }
     >
@@ -118,12 +125,15 @@ const LeaderboardScreen = ({ navigation, route }) => {
         onRefresh={query.refetch}
         header={
           <>
-            <Segments
-              label={t('results.board.views')}
-              options={VIEWS.map((value) => ({ value, title: t(`results.board.${value}`) }))}
-              value={view}
-              onChange={setView}
-            />
+            {partChips}
+            {isMain && (
+              <Segments
+                label={t('results.board.views')}
+                options={VIEWS.map((value) => ({ value, title: t(`results.board.${value}`) }))}
+                value={view}
+                onChange={setView}
+              />
+            )}
             {view === 'ranking' ? renderRanking() : renderPodium()}
           </>
         }

@@ -3,7 +3,7 @@ import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { prefillOf } from '@kettlehour/rules/timer/sessions';
 import { useTranslation } from 'react-i18next';
 import { Callout, Empty, isGone, Loaded, Skeleton } from '../../../components';
-import { useClass } from '../../../src/hooks/classes';
+import { usePart } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/hooks/results';
@@ -11,6 +11,7 @@ import { reportQueued } from '../../../src/stores/reportQueued';
 import { queueSession } from '../../../src/stores/timerSessions';
 import { formatShortDay } from '../../../src/utils/dateText';
 import { formatScore } from '../../../src/utils/scoreText';
+import { partParams } from '../../common/classes/partParams';
 import Page from '../../common/Page';
 import ResultForm from '../../common/results/ResultForm';
 import ResultNotes from '../timer/history/ResultNotes';
@@ -19,16 +20,18 @@ import CheckInNote from './CheckInNote';
 
 /** My result for a class. Saving links the `timed` session to it, which keeps the score if the class cannot. */
 const ResultEntryScreen = ({ navigation, route }) => {
-  const { sessionId, timed } = route.params;
+  const { sessionId, workoutId, timed } = route.params;
   const { t } = useTranslation();
   const now = useNow();
-  const classQuery = useClass(sessionId);
+  const classQuery = usePart(sessionId, workoutId);
   const session = classQuery.data;
   const { query, board, unsynced } = useLeaderboard(sessionId, session);
   const isChecking = useReadAgain(query);
   const status = session?.myBooking?.status;
   const refusal =
-    timed && isGone(classQuery.error) ? classQuery.error : session && resultRefusal({ session, status, now });
+    timed && isGone(classQuery.error)
+      ? classQuery.error
+      : session && resultRefusal({ session, status, now, workoutId });
 
   if (timed && refusal && !session?.workout) {
     return (
@@ -78,7 +81,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
       saved={mine}
       prefill={timed ? prefillOf(timed, workout) : typedBefore}
       onSave={handleSave}
-      onDone={() => (refusal ? navigation.popTo('TimerHistory') : navigation.popTo('Leaderboard', { sessionId }))}
+      onDone={() => (refusal ? navigation.popTo('TimerHistory') : navigation.popTo('Leaderboard', partParams(session)))}
       onDelete={mine && handleDelete}
     >
       {timed && <ResultNotes session={timed} reason={refusal?.message} />}

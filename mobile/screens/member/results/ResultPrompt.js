@@ -3,13 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
+import { partParams } from '../../common/classes/partParams';
 
 /** Leads to Result entry where my result was refused, or where I could log one and have not. */
 const ResultPrompt = ({ session, mine, unsynced }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const onPress = () => navigation.navigate('ResultEntry', { sessionId: session.id });
+  const onPress = () => navigation.navigate('ResultEntry', partParams(session));
   if (unsynced?.state === 'refused') {
     const words = { title: t('common.sync.refused'), detail: unsynced.reason };
     return <Callout tone="danger" icon="cloud-alert-outline" onPress={onPress} {...words} />;

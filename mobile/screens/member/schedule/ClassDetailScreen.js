@@ -7,12 +7,11 @@ import { useNow } from '../../../src/hooks/clock';
 import { useBoxOf, useMe } from '../../../src/hooks/me';
 import { useOpenAt } from '../../../src/hooks/place';
 import Page from '../../common/Page';
-import ClassResultCard from '../results/ClassResultCard';
 import ClassReviewCard from '../reviews/ClassReviewCard';
 import Attendees from './Attendees';
 import ClassActions from './ClassActions';
 import ClassHero from './ClassHero';
-import ClassWorkout from './ClassWorkout';
+import ClassWorkouts from './ClassWorkouts';
 import CoachCard from './CoachCard';
 import { statusPillOf } from './statusPill';
 
@@ -55,8 +54,7 @@ const ClassDetailScreen = ({ route }) => {
         {() => (
           <>
             <ClassHero session={session} status={statusPillOf(session, offers, now)} isOver={offers.isOver} />
-            <ClassWorkout session={session} />
-            <ClassResultCard session={session} />
+            <ClassWorkouts session={session} />
             <ClassReviewCard session={session} />
             <CoachCard coach={session.coach} />
             <Attendees attendees={session.attendees} isOver={offers.isOver} />

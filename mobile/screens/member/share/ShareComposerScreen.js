@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../../components';
-import { useClass } from '../../../src/hooks/classes';
+import { usePart } from '../../../src/hooks/classes';
 import { useHallOfFame } from '../../../src/hooks/community';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useBoxOf, useMe } from '../../../src/hooks/me';
@@ -9,9 +9,9 @@ import Page from '../../common/Page';
 import { classSubject } from './classSubject';
 import Composer from './Composer';
 
-const ClassComposer = ({ sessionId, style }) => {
+const ClassComposer = ({ sessionId, workoutId, style }) => {
   const { t } = useTranslation();
-  const classQuery = useClass(sessionId);
+  const classQuery = usePart(sessionId, workoutId);
   const session = classQuery.data;
   const box = useBoxOf(session);
   const { query, board } = useLeaderboard(sessionId, session);
@@ -35,7 +35,7 @@ const ChampionComposer = ({ champion: tapped }) => {
   return <Composer subject={{ boxName: box.name, month, champion }} isChecking={isChecking} />;
 };
 
-/** Takes a class's `sessionId` and first `style`, or a `champion`. The card stays live, so whoever opts out leaves it. */
+/** Takes a class's `sessionId`, `workoutId?` and first `style`, or a `champion`. The card stays live, so whoever opts out leaves it. */
 const ShareComposerScreen = ({ route: { params } }) =>
   params.champion ? <ChampionComposer {...params} /> : <ClassComposer {...params} />;
 

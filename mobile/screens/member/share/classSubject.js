@@ -9,7 +9,7 @@ export const classSubject = ({ session, board: { items, mine }, box }) => ({
   boxName: box.name,
   date: dateIn(session.start, box.timeZone),
   workout: session.workout,
-  podium: items.filter(({ place }) => place).map(lineOf),
+  podium: items.filter(({ place }) => place && session.workoutId === session.mainId).map(lineOf),
   result: mine && {
     ...lineOf(mine),
     band: mine.band && i18n.t(`common.bands.${mine.band}`),

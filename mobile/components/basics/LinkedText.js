@@ -1,0 +1,39 @@
+import { LinkifyIt } from 'linkify-it';
+import { StyleSheet } from 'react-native';
+import { openLink } from '../../src/utils/openLink';
+import Text from './Text';
+
+const WEB_ADDRESS = /https?:\/\//i;
+
+const linkify = new LinkifyIt();
+
+// Its first search compiles large patterns, which most texts have no need of.
+const linksIn = (text) =>
+  (WEB_ADDRESS.test(text) ? (linkify.match(text) ?? []) : []).filter(({ schema }) => schema.startsWith('http'));
+
+/** Someone's text, in which web addresses open. */
+const LinkedText = ({ children: text }) => {
+  const links = linksIn(text);
+  const endOf = (index) => links[index]?.lastIndex ?? 0;
+  return (
+    <Text>
+      {links.flatMap(({ index: start, raw, schema }, index) => [
+        text.slice(endOf(index - 1), start),
+        <Text
+          key={start}
+          role="link"
+          tone="highlight"
+          style={styles.link}
+          onPress={() => openLink(schema + raw.slice(schema.length))}
+        >
+          {raw}
+        </Text>,
+      ])}
+      {text.slice(endOf(links.length - 1))}
+    </Text>
+  );
+};
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
+
+export default LinkedText;

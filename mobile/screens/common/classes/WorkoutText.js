@@ -1,0 +1,38 @@
+import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
+import { formatDuration } from '@kettlehour/rules/typed';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LinkedText, Row, StatusPill, Text } from '../../../components';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { formatThreshold } from '../../../src/utils/scoreText';
+
+/** A workout as it stands on the whiteboard. */
+const WorkoutText = ({ workout }) => {
+  const { t } = useTranslation();
+  const { title, format, capSec, sets, description, bands } = workout;
+  const cap = capSec && formatDuration(capSec);
+  return (
+    <>
+      <Row wrap gap={6}>
+        <Text role="heading" variant="section" style={styles.title}>
+          {title}
+        </Text>
+        <Row wrap gap={6} style={styles.pills}>
+          {format !== 'untimed' && <StatusPill tone="brand" title={t(`common.formats.${format}`)} />}
+          {cap && <StatusPill title={format === 'amrap' ? cap : t('schedule.class.cap', { cap })} />}
+        </Row>
+      </Row>
+      {sets && <Text variant="cardTitle">{formatPlannedSets(sets)}</Text>}
+      {Boolean(description) && <LinkedText>{description}</LinkedText>}
+      {bands && (
+        <Text variant="meta" tone="inkFaint">
+          {joinWithDots(formatThreshold('elite', workout), formatThreshold('advanced', workout))}
+        </Text>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 }, pills: { flexShrink: 1 } });
+
+export default WorkoutText;

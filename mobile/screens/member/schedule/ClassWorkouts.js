@@ -1,0 +1,53 @@
+import { withBandsOf } from '@kettlehour/rules/divisions';
+import { partOf } from '@kettlehour/rules/parts';
+import { isScored } from '@kettlehour/rules/scores';
+import { useTranslation } from 'react-i18next';
+import { Panel, PanelRow } from '../../../components';
+import { useBoxOf } from '../../../src/hooks/me';
+import PartCard from '../../common/classes/PartCard';
+import WorkoutText from '../../common/classes/WorkoutText';
+import ClassResultCard from '../results/ClassResultCard';
+import WorkoutBest from '../results/WorkoutBest';
+import PartActions from './PartActions';
+import PartResult from './PartResult';
+
+/** A card for each part. My result follows a class's only workout, and sits in the card of one among several. */
+const ClassWorkouts = ({ session }) => {
+  const { t } = useTranslation();
+  const { division } = useBoxOf(session);
+  const { parts, myBooking } = session;
+  if (parts.length === 0) {
+    return (
+      <Panel>
+        <PanelRow
+          icon="dumbbell"
+          tone="inkSoft"
+          title={t('schedule.class.noWorkout')}
+          detail={t('schedule.class.noWorkoutHint')}
+        />
+      </Panel>
+    );
+  }
+
+  const isSingle = parts.length === 1;
+  const isMine = (workout) => Boolean(myBooking) && isScored(workout);
+  const renderPart = (workout) => {
+    const part = partOf(session, workout.id);
+    return (
+      <PartCard key={workout.id} part={part}>
+        <WorkoutText workout={withBandsOf(workout, division)} />
+        {isScored(workout) && <WorkoutBest session={part} workout={workout} sessionId={part.id} />}
+        {isMine(workout) && !isSingle ? <PartResult part={part} /> : <PartActions part={part} />}
+      </PartCard>
+    );
+  };
+
+  return (
+    <>
+      {parts.map(renderPart)}
+      {isSingle && isMine(session.workout) && <ClassResultCard session={partOf(session)} />}
+    </>
+  );
+};
+
+export default ClassWorkouts;

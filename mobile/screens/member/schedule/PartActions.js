@@ -1,0 +1,33 @@
+import { isScored } from '@kettlehour/rules/scores';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Row } from '../../../components';
+import { openScreen } from '../../../src/stores/place';
+import { partParams } from '../../common/classes/partParams';
+
+const PartActions = ({ part, mayLog }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { workout, workoutIds } = part;
+  const isSingle = workoutIds.length === 1;
+  const [timer, board] = isSingle ? ['startTimer', 'leaderboard'] : ['timer', 'board'];
+
+  const button = (words, icon, open, screen) => {
+    const title = t(`schedule.class.${words}`);
+    const label = isSingle ? title : `${title}: ${workout.title}`;
+    return { small: true, grow: true, kind: 'soft', icon, title, label, onPress: () => open(screen, partParams(part)) };
+  };
+
+  return (
+    <Row>
+      <ActionButton
+        {...button(timer, 'timer-outline', openScreen, 'TimerSetup')}
+        grow={isSingle || isScored(workout)}
+      />
+      {isScored(workout) && <ActionButton {...button(board, 'podium-gold', navigate, 'Leaderboard')} />}
+      {mayLog && <ActionButton {...button('log', 'pencil-plus-outline', navigate, 'ResultEntry')} kind="main" />}
+    </Row>
+  );
+};
+
+export default PartActions;
