@@ -1,4 +1,5 @@
 import { addDays, dateIn, DAY_MS, epochMs } from '@kettlehour/rules/time';
+import { addWalkIn } from '../../backend/controllers/bookings.js';
 import { adjustMembership, grantMembership, requestMembership } from '../../backend/controllers/membershipChanges.js';
 import { createPlan, removePlan } from '../../backend/controllers/plans.js';
 import { listMemberships, updateMembership } from '../../backend/database/queries/memberships.js';
@@ -49,7 +50,25 @@ const keepMayaExpiring = async ({ tx, now }) => {
   await grantMembership({ tx, now, box, user: MAYA, params: { userId: MAYA.id }, body });
 };
 
+/** Someone with no plan trained in the last class that had room. */
+const letOneInOwing = async ({ tx, now }) => {
+  const visit = await tx.one`
+    SELECT c.id, m.user_id FROM classes c JOIN box_members m USING (box_id)
+    WHERE box_id = ${box.id} AND c.ends_at < ${now} AND NOT c.closed AND m.role = 'member'
+      AND c.capacity > (SELECT count(*) FROM bookings WHERE session_id = c.id AND status <> 'cancelled')
+      AND NOT EXISTS (
+        SELECT FROM memberships WHERE user_id = m.user_id AND status = 'active'
+          AND coalesce(end_date, 'infinity') >= ${dayFrom(now, -3)})
+    ORDER BY c.starts_at DESC, m.user_id LIMIT 1`;
+  if (!visit) return;
+  const body = { userId: visit.userId, status: 'checked_in', owing: true };
+  await addWalkIn({ tx, box, user: ALEX, params: { id: visit.id }, body });
+};
+
 export const topUp = async (run) => {
-  if (run.since === null) await giveJonAClass(run);
+  if (run.since === null) {
+    await giveJonAClass(run);
+    await letOneInOwing(run);
+  }
   await keepMayaExpiring(run);
 };

@@ -38,7 +38,7 @@ export const isDue = (membership, memberships, today) =>
   (membership.end ?? membership.usedOn) >= dueSince(today) &&
   !memberships.some((other) => follows(other, membership) || replaces(other, membership, today));
 
-const requestFor = (planId, memberships) =>
+export const requestFor = (planId, memberships) =>
   memberships.find((membership) => membership.planId === planId && membership.status === 'pending');
 
 export const byEndDate = (a, b) =>

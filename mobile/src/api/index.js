@@ -10,6 +10,7 @@ import community from './community';
 import memberships from './memberships';
 import notifications from './notifications';
 import progress from './progress';
+import renewals from './renewals';
 import results from './results';
 import timerSessions from './timerSessions';
 
@@ -26,6 +27,7 @@ const RESOURCES = {
   memberships,
   notifications,
   progress,
+  renewals,
   results,
   timerSessions,
 };

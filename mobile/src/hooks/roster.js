@@ -33,7 +33,7 @@ const queueChange = (session, change, { kind, words, call }) =>
   });
 
 /** Moves a row to `status`. A row with no status is a new walk-in, and has no `id` until that has synced. */
-export const queueStatus = (session, { id, athlete, status: from }, { status, addSpot, tentative }) =>
+export const queueStatus = (session, { id, athlete, status: from }, { status, addSpot, tentative, owing }) =>
   queueChange(
     session,
     { athlete, status, isWalkIn: !from },
@@ -41,7 +41,7 @@ export const queueStatus = (session, { id, athlete, status: from }, { status, ad
       kind: 'rosterStatus',
       words: i18n.t(`coach.statuses.${status}`),
       call: ({ coaching }) => {
-        if (!from) return coaching.addWalkIn(session.id, { userId: athlete.id, status, addSpot });
+        if (!from) return coaching.addWalkIn(session.id, { userId: athlete.id, status, addSpot, owing });
         const body = { status, from, addSpot, tentative };
         return id ? coaching.setStatus(id, body) : coaching.setAthleteStatus(session.id, athlete.id, body);
       },

@@ -11,6 +11,7 @@ import community from './en/community.json';
 import memberships from './en/memberships.json';
 import notifications from './en/notifications.json';
 import progress from './en/progress.json';
+import renewals from './en/renewals.json';
 import results from './en/results.json';
 import schedule from './en/schedule.json';
 import share from './en/share.json';
@@ -28,6 +29,7 @@ const translation = {
   memberships,
   notifications,
   progress,
+  renewals,
   results,
   schedule,
   share,

@@ -43,6 +43,12 @@ const Areas = ({ overview }) => {
         onPress={() => navigate('AdminPlans')}
       />
       <PanelRow
+        icon="autorenew"
+        title={t('renewals.title')}
+        detail={overview?.owing > 0 ? t('renewals.owing.count', { count: overview.owing }) : t('renewals.homeHint')}
+        onPress={() => navigate('AdminRenewals')}
+      />
+      <PanelRow
         icon="account-group-outline"
         tone="waiting"
         title={t('admin.people.title')}

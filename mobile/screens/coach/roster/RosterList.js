@@ -11,6 +11,7 @@ import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatDay } from '../../../src/utils/dateText';
 import { checkInAllQuestion } from './moveQuestion';
 import RosterRow from './RosterRow';
+import UnpaidWalkIns from './UnpaidWalkIns';
 
 const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
 
@@ -70,6 +71,7 @@ const RosterList = ({ desk }) => {
           onPress={() => openScreen('TimerSetup', { sessionId: session.id })}
         />
       </Row>
+      <UnpaidWalkIns desk={desk} />
       {rows.length === 0 ? (
         <Empty
           icon="account-group-outline"

@@ -1,3 +1,4 @@
+import { isOwed } from '@kettlehour/rules/booking/seats';
 import { isPassLow } from '@kettlehour/rules/coaching/roster';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,7 @@ const LOOKS = {
 const markOf = (row, t) => {
   if (row.refused.length > 0) return t('common.sync.refused');
   if (row.waitPos) return t('schedule.people.place', { place: row.waitPos });
+  if (isOwed(row)) return t('renewals.owing.title');
   if (row.firstClass) return t('coach.roster.firstClass');
   return isPassLow(row) ? t('coach.roster.classesLeft', { count: row.classesLeft }) : '';
 };

@@ -1,28 +1,37 @@
-import { matchesSearch } from '@kettlehour/rules/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, Panel, SearchBox, Sheet, Text } from '../../../components';
-import { usePeople } from '../../../src/hooks/people';
+import { usePeopleSearch } from '../../../src/hooks/people';
+import { useConfirm } from '../../../src/hooks/questions';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import PersonRow from '../../common/people/PersonRow';
 
 const MOST_SHOWN = 25;
 
-const WalkInSheet = ({ desk: { rows, move }, onClose }) => {
+const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
   const { t } = useTranslation();
-  const people = usePeople();
+  const confirm = useConfirm();
   const [query, setQuery] = useState('');
+  const people = usePeopleSearch(session.boxId, query, { withLapsed: query.trim() !== '' });
   const listed = new Set(rows.filter(({ status }) => status !== 'cancelled').map(({ userId }) => userId));
 
-  const handleChoose = async ({ id, name, photoUrl }) => {
-    const writeId = await move({ athlete: { id, name, photoUrl } }, 'checked_in');
+  const handleChoose = async ({ id, name, photoUrl, planName }) => {
+    const owing = !planName;
+    const question = {
+      title: t('renewals.owing.letInTitle', { name }),
+      message: t('renewals.owing.letInMessage'),
+      yes: t('renewals.owing.letIn'),
+      kind: 'main',
+    };
+    if (owing && !(await confirm(question))) return;
+    const writeId = await move({ athlete: { id, name, photoUrl } }, 'checked_in', { owing });
     if (!writeId) return;
     onClose();
     reportQueued([writeId], t('coach.walkIn.added', { name }));
   };
 
-  const renderPeople = (everyone) => {
-    const found = everyone.filter(({ id, name }) => !listed.has(id) && matchesSearch(name, query));
+  const renderPeople = () => {
+    const found = people.found.filter(({ id }) => !listed.has(id));
     if (found.length === 0) {
       return <Empty icon="account-search-outline" title={t('coach.walkIn.none')} hint={t('coach.walkIn.noneHint')} />;
     }
@@ -48,7 +57,7 @@ const WalkInSheet = ({ desk: { rows, move }, onClose }) => {
       <Text variant="detail" tone="inkSoft">
         {t('coach.walkIn.hint')}
       </Text>
-      <Loaded query={people}>{renderPeople}</Loaded>
+      <Loaded query={people.current}>{renderPeople}</Loaded>
     </Sheet>
   );
 };

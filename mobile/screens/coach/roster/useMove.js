@@ -17,7 +17,7 @@ const hasChanged = (before, rows) => {
 const losesSpot = ({ hasAddedSpot, status, waiting }) => hasAddedSpot && status === 'cancelled' && waiting.length > 0;
 
 /**
- * Gives `move(row, status, { isAgreed? })`, which resolves to the id of the queued write, or to false if the row stays.
+ * Gives `move(row, status, { isAgreed?, owing? })`, which resolves to the id of the queued write, or to false if the row stays.
  * With `isAgreed` the caller has asked already.
  */
 const useMove = (session, rows, scoring) => {
@@ -39,9 +39,10 @@ const useMove = (session, rows, scoring) => {
       scoring.draft.clear([row.userId]);
   };
 
-  return async (row, status, { isAgreed } = {}) => {
+  return async (row, status, { isAgreed, owing } = {}) => {
     const change = {
       status,
+      owing,
       addSpot: needsSpot(rows, capacity, { from: row.status, status }),
       // By the time it arrives, it may cost a booking that the coach was never asked about.
       tentative: status === 'checked_in' && !row.checkInCancels,

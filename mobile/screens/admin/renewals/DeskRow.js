@@ -1,0 +1,27 @@
+import { Avatar, PanelRow, Text, useIsNarrow } from '../../../components';
+
+/** A member over `what` they are listed for and `when`, in the `tone` of its urgency. */
+const DeskRow = ({ member, what, when, tone = 'inkSoft', ...row }) => {
+  const isNarrow = useIsNarrow();
+  const detail = (
+    <>
+      <Text variant="detail" tone="inkSoft">
+        {what}
+      </Text>
+      <Text variant="label" tone={tone}>
+        {when}
+      </Text>
+    </>
+  );
+  return (
+    <PanelRow
+      lead={!isNarrow && <Avatar person={member} />}
+      title={member.name}
+      detail={detail}
+      chevron={false}
+      {...row}
+    />
+  );
+};
+
+export default DeskRow;

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link, Loaded, Segments } from '../../../components';
+import { useRenewalsDue } from '../../../src/hooks/renewals';
+import { themedStyles } from '../../../src/theme';
+import Page from '../../common/Page';
+import DueList from './DueList';
+import RenewedList from './RenewedList';
+import SelectionBar from './SelectionBar';
+import useDueRows from './useDueRows';
+
+const RenewalsScreen = () => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const query = useRenewalsDue();
+  const due = useDueRows(query.data?.items);
+  const [view, setView] = useState('due');
+  // Null unless several are being ticked.
+  const [tickedIds, setTickedIds] = useState(null);
+  const canSelect = view === 'due' && (tickedIds !== null || due.payable.length > 1);
+
+  const handleView = (chosen) => {
+    setTickedIds(null);
+    due.clearRenewed();
+    setView(chosen);
+  };
+
+  return (
+    <Page
+      title={t('renewals.title')}
+      fixed
+      actions={
+        canSelect && (
+          <Link
+            title={t(tickedIds ? 'common.cancel' : 'renewals.several.select')}
+            style={styles.select}
+            onPress={() => setTickedIds(tickedIds ? null : [])}
+          />
+        )
+      }
+      footer={tickedIds && <SelectionBar due={due} tickedIds={tickedIds} onTick={setTickedIds} />}
+    >
+      <Segments
+        label={t('renewals.view')}
+        value={view}
+        onChange={handleView}
+        options={['due', 'renewed'].map((value) => ({ value, title: t(`renewals.${value}`) }))}
+        style={styles.views}
+      />
+      {view === 'renewed' ? (
+        <RenewedList />
+      ) : (
+        <Loaded query={query} padded>
+          {({ owing }) => (
+            <DueList due={due} owing={owing} tickedIds={tickedIds} onTick={setTickedIds} onRefresh={query.refetch} />
+          )}
+        </Loaded>
+      )}
+    </Page>
+  );
+};
+
+const useStyles = themedStyles(({ space }) => ({
+  select: { paddingHorizontal: 10 },
+  views: { marginHorizontal: space.page, marginTop: space.page },
+}));
+
+export default RenewalsScreen;
