@@ -30,7 +30,8 @@ const LEFT_OUT = {
   sign_in_codes: 'secrets',
   calendar_links: 'secrets',
   idempotency_keys: 'short-lived copies of replies',
-  scoring_prs: 'derived from pr_entries',
+  scoring_prs: 'derived from logbook_entries',
+  logbook_removals: 'ids of what is no longer there',
   class_series: "the box's timetable",
   draft_entries: "a coach's unposted typing",
   coach_notes: "for the box's staff only",
@@ -110,7 +111,7 @@ test('every table that refers to a user is exported, or left out for a reason', 
   const tables = await server.db.all`
     SELECT conrelid::regclass::text AS name FROM pg_constraint WHERE confrelid IN ('users'::regclass, 'box_members'::regclass)
     UNION SELECT table_name::text FROM information_schema.columns WHERE table_schema = 'public' AND column_name = 'user_id'`;
-  const covered = [...Object.values(PERSONAL_TABLES).map(({ table }) => table), ...Object.keys(LEFT_OUT)];
+  const covered = [...new Set(Object.values(PERSONAL_TABLES).map(({ table }) => table)), ...Object.keys(LEFT_OUT)];
   assert.deepEqual(tables.map(({ name }) => name).sort(), covered.sort());
 });
 

@@ -160,7 +160,7 @@ test('deleting an account removes its movements, entries and body measures', asy
   await logEntry(ann, { value: 105 });
   await ann.delete('/me', { password: ann.password });
   const left = await server.db.all`
-    SELECT FROM (SELECT user_id FROM movements UNION SELECT user_id FROM pr_entries
+    SELECT FROM (SELECT user_id FROM movements UNION SELECT user_id FROM logbook_entries
       UNION SELECT user_id FROM scoring_prs UNION SELECT user_id FROM body_metrics) owners WHERE user_id = ${ann.id}`;
   assert.equal(left.length, 0);
 });

@@ -51,6 +51,7 @@ test('the released migrations are unchanged', () => {
 
 test('every table had rows, and the migrations lose none', async () => {
   const counts = await countRows(server.databaseUrl);
+  counts.pr_entries = (await server.db.one`SELECT count(*) FROM logbook_entries WHERE source = 'typed'`).count;
   for (const [table, count] of Object.entries(releasedCounts)) {
     assert.ok(count > 0 && counts[table] >= count, `${table} had ${count} rows and has ${counts[table]}`);
   }

@@ -9,6 +9,7 @@ import {
   listTimerTotals,
 } from '../database/queries/timerSessions.js';
 import { pageOf } from '../paging.js';
+import { unlog } from '../services/logbook.js';
 import { requireRoom } from '../services/quotas.js';
 import { announceTimerSessions, storeTimerSession } from '../services/timerSessions.js';
 
@@ -25,6 +26,7 @@ export const saveTimerSession = async ({ tx, user, params: { id }, body: { ignor
 
 export const removeTimerSession = async ({ tx, user, params }) => {
   if ((await deleteTimerSession(tx, user.id, params.id)) === 0) throw notFound('timer session');
+  await unlog(tx, user.id, params.id);
   announceTimerSessions(tx, user.id);
 };
 

@@ -22,6 +22,7 @@ import {
 import { pageOf } from '../paging.js';
 import { announceWorkoutEdit } from '../services/announcements.js';
 import { withParts } from '../services/classChoices.js';
+import { logWorkoutEdit } from '../services/logbook.js';
 import { putOnClasses } from '../services/parts.js';
 
 const PAGE_SIZE = 30;
@@ -55,16 +56,17 @@ const decideEdit = async ({ tx, box, params, body }) => {
   const edited = withChanges(workoutInput, current, body, 'workout');
   await checkMovement(tx, edited);
   requireEditFits(results, current, edited);
-  return { edited, impact: editImpactOf(results) };
+  return { current, edited, impact: editImpactOf(results) };
 };
 
 export const previewWorkoutChange = async (call) => (await decideEdit(call)).impact;
 
 export const changeWorkout = async (call) => {
   const { tx, box, params, body } = call;
-  const { edited, impact } = await decideEdit(call);
+  const { current, edited, impact } = await decideEdit(call);
   requireAgreed(impact, body.impactToken);
   const workout = await updateWorkout(tx, params.id, edited);
+  await logWorkoutEdit(tx, box.id, current, workout);
   await announceWorkoutEdit(tx, box, workout.id);
   return workout;
 };

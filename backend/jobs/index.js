@@ -3,6 +3,7 @@ import bookings from './bookings.js';
 import cleanUp from './cleanUp.js';
 import closedBoxes from './closedBoxes.js';
 import community from './community.js';
+import logbook from './logbook.js';
 import notifications from './notifications.js';
 import renewals from './renewals.js';
 import series from './series.js';
@@ -13,6 +14,7 @@ export const jobs = {
   ...cleanUp,
   ...closedBoxes,
   ...community,
+  ...logbook,
   ...notifications,
   ...renewals,
   ...series,

@@ -14,6 +14,7 @@ import { followClassWorkouts, listScoredClassIds } from '../database/queries/res
 import { followClassCoaches } from '../database/queries/reviews.js';
 import { announceAll, announceBoards, announceFeed } from './announcements.js';
 import { withdrawReminders } from './classReminders.js';
+import { logClassEdits, logResults } from './logbook.js';
 import { sendNotice } from './notices.js';
 import { syncPodiums } from './podiums.js';
 
@@ -48,8 +49,11 @@ const afterAttendanceChanged = async (tx, boxId, changes) => {
     syncCheckInCards(tx, sessionIds, tx.now),
     syncPodiums(tx, { boxId, sessionIds }),
   ]);
-  // A result is on the board only while its athlete is checked in.
-  if (scoredIds.length > 0) await announceBoards(tx, scoredIds);
+  // A result is on the board and in the logbook only while its athlete is checked in.
+  if (scoredIds.length > 0) {
+    await announceBoards(tx, scoredIds);
+    await logResults(tx, { sessionIds: scoredIds, userIds });
+  }
   announceFeed(tx, boxId);
 };
 
@@ -66,6 +70,7 @@ const afterClassesChanged = async (tx, { boxId, editedIds: sessionIds, editedBoo
   // Only a class that someone attended has cards, points, results or reviews.
   const attended = editedBookings.filter(({ status }) => status === 'checked_in');
   if (attended.length === 0) return;
+  await logClassEdits(tx, sessionIds);
   tx.changed({ box: boxId }, SUBJECTS.feed, SUBJECTS.month);
   const athletes = { user: userIdsOf(attended) };
   tx.changed(athletes, SUBJECTS.streak, SUBJECTS.leaderboard, SUBJECTS.timerSessions, SUBJECTS.reviews);

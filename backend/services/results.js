@@ -6,6 +6,7 @@ import { deleteResult, findSeat, upsertResult } from '../database/queries/result
 import { clearClassScores } from '../database/queries/timerSessions.js';
 import { announceBoards, announceToStaff } from './announcements.js';
 import { checkInForResult } from './bookings.js';
+import { logResults, unlog } from './logbook.js';
 import { syncPodiums } from './podiums.js';
 
 const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
@@ -41,12 +42,15 @@ export const saveResult = async (tx, { sessionId, userId, actorId, workoutId, ig
     enteredBy: actorId,
     createdAt: tx.now,
   });
+  await logResults(tx, { sessionIds: [sessionId], workoutId: workout.id, userIds: [userId] });
   await afterResultChanged(tx, { boxId, sessionId, userId });
   return result;
 };
 
 export const withdrawResult = async (tx, result) => {
-  if (!(await deleteResult(tx, result))) return;
+  const deleted = await deleteResult(tx, result);
+  if (!deleted) return;
+  await unlog(tx, result.userId, deleted.id);
   tx.sendAhead(clearClassScores(tx, result));
   await afterResultChanged(tx, result);
 };

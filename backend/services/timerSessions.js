@@ -8,6 +8,7 @@ import {
   lockOwnClass,
   upsertTimerSession,
 } from '../database/queries/timerSessions.js';
+import { logTimerSession } from './logbook.js';
 
 export const announceTimerSessions = (tx, userId) =>
   tx.changed({ user: userId }, SUBJECTS.timerSessions, SUBJECTS.streak);
@@ -22,6 +23,9 @@ export const storeTimerSession = async (tx, session) => {
     : { sessionId: session.sessionId ?? null };
   if (link.sessionId && session.result) await clearClassScores(tx, session);
   announceTimerSessions(tx, session.userId);
-  tx.sendAhead(upsertTimerSession(tx, { ...session, ...link, date, workoutKey: workoutKeyOf(session) }));
-  return findTimerSession(tx, session.userId, session.id);
+  const lastSessionId = session.sessionId ?? undefined;
+  tx.sendAhead(upsertTimerSession(tx, { ...session, ...link, lastSessionId, date, workoutKey: workoutKeyOf(session) }));
+  const stored = await findTimerSession(tx, session.userId, session.id);
+  await logTimerSession(tx, stored);
+  return stored;
 };

@@ -1,8 +1,9 @@
 import { addDays, dateIn, instantAt } from '@kettlehour/rules/time';
 import { upsertBodyMetric } from '../../backend/database/queries/bodyMetrics.js';
+import { upsertEntry } from '../../backend/database/queries/logbook.js';
 import { listMovements } from '../../backend/database/queries/movements.js';
-import { upsertPrEntry } from '../../backend/database/queries/prEntries.js';
-import { rescoreMovements } from '../../backend/services/prs.js';
+import { lockLogs } from '../../backend/database/queries/personalLogs.js';
+import { rescore } from '../../backend/services/prs.js';
 import { BOXES, NORTHSIDE } from './gym/boxes.js';
 import { chance } from './gym/chance.js';
 import { liftsOf, readingsOf } from './gym/logbooks.js';
@@ -41,10 +42,10 @@ export const topUp = async ({ tx, now, since }) => {
     }));
     const readings = isLogin ? dueOf(readingsOf(athlete, period)) : [];
     await Promise.all([
-      ...lifts.map((lift) => upsertPrEntry(tx, lift)),
+      lockLogs(tx, person.id),
+      ...lifts.map((lift) => upsertEntry(tx, lift)),
       ...readings.map(({ loggedAt, ...reading }) => upsertBodyMetric(tx, reading)),
     ]);
-    const changed = lifts.map(({ movementId }) => movementId);
-    if (changed.length > 0) await rescoreMovements(tx, person.id, changed);
+    if (lifts.length > 0) await rescore(tx, person.id, lifts);
   }
 };

@@ -1,6 +1,6 @@
 import { pointsOf } from '@kettlehour/rules/monthlyRanking';
 import { addDays, addMonths, dateIn, instantAt, monthOf } from '@kettlehour/rules/time';
-import { syncCheckInCards, syncPrCards } from '../../backend/database/queries/feedCards.js';
+import { syncCheckInCards } from '../../backend/database/queries/feedCards.js';
 import { insertClosedMonth } from '../../backend/database/queries/months.js';
 import { recordFinishedMonths } from '../../backend/services/months.js';
 import { syncPodiums } from '../../backend/services/podiums.js';
@@ -43,7 +43,6 @@ export const topUp = async ({ tx, now, since }) => {
     const classes = await tx.all`SELECT id FROM classes WHERE box_id = ${box.id} AND ends_at > ${since ?? '-infinity'}`;
     const sessionIds = classes.map(({ id }) => id);
     await syncCheckInCards(tx, sessionIds, now);
-    await Promise.all(box.people.map(({ id }) => syncPrCards(tx, id)));
     await syncPodiums(quietly(now), { boxId: box.id, sessionIds });
 
     const current = monthOf(dateIn(now, box.timeZone));

@@ -217,12 +217,12 @@ test('body measures show their latest value and change', async () => {
 
 test('a failed load says so and offers a retry', async () => {
   const gym = await createGym();
-  const route = gym.world.routes['GET /pr-entries'];
+  const route = gym.world.routes['GET /logbook/changes'];
   const fail = () => Promise.reject(new Refusal(500, 'server_error', 'Something went wrong'));
-  await openApp(gym, { open: ['Progress'], answers: { 'GET /pr-entries': fail } });
+  await openApp(gym, { open: ['Progress'], answers: { 'GET /logbook/changes': fail } });
   await pass(1000);
   await seeText('This did not load');
-  gym.world.routes['GET /pr-entries'] = route;
+  gym.world.routes['GET /logbook/changes'] = route;
   await tap('Retry');
   await seeText('Log your first PR');
 });

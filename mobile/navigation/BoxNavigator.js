@@ -1,6 +1,7 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { dismissQuestion } from '../components';
+import NewPr from '../screens/member/progress/NewPr';
 import { useMe } from '../src/hooks/me';
 import { useDestination } from '../src/stores/place';
 import { fullScreens, screens } from './routes';
@@ -39,6 +40,7 @@ const BoxNavigator = () => {
   return (
     <ThemedContainer ref={navigation} onReady={() => setReady(true)}>
       <Stack {...(me.box ? WITH_BOX : WITHOUT_BOX)} />
+      <NewPr />
     </ThemedContainer>
   );
 };

@@ -11,6 +11,7 @@ import { useRoom, useServerConnection } from '../src/hooks/live';
 import { MeContext, useMeQuery } from '../src/hooks/me';
 import { useProgressOnDevice } from '../src/hooks/progress';
 import { cacheOnDevice, forgetCacheAtSignOut } from '../src/services/deviceCache';
+import { createDeviceLogbook, LogbookContext } from '../src/services/deviceLogbook';
 import { createQueryClient } from '../src/services/queryCache';
 import { useServices } from '../src/services/ServicesContext';
 import { usePlace } from '../src/stores/place';
@@ -55,10 +56,13 @@ const Restored = () => (useIsRestoring() ? null : <Person />);
 const SignedIn = ({ userId }) => {
   const { storage } = useServices();
   const [cache] = useState(() => ({ client: createQueryClient(), persistOptions: cacheOnDevice(storage, userId) }));
+  const [logbook] = useState(() => createDeviceLogbook(storage, userId));
   useEffect(() => forgetCacheAtSignOut(storage, userId), [storage, userId]);
   return (
     <PersistQueryClientProvider {...cache}>
-      <Restored />
+      <LogbookContext value={logbook}>
+        <Restored />
+      </LogbookContext>
     </PersistQueryClientProvider>
   );
 };

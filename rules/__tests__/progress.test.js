@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { bodyMetricInput, movementInput, prEntryInput } from '../src/inputs/progress.js';
 import { measuresOf } from '../src/progress/body.js';
-import { isSameName, matchesMovement, sortMovements, withLogs } from '../src/progress/movements.js';
+import { isSameName, matchesMovement, sortMovements, withMarks } from '../src/progress/movements.js';
 import { bestOf, markPrs, sortValueOf, percentOf, scoringPrs } from '../src/progress/prs.js';
 import { inPreferredUnit, valueIn } from '../src/progress/units.js';
 import { parseInput } from '../src/refusal.js';
@@ -12,7 +12,9 @@ import { addDays } from '../src/time.js';
 const SQUAT = '00000000-0000-4000-8000-000000000001';
 const day = (number) => addDays('2027-03-01', number - 1);
 
+let lifts = 0;
 const lift = (value, dayNumber, more) => ({
+  id: `lift ${(lifts += 1)}`,
   movementId: SQUAT,
   kind: '1rm',
   unit: 'kg',
@@ -172,6 +174,13 @@ test('search ignores case, accents, hyphens, plurals and word order', () => {
 
 test('movements sort within their category by name, date or best', () => {
   const movement = (name, category, ...kinds) => ({ id: name, name, category, kinds });
+  const withLogs = (all, log) =>
+    all.map((one) =>
+      withMarks(
+        one,
+        log.filter(({ movementId }) => movementId === one.id),
+      ),
+    );
   const movements = withLogs(
     [
       movement('2,000 m Row', 'conditioning', 'time'),

@@ -30,7 +30,6 @@ export const queryKeys = {
   dayBoards: (boxId, date) => [SUBJECTS.leaderboard, 'day', boxId, date],
   dayBoard: (boxId, date, workoutId) => [SUBJECTS.leaderboard, 'day', boxId, date, workoutId],
   records: (boxId) => [SUBJECTS.leaderboard, 'records', boxId],
-  myBest: (workoutId) => [SUBJECTS.leaderboard, 'best', workoutId],
   feed: (boxId) => [SUBJECTS.feed, boxId],
   monthRanking: (boxId) => [SUBJECTS.month, boxId],
   hallOfFame: (boxId) => [SUBJECTS.month, boxId, 'hall'],

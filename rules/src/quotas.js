@@ -22,7 +22,7 @@ export const QUOTAS = {
   notes: quota(500, (n) => `An athlete can have ${n} notes. Delete one to add another`),
   timerSessions: ownLog(20_000, 'timer sessions'),
   movements: ownLog(300, 'movements of your own'),
-  prEntries: ownLog(10_000, 'entries'),
+  logbookEntries: ownLog(50_000, 'entries'),
   bodyMetrics: ownLog(10_000, 'body readings'),
 };
 

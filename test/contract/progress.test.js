@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { runClass, setAttendance } from '../support/community.js';
 import { addMovement, findMovement, LIFT, logEntry, logReading } from '../support/progress.js';
+import { saveSession, timedSession } from '../support/timerSessions.js';
 import { describeContract } from './backends.js';
 
 describeContract('Progress', (backend) => {
@@ -32,6 +34,42 @@ describeContract('Progress', (backend) => {
 
     await ann.delete(`/movements/${movementId}`);
     assert.deepEqual((await ann.get('/pr-entries')).items, []);
+  });
+
+  it('makes one logbook of class results, solo results and typed entries, and lists what changed in it', async () => {
+    const gym = await backend.openGym();
+    const ann = await backend.addAthlete(gym, 'Ann');
+    const { id: movementId } = await findMovement(ann, 'Fran');
+    await logEntry(ann);
+    await logEntry(ann, { movementId, kind: 'time', unit: 's', value: '6:40', date: '2027-01-04' });
+    await saveSession(ann, timedSession('FRAN', 380, '2027-02-01'));
+    const { bookings } = await runClass(gym, [ann], [{ scoreSec: 290, rx: false, note: '65 lb' }]);
+
+    const { items } = await ann.get(`/logbook?movementId=${movementId}`);
+    assert.deepEqual(
+      items.map(({ source, date, title, scoreType, scoreSec, rx, note }) => [
+        source,
+        date,
+        title,
+        scoreType,
+        scoreSec,
+        rx,
+        note,
+      ]),
+      [
+        ['class', '2027-03-01', 'Fran', 'time', 290, false, '65 lb'],
+        ['solo', '2027-02-01', 'FRAN', 'time', 380, true, null],
+        ['typed', '2027-01-04', 'Fran', 'time', 400, true, null],
+      ],
+    );
+    const { version } = await ann.get('/logbook/changes');
+    await setAttendance(gym, bookings[0], 'absent');
+    const changes = await ann.get(`/logbook/changes?after=${version}`);
+    assert.deepEqual(
+      changes.items.map(({ id, removed, arrival }) => [id, removed, arrival]),
+      [[items[0].id, true, items[0].arrival]],
+    );
+    assert.deepEqual([version, changes.version, changes.hasMore], [4, 5, false]);
   });
 
   it('renames every reading of one measure of mine, and no other', async () => {

@@ -108,8 +108,8 @@ test('the list sorts, and a graph of 1,000 entries takes a range and a touch', a
   const { member } = await server.createGym();
   const { movementId } = await logEntry(member, { value: 130, date: '2027-01-10' });
   await server.db.run`
-    INSERT INTO pr_entries (id, user_id, movement_id, kind, value, unit, date, logged_at)
-    SELECT gen_random_uuid(), ${member.id}, ${movementId}, '1rm', 120 - n / 25 + n * n % 7, 'kg',
+    INSERT INTO logbook_entries (version, user_id, movement_id, kind, value, unit, date, logged_at)
+    SELECT n + 1, ${member.id}, ${movementId}, '1rm', 120 - n / 25 + n * n % 7, 'kg',
       date '2027-01-10' - n, ${server.clock.now()}
     FROM generate_series(1, 999) n`;
   await logEntry(member, { movementId: (await findMovement(member, 'Deadlift')).id, value: 315, unit: 'lb' });

@@ -8,6 +8,7 @@ import classes from './routes/classes.js';
 import closures from './routes/closures.js';
 import coaching from './routes/coaching.js';
 import community from './routes/community.js';
+import logbook from './routes/logbook.js';
 import memberships from './routes/memberships.js';
 import pauses from './routes/pauses.js';
 import programming from './routes/programming.js';
@@ -28,6 +29,7 @@ const ROUTES = {
   ...closures,
   ...coaching,
   ...community,
+  ...logbook,
   ...memberships,
   ...pauses,
   ...programming,
@@ -51,6 +53,7 @@ const TABLES = [
   'bookings',
   'movements',
   'prEntries',
+  'logbooks',
   'bodyMetrics',
   'results',
   'timerSessions',

@@ -4,10 +4,10 @@ import { timerSession } from './timerSessions.js';
 /** Fills a person's empty logs to their quotas. */
 export const fillLogs = (db, userId) => db.run`
   WITH entries AS (
-    INSERT INTO pr_entries (id, user_id, movement_id, kind, value, unit, date, note, logged_at)
-    SELECT gen_random_uuid(), ${userId}, (SELECT id FROM movements WHERE name = 'Back Squat' AND user_id IS NULL),
-      '1rm', 100, 'kg', date '2027-01-01' - n, 'Felt "heavy" today', '2027-01-01'
-    FROM generate_series(1, ${QUOTAS.prEntries.most}) n
+    INSERT INTO logbook_entries (version, user_id, movement_id, kind, value, unit, date, note, logged_at)
+    SELECT n, ${userId}, (SELECT id FROM movements WHERE name = 'Back Squat' AND user_id IS NULL),
+      '1rm', 100, 'kg', date '2027-01-01' - n / 5, 'Felt "heavy" today', '2027-01-01'
+    FROM generate_series(1, ${QUOTAS.logbookEntries.most}) n
   ), readings AS (
     INSERT INTO body_metrics (id, user_id, kind, value, unit, date)
     SELECT gen_random_uuid(), ${userId}, 'weight', 80, 'kg', date '2027-01-01' - n

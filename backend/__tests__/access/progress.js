@@ -13,6 +13,11 @@ export default {
   'GET /movements': { allow: 'signedIn' },
   'PUT /movements/:id': onMembers(addMovement, () => SLED_PUSH),
   'DELETE /movements/:id': onMembers(addMovement),
+  'GET /logbook': {
+    allow: 'signedIn',
+    request: async ({ member }) => ({ query: { movementId: (await logEntry(member)).movementId } }),
+  },
+  'GET /logbook/changes': { allow: 'signedIn', request: () => ({ query: { after: 0 } }) },
   'GET /pr-entries': { allow: 'signedIn' },
   'PUT /pr-entries/:id': onMembers(logEntry, ({ movementId }) => ({ ...LIFT, movementId, note: 'With a belt' })),
   'DELETE /pr-entries/:id': onMembers(logEntry),

@@ -1,4 +1,5 @@
 import { byName } from '@kettlehour/rules/lists';
+import { openBoxIdsOf } from '../closed.js';
 
 export const listAdminIds = async (db, boxId) =>
   (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role = 'admin'`).map(
@@ -7,6 +8,9 @@ export const listAdminIds = async (db, boxId) =>
 
 export const listMemberIds = async (db, boxId) =>
   (await db.all`SELECT user_id FROM box_members WHERE box_id = ${boxId}`).map(({ userId }) => userId);
+
+export const isMemberOf = async (db, boxId, userId) =>
+  (await db.one`SELECT ${boxId} = ANY(${openBoxIdsOf(userId)}) AS belongs`).belongs;
 
 /** The boxes that have no other admin, and whether each has anyone who could take it over. */
 export const listSoleAdminBoxes = async (db, userId) => {

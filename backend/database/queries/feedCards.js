@@ -59,39 +59,41 @@ export const syncCheckInCards = (db, sessionIds, now) => db.run`
   SELECT box_id, 'checkin', session_id, least(starts_at, ${now}) FROM attended
   ON CONFLICT (session_id) WHERE kind = 'checkin' DO UPDATE SET withdrawn = false, at = excluded.at WHERE f.withdrawn`;
 
-const PR_KEY = sql`concat_ws('/', p.movement_id, p.kind, to_char(p.date, 'YYYY-MM-DD'))`;
+const PR_KEY = sql`concat_ws('/', p.movement_id,
+  CASE WHEN p.unit IN ('kg', 'lb') THEN 'load' ELSE p.kind END, to_char(p.date, 'YYYY-MM-DD'))`;
 
-const withdrawPrCards = (db, userId) =>
+/** Those whose PR no longer scores. Gives their number. */
+export const withdrawPrCards = (db, userId) =>
   db.run`${WITHDRAW} AND user_id = ${userId} AND kind = 'pr' AND pr_entry_id IS NULL`;
 
-const passOnPrCards = (db, userId) => db.run`
+const passOnPrCards = (db, userId, entryIds) => db.run`
   UPDATE feed_items card SET pr_entry_id = heir.entry_id, at = heir.logged_at, withdrawn = false
   FROM (
     SELECT DISTINCT ON (f.box_id, p.entry_id) f.id, p.entry_id, p.logged_at
     FROM feed_items f JOIN box_members m USING (box_id, user_id)
-      JOIN scoring_prs p ON p.user_id = f.user_id AND ${PR_KEY} = f.pr_key AND p.logged_at >= m.joined_at
-    WHERE f.user_id = ${userId} AND f.withdrawn
+      JOIN scoring_prs p ON p.entry_id = ANY(${entryIds}) AND ${PR_KEY} = f.pr_key AND p.logged_at >= m.joined_at
+    WHERE f.user_id = ${userId} AND f.kind = 'pr' AND f.pr_entry_id IS NULL
       AND NOT EXISTS (SELECT FROM feed_items WHERE pr_entry_id = p.entry_id AND box_id = f.box_id)
     ORDER BY f.box_id, p.entry_id, f.at DESC
   ) heir WHERE card.id = heir.id`;
 
-const postPrCards = (db, userId) => db.all`
+const insertPrCards = (db, userId, entryIds) => db.all`
   WITH my_boxes AS (
     SELECT * FROM box_members WHERE user_id = ${userId} AND NOT ${isClosed(sql`box_id`)} FOR KEY SHARE
   ), posted AS (
     INSERT INTO feed_items AS f (box_id, kind, user_id, pr_entry_id, pr_key, at, month)
     SELECT m.box_id, 'pr', p.user_id, p.entry_id, ${PR_KEY}, p.logged_at, to_char(p.date, 'YYYY-MM')
-    FROM my_boxes m JOIN scoring_prs p ON p.user_id = ${userId} AND p.logged_at >= m.joined_at
+    FROM my_boxes m JOIN scoring_prs p ON p.entry_id = ANY(${entryIds}) AND p.logged_at >= m.joined_at
     ON CONFLICT (pr_entry_id, box_id) DO UPDATE SET (month, pr_key) = (excluded.month, excluded.pr_key)
       WHERE (f.month, f.pr_key) IS DISTINCT FROM (excluded.month, excluded.pr_key)
   )
   SELECT box_id FROM my_boxes WHERE leaderboard_opt_in OR monthly_opt_in`;
 
 /**
- * Each PR that scores has a card in every box that its athlete had joined by then: that of the same day's PR that it
- * replaces, or a new one. Gives the boxes that show any of it.
+ * Gives each of these scoring PRs a card in every box that its athlete had joined by then: that of the same day's PR that it
+ * replaces, or a new one. Lists the boxes that show any of it.
  */
-export const syncPrCards = async (tx, userId) =>
-  (await Promise.all([withdrawPrCards(tx, userId), passOnPrCards(tx, userId), postPrCards(tx, userId)])).pop();
+export const postPrCards = async (tx, userId, entryIds) =>
+  (await Promise.all([passOnPrCards(tx, userId, entryIds), insertPrCards(tx, userId, entryIds)])).pop();
 
 export const insertCard = (db, card) => db.run`INSERT INTO feed_items ${inserted(card)}`;

@@ -7,6 +7,11 @@ const seenBy = (userId) => sql`SELECT ${FIELDS} FROM movements WHERE (user_id IS
 
 export const listMovements = async (db, userId) => (await db.all`${seenBy(userId)}`).sort(byName);
 
+/** What `movementOf` needs, the catalogue first. */
+export const listMovementNames = (db, userId) => db.all`
+  SELECT id, name, kinds, user_id IS NOT NULL AS own FROM movements
+  WHERE user_id IS NULL OR user_id = ${userId} ORDER BY own, id`;
+
 export const findMovement = (db, userId, id) => db.one`${seenBy(userId)} AND id = ${id}`;
 
 export const isInCatalogue = async (db, id) =>
@@ -22,5 +27,5 @@ export const deleteMovement = (db, userId, id) =>
   db.run`DELETE FROM movements WHERE id = ${id} AND user_id = ${userId}`;
 
 export const listBoxesShowingMovement = (db, userId, id) => db.all`
-  SELECT DISTINCT f.box_id FROM pr_entries p JOIN feed_items f ON f.pr_entry_id = p.id
+  SELECT DISTINCT f.box_id FROM scoring_prs p JOIN feed_items f ON f.pr_entry_id = p.entry_id
   WHERE p.user_id = ${userId} AND p.movement_id = ${id}`;

@@ -8,6 +8,8 @@ const session = sql`(
 const workout = sql`(SELECT title FROM workouts WHERE id = t.workout_id) AS workout`;
 const movement = sql`(SELECT name FROM movements WHERE id = t.movement_id) AS movement`;
 
+const LOGBOOK = { table: 'logbook_entries', order: 'date', pagedBy: 'id', named: movement };
+
 /**
  * The tables of an export, whole unless `columns` leaves a secret out. `named` spells out the ids that would mean
  * nothing outside the app, and `owned` picks the person's rows where `user_id` does not. A table that grows large has
@@ -40,7 +42,16 @@ export const PERSONAL_TABLES = {
   timerSessions: { table: 'timer_sessions', order: 'at', pagedBy: 'id' },
   daysTrainedInClosedBoxes: { table: 'kept_training_days', order: 'date' },
   movements: { table: 'movements', order: 'name' },
-  prEntries: { table: 'pr_entries', order: 'date', pagedBy: 'id', named: movement },
+  prEntries: {
+    ...LOGBOOK,
+    columns: sql`t.id, t.user_id, t.movement_id, t.kind, t.value, t.unit, t.date, t.note, t.logged_at, t.arrival`,
+    owned: (userId) => sql`user_id = ${userId} AND source = 'typed'`,
+  },
+  logbook: {
+    ...LOGBOOK,
+    columns: sql`t.id, t.source, t.date, t.title, t.movement_id, t.score, t.score_text, t.reps_per_round, t.note`,
+    owned: (userId) => sql`user_id = ${userId} AND source <> 'typed'`,
+  },
   bodyMetrics: { table: 'body_metrics', order: 'date', pagedBy: 'id' },
   feedItems: { table: 'feed_items', order: 'at', pagedBy: 'id', boxId, named: box },
   cheers: {

@@ -13,7 +13,7 @@ const COUNTED = {
   notes: ({ boxId, userId }) => sql`coach_notes WHERE athlete_id = ${userId} AND box_id = ${boxId}`,
   timerSessions: ({ userId }) => sql`timer_sessions WHERE user_id = ${userId}`,
   movements: ({ userId }) => sql`movements WHERE user_id = ${userId}`,
-  prEntries: ({ userId }) => sql`pr_entries WHERE user_id = ${userId}`,
+  logbookEntries: ({ userId }) => sql`logbook_entries WHERE user_id = ${userId}`,
   bodyMetrics: ({ userId }) => sql`body_metrics WHERE user_id = ${userId}`,
 };
 

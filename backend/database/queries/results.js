@@ -47,8 +47,8 @@ export const upsertResult = (db, result) => {
     SELECT * FROM saved`;
 };
 
-export const deleteResult = (db, { sessionId, userId, workoutId }) =>
-  db.run`DELETE FROM results WHERE session_id = ${sessionId} AND user_id = ${userId} AND workout_id = ${workoutId}`;
+export const deleteResult = (db, { sessionId, userId, workoutId }) => db.one`
+  DELETE FROM results WHERE session_id = ${sessionId} AND user_id = ${userId} AND workout_id = ${workoutId} RETURNING id`;
 
 export const listMyScores = (db, workoutId, userId) => db.all`
   SELECT session_id, ${SCORE_COLUMNS}, note FROM results r

@@ -35,12 +35,14 @@ const Readout = ({ spot, width, tone, words }) => {
 /**
  * `points` ({date, value}, oldest first) on a true time axis, which `from` and `to` may widen. `scale` is decimal,
  * whole, percent or seconds. A touch shows `describe(point)`, `label` is read out, and `empty` shows with no points.
+ * A point that is `apart` is a grey dot off the line, which `apartLabel` explains.
  */
-const TrendGraph = ({ label, describe, empty, tone = 'brand', ...trend }) => {
+const TrendGraph = ({ label, describe, empty, apartLabel, tone = 'brand', ...trend }) => {
   const styles = useStyles();
   const { layout, line, width, onLayout } = useTrend({ ...trend, tone, height: HEIGHT });
   const [touched, setTouched] = useState(null);
   const shown = layout?.spots.find(({ point }) => point.date === touched?.date && point.value === touched.value);
+  const apart = layout?.spots.filter(({ point }) => point.apart) ?? [];
 
   const handleTouch = ({ nativeEvent: { locationX, locationY } }) =>
     setTouched(layout && nearestSpot(layout.spots, locationX, locationY).point);
@@ -73,6 +75,15 @@ const TrendGraph = ({ label, describe, empty, tone = 'brand', ...trend }) => {
           </AxisLabel>
         ))}
         <View>{line}</View>
+        {apart.map(({ x, y }) => (
+          <View key={x} style={[styles.dot, styles.placed, { left: x, top: y }]} />
+        ))}
+        {apart.length > 0 && !shown && (
+          <View style={styles.legend}>
+            <View style={styles.dot} />
+            <AxisLabel>{apartLabel}</AxisLabel>
+          </View>
+        )}
         {shown && <Readout spot={shown} width={width} tone={tone} words={describe(shown.point)} />}
       </View>
     </View>
@@ -97,6 +108,9 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.surface,
   },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.inkFaint },
+  placed: { position: 'absolute', margin: -4 },
+  legend: { position: 'absolute', top: -22, right: 0, flexDirection: 'row', alignItems: 'center', gap: 5 },
   readout: { position: 'absolute', top: -32, width: READOUT_WIDTH },
   words: { paddingHorizontal: 9, paddingVertical: 4, borderRadius: 7, overflow: 'hidden', backgroundColor: colors.ink },
 }));

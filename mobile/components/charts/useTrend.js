@@ -14,7 +14,8 @@ export const useTrend = ({ points, from, to, scale = 'decimal', tone = 'brand', 
     const { TrendLine } = views;
     const layout = layOutTrend({ points, from, to, scale, width, height });
     const look = { color: colors[tone], dotFill: colors.surface, showDots: layout.showDots };
-    return { layout, line: <TrendLine width={width} height={height} points={layout.spots} {...look} /> };
+    const joined = layout.spots.filter(({ point }) => !point.apart);
+    return { layout, line: joined.length > 0 && <TrendLine width={width} height={height} points={joined} {...look} /> };
   }, [views, colors, points, from, to, scale, tone, width, height]);
 
   return { ...trend, width, onLayout: ({ nativeEvent }) => setWidth(nativeEvent.layout.width) };

@@ -1,28 +1,41 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../src/theme';
+import Tap from '../basics/Tap';
 import Text from '../basics/Text';
 
-/** Equal tiles of `figures` ({value, label}). */
+const SMALL = { size: 20, maxFontSizeMultiplier: 1 };
+
+/** Equal tiles of `figures` ({value, label}). With `onPress` they are a choice, and one is `chosen`. */
 const FigureTiles = ({ figures }) => {
   const styles = useStyles();
+  const isChoice = figures.some(({ onPress }) => onPress);
+  const Tile = isChoice ? Tap : View;
+  const isCrowded = figures.length > 4;
   return (
-    <View style={styles.tiles}>
-      {figures.map(({ value, label }) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${value ?? '–'}`} style={styles.tile}>
-          <Text variant="figure" tone="highlight" size={28} lines={1}>
+    <View role={isChoice ? 'radiogroup' : undefined} style={[styles.tiles, isCrowded && styles.crowded]}>
+      {figures.map(({ value, label, chosen, onPress }) => (
+        <Tile
+          key={label}
+          accessible
+          aria-label={`${label}: ${value ?? '–'}`}
+          {...(isChoice ? { role: 'radio', 'aria-checked': chosen, onPress } : { role: 'group' })}
+          style={[styles.tile, chosen && styles.chosen]}
+        >
+          <Text variant="figure" tone="highlight" size={28} lines={1} {...(isCrowded && SMALL)}>
             {value ?? '–'}
           </Text>
           <Text variant="meta" tone="inkFaint" size={figures.length > 3 ? 11 : 12} center maxFontSizeMultiplier={1.25}>
             {label}
           </Text>
-        </View>
+        </Tile>
       ))}
     </View>
   );
 };
 
-const useStyles = themedStyles(({ colors, radii }) => ({
+const useStyles = themedStyles(({ colors, tints, radii }) => ({
   tiles: { flexDirection: 'row', gap: 8 },
+  crowded: { gap: 5 },
   tile: {
     flex: 1,
     alignItems: 'center',
@@ -33,6 +46,7 @@ const useStyles = themedStyles(({ colors, radii }) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  chosen: { borderColor: colors.highlight, backgroundColor: tints.highlight.wash },
 }));
 
 export default FigureTiles;

@@ -5,5 +5,6 @@ export default (http) => {
     remove: (id) => http.delete(`${path}/${id}`),
   });
   const readings = { ...log('/body-metrics'), rename: (body) => http.post('/body-metrics/rename', body) };
-  return { movements: log('/movements'), entries: log('/pr-entries'), readings };
+  const logbookChanges = (after) => http.get('/logbook/changes', { after });
+  return { movements: log('/movements'), entries: log('/pr-entries'), readings, logbookChanges };
 };

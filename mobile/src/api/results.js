@@ -1,7 +1,6 @@
 export default (http) => ({
   save: (body) => http.post('/results', body),
   remove: (sessionId, userId, body) => http.delete(`/classes/${sessionId}/results/${userId}`, body),
-  myBest: (workoutId) => http.get(`/workouts/${workoutId}/my-best`),
   leaderboard: (sessionId, workoutId) => http.get(`/classes/${sessionId}/leaderboard`, { workoutId }),
   boards: (boxId, date) => http.list(`/boxes/${boxId}/boards`, { date }),
 });

@@ -1,11 +1,13 @@
 import { useShallow } from 'zustand/react/shallow';
 import { useOutbox } from '../stores/outbox';
 
-/** The outbox entries of one kind that a query's data does not hold yet, in order: lay them over it. */
-export const useUnsynced = (kind, { dataUpdatedAt }) =>
+/** The outbox entries of one or more kinds that a query's data does not hold yet, in order: lay them over it. */
+export const useUnsynced = (kinds, { dataUpdatedAt }) =>
   useOutbox(
     useShallow(({ entries }) =>
-      entries.filter((entry) => entry.kind === kind && (entry.state !== 'sent' || entry.sentAt > dataUpdatedAt)),
+      entries.filter(
+        (entry) => [kinds].flat().includes(entry.kind) && (entry.state !== 'sent' || entry.sentAt > dataUpdatedAt),
+      ),
     ),
   );
 

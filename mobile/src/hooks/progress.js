@@ -1,32 +1,22 @@
-import { measuresOf, renamedReadings } from '@kettlehour/rules/progress/body';
-import { withLogs } from '@kettlehour/rules/progress/movements';
-import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { groupBy } from '@kettlehour/rules/lists';
+import { marksOf } from '@kettlehour/rules/logbook/marks';
+import { measuresOf } from '@kettlehour/rules/progress/body';
+import { withMarks } from '@kettlehour/rules/progress/movements';
 import { MINUTE_MS } from '@kettlehour/rules/time';
 import { useMemo } from 'react';
-import { LOGS, writeKindOf } from '../stores/progress';
+import { LOGS } from '../stores/progress';
 import { phoneDate } from '../utils/dateText';
 import { useNow } from './clock';
 import { useReadAgain } from './freshness';
+import { useEntries, useLogbook } from './logbook';
 import { useMe } from './me';
-import { useUnsynced } from './outbox';
-import { useRead } from './server';
+import { asQuery, useLog, useLogRead } from './personalLogs';
 
 // Logs that no screen shows yet stay out of the 10 s polling.
 const UNWATCHED = {
   notifyOnChangeProps: [],
   enabled: ({ state }) => Date.now() - state.dataUpdatedAt > 5 * MINUTE_MS,
 };
-
-const OWN_MOVEMENT = { own: true, aliases: [], description: '' };
-
-// Android limits the size of a stored value, so fields that no screen shows are left behind.
-const slim = ({ userId, loggedAt, ...row }) => row;
-
-const useLogRead = (log, options) =>
-  useRead(queryKeys.progressLog(log.name), async (api) => (await log.callsOf(api).list()).map(slim), {
-    meta: { keep: true },
-    ...options,
-  });
 
 /** Keeps all of Progress on the phone, so that it works offline before its tab was ever opened. */
 export const useProgressOnDevice = () => {
@@ -38,38 +28,40 @@ export const useProgressOnDevice = () => {
 /** For a form that edits a row of `log`. */
 export const useReadLogAgain = (log, isEditing) => useReadAgain(useLogRead(log), isEditing);
 
-/** A log's query, and its rows with the outbox laid over them. An unsynced row has its outbox entry as `write`. */
-const useLog = (log, defaults) => {
-  const query = useLogRead(log);
-  const writes = useUnsynced(writeKindOf(log), query);
-  const rows = useMemo(() => {
-    if (!query.data) return undefined;
-    const byId = new Map(query.data.map((row) => [row.id, row]));
-    for (const write of writes) {
-      const { data, record: id, state } = write;
-      if (data && !data.renaming) byId.set(id, { ...defaults, ...data, id, write });
-      else if (state === 'refused') continue;
-      else if (data) for (const row of renamedReadings([...byId.values()], data.renaming)) byId.set(row.id, row);
-      else byId.delete(id);
-    }
-    return [...byId.values()];
-  }, [query.data, writes, defaults]);
-  return [rows, query];
+/**
+ * Reads as a query of every movement, with whether it `isLogged`, and its bests and latest PR: see `withMarks`.
+ * They come from the index, but for movements with changes in the outbox.
+ */
+export const useMovements = () => {
+  const logbook = useLogbook();
+  const { movements, sections, unsynced, queries } = logbook;
+  const changedIds = useMemo(() => [...new Set(unsynced.flatMap(({ movementId }) => movementId ?? []))], [unsynced]);
+  const changed = useEntries(logbook, changedIds);
+  const data = useMemo(() => {
+    if (!movements || !sections) return undefined;
+    const entriesOf = groupBy(changed ?? [], ({ movementId }) => movementId);
+    return movements.map((movement) => {
+      const { marks = [], pages = [] } = sections[movement.id] ?? {};
+      const entries = changed && changedIds.includes(movement.id) && (entriesOf.get(movement.id) ?? []);
+      const isLogged = entries ? entries.length > 0 : pages.some(({ latest }) => latest);
+      const marked = withMarks(movement, entries ? entries.flatMap(marksOf) : marks);
+      const write = movement.write ?? entriesOf.get(movement.id)?.find(({ id }) => id === marked.best?.id)?.write;
+      return { ...marked, isLogged, write };
+    });
+  }, [movements, sections, changed, changedIds]);
+  return asQuery(data, queries);
 };
 
-const asQuery = (data, queries) => ({
-  data,
-  error: queries.find(({ error }) => error)?.error,
-  isPaused: queries.some(({ isPaused }) => isPaused),
-  refetch: () => Promise.all(queries.map((query) => query.refetch())),
-});
-
-/** Reads as a query of every movement with its logs and best: see `withLogs`. */
-export const useMovements = () => {
-  const [movements, movementsQuery] = useLog(LOGS.movements, OWN_MOVEMENT);
-  const [entries, entriesQuery] = useLog(LOGS.entries);
-  const data = useMemo(() => movements && entries && withLogs(movements, entries), [movements, entries]);
-  return asQuery(data, [movementsQuery, entriesQuery]);
+/** Reads as a query of one movement with all its `entries` and marks, or of null once it is deleted. */
+export const useMovement = (movementId) => {
+  const logbook = useLogbook();
+  const entries = useEntries(logbook, [movementId]);
+  const movement = logbook.movements?.find(({ id }) => id === movementId);
+  const data = useMemo(
+    () => entries && (movement ? { ...withMarks(movement, entries.flatMap(marksOf)), entries } : null),
+    [movement, entries],
+  );
+  return asQuery(data, logbook.queries);
 };
 
 /** Reads as a query of the body measures: see `measuresOf`. */

@@ -9,6 +9,7 @@ import i18n from '../i18n';
 import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
 import { classGroup, queueWrite } from '../stores/outbox';
 import { classTitle } from '../utils/classText';
+import { forLogbook } from '../utils/unsyncedEntries';
 import { useBoxOf, useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useRead } from './server';
@@ -22,8 +23,14 @@ const queue = (session, score, titleKey, call) =>
     group: classGroup(session.id),
     title: i18n.t(titleKey, { title: classTitle(session) }),
     mends: ({ workoutId }) => showsWith(session, workoutId),
-    data: { sessionId: session.id, workoutId: session.workoutId, score },
-    refreshes: [SUBJECTS.leaderboard, SUBJECTS.month, SUBJECTS.timerSessions, ...MY_BOOKING_SUBJECTS],
+    data: { sessionId: session.id, workoutId: session.workoutId, score, ...forLogbook(session) },
+    refreshes: [
+      SUBJECTS.leaderboard,
+      SUBJECTS.month,
+      SUBJECTS.timerSessions,
+      queryKeys.progressLog('entries'),
+      ...MY_BOOKING_SUBJECTS,
+    ],
     call,
   });
 
@@ -71,8 +78,6 @@ export const useLeaderboard = (sessionId, session) => {
 
   return { query, board, unsynced };
 };
-
-export const useMyBest = (workoutId) => useRead(queryKeys.myBest(workoutId), (api) => api.results.myBest(workoutId));
 
 export const useBoards = (boxId, date) =>
   useRead(queryKeys.dayBoards(boxId, date), (api) => api.results.boards(boxId, date));

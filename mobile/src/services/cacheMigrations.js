@@ -6,6 +6,9 @@ const withParts = (session) => {
   return { ...session, parts, workoutIds: parts.map(({ id }) => id) };
 };
 
+// The typed entries were one list. They show until the logbook has been read.
+const asLogbookIndex = (data, [, log]) => (log === 'entries' ? { version: 0, sections: {}, carried: data } : data);
+
 /**
  * By subject, one `(data, queryKey) => data` for each change to the shape of its reads that a screen relies on, oldest
  * first. A read whose migration gives undefined is dropped, and is then missing offline. A paged read is `{pages}`.
@@ -16,6 +19,7 @@ export const CACHE_MIGRATIONS = {
   [SUBJECTS.class]: [withParts],
   [SUBJECTS.feed]: [withScoreTypes],
   [SUBJECTS.leaderboard]: [withScoreTypes],
+  [SUBJECTS.progress]: [asLogbookIndex],
   [SUBJECTS.roster]: [withScoreTypes],
   [SUBJECTS.timerSessions]: [withScoreTypes],
 };

@@ -8,7 +8,11 @@ const KEPT_MS = 45 * DAY_MS;
 
 const cachePrefix = (userId) => `cache/${userId}/`;
 
-const forgetCache = (storage, userId) => removeKeys(storage, cachePrefix(userId));
+/** Apart from the cache, all of which is read at launch. */
+export const logbookPrefix = (userId) => `logbook/${userId}/`;
+
+const forgetCache = (storage, userId) =>
+  Promise.all([cachePrefix, logbookPrefix].map((prefixOf) => removeKeys(storage, prefixOf(userId))));
 
 const migrationsOf = ({ queryKey: [subject] }) => CACHE_MIGRATIONS[subject] ?? [];
 

@@ -32,9 +32,9 @@ export const renameMeasure = (renaming, title) =>
     call: (api) => api.progress.readings.rename(renaming),
   });
 
-export const removeRow = (log, id, title) => {
+export const removeRow = (log, { id, movementId }, title) => {
   // A movement takes its entries with it, the unsent ones too.
   const orphans = useOutbox.getState().entries.filter(({ after }) => after === id);
   orphans.forEach((write) => discardWrite(write.id));
-  return queueChange(log, { title, record: id, call: (api) => log.callsOf(api).remove(id) });
+  return queueChange(log, { title, record: id, movementId, call: (api) => log.callsOf(api).remove(id) });
 };

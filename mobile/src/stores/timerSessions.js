@@ -1,4 +1,5 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
 import i18n from '../i18n';
 import { timerName } from '../utils/timerText';
 import { queueWrite } from './outbox';
@@ -14,6 +15,6 @@ export const queueSession = (action, session) =>
     record: sessionRecord(session.id),
     title: i18n.t(`timer.queued.${action}`, { name: timerName(session) }),
     data: { action, session },
-    refreshes: [SUBJECTS.timerSessions, SUBJECTS.streak],
+    refreshes: [SUBJECTS.timerSessions, SUBJECTS.streak, queryKeys.progressLog('entries')],
     call: (api) => (action === 'remove' ? api.timerSessions.remove(session.id) : api.timerSessions.save(session)),
   });

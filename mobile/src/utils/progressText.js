@@ -1,6 +1,8 @@
+import { repKindOf } from '@kettlehour/rules/progress/kinds';
 import { directionOf } from '@kettlehour/rules/progress/prs';
 import { inPreferredUnit } from '@kettlehour/rules/progress/units';
-import { formatDuration } from '@kettlehour/rules/typed';
+import { SCORE_UNITS } from '@kettlehour/rules/scoreTypes';
+import { formatTime } from '@kettlehour/rules/typed';
 import i18n from '../i18n';
 import { formatDate } from './dateText';
 
@@ -17,18 +19,19 @@ export const MEASURE_LOOKS = {
 };
 
 /** "102.5" or "7:24": an amount as it is typed. */
-export const formatValue = ({ value, unit }) => (unit === 's' ? formatDuration(value) : String(value));
+export const formatValue = ({ value, unit }) => (unit === 's' ? formatTime(value) : String(value));
 
-const withUnit = ({ value, unit }) => i18n.t(`progress.amounts.${unit}`, { count: value });
+const withUnit = ({ value, unit }) =>
+  unit === 'm' ? SCORE_UNITS.meters.text(value) : i18n.t(`progress.amounts.${unit}`, { count: value });
 
 /** "102.5 kg", "34 reps" or "7:24". */
 export const formatAmount = (amount) => (amount.unit === 's' ? formatValue(amount) : withUnit(amount));
 
-/** "Up 5 kg", "Down 2 cm" or "11 s faster", from a signed difference. */
-export const formatChange = (change, unit) => {
+/** "Up 5 kg", "Down 2 cm" or "11 s faster", from a signed difference in a `kind` of entry. */
+export const formatChange = (change, unit, kind) => {
   if (change === 0) return i18n.t('progress.change.none');
   const gap = { value: Math.abs(change), unit };
-  const [less, more] = unit === 's' ? ['faster', 'slower'] : ['down', 'up'];
+  const [less, more] = { time: ['faster', 'slower'], hold: ['shorter', 'longer'] }[kind] ?? ['down', 'up'];
   return i18n.t(`progress.change.${change < 0 ? less : more}`, {
     gap: gap.value < 60 ? withUnit(gap) : formatAmount(gap),
   });
@@ -40,9 +43,12 @@ export const describePr = ({ kind, value, unit, margin }, weightUnit) => {
   return {
     kind: i18n.t(`progress.kinds.${kind}`),
     value: formatAmount(inPreferredUnit({ value, unit }, weightUnit)),
-    margin: formatChange(directionOf(kind) * gain.value, gain.unit),
+    margin: formatChange(directionOf(kind) * gain.value, gain.unit, kind),
   };
 };
+
+/** A set is named after the reps that it reached, also where it stands as the best for fewer. */
+export const kindReached = ({ kind, reps }) => (reps && kind !== 'max_weight' ? repKindOf(reps) : kind);
 
 export const summariseEntry = (name, entry) =>
   i18n.t('progress.entry.summary', { name, amount: formatAmount(entry), date: formatDate(entry.date) });

@@ -1,13 +1,21 @@
 import { z } from 'zod';
+import { ENTRY_KINDS, KINDS, MOVEMENT_KINDS } from '../progress/kinds.js';
 import { CATEGORIES } from '../progress/movements.js';
-import { KIND_UNITS, PR_KINDS } from '../progress/prs.js';
 import { rounded } from '../progress/units.js';
 import { badInput } from '../refusal.js';
 import { date, decimal, id, line, oneOf, optional, scoreTime, whole } from './fields.js';
+import { meters } from './figures.js';
 
 const amount = (min, max) => decimal(min, max).transform((value) => rounded(value, 2));
 
-const PR_VALUES = { kg: amount(0.25, 600), lb: amount(0.5, 1320), reps: whole(1, 5000), s: scoreTime(24 * 3600) };
+const PR_VALUES = {
+  kg: amount(0.25, 600),
+  lb: amount(0.5, 1320),
+  reps: whole(1, 5000),
+  s: scoreTime(24 * 3600),
+  m: meters(1),
+  cal: whole(1, 99999),
+};
 
 const BODY_VALUES = {
   weight: { kg: amount(20, 400), lb: amount(44, 880) },
@@ -41,8 +49,8 @@ const byKindAndUnit = (kinds, unitsOf, fieldsOf) =>
   );
 
 export const prEntryInput = byKindAndUnit(
-  PR_KINDS,
-  (kind) => KIND_UNITS[kind],
+  ENTRY_KINDS,
+  (kind) => KINDS[kind].units,
   (_kind, unit) => ({ movementId: id('a movement'), value: PR_VALUES[unit], note: optional(line('a note', 140)) }),
 );
 
@@ -63,10 +71,12 @@ export const movementInput = z.object({
   name: line('a name', 60),
   category: oneOf(CATEGORIES, 'a category'),
   kinds: z
-    .array(oneOf(PR_KINDS, 'what to track'), 'Choose what to track')
+    .array(oneOf(MOVEMENT_KINDS, 'what to track'), 'Choose what to track')
     .min(1, 'Choose what to track')
-    .transform((chosen) => PR_KINDS.filter((kind) => chosen.includes(kind))),
+    .transform((chosen) => MOVEMENT_KINDS.filter((kind) => chosen.includes(kind))),
 });
+
+export const logbookChangesQuery = z.object({ after: whole(0, Number.MAX_SAFE_INTEGER).default(0) });
 
 export const refuseFuture = (entry, today) => {
   if (entry.date > today) throw badInput({ date: 'Choose today or an earlier day' });

@@ -1,7 +1,7 @@
 import { compareText, groupBy } from '../lists.js';
 import { searchable, searchStems, stemOf } from '../search.js';
-import { bestOf, markPrs, sortValueOf, PR_KINDS } from './prs.js';
-import { dimensionOf } from './units.js';
+import { ENTRY_KINDS, KINDS, MOVEMENT_KINDS } from './kinds.js';
+import { bestOf, markPrs, prsOf, sortValueOf } from './prs.js';
 
 export const CATEGORIES = ['barbell', 'gymnastics', 'conditioning'];
 
@@ -24,25 +24,22 @@ const nameStem = (name) => stemOf(nameKey(name)).replace(/(ie|y)$/, '');
 export const isSameName = (one, other) => nameStem(one) === nameStem(other);
 
 /**
- * Each movement with its marked `logs` by kind, their `bests`, and as `best` that of its most usual kind.
- * A kind that the movement does not offer is there while it has entries.
+ * A movement with its `marks` in `logs` by kind, its `prs`, and as `best` that of its most usual kind. A kind that it
+ * does not offer is there while it has marks.
  */
-export const withLogs = (movements, log) => {
-  const byMovement = groupBy(log, ({ movementId }) => movementId);
-  return movements.map((movement) => {
-    const byKind = groupBy(byMovement.get(movement.id) ?? [], ({ kind }) => kind);
-    const kinds = [...new Set([...movement.kinds, ...PR_KINDS.filter((kind) => byKind.has(kind))])];
-    const logs = Object.fromEntries(kinds.map((kind) => [kind, markPrs(byKind.get(kind) ?? [])]));
-    const bests = kinds.map((kind) => bestOf(logs[kind])).filter(Boolean);
-    return { ...movement, kinds, logs, bests, best: bests[0] };
-  });
+export const withMarks = (movement, marks) => {
+  const marked = markPrs(marks);
+  const logs = Object.fromEntries(groupBy(marked, ({ kind }) => kind));
+  const kinds = [...new Set([...movement.kinds, ...MOVEMENT_KINDS.filter((kind) => logs[kind])])];
+  const usual = kinds.find((kind) => logs[kind]);
+  return { ...movement, kinds, logs, prs: prsOf(marked), best: usual && bestOf(logs[usual]) };
 };
 
 // Padding the numbers puts "500 m Row" before "2,000 m Row".
 const alphabetKey = ({ name }) => nameKey(name).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
 
 // Weights, reps and times cannot be compared with each other, so they follow one another.
-const dimensionRank = ({ unit }) => ['mass', 'reps', 's'].indexOf(dimensionOf(unit));
+const typeRank = ({ kind }) => ENTRY_KINDS.findIndex((known) => KINDS[known].scoreType === KINDS[kind].scoreType);
 
 const byBest = (compare) => (one, other) =>
   one.best && other.best ? compare(one.best, other.best) : Number(!one.best) - Number(!other.best);
@@ -50,7 +47,7 @@ const byBest = (compare) => (one, other) =>
 const ORDERS = {
   name: () => 0,
   date: byBest((one, other) => compareText(other.date, one.date)),
-  best: byBest((one, other) => dimensionRank(one) - dimensionRank(other) || sortValueOf(other) - sortValueOf(one)),
+  best: byBest((one, other) => typeRank(one) - typeRank(other) || sortValueOf(other) - sortValueOf(one)),
 };
 
 export const MOVEMENT_ORDERS = Object.keys(ORDERS);

@@ -15,9 +15,9 @@ const CATALOGUE = [
   return { id, name, category, kinds, aliases, description: '', own: false };
 });
 
-const ownRows = ({ world, user }, table) => world[table].filter(({ userId }) => userId === user.id);
+export const ownRows = ({ world, user }, table) => world[table].filter(({ userId }) => userId === user.id);
 
-const movementsOf = (call) => [...CATALOGUE, ...ownRows(call, 'movements')];
+export const movementsOf = (call) => [...CATALOGUE, ...ownRows(call, 'movements')];
 
 /** `complete` gives the fields that the server adds to a body. */
 const logRoutes = (path, { table, subject, body, complete, list = (call) => ownRows(call, table) }) => {

@@ -50,7 +50,7 @@ const Celebration = ({ pr, onDone }) => {
   const styles = useStyles();
   const { beaten, unit } = pr;
   const title = t('progress.celebration.title', { kind: t(`progress.kinds.${pr.kind}`) });
-  const margin = formatChange(changeIn(beaten, pr, unit), unit);
+  const margin = formatChange(changeIn(beaten, pr, unit), unit, pr.kind);
   const before = { best: formatAmount({ value: valueIn(beaten, unit), unit }), date: formatDate(beaten.date) };
 
   useEffect(() => {

@@ -14,7 +14,7 @@ const Change = ({ from, to, unit, tone }) => {
   const change = changeIn(from, to, unit);
   return (
     <Column gap={3} style={styles.change}>
-      <StatusPill tone={tone} icon={ARROWS[Math.sign(change)]} title={formatChange(change, unit)} />
+      <StatusPill tone={tone} icon={ARROWS[Math.sign(change)]} title={formatChange(change, unit, to.kind)} />
       <Text variant="meta" size={11} tone="inkFaint">
         {t('progress.change.since', { date: formatDate(from.date) })}
       </Text>

@@ -18,7 +18,7 @@ import { reportQueued } from '../../../src/stores/reportQueued';
 import { themedStyles } from '../../../src/theme';
 import { summariseEntry } from '../../../src/utils/progressText';
 
-const KEYBOARDS = { reps: 'whole', bpm: 'whole' };
+const KEYBOARDS = { reps: 'whole', m: 'whole', cal: 'whole', bpm: 'whole' };
 
 /** The value, unit, date and buttons of an `entry` in the `log` of `name`. `children` are more fields. */
 const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onClose, children }) => {
@@ -48,7 +48,7 @@ const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onCl
     const title = summariseEntry(name, entry);
     if (!(await confirm({ title: t('progress.entry.deleteTitle'), message: title, yes: t('common.delete') }))) return;
     onClose();
-    const writeId = removeRow(log, entry.id, t('progress.entry.removal', { title }));
+    const writeId = removeRow(log, entry, t('progress.entry.removal', { title }));
     reportQueued([writeId], t('progress.entry.deleted'));
   };
 
@@ -58,7 +58,7 @@ const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onCl
       <View style={styles.amount}>
         <Column grow>
           {unit === 's' ? (
-            <DurationField {...valueField} />
+            <DurationField tenths {...valueField} />
           ) : (
             <TextField
               {...valueField}

@@ -1,11 +1,13 @@
 import { prEntryInput, refuseFuture } from '@kettlehour/rules/inputs/progress';
-import { bestOf, KIND_UNITS, markPrs, unitFor } from '@kettlehour/rules/progress/prs';
+import { marksOf } from '@kettlehour/rules/logbook/marks';
+import { KINDS, offeredAs, REP_KINDS, unitFor } from '@kettlehour/rules/progress/kinds';
+import { bestOf, markPrs, prsOf } from '@kettlehour/rules/progress/prs';
 import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
-import { Segments, Sheet, TextField } from '../../../components';
+import { Field, Segments, Sheet, TextField } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import { usePhoneToday, useReadLogAgain } from '../../../src/hooks/progress';
@@ -15,12 +17,21 @@ import { formatAmount, formatValue, summariseEntry } from '../../../src/utils/pr
 import Celebration from './Celebration';
 import EntryForm from './EntryForm';
 
+const REP_OPTIONS = REP_KINDS.map((value) => ({ value, title: String(KINDS[value].reps) }));
+
+/** A back-dated PR that has been beaten since is none to celebrate. */
+const standingPr = (entries, entryId) => {
+  const marked = markPrs(entries.flatMap(marksOf));
+  const pr = prsOf(marked).find(({ id }) => id === entryId);
+  return pr && pr === bestOf(marked.filter(({ kind }) => kind === pr.kind)) && pr;
+};
+
 /** Adds to a movement's log, or edits an `entry` that has an id. A new best turns the sheet into its celebration. */
 const EntrySheet = ({ movement, kinds, entry: opened, onSaved, onClose }) => {
   const { t } = useTranslation();
   const { weightUnit } = useMe().user;
   const today = usePhoneToday();
-  const entries = Object.values(movement.logs).flat();
+  const { entries } = movement;
   const entry = entries.find(({ id }) => id === opened.id) ?? opened;
   const [id] = useState(() => entry.id ?? newId());
   const [pr, setPr] = useState(null);
@@ -29,16 +40,15 @@ const EntrySheet = ({ movement, kinds, entry: opened, onSaved, onClose }) => {
   const handleSave = (_changes, fields) => {
     refuseFuture(fields, today);
     const saved = { id, ...fields };
-    const earlier = movement.logs[saved.kind];
     const writeId = saveRow(LOGS.entries, saved, summariseEntry(movement.name, saved));
     onSaved(saved);
-    const best = !entry.id && bestOf(markPrs([...earlier, saved]));
-    if (best && best.id === id && best.beaten) {
+    const best = !entry.id && standingPr([...entries, saved], id);
+    if (best) {
       reportQueued([writeId]);
       setPr(best);
     } else {
       onClose();
-      reportQueued([writeId], t(earlier.length > 0 ? 'progress.entry.saved' : 'progress.entry.baseline'));
+      reportQueued([writeId], t(movement.logs[saved.kind] ? 'progress.entry.saved' : 'progress.entry.baseline'));
     }
   };
   const form = useEditForm(
@@ -54,10 +64,10 @@ const EntrySheet = ({ movement, kinds, entry: opened, onSaved, onClose }) => {
     { isNew: !entry.id, save: handleSave, onDone: entry.id && onClose },
   );
   const [kind, unit] = useWatch({ control: form.control, name: ['kind', 'unit'] });
-  const toBeat = !entry.id && bestOf(movement.logs[kind]);
+  const toBeat = !entry.id && bestOf(movement.logs[kind]?.filter(({ scaled }) => !scaled) ?? []);
 
   const handleKind = (chosen) => {
-    if (!KIND_UNITS[chosen].includes(unit)) form.setValue('unit', unitFor(chosen, weightUnit));
+    if (!KINDS[chosen].units.includes(unit)) form.setValue('unit', unitFor(chosen, weightUnit));
     form.setValue('kind', chosen);
     form.clearErrors('value');
   };
@@ -69,16 +79,21 @@ const EntrySheet = ({ movement, kinds, entry: opened, onSaved, onClose }) => {
       ) : (
         <>
           {kinds.length > 1 && (
-            <Segments label={t('progress.entry.kind')} options={kinds} value={kind} onChange={handleKind} />
+            <Segments label={t('progress.entry.kind')} options={kinds} value={offeredAs(kind)} onChange={handleKind} />
+          )}
+          {REP_KINDS.includes(kind) && (
+            <Field label={t('progress.entry.repCount')}>
+              <Segments label={t('progress.entry.repCount')} options={REP_OPTIONS} value={kind} onChange={handleKind} />
+            </Field>
           )}
           <EntryForm
             form={form}
             log={LOGS.entries}
             name={movement.name}
             entry={entry}
-            label={t(`progress.entry.values.${kind}`)}
+            label={t(`progress.entry.values.${offeredAs(kind)}`)}
             hint={toBeat && t('progress.entry.toBeat', { best: formatAmount(inPreferredUnit(toBeat, unit)) })}
-            units={KIND_UNITS[kind]}
+            units={KINDS[kind].units}
             autoFocus={!entry.id}
             onClose={onClose}
           >

@@ -4,22 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, Empty, HeroCard, Row, StatusPill, Text } from '../../../components';
 import { formatDate } from '../../../src/utils/dateText';
-import { formatAmount, formatChange } from '../../../src/utils/progressText';
+import { formatAmount, formatChange, kindReached } from '../../../src/utils/progressText';
 
 /** The newest PR, or the newest baseline while there is none. */
 const LatestBest = ({ movements, onLog }) => {
   const { t } = useTranslation();
   const action = { title: t('progress.list.log'), icon: 'plus', onPress: onLog };
-  const bests = movements.flatMap(({ name, bests: ofKinds }) => ofKinds.map((best) => ({ ...best, name })));
-  const prs = bests.filter(({ beaten }) => beaten);
-  const latest = inDateOrder(prs.length > 0 ? prs : bests).pop();
+  const newestOf = (marksOf) =>
+    inDateOrder(
+      movements.flatMap((movement) => marksOf(movement).map((mark) => ({ ...mark, name: movement.name }))),
+    ).pop();
+  const latest = newestOf(({ prs }) => prs) ?? newestOf(({ best }) => (best && !best.scaled ? [best] : []));
   if (!latest) {
     return (
       <Empty icon="chart-line" title={t('progress.list.empty')} hint={t('progress.list.emptyHint')} action={action} />
     );
   }
 
-  const gain = latest.beaten && formatChange(changeIn(latest.beaten, latest, latest.unit), latest.unit);
+  const gain = latest.beaten && formatChange(changeIn(latest.beaten, latest, latest.unit), latest.unit, latest.kind);
+  const kind = gain ? latest.kind : kindReached(latest);
   return (
     <HeroCard>
       <Row wrap style={styles.spread}>
@@ -30,7 +33,7 @@ const LatestBest = ({ movements, onLog }) => {
       </Row>
       <Column gap={6}>
         <Text variant="section" tone="onHero" lines={2}>
-          {t('progress.entry.of', { name: latest.name, kind: t(`progress.kinds.${latest.kind}`) })}
+          {t('progress.entry.of', { name: latest.name, kind: t(`progress.kinds.${kind}`) })}
         </Text>
         <Row wrap style={styles.spread}>
           <Text variant="figure" size={40} tone="onHero">

@@ -1,4 +1,4 @@
-import { valueIn } from '@kettlehour/rules/progress/units';
+import { dimensionOf, valueIn } from '@kettlehour/rules/progress/units';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -23,25 +23,34 @@ import SyncPill from '../../common/SyncPill';
 // A longer name may be cut short beside the button, so the page spells it out.
 const BAR_LETTERS = 18;
 
-const EntryRow = ({ entry, unit, onPress }) => {
+const plainRow = (entry) => ({ amount: entry });
+
+const EntryRow = ({ entry, unit, amount, figure = formatAmount(amount), caption, isPr, onPress }) => {
   const { t } = useTranslation();
-  const amount = formatAmount(entry);
-  const converted = entry.unit !== unit && formatAmount({ value: valueIn(entry, unit), unit });
+  const isConverted = amount && amount.unit !== unit && dimensionOf(amount.unit) === dimensionOf(unit);
+  const converted = isConverted && formatAmount({ value: valueIn(amount, unit), unit });
   const date = formatDate(entry.date);
-  const mark = entry.beaten && t('progress.entry.pr');
+  const mark = isPr && t('progress.entry.pr');
   const unsynced = entry.write && entry.write.state !== 'sent' && t(`common.sync.${entry.write.state}`);
   return (
     <Tap
-      label={[date, amount, converted, mark, entry.note, unsynced].filter(Boolean).join(', ')}
+      label={[date, figure, converted, caption, mark, entry.note, unsynced].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
       <Row gap={6}>
-        <Text grow>{date}</Text>
+        <Column grow gap={1}>
+          <Text>{date}</Text>
+          {Boolean(caption) && (
+            <Text variant="meta" tone="inkSoft">
+              {caption}
+            </Text>
+          )}
+        </Column>
         {mark && <StatusPill tone="positive" title={mark} />}
         <Column gap={0} style={styles.amount}>
           <Text variant="figure" size={22}>
-            {amount}
+            {figure}
           </Text>
           {converted && (
             <Text variant="meta" tone="inkSoft">
@@ -67,18 +76,18 @@ const EntryRow = ({ entry, unit, onPress }) => {
 
 /**
  * The screen of one `log` (oldest first): `children`, then its entries, as typed and also in the graph's `unit`.
- * `onOpen` gets an entry, or {} for a new one.
+ * `onOpen` gets an entry, or {} for a new one. `rowOf(entry)` gives its `amount`, `figure`, `caption` and `isPr`.
  */
-const LogPage = ({ title, log, unit, emptyHint, onOpen, onRefresh, children }) => {
+const LogPage = ({ title, log, unit, rowOf = plainRow, emptyHint, onOpen, onRefresh, children }) => {
   const { t } = useTranslation();
   const newestFirst = useMemo(() => [...log].reverse(), [log]);
   const renderEntry = useCallback(
     ({ item, index }) => (
       <PanelSlice first={index === 0} last={index === log.length - 1}>
-        <EntryRow entry={item} unit={unit} onPress={() => onOpen(item)} />
+        <EntryRow entry={item} unit={unit} {...rowOf(item)} onPress={() => onOpen(item)} />
       </PanelSlice>
     ),
-    [log.length, unit, onOpen],
+    [log.length, unit, rowOf, onOpen],
   );
   const handleAdd = () => onOpen({});
   const add = <ActionButton small icon="plus" title={t('progress.entry.add')} onPress={handleAdd} style={styles.add} />;

@@ -22,12 +22,12 @@ const MovementList = ({ movements, intro, choosing, onOpen, onRefresh }) => {
   const [order, setOrder] = useState(choosing ? 'date' : 'name');
   const [adding, setAdding] = useState(false);
   const isSearching = query.trim() !== '';
-  const hasEntries = movements.some(({ best }) => best);
+  const hasEntries = movements.some(({ isLogged }) => isLogged);
   const showsAll = isSearching || !hasEntries || scope === 'all';
 
   const sorted = useMemo(() => sortMovements(movements, order), [movements, order]);
   const rows = useMemo(
-    () => inGroups(sorted.filter((movement) => (showsAll ? matchesMovement(movement, query) : movement.best))),
+    () => inGroups(sorted.filter((movement) => (showsAll ? matchesMovement(movement, query) : movement.isLogged))),
     [sorted, showsAll, query],
   );
 
@@ -85,9 +85,7 @@ const MovementList = ({ movements, intro, choosing, onOpen, onRefresh }) => {
         }
         onRefresh={onRefresh}
       />
-      {adding && (
-        <MovementSheet movements={movements} name={query.trim()} onAdded={onOpen} onClose={() => setAdding(false)} />
-      )}
+      {adding && <MovementSheet name={query.trim()} onAdded={onOpen} onClose={() => setAdding(false)} />}
     </>
   );
 };

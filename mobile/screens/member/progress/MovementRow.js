@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Heading, PanelRow, PanelSlice, Text } from '../../../components';
 import { formatDate } from '../../../src/utils/dateText';
-import { CATEGORY_LOOKS, formatAmount } from '../../../src/utils/progressText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { CATEGORY_LOOKS, formatAmount, kindReached } from '../../../src/utils/progressText';
 import SyncPill from '../../common/SyncPill';
 
 /** A movement with its best. The `first` of a category carries the heading. */
@@ -12,10 +13,14 @@ const MovementRow = ({ movement: { name, category, best, write }, first, last, o
     <Column gap={3} style={styles.detail}>
       {best && (
         <Text variant="meta" tone="inkSoft">
-          {t('progress.list.best', { kind: t(`progress.kinds.${best.kind}`), date: formatDate(best.date) })}
+          {joinWithDots(
+            t(`progress.kinds.${kindReached(best)}`),
+            best.scaled && t('results.score.scaled'),
+            formatDate(best.date),
+          )}
         </Text>
       )}
-      <SyncPill entry={write ?? best?.write} />
+      <SyncPill entry={write} />
     </Column>
   );
   return (

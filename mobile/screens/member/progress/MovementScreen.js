@@ -1,42 +1,59 @@
-import { bestOf, unitFor } from '@kettlehour/rules/progress/prs';
-import { useState } from 'react';
+import { offeredAs, unitFor } from '@kettlehour/rules/progress/kinds';
+import { bestOf } from '@kettlehour/rules/progress/prs';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Heading, Segments, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
-import { useMovements } from '../../../src/hooks/progress';
+import { useMovement } from '../../../src/hooks/progress';
+import { describeEntry } from '../../../src/utils/logbookText';
+import { kindReached } from '../../../src/utils/progressText';
 import EntrySheet from './EntrySheet';
 import LogPage from './LogPage';
 import MissingLog from './MissingLog';
 import MovementSheet from './MovementSheet';
 import Percentages from './Percentages';
+import RepBests from './RepBests';
+import ResultSheet from './ResultSheet';
 import TrendCard from './TrendCard';
 import UnitOffer from './UnitOffer';
 
-const MovementScreen = ({ route: { params } }) => {
+// A light set of five would only drag down the graph of singles.
+const graphOf = (marks = []) => marks.filter((mark) => mark.leads || kindReached(mark) === mark.kind);
+
+const History = ({ movement, adding, onRefresh }) => {
   const { t } = useTranslation();
   const { weightUnit } = useMe().user;
-  const movements = useMovements();
-  const movement = movements.data?.find(({ id }) => id === params.movementId);
-  const [chosenKind, setKind] = useState(movement?.best?.kind);
-  const [entry, setEntry] = useState(params.adding ? {} : null);
+  const { logs, prs, entries } = movement;
+  const [chosenKind, setKind] = useState(movement.best ? kindReached(movement.best) : movement.kinds[0]);
+  const [entry, setEntry] = useState(adding ? {} : null);
   const [editing, setEditing] = useState(false);
-  if (!movement) return <MissingLog query={movements} />;
 
-  const kind = movement.kinds.includes(chosenKind) ? chosenKind : movement.kinds[0];
+  const kind = movement.kinds.includes(offeredAs(chosenKind)) ? chosenKind : movement.kinds[0];
+  const tab = offeredAs(kind);
   const kinds = movement.kinds.map((value) => ({ value, title: t(`progress.kinds.${value}`) }));
-  const log = movement.logs[kind];
-  const unit = unitFor(kind, weightUnit);
+  const log = useMemo(() => graphOf(logs[kind]), [logs, kind]);
   const best = bestOf(log);
+  const max = tab === '1rm' ? bestOf(logs['1rm'] ?? []) : undefined;
+  const hint = t(`progress.kindHints.${tab}`);
+  const rowOf = useCallback(
+    (shown) => ({
+      ...describeEntry(shown, { name: movement.name, kind }),
+      isPr: prs.some(({ id }) => id === shown.id),
+    }),
+    [movement.name, kind, prs],
+  );
+  const isResult = entry?.id && entry.source !== 'typed';
 
   return (
     <>
       <LogPage
         title={movement.name}
-        log={log}
+        log={entries}
         unit={best?.unit}
-        emptyHint={t(`progress.kindHints.${kind}`)}
+        rowOf={rowOf}
+        emptyHint={hint}
         onOpen={setEntry}
-        onRefresh={movements.refetch}
+        onRefresh={onRefresh}
       >
         {movement.own && (
           <Heading
@@ -47,24 +64,35 @@ const MovementScreen = ({ route: { params } }) => {
         )}
         {movement.description !== '' && <Text tone="inkSoft">{movement.description}</Text>}
         {kinds.length > 1 && (
-          <Segments label={t('progress.entry.kind')} options={kinds} value={kind} onChange={setKind} />
+          <Segments label={t('progress.entry.kind')} options={kinds} value={tab} onChange={setKind} />
         )}
+        {max && logs['2rm'] && <RepBests logs={logs} unit={max.unit} kind={kind} onChange={setKind} />}
         {best && <TrendCard key={kind} ranked log={log} unit={best.unit} />}
+        {!best && entries.length > 0 && (
+          <Text tone="inkSoft">{t('progress.movement.noBest', { kind: t(`progress.kinds.${kind}`) })}</Text>
+        )}
         <UnitOffer latest={log[log.length - 1]} />
-        {best && kind === '1rm' && <Percentages max={best} />}
+        {max && <Percentages max={max} />}
       </LogPage>
-      {entry && (
+      {isResult && <ResultSheet entry={entry} onClose={() => setEntry(null)} />}
+      {entry && !isResult && (
         <EntrySheet
           movement={movement}
           kinds={kinds}
-          entry={{ kind, unit, ...entry }}
+          entry={{ kind, unit: unitFor(kind, weightUnit), ...entry }}
           onSaved={(saved) => setKind(saved.kind)}
           onClose={() => setEntry(null)}
         />
       )}
-      {editing && <MovementSheet movements={movements.data} movement={movement} onClose={() => setEditing(false)} />}
+      {editing && <MovementSheet movement={movement} onClose={() => setEditing(false)} />}
     </>
   );
+};
+
+const MovementScreen = ({ route: { params } }) => {
+  const query = useMovement(params.movementId);
+  if (!query.data) return <MissingLog query={query} />;
+  return <History key={params.movementId} movement={query.data} adding={params.adding} onRefresh={query.refetch} />;
 };
 
 export default MovementScreen;

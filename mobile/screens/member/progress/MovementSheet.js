@@ -1,21 +1,23 @@
 import { movementInput } from '@kettlehour/rules/inputs/progress';
+import { MOVEMENT_KINDS } from '@kettlehour/rules/progress/kinds';
 import { CATEGORIES, isSameName } from '@kettlehour/rules/progress/movements';
-import { PR_KINDS } from '@kettlehour/rules/progress/prs';
 import { badInput } from '@kettlehour/rules/refusal';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { ActionButton, ChoiceField, Sheet, SubmitButton, TextField } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
+import { useLogbook } from '../../../src/hooks/logbook';
 import { useReadLogAgain } from '../../../src/hooks/progress';
 import { useConfirm } from '../../../src/hooks/questions';
 import { LOGS, removeRow, saveRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 
 /** Edits the person's own `movement`, or adds one, starting from `name`. */
-const MovementSheet = ({ movements, movement, name, onAdded, onClose }) => {
+const MovementSheet = ({ movement, name, onAdded, onClose }) => {
   const { t } = useTranslation();
+  const { movements } = useLogbook();
   const start = movement ?? { name, category: 'barbell', kinds: ['1rm'] };
-  const entryCount = Object.values(movement?.logs ?? {}).flat().length;
+  const entryCount = movement?.entries.filter(({ source }) => source === 'typed').length;
   const confirm = useConfirm(entryCount);
   useReadLogAgain(LOGS.movements, Boolean(movement));
 
@@ -40,7 +42,7 @@ const MovementSheet = ({ movements, movement, name, onAdded, onClose }) => {
     };
     if (!(await confirm(question))) return;
     onClose();
-    reportQueued([removeRow(LOGS.movements, movement.id, t('progress.entry.removal', { title: movement.name }))]);
+    reportQueued([removeRow(LOGS.movements, movement, t('progress.entry.removal', { title: movement.name }))]);
   };
 
   const optionsOf = (group, values) => values.map((value) => ({ value, title: t(`progress.${group}.${value}`) }));
@@ -62,7 +64,7 @@ const MovementSheet = ({ movements, movement, name, onAdded, onClose }) => {
         name="kinds"
         label={t('progress.movement.kinds')}
         hint={t('progress.movement.kindsHint')}
-        options={optionsOf('kinds', PR_KINDS)}
+        options={optionsOf('kinds', MOVEMENT_KINDS)}
       />
       <SubmitButton form={form} title={t('progress.movement.save')} />
       {movement && <ActionButton small kind="danger" title={t('progress.movement.delete')} onPress={handleDelete} />}

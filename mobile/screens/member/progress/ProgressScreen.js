@@ -6,6 +6,7 @@ import { themedStyles } from '../../../src/theme';
 import Page from '../../common/Page';
 import BodyMeasures from './BodyMeasures';
 import LatestBest from './LatestBest';
+import LogList from './LogList';
 import MovementList from './MovementList';
 
 const ProgressScreen = ({ navigation }) => {
@@ -14,13 +15,14 @@ const ProgressScreen = ({ navigation }) => {
   const [tab, setTab] = useState('movements');
   const movements = useMovements();
   const measures = useMeasures();
-  const options = ['movements', 'body'].map((value) => ({ value, title: t(`progress.tabs.${value}`) }));
+  const options = ['movements', 'log', 'body'].map((value) => ({ value, title: t(`progress.tabs.${value}`) }));
   const handleOpen = useCallback((movementId) => navigation.navigate('Movement', { movementId }), [navigation]);
+  const handleLog = () => navigation.navigate('ChooseMovement');
 
   const renderMovements = (all) => (
     <MovementList
       movements={all}
-      intro={<LatestBest movements={all} onLog={() => navigation.navigate('ChooseMovement')} />}
+      intro={<LatestBest movements={all} onLog={handleLog} />}
       onOpen={handleOpen}
       onRefresh={movements.refetch}
     />
@@ -32,9 +34,13 @@ const ProgressScreen = ({ navigation }) => {
       <Column style={styles.tabs}>
         <Segments label={t('progress.title')} options={options} value={tab} onChange={setTab} />
       </Column>
-      <Loaded padded query={tab === 'body' ? measures : movements}>
-        {tab === 'body' ? renderBody : renderMovements}
-      </Loaded>
+      {tab === 'log' ? (
+        <LogList onOpen={handleOpen} onLog={handleLog} />
+      ) : (
+        <Loaded padded query={tab === 'body' ? measures : movements}>
+          {tab === 'body' ? renderBody : renderMovements}
+        </Loaded>
+      )}
     </Page>
   );
 };

@@ -7,13 +7,15 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Chips, Column, Row, Text, TrendGraph } from '../../../components';
 import { usePhoneToday } from '../../../src/hooks/progress';
 import { formatDate } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatAmount } from '../../../src/utils/progressText';
 import Change from './Change';
 
 const RANGE_DAYS = { month: 30, quarter: 91, year: 365, all: undefined };
-const SCALES = { s: 'seconds', reps: 'whole', bpm: 'whole' };
+const SCALES = { s: 'seconds', reps: 'whole', m: 'whole', cal: 'whole', bpm: 'whole' };
 
-export const pointsOf = (log, unit) => log.map((entry) => ({ date: entry.date, value: valueIn(entry, unit) }));
+export const pointsOf = (log, unit) =>
+  log.map((entry) => ({ date: entry.date, value: valueIn(entry, unit), apart: entry.scaled }));
 
 /** A log's graph under its latest entry, or under its best when it is `ranked`. */
 const TrendCard = ({ log, unit, ranked, tone }) => {
@@ -25,16 +27,18 @@ const TrendCard = ({ log, unit, ranked, tone }) => {
   const points = useMemo(() => pointsOf(shown, unit), [shown, unit]);
 
   const lead = ranked ? bestOf(log) : log[log.length - 1];
+  const bestTitle = lead.scaled ? 'bestScaled' : 'best';
   // A best is measured against the one that stood before the range's first PR.
   const start = ranked ? shown.find(({ beaten }) => beaten)?.beaten : shown[0];
-  const describe = ({ date, value }) => `${formatAmount({ value, unit })} · ${formatDate(date)}`;
+  const describe = ({ date, value, apart }) =>
+    joinWithDots(formatAmount({ value, unit }), apart && t('results.score.scaled'), formatDate(date));
   const [first, last] = [points[0], points[points.length - 1]].map((point) => point && describe(point));
 
   return (
     <Card style={styles.card}>
       <Column gap={2}>
         <Text variant="caps" tone="inkFaint">
-          {t(ranked ? 'progress.trend.best' : 'progress.trend.latest', { date: formatDate(lead.date) })}
+          {t(`progress.trend.${ranked ? bestTitle : 'latest'}`, { date: formatDate(lead.date) })}
         </Text>
         <Row wrap style={styles.figures}>
           <Text variant="figure" size={46}>
@@ -52,6 +56,7 @@ const TrendCard = ({ log, unit, ranked, tone }) => {
         label={t('progress.trend.graph', { count: points.length, first, last })}
         describe={describe}
         empty={t('progress.trend.none')}
+        apartLabel={t('results.score.scaled')}
       />
       <View style={styles.ranges}>
         <Chips

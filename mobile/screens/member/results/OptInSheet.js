@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Panel, Sheet, Text, ToggleRow } from '../../../components';
+import { usePrOf } from '../../../src/hooks/logbook';
 import { useSetOptIns } from '../../../src/hooks/me';
+import { useNewResult } from '../../../src/stores/newResult';
 
 /** The question that follows someone's first result in a box, or their joining the month. Closing it is a no. */
 const OptInSheet = ({ box }) => {
@@ -9,12 +11,15 @@ const OptInSheet = ({ box }) => {
   const setOptIns = useSetOptIns(box);
   // Undefined until its switch is touched, so that an answer leaves the month as it is.
   const [monthlyOptIn, setMonthlyOptIn] = useState();
-  const [answered, setAnswered] = useState(false);
+  const [isOver, setOver] = useState(false);
   const answer = (optIns) => () => {
-    setAnswered(true);
+    setOver(true);
     setOptIns.run(optIns);
   };
-  if (answered) return null;
+  // A PR's celebration has the screen, so the question waits for the next visit.
+  const pr = usePrOf(useNewResult().writeId);
+  if (pr && !isOver) setOver(true);
+  if (isOver || pr !== null) return null;
   return (
     <Sheet title={t('results.optIn.title')} onClose={answer({ leaderboardOptIn: false })}>
       <Text tone="inkSoft">{t('results.optIn.about', { box: box.name })}</Text>

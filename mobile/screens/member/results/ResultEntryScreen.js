@@ -1,4 +1,5 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
+import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { prefillOf } from '@kettlehour/rules/timer/sessions';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { usePart } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/hooks/results';
+import { celebrateIfPr } from '../../../src/stores/newResult';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { queueSession } from '../../../src/stores/timerSessions';
 import { formatShortDay } from '../../../src/utils/dateText';
@@ -65,6 +67,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
   const handleSave = (result) => {
     const ids = refusal ? [] : [queueResult(session, result)];
     if (timed) ids.push(queueSession('edit', { ...timed, result, sessionId: refusal ? null : sessionId }));
+    if (!isSameScore(result, mine)) celebrateIfPr(ids[0]);
     reportQueued(ids);
   };
   const handleDelete = () => {

@@ -1,20 +1,79 @@
+import { scoreOf } from '@kettlehour/rules/logbook/marks';
+import { inPreferredUnit } from '@kettlehour/rules/progress/units';
+import { amountOf } from '@kettlehour/rules/sets';
 import { useTranslation } from 'react-i18next';
-import { Icon, Row, Text } from '../../../components';
-import { useMyBest } from '../../../src/hooks/results';
-import { formatRx, formatScore } from '../../../src/utils/scoreText';
+import { StyleSheet } from 'react-native';
+import { Column, Icon, Row, Text } from '../../../components';
+import { useMyHistory } from '../../../src/hooks/logbook';
+import { useMe } from '../../../src/hooks/me';
+import { formatDate } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { formatAttempt } from '../../../src/utils/logbookText';
+import { formatAmount, kindReached } from '../../../src/utils/progressText';
 
-const WorkoutBest = ({ session }) => {
-  const { t } = useTranslation();
-  const best = useMyBest(session.workoutId).data?.best;
-  if (!best) return null;
-  return (
-    <Row gap={4}>
-      <Icon name="medal-outline" size={16} tone="highlight" />
-      <Text variant="label" tone="highlight" grow>
-        {t('results.best', { score: formatScore(best), standard: formatRx(best) })}
+const Line = ({ icon, tone, title, detail }) => (
+  <Row gap={6} style={styles.line}>
+    <Icon name={icon} size={16} tone={tone} />
+    <Column grow gap={0}>
+      <Text variant="label" tone={tone}>
+        {title}
       </Text>
-    </Row>
+      <Text variant="meta" tone="inkSoft">
+        {detail}
+      </Text>
+    </Column>
+  </Row>
+);
+
+const whenOf = ({ date, note }) => joinWithDots(formatDate(date), note);
+
+/** My weights for a workout's percentages, my last attempt outside the class `sessionId`, and my best. */
+const WorkoutBest = ({ workout, sessionId }) => {
+  const { t } = useTranslation();
+  const { weightUnit } = useMe().user;
+  const history = useMyHistory(workout, sessionId);
+  if (!history) return null;
+
+  const { last, best, max, sets } = history;
+  const weigh = (amount) => formatAmount(inPreferredUnit(amount, weightUnit));
+  const attempt = (entry) => formatAttempt(scoreOf(entry), weightUnit);
+  const shares = sets.filter(
+    ({ percent }, index) => percent && index === sets.findIndex((set) => set.percent === percent),
+  );
+  const shareOf = (set) => t('progress.retest.share', { percent: set.percent, load: weigh(amountOf(set)) });
+  const bestTitle = () =>
+    best.mark
+      ? t('progress.retest.bestAt', { kind: t(`progress.kinds.${kindReached(best.mark)}`), score: weigh(best.mark) })
+      : t('progress.retest.best', { score: attempt(best) });
+
+  return (
+    <>
+      {max && (
+        <Line
+          icon="weight"
+          tone="ink"
+          title={joinWithDots(...shares.map(shareOf))}
+          detail={t('progress.retest.of', { kind: t(`progress.kinds.${kindReached(max)}`), max: weigh(max) })}
+        />
+      )}
+      {!max && !best && shares.length > 0 && (
+        <Text variant="meta" tone="inkSoft">
+          {t('progress.retest.noMax')}
+        </Text>
+      )}
+      {last && last.id !== best?.id && (
+        <Line
+          icon="history"
+          tone="inkSoft"
+          title={t('progress.retest.last', { score: attempt(last) })}
+          detail={whenOf(last)}
+        />
+      )}
+      {best && <Line icon="medal-outline" tone="highlight" title={bestTitle()} detail={whenOf(best)} />}
+    </>
   );
 };
+
+const styles = StyleSheet.create({ line: { alignItems: 'flex-start' } });
 
 export default WorkoutBest;

@@ -36,7 +36,7 @@ const ClassWorkouts = ({ session }) => {
     return (
       <PartCard key={workout.id} part={part}>
         <WorkoutText workout={withBandsOf(workout, division)} />
-        {isScored(workout) && <WorkoutBest session={part} workout={workout} sessionId={part.id} />}
+        {isScored(workout) && <WorkoutBest workout={workout} sessionId={part.id} />}
         {isMine(workout) && !isSingle ? <PartResult part={part} /> : <PartActions part={part} />}
       </PartCard>
     );

@@ -1,8 +1,10 @@
+import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { prefillOf, soloWorkoutOf } from '@kettlehour/rules/timer/sessions';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
 import { useReadAgain } from '../../../../src/hooks/freshness';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
+import { celebrateIfPr } from '../../../../src/stores/newResult';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { formatShortDay } from '../../../../src/utils/dateText';
@@ -24,7 +26,9 @@ const TimerResultScreen = ({ navigation, route }) => {
 
   const edit = (changes) => {
     const edited = { ...session, ...changes };
-    reportQueued([queueSession('edit', edited)]);
+    const writeId = queueSession('edit', edited);
+    if (!isSameScore(edited.result, session.result)) celebrateIfPr(writeId);
+    reportQueued([writeId]);
     return edited;
   };
 

@@ -1,0 +1,52 @@
+import { useCallback, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Empty, Loaded, LongList, SearchBox } from '../../../components';
+import { useLogRows } from '../../../src/hooks/logRows';
+import LogRow from './LogRow';
+import ResultSheet from './ResultSheet';
+
+const NO_ROWS = [];
+
+/** Every entry by date. One of a movement opens that movement. */
+const LogList = ({ onOpen, onLog }) => {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [opened, setOpened] = useState(null);
+  const search = useDeferredValue(typed.trim());
+  const rows = useLogRows(search);
+
+  const renderRow = useCallback(
+    ({ item: { id, ...row } }) => (
+      <LogRow {...row} onPress={() => (row.movement ? onOpen(row.movement.id) : setOpened(row.entry))} />
+    ),
+    [onOpen],
+  );
+  const renderEmpty = () =>
+    search ? (
+      <Empty icon="magnify" title={t('progress.log.noMatch')} hint={t('progress.log.noMatchHint')} />
+    ) : (
+      <Empty
+        icon="notebook-outline"
+        title={t('progress.log.empty')}
+        hint={t('progress.log.emptyHint')}
+        action={{ title: t('progress.list.log'), icon: 'plus', onPress: onLog }}
+      />
+    );
+
+  return (
+    <>
+      <LongList
+        joined
+        data={rows.data ?? NO_ROWS}
+        header={<SearchBox label={t('progress.log.search')} value={typed} onChange={setTyped} maxLength={60} />}
+        renderItem={renderRow}
+        empty={<Loaded query={rows}>{renderEmpty}</Loaded>}
+        pages={rows}
+        onRefresh={rows.refetch}
+      />
+      {opened && <ResultSheet entry={opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+};
+
+export default LogList;

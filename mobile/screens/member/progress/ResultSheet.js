@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Column, Row, Sheet, StatusPill, Text } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { useOpenAt } from '../../../src/hooks/place';
+import { useConfirm } from '../../../src/hooks/questions';
+import { LOGS, removeRow } from '../../../src/stores/progress';
+import { reportQueued } from '../../../src/stores/reportQueued';
+import { formatDate } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { describeEntry, entryTitle, formatSet } from '../../../src/utils/logbookText';
+
+/** An entry that was not typed. It is changed where its result is, or deleted here once that is out of reach. */
+const ResultSheet = ({ entry, onClose }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openAt = useOpenAt();
+  const confirm = useConfirm();
+  const { source, boxId, sessionId, note } = entry;
+  const box = useMe().boxes.find(({ id }) => id === boxId);
+  const name = entryTitle(entry);
+  const date = formatDate(entry.date);
+  const { figure, caption } = describeEntry(entry, { name });
+
+  const handleOpen = () => {
+    onClose();
+    if (box) openAt({ boxId }, 'ClassDetail', { sessionId });
+    else navigation.navigate('TimerHistory');
+  };
+  const handleDelete = async () => {
+    const title = t('progress.entry.summary', { name, amount: figure, date });
+    if (!(await confirm({ title: t('progress.entry.deleteTitle'), message: title, yes: t('common.delete') }))) return;
+    onClose();
+    reportQueued([removeRow(LOGS.entries, entry, t('progress.entry.removal', { title }))], t('progress.entry.deleted'));
+  };
+
+  return (
+    <Sheet title={name} onClose={onClose}>
+      <Column gap={2}>
+        <Text variant="caps" tone="inkFaint">
+          {joinWithDots(date, box?.name)}
+        </Text>
+        <Text variant="figure" size={46}>
+          {figure}
+        </Text>
+        <Text tone="inkSoft">{caption}</Text>
+      </Column>
+      {entry.sets?.length > 1 && (
+        <Row wrap gap={6}>
+          {entry.sets.map((set, index) => (
+            <StatusPill key={index} tone={set.failed ? 'danger' : 'highlight'} title={formatSet(set)} />
+          ))}
+        </Row>
+      )}
+      {Boolean(note) && <Text>{note}</Text>}
+      {box || source === 'solo' ? (
+        <ActionButton
+          kind="soft"
+          title={t(box ? 'progress.log.openClass' : 'progress.log.openTimer')}
+          onPress={handleOpen}
+        />
+      ) : (
+        <ActionButton small kind="danger" title={t('progress.entry.delete')} onPress={handleDelete} />
+      )}
+    </Sheet>
+  );
+};
+
+export default ResultSheet;

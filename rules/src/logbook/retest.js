@@ -1,0 +1,40 @@
+import { repKindOf } from '../progress/kinds.js';
+import { bestOf, markPrs, percentOf } from '../progress/prs.js';
+import { inPreferredUnit } from '../progress/units.js';
+import { compareScores } from '../scores.js';
+import { marksOf, scoreOf } from './marks.js';
+
+const bestMark = (marked, kinds) =>
+  kinds.map((wanted) => bestOf(marked.filter(({ kind }) => kind === wanted))).find(Boolean);
+
+/**
+ * What someone brings to a workout, from the `entries` of its movement or else of itself, oldest first.
+ *
+ * last   the latest entry from anywhere but this class
+ * best   the best entry. A lift's has its `mark`, at the reps of the workout's shortest set if there is one.
+ * max    the mark that percentages are of, which this class's own result does not move
+ * sets   the workout's, each with its `load` in `weightUnit`, or null
+ */
+export const historyFor = (workout, entries, { sessionId, weightUnit }) => {
+  const others = entries.filter(
+    (entry) => !sessionId || entry.sessionId !== sessionId || entry.workoutId !== workout.id,
+  );
+  const markedOf = (some) => markPrs(some.flatMap(marksOf));
+  const planned = workout.sets ?? [];
+  const fewestReps = planned.length > 0 ? Math.min(...planned.map(({ reps }) => reps)) : 1;
+  const kinds = { load: [repKindOf(fewestReps), '1rm', 'max_weight'], rounds_reps: ['max_reps'], reps: ['max_reps'] };
+
+  const mark = bestMark(markedOf(entries), kinds[workout.scoreType] ?? []);
+  const alike = entries.filter((entry) => scoreOf(entry)?.scoreType === workout.scoreType);
+  const best = mark
+    ? { ...entries.find(({ id }) => id === mark.id), ...(workout.scoreType === 'load' && { mark }) }
+    : alike.reduce((top, entry) => (compareScores(scoreOf(entry), scoreOf(top)) < 0 ? entry : top), alike[0]);
+
+  const max = planned.some(({ percent }) => percent) ? bestMark(markedOf(others), ['1rm', 'max_weight']) : undefined;
+  const loadAt = (percent) => (max && percent ? percentOf(inPreferredUnit(max, weightUnit), percent) : null);
+  const sets = planned.map((set) => ({ ...set, load: loadAt(set.percent), unit: weightUnit }));
+
+  const isLift = ({ scoreType }) => scoreType === 'load';
+  const last = others.filter((entry) => scoreOf(entry) && isLift(scoreOf(entry)) === isLift(workout)).pop();
+  return { last, best, max, sets };
+};
