@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { isCheckInOpen } from '@kettlehour/rules/classTimes';
+import { SCORED_TYPES } from '@kettlehour/rules/scoreTypes';
 import { addDays, dateIn, instantAt } from '@kettlehour/rules/time';
 import { refreshDemo } from '../../dev/demo.js';
 import { NORTHSIDE } from '../../dev/seeds/gym/boxes.js';
@@ -37,6 +38,11 @@ for (const [when, today, time] of [
     assert.equal((await maya.post(`/bookings/${seat.id}/switch`, { sessionId: free.id })).status, 'booked');
     assert.equal((await book(jon, free)).status, 'booked');
     assert.ok(tomorrow.some(({ waitlistCount }) => waitlistCount > 0));
+
+    assert.ok(tomorrow.some(({ workoutIds }) => workoutIds.length > 1));
+    const logged = await server.db.all`
+      SELECT DISTINCT score_type FROM results WHERE note IS NOT NULL AND created_at > ${addDays(today, -28)}`;
+    assert.deepEqual(logged.map(({ scoreType }) => scoreType).sort(), SCORED_TYPES.toSorted());
 
     const unbalanced = await server.db.all`
       SELECT id FROM memberships m

@@ -1,13 +1,16 @@
 import { checkInOpensAt, isCheckInOpen } from '@kettlehour/rules/classTimes';
+import { usualMain } from '@kettlehour/rules/parts';
 import { startSeries } from '@kettlehour/rules/series/fill';
 import { slotDate } from '@kettlehour/rules/series/slots';
 import { addDays, dateIn, epochMs, MINUTE_MS } from '@kettlehour/rules/time';
+import { listMovements } from '../../backend/database/queries/movements.js';
 import { insertWorkout } from '../../backend/database/queries/workouts.js';
 import { extendSeriesOf, saveSeries } from '../../backend/services/series.js';
 import { BOXES, HISTORY_DAYS, NORTHSIDE } from './gym/boxes.js';
 import { extraClassId } from './gym/crowd.js';
+import { partsOfDay, programmedTypes } from './gym/days.js';
 import { DANA } from './gym/people.js';
-import { workoutIdOf, workoutOfTheDay, WORKOUTS } from './gym/workouts.js';
+import { workoutIdOf, WORKOUTS } from './gym/workouts.js';
 
 const PROGRAMMED_DAYS = 14;
 const QUARTER_MS = 15 * MINUTE_MS;
@@ -17,22 +20,35 @@ export const seed = async ({ tx, now }) => {
   for (const box of BOXES) {
     const { id: boxId, timeZone } = box;
     const from = addDays(dateIn(now, timeZone), -HISTORY_DAYS);
-    for (const workout of WORKOUTS) await insertWorkout(tx, { ...workout, id: workoutIdOf(box, workout), boxId });
     for (const { demand, ...series } of box.timetable) {
       await saveSeries(tx, startSeries({ ...series, boxId, from }, { now, timeZone }));
     }
   }
 };
 
+const stockLibrary = async (tx, box) => {
+  const missing = await tx.all`
+    SELECT wanted.id FROM boxes, unnest(${WORKOUTS.map((workout) => workoutIdOf(box, workout))}::uuid[]) wanted (id)
+    WHERE boxes.id = ${box.id} AND NOT closed AND NOT EXISTS (SELECT FROM workouts WHERE id = wanted.id)`;
+  const movementIds = new Map((await listMovements(tx, null)).map(({ name, id }) => [name, id]));
+  for (const { movement, ...workout } of WORKOUTS) {
+    const id = workoutIdOf(box, workout);
+    if (!missing.some((row) => row.id === id)) continue;
+    await insertWorkout(tx, { ...workout, id, boxId: box.id, movementId: movementIds.get(movement) });
+  }
+};
+
+const idsOf = (parts) => [usualMain(parts).id, parts.map(({ id }) => id)];
+
 const programme = async (tx, box, now) => {
   const blank = await tx.all`
-    SELECT id, slot FROM classes
-    WHERE series_id = ANY(${box.timetable.map(({ id }) => id)}) AND type = 'WOD' AND workout_id IS NULL AND version = 0
-      AND slot < ${addDays(dateIn(now, box.timeZone), PROGRAMMED_DAYS)}`;
+    SELECT id, type, slot FROM classes
+    WHERE series_id = ANY(${box.timetable.map(({ id }) => id)}) AND type = ANY(${programmedTypes(box)})
+      AND workout_id IS NULL AND version = 0 AND slot < ${addDays(dateIn(now, box.timeZone), PROGRAMMED_DAYS)}`;
   await Promise.all(
-    blank.map(({ id, slot }) => {
-      const workoutId = workoutOfTheDay(box, slotDate(slot));
-      return tx.run`UPDATE classes SET workout_id = ${workoutId}, workout_ids = ${[workoutId]} WHERE id = ${id}`;
+    blank.map(({ id, type, slot }) => {
+      const [workoutId, workoutIds] = idsOf(partsOfDay(box, type, slotDate(slot)));
+      return tx.run`UPDATE classes SET workout_id = ${workoutId}, workout_ids = ${workoutIds} WHERE id = ${id}`;
     }),
   );
 };
@@ -52,10 +68,10 @@ const ensureClassNow = async (tx, box, now) => {
     .map((quarters) => lastQuarter + quarters * QUARTER_MS)
     .find((ms) => dateIn(ms, box.timeZone) === today);
   const [start, end] = [startMs, lastQuarter + 2 * QUARTER_MS + HOUR_MS].map((ms) => new Date(ms).toISOString());
-  const workoutId = workoutOfTheDay(box, today);
+  const [workoutId, workoutIds] = idsOf(partsOfDay(box, 'WOD', today));
   await tx.run`
     INSERT INTO classes (id, box_id, type, coach_id, starts_at, ends_at, capacity, workout_id, workout_ids)
-    SELECT ${extraClassId(start)}, box_id, 'WOD', user_id, ${start}, ${end}, 16, ${workoutId}, ${[workoutId]}
+    SELECT ${extraClassId(start)}, box_id, 'WOD', user_id, ${start}, ${end}, 16, ${workoutId}, ${workoutIds}
     FROM box_members WHERE box_id = ${box.id} AND user_id = ${DANA.id} AND role <> 'member'
       AND NOT EXISTS (SELECT FROM closures WHERE box_id = ${box.id} AND ${today} BETWEEN from_date AND to_date)
     ON CONFLICT (id) DO NOTHING`;
@@ -64,6 +80,7 @@ const ensureClassNow = async (tx, box, now) => {
 export const topUp = async ({ tx, now }) => {
   for (const box of BOXES) {
     await extendSeriesOf(tx, box.id);
+    await stockLibrary(tx, box);
     await programme(tx, box, now);
   }
   await ensureClassNow(tx, NORTHSIDE, now);

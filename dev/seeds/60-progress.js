@@ -6,10 +6,7 @@ import { lockLogs } from '../../backend/database/queries/personalLogs.js';
 import { rescore } from '../../backend/services/prs.js';
 import { BOXES, NORTHSIDE } from './gym/boxes.js';
 import { chance } from './gym/chance.js';
-import { liftsOf, readingsOf } from './gym/logbooks.js';
-import { ALEX, DANA, JON, MAYA } from './gym/people.js';
-
-const LOGIN_BUILDS = { [MAYA.id]: 1, [JON.id]: 1.2, [DANA.id]: 1.15, [ALEX.id]: 1.45 };
+import { buildOf, liftsOf, LOGIN_BUILDS, readingsOf } from './gym/logbooks.js';
 
 const homeZoneOf = (person) => BOXES.find(({ people }) => people.includes(person)).timeZone;
 
@@ -23,7 +20,7 @@ export const topUp = async ({ tx, now, since }) => {
   for (const person of everyone.filter(({ id, joinedDaysAgo }) => userIds.has(id) && joinedDaysAgo > 0)) {
     const timeZone = homeZoneOf(person);
     const isLogin = person.id in LOGIN_BUILDS;
-    const athlete = { id: person.id, build: LOGIN_BUILDS[person.id] ?? 0.7 + 0.7 * chance('build', person.id) };
+    const athlete = { id: person.id, build: buildOf(person.id) };
     const from = since
       ? dateIn(since, timeZone)
       : addDays(origin, isLogin ? -365 : -Math.min(person.joinedDaysAgo, 200));

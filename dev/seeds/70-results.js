@@ -1,10 +1,16 @@
+import { isScored } from '@kettlehour/rules/scores';
 import { upsertResult } from '../../backend/database/queries/results.js';
 import { upsertReview } from '../../backend/database/queries/reviews.js';
 import { BOXES } from './gym/boxes.js';
 import { chance } from './gym/chance.js';
+import { yearsAt } from './gym/logbooks.js';
 import { JON, MAYA } from './gym/people.js';
 import { demoScore } from './gym/scores.js';
 import { workoutIdOf, WORKOUTS } from './gym/workouts.js';
+
+const SCORED = new Map(
+  BOXES.flatMap((box) => WORKOUTS.filter(isScored).map((workout) => [workoutIdOf(box, workout), workout])),
+);
 
 const FEEDBACK = [
   [5, 'The warm-up was spot on, and one cue fixed my whole front rack.'],
@@ -22,8 +28,9 @@ const FEEDBACK = [
 
 // The latest classes of the two member logins are "fresh": left for whoever tries the app to score and review.
 const listVisits = (tx, box, since) => tx.all`
-  SELECT b.session_id, b.user_id, c.workout_id, c.coach_id, least(c.ends_at, ${tx.now}) AS at,
+  SELECT b.session_id, b.user_id, c.workout_ids, c.coach_id, least(c.ends_at, ${tx.now}) AS at,
     c.ends_at <= ${tx.now} AS is_over,
+    c.starts_at::date - (SELECT coalesce(min(at), ${tx.now})::date FROM demo_runs) AS day,
     b.user_id = ANY(${[MAYA.id, JON.id]}) AND c.ends_at > ${tx.now}::timestamptz - interval '2 days' AS is_fresh,
     EXISTS (SELECT FROM results r WHERE r.session_id = c.id AND r.user_id = b.user_id) AS has_result,
     EXISTS (SELECT FROM reviews r WHERE r.session_id = c.id AND r.user_id = b.user_id) AS has_review
@@ -32,12 +39,14 @@ const listVisits = (tx, box, since) => tx.all`
     AND c.starts_at + interval '15 minutes' <= ${tx.now} AND c.ends_at > ${since ?? '-infinity'}
   ORDER BY c.starts_at, b.arrival`;
 
-const logResult = (tx, box, { sessionId, userId, workoutId, at }) => {
-  const workout = WORKOUTS.find((known) => workoutIdOf(box, known) === workoutId);
-  if (!workout || chance('logs', userId, sessionId) > 0.92) return undefined;
-  const result = { boxId: box.id, sessionId, userId, workoutId, scoreType: workout.scoreType, enteredBy: userId };
-  return upsertResult(tx, { ...result, ...demoScore({ userId, sessionId, workout }), createdAt: at });
-};
+const logResults = (tx, box, { sessionId, userId, workoutIds, day, at }) =>
+  workoutIds.map((workoutId) => {
+    const workout = SCORED.get(workoutId);
+    if (!workout || chance('logs', userId, sessionId, workoutId) > 0.92) return undefined;
+    const result = { boxId: box.id, sessionId, userId, workoutId, scoreType: workout.scoreType, enteredBy: userId };
+    const score = demoScore({ userId, sessionId, workout, years: yearsAt(day) });
+    return upsertResult(tx, { ...result, ...score, createdAt: at });
+  });
 
 const writeReview = (tx, box, { sessionId, userId, coachId, at }) => {
   if (chance('reviews', userId, sessionId) > 0.1) return undefined;
@@ -50,7 +59,7 @@ export const topUp = async ({ tx, since }) => {
     const visits = await listVisits(tx, box, since);
     const unscored = visits.filter(({ hasResult, isFresh, isOver }) => !hasResult && (!isFresh || (isOver && !since)));
     const unreviewed = visits.filter(({ hasReview, isFresh, isOver }) => !hasReview && !isFresh && isOver);
-    await Promise.all(unscored.map((visit) => logResult(tx, box, visit)));
+    await Promise.all(unscored.flatMap((visit) => logResults(tx, box, visit)));
     await Promise.all(unreviewed.map((visit) => writeReview(tx, box, visit)));
   }
 };

@@ -1,5 +1,5 @@
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
-import { formatDuration } from '@kettlehour/rules/typed';
+import { formatTime } from '@kettlehour/rules/typed';
 import { mergeDraftEntries } from '../../backend/database/queries/drafts.js';
 import { upsertNote } from '../../backend/database/queries/notes.js';
 import { NORTHSIDE } from './gym/boxes.js';
@@ -22,14 +22,14 @@ const NOTES = [
 const leaveDraft = async (tx) => {
   const taken = await tx.all`
     DELETE FROM results WHERE id IN (
-      SELECT id FROM results WHERE NOT capped AND user_id <> ALL(${[MAYA.id, JON.id]}) AND session_id = (
-        SELECT c.id FROM classes c JOIN results r ON r.session_id = c.id AND r.score_type = 'time'
+      SELECT id FROM results WHERE NOT capped AND user_id <> ALL(${[MAYA.id, JON.id]}) AND (session_id, workout_id) = (
+        SELECT c.id, r.workout_id FROM classes c JOIN results r ON r.session_id = c.id AND r.score_type = 'time'
         WHERE c.box_id = ${NORTHSIDE.id} AND c.coach_id = ${DANA.id} AND c.ends_at <= ${tx.now}
         ORDER BY c.starts_at DESC LIMIT 1)
       ORDER BY arrival DESC LIMIT 3)
     RETURNING session_id, workout_id, user_id, score_sec, rx, created_at`;
   for (const { sessionId, workoutId, userId, scoreSec, rx, createdAt: editedAt } of taken) {
-    const values = { scoreSec: formatDuration(scoreSec), rounds: '', reps: '', capped: false, rx };
+    const values = { scoreSec: formatTime(scoreSec), rounds: '', reps: '', capped: false, rx };
     await mergeDraftEntries(tx, { boxId: NORTHSIDE.id, sessionId, coachId: DANA.id }, [
       { userId, workoutId, values, editedAt },
     ]);

@@ -1,6 +1,13 @@
 import { rounded } from '@kettlehour/rules/progress/units';
 import { addDays, daysBetween } from '@kettlehour/rules/time';
 import { chance, demoId } from './chance.js';
+import { ALEX, DANA, JON, MAYA } from './people.js';
+
+export const LOGIN_BUILDS = { [MAYA.id]: 1, [JON.id]: 1.2, [DANA.id]: 1.15, [ALEX.id]: 1.45 };
+
+export const buildOf = (userId) => LOGIN_BUILDS[userId] ?? 0.7 + 0.7 * chance('build', userId);
+
+const GAIN_A_YEAR = 0.3;
 
 // `usual` is what a middling athlete manages on the demo's first day, and `every` the days between attempts.
 const track = (kind, unit, step) => (name, usual, every) => ({ name, kind, unit, step, usual, every });
@@ -36,20 +43,26 @@ const MEASURES = [
 
 const NOTES = ['With a belt', 'Moved well, more in the tank', 'A real grind', 'Third attempt'];
 
+/** Days from the demo's first as years, which level off so that nobody improves for ever. */
+export const yearsAt = (day) => Math.atan(day / 365);
+
 /** The person's own days of that rhythm from `from` to `to`, each with its distance in years from `origin`. */
 const attempts = (parts, every, { origin, from, to }) => {
   const phase = Math.floor(chance('phase', ...parts) * every);
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => daysBetween(origin, from) + index)
     .filter((day) => (day + phase) % every === 0)
-    .map((day) => ({ id: demoId(...parts, day), date: addDays(origin, day), years: Math.atan(day / 365) }));
+    .map((day) => ({ id: demoId(...parts, day), date: addDays(origin, day), years: yearsAt(day) }));
 };
+
+export const bestSingleOf = (userId, movement, years) =>
+  TRACKS.find(({ name }) => name === movement).usual * buildOf(userId) * (1 + GAIN_A_YEAR * years);
 
 /** A `keen` person tracks everything, and the others about a third of it. */
 export const liftsOf = (person, period, keen) =>
   TRACKS.filter(({ name }) => keen || chance('tracks', person.id, name) < 0.3).flatMap(
     ({ name, kind, unit, step, usual, every }) =>
       attempts([person.id, name, kind], every, period).map(({ id, date, years }) => {
-        const form = person.build * (1 + 0.3 * years - 0.06 * chance('form', id) ** 2);
+        const form = person.build * (1 + GAIN_A_YEAR * years - 0.06 * chance('form', id) ** 2);
         const value = Math.round((kind === 'time' ? usual / Math.sqrt(form) : usual * form) / step) * step;
         const note = (kind === '1rm' && NOTES[Math.floor(chance('note', id) * 20)]) || null;
         return { id, name, kind, unit, value, date, note };

@@ -1,12 +1,48 @@
+import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import { chance } from './chance.js';
+import { bestSingleOf } from './logbooks.js';
 
-/** A believable score: each athlete has a level, and each day its form. Level 0 meets Advanced and 1 meets Elite. */
-export const demoScore = ({ userId, sessionId, workout }) => {
-  const { scoreType, bands, capSec, repsPerRound } = workout;
-  const level = chance('level', userId) * 1.5 - 0.5 + (chance('form', userId, sessionId) - 0.5) * 0.7;
-  const value = Math.round(bands.advanced + Math.min(level, 1 + (level - 1) / 3) * (bands.elite - bands.advanced));
-  const rx = level > -0.1 || chance('rx', userId, sessionId) < 0.4;
-  if (scoreType === 'reps') return { reps: value, rx };
-  if (scoreType === 'rounds_reps') return { rounds: Math.floor(value / repsPerRound), reps: value % repsPerRound, rx };
-  return value < capSec * 0.9 ? { scoreSec: value, rx } : { capped: true, reps: Math.round((24 * capSec) / value), rx };
+const PLATE_STEP = 2.5;
+const MONITOR_SEC = 120;
+
+const NOTES = {
+  lift: ['With a belt', 'Moved well. Go up next time', 'Last set was a grind', 'Tired legs today'],
+  rx: ['Went out too fast', 'Short sets, short rests. It worked', 'Even pace all the way', 'More in the tank'],
+  scaled: ['Took the lighter option', 'Shorter range, sore shoulder', 'Nearly ready for Rx'],
+};
+
+const noteOf = (kind, roll) => NOTES[kind][Math.floor(roll('note') * NOTES[kind].length * 2.5)] ?? null;
+
+/** Sets with no percentage climb to about the best single, which is sometimes missed. */
+const liftScore = ({ userId, workout: { movement, sets }, years }, roll) => {
+  const best = bestSingleOf(userId, movement, years) * (0.96 + 0.05 * roll('form'));
+  const lifted = sets.map(({ reps, percent }, index) => {
+    const toGo = sets.length - 1 - index;
+    const load = Math.round((best * (percent ?? 100 - 7 * toGo)) / 100 / PLATE_STEP) * PLATE_STEP;
+    return { reps, load, unit: 'kg', failed: !percent && toGo === 0 && roll('miss') < 0.3 };
+  });
+  return { sets: lifted, rx: true, note: noteOf('lift', roll) };
+};
+
+/** Each athlete has a level, and each day its form. Level 0 meets Advanced and 1 meets Elite. */
+const bandedScore = ({ userId, workout }, roll) => {
+  const { scoreType, bands, capSec } = workout;
+  const level = chance('level', userId) * 1.5 - 0.5 + (roll('form') - 0.5) * 0.7;
+  const exact = bands.advanced + Math.min(level, 1 + (level - 1) / 3) * (bands.elite - bands.advanced);
+  const hasTenths = scoreType === 'time' && bands.advanced < MONITOR_SEC;
+  const value = hasTenths ? Math.round(exact * 10) / 10 : Math.round(exact);
+  const isScalable = !hasTenths && ['time', 'rounds_reps', 'reps'].includes(scoreType);
+  const rx = !isScalable || level > -0.1 || roll('rx') < 0.4;
+  const figures =
+    scoreType === 'time' && value >= capSec * 0.9
+      ? { capped: true, reps: Math.round((24 * capSec) / value) }
+      : SCORE_TYPES[scoreType].figuresAt(value, workout);
+  return { ...figures, rx, note: noteOf(rx ? 'rx' : 'scaled', roll) };
+};
+
+/** A believable score with its note, for a class that is `years` from the demo's first day. */
+export const demoScore = (visit) => {
+  const { userId, sessionId, workout } = visit;
+  const roll = (subject) => chance(subject, userId, sessionId, workout.title);
+  return (workout.sets ? liftScore : bandedScore)(visit, roll);
 };

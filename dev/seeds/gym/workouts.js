@@ -1,25 +1,64 @@
 import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
-import { daysBetween } from '@kettlehour/rules/time';
+import { readPlannedSets } from '@kettlehour/rules/plannedSets';
 import { demoId } from './chance.js';
+
+const workout = (title, format, scoreType, lines, fields) => ({
+  title,
+  format,
+  scoreType,
+  description: lines.join('\n'),
+  ...fields,
+});
+
+const unscored = (title, ...lines) => workout(title, 'untimed', 'none', lines);
+
+/** `movement` is its name in the catalogue. */
+const lift = (movement, sets, ...lines) =>
+  workout(movement, 'strength', 'load', lines, { movement, sets: readPlannedSets(sets) });
+
+const bands = (elite, advanced) => ({ bands: { elite, advanced } });
 
 export const WORKOUTS = [
   ...BENCHMARKS,
-  {
-    title: 'Tabata Swings',
-    format: 'tabata',
-    scoreType: 'reps',
-    description: 'Kettlebell swings 24 / 16 kg\nCount every rep',
-    bands: { elite: 100, advanced: 80 },
+  unscored(
+    'Squat Warm-up',
+    '2 rounds: 200 m row, 10 goblet squats, 10 glute bridges',
+    'Ankle drill: https://northside.example.com/ankles',
+  ),
+  unscored('Shoulder Warm-up', '2 rounds: 10 pass-throughs, 10 scap pull-ups, 5 inchworms'),
+  unscored('Barbell Warm-up', 'With an empty bar, 5 each: good mornings, high pulls, muscle cleans, front squats'),
+  unscored('Cool-down', '3 minutes easy on the bike', '1 minute of couch stretch on each side'),
+  lift('Back Squat', '5 × 5 at 75%', 'Rest 2 minutes between sets.'),
+  lift('Front Squat', '4 × 3 at 80%', 'Pause for a second at the bottom.'),
+  lift('Deadlift', '5-3-1 at 75-85-95%', 'Reset on the floor after every rep.'),
+  lift('Strict Press', '5-5-3-3-1', 'Climb to a heavy single.'),
+  lift('Bench Press', '3 × 10 at 65%', 'Work in pairs, and spot each other.'),
+  lift('Snatch', '3-3-2-2-1', 'Add weight only after a clean catch.'),
+  lift('Clean and Jerk', '5 × 1 at 85%', 'One lift every 90 seconds.'),
+  workout('Tabata Swings', 'tabata', 'reps', ['Kettlebell swings 24 / 16 kg', 'Count every rep'], {
+    ...bands(100, 80),
     rounds: 8,
     workSec: 20,
     restSec: 10,
-  },
+  }),
+  workout(
+    'Foundry Lane',
+    'amrap',
+    'rounds_reps',
+    ['8 toes-to-bar', '10 dumbbell snatches 22.5 / 15 kg', '12 box jumps'],
+    {
+      ...bands(240, 170),
+      capSec: 720,
+      repsPerRound: 30,
+    },
+  ),
+  workout('Bike Test', 'amrap', 'calories', ['5 minutes on the air bike'], { ...bands(90, 62), capSec: 300 }),
+  workout('Long Row', 'amrap', 'distance', ['20 minutes at a pace that you can hold'], {
+    ...bands(5100, 4400),
+    capSec: 1200,
+  }),
+  workout('500 m Row', 'for_time', 'time', ['One effort, all out'], bands(92, 108)),
+  workout('Plank', 'untimed', 'hold', ['On the forearms, for as long as the hips stay level'], bands(200, 120)),
 ];
 
 export const workoutIdOf = (box, { title }) => demoId('workout', box.id, title);
-
-// A step that shares no factor with the list's length visits every workout and mixes the formats.
-const ROTATION_STEP = 5;
-
-export const workoutOfTheDay = (box, date) =>
-  workoutIdOf(box, WORKOUTS[(daysBetween('1970-01-01', date) * ROTATION_STEP) % WORKOUTS.length]);
