@@ -27,6 +27,7 @@ export { default as PickerBox } from './forms/PickerBox';
 export { default as SearchBox } from './forms/SearchBox';
 export { default as SelectField } from './forms/SelectField';
 export { default as SubmitButton } from './forms/SubmitButton';
+export { default as TextBox } from './forms/TextBox';
 export { default as TextField } from './forms/TextField';
 export { default as TimeZoneField } from './forms/TimeZoneField';
 export { default as Avatar } from './marks/Avatar';

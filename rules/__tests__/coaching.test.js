@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { scoreOf } from '../../test/support/scores.js';
 import { averageScore, classFigures, isAway, ratingOf, weeksUpTo } from '../src/coaching/analytics.js';
-import { editOf, mergeEntries, openEntries, readEntry } from '../src/coaching/drafts.js';
+import { editOf, mergeEntries, openEntries, readEntry, typedValues } from '../src/coaching/drafts.js';
 import { keepPlaces, needsSpot, NEXT_STATUS, withChanges } from '../src/coaching/roster.js';
 
 const SEEDED = { seed: 20270301, numRuns: 300 };
@@ -110,9 +110,12 @@ test('an entry that was typed for another type of workout is never read as a sco
     [{ rounds: '18', reps: '12', capped: true }, FRAN, '18 + 12'],
     [{ reps: '81', capped: true }, inReps, 'Capped + 81'],
     [{ scoreSec: '5:07' }, CINDY, '5:07'],
+    [{ scoreSec: '2:15' }, { scoreType: 'load' }, '2:15'],
+    [{ load: '135' }, FRAN, '135'],
+    [{ reps: '80' }, { scoreType: 'calories' }, '80'],
   ]) {
     const problem = `${text} was typed for another workout. Enter it again`;
-    assert.deepEqual(readEntry(typed(values), workout), { values: typed(), problem });
+    assert.deepEqual(readEntry(typed(values), workout), { values: typedValues(), problem });
   }
   assert.deepEqual(readEntry(typed({ rounds: '18', scoreSec: '5:07' }), FRAN), { score: score({ scoreSec: 307 }) });
   assert.deepEqual(readEntry(typed({ scoreSec: '5:07', reps: '120' }), inReps), {

@@ -1,5 +1,5 @@
 import { withBandsOf } from './divisions.js';
-import { bandOf, compareScores, gapOf } from './scores.js';
+import { bandOf, compareScores, gapOf, isVoid } from './scores.js';
 
 // Results come in order of entry, each with `userId`, `division` and `isPublic`. The stable sort settles ties.
 
@@ -8,7 +8,7 @@ const PODIUM_SIZE = 3;
 /** The top three of the public board. */
 export const podiumOf = (results) =>
   results
-    .filter(({ isPublic }) => isPublic)
+    .filter((result) => result.isPublic && !isVoid(result))
     .sort(compareScores)
     .slice(0, PODIUM_SIZE);
 

@@ -35,6 +35,7 @@ const loadUnitOf = ({ bandUnit }) => bandUnit ?? 'kg';
  * title                       its name
  * fields                      the figures of a score that it uses
  * input(workout, typed)       their schemas
+ * isVoid(score)               whether nothing was achieved that could rank
  * compare(one, other)         sorts the better first, whether Rx or not
  * unitOf(workout)             the one of SCORE_UNITS that its bands and gaps are in
  * valueOf(score, workout)     the score as one number in that unit, or null if it has none
@@ -76,6 +77,7 @@ export const SCORE_TYPES = {
     title: 'Load',
     fields: ['sets'],
     input: () => ({ sets: liftedSets }),
+    isVoid: ({ sets }) => sets.every(({ failed }) => failed),
     compare: (one, other) => massOf(topSetOf(other.sets)) - massOf(topSetOf(one.sets)),
     unitOf: loadUnitOf,
     valueOf: ({ sets }, workout) =>

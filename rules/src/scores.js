@@ -25,8 +25,12 @@ export const notedScoreFrom = (row) => ({ ...scoreFrom(row), note: row.note ?? n
 
 export const isScored = (workout) => SCORED_TYPES.includes(workout?.scoreType);
 
+/** A lift with no good set. It ranks last, Rx or not, and reaches no podium. */
+export const isVoid = (score) => SCORE_TYPES[score.scoreType].isVoid?.(score) ?? false;
+
 /** Sorts the better of two scores of one type first. */
-export const compareScores = (one, other) => other.rx - one.rx || SCORE_TYPES[one.scoreType].compare(one, other);
+export const compareScores = (one, other) =>
+  isVoid(one) - isVoid(other) || other.rx - one.rx || SCORE_TYPES[one.scoreType].compare(one, other);
 
 /** "5:07", "Capped + 81", "18 + 12", "120 reps" or "100 kg". With no `weightUnit`, a load is as it was typed. */
 export const formatScore = (score, weightUnit) => SCORE_TYPES[score.scoreType].text(score, weightUnit);

@@ -1,3 +1,4 @@
+import { runsOf } from './lists.js';
 import { magnitudeOf } from './progress/units.js';
 
 // A workout plans sets of { reps, percent? }. A score has sets of { reps, load, unit, failed }, where `reps` may be
@@ -18,3 +19,21 @@ export const topSetOf = (sets) =>
     (top, set) => (!set.failed && (massOf(set) - massOf(top) || set.reps - top.reps) > 0 ? set : top),
     undefined,
   );
+
+const setText = ({ reps, load, unit, failed }) =>
+  `${reps ? `${reps} at ` : ''}${load} ${unit}${failed ? ' missed' : ''}`;
+
+/** "5 × 5 at 100 kg", or "3 at 50 kg, 1 at 60 kg missed". */
+export const formatSets = (sets) =>
+  runsOf(sets, setText)
+    .map((run) => (run.length > 1 ? `${run.length} × ` : '') + setText(run[0]))
+    .join(', ');
+
+/** `sets` with another top weight. The lighter sets and the misses stay; with no good set, `set` is added. */
+export const withTopSet = (sets, set) => {
+  const top = topSetOf(sets);
+  if (!top) return [...sets, set].slice(-MAX_SETS);
+  return sets
+    .map((old) => (!old.failed && massOf(old) === massOf(top) ? { ...old, load: set.load, unit: set.unit } : old))
+    .filter((kept) => kept.failed || massOf(kept) <= massOf(set));
+};

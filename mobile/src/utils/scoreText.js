@@ -1,9 +1,12 @@
 import { bandUnitOf } from '@kettlehour/rules/scores';
 import { SCORE_UNITS } from '@kettlehour/rules/scoreTypes';
+import { LOAD_UNITS } from '@kettlehour/rules/sets';
 import moment from 'moment';
 import i18n from '../i18n';
 
 export { formatScore } from '@kettlehour/rules/scores';
+
+export const LOAD_UNIT_OPTIONS = LOAD_UNITS.map((value) => ({ value, title: value }));
 
 export const formatRx = ({ rx }) => i18n.t(rx ? 'results.score.rx' : 'results.score.scaled');
 

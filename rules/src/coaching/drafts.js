@@ -1,8 +1,11 @@
 import { MAX_FIGURE_LENGTH } from '../inputs/coaching.js';
 import { scoreInput } from '../inputs/results.js';
+import { isScored } from '../scores.js';
+import { SCORE_TYPES } from '../scoreTypes.js';
+import { topSetOf, withTopSet } from '../sets.js';
 import { epochMs } from '../time.js';
 import { withColons } from '../timeEntry.js';
-import { formatDuration, isBareNumber, readDuration } from '../typed.js';
+import { formatDuration, formatTime, isBareNumber, readDuration } from '../typed.js';
 
 // A draft has one entry per athlete and workout: { userId, workoutId, values, editedAt }. `values` is a score as typed, or
 // null once it has been posted or discarded. That null is kept, so that a late copy cannot bring the score back.
@@ -48,14 +51,34 @@ export const draftView = ({ sessionId, coachId }, entries) => ({
   updatedAt: entries.reduce((latest, { editedAt }) => (latest > editedAt ? latest : editedAt), null),
 });
 
-const isTyped = (values, fields) => Boolean(values) && fields.some((field) => values[field].trim() !== '');
+const FIGURES = ['rounds', 'scoreSec', 'reps', 'load', 'calories', 'meters'];
 
-export const openEntries = (entries) => entries.filter(({ values }) => isTyped(values, ['scoreSec', 'rounds', 'reps']));
+// An entry may lack the figures that its type does not use.
+const isTyped = (values, figures) => figures.some((figure) => values?.[figure]?.trim());
 
-/** The figures that a score needs, in the order of typing. */
+export const openEntries = (entries) => entries.filter(({ values }) => isTyped(values, FIGURES));
+
+/** The figures that a score needs, in the order of typing. Of a lift, a coach types the top `load`. */
 export const figuresOf = ({ scoreType }, { capped }) => {
-  if (scoreType === 'rounds_reps') return ['rounds', 'reps'];
-  return scoreType === 'time' && !capped ? ['scoreSec'] : ['reps'];
+  const { fields } = SCORE_TYPES[scoreType];
+  if (fields.includes('capped')) return [capped ? 'reps' : 'scoreSec'];
+  return fields.map((field) => (field === 'sets' ? 'load' : field));
+};
+
+/** A score, a part of one, or nothing, as the texts that would be typed for it. A lift with no weight yet gets `unit`. */
+export const typedValues = (score, unit) => {
+  const top = topSetOf(score?.sets ?? []);
+  return {
+    scoreSec: score?.scoreSec == null ? '' : formatTime(score.scoreSec),
+    rounds: String(score?.rounds ?? ''),
+    reps: String(score?.reps ?? ''),
+    load: String(top?.load ?? ''),
+    unit: top?.unit ?? unit,
+    calories: String(score?.calories ?? ''),
+    meters: String(score?.meters ?? ''),
+    capped: score?.capped ?? false,
+    rx: score?.rx ?? true,
+  };
 };
 
 // In a draft, a time of bare digits is a count of seconds. So the one or two digits that could still become minutes or
@@ -82,29 +105,40 @@ const minutesOrSeconds = (count) => {
 const leftoverOf = (values, workout) => {
   const { scoreSec, rounds, reps, capped } = values;
   const has = (figure) => isTyped(values, [figure]);
-  // Every type has reps, so only another figure shows that an entry is of this one.
+  // Several types have reps, so only another figure shows that an entry is of this one.
   const [first] = figuresOf(workout, values);
   if (first !== 'reps' && has(first)) return undefined;
   if (has('rounds')) return `${rounds} + ${reps || 0}`;
-  if (workout.scoreType === 'time') return undefined;
-  return has('reps') ? capped && `Capped + ${reps}` : has('scoreSec') && shownTime(scoreSec);
+  const { fields } = SCORE_TYPES[workout.scoreType];
+  if (has('reps') && capped && !fields.includes('capped')) return `Capped + ${reps}`;
+  if (has('reps') && fields.includes('reps')) return undefined;
+  const other = FIGURES.find((figure) => has(figure) && !fields.includes(figure));
+  return other === 'scoreSec' ? shownTime(scoreSec) : values[other];
 };
+
+// Whichever set the weight was lifted in, it was for at least the reps of the shortest.
+const typedSet = ({ load, unit }, { sets }) => ({
+  reps: sets && Math.min(...sets.map(({ reps }) => reps)),
+  load,
+  unit,
+});
 
 /**
  * `{score}`, `{problem}` with its message, or `{}` while nothing is typed. An entry for another type of workout is a
- * problem that comes with blank `values` to start again from.
+ * problem that comes with blank `values` to start again from. A weight corrects the sets that the athlete has `logged`.
  */
-export const readEntry = (values, workout) => {
-  if (!values || !workout) return {};
+export const readEntry = (values, workout, logged) => {
+  if (!values || !isScored(workout)) return {};
   const leftover = leftoverOf(values, workout);
   if (leftover) {
-    const blank = { ...values, scoreSec: '', rounds: '', reps: '', capped: false };
+    const blank = typedValues({ rx: values.rx }, values.unit);
     return { values: blank, problem: `${leftover} was typed for another workout. Enter it again` };
   }
   if (!isTyped(values, figuresOf(workout, values))) return {};
   const scoreSec = shownTime(values.scoreSec);
-  const { data, error } = scoreInput(workout).safeParse({ ...values, scoreSec });
-  if (!error) return { score: data };
+  const { data, error } = scoreInput(workout).safeParse({ ...values, scoreSec, sets: [typedSet(values, workout)] });
+  if (!error)
+    return { score: data.sets && logged?.sets ? { ...data, sets: withTopSet(logged.sets, data.sets[0]) } : data };
   const [{ path, message }] = error.issues;
   const isUndecided = path[0] === 'scoreSec' && /^[1-9]\d?$/.test(scoreSec);
   return { problem: isUndecided ? minutesOrSeconds(Number(scoreSec)) : message };

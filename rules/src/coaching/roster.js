@@ -20,7 +20,14 @@ export const needsSpot = (rows, capacity, { from, status }) =>
 
 const changed = (row, { status = row.status, result = row.result }) => {
   const used = (status === 'checked_in') - (row.status === 'checked_in');
-  return { ...row, status, result, classesLeft: row.classesLeft == null ? null : Math.max(0, row.classesLeft - used) };
+  // A coach's score leaves the athlete's note as it is.
+  const noted = result && row.result?.note ? { note: row.result.note, ...result } : result;
+  return {
+    ...row,
+    status,
+    result: noted,
+    classesLeft: row.classesLeft == null ? null : Math.max(0, row.classesLeft - used),
+  };
 };
 
 /** The roster as it will be once `changes` ({athlete, status?, result?, isWalkIn?}) are through. */

@@ -1,17 +1,28 @@
 import { z } from 'zod';
 import { PERIOD_WEEKS } from '../coaching/analytics.js';
+import { LOAD_UNITS } from '../sets.js';
 import { flag, id, instant, oneOf, optional, paragraph } from './fields.js';
-import { anyScoreInput } from './results.js';
+import { sentScoreInput } from './results.js';
 
 export const MAX_FIGURE_LENGTH = 12;
 const MAX_NOTE_LENGTH = 2000;
 const MAX_DRAFT_ENTRIES = 300;
 
 // A draft holds text as it was typed, however far that got. It is judged as a score when it is posted.
-const figure = paragraph(MAX_FIGURE_LENGTH).default('');
+const figure = paragraph(MAX_FIGURE_LENGTH);
 
 const typedScore = z.object(
-  { scoreSec: figure, rounds: figure, reps: figure, capped: flag().default(false), rx: flag().default(true) },
+  {
+    scoreSec: figure.default(''),
+    rounds: figure.default(''),
+    reps: figure.default(''),
+    load: figure.optional(),
+    unit: oneOf(LOAD_UNITS, 'kg or lb').optional(),
+    calories: figure.optional(),
+    meters: figure.optional(),
+    capped: flag().default(false),
+    rx: flag().default(true),
+  },
   'Enter a score',
 );
 
@@ -32,8 +43,8 @@ const entries = z
 export const draftInput = z.object({ data: z.object({ entries }, 'Send a list of entries') });
 
 export const rosterResultInput = z.object({
-  score: anyScoreInput,
-  from: optional(anyScoreInput),
+  score: sentScoreInput,
+  from: optional(sentScoreInput),
   workoutId: optional(id('a workout')),
   ignoreCap: flag().optional(),
 });

@@ -52,9 +52,9 @@ const setIn = (unit) =>
     failed: optional(flag()),
   });
 
-export const liftedSets = listOfSets(
-  z
-    .discriminatedUnion('unit', LOAD_UNITS.map(setIn), 'Choose kg or lb')
-    // No reps is how some people write a miss.
-    .transform(({ reps, load, unit, failed }) => ({ reps: reps || null, load, unit, failed: failed || reps === 0 })),
-);
+export const liftedSet = z
+  .discriminatedUnion('unit', LOAD_UNITS.map(setIn), 'Choose kg or lb')
+  // No reps is how some people write a miss.
+  .transform(({ reps, load, unit, failed }) => ({ reps: reps || null, load, unit, failed: failed || reps === 0 }));
+
+export const liftedSets = listOfSets(liftedSet);

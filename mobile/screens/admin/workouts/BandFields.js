@@ -5,10 +5,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, Column, DurationField, Field, FieldPair, Link, Row, TextField } from '../../../components';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { LOAD_UNIT_OPTIONS } from '../../../src/utils/scoreText';
 import { formBandUnit } from './workoutValues';
 
 const BANDS = ['elite', 'advanced'];
-const UNITS = LOAD_UNITS.map((value) => ({ value, title: value }));
 
 /** The two thresholds under the form's `name`. */
 const Thresholds = ({ form, name, unit, whose }) => {
@@ -72,7 +72,7 @@ const BandFields = ({ form }) => {
       <Field hint={t(`admin.workoutForm.bandsHint.${scoreType}`)}>
         <Thresholds form={form} name="bands" unit={unit} />
         {scoreType === 'load' && (
-          <ChoiceField form={form} name="bandUnit" label={t('admin.workoutForm.bandUnit')} options={UNITS} />
+          <ChoiceField form={form} name="bandUnit" label={t('admin.workoutForm.bandUnit')} options={LOAD_UNIT_OPTIONS} />
         )}
       </Field>
       <DivisionBands form={form} unit={unit} />

@@ -7,11 +7,12 @@ import { useMe } from '../../../src/hooks/me';
 import { formatShortDay } from '../../../src/utils/dateText';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
+import ResultDetails from '../../common/results/ResultDetails';
 
 const RecentResults = ({ results }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timeZone } = useMe().box;
+  const { user, box } = useMe();
   return (
     <>
       <Heading title={t('coach.athlete.results')} />
@@ -28,13 +29,18 @@ const RecentResults = ({ results }) => {
           <PanelRow
             key={sessionId}
             title={workoutTitle}
-            detail={`${formatShortDay(dateIn(start, timeZone))} · ${formatRx(score)}`}
+            detail={
+              <ResultDetails
+                result={score}
+                lead={`${formatShortDay(dateIn(start, box.timeZone))} · ${formatRx(score)}`}
+              />
+            }
             chevron={false}
             onPress={() => navigation.navigate('Roster', { sessionId })}
           >
             <Column style={styles.score}>
               <Text variant="figure" size={22}>
-                {formatScore(score)}
+                {formatScore(score, user.weightUnit)}
               </Text>
               <BandPill band={band} />
             </Column>

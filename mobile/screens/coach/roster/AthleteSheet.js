@@ -15,6 +15,7 @@ import { queueScore } from '../../../src/hooks/roster';
 import { discardWrite } from '../../../src/stores/outbox';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
+import ResultDetails from '../../common/results/ResultDetails';
 import Notes, { useNotePad } from '../athletes/Notes';
 import { formatResult } from '../coachText';
 
@@ -73,7 +74,12 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
             icon="podium-gold"
             tone="positive"
             title={formatResult(result)}
-            detail={t(row.isResultSynced ? 'coach.scores.isPosted' : 'common.sync.onPhone')}
+            detail={
+              <ResultDetails
+                result={result}
+                lead={t(row.isResultSynced ? 'coach.scores.isPosted' : 'common.sync.onPhone')}
+              />
+            }
           >
             <IconButton
               icon="trash-can-outline"

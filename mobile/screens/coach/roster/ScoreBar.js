@@ -1,9 +1,8 @@
+import { LOAD_UNITS } from '@kettlehour/rules/sets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Chip, Chips, Column, Link, Row, Text } from '../../../components';
 import { formatResult } from '../coachText';
-
-const HINTS = { time: 'coach.scores.timeHint', rounds_reps: 'coach.scores.roundsHint', reps: 'results.fields.reps' };
 
 /** Sits on the keyboard while a result is typed. */
 const ScoreBar = ({ desk: { session, scoring } }) => {
@@ -15,7 +14,9 @@ const ScoreBar = ({ desk: { session, scoring } }) => {
   const describe = () => {
     const saved = row.isResultSynced ? 'coach.scores.posted' : 'coach.scores.onPhone';
     if (row.result) return t(score ? 'coach.scores.replaces' : saved, { score: formatResult(row.result) });
-    return score ? formatResult(score) : t(values.capped ? 'results.fields.repsAtCap' : HINTS[scoreType]);
+    return score
+      ? formatResult(score)
+      : t(values.capped ? 'results.fields.repsAtCap' : `coach.scores.hints.${scoreType}`);
   };
   const handleChoice = (change) => {
     scoring.edit(active, change);
@@ -52,6 +53,14 @@ const ScoreBar = ({ desk: { session, scoring } }) => {
             selected={values.capped}
             title={t('results.fields.capped')}
             onPress={() => handleChoice({ capped: !values.capped })}
+          />
+        )}
+        {scoreType === 'load' && (
+          <Chip
+            label={t('coach.scores.unit', { unit: values.unit })}
+            title={values.unit}
+            endIcon="swap-horizontal"
+            onPress={() => handleChoice({ unit: LOAD_UNITS.find((other) => other !== values.unit) })}
           />
         )}
         <ActionButton

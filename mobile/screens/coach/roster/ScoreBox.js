@@ -1,16 +1,20 @@
-import { draftTime, figuresOf, shownTime } from '@kettlehour/rules/coaching/drafts';
+import { draftTime, figuresOf, shownTime, typedValues } from '@kettlehour/rules/coaching/drafts';
 import { MAX_FIGURE_LENGTH } from '@kettlehour/rules/inputs/coaching';
+import { formatScore, isVoid } from '@kettlehour/rules/scores';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon, Row, Text } from '../../../components';
 import { useRendererProps } from '../../../src/services/ServicesContext';
 import { themedStyles, useTheme } from '../../../src/theme';
-import { scoreValues } from '../../common/results/ScoreFields';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 
-const tagOf = ({ capped, rx }) => {
-  if (capped) return rx ? 'results.fields.capped' : 'coach.scores.cappedScaled';
-  return !rx && 'results.score.scaled';
+const WITH_DECIMALS = ['scoreSec', 'load'];
+
+const tagOf = (t, { capped, rx, load, unit }, score) => {
+  if (score && isVoid(score)) return formatScore(score);
+  if (capped) return t(rx ? 'results.fields.capped' : 'coach.scores.cappedScaled');
+  return joinWithDots(load !== '' && unit, !rx && t('results.score.scaled')) || undefined;
 };
 
 /** An athlete's result, typed in their row. */
@@ -25,9 +29,9 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
   const isPosted = Boolean(row.result) && !score && !problem;
   // At rest it shows what was understood, so "05:07" reads 5:07.
   const understood = !isActive && !problem && (score ?? row.result);
-  const values = understood ? scoreValues(understood) : line.values;
+  const values = understood ? typedValues(understood) : line.values;
   const figures = figuresOf(workout, values);
-  const tag = tagOf(values);
+  const tag = tagOf(t, values, understood);
 
   // Keyed by place: choosing Capped changes the figure, and the keyboard must stay.
   const renderFigure = (figure, place) => (
@@ -42,9 +46,9 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
         aria-label={t(`coach.scores.${figure}`, { name: row.athlete.name })}
         aria-invalid={isWrong}
         value={figure === 'scoreSec' ? shownTime(values.scoreSec) : values[figure]}
-        placeholder={t(`coach.scores.blank.${figure}`)}
+        placeholder={t(`coach.scores.blank.${figure}`, { unit: line.values.unit })}
         placeholderTextColor={colors.inkFaint}
-        keyboardType="number-pad"
+        keyboardType={WITH_DECIMALS.includes(figure) ? 'decimal-pad' : 'number-pad'}
         keyboardAppearance={dark ? 'dark' : 'light'}
         autoCorrect={false}
         selectTextOnFocus
@@ -76,7 +80,7 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
       {tag && (
         <View style={styles.tagLine}>
           <Text variant="pill" size={10} tone="inkSoft" maxFontSizeMultiplier={1.15} style={styles.tag}>
-            {t(tag)}
+            {tag}
           </Text>
         </View>
       )}

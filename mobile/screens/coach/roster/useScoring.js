@@ -1,20 +1,21 @@
-import { openEntries, readEntry } from '@kettlehour/rules/coaching/drafts';
+import { openEntries, readEntry, typedValues } from '@kettlehour/rules/coaching/drafts';
 import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDraft } from '../../../src/hooks/drafts';
+import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore } from '../../../src/hooks/roster';
 import { reportQueued } from '../../../src/stores/reportQueued';
-import { scoreValues } from '../../common/results/ScoreFields';
 import { formatResult } from '../coachText';
 
 /** A row's typed `values` with their `score` or `problem`. A result that was refused comes back as typed. */
-const lineOf = (row, entries, workout) => {
+const lineOf = (row, entries, workout, unit) => {
   const refused = row.refused.find(({ data }) => data.result)?.data.result;
-  const typed = entries.find(({ userId }) => userId === row.userId)?.values ?? (refused && scoreValues(refused));
-  return { row, values: typed ?? scoreValues(row.result), ...readEntry(typed, workout) };
+  const typed = entries.find(({ userId }) => userId === row.userId)?.values ?? (refused && typedValues(refused, unit));
+  const values = typed ? { ...typedValues(null, unit), ...typed } : typedValues(row.result, unit);
+  return { row, values, ...readEntry(typed && values, workout, row.result) };
 };
 
 /** The results of a roster: a line for each checked-in athlete, the `active` one being typed, and posting them. */
@@ -23,13 +24,15 @@ const useScoring = (session, rows) => {
   const confirm = useConfirm(rows.flatMap(({ result }) => (result ? formatResult(result) : [])));
   const draft = useDraft(session);
   const inputs = useRef(new Map());
+  // A unit that the coach changes holds for the rows that follow.
+  const [unit, setUnit] = useState(useMe().user.weightUnit);
   const [cursor, setCursor] = useState(null);
   // A half-typed time is no mistake until the coach moves on.
   const [isTyping, setTyping] = useState(false);
 
   const lines = rows
     .filter(({ athlete, status }) => session.workout && athlete && status === 'checked_in')
-    .map((row) => lineOf(row, draft.entries, session.workout));
+    .map((row) => lineOf(row, draft.entries, session.workout, unit));
   const active = lines.find(({ row }) => row.userId === cursor?.userId);
   const following = active && lines[lines.indexOf(active) + 1];
   const unposted = lines.filter(({ score, problem }) => score || problem);
@@ -42,6 +45,7 @@ const useScoring = (session, rows) => {
   };
   const edit = ({ row, values }, change) => {
     setTyping(true);
+    if (change.unit) setUnit(change.unit);
     draft.edit([{ userId: row.userId, values: { ...values, ...change } }]);
   };
   const focus = (line, place = 0) => {

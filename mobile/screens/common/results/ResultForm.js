@@ -1,25 +1,36 @@
-import { scoreInput } from '@kettlehour/rules/inputs/results';
+import { typedValues } from '@kettlehour/rules/coaching/drafts';
+import { scoreFormInput } from '@kettlehour/rules/inputs/results';
+import { liftValues, likelyLoads } from '@kettlehour/rules/setEntry';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, HeroCard, IconButton, SubmitButton, Text, toast } from '../../../components';
 import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
+import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
 import Page from '../Page';
-import ScoreFields, { scoreValues } from './ScoreFields';
+import ScoreFields from './ScoreFields';
 
 /**
  * The Result entry page, for a class or a solo session. An unsaved `prefill` or else the `saved` score fills the
- * fields, and `children` follow them.
+ * fields, and `children` follow them. A new lift starts from my `history` with the workout.
  */
-const ResultForm = ({ heading, detail, workout, saved, prefill, onSave, onDone, onDelete, children }) => {
+const ResultForm = ({ heading, detail, workout, saved, prefill, history, onSave, onDone, onDelete, children }) => {
   const { t } = useTranslation();
-  const confirm = useConfirm(scoreValues(saved));
-  const form = useEditForm(scoreInput(workout), scoreValues(prefill ?? saved), {
+  const { weightUnit: unit } = useMe().user;
+  const planned = ((workout.sets && history?.sets) ?? workout.sets ?? [{ reps: 1 }]).map((set) => ({ unit, ...set }));
+  const valuesOf = (score) => ({
+    ...typedValues(score),
+    sets: liftValues(score?.sets ?? saved?.sets, planned),
+    note: score?.note ?? saved?.note ?? '',
+  });
+  const confirm = useConfirm(valuesOf(saved));
+  const form = useEditForm(scoreFormInput(workout), valuesOf(prefill ?? saved), {
     isNew: Boolean(prefill) || !saved,
-    save: (_changes, score) => {
+    save: (_changes, { note, ...score }) => {
       // The timer's offer to keep going ends here.
       toast.hide();
-      onSave(score);
+      // Offline, the result may have a note that this phone has not seen. Only one that was shown can be taken off.
+      onSave(note || saved?.note ? { ...score, note } : score);
     },
     onDone,
   });
@@ -54,7 +65,11 @@ const ResultForm = ({ heading, detail, workout, saved, prefill, onSave, onDone, 
         </Text>
       </HeroCard>
       <Card>
-        <ScoreFields form={form} workout={workout} />
+        <ScoreFields
+          form={form}
+          workout={workout}
+          likelyLoads={saved ? [] : likelyLoads(planned, history?.last?.sets ?? [])}
+        />
       </Card>
       {children}
     </Page>

@@ -1,20 +1,13 @@
-import { formatDuration } from '@kettlehour/rules/typed';
+import { figuresOf } from '@kettlehour/rules/coaching/drafts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, Column, DurationField, FieldPair, TextField } from '../../../components';
 import { themedStyles } from '../../../src/theme';
+import NoteField from './NoteField';
+import SetFields from './SetFields';
 
-/** A form's starting values, from a score, a part of one, or nothing. */
-export const scoreValues = (score) => ({
-  scoreSec: score?.scoreSec == null ? '' : formatDuration(score.scoreSec),
-  rounds: String(score?.rounds ?? ''),
-  reps: String(score?.reps ?? ''),
-  capped: score?.capped ?? false,
-  rx: score?.rx ?? true,
-});
-
-/** The fields of a form that is checked by `scoreInput(workout)`. */
-const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound } }) => {
+/** The fields of a form that is checked by `scoreFormInput(workout)`. */
+const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound }, likelyLoads }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const capped = useWatch({ control: form.control, name: 'capped' });
@@ -22,7 +15,9 @@ const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound } }) => 
   const isTimed = scoreType === 'time';
 
   const renderFigures = () => {
-    if (scoreType === 'rounds_reps') {
+    const [name] = figuresOf({ scoreType }, { capped });
+    if (name === 'load') return <SetFields form={form} likely={likelyLoads} />;
+    if (name === 'rounds') {
       const hint = repsPerRound ? t('results.fields.perRound', { count: repsPerRound }) : undefined;
       return (
         <FieldPair>
@@ -31,11 +26,12 @@ const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound } }) => 
         </FieldPair>
       );
     }
-    if (isTimed && !capped) {
+    const label = t(`results.fields.${isTimed && capped ? 'repsAtCap' : scoreType}`);
+    if (name === 'scoreSec') {
       const large = { inputStyle: styles.figure, maxFontSizeMultiplier: 1.15 };
-      return <DurationField {...large} form={form} name="scoreSec" label={t('results.fields.time')} />;
+      return <DurationField tenths {...large} form={form} name={name} label={label} />;
     }
-    return <TextField {...figure} name="reps" label={t(`results.fields.${isTimed ? 'repsAtCap' : 'reps'}`)} />;
+    return <TextField {...figure} name={name} label={label} />;
   };
 
   return (
@@ -64,6 +60,7 @@ const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound } }) => 
           { value: false, title: t('results.score.scaled') },
         ]}
       />
+      <NoteField form={form} />
     </Column>
   );
 };
