@@ -108,6 +108,7 @@ test("every read that one morning's changes alter is told to the phone that show
   await follow(() => walkIn(ann));
   await follow(() => setAttendance(gym, seat, 'absent'));
   await follow(() => logResult(ann, past, 300));
+  await follow(() => logResult(ann, past, { scoreSec: 300, note: 'Banded' }));
   await follow(() => ann.patch(`${boxPath}/me`, { division: 'women' }));
   await follow(() => admin.patch(`/workouts/${past.workoutId}`, { title: 'Frankie' }));
   await follow(() => admin.patch(`/classes/${past.id}`, { type: 'Strength' }));

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
+import { anyScoreInput } from '@kettlehour/rules/inputs/results';
 import { queryOnce } from '../../dev/postgres.js';
 import { at } from '../../test/support/classes.js';
 import { createClient } from '../../test/support/client.js';
@@ -99,4 +100,10 @@ test('a series can be moved and made longer', async () => {
     items.map(({ start }) => start),
     ['2027-03-02', '2027-03-09', '2027-03-16'].map((date) => at('08:00', date)),
   );
+});
+
+test('a score that was kept with a timer session has its type', async () => {
+  const stored = await server.db.all`SELECT result FROM timer_sessions WHERE result IS NOT NULL`;
+  assert.ok(stored.length > 0);
+  for (const { result } of stored) assert.deepEqual(result, anyScoreInput.parse({ ...result, scoreType: undefined }));
 });

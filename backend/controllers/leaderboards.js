@@ -1,5 +1,5 @@
 import { startsWithin } from '@kettlehour/rules/classTimes';
-import { boardFor, summaryFor } from '@kettlehour/rules/leaderboard';
+import { boardFor, summaryFor, withMyNote } from '@kettlehour/rules/leaderboard';
 import { notFound } from '@kettlehour/rules/refusal';
 import {
   findClassWorkout,
@@ -10,11 +10,11 @@ import {
 
 export const showLeaderboard = async ({ db, user, params, query: { workoutId } }) => {
   const [scored, results] = await Promise.all([
-    findClassWorkout(db, params.id, workoutId),
+    findClassWorkout(db, { sessionId: params.id, workoutId, userId: user.id }),
     listBoardEntries(db, params.id, workoutId),
   ]);
   if (workoutId && !scored) throw notFound('workout');
-  return boardFor(user.id, scored ? results : [], scored?.workout);
+  return withMyNote(boardFor(user.id, scored ? results : [], scored?.workout), scored?.note);
 };
 
 export const showBoards = async ({ db, box, user, query }) => {

@@ -28,6 +28,9 @@ export const boardFor = (viewerId, results, workout) => {
   return { items, mine: mine ? { ...mine, gap: gapOf(mine, withBandsOf(workout, mine.division)) } : null };
 };
 
+/** A note is never on a row, so the viewer's own goes beside theirs. */
+export const withMyNote = ({ items, mine }, note) => ({ items, mine: mine && { ...mine, note } });
+
 /** The same board in brief. */
 export const summaryFor = (viewerId, results, workout) => {
   const { items, mine } = boardFor(viewerId, results, workout);

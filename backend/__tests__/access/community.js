@@ -31,7 +31,14 @@ export default {
   'POST /results': {
     allow: 'member',
     request: async (gym) => ({
-      body: { sessionId: (await finishedClass(gym)).id, userId: gym.member.id, capped: true, reps: 81, rx: true },
+      body: {
+        sessionId: (await finishedClass(gym)).id,
+        userId: gym.member.id,
+        capped: true,
+        reps: 81,
+        rx: true,
+        note: 'Banded',
+      },
     }),
   },
   'DELETE /classes/:id/results/:userId': {

@@ -17,7 +17,7 @@ const myClasses = (userId, now, range) => sql`
   SELECT c.id, c.box_id, c.type, c.coach_id, iso(c.starts_at) AS start, c.duration_min, c.capacity, c.workout_id,
     to_json(c.workout_ids) AS workout_ids, c.version, ${TALLY} AS tally,
     (SELECT time_zone FROM boxes WHERE id = c.box_id) AS time_zone,
-    (SELECT title FROM workouts WHERE id = c.workout_id) AS workout_title,
+    w.title AS workout_title, w.score_type,
     (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach,
     (SELECT ${NOTED_SCORE} FROM results r WHERE ${IS_MAIN_RESULT} AND r.user_id = mine.user_id) AS result,
     json_build_object('id', mine.id, 'sessionId', c.id, 'status', mine.status, 'waitPos', (
@@ -25,6 +25,7 @@ const myClasses = (userId, now, range) => sql`
       WHERE mine.status = 'waitlisted' AND ahead.session_id = c.id AND ahead.status = 'waitlisted'
         AND ahead.arrival <= mine.arrival)) AS my_booking
   FROM bookings mine, LATERAL (SELECT * FROM classes WHERE id = mine.session_id OFFSET 0) c
+    LEFT JOIN LATERAL (SELECT title, score_type FROM workouts WHERE id = c.workout_id OFFSET 0) w ON true
   WHERE ${isOnCalendar(userId, now)} AND ${range}
   ORDER BY mine.starts_at`;
 

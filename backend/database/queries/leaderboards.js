@@ -39,8 +39,11 @@ export const listBoardEntriesBetween = (db, boxId, { from, before }, workoutId) 
     ORDER BY r.arrival`;
 };
 
-export const findClassWorkout = (db, sessionId, workoutId) => db.one`
-  SELECT ${WORKOUT} AS workout FROM classes c JOIN workouts w ON w.id = ${partOrMain(workoutId)}
+/** With the `note` on that viewer's own result. */
+export const findClassWorkout = (db, { sessionId, workoutId, userId }) => db.one`
+  SELECT ${WORKOUT} AS workout,
+    (SELECT note FROM results WHERE session_id = c.id AND user_id = ${userId} AND workout_id = w.id)
+  FROM classes c JOIN workouts w ON w.id = ${partOrMain(workoutId)}
   WHERE c.id = ${sessionId} AND w.id = ANY(c.workout_ids)`;
 
 export const listScoredClasses = (db, boxId, { from, before }) => db.all`

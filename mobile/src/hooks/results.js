@@ -1,6 +1,6 @@
 import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { boardFor } from '@kettlehour/rules/leaderboard';
+import { boardFor, withMyNote } from '@kettlehour/rules/leaderboard';
 import { showsWith } from '@kettlehour/rules/parts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { scoreFrom } from '@kettlehour/rules/scores';
@@ -70,10 +70,12 @@ export const useLeaderboard = (sessionId, session) => {
     const stored = query.data?.items.every(fits) ? query.data : undefined;
     if (!unsynced || unsynced.state === 'refused') return stored;
     const { score } = unsynced.data;
-    if (!fits({ ...unsynced.data, ...score }) || isSameScore(score, stored?.mine)) return stored;
+    if (!fits({ ...unsynced.data, ...score })) return stored;
+    const { note = stored?.mine?.note } = score ?? {};
+    if (isSameScore(score, stored?.mine)) return withMyNote(stored, note);
     const others = stored?.items.filter(({ userId }) => userId !== user.id) ?? [];
     const mine = score ? [{ ...score, userId: user.id, athlete: user, isPublic }] : [];
-    return boardFor(user.id, [...others, ...mine], workout);
+    return withMyNote(boardFor(user.id, [...others, ...mine], workout), note);
   }, [query.data, unsynced, workout, user, isPublic]);
 
   return { query, board, unsynced };

@@ -1,3 +1,4 @@
+import { magnitudeOf } from '@kettlehour/rules/progress/units';
 import { bandUnitOf } from '@kettlehour/rules/scores';
 import { SCORE_UNITS } from '@kettlehour/rules/scoreTypes';
 import { LOAD_UNITS } from '@kettlehour/rules/sets';
@@ -10,18 +11,23 @@ export const LOAD_UNIT_OPTIONS = LOAD_UNITS.map((value) => ({ value, title: valu
 
 export const formatRx = ({ rx }) => i18n.t(rx ? 'results.score.rx' : 'results.score.scaled');
 
-/** A threshold of a workout's bands, or any other figure in their unit. */
-const formatScoreValue = (value, workout) => SCORE_UNITS[bandUnitOf(workout)].text(value);
+/** A figure in the unit of a workout's bands. A load in another `weightUnit` is rounded up, so that it is enough. */
+const formatScoreValue = (value, workout, weightUnit) => {
+  const unit = bandUnitOf(workout);
+  if (!weightUnit || weightUnit === unit || !LOAD_UNITS.includes(unit)) return SCORE_UNITS[unit].text(value);
+  const tenths = magnitudeOf({ value, unit }) / magnitudeOf({ value: 0.1, unit: weightUnit });
+  return SCORE_UNITS[weightUnit].text(Math.ceil(tenths) / 10);
+};
 
 /** "Elite 3:00". */
-export const formatThreshold = (band, workout) =>
-  `${i18n.t(`common.bands.${band}`)} ${formatScoreValue(workout.bands[band], workout)}`;
+export const formatThreshold = (band, workout, weightUnit) =>
+  `${i18n.t(`common.bands.${band}`)} ${formatScoreValue(workout.bands[band], workout, weightUnit)}`;
 
-/** "50 s", "1:20" or "48 reps". */
-export const formatGap = (gap, workout) =>
+/** "0.3 s", "1:20", "48 reps" or "2.5 kg". */
+export const formatGap = (gap, workout, weightUnit) =>
   bandUnitOf(workout) === 'seconds' && gap < 60
     ? i18n.t('results.score.seconds', { count: gap })
-    : formatScoreValue(gap, workout);
+    : formatScoreValue(gap, workout, weightUnit);
 
 /** "1st", "12th" or "23rd". */
 export const formatPlace = (place) => moment.localeData().ordinal(place);

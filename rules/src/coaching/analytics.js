@@ -27,7 +27,7 @@ export const averageScore = (scores, workout) => {
     return { scoreType, rounds: mean(({ rounds }) => rounds, 1), reps: mean(({ reps }) => reps, 0) };
   // Times in whole seconds have no tenths to average.
   const isWhole = finishers.every(({ scoreSec }) => Number.isInteger(scoreSec));
-  const value = mean((score) => scoreValue(score, workout), isWhole ? 0 : SCORE_UNITS[unit].decimals);
+  const value = mean((score) => scoreValue(score, workout), isWhole ? 0 : Math.min(SCORE_UNITS[unit].decimals, 1));
   return { scoreType, ...SCORE_TYPES[scoreType].figuresAt(value, workout) };
 };
 

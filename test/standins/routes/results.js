@@ -5,7 +5,7 @@ import { isSameScore, removalRefusal } from '@kettlehour/rules/coaching/roster';
 import { EVENTS } from '@kettlehour/rules/events';
 import { boardsQuery, leaderboardQuery } from '@kettlehour/rules/inputs/community';
 import { anyScoreInput, resultInput, resultRemovalInput, scoreInput } from '@kettlehour/rules/inputs/results';
-import { boardFor, summaryFor } from '@kettlehour/rules/leaderboard';
+import { boardFor, summaryFor, withMyNote } from '@kettlehour/rules/leaderboard';
 import { notFound, parseInput } from '@kettlehour/rules/refusal';
 import { compareScores } from '@kettlehour/rules/scores';
 import { dateIn } from '@kettlehour/rules/time';
@@ -101,7 +101,9 @@ const showLeaderboard = ({ world, user, params, query }) => {
   const session = byId(world.classes, params.id);
   const workoutId = query.workoutId ?? session.workoutId;
   if (workoutId && !session.workoutIds.includes(workoutId)) throw notFound('workout');
-  return boardFor(user.id, boardEntriesOf(world, session, workoutId), byId(world.workouts, workoutId));
+  const board = boardFor(user.id, boardEntriesOf(world, session, workoutId), byId(world.workouts, workoutId));
+  const own = world.results.filter(isOf(session.id, user.id)).find((result) => result.workoutId === workoutId);
+  return withMyNote(board, own?.note);
 };
 
 const showBoards = ({ world, user, box, query }) => ({

@@ -48,8 +48,11 @@ const ClassAnalytics = ({ session, rows }) => {
       <FigureTiles
         figures={[
           { value: formatPercent(attendance), label: t('coach.analytics.attendance') },
-          { value: averages.rx && formatScore(averages.rx), label: t('coach.analytics.averageRx') },
-          { value: averages.scaled && formatScore(averages.scaled), label: t('coach.analytics.averageScaled') },
+          { value: averages.rx && formatScore(averages.rx, user.weightUnit), label: t('coach.analytics.averageRx') },
+          {
+            value: averages.scaled && formatScore(averages.scaled, user.weightUnit),
+            label: t('coach.analytics.averageScaled'),
+          },
         ]}
       />
       {cappedCount > 0 && (

@@ -1,5 +1,6 @@
 import { typedValues } from '@kettlehour/rules/coaching/drafts';
 import { scoreFormInput } from '@kettlehour/rules/inputs/results';
+import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
 import { liftValues, likelyLoads } from '@kettlehour/rules/setEntry';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -63,6 +64,7 @@ const ResultForm = ({ heading, detail, workout, saved, prefill, history, onSave,
         <Text variant="title" tone="onHero">
           {heading}
         </Text>
+        {workout.sets && <Text tone="onHeroSoft">{formatPlannedSets(workout.sets)}</Text>}
       </HeroCard>
       <Card>
         <ScoreFields

@@ -29,6 +29,7 @@ const EntryResult = ({ entry }) => {
       </Tap>
     );
   }
+  if (entry.scoreType === 'none') return null;
   if (!hasStarted(entry, now) || resultRefusal({ session: entry, status: myBooking.status, now })) return null;
   return (
     <ActionButton

@@ -22,12 +22,12 @@ export const FEATS = {
     const title = i18n.t(`community.feed.pr.${pr.kind}`, { name: movement.name });
     return { ...CATEGORY_LOOKS[movement.category], title, detail: margin, figure: value };
   },
-  podium: ({ sessionId, type, start, place, workoutTitle, score }, { box }) => ({
+  podium: ({ sessionId, type, start, place, workoutTitle, score }, { box, user }) => ({
     icon: 'trophy',
     tone: medalTone(place),
     title: i18n.t('community.feed.placeIn', { place: formatPlace(place), title: workoutTitle }),
     detail: `${timeIn(start, box.timeZone)} ${type} · ${formatRx(score)}`,
-    figure: formatScore(score),
+    figure: formatScore(score, user.weightUnit),
     opens: ['Leaderboard', { sessionId }],
   }),
   champion: (champion) => ({

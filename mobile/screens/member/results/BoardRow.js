@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row, Text, useIsNarrow } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
 import RankRow from './RankRow';
@@ -9,6 +10,7 @@ import Figure from './Figure';
 const BoardRow = ({ row, count }) => {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow(360);
+  const score = formatScore(row, useMe().user.weightUnit);
   const standard = (
     <Text variant="meta" tone="inkSoft">
       {formatRx(row)}
@@ -18,7 +20,7 @@ const BoardRow = ({ row, count }) => {
     <RankRow
       row={row}
       count={count}
-      spoken={[formatScore(row), formatRx(row), row.band && t(`common.bands.${row.band}`)]}
+      spoken={[score, formatRx(row), row.band && t(`common.bands.${row.band}`)]}
       detail={
         <Row wrap gap={6} style={styles.detail}>
           <BandPill band={row.band} />
@@ -27,7 +29,7 @@ const BoardRow = ({ row, count }) => {
       }
     >
       <Column style={styles.score}>
-        <Figure text={formatScore(row)} style={row.capped && isNarrow && styles.stacked} />
+        <Figure text={score} style={row.capped && isNarrow && styles.stacked} />
         {isNarrow && standard}
       </Column>
     </RankRow>

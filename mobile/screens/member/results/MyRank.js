@@ -1,23 +1,28 @@
 import { withBandsOf } from '@kettlehour/rules/divisions';
-import { bandAbove, bandProgress } from '@kettlehour/rules/scores';
+import { bandAbove, bandProgress, isVoid } from '@kettlehour/rules/scores';
+import { topSetOf } from '@kettlehour/rules/sets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, HeroCard, IconButton, Meter, Row, Text } from '../../../components';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatGap, formatPlace, formatRx, formatScore, formatThreshold } from '../../../src/utils/scoreText';
+import ResultDetails from '../../common/results/ResultDetails';
 import Figure from './Figure';
 
 const MyRank = ({ mine, count, workout: written, onEdit }) => {
   const { t } = useTranslation();
   const workout = withBandsOf(written, mine.division);
   const { bands } = workout;
+  // My lift reads in the unit that I logged it in.
+  const unit = mine.sets && (topSetOf(mine.sets) ?? mine.sets[0]).unit;
   const bandName = (band) => t(`common.bands.${band}`);
   const isDeveloping = mine.band === 'in_development';
 
   const describeGap = () => {
     if (mine.capped) return t('results.board.beatCap');
+    if (isVoid(mine)) return t('results.board.makeLift');
     if (mine.gap === null) return t('results.board.topBand');
-    return t('results.board.gap', { gap: formatGap(mine.gap, workout), band: bandName(bandAbove(mine.band)) });
+    return t('results.board.gap', { gap: formatGap(mine.gap, workout, unit), band: bandName(bandAbove(mine.band)) });
   };
 
   return (
@@ -48,15 +53,16 @@ const MyRank = ({ mine, count, workout: written, onEdit }) => {
           )}
         </Column>
       </Row>
+      <ResultDetails result={mine} tone="onHeroSoft" />
       {bands && (
-        <Column gap={8}>
+        <Column gap={8} style={styles.meter}>
           <Meter tone="onHero" share={bandProgress(mine, workout)} />
           <Row>
             <Text variant="detail" tone="onHeroSoft" grow>
-              {isDeveloping ? '' : formatThreshold('advanced', workout)}
+              {isDeveloping ? '' : formatThreshold('advanced', workout, unit)}
             </Text>
             <Text variant="detail" tone="onHeroSoft">
-              {formatThreshold(isDeveloping ? 'advanced' : 'elite', workout)}
+              {formatThreshold(isDeveloping ? 'advanced' : 'elite', workout, unit)}
             </Text>
           </Row>
         </Column>
@@ -65,6 +71,11 @@ const MyRank = ({ mine, count, workout: written, onEdit }) => {
   );
 };
 
-const styles = StyleSheet.create({ card: { gap: 2 }, edit: { margin: -14 }, end: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  card: { gap: 2 },
+  meter: { marginTop: 4 },
+  edit: { margin: -14 },
+  end: { textAlign: 'right' },
+});
 
 export default MyRank;

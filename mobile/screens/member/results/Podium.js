@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Column, HeroCard, Icon, Text } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
 import { themedStyles, useTheme } from '../../../src/theme';
 import { formatPlace, formatRx, formatScore } from '../../../src/utils/scoreText';
 import { medalTone } from './RankMark';
@@ -19,7 +20,8 @@ const Step = ({ place, height, face, row }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const medal = useTheme().colors[medalTone(place)];
-  const who = row ? `${row.athlete.name}, ${formatScore(row)}` : t('results.board.openStep');
+  const { weightUnit } = useMe().user;
+  const who = row ? `${row.athlete.name}, ${formatScore(row, weightUnit)}` : t('results.board.openStep');
   return (
     <Column grow gap={2} accessible role="group" aria-label={`${formatPlace(place)}, ${who}`} style={styles.step}>
       {row ? (
@@ -30,7 +32,7 @@ const Step = ({ place, height, face, row }) => {
               {line}
             </Text>
           ))}
-          <Figure text={formatScore(row)} tone="onHero" center />
+          <Figure text={formatScore(row, weightUnit)} tone="onHero" center />
           <Text variant="meta" tone="onHeroSoft">
             {formatRx(row)}
           </Text>

@@ -7,6 +7,7 @@ import { Callout, Empty, isGone, Loaded, Skeleton } from '../../../components';
 import { usePart } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useReadAgain } from '../../../src/hooks/freshness';
+import { useMyHistory } from '../../../src/hooks/logbook';
 import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/hooks/results';
 import { celebrateIfPr } from '../../../src/stores/newResult';
 import { reportQueued } from '../../../src/stores/reportQueued';
@@ -28,6 +29,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
   const classQuery = usePart(sessionId, workoutId);
   const session = classQuery.data;
   const { query, board, unsynced } = useLeaderboard(sessionId, session);
+  const history = useMyHistory(session?.workout, sessionId);
   const isChecking = useReadAgain(query);
   const status = session?.myBooking?.status;
   const refusal =
@@ -82,6 +84,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
       detail={`${formatShortDay(dateIn(start, timeZone))} · ${timeIn(start, timeZone)} ${type}`}
       workout={workout}
       saved={mine}
+      history={history}
       prefill={timed ? prefillOf(timed, workout) : typedBefore}
       onSave={handleSave}
       onDone={() => (refusal ? navigation.popTo('TimerHistory') : navigation.popTo('Leaderboard', partParams(session)))}

@@ -13,11 +13,14 @@ const ClassComposer = ({ sessionId, workoutId, style }) => {
   const { t } = useTranslation();
   const classQuery = usePart(sessionId, workoutId);
   const session = classQuery.data;
+  const { user } = useMe();
   const box = useBoxOf(session);
   const { query, board } = useLeaderboard(sessionId, session);
   const isChecking = useReadAgain(query);
   if (session && board) {
-    return <Composer subject={classSubject({ session, board, box })} firstStyle={style} isChecking={isChecking} />;
+    return (
+      <Composer subject={classSubject({ session, board, box, user })} firstStyle={style} isChecking={isChecking} />
+    );
   }
   return (
     <Page title={t('share.title')}>

@@ -1,5 +1,8 @@
+import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
+import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import i18n from '../../../src/i18n';
 import { formatDate, formatMonth } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { nameOf } from '../../../src/utils/personText';
 import { formatPlace, formatRx, formatRank } from '../../../src/utils/scoreText';
 import { medalTone } from '../results/RankMark';
@@ -10,7 +13,7 @@ const UNFINISHED_END = /( ·|,)[^·,]{0,24}$| \S*$/;
 const t = (key, values) => i18n.t(`share.card.${key}`, values);
 
 const noteOf = (description) => {
-  const note = (description ?? '').trim().replace(/(:?)\s*\n\s*/g, (_, colon) => (colon ? ': ' : ' · '));
+  const note = description.trim().replace(/(:?)\s*\n\s*/g, (_, colon) => (colon ? ': ' : ' · '));
   return note.length > NOTE_LENGTH ? `${note.slice(0, NOTE_LENGTH).replace(UNFINISHED_END, '')}…` : note;
 };
 
@@ -39,17 +42,18 @@ const withFeat = (heading, { athlete, figure, figureLabel, facts, ...rest }) => 
 const fact = (key, value, phrase = value) => ({ label: t(`labels.${key}`), value: String(value), phrase });
 
 const resultCard = (subject) => {
+  const { workout } = subject;
   const { athlete, score, rx, band, place, outOf } = subject.result;
   return withFeat(classHeading(subject), {
     athlete,
     figure: score,
-    figureLabel: t(`labels.${subject.workout.scoreType}`),
+    figureLabel: SCORE_TYPES[workout.scoreType].title,
     facts: [
       fact('division', formatRx({ rx })),
       band && fact('band', band),
       outOf > 1 && fact('place', formatRank(place, outOf)),
     ].filter(Boolean),
-    note: noteOf(subject.workout.description),
+    note: noteOf(joinWithDots(workout.sets && formatPlannedSets(workout.sets), workout.description)),
   });
 };
 
