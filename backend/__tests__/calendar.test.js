@@ -55,7 +55,7 @@ test('a month holds my live bookings as the schedule shows them, with my result'
     ],
   );
   assert.deepEqual(
-    items.map(({ date, timeZone, result, ...shared }) => shared),
+    items.map(({ date, timeZone, result, scoreType, ...shared }) => shared),
     (await readSchedule(gym, athlete)).filter((item) => item.myBooking).map(({ faces, seriesId, ...shared }) => shared),
   );
   assert.deepEqual(await monthOf(gym.member), []);

@@ -72,7 +72,12 @@ const BandFields = ({ form }) => {
       <Field hint={t(`admin.workoutForm.bandsHint.${scoreType}`)}>
         <Thresholds form={form} name="bands" unit={unit} />
         {scoreType === 'load' && (
-          <ChoiceField form={form} name="bandUnit" label={t('admin.workoutForm.bandUnit')} options={LOAD_UNIT_OPTIONS} />
+          <ChoiceField
+            form={form}
+            name="bandUnit"
+            label={t('admin.workoutForm.bandUnit')}
+            options={LOAD_UNIT_OPTIONS}
+          />
         )}
       </Field>
       <DivisionBands form={form} unit={unit} />
