@@ -9,11 +9,9 @@ export const classSubject = ({ session, board: { items, mine }, box, user }) => 
   boxName: box.name,
   date: dateIn(session.start, box.timeZone),
   workout: session.workout,
-<<<<<<< HEAD
-  podium: items.filter(({ place }) => place && session.workoutId === session.mainId).map(lineOf),
-=======
-  podium: items.filter(({ place }) => place).map((row) => lineOf(row, user.weightUnit)),
->>>>>>> dee8f4b (Show loads in the viewer's unit, and a result's note to its athlete and the staff)
+  podium: items
+    .filter(({ place }) => place && session.workoutId === session.mainId)
+    .map((row) => lineOf(row, user.weightUnit)),
   result: mine && {
     ...lineOf(mine),
     band: mine.band && i18n.t(`common.bands.${mine.band}`),
