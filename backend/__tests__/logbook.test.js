@@ -102,6 +102,18 @@ test('a solo result is an entry until it is deleted or becomes a class’s', asy
   assert.deepEqual([await historyOf('Fran'), await cardLines()], [[341, 372], ['Fran time 341 +31']]);
 });
 
+test('a session that is unlinked from its class has an entry of its own only once their scores differ', async () => {
+  const run = timedSession('Fran', 372, '2027-03-01');
+  const session = await train(1, 372);
+  const { id } = await saveSession(ann, { ...run, sessionId: session.id });
+  await ann.put(`/timer-sessions/${id}`, run);
+  assert.deepEqual(await historyOf('Fran'), [372]);
+  await logResult(ann, session, 400);
+  assert.deepEqual(await historyOf('Fran'), [372, 400]);
+  await ann.delete(`/classes/${session.id}/results/${ann.id}`);
+  assert.deepEqual(await historyOf('Fran'), [372]);
+});
+
 test('entries outlive a closed box, where a timed result is still one entry', async () => {
   const run = timedSession('Fran', 372, '2027-03-01');
   const { id } = await saveSession(ann, { ...run, sessionId: (await train(1, { scoreSec: 372, note: 'Hot' })).id });

@@ -66,6 +66,21 @@ test('people sign in with their passwords, and read what they read before', asyn
   }
 });
 
+test('stored results are in the logbook under their benchmarks, with no new PR or card', async () => {
+  const cole = await signIn('cole@example.com');
+  const names = new Map((await cole.get('/movements')).items.map(({ id, name }) => [id, name]));
+  const results = (await cole.get('/logbook')).items.filter(({ source }) => source !== 'typed');
+  assert.deepEqual(
+    results.map(({ source, title, movementId, scoreType }) => [source, title, names.get(movementId), scoreType]),
+    [
+      ['class', 'Fran', 'Fran', 'time'],
+      ['solo', 'Grace', 'Grace', 'time'],
+    ],
+  );
+  const counts = await countRows(server.databaseUrl);
+  for (const table of ['scoring_prs', 'feed_items']) assert.equal(counts[table], releasedCounts[table]);
+});
+
 test('a write that is repeated across the upgrade gets its stored reply', async () => {
   for (const { email, path, body, key, status, answer } of RELEASED_ANSWERS.replies) {
     const reply = await (await signIn(email)).send('POST', path, body, { 'Idempotency-Key': key });

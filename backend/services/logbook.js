@@ -4,7 +4,12 @@ import { chunksOf, groupBy } from '@kettlehour/rules/lists';
 import { classEntry, soloEntry } from '@kettlehour/rules/logbook/entries';
 import { dateIn } from '@kettlehour/rules/time';
 import { deleteEntries, findEntryOf, insertRemovals, moveEntries, upsertEntry } from '../database/queries/logbook.js';
-import { isLoggedWithClass, listAthleteIds, listResultsToLog } from '../database/queries/loggedResults.js';
+import {
+  isLoggedWithClass,
+  listAthleteIds,
+  listResultsToLog,
+  listUnlinkedSessions,
+} from '../database/queries/loggedResults.js';
 import { listMovementNames } from '../database/queries/movements.js';
 import { lockLogs } from '../database/queries/personalLogs.js';
 import { rescore } from './prs.js';
@@ -45,10 +50,22 @@ const follow = async (tx, { userId, originId, loggedAt }, wanted) => {
   return [earlier, wanted];
 };
 
+const followSession = async (tx, session, movements) => {
+  const entry = soloEntry(session, movements);
+  const origin = { userId: session.userId, originId: session.id, loggedAt: tx.now };
+  return follow(tx, origin, entry && !(await isLoggedWithClass(tx, session)) && entry);
+};
+
 const changeLogbook = async (tx, userId, change) => {
   tx.sendAhead(lockLogs(tx, userId));
-  const changed = await change(await listMovementNames(tx, userId));
-  if (changed.length > 0) await rescore(tx, userId, changed);
+  const movements = await listMovementNames(tx, userId);
+  const changed = await change(movements);
+  if (changed.length === 0) return;
+  const classIds = changed.flatMap(({ sessionId }) => sessionId ?? []);
+  for (const session of await listUnlinkedSessions(tx, userId, classIds)) {
+    changed.push(...(await followSession(tx, session, movements)));
+  }
+  await rescore(tx, userId, changed);
 };
 
 const listDatedResults = async (tx, scope) =>
@@ -88,8 +105,4 @@ export const logWorkoutEdit = async (tx, boxId, before, workout) => {
 };
 
 export const logTimerSession = (tx, session) =>
-  changeLogbook(tx, session.userId, async (movements) => {
-    const entry = soloEntry(session, movements);
-    const origin = { userId: session.userId, originId: session.id, loggedAt: tx.now };
-    return follow(tx, origin, entry && !(await isLoggedWithClass(tx, session)) && entry);
-  });
+  changeLogbook(tx, session.userId, (movements) => followSession(tx, session, movements));

@@ -44,9 +44,11 @@ const TABLES = `
     PRIMARY KEY (user_id, version)
   );
 
-  -- Stays when a session loses its class, whose entry still stands for both.
+  -- Stays when a session loses its class, whose entry stands for both while their scores agree.
   ALTER TABLE timer_sessions ADD last_session_id uuid;
   UPDATE timer_sessions SET last_session_id = session_id WHERE session_id IS NOT NULL;
+  CREATE INDEX timer_sessions_unlinked ON timer_sessions (last_session_id)
+    WHERE session_id IS NULL AND last_session_id IS NOT NULL;
 
   UPDATE feed_items SET pr_key = regexp_replace(pr_key, '/(1rm|max_weight)/', '/load/') WHERE pr_key IS NOT NULL;
   CREATE INDEX feed_without_pr ON feed_items (user_id) WHERE kind = 'pr' AND pr_entry_id IS NULL`;

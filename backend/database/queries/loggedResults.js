@@ -23,12 +23,16 @@ export const listResultsToLog = (db, { sessionIds, workoutId, userIds }) => db.a
 export const listAthleteIds = async (db, workoutId) =>
   (await db.all`SELECT DISTINCT user_id FROM results WHERE workout_id = ${workoutId}`).map(({ userId }) => userId);
 
+export const listUnlinkedSessions = (db, userId, sessionIds) => db.all`
+  SELECT id, user_id, date, title, result FROM timer_sessions
+  WHERE last_session_id = ANY(${sessionIds}) AND session_id IS NULL AND user_id = ${userId}`;
+
 /** Whether a timer session that has lost its class is in the logbook as that class's result. */
 export const isLoggedWithClass = async (db, { userId, id }) =>
   Boolean(
     await db.one`
       SELECT e.id FROM timer_sessions t JOIN logbook_entries e ON e.user_id = t.user_id
         AND e.date BETWEEN t.date - 7 AND t.date + 7 AND e.session_id = t.last_session_id
-        AND e.score -> 'scoreType' = t.result -> 'scoreType'
+        AND e.score @> (t.result - 'note')
       WHERE t.user_id = ${userId} AND t.id = ${id} LIMIT 1`,
   );
