@@ -18,7 +18,10 @@ const countTaps = async (page) => {
   return () => taps.length;
 };
 
-test('a 5 × 5 takes two taps and its weight, and at the retest three taps and no typing', async ({ server, openApp }) => {
+test('a 5 × 5 takes two taps and its weight, and at the retest three taps and no typing', async ({
+  server,
+  openApp,
+}) => {
   const gym = await server.createGym();
   const [ann] = await addRivals(server, gym, 'Ann Berg');
   const first = await createScoredClass(gym, [ann], { workout: SQUAT });
@@ -28,7 +31,7 @@ test('a 5 × 5 takes two taps and its weight, and at the retest three taps and n
   const taps = await countTaps(page);
   await button(page, 'Log your result').click();
   await expect(field(page, 'Set 1, weight')).toBeFocused();
-  await page.keyboard.type('100');
+  await page.keyboard.insertText('100');
   await button(page, 'Save result').click();
   await expect.poll(async () => (await readBoard(ann, first)).mine?.sets).toEqual(Array(5).fill(lifted(5, 100)));
   expect(taps()).toBe(2);
@@ -45,10 +48,16 @@ test('a 5 × 5 takes two taps and its weight, and at the retest three taps and n
   expect(retestTaps()).toBe(3);
 });
 
-test('a climbing lift with a miss and a note ranks among pounds, and is shared without the note', async ({ server, openApp }) => {
+test('a climbing lift with a miss and a note ranks among pounds, and is shared without the note', async ({
+  server,
+  openApp,
+}) => {
   const gym = await server.createGym();
   const athletes = await addRivals(server, gym, LONG_NAME, 'Cy Moss', 'Ann Berg');
-  const workout = workoutOf('Strict Press', 'strength', 'load', { sets: '5-5-3-3-1', bands: { elite: 70, advanced: 50 } });
+  const workout = workoutOf('Strict Press', 'strength', 'load', {
+    sets: '5-5-3-3-1',
+    bands: { elite: 70, advanced: 50 },
+  });
   await runClass(gym, athletes, [{ sets: [lifted(1, 225, 'lb')] }, { sets: [missed(1, 80)] }], { workout });
   const page = await openApp(athletes[2]);
   await openClass(page);
@@ -79,17 +88,21 @@ test('a climbing lift with a miss and a note ranks among pounds, and is shared w
   await checkScreen(page, 'lift-share');
 });
 
-test('a coach types loads in pounds down the column, and reads an athlete’s sets and note', async ({ server, openApp }) => {
+test('a coach types loads in pounds down the column, and reads an athlete’s sets and note', async ({
+  server,
+  openApp,
+}) => {
   const gym = await server.createGym();
   const athletes = await addRivals(server, gym, 'Ann Berg', 'Bo Lund', LONG_NAME);
   const own = { sets: Array(5).fill(lifted(5, 102.5)), note: 'Left knee sore' };
   const session = await runClass(gym, athletes, [own], { workout: SQUAT, coachId: gym.coach.id });
   const page = await openApp(gym.coach, { mode: 'coach' });
   await button(page, 'Open roster').click();
+  await button(page, 'Check in all').click();
   await field(page, 'Weight for Bo Lund').fill('225');
   await button(page, 'In kg. Change the unit').click();
   await button(page, 'Next').click();
-  await page.keyboard.type('135');
+  await page.keyboard.insertText('135');
   await choose(page, 'Scaled');
   await checkScreen(page, 'lift-roster');
   await button(page, 'Done').click();
@@ -114,15 +127,17 @@ test('a 500 m row is typed with tenths, by an athlete and by the coach', async (
   const page = await openApp(ann);
   await openClass(page);
   await button(page, 'Log your result').click();
-  await field(page, 'Time, minutes').pressSequentially('1');
-  await field(page, 'Time, seconds').pressSequentially('38,4');
+  await field(page, 'Time, minutes').fill('1');
+  await field(page, 'Time, seconds').fill('38,4');
   await checkScreen(page, 'tenths-entry');
   await button(page, 'Save result').click();
 
   const desk = await openApp(gym.coach, { mode: 'coach' });
   await button(desk, 'Open roster').click();
   await text(desk, 'Bo Lund').first().click();
-  await field(desk, 'Time for Bo Lund').pressSequentially('138.1');
+  await field(desk, 'Time for Bo Lund').click();
+  await expect(text(desk, 'Type 507 for 5:07')).toBeVisible();
+  await desk.keyboard.type('138.1');
   await button(desk, 'Done').click();
   await button(desk, 'Post 1 result').click();
   await expect(text(page, '1:38.1')).toBeVisible();

@@ -31,7 +31,14 @@ const shared = ({ coach }) => ({ type: 'Strength', coachId: coach.id, durationMi
 const oneClass = async (gym) => ({ ...shared(gym), start: at('19:00'), workoutId: (await createWorkout(gym)).id });
 const PATTERN = { weekdays: [1, 3], times: ['06:00', '18:00'], until: '2027-03-22' };
 const following = () => ({ query: { scope: 'following' } });
-const WORKOUT = { ...BENCHMARKS.find(({ title }) => title === 'Helen'), workSec: 60, restSec: 30 };
+const WORKOUT = {
+  ...BENCHMARKS.find(({ title }) => title === 'Helen'),
+  workSec: 60,
+  restSec: 30,
+  movementId: null,
+  sets: [{ reps: 5, percent: 75 }],
+  bandUnit: 'kg',
+};
 
 export default {
   'GET /boxes/:id/schedule': { allow: 'member', request: () => ({ query: { from: MONDAY, to: MONDAY } }) },

@@ -34,12 +34,13 @@ export const meters = (min) =>
     whole(min, 999999),
   );
 
-const weight = (min, max) => decimal(min, max).transform((value) => rounded(value, 2));
+/** To two decimals. */
+export const amount = (min, max) => decimal(min, max).transform((value) => rounded(value, 2));
 
 /** By unit. */
-export const LOADS = { kg: weight(0.25, 600), lb: weight(0.5, 1320) };
+export const LOADS = { kg: amount(0.25, 600), lb: amount(0.5, 1320) };
 
-export const anyLoad = weight(0.25, 1320);
+export const anyLoad = amount(0.25, 1320);
 
 export const listOfSets = (set, shape = 'Enter a set') =>
   z.array(set, shape).min(1, 'Enter a set').max(MAX_SETS, `Use at most ${MAX_SETS} sets`);

@@ -1,16 +1,12 @@
 import { z } from 'zod';
 import { ENTRY_KINDS, KINDS, MOVEMENT_KINDS } from '../progress/kinds.js';
 import { CATEGORIES } from '../progress/movements.js';
-import { rounded } from '../progress/units.js';
 import { badInput } from '../refusal.js';
-import { date, decimal, id, line, oneOf, optional, scoreTime, whole } from './fields.js';
-import { meters } from './figures.js';
-
-const amount = (min, max) => decimal(min, max).transform((value) => rounded(value, 2));
+import { date, id, line, oneOf, optional, scoreTime, whole } from './fields.js';
+import { amount, LOADS, meters } from './figures.js';
 
 const PR_VALUES = {
-  kg: amount(0.25, 600),
-  lb: amount(0.5, 1320),
+  ...LOADS,
   reps: whole(1, 5000),
   s: scoreTime(24 * 3600),
   m: meters(1),

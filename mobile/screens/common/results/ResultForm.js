@@ -13,11 +13,12 @@ import ScoreFields from './ScoreFields';
 
 /**
  * The Result entry page, for a class or a solo session. An unsaved `prefill` or else the `saved` score fills the
- * fields, and `children` follow them. A new lift starts from my `history` with the workout.
+ * fields, and `children` go beside them. A new lift starts from my `history` with the workout.
  */
 const ResultForm = ({ heading, detail, workout, saved, prefill, history, onSave, onDone, onDelete, children }) => {
   const { t } = useTranslation();
   const { weightUnit: unit } = useMe().user;
+  const isLift = workout.scoreType === 'load';
   const planned = ((workout.sets && history?.sets) ?? workout.sets ?? [{ reps: 1 }]).map((set) => ({ unit, ...set }));
   const valuesOf = (score) => ({
     ...typedValues(score),
@@ -66,6 +67,8 @@ const ResultForm = ({ heading, detail, workout, saved, prefill, history, onSave,
         </Text>
         {workout.sets && <Text tone="onHeroSoft">{formatPlannedSets(workout.sets)}</Text>}
       </HeroCard>
+      {/* Under a list of sets, they would be out of sight. */}
+      {isLift && children}
       <Card>
         <ScoreFields
           form={form}
@@ -73,7 +76,7 @@ const ResultForm = ({ heading, detail, workout, saved, prefill, history, onSave,
           likelyLoads={saved ? [] : likelyLoads(planned, history?.last?.sets ?? [])}
         />
       </Card>
-      {children}
+      {!isLift && children}
     </Page>
   );
 };
