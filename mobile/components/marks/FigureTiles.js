@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { themedStyles } from '../../src/theme';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
+import useIsNarrow from '../basics/useIsNarrow';
 
 const SMALL = { size: 20, maxFontSizeMultiplier: 1 };
 
@@ -11,6 +12,8 @@ const FigureTiles = ({ figures }) => {
   const isChoice = figures.some(({ onPress }) => onPress);
   const Tile = isChoice ? Tap : View;
   const isCrowded = figures.length > 4;
+  const hasLongFigure = figures.some(({ value }) => String(value ?? '').length > 6);
+  const size = useIsNarrow() && hasLongFigure ? 22 : 28;
   return (
     <View role={isChoice ? 'radiogroup' : undefined} style={[styles.tiles, isCrowded && styles.crowded]}>
       {figures.map(({ value, label, chosen, onPress }) => (
@@ -21,7 +24,7 @@ const FigureTiles = ({ figures }) => {
           {...(isChoice ? { role: 'radio', 'aria-checked': chosen, onPress } : { role: 'group' })}
           style={[styles.tile, chosen && styles.chosen]}
         >
-          <Text variant="figure" tone="highlight" size={28} lines={1} {...(isCrowded && SMALL)}>
+          <Text variant="figure" tone="highlight" size={size} lines={1} {...(isCrowded && SMALL)}>
             {value ?? '–'}
           </Text>
           <Text variant="meta" tone="inkFaint" size={figures.length > 3 ? 11 : 12} center maxFontSizeMultiplier={1.25}>

@@ -1,7 +1,7 @@
 import { figuresOf } from '@kettlehour/rules/coaching/drafts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, Column, DurationField, FieldPair, TextField } from '../../../components';
+import { ChoiceField, Column, DurationField, FieldPair, TextField, useIsNarrow } from '../../../components';
 import { themedStyles } from '../../../src/theme';
 import NoteField from './NoteField';
 import SetFields from './SetFields';
@@ -10,6 +10,7 @@ import SetFields from './SetFields';
 const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound }, likelyLoads }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const capped = useWatch({ control: form.control, name: 'capped' });
   const figure = { form, keyboard: 'whole', placeholder: '0', selectTextOnFocus: true, inputStyle: styles.figure };
   const isTimed = scoreType === 'time';
@@ -28,7 +29,7 @@ const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound }, likel
     }
     const label = t(`results.fields.${isTimed && capped ? 'repsAtCap' : scoreType}`);
     if (name === 'scoreSec') {
-      const large = { inputStyle: styles.figure, maxFontSizeMultiplier: 1.15 };
+      const large = { inputStyle: [styles.figure, isNarrow && styles.narrow], maxFontSizeMultiplier: 1.15 };
       return <DurationField tenths {...large} form={form} name={name} label={label} />;
     }
     return <TextField {...figure} name={name} label={label} />;
@@ -67,6 +68,7 @@ const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound }, likel
 
 const useStyles = themedStyles(({ fonts }) => ({
   figure: { minHeight: 72, fontFamily: fonts.figure, fontSize: 44, textAlign: 'center' },
+  narrow: { fontSize: 36 },
 }));
 
 export default ScoreFields;
