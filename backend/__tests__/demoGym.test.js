@@ -39,6 +39,10 @@ for (const [when, today, time] of [
     assert.equal((await book(jon, free)).status, 'booked');
     assert.ok(tomorrow.some(({ waitlistCount }) => waitlistCount > 0));
 
+    const { items: records, choices } = await maya.get(`/boxes/${NORTHSIDE.id}/records`);
+    assert.deepEqual(choices.divisions, ['women', 'men']);
+    for (const name of ['Fran', 'Back Squat']) assert.ok(records.some(({ movement }) => movement.name === name));
+
     assert.ok(tomorrow.some(({ workoutIds }) => workoutIds.length > 1));
     const logged = await server.db.all`
       SELECT DISTINCT score_type FROM results WHERE note IS NOT NULL AND created_at > ${addDays(today, -28)}`;

@@ -34,6 +34,7 @@ const MEMBER_READS = [
   [queryKeys.dayBoard(box.id, MONDAY, 'all'), `${boxPath}/day-boards?date=${MONDAY}`],
   [queryKeys.dayBoard(box.id, MONDAY, past.workoutId), `${boxPath}/day-board?date=${MONDAY}`],
   [queryKeys.progressLog('entries'), '/logbook/changes'],
+  [queryKeys.records(box.id), `${boxPath}/records`],
   [queryKeys.feed(box.id), `${boxPath}/feed`],
   [queryKeys.monthRanking(box.id), `${boxPath}/month`],
   [queryKeys.reviewPrompt(box.id), `${boxPath}/review-prompt`],

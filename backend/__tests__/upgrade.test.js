@@ -15,6 +15,7 @@ import {
   restoreReleased,
 } from '../../test/support/released.js';
 import { startTestServer } from '../../test/support/server.js';
+import { syncRecords } from '../services/records.js';
 
 const countRows = async (url) => {
   const tables = await queryOnce(url, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
@@ -79,6 +80,21 @@ test('stored results are in the logbook under their benchmarks, with no new PR o
   );
   const counts = await countRows(server.databaseUrl);
   for (const table of ['scoring_prs', 'feed_items']) assert.equal(counts[table], releasedCounts[table]);
+});
+
+test("stored results give the box's records, as the rules would have kept them", async () => {
+  const readBests = () => server.db.all`SELECT * FROM class_bests ORDER BY arrival`;
+  const migrated = await readBests();
+  const [{ boxId }] = migrated;
+  const { items } = await (await signIn('ben@example.com')).get(`/boxes/${boxId}/records`);
+  assert.deepEqual(
+    items.map(({ movement, score }) => [movement.name, score.scoreSec]),
+    [['Fran', 199]],
+  );
+
+  const sessionIds = (await server.db.all`SELECT id FROM classes`).map(({ id }) => id);
+  await server.write((tx) => syncRecords(tx, { sessionIds }), [boxId]);
+  assert.deepEqual(await readBests(), migrated);
 });
 
 test('a write that is repeated across the upgrade gets its stored reply', async () => {

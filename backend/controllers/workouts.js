@@ -1,5 +1,5 @@
 import { checkInOpensAt, startsWithin } from '@kettlehour/rules/classTimes';
-import { SUBJECTS } from '@kettlehour/rules/events';
+import { aboutClasses, SUBJECTS } from '@kettlehour/rules/events';
 import { withChanges } from '@kettlehour/rules/inputs/changes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { removalOf } from '@kettlehour/rules/parts';
@@ -11,7 +11,9 @@ import { searchKey } from '@kettlehour/rules/typed';
 import { editImpactOf, requireEditFits } from '@kettlehour/rules/workoutChanges';
 import { listClassesBetween, listFutureClasses } from '../database/queries/classes.js';
 import { isInCatalogue } from '../database/queries/movements.js';
+import { listClassesScoring } from '../database/queries/records.js';
 import { listWorkoutScores } from '../database/queries/results.js';
+import { listClassesWithWorkout } from '../database/queries/schedule.js';
 import {
   archiveWorkout,
   findWorkout,
@@ -24,6 +26,7 @@ import { announceWorkoutEdit } from '../services/announcements.js';
 import { withParts } from '../services/classChoices.js';
 import { logWorkoutEdit } from '../services/logbook.js';
 import { putOnClasses } from '../services/parts.js';
+import { syncRecords } from '../services/records.js';
 
 const PAGE_SIZE = 30;
 
@@ -59,7 +62,10 @@ const decideEdit = async ({ tx, box, params, body }) => {
   return { current, edited, impact: editImpactOf(results) };
 };
 
-export const previewWorkoutChange = async (call) => (await decideEdit(call)).impact;
+export const previewWorkoutChange = async (call) => {
+  const [{ impact }, classes] = await Promise.all([decideEdit(call), listClassesWithWorkout(call.tx, call.params.id)]);
+  return { ...impact, days: aboutClasses(classes, call.box.timeZone).dates.length };
+};
 
 export const changeWorkout = async (call) => {
   const { tx, box, params, body } = call;
@@ -67,6 +73,7 @@ export const changeWorkout = async (call) => {
   requireAgreed(impact, body.impactToken);
   const workout = await updateWorkout(tx, params.id, edited);
   await logWorkoutEdit(tx, box.id, current, workout);
+  await syncRecords(tx, { sessionIds: await listClassesScoring(tx, workout.id) });
   await announceWorkoutEdit(tx, box, workout.id);
   return workout;
 };

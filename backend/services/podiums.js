@@ -11,6 +11,7 @@ import {
 import { listClassesScoredBy, listBoardEntriesByClass } from '../database/queries/leaderboards.js';
 import { announceFeed } from './announcements.js';
 import { sendNotice } from './notices.js';
+import { syncRecords } from './records.js';
 
 // Results trickle in after a class, and the first to log one has not won yet.
 const SETTLING_MS = 15 * MINUTE_MS;
@@ -46,13 +47,14 @@ const correctNotices = async (tx, sessionIds, cards) => {
 };
 
 /**
- * Brings the podium cards, points and notices of these classes in line with their boards, and gives those cards.
- * Needs the box's lock.
+ * Brings the podium cards, points, notices and box records of these classes in line with their boards, and gives those
+ * cards. Needs the box's lock.
  */
 export const syncPodiums = async (tx, { boxId, sessionIds, leaverId }) => {
   const [classes, entries] = await Promise.all([
     listClassTimes(tx, sessionIds),
     listBoardEntriesByClass(tx, sessionIds),
+    syncRecords(tx, { sessionIds, leaverId }),
   ]);
   const staying = ({ id }) => entries.get(id).filter(({ userId }) => userId !== leaverId);
   const cards = classes.flatMap((session) => cardsOf(session, staying(session)));

@@ -44,7 +44,8 @@ const logResults = (tx, box, { sessionId, userId, workoutIds, day, at }) =>
     const workout = SCORED.get(workoutId);
     if (!workout || chance('logs', userId, sessionId, workoutId) > 0.92) return undefined;
     const result = { boxId: box.id, sessionId, userId, workoutId, scoreType: workout.scoreType, enteredBy: userId };
-    const score = demoScore({ userId, sessionId, workout, years: yearsAt(day) });
+    const { division } = box.people.find(({ id }) => id === userId);
+    const score = demoScore({ userId, division, sessionId, workout, years: yearsAt(day) });
     return upsertResult(tx, { ...result, ...score, createdAt: at });
   });
 

@@ -10,7 +10,11 @@ const NARROWED = {
   [SUBJECTS.calendar]: ({ dates }) =>
     dates && [queryKeys.upcoming(), ...dates.map(monthOf).map(queryKeys.calendarMonth)],
   [SUBJECTS.leaderboard]: ({ boxId, sessionIds, dates }) =>
-    sessionIds && [...sessionIds.map(queryKeys.leaderboard), ...dates.map((date) => queryKeys.dayBoards(boxId, date))],
+    sessionIds && [
+      ...sessionIds.map(queryKeys.leaderboard),
+      ...dates.map((date) => queryKeys.dayBoards(boxId, date)),
+      queryKeys.records(boxId),
+    ],
   [SUBJECTS.feed]: ({ boxId }) => boxId && [queryKeys.feed(boxId)],
   [SUBJECTS.month]: ({ boxId }) => boxId && [queryKeys.monthRanking(boxId)],
   [SUBJECTS.plans]: ({ boxId }) => boxId && [queryKeys.plans(boxId)],
@@ -32,6 +36,7 @@ export const STALE_KEYS = {
   [EVENTS.leaderboard]: ({ boxId, sessionId, date }) => [
     queryKeys.leaderboard(sessionId),
     queryKeys.dayBoards(boxId, date),
+    queryKeys.records(boxId),
     queryKeys.roster(sessionId),
   ],
   [EVENTS.feed]: ({ boxId }) => [queryKeys.feed(boxId)],

@@ -1,9 +1,18 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { dayLines, readDayBoard, readDayBoards, setDivision, SQUAT, train } from '../support/boards.js';
+import {
+  dayLines,
+  readDayBoard,
+  readDayBoards,
+  readRecords,
+  recordLines,
+  setDivision,
+  SQUAT,
+  train,
+} from '../support/boards.js';
 import { at, createClass, createWorkout } from '../support/classes.js';
-import { readBoard, setAttendance, setOptIns } from '../support/community.js';
-import { lifted } from '../support/scores.js';
+import { createScoredClass, logResult, readBoard, setAttendance, setOptIns } from '../support/community.js';
+import { lifted, missed, timeScore } from '../support/scores.js';
 import { describeContract } from './backends.js';
 
 const WOMENS_BANDS = { divisionBands: { women: { elite: 300, advanced: 480 } } };
@@ -70,6 +79,24 @@ describeContract("The day's board", (backend) => {
       const answers = [await readDayBoards(gym, person), await readDayBoard(gym, person, { workoutId: squat.id })];
       assert.doesNotMatch(JSON.stringify(answers), /Sore/);
     }
+  });
+
+  it("keeps the box's records by division, however often a workout is written", async () => {
+    const { gym, people, squat, early } = await openDay();
+    const [ann, bo, cy] = people;
+    await train(gym, ann, early, { scoreSec: 300, note: 'Sore wrist' });
+    await train(gym, bo, early, { scoreSec: 100, rx: false });
+    await logResult(ann, early, { workoutId: squat.id, sets: [lifted(3, 100)] });
+    await logResult(bo, early, { workoutId: squat.id, sets: [lifted(1, 220, 'lb'), missed(1, 300, 'lb')] });
+    await train(gym, cy, await createScoredClass(gym, [], { start: at('02:00') }), 290);
+
+    assert.deepEqual(await recordLines(gym), ['Fran Cy 4:50', 'Back Squat Ann 100 kg']);
+    assert.deepEqual(await recordLines(gym, { division: 'men' }), ['Back Squat Bo 220 lb']);
+    const { items, choices } = await readRecords(gym, { division: 'women' });
+    const athlete = { id: ann.id, name: 'Ann', photoUrl: null };
+    assert.deepEqual(items[0], { movement: items[0].movement, athlete, score: timeScore(300), date: '2027-03-01' });
+    assert.deepEqual(choices, { divisions: ['women', 'men'] });
+    assert.deepEqual(await recordLines(await backend.openGym()), []);
   });
 
   it("shows nothing of another box's workout or class", async () => {

@@ -4,7 +4,7 @@ import { logResult } from './community.js';
 
 export const SQUAT = {
   title: 'Back Squat',
-  description: '5 × 5',
+  description: 'Rest two minutes between sets',
   format: 'strength',
   scoreType: 'load',
   bands: null,
@@ -29,3 +29,11 @@ export const readDayBoard = (gym, person, query) => read(gym, person, 'day-board
 /** A day's board, as "1 Ann 5:00". */
 export const dayLines = async (gym, person, query) =>
   (await readDayBoard(gym, person, query)).items.map((row) => `${row.rank} ${row.athlete.name} ${formatScore(row)}`);
+
+export const readRecords = (gym, query) => read(gym, gym.admin, 'records', query);
+
+/** The box's records, as "Fran Ann 3:20". */
+export const recordLines = async (gym, query) =>
+  (await readRecords(gym, query)).items.map(
+    ({ movement, athlete, score }) => `${movement.name} ${athlete.name} ${formatScore(score)}`,
+  );

@@ -9,4 +9,5 @@ const onDay = async (gym) => {
 export default {
   'GET /boxes/:id/day-boards': { allow: 'member', request: onDay },
   'GET /boxes/:id/day-board': { allow: 'member', request: onDay },
+  'GET /boxes/:id/records': { allow: 'member', request: () => ({ query: { division: 'men' } }) },
 };

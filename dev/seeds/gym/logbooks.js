@@ -1,11 +1,16 @@
 import { rounded } from '@kettlehour/rules/progress/units';
 import { addDays, daysBetween } from '@kettlehour/rules/time';
 import { chance, demoId } from './chance.js';
-import { ALEX, DANA, JON, MAYA } from './people.js';
+import { ALEX, DANA, HARBOUR_PEOPLE, JON, MAYA, NORTHSIDE_PEOPLE } from './people.js';
+
+const MENS_IDS = new Set(
+  [...NORTHSIDE_PEOPLE, ...HARBOUR_PEOPLE].flatMap(({ id, division }) => (division === 'men' ? id : [])),
+);
 
 export const LOGIN_BUILDS = { [MAYA.id]: 1, [JON.id]: 1.2, [DANA.id]: 1.15, [ALEX.id]: 1.45 };
 
-export const buildOf = (userId) => LOGIN_BUILDS[userId] ?? 0.7 + 0.7 * chance('build', userId);
+export const buildOf = (userId) =>
+  LOGIN_BUILDS[userId] ?? (MENS_IDS.has(userId) ? 1 : 0.7) + 0.4 * chance('build', userId);
 
 const GAIN_A_YEAR = 0.3;
 

@@ -1,3 +1,4 @@
+import { withBandsOf } from '@kettlehour/rules/divisions';
 import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import { chance } from './chance.js';
 import { bestSingleOf } from './logbooks.js';
@@ -25,8 +26,8 @@ const liftScore = ({ userId, workout: { movement, sets }, years }, roll) => {
 };
 
 /** Each athlete has a level, and each day its form. Level 0 meets Advanced and 1 meets Elite. */
-const bandedScore = ({ userId, workout }, roll) => {
-  const { scoreType, bands, capSec } = workout;
+const bandedScore = ({ userId, division, workout }, roll) => {
+  const { scoreType, bands, capSec } = withBandsOf(workout, division);
   const level = chance('level', userId) * 1.5 - 0.5 + (roll('form') - 0.5) * 0.7;
   const exact = bands.advanced + Math.min(level, 1 + (level - 1) / 3) * (bands.elite - bands.advanced);
   const hasTenths = scoreType === 'time' && bands.advanced < MONITOR_SEC;

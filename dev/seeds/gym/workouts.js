@@ -18,6 +18,8 @@ const lift = (movement, sets, ...lines) =>
 
 const bands = (elite, advanced) => ({ bands: { elite, advanced } });
 
+const womensBands = (...thresholds) => ({ divisionBands: { women: bands(...thresholds).bands, men: null } });
+
 export const WORKOUTS = [
   ...BENCHMARKS,
   unscored(
@@ -52,12 +54,17 @@ export const WORKOUTS = [
       repsPerRound: 30,
     },
   ),
-  workout('Bike Test', 'amrap', 'calories', ['5 minutes on the air bike'], { ...bands(90, 62), capSec: 300 }),
+  workout('Bike Test', 'amrap', 'calories', ['5 minutes on the air bike'], {
+    ...bands(90, 62),
+    ...womensBands(68, 46),
+    capSec: 300,
+  }),
   workout('Long Row', 'amrap', 'distance', ['20 minutes at a pace that you can hold'], {
     ...bands(5100, 4400),
+    ...womensBands(4500, 3900),
     capSec: 1200,
   }),
-  workout('500 m Row', 'for_time', 'time', ['One effort, all out'], bands(92, 108)),
+  workout('500 m Row', 'for_time', 'time', ['One effort, all out'], { ...bands(92, 108), ...womensBands(104, 119) }),
   workout('Plank', 'untimed', 'hold', ['On the forearms, for as long as the hips stay level'], bands(200, 120)),
 ];
 

@@ -5,7 +5,7 @@ import { renamedReadings } from '@kettlehour/rules/progress/body';
 import { notFound } from '@kettlehour/rules/refusal';
 
 // A sample: the whole catalogue comes with the migrations.
-const CATALOGUE = [
+export const CATALOGUE = [
   ['Back Squat', 'barbell', ['1rm', 'max_weight', 'max_reps'], ['BS']],
   ['Deadlift', 'barbell', ['1rm', 'max_weight', 'max_reps'], ['DL']],
   ['Toes-to-bar', 'gymnastics', ['max_reps'], ['T2B', 'TTB']],
