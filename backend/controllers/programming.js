@@ -12,8 +12,8 @@ const findDays = (db, box, first, days) =>
   findProgramming(db, box.id, startsWithin(first, addDays(first, days - 1), box.timeZone));
 
 export const showProgramming = async ({ db, box, query }) => {
-  const { classes, workouts } = await findDays(db, box, query.from, 7);
-  return { items: programmingOf(classes, box.timeZone), workouts };
+  const { classes, workouts, deletedIds } = await findDays(db, box, query.from, 7);
+  return { items: programmingOf(classes, box.timeZone), workouts, deletedIds };
 };
 
 const decideCopy = async (db, box, copy) => {

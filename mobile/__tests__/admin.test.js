@@ -196,10 +196,11 @@ describe('editing a workout', () => {
   const EDIT = { capSec: 720, impactToken: 'seen' };
 
   const shortenCindy = async (results) => {
-    const app = await openAdmin(['AdminWorkouts'], {
+    const app = await openAdmin(['Programming'], {
       'POST /workouts/:id/change-impact': { results, token: 'seen' },
       'PATCH /workouts/:id': await gym.addWorkout('Cindy'),
     });
+    await tap('Library', { role: 'tab' });
     await tap(/^Cindy/);
     await type('Length, minutes', '12');
     await tap('Save');

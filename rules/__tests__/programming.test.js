@@ -67,7 +67,11 @@ test("a class gets the parts of its own hour, or else its type's usual ones, and
 });
 
 test('the impact says what is replaced, what has results and what has no class', () => {
-  const sources = [held(MONDAY, '06:00', ['Squat', 'Fran']), held(addDays(MONDAY, 1), '06:00', ['Cindy'])];
+  const sources = [
+    held(MONDAY, '06:00', ['Squat', 'Fran']),
+    held(MONDAY, '21:00', ['Cindy']),
+    held(addDays(MONDAY, 1), '06:00', ['Cindy']),
+  ];
   const targets = [
     held(NEXT_MONDAY, '06:00', ['Squat']),
     held(NEXT_MONDAY, '07:00', ['Squat', 'Cindy']),

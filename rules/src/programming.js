@@ -66,12 +66,15 @@ export const planCopy = ({ source, target, scores }, { from, to }, timeZone) => 
       lostIds.push(...session.workoutIds.filter((id) => !parts.workoutIds.includes(id)));
       return 'changed';
     };
+    const copiedIds = [];
     for (const session of targetsByLine.get(lineKey(date, type)) ?? []) {
       const time = timeIn(session.start, timeZone);
-      counts[outcomeFor(session, versions.find(({ times }) => times.includes(time)) ?? versions[0])] += 1;
+      const parts = versions.find(({ times }) => times.includes(time)) ?? versions[0];
+      copiedIds.push(...parts.workoutIds);
+      counts[outcomeFor(session, parts)] += 1;
     }
-    const copiedIds = versions.flatMap(({ workoutIds }) => workoutIds);
-    return { date, type, titles: titlesOf(copiedIds), replaced: titlesOf(lostIds), ...counts };
+    const shownIds = copiedIds.length > 0 ? copiedIds : versions[0].workoutIds;
+    return { date, type, titles: titlesOf(shownIds), replaced: titlesOf(lostIds), ...counts };
   };
 
   const withoutDeleted = (session) => ({

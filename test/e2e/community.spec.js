@@ -10,9 +10,8 @@ const row = (page, name) => page.getByRole('group', { name });
 const openClass = (page) => page.getByRole('button', { name: /05:15/ }).first().click();
 
 const openBoard = async (page) => {
-  await tab(page, 'Community').click();
-  await tab(page, 'Boards').click();
   await openClass(page);
+  await button(page, 'Leaderboard').click();
 };
 
 const enterTime = async (page, time) => {

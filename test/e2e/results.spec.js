@@ -76,6 +76,7 @@ test('an admin who edits a workout is told of its results, and of one more', asy
   const page = await openApp(gym.admin, { mode: 'coach' });
   await tab(page, 'Admin').click();
   await row(page, 'Workouts').click();
+  await tab(page, 'Library').click();
   await page.getByRole('button', { name: /^Fran/ }).click();
   await field(page, 'Title').fill('Grace');
   await button(page, 'Save').click();

@@ -7,14 +7,12 @@ import PeopleScreen from '../../screens/admin/people/PeopleScreen';
 import PersonScreen from '../../screens/admin/people/PersonScreen';
 import RemovedScreen from '../../screens/admin/people/RemovedScreen';
 import WorkoutFormScreen from '../../screens/admin/workouts/WorkoutFormScreen';
-import WorkoutsScreen from '../../screens/admin/workouts/WorkoutsScreen';
 
 export const screens = {
   AdminHome: AdminHomeScreen,
   AdminClasses: ClassesScreen,
   AdminNewClasses: NewClassesScreen,
   AdminEditClass: EditClassScreen,
-  AdminWorkouts: WorkoutsScreen,
   AdminWorkoutForm: WorkoutFormScreen,
   AdminPeople: PeopleScreen,
   AdminPerson: PersonScreen,

@@ -3,11 +3,15 @@ import ReviewsScreen from '../../screens/coach/analytics/ReviewsScreen';
 import AthleteScreen from '../../screens/coach/athletes/AthleteScreen';
 import AthletesScreen from '../../screens/coach/athletes/AthletesScreen';
 import CoachClassesScreen from '../../screens/coach/classes/CoachClassesScreen';
+import CopyScreen from '../../screens/coach/programming/CopyScreen';
+import ProgrammingScreen from '../../screens/coach/programming/ProgrammingScreen';
 import RosterScreen from '../../screens/coach/roster/RosterScreen';
 
 export const screens = {
   CoachClasses: CoachClassesScreen,
   Roster: RosterScreen,
+  Programming: ProgrammingScreen,
+  CopyProgramming: CopyScreen,
   Athletes: AthletesScreen,
   Athlete: AthleteScreen,
   Analytics: AnalyticsScreen,

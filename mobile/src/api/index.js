@@ -1,6 +1,7 @@
 import account from './account';
 import admin from './admin';
 import auth from './auth';
+import boards from './boards';
 import bookings from './bookings';
 import boxes from './boxes';
 import calendar from './calendar';
@@ -9,6 +10,7 @@ import coaching from './coaching';
 import community from './community';
 import memberships from './memberships';
 import notifications from './notifications';
+import programming from './programming';
 import progress from './progress';
 import renewals from './renewals';
 import results from './results';
@@ -18,6 +20,7 @@ const RESOURCES = {
   account,
   admin,
   auth,
+  boards,
   bookings,
   boxes,
   calendar,
@@ -26,6 +29,7 @@ const RESOURCES = {
   community,
   memberships,
   notifications,
+  programming,
   progress,
   renewals,
   results,

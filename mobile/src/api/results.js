@@ -2,5 +2,4 @@ export default (http) => ({
   save: (body) => http.post('/results', body),
   remove: (sessionId, userId, body) => http.delete(`/classes/${sessionId}/results/${userId}`, body),
   leaderboard: (sessionId, workoutId) => http.get(`/classes/${sessionId}/leaderboard`, { workoutId }),
-  boards: (boxId, date) => http.list(`/boxes/${boxId}/boards`, { date }),
 });

@@ -52,7 +52,7 @@ export const queueResultRemoval = (session, mine) =>
  */
 export const useLeaderboard = (sessionId, session) => {
   const { user } = useMe();
-  const isPublic = useBoxOf(session).leaderboardOptIn;
+  const { leaderboardOptIn: isPublic, division } = useBoxOf(session);
   const { workout, workoutId, mainId } = session ?? {};
   // The main board needs no id, so it loads beside its class.
   const partId = workoutId === mainId ? undefined : workoutId;
@@ -74,12 +74,9 @@ export const useLeaderboard = (sessionId, session) => {
     const { note = stored?.mine?.note } = score ?? {};
     if (isSameScore(score, stored?.mine)) return withMyNote(stored, note);
     const others = stored?.items.filter(({ userId }) => userId !== user.id) ?? [];
-    const mine = score ? [{ ...score, userId: user.id, athlete: user, isPublic }] : [];
+    const mine = score ? [{ ...score, userId: user.id, athlete: user, isPublic, division }] : [];
     return withMyNote(boardFor(user.id, [...others, ...mine], workout), note);
-  }, [query.data, unsynced, workout, user, isPublic]);
+  }, [query.data, unsynced, workout, user, isPublic, division]);
 
   return { query, board, unsynced };
 };
-
-export const useBoards = (boxId, date) =>
-  useRead(queryKeys.dayBoards(boxId, date), (api) => api.results.boards(boxId, date));

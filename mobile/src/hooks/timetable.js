@@ -5,7 +5,8 @@ import { partsTitle } from '../utils/classText';
 import { useMe } from './me';
 import { useWrite } from './server';
 
-const refreshes = [SUBJECTS.schedule, SUBJECTS.class, SUBJECTS.roster, SUBJECTS.calendar, SUBJECTS.admin];
+/** The reads that show a class. */
+export const refreshes = [SUBJECTS.schedule, SUBJECTS.class, SUBJECTS.roster, SUBJECTS.calendar, SUBJECTS.admin];
 const tell = (outcome, values) => toast.success(i18n.t(`admin.${outcome}`, values));
 
 const tellCreated = ({ classes = 1 }, { weekdays = [], times = [] }) => {

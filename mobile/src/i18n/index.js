@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
 import admin from './en/admin.json';
 import auth from './en/auth.json';
+import boards from './en/boards.json';
 import boxInfo from './en/boxInfo.json';
 import calendar from './en/calendar.json';
 import coach from './en/coach.json';
@@ -10,6 +11,7 @@ import common from './en/common.json';
 import community from './en/community.json';
 import memberships from './en/memberships.json';
 import notifications from './en/notifications.json';
+import programming from './en/programming.json';
 import progress from './en/progress.json';
 import renewals from './en/renewals.json';
 import results from './en/results.json';
@@ -21,6 +23,7 @@ const translation = {
   account,
   admin,
   auth,
+  boards,
   boxInfo,
   calendar,
   coach,
@@ -28,6 +31,7 @@ const translation = {
   community,
   memberships,
   notifications,
+  programming,
   progress,
   renewals,
   results,

@@ -1,4 +1,4 @@
-import { daysBetween, epochMs, MINUTE_MS, offsetMinutes, zoneCity } from '@kettlehour/rules/time';
+import { addDays, daysBetween, epochMs, MINUTE_MS, monthOf, offsetMinutes, zoneCity } from '@kettlehour/rules/time';
 import moment from 'moment';
 import i18n from '../i18n';
 
@@ -12,6 +12,12 @@ export const formatMonth = (month) => formatDateAs(month, 'MMMM YYYY');
 
 export const phoneDate = (instant) => moment(instant).format('YYYY-MM-DD');
 export const phoneTime = (instant) => moment(instant).format('HH:mm');
+
+/** "1 – 7 Mar" or "29 Mar – 4 Apr". */
+export const formatWeek = (monday) => {
+  const sunday = addDays(monday, 6);
+  return `${formatDateAs(monday, monthOf(monday) === monthOf(sunday) ? 'D' : 'D MMM')} – ${formatDateAs(sunday, 'D MMM')}`;
+};
 
 const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 

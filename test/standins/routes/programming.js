@@ -20,8 +20,8 @@ export const findDays = ({ world, box }, first, days) => {
 };
 
 const showProgramming = (call) => {
-  const { classes, workouts } = findDays(call, call.query.from, 7);
-  return { items: programmingOf(classes, call.box.timeZone), workouts };
+  const { classes, workouts, deletedIds } = findDays(call, call.query.from, 7);
+  return { items: programmingOf(classes, call.box.timeZone), workouts, deletedIds };
 };
 
 const decideCopy = (call, copy) => {

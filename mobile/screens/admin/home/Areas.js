@@ -33,7 +33,7 @@ const Areas = ({ overview }) => {
         tone="highlight"
         title={t('admin.workouts.title')}
         detail={overview && planning(overview)}
-        onPress={() => navigate('AdminWorkouts')}
+        onPress={() => navigate('Programming')}
       />
       <PanelRow
         icon="ticket-outline"

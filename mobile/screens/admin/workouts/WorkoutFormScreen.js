@@ -12,19 +12,30 @@ import Benchmarks from './Benchmarks';
 import WorkoutFields from './WorkoutFields';
 import { workoutValues } from './workoutValues';
 
-/** Edits `workout`, or makes a new one, which takes the null's place in `putOn` ({date, type, workoutIds, workoutId}). */
+/**
+ * Edits `workout`, or makes a new one. With `putOn`, the body of a day's workouts, it is for that day alone: what is
+ * saved takes the place of `workout` among them, or of a null.
+ */
 const WorkoutFormScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
   const { putOn } = params;
   const { data: workout = params.workout, error } = useWorkout(params.workout?.id);
   const confirm = useConfirm(workout?.title, isGone(error));
   const { preview, save, remove } = useWorkoutWrites(workout?.id);
+  const { save: add } = useWorkoutWrites();
   const setDayWorkout = useSetDayWorkout();
 
   const create = async (fields) => {
-    const saved = await save.send(fields);
-    if (putOn)
-      await setDayWorkout.run({ ...putOn, workoutIds: putOn.workoutIds.map((id) => id ?? saved.id), parts: [saved] });
+    const saved = await add.send(fields);
+    if (!putOn) return;
+    const swap = (id) => (id === (workout?.id ?? null) ? saved.id : id);
+    const { workoutIds, workoutId } = putOn;
+    await setDayWorkout.run({
+      ...putOn,
+      workoutIds: workoutIds.map(swap),
+      workoutId: workoutId && swap(workoutId),
+      parts: [saved],
+    });
   };
 
   const mayReachResults = ({ results: count }, isAgain) =>
@@ -35,7 +46,19 @@ const WorkoutFormScreen = ({ route: { params } }) => {
       yes: t('admin.impact.changeYes'),
       no: t('admin.impact.no'),
     });
-  const change = (changes) => writeIfAgreed({ preview, write: save }, changes, mayReachResults);
+
+  const change = async (changes) => {
+    const count = putOn ? (await preview.send({})).days - 1 : 0;
+    if (count < 1) return writeIfAgreed({ preview, write: save }, changes, mayReachResults);
+    const agreed = await confirm({
+      title: t('admin.workoutForm.onlyDayTitle', { title: workout.title }),
+      message: t('admin.workoutForm.onlyDayMessage', { count }),
+      yes: t('admin.impact.changeYes'),
+      no: t('admin.impact.no'),
+      kind: 'main',
+    });
+    return agreed && create({ ...workout, ...changes });
+  };
 
   const form = useEditForm(workoutFormInput, workoutValues(workout), {
     isNew: !workout,
@@ -58,7 +81,7 @@ const WorkoutFormScreen = ({ route: { params } }) => {
       title={t(workout ? 'admin.workoutForm.edit' : 'admin.workouts.add')}
       footer={
         <>
-          {putOn && (
+          {putOn && !workout && (
             <Text variant="detail" tone="inkSoft" center>
               {t('admin.workoutForm.goesOn', { type: putOn.type, day: formatShortDay(putOn.date) })}
             </Text>
@@ -69,7 +92,7 @@ const WorkoutFormScreen = ({ route: { params } }) => {
     >
       {!workout && <Benchmarks form={form} />}
       <WorkoutFields form={form} />
-      {workout && (
+      {workout && !putOn && (
         <ActionButton
           small
           kind="danger"

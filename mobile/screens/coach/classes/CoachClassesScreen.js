@@ -99,7 +99,7 @@ const CoachClassesScreen = ({ navigation }) => {
           kind="soft"
           icon={!isNarrow && 'dumbbell'}
           title={t('admin.workouts.title')}
-          onPress={() => navigation.navigate('AdminWorkouts', { date })}
+          onPress={() => navigation.navigate('Programming', { date })}
         />
       </Row>
       <ZoneNote date={date} timeZone={box.timeZone} />

@@ -1,3 +1,4 @@
+import { DIVISIONS } from '@kettlehour/rules/divisions';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +10,18 @@ import { formatThreshold } from '../../../src/utils/scoreText';
 /** A workout as it stands on the whiteboard. */
 const WorkoutText = ({ workout }) => {
   const { t } = useTranslation();
-  const { title, format, capSec, sets, description, bands } = workout;
+  const { title, format, capSec, sets, description, bands, divisionBands } = workout;
   const cap = capSec && formatDuration(capSec);
+
+  const renderBands = (thresholds, whose) => (
+    <Text key={whose} variant="meta" tone="inkFaint">
+      {joinWithDots(
+        whose,
+        ...['elite', 'advanced'].map((band) => formatThreshold(band, { ...workout, bands: thresholds })),
+      )}
+    </Text>
+  );
+
   return (
     <>
       <Row wrap gap={6}>
@@ -24,10 +35,9 @@ const WorkoutText = ({ workout }) => {
       </Row>
       {sets && <Text variant="cardTitle">{formatPlannedSets(sets)}</Text>}
       {Boolean(description) && <LinkedText>{description}</LinkedText>}
-      {bands && (
-        <Text variant="meta" tone="inkFaint">
-          {joinWithDots(formatThreshold('elite', workout), formatThreshold('advanced', workout))}
-        </Text>
+      {bands && renderBands(bands)}
+      {DIVISIONS.filter((division) => divisionBands?.[division]).map((division) =>
+        renderBands(divisionBands[division], t(`common.divisions.${division}`)),
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Segments } from '../../../components';
 import { themedStyles } from '../../../src/theme';
 import Page from '../../common/Page';
-import Boards from './Boards';
+import Boards from '../boards/Boards';
 import Feed from './Feed';
 import Month from './Month';
 

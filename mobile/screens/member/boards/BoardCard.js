@@ -1,11 +1,11 @@
-import { hasEnded, isCheckInOpen } from '@kettlehour/rules/classTimes';
+import { isCheckInOpen } from '@kettlehour/rules/classTimes';
 import { timeIn } from '@kettlehour/rules/time';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Column, Icon, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { themedStyles } from '../../../src/theme';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import Figure from '../results/Figure';
 import LivePill from '../results/LivePill';
@@ -13,6 +13,7 @@ import RankMark from '../results/RankMark';
 
 const Leader = ({ row, isMine }) => {
   const { t } = useTranslation();
+  const { weightUnit } = useMe().user;
   const tone = isMine ? 'highlight' : 'ink';
   return (
     <Row>
@@ -26,31 +27,32 @@ const Leader = ({ row, isMine }) => {
           {formatRx(row)}
         </Text>
       )}
-      <Figure text={formatScore(row)} size={21} tone={tone} />
+      <Figure text={formatScore(row, weightUnit)} size={21} tone={tone} />
     </Row>
   );
 };
 
-/** A class with its top three, and my row. */
-const BoardCard = ({ board }) => {
-  const { id, type, start, workout, resultCount, leaders, mine } = board;
+/** A workout with its top three of the day, and my row. */
+const BoardCard = ({ board: { workout, classes, resultCount, leaders, mine }, onPress }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const now = useNow();
   const { user, box } = useMe();
-  const isLive = isCheckInOpen(board, now);
-  const isAhead = !isLive && !hasEnded(board, now);
+  const [{ start, type }] = classes;
+  const when =
+    classes.length > 1 ? t('boards.classes', { count: classes.length }) : `${timeIn(start, box.timeZone)} ${type}`;
+  const isLive = classes.some((session) => isCheckInOpen(session, now));
   const rows = [...leaders.filter(({ userId }) => userId !== user.id), ...(mine ? [mine] : [])];
   rows.sort((one, other) => one.rank - other.rank);
   return (
-    <Card onPress={() => navigation.navigate('Leaderboard', { sessionId: id })}>
+    <Card onPress={onPress}>
       <Row gap={12}>
-        <Text variant="figure">{timeIn(start, box.timeZone)}</Text>
         <Column grow>
-          <Text variant="cardTitle" lines={2}>{`${type} · ${workout.title}`}</Text>
+          <Text variant="section" lines={2}>
+            {workout.title}
+          </Text>
           <Text variant="detail" tone="inkSoft">
-            {isAhead ? t('community.boards.upcoming') : t('community.boards.results', { count: resultCount })}
+            {joinWithDots(when, t('boards.results', { count: resultCount }))}
           </Text>
         </Column>
         {isLive && <LivePill />}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Callout, Empty, Heading, Loaded, Panel } from '../../../components';
+import { useCopyProgramming } from '../../../src/hooks/programming';
+import { formatShortDay, formatWeek } from '../../../src/utils/dateText';
+import DayStrip from '../../common/classes/DayStrip';
+import Page from '../../common/Page';
+import CopyLine from './CopyLine';
+import WeekBar from './WeekBar';
+
+const SPANS = {
+  1: { context: 'day', Chooser: DayStrip, format: formatShortDay },
+  7: { context: 'week', Chooser: WeekBar, format: formatWeek },
+};
+
+/** Copies the day or the week (`days`) that starts at `from`, after showing what that would do. */
+const CopyScreen = ({ navigation, route: { params } }) => {
+  const { from, days } = params;
+  const { context, Chooser, format } = SPANS[days];
+  const { t } = useTranslation();
+  const [to, setTo] = useState(params.to);
+  const { preview, run, busy } = useCopyProgramming({ from, to, days });
+  const count = preview.data?.classes ?? 0;
+
+  const handleCopy = async () => {
+    if ((await run()) && navigation.isFocused()) navigation.popTo('Programming', { date: to });
+  };
+
+  const renderImpact = ({ lines, deleted }) => (
+    <>
+      {deleted.length > 0 && (
+        <Callout icon="trash-can-outline" title={t('programming.copy.deleted')} detail={deleted.join(', ')} />
+      )}
+      {lines.length === 0 && <Empty icon="content-copy" title={t('programming.copy.nothing')} />}
+      <Panel>
+        {lines.map((line) => (
+          <CopyLine key={line.date + line.type} line={line} />
+        ))}
+      </Panel>
+    </>
+  );
+
+  return (
+    <Page
+      title={t('programming.copy.title', { days: format(from) })}
+      footer={
+        <ActionButton
+          title={t('programming.copy.confirm', { count })}
+          disabled={count === 0}
+          busy={busy}
+          onPress={handleCopy}
+        />
+      }
+    >
+      <Heading variant="caps" title={t('programming.copy.to')} />
+      <Chooser date={to} onChange={setTo} />
+      {to === from ? (
+        <Empty icon="content-copy" title={t('programming.copy.choose', { context })} />
+      ) : (
+        <Loaded query={preview}>{renderImpact}</Loaded>
+      )}
+    </Page>
+  );
+};
+
+export default CopyScreen;

@@ -1,0 +1,73 @@
+import { addDays, mondayOf } from '@kettlehour/rules/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Link, Segments } from '../../../components';
+import { useWorkouts } from '../../../src/hooks/classes';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useProgramming } from '../../../src/hooks/programming';
+import Page from '../../common/Page';
+import Library from './Library';
+import Week from './Week';
+import WeekBar from './WeekBar';
+
+const VIEWS = ['week', 'library'];
+
+const ProgrammingScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { box } = useMe();
+  const today = useBoxToday();
+  const [view, setView] = useState('week');
+  const monday = mondayOf(route.params?.date ?? today);
+  const week = useProgramming(box.id, monday);
+  const hasLibrary = useWorkouts(box.id).data?.length !== 0;
+
+  const lines = week.data?.items ?? [];
+  const isPlanned = lines.some(({ versions }) => versions.length > 0);
+  const from = isPlanned ? monday : addDays(monday, -7);
+  const copyLink = view === 'week' && hasLibrary && lines.length > 0 && (
+    <Link
+      title={t(isPlanned ? 'programming.copyWeek' : 'programming.copyLastWeek')}
+      onPress={() => navigation.navigate('CopyProgramming', { from, to: addDays(from, 7), days: 7 })}
+      style={styles.copy}
+    />
+  );
+  const views = (
+    <Segments
+      label={t('programming.views.label')}
+      options={VIEWS.map((value) => ({ value, title: t(`programming.views.${value}`) }))}
+      value={view}
+      onChange={setView}
+    />
+  );
+
+  return (
+    <Page
+      fixed={view === 'library'}
+      title={t('admin.workouts.title')}
+      actions={copyLink}
+      onRefresh={week.refetch}
+      footer={
+        <ActionButton
+          icon="plus"
+          title={t('admin.workouts.add')}
+          onPress={() => navigation.navigate('AdminWorkoutForm', {})}
+        />
+      }
+    >
+      {view === 'library' ? (
+        <Library header={views} hasLibrary={hasLibrary} />
+      ) : (
+        <>
+          {views}
+          <WeekBar date={monday} onChange={(date) => navigation.setParams({ date })} />
+          <Week query={week} monday={monday} hasLibrary={hasLibrary} />
+        </>
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ copy: { paddingHorizontal: 8 } });
+
+export default ProgrammingScreen;

@@ -1,0 +1,61 @@
+import { groupBy } from '@kettlehour/rules/lists';
+import { addDays } from '@kettlehour/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Empty, Heading, Loaded, Panel } from '../../../components';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { formatDay, formatShortDay } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
+import DayLine from './DayLine';
+
+/** Each day that has classes, with a line for each type of them. */
+const Week = ({ query, monday, hasLibrary }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { box } = useMe();
+  const today = useBoxToday();
+
+  const renderDay = ([date, lines]) => (
+    <Fragment key={date}>
+      <Heading
+        variant="caps"
+        title={joinWithDots(formatShortDay(date), date === today && t('common.today'))}
+        link={
+          lines.some(({ versions }) => versions.length > 0) && {
+            title: t('programming.copyDay'),
+            label: t('programming.copy.title', { days: formatDay(date) }),
+            onPress: () => navigate('CopyProgramming', { from: date, to: addDays(date, 1), days: 1 }),
+          }
+        }
+      />
+      <Panel role="group" aria-label={formatDay(date)}>
+        {lines.map((line) => (
+          <DayLine key={line.type} line={line} week={query.data} hasLibrary={hasLibrary} />
+        ))}
+      </Panel>
+    </Fragment>
+  );
+
+  const renderWeek = ({ items }) =>
+    items.length > 0 ? (
+      [...groupBy(items, ({ date }) => date)].map(renderDay)
+    ) : (
+      <Empty
+        icon="calendar-blank-outline"
+        title={t('programming.noClasses')}
+        hint={t('programming.noClassesHint')}
+        action={
+          box.role === 'admin' && {
+            title: t('schedule.empty.add'),
+            kind: 'soft',
+            onPress: () => navigate('AdminClasses', { date: monday }),
+          }
+        }
+      />
+    );
+
+  return <Loaded query={query}>{renderWeek}</Loaded>;
+};
+
+export default Week;

@@ -1,0 +1,68 @@
+import { DIVISIONS } from '@kettlehour/rules/divisions';
+import { timeIn } from '@kettlehour/rules/time';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Dropdown, Link, Row, Text, toast } from '../../../components';
+import { useMe, useSetOptIns } from '../../../src/hooks/me';
+
+const DivisionOffer = ({ division }) => {
+  const { t } = useTranslation();
+  const { run, busy } = useSetOptIns();
+  const name = t(`common.divisions.${division}`);
+  const handleJoin = async () => (await run({ division })) && toast.success(t('boards.joined', { name }));
+  return (
+    <Row style={styles.line}>
+      <Text variant="detail" tone="inkSoft" grow>
+        {t('boards.noDivision')}
+      </Text>
+      <Link title={t('boards.join', { name })} disabled={busy} onPress={handleJoin} />
+    </Row>
+  );
+};
+
+/** Only the filters that `choices` give a use, with `children` at the end of their line. */
+const BoardFilters = ({ choices: { divisions, classes = [] } = { divisions: [] }, filter, onChange, children }) => {
+  const { t } = useTranslation();
+  const { box } = useMe();
+  const { division, sessionId } = filter;
+
+  const dropdown = (name, options) => (
+    <Dropdown
+      label={t(`boards.filters.${name}.label`)}
+      options={[{ value: '', title: t(`boards.filters.${name}.all`) }, ...options]}
+      value={filter[name] ?? ''}
+      selected={Boolean(filter[name])}
+      onChange={(value) => onChange({ ...filter, [name]: value || undefined })}
+    />
+  );
+  const divisionOptions = DIVISIONS.map((value) => ({ value, title: t(`common.divisions.${value}`) }));
+  const classOptions = classes.map(({ id, type, start }) => ({
+    value: id,
+    title: `${timeIn(start, box.timeZone)} ${type}`,
+  }));
+  // The chosen class stays in the list when its last result goes, so that there is a way back.
+  if (sessionId && !classes.some(({ id }) => id === sessionId)) {
+    classOptions.push({ value: sessionId, title: t('boards.filters.sessionId.one') });
+  }
+  const hasDivisions = Boolean(division) || divisions.length > 0;
+  const hasClasses = Boolean(sessionId) || classes.length > 1;
+
+  return (
+    <>
+      {(hasDivisions || hasClasses || children) && (
+        <Row gap={6} style={styles.line}>
+          <Row gap={6} style={styles.filters}>
+            {hasDivisions && dropdown('division', divisionOptions)}
+            {hasClasses && dropdown('sessionId', classOptions)}
+          </Row>
+          {children}
+        </Row>
+      )}
+      {division && !box.division && <DivisionOffer division={division} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ line: { marginVertical: -4 }, filters: { flex: 1 } });
+
+export default BoardFilters;

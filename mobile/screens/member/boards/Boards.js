@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Empty, Link, Loaded, LongList } from '../../../components';
+import { useDayBoards } from '../../../src/hooks/boards';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import DayStrip from '../../common/classes/DayStrip';
+import ZoneNote from '../../common/classes/ZoneNote';
+import BoardCard from './BoardCard';
+import BoardFilters from './BoardFilters';
+
+const Boards = ({ listStyle }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { box } = useMe();
+  const today = useBoxToday();
+  const [picked, setPicked] = useState(null);
+  const [filter, setFilter] = useState({});
+  const date = picked ?? today;
+  const { division } = filter;
+  const { query, choices } = useDayBoards(box.id, date, filter);
+
+  const handleDate = (chosen) => {
+    setPicked(chosen);
+    setFilter({ division });
+  };
+
+  // Everyone in one class is that class's own board, which has its podium too.
+  const open = ({ workout: { id: workoutId }, classes }) =>
+    classes.length === 1 && !division
+      ? navigate('Leaderboard', { sessionId: classes[0].id, workoutId })
+      : navigate('DayBoard', { date, workoutId, ...filter });
+
+  return (
+    <LongList
+      data={query.data?.items ?? []}
+      keyExtractor={({ workout }) => workout.id}
+      renderItem={({ item }) => <BoardCard board={item} onPress={() => open(item)} />}
+      onRefresh={query.refetch}
+      contentContainerStyle={listStyle}
+      header={
+        <>
+          <DayStrip date={date} onChange={handleDate} />
+          <BoardFilters choices={choices} filter={filter} onChange={setFilter}>
+            <Link title={t('boards.records.link')} onPress={() => navigate('Records', { division })} />
+          </BoardFilters>
+          <ZoneNote date={date} timeZone={box.timeZone} />
+        </>
+      }
+      empty={
+        <Loaded query={query}>
+          {() => (
+            <Empty
+              icon="podium-gold"
+              title={t(date === today && !division ? 'results.board.empty' : 'boards.empty')}
+              hint={t('results.board.emptyHint')}
+            />
+          )}
+        </Loaded>
+      }
+    />
+  );
+};
+
+export default Boards;

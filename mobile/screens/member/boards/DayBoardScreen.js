@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { Empty, Link, Loaded, LongList, useIsNarrow } from '../../../components';
+import { useDayBoard } from '../../../src/hooks/boards';
+import { useMe } from '../../../src/hooks/me';
+import { useOnline } from '../../../src/hooks/server';
+import { formatShortDay } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
+import Page from '../../common/Page';
+import BoardRow from '../results/BoardRow';
+import LivePill from '../results/LivePill';
+import MyRank from '../results/MyRank';
+import PrivateNote from '../results/PrivateNote';
+import BoardFilters from './BoardFilters';
+
+/** One workout's results from all the classes of `date`. */
+const DayBoardScreen = ({ navigation, route }) => {
+  const { date, workoutId, division, sessionId } = route.params;
+  const filter = { division, sessionId };
+  const { t } = useTranslation();
+  const { box } = useMe();
+  const online = useOnline();
+  const isNarrow = useIsNarrow();
+  const { query, choices, workout } = useDayBoard(box.id, date, workoutId, filter);
+  const { items = [], mine } = query.data ?? {};
+  const openOwn = (screen) => navigation.navigate(screen, { sessionId: mine.sessionId, workoutId });
+
+  return (
+    <Page
+      fixed
+      title={joinWithDots(workout?.title, formatShortDay(date))}
+      actions={online && !isNarrow && <LivePill />}
+    >
+      <LongList
+        joined
+        data={items}
+        keyExtractor={({ userId }) => userId}
+        renderItem={({ item }) => <BoardRow row={item} count={items.length} />}
+        onRefresh={query.refetch}
+        header={
+          <>
+            <BoardFilters choices={choices} filter={filter} onChange={navigation.setParams}>
+              {mine && <Link title={t('boards.myClass')} onPress={() => openOwn('Leaderboard')} />}
+            </BoardFilters>
+            {mine && (
+              <>
+                <MyRank mine={mine} count={items.length} workout={workout} onEdit={() => openOwn('ResultEntry')} />
+                <PrivateNote box={box} optIn="leaderboardOptIn" hint={t('results.board.privateHint')} />
+              </>
+            )}
+          </>
+        }
+        empty={
+          <Loaded query={query}>
+            {() => <Empty icon="podium-gold" title={t('boards.empty')} hint={t('results.board.emptyHint')} />}
+          </Loaded>
+        }
+      />
+    </Page>
+  );
+};
+
+export default DayBoardScreen;

@@ -1,0 +1,72 @@
+import { groupBy } from '@kettlehour/rules/lists';
+import { isLiftRecord } from '@kettlehour/rules/records';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Empty, Heading, Loaded, Panel, PanelRow, Text, useIsNarrow } from '../../../components';
+import { useRecords } from '../../../src/hooks/boards';
+import { useMe } from '../../../src/hooks/me';
+import { formatDate } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { formatScore } from '../../../src/utils/scoreText';
+import Page from '../../common/Page';
+import Figure from '../results/Figure';
+import BoardFilters from './BoardFilters';
+
+const RecordRow = ({ record: { movement, athlete, date, score } }) => {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const { user } = useMe();
+  const isMine = athlete.id === user.id;
+  const holder = joinWithDots(isMine ? t('common.you') : athlete.name, formatDate(date));
+  const figure = formatScore(score, user.weightUnit);
+  return (
+    <PanelRow
+      accessible
+      role="group"
+      aria-label={[movement.name, figure, holder].join(', ')}
+      lead={!isNarrow && <Avatar person={athlete} size={38} />}
+      title={movement.name}
+      detail={holder}
+    >
+      <Figure text={figure} tone={isMine ? 'highlight' : 'ink'} />
+    </PanelRow>
+  );
+};
+
+const RecordsScreen = ({ navigation, route }) => {
+  const filter = { division: route.params?.division };
+  const { t } = useTranslation();
+  const { query, choices } = useRecords(useMe().box.id, filter);
+
+  const renderGroup = ([group, records]) => (
+    <Fragment key={group}>
+      <Heading variant="caps" title={t(`boards.records.${group}`)} />
+      <Panel>
+        {records.map((record) => (
+          <RecordRow key={record.movement.id} record={record} />
+        ))}
+      </Panel>
+    </Fragment>
+  );
+
+  const renderRecords = ({ items }) =>
+    items.length === 0 ? (
+      <Empty icon="medal-outline" title={t('boards.records.empty')} hint={t('boards.records.rule')} />
+    ) : (
+      <>
+        {[...groupBy(items, (record) => (isLiftRecord(record) ? 'lifts' : 'benchmarks'))].map(renderGroup)}
+        <Text variant="meta" tone="inkFaint" center>
+          {t('boards.records.rule')}
+        </Text>
+      </>
+    );
+
+  return (
+    <Page title={t('boards.records.title')} onRefresh={query.refetch}>
+      <BoardFilters choices={choices} filter={filter} onChange={navigation.setParams} />
+      <Loaded query={query}>{renderRecords}</Loaded>
+    </Page>
+  );
+};
+
+export default RecordsScreen;

@@ -1,0 +1,26 @@
+import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { useQueryClient } from '@tanstack/react-query';
+import { useRead } from './server';
+
+/**
+ * The `query` of a board under `filter`, and what is the same under any: its `choices` and its `workout`. Those come
+ * from another filter's answer while this one loads, so that the controls stay where they are.
+ */
+const useFiltered = (key, filter, read) => {
+  const queryClient = useQueryClient();
+  const query = useRead([...key, filter], read);
+  const { choices, workout } =
+    query.data ?? queryClient.getQueriesData({ queryKey: key }).find(([, data]) => data)?.[1] ?? {};
+  return { query, choices, workout };
+};
+
+export const useDayBoards = (boxId, date, filter) =>
+  useFiltered(queryKeys.dayBoard(boxId, date, 'all'), filter, (api) => api.boards.ofDay(boxId, { date, ...filter }));
+
+export const useDayBoard = (boxId, date, workoutId, filter) =>
+  useFiltered(queryKeys.dayBoard(boxId, date, workoutId), filter, (api) =>
+    api.boards.ofWorkout(boxId, { date, workoutId, ...filter }),
+  );
+
+export const useRecords = (boxId, filter) =>
+  useFiltered(queryKeys.records(boxId), filter, (api) => api.boards.records(boxId, filter));

@@ -1,0 +1,27 @@
+import { queryKeys } from '@kettlehour/rules/queryKeys';
+import i18n from '../i18n';
+import { toast } from '../stores/messages';
+import { useMe } from './me';
+import { useRead, useWrite } from './server';
+import { refreshes } from './timetable';
+
+export const useProgramming = (boxId, monday) =>
+  useRead(queryKeys.programming(boxId, monday), (api) => api.programming.week(boxId, monday));
+
+const tellCopied = ({ classes: count }) =>
+  toast[count > 0 ? 'success' : 'info'](i18n.t('programming.copy.done', { count }));
+
+/** The live `preview` of a `copy` ({from, to, days}). `run` does what it shows, or nothing. */
+export const useCopyProgramming = (copy) => {
+  const { box } = useMe();
+  const preview = useRead(queryKeys.copyImpact(box.id, copy), (api) => api.programming.copyImpact(box.id, copy), {
+    enabled: copy.from !== copy.to,
+    gcTime: 0,
+    meta: { keep: false },
+  });
+  const { run, busy } = useWrite((api, agreed) => api.programming.copy(box.id, agreed), {
+    refreshes,
+    onDone: tellCopied,
+  });
+  return { preview, busy, run: () => run({ ...copy, impactToken: preview.data.token }) };
+};
