@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Empty, Link, Loaded, LongList, useIsNarrow } from '../../../components';
 import { useDayBoard } from '../../../src/hooks/boards';
 import { useMe } from '../../../src/hooks/me';
@@ -28,13 +29,13 @@ const DayBoardScreen = ({ navigation, route }) => {
     <Page
       fixed
       title={joinWithDots(workout?.title, formatShortDay(date))}
-      actions={online && !isNarrow && <LivePill />}
+      actions={online && !isNarrow && <LivePill style={styles.live} />}
     >
       <LongList
         joined
         data={items}
         keyExtractor={({ userId }) => userId}
-        renderItem={({ item }) => <BoardRow row={item} count={items.length} />}
+        renderItem={({ item }) => <BoardRow row={item} count={items.length} workout={workout} />}
         onRefresh={query.refetch}
         header={
           <>
@@ -58,5 +59,7 @@ const DayBoardScreen = ({ navigation, route }) => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ live: { marginRight: 10 } });
 
 export default DayBoardScreen;

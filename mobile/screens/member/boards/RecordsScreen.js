@@ -2,11 +2,11 @@ import { groupBy } from '@kettlehour/rules/lists';
 import { isLiftRecord } from '@kettlehour/rules/records';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Empty, Heading, Loaded, Panel, PanelRow, Text, useIsNarrow } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Avatar, Column, Empty, Heading, Loaded, Panel, PanelRow, Text, useIsNarrow } from '../../../components';
 import { useRecords } from '../../../src/hooks/boards';
 import { useMe } from '../../../src/hooks/me';
 import { formatDate } from '../../../src/utils/dateText';
-import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatScore } from '../../../src/utils/scoreText';
 import Page from '../../common/Page';
 import Figure from '../results/Figure';
@@ -17,18 +17,23 @@ const RecordRow = ({ record: { movement, athlete, date, score } }) => {
   const isNarrow = useIsNarrow();
   const { user } = useMe();
   const isMine = athlete.id === user.id;
-  const holder = joinWithDots(isMine ? t('common.you') : athlete.name, formatDate(date));
+  const holder = isMine ? t('common.you') : athlete.name;
   const figure = formatScore(score, user.weightUnit);
   return (
     <PanelRow
       accessible
       role="group"
-      aria-label={[movement.name, figure, holder].join(', ')}
+      aria-label={[movement.name, figure, holder, formatDate(date)].join(', ')}
       lead={!isNarrow && <Avatar person={athlete} size={38} />}
       title={movement.name}
       detail={holder}
     >
-      <Figure text={figure} tone={isMine ? 'highlight' : 'ink'} />
+      <Column style={styles.score}>
+        <Figure text={figure} tone={isMine ? 'highlight' : 'ink'} />
+        <Text variant="meta" tone="inkSoft">
+          {formatDate(date)}
+        </Text>
+      </Column>
     </PanelRow>
   );
 };
@@ -68,5 +73,7 @@ const RecordsScreen = ({ navigation, route }) => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ score: { alignItems: 'flex-end' } });
 
 export default RecordsScreen;

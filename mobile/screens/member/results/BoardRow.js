@@ -7,10 +7,12 @@ import BandPill from '../../common/results/BandPill';
 import RankRow from './RankRow';
 import Figure from './Figure';
 
-const BoardRow = ({ row, count }) => {
+const BoardRow = ({ row, count, workout }) => {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow(360);
   const score = formatScore(row, useMe().user.weightUnit);
+  // It explains a band that is higher than those of better scores.
+  const division = workout.divisionBands?.[row.division] && t(`common.divisions.${row.division}`);
   const standard = (
     <Text variant="meta" tone="inkSoft">
       {formatRx(row)}
@@ -20,11 +22,16 @@ const BoardRow = ({ row, count }) => {
     <RankRow
       row={row}
       count={count}
-      spoken={[score, formatRx(row), row.band && t(`common.bands.${row.band}`)]}
+      spoken={[score, formatRx(row), row.band && t(`common.bands.${row.band}`), division]}
       detail={
         <Row wrap gap={6} style={styles.detail}>
           <BandPill band={row.band} />
           {!isNarrow && standard}
+          {division && (
+            <Text variant="meta" tone="inkFaint">
+              {division}
+            </Text>
+          )}
         </Row>
       }
     >

@@ -121,7 +121,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
         joined
         data={view === 'ranking' ? items : []}
         keyExtractor={({ userId }) => userId}
-        renderItem={({ item }) => <BoardRow row={item} count={items.length} />}
+        renderItem={({ item }) => <BoardRow row={item} count={items.length} workout={workout} />}
         onRefresh={query.refetch}
         header={
           <>
