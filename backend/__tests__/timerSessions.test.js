@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addAthlete, at, book, createClass, createWorkout } from '../../test/support/classes.js';
+import { block, FIVE_STATIONS, work } from '../../test/support/plans.js';
 import { startTestServer } from '../../test/support/server.js';
 import { saveSession, timedSession, timerSession } from '../../test/support/timerSessions.js';
 
@@ -36,6 +37,49 @@ test('a linked session shows its class result, which competes with solo attempts
     (await athlete.get('/timer-sessions/summary')).leaders.map(({ id }) => id),
     [linked.id, solo.id],
   );
+});
+
+test('each part’s result shows on the session that timed that part, also after the main one is swapped', async () => {
+  const gym = await server.createGym();
+  const athlete = await addAthlete(server, gym);
+  const [first, main, swapped] = [await createWorkout(gym), await createWorkout(gym), await createWorkout(gym)];
+  const { id: sessionId } = await createClass(gym, { start: at('05:15'), workoutIds: [first.id, main.id] });
+  await book(athlete, { id: sessionId });
+  const timed = { ...timedSession('Fran', 300, '2027-03-01'), sessionId };
+  for (const [index, workoutId] of [first.id, undefined].entries()) {
+    await saveSession(athlete, { ...timed, workoutId, at: at(`04:3${index}`) });
+    await athlete.post('/results', { sessionId, workoutId, ...timed.result });
+  }
+  const scores = async () =>
+    (await historyOf(athlete)).map((run) => [run.workoutId, run.result?.scoreSec, run.classResult?.scoreSec]);
+
+  await athlete.post('/results', { sessionId, workoutId: first.id, scoreSec: 290, rx: true });
+  assert.deepEqual(await scores(), [
+    [main.id, 300, 300],
+    [first.id, 290, 290],
+  ]);
+
+  await athlete.delete(`/classes/${sessionId}/results/${athlete.id}`, { workoutId: first.id });
+  await gym.admin.patch(`/classes/${sessionId}`, { workoutId: swapped.id });
+  assert.deepEqual(await scores(), [
+    [swapped.id, 300, 300],
+    [first.id, undefined, undefined],
+  ]);
+});
+
+test('a workout carries its plan to its class, keeps it through other edits, and refuses one past a limit', async () => {
+  const gym = await server.createGym();
+  const written = { title: 'Stations', format: 'intervals', scoreType: 'calories', blocks: FIVE_STATIONS };
+  const { id } = await gym.coach.post(`/boxes/${gym.box.id}/workouts`, written);
+  const session = await createClass(gym, { workoutId: id });
+  await gym.coach.patch(`/workouts/${id}`, { title: 'Five stations' });
+
+  assert.deepEqual((await gym.member.get(`/classes/${session.id}`)).workout.blocks, FIVE_STATIONS);
+  await assert.rejects(gym.coach.patch(`/workouts/${id}`, { blocks: [block(7, work(3600))] }), {
+    status: 400,
+    fields: { blocks: 'Keep the plan within 6 hours' },
+  });
+  assert.equal((await gym.coach.patch(`/workouts/${id}`, { blocks: null })).blocks, null);
 });
 
 test('a session outlives its class, and never links to a class of another box', async () => {

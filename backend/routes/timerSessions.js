@@ -1,4 +1,4 @@
-import { id, instant, optional } from '@kettlehour/rules/inputs/fields';
+import { id, instant, optional, paragraph } from '@kettlehour/rules/inputs/fields';
 import { timerMode, timerSessionInput } from '@kettlehour/rules/inputs/timer';
 import {
   removeTimerSession,
@@ -9,7 +9,10 @@ import {
 import { signedIn } from '../middleware/access.js';
 import { pageQuery } from '../paging.js';
 
-const historyQuery = pageQuery(instant(), id()).extend({ mode: optional(timerMode()) });
+const historyQuery = pageQuery(instant(), id()).extend({
+  mode: optional(timerMode()),
+  workoutKey: optional(paragraph(4000)),
+});
 
 export default {
   'GET /timer-sessions': { access: signedIn, query: historyQuery, handle: showTimerSessions },

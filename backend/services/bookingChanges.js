@@ -5,6 +5,7 @@ import { SETTLE_AFTER_MIN } from '@kettlehour/rules/booking/lateCheckIn';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { bundleNotices } from '@kettlehour/rules/notices/bundles';
 import { notFound } from '@kettlehour/rules/refusal';
+import { mainSwapsIn } from '@kettlehour/rules/parts';
 import { epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingState.js';
 import { deleteClasses } from '../database/queries/classes.js';
@@ -12,6 +13,7 @@ import { clearBooking } from '../database/queries/closedBoxes.js';
 import { syncCheckInCards } from '../database/queries/feedCards.js';
 import { followClassWorkouts, listScoredClassIds } from '../database/queries/results.js';
 import { followClassCoaches } from '../database/queries/reviews.js';
+import { followMainSwaps } from '../database/queries/timerSessions.js';
 import { announceAll, announceBoards, announceFeed } from './announcements.js';
 import { withdrawReminders } from './classReminders.js';
 import { logClassEdits, logResults } from './logbook.js';
@@ -63,7 +65,10 @@ const afterBookingsChanged = async (tx, boxId, changes) => {
   await withdrawReminders(tx, changes);
 };
 
-const afterClassesChanged = async (tx, { boxId, editedIds: sessionIds, editedBookings }) => {
+const afterClassesChanged = async (tx, outcome) => {
+  const { boxId, editedIds: sessionIds, editedBookings } = outcome;
+  const swaps = mainSwapsIn(outcome);
+  if (swaps.length > 0) await followMainSwaps(tx, swaps);
   await followClassWorkouts(tx, sessionIds);
   await syncPodiums(tx, { boxId, sessionIds });
   await followClassCoaches(tx, sessionIds);

@@ -17,11 +17,12 @@ export const storeTimerSession = async (tx, session) => {
   const date = session.date ?? dateIn(session.at, await findHomeZone(tx, session.userId));
   // A session can arrive days late, when its class is gone or its box was left. A new one is then kept as a solo
   // one, and a stored one keeps the class and score that it has.
-  const isCutOff = session.sessionId && !(await lockOwnClass(tx, session.userId, session.sessionId));
-  const link = isCutOff
-    ? { sessionId: undefined, result: session.result ?? undefined }
-    : { sessionId: session.sessionId ?? null };
-  if (link.sessionId && session.result) await clearClassScores(tx, session);
+  const linked = session.sessionId && (await lockOwnClass(tx, session.userId, session.sessionId));
+  const link =
+    session.sessionId && !linked
+      ? { sessionId: undefined, workoutId: undefined, result: session.result ?? undefined }
+      : { sessionId: linked?.id ?? null, workoutId: linked ? (session.workoutId ?? linked.workoutId) : null };
+  if (linked && session.result) await clearClassScores(tx, { ...session, ...link });
   announceTimerSessions(tx, session.userId);
   const lastSessionId = session.sessionId ?? undefined;
   tx.sendAhead(upsertTimerSession(tx, { ...session, ...link, lastSessionId, date, workoutKey: workoutKeyOf(session) }));

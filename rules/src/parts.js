@@ -18,6 +18,13 @@ export const partOf = (session, workoutId) => {
   return { ...session, mainId: session.workoutId, workoutId: id, workout, workoutTitle: workout?.title ?? null };
 };
 
+/** The `partOf` after this one, if any. */
+export const partAfter = (part) => {
+  const { workoutIds, workoutId, mainId } = part;
+  const nextId = workoutIds.find((_, place) => workoutIds[place - 1] === workoutId);
+  return nextId && partOf({ ...part, workoutId: mainId }, nextId);
+};
+
 /** Whether what was entered for `workoutId` shows with a `partOf`. The main one shows what fits no part any more. */
 export const showsWith = (part, workoutId) =>
   part.workoutId === (part.workoutIds.includes(workoutId) ? workoutId : part.mainId);
@@ -64,4 +71,13 @@ export const planParts = (classes, changeOf, { workouts, scores }) => {
     return lostBy({ before, session }, own).length > 0 ? [] : session;
   });
   return { edits, kept: classes.length - edits.length };
+};
+
+/** The classes of an outcome whose main workout gave way to a new one, as { sessionId, from, to }. */
+export const mainSwapsIn = ({ formerSessions, sessions }) => {
+  const edited = new Map(sessions.map((session) => [session.id, session]));
+  return formerSessions.flatMap(({ id: sessionId, workoutId: from, workoutIds: former }) => {
+    const { workoutId: to, workoutIds } = edited.get(sessionId) ?? NO_PARTS;
+    return from && to && !workoutIds.includes(from) && !former.includes(to) ? { sessionId, from, to } : [];
+  });
 };

@@ -39,6 +39,7 @@ export const queryKeys = {
   progressLog: (name) => [SUBJECTS.progress, name],
   latestTimerSessions: () => [SUBJECTS.timerSessions, 'latest'],
   olderTimerSessions: (mode) => [SUBJECTS.timerSessions, 'pages', mode],
+  timerAttempts: (workoutKey) => [SUBJECTS.timerSessions, 'attempts', workoutKey],
 
   plans: (boxId) => [SUBJECTS.plans, boxId],
   allPlans: (boxId) => [SUBJECTS.plans, boxId, 'all'],

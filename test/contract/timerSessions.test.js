@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
+import { NO_SETTINGS } from '@kettlehour/rules/timer/modes';
+import { FIVE_STATIONS, TIMED_ROUNDS } from '../support/plans.js';
 import { saveSession, timedSession, timerSession } from '../support/timerSessions.js';
 import { describeContract } from './backends.js';
 import { scoreOf } from '../support/scores.js';
@@ -57,6 +59,21 @@ describeContract('Timer sessions', (backend) => {
       leaders.map(({ id }) => id),
       [best.id, second.id],
     );
+  });
+
+  it('keeps a plan with its splits, refuses one that is too large, and lists the attempts at it', async () => {
+    const ann = await backend.signUp('Ann');
+    const run = (blocks) =>
+      timerSession({ mode: 'intervals', config: { ...NO_SETTINGS, blocks }, splitSteps: [0, 2, 4], title: 'Sprints' });
+    const saved = await saveSession(ann, run(TIMED_ROUNDS));
+    await saveSession(ann, run(FIVE_STATIONS));
+
+    assert.deepEqual([saved.config.blocks, saved.splitSteps], [TIMED_ROUNDS, [0, 2, 4]]);
+    const { items } = await ann.get(`/timer-sessions?workoutKey=${encodeURIComponent(saved.workoutKey)}`);
+    assert.deepEqual(items, [saved]);
+    await assert.rejects(saveSession(ann, run(Array(21).fill(TIMED_ROUNDS[0]))), {
+      fields: { 'config.blocks': 'Use at most 20 blocks' },
+    });
   });
 
   it('names the setting that is out of range', async () => {

@@ -35,6 +35,7 @@ const WORKOUT = {
   ...BENCHMARKS.find(({ title }) => title === 'Helen'),
   workSec: 60,
   restSec: 30,
+  blocks: [{ rounds: 2, steps: [{ kind: 'work', sec: 60, name: 'Run' }] }],
   movementId: null,
   sets: [{ reps: 5, percent: 75 }],
   bandUnit: 'kg',

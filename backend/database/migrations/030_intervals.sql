@@ -8,3 +8,12 @@ ALTER TABLE timer_sessions
   ADD workout_id uuid;
 
 UPDATE timer_sessions t SET workout_id = c.workout_id FROM classes c WHERE c.id = t.session_id;
+
+-- A plan's key can be too long for an index entry.
+CREATE INDEX timer_sessions_by_workout ON timer_sessions (user_id, md5(workout_key), at, id)
+  WHERE workout_key IS NOT NULL;
+
+ALTER TABLE workouts
+  DROP CONSTRAINT workouts_format_check,
+  ADD CHECK (format IN ('for_time', 'amrap', 'emom', 'tabata', 'rft', 'intervals', 'strength', 'untimed')),
+  ADD blocks json;

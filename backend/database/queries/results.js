@@ -41,7 +41,7 @@ export const upsertResult = (db, result) => {
       RETURNING id, session_id, workout_id, user_id, ${SCORE_COLUMNS}, note, entered_by, created_at
     ), corrected AS (
       UPDATE timer_sessions SET result = (SELECT ${NOTED_SCORE} FROM saved r)
-      WHERE session_id = ${result.sessionId} AND user_id = ${result.userId}
+      WHERE session_id = ${result.sessionId} AND user_id = ${result.userId} AND workout_id = ${result.workoutId}
         AND result - 'note' = (SELECT ${SCORE} FROM results r JOIN saved USING (id))::jsonb
     )
     SELECT * FROM saved`;

@@ -8,7 +8,7 @@ export const WORKOUT = sql`json_build_object(
   'description', w.description,
   'bands', CASE WHEN w.elite IS NOT NULL THEN json_build_object('elite', w.elite, 'advanced', w.advanced) END,
   'divisionBands', w.division_bands,
-  'capSec', w.cap_sec, 'rounds', w.rounds, 'workSec', w.work_sec, 'restSec', w.rest_sec,
+  'capSec', w.cap_sec, 'rounds', w.rounds, 'workSec', w.work_sec, 'restSec', w.rest_sec, 'blocks', w.blocks,
   'repsPerRound', w.reps_per_round, 'bandUnit', w.band_unit, 'movementId', w.movement_id, 'sets', w.sets)`;
 
 /** The workouts of class `c`, in order. */
@@ -16,11 +16,12 @@ export const PARTS = sql`to_json(ARRAY(
   SELECT (SELECT ${WORKOUT} FROM workouts w WHERE w.id = part.id) FROM unnest(c.workout_ids) WITH ORDINALITY part (id, place)
   ORDER BY part.place))`;
 
-const rowOf = ({ bands, description, sets, ...fields }) => ({
+const rowOf = ({ bands, description, sets, blocks, ...fields }) => ({
   ...fields,
   description: description ?? '',
   searchKey: searchable(`${fields.title}/${description ?? ''}`),
   sets: sets && JSON.stringify(sets),
+  blocks: blocks && JSON.stringify(blocks),
   elite: bands?.elite ?? null,
   advanced: bands?.advanced ?? null,
 });

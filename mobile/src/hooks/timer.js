@@ -1,4 +1,5 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
+import { partOf } from '@kettlehour/rules/parts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { finish, runState } from '@kettlehour/rules/timer/engine';
 import { useQueryClient } from '@tanstack/react-query';
@@ -39,24 +40,35 @@ export const startTimer = async (timer) => {
   return true;
 };
 
-/** Why I cannot log a result for this class now, if there is a reason. */
-export const myResultRefusal = (classSession, now) =>
-  resultRefusal({ session: classSession, status: classSession.myBooking?.status, now });
+/** Why I cannot log a result for this class, or this `partOf` one, now, if there is a reason. */
+export const myResultRefusal = (part, now) =>
+  resultRefusal({ session: part, status: part.myBooking?.status, now, workoutId: part.workoutId });
+
+/** Gives the `partOf` a class that a run or a session is linked to, as the phone knows it. */
+export const useLinkedPart = () => {
+  const queryClient = useQueryClient();
+  return ({ sessionId, workoutId }) => {
+    const linked = sessionId && queryClient.getQueryData(queryKeys.class(sessionId));
+    // A class's only workout may have been swapped during the run.
+    return linked && partOf(linked, linked.workoutIds.length > 1 ? workoutId : undefined);
+  };
+};
 
 /**
  * Gives the [name, params] of a session's Result entry: its class's, unless that would refuse it, or else the solo one.
  * A coach who timed a class for others enters their results on its roster.
  */
 export const useResultRoute = () => {
-  const queryClient = useQueryClient();
+  const linkedPart = useLinkedPart();
   const { box, mode } = useMe();
   return (session) => {
-    const { sessionId, classResult } = session;
-    const linked = sessionId && queryClient.getQueryData(queryKeys.class(sessionId));
-    if (classResult) return ['ResultEntry', { sessionId }];
-    if (mode === 'coach' && linked?.boxId === box.id && !linked.myBooking) return ['Roster', { sessionId }];
+    const { sessionId, workoutId, classResult } = session;
+    const linked = linkedPart(session);
+    const params = linked?.workoutIds.length === 1 ? { sessionId } : { sessionId, workoutId };
+    if (classResult) return ['ResultEntry', params];
+    if (mode === 'coach' && linked?.boxId === box.id && !linked.myBooking) return ['Roster', params];
     const refusal = linked && myResultRefusal(linked, Date.now());
     if (!sessionId || refusal) return ['TimerResult', { session, reason: refusal?.message }];
-    return ['ResultEntry', { sessionId, timed: session }];
+    return ['ResultEntry', { ...params, timed: session }];
   };
 };

@@ -1,5 +1,6 @@
 import { queryKeys } from '@kettlehour/rules/queryKeys';
-import { historyOf, newestFirst } from '@kettlehour/rules/timer/history';
+import { lastAttemptBefore } from '@kettlehour/rules/timer/attempts';
+import { historyOf, isSamePart, newestFirst } from '@kettlehour/rules/timer/history';
 import { useMemo } from 'react';
 import { TIMER_WRITE } from '../stores/timerSessions';
 import { useUnsynced } from './outbox';
@@ -58,10 +59,21 @@ export const useTimerHistory = ({ mode, goesBack = false } = {}) => {
     const unsent = unsynced.filter(({ state }) => state !== 'sent');
     return {
       ...historyOf({ stored: [...items, ...rest], summary, mode, ...changesIn(unsynced) }),
-      entryOf: ({ id, sessionId }) =>
-        unsent.find(({ data }) => data.session?.id === id || data.sessionId === sessionId),
+      entryOf: (session) => unsent.find(({ data }) => data.session?.id === session.id || isSamePart(data, session)),
     };
   }, [query.data, older.data, hasOlder, unsynced, unsyncedOlder, mode]);
 
   return { ...history, query, pages: hasOlder ? older : query };
+};
+
+/** The attempt before a session of that `history`. The server is asked only if it may be among those not loaded. */
+export const useLastAttempt = (session, { sessions, query }) => {
+  const { workoutKey } = session;
+  const loaded = lastAttemptBefore(session, sessions);
+  const enabled = Boolean(workoutKey && !loaded && query.data?.nextCursor);
+  const { data } = useRead(queryKeys.timerAttempts(workoutKey), (api) => api.timerSessions.attempts(workoutKey), {
+    enabled,
+  });
+  const isNotLoaded = (other) => newestFirst(sessions[sessions.length - 1], other) < 0;
+  return enabled && data ? lastAttemptBefore(session, data.items.filter(isNotLoaded)) : loaded;
 };

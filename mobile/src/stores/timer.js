@@ -1,4 +1,4 @@
-import { finish, reopen, runState, startRun } from '@kettlehour/rules/timer/engine';
+import { finish, reopen, repsOf, runState, startRun } from '@kettlehour/rules/timer/engine';
 import { sessionOf } from '@kettlehour/rules/timer/sessions';
 import { v4 as newId } from 'uuid';
 import { create } from 'zustand';
@@ -16,8 +16,11 @@ export const useTimerSettings = personStore('timerSettings', {
   ten: false,
 });
 
+/** Only a plan of blocks shows its score type, so no other keeps the one that a workout gave it. */
+export const withoutWorkout = (config) => (config.blocks ? config : { ...config, scoreType: undefined });
+
 export const rememberTimer = ({ mode, config }) =>
-  useTimerSettings.setState(({ configs }) => ({ mode, configs: { ...configs, [mode]: config } }));
+  useTimerSettings.setState(({ configs }) => ({ mode, configs: { ...configs, [mode]: withoutWorkout(config) } }));
 
 const countRepsByRound = ({ run, cuesPassed }) => {
   const { reps, ...kept } = run ?? {};
@@ -49,6 +52,16 @@ export const changeRun = (action) => {
     run = finish(run, now);
     // Queued first: were the app closed between the two, the same session would only be saved again.
     queueSession('add', sessionOfRun(run));
+  }
+  useRunStore.setState({ run });
+};
+
+/** The last round's reps come after the horn, when the run is already among the history's `sessions`. */
+export const keepRoundReps = (roundReps, sessions) => {
+  const run = { ...useRunStore.getState().run, roundReps };
+  if (run.finishedAt !== null) {
+    const session = sessions.find(({ id }) => id === run.id) ?? sessionOfRun(run);
+    queueSession('edit', { ...session, roundReps, repsDone: repsOf(run) });
   }
   useRunStore.setState({ run });
 };

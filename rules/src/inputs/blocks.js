@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../timer/modes.js';
-import { PLAN_LIMITS, roundCount, stepCount, timedSec } from '../timer/plan.js';
+import { isWork, PLAN_LIMITS, stepCount, timedSec } from '../timer/plan.js';
 import { duration, line, oneOf, optional, whole } from './fields.js';
 
 // The length is checked first, so that a huge list is refused without reading its items.
@@ -34,7 +34,7 @@ const block = z.object(
 
 const wholePlan = z
   .any()
-  .refine((blocks) => roundCount(blocks) > 0, 'Add a work step')
+  .refine((blocks) => blocks.some(({ steps }) => steps.some(isWork)), 'Add a work step')
   .refine(
     (blocks) => stepCount(blocks) <= PLAN_LIMITS.steps,
     `Use at most ${PLAN_LIMITS.steps} steps, counting every round`,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { isSameScore } from '../coaching/roster.js';
 import { parseInput } from '../refusal.js';
 import { SCORE_TYPES } from '../scoreTypes.js';
+import { repsOf } from '../timer/engine.js';
 import { configFor, LIMITS, MODES, MOST_REPS, MOST_TAPS, TIMER_MODES } from '../timer/modes.js';
 import { PLAN_LIMITS } from '../timer/plan.js';
 import { soloWorkoutOf } from '../timer/sessions.js';
@@ -68,6 +69,10 @@ const listOf = (name, item, most) =>
 const title = orElse(line('a name', 80), null);
 
 export const timerNameInput = z.object({ title });
+
+export const roundRepsInput = z
+  .object({ roundReps: z.array(orElse(whole(0, MOST_REPS), 0)) })
+  .refine((run) => repsOf(run) <= MOST_REPS, { path: ['roundReps', 0], error: `Enter at most ${MOST_REPS} in all` });
 
 export const timerSessionInput = z.object(
   {

@@ -3,6 +3,7 @@ import { byDivision } from '../divisions.js';
 import { readPlannedSets } from '../plannedSets.js';
 import { SCORE_TYPES } from '../scoreTypes.js';
 import { LOAD_UNITS, MAX_SET_REPS } from '../sets.js';
+import { blocksInput } from './blocks.js';
 import { decimal, duration, fineDuration, id, line, oneOf, optional, paragraph, whole } from './fields.js';
 import { anyLoad, listOfSets, meters } from './figures.js';
 
@@ -16,6 +17,7 @@ export const FORMAT_SCORES = {
   amrap: scoredBy('rounds_reps', 'reps'),
   emom: scoredBy('rounds_reps', 'reps'),
   tabata: scoredBy('reps'),
+  intervals: scoredBy('reps', 'rounds_reps', 'time'),
   strength: scoredBy('load', 'reps'),
   untimed: scoredBy('none', ...Object.keys(SCORE_TYPES)),
 };
@@ -29,6 +31,7 @@ export const CLOCK_FIELDS = {
   amrap: ['capSec'],
   emom: ['rounds'],
   tabata: ['workSec', 'restSec', 'rounds'],
+  intervals: [],
   strength: [],
   untimed: [],
 };
@@ -75,7 +78,8 @@ const shared = {
   capSec: optional(duration(5, MAX_WORKOUT_SEC)),
   rounds: optional(whole(1, 99)),
   workSec: optional(duration(5, 3600)),
-  restSec: optional(duration(5, 3600)),
+  restSec: z.preprocess((seconds) => (seconds === 0 ? null : seconds), optional(duration(5, 3600))).optional(),
+  blocks: optional(blocksInput),
   repsPerRound: optional(whole(1, 9999)),
   movementId: optional(id('a movement')),
   sets: optional(plannedSets),

@@ -1,17 +1,23 @@
 import { compareText } from '../lists.js';
 import { compareScores } from '../scores.js';
 import { configFor } from './modes.js';
-import { workoutKeyOf } from './sessions.js';
+import { scoreTypeOfSession, workKey, workoutKeyOf } from './sessions.js';
 
 export const scoreOf = (session) => session.classResult ?? session.result;
 
 export const newestFirst = (one, other) => compareText(other.at, one.at) || compareText(other.id, one.id);
 
+/** Whether both are of one part of one class. What names no part is from a class that had only one. */
+export const isSamePart = (one, other) =>
+  Boolean(one.sessionId) &&
+  one.sessionId === other.sessionId &&
+  (!one.workoutId || !other.workoutId || one.workoutId === other.workoutId);
+
 /** Beside a score that is no time, a run shorter than this was a false start. Beside a time, one of less than half. */
 export const FALSE_START_SEC = 60;
 
 /**
- * Which of one person's sessions in a class has its `score`: the one that it was saved from, or else the one nearest
+ * Which of one person's sessions in a class's part has its `score`: the one that it was saved from, or else the one nearest
  * to its time, or the longest. It may be none.
  */
 export const sessionThatTimed = (sessions, { scoreSec }) => {
@@ -49,14 +55,14 @@ const tallyOf = ({ mode, elapsedSec }, sign = 1) => ({ mode, sessions: sign, sec
 /**
  * The history as it will be once the outbox is through, for one `mode` or all. `stored` is what the phone has loaded,
  * and `summary` covers the rest. `changes` are { session, action: add | edit | remove }, and `classScores` are
- * { sessionId, score }, both in order.
+ * { sessionId, workoutId, score }, both in order.
  */
 export const historyOf = ({ stored, summary, changes, classScores, mode }) => {
   const known = new Map([...summary.leaders, ...stored].map((session) => [session.id, session]));
   const listed = new Set(stored.map(({ id }) => id));
   const tallies = [...summary.totals];
 
-  const sessionsIn = (sessionId) => [...known.values()].filter((session) => session.sessionId === sessionId);
+  const sessionsIn = (part) => [...known.values()].filter((session) => isSamePart(session, part));
   const change = (sessions, fields) => sessions.forEach((session) => known.set(session.id, { ...session, ...fields }));
 
   for (const { session, action } of changes) {
@@ -67,15 +73,16 @@ export const historyOf = ({ stored, summary, changes, classScores, mode }) => {
     }
     // A session whose reply was lost is both stored and waiting.
     if (action === 'add' && !before) tallies.push(tallyOf(session));
-    const classResult = before?.sessionId === session.sessionId ? before.classResult : null;
-    if (session.sessionId && session.result) change(sessionsIn(session.sessionId), NO_SCORES);
+    const classResult = before && isSamePart(before, session) ? before.classResult : null;
+    if (session.sessionId && session.result) change(sessionsIn(session), NO_SCORES);
     known.set(session.id, { ...session, classResult, workoutKey: workoutKeyOf(session) });
     listed.add(session.id);
   }
 
-  for (const [sessionId, score] of new Map(classScores.map((each) => [each.sessionId, each.score]))) {
-    change(sessionsIn(sessionId), score ? { classResult: null } : NO_SCORES);
-    const timed = score && sessionThatTimed(sessionsIn(sessionId), score);
+  const latestScores = new Map(classScores.map((each) => [`${each.sessionId}/${each.workoutId}`, each]));
+  for (const { score, ...part } of latestScores.values()) {
+    change(sessionsIn(part), score ? { classResult: null } : NO_SCORES);
+    const timed = score && sessionThatTimed(sessionsIn(part), score);
     if (timed) change([timed], { classResult: score });
   }
 
@@ -92,7 +99,10 @@ export const historyOf = ({ stored, summary, changes, classScores, mode }) => {
 };
 
 /** A session's timer, to run again with no class. */
-export const timerOf = ({ mode, config, title }) => ({ mode, config: configFor(mode, config), title });
+export const timerOf = (session) => {
+  const { mode, config, title } = session;
+  return { mode, config: configFor(mode, { ...config, scoreType: scoreTypeOfSession(session) }), title };
+};
 
 /** The latest `count` different timers, whatever their lead-in. */
 export const recentTimers = (sessions, count) => {
@@ -100,7 +110,7 @@ export const recentTimers = (sessions, count) => {
   for (const session of sessions) {
     if (timers.size === count) break;
     const timer = timerOf(session);
-    const key = JSON.stringify([timer.mode, timer.title ?? { ...timer.config, leadIn: 0 }]);
+    const key = JSON.stringify([timer.mode, timer.title ?? [...workKey(timer), timer.config.cap]]);
     if (!timers.has(key)) timers.set(key, timer);
   }
   return [...timers.values()];

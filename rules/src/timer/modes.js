@@ -22,6 +22,8 @@ const REST_OR_NONE = setting('rest', 0, { min: 0 });
 const CAP = setting('cap', null, { unit: 'minutes', isOptional: true });
 const LEAD_IN = setting('leadIn', 10);
 
+export const BLOCK_ROUNDS = rounds(1);
+
 /** `counter` says who counts the rounds: the athlete's `taps`, or the clock's `intervals`. */
 export const MODES = {
   for_time: { settings: [CAP, LEAD_IN], scoreType: 'time', counter: 'taps', countsUp: true },

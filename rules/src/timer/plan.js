@@ -19,14 +19,19 @@ export const blocksOf = ({ mode, config: { blocks, work, rest, rounds, cap } }) 
   return [{ rounds: rounds || 1, steps: steps.filter(({ sec }) => sec > 0) }];
 };
 
+/** The work, rest and rounds that say the same as these blocks, if any do. */
+export const settingsOfPlan = ([{ rounds, steps }, ...others]) => {
+  const shape = steps.map(({ kind, sec, name }) => (sec && !name ? kind : 'other')).join();
+  const isPlain = others.length === 0 && (shape === 'work' || shape === 'work,rest');
+  return isPlain ? { work: steps[0].sec, rest: steps[1]?.sec ?? 0, rounds } : null;
+};
+
 const sumOver = (blocks, valueOf) =>
   blocks.reduce((all, { rounds, steps }) => all + rounds * steps.reduce((sum, step) => sum + valueOf(step), 0), 0);
 
 export const stepCount = (blocks) => sumOver(blocks, () => 1);
 export const openStepCount = (blocks) => sumOver(blocks, (step) => (isOpen(step) ? 1 : 0));
 export const timedSec = (blocks) => sumOver(blocks, ({ sec }) => sec ?? 0);
-export const roundCount = (blocks) =>
-  blocks.reduce((sum, { rounds, steps }) => sum + (steps.some(isWork) ? rounds : 0), 0);
 
 /** Seconds from the end of the lead-in to the horn, or null where only the athlete ends it. */
 export const plannedSec = (timer) => {
@@ -42,6 +47,13 @@ export const counterOf = (timer) => {
   return scoreType === 'rounds_reps' || isTimedByTaps ? 'taps' : 'intervals';
 };
 
+/** Whether the athlete enters a count for each round: reps, calories, or the reps left over in an AMRAP. */
+export const countsReps = (timer) => {
+  const scoreType = scoreTypeOfTimer(timer);
+  if (scoreType === 'rounds_reps') return timer.mode === 'intervals';
+  return ['reps', 'calories'].includes(scoreType) && counterOf(timer) === 'intervals';
+};
+
 /**
  * Every step as it is run, with its `index`, its `block`'s index, and its `round` of that block's `rounds`.
  * `planRound` counts from 0 through all blocks, and a rest belongs to the round whose work it follows.
@@ -49,13 +61,15 @@ export const counterOf = (timer) => {
  */
 export const stepsOf = (timer) => {
   const all = [];
+  // Each AMRAP has its own reps left over, also where two share a block.
+  const isEachWorkARound = timer.mode === 'intervals' && scoreTypeOfTimer(timer) === 'rounds_reps';
   let planRound = 0;
   let roundsBefore = 0;
   blocksOf(timer).forEach(({ rounds, steps }, block) => {
     const lastWork = steps.map(isWork).lastIndexOf(true);
     for (let round = 1; round <= rounds; round += 1) {
       for (const [place, step] of steps.entries()) {
-        const endsRound = place === lastWork;
+        const endsRound = isEachWorkARound ? isWork(step) : place === lastWork;
         if (isWork(step)) planRound = roundsBefore;
         all.push({ ...step, index: all.length, block, round, rounds, planRound, roundsBefore, endsRound });
         if (endsRound) roundsBefore += 1;

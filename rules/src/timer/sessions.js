@@ -1,8 +1,10 @@
 import { BENCHMARKS } from '../benchmarks.js';
+import { isScored } from '../scores.js';
 import { searchKey } from '../typed.js';
 import { repsOf, runState, splitsOf } from './engine.js';
-import { MODES, NO_SETTINGS } from './modes.js';
-import { blocksOf } from './plan.js';
+import { MODES, NO_SETTINGS, scoreTypeOfTimer } from './modes.js';
+import { blocksOf, isOpen, isWork, stepsOf } from './plan.js';
+import { isWorkSplit, splitsIn } from './splits.js';
 import { timelineOf } from './timeline.js';
 
 /** The history's record of a finished run. `date` is the day on the phone. */
@@ -37,49 +39,91 @@ export const sessionOfScore = (result, at) => ({
   elapsedSec: Math.round(result.scoreSec ?? 0),
   roundsDone: result.rounds ?? 0,
   repsDone: 0,
+  roundReps: [],
   splits: [],
+  splitSteps: [],
   title: null,
   sessionId: null,
+  workoutId: null,
   result,
 });
 
 export const isCapped = ({ mode, config, elapsedSec }) =>
   MODES[mode].scoreType === 'time' && Boolean(config.cap) && elapsedSec >= config.cap;
 
-/** Stopped with rounds to go. Someone who tapped none was not counting. */
-export const isCutShort = ({ mode, config, roundsDone }) =>
-  mode === 'rft' && roundsDone > 0 && roundsDone < config.rounds;
+/** The seconds of a plan's separately timed rounds. */
+const timedRoundsOf = (session) =>
+  session.mode === 'intervals' ? splitsIn(session).flatMap((split) => (isWorkSplit(split) ? split.sec : [])) : [];
 
-/** How a session with no class is scored. One that is named after a benchmark knows its reps. */
-export const soloWorkoutOf = ({ mode, config, title, result }) => ({
-  scoreType: result?.scoreType ?? MODES[mode].scoreType,
-  capSec: config.cap,
-  repsPerRound: BENCHMARKS.find((known) => known.format === mode && known.title === title)?.repsPerRound,
-});
+export const timedSecOf = (session) => timedRoundsOf(session).reduce((sum, sec) => sum + sec, 0);
 
-/** The session's own score if it is of the workout's type, or else as much of one as the timer knows. */
-export const prefillOf = (session, { scoreType, capSec, repsPerRound }) => {
-  const { result, elapsedSec, roundsDone, repsDone } = session;
-  if (result?.scoreType === scoreType) return result;
-  const reps = repsDone || roundsDone * (repsPerRound ?? 0) || null;
-  if (scoreType === 'rounds_reps') return { rounds: roundsDone };
-  if (scoreType === 'reps') return { reps };
-  if (!isCapped(session) && !isCutShort(session)) return { scoreSec: elapsedSec };
-  return capSec ? { capped: true, reps } : {};
+/** How many of the `rounds` that end on a tap were `tapped`. */
+export const roundsTappedOf = (session) => {
+  const { mode, config, roundsDone } = session;
+  if (mode === 'rft') return { tapped: roundsDone, rounds: config.rounds };
+  const works = mode === 'intervals' && scoreTypeOfTimer(session) === 'time' ? stepsOf(session).filter(isWork) : [];
+  return { tapped: timedRoundsOf(session).length, rounds: works.filter(isOpen).length || works.length };
 };
 
-// A plain clock may time a hold as well as a sprint, so neither longer nor shorter is better.
-export const canHaveBest = (mode) => mode !== 'stopwatch' && mode !== 'countdown';
+/** Stopped with rounds to go. Someone who tapped none was not counting. */
+export const isCutShort = (session) => {
+  const { tapped, rounds } = roundsTappedOf(session);
+  return tapped > 0 && tapped < rounds;
+};
+
+export const scoreTypeOfSession = (session) => session.result?.scoreType ?? scoreTypeOfTimer(session);
+
+/** How a session with no class is scored. One that is named after a benchmark knows its reps. */
+export const soloWorkoutOf = (session) => {
+  const { mode, config, title } = session;
+  const scoreType = scoreTypeOfSession(session);
+  return {
+    scoreType: isScored({ scoreType }) ? scoreType : MODES[mode].scoreType,
+    capSec: config.cap,
+    repsPerRound: BENCHMARKS.find((known) => known.format === mode && known.title === title)?.repsPerRound,
+  };
+};
+
+const repsIn = ({ repsDone, roundsDone }, { repsPerRound }) => repsDone || roundsDone * (repsPerRound ?? 0) || null;
+
+const PREFILLS = {
+  time: (session, workout) => {
+    if (isCapped(session) || isCutShort(session)) {
+      return workout.capSec ? { capped: true, reps: repsIn(session, workout) } : {};
+    }
+    return { scoreSec: timedSecOf(session) || session.elapsedSec };
+  },
+  hold: (session) => ({ scoreSec: Math.max(0, ...timedRoundsOf(session)) || session.elapsedSec }),
+  rounds_reps: (session, { repsPerRound }) => {
+    const { roundsDone, repsDone } = session;
+    if (!repsDone || scoreTypeOfTimer(session) !== 'rounds_reps') return { rounds: roundsDone };
+    // What is left over from several AMRAPs can make up a round.
+    const carried = repsPerRound ? Math.floor(repsDone / repsPerRound) : 0;
+    return { rounds: roundsDone + carried, reps: repsPerRound ? repsDone % repsPerRound : repsDone };
+  },
+  reps: (session, workout) => ({ reps: repsIn(session, workout) }),
+  calories: ({ repsDone }) => ({ calories: repsDone || null }),
+};
+
+/** The session's own score if it is of the workout's type, or else as much of one as the timer knows. */
+export const prefillOf = (session, workout) =>
+  session.result?.scoreType === workout.scoreType
+    ? session.result
+    : (PREFILLS[workout.scoreType]?.(session, workout) ?? {});
+
+// A plain clock's time may be a hold's as well as a sprint's, so neither longer nor shorter is better.
+export const canHaveBest = (session) =>
+  !['stopwatch', 'countdown'].includes(session.mode) || scoreTypeOfSession(session) !== 'time';
 
 const blockKey = ({ rounds, steps }) => `${rounds}x${steps.map(({ kind, sec }) => `${kind[0]}${sec ?? ''}`).join('')}`;
 
-const workKey = ({ mode, config }) =>
+export const workKey = ({ mode, config }) =>
   mode === 'intervals'
     ? blocksOf({ mode, config }).map(blockKey)
     : [config.work, config.rest, config.rounds, mode === 'amrap' ? config.cap : 0];
 
 /** Equal for attempts at one workout: the same name, mode and amount of work. Null where none can be compared. */
 export const workoutKeyOf = (session) =>
-  session.title && canHaveBest(session.mode)
+  session.title && canHaveBest(session)
     ? [session.mode, ...workKey(session), searchKey(session.title)].join('/')
     : null;

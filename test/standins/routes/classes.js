@@ -16,6 +16,7 @@ const BLANK_WORKOUT = {
   rounds: null,
   workSec: null,
   restSec: null,
+  blocks: null,
   repsPerRound: null,
   bandUnit: null,
   movementId: null,

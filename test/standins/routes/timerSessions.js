@@ -4,13 +4,14 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { requireResultFits, timerSessionInput } from '@kettlehour/rules/inputs/timer';
 import { notFound } from '@kettlehour/rules/refusal';
 import { notedScoreFrom } from '@kettlehour/rules/scores';
-import { leadersOf, newestFirst, sessionThatTimed } from '@kettlehour/rules/timer/history';
+import { isSamePart, leadersOf, newestFirst, sessionThatTimed } from '@kettlehour/rules/timer/history';
 import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
 
 const ownSessions = ({ world, user }) => world.timerSessions.filter(({ userId }) => userId === user.id);
 
-const sessionsIn = (world, { sessionId, userId }) =>
-  world.timerSessions.filter((session) => session.sessionId === sessionId && session.userId === userId);
+const isOwnInPart = (one, other) => one.userId === other.userId && isSamePart(one, other);
+
+const sessionsIn = (world, part) => world.timerSessions.filter((session) => isOwnInPart(session, part));
 
 export const clearClassScores = (world, result) => {
   for (const session of sessionsIn(world, result)) session.result = null;
@@ -21,12 +22,7 @@ export const correctClassScores = (world, result, score) => {
 };
 
 const viewOf = (world, session) => {
-  const logged = world.results.find(
-    ({ sessionId, userId, workoutId }) =>
-      sessionId === session.sessionId &&
-      userId === session.userId &&
-      workoutId === byId(world.classes, sessionId).workoutId,
-  );
+  const logged = world.results.find((result) => isOwnInPart(result, session));
   const isOwn = logged && sessionThatTimed(sessionsIn(world, session), logged) === session;
   return {
     ...session,
@@ -50,7 +46,9 @@ const replace = ({ world, user }, id, ...sessions) => {
 
 export const storeTimerSession = (call, fields) => {
   const session = { ...fields, userId: call.user.id, date: fields.date ?? fields.at.slice(0, 10) };
-  if (!byId(call.world.classes, session.sessionId)) session.sessionId = null;
+  const linked = byId(call.world.classes, session.sessionId);
+  session.workoutId = linked ? (session.workoutId ?? linked.workoutId) : null;
+  if (!linked) session.sessionId = null;
   else if (session.result) clearClassScores(call.world, session);
   replace(call, session.id, session);
   return viewOf(call.world, session);
@@ -68,7 +66,9 @@ const remove = (call) => {
 };
 
 const list = (call) => ({
-  items: historyOf(call).filter(({ mode }) => mode === (call.query?.mode ?? mode)),
+  items: historyOf(call).filter((session) =>
+    ['mode', 'workoutKey'].every((name) => session[name] === (call.query?.[name] ?? session[name])),
+  ),
   nextCursor: null,
 });
 

@@ -11,7 +11,7 @@ import {
   dayWorkoutInput,
   seriesInput,
 } from '@kettlehour/rules/inputs/classes';
-import { arrangeParts, namesParts, NO_PARTS, planParts } from '@kettlehour/rules/parts';
+import { arrangeParts, namesParts, NO_PARTS, planParts, mainSwapsIn } from '@kettlehour/rules/parts';
 import { badInput } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 import { requireAsSeen } from '@kettlehour/rules/programming';
@@ -109,7 +109,11 @@ const checkResults = ({ world, body }, outcome) => {
   return countMovedResults(edit, { change: body, results: scoresIn(world, edit.session), main });
 };
 
-const followClassWorkouts = (world) => {
+const followClassWorkouts = (world, formerSessions) => {
+  for (const { sessionId, from, to } of mainSwapsIn({ formerSessions, sessions: world.classes })) {
+    for (const timed of world.timerSessions)
+      if (timed.sessionId === sessionId && timed.workoutId === from) timed.workoutId = to;
+  }
   for (const result of world.results) {
     const session = byId(world.classes, result.sessionId);
     if (session && !session.workoutIds.includes(result.workoutId)) result.workoutId = session.workoutId;
@@ -134,8 +138,9 @@ const applyPlan = (call, plan, { impactToken }) => {
     }
     saveSeries(call, { series: plan.split.rest });
   }
+  const formerSessions = call.world.classes.map((session) => ({ ...session }));
   runChange(call, (state) => changeClasses(state, plan));
-  followClassWorkouts(call.world);
+  followClassWorkouts(call.world, formerSessions);
   if (plan.series) saveSeries(call, plan);
   return impact;
 };

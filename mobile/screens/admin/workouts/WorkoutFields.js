@@ -6,12 +6,14 @@ import {
   WORKOUT_FORMATS,
 } from '@kettlehour/rules/inputs/workouts';
 import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
+import { useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chips, Dropdown, DurationField, Field, FieldPair, Heading, TextField } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import BandFields from './BandFields';
 import LiftFields from './LiftFields';
+import PlanFields from './PlanFields';
 import { formBandUnit, workoutValues } from './workoutValues';
 
 const TABATA = { workSec: '20', restSec: '10', rounds: '8' };
@@ -22,6 +24,7 @@ const WorkoutFields = ({ form }) => {
   const format = useWatch({ control: form.control, name: 'format' });
   const { field: score, fieldState: scoreState } = useController({ control: form.control, name: 'scoreType' });
   const scoreType = score.value;
+  const lastPlan = useRef(null);
   const counts = CLOCK_FIELDS[format].filter((name) => name !== 'capSec');
 
   const change = (changes) => {
@@ -34,7 +37,10 @@ const WorkoutFields = ({ form }) => {
   };
   const handleFormat = (picked) => {
     if (picked === format) return;
-    change({ format: picked, scoreType: FORMAT_SCORES[picked][0], ...(picked === 'tabata' && TABATA) });
+    // A plan outlasts a stray tap on another format.
+    lastPlan.current = form.getValues('blocks') ?? lastPlan.current;
+    const blocks = picked === 'intervals' ? (lastPlan.current ?? workoutValues({ format: picked }).blocks) : null;
+    change({ format: picked, scoreType: FORMAT_SCORES[picked][0], blocks, ...(picked === 'tabata' && TABATA) });
   };
 
   return (
@@ -72,6 +78,7 @@ const WorkoutFields = ({ form }) => {
       {CLOCK_FIELDS[format].includes('capSec') && (
         <DurationField form={form} name="capSec" label={t('admin.workoutForm.capSec', { context: format })} />
       )}
+      <PlanFields form={form} />
       <Field ref={score.ref} error={scoreState.error?.message}>
         <Heading title={t('admin.workoutForm.scoreType')}>
           <Dropdown

@@ -1,7 +1,10 @@
 import { byDivision } from '@kettlehour/rules/divisions';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
 import { bandUnitOf, isScored } from '@kettlehour/rules/scores';
+import { timerForWorkout } from '@kettlehour/rules/timer/modes';
+import { blocksOf } from '@kettlehour/rules/timer/plan';
 import { formatDuration, formatTime } from '@kettlehour/rules/typed';
+import { planValues } from '../../common/plans/planValues';
 
 const textOf = (value, format = String) => (value == null ? '' : format(value));
 
@@ -12,6 +15,7 @@ export const formBandUnit = (values) => isScored(values) && bandUnitOf({ ...valu
 export const workoutValues = ({ format = 'for_time', scoreType = 'time', bands, ...workout } = {}) => {
   const threshold = (value) => textOf(value, formBandUnit({ scoreType }) === 'seconds' ? formatTime : String);
   const thresholds = (pair) => ({ elite: threshold(pair?.elite), advanced: threshold(pair?.advanced) });
+  const timer = timerForWorkout({ ...workout, format });
   return {
     title: textOf(workout.title),
     description: textOf(workout.description),
@@ -21,6 +25,7 @@ export const workoutValues = ({ format = 'for_time', scoreType = 'time', bands, 
     rounds: textOf(workout.rounds),
     workSec: format === 'tabata' ? textOf(workout.workSec) : '',
     restSec: format === 'tabata' ? textOf(workout.restSec) : '',
+    blocks: timer.mode === 'intervals' ? planValues(blocksOf(timer)) : null,
     repsPerRound: textOf(workout.repsPerRound),
     movementId: workout.movementId ?? null,
     sets: textOf(workout.sets, formatPlannedSets),

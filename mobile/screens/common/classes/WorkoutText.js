@@ -1,17 +1,22 @@
 import { DIVISIONS } from '@kettlehour/rules/divisions';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
+import { timerForWorkout } from '@kettlehour/rules/timer/modes';
+import { settingsOfPlan } from '@kettlehour/rules/timer/plan';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LinkedText, Row, StatusPill, Text } from '../../../components';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatThreshold } from '../../../src/utils/scoreText';
+import { planText, timerFormat } from '../../../src/utils/timerText';
 
 /** A workout as it stands on the whiteboard. */
 const WorkoutText = ({ workout }) => {
   const { t } = useTranslation();
-  const { title, format, capSec, sets, description, bands, divisionBands } = workout;
+  const { title, format, capSec, sets, blocks, description, bands, divisionBands } = workout;
   const cap = capSec && formatDuration(capSec);
+  const timer = timerForWorkout(workout);
+  const isPlan = timer.mode === 'intervals';
 
   const renderBands = (thresholds, whose) => (
     <Text key={whose} variant="meta" tone="inkFaint">
@@ -29,12 +34,14 @@ const WorkoutText = ({ workout }) => {
           {title}
         </Text>
         <Row wrap gap={6} style={styles.pills}>
-          {format !== 'untimed' && <StatusPill tone="brand" title={t(`common.formats.${format}`)} />}
+          {isPlan && <StatusPill tone="brand" title={timerFormat(timer)} />}
+          {!isPlan && format !== 'untimed' && <StatusPill tone="brand" title={t(`common.formats.${format}`)} />}
           {cap && <StatusPill title={format === 'amrap' ? cap : t('schedule.class.cap', { cap })} />}
         </Row>
       </Row>
       {sets && <Text variant="cardTitle">{formatPlannedSets(sets)}</Text>}
       {Boolean(description) && <LinkedText>{description}</LinkedText>}
+      {!description && blocks && !settingsOfPlan(blocks) && <Text>{planText(blocks)}</Text>}
       {bands && renderBands(bands)}
       {DIVISIONS.filter((division) => divisionBands?.[division]).map((division) =>
         renderBands(divisionBands[division], t(`common.divisions.${division}`)),

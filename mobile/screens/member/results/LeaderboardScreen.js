@@ -1,4 +1,5 @@
 import { POINTS } from '@kettlehour/rules/monthlyRanking';
+import { partAfter } from '@kettlehour/rules/parts';
 import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
@@ -27,6 +28,7 @@ import SyncPill from '../../common/SyncPill';
 import BoardRow from './BoardRow';
 import LivePill from './LivePill';
 import MyRank from './MyRank';
+import NextPart from './NextPart';
 import OptInSheet from './OptInSheet';
 import Podium from './Podium';
 import PrivateNote from './PrivateNote';
@@ -63,6 +65,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
   const isMain = session.workoutId === session.mainId;
   const view = isMain ? chosenView : 'ranking';
   const date = dateIn(start, box.timeZone);
+  const next = partAfter(session);
   const podium = items.filter(({ place }) => place);
   const shareButton = (style) => ({
     icon: 'share-variant-outline',
@@ -81,6 +84,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
             workout={workout}
             onEdit={() => navigation.navigate('ResultEntry', partParams(session))}
           />
+          {next && <NextPart part={next} />}
           <PrivateNote box={box} optIn="leaderboardOptIn" hint={t('results.board.privateHint')} />
         </>
       )}

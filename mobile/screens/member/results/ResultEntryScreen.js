@@ -68,7 +68,8 @@ const ResultEntryScreen = ({ navigation, route }) => {
 
   const handleSave = (result) => {
     const ids = refusal ? [] : [queueResult(session, result)];
-    if (timed) ids.push(queueSession('edit', { ...timed, result, sessionId: refusal ? null : sessionId }));
+    const link = refusal ? { sessionId: null } : { sessionId, workoutId: workout.id };
+    if (timed) ids.push(queueSession('edit', { ...timed, result, ...link }));
     if (!isSameScore(result, mine)) celebrateIfPr(ids[0]);
     reportQueued(ids);
   };

@@ -8,5 +8,3 @@ export const MODE_ICONS = {
   countdown: 'timer-sand',
   intervals: 'view-week-outline',
 };
-
-export const PHASE_TONES = { lead_in: 'phaseLeadIn', work: 'phaseWork', rest: 'phaseRest', done: 'phaseDone' };

@@ -1,11 +1,32 @@
+import { isScored } from '@kettlehour/rules/scores';
 import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { Heading, Panel, PanelRow } from '../../../../components';
-import { useSchedule } from '../../../../src/hooks/classes';
+import { useClass, useSchedule } from '../../../../src/hooks/classes';
 import { useNow } from '../../../../src/hooks/clock';
 import { useMe } from '../../../../src/hooks/me';
 import { myResultRefusal } from '../../../../src/hooks/timer';
 import { classTitle } from '../../../../src/utils/classText';
+
+/** A class is one choice, or one for each of its scored parts once those are known. */
+const ClassParts = ({ session, time, onChoose }) => {
+  const hasParts = session.workoutIds.length > 1;
+  const { data } = useClass(session.id, { enabled: hasParts });
+  const parts = (hasParts && data?.parts.filter(isScored)) || [{ title: session.workoutTitle }];
+  return (
+    <Panel>
+      {parts.map(({ id, title }) => (
+        <PanelRow
+          key={id ?? session.id}
+          icon="podium-gold"
+          title={classTitle({ ...session, workoutTitle: title })}
+          detail={time}
+          onPress={() => onChoose({ sessionId: session.id, workoutId: id })}
+        />
+      ))}
+    </Panel>
+  );
+};
 
 /** My classes on the day of `at` that take a result. */
 const ClassChoices = ({ at, onChoose }) => {
@@ -17,17 +38,9 @@ const ClassChoices = ({ at, onChoose }) => {
   return (
     <>
       <Heading variant="caps" title={t('timer.result.link')} />
-      <Panel>
-        {classes.map((session) => (
-          <PanelRow
-            key={session.id}
-            icon="podium-gold"
-            title={classTitle(session)}
-            detail={timeIn(session.start, box.timeZone)}
-            onPress={() => onChoose(session.id)}
-          />
-        ))}
-      </Panel>
+      {classes.map((session) => (
+        <ClassParts key={session.id} session={session} time={timeIn(session.start, box.timeZone)} onChoose={onChoose} />
+      ))}
     </>
   );
 };

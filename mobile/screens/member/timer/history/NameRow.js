@@ -2,7 +2,7 @@ import { timerNameInput } from '@kettlehour/rules/inputs/timer';
 import { canHaveBest } from '@kettlehour/rules/timer/sessions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Panel, PanelRow, Sheet, SubmitButton, TextField } from '../../../../components';
+import { PanelRow, Sheet, SubmitButton, TextField } from '../../../../components';
 import { useEditForm } from '../../../../src/hooks/forms';
 
 const NameSheet = ({ title, onSave, onClose }) => {
@@ -16,19 +16,18 @@ const NameSheet = ({ title, onSave, onClose }) => {
   );
 };
 
-const NameRow = ({ session: { title, mode }, onSave }) => {
+const NameRow = ({ session, onSave }) => {
+  const { title } = session;
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Panel>
-        <PanelRow
-          icon="pencil-outline"
-          title={title ?? t('timer.result.addName')}
-          detail={canHaveBest(mode) && t('timer.result.nameHint')}
-          onPress={() => setOpen(true)}
-        />
-      </Panel>
+      <PanelRow
+        icon="pencil-outline"
+        title={title ?? t('timer.result.addName')}
+        detail={canHaveBest(session) && t('timer.result.nameHint')}
+        onPress={() => setOpen(true)}
+      />
       {open && <NameSheet title={title} onSave={onSave} onClose={() => setOpen(false)} />}
     </>
   );

@@ -11,8 +11,10 @@ import SyncPill from '../../../common/SyncPill';
 import { MODE_ICONS } from '../looks';
 import SessionDetail from './SessionDetail';
 
-const SessionCard = ({ session, entry, isBest, isOpen, onToggle }) => {
+const SessionCard = ({ session, history, isOpen, onToggle }) => {
   const { t } = useTranslation();
+  const entry = history.entryOf(session);
+  const isBest = history.bestIds.has(session.id);
   const score = scoreOf(session);
   const figure = score ? formatScore(score) : formatDuration(session.elapsedSec);
   const rounds =
@@ -42,7 +44,7 @@ const SessionCard = ({ session, entry, isBest, isOpen, onToggle }) => {
           <SyncPill entry={entry} />
         </Column>
       </PanelRow>
-      {isOpen && <SessionDetail session={session} entry={entry} />}
+      {isOpen && <SessionDetail key={session.id} session={session} entry={entry} history={history} />}
     </Card>
   );
 };

@@ -1,40 +1,52 @@
 import { scoreOf, timerOf } from '@kettlehour/rules/timer/history';
+import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
+import { scoreTypeOfSession, timedSecOf } from '@kettlehour/rules/timer/sessions';
+import { isWorkSplit, splitsIn } from '@kettlehour/rules/timer/splits';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Column, IconButton, Row, Text, useIsNarrow } from '../../../../components';
+import { ActionButton, Column, IconButton, Link, Row, Text, useIsNarrow } from '../../../../components';
 import { useConfirm } from '../../../../src/hooks/questions';
 import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
+import { useLastAttempt } from '../../../../src/hooks/timerHistory';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { themedStyles } from '../../../../src/theme';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { lapContext, modeName, timerFormat, timerName } from '../../../../src/utils/timerText';
-import SplitBars from './SplitBars';
+import LastAttempt from './LastAttempt';
+import SessionBlocks from './SessionBlocks';
+import SplitsSheet from './SplitsSheet';
 
 /** What the card's own row leaves out. */
 const factsOf = (session, t) => {
-  const { title, elapsedSec, splits } = session;
+  const { title, elapsedSec, config } = session;
   const score = scoreOf(session);
+  const splits = splitsIn(session).flatMap((split) => (isWorkSplit(split) ? split.sec : []));
   const time = (name, seconds, more) =>
     t(`timer.history.${name}`, { time: formatDuration(Math.round(seconds)), ...more });
+  const sum = scoreTypeOfTimer(session) === 'time' && timedSecOf(session);
   return [
-    title && timerFormat(session) !== modeName(session.mode) && timerFormat(session),
+    title && !config.blocks && timerFormat(session) !== modeName(session.mode) && timerFormat(session),
     score && elapsedSec > 0 && score.scoreSec !== elapsedSec && time('elapsed', elapsedSec),
-    splits.length === 1 && time('split', splits[0], { number: 1, context: lapContext(session) }),
-    splits.length > 1 && time('fastest', Math.min(...splits)),
-    splits.length > 1 && time('average', splits.reduce((sum, seconds) => sum + seconds) / splits.length),
+    splits.length === 1 && !config.blocks && time('split', splits[0], { number: 1, context: lapContext(session) }),
+    splits.length > 1 && sum && sum !== score?.scoreSec && time('sum', sum),
+    splits.length > 1 && scoreTypeOfSession(session) !== 'hold' && time('fastest', Math.min(...splits)),
+    splits.length > 1 && time('average', splits.reduce((all, seconds) => all + seconds) / splits.length),
   ].filter(Boolean);
 };
 
 /** The open part of a session's card. `entry` is its unsynced outbox entry. */
-const SessionDetail = ({ session, entry }) => {
+const SessionDetail = ({ session, entry, history }) => {
   const { t } = useTranslation();
   const confirm = useConfirm(Boolean(session.classResult));
   const styles = useStyles();
   const navigation = useNavigation();
   const resultRoute = useResultRoute();
   const isNarrow = useIsNarrow();
+  const last = useLastAttempt(session, history);
+  const [showsSplits, setShowsSplits] = useState(false);
   const facts = factsOf(session, t);
 
   const handleDelete = async () => {
@@ -59,12 +71,19 @@ const SessionDetail = ({ session, entry }) => {
 
   return (
     <Column gap={10} style={styles.detail}>
-      {session.splits.length > 1 && <SplitBars session={session} />}
-      {facts.length > 0 && (
-        <Text variant="meta" tone="inkSoft">
-          {joinWithDots(...facts)}
-        </Text>
+      <SessionBlocks session={session} />
+      {facts.length + session.splits.length > 0 && (
+        <Row>
+          <Text variant="meta" tone="inkSoft" grow>
+            {joinWithDots(...facts)}
+          </Text>
+          {session.splits.length > 0 && (
+            <Link title={t('timer.splits.title')} onPress={() => setShowsSplits(true)} style={styles.link} />
+          )}
+        </Row>
       )}
+      {showsSplits && <SplitsSheet session={session} last={last} onClose={() => setShowsSplits(false)} />}
+      {last && <LastAttempt session={session} last={last} />}
       {entry?.reason && (
         <Text variant="label" tone="danger">
           {entry.reason}
@@ -110,6 +129,7 @@ const SessionDetail = ({ session, entry }) => {
 
 const useStyles = themedStyles(({ tints, radii }) => ({
   detail: { paddingHorizontal: 14, paddingBottom: 14 },
+  link: { marginVertical: -10 },
   delete: { borderRadius: radii.button, backgroundColor: tints.danger.soft },
 }));
 

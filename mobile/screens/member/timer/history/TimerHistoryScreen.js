@@ -53,8 +53,7 @@ const TimerHistoryScreen = () => {
     ) : (
       <SessionCard
         session={item}
-        entry={history.entryOf(item)}
-        isBest={history.bestIds.has(item.id)}
+        history={history}
         isOpen={item.id === openId}
         onToggle={() => setToggledId(item.id === openId ? null : item.id)}
       />

@@ -1,7 +1,10 @@
 import { isSameScore } from '@kettlehour/rules/coaching/roster';
+import { SCORED_TYPES } from '@kettlehour/rules/scoreTypes';
 import { prefillOf, soloWorkoutOf } from '@kettlehour/rules/timer/sessions';
 import { formatDuration } from '@kettlehour/rules/typed';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Panel } from '../../../../components';
 import { useReadAgain } from '../../../../src/hooks/freshness';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
 import { celebrateIfPr } from '../../../../src/stores/newResult';
@@ -11,6 +14,7 @@ import { formatShortDay } from '../../../../src/utils/dateText';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { timerName } from '../../../../src/utils/timerText';
 import ResultForm from '../../../common/results/ResultForm';
+import ScoreTypeRow from '../ScoreTypeRow';
 import ClassChoices from './ClassChoices';
 import NameRow from './NameRow';
 import ResultNotes from './ResultNotes';
@@ -22,7 +26,12 @@ const TimerResultScreen = ({ navigation, route }) => {
   const { sessions, query } = useTimerHistory();
   useReadAgain(query);
   const session = sessions.find(({ id }) => id === opened.id) ?? opened;
-  const workout = soloWorkoutOf(session);
+  const [chosenType, setChosenType] = useState();
+  const workout = {
+    ...soloWorkoutOf(session),
+    ...(chosenType?.id === session.id && { scoreType: chosenType.scoreType }),
+  };
+  const saved = session.result?.scoreType === workout.scoreType ? session.result : undefined;
 
   const edit = (changes) => {
     const edited = { ...session, ...changes };
@@ -41,21 +50,30 @@ const TimerResultScreen = ({ navigation, route }) => {
 
   return (
     <ResultForm
-      key={`${session.id}/${session.elapsedSec}`}
+      key={`${session.id}/${session.elapsedSec}/${workout.scoreType}`}
       heading={timerName(session)}
       detail={joinWithDots(t('timer.solo'), formatShortDay(session.date), formatDuration(session.elapsedSec))}
       workout={workout}
-      saved={session.result}
-      prefill={session.result ? undefined : prefillOf(session, workout)}
+      saved={saved}
+      prefill={
+        saved ? undefined : { ...prefillOf(session, workout), rx: session.result?.rx, note: session.result?.note }
+      }
       onSave={keepResult}
       onDone={leave}
       onDelete={session.result ? handleDelete : undefined}
     >
       <ResultNotes session={session} reason={reason} />
-      <NameRow session={session} onSave={(named) => navigation.setParams({ session: edit(named) })} />
+      <Panel>
+        <ScoreTypeRow
+          types={SCORED_TYPES}
+          value={workout.scoreType}
+          onChange={(scoreType) => setChosenType({ id: session.id, scoreType })}
+        />
+        <NameRow session={session} onSave={(named) => navigation.setParams({ session: edit(named) })} />
+      </Panel>
       <ClassChoices
         at={session.at}
-        onChoose={(sessionId) => navigation.replace('ResultEntry', { sessionId, timed: session })}
+        onChoose={(part) => navigation.replace('ResultEntry', { ...part, timed: session })}
       />
     </ResultForm>
   );

@@ -5,21 +5,23 @@ import { confirm, Icon, Row, Tap, Text } from '../../../../components';
 import { changeRun } from '../../../../src/stores/timer';
 import { themedStyles } from '../../../../src/theme';
 
-const Control = ({ icon, title, onPress }) => {
+const Control = ({ icon, title, compact, onPress }) => {
   const styles = useStyles();
   return (
-    <Tap label={title} meaning={title} onPress={onPress} style={styles.control}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={34} tone="onHero" />
+    <Tap label={title} meaning={title} onPress={onPress} style={[styles.control, compact && styles.compact]}>
+      <View style={[styles.disc, compact && styles.smallDisc]}>
+        <Icon name={icon} size={compact ? 28 : 34} tone="onHero" />
       </View>
-      <Text variant="action" size={15} tone="onHero" maxFontSizeMultiplier={1.2}>
-        {title}
-      </Text>
+      {!compact && (
+        <Text variant="action" size={15} tone="onHero" maxFontSizeMultiplier={1.2}>
+          {title}
+        </Text>
+      )}
     </Tap>
   );
 };
 
-const Controls = ({ run, phase, onFinish, onDiscard }) => {
+const Controls = ({ run, phase, compact, onFinish, onDiscard }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const paused = isPaused(run);
@@ -33,20 +35,21 @@ const Controls = ({ run, phase, onFinish, onDiscard }) => {
   return (
     <Row gap={0} style={styles.controls}>
       <Control
+        compact={compact}
         icon={paused ? 'play' : 'pause'}
         title={t(paused ? 'timer.run.resume' : 'timer.run.pause')}
         onPress={() => changeRun(paused ? resume : pause)}
       />
       {/* The middle place is always kept, so that pausing moves no button from under the thumb. */}
-      <View style={styles.control}>
+      <View style={[styles.control, compact && styles.compact]}>
         {paused && hasBegun && (
-          <Control icon="trash-can-outline" title={t('timer.run.discard')} onPress={handleDiscard} />
+          <Control compact={compact} icon="trash-can-outline" title={t('timer.run.discard')} onPress={handleDiscard} />
         )}
       </View>
       {hasBegun ? (
-        <Control icon="flag-checkered" title={t('timer.run.finish')} onPress={onFinish} />
+        <Control compact={compact} icon="flag-checkered" title={t('timer.run.finish')} onPress={onFinish} />
       ) : (
-        <Control icon="close" title={t('common.cancel')} onPress={onDiscard} />
+        <Control compact={compact} icon="close" title={t('common.cancel')} onPress={onDiscard} />
       )}
     </Row>
   );
@@ -63,6 +66,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: 36,
     backgroundColor: colors.phaseShade,
   },
+  compact: { width: 62 },
+  smallDisc: { width: 56, height: 56 },
 }));
 
 export default Controls;

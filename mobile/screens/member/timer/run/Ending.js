@@ -1,12 +1,17 @@
+import { partAfter } from '@kettlehour/rules/parts';
 import { reopen, runState } from '@kettlehour/rules/timer/engine';
+import { countsReps } from '@kettlehour/rules/timer/plan';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, confirm, Icon, Row, Text } from '../../../../components';
 import { useUnsentWrite } from '../../../../src/hooks/outbox';
-import { useRunState } from '../../../../src/hooks/timer';
+import { useLinkedPart, useRunState } from '../../../../src/hooks/timer';
+import { openScreen } from '../../../../src/stores/place';
 import { reopenRun } from '../../../../src/stores/timer';
 import { sessionRecord } from '../../../../src/stores/timerSessions';
 import { lapContext } from '../../../../src/utils/timerText';
+import { partParams } from '../../../common/classes/partParams';
+import RepCounter from './RepCounter';
 import Tally from './Tally';
 
 const SAVE_STATES = {
@@ -15,10 +20,13 @@ const SAVE_STATES = {
   sent: { icon: 'check-circle', words: 'timer.run.saved' },
 };
 
-const Ending = ({ run, narrow, onLogResult, onClose }) => {
+const Ending = ({ run, phase, step, narrow, onOpenRounds, onLogResult, onClose }) => {
   const { t } = useTranslation();
   const { roundsDone } = useRunState(run, 'roundsDone');
   const { icon, words } = SAVE_STATES[useUnsentWrite(sessionRecord(run.id))?.state ?? 'sent'];
+  const part = useLinkedPart()(run);
+  // A scored part leads on from its result.
+  const next = !onLogResult && part && partAfter(part);
   const hadTimeLeft = runState(reopen(run), run.finishedAt).phase !== 'done';
 
   const handleKeepGoing = async () => {
@@ -39,7 +47,15 @@ const Ending = ({ run, narrow, onLogResult, onClose }) => {
           </Text>
         </Row>
       </Column>
-      <ActionButton kind="onHero" title={t('timer.logResult')} onPress={onLogResult} />
+      {countsReps(run) && <RepCounter run={run} phase={phase} step={step} onOpenRounds={onOpenRounds} />}
+      {onLogResult && <ActionButton kind="onHero" title={t('timer.logResult')} onPress={onLogResult} />}
+      {next && (
+        <ActionButton
+          kind="onHero"
+          title={t('timer.nextPart', { title: next.workout.title })}
+          onPress={() => openScreen('TimerSetup', partParams(next))}
+        />
+      )}
       <Row gap={10}>
         {hadTimeLeft && <ActionButton grow kind="glass" title={t('timer.run.notDone')} onPress={handleKeepGoing} />}
         <ActionButton grow kind="glass" title={t('common.done')} onPress={onClose} />

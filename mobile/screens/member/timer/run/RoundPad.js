@@ -1,34 +1,41 @@
-import { isPaused, tapRound, undoRound } from '@kettlehour/rules/timer/engine';
+import { canUndoIn, isPaused, takesTaps, tapRound } from '@kettlehour/rules/timer/engine';
+import { isOpen } from '@kettlehour/rules/timer/plan';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, IconButton, Tap, Text } from '../../../../components';
+import { Icon, Tap, Text } from '../../../../components';
+import { useRunState } from '../../../../src/hooks/timer';
 import { changeRun } from '../../../../src/stores/timer';
 import { themedStyles } from '../../../../src/theme';
 import { lapContext } from '../../../../src/utils/timerText';
-import { PHASE_TONES } from '../looks';
+import { PHASE_TONES } from '../../../common/plans/phaseTones';
+import { placeInPlan } from './placeInPlan';
 import Tally from './Tally';
+import UndoButton from './UndoButton';
 
-/** The large target that counts a round, with undo at its edge. */
-const RoundPad = ({ run, phase, narrow }) => {
+/** The large target that counts a round or ends an open step, with undo at its edge. */
+const RoundPad = ({ run, phase, step, narrow, compact }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { roundsDone, next } = useRunState(run, 'roundsDone', 'next');
   const context = lapContext(run);
-  const count = run.taps.length;
-  const { rounds } = run.config;
   const tone = PHASE_TONES[phase];
-  const [tally, hint] = rounds
-    ? [
-        t('timer.run.round', { round: count + 1, rounds }),
-        t(count + 1 < rounds ? 'timer.run.roundDoneHint' : 'timer.run.lastRoundHint'),
-      ]
-    : [t('timer.rounds', { count, context }), t('timer.run.addHint', { context })];
+  const { unit, ...place } = placeInPlan(run, step);
+  const [action, tally, hint] =
+    isOpen(step) || run.mode === 'rft'
+      ? [
+          run.mode === 'rft' ? 'add' : 'endStep',
+          t(`timer.run.${unit}`, place),
+          next ? t('timer.run.roundDoneHint', { context: phase }) : t('timer.run.lastRoundHint'),
+        ]
+      : ['add', t('timer.rounds', { count: roundsDone, context }), t('timer.run.addHint', { context })];
   return (
     <View style={styles.frame}>
       <Tap
-        label={`${t('timer.run.add', { context })}, ${tally}`}
-        disabled={phase !== 'work' || isPaused(run)}
+        label={`${t(`timer.run.${action}`, { context })}, ${tally}`}
+        meaning={action === 'endStep' ? step.index : undefined}
+        disabled={!takesTaps(run, step) || isPaused(run)}
         onPress={() => changeRun(tapRound)}
-        style={styles.pad}
+        style={[styles.pad, compact && styles.compact]}
       >
         <Tally tone={tone} narrow={narrow}>
           {tally}
@@ -36,18 +43,9 @@ const RoundPad = ({ run, phase, narrow }) => {
         <Text variant="action" size={narrow ? 12 : 15} tone={tone} center maxFontSizeMultiplier={1.2}>
           {hint}
         </Text>
-        <Icon name="plus" size={28} tone={tone} style={styles.plus} />
+        <Icon name={action === 'add' ? 'plus' : 'check'} size={28} tone={tone} style={styles.plus} />
       </Tap>
-      {count > 0 && (
-        <IconButton
-          icon="undo"
-          size={28}
-          tone={tone}
-          label={t('timer.run.undo', { context })}
-          onPress={() => changeRun(undoRound)}
-          style={styles.undo}
-        />
-      )}
+      {canUndoIn(run, step) && <UndoButton run={run} tone={tone} />}
     </View>
   );
 };
@@ -63,8 +61,8 @@ const useStyles = themedStyles(({ colors, radii }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.onHero,
   },
+  compact: { minHeight: 60, borderRadius: radii.panel },
   plus: { position: 'absolute', right: 14 },
-  undo: { position: 'absolute', left: 6, height: 56 },
 }));
 
 export default RoundPad;

@@ -4,11 +4,11 @@ import { useTimerSettings } from '../../../../src/stores/timer';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { timerFormat } from '../../../../src/utils/timerText';
 
-const RunHeader = ({ run, isDone, onLeave }) => {
+const RunHeader = ({ run, isDone, showsText, onToggleText, onLeave }) => {
   const { t } = useTranslation();
   const muted = useTimerSettings((settings) => settings.muted);
   return (
-    <Row>
+    <Row gap={2}>
       <IconButton
         icon="chevron-down"
         size={30}
@@ -19,6 +19,17 @@ const RunHeader = ({ run, isDone, onLeave }) => {
       <Text variant="section" tone="onHero" lines={1} center grow>
         {joinWithDots(run.title, timerFormat(run))}
       </Text>
+      {Boolean(run.description) && !isDone && (
+        <IconButton
+          role="switch"
+          aria-checked={showsText}
+          icon={showsText ? 'text-box' : 'text-box-outline'}
+          size={26}
+          tone="onHero"
+          label={t('timer.run.text')}
+          onPress={onToggleText}
+        />
+      )}
       <IconButton
         role="switch"
         aria-checked={muted}

@@ -1,40 +1,46 @@
 import { finish } from '@kettlehour/rules/timer/engine';
-import { MODES } from '@kettlehour/rules/timer/modes';
+import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
 import { NavigationContainerRefContext } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Column, toast } from '../../../../components';
+import { Column, Row, toast } from '../../../../components';
 import { useResultRoute, useRun, useRunState } from '../../../../src/hooks/timer';
 import { openScreen } from '../../../../src/stores/place';
 import { changeRun, dropRun, liveRun, reopenRun, sessionOfRun, useRunStore } from '../../../../src/stores/timer';
 import { useTheme } from '../../../../src/theme';
-import { PHASE_TONES } from '../looks';
+import { PHASE_TONES } from '../../../common/plans/phaseTones';
 import Controls from './Controls';
+import Counters from './Counters';
 import Dial from './Dial';
 import Ending from './Ending';
-import Intervals from './Intervals';
-import RoundPad from './RoundPad';
+import RoundRepsSheet from './RoundRepsSheet';
 import RunHeader from './RunHeader';
-
-const COUNTERS = { taps: RoundPad, intervals: Intervals };
+import Whiteboard from './Whiteboard';
 
 const Run = ({ run, navigation }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const { phase } = useRunState(run, 'phase');
+  const { phase, step } = useRunState(run, 'phase', 'step');
+  const [wantsText, setWantsText] = useState({ portrait: false, landscape: true });
+  const [isCounting, setIsCounting] = useState(false);
   const resultRoute = useResultRoute();
   const rootNavigation = useContext(NavigationContainerRefContext);
   const wide = width > height;
-  const parts = { run, phase, narrow: wide || width < 360 };
-  const Counter = COUNTERS[MODES[run.mode].counter];
+  const orientation = wide ? 'landscape' : 'portrait';
+  const showsText = Boolean(run.description) && phase !== 'done' && wantsText[orientation];
+  // Beside the text, the clock needs the width that the controls had.
+  const compact = wide && showsText;
+  const parts = { run, phase, step, compact, narrow: wide || width < 360, onOpenRounds: () => setIsCounting(true) };
+  const takesResult = scoreTypeOfTimer(run) !== 'none';
 
   const openResult = (finished) => openScreen(...resultRoute(sessionOfRun(finished)));
 
   const handleFinish = () => {
     changeRun(finish);
+    if (!takesResult) return;
     const finished = useRunStore.getState().run;
     openResult(finished);
     const keepGoing = () => {
@@ -50,25 +56,42 @@ const Run = ({ run, navigation }) => {
     dropRun();
   };
 
+  const actions =
+    phase === 'done' ? (
+      <Ending {...parts} onLogResult={takesResult && (() => openResult(run))} onClose={() => navigation.goBack()} />
+    ) : (
+      <>
+        <Counters {...parts} />
+        <Controls {...parts} onFinish={handleFinish} onDiscard={handleDiscard} />
+      </>
+    );
+
   return (
     <SafeAreaView style={[styles.screen, { backgroundColor: colors[PHASE_TONES[phase]] }]}>
       <StatusBar barStyle="light-content" />
       <View style={[styles.frame, wide && styles.wideFrame]}>
-        <RunHeader run={run} isDone={phase === 'done'} onLeave={() => navigation.goBack()} />
+        <RunHeader
+          run={run}
+          isDone={phase === 'done'}
+          showsText={showsText}
+          onToggleText={() => setWantsText({ ...wantsText, [orientation]: !showsText })}
+          onLeave={() => navigation.goBack()}
+        />
         <View style={[styles.body, wide && styles.wideBody]}>
-          <Dial run={run} phase={phase} wide={wide} />
-          <Column gap={height > 700 ? 32 : 16} style={[wide && styles.side, height > 700 && styles.roomy]}>
-            {phase === 'done' ? (
-              <Ending {...parts} onLogResult={() => openResult(run)} onClose={() => navigation.goBack()} />
-            ) : (
-              <>
-                {Counter && <Counter {...parts} />}
-                <Controls {...parts} onFinish={handleFinish} onDiscard={handleDiscard} />
-              </>
-            )}
-          </Column>
+          <Dial {...parts} wide={wide || showsText} />
+          {showsText && <Whiteboard text={run.description} />}
+          {!compact && (
+            <Column
+              gap={height > 700 && !showsText ? 28 : 16}
+              style={[wide && styles.side, height > 700 && styles.roomy]}
+            >
+              {actions}
+            </Column>
+          )}
         </View>
+        {compact && <Row style={styles.bar}>{actions}</Row>}
       </View>
+      {isCounting && <RoundRepsSheet run={run} step={step} onClose={() => setIsCounting(false)} />}
     </SafeAreaView>
   );
 };
@@ -90,6 +113,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 8, paddingHorizontal: 8 },
   wideBody: { flexDirection: 'row', gap: 16 },
   side: { width: 250, justifyContent: 'center' },
+  bar: { justifyContent: 'flex-end', paddingTop: 10, paddingHorizontal: 8 },
   roomy: { paddingBottom: 16 },
 });
 

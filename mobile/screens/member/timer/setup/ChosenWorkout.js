@@ -1,11 +1,11 @@
 import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Callout, IconButton, Text } from '../../../../components';
+import { Callout, Chips, IconButton, Text } from '../../../../components';
 import { formatShortDay } from '../../../../src/utils/dateText';
 
 /** The workout that the next run is named after, and the class that it is linked to. */
-const ChosenWorkout = ({ title, description, linked, onRemove }) => {
+const ChosenWorkout = ({ title, description, linked, workoutId, onPart, onRemove }) => {
   const { t } = useTranslation();
   const origin = linked
     ? t('timer.setup.linked', {
@@ -26,17 +26,23 @@ const ChosenWorkout = ({ title, description, linked, onRemove }) => {
       </Text>
     </>
   );
+  const parts = linked?.parts.map((part) => ({ value: part.id, title: part.title })) ?? [];
   return (
-    <Callout tone="brand" icon={linked ? 'link-variant' : 'dumbbell'} title={title} detail={detail}>
-      <IconButton
-        icon="close"
-        size={20}
-        tone="inkSoft"
-        label={t('timer.setup.unlink', { title })}
-        onPress={onRemove}
-        style={styles.remove}
-      />
-    </Callout>
+    <>
+      <Callout tone="brand" icon={linked ? 'link-variant' : 'dumbbell'} title={title} detail={detail}>
+        <IconButton
+          icon="close"
+          size={20}
+          tone="inkSoft"
+          label={t('timer.setup.unlink', { title })}
+          onPress={onRemove}
+          style={styles.remove}
+        />
+      </Callout>
+      {parts.length > 1 && (
+        <Chips scroll label={t('timer.setup.part')} options={parts} value={workoutId} onChange={onPart} />
+      )}
+    </>
   );
 };
 

@@ -4,21 +4,22 @@ import { Callout, Skeleton } from '../../../../components';
 import { useClass } from '../../../../src/hooks/classes';
 import { useReadAgain } from '../../../../src/hooks/freshness';
 
-/** Hands a class to `onLoaded` whenever its workout changes, and stands in for one that is missing. */
-const ClassLoader = ({ sessionId, onLoaded, onChecked }) => {
+/** Hands a part, by default the main one, and its class to `onLoaded` whenever it changes. Stands in for a missing one. */
+const ClassLoader = ({ sessionId, workoutId, onLoaded, onChecked }) => {
   const { t } = useTranslation();
   const query = useClass(sessionId);
   const { data, isFetching } = query;
   const isChecking = useReadAgain(query);
+  const workout = workoutId ? data?.parts.find(({ id }) => id === workoutId) : data?.workout;
 
-  const handOver = useEffectEvent(() => data && onLoaded(data));
-  useEffect(() => void handOver(), [data?.workout]);
+  const handOver = useEffectEvent(() => data && onLoaded(workout, data));
+  useEffect(() => void handOver(), [workout]);
   const reportChecked = useEffectEvent(onChecked);
   useEffect(() => {
     if (!isChecking) reportChecked();
   }, [isChecking]);
 
-  if (data?.workout) return null;
+  if (workout) return null;
   if (isFetching) return <Skeleton rows={1} />;
   if (data) {
     return (

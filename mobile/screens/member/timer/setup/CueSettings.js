@@ -1,10 +1,13 @@
+import { OPTIONAL_CUES } from '@kettlehour/rules/timer/cues';
 import { useTranslation } from 'react-i18next';
 import { Heading, Panel, ToggleRow } from '../../../../components';
 import { useTimerSettings } from '../../../../src/stores/timer';
 
+const ICONS = { halfway: 'circle-half-full', ten: 'timer-10' };
+
 const CueSettings = () => {
   const { t } = useTranslation();
-  const { muted, speaker } = useTimerSettings();
+  const { muted, speaker, ...wanted } = useTimerSettings();
   return (
     <>
       <Heading variant="caps" title={t('timer.setup.cues')} />
@@ -16,6 +19,16 @@ const CueSettings = () => {
           value={!muted}
           onChange={(on) => useTimerSettings.setState({ muted: !on })}
         />
+        {OPTIONAL_CUES.map((cue) => (
+          <ToggleRow
+            key={cue}
+            icon={ICONS[cue]}
+            title={t(`timer.setup.${cue}`)}
+            detail={t(`timer.setup.${cue}Hint`)}
+            value={wanted[cue]}
+            onChange={(on) => useTimerSettings.setState({ [cue]: on })}
+          />
+        ))}
         <ToggleRow
           icon="cellphone-sound"
           title={t('timer.setup.speaker')}

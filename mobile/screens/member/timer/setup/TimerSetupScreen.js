@@ -1,40 +1,45 @@
 import { timerSettingsInput } from '@kettlehour/rules/inputs/timer';
-import { configFor, MODES, timerForWorkout } from '@kettlehour/rules/timer/modes';
+import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
+import { configFor, modeForWorkout, timerForWorkout } from '@kettlehour/rules/timer/modes';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ActionButton, Heading, Panel, Scroller } from '../../../../components';
+import { ActionButton, Heading, Scroller } from '../../../../components';
 import { useInputForm } from '../../../../src/hooks/forms';
 import { startTimer } from '../../../../src/hooks/timer';
-import { rememberTimer, useRunStore, useTimerSettings } from '../../../../src/stores/timer';
+import { rememberTimer, useRunStore, useTimerSettings, withoutWorkout } from '../../../../src/stores/timer';
 import Page from '../../../common/Page';
 import ChosenWorkout from './ChosenWorkout';
 import ClassLoader from './ClassLoader';
 import CueSettings from './CueSettings';
 import ModeGrid from './ModeGrid';
-import PlanStrip from './PlanStrip';
 import QuickTimers from './QuickTimers';
-import SettingRow, { settingText } from './SettingRow';
+import TimerFields, { textsOf } from './TimerFields';
 
 const lastTimerOf = (mode) => ({ mode, config: configFor(mode, useTimerSettings.getState().configs[mode]) });
 
-const textsOf = ({ mode, config }) =>
-  Object.fromEntries(MODES[mode].settings.map((setting) => [setting.name, settingText(setting, config[setting.name])]));
+const textOf = ({ sets, description }) => [sets && formatPlannedSets(sets), description].filter(Boolean).join('\n');
 
 // A new key loads the class afresh, also when it is the one that is already followed.
-const follow = (sessionId) => (before) => ({ sessionId, key: (before?.key ?? 0) + 1, isChecking: true });
+const follow = (sessionId, workoutId) => (before) => ({
+  sessionId,
+  workoutId,
+  key: (before?.key ?? 0) + 1,
+  isChecking: true,
+});
 
 const TimerSetupScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(() => lastTimerOf(useTimerSettings.getState().mode));
   const [followedClass, setFollowedClass] = useState(null);
   const scroller = useRef(null);
-  const { mode, title, linked } = chosen;
+  const { mode, title, description, linked, workoutId } = chosen;
   const schema = useMemo(() => timerSettingsInput(mode), [mode]);
 
   const form = useInputForm(schema, textsOf(chosen), async (config) => {
     Keyboard.dismiss();
-    if (await startTimer({ mode, config, title, sessionId: linked?.id })) choose({ ...chosen, config });
+    const timer = { mode, config, title, description, sessionId: linked?.id, workoutId };
+    if (await startTimer(timer)) choose({ ...chosen, config });
   });
 
   const choose = (timer) => {
@@ -47,12 +52,16 @@ const TimerSetupScreen = ({ navigation, route }) => {
 
   const chooseWorkout = (workout, session) =>
     choose({
-      ...timerForWorkout(workout, lastTimerOf(workout.format).config.leadIn),
-      description: workout.description,
+      ...timerForWorkout(workout, lastTimerOf(modeForWorkout(workout)).config.leadIn),
+      description: textOf(workout),
       linked: session,
+      workoutId: workout.id,
     });
 
-  const dropWorkout = () => setChosen({ mode, config: chosen.config });
+  const dropWorkout = () => {
+    setChosen({ mode, config: chosen.config });
+    form.setValue('scoreType', withoutWorkout(form.getValues()).scoreType ?? null);
+  };
 
   const handleRemove = () => {
     dropWorkout();
@@ -72,8 +81,8 @@ const TimerSetupScreen = ({ navigation, route }) => {
 
   useEffect(() => {
     if (!route.params?.sessionId) return;
-    setFollowedClass(follow(route.params.sessionId));
-    navigation.setParams({ sessionId: undefined });
+    setFollowedClass(follow(route.params.sessionId, route.params.workoutId));
+    navigation.setParams({ sessionId: undefined, workoutId: undefined });
   }, [navigation, route.params]);
 
   return (
@@ -103,18 +112,16 @@ const TimerSetupScreen = ({ navigation, route }) => {
           <ClassLoader
             key={followedClass.key}
             sessionId={followedClass.sessionId}
-            onLoaded={(session) => (session.workout ? chooseWorkout(session.workout, session) : dropWorkout())}
+            workoutId={followedClass.workoutId}
+            onLoaded={(workout, session) => (workout ? chooseWorkout(workout, session) : dropWorkout())}
             onChecked={() => setFollowedClass({ ...followedClass, isChecking: false })}
           />
         )}
-        {title && <ChosenWorkout {...chosen} onRemove={handleRemove} />}
+        {title && (
+          <ChosenWorkout {...chosen} onPart={(id) => setFollowedClass(follow(linked.id, id))} onRemove={handleRemove} />
+        )}
         <ModeGrid value={mode} onChange={(other) => choose(lastTimerOf(other))} />
-        <Panel key={mode}>
-          {MODES[mode].settings.map((setting) => (
-            <SettingRow key={setting.name} form={form} setting={setting} onSettled={handleSettled} />
-          ))}
-        </Panel>
-        <PlanStrip form={form} schema={schema} mode={mode} />
+        <TimerFields form={form} schema={schema} mode={mode} onSettled={handleSettled} />
         <QuickTimers onClass={(id) => setFollowedClass(follow(id))} onTimer={choose} onWorkout={chooseWorkout} />
         <CueSettings />
       </Scroller>

@@ -1,0 +1,20 @@
+import { timerSettingsInput } from '@kettlehour/rules/inputs/timer';
+import { useWatch } from 'react-hook-form';
+import PlanEditor from '../../common/plans/PlanEditor';
+import PlanStrip from '../../common/plans/PlanStrip';
+
+const intervalsInput = timerSettingsInput('intervals');
+
+const PlanFields = ({ form }) => {
+  const blocks = useWatch({ control: form.control, name: 'blocks' });
+  if (!blocks) return null;
+  const { data: config } = intervalsInput.safeParse({ blocks, leadIn: 0 });
+  return (
+    <>
+      <PlanEditor form={form} />
+      <PlanStrip timer={config && { mode: 'intervals', config }} />
+    </>
+  );
+};
+
+export default PlanFields;

@@ -1,0 +1,19 @@
+import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Dropdown, PanelRow, useIsNarrow } from '../../../components';
+
+const ScoreTypeRow = ({ types, value, onChange }) => {
+  const { t } = useTranslation();
+  const label = t('timer.settings.scoreType');
+  const options = types.map((type) => ({ value: type, title: SCORE_TYPES[type].title }));
+  return (
+    <PanelRow icon={useIsNarrow() ? undefined : 'scoreboard-outline'} title={label} style={styles.row}>
+      <Dropdown label={label} options={options} value={value} onChange={onChange} />
+    </PanelRow>
+  );
+};
+
+const styles = StyleSheet.create({ row: { paddingVertical: 6 } });
+
+export default ScoreTypeRow;

@@ -1,0 +1,44 @@
+import { canUndoIn } from '@kettlehour/rules/timer/engine';
+import { blocksOf } from '@kettlehour/rules/timer/plan';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Row, Text } from '../../../../components';
+import { themedStyles } from '../../../../src/theme';
+import { placeInPlan } from './placeInPlan';
+import Tally from './Tally';
+import UndoButton from './UndoButton';
+
+/** How far through its plan the clock has come. */
+const Progress = ({ run, phase, step, narrow, compact }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { unit, number, count } = placeInPlan(run, step);
+  const blocks = blocksOf(run).length;
+  return (
+    <Column gap={compact ? 4 : 8}>
+      <View style={styles.heading}>
+        <Tally narrow={narrow}>{t(`timer.run.${unit}`, { number, count })}</Tally>
+        {canUndoIn(run, step) && <UndoButton run={run} tone="onHero" />}
+      </View>
+      <Row gap={count > 30 ? 1 : 4} style={styles.pips}>
+        {Array.from({ length: count }, (_, index) => (
+          <View key={index} style={[styles.pip, phase !== 'lead_in' && index < number && styles.reached]} />
+        ))}
+      </Row>
+      {blocks > 1 && !compact && (
+        <Text variant="action" tone="onHero" center maxFontSizeMultiplier={1.2}>
+          {unit === 'block' ? ' ' : t('timer.run.block', { number: step.block + 1, count: blocks })}
+        </Text>
+      )}
+    </Column>
+  );
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  heading: { justifyContent: 'center' },
+  pips: { marginHorizontal: 8 },
+  pip: { flex: 1, height: 8, borderRadius: 4, backgroundColor: colors.phaseShade },
+  reached: { backgroundColor: colors.onHero },
+}));
+
+export default Progress;
