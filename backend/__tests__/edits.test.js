@@ -14,7 +14,7 @@ test("two edits of a plan's different fields both hold, and the result must be a
   const { name, priceMinor, durationDays, archived } = await gym.admin.patch(path, { archived: true });
   assert.deepEqual([name, priceMinor, durationDays, archived], ['All In', 14950, 30, false]);
   await assert.rejects(gym.admin.patch(path, { durationDays: null }), {
-    fields: { durationDays: 'Enter days, classes or both' },
+    fields: { durationDays: 'Enter a length, classes or both' },
   });
 });
 

@@ -97,7 +97,12 @@ test('the plan form checks the price against its currency, and asks before dropp
   await type('Price', '139,50');
   await tap('Create plan');
   expect(await screen.findByText('€139.50')).toBeOnTheScreen();
-  expect(gym.world.plans[1]).toMatchObject({ priceMinor: 13950, durationDays: 30, classCount: null });
+  expect(gym.world.plans[1]).toMatchObject({
+    priceMinor: 13950,
+    durationMonths: 1,
+    durationDays: null,
+    classCount: null,
+  });
 });
 
 const openRequests = async () => {

@@ -1,5 +1,5 @@
 import { compareText, groupBy } from './lists.js';
-import { byPayingOrder, isLive, isValidOn } from './memberships.js';
+import { byPayingOrder, isLive, isValidOn, pauseOn } from './memberships.js';
 import { isUnusedDropIn, phaseOf } from './renewals.js';
 import { addDays, dateIn, daysBetween } from './time.js';
 
@@ -16,7 +16,7 @@ export const isNewcomer = ({ joinedAt }, today, timeZone) =>
 export const byLatestJoined = (a, b) => compareText(b.joinedAt, a.joinedAt);
 
 /**
- * What a list of people says of one person's memberships: the one in use, or else one that starts later.
+ * What a list of people says of one person's memberships: the one in use, or else one that is paused or starts later.
  * They are `expiring` when all that they hold, a drop-in aside, is running out and they have asked for nothing new.
  */
 export const membershipSummary = (memberships, today) => {
@@ -30,6 +30,7 @@ export const membershipSummary = (memberships, today) => {
     end: shown?.end ?? null,
     expiring: !requested && renewable.length > 0 && renewable.every((each) => phaseOf(each, today) === 'expiring'),
     requested,
+    pausedUntil: (shown && pauseOn(shown, today)?.to) ?? null,
   };
 };
 

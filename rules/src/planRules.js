@@ -7,6 +7,12 @@ import { searchKey } from './typed.js';
 /** A mended capital or accent is the same type. */
 export const isSameType = (one, other) => one === other || searchKey(one) === searchKey(other);
 
+/** Each in its first spelling. */
+export const distinctTypes = (types) =>
+  [...new Set(types)].filter(
+    (type, index, spellings) => spellings.findIndex((each) => isSameType(each, type)) === index,
+  );
+
 export const coversType = ({ classTypes }, type) => !classTypes || classTypes.some((each) => isSameType(each, type));
 
 export const hasWeeklyLimit = (membership) => membership.classesPerWeek != null;
@@ -64,3 +70,7 @@ export const asRequested = (plan, memberships) => {
   requireFirstTime(sold, memberships);
   return sold;
 };
+
+/** Those of `plans` that someone with these `memberships` can still get. */
+export const withoutSpentTrials = (plans, memberships) =>
+  plans.filter(({ id: planId, oncePerPerson }) => !isSpentTrial({ planId, oncePerPerson }, memberships));

@@ -64,7 +64,8 @@ export const findPerson = (db, boxId, userId) => db.one`
 /** Requests and live memberships, of everyone or of `userId`. */
 export const listCurrentMemberships = (db, boxId, today, userId) => {
   const memberships = sql`
-    SELECT id, user_id, name, status, start_date AS start, end_date AS end, classes_left, class_count
+    SELECT id, user_id, name, status, start_date AS start, end_date AS end, classes_left, class_count,
+      nullif(pauses, '[]') AS pauses
     FROM memberships WHERE box_id = ${boxId} ${userId ? sql`AND user_id = ${userId}` : sql``}`;
   return db.all`${memberships} AND status = 'pending' UNION ALL ${memberships} AND ${isLiveSql(today)}`;
 };

@@ -1,18 +1,22 @@
 const findListed = async (http, path, { id }) =>
-  (await http.list(path)).find((each) => each.id === id && !each.endedOn);
+  (await http.list(path)).find((each) => each.id === id && !each.endedOn && !each.archived);
 
-/** A POST to a list, which has been undone once its record is off that list or ended. */
-const addTo = (http, path, body) => http.post(path, body, { reread: (answer) => findListed(http, path, answer) });
+/** A POST to a list, which has been undone once its record is off that list, ended or archived. */
+const addTo = (http, path, body, listPath = path) =>
+  http.post(path, body, { reread: (answer) => findListed(http, listPath, answer) });
 
 export default (http) => ({
-  plans: (boxId) => http.list(`/boxes/${boxId}/plans`),
+  plans: async (boxId) => {
+    const { items, unlisted } = await http.get(`/boxes/${boxId}/plans`);
+    return [...items, ...unlisted];
+  },
   allPlans: (boxId) => http.list(`/boxes/${boxId}/plans/all`),
-  createPlan: (boxId, plan) => addTo(http, `/boxes/${boxId}/plans`, plan),
+  createPlan: (boxId, plan) => addTo(http, `/boxes/${boxId}/plans`, plan, `/boxes/${boxId}/plans/all`),
   editPlan: (id, changes) => http.patch(`/plans/${id}`, changes),
   removePlan: (id) => http.delete(`/plans/${id}`),
   restorePlan: (id) =>
     http.post(`/plans/${id}/restore`, undefined, {
-      reread: (plan) => findListed(http, `/boxes/${plan.boxId}/plans`, plan),
+      reread: (plan) => findListed(http, `/boxes/${plan.boxId}/plans/all`, plan),
     }),
 
   mine: (boxId) => http.list(`/boxes/${boxId}/memberships`),
@@ -28,4 +32,9 @@ export default (http) => ({
   decline: (id) => http.post(`/memberships/${id}/decline`),
   adjust: (id, changes) => http.patch(`/memberships/${id}`, changes),
   end: (id) => http.post(`/memberships/${id}/end`),
+
+  pauseImpact: (id, pause) => http.post(`/memberships/${id}/pause-impact`, pause),
+  pause: (id, pause) => http.post(`/memberships/${id}/pauses`, pause),
+  endPauseImpact: (id, { pauseId }) => http.post(`/memberships/${id}/pauses/${pauseId}/end-impact`),
+  endPause: (id, { pauseId, ...agreed }) => http.post(`/memberships/${id}/pauses/${pauseId}/end`, agreed),
 });

@@ -98,3 +98,15 @@ export const useEnd = (id) => {
   const isEnded = (memberships) => memberships.some((each) => each.id === id && each.endedOn);
   return useMembershipWrite((calls) => calls.end(id), 'ended', isEnded);
 };
+
+/** `preview` takes the same as `write`, and only gives its impact. */
+export const usePause = (id) => ({
+  preview: useWrite((api, pause) => api.memberships.pauseImpact(id, pause)),
+  write: useMembershipWrite((calls, pause) => calls.pause(id, pause), 'paused'),
+});
+
+/** Both take `{pauseId}`. */
+export const useEndPause = (id) => ({
+  preview: useWrite((api, input) => api.memberships.endPauseImpact(id, input), { refreshes: [SUBJECTS.memberships] }),
+  write: useMembershipWrite((calls, input) => calls.endPause(id, input), 'resumed'),
+});

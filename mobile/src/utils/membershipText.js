@@ -1,3 +1,4 @@
+import { pauseOn } from '@kettlehour/rules/memberships';
 import { daysBetween } from '@kettlehour/rules/time';
 import i18n from '../i18n';
 import { formatDate, formatShortDay } from './dateText';
@@ -10,19 +11,39 @@ const say = (key, values) => i18n.t(`memberships.${key}`, values);
 const dayText = (date, today) =>
   Math.abs(daysBetween(today, date)) < HALF_A_YEAR ? formatShortDay(date) : formatDate(date);
 
+/** "90 days", "1 month" or "No expiry" */
+export const lengthText = ({ durationDays, durationMonths }) => {
+  if (durationMonths) return say('months', { count: durationMonths });
+  return durationDays ? say('days', { count: durationDays }) : say('noExpiry');
+};
+
+/** "Open Gym only"; nothing where every type is covered. */
+export const typesText = ({ classTypes }) => classTypes && say('rules.only', { types: classTypes.join(', ') });
+
 /** "10 classes · 90 days" */
-export const planSummary = ({ classCount, durationDays }) =>
+export const planSummary = (plan) =>
   joinWithDots(
-    classCount && say('classes', { count: classCount }),
-    durationDays ? say('days', { count: durationDays }) : say('noExpiry'),
+    plan.classCount && say('classes', { count: plan.classCount }),
+    plan.classesPerWeek && say('rules.perWeek', { count: plan.classesPerWeek }),
+    typesText(plan),
+    lengthText(plan),
   );
 
 /** "1 Mar 2027 to 30 Mar 2027" */
 export const datesText = ({ start, end }) =>
   say(end ? 'fromTo' : 'from', { start: formatDate(start), end: end && formatDate(end) });
 
+/** "Paused until Fri 19 Mar", with its first day too while that is ahead. */
+export const pauseText = ({ from, to }, today) => {
+  const days = { from: dayText(from, today), to: dayText(to, today) };
+  if (from <= today) return say('pause.until', days);
+  return say(from === to ? 'pause.on' : 'pause.ahead', days);
+};
+
 /** "Ends Fri 15 Jan", or whichever date matters in its phase. */
-export const periodText = ({ phase, start, end, endedOn }, today) => {
+export const periodText = (membership, today) => {
+  const { phase, start, end, endedOn } = membership;
+  if (phase === 'paused') return pauseText(pauseOn(membership, today), today);
   if (phase === 'upcoming') return say('starts', { day: dayText(start, today) });
   if (phase === 'used_up') return say('allUsed');
   if (phase === 'ended' || phase === 'expired') return say('endedOn', { day: dayText(endedOn ?? end, today) });
@@ -34,3 +55,9 @@ export const balanceText = ({ status, classesLeft, reserved }) =>
   status === 'active' &&
   classesLeft > 0 &&
   say(reserved > 0 ? 'leftAndReserved' : 'left', { left: classesLeft, reserved });
+
+/** "2 of 3 this week"; nothing with no weekly limit, or where it cannot be used today. */
+export const weekText = ({ phase, thisWeek, classesPerWeek }) =>
+  (phase === 'active' || phase === 'expiring') &&
+  classesPerWeek &&
+  say('week.this', { used: thisWeek, limit: classesPerWeek });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isSameType } from '../planRules.js';
+import { distinctTypes } from '../planRules.js';
 import { CURRENCIES, readPrice } from '../prices.js';
 import { daysBetween } from '../time.js';
 import { classType, impactToken } from './classes.js';
@@ -22,15 +22,14 @@ const currency = z.string('Choose a currency').trim().toUpperCase().pipe(oneOf(C
 const classTypes = z
   .array(classType, 'Choose class types')
   .max(MAX_CLASS_TYPES, `Choose at most ${MAX_CLASS_TYPES} class types`)
-  .transform((types) => types.filter((type, index) => types.findIndex((each) => isSameType(each, type)) === index))
-  .transform((types) => (types.length > 0 ? types : null));
+  .transform((types) => (types.length > 0 ? distinctTypes(types) : null));
 
 const NO_RULES = { durationDays: null, durationMonths: null, classCount: null, classesPerWeek: null, classTypes: null };
 
 const checkPlan = (plan, context) => {
   const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
   if ((plan.durationDays ?? plan.durationMonths ?? plan.classCount) == null)
-    refuse('durationDays', 'Enter days, classes or both');
+    refuse('durationDays', 'Enter a length, classes or both');
   if (plan.durationDays != null && plan.durationMonths != null)
     refuse('durationMonths', 'Enter days or months, not both');
   if (plan.price === undefined && plan.priceMinor === undefined) refuse('priceMinor', 'Enter a price');
@@ -63,6 +62,18 @@ export const planInput = z
     ...(price !== undefined && readPrice(price, plan.currency)),
     terms: terms ?? '',
   }));
+
+/** The form says how long a plan `lasts`, and its `unit` is the name of the field that this fills. */
+export const planFormInput = z.looseObject({}).transform(({ lasts, unit, ...plan }, context) => {
+  const { data, error } = planInput.safeParse({ ...plan, [unit]: lasts });
+  for (const {
+    path: [field],
+    message,
+  } of error?.issues ?? []) {
+    context.addIssue({ code: 'custom', path: [field.startsWith('duration') ? 'lasts' : field], message });
+  }
+  return data;
+});
 
 /** Among a plan's changes, a length in one unit replaces that in the other. */
 export const withOneLength = (changes) => ({

@@ -1,6 +1,8 @@
 import { adjustInput } from '@kettlehour/rules/inputs/memberships';
 import { isCounted, isLive, movedRenewals } from '@kettlehour/rules/memberships';
+import { openPauses } from '@kettlehour/rules/pauses';
 import { badInput } from '@kettlehour/rules/refusal';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Row, Sheet, SubmitButton, Text } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
@@ -9,6 +11,8 @@ import { useBoxToday } from '../../../src/hooks/me';
 import { useAdjust, useEnd, usePersonMemberships } from '../../../src/hooks/memberships';
 import { useConfirm } from '../../../src/hooks/questions';
 import { datesText } from '../../../src/utils/membershipText';
+import OpenPause from './OpenPause';
+import PauseForm, { usePauseForm } from './PauseForm';
 import PeriodFields from './PeriodFields';
 
 /** `memberships` are all that this member has. */
@@ -21,6 +25,8 @@ const AdjustSheet = ({ membership, memberships, onOpenDetail, onClose }) => {
   const adjust = useAdjust(id);
   const ending = useEnd(id);
   const confirm = useConfirm(status, reserved);
+  const [pausing, setPausing] = useState(false);
+  const pauseForm = usePauseForm(membership, onClose);
 
   const current = { start, end, note: '', ...(counted && { classesLeft: String(classesLeft) }) };
   const save = ({ note, ...period }) => {
@@ -44,8 +50,18 @@ const AdjustSheet = ({ membership, memberships, onOpenDetail, onClose }) => {
     if ((await confirm(question)) && (await ending.run())) onClose();
   };
 
+  if (pausing) {
+    return (
+      <Sheet title={t('memberships.pause.title', { name })} dirty={pauseForm.dirty} onClose={onClose}>
+        <PauseForm form={pauseForm} membership={membership} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={name} dirty={form.dirty} onClose={onClose}>
+      {openPauses(membership, today).map((pause) => (
+        <OpenPause key={pause.id} membershipId={id} pause={pause} disabled={form.dirty} />
+      ))}
       <PeriodFields
         form={form}
         counted={counted}
@@ -67,6 +83,16 @@ const AdjustSheet = ({ membership, memberships, onOpenDetail, onClose }) => {
           disabled={form.dirty}
           onPress={onOpenDetail}
         />
+        {classesLeft !== 0 && (
+          <ActionButton
+            small
+            grow
+            kind="plain"
+            title={t('memberships.pause.open')}
+            disabled={form.dirty}
+            onPress={() => setPausing(true)}
+          />
+        )}
         {status === 'active' && (
           <ActionButton
             small

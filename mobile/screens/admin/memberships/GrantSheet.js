@@ -7,7 +7,7 @@ import { Loaded, SelectField, Sheet, SubmitButton, Text } from '../../../compone
 import { useInputForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useGrant } from '../../../src/hooks/memberships';
-import { usePlans } from '../../../src/hooks/plans';
+import { useGrantablePlans } from '../../../src/hooks/plans';
 import { formatDate } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import NoPlans from './NoPlans';
@@ -19,7 +19,7 @@ const GrantSheet = ({ userId, memberships, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useBoxToday();
-  const plans = usePlans();
+  const plans = useGrantablePlans();
   const grant = useGrant(userId);
   const planOf = ({ planId }) => plans.data?.find(({ id }) => id === planId);
 

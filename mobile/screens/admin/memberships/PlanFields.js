@@ -1,12 +1,16 @@
 import { CURRENCIES } from '@kettlehour/rules/prices';
 import { useTranslation } from 'react-i18next';
 import { Chips, Field, FieldPair, SelectField, TextField } from '../../../components';
+import PlanRuleFields from './PlanRuleFields';
 
 const TEMPLATES = {
-  monthly: { durationDays: '30', classCount: '' },
-  pass: { durationDays: '90', classCount: '10' },
-  dropIn: { durationDays: '7', classCount: '1' },
+  monthly: { lasts: '1', unit: 'durationMonths', classCount: '', classesPerWeek: '' },
+  pass: { lasts: '90', unit: 'durationDays', classCount: '10', classesPerWeek: '' },
+  dropIn: { lasts: '7', unit: 'durationDays', classCount: '1', classesPerWeek: '' },
+  weekly: { lasts: '1', unit: 'durationMonths', classCount: '', classesPerWeek: '3' },
 };
+
+const UNITS = ['durationMonths', 'durationDays'];
 
 const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, title: code }));
 
@@ -14,7 +18,7 @@ const Templates = ({ form }) => {
   const { t } = useTranslation();
   const label = t('memberships.planForm.startFrom');
   const nameOf = (key) => t(`memberships.planForm.templates.${key}`);
-  const [days, classes] = form.watch(['durationDays', 'classCount']);
+  const values = form.watch();
   const keys = Object.keys(TEMPLATES);
 
   const handlePick = (key) => {
@@ -29,7 +33,7 @@ const Templates = ({ form }) => {
         scroll
         label={label}
         options={keys.map((key) => ({ value: key, title: nameOf(key) }))}
-        value={keys.find((key) => TEMPLATES[key].durationDays === days && TEMPLATES[key].classCount === classes)}
+        value={keys.find((key) => Object.entries(TEMPLATES[key]).every(([name, value]) => values[name] === value))}
         onChange={handlePick}
       />
     </Field>
@@ -51,24 +55,37 @@ const PlanFields = ({ form, isNew }) => {
           options={CURRENCY_OPTIONS}
         />
       </FieldPair>
-      <Field hint={t('memberships.planForm.limitsHint')}>
-        <FieldPair>
-          <TextField
-            form={form}
-            name="durationDays"
-            label={t('memberships.planForm.days')}
-            placeholder={t('memberships.noExpiry')}
-            keyboard="whole"
-          />
-          <TextField
-            form={form}
-            name="classCount"
-            label={t('memberships.planForm.classes')}
-            placeholder={t('memberships.unlimited')}
-            keyboard="whole"
-          />
-        </FieldPair>
-      </Field>
+      <FieldPair>
+        <TextField
+          form={form}
+          name="lasts"
+          label={t('memberships.plans.validFor')}
+          placeholder={t('memberships.noExpiry')}
+          keyboard="whole"
+        />
+        <SelectField
+          form={form}
+          name="unit"
+          label={t('memberships.planForm.unit')}
+          options={UNITS.map((value) => ({ value, title: t(`memberships.planForm.${value}`) }))}
+        />
+      </FieldPair>
+      <FieldPair>
+        <TextField
+          form={form}
+          name="classCount"
+          label={t('memberships.planForm.classes')}
+          placeholder={t('memberships.unlimited')}
+          keyboard="whole"
+        />
+        <TextField
+          form={form}
+          name="classesPerWeek"
+          label={t('memberships.rules.classesPerWeek')}
+          placeholder={t('memberships.unlimited')}
+          keyboard="whole"
+        />
+      </FieldPair>
       <TextField
         form={form}
         name="terms"
@@ -76,6 +93,7 @@ const PlanFields = ({ form, isNew }) => {
         placeholder={t('memberships.planForm.termsPlaceholder')}
         multiline
       />
+      <PlanRuleFields form={form} />
     </>
   );
 };

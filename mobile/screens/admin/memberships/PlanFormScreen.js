@@ -1,4 +1,4 @@
-import { planInput } from '@kettlehour/rules/inputs/memberships';
+import { planFormInput } from '@kettlehour/rules/inputs/memberships';
 import { likelyCurrency, priceText } from '@kettlehour/rules/prices';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, SubmitButton, Text } from '../../../components';
@@ -14,8 +14,13 @@ const valuesOf = (plan, usualCurrency) => ({
   name: plan?.name ?? '',
   price: plan ? priceText(plan) : '',
   currency: plan?.currency ?? usualCurrency,
-  durationDays: String(plan?.durationDays ?? ''),
+  lasts: String(plan?.durationMonths ?? plan?.durationDays ?? ''),
+  unit: plan?.durationDays ? 'durationDays' : 'durationMonths',
   classCount: String(plan?.classCount ?? ''),
+  classesPerWeek: String(plan?.classesPerWeek ?? ''),
+  classTypes: plan?.classTypes ?? [],
+  oncePerPerson: plan?.oncePerPerson ?? false,
+  listed: plan?.listed ?? true,
   terms: plan?.terms ?? '',
 });
 
@@ -28,7 +33,7 @@ const PlanFormScreen = ({ navigation, route: { params } }) => {
   const usualCurrency = plans.data?.[0]?.currency ?? likelyCurrency(box.timeZone);
   const { save, remove, restore } = usePlanWrites(plan?.id);
   const confirm = useConfirm(plan?.sold);
-  const form = useEditForm(planInput, valuesOf(plan, usualCurrency), {
+  const form = useEditForm(planFormInput, valuesOf(plan, usualCurrency), {
     isNew: !plan,
     // An amount means nothing without the currency that it was typed in.
     save: (changes, { priceMinor, currency }) =>

@@ -43,7 +43,11 @@ const PlansScreen = ({ navigation }) => {
             {all.length === 0 && <NoPlans onAdd={() => openForm()} />}
             {renderShelf(
               t('memberships.adminPlans.onSale'),
-              all.filter(({ archived }) => !archived),
+              all.filter(({ archived, listed = true }) => !archived && listed),
+            )}
+            {renderShelf(
+              t('memberships.adminPlans.unlisted'),
+              all.filter(({ archived, listed = true }) => !archived && !listed),
             )}
             {renderShelf(
               t('memberships.adminPlans.archived'),

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Column, PanelRow, Text } from '../../../components';
 import { formatDate } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { datesText } from '../../../src/utils/membershipText';
+import { PAUSE_ICON } from './membershipLook';
 
 const LOOKS = {
   activated: { icon: 'ticket-outline', tone: 'brand' },
@@ -11,9 +13,11 @@ const LOOKS = {
   adjusted: { icon: 'pencil-outline', tone: 'highlight' },
   check_in: { icon: 'check', tone: 'positive' },
   check_in_undone: { icon: 'undo', tone: 'waiting' },
+  paused: { icon: PAUSE_ICON, tone: 'highlight' },
+  resumed: { icon: 'play-outline', tone: 'positive' },
 };
 
-const LedgerLine = ({ line: { at, reason, change, balance, dates, note, by, session }, holderId, timeZone }) => {
+const LedgerLine = ({ line: { at, reason, change, balance, dates, pause, note, by, session }, holderId, timeZone }) => {
   const { t } = useTranslation();
   const dayOf = (instant) => formatDate(dateIn(instant, timeZone));
   const when = `${dayOf(at)}, ${timeIn(at, timeZone)}`;
@@ -23,6 +27,7 @@ const LedgerLine = ({ line: { at, reason, change, balance, dates, note, by, sess
     note,
     by && by.id !== holderId && t('memberships.ledger.by', { name: by.name }),
   );
+  const days = pause && t(`memberships.ledger.${reason}`, { dates: datesText({ start: pause.from, end: pause.to }) });
   const dateText = (date) => (date ? formatDate(date) : t('memberships.noExpiry'));
   const moves = ['start', 'end']
     .filter((edge) => dates && dates.from[edge] !== dates.to[edge])
@@ -39,7 +44,7 @@ const LedgerLine = ({ line: { at, reason, change, balance, dates, note, by, sess
       accessible
       {...LOOKS[reason]}
       title={t(`memberships.ledger.reasons.${reason}`)}
-      detail={[when, ...moves, why].filter(Boolean).join('\n')}
+      detail={[when, days, ...moves, why].filter(Boolean).join('\n')}
     >
       {change !== 0 && (
         <Column style={styles.figures}>

@@ -1,30 +1,35 @@
 import { isCounted } from '@kettlehour/rules/memberships';
+import { openPauses } from '@kettlehour/rules/pauses';
 import { useTranslation } from 'react-i18next';
 import { Card, FigureTiles, Heading, Loaded, LongList, PanelSlice, Text } from '../../../components';
-import { useMe } from '../../../src/hooks/me';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useLedger } from '../../../src/hooks/memberships';
 import { formatDate } from '../../../src/utils/dateText';
 import Page from '../Page';
 import Facts from './Facts';
 import LedgerLine from './LedgerLine';
+import PauseCallout from './PauseCallout';
 import PhasePill from './PhasePill';
 import Price from './Price';
+import { ruleFacts } from './ruleFacts';
 
 const classesUsed = (lines) =>
   lines.reduce((used, { reason, change }) => (reason.startsWith('check_in') ? used - change : used), 0);
 
-const figuresOf = (membership, lines) => {
-  const { phase, classesLeft, reserved, daysLeft } = membership;
+const figuresOf = (membership, lines, t) => {
+  const { phase, classesLeft, reserved, daysLeft, thisWeek: used, classesPerWeek: limit } = membership;
   if (isCounted(membership)) return { classesLeft, reserved, used: classesUsed(lines) };
-  return phase === 'active' || phase === 'expiring' ? { daysLeft, booked: reserved } : null;
+  const week = limit && { thisWeek: t('memberships.week.count', { used, limit }) };
+  return phase === 'active' || phase === 'expiring' ? { ...week, daysLeft, booked: reserved } : null;
 };
 
 const Summary = ({ membership, lines }) => {
   const { t } = useTranslation();
+  const today = useBoxToday();
   const { name, start, end, endedOn, terms } = membership;
   const labelled = (values) =>
     Object.entries(values).map(([key, value]) => ({ label: t(`memberships.detail.${key}`), value }));
-  const figures = figuresOf(membership, lines);
+  const figures = figuresOf(membership, lines, t);
   const until = endedOn ? { endedOn: formatDate(endedOn) } : { end: end ? formatDate(end) : t('memberships.noExpiry') };
 
   return (
@@ -32,8 +37,16 @@ const Summary = ({ membership, lines }) => {
       <Heading variant="title" title={name}>
         <PhasePill membership={membership} />
       </Heading>
+      {openPauses(membership, today).map((pause) => (
+        <PauseCallout key={pause.id} pause={pause} />
+      ))}
       {figures && <FigureTiles figures={labelled(figures)} />}
-      <Facts facts={labelled({ start: formatDate(start), ...until, price: <Price of={membership} size={22} /> })} />
+      <Facts
+        facts={[
+          ...labelled({ start: formatDate(start), ...until, price: <Price of={membership} size={22} /> }),
+          ...ruleFacts(membership),
+        ]}
+      />
       {terms !== '' && (
         <Card>
           <Text variant="caps" tone="inkFaint">
@@ -42,14 +55,11 @@ const Summary = ({ membership, lines }) => {
           <Text selectable>{terms}</Text>
         </Card>
       )}
-      {!isCounted(membership) && lines.length > 0 && <Heading title={t('memberships.ledger.changes')} />}
+      {(isCounted(membership) || lines.length > 0) && <Heading title={t('memberships.card.usage')} />}
       {isCounted(membership) && (
-        <>
-          <Heading title={t('memberships.card.usage')} />
-          <Text variant="detail" tone="inkSoft">
-            {t('memberships.ledger.hint')}
-          </Text>
-        </>
+        <Text variant="detail" tone="inkSoft">
+          {t('memberships.ledger.hint')}
+        </Text>
       )}
     </>
   );

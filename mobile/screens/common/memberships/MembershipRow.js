@@ -1,7 +1,7 @@
 import { PanelRow } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
-import { balanceText, periodText } from '../../../src/utils/membershipText';
+import { balanceText, periodText, weekText } from '../../../src/utils/membershipText';
 import { PENDING_ICON, phaseTone, planIcon } from './membershipLook';
 import PhasePill from './PhasePill';
 
@@ -13,7 +13,7 @@ const MembershipRow = ({ membership, bare, ...row }) => {
       icon={membership.phase === 'pending' ? PENDING_ICON : planIcon(membership)}
       tone={phaseTone(membership)}
       title={membership.name}
-      detail={joinWithDots(balanceText(membership), periodText(membership, today))}
+      detail={joinWithDots(balanceText(membership), weekText(membership), periodText(membership, today))}
       chevron={false}
       {...row}
     >

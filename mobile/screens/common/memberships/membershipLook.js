@@ -1,8 +1,19 @@
 export const PENDING_ICON = 'cash-clock';
 
-export const planIcon = ({ classCount }) => (classCount ? 'ticket-outline' : 'infinity');
+export const PAUSE_ICON = 'pause';
 
-const PHASE_TONES = { pending: 'waiting', expiring: 'waiting', upcoming: 'highlight', active: 'positive' };
+export const planIcon = ({ classCount, classesPerWeek }) => {
+  if (classCount) return 'ticket-outline';
+  return classesPerWeek ? 'calendar-week-outline' : 'infinity';
+};
+
+const PHASE_TONES = {
+  pending: 'waiting',
+  expiring: 'waiting',
+  upcoming: 'highlight',
+  paused: 'highlight',
+  active: 'positive',
+};
 
 export const phaseTone = ({ phase }) => PHASE_TONES[phase] ?? 'inkSoft';
 

@@ -9,6 +9,7 @@ const MembershipPill = ({ person }) => {
   if (isStaff(person.role)) return <StatusPill tone="brand" title={t(`common.roles.${person.role}`)} />;
   if (person.lapsed) return <StatusPill tone="inkSoft" title={t('admin.people.lapsed')} />;
   if (person.requested) return <StatusPill tone="waiting" title={t('admin.people.requested')} />;
+  if (person.pausedUntil) return <StatusPill tone="highlight" title={t('memberships.phases.paused')} />;
   if (!person.expiring) return null;
   const title = person.classesLeft
     ? t('admin.people.expiring')

@@ -7,7 +7,7 @@ import { Column, Heading, Panel, PanelRow, StatusPill, Text } from '../../../com
 import { useMe } from '../../../src/hooks/me';
 import { useMyMemberships } from '../../../src/hooks/memberships';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
-import { balanceText } from '../../../src/utils/membershipText';
+import { balanceText, weekText } from '../../../src/utils/membershipText';
 import Page from '../../common/Page';
 import CoachProfileSheet from './CoachProfileSheet';
 import EmailSheet from './EmailSheet';
@@ -21,7 +21,9 @@ const MembershipsRow = ({ onPress }) => {
   const { t } = useTranslation();
   const memberships = useMyMemberships().data ?? [];
   const [inUse] = memberships.filter(({ phase }) => phase === 'active' || phase === 'expiring').sort(byPayingOrder);
-  const detail = inUse ? joinWithDots(inUse.name, balanceText(inUse)) : t('account.profile.membershipsHint');
+  const detail = inUse
+    ? joinWithDots(inUse.name, balanceText(inUse), weekText(inUse))
+    : t('account.profile.membershipsHint');
   return <PanelRow icon="ticket-outline" title={t('memberships.title')} detail={detail} onPress={onPress} />;
 };
 

@@ -1,11 +1,12 @@
 import { isCounted } from '@kettlehour/rules/memberships';
+import { openPauses } from '@kettlehour/rules/pauses';
 import { daysBetween } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Card, Column, HeroCard, Meter, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
-import { periodText } from '../../../src/utils/membershipText';
+import { pauseText, periodText, typesText, weekText } from '../../../src/utils/membershipText';
 import PhasePill from '../../common/memberships/PhasePill';
 import Punches from './Punches';
 import ReEnrollButton from './ReEnrollButton';
@@ -22,15 +23,35 @@ const HERO = {
 };
 const PLAIN = { Frame: Card, ink: 'ink', soft: 'inkSoft', mark: 'highlight', main: 'soft', second: 'plain', size: 40 };
 
+/** The `figure` that matters most, its `words`, and the `share` of a meter where classes are not counted. */
+const headlineOf = (membership, t) => {
+  const { start, end, classesLeft, daysLeft, thisWeek: used, classesPerWeek: limit } = membership;
+  if (isCounted(membership))
+    return { figure: classesLeft, words: t('memberships.card.classesLeft', { count: classesLeft }) };
+  if (limit) {
+    return {
+      figure: t('memberships.week.count', { used, limit }),
+      words: t('memberships.card.thisWeek'),
+      share: used / limit,
+    };
+  }
+  return {
+    figure: daysLeft,
+    words: t(`memberships.card.${daysLeft > 0 ? 'daysLeft' : 'lastDay'}`, { count: daysLeft }),
+    share: (daysLeft + 1) / (daysBetween(start, end) + 1),
+  };
+};
+
 /** A membership that can be used today. `renewal` is open, requested, or absent where it cannot be renewed. */
 const MembershipCard = ({ membership, hero, renewal, onOpen }) => {
   const { t } = useTranslation();
   const today = useBoxToday();
   const { Frame, ...look } = hero ? HERO : PLAIN;
-  const { name, start, end, classesLeft, daysLeft, reserved } = membership;
+  const { name, reserved } = membership;
   const counted = isCounted(membership);
-  const count = counted ? classesLeft : daysLeft;
-  const unit = counted ? 'classesLeft' : 'daysLeft';
+  const { figure, words, share } = headlineOf(membership, t);
+  const [pause] = openPauses(membership, today);
+  const limits = joinWithDots(counted && weekText(membership), typesText(membership), pause && pauseText(pause, today));
   const action = t(counted ? 'memberships.card.usage' : 'memberships.card.details');
 
   return (
@@ -42,14 +63,14 @@ const MembershipCard = ({ membership, hero, renewal, onOpen }) => {
         <PhasePill membership={membership} tone={look.pill} />
       </Row>
       <Row gap={10}>
-        {count > 0 && (
+        {figure !== 0 && (
           <Text variant="figure" size={look.size} tone={look.mark}>
-            {count}
+            {figure}
           </Text>
         )}
         <Column grow>
           <Text variant="cardTitle" tone={look.ink}>
-            {t(`memberships.card.${count > 0 ? unit : 'lastDay'}`, { count })}
+            {words}
           </Text>
           <Text variant="detail" tone={look.soft}>
             {joinWithDots(
@@ -59,10 +80,11 @@ const MembershipCard = ({ membership, hero, renewal, onOpen }) => {
           </Text>
         </Column>
       </Row>
-      {counted ? (
-        <Punches membership={membership} tone={look.mark} />
-      ) : (
-        <Meter share={(daysLeft + 1) / (daysBetween(start, end) + 1)} tone={look.mark} />
+      {counted ? <Punches membership={membership} tone={look.mark} /> : <Meter share={share} tone={look.mark} />}
+      {limits !== '' && (
+        <Text variant="detail" tone={look.soft}>
+          {limits}
+        </Text>
       )}
       <Row style={styles.actions}>
         {renewal === 'open' && <ReEnrollButton membership={membership} kind={look.main} grow />}

@@ -1,4 +1,5 @@
 import { byPayingOrder } from '@kettlehour/rules/memberships';
+import { withoutSpentTrials } from '@kettlehour/rules/planRules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, Heading, Loaded, Panel } from '../../../components';
@@ -22,7 +23,7 @@ const MembershipsScreen = ({ navigation }) => {
   const [openPlanId, setOpenPlanId] = useState(null);
 
   const memberships = mine.data ?? [];
-  const onSale = plans.data ?? [];
+  const onSale = withoutSpentTrials(plans.data ?? [], memberships);
   const inPhase = (...phases) => memberships.filter(({ phase }) => phases.includes(phase)).sort(byPayingOrder);
   const planOf = (id) => onSale.find((plan) => plan.id === id);
   const requestFor = (id) => inPhase('pending').find(({ planId }) => planId === id);
@@ -48,9 +49,9 @@ const MembershipsScreen = ({ navigation }) => {
             onOpen={() => handleOpen(membership)}
           />
         ))}
-        {inPhase('upcoming', 'pending').length > 0 && (
+        {inPhase('paused', 'upcoming', 'pending').length > 0 && (
           <Panel>
-            {inPhase('upcoming').map((next) => (
+            {inPhase('paused', 'upcoming').map((next) => (
               <MembershipRow key={next.id} membership={next} onPress={() => handleOpen(next)} />
             ))}
             {inPhase('pending').map((request) => (

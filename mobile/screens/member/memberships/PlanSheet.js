@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Column, Sheet, Text } from '../../../components';
 import { useRequestPlan, useWithdraw } from '../../../src/hooks/memberships';
+import { lengthText } from '../../../src/utils/membershipText';
 import Facts from '../../common/memberships/Facts';
 import { PENDING_ICON } from '../../common/memberships/membershipLook';
 import Price from '../../common/memberships/Price';
+import { ruleFacts } from '../../common/memberships/ruleFacts';
 
 /** A plan's price and terms. With a `pending` request it shows them as they were when that was made. */
 const PlanSheet = ({ plan, pending, onClose }) => {
@@ -11,17 +13,19 @@ const PlanSheet = ({ plan, pending, onClose }) => {
   const request = useRequestPlan();
   const withdraw = useWithdraw();
   const offer = pending ?? plan;
-  const { name, classCount, durationDays, terms } = offer;
+  const { name, classCount, classesPerWeek, terms } = offer;
   const closingAfter = (write, input) => async () => (await write.run(input)) && onClose();
 
   const facts = [
     { label: t('memberships.detail.price'), value: <Price of={offer} size={28} tone="highlight" /> },
-    { label: t('memberships.plans.classes'), value: classCount ? String(classCount) : t('memberships.unlimited') },
-    {
-      label: t('memberships.plans.validFor'),
-      value: durationDays ? t('memberships.days', { count: durationDays }) : t('memberships.noExpiry'),
+    // With a weekly limit alone, "Unlimited" would mislead.
+    (classCount || !classesPerWeek) && {
+      label: t('memberships.plans.classes'),
+      value: classCount ? String(classCount) : t('memberships.unlimited'),
     },
-  ];
+    { label: t('memberships.plans.validFor'), value: lengthText(offer) },
+    ...ruleFacts(offer),
+  ].filter(Boolean);
 
   return (
     <Sheet title={name} onClose={onClose}>

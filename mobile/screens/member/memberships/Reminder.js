@@ -28,7 +28,9 @@ const Reminder = ({ membership, action, onDismiss }) => {
             {isDropIn ? name : t(titleKey(membership, today), { name, count: daysLeft ?? 0 })}
           </Text>
           <Text variant="detail" tone="inkSoft">
-            {isCounted(membership) ? t('classesLeft', { count: classesLeft }) : t('keepTraining')}
+            {isCounted(membership)
+              ? t('classesLeft', { count: classesLeft })
+              : t(membership.oncePerPerson ? 'choosePlan' : 'keepTraining')}
           </Text>
         </Column>
         {action && <Link {...action} />}

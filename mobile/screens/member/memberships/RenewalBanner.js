@@ -1,4 +1,5 @@
 import { isLive } from '@kettlehour/rules/memberships';
+import { withoutSpentTrials } from '@kettlehour/rules/planRules';
 import { isUnusedDropIn } from '@kettlehour/rules/renewals';
 import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
@@ -60,7 +61,7 @@ const RenewalBanner = ({ otherwise }) => {
   };
   const handleRenew = async () => setAnswered(await request.run(urgent.planId));
 
-  const isOffSale = plans.data?.every(({ id }) => id !== urgent.planId);
+  const isOffSale = plans.data && withoutSpentTrials(plans.data, mine.data).every(({ id }) => id !== urgent.planId);
   const action = isOffSale
     ? openPlans && { title: t('memberships.plans.title'), onPress: openPlans }
     : { title: t('memberships.reminder.renew'), disabled: request.busy, onPress: handleRenew };

@@ -11,6 +11,7 @@ import { bookingLook } from '../../common/classes/bookingLook';
 import DayStrip from '../../common/classes/DayStrip';
 import ZoneNote from '../../common/classes/ZoneNote';
 import Page from '../../common/Page';
+import MembershipNotes from '../memberships/MembershipNotes';
 import RenewalBanner from '../memberships/RenewalBanner';
 import ReviewPrompt from '../reviews/ReviewPrompt';
 import DayClasses from './DayClasses';
@@ -86,6 +87,7 @@ const ScheduleScreen = ({ route: { params } }) => {
       <Deferred>
         <ScheduleFilters sessions={sessions} filters={filters} onChange={setFilters} />
         <ZoneNote date={date} timeZone={box.timeZone} />
+        <MembershipNotes date={date} />
         <Loaded query={week}>{renderDay}</Loaded>
       </Deferred>
     </Page>

@@ -1,0 +1,33 @@
+import { pauseLength } from '@kettlehour/rules/pauses';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '../../../src/hooks/me';
+import { useConfirm } from '../../../src/hooks/questions';
+import { formatDate } from '../../../src/utils/dateText';
+import { datesText } from '../../../src/utils/membershipText';
+import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
+import PausedBookings from './PausedBookings';
+
+/** Gives a function that shows what it would do to `add` or `end` a pause, and does it if the admin agrees. */
+export const useConfirmedPause = (action, writes) => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'memberships' });
+  const { box } = useMe();
+  const confirm = useConfirm();
+
+  return (input) =>
+    writeIfAgreed(writes, input, (impact, isAgain) => {
+      const { end, renewals, bookings } = impact;
+      const sentences = [
+        end && t('pause.newEnd', { day: formatDate(end) }),
+        renewals.length > 0 && t('manage.renewalMoves', { count: renewals.length, dates: datesText(renewals[0]) }),
+        t('pause.bookings', { count: bookings.length }),
+      ];
+      return confirm({
+        title: t(`pause.${action}Title`, { count: pauseLength(impact) }),
+        message: sentences.filter(Boolean).join(' '),
+        details: <PausedBookings bookings={bookings} timeZone={box.timeZone} isAgain={isAgain} />,
+        yes: t(`pause.${action}Yes`),
+        no: t('pause.no'),
+        kind: bookings.some(({ movesTo }) => !movesTo) ? 'danger' : 'main',
+      });
+    });
+};

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Callout, Column } from '../../../components';
+
+/** The details of a confirmation. `isAgain` says that the admin has agreed to an impact that was overtaken. */
+const ImpactList = ({ isAgain, children }) => {
+  const { t } = useTranslation();
+  return (
+    <Column gap={14} style={styles.list}>
+      {isAgain && (
+        <Callout icon="autorenew" title={t('admin.impact.again.title')} detail={t('admin.impact.again.detail')} />
+      )}
+      {children}
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({ list: { marginTop: 14 } });
+
+export default ImpactList;
