@@ -66,7 +66,9 @@ test('a change from days to months sends just the length', async () => {
   await openPlans({ 'PATCH /plans/:id': edit });
   await tap(/^10-Class Pass/);
   await type('Valid for', '3');
-  fireEvent(screen.UNSAFE_getByProps({ label: 'Counted in', value: 'durationDays' }), 'change', 'durationMonths');
+  await tap('Counted in');
+  fireEvent(screen.UNSAFE_getByProps({ mode: 'dropdown' }), 'valueChange', 'durationMonths', 0);
+  await tap('Done');
   await tap('Save');
   expect(edit.mock.calls[0][0].body).toEqual({ durationDays: null, durationMonths: 3 });
 });

@@ -1,4 +1,5 @@
 import { isCounted, isLive, isValidOn, lastDay, pauseOn } from './memberships.js';
+import { openPauses } from './pauses.js';
 import { hasWeeklyLimit, usedInWeek } from './planRules.js';
 import { daysBetween, epochMs } from './time.js';
 
@@ -8,7 +9,9 @@ export const REMIND_AT_CLASSES = 2;
 /** 0 on its last day; null with no expiry. */
 export const daysLeft = ({ end }, today) => (end == null ? null : daysBetween(today, end));
 
-export const isEndingSoon = (membership, today) => (daysLeft(membership, today) ?? Infinity) <= REMIND_AT_DAYS;
+/** With a pause still to come, that is said once the member is back. */
+export const isEndingSoon = (membership, today) =>
+  (daysLeft(membership, today) ?? Infinity) <= REMIND_AT_DAYS && openPauses(membership, today).length === 0;
 
 const isRunningOut = (membership, today) =>
   isValidOn(membership, today) &&

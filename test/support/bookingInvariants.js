@@ -6,9 +6,9 @@ const having = (bookings, ...statuses) => bookings.filter(({ status }) => status
 /** What must hold after any mix of booking calls. For boxes in UTC, and written apart from the rules that it checks. */
 export const assertBookingInvariants = ({ classes, bookings, memberships, now }) => {
   const spans = new Map(
-    classes.map(({ id, start, durationMin }) => [
+    classes.map(({ id, type, start, durationMin }) => [
       id,
-      { start, end: new Date(Date.parse(start) + durationMin * 60_000).toISOString(), day: start.slice(0, 10) },
+      { type, start, end: new Date(Date.parse(start) + durationMin * 60_000).toISOString(), day: start.slice(0, 10) },
     ]),
   );
   const live = having(bookings, 'booked', 'waitlisted', 'checked_in', 'absent').map((booking) => ({
@@ -37,15 +37,34 @@ export const assertBookingInvariants = ({ classes, bookings, memberships, now })
   }
 
   const holds = [...having(live, 'booked').filter(({ end }) => end > now), ...inLine];
-  for (const { membershipId, day } of holds.filter((hold) => hold.membershipId || !hold.debt)) {
+  for (const { membershipId, day, type } of holds.filter((hold) => hold.membershipId || !hold.debt)) {
     const payer = memberships.find(({ id }) => id === membershipId);
     assert.ok(
       payer?.status === 'active' && payer.start <= day && day <= (payer.end ?? day),
       'An open booking is not covered',
     );
+    assert.ok(payer.classTypes?.includes(type) ?? true, 'An open booking is of a type that is not covered');
+    assert.ok(!payer.pauses?.some(({ from, to }) => from <= day && day <= to), 'An open booking is inside a pause');
   }
   for (const { id, classesLeft } of memberships.filter((membership) => membership.classesLeft != null)) {
     const held = holds.filter(({ membershipId }) => membershipId === id).length;
     assert.ok(held <= classesLeft, 'A pass holds more classes than it has');
+  }
+};
+
+const WEEK_MS = 7 * 86_400_000;
+const A_MONDAY = Date.parse('1970-01-05');
+
+/** Holds as long as staff have corrected nobody's attendance. */
+export const assertWeeklyLimits = ({ classes, bookings, memberships, now }) => {
+  const counts = new Map();
+  for (const { sessionId, membershipId, status } of having(bookings, 'booked', 'waitlisted', 'checked_in')) {
+    const { start, durationMin } = classes.find(({ id }) => id === sessionId);
+    const payer = memberships.find(({ id }) => id === membershipId);
+    const countsFor = { waitlisted: 0, booked: durationMin * 60_000, checked_in: Infinity }[status];
+    if (!payer?.classesPerWeek || Date.parse(start) + countsFor <= Date.parse(now)) continue;
+    const key = [payer.userId, payer.planId, Math.floor((Date.parse(start) - A_MONDAY) / WEEK_MS)].join();
+    counts.set(key, (counts.get(key) ?? 0) + 1);
+    assert.ok(counts.get(key) <= payer.classesPerWeek, 'A weekly limit is exceeded');
   }
 };

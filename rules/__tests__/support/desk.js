@@ -1,6 +1,7 @@
-import { runChange } from '../../../test/standins/bookingSteps.js';
+import { runChange, stateOf } from '../../../test/standins/bookingSteps.js';
 import { createWorld } from '../../../test/standins/world.js';
 import { at } from '../../../test/support/classes.js';
+import { decide } from '../../src/booking/decide.js';
 import { book } from '../../src/booking/member.js';
 import { withWaitPositions } from '../../src/booking/views.js';
 
@@ -32,6 +33,8 @@ export const createDesk = (boxFields) => {
     },
     run: (actorId, step, input) =>
       runChange({ world, box, user: { id: actorId }, now: desk.now }, (state) => step(state, input)),
+    preview: (step, input) =>
+      decide(stateOf({ world, box, user: {}, now: desk.now }), (state) => step(state, input)).answer,
     book: (userId, session) => desk.run(userId, book, { sessionId: session.id, userId }).answer,
     withWaitPositions: (session) =>
       withWaitPositions(
