@@ -50,7 +50,8 @@ for (const [when, today, time] of [
 
     const unbalanced = await server.db.all`
       SELECT id FROM memberships m
-      WHERE classes_left IS DISTINCT FROM (SELECT sum(change) FROM membership_ledger WHERE membership_id = m.id)`;
+      WHERE classes_left IS DISTINCT FROM (
+        SELECT sum(change) FROM membership_ledger WHERE membership_id = m.id AND balance IS NOT NULL)`;
     assert.deepEqual(unbalanced, []);
   });
 }

@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { anyScoreInput } from '@kettlehour/rules/inputs/results';
+import { addDays } from '@kettlehour/rules/time';
 import { queryOnce } from '../../dev/postgres.js';
 import { at } from '../../test/support/classes.js';
 import { createClient } from '../../test/support/client.js';
@@ -119,6 +120,17 @@ test('the jobs that were waiting are done', async () => {
   assert.deepEqual(server.mail.map(({ to }) => to).sort(), ['cole@example.com', 'eva@example.com', 'jon@example.com']);
   const [{ kind, data }] = (await (await signIn('ben@example.com')).get('/notifications')).items;
   assert.deepEqual([kind, data.start], ['podium', at('18:00')]);
+});
+
+test('a membership has none of the plan rules, and can be paused', async () => {
+  const admin = await signIn(RELEASED_ANSWERS.reads.find((read) => read.path.includes('/schedule')).email);
+  const { id, end } = await server.db.one`
+    SELECT id, end_date AS end FROM memberships WHERE status = 'active' ORDER BY end_date DESC NULLS LAST`;
+  const paused = await admin.post(`/memberships/${id}/pauses`, { from: end, to: end });
+  assert.deepEqual(
+    [paused.end, paused.classesPerWeek, paused.classTypes, paused.oncePerPerson],
+    [addDays(end, 1), null, null, false],
+  );
 });
 
 test('a series can be moved and made longer', async () => {

@@ -2,7 +2,7 @@ import { DAY_MS, epochMs } from '@kettlehour/rules/time';
 import { insertBox, insertMember } from '../../backend/database/queries/boxes.js';
 import { insertUser } from '../../backend/database/queries/users.js';
 import { BOXES } from './gym/boxes.js';
-import { ALEX, DANA, JON, MAYA, NOOR } from './gym/people.js';
+import { ALEX, DANA, JON, MAYA, NOOR, SOFIA } from './gym/people.js';
 
 const PASSWORD = 'kettlebell-swing';
 
@@ -11,6 +11,7 @@ const login = ({ name, email, role }, note) => ({ name, email, password: PASSWOR
 export const logins = [
   login(MAYA, 'Unlimited plan, in two boxes'),
   login(JON, 'On a 10-class pass'),
+  login(SOFIA, 'Three classes a week, with a pause ahead'),
   login(DANA, 'Runs the morning classes'),
   login(ALEX, 'Owns Northside Barbell'),
   login(NOOR, 'Just joined, no membership yet'),

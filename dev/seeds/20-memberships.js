@@ -1,22 +1,25 @@
 import { randomUUID } from 'node:crypto';
+import { activation } from '@kettlehour/rules/memberships';
+import { asSold } from '@kettlehour/rules/planRules';
 import { addDays, dateIn, instantAt } from '@kettlehour/rules/time';
 import { inserted } from '../../backend/database/sql.js';
 import { BOXES, HISTORY_DAYS, NORTHSIDE } from './gym/boxes.js';
 import { JON, MAYA } from './gym/people.js';
 
-const insertMembership = (tx, box, userId, { id: planId, ...sold }, fields) =>
-  tx.run`INSERT INTO memberships ${inserted({ boxId: box.id, userId, planId, ...sold, ...fields })}`;
+const insertMembership = (tx, box, userId, plan, fields) =>
+  tx.run`INSERT INTO memberships ${inserted({ boxId: box.id, userId, ...asSold(plan), ...fields })}`;
 
 /** Gives its last day. */
 const sell = async (tx, box, userId, plan, start, classesLeft = plan.classCount) => {
   const id = randomUUID();
-  const end = addDays(start, plan.durationDays - 1);
+  const { end, anchorDay } = activation(plan, [], start);
   const at = instantAt(start, '00:00', box.timeZone);
   await insertMembership(tx, box, userId, plan, {
     id,
     status: 'active',
     startDate: start,
     endDate: end,
+    anchorDay,
     classesLeft,
     createdAt: at,
   });
@@ -35,8 +38,9 @@ export const seed = async ({ tx, now }) => {
 
     for (const person of box.people.filter(({ plan }) => plan)) {
       const plan = box.plans[person.plan];
-      const periodsBeforeHistory = Math.max(0, Math.floor((person.joinedDaysAgo - HISTORY_DAYS) / plan.durationDays));
-      const daysAgo = person.joinedDaysAgo - periodsBeforeHistory * plan.durationDays;
+      const days = plan.durationDays ?? plan.durationMonths * 30;
+      const periodsBeforeHistory = Math.max(0, Math.floor((person.joinedDaysAgo - HISTORY_DAYS) / days));
+      const daysAgo = person.joinedDaysAgo - periodsBeforeHistory * days;
       await sell(tx, box, person.id, plan, addDays(dateIn(now, box.timeZone), -daysAgo));
     }
   }

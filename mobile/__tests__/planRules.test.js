@@ -90,7 +90,7 @@ test('an admin sees what a pause cancels, pauses, and calls it off', async () =>
   expect(pass.pauses).toEqual([]);
 
   await tap('Pause it');
-  await tap(/^10-Class Pass.*Paused until Wed 10 Mar/);
+  await tap(/Paused until Wed 10 Mar/);
   await tap('End pause');
   await tap('End it');
   expect(await screen.findByRole('button', { name: 'Last day: 29 May 2027' })).toBeOnTheScreen();

@@ -177,6 +177,7 @@ test('ratings average to one decimal', () => {
 
 test('a member is away from the fourteenth day, a newcomer and staff are not', () => {
   const away = (person) => isAway({ role: 'member', joinedAt: '2026-01-01T00:00:00Z', ...person }, '2027-03-15', 'UTC');
+  assert.equal(away({ lastVisit: '2027-02-01', pausedUntil: '2027-03-31' }), false);
   const people = [
     { lastVisit: '2027-03-02' },
     { lastVisit: '2027-03-01' },

@@ -63,7 +63,7 @@ test('a waitlist place in a class that has started has no place in the week to h
   assert.throws(() => desk.run('Ann', switchClass, tonight), { code: 'membership_weekly_limit' });
 });
 
-const NAMES = ['Ann', 'Bo', 'Cy'];
+const NAMES = ['Ann', 'Bo', 'Cy', 'Di'];
 const TYPES = ['WOD', 'WOD', 'Open Gym'];
 const STARTS = [on(0, '05:20'), on(0), on(1), on(3, '07:00'), on(3), on(6), on(7, '07:00'), on(7), on(9)];
 
@@ -77,6 +77,7 @@ const smallGym = () => {
   hold('Bo', { planId: 'pass', classesLeft: 2 });
   hold('Cy', { planId: 'slow pass', classesPerWeek: 2, classesLeft: 3 });
   hold('Cy', { planId: 'open gym', classesPerWeek: 1, classTypes: ['Open Gym'], end: '2027-03-31' });
+  hold('Di', { planId: 'wod', classTypes: ['WOD'], end: '2027-03-31' });
   return desk;
 };
 

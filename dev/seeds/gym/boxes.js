@@ -28,7 +28,7 @@ const series = (type, coach, weekdays, time, capacity, demand) => ({
   demand,
 });
 
-const plans = (boxName, currency, [monthly, pass, yearly, dropIn]) => {
+const plans = (boxName, currency, [monthly, pass, yearly, dropIn, weekly, openGym]) => {
   const plan = (name, price, fields) => ({
     id: demoId('plan', boxName, name),
     name,
@@ -37,13 +37,17 @@ const plans = (boxName, currency, [monthly, pass, yearly, dropIn]) => {
     ...fields,
   });
   return {
-    monthly: plan('Unlimited Monthly', monthly, { durationDays: 30, terms: 'Every class and open gym for 30 days.' }),
+    monthly: plan('Unlimited Monthly', monthly, { durationMonths: 1, terms: 'Every class and open gym for a month.' }),
+    weekly: plan('3× a Week', weekly, { durationMonths: 1, classesPerWeek: 3 }),
+    openGym: plan('Open Gym', openGym, { durationMonths: 1, classTypes: ['Open Gym'] }),
+    trial: plan('Trial Week', 0, { durationDays: 7, oncePerPerson: true }),
+    staff: plan('Staff', 0, { durationMonths: 12, listed: false }),
     pass: plan('10-Class Pass', pass, {
       durationDays: 60,
       classCount: 10,
       terms: 'Ten classes, to be used within 60 days.',
     }),
-    yearly: plan('Unlimited Yearly', yearly, { durationDays: 365, terms: 'Every class for a year, paid up front.' }),
+    yearly: plan('Unlimited Yearly', yearly, { durationMonths: 12, terms: 'Every class for a year, paid up front.' }),
     dropIn: plan('Drop-In', dropIn, { classCount: 1, terms: 'One class, whenever it suits you.' }),
   };
 };
@@ -69,7 +73,7 @@ export const NORTHSIDE = box(
   },
   {
     people: NORTHSIDE_PEOPLE,
-    plans: plans('Northside', 'EUR', [139, 150, 1390, 20]),
+    plans: plans('Northside', 'EUR', [139, 150, 1390, 20, 109, 59]),
     timetable: [
       series('WOD', DANA, WEEKDAYS, '06:00', 16, 0.55),
       series('WOD', DANA, WEEKDAYS, '07:00', 16, 0.75),
@@ -100,7 +104,7 @@ export const HARBOUR = box(
   },
   {
     people: HARBOUR_PEOPLE,
-    plans: plans('Harbour', 'AUD', [240, 260, 2400, 30]),
+    plans: plans('Harbour', 'AUD', [240, 260, 2400, 30, 190, 100]),
     timetable: [
       series('WOD', KIRRA, [...WEEKDAYS, ...WEEKEND], '06:30', 10, 0.45),
       series('WOD', MATEO, WEEKDAYS, '17:30', 10, 0.35),

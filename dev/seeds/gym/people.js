@@ -27,12 +27,14 @@ const person = (name, traits) => ({
 });
 
 const coach = (name, specialty, bio, role = 'coach') =>
-  person(name, { role, specialty, bio, plan: 'yearly', keenness: 0.4, joinedDaysAgo: 700, optedIn: true });
+  person(name, { role, specialty, bio, plan: 'staff', keenness: 0.4, joinedDaysAgo: 700, optedIn: true });
 
 const group = (names, traits) => names.split(/,\s+/).map((name) => person(name, traits));
 
 export const MAYA = person('Maya Lindqvist', { optedIn: true, joinedDaysAgo: 400 });
 export const JON = person('Jon Petrov', { optedIn: true, plan: 'pass', keenness: 0.1, joinedDaysAgo: 200 });
+export const SOFIA = person('Sofia Duarte', { optedIn: true, plan: 'weekly', keenness: 0.15 });
+export const COLM = person('Colm Healy', { awayDays: 18 });
 export const NOOR = person('Noor Haddad', { optedIn: false, plan: null, joinedDaysAgo: 0 });
 
 export const ALEX = coach(
@@ -76,18 +78,21 @@ export const NORTHSIDE_PEOPLE = [
   TOMAS,
   PRIYA,
   JON,
+  SOFIA,
+  COLM,
   NOOR,
   ...TRAVELLERS,
-  ...group(`Owen Kelly, Zoë Marchetti, Liam O'Connor, Sofia Duarte, Kenji Mori, Amara Okeke, Felix Wagner, Chloé Martin,
+  ...group(`Owen Kelly, Zoë Marchetti, Liam O'Connor, Kenji Mori, Amara Okeke, Felix Wagner, Chloé Martin,
     Ravi Menon, Ingrid Solberg, Marcus Bell, Leila Farouk, Declan Moore, Hana Novak, Theo Papadakis, Grace Whelan,
     Yusuf Demir, Clara Jensen, Sam Adeyemi, Niamh Doyle, Łukasz Zieliński, Isla Fraser, Diego Herrera, Mei Chen,
     Callum Reid, Freya Nilsen, Idris Bello, Rosa Jiménez, Viktor Horvat, Aoife Brennan, Hugo Laurent, Tara Singh,
-    Emil Dahl, Bianca Rossi, Kofi Mensah, Erin Gallagher, Nikolai Orlov, Alexandra Featherstone-Murray`),
+    Bianca Rossi, Kofi Mensah, Erin Gallagher, Nikolai Orlov, Alexandra Featherstone-Murray`),
   ...group('Paul Keane, Lucia Ferrari, Omar Rahman, Greta Lange, Sean Tierney, Yuna Park', {
     plan: 'pass',
     keenness: 0.2,
   }),
-  ...group('Colm Healy, Petra Varga, Jamal Wright', { awayDays: 18 }),
+  person('Emil Dahl', { plan: 'openGym' }),
+  ...group('Petra Varga, Jamal Wright', { awayDays: 18 }),
   ...group('Ruby Nolan, Arjun Rao', { joinedDaysAgo: 0, awayDays: 1, keenness: 1.5, optedIn: false }),
 ];
 

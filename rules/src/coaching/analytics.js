@@ -113,6 +113,6 @@ export const athleteFigures = (weeks, visits) => {
   };
 };
 
-/** A member who has not come for two weeks. One who never came counts from the day they joined. */
-export const isAway = ({ role, lastVisit, joinedAt }, today, timeZone) =>
-  role === 'member' && daysBetween(lastVisit ?? dateIn(joinedAt, timeZone), today) >= AWAY_DAYS;
+/** A member who has not come for two weeks, and is not paused. One who never came counts from the day they joined. */
+export const isAway = ({ role, lastVisit, joinedAt, pausedUntil }, today, timeZone) =>
+  role === 'member' && !pausedUntil && daysBetween(lastVisit ?? dateIn(joinedAt, timeZone), today) >= AWAY_DAYS;
