@@ -10,7 +10,7 @@ import { addDays, dayAndMonth, daysBetween, spanText } from './time.js';
 export const pauseLength = ({ from, to }) => daysBetween(from, to) + 1;
 
 /** The pauses that are running or still to come. */
-export const openPauses = ({ pauses = [] }, today) => pauses.filter(({ to }) => to >= today);
+export const openPauses = ({ pauses }, today) => pauses?.filter(({ to }) => to >= today) ?? [];
 
 /** A pause that its membership's dates had left behind would stop no booking, and could not be ended rightly. */
 export const requirePausesInside = (memberships, today) => {
