@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
-import { at, book, createClass, MONDAY } from '../../test/support/classes.js';
+import { at, book, createClass, createWorkout, MONDAY } from '../../test/support/classes.js';
 import { closeDays, reopen } from '../../test/support/closures.js';
 import { writeNote } from '../../test/support/coaching.js';
 import { addRivals, createScoredClass, logResult, setAttendance } from '../../test/support/community.js';
@@ -19,6 +19,7 @@ const gym = await server.createGym();
 const { box, admin, coach } = gym;
 const [ann, bo] = await addRivals(server, gym, 'Ann', 'Bo');
 const past = await createScoredClass(gym, [], { start: at('03:00') });
+const workoutIds = [(await createWorkout(gym)).id, past.workoutId];
 const next = await createClass(gym, { start: at('05:15') });
 const boxPath = `/boxes/${box.id}`;
 
@@ -30,6 +31,8 @@ const MEMBER_READS = [
   [queryKeys.calendarLink(), '/me/calendar-link'],
   [queryKeys.streak('UTC'), '/streak?timeZone=UTC'],
   [queryKeys.leaderboard(past.id), `/classes/${past.id}/leaderboard`],
+  [queryKeys.class(past.id), `/classes/${past.id}`],
+  [queryKeys.partBoard(past.id, past.workoutId), `/classes/${past.id}/leaderboard?workoutId=${past.workoutId}`],
   [queryKeys.dayBoards(box.id, MONDAY), `${boxPath}/boards?date=${MONDAY}`],
   [queryKeys.dayBoard(box.id, MONDAY, 'all'), `${boxPath}/day-boards?date=${MONDAY}`],
   [queryKeys.dayBoard(box.id, MONDAY, past.workoutId), `${boxPath}/day-board?date=${MONDAY}`],
@@ -112,6 +115,10 @@ test("every read that one morning's changes alter is told to the phone that show
   await follow(() => logResult(ann, past, { scoreSec: 300, note: 'Banded' }));
   await follow(() => ann.patch(`${boxPath}/me`, { division: 'women' }));
   await follow(() => admin.patch(`/workouts/${past.workoutId}`, { title: 'Frankie' }));
+  await follow(() => admin.patch(`/classes/${past.id}`, { workoutIds }));
+  await follow(() => logResult(ann, past, { workoutId: workoutIds[0], scoreSec: 100 }));
+  await follow(() => admin.patch(`/workouts/${workoutIds[0]}`, { title: 'Opener' }));
+  for (const workoutId of workoutIds) await follow(() => admin.patch(`/classes/${past.id}`, { workoutId }));
   await follow(() => admin.patch(`/classes/${past.id}`, { type: 'Strength' }));
   await follow(() => createClass(gym, { start: at('01:00') }));
   await follow(() => admin.patch(`/memberships/${ann.membership.id}`, { classesLeft: 2 }));

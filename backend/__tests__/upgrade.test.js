@@ -98,6 +98,14 @@ test("stored results give the box's records, as the rules would have kept them",
   assert.deepEqual(await readBests(), migrated);
 });
 
+test("a class's workout is its one part, and its drafts are for that", async () => {
+  const { classes, drafts, others } = await server.db.one`
+    SELECT (SELECT count(*) FROM classes WHERE workout_ids = ARRAY[workout_id]) AS classes, count(*) AS drafts,
+      count(*) FILTER (WHERE d.workout_id IS DISTINCT FROM c.workout_id) AS others
+    FROM draft_entries d JOIN classes c ON c.id = d.session_id`;
+  assert.deepEqual([classes > 0, drafts > 0, others], [true, true, 0]);
+});
+
 test('a write that is repeated across the upgrade gets its stored reply', async () => {
   for (const { email, path, body, key, status, answer } of RELEASED_ANSWERS.replies) {
     const reply = await (await signIn(email)).send('POST', path, body, { 'Idempotency-Key': key });

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { partRefusal } from '@kettlehour/rules/afterClass';
 import { removalRefusal } from '@kettlehour/rules/coaching/roster';
 import { anyScoreInput } from '@kettlehour/rules/inputs/results';
 import { badInput, forbidden, parseInput } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 import { compareScores } from '@kettlehour/rules/scores';
 import { sessionOfScore } from '@kettlehour/rules/timer/sessions';
+import { findClass } from '../database/queries/classes.js';
 import { listMyScores } from '../database/queries/results.js';
 import { findLoggedResult } from '../database/queries/roster.js';
 import { member, requireAccess } from '../middleware/access.js';
@@ -44,10 +46,14 @@ export const postResult = async (call) => {
 
 export const removeResult = async ({ tx, box, user, params: { id: sessionId, userId }, body }) => {
   checkMayEnterFor(userId, user, box);
-  const found = await findLoggedResult(tx, { sessionId, userId, workoutId: body.workoutId });
-  if (!found) return;
-  const { logged, workoutId, athleteName } = found;
-  const refusal = removalRefusal({ logged, from: body.from, athleteName: userId !== user.id && athleteName });
+  const [session, found] = await Promise.all([
+    findClass(tx, sessionId),
+    findLoggedResult(tx, { sessionId, userId, workoutId: body.workoutId }),
+  ]);
+  const workoutId = body.workoutId ?? session.workoutId;
+  const refusal =
+    partRefusal(session, workoutId) ??
+    removalRefusal({ logged: found?.logged, from: body.from, athleteName: userId !== user.id && found?.athleteName });
   if (refusal) throw refusal;
   await withdrawResult(tx, { boxId: box.id, sessionId, userId, workoutId });
 };

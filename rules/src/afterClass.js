@@ -5,15 +5,16 @@ import { epochMs } from './time.js';
 
 // Who may log a result or write a review. `status` is that of their booking; each gives the refusal, or nothing.
 
+export const partRefusal = (session, workoutId) =>
+  workoutId && !session.workoutIds.includes(workoutId)
+    ? ruleRefusal('workout_changed', 'This class has a different workout by now. Check the score, then save again')
+    : undefined;
+
 /** `athleteName` is given when staff enter it for someone else, and `workoutId` is the one that was scored. */
 export const resultRefusal = ({ session, status, now, athleteName, workoutId }) => {
   if (!session.workoutId) return ruleRefusal('no_workout', 'This class has no workout to score yet');
-  if (workoutId && !session.workoutIds.includes(workoutId)) {
-    return ruleRefusal(
-      'workout_changed',
-      'This class has a different workout by now. Check the score, then save again',
-    );
-  }
+  const stale = partRefusal(session, workoutId);
+  if (stale) return stale;
   if (session.workout?.scoreType === 'none')
     return ruleRefusal('not_scored', `${session.workout.title} takes no score`);
   if (!usesSeat(status)) {

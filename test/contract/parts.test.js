@@ -109,6 +109,7 @@ describeContract('Parts', (backend) => {
     assert.equal((await gym.admin.post(`${path}/change-impact`, { workoutId: c })).results, 1);
     assert.equal(lineOf(await change({ workoutId: c })), 'A C*');
     assert.deepEqual([await board(a), await board(c)], [['Ann 100'], ['Ann 300']]);
+    await assert.rejects(ann.delete(`${path}/results/${ann.id}`, { workoutId: b }), { code: 'workout_changed' });
   });
 
   it("puts a day's parts on each class that loses no results by it", async () => {

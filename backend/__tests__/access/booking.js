@@ -28,7 +28,11 @@ const onBooking = (more) => async (gym) => {
 const onWorkout = (body) => async (gym) => ({ params: { id: (await createWorkout(gym)).id }, body });
 
 const shared = ({ coach }) => ({ type: 'Strength', coachId: coach.id, durationMin: 45, capacity: 12 });
-const oneClass = async (gym) => ({ ...shared(gym), start: at('19:00'), workoutId: (await createWorkout(gym)).id });
+const twoParts = async (gym) => {
+  const workoutIds = (await Promise.all([createWorkout(gym), createWorkout(gym)])).map(({ id }) => id);
+  return { workoutIds, workoutId: workoutIds[0] };
+};
+const oneClass = async (gym) => ({ ...shared(gym), start: at('19:00'), ...(await twoParts(gym)) });
 const PATTERN = { weekdays: [1, 3], times: ['06:00', '18:00'], until: '2027-03-22' };
 const following = () => ({ query: { scope: 'following' } });
 const WORKOUT = {
@@ -84,7 +88,7 @@ export default {
   },
   'PATCH /classes/:id': {
     allow: 'staff',
-    request: onClass(async (gym) => ({ body: { capacity: 20, workoutId: (await createWorkout(gym)).id } })),
+    request: onClass(async (gym) => ({ body: { capacity: 20, ...(await twoParts(gym)) } })),
   },
   'POST /classes/:id/change-impact': {
     allow: 'admin',
@@ -103,6 +107,6 @@ export default {
   'DELETE /workouts/:id': { allow: 'staff', request: onWorkout() },
   'PUT /boxes/:id/day-workout': {
     allow: 'staff',
-    request: async (gym) => ({ body: { date: MONDAY, type: 'WOD', workoutId: (await createWorkout(gym)).id } }),
+    request: async (gym) => ({ body: { date: MONDAY, type: 'WOD', ...(await twoParts(gym)) } }),
   },
 };

@@ -49,7 +49,13 @@ export default {
     allow: 'member',
     request: async (gym) => ({ params: { id: (await createWorkout(gym)).id } }),
   },
-  'GET /classes/:id/leaderboard': { allow: 'member', request: onClass },
+  'GET /classes/:id/leaderboard': {
+    allow: 'member',
+    request: async (gym) => {
+      const { id, workoutId } = await finishedClass(gym);
+      return { params: { id }, query: { workoutId } };
+    },
+  },
   'GET /boxes/:id/boards': { allow: 'member', request: () => ({ query: { date: MONDAY } }) },
   'GET /boxes/:id/feed': { allow: 'member' },
   'PUT /feed-items/:id/cheer': { allow: 'member', request: onCard },

@@ -24,6 +24,6 @@ export const findRoster = (db, sessionId) => db.one`
   FROM classes c WHERE c.id = ${sessionId}`;
 
 export const findLoggedResult = (db, { sessionId, userId, workoutId }) => db.one`
-  SELECT ${NOTED_SCORE} AS logged, r.workout_id, u.name AS athlete_name
+  SELECT ${NOTED_SCORE} AS logged, u.name AS athlete_name
   FROM results r JOIN classes c ON c.id = r.session_id JOIN users u ON u.id = r.user_id
   WHERE r.session_id = ${sessionId} AND r.user_id = ${userId} AND r.workout_id = ${partOrMain(workoutId)}`;

@@ -1,4 +1,4 @@
-import { resultRefusal } from '@kettlehour/rules/afterClass';
+import { partRefusal, resultRefusal } from '@kettlehour/rules/afterClass';
 import { byId } from '@kettlehour/rules/booking/decide';
 import { setStatus } from '@kettlehour/rules/booking/staff';
 import { isSameScore, removalRefusal } from '@kettlehour/rules/coaching/roster';
@@ -90,7 +90,8 @@ const removeResult = (call) => {
   const box = boxToEnterIn(call, params.id, params.userId);
   const logged = resultOf(world, { sessionId: params.id, userId: params.userId, workoutId: body.workoutId });
   const athleteName = params.userId !== user.id && personOf(world, params.userId).name;
-  const refusal = removalRefusal({ ...body, logged, athleteName });
+  const refusal =
+    partRefusal(byId(world.classes, params.id), body.workoutId) ?? removalRefusal({ ...body, logged, athleteName });
   if (refusal) throw refusal;
   if (logged) clearClassScores(world, logged);
   world.results = world.results.filter((result) => result !== logged);
