@@ -17,6 +17,11 @@ const SETTLE_MS = 1200;
 const tap = (role, name) => (page) => page.getByRole(role, { name }).first().click();
 const showEarlier = tap('button', 'earlier classes');
 const openMorningClass = tap('button', /^07:00/);
+const openMainBoard = (page) =>
+  page
+    .getByRole('button', { name: /^Board:/ })
+    .last()
+    .click();
 
 const SCENES = [
   { steps: [tap('radio', 'Wednesday')] },
@@ -29,7 +34,7 @@ const SCENES = [
       (page) => page.clock.fastForward(76_000),
     ],
   },
-  { steps: [showEarlier, openMorningClass, tap('button', 'Leaderboard')] },
+  { steps: [showEarlier, openMorningClass, openMainBoard] },
   { colorScheme: 'dark', steps: [tap('tab', 'Progress'), tap('button', /^Back Squat/)] },
   { colorScheme: 'dark', steps: [tap('tab', 'Community'), tap('tab', 'Month')] },
   { colorScheme: 'dark', person: DANA, mode: 'coach', steps: [openMorningClass] },

@@ -67,6 +67,7 @@ export const showAthlete = async (call) => {
     ...athleteFigures(period.weeks, visits),
     results: results.map(({ workout, ...result }) => ({
       ...result,
+      workoutId: workout.id,
       workoutTitle: workout.title,
       band: bandOf(result.score, withBandsOf(workout, profile.division)),
     })),

@@ -32,6 +32,18 @@ test('three taps take a row round, and only Checked in costs a class', () => {
   assert.deepEqual(seen, ['checked_in 2', 'absent 3', 'booked 3']);
 });
 
+test("a queued score changes one part's result, and keeps its note", () => {
+  const row = rowOf('Ann', 'checked_in', {
+    results: { a: { reps: 1, note: 'Banded' }, b: { reps: 2 }, c: { reps: 3 } },
+  });
+  const changes = Object.entries({ a: { reps: 9 }, b: null }).map(([workoutId, result]) => ({
+    athlete: row.athlete,
+    workoutId,
+    result,
+  }));
+  assert.deepEqual(withChanges([row], changes)[0].results, { a: { reps: 9, note: 'Banded' }, b: null, c: { reps: 3 } });
+});
+
 test('queued changes renumber the waitlist and add a walk-in, but do not bring back someone who cancelled', () => {
   const rows = [rowOf('Ann', 'waitlisted'), rowOf('Bo', 'waitlisted')];
   const changes = [rowOf('Ann'), rowOf('Cy', 'checked_in'), rowOf('Di', 'checked_in', { isWalkIn: true })];

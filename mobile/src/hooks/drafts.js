@@ -29,17 +29,17 @@ const useOwnEdits = (query) => {
 const entriesIn = (drafts, sessionId) =>
   drafts.filter(({ session }) => session.id === sessionId).flatMap(({ entries }) => entries);
 
-/** My draft for a class. `edit` takes a list of {userId, values}. */
+/** My draft for a class. `edit` takes a list of {userId, workoutId, values}, and `clear` one of entries. */
 export const useDraft = (session) => {
   const query = useRead(queryKeys.draft(session.id), (api) => api.coaching.draft(session.id), { staleTime: 0 });
   const entries = draftEntriesOf(session, query.data?.data.entries ?? [], entriesIn(useOwnEdits(query), session.id));
   const edit = (changes) =>
     keepDraftEdits(
       session,
-      changes.map((change) => editOf(entries, { workoutId: session.workoutId, ...change }, Date.now())),
+      changes.map((change) => editOf(entries, change, Date.now())),
     );
-  const clear = (userIds) => {
-    edit(userIds.map((userId) => ({ userId, values: null })));
+  const clear = (cleared) => {
+    edit(cleared.map((entry) => ({ ...entry, values: null })));
     sendDraftEdits();
   };
   const unsent = useUnsentWrite(draftRecord(session.id));

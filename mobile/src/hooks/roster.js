@@ -1,5 +1,6 @@
 import { keepPlaces, withChanges } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { showsWith } from '@kettlehour/rules/parts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { timeIn } from '@kettlehour/rules/time';
 import { useFocusEffect } from '@react-navigation/native';
@@ -10,6 +11,7 @@ import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
 import { refreshQueries } from '../services/refresh';
 import { toast } from '../stores/messages';
 import { classGroup, queueWrite } from '../stores/outbox';
+import { joinWithDots } from '../utils/joinWithDots';
 import { formatScore } from '../utils/scoreText';
 import { useUnsynced } from './outbox';
 import { useRead, useWrite } from './server';
@@ -17,7 +19,7 @@ import { useRead, useWrite } from './server';
 // Only the roster is read again after each write. The rest can wait until the coach leaves it.
 const ROSTER_ALTERS = [...MY_BOOKING_SUBJECTS, SUBJECTS.people, SUBJECTS.analytics, SUBJECTS.admin];
 
-const queueChange = (session, change, { kind, words, call }) =>
+const queueChange = (session, change, { kind, words, mends, call }) =>
   queueWrite({
     kind,
     record: `seat/${session.id}/${change.athlete.id}`,
@@ -29,6 +31,7 @@ const queueChange = (session, change, { kind, words, call }) =>
     }),
     data: { sessionId: session.id, words, ...change },
     refreshes: [queryKeys.roster(session.id)],
+    mends,
     call,
   });
 
@@ -48,20 +51,32 @@ export const queueStatus = (session, { id, athlete, status: from }, { status, ad
     },
   );
 
-/** Posts a row's `score`, or deletes its result when that is null. */
-export const queueScore = (session, { athlete, result: from }, score) =>
-  queueChange(
-    session,
-    { athlete, result: score },
+/** Posts a row's `score` for a class's `partOf`, or deletes its result when that is null. */
+export const queueScore = (part, { athlete, results }, score) => {
+  const { id, workoutId, workoutIds, workoutTitle } = part;
+  const seen = { workoutId, from: results[workoutId] ?? null };
+  return queueChange(
+    part,
+    { athlete, workoutId, result: score },
     {
       kind: 'rosterResult',
-      words: score ? formatScore(score) : i18n.t('coach.scores.deleted'),
+      words: joinWithDots(
+        workoutIds.length > 1 && workoutTitle,
+        score ? formatScore(score) : i18n.t('coach.scores.deleted'),
+      ),
+      mends: (data) => showsWith(part, data.workoutId),
       call: (api) =>
-        score
-          ? api.coaching.postResult(session.id, athlete.id, { score, from, workoutId: session.workoutId })
-          : api.results.remove(session.id, athlete.id, { from }),
+        score ? api.coaching.postResult(id, athlete.id, { score, ...seen }) : api.results.remove(id, athlete.id, seen),
     },
   );
+};
+
+/** A row of `useRoster` with the `result` of one part, whether that `isResultSynced`, and any `refusedScore` change. */
+export const rowOfPart = (part, row) => {
+  const scoreIn = (writes) => writes.find(({ data }) => data.result && showsWith(part, data.workoutId))?.data;
+  const result = row.results[part.workoutId] ?? null;
+  return { ...row, result, isResultSynced: !scoreIn(row.waiting), refusedScore: scoreIn(row.refused) };
+};
 
 const useKeptPlaces = (rows) => {
   const [placed, setPlaced] = useState({ from: undefined, rows: [] });
@@ -94,7 +109,7 @@ export const useUpdateClass = (sessionId) =>
   });
 
 /** A class's `rows` with this phone's changes laid over them. Each has its `waiting` and `refused` outbox entries. */
-export const useRoster = (sessionId) => {
+export const useRoster = (sessionId, mainId) => {
   const query = useRosterQuery(sessionId);
   const statuses = useUnsynced('rosterStatus', query);
   const results = useUnsynced('rosterResult', query);
@@ -103,9 +118,13 @@ export const useRoster = (sessionId) => {
     [statuses, results, sessionId],
   );
   const current = useMemo(() => {
-    const changes = writes.filter(({ state }) => state !== 'refused').map(({ data }) => data);
-    return query.data && withChanges(query.data, changes);
-  }, [query.data, writes]);
+    // What the phone kept without naming a part is for the main one.
+    const changes = writes
+      .filter(({ state }) => state !== 'refused')
+      .map(({ data }) => ({ workoutId: mainId, ...data }));
+    const stored = query.data?.map((row) => ({ results: { [mainId]: row.result }, ...row }));
+    return stored && withChanges(stored, changes);
+  }, [query.data, writes, mainId]);
   useRefusalToasts(writes);
   useRefreshOnLeaving();
 
@@ -117,7 +136,6 @@ export const useRoster = (sessionId) => {
       ...row,
       waiting: writesOf(row, 'waiting'),
       refused: writesOf(row, 'refused'),
-      isResultSynced: !writesOf(row, 'waiting').some(({ data }) => data.result),
     }));
   }, [placed, writes]);
   return { query, rows };

@@ -116,6 +116,19 @@ const leftoverOf = (values, workout) => {
   return other === 'scoreSec' ? shownTime(scoreSec) : values[other];
 };
 
+const enterAgain = (text, { rx, unit }) => ({
+  values: typedValues({ rx }, unit),
+  problem: `${text} was typed for another workout. Enter it again`,
+});
+
+/** `readEntry` for a stray, which is never a score. */
+export const readStray = (values) => {
+  const texts = FIGURES.filter((figure) => isTyped(values, [figure])).map((figure) =>
+    figure === 'scoreSec' ? shownTime(values.scoreSec) : values[figure],
+  );
+  return texts.length > 0 ? enterAgain(texts.join(' + '), values) : {};
+};
+
 // Whichever set the weight was lifted in, it was for at least the reps of the shortest.
 const typedSet = ({ load, unit }, { sets }) => ({
   reps: sets && Math.min(...sets.map(({ reps }) => reps)),
@@ -130,10 +143,7 @@ const typedSet = ({ load, unit }, { sets }) => ({
 export const readEntry = (values, workout, logged) => {
   if (!values || !isScored(workout)) return {};
   const leftover = leftoverOf(values, workout);
-  if (leftover) {
-    const blank = typedValues({ rx: values.rx }, values.unit);
-    return { values: blank, problem: `${leftover} was typed for another workout. Enter it again` };
-  }
+  if (leftover) return enterAgain(leftover, values);
   if (!isTyped(values, figuresOf(workout, values))) return {};
   const scoreSec = shownTime(values.scoreSec);
   const { data, error } = scoreInput(workout).safeParse({ ...values, scoreSec, sets: [typedSet(values, workout)] });

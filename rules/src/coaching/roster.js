@@ -4,7 +4,7 @@ import { ruleRefusal } from '../refusal.js';
 import { REMIND_AT_CLASSES } from '../renewals.js';
 import { SCORE_FIELDS } from '../scores.js';
 
-// A row is a booking with its `athlete`, `classesLeft` and posted `result`.
+// A row is a booking with its `athlete`, `classesLeft` and posted `results`, by workout id.
 
 /** Where a tap moves a row. */
 export const NEXT_STATUS = { booked: 'checked_in', checked_in: 'absent', absent: 'booked', waitlisted: 'booked' };
@@ -18,31 +18,35 @@ export const isPassLow = ({ classesLeft }) => classesLeft != null && classesLeft
 export const needsSpot = (rows, capacity, { from, status }) =>
   usesSeat(status) && !usesSeat(from) && seatsInUse({ tally: tallyOf(rows) }) >= capacity;
 
-const changed = (row, { status = row.status, result = row.result }) => {
+// A coach's score leaves the athlete's note as it is.
+const withResult = (results, { workoutId, result }) => ({
+  ...results,
+  [workoutId]: result && { note: results[workoutId]?.note, ...result },
+});
+
+const changed = (row, { status = row.status, ...change }) => {
+  const results = change.result === undefined ? row.results : withResult(row.results, change);
   const used = (status === 'checked_in') - (row.status === 'checked_in');
-  // A coach's score leaves the athlete's note as it is.
-  const noted = result && row.result?.note ? { note: row.result.note, ...result } : result;
-  return {
-    ...row,
-    status,
-    result: noted,
-    classesLeft: row.classesLeft == null ? null : Math.max(0, row.classesLeft - used),
-  };
+  return { ...row, status, results, classesLeft: row.classesLeft == null ? null : Math.max(0, row.classesLeft - used) };
 };
 
-/** The roster as it will be once `changes` ({athlete, status?, result?, isWalkIn?}) are through. */
+/** The roster as it will be once `changes` ({athlete, status?, workoutId?, result?, isWalkIn?}) are through. */
 export const withChanges = (rows, changes) => {
   const byKey = new Map(rows.map((row) => [rowKey(row), row]));
   for (const change of changes) {
     const { athlete, isWalkIn } = change;
     const listed = byKey.get(athlete.id);
     const isNew = isWalkIn && (!listed || listed.status === 'cancelled');
-    const row = isNew ? { id: null, userId: athlete.id, athlete, isWalkIn, result: null } : listed;
+    const row = isNew ? { id: null, userId: athlete.id, athlete, isWalkIn, results: {} } : listed;
     if (row) byKey.set(athlete.id, changed(row, change));
   }
   let waiting = 0;
   return [...byKey.values()].map((row) => ({ ...row, waitPos: row.status === 'waitlisted' ? (waiting += 1) : null }));
 };
+
+/** A row's results as { workout, result }, in the order of its class's `parts`. */
+export const resultsOf = (row, { parts }) =>
+  parts.flatMap((workout) => (row.results?.[workout.id] ? { workout, result: row.results[workout.id] } : []));
 
 const inReadingOrder = (one, other) =>
   (one.waitPos ?? 0) - (other.waitPos ?? 0) ||

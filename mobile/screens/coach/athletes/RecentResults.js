@@ -25,9 +25,9 @@ const RecentResults = ({ results }) => {
             detail={t('coach.athlete.noResultsHint')}
           />
         )}
-        {results.map(({ sessionId, start, workoutTitle, score, band }) => (
+        {results.map(({ sessionId, workoutId, start, workoutTitle, score, band }) => (
           <PanelRow
-            key={sessionId}
+            key={sessionId + workoutId}
             title={workoutTitle}
             detail={
               <ResultDetails

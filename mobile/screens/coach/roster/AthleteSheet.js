@@ -1,23 +1,13 @@
+import { resultsOf } from '@kettlehour/rules/coaching/roster';
+import { partOf } from '@kettlehour/rules/parts';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionButton,
-  Callout,
-  confirmDiscard,
-  IconButton,
-  Panel,
-  PanelRow,
-  Segments,
-  Sheet,
-} from '../../../components';
-import { useConfirm } from '../../../src/hooks/questions';
-import { queueScore } from '../../../src/hooks/roster';
+import { ActionButton, Callout, confirmDiscard, Panel, PanelRow, Segments, Sheet } from '../../../components';
 import { discardWrite } from '../../../src/stores/outbox';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
-import ResultDetails from '../../common/results/ResultDetails';
 import Notes, { useNotePad } from '../athletes/Notes';
-import { formatResult } from '../coachText';
+import PostedResult from './PostedResult';
 
 const SEAT_STATUSES = ['booked', 'checked_in', 'absent'];
 
@@ -26,8 +16,7 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const row = rows.find((listed) => listed.userId === userId);
-  const { athlete, status, result, refused, firstClass, classesLeft, latestNote } = row;
-  const confirm = useConfirm(result && formatResult(result));
+  const { athlete, status, refused, firstClass, classesLeft, latestNote } = row;
   const pad = useNotePad(athlete, latestNote ? [latestNote] : []);
   const marks = [
     firstClass && t('coach.roster.firstClass'),
@@ -38,10 +27,6 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
     if (pad.form.dirty && !(await confirmDiscard())) return;
     onClose();
     navigation.navigate('Athlete', { userId });
-  };
-  const handleDeleteResult = async () => {
-    if (await confirm({ title: t('results.entry.deleteTitle'), yes: t('common.delete') }))
-      reportQueued([queueScore(session, row, null)]);
   };
   const handleRemove = async () => {
     const writeId = await move(row, 'cancelled');
@@ -69,27 +54,9 @@ const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
         <ActionButton small title={t('coach.roster.giveSeat')} onPress={() => move(row, 'booked')} />
       )}
       <Panel>
-        {result && (
-          <PanelRow
-            icon="podium-gold"
-            tone="positive"
-            title={formatResult(result)}
-            detail={
-              <ResultDetails
-                result={result}
-                lead={t(row.isResultSynced ? 'coach.scores.isPosted' : 'common.sync.onPhone')}
-              />
-            }
-          >
-            <IconButton
-              icon="trash-can-outline"
-              size={22}
-              tone="danger"
-              label={t('results.entry.delete')}
-              onPress={handleDeleteResult}
-            />
-          </PanelRow>
-        )}
+        {resultsOf(row, session).map(({ workout: { id } }) => (
+          <PostedResult key={id} part={partOf(session, id)} row={row} />
+        ))}
         <PanelRow
           icon="chart-bar"
           tone="highlight"

@@ -2,17 +2,22 @@ import { timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Segments } from '../../../components';
+import { useDraft } from '../../../src/hooks/drafts';
 import { usePeopleOnDevice } from '../../../src/hooks/people';
+import { rowOfPart } from '../../../src/hooks/roster';
 import { classTitle } from '../../../src/utils/classText';
+import PartChips from '../../common/classes/PartChips';
 import Page from '../../common/Page';
 import ClassAnalytics from '../analytics/ClassAnalytics';
 import AthleteSheet from './AthleteSheet';
+import Briefing from './Briefing';
 import ClassWorkoutSheet from './ClassWorkoutSheet';
 import OptionsSheet from './OptionsSheet';
 import PostBar from './PostBar';
 import RosterList from './RosterList';
 import ScoreBar from './ScoreBar';
 import useMove from './useMove';
+import useScoredPart from './useScoredPart';
 import useScoring from './useScoring';
 import WalkInSheet from './WalkInSheet';
 
@@ -23,12 +28,15 @@ const SHEETS = {
   workout: ClassWorkoutSheet,
 };
 
-/** A class whose roster has loaded. Its parts share one `desk`. */
-const ClassDesk = ({ session, rows, onRefresh }) => {
+/** A class whose roster has loaded. All that it shows shares one `desk`, whose `rows` have the results of one `part`. */
+const ClassDesk = ({ session, rows: roster, onRefresh }) => {
   const { t } = useTranslation();
-  const [view, setView] = useState('roster');
+  const [chosenView, setView] = useState('roster');
   const [sheet, setSheet] = useState(null);
-  const scoring = useScoring(session, rows);
+  const draft = useDraft(session);
+  const [part, setPartId] = useScoredPart(session, draft);
+  const rows = roster.map((row) => rowOfPart(part, row));
+  const scoring = useScoring(part, rows, draft);
   const move = useMove(session, rows, scoring);
   usePeopleOnDevice();
 
@@ -40,7 +48,17 @@ const ClassDesk = ({ session, rows, onRefresh }) => {
     scoring.finish();
     setView(chosen);
   };
-  const desk = { session, rows, scoring, move, open };
+  const choosePart = (workoutId) => {
+    scoring.finish();
+    setPartId(workoutId);
+  };
+  const views = [
+    { value: 'roster', title: t('coach.roster.title') },
+    session.workout && { value: 'briefing', title: t('coach.roster.briefing') },
+    { value: 'analytics', title: t('common.tabs.Analytics') },
+  ].filter(Boolean);
+  const view = views.some(({ value }) => value === chosenView) ? chosenView : 'roster';
+  const desk = { session, part, rows, scoring, move, open, choosePart };
   const OpenSheet = SHEETS[sheet?.name];
   const Bar = scoring.active ? ScoreBar : PostBar;
 
@@ -58,16 +76,15 @@ const ClassDesk = ({ session, rows, onRefresh }) => {
       onRefresh={onRefresh}
       footer={view === 'roster' && <Bar desk={desk} />}
     >
-      <Segments
-        label={t('coach.roster.view')}
-        value={view}
-        onChange={handleView}
-        options={[
-          { value: 'roster', title: t('coach.roster.title') },
-          { value: 'analytics', title: t('common.tabs.Analytics') },
-        ]}
-      />
-      {view === 'roster' ? <RosterList desk={desk} /> : <ClassAnalytics session={session} rows={rows} />}
+      <Segments label={t('coach.roster.view')} value={view} onChange={handleView} options={views} />
+      {view === 'roster' && <RosterList desk={desk} />}
+      {view === 'briefing' && <Briefing session={session} />}
+      {view === 'analytics' && (
+        <>
+          <PartChips part={part} onChange={choosePart} />
+          <ClassAnalytics session={part} rows={rows} />
+        </>
+      )}
       {OpenSheet && <OpenSheet desk={desk} userId={sheet.userId} onClose={() => setSheet(null)} />}
     </Page>
   );

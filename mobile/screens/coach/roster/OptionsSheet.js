@@ -1,16 +1,19 @@
 import { openEntries } from '@kettlehour/rules/coaching/drafts';
+import { isScored } from '@kettlehour/rules/scores';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow, Sheet } from '../../../components';
 import { useConfirm } from '../../../src/hooks/questions';
+import { partsTitle } from '../../../src/utils/classText';
+import { partParams } from '../../common/classes/partParams';
 import CapacitySheet from './CapacitySheet';
 import ClassWorkoutSheet from './ClassWorkoutSheet';
 
 const EDITORS = { workout: ClassWorkoutSheet, capacity: CapacitySheet };
 
 const OptionsSheet = ({ desk, onClose }) => {
-  const { session, scoring } = desk;
+  const { session, part, scoring } = desk;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [editing, setEditing] = useState(null);
@@ -19,14 +22,14 @@ const OptionsSheet = ({ desk, onClose }) => {
   const confirm = useConfirm(drafted.length);
   const unposted = t('coach.classes.unposted', { count: drafted.length });
 
-  const goTo = (screen) => {
+  const goTo = (screen, params) => {
     onClose();
-    navigation.navigate(screen, { sessionId: session.id });
+    navigation.navigate(screen, params);
   };
   const handleDiscard = async () => {
     if (!(await confirm({ title: t('coach.draft.discardTitle'), message: unposted, yes: t('common.unsaved.discard') })))
       return;
-    scoring.draft.clear(drafted.map(({ userId }) => userId));
+    scoring.draft.clear(drafted);
     onClose();
   };
 
@@ -36,7 +39,7 @@ const OptionsSheet = ({ desk, onClose }) => {
         <PanelRow
           icon="dumbbell"
           title={t('coach.workout.title')}
-          detail={session.workoutTitle ?? t('coach.workout.none')}
+          detail={partsTitle(session.parts) ?? t('coach.workout.none')}
           onPress={() => setEditing('workout')}
         />
         <PanelRow
@@ -46,13 +49,13 @@ const OptionsSheet = ({ desk, onClose }) => {
           detail={t('coach.options.spots', { count: session.capacity })}
           onPress={() => setEditing('capacity')}
         />
-        {session.workout && (
+        {isScored(part.workout) && (
           <PanelRow
             icon="podium-gold"
             tone="positive"
             title={t('schedule.class.leaderboard')}
             detail={t('coach.options.leaderboardHint')}
-            onPress={() => goTo('Leaderboard')}
+            onPress={() => goTo('Leaderboard', partParams(part))}
           />
         )}
         <PanelRow
@@ -60,7 +63,7 @@ const OptionsSheet = ({ desk, onClose }) => {
           tone="inkSoft"
           title={t('coach.options.page')}
           detail={t('coach.options.pageHint')}
-          onPress={() => goTo('ClassDetail')}
+          onPress={() => goTo('ClassDetail', { sessionId: session.id })}
         />
         {drafted.length > 0 && (
           <PanelRow

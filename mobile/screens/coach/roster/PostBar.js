@@ -1,4 +1,5 @@
 import { checkInOpensAt } from '@kettlehour/rules/classTimes';
+import { isScored } from '@kettlehour/rules/scores';
 import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,17 +7,21 @@ import { ActionButton, Icon, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 
 /** Where the coach's work stands, and the step that follows. */
-const PostBar = ({ desk: { session, rows, scoring, open } }) => {
+const PostBar = ({ desk: { session, part, rows, scoring, open, choosePart } }) => {
   const { t } = useTranslation();
   const opensAt = checkInOpensAt(session);
   const isOpen = useNow() >= opensAt;
   const count = scoring.unpostedCount;
   const waitingCount = rows.flatMap(({ waiting }) => waiting).length;
   const postedCount = scoring.lines.filter(({ row }) => row.result).length;
+  const leftOpen = count === 0 && scoring.unpostedElsewhere[0];
+  const otherPart = leftOpen && (session.parts.find(({ id }) => id === leftOpen.workoutId) ?? session.workout);
 
   const progress = () => {
     if (waitingCount > 0) return ['cloud-upload-outline', 'waiting', t('coach.draft.waiting', { count: waitingCount })];
     if (!session.workout) return ['dumbbell', 'inkSoft', t('coach.workout.needed')];
+    if (!isScored(part.workout)) return ['dumbbell', 'inkSoft', t('coach.workout.unscored')];
+    if (otherPart) return ['pencil-outline', 'waiting', t('coach.draft.otherPart', { title: otherPart.title })];
     if (!isOpen)
       return ['clock-outline', 'inkSoft', t('coach.scores.opensAt', { time: timeIn(opensAt, session.timeZone) })];
     if (count > 0)
@@ -40,9 +45,13 @@ const PostBar = ({ desk: { session, rows, scoring, open } }) => {
     ];
   };
   const [icon, tone, words] = progress();
-  const action = session.workout
-    ? { title: t('coach.scores.post', { count }), disabled: count === 0 || !isOpen, onPress: scoring.post }
-    : { title: t('coach.workout.set'), onPress: () => open('workout') };
+  const nextStep = () => {
+    if (!session.workout) return { title: t('coach.workout.set'), onPress: () => open('workout') };
+    if (otherPart) return { title: t('coach.draft.openPart'), kind: 'soft', onPress: () => choosePart(otherPart.id) };
+    const post = { title: t('coach.scores.post', { count }), disabled: count === 0 || !isOpen, onPress: scoring.post };
+    return isScored(part.workout) && post;
+  };
+  const action = nextStep();
 
   return (
     <Row>
@@ -50,7 +59,7 @@ const PostBar = ({ desk: { session, rows, scoring, open } }) => {
       <Text variant="meta" tone="inkSoft" grow>
         {words}
       </Text>
-      <ActionButton style={styles.button} {...action} />
+      {action && <ActionButton style={styles.button} {...action} />}
     </Row>
   );
 };

@@ -9,6 +9,8 @@ import { useConfirm } from '../../../src/hooks/questions';
 import { openScreen } from '../../../src/stores/place';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatDay } from '../../../src/utils/dateText';
+import PartChips from '../../common/classes/PartChips';
+import { partParams } from '../../common/classes/partParams';
 import { checkInAllQuestion } from './moveQuestion';
 import RosterRow from './RosterRow';
 import UnpaidWalkIns from './UnpaidWalkIns';
@@ -17,7 +19,7 @@ const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
 
 const RosterList = ({ desk }) => {
   const { t } = useTranslation();
-  const { session, rows, scoring, move, open } = desk;
+  const { session, part, rows, scoring, move, open, choosePart } = desk;
   const today = useBoxToday();
   const date = dateIn(session.start, session.timeZone);
   const tally = tallyOf(rows);
@@ -36,7 +38,7 @@ const RosterList = ({ desk }) => {
   const scoreBoxOf = (row) => {
     const line = scoring.lines.find((scored) => scored.row === row);
     const isActive = line === scoring.active;
-    return line && { line, workout: session.workout, isActive, isTyping: isActive && scoring.isTyping };
+    return line && { line, workout: part.workout, isActive, isTyping: isActive && scoring.isTyping };
   };
 
   const handleCheckInAll = async () => {
@@ -68,7 +70,7 @@ const RosterList = ({ desk }) => {
           kind="soft"
           icon="timer-outline"
           title={t('schedule.class.startTimer')}
-          onPress={() => openScreen('TimerSetup', { sessionId: session.id })}
+          onPress={() => openScreen('TimerSetup', partParams(part))}
         />
       </Row>
       <UnpaidWalkIns desk={desk} />
@@ -81,6 +83,7 @@ const RosterList = ({ desk }) => {
         />
       ) : (
         <>
+          <PartChips part={part} onChange={choosePart} />
           <Panel>
             {rows.map((row) => (
               <RosterRow key={rowKey(row)} row={row} scoreBox={scoreBoxOf(row)} deskRef={deskRef} />

@@ -3,9 +3,10 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, Row, Tap } from '../../../components';
+import { Column, IconButton, Row, Tap } from '../../../components';
 import { nameOf } from '../../../src/utils/personText';
 import RowFace from './RowFace';
+import RowNote from './RowNote';
 import ScoreBox from './ScoreBox';
 
 /** Its height is the same in every state, so a change never shifts the rows below. */
@@ -17,31 +18,34 @@ const RosterRow = ({ row, scoreBox, deskRef }) => {
   const moveTo = (target) => deskRef.current.move(row, target);
   const Face = next ? Tap : Row;
   return (
-    <Row role="group" aria-label={name} gap={0}>
-      <Face onPress={next ? () => moveTo(next) : undefined} style={styles.face}>
-        <RowFace row={row} />
-      </Face>
-      {scoreBox && <ScoreBox {...scoreBox} deskRef={deskRef} />}
-      {athlete && status === 'booked' && (
-        <IconButton
-          icon="account-remove-outline"
-          size={22}
-          tone="inkSoft"
-          label={t('coach.roster.markAbsent', { name })}
-          onPress={() => moveTo('absent')}
-        />
-      )}
-      {athlete && (
-        <IconButton
-          icon={latestNote ? 'note-text' : 'note-edit-outline'}
-          size={22}
-          tone={latestNote ? 'brand' : 'inkSoft'}
-          label={t(latestNote ? 'coach.roster.readNotes' : 'coach.roster.addNote', { name })}
-          onPress={() => deskRef.current.open('athlete', athlete.id)}
-          style={styles.last}
-        />
-      )}
-    </Row>
+    <Column role="group" aria-label={name}>
+      <Row gap={0}>
+        <Face onPress={next ? () => moveTo(next) : undefined} style={styles.face}>
+          <RowFace row={row} />
+        </Face>
+        {scoreBox && <ScoreBox {...scoreBox} deskRef={deskRef} />}
+        {athlete && status === 'booked' && (
+          <IconButton
+            icon="account-remove-outline"
+            size={22}
+            tone="inkSoft"
+            label={t('coach.roster.markAbsent', { name })}
+            onPress={() => moveTo('absent')}
+          />
+        )}
+        {athlete && (
+          <IconButton
+            icon={latestNote ? 'note-text' : 'note-edit-outline'}
+            size={22}
+            tone={latestNote ? 'brand' : 'inkSoft'}
+            label={t(latestNote ? 'coach.roster.readNotes' : 'coach.roster.addNote', { name })}
+            onPress={() => deskRef.current.open('athlete', athlete.id)}
+            style={styles.last}
+          />
+        )}
+      </Row>
+      {latestNote && <RowNote note={latestNote} />}
+    </Column>
   );
 };
 

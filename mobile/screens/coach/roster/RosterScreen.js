@@ -10,7 +10,7 @@ const isMissing = ({ data, error }) => !data || isGone(error);
 const Roster = ({ sessionId }) => {
   const { t } = useTranslation();
   const session = useClass(sessionId);
-  const { query, rows } = useRoster(sessionId);
+  const { query, rows } = useRoster(sessionId, session.data?.workoutId);
   const missing = [query, session].find(isMissing);
   if (missing) {
     return (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Column, Icon, Row, StatusPill, Text, useIsNarrow } from '../../../components';
 import { nameOf } from '../../../src/utils/personText';
 
-const WIDTH_WITH_AVATAR = 375;
+export const WIDTH_WITH_AVATAR = 375;
 
 const LOOKS = {
   checked_in: { tone: 'positive', icon: 'check' },

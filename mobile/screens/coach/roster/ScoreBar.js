@@ -5,11 +5,11 @@ import { ActionButton, Chip, Chips, Column, Link, Row, Text } from '../../../com
 import { formatResult } from '../coachText';
 
 /** Sits on the keyboard while a result is typed. */
-const ScoreBar = ({ desk: { session, scoring } }) => {
+const ScoreBar = ({ desk: { part, scoring } }) => {
   const { t } = useTranslation();
   const { active, following, isTyping } = scoring;
   const { row, values, score, problem } = active;
-  const { scoreType, capSec } = session.workout;
+  const { scoreType, capSec } = part.workout;
 
   const describe = () => {
     const saved = row.isResultSynced ? 'coach.scores.posted' : 'coach.scores.onPhone';

@@ -3,7 +3,7 @@ import { checkInOpensAt } from '@kettlehour/rules/classTimes';
 import { dateIn, timeIn } from '@kettlehour/rules/time';
 import i18n from '../../../src/i18n';
 import { formatDay } from '../../../src/utils/dateText';
-import { formatResult } from '../coachText';
+import { formatResults } from '../coachText';
 
 const say = (key, values) => i18n.t(`coach.roster.${key}`, values);
 
@@ -15,11 +15,16 @@ const whenIs = ({ start }, { timeZone }) => ({
 const describeLoss = (session, { athlete, checkInCancels }) =>
   say(`late.${checkInCancels.status}`, { name: athlete.name, ...whenIs(checkInCancels, session) });
 
+const aboutResults = (key, session, row) => {
+  const results = formatResults(row, session);
+  return results.length > 0 && say(key, { score: results.join(', '), count: results.length, name: row.athlete.name });
+};
+
 const aboutRemoval = (session, row) => ({
   title: say('remove.title', { name: row.athlete.name }),
   message: [
     say(row.status === 'checked_in' ? 'remove.undoesCheckIn' : 'remove.losesPlace'),
-    row.result && say('remove.deletesResult', { score: formatResult(row.result) }),
+    aboutResults('remove.deletesResult', session, row),
     say(isToldOfRemoval(row, session, Date.now()) ? 'remove.told' : 'remove.untold'),
   ]
     .filter(Boolean)
@@ -37,10 +42,11 @@ export const moveQuestion = (session, row, { status, addSpot }) => {
     return { title: say('fullTitle'), message, yes: say('addSpot'), kind: 'main' };
   }
   if (loss) return { title: say('late.title', { name }), message: loss, yes: say('late.yes') };
-  if (row.status !== 'checked_in' || !row.result) return undefined;
+  const message = row.status === 'checked_in' && aboutResults('hasResult.message', session, row);
+  if (!message) return undefined;
   return {
-    title: say('hasResult.title', { name }),
-    message: say('hasResult.message', { score: formatResult(row.result) }),
+    title: aboutResults('hasResult.title', session, row),
+    message,
     yes: say(`hasResult.${status}`),
   };
 };

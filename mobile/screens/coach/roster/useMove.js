@@ -1,16 +1,15 @@
-import { isSameScore, needsSpot } from '@kettlehour/rules/coaching/roster';
+import { needsSpot, resultsOf } from '@kettlehour/rules/coaching/roster';
+import { differs } from '@kettlehour/rules/edits';
+import { partOf } from '@kettlehour/rules/parts';
 import { useState } from 'react';
 import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore, queueStatus } from '../../../src/hooks/roster';
+import { formatResults } from '../coachText';
 import { moveQuestion } from './moveQuestion';
 
-const hasChanged = (before, rows) => {
-  const { status, result, checkInCancels } = rows.find(({ userId }) => userId === before.userId);
-  return (
-    status !== before.status ||
-    checkInCancels?.sessionId !== before.checkInCancels?.sessionId ||
-    (result !== before.result && !isSameScore(result, before.result))
-  );
+const hasChanged = (session, before, rows) => {
+  const factsOf = (row) => [row.status, row.checkInCancels?.sessionId, formatResults(row, session)];
+  return differs(factsOf(before), factsOf(rows.find(({ userId }) => userId === before.userId)));
 };
 
 // The spot that was added for a walk-in goes with them, before the class says so.
@@ -24,7 +23,7 @@ const useMove = (session, rows, scoring) => {
   const [askedAbout, setAskedAbout] = useState(null);
   const capacity = session.capacity - rows.filter(losesSpot).length;
   const isFull = needsSpot(rows, capacity, { status: 'checked_in' });
-  const confirm = useConfirm(isFull, Boolean(askedAbout?.status) && hasChanged(askedAbout, rows));
+  const confirm = useConfirm(isFull, Boolean(askedAbout?.status) && hasChanged(session, askedAbout, rows));
 
   const ask = async (row, question) => {
     setAskedAbout(row);
@@ -34,9 +33,9 @@ const useMove = (session, rows, scoring) => {
   };
 
   const dropScores = (row) => {
-    if (row.result) queueScore(session, row, null);
-    if (scoring.draft.entries.some(({ userId, values }) => userId === row.userId && values))
-      scoring.draft.clear([row.userId]);
+    for (const { workout } of resultsOf(row, session)) queueScore(partOf(session, workout.id), row, null);
+    const typed = scoring.draft.entries.filter(({ userId, values }) => userId === row.userId && values);
+    if (typed.length > 0) scoring.draft.clear(typed);
   };
 
   return async (row, status, { isAgreed, owing } = {}) => {

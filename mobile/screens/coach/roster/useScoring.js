@@ -1,9 +1,10 @@
-import { openEntries, readEntry, typedValues } from '@kettlehour/rules/coaching/drafts';
+import { openEntries, readEntry, readStray, typedValues } from '@kettlehour/rules/coaching/drafts';
 import { isSameScore } from '@kettlehour/rules/coaching/roster';
+import { showsWith } from '@kettlehour/rules/parts';
+import { isScored } from '@kettlehour/rules/scores';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useDraft } from '../../../src/hooks/drafts';
 import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore } from '../../../src/hooks/roster';
@@ -12,17 +13,20 @@ import { formatResult } from '../coachText';
 
 /** A row's typed `values` with their `score` or `problem`. A result that was refused comes back as typed. */
 const lineOf = (row, entries, workout, unit) => {
-  const refused = row.refused.find(({ data }) => data.result)?.data.result;
-  const typed = entries.find(({ userId }) => userId === row.userId)?.values ?? (refused && typedValues(refused, unit));
-  const values = typed ? { ...typedValues(null, unit), ...typed } : typedValues(row.result, unit);
-  return { row, values, ...readEntry(typed && values, workout, row.result) };
+  const own = entries.filter(({ userId }) => userId === row.userId);
+  const refused = row.refusedScore && { ...row.refusedScore, values: typedValues(row.refusedScore.result, unit) };
+  const isForThis = ({ workoutId = workout.id }) => workoutId === workout.id;
+  const typed = own.find(isForThis) ?? own[0] ?? refused;
+  if (!typed) return { row, values: typedValues(row.result, unit) };
+  const values = { ...typedValues(null, unit), ...typed.values };
+  return { row, values, ...(isForThis(typed) ? readEntry(values, workout, row.result) : readStray(values)) };
 };
 
-/** The results of a roster: a line for each checked-in athlete, the `active` one being typed, and posting them. */
-const useScoring = (session, rows) => {
+/** The results of one part: a line for each checked-in athlete, the `active` one being typed, and posting them. */
+const useScoring = (part, rows, draft) => {
   const { t } = useTranslation();
   const confirm = useConfirm(rows.flatMap(({ result }) => (result ? formatResult(result) : [])));
-  const draft = useDraft(session);
+  const entries = draft.entries.filter(({ workoutId, values }) => values && showsWith(part, workoutId));
   const inputs = useRef(new Map());
   // A unit that the coach changes holds for the rows that follow.
   const [unit, setUnit] = useState(useMe().user.weightUnit);
@@ -31,8 +35,8 @@ const useScoring = (session, rows) => {
   const [isTyping, setTyping] = useState(false);
 
   const lines = rows
-    .filter(({ athlete, status }) => session.workout && athlete && status === 'checked_in')
-    .map((row) => lineOf(row, draft.entries, session.workout, unit));
+    .filter(({ athlete, status }) => isScored(part.workout) && athlete && status === 'checked_in')
+    .map((row) => lineOf(row, entries, part.workout, unit));
   const active = lines.find(({ row }) => row.userId === cursor?.userId);
   const following = active && lines[lines.indexOf(active) + 1];
   const unposted = lines.filter(({ score, problem }) => score || problem);
@@ -46,7 +50,7 @@ const useScoring = (session, rows) => {
   const edit = ({ row, values }, change) => {
     setTyping(true);
     if (change.unit) setUnit(change.unit);
-    draft.edit([{ userId: row.userId, values: { ...values, ...change } }]);
+    draft.edit([{ userId: row.userId, workoutId: part.workoutId, values: { ...values, ...change } }]);
   };
   const focus = (line, place = 0) => {
     activate(line, place);
@@ -84,8 +88,8 @@ const useScoring = (session, rows) => {
     const unreadable = unposted.find(({ problem }) => problem);
     if (unreadable) focus(unreadable);
     if (unreadable || !(await mayReplace())) return;
-    const ids = unposted.map(({ row, score }) => queueScore(session, row, score));
-    draft.clear(draft.entries.filter((entry) => entry.values && hasLine(entry)).map(({ userId }) => userId));
+    const ids = unposted.map(({ row, score }) => queueScore(part, row, score));
+    draft.clear(entries.filter(hasLine));
     reportQueued(ids, t('coach.scores.sent', { count: unposted.length }));
   };
 
@@ -96,6 +100,7 @@ const useScoring = (session, rows) => {
     following,
     unpostedCount: unposted.length,
     unlistedCount: openEntries(draft.entries).filter((entry) => !hasLine(entry)).length,
+    unpostedElsewhere: openEntries(draft.entries).filter((entry) => hasLine(entry) && !entries.includes(entry)),
     register: ({ row }, place, input) => void inputs.current.set(`${row.userId}/${place}`, input),
     isTyping,
     activate,

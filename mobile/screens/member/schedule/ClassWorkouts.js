@@ -4,11 +4,11 @@ import { isScored } from '@kettlehour/rules/scores';
 import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow } from '../../../components';
 import { useBoxOf } from '../../../src/hooks/me';
+import PartActions from '../../common/classes/PartActions';
 import PartCard from '../../common/classes/PartCard';
 import WorkoutText from '../../common/classes/WorkoutText';
 import ClassResultCard from '../results/ClassResultCard';
 import WorkoutBest from '../results/WorkoutBest';
-import PartActions from './PartActions';
 import PartResult from './PartResult';
 
 /** A card for each part. My result follows a class's only workout, and sits in the card of one among several. */

@@ -1,9 +1,9 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
 import { useNow } from '../../../src/hooks/clock';
 import { useLeaderboard } from '../../../src/hooks/results';
+import PartActions from '../../common/classes/PartActions';
 import MyResult from '../results/MyResult';
 import ResultPrompt from '../results/ResultPrompt';
-import PartActions from './PartActions';
 
 /** The foot of a part that I am booked for: my result, or the way to log one. */
 const PartResult = ({ part }) => {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Row } from '../../../components';
 import { openScreen } from '../../../src/stores/place';
-import { partParams } from '../../common/classes/partParams';
+import { partParams } from './partParams';
 
 const PartActions = ({ part, mayLog }) => {
   const { t } = useTranslation();

@@ -1,0 +1,17 @@
+import { openEntries } from '@kettlehour/rules/coaching/drafts';
+import { partOf, usualMain } from '@kettlehour/rules/parts';
+import { isScored } from '@kettlehour/rules/scores';
+import { useState } from 'react';
+
+/** The `partOf` whose results the roster shows, and its setter. It starts where a draft was left, or on the main one. */
+const useScoredPart = (session, draft) => {
+  const [chosenId, choose] = useState(null);
+  const scored = session.parts.filter(isScored);
+  const drafted =
+    !chosenId && scored.find(({ id }) => openEntries(draft.entries).some(({ workoutId }) => workoutId === id));
+  if (drafted) choose(drafted.id);
+  const shown = [chosenId, session.workoutId].map((wanted) => scored.find(({ id }) => id === wanted)).find(Boolean);
+  return [partOf(session, (shown ?? usualMain(scored))?.id), choose];
+};
+
+export default useScoredPart;
