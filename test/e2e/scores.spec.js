@@ -151,6 +151,7 @@ test('a lift opens in the workout form as it was written, and can become an EMOM
   const page = await openApp(gym.admin, { mode: 'coach' });
   await tab(page, 'Admin').click();
   await row(page, 'Workouts').click();
+  await tab(page, 'Library').click();
   await row(page, 'Back Squat').click();
   await expect(field(page, 'Sets')).toHaveValue('5 × 5 at 75%');
   await field(page, 'Elite').scrollIntoViewIfNeeded();
