@@ -18,6 +18,7 @@ import { runClass } from '../../test/support/community.js';
 import { grantPlan, requestPlan } from '../../test/support/memberships.js';
 import { anyPhotoForm } from '../../test/support/photos.js';
 import { addMovement, logEntry, logReading } from '../../test/support/progress.js';
+import { saveTimer } from '../../test/support/savedTimers.js';
 import { startTestServer } from '../../test/support/server.js';
 import { saveSession, timerSession } from '../../test/support/timerSessions.js';
 import { PERSONAL_TABLES } from '../database/queries/personalData.js';
@@ -62,6 +63,7 @@ const addRegular = async (name) => {
   await person.put('/me/photo', await anyPhotoForm());
   await person.patch('/me/notification-prefs', { renewal: false });
   await saveSession(person, timerSession());
+  await saveTimer(person);
   await Promise.all([addMovement(person), logEntry(person), logReading(person), requestPlan(gym, person)]);
   await createSeries(gym, { coachId: person.id, weekdays: [5] });
 

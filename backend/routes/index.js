@@ -20,6 +20,7 @@ import programming from './programming.js';
 import progress from './progress.js';
 import renewals from './renewals.js';
 import results from './results.js';
+import savedTimers from './savedTimers.js';
 import timerSessions from './timerSessions.js';
 import workouts from './workouts.js';
 
@@ -46,6 +47,7 @@ export const routes = {
   ...progress,
   ...renewals,
   ...results,
+  ...savedTimers,
   ...timerSessions,
   ...workouts,
 };

@@ -3,6 +3,7 @@ import { scoreFrom } from '@kettlehour/rules/scores';
 import { addDays, dateIn, datesFrom, epochMs, instantAt, MINUTE_MS } from '@kettlehour/rules/time';
 import { configFor, MODES, timerForWorkout } from '@kettlehour/rules/timer/modes';
 import { plannedSec } from '@kettlehour/rules/timer/plan';
+import { upsertSavedTimer } from '../../backend/database/queries/savedTimers.js';
 import { WORKOUT } from '../../backend/database/queries/workouts.js';
 import { storeTimerSession } from '../../backend/services/timerSessions.js';
 import { NORTHSIDE } from './gym/boxes.js';
@@ -80,4 +81,13 @@ const trainAlone = async (tx, since) => {
 export const topUp = async ({ tx, since }) => {
   await timeClasses(tx, since);
   await trainAlone(tx, since);
+};
+
+export const seed = async ({ tx }) => {
+  const timers = [
+    { ...solo('intervals', { work: 30, rest: 90, rounds: 6 }, 'Bike sprints'), description: 'All out, then spin easy' },
+    { ...solo('emom', { rounds: 12 }, 'Skill EMOM'), description: 'Odd: 30 double-unders\nEven: 5 strict pull-ups' },
+  ];
+  for (const timer of timers)
+    await upsertSavedTimer(tx, { ...timer, id: demoId('saved', timer.title), userId: MAYA.id });
 };

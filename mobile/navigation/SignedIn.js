@@ -10,6 +10,7 @@ import { useMyClassesOnDevice } from '../src/hooks/calendar';
 import { useRoom, useServerConnection } from '../src/hooks/live';
 import { MeContext, useMeQuery } from '../src/hooks/me';
 import { useProgressOnDevice } from '../src/hooks/progress';
+import { useSavedTimersOnDevice } from '../src/hooks/savedTimers';
 import { cacheOnDevice, forgetCacheAtSignOut } from '../src/services/deviceCache';
 import { createDeviceLogbook, LogbookContext } from '../src/services/deviceLogbook';
 import { createQueryClient } from '../src/services/queryCache';
@@ -34,6 +35,7 @@ const Person = () => {
 
   useServerConnection();
   useProgressOnDevice();
+  useSavedTimersOnDevice();
   useEffect(() => toast.hide, []);
 
   if (!me) return <OpeningScreen query={meQuery} />;

@@ -42,6 +42,7 @@ export const SUBJECTS = {
   pushPermission: 'pushPermission',
   reviews: 'reviews',
   roster: 'roster',
+  savedTimers: 'savedTimers',
   schedule: 'schedule',
   streak: 'streak',
   timerSessions: 'timerSessions',

@@ -37,6 +37,7 @@ export const queryKeys = {
   reviewPrompt: (boxId) => [SUBJECTS.reviews, 'prompt', boxId],
 
   progressLog: (name) => [SUBJECTS.progress, name],
+  savedTimers: () => [SUBJECTS.savedTimers],
   latestTimerSessions: () => [SUBJECTS.timerSessions, 'latest'],
   olderTimerSessions: (mode) => [SUBJECTS.timerSessions, 'pages', mode],
   timerAttempts: (workoutKey) => [SUBJECTS.timerSessions, 'attempts', workoutKey],

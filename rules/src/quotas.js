@@ -21,6 +21,7 @@ export const QUOTAS = {
   pauses: quota(50, (n) => `A membership can have ${n} pauses. Change its last day instead`),
   notes: quota(500, (n) => `An athlete can have ${n} notes. Delete one to add another`),
   timerSessions: ownLog(20_000, 'timer sessions'),
+  savedTimers: ownLog(100, 'timers'),
   movements: ownLog(300, 'movements of your own'),
   logbookEntries: ownLog(50_000, 'entries'),
   bodyMetrics: ownLog(10_000, 'body readings'),

@@ -15,6 +15,7 @@ import programming from './routes/programming.js';
 import progress from './routes/progress.js';
 import renewals from './routes/renewals.js';
 import results from './routes/results.js';
+import savedTimers from './routes/savedTimers.js';
 import timerSessions from './routes/timerSessions.js';
 import timetable from './routes/timetable.js';
 
@@ -36,6 +37,7 @@ const ROUTES = {
   ...progress,
   ...renewals,
   ...results,
+  ...savedTimers,
   ...timerSessions,
   ...timetable,
 };
@@ -57,6 +59,7 @@ const TABLES = [
   'bodyMetrics',
   'results',
   'timerSessions',
+  'savedTimers',
   'reviews',
   'cheers',
   'drafts',

@@ -40,6 +40,7 @@ export const PERSONAL_TABLES = {
   results: { table: 'results', order: 'created_at', pagedBy: 'id', boxId, named: sql`${session}, ${workout}` },
   reviews: { table: 'reviews', order: 'created_at', pagedBy: 'id', boxId, named: session },
   timerSessions: { table: 'timer_sessions', order: 'at', pagedBy: 'id' },
+  savedTimers: { table: 'saved_timers', order: 'title' },
   daysTrainedInClosedBoxes: { table: 'kept_training_days', order: 'date' },
   movements: { table: 'movements', order: 'name' },
   prEntries: {

@@ -12,6 +12,7 @@ const COUNTED = {
   memberships: ({ boxId, userId }) => sql`memberships WHERE user_id = ${userId} AND box_id = ${boxId}`,
   notes: ({ boxId, userId }) => sql`coach_notes WHERE athlete_id = ${userId} AND box_id = ${boxId}`,
   timerSessions: ({ userId }) => sql`timer_sessions WHERE user_id = ${userId}`,
+  savedTimers: ({ userId }) => sql`saved_timers WHERE user_id = ${userId}`,
   movements: ({ userId }) => sql`movements WHERE user_id = ${userId}`,
   logbookEntries: ({ userId }) => sql`logbook_entries WHERE user_id = ${userId}`,
   bodyMetrics: ({ userId }) => sql`body_metrics WHERE user_id = ${userId}`,

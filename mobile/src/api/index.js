@@ -14,6 +14,7 @@ import programming from './programming';
 import progress from './progress';
 import renewals from './renewals';
 import results from './results';
+import savedTimers from './savedTimers';
 import timerSessions from './timerSessions';
 
 const RESOURCES = {
@@ -33,6 +34,7 @@ const RESOURCES = {
   progress,
   renewals,
   results,
+  savedTimers,
   timerSessions,
 };
 

@@ -2,7 +2,6 @@ import { groupBy } from '@kettlehour/rules/lists';
 import { marksOf } from '@kettlehour/rules/logbook/marks';
 import { measuresOf } from '@kettlehour/rules/progress/body';
 import { withMarks } from '@kettlehour/rules/progress/movements';
-import { MINUTE_MS } from '@kettlehour/rules/time';
 import { useMemo } from 'react';
 import { LOGS } from '../stores/progress';
 import { phoneDate } from '../utils/dateText';
@@ -11,12 +10,7 @@ import { useReadAgain } from './freshness';
 import { useEntries, useLogbook } from './logbook';
 import { useMe } from './me';
 import { asQuery, useLog, useLogRead } from './personalLogs';
-
-// Logs that no screen shows yet stay out of the 10 s polling.
-const UNWATCHED = {
-  notifyOnChangeProps: [],
-  enabled: ({ state }) => Date.now() - state.dataUpdatedAt > 5 * MINUTE_MS,
-};
+import { UNWATCHED } from './server';
 
 /** Keeps all of Progress on the phone, so that it works offline before its tab was ever opened. */
 export const useProgressOnDevice = () => {

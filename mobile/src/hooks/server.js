@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@kettlehour/rules/time';
 import { onlineManager, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { isRetryable, isUnanswered } from '../api/failures';
@@ -20,6 +21,12 @@ const watchOutcome = (query) => {
 export const useRead = (queryKey, read, options) => {
   const { api } = useServices();
   return watchOutcome(useQuery(useWhileInView({ queryKey, queryFn: () => read(api), ...options })));
+};
+
+/** Options for a read that no screen shows yet, which keep it out of the 10 s polling. */
+export const UNWATCHED = {
+  notifyOnChangeProps: [],
+  enabled: ({ state }) => Date.now() - state.dataUpdatedAt > 5 * MINUTE_MS,
 };
 
 const joinPages = ({ pages }) => pages.flatMap((page) => page.items);

@@ -15,6 +15,7 @@ import programming from './en/programming.json';
 import progress from './en/progress.json';
 import renewals from './en/renewals.json';
 import results from './en/results.json';
+import savedTimers from './en/savedTimers.json';
 import schedule from './en/schedule.json';
 import share from './en/share.json';
 import timer from './en/timer.json';
@@ -35,6 +36,7 @@ const translation = {
   progress,
   renewals,
   results,
+  savedTimers,
   schedule,
   share,
   timer,

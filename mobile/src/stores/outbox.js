@@ -17,6 +17,7 @@ const AUTHORS = {
   'progress/readings': 'anyone',
   reminder: 'anyone',
   result: 'anyone',
+  savedTimer: 'anyone',
   timerSession: 'anyone',
 };
 

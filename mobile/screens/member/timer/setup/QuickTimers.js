@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native';
 import { Chip, Column, Heading } from '../../../../components';
 import { useSchedule } from '../../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../../src/hooks/me';
+import { useSavedTimers } from '../../../../src/hooks/savedTimers';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
 import { themedStyles } from '../../../../src/theme';
 import { timerName } from '../../../../src/utils/timerText';
@@ -30,7 +31,7 @@ const Shelf = ({ title, children }) => {
   );
 };
 
-/** Timers that one tap sets up: my classes of today, recent sessions and the benchmarks. */
+/** Timers that one tap sets up: my classes of today, recent sessions, my saved timers and the benchmarks. */
 const QuickTimers = ({ onClass, onTimer, onWorkout }) => {
   const { t } = useTranslation();
   const { box } = useMe();
@@ -40,7 +41,9 @@ const QuickTimers = ({ onClass, onTimer, onWorkout }) => {
     classes.length > 1
       ? `${timeIn(start, box.timeZone)} ${workoutTitle}`
       : t('timer.setup.todays', { title: workoutTitle });
-  const recent = recentTimers(useTimerHistory().sessions, RECENT_COUNT);
+  const saved = useSavedTimers();
+  const unsaved = useTimerHistory().sessions.filter(({ title }) => !saved.some((timer) => timer.title === title));
+  const recent = recentTimers(unsaved, RECENT_COUNT);
   return (
     <>
       {classes.length + recent.length > 0 && (
@@ -50,6 +53,13 @@ const QuickTimers = ({ onClass, onTimer, onWorkout }) => {
           ))}
           {recent.map((timer, index) => (
             <Chip key={index} title={timerName(timer)} onPress={() => onTimer(timer)} />
+          ))}
+        </Shelf>
+      )}
+      {saved.length > 0 && (
+        <Shelf title={t('savedTimers.shelf')}>
+          {saved.map(({ id, ...timer }) => (
+            <Chip key={id} icon="bookmark" title={timer.title} onPress={() => onTimer(timer)} />
           ))}
         </Shelf>
       )}

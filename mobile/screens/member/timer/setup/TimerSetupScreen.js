@@ -4,7 +4,7 @@ import { configFor, modeForWorkout, timerForWorkout } from '@kettlehour/rules/ti
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ActionButton, Heading, Scroller } from '../../../../components';
+import { ActionButton, Heading, IconButton, Row, Scroller } from '../../../../components';
 import { useInputForm } from '../../../../src/hooks/forms';
 import { startTimer } from '../../../../src/hooks/timer';
 import { rememberTimer, useRunStore, useTimerSettings, withoutWorkout } from '../../../../src/stores/timer';
@@ -14,6 +14,7 @@ import ClassLoader from './ClassLoader';
 import CueSettings from './CueSettings';
 import ModeGrid from './ModeGrid';
 import QuickTimers from './QuickTimers';
+import SaveTimerSheet from './SaveTimerSheet';
 import TimerFields, { textsOf } from './TimerFields';
 
 const lastTimerOf = (mode) => ({ mode, config: configFor(mode, useTimerSettings.getState().configs[mode]) });
@@ -32,6 +33,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(() => lastTimerOf(useTimerSettings.getState().mode));
   const [followedClass, setFollowedClass] = useState(null);
+  const [saving, setSaving] = useState(null);
   const scroller = useRef(null);
   const { mode, title, description, linked, workoutId } = chosen;
   const schema = useMemo(() => timerSettingsInput(mode), [mode]);
@@ -74,6 +76,12 @@ const TimerSetupScreen = ({ navigation, route }) => {
   });
   useEffect(() => useRunStore.subscribe((state, before) => handleRun(state, before)), []);
 
+  const handleSave = () =>
+    form.submitTo((config) => {
+      Keyboard.dismiss();
+      setSaving({ ...chosen, config });
+    });
+
   const handleSettled = () => {
     const { data: config } = schema.safeParse(form.getValues());
     if (config) rememberTimer({ mode, config });
@@ -90,12 +98,22 @@ const TimerSetupScreen = ({ navigation, route }) => {
       fixed
       offlineNote={t('timer.setup.offline')}
       footer={
-        <ActionButton
-          icon="play"
-          title={t('timer.setup.start')}
-          busy={followedClass?.isChecking}
-          onPress={form.submit}
-        />
+        <Row>
+          <IconButton
+            icon="bookmark-plus-outline"
+            size={28}
+            tone="brand"
+            label={t('savedTimers.title')}
+            onPress={handleSave}
+          />
+          <ActionButton
+            grow
+            icon="play"
+            title={t('timer.setup.start')}
+            busy={followedClass?.isChecking}
+            onPress={form.submit}
+          />
+        </Row>
       }
     >
       <Scroller ref={scroller}>
@@ -125,6 +143,14 @@ const TimerSetupScreen = ({ navigation, route }) => {
         <QuickTimers onClass={(id) => setFollowedClass(follow(id))} onTimer={choose} onWorkout={chooseWorkout} />
         <CueSettings />
       </Scroller>
+      {saving && (
+        <SaveTimerSheet
+          timer={saving}
+          onSaved={(words) => linked || setChosen({ ...saving, ...words })}
+          onDeleted={() => linked || dropWorkout()}
+          onClose={() => setSaving(null)}
+        />
+      )}
     </Page>
   );
 };

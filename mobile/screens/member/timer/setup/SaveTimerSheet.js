@@ -1,0 +1,70 @@
+import { savedTimerWordsInput } from '@kettlehour/rules/inputs/savedTimers';
+import { checkQuota } from '@kettlehour/rules/quotas';
+import { useTranslation } from 'react-i18next';
+import { v4 as newId } from 'uuid';
+import { ActionButton, Sheet, SubmitButton, Text, TextField } from '../../../../components';
+import { useInputForm } from '../../../../src/hooks/forms';
+import { useConfirm } from '../../../../src/hooks/questions';
+import { queueSavedTimer, queueTimerRemoval, useSavedTimers } from '../../../../src/hooks/savedTimers';
+import { reportQueued } from '../../../../src/stores/reportQueued';
+import { timerFormat } from '../../../../src/utils/timerText';
+
+const plain = (title) => title?.trim().toLowerCase();
+
+/** Keeps the `timer` that is set up. One that bears a saved timer's name can also rename or delete that one. */
+const SaveTimerSheet = ({ timer: { mode, config, title, description }, onSaved, onDeleted, onClose }) => {
+  const { t } = useTranslation();
+  const timers = useSavedTimers();
+  const named = (name) => timers.find((each) => plain(each.title) === plain(name));
+  const opened = named(title);
+  const confirm = useConfirm(opened?.id);
+
+  const saveAs = (id, words) => {
+    if (!id) checkQuota('savedTimers', timers.length + 1);
+    reportQueued([queueSavedTimer({ id: id ?? newId(), mode, config, ...words })], t('savedTimers.saved'));
+    onSaved(words);
+    onClose();
+  };
+  const form = useInputForm(savedTimerWordsInput, { title: title ?? '', description: description ?? '' }, (words) =>
+    saveAs(named(words.title)?.id, words),
+  );
+  const replaced = named(form.watch('title'));
+  const action = replaced ? (replaced === opened ? 'update' : 'replace') : opened ? 'saveNew' : 'save';
+
+  const handleDelete = async () => {
+    const question = {
+      title: t('savedTimers.deleteTitle', opened),
+      message: t('savedTimers.deleteMessage'),
+      yes: t('common.delete'),
+    };
+    if (!(await confirm(question))) return;
+    reportQueued([queueTimerRemoval(opened)], t('savedTimers.deleted'));
+    onDeleted();
+    onClose();
+  };
+
+  return (
+    <Sheet title={t(opened ? 'savedTimers.editTitle' : 'savedTimers.title')} dirty={form.dirty} onClose={onClose}>
+      <Text tone="inkSoft">{timerFormat({ mode, config })}</Text>
+      <TextField form={form} name="title" label={t('savedTimers.name')} icon="bookmark-outline" last />
+      <TextField
+        form={form}
+        name="description"
+        label={t('savedTimers.text')}
+        hint={t('savedTimers.textHint')}
+        multiline
+      />
+      <SubmitButton form={form} title={t(`savedTimers.${action}`, { title: replaced?.title })} />
+      {action === 'saveNew' && (
+        <ActionButton
+          kind="soft"
+          title={t('savedTimers.rename', opened)}
+          onPress={() => form.submitTo((words) => saveAs(opened.id, words))}
+        />
+      )}
+      {action === 'update' && <ActionButton kind="danger" title={t('common.delete')} onPress={handleDelete} />}
+    </Sheet>
+  );
+};
+
+export default SaveTimerSheet;
