@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import { addDays } from '@kettlehour/rules/time';
 import fc from 'fast-check';
+import { tellBox } from '../../test/support/announcements.js';
 import { assertBookingInvariants } from '../../test/support/bookingInvariants.js';
 import { at, book, bookAll, createClass, gymWith, lineUpOf } from '../../test/support/classes.js';
 import { closeDays } from '../../test/support/closures.js';
 import { grantPlan, PASS } from '../../test/support/memberships.js';
 import { noticesOf } from '../../test/support/notices.js';
 import { spawnServer } from '../../test/support/process.js';
+import { race } from '../../test/support/race.js';
 import { letInOwing, renew, settle } from '../../test/support/renewals.js';
 import { startTestServer } from '../../test/support/server.js';
 import { systemClock } from '../clock.js';
@@ -212,4 +214,14 @@ test('admins who all mark a renewal as paid, or settle a visit, sell one plan an
   assert.equal(await atOnce((desk) => renew(desk, ann.membership)), 1);
   assert.equal(await atOnce((desk) => settle(desk, visit, { id: ann.membership.planId })), 1);
   assert.deepEqual([await balancesOf(ann), await balancesOf(visitor)], [[10, 10], [9]]);
+});
+
+test('an announcement sent to both processes at once goes out once, and the daily limit holds', async () => {
+  const gym = await server.createGym();
+  const tell = (number, text) => tellBox({ ...gym, admin: via(number, gym.admin) }, text);
+  const copies = await Promise.all(upTo(6).map((number) => tell(number, 'New rowers')));
+  assert.equal(new Set(copies.map(({ id }) => id)).size, 1);
+  const { refusals } = await race(upTo(12).map((number) => tell(number, `News ${number}`)));
+  assert.deepEqual(refusals, Array(3).fill('too_many_messages'));
+  assert.equal((await noticesOf(server, gym.member)).length, 10);
 });

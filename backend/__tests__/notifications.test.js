@@ -19,7 +19,7 @@ const kindsHeard = (socket) =>
 test('a cancelled class reaches the inbox, the socket and the mail, with every toggle off', async () => {
   const gym = await server.createGym({ name: 'Iron & <Oak>' });
   const athlete = await addAthlete(server, gym);
-  const allOff = { classReminder: false, waitlist: false, renewal: false, community: false };
+  const allOff = { classReminder: false, waitlist: false, renewal: false, community: false, announcements: false };
   assert.deepEqual(await athlete.patch('/me/notification-prefs', allOff), allOff);
   const session = await createClass(gym, { type: '<b>Lift</b>' });
   await book(athlete, session);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
 import { addressCode } from '../../test/support/accounts.js';
+import { tellClass } from '../../test/support/announcements.js';
 import {
   addAthlete,
   at,
@@ -77,6 +78,7 @@ const addRegular = async (name) => {
   await person.post('/results', { sessionId: past.id, userId: bo.id, scoreSec: 400, rx: true });
   await person.put(`/classes/${past.id}/review`, { stars: 5, text: `Thanks from ${name}` });
   await writeNote(gym, coach, person, `${name} has a sore wrist`);
+  await tellClass(person, next, `${name} brings the chalk`, { email: true });
   await writeNote(gym, person, bo, 'Ready for Rx');
   await saveDraft(coach, past, typedTime(person, '5:00'));
   await saveDraft(person, past, typedTime(bo, '6:40'));

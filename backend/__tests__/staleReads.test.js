@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { takeDown, tellBox, tellClass } from '../../test/support/announcements.js';
 import { at, book, createClass, createWorkout, MONDAY } from '../../test/support/classes.js';
 import { closeDays, reopen } from '../../test/support/closures.js';
 import { writeNote } from '../../test/support/coaching.js';
@@ -28,6 +29,7 @@ const MEMBER_READS = [
   [queryKeys.class(next.id), `/classes/${next.id}`],
   [queryKeys.calendarMonth('2027-03'), '/calendar?month=2027-03'],
   [queryKeys.closures(box.id), `${boxPath}/closures`],
+  [queryKeys.announcements(box.id), `${boxPath}/announcements`],
   [queryKeys.calendarLink(), '/me/calendar-link'],
   [queryKeys.streak('UTC'), '/streak?timeZone=UTC'],
   [queryKeys.leaderboard(past.id), `/classes/${past.id}/leaderboard`],
@@ -50,6 +52,8 @@ const COACH_READS = [
   [queryKeys.roster(next.id), `/classes/${next.id}/roster`],
   [queryKeys.programming(box.id, MONDAY), `${boxPath}/programming?from=${MONDAY}`],
   [queryKeys.copyImpact(box.id, {}), `${boxPath}/programming/copy-impact?from=${MONDAY}&to=2027-03-02&days=1`],
+  [queryKeys.announcements(next.id), `/classes/${next.id}/announcements`],
+  [queryKeys.announcementReach(next.id), `/classes/${next.id}/announcement-reach`],
   [queryKeys.people(box.id), `${boxPath}/members`],
   [queryKeys.athlete(box.id, ann.id), `${boxPath}/athletes/${ann.id}`],
   [queryKeys.notes(box.id, ann.id), `${boxPath}/athletes/${ann.id}/notes`],
@@ -141,6 +145,10 @@ test("every read that one morning's changes alter is told to the phone that show
   await book(ann, await createClass(gym, { start: at('18:00', '2027-03-02') }));
   const closure = await follow(() => closeDays(gym, '2027-03-02'));
   await follow(() => reopen(gym, closure));
+  for (const tell of [() => tellBox(gym, 'New rowers'), () => tellClass(admin, next, 'Bring a rope')]) {
+    const announcement = await follow(tell);
+    await follow(() => takeDown(admin, announcement));
+  }
 
   await follow(() => ann.put('/me/calendar-link'));
   await follow(() => ann.delete('/me/calendar-link'));

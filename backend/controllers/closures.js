@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { closureImpact, hasSameDays, requireNotOver } from '@kettlehour/rules/closures';
+import { closureImpact, hasSameDays, LISTED_PAST_DAYS, requireNotOver } from '@kettlehour/rules/closures';
 import { checkQuota } from '@kettlehour/rules/quotas';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
-import { dateIn } from '@kettlehour/rules/time';
+import { addDays, dateIn } from '@kettlehour/rules/time';
 import { findClosure, listAffected, listClosures } from '../database/queries/closures.js';
 import { withToken } from '../secrets.js';
 import { closeDays, planClosing, reopenDays } from '../services/closures.js';
 
-const listComing = (db, { box, now }) => listClosures(db, box.id, { from: dateIn(now, box.timeZone) });
+const listRecent = (db, { box, now }) =>
+  listClosures(db, box.id, { from: addDays(dateIn(now, box.timeZone), -LISTED_PAST_DAYS) });
 
 const decideOn = ({ tx, box, user, body, now }) => {
   requireNotOver(body, { now, timeZone: box.timeZone });
@@ -19,7 +20,7 @@ const describe = async (db, plan) => {
   return withToken(closureImpact(plan, await listAffected(db, userIds)));
 };
 
-export const showClosures = async (call) => ({ items: await listComing(call.db, call) });
+export const showClosures = async (call) => ({ items: await listRecent(call.db, call) });
 
 export const previewClosure = async (call) => describe(call.tx, await decideOn(call));
 
@@ -28,10 +29,10 @@ export const createClosure = async (call) => {
   const { tx, box } = call;
   const { impactToken, ...fields } = call.body;
   const plan = await decideOn(call);
-  const coming = await listComing(tx, call);
-  const same = coming.find((closure) => hasSameDays(closure, fields));
+  const listed = await listRecent(tx, call);
+  const same = listed.find((closure) => hasSameDays(closure, fields));
   if (!same) {
-    checkQuota('closures', coming.length + 1);
+    checkQuota('closures', listed.length + 1);
     if (impactToken) requireAgreed(await describe(tx, plan), impactToken);
   }
   return closeDays(tx, { ...fields, id: same?.id ?? randomUUID(), boxId: box.id }, plan);

@@ -10,6 +10,11 @@ const WORDS = {
   waitlist: { name: 'Waitlist notices', effect: 'You will still be booked when a spot frees up, but not told.' },
   renewal: { name: 'Renewal reminders', effect: 'No reminder will come when a membership is about to run out.' },
   community: { name: 'Community notices', effect: 'You will not hear of cheers, podiums and champions.' },
+  announcements: {
+    name: 'Messages from staff',
+    effect:
+      'You will not get what staff write to your classes or to the whole box. Closures and cancelled classes are still told.',
+  },
 };
 
 const WAY_BACK = "This goes for e-mail and for the app. You can turn them on again in the app's Settings.";

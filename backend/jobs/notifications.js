@@ -2,11 +2,15 @@ import { DAY_MS, epochMs } from '@kettlehour/rules/time';
 import { deleteNotificationsBefore } from '../database/queries/notifications.js';
 import { sendClassReminders } from '../services/classReminders.js';
 import { mailNotification } from '../services/notices.js';
+import { deliverAnnouncement } from '../services/staffMessages.js';
 
 const KEPT_MS = 180 * DAY_MS;
 
 export default {
   mailNotification: { run: mailNotification },
+  deliverAnnouncement: {
+    run: ({ payload, write }) => write((tx) => deliverAnnouncement(tx, payload), [payload.boxId]),
+  },
   classReminders: { cron: '* * * * *', run: sendClassReminders },
   pruneInboxes: {
     cron: '41 3 * * *',

@@ -1,4 +1,5 @@
 import accounts from './accounts.js';
+import announcements from './announcements.js';
 import boards from './boards.js';
 import bookings from './bookings.js';
 import boxPeople from './boxPeople.js';
@@ -26,6 +27,7 @@ import workouts from './workouts.js';
 
 export const routes = {
   ...accounts,
+  ...announcements,
   ...boards,
   ...bookings,
   ...boxPeople,

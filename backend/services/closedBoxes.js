@@ -13,6 +13,7 @@ const ROWS_PER_STEP = 500;
 const LARGE_TABLES = [
   'feed_items',
   'notifications',
+  'announcements',
   'coach_notes',
   'memberships',
   'workouts',

@@ -13,7 +13,7 @@ export const inboxItem = (notice) => {
 };
 
 /** Makes the inbox rows, socket events and mail jobs of a notice, which all stand or fall with the transaction. */
-export const sendNotice = async (tx, { userIds, boxId, kind, data, key }) => {
+export const sendNotice = async (tx, { userIds, boxId, kind, data, key, isMailAsked }) => {
   if (userIds.length === 0) return;
   const { toggle, mail, urgent } = NOTICE_KINDS[kind];
   const personId = data.coachId ?? data.userId;
@@ -21,7 +21,7 @@ export const sendNotice = async (tx, { userIds, boxId, kind, data, key }) => {
   const priority = urgent ? PRIORITY.urgent : PRIORITY.usual;
   for (const row of rows) {
     tx.announce({ user: row.userId }, EVENTS.notification, inboxItem(row));
-    const isMailed = mail === 'always' || (mail === 'noDevice' && !row.hasDevice);
+    const isMailed = { always: true, noDevice: !row.hasDevice, ifAsked: isMailAsked }[mail];
     if (isMailed) tx.sendAhead(tx.enqueue('mailNotification', { id: row.id }, { priority }));
   }
 };

@@ -21,7 +21,16 @@ test('every kind has words, and every mailed one a whole letter', () => {
   };
   const rest = { previousStart: WOD.start, durationMin: 45, reason: 'staff', count: 2, boxName: 'Harbour' };
   const closure = { from: '2027-03-26', to: '2027-03-29', bookings: 2, coached: 1 };
-  const data = { ...WOD, ...plan, ...rest, ...closure, itemKind: 'pr', rank: 2, month: '2027-01' };
+  const data = {
+    ...WOD,
+    ...plan,
+    ...rest,
+    ...closure,
+    text: 'Bring a rope',
+    itemKind: 'pr',
+    rank: 2,
+    month: '2027-01',
+  };
   for (const [kind, { mail }] of Object.entries(NOTICE_KINDS)) {
     const notice = inSydney(kind, data);
     const texts = [...Object.values(noticeText(notice)), ...(mail ? mailText(notice).paragraphs : [])];

@@ -9,6 +9,9 @@ import { addDays, dateIn } from './time.js';
 // A closure is { id, from, to, reason }, with both dates included. Closures may overlap. A class on one of their days is
 // `closed`: it is kept, and follows its series, but nobody sees or books it. `at` is { now, timeZone }.
 
+/** A box's list goes this far back, so that a past day still shows why it was closed. */
+export const LISTED_PAST_DAYS = 366;
+
 /** Of closures in order of their first day, the last to begin gives a day its reason. */
 export const closureOn = (closures, date) => closures.findLast(({ from, to }) => from <= date && date <= to);
 

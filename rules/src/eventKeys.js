@@ -31,7 +31,11 @@ const NARROWED = {
 /** For each event, the query keys that its payload makes stale. */
 export const STALE_KEYS = {
   // The lists that hold the class take its counts from the event, and read nothing.
-  [EVENTS.availability]: ({ sessionId }) => [queryKeys.class(sessionId), queryKeys.roster(sessionId)],
+  [EVENTS.availability]: ({ sessionId }) => [
+    queryKeys.class(sessionId),
+    queryKeys.roster(sessionId),
+    queryKeys.announcementReach(sessionId),
+  ],
   [EVENTS.promoted]: ({ boxId, date }) => [queryKeys.scheduleWeek(boxId, mondayOf(date)), [SUBJECTS.calendar]],
   [EVENTS.leaderboard]: ({ boxId, sessionId, date }) => [
     queryKeys.leaderboard(sessionId),

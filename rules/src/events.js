@@ -22,6 +22,7 @@ export const EVENTS = {
 export const SUBJECTS = {
   admin: 'admin',
   analytics: 'analytics',
+  announcements: 'announcements',
   boxInfo: 'boxInfo',
   calendar: 'calendar',
   calendarLink: 'calendarLink',

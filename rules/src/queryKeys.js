@@ -49,6 +49,9 @@ export const queryKeys = {
   ledgers: () => [SUBJECTS.memberships, 'ledger'],
   ledger: (membershipId) => [SUBJECTS.memberships, 'ledger', membershipId],
 
+  /** Of a box or of a class. */
+  announcements: (audienceId) => [SUBJECTS.announcements, audienceId],
+  announcementReach: (audienceId) => [SUBJECTS.announcements, audienceId, 'reach'],
   inbox: () => [SUBJECTS.inbox, 'list'],
   unreadCount: () => [SUBJECTS.inbox, 'unread'],
   notificationPrefs: () => [SUBJECTS.notificationPrefs],

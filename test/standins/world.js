@@ -1,6 +1,7 @@
 import { notFound, parseInput, signedOut } from '@kettlehour/rules/refusal';
 import { createEmitter } from './emitter.js';
 import accounts from './routes/accounts.js';
+import announcements from './routes/announcements.js';
 import boards from './routes/boards.js';
 import bookings from './routes/bookings.js';
 import boxes from './routes/boxes.js';
@@ -23,6 +24,7 @@ import timetable from './routes/timetable.js';
 // { world, user, box, params, query, body, now }.
 const ROUTES = {
   ...accounts,
+  ...announcements,
   ...boards,
   ...bookings,
   ...boxes,
@@ -52,6 +54,7 @@ const TABLES = [
   'series',
   'classes',
   'closures',
+  'announcements',
   'bookings',
   'movements',
   'prEntries',

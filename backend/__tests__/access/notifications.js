@@ -15,7 +15,9 @@ export default {
   'GET /me/notification-prefs': { allow: 'signedIn' },
   'PATCH /me/notification-prefs': {
     allow: 'signedIn',
-    request: () => ({ body: { classReminder: false, waitlist: true, renewal: false, community: true } }),
+    request: () => ({
+      body: { classReminder: false, waitlist: true, renewal: false, community: true, announcements: false },
+    }),
   },
   'PUT /me/device': { allow: 'signedIn', request: () => ({ body: { pushToken: 'a-token' } }) },
   'DELETE /me/device': { allow: 'signedIn' },

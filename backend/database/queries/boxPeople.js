@@ -14,7 +14,7 @@ const personFields = (withEmail) => sql`
 export const staffIdsOf = (boxId) => sql`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role <> 'member'`;
 
 /** Staff, and whoever has asked for a plan, or has joined or held one `since` a date. The rest have lapsed. */
-const currentIds = (box, since) => {
+export const currentIds = (box, since) => {
   const from = startOfDay(since, box.timeZone);
   const holders = sql`SELECT user_id FROM memberships pass WHERE box_id = ${box.id}`;
   return sql`ARRAY(

@@ -4,7 +4,7 @@ import { assigned, inserted, sql } from '../sql.js';
 export const wants = (userId, toggle) =>
   sql`NOT EXISTS (SELECT FROM notification_prefs WHERE user_id = ${userId} AND ${assigned({ [toggle]: false })})`;
 
-const PREFS = sql`class_reminder, waitlist, renewal, community`;
+const PREFS = sql`class_reminder, waitlist, renewal, community, announcements`;
 
 export const findPrefs = (db, userId) => db.one`SELECT ${PREFS} FROM notification_prefs WHERE user_id = ${userId}`;
 

@@ -49,6 +49,8 @@ export const markInboxRead = (db, userId, now) => db.run`
 export const deleteByKey = (db, userId, key) =>
   db.run`DELETE FROM notifications WHERE key = ${key} AND user_id = ${userId}`;
 
+export const deleteAllByKey = (db, key) => db.all`DELETE FROM notifications WHERE key = ${key} RETURNING user_id`;
+
 export const deleteBoxNotifications = (db, boxId, userId) =>
   db.run`DELETE FROM notifications WHERE user_id = ${userId} AND box_id = ${boxId}`;
 

@@ -62,6 +62,7 @@ export const PERSONAL_TABLES = {
     boxId: sql`(SELECT box_id FROM feed_items WHERE id = t.item_id)`,
   },
   monthsWon: { table: 'closed_months', order: 'month', boxId, named: box },
+  announcementsSent: { table: 'announcements', order: 'arrival', pagedBy: 'id', boxId, named: sql`${box}, ${session}` },
   notifications: { table: 'notifications', order: 'created_at', pagedBy: 'id', boxId },
   notificationPrefs: { table: 'notification_prefs', order: 'user_id' },
   pendingEmails: { table: 'email_codes', order: 'user_id', columns: sql`t.email, t.expires_at` },

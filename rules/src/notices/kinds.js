@@ -1,8 +1,8 @@
-export const TOGGLES = ['classReminder', 'waitlist', 'renewal', 'community'];
+export const TOGGLES = ['classReminder', 'waitlist', 'renewal', 'community', 'announcements'];
 
 /**
- * A kind with no `toggle` is always told. `mail` is 'always', or 'noDevice' where a phone can say it instead.
- * Mail is `urgent` when it changes whether or when to come, and then passes the rest.
+ * A kind with no `toggle` is always told. `mail` is 'always', 'noDevice' where a phone can say it instead, or 'ifAsked'
+ * by the sender. Mail is `urgent` when it changes whether or when to come, and then passes the rest.
  */
 export const NOTICE_KINDS = {
   waitlist_promoted: { toggle: 'waitlist', mail: 'always', urgent: true },
@@ -17,6 +17,7 @@ export const NOTICE_KINDS = {
   coaching_changed: { mail: 'always', urgent: true },
   coaching_cancelled: { mail: 'always', urgent: true },
   classes_reassigned: {},
+  announcement: { toggle: 'announcements', mail: 'ifAsked' },
   closure: { mail: 'always', urgent: true },
   reopened: { mail: 'always', urgent: true },
   membership_requested: {},

@@ -168,6 +168,12 @@ const WORDS = {
     title: ({ count }) => `${classes(count)} passed to you`,
     body: ({ start }, { timeZone }) => `A coach has stepped down. You first stand in on ${when(start, timeZone)}.`,
   },
+  announcement: {
+    title: (data, { personName, timeZone }) =>
+      data.sessionId ? `${personName} about ${classAt(data, timeZone)}` : `Message from ${personName}`,
+    body: ({ text }) => text,
+    next: 'A reply to this e-mail does not reach the sender.',
+  },
   closure: {
     title: (data) => `Closed ${onDays(data)}`,
     body: describeClosure,
@@ -276,6 +282,6 @@ export const mailText = (notice) => {
     subject: boxName ? `${title} · ${boxName}` : title,
     heading: title,
     figure: showsStart ? moment.tz(data.start, timeZone).format('ddd HH:mm') : undefined,
-    paragraphs: [...lines, WORDS[kind].next],
+    paragraphs: [...lines.flatMap((line) => line.split(/\n+/)), WORDS[kind].next],
   };
 };

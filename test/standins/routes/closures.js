@@ -7,6 +7,7 @@ import {
   closureImpact,
   closureOn,
   hasSameDays,
+  LISTED_PAST_DAYS,
   requireNotOver,
   sortForClosing,
   splitAtToday,
@@ -15,7 +16,7 @@ import {
 import { closureInput } from '@kettlehour/rules/inputs/closures';
 import { compareText } from '@kettlehour/rules/lists';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
-import { dateIn } from '@kettlehour/rules/time';
+import { addDays, dateIn } from '@kettlehour/rules/time';
 import { admin, member, personOf } from '../access.js';
 import { runChange, stateOf } from '../bookingSteps.js';
 
@@ -69,7 +70,9 @@ const reopen = (call) => {
 export default {
   'GET /boxes/:id/closures': {
     access: member(),
-    handle: (call) => ({ items: closuresOf(call, { from: dateIn(call.now, call.box.timeZone) }) }),
+    handle: (call) => ({
+      items: closuresOf(call, { from: addDays(dateIn(call.now, call.box.timeZone), -LISTED_PAST_DAYS) }),
+    }),
   },
   'POST /boxes/:id/closures': { access: admin(), body: closureInput, handle: createClosure },
   'POST /boxes/:id/closure-impact': { access: admin(), body: closureInput, handle: (call) => planClosing(call).impact },
