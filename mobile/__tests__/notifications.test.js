@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 const openPhone = (options) => {
-  const prefs = { classReminder: true, waitlist: true, renewal: true, community: true };
+  const prefs = { classReminder: true, waitlist: true, renewal: true, community: true, announcements: true };
   const answers = {
     ...calendarAnswers(gym),
     'GET /notifications': { items: inbox },

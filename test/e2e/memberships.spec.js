@@ -2,6 +2,7 @@ import { book, createClass } from '../support/classes.js';
 import { grantPlan, MONTHLY, PASS } from '../support/memberships.js';
 import { button, checkScreen, expect, field, row, tab, test, text } from './support/index.js';
 import { pick } from './support/pickers.js';
+import { swipe } from './support/swipe.js';
 
 const card = (page, name) => page.getByRole('group', { name, exact: true });
 const banner = (page) => card(page, 'Renewal reminder');
@@ -9,21 +10,6 @@ const banner = (page) => card(page, 'Renewal reminder');
 const openMemberships = async (page) => {
   await button(page, 'Profile and settings').click();
   await row(page, 'Memberships').click();
-};
-
-/** Drags a finger across the screen from the middle of `target`. */
-const swipe = async (page, target, distance) => {
-  await target.hover();
-  const { x, y, width, height } = await target.boundingBox();
-  const screen = await page.context().newCDPSession(page);
-  const touch = (type, ...shifts) =>
-    screen.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: shifts.map((shift) => ({ x: x + width / 2 + shift, y: y + height / 2 })),
-    });
-  await touch('touchStart', 0);
-  for (let step = 1; step <= 10; step += 1) await touch('touchMove', (distance * step) / 10);
-  await touch('touchEnd');
 };
 
 test('Acceptance 10: Most urgent reminder', async ({ server, openApp }) => {

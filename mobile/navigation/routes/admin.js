@@ -3,6 +3,7 @@ import ClassesScreen from '../../screens/admin/classes/ClassesScreen';
 import EditClassScreen from '../../screens/admin/classes/EditClassScreen';
 import NewClassesScreen from '../../screens/admin/classes/NewClassesScreen';
 import AdminHomeScreen from '../../screens/admin/home/AdminHomeScreen';
+import NoticesScreen from '../../screens/admin/notices/NoticesScreen';
 import PeopleScreen from '../../screens/admin/people/PeopleScreen';
 import PersonScreen from '../../screens/admin/people/PersonScreen';
 import RemovedScreen from '../../screens/admin/people/RemovedScreen';
@@ -17,5 +18,6 @@ export const screens = {
   AdminPeople: PeopleScreen,
   AdminPerson: PersonScreen,
   AdminRemoved: RemovedScreen,
+  AdminNotices: NoticesScreen,
   AdminBox: BoxDetailsScreen,
 };

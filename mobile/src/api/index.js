@@ -1,11 +1,13 @@
 import account from './account';
 import admin from './admin';
+import announcements from './announcements';
 import auth from './auth';
 import boards from './boards';
 import bookings from './bookings';
 import boxes from './boxes';
 import calendar from './calendar';
 import classes from './classes';
+import closures from './closures';
 import coaching from './coaching';
 import community from './community';
 import memberships from './memberships';
@@ -20,12 +22,14 @@ import timerSessions from './timerSessions';
 const RESOURCES = {
   account,
   admin,
+  announcements,
   auth,
   boards,
   bookings,
   boxes,
   calendar,
   classes,
+  closures,
   coaching,
   community,
   memberships,

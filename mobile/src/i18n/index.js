@@ -2,10 +2,12 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './en/account.json';
 import admin from './en/admin.json';
+import announcements from './en/announcements.json';
 import auth from './en/auth.json';
 import boards from './en/boards.json';
 import boxInfo from './en/boxInfo.json';
 import calendar from './en/calendar.json';
+import closures from './en/closures.json';
 import coach from './en/coach.json';
 import common from './en/common.json';
 import community from './en/community.json';
@@ -23,10 +25,12 @@ import timer from './en/timer.json';
 const translation = {
   account,
   admin,
+  announcements,
   auth,
   boards,
   boxInfo,
   calendar,
+  closures,
   coach,
   common,
   community,

@@ -19,6 +19,7 @@ export const CACHE_MIGRATIONS = {
   [SUBJECTS.class]: [withParts],
   [SUBJECTS.feed]: [withScoreTypes],
   [SUBJECTS.leaderboard]: [withScoreTypes],
+  [SUBJECTS.notificationPrefs]: [(prefs) => ({ ...prefs, announcements: true })],
   [SUBJECTS.progress]: [asLogbookIndex],
   [SUBJECTS.roster]: [withScoreTypes],
   [SUBJECTS.timerSessions]: [withScoreTypes],

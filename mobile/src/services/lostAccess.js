@@ -19,6 +19,7 @@ const MEMBER_SUBJECTS = [
   ...OWN_SUBJECTS,
   SUBJECTS.boxInfo,
   SUBJECTS.class,
+  SUBJECTS.closures,
   SUBJECTS.feed,
   SUBJECTS.leaderboard,
   SUBJECTS.month,

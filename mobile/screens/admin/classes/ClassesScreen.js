@@ -6,6 +6,7 @@ import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { nameOf } from '../../../src/utils/personText';
 import ClassCard from '../../common/classes/ClassCard';
+import ClosedDay from '../../common/classes/ClosedDay';
 import DayStrip from '../../common/classes/DayStrip';
 import ZoneNote from '../../common/classes/ZoneNote';
 import Page from '../../common/Page';
@@ -17,6 +18,8 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
   const date = params?.date ?? today;
   const { week, day } = useSchedule(box, date);
   const dots = Object.fromEntries((week.data ?? []).map(({ start }) => [dateIn(start, box.timeZone), ['highlight']]));
+
+  const toClosures = { kind: 'soft', title: t('closures.title'), onPress: () => navigation.navigate('AdminNotices') };
 
   const renderClass = (session) => (
     <ClassCard
@@ -44,13 +47,15 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
       <DayStrip date={date} onChange={(picked) => navigation.setParams({ date: picked })} dots={dots} />
       <ZoneNote date={date} timeZone={box.timeZone} />
       <Loaded query={week}>
-        {() =>
-          day.length > 0 ? (
-            day.map(renderClass)
-          ) : (
-            <Empty icon="calendar-blank-outline" title={t('admin.classes.none')} hint={t('admin.classes.noneHint')} />
-          )
-        }
+        {() => (
+          <ClosedDay date={date} isEmpty={day.length === 0} action={toClosures}>
+            {day.length > 0 ? (
+              day.map(renderClass)
+            ) : (
+              <Empty icon="calendar-blank-outline" title={t('admin.classes.none')} hint={t('admin.classes.noneHint')} />
+            )}
+          </ClosedDay>
+        )}
       </Loaded>
     </Page>
   );

@@ -56,6 +56,13 @@ const Areas = ({ overview }) => {
         onPress={() => navigate('AdminPeople')}
       />
       <PanelRow
+        icon="bullhorn-outline"
+        tone="highlight"
+        title={t('admin.notices.title')}
+        detail={t('admin.notices.hint')}
+        onPress={() => navigate('AdminNotices')}
+      />
+      <PanelRow
         icon="store-cog-outline"
         tone="inkSoft"
         title={t('admin.box.title')}

@@ -9,6 +9,7 @@ import { useOpenDrafts } from '../../../src/hooks/drafts';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useCoachView } from '../../../src/stores/coaching';
 import { formatShortDay, nearDay } from '../../../src/utils/dateText';
+import ClosedDay from '../../common/classes/ClosedDay';
 import DayStrip from '../../common/classes/DayStrip';
 import ZoneNote from '../../common/classes/ZoneNote';
 import Page from '../../common/Page';
@@ -26,6 +27,7 @@ const CoachClassesScreen = ({ navigation }) => {
   const setWhose = (classes) => useCoachView.setState({ classes });
   const [picked, setPicked] = useState(null);
   const date = picked ?? today;
+  const setDate = (chosen) => setPicked(chosen === today ? null : chosen);
   const { week, day } = useSchedule(box, date);
   const drafts = useOpenDrafts(box.id);
 
@@ -89,7 +91,7 @@ const CoachClassesScreen = ({ navigation }) => {
 
   return (
     <Page onRefresh={week.refetch} offlineNote={t('coach.classes.offline')}>
-      <DayStrip date={date} dots={dots} onChange={(chosen) => setPicked(chosen === today ? null : chosen)} />
+      <DayStrip date={date} dots={dots} onChange={setDate} />
       <Row>
         <Column grow>
           <WhoseSegments value={whose} onChange={setWhose} />
@@ -118,7 +120,13 @@ const CoachClassesScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('Roster', { sessionId: draft.id })}
         />
       ))}
-      <Loaded query={week}>{renderDay}</Loaded>
+      <Loaded query={week}>
+        {() => (
+          <ClosedDay date={date} isEmpty={day.length === 0} onGoTo={setDate}>
+            {renderDay()}
+          </ClosedDay>
+        )}
+      </Loaded>
     </Page>
   );
 };

@@ -1,21 +1,33 @@
+import { hasEnded } from '@kettlehour/rules/classTimes';
 import { openEntries } from '@kettlehour/rules/coaching/drafts';
 import { isScored } from '@kettlehour/rules/scores';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow, Sheet } from '../../../components';
+import { useNow } from '../../../src/hooks/clock';
+import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
 import { partsTitle } from '../../../src/utils/classText';
 import { partParams } from '../../common/classes/partParams';
 import CapacitySheet from './CapacitySheet';
+import ClassMessageSheet from './ClassMessageSheet';
 import ClassWorkoutSheet from './ClassWorkoutSheet';
+import HandClassSheet from './HandClassSheet';
 
-const EDITORS = { workout: ClassWorkoutSheet, capacity: CapacitySheet };
+const EDITORS = {
+  workout: ClassWorkoutSheet,
+  capacity: CapacitySheet,
+  message: ClassMessageSheet,
+  coach: HandClassSheet,
+};
 
 const OptionsSheet = ({ desk, onClose }) => {
   const { session, part, scoring } = desk;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { user } = useMe();
+  const now = useNow();
   const [editing, setEditing] = useState(null);
   const Editor = EDITORS[editing];
   const drafted = openEntries(scoring.draft.entries);
@@ -49,6 +61,21 @@ const OptionsSheet = ({ desk, onClose }) => {
           detail={t('coach.options.spots', { count: session.capacity })}
           onPress={() => setEditing('capacity')}
         />
+        <PanelRow
+          icon="bullhorn-outline"
+          tone="waiting"
+          title={t('announcements.class.title')}
+          detail={t('announcements.class.hint')}
+          onPress={() => setEditing('message')}
+        />
+        {session.coachId === user.id && !hasEnded(session, now) && (
+          <PanelRow
+            icon="whistle-outline"
+            title={t('coach.handOver.title')}
+            detail={t('coach.handOver.hint')}
+            onPress={() => setEditing('coach')}
+          />
+        )}
         {isScored(part.workout) && (
           <PanelRow
             icon="podium-gold"

@@ -2,7 +2,8 @@ import { addDays, datesFrom, mondayOf } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Link, Row, SwipePages, Tap, Text } from '../../../components';
-import { useBoxToday } from '../../../src/hooks/me';
+import { useClosureOn } from '../../../src/hooks/closures';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { themedStyles, useTheme } from '../../../src/theme';
 import { formatDateAs, formatDay, formatMonth } from '../../../src/utils/dateText';
 import WeekRow from './WeekRow';
@@ -13,6 +14,7 @@ const DayStrip = ({ date, onChange, dots = {} }) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const today = useBoxToday();
+  const closureOn = useClosureOn(useMe().box.id);
   const handleTurn = (step) => onChange(addDays(date, 7 * step));
   return (
     <View style={styles.strip}>
@@ -28,20 +30,26 @@ const DayStrip = ({ date, onChange, dots = {} }) => {
         <WeekRow role="radiogroup" aria-label={t('schedule.day')}>
           {datesFrom(mondayOf(date), 7).map((day) => {
             const chosen = day === date;
-            const tone = (chosen && 'onFill') || (day === today && 'highlight');
+            const isClosed = Boolean(closureOn(day));
+            const tone = (chosen && 'onFill') || (day === today && 'highlight') || (isClosed && 'inkFaint');
             return (
               <Tap
                 key={day}
                 role="radio"
                 aria-checked={chosen}
-                label={formatDay(day)}
+                label={isClosed ? `${formatDay(day)}, ${t('closures.closed')}` : formatDay(day)}
                 onPress={() => onChange(day)}
                 style={[styles.day, day === today && styles.today, chosen && styles.chosen]}
               >
                 <Text variant="meta" tone={tone || 'inkFaint'} maxFontSizeMultiplier={1.3}>
                   {formatDateAs(day, 'ddd')}
                 </Text>
-                <Text variant="section" tone={tone || 'ink'} maxFontSizeMultiplier={1.3}>
+                <Text
+                  variant="section"
+                  tone={tone || 'ink'}
+                  maxFontSizeMultiplier={1.3}
+                  style={isClosed && styles.closed}
+                >
                   {formatDateAs(day, 'D')}
                 </Text>
                 <Row gap={3} style={styles.dots}>
@@ -71,6 +79,7 @@ const useStyles = themedStyles(({ colors, tints, radii }) => ({
   },
   today: { borderColor: tints.highlight.edge },
   chosen: { backgroundColor: colors.highlight, borderColor: colors.highlight },
+  closed: { textDecorationLine: 'line-through' },
   dots: { height: 7 },
   dot: { width: 5, height: 5, borderRadius: 3 },
 }));

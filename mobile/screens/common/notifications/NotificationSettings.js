@@ -9,6 +9,7 @@ const ICONS = {
   waitlist: 'account-arrow-up-outline',
   renewal: 'autorenew',
   community: 'hand-clap',
+  announcements: 'bullhorn-outline',
 };
 
 const NotificationSettings = () => {

@@ -27,6 +27,7 @@ const SUBJECTS = {
   coaching_changed: { icon: 'calendar-clock-outline', tone: 'waiting', opens: myClasses },
   coaching_cancelled: { icon: 'calendar-remove-outline', tone: 'danger', opens: myClasses },
   classes_reassigned: { icon: 'whistle-outline', tone: 'waiting', opens: myClasses },
+  announcement: { icon: 'bullhorn-outline', tone: 'highlight', opens: () => ['Inbox'] },
   closure: { icon: 'door-closed', tone: 'danger', opens: firstDay },
   reopened: { icon: 'door-open', tone: 'positive', opens: firstDay },
   membership_requested: { icon: 'card-account-details-outline', opens: forAdmin('AdminRequests') },

@@ -3,13 +3,18 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Heading, Loaded, Panel, PanelRow } from '../../../components';
 import { useCalendarMonth } from '../../../src/hooks/calendar';
+import { useClosureOn } from '../../../src/hooks/closures';
+import { useMe } from '../../../src/hooks/me';
 import { openScreen } from '../../../src/stores/place';
+import ClosedNote from './ClosedNote';
 import EntryCard from './EntryCard';
 import { dayTitle } from './entryText';
 
 const ChosenDay = ({ date, today, onChoose }) => {
   const { t } = useTranslation();
   const { query, entries } = useCalendarMonth(monthOf(date));
+  const { box, boxes } = useMe();
+  const isOpen = !useClosureOn(box.id)(date);
   const mine = entries.filter((entry) => entry.date === date);
   const words = date < today ? 'calendar.emptyDay.past' : 'calendar.emptyDay.ahead';
   return (
@@ -18,20 +23,23 @@ const ChosenDay = ({ date, today, onChoose }) => {
         title={dayTitle(date, today)}
         link={date !== today && { title: t('common.today'), onPress: () => onChoose(today) }}
       />
+      {boxes.map((each) => (
+        <ClosedNote key={each.id} box={each} date={date} />
+      ))}
       <Loaded query={query} rows={1}>
         {() =>
-          mine.length > 0 ? (
-            mine.map((entry) => <EntryCard key={entry.id} entry={entry} />)
-          ) : (
-            <Panel>
-              <PanelRow
-                icon={date < today ? 'calendar-blank-outline' : 'calendar-plus'}
-                title={t(`${words}.title`)}
-                detail={t(`${words}.hint`)}
-                onPress={() => openScreen('Schedule', { date })}
-              />
-            </Panel>
-          )
+          mine.length > 0
+            ? mine.map((entry) => <EntryCard key={entry.id} entry={entry} />)
+            : isOpen && (
+                <Panel>
+                  <PanelRow
+                    icon={date < today ? 'calendar-blank-outline' : 'calendar-plus'}
+                    title={t(`${words}.title`)}
+                    detail={t(`${words}.hint`)}
+                    onPress={() => openScreen('Schedule', { date })}
+                  />
+                </Panel>
+              )
         }
       </Loaded>
     </>

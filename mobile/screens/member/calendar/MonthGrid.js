@@ -3,32 +3,35 @@ import { datesFrom, mondayOf } from '@kettlehour/rules/time';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Row, Tap, Text } from '../../../components';
+import { useClosureOn } from '../../../src/hooks/closures';
+import { useMe } from '../../../src/hooks/me';
 import i18n from '../../../src/i18n';
 import { themedStyles } from '../../../src/theme';
 import { formatDateAs, formatDay, formatMonth } from '../../../src/utils/dateText';
 import DayMark from './DayMark';
 
-const describeDay = (date, marks) => {
+const describeDay = (date, marks, isClosed) => {
   const counts = MARKS.filter((mark) => marks.includes(mark)).map((mark) =>
     i18n.t(`calendar.counts.${mark}`, { count: marks.filter((other) => other === mark).length }),
   );
-  return [formatDay(date), ...counts].join(', ');
+  return [formatDay(date), ...(isClosed ? [i18n.t('closures.closed')] : []), ...counts].join(', ');
 };
 
-const DayCell = ({ date, marks = [], isToday, isChosen, onChoose }) => {
+const DayCell = ({ date, marks = [], isToday, isChosen, isClosed, onChoose }) => {
   const styles = useStyles();
   return (
     <Tap
       role="radio"
       aria-checked={isChosen}
-      label={describeDay(date, marks)}
+      label={describeDay(date, marks, isClosed)}
       onPress={() => onChoose(date)}
       style={styles.cell}
     >
       <View style={[styles.circle, isToday && styles.today, isChosen && styles.chosen]}>
         <Text
           variant={isToday || isChosen ? 'cardTitle' : 'body'}
-          tone={(isChosen && 'onFill') || (isToday && 'highlight') || 'ink'}
+          tone={(isChosen && 'onFill') || (isToday && 'highlight') || (isClosed ? 'inkFaint' : 'ink')}
+          style={isClosed && styles.closed}
           maxFontSizeMultiplier={1.2}
         >
           {Number(date.slice(8))}
@@ -50,6 +53,7 @@ const Day = memo(DayCell);
 
 const MonthGrid = ({ month, entries, today, chosen, onChoose }) => {
   const styles = useStyles();
+  const closureOn = useClosureOn(useMe().box.id);
   const marksByDate = useMemo(() => {
     const marks = {};
     for (const { date, mark } of entries) (marks[date] ??= []).push(mark);
@@ -74,6 +78,7 @@ const MonthGrid = ({ month, entries, today, chosen, onChoose }) => {
                 marks={marksByDate[date]}
                 isToday={date === today}
                 isChosen={date === chosen}
+                isClosed={Boolean(closureOn(date))}
                 onChoose={onChoose}
               />
             ) : (
@@ -99,6 +104,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   today: { borderWidth: 1.5, borderColor: colors.highlight },
   chosen: { backgroundColor: colors.highlight },
+  closed: { textDecorationLine: 'line-through' },
   marks: { height: 11 },
   // With no circle to clear, marks move up so that they read as this day's and not the next week's.
   tucked: { marginTop: -5 },

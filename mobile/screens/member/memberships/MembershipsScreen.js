@@ -10,6 +10,7 @@ import { isPast } from '../../common/memberships/membershipLook';
 import MembershipRow from '../../common/memberships/MembershipRow';
 import PlanRow from '../../common/memberships/PlanRow';
 import Page from '../../common/Page';
+import BannerSlot from '../banners/BannerSlot';
 import MembershipCard from './MembershipCard';
 import PastMemberships from './PastMemberships';
 import PlanSheet from './PlanSheet';
@@ -88,7 +89,7 @@ const MembershipsScreen = ({ navigation }) => {
   return (
     <Page title={t('memberships.title')} onRefresh={() => Promise.all([mine.refetch(), plans.refetch()])}>
       {boxes.length > 1 && <Heading variant="caps" title={box.name} />}
-      <RenewalBanner />
+      <BannerSlot>{(onAnswered) => <RenewalBanner onAnswered={onAnswered} />}</BannerSlot>
       <Loaded query={mine} rows={2}>
         {renderMine}
       </Loaded>

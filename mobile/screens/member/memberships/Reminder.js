@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, IconButton, Link, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
-import SwipeAway from './SwipeAway';
+import SwipeAway from '../banners/SwipeAway';
 
 const titleKey = (membership, today) => {
   if (membership.classesLeft === 0) return 'usedUp';

@@ -1,8 +1,7 @@
 import { isLive } from '@kettlehour/rules/memberships';
 import { withoutSpentTrials } from '@kettlehour/rules/planRules';
 import { isUnusedDropIn } from '@kettlehour/rules/renewals';
-import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
@@ -39,7 +38,7 @@ const PlanPrompt = ({ memberships, otherwise, onPress }) => {
  * The most urgent renewal reminder. Away from the plans, it also leads there someone who cannot book yet.
  * With nothing to say, it leaves its place to `otherwise`.
  */
-const RenewalBanner = ({ otherwise }) => {
+const RenewalBanner = ({ otherwise, onAnswered }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const mine = useMyMemberships();
@@ -48,18 +47,14 @@ const RenewalBanner = ({ otherwise }) => {
   const request = useRequestPlan();
   const openPlans = useRoute().name !== 'Memberships' && (() => navigation.navigate('Memberships'));
 
-  // The next reminder waits for the next visit, so it never lands under the finger that answered this one.
-  const [answered, setAnswered] = useState(false);
-  useFocusEffect(useCallback(() => () => setAnswered(false), []));
-
-  if (!mine.data || answered) return null;
+  if (!mine.data) return null;
   if (!urgent) return openPlans && <PlanPrompt memberships={mine.data} otherwise={otherwise} onPress={openPlans} />;
 
   const handleDismiss = () => {
-    setAnswered(true);
+    onAnswered();
     queueDismissal(urgent);
   };
-  const handleRenew = async () => setAnswered(await request.run(urgent.planId));
+  const handleRenew = async () => (await request.run(urgent.planId)) && onAnswered();
 
   const isOffSale = plans.data && withoutSpentTrials(plans.data, mine.data).every(({ id }) => id !== urgent.planId);
   const action = isOffSale

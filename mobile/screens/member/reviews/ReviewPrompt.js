@@ -1,5 +1,4 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Callout, Icon, IconButton, Link } from '../../../components';
@@ -8,15 +7,20 @@ import { useReviewPrompt } from '../../../src/hooks/reviews';
 import { useOnline } from '../../../src/hooks/server';
 import { formatShortDay, nearDay } from '../../../src/utils/dateText';
 import { firstNameOf } from '../../../src/utils/personText';
-import ReviewSheet from './ReviewSheet';
+import SwipeAway from '../banners/SwipeAway';
 
-const ReviewPrompt = () => {
+const ReviewPrompt = ({ onRate, onAnswered }) => {
   const { t } = useTranslation();
   const { box } = useMe();
   const today = useBoxToday();
   const online = useOnline();
   const { session, dismiss } = useReviewPrompt(box);
-  const [rated, setRated] = useState(null);
+  if (!session || !online) return null;
+
+  const handleDismiss = () => {
+    onAnswered();
+    dismiss();
+  };
 
   const describe = ({ type, start, coach }) => {
     const date = dateIn(start, box.timeZone);
@@ -25,27 +29,24 @@ const ReviewPrompt = () => {
   };
 
   return (
-    <>
-      {session && online && (
-        <Callout
-          tone="brand"
-          lead={<Icon name="star-outline" tone="brand" size={22} />}
-          title={t('community.review.prompt')}
-          detail={describe(session)}
-        >
-          <Link title={t('community.review.rateShort')} onPress={() => setRated(session)} />
-          <IconButton
-            icon="close"
-            size={20}
-            tone="inkSoft"
-            label={t('community.review.dismiss')}
-            onPress={dismiss}
-            style={styles.dismiss}
-          />
-        </Callout>
-      )}
-      {rated && <ReviewSheet session={rated} onClose={() => setRated(null)} />}
-    </>
+    <SwipeAway key={session.id} onGone={handleDismiss}>
+      <Callout
+        tone="brand"
+        lead={<Icon name="star-outline" tone="brand" size={22} />}
+        title={t('community.review.prompt')}
+        detail={describe(session)}
+      >
+        <Link title={t('community.review.rateShort')} onPress={() => onRate(session)} />
+        <IconButton
+          icon="close"
+          size={20}
+          tone="inkSoft"
+          label={t('community.review.dismiss')}
+          onPress={handleDismiss}
+          style={styles.dismiss}
+        />
+      </Callout>
+    </SwipeAway>
   );
 };
 

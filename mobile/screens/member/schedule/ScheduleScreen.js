@@ -8,12 +8,12 @@ import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { openScreen } from '../../../src/stores/place';
 import { formatShortDay, phoneDate, phoneTime } from '../../../src/utils/dateText';
 import { bookingLook } from '../../common/classes/bookingLook';
+import ClosedDay from '../../common/classes/ClosedDay';
 import DayStrip from '../../common/classes/DayStrip';
 import ZoneNote from '../../common/classes/ZoneNote';
 import Page from '../../common/Page';
+import ScheduleBanner from '../banners/ScheduleBanner';
 import MembershipNotes from '../memberships/MembershipNotes';
-import RenewalBanner from '../memberships/RenewalBanner';
-import ReviewPrompt from '../reviews/ReviewPrompt';
 import DayClasses from './DayClasses';
 import ScheduleFilters, { passesFilters } from './ScheduleFilters';
 
@@ -82,13 +82,19 @@ const ScheduleScreen = ({ route: { params } }) => {
       onRefresh={week.refetch}
       offlineNote={week.data && t('schedule.offline', { when: savedWhen(week.dataUpdatedAt, now) })}
     >
-      <RenewalBanner otherwise={<ReviewPrompt />} />
+      <ScheduleBanner />
       <DayStrip date={date} onChange={setDate} dots={dotsOf(sessions, box.timeZone, now)} />
       <Deferred>
         <ScheduleFilters sessions={sessions} filters={filters} onChange={setFilters} />
         <ZoneNote date={date} timeZone={box.timeZone} />
         <MembershipNotes date={date} />
-        <Loaded query={week}>{renderDay}</Loaded>
+        <Loaded query={week}>
+          {() => (
+            <ClosedDay date={date} isEmpty={day.length === 0} onGoTo={setDate}>
+              {renderDay()}
+            </ClosedDay>
+          )}
+        </Loaded>
       </Deferred>
     </Page>
   );

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Empty, Loaded, Panel, PanelRow } from '../../../components';
+import { useClosures, useReopen } from '../../../src/hooks/closures';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useConfirm } from '../../../src/hooks/questions';
+import { formatDays } from '../../../src/utils/dateText';
+
+const ClosureRow = ({ closure, coming }) => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'closures.reopen' });
+  const reopen = useReopen();
+  const days = formatDays(closure);
+  const overlaps = coming.some(({ id, from, to }) => id !== closure.id && from <= closure.to && to >= closure.from);
+  const confirm = useConfirm(overlaps);
+
+  const handleReopen = async () => {
+    const message = t('message', { context: overlaps ? 'overlaps' : undefined });
+    if (await confirm({ title: t('title', { days }), message, yes: t('yes'), kind: 'main' })) reopen.run(closure);
+  };
+
+  return (
+    <PanelRow title={days} detail={closure.reason}>
+      <ActionButton
+        small
+        kind="soft"
+        title={t('yes')}
+        label={t('label', { days })}
+        busy={reopen.busy}
+        onPress={handleReopen}
+      />
+    </PanelRow>
+  );
+};
+
+const Closures = () => {
+  const { t } = useTranslation();
+  const today = useBoxToday();
+  const query = useClosures(useMe().box.id);
+  const coming = query.data?.filter(({ to }) => to >= today);
+  return (
+    <Loaded query={query} rows={2}>
+      {() =>
+        coming.length > 0 ? (
+          <Panel>
+            {coming.map((closure) => (
+              <ClosureRow key={closure.id} closure={closure} coming={coming} />
+            ))}
+          </Panel>
+        ) : (
+          <Empty icon="door-open" title={t('closures.none')} hint={t('closures.noneHint')} />
+        )
+      }
+    </Loaded>
+  );
+};
+
+export default Closures;

@@ -1,0 +1,48 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, Segments } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { refreshQueries } from '../../../src/services/refresh';
+import MessageSheet from '../../common/announcements/MessageSheet';
+import Page from '../../common/Page';
+import BoxMessages from './BoxMessages';
+import Closures from './Closures';
+import ClosureSheet from './ClosureSheet';
+
+const NoticesScreen = () => {
+  const { t } = useTranslation();
+  const { box } = useMe();
+  const queryClient = useQueryClient();
+  const [view, setView] = useState('closures');
+  const [isAdding, setAdding] = useState(false);
+  const showsClosures = view === 'closures';
+  const handleClose = () => setAdding(false);
+
+  return (
+    <Page
+      title={t('admin.notices.title')}
+      onRefresh={() => refreshQueries(queryClient, [SUBJECTS.closures, SUBJECTS.announcements])}
+      footer={
+        <ActionButton
+          icon={showsClosures ? 'door-closed' : 'bullhorn-outline'}
+          title={t(showsClosures ? 'closures.form.title' : 'announcements.box.title')}
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <Segments
+        label={t('admin.notices.title')}
+        value={view}
+        onChange={setView}
+        options={['closures', 'announcements'].map((value) => ({ value, title: t(`${value}.title`) }))}
+      />
+      {showsClosures ? <Closures /> : <BoxMessages />}
+      {isAdding && showsClosures && <ClosureSheet onClose={handleClose} />}
+      {isAdding && !showsClosures && <MessageSheet audience={{ boxId: box.id }} onClose={handleClose} />}
+    </Page>
+  );
+};
+
+export default NoticesScreen;

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { Heading } from '../../../components';
+import { useAnnouncements } from '../../../src/hooks/announcements';
+import MessageSheet from '../../common/announcements/MessageSheet';
+import SentMessage from '../../common/announcements/SentMessage';
+
+const ClassMessageSheet = ({ desk: { session }, onClose }) => {
+  const { t } = useTranslation();
+  const audience = { sessionId: session.id };
+  const { data: sent = [] } = useAnnouncements(audience);
+  return (
+    <MessageSheet audience={audience} onClose={onClose}>
+      {sent.length > 0 && <Heading variant="caps" title={t('announcements.class.sent')} />}
+      {sent.map((announcement) => (
+        <SentMessage key={announcement.id} announcement={announcement} />
+      ))}
+    </MessageSheet>
+  );
+};
+
+export default ClassMessageSheet;

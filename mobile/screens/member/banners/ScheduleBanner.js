@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useScheduleAnnouncement } from '../../../src/hooks/announcements';
+import RenewalBanner from '../memberships/RenewalBanner';
+import ReviewPrompt from '../reviews/ReviewPrompt';
+import ReviewSheet from '../reviews/ReviewSheet';
+import AnnouncementBanner from './AnnouncementBanner';
+import BannerSlot from './BannerSlot';
+
+/** A renewal, or else an announcement, or else the review prompt. */
+const ScheduleBanner = () => {
+  const { announcement, isLoading, dismiss } = useScheduleAnnouncement();
+  // Kept here, so that a banner which takes the prompt's place does not close a review that is being written.
+  const [rated, setRated] = useState(null);
+
+  const renderLesser = (onAnswered) => {
+    if (!announcement) return !isLoading && <ReviewPrompt onRate={setRated} onAnswered={onAnswered} />;
+    const handleDismiss = () => {
+      onAnswered();
+      dismiss();
+    };
+    return <AnnouncementBanner key={announcement.id} announcement={announcement} onDismiss={handleDismiss} />;
+  };
+
+  return (
+    <>
+      <BannerSlot>
+        {(onAnswered) => <RenewalBanner onAnswered={onAnswered} otherwise={renderLesser(onAnswered)} />}
+      </BannerSlot>
+      {rated && <ReviewSheet session={rated} onClose={() => setRated(null)} />}
+    </>
+  );
+};
+
+export default ScheduleBanner;
