@@ -1,5 +1,5 @@
 import { badInput, forbidden, Refusal } from './refusal.js';
-import { addDays, epochMs, MINUTE_MS } from './time.js';
+import { addDays, DAY_MS, epochMs, MINUTE_MS } from './time.js';
 
 // An announcement is a message from staff: to the people of its `sessionId`, or to the whole box where that is null.
 
@@ -26,13 +26,15 @@ export const repeatedIn = (recent, draft) =>
   );
 
 /** `recent` are the box's of the last 24 hours, those that were taken down included. */
-export const requireWithinLimit = (recent, { sessionId, userId }) => {
+export const requireWithinLimit = (recent, { sessionId, userId, createdAt }) => {
   const alike = recent.filter((sent) => (sessionId ? sent.sessionId && sent.userId === userId : !sent.sessionId));
   if (alike.length < (sessionId ? DAILY_TO_CLASSES : DAILY_TO_BOX)) return;
   const limit = sessionId
     ? `You can send ${DAILY_TO_CLASSES} messages to classes`
     : `A box can send ${DAILY_TO_BOX} messages to everyone`;
-  throw new Refusal(429, 'too_many_messages', `${limit} in 24 hours. Send this one later`);
+  const freeAt = Math.min(...alike.map((sent) => epochMs(sent.createdAt))) + DAY_MS;
+  const refusal = new Refusal(429, 'too_many_messages', `${limit} in 24 hours. Send this one later`);
+  throw Object.assign(refusal, { retryAfterSec: Math.ceil((freeAt - epochMs(createdAt)) / 1000) });
 };
 
 export const mayTakeDown = ({ userId }, asker) => asker.role === 'admin' || userId === asker.id;

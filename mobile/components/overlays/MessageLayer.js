@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { dismissQuestion, useMessages } from '../../src/stores/messages';
 import Dialog from './Dialog';
@@ -7,10 +7,11 @@ import Toast from './Toast';
 
 const useLayers = create(() => ({ ids: [] }));
 
+export const useIsNewestLayer = (id) => useLayers(({ ids }) => ids[0] === id);
+
 /** A sheet covers the app's own layer, so each has one more, and only the newest draws. */
-const MessageLayer = ({ inSheet }) => {
-  const id = useId();
-  const isNewest = useLayers(({ ids }) => ids[0] === id);
+const MessageLayer = ({ id = 'app', inSheet }) => {
+  const isNewest = useIsNewestLayer(id);
   const { toast, question } = useMessages();
 
   useEffect(() => {

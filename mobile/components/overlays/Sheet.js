@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,7 +13,7 @@ import Text from '../basics/Text';
 import IconButton from '../controls/IconButton';
 import AfterFirstFrame from '../states/AfterFirstFrame';
 import { InSheetContext } from '../taps/useTapPause';
-import MessageLayer from './MessageLayer';
+import MessageLayer, { useIsNewestLayer } from './MessageLayer';
 import Overlay from './Overlay';
 
 const QUICK = { duration: 180 };
@@ -26,7 +27,9 @@ const Sheet = ({ title, dirty, tall, onClose, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const isAsking = useMessages(({ question }) => question !== null);
+  const layerId = useId();
+  const isOnTop = useIsNewestLayer(layerId);
+  const isAsking = useMessages(({ question }) => question !== null) && isOnTop;
   const isInView = useIsFocused();
   useUnsavedEdits(dirty);
   const handleClose = async () => {
@@ -80,7 +83,7 @@ const Sheet = ({ title, dirty, tall, onClose, children }) => {
               </BottomSheet>
             </InSheetContext>
           </AfterFirstFrame>
-          <MessageLayer inSheet />
+          <MessageLayer id={layerId} inSheet />
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
     </Overlay>
