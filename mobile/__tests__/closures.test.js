@@ -19,7 +19,7 @@ test('an admin closes a day, and is asked again if someone books meanwhile', asy
   fireEvent(screen.getByTestId('date-picker'), 'pick', MONDAY);
   await type('Reason', 'Snow');
   await tap('See who is affected');
-  expect(screen.getByText('1 class comes off the schedule. No member is affected.')).toBeOnTheScreen();
+  expect(screen.getByText('1 class comes off the schedule. Nobody is affected.')).toBeOnTheScreen();
 
   await gym.member.api.bookings.book(session.id);
   await tap('Close it');

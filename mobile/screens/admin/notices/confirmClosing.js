@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native';
 import { Avatar, Column, confirm, Row, Text } from '../../../components';
 import i18n from '../../../src/i18n';
 import { formatDays } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
-import ChangedNote from '../../common/classes/ChangedNote';
+import ImpactList from '../../common/classes/ImpactList';
 
 // A question that lists thousands would take seconds to open.
 const MOST_NAMED = 200;
@@ -11,9 +10,8 @@ const MOST_NAMED = 200;
 const say = (key, values) => i18n.t(`closures.impact.${key}`, values);
 const sayIfAny = (key, count) => count > 0 && say(key, { count });
 
-const Affected = ({ people, isAgain }) => (
-  <Column gap={10} tabIndex={0} style={styles.list}>
-    {isAgain && <ChangedNote />}
+const Affected = ({ people }) => (
+  <Column gap={10} tabIndex={0}>
     {people.slice(0, MOST_NAMED).map((person) => (
       <Row key={person.id} gap={10}>
         <Avatar person={person} size={32} />
@@ -38,13 +36,15 @@ export const confirmClosing = (closure, { classes, staying, cancellations, affec
       say('classes', { count: classes }),
       sayIfAny('staying', staying),
       cancellations > 0 && i18n.t('admin.impact.cancellations', { count: cancellations }),
-      i18n.t('admin.impact.people', { count: affected.length }),
+      say('told', { count: affected.length }),
     ]
       .filter(Boolean)
-      .join(' '),
-    details: (isAgain || affected.length > 0) && <Affected people={affected} isAgain={isAgain} />,
+      .join('\n'),
+    details: (isAgain || affected.length > 0) && (
+      <ImpactList isAgain={isAgain}>
+        <Affected people={affected} />
+      </ImpactList>
+    ),
     yes: say(closure.from === closure.to ? 'yesDay' : 'yesDays'),
     no: i18n.t('admin.impact.no'),
   });
-
-const styles = StyleSheet.create({ list: { marginTop: 14 } });
