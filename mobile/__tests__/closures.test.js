@@ -29,7 +29,7 @@ test('an admin closes a day, and is asked again if someone books meanwhile', asy
   await tap('Close it');
   expect(gym.world.closures).toMatchObject([{ from: MONDAY, to: MONDAY, reason: 'Snow' }]);
   await tap('Reopen Mon 1 Mar');
-  await tap('Reopen');
+  await tap('Yes, reopen');
   expect(screen.getByText('No closures ahead')).toBeOnTheScreen();
 });
 

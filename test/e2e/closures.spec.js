@@ -46,7 +46,7 @@ test('an admin closes two days and reopens them, while a member watches', async 
 
   await tab(member, 'Schedule').click();
   await row(admin, 'Reopen Tue').click();
-  await button(admin, 'Reopen').click();
+  await button(admin, 'Yes, reopen').click();
   await expect(row(classCard(member, '18:00 WOD'), 'Book')).toBeVisible();
 });
 

@@ -22,7 +22,7 @@ const ClosureRow = ({ closure, coming }) => {
       <ActionButton
         small
         kind="soft"
-        title={t('yes')}
+        title={t('action')}
         label={t('label', { days })}
         busy={reopen.busy}
         onPress={handleReopen}
