@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
+import { movementOf } from '@kettlehour/rules/logbook/matching';
 import { isSameName, matchesMovement } from '@kettlehour/rules/progress/movements';
 import { scoringPrs } from '@kettlehour/rules/progress/prs';
 import { addDays } from '@kettlehour/rules/time';
@@ -28,6 +29,7 @@ test('the catalogue holds the benchmarks and knows the usual short names', async
   for (const name of [...items.map((movement) => movement.name), ...BENCHMARKS.map(({ title }) => title)]) {
     assert.equal(items.filter((movement) => isSameName(movement.name, name)).length, 1, name);
   }
+  for (const benchmark of BENCHMARKS) assert.equal(movementOf(benchmark, items)?.name, benchmark.title);
   assert.deepEqual(['C&J', 'HSPU', 't2b', 'OHS', '2k row', '5k run'].map(found), [
     ['Clean and Jerk'],
     ['Handstand Push-ups', 'Strict Handstand Push-ups'],

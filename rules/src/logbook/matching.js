@@ -4,7 +4,9 @@ import { tidy } from '../typed.js';
 
 const nameKey = (name) => tidy(name).toLowerCase().replace(/[\s,]/g, '');
 
-const roundOf = ({ name, own }) => (own ? undefined : BENCHMARKS.find(({ title }) => title === name)?.repsPerRound);
+const IN_ROUNDS = BENCHMARKS.filter(({ scoreType }) => scoreType === 'rounds_reps');
+
+const roundOf = ({ name, own }) => (own ? undefined : IN_ROUNDS.find(({ title }) => title === name)?.repsPerRound);
 
 // A workout called "Push-ups" counts all its reps, and the catalogue's movement those of one go.
 const isScoredAs = (movement, scoreType) => {
