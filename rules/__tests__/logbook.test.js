@@ -138,6 +138,10 @@ test('80% of a best single of 102.5 kg shows as 82 kg, or in pounds, and todayâ€
     historyFor(workout, entries, { sessionId: 'today', weightUnit }).sets.map(({ load }) => load);
   assert.deepEqual(loads(log, 'kg'), [82, 82, 82, 82]);
   assert.deepEqual([loads(log, 'lb')[0], loads([], 'kg')[0]], [181, null]);
+  assert.deepEqual(
+    [fiveByFive(75), lift(set(null, 100))].map((only) => loads(logOf(only), 'kg')[0]),
+    [null, 80],
+  );
 });
 
 test('a retest brings back the last attempt with its note, and the Rx best', () => {

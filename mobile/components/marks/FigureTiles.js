@@ -4,7 +4,7 @@ import Tap from '../basics/Tap';
 import Text from '../basics/Text';
 import useIsNarrow from '../basics/useIsNarrow';
 
-const SMALL = { size: 20, maxFontSizeMultiplier: 1 };
+const SMALL = { size: 19, maxFontSizeMultiplier: 1 };
 
 /** Equal tiles of `figures` ({value, label}). With `onPress` they are a choice, and one is `chosen`. */
 const FigureTiles = ({ figures }) => {

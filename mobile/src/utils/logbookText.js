@@ -8,12 +8,6 @@ import { formatRx, formatScore } from './scoreText';
 
 export const entryTitle = (entry, movement) => movement?.name ?? entry.title ?? i18n.t('progress.log.untitled');
 
-/** "5 × 100 kg" or "1 × 120 kg, missed". */
-export const formatSet = ({ reps, failed, ...weight }) => {
-  const set = [reps, formatAmount(amountOf(weight))].filter((part) => part !== null).join(' × ');
-  return failed ? i18n.t('progress.log.missed', { set }) : set;
-};
-
 /** "5 × 5" or "3 reps": what was done with a lift's top weight. */
 const formatTopSets = (sets) => {
   const top = topSetOf(sets);

@@ -7,6 +7,12 @@ import { marksOf, scoreOf } from './marks.js';
 const bestMark = (marked, kinds) =>
   kinds.map((wanted) => bestOf(marked.filter(({ kind }) => kind === wanted))).find(Boolean);
 
+// Sets of five alone say little about a single, and percentages of them would come out far too light.
+const maxOf = (marked) => {
+  const hasSetOf = (count) => marked.some(({ reps, scaled }) => reps === count && !scaled);
+  return bestMark(marked, [hasSetOf(1) && '1rm', hasSetOf(null) && 'max_weight']);
+};
+
 /**
  * What someone brings to a workout, from the `entries` of its movement or else of itself, oldest first.
  *
@@ -30,7 +36,7 @@ export const historyFor = (workout, entries, { sessionId, weightUnit }) => {
     ? { ...entries.find(({ id }) => id === mark.id), ...(workout.scoreType === 'load' && { mark }) }
     : alike.reduce((top, entry) => (compareScores(scoreOf(entry), scoreOf(top)) < 0 ? entry : top), alike[0]);
 
-  const max = planned.some(({ percent }) => percent) ? bestMark(markedOf(others), ['1rm', 'max_weight']) : undefined;
+  const max = planned.some(({ percent }) => percent) ? maxOf(markedOf(others)) : undefined;
   const loadAt = (percent) => (max && percent ? percentOf(inPreferredUnit(max, weightUnit), percent) : null);
   const sets = planned.map((set) => ({ ...set, load: loadAt(set.percent), unit: weightUnit }));
 

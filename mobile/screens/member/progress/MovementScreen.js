@@ -72,7 +72,7 @@ const History = ({ movement, adding, onRefresh }) => {
           <Text tone="inkSoft">{t('progress.movement.noBest', { kind: t(`progress.kinds.${kind}`) })}</Text>
         )}
         <UnitOffer latest={log[log.length - 1]} />
-        {max && <Percentages max={max} />}
+        {max && logs['1rm'].some(({ reps }) => reps === 1) && <Percentages max={max} />}
       </LogPage>
       {isResult && <ResultSheet entry={entry} onClose={() => setEntry(null)} />}
       {entry && !isResult && (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Column, Row, Sheet, StatusPill, Text } from '../../../components';
+import { ActionButton, Column, Sheet, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useOpenAt } from '../../../src/hooks/place';
 import { useConfirm } from '../../../src/hooks/questions';
@@ -8,7 +8,8 @@ import { LOGS, removeRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatDate } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
-import { describeEntry, entryTitle, formatSet } from '../../../src/utils/logbookText';
+import { describeEntry, entryTitle } from '../../../src/utils/logbookText';
+import ResultDetails from '../../common/results/ResultDetails';
 
 /** An entry that was not typed. It is changed where its result is, or deleted here once that is out of reach. */
 const ResultSheet = ({ entry, onClose }) => {
@@ -16,7 +17,7 @@ const ResultSheet = ({ entry, onClose }) => {
   const navigation = useNavigation();
   const openAt = useOpenAt();
   const confirm = useConfirm();
-  const { source, boxId, sessionId, note } = entry;
+  const { source, boxId, sessionId } = entry;
   const box = useMe().boxes.find(({ id }) => id === boxId);
   const name = entryTitle(entry);
   const date = formatDate(entry.date);
@@ -43,16 +44,8 @@ const ResultSheet = ({ entry, onClose }) => {
         <Text variant="figure" size={46}>
           {figure}
         </Text>
-        <Text tone="inkSoft">{caption}</Text>
+        <ResultDetails result={entry} lead={caption} />
       </Column>
-      {entry.sets?.length > 1 && (
-        <Row wrap gap={6}>
-          {entry.sets.map((set, index) => (
-            <StatusPill key={index} tone={set.failed ? 'danger' : 'highlight'} title={formatSet(set)} />
-          ))}
-        </Row>
-      )}
-      {Boolean(note) && <Text>{note}</Text>}
       {box || source === 'solo' ? (
         <ActionButton
           kind="soft"

@@ -56,7 +56,7 @@ const WorkoutBest = ({ workout, sessionId }) => {
           detail={t('progress.retest.of', { kind: t(`progress.kinds.${kindReached(max)}`), max: weigh(max) })}
         />
       )}
-      {!max && !best && shares.length > 0 && (
+      {!max && shares.length > 0 && (
         <Text variant="meta" tone="inkSoft">
           {t('progress.retest.noMax')}
         </Text>
