@@ -1,4 +1,5 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { timedPartId } from '@kettlehour/rules/parts';
 import { dateIn } from '@kettlehour/rules/time';
 import { workoutKeyOf } from '@kettlehour/rules/timer/sessions';
 import { findHomeZone } from '../database/queries/boxes.js';
@@ -18,10 +19,11 @@ export const storeTimerSession = async (tx, session) => {
   // A session can arrive days late, when its class is gone or its box was left. A new one is then kept as a solo
   // one, and a stored one keeps the class and score that it has.
   const linked = session.sessionId && (await lockOwnClass(tx, session.userId, session.sessionId));
-  const link =
-    session.sessionId && !linked
-      ? { sessionId: undefined, workoutId: undefined, result: session.result ?? undefined }
-      : { sessionId: linked?.id ?? null, workoutId: linked ? (session.workoutId ?? linked.workoutId) : null };
+  const isCutOff = session.sessionId && !linked;
+  const link = {
+    ...(isCutOff ? { sessionId: undefined, result: session.result ?? undefined } : { sessionId: linked?.id ?? null }),
+    workoutId: linked ? timedPartId(linked, session.workoutId) : undefined,
+  };
   if (linked && session.result) await clearClassScores(tx, { ...session, ...link });
   announceTimerSessions(tx, session.userId);
   const lastSessionId = session.sessionId ?? undefined;

@@ -1,8 +1,10 @@
 import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
 import { scoreFrom } from '@kettlehour/rules/scores';
 import { addDays, dateIn, datesFrom, epochMs, instantAt, MINUTE_MS } from '@kettlehour/rules/time';
+import { finish, startRun, tapRound } from '@kettlehour/rules/timer/engine';
 import { configFor, MODES, timerForWorkout } from '@kettlehour/rules/timer/modes';
 import { plannedSec } from '@kettlehour/rules/timer/plan';
+import { sessionOf, timedSecOf } from '@kettlehour/rules/timer/sessions';
 import { upsertSavedTimer } from '../../backend/database/queries/savedTimers.js';
 import { WORKOUT } from '../../backend/database/queries/workouts.js';
 import { storeTimerSession } from '../../backend/services/timerSessions.js';
@@ -12,6 +14,7 @@ import { ALEX, DANA, JON, MAYA } from './gym/people.js';
 
 const { timeZone } = NORTHSIDE;
 const DAYS = 70;
+const REPEAT_REST_SEC = 120;
 const SHARE_OF_DAYS = new Map([
   [MAYA, 0.4],
   [DANA, 0.3],
@@ -65,21 +68,48 @@ const timeClasses = async (tx, since) => {
   }
 };
 
+/** The days whose early afternoon has passed `since` the last run. */
+const pastDates = (tx, since) =>
+  datesFrom(addDays(dateIn(tx.now, timeZone), 1 - DAYS), DAYS).filter((date) => {
+    const overBy = instantAt(date, '15:30', timeZone);
+    return overBy <= tx.now && !(since && epochMs(overBy) <= epochMs(since));
+  });
+
 const trainAlone = async (tx, since) => {
   for (const [{ id: userId }, share] of SHARE_OF_DAYS) {
-    for (const date of datesFrom(addDays(dateIn(tx.now, timeZone), 1 - DAYS), DAYS)) {
+    for (const date of pastDates(tx, since)) {
       const id = demoId('timer', userId, date);
       const between = (low, high) => low + Math.floor(chance(id, low, high) * (high - low));
-      const overBy = instantAt(date, '15:30', timeZone);
-      if (chance(id) > share || overBy > tx.now || (since && epochMs(overBy) <= epochMs(since))) continue;
+      if (chance(id) > share) continue;
       const work = SOLO_WORK[between(0, SOLO_WORK.length)](between);
       await keep(tx, { ...work, id, userId, at: instantAt(date, `14:${between(10, 60)}`, timeZone) }, work.result);
     }
   }
 };
 
+/** Every Thursday: three separately timed runs, tapped through the engine. */
+const runRepeats = async (tx, since) => {
+  const steps = [
+    { kind: 'work', sec: null, name: 'Run 400 m' },
+    { kind: 'rest', sec: REPEAT_REST_SEC },
+  ];
+  const timer = solo('intervals', { leadIn: 0, blocks: [{ rounds: 3, steps }] }, '400 m repeats');
+  for (const date of pastDates(tx, since).filter((day) => new Date(day).getUTCDay() === 4)) {
+    const id = demoId('repeats', date);
+    let now = epochMs(instantAt(date, '13:10', timeZone));
+    let run = startRun({ ...timer, id }, now);
+    for (const seconds of splitsOver(285 + Math.floor(chance(id) * 30), 3, id)) {
+      run = tapRound(run, now + seconds * 1000);
+      now += (seconds + REPEAT_REST_SEC) * 1000;
+    }
+    const session = sessionOf(finish(run, now), date);
+    await storeTimerSession(tx, { ...session, userId: MAYA.id, result: rx('time', { scoreSec: timedSecOf(session) }) });
+  }
+};
+
 export const topUp = async ({ tx, since }) => {
   await timeClasses(tx, since);
+  await runRepeats(tx, since);
   await trainAlone(tx, since);
 };
 

@@ -18,6 +18,9 @@ export const partOf = (session, workoutId) => {
   return { ...session, mainId: session.workoutId, workoutId: id, workout, workoutTitle: workout?.title ?? null };
 };
 
+/** The part that a timer which was set for `workoutId` times. A class's only one may have been swapped meanwhile. */
+export const timedPartId = (session, workoutId) => (session.workoutIds.length > 1 && workoutId) || session.workoutId;
+
 /** The `partOf` after this one, if any. */
 export const partAfter = (part) => {
   const { workoutIds, workoutId, mainId } = part;

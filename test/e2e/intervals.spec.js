@@ -5,6 +5,7 @@ import { button, checkScreen, expect, field, tab, test, text } from './support/i
 import { chooseMode, clockOf, radio, roundPad, screenColour, startHeld } from './support/timer.js';
 
 const LONG_NAME = 'Single-arm dumbbell hang clean and jerks';
+const SMALLEST = { width: 320, height: 568 };
 const ON_ITS_SIDE = { width: 844, height: 390 };
 
 const total = (page) => page.getByRole('group', { name: 'Total', exact: true });
@@ -107,9 +108,11 @@ test('a class’s plans set up the clock, show their text and fill each part’s
 
   await page.setViewportSize(ON_ITS_SIDE);
   await expect.poll(async () => (await whiteboard(page).boundingBox()).x).toBeGreaterThan(400);
-  for (const part of [clockOf(page), whiteboard(page), button(page, 'Add 5 reps'), button(page, 'Finish')]) {
-    await expect(part).toBeInViewport({ ratio: 1 });
-  }
+  const inView = [clockOf(page), whiteboard(page), button(page, 'Add 5 reps'), button(page, 'Finish')];
+  for (const part of inView) await expect(part).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize(SMALLEST);
+  await expect.poll(async () => (await whiteboard(page).boundingBox()).x).toBeLessThan(100);
+  for (const part of inView) await expect(part).toBeInViewport({ ratio: 1 });
   await page.setViewportSize(upright);
 
   for (const [second, round, reps] of [
@@ -128,6 +131,8 @@ test('a class’s plans set up the clock, show their text and fill each part’s
   await expect(field(page, 'Total reps')).toHaveValue('291');
   await button(page, 'Save result').click();
 
+  await expect(text(page, 'Next: Double up')).toBeVisible();
+  await checkScreen(page, 'intervals-next');
   await button(page, 'Timer: Double up').click();
   await expect(total(page)).toContainText('12:00');
   goTo = await startHeld(page);

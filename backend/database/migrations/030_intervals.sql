@@ -4,7 +4,7 @@ ALTER TABLE timer_sessions
   ADD round_reps integer[] NOT NULL DEFAULT '{}',
   -- For each split of a plan, its step, counted from 0 through all rounds.
   ADD split_steps integer[] NOT NULL DEFAULT '{}',
-  -- The part of the class in `session_id`. It is only ever compared, so it needs no foreign key.
+  -- The part of the class that it is or was linked to. It is only ever compared, so it needs no foreign key.
   ADD workout_id uuid;
 
 UPDATE timer_sessions t SET workout_id = c.workout_id FROM classes c WHERE c.id = t.session_id;

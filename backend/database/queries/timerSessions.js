@@ -31,7 +31,7 @@ const SESSION = sql`${ATTEMPT}, t.user_id, t.config, t.date, t.elapsed_sec, t.ro
 
 /** The class, if it is in one of the person's boxes. It cannot be deleted until the commit. */
 export const lockOwnClass = (db, userId, sessionId) => db.one`
-  SELECT c.id, c.workout_id FROM classes c JOIN box_members m ON m.box_id = c.box_id AND m.user_id = ${userId}
+  SELECT c.id, c.workout_id, c.workout_ids FROM classes c JOIN box_members m ON m.box_id = c.box_id AND m.user_id = ${userId}
   WHERE c.id = ${sessionId} AND NOT ${isClosed(sql`c.box_id`)} FOR KEY SHARE OF c`;
 
 export const findTimerSession = (db, userId, id) =>

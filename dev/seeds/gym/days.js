@@ -25,7 +25,7 @@ const CYCLES = {
       ['Shoulder Warm-up', 'Bench Press', 'Tabata Swings'],
       ['Squat Warm-up', 'Front Squat', 'DT'],
       ['Cindy'],
-      ['Barbell Warm-up', 'Diane'],
+      ['Barbell Warm-up', 'Five Stations'],
     ],
     'Olympic Lifting': [
       ['Barbell Warm-up', 'Snatch'],

@@ -20,6 +20,8 @@ const bands = (elite, advanced) => ({ bands: { elite, advanced } });
 
 const womensBands = (...thresholds) => ({ divisionBands: { women: bands(...thresholds).bands, men: null } });
 
+const STATIONS = ['Wall balls', 'Swings', 'Box jumps', 'Push presses', 'Burpees'];
+
 export const WORKOUTS = [
   ...BENCHMARKS,
   unscored(
@@ -36,7 +38,31 @@ export const WORKOUTS = [
   lift('Strict Press', '5-5-3-3-1', 'Climb to a heavy single.'),
   lift('Bench Press', '3 × 10 at 65%', 'Work in pairs, and spot each other.'),
   lift('Snatch', '3-3-2-2-1', 'Add weight only after a clean catch.'),
-  lift('Clean and Jerk', '5 × 1 at 85%', 'One lift every 90 seconds.'),
+  {
+    ...lift('Clean and Jerk', '5 × 1 at 85%', 'One lift every 90 seconds.'),
+    format: 'intervals',
+    blocks: [{ rounds: 5, steps: [{ kind: 'work', sec: 90 }] }],
+  },
+  workout(
+    'Five Stations',
+    'intervals',
+    'reps',
+    [
+      '3 rounds, a minute at each',
+      'Wall balls 9 / 6 kg',
+      'Kettlebell swings 24 / 16 kg',
+      'Box jumps',
+      'Push presses 35 / 25 kg',
+      'Burpees',
+      'Rest 1:00',
+    ],
+    {
+      ...bands(340, 260),
+      blocks: [
+        { rounds: 3, steps: [...STATIONS.map((name) => ({ kind: 'work', sec: 60, name })), { kind: 'rest', sec: 60 }] },
+      ],
+    },
+  ),
   workout('Tabata Swings', 'tabata', 'reps', ['Kettlebell swings 24 / 16 kg', 'Count every rep'], {
     ...bands(100, 80),
     rounds: 8,

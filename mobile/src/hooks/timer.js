@@ -1,5 +1,5 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
-import { partOf } from '@kettlehour/rules/parts';
+import { partOf, timedPartId } from '@kettlehour/rules/parts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { finish, runState } from '@kettlehour/rules/timer/engine';
 import { useQueryClient } from '@tanstack/react-query';
@@ -49,8 +49,7 @@ export const useLinkedPart = () => {
   const queryClient = useQueryClient();
   return ({ sessionId, workoutId }) => {
     const linked = sessionId && queryClient.getQueryData(queryKeys.class(sessionId));
-    // A class's only workout may have been swapped during the run.
-    return linked && partOf(linked, linked.workoutIds.length > 1 ? workoutId : undefined);
+    return linked && partOf(linked, timedPartId(linked, workoutId));
   };
 };
 

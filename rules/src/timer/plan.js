@@ -41,8 +41,10 @@ export const plannedSec = (timer) => {
 
 /** Who counts the rounds: the athlete's `taps`, the plan's `intervals`, or nobody. */
 export const counterOf = (timer) => {
-  if (timer.mode !== 'intervals') return MODES[timer.mode].counter;
   const scoreType = scoreTypeOfTimer(timer);
+  // Minutes on a machine have no rounds.
+  if (timer.mode === 'amrap' && ['calories', 'distance'].includes(scoreType)) return undefined;
+  if (timer.mode !== 'intervals') return MODES[timer.mode].counter;
   const isTimedByTaps = scoreType === 'time' && plannedSec(timer) !== null;
   return scoreType === 'rounds_reps' || isTimedByTaps ? 'taps' : 'intervals';
 };

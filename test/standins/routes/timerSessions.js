@@ -2,6 +2,7 @@ import { byId } from '@kettlehour/rules/booking/decide';
 import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { requireResultFits, timerSessionInput } from '@kettlehour/rules/inputs/timer';
+import { timedPartId } from '@kettlehour/rules/parts';
 import { notFound } from '@kettlehour/rules/refusal';
 import { notedScoreFrom } from '@kettlehour/rules/scores';
 import { isSamePart, leadersOf, newestFirst, sessionThatTimed } from '@kettlehour/rules/timer/history';
@@ -47,7 +48,7 @@ const replace = ({ world, user }, id, ...sessions) => {
 export const storeTimerSession = (call, fields) => {
   const session = { ...fields, userId: call.user.id, date: fields.date ?? fields.at.slice(0, 10) };
   const linked = byId(call.world.classes, session.sessionId);
-  session.workoutId = linked ? (session.workoutId ?? linked.workoutId) : null;
+  session.workoutId = linked ? timedPartId(linked, session.workoutId) : null;
   if (!linked) session.sessionId = null;
   else if (session.result) clearClassScores(call.world, session);
   replace(call, session.id, session);

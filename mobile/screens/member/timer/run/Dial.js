@@ -43,11 +43,11 @@ const Clock = ({ run, width, height, wide }) => {
       <Text
         variant="action"
         tone="onHero"
-        size={wide ? 20 : (side < 230 && 12) || 16}
+        size={Math.round(wide ? Math.min(width / 21, 22) : Math.min(Math.max(side / 20, 12), 16))}
         center
         lines={wide ? 1 : 2}
         allowFontScaling={false}
-        style={[styles.note, !wide && { maxWidth: side * 0.62 }]}
+        style={[styles.note, !wide && { maxWidth: side * 0.66 }]}
       >
         {clockNote(run, state)}
       </Text>
@@ -91,7 +91,7 @@ const Dial = ({ run, phase, step, wide }) => {
 };
 
 const styles = StyleSheet.create({
-  space: { flex: 1 },
+  space: { flex: 1, minHeight: 185 },
   dial: { alignItems: 'center', justifyContent: 'space-evenly' },
   centre: { alignItems: 'center', justifyContent: 'center' },
   word: { textTransform: 'uppercase' },

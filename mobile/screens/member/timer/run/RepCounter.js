@@ -6,10 +6,8 @@ import { changeRun } from '../../../../src/stores/timer';
 import { themedStyles } from '../../../../src/theme';
 import { repsText } from '../../../../src/utils/timerText';
 
-const COUNTS = [-1, 1, 5];
-
 /** The reps or calories of the round in hand, and the way to those of every round. */
-const RepCounter = ({ run, phase, step: { planRound }, onOpenRounds }) => {
+const RepCounter = ({ run, phase, step: { planRound }, inBar, onOpenRounds }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const context = scoreTypeOfTimer(run);
@@ -38,7 +36,7 @@ const RepCounter = ({ run, phase, step: { planRound }, onOpenRounds }) => {
         <Icon name="pencil-outline" size={16} tone="onHero" />
       </Tap>
       {!isDone &&
-        COUNTS.map((count) => (
+        (inBar ? [1, 5] : [-1, 1, 5]).map((count) => (
           <Tap
             key={count}
             label={t(count > 0 ? 'timer.reps.add' : 'timer.reps.remove', { reps: repsText(run, Math.abs(count)) })}

@@ -12,6 +12,8 @@ import { placeInPlan } from './placeInPlan';
 import Tally from './Tally';
 import UndoButton from './UndoButton';
 
+export const padHeight = (compact) => (compact ? 60 : 108);
+
 /** The large target that counts a round or ends an open step, with undo at its edge. */
 const RoundPad = ({ run, phase, step, narrow, compact }) => {
   const { t } = useTranslation();
@@ -35,7 +37,7 @@ const RoundPad = ({ run, phase, step, narrow, compact }) => {
         meaning={action === 'endStep' ? step.index : undefined}
         disabled={!takesTaps(run, step) || isPaused(run)}
         onPress={() => changeRun(tapRound)}
-        style={[styles.pad, compact && styles.compact]}
+        style={[styles.pad, { minHeight: padHeight(compact) }, compact && styles.compact]}
       >
         <Tally tone={tone} narrow={narrow}>
           {tally}
@@ -53,7 +55,6 @@ const RoundPad = ({ run, phase, step, narrow, compact }) => {
 const useStyles = themedStyles(({ colors, radii }) => ({
   frame: { justifyContent: 'center' },
   pad: {
-    minHeight: 108,
     paddingHorizontal: 46,
     paddingBottom: 6,
     alignItems: 'center',
@@ -61,7 +62,7 @@ const useStyles = themedStyles(({ colors, radii }) => ({
     borderRadius: radii.sheet,
     backgroundColor: colors.onHero,
   },
-  compact: { minHeight: 60, borderRadius: radii.panel },
+  compact: { borderRadius: radii.panel },
   plus: { position: 'absolute', right: 14 },
 }));
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Text } from '../../../../components';
 import { useTimerSettings } from '../../../../src/stores/timer';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
-import { timerFormat } from '../../../../src/utils/timerText';
+import { timerFormat, timerName } from '../../../../src/utils/timerText';
 
 const RunHeader = ({ run, isDone, showsText, onToggleText, onLeave }) => {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ const RunHeader = ({ run, isDone, showsText, onToggleText, onLeave }) => {
         onPress={onLeave}
       />
       <Text variant="section" tone="onHero" lines={1} center grow>
-        {joinWithDots(run.title, timerFormat(run))}
+        {run.config.blocks ? timerName(run) : joinWithDots(run.title, timerFormat(run))}
       </Text>
       {Boolean(run.description) && !isDone && (
         <IconButton

@@ -31,9 +31,18 @@ const Run = ({ run, navigation }) => {
   const wide = width > height;
   const orientation = wide ? 'landscape' : 'portrait';
   const showsText = Boolean(run.description) && phase !== 'done' && wantsText[orientation];
+  const compact = showsText || height < (wide ? 360 : 620);
   // Beside the text, the clock needs the width that the controls had.
-  const compact = wide && showsText;
-  const parts = { run, phase, step, compact, narrow: wide || width < 360, onOpenRounds: () => setIsCounting(true) };
+  const inBar = wide && showsText;
+  const parts = {
+    run,
+    phase,
+    step,
+    compact,
+    inBar,
+    narrow: wide || compact || width < 360,
+    onOpenRounds: () => setIsCounting(true),
+  };
   const takesResult = scoreTypeOfTimer(run) !== 'none';
 
   const openResult = (finished) => openScreen(...resultRoute(sessionOfRun(finished)));
@@ -80,7 +89,7 @@ const Run = ({ run, navigation }) => {
         <View style={[styles.body, wide && styles.wideBody]}>
           <Dial {...parts} wide={wide || showsText} />
           {showsText && <Whiteboard text={run.description} />}
-          {!compact && (
+          {!inBar && (
             <Column
               gap={height > 700 && !showsText ? 28 : 16}
               style={[wide && styles.side, height > 700 && styles.roomy]}
@@ -89,7 +98,7 @@ const Run = ({ run, navigation }) => {
             </Column>
           )}
         </View>
-        {compact && <Row style={styles.bar}>{actions}</Row>}
+        {inBar && <Row style={styles.bar}>{actions}</Row>}
       </View>
       {isCounting && <RoundRepsSheet run={run} step={step} onClose={() => setIsCounting(false)} />}
     </SafeAreaView>

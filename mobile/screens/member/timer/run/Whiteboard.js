@@ -12,10 +12,13 @@ const PADDING = 14;
 const LETTER_WIDTH = 0.44;
 const LINE_HEIGHT = 1.18;
 
+// A movement reads best on one line, so text is broken only where no size spares it.
 const sizeToFit = (text, { width, height }) => {
+  const lines = text.split('\n');
   const rowsAt = (size) =>
-    text.split('\n').reduce((rows, line) => rows + (Math.ceil((line.length * size * LETTER_WIDTH) / width) || 1), 0);
-  return SIZES.find((size) => rowsAt(size) * size * LINE_HEIGHT <= height) ?? SMALLEST;
+    lines.reduce((rows, { length }) => rows + (Math.ceil((length * size * LETTER_WIDTH) / width) || 1), 0);
+  const fitting = SIZES.filter((size) => rowsAt(size) * size * LINE_HEIGHT <= height);
+  return fitting.find((size) => rowsAt(size) === lines.length) ?? fitting[0] ?? SMALLEST;
 };
 
 /** The workout's text, as large as fits. A long one scrolls. */

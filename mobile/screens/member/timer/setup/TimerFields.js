@@ -2,9 +2,11 @@ import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import { configFor, scoreTypeOfTimer, settingsOf } from '@kettlehour/rules/timer/modes';
 import { blocksOf, settingsOfPlan } from '@kettlehour/rules/timer/plan';
 import { readDuration } from '@kettlehour/rules/typed';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirm, Panel, PanelRow, useIsNarrow } from '../../../../components';
+import { planText } from '../../../../src/utils/timerText';
 import PlanEditor from '../../../common/plans/PlanEditor';
 import PlanStrip from '../../../common/plans/PlanStrip';
 import { planValues, settingText } from '../../../common/plans/planValues';
@@ -27,16 +29,19 @@ const aboutOf = (mode, timer, t) => {
   return COUNTED_IN_A_RUN.includes(scoreType) && t(`timer.about.intervals.${scoreType}`);
 };
 
-/** A mode's settings over the strip of what they give. Those of Intervals open into blocks. */
-const TimerFields = ({ form, schema, mode, onSettled }) => {
+/** A mode's settings over the strip of what they give. Those of Intervals open into blocks, folded for a `title`. */
+const TimerFields = ({ form, schema, mode, title, onSettled }) => {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const values = useWatch({ control: form.control });
   const { data: config } = schema.safeParse(values);
   const timer = config && { mode, config };
+  const [editedTitle, setEditedTitle] = useState();
+  const isFolded = Boolean(title) && title !== editedTitle;
 
   const show = (changes) => {
     const { leadIn } = form.getValues();
+    setEditedTitle(title);
     form.reset({ ...textsOf({ mode, config: configFor(mode, changes) }), leadIn });
     onSettled();
   };
@@ -80,7 +85,18 @@ const TimerFields = ({ form, schema, mode, onSettled }) => {
 
   return mode === 'intervals' && values.blocks ? (
     <>
-      <PlanEditor form={form} onSettled={onSettled} />
+      {isFolded ? (
+        <Panel>
+          <PanelRow
+            title={t('timer.plan.edit')}
+            label={t('timer.plan.edit')}
+            detail={timer && planText(config.blocks)}
+            onPress={() => setEditedTitle(title)}
+          />
+        </Panel>
+      ) : (
+        <PlanEditor form={form} onSettled={onSettled} />
+      )}
       {strip}
       <Panel>
         <ScoreTypeRow
@@ -89,7 +105,7 @@ const TimerFields = ({ form, schema, mode, onSettled }) => {
           onChange={handleScoreType}
         />
         {rows}
-        {switchRow('fewer', 'unfold-less-horizontal', handleFewer)}
+        {!isFolded && switchRow('fewer', 'unfold-less-horizontal', handleFewer)}
       </Panel>
     </>
   ) : (
