@@ -13,24 +13,28 @@ export const OPTIONAL_CUES = ['halfway', 'ten'];
 
 const warningsOf = (step) => {
   const { from, sec } = step;
-  const isWarned = sec >= SHORTEST_WARNED_SEC && sec < LONGEST_RUN_SEC;
-  return [
-    ['halfway', Math.ceil(sec / 2), isWarned && isWork(step)],
-    ['ten', 10, isWarned],
-    ...[3, 2, 1].map((left) => ['count', left, left <= sec]),
-  ].flatMap(([name, left, applies]) => (applies ? { name, at: from + (sec - left) * 1000 } : []));
+  const cues = [];
+  const add = (name, left) => cues.push({ name, at: from + (sec - left) * 1000 });
+  if (sec >= SHORTEST_WARNED_SEC && sec < LONGEST_RUN_SEC) {
+    if (isWork(step)) add('halfway', Math.ceil(sec / 2));
+    add('ten', 10);
+  }
+  for (let left = Math.min(sec, 3); left > 0; left -= 1) add('count', left);
+  return cues;
 };
 
 const everyCueOf = oncePerRun((run) => {
   const { phases, end } = timelineOf(run);
-  const planned = phases.flatMap((step, place) => {
+  const cues = [];
+  phases.forEach((step, place) => {
     const isSilent = step.kind === 'lead_in' || (isOpen(step) && place > 0 && isOpen(phases[place - 1]));
-    return [...(isSilent ? [] : [{ name: step.kind, at: step.from }]), ...(isOpen(step) ? [] : warningsOf(step))];
+    if (!isSilent) cues.push({ name: step.kind, at: step.from });
+    if (!isOpen(step)) cues.push(...warningsOf(step));
   });
   // An RFT's rounds are open, and its cap is over them all.
-  const cap =
-    run.mode === 'rft' ? warningsOf({ kind: 'work', from: run.config.leadIn * 1000, sec: limitSec(run) }) : [];
-  return [...[...planned, ...cap].filter(({ at }) => at <= end), { name: 'horn', at: end }];
+  if (run.mode === 'rft')
+    cues.push(...warningsOf({ kind: 'work', from: run.config.leadIn * 1000, sec: limitSec(run) }));
+  return [...cues.filter(({ at }) => at <= end), { name: 'horn', at: end }];
 });
 
 const wantedOf = (cues, options) => cues.filter(({ name }) => options[name] || !OPTIONAL_CUES.includes(name));

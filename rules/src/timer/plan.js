@@ -73,7 +73,7 @@ export const stepsOf = (timer) => {
       for (const [place, step] of steps.entries()) {
         const endsRound = isEachWorkARound ? isWork(step) : place === lastWork;
         if (isWork(step)) planRound = roundsBefore;
-        all.push({ ...step, index: all.length, block, round, rounds, planRound, roundsBefore, endsRound });
+        all.push({ index: all.length, block, round, rounds, planRound, roundsBefore, endsRound, ...step });
         if (endsRound) roundsBefore += 1;
       }
     }

@@ -44,7 +44,7 @@ export const timelineOf = oncePerRun((run) => {
   let from = 0;
 
   const phases = phasesOf(run).map((step, place, all) => {
-    const phase = { ...step, from, to: isOpen(step) ? Infinity : from + step.sec * 1000 };
+    const phase = { from, to: isOpen(step) ? Infinity : from + step.sec * 1000, ...step };
     let splitSec = 0;
     while (step.kind !== 'lead_in' && taps[splits.length] < phase.to) {
       const tap = Math.max(taps[splits.length], from + splitSec * 1000);
