@@ -5,6 +5,7 @@ import { Avatar, Callout, Column, FigureTiles, Heading, Loaded, Row, Text } from
 import { useAthlete } from '../../../src/hooks/analytics';
 import { useLeaveGuard } from '../../../src/hooks/forms';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { usePeople } from '../../../src/hooks/people';
 import { formatDate } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import Page from '../../common/Page';
@@ -18,6 +19,7 @@ const Record = ({ record }) => {
   const { timeZone } = useMe().box;
   const today = useBoxToday();
   const { athlete, joinedAt, lastVisit, checkIns, attendance, missed } = record;
+  const listed = usePeople().data?.find(({ id }) => id === athlete.id);
   const pad = useNotePad(athlete);
   useLeaveGuard(pad.form);
   const facts = [
@@ -38,7 +40,7 @@ const Record = ({ record }) => {
           </Text>
         </Column>
       </Row>
-      {isAway(record, today, timeZone) && (
+      {isAway({ ...listed, ...record }, today, timeZone) && (
         <Callout icon="account-clock-outline" title={t('coach.athlete.away')} detail={t('coach.athlete.awayHint')} />
       )}
       <Heading title={t('coach.athlete.period')} />
