@@ -6,7 +6,7 @@ export const fillLogs = (db, userId) => db.run`
   WITH entries AS (
     INSERT INTO logbook_entries (version, user_id, movement_id, kind, value, unit, date, note, logged_at)
     SELECT n, ${userId}, (SELECT id FROM movements WHERE name = 'Back Squat' AND user_id IS NULL),
-      '1rm', 100, 'kg', date '2027-01-01' - n / 5, 'Felt "heavy" today', '2027-01-01'
+      '1rm', 100, 'kg', date '2027-01-01' - n, 'Felt "heavy" today', '2027-01-01'
     FROM generate_series(1, ${QUOTAS.logbookEntries.most}) n
   ), readings AS (
     INSERT INTO body_metrics (id, user_id, kind, value, unit, date)
