@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { logEntry } from '../../test/support/progress';
 import { lifted, missed, SQUAT, workoutOf } from '../../test/support/scores';
 import { createGym, openApp, tap, timeShown, type } from './support';
 
@@ -36,6 +37,16 @@ test('a climbing lift whose last set is missed scores its heaviest good one', as
     lifted(3, 52.5),
     missed(1, 60),
   ]);
+});
+
+test('4 × 3 at 80% of a best single of 102.5 kg starts at 82 kg', async () => {
+  const { gym, sessionId } = await bookClass({ ...SQUAT, sets: '4x3 at 80%' });
+  const send = (method) => (path, body) => gym.member.api.send({ method, path, body });
+  await logEntry({ get: send('GET'), put: send('PUT') }, { value: 102.5 });
+  await openApp(gym, { open: ['ResultEntry', { sessionId }] });
+  expect(await screen.findAllByDisplayValue('82')).toHaveLength(4);
+  await tap('Save result');
+  expect(gym.world.results[0].sets).toEqual(Array(4).fill(lifted(3, 82)));
 });
 
 test('a top set alone opens as one, and can be changed to pounds', async () => {
