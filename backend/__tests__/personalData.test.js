@@ -22,6 +22,7 @@ import { addMovement, logEntry, logReading } from '../../test/support/progress.j
 import { saveTimer } from '../../test/support/savedTimers.js';
 import { startTestServer } from '../../test/support/server.js';
 import { saveSession, timerSession } from '../../test/support/timerSessions.js';
+import { bookWeekly, classOn, day } from '../../test/support/weekly.js';
 import { PERSONAL_TABLES } from '../database/queries/personalData.js';
 import { identifier } from '../database/sql.js';
 
@@ -67,6 +68,8 @@ const addRegular = async (name) => {
   await saveTimer(person);
   await Promise.all([addMovement(person), logEntry(person), logReading(person), requestPlan(gym, person)]);
   await createSeries(gym, { coachId: person.id, weekdays: [5] });
+  await bookWeekly(person, await classOn(gym, day(4)));
+  await person.post('/me/away', { from: day(50), to: day(60) });
 
   const bo = await addAthlete(server, gym, { name: 'Bo' });
   const past = await createClass(gym, { start: at('06:00'), workoutId: (await createWorkout(gym)).id });

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { takeDown, tellBox, tellClass } from '../../test/support/announcements.js';
-import { at, book, createClass, createWorkout, MONDAY } from '../../test/support/classes.js';
+import { at, book, createClass, createSeries, createWorkout, MONDAY } from '../../test/support/classes.js';
 import { closeDays, reopen } from '../../test/support/closures.js';
 import { writeNote } from '../../test/support/coaching.js';
 import { addRivals, createScoredClass, logResult, setAttendance } from '../../test/support/community.js';
@@ -12,6 +12,7 @@ import { grantPlan, pause, requestPlan, THREE_A_WEEK } from '../../test/support/
 import { addMovement, logEntry } from '../../test/support/progress.js';
 import { letInOwing, renew, settle, undoRenewal } from '../../test/support/renewals.js';
 import { startTestServer } from '../../test/support/server.js';
+import { bookWeekly, classOn, day } from '../../test/support/weekly.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -30,6 +31,7 @@ const MEMBER_READS = [
   [queryKeys.calendarMonth('2027-03'), '/calendar?month=2027-03'],
   [queryKeys.closures(box.id), `${boxPath}/closures`],
   [queryKeys.announcements(box.id), `${boxPath}/announcements`],
+  [queryKeys.weeklyBookings(), '/weekly-bookings'],
   [queryKeys.calendarLink(), '/me/calendar-link'],
   [queryKeys.streak('UTC'), '/streak?timeZone=UTC'],
   [queryKeys.leaderboard(past.id), `/classes/${past.id}/leaderboard`],
@@ -149,6 +151,15 @@ test("every read that one morning's changes alter is told to the phone that show
     const announcement = await follow(tell);
     await follow(() => takeDown(admin, announcement));
   }
+
+  await createSeries(gym, { weekdays: [2], times: ['04:00'] });
+  const tuesday = await classOn(gym, day(1));
+  const weekly = await follow(() => bookWeekly(ann, tuesday));
+  const away = await follow(() => ann.post('/me/away', { from: day(7), to: day(9) }));
+  await follow(() => ann.delete(`/me/away/${away.id}`));
+  await admin.patch(`/classes/${tuesday.id}`, { scope: 'following', until: day(10) });
+  await follow(() => server.runJob('bookWeeklyClasses'));
+  await follow(() => ann.delete(`/weekly-bookings/${weekly.id}`));
 
   await follow(() => ann.put('/me/calendar-link'));
   await follow(() => ann.delete('/me/calendar-link'));

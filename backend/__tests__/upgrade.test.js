@@ -141,6 +141,16 @@ test('a membership has none of the plan rules, and can be paused', async () => {
   );
 });
 
+test('a stored series can be booked every week, and stored cancellations stand', async () => {
+  const { email, answer } = RELEASED_ANSWERS.reads.find((read) => read.path.includes('/schedule'));
+  const { id } = answer.items.find(({ seriesId }) => seriesId);
+  const [{ booked, refused }] = (await (await signIn(email)).post(`/classes/${id}/weekly-booking`)).items;
+  assert.ok([...booked, ...refused].some(({ sessionId }) => sessionId === id));
+  assert.deepEqual(await server.db.all`SELECT DISTINCT status FROM bookings WHERE is_given_up`, [
+    { status: 'cancelled' },
+  ]);
+});
+
 test('a series can be moved and made longer', async () => {
   const { email, path, answer } = RELEASED_ANSWERS.reads.find((read) => read.path.includes('/schedule'));
   const admin = await signIn(email);

@@ -4,6 +4,7 @@ import { notFound } from '@kettlehour/rules/refusal';
 import { findBooking, findLiveBooking } from '../database/queries/bookings.js';
 import { runChange, scopeOfBooking } from '../services/bookingChanges.js';
 import { bookMembers } from '../services/bookings.js';
+import { runBehindWeekly } from '../services/weeklyBookings.js';
 
 export const bookClass = ({ tx, box, users, params }) =>
   bookMembers(tx, { boxId: box.id, sessionId: params.id, userIds: users.map(({ id }) => id) });
@@ -22,13 +23,13 @@ export const addWalkIn = onAthlete(walkIn);
 export const setRosterStatus = onAthlete(setAthleteStatus);
 
 const onBooking =
-  (step, { claimsTime } = {}) =>
+  (step, { claimsTime, run = runChange } = {}) =>
   async ({ tx, box, user, params, body }) => {
     const booking = await findBooking(tx, params.id);
     if (!booking) throw notFound('booking');
     const scope = scopeOfBooking(booking, user.id);
     const sessionIds = scope.sessionIds.concat(body?.sessionId ?? []);
-    return runChange(tx, { ...scope, sessionIds, claimsTime }, (state) =>
+    return run(tx, { ...scope, sessionIds, claimsTime }, (state) =>
       step(state, { ...body, bookingId: booking.id, role: box.role }),
     );
   };
@@ -37,6 +38,6 @@ export const cancelBooking = onBooking(cancel);
 
 export const checkInBooking = onBooking(checkIn);
 
-export const switchBooking = onBooking(switchClass, { claimsTime: true });
+export const switchBooking = onBooking(switchClass, { claimsTime: true, run: runBehindWeekly });
 
 export const setBookingStatus = onBooking(setStatus, { claimsTime: true });

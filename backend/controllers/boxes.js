@@ -17,6 +17,7 @@ import { rezoneFutureClasses } from '../services/classChanges.js';
 import { issueJoinCode } from '../services/joinCodes.js';
 import { syncPodiumsOf } from '../services/podiums.js';
 import { requireRoom } from '../services/quotas.js';
+import { retryAllWeekly } from '../services/weeklyUpkeep.js';
 
 const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
 const REMOVED = 'You were removed from this box. Ask its admin to let you back';
@@ -49,6 +50,7 @@ export const changeBox = async ({ tx, box, user, body }) => {
   ]);
   requireWholePin(after);
   if (body.timeZone) await rezoneFutureClasses(tx, { boxId: box.id, previousTimeZone: box.timeZone });
+  if (after.timeZone !== box.timeZone || after.bookingWindowDays !== box.bookingWindowDays) retryAllWeekly(tx, box.id);
   // By person, to reach those who have another of their boxes open.
   tx.changed({ user: memberIds }, SUBJECTS.me, SUBJECTS.boxInfo, SUBJECTS.calendar);
   // Streaks, days left, the month and the analytics all go by the box's dates.

@@ -28,6 +28,7 @@ import {
   saveSeries,
   splitSeries,
 } from '../services/series.js';
+import { followSeries } from '../services/weeklyUpkeep.js';
 
 // A preview and the write that follows it make the same decision: a `plan` for the classes and their series, and its
 // `outcome` for the bookings. The preview describes it, and the write stores it.
@@ -151,6 +152,7 @@ const store = async (tx, { plan, outcome }) => {
   if (reopenedIds.length > 0) await deleteClassReviews(tx, reopenedIds);
   await applyChange(tx, outcome);
   if (plan.series) await saveSeries(tx, plan);
+  await followSeries(tx, outcome.boxId, plan);
 };
 
 export const previewChange = async (call) => describe(call.tx, call, await decideEdit(call));

@@ -1,4 +1,5 @@
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
+import { deletePastAwayRanges } from '../database/queries/awayRanges.js';
 import {
   deleteAbandonedJobs,
   deleteExpiredCodes,
@@ -23,6 +24,7 @@ export default {
       await deleteUnprovedMailBefore(db, new Date(epochMs(now) - DAY_MS));
       await deleteRepliesBefore(db, new Date(epochMs(now) - REPLY_KEPT_MS));
       await deleteExpiredCounters(db, epochMs(now));
+      await deletePastAwayRanges(db, now);
       await deleteAbandonedJobs(db);
     },
   },

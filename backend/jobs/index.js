@@ -7,6 +7,7 @@ import logbook from './logbook.js';
 import notifications from './notifications.js';
 import renewals from './renewals.js';
 import series from './series.js';
+import weeklyBookings from './weeklyBookings.js';
 
 export const jobs = {
   ...accounts,
@@ -18,4 +19,5 @@ export const jobs = {
   ...notifications,
   ...renewals,
   ...series,
+  ...weeklyBookings,
 };

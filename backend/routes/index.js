@@ -23,6 +23,7 @@ import renewals from './renewals.js';
 import results from './results.js';
 import savedTimers from './savedTimers.js';
 import timerSessions from './timerSessions.js';
+import weeklyBookings from './weeklyBookings.js';
 import workouts from './workouts.js';
 
 export const routes = {
@@ -51,5 +52,6 @@ export const routes = {
   ...results,
   ...savedTimers,
   ...timerSessions,
+  ...weeklyBookings,
   ...workouts,
 };

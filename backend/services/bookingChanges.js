@@ -19,6 +19,7 @@ import { withdrawReminders } from './classReminders.js';
 import { logClassEdits, logResults } from './logbook.js';
 import { sendNotice } from './notices.js';
 import { syncPodiums } from './podiums.js';
+import { followOutcome } from './weeklyUpkeep.js';
 
 /**
  * Loads a scope and lets one step of the booking rules decide on it. Nothing is stored yet.
@@ -91,6 +92,7 @@ export const applyChange = async (tx, outcome) => {
   const { boxId, changes, editedIds, removedIds } = outcome;
   tx.sendAhead(saveOutcome(tx, outcome));
   if (changes.length > 0) await afterBookingsChanged(tx, boxId, changes);
+  await followOutcome(tx, outcome);
   for (const userId of outcome.overbookedUserIds) await settleLater(tx, boxId, userId);
   for (const notice of bundleNotices(outcome.notices)) await sendNotice(tx, notice);
   // Only now, because the steps above still read the classes.

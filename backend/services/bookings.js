@@ -4,11 +4,13 @@ import { bookEach } from '@kettlehour/rules/booking/member';
 import { setStatus } from '@kettlehour/rules/booking/staff';
 import { findLiveBooking, listBookedClassIds } from '../database/queries/bookings.js';
 import { applyChange, planChange, runChange, scopeOfBooking } from './bookingChanges.js';
+import { runBehindWeekly } from './weeklyBookings.js';
+import { retryWeekly } from './weeklyUpkeep.js';
 
 /** Books one class for each of `userIds` in turn, and gives a booking or a `Refusal` for each. */
 export const bookMembers = (tx, { boxId, sessionId, userIds }) =>
   // A new booking needs the class's tally and not its roster, so its cost does not grow during a rush.
-  runChange(tx, { boxId, userIds, sessionIds: [sessionId], rosterIds: [], claimsTime: true }, (state) =>
+  runBehindWeekly(tx, { boxId, userIds, sessionIds: [sessionId], rosterIds: [], claimsTime: true }, (state) =>
     bookEach(state, { sessionId, userIds }),
   );
 
@@ -23,8 +25,14 @@ const forMember =
     return outcome.changes.filter((change) => change.userId === userId && change.to === 'cancelled').length;
   };
 
-/** After a member's memberships changed: moves or cancels the open bookings that are no longer covered. */
-export const recheckBookings = forMember(recheckCoverage);
+/**
+ * After a member's memberships changed: moves or cancels the open bookings that are no longer covered, and has the
+ * weekly classes that may now be covered tried again.
+ */
+export const recheckBookings = (tx, { boxId, userId }) => {
+  retryWeekly(tx, { boxId, userIds: [userId] });
+  return forMember(recheckCoverage)(tx, { boxId, userId });
+};
 
 /** What `recheckBookings` would do if the member had these `memberships`. */
 export const previewBookings = async (tx, { boxId, userId, memberships }) => {

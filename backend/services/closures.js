@@ -2,6 +2,7 @@ import { closeClasses } from '@kettlehour/rules/booking/classChanges';
 import { startsWithin } from '@kettlehour/rules/classTimes';
 import {
   classesToReopen,
+  closingNotices,
   closureAnnouncements,
   daysOf,
   noticesFor,
@@ -22,6 +23,7 @@ import {
 import { announceAll } from './announcements.js';
 import { applyChange, planChange } from './bookingChanges.js';
 import { sendNotice } from './notices.js';
+import { followReopening } from './weeklyUpkeep.js';
 
 const idsOf = (rows) => rows.map(({ id }) => id);
 
@@ -43,13 +45,11 @@ export const planClosing = async (tx, { box, actorId, from, to }) => {
 };
 
 export const closeDays = async (tx, fields, { closing, outcome, stakes }) => {
-  const { id, boxId } = fields;
+  const { boxId } = fields;
   const [closure] = await Promise.all([saveClosure(tx, fields), setClosed(tx, boxId, idsOf(closing), true)]);
   await markCancelledByClosure(tx, idsOf(outcome.bookings));
   await applyChange(tx, outcome);
-  for (const notice of noticesFor(stakes, closure)) {
-    await sendNotice(tx, { ...notice, boxId, kind: 'closure', key: `closure:${id}` });
-  }
+  for (const notice of closingNotices(stakes, closure)) await sendNotice(tx, notice);
   announceAll(tx, closureAnnouncements(boxId));
   return closure;
 };
@@ -65,7 +65,8 @@ export const reopenDays = async (tx, { box, actorId, closure }) => {
   ]);
   const classes = classesToReopen(closed, remaining, at);
   const sessionIds = idsOf(classes);
-  const [bookings] = await Promise.all([listLostBookings(tx, sessionIds), setClosed(tx, box.id, sessionIds, false)]);
+  const [lost] = await Promise.all([listLostBookings(tx, sessionIds), setClosed(tx, box.id, sessionIds, false)]);
+  const bookings = await followReopening(tx, box.id, classes, lost);
   const days = { ...reopened, ...daysOf(classes, box.timeZone) };
   for (const notice of noticesFor(stakesIn({ classes, bookings, actorId }), days)) {
     await sendNotice(tx, { ...notice, boxId: box.id, kind: 'reopened' });

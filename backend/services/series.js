@@ -5,10 +5,12 @@ import { insertClasses, listFutureClasses } from '../database/queries/classes.js
 import { listClosures } from '../database/queries/closures.js';
 import { adoptClasses, listUnfinishedSeries, upsertSeries } from '../database/queries/series.js';
 import { announceNewClasses } from './announcements.js';
+import { retryWeekly } from './weeklyUpkeep.js';
 
 export const addClasses = async (tx, boxId, classes) => {
   const added = await insertClasses(tx, classes);
   const sessionIds = added.map(({ id }) => id);
+  retryWeekly(tx, { boxId, sessionIds });
   await announceNewClasses(tx, boxId, sessionIds);
   return added;
 };

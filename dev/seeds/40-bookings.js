@@ -1,14 +1,21 @@
-import { personById, sessionById } from '@kettlehour/rules/booking/lookups';
+import { liveBookingsIn, personById, sessionById } from '@kettlehour/rules/booking/lookups';
 import { isCheckInOpen } from '@kettlehour/rules/classTimes';
 import { saveOutcome } from '../../backend/database/queries/bookingState.js';
 import { planChange } from '../../backend/services/bookingChanges.js';
 import { BOXES } from './gym/boxes.js';
 import { demandFor, fillClass, settleEnded } from './gym/crowd.js';
+import { MAYA } from './gym/people.js';
 
 /** By start, except that of the classes now open the latest fills first, so that no earlier one takes its people. */
 const inFillingOrder = (classes, now) => {
   const open = classes.filter((session) => isCheckInOpen(session, now));
   return classes.map((session) => (open.includes(session) ? open.at(-1 - open.indexOf(session)) : session));
+};
+
+/** Maya's weekly classes are booked a week before the crowd comes. */
+const awaitsCrowd = (state, session) => {
+  const booked = liveBookingsIn(state, session);
+  return session.version === booked.length && booked.every(({ userId }) => userId === MAYA.id);
 };
 
 const fillBox = async (tx, box, since) => {
@@ -26,7 +33,7 @@ const fillBox = async (tx, box, since) => {
     const visits = new Map();
     for (const row of inFillingOrder(classes, tx.now)) {
       const session = sessionById(state, row.id);
-      if (session.version === 0) fillClass(state, { session, demand: demandFor(box, row), people, visits });
+      if (awaitsCrowd(state, session)) fillClass(state, { session, demand: demandFor(box, row), people, visits });
     }
   });
 

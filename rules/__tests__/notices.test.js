@@ -21,7 +21,9 @@ test('every kind has words, and every mailed one a whole letter', () => {
   };
   const rest = { previousStart: WOD.start, durationMin: 45, reason: 'staff', count: 2, boxName: 'Harbour' };
   const closure = { from: '2027-03-26', to: '2027-03-29', bookings: 2, coached: 1 };
+  const weeklyClasses = [{ type: 'WOD', weekday: 7, time: '06:00' }];
   const data = {
+    weeklyClasses,
     ...WOD,
     ...plan,
     ...rest,

@@ -73,6 +73,14 @@ export const noticesFor = (stakes, { from, to, reason }) =>
     data: { from, to, reason, bookings: alike[0].bookings, coached: alike[0].coached },
   }));
 
+export const closingNotices = (stakes, closure) =>
+  noticesFor(stakes, closure).map((notice) => ({
+    ...notice,
+    boxId: closure.boxId,
+    kind: 'closure',
+    key: `closure:${closure.id}`,
+  }));
+
 /** What an admin sees before confirming. `people` has the name and photo of each of the `stakes`. */
 export const closureImpact = ({ closing, staying, stakes }, people) => {
   const peopleById = new Map(people.map((person) => [person.id, person]));

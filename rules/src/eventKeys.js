@@ -7,8 +7,10 @@ const NARROWED = {
   [SUBJECTS.schedule]: ({ boxId, dates }) => dates?.map((date) => queryKeys.scheduleWeek(boxId, mondayOf(date))),
   [SUBJECTS.class]: ({ sessionIds }) => sessionIds?.map(queryKeys.class),
   [SUBJECTS.roster]: ({ sessionIds }) => sessionIds?.map(queryKeys.roster),
-  [SUBJECTS.calendar]: ({ dates }) =>
-    dates && [queryKeys.upcoming(), ...dates.map(monthOf).map(queryKeys.calendarMonth)],
+  [SUBJECTS.calendar]: ({ dates }) => [
+    ...(dates ? [queryKeys.upcoming(), ...dates.map(monthOf).map(queryKeys.calendarMonth)] : [[SUBJECTS.calendar]]),
+    queryKeys.weeklyBookings(),
+  ],
   [SUBJECTS.leaderboard]: ({ boxId, sessionIds, dates }) =>
     sessionIds && [
       ...sessionIds.map(queryKeys.leaderboard),

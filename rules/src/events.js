@@ -47,6 +47,7 @@ export const SUBJECTS = {
   schedule: 'schedule',
   streak: 'streak',
   timerSessions: 'timerSessions',
+  weekly: 'weekly',
   workouts: 'workouts',
 };
 

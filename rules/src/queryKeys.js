@@ -22,6 +22,7 @@ export const queryKeys = {
 
   calendarMonth: (month) => [SUBJECTS.calendar, month],
   upcoming: () => [SUBJECTS.calendar, 'upcoming'],
+  weeklyBookings: () => [SUBJECTS.weekly],
   calendarLink: () => [SUBJECTS.calendarLink],
   streak: (timeZone) => [SUBJECTS.streak, timeZone],
 

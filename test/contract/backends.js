@@ -5,27 +5,13 @@ import { createWorld } from '../standins/world.js';
 import { createClient } from '../support/client.js';
 import { createTestClock, MONDAY_MORNING } from '../support/clock.js';
 import { PASS, requestPlan } from '../support/memberships.js';
-import { PASSWORD } from '../support/people.js';
+import { lastingToken, PASSWORD } from '../support/people.js';
 import { startTestServer } from '../support/server.js';
 
 // A backend gives `clientFor(token)`, and `listen(person, ...rooms)` whose `next(event, matches)` waits for an event.
 
 const inMemory = (clock) => {
   const world = createWorld({ now: clock.now });
-
-  const clientFor = (token) => {
-    const request = world.requestWith(() => token);
-    const verb = (name) => (url, body) => {
-      const [path, query] = url.split('?');
-      return request({
-        method: name.toUpperCase(),
-        path,
-        body,
-        params: Object.fromEntries(new URLSearchParams(query)),
-      });
-    };
-    return Object.fromEntries(['get', 'post', 'put', 'patch', 'delete'].map((name) => [name, verb(name)]));
-  };
 
   const listen = (person, ...rooms) => {
     const realtime = world.realtimeWith(() => person.token);
@@ -41,7 +27,14 @@ const inMemory = (clock) => {
     return { next, heard };
   };
 
-  return { clientFor, listen, extendSeries: () => extendSeries(world), stop: () => {} };
+  return {
+    clientFor: world.clientFor,
+    listen,
+    extendSeries: () => extendSeries(world),
+    runJobs: () => {},
+    lastingToken: ({ token }) => token,
+    stop: () => {},
+  };
 };
 
 const onServer = async (clock) => {
@@ -55,6 +48,8 @@ const onServer = async (clock) => {
     clientFor: (token) => createClient(server.url, token),
     listen,
     extendSeries: () => server.runJob('extendSeries'),
+    runJobs: () => server.runDueJobs().then(() => server.runJob('bookWeeklyClasses')),
+    lastingToken: ({ id }) => lastingToken(server.db, id),
     stop: server.stop,
   };
 };

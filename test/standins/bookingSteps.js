@@ -5,6 +5,7 @@ import { bookingView } from '@kettlehour/rules/booking/views';
 import { EVENTS } from '@kettlehour/rules/events';
 import { isStaff } from '@kettlehour/rules/roles';
 import { memberOf } from './access.js';
+import { followAbsences } from './weeklyUpkeep.js';
 
 export const bookingsOf = (world, session) => world.bookings.filter(({ sessionId }) => sessionId === session.id);
 
@@ -36,18 +37,14 @@ export const runChange = (call, step) => {
   const { world } = call;
   const outcome = decide(stateOf(call), step);
   for (const { tally, ...session } of outcome.sessions) store(world.classes, session);
-  for (const { isWalkIn, hasAddedSpot, ...booking } of outcome.bookings) {
-    store(world.bookings, {
-      ...bookingView(booking),
-      isWalkIn,
-      hasAddedSpot,
-      debt: booking.debt,
-      boxId: outcome.boxId,
-    });
+  for (const booking of outcome.bookings) {
+    const { isWalkIn, hasAddedSpot, isGivenUp, debt } = booking;
+    store(world.bookings, { ...bookingView(booking), isWalkIn, hasAddedSpot, isGivenUp, debt, boxId: outcome.boxId });
   }
   for (const membership of outcome.memberships) store(world.memberships, membership);
   world.classes = world.classes.filter(({ id }) => !outcome.removedIds.includes(id));
   world.bookings = world.bookings.filter(({ sessionId }) => !outcome.removedIds.includes(sessionId));
+  followAbsences(world, outcome);
   const staffIds = world.members
     .filter((each) => each.boxId === call.box.id && isStaff(each.role))
     .map(({ userId }) => userId);

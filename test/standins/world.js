@@ -19,6 +19,7 @@ import results from './routes/results.js';
 import savedTimers from './routes/savedTimers.js';
 import timerSessions from './routes/timerSessions.js';
 import timetable from './routes/timetable.js';
+import weeklyBookings, { bookWeeklyClasses } from './routes/weeklyBookings.js';
 
 // A route is { open?, access?, body?, query?, keyed?, handle }, as on the server. Its handler takes
 // { world, user, box, params, query, body, now }.
@@ -42,6 +43,7 @@ const ROUTES = {
   ...savedTimers,
   ...timerSessions,
   ...timetable,
+  ...weeklyBookings,
 };
 
 const TABLES = [
@@ -56,6 +58,9 @@ const TABLES = [
   'closures',
   'announcements',
   'bookings',
+  'weeklyBookings',
+  'awayRanges',
+  'seriesMoves',
   'movements',
   'prEntries',
   'logbooks',
@@ -81,6 +86,7 @@ const findRoute = (routes, method, path) => {
 /**
  * The server's main calls and events, in memory. Every decision comes from the rules; this only stores and looks up.
  * `requestWith(getToken)` is what `createApi` takes, and `realtimeWith(getToken)` is the app's realtime service.
+ * `clientFor(token)` has the verbs of a test's client.
  */
 export const createWorld = ({ now = () => new Date().toISOString(), routes: extraRoutes } = {}) => {
   let lastId = 0;
@@ -101,6 +107,7 @@ export const createWorld = ({ now = () => new Date().toISOString(), routes: extr
       const user = world.userWith(getToken());
       if (!route.open && !user) throw signedOut();
       if (replies.has(key)) return replies.get(key);
+      if (world.weeklyBookings.some(({ dueAt }) => dueAt <= world.now())) bookWeeklyClasses(world);
       const reply = overTheWire(
         await route.handle({
           world,
@@ -112,9 +119,24 @@ export const createWorld = ({ now = () => new Date().toISOString(), routes: extr
           body: route.body ? parseInput(route.body, overTheWire(body) ?? {}) : body,
         }),
       );
+      if (method !== 'GET') bookWeeklyClasses(world);
       if (key && (method === 'POST' || route.keyed)) replies.set(key, reply);
       return reply;
     };
 
-  return Object.assign(world, { requestWith }, createEmitter(world));
+  const clientFor = (token) => {
+    const request = requestWith(() => token);
+    const verb = (name) => (url, body) => {
+      const [path, query] = url.split('?');
+      return request({
+        method: name.toUpperCase(),
+        path,
+        body,
+        params: Object.fromEntries(new URLSearchParams(query)),
+      });
+    };
+    return Object.fromEntries(['get', 'post', 'put', 'patch', 'delete'].map((name) => [name, verb(name)]));
+  };
+
+  return Object.assign(world, { requestWith, clientFor }, createEmitter(world));
 };

@@ -79,8 +79,9 @@ const insertBookings = (tx, bookings) => {
     ORDER BY new.place`;
 };
 
-const updateBooking = (tx, { id, status, membershipId, debt }) =>
-  tx.run`UPDATE bookings SET status = ${status}, membership_id = ${membershipId}, debt = ${debt} WHERE id = ${id}`;
+const updateBooking = (tx, { id, status, membershipId, debt, isGivenUp = false }) => tx.run`
+  UPDATE bookings SET status = ${status}, membership_id = ${membershipId}, debt = ${debt}, is_given_up = ${isGivenUp}
+  WHERE id = ${id}`;
 
 const updateVersion = (tx, { id, version }) => tx.run`UPDATE classes SET version = ${version} WHERE id = ${id}`;
 

@@ -39,3 +39,6 @@ export const findHomeZone = async (db, userId) => {
     WHERE m.user_id = ${userId} AND NOT b.closed ORDER BY m.joined_at, b.id LIMIT 1`;
   return box?.timeZone ?? 'UTC';
 };
+
+export const findBookingSettings = (db, id) =>
+  db.one`SELECT time_zone, booking_window_days FROM boxes WHERE id = ${id}`;

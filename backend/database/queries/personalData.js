@@ -29,6 +29,8 @@ export const PERSONAL_TABLES = {
     owned: (userId) => sql`membership_id IN (SELECT id FROM memberships WHERE user_id = ${userId})`,
   },
   bookings: { table: 'bookings', order: 'starts_at', pagedBy: 'id', boxId, named: sql`${box}, ${session}` },
+  weeklyBookings: { table: 'weekly_bookings', order: 'arrival', boxId, named: box },
+  daysAway: { table: 'away_ranges', order: 'from_date' },
   classesCoached: {
     table: 'classes',
     order: 'starts_at',

@@ -6,6 +6,7 @@ const COUNTED = {
   boxes: ({ userId }) => sql`box_members WHERE user_id = ${userId} AND NOT ${isClosed(sql`box_id`)}`,
   members: ({ boxId }) => sql`box_members WHERE box_id = ${boxId}`,
   upcomingClasses: ({ boxId, now }) => sql`classes WHERE box_id = ${boxId} AND starts_at > ${now}`,
+  awayRanges: ({ userId }) => sql`away_ranges WHERE user_id = ${userId}`,
   plans: ({ boxId }) => sql`plans WHERE box_id = ${boxId}`,
   requests: ({ boxId, userId }) =>
     sql`memberships WHERE user_id = ${userId} AND box_id = ${boxId} AND status = 'pending'`,

@@ -1,14 +1,12 @@
 import { MINUTE_MS } from '@kettlehour/rules/time';
 import { v4 as newId } from 'uuid';
-import { isRetryable } from './failures';
+import { isRetryable, unlessGone } from './failures';
 
 // After this long with no repeat, the same words are a new action: tomorrow's drop-in is not today's.
 const REPEAT_WINDOW_MS = 60 * MINUTE_MS;
 
 /** What a write is about: the record that it answers with, or else the one that its path starts from. */
 const targetOf = ({ path }, answer) => answer?.body?.id ?? path.split('/')[2];
-
-const unlessGone = (error) => (error.status === 404 ? undefined : Promise.reject(error));
 
 /** A replayed answer as it stands now, or nothing if the action must be made anew. */
 const upToDate = async (call, answer, changedHere) => {

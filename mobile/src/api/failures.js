@@ -8,3 +8,5 @@ export const isUnanswered = ({ status }) => status === 0;
 
 /** The server has not judged the request, so sending it again may work. */
 export const isRetryable = ({ status }) => status === 0 || status === 408 || status === 429 || status >= 500;
+
+export const unlessGone = (error) => (error.status === 404 ? undefined : Promise.reject(error));

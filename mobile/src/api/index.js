@@ -18,6 +18,7 @@ import renewals from './renewals';
 import results from './results';
 import savedTimers from './savedTimers';
 import timerSessions from './timerSessions';
+import weekly from './weekly';
 
 const RESOURCES = {
   account,
@@ -40,6 +41,7 @@ const RESOURCES = {
   results,
   savedTimers,
   timerSessions,
+  weekly,
 };
 
 /** The server's calls by resource. `request({method, path, body, params})` gives the body or throws a Refusal. */

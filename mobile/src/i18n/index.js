@@ -21,6 +21,7 @@ import savedTimers from './en/savedTimers.json';
 import schedule from './en/schedule.json';
 import share from './en/share.json';
 import timer from './en/timer.json';
+import weekly from './en/weekly.json';
 
 const translation = {
   account,
@@ -44,6 +45,7 @@ const translation = {
   schedule,
   share,
   timer,
+  weekly,
 };
 
 i18next.use(initReactI18next).init({

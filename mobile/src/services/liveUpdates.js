@@ -10,6 +10,7 @@ export const MY_BOOKING_SUBJECTS = [
   SUBJECTS.schedule,
   SUBJECTS.class,
   SUBJECTS.calendar,
+  SUBJECTS.weekly,
   SUBJECTS.streak,
   SUBJECTS.memberships,
 ];

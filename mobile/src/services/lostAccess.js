@@ -14,6 +14,7 @@ const OWN_SUBJECTS = [
   SUBJECTS.pushPermission,
   SUBJECTS.streak,
   SUBJECTS.timerSessions,
+  SUBJECTS.weekly,
 ];
 const MEMBER_SUBJECTS = [
   ...OWN_SUBJECTS,

@@ -6,7 +6,7 @@ import { formatDate, formatShortDay } from './dateText';
 
 const say = (key, values) => i18n.t(`admin.series.${key}`, values);
 
-const listOf = (words) =>
+export const listOf = (words) =>
   words.length === 1 ? words[0] : say('list', { most: words.slice(0, -1).join(', '), last: words[words.length - 1] });
 
 const formatWeekdays = (weekdays) => {

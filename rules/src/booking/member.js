@@ -6,7 +6,7 @@ import { isStaff } from '../roles.js';
 import { dateIn, timeIn } from '../time.js';
 import { overlapFor, classDate, payerFor, requireBookingQuota, requireFreeTime, requirePayer } from './eligibility.js';
 import { bookingById, liveBookingsIn, personById, sessionById, sessionOf } from './lookups.js';
-import { addBooking, moveTo, release } from './moves.js';
+import { addBooking, giveUp, moveTo } from './moves.js';
 import { isOpen, spotsLeft } from './seats.js';
 import { setStatus } from './staff.js';
 import { bookingView } from './views.js';
@@ -88,7 +88,7 @@ export const cancel = (state, { bookingId, from }) => {
   const booking = ownBooking(state, bookingId);
   if (booking.status !== 'cancelled') {
     requireReleasable(state, booking, from);
-    release(state, booking);
+    giveUp(state, booking);
   }
   return bookingView(booking);
 };
@@ -115,7 +115,7 @@ export const switchClass = (state, { bookingId, sessionId, from }) => {
     );
   }
 
-  release(state, old);
+  giveUp(state, old);
   const booking = addBooking(state, claim);
   moveTo(state, booking, 'booked', payer);
   return bookingView(booking);

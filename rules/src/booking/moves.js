@@ -68,3 +68,9 @@ export const release = (state, booking) => {
   moveTo(state, booking, 'cancelled');
   promote(state, sessionOf(state, booking));
 };
+
+/** A release that the member or staff chose. No weekly booking takes that class again. */
+export const giveUp = (state, booking) => {
+  booking.isGivenUp = true;
+  release(state, booking);
+};

@@ -4,7 +4,7 @@ import { notFound, ruleRefusal } from '../refusal.js';
 import { claimOf, payerFor, requireBookingQuota, requireFreeTime, requirePayer } from './eligibility.js';
 import { checkInLate } from './lateCheckIn.js';
 import { bookingById, liveBookingsIn, personById, sessionById, sessionOf } from './lookups.js';
-import { addBooking, moveTo, release, tellMember, tellPromoted } from './moves.js';
+import { addBooking, giveUp, moveTo, tellMember, tellPromoted } from './moves.js';
 import { claimsTime, seatsInUse, spotsLeft, usesSeat } from './seats.js';
 import { bookingView } from './views.js';
 
@@ -74,7 +74,7 @@ const remove = (state, booking) => {
   if (booking.hasAddedSpot && spotsLeft(session) === 0) {
     session.capacity = Math.max(1, session.capacity - 1, seatsInUse(session) - usesSeat(booking.status));
   }
-  release(state, booking);
+  giveUp(state, booking);
 };
 
 /** `from` is the status that the coach last saw. */

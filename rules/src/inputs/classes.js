@@ -19,12 +19,15 @@ const shared = {
   capacity: whole(1, MAX_CAPACITY),
 };
 
-const pattern = {
-  weekdays: z
+export const weekdays = () =>
+  z
     .array(whole(1, 7), 'Choose at least one day')
     .min(1, 'Choose at least one day')
     .max(7, 'Choose at most 7 days')
-    .overwrite(sortedOnce),
+    .overwrite(sortedOnce);
+
+const pattern = {
+  weekdays: weekdays(),
   times: z
     .array(timeOfDay(), 'Add at least one time')
     .min(1, 'Add at least one time')

@@ -25,7 +25,8 @@ import { narrowSeries } from './split.js';
  * @property {string[]} [removedIds]
  * @property {object[]} [added]
  * @property {object} [series] What the `previous` series becomes, after its `split` if there is one.
- * @property {{from, to}} [move] The time of day that the series moves.
+ * @property {{seriesId, date, from, to}} [move] The time of day that moves, and the first day on which it does. If only
+ *   earlier weeks still have that time, the series itself stays as it is.
  */
 
 const earlier = (date, other) => (other && other < date ? other : date);
@@ -152,7 +153,8 @@ const changeSeriesFrom = (reach, change, at) => {
   const edits = editsBetween(classes, kept);
   // The series is not split for an edit that leaves it as it is.
   const isNew = Object.keys(changedFields(previous, series)).length > 0;
-  return { edits, removedIds, added, ...(isNew && { previous, series, split, move }) };
+  const dated = move && { ...move, seriesId: series.id, date: slotDate(anchor.slot) };
+  return { edits, removedIds, added, ...(dated && { move: dated }), ...(isNew && { previous, series, split }) };
 };
 
 const endSeriesAt = (reach, { now }) => {

@@ -1,5 +1,6 @@
+import { byId } from '@kettlehour/rules/booking/decide';
 import { EVENTS, SUBJECTS } from '@kettlehour/rules/events';
-import { boxInput, joinBoxInput, optInsInput, roleInput } from '@kettlehour/rules/inputs/boxes';
+import { boxChangeInput, boxInput, joinBoxInput, optInsInput, roleInput } from '@kettlehour/rules/inputs/boxes';
 import { Refusal } from '@kettlehour/rules/refusal';
 import { admin, boxFor, member, memberOf } from '../access.js';
 
@@ -55,8 +56,18 @@ const changeRole = ({ world, box, params: { userId }, body: { role } }) => {
   return { boxId: box.id, userId, role };
 };
 
+const setBookingWindow = ({ world, box, body }) => {
+  Object.assign(byId(world.boxes, box.id), body);
+  return { ...box, ...body };
+};
+
 export default {
   'POST /boxes': { body: boxInput, handle: createBox },
+  'PATCH /boxes/:id': {
+    access: admin(),
+    body: boxChangeInput.pick({ bookingWindowDays: true }).strict(),
+    handle: setBookingWindow,
+  },
   'POST /boxes/join': { body: joinBoxInput, handle: joinBox },
   'PATCH /boxes/:id/me': { access: member(), body: optInsInput, handle: setOptIns },
   'PATCH /boxes/:id/members/:userId': { access: admin(), body: roleInput, handle: changeRole },

@@ -25,6 +25,7 @@ import { searchKey } from '@kettlehour/rules/typed';
 import { countMovedResults, partsEditOf } from '@kettlehour/rules/workoutChanges';
 import { admin, memberOf, staff } from '../access.js';
 import { bookingsOf, runChange, stateOf } from '../bookingSteps.js';
+import { followSeries } from '../weeklyUpkeep.js';
 import { detailOf } from './classes.js';
 import { closuresOf } from './closures.js';
 
@@ -142,6 +143,7 @@ const applyPlan = (call, plan, { impactToken }) => {
   runChange(call, (state) => changeClasses(state, plan));
   followClassWorkouts(call.world, formerSessions);
   if (plan.series) saveSeries(call, plan);
+  followSeries(call.world, plan);
   return impact;
 };
 

@@ -1,3 +1,4 @@
+import { isMembershipRefusal } from '@kettlehour/rules/memberships';
 import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
 import { useMe } from '../../../src/hooks/me';
@@ -9,6 +10,8 @@ const theClass = ({ data, count }) => (count > 1 ? ['Upcoming'] : ['ClassDetail'
 const thatDay = ({ data }, box) => ['Schedule', { date: dateIn(data.start, box.timeZone) }, 'member'];
 const firstDay = ({ data }) => ['Schedule', { date: data.from }, 'member'];
 const memberships = () => ['Memberships'];
+const calendar = () => ['Calendar', undefined, 'member'];
+const itsCause = ({ data }) => (isMembershipRefusal(data.code) ? memberships() : calendar());
 const community = (tab) => () => ['Community', { tab }, 'member'];
 const forAdmin = (screen) => (_notice, box) => box.role === 'admin' && [screen, undefined, 'coach'];
 const myClasses = (_notice, box) => isStaff(box.role) && ['CoachClasses', undefined, 'coach'];
@@ -22,6 +25,12 @@ const SUBJECTS = {
   class_type_changed: { icon: 'swap-horizontal', tone: 'waiting', opens: theClass },
   class_coach_changed: { icon: 'whistle-outline', tone: 'highlight', opens: theClass },
   booking_cancelled: { icon: 'calendar-remove-outline', tone: 'danger', opens: thatDay },
+  weekly_refused: { icon: 'repeat', tone: 'waiting', opens: itsCause },
+  weekly_waitlisted: { icon: 'repeat', tone: 'waiting', opens: theClass },
+  weekly_booked: { icon: 'repeat', tone: 'positive', opens: theClass },
+  weekly_ending: { icon: 'repeat-off', tone: 'waiting', opens: calendar },
+  weekly_stopped: { icon: 'repeat-off', tone: 'danger', opens: calendar },
+  weekly_resumed: { icon: 'repeat', tone: 'positive', opens: calendar },
   coaching_assigned: { icon: 'whistle-outline', tone: 'highlight', opens: myClasses },
   coaching_unassigned: { icon: 'whistle-outline', tone: 'inkSoft', opens: myClasses },
   coaching_changed: { icon: 'calendar-clock-outline', tone: 'waiting', opens: myClasses },

@@ -6,6 +6,7 @@ import { Card, Heading, Panel, PanelRow } from '../../../components';
 import { useStreak } from '../../../src/hooks/calendar';
 import { refreshQueries } from '../../../src/services/refresh';
 import Page from '../../common/Page';
+import MyWeekly from '../weekly/MyWeekly';
 import MyMonth from './MyMonth';
 import NextUp from './NextUp';
 import StreakSummary from './StreakSummary';
@@ -18,11 +19,12 @@ const CalendarScreen = () => {
   const [subscribing, setSubscribing] = useState(false);
   return (
     <Page
-      onRefresh={() => refreshQueries(queryClient, [SUBJECTS.calendar, SUBJECTS.streak])}
+      onRefresh={() => refreshQueries(queryClient, [SUBJECTS.calendar, SUBJECTS.streak, SUBJECTS.weekly])}
       offlineNote={t('calendar.offline')}
     >
       <MyMonth streak={streak} />
       <NextUp />
+      <MyWeekly />
       {streak && (
         <>
           <Heading title={t('calendar.streak.title')} />

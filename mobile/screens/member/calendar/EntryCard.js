@@ -1,9 +1,10 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { StatusPill } from '../../../components';
+import { useTranslation } from 'react-i18next';
+import { Row, StatusPill } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
+import { useWeeklyClassIds } from '../../../src/hooks/weekly';
 import { bookingLook } from '../../common/classes/bookingLook';
 import ClassCard from '../../common/classes/ClassCard';
 import EntryActions from './EntryActions';
@@ -12,9 +13,11 @@ import { placeOf } from './entryText';
 
 /** One of my classes, with all that I can do about it. */
 const EntryCard = ({ entry }) => {
+  const { t } = useTranslation();
   const now = useNow();
   const navigation = useNavigation();
   const place = placeOf(entry, useMe().box);
+  const isWeekly = useWeeklyClassIds().includes(entry.id);
   const look = bookingLook(entry, now);
   const offers = offersFor(entry, { box: entry.box, now });
   // A waitlist place can lapse a moment before its list is drawn again.
@@ -27,13 +30,16 @@ const EntryCard = ({ entry }) => {
       side={<StatusPill {...look} />}
       onPress={() => navigation.navigate('ClassDetail', { sessionId: entry.id })}
     >
-      {place !== '' && <StatusPill icon="map-marker-outline" title={place} style={styles.place} />}
+      {(isWeekly || place !== '') && (
+        <Row wrap gap={6}>
+          {isWeekly && <StatusPill icon="repeat" title={t('weekly.mark')} />}
+          {place !== '' && <StatusPill icon="map-marker-outline" title={place} />}
+        </Row>
+      )}
       {(offers.cancel || offers.checkIn) && <EntryActions entry={entry} offers={offers} />}
       <EntryResult entry={entry} />
     </ClassCard>
   );
 };
-
-const styles = StyleSheet.create({ place: { alignSelf: 'flex-start' } });
 
 export default EntryCard;

@@ -3,12 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Heading, Panel, PanelRow, StatusPill, Text } from '../../../components';
+import { Column, Heading, Panel, PanelRow, StatusPill, Text, useIsNarrow } from '../../../components';
 import { useUpcoming } from '../../../src/hooks/calendar';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
+import { useWeeklyClassIds } from '../../../src/hooks/weekly';
 import { classTitle } from '../../../src/utils/classText';
 import { formatDateAs } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { bookingLook } from '../../common/classes/bookingLook';
 import { placeOf } from './entryText';
 
@@ -31,6 +33,8 @@ const NextUp = () => {
   const now = useNow();
   const { box } = useMe();
   const { entries } = useUpcoming();
+  const dayPattern = useIsNarrow() ? 'ddd' : 'dddd';
+  const weeklyIds = useWeeklyClassIds();
   if (entries.length === 0) return null;
   const all = {
     title: t('calendar.upcoming.all', { count: entries.length }),
@@ -41,7 +45,8 @@ const NextUp = () => {
       <Heading title={t('calendar.upcoming.title')} link={entries.length > 1 && all} />
       <Panel>
         {entries.slice(0, SHOWN).map((entry) => {
-          const when = `${formatDateAs(entry.date, 'dddd')} ${timeIn(entry.start, entry.box.timeZone)}`;
+          const once = `${formatDateAs(entry.date, dayPattern)} ${timeIn(entry.start, entry.box.timeZone)}`;
+          const when = joinWithDots(once, weeklyIds.includes(entry.id) && t('weekly.mark'));
           return (
             <PanelRow
               key={entry.id}

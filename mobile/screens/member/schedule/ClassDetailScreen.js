@@ -8,6 +8,7 @@ import { useBoxOf, useMe } from '../../../src/hooks/me';
 import { useOpenAt } from '../../../src/hooks/place';
 import Page from '../../common/Page';
 import ClassReviewCard from '../reviews/ClassReviewCard';
+import WeeklySwitch from '../weekly/WeeklySwitch';
 import Attendees from './Attendees';
 import ClassActions from './ClassActions';
 import ClassHero from './ClassHero';
@@ -38,7 +39,7 @@ const ClassDetailScreen = ({ route }) => {
   const query = useClass(route.params.sessionId);
   const session = isGone(query.error) ? undefined : query.data;
   const box = useBoxOf(session);
-  const { day } = useSchedule(box, dateIn(session?.start ?? now, box.timeZone));
+  const { week, day } = useSchedule(box, dateIn(session?.start ?? now, box.timeZone));
   const offers = session && offersFor(session, { sameDay: day, box, now });
   const hasActions = offers && (offers.book || offers.cancel || offers.checkIn);
   if (query.error?.code === 'not_found') return <CancelledClass />;
@@ -54,6 +55,7 @@ const ClassDetailScreen = ({ route }) => {
         {() => (
           <>
             <ClassHero session={session} status={statusPillOf(session, offers, now)} isOver={offers.isOver} />
+            {session.slot && !offers.isOver && <WeeklySwitch session={session} week={week.data} />}
             <ClassWorkouts session={session} />
             <ClassReviewCard session={session} />
             <CoachCard coach={session.coach} />

@@ -1,0 +1,33 @@
+import { requireNotOver } from '@kettlehour/rules/closures';
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { groupBy } from '@kettlehour/rules/lists';
+import { bookedWithin } from '@kettlehour/rules/weekly/views';
+import { deleteAwayRange, saveAwayRange } from '../database/queries/awayRanges.js';
+import { findHomeZone, listMyBoxes } from '../database/queries/boxes.js';
+import { listWeeklyOf } from '../database/queries/weeklyBookings.js';
+import { requireRoom } from '../services/quotas.js';
+import { bookNow, cancelWeeks, readMyWeekly } from '../services/weeklyBookings.js';
+
+/** Someone who is away is away from all their boxes. */
+export const lockMyBoxes = async ({ db, user }) => ({ boxIds: (await listMyBoxes(db, user.id)).map(({ id }) => id) });
+
+export const addAwayRange = async ({ tx, user: { id: userId }, body, now }) => {
+  requireNotOver(body, { now, timeZone: await findHomeZone(tx, userId) });
+  const range = await saveAwayRange(tx, { ...body, userId });
+  await requireRoom(tx, 'awayRanges', { userId }, 0);
+  const { items } = await readMyWeekly(tx, userId, now);
+  for (const [boxId, inBox] of groupBy(items, (weekly) => weekly.boxId)) {
+    await cancelWeeks(tx, { boxId, userId }, bookedWithin(inBox, range));
+  }
+  tx.changed({ user: userId }, SUBJECTS.weekly);
+  return { ...range, cancelled: bookedWithin(items, range).length };
+};
+
+export const removeAwayRange = async ({ tx, user: { id: userId }, params, boxIds }) => {
+  if (!(await deleteAwayRange(tx, userId, params.id))) return;
+  for (const boxId of boxIds) {
+    const weeklies = await listWeeklyOf(tx, { boxId, userId });
+    if (weeklies.length > 0) await bookNow(tx, { boxId, actorId: userId }, weeklies);
+  }
+  tx.changed({ user: userId }, SUBJECTS.weekly);
+};

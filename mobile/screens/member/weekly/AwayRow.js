@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Link, PanelRow, toast } from '../../../components';
+import { useOnline } from '../../../src/hooks/server';
+import { useRemoveAway } from '../../../src/hooks/weekly';
+import { formatDays } from '../../../src/utils/dateText';
+
+const AwayRow = ({ away }) => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'weekly.away' });
+  const online = useOnline();
+  const removal = useRemoveAway(() => toast.success(t('removed')));
+  const range = formatDays(away);
+  return (
+    <PanelRow icon="bag-suitcase-outline" tone="inkSoft" title={t('row')} detail={range}>
+      <Link
+        title={t('remove')}
+        label={t('removeLabel', { range })}
+        disabled={!online || removal.busy}
+        onPress={() => removal.run(away.id)}
+      />
+    </PanelRow>
+  );
+};
+
+export default AwayRow;

@@ -1,0 +1,44 @@
+import { hasStarted } from '@kettlehour/rules/classTimes';
+import { awayInput } from '@kettlehour/rules/inputs/weekly';
+import { bookedWithin } from '@kettlehour/rules/weekly/views';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Callout, DateField, FieldPair, Sheet, SubmitButton, Text, toast } from '../../../components';
+import { useNow } from '../../../src/hooks/clock';
+import { useInputForm } from '../../../src/hooks/forms';
+import { useBoxToday } from '../../../src/hooks/me';
+import { useAddAway } from '../../../src/hooks/weekly';
+import { listDays } from './weeklyText';
+
+const AwaySheet = ({ items, onClose }) => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'weekly.away' });
+  const now = useNow();
+  const today = useBoxToday();
+  const { send } = useAddAway(({ cancelled }) => {
+    onClose();
+    toast.success(t('told', { count: cancelled }));
+  });
+  const form = useInputForm(awayInput, { from: '', to: '' }, send);
+  const range = useWatch({ control: form.control });
+  const classes = range.from ? bookedWithin(items, range).filter((session) => !hasStarted(session, now)) : [];
+
+  return (
+    <Sheet title={t('title')} dirty={form.dirty} onClose={onClose}>
+      <Text tone="inkSoft">{t('about')}</Text>
+      <FieldPair>
+        <DateField form={form} name="from" label={t('from')} placeholder={t('choose')} min={today} />
+        <DateField form={form} name="to" label={t('to')} placeholder={t('choose')} min={range.from || today} />
+      </FieldPair>
+      {classes.length > 0 && (
+        <Callout
+          icon="calendar-remove-outline"
+          title={t('cancels', { count: classes.length })}
+          detail={t('cancelsHint', { days: listDays(classes) })}
+        />
+      )}
+      <SubmitButton form={form} title={t('save')} />
+    </Sheet>
+  );
+};
+
+export default AwaySheet;
