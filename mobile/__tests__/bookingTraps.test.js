@@ -111,7 +111,9 @@ describe('a roster', () => {
     const { id: sessionId } = await gym.addClass('05:15', { ...fields, workoutId: (await gym.addWorkout('Fran')).id });
     await gym.member.api.bookings.book(sessionId);
     const answers = {
-      'GET /boxes/:id/members': { items: [{ id: bo.id, name: bo.name, role: 'member', classesLeft: null }] },
+      'GET /boxes/:id/members': {
+        items: [{ id: bo.id, name: bo.name, role: 'member', planName: '10-Class Pass', classesLeft: null }],
+      },
       'GET /boxes/:id/athletes/:userId/notes': { items: [] },
     };
     return openApp(gym, { person: gym.admin, mode: 'coach', answers, open: ['Roster', { sessionId }] });

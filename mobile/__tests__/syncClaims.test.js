@@ -34,7 +34,13 @@ describe('a roster', () => {
     const walkIns = [await gym.addMember('Abe Ward'), await gym.addMember('Ola Kern', null)];
     session = await gym.addClass('05:15', { workoutId: (await gym.addWorkout('Fran')).id });
     for (const { api } of [gym.member, ben]) await api.bookings.book(session.id);
-    const items = walkIns.map(({ id, name }) => ({ id, name, role: 'member', classesLeft: null }));
+    const items = walkIns.map(({ id, name }) => ({
+      id,
+      name,
+      role: 'member',
+      planName: '10-Class Pass',
+      classesLeft: null,
+    }));
     const answers = { 'GET /boxes/:id/members': { items }, 'GET /boxes/:id/athletes/:userId/notes': { items: [] } };
     app = await openApp(gym, { person: gym.admin, mode: 'coach', answers });
     await screen.findByText('Open roster');
