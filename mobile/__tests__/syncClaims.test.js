@@ -72,7 +72,8 @@ describe('a roster', () => {
     await tap('Add a walk-in');
     await tap(/Ola Kern/);
     await pass(600);
-    expect(screen.getByText(/Ola Kern .*membership/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Not saved. Ola Kern .*membership/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Let in as owing' })).toBeOnTheScreen();
     expect(screen.queryByText(/is on the roster|on this phone/)).toBeNull();
   });
 
