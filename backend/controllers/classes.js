@@ -8,7 +8,7 @@ import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { startSeries } from '@kettlehour/rules/series/fill';
 import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
 import { slotDate } from '@kettlehour/rules/series/slots';
-import { countMovedResults, partsEditOf } from '@kettlehour/rules/workoutChanges';
+import { partsEditOf, resultImpactOf } from '@kettlehour/rules/workoutChanges';
 import { findClass, findHistory, listSeriesClasses } from '../database/queries/classes.js';
 import { listClassScores } from '../database/queries/results.js';
 import { deleteClassReviews } from '../database/queries/reviews.js';
@@ -80,15 +80,15 @@ const loadReach = async (db, id, { scope }) => {
   return { anchor, series, classes };
 };
 
-/** Refuses an edit that would strand results, and counts those that it passes to another workout. */
+/** Refuses an edit that would strand results, and says what else it does to them. */
 const checkResults = async (db, { box, body }, outcome) => {
   const edit = partsEditOf(outcome);
-  if (!edit) return 0;
+  if (!edit) return {};
   const [results, main] = await Promise.all([
     listClassScores(db, [edit.session.id]),
     findWorkout(db, box.id, edit.session.workoutId),
   ]);
-  return countMovedResults(edit, { change: body, results, main });
+  return resultImpactOf(edit, { change: body, results, main });
 };
 
 /** The finished classes that an outcome moves, as they would be. */
@@ -119,7 +119,7 @@ const decideOn = async (db, call, plan) => {
     findHistory(db, changedIdsOf(plan)),
   ]);
   requireHistoryKept(outcome, history);
-  return { plan, outcome, results: await checkResults(db, call, outcome) };
+  return { plan, outcome, ...(await checkResults(db, call, outcome)) };
 };
 
 const decideEdit = async (call) => {

@@ -168,6 +168,23 @@ describe('a coach', () => {
     ]);
   });
 
+  test("is asked before a new main part moves the podium, and told of someone else's change", async () => {
+    const day = await trainingDay('Fran');
+    await openRoster(day);
+    await type('Time for Mia Tanaka', '507');
+    await tap('Post 1 result');
+    await openParts();
+    await tap('Add a part');
+    await tap(/Grace/, { role: 'radio' });
+    await day.change({ workoutIds: [day.ids['Warm-up'], day.ids.Fran] });
+    expect(screen.getByText('Saving replaces theirs: Warm-up + Fran')).toBeOnTheScreen();
+    await tap('Done');
+    expect(screen.getByText(/podium and points will follow/)).toBeOnTheScreen();
+    expect(day.gym.world.classes).toMatchObject([{ workoutId: day.ids.Fran }]);
+    await tap('Change');
+    expect(day.gym.world.classes).toMatchObject([{ workoutId: day.ids.Grace }]);
+  });
+
   test('keeps the sheet and its edits when a part with results cannot go', async () => {
     const day = await trainingDay('Back Squat', 'Fran');
     await openRoster(day);

@@ -45,17 +45,21 @@ export const editImpactOf = (scores) => {
 
 /** The class that an edit gives other workouts, as { before, session }. An edit of a series reaches no other's. */
 export const partsEditOf = ({ answer }) =>
-  answer.edited.find(({ before, session }) => differs(before.workoutIds, session.workoutIds));
+  answer.edited.find(
+    ({ before, session }) => before.workoutId !== session.workoutId || differs(before.workoutIds, session.workoutIds),
+  );
 
 /**
- * Counts the class's `results` that pass to its new `main` workout by that edit. They can do so only where the `change`
- * names that workout alone, which makes it a correction.
+ * How many of the class's `results` pass to its new `main` workout by that edit, and whether its `podium` is settled
+ * from others than before. Results pass only where the `change` names that workout alone, which makes it a correction.
  */
-export const countMovedResults = (edit, { change, results, main }) => {
+export const resultImpactOf = (edit, { change, results, main }) => {
   const moved = lostBy(edit, results);
   if (moved.length > 0 && change.workoutIds) {
     refuse('part_has_results', 'workoutIds', 'A workout that has results cannot be taken off its class');
   }
   requireSwapFits(moved, change.workoutId && main);
-  return moved.length;
+  const [was, is] = [edit.before.workoutId, edit.session.workoutId];
+  const podium = was !== is && moved.length === 0 && results.some(({ workoutId }) => [was, is].includes(workoutId));
+  return { results: moved.length, podium };
 };

@@ -106,7 +106,12 @@ describeContract('Parts', (backend) => {
     }
     await assert.rejects(change({ workoutId: null }), { status: 409 });
 
-    assert.equal((await gym.admin.post(`${path}/change-impact`, { workoutId: c })).results, 1);
+    const preview = async (workoutId) => {
+      const { results, podium } = await gym.admin.post(`${path}/change-impact`, { workoutId });
+      return [results, podium];
+    };
+    assert.deepEqual(await preview(a), [0, true]);
+    assert.deepEqual(await preview(c), [1, false]);
     assert.equal(lineOf(await change({ workoutId: c })), 'A C*');
     assert.deepEqual([await board(a), await board(c)], [['Ann 100'], ['Ann 300']]);
     await assert.rejects(ann.delete(`${path}/results/${ann.id}`, { workoutId: b }), { code: 'workout_changed' });

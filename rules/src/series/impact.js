@@ -70,10 +70,10 @@ const countTold = (notices) => new Set(notices.flatMap(({ userIds }) => userIds)
 
 /**
  * What an admin sees before confirming. It is read off the very `plan` and `outcome` that would be stored.
- * `timetable` is what the box has now, for a change that may make duplicates. `results` counts those that would pass
- * to another workout.
+ * `timetable` is what the box has now, for a change that may make duplicates. `results` and `podium` are from
+ * `resultImpactOf`.
  */
-export const impactOf = ({ plan, outcome, timetable, results = 0 }, timeZone) => {
+export const impactOf = ({ plan, outcome, timetable, results = 0, podium = false }, timeZone) => {
   const { answer, notices, changes, now } = outcome;
   const { added = [], previous, series } = plan;
   const moves = answer.edited.filter(({ before, session }) => before.start !== session.start);
@@ -91,6 +91,7 @@ export const impactOf = ({ plan, outcome, timetable, results = 0 }, timeZone) =>
     coaches: countTold(notices.filter(isForCoach)),
     cancellations: changes.filter(({ to }) => to === 'cancelled').length,
     results,
+    podium,
     lines: linesOf([...classRuns(answer, added, timeZone), ...later]),
     laterWeeks: later.length > 0,
     fields: FIELDS.filter((field) => fields.has(field)),

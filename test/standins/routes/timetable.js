@@ -22,7 +22,7 @@ import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
 import { isAmong, slotDate, weeklyTimeOf, weeklyTimesOf } from '@kettlehour/rules/series/slots';
 import { dateIn } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
-import { countMovedResults, partsEditOf } from '@kettlehour/rules/workoutChanges';
+import { partsEditOf, resultImpactOf } from '@kettlehour/rules/workoutChanges';
 import { admin, memberOf, staff } from '../access.js';
 import { bookingsOf, runChange, stateOf } from '../bookingSteps.js';
 import { followSeries } from '../weeklyUpkeep.js';
@@ -105,9 +105,9 @@ const scoresIn = (world, { id }) => world.results.filter(({ sessionId }) => sess
 
 const checkResults = ({ world, body }, outcome) => {
   const edit = partsEditOf(outcome);
-  if (!edit) return 0;
+  if (!edit) return {};
   const main = byId(world.workouts, edit.session.workoutId);
-  return countMovedResults(edit, { change: body, results: scoresIn(world, edit.session), main });
+  return resultImpactOf(edit, { change: body, results: scoresIn(world, edit.session), main });
 };
 
 const followClassWorkouts = (world, formerSessions) => {
@@ -124,8 +124,8 @@ const followClassWorkouts = (world, formerSessions) => {
 const describe = (call, plan) => {
   const outcome = decide(stateOf(call), (state) => changeClasses(state, plan));
   requireOpenDays(movedIn(outcome), closuresOf(call), atOf(call));
-  const results = checkResults(call, outcome);
-  const impact = impactOf({ plan, outcome, results, timetable: timetableOf(call) }, call.box.timeZone);
+  const onResults = checkResults(call, outcome);
+  const impact = impactOf({ plan, outcome, ...onResults, timetable: timetableOf(call) }, call.box.timeZone);
   return { ...impact, token: hash('sha256', JSON.stringify(impact)) };
 };
 

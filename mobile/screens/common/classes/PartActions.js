@@ -20,12 +20,9 @@ const PartActions = ({ part, mayLog }) => {
 
   return (
     <Row>
-      <ActionButton
-        {...button(timer, 'timer-outline', openScreen, 'TimerSetup')}
-        grow={isSingle || isScored(workout)}
-      />
+      <ActionButton {...button(timer, 'timer-outline', openScreen, 'TimerSetup')} />
       {isScored(workout) && <ActionButton {...button(board, 'podium-gold', navigate, 'Leaderboard')} />}
-      {mayLog && <ActionButton {...button('log', 'pencil-plus-outline', navigate, 'ResultEntry')} kind="main" />}
+      {mayLog && <ActionButton {...button('log', 'pencil-plus-outline', navigate, 'ResultEntry')} />}
     </Row>
   );
 };

@@ -2,7 +2,8 @@ import { differs } from '@kettlehour/rules/edits';
 import { MAX_PARTS, usualMain } from '@kettlehour/rules/parts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Row, Sheet, Text } from '../../../components';
+import { ActionButton, Callout, Row, Sheet, Text } from '../../../components';
+import { partsTitle } from '../../../src/utils/classText';
 import PartRows from './PartRows';
 import WorkoutChoices from './WorkoutChoices';
 
@@ -28,10 +29,12 @@ const PartsSheet = ({ parts: saved, mainId, onSave, onWrite, onClose, children }
   const { parts, pinnedId } = edited ?? current;
   const choice = choiceOf({ parts, pinnedId });
   const isSingle = !edited && parts.length < 2;
+  const savedIds = [mainId, ...saved.map(({ id }) => id)];
+  const isOvertaken = Boolean(edited) && !isSaving && differs(edited.savedIds, savedIds);
   const isChoosing = isSingle || place !== null;
 
   const edit = (changes, nextPlace = null) => {
-    setEdited({ parts, pinnedId, ...changes });
+    setEdited({ ...current, savedIds, ...edited, ...changes });
     setPlace(nextPlace);
   };
   const withChosen = (workout) => [...parts.slice(0, place ?? 0), workout, ...parts.slice((place ?? 0) + 1)];
@@ -102,6 +105,13 @@ const PartsSheet = ({ parts: saved, mainId, onSave, onWrite, onClose, children }
   return (
     <Sheet tall title={title()} dirty={differs(choice, choiceOf(current))} onClose={onClose}>
       {place === null && children}
+      {isOvertaken && (
+        <Callout
+          tone="waiting"
+          title={t('admin.parts.changed')}
+          detail={t('admin.parts.changedHint', { title: partsTitle(saved) ?? t('admin.workouts.without') })}
+        />
+      )}
       {isChoosing ? renderChoices() : renderParts()}
     </Sheet>
   );

@@ -10,8 +10,8 @@ import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatThreshold } from '../../../src/utils/scoreText';
 import { planText, timerFormat } from '../../../src/utils/timerText';
 
-/** A workout as it stands on the whiteboard. */
-const WorkoutText = ({ workout }) => {
+/** A workout as it stands on the whiteboard. Any `children` end its title's row. */
+const WorkoutText = ({ workout, children }) => {
   const { t } = useTranslation();
   const { title, format, capSec, sets, blocks, description, bands, divisionBands } = workout;
   const cap = capSec && formatDuration(capSec);
@@ -37,6 +37,7 @@ const WorkoutText = ({ workout }) => {
           {isPlan && <StatusPill tone="brand" title={timerFormat(timer)} />}
           {!isPlan && format !== 'untimed' && <StatusPill tone="brand" title={t(`common.formats.${format}`)} />}
           {cap && <StatusPill title={format === 'amrap' ? cap : t('schedule.class.cap', { cap })} />}
+          {children}
         </Row>
       </Row>
       {sets && <Text variant="cardTitle">{formatPlannedSets(sets)}</Text>}

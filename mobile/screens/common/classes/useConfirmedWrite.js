@@ -6,14 +6,15 @@ import ImpactDetails from './ImpactDetails';
 
 const say = (key, values) => i18n.t(`admin.impact.${key}`, values);
 
-const concernsNobody = ({ people, coaches, cancellations, results, intoPast, duplicates }) =>
-  people + coaches + cancellations + results + intoPast.length + duplicates.length === 0;
+const concernsNobody = ({ people, coaches, cancellations, results, podium, intoPast, duplicates }) =>
+  !podium && people + coaches + cancellations + results + intoPast.length + duplicates.length === 0;
 
 const questionOf = (action, impact) => {
-  const { classes, added, laterWeeks, people, coaches, cancellations, results, intoPast, lines } = impact;
+  const { classes, added, laterWeeks, people, coaches, cancellations, results, podium, intoPast, lines } = impact;
   const sentences = [
     results > 0 && say('results', { count: results }),
-    (people > 0 || cancellations + results === 0) && say('people', { count: people }),
+    podium && say('podium'),
+    (people > 0 || (cancellations + results === 0 && !podium)) && say('people', { count: people }),
     people + cancellations > 0 && say('cancellations', { count: cancellations }),
     coaches > 0 && say('coaches', { count: coaches }),
   ];

@@ -1,12 +1,9 @@
-import { withBandsOf } from '@kettlehour/rules/divisions';
 import { partOf } from '@kettlehour/rules/parts';
 import { isScored } from '@kettlehour/rules/scores';
 import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow } from '../../../components';
 import { useBoxOf } from '../../../src/hooks/me';
-import PartActions from '../../common/classes/PartActions';
 import PartCard from '../../common/classes/PartCard';
-import WorkoutText from '../../common/classes/WorkoutText';
 import ClassResultCard from '../results/ClassResultCard';
 import WorkoutBest from '../results/WorkoutBest';
 import PartResult from './PartResult';
@@ -34,10 +31,13 @@ const ClassWorkouts = ({ session }) => {
   const renderPart = (workout) => {
     const part = partOf(session, workout.id);
     return (
-      <PartCard key={workout.id} part={part}>
-        <WorkoutText workout={withBandsOf(workout, division)} />
-        {isScored(workout) && <WorkoutBest workout={workout} sessionId={part.id} />}
-        {isMine(workout) && !isSingle ? <PartResult part={part} /> : <PartActions part={part} />}
+      <PartCard
+        key={workout.id}
+        part={part}
+        division={division}
+        actions={isMine(workout) && !isSingle && <PartResult part={part} />}
+      >
+        <WorkoutBest workout={workout} sessionId={part.id} />
       </PartCard>
     );
   };
