@@ -1,6 +1,6 @@
 import { person } from '../people.js';
 import { sql } from '../sql.js';
-import { partOrMain, SCORE_COLUMNS } from './results.js';
+import { isResultFor, partOrMain, SCORE_COLUMNS } from './results.js';
 import { WORKOUT } from './workouts.js';
 
 /** The results `r` that are on a board, with their athletes `m`: those who are checked in and belong to the box. */
@@ -30,12 +30,12 @@ export const listBoardEntriesByClass = async (db, sessionIds) => {
   return byClass;
 };
 
-/** Of every part, or of one. `IS TRUE` keeps the planner from starting at that workout's whole history. */
+/** Of every part, or of one. */
 export const listBoardEntriesBetween = (db, boxId, { from, before }, workoutId) => {
   const classIds = sql`SELECT id FROM classes WHERE box_id = ${boxId} AND starts_at >= ${from} AND starts_at < ${before}`;
   return db.all`
     SELECT ${ENTRY} FROM ${onBoard(sql`r.session_id = ANY(ARRAY(${classIds}))`)}
-      ${workoutId ? sql`AND (r.workout_id = ${workoutId}) IS TRUE` : sql``}
+      ${workoutId ? sql`AND ${isResultFor(workoutId)}` : sql``}
     ORDER BY r.arrival`;
 };
 

@@ -10,8 +10,10 @@ export const SCORE = fixed(objectIn(sql`r`, SCORE_FIELDS));
 /** With its note, which only the athlete and the staff may see. */
 export const NOTED_SCORE = fixed(objectIn(sql`r`, [...SCORE_FIELDS, 'note']));
 
-/** Whether result `r` is for the main workout of class `c`. */
-export const IS_MAIN_RESULT = sql`r.session_id = c.id AND r.workout_id = c.workout_id`;
+/** Whether result `r` is for this workout. `IS TRUE` keeps the planner from starting at that workout's whole history. */
+export const isResultFor = (workoutId) => sql`(r.workout_id = ${workoutId}) IS TRUE`;
+
+export const IS_MAIN_RESULT = sql`r.session_id = c.id AND ${isResultFor(sql`c.workout_id`)}`;
 
 /** The part of class `c` that a call names, or else its main one. */
 export const partOrMain = (workoutId) => sql`coalesce(${workoutId}, c.workout_id)`;

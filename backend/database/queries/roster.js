@@ -2,7 +2,7 @@ import { person } from '../people.js';
 import { jsonList, sql } from '../sql.js';
 import { BOOKING_FIELDS } from './bookings.js';
 import { NOTE } from './notes.js';
-import { partOrMain, NOTED_SCORE } from './results.js';
+import { isResultFor, NOTED_SCORE, partOrMain } from './results.js';
 import { PARTS } from './workouts.js';
 
 export const findRoster = (db, sessionId) => db.one`
@@ -26,4 +26,4 @@ export const findRoster = (db, sessionId) => db.one`
 export const findLoggedResult = (db, { sessionId, userId, workoutId }) => db.one`
   SELECT ${NOTED_SCORE} AS logged, u.name AS athlete_name
   FROM results r JOIN classes c ON c.id = r.session_id JOIN users u ON u.id = r.user_id
-  WHERE r.session_id = ${sessionId} AND r.user_id = ${userId} AND r.workout_id = ${partOrMain(workoutId)}`;
+  WHERE r.session_id = ${sessionId} AND r.user_id = ${userId} AND ${isResultFor(partOrMain(workoutId))}`;

@@ -1,12 +1,12 @@
 import { FALSE_START_SEC } from '@kettlehour/rules/timer/history';
 import { CLOSED_BOXES, isClosed } from '../closed.js';
 import { assigned, inserted, sql } from '../sql.js';
-import { NOTED_SCORE } from './results.js';
+import { isResultFor, NOTED_SCORE } from './results.js';
 
 // `sessionThatTimed` of the rules, as part of a statement.
 const CLASS_RESULT = sql`CASE WHEN t.session_id IS NOT NULL THEN (
   SELECT ${NOTED_SCORE} FROM results r WHERE r.session_id = t.session_id AND r.user_id = t.user_id
-  AND r.workout_id = t.workout_id AND t.id = (
+  AND ${isResultFor(sql`t.workout_id`)} AND t.id = (
     SELECT run.id FROM timer_sessions run
     WHERE run.session_id = r.session_id AND run.user_id = r.user_id AND run.workout_id = r.workout_id
       AND (run.result IS NOT NULL OR run.elapsed_sec >= coalesce(r.score_sec / 2.0, ${FALSE_START_SEC}))
