@@ -154,6 +154,13 @@ test('a fixed class gives the figures worked out on paper', () => {
     [78, { scoreType: 'time', scoreSec: 300 }, { scoreType: 'time', scoreSec: 460 }],
   );
   assert.deepEqual([bands.map(({ count }) => count), resultCount, cappedCount], [[1, 2, 3], 6, 1]);
+
+  const women = rows.map((row) => ({ ...row, division: 'women' }));
+  const spread = classFigures(women, { ...FRAN, divisionBands: { women: { elite: 590, advanced: 595 } } }).bands;
+  assert.deepEqual(
+    spread.map(({ count }) => count),
+    [5, 0, 1],
+  );
 });
 
 test('an empty class has no percentage, averages or bands', () => {
