@@ -38,7 +38,7 @@ const MEMBER_READS = [
   [queryKeys.class(past.id), `/classes/${past.id}`],
   [queryKeys.partBoard(past.id, past.workoutId), `/classes/${past.id}/leaderboard?workoutId=${past.workoutId}`],
   [queryKeys.dayBoards(box.id, MONDAY), `${boxPath}/boards?date=${MONDAY}`],
-  [queryKeys.dayBoard(box.id, MONDAY, 'all'), `${boxPath}/day-boards?date=${MONDAY}`],
+  [queryKeys.dayBoards(box.id, MONDAY), `${boxPath}/day-boards?date=${MONDAY}`],
   [queryKeys.dayBoard(box.id, MONDAY, past.workoutId), `${boxPath}/day-board?date=${MONDAY}`],
   [queryKeys.progressLog('entries'), '/logbook/changes'],
   [queryKeys.records(box.id), `${boxPath}/records`],

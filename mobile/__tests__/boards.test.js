@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createGym, openApp, pass, tap } from './support';
+import { createGym, openApp, pass, tap, type } from './support';
 
 let gym, early, late;
 beforeEach(async () => {
@@ -90,4 +90,20 @@ test('the records open in the chosen division, and follow a new one live', async
   expect(screen.getByLabelText(/^Fran, 3:10, Bo Lund/)).toBeOnTheScreen();
   await act(() => train(gym.member, late, 185));
   expect(await screen.findByLabelText(/^Fran, 3:05, You/)).toBeOnTheScreen();
+});
+
+test('a result that waits on the phone is named on Boards until it is on the card', async () => {
+  await train(gym.member, late, 400);
+  const app = await openApp(gym, { open: ['ResultEntry', { sessionId: late.id }] });
+  await type('Time, minutes', '5');
+  await app.cutNetwork();
+  await tap('Save result');
+  await tap('Community', { role: 'tab' });
+  await tap('Boards', { role: 'tab' });
+  expect(screen.getByRole('button', { name: /Waiting to sync/ })).toBeOnTheScreen();
+
+  await app.restoreNetwork();
+  await pass(2000);
+  expect(await screen.findByRole('button', { name: /^Fran/ })).toHaveTextContent(/5:40/);
+  expect(screen.queryByRole('button', { name: /Waiting to sync/ })).toBeNull();
 });

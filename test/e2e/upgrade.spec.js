@@ -108,7 +108,8 @@ test('a phone that updates offline keeps its timer, draft, schedule and logs', a
       .first(),
   ).toBeVisible();
   await tab(page, 'Boards').click();
-  await page.getByRole('button', { name: /12:00/ }).click();
+  await expect(text(page, '06:00 WOD · 2 results')).toBeVisible();
+  await row(page, 'Result for WOD · Cindy').click();
   await expect(text(page, '18 + 12').first()).toBeVisible();
   await tab(page, 'Timer').click();
   await button(page, 'History').click();

@@ -8,14 +8,16 @@ import { useRead } from './server';
  */
 const useFiltered = (key, filter, read) => {
   const queryClient = useQueryClient();
-  const query = useRead([...key, filter], read);
-  const { choices, workout } =
-    query.data ?? queryClient.getQueriesData({ queryKey: key }).find(([, data]) => data)?.[1] ?? {};
+  const query = useRead(Object.values(filter).some(Boolean) ? [...key, filter] : key, read);
+  const answered = () =>
+    queryClient.getQueryData(key) ??
+    queryClient.getQueriesData({ queryKey: [...key, {}] }).find(([, data]) => data)?.[1];
+  const { choices, workout } = query.data ?? answered() ?? {};
   return { query, choices, workout };
 };
 
 export const useDayBoards = (boxId, date, filter) =>
-  useFiltered(queryKeys.dayBoard(boxId, date, 'all'), filter, (api) => api.boards.ofDay(boxId, { date, ...filter }));
+  useFiltered(queryKeys.dayBoards(boxId, date), filter, (api) => api.boards.ofDay(boxId, { date, ...filter }));
 
 export const useDayBoard = (boxId, date, workoutId, filter) =>
   useFiltered(queryKeys.dayBoard(boxId, date, workoutId), filter, (api) =>

@@ -8,6 +8,7 @@ import DayStrip from '../../common/classes/DayStrip';
 import ZoneNote from '../../common/classes/ZoneNote';
 import BoardCard from './BoardCard';
 import BoardFilters from './BoardFilters';
+import WaitingResults from './WaitingResults';
 
 const Boards = ({ listStyle }) => {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ const Boards = ({ listStyle }) => {
   return (
     <LongList
       data={query.data?.items ?? []}
-      keyExtractor={({ workout }) => workout.id}
+      keyExtractor={({ workout, classes }) => workout.id + classes[0].id}
       renderItem={({ item }) => <BoardCard board={item} onPress={() => open(item)} />}
       onRefresh={query.refetch}
       contentContainerStyle={listStyle}
@@ -44,6 +45,7 @@ const Boards = ({ listStyle }) => {
           <BoardFilters choices={choices} filter={filter} onChange={setFilter}>
             <Link title={t('boards.records.link')} onPress={() => navigate('Records', { division })} />
           </BoardFilters>
+          <WaitingResults date={date} query={query} />
           <ZoneNote date={date} timeZone={box.timeZone} />
         </>
       }

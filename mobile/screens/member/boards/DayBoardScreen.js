@@ -12,6 +12,7 @@ import LivePill from '../results/LivePill';
 import MyRank from '../results/MyRank';
 import PrivateNote from '../results/PrivateNote';
 import BoardFilters from './BoardFilters';
+import WaitingResults from './WaitingResults';
 
 /** One workout's results from all the classes of `date`. */
 const DayBoardScreen = ({ navigation, route }) => {
@@ -42,6 +43,7 @@ const DayBoardScreen = ({ navigation, route }) => {
             <BoardFilters choices={choices} filter={filter} onChange={navigation.setParams}>
               {mine && <Link title={t('boards.myClass')} onPress={() => openOwn('Leaderboard')} />}
             </BoardFilters>
+            <WaitingResults date={date} query={query} />
             {mine && (
               <>
                 <MyRank mine={mine} count={items.length} workout={workout} onEdit={() => openOwn('ResultEntry')} />

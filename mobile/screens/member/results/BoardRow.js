@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row, Text, useIsNarrow } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
 import RankRow from './RankRow';
@@ -13,11 +14,7 @@ const BoardRow = ({ row, count, workout }) => {
   const score = formatScore(row, useMe().user.weightUnit);
   // It explains a band that is higher than those of better scores.
   const division = workout.divisionBands?.[row.division] && t(`common.divisions.${row.division}`);
-  const standard = (
-    <Text variant="meta" tone="inkSoft">
-      {formatRx(row)}
-    </Text>
-  );
+  const remarks = joinWithDots(!isNarrow && formatRx(row), division);
   return (
     <RankRow
       row={row}
@@ -26,10 +23,9 @@ const BoardRow = ({ row, count, workout }) => {
       detail={
         <Row wrap gap={6} style={styles.detail}>
           <BandPill band={row.band} />
-          {!isNarrow && standard}
-          {division && (
-            <Text variant="meta" tone="inkFaint">
-              {division}
+          {Boolean(remarks) && (
+            <Text variant="meta" tone="inkSoft">
+              {remarks}
             </Text>
           )}
         </Row>
@@ -37,7 +33,11 @@ const BoardRow = ({ row, count, workout }) => {
     >
       <Column style={styles.score}>
         <Figure text={score} style={row.capped && isNarrow && styles.stacked} />
-        {isNarrow && standard}
+        {isNarrow && (
+          <Text variant="meta" tone="inkSoft">
+            {formatRx(row)}
+          </Text>
+        )}
       </Column>
     </RankRow>
   );
