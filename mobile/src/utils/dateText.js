@@ -10,11 +10,11 @@ export const formatShortDay = (date) => formatDateAs(date, 'ddd D MMM');
 export const formatDate = (date) => formatDateAs(date, 'D MMM YYYY');
 export const formatMonth = (month) => formatDateAs(month, 'MMMM YYYY');
 
-/** One day or a range, which names the year where that is not this one. */
+/** One day or a range, with the year where that is not this one. A line breaks only between its days. */
 export const formatDays = ({ from, to }) => {
   const isThisYear = to.startsWith(moment().format('YYYY'));
   const last = formatDateAs(to, isThisYear ? 'ddd D MMM' : 'ddd D MMM YYYY');
-  return from === to ? last : `${formatShortDay(from)} – ${last}`;
+  return (from === to ? [last] : [formatShortDay(from), last]).map((day) => day.replace(/ /g, '\u00a0')).join(' – ');
 };
 
 export const phoneDate = (instant) => moment(instant).format('YYYY-MM-DD');
