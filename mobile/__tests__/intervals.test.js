@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { block, rest, work } from '../../test/support/plans';
 import { timedSession, timerSession } from '../../test/support/timerSessions';
+import { openScreen } from '../src/stores/place';
 import { createGym, openApp, pass, tap, type } from './support';
 
 const openTimer = async (mode = 'Intervals') => {
@@ -149,6 +150,45 @@ test('an unscored warm-up leads to the next part, whose hold counts up into its 
   expect(gym.world.results).toMatchObject([{ workoutId: plank.id, scoreType: 'hold', scoreSec: 95 }]);
   expect(gym.world.timerSessions.map(({ workoutId }) => workoutId)).toEqual([warmUp.id, plank.id]);
   expect(await screen.findByText('Next: Fran')).toBeOnTheScreen();
+});
+
+test('a class’s plan is folded, can be changed for one run, and leaves my own plan as it was', async () => {
+  const { gym } = await openTimer();
+  await tap('More');
+  await type('Block 1, step 1, name', 'My own');
+  await leave('Block 1, step 1, name');
+  const written = {
+    title: 'Engine',
+    format: 'intervals',
+    scoreType: 'reps',
+    blocks: [block(3, work(60, 'Ski'), rest(30))],
+  };
+  const { id: sessionId } = await gym.addClass('05:15', { workoutId: (await gym.addWorkout(null, written)).id });
+  await act(async () => openScreen('TimerSetup', { sessionId }));
+  expect(await screen.findByText('3 rounds · Ski 1:00 · Rest 0:30')).toBeVisible();
+
+  await tap('Edit the plan');
+  await tap('More: Block 1, rounds');
+  expect(total()).toHaveTextContent(/6:00/);
+  await tap('AMRAP', { role: 'radio' });
+  await tap('Intervals', { role: 'radio' });
+  expect(screen.getByLabelText('Block 1, step 1, name')).toHaveDisplayValue('My own');
+});
+
+test('a coach who timed a part for the class scores that part', async () => {
+  const gym = await createGym();
+  const workoutIds = [(await gym.addWorkout('Grace')).id, (await gym.addWorkout('Cindy')).id];
+  const { id: sessionId } = await gym.addClass('05:15', { workoutIds });
+  await gym.member.api.bookings.book(sessionId);
+  await openApp(gym, {
+    person: gym.admin,
+    mode: 'coach',
+    open: ['TimerSetup', { sessionId, workoutId: workoutIds[0] }],
+  });
+  await tap('Start');
+  await skip(200);
+  await tap('Finish');
+  expect(await screen.findByLabelText('Time for Mia Tanaka')).toBeOnTheScreen();
 });
 
 test('a Tabata that the first release left running keeps its reps', async () => {

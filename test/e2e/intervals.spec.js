@@ -1,7 +1,7 @@
 import { addAthlete, at, book, createClass } from '../support/classes.js';
 import { block, FIVE_STATIONS, rest, STATIONS, TIMED_ROUNDS, TWO_AMRAPS, work } from '../support/plans.js';
 import { saveSession, timedSession } from '../support/timerSessions.js';
-import { button, checkScreen, expect, field, tab, test, text } from './support/index.js';
+import { button, checkScreen, expect, field, row, tab, test, text } from './support/index.js';
 import { chooseMode, clockOf, radio, roundPad, screenColour, startHeld } from './support/timer.js';
 
 const LONG_NAME = 'Single-arm dumbbell hang clean and jerks';
@@ -153,4 +153,24 @@ test('a class’s plans set up the clock, show their text and fill each part’s
       { workoutId: main.id, classResult: { rounds: 2, reps: 5 } },
       { workoutId: first.id, roundReps: [104, 96, 91], classResult: { reps: 291 } },
     ]);
+});
+
+test('a coach writes a plan into a workout', async ({ server, openApp }) => {
+  const { admin, box } = await server.createGym();
+  const page = await openApp(admin, { mode: 'coach' });
+  await tab(page, 'Admin').click();
+  await row(page, 'Workouts').click();
+  await button(page, 'New workout').click();
+  await field(page, 'Title').fill('Engine');
+  await radio(page, 'Intervals').click();
+  await field(page, 'Block 1, step 1, name').fill('Row');
+  await button(page, 'Add rest to Block 1').click();
+  await field(page, 'Block 1, step 2, time').fill('1,30');
+  await expect(total(page)).toContainText('17:30');
+  await total(page).scrollIntoViewIfNeeded();
+  await checkScreen(page, 'intervals-workout');
+  await button(page, 'Create workout').click();
+  await expect
+    .poll(async () => (await admin.get(`/boxes/${box.id}/workouts`)).items)
+    .toMatchObject([{ format: 'intervals', blocks: [block(5, work(120, 'Row'), rest(90))] }]);
 });

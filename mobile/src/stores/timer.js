@@ -19,8 +19,11 @@ export const useTimerSettings = personStore('timerSettings', {
 /** Only a plan of blocks shows its score type, so no other keeps the one that a workout gave it. */
 export const withoutWorkout = (config) => (config.blocks ? config : { ...config, scoreType: undefined });
 
-export const rememberTimer = ({ mode, config }) =>
+/** A plan takes work to build, so a named one, which can be had again, does not replace the athlete's own. */
+export const rememberTimer = ({ mode, config, title }) => {
+  if (title && mode === 'intervals') return;
   useTimerSettings.setState(({ configs }) => ({ mode, configs: { ...configs, [mode]: withoutWorkout(config) } }));
+};
 
 const countRepsByRound = ({ run, cuesPassed }) => {
   const { reps, ...kept } = run ?? {};

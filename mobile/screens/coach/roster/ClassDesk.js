@@ -29,12 +29,12 @@ const SHEETS = {
 };
 
 /** A class whose roster has loaded. All that it shows shares one `desk`, whose `rows` have the results of one `part`. */
-const ClassDesk = ({ session, rows: roster, onRefresh }) => {
+const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
   const { t } = useTranslation();
   const [chosenView, setView] = useState('roster');
   const [sheet, setSheet] = useState(null);
   const draft = useDraft(session);
-  const [part, setPartId] = useScoredPart(session, draft);
+  const [part, setPartId] = useScoredPart(session, draft, firstPartId);
   const rows = roster.map((row) => rowOfPart(part, row));
   const scoring = useScoring(part, rows, draft);
   const move = useMove(session, rows, scoring);

@@ -7,7 +7,7 @@ import ClassDesk from './ClassDesk';
 
 const isMissing = ({ data, error }) => !data || isGone(error);
 
-const Roster = ({ sessionId }) => {
+const Roster = ({ sessionId, workoutId }) => {
   const { t } = useTranslation();
   const session = useClass(sessionId);
   const { query, rows } = useRoster(sessionId, session.data?.workoutId);
@@ -20,10 +20,16 @@ const Roster = ({ sessionId }) => {
     );
   }
   return (
-    <ClassDesk session={session.data} rows={rows} onRefresh={() => Promise.all([query.refetch(), session.refetch()])} />
+    <ClassDesk
+      key={workoutId}
+      firstPartId={workoutId}
+      session={session.data}
+      rows={rows}
+      onRefresh={() => Promise.all([query.refetch(), session.refetch()])}
+    />
   );
 };
 
-const RosterScreen = ({ route: { params } }) => <Roster key={params.sessionId} sessionId={params.sessionId} />;
+const RosterScreen = ({ route: { params } }) => <Roster key={params.sessionId} {...params} />;
 
 export default RosterScreen;

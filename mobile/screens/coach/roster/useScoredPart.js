@@ -3,9 +3,9 @@ import { partOf, usualMain } from '@kettlehour/rules/parts';
 import { isScored } from '@kettlehour/rules/scores';
 import { useState } from 'react';
 
-/** The `partOf` whose results the roster shows, and its setter. It starts where a draft was left, or on the main one. */
-const useScoredPart = (session, draft) => {
-  const [chosenId, choose] = useState(null);
+/** The `partOf` whose results show, and its setter. It starts on `firstId`, where a draft was left, or on the main one. */
+const useScoredPart = (session, draft, firstId) => {
+  const [chosenId, choose] = useState(firstId);
   const scored = session.parts.filter(isScored);
   const drafted =
     !chosenId && scored.find(({ id }) => openEntries(draft.entries).some(({ workoutId }) => workoutId === id));

@@ -84,7 +84,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
 
   const handleSettled = () => {
     const { data: config } = schema.safeParse(form.getValues());
-    if (config) rememberTimer({ mode, config });
+    if (config) rememberTimer({ mode, config, title });
   };
 
   useEffect(() => {
@@ -139,7 +139,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
           <ChosenWorkout {...chosen} onPart={(id) => setFollowedClass(follow(linked.id, id))} onRemove={handleRemove} />
         )}
         <ModeGrid value={mode} onChange={(other) => choose(lastTimerOf(other))} />
-        <TimerFields form={form} schema={schema} mode={mode} onSettled={handleSettled} />
+        <TimerFields form={form} schema={schema} mode={mode} title={title} onSettled={handleSettled} />
         <QuickTimers onClass={(id) => setFollowedClass(follow(id))} onTimer={choose} onWorkout={chooseWorkout} />
         <CueSettings />
       </Scroller>
