@@ -55,7 +55,7 @@ export const followMainSwaps = (db, swaps) => db.run`
 
 /** Unlinks the sessions `t` that `which` picks from their classes, whose scores become their own. */
 export const makeSolo = (db, which) =>
-  db.run`UPDATE timer_sessions t SET result = ${SOLO_RESULT}, session_id = NULL WHERE ${which}`;
+  db.run`UPDATE timer_sessions t SET result = ${SOLO_RESULT}, session_id = NULL, workout_id = NULL WHERE ${which}`;
 
 export const deleteTimerSession = (db, userId, id) =>
   db.run`DELETE FROM timer_sessions WHERE user_id = ${userId} AND id = ${id}`;
