@@ -1,4 +1,5 @@
 import { needsSpot, withChanges } from '@kettlehour/rules/coaching/roster';
+import { partOf } from '@kettlehour/rules/parts';
 import { Refusal } from '@kettlehour/rules/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
@@ -62,9 +63,9 @@ const takeStep = (session, rows, athlete, { status, result }) => {
     queueStatus(session, row, { ...move, addSpot: needsSpot(rows, CAPACITY, move) });
     return withChanges(rows, [{ athlete, status: move.status, isWalkIn }]);
   }
-  if (status || row.status !== 'checked_in' || !(result ?? row.result)) return rows;
-  queueScore(session, row, result);
-  return withChanges(rows, [{ athlete, result }]);
+  if (status || row.status !== 'checked_in' || !(result ?? row.results[session.workoutId])) return rows;
+  queueScore(partOf(session), row, result);
+  return withChanges(rows, [{ athlete, workoutId: session.workoutId, result }]);
 };
 
 /** What the server holds after a coach has taken `steps` in a full class, while writes met these `fates`. */

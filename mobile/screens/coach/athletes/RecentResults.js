@@ -36,7 +36,7 @@ const RecentResults = ({ results }) => {
               />
             }
             chevron={false}
-            onPress={() => navigation.navigate('Roster', { sessionId })}
+            onPress={() => navigation.navigate('Roster', { sessionId, workoutId })}
           >
             <Column style={styles.score}>
               <Text variant="figure" size={22}>
