@@ -5,8 +5,9 @@ import { after, test } from 'node:test';
 import { anyScoreInput } from '@kettlehour/rules/inputs/results';
 import { addDays } from '@kettlehour/rules/time';
 import { queryOnce } from '../../dev/postgres.js';
-import { at } from '../../test/support/classes.js';
+import { at, readSchedule } from '../../test/support/classes.js';
 import { createClient } from '../../test/support/client.js';
+import { closeDays, reopen } from '../../test/support/closures.js';
 import { PASSWORD } from '../../test/support/people.js';
 import {
   readFixture,
@@ -161,6 +162,15 @@ test('a series can be moved and made longer', async () => {
     items.map(({ start }) => start),
     ['2027-03-02', '2027-03-09', '2027-03-16'].map((date) => at('08:00', date)),
   );
+});
+
+test('a day of that series can be closed and reopened', async () => {
+  const { email, answer } = RELEASED_ANSWERS.reads.find((read) => read.path.includes('/schedule'));
+  const gym = { admin: await signIn(email), box: { id: answer.items[0].boxId } };
+  const closure = await closeDays(gym, '2027-03-02');
+  assert.deepEqual(await readSchedule(gym, gym.admin, closure.from), []);
+  await reopen(gym, closure);
+  assert.equal((await readSchedule(gym, gym.admin, closure.from)).length, 1);
 });
 
 test('a score that was kept with a timer session has its type', async () => {
