@@ -26,6 +26,8 @@ for (const [what, change] of Object.entries({
   'is marked absent': () => setAttendance(gym, seat, 'absent'),
   'deletes the result': () => removeResult(ann, session),
   'corrects it to scaled': () => logResult(ann, session, { scoreSec: 200, rx: false }),
+  'corrects it to a slower time': () => logResult(ann, session, 400),
+  leaves: () => ann.post(`/boxes/${gym.box.id}/leave`, {}),
   'is removed': () => gym.admin.delete(`/boxes/${gym.box.id}/members/${ann.id}`),
   'deletes their account': () => ann.delete('/me', { password: ann.password, boxes: [] }),
 })) {

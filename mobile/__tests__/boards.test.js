@@ -75,7 +75,16 @@ test('a hidden result brings no card and no filter, and one that is withdrawn le
 
   await act(() => ann.api.boxes.setOptIns(gym.box.id, { leaderboardOptIn: false }));
   expect(await screen.findByText('No results yet — be first')).toBeOnTheScreen();
-  expect(dropdown('Division')).toBeNull();
+});
+
+test("a box's first division is chosen from Boards", async () => {
+  await train(gym.member, early, 400);
+  await openBoards();
+  await screen.findByText('Fran');
+  await filterBy('Division', 'Men');
+  expect(await screen.findByText('No results here')).toBeOnTheScreen();
+  await tap('Rank me under Men');
+  expect(await screen.findByRole('button', { name: /^Fran/ })).toHaveTextContent(/You6:40/);
 });
 
 test('the records open in the chosen division, and follow a new one live', async () => {

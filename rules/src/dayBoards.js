@@ -1,4 +1,4 @@
-import { divisionsAmong, isInDivision } from './divisions.js';
+import { isInDivision } from './divisions.js';
 import { boardFor, summaryFor } from './leaderboard.js';
 import { compareScores, isScored } from './scores.js';
 
@@ -26,9 +26,9 @@ const inBrief = ({ id, type, start, durationMin }) => ({ id, type, start, durati
 const classesWith = (workout, classes, { sessionId }) =>
   classes.filter(({ id, workoutIds }) => workoutIds.includes(workout.id) && (!sessionId || id === sessionId));
 
-const choicesFor = (results, classes) => {
+const scoredAmong = (classes, results) => {
   const scoredIds = new Set(results.map(({ sessionId }) => sessionId));
-  return { divisions: divisionsAmong(results), classes: classes.filter(({ id }) => scoredIds.has(id)).map(inBrief) };
+  return classes.filter(({ id }) => scoredIds.has(id)).map(inBrief);
 };
 
 /** The scored ones: main workouts first, each in the order of its first class. */
@@ -37,14 +37,14 @@ const workoutsInOrder = ({ classes, workouts }) => {
   return workouts.filter(isScored).sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
 };
 
-/** The whole day's board of `filter.workoutId`, or else of its first workout, with the `choices` to filter it by. */
+/** The whole day's board of `filter.workoutId`, or else of its first workout, with the `scoredClasses` to filter by. */
 export const dayBoardFor = (viewerId, day, filter) => {
   const workout = workoutsInOrder(day).find(({ id }) => id === (filter.workoutId ?? id));
   const results = visibleTo(viewerId, day.results).filter(({ workoutId }) => workoutId === workout?.id);
   return {
     ...boardFor(viewerId, rankedIn(results, filter), workout),
     workout: workout ?? null,
-    choices: choicesFor(results, day.classes),
+    scoredClasses: scoredAmong(day.classes, results),
   };
 };
 
@@ -60,6 +60,6 @@ export const dayBoardsFor = (viewerId, day, filter) => {
     items: workoutsInOrder(day)
       .map(summarise)
       .filter(({ resultCount }) => resultCount > 0),
-    choices: choicesFor(results, day.classes),
+    scoredClasses: scoredAmong(day.classes, results),
   };
 };

@@ -6,9 +6,6 @@ export const byDivision = (valueOf) => Object.fromEntries(DIVISIONS.map((divisio
 /** With no `division`, everyone is. */
 export const isInDivision = (row, division) => !division || row.division === division;
 
-/** Those that any of `rows` is in. */
-export const divisionsAmong = (rows) => DIVISIONS.filter((division) => rows.some((row) => row.division === division));
-
 /** The workout as it measures someone of `division`: by that division's bands, or else by its own. */
 export const withBandsOf = (workout, division) => {
   const bands = workout.divisionBands?.[division];

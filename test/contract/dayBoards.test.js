@@ -64,14 +64,13 @@ describeContract("The day's board", (backend) => {
     await train(gym, cy, early, { workoutId: squat.id, sets: [lifted(5, 100)] });
 
     const seenBy = async (person) => {
-      const { items, choices } = await readDayBoards(gym, person);
+      const { items, scoredClasses } = await readDayBoards(gym, person);
       const cards = items.map(({ workout, resultCount }) => `${workout.title} ${resultCount}`);
-      return [cards, choices.divisions, choices.classes.map(({ id }) => id)];
+      return [cards, scoredClasses.map(({ id }) => id)];
     };
-    assert.deepEqual(await seenBy(gym.admin), [['Back Squat 2'], ['men'], [early.id]]);
+    assert.deepEqual(await seenBy(gym.admin), [['Back Squat 2'], [early.id]]);
     assert.deepEqual(await seenBy(ann), [
       ['Fran 1', 'Back Squat 2'],
-      ['women', 'men'],
       [early.id, late.id],
     ]);
     assert.deepEqual(await dayLines(gym, ann, { workoutId: squat.id }), ['1 Cy 100 kg', '2 Bo 220 lb']);
@@ -92,10 +91,9 @@ describeContract("The day's board", (backend) => {
 
     assert.deepEqual(await recordLines(gym), ['Fran Cy 4:50', 'Back Squat Ann 100 kg']);
     assert.deepEqual(await recordLines(gym, { division: 'men' }), ['Back Squat Bo 220 lb']);
-    const { items, choices } = await readRecords(gym, { division: 'women' });
+    const { items } = await readRecords(gym, { division: 'women' });
     const athlete = { id: ann.id, name: 'Ann', photoUrl: null };
     assert.deepEqual(items[0], { movement: items[0].movement, athlete, score: timeScore(300), date: '2027-03-01' });
-    assert.deepEqual(choices, { divisions: ['women', 'men'] });
     assert.deepEqual(await recordLines(await backend.openGym()), []);
   });
 
@@ -107,7 +105,7 @@ describeContract("The day's board", (backend) => {
       items: [],
       mine: null,
       workout: null,
-      choices: { divisions: [], classes: [] },
+      scoredClasses: [],
     });
   });
 });

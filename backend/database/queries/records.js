@@ -44,24 +44,23 @@ const firstBest = (boxId, after) => sql`
   ORDER BY movement_id, division, standing, starts_at, arrival LIMIT 1`;
 
 /**
- * The `records` of a division or of everyone, and the `divisions` that hold any. It steps through the index from each
- * movement and division to the next, so a longer history costs nothing.
+ * Of a division or of everyone. It steps through the index from each movement and division to the next, so a longer
+ * history costs nothing.
  */
-export const findRecords = (db, boxId, division) => db.one`
+export const listRecords = (db, boxId, division) => db.all`
   WITH RECURSIVE leader AS (
     (${firstBest(boxId, sql``)})
     UNION ALL SELECT next.* FROM leader,
       LATERAL (${firstBest(boxId, sql`AND (movement_id, division) > (leader.movement_id, leader.division)`)}) next
   )
-  SELECT ${jsonList(sql`SELECT DISTINCT division FROM leader`)} AS divisions, ${jsonList(sql`
-    SELECT (SELECT json_build_object('id', id, 'name', name) FROM movements WHERE id = best.movement_id) AS movement,
-      r.*, iso(best.starts_at) AS start
-    FROM (
-      SELECT DISTINCT ON (movement_id) * FROM leader ${division ? sql`WHERE division = ${division}` : sql``}
-      ORDER BY movement_id, standing, starts_at, arrival) best,
-      LATERAL (
-        SELECT ${SCORE} AS score, (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete
-        FROM results r WHERE r.id = best.result_id OFFSET 0) r`)} AS records`;
+  SELECT (SELECT json_build_object('id', id, 'name', name) FROM movements WHERE id = best.movement_id) AS movement,
+    r.*, best.starts_at AS start
+  FROM (
+    SELECT DISTINCT ON (movement_id) * FROM leader ${division ? sql`WHERE division = ${division}` : sql``}
+    ORDER BY movement_id, standing, starts_at, arrival) best,
+    LATERAL (
+      SELECT ${SCORE} AS score, (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete
+      FROM results r WHERE r.id = best.result_id OFFSET 0) r`;
 
 export const listClassesScoring = async (db, workoutId) =>
   (await db.all`SELECT DISTINCT session_id FROM results WHERE workout_id = ${workoutId}`).map(

@@ -3,8 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRead } from './server';
 
 /**
- * The `query` of a board under `filter`, and what is the same under any: its `choices` and its `workout`. Those come
- * from another filter's answer while this one loads, so that the controls stay where they are.
+ * The `query` of a board under `filter`, and what is the same under any: its `scoredClasses` and `workout`. Those
+ * come from another filter's answer while this one loads, so that the controls stay where they are.
  */
 const useFiltered = (key, filter, read) => {
   const queryClient = useQueryClient();
@@ -12,8 +12,8 @@ const useFiltered = (key, filter, read) => {
   const answered = () =>
     queryClient.getQueryData(key) ??
     queryClient.getQueriesData({ queryKey: [...key, {}] }).find(([, data]) => data)?.[1];
-  const { choices, workout } = query.data ?? answered() ?? {};
-  return { query, choices, workout };
+  const { scoredClasses, workout } = query.data ?? answered() ?? {};
+  return { query, scoredClasses, workout };
 };
 
 export const useDayBoards = (boxId, date, filter) =>

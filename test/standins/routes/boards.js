@@ -1,6 +1,6 @@
 import { byId } from '@kettlehour/rules/booking/decide';
 import { dayBoardFor, dayBoardsFor } from '@kettlehour/rules/dayBoards';
-import { divisionsAmong, isInDivision } from '@kettlehour/rules/divisions';
+import { isInDivision } from '@kettlehour/rules/divisions';
 import { dayBoardQuery, dayBoardsQuery, recordsQuery } from '@kettlehour/rules/inputs/boards';
 import { compareText, groupBy } from '@kettlehour/rules/lists';
 import { classBestsOf, recordWorkouts, sortRecords } from '@kettlehour/rules/records';
@@ -28,7 +28,7 @@ const showRecords = ({ world, box, query }) => {
     athlete: best.athlete,
     date: dateIn(best.start, box.timeZone),
   }));
-  return { items: sortRecords(records), choices: { divisions: divisionsAmong(bests) } };
+  return { items: sortRecords(records) };
 };
 
 export default {

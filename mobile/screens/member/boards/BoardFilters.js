@@ -20,8 +20,8 @@ const DivisionOffer = ({ division }) => {
   );
 };
 
-/** Only the filters that `choices` give a use, with `children` at the end of their line. */
-const BoardFilters = ({ choices: { divisions, classes = [] } = { divisions: [] }, filter, onChange, children }) => {
+/** Filters by division, and by class if there are several `classes`. `children` end their line. */
+const BoardFilters = ({ classes = [], filter, onChange, children }) => {
   const { t } = useTranslation();
   const { box } = useMe();
   const { division, sessionId } = filter;
@@ -44,20 +44,17 @@ const BoardFilters = ({ choices: { divisions, classes = [] } = { divisions: [] }
   if (sessionId && !classes.some(({ id }) => id === sessionId)) {
     classOptions.push({ value: sessionId, title: t('boards.filters.sessionId.one') });
   }
-  const hasDivisions = Boolean(division) || divisions.length > 0;
   const hasClasses = Boolean(sessionId) || classes.length > 1;
 
   return (
     <>
-      {(hasDivisions || hasClasses || children) && (
-        <Row gap={6} style={styles.line}>
-          <Row gap={6} style={styles.filters}>
-            {hasDivisions && dropdown('division', divisionOptions)}
-            {hasClasses && dropdown('sessionId', classOptions)}
-          </Row>
-          {children}
+      <Row gap={6} style={styles.line}>
+        <Row gap={6} style={styles.filters}>
+          {dropdown('division', divisionOptions)}
+          {hasClasses && dropdown('sessionId', classOptions)}
         </Row>
-      )}
+        {children}
+      </Row>
       {division && !box.division && <DivisionOffer division={division} />}
     </>
   );

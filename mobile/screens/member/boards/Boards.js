@@ -19,7 +19,7 @@ const Boards = ({ listStyle }) => {
   const [filter, setFilter] = useState({});
   const date = picked ?? today;
   const { division } = filter;
-  const { query, choices } = useDayBoards(box.id, date, filter);
+  const { query, scoredClasses } = useDayBoards(box.id, date, filter);
 
   const handleDate = (chosen) => {
     setPicked(chosen);
@@ -42,7 +42,7 @@ const Boards = ({ listStyle }) => {
       header={
         <>
           <DayStrip date={date} onChange={handleDate} />
-          <BoardFilters choices={choices} filter={filter} onChange={setFilter}>
+          <BoardFilters classes={scoredClasses} filter={filter} onChange={setFilter}>
             <Link title={t('boards.records.link')} onPress={() => navigate('Records', { division })} />
           </BoardFilters>
           <WaitingResults date={date} query={query} />

@@ -22,7 +22,7 @@ const DayBoardScreen = ({ navigation, route }) => {
   const { box } = useMe();
   const online = useOnline();
   const isNarrow = useIsNarrow();
-  const { query, choices, workout } = useDayBoard(box.id, date, workoutId, filter);
+  const { query, scoredClasses, workout } = useDayBoard(box.id, date, workoutId, filter);
   const { items = [], mine } = query.data ?? {};
   const openOwn = (screen) => navigation.navigate(screen, { sessionId: mine.sessionId, workoutId });
 
@@ -40,7 +40,7 @@ const DayBoardScreen = ({ navigation, route }) => {
         onRefresh={query.refetch}
         header={
           <>
-            <BoardFilters choices={choices} filter={filter} onChange={navigation.setParams}>
+            <BoardFilters classes={scoredClasses} filter={filter} onChange={navigation.setParams}>
               {mine && <Link title={t('boards.myClass')} onPress={() => openOwn('Leaderboard')} />}
             </BoardFilters>
             <WaitingResults date={date} query={query} />

@@ -41,7 +41,7 @@ const RecordRow = ({ record: { movement, athlete, date, score } }) => {
 const RecordsScreen = ({ navigation, route }) => {
   const filter = { division: route.params?.division };
   const { t } = useTranslation();
-  const { query, choices } = useRecords(useMe().box.id, filter);
+  const { query } = useRecords(useMe().box.id, filter);
 
   const renderGroup = ([group, records]) => (
     <Fragment key={group}>
@@ -68,7 +68,7 @@ const RecordsScreen = ({ navigation, route }) => {
 
   return (
     <Page title={t('boards.records.title')} onRefresh={query.refetch}>
-      <BoardFilters choices={choices} filter={filter} onChange={navigation.setParams} />
+      <BoardFilters filter={filter} onChange={navigation.setParams} />
       <Loaded query={query}>{renderRecords}</Loaded>
     </Page>
   );
