@@ -127,6 +127,9 @@ test("every read that one morning's changes alter is told to the phone that show
   for (const workoutId of workoutIds) await follow(() => admin.patch(`/classes/${past.id}`, { workoutId }));
   await follow(() => admin.patch(`/classes/${past.id}`, { type: 'Strength' }));
   await follow(() => createClass(gym, { start: at('01:00') }));
+  const { id: workoutId } = await createWorkout(gym);
+  await admin.patch(`/classes/${next.id}`, { workoutId });
+  await follow(() => coach.post(`/workouts/${workoutId}/day-change`, { date: MONDAY, title: 'Heavy Fran' }));
   await follow(() => admin.patch(`/memberships/${ann.membership.id}`, { classesLeft: 2 }));
   await follow(() => admin.patch(`/plans/${ann.membership.planId}`, { priceMinor: 16000 }));
   const renewal = await follow(() => renew(gym, ann.membership));
@@ -145,6 +148,7 @@ test("every read that one morning's changes alter is told to the phone that show
   await follow(() => ann.put(`/movements/${movement.id}`, { ...movement, name: 'Prowler' }));
 
   await book(ann, await createClass(gym, { start: at('18:00', '2027-03-02') }));
+  await follow(() => coach.post(`${boxPath}/programming/copy`, { from: MONDAY, to: '2027-03-02', days: 1 }));
   const closure = await follow(() => closeDays(gym, '2027-03-02'));
   await follow(() => reopen(gym, closure));
   for (const tell of [() => tellBox(gym, 'New rowers'), () => tellClass(admin, next, 'Bring a rope')]) {

@@ -2,11 +2,10 @@ import { startsWithin } from '@kettlehour/rules/classTimes';
 import { planCopy, programmingOf } from '@kettlehour/rules/programming';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { addDays } from '@kettlehour/rules/time';
-import { listDraftedParts } from '../database/queries/drafts.js';
 import { findProgramming } from '../database/queries/programming.js';
-import { listClassScores } from '../database/queries/results.js';
 import { withToken } from '../secrets.js';
 import { runClassChanges } from '../services/classChanges.js';
+import { listPartScores } from '../services/parts.js';
 
 const findDays = (db, box, first, days) =>
   findProgramming(db, box.id, startsWithin(first, addDays(first, days - 1), box.timeZone));
@@ -18,8 +17,7 @@ export const showProgramming = async ({ db, box, query }) => {
 
 const decideCopy = async (db, box, copy) => {
   const [source, target] = await Promise.all([copy.from, copy.to].map((first) => findDays(db, box, first, copy.days)));
-  const ids = target.classes.map(({ id }) => id);
-  const scores = (await Promise.all([listClassScores(db, ids), listDraftedParts(db, ids)])).flat();
+  const scores = await listPartScores(db, target.classes);
   const plan = planCopy({ source, target, scores }, copy, box.timeZone);
   return { edits: plan.edits, impact: { ...plan.impact, token: withToken(plan).token } };
 };

@@ -3,7 +3,7 @@ import { aboutClasses, SUBJECTS } from '@kettlehour/rules/events';
 import { withChanges } from '@kettlehour/rules/inputs/changes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { removalOf } from '@kettlehour/rules/parts';
-import { requireAsSeen } from '@kettlehour/rules/programming';
+import { planDaySwap, requireAsSeen } from '@kettlehour/rules/programming';
 import { badInput, notFound } from '@kettlehour/rules/refusal';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { epochMs } from '@kettlehour/rules/time';
@@ -23,9 +23,10 @@ import {
 } from '../database/queries/workouts.js';
 import { pageOf } from '../paging.js';
 import { announceWorkoutEdit } from '../services/announcements.js';
+import { runClassChanges } from '../services/classChanges.js';
 import { withParts } from '../services/classChoices.js';
 import { logWorkoutEdit } from '../services/logbook.js';
-import { putOnClasses } from '../services/parts.js';
+import { listPartScores, putOnClasses } from '../services/parts.js';
 import { syncRecords } from '../services/records.js';
 
 const PAGE_SIZE = 30;
@@ -63,8 +64,16 @@ const decideEdit = async ({ tx, box, params, body }) => {
 };
 
 export const previewWorkoutChange = async (call) => {
-  const [{ impact }, classes] = await Promise.all([decideEdit(call), listClassesWithWorkout(call.tx, call.params.id)]);
-  return { ...impact, days: aboutClasses(classes, call.box.timeZone).dates.length };
+  const { tx, box, params } = call;
+  const [{ impact }, classes] = await Promise.all([decideEdit(call), listClassesWithWorkout(tx, params.id)]);
+  const scores = (await listPartScores(tx, classes)).filter(({ workoutId }) => workoutId === params.id);
+  const scoredIds = new Set(scores.map(({ sessionId }) => sessionId));
+  const datesOf = (some) => aboutClasses(some, box.timeZone).dates;
+  return {
+    ...impact,
+    days: datesOf(classes).length,
+    scoredDates: datesOf(classes.filter(({ id }) => scoredIds.has(id))),
+  };
 };
 
 export const changeWorkout = async (call) => {
@@ -76,6 +85,17 @@ export const changeWorkout = async (call) => {
   await syncRecords(tx, { sessionIds: await listClassesScoring(tx, workout.id) });
   await announceWorkoutEdit(tx, box, workout.id);
   return workout;
+};
+
+export const changeWorkoutForDay = async ({ tx, box, params, body }) => {
+  const [current, classes] = await Promise.all([
+    findWorkout(tx, box.id, params.id),
+    listClassesBetween(tx, box.id, startsWithin(body.date, body.date, box.timeZone)),
+  ]);
+  const copy = await createWorkout({ tx, box, body: withChanges(workoutInput, current, body, 'workout') });
+  const edits = planDaySwap(classes, await listPartScores(tx, classes), { from: params.id, to: copy.id });
+  await runClassChanges(tx, { boxId: box.id, edits });
+  return copy;
 };
 
 export const deleteWorkout = async ({ tx, box, params, now }) => {

@@ -1,9 +1,11 @@
 import { changesInput } from '@kettlehour/rules/inputs/changes';
 import { dayWorkoutInput } from '@kettlehour/rules/inputs/classes';
 import { optional, paragraph, whole } from '@kettlehour/rules/inputs/fields';
+import { dayChangeInput } from '@kettlehour/rules/inputs/programming';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import {
   changeWorkout,
+  changeWorkoutForDay,
   createWorkout,
   deleteWorkout,
   previewWorkoutChange,
@@ -23,6 +25,7 @@ export default {
   'GET /workouts/:id': { access: workoutStaff, handle: showWorkout },
   'PATCH /workouts/:id': { access: workoutStaff, body: changesInput, handle: changeWorkout },
   'POST /workouts/:id/change-impact': { access: workoutStaff, body: changesInput, handle: previewWorkoutChange },
+  'POST /workouts/:id/day-change': { access: workoutStaff, body: dayChangeInput, handle: changeWorkoutForDay },
   'DELETE /workouts/:id': { access: workoutStaff, handle: deleteWorkout },
   'PUT /boxes/:id/day-workout': { access: staff(), body: dayWorkoutInput, handle: setDayWorkout },
 };

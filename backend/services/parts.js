@@ -4,18 +4,22 @@ import { listClassScores } from '../database/queries/results.js';
 import { runClassChanges } from './classChanges.js';
 import { loadChoices } from './classChoices.js';
 
+/** The results of these classes, posted or still in a draft, each with its `sessionId` and `workoutId`. */
+export const listPartScores = async (db, classes) => {
+  const ids = classes.map(({ id }) => id);
+  return (await Promise.all([listClassScores(db, ids), listDraftedParts(db, ids)])).flat();
+};
+
 /**
  * Gives each class the workouts that `changeOf(session)` names. One that would lose a part with results, posted or still
  * in a draft, stays as it is. Gives the number of those.
  */
 export const putOnClasses = async (tx, boxId, classes, changeOf) => {
-  const ids = classes.map(({ id }) => id);
-  const [workouts, ...scores] = await Promise.all([
+  const [workouts, scores] = await Promise.all([
     loadChoices(tx, boxId, { classes, changes: classes.map(changeOf) }),
-    listClassScores(tx, ids),
-    listDraftedParts(tx, ids),
+    listPartScores(tx, classes),
   ]);
-  const { edits, kept } = planParts(classes, changeOf, { workouts, scores: scores.flat() });
+  const { edits, kept } = planParts(classes, changeOf, { workouts, scores });
   await runClassChanges(tx, { boxId, edits });
   return kept;
 };

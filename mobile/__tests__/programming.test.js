@@ -1,5 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { at, MONDAY } from '../../test/support/classes';
+import { BACK_SQUAT } from '../../test/support/parts';
 import { createGym, openApp, pass, tap, type } from './support';
 
 const TUESDAY = '2027-03-02';
@@ -69,10 +71,32 @@ test("arranging a day does not undo another coach's change unasked", async () =>
   expect(programmed()[0]).toBe('Cindy,Grace');
 });
 
+test('the library tells lifts of one title apart by their sets', async () => {
+  for (const percent of [75, 80])
+    await gym.addWorkout(null, { ...BACK_SQUAT, sets: Array(5).fill({ reps: 5, percent }) });
+  await openWeek();
+  await tap('Library', { role: 'tab' });
+  for (const sets of [/^5 × 5 at 75%/, /^5 × 5 at 80%/]) expect(await screen.findByText(sets)).toBeOnTheScreen();
+});
+
+test('a link that starts with www opens, and a missing space makes none', async () => {
+  const { id: workoutId } = await gym.addWorkout('Fran', { description: 'No rest.no kipping: www.example.com/fran.' });
+  const { id: sessionId } = await gym.addClass('07:00', { workoutId });
+  Linking.openURL.mockReset().mockResolvedValue();
+  await openApp(gym, { open: ['ClassDetail', { sessionId }] });
+  await tap(/example/, { role: 'link' });
+  expect(Linking.openURL.mock.calls).toEqual([['https://www.example.com/fran']]);
+  expect(screen.queryByRole('link', { name: /rest/ })).toBeNull();
+});
+
 describe('editing a part from the week', () => {
-  const rename = async (days) => {
+  const changeForDay = jest.fn(({ body }) => body);
+  beforeEach(() => changeForDay.mockClear());
+
+  const rename = async (impact) => {
     await openWeek({
-      'POST /workouts/:id/change-impact': { results: 0, days, token: 'seen' },
+      'POST /workouts/:id/change-impact': { results: 0, scoredDates: [], token: 'seen', ...impact },
+      'POST /workouts/:id/day-change': changeForDay,
       'PATCH /workouts/:id': ({ body }) => Object.assign(gym.world.workouts[0], body),
     });
     await tap('Edit Grace');
@@ -82,15 +106,23 @@ describe('editing a part from the week', () => {
   const library = () => gym.world.workouts.map(({ title }) => title);
 
   test('changes the workout itself when no other day has it', async () => {
-    await rename(1);
+    await rename({ days: 1 });
     expect(library()).toEqual(['Heavy Grace', 'Cindy']);
   });
 
-  test('leaves other days as they are, and keeps the part the main one', async () => {
-    await rename(3);
-    expect(screen.getByText(/^2 other days have it too/)).toBeOnTheScreen();
+  test('leaves other days as they are', async () => {
+    await rename({ days: 3, results: 4, scoredDates: ['2027-02-22'] });
+    expect(screen.getByText(/2 other days keep it as it is/)).toBeOnTheScreen();
     await tap('Change');
-    expect(library()).toEqual(['Grace', 'Cindy', 'Heavy Grace']);
-    expect([programmed()[0], titleOf(gym.world.classes[0].workoutId)]).toEqual(['Heavy Grace,Cindy', 'Heavy Grace']);
+    expect(changeForDay.mock.calls.map(([{ body }]) => body)).toEqual([{ title: 'Heavy Grace', date: MONDAY }]);
+    expect(library()).toEqual(['Grace', 'Cindy']);
+  });
+
+  test('says that other days change too once this one has results', async () => {
+    await rename({ days: 3, results: 4, scoredDates: [MONDAY] });
+    expect(screen.getByText(/2 other days change too. 4 logged results/)).toBeOnTheScreen();
+    await tap('Change');
+    expect(changeForDay).not.toHaveBeenCalled();
+    expect(library()).toEqual(['Heavy Grace', 'Cindy']);
   });
 });

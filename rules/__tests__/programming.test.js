@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { copyInput } from '../src/inputs/programming.js';
 import { compareText } from '../src/lists.js';
-import { planCopy, programmingOf, requireAsSeen } from '../src/programming.js';
+import { planCopy, planDaySwap, programmingOf, requireAsSeen } from '../src/programming.js';
 import { parseInput } from '../src/refusal.js';
 import { addDays, instantAt } from '../src/time.js';
 
@@ -157,4 +157,21 @@ test('a repeated copy changes nothing', () => {
     fc.property(anyWeeks, ({ after, editsOf }) => assert.deepEqual(editsOf(after), [])),
     SEEDED,
   );
+});
+
+test("a day's swap changes one part of the classes that have it, and nothing else", () => {
+  const swap = { from: 'Fran', to: 'Heavy Fran' };
+  const anyDay = fc.array(fc.shuffledSubarray(WORKOUTS.map(({ id }) => id)), { maxLength: 6 });
+  fc.assert(
+    fc.property(anyDay, (lists) => {
+      const classes = [['Fran'], ...lists].map((ids, hour) => held(MONDAY, `1${hour}:00`, ids));
+      const holders = classes.filter(({ workoutIds }) => workoutIds.includes('Fran'));
+      const before = JSON.stringify(holders, ['id', 'workoutIds', 'workoutId']);
+      const edits = planDaySwap(classes, [{ workoutId: 'Squat' }], swap);
+      assert.deepEqual(edits, JSON.parse(before.replaceAll('Fran', 'Heavy Fran')));
+      assert.throws(() => planDaySwap(classes, [{ workoutId: 'Fran' }], swap), { code: 'part_has_results' });
+    }),
+    SEEDED,
+  );
+  assert.throws(() => planDaySwap([held(MONDAY, '07:00', ['Cindy'])], [], swap), { code: 'day_changed' });
 });

@@ -32,15 +32,34 @@ export const programmingOf = (classes, timeZone) =>
     versions: versionsOf(alike, timeZone),
   }));
 
+const dayChanged = () =>
+  ruleRefusal('day_changed', "Someone has just changed this day's workouts. Check them and try again");
+
 /** Refuses a change to one day's `classes` of a type whose usual parts are no longer the `seenIds` that it started from. */
 export const requireAsSeen = (classes, { seenIds, workoutIds }, timeZone) => {
   const inOrder = [...classes].sort(
     (one, other) => compareText(one.start, other.start) || compareText(one.id, other.id),
   );
   const usual = String(versionsOf(inOrder, timeZone)[0]?.workoutIds ?? []);
-  if (seenIds && usual !== String(seenIds) && usual !== String(workoutIds)) {
-    throw ruleRefusal('day_changed', "Someone has just changed this day's workouts. Check them and try again");
+  if (seenIds && usual !== String(seenIds) && usual !== String(workoutIds)) throw dayChanged();
+};
+
+/**
+ * The edits that put workout `to` in the place of `from` in one day's `classes`. With any `scores` in it, some classes
+ * would have to keep it, and the day's board would fall in two.
+ */
+export const planDaySwap = (classes, scores, { from, to }) => {
+  const holders = classes.filter(({ workoutIds }) => workoutIds.includes(from));
+  if (holders.length === 0) throw dayChanged();
+  if (scores.some(({ workoutId }) => workoutId === from)) {
+    throw ruleRefusal('part_has_results', 'This day now has results in it, so it cannot change for this day alone');
   }
+  const swap = (id) => (id === from ? to : id);
+  return holders.map(({ id, workoutIds, workoutId }) => ({
+    id,
+    workoutIds: workoutIds.map(swap),
+    workoutId: swap(workoutId),
+  }));
 };
 
 /**

@@ -104,6 +104,13 @@ export default {
   'GET /workouts/:id': { allow: 'staff', request: onWorkout() },
   'PATCH /workouts/:id': { allow: 'staff', request: onWorkout(WORKOUT) },
   'POST /workouts/:id/change-impact': { allow: 'staff', request: onWorkout(WORKOUT) },
+  'POST /workouts/:id/day-change': {
+    allow: 'staff',
+    request: async (gym) => {
+      const { workoutId: id } = await createClass(gym, await twoParts(gym));
+      return { params: { id }, body: { ...WORKOUT, date: MONDAY } };
+    },
+  },
   'DELETE /workouts/:id': { allow: 'staff', request: onWorkout() },
   'PUT /boxes/:id/day-workout': {
     allow: 'staff',

@@ -3,13 +3,15 @@ import { StyleSheet } from 'react-native';
 import { openLink } from '../../src/utils/openLink';
 import Text from './Text';
 
-const WEB_ADDRESS = /https?:\/\//i;
+const WEB_ADDRESS = /https?:\/\/|www\./i;
 
-const linkify = new LinkifyIt();
+const linkify = new LinkifyIt({ fuzzyLink: true });
+
+// A bare "rest.no" is a missing space more often than an address.
+const isWebAddress = ({ raw }) => raw.search(WEB_ADDRESS) === 0;
 
 // Its first search compiles large patterns, which most texts have no need of.
-const linksIn = (text) =>
-  (WEB_ADDRESS.test(text) ? (linkify.match(text) ?? []) : []).filter(({ schema }) => schema.startsWith('http'));
+const linksIn = (text) => (WEB_ADDRESS.test(text) ? (linkify.match(text) ?? []) : []).filter(isWebAddress);
 
 /** Someone's text, in which web addresses open. */
 const LinkedText = ({ children: text }) => {
@@ -24,7 +26,7 @@ const LinkedText = ({ children: text }) => {
           role="link"
           tone="highlight"
           style={styles.link}
-          onPress={() => openLink(schema + raw.slice(schema.length))}
+          onPress={() => openLink((schema || 'https://') + raw.slice(schema.length))}
         >
           {raw}
         </Text>,

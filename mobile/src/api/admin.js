@@ -22,6 +22,7 @@ export default (http) => ({
   deleteClass: (sessionId, reach) => http.delete(`/classes/${sessionId}`, undefined, reach),
   createWorkout: (boxId, workout) => http.post(`/boxes/${boxId}/workouts`, workout),
   changeWorkout: (id, changes) => http.patch(`/workouts/${id}`, changes),
+  changeWorkoutForDay: (id, changes) => http.post(`/workouts/${id}/day-change`, changes),
   workoutChangeImpact: (id, changes) => http.post(`/workouts/${id}/change-impact`, changes),
   deleteWorkout: (id) => http.delete(`/workouts/${id}`),
 });

@@ -60,16 +60,18 @@ export const useSetDayWorkout = () => {
   });
 };
 
-/** With no `workoutId`, `save` makes a new workout. `preview` only gives the impact of an edit. */
+/** With no `workoutId`, `save` makes a new workout. `saveForDay` also takes the `date` that alone changes. */
 export const useWorkoutWrites = (workoutId) => {
   const { box } = useMe();
   const subjects = [SUBJECTS.workouts, ...refreshes];
+  const saving = { refreshes: subjects, onDone: ({ title }) => tell('workoutForm.saved', { title }) };
   return {
     preview: useWrite((api, changes) => api.admin.workoutChangeImpact(workoutId, changes)),
     save: useWrite(
       ({ admin }, fields) => (workoutId ? admin.changeWorkout(workoutId, fields) : admin.createWorkout(box.id, fields)),
-      { refreshes: subjects, onDone: ({ title }) => tell('workoutForm.saved', { title }) },
+      saving,
     ),
+    saveForDay: useWrite((api, changes) => api.admin.changeWorkoutForDay(workoutId, changes), saving),
     remove: useWrite((api) => api.admin.deleteWorkout(workoutId), {
       refreshes: subjects,
       onDone: () => tell('workoutForm.deleted'),

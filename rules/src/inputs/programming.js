@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { daysBetween } from '../time.js';
+import { changesInput } from './changes.js';
 import { date, line, optional, whole } from './fields.js';
 
 export const programmingQuery = z.object({ from: date() });
+
+export const dayChangeInput = changesInput.extend({ date: date() });
 
 // A copy onto its own days would copy something else when repeated.
 export const copyInput = z

@@ -13,51 +13,52 @@ import WorkoutFields from './WorkoutFields';
 import { workoutValues } from './workoutValues';
 
 /**
- * Edits `workout`, or makes a new one. With `putOn`, the body of a day's workouts, it is for that day alone: what is
- * saved takes the place of `workout` among them, or of a null.
+ * Edits `workout`, if possible for its `date` alone, or makes a new one. `putOn` is the body of a day's workouts, with a
+ * null where the new one goes.
  */
 const WorkoutFormScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
-  const { putOn } = params;
+  const { date, putOn } = params;
   const { data: workout = params.workout, error } = useWorkout(params.workout?.id);
   const confirm = useConfirm(workout?.title, isGone(error));
-  const { preview, save, remove } = useWorkoutWrites(workout?.id);
-  const { save: add } = useWorkoutWrites();
+  const { preview, save, saveForDay, remove } = useWorkoutWrites(workout?.id);
   const setDayWorkout = useSetDayWorkout();
 
   const create = async (fields) => {
-    const saved = await add.send(fields);
+    const saved = await save.send(fields);
     if (!putOn) return;
-    const swap = (id) => (id === (workout?.id ?? null) ? saved.id : id);
-    const { workoutIds, workoutId } = putOn;
-    await setDayWorkout.run({
-      ...putOn,
-      workoutIds: workoutIds.map(swap),
-      workoutId: workoutId && swap(workoutId),
-      parts: [saved],
-    });
+    await setDayWorkout.run({ ...putOn, workoutIds: putOn.workoutIds.map((id) => id ?? saved.id), parts: [saved] });
   };
 
-  const mayReachResults = ({ results: count }, isAgain) =>
-    count === 0 ||
-    confirm({
-      title: t(`admin.workoutForm.${isAgain ? 'changeAgainTitle' : 'changeTitle'}`, { title: workout.title, count }),
-      message: t('admin.workoutForm.changeMessage', { count }),
-      yes: t('admin.impact.changeYes'),
-      no: t('admin.impact.no'),
-    });
+  const answers = { yes: t('admin.impact.changeYes'), no: t('admin.impact.no') };
+
+  const mayChangeEverywhere = ({ results: count, days }, isAgain) => {
+    const reached = [
+      date && days > 1 && t('admin.workoutForm.everyDayMessage', { count: days - 1 }),
+      count > 0 && t('admin.workoutForm.changeMessage', { count }),
+    ].filter(Boolean);
+    const question = (isAgain && 'changeAgainTitle') || (date && days > 1 ? 'everyDayTitle' : 'changeTitle');
+    return (
+      reached.length === 0 ||
+      confirm({
+        title: t(`admin.workoutForm.${question}`, { title: workout.title, count }),
+        message: reached.join(' '),
+        ...answers,
+      })
+    );
+  };
 
   const change = async (changes) => {
-    const count = putOn ? (await preview.send({})).days - 1 : 0;
-    if (count < 1) return writeIfAgreed({ preview, write: save }, changes, mayReachResults);
+    const { days, scoredDates } = date ? await preview.send({}) : {};
+    const needsCopy = days > 1 && !scoredDates.includes(date);
+    if (!needsCopy) return writeIfAgreed({ preview, write: save }, changes, mayChangeEverywhere);
     const agreed = await confirm({
       title: t('admin.workoutForm.onlyDayTitle', { title: workout.title }),
-      message: t('admin.workoutForm.onlyDayMessage', { count }),
-      yes: t('admin.impact.changeYes'),
-      no: t('admin.impact.no'),
+      message: t('admin.workoutForm.onlyDayMessage', { count: days - 1 }),
       kind: 'main',
+      ...answers,
     });
-    return agreed && create({ ...workout, ...changes });
+    return agreed && saveForDay.send({ ...changes, date });
   };
 
   const form = useEditForm(workoutFormInput, workoutValues(workout), {

@@ -22,8 +22,8 @@ const DayLine = ({ line: { date, type, classes: count, versions }, week: { worko
   const parts = partsOf(usual);
   const set = usual.times?.length ?? 0;
 
-  const openForm = (choice, workout) =>
-    navigate('AdminWorkoutForm', { workout, putOn: { date, type, seenIds: seenIds ?? workoutIds, ...choice } });
+  const writeNew = (choice) =>
+    navigate('AdminWorkoutForm', { putOn: { date, type, seenIds: seenIds ?? workoutIds, ...choice } });
 
   const handleSave = async (choice) => {
     const isSaved = await run({ date, type, seenIds, ...choice });
@@ -39,7 +39,7 @@ const DayLine = ({ line: { date, type, classes: count, versions }, week: { worko
         detail={t(`admin.workouts.${(set === 0 && 'onNone') || (set < count ? 'onSome' : 'onAll')}`, { set, count })}
         chevron={false}
         disabled={busy}
-        onPress={() => (hasLibrary ? setSeenIds(workoutIds) : openForm({ workoutIds: [null] }))}
+        onPress={() => (hasLibrary ? setSeenIds(workoutIds) : writeNew({ workoutIds: [null] }))}
       >
         {busy ? (
           <Spinner />
@@ -57,7 +57,7 @@ const DayLine = ({ line: { date, type, classes: count, versions }, week: { worko
               workout={part}
               isMain={parts.length > 1 && part.id === workoutId}
               disabled={deletedIds.includes(part.id)}
-              onPress={() => openForm({ workoutIds, workoutId }, part)}
+              onPress={() => navigate('AdminWorkoutForm', { workout: part, date })}
             />
           ))}
           {others.map((version) => (
@@ -77,7 +77,7 @@ const DayLine = ({ line: { date, type, classes: count, versions }, week: { worko
           parts={parts}
           mainId={workoutId}
           onSave={handleSave}
-          onWrite={openForm}
+          onWrite={writeNew}
           onClose={() => setSeenIds(null)}
         >
           <Text variant="detail" tone="inkSoft">

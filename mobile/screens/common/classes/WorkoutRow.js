@@ -1,12 +1,15 @@
+import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
 import { useTranslation } from 'react-i18next';
 import { PanelRow, StatusPill, Text } from '../../../components';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 /** A workout in a list. Other props go to the PanelRow. */
-const WorkoutRow = ({ workout: { title, description, format }, ...row }) => {
+const WorkoutRow = ({ workout: { title, description, format, sets }, ...row }) => {
   const { t } = useTranslation();
-  const work = Boolean(description) && (
+  const summary = joinWithDots(sets && formatPlannedSets(sets), ...description.split('\n'));
+  const work = Boolean(summary) && (
     <Text variant="detail" tone="inkSoft" lines={1}>
-      {description.replace(/\n+/g, ' · ')}
+      {summary}
     </Text>
   );
   return (
