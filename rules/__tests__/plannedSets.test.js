@@ -15,7 +15,7 @@ test('sets are read as people write them', () => {
   assert.equal(setsOf(' '), null);
   for (const [clean, ...typed] of [
     ['5 × 5', '5x5', ' 5 X 5 ', '5*5', '5 sets of 5', '5 sets x 5 reps', '5-5-5-5-5', '５ｘ５'],
-    ['5 × 5 at 75%', '5x5@75', '5x5 75%', '5x5 (75 %)', '5x5 AT 75% of 1RM'],
+    ['5 × 5 at 75%', '5x5@75', '5x5 75%', '5x5, 75%', '5x5, at 75%', '5x5 (75 %)', '5x5 AT 75% of 1RM'],
     ['5 × 5 at 72.5%', '5x5 at 72,5%', '5x5 72,5 %'],
     ['5-3-1', '5/3/1', '5, 3, 1', '5 3 1', '5 – 3 – 1'],
     ['5-5-3-3-1', '2x5, 2x3, 1', '2x5 then 3-3-1'],
@@ -36,7 +36,8 @@ test('sets are read as people write them', () => {
 });
 
 test('what could mean something else is refused at the field', () => {
-  for (const text of ['heavy', '5x', '5x5x5', '5x5 at 70-80%', '5x5 at 100 kg', '0x5', '5x0', '100x5', '2.5', '75%']) {
+  const weights = ['5x5 at 100 kg', '5x5 @ 135', '5x5 100', '5 x 5 60'];
+  for (const text of [...weights, 'heavy', '5x', '5x5x5', '5x5 at 70-80%', '0x5', '5x0', '100x5', '2.5', '75%']) {
     assert.throws(
       () => setsOf(text),
       ({ fields }) => Object.keys(fields).join() === 'sets',

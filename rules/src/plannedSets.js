@@ -7,6 +7,9 @@ const PERCENT = String.raw`\d+(?:\.\d+|,5(?=[%-]|$))?`;
 const PERCENTS = String.raw`${PERCENT}%?(?:(?:-|,(?=[\d.,]+%))${PERCENT}%?)*`;
 const GROUP = new RegExp(String.raw`(?:(\d{1,3})x(\d+)|(\d+(?:[-,]\d+(?![\dx]))*))(?:@(${PERCENTS}))?(?:[,;]|$)`, 'g');
 
+// "5x5 @ 135" is no percentage, and "5x5 60" does not end in a set of 60.
+const MAY_BE_A_WEIGHT = /@(?!100)\d{3}[^%]*$|x\d+,([3-9]\d|\d{3})$/;
+
 /** "5 sets of 5 (75%), then 3 / 1" as "5x5@75%;3-1". */
 const inSymbols = (text) => {
   const words = tidyNumber(text)
@@ -14,10 +17,10 @@ const inSymbols = (text) => {
     .replace(/sets?\s*(of|x|×)|[×*]/g, 'x')
     .replace(/(of\s*)?1\s?rm\b/g, (max, _of, at, all) => (/%\s*$/.test(all.slice(0, at)) ? '' : max))
     .replace(/reps?|rm|[()]/g, ' ')
-    .replace(/at/g, '@')
+    .replace(/,?\s*(at|@)/g, '@')
     .replace(/,?\s*then/g, ';')
     .replace(/[–—/]/g, '-');
-  return (words.includes('@') ? words : words.replace(/(\d)\s+(?=\d[\d.,-]*\s*%)/g, '$1@'))
+  return (words.includes('@') ? words : words.replace(/(\d),?\s+(?=\d[\d.,-]*\s*%)/g, '$1@'))
     .trim()
     .replace(/\s*([x@,;-])\s*|\s+(%)/g, '$1$2')
     .replace(/\s+/g, ',');
@@ -37,7 +40,8 @@ const setsOfGroup = ([, count, each, listed, percentText]) => {
 export const readPlannedSets = (text) => {
   const symbols = inSymbols(text);
   const sets = [...symbols.matchAll(GROUP)].flatMap(setsOfGroup);
-  return sets.length > 0 && sets.every(Boolean) && symbols.replace(GROUP, '') === '' ? sets : undefined;
+  const isRead = sets.length > 0 && sets.every(Boolean) && symbols.replace(GROUP, '') === '';
+  return isRead && !MAY_BE_A_WEIGHT.test(symbols) ? sets : undefined;
 };
 
 const at = (percents) => (percents[0] ? ` at ${percents.join('-')}%` : '');
