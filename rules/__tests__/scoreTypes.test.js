@@ -156,3 +156,9 @@ test("a coach's weight counts for the fewest planned reps, or corrects the athle
   assert.deepEqual(setsOf('45', PRESS), [lifted(5, 40), lifted(5, 40), lifted(3, 45), missed(1, 60)]);
   assert.deepEqual(setsOf('55', lift(missed(1, 60))), [missed(1, 60), lifted(3, 55)]);
 });
+
+test("a coach's heavier single does not take the reps of the athlete's triple", () => {
+  const workout = { scoreType: 'load', sets: [{ reps: 3 }, { reps: 1 }] };
+  const { score } = readEntry({ ...typedValues(null, 'kg'), load: '60' }, workout, PRESS);
+  assert.deepEqual(score.sets, [...PRESS.sets, lifted(1, 60)]);
+});

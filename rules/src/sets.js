@@ -29,10 +29,13 @@ export const formatSets = (sets) =>
     .map((run) => (run.length > 1 ? `${run.length} × ` : '') + setText(run[0]))
     .join(', ');
 
-/** `sets` with another top weight. The lighter sets and the misses stay; with no good set, `set` is added. */
+/**
+ * `sets` with another top weight. The lighter sets and the misses stay. A heavier `set` of fewer reps is added instead,
+ * since the old set's reps would make a record that nobody lifted.
+ */
 export const withTopSet = (sets, set) => {
   const top = topSetOf(sets);
-  if (!top) return [...sets, set].slice(-MAX_SETS);
+  if (!top || (massOf(set) > massOf(top) && set.reps < top.reps)) return [...sets, set].slice(-MAX_SETS);
   return sets
     .map((old) => (!old.failed && massOf(old) === massOf(top) ? { ...old, load: set.load, unit: set.unit } : old))
     .filter((kept) => kept.failed || massOf(kept) <= massOf(set));
