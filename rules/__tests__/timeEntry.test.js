@@ -75,6 +75,11 @@ test('one or two digits stay a draft until they are minutes or seconds', () => {
   );
 });
 
+test('a sprint under a minute is told how to type its tenths', () => {
+  assert.deepEqual(read(pressed('48.3')), { problem: 'Type 4803 for 48:03, or 048.3 for 0:48.3' });
+  assert.equal(read(pressed('048.3')).score.scoreSec, 48.3);
+});
+
 test("a draft's bare digits are seconds, and show as the time that they post", () => {
   assert.deepEqual(['507', '9', ' 45'].map(shownTime), ['8:27', '0:09', '0:45']);
   fc.assert(

@@ -65,6 +65,10 @@ export const figuresOf = ({ scoreType }, { capped }) => {
   return fields.map((field) => (field === 'sets' ? 'load' : field));
 };
 
+/** Whether Capped is a choice. It stays one for a capped score whose workout has lost its cap. */
+export const offersCapped = ({ scoreType, capSec }, { capped }) =>
+  SCORE_TYPES[scoreType].fields.includes('capped') && (capSec > 0 || capped);
+
 /** A score, a part of one, or nothing, as the texts that would be typed for it. A lift with no weight yet gets `unit`. */
 export const typedValues = (score, unit) => {
   const top = topSetOf(score?.sets ?? []);
@@ -95,8 +99,11 @@ export const draftTime = (text) =>
 export const shownTime = (kept) =>
   isBareNumber(kept) ? formatDuration(readDuration(kept)) : kept.replace(UNDECIDED, '$1');
 
-const minutesOrSeconds = (count) => {
-  const [minutes, seconds] = [count * 60, count].map(formatDuration);
+/** Asks which is meant of a "9", which may be minutes or seconds, and of a "48.3", which shows as "48:3". */
+const minutesOrSeconds = (text) => {
+  const [, count, digit = 0] = /^([1-9]\d?)(?::(\d))?$/.exec(text) ?? [];
+  if (!count) return undefined;
+  const [minutes, seconds] = [count * 60 + Number(digit), Number(`${count}.${digit}`)].map(formatTime);
   const keysOf = (time) => time.replace(/:/g, '');
   return `Type ${keysOf(minutes)} for ${minutes}, or ${keysOf(seconds)} for ${seconds}`;
 };
@@ -150,6 +157,5 @@ export const readEntry = (values, workout, logged) => {
   if (!error)
     return { score: data.sets && logged?.sets ? { ...data, sets: withTopSet(logged.sets, data.sets[0]) } : data };
   const [{ path, message }] = error.issues;
-  const isUndecided = path[0] === 'scoreSec' && /^[1-9]\d?$/.test(scoreSec);
-  return { problem: isUndecided ? minutesOrSeconds(Number(scoreSec)) : message };
+  return { problem: (path[0] === 'scoreSec' && minutesOrSeconds(scoreSec)) || message };
 };

@@ -1,3 +1,4 @@
+import { figuresOf, offersCapped } from '@kettlehour/rules/coaching/drafts';
 import { LOAD_UNITS } from '@kettlehour/rules/sets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,14 +10,14 @@ const ScoreBar = ({ desk: { part, scoring } }) => {
   const { t } = useTranslation();
   const { active, following, isTyping } = scoring;
   const { row, values, score, problem } = active;
-  const { scoreType, capSec } = part.workout;
+  const { workout } = part;
 
   const describe = () => {
     const saved = row.isResultSynced ? 'coach.scores.posted' : 'coach.scores.onPhone';
     if (row.result) return t(score ? 'coach.scores.replaces' : saved, { score: formatResult(row.result) });
     return score
       ? formatResult(score)
-      : t(values.capped ? 'results.fields.repsAtCap' : `coach.scores.hints.${scoreType}`);
+      : t(values.capped ? 'results.fields.repsAtCap' : `coach.scores.hints.${workout.scoreType}`);
   };
   const handleChoice = (change) => {
     scoring.edit(active, change);
@@ -46,7 +47,7 @@ const ScoreBar = ({ desk: { part, scoring } }) => {
             { value: false, title: t('results.score.scaled') },
           ]}
         />
-        {scoreType === 'time' && (capSec > 0 || values.capped) && (
+        {offersCapped(workout, values) && (
           <Chip
             role="checkbox"
             aria-checked={values.capped}
@@ -55,7 +56,7 @@ const ScoreBar = ({ desk: { part, scoring } }) => {
             onPress={() => handleChoice({ capped: !values.capped })}
           />
         )}
-        {scoreType === 'load' && (
+        {figuresOf(workout, values).includes('load') && (
           <Chip
             label={t('coach.scores.unit', { unit: values.unit })}
             title={values.unit}

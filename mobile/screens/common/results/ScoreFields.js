@@ -1,4 +1,4 @@
-import { figuresOf } from '@kettlehour/rules/coaching/drafts';
+import { figuresOf, offersCapped } from '@kettlehour/rules/coaching/drafts';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, Column, DurationField, FieldPair, TextField, useIsNarrow } from '../../../components';
@@ -7,16 +7,17 @@ import NoteField from './NoteField';
 import SetFields from './SetFields';
 
 /** The fields of a form that is checked by `scoreFormInput(workout)`. */
-const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound }, likelyLoads }) => {
+const ScoreFields = ({ form, workout, likelyLoads }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const capped = useWatch({ control: form.control, name: 'capped' });
   const figure = { form, keyboard: 'whole', placeholder: '0', selectTextOnFocus: true, inputStyle: styles.figure };
-  const isTimed = scoreType === 'time';
+  const { scoreType, repsPerRound } = workout;
+  const hasEnding = offersCapped(workout, { capped });
 
   const renderFigures = () => {
-    const [name] = figuresOf({ scoreType }, { capped });
+    const [name] = figuresOf(workout, { capped });
     if (name === 'load') return <SetFields form={form} likely={likelyLoads} />;
     if (name === 'rounds') {
       const hint = repsPerRound ? t('results.fields.perRound', { count: repsPerRound }) : undefined;
@@ -27,7 +28,7 @@ const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound }, likel
         </FieldPair>
       );
     }
-    const label = t(`results.fields.${isTimed && capped ? 'repsAtCap' : scoreType}`);
+    const label = t(`results.fields.${hasEnding && capped ? 'repsAtCap' : scoreType}`);
     if (name === 'scoreSec') {
       const large = { inputStyle: [styles.figure, isNarrow && styles.narrow], maxFontSizeMultiplier: 1.15 };
       return <DurationField tenths {...large} form={form} name={name} label={label} />;
@@ -37,7 +38,7 @@ const ScoreFields = ({ form, workout: { scoreType, capSec, repsPerRound }, likel
 
   return (
     <Column gap={14}>
-      {isTimed && (capSec > 0 || capped) && (
+      {hasEnding && (
         <ChoiceField
           segmented
           form={form}
