@@ -11,7 +11,9 @@ import {
   readBoard,
   runClass,
 } from '../../test/support/community.js';
-import { scoreOf } from '../../test/support/scores.js';
+import { createTrainingDay } from '../../test/support/parts.js';
+import { logEntry } from '../../test/support/progress.js';
+import { lifted, scoreOf } from '../../test/support/scores.js';
 import { startTestServer } from '../../test/support/server.js';
 
 const server = await startTestServer();
@@ -165,4 +167,32 @@ test('reviews follow a correction of who coached the class', async () => {
   await gym.admin.patch(`/classes/${session.id}`, { coachId: standIn.id });
   const countReadBy = async (coach) => (await coach.get(`/classes/${session.id}/reviews`)).items.length;
   assert.deepEqual([await countReadBy(gym.coach), await countReadBy(standIn)], [0, 1]);
+});
+
+test("no read gives an athlete's note to another member, also where the result is a PR and a record", async () => {
+  const gym = await server.createGym();
+  const [ann, bo] = await addRivals(server, gym, 'Ann', 'Bo');
+  await logEntry(ann, { value: 100, date: '2027-02-01' });
+  const session = await createTrainingDay(gym, [ann, bo]);
+  const [, squatId] = session.workoutIds;
+  const note = 'Sore knee';
+  await logResult(ann, session, { scoreSec: 341, note });
+  await logResult(ann, session, { workoutId: squatId, sets: [lifted(1, 105)], note });
+
+  const [inClass, inBox] = [`/classes/${session.id}`, `/boxes/${gym.box.id}`];
+  const read = async (person, path) => JSON.stringify(await person.get(path));
+  for (const path of [
+    `${inClass}/leaderboard`,
+    `${inClass}/leaderboard?workoutId=${squatId}`,
+    `${inBox}/boards?date=2027-03-01`,
+    `${inBox}/day-boards?date=2027-03-01`,
+    `${inBox}/day-board?date=2027-03-01&workoutId=${squatId}`,
+    `${inBox}/records`,
+    `${inBox}/feed`,
+  ]) {
+    const seen = await read(bo, path);
+    assert.deepEqual([seen.includes(ann.id), seen.includes(note)], [true, false], path);
+  }
+  assert.ok((await read(gym.coach, `${inClass}/roster`)).includes(note));
+  assert.ok((await read(ann, '/logbook')).includes(note));
 });

@@ -1,6 +1,8 @@
+import { SCORED_TYPES } from '@kettlehour/rules/scoreTypes';
 import { screen } from '@testing-library/react-native';
 import { logEntry } from '../../test/support/progress';
 import { lifted, missed, SQUAT, workoutOf } from '../../test/support/scores';
+import i18n from '../src/i18n';
 import { createGym, openApp, tap, timeShown, type } from './support';
 
 const bookClass = async (workout, logged) => {
@@ -55,6 +57,18 @@ test('a top set alone opens as one, and can be changed to pounds', async () => {
   await tap('lb', { role: 'radio' });
   await tap('Save result');
   expect(gym.world.results[0].sets).toEqual([lifted(5, 225, 'lb')]);
+});
+
+test('my lift reads on its class in the unit that I logged it in', async () => {
+  const { gym, sessionId } = await bookClass(SQUAT, { sets: [lifted(5, 225, 'lb')] });
+  await openApp(gym, { open: ['ClassDetail', { sessionId }] });
+  expect(await screen.findByLabelText('Edit your result, 225 lb')).toBeOnTheScreen();
+});
+
+test('every score type has its hints', () => {
+  const places = ['coach.scores.hints', 'admin.workoutForm.bandsHint'];
+  const keys = SCORED_TYPES.flatMap((scoreType) => places.map((place) => `${place}.${scoreType}`));
+  expect(keys.filter((key) => !i18n.exists(key))).toEqual([]);
 });
 
 test.each([

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow, Row, Text } from '../../../components';
-import { useMe } from '../../../src/hooks/me';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatRank, formatRx, formatScore } from '../../../src/utils/scoreText';
 import { partParams } from '../../common/classes/partParams';
@@ -13,7 +12,7 @@ import Figure from './Figure';
 const MyResult = ({ session, board: { mine, items }, unsynced }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const score = formatScore(mine, useMe().user.weightUnit);
+  const score = formatScore(mine);
   return (
     <Panel>
       <PanelRow
