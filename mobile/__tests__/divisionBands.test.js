@@ -15,7 +15,7 @@ test("a division's bands are folded away until asked for, and checked like the o
   await openForm({});
   await tap('Fran', { role: 'radio' });
   expect(screen.queryByLabelText('Women · Elite, minutes')).toBeNull();
-  await tap('Bands for Women and Men');
+  await tap('By division');
   await type('Women · Elite, minutes', '9');
   await type('Women · Advanced, minutes', '8');
   await tap('Create workout');

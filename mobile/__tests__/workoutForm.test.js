@@ -8,8 +8,8 @@ const openForm = async () => {
 };
 
 const scoreBy = async (title) => {
-  await tap('Scored by');
-  const wheel = (await screen.findAllByLabelText('Scored by')).find(({ props }) => props.items);
+  await tap('More ways to score');
+  const wheel = (await screen.findAllByLabelText('More ways to score')).find(({ props }) => props.items);
   const newIndex = wheel.props.items.findIndex(({ label }) => label === title);
   fireEvent(wheel, 'change', { nativeEvent: { newIndex } });
   await tap('Done');
@@ -40,6 +40,14 @@ test('a lift is titled by its movement, and takes sets as they are written and b
       bandUnit: 'lb',
     },
   ]);
+});
+
+test('an AMRAP is scored in reps with one tap, and keeps its bands', async () => {
+  const gym = await openForm();
+  await tap('Cindy', { role: 'radio' });
+  await tap('Reps', { role: 'radio' });
+  await tap('Create workout');
+  expect(gym.world.workouts).toMatchObject([{ format: 'amrap', scoreType: 'reps', bands: { elite: 600 } }]);
 });
 
 test('an AMRAP for calories drops the bands and the round that counted reps', async () => {

@@ -1,4 +1,16 @@
-import { atCap, clockTime, extraReps, finishTime, liftedSets, meters, roundCount, total } from './inputs/figures.js';
+import {
+  anyLoad,
+  atCap,
+  bandCount,
+  bandTime,
+  clockTime,
+  extraReps,
+  finishTime,
+  liftedSets,
+  meters,
+  roundCount,
+  total,
+} from './inputs/figures.js';
 import { magnitudeOf, valueIn } from './progress/units.js';
 import { amountOf, massOf, topSetOf } from './sets.js';
 import { formatTime } from './typed.js';
@@ -38,6 +50,8 @@ const loadUnitOf = ({ bandUnit }) => bandUnit ?? 'kg';
  * isVoid(score)               whether nothing was achieved that could rank
  * compare(one, other)         sorts the better first, whether Rx or not
  * unitOf(workout)             the one of SCORE_UNITS that its bands and gaps are in
+ * threshold                   the schema of a band's figure
+ * better                      the words for a better one
  * valueOf(score, workout)     the score as one number in that unit, or null if it has none
  * lowerWins                   whether less of that number is better
  * figuresAt(value, workout)   the figures of a score that has that number
@@ -51,6 +65,8 @@ export const SCORE_TYPES = {
       capped ? { capped: atCap(ignoreCap || capSec > 0), reps: total } : { scoreSec: finishTime(capSec) },
     compare: (one, other) => one.capped - other.capped || one.scoreSec - other.scoreSec || other.reps - one.reps,
     unitOf: () => 'seconds',
+    threshold: bandTime,
+    better: 'faster',
     valueOf: ({ scoreSec }) => scoreSec,
     lowerWins: true,
     figuresAt: (scoreSec) => ({ scoreSec }),
@@ -63,6 +79,8 @@ export const SCORE_TYPES = {
     compare: (one, other) => other.rounds - one.rounds || other.reps - one.reps,
     // Rounds cannot be turned into reps without the length of one.
     unitOf: ({ repsPerRound }) => (repsPerRound ? 'reps' : 'rounds'),
+    threshold: bandCount,
+    better: 'more reps',
     // As in the order, extra reps never make up a round, also in a result that is older than the round's length.
     valueOf: ({ rounds, reps }, { repsPerRound }) =>
       repsPerRound ? rounds * repsPerRound + Math.min(reps, repsPerRound - 1) : rounds,
@@ -72,7 +90,7 @@ export const SCORE_TYPES = {
         : { rounds: value, reps: 0 },
     text: ({ rounds, reps }) => `${rounds} + ${reps}`,
   },
-  reps: { title: 'Reps', ...mostOf('reps', 'reps', total) },
+  reps: { title: 'Reps', threshold: bandCount, better: 'more reps', ...mostOf('reps', 'reps', total) },
   load: {
     title: 'Load',
     fields: ['sets'],
@@ -80,6 +98,8 @@ export const SCORE_TYPES = {
     isVoid: ({ sets }) => sets.every(({ failed }) => failed),
     compare: (one, other) => massOf(topSetOf(other.sets)) - massOf(topSetOf(one.sets)),
     unitOf: loadUnitOf,
+    threshold: anyLoad,
+    better: 'heavier',
     valueOf: ({ sets }, workout) =>
       massOf(topSetOf(sets)) / magnitudeOf({ value: 1, unit: loadUnitOf(workout) }) || null,
     figuresAt: (load, workout) => ({ sets: [{ reps: null, load, unit: loadUnitOf(workout), failed: false }] }),
@@ -89,9 +109,14 @@ export const SCORE_TYPES = {
       return top ? SCORE_UNITS[unit].text(valueIn(amountOf(top), unit)) : 'No lift';
     },
   },
-  calories: { title: 'Calories', ...mostOf('calories', 'calories', total) },
-  distance: { title: 'Distance', ...mostOf('meters', 'meters', meters(0)) },
-  hold: { title: 'Hold', ...mostOf('scoreSec', 'seconds', clockTime) },
+  calories: {
+    title: 'Calories',
+    threshold: bandCount,
+    better: 'more calories',
+    ...mostOf('calories', 'calories', total),
+  },
+  distance: { title: 'Distance', threshold: meters(1), better: 'further', ...mostOf('meters', 'meters', meters(0)) },
+  hold: { title: 'Hold', threshold: bandTime, better: 'longer', ...mostOf('scoreSec', 'seconds', clockTime) },
   none: { title: 'No score', fields: [] },
 };
 

@@ -50,7 +50,7 @@ test('a coach copies a week, makes its squat heavier for that day alone, and cop
 
   await button(page, 'Edit Back Squat').click();
   await field(page, 'Sets').fill('5 x 5 at 80%');
-  await button(page, 'Bands for Women and Men').click();
+  await button(page, 'By division').click();
   await field(page, 'Women · Elite').fill('90');
   await field(page, 'Women · Advanced').fill('67,5');
   await checkScreen(page, 'programming-division-bands');

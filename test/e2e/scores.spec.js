@@ -159,7 +159,7 @@ test('a lift opens in the workout form as it was written, and can become an EMOM
   await choose(page, 'EMOM');
   await field(page, 'Minutes').fill('5');
   await checkScreen(page, 'emom-form');
-  await page.getByRole('combobox', { name: 'Scored by' }).selectOption('Load');
+  await page.getByRole('combobox', { name: 'More ways to score' }).selectOption('Load');
   await button(page, 'Save').click();
   await expect
     .poll(() => gym.admin.get(`/workouts/${id}`))

@@ -8,13 +8,15 @@ import Sheet from '../overlays/Sheet';
 import ActionButton from './ActionButton';
 import ChipFace from './ChipFace';
 
-/** The system's own list of `options` ({value, title}), behind a chip or behind `children`. */
-const Dropdown = ({ label, options, value, onChange, icon, selected, children }) => {
+/** The system's own list of `options` ({value, title}), behind `children`, or a chip with the choice or a `title`. */
+const Dropdown = ({ label, options, value, onChange, title, icon, selected, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const [wheelOpen, setWheelOpen] = useState(false);
   const chosen = options.find((option) => option.value === value) ?? options[0];
-  const face = children ?? <ChipFace title={chosen.title} icon={icon} endIcon="chevron-down" selected={selected} />;
+  const face = children ?? (
+    <ChipFace title={title ?? chosen.title} icon={icon} endIcon="chevron-down" selected={selected} />
+  );
 
   const picker = (style) => (
     <Picker

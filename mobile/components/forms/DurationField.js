@@ -2,17 +2,21 @@ import { joinDuration, splitDuration } from '@kettlehour/rules/timeEntry';
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Text from '../basics/Text';
+import useIsNarrow from '../basics/useIsNarrow';
 import Field from './Field';
 import FieldPair from './FieldPair';
 import TextBox from './TextBox';
 
 /**
  * A minutes box and a seconds box over one form value, such as "5:07". With `tenths`, the seconds' pad has a decimal
- * key. The return key submits from the `last` field.
+ * key. The return key submits from the `last` field. An `inline` label stands beside the boxes where there is room.
  */
-const DurationField = ({ form, name, label, hint, tenths, last, autoFocus, ...box }) => {
+const DurationField = ({ form, name, label, hint, tenths, inline, last, autoFocus, ...box }) => {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
+  const isInline = !useIsNarrow() && inline;
   const secondsBox = useRef(null);
   const [typed, setTyped] = useState(null);
   // The boxes show what was typed until the form's value is set from elsewhere.
@@ -45,8 +49,13 @@ const DurationField = ({ form, name, label, hint, tenths, last, autoFocus, ...bo
   });
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field label={!isInline && label} hint={hint} error={fieldState.error?.message}>
       <FieldPair>
+        {isInline && (
+          <Text variant="label" tone="inkSoft" style={styles.inline}>
+            {label}
+          </Text>
+        )}
         <TextBox
           {...boxOf('minutes')}
           ref={field.ref}
@@ -67,5 +76,7 @@ const DurationField = ({ form, name, label, hint, tenths, last, autoFocus, ...bo
     </Field>
   );
 };
+
+const styles = StyleSheet.create({ inline: { marginVertical: 'auto' } });
 
 export default DurationField;

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { rounded } from '../progress/units.js';
 import { LOAD_UNITS, MAX_SET_REPS, MAX_SETS } from '../sets.js';
 import { formatDuration, isAmbiguousNumber } from '../typed.js';
-import { decimal, flag, optional, scoreTime, whole } from './fields.js';
+import { decimal, fineDuration, flag, optional, scoreTime, whole } from './fields.js';
 
 // The figures that scores are made of.
 
+export const MAX_WORKOUT_SEC = 6 * 3600;
 const MAX_SCORE_SEC = 24 * 3600;
 
 export const total = whole(0, 99999);
@@ -13,6 +14,10 @@ export const total = whole(0, 99999);
 export const roundCount = whole(0, 999);
 
 export const clockTime = scoreTime(MAX_SCORE_SEC);
+
+export const bandCount = whole(1, 99999);
+
+export const bandTime = fineDuration(MAX_WORKOUT_SEC);
 
 export const finishTime = (capSec) =>
   clockTime.refine((seconds) => !capSec || seconds <= capSec, {

@@ -35,17 +35,11 @@ export const scoreInput = (workout) => typedScore.transform((typed, context) => 
 export const scoreFormInput = (workout) =>
   z.preprocess((values) => ({ ...values, sets: typedSets(values.sets) }), scoreInput(workout));
 
-const IMPLIED_TYPES = {
-  scoreSec: 'time',
-  rounds: 'rounds_reps',
-  sets: 'load',
-  calories: 'calories',
-  meters: 'distance',
-};
+// Several types have reps, so only another figure tells one from the rest.
+const isImpliedBy = (sent) => (type) => type !== 'reps' && sent[SCORE_TYPES[type].fields[0]] != null;
 
 /** A call may leave a score's type out, as the first release did. Its figures then settle it, once, on the way in. */
-export const impliedType = (sent) =>
-  sent.capped === true ? 'time' : (Object.entries(IMPLIED_TYPES).find(([field]) => sent[field] != null)?.[1] ?? 'reps');
+export const impliedType = (sent) => (sent.capped === true ? 'time' : (SCORED_TYPES.find(isImpliedBy(sent)) ?? 'reps'));
 
 const readAnyScore = (typed, context) =>
   readScore(typed, { scoreType: typed.scoreType ?? impliedType(typed), ignoreCap: true }, context);

@@ -4,25 +4,29 @@ import { readPlannedSets } from '../plannedSets.js';
 import { SCORE_TYPES } from '../scoreTypes.js';
 import { LOAD_UNITS, MAX_SET_REPS } from '../sets.js';
 import { blocksInput } from './blocks.js';
-import { decimal, duration, fineDuration, id, line, oneOf, optional, paragraph, whole } from './fields.js';
-import { anyLoad, listOfSets, meters } from './figures.js';
+import { decimal, duration, id, line, oneOf, optional, paragraph, whole } from './fields.js';
+import { listOfSets, MAX_WORKOUT_SEC } from './figures.js';
 
-const ON_ANY_CLOCK = ['load', 'calories', 'distance', 'hold', 'none'];
-const scoredBy = (...types) => [...new Set([...types, ...ON_ANY_CLOCK])];
-
-/** The score types that each format allows, its usual one first. */
-export const FORMAT_SCORES = {
-  for_time: scoredBy('time'),
-  rft: scoredBy('time'),
-  amrap: scoredBy('rounds_reps', 'reps'),
-  emom: scoredBy('rounds_reps', 'reps'),
-  tabata: scoredBy('reps'),
-  intervals: scoredBy('reps', 'rounds_reps', 'time'),
-  strength: scoredBy('load', 'reps'),
-  untimed: scoredBy('none', ...Object.keys(SCORE_TYPES)),
+/** How each format is mostly scored, the commonest way first. */
+export const USUAL_SCORES = {
+  for_time: ['time'],
+  rft: ['time'],
+  amrap: ['rounds_reps', 'reps'],
+  emom: ['rounds_reps', 'reps'],
+  tabata: ['reps'],
+  intervals: ['reps', 'rounds_reps', 'time'],
+  strength: ['load', 'reps'],
+  untimed: ['none'],
 };
 
-export const WORKOUT_FORMATS = Object.keys(FORMAT_SCORES);
+const ON_ANY_CLOCK = ['load', 'calories', 'distance', 'hold', 'none'];
+
+/** Every score type that a format allows. */
+export const scoreTypesOf = (format) => [
+  ...new Set([...USUAL_SCORES[format], ...(format === 'untimed' ? Object.keys(SCORE_TYPES) : ON_ANY_CLOCK)]),
+];
+
+export const WORKOUT_FORMATS = Object.keys(USUAL_SCORES);
 
 /** The timer settings that each format has. */
 export const CLOCK_FIELDS = {
@@ -42,8 +46,6 @@ export const hasRepsPerRound = ({ format, scoreType }) =>
 /** Whether it has a movement and sets to write. */
 export const isLift = ({ format, scoreType }) => format === 'strength' || scoreType === 'load';
 
-const MAX_WORKOUT_SEC = 6 * 3600;
-
 const isUnset = (value) => value == null || (typeof value === 'string' && value.trim() === '');
 
 /** A form's two empty thresholds mean no bands. */
@@ -58,7 +60,7 @@ const orNoBands = (schema) =>
 const plannedSet = z.object({ reps: whole(1, MAX_SET_REPS), percent: optional(decimal(1, 200)) }, 'Enter a set');
 
 const MAX_SETS_TEXT = 600;
-const SETS_SHAPE = 'Write sets like 5 × 5, 5-3-1 or 4 × 3 at 80%, with one percentage or one for each set';
+const SETS_SHAPE = 'Write sets like 5x5, 4x3 at 80% or 5-3-1 at 75-85-95%. Weights and ranges go in the description';
 
 // Text is one field, so what is wrong with any of its sets is told there.
 const readSets = (text) => {
@@ -86,24 +88,10 @@ const shared = {
   bandUnit: optional(oneOf(LOAD_UNITS, 'kg or lb')),
 };
 
-const count = whole(1, 99999);
-const time = fineDuration(MAX_WORKOUT_SEC);
-
-/** By score type, a threshold's field and the words for a better one. */
-const THRESHOLDS = {
-  time: [time, 'faster'],
-  rounds_reps: [count, 'more reps'],
-  reps: [count, 'more reps'],
-  load: [anyLoad, 'heavier'],
-  calories: [count, 'more calories'],
-  distance: [meters(1), 'further'],
-  hold: [time, 'longer'],
-};
-
 const bandsFor = (scoreType) => {
-  if (!THRESHOLDS[scoreType]) return orNoBands(z.null('A workout with no score has no bands'));
-  const [threshold, better] = THRESHOLDS[scoreType];
-  const isOrdered = ({ elite, advanced }) => (SCORE_TYPES[scoreType].lowerWins ? elite < advanced : elite > advanced);
+  const { threshold, better, lowerWins } = SCORE_TYPES[scoreType];
+  if (!threshold) return orNoBands(z.null('A workout with no score has no bands'));
+  const isOrdered = ({ elite, advanced }) => (lowerWins ? elite < advanced : elite > advanced);
   return orNoBands(
     z
       .object({ elite: threshold, advanced: threshold }, 'Enter both bands')
@@ -133,7 +121,7 @@ const workoutOfType = (scoreType) =>
 
 export const workoutInput = z
   .discriminatedUnion('scoreType', Object.keys(SCORE_TYPES).map(workoutOfType), 'Choose a score type')
-  .refine(({ format, scoreType }) => FORMAT_SCORES[format].includes(scoreType), {
+  .refine(({ format, scoreType }) => scoreTypesOf(format).includes(scoreType), {
     path: ['scoreType'],
     error: 'Choose a score type that fits the format',
   });

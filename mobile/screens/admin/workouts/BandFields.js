@@ -3,7 +3,8 @@ import { LOAD_UNITS } from '@kettlehour/rules/sets';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, Column, DurationField, Field, FieldPair, Link, Row, TextField } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { ChoiceField, Column, DurationField, Field, FieldPair, Link, Row, Text, TextField } from '../../../components';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { LOAD_UNIT_OPTIONS } from '../../../src/utils/scoreText';
 import { formBandUnit } from './workoutValues';
@@ -16,9 +17,9 @@ const Thresholds = ({ form, name, unit, whose }) => {
   const fieldOf = (band) => ({ form, name: `${name}.${band}`, label: joinWithDots(whose, t(`common.bands.${band}`)) });
   if (unit === 'seconds') {
     return (
-      <Column gap={12}>
+      <Column gap={8}>
         {BANDS.map((band) => (
-          <DurationField tenths key={band} {...fieldOf(band)} />
+          <DurationField inline tenths key={band} {...fieldOf(band)} />
         ))}
       </Column>
     );
@@ -35,16 +36,6 @@ const Thresholds = ({ form, name, unit, whose }) => {
 
 const DivisionBands = ({ form, unit }) => {
   const { t } = useTranslation();
-  const typed = useWatch({ control: form.control, name: 'divisionBands' });
-  const [isOpen, setOpen] = useState(false);
-  if (!isOpen && Object.values(typed).some(({ elite, advanced }) => elite || advanced)) setOpen(true);
-  if (!isOpen) {
-    return (
-      <Row>
-        <Link title={t('admin.workoutForm.divisionBands')} onPress={() => setOpen(true)} />
-      </Row>
-    );
-  }
   return (
     <Field hint={t('admin.workoutForm.divisionBandsHint')}>
       <Column gap={12}>
@@ -64,25 +55,42 @@ const DivisionBands = ({ form, unit }) => {
 
 const BandFields = ({ form }) => {
   const { t } = useTranslation();
-  const [scoreType, bandUnit] = useWatch({ control: form.control, name: ['scoreType', 'bandUnit'] });
+  const [scoreType, bandUnit, divisionBands] = useWatch({
+    control: form.control,
+    name: ['scoreType', 'bandUnit', 'divisionBands'],
+  });
+  const [isByDivision, setByDivision] = useState(false);
+  if (!isByDivision && Object.values(divisionBands).some(({ elite, advanced }) => elite || advanced)) {
+    setByDivision(true);
+  }
   const unit = formBandUnit({ scoreType, bandUnit });
-  if (!unit) return <Field hint={t('admin.workoutForm.bandsHint.none')} />;
+  const hint = t(`admin.workoutForm.bandsHint.${scoreType}`);
+  if (!unit) return <Field hint={hint} />;
   return (
     <>
-      <Field hint={t(`admin.workoutForm.bandsHint.${scoreType}`)}>
+      <Field>
         <Thresholds form={form} name="bands" unit={unit} />
-        {scoreType === 'load' && (
-          <ChoiceField
-            form={form}
-            name="bandUnit"
-            label={t('admin.workoutForm.bandUnit')}
-            options={LOAD_UNIT_OPTIONS}
-          />
-        )}
+        <Row gap={12}>
+          <Text variant="detail" tone="inkFaint" grow>
+            {hint}
+          </Text>
+          {!isByDivision && (
+            <Link
+              title={t('admin.workoutForm.divisionBands')}
+              onPress={() => setByDivision(true)}
+              style={styles.link}
+            />
+          )}
+        </Row>
       </Field>
-      <DivisionBands form={form} unit={unit} />
+      {isByDivision && <DivisionBands form={form} unit={unit} />}
+      {LOAD_UNITS.includes(unit) && (
+        <ChoiceField form={form} name="bandUnit" label={t('admin.workoutForm.bandUnit')} options={LOAD_UNIT_OPTIONS} />
+      )}
     </>
   );
 };
+
+const styles = StyleSheet.create({ link: { marginVertical: -5 } });
 
 export default BandFields;

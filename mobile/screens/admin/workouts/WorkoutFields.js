@@ -1,19 +1,19 @@
 import {
   CLOCK_FIELDS,
-  FORMAT_SCORES,
   hasRepsPerRound,
   isLift,
+  USUAL_SCORES,
   WORKOUT_FORMATS,
 } from '@kettlehour/rules/inputs/workouts';
-import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import { useRef } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chips, Dropdown, DurationField, Field, FieldPair, Heading, TextField } from '../../../components';
+import { Chips, DurationField, Field, FieldPair, TextField } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import BandFields from './BandFields';
 import LiftFields from './LiftFields';
 import PlanFields from './PlanFields';
+import ScoreTypeField from './ScoreTypeField';
 import { formBandUnit, workoutValues } from './workoutValues';
 
 const TABATA = { workSec: '20', restSec: '10', rounds: '8' };
@@ -21,9 +21,7 @@ const TABATA = { workSec: '20', restSec: '10', rounds: '8' };
 const WorkoutFields = ({ form }) => {
   const { t } = useTranslation();
   const { weightUnit } = useMe().user;
-  const format = useWatch({ control: form.control, name: 'format' });
-  const { field: score, fieldState: scoreState } = useController({ control: form.control, name: 'scoreType' });
-  const scoreType = score.value;
+  const [format, scoreType] = useWatch({ control: form.control, name: ['format', 'scoreType'] });
   const lastPlan = useRef(null);
   const counts = CLOCK_FIELDS[format].filter((name) => name !== 'capSec');
 
@@ -40,7 +38,7 @@ const WorkoutFields = ({ form }) => {
     // A plan outlasts a stray tap on another format.
     lastPlan.current = form.getValues('blocks') ?? lastPlan.current;
     const blocks = picked === 'intervals' ? (lastPlan.current ?? workoutValues({ format: picked }).blocks) : null;
-    change({ format: picked, scoreType: FORMAT_SCORES[picked][0], blocks, ...(picked === 'tabata' && TABATA) });
+    change({ format: picked, scoreType: USUAL_SCORES[picked][0], blocks, ...(picked === 'tabata' && TABATA) });
   };
 
   return (
@@ -79,17 +77,7 @@ const WorkoutFields = ({ form }) => {
         <DurationField form={form} name="capSec" label={t('admin.workoutForm.capSec', { context: format })} />
       )}
       <PlanFields form={form} />
-      <Field ref={score.ref} error={scoreState.error?.message}>
-        <Heading title={t('admin.workoutForm.scoreType')}>
-          <Dropdown
-            selected
-            label={t('admin.workoutForm.scoreType')}
-            options={FORMAT_SCORES[format].map((value) => ({ value, title: SCORE_TYPES[value].title }))}
-            value={scoreType}
-            onChange={(picked) => change({ scoreType: picked })}
-          />
-        </Heading>
-      </Field>
+      <ScoreTypeField form={form} format={format} onChange={(picked) => change({ scoreType: picked })} />
       {isLift({ format, scoreType }) && <LiftFields form={form} />}
       {hasRepsPerRound({ format, scoreType }) && (
         <TextField form={form} name="repsPerRound" label={t('admin.workoutForm.repsPerRound')} keyboard="whole" />
