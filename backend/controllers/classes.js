@@ -28,7 +28,7 @@ import {
   saveSeries,
   splitSeries,
 } from '../services/series.js';
-import { followSeries } from '../services/weeklyUpkeep.js';
+import { followSeries, listWeeklyInPlan } from '../services/weeklyUpkeep.js';
 
 // A preview and the write that follows it make the same decision: a `plan` for the classes and their series, and its
 // `outcome` for the bookings. The preview describes it, and the write stores it.
@@ -142,7 +142,8 @@ const decideDeletion = async (db, call) => {
 
 const describe = async (db, { box, body = {}, now }, decision) => {
   const timetable = mayDuplicate(body) ? await loadTimetable(db, box.id, now) : undefined;
-  return withToken(impactOf({ ...decision, timetable }, box.timeZone));
+  const weeklies = await listWeeklyInPlan(db, box.id, decision.plan);
+  return withToken(impactOf({ ...decision, timetable, weeklies }, box.timeZone));
 };
 
 const store = async (tx, { plan, outcome }) => {

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { slotTime } from '@kettlehour/rules/series/slots';
-import { dateIn } from '@kettlehour/rules/time';
 import { requireOwnWeekly, requireRecurring, startWeekly } from '@kettlehour/rules/weekly/start';
 import { bookedBy } from '@kettlehour/rules/weekly/views';
 import { findClass } from '../database/queries/classes.js';
-import { listSeriesMoves } from '../database/queries/series.js';
+import { listSeriesEdits } from '../database/queries/series.js';
 import { deleteWeekly, findMyWeekly, listRecurringClasses, listWeeklyOf } from '../database/queries/weeklyBookings.js';
 import { bookNow, cancelWeeks, readMyWeekly } from '../services/weeklyBookings.js';
 
@@ -15,13 +14,13 @@ export const startWeeklyBooking = async ({ tx, box, user, params, body, now }) =
   const member = { boxId: box.id, userId: user.id };
   const session = await findClass(tx, params.id);
   requireRecurring(session);
-  const [upcoming, moves, mine] = await Promise.all([
+  const [upcoming, edits, mine] = await Promise.all([
     listRecurringClasses(tx, box.id, { times: [slotTime(session.slot)] }),
-    listSeriesMoves(tx, box.id, dateIn(now, box.timeZone)),
+    listSeriesEdits(tx, box.id),
     listWeeklyOf(tx, member),
   ]);
   const wish = { ...member, ...body, session };
-  const { started, replaced } = startWeekly(wish, { upcoming, moves, mine }, { now, newId: randomUUID });
+  const { started, replaced } = startWeekly(wish, { upcoming, edits, mine }, { now, newId: randomUUID });
   if (replaced.length > 0) await deleteWeekly(tx, replaced);
   await bookNow(tx, { boxId: box.id, actorId: user.id }, started);
   tx.changed({ user: user.id }, SUBJECTS.weekly);

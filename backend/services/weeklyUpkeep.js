@@ -3,9 +3,9 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { groupBy } from '@kettlehour/rules/lists';
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
 import { ABSENCE_DAYS, changesAbsence, reviewAbsences } from '@kettlehour/rules/weekly/absences';
-import { afterSeriesEdit, isWeekOf } from '@kettlehour/rules/weekly/periods';
+import { afterSeriesEdit, isWeekOf, seriesEditOf } from '@kettlehour/rules/weekly/periods';
 import { retriesAfter } from '@kettlehour/rules/weekly/retries';
-import { insertSeriesMove } from '../database/queries/series.js';
+import { insertSeriesEdit } from '../database/queries/series.js';
 import {
   listSeatsSince,
   listWeeklyFor,
@@ -50,16 +50,19 @@ export const followOutcome = async (tx, outcome) => {
   if (userIds.length > 0) tx.sendAhead(retryOverlapsElsewhere(tx, boxId, userIds));
 };
 
+/** Those of the series that a class edit's plan is about. */
+export const listWeeklyInPlan = async (db, boxId, plan) => {
+  const { seriesId } = seriesEditOf(plan);
+  return seriesId ? listWeeklyInSeries(db, boxId, seriesId) : [];
+};
+
 /** After the plan of a class edit is stored. */
 export const followSeries = async (tx, boxId, plan) => {
-  const { series, split, move } = plan;
-  if (!series && !move) return;
-  const [weeklies] = await Promise.all([
-    listWeeklyInSeries(tx, boxId, (split?.rest ?? series)?.id ?? move.seriesId),
-    move && insertSeriesMove(tx, move),
-  ]);
+  const edit = seriesEditOf(plan);
+  if (edit.split || edit.move) tx.sendAhead(insertSeriesEdit(tx, boxId, edit));
+  const weeklies = await listWeeklyInPlan(tx, boxId, plan);
   if (weeklies.length === 0) return;
-  const followed = weeklies.map((weekly) => afterSeriesEdit(weekly, plan));
+  const followed = weeklies.map((weekly) => afterSeriesEdit(weekly, edit));
   const userIds = [...new Set(weeklies.map(({ userId }) => userId))];
   await saveWeekly(tx, boxId, followed);
   retryWeekly(tx, { boxId, userIds });

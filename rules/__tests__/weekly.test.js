@@ -10,7 +10,7 @@ import { groupBy } from '../src/lists.js';
 import { addDays, dateIn, mondayOf } from '../src/time.js';
 import { reviewAbsences } from '../src/weekly/absences.js';
 import { weeklyOffers } from '../src/weekly/offers.js';
-import { afterMove, periodOn, periodsOf } from '../src/weekly/periods.js';
+import { afterSeriesEdit, periodOn, periodsFrom, periodsOf } from '../src/weekly/periods.js';
 
 const weeklyOn = (weekday, fields) => ({
   id: weekday,
@@ -24,10 +24,23 @@ const weeklyOn = (weekday, fields) => ({
 
 test('a move reaches the weeks from its date on that still had its time, and moving back leaves no trace', () => {
   const moved = (...moves) =>
-    moves.map(([count, from, to]) => ({ seriesId: 'wod', date: day(count), from, to })).reduce(afterMove, weeklyOn(1));
+    moves
+      .map(([count, from, to]) => ({ move: { seriesId: 'wod', date: day(count), from, to } }))
+      .reduce(afterSeriesEdit, weeklyOn(1));
   const timesOf = (weekly) => [0, 7, 14, 21].map((count) => periodOn(weekly, day(count)).time);
   assert.deepEqual(timesOf(moved([14, '18:00', '19:00'], [7, '18:00', '17:00'])), ['18:00', '17:00', '19:00', '19:00']);
   assert.deepEqual(moved([14, '18:00', '19:00'], [14, '19:00', '18:00'], [7, '06:00', '07:00']), weeklyOn(1));
+});
+
+test('one that is made from an early week follows the moves and splits that later weeks already have', () => {
+  const edits = [
+    { move: { seriesId: 'wod', date: day(28), from: '18:00', to: '19:00' } },
+    { split: { fromId: 'wod', toId: 'late', weekdays: [1], times: ['19:00'] } },
+    { move: { seriesId: 'wod', date: MONDAY, from: '18:00', to: '17:00' } },
+  ];
+  const laterOf = (time) => periodsFrom({ seriesId: 'wod', slot: `${day(7)}T${time}` }, edits).slice(1);
+  assert.deepEqual(laterOf('17:00'), [{ from: day(28), seriesId: 'late', time: '19:00' }]);
+  assert.deepEqual(laterOf('18:00'), []);
 });
 
 test('which absences stop which weekdays', () => {
@@ -82,7 +95,7 @@ const openGym = async (clock) => {
 const STEPS = {
   start: async ({ model, person, session }) => {
     const { id } = await bookWeekly(person, session);
-    model.wishes.set(id, { person, line: model.lines.get(session.id) });
+    model.wishes.set(id, { person, line: model.lines.get(session.id), since: session.slot.slice(0, 10) });
   },
   stop: async ({ model, person, number }) => {
     const weekly = pick(await weeklyOf(person), number);
@@ -114,11 +127,15 @@ const STEPS = {
   },
 };
 
+const FOUR_DAYS = { name: 'wait', who: 0, which: 0, number: 95 };
+
 const assertAsWished = async ({ model, world, clock: { now } }) => {
-  for (const { person, line } of model.wishes.values()) {
+  for (const { person, line, since } of model.wishes.values()) {
     const { items, away } = await person.get('/weekly-bookings');
     const handled = items.flatMap(({ booked, refused }) => [...booked, ...refused]).map(({ sessionId }) => sessionId);
-    const wished = world.classes.filter(({ id, start }) => {
+    const wished = world.classes.filter(({ id, start, slot }) => {
+      // A week before the class that was opened may still have another time, which was not asked for.
+      if (slot < since) return false;
       const date = start.slice(0, 10);
       const isSkipped =
         model.givenUp.has(`${person.id} ${id}`) || away.some(({ from, to }) => from <= date && date <= to);
@@ -142,7 +159,7 @@ test('through any mix of changes, just the weeks wished for are booked, once, un
     const model = { lines, wishes: new Map(), givenUp: new Set(), lastMinute: 10 };
     const startOf = ({ sessionId }) => world.classes.find(({ id }) => id === sessionId).start;
 
-    for (const { name, who, which, number } of [...starts, ...steps]) {
+    for (const { name, who, which, number } of [...starts, ...steps, ...Array(7).fill(FOUR_DAYS)]) {
       const upcoming = world.classes.filter(({ start }) => start > clock.now);
       const call = { ...gym, model, clock, number, person: people[who], session: pick(upcoming, which) };
       const known = new Set(world.bookings.map(({ id }) => id));

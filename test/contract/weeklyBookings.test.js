@@ -185,6 +185,19 @@ describeContract('Weekly bookings', (backend) => {
     assert.deepEqual(await endsOf(), []);
   });
 
+  it("counts its member among those whom an admin's move or end tells, before those weeks are booked", async () => {
+    const { gym, ann, first } = await arrange({ series: { weekdays: [1, 3] } });
+    await bookWeekly(ann, first);
+    const [monday, wednesday] = await Promise.all([28, 30].map((count) => classOn(gym, day(count))));
+    const toldOf = async ({ id }, change) =>
+      (await gym.admin.post(`/classes/${id}/change-impact`, { scope: 'following', ...change })).people;
+    assert.equal(await toldOf(wednesday, { start: at('19:00', day(30)) }), 1);
+    assert.equal(await toldOf(wednesday, { weekdays: [3] }), 1);
+    assert.equal(await toldOf(monday, { only: 'weekday_time', until: day(40) }), 1);
+    assert.equal(await toldOf(wednesday, { only: 'weekday_time', start: at('19:00', day(30)), until: day(40) }), 0);
+    assert.equal(await toldOf(monday, { only: 'weekday_time', capacity: 9 }), 0);
+  });
+
   it('keeps its booked classes at Stop unless asked to cancel them, and only its member can stop it', async () => {
     const { gym, ann, first } = await arrange({ series: { capacity: 1 } });
     const bo = await addAthlete(gym, 'Bo', YEARLY);

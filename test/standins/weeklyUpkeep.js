@@ -1,7 +1,7 @@
 import { byId } from '@kettlehour/rules/booking/decide';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { changesAbsence, reviewAbsences } from '@kettlehour/rules/weekly/absences';
-import { afterSeriesEdit, lastPeriod } from '@kettlehour/rules/weekly/periods';
+import { afterSeriesEdit, lastPeriod, seriesEditOf } from '@kettlehour/rules/weekly/periods';
 
 export const byStart = (a, b) => a.start.localeCompare(b.start);
 
@@ -34,7 +34,9 @@ export const followAbsences = (world, { boxId, changes }) => {
 };
 
 export const followSeries = (world, plan) => {
-  if (plan.move) world.seriesMoves.push(plan.move);
-  world.weeklyBookings = world.weeklyBookings.map((weekly) => afterSeriesEdit(weekly, plan));
+  const edit = seriesEditOf(plan);
+  if (!edit.seriesId) return;
+  world.seriesEdits.push(edit);
+  world.weeklyBookings = world.weeklyBookings.map((weekly) => afterSeriesEdit(weekly, edit));
   for (const { userId } of world.weeklyBookings) world.changed({ user: userId }, SUBJECTS.weekly);
 };

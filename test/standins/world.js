@@ -60,7 +60,7 @@ const TABLES = [
   'bookings',
   'weeklyBookings',
   'awayRanges',
-  'seriesMoves',
+  'seriesEdits',
   'movements',
   'prEntries',
   'logbooks',

@@ -28,14 +28,12 @@ CREATE TABLE away_ranges (
   UNIQUE (user_id, from_date, to_date)
 );
 
--- A weekly booking that is made before such a date has come still has to follow the move.
-CREATE TABLE series_moves (
-  series_id uuid NOT NULL REFERENCES class_series ON DELETE CASCADE,
+-- How each series has moved and split. A weekly booking that is made before such a week has come still has to follow.
+CREATE TABLE series_edits (
+  box_id uuid NOT NULL REFERENCES boxes ON DELETE CASCADE,
   position bigint GENERATED ALWAYS AS IDENTITY,
-  date date NOT NULL,
-  from_time text NOT NULL,
-  to_time text NOT NULL,
-  PRIMARY KEY (series_id, position)
+  edit jsonb NOT NULL,
+  PRIMARY KEY (box_id, position)
 );
 
 -- Cancelled by the member or by staff, and not by a rule. No weekly booking takes that class again.

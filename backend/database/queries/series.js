@@ -37,11 +37,7 @@ export const adoptClasses = (db, seriesId, part) => db.run`
 export const replaceSeriesCoach = (db, boxId, coachId, successorId) =>
   db.run`UPDATE class_series SET coach_id = ${successorId} WHERE box_id = ${boxId} AND coach_id = ${coachId}`;
 
-export const insertSeriesMove = (db, { seriesId, date, from, to }) =>
-  db.run`INSERT INTO series_moves (series_id, date, from_time, to_time) VALUES (${seriesId}, ${date}, ${from}, ${to})`;
+export const insertSeriesEdit = (db, boxId, edit) => db.run`INSERT INTO series_edits ${inserted({ boxId, edit })}`;
 
-/** Those of a box's series that start after a date, in the order that they were made. */
-export const listSeriesMoves = (db, boxId, after) => db.all`
-  SELECT m.series_id, m.date, m.from_time AS from, m.to_time AS to
-  FROM series_moves m JOIN class_series s ON s.id = m.series_id
-  WHERE s.box_id = ${boxId} AND m.date > ${after} ORDER BY m.position`;
+export const listSeriesEdits = async (db, boxId) =>
+  (await db.all`SELECT edit FROM series_edits WHERE box_id = ${boxId} ORDER BY position`).map(({ edit }) => edit);

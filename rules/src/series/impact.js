@@ -3,6 +3,7 @@ import { countOpen } from '../closures.js';
 import { differs } from '../edits.js';
 import { ruleRefusal } from '../refusal.js';
 import { addDays } from '../time.js';
+import { weeklyMembersToTell } from '../weekly/news.js';
 import { duplicatesOf } from './duplicates.js';
 import { timeAfter } from './edits.js';
 import { SHARED_FIELDS } from './fill.js';
@@ -71,9 +72,9 @@ const countTold = (notices) => new Set(notices.flatMap(({ userIds }) => userIds)
 /**
  * What an admin sees before confirming. It is read off the very `plan` and `outcome` that would be stored.
  * `timetable` is what the box has now, for a change that may make duplicates. `results` and `podium` are from
- * `resultImpactOf`.
+ * `resultImpactOf`. `weeklies` are the weekly bookings of the plan's series.
  */
-export const impactOf = ({ plan, outcome, timetable, results = 0, podium = false }, timeZone) => {
+export const impactOf = ({ plan, outcome, timetable, results = 0, podium = false, weeklies = [] }, timeZone) => {
   const { answer, notices, changes, now } = outcome;
   const { added = [], previous, series } = plan;
   const moves = answer.edited.filter(({ before, session }) => before.start !== session.start);
@@ -87,7 +88,10 @@ export const impactOf = ({ plan, outcome, timetable, results = 0, podium = false
   return {
     classes: countOpen([...answer.edited.filter(isAltered).map(({ session }) => session), ...answer.removed]),
     added: countOpen(added),
-    people: countTold(notices.filter((notice) => !isForCoach(notice))),
+    people: countTold([
+      ...notices.filter((notice) => !isForCoach(notice)),
+      { userIds: weeklyMembersToTell(weeklies, plan) },
+    ]),
     coaches: countTold(notices.filter(isForCoach)),
     cancellations: changes.filter(({ to }) => to === 'cancelled').length,
     results,

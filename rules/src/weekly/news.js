@@ -4,7 +4,7 @@ import { closingNotices } from '../closures.js';
 import { groupBy } from '../lists.js';
 import { slotDate, slotStart, slotTime } from '../series/slots.js';
 import { addDays } from '../time.js';
-import { lastPeriod, periodOn } from './periods.js';
+import { afterSeriesEdit, lastPeriod, periodOn, seriesEditOf } from './periods.js';
 import { isDropped, isEnding } from './reach.js';
 
 // What a member hears of their weekly bookings. A seat at the usual time, booked when it was due, is no news.
@@ -88,4 +88,18 @@ export const tellOfWeeks = (state, weeklies, weeks, heard) => {
     .map((weekly) => ({ ...weekly, weekday: endingWeekday(weekly) }));
   const closed = weeks.filter((week) => week.closure && isNew(week.weekly, keyOf(week)));
   return [...noticesAbout('weekly_ending', ending), ...closureNotices(closed)];
+};
+
+/** The members whose weekly class a Plan moves or ends. They are told even if none of those weeks is booked yet. */
+export const weeklyMembersToTell = (weeklies, plan) => {
+  const edit = seriesEditOf(plan);
+  const { previous, series } = plan;
+  const endsSooner = Boolean(series?.until) && !(previous.until && previous.until <= series.until);
+  const isReached = (weekly) => {
+    const after = afterSeriesEdit(weekly, edit);
+    if (after.periods.some(({ from, time }) => periodOn(weekly, from).time !== time)) return true;
+    const isInSeries = lastPeriod(after).seriesId === series?.id && !isDropped(weekly);
+    return isInSeries && (endsSooner || isDropped({ ...after, series }));
+  };
+  return weeklies.flatMap((weekly) => (!weekly.stoppedBy && isReached(weekly) ? weekly.userId : []));
 };

@@ -42,7 +42,7 @@ const withPeriods = (weekly, periods) => ({
 });
 
 /** A series has moved one time of day `from` `to`, starting on a `date`. */
-export const afterMove = (weekly, { seriesId, date, from, to }) => {
+const afterMove = (weekly, { seriesId, date, from, to }) => {
   const cut = [...weekly.periods.filter((period) => period.from !== date), { ...periodOn(weekly, date), from: date }];
   const isMoved = (period) => period.from >= date && isSamePlace(period, { seriesId, time: from });
   return withPeriods(
@@ -53,17 +53,46 @@ export const afterMove = (weekly, { seriesId, date, from, to }) => {
   );
 };
 
-const afterSplit = (weekly, { rest, ...named }, seriesId) => {
+/** The classes of some `weekdays` and `times` have left one series for a new one. */
+const afterSplit = (weekly, { fromId, toId, ...named }) => {
   const isNamed = isAmong(weeklyTimesOf(named));
-  const isLeaving = (period) => period.seriesId === rest.id && isNamed({ weekday: weekly.weekday, time: period.time });
+  const isLeaving = (period) => period.seriesId === fromId && isNamed({ weekday: weekly.weekday, time: period.time });
   return withPeriods(
     weekly,
-    weekly.periods.map((period) => (isLeaving(period) ? { ...period, seriesId } : period)),
+    weekly.periods.map((period) => (isLeaving(period) ? { ...period, seriesId: toId } : period)),
   );
 };
 
-/** A weekly booking once the Plan of a series edit is stored. */
-export const afterSeriesEdit = (weekly, { series, split, move }) => {
-  const adopted = split ? afterSplit(weekly, split, series.id) : weekly;
+/** What weekly bookings follow of a Plan: the `seriesId` that it is about, if any, then a `split`, then a `move`. */
+export const seriesEditOf = ({ series, split, move }) => ({
+  seriesId: (split?.rest ?? series)?.id ?? move?.seriesId,
+  split: split && { fromId: split.rest.id, toId: series.id, weekdays: split.weekdays, times: split.times },
+  move,
+});
+
+export const afterSeriesEdit = (weekly, { split, move }) => {
+  const adopted = split ? afterSplit(weekly, split) : weekly;
   return move ? afterMove(adopted, move) : adopted;
+};
+
+/** The time that a class was made for, and those of its box's series `edits` that came after that. */
+const originOf = ({ seriesId, slot }, edits) => {
+  let time = slotTime(slot);
+  for (let index = edits.length - 1; index >= 0; index -= 1) {
+    const { move } = edits[index];
+    if (move?.seriesId !== seriesId || move.date > slotDate(slot)) continue;
+    // Only a time that was added afterwards can be where a move left.
+    if (time === move.from) return { time, since: edits.slice(index + 1) };
+    if (time === move.to) time = move.from;
+  }
+  return { time, since: edits };
+};
+
+/** The periods of a weekly booking that is made from a class whose later weeks may have been moved already. */
+export const periodsFrom = (session, edits) => {
+  const date = slotDate(session.slot);
+  const { time, since } = originOf(session, edits);
+  const original = { weekday: weekdayOf(date), periods: periodsOf({ ...session, slot: `${date}T${time}` }) };
+  const later = since.reduce(afterSeriesEdit, original).periods.filter(({ from }) => from > date);
+  return [...periodsOf(session), ...later];
 };

@@ -4,7 +4,7 @@ import { forbidden, ruleRefusal } from '../refusal.js';
 import { slotDate, slotTime, weeklyTimeOf } from '../series/slots.js';
 import { daysBetween } from '../time.js';
 import { searchKey } from '../typed.js';
-import { afterMove, isSamePlace, isWeekOf, lastPeriod, periodsOf } from './periods.js';
+import { isSamePlace, isWeekOf, lastPeriod, periodsFrom } from './periods.js';
 
 export const requireRecurring = (session) => {
   if (!session.seriesId) throw ruleRefusal('not_recurring', 'This class does not repeat');
@@ -33,16 +33,15 @@ const classOn = (weekday, session, upcoming) => {
  * The weekly bookings that a member asks for from one class, its own weekday first. One that they have keeps its id,
  * and with it its turn. One that absences stopped is `replaced`, and goes to the back.
  *
- * @param loaded The box's `upcoming` classes that belong to a series, the `moves` of those series in order, and `mine`,
+ * @param loaded The box's `upcoming` classes that belong to a series, its series `edits` in order, and `mine`,
  *   the member's weekly bookings in this box.
  */
-export const startWeekly = ({ boxId, userId, session, weekdays }, { upcoming, moves, mine }, { now, newId }) => {
+export const startWeekly = ({ boxId, userId, session, weekdays }, { upcoming, edits, mine }, { now, newId }) => {
   const own = weeklyTimeOf(session.slot).weekday;
   const replaced = [];
   const startOn = (weekday) => {
     const first = classOn(weekday, session, upcoming);
-    const isAhead = ({ seriesId, date }) => seriesId === first.seriesId && date > slotDate(first.slot);
-    const wish = moves.filter(isAhead).reduce(afterMove, { weekday, periods: periodsOf(first) });
+    const wish = { weekday, periods: periodsFrom(first, edits) };
     const endsAlike = (weekly) => weekly.weekday === weekday && isSamePlace(lastPeriod(weekly), lastPeriod(wish));
     const held = mine.find((weekly) => isWeekOf(weekly, first)) ?? mine.find(endsAlike);
     if (held && !held.stoppedBy) return isWeekOf(held, first) ? held : { ...held, ...wish };

@@ -25,7 +25,7 @@ import { searchKey } from '@kettlehour/rules/typed';
 import { partsEditOf, resultImpactOf } from '@kettlehour/rules/workoutChanges';
 import { admin, memberOf, staff } from '../access.js';
 import { bookingsOf, runChange, stateOf } from '../bookingSteps.js';
-import { followSeries } from '../weeklyUpkeep.js';
+import { followSeries, weeklyWhere } from '../weeklyUpkeep.js';
 import { detailOf } from './classes.js';
 import { closuresOf } from './closures.js';
 
@@ -125,7 +125,8 @@ const describe = (call, plan) => {
   const outcome = decide(stateOf(call), (state) => changeClasses(state, plan));
   requireOpenDays(movedIn(outcome), closuresOf(call), atOf(call));
   const onResults = checkResults(call, outcome);
-  const impact = impactOf({ plan, outcome, ...onResults, timetable: timetableOf(call) }, call.box.timeZone);
+  const weeklies = weeklyWhere(call.world, ({ boxId }) => boxId === call.box.id);
+  const impact = impactOf({ plan, outcome, weeklies, ...onResults, timetable: timetableOf(call) }, call.box.timeZone);
   return { ...impact, token: hash('sha256', JSON.stringify(impact)) };
 };
 

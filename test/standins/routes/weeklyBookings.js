@@ -50,7 +50,7 @@ const start = (call) => {
   const asker = { boxId: box.id, userId: user.id };
   const session = byId(world.classes, params.id);
   requireRecurring(session);
-  const loaded = { upcoming: recurringClasses(call), moves: world.seriesMoves, mine: weeklyOf(world, asker) };
+  const loaded = { upcoming: recurringClasses(call), edits: world.seriesEdits, mine: weeklyOf(world, asker) };
   const { started, replaced } = startWeekly({ ...asker, ...body, session }, loaded, { now, newId: world.newId });
   saveWeekly(world, started, replaced);
   bookWeeklyClasses(world);

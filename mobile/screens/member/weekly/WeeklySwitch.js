@@ -1,9 +1,11 @@
 import { weeklyTimeOf } from '@kettlehour/rules/series/slots';
 import { weeklyOffers } from '@kettlehour/rules/weekly/offers';
+import { reachOf } from '@kettlehour/rules/weekly/reach';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Panel, Row, Spinner, Text, toast, ToggleRow } from '../../../components';
+import { useBoxOf } from '../../../src/hooks/me';
 import { useOnline } from '../../../src/hooks/server';
 import { useStartWeekly, useWeekly } from '../../../src/hooks/weekly';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
@@ -16,6 +18,7 @@ import { groupTime } from './weeklyText';
 const WeeklySwitch = ({ session, week = [] }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'weekly' });
   const online = useOnline();
+  const box = useBoxOf(session);
   const { data } = useWeekly();
   const [stopping, setStopping] = useState(null);
   const { own, group, otherDays } = weeklyOffers(session, week, data?.items ?? []);
@@ -43,7 +46,7 @@ const WeeklySwitch = ({ session, week = [] }) => {
   const detail = (
     <>
       <Text variant="detail" tone="inkSoft">
-        {t('fromNowOn', { when: groupTime([weeklyTime]) })}
+        {t(own ? 'ahead' : 'fromNowOn', { when: groupTime([weeklyTime]), count: reachOf(box) })}
       </Text>
       <RefusedWeeks group={group} />
     </>
