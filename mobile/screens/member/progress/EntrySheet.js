@@ -16,6 +16,7 @@ import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatAmount, formatValue, summariseEntry } from '../../../src/utils/progressText';
 import Celebration from './Celebration';
 import EntryForm from './EntryForm';
+import KindChoice from './KindChoice';
 
 const REP_OPTIONS = REP_KINDS.map((value) => ({ value, title: String(KINDS[value].reps) }));
 
@@ -27,7 +28,7 @@ const standingPr = (entries, entryId) => {
 };
 
 /** Adds to a movement's log, or edits an `entry` that has an id. A new best turns the sheet into its celebration. */
-const EntrySheet = ({ movement, kinds, entry: opened, onSaved, onClose }) => {
+const EntrySheet = ({ movement, entry: opened, onSaved, onClose }) => {
   const { t } = useTranslation();
   const { weightUnit } = useMe().user;
   const today = usePhoneToday();
@@ -78,9 +79,7 @@ const EntrySheet = ({ movement, kinds, entry: opened, onSaved, onClose }) => {
         <Celebration pr={pr} onDone={onClose} />
       ) : (
         <>
-          {kinds.length > 1 && (
-            <Segments label={t('progress.entry.kind')} options={kinds} value={offeredAs(kind)} onChange={handleKind} />
-          )}
+          <KindChoice kinds={movement.kinds} kind={kind} onChange={handleKind} />
           {REP_KINDS.includes(kind) && (
             <Field label={t('progress.entry.repCount')}>
               <Segments label={t('progress.entry.repCount')} options={REP_OPTIONS} value={kind} onChange={handleKind} />

@@ -2,12 +2,13 @@ import { offeredAs, unitFor } from '@kettlehour/rules/progress/kinds';
 import { bestOf } from '@kettlehour/rules/progress/prs';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Heading, Segments, Text } from '../../../components';
+import { Heading, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useMovement } from '../../../src/hooks/progress';
 import { describeEntry } from '../../../src/utils/logbookText';
 import { kindReached } from '../../../src/utils/progressText';
 import EntrySheet from './EntrySheet';
+import KindChoice from './KindChoice';
 import LogPage from './LogPage';
 import MissingLog from './MissingLog';
 import MovementSheet from './MovementSheet';
@@ -30,7 +31,6 @@ const History = ({ movement, adding, onRefresh }) => {
 
   const kind = movement.kinds.includes(offeredAs(chosenKind)) ? chosenKind : movement.kinds[0];
   const tab = offeredAs(kind);
-  const kinds = movement.kinds.map((value) => ({ value, title: t(`progress.kinds.${value}`) }));
   const log = useMemo(() => graphOf(logs[kind]), [logs, kind]);
   const best = bestOf(log);
   const max = tab === '1rm' ? bestOf(logs['1rm'] ?? []) : undefined;
@@ -63,9 +63,7 @@ const History = ({ movement, adding, onRefresh }) => {
           />
         )}
         {movement.description !== '' && <Text tone="inkSoft">{movement.description}</Text>}
-        {kinds.length > 1 && (
-          <Segments label={t('progress.entry.kind')} options={kinds} value={tab} onChange={setKind} />
-        )}
+        <KindChoice kinds={movement.kinds} kind={kind} onChange={setKind} />
         {max && logs['2rm'] && <RepBests logs={logs} unit={max.unit} kind={kind} onChange={setKind} />}
         {best && <TrendCard key={kind} ranked log={log} unit={best.unit} />}
         {!best && entries.length > 0 && (
@@ -78,7 +76,6 @@ const History = ({ movement, adding, onRefresh }) => {
       {entry && !isResult && (
         <EntrySheet
           movement={movement}
-          kinds={kinds}
           entry={{ kind, unit: unitFor(kind, weightUnit), ...entry }}
           onSaved={(saved) => setKind(saved.kind)}
           onClose={() => setEntry(null)}
