@@ -1,10 +1,10 @@
 import { inserted, sql } from '../sql.js';
 import { wants } from './notificationPrefs.js';
 
-/** Undefined when the account is gone, or has `toggle` off. */
+/** Undefined when there is no such account, or it has `toggle` off. */
 export const findRecipient = (db, userId, toggle) => db.one`
   SELECT u.email, u.email_proved, u.unsubscribe_token FROM users u
-  WHERE u.id = ${userId} ${toggle ? sql`AND ${wants(sql`u.id`, toggle)}` : sql``}`;
+  WHERE u.id = ${userId} AND u.email IS NOT NULL ${toggle ? sql`AND ${wants(sql`u.id`, toggle)}` : sql``}`;
 
 /** Holds the address until the transaction ends, so that mail sent side by side is counted in turn. */
 export const countOtherUnprovedMail = async (tx, { addressHash, allowance, mailId }, since) => {

@@ -15,12 +15,12 @@ const NOTICE = sql`
   (SELECT time_zone FROM boxes WHERE id = n.box_id) AS time_zone,
   (SELECT name FROM users WHERE id = n.person_id) AS person_name`;
 
-/** Gives the new rows: none for someone whose `toggle` is off, or who was told of that `key` before. */
+/** Gives the new rows: none for someone with no account, whose `toggle` is off, or who was told of that `key` before. */
 export const insertNotifications = (db, { userIds, boxId, personId, kind, data, key, toggle, now }) => db.all`
   WITH n AS (
     INSERT INTO notifications (user_id, box_id, person_id, kind, data, key, created_at)
     SELECT u.id, ${boxId}, ${personId}, ${kind}, ${JSON.stringify(data)}, ${key}, ${now}
-    FROM users u WHERE u.id = ANY(${userIds}) AND NOT ${isClosed(sql`${boxId}::uuid`)}
+    FROM users u WHERE u.id = ANY(${userIds}) AND u.email IS NOT NULL AND NOT ${isClosed(sql`${boxId}::uuid`)}
       ${toggle ? sql`AND ${wants(sql`u.id`, toggle)}` : sql``}
     ORDER BY u.id ON CONFLICT DO NOTHING RETURNING *)
   SELECT ${NOTICE},

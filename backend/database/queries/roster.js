@@ -15,7 +15,9 @@ export const findRoster = (db, sessionId) => db.one`
         SELECT past.id FROM bookings past
         WHERE past.user_id = b.user_id AND past.starts_at < b.starts_at AND past.box_id = b.box_id
           AND past.status = 'checked_in'
-        ORDER BY past.starts_at DESC LIMIT 1) IS NULL AS "firstClass",
+        ORDER BY past.starts_at DESC LIMIT 1) IS NULL
+        AND (SELECT is_veteran FROM box_members WHERE box_id = b.box_id AND user_id = b.user_id) IS NOT TRUE
+        AS "firstClass",
       (SELECT coalesce(json_object_agg(r.workout_id, ${NOTED_SCORE}), '{}') FROM results r
         WHERE r.session_id = c.id AND r.user_id = b.user_id) AS results,
       (SELECT ${NOTE} FROM coach_notes n WHERE n.athlete_id = b.user_id AND n.box_id = b.box_id

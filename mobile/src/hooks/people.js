@@ -50,7 +50,7 @@ export const usePerson = (userId) => {
   return listed ? { data: listed, error: people.error, refetch: people.refetch } : unlisted;
 };
 
-const keysOf = ({ name, email = '' }) => ({ name: searchable(name), email: searchable(email) });
+const keysOf = ({ name, email }) => ({ name: searchable(name), email: searchable(email ?? '') });
 
 /**
  * Who is `found` by a search: the matches among the `current` people on the phone, then, `withLapsed`, those in the

@@ -2,19 +2,12 @@ import { z } from 'zod';
 import { readCoordinates } from '../coordinates.js';
 import { DIVISIONS } from '../divisions.js';
 import { ROLES } from '../roles.js';
-import { tidy, tidyNumber } from '../typed.js';
-import { email, flag, id, line, oneOf, optional, paragraph, timeZone, whole } from './fields.js';
+import { tidy } from '../typed.js';
+import { email, flag, id, line, oneOf, optional, paragraph, phone, timeZone, whole } from './fields.js';
 
-const PHONE_SHAPE = 'Enter a phone number like +1 555 010 0199';
 const WEBSITE_SHAPE = 'Enter a web address like example.com';
 const LOCATION_SHAPE = 'Enter latitude and longitude, like 59.9139, 10.7522';
 const CODE_SHAPE = 'Enter the 8 letters and digits of the code';
-
-const phone = () =>
-  line('a phone number', 40)
-    // A number copied from a contact card brings direction marks and typographic dashes.
-    .transform((text) => tidyNumber(text).replace(/[\u2010-\u2015]/g, '-'))
-    .refine((text) => /^\+?\d{3,20}$/.test(text.replace(/[ ()./-]/g, '')), PHONE_SHAPE);
 
 const website = () =>
   line('a web address', 200)

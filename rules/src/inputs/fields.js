@@ -9,6 +9,7 @@ import {
   readNumber,
   readTimeOfDay,
   tidy,
+  tidyNumber,
 } from '../typed.js';
 
 // Each field takes a clean value or the text of a form, so one schema serves the form and the server.
@@ -54,6 +55,14 @@ export const email = () =>
     .min(1, 'Enter an e-mail address')
     .max(254, 'Use at most 254 characters')
     .pipe(z.string().overwrite(readEmail).refine(isEmail, 'Enter an e-mail address like name@example.com'));
+
+const PHONE_SHAPE = 'Enter a phone number like +1 555 010 0199';
+
+export const phone = () =>
+  line('a phone number', 40)
+    // A number copied from a contact card brings direction marks and typographic dashes.
+    .transform((text) => tidyNumber(text).replace(/[\u2010-\u2015]/g, '-'))
+    .refine((text) => /^\+?\d{3,20}$/.test(text.replace(/[ ()./-]/g, '')), PHONE_SHAPE);
 
 const numberMessage = ({ input }) =>
   typeof input === 'string' && isAmbiguousNumber(input)

@@ -1,0 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { insertPeople } from '../database/queries/addedPeople.js';
+import { requireRoom } from './quotas.js';
+
+/** Adds people without an account, each `{ name, id?, email?, phone?, memberSince?, veteran?, guest? }`. Gives their ids. */
+export const addPeople = async (tx, boxId, people) => {
+  await requireRoom(tx, 'members', { boxId }, people.length);
+  const added = people.map((person) => ({ ...person, id: person.id ?? randomUUID() }));
+  await insertPeople(tx, boxId, added, tx.now);
+  tx.changed({ box: boxId }, SUBJECTS.people, SUBJECTS.admin);
+  return added.map(({ id }) => id);
+};
