@@ -5,6 +5,7 @@ import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { closeDays, reopen } from '../../test/support/closures.js';
 import { setAttendance } from '../../test/support/community.js';
 import { grantPlan } from '../../test/support/memberships.js';
+import { renew, undoRenewal } from '../../test/support/renewals.js';
 import { startTestServer } from '../../test/support/server.js';
 import { bookWeekly, classesOf, classOn, day, weeklyOf, weeksOf, YEARLY } from '../../test/support/weekly.js';
 
@@ -81,6 +82,22 @@ test('a pause says once what it cancels, and its end books those weeks again', a
   await gym.admin.post(`/memberships/${ann.membership.id}/pauses/${pauses[0].id}/end`);
   assert.match(String(await newsFor(ann)), /^4 weekly classes booked after all[^,]*$/);
   assert.equal(await daysOf(gym, ann), '01 05 08 12 15 19 22');
+});
+
+test('a renewal books its weeks, its undo says once what it cancels, and the next renewal books them again', async () => {
+  const { gym, ann } = await arrange({ end: day(6) });
+  await newsFor(ann);
+  const mistake = await renew(gym, ann.membership);
+  assert.match(String(await newsFor(ann)), /^3 weekly classes booked after all[^,]*$/);
+  await undoRenewal(gym, mistake, { cancelBookings: true });
+  assert.deepEqual(
+    (await newsFor(ann)).map((news) => news.split(':')[0]),
+    ['Renewal undone', '3 bookings cancelled'],
+  );
+  assert.equal(await daysOf(gym, ann), '01 05');
+  await renew(gym, ann.membership);
+  await server.runDueJobs();
+  assert.equal(await daysOf(gym, ann), '01 05 08 12 15');
 });
 
 test('a closure is told once, however far ahead it was made, and reopening books its weeks', async () => {

@@ -1,7 +1,9 @@
-import { SUBJECTS } from '@kettlehour/rules/events';
+import { SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
 import { withChanges } from '@kettlehour/rules/inputs/changes';
 import { planInput, withOneLength } from '@kettlehour/rules/inputs/memberships';
+import { addedTypes } from '@kettlehour/rules/planRules';
 import { dateIn } from '@kettlehour/rules/time';
+import { addClassTypes } from '../database/queries/memberships.js';
 import {
   deleteUnsoldPlan,
   findPlan,
@@ -10,7 +12,9 @@ import {
   listPlansWithSales,
   updatePlan,
 } from '../database/queries/plans.js';
+import { announceToStaff } from '../services/announcements.js';
 import { requireRoom } from '../services/quotas.js';
+import { retryWeekly } from '../services/weeklyUpkeep.js';
 
 const announcePlans = (tx, box) => tx.changed({ box: box.id }, SUBJECTS.plans, SUBJECTS.admin);
 
@@ -29,9 +33,21 @@ export const createPlan = async ({ tx, box, body }) => {
   return insertPlan(tx, { ...body, boxId: box.id });
 };
 
-export const editPlan = ({ tx, box, params, body }) => {
+const giveToHolders = async ({ tx, box }, plan, types) => {
+  const userIds = await addClassTypes(tx, plan, types, dateIn(tx.now, box.timeZone));
+  if (userIds.length === 0) return;
+  retryWeekly(tx, { boxId: box.id, userIds });
+  tx.changed({ user: userIds }, SUBJECTS.memberships);
+  await announceToStaff(tx, { boxId: box.id, userIds }, ...SHOWING_BALANCES);
+};
+
+export const editPlan = async (call) => {
+  const { tx, box, params, body } = call;
+  const [before, plan] = await Promise.all([findPlan(tx, box.id, params.id), updatePlan(tx, params.id, body)]);
+  const types = addedTypes(before, plan);
+  if (types.length > 0) await giveToHolders(call, plan, types);
   announcePlans(tx, box);
-  return updatePlan(tx, params.id, body);
+  return plan;
 };
 
 export const changePlan = async (call) => {

@@ -1,4 +1,4 @@
-import { requireCovering, requireOwed, settleDebt, waiveDebt } from '@kettlehour/rules/booking/debts';
+import { requireOwed, saleRefusal, settleDebt, waiveDebt } from '@kettlehour/rules/booking/debts';
 import { notFound } from '@kettlehour/rules/refusal';
 import {
   renewalsDue,
@@ -97,8 +97,12 @@ export const waiveVisit = async ({ tx, user, params }) =>
 const sellForVisit = async (call, { userId, sessionId }) => {
   const { tx, box, body } = call;
   const [{ type, start }] = await listClasses(tx, [sessionId]);
-  const plan = requireCovering(await requirePlan(tx, box, body.planId), type);
-  return sellPlan(call, await requireHolder(call, userId), { plan, date: dateIn(start, box.timeZone) });
+  const date = dateIn(start, box.timeZone);
+  const plan = await requirePlan(tx, box, body.planId);
+  const holder = await requireHolder(call, userId);
+  const refusal = saleRefusal(plan, holder.memberships, { date, type });
+  if (refusal) throw refusal;
+  return sellPlan(call, holder, { plan, date });
 };
 
 export const settleVisit = async (call) => {

@@ -1,5 +1,5 @@
 import { SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
-import { anchorAfter, isLive } from '@kettlehour/rules/memberships';
+import { isLive } from '@kettlehour/rules/memberships';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { startsNewPeriod } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
@@ -74,7 +74,7 @@ export const afterActivation = async (call, membership, period, reason) => {
 
 /** Stores new dates, balance and pauses with their ledger `line`. False when there was nothing to record. */
 export const savePeriod = async (call, before, { start, end, classesLeft, pauses }, line = { reason: 'adjusted' }) => {
-  const period = { start, end, classesLeft, pauses, anchorDay: anchorAfter(before, end) };
+  const period = { start, end, classesLeft, pauses };
   const freshReminder = startsNewPeriod(before, period) && { reminderSentAt: null, reminderDismissedAt: null };
   await updateMembership(call.tx, before, { ...period, ...freshReminder });
   return recordChange(call, before, period, line);

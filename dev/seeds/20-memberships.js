@@ -12,7 +12,7 @@ const insertMembership = (tx, box, userId, plan, fields) =>
 /** Gives its last day. */
 const sell = async (tx, box, userId, plan, start, classesLeft = plan.classCount) => {
   const id = randomUUID();
-  const { end, anchorDay } = activation(plan, [], start);
+  const { end, anchorDay, anchorEnd } = activation(plan, [], start);
   const at = instantAt(start, '00:00', box.timeZone);
   await insertMembership(tx, box, userId, plan, {
     id,
@@ -20,6 +20,7 @@ const sell = async (tx, box, userId, plan, start, classesLeft = plan.classCount)
     startDate: start,
     endDate: end,
     anchorDay,
+    anchorEnd,
     classesLeft,
     createdAt: at,
   });

@@ -39,7 +39,7 @@ test('the membership that costs the member least pays', () => {
   assert.deepEqual(payers, [openGym.id, lifting.id, any.id, pass.id]);
 });
 
-test('a missed class frees its place in the week, and its late check-in takes nothing from a pass or a booking', () => {
+test("a missed class frees its place in the week, and a coach's late check-in takes nothing from a pass or a booking", () => {
   const desk = createDesk();
   const weekly = desk.addMembership('Ann', { planId: 'weekly', classesPerWeek: 1 });
   desk.addMembership('Ann', { planId: 'pass', classesLeft: 5 });
@@ -48,6 +48,26 @@ test('a missed class frees its place in the week, and its late check-in takes no
   assert.equal(desk.book('Ann', desk.addClass(on(2))).membershipId, weekly.id);
   const { bookings, ledger } = desk.run('coach', setStatus, { bookingId: missed.id, status: 'checked_in' });
   assert.deepEqual([bookings.map(({ membershipId }) => membershipId), ledger], [[weekly.id], []]);
+});
+
+test("a member's own late check-in in a full week goes to a pass, or displaces a booking, or is owed", () => {
+  const checkInAt = (now, pass) => {
+    const desk = createDesk();
+    desk.addMembership('Ann', { planId: 'weekly', classesPerWeek: 1 });
+    if (pass) desk.addMembership('Ann', pass);
+    const missed = desk.book('Ann', desk.addClass(on(0)));
+    desk.now = on(1);
+    const next = desk.book('Ann', desk.addClass(on(2)));
+    desk.book('Ann', desk.addClass(on(7)));
+    desk.now = now;
+    if (now === on(2)) desk.run('Ann', checkIn, { bookingId: next.id });
+    const { answer, ledger, notices } = desk.run('Ann', setStatus, { bookingId: missed.id, status: 'checked_in' });
+    assertWeeklyLimits({ ...desk.world, now });
+    return { charged: ledger.length, cancelled: notices.map(({ data }) => data.start), owing: Boolean(answer.owing) };
+  };
+  assert.deepEqual(checkInAt(on(1), { planId: 'pass', classesLeft: 5 }), { charged: 1, cancelled: [], owing: false });
+  assert.deepEqual(checkInAt(on(1)), { charged: 0, cancelled: [on(2)], owing: false });
+  assert.deepEqual(checkInAt(on(2)), { charged: 0, cancelled: [], owing: true });
 });
 
 test('a waitlist place in a class that has started has no place in the week to hand on', () => {
@@ -116,6 +136,10 @@ const ACTIONS = {
   cancel: asOwner(cancel),
   switch: asOwner(switchClass),
   checkIn: asOwner(checkIn),
+  logResult: (desk, { booking }) =>
+    booking?.status === 'booked' &&
+    byId(desk.world.classes, booking.sessionId).start <= desk.now &&
+    desk.run(booking.userId, setStatus, { bookingId: booking.id, status: 'checked_in' }),
   absent: mark('absent'),
   // For someone on the roster it would be a correction.
   walkIn: (desk, { userId, sessionId }) =>

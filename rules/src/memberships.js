@@ -11,7 +11,8 @@ import { addDays, addMonths, dayAndMonth, dayInMonth, daysBetween, monthOf, span
  * @property {'pending' | 'active' | 'expired'} status
  * @property {?string} start A date in the box's zone; null while pending.
  * @property {?string} end The last valid date; null for no expiry.
- * @property {?number} anchorDay The day of the month that its months count from; null once its last day was changed.
+ * @property {?number} anchorDay The day of the month that its months count from.
+ * @property {?string} anchorEnd The last day that those months gave it. With any other, the anchor does not hold.
  * @property {?number} classesLeft Null where classes are not counted.
  * @property {number} reserved The open bookings that each reserve one of its classes.
  * @property {?Object<string, number>} weeks What counts against its weekly limit, by Monday.
@@ -47,7 +48,7 @@ export const isLive = (membership, today) => isUnexpired(membership, today) && m
 export const freeClasses = (membership) =>
   isCounted(membership) ? membership.classesLeft - membership.reserved : Infinity;
 
-const hasRoomInWeek = (membership, { date, placedPlanId }) =>
+export const hasRoomInWeek = (membership, { date, placedPlanId }) =>
   !hasWeeklyLimit(membership) ||
   membership.planId === placedPlanId ||
   usedInWeek(membership, date) < membership.classesPerWeek;
@@ -113,9 +114,10 @@ export const membershipRefusal = (memberships, { date, type }, athleteName) => {
 
 /** Months that follow others with no gap keep their day: 31 January, 28 February, 31 March. */
 const monthsFrom = (firstDay, count, earlier) => {
-  const previous = earlier.find(({ end, anchorDay }) => anchorDay && end === addDays(firstDay, -1));
+  const previous = earlier.find(({ end, anchorEnd }) => end === anchorEnd && end === addDays(firstDay, -1));
   const anchorDay = previous?.anchorDay ?? Number(firstDay.slice(8));
-  return { end: addDays(dayInMonth(addMonths(monthOf(firstDay), count), anchorDay), -1), anchorDay };
+  const end = addDays(dayInMonth(addMonths(monthOf(firstDay), count), anchorDay), -1);
+  return { end, anchorDay, anchorEnd: end };
 };
 
 /**
@@ -139,9 +141,6 @@ export const activation = ({ planId, durationDays, durationMonths, classCount },
     classesLeft,
   };
 };
-
-/** What a membership's last day becoming `end` does to its anchor: months then count from the day after. */
-export const anchorAfter = (membership, end) => (end === membership.end ? membership.anchorDay : null);
 
 /** The dates and balance after an admin's changes. A counted membership stays counted, and an uncounted one dated. */
 export const adjustment = (membership, changes) => {
@@ -183,9 +182,6 @@ export const usualGrant = (plan, { start, end }, memberships, today) =>
 /** As an activation, with any dates and balance that the admin carries over. */
 export const grant = (plan, carried, memberships, today) => {
   const usual = usualGrant(plan, carried, memberships, today);
-  const end = carried.end ?? usual.end;
-  return {
-    ...adjustment(usual, { end, classesLeft: carried.classesLeft ?? usual.classesLeft }),
-    ...(usual.anchorDay && { anchorDay: anchorAfter(usual, end) }),
-  };
+  const changes = { end: carried.end ?? usual.end, classesLeft: carried.classesLeft ?? usual.classesLeft };
+  return { ...usual, ...adjustment(usual, changes) };
 };

@@ -15,6 +15,10 @@ export const distinctTypes = (types) =>
 
 export const coversType = ({ classTypes }, type) => !classTypes || classTypes.some((each) => isSameType(each, type));
 
+/** The types that an edit adds to a plan. Its holders get them too, or a renamed class would be lost to them. */
+export const addedTypes = (before, after) =>
+  after.classTypes?.filter((type) => !before.classTypes?.includes(type)) ?? [];
+
 export const hasWeeklyLimit = (membership) => membership.classesPerWeek != null;
 
 /**

@@ -50,6 +50,14 @@ describeContract('Pauses', (backend) => {
     await assert.rejects(endPause(gym, paused), { status: 404 });
   });
 
+  it('gives the months their day back when it is called off', async () => {
+    backend.clock.set(at('09:00', '2027-01-31'));
+    const { gym, membership } = await annWith(MONTH);
+    await endPause(gym, await pause(gym, membership, '2027-02-10', '2027-02-19'));
+    const { start, end } = await grantAgain(gym, membership);
+    assert.deepEqual([start, end], ['2027-02-28', '2027-03-30']);
+  });
+
   it('says beforehand which bookings move and which are cancelled', async () => {
     const { gym, ann, membership, classOn } = await annWith(MONTH);
     const classes = [await classOn('2027-03-09'), await classOn(AWAY[0]), await classOn(AWAY[1], { capacity: 1 })];

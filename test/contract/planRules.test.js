@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { at, book, createClass, lineUpOf } from '../support/classes.js';
+import { at, book, createClass, createWorkout, lineUpOf } from '../support/classes.js';
 import { setAttendance } from '../support/community.js';
 import { createPlan, grantAgain, grantPlan, MONTHLY, PASS, THREE_A_WEEK } from '../support/memberships.js';
 import { describeContract } from './backends.js';
@@ -65,6 +65,18 @@ describeContract('Plan rules', (backend) => {
     assert.equal(await thisWeek(), 4);
   });
 
+  it('lets a late result take its place in the week back from the newest booking, also across a renewal', async () => {
+    const { gym, ann, membership, bookAt, thisWeek } = await annWith(ONE_A_WEEK, { end: '2027-03-02' });
+    await grantAgain(gym, membership);
+    const workoutId = (await createWorkout(gym)).id;
+    const { sessionId } = await bookAt(march(1, '05:01'), { durationMin: 5, workoutId });
+    backend.clock.set(march(1, '05:07'));
+    const friday = { id: (await bookAt(march(5), { capacity: 1 })).sessionId };
+    await book(await backend.addAthlete(gym, 'Bo'), friday);
+    await ann.post('/results', { sessionId, scoreSec: 200, rx: true });
+    assert.deepEqual([await thisWeek(), await lineUpOf(gym, friday)], [1, ['Bo booked']]);
+  });
+
   it('counts a waitlist place, so that moving up needs no room', async () => {
     const { gym, ann, bookAt, thisWeek } = await annWith(ONE_A_WEEK);
     const bo = await backend.addAthlete(gym, 'Bo');
@@ -124,6 +136,15 @@ describeContract('Plan rules', (backend) => {
     for (const { sessionId } of seats) await gym.admin.patch(`/classes/${sessionId}`, { type: 'WOD' });
     assert.equal((await held()).find(({ id }) => id === dropIn.id).reserved, 1);
     assert.deepEqual(await Promise.all(seats.map(({ sessionId: id }) => lineUpOf(gym, { id }))), [['Ann booked'], []]);
+  });
+
+  it('gives its holders a type that is added to their plan, and takes none away', async () => {
+    const { gym, membership, bookAt, held } = await annWith(OPEN_GYM);
+    for (const classTypes of [['Open Box'], ['Open Box', 'Open Gym'], null]) {
+      await gym.admin.put(`/plans/${membership.planId}`, { ...OPEN_GYM, classTypes });
+      assert.deepEqual((await held())[0].classTypes, ['Open Gym', 'Open Box']);
+    }
+    await bookAt(march(1), { type: 'Open Box' });
   });
 
   it('sells a trial once to each person', async () => {

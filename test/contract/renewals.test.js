@@ -147,6 +147,18 @@ describeContract('Renewals due', (backend) => {
     assert.deepEqual([await balanceOf(gym, ann), await gym.owing()], [[8, 0], []]);
   });
 
+  it('sells no next month for a visit beyond a weekly limit', async () => {
+    const [gym, ann] = await deskWith('Ann');
+    const { planId } = await grantPlan(gym, ann, { ...MONTH, classesPerWeek: 1 });
+    await book(ann, await createClass(gym, { start: at('18:00', '2027-03-05') }));
+    const visit = await letInOwing(gym, ann, await createClass(gym));
+    await assert.rejects(settle(gym, visit, { id: planId }), {
+      message: 'Another Unlimited Monthly would only start on 1 April',
+    });
+    await settle(gym, visit, await createPlan(gym, DROP_IN));
+    assert.deepEqual(await gym.owing(), []);
+  });
+
   it('never charges a visit that was waived', async () => {
     const [gym, ann] = await deskWith('Ann');
     for (const time of ['03:00', '18:00']) {

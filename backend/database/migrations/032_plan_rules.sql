@@ -15,8 +15,9 @@ ALTER TABLE memberships
   ADD COLUMN classes_per_week integer,
   ADD COLUMN class_types text[],
   ADD COLUMN once_per_person boolean NOT NULL DEFAULT false,
-  -- The day of the month that its months count from, which a short month hides. NULL: the day after end_date.
+  -- The day of the month that its months count from, which a short month hides. It holds while end_date is anchor_end.
   ADD COLUMN anchor_day integer CHECK (anchor_day BETWEEN 1 AND 31),
+  ADD COLUMN anchor_end date,
   -- [{id, from, to, note}] by date. They are in the row because every booking reads them.
   ADD COLUMN pauses jsonb NOT NULL DEFAULT '[]';
 

@@ -30,12 +30,13 @@ export const CLASS_BOOKINGS = jsonList(sql`
   SELECT ${BOOKING_FIELDS}, (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id) AS athlete
   FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled' ORDER BY b.arrival`);
 
-// `rivalClassIds` are the classes from which a late check-in could take its class of the pass back.
+// `rivalClassIds` are the classes from which a late check-in could take back its class of the pass or the week.
 const findOne = (tx, condition) => tx.one`
   SELECT id, box_id, session_id, user_id, status, membership_id, debt, ARRAY(
     SELECT b.session_id FROM bookings b
-    WHERE own.ends_at <= ${tx.now} AND b.membership_id = own.membership_id AND ${reservesClassSql(tx.now)}
-      AND (SELECT classes_left FROM memberships WHERE id = own.membership_id) > 0) AS rival_class_ids
+    WHERE own.ends_at <= ${tx.now} AND b.user_id = own.user_id AND ${reservesClassSql(tx.now)} AND (
+      SELECT classes_per_week IS NOT NULL OR (classes_left > 0 AND id = b.membership_id)
+      FROM memberships WHERE id = own.membership_id AND box_id = b.box_id)) AS rival_class_ids
   FROM bookings own WHERE ${condition}`;
 
 export const findBooking = (tx, id) => findOne(tx, sql`id = ${id}`);

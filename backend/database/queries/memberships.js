@@ -10,8 +10,8 @@ const MOST_LEDGER_LINES = 3000;
 
 const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.price_minor, m.currency, m.duration_days,
   m.duration_months, m.class_count, m.classes_per_week, m.class_types, m.once_per_person, m.terms, m.pauses,
-  m.status, m.start_date AS start, m.end_date AS end, m.anchor_day, m.classes_left, m.ended_on, m.created_at,
-  m.renews_id, m.reminder_dismissed_at IS NOT NULL AS reminder_dismissed`;
+  m.status, m.start_date AS start, m.end_date AS end, m.anchor_day, m.anchor_end, m.classes_left, m.ended_on,
+  m.created_at, m.renews_id, m.reminder_dismissed_at IS NOT NULL AS reminder_dismissed`;
 
 /** The rules' `isUnexpired` and `isLive`, for a row of `memberships`. */
 export const isUnexpiredSql = (today) => sql`(status = 'active' AND (end_date >= ${today} OR end_date IS NULL))`;
@@ -65,6 +65,17 @@ export const updateMembership = (tx, { id, boxId }, { start, end, pauses, ...cha
   tx.requireLock(boxId);
   const columns = { ...changes, startDate: start, endDate: end, pauses: JSON.stringify(pauses) };
   return tx.run`UPDATE memberships SET ${assigned(columns)} WHERE id = ${id}`;
+};
+
+/** For a plan's requests and unexpired memberships that go by type. Gives their holders' ids. */
+export const addClassTypes = async (tx, { id: planId, boxId }, types, today) => {
+  tx.requireLock(boxId);
+  const holders = await tx.all`
+    UPDATE memberships
+    SET class_types = class_types || ARRAY(SELECT type FROM unnest(${types}::text[]) type WHERE type <> ALL(class_types))
+    WHERE plan_id = ${planId} AND class_types IS NOT NULL AND (status = 'pending' OR ${isUnexpiredSql(today)})
+    RETURNING user_id`;
+  return [...new Set(holders.map(({ userId }) => userId))];
 };
 
 export const deleteMembership = (tx, { id, boxId }) => {

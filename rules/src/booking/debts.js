@@ -1,7 +1,7 @@
-import { payingMembership } from '../memberships.js';
+import { activation, payingMembership } from '../memberships.js';
 import { coversType } from '../planRules.js';
 import { ruleRefusal } from '../refusal.js';
-import { dateIn } from '../time.js';
+import { dateIn, dayAndMonth } from '../time.js';
 import { chargeOf, claimOf, membershipsFor } from './eligibility.js';
 import { bookingById, membershipById, personById } from './lookups.js';
 import { moveTo } from './moves.js';
@@ -15,9 +15,13 @@ export const requireOwed = (booking) => {
   return booking;
 };
 
-export const requireCovering = (plan, type) => {
-  if (!coversType(plan, type)) throw ruleRefusal('membership_class_type', `${plan.name} does not cover ${type}`);
-  return plan;
+/** Why selling `plan` would not pay for a visit, or null. */
+export const saleRefusal = (plan, memberships, { date, type }) => {
+  if (!coversType(plan, type)) return ruleRefusal('membership_class_type', `${plan.name} does not cover ${type}`);
+  const { start } = activation({ ...plan, planId: plan.id }, memberships, date);
+  return start > date
+    ? ruleRefusal('membership_dates', `Another ${plan.name} would only start on ${dayAndMonth(start)}`)
+    : null;
 };
 
 /** A membership that could have paid for the visit, or one that has begun since. */

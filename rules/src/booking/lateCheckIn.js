@@ -1,6 +1,9 @@
-import { isCounted, isValidOn } from '../memberships.js';
-import { classDate, payerFor } from './eligibility.js';
-import { bookingById, bookingsOf, membershipById, membershipsOf, sessionOf } from './lookups.js';
+import { hasRoomInWeek, isCounted, isValidOn } from '../memberships.js';
+import { isStaff } from '../roles.js';
+import { mondayOf } from '../time.js';
+import { byId } from './decide.js';
+import { classDate, limitedPlanIdOf, membershipsFor, payerFor } from './eligibility.js';
+import { bookingById, bookingsOf, membershipById, membershipsOf, personById, sessionOf } from './lookups.js';
 import { moveTo, release, tellMember } from './moves.js';
 import { isMissed, reservesClass } from './seats.js';
 
@@ -26,25 +29,49 @@ const reservationsBeyond = (state, pass, count) =>
     .filter((booking) => booking.membershipId === pass.id && reservesClass(booking, state.now))
     .slice(count);
 
-/** The bookings that `pass` can no longer pay for move to another membership, or are cancelled. */
-const displaceNewest = (state, pass) => {
-  for (const booking of reservationsBeyond(state, pass, pass.classesLeft)) {
-    const payer = freePayer(state, booking);
-    if (payer) {
-      booking.membershipId = payer.id;
-    } else {
-      tellMember(state, booking, 'booking_cancelled', { reason: 'late_check_in' });
-      release(state, booking);
-    }
+/** Moves a booking to another membership, or cancels it. */
+const displace = (state, booking, reason) => {
+  const payer = freePayer(state, booking);
+  if (payer) {
+    booking.membershipId = payer.id;
+  } else {
+    tellMember(state, booking, 'booking_cancelled', { reason });
+    release(state, booking);
   }
 };
+
+const displaceNewest = (state, pass) => {
+  for (const booking of reservationsBeyond(state, pass, pass.classesLeft)) displace(state, booking, 'late_check_in');
+};
+
+/** In a full week another membership pays, or else the newest booking makes room, or else the visit is owed. */
+const payerWithinLimit = (state, booking, payer) => {
+  const { userId } = booking;
+  const date = classDate(state, booking);
+  if (!payer || hasRoomInWeek(byId(membershipsFor(state, { userId }), payer.id), { date })) return payer;
+  const other = freePayer(state, booking);
+  if (other) return other;
+  const newest = bookingsOf(state, userId)
+    .filter((each) => reservesClass(each, state.now) && limitedPlanIdOf(state, each) === payer.planId)
+    .filter((each) => mondayOf(classDate(state, each)) === mondayOf(date))
+    .pop();
+  if (!newest) {
+    booking.debt = 'open';
+    return undefined;
+  }
+  displace(state, newest, 'weekly_limit');
+  return payer;
+};
+
+const isCorrection = (state, { userId }) => userId !== state.actorId || isStaff(personById(state, userId).role);
 
 /**
  * Checks in someone who had a seat in a class that has ended. With nothing left to charge, no membership pays.
  * A `tentative` check-in may be a tap on its way to Absent, so it leaves newer bookings to `settlePasses`.
  */
 export const checkInLate = (state, booking, { tentative }) => {
-  const payer = latePayer(state, booking);
+  const usual = latePayer(state, booking);
+  const payer = isCorrection(state, booking) ? usual : payerWithinLimit(state, booking, usual);
   booking.membershipId = payer?.id ?? null;
   moveTo(state, booking, 'checked_in');
   if (!payer || !isCounted(payer)) return;

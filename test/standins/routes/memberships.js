@@ -5,7 +5,7 @@ import { withLookups } from '@kettlehour/rules/booking/lookups';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { grantInput, planInput, requestInput } from '@kettlehour/rules/inputs/memberships';
 import { activation, grant } from '@kettlehour/rules/memberships';
-import { asRequested, asSold, isShownTo, requireFirstTime } from '@kettlehour/rules/planRules';
+import { addedTypes, asRequested, asSold, isShownTo, requireFirstTime } from '@kettlehour/rules/planRules';
 import { notFound } from '@kettlehour/rules/refusal';
 import { mostUrgent, membershipView } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
@@ -17,6 +17,7 @@ export const REQUEST = {
   start: null,
   end: null,
   anchorDay: null,
+  anchorEnd: null,
   classesLeft: null,
   pauses: [],
   endedOn: null,
@@ -37,6 +38,14 @@ const createPlan = ({ world, box, body }) => {
   const plan = { id: world.newId(), boxId: box.id, ...body, archived: false };
   world.plans.push(plan);
   return plan;
+};
+
+const editPlan = ({ world, params, body }) => {
+  const plan = byId(world.plans, params.id);
+  for (const sold of world.memberships.filter(({ planId, classTypes }) => planId === plan.id && classTypes)) {
+    sold.classTypes = [...new Set([...sold.classTypes, ...addedTypes(plan, body)])];
+  }
+  return Object.assign(plan, body);
 };
 
 const listPlans = (call) => {
@@ -94,11 +103,7 @@ const grantMembership = (call) => {
 export default {
   'GET /boxes/:id/plans': { access: member(), handle: listPlans },
   'POST /boxes/:id/plans': { access: admin(), body: planInput, handle: createPlan },
-  'PUT /plans/:id': {
-    access: admin('plans', 'plan'),
-    body: planInput,
-    handle: ({ world, params, body }) => Object.assign(byId(world.plans, params.id), body),
-  },
+  'PUT /plans/:id': { access: admin('plans', 'plan'), body: planInput, handle: editPlan },
   'GET /boxes/:id/memberships': { access: member(), handle: (call) => listHeld(call, call.user.id) },
   'POST /boxes/:id/memberships': { access: member(), body: requestInput, handle: requestMembership },
   'GET /boxes/:id/members/:userId/memberships': {

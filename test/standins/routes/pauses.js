@@ -34,7 +34,7 @@ const previewing = (decideChange) => (call) => {
 
 const storing = (decideChange) => (call) => {
   for (const { id, start, end, pauses } of decideChange(call).changed) {
-    Object.assign(byId(call.world.memberships, id), { start, end, pauses, anchorDay: null });
+    Object.assign(byId(call.world.memberships, id), { start, end, pauses });
   }
   return afterMembershipChanged(call, membershipOf(call));
 };

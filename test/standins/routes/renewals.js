@@ -1,5 +1,5 @@
 import { previewCoverage, recheckCoverage } from '@kettlehour/rules/booking/coverage';
-import { requireCovering, requireOwed, settleDebt, waiveDebt } from '@kettlehour/rules/booking/debts';
+import { requireOwed, saleRefusal, settleDebt, waiveDebt } from '@kettlehour/rules/booking/debts';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
 import { isOwed } from '@kettlehour/rules/booking/seats';
 import { settleInput, undoRenewalInput } from '@kettlehour/rules/inputs/renewals';
@@ -87,8 +87,10 @@ const undo = (call) => {
 const settle = (call) => {
   const { id: bookingId, sessionId, userId, start } = requireOwed(byId(stateOf(call).bookings, call.params.id));
   const { planId } = call.body;
-  if (planId) requireCovering(byId(call.world.plans, planId), byId(call.world.classes, sessionId).type);
-  const sold = planId && sellPlan(call, userId, { planId, date: dateIn(start, call.box.timeZone) });
+  const visit = { date: dateIn(start, call.box.timeZone), type: byId(call.world.classes, sessionId).type };
+  const refusal = planId && saleRefusal(byId(call.world.plans, planId), heldBy(call, userId), visit);
+  if (refusal) throw refusal;
+  const sold = planId && sellPlan(call, userId, { planId, date: visit.date });
   return runChange(call, (state) => settleDebt(state, { bookingId, soldId: sold?.id })).answer;
 };
 

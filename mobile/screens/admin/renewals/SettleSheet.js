@@ -1,5 +1,5 @@
-import { debtPayer } from '@kettlehour/rules/booking/debts';
-import { coversType, isSpentTrial } from '@kettlehour/rules/planRules';
+import { debtPayer, saleRefusal } from '@kettlehour/rules/booking/debts';
+import { isSpentTrial } from '@kettlehour/rules/planRules';
 import { formatPrice } from '@kettlehour/rules/prices';
 import { requestFor } from '@kettlehour/rules/renewalsDue';
 import { dateIn } from '@kettlehour/rules/time';
@@ -40,10 +40,13 @@ const SettleSheet = ({ visit, onClose }) => {
   };
 
   const renderChoices = (memberships, allPlans) => {
-    const payer = debtPayer(memberships, { date: dateIn(visit.start, box.timeZone), type: visit.type }, today);
+    const charge = { date: dateIn(visit.start, box.timeZone), type: visit.type };
+    const payer = debtPayer(memberships, charge, today);
     const onSale = allPlans.filter(
       (plan) =>
-        !plan.archived && coversType(plan, visit.type) && !isSpentTrial({ ...plan, planId: plan.id }, memberships),
+        !plan.archived &&
+        !saleRefusal(plan, memberships, charge) &&
+        !isSpentTrial({ ...plan, planId: plan.id }, memberships),
     );
     const renderPlan = (plan) => {
       const sold = requestFor(plan.id, memberships) ?? plan;

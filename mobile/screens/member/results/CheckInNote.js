@@ -1,10 +1,16 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
-import { covers, freeClasses } from '@kettlehour/rules/memberships';
+import { covers, freeClasses, hasRoomInWeek } from '@kettlehour/rules/memberships';
 import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMyMemberships } from '../../../src/hooks/memberships';
+
+const lateCostOf = (covering, date) => {
+  const free = covering.filter((each) => freeClasses(each) > 0);
+  if (free.length === 0) return covering.some(({ reserved }) => reserved > 0) && 'costsBooking';
+  return !free.some((each) => hasRoomInWeek(each, { date })) && 'weekFull';
+};
 
 /** What the check-in that comes with a result costs. A late one takes its class back from a newer booking. */
 const CheckInNote = ({ session }) => {
@@ -14,14 +20,13 @@ const CheckInNote = ({ session }) => {
   const covering = (useMyMemberships().data ?? []).filter(
     (each) => each.boxId === session.boxId && covers(each, { date, type: session.type }),
   );
-  const costsBooking =
-    isLate && covering.every((each) => freeClasses(each) <= 0) && covering.some(({ reserved }) => reserved > 0);
+  const cost = isLate && lateCostOf(covering, date);
   return (
     <Callout
-      tone={costsBooking ? 'waiting' : 'highlight'}
+      tone={cost ? 'waiting' : 'highlight'}
       icon="account-check-outline"
       title={t('results.entry.checksIn')}
-      detail={t(costsBooking ? 'results.entry.costsBooking' : 'results.entry.checksInHint')}
+      detail={t(`results.entry.${cost || 'checksInHint'}`)}
     />
   );
 };
