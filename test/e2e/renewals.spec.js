@@ -1,5 +1,5 @@
-import { at, balanceOf, book, createClass, lineUpOf } from '../support/classes.js';
-import { createPlan, grantPlan, MONTHLY, PASS } from '../support/memberships.js';
+import { at, balanceOf, book, createClass, lineUpOf, MONDAY } from '../support/classes.js';
+import { createPlan, grantPlan, MONTHLY, PASS, pause } from '../support/memberships.js';
 import { button, checkScreen, expect, row, tab, test, text } from './support/index.js';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Montgomery';
@@ -32,6 +32,11 @@ test('an admin renews in one tap, undoes it, and marks several as paid', async (
   await expect(text(small, 'Ana Cruz')).toBeHidden();
   await checkScreen(page, 'renewals');
 
+  await tab(small, 'Renewed').click();
+  await button(small, 'Undo: Ana Cruz, Unlimited Monthly').click();
+  await button(page, 'Paid: Ana Cruz, Unlimited Monthly').click();
+  await expect(text(page, 'Renewed to 30 Mar 2027')).toBeVisible();
+
   const session = await createClass(gym);
   await book(ana, session);
   await tab(page, 'Renewed').click();
@@ -63,11 +68,15 @@ test('a coach lets walk-ins in as owing, and an admin settles one and waives the
   const abe = await server.addMember(gym.box, { name: 'Abe Ward' });
   const li = await server.addMember(gym.box, { name: 'Li Wen' });
   await grantPlan(gym, li, { ...MONTHLY, name: 'Open Gym', classTypes: ['Open Gym'] });
+  await pause(gym, await grantPlan(gym, gym.member), MONDAY, MONDAY);
   const session = await createClass(gym, { start: at('05:15') });
 
   const roster = await openApp(gym.coach, { mode: 'coach' });
   await button(roster, 'Open roster').click();
   await button(roster, 'Add a walk-in').first().click();
+  await row(roster, 'Mia Tanaka').click();
+  await expect(text(roster, "Mia Tanaka's plan is paused")).toBeVisible();
+  await button(roster, 'Cancel').click();
   await row(roster, 'Abe Ward').click();
   await expect(text(roster, 'Abe Ward has no plan')).toBeVisible();
   await checkScreen(roster, 'owing-question');

@@ -1,16 +1,18 @@
 import { Avatar, PanelRow, Text, useIsNarrow } from '../../../components';
 
 /** A member over `what` they are listed for and `when`, in the `tone` of its urgency. */
-const DeskRow = ({ member, what, when, tone = 'inkSoft', ...row }) => {
+const DeskRow = ({ member, what, when, tone, ...row }) => {
   const isNarrow = useIsNarrow();
   const detail = (
     <>
       <Text variant="detail" tone="inkSoft">
         {what}
       </Text>
-      <Text variant="label" tone={tone}>
-        {when}
-      </Text>
+      {when && (
+        <Text variant="label" tone={tone}>
+          {when}
+        </Text>
+      )}
     </>
   );
   return (

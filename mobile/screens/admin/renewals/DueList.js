@@ -18,13 +18,7 @@ const DueList = ({ due, owing, tickedIds, onTick, onRefresh }) => {
     onTick(tickedIds.includes(id) ? tickedIds.filter((each) => each !== id) : [...tickedIds, id]);
 
   const renderVisit = (visit) => (
-    <DeskRow
-      key={visit.id}
-      member={visit.member}
-      what={visitText(visit, box)}
-      when={t('renewals.owing.title')}
-      tone="danger"
-    >
+    <DeskRow key={visit.id} member={visit.member} what={visitText(visit, box)}>
       <ActionButton
         small
         kind="soft"
@@ -62,7 +56,7 @@ const DueList = ({ due, owing, tickedIds, onTick, onRefresh }) => {
         joined
         data={due.rows}
         header={header}
-        empty={empty}
+        empty={due.count === 0 && owing.length > 0 ? null : empty}
         onRefresh={onRefresh}
         renderItem={({ item, index }) => (
           <PanelSlice first={index === 0} last={index === due.rows.length - 1}>

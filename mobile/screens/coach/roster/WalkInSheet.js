@@ -15,10 +15,10 @@ const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
   const people = usePeopleSearch(session.boxId, query, { withLapsed: query.trim() !== '' });
   const listed = new Set(rows.filter(({ status }) => status !== 'cancelled').map(({ userId }) => userId));
 
-  const handleChoose = async ({ id, name, photoUrl, planName }) => {
-    const owing = !planName;
+  const handleChoose = async ({ id, name, photoUrl, planName, pausedUntil }) => {
+    const owing = !planName || Boolean(pausedUntil);
     const question = {
-      title: t('renewals.owing.letInTitle', { name }),
+      title: t(pausedUntil ? 'renewals.owing.letInPaused' : 'renewals.owing.letInTitle', { name }),
       message: t('renewals.owing.letInMessage'),
       yes: t('renewals.owing.letIn'),
       kind: 'main',
