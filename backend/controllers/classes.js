@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { requireMayChange } from '@kettlehour/rules/booking/classChanges';
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { countOpen, movedIn, requireOpenDays } from '@kettlehour/rules/closures';
+import { requirePartsAsSeen } from '@kettlehour/rules/parts';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { mayDuplicate, requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
@@ -10,7 +11,6 @@ import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
 import { slotDate } from '@kettlehour/rules/series/slots';
 import { partsEditOf, resultImpactOf } from '@kettlehour/rules/workoutChanges';
 import { findClass, findHistory, listSeriesClasses } from '../database/queries/classes.js';
-import { listClassScores } from '../database/queries/results.js';
 import { deleteClassReviews } from '../database/queries/reviews.js';
 import { findSeries } from '../database/queries/series.js';
 import { findWorkout } from '../database/queries/workouts.js';
@@ -19,6 +19,7 @@ import { applyChange } from '../services/bookingChanges.js';
 import { changedIdsOf, planClassChanges, runClassChanges } from '../services/classChanges.js';
 import { checkCoach, withParts } from '../services/classChoices.js';
 import { readClass } from '../services/classes.js';
+import { listPartScores } from '../services/parts.js';
 import { requireClassRoom } from '../services/quotas.js';
 import {
   addClasses,
@@ -84,11 +85,11 @@ const loadReach = async (db, id, { scope }) => {
 const checkResults = async (db, { box, body }, outcome) => {
   const edit = partsEditOf(outcome);
   if (!edit) return {};
-  const [results, main] = await Promise.all([
-    listClassScores(db, [edit.session.id]),
+  const [scores, main] = await Promise.all([
+    listPartScores(db, [edit.session]),
     findWorkout(db, box.id, edit.session.workoutId),
   ]);
-  return resultImpactOf(edit, { change: body, results, main });
+  return resultImpactOf(edit, { change: body, scores, main });
 };
 
 /** The finished classes that an outcome moves, as they would be. */
@@ -124,12 +125,14 @@ const decideOn = async (db, call, plan) => {
 
 const decideEdit = async (call) => {
   const { tx, box, user, params, now } = call;
-  const { impactToken, ...change } = call.body;
+  const { impactToken, seenIds, ...change } = call.body;
   const reach = await loadReach(tx, params.id, change);
   requireMayChange(change, { role: box.role, userId: user.id, anchor: reach.anchor, now });
   // A past class may keep a coach who has left, but the series cannot take them on.
   await checkCoach(tx, box.id, change.coachId, (reach.series ?? reach.anchor).coachId);
-  const plan = planEdit(reach, await withParts(tx, box.id, change, reach.anchor), atOf(call));
+  const arranged = await withParts(tx, box.id, change, reach.anchor);
+  requirePartsAsSeen(reach.anchor, seenIds, arranged);
+  const plan = planEdit(reach, arranged, atOf(call));
   const decision = await decideOn(tx, call, await aroundClosures(tx, box, plan));
   await requireOpen(tx, call, movedIn(decision.outcome));
   return decision;

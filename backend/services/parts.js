@@ -1,5 +1,6 @@
+import { draftedScores } from '@kettlehour/rules/coaching/drafts';
 import { planParts } from '@kettlehour/rules/parts';
-import { listDraftedParts } from '../database/queries/drafts.js';
+import { listTypedEntries } from '../database/queries/drafts.js';
 import { listClassScores } from '../database/queries/results.js';
 import { runClassChanges } from './classChanges.js';
 import { loadChoices } from './classChoices.js';
@@ -7,7 +8,8 @@ import { loadChoices } from './classChoices.js';
 /** The results of these classes, posted or still in a draft, each with its `sessionId` and `workoutId`. */
 export const listPartScores = async (db, classes) => {
   const ids = classes.map(({ id }) => id);
-  return (await Promise.all([listClassScores(db, ids), listDraftedParts(db, ids)])).flat();
+  const [results, entries] = await Promise.all([listClassScores(db, ids), listTypedEntries(db, ids)]);
+  return [...results, ...draftedScores(entries)];
 };
 
 /**

@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { BACK_SQUAT, WARM_UP } from '../../test/support/parts';
+import { timedSession } from '../../test/support/timerSessions';
 import { createGym, openApp, pass, tap, type } from './support';
 
 /** Mia is booked into a class of the workouts with these titles. The library has Grace too. */
@@ -62,6 +63,19 @@ describe('a member', () => {
     ]);
   });
 
+  test("counts today's result as the best at once, also offline", async () => {
+    const { gym, sessionId } = await trainingDay('Warm-up', 'Fran');
+    await gym.member.api.timerSessions.save({ id: gym.world.newId(), ...timedSession('Fran', 311, '2027-02-01') });
+    const app = await openApp(gym, { open: ['ClassDetail', { sessionId }] });
+    expect(await screen.findByText('Your best 5:11 · Rx')).toBeOnTheScreen();
+    await app.cutNetwork();
+    await logTime('Fran', '4');
+    await tap('Done');
+    await tap('Back');
+    expect(card('Fran').getByText('Last time 5:11 · Rx')).toBeOnTheScreen();
+    expect(card('Fran').getByText('Your best 4:00 · Rx')).toBeOnTheScreen();
+  });
+
   test('keeps each result on its card when another part becomes the main one', async () => {
     const { gym, ids, sessionId, change } = await trainingDay('Back Squat', 'Fran');
     await gym.member.api.results.save({ sessionId, scoreSec: 307, rx: true });
@@ -121,8 +135,19 @@ describe('a coach', () => {
     expect(day.gym.world.results).toMatchObject([{ workoutId: day.ids.Grace, scoreSec: 190 }]);
   });
 
-  test('cannot post a time for Fran as one for Grace', async () => {
+  test("keeps a draft when the class's only workout is corrected to one that is scored the same way", async () => {
     const day = await trainingDay('Fran');
+    await openRoster(day);
+    await type('Time for Mia Tanaka', '507');
+    await day.change({ workoutId: day.ids.Grace });
+    await tap('Post 1 result');
+    await pass(1000);
+    expect(day.gym.world.results).toMatchObject([{ workoutId: day.ids.Grace, scoreSec: 307 }]);
+    expect(await day.gym.admin.api.coaching.openDrafts(day.gym.box.id)).toEqual([]);
+  });
+
+  test('cannot post a time for Fran as one for Grace, among several parts', async () => {
+    const day = await trainingDay('Back Squat', 'Fran');
     await openRoster(day);
     await type('Time for Mia Tanaka', '507');
     await day.change({ workoutId: day.ids.Grace });
@@ -185,6 +210,21 @@ describe('a coach', () => {
     expect(day.gym.world.classes).toMatchObject([{ workoutId: day.ids.Grace }]);
   });
 
+  test("is asked before the whole day's new main part moves a podium", async () => {
+    const day = await trainingDay('Grace', 'Fran');
+    await day.gym.member.api.results.save({ sessionId: day.sessionId, scoreSec: 307, rx: true });
+    await openApp(day.gym, { person: day.gym.admin, mode: 'coach', open: ['Programming'] });
+    await tap(/^WOD/);
+    await tap('Grace is the main workout', { role: 'radio' });
+    await tap('Done');
+    expect(screen.getByText(/podiums and points will follow/)).toBeOnTheScreen();
+    await tap('Go back');
+    expect(day.gym.world.classes).toMatchObject([{ workoutId: day.ids.Fran }]);
+    await tap('Done');
+    await tap('Change');
+    expect(day.gym.world.classes).toMatchObject([{ workoutId: day.ids.Grace }]);
+  });
+
   test('keeps the sheet and its edits when a part with results cannot go', async () => {
     const day = await trainingDay('Back Squat', 'Fran');
     await openRoster(day);
@@ -211,4 +251,17 @@ test('the class form keeps a starred part main when only the order changes', asy
   expect(gym.world.classes).toMatchObject([
     { workoutIds: [ids['Warm-up'], ids['Back Squat'], ids.Fran], workoutId: ids['Back Squat'] },
   ]);
+});
+
+test("the class form tells of someone else's parts before its own replace them", async () => {
+  const { gym, ids, sessionId, change } = await trainingDay('Fran');
+  const answers = { 'GET /boxes/:id/members': { items: [] } };
+  await openApp(gym, { person: gym.admin, mode: 'coach', answers, open: ['AdminEditClass', { sessionId }] });
+  await tap('Workout: Fran');
+  await tap(/Grace/, { role: 'radio' });
+  expect(screen.queryByText(/They saved/)).toBeNull();
+  await change({ workoutIds: [ids['Warm-up'], ids.Fran] });
+  expect(screen.getByText('They saved: Warm-up + Fran')).toBeOnTheScreen();
+  await tap(/^Save/);
+  expect(gym.world.classes).toMatchObject([{ workoutIds: [ids.Grace] }]);
 });

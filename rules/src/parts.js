@@ -1,5 +1,5 @@
 import { differs } from './edits.js';
-import { badInput } from './refusal.js';
+import { badInput, ruleRefusal } from './refusal.js';
 import { isScored } from './scores.js';
 
 // A class's parts are its `workoutIds`, in order. `workoutId` is the main one, and null only if there is none.
@@ -34,6 +34,13 @@ export const showsWith = (part, workoutId) =>
 
 export const namesParts = ({ workoutIds, workoutId }) => workoutIds !== undefined || workoutId !== undefined;
 
+/** Refuses a change to a class whose parts are no longer the `seenIds` that it started from. */
+export const requirePartsAsSeen = (session, seenIds, { workoutIds }) => {
+  if (seenIds && differs(session.workoutIds, seenIds) && differs(session.workoutIds, workoutIds)) {
+    throw ruleRefusal('parts_changed', "Someone has just changed this class's workouts. Check them and try again");
+  }
+};
+
 const withMainReplaced = ({ workoutIds, workoutId: main }, workoutId) => {
   if (workoutIds.includes(workoutId)) return workoutIds;
   return (main ? workoutIds.map((id) => (id === main ? workoutId : id)) : [workoutId]).filter(Boolean);
@@ -66,12 +73,24 @@ export const removalOf = ({ workoutIds, workoutId }, removedId) => ({
 export const lostBy = ({ before, session }, scores) =>
   scores.filter(({ workoutId }) => before.workoutIds.includes(workoutId) && !session.workoutIds.includes(workoutId));
 
+/** Whether an edit has a class's podium settled from other results than before. */
+export const movesPodium = ({ before: { workoutId: was }, session: { workoutId: is } }, scores) =>
+  was !== is && scores.some(({ workoutId, isDraft }) => !isDraft && [was, is].includes(workoutId));
+
 /** The `edits` that give classes other parts. One that would lose a part with `scores` is `kept` as it is. */
 export const planParts = (classes, changeOf, { workouts, scores }) => {
   const edits = classes.flatMap((before) => {
-    const session = { id: before.id, ...arrangeParts(before, changeOf(before), workouts) };
+    const change = changeOf(before);
+    const session = { id: before.id, ...arrangeParts(before, change, workouts) };
     const own = scores.filter(({ sessionId }) => sessionId === before.id);
-    return lostBy({ before, session }, own).length > 0 ? [] : session;
+    if (lostBy({ before, session }, own).length > 0) return [];
+    if (change.refusePodiumMoves && movesPodium({ before, session }, own)) {
+      throw ruleRefusal(
+        'podium_moves',
+        'That day has results. Its podiums and points will follow the new main workout.',
+      );
+    }
+    return session;
   });
   return { edits, kept: classes.length - edits.length };
 };

@@ -1,5 +1,5 @@
 import { differs } from './edits.js';
-import { lostBy } from './parts.js';
+import { lostBy, movesPodium } from './parts.js';
 import { ruleRefusal } from './refusal.js';
 
 // What logged results allow to be changed about their workout. Each result has its `scoreType` and `reps`.
@@ -50,16 +50,20 @@ export const partsEditOf = ({ answer }) =>
   );
 
 /**
- * How many of the class's `results` pass to its new `main` workout by that edit, and whether its `podium` is settled
+ * How many of the class's results pass to its new `main` workout by that edit, and whether its `podium` is settled
  * from others than before. Results pass only where the `change` names that workout alone, which makes it a correction.
  */
-export const resultImpactOf = (edit, { change, results, main }) => {
-  const moved = lostBy(edit, results);
+export const resultImpactOf = (edit, { change, scores, main }) => {
+  const lost = lostBy(edit, scores);
+  const moved = lost.filter(({ isDraft }) => !isDraft);
   if (moved.length > 0 && change.workoutIds) {
     refuse('part_has_results', 'workoutIds', 'A workout that has results cannot be taken off its class');
   }
   requireSwapFits(moved, change.workoutId && main);
-  const [was, is] = [edit.before.workoutId, edit.session.workoutId];
-  const podium = was !== is && moved.length === 0 && results.some(({ workoutId }) => [was, is].includes(workoutId));
-  return { results: moved.length, podium };
+  // What was typed for the part would turn up under one that stays.
+  const isSwap = change.workoutId && !change.workoutIds;
+  if (lost.length > 0 && !isSwap && edit.before.workoutIds.length > 1) {
+    refuse('part_has_results', 'workoutIds', 'A coach has typed results for that workout, so it cannot be taken off');
+  }
+  return { results: moved.length, podium: moved.length === 0 && movesPodium(edit, scores) };
 };

@@ -132,6 +132,48 @@ describeContract('Parts', (backend) => {
     await assert.rejects(putOnDay({}), { status: 400 });
   });
 
+  it("refuses a day's new main part that would move a podium, if asked to", async () => {
+    const { gym, ann, bo, a, b, c, session, path, log } = await trainingDay();
+    const putOnDay = (body) =>
+      gym.admin.put(`/boxes/${gym.box.id}/day-workout`, {
+        date: MONDAY,
+        type: 'WOD',
+        refusePodiumMoves: true,
+        ...body,
+      });
+    await saveDraft(gym.admin, session, typedTime(bo, '5:00'));
+    await putOnDay({ workoutId: a });
+    await log(ann, a, 100);
+    await putOnDay({ workoutIds: [c, a, b], workoutId: a });
+
+    await assert.rejects(putOnDay({ workoutId: b }), { status: 409, code: 'podium_moves' });
+    assert.equal(lineOf(await ann.get(path)), 'C A* B');
+    await putOnDay({ workoutId: b, refusePodiumMoves: undefined });
+    assert.equal(lineOf(await ann.get(path)), 'C A B*');
+  });
+
+  it('refuses parts that were arranged from others than the class has by now', async () => {
+    const { a, b, c, change } = await trainingDay();
+    const addC = { workoutIds: [c, a, b], seenIds: [a, b] };
+    await change(addC);
+    assert.equal(lineOf(await change(addC)), 'C A B*');
+    await assert.rejects(change({ workoutIds: [b, a], seenIds: [a, b] }), { status: 409, code: 'parts_changed' });
+  });
+
+  it("keeps a part for a score in a coach's draft, but not for a box that was emptied again", async () => {
+    const { gym, ann, a, b, session, change } = await trainingDay();
+    await saveDraft(gym.admin, session, typedTime(ann, '5:00'));
+    for (const body of [{ workoutIds: [a] }, { workoutId: null }]) {
+      await assert.rejects(change(body), { status: 409, code: 'part_has_results' });
+    }
+    await saveDraft(gym.admin, session, typedTime(ann, ' ', '05:01'));
+    assert.equal(lineOf(await change({ workoutIds: [a] })), 'A*');
+
+    await change({ workoutIds: [a, b] });
+    const body = { date: MONDAY, type: 'WOD', workoutIds: [a] };
+    assert.deepEqual(await gym.admin.put(`/boxes/${gym.box.id}/day-workout`, body), { classes: 1, kept: 0 });
+  });
+
   it('merges drafts by athlete and part, and leaves each entry with the workout that it was typed for', async () => {
     const { gym, ann, a, b, c, session, change } = await trainingDay();
     const save = async (...entries) => {

@@ -54,6 +54,7 @@ export const reportFailure = (error, retry) => {
 /**
  * A write that needs the server now, after which the `refreshes` subjects are read again.
  * `send` throws a failure, for a form to show. `run` shows it in a toast, and resolves to whether it worked.
+ * A `write` that the person calls off gives false.
  * With `isShownBy(rows, variables)`, the toast of a lost reply goes once one of those reads shows that it did work.
  */
 export const useWrite = (write, { refreshes = [], onDone, isShownBy } = {}) => {
@@ -71,7 +72,7 @@ export const useWrite = (write, { refreshes = [], onDone, isShownBy } = {}) => {
   const run = (variables) => {
     const unlessLanded = isShownBy && watchWrite(queryClient, refreshes, (rows) => isShownBy(rows, variables));
     return send(variables).then(
-      () => true,
+      (answer) => answer !== false,
       (error) => {
         const report = () => reportFailure(error, () => run(variables));
         if (unlessLanded && isUnanswered(error)) unlessLanded(report);

@@ -1,6 +1,6 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import i18n from '../i18n';
-import { toast } from '../stores/messages';
+import { confirm, toast } from '../stores/messages';
 import { partsTitle } from '../utils/classText';
 import { useMe } from './me';
 import { useWrite } from './server';
@@ -51,12 +51,25 @@ const tellDayWorkout = ({ classes: count, kept }, { parts }) => {
   return toast.info(count > 0 ? `${done}. ${passedOver}` : passedOver);
 };
 
+const putOnDay = (api, boxId, body) =>
+  api.classes.setDayWorkout(boxId, { ...body, refusePodiumMoves: true }).catch(async (error) => {
+    if (error.code !== 'podium_moves') throw error;
+    const agreed = await confirm({
+      title: i18n.t('admin.parts.changeMain'),
+      message: error.message,
+      yes: i18n.t('admin.impact.changeYes'),
+      no: i18n.t('admin.impact.no'),
+      kind: 'main',
+    });
+    return agreed && api.classes.setDayWorkout(boxId, body);
+  });
+
 /** Takes `{date, type, workoutIds, workoutId}`, with the `parts` to name once they are on. */
 export const useSetDayWorkout = () => {
   const { box } = useMe();
-  return useWrite((api, { parts, ...body }) => api.classes.setDayWorkout(box.id, body), {
+  return useWrite((api, { parts, ...body }) => putOnDay(api, box.id, body), {
     refreshes,
-    onDone: tellDayWorkout,
+    onDone: (answer, choice) => answer && tellDayWorkout(answer, choice),
   });
 };
 

@@ -22,8 +22,7 @@ export const mergeEntries = (...lists) => {
 };
 
 /** Whether an entry was typed for a workout that the class no longer has. */
-export const isStray = ({ workoutId }, session) =>
-  workoutId !== session.workoutId && !session.workoutIds?.includes(workoutId);
+const isStray = ({ workoutId }, session) => workoutId !== session.workoutId && !session.workoutIds?.includes(workoutId);
 
 /** A class's draft. An entry that names no workout is for the main one, and one for that replaces older strays. */
 export const draftEntriesOf = (session, ...lists) => {
@@ -57,6 +56,10 @@ const FIGURES = ['rounds', 'scoreSec', 'reps', 'load', 'calories', 'meters'];
 const isTyped = (values, figures) => figures.some((figure) => values?.[figure]?.trim());
 
 export const openEntries = (entries) => entries.filter(({ values }) => isTyped(values, FIGURES));
+
+/** Entries as the scores that a class's part has beside its results. A box that was emptied again is none. */
+export const draftedScores = (entries) =>
+  openEntries(entries).map(({ sessionId, workoutId }) => ({ sessionId, workoutId, isDraft: true }));
 
 /** The figures that a score needs, in the order of typing. Of a lift, a coach types the top `load`. */
 export const figuresOf = ({ scoreType }, { capped }) => {
@@ -128,7 +131,7 @@ const enterAgain = (text, { rx, unit }) => ({
   problem: `${text} was typed for another workout. Enter it again`,
 });
 
-/** `readEntry` for a stray, which is never a score. */
+/** `readEntry` for a stray among several parts, which is never a score. */
 export const readStray = (values) => {
   const texts = FIGURES.filter((figure) => isTyped(values, [figure])).map((figure) =>
     figure === 'scoreSec' ? shownTime(values.scoreSec) : values[figure],

@@ -64,7 +64,10 @@ export const classScopeInput = z.object({
   impactToken,
 });
 
-export const classChangeInput = classFields.extend(pattern).partial().extend(classScopeInput.shape);
+export const classChangeInput = classFields
+  .extend({ ...pattern, seenIds: parts.workoutIds })
+  .partial()
+  .extend(classScopeInput.shape);
 
 // On a form, `start` is a time of day.
 const oneClassForm = classFields.extend({ date: date(), start: timeOfDay() });
@@ -93,5 +96,5 @@ export const scheduleInput = z
   });
 
 export const dayWorkoutInput = z
-  .object({ date: date(), type: classType, ...parts, seenIds: parts.workoutIds })
+  .object({ date: date(), type: classType, ...parts, seenIds: parts.workoutIds, refusePodiumMoves: flag().optional() })
   .refine(namesParts, { path: ['workoutId'], error: 'Choose a workout' });

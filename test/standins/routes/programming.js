@@ -8,7 +8,7 @@ import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { addDays } from '@kettlehour/rules/time';
 import { staff } from '../access.js';
 import { runChange } from '../bookingSteps.js';
-import { draftedParts } from './timetable.js';
+import { partScoresOf } from './timetable.js';
 
 export const findDays = ({ world, box }, first, days) => {
   const { from, before } = startsWithin(first, addDays(first, days - 1), box.timeZone);
@@ -27,7 +27,7 @@ const showProgramming = (call) => {
 const decideCopy = (call, copy) => {
   const { world, box } = call;
   const [source, target] = [copy.from, copy.to].map((first) => findDays(call, first, copy.days));
-  const plan = planCopy({ source, target, scores: [...world.results, ...draftedParts(world)] }, copy, box.timeZone);
+  const plan = planCopy({ source, target, scores: partScoresOf(world) }, copy, box.timeZone);
   return { edits: plan.edits, impact: { ...plan.impact, token: hash('sha256', JSON.stringify(plan)) } };
 };
 

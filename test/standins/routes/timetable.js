@@ -3,6 +3,7 @@ import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements'
 import { changeClasses, requireMayChange } from '@kettlehour/rules/booking/classChanges';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
 import { countOpen, movedIn, requireOpenDays, skipClosedDays } from '@kettlehour/rules/closures';
+import { draftedScores } from '@kettlehour/rules/coaching/drafts';
 import { aboutClasses, SUBJECTS } from '@kettlehour/rules/events';
 import {
   classChangeInput,
@@ -11,7 +12,14 @@ import {
   dayWorkoutInput,
   seriesInput,
 } from '@kettlehour/rules/inputs/classes';
-import { arrangeParts, namesParts, NO_PARTS, planParts, mainSwapsIn } from '@kettlehour/rules/parts';
+import {
+  arrangeParts,
+  mainSwapsIn,
+  namesParts,
+  NO_PARTS,
+  planParts,
+  requirePartsAsSeen,
+} from '@kettlehour/rules/parts';
 import { badInput } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 import { requireAsSeen } from '@kettlehour/rules/programming';
@@ -90,24 +98,31 @@ const reachOf = ({ world, params }, { scope }) => {
 };
 
 const editOf = (call) => {
-  const { impactToken, ...change } = call.body;
+  const { impactToken, seenIds, ...change } = call.body;
   const reach = reachOf(call, change);
   requireMayChange(change, { role: call.box.role, userId: call.user.id, anchor: reach.anchor, now: call.now });
   if (change.coachId && !isStaff(memberOf(call.world, call.box.id, change.coachId)?.role)) {
     throw badInput({ coachId: 'Choose a coach or an admin of this box' });
   }
-  return aroundClosures(call, planEdit(reach, withParts(call, change, reach.anchor), atOf(call)));
+  const arranged = withParts(call, change, reach.anchor);
+  requirePartsAsSeen(reach.anchor, seenIds, arranged);
+  return aroundClosures(call, planEdit(reach, arranged, atOf(call)));
 };
 
 const deletionOf = (call) => planDeletion(reachOf(call, call.query), call.query, atOf(call));
 
-const scoresIn = (world, { id }) => world.results.filter(({ sessionId }) => sessionId === id);
+export const partScoresOf = (world) => [
+  ...world.results,
+  ...draftedScores(world.drafts.flatMap(({ sessionId, entries }) => entries.map((entry) => ({ ...entry, sessionId })))),
+];
+
+const scoresIn = (world, { id }) => partScoresOf(world).filter(({ sessionId }) => sessionId === id);
 
 const checkResults = ({ world, body }, outcome) => {
   const edit = partsEditOf(outcome);
   if (!edit) return {};
   const main = byId(world.workouts, edit.session.workoutId);
-  return resultImpactOf(edit, { change: body, results: scoresIn(world, edit.session), main });
+  return resultImpactOf(edit, { change: body, scores: scoresIn(world, edit.session), main });
 };
 
 const followClassWorkouts = (world, formerSessions) => {
@@ -153,16 +168,10 @@ const changeClass = (call) => {
   return byId(call.world.classes, call.params.id) && detailOf(call, call.params.id);
 };
 
-export const draftedParts = (world) =>
-  world.drafts.flatMap(({ sessionId, entries }) =>
-    entries.flatMap(({ workoutId, values }) => (values ? { sessionId, workoutId } : [])),
-  );
-
 /** Gives the number of classes that stay as they are for their results. */
 const putOnClasses = (call, classes, changeOf) => {
   const { world } = call;
-  const scores = [...world.results, ...draftedParts(world)];
-  const { edits, kept } = planParts(classes, changeOf, { workouts: world.workouts, scores });
+  const { edits, kept } = planParts(classes, changeOf, { workouts: world.workouts, scores: partScoresOf(world) });
   runChange(call, (state) => changeClasses(state, { edits }));
   return kept;
 };

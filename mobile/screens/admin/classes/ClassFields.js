@@ -48,7 +48,7 @@ const ClassFields = ({ form, scope, only, session, finished }) => {
           keyboard="whole"
         />
       </FieldPair>
-      {(scope === 'once' || scope === 'this') && <WorkoutField form={form} />}
+      {(scope === 'once' || scope === 'this') && <WorkoutField form={form} session={session} />}
     </>
   );
 };

@@ -60,8 +60,9 @@ const EditForm = ({ session }) => {
   const reach = scope === 'this' ? { scope } : following;
 
   const change = useConfirmedWrite('change', useChangeClass(session.id));
+  const partsChange = (chosen) => ({ ...changeToParts(session, chosen), seenIds: session.workoutIds });
   const save = ({ workoutId, workoutIds, ...changes }, chosen) =>
-    change({ ...changes, ...(namesParts({ workoutId, workoutIds }) && changeToParts(session, chosen)), ...reach });
+    change({ ...changes, ...(namesParts({ workoutId, workoutIds }) && partsChange(chosen)), ...reach });
   const values = valuesOf(session, scope);
   const form = useEditForm(classFormInput(reach, timeZone, values.date), values, { save, onDone: () => leave() });
   const leave = useLeaveGuard(form);

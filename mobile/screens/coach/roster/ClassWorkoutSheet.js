@@ -20,7 +20,7 @@ const ClassWorkoutSheet = ({ desk: { session }, onClose }) => {
   const { type, start, timeZone } = session;
 
   const putOnClass = (choice) =>
-    change({ scope: 'this', ...changeToParts(session, choice) }).catch((error) =>
+    change({ scope: 'this', seenIds: session.workoutIds, ...changeToParts(session, choice) }).catch((error) =>
       reportFailure(error, () => putOnClass(choice)),
     );
 

@@ -12,14 +12,16 @@ import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatResult } from '../coachText';
 
 /** A row's typed `values` with their `score` or `problem`. A result that was refused comes back as typed. */
-const lineOf = (row, entries, workout, unit) => {
+const lineOf = (row, entries, { workout, workoutIds }, unit) => {
   const own = entries.filter(({ userId }) => userId === row.userId);
   const refused = row.refusedScore && { ...row.refusedScore, values: typedValues(row.refusedScore.result, unit) };
   const isForThis = ({ workoutId = workout.id }) => workoutId === workout.id;
   const typed = own.find(isForThis) ?? own[0] ?? refused;
   if (!typed) return { row, values: typedValues(row.result, unit) };
   const values = { ...typedValues(null, unit), ...typed.values };
-  return { row, values, ...(isForThis(typed) ? readEntry(values, workout, row.result) : readStray(values)) };
+  // A draft follows a class's only workout to the one that takes its place.
+  const fits = isForThis(typed) || workoutIds.length === 1;
+  return { row, values, ...(fits ? readEntry(values, workout, row.result) : readStray(values)) };
 };
 
 /** The results of one part: a line for each checked-in athlete, the `active` one being typed, and posting them. */
@@ -36,7 +38,7 @@ const useScoring = (part, rows, draft) => {
 
   const lines = rows
     .filter(({ athlete, status }) => isScored(part.workout) && athlete && status === 'checked_in')
-    .map((row) => lineOf(row, entries, part.workout, unit));
+    .map((row) => lineOf(row, entries, part, unit));
   const active = lines.find(({ row }) => row.userId === cursor?.userId);
   const following = active && lines[lines.indexOf(active) + 1];
   const unposted = lines.filter(({ score, problem }) => score || problem);

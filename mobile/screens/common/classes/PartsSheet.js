@@ -2,9 +2,9 @@ import { differs } from '@kettlehour/rules/edits';
 import { MAX_PARTS, usualMain } from '@kettlehour/rules/parts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, Callout, Row, Sheet, Text } from '../../../components';
-import { partsTitle } from '../../../src/utils/classText';
+import { ActionButton, Row, Sheet, Text } from '../../../components';
 import PartRows from './PartRows';
+import PartsChanged from './PartsChanged';
 import WorkoutChoices from './WorkoutChoices';
 
 // Until someone pins another, the main part is the usual one, whatever the order becomes.
@@ -105,13 +105,7 @@ const PartsSheet = ({ parts: saved, mainId, onSave, onWrite, onClose, children }
   return (
     <Sheet tall title={title()} dirty={differs(choice, choiceOf(current))} onClose={onClose}>
       {place === null && children}
-      {isOvertaken && (
-        <Callout
-          tone="waiting"
-          title={t('admin.parts.changed')}
-          detail={t('admin.parts.changedHint', { title: partsTitle(saved) ?? t('admin.workouts.without') })}
-        />
-      )}
+      {isOvertaken && <PartsChanged parts={saved} />}
       {isChoosing ? renderChoices() : renderParts()}
     </Sheet>
   );
