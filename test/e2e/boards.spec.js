@@ -5,9 +5,11 @@ import { lifted } from '../support/scores.js';
 import { button, checkScreen, expect, row, tab, test, text } from './support/index.js';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villalobos';
+const LONG_TYPE = 'Olympic Weightlifting and Gymnastics Club';
 
 const group = (page, name) => page.getByRole('group', { name });
-const filterBy = (page, name, label) => page.getByRole('combobox', { name, exact: true }).selectOption({ label });
+const filter = (page, name) => page.getByRole('combobox', { name, exact: true });
+const filterBy = (page, name, label) => filter(page, name).selectOption({ label });
 
 test("a member follows the day's board, joins a division and finds its records", async ({ server, openApp }) => {
   const gym = await server.createGym();
@@ -15,8 +17,8 @@ test("a member follows the day's board, joins a division and finds its records",
   await Promise.all([setDivision(gym, max, 'women'), setDivision(gym, bo, 'men')]);
   const squat = await createWorkout(gym, SQUAT);
   const fran = await createWorkout(gym, { divisionBands: { women: { elite: 240, advanced: 480 } } });
-  const classAt = (time) => createClass(gym, { start: at(time), workoutIds: [squat.id, fran.id] });
-  const [early, late] = [await classAt('03:00'), await classAt('04:30'), await classAt('18:00')];
+  const classAt = (time, type = 'WOD') => createClass(gym, { type, start: at(time), workoutIds: [squat.id, fran.id] });
+  const [early, late] = [await classAt('03:00'), await classAt('04:30', LONG_TYPE), await classAt('18:00')];
   const scores = [
     [max, early, 230, lifted(5, 92.5)],
     [bo, early, 200, lifted(5, 315, 'lb')],
@@ -46,6 +48,11 @@ test("a member follows the day's board, joins a division and finds its records",
   await button(page, 'Rank me under Women').click();
   await expect(group(page, '2nd, You, 4:50')).toBeVisible();
   await expect(text(page, '50 s to Elite')).toBeVisible();
+  const divisionBox = await filter(page, 'Division').boundingBox();
+  await filterBy(page, 'Class', `04:30 ${LONG_TYPE}`);
+  await expect(group(page, '1st, You, 4:50')).toBeVisible();
+  expect(await filter(page, 'Division').boundingBox()).toEqual(divisionBox);
+  await checkScreen(page, 'day-board-class');
   await button(page, 'Back').click();
 
   await filterBy(page, 'Class', '03:00 WOD');

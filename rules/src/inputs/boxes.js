@@ -61,7 +61,7 @@ export const joinBoxInput = z.object({
     .regex(/^[A-Z0-9]{8}$/, CODE_SHAPE),
 });
 
-export const division = () => optional(oneOf(DIVISIONS, 'Women, Men or neither'));
+export const division = () => optional(oneOf(DIVISIONS, '"women", "men" or neither'));
 
 export const optInsInput = z
   .object({ leaderboardOptIn: flag().optional(), monthlyOptIn: flag().optional(), division: division() })

@@ -49,10 +49,8 @@ const BoardFilters = ({ classes = [], filter, onChange, children }) => {
   return (
     <>
       <Row gap={6} style={styles.line}>
-        <Row gap={6} style={styles.filters}>
-          {dropdown('division', divisionOptions)}
-          {hasClasses && dropdown('sessionId', classOptions)}
-        </Row>
+        {dropdown('division', divisionOptions)}
+        <Row style={styles.rest}>{hasClasses && dropdown('sessionId', classOptions)}</Row>
         {children}
       </Row>
       {division && !box.division && <DivisionOffer division={division} />}
@@ -60,6 +58,6 @@ const BoardFilters = ({ classes = [], filter, onChange, children }) => {
   );
 };
 
-const styles = StyleSheet.create({ line: { marginVertical: -4 }, filters: { flex: 1 } });
+const styles = StyleSheet.create({ line: { marginVertical: -4 }, rest: { flex: 1 } });
 
 export default BoardFilters;
