@@ -77,6 +77,6 @@ test('a division is chosen for one box, opts nobody in, and is in the export', a
   await member.patch(`/boxes/${box.id}/me`, { monthlyOptIn: true });
   assert.deepEqual(await divisionsIn('/me'), ['women', null]);
   assert.deepEqual(await divisionsIn('/me/export'), ['women', null]);
-  await assert.rejects(choose('masters'), { status: 400, fields: { division: 'Choose Women, Men or neither' } });
+  await assert.rejects(choose('masters'), { status: 400, fields: { division: 'Choose "women", "men" or neither' } });
   assert.equal((await choose(null)).division, null);
 });
