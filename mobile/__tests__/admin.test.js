@@ -164,7 +164,7 @@ test('a class that was held offers neither a new time nor deletion', async () =>
 });
 
 test("a benchmark replaces another freely but asks before replacing the admin's own words", async () => {
-  await openAdmin(['AdminWorkoutForm', {}]);
+  await openAdmin(['WorkoutForm', {}]);
   await tap('Fran', { role: 'radio' });
   await tap('Helen', { role: 'radio' });
   expect(screen.getByLabelText('Rounds')).toHaveDisplayValue('3');

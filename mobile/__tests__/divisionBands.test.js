@@ -9,7 +9,7 @@ beforeEach(async () => {
   gym = await createGym();
 });
 
-const openForm = (params) => openApp(gym, { person: gym.admin, mode: 'coach', open: ['AdminWorkoutForm', params] });
+const openForm = (params) => openApp(gym, { person: gym.admin, mode: 'coach', open: ['WorkoutForm', params] });
 
 test("a division's bands are folded away until asked for, and checked like the others", async () => {
   await openForm({});

@@ -239,7 +239,7 @@ test('the last attempt is found beyond the sessions that are loaded', async () =
 
 test('a coach writes a plan into a workout, and a stray tap on another format does not lose it', async () => {
   const gym = await createGym();
-  await openApp(gym, { person: gym.admin, open: ['AdminWorkoutForm', {}], mode: 'coach' });
+  await openApp(gym, { person: gym.admin, open: ['WorkoutForm', {}], mode: 'coach' });
   await type('Title', 'Bike sprints');
   await tap('Intervals', { role: 'radio' });
   await type('Block 1, step 1, name', 'Bike');

@@ -110,14 +110,14 @@ describe('the plan form', () => {
 
 test('the workout form starts from the workout as it is now', async () => {
   const workout = await gym.addWorkout('Fran');
-  await openAsAdmin(['AdminWorkoutForm', { workout }], { 'GET /workouts/:id': { ...workout, title: 'Heavy Fran' } });
+  await openAsAdmin(['WorkoutForm', { workout }], { 'GET /workouts/:id': { ...workout, title: 'Heavy Fran' } });
   expect(await screen.findByDisplayValue('Heavy Fran')).toBeOnTheScreen();
 });
 
 test("an edit to one band keeps someone else's to the other", async () => {
   const workout = await gym.addWorkout('Fran');
   let answer;
-  const app = await openAsAdmin(['AdminWorkoutForm', { workout }], {
+  const app = await openAsAdmin(['WorkoutForm', { workout }], {
     'GET /workouts/:id': () => new Promise((resolve) => (answer = resolve)),
     'PATCH /workouts/:id': workout,
   });

@@ -3,7 +3,7 @@ import { createGym, openApp, tap, type } from './support';
 
 const openForm = async () => {
   const gym = await createGym();
-  await openApp(gym, { person: gym.admin, mode: 'coach', open: ['AdminWorkoutForm', {}] });
+  await openApp(gym, { person: gym.admin, mode: 'coach', open: ['WorkoutForm', {}] });
   return gym;
 };
 

@@ -7,14 +7,12 @@ import NoticesScreen from '../../screens/admin/notices/NoticesScreen';
 import PeopleScreen from '../../screens/admin/people/PeopleScreen';
 import PersonScreen from '../../screens/admin/people/PersonScreen';
 import RemovedScreen from '../../screens/admin/people/RemovedScreen';
-import WorkoutFormScreen from '../../screens/admin/workouts/WorkoutFormScreen';
 
 export const screens = {
   AdminHome: AdminHomeScreen,
   AdminClasses: ClassesScreen,
   AdminNewClasses: NewClassesScreen,
   AdminEditClass: EditClassScreen,
-  AdminWorkoutForm: WorkoutFormScreen,
   AdminPeople: PeopleScreen,
   AdminPerson: PersonScreen,
   AdminRemoved: RemovedScreen,

@@ -6,12 +6,14 @@ import CoachClassesScreen from '../../screens/coach/classes/CoachClassesScreen';
 import CopyScreen from '../../screens/coach/programming/CopyScreen';
 import ProgrammingScreen from '../../screens/coach/programming/ProgrammingScreen';
 import RosterScreen from '../../screens/coach/roster/RosterScreen';
+import WorkoutFormScreen from '../../screens/coach/workouts/WorkoutFormScreen';
 
 export const screens = {
   CoachClasses: CoachClassesScreen,
   Roster: RosterScreen,
   Programming: ProgrammingScreen,
   CopyProgramming: CopyScreen,
+  WorkoutForm: WorkoutFormScreen,
   Athletes: AthletesScreen,
   Athlete: AthleteScreen,
   Analytics: AnalyticsScreen,

@@ -23,7 +23,7 @@ const DayLine = ({ line: { date, type, classes: count, versions }, week: { worko
   const set = usual.times?.length ?? 0;
 
   const writeNew = (choice) =>
-    navigate('AdminWorkoutForm', { putOn: { date, type, seenIds: seenIds ?? workoutIds, ...choice } });
+    navigate('WorkoutForm', { putOn: { date, type, seenIds: seenIds ?? workoutIds, ...choice } });
 
   const handleSave = async (choice) => {
     const isSaved = await run({ date, type, seenIds, ...choice });
@@ -57,7 +57,7 @@ const DayLine = ({ line: { date, type, classes: count, versions }, week: { worko
               workout={part}
               isMain={parts.length > 1 && part.id === workoutId}
               disabled={deletedIds.includes(part.id)}
-              onPress={() => navigate('AdminWorkoutForm', { workout: part, date })}
+              onPress={() => navigate('WorkoutForm', { workout: part, date })}
             />
           ))}
           {others.map((version) => (

@@ -27,7 +27,7 @@ const Library = ({ header, hasLibrary }) => {
       }
       renderItem={({ item, index }) => (
         <PanelSlice first={index === 0} last={index === shown.length - 1}>
-          <WorkoutRow workout={item} onPress={() => navigate('AdminWorkoutForm', { workout: item })} />
+          <WorkoutRow workout={item} onPress={() => navigate('WorkoutForm', { workout: item })} />
         </PanelSlice>
       )}
       empty={

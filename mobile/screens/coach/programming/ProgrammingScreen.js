@@ -51,7 +51,7 @@ const ProgrammingScreen = ({ navigation, route }) => {
         <ActionButton
           icon="plus"
           title={t('admin.workouts.add')}
-          onPress={() => navigation.navigate('AdminWorkoutForm', {})}
+          onPress={() => navigation.navigate('WorkoutForm', {})}
         />
       }
     >
