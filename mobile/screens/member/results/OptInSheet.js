@@ -1,9 +1,25 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Panel, Sheet, Text, ToggleRow } from '../../../components';
 import { usePrOf } from '../../../src/hooks/logbook';
 import { useSetOptIns } from '../../../src/hooks/me';
 import { useNewResult } from '../../../src/stores/newResult';
+
+// An iPhone may not open one sheet as another closes.
+const BETWEEN_SHEETS_MS = 400;
+
+const useIsCelebrating = () => {
+  const pr = usePrOf(useNewResult().writeId);
+  const [wasShown, setShown] = useState(false);
+  if (pr && !wasShown) setShown(true);
+  const hasClosed = wasShown && !pr;
+  useEffect(() => {
+    if (!hasClosed) return undefined;
+    const timeout = setTimeout(() => setShown(false), BETWEEN_SHEETS_MS);
+    return () => clearTimeout(timeout);
+  }, [hasClosed]);
+  return wasShown || pr !== null;
+};
 
 /** The question that follows someone's first result in a box, or their joining the month. Closing it is a no. */
 const OptInSheet = ({ box }) => {
@@ -16,10 +32,8 @@ const OptInSheet = ({ box }) => {
     setOver(true);
     setOptIns.run(optIns);
   };
-  // A PR's celebration has the screen, so the question waits for the next visit.
-  const pr = usePrOf(useNewResult().writeId);
-  if (pr && !isOver) setOver(true);
-  if (isOver || pr !== null) return null;
+  const isCelebrating = useIsCelebrating();
+  if (isOver || isCelebrating) return null;
   return (
     <Sheet title={t('results.optIn.title')} onClose={answer({ leaderboardOptIn: false })}>
       <Text tone="inkSoft">{t('results.optIn.about', { box: box.name })}</Text>
