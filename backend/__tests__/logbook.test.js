@@ -35,7 +35,7 @@ const cardLines = async () =>
 const countPrs = async () => (await readMonth(gym, ann)).mine.prs;
 
 const PLAIN = { bands: null, capSec: null };
-const PLANK = { ...PLAIN, title: 'plank', format: 'untimed', scoreType: 'hold' };
+const hold = (title) => ({ ...PLAIN, title, format: 'untimed', scoreType: 'hold' });
 
 test('Fran under a newly written workout is one PR with a card and points, and a scaled one is none', async () => {
   await train(1, 372);
@@ -48,6 +48,38 @@ test('Fran under a newly written workout is one PR with a card and points, and a
   const { points, checkIns, podiums } = (await readMonth(gym, ann)).mine;
   assert.equal(points - 2 * checkIns - 3 * podiums, 5);
 });
+
+const SOURCES = {
+  'class results': (day, { title, scoreType }, score) =>
+    train(day, score, scoreType === 'hold' ? hold(title) : { ...PLAIN, title }),
+  'solo results': (day, { title, scoreType }, score) =>
+    saveSession(ann, { ...timedSession(title, 400, `2027-03-0${day}`), result: { scoreType, ...score } }),
+  'typed entries': async (day, { name, scoreType: kind }, { scoreSec: value, rx }) =>
+    logEntry(ann, {
+      movementId: (await findMovement(ann, name)).id,
+      kind,
+      unit: 's',
+      value,
+      rx,
+      date: `2027-03-0${day}`,
+    }),
+};
+
+for (const [source, log] of Object.entries(SOURCES)) {
+  test(`a plank, a row and a benchmark earn one PR each as ${source}`, async () => {
+    const attempts = [
+      [{ name: 'Plank', title: 'Max plank hold', scoreType: 'hold' }, [120], [180], [30]],
+      [{ name: '500 m Row', title: 'Row 500m', scoreType: 'time' }, [98.4], [98.1]],
+      [{ name: 'Fran', title: '“Fran”', scoreType: 'time' }, [372], [341], [290, false]],
+    ].flatMap(([workout, ...scores]) => scores.map(([scoreSec, rx = true]) => [workout, { scoreSec, rx }]));
+    for (const [index, attempt] of attempts.entries()) {
+      server.clock.set(at('12:00', `2027-03-0${index + 1}`));
+      await log(index + 1, ...attempt);
+    }
+    assert.deepEqual(await cardLines(), ['Fran time 341 +31', '500 m Row time 98.1 +0.3', 'Plank hold 180 +60']);
+    assert.deepEqual([await countPrs(), (await readLog())[0].rx], [3, false]);
+  });
+}
 
 test('5 × 5 at 105 kg after a five at 100 kg is one PR, also when it is typed again', async () => {
   const squat = {
@@ -167,11 +199,14 @@ test('a job brings the entries of further athletes after their workout', async (
 });
 
 test('an own hold gathers the results under its name, and leaves them in the log when it goes', async () => {
-  await train(1, 120, PLANK);
-  const { id: movementId } = await addMovement(ann, { name: 'Plank', kinds: ['hold'] });
-  await train(2, 180, PLANK);
+  await train(1, 120, hold('ring-support hold'));
+  const { id: movementId } = await addMovement(ann, { name: 'Ring Support', kinds: ['hold'] });
+  await train(2, 180, hold('Ring support'));
   await logEntry(ann, { movementId, kind: 'hold', unit: 's', value: '0:30', date: '2027-03-02' });
-  assert.deepEqual([await historyOf('Plank'), await cardLines()], [[30, 180, 120], ['Plank hold 180 +60']]);
+  assert.deepEqual(
+    [await historyOf('Ring Support'), await cardLines()],
+    [[30, 180, 120], ['Ring Support hold 180 +60']],
+  );
 
   await ann.delete(`/movements/${movementId}`);
   assert.deepEqual(

@@ -25,7 +25,7 @@ test('the catalogue holds the benchmarks and knows the usual short names', async
   const { items } = await (await server.signUp('Ann')).get('/movements');
   const found = (query) => items.filter((movement) => matchesMovement(movement, query)).map(({ name }) => name);
 
-  assert.equal(items.length, 80);
+  assert.equal(items.length, 86);
   for (const name of [...items.map((movement) => movement.name), ...BENCHMARKS.map(({ title }) => title)]) {
     assert.equal(items.filter((movement) => isSameName(movement.name, name)).length, 1, name);
   }

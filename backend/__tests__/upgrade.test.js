@@ -9,6 +9,7 @@ import { at, readSchedule } from '../../test/support/classes.js';
 import { createClient } from '../../test/support/client.js';
 import { closeDays, reopen } from '../../test/support/closures.js';
 import { PASSWORD } from '../../test/support/people.js';
+import { findMovement } from '../../test/support/progress.js';
 import {
   readFixture,
   RELEASED_ANSWERS,
@@ -34,8 +35,8 @@ const restore = async (url) => {
 const server = await startTestServer({ clock: releasedClock(), restore });
 after(server.stop);
 
-const signIn = async (email) =>
-  createClient(server.url, (await server.stranger.post('/auth/sign-in', { email, password: PASSWORD })).token);
+const signIn = async (email, { url, stranger } = server) =>
+  createClient(url, (await stranger.post('/auth/sign-in', { email, password: PASSWORD })).token);
 
 /** `answer` without the fields that have been added since `released`. */
 const withoutAdditions = (answer, released) => {
@@ -82,6 +83,26 @@ test('stored results are in the logbook under their benchmarks, with no new PR o
   );
   const counts = await countRows(server.databaseUrl);
   for (const table of ['scoring_prs', 'feed_items']) assert.equal(counts[table], releasedCounts[table]);
+});
+
+test('a stored result joins the benchmark that its athlete had added as their own', async (t) => {
+  const withAngie = async (url) => {
+    await restoreReleased(url);
+    await queryOnce(
+      url,
+      `WITH renamed AS (UPDATE timer_sessions SET title = 'angie' WHERE title = 'Grace' RETURNING user_id)
+       INSERT INTO movements (id, user_id, name, category, kinds)
+       SELECT gen_random_uuid(), user_id, 'Angie', 'conditioning', '{time}' FROM renamed GROUP BY user_id`,
+    );
+  };
+  const other = await startTestServer({ clock: releasedClock(), restore: withAngie });
+  t.after(other.stop);
+  const cole = await signIn('cole@example.com', other);
+  const { items } = await cole.get(`/logbook?movementId=${(await findMovement(cole, 'Angie')).id}`);
+  assert.deepEqual(
+    items.map(({ source }) => source),
+    ['solo'],
+  );
 });
 
 test("stored results give the box's records, as the rules would have kept them", async () => {

@@ -1,7 +1,7 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { movementOf } from '@kettlehour/rules/logbook/matching';
 import { notFound } from '@kettlehour/rules/refusal';
-import { listEntrySources, listUnmatchedEntries } from '../database/queries/logbook.js';
+import { listEntrySources, listUnmatchedResults } from '../database/queries/logbook.js';
 import {
   deleteMovement,
   findMovement,
@@ -20,8 +20,8 @@ const under = (movementId, entries) => entries.map(({ date }) => ({ movementId, 
 
 /** Results that were logged under its name before it existed join its history. */
 const gatherResults = async (tx, userId, movement) => {
-  const named = await listUnmatchedEntries(tx, userId, movement.name);
-  const entries = named.filter((entry) => movementOf(entry, [movement]));
+  const unmatched = await listUnmatchedResults(tx, userId);
+  const entries = unmatched.flatMap((titled) => (movementOf(titled, [movement]) ? titled.entries : []));
   await refileEntries(tx, userId, entries, movement.id);
   await rescore(tx, userId, under(movement.id, entries));
 };

@@ -22,7 +22,7 @@ const saveTime = async (minutes, seconds, button = 'Save result') => {
   await tap(button);
 };
 
-test('a class PR is celebrated once and before any question, and a scaled result not at all', async () => {
+test('a class PR is celebrated once, before the opt-in question, and a scaled result not at all', async () => {
   const gym = await createGymWithFran();
   const { id: sessionId } = await gym.addClass('05:15', { workoutId: (await gym.addWorkout('Fran')).id });
   await gym.member.api.bookings.book(sessionId);
@@ -31,6 +31,8 @@ test('a class PR is celebrated once and before any question, and a scaled result
   await see('Beats 6:12 from 1 Feb 2027');
   expect(screen.getAllByRole('button', { name: 'Close' })).toHaveLength(1);
   await tap('Done');
+  await pass(400);
+  await tap('Show my results');
 
   await open('ResultEntry', { sessionId });
   await tap('Scaled', { role: 'tab' });
@@ -48,6 +50,16 @@ test('a solo PR is celebrated offline', async () => {
   await open('TimerResult', { session });
   await tap('Save result');
   await see('31 s faster');
+});
+
+test('a typed benchmark can be scaled, and is then no PR', async () => {
+  const gym = await createGymWithFran();
+  const { id: movementId } = (await gym.member.api.progress.movements.list()).find(({ name }) => name === 'Fran');
+  await openApp(gym, { open: ['Movement', { movementId, adding: true }] });
+  await tap('Scaled', { role: 'tab' });
+  await saveTime('4', '50', 'Save entry');
+  expect(await screen.findByRole('button', { name: '1 Mar 2027, 4:50, Scaled' })).toBeOnTheScreen();
+  expect(screen.queryByText(/^New PR/)).toBeNull();
 });
 
 test('an own movement can be a hold, where longer is the PR', async () => {

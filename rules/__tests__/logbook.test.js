@@ -98,6 +98,7 @@ const MOVEMENTS = [
   ['Cindy', 'max_reps'],
   ['Push-ups', 'max_reps'],
   ['Back Squat', '1rm'],
+  ['Clean and Jerk', '1rm'],
   ['Plank', 'hold', true],
 ].map(([name, kind, own]) => ({ id: name, name, kinds: [kind], own, aliases: name === 'Back Squat' ? ['BS'] : [] }));
 
@@ -114,12 +115,38 @@ test('a workout is the movement that it names, or the one with its whole title a
   );
   for (const other of [
     ['Heavy Fran', 'time'],
+    ['Fran 2', 'time'],
+    ['Fran (scaled)', 'time'],
+    ['3 × 2k row', 'time'],
+    ['200 m row', 'time'],
+    ['2 mile row', 'time'],
+    ['Back squat hold', 'load'],
+    ['Side plank', 'hold'],
     ['Fran', 'reps'],
     ['Push-ups', 'reps'],
     ['Plank', 'time'],
     [null, 'time'],
   ]) {
     assert.equal(matched(...other), undefined);
+  }
+});
+
+test('a title matches as coaches write it', () => {
+  for (const [name, scoreType, ...titles] of [
+    ['2,000 m Row', 'time', '2K Row', 'Row 2000 meters', '2.000m row', '2-km row time trial', '2k row, for time'],
+    ['Fran', 'time', '"Fran"', '“FRAN”', 'Benchmark: Fran', 'Fran retest'],
+    ['Plank', 'hold', 'Max plank hold', 'Planks'],
+    ['Back Squat', 'load', 'Backsquat', 'Back squats 5 × 5 at 75%', 'Back Squat: 5-3-1', 'Back squat 1RM'],
+    ['Clean and Jerk', 'load', 'Clean & jerk'],
+  ]) {
+    for (const title of titles) assert.equal(movementOf({ title, scoreType }, MOVEMENTS)?.name, name, title);
+  }
+});
+
+test('the catalogue’s movement comes before an own one of its name, in any order', () => {
+  const planks = [true, false].map((own) => ({ name: 'Plank', kinds: ['hold'], own }));
+  for (const movements of [planks, planks.toReversed()]) {
+    assert.equal(movementOf({ title: 'Plank', scoreType: 'hold' }, movements).own, false);
   }
 });
 
@@ -142,6 +169,20 @@ test('80% of a best single of 102.5 kg shows as 82 kg, or in pounds, and today�
     [fiveByFive(75), lift(set(null, 100))].map((only) => loads(logOf(only), 'kg')[0]),
     [null, 80],
   );
+});
+
+test('light singles do not lower the weight that percentages are of', () => {
+  const workout = { scoreType: 'load', sets: [{ reps: 5, percent: 75 }] };
+  const { sets } = historyFor(workout, logOf(typed('max_weight', 140), lift(set(1, 98))), { weightUnit: 'kg' });
+  assert.equal(sets[0].load, 105);
+});
+
+test('a scaled lift is no rep max, and a missed one no best', () => {
+  const bestIn = (...entries) => historyFor({ scoreType: 'load', sets: [{ reps: 5 }] }, logOf(...entries), {}).best;
+  const scaled = { ...fiveByFive(120), rx: false };
+  assert.equal(bestIn(typed('1rm', 110), scaled).mark.value, 110);
+  assert.deepEqual([bestIn(scaled).rx, bestIn(scaled).mark], [false, undefined]);
+  assert.equal(bestIn(lift(set(5, 120, { failed: true }))), undefined);
 });
 
 test('a retest brings back the last attempt with its note, and the Rx best', () => {

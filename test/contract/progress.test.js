@@ -15,7 +15,7 @@ describeContract('Progress', (backend) => {
     backend.clock.advance(1000);
     const edited = await logEntry(ann, { id, value: '62,5' });
 
-    assert.deepEqual(edited, { ...LIFT, id, movementId, userId: ann.id, value: 62.5, note: null, loggedAt });
+    assert.deepEqual(edited, { ...LIFT, id, movementId, userId: ann.id, value: 62.5, rx: true, note: null, loggedAt });
     assert.deepEqual(await ann.get('/pr-entries'), { items: [edited, second] });
     assert.ok(await tablet.next('changed', ({ subject }) => subject === 'progress'));
   });

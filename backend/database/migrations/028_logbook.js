@@ -1,10 +1,15 @@
-import { fieldsFromWorkout } from '@kettlehour/rules/logbook/matching';
+import { fieldsFromWorkout, movementOf } from '@kettlehour/rules/logbook/matching';
 import { dateIn } from '@kettlehour/rules/time';
 
 const TABLES = `
   ALTER TABLE movements
     DROP CONSTRAINT movements_kinds_check,
     ADD CHECK (cardinality(kinds) > 0 AND kinds <@ '{1rm,max_weight,max_reps,time,hold,distance,calories}');
+
+  INSERT INTO movements (id, name, category, kinds, aliases)
+  SELECT md5('movement ' || name)::uuid, name, 'gymnastics', '{hold}', aliases::text[] FROM (VALUES
+    ('Plank', '{}'), ('Wall Sit', '{}'), ('Dead Hang', '{Bar Hang}'), ('L-sit', '{}'),
+    ('Handstand Hold', '{}'), ('Hollow Hold', '{Hollow Body}')) AS hold (name, aliases);
 
   -- A typed entry has a kind, a value and a unit. Any other has a score, or only the text of one.
   ALTER TABLE pr_entries RENAME TO logbook_entries;
@@ -24,6 +29,8 @@ const TABLES = `
     ADD session_id uuid,
     ADD workout_id uuid,
     ADD title text,
+    -- Of a typed entry. A score has its own.
+    ADD rx boolean NOT NULL DEFAULT true,
     ADD score jsonb,
     ADD score_text text,
     ADD reps_per_round integer,
@@ -75,6 +82,17 @@ const SOLO_ENTRIES = `
     ON w.title = t.title AND w."scoreType" = t.result ->> 'scoreType'
   WHERE t.result IS NOT NULL AND t.session_id IS NULL ORDER BY t.at`;
 
+const OWN_CANDIDATES = `
+  SELECT e.title, e.score ->> 'scoreType' AS "scoreType", json_agg(e.id) AS ids, own.movements
+  FROM logbook_entries e JOIN (
+    SELECT user_id, jsonb_agg(jsonb_build_object('id', id, 'name', name, 'kinds', kinds, 'own', true) ORDER BY id) AS movements
+    FROM movements GROUP BY user_id) own USING (user_id)
+  WHERE e.movement_id IS NULL GROUP BY 1, 2, own.movements`;
+
+const OWN_MATCHES = `
+  UPDATE logbook_entries e SET movement_id = found."movementId"
+  FROM json_to_recordset($1) AS found (id uuid, "movementId" uuid) WHERE e.id = found.id`;
+
 const VERSIONS_AND_INDEXES = `
   UPDATE logbook_entries e SET version = counted.version
   FROM (SELECT id, row_number() OVER (PARTITION BY user_id ORDER BY arrival) AS version FROM logbook_entries) counted
@@ -86,7 +104,7 @@ const VERSIONS_AND_INDEXES = `
   CREATE INDEX logbook_by_date ON logbook_entries (user_id, date, arrival);
   CREATE INDEX logbook_by_movement ON logbook_entries (movement_id, user_id, date, arrival) WHERE movement_id IS NOT NULL;
   CREATE INDEX logbook_leaders ON logbook_entries (movement_id, user_id, date) WHERE movement_id IS NOT NULL AND NOT outdone;
-  CREATE INDEX logbook_by_title ON logbook_entries (user_id, lower(title)) WHERE movement_id IS NULL;
+  CREATE INDEX logbook_by_title ON logbook_entries (user_id, title) WHERE movement_id IS NULL;
   CREATE INDEX logbook_typed ON logbook_entries (user_id, arrival) WHERE source = 'typed'`;
 
 // Stored results become entries. Their dates and benchmarks come from the rules.
@@ -110,5 +128,10 @@ export const up = async ({ db }) => {
   await db.query(SOLO_ENTRIES, [
     await matched(`SELECT DISTINCT title, result ->> 'scoreType' AS "scoreType" FROM timer_sessions`),
   ]);
+  const ownMatches = (await db.select(OWN_CANDIDATES)).flatMap(({ ids, movements, ...workout }) => {
+    const movement = movementOf(workout, movements);
+    return movement ? ids.map((id) => ({ id, movementId: movement.id })) : [];
+  });
+  await db.query(OWN_MATCHES, [JSON.stringify(ownMatches)]);
   await db.query(VERSIONS_AND_INDEXES);
 };

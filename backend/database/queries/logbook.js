@@ -4,15 +4,16 @@ import { assigned, inserted, sql } from '../sql.js';
 // Whoever writes entries holds `lockLogs`, so one person's versions commit in order.
 
 const FIELDS = sql`id, source, date, arrival, movement_id, origin_id, session_id, workout_id, title,
-  kind, value, unit, score, score_text, reps_per_round, note,
+  kind, value, unit, rx, score, score_text, reps_per_round, note,
   (SELECT c.box_id FROM classes c WHERE c.id = session_id) AS box_id`;
 
-const TYPED_FIELDS = sql`id, user_id, movement_id, kind, value, unit, date, note, iso(logged_at) AS logged_at`;
+const TYPED_FIELDS = sql`id, user_id, movement_id, kind, value, unit, rx, date, note, iso(logged_at) AS logged_at`;
 
 export const entryOf = ({ score, ...row }) => Object.assign(row, score);
 
 const rowOf = ({ boxId, ...entry }) => ({
   ...Object.fromEntries(Object.entries(entry).filter(([field]) => !SCORE_FIELDS.includes(field))),
+  rx: entry.rx,
   score: entry.scoreType && JSON.stringify(scoreFrom(entry)),
 });
 
@@ -86,6 +87,7 @@ export const moveEntries = (db, userId, ids, movementId) => db.run`
 export const listEntrySources = (db, userId, movementId) =>
   db.all`SELECT id, source, date FROM logbook_entries WHERE movement_id = ${movementId} AND user_id = ${userId}`;
 
-export const listUnmatchedEntries = (db, userId, title) => db.all`
-  SELECT id, date, title, score ->> 'scoreType' AS score_type FROM logbook_entries
-  WHERE user_id = ${userId} AND lower(title) = lower(${title}) AND movement_id IS NULL`;
+/** The results with no movement, as the `entries` of each title and score type. */
+export const listUnmatchedResults = (db, userId) => db.all`
+  SELECT title, score ->> 'scoreType' AS score_type, json_agg(json_build_object('id', id, 'date', date)) AS entries
+  FROM logbook_entries WHERE user_id = ${userId} AND movement_id IS NULL GROUP BY 1, 2`;

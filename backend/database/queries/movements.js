@@ -7,10 +7,10 @@ const seenBy = (userId) => sql`SELECT ${FIELDS} FROM movements WHERE (user_id IS
 
 export const listMovements = async (db, userId) => (await db.all`${seenBy(userId)}`).sort(byName);
 
-/** What `movementOf` needs, the catalogue first. */
+/** What `movementOf` needs. */
 export const listMovementNames = (db, userId) => db.all`
   SELECT id, name, kinds, user_id IS NOT NULL AS own FROM movements
-  WHERE user_id IS NULL OR user_id = ${userId} ORDER BY own, id`;
+  WHERE user_id IS NULL OR user_id = ${userId} ORDER BY id`;
 
 export const findMovement = (db, userId, id) => db.one`${seenBy(userId)} AND id = ${id}`;
 

@@ -41,13 +41,20 @@ export const PERSONAL_TABLES = {
   },
   results: { table: 'results', order: 'created_at', pagedBy: 'id', boxId, named: sql`${session}, ${workout}` },
   reviews: { table: 'reviews', order: 'created_at', pagedBy: 'id', boxId, named: session },
-  timerSessions: { table: 'timer_sessions', order: 'at', pagedBy: 'id' },
+  timerSessions: {
+    table: 'timer_sessions',
+    order: 'at',
+    pagedBy: 'id',
+    columns: sql`t.user_id, t.id, t.mode, t.config, t.at, t.date, t.elapsed_sec, t.rounds_done, t.reps_done,
+      t.round_reps, t.splits, t.split_steps, t.title, t.workout_key, t.session_id, t.workout_id, t.result`,
+  },
   savedTimers: { table: 'saved_timers', order: 'title' },
   daysTrainedInClosedBoxes: { table: 'kept_training_days', order: 'date' },
   movements: { table: 'movements', order: 'name' },
   prEntries: {
     ...LOGBOOK,
-    columns: sql`t.id, t.user_id, t.movement_id, t.kind, t.value, t.unit, t.date, t.note, t.logged_at, t.arrival`,
+    columns: sql`t.id, t.user_id, t.movement_id, t.kind, t.value, t.unit, t.rx, t.date, t.note, t.logged_at,
+      t.arrival`,
     owned: (userId) => sql`user_id = ${userId} AND source = 'typed'`,
   },
   logbook: {

@@ -2,7 +2,8 @@ import { sql } from '../sql.js';
 import { entryOf } from './logbook.js';
 
 const JUDGED = sql`
-  SELECT id, movement_id, date, arrival, iso(logged_at) AS logged_at, kind, value, unit, score, reps_per_round, outdone
+  SELECT id, movement_id, date, arrival, iso(logged_at) AS logged_at, kind, value, unit, rx, score, reps_per_round,
+    outdone
   FROM logbook_entries`;
 
 /** A movement's entries from a date on, and the earlier ones that they have to beat, in the order of saving. */

@@ -28,7 +28,10 @@ export const formatAttempt = (score, weightUnit) => joinWithDots(formatScore(sco
  */
 export const describeEntry = (entry, { name, kind }) => {
   if (entry.kind) {
-    const caption = entry.kind === kind ? '' : i18n.t(`progress.kinds.${entry.kind}`);
+    const caption = joinWithDots(
+      entry.kind !== kind && i18n.t(`progress.kinds.${entry.kind}`),
+      entry.rx === false && formatRx(entry),
+    );
     return { amount: entry, figure: formatAmount(entry), caption };
   }
   const score = scoreOf(entry);

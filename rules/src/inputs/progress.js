@@ -47,7 +47,12 @@ const byKindAndUnit = (kinds, unitsOf, fieldsOf) =>
 export const prEntryInput = byKindAndUnit(
   ENTRY_KINDS,
   (kind) => KINDS[kind].units,
-  (_kind, unit) => ({ movementId: id('a movement'), value: PR_VALUES[unit], note: optional(line('a note', 140)) }),
+  (_kind, unit) => ({
+    movementId: id('a movement'),
+    value: PR_VALUES[unit],
+    rx: z.boolean('Choose Rx or scaled').default(true),
+    note: optional(line('a note', 140)),
+  }),
 );
 
 const measureName = line('a name', 40);

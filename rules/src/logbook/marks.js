@@ -9,9 +9,9 @@ import { amountOf, topSetOf } from '../sets.js';
 export const scoreOf = (entry) => {
   if (!entry.kind) return entry.scoreType ? scoreFrom(entry) : null;
   const { scoreType, field, reps } = KINDS[entry.kind];
-  const { value, unit } = entry;
+  const { value, unit, rx = true } = entry;
   const figures = field ? { [field]: value } : { sets: [{ reps, load: value, unit, failed: false }] };
-  return scoreFrom({ scoreType, rx: true, ...figures });
+  return scoreFrom({ scoreType, rx, ...figures });
 };
 
 /** A set counts for its own reps and for fewer. One of unknown reps is only a max weight. */

@@ -1,8 +1,26 @@
 import { BENCHMARKS } from '../benchmarks.js';
 import { KINDS } from '../progress/kinds.js';
+import { nameKey } from '../progress/movements.js';
+import { stemOf } from '../search.js';
 import { tidy } from '../typed.js';
 
-const nameKey = (name) => tidy(name).toLowerCase().replace(/[\s,]/g, '');
+const DISTANCE = /(\d+(?:\.\d+)?)[ -]?(?:(km?)|m|meters?|metres?)\b/;
+
+// Words that leave it the same workout: "2k row time trial", "Max plank hold", "Back squat 5 × 5 at 75%".
+const ANY_EXTRAS = /\b(?:benchmark|max|(?:re)?test|for time|time trial)\b/g;
+const EXTRAS = { hold: /\bhold\b/, load: / \d(?:[\d x×@%-]|at|rm)*$/ };
+
+/** The same for "2,000 m Row" and "Row 2K", and for a name in quotes or in the plural. */
+const titleKey = (title, scoreType) => {
+  const words = tidy(title)
+    .toLowerCase()
+    .replace(/(\d)[,. ](\d{3})(?!\d)/g, '$1$2')
+    .replace(ANY_EXTRAS, '')
+    .replace(EXTRAS[scoreType] ?? '', '');
+  const [distance = '', length, isKm] = DISTANCE.exec(words) ?? [];
+  const name = stemOf(nameKey(words.replace(distance, '')).replace(/\p{P}/gu, ''));
+  return distance ? `${length * (isKm ? 1000 : 1)} ${name}` : name;
+};
 
 const IN_ROUNDS = BENCHMARKS.filter(({ scoreType }) => scoreType === 'rounds_reps');
 
@@ -14,11 +32,15 @@ const isScoredAs = (movement, scoreType) => {
   return (movement.own || scoreType !== 'reps') && movement.kinds.some((kind) => KINDS[kind].scoreType === scoreType);
 };
 
-/** Which of `movements` a workout is: the one that it names, or else the one with its title and score type. */
+/**
+ * Which of `movements` a workout is: the one that it names, or else the one with its title and score type, the
+ * catalogue's before a person's own.
+ */
 export const movementOf = ({ movementId, title, scoreType }, movements) => {
   if (movementId) return movements.find(({ id }) => id === movementId);
-  const key = nameKey(title ?? '');
-  return movements.find((movement) => isScoredAs(movement, scoreType) && nameKey(movement.name) === key);
+  const key = titleKey(title ?? '', scoreType);
+  const found = movements.filter((one) => key && isScoredAs(one, scoreType) && titleKey(one.name, scoreType) === key);
+  return found.find(({ own }) => !own) ?? found[0];
 };
 
 /** What the entry of a result takes from its workout. */

@@ -7,7 +7,7 @@ export const CATEGORIES = ['barbell', 'gymnastics', 'conditioning'];
 
 const withAnd = (text) => text.replace(/[&+]/g, 'and');
 
-const nameKey = (text) => withAnd(searchable(text));
+export const nameKey = (text) => withAnd(searchable(text));
 
 /** Every word of the query is in the movement's name, or starts a word of one of its other names. */
 export const matchesMovement = ({ name, aliases }, query) => {

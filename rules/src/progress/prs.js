@@ -30,7 +30,8 @@ export const markPrs = (marks) => {
   });
 };
 
-const highestOf = (marks) => marks.reduce((top, mark) => (sortValueOf(mark) > sortValueOf(top) ? mark : top), marks[0]);
+export const highestOf = (marks) =>
+  marks.reduce((top, mark) => (sortValueOf(mark) > sortValueOf(top) ? mark : top), marks[0]);
 
 /** The latest PR among marked marks of one kind, or their baseline. With no Rx attempt, the best scaled one. */
 export const bestOf = (marked) =>

@@ -9,10 +9,10 @@ export const CATALOGUE = [
   ['Back Squat', 'barbell', ['1rm', 'max_weight', 'max_reps'], ['BS']],
   ['Deadlift', 'barbell', ['1rm', 'max_weight', 'max_reps'], ['DL']],
   ['Toes-to-bar', 'gymnastics', ['max_reps'], ['T2B', 'TTB']],
-  ['Fran', 'conditioning', ['time'], []],
-].map(([name, category, kinds, aliases], index) => {
+  ['Fran', 'conditioning', ['time'], [], '21-15-9 thrusters and pull-ups'],
+].map(([name, category, kinds, aliases, description = ''], index) => {
   const id = `00000000-0000-4000-9000-00000000000${index}`;
-  return { id, name, category, kinds, aliases, description: '', own: false };
+  return { id, name, category, kinds, aliases, description, own: false };
 });
 
 export const ownRows = ({ world, user }, table) => world[table].filter(({ userId }) => userId === user.id);

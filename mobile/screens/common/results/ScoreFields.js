@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField, Column, DurationField, FieldPair, TextField, useIsNarrow } from '../../../components';
 import { themedStyles } from '../../../src/theme';
 import NoteField from './NoteField';
+import RxField from './RxField';
 import SetFields from './SetFields';
 
 /** The fields of a form that is checked by `scoreFormInput(workout)`. */
@@ -51,17 +52,7 @@ const ScoreFields = ({ form, workout, likelyLoads }) => {
         />
       )}
       {renderFigures()}
-      <ChoiceField
-        segmented
-        form={form}
-        name="rx"
-        label={t('results.fields.standard')}
-        hint={t('results.fields.standardHint')}
-        options={[
-          { value: true, title: t('results.score.rx') },
-          { value: false, title: t('results.score.scaled') },
-        ]}
-      />
+      <RxField form={form} hint={t('results.fields.standardHint')} />
       <NoteField form={form} />
     </Column>
   );

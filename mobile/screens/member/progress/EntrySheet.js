@@ -14,11 +14,15 @@ import { usePhoneToday, useReadLogAgain } from '../../../src/hooks/progress';
 import { LOGS, saveRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatAmount, formatValue, summariseEntry } from '../../../src/utils/progressText';
+import RxField from '../../common/results/RxField';
 import Celebration from './Celebration';
 import EntryForm from './EntryForm';
 import KindChoice from './KindChoice';
 
 const REP_OPTIONS = REP_KINDS.map((value) => ({ value, title: String(KINDS[value].reps) }));
+
+// A run or a row has no description, and nothing to scale.
+const isWorkout = ({ category, own, description }) => category === 'conditioning' && (own || description !== '');
 
 /** A back-dated PR that has been beaten since is none to celebrate. */
 const standingPr = (entries, entryId) => {
@@ -49,7 +53,10 @@ const EntrySheet = ({ movement, entry: opened, onSaved, onClose }) => {
       setPr(best);
     } else {
       onClose();
-      reportQueued([writeId], t(movement.logs[saved.kind] ? 'progress.entry.saved' : 'progress.entry.baseline'));
+      reportQueued(
+        [writeId],
+        t(movement.logs[saved.kind] || !saved.rx ? 'progress.entry.saved' : 'progress.entry.baseline'),
+      );
     }
   };
   const form = useEditForm(
@@ -59,6 +66,7 @@ const EntrySheet = ({ movement, entry: opened, onSaved, onClose }) => {
       kind: entry.kind,
       value: entry.id ? formatValue(entry) : '',
       unit: entry.unit,
+      rx: entry.rx ?? true,
       date: entry.date ?? today,
       note: entry.note ?? '',
     },
@@ -96,6 +104,7 @@ const EntrySheet = ({ movement, entry: opened, onSaved, onClose }) => {
             autoFocus={!entry.id}
             onClose={onClose}
           >
+            {isWorkout(movement) && <RxField form={form} />}
             <TextField last form={form} name="note" label={t('progress.entry.note')} />
           </EntryForm>
         </>

@@ -24,7 +24,8 @@ const MovementSheet = ({ movement, name, onAdded, onClose }) => {
   const handleSave = (_changes, fields) => {
     const id = movement?.id ?? newId();
     const namesake = movements.find((other) => other.id !== id && isSameName(other.name, fields.name));
-    if (namesake) throw badInput({ name: t('progress.movement.taken', { name: namesake.name }) });
+    if (namesake && fields.name !== movement?.name)
+      throw badInput({ name: t('progress.movement.taken', { name: namesake.name }) });
     reportQueued([saveRow(LOGS.movements, { id, ...fields }, fields.name)]);
     onAdded?.(id);
   };
