@@ -11,7 +11,8 @@ export const showDraft = (call) => readDraft(call.db, keyOf(call));
 
 export const saveDraft = async (call) => {
   const { tx, user, params, body } = call;
-  await mergeDraftEntries(tx, keyOf(call), draftEntriesOf(await findClass(tx, params.id), body.data.entries));
+  const [session, stored] = await Promise.all([findClass(tx, params.id), listDraftEntries(tx, keyOf(call))]);
+  await mergeDraftEntries(tx, keyOf(call), draftEntriesOf(session, stored, body.data.entries));
   tx.changed({ user: user.id }, SUBJECTS.drafts);
   return readDraft(tx, keyOf(call));
 };

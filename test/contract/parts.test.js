@@ -188,4 +188,21 @@ describeContract('Parts', (backend) => {
     assert.deepEqual(await save(), ['1:40', '5:01', undefined]);
     assert.deepEqual(await save(typedTime(ann, '7:00', '05:03')), ['1:40', undefined, '7:00']);
   });
+
+  it('keeps one entry, the latest, for a client that names no part while the workout is swapped', async () => {
+    const { gym, ann, a, b, session, change } = await trainingDay();
+    const save = async (...typed) =>
+      (await saveDraft(gym.admin, session, typedTime(ann, ...typed))).data.entries.map(
+        ({ values }) => values?.scoreSec,
+      );
+    await change({ workoutIds: [a] });
+    await save('5:07', '05:01');
+    await change({ workoutId: b });
+    assert.deepEqual(await save('5:00', '05:00'), ['5:07']);
+    assert.deepEqual(await save('5:07', '05:01'), ['5:07']);
+
+    await save(null, '05:02');
+    await change({ workoutId: a });
+    assert.deepEqual(await save('5:07', '05:01'), [undefined]);
+  });
 });

@@ -24,10 +24,17 @@ export const mergeEntries = (...lists) => {
 /** Whether an entry was typed for a workout that the class no longer has. */
 const isStray = ({ workoutId }, session) => workoutId !== session.workoutId && !session.workoutIds?.includes(workoutId);
 
-/** A class's draft. An entry that names no workout is for the main one, and one for that replaces older strays. */
+/**
+ * A class's draft. An entry for the main workout replaces older strays. One that names no workout is for the main one,
+ * unless it is no later than a stray: then it is a late copy from when that workout was the main one.
+ */
 export const draftEntriesOf = (session, ...lists) => {
+  const entries = lists.flat();
+  const strays = entries.filter((entry) => entry.workoutId !== undefined && isStray(entry, session));
+  const isCurrent = ({ userId, workoutId, editedAt }) =>
+    workoutId !== undefined || strays.every((stray) => stray.userId !== userId || stray.editedAt < editedAt);
   const merged = mergeEntries(
-    lists.flat().map(({ workoutId = session.workoutId, ...entry }) => ({ ...entry, workoutId })),
+    entries.filter(isCurrent).map(({ workoutId = session.workoutId, ...entry }) => ({ ...entry, workoutId })),
   );
   const isTypedOver = ({ userId, editedAt }) =>
     merged.some(
