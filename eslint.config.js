@@ -6,6 +6,7 @@ import globals from 'globals';
 
 const NATIVE_ONLY = [
   '@notifee/',
+  '@react-native-documents/',
   '@react-native-firebase/',
   '@react-native-community/datetimepicker',
   'react-native-(background-(actions|timer)|gifted-charts|image-picker|incall-manager|linear-gradient)',

@@ -31,6 +31,7 @@ export const RATES = {
   writes: { points: 3000, duration: 300, things: 'changes' },
   photos: { points: 30, duration: QUARTER_HOUR, things: 'photos' },
   exports: { points: 30, duration: QUARTER_HOUR, things: 'exports' },
+  imports: { points: 120, duration: QUARTER_HOUR, things: 'files' },
 };
 
 /** An IPv6 subscriber holds a whole /64, so that is what counts as one network. */

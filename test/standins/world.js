@@ -1,5 +1,6 @@
 import { notFound, parseInput, signedOut } from '@kettlehour/rules/refusal';
 import { createEmitter } from './emitter.js';
+import { formParts } from './files.js';
 import accounts from './routes/accounts.js';
 import announcements from './routes/announcements.js';
 import boards from './routes/boards.js';
@@ -102,7 +103,7 @@ export const createWorld = ({ now = () => new Date().toISOString(), routes: extr
 
   const requestWith =
     (getToken) =>
-    async ({ method, path, body, params: query, key }) => {
+    async ({ method, path, body, params: query, key, file }) => {
       const { route, params } = findRoute(world.routes, method, path);
       const user = world.userWith(getToken());
       if (!route.open && !user) throw signedOut();
@@ -113,6 +114,7 @@ export const createWorld = ({ now = () => new Date().toISOString(), routes: extr
           world,
           user,
           params,
+          file,
           now: world.now(),
           box: route.access?.(world, user, params.id),
           query: route.query ? parseInput(route.query, query ?? {}) : query,
@@ -126,12 +128,12 @@ export const createWorld = ({ now = () => new Date().toISOString(), routes: extr
 
   const clientFor = (token) => {
     const request = requestWith(() => token);
-    const verb = (name) => (url, body) => {
+    const verb = (name) => async (url, body) => {
       const [path, query] = url.split('?');
       return request({
         method: name.toUpperCase(),
         path,
-        body,
+        ...(body instanceof FormData ? await formParts(body) : { body }),
         params: Object.fromEntries(new URLSearchParams(query)),
       });
     };

@@ -3,6 +3,7 @@ import { capture } from './capture.js';
 import { crashReports } from './crashReports.js';
 import { cues } from './cues.js';
 import DatePicker from './DatePicker.js';
+import { files } from './files.js';
 import Gradient from './Gradient.js';
 import { photos } from './photos.js';
 import { push } from './push.js';
@@ -15,6 +16,7 @@ export const browserServices = {
   cues,
   background,
   photos,
+  files,
   capture,
   share,
   crashReports,

@@ -1,9 +1,11 @@
 import { runOn } from './libraries';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { PixelRatio } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import { capture } from '../../src/services/native/capture';
+import { files } from '../../src/services/native/files';
 import { photos } from '../../src/services/native/photos';
 import { share } from '../../src/services/native/share';
 
@@ -26,6 +28,34 @@ describe('photos', () => {
   ])('the camera’s answer %j is %s', async (answer, outcome) => {
     launchCamera.mockResolvedValue(answer);
     expect(await photos.pick('camera')).toEqual({ outcome });
+  });
+});
+
+describe('files', () => {
+  beforeEach(() => pick.mockResolvedValue([{ uri: 'content://drive/7', name: 'members.csv', size: 120 }]));
+
+  test('a picked file is uploaded from a copy on the phone', async () => {
+    keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/members.csv' }]);
+
+    expect(await files.pick()).toEqual({
+      outcome: 'picked',
+      name: 'members.csv',
+      size: 120,
+      upload: { uri: 'file:///cache/members.csv', name: 'members.csv', type: 'application/octet-stream' },
+    });
+  });
+
+  test('one that cannot be copied is unavailable', async () => {
+    keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No network' }]);
+    expect(await files.pick()).toEqual({ outcome: 'unavailable' });
+  });
+
+  test.each([
+    ['OPERATION_CANCELED', 'cancelled'],
+    ['UNABLE_TO_OPEN_FILE_TYPE', 'unavailable'],
+  ])('the picker’s failure %s is %s', async (code, outcome) => {
+    pick.mockRejectedValue({ code });
+    expect(await files.pick()).toEqual({ outcome });
   });
 });
 

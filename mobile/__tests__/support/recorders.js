@@ -22,6 +22,7 @@ export const createRecorders = () => ({
   cues: { open: jest.fn(async () => {}), play: jest.fn(), holdAudio: jest.fn(), close: jest.fn() },
   background: { start: jest.fn(), after, stop: jest.fn() },
   photos: { pick: jest.fn(async () => ({ outcome: 'cancelled' })) },
+  files: { pick: jest.fn(async () => ({ outcome: 'cancelled' })) },
   capture: jest.fn(async () => 'data:image/png;base64,'),
   share: jest.fn(async () => true),
   crashReports: { record: jest.fn() },

@@ -5,6 +5,19 @@ import { atMostOnce } from './atMostOnce';
 import { noAnswer } from './failures';
 
 const TIMEOUT_MS = 15_000;
+// Counted from an upload's last progress. It covers the wait for the server to read the file.
+const UPLOAD_TIMEOUT_MS = 60_000;
+
+const formOf = (fields, file) => {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== undefined) form.append(name, typeof value === 'string' ? value : JSON.stringify(value));
+  }
+  form.append('file', file.upload);
+  return form;
+};
+
+const storesNothing = ({ method, file, body }) => method === 'GET' || (file && body.preview);
 
 // A wifi login page or a proxy answers too, but not in our JSON.
 const isOurs = ({ status, data }) => status === 204 || (status < 400 ? typeof data === 'object' : data?.error?.code);
@@ -16,13 +29,20 @@ export const createClient = (serverUrl, account, adapter) => {
   let lastAnswered = 0;
   let renewal = null;
 
-  const exchange = async ({ method, path, body, params, key }, token) => {
+  const exchange = async ({ method, path, body, params, key, file, onProgress }, token) => {
     const number = (lastStarted += 1);
     // Our own timer: on Android, axios reports its timeout as a lost network.
     const stop = new AbortController();
-    const timeout = setTimeout(() => stop.abort(), TIMEOUT_MS);
+    const startWaiting = () => setTimeout(() => stop.abort(), file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
+    let timeout = startWaiting();
+    const onUploadProgress = ({ progress }) => {
+      clearTimeout(timeout);
+      timeout = startWaiting();
+      onProgress(progress ?? 0);
+    };
+    const content = file ? { data: formOf(body, file), onUploadProgress } : { data: body };
     const headers = { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': key };
-    const answer = await http({ method, url: path, data: body, params, headers, signal: stop.signal }).catch(
+    const answer = await http({ method, url: path, params, headers, signal: stop.signal, ...content }).catch(
       () => null,
     );
     clearTimeout(timeout);
@@ -75,7 +95,7 @@ export const createClient = (serverUrl, account, adapter) => {
 
   const send = (call) => {
     if (call.path.startsWith('/auth/')) return exchange(call);
-    return call.method === 'GET' || call.key ? asSignedIn(call) : write(call);
+    return storesNothing(call) || call.key ? asSignedIn(call) : write(call);
   };
 
   return { request: async (call) => (await send(call)).body, renewTokens };

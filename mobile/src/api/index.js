@@ -52,6 +52,7 @@ export const createApi = (request) => {
     get,
     list: async (path, params) => (await get(path, params)).items,
     post: (path, body, { reread } = {}) => request({ method: 'POST', path, body, reread }),
+    upload: (path, { file, onProgress, ...body }) => request({ method: 'POST', path, body, file, onProgress }),
     put: write('PUT'),
     patch: write('PATCH'),
     delete: write('DELETE'),

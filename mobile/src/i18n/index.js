@@ -11,6 +11,7 @@ import closures from './en/closures.json';
 import coach from './en/coach.json';
 import common from './en/common.json';
 import community from './en/community.json';
+import files from './en/files.json';
 import memberships from './en/memberships.json';
 import notifications from './en/notifications.json';
 import programming from './en/programming.json';
@@ -35,6 +36,7 @@ const translation = {
   coach,
   common,
   community,
+  files,
   memberships,
   notifications,
   programming,

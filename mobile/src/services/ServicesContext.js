@@ -12,6 +12,7 @@ import { createContext, useContext } from 'react';
  * @property {Cues} cues
  * @property {Background} background
  * @property {Photos} photos
+ * @property {{pick: () => Promise<PickedFile>}} files
  * @property {(view: object, size: {width: number, height: number}) => Promise<string>} capture
  *   A PNG data URI of a mounted view, at that size in pixels.
  * @property {(content: {message?: string, image?: string, json?: string, fileName?: string}) => Promise<boolean>} share
@@ -50,6 +51,12 @@ import { createContext, useContext } from 'react';
  * @typedef {object} PickedPhoto
  * @property {'picked' | 'cancelled' | 'denied' | 'unavailable'} outcome
  * @property {string} [uri] For an Image.
+ * @property {object} [upload] For FormData.append.
+ *
+ * @typedef {object} PickedFile
+ * @property {'picked' | 'cancelled' | 'unavailable'} outcome
+ * @property {string} [name]
+ * @property {number} [size] In bytes, where it is known.
  * @property {object} [upload] For FormData.append.
  *
  * @typedef {object} Views

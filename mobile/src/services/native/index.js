@@ -5,6 +5,7 @@ import { capture } from './capture';
 import { startCrashReports } from './crashReports';
 import { createCues } from './cues';
 import DatePicker from './DatePicker';
+import { files } from './files';
 import Gradient from './Gradient';
 import { photos } from './photos';
 import { share } from './share';
@@ -17,6 +18,7 @@ export const createAdapters = () => ({
   cues: createCues(),
   background,
   photos,
+  files,
   capture,
   share,
   crashReports: startCrashReports(),

@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { zipSync } from 'fflate';
+import { workbook } from '../../test/support/files.js';
+import { readTable } from '../files/readTable.js';
+import { readUpload } from '../files/readUpload.js';
+
+const headings = ['name', 'email', 'classesleft'];
+const folder = await mkdtemp(join(tmpdir(), 'kettlehour-'));
+after(() => rm(folder, { recursive: true }));
+
+const read = (content, options) => readTable(Buffer.from(content), { headings, ...options });
+const rowsIn = async (content) => (await read(content)).rows.map(({ line, cells }) => [line, ...cells]);
+
+const uploaded = async (content) => {
+  const path = join(folder, randomUUID());
+  await writeFile(path, content);
+  return readUpload({ path }, { headings });
+};
+
+test('separators, encodings, line ends and letter case make no difference', async () => {
+  const text = 'Name,Classes left\nZoë Núñez,8\n';
+  const files = [
+    ...[';', '\t', '|'].map((separator) => text.replaceAll(',', separator)),
+    ...['\r\n', '\r'].map((end) => text.replaceAll('\n', end)),
+    `\ufeff${text}`,
+    Buffer.from(`\ufeff${text}`, 'utf16le'),
+    Buffer.from(text, 'latin1'),
+    ' NAME , classes_left\n"Zoë Núñez", 8',
+  ];
+  for (const file of files) {
+    const { header, rows } = await read(file);
+    assert.deepEqual([header.known, rows], [2, [{ line: 2, cells: ['Zoë Núñez', '8'] }]]);
+  }
+  assert.deepEqual(await rowsIn(Buffer.from('Name\nO\x92Neill', 'latin1')), [[2, 'O’Neill']]);
+});
+
+test('a title, column numbers, empty rows, a repeated header and totals are left out, and lines keep their numbers', async () => {
+  const file = [
+    'Members, March, 2027',
+    '1;2',
+    'Name;Fee',
+    '',
+    '"Ann\nLee";1,5',
+    ';',
+    'Name;Fee',
+    'Sum;Li',
+    'Total: 2;€3,5',
+  ];
+  assert.deepEqual(await rowsIn(file.join('\r\n')), [
+    [5, 'Ann\nLee', '1,5'],
+    [9, 'Sum', 'Li'],
+  ]);
+});
+
+test('with no known heading, the first of the widest rows is the header', async () => {
+  const { header, above } = await read('Jäsenet\nNimi;Puhelin\nAino;040 123');
+  assert.deepEqual(header, { line: 2, cells: ['Nimi', 'Puhelin'], known: 0 });
+  assert.deepEqual(above, [{ line: 1, cells: ['Jäsenet'] }]);
+});
+
+test('control characters and the guard against formulas are dropped', async () => {
+  assert.deepEqual(await rowsIn("Name,Email,Phone\n'=A\0nn,'t@example.com,'+353 1"), [
+    [2, '=Ann', "'t@example.com", '+353 1'],
+  ]);
+});
+
+test('a quotation mark that would swallow rows is refused by its line', async () => {
+  await assert.rejects(read('Name,Email\nAnn,a\n"Bo,b\nCy,c\n'), { status: 400, message: /^Line 3 has a quotation/ });
+});
+
+test('a workbook is read from the sheet that has the headings', async () => {
+  const members = [['Members'], [], ['Name', 'Start', 'Classes left'], ['Ann', new Date('2026-02-03'), 0.1 + 0.2]];
+  const { rows } = await uploaded(workbook([['Read', 'me', 'first', 'please']], members));
+  assert.deepEqual(rows, [{ line: 4, cells: ['Ann', '2026-02-03', '0.3'] }]);
+});
+
+test('a file that is neither, or is empty, says so', async () => {
+  const oldExcel = Buffer.concat([Buffer.from('d0cf11e0a1b11ae1', 'hex'), Buffer.alloc(500)]);
+  const cutShort = workbook([['Name']]).subarray(0, 200);
+  for (const file of ['%PDF-1.7\n1 0 obj', oldExcel, cutShort, zipSync({ 'a.txt': new Uint8Array(9) })]) {
+    await assert.rejects(read(file), { status: 400, message: /not a CSV or Excel file/ });
+  }
+  await assert.rejects(uploaded('\n \n'), { status: 400, fields: { file: 'That file is empty' } });
+});
+
+test('too many rows are refused, and so is a small file that unpacks large', async () => {
+  const names = (count) => `Name\n${'Ann\n\n'.repeat(count)}`;
+  assert.equal((await uploaded(names(30_000))).rows.length, 30_000);
+  await assert.rejects(read(names(30_001)), { status: 413, message: /30,000 rows/ });
+  await assert.rejects(read(names(6), { mostRows: 5 }), { status: 413 });
+  const packed = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(21 * 2 ** 20) });
+  await assert.rejects(uploaded(packed), { status: 413, code: 'too_large', message: /20 MB/ });
+});

@@ -1,0 +1,33 @@
+import { fileTooLarge, MAX_FILE_BYTES } from '@kettlehour/rules/files/limits';
+import { unzipSync } from 'fflate';
+// This build unpacks each part into the size that the archive declares, so a false size gains nothing.
+import readExcelFile from 'read-excel-file/universal';
+
+const unpackedSize = (bytes) => {
+  let size = 0;
+  unzipSync(bytes, { filter: ({ originalSize }) => void (size += originalSize) });
+  return size;
+};
+
+/** A cell that holds only a time lies on the first day of Excel's calendar. */
+const dateText = (date) => {
+  const text = new Date(Math.round(date / 1000) * 1000).toISOString();
+  return text < '1900' ? text.slice(11, 19) : text.slice(0, 19).replace('T00:00:00', '').replace('T', ' ');
+};
+
+const cellText = (value) => {
+  if (value instanceof Date) return dateText(value);
+  // Excel shows 15 digits, which hides the error of a binary fraction.
+  return String(typeof value === 'number' ? Number(value.toPrecision(15)) : (value ?? ''));
+};
+
+/** The sheets of a workbook, for `tableOf`. */
+export const excelSources = async (bytes) => {
+  if (unpackedSize(bytes) > MAX_FILE_BYTES) throw fileTooLarge();
+  const sheets = await readExcelFile(bytes);
+  return sheets.map(
+    ({ data }) =>
+      (take) =>
+        data.every((cells, index) => take(index + 1, cells.map(cellText))),
+  );
+};

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Column, Meter, Row, Spinner, Text } from '../../../components';
+
+/** How much of a file is `sent`, and then that the server is at work on it. */
+const UploadProgress = ({ step, sent }) => {
+  const { t } = useTranslation();
+  return (
+    <Column gap={6}>
+      <Meter share={sent} />
+      <Row>
+        <Text variant="detail" tone="inkSoft" grow>
+          {sent < 1 ? t('files.sending', { percent: Math.floor(sent * 100) }) : t(`files.working.${step}`)}
+        </Text>
+        <Spinner />
+      </Row>
+    </Column>
+  );
+};
+
+export default UploadProgress;

@@ -1,0 +1,81 @@
+import { badInput } from '../refusal.js';
+import { searchKey } from '../typed.js';
+import { MAX_FILE_ROWS, tooManyRows } from './limits.js';
+
+// The table in a file as people save it: under a title, between empty rows, above its totals.
+
+const HEADER_WITHIN_ROWS = 30;
+const LONGEST_HEADING = 80;
+const MOST_COLUMNS = 500;
+
+/** A heading without case, accents, spaces or punctuation: "weightkg" for "Weight (kg)". */
+export const headingKey = (text) => searchKey(text).replace(/[^\p{L}\p{N}]/gu, '');
+
+/** Exports put an apostrophe before text that a spreadsheet would take for a formula. */
+const cleanCell = (text) =>
+  text
+    .replace(/[^\P{Cc}\n\t]/gu, '')
+    .trim()
+    .replace(/^'(?=[=+\-@])/, '');
+
+const rowOf = (line, cells) => {
+  const cleaned = cells.slice(0, MOST_COLUMNS).map(cleanCell);
+  return cleaned.some(Boolean) ? { line, cells: cleaned } : undefined;
+};
+
+const TOTAL = /^(grand |sub ?)?(totals?|totaal|totale|totalt|sum|summe|summa|gesamt|count)$/;
+const COUNTED = /\b(number|of|active|members?|memberships?|clients?|customers?|people|records?|rows?|entries)\b/g;
+
+const wordsIn = (cell) =>
+  cell
+    .toLowerCase()
+    .replace(COUNTED, '')
+    .replace(/\P{L}+/gu, ' ')
+    .trim();
+
+/** A label such as "Total clients:", with only figures beside it. */
+const isTotals = ({ cells }) => {
+  const [label, ...figures] = cells.filter(Boolean);
+  return TOTAL.test(wordsIn(label)) && figures.every((cell) => wordsIn(cell).length <= (/\d/.test(cell) ? 3 : 0));
+};
+
+const asHeader = (row, headings) => {
+  const keys = row.cells.filter((cell) => cell.length <= LONGEST_HEADING && /\p{L}/u.test(cell)).map(headingKey);
+  return { ...row, known: new Set(keys.filter((key) => headings.includes(key))).size, worded: keys.length };
+};
+
+const topOf = (source) => {
+  const rows = [];
+  source((line, cells) => {
+    const row = rowOf(line, cells);
+    return !row || rows.push(row) < HEADER_WITHIN_ROWS;
+  });
+  return rows;
+};
+
+/** The first row with the most known headings, and then with the most words, however the file is read. */
+const findHeader = (sources, headings) =>
+  sources
+    .flatMap((source) =>
+      topOf(source).map((row, index, top) => ({ source, above: top.slice(0, index), ...asHeader(row, headings) })),
+    )
+    .sort((one, other) => other.known - one.known || other.worded - one.worded)[0];
+
+/**
+ * `sources` are the ways to read a file: by each separator, or each sheet. `source(take)` calls
+ * `take(line, cells, flaw)` for each row until that gives false. `headings` are the keys of those that are expected.
+ */
+export const tableOf = (sources, { headings, mostRows = MAX_FILE_ROWS }) => {
+  const header = findHeader(sources, headings);
+  if (!header) throw badInput({ file: 'That file is empty' });
+  const isHeader = ({ cells }) => header.cells.every((cell, index) => cell === (cells[index] ?? ''));
+  const rows = [];
+  header.source((line, cells, flaw) => {
+    if (flaw) throw badInput({ file: `Line ${line} ${flaw}` });
+    const row = line > header.line && rowOf(line, cells);
+    if (row && !isTotals(row) && !isHeader(row) && rows.push(row) > mostRows) throw tooManyRows(mostRows);
+    return true;
+  });
+  const { line, cells, known, above } = header;
+  return { header: { line, cells, known }, above, rows };
+};
