@@ -10,6 +10,7 @@ import { PAUSE_ICON } from './membershipLook';
 const LOOKS = {
   activated: { icon: 'ticket-outline', tone: 'brand' },
   granted: { icon: 'gift-outline', tone: 'brand' },
+  imported: { icon: 'file-import-outline', tone: 'brand' },
   adjusted: { icon: 'pencil-outline', tone: 'highlight' },
   check_in: { icon: 'check', tone: 'positive' },
   check_in_undone: { icon: 'undo', tone: 'waiting' },
