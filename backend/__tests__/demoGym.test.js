@@ -49,6 +49,10 @@ for (const [when, today, time] of [
       SELECT DISTINCT score_type FROM results WHERE note IS NOT NULL AND created_at > ${addDays(today, -28)}`;
     assert.deepEqual(logged.map(({ scoreType }) => scoreType).sort(), SCORED_TYPES.toSorted());
 
+    const { count: prCards } = await server.db.one`
+      SELECT count(*) FROM feed_items WHERE box_id = ${NORTHSIDE.id} AND kind = 'pr' AND at > ${addDays(today, -7)}`;
+    assert.ok(prCards > 7 && prCards < 70, `${prCards} PR cards in a week`);
+
     const unbalanced = await server.db.all`
       SELECT id FROM memberships m
       WHERE classes_left IS DISTINCT FROM (

@@ -39,13 +39,15 @@ const listVisits = (tx, box, since) => tx.all`
     AND c.starts_at + interval '15 minutes' <= ${tx.now} AND c.ends_at > ${since ?? '-infinity'}
   ORDER BY c.starts_at, b.arrival`;
 
-const logResults = (tx, box, { sessionId, userId, workoutIds, day, at }) =>
+const logResults = (tx, box, { sessionId, userId, workoutIds, day, at }, tried) =>
   workoutIds.map((workoutId) => {
     const workout = SCORED.get(workoutId);
     if (!workout || chance('logs', userId, sessionId, workoutId) > 0.92) return undefined;
     const result = { boxId: box.id, sessionId, userId, workoutId, scoreType: workout.scoreType, enteredBy: userId };
     const { division } = box.people.find(({ id }) => id === userId);
-    const score = demoScore({ userId, division, sessionId, workout, years: yearsAt(day) });
+    const isFirst = !tried.has(userId + workoutId);
+    tried.add(userId + workoutId);
+    const score = demoScore({ userId, division, sessionId, workout, years: yearsAt(day), isFirst });
     return upsertResult(tx, { ...result, ...score, createdAt: at });
   });
 
@@ -56,11 +58,13 @@ const writeReview = (tx, box, { sessionId, userId, coachId, at }) => {
 };
 
 export const topUp = async ({ tx, since }) => {
+  const attempts = await tx.all`SELECT DISTINCT user_id, workout_id FROM results`;
+  const tried = new Set(attempts.map(({ userId, workoutId }) => userId + workoutId));
   for (const box of BOXES) {
     const visits = await listVisits(tx, box, since);
     const unscored = visits.filter(({ hasResult, isFresh, isOver }) => !hasResult && (!isFresh || (isOver && !since)));
     const unreviewed = visits.filter(({ hasReview, isFresh, isOver }) => !hasReview && !isFresh && isOver);
-    await Promise.all(unscored.flatMap((visit) => logResults(tx, box, visit)));
+    await Promise.all(unscored.flatMap((visit) => logResults(tx, box, visit, tried)));
     await Promise.all(unreviewed.map((visit) => writeReview(tx, box, visit)));
   }
 };

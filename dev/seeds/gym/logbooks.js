@@ -12,7 +12,8 @@ export const LOGIN_BUILDS = { [MAYA.id]: 1, [JON.id]: 1.2, [DANA.id]: 1.15, [ALE
 export const buildOf = (userId) =>
   LOGIN_BUILDS[userId] ?? (MENS_IDS.has(userId) ? 1 : 0.7) + 0.4 * chance('build', userId);
 
-const GAIN_A_YEAR = 0.3;
+// The logins improve fast, for the sake of their graphs. If all did, the feed would hold nothing but PRs.
+const gainOf = (userId, years) => (userId in LOGIN_BUILDS ? 0.3 : 0.05) * years;
 
 // `usual` is what a middling athlete manages on the demo's first day, and `every` the days between attempts.
 const track = (kind, unit, step) => (name, usual, every) => ({ name, kind, unit, step, usual, every });
@@ -60,14 +61,14 @@ const attempts = (parts, every, { origin, from, to }) => {
 };
 
 export const bestSingleOf = (userId, movement, years) =>
-  TRACKS.find(({ name }) => name === movement).usual * buildOf(userId) * (1 + GAIN_A_YEAR * years);
+  TRACKS.find(({ name }) => name === movement).usual * buildOf(userId) * (1 + gainOf(userId, years));
 
 /** A `keen` person tracks everything, and the others about a third of it. */
 export const liftsOf = (person, period, keen) =>
   TRACKS.filter(({ name }) => keen || chance('tracks', person.id, name) < 0.3).flatMap(
     ({ name, kind, unit, step, usual, every }) =>
       attempts([person.id, name, kind], every, period).map(({ id, date, years }) => {
-        const form = person.build * (1 + GAIN_A_YEAR * years - 0.06 * chance('form', id) ** 2);
+        const form = person.build * (1 + gainOf(person.id, years) - 0.06 * chance('form', id) ** 2);
         const value = Math.round((kind === 'time' ? usual / Math.sqrt(form) : usual * form) / step) * step;
         const note = (kind === '1rm' && NOTES[Math.floor(chance('note', id) * 20)]) || null;
         return { id, name, kind, unit, value, date, note };

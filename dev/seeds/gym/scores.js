@@ -15,8 +15,8 @@ const NOTES = {
 const noteOf = (kind, roll) => NOTES[kind][Math.floor(roll('note') * NOTES[kind].length * 2.5)] ?? null;
 
 /** Sets with no percentage climb to about the best single, which is sometimes missed. */
-const liftScore = ({ userId, workout: { movement, sets }, years }, roll) => {
-  const best = bestSingleOf(userId, movement, years) * (0.96 + 0.05 * roll('form'));
+const liftScore = ({ userId, workout: { movement, sets }, years, form }, roll) => {
+  const best = bestSingleOf(userId, movement, years) * (0.96 + 0.05 * form);
   const lifted = sets.map(({ reps, percent }, index) => {
     const toGo = sets.length - 1 - index;
     const load = Math.round((best * (percent ?? 100 - 7 * toGo)) / 100 / PLATE_STEP) * PLATE_STEP;
@@ -26,9 +26,9 @@ const liftScore = ({ userId, workout: { movement, sets }, years }, roll) => {
 };
 
 /** Each athlete has a level, and each day its form. Level 0 meets Advanced and 1 meets Elite. */
-const bandedScore = ({ userId, division, workout }, roll) => {
+const bandedScore = ({ userId, division, workout, form }, roll) => {
   const { scoreType, bands, capSec } = withBandsOf(workout, division);
-  const level = chance('level', userId) * 1.5 - 0.5 + (roll('form') - 0.5) * 0.7;
+  const level = chance('level', userId) * 1.5 - 0.5 + (form - 0.5) * 0.7;
   const exact = bands.advanced + Math.min(level, 1 + (level - 1) / 3) * (bands.elite - bands.advanced);
   const hasTenths = scoreType === 'time' && bands.advanced < MONITOR_SEC;
   const value = hasTenths ? Math.round(exact * 10) / 10 : Math.round(exact);
@@ -41,9 +41,12 @@ const bandedScore = ({ userId, division, workout }, roll) => {
   return { ...figures, rx, note: noteOf(rx ? 'rx' : 'scaled', roll) };
 };
 
+/** From 0 to 1. A first attempt is a good one, which few later days beat. */
+const formOf = ({ isFirst }, roll) => (isFirst ? 0.9 + 0.1 * roll('form') : roll('form'));
+
 /** A believable score with its note, for a class that is `years` from the demo's first day. */
 export const demoScore = (visit) => {
   const { userId, sessionId, workout } = visit;
   const roll = (subject) => chance(subject, userId, sessionId, workout.title);
-  return (workout.sets ? liftScore : bandedScore)(visit, roll);
+  return (workout.sets ? liftScore : bandedScore)({ ...visit, form: formOf(visit, roll) }, roll);
 };
