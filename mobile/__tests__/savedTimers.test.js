@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BIKE_SPRINTS } from '../../test/support/savedTimers';
+import { timedSession } from '../../test/support/timerSessions';
 import { createGym, openApp, pass, tap, type } from './support';
 
 const titlesOf = async ({ member }) => (await member.api.savedTimers.list()).map(({ title }) => title).sort();
@@ -53,4 +54,33 @@ test.each([
   await tap(choice);
   expect(await screen.findByText('Timer saved')).toBeVisible();
   expect(await titlesOf(gym)).toEqual(titles);
+});
+
+test('of two timers that two phones gave one name, the chosen one is changed or deleted', async () => {
+  const gym = await gymWithSprints();
+  await gym.member.api.savedTimers.save({ id: gym.world.newId(), ...BIKE_SPRINTS });
+  const [first, second] = await gym.member.api.savedTimers.list();
+  await openApp(gym, { open: ['TimerSetup'] });
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Bike sprints' })[1]));
+  await type('Rounds', '9');
+  await tap('Save this timer');
+  await tap('Save changes');
+  expect(await gym.member.api.savedTimers.list()).toMatchObject([first, { id: second.id, config: { rounds: 9 } }]);
+
+  await tap('Save this timer');
+  await tap('Delete');
+  await tap('Delete timer');
+  expect(await gym.member.api.savedTimers.list()).toEqual([first]);
+});
+
+test.each([
+  ['Bike sprints', BIKE_SPRINTS, /All out on the bike/],
+  ['Fran', {}, /Thrusters/],
+])('%s has its text when it is run again', async (title, timer, words) => {
+  const gym = await gymWithSprints();
+  await gym.member.api.timerSessions.save({ id: gym.world.newId(), ...timedSession(title, 341, '2027-02-28'), ...timer });
+  await openApp(gym, { open: ['TimerHistory'] });
+  await tap('Run again');
+  await tap('Workout text', { role: 'switch' });
+  expect(screen.getByText(words)).toBeVisible();
 });

@@ -66,6 +66,13 @@ test('a bike, a row and a lift get their clock, and a solo result of their own t
   }
 });
 
+test('a hold in rounds opens with the longest one that was tapped, and never with the whole clock', () => {
+  const tapped = { scoreType: 'hold', blocks: [block(2, work(null), rest(60))] };
+  assert.deepEqual(prefillAfter(tapped, { 50: tap, 175: tap }), { scoreSec: 65 });
+  assert.deepEqual(prefillAfter({ scoreType: 'hold', blocks: [block(3, work(60), rest(60))] }), {});
+  assert.deepEqual(prefillAfter({ format: 'emom', scoreType: 'hold', rounds: 10 }), {});
+});
+
 test('a plank counts up, and of 2:00, 3:00 and 0:30 the best is 3:00', () => {
   const plank = { format: 'untimed', scoreType: 'hold' };
   const stored = [120, 180, 30].map((seconds, day) => {

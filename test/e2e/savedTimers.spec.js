@@ -21,6 +21,6 @@ test('a timer that is named on one phone sets up on another, until it is deleted
   await button(other, 'Save this timer').click();
   await button(other, 'Delete').click();
   await expect(text(other, 'Delete Bike sprints?')).toBeVisible();
-  await button(other, 'Delete').click();
+  await button(other, 'Delete timer').click();
   await expect(button(page, 'Bike sprints')).toBeHidden();
 });

@@ -22,7 +22,7 @@ const FIGURES = {
 
 const intervalsFormat = (timer) => {
   const { work, rest, rounds } = settingsOfPlan(blocksOf(timer)) ?? {};
-  if (work) {
+  if (rounds > 1) {
     const figures = { work: formatDuration(work), rest: formatDuration(rest), rounds };
     return i18n.t(rest ? 'timer.onAndOff' : 'timer.every', figures);
   }

@@ -1,3 +1,4 @@
+import { BENCHMARKS } from '../benchmarks.js';
 import { compareText } from '../lists.js';
 import { compareScores } from '../scores.js';
 import { configFor } from './modes.js';
@@ -102,6 +103,12 @@ export const historyOf = ({ stored, summary, changes, classScores, mode }) => {
 export const timerOf = (session) => {
   const { mode, config, title } = session;
   return { mode, config: configFor(mode, { ...config, scoreType: scoreTypeOfSession(session) }), title };
+};
+
+/** A session keeps no text, so its timer takes that of the `saved` timer or the benchmark that it is named after. */
+export const withText = (timer, saved) => {
+  const isSource = ({ title, mode, format }) => title === timer.title && (mode ?? format) === timer.mode;
+  return { ...timer, description: [...saved, ...BENCHMARKS].find(isSource)?.description };
 };
 
 /** The latest `count` different timers, whatever their lead-in. */

@@ -93,7 +93,12 @@ const PREFILLS = {
     }
     return { scoreSec: timedSecOf(session) || session.elapsedSec };
   },
-  hold: (session) => ({ scoreSec: Math.max(0, ...timedRoundsOf(session)) || session.elapsedSec }),
+  hold: (session) => {
+    const holds = timedRoundsOf(session);
+    if (holds.length > 0) return { scoreSec: Math.max(...holds) };
+    // Nobody held on through a clock's rounds and rests.
+    return stepsOf(session).length === 1 ? { scoreSec: session.elapsedSec } : {};
+  },
   rounds_reps: (session, { repsPerRound }) => {
     const { roundsDone, repsDone } = session;
     if (!repsDone || scoreTypeOfTimer(session) !== 'rounds_reps') return { rounds: roundsDone };

@@ -1,4 +1,4 @@
-import { scoreOf, timerOf } from '@kettlehour/rules/timer/history';
+import { scoreOf, timerOf, withText } from '@kettlehour/rules/timer/history';
 import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
 import { scoreTypeOfSession, timedSecOf } from '@kettlehour/rules/timer/sessions';
 import { isWorkSplit, splitsIn } from '@kettlehour/rules/timer/splits';
@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, IconButton, Link, Row, Text, useIsNarrow } from '../../../../components';
 import { useConfirm } from '../../../../src/hooks/questions';
+import { useSavedTimers } from '../../../../src/hooks/savedTimers';
 import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
 import { useLastAttempt } from '../../../../src/hooks/timerHistory';
 import { reportQueued } from '../../../../src/stores/reportQueued';
@@ -44,6 +45,7 @@ const SessionDetail = ({ session, entry, history }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const resultRoute = useResultRoute();
+  const saved = useSavedTimers();
   const isNarrow = useIsNarrow();
   const last = useLastAttempt(session, history);
   const [showsSplits, setShowsSplits] = useState(false);
@@ -96,7 +98,7 @@ const SessionDetail = ({ session, entry, history }) => {
           kind="soft"
           icon={isNarrow ? undefined : 'replay'}
           title={t('timer.history.runAgain')}
-          onPress={() => startTimer(timerOf(session))}
+          onPress={() => startTimer(withText(timerOf(session), saved))}
         />
         <ActionButton
           small

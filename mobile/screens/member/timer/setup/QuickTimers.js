@@ -1,6 +1,6 @@
 import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
 import { timeIn } from '@kettlehour/rules/time';
-import { recentTimers } from '@kettlehour/rules/timer/history';
+import { recentTimers, withText } from '@kettlehour/rules/timer/history';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Chip, Column, Heading } from '../../../../components';
@@ -52,14 +52,14 @@ const QuickTimers = ({ onClass, onTimer, onWorkout }) => {
             <Chip key={session.id} title={titleOf(session)} onPress={() => onClass(session.id)} />
           ))}
           {recent.map((timer, index) => (
-            <Chip key={index} title={timerName(timer)} onPress={() => onTimer(timer)} />
+            <Chip key={index} title={timerName(timer)} onPress={() => onTimer(withText(timer, saved))} />
           ))}
         </Shelf>
       )}
       {saved.length > 0 && (
         <Shelf title={t('savedTimers.shelf')}>
           {saved.map(({ id, ...timer }) => (
-            <Chip key={id} icon="bookmark" title={timer.title} onPress={() => onTimer(timer)} />
+            <Chip key={id} icon="bookmark" title={timer.title} onPress={() => onTimer({ ...timer, savedId: id })} />
           ))}
         </Shelf>
       )}

@@ -1,5 +1,6 @@
 import { savedTimerWordsInput } from '@kettlehour/rules/inputs/savedTimers';
 import { checkQuota } from '@kettlehour/rules/quotas';
+import { searchKey } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { ActionButton, Sheet, SubmitButton, Text, TextField } from '../../../../components';
@@ -9,24 +10,24 @@ import { queueSavedTimer, queueTimerRemoval, useSavedTimers } from '../../../../
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { timerFormat } from '../../../../src/utils/timerText';
 
-const plain = (title) => title?.trim().toLowerCase();
-
-/** Keeps the `timer` that is set up. One that bears a saved timer's name can also rename or delete that one. */
-const SaveTimerSheet = ({ timer: { mode, config, title, description }, onSaved, onDeleted, onClose }) => {
+/** Keeps the `timer` that is set up. One with a `savedId` can also be renamed or deleted. */
+const SaveTimerSheet = ({ timer: { savedId, mode, config, title, description }, onSaved, onDeleted, onClose }) => {
   const { t } = useTranslation();
   const timers = useSavedTimers();
-  const named = (name) => timers.find((each) => plain(each.title) === plain(name));
-  const opened = named(title);
+  const opened = timers.find(({ id }) => id === savedId);
+  // Two phones that were offline may each have saved a timer under one name.
+  const named = (name) => [opened, ...timers].find((each) => each && searchKey(each.title) === searchKey(name));
   const confirm = useConfirm(opened?.id);
 
-  const saveAs = (id, words) => {
-    if (!id) checkQuota('savedTimers', timers.length + 1);
-    reportQueued([queueSavedTimer({ id: id ?? newId(), mode, config, ...words })], t('savedTimers.saved'));
-    onSaved(words);
+  const saveOver = (stored, words) => {
+    if (!stored) checkQuota('savedTimers', timers.length + 1);
+    const id = stored?.id ?? newId();
+    reportQueued([queueSavedTimer({ id, mode, config, ...words })], t('savedTimers.saved'));
+    onSaved({ ...words, savedId: id });
     onClose();
   };
   const form = useInputForm(savedTimerWordsInput, { title: title ?? '', description: description ?? '' }, (words) =>
-    saveAs(named(words.title)?.id, words),
+    saveOver(named(words.title), words),
   );
   const replaced = named(form.watch('title'));
   const action = replaced ? (replaced === opened ? 'update' : 'replace') : opened ? 'saveNew' : 'save';
@@ -35,7 +36,7 @@ const SaveTimerSheet = ({ timer: { mode, config, title, description }, onSaved, 
     const question = {
       title: t('savedTimers.deleteTitle', opened),
       message: t('savedTimers.deleteMessage'),
-      yes: t('common.delete'),
+      yes: t('savedTimers.deleteYes'),
     };
     if (!(await confirm(question))) return;
     reportQueued([queueTimerRemoval(opened)], t('savedTimers.deleted'));
@@ -59,7 +60,7 @@ const SaveTimerSheet = ({ timer: { mode, config, title, description }, onSaved, 
         <ActionButton
           kind="soft"
           title={t('savedTimers.rename', opened)}
-          onPress={() => form.submitTo((words) => saveAs(opened.id, words))}
+          onPress={() => form.submitTo((words) => saveOver(opened, words))}
         />
       )}
       {action === 'update' && <ActionButton kind="danger" title={t('common.delete')} onPress={handleDelete} />}

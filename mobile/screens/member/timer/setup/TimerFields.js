@@ -1,6 +1,6 @@
 import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import { configFor, scoreTypeOfTimer, settingsOf } from '@kettlehour/rules/timer/modes';
-import { blocksOf, settingsOfPlan } from '@kettlehour/rules/timer/plan';
+import { blocksOf, counterOf, settingsOfPlan } from '@kettlehour/rules/timer/plan';
 import { readDuration } from '@kettlehour/rules/typed';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -24,6 +24,7 @@ export const textsOf = ({ mode, config }) => ({
 const COUNTED_IN_A_RUN = ['reps', 'calories', 'rounds_reps', 'time'];
 
 const aboutOf = (mode, timer, t) => {
+  if (timer && !counterOf(timer)) return t('timer.about.countdown');
   if (mode !== 'intervals') return mode !== 'tabata' && t(`timer.about.${mode}`);
   const scoreType = timer && scoreTypeOfTimer(timer);
   return COUNTED_IN_A_RUN.includes(scoreType) && t(`timer.about.intervals.${scoreType}`);

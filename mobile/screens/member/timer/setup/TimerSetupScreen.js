@@ -146,7 +146,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
       {saving && (
         <SaveTimerSheet
           timer={saving}
-          onSaved={(words) => linked || setChosen({ ...saving, ...words })}
+          onSaved={(saved) => linked || setChosen({ ...saving, ...saved })}
           onDeleted={() => linked || dropWorkout()}
           onClose={() => setSaving(null)}
         />
