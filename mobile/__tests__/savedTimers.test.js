@@ -78,7 +78,11 @@ test.each([
   ['Fran', {}, /Thrusters/],
 ])('%s has its text when it is run again', async (title, timer, words) => {
   const gym = await gymWithSprints();
-  await gym.member.api.timerSessions.save({ id: gym.world.newId(), ...timedSession(title, 341, '2027-02-28'), ...timer });
+  await gym.member.api.timerSessions.save({
+    id: gym.world.newId(),
+    ...timedSession(title, 341, '2027-02-28'),
+    ...timer,
+  });
   await openApp(gym, { open: ['TimerHistory'] });
   await tap('Run again');
   await tap('Workout text', { role: 'switch' });

@@ -8,7 +8,7 @@ import { changeFrom, lastAttemptBefore } from '../src/timer/attempts.js';
 import { finish, runState, setReps, startRun, tapRound } from '../src/timer/engine.js';
 import { historyOf } from '../src/timer/history.js';
 import { timerForWorkout } from '../src/timer/modes.js';
-import { blocksOf, plannedSec, settingsOfPlan } from '../src/timer/plan.js';
+import { blocksOf, counterOf, plannedSec, settingsOfPlan } from '../src/timer/plan.js';
 import { prefillOf, sessionOf, soloWorkoutOf, workoutKeyOf } from '../src/timer/sessions.js';
 import { blocksIn, withoutSplit } from '../src/timer/splits.js';
 
@@ -64,6 +64,14 @@ test('a bike, a row and a lift get their clock, and a solo result of their own t
     assert.deepEqual([plannedSec(session), session.elapsedSec], [seconds, seconds]);
     assert.deepEqual([soloWorkoutOf(session).scoreType, prefillOf(session, workout)], [workout.scoreType, prefill]);
   }
+});
+
+test('minutes on a machine have no rounds, however they are written', () => {
+  const counter = (workout) => counterOf(timerForWorkout({ scoreType: 'calories', ...workout }));
+  assert.equal(counter({ format: 'amrap', capSec: 300 }), undefined);
+  assert.equal(counter({ blocks: [block(1, work(300))] }), undefined);
+  assert.equal(counter({ blocks: [block(2, work(300))] }), 'intervals');
+  assert.equal(counter({ blocks: [block(1, work(null))] }), 'intervals');
 });
 
 test('a hold in rounds opens with the longest one that was tapped, and never with the whole clock', () => {

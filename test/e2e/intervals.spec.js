@@ -139,6 +139,9 @@ test('a class’s plans set up the clock, show their text and fill each part’s
   await goTo(10 + 200);
   await roundPad(page).click();
   await checkScreen(page, 'intervals-amrap');
+  await page.setViewportSize({ width: SMALLEST.height, height: SMALLEST.width });
+  await expect.poll(async () => (await roundPad(page).boundingBox()).height).toBe(60);
+  await page.setViewportSize(upright);
   await goTo(10 + 320);
   await button(page, 'Add 5 reps').click();
   await goTo(10 + 600);

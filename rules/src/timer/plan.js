@@ -43,7 +43,8 @@ export const plannedSec = (timer) => {
 export const counterOf = (timer) => {
   const scoreType = scoreTypeOfTimer(timer);
   // Minutes on a machine have no rounds.
-  if (timer.mode === 'amrap' && ['calories', 'distance'].includes(scoreType)) return undefined;
+  const isOneCountdown = !MODES[timer.mode].countsUp && plannedSec(timer) && stepCount(blocksOf(timer)) === 1;
+  if (isOneCountdown && ['calories', 'distance'].includes(scoreType)) return undefined;
   if (timer.mode !== 'intervals') return MODES[timer.mode].counter;
   const isTimedByTaps = scoreType === 'time' && plannedSec(timer) !== null;
   return scoreType === 'rounds_reps' || isTimedByTaps ? 'taps' : 'intervals';

@@ -4,9 +4,9 @@ import Progress from './Progress';
 import RepCounter from './RepCounter';
 import RoundPad, { padHeight } from './RoundPad';
 
-/** What counts the rounds and the reps. `inBar`, they stand side by side. */
+/** What counts the rounds and the reps. `inBar`, they stand side by side, and if `cramped` the reps are only typed. */
 const Counters = ({ onOpenRounds, ...parts }) => {
-  const { run, step, compact, inBar } = parts;
+  const { run, step, compact, inBar, cramped } = parts;
   const counter = counterOf(run);
   const Rounds = counter === 'taps' || isOpen(step) ? RoundPad : Progress;
   // The pad's room is kept between open steps, so that the clock does not change size.
@@ -18,7 +18,7 @@ const Counters = ({ onOpenRounds, ...parts }) => {
         <Rounds {...parts} />
       </View>
       {countsReps(run) && (
-        <View style={inBar && styles.share}>
+        <View style={inBar && (cramped ? styles.slim : styles.share)}>
           <RepCounter {...parts} onOpenRounds={onOpenRounds} />
         </View>
       )}
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
   counters: { gap: 12 },
   row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   share: { flex: 1 },
+  slim: { width: 108 },
   room: { justifyContent: 'center' },
 });
 

@@ -7,7 +7,7 @@ import { themedStyles } from '../../../../src/theme';
 import { repsText } from '../../../../src/utils/timerText';
 
 /** The reps or calories of the round in hand, and the way to those of every round. */
-const RepCounter = ({ run, phase, step: { planRound }, inBar, onOpenRounds }) => {
+const RepCounter = ({ run, phase, step: { planRound }, inBar, cramped, onOpenRounds }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const context = scoreTypeOfTimer(run);
@@ -36,6 +36,7 @@ const RepCounter = ({ run, phase, step: { planRound }, inBar, onOpenRounds }) =>
         <Icon name="pencil-outline" size={16} tone="onHero" />
       </Tap>
       {!isDone &&
+        !cramped &&
         (inBar ? [1, 5] : [-1, 1, 5]).map((count) => (
           <Tap
             key={count}

@@ -15,7 +15,7 @@ import UndoButton from './UndoButton';
 export const padHeight = (compact) => (compact ? 60 : 108);
 
 /** The large target that counts a round or ends an open step, with undo at its edge. */
-const RoundPad = ({ run, phase, step, narrow, compact }) => {
+const RoundPad = ({ run, phase, step, narrow, compact, cramped }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { roundsDone, next } = useRunState(run, 'roundsDone', 'next');
@@ -39,10 +39,17 @@ const RoundPad = ({ run, phase, step, narrow, compact }) => {
         onPress={() => changeRun(tapRound)}
         style={[styles.pad, { minHeight: padHeight(compact) }, compact && styles.compact]}
       >
-        <Tally tone={tone} narrow={narrow}>
+        <Tally tone={tone} narrow={narrow} cramped={cramped}>
           {tally}
         </Tally>
-        <Text variant="action" size={narrow ? 12 : 15} tone={tone} center maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="action"
+          size={narrow ? 12 : 15}
+          tone={tone}
+          center
+          lines={compact ? 1 : 2}
+          maxFontSizeMultiplier={1.2}
+        >
           {hint}
         </Text>
         <Icon name={action === 'add' ? 'plus' : 'check'} size={28} tone={tone} style={styles.plus} />

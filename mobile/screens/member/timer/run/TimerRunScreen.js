@@ -40,6 +40,7 @@ const Run = ({ run, navigation }) => {
     step,
     compact,
     inBar,
+    cramped: inBar && width < 740,
     narrow: wide || compact || width < 360,
     onOpenRounds: () => setIsCounting(true),
   };
