@@ -39,6 +39,11 @@ test('an open rest is a split but no part of the score, and a round can be timed
   });
 });
 
+test('a 1:00 plank after each run is part of the time, and a warm-up block before them is not', () => {
+  const blocks = [block(1, work(100)), block(2, work(null), work(60), rest(30))];
+  assert.deepEqual(prefillAfter({ scoreType: 'time', blocks }, { 190: tap, 375: tap }), { scoreSec: 305 });
+});
+
 test('the reps or calories of each round add up', () => {
   const deeds = { 130: count(31), 340: count(28), 550: count(27), 760: count(25), 1060: count(30) };
   const blocks = [block(5, work(120), rest(90))];

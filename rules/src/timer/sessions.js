@@ -55,7 +55,15 @@ export const isCapped = ({ mode, config, elapsedSec }) =>
 const timedRoundsOf = (session) =>
   session.mode === 'intervals' ? splitsIn(session).flatMap((split) => (isWorkSplit(split) ? split.sec : [])) : [];
 
-export const timedSecOf = (session) => timedRoundsOf(session).reduce((sum, sec) => sum + sec, 0);
+/** The seconds of fixed work, such as a 1:00 plank after a run, in the finished rounds that a tap times. */
+const fixedWorkOf = (session) => {
+  const works = stepsOf(session).filter((step) => isWork(step) && step.planRound < session.roundsDone);
+  const tappedRounds = new Set(works.filter(isOpen).map(({ planRound }) => planRound));
+  return works.filter((step) => !isOpen(step) && tappedRounds.has(step.planRound)).map(({ sec }) => sec);
+};
+
+export const timedSecOf = (session) =>
+  [...timedRoundsOf(session), ...fixedWorkOf(session)].reduce((sum, sec) => sum + sec, 0);
 
 /** How many of the `rounds` that end on a tap were `tapped`. */
 export const roundsTappedOf = (session) => {
