@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 import { chunksOf } from '@kettlehour/rules/lists';
-import pLimit from 'p-limit';
 import { keepHistoryOf } from '../database/queries/closedBoxes.js';
 import {
   findOwnPhoto,
@@ -11,11 +10,9 @@ import {
 } from '../database/queries/personalData.js';
 import { findUser } from '../database/queries/users.js';
 import { fileResponse } from '../middleware/replies.js';
+import { inTurn } from '../services/exports.js';
 
 const PAGE_SIZE = 100;
-
-// All exports share one connection, a page at a time. A slow download holds its page and nobody's turn.
-const inTurn = pLimit(1);
 
 const readHead = async (db, userId, now) => {
   await keepHistoryOf(db, userId);

@@ -2,6 +2,7 @@ import accounts from './accounts.js';
 import announcements from './announcements.js';
 import boards from './boards.js';
 import bookings from './bookings.js';
+import boxExports from './boxExports.js';
 import boxPeople from './boxPeople.js';
 import boxes from './boxes.js';
 import calendar from './calendar.js';
@@ -31,6 +32,7 @@ export const routes = {
   ...announcements,
   ...boards,
   ...bookings,
+  ...boxExports,
   ...boxPeople,
   ...boxes,
   ...calendar,

@@ -1,0 +1,47 @@
+import { jsonList, sql } from '../sql.js';
+
+const CLASSES_A_PAGE = 25;
+
+/** Joins who row `own` is about. A box sees the addresses only of those who still belong to it. */
+const WITH_PERSON = sql`LEFT JOIN LATERAL (
+  SELECT name, (
+    SELECT coalesce(u.email, contact_email) FROM box_members WHERE box_id = own.box_id AND user_id = u.id) AS email
+  FROM users u WHERE id = own.user_id OFFSET 0) person ON true`;
+
+const listClassPage = (db, boxId, last, rows) => db.all`
+  SELECT id, starts_at AS start, type, (SELECT name FROM users WHERE id = c.coach_id) AS coach,
+    ${jsonList(rows)} AS rows
+  FROM (
+    SELECT * FROM classes WHERE box_id = ${boxId} AND NOT closed
+      ${last ? sql`AND starts_at >= ${last.start} AND (starts_at, id) > (${last.start}, ${last.id})` : sql``}
+    ORDER BY starts_at, id LIMIT ${CLASSES_A_PAGE}) c
+  ORDER BY starts_at, id`;
+
+export const listAttendancePage = (db, boxId, last, now) =>
+  listClassPage(
+    db,
+    boxId,
+    last,
+    sql`
+      SELECT user_id AS "userId", person.*, status, debt, membership_id AS "membershipId",
+        (SELECT name FROM memberships WHERE id = own.membership_id) AS plan
+      FROM bookings own ${WITH_PERSON}
+      WHERE session_id = c.id AND (status IN ('checked_in', 'absent') OR (status = 'booked' AND c.ends_at <= ${now}))
+      ORDER BY arrival`,
+  );
+
+/** An absence hides a result, here as everywhere. */
+export const listResultsPage = (db, boxId, last) =>
+  listClassPage(
+    db,
+    boxId,
+    last,
+    sql`
+      SELECT user_id AS "userId", person.*, array_position(c.workout_ids, own.workout_id) AS part,
+        (SELECT title FROM workouts WHERE id = own.workout_id), score_type AS "scoreType", rx, capped,
+        score_sec AS "scoreSec", rounds, reps, sets, calories, meters, note
+      FROM results own ${WITH_PERSON}
+      WHERE session_id = c.id AND 'checked_in' = (
+        SELECT status FROM bookings WHERE session_id = c.id AND user_id = own.user_id AND status <> 'cancelled')
+      ORDER BY part, arrival`,
+  );

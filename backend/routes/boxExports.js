@@ -1,0 +1,10 @@
+import { exportQuery } from '@kettlehour/rules/inputs/reports';
+import { exportAttendance, exportResults } from '../controllers/boxExports.js';
+import { admin } from '../middleware/access.js';
+
+const csv = { access: admin(), rate: 'exports', query: exportQuery };
+
+export default {
+  'GET /boxes/:id/exports/attendance.csv': { ...csv, handle: exportAttendance },
+  'GET /boxes/:id/exports/results.csv': { ...csv, handle: exportResults },
+};
