@@ -1,6 +1,7 @@
 import { addDays } from '@kettlehour/rules/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { LIFT } from '../../test/support/progress';
 import { timedSession } from '../../test/support/timerSessions';
 import { clearAccount } from '../src/stores/account';
 import { openScreen } from '../src/stores/place';
@@ -40,6 +41,29 @@ test('a class PR is celebrated once, before the opt-in question, and a scaled re
   expect(screen.queryByText(/^New PR/)).toBeNull();
   await open('ClassDetail', { sessionId });
   await see('Your best 6:12 · Rx');
+});
+
+test('a lift shows my weights, and says only once which best they are of', async () => {
+  const gym = await createGym();
+  const [{ id: movementId }] = await gym.member.api.progress.movements.list();
+  await gym.member.api.progress.entries.save(gym.world.newId(), { ...LIFT, movementId });
+  const sets = [
+    { reps: 3, percent: 85 },
+    { reps: 1, percent: 95 },
+  ];
+  const lift = await gym.addWorkout('Fran', {
+    title: 'Back squat 3-1',
+    format: 'strength',
+    scoreType: 'load',
+    capSec: null,
+    bands: null,
+    divisionBands: null,
+    sets,
+  });
+  const { id: sessionId } = await gym.addClass('05:15', { workoutId: lift.id });
+  await openApp(gym, { open: ['ClassDetail', { sessionId }] });
+  await see('85% is 85 kg · 95% is 95 kg');
+  expect(screen.getAllByText(/1RM/)).toHaveLength(1);
 });
 
 test('a solo PR is celebrated offline', async () => {

@@ -18,9 +18,11 @@ const Line = ({ icon, tone, title, detail }) => (
       <Text variant="label" tone={tone}>
         {title}
       </Text>
-      <Text variant="meta" tone="inkSoft">
-        {detail}
-      </Text>
+      {detail && (
+        <Text variant="meta" tone="inkSoft">
+          {detail}
+        </Text>
+      )}
     </Column>
   </Row>
 );
@@ -40,7 +42,9 @@ const WorkoutBest = ({ workout, sessionId }) => {
   const shares = sets.filter(
     ({ percent }, index) => percent && index === sets.findIndex((set) => set.percent === percent),
   );
-  const shareOf = (set) => t('progress.retest.share', { percent: set.percent, load: weigh(amountOf(set)) });
+  const shareOf = (set) =>
+    t('progress.retest.share', { percent: set.percent, load: weigh(amountOf(set)) }).replace(/ /g, '\u00a0');
+  const isMaxBest = max?.id === best?.mark?.id && max?.kind === best?.mark?.kind;
   const bestTitle = () =>
     best.mark
       ? t('progress.retest.bestAt', { kind: t(`progress.kinds.${kindReached(best.mark)}`), score: weigh(best.mark) })
@@ -53,7 +57,9 @@ const WorkoutBest = ({ workout, sessionId }) => {
           icon="weight"
           tone="ink"
           title={joinWithDots(...shares.map(shareOf))}
-          detail={t('progress.retest.of', { kind: t(`progress.kinds.${kindReached(max)}`), max: weigh(max) })}
+          detail={
+            !isMaxBest && t('progress.retest.of', { kind: t(`progress.kinds.${kindReached(max)}`), max: weigh(max) })
+          }
         />
       )}
       {!max && shares.length > 0 && (
