@@ -13,6 +13,7 @@ import community from './community.js';
 import emails from './emails.js';
 import health from './health.js';
 import leaving from './leaving.js';
+import memberImports from './memberImports.js';
 import memberships from './memberships.js';
 import notifications from './notifications.js';
 import overview from './overview.js';
@@ -43,6 +44,7 @@ export const routes = {
   ...emails,
   ...health,
   ...leaving,
+  ...memberImports,
   ...memberships,
   ...notifications,
   ...overview,

@@ -8,7 +8,7 @@ import { date, flag, id, line, oneOf, optional, paragraph, whole } from './field
 const MAX_PRICE_MINOR = 999_999_999_999;
 const MAX_DAYS = 3660;
 const MAX_MONTHS = 120;
-const MAX_CLASSES = 1000;
+export const MAX_CLASSES = 1000;
 const MAX_WEEKLY_CLASSES = 50;
 const MAX_CLASS_TYPES = 50;
 const MAX_PAUSE_DAYS = 730;

@@ -1,0 +1,78 @@
+import { randomUUID as newId } from 'node:crypto';
+import { membershipsByPerson } from '@kettlehour/rules/boxPeople';
+import { SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
+import { chunksOf } from '@kettlehour/rules/lists';
+import { decideImport, membershipsToAdd, newPlansOf, personToAdd } from '@kettlehour/rules/memberImport/decide';
+import { matchPeople } from '@kettlehour/rules/memberImport/matching';
+import { importReport, isChanged } from '@kettlehour/rules/memberImport/report';
+import { checkQuota } from '@kettlehour/rules/quotas';
+import { requireAgreed } from '@kettlehour/rules/series/impact';
+import { dateIn } from '@kettlehour/rules/time';
+import {
+  addImportKeys,
+  insertImportedMemberships,
+  listHeldMemberships,
+  listIdsWithOpenBookings,
+  listKnownPeople,
+} from '../database/queries/memberImports.js';
+import { insertPlan, listPlansWithSales } from '../database/queries/plans.js';
+import { readApart } from '../files/readApart.js';
+import { withToken } from '../secrets.js';
+import { addPeople } from '../services/addedPeople.js';
+import { announceToStaff } from '../services/announcements.js';
+import { recheckBookings } from '../services/bookings.js';
+
+const READER = new URL('../files/membersProcess.js', import.meta.url);
+// Between statements, the process answers everyone else.
+const PEOPLE_PER_STATEMENT = 250;
+
+const idsOf = (people) => people.map(({ id }) => id);
+
+export const readMembersFile = async ({ file, body: { columns, dateOrder } }) => ({
+  members: await readApart(READER, file, { columns, dateOrder }),
+});
+
+const loadHeld = async (tx, boxId, people) => {
+  const ids = new Set(people.flatMap(({ match }) => match?.id ?? []));
+  const held = [];
+  for (const userIds of chunksOf([...ids], PEOPLE_PER_STATEMENT)) {
+    held.push(await listHeldMemberships(tx, boxId, userIds));
+  }
+  return membershipsByPerson(held.flat());
+};
+
+const storePeople = async ({ tx, box, user }, people, today) => {
+  const added = people.filter(({ isNew }) => isNew).map((person) => personToAdd(person, today));
+  const memberships = people.flatMap((person) => membershipsToAdd(person, newId));
+  await addPeople(tx, box.id, added);
+  await addImportKeys(tx, box.id, people);
+  await insertImportedMemberships(tx, box.id, memberships, user.id);
+  for (const userId of await listIdsWithOpenBookings(tx, idsOf(people.filter(({ match }) => match)), tx.now)) {
+    await recheckBookings(tx, { boxId: box.id, userId });
+  }
+};
+
+const storeImport = async (call, { people, plans, today }) => {
+  const { tx, box } = call;
+  for (const plan of plans) await insertPlan(tx, { ...plan, boxId: box.id });
+  for (const some of chunksOf(people, PEOPLE_PER_STATEMENT)) await storePeople(call, some, today);
+  if (plans.length > 0) tx.changed({ box: box.id }, SUBJECTS.plans);
+  if (people.length > 0) await announceToStaff(tx, { boxId: box.id }, ...SHOWING_BALANCES);
+};
+
+export const importMembers = async (call) => {
+  const { tx, box, body, members, now } = call;
+  const today = dateIn(now, box.timeZone);
+  const [known, plans] = await Promise.all([listKnownPeople(tx, box.id), listPlansWithSales(tx, box.id, today)]);
+  const people = matchPeople(members.rows, known);
+  const decided = decideImport(people, { plans, held: await loadHeld(tx, box.id, people), today, newId }, body);
+  const newPlans = newPlansOf(decided);
+  const report = withToken(importReport(members, decided));
+  checkQuota('members', known.length + report.added);
+  checkQuota('plans', plans.length + newPlans.length);
+  if (body.preview) return report;
+
+  requireAgreed(report, body.impactToken);
+  await storeImport(call, { people: decided.filter(isChanged), plans: newPlans, today });
+  return report;
+};

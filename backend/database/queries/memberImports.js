@@ -1,0 +1,45 @@
+export const listKnownPeople = (db, boxId) => db.all`
+  SELECT u.id, u.name_key, u.email, u.email IS NOT NULL AS has_account, m.contact_name, m.contact_email, m.import_keys
+  FROM box_members m, LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
+  WHERE m.box_id = ${boxId} ORDER BY m.user_id`;
+
+export const listHeldMemberships = (db, boxId, userIds) => db.all`
+  SELECT user_id, plan_id, name, start_date AS start, end_date AS end, import_key
+  FROM unnest(${userIds}::uuid[]) person, LATERAL (SELECT * FROM memberships WHERE user_id = person OFFSET 0) m
+  WHERE box_id = ${boxId} AND status <> 'pending' ORDER BY start_date, id`;
+
+export const listIdsWithOpenBookings = async (db, userIds, now) =>
+  (
+    await db.all`
+      SELECT id FROM unnest(${userIds}::uuid[]) person (id) WHERE EXISTS (
+        SELECT FROM bookings WHERE user_id = person.id AND ends_at > ${now} AND status <> 'cancelled' OFFSET 0)`
+  ).map(({ id }) => id);
+
+export const addImportKeys = (db, boxId, people) => {
+  const keys = Object.fromEntries(people.map(({ id, importKey }) => [id, importKey]));
+  const ids = Object.keys(keys);
+  return db.run`
+    UPDATE box_members SET import_keys = ARRAY(
+      SELECT DISTINCT unnest(import_keys || (${JSON.stringify(keys)}::jsonb ->> user_id::text)))
+    WHERE box_id = ${boxId} AND user_id = ANY(${ids})`;
+};
+
+/** With the first line of each balance's ledger. */
+export const insertImportedMemberships = (tx, boxId, memberships, adminId) => {
+  tx.requireLock(boxId);
+  return tx.run`
+    WITH stored AS (
+      INSERT INTO memberships (
+        id, user_id, plan_id, name, price_minor, currency, duration_days, duration_months, class_count,
+        classes_per_week, class_types, once_per_person, status, start_date, end_date, anchor_day, anchor_end,
+        classes_left, ended_on, pauses, import_key, terms, box_id, created_at)
+      SELECT m.*, (SELECT terms FROM plans WHERE id = m."planId"), ${boxId}, ${tx.now}
+      FROM json_to_recordset(${JSON.stringify(memberships)}) AS m (
+        id uuid, "userId" uuid, "planId" uuid, name text, "priceMinor" bigint, currency text, "durationDays" int,
+        "durationMonths" int, "classCount" int, "classesPerWeek" int, "classTypes" text[], "oncePerPerson" boolean,
+        status text, start date, "end" date, "anchorDay" int, "anchorEnd" date, "classesLeft" int, "endedOn" date,
+        pauses jsonb, "importKey" text)
+      RETURNING id, classes_left, created_at)
+    INSERT INTO membership_ledger (membership_id, at, reason, change, balance, by_user_id)
+    SELECT id, created_at, 'imported', classes_left, classes_left, ${adminId} FROM stored WHERE classes_left IS NOT NULL`;
+};

@@ -1,0 +1,83 @@
+import { END_BEFORE_START } from '../inputs/memberships.js';
+import { lastDay } from '../memberships.js';
+import { checkQuota } from '../quotas.js';
+import { heldRows } from './matching.js';
+import { hasDates, isOver, periodReader } from './periods.js';
+import { planTargets, unknownPlanReason } from './plans.js';
+
+const refusalFor = ({ match, isUnsure, details: { name } }) => {
+  if (isUnsure) return `Several people here are called ${name}. Grant this on the right one's page`;
+  return match?.hasAccount ? `${name} has an account here. Grant this on their page` : undefined;
+};
+
+/** A row's outcome has the reason that it is `skipped`, or a `warning`, and the `period` of a membership to add. */
+const decideRow = ({ line, membership: row }, person, { targets, periodOf, fills, today }) => {
+  const target = targets.get(row.planKey);
+  const isPast = isOver(row, today);
+  // Nobody is kept out for the sake of a membership that is over.
+  const leftOut = (reason) => (isPast ? { warning: 'Its membership is over, and is left out' } : { skipped: reason });
+
+  const refusal = refusalFor(person);
+  if (refusal || (isPast && !hasDates(row))) return leftOut(refusal);
+  if (target.outcome === 'none') return { target };
+  if (!target.plan && !row.plan) return { target, warning: 'It names no plan, so its dates and balance are left out' };
+  if (!target.plan) return { target, ...leftOut(unknownPlanReason(target)) };
+
+  const sold = (!target.isChosen && row.sold) || target.plan;
+  const { period, assumed } = periodOf(row, sold, { end: fills?.end?.[line], classesLeft: fills?.classesLeft?.[line] });
+  if (period.end && period.end < period.start) return { target, sold, assumed, skipped: END_BEFORE_START };
+  if (row.pauses?.some(({ from, to }) => from < period.start || to >= lastDay(period))) {
+    return { target, skipped: 'Its pause lies outside its dates' };
+  }
+  const isUncounted = row.classesLeft > 0 && !sold.classCount;
+  const warning = isUncounted ? `${sold.name} does not count classes, so the balance is left out` : undefined;
+  return { target, sold, period, pauses: row.pauses, assumed, warning };
+};
+
+/**
+ * What an import does for each of the matched `people`: whether they are `isNew`, and the `outcomes` of their rows.
+ * `held` maps a person's id to their memberships, and `choices` are the admin's `plans` and `fills`.
+ */
+export const decideImport = (people, { plans, held, today, newId }, choices) => {
+  const memberships = people.flatMap(({ rows }) => rows.flatMap(({ membership }) => membership ?? []));
+  const targets = planTargets(memberships, { plans, choices: choices.plans, newId });
+  const context = { targets, periodOf: periodReader(today), fills: choices.fills, today };
+  const planIdOf = ({ planKey }) => targets.get(planKey).plan?.id;
+
+  return people.map((person) => {
+    const own = held.get(person.match?.id) ?? [];
+    const there = heldRows(person.rows, own, { planIdOf, today });
+    const outcomes = person.rows.map((row) => ({
+      line: row.line,
+      ...(row.membership && !there.has(row) && decideRow(row, person, context)),
+    }));
+    checkQuota('memberships', own.length + outcomes.filter(({ period }) => period).length);
+    const isTaken = outcomes.some(({ skipped }) => !skipped);
+    return { ...person, id: person.match?.id ?? newId(), isTaken, isNew: isTaken && !person.match, outcomes };
+  });
+};
+
+export const additionsOf = ({ outcomes }) => outcomes.filter(({ period }) => period);
+
+/** Those that someone gets a membership of. */
+export const newPlansOf = (decided) =>
+  [...new Set(decided.flatMap(additionsOf).map(({ target }) => target))]
+    .filter(({ outcome }) => outcome === 'created')
+    .map(({ plan }) => plan);
+
+/** Whoever a file brings has trained here before, unless it says otherwise. */
+export const personToAdd = ({ id, details }, today) => ({
+  ...details,
+  id,
+  memberSince: details.memberSince > today ? today : details.memberSince,
+  veteran: !details.guest && !(details.memberSince >= today),
+});
+
+/** They take their `terms` from their plan. */
+export const membershipsToAdd = ({ id: userId, rows, outcomes }, newId) =>
+  outcomes.flatMap(({ target, sold, period, pauses = [] }, index) => {
+    if (!period) return [];
+    const { archived, listed, terms, ...asSold } = sold;
+    const ids = { id: newId(), userId, planId: target.plan.id, importKey: rows[index].membership.importKey };
+    return { ...asSold, ...period, ...ids, pauses: pauses.map((pause) => ({ id: newId(), ...pause, note: null })) };
+  });

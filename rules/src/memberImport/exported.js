@@ -1,0 +1,23 @@
+import { memberSinceOf } from '../addedPeople.js';
+import { openPauses } from '../pauses.js';
+import { priceText } from '../prices.js';
+import { OWN_HEADINGS } from './columns.js';
+
+const FIELDS = Object.keys(OWN_HEADINGS);
+
+/** A row of our own members file: a person, with one of their memberships or none. `readRow` reads it back. */
+export const memberCells = (row, { timeZone, today }) => {
+  const cells = {
+    ...row,
+    ownId: row.id,
+    memberSince: memberSinceOf(row, timeZone),
+    role: row.guest ? 'guest' : row.role,
+    pauses: openPauses(row, today)
+      .map(({ from, to }) => `${from} to ${to}`)
+      .join('\n'),
+    price: row.currency && priceText(row),
+    classTypes: row.classTypes?.join('\n'),
+    oncePerPerson: row.oncePerPerson ? 'yes' : null,
+  };
+  return FIELDS.map((field) => cells[field] ?? '');
+};

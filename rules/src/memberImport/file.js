@@ -1,0 +1,104 @@
+import { dateReader } from '../files/dates.js';
+import { tooLarge } from '../files/limits.js';
+import { groupBy } from '../lists.js';
+import { badInput } from '../refusal.js';
+import { searchable } from '../search.js';
+import { ASSIGNABLE, hasNames, recogniseColumns } from './columns.js';
+import { contactKey, phoneKey } from './matching.js';
+import { planKey } from './plans.js';
+import { readRow } from './row.js';
+
+// What a members file says, whatever box it goes into.
+
+export const MOST_MEMBERS = 5000;
+
+const DATE_FIELDS = ['memberSince', 'start', 'end', 'cancelledOn'];
+const LONGEST_EXAMPLE = 40;
+const NO_NAMES = 'No column is headed Name, or First name and Last name. Add that heading, and try again';
+
+/** A first row with an address or a long number in it is a person. */
+const withoutFalseHeader = ({ header, above, rows }) =>
+  header.known === 0 && header.cells.some((cell) => /@|\d{4}/.test(cell))
+    ? { headings: header.cells.map(() => ''), rows: [...above, header, ...rows] }
+    : { headings: header.cells, rows, isGuessed: header.known === 0 };
+
+const describeColumns = (headings, rows) =>
+  headings.map((heading, index) => ({
+    heading: heading.slice(0, LONGEST_EXAMPLE),
+    example: rows.find(({ cells }) => cells[index])?.cells[index].slice(0, LONGEST_EXAMPLE) ?? '',
+  }));
+
+/** What tells apart people of one name and address. Other programs can list one person under two ids. */
+const tagOf = ({ ownId, email, clientId, phone }) => ownId || (email ? '' : clientId || phoneKey(phone));
+
+const splitNamesakes = (rows) => {
+  let tag = rows.map(({ person }) => tagOf(person)).find(Boolean) ?? '';
+  return [...groupBy(rows, ({ person }) => (tag = tagOf(person) || tag))];
+};
+
+const withKeys = (membership) => {
+  const key = planKey(membership.plan);
+  return { ...membership, planKey: key, importKey: [key, membership.start, membership.end].join(' ') };
+};
+
+/** Only our own file is trusted to mean two memberships by two equal rows. */
+const withoutRepeats = (rows, skipped) => {
+  const firstLines = new Map();
+  return rows.filter(({ line, membership }) => {
+    const { importKey, classesLeft, status, cancelledOn, sold } = membership ?? {};
+    const key = [importKey, classesLeft, status, cancelledOn].join();
+    const isRepeat = firstLines.has(key) && !sold;
+    if (isRepeat) skipped.push({ line, reason: `It repeats line ${firstLines.get(key)}` });
+    else firstLines.set(key, line);
+    return !isRepeat;
+  });
+};
+
+const peopleIn = (rows, skipped) =>
+  [...groupBy(rows, ({ person }) => contactKey(searchable(person.name), person.email))].flatMap(([contact, alike]) =>
+    splitNamesakes(alike).map(([tag, own]) => {
+      const given = (field) => own.map(({ person }) => person[field]).filter(Boolean);
+      const { name, email, guest, ownId } = own[0].person;
+      const details = { name, email, guest, phone: given('phone')[0], memberSince: given('memberSince').sort()[0] };
+      const keys = { contact, nameKey: searchable(name), importKey: `${contact} ${tag}`.toWellFormed(), ownId };
+      const kept = withoutRepeats(own, skipped).map(({ line, membership }) => ({ line, membership }));
+      return { details, ...keys, rows: kept };
+    }),
+  );
+
+/**
+ * The `people` of a table, each with their `details` and their `rows`, as { line, membership? }.
+ * `skipped` and `warnings` are lists of { line, reason }.
+ */
+export const readMembers = (table, { columns: assigned, dateOrder }) => {
+  const { headings, rows, isGuessed } = withoutFalseHeader(table);
+  const columns = { ...recogniseColumns(headings), ...assigned };
+  // Whoever assigns columns gets the file's own, to choose from.
+  if (!assigned && !hasNames(columns)) throw badInput({ file: NO_NAMES });
+
+  const fields = Object.keys(columns);
+  const cellOf = ({ cells }, field) => cells[columns[field] ?? cells.length] ?? '';
+  const dates = rows.flatMap((row) => DATE_FIELDS.map((field) => cellOf(row, field)));
+  const dateOf = dateReader(dates, dateOrder);
+
+  const [read, skipped] = [[], []];
+  const warnings = isGuessed ? [{ line: table.header.line, reason: 'It is taken for the headings' }] : [];
+  for (const row of rows) {
+    const { line } = row;
+    const cells = Object.fromEntries(fields.map((field) => [field, cellOf(row, field)]));
+    const { problem, person, membership, warnings: doubts = [] } = readRow(cells, dateOf);
+    if (problem) skipped.push({ line, reason: problem });
+    else read.push({ line, person, membership: membership && withKeys(membership) });
+    warnings.push(...doubts.map((reason) => ({ line, reason })));
+  }
+
+  const people = peopleIn(read, skipped);
+  if (people.length > MOST_MEMBERS) throw tooLarge(`${MOST_MEMBERS.toLocaleString('en')} members`);
+  return {
+    headings: describeColumns(headings, rows.slice(0, 100)),
+    columns: Object.fromEntries(ASSIGNABLE.map((field) => [field, columns[field] ?? null])),
+    people,
+    skipped,
+    warnings,
+  };
+};

@@ -1,0 +1,68 @@
+import { groupBy } from '../lists.js';
+import { lastDay } from '../memberships.js';
+import { searchable } from '../search.js';
+
+export const contactKey = (nameKey, email) => `${nameKey} ${email ?? ''}`;
+
+/** Without the country code, which one row may have and another lack. */
+export const phoneKey = (phone) => phone?.replace(/\D/g, '').slice(-7) ?? '';
+
+const contactsOf = ({ nameKey, email, contactName, contactEmail }) => [
+  contactKey(nameKey, email ?? contactEmail),
+  ...(contactName ? [contactKey(searchable(contactName), contactEmail)] : []),
+];
+
+// The surest first, so that a namesake never takes another's place.
+const WAYS = [
+  ['ownId', ({ id }) => [id]],
+  ['importKey', ({ importKeys }) => importKeys ?? []],
+  ['contact', contactsOf],
+];
+
+/**
+ * A file's `people`, each with the `match` that they have among the box's `known` people. One who could be any of
+ * several `isUnsure`, and a new one who shares only a name with somebody `hasNamesake`.
+ */
+export const matchPeople = (people, known) => {
+  const matched = people.map((person) => ({ ...person }));
+  const taken = new Set();
+  for (const [way, keysOf] of WAYS) {
+    const entries = known.flatMap((member) => [...new Set(keysOf(member))].map((key) => ({ key, member })));
+    const byKey = groupBy(entries, ({ key }) => key);
+    for (const person of matched.filter((each) => !each.match && byKey.has(each[way]))) {
+      // Two people of one file may since have been merged into one.
+      const found = byKey.get(person[way]).filter(({ member }) => way !== 'contact' || !taken.has(member));
+      Object.assign(person, { match: found[0]?.member, isUnsure: found.length > 1 });
+      taken.add(person.match);
+    }
+  }
+  const otherNames = new Set(known.filter((member) => !taken.has(member)).map(({ nameKey }) => nameKey));
+  return matched.map((each) => Object.assign(each, { hasNamesake: !each.match && otherNames.has(each.nameKey) }));
+};
+
+const isSamePeriod = (row, held, today) =>
+  (row.start ?? (row.end < today ? row.end : today)) <= lastDay(held) &&
+  held.start <= lastDay(row) &&
+  // A renewal can start on the day that the period before it ends.
+  (row.start === held.start || row.start !== held.end);
+
+/**
+ * Those of a person's `rows` that one of their memberships stands for: it came from such a row, or is of that plan
+ * at that time. `planIdOf` takes a row's membership.
+ */
+export const heldRows = (rows, memberships, { planIdOf, today }) => {
+  const byKey = groupBy(memberships, ({ importKey }) => importKey);
+  const held = new Set(rows.filter(({ membership }) => membership && byKey.get(membership.importKey)?.pop()));
+  const others = [...byKey.values()].flat();
+  for (const row of rows.filter((each) => each.membership && !held.has(each))) {
+    const { membership } = row;
+    const planId = planIdOf(membership);
+    const index = others.findIndex(
+      (each) => (each.planId === planId || each.name === membership.plan) && isSamePeriod(membership, each, today),
+    );
+    if (index < 0) continue;
+    others.splice(index, 1);
+    held.add(row);
+  }
+  return held;
+};
