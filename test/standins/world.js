@@ -11,6 +11,7 @@ import closures from './routes/closures.js';
 import coaching from './routes/coaching.js';
 import community from './routes/community.js';
 import logbook from './routes/logbook.js';
+import memberImports from './routes/memberImports.js';
 import memberships from './routes/memberships.js';
 import pauses from './routes/pauses.js';
 import programming from './routes/programming.js';
@@ -35,6 +36,7 @@ const ROUTES = {
   ...coaching,
   ...community,
   ...logbook,
+  ...memberImports,
   ...memberships,
   ...pauses,
   ...programming,

@@ -1,3 +1,4 @@
+import ImportMembersScreen from '../../screens/admin/imports/ImportMembersScreen';
 import PlanFormScreen from '../../screens/admin/memberships/PlanFormScreen';
 import PlansScreen from '../../screens/admin/memberships/PlansScreen';
 import RequestsScreen from '../../screens/admin/memberships/RequestsScreen';
@@ -14,4 +15,5 @@ export const screens = {
   AdminPlanForm: PlanFormScreen,
   AdminRequests: RequestsScreen,
   AdminRenewals: RenewalsScreen,
+  AdminImportMembers: ImportMembersScreen,
 };

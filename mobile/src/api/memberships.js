@@ -28,6 +28,7 @@ export default (http) => ({
   requests: (boxId) => http.list(`/boxes/${boxId}/membership-requests`),
   ofPerson: (boxId, userId) => http.list(`/boxes/${boxId}/members/${userId}/memberships`),
   grant: (boxId, userId, body) => addTo(http, `/boxes/${boxId}/members/${userId}/memberships`, body),
+  importMembers: (boxId, form) => http.upload(`/boxes/${boxId}/member-imports`, form),
   activate: (id) => http.post(`/memberships/${id}/activate`),
   decline: (id) => http.post(`/memberships/${id}/decline`),
   adjust: (id, changes) => http.patch(`/memberships/${id}`, changes),

@@ -12,6 +12,7 @@ import coach from './en/coach.json';
 import common from './en/common.json';
 import community from './en/community.json';
 import files from './en/files.json';
+import memberImport from './en/memberImport.json';
 import memberships from './en/memberships.json';
 import notifications from './en/notifications.json';
 import programming from './en/programming.json';
@@ -37,6 +38,7 @@ const translation = {
   common,
   community,
   files,
+  memberImport,
   memberships,
   notifications,
   programming,

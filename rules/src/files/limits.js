@@ -5,7 +5,7 @@ const MAX_FILE_MB = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MB * 2 ** 20;
 export const MAX_FILE_ROWS = 30_000;
 
-const tooLarge = (limit) =>
+export const tooLarge = (limit) =>
   new Refusal(413, 'too_large', `That file holds more than ${limit}. Split it, and import each part`);
 
 export const fileTooLarge = () => tooLarge(`${MAX_FILE_MB} MB`);

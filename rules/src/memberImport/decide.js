@@ -6,8 +6,8 @@ import { hasDates, isOver, periodReader } from './periods.js';
 import { planTargets, unknownPlanReason } from './plans.js';
 
 const refusalFor = ({ match, isUnsure, details: { name } }) => {
-  if (isUnsure) return `Several people here are called ${name}. Grant this on the right one's page`;
-  return match?.hasAccount ? `${name} has an account here. Grant this on their page` : undefined;
+  if (isUnsure) return [`Several people here are called ${name}`, "Grant this on the right one's page"];
+  return match?.hasAccount ? [`${name} has an account here`, 'Grant this on their page'] : undefined;
 };
 
 /** A row's outcome has the reason that it is `skipped`, or a `warning`, and the `period` of a membership to add. */
@@ -15,13 +15,15 @@ const decideRow = ({ line, membership: row }, person, { targets, periodOf, fills
   const target = targets.get(row.planKey);
   const isPast = isOver(row, today);
   // Nobody is kept out for the sake of a membership that is over.
-  const leftOut = (reason) => (isPast ? { warning: 'Its membership is over, and is left out' } : { skipped: reason });
+  const leftOut = (cause, remedy) =>
+    isPast ? { warning: `${cause}, so this past membership is left out` } : { skipped: `${cause}. ${remedy}` };
 
   const refusal = refusalFor(person);
-  if (refusal || (isPast && !hasDates(row))) return leftOut(refusal);
+  if (refusal) return leftOut(...refusal);
+  if (isPast && !hasDates(row)) return leftOut('It has no dates');
   if (target.outcome === 'none') return { target };
   if (!target.plan && !row.plan) return { target, warning: 'It names no plan, so its dates and balance are left out' };
-  if (!target.plan) return { target, ...leftOut(unknownPlanReason(target)) };
+  if (!target.plan) return { target, ...leftOut(unknownPlanReason(target), 'Choose or create one') };
 
   const sold = (!target.isChosen && row.sold) || target.plan;
   const { period, assumed } = periodOf(row, sold, { end: fills?.end?.[line], classesLeft: fills?.classesLeft?.[line] });
@@ -49,6 +51,7 @@ export const decideImport = (people, { plans, held, today, newId }, choices) => 
     const there = heldRows(person.rows, own, { planIdOf, today });
     const outcomes = person.rows.map((row) => ({
       line: row.line,
+      isPast: row.membership && isOver(row.membership, today),
       ...(row.membership && !there.has(row) && decideRow(row, person, context)),
     }));
     checkQuota('memberships', own.length + outcomes.filter(({ period }) => period).length);

@@ -24,13 +24,17 @@ const warningsOf = (file, decided, outcomes) => {
   ]);
 };
 
+const isCurrent = ({ isPast }) => !isPast;
+
+/** Those in use now come first, and stay in their place as they are chosen. */
 const plansOf = (outcomes) =>
   [...groupBy(outcomes, ({ target }) => target)]
     .filter(([target]) => target)
+    .sort(([, one], [, other]) => other.some(isCurrent) - one.some(isCurrent))
     .map(([{ name, outcome, plan }, rows]) => ({
       name,
       outcome,
-      planId: outcome === 'matched' ? plan.id : null,
+      planName: plan?.name ?? null,
       rows: rows.length,
       skipped: rows.filter(({ skipped }) => skipped).length,
     }));

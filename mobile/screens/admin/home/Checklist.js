@@ -38,6 +38,14 @@ const Checklist = ({ overview, onInvite }) => {
             />
           ),
         )}
+        {overview.members === 1 && (
+          <PanelRow
+            icon="file-import-outline"
+            title={t('memberImport.offer.title')}
+            detail={t('memberImport.offer.hint')}
+            onPress={() => navigate('AdminImportMembers')}
+          />
+        )}
       </Panel>
       <Heading title={t('admin.home.run')} />
     </>

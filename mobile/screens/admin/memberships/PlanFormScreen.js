@@ -1,5 +1,4 @@
 import { planFormInput } from '@kettlehour/rules/inputs/memberships';
-import { likelyCurrency, priceText } from '@kettlehour/rules/prices';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, SubmitButton, Text } from '../../../components';
 import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
@@ -9,20 +8,7 @@ import { useAllPlans, usePlanWrites } from '../../../src/hooks/plans';
 import { useConfirm } from '../../../src/hooks/questions';
 import Page from '../../common/Page';
 import PlanFields from './PlanFields';
-
-const valuesOf = (plan, usualCurrency) => ({
-  name: plan?.name ?? '',
-  price: plan ? priceText(plan) : '',
-  currency: plan?.currency ?? usualCurrency,
-  lasts: String(plan?.durationMonths ?? plan?.durationDays ?? ''),
-  unit: plan?.durationDays ? 'durationDays' : 'durationMonths',
-  classCount: String(plan?.classCount ?? ''),
-  classesPerWeek: String(plan?.classesPerWeek ?? ''),
-  classTypes: plan?.classTypes ?? [],
-  oncePerPerson: plan?.oncePerPerson ?? false,
-  listed: plan?.listed ?? true,
-  terms: plan?.terms ?? '',
-});
+import { planValues } from './planValues';
 
 const PlanFormScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
@@ -30,10 +16,9 @@ const PlanFormScreen = ({ navigation, route: { params } }) => {
   const plans = useAllPlans();
   useReadAgain(plans);
   const plan = plans.data?.find(({ id }) => id === params?.plan?.id) ?? params?.plan;
-  const usualCurrency = plans.data?.[0]?.currency ?? likelyCurrency(box.timeZone);
   const { save, remove, restore } = usePlanWrites(plan?.id);
   const confirm = useConfirm(plan?.sold);
-  const form = useEditForm(planFormInput, valuesOf(plan, usualCurrency), {
+  const form = useEditForm(planFormInput, planValues(plan, plans.data, box), {
     isNew: !plan,
     // An amount means nothing without the currency that it was typed in.
     save: (changes, { priceMinor, currency }) =>

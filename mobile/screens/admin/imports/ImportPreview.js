@@ -1,0 +1,62 @@
+import { hasNames } from '@kettlehour/rules/memberImport/columns';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Callout, FigureTiles, Panel, PanelRow } from '../../../components';
+import SkippedRows from '../../common/files/SkippedRows';
+import ColumnsSheet from './ColumnsSheet';
+import MissingValues from './MissingValues';
+import NewPeople from './NewPeople';
+import PlanNames from './PlanNames';
+
+const FIGURES = ['added', 'memberships', 'alreadyThere'];
+
+const ImportPreview = ({ flow }) => {
+  const { t } = useTranslation();
+  const { preview } = flow;
+  const { columns, warnings } = preview;
+  const [isAssigning, setAssigning] = useState(false);
+  const assign = { disabled: flow.busy === 'confirm', onPress: () => setAssigning(true) };
+  const found = Object.keys(columns).filter((field) => columns[field] !== null);
+
+  return (
+    <>
+      {hasNames(columns) ? (
+        <>
+          <FigureTiles
+            figures={FIGURES.map((name) => ({ value: preview[name], label: t(`memberImport.figures.${name}`) }))}
+          />
+          <Panel>
+            <PanelRow
+              icon="table-column"
+              title={t('memberImport.columns.title')}
+              detail={found.map((field) => t(`memberImport.fields.${field}`)).join(', ')}
+              {...assign}
+            />
+          </Panel>
+          <PlanNames flow={flow} />
+          <MissingValues flow={flow} field="classesLeft" />
+          <MissingValues flow={flow} field="end" />
+          <SkippedRows rows={preview.skipped} />
+          <SkippedRows rows={warnings} title={t('memberImport.warnings', { count: warnings.length })} />
+          <NewPeople people={preview.people} isWhole={preview.people.length >= preview.added} />
+        </>
+      ) : (
+        <Callout
+          icon="table-column"
+          title={t('memberImport.columns.noNames')}
+          detail={t('memberImport.columns.noNamesHint')}
+          {...assign}
+        />
+      )}
+      {isAssigning && (
+        <ColumnsSheet
+          preview={preview}
+          onSave={(assigned) => flow.choose({ columns: assigned })}
+          onClose={() => setAssigning(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default ImportPreview;

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link, Panel } from '../../../components';
+
+const MORE = 50;
+
+/** The `first` few of a file's `rows` in a `Frame`, with a link to more. */
+const FirstRows = ({ rows, renderRow, first = 5, Frame = Panel }) => {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(first);
+  return (
+    <>
+      <Frame>{rows.slice(0, shown).map(renderRow)}</Frame>
+      {rows.length > shown && (
+        <Link
+          title={t('files.showMore', { count: Math.min(MORE, rows.length - shown) })}
+          onPress={() => setShown(shown + MORE)}
+        />
+      )}
+    </>
+  );
+};
+
+export default FirstRows;
