@@ -2,18 +2,18 @@ import { randomUUID as newId } from 'node:crypto';
 import { membershipsByPerson } from '@kettlehour/rules/boxPeople';
 import { SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
 import { chunksOf } from '@kettlehour/rules/lists';
-import { decideImport, membershipsToAdd, newPlansOf, personToAdd } from '@kettlehour/rules/memberImport/decide';
+import { decideImport, membershipsToAdd, newPlansOf, personToStore } from '@kettlehour/rules/memberImport/decide';
 import { matchPeople } from '@kettlehour/rules/memberImport/matching';
 import { importReport, isChanged } from '@kettlehour/rules/memberImport/report';
 import { checkQuota } from '@kettlehour/rules/quotas';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { dateIn } from '@kettlehour/rules/time';
 import {
-  addImportKeys,
   insertImportedMemberships,
   listHeldMemberships,
   listIdsWithOpenBookings,
   listKnownPeople,
+  markImported,
 } from '../database/queries/memberImports.js';
 import { insertPlan, listPlansWithSales } from '../database/queries/plans.js';
 import { readApart } from '../files/readApart.js';
@@ -25,8 +25,6 @@ import { recheckBookings } from '../services/bookings.js';
 const READER = new URL('../files/membersProcess.js', import.meta.url);
 // Between statements, the process answers everyone else.
 const PEOPLE_PER_STATEMENT = 250;
-
-const idsOf = (people) => people.map(({ id }) => id);
 
 export const readMembersFile = async ({ file, body: { columns, dateOrder } }) => ({
   members: await readApart(READER, file, { columns, dateOrder }),
@@ -42,12 +40,14 @@ const loadHeld = async (tx, boxId, people) => {
 };
 
 const storePeople = async ({ tx, box, user }, people, today) => {
-  const added = people.filter(({ isNew }) => isNew).map((person) => personToAdd(person, today));
+  const stored = people.map((person) => personToStore(person, today));
+  const added = stored.filter(({ isNew }) => isNew);
+  const knownIds = people.flatMap(({ match }) => match?.id ?? []);
   const memberships = people.flatMap((person) => membershipsToAdd(person, newId));
   await addPeople(tx, box.id, added);
-  await addImportKeys(tx, box.id, people);
+  await markImported(tx, box.id, stored);
   await insertImportedMemberships(tx, box.id, memberships, user.id);
-  for (const userId of await listIdsWithOpenBookings(tx, idsOf(people.filter(({ match }) => match)), tx.now)) {
+  for (const userId of await listIdsWithOpenBookings(tx, knownIds, tx.now)) {
     await recheckBookings(tx, { boxId: box.id, userId });
   }
 };

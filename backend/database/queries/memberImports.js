@@ -15,14 +15,14 @@ export const listIdsWithOpenBookings = async (db, userIds, now) =>
         SELECT FROM bookings WHERE user_id = person.id AND ends_at > ${now} AND status <> 'cancelled' OFFSET 0)`
   ).map(({ id }) => id);
 
-export const addImportKeys = (db, boxId, people) => {
-  const keys = Object.fromEntries(people.map(({ id, importKey }) => [id, importKey]));
-  const ids = Object.keys(keys);
-  return db.run`
-    UPDATE box_members SET import_keys = ARRAY(
-      SELECT DISTINCT unnest(import_keys || (${JSON.stringify(keys)}::jsonb ->> user_id::text)))
-    WHERE box_id = ${boxId} AND user_id = ANY(${ids})`;
-};
+/** Of someone who was there already, it fills in only what the box did not know. */
+export const markImported = (db, boxId, people) => db.run`
+  UPDATE box_members SET import_keys = ARRAY(SELECT DISTINCT unnest(import_keys || "importKey")),
+    contact_phone = coalesce(contact_phone, phone), member_since = coalesce(member_since, "memberSince"),
+    is_veteran = is_veteran OR veteran, is_guest = is_guest AND guest
+  FROM json_to_recordset(${JSON.stringify(people)}) AS person (
+    id uuid, "importKey" text, phone text, "memberSince" date, veteran boolean, guest boolean)
+  WHERE box_id = ${boxId} AND user_id = ANY(${people.map(({ id }) => id)}) AND user_id = person.id`;
 
 /** With the first line of each balance's ledger. */
 export const insertImportedMemberships = (tx, boxId, memberships, adminId) => {

@@ -69,9 +69,11 @@ export const newPlansOf = (decided) =>
     .map(({ plan }) => plan);
 
 /** Whoever a file brings has trained here before, unless it says otherwise. */
-export const personToAdd = ({ id, details }, today) => ({
+export const personToStore = ({ id, isNew, importKey, details }, today) => ({
   ...details,
   id,
+  isNew,
+  importKey,
   memberSince: details.memberSince > today ? today : details.memberSince,
   veteran: !details.guest && !(details.memberSince >= today),
 });

@@ -63,7 +63,7 @@ export const periodReader = (today) => {
         end,
         classesLeft: plan.classCount ? balance : null,
         status: endsEarly ? 'expired' : 'active',
-        endedOn: endsEarly ? earliest(row.cancelledOn, end, today) : null,
+        endedOn: endsEarly ? earliest(row.cancelledOn, end ?? row.cancelledOn ?? start, today) : null,
       },
       assumed: { end: stopped ? undefined : usual?.end, classesLeft: lacksBalance ? plan.classCount : undefined },
     };

@@ -1,0 +1,6 @@
+import { fileForm } from '../../../test/support/files.js';
+import { SPREADSHEET } from '../../../test/support/memberImports.js';
+
+export default {
+  'POST /boxes/:id/member-imports': { allow: 'admin', request: () => ({ body: fileForm(SPREADSHEET) }) },
+};

@@ -1,0 +1,50 @@
+import { byId } from '@kettlehour/rules/booking/decide';
+import { membershipsByPerson } from '@kettlehour/rules/boxPeople';
+import { memberImportInput } from '@kettlehour/rules/inputs/memberImports';
+import { MEMBER_HEADINGS } from '@kettlehour/rules/memberImport/columns';
+import { decideImport, membershipsToAdd, newPlansOf } from '@kettlehour/rules/memberImport/decide';
+import { readMembers } from '@kettlehour/rules/memberImport/file';
+import { matchPeople } from '@kettlehour/rules/memberImport/matching';
+import { importReport } from '@kettlehour/rules/memberImport/report';
+import { searchable } from '@kettlehour/rules/search';
+import { requireAgreed } from '@kettlehour/rules/series/impact';
+import { admin } from '../access.js';
+import { tableIn } from '../files.js';
+import { REQUEST, todayOf } from './memberships.js';
+
+const knownPerson = (world, { userId, ...known }) => {
+  const { id, name, email } = byId(world.users, userId);
+  return { ...known, id, nameKey: searchable(name), email, hasAccount: Boolean(email) };
+};
+
+const storeImport = ({ world, box: { id: boxId }, now }, decided) => {
+  for (const plan of newPlansOf(decided)) world.plans.push({ ...plan, boxId, archived: false });
+  for (const { id, details, importKey } of decided.filter(({ isNew }) => isNew)) {
+    world.users.push({ id, name: details.name, email: null, photoUrl: null, token: null });
+    world.members.push({ boxId, userId: id, role: 'member', contactEmail: details.email, importKeys: [importKey] });
+  }
+  for (const membership of decided.flatMap((person) => membershipsToAdd(person, world.newId))) {
+    const { terms } = byId(world.plans, membership.planId);
+    world.memberships.push({ ...REQUEST, ...membership, boxId, terms, createdAt: now });
+  }
+};
+
+const importMembers = (call) => {
+  const { world, box, body, file } = call;
+  const ofBox = (table) => world[table].filter(({ boxId }) => boxId === box.id);
+  const members = readMembers(tableIn(file, MEMBER_HEADINGS), body);
+  const known = ofBox('members').map((member) => knownPerson(world, member));
+  const held = membershipsByPerson(ofBox('memberships').filter(({ status }) => status !== 'pending'));
+  const state = { plans: ofBox('plans'), held, today: todayOf(call), newId: world.newId };
+  const decided = decideImport(matchPeople(members.people, known), state, body);
+  const report = importReport(members, decided);
+  const answer = { ...report, token: `${report.added} ${report.memberships} ${report.skipped.length}` };
+  if (body.preview) return answer;
+  requireAgreed(answer, body.impactToken);
+  storeImport(call, decided);
+  return answer;
+};
+
+export default {
+  'POST /boxes/:id/member-imports': { access: admin(), body: memberImportInput, handle: importMembers },
+};
