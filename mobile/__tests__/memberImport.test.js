@@ -3,7 +3,8 @@ import { pickedFile } from '../../test/standins/files';
 import { MONTHLY } from '../../test/support/memberships';
 import { createGym, openApp, tap, type } from './support';
 
-const FILE = 'Name,Plan,End\nZoë Brandt,Gold,2027-03-20\nRavi Nair,Punch card,2027-05-01\nSam Lee,Punch card,2027-05-01';
+const FILE =
+  'Name,Plan,End\nZoë Brandt,Gold,2027-03-20\nRavi Nair,Punch card,2027-05-01\nSam Lee,Punch card,2027-05-01';
 
 const openWith = async (text) => {
   const gym = await createGym();

@@ -35,9 +35,7 @@ export const memberImportInput = fileImportInput.extend({
 export const fillFormInput = (field) =>
   z.object({ all: optional(FILLS[field]), each: z.array(optional(FILLS[field])) });
 
-export const columnsFormInput = z
-  .record(z.enum(ASSIGNABLE), z.int().nullable())
-  .refine(hasNames, {
-    path: ['name'],
-    error: 'Choose the column with the names',
-  });
+export const columnsFormInput = z.record(z.enum(ASSIGNABLE), z.int().nullable()).refine(hasNames, {
+  path: ['name'],
+  error: 'Choose the column with the names',
+});

@@ -27,8 +27,7 @@ const endAround = ({ durationDays, durationMonths }, start, day) => {
 
 /** Other programs give a running subscription its first day and no end. */
 const isRenewing = (row, plan, today) =>
-  !isStopped(row, today) &&
-  (row.status === 'active' || (plan.classCount ? row.classesLeft > 0 : !plan.oncePerPerson));
+  !isStopped(row, today) && (row.status === 'active' || (plan.classCount ? row.classesLeft > 0 : !plan.oncePerPerson));
 
 /**
  * Gives a function from a row, its plan and what the admin has `filled` in to the `period` to store.

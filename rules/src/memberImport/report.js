@@ -15,8 +15,10 @@ const namesakeWarning = ({ details, outcomes }) => ({
 
 /** What was left out in reading a row matters only if the row adds something. */
 const warningsOf = (file, decided, outcomes) => {
-  const idle = decided.flatMap((each) => each.outcomes.filter(({ skipped, period }) => skipped || !(each.isNew || period)));
-  const idleLines = new Set(idle.map(({ line }) => line));
+  const idle = decided.flatMap((each) =>
+    each.outcomes.filter(({ skipped, period }) => skipped || !(each.isNew || period)),
+  );
+  const idleLines = new Set([...idle, ...file.skipped].map(({ line }) => line));
   return inOrder([
     ...file.warnings.filter(({ line }) => !idleLines.has(line)),
     ...reasons(outcomes, 'warning'),

@@ -39,7 +39,12 @@ const PlanChoiceSheet = ({ name, drafted, plans, onChoose, onClose }) => {
           <Loaded query={plans} rows={2}>
             {renderPlans}
           </Loaded>
-          <ActionButton kind="soft" icon="plus" title={t('memberImport.plans.create')} onPress={() => setCreating(true)} />
+          <ActionButton
+            kind="soft"
+            icon="plus"
+            title={t('memberImport.plans.create')}
+            onPress={() => setCreating(true)}
+          />
         </>
       )}
       <Link title={t('memberImport.plans.without')} onPress={() => onChoose({})} />

@@ -28,7 +28,10 @@ const PlanNames = ({ flow }) => {
   return (
     <>
       <Heading variant="caps" title={t('memberImport.plans.title')} />
-      <FirstRows first={10} rows={flow.preview.plans} renderRow={(entry) => (
+      <FirstRows
+        first={10}
+        rows={flow.preview.plans}
+        renderRow={(entry) => (
           <PanelRow
             key={entry.name}
             title={entry.name || t('memberImport.plans.unnamed')}
@@ -40,7 +43,8 @@ const PlanNames = ({ flow }) => {
               <StatusPill tone="waiting" title={t('common.choose')} />
             )}
           </PanelRow>
-        )} />
+        )}
+      />
       {asked && (
         <PlanChoiceSheet
           name={asked.name}

@@ -11,7 +11,9 @@ const SkippedRows = ({ rows, title }) => {
       <Heading variant="caps" title={title ?? t('files.skipped', { count: rows.length })} />
       <FirstRows
         rows={rows}
-        renderRow={({ line, reason }, index) => <PanelRow key={index} title={t('files.line', { line })} detail={reason} />}
+        renderRow={({ line, reason }, index) => (
+          <PanelRow key={index} title={t('files.line', { line })} detail={reason} />
+        )}
       />
     </>
   );
