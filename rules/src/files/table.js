@@ -16,7 +16,7 @@ const cleanCell = (text) =>
   text
     .replace(/[^\P{Cc}\n\t]/gu, '')
     .trim()
-    .replace(/^'(?=[=+\-@])/, '');
+    .replace(/^'(?='*[=+\-@])/, '');
 
 const rowOf = (line, cells) => {
   const cleaned = cells.slice(0, MOST_COLUMNS).map(cleanCell);

@@ -1,5 +1,5 @@
 import { activation } from '../memberships.js';
-import { addDays, daysBetween } from '../time.js';
+import { daysBetween } from '../time.js';
 
 // The dates and balance of the membership in a `row`.
 
