@@ -51,6 +51,16 @@ test('one banner shows each visit: a renewal, then an announcement, then the rev
   expectOnly('Rate');
 });
 
+test('a member with no plan sees an announcement, and the way to the plans after it', async () => {
+  gym.world.memberships = [];
+  await announce('New rowers');
+  await openSchedule();
+  expect(screen.queryByText(/^Choose a plan/)).toBeNull();
+  await tap('Dismiss announcement');
+  await visitAgain();
+  expect(screen.getByText(/^Choose a plan/)).toBeOnTheScreen();
+});
+
 test('an announcement that arrives leaves a review that is being written open', async () => {
   await openSchedule();
   await tap('Rate');

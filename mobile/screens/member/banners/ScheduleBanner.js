@@ -5,15 +5,18 @@ import ReviewPrompt from '../reviews/ReviewPrompt';
 import ReviewSheet from '../reviews/ReviewSheet';
 import AnnouncementBanner from './AnnouncementBanner';
 import BannerSlot from './BannerSlot';
+import PlanPrompt from './PlanPrompt';
 
-/** A renewal, or else an announcement, or else the review prompt. */
+/** A renewal, an announcement, the plan prompt or the review prompt. The plan prompt cannot be dismissed. */
 const ScheduleBanner = () => {
   const { announcement, isLoading, dismiss } = useScheduleAnnouncement();
   // Kept here, so that a banner which takes the prompt's place does not close a review that is being written.
   const [rated, setRated] = useState(null);
 
   const renderLesser = (onAnswered) => {
-    if (!announcement) return !isLoading && <ReviewPrompt onRate={setRated} onAnswered={onAnswered} />;
+    if (!announcement) {
+      return <PlanPrompt otherwise={!isLoading && <ReviewPrompt onRate={setRated} onAnswered={onAnswered} />} />;
+    }
     const handleDismiss = () => {
       onAnswered();
       dismiss();
