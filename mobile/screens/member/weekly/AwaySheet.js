@@ -3,17 +3,16 @@ import { awayInput } from '@kettlehour/rules/inputs/weekly';
 import { bookedWithin } from '@kettlehour/rules/weekly/views';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Callout, DateField, FieldPair, Sheet, SubmitButton, Text, toast } from '../../../components';
+import { Callout, Sheet, SubmitButton, Text, toast } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useInputForm } from '../../../src/hooks/forms';
-import { useBoxToday } from '../../../src/hooks/me';
 import { useAddAway } from '../../../src/hooks/weekly';
+import DayRangeFields from '../../common/DayRangeFields';
 import { listDays } from './weeklyText';
 
 const AwaySheet = ({ items, onClose }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'weekly.away' });
   const now = useNow();
-  const today = useBoxToday();
   const { send } = useAddAway(({ cancelled }) => {
     onClose();
     toast.success(t('told', { count: cancelled }));
@@ -25,10 +24,7 @@ const AwaySheet = ({ items, onClose }) => {
   return (
     <Sheet title={t('title')} dirty={form.dirty} onClose={onClose}>
       <Text tone="inkSoft">{t('about')}</Text>
-      <FieldPair>
-        <DateField form={form} name="from" label={t('from')} placeholder={t('choose')} min={today} />
-        <DateField form={form} name="to" label={t('to')} placeholder={t('choose')} min={range.from || today} />
-      </FieldPair>
+      <DayRangeFields form={form} />
       {classes.length > 0 && (
         <Callout
           icon="calendar-remove-outline"

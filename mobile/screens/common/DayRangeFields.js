@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateField, FieldPair } from '../../components';
+import { useBoxToday } from '../../src/hooks/me';
+
+/** A form's `from` and `to`, today or later. One day takes one pick. */
+const DayRangeFields = ({ form }) => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'common.dayRange' });
+  const today = useBoxToday();
+  const { control, getValues, setValue } = form;
+  const from = useWatch({ control, name: 'from' });
+  useEffect(() => {
+    if (getValues('to') < from) setValue('to', from, { shouldValidate: true });
+  }, [from, getValues, setValue]);
+
+  return (
+    <FieldPair>
+      <DateField form={form} name="from" label={t('from')} placeholder={t('choose')} min={today} />
+      <DateField form={form} name="to" label={t('to')} placeholder={t('choose')} min={from || today} />
+    </FieldPair>
+  );
+};
+
+export default DayRangeFields;
