@@ -44,6 +44,9 @@ export const createWriter = ({ pool, clock, realtime }) => {
       enqueue: (name, payload = {}, { runAt = null, key = null, priority = PRIORITY.usual } = {}) => tx.run`
         SELECT FROM graphile_worker.add_job(
           ${name}, ${JSON.stringify(payload)}, run_at => ${runAt}, job_key => ${key}, priority => ${priority})`,
+      enqueueEach: (identifier, payloads, { priority = PRIORITY.usual } = {}) => tx.run`
+        SELECT FROM graphile_worker.add_jobs(ARRAY(SELECT json_populate_recordset(NULL::graphile_worker.job_spec,
+          ${JSON.stringify(payloads.map((payload) => ({ identifier, payload, priority })))})))`,
     };
     return tx;
   };

@@ -18,12 +18,15 @@ export const sendNotice = async (tx, { userIds, boxId, kind, data, key, isMailAs
   const { toggle, mail, urgent } = NOTICE_KINDS[kind];
   const personId = data.coachId ?? data.userId;
   const rows = await insertNotifications(tx, { userIds, boxId, personId, kind, data, key, toggle, now: tx.now });
+  if (rows.length === 0) return;
+  // The words are the same for everyone.
+  const item = inboxItem(rows[0]);
+  for (const { id, userId } of rows) tx.announce({ user: userId }, EVENTS.notification, { ...item, id });
+
+  const isMailed = ({ hasDevice }) => ({ always: true, noDevice: !hasDevice, ifAsked: isMailAsked })[mail];
+  const payloads = rows.filter(isMailed).map(({ id }) => ({ id }));
   const priority = urgent ? PRIORITY.urgent : PRIORITY.usual;
-  for (const row of rows) {
-    tx.announce({ user: row.userId }, EVENTS.notification, inboxItem(row));
-    const isMailed = { always: true, noDevice: !row.hasDevice, ifAsked: isMailAsked }[mail];
-    if (isMailed) tx.sendAhead(tx.enqueue('mailNotification', { id: row.id }, { priority }));
-  }
+  if (payloads.length > 0) tx.sendAhead(tx.enqueueEach('mailNotification', payloads, { priority }));
 };
 
 // A reminder can wait until it is of no use, or be overtaken by the mail that moves its class.

@@ -38,7 +38,7 @@ const cheerCards = (tx, box, since) => tx.run`
 
 export const topUp = async ({ tx, now, since }) => {
   // History notifies nobody.
-  const quietly = (at) => ({ ...tx, now: at, enqueue: () => {} });
+  const quietly = (at) => ({ ...tx, now: at, enqueue: () => {}, enqueueEach: async () => {} });
   for (const box of BOXES) {
     const classes = await tx.all`SELECT id FROM classes WHERE box_id = ${box.id} AND ends_at > ${since ?? '-infinity'}`;
     const sessionIds = classes.map(({ id }) => id);
