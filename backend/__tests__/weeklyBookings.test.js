@@ -4,7 +4,7 @@ import { addAthlete, at, book, createClass, createSeries, MONDAY, readSchedule }
 import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { closeDays, reopen } from '../../test/support/closures.js';
 import { setAttendance } from '../../test/support/community.js';
-import { grantPlan } from '../../test/support/memberships.js';
+import { grantPlan, PASS } from '../../test/support/memberships.js';
 import { renew, undoRenewal } from '../../test/support/renewals.js';
 import { startTestServer } from '../../test/support/server.js';
 import { bookWeekly, classesOf, classOn, day, weeklyOf, weeksOf, YEARLY } from '../../test/support/weekly.js';
@@ -65,6 +65,28 @@ test('ordinary weeks are no news, a reason is told once for all weekdays, and ag
   assert.match(String(await newsFor(ann)), /^Weekly class not booked: [^,]* WOD on Fri 2 Apr[^,]*$/);
 });
 
+test('a month with no membership stops every weekday with one notice, and a later plan is left alone', async () => {
+  const [gone, back] = [await arrange({ end: day(2) }), await arrange({ end: day(2) })];
+  await passMidnights(1, 32);
+  await grantPlan(back.gym, back.ann, YEARLY);
+  await newsFor(gone.ann);
+  await passMidnights(33, 40);
+  assert.deepEqual(await newsFor(gone.ann), [
+    'Weekly booking stopped: We no longer book WOD on Mondays and Fridays at 18:00, since you have had no membership for it for a month.',
+  ]);
+  await grantPlan(gone.gym, gone.ann);
+  await server.runDueJobs();
+  assert.deepEqual([await weeklyOf(gone.ann), await daysOf(gone.gym, gone.ann)], [[], '01']);
+  assert.equal((await weeklyOf(back.ann)).length, 2);
+});
+
+test('a long pause is no lapse, but a plan for other classes is', async () => {
+  const [{ gym, ann }, other] = [await arrange(), await arrange({ plan: { ...YEARLY, classTypes: ['Yoga'] } })];
+  await gym.admin.post(`/memberships/${ann.membership.id}/pauses`, { from: day(1), to: day(90) });
+  await passMidnights(1, 40);
+  assert.deepEqual([(await weeklyOf(ann)).length, await weeklyOf(other.ann)], [2, []]);
+});
+
 test('a class that is always full is told once', async () => {
   const { gym } = await arrange({ box: { bookingWindowDays: 2 }, series: { capacity: 1 } });
   const bo = await addAthlete(server, gym, { plan: YEARLY });
@@ -116,6 +138,27 @@ test('a closure is told once, however far ahead it was made, and reopening books
   await reopen(gym, far);
   await server.runDueJobs();
   assert.equal(await daysOf(gym, ann), '01 05 08 15 19 22 26 29');
+});
+
+test('someone whose pass went to a later week meanwhile still hears that the class is back', async () => {
+  const { gym, ann } = await arrange({ plan: { ...PASS, classCount: 2 } });
+  const closure = await closeDays(gym, day(4));
+  await newsFor(ann);
+  await reopen(gym, closure);
+  assert.deepEqual(await newsFor(ann), [
+    'Weekly class not booked: The box is open after all. Your remaining classes are all reserved. WOD on Fri 5 Mar at 18:00 is not booked.',
+  ]);
+});
+
+test('a week that was given up and then booked by hand is asked for again on reopening, once', async () => {
+  const { gym, ann } = await arrange();
+  const [, friday] = await classesOf(gym, ann);
+  await ann.post(`/bookings/${friday.myBooking.id}/cancel`);
+  await book(ann, friday);
+  await reopen(gym, await closeDays(gym, day(4)));
+  assert.match((await newsFor(ann)).at(-1), /To get your place back, book again/);
+  await reopen(gym, await closeDays(gym, day(4)));
+  assert.deepEqual(await newsFor(ann), []);
 });
 
 test('a weekly limit holds, and a missed class gives its place in the week to the next one', async () => {

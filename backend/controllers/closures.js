@@ -3,7 +3,9 @@ import { closureImpact, hasSameDays, LISTED_PAST_DAYS, requireNotOver } from '@k
 import { checkQuota } from '@kettlehour/rules/quotas';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { addDays, dateIn } from '@kettlehour/rules/time';
+import { weeklyStakesIn } from '@kettlehour/rules/weekly/news';
 import { findClosure, listAffected, listClosures } from '../database/queries/closures.js';
+import { listWeeklyOfOthers } from '../database/queries/weeklyBookings.js';
 import { withToken } from '../secrets.js';
 import { closeDays, planClosing, reopenDays } from '../services/closures.js';
 
@@ -15,14 +17,16 @@ const decideOn = ({ tx, box, user, body, now }) => {
   return planClosing(tx, { box, actorId: user.id, from: body.from, to: body.to });
 };
 
-const describe = async (db, plan) => {
-  const userIds = plan.stakes.map(({ id }) => id);
-  return withToken(closureImpact(plan, await listAffected(db, userIds)));
+const describe = async ({ tx, box, body }, plan) => {
+  const idsOf = (people) => people.map(({ id }) => id);
+  const weeklies = await listWeeklyOfOthers(tx, box.id, idsOf(plan.stakes));
+  const stakes = [...plan.stakes, ...weeklyStakesIn(weeklies, body)];
+  return withToken(closureImpact({ ...plan, stakes }, await listAffected(tx, idsOf(stakes))));
 };
 
 export const showClosures = async (call) => ({ items: await listRecent(call.db, call) });
 
-export const previewClosure = async (call) => describe(call.tx, await decideOn(call));
+export const previewClosure = async (call) => describe(call, await decideOn(call));
 
 /** Closing the same days again gives the same closure, with the new reason. */
 export const createClosure = async (call) => {
@@ -33,7 +37,7 @@ export const createClosure = async (call) => {
   const same = listed.find((closure) => hasSameDays(closure, fields));
   if (!same) {
     checkQuota('closures', listed.length + 1);
-    if (impactToken) requireAgreed(await describe(tx, plan), impactToken);
+    if (impactToken) requireAgreed(await describe(call, plan), impactToken);
   }
   return closeDays(tx, { ...fields, id: same?.id ?? randomUUID(), boxId: box.id }, plan);
 };

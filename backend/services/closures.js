@@ -12,14 +12,7 @@ import {
 } from '@kettlehour/rules/closures';
 import { listBookedUserIds, listFutureBookedIds } from '../database/queries/bookings.js';
 import { findHistory, listClassesBetween } from '../database/queries/classes.js';
-import {
-  deleteClosure,
-  listClosures,
-  listLostBookings,
-  markCancelledByClosure,
-  saveClosure,
-  setClosed,
-} from '../database/queries/closures.js';
+import { deleteClosure, listClosures, saveClosure, setClosed, takeLostBookings } from '../database/queries/closures.js';
 import { announceAll } from './announcements.js';
 import { applyChange, planChange } from './bookingChanges.js';
 import { sendNotice } from './notices.js';
@@ -47,7 +40,6 @@ export const planClosing = async (tx, { box, actorId, from, to }) => {
 export const closeDays = async (tx, fields, { closing, outcome, stakes }) => {
   const { boxId } = fields;
   const [closure] = await Promise.all([saveClosure(tx, fields), setClosed(tx, boxId, idsOf(closing), true)]);
-  await markCancelledByClosure(tx, idsOf(outcome.bookings));
   await applyChange(tx, outcome);
   for (const notice of closingNotices(stakes, closure)) await sendNotice(tx, notice);
   announceAll(tx, closureAnnouncements(boxId));
@@ -65,7 +57,7 @@ export const reopenDays = async (tx, { box, actorId, closure }) => {
   ]);
   const classes = classesToReopen(closed, remaining, at);
   const sessionIds = idsOf(classes);
-  const [lost] = await Promise.all([listLostBookings(tx, sessionIds), setClosed(tx, box.id, sessionIds, false)]);
+  const [lost] = await Promise.all([takeLostBookings(tx, sessionIds), setClosed(tx, box.id, sessionIds, false)]);
   const bookings = await followReopening(tx, box.id, classes, lost);
   const days = { ...reopened, ...daysOf(classes, box.timeZone) };
   for (const notice of noticesFor(stakesIn({ classes, bookings, actorId }), days)) {

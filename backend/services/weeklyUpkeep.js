@@ -74,7 +74,7 @@ export const followReopening = async (tx, boxId, classes, lost) => {
   const sessionIds = classes.map(({ id }) => id);
   retryWeekly(tx, { boxId, sessionIds });
   const weeklies = groupBy(await listWeeklyFor(tx, boxId, sessionIds), ({ userId }) => userId);
-  const comesBack = ({ userId, sessionId }) =>
-    weeklies.get(userId)?.some((weekly) => isWeekOf(weekly, byId(classes, sessionId)));
+  const comesBack = ({ userId, sessionId, isGivenUp }) =>
+    !isGivenUp && weeklies.get(userId)?.some((weekly) => isWeekOf(weekly, byId(classes, sessionId)));
   return lost.filter((booking) => !comesBack(booking));
 };

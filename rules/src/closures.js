@@ -88,7 +88,7 @@ export const closureImpact = ({ closing, staying, stakes }, people) => {
     classes: closing.length,
     staying: staying.length,
     cancellations: stakes.reduce((sum, { bookings }) => sum + bookings, 0),
-    people: stakes.filter(({ bookings }) => bookings > 0).length,
+    people: stakes.filter(({ bookings, weekly }) => bookings > 0 || weekly).length,
     coaches: stakes.filter(({ coached }) => coached > 0).length,
     affected: stakes.map((stake) => ({ ...peopleById.get(stake.id), ...stake })).sort(byName),
   };

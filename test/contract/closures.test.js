@@ -15,9 +15,9 @@ import {
   readSchedule,
 } from '../support/classes.js';
 import { closeDays, previewClosing, reopen } from '../support/closures.js';
+import { bookWeekly, classOn, day, weeksOf } from '../support/weekly.js';
 import { describeContract } from './backends.js';
 
-const day = (offset) => addDays(MONDAY, offset);
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
 const startsOf = async (gym, from, to) => (await readSchedule(gym, gym.admin, from, to)).map(({ start }) => start);
@@ -52,6 +52,35 @@ describeContract('Closures', (backend) => {
     assert.deepEqual(await balanceOf(gym, ann), [10, 1]);
     assert.deepEqual(await balanceOf(gym, bo), [10, 0]);
     await assert.rejects(book(bo, wednesday), { status: 404, message: 'That class was cancelled' });
+  });
+
+  it('a closure months ahead names those who book its days every week', async () => {
+    const [gym, ann] = await gymWith('Ann');
+    await createSeries(gym, { until: day(150) });
+    await bookWeekly(ann, await classOn(gym, MONDAY));
+    const namedIn = async (from, to) =>
+      (await previewClosing(gym, day(from), day(to))).affected.map(({ name, bookings, weekly }) => [
+        name,
+        bookings,
+        weekly,
+      ]);
+    assert.deepEqual(await namedIn(139, 141), [['Ann', 0, true]]);
+    assert.deepEqual(await namedIn(14, 21), [['Ann', 1, undefined]]);
+    assert.deepEqual([await namedIn(141, 146), await namedIn(148, 160)], [[], []]);
+  });
+
+  it('a weekly booking skips a closed day, and takes it again on reopening', async () => {
+    const [gym, ann] = await gymWith('Ann');
+    await createSeries(gym);
+    const closure = await closeDays(gym, day(7));
+    const { items } = await bookWeekly(ann, await classOn(gym, MONDAY));
+    assert.deepEqual(
+      items[0].refused.map(({ date, code }) => [date, code]),
+      [[day(7), 'day_closed']],
+    );
+    await reopen(gym, closure);
+    await backend.runJobs();
+    assert.deepEqual(await weeksOf(gym, ann), ['03-01 18:00', '03-08 18:00', '03-15 18:00']);
   });
 
   it('a confirmation that has gone stale closes nothing', async () => {

@@ -11,6 +11,7 @@ CREATE TABLE weekly_bookings (
   due_at timestamptz NOT NULL DEFAULT 'epoch',
   reached_through date,
   ends_on date,
+  lapses_on date,
   refusals jsonb NOT NULL DEFAULT '[]',
   told jsonb NOT NULL DEFAULT '[]',
   stopped_by jsonb,

@@ -79,11 +79,19 @@ const insertBookings = (tx, bookings) => {
     ORDER BY new.place`;
 };
 
-const updateBooking = (tx, { id, status, membershipId, debt, isGivenUp = false }) => tx.run`
-  UPDATE bookings SET status = ${status}, membership_id = ${membershipId}, debt = ${debt}, is_given_up = ${isGivenUp}
-  WHERE id = ${id}`;
+const updateBookings = (tx, bookings) => {
+  const column = (field) => bookings.map((booking) => booking[field]);
+  return tx.run`
+    UPDATE bookings b SET status = new.status, membership_id = new.membership_id, debt = new.debt,
+      is_given_up = new.is_given_up IS TRUE, cancelled_by_closure = new.cancelled_by_closure IS TRUE
+    FROM unnest(
+      ${column('id')}::uuid[], ${column('status')}::text[], ${column('membershipId')}::uuid[], ${column('debt')}::text[],
+      ${column('isGivenUp')}::boolean[], ${column('isCancelledByClosure')}::boolean[]
+    ) new (id, status, membership_id, debt, is_given_up, cancelled_by_closure)
+    WHERE b.id = new.id`;
+};
 
-const updateVersion = (tx, { id, version }) => tx.run`UPDATE classes SET version = ${version} WHERE id = ${id}`;
+const raiseVersions = (tx, ids) => tx.run`UPDATE classes SET version = version + 1 WHERE id = ANY(${ids})`;
 
 export const updateClasses = (tx, boxId, classes) => {
   tx.requireLock(boxId);
@@ -106,11 +114,13 @@ export const saveOutcome = (tx, outcome) => {
   tx.requireLock(outcome.boxId);
   const editedIds = new Set(outcome.editedIds);
   const edited = outcome.sessions.filter(({ id }) => editedIds.has(id));
+  const touchedIds = outcome.sessions.flatMap(({ id }) => (editedIds.has(id) ? [] : id));
   const added = outcome.bookings.filter(({ from }) => !from);
+  const changed = outcome.bookings.filter(({ from }) => from);
   return Promise.all([
     edited.length > 0 && updateClasses(tx, outcome.boxId, edited),
-    ...outcome.sessions.filter(({ id }) => !editedIds.has(id)).map((session) => updateVersion(tx, session)),
-    ...outcome.bookings.filter(({ from }) => from).map((booking) => updateBooking(tx, booking)),
+    touchedIds.length > 0 && raiseVersions(tx, touchedIds),
+    changed.length > 0 && updateBookings(tx, changed),
     added.length > 0 && insertBookings(tx, added),
     ...outcome.memberships.map((membership) => updateBalance(tx, membership)),
     ...outcome.ledger.map((line) =>

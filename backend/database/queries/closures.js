@@ -27,13 +27,17 @@ export const setClosed = (tx, boxId, sessionIds, closed) => {
   return tx.run`UPDATE classes SET closed = ${closed}, version = version + 1 WHERE id = ANY(${sessionIds})`;
 };
 
-export const markCancelledByClosure = (db, bookingIds) =>
-  db.run`UPDATE bookings SET cancelled_by_closure = true WHERE id = ANY(${bookingIds})`;
-
-/** The places that a closure took in these classes from people who still belong to the box. */
-export const listLostBookings = (db, sessionIds) => db.all`
-  SELECT DISTINCT b.session_id, b.user_id FROM bookings b JOIN box_members m USING (box_id, user_id)
-  WHERE b.session_id = ANY(${sessionIds}) AND b.cancelled_by_closure`;
+/**
+ * Gives, once, the places that a closure took in these classes from people who still belong to the box. One `isGivenUp`
+ * if its member had cancelled that class before.
+ */
+export const takeLostBookings = (db, sessionIds) => db.all`
+  WITH lost AS (
+    UPDATE bookings SET cancelled_by_closure = false WHERE session_id = ANY(${sessionIds}) AND cancelled_by_closure
+    RETURNING box_id, session_id, user_id)
+  SELECT session_id, user_id, (session_id, user_id) IN (
+    SELECT session_id, user_id FROM bookings WHERE session_id = ANY(${sessionIds}) AND is_given_up) AS is_given_up
+  FROM lost JOIN box_members USING (box_id, user_id)`;
 
 export const listAffected = async (db, userIds) =>
   (await db.one`SELECT to_json(ARRAY(SELECT ${person('u')} FROM users u WHERE u.id = ANY(${userIds}))) AS people`)

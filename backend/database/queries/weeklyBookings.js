@@ -10,7 +10,8 @@ const LAST_SERIES_ID = sql`(w.periods -> -1 ->> 'seriesId')::uuid`;
 
 const list = (db, condition, limit = sql``) => db.all`
   SELECT w.id, w.box_id, w.user_id, w.weekday, w.periods, w.created_at, w.due_at, w.reached_through, w.ends_on,
-    w.refusals, w.told, w.stopped_by, (SELECT ${SERIES} FROM class_series s WHERE s.id = ${LAST_SERIES_ID}) AS series
+    w.lapses_on, w.refusals, w.told, w.stopped_by,
+    (SELECT ${SERIES} FROM class_series s WHERE s.id = ${LAST_SERIES_ID}) AS series
   FROM (SELECT * FROM weekly_bookings w WHERE ${condition} ORDER BY arrival ${limit}) w ORDER BY arrival`;
 
 const isDue = (now) => sql`w.due_at <= ${now} AND w.stopped_by IS NULL AND NOT ${isClosed(sql`w.box_id`)}`;
@@ -27,6 +28,9 @@ export const listWeeklyOf = (db, { boxId, userId }) => list(db, sql`w.user_id = 
 
 export const listWeeklyInSeries = (db, boxId, seriesId) =>
   list(db, sql`w.box_id = ${boxId} AND w.periods @> ${JSON.stringify([{ seriesId }])}`);
+
+export const listWeeklyOfOthers = (db, boxId, userIds) =>
+  list(db, sql`w.box_id = ${boxId} AND w.stopped_by IS NULL AND w.user_id NOT IN (SELECT unnest(${userIds}::uuid[]))`);
 
 export const listWeeklyFor = (db, boxId, sessionIds) =>
   list(db, sql`w.box_id = ${boxId} AND w.stopped_by IS NULL AND ${isForAny(sessionIds)}`);
@@ -46,13 +50,14 @@ export const saveWeekly = (tx, boxId, weeklies) => {
   tx.requireLock(boxId);
   return tx.run`
     INSERT INTO weekly_bookings (
-      box_id, id, user_id, weekday, periods, created_at, due_at, reached_through, ends_on, refusals, told, stopped_by)
+      box_id, id, user_id, weekday, periods, created_at, due_at, reached_through, ends_on, lapses_on, refusals, told,
+      stopped_by)
     SELECT ${boxId}, * FROM json_to_recordset(${JSON.stringify(weeklies.map(({ series, ...row }) => row))}) AS new (
       id uuid, "userId" uuid, weekday integer, periods jsonb, "createdAt" timestamptz, "dueAt" timestamptz,
-      "reachedThrough" date, "endsOn" date, refusals jsonb, told jsonb, "stoppedBy" jsonb)
+      "reachedThrough" date, "endsOn" date, "lapsesOn" date, refusals jsonb, told jsonb, "stoppedBy" jsonb)
     ON CONFLICT (id) DO UPDATE SET periods = excluded.periods, due_at = excluded.due_at,
-      reached_through = excluded.reached_through, ends_on = excluded.ends_on, refusals = excluded.refusals,
-      told = excluded.told, stopped_by = excluded.stopped_by`;
+      reached_through = excluded.reached_through, ends_on = excluded.ends_on, lapses_on = excluded.lapses_on,
+      refusals = excluded.refusals, told = excluded.told, stopped_by = excluded.stopped_by`;
 };
 
 export const deleteWeekly = (db, weeklies) =>

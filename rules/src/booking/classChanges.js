@@ -121,6 +121,9 @@ export const changeClasses = (state, { edits = [], removedIds = [], added = [] }
 /** Cancels every booking and promotes nobody. The closure tells each person once, so there are no notices here. */
 export const closeClasses = (state, { sessionIds }) => {
   for (const id of sessionIds) {
-    for (const booking of liveBookingsIn(state, { id })) moveTo(state, booking, 'cancelled');
+    for (const booking of liveBookingsIn(state, { id })) {
+      booking.isCancelledByClosure = true;
+      moveTo(state, booking, 'cancelled');
+    }
   }
 };

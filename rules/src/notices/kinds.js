@@ -17,6 +17,7 @@ export const NOTICE_KINDS = {
   weekly_booked: { mail: 'always', urgent: true },
   weekly_ending: { mail: 'always' },
   weekly_stopped: { mail: 'always' },
+  weekly_lapsed: { mail: 'always' },
   weekly_resumed: { mail: 'always' },
   coaching_assigned: { mail: 'always', urgent: true },
   coaching_unassigned: { mail: 'always', urgent: true },

@@ -184,6 +184,11 @@ const WORDS = {
       `You were marked absent three times in a row, so we no longer book ${describeWeekly(data)}. Classes already booked stay.`,
     next: 'To go on, open the class in the app and turn on Book every week. If a mark is wrong, ask your coach.',
   },
+  weekly_lapsed: {
+    title: () => 'Weekly booking stopped',
+    body: (data) => `We no longer book ${describeWeekly(data)}, since you have had no membership for it for a month.`,
+    next: 'When you are back, open the class in the app and turn on Book every week.',
+  },
   weekly_resumed: {
     title: () => 'Weekly booking is back on',
     body: (data) => `An absence was corrected, so we book ${describeWeekly(data)} again.`,

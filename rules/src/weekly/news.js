@@ -2,6 +2,7 @@ import { notify } from '../booking/decide.js';
 import { classDate } from '../booking/eligibility.js';
 import { closingNotices } from '../closures.js';
 import { groupBy } from '../lists.js';
+import { nextWeekday } from '../series/lines.js';
 import { slotDate, slotStart, slotTime } from '../series/slots.js';
 import { addDays } from '../time.js';
 import { afterSeriesEdit, lastPeriod, periodOn, seriesEditOf } from './periods.js';
@@ -57,9 +58,12 @@ const tellOfMove = (state, { weekly, session }) => {
 const tellOfWeek = (state, week, isNew) => {
   const { weekly, session, booking, refusal, closure, isJustCancelled } = week;
   const tell = (kind, detail) => notify(state, [weekly.userId], kind, session, detail);
-  // Whatever cancelled a booking has said why.
-  if (refusal && isNew && !closure && !isJustCancelled) {
-    tell('weekly_refused', { code: refusal.code, reason: refusal.message });
+  if (refusal && !closure) {
+    const { code, message } = refusal;
+    const wasClosed = weekly.refusals.some((each) => each.sessionId === session.id && each.code === 'day_closed');
+    if (wasClosed) tell('weekly_refused', { code, reason: `The box is open after all. ${message}` });
+    // Whatever cancelled a booking has said why.
+    else if (isNew && !isJustCancelled) tell('weekly_refused', { code, reason: message });
   }
   if (!booking) return;
 
@@ -88,6 +92,18 @@ export const tellOfWeeks = (state, weeklies, weeks, heard) => {
     .map((weekly) => ({ ...weekly, weekday: endingWeekday(weekly) }));
   const closed = weeks.filter((week) => week.closure && isNew(week.weekly, keyOf(week)));
   return [...noticesAbout('weekly_ending', ending), ...closureNotices(closed)];
+};
+
+/** The members whose weekly class falls on closed days that are not in reach yet. They are told once those are. */
+export const weeklyStakesIn = (weeklies, { from, to }) => {
+  const isHit = (weekly) => {
+    const { reachedThrough, weekday, series } = weekly;
+    const first = nextWeekday(reachedThrough >= from ? addDays(reachedThrough, 1) : from, weekday);
+    return first <= to && first <= (series.until ?? to) && !isDropped(weekly);
+  };
+  return [...groupBy(weeklies, ({ userId }) => userId)].flatMap(([id, own]) =>
+    own.some(isHit) ? { id, bookings: 0, coached: 0, weekly: true } : [],
+  );
 };
 
 /** The members whose weekly class a Plan moves or ends. They are told even if none of those weeks is booked yet. */

@@ -15,6 +15,7 @@ import { weekdayOf } from '../time.js';
  * @property {string} dueAt When it may next have something to book, unless a write brings that forward.
  * @property {?string} reachedThrough The last day that has been in its reach.
  * @property {?string} endsOn The day of its last class, once its series is about to run out.
+ * @property {?string} lapsesOn The day that it stops unless its member renews.
  * @property {{sessionId, start, code, message}[]} refusals The classes in reach that could not be booked.
  * @property {string[]} told What the member has heard, and is not told again while it lasts.
  * @property {?string[]} stoppedBy The bookings whose absences stopped it.

@@ -15,8 +15,8 @@ export const isInReach = (session, at) => dateIn(session.start, at.box.timeZone)
 /** The midnight at which a date comes into reach. */
 export const reachedAt = (date, box) => startOfDay(addDays(date, -reachOf(box)), box.timeZone);
 
-export const nextWeekReachedAt = (weekly, at) =>
-  reachedAt(nextWeekday(addDays(lastDayInReach(at), 1), weekly.weekday), at.box);
+export const nextWeekReachedAt = ({ weekday }, lastDay, box) =>
+  reachedAt(nextWeekday(addDays(lastDay, 1), weekday), box);
 
 /** Whether its series no longer has its weekday and time. Earlier weeks may still have their classes. */
 export const isDropped = (weekly) =>

@@ -46,7 +46,7 @@ export const startWeekly = ({ boxId, userId, session, weekdays }, { upcoming, ed
     const held = mine.find((weekly) => isWeekOf(weekly, first)) ?? mine.find(endsAlike);
     if (held && !held.stoppedBy) return isWeekOf(held, first) ? held : { ...held, ...wish };
     if (held) replaced.push(held);
-    const blank = { reachedThrough: null, endsOn: null, refusals: [], told: [], stoppedBy: null };
+    const blank = { reachedThrough: null, endsOn: null, lapsesOn: null, refusals: [], told: [], stoppedBy: null };
     return { id: newId(), boxId, userId, createdAt: now, ...wish, ...blank };
   };
 

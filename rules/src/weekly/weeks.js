@@ -7,8 +7,9 @@ import { classEnd } from '../classTimes.js';
 import { closureOn } from '../closures.js';
 import { groupBy } from '../lists.js';
 import { Refusal } from '../refusal.js';
-import { epochMs } from '../time.js';
-import { newsOf, tellOfWeeks } from './news.js';
+import { epochMs, startOfDay } from '../time.js';
+import { hasLapsed, lapseDayOf } from './lapse.js';
+import { newsOf, noticesAbout, tellOfWeeks } from './news.js';
 import { isWeekOf } from './periods.js';
 import { isEnding, isInReach, lastDayInReach, nextWeekReachedAt, reachedAt } from './reach.js';
 import { isAway } from './views.js';
@@ -40,16 +41,18 @@ const releaseTimes = (state, userId) =>
     .filter((booking) => reservesClass(booking, state.now))
     .map((booking) => (booking.status === 'waitlisted' ? booking.start : classEnd(booking)));
 
-const afterWeeks = (state, weekly, upcoming, weeks) => {
+const afterWeeks = (state, weekly, { upcoming, weeks, reachedThrough }) => {
   const refusals = weeks.flatMap(({ session: { id: sessionId, start }, refusal }) =>
     refusal ? { sessionId, start, code: refusal.code, message: refusal.message } : [],
   );
-  const next = upcoming.find((session) => !isInReach(session, state));
+  const next = upcoming[weeks.length];
   const last = isEnding(weekly, state) ? upcoming[upcoming.length - 1] : undefined;
+  const lapsesOn = lapseDayOf(state, weekly);
   const dueTimes = [
-    nextWeekReachedAt(weekly, state),
+    nextWeekReachedAt(weekly, reachedThrough, state.box),
     ...(next ? [reachedAt(classDate(state, next), state.box)] : []),
     ...(last ? [last.start] : []),
+    ...(lapsesOn ? [startOfDay(lapsesOn, state.box.timeZone)] : []),
     ...(refusals.length > 0 ? releaseTimes(state, weekly.userId) : []),
   ];
   // Only a new booking shows that a reason has gone. A refused class also leaves the reach by starting.
@@ -57,8 +60,9 @@ const afterWeeks = (state, weekly, upcoming, weeks) => {
   return {
     ...weekly,
     dueAt: new Date(Math.min(...dueTimes.map(epochMs))).toISOString(),
-    reachedThrough: lastDayInReach(state),
+    reachedThrough,
     endsOn: last ? classDate(state, last) : null,
+    lapsesOn,
     refusals,
     told: [...new Set([...lasting, ...newsOf(state, weekly, weeks)])],
   };
@@ -80,22 +84,30 @@ export const bookWeeks = (state, weeklies, loaded) => {
   const away = groupBy(loaded.away, ({ userId }) => userId);
   const facts = { ...loaded, history: groupBy(loaded.history, seatKey), away };
   const upcoming = new Map(weeklies.map((weekly) => [weekly, loaded.classes.filter((each) => isWeekOf(weekly, each))]));
+  const inReach = new Set(loaded.classes.filter((session) => isInReach(session, state)));
   // Soonest class first, so that a pass pays for this Friday before next Monday.
   const weeks = weeklies
     .flatMap((weekly) => upcoming.get(weekly).map((session) => ({ weekly, session })))
-    .filter(({ session }) => isInReach(session, state))
+    .filter(({ session }) => inReach.has(session))
     .sort((a, b) => epochMs(a.session.start) - epochMs(b.session.start))
     .map((week) => ({ ...week, ...bookWeek(state, week, facts) }));
 
   const weeksOf = groupBy(weeks, ({ weekly }) => weekly);
+  const reachedThrough = lastDayInReach(state);
   const [kept, ended, changed] = [[], [], new Set()];
   for (const weekly of weeklies) {
-    const isOver = upcoming.get(weekly).length === 0 && isEnding(weekly, state);
-    const after = afterWeeks(state, weekly, upcoming.get(weekly), weeksOf.get(weekly) ?? []);
+    const after = afterWeeks(state, weekly, {
+      upcoming: upcoming.get(weekly),
+      weeks: weeksOf.get(weekly) ?? [],
+      reachedThrough,
+    });
+    const isOver = hasLapsed(after, state) || (upcoming.get(weekly).length === 0 && isEnding(weekly, state));
     (isOver ? ended : kept).push(after);
     if (isOver || shownOf(after) !== shownOf(weekly)) changed.add(weekly.userId);
   }
-  return { kept, ended, changedUserIds: [...changed], notices: tellOfWeeks(state, weeklies, weeks, loaded.told) };
+  const lapsed = ended.filter((weekly) => hasLapsed(weekly, state));
+  const notices = [...tellOfWeeks(state, weeklies, weeks, loaded.told), ...noticesAbout('weekly_lapsed', lapsed)];
+  return { kept, ended, changedUserIds: [...changed], notices };
 };
 
 /** For Stop and for days away. Unlike a class that is given up, these are booked again if the member takes that back. */

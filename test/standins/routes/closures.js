@@ -17,8 +17,10 @@ import { closureInput } from '@kettlehour/rules/inputs/closures';
 import { compareText } from '@kettlehour/rules/lists';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { addDays, dateIn } from '@kettlehour/rules/time';
+import { weeklyStakesIn } from '@kettlehour/rules/weekly/news';
 import { admin, member, personOf } from '../access.js';
 import { runChange, stateOf } from '../bookingSteps.js';
+import { weeklyWhere } from '../weeklyUpkeep.js';
 
 export const closuresOf = ({ world, box }, { from = '', to } = {}) =>
   world.closures
@@ -40,7 +42,9 @@ const planClosing = (call) => {
   const scoredIds = world.results.map(({ sessionId }) => sessionId);
   const { closing, staying } = sortForClosing(open, scoredIds, now);
   const step = (state) => closeClasses(state, { sessionIds: closing.map(({ id }) => id) });
-  const stakes = stakesIn({ classes: closing, bookings: decide(stateOf(call), step).changes, actorId: user.id });
+  const booked = stakesIn({ classes: closing, bookings: decide(stateOf(call), step).changes, actorId: user.id });
+  const weeklies = weeklyWhere(world, (each) => each.boxId === box.id && !each.stoppedBy && !byId(booked, each.userId));
+  const stakes = [...booked, ...weeklyStakesIn(weeklies, body)];
   const people = stakes.map(({ id }) => personOf(world, id));
   const impact = closureImpact({ closing, staying, stakes }, people);
   return { closing, step, impact: { ...impact, token: hash('sha256', JSON.stringify(impact)) } };

@@ -8,6 +8,7 @@ import { bookWeeks, releaseWeeks } from '@kettlehour/rules/weekly/weeks';
 import { member } from '../access.js';
 import { runChange } from '../bookingSteps.js';
 import { bookingsWithSlots, byStart, saveWeekly, weeklyOf, weeklyWhere } from '../weeklyUpkeep.js';
+import { closuresOf } from './closures.js';
 
 const recurringClasses = ({ world, box, now }) =>
   world.classes.filter(({ boxId, seriesId, start }) => boxId === box.id && seriesId && start > now).sort(byStart);
@@ -18,7 +19,13 @@ export const bookWeeklyClasses = (world) => {
     const weeklies = weeklyWhere(world, ({ boxId, stoppedBy }) => boxId === box.id && !stoppedBy);
     if (weeklies.length === 0) continue;
     const call = { world, box, user: { id: null }, now: world.now() };
-    const loaded = { classes: recurringClasses(call), history: world.bookings, away: world.awayRanges, told: weeklies };
+    const loaded = {
+      classes: recurringClasses(call),
+      history: world.bookings,
+      away: world.awayRanges,
+      told: weeklies,
+      closures: closuresOf(call),
+    };
     const { answer } = runChange(call, (state) => bookWeeks(state, weeklies, loaded));
     saveWeekly(world, answer.kept, answer.ended);
     for (const user of answer.changedUserIds) world.changed({ user }, SUBJECTS.weekly);

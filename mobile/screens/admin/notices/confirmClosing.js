@@ -20,7 +20,11 @@ const Affected = ({ people }) => (
             {person.name}
           </Text>
           <Text variant="meta" tone="inkSoft">
-            {joinWithDots(sayIfAny('bookings', person.bookings), sayIfAny('coached', person.coached))}
+            {joinWithDots(
+              sayIfAny('bookings', person.bookings),
+              sayIfAny('coached', person.coached),
+              person.weekly && say('weekly'),
+            )}
           </Text>
         </Column>
       </Row>

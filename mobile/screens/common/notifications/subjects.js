@@ -30,6 +30,7 @@ const SUBJECTS = {
   weekly_booked: { icon: 'repeat', tone: 'positive', opens: theClass },
   weekly_ending: { icon: 'repeat-off', tone: 'waiting', opens: calendar },
   weekly_stopped: { icon: 'repeat-off', tone: 'danger', opens: calendar },
+  weekly_lapsed: { icon: 'repeat-off', tone: 'waiting', opens: calendar },
   weekly_resumed: { icon: 'repeat', tone: 'positive', opens: calendar },
   coaching_assigned: { icon: 'whistle-outline', tone: 'highlight', opens: myClasses },
   coaching_unassigned: { icon: 'whistle-outline', tone: 'inkSoft', opens: myClasses },
