@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
+import { createContext, useContext, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../src/theme';
 import Spinner from '../basics/Spinner';
@@ -7,36 +7,42 @@ import usePullToRefresh from './usePullToRefresh';
 
 const Gap = () => <View style={useStyles().gap} />;
 
-// FlashList throws when a row's size arrives after the list has shrunk past that row.
-const Cell = ({ index: _index, onLayout, ...view }) => {
-  const report = useRef(null);
-  useLayoutEffect(() => {
-    report.current = onLayout;
-    return () => void (report.current = null);
-  }, [onLayout]);
-  return <View onLayout={(event) => report.current?.(event)} {...view} />;
+const ListContext = createContext(null);
+
+// FlashList throws when a row's size arrives after it has rendered a shorter list, even one that is not yet shown.
+const Cell = ({ index, onLayout, ...view }) => {
+  const list = useContext(ListContext);
+  const handleLayout = (event) => {
+    if (list.current?.getLayout(index)) onLayout(event);
+  };
+  return <View onLayout={handleLayout} {...view} />;
 };
 
 const idOf = (item) => item.id;
 
 /** A FlashList with the page's spacing. `pages` is the infinite query to go on with; `joined` rows have no gaps. */
-const LongList = ({ header, empty, pages, joined, onRefresh, ...rest }) => {
+const LongList = ({ ref, header, empty, pages, joined, onRefresh, ...rest }) => {
   const styles = useStyles();
+  const list = useRef(null);
+  useImperativeHandle(ref, () => list.current);
   return (
-    <FlashList
-      keyExtractor={idOf}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      refreshControl={usePullToRefresh(onRefresh)}
-      CellRendererComponent={Cell}
-      ItemSeparatorComponent={joined ? undefined : Gap}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={empty}
-      ListFooterComponent={pages?.isFetchingNextPage ? <Spinner style={styles.content} /> : null}
-      onEndReached={() => pages?.hasNextPage && pages.fetchNextPage({ cancelRefetch: false })}
-      {...rest}
-    />
+    <ListContext value={list}>
+      <FlashList
+        ref={list}
+        keyExtractor={idOf}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        refreshControl={usePullToRefresh(onRefresh)}
+        CellRendererComponent={Cell}
+        ItemSeparatorComponent={joined ? undefined : Gap}
+        ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+        ListEmptyComponent={empty}
+        ListFooterComponent={pages?.isFetchingNextPage ? <Spinner style={styles.content} /> : null}
+        onEndReached={() => pages?.hasNextPage && pages.fetchNextPage({ cancelRefetch: false })}
+        {...rest}
+      />
+    </ListContext>
   );
 };
 
