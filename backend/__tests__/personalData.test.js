@@ -33,6 +33,7 @@ const LEFT_OUT = {
   sign_in_codes: 'secrets',
   calendar_links: 'secrets',
   idempotency_keys: 'short-lived copies of replies',
+  invitation_counts: "one day's count for a limit",
   scoring_prs: 'derived from logbook_entries',
   logbook_removals: 'ids of what is no longer there',
   class_series: "the box's timetable",

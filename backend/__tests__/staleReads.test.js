@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { accept, addGuest, changeDetails, inviteAccount, merge } from '../../test/support/addedPeople.js';
 import { takeDown, tellBox, tellClass } from '../../test/support/announcements.js';
 import { at, book, createClass, createSeries, createWorkout, MONDAY } from '../../test/support/classes.js';
 import { closeDays, reopen } from '../../test/support/closures.js';
@@ -140,6 +141,13 @@ test("every read that one morning's changes alter is told to the phone that show
   await follow(() => admin.post(`/memberships/${staffRate.id}/pauses/${pauses[0].id}/end`));
   await follow(() => writeNote(gym, coach, ann, 'Left knee'));
   await follow(() => coach.patch('/me', { name: 'Colin' }));
+
+  const guest = await follow(() => addGuest(gym, next));
+  await follow(() => changeDetails(gym, guest, { name: 'Annie' }));
+  await follow(() => merge(gym, guest, ann));
+  const invitation = await inviteAccount(gym, ann);
+  await grantPlan(gym, invitation.person);
+  await follow(() => accept(ann, invitation));
 
   const movement = await addMovement(ann);
   const push = { movementId: movement.id, kind: 'max_weight' };

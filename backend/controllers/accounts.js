@@ -1,5 +1,6 @@
 import { Refusal, ruleRefusal } from '@kettlehour/rules/refusal';
 import { listMyBoxes } from '../database/queries/boxes.js';
+import { listMyInvitations } from '../database/queries/invitations.js';
 import { findCredentials, findUser, insertUser, lockUserWithPassword } from '../database/queries/users.js';
 import { hashSecret, matchesSecret } from '../secrets.js';
 import { openLogin } from '../services/logins.js';
@@ -43,6 +44,6 @@ export const signIn = async ({ tx, credentials }) => {
 };
 
 export const showMe = async ({ db, user: { id } }) => {
-  const [user, boxes] = await Promise.all([findUser(db, id), listMyBoxes(db, id)]);
-  return { user, boxes };
+  const [user, boxes, invitations] = await Promise.all([findUser(db, id), listMyBoxes(db, id), listMyInvitations(db, id)]);
+  return { user, boxes, ...(invitations.length > 0 && { invitations }) };
 };

@@ -2,6 +2,8 @@ import { cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
 import { setAthleteStatus, setStatus, walkIn } from '@kettlehour/rules/booking/staff';
 import { notFound } from '@kettlehour/rules/refusal';
 import { findBooking, findLiveBooking } from '../database/queries/bookings.js';
+import { findUser } from '../database/queries/users.js';
+import { addPeople } from '../services/addedPeople.js';
 import { runChange, scopeOfBooking } from '../services/bookingChanges.js';
 import { bookMembers } from '../services/bookings.js';
 import { runBehindWeekly } from '../services/weeklyBookings.js';
@@ -18,7 +20,12 @@ const onAthlete =
     return runChange(tx, { ...scope, claimsTime: true }, (state) => step(state, { ...body, ...seat }));
   };
 
-export const addWalkIn = onAthlete(walkIn);
+/** A guest's id is made on the phone, so that what a coach does next can wait offline behind this call. */
+export const addWalkIn = async (call) => {
+  const { userId: id, guestName: name } = call.body;
+  if (name && !(await findUser(call.tx, id))) await addPeople(call.tx, call.box.id, [{ id, name, guest: true }]);
+  return onAthlete(walkIn)(call);
+};
 
 export const setRosterStatus = onAthlete(setAthleteStatus);
 

@@ -1,21 +1,20 @@
 import { currentSince, membershipsByPerson, membershipSummary } from '@kettlehour/rules/boxPeople';
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { notFound } from '@kettlehour/rules/refusal';
+import { ruleRefusal } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
 import { listAdminIds } from '../database/queries/boxMembers.js';
 import {
-  findPerson,
-  findRole,
   listCurrentMemberships,
   listCurrentPeople,
   listLapsedPeople,
   updateRole,
 } from '../database/queries/boxPeople.js';
 import { deleteRequestNotices } from '../database/queries/memberships.js';
+import { deleteUser } from '../database/queries/profiles.js';
 import { deleteRemoval, insertRemoval, listRemovedPeople } from '../database/queries/removedMembers.js';
 import { pageOf } from '../paging.js';
-import { checkNotLastAdmin, handOver, removeFromBox } from '../services/boxMembers.js';
+import { checkNotLastAdmin, handOver, readPerson, removeFromBox, requirePerson } from '../services/boxMembers.js';
 import { reassignClasses } from '../services/classChanges.js';
 import { issueJoinCode } from '../services/joinCodes.js';
 import { sendNotice } from '../services/notices.js';
@@ -46,24 +45,11 @@ export const showLapsedPeople = async ({ db, box, query, now }) => {
   return pageOf(rows, PAGE_SIZE, ({ joinedAt, id }) => [joinedAt, id]);
 };
 
-export const showPerson = async ({ db, box, params: { userId }, now }) => {
-  const today = dateIn(now, box.timeZone);
-  const [person, memberships] = await Promise.all([
-    findPerson(db, box.id, userId),
-    listCurrentMemberships(db, box.id, today, userId),
-  ]);
-  if (!person) throw notFound('member');
-  return { ...person, ...membershipSummary(memberships, today) };
-};
-
-const roleOf = async (tx, box, userId) => {
-  const role = await findRole(tx, box.id, userId);
-  if (!role) throw notFound('member');
-  return role;
-};
+export const showPerson = ({ db, box, params, now }) => readPerson(db, box, params.userId, now);
 
 export const changeRole = async ({ tx, box, params: { userId }, body: { role, successorId } }) => {
-  const previous = await roleOf(tx, box, userId);
+  const { role: previous, name, hasAccount } = await requirePerson(tx, box.id, userId);
+  if (isStaff(role) && !hasAccount) throw ruleRefusal('no_account', `${name} needs an account first. Invite them`);
   if (previous === 'admin' && role !== 'admin') {
     if (successorId) await handOver(tx, box, userId, successorId);
     await checkNotLastAdmin(tx, box, userId);
@@ -77,11 +63,12 @@ export const changeRole = async ({ tx, box, params: { userId }, body: { role, su
 };
 
 export const removePerson = async ({ tx, box, user, params: { userId }, body }) => {
-  await roleOf(tx, box, userId);
+  const { hasAccount } = await requirePerson(tx, box.id, userId);
   const bookings = await removeFromBox(tx, box, userId);
   if (body.replaceJoinCode) await issueJoinCode(tx, box.id);
+  if (!hasAccount) await deleteUser(tx, userId);
   // An admin who removes themselves has only left.
-  if (userId === user.id) return;
+  if (!hasAccount || userId === user.id) return;
   await insertRemoval(tx, { boxId: box.id, userId, removedAt: tx.now });
   const data = { boxName: box.name, bookings };
   await sendNotice(tx, { userIds: [userId], boxId: null, kind: 'removed_from_box', data });

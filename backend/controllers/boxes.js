@@ -9,10 +9,10 @@ import {
   updateOptIns,
 } from '../database/queries/boxes.js';
 import { listMemberIds } from '../database/queries/boxMembers.js';
-import { isRemoved } from '../database/queries/removedMembers.js';
 import { admin, member, requireAccess } from '../middleware/access.js';
 import { newJoinCode } from '../secrets.js';
 import { announceToStaff, announceWithdrawal } from '../services/announcements.js';
+import { admitToBox } from '../services/boxMembers.js';
 import { rezoneFutureClasses } from '../services/classChanges.js';
 import { issueJoinCode } from '../services/joinCodes.js';
 import { syncPodiumsOf } from '../services/podiums.js';
@@ -20,7 +20,6 @@ import { requireRoom } from '../services/quotas.js';
 import { retryAllWeekly } from '../services/weeklyUpkeep.js';
 
 const UNKNOWN_CODE = 'No box has that code. Check it with your coach';
-const REMOVED = 'You were removed from this box. Ask its admin to let you back';
 
 const requireWholePin = ({ lat = null, lng = null }) => {
   if ((lat === null) === (lng === null)) return;
@@ -74,17 +73,10 @@ export const checkJoinCode = ({ db, limits, network, user, body }) =>
     boxIds: [await requireBoxIdOf(db, body.code)],
   }));
 
-export const joinBox = async ({ tx, user, body, boxIds: [boxId], now }) => {
+export const joinBox = async ({ tx, user, body, boxIds: [boxId] }) => {
   // The box may have closed while this waited for its lock.
   await requireBoxIdOf(tx, body.code);
-  if (await isRemoved(tx, boxId, user.id)) throw new Refusal(403, 'removed_from_box', REMOVED, { code: REMOVED });
-  if (!(await findMyBox(tx, user.id, boxId))) {
-    await requireRoom(tx, 'boxes', { userId: user.id });
-    await requireRoom(tx, 'members', { boxId });
-    await insertMember(tx, { boxId, userId: user.id, joinedAt: now });
-    tx.changed({ user: user.id }, SUBJECTS.me);
-    tx.changed({ box: boxId }, SUBJECTS.people, SUBJECTS.admin);
-  }
+  await admitToBox(tx, boxId, user.id);
   return findMyBox(tx, user.id, boxId);
 };
 

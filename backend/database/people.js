@@ -8,3 +8,5 @@ export const person = (alias) => {
   return sql`CASE WHEN ${user}.id IS NOT NULL
     THEN json_build_object('id', ${user}.id, 'name', ${user}.name, 'photoUrl', ${photoUrl(alias)}) END`;
 };
+
+export const hasAccount = (userId) => sql`(SELECT email IS NOT NULL FROM users WHERE id = ${userId})`;

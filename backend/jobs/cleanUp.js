@@ -8,6 +8,7 @@ import {
   deleteRepliesBefore,
 } from '../database/queries/cleanUp.js';
 import { deleteExpiredEmailCodes, deleteFormerEmailsBefore } from '../database/queries/emails.js';
+import { deleteInvitationCountsBefore } from '../database/queries/invitations.js';
 import { deleteUnprovedMailBefore } from '../database/queries/mail.js';
 
 const REPLY_KEPT_MS = 2 * DAY_MS;
@@ -22,6 +23,7 @@ export default {
       await deleteExpiredEmailCodes(db, now);
       await deleteFormerEmailsBefore(db, new Date(epochMs(now) - MAIL_RETRIED_MS));
       await deleteUnprovedMailBefore(db, new Date(epochMs(now) - DAY_MS));
+      await deleteInvitationCountsBefore(db, new Date(epochMs(now) - DAY_MS));
       await deleteRepliesBefore(db, new Date(epochMs(now) - REPLY_KEPT_MS));
       await deleteExpiredCounters(db, epochMs(now));
       await deletePastAwayRanges(db, now);

@@ -1,4 +1,5 @@
 import accounts from './accounts.js';
+import addedPeople from './addedPeople.js';
 import announcements from './announcements.js';
 import boards from './boards.js';
 import bookings from './bookings.js';
@@ -30,6 +31,7 @@ import workouts from './workouts.js';
 
 export const routes = {
   ...accounts,
+  ...addedPeople,
   ...announcements,
   ...boards,
   ...bookings,

@@ -1,14 +1,47 @@
+import { membershipSummary } from '@kettlehour/rules/boxPeople';
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { badInput, ruleRefusal } from '@kettlehour/rules/refusal';
+import { badInput, notFound, Refusal, ruleRefusal } from '@kettlehour/rules/refusal';
 import { dateIn } from '@kettlehour/rules/time';
+import { insertMember } from '../database/queries/boxes.js';
 import { deleteMember, listAdminIds, makeAdmin } from '../database/queries/boxMembers.js';
+import { findPerson, findRole, listCurrentMemberships } from '../database/queries/boxPeople.js';
 import { endAllMemberships } from '../database/queries/memberships.js';
 import { deleteBoxNotifications } from '../database/queries/notifications.js';
+import { isRemoved } from '../database/queries/removedMembers.js';
 import { announcePerson, announceWithdrawal } from './announcements.js';
 import { withdrawBookings } from './bookings.js';
 import { reassignClasses } from './classChanges.js';
 import { sendNotice } from './notices.js';
 import { syncPodiumsOf } from './podiums.js';
+import { requireRoom } from './quotas.js';
+
+const REMOVED = 'You were removed from this box. Ask its admin to let you back';
+
+export const requirePerson = async (db, boxId, userId) => {
+  const person = await findPerson(db, boxId, userId);
+  if (!person) throw notFound('member');
+  return person;
+};
+
+export const readPerson = async (db, box, userId, now) => {
+  const today = dateIn(now, box.timeZone);
+  const [person, memberships] = await Promise.all([
+    requirePerson(db, box.id, userId),
+    listCurrentMemberships(db, box.id, today, userId),
+  ]);
+  return { ...person, ...membershipSummary(memberships, today) };
+};
+
+/** Does nothing for someone who belongs already. */
+export const admitToBox = async (tx, boxId, userId) => {
+  if (await isRemoved(tx, boxId, userId)) throw new Refusal(403, 'removed_from_box', REMOVED, { code: REMOVED });
+  if (await findRole(tx, boxId, userId)) return;
+  await requireRoom(tx, 'boxes', { userId });
+  await requireRoom(tx, 'members', { boxId });
+  await insertMember(tx, { boxId, userId, joinedAt: tx.now });
+  tx.changed({ user: userId }, SUBJECTS.me);
+  tx.changed({ box: boxId }, SUBJECTS.people, SUBJECTS.admin);
+};
 
 /** Refuses when `userId` is the box's only admin. The caller holds the box's lock. */
 export const checkNotLastAdmin = async (tx, box, userId) => {

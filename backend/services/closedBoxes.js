@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { chunksOf } from '@kettlehour/rules/lists';
 import { listMemberIds } from '../database/queries/boxMembers.js';
-import { clearClasses, clearRows, deleteBox, findClosedBox, markClosed } from '../database/queries/closedBoxes.js';
+import { clearAddedPeople, clearClasses, clearRows, deleteBox, findClosedBox, markClosed } from '../database/queries/closedBoxes.js';
 import { sendNotice } from './notices.js';
 
 const PEOPLE_PER_STEP = 100;
@@ -27,6 +27,7 @@ const clearSome = async (tx, box) => {
   for (const table of LARGE_TABLES) {
     if ((await clearRows(tx, table, box, ROWS_PER_STEP)) === ROWS_PER_STEP) return false;
   }
+  if ((await clearAddedPeople(tx, box, PEOPLE_PER_STEP)) === PEOPLE_PER_STEP) return false;
   await deleteBox(tx, box.id);
   return true;
 };

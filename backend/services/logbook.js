@@ -75,7 +75,7 @@ const followResults = async (tx, results) => {
   for (const [userId, own] of groupBy(results, (result) => result.userId)) {
     await changeLogbook(tx, userId, async (movements) => {
       const changes = own.map((result) => {
-        const origin = { userId, originId: result.id, loggedAt: result.createdAt };
+        const origin = { userId, originId: result.id, loggedAt: result.loggedAt };
         return follow(tx, origin, result.attended && classEntry(result, movements));
       });
       return (await Promise.all(changes)).flat();

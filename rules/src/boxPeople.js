@@ -1,7 +1,8 @@
+import { memberSinceOf } from './addedPeople.js';
 import { compareText, groupBy } from './lists.js';
 import { byPayingOrder, isLive, isValidOn, pauseOn } from './memberships.js';
 import { isUnusedDropIn, phaseOf } from './renewals.js';
-import { addDays, dateIn, daysBetween } from './time.js';
+import { addDays, daysBetween } from './time.js';
 
 export const LAPSE_DAYS = 90;
 
@@ -10,8 +11,10 @@ export const currentSince = (today) => addDays(today, -LAPSE_DAYS);
 
 export const NEWCOMER_DAYS = 14;
 
-export const isNewcomer = ({ joinedAt }, today, timeZone) =>
-  daysBetween(dateIn(joinedAt, timeZone), today) < NEWCOMER_DAYS;
+export const isNewcomer = (person, today, timeZone) => {
+  const since = memberSinceOf(person, timeZone);
+  return since !== null && daysBetween(since, today) < NEWCOMER_DAYS;
+};
 
 export const byLatestJoined = (a, b) => compareText(b.joinedAt, a.joinedAt);
 

@@ -18,3 +18,24 @@ ALTER TABLE box_members
   -- They trained here before the box kept its records in the app.
   ADD is_veteran boolean NOT NULL DEFAULT false,
   ADD is_guest boolean NOT NULL DEFAULT false;
+
+-- An invitation is to contact_email. That it was declined is kept from the box, since it takes an account to decline.
+ALTER TABLE box_members ADD invitation_id uuid, ADD invited_at timestamptz, ADD declined_at timestamptz;
+CREATE UNIQUE INDEX invitations_by_id ON box_members (invitation_id) WHERE invitation_id IS NOT NULL;
+CREATE INDEX invitations_by_address ON box_members (contact_email) WHERE invitation_id IS NOT NULL;
+
+-- The last day's invitations. They count against the box and the sender, whatever has become of the other.
+CREATE TABLE invitation_counts (
+  box_id uuid REFERENCES boxes ON DELETE SET NULL,
+  sender_id uuid REFERENCES users ON DELETE SET NULL,
+  count integer NOT NULL,
+  sent_at timestamptz NOT NULL
+);
+CREATE INDEX ON invitation_counts (box_id);
+CREATE INDEX ON invitation_counts (sender_id);
+
+-- Came with a merge or a take-over, and so earns no points and no place on a public board.
+ALTER TABLE bookings ADD is_carried boolean NOT NULL DEFAULT false;
+ALTER TABLE results ADD is_carried boolean NOT NULL DEFAULT false;
+DROP INDEX bookings_attended;
+CREATE INDEX bookings_attended ON bookings (box_id, starts_at) INCLUDE (user_id, is_carried) WHERE status = 'checked_in';

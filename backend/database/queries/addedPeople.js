@@ -1,4 +1,5 @@
 import { searchable } from '@kettlehour/rules/search';
+import { assigned } from '../sql.js';
 
 const withKeys = (person) => ({
   ...person,
@@ -16,3 +17,23 @@ export const insertPeople = (db, boxId, people, now) => db.run`
     SELECT id, name, "nameKey", "emailKey", ${boxId}, ${now} FROM added)
   INSERT INTO box_members (box_id, user_id, joined_at, contact_email, contact_phone, member_since, is_veteran, is_guest)
   SELECT ${boxId}, id, ${now}, email, phone, "memberSince", veteran IS TRUE, guest IS TRUE FROM added`;
+
+/** What the box knows of one of its people. */
+export const findDetails = (db, boxId, userId) => db.one`
+  SELECT u.id, u.name, u.email IS NOT NULL AS has_account, m.joined_at, m.contact_name, m.contact_email,
+    m.contact_phone AS phone, m.member_since, m.is_veteran AS veteran, m.is_guest AS guest
+  FROM box_members m JOIN users u ON u.id = m.user_id WHERE m.box_id = ${boxId} AND m.user_id = ${userId}`;
+
+/** An account's own name is not the box's to change. */
+export const updateDetails = (db, boxId, userId, { name, email, phone, veteran, guest, ...others }) => {
+  const emailKey = email === undefined ? undefined : searchable(email ?? '');
+  const known = { ...others, contactEmail: email, contactPhone: phone, isVeteran: veteran, isGuest: guest };
+  return db.run`
+    WITH renamed AS (
+      UPDATE users SET ${assigned({ ownerBoxId: boxId, name, nameKey: name && searchable(name), emailKey })}
+      WHERE id = ${userId} AND owner_box_id = ${boxId})
+    UPDATE box_members SET ${assigned({ boxId, ...known })} WHERE box_id = ${boxId} AND user_id = ${userId}`;
+};
+
+export const deleteAddedPerson = (db, boxId, userId) =>
+  db.run`DELETE FROM users WHERE id = ${userId} AND owner_box_id = ${boxId}`;

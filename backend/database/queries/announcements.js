@@ -1,6 +1,6 @@
 import { LISTED_DAYS, MAX_SHOWN_DAYS } from '@kettlehour/rules/announcements';
 import { addDays } from '@kettlehour/rules/time';
-import { person } from '../people.js';
+import { hasAccount, person } from '../people.js';
 import { inserted, sql } from '../sql.js';
 import { currentIds } from './boxPeople.js';
 import { wants } from './notificationPrefs.js';
@@ -42,7 +42,8 @@ export const listAudience = (db, { box, since, sessionId, senderId }) => {
   const booked = sql`ARRAY(SELECT user_id FROM bookings WHERE session_id = ${sessionId} AND status <> 'cancelled')`;
   return db.all`
     SELECT m.user_id AS id, ${wants(sql`m.user_id`, 'announcements')} AS listens
-    ${amongMembers(box.id, sessionId ? booked : currentIds(box, since))} AND m.user_id <> ${senderId}`;
+    ${amongMembers(box.id, sessionId ? booked : currentIds(box, since))} AND m.user_id <> ${senderId}
+      AND ${hasAccount(sql`m.user_id`)}`;
 };
 
 export const listStillMembers = (db, boxId, userIds) => db.all`SELECT m.user_id AS id ${amongMembers(boxId, userIds)}`;

@@ -10,7 +10,7 @@ import { isLiveSql } from './memberships.js';
 const personFields = (withEmail) => sql`
   u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, iso(m.joined_at) AS joined_at, m.member_since,
   u.email IS NOT NULL AS has_account, m.is_guest AS guest, m.is_veteran AS veteran
-  ${withEmail ? sql`, coalesce(u.email, m.contact_email) AS email, m.contact_phone AS phone` : sql``}`;
+  ${withEmail ? sql`, coalesce(u.email, m.contact_email) AS email, m.contact_phone AS phone, m.invited_at` : sql``}`;
 
 export const staffIdsOf = (boxId) => sql`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role <> 'member'`;
 

@@ -36,4 +36,7 @@ export const clearRows = (tx, table, box, most) => tx.run`
   DELETE FROM ${identifier(table)}
   WHERE ctid = ANY(ARRAY(SELECT ctid FROM ${identifier(table)} WHERE box_id = ${box.id} LIMIT ${most}))`;
 
+export const clearAddedPeople = (tx, box, most) => tx.run`
+  DELETE FROM users WHERE id = ANY(ARRAY(SELECT id FROM users WHERE owner_box_id = ${box.id} LIMIT ${most}))`;
+
 export const deleteBox = (db, id) => db.run`DELETE FROM boxes WHERE id = ${id}`;

@@ -1,4 +1,4 @@
-import { person } from '../people.js';
+import { hasAccount, person } from '../people.js';
 import { sql } from '../sql.js';
 import { IS_MAIN_RESULT, SCORE } from './results.js';
 
@@ -22,7 +22,8 @@ const PAYLOAD = sql`CASE f.kind
   WHEN 'checkin' THEN (
     SELECT json_build_object(${CLASS_FIELDS}, 'coach', ${personWith(sql`c.coach_id`)},
       'count', (SELECT count(*) ${ATTENDING}),
-      'faces', ARRAY(SELECT ${personWith(sql`b.user_id`)} ${ATTENDING} ORDER BY b.arrival LIMIT 3))
+      'faces', ARRAY(SELECT ${personWith(sql`b.user_id`)} ${ATTENDING}
+        AND ${hasAccount(sql`b.user_id`)} IS NOT false ORDER BY b.arrival LIMIT 3))
     FROM classes c WHERE c.id = f.session_id)
   WHEN 'pr' THEN (
     SELECT json_build_object('kind', p.kind, 'date', p.date, 'value', p.value, 'unit', p.unit, 'margin', p.margin,

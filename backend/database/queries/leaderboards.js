@@ -10,7 +10,9 @@ export const onBoard = (which) => sql`
   WHERE ${which} AND 'checked_in' =
     (SELECT status FROM bookings WHERE session_id = r.session_id AND user_id = r.user_id AND status <> 'cancelled')`;
 
-const ENTRY = sql`r.session_id, r.workout_id, r.user_id, ${SCORE_COLUMNS}, m.leaderboard_opt_in AS is_public,
+export const IS_PUBLIC = sql`m.leaderboard_opt_in AND NOT r.is_carried`;
+
+const ENTRY = sql`r.session_id, r.workout_id, r.user_id, ${SCORE_COLUMNS}, ${IS_PUBLIC} AS is_public,
   m.division, (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete`;
 
 const boardEntries = (which, workoutId) => sql`

@@ -6,7 +6,8 @@ import { NOTED_SCORE } from './results.js';
  * Those of people who have left the box are left out, so their entries stay as they are.
  */
 export const listResultsToLog = (db, { sessionIds, workoutId, userIds }) => db.all`
-  SELECT r.id, r.user_id, r.box_id, r.session_id, iso(r.created_at) AS created_at, ${NOTED_SCORE} AS score, b.time_zone,
+  SELECT r.id, r.user_id, r.box_id, r.session_id, ${NOTED_SCORE} AS score, b.time_zone,
+    CASE WHEN NOT r.is_carried THEN iso(r.created_at) END AS logged_at,
     (SELECT iso(starts_at) FROM classes WHERE id = r.session_id) AS start,
     (SELECT json_build_object('id', id, 'title', title, 'scoreType', score_type, 'movementId', movement_id,
       'repsPerRound', reps_per_round) FROM workouts WHERE id = r.workout_id) AS workout,

@@ -9,6 +9,7 @@ const tallies = ({ boxId, viewerId, month, from, before }) => sql`
     FROM (
       SELECT user_id, count(*) AS check_ins FROM bookings
       WHERE box_id = ${boxId} AND status = 'checked_in' AND starts_at >= ${from} AND starts_at < ${before}
+        AND NOT is_carried
       GROUP BY user_id
     ) attended FULL JOIN (
       SELECT user_id, count(*) FILTER (WHERE kind = 'podium') AS podiums, count(*) FILTER (WHERE kind = 'pr') AS prs

@@ -1,6 +1,6 @@
 import { person } from '../people.js';
 import { jsonList, sql } from '../sql.js';
-import { onBoard } from './leaderboards.js';
+import { IS_PUBLIC, onBoard } from './leaderboards.js';
 import { SCORE, SCORE_COLUMNS } from './results.js';
 
 /** The `workouts` with results in these classes, the `catalogue` if there are any, and whether they have bests. */
@@ -16,7 +16,7 @@ export const findRecordSubjects = (db, sessionIds) => db.one`
 
 export const listContenders = (db, sessionIds, workoutIds) => db.all`
   SELECT r.id, r.arrival, r.session_id, r.workout_id, r.user_id, ${SCORE_COLUMNS}, m.division,
-    m.leaderboard_opt_in AS is_public
+    ${IS_PUBLIC} AS is_public
   FROM ${onBoard(sql`r.session_id = ANY(${sessionIds})`)} AND (r.workout_id = ANY(${workoutIds})) IS TRUE
   ORDER BY r.arrival`;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { flag, id, oneOf, optional } from './fields.js';
+import { personInput } from './people.js';
 
 const STAFF_STATUSES = ['booked', 'checked_in', 'absent', 'cancelled'];
 
@@ -16,6 +17,7 @@ export const statusInput = z.object({
 
 export const walkInInput = z.object({
   userId: id('an athlete'),
+  guestName: personInput.shape.name.optional(),
   status: oneOf(['booked', 'checked_in'], 'a status').default('checked_in'),
   addSpot: flag().default(false),
   owing: flag().default(false),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { date, email, line, optional, phone } from './fields.js';
+import { impactToken } from './classes.js';
+import { date, email, id, line, optional, phone } from './fields.js';
 
 /** Someone without an account. */
 export const personInput = z.object({
@@ -8,3 +9,5 @@ export const personInput = z.object({
   phone: optional(phone()),
   memberSince: optional(date()),
 });
+
+export const mergeInput = z.object({ intoId: id('a member'), impactToken });

@@ -39,6 +39,7 @@ export const NOTICE_KINDS = {
   unused_drop_in: { toggle: 'renewal' },
   renewal: { toggle: 'renewal', mail: 'always' },
   trial_ending: { toggle: 'renewal', mail: 'always' },
+  records_merged: {},
   box_handed_over: {},
   removed_from_box: { mail: 'always', urgent: true },
   box_closed: { mail: 'always', urgent: true },

@@ -283,6 +283,10 @@ const WORDS = {
     body: describeRenewal,
     next: 'Request a plan under Memberships in the app, then pay at the front desk.',
   },
+  records_merged: {
+    title: () => 'Your earlier records are here',
+    body: () => 'The memberships, visits and results that your box kept for you are now part of your account.',
+  },
   box_handed_over: {
     title: () => "You're now an admin",
     body: ({ boxName }) => `${boxName} has been handed over to you.`,

@@ -52,6 +52,7 @@ const SUBJECTS = {
   trial_ending: { icon: 'clock-alert-outline', tone: 'waiting', opens: memberships },
   unused_drop_in: { icon: 'ticket-outline', tone: 'highlight', opens: memberships },
   renewal: { icon: 'autorenew', tone: 'waiting', opens: memberships },
+  records_merged: { icon: 'call-merge', tone: 'positive', opens: memberships },
   box_handed_over: { icon: 'shield-crown-outline', opens: forAdmin('AdminHome') },
   removed_from_box: { icon: 'account-remove-outline', tone: 'danger' },
   box_closed: { icon: 'door-closed-lock', tone: 'inkSoft' },
