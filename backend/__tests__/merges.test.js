@@ -107,7 +107,9 @@ test('a class that both attended keeps one booking, charge and result, as the pr
 
   const { visits, results, doubledResults, dropped, token } = await previewMerge(gym, annie, ann);
   assert.deepEqual([visits, results, doubledResults], [2, 2, 1]);
-  assert.deepEqual(dropped, [{ sessionId: both.id, type: 'WOD', start: both.start, reason: 'doubled', refunded: true }]);
+  assert.deepEqual(dropped, [
+    { sessionId: both.id, type: 'WOD', start: both.start, reason: 'doubled', refunded: true },
+  ]);
   await merge(gym, annie, ann, token);
 
   for (const session of [both, early]) assert.deepEqual(await lineUpOf(gym, session), ['Ann checked_in']);
@@ -125,7 +127,10 @@ test('what is carried over earns no card, point, place or record, also after a l
     ['01:00', '03:00'].map((time) => createScoredClass(gym, [], { start: at(time) })),
   );
   const annie = await addHolder();
-  for (const [session, time] of [[slow, 400], [fast, 350]]) {
+  for (const [session, time] of [
+    [slow, 400],
+    [fast, 350],
+  ]) {
     await walkIn(annie, session);
     await postTime(annie, session, time);
   }

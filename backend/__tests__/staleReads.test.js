@@ -142,7 +142,8 @@ test("every read that one morning's changes alter is told to the phone that show
   await follow(() => writeNote(gym, coach, ann, 'Left knee'));
   await follow(() => coach.patch('/me', { name: 'Colin' }));
 
-  const guest = await follow(() => addGuest(gym, next));
+  const dawn = await createClass(gym, { start: at('02:00') });
+  const guest = await follow(() => addGuest(gym, dawn));
   await follow(() => changeDetails(gym, guest, { name: 'Annie' }));
   await follow(() => merge(gym, guest, ann));
   const invitation = await inviteAccount(gym, ann);

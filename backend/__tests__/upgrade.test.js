@@ -5,6 +5,7 @@ import { after, test } from 'node:test';
 import { anyScoreInput } from '@kettlehour/rules/inputs/results';
 import { addDays } from '@kettlehour/rules/time';
 import { queryOnce } from '../../dev/postgres.js';
+import { addPerson, merge } from '../../test/support/addedPeople.js';
 import { at, readSchedule } from '../../test/support/classes.js';
 import { createClient } from '../../test/support/client.js';
 import { closeDays, reopen } from '../../test/support/closures.js';
@@ -198,4 +199,13 @@ test('a score that was kept with a timer session has its type', async () => {
   const stored = await server.db.all`SELECT result FROM timer_sessions WHERE result IS NOT NULL`;
   assert.ok(stored.length > 0);
   for (const { result } of stored) assert.deepEqual(result, anyScoreInput.parse({ ...result, scoreType: undefined }));
+});
+
+test('everyone has an account, and someone who is added can be merged into one', async () => {
+  const { email, answer } = RELEASED_ANSWERS.reads.find((read) => read.path.includes('/schedule'));
+  const gym = { admin: await signIn(email), box: { id: answer.items[0].boxId } };
+  const { items } = await gym.admin.get(`/boxes/${gym.box.id}/members`);
+  assert.ok(items.every(({ hasAccount, guest }) => hasAccount && !guest));
+  const added = await addPerson(gym, 'Nora', { phone: '555 0100' });
+  assert.equal((await merge(gym, added, items[0])).phone, '555 0100');
 });

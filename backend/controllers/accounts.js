@@ -44,6 +44,10 @@ export const signIn = async ({ tx, credentials }) => {
 };
 
 export const showMe = async ({ db, user: { id } }) => {
-  const [user, boxes, invitations] = await Promise.all([findUser(db, id), listMyBoxes(db, id), listMyInvitations(db, id)]);
+  const [user, boxes, invitations] = await Promise.all([
+    findUser(db, id),
+    listMyBoxes(db, id),
+    listMyInvitations(db, id),
+  ]);
   return { user, boxes, ...(invitations.length > 0 && { invitations }) };
 };

@@ -39,6 +39,11 @@ export const showMergeImpact = async ({ db, box, params, query, now }) =>
 export const mergePerson = async ({ tx, box, user, params, body: { intoId, impactToken }, now }) => {
   const pair = await requirePair(tx, box, params.userId, intoId);
   await mergePeople(tx, box, { ...pair, actorId: user.id, impactToken });
-  await sendNotice(tx, { userIds: intoId === user.id ? [] : [intoId], boxId: box.id, kind: 'records_merged', data: {} });
+  await sendNotice(tx, {
+    userIds: intoId === user.id ? [] : [intoId],
+    boxId: box.id,
+    kind: 'records_merged',
+    data: {},
+  });
   return readPerson(tx, box, intoId, now);
 };

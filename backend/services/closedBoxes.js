@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { chunksOf } from '@kettlehour/rules/lists';
 import { listMemberIds } from '../database/queries/boxMembers.js';
-import { clearAddedPeople, clearClasses, clearRows, deleteBox, findClosedBox, markClosed } from '../database/queries/closedBoxes.js';
+import {
+  clearAddedPeople,
+  clearClasses,
+  clearRows,
+  deleteBox,
+  findClosedBox,
+  markClosed,
+} from '../database/queries/closedBoxes.js';
 import { sendNotice } from './notices.js';
 
 const PEOPLE_PER_STEP = 100;

@@ -4,7 +4,7 @@ import { insertUser } from '../../backend/database/queries/users.js';
 import { BOXES } from './gym/boxes.js';
 import { ALEX, DANA, JON, MAYA, NOOR, SOFIA } from './gym/people.js';
 
-const PASSWORD = 'kettlebell-swing';
+export const PASSWORD = 'kettlebell-swing';
 
 const login = ({ name, email, role }, note) => ({ name, email, password: PASSWORD, role, note });
 

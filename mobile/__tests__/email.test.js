@@ -9,6 +9,7 @@ const openEmail = async () => {
   const requestChange = jest.fn(({ body }) => ({ email: body.email }));
   const confirm = ({ body: { email, code } }) => {
     if (code !== '123456') throw new Refusal(403, 'wrong_code', WRONG, { code: WRONG });
+    Object.assign(gym.world.userWith(gym.member.token), { email, emailProved: true });
     return { id: gym.member.id, name: gym.member.name, email, emailProved: true };
   };
   const answers = {

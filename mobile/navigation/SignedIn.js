@@ -28,9 +28,9 @@ const Person = () => {
   const place = usePlace();
   const me = useMemo(() => {
     if (!meQuery.data) return null;
-    const { user, boxes } = meQuery.data;
+    const { user, boxes, invitations = [] } = meQuery.data;
     const box = boxes.find(({ id }) => id === place.boxId) ?? boxes[0];
-    return { user, boxes, box, mode: box && isStaff(box.role) ? place.mode : 'member' };
+    return { user, boxes, invitations, box, mode: box && isStaff(box.role) ? place.mode : 'member' };
   }, [meQuery.data, place]);
 
   useServerConnection();

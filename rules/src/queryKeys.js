@@ -62,6 +62,8 @@ export const queryKeys = {
   person: (boxId, userId) => [SUBJECTS.people, boxId, 'person', userId],
   lapsedPeople: (boxId, search) => [SUBJECTS.people, boxId, 'lapsed', search],
   removedPeople: (boxId) => [SUBJECTS.people, boxId, 'removed'],
+  mergeImpact: (boxId, fromId, intoId) => [SUBJECTS.people, boxId, 'merge', fromId, intoId],
+  invitation: (id) => [SUBJECTS.people, 'invitation', id],
   handOvers: () => [SUBJECTS.people, 'handOvers'],
 
   roster: (sessionId) => [SUBJECTS.roster, sessionId],

@@ -98,7 +98,7 @@ export const createWorld = ({ now = () => new Date().toISOString(), routes: extr
     now,
     routes: { ...ROUTES, ...extraRoutes },
     newId: () => `00000000-0000-4000-8000-${String((lastId += 1)).padStart(12, '0')}`,
-    userWith: (token) => world.users.find((user) => user.token === token),
+    userWith: (token) => world.users.find((user) => token && user.token === token),
   };
 
   const replies = new Map();

@@ -11,7 +11,8 @@ export const listVisitors = (db, { box, from, before, recentFrom }) => db.all`
   GROUP BY user_id HAVING user_id IS NOT NULL`;
 
 export const findAthlete = (db, { box, userId, from, before, now }) => db.one`
-  SELECT ${person('u')} AS athlete, m.role, m.division, m.joined_at,
+  SELECT ${person('u')} AS athlete, m.role, m.division, m.joined_at, m.member_since,
+    m.is_guest AS guest, m.is_veteran AS veteran,
     (SELECT b.starts_at FROM bookings b
       WHERE b.user_id = m.user_id AND b.starts_at < ${before} AND b.box_id = m.box_id AND b.status = 'checked_in'
       ORDER BY b.starts_at DESC LIMIT 1) AS last_visit_at,

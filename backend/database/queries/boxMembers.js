@@ -28,7 +28,8 @@ export const listSoleAdminBoxes = async (db, userId) => {
 /** False for someone who does not belong to the box, or has no account. */
 export const makeAdmin = async (db, boxId, userId) =>
   (await db.run`
-    UPDATE box_members SET role = 'admin' WHERE box_id = ${boxId} AND user_id = ${userId} AND ${hasAccount(userId)}`) > 0;
+    UPDATE box_members SET role = 'admin' WHERE box_id = ${boxId} AND user_id = ${userId} AND ${hasAccount(userId)}`) >
+  0;
 
 export const deleteMember = (db, boxId, userId) => db.run`
   DELETE FROM box_members WHERE box_id = ${boxId} AND user_id = ${userId}`;

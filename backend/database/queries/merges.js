@@ -37,7 +37,8 @@ export const findHoldings = (db, { fromId, intoId }, { now, today }) => db.one`
  * column that refers to a person and is neither here nor left out for a reason.
  */
 export const CARRIED = {
-  'memberships.user_id': ({ fromId, intoId }) => sql`UPDATE memberships SET user_id = ${intoId} WHERE user_id = ${fromId}`,
+  'memberships.user_id': ({ fromId, intoId }) =>
+    sql`UPDATE memberships SET user_id = ${intoId} WHERE user_id = ${fromId}`,
   'bookings.user_id': ({ fromId, intoId, carriedIds }) => sql`
     UPDATE bookings SET user_id = ${intoId}, is_carried = status = 'checked_in', is_given_up = false
     WHERE user_id = ${fromId} OR id = ANY(${carriedIds})`,

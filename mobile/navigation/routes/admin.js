@@ -4,6 +4,7 @@ import EditClassScreen from '../../screens/admin/classes/EditClassScreen';
 import NewClassesScreen from '../../screens/admin/classes/NewClassesScreen';
 import AdminHomeScreen from '../../screens/admin/home/AdminHomeScreen';
 import NoticesScreen from '../../screens/admin/notices/NoticesScreen';
+import MergeScreen from '../../screens/admin/people/MergeScreen';
 import PeopleScreen from '../../screens/admin/people/PeopleScreen';
 import PersonScreen from '../../screens/admin/people/PersonScreen';
 import RemovedScreen from '../../screens/admin/people/RemovedScreen';
@@ -15,6 +16,7 @@ export const screens = {
   AdminEditClass: EditClassScreen,
   AdminPeople: PeopleScreen,
   AdminPerson: PersonScreen,
+  AdminMerge: MergeScreen,
   AdminRemoved: RemovedScreen,
   AdminNotices: NoticesScreen,
   AdminBox: BoxDetailsScreen,

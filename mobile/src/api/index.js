@@ -1,4 +1,5 @@
 import account from './account';
+import addedPeople from './addedPeople';
 import admin from './admin';
 import announcements from './announcements';
 import auth from './auth';
@@ -22,6 +23,7 @@ import weekly from './weekly';
 
 const RESOURCES = {
   account,
+  addedPeople,
   admin,
   announcements,
   auth,

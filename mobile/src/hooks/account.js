@@ -10,9 +10,12 @@ import { useSignOut } from './auth';
 import { useMe } from './me';
 import { useRead, useWrite } from './server';
 
-const useUserWrite = (write) => {
+const useUserWrite = (write, refreshes) => {
   const queryClient = useQueryClient();
-  return useWrite(write, { onDone: (user) => queryClient.setQueryData(queryKeys.me(), (me) => ({ ...me, user })) });
+  return useWrite(write, {
+    refreshes,
+    onDone: (user) => queryClient.setQueryData(queryKeys.me(), (me) => ({ ...me, user })),
+  });
 };
 
 /** Takes `name`, `weightUnit` or both. */
@@ -35,11 +38,13 @@ export const useRequestEmailCode = (onDone) =>
 
 export const useConfirmEmail = () => {
   const { email } = useMe().user;
-  return useUserWrite(async (api, body) => {
+  const confirmEmail = async (api, body) => {
     const user = await api.account.confirmEmail(body);
     toast.success(i18n.t(user.email === email ? 'account.email.confirmed' : 'account.email.changed'));
     return user;
-  });
+  };
+  // A proved address may have invitations.
+  return useUserWrite(confirmEmail, [SUBJECTS.me]);
 };
 
 export const useBoxInfo = () => {

@@ -31,7 +31,7 @@ export const useMeQuery = () => {
   return useRead(queryKeys.me(), read, { meta: { keep: true } });
 };
 
-/** `{user, boxes, box, mode}`. `box` is undefined until the person has joined one. */
+/** `{user, boxes, invitations, box, mode}`. `box` is undefined until the person has joined one. */
 export const useMe = () => useContext(MeContext);
 
 /** The box that a class belongs to, which need not be the chosen one. */
@@ -60,10 +60,10 @@ export const useChangeMyBoxes = () => {
 };
 
 /** A write that answers with a box of mine, whose schedule it then opens. */
-const useAddBox = (write) => {
+export const useAddBox = (write, refreshes = [SUBJECTS.me]) => {
   const changeMyBoxes = useChangeMyBoxes();
   return useWrite(write, {
-    refreshes: [SUBJECTS.me],
+    refreshes,
     onDone: (box) => {
       changeMyBoxes((boxes) => [...boxes.filter(({ id }) => id !== box.id), box]);
       openScreen('Schedule', undefined, { boxId: box.id, mode: 'member' });

@@ -44,7 +44,8 @@ export const queueStatus = (session, { id, athlete, status: from }, { status, ad
       kind: 'rosterStatus',
       words: i18n.t(`coach.statuses.${status}`),
       call: ({ coaching }) => {
-        if (!from) return coaching.addWalkIn(session.id, { userId: athlete.id, status, addSpot, owing });
+        const guestName = athlete.isNewGuest && athlete.name;
+        if (!from) return coaching.addWalkIn(session.id, { userId: athlete.id, guestName, status, addSpot, owing });
         const body = { status, from, addSpot, tentative };
         return id ? coaching.setStatus(id, body) : coaching.setAthleteStatus(session.id, athlete.id, body);
       },

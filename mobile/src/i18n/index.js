@@ -15,6 +15,7 @@ import files from './en/files.json';
 import memberImport from './en/memberImport.json';
 import memberships from './en/memberships.json';
 import notifications from './en/notifications.json';
+import people from './en/people.json';
 import programming from './en/programming.json';
 import progress from './en/progress.json';
 import renewals from './en/renewals.json';
@@ -41,6 +42,7 @@ const translation = {
   memberImport,
   memberships,
   notifications,
+  people,
   programming,
   progress,
   renewals,

@@ -1,4 +1,6 @@
+import { dateIn } from '@kettlehour/rules/time';
 import i18n from '../i18n';
+import { formatDate } from './dateText';
 
 /** A name's words, without what is in brackets or has no letters: "Sam Roy (Coach) 🔥" has two. */
 const wordsOf = (name) => name.replace(/[([（].*?([)\]）]|$)/g, ' ').match(/\p{L}\S*/gu) ?? [];
@@ -17,3 +19,10 @@ export const monogramOf = ({ name }) => {
     .join('')
     .toUpperCase();
 };
+
+export const sinceText = ({ memberSince, joinedAt, guest, veteran }, timeZone) =>
+  memberSince
+    ? i18n.t('people.since', { date: formatDate(memberSince) })
+    : i18n.t(guest || veteran ? 'people.addedOn' : 'admin.person.joined', {
+        date: formatDate(dateIn(joinedAt, timeZone)),
+      });

@@ -30,9 +30,16 @@ export const mergeBookings = (state, { fromId, intoId }) => {
   const liveOf = (userId) => bookingsOf(state, userId).filter(({ status }) => status !== 'cancelled');
   const dropped = [];
   const carriedIds = [];
+  const arriving = new Set(liveOf(fromId));
   const drop = (booking, status, reason) => {
     const { id: sessionId, type, start } = sessionOf(state, booking);
-    dropped.push({ sessionId, type, start, reason, refunded: booking.status === 'checked_in' && usesPass(state, booking) });
+    dropped.push({
+      sessionId,
+      type,
+      start,
+      reason,
+      refunded: booking.status === 'checked_in' && usesPass(state, booking),
+    });
     moveTo(state, booking, status);
   };
 
@@ -41,6 +48,7 @@ export const mergeBookings = (state, { fromId, intoId }) => {
   for (const twin of liveOf(fromId).filter(({ sessionId }) => own.has(sessionId))) {
     const kept = own.get(twin.sessionId);
     if (twin.status === 'checked_in' && kept.status !== 'checked_in') carriedIds.push(kept.id);
+    if (strengthOf(twin) > strengthOf(kept)) arriving.add(kept);
     if ((strengthOf(twin) - strengthOf(kept) || costOf(state, kept) - costOf(state, twin)) > 0) swapSeats(kept, twin);
     drop(twin, 'cancelled', 'doubled');
   }
@@ -48,10 +56,11 @@ export const mergeBookings = (state, { fromId, intoId }) => {
   // Of two classes at one time the stronger seat stays, or else the member's own. Another box's is not ours to change.
   const rankOf = (booking) => (booking.box.id === state.box.id ? strengthOf(booking) : WEAKEST_FIRST.length);
   const claims = [...liveOf(intoId), ...liveOf(fromId)].filter((booking) => claimsTime(booking, state.now));
-  const staying = { [fromId]: [], [intoId]: [] };
-  for (const booking of claims.sort((one, other) => rankOf(other) - rankOf(one))) {
-    const rivals = staying[booking.userId === fromId ? intoId : fromId];
-    if (!rivals.some((rival) => overlaps(rival, booking))) staying[booking.userId].push(booking);
+  claims.sort((one, other) => rankOf(other) - rankOf(one) || arriving.has(one) - arriving.has(other));
+  const [held, brought] = [[], []];
+  for (const booking of claims) {
+    const [side, rivals] = arriving.has(booking) ? [brought, held] : [held, brought];
+    if (!rivals.some((rival) => overlaps(rival, booking))) side.push(booking);
     // An absence keeps its results, and a coach can undo it.
     else drop(booking, booking.status === 'checked_in' ? 'absent' : 'cancelled', 'overlap');
   }

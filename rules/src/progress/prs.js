@@ -62,8 +62,18 @@ export const scoringPrs = (entries, timeZone) => {
   const loggedAt = new Map(entries.map((entry) => [entry.id, entry.loggedAt]));
   const isTimely = ({ id, date }) =>
     loggedAt.get(id) && Math.abs(daysBetween(date, dateIn(loggedAt.get(id), timeZone))) <= SCORING_DAYS;
+  const arrivals = new Map(entries.map(({ id, arrival }) => [id, arrival]));
+  // A first attempt stays one when older entries that earn nothing are brought in after it.
+  const wasFirst = (pr, marked) =>
+    marked
+      .slice(0, marked.indexOf(pr))
+      .every(
+        ({ id, kind, scaled }) =>
+          kind !== pr.kind || scaled || (!loggedAt.get(id) && arrivals.get(id) > arrivals.get(pr.id)),
+      );
   return [...groupBy(entries.flatMap(marksOf), ({ movementId }) => movementId).values()].flatMap((marks) => {
-    const prs = prMarksOf(markPrs(marks)).filter(isTimely);
+    const marked = markPrs(marks);
+    const prs = prMarksOf(marked).filter((pr) => isTimely(pr) && !wasFirst(pr, marked));
     return [...groupBy(prs, ({ date, kind }) => `${date} ${KINDS[kind].scoreType}`).values()].map((day) => {
       const best = chiefOf(day);
       const gains = day.filter(({ kind }) => kind === best.kind).map(({ beaten }) => marginOver(beaten, best));

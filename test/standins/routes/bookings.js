@@ -1,8 +1,10 @@
+import { byId } from '@kettlehour/rules/booking/decide';
 import { book, cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
 import { setAthleteStatus, setStatus, walkIn } from '@kettlehour/rules/booking/staff';
 import { cancelInput, statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
 import { member, staff } from '../access.js';
 import { runChange } from '../bookingSteps.js';
+import { admit } from './boxes.js';
 
 const onClass = (guard, step, body) => ({
   access: guard('classes', 'class'),
@@ -20,9 +22,20 @@ const onBooking = (guard, step, body) => ({
     runChange(call, (state) => step(state, { ...call.body, bookingId: call.params.id, role: call.box.role })).answer,
 });
 
+const walkIns = onClass(staff, walkIn, walkInInput);
+
+const addWalkIn = (call) => {
+  const { world, box, body } = call;
+  if (body.guestName && !byId(world.users, body.userId)) {
+    world.users.push({ id: body.userId, name: body.guestName, photoUrl: null });
+    admit(world, box.id, body.userId, 'member');
+  }
+  return walkIns.handle(call);
+};
+
 export default {
   'POST /classes/:id/bookings': onClass(member, book),
-  'POST /classes/:id/walk-ins': onClass(staff, walkIn, walkInInput),
+  'POST /classes/:id/walk-ins': { ...walkIns, handle: addWalkIn },
   'PUT /classes/:id/roster/:userId': { ...onClass(staff, setAthleteStatus, statusInput), keyed: true },
   'POST /bookings/:id/cancel': onBooking(member, cancel, cancelInput),
   'POST /bookings/:id/switch': onBooking(member, switchClass, switchInput),

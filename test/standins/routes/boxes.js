@@ -25,7 +25,7 @@ const NEWCOMER = {
   bio: '',
 };
 
-const admit = (world, boxId, userId, role) => {
+export const admit = (world, boxId, userId, role) => {
   if (!memberOf(world, boxId, userId)) world.members.push({ boxId, userId, role, ...NEWCOMER });
   return boxFor(world, memberOf(world, boxId, userId));
 };

@@ -3,13 +3,14 @@ import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chips, Link } from '../../../components';
+import { Chips, IconButton } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useIsNewcomer, usePeople } from '../../../src/hooks/people';
 import { formatShortDay } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
 import PeopleList from '../../common/people/PeopleList';
+import InviteAll from './InviteAll';
+import PersonSheet from './PersonSheet';
 
 const PeopleScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
@@ -17,6 +18,8 @@ const PeopleScreen = ({ navigation, route: { params } }) => {
   const isNewcomer = useIsNewcomer();
   const people = usePeople().data ?? [];
   const [filter, setFilter] = useState(params?.filter ?? 'current');
+  const [isAdding, setAdding] = useState(false);
+  const openPerson = ({ id }) => navigation.navigate('AdminPerson', { userId: id });
 
   const lists = {
     current: { keep: () => true },
@@ -40,22 +43,30 @@ const PeopleScreen = ({ navigation, route: { params } }) => {
       fixed
       title={t('admin.people.title')}
       actions={
-        <Link
-          title={t('admin.removed.title')}
-          onPress={() => navigation.navigate('AdminRemoved')}
-          style={styles.action}
-        />
+        <>
+          <IconButton
+            icon="account-cancel-outline"
+            label={t('admin.removed.title')}
+            onPress={() => navigation.navigate('AdminRemoved')}
+          />
+          <IconButton
+            icon="account-plus-outline"
+            tone="brand"
+            label={t('people.form.add')}
+            onPress={() => setAdding(true)}
+          />
+        </>
       }
     >
       <PeopleList
+        header={<InviteAll people={people} />}
         filters={<Chips scroll label={t('admin.people.show')} options={options} value={filter} onChange={setFilter} />}
         {...lists[filter]}
-        onChoose={({ id }) => navigation.navigate('AdminPerson', { userId: id })}
+        onChoose={openPerson}
       />
+      {isAdding && <PersonSheet onAdded={openPerson} onClose={() => setAdding(false)} />}
     </Page>
   );
 };
-
-const styles = StyleSheet.create({ action: { marginRight: 8 } });
 
 export default PeopleScreen;

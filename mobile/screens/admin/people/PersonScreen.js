@@ -1,14 +1,26 @@
-import { dateIn } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Avatar, Column, Loaded, Panel, PanelRow, Row, Text } from '../../../components';
+import {
+  ActionButton,
+  Avatar,
+  Column,
+  Empty,
+  IconButton,
+  Loaded,
+  Panel,
+  PanelRow,
+  Row,
+  Text,
+} from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { usePerson } from '../../../src/hooks/people';
-import { formatDate } from '../../../src/utils/dateText';
+import { sinceText } from '../../../src/utils/personText';
 import Page from '../../common/Page';
 import PersonMemberships from '../memberships/PersonMemberships';
+import NoAccount from './NoAccount';
+import PersonSheet from './PersonSheet';
 import RemoveSheet from './RemoveSheet';
 import RoleChoice from './RoleChoice';
 
@@ -17,7 +29,9 @@ const Details = ({ person }) => {
   const navigation = useNavigation();
   const { user, box } = useMe();
   const [removing, setRemoving] = useState(false);
+  const [editing, setEditing] = useState(false);
   const isMe = person.id === user.id;
+  const isAdded = person.hasAccount === false;
 
   return (
     <>
@@ -26,13 +40,24 @@ const Details = ({ person }) => {
           <Avatar person={person} size={60} />
           <Column grow gap={2}>
             <Text variant="section">{person.name}</Text>
-            <Text variant="detail" tone="inkSoft" selectable>
-              {person.email}
-            </Text>
+            {[person.email, person.phone].filter(Boolean).map((contact) => (
+              <Text key={contact} variant="detail" tone="inkSoft" selectable>
+                {contact}
+              </Text>
+            ))}
             <Text variant="meta" tone="inkFaint">
-              {t('admin.person.joined', { date: formatDate(dateIn(person.joinedAt, box.timeZone)) })}
+              {sinceText(person, box.timeZone)}
             </Text>
           </Column>
+          {isAdded && (
+            <IconButton
+              icon="pencil-outline"
+              size={20}
+              tone="highlight"
+              label={t('people.form.edit')}
+              onPress={() => setEditing(true)}
+            />
+          )}
         </Row>
         <PanelRow
           icon="notebook-outline"
@@ -42,7 +67,11 @@ const Details = ({ person }) => {
         />
       </Panel>
       <PersonMemberships userId={person.id} />
-      <RoleChoice person={person} isMe={isMe} />
+      {isAdded ? (
+        <NoAccount person={person} onEdit={() => setEditing(true)} />
+      ) : (
+        <RoleChoice person={person} isMe={isMe} />
+      )}
       <ActionButton
         small
         kind="danger"
@@ -50,6 +79,7 @@ const Details = ({ person }) => {
         onPress={() => (isMe ? navigation.navigate('LeaveBox') : setRemoving(true))}
         style={styles.apart}
       />
+      {editing && <PersonSheet person={person} onClose={() => setEditing(false)} />}
       {removing && (
         <RemoveSheet person={person} onRemoved={() => navigation.goBack()} onClose={() => setRemoving(false)} />
       )}
@@ -57,12 +87,24 @@ const Details = ({ person }) => {
   );
 };
 
-const PersonScreen = ({ route: { params } }) => {
+const PersonScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
   const query = usePerson(params.userId);
   return (
-    <Page title={t(`common.roles.${query.data?.role ?? 'member'}`)} onRefresh={query.refetch}>
-      <Loaded query={query}>{(person) => <Details person={person} />}</Loaded>
+    <Page
+      title={t(query.data?.guest ? 'people.guest.title' : `common.roles.${query.data?.role ?? 'member'}`)}
+      onRefresh={query.refetch}
+    >
+      {query.error?.code === 'not_found' ? (
+        <Empty
+          icon="account-switch-outline"
+          title={t('people.gone.title')}
+          hint={t('people.gone.hint')}
+          action={{ title: t('people.gone.back'), onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <Loaded query={query}>{(person) => <Details person={person} />}</Loaded>
+      )}
     </Page>
   );
 };

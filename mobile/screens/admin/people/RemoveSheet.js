@@ -11,16 +11,22 @@ const RemoveSheet = ({ person, onRemoved, onClose }) => {
 
   return (
     <Sheet title={t('removeTitle', { name: person.name })} onClose={onClose}>
-      <Text tone="inkSoft">{t('removeMessage', { context: isStaff(person.role) ? 'staff' : undefined })}</Text>
-      <Text tone="inkSoft">{t('removeBar')}</Text>
-      <Panel>
-        <ToggleRow
-          title={t('replaceCode')}
-          detail={t('replaceCodeHint')}
-          value={replaceJoinCode}
-          onChange={setReplaceJoinCode}
-        />
-      </Panel>
+      {person.hasAccount === false ? (
+        <Text tone="inkSoft">{t('removeForGood')}</Text>
+      ) : (
+        <>
+          <Text tone="inkSoft">{t('removeMessage', { context: isStaff(person.role) ? 'staff' : undefined })}</Text>
+          <Text tone="inkSoft">{t('removeBar')}</Text>
+          <Panel>
+            <ToggleRow
+              title={t('replaceCode')}
+              detail={t('replaceCodeHint')}
+              value={replaceJoinCode}
+              onChange={setReplaceJoinCode}
+            />
+          </Panel>
+        </>
+      )}
       <ActionButton
         kind="danger"
         title={t('removeYes')}

@@ -1,13 +1,12 @@
 import { isAway } from '@kettlehour/rules/coaching/analytics';
-import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Callout, Column, FigureTiles, Heading, Loaded, Row, Text } from '../../../components';
 import { useAthlete } from '../../../src/hooks/analytics';
 import { useLeaveGuard } from '../../../src/hooks/forms';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { usePeople } from '../../../src/hooks/people';
-import { formatDate } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { sinceText } from '../../../src/utils/personText';
 import Page from '../../common/Page';
 import { formatLastVisit, formatPercent } from '../coachText';
 import Notes, { useNotePad } from './Notes';
@@ -18,14 +17,11 @@ const Record = ({ record }) => {
   const { t } = useTranslation();
   const { timeZone } = useMe().box;
   const today = useBoxToday();
-  const { athlete, joinedAt, lastVisit, checkIns, attendance, missed } = record;
+  const { athlete, lastVisit, checkIns, attendance, missed } = record;
   const listed = usePeople().data?.find(({ id }) => id === athlete.id);
   const pad = useNotePad(athlete);
   useLeaveGuard(pad.form);
-  const facts = [
-    lastVisit && formatLastVisit(lastVisit, today),
-    t('coach.athlete.joined', { date: formatDate(dateIn(joinedAt, timeZone)) }),
-  ];
+  const facts = [lastVisit && formatLastVisit(lastVisit, today), sinceText(record, timeZone)];
 
   return (
     <>

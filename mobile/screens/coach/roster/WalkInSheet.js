@@ -5,6 +5,7 @@ import { usePeopleSearch } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import PersonRow from '../../common/people/PersonRow';
+import GuestRow from './GuestRow';
 
 const MOST_SHOWN = 25;
 
@@ -12,8 +13,16 @@ const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const [query, setQuery] = useState('');
-  const people = usePeopleSearch(session.boxId, query, { withLapsed: query.trim() !== '' });
+  const isSearch = query.trim() !== '';
+  const people = usePeopleSearch(session.boxId, query, { withLapsed: isSearch });
   const listed = new Set(rows.filter(({ status }) => status !== 'cancelled').map(({ userId }) => userId));
+
+  const letIn = async (athlete, owing) => {
+    const writeId = await move({ athlete }, 'checked_in', { owing });
+    if (!writeId) return;
+    onClose();
+    reportQueued([writeId], t('coach.walkIn.added', { name: athlete.name }));
+  };
 
   const handleChoose = async ({ id, name, photoUrl, planName, pausedUntil }) => {
     const owing = !planName || Boolean(pausedUntil);
@@ -23,15 +32,18 @@ const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
       yes: t('renewals.owing.letIn'),
       kind: 'main',
     };
-    if (owing && !(await confirm(question))) return;
-    const writeId = await move({ athlete: { id, name, photoUrl } }, 'checked_in', { owing });
-    if (!writeId) return;
-    onClose();
-    reportQueued([writeId], t('coach.walkIn.added', { name }));
+    if (!owing || (await confirm(question))) await letIn({ id, name, photoUrl }, owing);
   };
 
   const renderPeople = () => {
     const found = people.found.filter(({ id }) => !listed.has(id));
+    if (found.length === 0 && isSearch) {
+      return (
+        <Text variant="detail" tone="inkFaint" center>
+          {people.found[0] ? t('people.guest.listed', { name: people.found[0].name }) : t('people.guest.noMatch')}
+        </Text>
+      );
+    }
     if (found.length === 0) {
       return <Empty icon="account-search-outline" title={t('coach.walkIn.none')} hint={t('coach.walkIn.noneHint')} />;
     }
@@ -58,6 +70,7 @@ const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
         {t('coach.walkIn.hint')}
       </Text>
       <Loaded query={people.current}>{renderPeople}</Loaded>
+      {isSearch && <GuestRow typed={query} onAdd={(guest) => letIn(guest, true)} />}
     </Sheet>
   );
 };

@@ -22,6 +22,7 @@ const PersonRow = ({ person, detail, ...row }) => {
   const { t } = useTranslation();
   const { planName, classesLeft } = person;
   const plan = joinWithDots(
+    person.guest && t('people.guest.title'),
     planName ?? t('admin.people.noMembership'),
     classesLeft && t('memberships.left', { left: classesLeft }),
   );

@@ -10,7 +10,7 @@ import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { balanceText, weekText } from '../../../src/utils/membershipText';
 import Page from '../../common/Page';
 import CoachProfileSheet from './CoachProfileSheet';
-import EmailSheet from './EmailSheet';
+import EmailSheet from '../../common/email/EmailSheet';
 import NameSheet from './NameSheet';
 import PasswordSheet from './PasswordSheet';
 import ProfilePhoto from './ProfilePhoto';

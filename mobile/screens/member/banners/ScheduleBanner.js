@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useScheduleAnnouncement } from '../../../src/hooks/announcements';
+import { useMe } from '../../../src/hooks/me';
+import Invitations from '../boxes/Invitations';
 import RenewalBanner from '../memberships/RenewalBanner';
 import ReviewPrompt from '../reviews/ReviewPrompt';
 import ReviewSheet from '../reviews/ReviewSheet';
@@ -7,9 +9,10 @@ import AnnouncementBanner from './AnnouncementBanner';
 import BannerSlot from './BannerSlot';
 import PlanPrompt from './PlanPrompt';
 
-/** A renewal, an announcement, the plan prompt or the review prompt. The plan prompt cannot be dismissed. */
+/** An invitation, a renewal, an announcement, the plan prompt, which cannot be dismissed, or the review prompt. */
 const ScheduleBanner = () => {
   const { announcement, isLoading, dismiss } = useScheduleAnnouncement();
+  const isInvited = useMe().invitations.length > 0;
   // Kept here, so that a banner which takes the prompt's place does not close a review that is being written.
   const [rated, setRated] = useState(null);
 
@@ -27,7 +30,13 @@ const ScheduleBanner = () => {
   return (
     <>
       <BannerSlot>
-        {(onAnswered) => <RenewalBanner onAnswered={onAnswered} otherwise={renderLesser(onAnswered)} />}
+        {(onAnswered) =>
+          isInvited ? (
+            <Invitations most={1} />
+          ) : (
+            <RenewalBanner onAnswered={onAnswered} otherwise={renderLesser(onAnswered)} />
+          )
+        }
       </BannerSlot>
       {rated && <ReviewSheet session={rated} onClose={() => setRated(null)} />}
     </>

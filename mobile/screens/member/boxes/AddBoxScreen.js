@@ -9,6 +9,8 @@ import { firstNameOf } from '../../../src/utils/personText';
 import Page from '../../common/Page';
 import RunningBar from '../timer/RunningBar';
 import ChoiceCard from './ChoiceCard';
+import FindInvitation from './FindInvitation';
+import Invitations from './Invitations';
 
 const ICONS = { join: 'account-group-outline', create: 'store-plus-outline' };
 
@@ -30,6 +32,8 @@ const AddBoxScreen = () => {
             <Text tone="inkSoft">{t('auth.boxes.welcomeHint')}</Text>
           </Column>
         )}
+        <Invitations />
+        <FindInvitation />
         <Row role="radiogroup" aria-label={t('auth.boxes.add')} gap={10}>
           {Object.entries(ICONS).map(([choice, icon]) => (
             <ChoiceCard

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { SubmitButton, Text } from '../../../components';
 import { useConfirmEmail } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
-import CodeBoxes from '../../common/CodeBoxes';
-import CodeLinks from '../../common/CodeLinks';
+import CodeBoxes from '../CodeBoxes';
+import CodeLinks from '../CodeLinks';
 
 const EmailCode = ({ email, onResend, onChangeAddress, onDone }) => {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { ActionButton, Callout, Link, Sheet, SubmitButton, Text, TextField } fro
 import { useRequestEmailCode } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
-import EmailField from '../../common/EmailField';
+import EmailField from '../EmailField';
 import EmailCode from './EmailCode';
 
 const Unconfirmed = ({ email, request, onChangeAddress }) => {
@@ -41,11 +41,11 @@ const NewAddress = ({ form }) => {
 };
 
 /** Confirms the account's address, or moves the account to a new one. Both end with a code. */
-const EmailSheet = ({ onClose }) => {
+const EmailSheet = ({ isCodeSent, onClose }) => {
   const { t } = useTranslation();
   const { email, emailProved } = useMe().user;
   const [isChanging, setIsChanging] = useState(emailProved !== false);
-  const [sent, setSent] = useState(null);
+  const [sent, setSent] = useState(isCodeSent ? { email } : null);
   const request = useRequestEmailCode((answer, change) => setSent({ email: answer.email, change }));
   const anotherAddress = changeEmailInput.refine((change) => change.email !== email, {
     path: ['email'],

@@ -1,0 +1,70 @@
+import { isSameName } from '@kettlehour/rules/addedPeople';
+import { personInput } from '@kettlehour/rules/inputs/people';
+import { useDeferredValue } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DateField, Sheet, SubmitButton, Text, TextField } from '../../../components';
+import { useSavePerson } from '../../../src/hooks/addedPeople';
+import { useEditForm } from '../../../src/hooks/forms';
+import { useBoxToday } from '../../../src/hooks/me';
+import { usePeople } from '../../../src/hooks/people';
+import EmailField from '../../common/EmailField';
+
+const valuesOf = ({ name, email, phone, memberSince = null } = {}) => ({
+  name: name ?? '',
+  email: email ?? '',
+  phone: phone ?? '',
+  memberSince,
+});
+
+/** Adds a member who has no account, or edits such a `person`. */
+const PersonSheet = ({ person, onAdded, onClose }) => {
+  const { t } = useTranslation();
+  const today = useBoxToday();
+  const saving = useSavePerson(person);
+  const form = useEditForm(personInput, valuesOf(person), {
+    isNew: !person,
+    save: (changes) => saving.send(changes).then(onAdded),
+    onDone: onClose,
+  });
+  const typed = useDeferredValue(useWatch({ control: form.control, name: 'name' }));
+  const hasNamesake = usePeople().data?.some(({ id, name }) => id !== person?.id && isSameName(name, typed));
+
+  return (
+    <Sheet title={t(person ? 'people.form.edit' : 'people.form.add')} dirty={form.dirty} onClose={onClose}>
+      {!person && (
+        <Text variant="detail" tone="inkSoft">
+          {t('people.form.hint')}
+        </Text>
+      )}
+      <TextField
+        form={form}
+        name="name"
+        label={t('people.form.name')}
+        hint={hasNamesake && !saving.busy ? t('people.form.namesake') : undefined}
+        icon="account-outline"
+        keyboard="name"
+        next="email"
+      />
+      <EmailField
+        form={form}
+        label={t('people.form.email')}
+        hint={person?.invitedAt && t('people.form.emailInvited')}
+        autoComplete="off"
+        next="phone"
+      />
+      <TextField form={form} name="phone" label={t('people.form.phone')} icon="phone-outline" keyboard="phone" last />
+      <DateField
+        optional
+        form={form}
+        name="memberSince"
+        label={t('people.form.since')}
+        hint={person?.guest ? t('people.form.sinceGuest') : undefined}
+        max={today}
+      />
+      <SubmitButton form={form} title={t(person ? 'common.save' : 'people.form.addYes')} />
+    </Sheet>
+  );
+};
+
+export default PersonSheet;
