@@ -20,7 +20,7 @@ export const OWN_HEADINGS = {
   classesPerWeek: 'Plan classes a week',
   classTypes: 'Plan class types',
   oncePerPerson: 'Plan once per person',
-  ownId: 'Kettlehour ID',
+  ownId: 'Member ID',
 };
 
 // Where a file has several headings of one field, the earliest here is taken.

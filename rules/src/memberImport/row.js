@@ -1,5 +1,5 @@
 import { headingKey } from '../files/table.js';
-import { email, line, phone, whole } from '../inputs/fields.js';
+import { email, id, line, phone, whole } from '../inputs/fields.js';
 import { END_BEFORE_START, MAX_CLASSES, pauseInput, planInput } from '../inputs/memberships.js';
 import { QUOTAS } from '../quotas.js';
 
@@ -9,6 +9,7 @@ const NAME = line('a name', 80);
 const PLAN_NAME = line('a plan', 200);
 const EMAIL = email();
 const PHONE = phone();
+const OWN_ID = id();
 const BALANCE = whole(0, MAX_CLASSES);
 
 const NOTHING = /^([-–—?∞]+|n\/?a|none|null|never|ongoing|no (e-?mail|phone|plan|membership|expiry))$/i;
@@ -57,7 +58,7 @@ export const readRow = (cells, dateOf) => {
   const warnings = [];
   const reader = (faults, ending) => (field, read, kind) => {
     const text = cells[field];
-    if (!text || (NOTHING.test(text) && !cells.ownId)) return undefined;
+    if (!text || (NOTHING.test(text) && !cells.currency)) return undefined;
     const value = read(text);
     if (value === undefined) faults.push(`${quoted(text)} is not ${kind}${ending}`);
     return value ?? undefined;
@@ -73,7 +74,7 @@ export const readRow = (cells, dateOf) => {
     memberSince: loosely('memberSince', dateOf, 'a date'),
     guest: /^guest$/i.test(cells.role),
     clientId: cells.clientId.slice(0, LONGEST_QUOTE),
-    ownId: cells.ownId.slice(0, LONGEST_QUOTE),
+    ownId: cells.ownId && OWN_ID.safeParse(cells.ownId).data,
   };
   const membership = {
     plan: strictly('plan', (text) => PLAN_NAME.safeParse(text).data, "a plan's name") ?? '',
