@@ -28,9 +28,9 @@ test('times are read as people write them', () => {
   assert.deepEqual(typed.map(readDuration), [307, 307, 3723, 45, 30, undefined, undefined]);
 });
 
-test('a point or a comma stands for the colon only before two digits of seconds', () => {
+test('a point or a comma stands for the colon only before two digits of seconds, and marks tenths after them', () => {
   const typed = ['5.07', '5,07', '2.5', '5.070', '1:38.4', '1:38.40'];
-  assert.deepEqual(typed.map(readDuration), [307, 307, undefined, undefined, undefined, undefined]);
+  assert.deepEqual(typed.map(readDuration), [307, 307, undefined, undefined, 98.4, undefined]);
 });
 
 test('any duration reads back from its own text', () => {
