@@ -42,6 +42,7 @@ describeContract('Booking', (backend) => {
       capacity: 1,
       seriesId: null,
       workoutId: workout.id,
+      workoutIds: [workout.id],
       workoutTitle: 'Fran',
       spotsLeft: 0,
       waitlistCount: 1,
@@ -56,6 +57,7 @@ describeContract('Booking', (backend) => {
       timeZone: 'UTC',
       coach: { ...item.coach, specialty: '', bio: '' },
       workout: { ...workout, bands: { elite: 180, advanced: 420 }, capSec: 600, rounds: null },
+      parts: [workout],
       slot: null,
       series: null,
       attendees: [
