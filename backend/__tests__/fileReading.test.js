@@ -1,26 +1,13 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { zipSync } from 'fflate';
 import { workbook } from '../../test/support/files.js';
 import { readTable } from '../files/readTable.js';
-import { readUpload } from '../files/readUpload.js';
 
 const headings = ['name', 'email', 'classesleft'];
-const folder = await mkdtemp(join(tmpdir(), 'kettlehour-'));
-after(() => rm(folder, { recursive: true }));
 
 const read = (content, options) => readTable(Buffer.from(content), { headings, ...options });
 const rowsIn = async (content) => (await read(content)).rows.map(({ line, cells }) => [line, ...cells]);
-
-const uploaded = async (content) => {
-  const path = join(folder, randomUUID());
-  await writeFile(path, content);
-  return readUpload({ path }, { headings });
-};
 
 test('separators, encodings, line ends and letter case make no difference', async () => {
   const text = 'Name,Classes left\nZoë Núñez,8\n';
@@ -75,7 +62,7 @@ test('a quotation mark that would swallow rows is refused by its line', async ()
 
 test('a workbook is read from the sheet that has the headings', async () => {
   const members = [['Members'], [], ['Name', 'Start', 'Classes left'], ['Ann', new Date('2026-02-03'), 0.1 + 0.2]];
-  const { rows } = await uploaded(workbook([['Read', 'me', 'first', 'please']], members));
+  const { rows } = await read(workbook([['Read', 'me', 'first', 'please']], members));
   assert.deepEqual(rows, [{ line: 4, cells: ['Ann', '2026-02-03', '0.3'] }]);
 });
 
@@ -85,14 +72,14 @@ test('a file that is neither, or is empty, says so', async () => {
   for (const file of ['%PDF-1.7\n1 0 obj', oldExcel, cutShort, zipSync({ 'a.txt': new Uint8Array(9) })]) {
     await assert.rejects(read(file), { status: 400, message: /not a CSV or Excel file/ });
   }
-  await assert.rejects(uploaded('\n \n'), { status: 400, fields: { file: 'That file is empty' } });
+  await assert.rejects(read('\n \n'), { status: 400, fields: { file: 'That file is empty' } });
 });
 
 test('too many rows are refused, and so is a small file that unpacks large', async () => {
   const names = (count) => `Name\n${'Ann\n\n'.repeat(count)}`;
-  assert.equal((await uploaded(names(30_000))).rows.length, 30_000);
+  assert.equal((await read(names(30_000))).rows.length, 30_000);
   await assert.rejects(read(names(30_001)), { status: 413, message: /30,000 rows/ });
   await assert.rejects(read(names(6), { mostRows: 5 }), { status: 413 });
   const packed = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(21 * 2 ** 20) });
-  await assert.rejects(uploaded(packed), { status: 413, code: 'too_large', message: /20 MB/ });
+  await assert.rejects(read(packed), { status: 413, code: 'too_large', message: /20 MB/ });
 });

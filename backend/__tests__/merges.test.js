@@ -43,6 +43,7 @@ const LEFT_BEHIND = {
     'former_emails.user_id',
     'idempotency_keys.user_id',
     'kept_training_days.user_id',
+    'logbook_imports.user_id',
     'logins.user_id',
     'movements.user_id',
     'notification_prefs.user_id',

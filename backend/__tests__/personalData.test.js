@@ -16,6 +16,7 @@ import {
 import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { saveDraft, typedTime, writeNote } from '../../test/support/coaching.js';
 import { runClass } from '../../test/support/community.js';
+import { importLogbook } from '../../test/support/logbookImports.js';
 import { grantPlan, requestPlan } from '../../test/support/memberships.js';
 import { anyPhotoForm } from '../../test/support/photos.js';
 import { addMovement, logEntry, logReading } from '../../test/support/progress.js';
@@ -67,6 +68,7 @@ const addRegular = async (name) => {
   await person.patch('/me/notification-prefs', { renewal: false });
   await saveSession(person, timerSession());
   await saveTimer(person);
+  await importLogbook(person);
   await Promise.all([addMovement(person), logEntry(person), logReading(person), requestPlan(gym, person)]);
   await createSeries(gym, { coachId: person.id, weekdays: [5] });
   await bookWeekly(person, await classOn(gym, day(4)));

@@ -9,6 +9,7 @@ import { closeDays, reopen } from '../../test/support/closures.js';
 import { writeNote } from '../../test/support/coaching.js';
 import { addRivals, createScoredClass, logResult, setAttendance } from '../../test/support/community.js';
 import { overhear } from '../../test/support/events.js';
+import { importLogbook, undoLatestImport } from '../../test/support/logbookImports.js';
 import { grantPlan, pause, requestPlan, THREE_A_WEEK } from '../../test/support/memberships.js';
 import { addMovement, logEntry } from '../../test/support/progress.js';
 import { letInOwing, renew, settle, undoRenewal } from '../../test/support/renewals.js';
@@ -42,6 +43,7 @@ const MEMBER_READS = [
   [queryKeys.dayBoards(box.id, MONDAY), `${boxPath}/day-boards?date=${MONDAY}`],
   [queryKeys.dayBoard(box.id, MONDAY, past.workoutId), `${boxPath}/day-board?date=${MONDAY}`],
   [queryKeys.progressLog('entries'), '/logbook/changes'],
+  [queryKeys.progressLog('imports'), '/me/logbook-imports'],
   [queryKeys.records(box.id), `${boxPath}/records`],
   [queryKeys.feed(box.id), `${boxPath}/feed`],
   [queryKeys.monthRanking(box.id), `${boxPath}/month`],
@@ -155,6 +157,8 @@ test("every read that one morning's changes alter is told to the phone that show
   await logEntry(ann, { ...push, value: 90, date: '2027-02-20' });
   await follow(() => logEntry(ann, push));
   await follow(() => ann.put(`/movements/${movement.id}`, { ...movement, name: 'Prowler' }));
+  await follow(() => importLogbook(ann, 'start_time,exercise_title,weight_kg,reps\n2026-01-05,Prowler,140,1'));
+  await follow(() => undoLatestImport(ann));
 
   await book(ann, await createClass(gym, { start: at('18:00', '2027-03-02') }));
   await follow(() => coach.post(`${boxPath}/programming/copy`, { from: MONDAY, to: '2027-03-02', days: 1 }));

@@ -6,11 +6,11 @@ import { pageOf } from '../paging.js';
 const PAGE_SIZE = 50;
 const CHANGES_PER_PAGE = 1000;
 
-const NO_SCORE = scoreFrom({ scoreType: null, rx: null });
+const noScore = ({ rx }) => scoreFrom({ scoreType: null, rx });
 
 export const showLogbook = async ({ db, user, query }) => {
   const entries = (await listEntries(db, user.id, query, PAGE_SIZE)).map(({ name, ...entry }) =>
-    Object.assign(entry, scoreOf(entry) ?? NO_SCORE, { title: entry.title ?? name }),
+    Object.assign(entry, scoreOf(entry) ?? noScore(entry), { title: entry.title ?? name }),
   );
   return pageOf(entries, PAGE_SIZE, ({ date, arrival }) => [date, arrival]);
 };

@@ -146,3 +146,34 @@ test.each([FINE, SIGNED_OUT])(
     expect(useAccount.getState().userId).toBe('bo');
   },
 );
+
+describe('an upload', () => {
+  const upload = (id, body = {}) => ({
+    method: 'POST',
+    path: '/imports',
+    body,
+    file: { id, upload: 'a,b' },
+    onProgress: jest.fn(),
+  });
+
+  test('goes on for as long as it makes progress, and a minute more', async () => {
+    const [server, failed, call] = [jest.fn(silence), jest.fn(), upload(1)];
+    clientOf(server)(call).catch(failed);
+    for (const progress of [0.3, 0.6, 1]) {
+      await jest.advanceTimersByTimeAsync(50_000);
+      server.mock.lastCall[0].onUploadProgress({ progress });
+    }
+    expect([failed.mock.calls, call.onProgress.mock.lastCall]).toEqual([[], [1]]);
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(failed.mock.lastCall).toMatchObject([{ code: 'timeout' }]);
+  });
+
+  test('keeps its key for the same file only, and has none as a preview', async () => {
+    const server = jest.fn(() => Promise.reject(new Error('Network Error')));
+    const request = clientOf(server);
+    for (const call of [upload(1), upload(1), upload(2), upload(2, { preview: true })])
+      await request(call).catch(() => {});
+    const [first, repeat, other, preview] = server.mock.calls.map(([{ headers }]) => headers['Idempotency-Key']);
+    expect([repeat === first, other === first, preview]).toEqual([true, false, undefined]);
+  });
+});

@@ -103,3 +103,18 @@ test('nothing is stored for someone who has signed out meanwhile', async () => {
   await syncing;
   expect(storage.values.size).toBe(0);
 });
+
+test('a long history that arrives at once lets other work in, and gives its bests', async () => {
+  const [storage, server] = [createStorage(), createServer(1)];
+  const index = await syncAfterLaunch(storage, server);
+  for (let arrival = 2; arrival <= 2000; arrival += 1)
+    server.save({ arrival, day: -arrival, value: 40 + ((arrival * 7) % 101) });
+  let now = 0;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 5));
+  const pauses = jest.spyOn(globalThis, 'setTimeout');
+  const { sections } = await syncAfterLaunch(storage, server, index);
+
+  expect(pauses.mock.calls.length).toBeGreaterThan(10);
+  expect(bestIn(sections.squat.marks)).toEqual(bestIn([...server.entries.values()].flatMap(marksOf)));
+  for (const spy of [clock, pauses]) spy.mockRestore();
+});

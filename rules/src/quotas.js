@@ -25,7 +25,8 @@ export const QUOTAS = {
   timerSessions: ownLog(20_000, 'timer sessions'),
   savedTimers: ownLog(100, 'timers'),
   movements: ownLog(300, 'movements of your own'),
-  logbookEntries: ownLog(50_000, 'entries'),
+  logbookEntries: quota(50_000, (n) => `You can keep ${n} entries. Delete some to add more`, 'log_full'),
+  logbookImports: quota(200, (n) => `You can keep ${n} imports. Undo one to add another`, 'log_full'),
   bodyMetrics: ownLog(10_000, 'body readings'),
 };
 

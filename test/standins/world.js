@@ -11,6 +11,7 @@ import closures from './routes/closures.js';
 import coaching from './routes/coaching.js';
 import community from './routes/community.js';
 import logbook from './routes/logbook.js';
+import logbookImports from './routes/logbookImports.js';
 import memberImports from './routes/memberImports.js';
 import memberships from './routes/memberships.js';
 import pauses from './routes/pauses.js';
@@ -36,6 +37,7 @@ const ROUTES = {
   ...coaching,
   ...community,
   ...logbook,
+  ...logbookImports,
   ...memberImports,
   ...memberships,
   ...pauses,
@@ -67,6 +69,7 @@ const TABLES = [
   'movements',
   'prEntries',
   'logbooks',
+  'logbookImports',
   'bodyMetrics',
   'results',
   'timerSessions',

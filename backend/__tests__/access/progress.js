@@ -1,3 +1,5 @@
+import { fileForm } from '../../../test/support/files.js';
+import { exportOf, importLogbook, latestImport } from '../../../test/support/logbookImports.js';
 import { addMovement, LIFT, logEntry, logReading, SLED_PUSH, WAIST } from '../../../test/support/progress.js';
 
 // Each write names a row of the member's, which nobody else may touch.
@@ -18,6 +20,9 @@ export default {
     request: async ({ member }) => ({ query: { movementId: (await logEntry(member)).movementId } }),
   },
   'GET /logbook/changes': { allow: 'signedIn', request: () => ({ query: { after: 0 } }) },
+  'GET /me/logbook-imports': { allow: 'signedIn' },
+  'POST /me/logbook-imports': { allow: 'signedIn', request: () => ({ body: fileForm(exportOf('hevy')) }) },
+  'DELETE /me/logbook-imports/:id': onMembers((member) => importLogbook(member).then(() => latestImport(member))),
   'GET /pr-entries': { allow: 'signedIn' },
   'PUT /pr-entries/:id': onMembers(logEntry, ({ movementId }) => ({ ...LIFT, movementId, note: 'With a belt' })),
   'DELETE /pr-entries/:id': onMembers(logEntry),

@@ -17,7 +17,7 @@ const rowOf = ({ boxId, ...entry }) => ({
   score: entry.scoreType && JSON.stringify(scoreFrom(entry)),
 });
 
-const versionOf = (userId) => sql`greatest(0,
+export const versionOf = (userId) => sql`greatest(0,
   (SELECT max(version) FROM logbook_entries WHERE user_id = ${userId}),
   (SELECT max(version) FROM logbook_removals WHERE user_id = ${userId}))`;
 

@@ -59,9 +59,11 @@ export const PERSONAL_TABLES = {
   },
   logbook: {
     ...LOGBOOK,
-    columns: sql`t.id, t.source, t.date, t.title, t.movement_id, t.score, t.score_text, t.reps_per_round, t.note`,
+    columns: sql`t.id, t.source, t.date, t.title, t.movement_id, t.score, t.score_text, t.reps_per_round, t.note,
+      coalesce((t.score -> 'rx')::boolean, t.rx) AS rx, t.import_id`,
     owned: (userId) => sql`user_id = ${userId} AND source <> 'typed'`,
   },
+  logbookImports: { table: 'logbook_imports', order: 'arrival' },
   bodyMetrics: { table: 'body_metrics', order: 'date', pagedBy: 'id' },
   feedItems: { table: 'feed_items', order: 'at', pagedBy: 'id', boxId, named: box },
   cheers: {

@@ -6,14 +6,27 @@ const JUDGED = sql`
     outdone
   FROM logbook_entries`;
 
-/** A movement's entries from a date on, and the earlier ones that they have to beat, in the order of saving. */
-export const listContenders = async (db, { userId, movementId, from }) =>
+/** A movement's entries before a date that later ones have to beat, oldest first. */
+export const listEarlierLeaders = async (db, { userId, movementId, from }) =>
   (
     await db.all`
       ${JUDGED} WHERE movement_id = ${movementId} AND user_id = ${userId} AND date < ${from} AND NOT outdone
-      UNION ALL
-      ${JUDGED} WHERE movement_id = ${movementId} AND user_id = ${userId} AND date >= ${from}
-      ORDER BY arrival`
+      ORDER BY date, arrival`
+  ).map(entryOf);
+
+/** A movement's next entries after the one with this `date` and `arrival`. */
+export const listContenders = async (db, { userId, movementId }, { date, arrival }, size) =>
+  (
+    await db.all`
+      ${JUDGED} WHERE movement_id = ${movementId} AND user_id = ${userId} AND (date, arrival) > (${date}, ${arrival})
+      ORDER BY date, arrival LIMIT ${size}`
+  ).map(entryOf);
+
+export const listOutdoneBefore = async (db, { userId, movementId }, { arrival }, size) =>
+  (
+    await db.all`
+      ${JUDGED} WHERE movement_id = ${movementId} AND user_id = ${userId} AND outdone AND arrival < ${arrival}
+      ORDER BY date, arrival LIMIT ${size}`
   ).map(entryOf);
 
 export const flipOutdone = (db, ids) => db.run`UPDATE logbook_entries SET outdone = NOT outdone WHERE id = ANY(${ids})`;

@@ -16,6 +16,7 @@ const COUNTED = {
   savedTimers: ({ userId }) => sql`saved_timers WHERE user_id = ${userId}`,
   movements: ({ userId }) => sql`movements WHERE user_id = ${userId}`,
   logbookEntries: ({ userId }) => sql`logbook_entries WHERE user_id = ${userId}`,
+  logbookImports: ({ userId }) => sql`logbook_imports WHERE user_id = ${userId}`,
   bodyMetrics: ({ userId }) => sql`body_metrics WHERE user_id = ${userId}`,
 };
 

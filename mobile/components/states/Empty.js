@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Text from '../basics/Text';
 import ActionButton from '../controls/ActionButton';
+import Link from '../controls/Link';
 import IconTile from '../marks/IconTile';
 
-/** `action` holds the props of the button that leads on. */
-const Empty = ({ icon, tone, title, hint, action }) => (
+/** `action` holds the props of the button that leads on, and `link` those of a lesser way. */
+const Empty = ({ icon, tone, title, hint, action, link }) => (
   <View style={styles.empty}>
     <IconTile icon={icon} tone={tone} size={72} round />
     <Text variant="section" center style={styles.apart}>
@@ -16,6 +17,7 @@ const Empty = ({ icon, tone, title, hint, action }) => (
       </Text>
     )}
     {action && <ActionButton small style={[styles.apart, styles.action]} {...action} />}
+    {link && <Link {...link} />}
   </View>
 );
 

@@ -1,10 +1,12 @@
-import { groupBy } from '@kettlehour/rules/lists';
+import { chunksOf, groupBy } from '@kettlehour/rules/lists';
 import { createContext } from 'react';
 import { createStore } from 'zustand';
 import { useAccount } from '../stores/account';
+import { createPacer } from '../utils/createPacer';
 import { logbookPrefix } from './deviceCache';
 import { changeSection, sectionOf } from './logbookPages';
 
+const PAGES_AT_ONCE = 20;
 const EMPTY = { version: 0, sections: {} };
 
 /** Holds the signed-in person's `createDeviceLogbook`. */
@@ -50,13 +52,16 @@ export const createDeviceLogbook = (storage, userId) => {
 
     const sections = { ...index.sections };
     const written = [];
+    const pace = createPacer();
     for (const [name, own] of groupBy(changes, sectionOf)) {
-      const { section, edited } = await changeSection(name, sections[name], own, load);
+      const { section, edited } = await changeSection(name, sections[name], own, { read: load, pace });
       sections[name] = section;
       written.push(...edited);
     }
-    if (useAccount.getState().userId !== userId) return index;
-    await Promise.all(written.map(([key, entries]) => storage.setItem(prefix + key, JSON.stringify(entries))));
+    for (const some of chunksOf(written, PAGES_AT_ONCE)) {
+      if (useAccount.getState().userId !== userId) return index;
+      await Promise.all(some.map(([key, entries]) => storage.setItem(prefix + key, JSON.stringify(entries))));
+    }
     if (written.length > 0) pages.setState(Object.fromEntries(written));
     index = { version, sections };
     return index;

@@ -6,6 +6,8 @@ import { joinWithDots } from './joinWithDots';
 import { formatAmount } from './progressText';
 import { formatRx, formatScore } from './scoreText';
 
+const LONGEST_FIGURE = 14;
+
 export const entryTitle = (entry, movement) => movement?.name ?? entry.title ?? i18n.t('progress.log.untitled');
 
 /** "5 × 5" or "3 reps": what was done with a lift's top weight. */
@@ -36,12 +38,15 @@ export const describeEntry = (entry, { name, kind }) => {
   }
   const score = scoreOf(entry);
   const top = score?.sets && topSetOf(score.sets);
+  const words = (!score && entry.scoreText) || '';
+  const isLong = words.length > LONGEST_FIGURE;
   return {
     amount: top && amountOf(top),
-    figure: score ? formatScore(score) : (entry.scoreText ?? ''),
+    figure: score ? formatScore(score) : isLong ? '' : words,
     caption: joinWithDots(
       entry.title && !searchKey(entry.title).includes(searchKey(name)) && entry.title,
-      score && formatStandard(score),
+      isLong && words,
+      score ? formatStandard(score) : entry.rx === false && formatRx(entry),
       entry.source === 'solo' && i18n.t('timer.solo'),
     ),
   };

@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { ENTRY_KINDS, KINDS, MOVEMENT_KINDS } from '../progress/kinds.js';
 import { CATEGORIES } from '../progress/movements.js';
 import { badInput } from '../refusal.js';
+import { LOAD_UNITS } from '../sets.js';
 import { date, id, line, oneOf, optional, scoreTime, whole } from './fields.js';
 import { amount, LOADS, meters } from './figures.js';
+import { fileImportInput, formChoice } from './files.js';
 
 const PR_VALUES = {
   ...LOADS,
@@ -78,6 +80,8 @@ export const movementInput = z.object({
 });
 
 export const logbookChangesQuery = z.object({ after: whole(0, Number.MAX_SAFE_INTEGER).default(0) });
+
+export const logbookImportInput = fileImportInput.extend({ unit: optional(formChoice(LOAD_UNITS, 'kg or lb')) });
 
 export const refuseFuture = (entry, today) => {
   if (entry.date > today) throw badInput({ date: 'Choose today or an earlier day' });

@@ -1,4 +1,5 @@
 import { BENCHMARKS } from '../benchmarks.js';
+import { groupBy } from '../lists.js';
 import { KINDS } from '../progress/kinds.js';
 import { nameKey } from '../progress/movements.js';
 import { stemOf } from '../search.js';
@@ -32,16 +33,23 @@ const isScoredAs = (movement, scoreType) => {
   return (movement.own || scoreType !== 'reps') && movement.kinds.some((kind) => KINDS[kind].scoreType === scoreType);
 };
 
-/**
- * Which of `movements` a workout is: the one that it names, or else the one with its title and score type, the
- * catalogue's before a person's own.
- */
-export const movementOf = ({ movementId, title, scoreType }, movements) => {
-  if (movementId) return movements.find(({ id }) => id === movementId);
-  const key = titleKey(title ?? '', scoreType);
-  const found = movements.filter((one) => key && isScoredAs(one, scoreType) && titleKey(one.name, scoreType) === key);
-  return found.find(({ own }) => !own) ?? found[0];
+/** Gives a function that finds the movement with a title and score type, the catalogue's before a person's own. */
+export const movementFinder = (movements) => {
+  const byType = {};
+  return ({ title, scoreType }) => {
+    byType[scoreType] ??= groupBy(
+      movements.filter((movement) => isScoredAs(movement, scoreType)),
+      ({ name }) => titleKey(name, scoreType),
+    );
+    const key = titleKey(title ?? '', scoreType);
+    const found = (key && byType[scoreType].get(key)) || [];
+    return found.find(({ own }) => !own) ?? found[0];
+  };
 };
+
+/** Which of `movements` a workout is: the one that it names, or else the one with its title and score type. */
+export const movementOf = (workout, movements) =>
+  workout.movementId ? movements.find(({ id }) => id === workout.movementId) : movementFinder(movements)(workout);
 
 /** What the entry of a result takes from its workout. */
 export const fieldsFromWorkout = (workout, movements) => {

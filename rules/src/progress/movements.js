@@ -19,7 +19,7 @@ export const matchesMovement = ({ name, aliases }, query) => {
 };
 
 // "Carry" and "calorie" lose their endings, as their plurals do.
-const nameStem = (name) => stemOf(nameKey(name)).replace(/(ie|y)$/, '');
+export const nameStem = (name) => stemOf(nameKey(name)).replace(/(ie|y)$/, '');
 
 export const isSameName = (one, other) => nameStem(one) === nameStem(other);
 

@@ -3,6 +3,7 @@ import { logbookChangesQuery } from '@kettlehour/rules/inputs/progress';
 import { classEntry, newestFirst, soloEntry } from '@kettlehour/rules/logbook/entries';
 import { scoreOf } from '@kettlehour/rules/logbook/marks';
 import { dateIn } from '@kettlehour/rules/time';
+import { importedEntries } from './logbookImports.js';
 import { movementsOf, ownRows } from './progress.js';
 import { seatOf } from './results.js';
 
@@ -21,6 +22,7 @@ const entriesOf = (call) => {
   return [
     ...ownRows(call, 'prEntries').map((entry) => ({ ...entry, source: 'typed' })),
     ...inClass,
+    ...importedEntries(call),
     ...solo.map((entry) => ({ ...entry, id: entry.originId })),
   ];
 };

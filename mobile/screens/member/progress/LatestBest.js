@@ -7,7 +7,7 @@ import { formatDate } from '../../../src/utils/dateText';
 import { formatAmount, formatChange, kindReached } from '../../../src/utils/progressText';
 
 /** The newest PR, or the newest baseline while there is none. */
-const LatestBest = ({ movements, onLog }) => {
+const LatestBest = ({ movements, onLog, onImport }) => {
   const { t } = useTranslation();
   const action = { title: t('progress.list.log'), icon: 'plus', onPress: onLog };
   const newestOf = (marksOf) =>
@@ -17,7 +17,13 @@ const LatestBest = ({ movements, onLog }) => {
   const latest = newestOf(({ prs }) => prs) ?? newestOf(({ best }) => (best && !best.scaled ? [best] : []));
   if (!latest) {
     return (
-      <Empty icon="chart-line" title={t('progress.list.empty')} hint={t('progress.list.emptyHint')} action={action} />
+      <Empty
+        icon="chart-line"
+        title={t('progress.list.empty')}
+        hint={t('progress.list.emptyHint')}
+        action={action}
+        link={{ title: t('progress.import.title'), onPress: onImport }}
+      />
     );
   }
 

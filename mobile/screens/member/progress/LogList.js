@@ -1,6 +1,6 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Empty, Loaded, LongList, SearchBox } from '../../../components';
+import { Column, Empty, Link, Loaded, LongList, Row, SearchBox } from '../../../components';
 import { useLogRows } from '../../../src/hooks/logRows';
 import LogRow from './LogRow';
 import ResultSheet from './ResultSheet';
@@ -8,7 +8,7 @@ import ResultSheet from './ResultSheet';
 const NO_ROWS = [];
 
 /** Every entry by date. One of a movement opens that movement. */
-const LogList = ({ onOpen, onLog }) => {
+const LogList = ({ onOpen, onLog, onImport }) => {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [opened, setOpened] = useState(null);
@@ -38,7 +38,14 @@ const LogList = ({ onOpen, onLog }) => {
       <LongList
         joined
         data={rows.data ?? NO_ROWS}
-        header={<SearchBox label={t('progress.log.search')} value={typed} onChange={setTyped} maxLength={60} />}
+        header={
+          <Row gap={12}>
+            <Column grow>
+              <SearchBox label={t('progress.log.search')} value={typed} onChange={setTyped} maxLength={60} />
+            </Column>
+            <Link title={t('progress.import.open')} label={t('progress.import.title')} onPress={onImport} />
+          </Row>
+        }
         renderItem={renderRow}
         empty={<Loaded query={rows}>{renderEmpty}</Loaded>}
         pages={rows}

@@ -18,11 +18,12 @@ const ProgressScreen = ({ navigation }) => {
   const options = ['movements', 'log', 'body'].map((value) => ({ value, title: t(`progress.tabs.${value}`) }));
   const handleOpen = useCallback((movementId) => navigation.navigate('Movement', { movementId }), [navigation]);
   const handleLog = () => navigation.navigate('ChooseMovement');
+  const handleImport = () => navigation.navigate('LogbookImport');
 
   const renderMovements = (all) => (
     <MovementList
       movements={all}
-      intro={<LatestBest movements={all} onLog={handleLog} />}
+      intro={<LatestBest movements={all} onLog={handleLog} onImport={handleImport} />}
       onOpen={handleOpen}
       onRefresh={movements.refetch}
     />
@@ -35,7 +36,7 @@ const ProgressScreen = ({ navigation }) => {
         <Segments label={t('progress.title')} options={options} value={tab} onChange={setTab} />
       </Column>
       {tab === 'log' ? (
-        <LogList onOpen={handleOpen} onLog={handleLog} />
+        <LogList onOpen={handleOpen} onLog={handleLog} onImport={handleImport} />
       ) : (
         <Loaded padded query={tab === 'body' ? measures : movements}>
           {tab === 'body' ? renderBody : renderMovements}

@@ -39,12 +39,19 @@ const ResultSheet = ({ entry, onClose }) => {
     <Sheet title={name} onClose={onClose}>
       <Column gap={2}>
         <Text variant="caps" tone="inkFaint">
-          {joinWithDots(date, box?.name)}
+          {joinWithDots(date, box?.name, source === 'import' && t('progress.import.mark'))}
         </Text>
-        <Text variant="figure" size={46}>
-          {figure}
-        </Text>
+        {figure !== '' && (
+          <Text variant="figure" size={46}>
+            {figure}
+          </Text>
+        )}
         <ResultDetails result={entry} lead={caption} />
+        {entry.scoreType && entry.scoreText?.length > figure.length && (
+          <Text variant="detail" tone="inkSoft">
+            {t('progress.import.inFile', { words: entry.scoreText })}
+          </Text>
+        )}
       </Column>
       {box || source === 'solo' ? (
         <ActionButton

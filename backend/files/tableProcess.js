@@ -1,4 +1,0 @@
-import { answerWith } from './answerWith.js';
-import { readTable } from './readTable.js';
-
-await answerWith(readTable);

@@ -1,0 +1,62 @@
+import { groupBy } from '@kettlehour/rules/lists';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FigureTiles, Heading, Panel, PanelRow, Text } from '../../../../components';
+import { formatDate } from '../../../../src/utils/dateText';
+import { joinWithDots } from '../../../../src/utils/joinWithDots';
+import SkippedRows from '../../../common/files/SkippedRows';
+
+const NAMED_MOVEMENTS = 4;
+
+// Thousands of rest timers must not bury the one row that has a mistake.
+const rarestFirst = (rows) =>
+  [...groupBy(rows, ({ reason }) => reason).values()].sort((one, other) => one.length - other.length).flat();
+
+/** What an import will add, where it will go, and what it leaves out. */
+const ImportPreview = ({ preview: { added, alreadyThere, skipped, from, to, movements } }) => {
+  const { t } = useTranslation();
+  const leftOut = useMemo(() => rarestFirst(skipped), [skipped]);
+  const figure = (count) => t('progress.import.figure', { count });
+  const figures = Object.entries({ added, alreadyThere, skipped: skipped.length }).map(([name, count]) => ({
+    value: figure(count),
+    label: t(`progress.import.counts.${name}`),
+  }));
+  const matched = movements.reduce((sum, movement) => sum + movement.added, 0);
+  const names = movements.slice(0, NAMED_MOVEMENTS).map(({ name }) => name);
+  const more = movements.length - names.length;
+
+  const renderPlace = (place, icon, count, detail) =>
+    count > 0 && (
+      <PanelRow icon={icon} title={t(`progress.import.places.${place}`)} detail={detail}>
+        <Text variant="figure" size={24}>
+          {figure(count)}
+        </Text>
+      </PanelRow>
+    );
+
+  return (
+    <>
+      <FigureTiles figures={figures} />
+      {added > 0 && (
+        <>
+          <Heading variant="caps" title={[...new Set([from, to])].map(formatDate).join(' – ')} />
+          <Panel>
+            {renderPlace(
+              'movements',
+              'chart-line',
+              matched,
+              t('progress.import.names', { names: joinWithDots(...names), count: more }),
+            )}
+            {renderPlace('log', 'notebook-outline', added - matched, t('progress.import.logHint'))}
+          </Panel>
+        </>
+      )}
+      <Text variant="detail" tone="inkSoft">
+        {t(added > 0 ? 'progress.import.terms' : 'progress.import.nothing')}
+      </Text>
+      <SkippedRows rows={leftOut} />
+    </>
+  );
+};
+
+export default ImportPreview;

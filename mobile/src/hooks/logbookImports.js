@@ -1,0 +1,13 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { useFileImport } from './fileImport';
+import { useRead, useWrite } from './server';
+
+const refreshes = [SUBJECTS.progress];
+
+export const useLogbookImports = () => useRead(queryKeys.progressLog('imports'), (api) => api.progress.imports.list());
+
+export const useLogbookImport = (onDone) =>
+  useFileImport((api, form) => api.progress.imports.upload(form), { refreshes, onDone });
+
+export const useUndoImport = (onDone) => useWrite((api, id) => api.progress.imports.undo(id), { refreshes, onDone });

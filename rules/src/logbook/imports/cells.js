@@ -1,0 +1,20 @@
+import { isAmbiguousNumber, readNumber } from '../../typed.js';
+
+// Figures in the cells of an export. Its column tells what "1.250" means. Each gives undefined for any other text.
+
+export const decimalIn = (text) => (isAmbiguousNumber(text) ? Number(text.replace(',', '.')) : readNumber(text));
+
+export const countIn = (text) => readNumber(isAmbiguousNumber(text) ? text.replace(/[.,]/, '') : text);
+
+const UNIT = /(?:(kgs?|кг)|lbs?)\W*$/i;
+
+/** That a cell or a heading ends with. */
+export const unitIn = (text) => {
+  const [unit, kilograms] = UNIT.exec(text) ?? [];
+  return unit && (kilograms ? 'kg' : 'lb');
+};
+
+export const loadIn = (text) => ({ load: decimalIn(text.replace(UNIT, '')), unit: unitIn(text) });
+
+// A spreadsheet saves "false" in its own language.
+export const isRx = (text) => !/^(scaled|modified|no|0|false|falsch|faux|falso)$/i.test(text);
