@@ -2,7 +2,7 @@ import { randomUUID as newId } from 'node:crypto';
 import { membershipsByPerson } from '@kettlehour/rules/boxPeople';
 import { SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
 import { chunksOf } from '@kettlehour/rules/lists';
-import { decideImport, membershipsToAdd, newPlansOf, personToStore } from '@kettlehour/rules/memberImport/decide';
+import { importDecider, membershipsToAdd, newPlansOf, personToStore } from '@kettlehour/rules/memberImport/decide';
 import { matchPeople } from '@kettlehour/rules/memberImport/matching';
 import { importReport, isChanged } from '@kettlehour/rules/memberImport/report';
 import { checkQuota } from '@kettlehour/rules/quotas';
@@ -24,30 +24,31 @@ import { recheckBookings } from '../services/bookings.js';
 
 const READER = new URL('../files/membersProcess.js', import.meta.url);
 // Between statements, the process answers everyone else.
-const PEOPLE_PER_STATEMENT = 250;
+const PEOPLE_PER_STATEMENT = 100;
 
 export const readMembersFile = async ({ file, body: { columns, dateOrder } }) => ({
   members: await readApart(READER, file, { columns, dateOrder }),
 });
 
-const loadHeld = async (tx, boxId, people) => {
-  const ids = new Set(people.flatMap(({ match }) => match?.id ?? []));
-  const held = [];
-  for (const userIds of chunksOf([...ids], PEOPLE_PER_STATEMENT)) {
-    held.push(await listHeldMemberships(tx, boxId, userIds));
+const knownIdsOf = (people) => [...new Set(people.flatMap(({ match }) => match?.id ?? []))];
+
+const decideAll = async ({ tx, box }, people, decide) => {
+  const decided = [];
+  for (const some of chunksOf(people, PEOPLE_PER_STATEMENT)) {
+    const held = membershipsByPerson(await listHeldMemberships(tx, box.id, knownIdsOf(some)));
+    decided.push(...some.map((person) => decide(person, held.get(person.match?.id))));
   }
-  return membershipsByPerson(held.flat());
+  return decided;
 };
 
 const storePeople = async ({ tx, box, user }, people, today) => {
   const stored = people.map((person) => personToStore(person, today));
   const added = stored.filter(({ isNew }) => isNew);
-  const knownIds = people.flatMap(({ match }) => match?.id ?? []);
   const memberships = people.flatMap((person) => membershipsToAdd(person, newId));
   await addPeople(tx, box.id, added);
   await markImported(tx, box.id, stored);
   await insertImportedMemberships(tx, box.id, memberships, user.id);
-  for (const userId of await listIdsWithOpenBookings(tx, knownIds, tx.now)) {
+  for (const userId of await listIdsWithOpenBookings(tx, knownIdsOf(people), tx.now)) {
     await recheckBookings(tx, { boxId: box.id, userId });
   }
 };
@@ -65,7 +66,7 @@ export const importMembers = async (call) => {
   const today = dateIn(now, box.timeZone);
   const [known, plans] = await Promise.all([listKnownPeople(tx, box.id), listPlansWithSales(tx, box.id, today)]);
   const people = matchPeople(members.rows, known);
-  const decided = decideImport(people, { plans, held: await loadHeld(tx, box.id, people), today, newId }, body);
+  const decided = await decideAll(call, people, importDecider(people, { plans, today, newId }, body));
   const newPlans = newPlansOf(decided);
   const report = withToken(importReport(members, decided));
   checkQuota('members', known.length + report.added);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { membershipsByPerson } from '../src/boxPeople.js';
-import { decideImport, membershipsToAdd, personToStore } from '../src/memberImport/decide.js';
+import { importDecider, membershipsToAdd, personToStore } from '../src/memberImport/decide.js';
 import { readMembers } from '../src/memberImport/file.js';
 import { matchPeople } from '../src/memberImport/matching.js';
 import { importReport } from '../src/memberImport/report.js';
@@ -28,8 +28,9 @@ const openBox = (known = [], memberships = []) => {
   const newId = () => `id${(lastId += 1)}`;
   const take = (lines, choices = {}) => {
     const file = readMembers(tableFrom(lines), choices);
-    const state = { plans: PLANS, held: membershipsByPerson(memberships), today: TODAY, newId };
-    const decided = decideImport(matchPeople(file.people, known), state, choices);
+    const [people, held] = [matchPeople(file.people, known), membershipsByPerson(memberships)];
+    const decide = importDecider(people, { plans: PLANS, today: TODAY, newId }, choices);
+    const decided = people.map((person) => decide(person, held.get(person.match?.id)));
     for (const person of decided.filter(({ isNew }) => isNew)) {
       const { email, importKey, ...stored } = personToStore(person, TODAY);
       known.push({ ...stored, nameKey: person.nameKey, contactEmail: email, importKeys: [importKey] });
@@ -171,9 +172,9 @@ test('whatever the rows, every person is accounted for, every membership is soun
       );
       assert.ok(isStored || linesOf(first.skipped).includes(index + 2));
     }
-    for (const { start, end, classesLeft, classCount, endedOn } of box.memberships) {
+    for (const { start, end, classesLeft, sold, endedOn } of box.memberships) {
       assert.ok(start && !(end < start) && !(endedOn > TODAY));
-      assert.ok(classCount ? Number.isInteger(classesLeft) : classesLeft === null && end);
+      assert.ok(sold.classCount ? Number.isInteger(classesLeft) : classesLeft === null && end);
     }
     const running = rows.filter((cells) => cells[2] !== 'expired' && (cells[2] !== 'cancelled' || cells[5] > TODAY));
     assert.ok(box.memberships.filter((each) => isLive(each, TODAY)).length <= running.length);

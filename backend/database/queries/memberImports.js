@@ -1,3 +1,6 @@
+import { byName, groupBy } from '@kettlehour/rules/lists';
+import { isUnexpiredSql } from './memberships.js';
+
 export const listKnownPeople = (db, boxId) => db.all`
   SELECT u.id, u.name_key, u.email, u.email IS NOT NULL AS has_account, m.contact_name, m.contact_email, m.import_keys
   FROM box_members m, LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
@@ -27,19 +30,41 @@ export const markImported = (db, boxId, people) => db.run`
 /** With the first line of each balance's ledger. */
 export const insertImportedMemberships = (tx, boxId, memberships, adminId) => {
   tx.requireLock(boxId);
+  const sales = [...groupBy(memberships, ({ sold }) => sold)].map(([sold, rows]) => ({
+    ...sold,
+    memberships: rows.map((row) => ({ ...row, sold: undefined })),
+  }));
   return tx.run`
     WITH stored AS (
       INSERT INTO memberships (
-        id, user_id, plan_id, name, price_minor, currency, duration_days, duration_months, class_count,
-        classes_per_week, class_types, once_per_person, status, start_date, end_date, anchor_day, anchor_end,
-        classes_left, ended_on, pauses, import_key, terms, box_id, created_at)
-      SELECT m.*, (SELECT terms FROM plans WHERE id = m."planId"), ${boxId}, ${tx.now}
-      FROM json_to_recordset(${JSON.stringify(memberships)}) AS m (
-        id uuid, "userId" uuid, "planId" uuid, name text, "priceMinor" bigint, currency text, "durationDays" int,
-        "durationMonths" int, "classCount" int, "classesPerWeek" int, "classTypes" text[], "oncePerPerson" boolean,
-        status text, start date, "end" date, "anchorDay" int, "anchorEnd" date, "classesLeft" int, "endedOn" date,
-        pauses jsonb, "importKey" text)
+        name, price_minor, currency, duration_days, duration_months, class_count, classes_per_week, class_types,
+        once_per_person, terms, id, user_id, plan_id, status, start_date, end_date, anchor_day, anchor_end,
+        classes_left, ended_on, pauses, import_key, box_id, created_at)
+      SELECT sold.*, m.*, ${boxId}, ${tx.now}
+      FROM jsonb_array_elements(${JSON.stringify(sales)}) sale,
+        jsonb_to_record(sale) AS sold (
+          name text, "priceMinor" bigint, currency text, "durationDays" int, "durationMonths" int, "classCount" int,
+          "classesPerWeek" int, "classTypes" text[], "oncePerPerson" boolean, terms text),
+        jsonb_to_recordset(sale -> 'memberships') AS m (
+          id uuid, "userId" uuid, "planId" uuid, status text, start date, "end" date, "anchorDay" int,
+          "anchorEnd" date, "classesLeft" int, "endedOn" date, pauses jsonb, "importKey" text)
       RETURNING id, classes_left, created_at)
     INSERT INTO membership_ledger (membership_id, at, reason, change, balance, by_user_id)
     SELECT id, created_at, 'imported', classes_left, classes_left, ${adminId} FROM stored WHERE classes_left IS NOT NULL`;
+};
+
+/** Everyone by name, once for each membership that has not run out. */
+export const listMemberRows = async (db, boxId, today) => {
+  const rows = await db.all`
+    SELECT u.id, u.name, coalesce(u.email, m.contact_email) AS email, m.contact_phone AS phone, m.role, m.joined_at,
+      m.member_since, m.is_guest AS guest, m.is_veteran AS veteran, held.*
+    FROM box_members m CROSS JOIN LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
+    LEFT JOIN LATERAL (
+      SELECT name AS plan, start_date AS start, end_date AS end, classes_left, pauses, price_minor, currency,
+        duration_days, duration_months, class_count, classes_per_week, class_types, once_per_person
+      FROM (SELECT * FROM memberships WHERE user_id = m.user_id OFFSET 0) own
+      WHERE box_id = m.box_id AND ${isUnexpiredSql(today)} AND (end_date IS NOT NULL OR classes_left > 0)
+    ) held ON true
+    WHERE m.box_id = ${boxId} ORDER BY u.name_key, held.start, held.end`;
+  return rows.sort(byName);
 };

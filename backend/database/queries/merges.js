@@ -37,6 +37,11 @@ export const findHoldings = (db, { fromId, intoId }, { now, today }) => db.one`
  * column that refers to a person and is neither here nor left out for a reason.
  */
 export const CARRIED = {
+  // Its other columns are the rules' `mergedDetails`.
+  'box_members.user_id': ({ boxId, fromId, intoId }) => sql`
+    UPDATE box_members
+    SET import_keys = import_keys || (SELECT import_keys FROM box_members WHERE box_id = ${boxId} AND user_id = ${fromId})
+    WHERE box_id = ${boxId} AND user_id = ${intoId}`,
   'memberships.user_id': ({ fromId, intoId }) =>
     sql`UPDATE memberships SET user_id = ${intoId} WHERE user_id = ${fromId}`,
   'bookings.user_id': ({ fromId, intoId, carriedIds }) => sql`

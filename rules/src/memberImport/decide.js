@@ -37,17 +37,16 @@ const decideRow = ({ line, membership: row }, person, { targets, periodOf, fills
 };
 
 /**
- * What an import does for each of the matched `people`: whether they are `isNew`, and the `outcomes` of their rows.
- * `held` maps a person's id to their memberships, and `choices` are the admin's `plans` and `fills`.
+ * Gives a function from one of the matched `people` and their `own` memberships to what the import does for them:
+ * whether they are `isNew`, and the `outcomes` of their rows. `choices` are the admin's `plans` and `fills`.
  */
-export const decideImport = (people, { plans, held, today, newId }, choices) => {
-  const memberships = people.flatMap(({ rows }) => rows.flatMap(({ membership }) => membership ?? []));
+export const importDecider = (people, { plans, today, newId }, choices) => {
+  const memberships = people.flatMap(({ rows }) => rows.map(({ membership }) => membership)).filter(Boolean);
   const targets = planTargets(memberships, { plans, choices: choices.plans, newId });
   const context = { targets, periodOf: periodReader(today), fills: choices.fills, today };
   const planIdOf = ({ planKey }) => targets.get(planKey).plan?.id;
 
-  return people.map((person) => {
-    const own = held.get(person.match?.id) ?? [];
+  return (person, own = []) => {
     const there = heldRows(person.rows, own, { planIdOf, today });
     const outcomes = person.rows.map((row) => ({
       line: row.line,
@@ -57,7 +56,7 @@ export const decideImport = (people, { plans, held, today, newId }, choices) => 
     checkQuota('memberships', own.length + outcomes.filter(({ period }) => period).length);
     const isTaken = outcomes.some(({ skipped }) => !skipped);
     return { ...person, id: person.match?.id ?? newId(), isTaken, isNew: isTaken && !person.match, outcomes };
-  });
+  };
 };
 
 export const additionsOf = ({ outcomes }) => outcomes.filter(({ period }) => period);
@@ -78,11 +77,11 @@ export const personToStore = ({ id, isNew, importKey, details }, today) => ({
   veteran: !details.guest && !(details.memberSince >= today),
 });
 
-/** They take their `terms` from their plan. */
+/** Each has its plan as it was `sold`, which many share. */
 export const membershipsToAdd = ({ id: userId, rows, outcomes }, newId) =>
   outcomes.flatMap(({ target, sold, period, pauses = [] }, index) => {
     if (!period) return [];
-    const { archived, listed, terms, ...asSold } = sold;
-    const ids = { id: newId(), userId, planId: target.plan.id, importKey: rows[index].membership.importKey };
-    return { ...asSold, ...period, ...ids, pauses: pauses.map((pause) => ({ id: newId(), ...pause, note: null })) };
+    const { importKey } = rows[index].membership;
+    const ownPauses = pauses.map((pause) => ({ id: newId(), ...pause, note: null }));
+    return { id: newId(), userId, planId: target.plan.id, importKey, sold, pauses: ownPauses, ...period };
   });

@@ -2,11 +2,9 @@ import { dateReader } from '../files/dates.js';
 import { tooLarge } from '../files/limits.js';
 import { groupBy } from '../lists.js';
 import { badInput } from '../refusal.js';
-import { searchable } from '../search.js';
 import { ASSIGNABLE, hasNames, recogniseColumns } from './columns.js';
-import { contactKey, phoneKey } from './matching.js';
-import { planKey } from './plans.js';
-import { readRow } from './row.js';
+import { phoneKey } from './matching.js';
+import { rowReader } from './row.js';
 
 // What a members file says, whatever box it goes into.
 
@@ -29,16 +27,11 @@ const describeColumns = (headings, rows) =>
   }));
 
 /** What tells apart people of one name and address. Other programs can list one person under two ids. */
-const tagOf = ({ ownId, email, clientId, phone }) => ownId || (email ? '' : clientId || phoneKey(phone));
+const tagOf = ({ ownId, clientId, details: { email, phone } }) => ownId || (email ? '' : clientId || phoneKey(phone));
 
 const splitNamesakes = (rows) => {
   let tag = rows.map(({ person }) => tagOf(person)).find(Boolean) ?? '';
   return [...groupBy(rows, ({ person }) => (tag = tagOf(person) || tag))];
-};
-
-const withKeys = (membership) => {
-  const key = planKey(membership.plan);
-  return { ...membership, planKey: key, importKey: [key, membership.start, membership.end].join(' ') };
 };
 
 /** Only our own file is trusted to mean two memberships by two equal rows. */
@@ -55,14 +48,18 @@ const withoutRepeats = (rows, skipped) => {
 };
 
 const peopleIn = (rows, skipped) =>
-  [...groupBy(rows, ({ person }) => contactKey(searchable(person.name), person.email))].flatMap(([contact, alike]) =>
+  [...groupBy(rows, ({ person }) => person.contact)].flatMap(([contact, alike]) =>
     splitNamesakes(alike).map(([tag, own]) => {
-      const given = (field) => own.map(({ person }) => person[field]).filter(Boolean);
-      const { name, email, guest, ownId } = own[0].person;
-      const details = { name, email, guest, phone: given('phone')[0], memberSince: given('memberSince').sort()[0] };
-      const keys = { contact, nameKey: searchable(name), importKey: `${contact} ${tag}`.toWellFormed(), ownId };
-      const kept = withoutRepeats(own, skipped).map(({ line, membership }) => ({ line, membership }));
-      return { details, ...keys, rows: kept };
+      const given = (field) => own.map(({ person }) => person.details[field]).filter(Boolean);
+      const { details, nameKey, ownId } = own[0].person;
+      return {
+        details: { ...details, phone: given('phone')[0], memberSince: given('memberSince').sort()[0] },
+        nameKey,
+        contact,
+        ownId,
+        importKey: `${contact} ${tag}`,
+        rows: withoutRepeats(own, skipped).map(({ line, membership }) => ({ line, membership })),
+      };
     }),
   );
 
@@ -76,19 +73,17 @@ export const readMembers = (table, { columns: assigned, dateOrder }) => {
   // Whoever assigns columns gets the file's own, to choose from.
   if (!assigned && !hasNames(columns)) throw badInput({ file: NO_NAMES });
 
-  const fields = Object.keys(columns);
-  const cellOf = ({ cells }, field) => cells[columns[field] ?? cells.length] ?? '';
-  const dates = rows.flatMap((row) => DATE_FIELDS.map((field) => cellOf(row, field)));
-  const dateOf = dateReader(dates, dateOrder);
+  const cellOf = ({ cells }, field) => (columns[field] === null ? '' : (cells[columns[field]] ?? ''));
+  const dates = DATE_FIELDS.flatMap((field) => [...new Set(rows.map((row) => cellOf(row, field)))]);
+  const readRow = rowReader(dateReader(dates, dateOrder));
 
   const [read, skipped] = [[], []];
   const warnings = isGuessed ? [{ line: table.header.line, reason: 'It is taken for the headings' }] : [];
   for (const row of rows) {
     const { line } = row;
-    const cells = Object.fromEntries(fields.map((field) => [field, cellOf(row, field)]));
-    const { problem, person, membership, warnings: doubts = [] } = readRow(cells, dateOf);
+    const { problem, person, membership, warnings: doubts = [] } = readRow((field) => cellOf(row, field));
     if (problem) skipped.push({ line, reason: problem });
-    else read.push({ line, person, membership: membership && withKeys(membership) });
+    else read.push({ line, person, membership });
     warnings.push(...doubts.map((reason) => ({ line, reason })));
   }
 

@@ -1,3 +1,4 @@
+import { memoised } from '../files/memoised.js';
 import { activation } from '../memberships.js';
 import { daysBetween } from '../time.js';
 
@@ -35,12 +36,8 @@ const isRenewing = (row, plan, today) =>
  */
 export const periodReader = (today) => {
   // Counting months is slow, and many rows start on one day.
-  const ends = new Map();
-  const usualEnd = (plan, start, day) => {
-    const key = [plan.durationDays, plan.durationMonths, start, day].join();
-    if (!ends.has(key)) ends.set(key, endAround(plan, start, day));
-    return ends.get(key);
-  };
+  const endOnce = memoised((_, ...period) => endAround(...period));
+  const usualEnd = (plan, start, day) => endOnce([plan.durationDays, plan.durationMonths, start, day].join(), plan, start, day);
 
   return (row, plan, filled) => {
     const stopped = isStopped(row, today);
@@ -57,9 +54,10 @@ export const periodReader = (today) => {
     const endsEarly = isCancelled(row, today) || (stopped && !(end < today));
     return {
       period: {
-        ...usual,
         start,
         end,
+        anchorDay: usual?.anchorDay,
+        anchorEnd: usual?.anchorEnd,
         classesLeft: plan.classCount ? balance : null,
         status: endsEarly ? 'expired' : 'active',
         endedOn: endsEarly ? earliest(row.cancelledOn, end ?? row.cancelledOn ?? start, today) : null,

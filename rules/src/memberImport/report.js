@@ -6,7 +6,7 @@ const MOST_PEOPLE_SHOWN = 500;
 const inOrder = (list) => list.sort((one, other) => one.line - other.line);
 
 const reasons = (outcomes, kind) =>
-  outcomes.flatMap((outcome) => (outcome[kind] ? { line: outcome.line, reason: outcome[kind] } : []));
+  outcomes.filter((outcome) => outcome[kind]).map((outcome) => ({ line: outcome.line, reason: outcome[kind] }));
 
 const namesakeWarning = ({ details, outcomes }) => ({
   line: outcomes.find(({ skipped }) => !skipped).line,

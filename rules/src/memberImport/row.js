@@ -1,9 +1,13 @@
+import { memoised } from '../files/memoised.js';
 import { headingKey } from '../files/table.js';
 import { email, id, line, phone, whole } from '../inputs/fields.js';
 import { END_BEFORE_START, MAX_CLASSES, pauseInput, planInput } from '../inputs/memberships.js';
 import { QUOTAS } from '../quotas.js';
+import { searchable } from '../search.js';
+import { contactKey } from './matching.js';
+import { planKey } from './plans.js';
 
-// One row of a members file. Its `cells` are texts by field.
+// One row of a members file. `cell(field)` gives its text for a field.
 
 const NAME = line('a name', 80);
 const PLAN_NAME = line('a plan', 200);
@@ -20,12 +24,18 @@ const STATUSES = Object.entries({
   expired: /^(expired?|completed?|finished|lapsed|usedup|abgelaufen|caducad[oa])$/,
 });
 
+const NAME_FIELDS = ['name', 'firstName', 'lastName'];
+const PERSON_FIELDS = [...NAME_FIELDS, 'email', 'phone', 'memberSince', 'role', 'clientId', 'ownId'];
+const PLAN_FIELDS = ['price', 'currency', 'durationDays', 'durationMonths', 'classCount', 'classesPerWeek'];
+const SOLD_FIELDS = [...PLAN_FIELDS, 'plan', 'classTypes', 'oncePerPerson'];
+
 const LONGEST_QUOTE = 60;
 
 const quoted = (text) => `"${[...text.slice(0, 2 * LONGEST_QUOTE)].slice(0, LONGEST_QUOTE).join('')}"`;
 
 /** Beside only a first or only a last name, "Name" is the other half. */
-const fullName = ({ name, firstName, lastName }) => {
+const fullName = (cell) => {
+  const [name, firstName, lastName] = NAME_FIELDS.map(cell);
   const isWhole = (firstName && lastName) || name.startsWith(`${firstName} `) || name.endsWith(` ${lastName}`);
   return (isWhole && name) || `${firstName} ${name} ${lastName}`.trim();
 };
@@ -38,10 +48,19 @@ const readStatus = (text) => {
   return STATUSES.find(([, words]) => words.test(word))?.[0];
 };
 
-const readSold = ({ plan, classTypes, oncePerPerson, ...cells }) => {
-  const rules = { classTypes: classTypes && classTypes.split('\n'), oncePerPerson: /^yes$/i.test(oncePerPerson) };
-  return planInput.safeParse({ ...cells, ...rules, name: plan, listed: false }).data;
+const readPlanName = (text) => {
+  const name = PLAN_NAME.safeParse(text).data;
+  return name && { name, key: planKey(name) };
 };
+
+const readSold = (cell) =>
+  planInput.safeParse({
+    ...Object.fromEntries(PLAN_FIELDS.map((field) => [field, cell(field)])),
+    name: cell('plan'),
+    classTypes: cell('classTypes') && cell('classTypes').split('\n'),
+    oncePerPerson: /^yes$/i.test(cell('oncePerPerson')),
+    listed: false,
+  }).data;
 
 const readPauses = (text) => {
   const pauses = text
@@ -52,44 +71,79 @@ const readPauses = (text) => {
   return isSound && pauses.length <= QUOTAS.pauses.most ? pauses : undefined;
 };
 
-/** The row's `person`, its `membership` if it has one, and `warnings`; or else the `problem` that keeps it out. */
-export const readRow = (cells, dateOf) => {
-  const problems = [];
-  const warnings = [];
-  const reader = (faults, ending) => (field, read, kind) => {
-    const text = cells[field];
-    if (!text || (NOTHING.test(text) && !cells.currency)) return undefined;
+/** A cell that cannot be read `strictly` keeps its row out. One that is read `loosely` is only left out itself. */
+const cellReader = (cell) => {
+  const faults = {};
+  const reader = (note) => (field, read, kind) => {
+    const text = cell(field);
+    // A plan that our own file describes may have any name.
+    if (!text || (NOTHING.test(text) && !cell('currency'))) return undefined;
     const value = read(text);
-    if (value === undefined) faults.push(`${quoted(text)} is not ${kind}${ending}`);
+    if (value === undefined) note(`${quoted(text)} is not ${kind}`);
     return value ?? undefined;
   };
-  const strictly = reader(problems, '');
-  const loosely = reader(warnings, ', and is left out');
+  return {
+    faults,
+    strictly: reader((fault) => (faults.problem ??= fault)),
+    loosely: reader((fault) => (faults.warnings ??= []).push(`${fault}, and is left out`)),
+  };
+};
 
-  const name = fullName(cells);
-  const person = {
-    name: NAME.safeParse(name).data,
+const readPerson = (cell, dateOf) => {
+  const name = NAME.safeParse(fullName(cell)).data;
+  if (!name) return { problem: fullName(cell) ? 'The name is longer than 80 characters' : 'The name is missing' };
+  const { faults, strictly, loosely } = cellReader(cell);
+  const details = {
+    name,
     email: strictly('email', (text) => EMAIL.safeParse(text).data, 'an e-mail address'),
     phone: loosely('phone', (text) => PHONE.safeParse(text).data, 'a phone number'),
     memberSince: loosely('memberSince', dateOf, 'a date'),
-    guest: /^guest$/i.test(cells.role),
-    clientId: cells.clientId.slice(0, LONGEST_QUOTE),
-    ownId: cells.ownId && OWN_ID.safeParse(cells.ownId).data,
+    guest: /^guest$/i.test(cell('role')),
   };
-  const membership = {
-    plan: strictly('plan', (text) => PLAN_NAME.safeParse(text).data, "a plan's name") ?? '',
-    start: strictly('start', dateOf, 'a date'),
-    end: strictly('end', dateOf, 'a date'),
-    cancelledOn: strictly('cancelledOn', dateOf, 'a date'),
-    classesLeft: strictly('classesLeft', readBalance, `a number of classes from 0 to ${MAX_CLASSES}`),
-    status: loosely('status', readStatus, 'a status that can be carried over'),
-    pauses: strictly('pauses', readPauses, 'a pause like 2027-03-01 to 2027-03-14'),
-    sold: cells.currency ? strictly('plan', () => readSold(cells), 'a plan with a price and a length') : undefined,
+  const nameKey = searchable(name);
+  return {
+    details,
+    nameKey,
+    contact: contactKey(nameKey, details.email),
+    clientId: cell('clientId').slice(0, LONGEST_QUOTE).toWellFormed(),
+    ownId: cell('ownId') && OWN_ID.safeParse(cell('ownId')).data,
+    ...faults,
   };
+};
 
-  if (!person.name) return { problem: name ? 'The name is longer than 80 characters' : 'The name is missing' };
-  if (membership.end < membership.start) problems.push(END_BEFORE_START);
-  if (problems.length > 0) return { problem: problems[0] };
-  const holdsOne = membership.plan || membership.end || membership.classesLeft > 0;
-  return { person, membership: holdsOne ? membership : undefined, warnings };
+/**
+ * Gives a function from a row's `cell` to its `person`, its `membership` if it has one, and its `warnings`; or else
+ * to the `problem` that keeps it out.
+ */
+export const rowReader = (dateOf) => {
+  const byCells = (fields, read) => {
+    const once = memoised((_, cell) => read(cell, dateOf));
+    return (cell) => once(fields.map(cell).join('\0'), cell);
+  };
+  const [personOf, soldOf] = [byCells(PERSON_FIELDS, readPerson), byCells(SOLD_FIELDS, readSold)];
+  const [planOf, balanceOf, statusOf] = [readPlanName, readBalance, readStatus].map(memoised);
+
+  return (cell) => {
+    const person = personOf(cell);
+    const { faults, strictly, loosely } = cellReader(cell);
+    const plan = strictly('plan', planOf, "a plan's name") ?? { name: '', key: '' };
+    const [start, end] = [strictly('start', dateOf, 'a date'), strictly('end', dateOf, 'a date')];
+    const membership = {
+      plan: plan.name,
+      planKey: plan.key,
+      importKey: [plan.key, start, end].join(' '),
+      start,
+      end,
+      cancelledOn: strictly('cancelledOn', dateOf, 'a date'),
+      classesLeft: strictly('classesLeft', balanceOf, `a number of classes from 0 to ${MAX_CLASSES}`),
+      status: loosely('status', statusOf, 'a status that can be carried over'),
+      pauses: strictly('pauses', readPauses, 'a pause like 2027-03-01 to 2027-03-14'),
+      sold: cell('currency') ? strictly('plan', () => soldOf(cell), 'a plan with a price and a length') : undefined,
+    };
+    const problem = person.problem ?? faults.problem ?? (end < start ? END_BEFORE_START : undefined);
+    if (problem) return { problem };
+    const holdsOne = plan.name || end || membership.classesLeft > 0;
+    const warnings = [...(person.warnings ?? []), ...(faults.warnings ?? [])];
+    return { person, membership: holdsOne ? membership : undefined, warnings };
+  };
 };

@@ -2,7 +2,7 @@ import { byId } from '@kettlehour/rules/booking/decide';
 import { membershipsByPerson } from '@kettlehour/rules/boxPeople';
 import { memberImportInput } from '@kettlehour/rules/inputs/memberImports';
 import { MEMBER_HEADINGS } from '@kettlehour/rules/memberImport/columns';
-import { decideImport, membershipsToAdd, newPlansOf } from '@kettlehour/rules/memberImport/decide';
+import { importDecider, membershipsToAdd, newPlansOf } from '@kettlehour/rules/memberImport/decide';
 import { readMembers } from '@kettlehour/rules/memberImport/file';
 import { matchPeople } from '@kettlehour/rules/memberImport/matching';
 import { importReport } from '@kettlehour/rules/memberImport/report';
@@ -23,9 +23,8 @@ const storeImport = ({ world, box: { id: boxId }, now }, decided) => {
     world.users.push({ id, name: details.name, email: null, photoUrl: null, token: null });
     world.members.push({ boxId, userId: id, role: 'member', contactEmail: details.email, importKeys: [importKey] });
   }
-  for (const membership of decided.flatMap((person) => membershipsToAdd(person, world.newId))) {
-    const { terms } = byId(world.plans, membership.planId);
-    world.memberships.push({ ...REQUEST, ...membership, boxId, terms, createdAt: now });
+  for (const { sold, ...membership } of decided.flatMap((person) => membershipsToAdd(person, world.newId))) {
+    world.memberships.push({ ...REQUEST, ...sold, ...membership, boxId, createdAt: now });
   }
 };
 
@@ -35,8 +34,9 @@ const importMembers = (call) => {
   const members = readMembers(tableIn(file, MEMBER_HEADINGS), body);
   const known = ofBox('members').map((member) => knownPerson(world, member));
   const held = membershipsByPerson(ofBox('memberships').filter(({ status }) => status !== 'pending'));
-  const state = { plans: ofBox('plans'), held, today: todayOf(call), newId: world.newId };
-  const decided = decideImport(matchPeople(members.people, known), state, body);
+  const people = matchPeople(members.people, known);
+  const decide = importDecider(people, { plans: ofBox('plans'), today: todayOf(call), newId: world.newId }, body);
+  const decided = people.map((person) => decide(person, held.get(person.match?.id)));
   const report = importReport(members, decided);
   const answer = { ...report, token: `${report.added} ${report.memberships} ${report.skipped.length}` };
   if (body.preview) return answer;
