@@ -51,7 +51,7 @@ test('veterans are no newcomers, are told nothing, and pay for a class from the 
   await server.runDueJobs();
   const mailed = server.mail.length;
   await importMembers(gym, `${SPREADSHEET}Gus Field,,,${PASS.name},,,1,`);
-  await server.runJob('sendRenewalReminders');
+  await server.runJob('renewalReminders');
   await server.runDueJobs();
   const people = await listAdded();
   assert.equal(server.mail.length, mailed);

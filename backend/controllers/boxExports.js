@@ -6,7 +6,7 @@ import { fileResponse } from '../middleware/replies.js';
 import { inTurn } from '../services/exports.js';
 
 /** `readPages(call)` yields lists of rows, and the first row has the headings. */
-const csvExport = (name, readPages) => (call) =>
+export const csvExport = (name, readPages) => (call) =>
   fileResponse(
     'text/csv; charset=utf-8',
     Readable.from(writeCsv(readPages(call), call.query.separator), { objectMode: false }),

@@ -1,5 +1,6 @@
 import { exportQuery } from '@kettlehour/rules/inputs/reports';
 import { exportAttendance, exportResults } from '../controllers/boxExports.js';
+import { exportMembers } from '../controllers/membersFile.js';
 import { admin } from '../middleware/access.js';
 
 const csv = { access: admin(), rate: 'exports', query: exportQuery };
@@ -7,4 +8,5 @@ const csv = { access: admin(), rate: 'exports', query: exportQuery };
 export default {
   'GET /boxes/:id/exports/attendance.csv': { ...csv, handle: exportAttendance },
   'GET /boxes/:id/exports/results.csv': { ...csv, handle: exportResults },
+  'GET /boxes/:id/exports/members.csv': { ...csv, handle: exportMembers },
 };
