@@ -55,7 +55,10 @@ test('veterans are no newcomers, are told nothing, and pay for a class from the 
   await server.runDueJobs();
   const people = await listAdded();
   assert.equal(server.mail.length, mailed);
-  assert.deepEqual(await server.db.all`SELECT kind FROM notifications WHERE user_id = ANY(${people.map(({ id }) => id)})`, []);
+  assert.deepEqual(
+    await server.db.all`SELECT kind FROM notifications WHERE user_id = ANY(${people.map(({ id }) => id)})`,
+    [],
+  );
   assert.ok(people.length === 4 && people.every((person) => !isNewcomer(person, MONDAY, 'UTC') && !person.guest));
 
   await gym.coach.post(`/classes/${session.id}/walk-ins`, { userId: people[1].id });

@@ -10,6 +10,7 @@ import { writeNote } from '../../test/support/coaching.js';
 import { addRivals, createScoredClass, logResult, setAttendance } from '../../test/support/community.js';
 import { overhear } from '../../test/support/events.js';
 import { importLogbook, undoLatestImport } from '../../test/support/logbookImports.js';
+import { importMembers } from '../../test/support/memberImports.js';
 import { grantPlan, pause, requestPlan, THREE_A_WEEK } from '../../test/support/memberships.js';
 import { addMovement, logEntry } from '../../test/support/progress.js';
 import { letInOwing, renew, settle, undoRenewal } from '../../test/support/renewals.js';
@@ -139,6 +140,7 @@ test("every read that one morning's changes alter is told to the phone that show
   await follow(() => ann.patch('/me', { name: 'Anne' }));
   await follow(() => undoRenewal(gym, renewal));
   const staffRate = await follow(() => grantPlan(gym, ann, { ...THREE_A_WEEK, listed: false }));
+  await follow(() => importMembers(gym, `Name,Plan,End\nIda Holm,${staffRate.name},2027-03-05`));
   const { pauses } = await follow(() => pause(gym, staffRate, MONDAY, '2027-03-09'));
   await follow(() => admin.post(`/memberships/${staffRate.id}/pauses/${pauses[0].id}/end`));
   await follow(() => writeNote(gym, coach, ann, 'Left knee'));

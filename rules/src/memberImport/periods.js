@@ -37,7 +37,8 @@ const isRenewing = (row, plan, today) =>
 export const periodReader = (today) => {
   // Counting months is slow, and many rows start on one day.
   const endOnce = memoised((_, ...period) => endAround(...period));
-  const usualEnd = (plan, start, day) => endOnce([plan.durationDays, plan.durationMonths, start, day].join(), plan, start, day);
+  const usualEnd = (plan, start, day) =>
+    endOnce([plan.durationDays, plan.durationMonths, start, day].join(), plan, start, day);
 
   return (row, plan, filled) => {
     const stopped = isStopped(row, today);
