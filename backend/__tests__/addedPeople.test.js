@@ -60,6 +60,7 @@ test('an admin edits only someone without an account, and a veteran has no first
   assert.equal((await readRoster(gym, session))[0].firstClass, false);
   await assert.rejects(changeDetails(gym, nora, { memberSince: '2030-01-01' }), { status: 400 });
   await assert.rejects(changeDetails(gym, gym.member, changes), { code: 'has_account' });
+  assert.equal((await changeDetails(gym, gym.member, { phone: '555 0199' })).phone, '555 0199');
 });
 
 test('they cannot be staff or take the box over, and get no notice or mail', async () => {

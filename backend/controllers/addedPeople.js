@@ -6,7 +6,7 @@ import { findRole } from '../database/queries/boxPeople.js';
 import { deleteInvitation } from '../database/queries/invitations.js';
 import { addPeople, requireAddedPerson } from '../services/addedPeople.js';
 import { announcePerson } from '../services/announcements.js';
-import { readPerson } from '../services/boxMembers.js';
+import { readPerson, requirePerson } from '../services/boxMembers.js';
 import { mergePeople, previewMerge } from '../services/merges.js';
 import { sendNotice } from '../services/notices.js';
 
@@ -17,10 +17,12 @@ export const addPerson = async ({ tx, box, body, now }) => {
 };
 
 export const changeDetails = async ({ tx, box, params: { userId }, body, now }) => {
-  const { joinedAt, contactEmail } = await requireAddedPerson(tx, box.id, userId);
+  const { joinedAt, email } = await requirePerson(tx, box.id, userId);
+  // An account's name and address are its owner's to change.
+  if (body.name || body.email !== undefined) await requireAddedPerson(tx, box.id, userId);
   const days = { addedOn: dateIn(joinedAt, box.timeZone), today: dateIn(now, box.timeZone) };
   await updateDetails(tx, box.id, userId, withStanding(body, days));
-  if (body.email !== undefined && body.email !== contactEmail) await deleteInvitation(tx, box.id, userId);
+  if (body.email !== undefined && body.email !== email) await deleteInvitation(tx, box.id, userId);
   await announcePerson(tx, { boxId: box.id, userId });
   return readPerson(tx, box, userId, now);
 };

@@ -38,9 +38,10 @@ const invite = async ({ tx, box, user, now }, whom) => {
 
   const sent = await saveInvitations(tx, box.id, dueIds.slice(0, invitationsLeft(recent, now)), now);
   await insertInvitationCount(tx, { ...sender, count: sent.length, sentAt: now });
-  for (const { id } of sent) {
-    tx.sendAhead(tx.enqueue('mailInvitation', { id, mailId: randomUUID() }, { key: `invite:${id}` }));
-  }
+  await tx.enqueueEach(
+    'mailInvitation',
+    sent.map(({ id }) => ({ id, mailId: randomUUID() })),
+  );
   await announceToStaff(tx, { boxId: box.id }, SUBJECTS.people);
   return { sent: sent.length, waiting: dueIds.length - sent.length };
 };

@@ -37,6 +37,10 @@ test('an admin adds and invites a member, who signs up and joins with no code', 
   const email = 'nora.berg@example.com';
   const page = await openPeople(openApp, gym);
   await button(page, 'Add a member').click();
+  await button(page, 'Import many from a file').click();
+  await expect(text(page, 'Import members')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Add a member').click();
   await field(page, 'Name').fill('Nora Berg');
   await field(page, 'E-mail (optional)').fill(email);
   await field(page, 'Phone (optional)').fill('+47 555 01 100');
@@ -120,6 +124,13 @@ test('an admin merges someone into a member, and renames and removes a guest', a
   await button(page, 'Merge').click();
   await expect(text(page, `Merged into ${LONG_NAME}`)).toBeVisible();
   expect(await lineUpOf(gym, session)).toEqual([`${LONG_NAME} checked_in`]);
+
+  await text(page, 'Mia Tanaka').click();
+  await button(page, 'Edit details').click();
+  await field(page, 'Phone (optional)').fill('555 0199');
+  await button(page, 'Save').click();
+  await expect(text(page, '555 0199')).toBeVisible();
+  await button(page, 'Back').click();
 
   await text(page, 'Gus Field').click();
   await button(page, 'Edit details').click();

@@ -22,6 +22,9 @@ const NoAccount = ({ person, onEdit }) => {
   return (
     <>
       <Heading title={t('invite.heading')} />
+      <Text variant="detail" tone="inkSoft">
+        {t('invite.untold')}
+      </Text>
       {invitedAt && (
         <Card tone="highlight">
           <Column gap={1}>

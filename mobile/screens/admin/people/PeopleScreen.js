@@ -20,6 +20,10 @@ const PeopleScreen = ({ navigation, route: { params } }) => {
   const [filter, setFilter] = useState(params?.filter ?? 'current');
   const [isAdding, setAdding] = useState(false);
   const openPerson = ({ id }) => navigation.navigate('AdminPerson', { userId: id });
+  const openImport = () => {
+    setAdding(false);
+    navigation.navigate('AdminImportMembers');
+  };
 
   const lists = {
     current: { keep: () => true },
@@ -64,7 +68,7 @@ const PeopleScreen = ({ navigation, route: { params } }) => {
         {...lists[filter]}
         onChoose={openPerson}
       />
-      {isAdding && <PersonSheet onAdded={openPerson} onClose={() => setAdding(false)} />}
+      {isAdding && <PersonSheet onAdded={openPerson} onImport={openImport} onClose={() => setAdding(false)} />}
     </Page>
   );
 };

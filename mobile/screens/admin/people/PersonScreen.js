@@ -49,15 +49,13 @@ const Details = ({ person }) => {
               {sinceText(person, box.timeZone)}
             </Text>
           </Column>
-          {isAdded && (
-            <IconButton
-              icon="pencil-outline"
-              size={20}
-              tone="highlight"
-              label={t('people.form.edit')}
-              onPress={() => setEditing(true)}
-            />
-          )}
+          <IconButton
+            icon="pencil-outline"
+            size={20}
+            tone="highlight"
+            label={t('people.form.edit')}
+            onPress={() => setEditing(true)}
+          />
         </Row>
         <PanelRow
           icon="notebook-outline"

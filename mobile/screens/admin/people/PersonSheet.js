@@ -3,7 +3,7 @@ import { personInput } from '@kettlehour/rules/inputs/people';
 import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DateField, Sheet, SubmitButton, Text, TextField } from '../../../components';
+import { DateField, Link, Sheet, SubmitButton, Text, TextField } from '../../../components';
 import { useSavePerson } from '../../../src/hooks/addedPeople';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
@@ -17,8 +17,8 @@ const valuesOf = ({ name, email, phone, memberSince = null } = {}) => ({
   memberSince,
 });
 
-/** Adds a member who has no account, or edits such a `person`. */
-const PersonSheet = ({ person, onAdded, onClose }) => {
+/** Adds a member who has no account, or edits what the box knows of `person`. */
+const PersonSheet = ({ person, onAdded, onImport, onClose }) => {
   const { t } = useTranslation();
   const today = useBoxToday();
   const saving = useSavePerson(person);
@@ -37,22 +37,26 @@ const PersonSheet = ({ person, onAdded, onClose }) => {
           {t('people.form.hint')}
         </Text>
       )}
-      <TextField
-        form={form}
-        name="name"
-        label={t('people.form.name')}
-        hint={hasNamesake && !saving.busy ? t('people.form.namesake') : undefined}
-        icon="account-outline"
-        keyboard="name"
-        next="email"
-      />
-      <EmailField
-        form={form}
-        label={t('people.form.email')}
-        hint={person?.invitedAt && t('people.form.emailInvited')}
-        autoComplete="off"
-        next="phone"
-      />
+      {!person?.hasAccount && (
+        <>
+          <TextField
+            form={form}
+            name="name"
+            label={t('people.form.name')}
+            hint={hasNamesake && !saving.busy ? t('people.form.namesake') : undefined}
+            icon="account-outline"
+            keyboard="name"
+            next="email"
+          />
+          <EmailField
+            form={form}
+            label={t('people.form.email')}
+            hint={person?.invitedAt && t('people.form.emailInvited')}
+            autoComplete="off"
+            next="phone"
+          />
+        </>
+      )}
       <TextField form={form} name="phone" label={t('people.form.phone')} icon="phone-outline" keyboard="phone" last />
       <DateField
         optional
@@ -63,6 +67,7 @@ const PersonSheet = ({ person, onAdded, onClose }) => {
         max={today}
       />
       <SubmitButton form={form} title={t(person ? 'common.save' : 'people.form.addYes')} />
+      {onImport && !form.dirty && <Link title={t('people.form.import')} onPress={onImport} />}
     </Sheet>
   );
 };

@@ -86,6 +86,11 @@ const LeaderboardScreen = ({ navigation, route }) => {
           />
           {next && <NextPart part={next} />}
           <PrivateNote box={box} optIn="leaderboardOptIn" hint={t('results.board.privateHint')} />
+          {box.leaderboardOptIn && !mine.isPublic && !query.isFetching && (
+            <Text variant="detail" tone="inkSoft">
+              {t('people.carried')}
+            </Text>
+          )}
         </>
       )}
       {unsynced?.state === 'waiting' && (
