@@ -72,6 +72,8 @@ const ADMIN_READS = [
   [queryKeys.overview(box.id), `${boxPath}/overview`],
   [queryKeys.renewalsDue(box.id), `${boxPath}/renewals`],
   [queryKeys.paidRenewals(box.id), `${boxPath}/renewals/paid`],
+  [queryKeys.monthReport(box.id, '2027-03'), `${boxPath}/month-report`],
+  [queryKeys.slipping(box.id), `${boxPath}/slipping`],
   [queryKeys.allPlans(box.id), `${boxPath}/plans/all`],
   [queryKeys.membershipRequests(box.id), `${boxPath}/membership-requests`],
   [queryKeys.memberships(box.id, ann.id), `${boxPath}/members/${ann.id}/memberships`],

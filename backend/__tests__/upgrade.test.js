@@ -209,3 +209,10 @@ test('everyone has an account, and someone who is added can be merged into one',
   const added = await addPerson(gym, 'Nora', { phone: '555 0100' });
   assert.equal((await merge(gym, added, items[0])).phone, '555 0100');
 });
+
+test('every membership but a request has a day of sale, between asking for it and its first day', async () => {
+  const stored = await server.db.all`
+    SELECT status, sold_at::date BETWEEN least(created_at::date, start_date) AND start_date AS is_fair FROM memberships`;
+  assert.ok(stored.length > 0);
+  for (const { status, isFair } of stored) assert.equal(isFair, status === 'pending' ? null : true);
+});

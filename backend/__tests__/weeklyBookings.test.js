@@ -239,7 +239,7 @@ test('leaving the box ends them for good, and a closed box books nothing', async
   );
 });
 
-test('a member has 50 weekly classes in a box and 50 times away, and past ones are cleared', async () => {
+test('a member has 50 weekly classes in a box and 50 times away, not counting past ones', async () => {
   const { gym, ann } = await arrange();
   const everyDay = [1, 2, 3, 4, 5, 6, 7];
   await createSeries(gym, { type: 'Yoga', weekdays: everyDay, times: everyDay.map((hour) => `1${hour}:00`) });

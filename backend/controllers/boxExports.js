@@ -1,6 +1,14 @@
 import { Readable } from 'node:stream';
-import { ATTENDANCE, cellsOf, headingsOf, RESULTS, rowsOfClass } from '@kettlehour/rules/reports/columns';
-import { listAttendancePage, listResultsPage } from '../database/queries/boxExports.js';
+import {
+  ATTENDANCE,
+  cellsOf,
+  headingsOf,
+  MEMBERSHIPS,
+  RESULTS,
+  rowOfMembership,
+  rowsOfClass,
+} from '@kettlehour/rules/reports/columns';
+import { listAttendancePage, listMembershipsPage, listResultsPage } from '../database/queries/boxExports.js';
 import { writeCsv } from '../files/writeCsv.js';
 import { fileResponse } from '../middleware/replies.js';
 import { inTurn } from '../services/exports.js';
@@ -21,6 +29,13 @@ async function* pagesOf(listPage, { db, box }) {
     page = await inTurn(listPage, db, box.id, page.at(-1));
   }
 }
+
+export const exportMemberships = csvExport('memberships', async function* (call) {
+  yield [headingsOf(MEMBERSHIPS)];
+  for await (const memberships of pagesOf(listMembershipsPage, call)) {
+    yield memberships.map((each) => cellsOf(MEMBERSHIPS, rowOfMembership(each, call.now, call.box.timeZone)));
+  }
+});
 
 async function* readClasses(columns, listPage, call) {
   yield [headingsOf(columns)];

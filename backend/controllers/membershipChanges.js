@@ -3,7 +3,8 @@ import { requirePausesInside } from '@kettlehour/rules/pauses';
 import { asRequested, asSold, requireFirstTime } from '@kettlehour/rules/planRules';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { membershipView } from '@kettlehour/rules/renewals';
-import { dateIn } from '@kettlehour/rules/time';
+import { grantSoldAt } from '@kettlehour/rules/reports/month';
+import { dateIn, startOfDay } from '@kettlehour/rules/time';
 import { listAdminIds } from '../database/queries/boxMembers.js';
 import { findPerson } from '../database/queries/boxPeople.js';
 import {
@@ -13,6 +14,7 @@ import {
   listPending,
   updateMembership,
 } from '../database/queries/memberships.js';
+import { voidUnusedSale } from '../database/queries/reports.js';
 import {
   afterActivation,
   afterMembershipChanged,
@@ -69,7 +71,7 @@ export const activateMembership = async (call) => {
   ]);
   requireFirstTime(request, memberships, person.name);
   const period = activation(request, memberships, dateIn(now, box.timeZone));
-  await updateMembership(tx, request, { ...period, status: 'active' });
+  await updateMembership(tx, request, { ...period, status: 'active', soldAt: now });
   return afterActivation(call, request, period, 'activated');
 };
 
@@ -84,7 +86,8 @@ export const grantMembership = async (call) => {
   requireFirstTime(sold, memberships, person.name);
   const period = grant(sold, body, memberships, dateIn(now, box.timeZone));
   await requireRoom(tx, 'memberships', { boxId: box.id, userId: params.userId });
-  const saved = await insertMembership(tx, { ...sold, ...period, userId: params.userId, status: 'active' });
+  const soldAt = grantSoldAt(period, now, box.timeZone);
+  const saved = await insertMembership(tx, { ...sold, ...period, userId: params.userId, status: 'active', soldAt });
   return afterActivation(call, saved, period, 'granted');
 };
 
@@ -112,6 +115,7 @@ export const endMembership = async (call) => {
   const today = dateIn(call.now, call.box.timeZone);
   const membership = checkSold(membershipView(await requireMembership(call.tx, call.params.id), today));
   await updateMembership(call.tx, membership, { status: 'expired', endedOn: today });
+  await voidUnusedSale(call.tx, membership.id, startOfDay(today, call.box.timeZone));
   if (isLive(membership, today)) await notifyOfMembership(call, [membership.userId], 'membership_ended', membership);
   return afterMembershipChanged(call, membership);
 };

@@ -57,7 +57,7 @@ const requireHolder = async ({ tx, box }, userId) => {
 const sellPlan = async (call, { userId, athleteName, memberships }, { plan, date, renewsId }) => {
   const { tx, box } = call;
   const { request, sold, period } = saleOf(plan, memberships, { date, athleteName });
-  const activated = { ...period, status: 'active', renewsId };
+  const activated = { ...period, status: 'active', renewsId, soldAt: tx.now };
   if (request) {
     await updateMembership(tx, request, { ...activated, wasRequested: true });
     return afterActivation(call, request, period, 'activated');

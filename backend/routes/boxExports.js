@@ -1,11 +1,12 @@
 import { exportQuery } from '@kettlehour/rules/inputs/reports';
-import { exportAttendance, exportResults } from '../controllers/boxExports.js';
+import { exportAttendance, exportMemberships, exportResults } from '../controllers/boxExports.js';
 import { exportMembers } from '../controllers/membersFile.js';
 import { admin } from '../middleware/access.js';
 
 const csv = { access: admin(), rate: 'exports', query: exportQuery };
 
 export default {
+  'GET /boxes/:id/exports/memberships.csv': { ...csv, handle: exportMemberships },
   'GET /boxes/:id/exports/attendance.csv': { ...csv, handle: exportAttendance },
   'GET /boxes/:id/exports/results.csv': { ...csv, handle: exportResults },
   'GET /boxes/:id/exports/members.csv': { ...csv, handle: exportMembers },

@@ -23,6 +23,7 @@ import profiles from './profiles.js';
 import programming from './programming.js';
 import progress from './progress.js';
 import renewals from './renewals.js';
+import reports from './reports.js';
 import results from './results.js';
 import savedTimers from './savedTimers.js';
 import timerSessions from './timerSessions.js';
@@ -55,6 +56,7 @@ export const routes = {
   ...programming,
   ...progress,
   ...renewals,
+  ...reports,
   ...results,
   ...savedTimers,
   ...timerSessions,

@@ -23,6 +23,7 @@ const LARGE_TABLES = [
   'announcements',
   'coach_notes',
   'memberships',
+  'kept_memberships',
   'workouts',
   'class_series',
   'box_members',

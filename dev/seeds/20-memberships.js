@@ -23,6 +23,7 @@ const sell = async (tx, box, userId, plan, start, classesLeft = plan.classCount)
     anchorEnd,
     classesLeft,
     createdAt: at,
+    soldAt: at,
   });
   if (classesLeft) {
     const reason = classesLeft === plan.classCount ? 'activated' : 'granted';

@@ -177,3 +177,18 @@ describe('an upload', () => {
     expect([repeat === first, other === first, preview]).toEqual([true, false, undefined]);
   });
 });
+
+test('a CSV file may take as long as it keeps coming, and a wifi login page does not pass for one', async () => {
+  const call = { method: 'GET', path: '/boxes/1/exports/results.csv', isCsv: true };
+  const slowly = async ({ onDownloadProgress }) => {
+    for (let part = 0; part < 3; part += 1) {
+      await jest.advanceTimersByTimeAsync(10_000);
+      onDownloadProgress({});
+    }
+    return { status: 200, headers: { 'content-type': 'text/csv; charset=utf-8' }, data: 'Name\r\n' };
+  };
+  expect(await clientOf(slowly)(call)).toBe('Name\r\n');
+
+  const portal = () => ({ status: 200, headers: { 'content-type': 'text/html' }, data: '<p>Sign in' });
+  await expect(clientOf(portal)(call)).rejects.toMatchObject({ code: 'offline' });
+});

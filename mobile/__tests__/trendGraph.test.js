@@ -84,7 +84,8 @@ test('distance follows time, and axes take round figures', () => {
     );
   expect(levelsOf([245, 307], 'seconds')).toEqual(['4:00', '4:30', '5:00', '5:30']);
   expect(levelsOf([11, 12], 'whole')).toEqual(['11', '12']);
-  expect(levelsOf([100], 'percent').pop()).toBe('100%');
+  for (const rates of [[100], [91, 94]])
+    expect(levelsOf(rates, 'percent')).toEqual(['0%', '25%', '50%', '75%', '100%']);
 });
 
 test('1,000 entries are thinned, and keep both ends and the extremes', () => {

@@ -30,6 +30,8 @@ export const likelyCurrency = (timeZone) =>
 
 const minorPerMajor = (currency) => 10 ** currencyDecimals(currency);
 
+export const priceAmount = ({ priceMinor, currency }) => priceMinor / minorPerMajor(currency);
+
 const shownDecimals = (priceMinor, currency) =>
   priceMinor % minorPerMajor(currency) === 0 ? 0 : currencyDecimals(currency);
 
@@ -37,7 +39,7 @@ const shownDecimals = (priceMinor, currency) =>
 export const formatPrice = ({ priceMinor, currency }) => {
   const digits = shownDecimals(priceMinor, currency);
   const style = { style: 'currency', currency, minimumFractionDigits: digits, maximumFractionDigits: digits };
-  return (priceMinor / minorPerMajor(currency)).toLocaleString('en', style);
+  return priceAmount({ priceMinor, currency }).toLocaleString('en', style);
 };
 
 /**
@@ -52,7 +54,7 @@ const isUnclear = (amount, currency) => {
 
 /** The bare amount, for a form field. */
 export const priceText = ({ priceMinor, currency }) => {
-  const amount = (priceMinor / minorPerMajor(currency)).toFixed(shownDecimals(priceMinor, currency));
+  const amount = priceAmount({ priceMinor, currency }).toFixed(shownDecimals(priceMinor, currency));
   return isUnclear(amount, currency) ? `${amount}0` : amount;
 };
 

@@ -10,6 +10,8 @@ export const queryKeys = {
   overview: (boxId) => [SUBJECTS.admin, boxId, 'overview'],
   renewalsDue: (boxId) => [SUBJECTS.admin, boxId, 'renewals'],
   paidRenewals: (boxId) => [SUBJECTS.admin, boxId, 'paidRenewals'],
+  monthReport: (boxId, month) => [SUBJECTS.admin, boxId, 'month', month],
+  slipping: (boxId) => [SUBJECTS.admin, boxId, 'slipping'],
   programming: (boxId, monday) => [SUBJECTS.admin, boxId, 'programming', monday],
   copyImpact: (boxId, copy) => [SUBJECTS.admin, boxId, 'copy', copy],
 

@@ -10,7 +10,7 @@ import { addDays, epochMs } from './time.js';
 /** Someone who has neither paid nor come since this date has left, and is no longer listed. */
 export const dueSince = (today) => addDays(today, -30);
 
-const isDropIn = ({ classCount }) => classCount != null && classCount <= REMIND_AT_CLASSES;
+export const isDropIn = ({ classCount }) => classCount != null && classCount <= REMIND_AT_CLASSES;
 
 const isSoldAfter = (one, other) => epochMs(one.createdAt) > epochMs(other.createdAt);
 

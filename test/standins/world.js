@@ -18,6 +18,7 @@ import pauses from './routes/pauses.js';
 import programming from './routes/programming.js';
 import progress from './routes/progress.js';
 import renewals from './routes/renewals.js';
+import reports from './routes/reports.js';
 import results from './routes/results.js';
 import savedTimers from './routes/savedTimers.js';
 import timerSessions from './routes/timerSessions.js';
@@ -44,6 +45,7 @@ const ROUTES = {
   ...programming,
   ...progress,
   ...renewals,
+  ...reports,
   ...results,
   ...savedTimers,
   ...timerSessions,

@@ -1,3 +1,5 @@
+import { slippingWindow } from '@kettlehour/rules/reports/slipping';
+import { dateIn } from '@kettlehour/rules/time';
 import { sql } from '../sql.js';
 
 const AWAY_RANGE = sql`id, user_id AS "userId", from_date AS from, to_date AS to`;
@@ -16,4 +18,6 @@ export const saveAwayRange = (db, { userId, from, to }) => db.one`
 export const deleteAwayRange = (db, userId, id) =>
   db.run`DELETE FROM away_ranges WHERE id = ${id} AND user_id = ${userId}`;
 
-export const deletePastAwayRanges = (db, now) => db.run`DELETE FROM away_ranges WHERE ${isOver(now)}`;
+/** Past days away are kept for as long as they explain why someone came less. */
+export const deletePastAwayRanges = (db, now) =>
+  db.run`DELETE FROM away_ranges WHERE ${isOver(slippingWindow(dateIn(now, 'UTC')).habitFrom)}`;

@@ -1,12 +1,28 @@
 import { jsonList, sql } from '../sql.js';
 
 const CLASSES_A_PAGE = 25;
+const MEMBERSHIPS_A_PAGE = 300;
 
 /** Joins who row `own` is about. A box sees the addresses only of those who still belong to it. */
 const WITH_PERSON = sql`LEFT JOIN LATERAL (
   SELECT name, (
     SELECT coalesce(u.email, contact_email) FROM box_members WHERE box_id = own.box_id AND user_id = u.id) AS email
   FROM users u WHERE id = own.user_id OFFSET 0) person ON true`;
+
+/** By first day, and so without requests. */
+export const listMembershipsPage = (db, boxId, last) => {
+  const shared = sql`id, box_id, name AS plan, price_minor, currency, sold_at, class_count, classes_left,
+    start_date AS start, end_date AS end, ended_on`;
+  const page = sql`
+    WHERE box_id = ${boxId} AND ${last ? sql`(start_date, id) > (${last.start}, ${last.id})` : sql`start_date IS NOT NULL`}
+    ORDER BY start_date, id LIMIT ${MEMBERSHIPS_A_PAGE}`;
+  return db.all`
+    SELECT own.*, person.* FROM (
+      (SELECT ${shared}, user_id, status, pauses FROM memberships ${page})
+      UNION ALL (SELECT ${shared}, NULL, 'expired', '[]' FROM kept_memberships ${page})
+      ORDER BY start, id LIMIT ${MEMBERSHIPS_A_PAGE}
+    ) own ${WITH_PERSON} ORDER BY start, id`;
+};
 
 const listClassPage = (db, boxId, last, rows) => db.all`
   SELECT id, starts_at AS start, type, (SELECT name FROM users WHERE id = c.coach_id) AS coach,

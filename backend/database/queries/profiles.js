@@ -1,5 +1,6 @@
 import { byName } from '@kettlehour/rules/lists';
 import { photoUrl } from '../people.js';
+import { keepMembershipsSql } from './reports.js';
 
 export const savePhoto = (db, userId, jpeg) => db.run`
   WITH owner AS (UPDATE users SET photo_id = gen_random_uuid() WHERE id = ${userId} RETURNING id)
@@ -30,7 +31,7 @@ export const lockForDeletion = (db, userId) => db.run`SELECT FROM users WHERE id
 
 // A reply that is kept for someone else's retry may name the user: an answer beside their id, a refusal without it.
 export const deleteUser = (db, userId) => db.run`
-  WITH replies AS (
+  WITH kept AS (${keepMembershipsSql(userId)}), replies AS (
     DELETE FROM idempotency_keys USING users u
     WHERE u.id = ${userId}
       AND strpos(body, CASE status WHEN 409 THEN btrim(to_json(u.name)::text, '"') ELSE u.id::text END) > 0)

@@ -1,12 +1,13 @@
 import { isClosed } from '../closed.js';
 import { localTime } from '../localTime.js';
 import { sql } from '../sql.js';
+import { awayRangesOf } from './awayRanges.js';
 
 const COUNTED = {
   boxes: ({ userId }) => sql`box_members WHERE user_id = ${userId} AND NOT ${isClosed(sql`box_id`)}`,
   members: ({ boxId }) => sql`box_members WHERE box_id = ${boxId}`,
   upcomingClasses: ({ boxId, now }) => sql`classes WHERE box_id = ${boxId} AND starts_at > ${now}`,
-  awayRanges: ({ userId }) => sql`away_ranges WHERE user_id = ${userId}`,
+  awayRanges: ({ userId, now }) => sql`(${awayRangesOf(userId, now)}) ahead`,
   plans: ({ boxId }) => sql`plans WHERE box_id = ${boxId}`,
   requests: ({ boxId, userId }) =>
     sql`memberships WHERE user_id = ${userId} AND box_id = ${boxId} AND status = 'pending'`,

@@ -62,7 +62,7 @@ export const revertToRequest = async (tx, { id, boxId }) => {
       WITH request AS (
         UPDATE memberships own SET status = 'pending', start_date = NULL, end_date = NULL, anchor_day = NULL,
           anchor_end = NULL, classes_left = NULL, pauses = '[]', ended_on = NULL, reminder_sent_at = NULL,
-          reminder_dismissed_at = NULL, renews_id = NULL, was_requested = false
+          reminder_dismissed_at = NULL, renews_id = NULL, was_requested = false, sold_at = NULL
         WHERE id = ${id} AND NOT EXISTS (
           SELECT FROM memberships WHERE user_id = own.user_id AND plan_id = own.plan_id AND status = 'pending')
         RETURNING id),

@@ -86,8 +86,20 @@ describe('share', () => {
     const data = { name: 'Zoë Łuk 李 💪' };
     await share({ json: JSON.stringify(data), fileName: 'me.json' });
 
-    const [, base64] = Share.open.mock.lastCall[0].url.split(',');
+    const [, base64] = Share.open.mock.lastCall[0].urls[0].split(',');
     expect(JSON.parse(Buffer.from(base64, 'base64').toString())).toEqual(data);
+  });
+
+  test('a CSV file goes as UTF-8 with its byte-order mark, under its whole name', async () => {
+    const csv = '\ufeffName\r\nZoë Łuk 李 💪\r\n';
+    await share({ csv, fileName: 'members.csv' });
+
+    expect(Share.open).toHaveBeenLastCalledWith({
+      urls: [`data:text/csv;base64,${Buffer.from(csv).toString('base64')}`],
+      filenames: ['members.csv'],
+      useInternalStorage: true,
+      failOnCancel: false,
+    });
   });
 
   test('cancelling is no error', async () => {

@@ -10,7 +10,8 @@ const CLOCK_STEPS = [1, 60, 3600].flatMap((size) => [1, 2, 5, 10, 15, 30].map((c
 const SCALES = {
   decimal: { steps: [0.1, 0.2, 0.5, ...WHOLE_STEPS], format: String },
   whole: { steps: WHOLE_STEPS, format: String },
-  percent: { steps: [1, 2, 5, 10, 20, 25], format: (value) => `${value}%`, ceiling: 100 },
+  // The whole range, on which a wobble of a few points looks like one.
+  percent: { steps: [25], format: (value) => `${value}%`, ends: [0, 100] },
   seconds: { steps: CLOCK_STEPS, format: formatDuration },
 };
 
@@ -18,13 +19,13 @@ const countTo = (count) => Array.from({ length: count }, (_, index) => index);
 
 /** Round figures, lowest first, that enclose `values`. Equal values get room above and below. */
 export const valueTicks = (values, scale) => {
-  const { steps, format, ceiling = Infinity } = SCALES[scale];
-  const least = Math.min(...values);
-  const most = Math.max(...values);
+  const { steps, format, ends = values } = SCALES[scale];
+  const least = Math.min(...ends);
+  const most = Math.max(...ends);
   const room = least === most ? Math.max(steps[0], most / 25) : 0;
   const boundsIn = (step) => [
     Math.floor(rounded(Math.max(0, least - room) / step, 6)),
-    Math.ceil(rounded(Math.min(ceiling, most + room) / step, 6)),
+    Math.ceil(rounded((most + room) / step, 6)),
   ];
   const step = steps.find((size) => boundsIn(size)[1] - boundsIn(size)[0] <= MOST_GAPS);
   const [low, high] = boundsIn(step);

@@ -8,6 +8,8 @@ import MergeScreen from '../../screens/admin/people/MergeScreen';
 import PeopleScreen from '../../screens/admin/people/PeopleScreen';
 import PersonScreen from '../../screens/admin/people/PersonScreen';
 import RemovedScreen from '../../screens/admin/people/RemovedScreen';
+import ExportScreen from '../../screens/admin/reports/ExportScreen';
+import ReportsScreen from '../../screens/admin/reports/ReportsScreen';
 
 export const screens = {
   AdminHome: AdminHomeScreen,
@@ -20,4 +22,6 @@ export const screens = {
   AdminRemoved: RemovedScreen,
   AdminNotices: NoticesScreen,
   AdminBox: BoxDetailsScreen,
+  AdminReports: ReportsScreen,
+  AdminExport: ExportScreen,
 };

@@ -19,8 +19,11 @@ const formOf = (fields, file) => {
 
 const storesNothing = ({ method, file, body }) => method === 'GET' || (file && body.preview);
 
-// A wifi login page or a proxy answers too, but not in our JSON.
-const isOurs = ({ status, data }) => status === 204 || (status < 400 ? typeof data === 'object' : data?.error?.code);
+// A wifi login page or a proxy answers too, but not in our JSON or CSV.
+const isOurs = ({ status, headers, data }, isCsv) => {
+  if (status >= 400) return data?.error?.code;
+  return isCsv ? /^text\/csv/.test(headers['content-type']) : status === 204 || typeof data === 'object';
+};
 
 /** `account` holds the sign-in: `get()` gives its `userId` and tokens, beside `setTokens(tokens)` and `clear(reason)`. */
 export const createClient = (serverUrl, account, adapter) => {
@@ -29,25 +32,27 @@ export const createClient = (serverUrl, account, adapter) => {
   let lastAnswered = 0;
   let renewal = null;
 
-  const exchange = async ({ method, path, body, params, key, file, onProgress }, token) => {
+  const exchange = async ({ method, path, body, params, key, file, onProgress, isCsv }, token) => {
     const number = (lastStarted += 1);
     // Our own timer: on Android, axios reports its timeout as a lost network.
     const stop = new AbortController();
     const startWaiting = () => setTimeout(() => stop.abort(), file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
     let timeout = startWaiting();
-    const onUploadProgress = ({ progress }) => {
+    const keepWaiting = ({ progress }) => {
       clearTimeout(timeout);
       timeout = startWaiting();
-      onProgress(progress ?? 0);
+      onProgress?.(progress ?? 0);
     };
-    const content = file ? { data: formOf(body, file), onUploadProgress } : { data: body };
+    const content = file
+      ? { data: formOf(body, file), onUploadProgress: keepWaiting }
+      : { data: body, ...(isCsv && { onDownloadProgress: keepWaiting }) };
     const headers = { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': key };
     const answer = await http({ method, url: path, params, headers, signal: stop.signal, ...content }).catch(
       () => null,
     );
     clearTimeout(timeout);
 
-    if (!answer || !isOurs(answer)) {
+    if (!answer || !isOurs(answer, isCsv)) {
       // Once a later call has been answered, this one says nothing about the network.
       if (number > lastAnswered) onlineManager.setOnline(false);
       throw noAnswer(stop.signal.aborted ? 'timeout' : 'offline');

@@ -16,6 +16,7 @@ import notifications from './notifications';
 import programming from './programming';
 import progress from './progress';
 import renewals from './renewals';
+import reports from './reports';
 import results from './results';
 import savedTimers from './savedTimers';
 import timerSessions from './timerSessions';
@@ -40,6 +41,7 @@ const RESOURCES = {
   programming,
   progress,
   renewals,
+  reports,
   results,
   savedTimers,
   timerSessions,
@@ -52,6 +54,7 @@ export const createApi = (request) => {
   const get = (path, params) => request({ method: 'GET', path, params });
   const http = {
     get,
+    getCsv: (path, params) => request({ method: 'GET', path, params, isCsv: true }),
     list: async (path, params) => (await get(path, params)).items,
     post: (path, body, { reread } = {}) => request({ method: 'POST', path, body, reread }),
     upload: (path, { file, onProgress, ...body }) => request({ method: 'POST', path, body, file, onProgress }),

@@ -19,6 +19,7 @@ import people from './en/people.json';
 import programming from './en/programming.json';
 import progress from './en/progress.json';
 import renewals from './en/renewals.json';
+import reports from './en/reports.json';
 import results from './en/results.json';
 import savedTimers from './en/savedTimers.json';
 import schedule from './en/schedule.json';
@@ -46,6 +47,7 @@ const translation = {
   programming,
   progress,
   renewals,
+  reports,
   results,
   savedTimers,
   schedule,

@@ -15,9 +15,9 @@ import { createContext, useContext } from 'react';
  * @property {{pick: () => Promise<PickedFile>}} files
  * @property {(view: object, size: {width: number, height: number}) => Promise<string>} capture
  *   A PNG data URI of a mounted view, at that size in pixels.
- * @property {(content: {message?: string, image?: string, json?: string, fileName?: string}) => Promise<boolean>} share
- *   Opens the system share sheet. `image` (a PNG data URI) or `json` goes as the file `fileName`, extension included.
- *   False when the person cancels.
+ * @property {(content: {message?: string, image?: string, json?: string, csv?: string, fileName?: string}) => Promise<boolean>} share
+ *   Opens the system share sheet. `image` (a PNG data URI), `json` or `csv` goes as the file `fileName`, extension
+ *   included. False when the person cancels.
  * @property {{record: (error: Error) => void}} crashReports
  * @property {Views} views
  * @property {{tabs, tabStack, sidewaysSwipe, inputThatKeepsFocus}} [rendererProps] More props for those parts, where

@@ -1,5 +1,8 @@
 import { isOwed } from '../booking/seats.js';
+import { pauseLength } from '../pauses.js';
+import { priceAmount } from '../prices.js';
 import { valueIn } from '../progress/units.js';
+import { phaseOf } from '../renewals.js';
 import { formatScore } from '../scores.js';
 import { SCORE_TYPES } from '../scoreTypes.js';
 import { amountOf, formatSets, topSetOf } from '../sets.js';
@@ -16,6 +19,12 @@ export const rowsOfClass = ({ start, type, coach, rows }, timeZone) => {
   return rows.map((row) => ({ ...row, session }));
 };
 
+export const rowOfMembership = (membership, now, timeZone) => ({
+  ...membership,
+  phase: phaseOf(membership, dateIn(now, timeZone)),
+  soldOn: membership.soldAt && dateIn(membership.soldAt, timeZone),
+});
+
 const CLASS = [
   ['Date', ({ session }) => session.date],
   ['Time', ({ session }) => session.time],
@@ -30,6 +39,32 @@ const PERSON = [
 
 // Tells namesakes apart.
 const PERSON_ID = ['Member ID', ({ userId }) => userId];
+
+const PHASES = {
+  active: 'Active',
+  expiring: 'Active',
+  upcoming: 'Upcoming',
+  paused: 'Paused',
+  used_up: 'Used up',
+  expired: 'Expired',
+  ended: 'Ended',
+};
+
+export const MEMBERSHIPS = [
+  ...PERSON,
+  ['Plan', ({ plan }) => plan],
+  ['Status', ({ phase }) => PHASES[phase]],
+  ['Start', ({ start }) => start],
+  ['End', ({ end }) => end],
+  ['Ended early', ({ endedOn }) => endedOn],
+  ['Days paused', ({ pauses }) => pauses.reduce((days, pause) => days + pauseLength(pause), 0)],
+  ['Classes bought', ({ classCount }) => classCount],
+  ['Classes left', ({ classesLeft }) => classesLeft],
+  ['Sold on', ({ soldOn }) => soldOn],
+  ['Price', priceAmount],
+  ['Currency', ({ currency }) => currency],
+  PERSON_ID,
+];
 
 const STATUSES = { checked_in: 'Attended', absent: 'Absent', booked: 'Not checked in' };
 

@@ -8,6 +8,7 @@ import { activation, grant } from '@kettlehour/rules/memberships';
 import { addedTypes, asRequested, asSold, isShownTo, requireFirstTime } from '@kettlehour/rules/planRules';
 import { notFound } from '@kettlehour/rules/refusal';
 import { mostUrgent, membershipView } from '@kettlehour/rules/renewals';
+import { grantSoldAt } from '@kettlehour/rules/reports/month';
 import { dateIn } from '@kettlehour/rules/time';
 import { admin, member } from '../access.js';
 import { runChange, stateOf } from '../bookingSteps.js';
@@ -77,7 +78,7 @@ export const afterMembershipChanged = (call, membership) => {
 };
 
 export const begin = (call, membership, period) =>
-  afterMembershipChanged(call, Object.assign(membership, period, { status: 'active' }));
+  afterMembershipChanged(call, Object.assign(membership, { soldAt: call.now }, period, { status: 'active' }));
 
 const requestMembership = (call) => {
   const sold = asRequested(requirePlan(call), heldBy(call, call.user.id));
@@ -97,7 +98,8 @@ const grantMembership = (call) => {
   const held = heldBy(call, userId);
   requireFirstTime(sold, held, byId(call.world.users, userId).name);
   const period = grant(sold, call.body, held, todayOf(call));
-  return begin(call, addMembership(call, userId, sold), period);
+  const soldAt = grantSoldAt(period, call.now, call.box.timeZone);
+  return begin(call, addMembership(call, userId, sold), { ...period, soldAt });
 };
 
 export default {

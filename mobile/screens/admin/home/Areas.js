@@ -56,6 +56,13 @@ const Areas = ({ overview }) => {
         onPress={() => navigate('AdminPeople')}
       />
       <PanelRow
+        icon="chart-box-outline"
+        tone="positive"
+        title={t('reports.title')}
+        detail={t('reports.homeHint')}
+        onPress={() => navigate('AdminReports')}
+      />
+      <PanelRow
         icon="bullhorn-outline"
         tone="highlight"
         title={t('admin.notices.title')}

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { callUrl, mailUrl } from '../../../src/utils/contactUrls';
 
 export const hasLocation = ({ lat, lng }) => lat != null && lng != null;
 
@@ -6,9 +7,6 @@ const directionsUrl = (box) => {
   const place = hasLocation(box) ? `${box.lat},${box.lng}` : encodeURIComponent(box.address);
   return Platform.OS === 'android' ? `geo:0,0?q=${place}` : `https://maps.apple.com/?daddr=${place}`;
 };
-
-// In "+44 (0)20…" the bracketed zero is not dialled.
-const dialled = (phone) => phone.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '');
 
 /** The ways to reach a box that it has filled in, each with the system link that opens it. */
 export const contactLinks = (box) => {
@@ -20,13 +18,13 @@ export const contactLinks = (box) => {
       tone: 'brand',
       url: directionsUrl(box),
     },
-    phone && { way: 'call', icon: 'phone-outline', tone: 'positive', detail: phone, url: `tel:${dialled(phone)}` },
+    phone && { way: 'call', icon: 'phone-outline', tone: 'positive', detail: phone, url: callUrl(phone) },
     email && {
       way: 'email',
       icon: 'email-outline',
       tone: 'highlight',
       detail: email,
-      url: `mailto:${encodeURI(email)}`,
+      url: mailUrl(email),
     },
     website && {
       way: 'website',

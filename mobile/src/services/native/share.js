@@ -1,24 +1,34 @@
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
-// btoa takes one byte a character, so the others become JSON's own escapes.
-const escapeForJson = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
-const toDataUri = (json) => `data:application/json;base64,${btoa(json.replace(/[\u0080-\uffff]/g, escapeForJson))}`;
+// btoa takes one byte a character, so the text becomes its UTF-8 bytes first.
+const toBase64 = (text) => btoa(unescape(encodeURIComponent(text)));
 
-const attach = (url, type, fileName) => ({
+// Android can hand out only what is in the internal cache.
+const FROM_CACHE = { useInternalStorage: true };
+
+// To the name of a single `url`, Android adds the extension itself.
+const attachImage = (url, fileName) => ({
   url,
-  type,
-  // Android adds the extension itself, and can hand out only what is in the internal cache.
+  type: 'image/png',
   filename: Platform.OS === 'android' ? fileName.replace(/\.\w+$/, '') : fileName,
-  useInternalStorage: true,
+  ...FROM_CACHE,
 });
 
-export const share = async ({ message, image, json, fileName }) => {
+// Names in a list are used as they are, whether or not the phone knows the type.
+const attachText = (text, type, fileName) => ({
+  urls: [`data:${type};base64,${toBase64(text)}`],
+  filenames: [fileName],
+  ...FROM_CACHE,
+});
+
+export const share = async ({ message, image, json, csv, fileName }) => {
   const { success } = await Share.open({
     failOnCancel: false,
     ...(message && { message }),
-    ...(image && attach(image, 'image/png', fileName)),
-    ...(json && attach(toDataUri(json), 'application/json', fileName)),
+    ...(image && attachImage(image, fileName)),
+    ...(json && attachText(json, 'application/json', fileName)),
+    ...(csv && attachText(csv, 'text/csv', fileName)),
   });
   return success;
 };

@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, test } from 'node:test';
+import { addAthlete, at, MONDAY } from '../../test/support/classes.js';
+import { MONDAY_MORNING } from '../../test/support/clock.js';
+import { fileForm } from '../../test/support/files.js';
+import { createPlan, grantPlan, PASS } from '../../test/support/memberships.js';
+import {
+  contactedPath,
+  memberCounts,
+  readReport,
+  readSlipping,
+  train,
+  trainTwelveWeeks,
+  YEARLY,
+} from '../../test/support/reports.js';
+import { startTestServer } from '../../test/support/server.js';
+
+const server = await startTestServer();
+after(server.stop);
+beforeEach(() => server.clock.set(MONDAY_MORNING));
+
+const deleteAccount = (person) => person.delete('/me', { password: person.password, boxes: [] });
+
+test('someone who leaves or deletes their account lapses then, and earlier months stay as they were', async () => {
+  const gym = await server.createGym();
+  const [ann, bo] = await Promise.all([1, 2].map(() => addAthlete(server, gym, { plan: YEARLY })));
+  await train(gym, server.clock, MONDAY, [ann, bo]);
+  server.clock.set(at('12:00', '2027-04-10'));
+  const march = await readReport(gym, '2027-03');
+
+  await ann.post(`/boxes/${gym.box.id}/leave`, {});
+  await deleteAccount(bo);
+  assert.deepEqual(await readReport(gym, '2027-03'), march);
+  assert.deepEqual(await memberCounts(gym), [0, 0, 2]);
+  assert.deepEqual([march.current.plansSold, march.current.visits], [2, 2]);
+});
+
+test('imported people have neither joined nor bought, unless they are members since this month', async () => {
+  const gym = await server.createGym();
+  await createPlan(gym);
+  server.clock.set(at('12:00', '2027-03-10'));
+  const file = `Name,Plan,Start,End,Member since
+    Ann,Unlimited Monthly,2027-03-05,2027-04-04,
+    Bo,Unlimited Monthly,2027-03-05,2027-04-04,2019-06-01
+    Cy,Unlimited Monthly,2027-03-05,2027-04-04,2027-03-05
+    Di,,,,`;
+  await gym.admin.post(`/boxes/${gym.box.id}/member-imports`, fileForm(file));
+  assert.deepEqual(await memberCounts(gym), [3, 1, 0]);
+  assert.equal((await readReport(gym)).current.plansSold, 0);
+
+  const { items } = await gym.admin.get(`/boxes/${gym.box.id}/members`);
+  await grantPlan(
+    gym,
+    items.find(({ name }) => name === 'Di'),
+  );
+  assert.deepEqual(await memberCounts(gym), [4, 1, 0]);
+});
+
+test('a plan that is given and ended on one day, unused, made no sale and no member', async () => {
+  const gym = await server.createGym();
+  const [mistaken, used] = [await addAthlete(server, gym), await addAthlete(server, gym)];
+  await train(gym, server.clock, MONDAY, [used]);
+  await gym.admin.post(`/memberships/${mistaken.membership.id}/end`);
+  assert.deepEqual(await memberCounts(gym), [1, 1, 0]);
+  await gym.admin.post(`/memberships/${used.membership.id}/end`);
+  assert.equal((await readReport(gym)).current.plansSold, 1);
+});
+
+test('a pass ends with its last class, or with no expiry 90 days after its last use', async () => {
+  const gym = await server.createGym();
+  const spent = await addAthlete(server, gym, { classesLeft: 1 });
+  const idle = await addAthlete(server, gym, { plan: { ...PASS, durationDays: null } });
+  await train(gym, server.clock, '2027-03-10', [spent, idle]);
+  server.clock.set(at('12:00', '2027-06-08'));
+  assert.deepEqual(
+    [await memberCounts(gym, '2027-03'), await memberCounts(gym)],
+    [
+      [1, 2, 1],
+      [1, 0, 0],
+    ],
+  );
+  server.clock.set(at('12:00', '2027-06-09'));
+  assert.deepEqual(await memberCounts(gym), [0, 0, 1]);
+});
+
+test("a month begins at the box's midnight", async () => {
+  const gym = await server.createGym({ timeZone: 'America/Vancouver' });
+  await addAthlete(server, gym);
+  const { month, firstMonth, current } = await readReport(gym);
+  assert.deepEqual([month, firstMonth, current.to, current.plansSold], ['2027-02', '2027-02', '2027-02-28', 1]);
+});
+
+test('days away that are over still excuse, and a mark outlives the admin who made it', async () => {
+  const gym = await server.createGym();
+  const [back, stopped] = await Promise.all([1, 2].map(() => addAthlete(server, gym, { plan: YEARLY })));
+  await back.post('/me/away', { from: '2027-05-03', to: '2027-05-18' });
+  await trainTwelveWeeks(gym, server.clock, MONDAY, (week) => (week < 9 ? [back, stopped] : []));
+  await server.runJob('cleanUp');
+
+  const other = await server.addMember(gym.box, { role: 'admin' });
+  await other.put(contactedPath(gym, stopped));
+  await deleteAccount(other);
+  assert.deepEqual(
+    (await readSlipping(gym)).map(({ email, contacted }) => [email, contacted]),
+    [[stopped.email, { date: '2027-05-24', by: null }]],
+  );
+  assert.ok((await stopped.get('/me/export')).boxes[0].contactedAt);
+  await assert.rejects(gym.admin.put(contactedPath(gym, await server.signUp())), { status: 404 });
+});

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { LONGEST_GAP_DAYS } from '@kettlehour/rules/reports/members';
+import { addDays, dateIn } from '@kettlehour/rules/time';
+import { person } from '../people.js';
+import { jsonList, sql } from '../sql.js';
+
+/** Joins the `veteran` who holds membership `m`, if they got it within a month of being added. */
+const withVeteran = (boxId) => sql`
+  LEFT JOIN box_members veteran ON veteran.box_id = ${boxId} AND veteran.user_id = m.user_id
+    AND (is_veteran OR member_since IS NOT NULL) AND m.created_at < joined_at + interval '30 days'`;
+
+const MEMBER_FROM = sql`
+  CASE WHEN import_key IS NOT NULL OR veteran.user_id IS NOT NULL THEN coalesce(member_since, 'epoch') END`;
+
+const USED_AT = sql`CASE WHEN classes_left = 0 OR end_date IS NULL
+  THEN (SELECT at FROM membership_ledger WHERE membership_id = m.id ORDER BY position DESC LIMIT 1) END`;
+
+const TERMS = sql`duration_days, class_count, classes_left, once_per_person, ended_on`;
+const SPAN = sql`${TERMS}, start_date AS start, end_date AS end`;
+
+const heldMemberships = (boxId, since) => sql`
+  SELECT m.user_id AS holder_id, ${SPAN}, ${MEMBER_FROM} AS member_from, ${USED_AT} AS used_at,
+    nullif(pauses, '[]') AS pauses
+  FROM memberships m ${withVeteran(boxId)}
+  WHERE m.box_id = ${boxId} AND status IN ('active', 'expired')
+    AND (end_date BETWEEN ${since} AND 'infinity' OR end_date IS NULL)`;
+
+const withUsedOn = (memberships, timeZone) =>
+  memberships.map((each) => Object.assign(each, { usedOn: each.usedAt && dateIn(each.usedAt, timeZone) }));
+
+/** All that the rules need to tell who was a member on the days `from` to `to`, and on the day before. */
+export const listMembershipsAround = async (db, { id: boxId, timeZone }, { from, to }) => {
+  const [since, until] = [addDays(from, -LONGEST_GAP_DAYS - 1), addDays(to, LONGEST_GAP_DAYS)];
+  const memberships = await db.all`
+    SELECT * FROM (
+      ${heldMemberships(boxId, since)}
+      UNION ALL
+      SELECT holder_id, ${SPAN}, member_from, used_at, NULL FROM kept_memberships
+      WHERE box_id = ${boxId} AND coalesce(ended_on, end_date) >= ${since}
+    ) held WHERE least(start, member_from) <= ${until}`;
+  return withUsedOn(memberships, timeZone);
+};
+
+/** The same for some people and today. */
+export const listMembershipsOf = async (db, { id: boxId, timeZone }, userIds, today) => {
+  const memberships = await db.all`
+    SELECT held.* FROM unnest(${userIds}::uuid[]) wanted,
+      LATERAL (${heldMemberships(boxId, addDays(today, -LONGEST_GAP_DAYS))} AND m.user_id = wanted OFFSET 0) held`;
+  return withUsedOn(memberships, timeZone);
+};
+
+/** For someone who has left every box and is being deleted. */
+export const keepMembershipsSql = (userId) => sql`
+  INSERT INTO kept_memberships (box_id, holder_id, name, price_minor, currency, sold_at, ${TERMS}, start_date, end_date,
+    member_from, used_at)
+  SELECT m.box_id, md5(${randomUUID()}::text || m.box_id)::uuid, name, price_minor, currency, sold_at, ${SPAN},
+    ${MEMBER_FROM}, ${USED_AT}
+  FROM memberships m ${withVeteran(sql`m.box_id`)} WHERE m.user_id = ${userId} AND status <> 'pending'`;
+
+/** A membership that was sold `since` then and has paid for no check-in was a mistake. */
+export const voidUnusedSale = (db, id, since) => db.run`
+  UPDATE memberships SET sold_at = NULL
+  WHERE id = ${id} AND greatest(sold_at, created_at) >= ${since}
+    AND NOT EXISTS (SELECT FROM bookings WHERE membership_id = ${id} AND status = 'checked_in')`;
+
+export const sumPeriod = (db, boxId, { starts, ends }) => {
+  const isSold = sql`box_id = ${boxId} AND sold_at >= ${starts} AND sold_at < ${ends}`;
+  const hasStarted = sql`box_id = ${boxId} AND starts_at >= ${starts} AND starts_at < ${ends}`;
+  return db.one`
+    SELECT
+      ${jsonList(sql`
+        SELECT currency, count(*), sum(price_minor) AS "totalMinor" FROM (
+          SELECT currency, price_minor FROM memberships WHERE ${isSold}
+          UNION ALL SELECT currency, price_minor FROM kept_memberships WHERE ${isSold}
+        ) sold GROUP BY currency`)} AS sales,
+      ${jsonList(sql`
+        SELECT (SELECT ${person('u')} FROM users u WHERE u.id = coach_id) AS coach, count(*) AS classes
+        FROM classes WHERE ${hasStarted} AND NOT closed GROUP BY coach_id`)} AS coaches,
+      (SELECT count(*) FROM bookings WHERE ${hasStarted} AND status = 'checked_in') AS visits`;
+};
+
+export const findOpening = async (db, boxId) =>
+  (await db.one`SELECT created_at FROM boxes WHERE id = ${boxId}`).createdAt;

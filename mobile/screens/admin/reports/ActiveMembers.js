@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { HeroCard, Row, StatusPill, Text } from '../../../components';
+import { formatDateAs } from '../../../src/utils/dateText';
+
+const TRENDS = {
+  1: { icon: 'trending-up', words: 'up' },
+  0: { icon: 'trending-neutral', words: 'level' },
+  '-1': { icon: 'trending-down', words: 'down' },
+};
+
+const ActiveMembers = ({ current: { to, active, paused, joined, lapsed }, previous, isOver }) => {
+  const { t } = useTranslation();
+  const change = joined - lapsed;
+  const { icon, words } = TRENDS[Math.sign(change)];
+  return (
+    <HeroCard accessible role="group" style={styles.card}>
+      <Text variant="caps" tone="onHeroSoft">
+        {t(isOver ? 'reports.month.activeOn' : 'reports.month.active', { day: formatDateAs(to, 'D MMM') })}
+      </Text>
+      <Row wrap>
+        <Text variant="figure" tone="onHero" size={52} style={styles.count}>
+          {active}
+        </Text>
+        <StatusPill tone="onHero" icon={icon} title={t(`reports.month.${words}`, { count: Math.abs(change) })} />
+        {paused > 0 && <StatusPill tone="onHero" icon="pause" title={t('reports.month.paused', { count: paused })} />}
+      </Row>
+      <Text variant="detail" tone="onHeroSoft">
+        {t('reports.month.before', { count: active - change, month: formatDateAs(previous.from, 'MMMM') })}
+      </Text>
+    </HeroCard>
+  );
+};
+
+const styles = StyleSheet.create({ card: { gap: 0 }, count: { marginRight: 'auto' } });
+
+export default ActiveMembers;

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Panel, Row, Text } from '../../../components';
+
+const LONG_FIGURE = 7;
+
+const Figure = ({ text, tone }) => (
+  <Text variant="figure" tone={tone} size={text.length > LONG_FIGURE ? 15 : 21} style={styles.cell}>
+    {text}
+  </Text>
+);
+
+/** A table of two periods, which are named by `days`. A row has a `title` and the two `figures` as text. */
+const Comparison = ({ title, days: [currentDays, previousDays], rows }) => {
+  const { t } = useTranslation();
+  return (
+    <Panel>
+      <Row gap={4} style={styles.row}>
+        <Text role="heading" variant="cardTitle" grow>
+          {title}
+        </Text>
+        {[currentDays, previousDays].map((days) => (
+          <Text key={days} variant="meta" tone="inkFaint" maxFontSizeMultiplier={1.2} style={styles.cell}>
+            {days}
+          </Text>
+        ))}
+      </Row>
+      {rows.map(({ key, title: name, figures: [current, previous] }) => (
+        <Row
+          key={key}
+          gap={4}
+          accessible
+          role="group"
+          aria-label={t('reports.month.rowLabel', { title: name, current, previous, currentDays, previousDays })}
+          style={styles.row}
+        >
+          <Text grow lines={3}>
+            {name}
+          </Text>
+          <Figure text={current} tone="highlight" />
+          <Figure text={previous} tone="inkFaint" />
+        </Row>
+      ))}
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { minHeight: 42, paddingHorizontal: 14, paddingVertical: 6 },
+  cell: { width: '27%', textAlign: 'right' },
+});
+
+export default Comparison;

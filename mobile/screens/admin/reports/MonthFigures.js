@@ -1,0 +1,54 @@
+import { formatPrice } from '@kettlehour/rules/prices';
+import { useTranslation } from 'react-i18next';
+import { formatDateAs } from '../../../src/utils/dateText';
+import { nameOf } from '../../../src/utils/personText';
+import ActiveMembers from './ActiveMembers';
+import Comparison from './Comparison';
+
+const formatCount = (count) => count.toLocaleString('en');
+
+const daysSoFar = ({ from, to }) => (from === to ? '' : '1–') + formatDateAs(to, 'D MMM');
+
+/** What either period lists, as `[key, its entry in each]`. */
+const paired = (lists, keyOf) =>
+  [...new Set(lists.flat().map(keyOf))].map((key) => [
+    key,
+    lists.map((list) => list.find((each) => keyOf(each) === key)),
+  ]);
+
+const MonthFigures = ({ current, previous, isOver }) => {
+  const { t } = useTranslation();
+  const periods = [current, previous];
+  const days = periods.map((period) => (isOver ? formatDateAs(period.from, 'MMM') : daysSoFar(period)));
+
+  const counted = (key) => ({
+    key,
+    title: t(`reports.month.${key}`),
+    figures: periods.map((period) => formatCount(period[key])),
+  });
+  const sales = paired([current.sales, previous.sales], ({ currency }) => currency).map(([currency, sums]) => ({
+    key: currency,
+    title: t('reports.month.sales', { currency }),
+    figures: sums.map((sum) => formatPrice({ priceMinor: sum?.totalMinor ?? 0, currency })),
+  }));
+  const closed = periods.some(({ closedDays }) => closedDays > 0) ? [counted('closedDays')] : [];
+  const coaches = paired([current.coaches, previous.coaches], ({ coach }) => coach?.id ?? '').map(([key, counts]) => ({
+    key,
+    title: nameOf(counts.find(Boolean).coach),
+    figures: counts.map((count) => formatCount(count?.classes ?? 0)),
+  }));
+
+  return (
+    <>
+      <ActiveMembers current={current} previous={previous} isOver={isOver} />
+      <Comparison
+        title={t(isOver ? 'reports.month.whole' : 'reports.month.soFar')}
+        days={days}
+        rows={[...['joined', 'lapsed', 'plansSold'].map(counted), ...sales, counted('visits'), ...closed]}
+      />
+      {coaches.length > 0 && <Comparison title={t('reports.month.coaches')} days={days} rows={coaches} />}
+    </>
+  );
+};
+
+export default MonthFigures;

@@ -1,0 +1,81 @@
+import { monthOf } from '@kettlehour/rules/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Heading, Link, Loaded, LongList, Panel, PanelRow, PanelSlice, Text } from '../../../components';
+import { useBoxToday } from '../../../src/hooks/me';
+import { useMonthReport, useSlipping } from '../../../src/hooks/reports';
+import Page from '../../common/Page';
+import MonthBar from './MonthBar';
+import MonthFigures from './MonthFigures';
+import SlippingRow from './SlippingRow';
+
+const NobodySlipping = () => {
+  const { t } = useTranslation();
+  return (
+    <Panel>
+      <PanelRow
+        icon="check-circle-outline"
+        tone="positive"
+        title={t('reports.slipping.empty')}
+        detail={t('reports.slipping.emptyHint')}
+      />
+    </Panel>
+  );
+};
+
+const ReportsScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const thisMonth = monthOf(useBoxToday());
+  const [month, setMonth] = useState(thisMonth);
+  const report = useMonthReport(month);
+  const slipping = useSlipping();
+  // Who is slipping is about today, and would mislead under an earlier month.
+  const isCurrent = month === thisMonth;
+  const rows = (isCurrent && slipping.data) || [];
+
+  const header = (
+    <>
+      <MonthBar month={month} first={report.data?.firstMonth} last={thisMonth} onChange={setMonth} />
+      <Loaded query={report}>{(figures) => <MonthFigures {...figures} isOver={figures.month < thisMonth} />}</Loaded>
+      {isCurrent && <Heading title={t('reports.slipping.title')} />}
+      {rows.length > 0 && (
+        <Text variant="detail" tone="inkSoft" style={styles.hint}>
+          {t('reports.slipping.hint')}
+        </Text>
+      )}
+    </>
+  );
+  const toExports = () => navigation.navigate('AdminExport');
+
+  return (
+    <Page
+      fixed
+      title={t('reports.title')}
+      actions={<Link title={t('reports.exports.title')} onPress={toExports} style={styles.action} />}
+    >
+      <LongList
+        joined
+        data={rows}
+        header={header}
+        empty={
+          isCurrent ? (
+            <Loaded query={slipping} rows={1}>
+              {() => <NobodySlipping />}
+            </Loaded>
+          ) : null
+        }
+        onRefresh={() => Promise.all([report.refetch(), slipping.refetch()])}
+        renderItem={({ item, index }) => (
+          <PanelSlice first={index === 0} last={index === rows.length - 1}>
+            <SlippingRow key={item.id} member={item} />
+          </PanelSlice>
+        )}
+      />
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ hint: { marginTop: -6 }, action: { paddingHorizontal: 8 } });
+
+export default ReportsScreen;

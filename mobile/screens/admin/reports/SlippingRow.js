@@ -1,0 +1,71 @@
+import { daysBetween } from '@kettlehour/rules/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Row, useIsNarrow } from '../../../components';
+import { useBoxToday } from '../../../src/hooks/me';
+import { useSetContacted } from '../../../src/hooks/reports';
+import { callUrl, mailUrl } from '../../../src/utils/contactUrls';
+import { formatDateAs } from '../../../src/utils/dateText';
+import { openLink } from '../../../src/utils/openLink';
+import { firstNameOf } from '../../../src/utils/personText';
+import DeskRow from '../renewals/DeskRow';
+
+const SlippingRow = ({ member }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const today = useBoxToday();
+  const isNarrow = useIsNarrow();
+  const setContacted = useSetContacted(member);
+  const { id, name, phone, email, usual, lately, lastVisit, contacted } = member;
+
+  const action = (key, icon) => {
+    const title = t(`reports.slipping.${key}`);
+    return {
+      small: true,
+      title,
+      label: t('reports.slipping.actionLabel', { action: title, name }),
+      icon: !isNarrow && icon,
+    };
+  };
+  const contactedText = ({ date, by }) =>
+    t(date === today ? 'reports.slipping.contactedToday' : 'reports.slipping.contactedOn', {
+      day: formatDateAs(date, 'D MMM'),
+      name: firstNameOf(by),
+    });
+
+  return (
+    <>
+      <DeskRow
+        chevron
+        member={member}
+        what={t(lately > 0 ? 'reports.slipping.rates' : 'reports.slipping.stopped', { usual, lately })}
+        when={contacted ? contactedText(contacted) : t('coach.athletes.last', { count: daysBetween(lastVisit, today) })}
+        tone={contacted ? 'positive' : 'waiting'}
+        onPress={() => navigate('AdminPerson', { userId: id })}
+      />
+      <Row gap={6} wrap style={styles.actions}>
+        {phone && (
+          <ActionButton kind="plain" {...action('call', 'phone-outline')} onPress={() => openLink(callUrl(phone))} />
+        )}
+        {email && (
+          <ActionButton kind="plain" {...action('email', 'email-outline')} onPress={() => openLink(mailUrl(email))} />
+        )}
+        <ActionButton
+          {...(contacted ? action('undo', 'undo') : action('contacted', 'check'))}
+          kind={contacted ? 'plain' : 'soft'}
+          busy={setContacted.busy}
+          onPress={() => setContacted.run(!contacted)}
+          style={styles.mark}
+        />
+      </Row>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: 14, paddingBottom: 12 },
+  mark: { marginLeft: 'auto' },
+});
+
+export default SlippingRow;

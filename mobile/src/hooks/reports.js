@@ -1,0 +1,46 @@
+import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { headingKey } from '@kettlehour/rules/files/table';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useServices } from '../services/ServicesContext';
+import { useBoxToday, useMe } from './me';
+import { useOnline, useRead, useWrite } from './server';
+
+export const useMonthReport = (month) => {
+  const { box } = useMe();
+  return useRead(queryKeys.monthReport(box.id, month), (api) => api.reports.month(box.id, month), {
+    // Offline, another month's figures would stay under this one's name.
+    placeholderData: useOnline() ? keepPreviousData : undefined,
+  });
+};
+
+export const useSlipping = () => {
+  const { box } = useMe();
+  return useRead(queryKeys.slipping(box.id), (api) => api.reports.slipping(box.id));
+};
+
+/** Marks a slipping member as contacted, given true, or takes that back. */
+export const useSetContacted = ({ id }) => {
+  const { box } = useMe();
+  const queryClient = useQueryClient();
+  const key = queryKeys.slipping(box.id);
+  return useWrite((api, isContacted) => api.reports[isContacted ? 'setContacted' : 'undoContacted'](box.id, id), {
+    refreshes: [key],
+    onDone: (mark, isContacted) =>
+      queryClient.setQueryData(key, (rows) =>
+        rows?.map((row) => (row.id === id ? { ...row, contacted: isContacted ? mark : null } : row)),
+      ),
+  });
+};
+
+/** Takes an export's `name` and `separator`, and opens the share sheet with its file. */
+export const useBoxExport = () => {
+  const { box } = useMe();
+  const today = useBoxToday();
+  const { share } = useServices();
+  return useWrite(async (api, { name, separator }) =>
+    share({
+      csv: await api.reports.exportFile(box.id, name, separator),
+      fileName: `${[headingKey(box.name).slice(0, 40), name, today].filter(Boolean).join('-')}.csv`,
+    }),
+  );
+};
