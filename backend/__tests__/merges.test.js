@@ -24,6 +24,7 @@ const LEFT_BEHIND = {
   'a merge earns nothing': ['feed_items.user_id', 'scoring_prs.user_id', 'closed_months.user_id'],
   'only staff have these': [
     'announcements.user_id',
+    'box_members.contacted_by',
     'class_series.coach_id',
     'classes.coach_id',
     'coach_notes.coach_id',

@@ -3,8 +3,8 @@ import { addAthlete, at } from '../support/classes.js';
 import { closeDays } from '../support/closures.js';
 import { runClass } from '../support/community.js';
 import { MONTHLY, pause } from '../support/memberships.js';
-import { trainTwelveWeeks, YEARLY } from '../support/reports.js';
-import { button, checkScreen, expect, row, tab, test, text } from './support/index.js';
+import { readSlipping, trainTwelveWeeks, YEARLY } from '../support/reports.js';
+import { button, checkScreen, expect, field, row, tab, test, text } from './support/index.js';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Montgomery';
 
@@ -42,6 +42,12 @@ test('admins see the month and who is slipping, and share the mark of whom they 
   await checkScreen(page, 'reports-slipping');
   await button(small, 'Undo: Zoë Cruz').click();
   await expect(button(page, 'Contacted: Zoë Cruz')).toBeVisible();
+
+  await button(page, 'Call: Zoë Cruz').click();
+  await field(page, 'Phone').fill('+44 (0)20 7946 0000');
+  await checkScreen(page, 'reports-phone');
+  await button(page, 'Save and call').click();
+  await expect.poll(async () => (await readSlipping(gym))[0].phone).toBe('+44 (0)20 7946 0000');
 
   await button(page, 'Previous month').click();
   await expect(page.getByLabel('Days closed: 2 in Feb, 0 in Jan')).toBeVisible();

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { month } from './calendar.js';
-import { oneOf } from './fields.js';
+import { oneOf, phone } from './fields.js';
 
 export const exportQuery = z.object({
   separator: oneOf(['comma', 'semicolon'], 'comma or semicolon').default('comma'),
 });
 
 export const monthReportQuery = z.object({ month: month().optional() });
+
+export const phoneInput = z.object({ phone: phone() });

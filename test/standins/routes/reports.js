@@ -11,8 +11,8 @@ import { todayOf } from './memberships.js';
 const ofBox = ({ world, box }, table) => world[table].filter(({ boxId }) => boxId === box.id);
 
 const visitsOf = (call) =>
-  stateOf(call).bookings
-    .filter(({ status }) => status === 'checked_in')
+  stateOf(call)
+    .bookings.filter(({ status }) => status === 'checked_in')
     .map((visit) => ({ ...visit, date: dateIn(visit.start, call.box.timeZone) }));
 
 const lastDateOf = (visits) =>

@@ -34,7 +34,7 @@ const Comparison = ({ title, days: [currentDays, previousDays], rows }) => {
           aria-label={t('reports.month.rowLabel', { title: name, current, previous, currentDays, previousDays })}
           style={styles.row}
         >
-          <Text grow lines={3}>
+          <Text grow lines={3} style={styles.name}>
             {name}
           </Text>
           <Figure text={current} tone="highlight" />
@@ -47,7 +47,8 @@ const Comparison = ({ title, days: [currentDays, previousDays], rows }) => {
 
 const styles = StyleSheet.create({
   row: { minHeight: 42, paddingHorizontal: 14, paddingVertical: 6 },
-  cell: { width: '27%', textAlign: 'right' },
+  name: { minWidth: 0 },
+  cell: { flexShrink: 0, width: '27%', textAlign: 'right' },
 });
 
 export default Comparison;

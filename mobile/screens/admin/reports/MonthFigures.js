@@ -7,6 +7,9 @@ import Comparison from './Comparison';
 
 const formatCount = (count) => count.toLocaleString('en');
 
+// The row names the currency, which leaves its columns to the digits.
+const formatAmount = (priceMinor, currency) => formatPrice({ priceMinor, currency }).replace(/^\D+/, '');
+
 const daysSoFar = ({ from, to }) => (from === to ? '' : '1–') + formatDateAs(to, 'D MMM');
 
 /** What either period lists, as `[key, its entry in each]`. */
@@ -29,7 +32,7 @@ const MonthFigures = ({ current, previous, isOver }) => {
   const sales = paired([current.sales, previous.sales], ({ currency }) => currency).map(([currency, sums]) => ({
     key: currency,
     title: t('reports.month.sales', { currency }),
-    figures: sums.map((sum) => formatPrice({ priceMinor: sum?.totalMinor ?? 0, currency })),
+    figures: sums.map((sum) => formatAmount(sum?.totalMinor ?? 0, currency)),
   }));
   const closed = periods.some(({ closedDays }) => closedDays > 0) ? [counted('closedDays')] : [];
   const coaches = paired([current.coaches, previous.coaches], ({ coach }) => coach?.id ?? '').map(([key, counts]) => ({

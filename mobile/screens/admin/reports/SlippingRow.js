@@ -1,5 +1,6 @@
 import { daysBetween } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Row, useIsNarrow } from '../../../components';
@@ -10,6 +11,9 @@ import { formatDateAs } from '../../../src/utils/dateText';
 import { openLink } from '../../../src/utils/openLink';
 import { firstNameOf } from '../../../src/utils/personText';
 import DeskRow from '../renewals/DeskRow';
+import PhoneSheet from './PhoneSheet';
+
+const call = (phone) => openLink(callUrl(phone));
 
 const SlippingRow = ({ member }) => {
   const { t } = useTranslation();
@@ -17,6 +21,7 @@ const SlippingRow = ({ member }) => {
   const today = useBoxToday();
   const isNarrow = useIsNarrow();
   const setContacted = useSetContacted(member);
+  const [isAskingPhone, setAskingPhone] = useState(false);
   const { id, name, phone, email, usual, lately, lastVisit, contacted } = member;
 
   const action = (key, icon) => {
@@ -45,9 +50,11 @@ const SlippingRow = ({ member }) => {
         onPress={() => navigate('AdminPerson', { userId: id })}
       />
       <Row gap={6} wrap style={styles.actions}>
-        {phone && (
-          <ActionButton kind="plain" {...action('call', 'phone-outline')} onPress={() => openLink(callUrl(phone))} />
-        )}
+        <ActionButton
+          kind="plain"
+          {...action('call', phone ? 'phone-outline' : 'phone-plus-outline')}
+          onPress={() => (phone ? call(phone) : setAskingPhone(true))}
+        />
         {email && (
           <ActionButton kind="plain" {...action('email', 'email-outline')} onPress={() => openLink(mailUrl(email))} />
         )}
@@ -59,6 +66,7 @@ const SlippingRow = ({ member }) => {
           style={styles.mark}
         />
       </Row>
+      {isAskingPhone && <PhoneSheet member={member} onSaved={call} onClose={() => setAskingPhone(false)} />}
     </>
   );
 };
