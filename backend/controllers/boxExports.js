@@ -1,4 +1,7 @@
 import { Readable } from 'node:stream';
+import { chunksOf } from '@kettlehour/rules/lists';
+import { OWN_HEADINGS } from '@kettlehour/rules/memberImport/columns';
+import { memberCells } from '@kettlehour/rules/memberImport/exported';
 import {
   ATTENDANCE,
   cellsOf,
@@ -8,13 +11,17 @@ import {
   rowOfMembership,
   rowsOfClass,
 } from '@kettlehour/rules/reports/columns';
+import { dateIn } from '@kettlehour/rules/time';
 import { listAttendancePage, listMembershipsPage, listResultsPage } from '../database/queries/boxExports.js';
+import { listMemberRows } from '../database/queries/memberImports.js';
 import { writeCsv } from '../files/writeCsv.js';
 import { fileResponse } from '../middleware/replies.js';
 import { inTurn } from '../services/exports.js';
 
+const MEMBERS_PER_PAGE = 500;
+
 /** `readPages(call)` yields lists of rows, and the first row has the headings. */
-export const csvExport = (name, readPages) => (call) =>
+const csvExport = (name, readPages) => (call) =>
   fileResponse(
     'text/csv; charset=utf-8',
     Readable.from(writeCsv(readPages(call), call.query.separator), { objectMode: false }),
@@ -29,6 +36,14 @@ async function* pagesOf(listPage, { db, box }) {
     page = await inTurn(listPage, db, box.id, page.at(-1));
   }
 }
+
+export const exportMembers = csvExport('members', async function* ({ db, box: { id, timeZone }, now }) {
+  const today = dateIn(now, timeZone);
+  yield [Object.values(OWN_HEADINGS)];
+  for (const rows of chunksOf(await inTurn(listMemberRows, db, id, today), MEMBERS_PER_PAGE)) {
+    yield rows.map((row) => memberCells(row, { timeZone, today }));
+  }
+});
 
 export const exportMemberships = csvExport('memberships', async function* (call) {
   yield [headingsOf(MEMBERSHIPS)];

@@ -1,6 +1,5 @@
 import { exportQuery } from '@kettlehour/rules/inputs/reports';
-import { exportAttendance, exportMemberships, exportResults } from '../controllers/boxExports.js';
-import { exportMembers } from '../controllers/membersFile.js';
+import { exportAttendance, exportMembers, exportMemberships, exportResults } from '../controllers/boxExports.js';
 import { admin } from '../middleware/access.js';
 
 const csv = { access: admin(), rate: 'exports', query: exportQuery };

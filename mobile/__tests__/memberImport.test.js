@@ -26,7 +26,7 @@ test('plan names are mapped or created, balances are filled in, and only then is
   await tap('Use this plan');
 
   await tap(/2 passes have no balance/);
-  await type('The same for all 2', '5');
+  await type('The same for everyone', '5');
   await type(/^Sam Lee/, '0');
   await tap('Done');
   expect(screen.getByText('2 balances filled in')).toBeVisible();

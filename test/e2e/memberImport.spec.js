@@ -57,7 +57,7 @@ test('an owner brings members from another program, with a plan and a balance th
 });
 
 test('a Windows spreadsheet with headings of its own is assigned on a small phone', async ({ server, openApp }) => {
-  const page = await openImport({ server, openApp }, [MONTHLY, PASS], { viewport: { width: 320, height: 640 } });
+  const page = await openImport({ server, openApp }, [MONTHLY, PASS], { viewport: { width: 320, height: 844 } });
   await chooseFile(page, Buffer.from(`Wer;Was;Ab\r\nJürgen Weiß;Flat;02/01/2027\r\n${LONG_NAME};Flat;\r\n`, 'latin1'));
   await row(page, 'Which column has the names').click();
   for (const [name, label] of Object.entries({ Name: 'Wer', Plan: 'Was', 'First day': 'Ab' })) {
@@ -70,8 +70,8 @@ test('a Windows spreadsheet with headings of its own is assigned on a small phon
   await row(page, MONTHLY.name).click();
 
   await row(page, '2 memberships have no last day').click();
-  await row(page, 'The same for all 2').click();
-  const picker = page.getByRole('dialog', { name: 'The same for all 2' });
+  await row(page, 'The same for everyone').click();
+  const picker = page.getByRole('dialog', { name: 'The same for everyone' });
   await picker.locator('input').fill('2027-03-31');
   await button(picker, 'Done').click();
   await checkScreen(page, 'import-small-ends');

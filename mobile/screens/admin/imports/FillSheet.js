@@ -44,7 +44,7 @@ const FillSheet = ({ field, missing, filled, onSave, onClose }) => {
     <Sheet title={t(`memberImport.${field}.title`)} dirty={form.dirty} onClose={onClose}>
       {rows.length > 1 && (
         <>
-          <Value form={form} name="all" label={t('memberImport.fillAll', { count: rows.length })} />
+          <Value form={form} name="all" label={t('memberImport.fillAll')} />
           <Heading variant="caps" title={t('memberImport.fillEach')} />
         </>
       )}

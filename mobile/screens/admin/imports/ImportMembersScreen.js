@@ -1,3 +1,4 @@
+import { hasNames } from '@kettlehour/rules/memberImport/columns';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Panel, PanelRow, Text, toast } from '../../../components';
@@ -44,7 +45,7 @@ const ImportMembersScreen = ({ navigation }) => {
 
   const renderFooter = () => {
     if (!file) return <ActionButton icon="file-upload-outline" title={t('files.choose')} onPress={flow.pick} />;
-    if (!preview) return null;
+    if (!preview || !hasNames(preview.columns)) return null;
     if (error?.code === 'impact_changed') {
       return <ActionButton title={t('memberImport.checkAgain')} onPress={() => flow.choose({})} />;
     }
