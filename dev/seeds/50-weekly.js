@@ -14,5 +14,5 @@ export const topUp = async ({ tx, now, since }) => {
     SELECT id FROM classes WHERE series_id = ${seriesId} AND starts_at > ${now} ORDER BY slot LIMIT 1`;
   const [from, to] = [24, 31].map((days) => addDays(dateIn(now, box.timeZone), days));
   await startWeeklyBooking({ tx, now, box, user: MAYA, params: next, body: { weekdays: [2, 4] } });
-  await addAwayRange({ tx, now, user: MAYA, body: { from, to } });
+  await addAwayRange({ tx, now, user: MAYA, boxIds: [box.id], body: { from, to } });
 };
