@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { closureImpact, hasSameDays, LISTED_PAST_DAYS, requireNotOver } from '@kettlehour/rules/closures';
+import { idsOf } from '@kettlehour/rules/lists';
 import { checkQuota } from '@kettlehour/rules/quotas';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { addDays, dateIn } from '@kettlehour/rules/time';
@@ -18,7 +19,6 @@ const decideOn = ({ tx, box, user, body, now }) => {
 };
 
 const describe = async ({ tx, box, body }, plan) => {
-  const idsOf = (people) => people.map(({ id }) => id);
   const weeklies = await listWeeklyOfOthers(tx, box.id, idsOf(plan.stakes));
   const stakes = [...plan.stakes, ...weeklyStakesIn(weeklies, body)];
   return withToken(closureImpact({ ...plan, stakes }, await listAffected(tx, idsOf(stakes))));

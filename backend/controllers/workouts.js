@@ -3,11 +3,11 @@ import { aboutClasses, SUBJECTS } from '@kettlehour/rules/events';
 import { withChanges } from '@kettlehour/rules/inputs/changes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { removalOf } from '@kettlehour/rules/parts';
+import { isSameType } from '@kettlehour/rules/planRules';
 import { planDaySwap, requireAsSeen } from '@kettlehour/rules/programming';
 import { badInput, notFound } from '@kettlehour/rules/refusal';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { epochMs } from '@kettlehour/rules/time';
-import { searchKey } from '@kettlehour/rules/typed';
 import { editImpactOf, requireEditFits } from '@kettlehour/rules/workoutChanges';
 import { listClassesBetween, listFutureClasses } from '../database/queries/classes.js';
 import { isInCatalogue } from '../database/queries/movements.js';
@@ -110,7 +110,7 @@ export const deleteWorkout = async ({ tx, box, params, now }) => {
 
 export const setDayWorkout = async ({ tx, box, body }) => {
   const day = await listClassesBetween(tx, box.id, startsWithin(body.date, body.date, box.timeZone));
-  const classes = day.filter(({ type }) => searchKey(type) === searchKey(body.type));
+  const classes = day.filter(({ type }) => isSameType(type, body.type));
   // A day with no such class refuses a wrong choice like any other.
   if (classes.length === 0) await withParts(tx, box.id, body);
   requireAsSeen(classes, body, box.timeZone);

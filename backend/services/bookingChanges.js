@@ -3,6 +3,7 @@ import { announcementsOf, changesAttendance } from '@kettlehour/rules/booking/an
 import { decide } from '@kettlehour/rules/booking/decide';
 import { SETTLE_AFTER_MIN } from '@kettlehour/rules/booking/lateCheckIn';
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { userIdsOf } from '@kettlehour/rules/lists';
 import { bundleNotices } from '@kettlehour/rules/notices/bundles';
 import { notFound } from '@kettlehour/rules/refusal';
 import { mainSwapsIn } from '@kettlehour/rules/parts';
@@ -41,8 +42,6 @@ export const planChange = async (tx, scope, step) => {
   const bookings = loaded.bookings.filter(({ box }) => !box.closed);
   return { ...decide({ ...loaded, bookings, actorId, now: tx.now, newId: randomUUID }, step), staffIds };
 };
-
-const userIdsOf = (rows) => [...new Set(rows.flatMap(({ userId }) => userId ?? []))];
 
 const afterAttendanceChanged = async (tx, boxId, changes) => {
   const sessionIds = [...new Set(changes.map(({ sessionId }) => sessionId))];

@@ -10,6 +10,7 @@ import {
   splitAtToday,
   stakesIn,
 } from '@kettlehour/rules/closures';
+import { idsOf } from '@kettlehour/rules/lists';
 import { listBookedUserIds, listFutureBookedIds } from '../database/queries/bookings.js';
 import { findHistory, listClassesBetween } from '../database/queries/classes.js';
 import { deleteClosure, listClosures, saveClosure, setClosed, takeLostBookings } from '../database/queries/closures.js';
@@ -17,8 +18,6 @@ import { announceAll } from './announcements.js';
 import { applyChange, planChange } from './bookingChanges.js';
 import { sendNotice } from './notices.js';
 import { followReopening } from './weeklyUpkeep.js';
-
-const idsOf = (rows) => rows.map(({ id }) => id);
 
 /** What closing these days would do. Nothing is stored yet. */
 export const planClosing = async (tx, { box, actorId, from, to }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { chunksOf, groupBy } from '@kettlehour/rules/lists';
+import { chunksOf, groupBy, idsOf } from '@kettlehour/rules/lists';
 import { classEntry, soloEntry } from '@kettlehour/rules/logbook/entries';
 import { dateIn } from '@kettlehour/rules/time';
 import { deleteEntries, findEntryOf, insertRemovals, moveEntries, upsertEntry } from '../database/queries/logbook.js';
@@ -15,8 +15,6 @@ import { lockLogs } from '../database/queries/personalLogs.js';
 import { rescore } from './prs.js';
 
 const ATHLETES_PER_STEP = 50;
-
-const idsOf = (entries) => entries.map(({ id }) => id);
 
 // These three leave `lockLogs` and `rescore` to their caller.
 

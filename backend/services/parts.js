@@ -1,4 +1,5 @@
 import { draftedScores } from '@kettlehour/rules/coaching/drafts';
+import { idsOf } from '@kettlehour/rules/lists';
 import { planParts } from '@kettlehour/rules/parts';
 import { listTypedEntries } from '../database/queries/drafts.js';
 import { listClassScores } from '../database/queries/results.js';
@@ -7,7 +8,7 @@ import { loadChoices } from './classChoices.js';
 
 /** The results of these classes, posted or still in a draft, each with its `sessionId` and `workoutId`. */
 export const listPartScores = async (db, classes) => {
-  const ids = classes.map(({ id }) => id);
+  const ids = idsOf(classes);
   const [results, entries] = await Promise.all([listClassScores(db, ids), listTypedEntries(db, ids)]);
   return [...results, ...draftedScores(entries)];
 };

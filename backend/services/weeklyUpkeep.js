@@ -1,6 +1,6 @@
 import { byId } from '@kettlehour/rules/booking/decide';
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { groupBy } from '@kettlehour/rules/lists';
+import { groupBy, idsOf, userIdsOf } from '@kettlehour/rules/lists';
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
 import { ABSENCE_DAYS, changesAbsence, reviewAbsences } from '@kettlehour/rules/weekly/absences';
 import { afterSeriesEdit, isWeekOf, seriesEditOf } from '@kettlehour/rules/weekly/periods';
@@ -63,7 +63,7 @@ export const followSeries = async (tx, boxId, plan) => {
   const weeklies = await listWeeklyInPlan(tx, boxId, plan);
   if (weeklies.length === 0) return;
   const followed = weeklies.map((weekly) => afterSeriesEdit(weekly, edit));
-  const userIds = [...new Set(weeklies.map(({ userId }) => userId))];
+  const userIds = userIdsOf(weeklies);
   await saveWeekly(tx, boxId, followed);
   retryWeekly(tx, { boxId, userIds });
   tx.changed({ user: userIds }, SUBJECTS.weekly);
@@ -71,7 +71,7 @@ export const followSeries = async (tx, boxId, plan) => {
 
 /** After closed `classes` are back. Of the bookings that they had `lost`, gives those that no weekly booking will make. */
 export const followReopening = async (tx, boxId, classes, lost) => {
-  const sessionIds = classes.map(({ id }) => id);
+  const sessionIds = idsOf(classes);
   retryWeekly(tx, { boxId, sessionIds });
   const weeklies = groupBy(await listWeeklyFor(tx, boxId, sessionIds), ({ userId }) => userId);
   const comesBack = ({ userId, sessionId, isGivenUp }) =>

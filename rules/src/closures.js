@@ -2,9 +2,9 @@ import moment from 'moment-timezone';
 import { timetableAnnouncements } from './booking/announcements.js';
 import { hasStarted } from './classTimes.js';
 import { changedEvents, SUBJECTS } from './events.js';
-import { byName, groupBy } from './lists.js';
+import { byName, groupBy, sumOf } from './lists.js';
 import { badInput, ruleRefusal } from './refusal.js';
-import { addDays, dateIn } from './time.js';
+import { addDays, dateIn, includesDay } from './time.js';
 
 // A closure is { id, from, to, reason }, with both dates included. Closures may overlap. A class on one of their days is
 // `closed`: it is kept, and follows its series, but nobody sees or books it. `at` is { now, timeZone }.
@@ -13,7 +13,7 @@ import { addDays, dateIn } from './time.js';
 export const LISTED_PAST_DAYS = 366;
 
 /** Of closures in order of their first day, the last to begin gives a day its reason. */
-export const closureOn = (closures, date) => closures.findLast(({ from, to }) => from <= date && date <= to);
+export const closureOn = (closures, date) => closures.findLast((closure) => includesDay(closure, date));
 
 const closureOver = (closures, session, timeZone) => closureOn(closures, dateIn(session.start, timeZone));
 
@@ -87,7 +87,7 @@ export const closureImpact = ({ closing, staying, stakes }, people) => {
   return {
     classes: closing.length,
     staying: staying.length,
-    cancellations: stakes.reduce((sum, { bookings }) => sum + bookings, 0),
+    cancellations: sumOf(stakes, ({ bookings }) => bookings),
     people: stakes.filter(({ bookings, weekly }) => bookings > 0 || weekly).length,
     coaches: stakes.filter(({ coached }) => coached > 0).length,
     affected: stakes.map((stake) => ({ ...peopleById.get(stake.id), ...stake })).sort(byName),

@@ -6,6 +6,13 @@ export const compareNames = new Intl.Collator('en').compare;
 
 export const byName = (one, other) => compareNames(one.name, other.name) || compareText(one.id, other.id);
 
+export const sumOf = (list, valueOf = (item) => item) => list.reduce((sum, item) => sum + valueOf(item), 0);
+
+export const idsOf = (list) => list.map(({ id }) => id);
+
+/** Each once. A former member's rows have none. */
+export const userIdsOf = (list) => [...new Set(list.flatMap(({ userId }) => userId ?? []))];
+
 /** A Map from each key to its part of the list. */
 export const groupBy = (list, keyOf) => {
   const parts = new Map();

@@ -2,7 +2,8 @@ import { END_BEFORE_START } from './inputs/memberships.js';
 import { compareText } from './lists.js';
 import { coversType, hasWeeklyLimit, usedInWeek } from './planRules.js';
 import { badInput, ruleRefusal } from './refusal.js';
-import { addDays, addMonths, dayAndMonth, dayInMonth, daysBetween, monthOf, spanText } from './time.js';
+import { addDays, addMonths, dayInMonth, daysBetween, includesDay, monthOf } from './time.js';
+import { classCountText, dayAndMonth, spanText } from './words.js';
 
 /**
  * @typedef {object} Membership
@@ -30,7 +31,7 @@ export const lastDay = (membership) => membership.end ?? NO_EXPIRY;
 
 export const isCounted = (membership) => membership.classesLeft != null;
 
-export const pauseOn = ({ pauses }, date) => pauses?.find(({ from, to }) => from <= date && date <= to);
+export const pauseOn = ({ pauses }, date) => pauses?.find((pause) => includesDay(pause, date));
 
 const runsOn = (membership, date) =>
   membership.status === 'active' && membership.start <= date && date <= lastDay(membership);
@@ -88,8 +89,7 @@ export const membershipRefusal = (memberships, { date, type }, athleteName) => {
 
   const limit = covering.find((membership) => freeClasses(membership) > 0)?.classesPerWeek;
   if (limit) {
-    const classes = limit === 1 ? '1 class' : `${limit} classes`;
-    return ruleRefusal('membership_weekly_limit', `${has} reached the limit of ${classes} a week`);
+    return ruleRefusal('membership_weekly_limit', `${has} reached the limit of ${classCountText(limit)} a week`);
   }
   if (covering.length > 0) return ruleRefusal('membership_reserved', `${whose} remaining classes are all reserved`);
   if (fitting.length > 0) {

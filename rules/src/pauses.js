@@ -2,7 +2,8 @@ import { compareText } from './lists.js';
 import { isCounted, lastDay, movedRenewals } from './memberships.js';
 import { checkQuota } from './quotas.js';
 import { badInput, notFound, ruleRefusal } from './refusal.js';
-import { addDays, dayAndMonth, daysBetween, spanText } from './time.js';
+import { addDays, daysBetween, includesDay, sharesDays } from './time.js';
+import { dayAndMonth, spanText } from './words.js';
 
 // A pause is { id, from, to, note }, with both days included. Adding or ending one gives the `days` in question as
 // { from, to }, and the memberships that are `changed`: the paused one, then the renewals behind it.
@@ -61,10 +62,10 @@ export const addPause = (membership, pause, { memberships, checkInDates, today }
   const ofPlan = ofSamePlan(membership, memberships);
   // Passes of one plan run side by side, so each has pauses of its own.
   const others = (isCounted(membership) ? [membership] : ofPlan).flatMap(({ pauses }) => pauses);
-  const clash = others.find((other) => other.from <= to && from <= other.to);
+  const clash = others.find((other) => sharesDays(other, pause));
   if (clash) throw ruleRefusal('pause_overlap', `It is already paused ${spanText(clash)}`);
   const attended = checkInDates
-    .filter((date) => from <= date && date <= to)
+    .filter((date) => includesDay(pause, date))
     .sort()
     .pop();
   if (attended)

@@ -14,14 +14,13 @@ import {
 import { magnitudeOf, valueIn } from './progress/units.js';
 import { amountOf, massOf, topSetOf } from './sets.js';
 import { formatTime } from './typed.js';
-
-const counted = (noun) => (count) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+import { countText } from './words.js';
 
 /** What scores, bands and gaps are measured in: the `decimals` that a figure is told with, and its `text`. */
 export const SCORE_UNITS = {
   seconds: { decimals: 1, text: formatTime },
-  rounds: { decimals: 0, text: counted('round') },
-  reps: { decimals: 0, text: counted('rep') },
+  rounds: { decimals: 0, text: (count) => countText(count, 'round') },
+  reps: { decimals: 0, text: (count) => countText(count, 'rep') },
   kg: { decimals: 2, text: (value) => `${value} kg` },
   lb: { decimals: 2, text: (value) => `${value} lb` },
   calories: { decimals: 0, text: (value) => `${value} cal` },

@@ -43,18 +43,17 @@ export const addDays = (date, days) => utcDate(midnightUtc(date) + days * DAY_MS
 
 export const daysBetween = (from, to) => Math.round((midnightUtc(to) - midnightUtc(from)) / DAY_MS);
 
+/** A range of days includes both its `from` and its `to`. */
+export const includesDay = ({ from, to }, date) => from <= date && date <= to;
+
+export const sharesDays = (one, other) => one.from <= other.to && other.from <= one.to;
+
 /** 1 is Monday and 7 is Sunday. */
 export const weekdayOf = (date) => new Date(midnightUtc(date)).getUTCDay() || 7;
 
 export const mondayOf = (date) => addDays(date, 1 - weekdayOf(date));
 
 export const datesFrom = (first, count) => Array.from({ length: count }, (_, index) => addDays(first, index));
-
-/** "19 March" */
-export const dayAndMonth = (date) => moment.utc(date).format('D MMMM');
-
-export const spanText = ({ from, to }) =>
-  from === to ? `on ${dayAndMonth(from)}` : `from ${dayAndMonth(from)} to ${dayAndMonth(to)}`;
 
 export const monthOf = (date) => date.slice(0, 7);
 

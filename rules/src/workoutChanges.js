@@ -1,4 +1,5 @@
 import { differs } from './edits.js';
+import { sumOf } from './lists.js';
 import { lostBy, movesPodium } from './parts.js';
 import { ruleRefusal } from './refusal.js';
 
@@ -19,7 +20,7 @@ const requireLongerRound = (results, { scoreType, repsPerRound }, field) => {
 };
 
 /** For a class with `results` that is given another `workout`, or none. */
-export const requireSwapFits = (results, workout) => {
+const requireSwapFits = (results, workout) => {
   if (isScoredOtherwise(results, workout)) {
     refuse(
       'score_type_fixed',
@@ -39,7 +40,7 @@ export const requireEditFits = (results, before, workout) => {
 
 /** What an admin sees before an edit. Each of the workout's `scores` has the `count` of its results. */
 export const editImpactOf = (scores) => {
-  const results = scores.reduce((total, { count }) => total + count, 0);
+  const results = sumOf(scores, ({ count }) => count);
   return { results, token: String(results) };
 };
 

@@ -1,4 +1,5 @@
 import { startsWithin } from '@kettlehour/rules/classTimes';
+import { userIdsOf } from '@kettlehour/rules/lists';
 import { weeksOf } from '@kettlehour/rules/planRules';
 import { REMIND_AT_CLASSES, REMIND_AT_DAYS } from '@kettlehour/rules/renewals';
 import { addDays, dateIn, mondayOf, startOfDay } from '@kettlehour/rules/time';
@@ -75,7 +76,7 @@ export const addClassTypes = async (tx, { id: planId, boxId }, types, today) => 
     SET class_types = class_types || ARRAY(SELECT type FROM unnest(${types}::text[]) type WHERE type <> ALL(class_types))
     WHERE plan_id = ${planId} AND class_types IS NOT NULL AND (status = 'pending' OR ${isUnexpiredSql(today)})
     RETURNING user_id`;
-  return [...new Set(holders.map(({ userId }) => userId))];
+  return userIdsOf(holders);
 };
 
 export const deleteMembership = (tx, { id, boxId }) => {

@@ -1,5 +1,6 @@
 import { hasEnded } from '../classTimes.js';
 import { aboutClasses, changedEvents, EVENTS, SHOWING_BALANCES, SUBJECTS } from '../events.js';
+import { userIdsOf } from '../lists.js';
 import { dateIn } from '../time.js';
 import { availabilityOf } from './seats.js';
 
@@ -80,7 +81,7 @@ const staffAnnouncements = ({ boxId, staffIds, bookings, memberships }) => {
     ...(changesMarks ? [SUBJECTS.roster, SUBJECTS.analytics, SUBJECTS.admin] : []),
     ...(memberships.length > 0 ? SHOWING_BALANCES : []),
   ]);
-  const userIds = [...new Set(bookings.flatMap(({ userId }) => userId ?? []))];
+  const userIds = userIdsOf(bookings);
   return changedEvents({ user: staffIds }, [...subjects], { boxId, userIds });
 };
 

@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 import { hasEnded, hasStarted } from '../classTimes.js';
+import { userIdsOf } from '../lists.js';
 import { forbidden, notFound, ruleRefusal } from '../refusal.js';
 import { epochMs, mondayOf } from '../time.js';
 import { isRetimed, isRetyped, tellOfAddition, tellOfEdit, tellOfRemoval } from './classNotices.js';
@@ -78,7 +79,7 @@ const cancelInvalid = (state, carried) => {
     tellMember(state, booking, 'booking_cancelled', { reason });
     moveTo(state, booking, 'cancelled');
   };
-  const userIds = [...new Set(carried.map(({ userId }) => userId))];
+  const userIds = userIdsOf(carried);
   const clashes = new Set(userIds.flatMap((userId) => clashesOf(state, userId)));
   const clashing = carried.filter((booking) => clashes.has(booking));
   // Where two moved classes now collide, the member keeps the earlier one.

@@ -1,7 +1,8 @@
 import { activation, payingMembership } from '../memberships.js';
 import { coversType } from '../planRules.js';
 import { ruleRefusal } from '../refusal.js';
-import { dateIn, dayAndMonth } from '../time.js';
+import { dateIn } from '../time.js';
+import { dayAndMonth } from '../words.js';
 import { chargeOf, claimOf, membershipsFor } from './eligibility.js';
 import { bookingById, membershipById, personById } from './lookups.js';
 import { moveTo } from './moves.js';

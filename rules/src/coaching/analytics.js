@@ -1,17 +1,16 @@
 import { tallyOf } from '../booking/seats.js';
 import { withBandsOf } from '../divisions.js';
 import { MAX_STARS } from '../inputs/community.js';
+import { sumOf } from '../lists.js';
 import { rounded } from '../progress/units.js';
 import { bandOf, BANDS, bandUnitOf, scoreValue } from '../scores.js';
 import { SCORE_TYPES, SCORE_UNITS } from '../scoreTypes.js';
-import { addDays, dateIn, daysBetween } from '../time.js';
+import { addDays, dateIn, daysBetween, includesDay } from '../time.js';
 
 export const PERIOD_WEEKS = [4, 12];
 export const RECENT_WEEKS = 4;
 export const ATHLETE_WEEKS = 12;
 const AWAY_DAYS = 14;
-
-const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
 
 /** A whole percentage, or null of nothing. */
 export const percentOf = (part, whole) => (whole > 0 ? Math.round((100 * part) / whole) : null);
@@ -20,7 +19,7 @@ export const percentOf = (part, whole) => (whole > 0 ? Math.round((100 * part) /
 export const averageScore = (scores, workout) => {
   const finishers = scores.filter((score) => scoreValue(score, workout) !== null);
   if (finishers.length === 0) return null;
-  const mean = (valueOf, decimals) => rounded(sum(finishers, valueOf) / finishers.length, decimals);
+  const mean = (valueOf, decimals) => rounded(sumOf(finishers, valueOf) / finishers.length, decimals);
   const { scoreType } = workout;
   const unit = bandUnitOf(workout);
   if (unit === 'rounds')
@@ -68,7 +67,7 @@ export const weeksUpTo = (today, count) =>
  */
 export const periodFigures = (weeks, groups) => {
   const figuresOf = (some) => {
-    const total = (name) => sum(some, (group) => group[name]);
+    const total = (name) => sumOf(some, (group) => group[name]);
     return {
       classes: total('classes'),
       checkIns: total('checkIns'),
@@ -86,9 +85,9 @@ export const periodFigures = (weeks, groups) => {
 
 /** `ratings` are {stars}, each standing for `count` reviews or one. `spread` counts them from one star up. */
 export const ratingOf = (ratings) => {
-  const countOf = (some) => sum(some, ({ count = 1 }) => count);
+  const countOf = (some) => sumOf(some, ({ count = 1 }) => count);
   const total = countOf(ratings);
-  const starTotal = sum(ratings, ({ stars, count = 1 }) => stars * count);
+  const starTotal = sumOf(ratings, ({ stars, count = 1 }) => stars * count);
   return {
     count: total,
     average: total > 0 ? Math.round((10 * starTotal) / total) / 10 : null,
@@ -108,7 +107,7 @@ export const athleteFigures = (weeks, visits) => {
     weeks: weeks.map(({ from, to }) => ({
       from,
       to,
-      checkIns: dates.filter((date) => date >= from && date <= to).length,
+      checkIns: dates.filter((date) => includesDay({ from, to }, date)).length,
     })),
   };
 };

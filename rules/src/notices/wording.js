@@ -1,7 +1,8 @@
 import moment from 'moment-timezone';
 import { groupBy } from '../lists.js';
 import { REMIND_AT_DAYS } from '../renewals.js';
-import { dateIn, spanText, timeIn } from '../time.js';
+import { dateIn, timeIn } from '../time.js';
+import { spanText } from '../words.js';
 
 // A notice here is { kind, data, boxName, timeZone, personName }. It may be read days later, so none says "today".
 

@@ -1,3 +1,4 @@
+import { sumOf } from '../lists.js';
 import { MODES, MOST_REPS, MOST_TAPS } from './modes.js';
 import { counterOf, isOpen, isWork } from './plan.js';
 import { countUpTo, oncePerRun, positionAt, timelineOf } from './timeline.js';
@@ -19,7 +20,7 @@ export const isPaused = ({ pauses }) => pauses.some(({ to }) => to === null);
 /** Seconds for each tapped round or open step. */
 export const splitsOf = (run) => timelineOf(run).splits.map(({ sec }) => sec);
 
-export const repsOf = ({ roundReps }) => roundReps.reduce((sum, reps) => sum + reps, 0);
+export const repsOf = ({ roundReps }) => sumOf(roundReps);
 
 // An RFT's open steps are its rounds. Before an AMRAP in Intervals, one is a buy-in.
 const tappedRounds = oncePerRun(

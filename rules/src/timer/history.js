@@ -1,5 +1,5 @@
 import { BENCHMARKS } from '../benchmarks.js';
-import { compareText } from '../lists.js';
+import { compareText, sumOf } from '../lists.js';
 import { compareScores } from '../scores.js';
 import { configFor } from './modes.js';
 import { scoreTypeOfSession, workKey, workoutKeyOf } from './sessions.js';
@@ -89,7 +89,7 @@ export const historyOf = ({ stored, summary, changes, classScores, mode }) => {
 
   const isShown = (item) => !mode || item.mode === mode;
   const sessions = [...known.values()].filter(isShown);
-  const sum = (key) => tallies.filter(isShown).reduce((total, tally) => total + tally[key], 0);
+  const sum = (key) => sumOf(tallies.filter(isShown), (tally) => tally[key]);
 
   return {
     sessions: sessions.filter(({ id }) => listed.has(id)).sort(newestFirst),

@@ -1,3 +1,4 @@
+import { sumOf } from '../lists.js';
 import { LONGEST_RUN_SEC, MODES, scoreTypeOfTimer } from './modes.js';
 
 // A plan is blocks in order, each { rounds, steps }. A step is { kind, sec, name }, where `kind` is work or rest and
@@ -26,8 +27,7 @@ export const settingsOfPlan = ([{ rounds, steps }, ...others]) => {
   return isPlain ? { work: steps[0].sec, rest: steps[1]?.sec ?? 0, rounds } : null;
 };
 
-const sumOver = (blocks, valueOf) =>
-  blocks.reduce((all, { rounds, steps }) => all + rounds * steps.reduce((sum, step) => sum + valueOf(step), 0), 0);
+const sumOver = (blocks, valueOf) => sumOf(blocks, ({ rounds, steps }) => rounds * sumOf(steps, valueOf));
 
 export const stepCount = (blocks) => sumOver(blocks, () => 1);
 export const openStepCount = (blocks) => sumOver(blocks, (step) => (isOpen(step) ? 1 : 0));

@@ -1,10 +1,11 @@
 import { BENCHMARKS } from '../benchmarks.js';
+import { sumOf } from '../lists.js';
 import { isScored } from '../scores.js';
 import { searchKey } from '../typed.js';
 import { repsOf, runState, splitsOf } from './engine.js';
 import { MODES, NO_SETTINGS, scoreTypeOfTimer } from './modes.js';
 import { blocksOf, isOpen, isWork, stepsOf } from './plan.js';
-import { isWorkSplit, splitsIn } from './splits.js';
+import { workSplitSecOf } from './splits.js';
 import { timelineOf } from './timeline.js';
 
 /** The history's record of a finished run. `date` is the day on the phone. */
@@ -52,8 +53,7 @@ export const isCapped = ({ mode, config, elapsedSec }) =>
   MODES[mode].scoreType === 'time' && Boolean(config.cap) && elapsedSec >= config.cap;
 
 /** The seconds of a plan's separately timed rounds. */
-const timedRoundsOf = (session) =>
-  session.mode === 'intervals' ? splitsIn(session).flatMap((split) => (isWorkSplit(split) ? split.sec : [])) : [];
+const timedRoundsOf = (session) => (session.mode === 'intervals' ? workSplitSecOf(session) : []);
 
 /** The seconds of fixed work, such as a 1:00 plank after a run, in the finished rounds that a tap times. */
 const fixedWorkOf = (session) => {
@@ -62,8 +62,7 @@ const fixedWorkOf = (session) => {
   return works.filter((step) => !isOpen(step) && tappedRounds.has(step.planRound)).map(({ sec }) => sec);
 };
 
-export const timedSecOf = (session) =>
-  [...timedRoundsOf(session), ...fixedWorkOf(session)].reduce((sum, sec) => sum + sec, 0);
+export const timedSecOf = (session) => sumOf([...timedRoundsOf(session), ...fixedWorkOf(session)]);
 
 /** How many of the `rounds` that end on a tap were `tapped`. */
 export const roundsTappedOf = (session) => {

@@ -11,6 +11,8 @@ export const splitsIn = (session) => {
 
 export const isWorkSplit = ({ step }) => !step || isWork(step);
 
+export const workSplitSecOf = (session) => splitsIn(session).flatMap((split) => (isWorkSplit(split) ? split.sec : []));
+
 /** Each block of a session's plan, with the `splits` and the `roundReps` that fell in it. */
 export const blocksIn = (session) => {
   const { roundReps = [] } = session;
@@ -33,12 +35,12 @@ export const runsIntoNext = (session, index) => {
 export const withoutSplit = (session, index) => {
   const { splits, splitSteps = [], roundsDone } = session;
   const { sec, step } = splitsIn(session)[index];
-  const heir = runsIntoNext(session, index) ? index + 1 : null;
+  const mergedInto = runsIntoNext(session, index) ? index + 1 : null;
   const wasRound = !step || (counterOf(session) === 'taps' && !isOpen(step));
   const isKept = (_, place) => place !== index;
   return {
     ...session,
-    splits: splits.map((own, place) => (place === heir ? own + sec : own)).filter(isKept),
+    splits: splits.map((own, place) => (place === mergedInto ? own + sec : own)).filter(isKept),
     splitSteps: splitSteps.filter(isKept),
     roundsDone: wasRound ? Math.max(roundsDone - 1, 0) : roundsDone,
   };

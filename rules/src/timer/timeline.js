@@ -1,9 +1,10 @@
+import { sumOf } from '../lists.js';
 import { LONGEST_RUN_SEC } from './modes.js';
 import { blocksOf, isOpen, openStepCount, phasesOf, plannedSec, timedSec } from './plan.js';
 
 /** Milliseconds on the run's own clock, which counts the lead-in and stands still in a pause. */
 export const positionAt = ({ startedAt, pauses }, now) => {
-  const paused = pauses.reduce((sum, { from, to }) => sum + Math.max(Math.min(to ?? now, now) - from, 0), 0);
+  const paused = sumOf(pauses, ({ from, to }) => Math.max(Math.min(to ?? now, now) - from, 0));
   return Math.max(now - startedAt - paused, 0);
 };
 

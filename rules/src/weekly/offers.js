@@ -1,4 +1,5 @@
 import { groupBy } from '../lists.js';
+import { isSameType } from '../planRules.js';
 import { slotTime, weeklyTimeOf, weeklyTimesOf } from '../series/slots.js';
 import { dateIn, timeIn, weekdayOf } from '../time.js';
 import { searchKey } from '../typed.js';
@@ -18,7 +19,7 @@ export const weeklyGroups = (items) => [
 export const weeklyOffers = (session, week, items) => {
   const { boxId, timeZone } = session;
   const time = slotTime(session.slot);
-  const isAlike = (other) => other.boxId === boxId && searchKey(other.type) === searchKey(session.type);
+  const isAlike = (other) => other.boxId === boxId && isSameType(other.type, session.type);
   const own = items.find((weekly) => isWeekOf(weekly, session));
   const group = items.filter(
     (weekly) => weekly === own || (isAlike(weekly) && weekly.periods.some((period) => period.time === time)),

@@ -1,4 +1,5 @@
 import { isRetimed } from '../booking/classNotices.js';
+import { userIdsOf } from '../lists.js';
 
 const freesSomething = ({ from, to }) => to === 'cancelled' || to === 'absent' || from === 'checked_in';
 
@@ -17,5 +18,5 @@ export const retriesAfter = ({ changes, sessions, formerSessions, editedBookings
     ...changes.filter(freesSomething),
     ...editedBookings.filter(({ sessionId }) => alteredIds.has(sessionId)),
   ];
-  return { userIds: [...new Set(concerned.flatMap(({ userId }) => userId ?? []))], sessionIds: [...alteredIds] };
+  return { userIds: userIdsOf(concerned), sessionIds: [...alteredIds] };
 };

@@ -1,9 +1,10 @@
-import moment from 'moment-timezone';
+import { idsOf } from '../lists.js';
+import { isSameType } from '../planRules.js';
 import { checkQuota } from '../quotas.js';
 import { forbidden, ruleRefusal } from '../refusal.js';
 import { slotDate, slotTime, weeklyTimeOf } from '../series/slots.js';
 import { daysBetween } from '../time.js';
-import { searchKey } from '../typed.js';
+import { weekdayText } from '../words.js';
 import { isSamePlace, isWeekOf, lastPeriod, periodsFrom } from './periods.js';
 
 export const requireRecurring = (session) => {
@@ -22,10 +23,10 @@ const classOn = (weekday, session, upcoming) => {
   const distanceTo = ({ slot }) => Math.abs(daysBetween(slotDate(session.slot), slotDate(slot)));
   const [nearest] = upcoming
     .filter(({ slot }) => slotTime(slot) === slotTime(session.slot) && weeklyTimeOf(slot).weekday === weekday)
-    .filter((other) => isOwn(other) || searchKey(other.type) === searchKey(session.type))
+    .filter((other) => isOwn(other) || isSameType(other.type, session.type))
     .sort((a, b) => isOwn(b) - isOwn(a) || distanceTo(a) - distanceTo(b));
   if (nearest) return nearest;
-  const when = `${moment.weekdays(weekday % 7)}s at ${slotTime(session.slot)}`;
+  const when = `${weekdayText(weekday)} at ${slotTime(session.slot)}`;
   throw ruleRefusal('not_recurring', `${session.type} is not on the schedule on ${when}`);
 };
 
@@ -52,6 +53,6 @@ export const startWeekly = ({ boxId, userId, session, weekdays }, { upcoming, ed
 
   const started = [...(weekdays ?? [own])].sort((a, b) => (b === own) - (a === own)).map(startOn);
   const running = [...mine.filter(({ stoppedBy }) => !stoppedBy), ...started];
-  checkQuota('weeklyBookings', new Set(running.map(({ id }) => id)).size);
+  checkQuota('weeklyBookings', new Set(idsOf(running)).size);
   return { started, replaced };
 };

@@ -1,8 +1,6 @@
 import { nextWeekday } from '../series/lines.js';
-import { dateIn, epochMs } from '../time.js';
+import { dateIn, epochMs, includesDay } from '../time.js';
 import { isWeekOf, periodOn } from './periods.js';
-
-export const isAway = (ranges, date) => ranges.some(({ from, to }) => from <= date && date <= to);
 
 /**
  * Its classes, whoever booked them. `open` holds the member's seats and waitlist places in classes that have not
@@ -32,4 +30,4 @@ export const weeklyView = (weekly, open, now) => {
 
 /** What a range of days away cancels, given the views of a member's weekly bookings. */
 export const bookedWithin = (views, range) =>
-  views.flatMap(({ booked }) => booked).filter(({ date }) => isAway([range], date));
+  views.flatMap(({ booked }) => booked).filter(({ date }) => includesDay(range, date));

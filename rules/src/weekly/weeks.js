@@ -7,12 +7,11 @@ import { classEnd } from '../classTimes.js';
 import { closureOn } from '../closures.js';
 import { groupBy } from '../lists.js';
 import { Refusal } from '../refusal.js';
-import { epochMs, startOfDay } from '../time.js';
+import { epochMs, includesDay, startOfDay } from '../time.js';
 import { hasLapsed, lapseDayOf } from './lapse.js';
 import { newsOf, noticesAbout, tellOfWeeks } from './news.js';
 import { isWeekOf } from './periods.js';
 import { isEnding, isInReach, lastDayInReach, nextWeekReachedAt, reachedAt } from './reach.js';
-import { isAway } from './views.js';
 
 // Steps of the booking rules. A week is one `session` of a `weekly` booking, with the `booking` that was just made
 // for it or the `refusal` that stands in its way, which may be a `closure`. It has neither when it was settled before.
@@ -23,7 +22,7 @@ const bookWeek = (state, { weekly: { userId, refusals }, session }, { history, a
   const date = classDate(state, session);
   const earlier = history.get(seatKey({ userId, sessionId: session.id })) ?? [];
   const isSettled = earlier.some(({ status, isGivenUp }) => status !== 'cancelled' || isGivenUp);
-  if (isSettled || isAway(away.get(userId) ?? [], date)) return {};
+  if (isSettled || away.get(userId)?.some((range) => includesDay(range, date))) return {};
   const closure = session.closed && closureOn(closures, date);
   if (closure) return { closure, refusal: { code: 'day_closed', message: `The box is closed (${closure.reason})` } };
 

@@ -1,3 +1,4 @@
+import { sharesDays } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Loaded, Panel, PanelRow } from '../../../components';
 import { useClosures, useReopen } from '../../../src/hooks/closures';
@@ -9,7 +10,7 @@ const ClosureRow = ({ closure, coming }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'closures.reopen' });
   const reopen = useReopen();
   const days = formatDays(closure);
-  const overlaps = coming.some(({ id, from, to }) => id !== closure.id && from <= closure.to && to >= closure.from);
+  const overlaps = coming.some((other) => other.id !== closure.id && sharesDays(other, closure));
   const confirm = useConfirm(overlaps);
 
   const handleReopen = async () => {

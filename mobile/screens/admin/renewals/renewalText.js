@@ -1,4 +1,4 @@
-import { groupBy } from '@kettlehour/rules/lists';
+import { groupBy, sumOf } from '@kettlehour/rules/lists';
 import { formatPrice } from '@kettlehour/rules/prices';
 import { dateIn, timeIn } from '@kettlehour/rules/time';
 import i18n from '../../../src/i18n';
@@ -11,9 +11,7 @@ export const planAndPrice = (plan) =>
 /** "€278 + $20" */
 export const totalOf = (rows) =>
   [...groupBy(rows, ({ currency }) => currency)]
-    .map(([currency, paid]) =>
-      formatPrice({ currency, priceMinor: paid.reduce((sum, row) => sum + row.priceMinor, 0) }),
-    )
+    .map(([currency, paid]) => formatPrice({ currency, priceMinor: sumOf(paid, (row) => row.priceMinor) }))
     .join(' + ');
 
 export const visitText = ({ type, start }, { timeZone }) =>

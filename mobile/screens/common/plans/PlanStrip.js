@@ -1,3 +1,4 @@
+import { sumOf } from '@kettlehour/rules/lists';
 import { MODES } from '@kettlehour/rules/timer/modes';
 import { isOpen, phasesOf, plannedSec, stepsOf } from '@kettlehour/rules/timer/plan';
 import { formatDuration } from '@kettlehour/rules/typed';
@@ -41,7 +42,7 @@ const Phases = ({ timer }) => {
 const totalOf = (timer, t) => {
   if (plannedSec(timer)) return formatDuration(plannedSec(timer));
   const steps = stepsOf(timer);
-  const seconds = MODES[timer.mode].countsUp ? 0 : steps.reduce((sum, { sec }) => sum + sec, 0);
+  const seconds = MODES[timer.mode].countsUp ? 0 : sumOf(steps, ({ sec }) => sec ?? 0);
   if (seconds === 0) return t('timer.setup.open');
   return t('timer.setup.plusOpen', { time: formatDuration(seconds), count: steps.filter(isOpen).length });
 };

@@ -1,3 +1,4 @@
+import { sumOf } from '@kettlehour/rules/lists';
 import { scoreTypeOfSession } from '@kettlehour/rules/timer/sessions';
 import { blocksIn, isWorkSplit } from '@kettlehour/rules/timer/splits';
 import { formatDuration } from '@kettlehour/rules/typed';
@@ -18,7 +19,7 @@ const SessionBlocks = ({ session }) => {
 
   return blocks.map(({ rounds, steps, splits, roundReps }, block) => {
     const timed = splits.filter(isWorkSplit);
-    const reps = roundReps.reduce((sum, count) => sum + count, 0);
+    const reps = sumOf(roundReps);
     return (
       <Fragment key={block}>
         {isPlan && (

@@ -1,7 +1,8 @@
+import { sumOf } from '@kettlehour/rules/lists';
 import { scoreOf, timerOf, withText } from '@kettlehour/rules/timer/history';
 import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
 import { scoreTypeOfSession, timedSecOf } from '@kettlehour/rules/timer/sessions';
-import { isWorkSplit, splitsIn } from '@kettlehour/rules/timer/splits';
+import { workSplitSecOf } from '@kettlehour/rules/timer/splits';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -24,7 +25,7 @@ import SplitsSheet from './SplitsSheet';
 const factsOf = (session, t) => {
   const { title, elapsedSec, config } = session;
   const score = scoreOf(session);
-  const splits = splitsIn(session).flatMap((split) => (isWorkSplit(split) ? split.sec : []));
+  const splits = workSplitSecOf(session);
   const time = (name, seconds, more) =>
     t(`timer.history.${name}`, { time: formatDuration(Math.round(seconds)), ...more });
   const sum = scoreTypeOfTimer(session) === 'time' && timedSecOf(session);
@@ -34,7 +35,7 @@ const factsOf = (session, t) => {
     splits.length === 1 && !config.blocks && time('split', splits[0], { number: 1, context: lapContext(session) }),
     splits.length > 1 && sum && sum !== score?.scoreSec && time('sum', sum),
     splits.length > 1 && scoreTypeOfSession(session) !== 'hold' && time('fastest', Math.min(...splits)),
-    splits.length > 1 && time('average', splits.reduce((all, seconds) => all + seconds) / splits.length),
+    splits.length > 1 && time('average', sumOf(splits) / splits.length),
   ].filter(Boolean);
 };
 
