@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_PARTS, namesParts } from '../parts.js';
 import { daysBetween, instantAt } from '../time.js';
-import { date, flag, id, instant, line, oneOf, optional, timeOfDay, whole } from './fields.js';
+import { date, flag, id, impactToken, instant, line, oneOf, optional, timeOfDay, whole } from './fields.js';
 
 export const MAX_CAPACITY = 100;
 const MAX_SCHEDULE_DAYS = 62;
@@ -10,7 +10,6 @@ const MAX_DAILY_TIMES = 24;
 const sortedOnce = (values) => [...new Set(values)].sort();
 
 export const classType = line('a class type', 60);
-export const impactToken = optional(line('the token of a preview', 64));
 
 const shared = {
   type: classType,

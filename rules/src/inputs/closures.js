@@ -1,5 +1,4 @@
-import { classScopeInput } from './classes.js';
 import { dayRange } from './dayRange.js';
-import { line } from './fields.js';
+import { impactToken, line } from './fields.js';
 
-export const closureInput = dayRange({ reason: line('a reason', 100), impactToken: classScopeInput.shape.impactToken });
+export const closureInput = dayRange({ reason: line('a reason', 100), impactToken });

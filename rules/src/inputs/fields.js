@@ -14,7 +14,7 @@ import {
 
 // Each field takes a clean value or the text of a form, so one schema serves the form and the server.
 
-const isBlank = (value) => typeof value === 'string' && value.trim() === '';
+export const isBlank = (value) => typeof value === 'string' && value.trim() === '';
 const fromText = (read, schema) =>
   z.preprocess((value) => (typeof value === 'string' ? (read(value) ?? value) : value), schema);
 
@@ -47,6 +47,9 @@ export const line = (label, max) =>
     .overwrite((value) => value.replace(/[\s\u200b]+/g, ' ').trim())
     .min(1, `Enter ${label}`)
     .pipe(paragraph(max));
+
+/** With the token of a preview, a change is refused if it would no longer do just that. */
+export const impactToken = optional(line('the token of a preview', 64));
 
 export const email = () =>
   z

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { ASSIGNABLE, hasNames } from '../memberImport/columns.js';
 import { QUOTAS } from '../quotas.js';
-import { impactToken } from './classes.js';
-import { date, id, optional, paragraph, whole } from './fields.js';
+import { date, id, impactToken, optional, paragraph, whole } from './fields.js';
 import { fileImportInput } from './files.js';
 import { MAX_CLASSES, planInput } from './memberships.js';
 

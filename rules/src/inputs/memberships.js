@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { distinctTypes } from '../planRules.js';
 import { CURRENCIES, readPrice } from '../prices.js';
-import { daysBetween } from '../time.js';
-import { classType, impactToken } from './classes.js';
-import { date, flag, id, line, oneOf, optional, paragraph, whole } from './fields.js';
+import { classType } from './classes.js';
+import { dayRange } from './dayRange.js';
+import { date, flag, id, impactToken, line, oneOf, optional, paragraph, whole } from './fields.js';
 
 const MAX_PRICE_MINOR = 999_999_999_999;
 const MAX_DAYS = 3660;
@@ -106,13 +106,9 @@ export const adjustInput = z
   .object({ start: date().optional(), end: optional(date()), classesLeft: whole(0, MAX_CLASSES).optional(), note })
   .refine(...inOrder);
 
-/** With the `impactToken` of a preview, the change is refused if it would no longer do just that. */
 export const agreedInput = z.object({ impactToken });
 
-export const pauseInput = agreedInput
-  .extend({ from: date(), to: date(), note })
-  .refine(({ from, to }) => !(to < from), { path: ['to'], error: END_BEFORE_START })
-  .refine(({ from, to }) => !(daysBetween(from, to) >= MAX_PAUSE_DAYS), {
-    path: ['to'],
-    error: `A pause lasts at most ${MAX_PAUSE_DAYS} days`,
-  });
+export const pauseInput = dayRange(
+  { note, impactToken },
+  { maxDays: MAX_PAUSE_DAYS, tooLong: `A pause lasts at most ${MAX_PAUSE_DAYS} days`, reversed: END_BEFORE_START },
+);

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { impactToken } from './classes.js';
-import { date, email, id, line, optional, phone } from './fields.js';
+import { date, email, id, impactToken, line, optional, phone } from './fields.js';
 
 /** Someone without an account. */
 export const personInput = z.object({

@@ -4,7 +4,7 @@ import { readPlannedSets } from '../plannedSets.js';
 import { SCORE_TYPES } from '../scoreTypes.js';
 import { LOAD_UNITS, MAX_SET_REPS } from '../sets.js';
 import { blocksInput } from './blocks.js';
-import { decimal, duration, id, line, oneOf, optional, paragraph, whole } from './fields.js';
+import { decimal, duration, id, isBlank, line, oneOf, optional, paragraph, whole } from './fields.js';
 import { listOfSets, MAX_WORKOUT_SEC } from './figures.js';
 
 /** How each format is mostly scored, the commonest way first. */
@@ -46,7 +46,7 @@ export const hasRepsPerRound = ({ format, scoreType }) =>
 /** Whether it has a movement and sets to write. */
 export const isLift = ({ format, scoreType }) => format === 'strength' || scoreType === 'load';
 
-const isUnset = (value) => value == null || (typeof value === 'string' && value.trim() === '');
+const isUnset = (value) => value == null || isBlank(value);
 
 /** A form's two empty thresholds mean no bands. */
 const orNoBands = (schema) =>
