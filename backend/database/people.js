@@ -9,4 +9,6 @@ export const person = (alias) => {
     THEN json_build_object('id', ${user}.id, 'name', ${user}.name, 'photoUrl', ${photoUrl(alias)}) END`;
 };
 
+export const personWith = (userId) => sql`(SELECT ${person('u')} FROM users u WHERE u.id = ${userId})`;
+
 export const hasAccount = (userId) => sql`(SELECT email IS NOT NULL FROM users WHERE id = ${userId})`;

@@ -1,5 +1,5 @@
 import { localTime } from '../localTime.js';
-import { person } from '../people.js';
+import { personWith } from '../people.js';
 import { sql } from '../sql.js';
 import { REVIEW_COUNTS } from './reviews.js';
 
@@ -29,8 +29,8 @@ export const countStars = (db, { boxId, coachId, from }) => db.all`
 
 const REVIEW_FIELDS = sql`
   r.id, r.stars, r.text, r.created_at,
-    (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete,
-    (SELECT ${person('u')} FROM users u WHERE u.id = r.coach_id) AS coach,
+    ${personWith(sql`r.user_id`)} AS athlete,
+    ${personWith(sql`r.coach_id`)} AS coach,
     (SELECT json_build_object('id', id, 'type', type, 'start', iso(starts_at)) FROM classes WHERE id = r.session_id)
       AS session`;
 

@@ -1,6 +1,6 @@
 import { LISTED_DAYS, MAX_SHOWN_DAYS } from '@kettlehour/rules/announcements';
 import { addDays } from '@kettlehour/rules/time';
-import { hasAccount, person } from '../people.js';
+import { hasAccount, personWith } from '../people.js';
 import { inserted, sql } from '../sql.js';
 import { currentIds } from './boxPeople.js';
 import { wants } from './notificationPrefs.js';
@@ -9,7 +9,7 @@ const MOST_LISTED = 50;
 
 const ANNOUNCEMENT = sql`
   a.id, a.box_id, a.session_id, a.user_id, a.text, a.until_date AS until, a.email, iso(a.created_at) AS created_at,
-  (SELECT ${person('u')} FROM users u WHERE u.id = a.user_id) AS author`;
+  ${personWith(sql`a.user_id`)} AS author`;
 
 const standing = (condition) => sql`
   SELECT ${ANNOUNCEMENT} FROM announcements a WHERE ${condition} AND a.text IS NOT NULL

@@ -1,4 +1,4 @@
-import { person } from '../people.js';
+import { personWith } from '../people.js';
 import { jsonList, sql } from '../sql.js';
 
 // No class is longer: a booking that began before this can neither overlap nor reserve anything.
@@ -27,7 +27,7 @@ export const BOOKING_FIELDS = sql`
 
 /** The bookings of class `c` in order of arrival, each with its `athlete`. */
 export const CLASS_BOOKINGS = jsonList(sql`
-  SELECT ${BOOKING_FIELDS}, (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id) AS athlete
+  SELECT ${BOOKING_FIELDS}, ${personWith(sql`b.user_id`)} AS athlete
   FROM bookings b WHERE b.session_id = c.id AND b.status <> 'cancelled' ORDER BY b.arrival`);
 
 // `rivalClassIds` are the classes from which a late check-in could take back its class of the pass or the week.

@@ -1,6 +1,6 @@
 import { dateIn } from '@kettlehour/rules/time';
 import { openBoxIdsOf } from '../closed.js';
-import { person } from '../people.js';
+import { personWith } from '../people.js';
 import { sql } from '../sql.js';
 import { LOOK_BACK, TALLY } from './bookings.js';
 import { IS_MAIN_RESULT, NOTED_SCORE } from './results.js';
@@ -18,7 +18,7 @@ const myClasses = (userId, now, range) => sql`
     to_json(c.workout_ids) AS workout_ids, c.version, ${TALLY} AS tally,
     (SELECT time_zone FROM boxes WHERE id = c.box_id) AS time_zone,
     w.title AS workout_title, w.score_type,
-    (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach,
+    ${personWith(sql`c.coach_id`)} AS coach,
     (SELECT ${NOTED_SCORE} FROM results r WHERE ${IS_MAIN_RESULT} AND r.user_id = mine.user_id) AS result,
     json_build_object('id', mine.id, 'sessionId', c.id, 'status', mine.status, 'waitPos', (
       SELECT nullif(count(*), 0) FROM bookings ahead

@@ -1,4 +1,4 @@
-import { hasAccount, person } from '../people.js';
+import { hasAccount, personWith } from '../people.js';
 import { sql } from '../sql.js';
 import { IS_MAIN_RESULT, SCORE } from './results.js';
 
@@ -6,8 +6,6 @@ import { IS_MAIN_RESULT, SCORE } from './results.js';
 const shownAt = (now) => sql`f.at <= ${now} AND NOT f.withdrawn AND (f.kind = 'checkin' OR (
   SELECT CASE f.kind WHEN 'champion' THEN m.monthly_opt_in ELSE m.leaderboard_opt_in END
   FROM box_members m WHERE m.box_id = f.box_id AND m.user_id = f.user_id))`;
-
-const personWith = (id) => sql`(SELECT ${person('u')} FROM users u WHERE u.id = ${id})`;
 
 const CLASS_FIELDS = sql`'sessionId', c.id, 'type', c.type, 'start', iso(c.starts_at)`;
 

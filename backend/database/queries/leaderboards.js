@@ -1,4 +1,4 @@
-import { person } from '../people.js';
+import { personWith } from '../people.js';
 import { sql } from '../sql.js';
 import { isResultFor, partOrMain, SCORE_COLUMNS } from './results.js';
 import { WORKOUT } from './workouts.js';
@@ -13,7 +13,7 @@ export const onBoard = (which) => sql`
 export const IS_PUBLIC = sql`m.leaderboard_opt_in AND NOT r.is_carried`;
 
 const ENTRY = sql`r.session_id, r.workout_id, r.user_id, ${SCORE_COLUMNS}, ${IS_PUBLIC} AS is_public,
-  m.division, (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete`;
+  m.division, ${personWith(sql`r.user_id`)} AS athlete`;
 
 const boardEntries = (which, workoutId) => sql`
   SELECT ${ENTRY} FROM ${onBoard(which)}

@@ -1,4 +1,4 @@
-import { person } from '../people.js';
+import { personWith } from '../people.js';
 import { jsonList, sql } from '../sql.js';
 import { IS_PUBLIC, onBoard } from './leaderboards.js';
 import { SCORE, SCORE_COLUMNS } from './results.js';
@@ -59,7 +59,7 @@ export const listRecords = (db, boxId, division) => db.all`
     SELECT DISTINCT ON (movement_id) * FROM leader ${division ? sql`WHERE division = ${division}` : sql``}
     ORDER BY movement_id, standing, starts_at, arrival) best,
     LATERAL (
-      SELECT ${SCORE} AS score, (SELECT ${person('u')} FROM users u WHERE u.id = r.user_id) AS athlete
+      SELECT ${SCORE} AS score, ${personWith(sql`r.user_id`)} AS athlete
       FROM results r WHERE r.id = best.result_id OFFSET 0) r`;
 
 export const listClassesScoring = async (db, workoutId) =>

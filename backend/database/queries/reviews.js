@@ -1,4 +1,4 @@
-import { person } from '../people.js';
+import { personWith } from '../people.js';
 import { inserted, sql } from '../sql.js';
 
 const REVIEW = sql`id, session_id, user_id, coach_id, stars, text, created_at`;
@@ -23,7 +23,7 @@ export const deleteClassReviews = (db, sessionIds) => db.run`DELETE FROM reviews
 
 /** The last class that someone attended in a box, if it started after `since` and is theirs to review still. */
 export const findClassToReview = (db, { boxId, userId, since, now }) => db.one`
-  SELECT c.id, c.type, c.starts_at AS start, (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach
+  SELECT c.id, c.type, c.starts_at AS start, ${personWith(sql`c.coach_id`)} AS coach
   FROM classes c
   WHERE c.id = (
       SELECT session_id FROM bookings

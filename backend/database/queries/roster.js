@@ -1,4 +1,4 @@
-import { person } from '../people.js';
+import { personWith } from '../people.js';
 import { jsonList, sql } from '../sql.js';
 import { BOOKING_FIELDS } from './bookings.js';
 import { NOTE } from './notes.js';
@@ -8,7 +8,7 @@ import { PARTS } from './workouts.js';
 export const findRoster = (db, sessionId) => db.one`
   SELECT c.starts_at AS start, c.duration_min, c.workout_id, ${PARTS} AS parts, ${jsonList(sql`
     SELECT ${BOOKING_FIELDS},
-      (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id) AS athlete,
+      ${personWith(sql`b.user_id`)} AS athlete,
       (SELECT division FROM box_members WHERE box_id = b.box_id AND user_id = b.user_id),
       (SELECT classes_left FROM memberships WHERE id = b.membership_id) AS "classesLeft",
       b.user_id IS NOT NULL AND (

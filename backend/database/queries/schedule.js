@@ -1,4 +1,4 @@
-import { person, photoUrl } from '../people.js';
+import { personWith, photoUrl } from '../people.js';
 import { sql } from '../sql.js';
 import { CLASS_BOOKINGS, TALLY } from './bookings.js';
 import { SERIES } from './series.js';
@@ -9,7 +9,7 @@ const classColumns = (viewerId) => sql`
   to_json(c.workout_ids) AS workout_ids, c.version, ${TALLY} AS tally,
   (SELECT title FROM workouts WHERE id = c.workout_id) AS workout_title,
   to_json(ARRAY(
-    SELECT (SELECT ${person('u')} FROM users u WHERE u.id = b.user_id) FROM bookings b
+    SELECT ${personWith(sql`b.user_id`)} FROM bookings b
     WHERE b.session_id = c.id AND b.status IN ('booked', 'checked_in') AND b.user_id IS NOT NULL
     ORDER BY b.arrival LIMIT 3)) AS faces,
   (SELECT json_build_object(
@@ -20,7 +20,7 @@ const classColumns = (viewerId) => sql`
     WHERE mine.session_id = c.id AND mine.user_id = ${viewerId} AND mine.status <> 'cancelled') AS my_booking`;
 
 export const listSchedule = (db, { boxId, viewerId, from, before, limit }) => db.all`
-  SELECT ${classColumns(viewerId)}, (SELECT ${person('u')} FROM users u WHERE u.id = c.coach_id) AS coach
+  SELECT ${classColumns(viewerId)}, ${personWith(sql`c.coach_id`)} AS coach
   FROM classes c WHERE c.box_id = ${boxId} AND c.starts_at >= ${from} AND c.starts_at < ${before} AND NOT c.closed
   ORDER BY c.starts_at, c.type, c.id LIMIT ${limit}`;
 
