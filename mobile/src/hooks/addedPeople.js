@@ -4,14 +4,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import i18n from '../i18n';
 import { toast } from '../stores/messages';
 import { useAddBox, useMe } from './me';
-import { useRead, useWrite } from './server';
+import { UNCACHED, useRead, useWrite } from './server';
 
 const refreshes = [SUBJECTS.people, SUBJECTS.admin];
 
 // A merge reaches nearly every read.
 const EVERYTHING = Object.values(SUBJECTS);
 
-const PREVIEW = { staleTime: 0, gcTime: 0, meta: { keep: false } };
+const PREVIEW = { staleTime: 0, ...UNCACHED };
 
 /** Adds someone, or changes `person`. */
 export const useSavePerson = (person) => {

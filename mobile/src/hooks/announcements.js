@@ -5,7 +5,7 @@ import i18n from '../i18n';
 import { useDismissedAnnouncements } from '../stores/announcements';
 import { toast } from '../stores/messages';
 import { useBoxToday, useMe } from './me';
-import { useRead, useWrite } from './server';
+import { UNCACHED, useRead, useWrite } from './server';
 
 // An audience is { boxId } or { sessionId }.
 
@@ -20,10 +20,7 @@ export const useAnnouncements = (audience) =>
   useRead(queryKeys.announcements(idOf(audience)), (api) => api.announcements.list(audience));
 
 export const useReach = (audience) =>
-  useRead(queryKeys.announcementReach(idOf(audience)), (api) => api.announcements.reach(audience), {
-    gcTime: 0,
-    meta: { keep: false },
-  });
+  useRead(queryKeys.announcementReach(idOf(audience)), (api) => api.announcements.reach(audience), UNCACHED);
 
 export const useSendAnnouncement = (audience) =>
   useWrite((api, body) => api.announcements.send(audience, body), telling('sent'));

@@ -5,7 +5,7 @@ import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useServices } from '../services/ServicesContext';
 import { useRoom } from './live';
-import { usePagedRead, useRead } from './server';
+import { UNCACHED, usePagedRead, useRead } from './server';
 
 const readWeek = (api, boxId, monday) => api.classes.schedule(boxId, monday, addDays(monday, 6));
 
@@ -54,6 +54,5 @@ export const useWorkout = (workoutId) =>
   useRead(queryKeys.workout(workoutId), (api) => api.classes.workout(workoutId), {
     enabled: Boolean(workoutId),
     // The list's copy opens the form, and may be newer than one left over from its last opening.
-    gcTime: 0,
-    meta: { keep: false },
+    ...UNCACHED,
   });

@@ -2,7 +2,7 @@ import { queryKeys } from '@kettlehour/rules/queryKeys';
 import i18n from '../i18n';
 import { toast } from '../stores/messages';
 import { useMe } from './me';
-import { useRead, useWrite } from './server';
+import { UNCACHED, useRead, useWrite } from './server';
 import { refreshes } from './timetable';
 
 export const useProgramming = (boxId, monday) =>
@@ -16,8 +16,7 @@ export const useCopyProgramming = (copy) => {
   const { box } = useMe();
   const preview = useRead(queryKeys.copyImpact(box.id, copy), (api) => api.programming.copyImpact(box.id, copy), {
     enabled: copy.from !== copy.to,
-    gcTime: 0,
-    meta: { keep: false },
+    ...UNCACHED,
   });
   const { run, busy } = useWrite((api, agreed) => api.programming.copy(box.id, agreed), {
     refreshes,

@@ -2,7 +2,6 @@ import { keepPlaces, withChanges } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { showsWith } from '@kettlehour/rules/parts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
-import { timeIn } from '@kettlehour/rules/time';
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
@@ -11,6 +10,7 @@ import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
 import { refreshQueries } from '../services/refresh';
 import { toast } from '../stores/messages';
 import { classGroup, queueWrite } from '../stores/outbox';
+import { classAtTime } from '../utils/classText';
 import { joinWithDots } from '../utils/joinWithDots';
 import { formatScore } from '../utils/scoreText';
 import { useUnsynced } from './outbox';
@@ -27,7 +27,7 @@ const queueChange = (session, change, { kind, words, mends, call }) =>
     title: i18n.t('coach.roster.queued', {
       name: change.athlete.name,
       change: words,
-      title: `${timeIn(session.start, session.timeZone)} ${session.type}`,
+      title: classAtTime(session, session.timeZone),
     }),
     data: { sessionId: session.id, words, ...change },
     refreshes: [queryKeys.roster(session.id)],

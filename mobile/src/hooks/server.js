@@ -29,6 +29,9 @@ export const UNWATCHED = {
   enabled: ({ state }) => Date.now() - state.dataUpdatedAt > 5 * MINUTE_MS,
 };
 
+/** Options for a read that is forgotten as soon as no screen shows it. */
+export const UNCACHED = { gcTime: 0, meta: { keep: false } };
+
 const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
 
 /** A read of `{items, nextCursor}` pages, whose data is the items so far. */

@@ -1,6 +1,15 @@
+import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { formatShortDay } from './dateText';
 import { joinWithDots } from './joinWithDots';
 
 export const classTitle = ({ type, workoutTitle }) => joinWithDots(type, workoutTitle);
+
+/** "18:00 WOD" */
+export const classAtTime = ({ type, start }, timeZone) => `${timeIn(start, timeZone)} ${type}`;
+
+/** "Mon 1 Mar · 18:00 WOD" */
+export const classOnDay = (session, timeZone) =>
+  joinWithDots(formatShortDay(dateIn(session.start, timeZone)), classAtTime(session, timeZone));
 
 /** "Warm-up + Back squat + Fran", or undefined for none. */
 export const partsTitle = (parts) => parts.map(({ title }) => title).join(' + ') || undefined;

@@ -11,6 +11,8 @@ export const LOAD_UNIT_OPTIONS = LOAD_UNITS.map((value) => ({ value, title: valu
 
 export const formatRx = ({ rx }) => i18n.t(rx ? 'results.score.rx' : 'results.score.scaled');
 
+export const rxOptions = () => [true, false].map((rx) => ({ value: rx, title: formatRx({ rx }) }));
+
 /** A figure in the unit of a workout's bands. A load in another `weightUnit` is rounded up, so that it is enough. */
 const formatScoreValue = (value, workout, weightUnit) => {
   const unit = bandUnitOf(workout);

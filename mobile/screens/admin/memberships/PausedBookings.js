@@ -1,7 +1,5 @@
-import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
-import { formatShortDay } from '../../../src/utils/dateText';
-import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { classOnDay } from '../../../src/utils/classText';
 import ImpactLine from '../../common/classes/ImpactLine';
 import ImpactList from '../../common/classes/ImpactList';
 
@@ -11,12 +9,12 @@ const PausedBookings = ({ bookings, timeZone, isAgain }) => {
   if (bookings.length === 0 && !isAgain) return null;
   return (
     <ImpactList isAgain={isAgain}>
-      {bookings.map(({ sessionId, type, start, movesTo }) => (
+      {bookings.map(({ sessionId, movesTo, ...session }) => (
         <ImpactLine
           key={sessionId}
           icon={movesTo ? 'ticket-outline' : 'calendar-remove-outline'}
           tone={movesTo ? 'highlight' : 'danger'}
-          when={joinWithDots(formatShortDay(dateIn(start, timeZone)), `${timeIn(start, timeZone)} ${type}`)}
+          when={classOnDay(session, timeZone)}
           outcome={movesTo ? t('memberships.pause.movesTo', { name: movesTo }) : t('memberships.pause.cancelled')}
         />
       ))}

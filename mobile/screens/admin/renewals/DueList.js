@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Heading, LongList, Panel, PanelSlice, SearchBox } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { classOnDay } from '../../../src/utils/classText';
 import DeskRow from './DeskRow';
 import DueRow from './DueRow';
-import { visitText } from './renewalText';
 import SettleSheet from './SettleSheet';
 
 const SEARCH_FROM = 8;
@@ -18,12 +18,12 @@ const DueList = ({ due, owing, tickedIds, onTick, onRefresh }) => {
     onTick(tickedIds.includes(id) ? tickedIds.filter((each) => each !== id) : [...tickedIds, id]);
 
   const renderVisit = (visit) => (
-    <DeskRow key={visit.id} member={visit.member} what={visitText(visit, box)}>
+    <DeskRow key={visit.id} member={visit.member} what={classOnDay(visit, box.timeZone)}>
       <ActionButton
         small
         kind="soft"
         title={t('renewals.owing.settle')}
-        label={t('renewals.owing.settleLabel', { name: visit.member.name, visit: visitText(visit, box) })}
+        label={t('renewals.owing.settleLabel', { name: visit.member.name, visit: classOnDay(visit, box.timeZone) })}
         onPress={() => setSettlingId(visit.id)}
       />
     </DeskRow>

@@ -10,8 +10,8 @@ import { usePersonMemberships } from '../../../src/hooks/memberships';
 import { useAllPlans } from '../../../src/hooks/plans';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useSettle, useWaive } from '../../../src/hooks/renewals';
+import { classOnDay } from '../../../src/utils/classText';
 import PlanRow from '../../common/memberships/PlanRow';
-import { visitText } from './renewalText';
 
 const SettleSheet = ({ visit, onClose }) => {
   const { t } = useTranslation();
@@ -76,7 +76,7 @@ const SettleSheet = ({ visit, onClose }) => {
 
   return (
     <Sheet title={name} onClose={onClose}>
-      <Text tone="inkSoft">{visitText(visit, box)}</Text>
+      <Text tone="inkSoft">{classOnDay(visit, box.timeZone)}</Text>
       <Loaded query={held} rows={2}>
         {(memberships) => (
           <Loaded query={plans} rows={2}>

@@ -1,26 +1,22 @@
 import { addDays, mondayOf } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, Link, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { formatWeek } from '../../../src/utils/dateText';
+import WeekHeading from '../../common/classes/WeekHeading';
 
 /** Turns from the week of the Monday `date` to another. */
 const WeekBar = ({ date, onChange }) => {
-  const { t } = useTranslation();
   const current = mondayOf(useBoxToday());
   return (
-    <Row gap={0} style={styles.bar}>
-      <Text role="heading" variant="section" grow>
-        {formatWeek(date)}
-      </Text>
-      {date !== current && <Link title={t('common.today')} onPress={() => onChange(current)} style={styles.back} />}
-      <IconButton icon="chevron-left" label={t('schedule.previousWeek')} onPress={() => onChange(addDays(date, -7))} />
-      <IconButton icon="chevron-right" label={t('schedule.nextWeek')} onPress={() => onChange(addDays(date, 7))} />
-    </Row>
+    <WeekHeading
+      title={formatWeek(date)}
+      onToday={date !== current && (() => onChange(current))}
+      onTurn={(step) => onChange(addDays(date, 7 * step))}
+      style={styles.bar}
+    />
   );
 };
 
-const styles = StyleSheet.create({ bar: { marginTop: -6, marginBottom: -10 }, back: { paddingHorizontal: 8 } });
+const styles = StyleSheet.create({ bar: { marginTop: -6, marginBottom: -10 } });
 
 export default WeekBar;

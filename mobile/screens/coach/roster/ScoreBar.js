@@ -3,6 +3,7 @@ import { LOAD_UNITS } from '@kettlehour/rules/sets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Chip, Chips, Column, Link, Row, Text } from '../../../components';
+import { rxOptions } from '../../../src/utils/scoreText';
 import { formatResult } from '../coachText';
 
 /** Sits on the keyboard while a result is typed. */
@@ -42,10 +43,7 @@ const ScoreBar = ({ desk: { part, scoring } }) => {
           label={t('results.fields.standard')}
           value={values.rx}
           onChange={(rx) => handleChoice({ rx })}
-          options={[
-            { value: true, title: t('results.score.rx') },
-            { value: false, title: t('results.score.scaled') },
-          ]}
+          options={rxOptions()}
         />
         {offersCapped(workout, values) && (
           <Chip

@@ -1,11 +1,12 @@
 import { addDays, datesFrom, mondayOf } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Link, Row, SwipePages, Tap, Text } from '../../../components';
+import { Row, SwipePages, Tap, Text } from '../../../components';
 import { useClosureOn } from '../../../src/hooks/closures';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { themedStyles, useTheme } from '../../../src/theme';
 import { formatDateAs, formatDay, formatMonth } from '../../../src/utils/dateText';
+import WeekHeading from './WeekHeading';
 import WeekRow from './WeekRow';
 
 /** One week of the box's days. `dots` maps a date to the tones of its marks. */
@@ -18,14 +19,7 @@ const DayStrip = ({ date, onChange, dots = {} }) => {
   const handleTurn = (step) => onChange(addDays(date, 7 * step));
   return (
     <View style={styles.strip}>
-      <Row gap={0}>
-        <Text role="heading" variant="section" grow>
-          {formatMonth(date)}
-        </Text>
-        {date !== today && <Link title={t('common.today')} onPress={() => onChange(today)} style={styles.back} />}
-        <IconButton icon="chevron-left" label={t('schedule.previousWeek')} onPress={() => handleTurn(-1)} />
-        <IconButton icon="chevron-right" label={t('schedule.nextWeek')} onPress={() => handleTurn(1)} />
-      </Row>
+      <WeekHeading title={formatMonth(date)} onToday={date !== today && (() => onChange(today))} onTurn={handleTurn} />
       <SwipePages onTurn={handleTurn}>
         <WeekRow role="radiogroup" aria-label={t('schedule.day')}>
           {datesFrom(mondayOf(date), 7).map((day) => {
@@ -68,7 +62,6 @@ const DayStrip = ({ date, onChange, dots = {} }) => {
 
 const useStyles = themedStyles(({ colors, tints, radii }) => ({
   strip: { marginTop: -10 },
-  back: { paddingHorizontal: 8 },
   day: {
     flex: 1,
     alignItems: 'center',

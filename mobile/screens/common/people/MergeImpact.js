@@ -1,7 +1,7 @@
-import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { FigureTiles, Panel, PanelRow } from '../../../components';
-import { formatDate, formatShortDay } from '../../../src/utils/dateText';
+import { classOnDay } from '../../../src/utils/classText';
+import { formatDate } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const FIGURES = ['visits', 'results', 'bookings'];
@@ -23,9 +23,9 @@ const MergeImpact = ({ impact, keeper, timeZone }) => {
       ),
     })),
     owing > 0 && { icon: 'cash-clock', title: say('owing', { count: owing }) },
-    ...dropped.map(({ type, start, reason, refunded }) => ({
+    ...dropped.map(({ reason, refunded, ...session }) => ({
       icon: 'calendar-remove-outline',
-      title: joinWithDots(formatShortDay(dateIn(start, timeZone)), `${timeIn(start, timeZone)} ${type}`),
+      title: classOnDay(session, timeZone),
       detail: refunded ? `${say(reason)} ${say('refunded')}` : say(reason),
     })),
     doubledResults > 0 && {

@@ -1,10 +1,10 @@
 import { isCheckInOpen } from '@kettlehour/rules/classTimes';
-import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Column, Icon, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { themedStyles } from '../../../src/theme';
+import { classAtTime } from '../../../src/utils/classText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import Figure from '../results/Figure';
@@ -38,9 +38,8 @@ const BoardCard = ({ board: { workout, classes, resultCount, leaders, mine }, on
   const styles = useStyles();
   const now = useNow();
   const { user, box } = useMe();
-  const [{ start, type }] = classes;
   const when =
-    classes.length > 1 ? t('boards.classes', { count: classes.length }) : `${timeIn(start, box.timeZone)} ${type}`;
+    classes.length > 1 ? t('boards.classes', { count: classes.length }) : classAtTime(classes[0], box.timeZone);
   const isLive = classes.some((session) => isCheckInOpen(session, now));
   const rows = [...leaders.filter(({ userId }) => userId !== user.id), ...(mine ? [mine] : [])];
   rows.sort((one, other) => one.rank - other.rank);

@@ -1,9 +1,9 @@
 import { DIVISIONS } from '@kettlehour/rules/divisions';
-import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dropdown, Link, Row, Text, toast } from '../../../components';
 import { useMe, useSetOptIns } from '../../../src/hooks/me';
+import { classAtTime } from '../../../src/utils/classText';
 
 const DivisionOffer = ({ division }) => {
   const { t } = useTranslation();
@@ -36,10 +36,7 @@ const BoardFilters = ({ classes = [], filter, onChange, children }) => {
     />
   );
   const divisionOptions = DIVISIONS.map((value) => ({ value, title: t(`common.divisions.${value}`) }));
-  const classOptions = classes.map(({ id, type, start }) => ({
-    value: id,
-    title: `${timeIn(start, box.timeZone)} ${type}`,
-  }));
+  const classOptions = classes.map((session) => ({ value: session.id, title: classAtTime(session, box.timeZone) }));
   // The chosen class stays in the list when its last result goes, so that there is a way back.
   if (sessionId && !classes.some(({ id }) => id === sessionId)) {
     classOptions.push({ value: sessionId, title: t('boards.filters.sessionId.one') });

@@ -1,7 +1,8 @@
 import { POINTS } from '@kettlehour/rules/monthlyRanking';
-import { timeIn } from '@kettlehour/rules/time';
 import i18n from '../../../src/i18n';
+import { classAtTime } from '../../../src/utils/classText';
 import { formatDateAs } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { CATEGORY_LOOKS, describePr } from '../../../src/utils/progressText';
 import { formatPlace, formatRx, formatScore } from '../../../src/utils/scoreText';
 import { medalTone } from '../results/RankMark';
@@ -26,7 +27,7 @@ export const FEATS = {
     icon: 'trophy',
     tone: medalTone(place),
     title: i18n.t('community.feed.placeIn', { place: formatPlace(place), title: workoutTitle }),
-    detail: `${timeIn(start, box.timeZone)} ${type} · ${formatRx(score)}`,
+    detail: joinWithDots(classAtTime({ type, start }, box.timeZone), formatRx(score)),
     figure: formatScore(score, user.weightUnit),
     opens: ['Leaderboard', { sessionId }],
   }),

@@ -1,6 +1,5 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
 import { isSameScore } from '@kettlehour/rules/coaching/roster';
-import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { prefillOf } from '@kettlehour/rules/timer/sessions';
 import { useTranslation } from 'react-i18next';
 import { Callout, Empty, isGone, Loaded, Skeleton } from '../../../components';
@@ -12,7 +11,7 @@ import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/ho
 import { celebrateIfPr } from '../../../src/stores/newResult';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { queueSession } from '../../../src/stores/timerSessions';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { classOnDay } from '../../../src/utils/classText';
 import { formatScore } from '../../../src/utils/scoreText';
 import { partParams } from '../../common/classes/partParams';
 import Page from '../../common/Page';
@@ -60,7 +59,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
     );
   }
 
-  const { start, timeZone, type, workout } = session;
+  const { timeZone, workout } = session;
   const mine = refusal ? undefined : board?.mine;
   const refused = unsynced?.state === 'refused' ? unsynced : undefined;
   const typed = refused?.data.score;
@@ -82,7 +81,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
     <ResultForm
       key={JSON.stringify([route.params, workout.scoreType])}
       heading={workout.title}
-      detail={`${formatShortDay(dateIn(start, timeZone))} · ${timeIn(start, timeZone)} ${type}`}
+      detail={classOnDay(session, timeZone)}
       workout={workout}
       saved={mine}
       history={history}
