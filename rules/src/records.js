@@ -2,6 +2,7 @@ import { compareNames } from './lists.js';
 import { marksOf } from './logbook/marks.js';
 import { fieldsFromWorkout } from './logbook/matching.js';
 import { sortValueOf } from './progress/prs.js';
+import { isScoredBySets } from './scores.js';
 
 // A lift's record is its heaviest good set, of any reps. A benchmark's is in its usual measure.
 const recordKindOf = ({ category, kinds }) => ({ barbell: 'max_weight', conditioning: kinds[0] })[category];
@@ -34,7 +35,7 @@ export const classBestsOf = (results, workouts) => {
   return [...bests.values()];
 };
 
-export const isLiftRecord = ({ score }) => score.scoreType === 'load';
+export const isLiftRecord = ({ score }) => isScoredBySets(score);
 
 /** Benchmarks, then lifts, each by name. */
 export const sortRecords = (records) =>

@@ -2,8 +2,10 @@ import { SCORE_TYPES, SCORE_UNITS, SCORED_TYPES } from './scoreTypes.js';
 
 // A workout here is anything with `scoreType`, `bands`, `bandUnit` and `repsPerRound`.
 
-/** Best first. */
-export const BANDS = ['elite', 'advanced', 'in_development'];
+/** The bands that a workout sets a threshold for, best first. */
+export const THRESHOLD_BANDS = ['elite', 'advanced'];
+
+export const BANDS = [...THRESHOLD_BANDS, 'in_development'];
 
 /** The score alone, from anything that holds one. It has null for what its type does not use. */
 export const scoreFrom = (row) => ({
@@ -24,6 +26,8 @@ export const SCORE_FIELDS = Object.keys(scoreFrom({}));
 export const notedScoreFrom = (row) => ({ ...scoreFrom(row), note: row.note ?? null });
 
 export const isScored = (workout) => SCORED_TYPES.includes(workout?.scoreType);
+
+export const isScoredBySets = ({ scoreType }) => SCORE_TYPES[scoreType]?.fields.includes('sets') ?? false;
 
 /** A lift with no good set. It ranks last, Rx or not, and reaches no podium. */
 export const isVoid = (score) => SCORE_TYPES[score.scoreType].isVoid?.(score) ?? false;
@@ -55,7 +59,7 @@ export const bandOf = (score, workout) => {
   if (!workout.bands) return null;
   const value = scoreValue(score, workout);
   const isReached = (band) => value !== null && shortOf(band, value, workout) <= 0;
-  return ['elite', 'advanced'].find(isReached) ?? 'in_development';
+  return THRESHOLD_BANDS.find(isReached) ?? 'in_development';
 };
 
 export const bandAbove = (band) => BANDS[BANDS.indexOf(band) - 1] ?? null;

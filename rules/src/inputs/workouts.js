@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { byDivision } from '../divisions.js';
 import { readPlannedSets } from '../plannedSets.js';
+import { isScoredBySets } from '../scores.js';
 import { SCORE_TYPES } from '../scoreTypes.js';
 import { LOAD_UNITS, MAX_SET_REPS } from '../sets.js';
 import { blocksInput } from './blocks.js';
@@ -44,7 +45,7 @@ export const hasRepsPerRound = ({ format, scoreType }) =>
   scoreType === 'rounds_reps' || (['rft', 'amrap', 'emom'].includes(format) && !ON_ANY_CLOCK.includes(scoreType));
 
 /** Whether it has a movement and sets to write. */
-export const isLift = ({ format, scoreType }) => format === 'strength' || scoreType === 'load';
+export const isLift = ({ format, scoreType }) => format === 'strength' || isScoredBySets({ scoreType });
 
 const isUnset = (value) => value == null || isBlank(value);
 
@@ -134,7 +135,7 @@ const fromForm = ({ capSec, rounds, workSec, restSec, ...workout }) => {
     ...Object.fromEntries(clock.map(([name, text]) => [name, CLOCK_FIELDS[format].includes(name) ? text : null])),
     ...(!hasRepsPerRound(workout) && { repsPerRound: null }),
     ...(!isLift(workout) && { movementId: null, sets: null }),
-    ...(workout.scoreType !== 'load' && { bandUnit: null }),
+    ...(!isScoredBySets(workout) && { bandUnit: null }),
   };
 };
 

@@ -1,7 +1,7 @@
 import { repKindOf } from '../progress/kinds.js';
 import { bestOf, highestOf, markPrs, percentOf } from '../progress/prs.js';
 import { inPreferredUnit } from '../progress/units.js';
-import { compareScores, isVoid } from '../scores.js';
+import { compareScores, isScoredBySets, isVoid } from '../scores.js';
 import { marksOf, scoreOf } from './marks.js';
 
 const rxMarksOf = (entries) => markPrs(entries.flatMap(marksOf).filter(({ scaled }) => !scaled));
@@ -34,14 +34,15 @@ export const historyFor = (workout, entries, { sessionId, weightUnit }) => {
   const [mark] = bestsOf(rxMarksOf(entries), kinds[workout.scoreType] ?? []);
   const alike = entries.filter((entry) => scoreOf(entry)?.scoreType === workout.scoreType && !isVoid(scoreOf(entry)));
   const best = mark
-    ? { ...entries.find(({ id }) => id === mark.id), ...(workout.scoreType === 'load' && { mark }) }
+    ? { ...entries.find(({ id }) => id === mark.id), ...(isScoredBySets(workout) && { mark }) }
     : alike.reduce((top, entry) => (compareScores(scoreOf(entry), scoreOf(top)) < 0 ? entry : top), alike[0]);
 
   const max = planned.some(({ percent }) => percent) ? maxOf(rxMarksOf(others)) : undefined;
   const loadAt = (percent) => (max && percent ? percentOf(inPreferredUnit(max, weightUnit), percent) : null);
   const sets = planned.map((set) => ({ ...set, load: loadAt(set.percent), unit: weightUnit }));
 
-  const isLift = ({ scoreType }) => scoreType === 'load';
-  const last = others.filter((entry) => scoreOf(entry) && isLift(scoreOf(entry)) === isLift(workout)).pop();
+  const last = others
+    .filter((entry) => scoreOf(entry) && isScoredBySets(scoreOf(entry)) === isScoredBySets(workout))
+    .pop();
   return { last, best, max, sets };
 };

@@ -1,3 +1,4 @@
+import { isScoredBySets } from '../scores.js';
 import { LOAD_UNITS } from '../sets.js';
 
 /** The rep counts that a lift has a best for. */
@@ -28,4 +29,4 @@ export const MOVEMENT_KINDS = ENTRY_KINDS.filter((kind) => offeredAs(kind) === k
 /** The highest rep count that a set reaches: a set of 8 is a five. */
 export const repKindOf = (reps) => REP_KINDS.filter((kind) => KINDS[kind].reps <= reps).pop() ?? 'max_weight';
 
-export const unitFor = (kind, weightUnit) => (KINDS[kind].scoreType === 'load' ? weightUnit : KINDS[kind].units[0]);
+export const unitFor = (kind, weightUnit) => (isScoredBySets(KINDS[kind]) ? weightUnit : KINDS[kind].units[0]);

@@ -1,4 +1,5 @@
 import { DIVISIONS } from '@kettlehour/rules/divisions';
+import { THRESHOLD_BANDS } from '@kettlehour/rules/scores';
 import { LOAD_UNITS } from '@kettlehour/rules/sets';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,8 +10,6 @@ import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { LOAD_UNIT_OPTIONS } from '../../../src/utils/scoreText';
 import { formBandUnit } from './workoutValues';
 
-const BANDS = ['elite', 'advanced'];
-
 /** The two thresholds under the form's `name`. */
 const Thresholds = ({ form, name, unit, whose }) => {
   const { t } = useTranslation();
@@ -18,7 +17,7 @@ const Thresholds = ({ form, name, unit, whose }) => {
   if (unit === 'seconds') {
     return (
       <Column gap={8}>
-        {BANDS.map((band) => (
+        {THRESHOLD_BANDS.map((band) => (
           <DurationField inline tenths key={band} {...fieldOf(band)} />
         ))}
       </Column>
@@ -27,7 +26,7 @@ const Thresholds = ({ form, name, unit, whose }) => {
   const keyboard = LOAD_UNITS.includes(unit) ? 'decimal' : 'whole';
   return (
     <FieldPair>
-      {BANDS.map((band) => (
+      {THRESHOLD_BANDS.map((band) => (
         <TextField key={band} {...fieldOf(band)} unit={t(`results.units.${unit}`)} keyboard={keyboard} />
       ))}
     </FieldPair>

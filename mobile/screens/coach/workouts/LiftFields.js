@@ -1,5 +1,6 @@
 import { formatPlannedSets, readPlannedSets } from '@kettlehour/rules/plannedSets';
 import { matchesMovement, sortMovements } from '@kettlehour/rules/progress/movements';
+import { isScoredBySets } from '@kettlehour/rules/scores';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ const LiftSheet = ({ query, scoreType, onPick, onClose }) => {
   const [search, setSearch] = useState('');
   const isOffered = (movement) =>
     !movement.own &&
-    (scoreType !== 'load' || movement.kinds.includes('max_weight')) &&
+    (!isScoredBySets({ scoreType }) || movement.kinds.includes('max_weight')) &&
     matchesMovement(movement, search);
 
   const renderFound = (movements) => {

@@ -1,5 +1,6 @@
 import { DIVISIONS } from '@kettlehour/rules/divisions';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
+import { THRESHOLD_BANDS } from '@kettlehour/rules/scores';
 import { timerForWorkout } from '@kettlehour/rules/timer/modes';
 import { settingsOfPlan } from '@kettlehour/rules/timer/plan';
 import { formatDuration } from '@kettlehour/rules/typed';
@@ -20,10 +21,7 @@ const WorkoutText = ({ workout, children }) => {
 
   const renderBands = (thresholds, whose) => (
     <Text key={whose} variant="meta" tone="inkFaint">
-      {joinWithDots(
-        whose,
-        ...['elite', 'advanced'].map((band) => formatThreshold(band, { ...workout, bands: thresholds })),
-      )}
+      {joinWithDots(whose, ...THRESHOLD_BANDS.map((band) => formatThreshold(band, { ...workout, bands: thresholds })))}
     </Text>
   );
 

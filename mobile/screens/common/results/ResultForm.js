@@ -1,6 +1,7 @@
 import { typedValues } from '@kettlehour/rules/coaching/drafts';
 import { scoreFormInput } from '@kettlehour/rules/inputs/results';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
+import { isScoredBySets } from '@kettlehour/rules/scores';
 import { liftValues, likelyLoads } from '@kettlehour/rules/setEntry';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,7 +19,7 @@ import ScoreFields from './ScoreFields';
 const ResultForm = ({ heading, detail, workout, saved, prefill, history, onSave, onDone, onDelete, children }) => {
   const { t } = useTranslation();
   const { weightUnit: unit } = useMe().user;
-  const isLift = workout.scoreType === 'load';
+  const isLift = isScoredBySets(workout);
   const planned = ((workout.sets && history?.sets) ?? workout.sets ?? [{ reps: 1 }]).map((set) => ({ unit, ...set }));
   const valuesOf = (score) => ({
     ...typedValues(score),

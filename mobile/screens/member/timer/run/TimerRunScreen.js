@@ -1,3 +1,4 @@
+import { SCORED_TYPES } from '@kettlehour/rules/scoreTypes';
 import { finish } from '@kettlehour/rules/timer/engine';
 import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
 import { NavigationContainerRefContext } from '@react-navigation/native';
@@ -44,7 +45,7 @@ const Run = ({ run, navigation }) => {
     narrow: wide || compact || width < 360,
     onOpenRounds: () => setIsCounting(true),
   };
-  const takesResult = scoreTypeOfTimer(run) !== 'none';
+  const takesResult = SCORED_TYPES.includes(scoreTypeOfTimer(run));
 
   const openResult = (finished) => openScreen(...resultRoute(sessionOfRun(finished)));
 
