@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { scoreOf } from '../../test/support/scores.js';
 import { averageScore, classFigures, isAway, ratingOf, weeksUpTo } from '../src/coaching/analytics.js';
-import { editOf, mergeEntries, openEntries, readEntry, typedValues } from '../src/coaching/drafts.js';
+import { editOf, mergeEntries, openEntries } from '../src/coaching/drafts.js';
 import { keepPlaces, needsSpot, NEXT_STATUS, withChanges } from '../src/coaching/roster.js';
+import { readEntry, typedValues } from '../src/scoreEntry.js';
 
 const SEEDED = { seed: 20270301, numRuns: 300 };
 const FRAN = { scoreType: 'time', capSec: 600, bands: { elite: 180, advanced: 420 } };

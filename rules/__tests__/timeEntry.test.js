@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { draftTime, openEntries, readEntry, shownTime } from '../src/coaching/drafts.js';
+import { openEntries } from '../src/coaching/drafts.js';
 import { MAX_FIGURE_LENGTH } from '../src/inputs/coaching.js';
 import { anyScoreInput } from '../src/inputs/results.js';
 import { parseInput } from '../src/refusal.js';
+import { draftTime, readEntry, shownTime } from '../src/scoreEntry.js';
 import { joinDuration, splitDuration } from '../src/timeEntry.js';
 import { formatTime, readDuration } from '../src/typed.js';
 

@@ -1,4 +1,4 @@
-import { figuresOf, offersCapped } from '@kettlehour/rules/coaching/drafts';
+import { figuresOf, offersCapped } from '@kettlehour/rules/scoreEntry';
 import { LOAD_UNITS } from '@kettlehour/rules/sets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

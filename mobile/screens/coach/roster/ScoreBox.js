@@ -1,5 +1,5 @@
-import { draftTime, figuresOf, shownTime, typedValues } from '@kettlehour/rules/coaching/drafts';
 import { MAX_FIGURE_LENGTH } from '@kettlehour/rules/inputs/coaching';
+import { draftTime, figuresOf, shownTime, typedValues } from '@kettlehour/rules/scoreEntry';
 import { formatScore, isVoid } from '@kettlehour/rules/scores';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';

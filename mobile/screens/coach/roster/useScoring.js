@@ -1,6 +1,7 @@
-import { openEntries, readEntry, readStray, typedValues } from '@kettlehour/rules/coaching/drafts';
+import { openEntries } from '@kettlehour/rules/coaching/drafts';
 import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { showsWith } from '@kettlehour/rules/parts';
+import { readEntry, readStray, typedValues } from '@kettlehour/rules/scoreEntry';
 import { isScored } from '@kettlehour/rules/scores';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';

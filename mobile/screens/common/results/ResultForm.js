@@ -1,6 +1,6 @@
-import { typedValues } from '@kettlehour/rules/coaching/drafts';
 import { scoreFormInput } from '@kettlehour/rules/inputs/results';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
+import { typedValues } from '@kettlehour/rules/scoreEntry';
 import { isScoredBySets } from '@kettlehour/rules/scores';
 import { liftValues, likelyLoads } from '@kettlehour/rules/setEntry';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { figuresOf, offersCapped } from '@kettlehour/rules/coaching/drafts';
+import { figuresOf, offersCapped } from '@kettlehour/rules/scoreEntry';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, Column, DurationField, FieldPair, TextField, useIsNarrow } from '../../../components';
