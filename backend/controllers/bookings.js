@@ -6,7 +6,7 @@ import { findUser } from '../database/queries/users.js';
 import { addPeople } from '../services/addedPeople.js';
 import { runChange, scopeOfBooking } from '../services/bookingChanges.js';
 import { bookMembers } from '../services/bookings.js';
-import { runBehindWeekly } from '../services/weeklyBookings.js';
+import { runAfterWeekly } from '../services/weeklyBookings.js';
 
 export const bookClass = ({ tx, box, users, params }) =>
   bookMembers(tx, { boxId: box.id, sessionId: params.id, userIds: users.map(({ id }) => id) });
@@ -45,6 +45,6 @@ export const cancelBooking = onBooking(cancel);
 
 export const checkInBooking = onBooking(checkIn);
 
-export const switchBooking = onBooking(switchClass, { claimsTime: true, run: runBehindWeekly });
+export const switchBooking = onBooking(switchClass, { claimsTime: true, run: runAfterWeekly });
 
 export const setBookingStatus = onBooking(setStatus, { claimsTime: true });

@@ -23,11 +23,11 @@ import { listPartScores } from '../services/parts.js';
 import { requireClassRoom } from '../services/quotas.js';
 import {
   addClasses,
-  aroundClosures,
   loadClosures,
   loadTimetable,
   saveSeries,
   splitSeries,
+  withClosedDays,
 } from '../services/series.js';
 import { followSeries, listWeeklyInPlan } from '../services/weeklyUpkeep.js';
 
@@ -61,7 +61,7 @@ export const createSeries = async (call) => {
   const { tx, box } = call;
   const { refuseDuplicates, ...fields } = call.body;
   await checkCoach(tx, box.id, fields.coachId);
-  const plan = await aroundClosures(tx, box, startSeries({ id: randomUUID(), boxId: box.id, ...fields }, atOf(call)));
+  const plan = await withClosedDays(tx, box, startSeries({ id: randomUUID(), boxId: box.id, ...fields }, atOf(call)));
   await requireClassRoom(tx, box, plan);
   if (refuseDuplicates) await requireNew(call, plan);
   await saveSeries(tx, plan);
@@ -133,7 +133,7 @@ const decideEdit = async (call) => {
   const arranged = await withParts(tx, box.id, change, reach.anchor);
   requirePartsAsSeen(reach.anchor, seenIds, arranged);
   const plan = planEdit(reach, arranged, atOf(call));
-  const decision = await decideOn(tx, call, await aroundClosures(tx, box, plan));
+  const decision = await decideOn(tx, call, await withClosedDays(tx, box, plan));
   await requireOpen(tx, call, movedIn(decision.outcome));
   return decision;
 };

@@ -4,8 +4,8 @@ import { idsOf } from '@kettlehour/rules/lists';
 import { checkQuota } from '@kettlehour/rules/quotas';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { addDays, dateIn } from '@kettlehour/rules/time';
-import { weeklyStakesIn } from '@kettlehour/rules/weekly/news';
-import { findClosure, listAffected, listClosures } from '../database/queries/closures.js';
+import { weeklyAffectedBy } from '@kettlehour/rules/weekly/news';
+import { findClosure, listClosures, listNamesAndPhotos } from '../database/queries/closures.js';
 import { listWeeklyOfOthers } from '../database/queries/weeklyBookings.js';
 import { withToken } from '../secrets.js';
 import { closeDays, planClosing, reopenDays } from '../services/closures.js';
@@ -19,9 +19,9 @@ const decideOn = ({ tx, box, user, body, now }) => {
 };
 
 const describe = async ({ tx, box, body }, plan) => {
-  const weeklies = await listWeeklyOfOthers(tx, box.id, idsOf(plan.stakes));
-  const stakes = [...plan.stakes, ...weeklyStakesIn(weeklies, body)];
-  return withToken(closureImpact({ ...plan, stakes }, await listAffected(tx, idsOf(stakes))));
+  const weeklies = await listWeeklyOfOthers(tx, box.id, idsOf(plan.affected));
+  const affected = [...plan.affected, ...weeklyAffectedBy(weeklies, body)];
+  return withToken(closureImpact({ ...plan, affected }, await listNamesAndPhotos(tx, idsOf(affected))));
 };
 
 export const showClosures = async (call) => ({ items: await listRecent(call.db, call) });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addPause, endPause, pauseImpact, withChanged } from '@kettlehour/rules/pauses';
+import { addPause, endPause, membershipsAfter, pauseImpact } from '@kettlehour/rules/pauses';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { dateIn } from '@kettlehour/rules/time';
 import { listCheckInDates, listMemberships } from '../database/queries/memberships.js';
@@ -36,7 +36,7 @@ const decideResumption = async (call) => {
 };
 
 const describe = async ({ tx, box }, decision) => {
-  const memberships = withChanged(decision.memberships, decision);
+  const memberships = membershipsAfter(decision.memberships, decision);
   const bookings = await previewBookings(tx, { boxId: box.id, userId: decision.membership.userId, memberships });
   return withToken(pauseImpact(decision, bookings));
 };

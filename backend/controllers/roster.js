@@ -18,8 +18,8 @@ const loadMissed = async ({ db, box, params, now }, { bookings, ...session }) =>
   const scope = { boxId: box.id, userIds, sessionIds: [params.id], rosterIds: [], since: now };
   const state = await loadState(db, scope);
   // Their other classes are read only where a membership goes by the type.
-  const isTyped = state.memberships.some(({ classTypes }) => classTypes);
-  const sessions = isTyped
+  const goesByType = state.memberships.some(({ classTypes }) => classTypes);
+  const sessions = goesByType
     ? await listClasses(
         db,
         state.bookings.map(({ sessionId }) => sessionId),

@@ -4,7 +4,7 @@ import { withChanges } from '@kettlehour/rules/inputs/changes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { removalOf } from '@kettlehour/rules/parts';
 import { isSameType } from '@kettlehour/rules/planRules';
-import { planDaySwap, requireAsSeen } from '@kettlehour/rules/programming';
+import { planDaySwap, requireDayAsSeen } from '@kettlehour/rules/programming';
 import { badInput, notFound } from '@kettlehour/rules/refusal';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { epochMs } from '@kettlehour/rules/time';
@@ -113,7 +113,7 @@ export const setDayWorkout = async ({ tx, box, body }) => {
   const classes = day.filter(({ type }) => isSameType(type, body.type));
   // A day with no such class refuses a wrong choice like any other.
   if (classes.length === 0) await withParts(tx, box.id, body);
-  requireAsSeen(classes, body, box.timeZone);
+  requireDayAsSeen(classes, body, box.timeZone);
   const kept = await putOnClasses(tx, box.id, classes, () => body);
   return { classes: classes.length - kept, kept };
 };

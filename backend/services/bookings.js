@@ -4,13 +4,13 @@ import { bookEach } from '@kettlehour/rules/booking/member';
 import { setStatus } from '@kettlehour/rules/booking/staff';
 import { findLiveBooking, listBookedClassIds } from '../database/queries/bookings.js';
 import { applyChange, planChange, runChange, scopeOfBooking } from './bookingChanges.js';
-import { runBehindWeekly } from './weeklyBookings.js';
+import { runAfterWeekly } from './weeklyBookings.js';
 import { retryWeekly } from './weeklyUpkeep.js';
 
 /** Books one class for each of `userIds` in turn, and gives a booking or a `Refusal` for each. */
 export const bookMembers = (tx, { boxId, sessionId, userIds }) =>
   // A new booking needs the class's tally and not its roster, so its cost does not grow during a rush.
-  runBehindWeekly(tx, { boxId, userIds, sessionIds: [sessionId], rosterIds: [], claimsTime: true }, (state) =>
+  runAfterWeekly(tx, { boxId, userIds, sessionIds: [sessionId], rosterIds: [], claimsTime: true }, (state) =>
     bookEach(state, { sessionId, userIds }),
   );
 

@@ -1,14 +1,14 @@
 import { closeClasses } from '@kettlehour/rules/booking/classChanges';
 import { startsWithin } from '@kettlehour/rules/classTimes';
 import {
+  affectedBy,
   classesToReopen,
   closingNotices,
   closureAnnouncements,
   daysOf,
   noticesFor,
-  sortForClosing,
   splitAtToday,
-  stakesIn,
+  splitForClosing,
 } from '@kettlehour/rules/closures';
 import { idsOf } from '@kettlehour/rules/lists';
 import { listBookedUserIds, listFutureBookedIds } from '../database/queries/bookings.js';
@@ -26,21 +26,21 @@ export const planClosing = async (tx, { box, actorId, from, to }) => {
     listFutureBookedIds(tx, box.id, tx.now),
   ]);
   const { scoredIds } = await findHistory(tx, futureIds);
-  const { closing, staying } = sortForClosing(classes, scoredIds, tx.now);
+  const { closing, staying } = splitForClosing(classes, scoredIds, tx.now);
   // An empty class gives the booking rules nothing to decide.
   const bookedIds = new Set(futureIds);
   const sessionIds = idsOf(closing).filter((id) => bookedIds.has(id));
   const userIds = await listBookedUserIds(tx, sessionIds, 'checked_in');
   const scope = { boxId: box.id, actorId, userIds, sessionIds };
   const outcome = await planChange(tx, scope, (state) => closeClasses(state, { sessionIds }));
-  return { closing, staying, outcome, stakes: stakesIn({ classes: closing, bookings: outcome.changes, actorId }) };
+  return { closing, staying, outcome, affected: affectedBy({ classes: closing, bookings: outcome.changes, actorId }) };
 };
 
-export const closeDays = async (tx, fields, { closing, outcome, stakes }) => {
+export const closeDays = async (tx, fields, { closing, outcome, affected }) => {
   const { boxId } = fields;
   const [closure] = await Promise.all([saveClosure(tx, fields), setClosed(tx, boxId, idsOf(closing), true)]);
   await applyChange(tx, outcome);
-  for (const notice of closingNotices(stakes, closure)) await sendNotice(tx, notice);
+  for (const notice of closingNotices(affected, closure)) await sendNotice(tx, notice);
   announceAll(tx, closureAnnouncements(boxId));
   return closure;
 };
@@ -59,7 +59,7 @@ export const reopenDays = async (tx, { box, actorId, closure }) => {
   const [lost] = await Promise.all([takeLostBookings(tx, sessionIds), setClosed(tx, box.id, sessionIds, false)]);
   const bookings = await followReopening(tx, box.id, classes, lost);
   const days = { ...reopened, ...daysOf(classes, box.timeZone) };
-  for (const notice of noticesFor(stakesIn({ classes, bookings, actorId }), days)) {
+  for (const notice of noticesFor(affectedBy({ classes, bookings, actorId }), days)) {
     await sendNotice(tx, { ...notice, boxId: box.id, kind: 'reopened' });
   }
   announceAll(tx, closureAnnouncements(box.id));

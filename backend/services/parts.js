@@ -1,7 +1,7 @@
 import { draftedScores } from '@kettlehour/rules/coaching/drafts';
 import { idsOf } from '@kettlehour/rules/lists';
 import { planParts } from '@kettlehour/rules/parts';
-import { listTypedEntries } from '../database/queries/drafts.js';
+import { listDraftedEntries } from '../database/queries/drafts.js';
 import { listClassScores } from '../database/queries/results.js';
 import { runClassChanges } from './classChanges.js';
 import { loadChoices } from './classChoices.js';
@@ -9,7 +9,7 @@ import { loadChoices } from './classChoices.js';
 /** The results of these classes, posted or still in a draft, each with its `sessionId` and `workoutId`. */
 export const listPartScores = async (db, classes) => {
   const ids = idsOf(classes);
-  const [results, entries] = await Promise.all([listClassScores(db, ids), listTypedEntries(db, ids)]);
+  const [results, entries] = await Promise.all([listClassScores(db, ids), listDraftedEntries(db, ids)]);
   return [...results, ...draftedScores(entries)];
 };
 

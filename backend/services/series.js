@@ -19,7 +19,7 @@ export const addClasses = async (tx, boxId, classes) => {
 export const loadClosures = async (db, box, classes) =>
   classes.length > 0 ? listClosures(db, box.id, daysOf(classes, box.timeZone)) : [];
 
-export const aroundClosures = async (db, box, plan) =>
+export const withClosedDays = async (db, box, plan) =>
   skipClosedDays(plan, await loadClosures(db, box, plan.added ?? []), box.timeZone);
 
 export const saveSeries = async (tx, { previous, series, added = [] }) => {
@@ -47,6 +47,6 @@ export const extendSeriesOf = async (tx, boxId) => {
   for (const { series, timeZone } of await listUnfinishedSeries(tx, boxId)) {
     const filled = fillSeries(series, { now: tx.now, timeZone });
     if (filled.series.filledThrough === series.filledThrough) continue;
-    await saveSeries(tx, await aroundClosures(tx, { id: boxId, timeZone }, filled));
+    await saveSeries(tx, await withClosedDays(tx, { id: boxId, timeZone }, filled));
   }
 };

@@ -70,7 +70,7 @@ export const bookNow = async (tx, { boxId, actorId }, weeklies) => {
  * `runChange` for a step that takes a seat. At midnight a tap can come before the job does, so the class's weekly
  * members are booked first. Nearly always none is due, and asking shares the round trip of the state.
  */
-export const runBehindWeekly = async (tx, scope, step) => {
+export const runAfterWeekly = async (tx, scope, step) => {
   const { boxId, sessionIds } = scope;
   const [isAnyDue, outcome] = await Promise.all([hasDue(tx, boxId), planChange(tx, scope, step)]);
   const ahead = isAnyDue ? await listDueFor(tx, boxId, sessionIds) : [];

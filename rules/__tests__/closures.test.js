@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { closureOn, noticesFor, splitAtToday, stakesIn } from '../src/closures.js';
+import { affectedBy, closureOn, noticesFor, splitAtToday } from '../src/closures.js';
 import { noticeText } from '../src/notices/wording.js';
 import { addDays, datesFrom, daysBetween } from '../src/time.js';
 
@@ -42,7 +42,7 @@ test('whoever loses classes, as an athlete, a coach or both, gets one notice tha
   const people = fc.array(fc.constantFrom('ada', 'ann', 'bo', 'cole', null), { maxLength: 20 });
   const property = fc.property(people, people, (athletes, coaches) => {
     const [bookings, classes] = [athletes.map((userId) => ({ userId })), coaches.map((coachId) => ({ coachId }))];
-    const notices = noticesFor(stakesIn({ classes, bookings, actorId: 'ada' }), {});
+    const notices = noticesFor(affectedBy({ classes, bookings, actorId: 'ada' }), {});
     for (const id of ['ada', 'ann', 'bo', 'cole']) {
       const lost = [athletes, id === 'ada' ? [] : coaches].map((list) => list.filter((each) => each === id).length);
       const told = notices

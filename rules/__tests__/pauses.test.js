@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { isValidOn } from '../src/memberships.js';
-import { addPause, endPause, openPauses, withChanged } from '../src/pauses.js';
+import { addPause, endPause, membershipsAfter, openPauses } from '../src/pauses.js';
 import { Refusal } from '../src/refusal.js';
 import { addDays, datesFrom } from '../src/time.js';
 
@@ -23,9 +23,9 @@ const april = held('april', '2027-04-01', '2027-04-30');
 const away = { id: 'away', from: '2027-03-10', to: '2027-03-19' };
 
 const paused = (memberships, pause, today = FIRST, index = 0) =>
-  withChanged(memberships, addPause(memberships[index], pause, { memberships, checkInDates: [], today }));
+  membershipsAfter(memberships, addPause(memberships[index], pause, { memberships, checkInDates: [], today }));
 const resumed = (memberships, { id }, today, index = 0) =>
-  withChanged(memberships, endPause(memberships[index], id, { memberships, today }));
+  membershipsAfter(memberships, endPause(memberships[index], id, { memberships, today }));
 const periods = (memberships) => memberships.map(({ start, end }) => `${start} ${end}`);
 
 test('a pause that ends early keeps only the days before today', () => {

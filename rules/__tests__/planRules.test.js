@@ -10,7 +10,7 @@ import { byId } from '../src/booking/decide.js';
 import { book, cancel, checkIn, switchClass } from '../src/booking/member.js';
 import { setStatus, walkIn } from '../src/booking/staff.js';
 import { planInput } from '../src/inputs/memberships.js';
-import { addPause, withChanged } from '../src/pauses.js';
+import { addPause, membershipsAfter } from '../src/pauses.js';
 import { parseInput, Refusal } from '../src/refusal.js';
 import { addDays, epochMs, MINUTE_MS } from '../src/time.js';
 import { createDesk } from './support/desk.js';
@@ -120,7 +120,7 @@ const pause = (desk, { userId, number }) => {
   const from = addDays(MONDAY, number % 9);
   const context = { memberships, checkInDates: [], today: desk.now.slice(0, 10) };
   const change = addPause(pick(memberships, number), { from, to: addDays(from, number % 4) }, context);
-  const preview = desk.preview(previewCoverage, { userId, memberships: withChanged(memberships, change) });
+  const preview = desk.preview(previewCoverage, { userId, memberships: membershipsAfter(memberships, change) });
   for (const changed of change.changed) Object.assign(byId(memberships, changed.id), changed);
   const outcome = desk.run(null, recheckCoverage, { userId });
   const classesOf = (bookings) => bookings.map(({ sessionId }) => sessionId).sort();

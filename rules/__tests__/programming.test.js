@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { copyInput } from '../src/inputs/programming.js';
 import { compareText } from '../src/lists.js';
-import { planCopy, planDaySwap, programmingOf, requireAsSeen } from '../src/programming.js';
+import { planCopy, planDaySwap, programmingOf, requireDayAsSeen } from '../src/programming.js';
 import { parseInput } from '../src/refusal.js';
 import { addDays, instantAt } from '../src/time.js';
 
@@ -97,7 +97,7 @@ test('a copy may go back in time, but not onto its own days', () => {
 });
 
 test('an edit of a day that someone else has changed is refused, but not its own repeat', () => {
-  const edit = (seenIds, workoutIds) => () => requireAsSeen(MIXED_DAY, { seenIds, workoutIds }, ZONE);
+  const edit = (seenIds, workoutIds) => () => requireDayAsSeen(MIXED_DAY, { seenIds, workoutIds }, ZONE);
   assert.doesNotThrow(edit(['Squat', 'Fran'], ['Fran']));
   assert.doesNotThrow(edit(['Fran'], ['Squat', 'Fran']));
   assert.doesNotThrow(edit(undefined, ['Cindy']));

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { bodyMetricInput, movementInput, prEntryInput } from '../src/inputs/progress.js';
 import { measuresOf } from '../src/progress/body.js';
 import { isSameName, matchesMovement, sortMovements, withMarks } from '../src/progress/movements.js';
-import { bestOf, markPrs, sortValueOf, percentOf, scoringPrs } from '../src/progress/prs.js';
+import { bestOf, loadAtPercent, markPrs, scoringPrs, sortValueOf } from '../src/progress/prs.js';
 import { inPreferredUnit, valueIn } from '../src/progress/units.js';
 import { parseInput } from '../src/refusal.js';
 import { addDays } from '../src/time.js';
@@ -124,10 +124,10 @@ test('a day of gains too small to show across units keeps a margin above zero', 
 
 test('percentages round to half a kilogram or a pound', () => {
   assert.deepEqual(
-    [60, 70, 85].map((percent) => percentOf(lift(105, 1), percent)),
+    [60, 70, 85].map((percent) => loadAtPercent(lift(105, 1), percent)),
     [63, 73.5, 89.5],
   );
-  assert.equal(percentOf(lift(225, 1, POUNDS), 65), 146);
+  assert.equal(loadAtPercent(lift(225, 1, POUNDS), 65), 146);
 });
 
 test('values are read as people type them', () => {

@@ -47,17 +47,17 @@ export const requireNotOver = ({ to }, { now, timeZone }) => {
 
 export const hasSameDays = (one, other) => one.from === other.from && one.to === other.to;
 
-/** Shares out the open classes of a closure's days. Results can be logged just before the start, and are never hidden. */
-export const sortForClosing = (classes, scoredIds, now) => {
+/** A class stays open once it has started or has results, which can be logged just before the start. */
+export const splitForClosing = (classes, scoredIds, now) => {
   const stays = (session) => hasStarted(session, now) || scoredIds.includes(session.id);
   return { closing: classes.filter((session) => !stays(session)), staying: classes.filter(stays) };
 };
 
 /**
- * Everyone with a stake in some classes, once each: their `id`, how many `bookings` are theirs, and how many of the
- * `classes` they `coached`. Nobody's own doing counts as coaching news.
+ * Everyone who is booked in some classes or coaches them, once each: their `id`, how many `bookings` are theirs, and
+ * how many of the `classes` they `coached`. The actor's own classes are not counted.
  */
-export const stakesIn = ({ classes, bookings, actorId }) => {
+export const affectedBy = ({ classes, bookings, actorId }) => {
   const booked = groupBy(bookings, ({ userId }) => userId);
   const coached = groupBy(classes, ({ coachId }) => coachId);
   coached.delete(actorId);
@@ -67,30 +67,30 @@ export const stakesIn = ({ classes, bookings, actorId }) => {
 };
 
 /** One notice for each person. Those with the same counts share it. */
-export const noticesFor = (stakes, { from, to, reason }) =>
-  [...groupBy(stakes, ({ bookings, coached }) => `${bookings} ${coached}`).values()].map((alike) => ({
+export const noticesFor = (affected, { from, to, reason }) =>
+  [...groupBy(affected, ({ bookings, coached }) => `${bookings} ${coached}`).values()].map((alike) => ({
     userIds: alike.map(({ id }) => id),
     data: { from, to, reason, bookings: alike[0].bookings, coached: alike[0].coached },
   }));
 
-export const closingNotices = (stakes, closure) =>
-  noticesFor(stakes, closure).map((notice) => ({
+export const closingNotices = (affected, closure) =>
+  noticesFor(affected, closure).map((notice) => ({
     ...notice,
     boxId: closure.boxId,
     kind: 'closure',
     key: `closure:${closure.id}`,
   }));
 
-/** What an admin sees before confirming. `people` has the name and photo of each of the `stakes`. */
-export const closureImpact = ({ closing, staying, stakes }, people) => {
+/** What an admin sees before confirming. `people` has the name and photo of each of the `affected`. */
+export const closureImpact = ({ closing, staying, affected }, people) => {
   const peopleById = new Map(people.map((person) => [person.id, person]));
   return {
     classes: closing.length,
     staying: staying.length,
-    cancellations: sumOf(stakes, ({ bookings }) => bookings),
-    people: stakes.filter(({ bookings, weekly }) => bookings > 0 || weekly).length,
-    coaches: stakes.filter(({ coached }) => coached > 0).length,
-    affected: stakes.map((stake) => ({ ...peopleById.get(stake.id), ...stake })).sort(byName),
+    cancellations: sumOf(affected, ({ bookings }) => bookings),
+    people: affected.filter(({ bookings, weekly }) => bookings > 0 || weekly).length,
+    coaches: affected.filter(({ coached }) => coached > 0).length,
+    affected: affected.map((each) => ({ ...peopleById.get(each.id), ...each })).sort(byName),
   };
 };
 

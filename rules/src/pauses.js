@@ -98,5 +98,5 @@ export const pauseImpact = ({ days, changed: [own, ...renewals] }, bookings) => 
   bookings,
 });
 
-export const withChanged = (memberships, { changed }) =>
+export const membershipsAfter = (memberships, { changed }) =>
   memberships.map((each) => changed.find(({ id }) => id === each.id) ?? each);

@@ -26,7 +26,7 @@ export const hasWeeklyLimit = (membership) => membership.classesPerWeek != null;
  * member's bookings that count, as { membershipId, start }. Their `memberships` of one plan share the count, so that
  * a renewal in mid-week does not start the week afresh.
  */
-export const weeksOf = (membership, { memberships, uses, timeZone }) => {
+export const usesByWeek = (membership, { memberships, uses, timeZone }) => {
   if (!hasWeeklyLimit(membership)) return null;
   const sharing = memberships.filter((each) => each.planId === membership.planId && hasWeeklyLimit(each));
   const weeks = {};

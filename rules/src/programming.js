@@ -36,7 +36,7 @@ const dayChanged = () =>
   ruleRefusal('day_changed', "Someone has just changed this day's workouts. Check them and try again");
 
 /** Refuses a change to one day's `classes` of a type whose usual parts are no longer the `seenIds` that it started from. */
-export const requireAsSeen = (classes, { seenIds, workoutIds }, timeZone) => {
+export const requireDayAsSeen = (classes, { seenIds, workoutIds }, timeZone) => {
   const inOrder = [...classes].sort(
     (one, other) => compareText(one.start, other.start) || compareText(one.id, other.id),
   );

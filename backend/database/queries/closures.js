@@ -39,6 +39,6 @@ export const takeLostBookings = (db, sessionIds) => db.all`
     SELECT session_id, user_id FROM bookings WHERE session_id = ANY(${sessionIds}) AND is_given_up) AS is_given_up
   FROM lost JOIN box_members USING (box_id, user_id)`;
 
-export const listAffected = async (db, userIds) =>
+export const listNamesAndPhotos = async (db, userIds) =>
   (await db.one`SELECT to_json(ARRAY(SELECT ${person('u')} FROM users u WHERE u.id = ANY(${userIds}))) AS people`)
     .people;

@@ -40,6 +40,6 @@ export const listOpenDrafts = (db, boxId, coachId) => db.all`
   WHERE d.box_id = ${boxId} AND d.coach_id = ${coachId} AND d.typed IS NOT NULL AND NOT c.closed
   GROUP BY c.id ORDER BY c.starts_at DESC LIMIT ${MOST_OPEN}`;
 
-export const listTypedEntries = (db, sessionIds) => db.all`
+export const listDraftedEntries = (db, sessionIds) => db.all`
   SELECT session_id, workout_id, typed AS "values" FROM draft_entries
   WHERE session_id = ANY(${sessionIds}) AND typed IS NOT NULL`;

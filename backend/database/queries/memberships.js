@@ -1,6 +1,6 @@
 import { startsWithin } from '@kettlehour/rules/classTimes';
 import { userIdsOf } from '@kettlehour/rules/lists';
-import { weeksOf } from '@kettlehour/rules/planRules';
+import { usesByWeek } from '@kettlehour/rules/planRules';
 import { REMIND_AT_CLASSES, REMIND_AT_DAYS } from '@kettlehour/rules/renewals';
 import { addDays, dateIn, mondayOf, startOfDay } from '@kettlehour/rules/time';
 import { person } from '../people.js';
@@ -33,7 +33,7 @@ export const listMemberships = async (db, { id: boxId, timeZone }, userId, now) 
   const uses = memberships.flatMap(({ id, starts }) => starts?.map((start) => ({ membershipId: id, start })) ?? []);
   return memberships.map(({ starts, ...membership }) => ({
     ...membership,
-    weeks: weeksOf(membership, { memberships, uses, timeZone }),
+    weeks: usesByWeek(membership, { memberships, uses, timeZone }),
   }));
 };
 

@@ -14,7 +14,7 @@ export const findRecordSubjects = (db, sessionIds) => db.one`
       SELECT id, name, category, kinds FROM movements WHERE user_id IS NULL AND EXISTS (SELECT FROM scored)`)} AS catalogue,
     (SELECT count(*) > 0 FROM class_bests WHERE session_id = ANY(${sessionIds})) AS has_bests`;
 
-export const listContenders = (db, sessionIds, workoutIds) => db.all`
+export const listRecordCandidates = (db, sessionIds, workoutIds) => db.all`
   SELECT r.id, r.arrival, r.session_id, r.workout_id, r.user_id, ${SCORE_COLUMNS}, m.division,
     ${IS_PUBLIC} AS is_public
   FROM ${onBoard(sql`r.session_id = ANY(${sessionIds})`)} AND (r.workout_id = ANY(${workoutIds})) IS TRUE

@@ -1,7 +1,7 @@
 import { compareText } from '@kettlehour/rules/lists';
 import { entrySearch, newestFirst } from '@kettlehour/rules/logbook/entries';
 import { useMemo, useState } from 'react';
-import { withChanges } from '../utils/unsyncedEntries';
+import { withUnsynced } from '../utils/unsyncedEntries';
 import { useLogbook, usePages } from './logbook';
 import { asQuery } from './personalLogs';
 
@@ -43,7 +43,7 @@ export const useLogRows = (search) => {
   const rows = useMemo(() => {
     if (!movements) return [];
     const isFound = entrySearch(search, movements);
-    const entries = withChanges(pages.filter(Boolean).flat(), unsynced);
+    const entries = withUnsynced(pages.filter(Boolean).flat(), unsynced);
     const shown = entries.filter((entry) => (!unread || entry.date > unread.latest) && isFound(entry));
     return inDays(shown.sort(newestFirst), movements);
   }, [pages, unsynced, unread, search, movements]);

@@ -10,7 +10,7 @@ import { LogbookContext } from '../services/deviceLogbook';
 import { pageKeysOf, sectionOf } from '../services/logbookPages';
 import { useOutbox } from '../stores/outbox';
 import { LOGS } from '../stores/progress';
-import { changesOf, keyOf, LOGBOOK_WRITES, withChanges } from '../utils/unsyncedEntries';
+import { changesOf, keyOf, LOGBOOK_WRITES, withUnsynced } from '../utils/unsyncedEntries';
 import { useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useLog, useLogRead } from './personalLogs';
@@ -48,7 +48,7 @@ export const useEntries = ({ sections, unsynced }, sectionNames) => {
   const isLoaded = Boolean(sections) && pages.every(Boolean);
   return useMemo(() => {
     if (!isLoaded) return undefined;
-    return withChanges(pages.flat(), unsynced)
+    return withUnsynced(pages.flat(), unsynced)
       .filter((entry) => names.includes(sectionOf(entry)))
       .sort(oldestFirst);
   }, [isLoaded, pages, unsynced, names]);

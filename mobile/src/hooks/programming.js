@@ -3,7 +3,7 @@ import i18n from '../i18n';
 import { toast } from '../stores/messages';
 import { useMe } from './me';
 import { UNCACHED, useRead, useWrite } from './server';
-import { refreshes } from './timetable';
+import { SHOWING_CLASSES } from './timetable';
 
 export const useProgramming = (boxId, monday) =>
   useRead(queryKeys.programming(boxId, monday), (api) => api.programming.week(boxId, monday));
@@ -19,7 +19,7 @@ export const useCopyProgramming = (copy) => {
     ...UNCACHED,
   });
   const { run, busy } = useWrite((api, agreed) => api.programming.copy(box.id, agreed), {
-    refreshes,
+    refreshes: SHOWING_CLASSES,
     onDone: tellCopied,
   });
   return { preview, busy, run: () => run({ ...copy, impactToken: preview.data.token }) };

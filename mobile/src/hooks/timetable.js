@@ -5,8 +5,7 @@ import { partsTitle } from '../utils/classText';
 import { useMe } from './me';
 import { useWrite } from './server';
 
-/** The reads that show a class. */
-export const refreshes = [SUBJECTS.schedule, SUBJECTS.class, SUBJECTS.roster, SUBJECTS.calendar, SUBJECTS.admin];
+export const SHOWING_CLASSES = [SUBJECTS.schedule, SUBJECTS.class, SUBJECTS.roster, SUBJECTS.calendar, SUBJECTS.admin];
 const tell = (outcome, values) => toast.success(i18n.t(`admin.${outcome}`, values));
 
 const tellCreated = ({ classes = 1 }, { weekdays = [], times = [] }) => {
@@ -20,7 +19,7 @@ const tellCreated = ({ classes = 1 }, { weekdays = [], times = [] }) => {
 export const useCreateClasses = () => {
   const { box } = useMe();
   return useWrite(({ admin }, body) => (body.weekdays ? admin.createSeries : admin.createClass)(box.id, body), {
-    refreshes,
+    refreshes: SHOWING_CLASSES,
     onDone: tellCreated,
   });
 };
@@ -29,7 +28,7 @@ export const useCreateClasses = () => {
 export const useChangeClass = (sessionId, onDone = () => tell('classForm.saved')) => ({
   preview: useWrite((api, changes) => api.admin.changeImpact(sessionId, changes)),
   write: useWrite((api, changes) => api.classes.change(sessionId, changes), {
-    refreshes,
+    refreshes: SHOWING_CLASSES,
     onDone,
   }),
 });
@@ -38,7 +37,7 @@ export const useChangeClass = (sessionId, onDone = () => tell('classForm.saved')
 export const useDeleteClass = (sessionId) => ({
   preview: useWrite((api, reach) => api.admin.deleteImpact(sessionId, reach)),
   write: useWrite((api, reach) => api.admin.deleteClass(sessionId, reach), {
-    refreshes,
+    refreshes: SHOWING_CLASSES,
     onDone: ({ classes }) => tell('classForm.deleted', { count: classes }),
   }),
 });
@@ -68,7 +67,7 @@ const putOnDay = (api, boxId, body) =>
 export const useSetDayWorkout = () => {
   const { box } = useMe();
   return useWrite((api, { parts, ...body }) => putOnDay(api, box.id, body), {
-    refreshes,
+    refreshes: SHOWING_CLASSES,
     onDone: (answer, choice) => answer && tellDayWorkout(answer, choice),
   });
 };
@@ -76,7 +75,7 @@ export const useSetDayWorkout = () => {
 /** With no `workoutId`, `save` makes a new workout. `saveForDay` also takes the `date` that alone changes. */
 export const useWorkoutWrites = (workoutId) => {
   const { box } = useMe();
-  const subjects = [SUBJECTS.workouts, ...refreshes];
+  const subjects = [SUBJECTS.workouts, ...SHOWING_CLASSES];
   const saving = { refreshes: subjects, onDone: ({ title }) => tell('workoutForm.saved', { title }) };
   return {
     preview: useWrite((api, changes) => api.admin.workoutChangeImpact(workoutId, changes)),

@@ -1,6 +1,6 @@
 import { SCORE_UNITS } from '@kettlehour/rules/scoreTypes';
 import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
-import { blocksOf, isOpen, plannedSec, settingsOfPlan } from '@kettlehour/rules/timer/plan';
+import { blocksOf, isOpenStep, plannedSec, settingsOfPlan } from '@kettlehour/rules/timer/plan';
 import { blocksIn, isWorkSplit } from '@kettlehour/rules/timer/splits';
 import { formatDuration } from '@kettlehour/rules/typed';
 import i18n from '../i18n';
@@ -44,7 +44,7 @@ export const lapContext = ({ mode }) => (mode === 'stopwatch' ? 'lap' : undefine
 export const stepName = ({ kind, name }) => name ?? i18n.t(`timer.phases.${kind}`);
 
 /** "Row 1:00". */
-export const stepText = (step) => (isOpen(step) ? stepName(step) : `${stepName(step)} ${formatDuration(step.sec)}`);
+export const stepText = (step) => (isOpenStep(step) ? stepName(step) : `${stepName(step)} ${formatDuration(step.sec)}`);
 
 /** A line for each block: "3 rounds · Row 1:00 · Rest 0:30". */
 export const planText = (blocks) =>

@@ -52,7 +52,7 @@ export const changesOf = (writes, movements, carried = []) => [
 ];
 
 /** Stored `entries` with all of `changes` laid over them. An unsynced entry has its outbox entry as `write`. */
-export const withChanges = (entries, changes) => {
+export const withUnsynced = (entries, changes) => {
   if (changes.length === 0) return entries;
   const byKey = new Map(entries.map((entry) => [keyOf(entry), entry]));
   changes.forEach(({ key, entry, write }, position) => {

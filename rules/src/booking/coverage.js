@@ -1,6 +1,6 @@
 import { hasEnded, hasStarted } from '../classTimes.js';
 import { covers, isCounted, payingMembership } from '../memberships.js';
-import { weeksOf } from '../planRules.js';
+import { usesByWeek } from '../planRules.js';
 import { epochMs } from '../time.js';
 import { chargeOf, claimOf, refusalFor } from './eligibility.js';
 import { bookingsOf, membershipById, membershipsOf, sessionOf, supposeMemberships } from './lookups.js';
@@ -30,7 +30,7 @@ export const reassignReservations = (state, userId) => {
   const memberships = membershipsOf(state, userId).map((membership) => ({ ...membership, reserved: 0 }));
   const chargeFor = (booking) => chargeOf(state, claimOf(state, booking));
   const countWeeks = () => {
-    for (const each of memberships) each.weeks = weeksOf(each, { memberships, uses, timeZone: state.box.timeZone });
+    for (const each of memberships) each.weeks = usesByWeek(each, { memberships, uses, timeZone: state.box.timeZone });
   };
   const reserve = (booking, choices) => {
     const payer = payingMembership(choices, chargeFor(booking));

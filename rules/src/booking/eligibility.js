@@ -1,6 +1,6 @@
 import { classEnd, hasEnded, overlaps } from '../classTimes.js';
 import { membershipRefusal, payingMembership } from '../memberships.js';
-import { hasWeeklyLimit, weeksOf } from '../planRules.js';
+import { hasWeeklyLimit, usesByWeek } from '../planRules.js';
 import { checkQuota } from '../quotas.js';
 import { ruleRefusal } from '../refusal.js';
 import { dateIn, epochMs, timeIn, zoneCity } from '../time.js';
@@ -31,7 +31,7 @@ export const membershipsFor = (state, claim) => {
   return memberships.map((membership) => ({
     ...membership,
     reserved: reservations.filter(({ membershipId }) => membershipId === membership.id).length,
-    weeks: weeksOf(membership, { memberships, uses, timeZone: state.box.timeZone }),
+    weeks: usesByWeek(membership, { memberships, uses, timeZone: state.box.timeZone }),
   }));
 };
 

@@ -1,5 +1,5 @@
 import { repKindOf } from '../progress/kinds.js';
-import { bestOf, highestOf, markPrs, percentOf } from '../progress/prs.js';
+import { bestOf, highestOf, loadAtPercent, markPrs } from '../progress/prs.js';
 import { inPreferredUnit } from '../progress/units.js';
 import { compareScores, isScoredBySets, isVoid } from '../scores.js';
 import { marksOf, scoreOf } from './marks.js';
@@ -38,7 +38,7 @@ export const historyFor = (workout, entries, { sessionId, weightUnit }) => {
     : alike.reduce((top, entry) => (compareScores(scoreOf(entry), scoreOf(top)) < 0 ? entry : top), alike[0]);
 
   const max = planned.some(({ percent }) => percent) ? maxOf(rxMarksOf(others)) : undefined;
-  const loadAt = (percent) => (max && percent ? percentOf(inPreferredUnit(max, weightUnit), percent) : null);
+  const loadAt = (percent) => (max && percent ? loadAtPercent(inPreferredUnit(max, weightUnit), percent) : null);
   const sets = planned.map((set) => ({ ...set, load: loadAt(set.percent), unit: weightUnit }));
 
   const last = others

@@ -2,7 +2,7 @@ import { isScoredBySets } from '../scores.js';
 import { LOAD_UNITS } from '../sets.js';
 
 /** The rep counts that a lift has a best for. */
-export const REP_COUNTS = [1, 2, 3, 5, 10];
+const REP_COUNTS = [1, 2, 3, 5, 10];
 
 const lifted = (reps) => ({ scoreType: 'load', units: LOAD_UNITS, reps });
 

@@ -101,5 +101,5 @@ export const leadingMarks = (marks) => {
 const SMALLEST_STEP = { kg: 0.5, lb: 1 };
 
 /** A share of a one-rep max, to the nearest half kilogram or whole pound. */
-export const percentOf = ({ value, unit }, percent) =>
+export const loadAtPercent = ({ value, unit }, percent) =>
   Math.round((value * percent) / 100 / SMALLEST_STEP[unit]) * SMALLEST_STEP[unit];

@@ -2,17 +2,17 @@ import { rounded } from '../progress/units.js';
 import { bandUnitOf, scoreValue } from '../scores.js';
 import { SCORE_TYPES, SCORE_UNITS } from '../scoreTypes.js';
 import { topSetOf } from '../sets.js';
-import { newestFirst, scoreOf } from './history.js';
+import { newestFirst, scoreOfSession } from './history.js';
 
 /** The latest scored attempt at the session's workout before it. Two timers in one class are one attempt. */
 export const lastAttemptBefore = (session, sessions) => {
-  const scoreType = scoreOf(session)?.scoreType;
+  const scoreType = scoreOfSession(session)?.scoreType;
   const isAttempt = (other) =>
     other.workoutKey === session.workoutKey &&
     newestFirst(session, other) < 0 &&
     (!other.sessionId || other.sessionId !== session.sessionId) &&
-    scoreOf(other) &&
-    (!scoreType || scoreOf(other).scoreType === scoreType);
+    scoreOfSession(other) &&
+    (!scoreType || scoreOfSession(other).scoreType === scoreType);
   return session.workoutKey ? sessions.filter(isAttempt).sort(newestFirst)[0] : undefined;
 };
 

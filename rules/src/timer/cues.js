@@ -1,5 +1,5 @@
 import { LONGEST_RUN_SEC } from './modes.js';
-import { isOpen, isWork } from './plan.js';
+import { isOpenStep, isWork } from './plan.js';
 import { countUpTo, limitSec, oncePerRun, positionAt, timelineOf } from './timeline.js';
 
 /** A cue that is later than this would mislead, so it is skipped. */
@@ -27,9 +27,9 @@ const everyCueOf = oncePerRun((run) => {
   const { phases, end } = timelineOf(run);
   const cues = [];
   phases.forEach((step, place) => {
-    const isSilent = step.kind === 'lead_in' || (isOpen(step) && place > 0 && isOpen(phases[place - 1]));
+    const isSilent = step.kind === 'lead_in' || (isOpenStep(step) && place > 0 && isOpenStep(phases[place - 1]));
     if (!isSilent) cues.push({ name: step.kind, at: step.from });
-    if (!isOpen(step)) cues.push(...warningsOf(step));
+    if (!isOpenStep(step)) cues.push(...warningsOf(step));
   });
   // An RFT's rounds are open, and its cap is over them all.
   if (run.mode === 'rft')

@@ -1,6 +1,6 @@
 import { sumOf } from '../lists.js';
 import { MODES, MOST_REPS, MOST_TAPS } from './modes.js';
-import { counterOf, isOpen, isWork } from './plan.js';
+import { counterOf, isOpenStep, isWork } from './plan.js';
 import { countUpTo, oncePerRun, positionAt, timelineOf } from './timeline.js';
 
 // A run is a timer and what the athlete did to it, at wall-clock times in epoch milliseconds. All else is derived
@@ -24,7 +24,7 @@ export const repsOf = ({ roundReps }) => sumOf(roundReps);
 
 // An RFT's open steps are its rounds. Before an AMRAP in Intervals, one is a buy-in.
 const tappedRounds = oncePerRun(
-  (run) => timelineOf(run).splits.filter(({ step }) => run.mode === 'rft' || !isOpen(step)).length,
+  (run) => timelineOf(run).splits.filter(({ step }) => run.mode === 'rft' || !isOpenStep(step)).length,
 );
 
 const counterOfRun = oncePerRun(counterOf);
@@ -40,7 +40,7 @@ const clockOf = (run, step, position, elapsedSec) => {
   const rising = (clockSec, cap) => ({ clockSec, share: cap ? clockSec / cap : (clockSec % 60) / 60 });
   if (MODES[run.mode].countsUp && isWork(step)) return rising(elapsedSec, run.config.cap);
   const spentSec = Math.floor((position - step.from) / 1000);
-  return isOpen(step) ? rising(spentSec) : { clockSec: step.sec - spentSec, share: 1 - spentSec / step.sec };
+  return isOpenStep(step) ? rising(spentSec) : { clockSec: step.sec - spentSec, share: 1 - spentSec / step.sec };
 };
 
 /** What the screen shows: the `step` in hand, the `next` if any, and the `share` of the ring, from 0 to 1. */
@@ -65,7 +65,7 @@ export const msToNextSecond = (run, now) => {
 };
 
 /** Whether a tap means something in this step. */
-export const takesTaps = (run, step) => isOpen(step) || (isWork(step) && counterOfRun(run) === 'taps');
+export const takesTaps = (run, step) => isOpenStep(step) || (isWork(step) && counterOfRun(run) === 'taps');
 
 /** Taking back an older tap would move every step since. */
 export const canUndoIn = (run, step) =>
@@ -105,7 +105,7 @@ export const setReps = (run, planRound, reps) => {
 
 const isInLastOpenWork = (run, now) => {
   const { step } = runState(run, now);
-  return run.mode === 'intervals' && isOpen(step) && step === timelineOf(run).phases.filter(isWork).pop();
+  return run.mode === 'intervals' && isOpenStep(step) && step === timelineOf(run).phases.filter(isWork).pop();
 };
 
 /** In the last work of a plan, Finish is as good as the tap that ends it. */
@@ -118,6 +118,6 @@ export const finish = (run, now) => {
 /** Takes back a Finish or a last step that was tapped by mistake, as if the clock had never stopped. */
 export const reopen = (run) => {
   const [last] = timelineOf(run).phases.slice(-1);
-  const isTappedOut = isOpen(last) && last.to < Infinity;
+  const isTappedOut = isOpenStep(last) && last.to < Infinity;
   return { ...run, taps: isTappedOut ? run.taps.slice(0, -1) : run.taps, finishedAt: null };
 };

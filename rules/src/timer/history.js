@@ -4,7 +4,7 @@ import { compareScores } from '../scores.js';
 import { configFor } from './modes.js';
 import { scoreTypeOfSession, workKey, workoutKeyOf } from './sessions.js';
 
-export const scoreOf = (session) => session.classResult ?? session.result;
+export const scoreOfSession = (session) => session.classResult ?? session.result;
 
 export const newestFirst = (one, other) => compareText(other.at, one.at) || compareText(other.id, one.id);
 
@@ -31,13 +31,14 @@ export const sessionThatTimed = (sessions, { scoreSec }) => {
     )[0];
 };
 
-const betterFirst = (one, other) => compareScores(scoreOf(one), scoreOf(other)) || newestFirst(other, one);
+const betterFirst = (one, other) =>
+  compareScores(scoreOfSession(one), scoreOfSession(other)) || newestFirst(other, one);
 
 /** The best attempt and the runner-up at each workout that was scored more than once. A tie goes to the earlier. */
 export const leadersOf = (sessions) => {
   const workouts = new Map();
   for (const session of sessions) {
-    const score = scoreOf(session);
+    const score = scoreOfSession(session);
     if (!score || !session.workoutKey) continue;
     const key = `${score.scoreType}/${session.workoutKey}`;
     const [best, ...rest] = [...(workouts.get(key) ?? []), session].sort(betterFirst);

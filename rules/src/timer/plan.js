@@ -6,7 +6,7 @@ import { LONGEST_RUN_SEC, MODES, scoreTypeOfTimer } from './modes.js';
 
 export const PLAN_LIMITS = { blocks: 20, stepsInBlock: 20, steps: 500, seconds: LONGEST_RUN_SEC, name: 40 };
 
-export const isOpen = ({ sec }) => sec === null;
+export const isOpenStep = ({ sec }) => sec === null;
 export const isWork = ({ kind }) => kind === 'work';
 
 /** The plan of a timer in any mode. */
@@ -30,7 +30,7 @@ export const settingsOfPlan = ([{ rounds, steps }, ...others]) => {
 const sumOver = (blocks, valueOf) => sumOf(blocks, ({ rounds, steps }) => rounds * sumOf(steps, valueOf));
 
 export const stepCount = (blocks) => sumOver(blocks, () => 1);
-export const openStepCount = (blocks) => sumOver(blocks, (step) => (isOpen(step) ? 1 : 0));
+export const openStepCount = (blocks) => sumOver(blocks, (step) => (isOpenStep(step) ? 1 : 0));
 export const timedSec = (blocks) => sumOver(blocks, ({ sec }) => sec ?? 0);
 
 /** Seconds from the end of the lead-in to the horn, or null where only the athlete ends it. */
@@ -81,7 +81,7 @@ export const stepsOf = (timer) => {
   });
   // Rounds that end on a tap have rests only between them.
   const [beforeLast, last] = all.slice(-2);
-  return last && !isWork(last) && isWork(beforeLast) && isOpen(beforeLast) ? all.slice(0, -1) : all;
+  return last && !isWork(last) && isWork(beforeLast) && isOpenStep(beforeLast) ? all.slice(0, -1) : all;
 };
 
 /** The steps, after the lead-in if there is one. */

@@ -4,7 +4,7 @@ import { isScored } from '../scores.js';
 import { searchKey } from '../typed.js';
 import { repsOf, runState, splitsOf } from './engine.js';
 import { MODES, NO_SETTINGS, scoreTypeOfTimer } from './modes.js';
-import { blocksOf, isOpen, isWork, stepsOf } from './plan.js';
+import { blocksOf, isOpenStep, isWork, stepsOf } from './plan.js';
 import { workSplitSecOf } from './splits.js';
 import { timelineOf } from './timeline.js';
 
@@ -58,8 +58,8 @@ const timedRoundsOf = (session) => (session.mode === 'intervals' ? workSplitSecO
 /** The seconds of fixed work, such as a 1:00 plank after a run, in the finished rounds that a tap times. */
 const fixedWorkOf = (session) => {
   const works = stepsOf(session).filter((step) => isWork(step) && step.planRound < session.roundsDone);
-  const tappedRounds = new Set(works.filter(isOpen).map(({ planRound }) => planRound));
-  return works.filter((step) => !isOpen(step) && tappedRounds.has(step.planRound)).map(({ sec }) => sec);
+  const tappedRounds = new Set(works.filter(isOpenStep).map(({ planRound }) => planRound));
+  return works.filter((step) => !isOpenStep(step) && tappedRounds.has(step.planRound)).map(({ sec }) => sec);
 };
 
 export const timedSecOf = (session) => sumOf([...timedRoundsOf(session), ...fixedWorkOf(session)]);
@@ -69,7 +69,7 @@ export const roundsTappedOf = (session) => {
   const { mode, config, roundsDone } = session;
   if (mode === 'rft') return { tapped: roundsDone, rounds: config.rounds };
   const works = mode === 'intervals' && scoreTypeOfTimer(session) === 'time' ? stepsOf(session).filter(isWork) : [];
-  return { tapped: timedRoundsOf(session).length, rounds: works.filter(isOpen).length || works.length };
+  return { tapped: timedRoundsOf(session).length, rounds: works.filter(isOpenStep).length || works.length };
 };
 
 /** Stopped with rounds to go. Someone who tapped none was not counting. */

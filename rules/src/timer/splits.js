@@ -1,4 +1,4 @@
-import { blocksOf, counterOf, isOpen, isWork, stepsOf } from './plan.js';
+import { blocksOf, counterOf, isOpenStep, isWork, stepsOf } from './plan.js';
 
 // The first release's sessions, which a phone may still hold, have no `splitSteps` or `roundReps`.
 
@@ -36,7 +36,7 @@ export const withoutSplit = (session, index) => {
   const { splits, splitSteps = [], roundsDone } = session;
   const { sec, step } = splitsIn(session)[index];
   const mergedInto = runsIntoNext(session, index) ? index + 1 : null;
-  const wasRound = !step || (counterOf(session) === 'taps' && !isOpen(step));
+  const wasRound = !step || (counterOf(session) === 'taps' && !isOpenStep(step));
   const isKept = (_, place) => place !== index;
   return {
     ...session,

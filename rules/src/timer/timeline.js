@@ -1,6 +1,6 @@
 import { sumOf } from '../lists.js';
 import { LONGEST_RUN_SEC } from './modes.js';
-import { blocksOf, isOpen, openStepCount, phasesOf, plannedSec, timedSec } from './plan.js';
+import { blocksOf, isOpenStep, openStepCount, phasesOf, plannedSec, timedSec } from './plan.js';
 
 /** Milliseconds on the run's own clock, which counts the lead-in and stands still in a pause. */
 export const positionAt = ({ startedAt, pauses }, now) => {
@@ -45,14 +45,14 @@ export const timelineOf = oncePerRun((run) => {
   let from = 0;
 
   const phases = phasesOf(run).map((step, place, all) => {
-    const phase = { from, to: isOpen(step) ? Infinity : from + step.sec * 1000, ...step };
+    const phase = { from, to: isOpenStep(step) ? Infinity : from + step.sec * 1000, ...step };
     let splitSec = 0;
     while (step.kind !== 'lead_in' && taps[splits.length] < phase.to) {
       const tap = Math.max(taps[splits.length], from + splitSec * 1000);
       const sec = Math.floor((tap - from) / 1000) - splitSec;
       splits.push({ sec, step });
       splitSec += sec;
-      if (isOpen(step)) {
+      if (isOpenStep(step)) {
         // The next open step takes over the broken second, so that splits in a row add up to the clock.
         phase.to = all[place + 1]?.sec === null ? from + sec * 1000 : tap;
         break;

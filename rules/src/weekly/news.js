@@ -76,8 +76,8 @@ const tellOfWeek = (state, week, isNew) => {
 /** The notice that those booked got when the days were closed. Its key keeps anyone from getting it twice. */
 const closureNotices = (weeks) =>
   [...groupBy(weeks, ({ closure }) => closure)].flatMap(([closure, closed]) => {
-    const stakes = closed.map(({ weekly }) => ({ id: weekly.userId, bookings: 0, coached: 0 }));
-    return closingNotices(stakes, closure);
+    const affected = closed.map(({ weekly }) => ({ id: weekly.userId, bookings: 0, coached: 0 }));
+    return closingNotices(affected, closure);
   });
 
 /** Adds the notices about single classes to the state, and gives the rest. */
@@ -95,7 +95,7 @@ export const tellOfWeeks = (state, weeklies, weeks, heard) => {
 };
 
 /** The members whose weekly class falls on closed days that are not in reach yet. They are told once those are. */
-export const weeklyStakesIn = (weeklies, { from, to }) => {
+export const weeklyAffectedBy = (weeklies, { from, to }) => {
   const isHit = (weekly) => {
     const { reachedThrough, weekday, series } = weekly;
     const first = nextWeekday(reachedThrough >= from ? addDays(reachedThrough, 1) : from, weekday);

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { closeClasses } from '@kettlehour/rules/booking/classChanges';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
 import {
+  affectedBy,
   classesToReopen,
   closureAnnouncements,
   closureImpact,
@@ -9,15 +10,14 @@ import {
   hasSameDays,
   LISTED_PAST_DAYS,
   requireNotOver,
-  sortForClosing,
   splitAtToday,
-  stakesIn,
+  splitForClosing,
 } from '@kettlehour/rules/closures';
 import { closureInput } from '@kettlehour/rules/inputs/closures';
 import { compareText } from '@kettlehour/rules/lists';
 import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { addDays, dateIn } from '@kettlehour/rules/time';
-import { weeklyStakesIn } from '@kettlehour/rules/weekly/news';
+import { weeklyAffectedBy } from '@kettlehour/rules/weekly/news';
 import { admin, member, personOf } from '../access.js';
 import { runChange, stateOf } from '../bookingSteps.js';
 import { weeklyWhere } from '../weeklyUpkeep.js';
@@ -40,13 +40,13 @@ const planClosing = (call) => {
   requireNotOver(body, { now, timeZone: box.timeZone });
   const open = classesIn(call, body).filter(({ closed }) => !closed);
   const scoredIds = world.results.map(({ sessionId }) => sessionId);
-  const { closing, staying } = sortForClosing(open, scoredIds, now);
+  const { closing, staying } = splitForClosing(open, scoredIds, now);
   const step = (state) => closeClasses(state, { sessionIds: closing.map(({ id }) => id) });
-  const booked = stakesIn({ classes: closing, bookings: decide(stateOf(call), step).changes, actorId: user.id });
+  const booked = affectedBy({ classes: closing, bookings: decide(stateOf(call), step).changes, actorId: user.id });
   const weeklies = weeklyWhere(world, (each) => each.boxId === box.id && !each.stoppedBy && !byId(booked, each.userId));
-  const stakes = [...booked, ...weeklyStakesIn(weeklies, body)];
-  const people = stakes.map(({ id }) => personOf(world, id));
-  const impact = closureImpact({ closing, staying, stakes }, people);
+  const affected = [...booked, ...weeklyAffectedBy(weeklies, body)];
+  const people = affected.map(({ id }) => personOf(world, id));
+  const impact = closureImpact({ closing, staying, affected }, people);
   return { closing, step, impact: { ...impact, token: hash('sha256', JSON.stringify(impact)) } };
 };
 

@@ -1,7 +1,7 @@
 import { previewCoverage } from '@kettlehour/rules/booking/coverage';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
 import { agreedInput, pauseInput } from '@kettlehour/rules/inputs/memberships';
-import { addPause, endPause, pauseImpact, withChanged } from '@kettlehour/rules/pauses';
+import { addPause, endPause, membershipsAfter, pauseImpact } from '@kettlehour/rules/pauses';
 import { dateIn } from '@kettlehour/rules/time';
 import { admin } from '../access.js';
 import { stateOf } from '../bookingSteps.js';
@@ -28,7 +28,10 @@ const decideResumption = (call) => endPause(membershipOf(call), call.params.paus
 
 const previewing = (decideChange) => (call) => {
   const change = decideChange(call);
-  const supposed = { userId: membershipOf(call).userId, memberships: withChanged(contextOf(call).memberships, change) };
+  const supposed = {
+    userId: membershipOf(call).userId,
+    memberships: membershipsAfter(contextOf(call).memberships, change),
+  };
   return pauseImpact(change, decide(stateOf(call), (state) => previewCoverage(state, supposed)).answer);
 };
 

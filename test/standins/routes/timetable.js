@@ -22,7 +22,7 @@ import {
 } from '@kettlehour/rules/parts';
 import { badInput } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
-import { requireAsSeen } from '@kettlehour/rules/programming';
+import { requireDayAsSeen } from '@kettlehour/rules/programming';
 import { requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { fillSeries, startSeries } from '@kettlehour/rules/series/fill';
@@ -180,7 +180,7 @@ const setDayWorkout = (call) => {
   const { world, box, body } = call;
   const day = world.classes.filter(({ boxId, start }) => boxId === box.id && dateIn(start, box.timeZone) === body.date);
   const classes = day.filter((session) => searchKey(session.type) === searchKey(body.type));
-  requireAsSeen(classes, body, box.timeZone);
+  requireDayAsSeen(classes, body, box.timeZone);
   const kept = putOnClasses(call, classes, () => body);
   return { classes: classes.length - kept, kept };
 };

@@ -11,8 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { Chips, DurationField, Field, FieldPair, TextField } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import BandFields from './BandFields';
+import IntervalFields from './IntervalFields';
 import LiftFields from './LiftFields';
-import PlanFields from './PlanFields';
 import ScoreTypeField from './ScoreTypeField';
 import { formBandUnit, workoutValues } from './workoutValues';
 
@@ -76,7 +76,7 @@ const WorkoutFields = ({ form }) => {
       {CLOCK_FIELDS[format].includes('capSec') && (
         <DurationField form={form} name="capSec" label={t('admin.workoutForm.capSec', { context: format })} />
       )}
-      <PlanFields form={form} />
+      <IntervalFields form={form} />
       <ScoreTypeField form={form} format={format} onChange={(picked) => change({ scoreType: picked })} />
       {isLift({ format, scoreType }) && <LiftFields form={form} />}
       {hasRepsPerRound({ format, scoreType }) && (

@@ -4,7 +4,7 @@ import { bandUnitOf, isScored } from '@kettlehour/rules/scores';
 import { timerForWorkout } from '@kettlehour/rules/timer/modes';
 import { blocksOf } from '@kettlehour/rules/timer/plan';
 import { formatDuration, formatTime } from '@kettlehour/rules/typed';
-import { planValues } from '../../common/plans/planValues';
+import { blockValues } from '../../common/intervals/blockValues';
 
 const textOf = (value, format = String) => (value == null ? '' : format(value));
 
@@ -25,7 +25,7 @@ export const workoutValues = ({ format = 'for_time', scoreType = 'time', bands, 
     rounds: textOf(workout.rounds),
     workSec: format === 'tabata' ? textOf(workout.workSec) : '',
     restSec: format === 'tabata' ? textOf(workout.restSec) : '',
-    blocks: timer.mode === 'intervals' ? planValues(blocksOf(timer)) : null,
+    blocks: timer.mode === 'intervals' ? blockValues(blocksOf(timer)) : null,
     repsPerRound: textOf(workout.repsPerRound),
     movementId: workout.movementId ?? null,
     sets: textOf(workout.sets, formatPlannedSets),

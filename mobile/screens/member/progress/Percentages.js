@@ -1,4 +1,4 @@
-import { percentOf } from '@kettlehour/rules/progress/prs';
+import { loadAtPercent } from '@kettlehour/rules/progress/prs';
 import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,8 +23,8 @@ const Percentages = ({ max }) => {
     onPress: () => setWhole(!whole),
   };
   const figureOf = (percent) => {
-    const converted = usual.unit !== max.unit && formatAmount({ ...usual, value: percentOf(usual, percent) });
-    return { value: percentOf(max, percent), label: converted ? `${percent}%\n${converted}` : `${percent}%` };
+    const converted = usual.unit !== max.unit && formatAmount({ ...usual, value: loadAtPercent(usual, percent) });
+    return { value: loadAtPercent(max, percent), label: converted ? `${percent}%\n${converted}` : `${percent}%` };
   };
   return (
     <>

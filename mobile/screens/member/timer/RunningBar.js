@@ -10,7 +10,7 @@ import { openScreen } from '../../../src/stores/place';
 import { changeRun, dropRun } from '../../../src/stores/timer';
 import { useTheme } from '../../../src/theme';
 import { timerName } from '../../../src/utils/timerText';
-import { PHASE_TONES } from '../../common/plans/phaseTones';
+import { PHASE_TONES } from '../../common/intervals/phaseTones';
 
 const BarClock = ({ run }) => (
   <Text variant="figure" tone="onHero" size={30}>

@@ -1,5 +1,5 @@
 import { changeFrom } from '@kettlehour/rules/timer/attempts';
-import { scoreOf } from '@kettlehour/rules/timer/history';
+import { scoreOfSession } from '@kettlehour/rules/timer/history';
 import { useTranslation } from 'react-i18next';
 import { Column, Row, StatusPill, Text } from '../../../../components';
 import { themedStyles } from '../../../../src/theme';
@@ -16,7 +16,7 @@ const LOOKS = {
 const LastAttempt = ({ session, last }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [score, before] = [session, last].map(scoreOf);
+  const [score, before] = [session, last].map(scoreOfSession);
   const change = score && changeFrom(before, score);
   const wordsOf = ({ outcome, gap }) =>
     gap

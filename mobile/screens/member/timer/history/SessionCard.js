@@ -1,4 +1,4 @@
-import { scoreOf } from '@kettlehour/rules/timer/history';
+import { scoreOfSession } from '@kettlehour/rules/timer/history';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,7 +15,7 @@ const SessionCard = ({ session, history, isOpen, onToggle }) => {
   const { t } = useTranslation();
   const entry = history.entryOf(session);
   const isBest = history.bestIds.has(session.id);
-  const score = scoreOf(session);
+  const score = scoreOfSession(session);
   const figure = score ? formatScore(score) : formatDuration(session.elapsedSec);
   const rounds =
     session.roundsDone > 0 && t('timer.rounds', { count: session.roundsDone, context: lapContext(session) });

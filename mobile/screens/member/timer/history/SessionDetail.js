@@ -1,5 +1,5 @@
 import { sumOf } from '@kettlehour/rules/lists';
-import { scoreOf, timerOf, withText } from '@kettlehour/rules/timer/history';
+import { scoreOfSession, timerOf, withText } from '@kettlehour/rules/timer/history';
 import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
 import { scoreTypeOfSession, timedSecOf } from '@kettlehour/rules/timer/sessions';
 import { workSplitSecOf } from '@kettlehour/rules/timer/splits';
@@ -24,7 +24,7 @@ import SplitsSheet from './SplitsSheet';
 /** What the card's own row leaves out. */
 const factsOf = (session, t) => {
   const { title, elapsedSec, config } = session;
-  const score = scoreOf(session);
+  const score = scoreOfSession(session);
   const splits = workSplitSecOf(session);
   const time = (name, seconds, more) =>
     t(`timer.history.${name}`, { time: formatDuration(Math.round(seconds)), ...more });
@@ -105,7 +105,7 @@ const SessionDetail = ({ session, entry, history }) => {
           small
           grow
           kind="plain"
-          title={t(scoreOf(session) ? 'timer.history.editResult' : 'timer.logResult')}
+          title={t(scoreOfSession(session) ? 'timer.history.editResult' : 'timer.logResult')}
           onPress={() => navigation.navigate(...resultRoute(session))}
         />
         <IconButton

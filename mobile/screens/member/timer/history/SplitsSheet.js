@@ -1,4 +1,4 @@
-import { scoreOf } from '@kettlehour/rules/timer/history';
+import { scoreOfSession } from '@kettlehour/rules/timer/history';
 import { runsIntoNext, withoutSplit } from '@kettlehour/rules/timer/splits';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ const SplitsSheet = ({ session, last, onClose }) => {
       title: t('timer.splits.removeTitle', { time: formatDuration(session.splits[index]) }),
       message: [
         t(runsIntoNext(session, index) ? 'timer.splits.merges' : 'timer.splits.goes'),
-        scoreOf(session) && t('timer.splits.resultStays'),
+        scoreOfSession(session) && t('timer.splits.resultStays'),
       ]
         .filter(Boolean)
         .join(' '),

@@ -1,4 +1,4 @@
-import { counterOf, countsReps, isOpen, plannedSec } from '@kettlehour/rules/timer/plan';
+import { counterOf, countsReps, isOpenStep, plannedSec } from '@kettlehour/rules/timer/plan';
 import { StyleSheet, View } from 'react-native';
 import Progress from './Progress';
 import RepCounter from './RepCounter';
@@ -8,7 +8,7 @@ import RoundPad, { padHeight } from './RoundPad';
 const Counters = ({ onOpenRounds, ...parts }) => {
   const { run, step, compact, inBar, cramped } = parts;
   const counter = counterOf(run);
-  const Rounds = counter === 'taps' || isOpen(step) ? RoundPad : Progress;
+  const Rounds = counter === 'taps' || isOpenStep(step) ? RoundPad : Progress;
   // The pad's room is kept between open steps, so that the clock does not change size.
   const keepsRoom = plannedSec(run) === null;
   if (!counter) return null;

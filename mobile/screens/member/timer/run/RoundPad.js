@@ -1,5 +1,5 @@
 import { canUndoIn, isPaused, takesTaps, tapRound } from '@kettlehour/rules/timer/engine';
-import { isOpen } from '@kettlehour/rules/timer/plan';
+import { isOpenStep } from '@kettlehour/rules/timer/plan';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tap, Text } from '../../../../components';
@@ -7,7 +7,7 @@ import { useRunState } from '../../../../src/hooks/timer';
 import { changeRun } from '../../../../src/stores/timer';
 import { themedStyles } from '../../../../src/theme';
 import { lapContext } from '../../../../src/utils/timerText';
-import { PHASE_TONES } from '../../../common/plans/phaseTones';
+import { PHASE_TONES } from '../../../common/intervals/phaseTones';
 import { placeInPlan } from './placeInPlan';
 import Tally from './Tally';
 import UndoButton from './UndoButton';
@@ -23,7 +23,7 @@ const RoundPad = ({ run, phase, step, narrow, compact, cramped }) => {
   const tone = PHASE_TONES[phase];
   const { unit, ...place } = placeInPlan(run, step);
   const [action, tally, hint] =
-    isOpen(step) || run.mode === 'rft'
+    isOpenStep(step) || run.mode === 'rft'
       ? [
           run.mode === 'rft' ? 'add' : 'endStep',
           t(`timer.run.${unit}`, place),

@@ -11,7 +11,7 @@ import { useResultRoute, useRun, useRunState } from '../../../../src/hooks/timer
 import { openScreen } from '../../../../src/stores/place';
 import { changeRun, dropRun, liveRun, reopenRun, sessionOfRun, useRunStore } from '../../../../src/stores/timer';
 import { useTheme } from '../../../../src/theme';
-import { PHASE_TONES } from '../../../common/plans/phaseTones';
+import { PHASE_TONES } from '../../../common/intervals/phaseTones';
 import Controls from './Controls';
 import Counters from './Counters';
 import Dial from './Dial';

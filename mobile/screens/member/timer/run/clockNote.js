@@ -1,6 +1,6 @@
 import { isPaused, splitsOf } from '@kettlehour/rules/timer/engine';
 import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
-import { isOpen, plannedSec } from '@kettlehour/rules/timer/plan';
+import { isOpenStep, plannedSec } from '@kettlehour/rules/timer/plan';
 import { sessionOf, timedSecOf } from '@kettlehour/rules/timer/sessions';
 import { formatDuration } from '@kettlehour/rules/typed';
 import i18n from '../../../../src/i18n';
@@ -8,7 +8,7 @@ import { lapContext, stepName } from '../../../../src/utils/timerText';
 
 const nextNote = (next) => {
   if (!next) return i18n.t('timer.run.next.done');
-  const time = isOpen(next) ? '' : formatDuration(next.sec);
+  const time = isOpenStep(next) ? '' : formatDuration(next.sec);
   return i18n.t(`timer.run.next.${next.name ? 'named' : next.kind}`, { name: next.name, time }).trim();
 };
 

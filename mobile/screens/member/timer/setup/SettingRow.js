@@ -2,9 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconTile, PanelRow, useIsNarrow } from '../../../../components';
-import Mistake from '../../../common/plans/Mistake';
-import { settingText } from '../../../common/plans/planValues';
-import Stepper from '../../../common/plans/Stepper';
+import Mistake from '../../../common/intervals/Mistake';
+import { settingText } from '../../../common/intervals/blockValues';
+import Stepper from '../../../common/intervals/Stepper';
 
 const LOOKS = {
   work: { icon: 'play', tone: 'positive' },

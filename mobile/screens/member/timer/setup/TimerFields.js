@@ -7,9 +7,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { confirm, Panel, PanelRow, useIsNarrow } from '../../../../components';
 import { planText } from '../../../../src/utils/timerText';
-import PlanEditor from '../../../common/plans/PlanEditor';
-import PlanStrip from '../../../common/plans/PlanStrip';
-import { planValues, settingText } from '../../../common/plans/planValues';
+import PlanEditor from '../../../common/intervals/PlanEditor';
+import PlanStrip from '../../../common/intervals/PlanStrip';
+import { blockValues, settingText } from '../../../common/intervals/blockValues';
 import ScoreTypeRow from '../ScoreTypeRow';
 import SettingRow from './SettingRow';
 
@@ -17,7 +17,7 @@ export const textsOf = ({ mode, config }) => ({
   ...Object.fromEntries(
     settingsOf(mode, config).map((setting) => [setting.name, settingText(setting, config[setting.name])]),
   ),
-  blocks: config.blocks ? planValues(config.blocks) : null,
+  blocks: config.blocks ? blockValues(config.blocks) : null,
   scoreType: config.scoreType ?? null,
 });
 

@@ -3,7 +3,7 @@ import { stepSetting } from '@kettlehour/rules/timer/modes';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row } from '../../../components';
 import FigureBox from './FigureBox';
-import { settingText } from './planValues';
+import { settingText } from './blockValues';
 
 /** The `typed` text of a timer's setting. `onSettle(text, value)` follows each step and the end of typing. */
 const Stepper = ({ setting, label, typed, onSettle, ...box }) => {

@@ -1,11 +1,11 @@
 import { timerSettingsInput } from '@kettlehour/rules/inputs/timer';
 import { useWatch } from 'react-hook-form';
-import PlanEditor from '../../common/plans/PlanEditor';
-import PlanStrip from '../../common/plans/PlanStrip';
+import PlanEditor from '../../common/intervals/PlanEditor';
+import PlanStrip from '../../common/intervals/PlanStrip';
 
 const intervalsInput = timerSettingsInput('intervals');
 
-const PlanFields = ({ form }) => {
+const IntervalFields = ({ form }) => {
   const blocks = useWatch({ control: form.control, name: 'blocks' });
   if (!blocks) return null;
   const { data: config } = intervalsInput.safeParse({ blocks, leadIn: 0 });
@@ -17,4 +17,4 @@ const PlanFields = ({ form }) => {
   );
 };
 
-export default PlanFields;
+export default IntervalFields;

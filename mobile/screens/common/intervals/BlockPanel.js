@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Link, Panel, PanelRow, Row } from '../../../components';
 import ListTools from './ListTools';
 import Mistake from './Mistake';
-import { stepValues } from './planValues';
+import { stepValues } from './blockValues';
 import Stepper from './Stepper';
 import StepRow from './StepRow';
 import ToolsButton from './ToolsButton';

@@ -1,6 +1,6 @@
 import { sumOf } from '@kettlehour/rules/lists';
 import { MODES } from '@kettlehour/rules/timer/modes';
-import { isOpen, phasesOf, plannedSec, stepsOf } from '@kettlehour/rules/timer/plan';
+import { isOpenStep, phasesOf, plannedSec, stepsOf } from '@kettlehour/rules/timer/plan';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +22,7 @@ const Phases = ({ timer }) => {
     <Row gap={gapBetween(phases.length)} style={styles.phases}>
       {phases.map((phase) => {
         const color = colors[PHASE_TONES[phase.kind]];
-        const isOutline = isOpen(phase) && phases.length <= 41;
+        const isOutline = isOpenStep(phase) && phases.length <= 41;
         return (
           <View
             key={phase.index}
@@ -44,7 +44,7 @@ const totalOf = (timer, t) => {
   const steps = stepsOf(timer);
   const seconds = MODES[timer.mode].countsUp ? 0 : sumOf(steps, ({ sec }) => sec ?? 0);
   if (seconds === 0) return t('timer.setup.open');
-  return t('timer.setup.plusOpen', { time: formatDuration(seconds), count: steps.filter(isOpen).length });
+  return t('timer.setup.plusOpen', { time: formatDuration(seconds), count: steps.filter(isOpenStep).length });
 };
 
 /** The phases and the total of a `timer`, which is missing while its form has a mistake. */

@@ -9,5 +9,5 @@ export const settingText = ({ unit }, value) => {
 export const stepValues = ({ kind, sec, name }) => ({ kind, sec: sec ? formatDuration(sec) : '', name: name ?? '' });
 
 /** Blocks as the editor's texts. */
-export const planValues = (blocks) =>
+export const blockValues = (blocks) =>
   blocks.map(({ rounds, steps }) => ({ rounds: String(rounds), steps: steps.map(stepValues) }));

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, Field, Row } from '../../../components';
 import BlockPanel from './BlockPanel';
 import ListTools from './ListTools';
-import { planValues } from './planValues';
+import { blockValues } from './blockValues';
 
 /** Edits a form's `blocks`. `onSettled` follows each change, and the end of typing. */
 const PlanEditor = ({ form, onSettled }) => {
@@ -32,7 +32,7 @@ const PlanEditor = ({ form, onSettled }) => {
     change(changed);
     setOpen({ index: movedTo, tools: 'block' });
   };
-  const addBlock = (kind) => handleBlocks([...blocks, ...planValues([{ rounds: 1, steps: [{ kind, sec: 60 }] }])]);
+  const addBlock = (kind) => handleBlocks([...blocks, ...blockValues([{ rounds: 1, steps: [{ kind, sec: 60 }] }])]);
 
   return (
     <Field ref={ref} error={pastLimit?.message}>
