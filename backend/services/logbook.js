@@ -42,7 +42,7 @@ const follow = async (tx, { userId, originId, loggedAt }, wanted) => {
     return [wanted];
   }
   if (isDeepStrictEqual({ ...earlier, ...wanted }, earlier)) return [];
-  // It is new to its movement, so naming an old workout wins nothing.
+  // Under another movement it counts as logged now, so renaming an old workout earns no points.
   const isLoggedAnew = earlier.loggedAt && earlier.movementId !== wanted.movementId;
   await storeEntry(tx, { ...wanted, id: earlier.id, userId, loggedAt: isLoggedAnew ? tx.now : undefined }, earlier);
   return [earlier, wanted];

@@ -13,7 +13,7 @@ export const pauseLength = ({ from, to }) => daysBetween(from, to) + 1;
 /** The pauses that are running or still to come. */
 export const openPauses = ({ pauses }, today) => pauses?.filter(({ to }) => to >= today) ?? [];
 
-/** A pause that its membership's dates had left behind would stop no booking, and could not be ended rightly. */
+/** Outside its membership's dates, a pause would stop no booking, and ending it would take away the wrong days. */
 export const requirePausesInside = (memberships, today) => {
   for (const membership of memberships) {
     const lost = openPauses(membership, today).find(

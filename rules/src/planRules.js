@@ -4,7 +4,7 @@ import { searchKey } from './typed.js';
 
 // The optional rules of a plan. A membership has them as they were when it was sold.
 
-/** A mended capital or accent is the same type. */
+/** Letter case, accents and spaces do not tell types apart. */
 export const isSameType = (one, other) => one === other || searchKey(one) === searchKey(other);
 
 /** Each in its first spelling. */
@@ -50,7 +50,7 @@ export const asSold = ({ id, archived, listed, ...terms }) => {
 export const isShownTo = (plan, memberships) =>
   plan.listed || memberships.some(({ planId, status }) => planId === plan.id && status === 'active');
 
-/** Whether a plan that is once per person has had its turn. One that was ended, or left behind with the box, counts. */
+/** Whether they have had this once-per-person plan. It counts also if it was ended, or they left the box meanwhile. */
 export const isSpentTrial = ({ planId, oncePerPerson }, memberships) =>
   Boolean(oncePerPerson) && memberships.some((each) => each.planId === planId && each.status !== 'pending');
 

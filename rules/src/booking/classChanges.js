@@ -67,9 +67,9 @@ const carryBookings = (state, { before, session }) => {
     const hadClass = booking.status === 'checked_in' || reservesClass(booking, state.now);
     Object.assign(booking, { start: session.start, durationMin: session.durationMin });
     if (isPostponed) clearAttendance(state, booking, session);
-    // One that had let go of its class of the pass, or is new to its week, gets only what the member's others leave over.
-    const isNewcomer = !hadClass || (isOtherWeek && limitedPlanIdOf(state, booking));
-    if (isNewcomer && reservesClass(booking, state.now)) booking.membershipId = null;
+    // A booking that reserved nothing, or enters another week of a limited plan, is paid for after the member's others.
+    const needsNewPayer = !hadClass || (isOtherWeek && limitedPlanIdOf(state, booking));
+    if (needsNewPayer && reservesClass(booking, state.now)) booking.membershipId = null;
   }
   return bookings.filter(({ userId }) => userId);
 };

@@ -11,7 +11,7 @@ import { isMissed, reservesClass } from './seats.js';
 
 export const SETTLE_AFTER_MIN = 5;
 
-// A booking has all of its class that matters here but the type.
+// Where its class is not loaded, the booking stands in for it. It has the time, and lacks only the type.
 const freePayer = (state, booking) =>
   payerFor(state, { session: sessionOf(state, booking) ?? booking, userId: booking.userId });
 

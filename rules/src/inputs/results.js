@@ -19,7 +19,7 @@ const readScore = (typed, workout, context) => {
   const fields = { ...SCORE_TYPES[scoreType].input(workout, typed), ...common };
   const { data, error } = z.object(fields).safeParse(typed, { jitless: true });
   for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
-  // A form's fields hold text. A number was meant, and without it "18 + 12" would be kept as 12 reps.
+  // Rounds as text are a form's hidden field. As a number they were meant, and "18 + 12" must not be kept as 12 reps.
   if (fields.reps && !fields.rounds && typeof typed.rounds === 'number' && typed.rounds > 0) {
     context.addIssue({ code: 'custom', path: ['reps'], message: 'Enter the total reps, with the rounds counted in' });
   }

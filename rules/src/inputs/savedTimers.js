@@ -4,7 +4,7 @@ import { timerInput } from './timer.js';
 
 const words = {
   title: line('a name', 80),
-  // A lift's sets go before its own 2,000 characters.
+  // Enough for a workout's 2,000 characters and the line of its sets.
   description: optional(paragraph(2500)).transform((text) => text ?? ''),
 };
 

@@ -4,7 +4,7 @@ import { isWeekOf } from './periods.js';
 
 const ABSENCES_IN_A_ROW = 3;
 
-/** Room for three weeks with a long holiday or an injury between them. */
+/** How far back absences count: enough for three with a long holiday or an injury between them. */
 export const ABSENCE_DAYS = 180;
 
 const isAbsent = ({ status }) => status === 'absent';

@@ -3,7 +3,7 @@ import { isLive } from '../memberships.js';
 import { coversType } from '../planRules.js';
 import { addDays, dateIn } from '../time.js';
 
-/** Room for a late renewal. Someone who comes back after this may want other classes for their money. */
+/** How long a weekly booking waits for a late renewal. Someone who comes back after that may want other classes. */
 const LAPSE_DAYS = 30;
 
 /** The day on which a weekly booking stops unless its member gets another membership for it; null with no end in sight. */

@@ -26,7 +26,7 @@ const BlockPanel = ({ block: { rounds, steps }, number, tools, mistakeAt, onTool
     onTools(movedTo);
   };
 
-  // Stations are mostly of one length.
+  // A block's steps are mostly of one length, so a new one copies the last of its kind.
   const addStep = (kind) => {
     const like = steps.filter((step) => step.kind === kind).pop() ?? stepValues({ kind, sec: 60 });
     handleSteps([...steps, { ...like, name: '' }]);

@@ -25,7 +25,7 @@ const Ending = ({ run, phase, step, narrow, onOpenRounds, onLogResult, onClose }
   const { roundsDone } = useRunState(run, 'roundsDone');
   const { icon, words } = SAVE_STATES[useUnsentWrite(sessionRecord(run.id))?.state ?? 'sent'];
   const part = useLinkedPart()(run);
-  // A scored part leads on from its result.
+  // After a scored part, the next is offered once its result is logged.
   const next = !onLogResult && part && partAfter(part);
   const hadTimeLeft = runState(reopen(run), run.finishedAt).phase !== 'done';
 
