@@ -13,7 +13,7 @@ export const topUp = async ({ tx, now, since }) => {
   const from = addDays(mondayOf(dateIn(now, NORTHSIDE.timeZone)), 26);
   const closure = { id: randomUUID(), boxId, from, to: addDays(from, 1), reason: 'New floor going in' };
   const plan = await planClosing(tx, { ...closure, box: NORTHSIDE, actorId: ALEX.id });
-  // With no affected, no e-mail goes out.
+  // With nobody affected, no e-mail goes out.
   await closeDays(tx, closure, { ...plan, affected: [] });
   const draft = { boxId, userId: ALEX.id, text: NEWS, until: closure.to, email: false, createdAt: now };
   await sendAnnouncement(tx, draft, [MAYA.id, JON.id, DANA.id]);
