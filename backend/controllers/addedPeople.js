@@ -5,8 +5,8 @@ import { updateDetails } from '../database/queries/addedPeople.js';
 import { findRole } from '../database/queries/boxPeople.js';
 import { deleteInvitation } from '../database/queries/invitations.js';
 import { addPeople, requireAddedPerson } from '../services/addedPeople.js';
-import { announcePerson } from '../services/announcements.js';
 import { readPerson, requirePerson } from '../services/boxMembers.js';
+import { announcePerson } from '../services/events.js';
 import { mergePeople, previewMerge } from '../services/merges.js';
 import { sendNotice } from '../services/notices.js';
 

@@ -14,8 +14,8 @@ import {
   listClassAnnouncements,
   listRecentAnnouncements,
 } from '../database/queries/announcements.js';
-import { announceToStaff } from '../services/announcements.js';
-import { sendAnnouncement, takeDownAnnouncement } from '../services/staffMessages.js';
+import { sendAnnouncement, takeDownAnnouncement } from '../services/announcements.js';
+import { announceToStaff } from '../services/events.js';
 
 const todayOf = ({ box, now }) => dateIn(now, box.timeZone);
 

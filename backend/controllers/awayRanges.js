@@ -5,7 +5,7 @@ import { bookedWithin } from '@kettlehour/rules/weekly/views';
 import { deleteAwayRange, saveAwayRange } from '../database/queries/awayRanges.js';
 import { findHomeZone, listMyBoxes } from '../database/queries/boxes.js';
 import { listWeeklyOf } from '../database/queries/weeklyBookings.js';
-import { announceToStaff } from '../services/announcements.js';
+import { announceToStaff } from '../services/events.js';
 import { requireRoom } from '../services/quotas.js';
 import { bookNow, cancelWeeks, readMyWeekly } from '../services/weeklyBookings.js';
 

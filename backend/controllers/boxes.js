@@ -11,9 +11,9 @@ import {
 import { listMemberIds } from '../database/queries/boxMembers.js';
 import { admin, member, requireAccess } from '../middleware/access.js';
 import { newJoinCode } from '../secrets.js';
-import { announceToStaff, announceWithdrawal } from '../services/announcements.js';
 import { admitToBox } from '../services/boxMembers.js';
 import { rezoneFutureClasses } from '../services/classChanges.js';
+import { announceToStaff, announceWithdrawal } from '../services/events.js';
 import { issueJoinCode } from '../services/joinCodes.js';
 import { syncPodiumsOf } from '../services/podiums.js';
 import { requireRoom } from '../services/quotas.js';

@@ -18,8 +18,8 @@ import {
 } from '../database/queries/invitations.js';
 import { findUser } from '../database/queries/users.js';
 import { requireAddedPerson } from '../services/addedPeople.js';
-import { announceToStaff } from '../services/announcements.js';
 import { admitToBox } from '../services/boxMembers.js';
+import { announceToStaff } from '../services/events.js';
 import { mergePeople, previewMerge } from '../services/merges.js';
 
 /** Sends as many as the day's limit allows, and says how many are left `waiting`. */

@@ -19,8 +19,8 @@ import { insertPlan, listPlansWithSales } from '../database/queries/plans.js';
 import { readApart } from '../files/readApart.js';
 import { withToken } from '../secrets.js';
 import { addPeople } from '../services/addedPeople.js';
-import { announceToStaff } from '../services/announcements.js';
 import { recheckBookings } from '../services/bookings.js';
+import { announceToStaff } from '../services/events.js';
 
 const READER = new URL('../files/membersProcess.js', import.meta.url);
 // Between statements, the process answers everyone else.

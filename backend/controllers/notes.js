@@ -2,7 +2,7 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { forbidden, notFound } from '@kettlehour/rules/refusal';
 import { findRole } from '../database/queries/boxPeople.js';
 import { deleteNote, listNotes, upsertNote } from '../database/queries/notes.js';
-import { announceToStaff } from '../services/announcements.js';
+import { announceToStaff } from '../services/events.js';
 import { requireRoom } from '../services/quotas.js';
 
 // Members are not told even that a note was written.

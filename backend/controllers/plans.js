@@ -12,7 +12,7 @@ import {
   listPlansWithSales,
   updatePlan,
 } from '../database/queries/plans.js';
-import { announceToStaff } from '../services/announcements.js';
+import { announceToStaff } from '../services/events.js';
 import { requireRoom } from '../services/quotas.js';
 import { retryWeekly } from '../services/weeklyUpkeep.js';
 

@@ -7,7 +7,7 @@ import { dateIn, monthOf } from '@kettlehour/rules/time';
 import { listClosures } from '../database/queries/closures.js';
 import { findOpening, listMembershipsAround, listMembershipsOf, sumPeriod } from '../database/queries/reports.js';
 import { listContacts, listHabits, saveContacted } from '../database/queries/slipping.js';
-import { announceToStaff } from '../services/announcements.js';
+import { announceToStaff } from '../services/events.js';
 
 export const showMonthReport = async ({ db, box, query, now }) => {
   const month = query.month ?? monthOf(dateIn(now, box.timeZone));

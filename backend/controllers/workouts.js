@@ -22,9 +22,9 @@ import {
   updateWorkout,
 } from '../database/queries/workouts.js';
 import { pageOf } from '../paging.js';
-import { announceWorkoutEdit } from '../services/announcements.js';
 import { runClassChanges } from '../services/classChanges.js';
 import { withParts } from '../services/classChoices.js';
+import { announceWorkoutEdit } from '../services/events.js';
 import { logWorkoutEdit } from '../services/logbook.js';
 import { listPartScores, putOnClasses } from '../services/parts.js';
 import { syncRecords } from '../services/records.js';

@@ -36,7 +36,7 @@ export const createWriter = ({ pool, clock, realtime }) => {
         afterCommit.push(() => realtime.announce(audience, event, payload));
       },
       changed: (audience, ...subjects) => {
-        for (const announcement of changedEvents(audience, subjects)) tx.announce(...announcement);
+        for (const event of changedEvents(audience, subjects)) tx.announce(...event);
       },
       recheckSockets: (audience) => {
         afterCommit.push(() => realtime.recheck(audience));

@@ -1,6 +1,6 @@
 import { listBoxesWithMonthToClose } from '../database/queries/months.js';
-import { announceFeed } from '../services/announcements.js';
 import { forEachBox } from '../services/eachBox.js';
+import { announceFeed } from '../services/events.js';
 import { closeMonthsOf } from '../services/months.js';
 import { congratulatePodium } from '../services/podiums.js';
 

@@ -1,8 +1,8 @@
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
 import { deleteNotificationsBefore } from '../database/queries/notifications.js';
+import { deliverAnnouncement } from '../services/announcements.js';
 import { sendClassReminders } from '../services/classReminders.js';
 import { mailNotification } from '../services/notices.js';
-import { deliverAnnouncement } from '../services/staffMessages.js';
 
 const KEPT_MS = 180 * DAY_MS;
 

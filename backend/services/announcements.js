@@ -1,66 +1,47 @@
-import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
-import { aboutClasses, changedEvents, EVENTS, SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
-import { dateIn } from '@kettlehour/rules/time';
-import { listBookedUserIds } from '../database/queries/bookings.js';
-import { listStaffIds } from '../database/queries/boxPeople.js';
-import { listClassTimes } from '../database/queries/feedCards.js';
-import { listClassesWithWorkout } from '../database/queries/schedule.js';
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { chunksOf } from '@kettlehour/rules/lists';
+import {
+  eraseAnnouncement,
+  findAnnouncement,
+  insertAnnouncement,
+  listStillMembers,
+} from '../database/queries/announcements.js';
+import { findClass } from '../database/queries/classes.js';
+import { deleteAllByKey } from '../database/queries/notifications.js';
+import { sendNotice } from './notices.js';
 
-export const announceAll = (tx, announcements) => {
-  for (const announcement of announcements) tx.announce(...announcement);
+const PEOPLE_PER_STEP = 250;
+
+const keyOf = (id) => `announcement:${id}`;
+
+/** A later step may find the announcement taken down, or some of its people gone. */
+export const deliverAnnouncement = async (tx, { id, boxId, userIds }) => {
+  const [announcement, members] = await Promise.all([findAnnouncement(tx, id), listStillMembers(tx, boxId, userIds)]);
+  if (!announcement?.text) return;
+  const { sessionId, userId, text, email } = announcement;
+  const session = sessionId && (await findClass(tx, sessionId));
+  await sendNotice(tx, {
+    userIds: members.map((member) => member.id),
+    boxId,
+    kind: 'announcement',
+    key: keyOf(id),
+    data: { userId, text, ...(session && { sessionId, type: session.type, start: session.start }) },
+    isMailAsked: email,
+  });
 };
 
-/** Tells a box's staff, and nobody else, whose `subjects` changed. */
-export const announceToStaff = async (tx, { boxId, userIds }, ...subjects) =>
-  announceAll(tx, changedEvents({ user: await listStaffIds(tx, boxId) }, subjects, { boxId, userIds }));
-
-export const announceNewClasses = async (tx, boxId, sessionIds) => {
-  const classes = await listClassTimes(tx, sessionIds);
-  if (classes.length > 0) announceAll(tx, timetableAnnouncements(boxId, aboutClasses(classes, classes[0].timeZone)));
+/** A large box is told in steps, so that its bookings do not wait. */
+export const sendAnnouncement = async (tx, draft, userIds) => {
+  const announcement = await insertAnnouncement(tx, draft);
+  const { id, boxId } = announcement;
+  const [first = [], ...later] = chunksOf(userIds, PEOPLE_PER_STEP);
+  await deliverAnnouncement(tx, { id, boxId, userIds: first });
+  for (const some of later) tx.sendAhead(tx.enqueue('deliverAnnouncement', { id, boxId, userIds: some }));
+  return announcement;
 };
 
-export const announceWorkoutEdit = async (tx, box, workoutId) => {
-  tx.changed({ box: box.id }, SUBJECTS.workouts);
-  const classes = await listClassesWithWorkout(tx, workoutId);
-  if (classes.length === 0) return;
-  const about = { boxId: box.id, ...aboutClasses(classes, box.timeZone) };
-  const sessionIds = classes.map(({ id }) => id);
-  announceAll(tx, timetableAnnouncements(box.id, about));
-  announceAll(tx, changedEvents({ user: await listBookedUserIds(tx, sessionIds) }, [SUBJECTS.calendar], about));
-  tx.changed({ box: box.id }, SUBJECTS.feed);
-};
-
-/** Whatever makes or withdraws a card also moves the month's points. */
-export const announceFeed = (tx, boxId) => {
-  tx.announce({ box: boxId }, EVENTS.feed, { boxId });
-  tx.changed({ box: boxId }, SUBJECTS.month);
-};
-
-export const announceBoards = async (tx, sessionIds) => {
-  for (const { id: sessionId, boxId, start, timeZone } of await listClassTimes(tx, sessionIds)) {
-    const date = dateIn(start, timeZone);
-    tx.announce({ box: boxId, class: sessionId }, EVENTS.leaderboard, { boxId, sessionId, date });
-  }
-};
-
-export const announceWithdrawal = (tx, boxId) => tx.announce({ box: boxId }, EVENTS.withdrawn, { boxId });
-
-// The reads in which one person shows to others.
-const SHOWING_PEOPLE = [
-  SUBJECTS.schedule,
-  SUBJECTS.class,
-  SUBJECTS.people,
-  SUBJECTS.boxInfo,
-  SUBJECTS.roster,
-  SUBJECTS.leaderboard,
-  SUBJECTS.feed,
-  SUBJECTS.month,
-  SUBJECTS.analytics,
-  SUBJECTS.notes,
-  SUBJECTS.drafts,
-];
-
-export const announcePerson = async (tx, { boxId, userId }) => {
-  tx.changed({ box: boxId }, ...SHOWING_PEOPLE);
-  await announceToStaff(tx, { boxId, userIds: [userId] }, ...SHOWING_BALANCES);
+/** Mail that has not left yet goes with its inbox row. */
+export const takeDownAnnouncement = async (tx, id) => {
+  const [told] = await Promise.all([deleteAllByKey(tx, keyOf(id)), eraseAnnouncement(tx, id)]);
+  if (told.length > 0) tx.changed({ user: told.map(({ userId }) => userId) }, SUBJECTS.inbox);
 };

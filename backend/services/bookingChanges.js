@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { announcementsOf, changesAttendance } from '@kettlehour/rules/booking/announcements';
 import { decide } from '@kettlehour/rules/booking/decide';
+import { changesAttendance, eventsOf } from '@kettlehour/rules/booking/events';
 import { SETTLE_AFTER_MIN } from '@kettlehour/rules/booking/lateCheckIn';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { userIdsOf } from '@kettlehour/rules/lists';
@@ -15,8 +15,8 @@ import { syncCheckInCards } from '../database/queries/feedCards.js';
 import { followClassWorkouts, listScoredClassIds } from '../database/queries/results.js';
 import { followClassCoaches } from '../database/queries/reviews.js';
 import { followMainSwaps } from '../database/queries/timerSessions.js';
-import { announceAll, announceBoards, announceFeed } from './announcements.js';
 import { withdrawReminders } from './classReminders.js';
+import { announceAll, announceBoards, announceFeed } from './events.js';
 import { logClassEdits, logResults } from './logbook.js';
 import { sendNotice } from './notices.js';
 import { syncPodiums } from './podiums.js';
@@ -97,7 +97,7 @@ export const applyChange = async (tx, outcome) => {
   // Only now, because the steps above still read the classes.
   if (removedIds.length > 0) await deleteClasses(tx, removedIds);
   if (editedIds.length + removedIds.length > 0) await afterClassesChanged(tx, outcome);
-  announceAll(tx, announcementsOf(outcome));
+  announceAll(tx, eventsOf(outcome));
   return outcome.answer;
 };
 

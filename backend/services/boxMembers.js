@@ -8,9 +8,9 @@ import { findPerson, findRole, listCurrentMemberships } from '../database/querie
 import { endAllMemberships } from '../database/queries/memberships.js';
 import { deleteBoxNotifications } from '../database/queries/notifications.js';
 import { isRemoved } from '../database/queries/removedMembers.js';
-import { announcePerson, announceWithdrawal } from './announcements.js';
 import { withdrawBookings } from './bookings.js';
 import { reassignClasses } from './classChanges.js';
+import { announcePerson, announceWithdrawal } from './events.js';
 import { sendNotice } from './notices.js';
 import { syncPodiumsOf } from './podiums.js';
 import { requireRoom } from './quotas.js';

@@ -1,5 +1,5 @@
-import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
 import { changeClasses } from '@kettlehour/rules/booking/classChanges';
+import { timetableEvents } from '@kettlehour/rules/booking/events';
 import { chunksOf } from '@kettlehour/rules/lists';
 import { rezoneClasses } from '@kettlehour/rules/series/slots';
 import { listBookedClassIds, listBookedUserIds, listFutureBookedIds } from '../database/queries/bookings.js';
@@ -7,6 +7,7 @@ import { updateClasses } from '../database/queries/bookingState.js';
 import { findFutureIds, findOtherAdmin, findTimeZone, listClasses } from '../database/queries/classes.js';
 import { replaceSeriesCoach } from '../database/queries/series.js';
 import { applyChange, planChange } from './bookingChanges.js';
+import { announceAll } from './events.js';
 import { sendNotice } from './notices.js';
 
 const CLASSES_PER_STATEMENT = 200;
@@ -43,7 +44,7 @@ const editFutureClasses = async (tx, boxId, ids, editsOf) => {
     await updateClasses(tx, boxId, edited);
   }
   if (booked.length > 0) await runClassChanges(tx, { boxId, edits: editsOf(await listClasses(tx, booked)) });
-  for (const announcement of timetableAnnouncements(boxId)) tx.announce(...announcement);
+  announceAll(tx, timetableEvents(boxId));
 };
 
 /** Gives the future classes and the series of someone who stops coaching to an admin. */

@@ -4,7 +4,7 @@ import {
   affectedBy,
   classesToReopen,
   closingNotices,
-  closureAnnouncements,
+  closureEvents,
   daysOf,
   noticesFor,
   splitAtToday,
@@ -14,8 +14,8 @@ import { idsOf } from '@kettlehour/rules/lists';
 import { listBookedUserIds, listFutureBookedIds } from '../database/queries/bookings.js';
 import { findHistory, listClassesBetween } from '../database/queries/classes.js';
 import { deleteClosure, listClosures, saveClosure, setClosed, takeLostBookings } from '../database/queries/closures.js';
-import { announceAll } from './announcements.js';
 import { applyChange, planChange } from './bookingChanges.js';
+import { announceAll } from './events.js';
 import { sendNotice } from './notices.js';
 import { followReopening } from './weeklyUpkeep.js';
 
@@ -41,7 +41,7 @@ export const closeDays = async (tx, fields, { closing, outcome, affected }) => {
   const [closure] = await Promise.all([saveClosure(tx, fields), setClosed(tx, boxId, idsOf(closing), true)]);
   await applyChange(tx, outcome);
   for (const notice of closingNotices(affected, closure)) await sendNotice(tx, notice);
-  announceAll(tx, closureAnnouncements(boxId));
+  announceAll(tx, closureEvents(boxId));
   return closure;
 };
 
@@ -62,5 +62,5 @@ export const reopenDays = async (tx, { box, actorId, closure }) => {
   for (const notice of noticesFor(affectedBy({ classes, bookings, actorId }), days)) {
     await sendNotice(tx, { ...notice, boxId: box.id, kind: 'reopened' });
   }
-  announceAll(tx, closureAnnouncements(box.id));
+  announceAll(tx, closureEvents(box.id));
 };

@@ -5,8 +5,8 @@ import { startsNewPeriod } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
 import { insertLedgerLine, updateMembership } from '../database/queries/memberships.js';
 import { findPlan } from '../database/queries/plans.js';
-import { announceToStaff } from './announcements.js';
 import { recheckBookings } from './bookings.js';
+import { announceToStaff } from './events.js';
 import { readMembership } from './memberships.js';
 import { sendNotice } from './notices.js';
 

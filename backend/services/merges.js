@@ -8,8 +8,8 @@ import { lockUsers } from '../database/queries/bookingState.js';
 import { listClassesScoredBy } from '../database/queries/leaderboards.js';
 import { carryRows, findHoldings, listClashingClassIds } from '../database/queries/merges.js';
 import { withToken } from '../secrets.js';
-import { announcePerson } from './announcements.js';
 import { applyChange, planChange } from './bookingChanges.js';
+import { announcePerson } from './events.js';
 import { logResults } from './logbook.js';
 import { retryWeekly } from './weeklyUpkeep.js';
 

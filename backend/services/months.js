@@ -4,7 +4,7 @@ import { monthRange } from '@kettlehour/rules/time';
 import { listMemberIds } from '../database/queries/boxMembers.js';
 import { insertCard } from '../database/queries/feedCards.js';
 import { findMonthStatus, insertClosedMonth, listTallies } from '../database/queries/months.js';
-import { announceFeed } from './announcements.js';
+import { announceFeed } from './events.js';
 import { sendNotice } from './notices.js';
 
 export const talliesOf = (db, box, month, viewerId = null) => {

@@ -9,7 +9,7 @@ import {
   replacePodiumCards,
 } from '../database/queries/feedCards.js';
 import { listClassesScoredBy, listBoardEntriesByClass } from '../database/queries/leaderboards.js';
-import { announceFeed } from './announcements.js';
+import { announceFeed } from './events.js';
 import { sendNotice } from './notices.js';
 import { syncRecords } from './records.js';
 
@@ -28,7 +28,7 @@ const cardsOf = (session, results) =>
     month: monthOf(dateIn(session.start, session.timeZone)),
   }));
 
-const planAnnouncements = async (tx, session) => {
+const enqueuePodiumJobs = async (tx, session) => {
   const { id: sessionId, boxId } = session;
   const [end, now] = [classEnd(session), epochMs(tx.now)];
   if (end > now) await tx.enqueue('revealPodium', { boxId }, { runAt: iso(end), key: `reveal:${sessionId}` });
@@ -59,7 +59,7 @@ export const syncPodiums = async (tx, { boxId, sessionIds, leaverId }) => {
   const staying = ({ id }) => entries.get(id).filter(({ userId }) => userId !== leaverId);
   const cards = classes.flatMap((session) => cardsOf(session, staying(session)));
   const changed = new Set((await replacePodiumCards(tx, boxId, sessionIds, cards)).map(({ sessionId }) => sessionId));
-  for (const session of classes.filter(({ id }) => changed.has(id))) await planAnnouncements(tx, session);
+  for (const session of classes.filter(({ id }) => changed.has(id))) await enqueuePodiumJobs(tx, session);
   if (changed.size > 0) {
     await correctNotices(tx, [...changed], cards);
     announceFeed(tx, boxId);

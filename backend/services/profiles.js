@@ -2,7 +2,7 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { isStaff } from '@kettlehour/rules/roles';
 import { listMyBoxes } from '../database/queries/boxes.js';
 import { findUser } from '../database/queries/users.js';
-import { announcePerson } from './announcements.js';
+import { announcePerson } from './events.js';
 
 /** Gives the user after a change, and tells their other devices. With `isPublic`, their boxes too. */
 export const publishProfile = async (tx, userId, { isPublic }) => {

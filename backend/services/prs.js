@@ -12,7 +12,7 @@ import {
   listOutdoneBefore,
   replaceScoringPrs,
 } from '../database/queries/prs.js';
-import { announceFeed } from './announcements.js';
+import { announceFeed } from './events.js';
 
 const ENTRIES_PER_STEP = 500;
 

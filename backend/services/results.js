@@ -4,8 +4,8 @@ import { scoreInput } from '@kettlehour/rules/inputs/results';
 import { notFound, parseInput } from '@kettlehour/rules/refusal';
 import { deleteResult, findSeat, upsertResult } from '../database/queries/results.js';
 import { clearClassScores } from '../database/queries/timerSessions.js';
-import { announceBoards, announceToStaff } from './announcements.js';
 import { checkInForResult } from './bookings.js';
+import { announceBoards, announceToStaff } from './events.js';
 import { logResults, unlog } from './logbook.js';
 import { syncPodiums } from './podiums.js';
 

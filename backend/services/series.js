@@ -4,7 +4,7 @@ import { fillSeries } from '@kettlehour/rules/series/fill';
 import { insertClasses, listFutureClasses } from '../database/queries/classes.js';
 import { listClosures } from '../database/queries/closures.js';
 import { adoptClasses, listUnfinishedSeries, upsertSeries } from '../database/queries/series.js';
-import { announceNewClasses } from './announcements.js';
+import { announceNewClasses } from './events.js';
 import { retryWeekly } from './weeklyUpkeep.js';
 
 export const addClasses = async (tx, boxId, classes) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, dateIn, mondayOf } from '@kettlehour/rules/time';
+import { sendAnnouncement } from '../../backend/services/announcements.js';
 import { closeDays, planClosing } from '../../backend/services/closures.js';
-import { sendAnnouncement } from '../../backend/services/staffMessages.js';
 import { NORTHSIDE } from './gym/boxes.js';
 import { ALEX, DANA, JON, MAYA } from './gym/people.js';
 

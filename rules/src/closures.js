@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { timetableAnnouncements } from './booking/announcements.js';
+import { timetableEvents } from './booking/events.js';
 import { hasStarted } from './classTimes.js';
 import { changedEvents, SUBJECTS } from './events.js';
 import { byName, groupBy, sumOf } from './lists.js';
@@ -112,7 +112,7 @@ export const daysOf = (classes, timeZone) => {
   return { from: dates[0], to: dates.at(-1) };
 };
 
-export const closureAnnouncements = (boxId) => [
-  ...timetableAnnouncements(boxId),
+export const closureEvents = (boxId) => [
+  ...timetableEvents(boxId),
   ...changedEvents({ box: boxId }, [SUBJECTS.closures, SUBJECTS.calendar]),
 ];

@@ -1,5 +1,5 @@
-import { announcementsOf, changesAttendance } from '@kettlehour/rules/booking/announcements';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
+import { changesAttendance, eventsOf } from '@kettlehour/rules/booking/events';
 import { tallyOf } from '@kettlehour/rules/booking/seats';
 import { bookingView } from '@kettlehour/rules/booking/views';
 import { EVENTS } from '@kettlehour/rules/events';
@@ -48,7 +48,7 @@ export const runChange = (call, step) => {
   const staffIds = world.members
     .filter((each) => each.boxId === call.box.id && isStaff(each.role))
     .map(({ userId }) => userId);
-  for (const announcement of announcementsOf({ ...outcome, staffIds })) world.announce(...announcement);
+  for (const event of eventsOf({ ...outcome, staffIds })) world.announce(...event);
   const { boxId, changes } = outcome;
   if (changes.some(changesAttendance)) world.announce({ box: boxId }, EVENTS.feed, { boxId });
   return outcome;

@@ -28,7 +28,7 @@ export const createEmitter = (world) => {
   };
 
   const changed = (audience, ...subjects) => {
-    for (const announcement of changedEvents(audience, subjects)) announce(...announcement);
+    for (const event of changedEvents(audience, subjects)) announce(...event);
   };
 
   const realtimeWith = (getToken) => {

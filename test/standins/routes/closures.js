@@ -4,7 +4,7 @@ import { byId, decide } from '@kettlehour/rules/booking/decide';
 import {
   affectedBy,
   classesToReopen,
-  closureAnnouncements,
+  closureEvents,
   closureImpact,
   closureOn,
   hasSameDays,
@@ -32,7 +32,7 @@ const classesIn = ({ world, box }, days) =>
 
 const replace = ({ world, box }, id, closure) => {
   world.closures = [...world.closures.filter((each) => each.id !== id), ...(closure ? [closure] : [])];
-  for (const announcement of closureAnnouncements(box.id)) world.announce(...announcement);
+  for (const event of closureEvents(box.id)) world.announce(...event);
 };
 
 const planClosing = (call) => {

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
-import { timetableAnnouncements } from '@kettlehour/rules/booking/announcements';
 import { changeClasses, requireMayChange } from '@kettlehour/rules/booking/classChanges';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
+import { timetableEvents } from '@kettlehour/rules/booking/events';
 import { countOpen, movedIn, requireOpenDays, skipClosedDays } from '@kettlehour/rules/closures';
 import { draftedScores } from '@kettlehour/rules/coaching/drafts';
 import { aboutClasses, SUBJECTS } from '@kettlehour/rules/events';
@@ -51,7 +51,7 @@ const addClasses = ({ world, box }, sessions) => {
   const added = sessions.map((session) => ({ ...blank, ...session, id: world.newId() }));
   world.classes.push(...added);
   const about = aboutClasses(added, box.timeZone);
-  for (const announcement of timetableAnnouncements(box.id, about)) world.announce(...announcement);
+  for (const event of timetableEvents(box.id, about)) world.announce(...event);
   return added;
 };
 

@@ -15,11 +15,11 @@ const TIMETABLE_SUBJECTS = [
 ];
 
 /** The classes that `about` names were made, edited or deleted. */
-export const timetableAnnouncements = (boxId, about) => changedEvents({ box: boxId }, TIMETABLE_SUBJECTS, about);
+export const timetableEvents = (boxId, about) => changedEvents({ box: boxId }, TIMETABLE_SUBJECTS, about);
 
 export const changesAttendance = ({ from, to }) => (from === 'checked_in') !== (to === 'checked_in');
 
-const availabilityAnnouncements = ({ now, boxId, timeZone, sessions }) =>
+const availabilityEvents = ({ now, boxId, timeZone, sessions }) =>
   sessions.map((session) => [
     { box: boxId, class: session.id },
     EVENTS.availability,
@@ -34,7 +34,7 @@ const availabilityAnnouncements = ({ now, boxId, timeZone, sessions }) =>
     },
   ]);
 
-const promotionAnnouncements = ({ boxId, timeZone, notices }) =>
+const promotionEvents = ({ boxId, timeZone, notices }) =>
   notices
     .filter(({ kind }) => kind === 'waitlist_promoted')
     .map(({ userIds, data: { sessionId, start, bookingId } }) => [
@@ -55,7 +55,7 @@ const subjectsOfBooking = (booking, now) => {
 };
 
 // Whoever asked is told too, since their other phones show the same schedule, calendar and reminders.
-const personalAnnouncements = ({ now, boxId, timeZone, bookings, editedBookings }) => {
+const personalEvents = ({ now, boxId, timeZone, bookings, editedBookings }) => {
   const byUser = new Map();
   const add = ({ userId, sessionId, start }, subjects) => {
     if (!userId) return;
@@ -73,7 +73,7 @@ const personalAnnouncements = ({ now, boxId, timeZone, bookings, editedBookings 
 
 const isMarked = (status) => status === 'checked_in' || status === 'absent';
 
-const staffAnnouncements = ({ boxId, staffIds, bookings, memberships }) => {
+const staffEvents = ({ boxId, staffIds, bookings, memberships }) => {
   if (bookings.length === 0) return [];
   const changesMarks = bookings.some(({ from, status }) => isMarked(from) || isMarked(status));
   const subjects = new Set([
@@ -85,25 +85,25 @@ const staffAnnouncements = ({ boxId, staffIds, bookings, memberships }) => {
   return changedEvents({ user: staffIds }, [...subjects], { boxId, userIds });
 };
 
-const missedAnnouncements = ({ boxId, timeZone, staffIds, missedBookings }) => {
+const missedEvents = ({ boxId, timeZone, staffIds, missedBookings }) => {
   if (missedBookings.length === 0) return [];
   const classes = missedBookings.map(({ sessionId: id, start }) => ({ id, start }));
   return changedEvents({ user: staffIds }, [SUBJECTS.roster], { boxId, ...aboutClasses(classes, timeZone) });
 };
 
-const editAnnouncements = ({ boxId, timeZone, sessions, editedIds, formerSessions }) => {
+const editEvents = ({ boxId, timeZone, sessions, editedIds, formerSessions }) => {
   if (formerSessions.length === 0) return [];
   const edited = new Set(editedIds);
   const classes = [...formerSessions, ...sessions.filter(({ id }) => edited.has(id))];
-  return timetableAnnouncements(boxId, aboutClasses(classes, timeZone));
+  return timetableEvents(boxId, aboutClasses(classes, timeZone));
 };
 
 /** For an outcome of `decide`, with its box's `staffIds`. */
-export const announcementsOf = (outcome) => [
-  ...availabilityAnnouncements(outcome),
-  ...promotionAnnouncements(outcome),
-  ...personalAnnouncements(outcome),
-  ...staffAnnouncements(outcome),
-  ...missedAnnouncements(outcome),
-  ...editAnnouncements(outcome),
+export const eventsOf = (outcome) => [
+  ...availabilityEvents(outcome),
+  ...promotionEvents(outcome),
+  ...personalEvents(outcome),
+  ...staffEvents(outcome),
+  ...missedEvents(outcome),
+  ...editEvents(outcome),
 ];
