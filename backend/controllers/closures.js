@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { closureImpact, hasSameDays, LISTED_PAST_DAYS, requireNotOver } from '@kettlehour/rules/closures';
 import { idsOf } from '@kettlehour/rules/lists';
+import { requireAgreed } from '@kettlehour/rules/previews';
 import { checkQuota } from '@kettlehour/rules/quotas';
-import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { addDays, dateIn } from '@kettlehour/rules/time';
 import { weeklyAffectedBy } from '@kettlehour/rules/weekly/news';
 import { findClosure, listClosures, listNamesAndPhotos } from '../database/queries/closures.js';

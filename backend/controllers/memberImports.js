@@ -5,8 +5,8 @@ import { chunksOf } from '@kettlehour/rules/lists';
 import { importDecider, membershipsToAdd, newPlansOf, personToStore } from '@kettlehour/rules/memberImport/decide';
 import { matchPeople } from '@kettlehour/rules/memberImport/matching';
 import { importReport, isChanged } from '@kettlehour/rules/memberImport/report';
+import { requireAgreed } from '@kettlehour/rules/previews';
 import { checkQuota } from '@kettlehour/rules/quotas';
-import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { dateIn } from '@kettlehour/rules/time';
 import {
   insertImportedMemberships,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addPause, endPause, membershipsAfter, pauseImpact } from '@kettlehour/rules/pauses';
-import { requireAgreed } from '@kettlehour/rules/series/impact';
+import { requireAgreed } from '@kettlehour/rules/previews';
 import { dateIn } from '@kettlehour/rules/time';
 import { listCheckInDates, listMemberships } from '../database/queries/memberships.js';
 import { withToken } from '../secrets.js';

@@ -1,6 +1,6 @@
 import { startsWithin } from '@kettlehour/rules/classTimes';
+import { requireAgreed } from '@kettlehour/rules/previews';
 import { planCopy, programmingOf } from '@kettlehour/rules/programming';
-import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { addDays } from '@kettlehour/rules/time';
 import { findProgramming } from '../database/queries/programming.js';
 import { withToken } from '../secrets.js';

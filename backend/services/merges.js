@@ -1,7 +1,7 @@
 import { mergedDetails } from '@kettlehour/rules/addedPeople';
 import { mergeBookings } from '@kettlehour/rules/booking/merge';
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { requireAgreed } from '@kettlehour/rules/series/impact';
+import { requireAgreed } from '@kettlehour/rules/previews';
 import { dateIn } from '@kettlehour/rules/time';
 import { deleteAddedPerson, findDetails, updateDetails } from '../database/queries/addedPeople.js';
 import { lockUsers } from '../database/queries/bookingState.js';

@@ -1,7 +1,6 @@
 import { hasEnded, hasStarted } from '../classTimes.js';
 import { countOpen } from '../closures.js';
 import { differs } from '../edits.js';
-import { ruleRefusal } from '../refusal.js';
 import { addDays } from '../time.js';
 import { weeklyMembersToTell } from '../weekly/news.js';
 import { duplicatesOf } from './duplicates.js';
@@ -105,11 +104,4 @@ export const impactOf = ({ plan, outcome, timetable, results = 0, podium = false
       .sort(),
     duplicates: timetable ? duplicatesOf({ ...plan, edited: answer.edited }, timetable, timeZone) : [],
   };
-};
-
-/** Refuses a change that would no longer do what its caller agreed to, if they sent the token of that impact. */
-export const requireAgreed = ({ token }, impactToken) => {
-  if (impactToken && impactToken !== token) {
-    throw ruleRefusal('impact_changed', 'What this would affect has just changed. Check and confirm again');
-  }
 };

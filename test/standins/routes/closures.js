@@ -15,7 +15,7 @@ import {
 } from '@kettlehour/rules/closures';
 import { closureInput } from '@kettlehour/rules/inputs/closures';
 import { compareText } from '@kettlehour/rules/lists';
-import { requireAgreed } from '@kettlehour/rules/series/impact';
+import { requireAgreed } from '@kettlehour/rules/previews';
 import { addDays, dateIn } from '@kettlehour/rules/time';
 import { weeklyAffectedBy } from '@kettlehour/rules/weekly/news';
 import { admin, member, personOf } from '../access.js';

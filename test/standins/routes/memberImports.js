@@ -6,8 +6,8 @@ import { importDecider, membershipsToAdd, newPlansOf } from '@kettlehour/rules/m
 import { readMembers } from '@kettlehour/rules/memberImport/file';
 import { matchPeople } from '@kettlehour/rules/memberImport/matching';
 import { importReport } from '@kettlehour/rules/memberImport/report';
+import { requireAgreed } from '@kettlehour/rules/previews';
 import { searchable } from '@kettlehour/rules/search';
-import { requireAgreed } from '@kettlehour/rules/series/impact';
 import { admin } from '../access.js';
 import { tableIn } from '../files.js';
 import { REQUEST, todayOf } from './memberships.js';

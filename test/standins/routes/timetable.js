@@ -20,13 +20,14 @@ import {
   planParts,
   requirePartsAsSeen,
 } from '@kettlehour/rules/parts';
+import { requireAgreed } from '@kettlehour/rules/previews';
 import { badInput } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 import { requireDayAsSeen } from '@kettlehour/rules/programming';
 import { requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { fillSeries, startSeries } from '@kettlehour/rules/series/fill';
-import { impactOf, requireAgreed } from '@kettlehour/rules/series/impact';
+import { impactOf } from '@kettlehour/rules/series/impact';
 import { isAmong, slotDate, weeklyTimeOf, weeklyTimesOf } from '@kettlehour/rules/series/slots';
 import { dateIn } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
