@@ -1,12 +1,11 @@
 import { activation, adjustment, grant, isCut, isLive, movedRenewals } from '@kettlehour/rules/memberships';
 import { requirePausesInside } from '@kettlehour/rules/pauses';
 import { asRequested, asSold, requireFirstTime } from '@kettlehour/rules/planRules';
-import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
+import { ruleRefusal } from '@kettlehour/rules/refusal';
 import { membershipView } from '@kettlehour/rules/renewals';
 import { grantSoldAt } from '@kettlehour/rules/reports/month';
 import { dateIn, startOfDay } from '@kettlehour/rules/time';
 import { listAdminIds } from '../database/queries/boxMembers.js';
-import { findPerson } from '../database/queries/boxPeople.js';
 import {
   deleteMembership,
   insertMembership,
@@ -21,6 +20,7 @@ import {
   announceMemberships,
   checkSold,
   notifyOfMembership,
+  requireHolder,
   requirePlan,
   savePeriod,
   saveRenewals,
@@ -65,11 +65,8 @@ export const declineRequest = async (call) => {
 export const activateMembership = async (call) => {
   const { tx, box, params, now } = call;
   const request = checkPending(await requireMembership(tx, params.id));
-  const [person, memberships] = await Promise.all([
-    findPerson(tx, box.id, request.userId),
-    listMemberships(tx, box, request.userId, now),
-  ]);
-  requireFirstTime(request, memberships, person.name);
+  const { athleteName, memberships } = await requireHolder(call, request.userId);
+  requireFirstTime(request, memberships, athleteName);
   const period = activation(request, memberships, dateIn(now, box.timeZone));
   await updateMembership(tx, request, { ...period, status: 'active', soldAt: now });
   return afterActivation(call, request, period, 'activated');
@@ -77,13 +74,9 @@ export const activateMembership = async (call) => {
 
 export const grantMembership = async (call) => {
   const { tx, box, params, body, now } = call;
-  const [person, memberships] = await Promise.all([
-    findPerson(tx, box.id, params.userId),
-    listMemberships(tx, box, params.userId, now),
-  ]);
-  if (!person) throw notFound('member');
+  const { athleteName, memberships } = await requireHolder(call, params.userId);
   const sold = { ...asSold(await requirePlan(tx, box, body.planId)), createdAt: now };
-  requireFirstTime(sold, memberships, person.name);
+  requireFirstTime(sold, memberships, athleteName);
   const period = grant(sold, body, memberships, dateIn(now, box.timeZone));
   await requireRoom(tx, 'memberships', { boxId: box.id, userId: params.userId });
   const soldAt = grantSoldAt(period, now, box.timeZone);

@@ -1,5 +1,4 @@
 import { requireOwed, saleRefusal, settleDebt, waiveDebt } from '@kettlehour/rules/booking/debts';
-import { notFound } from '@kettlehour/rules/refusal';
 import {
   renewalsDue,
   requireLossAgreed,
@@ -9,14 +8,8 @@ import {
 } from '@kettlehour/rules/renewalsDue';
 import { dateIn } from '@kettlehour/rules/time';
 import { findBooking } from '../database/queries/bookings.js';
-import { findPerson } from '../database/queries/boxPeople.js';
 import { listClasses } from '../database/queries/classes.js';
-import {
-  deleteMembership,
-  insertMembership,
-  listMemberships,
-  updateMembership,
-} from '../database/queries/memberships.js';
+import { deleteMembership, insertMembership, updateMembership } from '../database/queries/memberships.js';
 import {
   findRenewal,
   listOwedVisits,
@@ -30,6 +23,7 @@ import {
   afterActivation,
   afterMembershipChanged,
   notifyOfMembership,
+  requireHolder,
   requirePlan,
 } from '../services/membershipChanges.js';
 import { requireMembership } from '../services/memberships.js';
@@ -44,15 +38,6 @@ export const listRenewalsDue = async ({ db, box, now }) => {
 export const listPaidRenewals = async ({ db, box, now }) => ({
   items: await listUnusedRenewals(db, box.id, dateIn(now, box.timeZone)),
 });
-
-const requireHolder = async ({ tx, box }, userId) => {
-  const [person, memberships] = await Promise.all([
-    findPerson(tx, box.id, userId),
-    listMemberships(tx, box, userId, tx.now),
-  ]);
-  if (!person) throw notFound('member');
-  return { userId, athleteName: person.name, memberships };
-};
 
 const sellPlan = async (call, { userId, athleteName, memberships }, { plan, date, renewsId }) => {
   const { tx, box } = call;

@@ -1,11 +1,12 @@
 import { SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
-import { isLive } from '@kettlehour/rules/memberships';
+import { isLive, requireActivated } from '@kettlehour/rules/memberships';
 import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { startsNewPeriod } from '@kettlehour/rules/renewals';
 import { dateIn } from '@kettlehour/rules/time';
-import { insertLedgerLine, updateMembership } from '../database/queries/memberships.js';
+import { insertLedgerLine, listMemberships, updateMembership } from '../database/queries/memberships.js';
 import { findPlan } from '../database/queries/plans.js';
 import { recheckBookings } from './bookings.js';
+import { requirePerson } from './boxMembers.js';
 import { announceToStaff } from './events.js';
 import { readMembership } from './memberships.js';
 import { sendNotice } from './notices.js';
@@ -18,8 +19,17 @@ export const requirePlan = async (db, box, planId) => {
   return plan;
 };
 
+/** A member of the box, with all their `memberships` there. */
+export const requireHolder = async ({ tx, box }, userId) => {
+  const [person, memberships] = await Promise.all([
+    requirePerson(tx, box.id, userId),
+    listMemberships(tx, box, userId, tx.now),
+  ]);
+  return { userId, athleteName: person.name, memberships };
+};
+
 export const checkSold = (membership) => {
-  if (membership.status === 'pending') throw ruleRefusal('still_pending', 'Activate or decline this request first');
+  requireActivated(membership);
   if (membership.status === 'expired') throw ruleRefusal('already_ended', 'This membership has ended');
   return membership;
 };

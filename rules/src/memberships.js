@@ -112,6 +112,10 @@ export const membershipRefusal = (memberships, { date, type }, athleteName) => {
     : ruleRefusal('membership_none', `${has} no active membership`);
 };
 
+export const requireActivated = (membership) => {
+  if (membership.status === 'pending') throw ruleRefusal('still_pending', 'Activate or decline this request first');
+};
+
 /** Months that follow others with no gap keep their day: 31 January, 28 February, 31 March. */
 const monthsFrom = (firstDay, count, earlier) => {
   const previous = earlier.find(({ end, anchorEnd }) => end === anchorEnd && end === addDays(firstDay, -1));

@@ -13,9 +13,11 @@ export const daysLeft = ({ end }, today) => (end == null ? null : daysBetween(to
 export const isEndingSoon = (membership, today) =>
   (daysLeft(membership, today) ?? Infinity) <= REMIND_AT_DAYS && openPauses(membership, today).length === 0;
 
-const isRunningOut = (membership, today) =>
-  isValidOn(membership, today) &&
-  (isEndingSoon(membership, today) || (isCounted(membership) && membership.classesLeft <= REMIND_AT_CLASSES));
+export const isPassLow = (membership) => isCounted(membership) && membership.classesLeft <= REMIND_AT_CLASSES;
+
+export const isNearItsEnd = (membership, today) => isEndingSoon(membership, today) || isPassLow(membership);
+
+const isRunningOut = (membership, today) => isValidOn(membership, today) && isNearItsEnd(membership, today);
 
 /** Sold with so few classes that it reminds from its first day. Until one is used, there is nothing to renew. */
 export const isUnusedDropIn = (membership) =>

@@ -1,9 +1,10 @@
 import { compareNames, compareText } from './lists.js';
-import { activation, isCounted, isLive, lastDay, pauseOn } from './memberships.js';
+import { activation, isCounted, isLive, lastDay, pauseOn, requireActivated } from './memberships.js';
 import { asSold, requireFirstTime } from './planRules.js';
 import { ruleRefusal } from './refusal.js';
-import { isEndingSoon, REMIND_AT_CLASSES, REMIND_AT_DAYS } from './renewals.js';
+import { isNearItsEnd, REMIND_AT_CLASSES, REMIND_AT_DAYS } from './renewals.js';
 import { addDays, epochMs } from './time.js';
+import { countText } from './words.js';
 
 // The front desk's side of renewals. `memberships` are always those of one member in one box.
 
@@ -34,7 +35,7 @@ export const isDue = (membership, memberships, today) =>
   membership.status === 'active' &&
   !isDropIn(membership) &&
   !pauseOn(membership, today) &&
-  (isEndingSoon(membership, today) || (isCounted(membership) && membership.classesLeft <= REMIND_AT_CLASSES)) &&
+  isNearItsEnd(membership, today) &&
   (membership.end ?? membership.usedOn) >= dueSince(today) &&
   !memberships.some((other) => follows(other, membership) || replaces(other, membership, today));
 
@@ -66,7 +67,7 @@ export const saleOf = (plan, memberships, { date, athleteName }) => {
 
 /** Two admins who both tap Paid must not sell two periods. The one after the next is a renewal of the next. */
 export const requireUnrenewed = (membership, memberships) => {
-  if (membership.status === 'pending') throw ruleRefusal('still_pending', 'Activate or decline this request first');
+  requireActivated(membership);
   if (memberships.some((next) => follows(next, membership))) {
     throw ruleRefusal('already_renewed', `This ${membership.name} has already been renewed`);
   }
@@ -84,6 +85,8 @@ export const requireUndoable = (renewal, memberships, { isUsed }) => {
 export const requireLossAgreed = (bookings, { athleteName, cancelBookings }) => {
   const lost = bookings.filter(({ movesTo }) => !movesTo).length;
   if (lost === 0 || cancelBookings) return;
-  const count = lost === 1 ? '1 booking' : `${lost} bookings`;
-  throw ruleRefusal('has_bookings', `${athleteName} loses ${count} without this renewal, and is told`);
+  throw ruleRefusal(
+    'has_bookings',
+    `${athleteName} loses ${countText(lost, 'booking')} without this renewal, and is told`,
+  );
 };

@@ -1,7 +1,6 @@
 import { seatsInUse, tallyOf, usesSeat } from '../booking/seats.js';
 import { compareNames } from '../lists.js';
 import { ruleRefusal } from '../refusal.js';
-import { REMIND_AT_CLASSES } from '../renewals.js';
 import { SCORE_FIELDS } from '../scores.js';
 
 // A row is a booking with its `athlete`, `classesLeft` and posted `results`, by workout id.
@@ -11,8 +10,6 @@ export const NEXT_STATUS = { booked: 'checked_in', checked_in: 'absent', absent:
 
 /** A walk-in has no booking until it syncs, and a former member has nothing else. */
 export const rowKey = (row) => row.userId ?? row.id;
-
-export const isPassLow = ({ classesLeft }) => classesLeft != null && classesLeft <= REMIND_AT_CLASSES;
 
 /** Whether a move needs a seat that the class does not have. A walk-in has no `from`. */
 export const needsSpot = (rows, capacity, { from, status }) =>

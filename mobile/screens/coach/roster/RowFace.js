@@ -1,5 +1,5 @@
 import { isOwed } from '@kettlehour/rules/booking/seats';
-import { isPassLow } from '@kettlehour/rules/coaching/roster';
+import { isPassLow } from '@kettlehour/rules/renewals';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Column, Icon, Row, StatusPill, Text, useIsNarrow } from '../../../components';
