@@ -9,7 +9,7 @@ beforeEach(async () => {
 });
 
 const close = (from, to = from) => gym.admin.api.closures.create(gym.box.id, { from, to, reason: 'Snow' });
-const openAdmin = () => openApp(gym, { person: gym.admin, mode: 'coach', open: ['AdminNotices'] });
+const openAdmin = () => openApp(gym, { person: gym.admin, mode: 'coach', open: ['AdminClosures'] });
 
 test('an admin closes a day, and is asked again if someone books meanwhile', async () => {
   const session = await gym.addClass('18:00');

@@ -2,8 +2,8 @@ import BoxDetailsScreen from '../../screens/admin/box/BoxDetailsScreen';
 import ClassesScreen from '../../screens/admin/classes/ClassesScreen';
 import EditClassScreen from '../../screens/admin/classes/EditClassScreen';
 import NewClassesScreen from '../../screens/admin/classes/NewClassesScreen';
+import ClosuresScreen from '../../screens/admin/closures/ClosuresScreen';
 import AdminHomeScreen from '../../screens/admin/home/AdminHomeScreen';
-import NoticesScreen from '../../screens/admin/notices/NoticesScreen';
 import MergeScreen from '../../screens/admin/people/MergeScreen';
 import PeopleScreen from '../../screens/admin/people/PeopleScreen';
 import PersonScreen from '../../screens/admin/people/PersonScreen';
@@ -20,7 +20,7 @@ export const screens = {
   AdminPerson: PersonScreen,
   AdminMerge: MergeScreen,
   AdminRemoved: RemovedScreen,
-  AdminNotices: NoticesScreen,
+  AdminClosures: ClosuresScreen,
   AdminBox: BoxDetailsScreen,
   AdminReports: ReportsScreen,
   AdminExport: ExportScreen,

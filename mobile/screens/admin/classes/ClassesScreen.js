@@ -19,7 +19,7 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
   const { week, day } = useSchedule(box, date);
   const dots = Object.fromEntries((week.data ?? []).map(({ start }) => [dateIn(start, box.timeZone), ['highlight']]));
 
-  const toClosures = { kind: 'soft', title: t('closures.title'), onPress: () => navigation.navigate('AdminNotices') };
+  const toClosures = { kind: 'soft', title: t('closures.title'), onPress: () => navigation.navigate('AdminClosures') };
 
   const renderClass = (session) => (
     <ClassCard

@@ -65,9 +65,9 @@ const Areas = ({ overview }) => {
       <PanelRow
         icon="bullhorn-outline"
         tone="highlight"
-        title={t('admin.notices.title')}
-        detail={t('admin.notices.hint')}
-        onPress={() => navigate('AdminNotices')}
+        title={t('admin.closures.title')}
+        detail={t('admin.closures.hint')}
+        onPress={() => navigate('AdminClosures')}
       />
       <PanelRow
         icon="store-cog-outline"

@@ -11,7 +11,7 @@ import BoxMessages from './BoxMessages';
 import Closures from './Closures';
 import ClosureSheet from './ClosureSheet';
 
-const NoticesScreen = () => {
+const ClosuresScreen = () => {
   const { t } = useTranslation();
   const { box } = useMe();
   const queryClient = useQueryClient();
@@ -22,7 +22,7 @@ const NoticesScreen = () => {
 
   return (
     <Page
-      title={t('admin.notices.title')}
+      title={t('admin.closures.title')}
       onRefresh={() => refreshQueries(queryClient, [SUBJECTS.closures, SUBJECTS.announcements])}
       footer={
         <ActionButton
@@ -33,7 +33,7 @@ const NoticesScreen = () => {
       }
     >
       <Segments
-        label={t('admin.notices.title')}
+        label={t('admin.closures.title')}
         value={view}
         onChange={setView}
         options={['closures', 'announcements'].map((value) => ({ value, title: t(`${value}.title`) }))}
@@ -45,4 +45,4 @@ const NoticesScreen = () => {
   );
 };
 
-export default NoticesScreen;
+export default ClosuresScreen;
