@@ -83,9 +83,14 @@ const TABLES = [
 
 const overTheWire = (value) => (value === undefined ? undefined : JSON.parse(JSON.stringify(value)));
 
+const patterns = {};
+
+const patternOf = (signature) =>
+  (patterns[signature] ??= new RegExp(`^${signature.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`));
+
 const findRoute = (routes, method, path) => {
   for (const [signature, route] of Object.entries(routes)) {
-    const match = new RegExp(`^${signature.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(`${method} ${path}`);
+    const match = patternOf(signature).exec(`${method} ${path}`);
     if (match) return { route, params: { ...match.groups } };
   }
   throw notFound(`call (${method} ${path})`);
