@@ -33,17 +33,16 @@ describeContract('Community', (backend) => {
     const events = await backend.listen(bo, ['class', session.id]);
     const { id, ...result } = await logResult(ann, session, { scoreSec: '5:50' });
 
-    const own = { sessionId: session.id, userId: ann.id, ...timeScore(350) };
+    const own = { sessionId: session.id, workoutId: session.workoutId, userId: ann.id, ...timeScore(350) };
     assert.deepEqual(result, {
       ...own,
-      workoutId: session.workoutId,
       note: null,
       enteredBy: ann.id,
       createdAt: at('05:00'),
     });
     const athlete = { id: ann.id, name: 'Ann', photoUrl: null };
     const row = { ...own, athlete, isPublic: true, division: null, rank: 1, place: 1, band: 'advanced' };
-    assert.deepEqual(await readBoard(ann, session), { items: [row], mine: { ...row, gap: 50 } });
+    assert.deepEqual(await readBoard(ann, session), { items: [row], mine: { ...row, gap: 50, note: null } });
     assert.deepEqual(await readBoard(bo, session), { items: [row], mine: null });
     assert.deepEqual(await events.next('leaderboard:update'), {
       boxId: gym.box.id,
