@@ -1,26 +1,26 @@
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { promisify } from 'node:util';
+import { json } from 'node:stream/consumers';
 import { chunksOf } from '@kettlehour/rules/lists';
 import { badInput, Refusal } from '@kettlehour/rules/refusal';
+import { sourcesOf } from './sourcesOf.js';
 
-// Each message costs the server a few milliseconds.
-const ROWS_PER_MESSAGE = 500;
+// Each line costs the server a few milliseconds.
+const ROWS_PER_LINE = 500;
 
-const send = promisify((message, done) => process.send(message, done));
+const print = (value) => new Promise((done) => process.stdout.write(`${JSON.stringify(value)}\n`, done));
 
 /** An upload is deleted when its sender hangs up. */
 const bytesAt = (path) => readFile(path).catch(() => Promise.reject(badInput({ file: 'Send the file again' })));
 
-/** The other end of `readApart`. `read(bytes, options)` gives an object with `rows`, or throws a Refusal. */
+/** The other end of `readApart`. `read(sources, options)` gives an object with `rows`, or throws a Refusal. */
 export const answerWith = async (read) => {
-  const [{ path, options }] = await once(process, 'message');
+  const { path, options } = await json(process.stdin);
   try {
-    const { rows, ...answer } = await read(await bytesAt(path), options);
-    for (const chunk of chunksOf(rows, ROWS_PER_MESSAGE)) await send({ chunk });
-    await send({ answer });
+    const { rows, ...answer } = read(await bytesAt(path).then(sourcesOf), options);
+    await print({ answer });
+    for (const chunk of chunksOf(rows, ROWS_PER_LINE)) await print(chunk);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    await send({ refusal: [error.status, error.code, error.message, ...(error.fields ? [error.fields] : [])] });
+    await print({ refusal: { ...error, message: error.message } });
   }
 };

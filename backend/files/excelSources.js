@@ -21,13 +21,15 @@ const cellText = (value) => {
   return String(typeof value === 'number' ? Number(value.toPrecision(15)) : (value ?? ''));
 };
 
-/** The sheets of a workbook, for `tableOf`. */
+/** It can be read whole only once: rows are let go as they are taken, to keep memory low. */
+const sourceOf = ({ data }) => (take, { topOnly } = {}) =>
+  data.every((cells, index) => {
+    if (!topOnly) data[index] = null;
+    return take(index + 1, cells.map(cellText));
+  });
+
+/** The sheets of a workbook, for `openTable`. */
 export const excelSources = async (bytes) => {
   if (unpackedSize(bytes) > MAX_FILE_BYTES) throw fileTooLarge();
-  const sheets = await readExcelFile(bytes);
-  return sheets.map(
-    ({ data }) =>
-      (take) =>
-        data.every((cells, index) => take(index + 1, cells.map(cellText))),
-  );
+  return (await readExcelFile(bytes)).map(sourceOf);
 };

@@ -1,29 +1,31 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import { fileTooLarge } from '@kettlehour/rules/files/limits';
+import { execFile } from 'node:child_process';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { fileTooLarge, MAX_FILE_BYTES } from '@kettlehour/rules/files/limits';
 import { badInput, Refusal } from '@kettlehour/rules/refusal';
 import pLimit from 'p-limit';
 
 const MOST_WAITING = 20;
-const PROCESS = {
-  execArgv: ['--max-old-space-size=256', '--max-semi-space-size=2'],
-  stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
-  timeout: 40_000,
-};
+// These keep its heap close to what it holds, and leave the other cores to the server.
+const SMALL_HEAP = ['--max-old-space-size=256', '--max-semi-space-size=2', '--optimize-for-size', '--single-threaded'];
+const PROCESS = { encoding: 'buffer', maxBuffer: 4 * MAX_FILE_BYTES, timeout: 40_000 };
 
 const inTurn = pLimit(1);
 
 const run = async (script, input) => {
-  const child = fork(script, PROCESS);
-  const chunks = [];
-  let outcome;
-  child.on('message', (message) => (message.chunk ? chunks.push(message.chunk) : (outcome = message)));
-  child.send(input);
-  const [, signal] = await once(child, 'close');
-  if (outcome?.answer) return { ...outcome.answer, rows: chunks.flat() };
-  if (outcome) throw new Refusal(...outcome.refusal);
-  // It ran out of its memory or its time.
-  throw signal ? fileTooLarge() : new Error('The process that reads a file failed');
+  const running = promisify(execFile)(process.execPath, [...SMALL_HEAP, fileURLToPath(script)], PROCESS);
+  running.child.stdin.on('error', () => {}).end(JSON.stringify(input));
+  // A signal means that it ran out of its memory or its time.
+  const { stdout } = await running.catch((error) => Promise.reject(error.signal ? fileTooLarge() : error));
+  const lines = [];
+  for (let start = 0, end; (end = stdout.indexOf('\n', start)) >= 0; start = end + 1) {
+    lines.push(JSON.parse(stdout.toString('utf8', start, end)));
+    await nextTurn();
+  }
+  const [{ answer, refusal }, ...chunks] = lines;
+  if (refusal) throw new Refusal(refusal.status, refusal.code, refusal.message, refusal.fields);
+  return { ...answer, rows: chunks.flat() };
 };
 
 /**

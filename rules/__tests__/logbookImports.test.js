@@ -28,11 +28,11 @@ const BTWB = ['Date', 'Workout', 'Formatted Result', 'Performed'];
 const HEVY = ['start_time', 'exercise_title', 'weight_lbs', 'reps'];
 const DAY = '2026-02-03';
 
-const read = (header, rows, choices = { unit: 'kg' }) =>
-  readLogbook(
-    { header: { line: 1, cells: header }, rows: rows.map((cells, index) => ({ line: index + 2, cells })) },
-    { movements, today: '2027-03-01', ...choices },
-  );
+const read = (header, lines, choices = { unit: 'kg' }) => {
+  const rows = lines.map((cells, index) => ({ line: index + 2, cells }));
+  const table = { header: { line: 1, cells: header }, top: rows, eachRow: (take) => rows.forEach(take) };
+  return readLogbook(table, { movements, today: '2027-03-01', ...choices });
+};
 
 const entryIn = (header, ...cells) => read(header, [[DAY, ...cells]]).entries[0];
 

@@ -10,4 +10,4 @@ export const tooLarge = (limit) =>
 
 export const fileTooLarge = () => tooLarge(`${MAX_FILE_MB} MB`);
 
-export const tooManyRows = (most) => tooLarge(`${most.toLocaleString('en')} rows`);
+export const tooManyRows = () => tooLarge(`${MAX_FILE_ROWS.toLocaleString('en')} rows`);

@@ -15,6 +15,8 @@ export const headingKey = (text) => searchKey(text).replace(/[^\p{L}\p{N}]/gu, '
 const cleanCell = (text) =>
   text
     .replace(/[^\P{Cc}\n\t]/gu, '')
+    .replace(/\u00a0/g, ' ')
+    .normalize()
     .trim()
     .replace(/^'(?='*[=+\-@])/, '');
 
@@ -49,7 +51,7 @@ const topOf = (source) => {
   source((line, cells) => {
     const row = rowOf(line, cells);
     return !row || rows.push(row) < HEADER_WITHIN_ROWS;
-  });
+  }, { topOnly: true });
   return rows;
 };
 
@@ -57,25 +59,38 @@ const topOf = (source) => {
 const findHeader = (sources, headings) =>
   sources
     .flatMap((source) =>
-      topOf(source).map((row, index, top) => ({ source, above: top.slice(0, index), ...asHeader(row, headings) })),
+      topOf(source).map((row, _index, top) => ({ source, top, ...asHeader(row, headings) })),
     )
     .sort((one, other) => other.known - one.known || other.worded - one.worded)[0];
 
 /**
  * `sources` are the ways to read a file: by each separator, or each sheet. `source(take)` calls
  * `take(line, cells, flaw)` for each row until that gives false. `headings` are the keys of those that are expected.
+ * Gives the `header`, the file's `top` rows, and `eachRow(take)`, which goes through the table and keeps none of it.
  */
-export const tableOf = (sources, { headings, mostRows = MAX_FILE_ROWS }) => {
+export const openTable = (sources, { headings }) => {
   const header = findHeader(sources, headings);
   if (!header) throw badInput({ file: 'That file is empty' });
   const isHeader = ({ cells }) => header.cells.every((cell, index) => cell === (cells[index] ?? ''));
+  const eachRow = (take) => {
+    let count = 0;
+    header.source((line, cells, flaw) => {
+      if (flaw) throw badInput({ file: `Line ${line} ${flaw}` });
+      const row = line > header.line && rowOf(line, cells);
+      if (!row || isTotals(row) || isHeader(row)) return true;
+      if ((count += 1) > MAX_FILE_ROWS) throw tooManyRows();
+      take(row);
+      return true;
+    });
+  };
+  const { line, cells, known, top } = header;
+  return { header: { line, cells, known }, top, eachRow };
+};
+
+/** The same table whole: its `header`, the rows `above` that, and its `rows`. */
+export const tableOf = (sources, options) => {
+  const { header, top, eachRow } = openTable(sources, options);
   const rows = [];
-  header.source((line, cells, flaw) => {
-    if (flaw) throw badInput({ file: `Line ${line} ${flaw}` });
-    const row = line > header.line && rowOf(line, cells);
-    if (row && !isTotals(row) && !isHeader(row) && rows.push(row) > mostRows) throw tooManyRows(mostRows);
-    return true;
-  });
-  const { line, cells, known, above } = header;
-  return { header: { line, cells, known }, above, rows };
+  eachRow((row) => rows.push(row));
+  return { header, above: top.filter(({ line }) => line < header.line), rows };
 };

@@ -34,18 +34,18 @@ const byHeadings = (layout, { header }) => {
   return layout.needs.every((field) => placeOf(field) >= 0) && rowReader(layout, placeOf);
 };
 
-const byOrder = (layout, { header, rows }) =>
+const byOrder = (layout, { header, top }) =>
   layout.orders
     ?.filter((order) => order.length === header.cells.filter(Boolean).length)
     .map((order) => rowReader(layout, (field) => order.indexOf(field)))
-    .find((rowOf) => rows.some((row) => layout.isRow(rowOf(row))));
+    .find((rowOf) => top.some((row) => layout.isRow(rowOf(row))));
 
-/** The `layout` of a table, and its `headings` and `rows` by field. */
+/** The `layout` of a table, and `rowOf(row)`, which gives a row's cells by field. */
 export const recognise = (table) => {
   for (const find of [byHeadings, byOrder]) {
     for (const layout of LAYOUTS) {
       const rowOf = find(layout, table);
-      if (rowOf) return { layout, headings: rowOf(table.header), rows: table.rows.map(rowOf) };
+      if (rowOf) return { layout, rowOf };
     }
   }
   throw badInput({ file: 'That file does not have the headings of an export from SugarWOD, btwb, Strong or Hevy' });

@@ -1,10 +1,11 @@
 import { byName, groupBy } from '../../lists.js';
 
 /** Without the unit, so that a file is known again whichever one is given for it. */
-const contentOf = ({ date, title, score, scoreText, note }) =>
-  JSON.stringify([date, title, score ?? scoreText, note], (name, value) =>
-    name === 'unit' || value === null ? undefined : value,
-  ).toLowerCase();
+const figuresOf = ({ scoreSec, rounds, reps, calories, meters, sets }) =>
+  sets?.map((set) => [set.reps, set.load, set.failed]) ?? [scoreSec, rounds, reps, calories, meters];
+
+const contentOf = ({ date, title, score, scoreText, rx, note }) =>
+  JSON.stringify([date, title, score ? figuresOf(score) : scoreText, rx, note]).toLowerCase();
 
 /**
  * Gives each entry the `key` by which a later import knows it: the `digest` of what it holds, and of how many like it

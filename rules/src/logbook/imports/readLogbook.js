@@ -15,6 +15,8 @@ const LONGEST = [
   ['note', 'note', 5000],
 ];
 
+const ROWS_AT_A_TIME = 1000;
+
 const FIGURES = Object.fromEntries(SCORED_TYPES.map((type) => [type, z.object(SCORE_TYPES[type].input({}, {}))]));
 
 /** Null where the figures are no score of ours, which leaves the entry with the words of its score. */
@@ -25,8 +27,8 @@ const scoreOf = ({ figures, rx }) => {
   return data ? scoreFrom({ ...data, scoreType, rx }) : null;
 };
 
-const entryOf = (draft, date, movementOf) => {
-  const { title, scoreText, rx, note } = draft;
+const entryOf = (draft, movementOf) => {
+  const { date, title, scoreText, rx, note } = draft;
   const score = scoreOf(draft);
   // These apps call a hold a time.
   if (score?.scoreType === 'time' && !movementOf(draft, 'time') && movementOf(draft, 'hold')) score.scoreType = 'hold';
@@ -44,50 +46,70 @@ const entryOf = (draft, date, movementOf) => {
   };
 };
 
-const reasonAgainst = (draft, date, today) => {
-  if (!date) return draft.date ? `"${draft.date.slice(0, 40)}" is not a date` : 'It has no date';
-  if (date > today) return 'Its date is in the future';
+const reasonAgainst = (draft) => {
   if (!draft.title && !draft.scoreText && !draft.note) return 'It names no workout';
   const [, name, most] = LONGEST.find(([field, , length]) => draft[field].length > length) ?? [];
   return name && `Its ${name} is longer than ${most.toLocaleString('en')} characters`;
 };
 
-/** Refuses with all that the file leaves open, so that it is asked at once. */
-const settle = ({ layout, headings, rows }, { unit, dateOrder }) => {
+const reasonAgainstDate = (text, date, today) => {
+  if (!date) return text ? `"${text.slice(0, 40)}" is not a date` : 'It has no date';
+  return date > today ? 'Its date is in the future' : undefined;
+};
+
+/** The `lines` of each `entry`, whose date is still as written, or of each `reason`. It holds few rows at a time. */
+const readRows = (table, { layout, rowOf }, { movements, askUnit }) => {
+  const file = { headings: rowOf(table.header), askUnit };
+  const movementOf = movementMatcher(movements);
+  const [rows, found] = [[], []];
+  const readWaiting = () => {
+    for (const draft of layout.read(rows.splice(0), file)) {
+      const reason = draft.reason ?? reasonAgainst(draft);
+      found.push({ lines: draft.lines, reason, entry: reason ? undefined : entryOf(draft, movementOf) });
+    }
+  };
+  table.eachRow((cells) => {
+    const row = rowOf(cells);
+    if (rows.length >= ROWS_AT_A_TIME && row.date !== rows[rows.length - 1].date) readWaiting();
+    rows.push(row);
+  });
+  readWaiting();
+  return found;
+};
+
+/** Refuses with all that the file leaves `open`, so that it is asked at once. */
+const settleDates = (dates, dateOrder, open) => {
+  try {
+    return dateReader(dates, dateOrder);
+  } catch (error) {
+    throw error.fields ? badInput({ ...error.fields, ...open }) : error;
+  }
+};
+
+/**
+ * Another app's export, from its `openTable`: the `app`, its `entries` oldest first, and each row that is `skipped`.
+ * `unit` and `dateOrder` count only where the file does not tell.
+ */
+export const readLogbook = (table, { movements, today, unit, dateOrder }) => {
+  const known = recognise(table);
   const open = {};
   const askUnit = () => {
     if (!unit) open.unit = 'Say whether the weights are in kg or lb';
     return unit ?? 'kg';
   };
-  const drafts = layout.read(rows, { headings, askUnit });
-  const dates = drafts.map(({ date }) => date);
-  let dateOf;
-  try {
-    dateOf = dateReader(dates, dateOrder ?? layout.dateOrder);
-  } catch (error) {
-    throw error.fields ? badInput({ ...error.fields, ...open }) : error;
-  }
+  const found = readRows(table, known, { movements, askUnit });
+  const dates = found.map(({ entry }) => entry?.date);
+  const dateOf = settleDates(dates, dateOrder ?? known.layout.dateOrder, open);
   if (open.unit) throw badInput(open);
-  return { drafts, dateOf };
-};
 
-/**
- * Another app's export, from its table: the `app`, its `entries` oldest first, and each row that is `skipped`.
- * `choices` has the `unit` and `dateOrder` that the person gave, if any.
- */
-export const readLogbook = (table, { movements, today, ...choices }) => {
-  const file = recognise(table);
-  const { drafts, dateOf } = settle(file, choices);
-  const movementOf = movementMatcher(movements);
   const [entries, skipped] = [[], []];
-  for (const draft of drafts) {
-    const date = dateOf(draft.date);
-    const reason = draft.reason ?? reasonAgainst(draft, date, today);
-    if (reason) skipped.push(...draft.lines.map((line) => ({ line, reason })));
-    else entries.push(entryOf(draft, date, movementOf));
+  for (const { lines, entry, ...row } of found) {
+    const reason = row.reason ?? reasonAgainstDate(entry.date, dateOf(entry.date), today);
+    if (reason) skipped.push(...lines.map((line) => ({ line, reason })));
+    else entries.push(Object.assign(entry, { date: dateOf(entry.date) }));
   }
   return {
-    app: file.layout.app,
+    app: known.layout.app,
     entries: entries.sort((one, other) => compareText(one.date, other.date)),
     skipped: skipped.sort((one, other) => one.line - other.line),
   };

@@ -1,6 +1,5 @@
 import { isUtf8 } from 'node:buffer';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { tableOf } from '@kettlehour/rules/files/table';
 import { badInput, Refusal } from '@kettlehour/rules/refusal';
 import { csvSources } from './csvSources.js';
 import { excelSources } from './excelSources.js';
@@ -15,7 +14,8 @@ const isText = (text) => {
   return !start.startsWith('%PDF') && start.replace(/[\P{Cc}\s]/gu, '').length <= start.length / 20;
 };
 
-const sourcesOf = async (bytes) => {
+/** The ways to read a CSV or Excel file, whatever its name says. */
+export const sourcesOf = async (bytes) => {
   if (isZip(bytes))
     return excelSources(bytes).catch((error) => Promise.reject(error instanceof Refusal ? error : neither()));
   // A byte-order mark names its own encoding. Detectors that guess among code pages misspell names.
@@ -23,6 +23,3 @@ const sourcesOf = async (bytes) => {
   if (!isText(text)) throw neither();
   return csvSources(text);
 };
-
-/** The table in a CSV or Excel file, whatever its name says. See `tableOf`. */
-export const readTable = async (bytes, options) => tableOf(await sourcesOf(bytes), options);
