@@ -8,17 +8,19 @@ const TOP_LENGTH = 100_000;
 
 const breaksIn = (cell) => (cell.includes('\n') ? cell.split('\n').length - 1 : 0);
 
-const sourceBy = (text, delimiter) => (take, { topOnly } = {}) => {
-  let line = 1;
-  const step = ({ data: cells, errors }, parser) => {
-    const breaks = cells.reduce((sum, cell) => sum + breaksIn(cell), 0);
-    // A stray quotation mark swallows the lines after it.
-    const flaw = errors.length > 0 && breaks > 0 && 'has a quotation mark that is not closed. Mend it and try again';
-    if (!take(line, cells, flaw)) parser.abort();
-    line += 1 + breaks;
+const sourceBy =
+  (text, delimiter) =>
+  (take, { topOnly } = {}) => {
+    let line = 1;
+    const step = ({ data: cells, errors }, parser) => {
+      const breaks = cells.reduce((sum, cell) => sum + breaksIn(cell), 0);
+      // A stray quotation mark swallows the lines after it.
+      const flaw = errors.length > 0 && breaks > 0 && 'has a quotation mark that is not closed. Mend it and try again';
+      if (!take(line, cells, flaw)) parser.abort();
+      line += 1 + breaks;
+    };
+    Papa.parse(topOnly ? text.slice(0, TOP_LENGTH) : text, { delimiter, newline: '\n', fastMode: false, step });
   };
-  Papa.parse(topOnly ? text.slice(0, TOP_LENGTH) : text, { delimiter, newline: '\n', fastMode: false, step });
-};
 
 /** The ways to read a CSV text, for `openTable`. */
 export const csvSources = (text) => {

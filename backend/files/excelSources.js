@@ -22,11 +22,13 @@ const cellText = (value) => {
 };
 
 /** It can be read whole only once: rows are let go as they are taken, to keep memory low. */
-const sourceOf = ({ data }) => (take, { topOnly } = {}) =>
-  data.every((cells, index) => {
-    if (!topOnly) data[index] = null;
-    return take(index + 1, cells.map(cellText));
-  });
+const sourceOf =
+  ({ data }) =>
+  (take, { topOnly } = {}) =>
+    data.every((cells, index) => {
+      if (!topOnly) data[index] = null;
+      return take(index + 1, cells.map(cellText));
+    });
 
 /** The sheets of a workbook, for `openTable`. */
 export const excelSources = async (bytes) => {

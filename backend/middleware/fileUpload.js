@@ -2,6 +2,7 @@ import { rm } from 'node:fs';
 import { fileTooLarge, MAX_FILE_BYTES } from '@kettlehour/rules/files/limits';
 import { badInput } from '@kettlehour/rules/refusal';
 import multer from 'multer';
+import { serverError } from './errors.js';
 
 // Files wait their turn in the system's temporary folder, where they take no memory.
 const readForm = multer({
@@ -10,8 +11,10 @@ const readForm = multer({
   limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10 },
 }).single('file');
 
-const refusalOf = (error) =>
-  error.code === 'LIMIT_FILE_SIZE' ? fileTooLarge() : badInput({ file: 'Send one CSV or Excel file as "file"' });
+const refusalOf = (error) => {
+  if (error.code === 'LIMIT_FILE_SIZE') return fileTooLarge();
+  return error.syscall ? serverError() : badInput({ file: 'Send one CSV or Excel file as "file"' });
+};
 
 export const fileUpload = (request, response, next) =>
   readForm(request, response, (error) => {

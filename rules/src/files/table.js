@@ -48,19 +48,20 @@ const asHeader = (row, headings) => {
 
 const topOf = (source) => {
   const rows = [];
-  source((line, cells) => {
-    const row = rowOf(line, cells);
-    return !row || rows.push(row) < HEADER_WITHIN_ROWS;
-  }, { topOnly: true });
+  source(
+    (line, cells) => {
+      const row = rowOf(line, cells);
+      return !row || rows.push(row) < HEADER_WITHIN_ROWS;
+    },
+    { topOnly: true },
+  );
   return rows;
 };
 
 /** The first row with the most known headings, and then with the most words, however the file is read. */
 const findHeader = (sources, headings) =>
   sources
-    .flatMap((source) =>
-      topOf(source).map((row, _index, top) => ({ source, top, ...asHeader(row, headings) })),
-    )
+    .flatMap((source) => topOf(source).map((row, _index, top) => ({ source, top, ...asHeader(row, headings) })))
     .sort((one, other) => other.known - one.known || other.worded - one.worded)[0];
 
 /**

@@ -1,10 +1,11 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { openTable } from '@kettlehour/rules/files/table';
 import { logbookImportInput } from '@kettlehour/rules/inputs/progress';
 import { LOGBOOK_HEADINGS } from '@kettlehour/rules/logbook/imports/layouts';
 import { addKeys, planImport } from '@kettlehour/rules/logbook/imports/plan';
 import { readLogbook } from '@kettlehour/rules/logbook/imports/readLogbook';
 import { notFound } from '@kettlehour/rules/refusal';
-import { tableIn } from '../files.js';
+import { csvSources } from '../../../backend/files/csvSources.js';
 import { movementsOf, ownRows } from './progress.js';
 
 export const importedEntries = (call) => ownRows(call, 'logbookImports').flatMap(({ entries }) => entries);
@@ -12,7 +13,8 @@ export const importedEntries = (call) => ownRows(call, 'logbookImports').flatMap
 const importLogbook = (call) => {
   const { world, user, file, body, now } = call;
   const movements = movementsOf(call);
-  const logbook = readLogbook(tableIn(file, LOGBOOK_HEADINGS), { ...body, movements, today: now.slice(0, 10) });
+  const table = openTable(csvSources(file.upload), { headings: LOGBOOK_HEADINGS });
+  const logbook = readLogbook(table, { ...body, movements, today: now.slice(0, 10) });
   addKeys(logbook.entries, String);
   const knownKeys = importedEntries(call).map(({ key }) => key);
   const { fresh, answer } = planImport(logbook, knownKeys, movements);
