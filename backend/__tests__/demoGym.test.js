@@ -48,6 +48,9 @@ for (const [when, today, time] of [
     const logged = await server.db.all`
       SELECT DISTINCT score_type FROM results WHERE note IS NOT NULL AND created_at > ${addDays(today, -28)}`;
     assert.deepEqual(logged.map(({ scoreType }) => scoreType).sort(), SCORED_TYPES.toSorted());
+    const unlogged = await server.db.all`
+      SELECT id FROM results r WHERE NOT EXISTS (SELECT FROM logbook_entries WHERE origin_id = r.id)`;
+    assert.deepEqual(unlogged, []);
 
     const { count: prCards } = await server.db.one`
       SELECT count(*) FROM feed_items WHERE box_id = ${NORTHSIDE.id} AND kind = 'pr' AND at > ${addDays(today, -7)}`;

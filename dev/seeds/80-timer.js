@@ -55,14 +55,15 @@ const keep = (tx, session, score) => {
 
 const timeClasses = async (tx, since) => {
   const results = await tx.all`
-    SELECT r.id, r.session_id, r.score_sec, r.rounds, c.starts_at, ${WORKOUT} AS workout
+    SELECT r.session_id, r.score_sec, r.rounds, c.starts_at, ${WORKOUT} AS workout
     FROM results r JOIN classes c ON c.id = r.session_id JOIN workouts w ON w.id = r.workout_id
     WHERE r.user_id = ${MAYA.id} AND NOT r.capped AND c.ends_at > ${since ?? '-infinity'} AND c.ends_at <= ${tx.now}
       AND r.workout_id = c.workout_id AND w.title = ANY(${BENCHMARKS.map(({ title }) => title)})
       AND NOT EXISTS (SELECT FROM timer_sessions t WHERE t.session_id = c.id AND t.user_id = r.user_id)`;
-  for (const { id, sessionId, startsAt, workout, ...score } of results.filter(
+  for (const { sessionId, startsAt, workout, ...score } of results.filter(
     (row) => chance('timed', row.sessionId) < 0.5,
   )) {
+    const id = demoId('timed', sessionId);
     const at = new Date(epochMs(startsAt) + 24 * MINUTE_MS).toISOString();
     await keep(tx, { ...timerForWorkout(workout), id, userId: MAYA.id, sessionId, at }, score);
   }

@@ -25,10 +25,11 @@ const liftScore = ({ userId, workout: { movement, sets }, years, form }, roll) =
   return { sets: lifted, rx: true, note: noteOf('lift', roll) };
 };
 
-/** Each athlete has a level, and each day its form. Level 0 meets Advanced and 1 meets Elite. */
+/** Each athlete has a level and strong suits, and each day its form. Level 0 meets Advanced and 1 meets Elite. */
 const bandedScore = ({ userId, division, workout, form }, roll) => {
   const { scoreType, bands, capSec } = withBandsOf(workout, division);
-  const level = chance('level', userId) * 1.5 - 0.5 + (form - 0.5) * 0.7;
+  const talent = chance('level', userId) * 1.1 + chance('suits', userId, workout.title) * 0.6;
+  const level = talent - 0.6 + (form - 0.5) * 0.7;
   const exact = bands.advanced + Math.min(level, 1 + (level - 1) / 3) * (bands.elite - bands.advanced);
   const hasTenths = scoreType === 'time' && bands.advanced < MONITOR_SEC;
   const value = hasTenths ? Math.round(exact * 10) / 10 : Math.round(exact);
