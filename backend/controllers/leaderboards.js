@@ -14,7 +14,8 @@ export const showLeaderboard = async ({ db, user, params, query: { workoutId } }
     listBoardEntries(db, params.id, workoutId),
   ]);
   if (workoutId && !scored) throw notFound('workout');
-  return withMyNote(boardFor(user.id, scored ? results : [], scored?.workout), scored?.note);
+  const board = boardFor(user.id, scored ? results : [], scored?.workout, { hasPodium: scored?.isMain });
+  return withMyNote(board, scored?.note);
 };
 
 export const showBoards = async ({ db, box, user, query }) => {

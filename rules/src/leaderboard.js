@@ -13,9 +13,9 @@ export const podiumOf = (results) =>
     .slice(0, PODIUM_SIZE);
 
 /** What one viewer sees: the public results and their own. `place` is a row's step on the podium, if it has one. */
-export const boardFor = (viewerId, results, workout) => {
+export const boardFor = (viewerId, results, workout, { hasPodium = true } = {}) => {
   const shown = results.filter(({ isPublic, userId }) => isPublic || userId === viewerId).sort(compareScores);
-  const podium = podiumOf(shown);
+  const podium = hasPodium ? podiumOf(shown) : [];
   // A spread with keys after it is several times slower, which shows on a long board.
   const items = shown.map((result, index) =>
     Object.assign({}, result, {

@@ -42,6 +42,15 @@ describeContract('Parts', (backend) => {
     assert.equal(lineOf(await change({ workoutIds: [] })), '');
   });
 
+  it('gives places on the podium only on the main board', async () => {
+    const { ann, a, b, path, log } = await trainingDay();
+    const placeIn = async (workoutId) => {
+      await log(ann, workoutId, 300);
+      return (await ann.get(`${path}/leaderboard?workoutId=${workoutId}`)).mine.place;
+    };
+    assert.deepEqual([await placeIn(a), await placeIn(b)], [null, 1]);
+  });
+
   it('takes the last scored part as the main one, and no result for an unscored one', async () => {
     const { gym, ann, a, b, change, log } = await trainingDay();
     const unscored = { title: 'Stretch', format: 'untimed', scoreType: 'none' };

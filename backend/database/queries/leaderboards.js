@@ -43,7 +43,7 @@ export const listBoardEntriesBetween = (db, boxId, { from, before }, workoutId) 
 
 /** With the `note` on that viewer's own result. */
 export const findClassWorkout = (db, { sessionId, workoutId, userId }) => db.one`
-  SELECT ${WORKOUT} AS workout,
+  SELECT ${WORKOUT} AS workout, w.id = c.workout_id AS is_main,
     (SELECT note FROM results WHERE session_id = c.id AND user_id = ${userId} AND workout_id = w.id)
   FROM classes c JOIN workouts w ON w.id = ${partOrMain(workoutId)}
   WHERE c.id = ${sessionId} AND w.id = ANY(c.workout_ids)`;

@@ -75,8 +75,8 @@ export const useLeaderboard = (sessionId, session) => {
     if (isSameScore(score, stored?.mine)) return withMyNote(stored, note);
     const others = stored?.items.filter(({ userId }) => userId !== user.id) ?? [];
     const mine = score ? [{ ...score, userId: user.id, athlete: user, isPublic, division }] : [];
-    return withMyNote(boardFor(user.id, [...others, ...mine], workout), note);
-  }, [query.data, unsynced, workout, user, isPublic, division]);
+    return withMyNote(boardFor(user.id, [...others, ...mine], workout, { hasPodium: !partId }), note);
+  }, [query.data, unsynced, workout, partId, user, isPublic, division]);
 
   return { query, board, unsynced };
 };

@@ -102,7 +102,9 @@ const showLeaderboard = ({ world, user, params, query }) => {
   const session = byId(world.classes, params.id);
   const workoutId = query.workoutId ?? session.workoutId;
   if (workoutId && !session.workoutIds.includes(workoutId)) throw notFound('workout');
-  const board = boardFor(user.id, boardEntriesOf(world, session, workoutId), byId(world.workouts, workoutId));
+  const entries = boardEntriesOf(world, session, workoutId);
+  const hasPodium = workoutId === session.workoutId;
+  const board = boardFor(user.id, entries, byId(world.workouts, workoutId), { hasPodium });
   const own = world.results.filter(isOf(session.id, user.id)).find((result) => result.workoutId === workoutId);
   return withMyNote(board, own?.note);
 };
