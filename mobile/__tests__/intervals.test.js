@@ -34,21 +34,25 @@ test('three Tabatas are built by duplicating and moving blocks, and are there af
   await type('Rounds', '8');
   await tap('More');
   await tap('Add break');
-  for (const name of ['Block 2', 'Block 1', 'Block 1']) {
+  for (const name of ['Break 1', 'Block 1', 'Block 1']) {
     await tap(`Options: ${name}`);
     await tap(`Duplicate: ${name}`);
   }
-  await tap('Options: Block 4');
-  await tap('Move up: Block 4');
-  await tap('Move up: Block 3');
-  await tap('Options: Block 4');
-  await tap('Move down: Block 4');
+  await tap('Options: Break 1');
+  await tap('Move up: Break 1');
+  await tap('Move up: Break 1');
+  await tap('Options: Block 3');
+  await tap('Move down: Block 3');
   screen.unmount();
 
   await openApp(gym, { open: ['TimerSetup'] });
   expect(total()).toHaveTextContent(/14:00/);
   await tap('Start');
-  await skip(900);
+  await skip(270);
+  expect(screen.getByText('Break 1 / 2')).toBeOnTheScreen();
+  await skip(50);
+  expect(screen.getByText('Block 2 / 3')).toBeOnTheScreen();
+  await skip(580);
   const [tabata, between] = [block(8, work(20), rest(10)), block(1, rest(60))];
   expect(gym.world.timerSessions[0].config.blocks).toEqual([tabata, between, tabata, between, tabata]);
 });

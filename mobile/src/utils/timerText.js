@@ -1,6 +1,6 @@
 import { SCORE_UNITS } from '@kettlehour/rules/scoreTypes';
 import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
-import { blocksOf, isOpenStep, plannedSec, settingsOfPlan } from '@kettlehour/rules/timer/plan';
+import { blocksOf, isOpenStep, placeOfBlock, plannedSec, settingsOfPlan } from '@kettlehour/rules/timer/plan';
 import { blocksIn, isWorkSplit } from '@kettlehour/rules/timer/splits';
 import { formatDuration } from '@kettlehour/rules/typed';
 import i18n from '../i18n';
@@ -74,4 +74,9 @@ export const splitNames = (session) => {
     }
   });
   return names;
+};
+
+export const blockName = (blocks, index) => {
+  const { unit, number } = placeOfBlock(blocks, index);
+  return i18n.t(`timer.plan.${unit}`, { number });
 };

@@ -27,6 +27,14 @@ export const settingsOfPlan = ([{ rounds, steps }, ...others]) => {
   return isPlain ? { work: steps[0].sec, rest: steps[1]?.sec ?? 0, rounds } : null;
 };
 
+/** A block of rest alone is a `break`. Blocks and breaks are each numbered among their own `unit`. */
+export const placeOfBlock = (blocks, index) => {
+  const units = blocks.map(({ steps }) => (steps.some(isWork) ? 'block' : 'break'));
+  const unit = units[index];
+  const countTo = (end) => units.slice(0, end).filter((each) => each === unit).length;
+  return { unit, number: countTo(index + 1), count: countTo(units.length) };
+};
+
 const sumOver = (blocks, valueOf) => sumOf(blocks, ({ rounds, steps }) => rounds * sumOf(steps, valueOf));
 
 export const stepCount = (blocks) => sumOver(blocks, () => 1);

@@ -10,12 +10,11 @@ import StepRow from './StepRow';
 import ToolsButton from './ToolsButton';
 
 /**
- * Block `number`, with `children` as its own tools. `tools` is the place of the step whose tools show, or "block".
+ * A block, with `children` as its own tools. `tools` is the place of the step whose tools show, or "block".
  * `onType` and `onChange` get the changed fields, and `mistakeAt` the path of one.
  */
-const BlockPanel = ({ block: { rounds, steps }, number, tools, mistakeAt, onTools, onType, onChange, children }) => {
+const BlockPanel = ({ block: { rounds, steps }, name, tools, mistakeAt, onTools, onType, onChange, children }) => {
   const { t } = useTranslation();
-  const name = t('timer.plan.block', { number });
   const toggleTools = (wanted) => onTools(tools === wanted ? undefined : wanted);
   const withStep = (index, changes) => ({
     steps: steps.map((step, place) => (place === index ? { ...step, ...changes } : step)),
@@ -51,7 +50,7 @@ const BlockPanel = ({ block: { rounds, steps }, number, tools, mistakeAt, onTool
         {tools === 'block' && children}
       </View>
       {steps.map((step, index) => {
-        const stepName = t('timer.plan.step', { block: number, number: index + 1 });
+        const stepName = t('timer.plan.step', { name, number: index + 1 });
         return (
           <StepRow
             key={index}

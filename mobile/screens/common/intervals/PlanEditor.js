@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, Field, Row } from '../../../components';
+import { blockName } from '../../../src/utils/timerText';
 import BlockPanel from './BlockPanel';
 import ListTools from './ListTools';
 import { blockValues } from './blockValues';
@@ -41,19 +42,14 @@ const PlanEditor = ({ form, onSettled }) => {
           <BlockPanel
             key={index}
             block={block}
-            number={index + 1}
+            name={blockName(blocks, index)}
             tools={open.index === index ? open.tools : undefined}
             mistakeAt={(...place) => mistakeAt(index, ...place)}
             onTools={(tools) => setOpen({ index, tools })}
             onType={(changes) => change(withBlock(index, changes), { isSettled: false })}
             onChange={(changes) => change(withBlock(index, changes))}
           >
-            <ListTools
-              list={blocks}
-              index={index}
-              name={t('timer.plan.block', { number: index + 1 })}
-              onChange={handleBlocks}
-            />
+            <ListTools list={blocks} index={index} name={blockName(blocks, index)} onChange={handleBlocks} />
           </BlockPanel>
         ))}
         <Row>

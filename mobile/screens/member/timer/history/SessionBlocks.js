@@ -6,7 +6,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Text } from '../../../../components';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
-import { repsText, splitNames, stepText } from '../../../../src/utils/timerText';
+import { blockName, repsText, splitNames, stepText } from '../../../../src/utils/timerText';
 import Bars from './Bars';
 
 /** The splits and the reps of each round, under each block of a plan. */
@@ -26,7 +26,7 @@ const SessionBlocks = ({ session }) => {
           <Column gap={1}>
             <Text variant="label">
               {joinWithDots(
-                blocks.length > 1 && t('timer.plan.block', { number: block + 1 }),
+                blocks.length > 1 && blockName(blocks, block),
                 (rounds > 1 || blocks.length === 1) && t('timer.history.times', { count: rounds }),
                 reps > 0 && repsText(session, reps),
                 timed.length === 1 && formatDuration(timed[0].sec),

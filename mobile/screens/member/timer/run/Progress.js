@@ -1,5 +1,5 @@
 import { canUndoIn } from '@kettlehour/rules/timer/engine';
-import { blocksOf } from '@kettlehour/rules/timer/plan';
+import { blocksOf, placeOfBlock } from '@kettlehour/rules/timer/plan';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row, Text } from '../../../../components';
@@ -13,7 +13,8 @@ const Progress = ({ run, phase, step, narrow, compact }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { unit, number, count } = placeInPlan(run, step);
-  const blocks = blocksOf(run).length;
+  const blocks = blocksOf(run);
+  const block = placeOfBlock(blocks, step.block);
   return (
     <Column gap={compact ? 4 : 8}>
       <View style={styles.heading}>
@@ -25,9 +26,9 @@ const Progress = ({ run, phase, step, narrow, compact }) => {
           <View key={index} style={[styles.pip, phase !== 'lead_in' && index < number && styles.reached]} />
         ))}
       </Row>
-      {blocks > 1 && !compact && (
+      {blocks.length > 1 && !compact && (
         <Text variant="action" tone="onHero" center maxFontSizeMultiplier={1.2}>
-          {unit === 'block' ? ' ' : t('timer.run.block', { number: step.block + 1, count: blocks })}
+          {unit === block.unit ? ' ' : t(`timer.run.${block.unit}`, block)}
         </Text>
       )}
     </Column>
