@@ -7,14 +7,13 @@ import { TextInput, View } from 'react-native';
 import { Icon, Row, Text } from '../../../components';
 import { useRendererProps } from '../../../src/services/ServicesContext';
 import { themedStyles, useTheme } from '../../../src/theme';
-import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const WITH_DECIMALS = ['scoreSec', 'load'];
 
-const tagOf = (t, { capped, rx, load, unit }, score) => {
+const tagOf = (t, { capped, rx }, score) => {
   if (score && isVoid(score)) return formatScore(score);
   if (capped) return t(rx ? 'results.fields.capped' : 'coach.scores.cappedScaled');
-  return joinWithDots(load !== '' && unit, !rx && t('results.score.scaled')) || undefined;
+  return rx ? undefined : t('results.score.scaled');
 };
 
 /** An athlete's result, typed in their row. */
@@ -31,6 +30,8 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
   const understood = !isActive && !problem && (score ?? row.result);
   const values = understood ? typedValues(understood) : line.values;
   const figures = figuresOf(workout, values);
+  const isLift = figures.includes('load');
+  const showsUnit = isLift && values.load !== '';
   const tag = tagOf(t, values, understood);
 
   // Keyed by place: choosing Capped changes the figure, and the keyboard must stay.
@@ -60,7 +61,7 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
         onFocus={() => scoring().activate(line, place)}
         onChangeText={(text) => scoring().edit(line, { [figure]: figure === 'scoreSec' ? draftTime(text) : text })}
         onSubmitEditing={() => (figures[place + 1] ? scoring().focus(line, place + 1) : scoring().advance())}
-        style={[styles.input, values[figure] === '' && styles.blank]}
+        style={[styles.input, values[figure] === '' && styles.blank, showsUnit && styles.beforeUnit]}
       />
     </Fragment>
   );
@@ -70,13 +71,18 @@ const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
       gap={0}
       style={[
         styles.box,
-        figures.length > 1 && styles.wide,
+        (isLift || figures.length > 1) && styles.wide,
         isPosted && styles.posted,
         isActive && styles.active,
         isWrong && styles.invalid,
       ]}
     >
       {figures.map(renderFigure)}
+      {showsUnit && (
+        <Text variant="pill" tone="inkSoft" maxFontSizeMultiplier={1.15} style={styles.unit}>
+          {values.unit}
+        </Text>
+      )}
       {tag && (
         <View style={styles.tagLine}>
           <Text variant="pill" size={10} tone="inkSoft" maxFontSizeMultiplier={1.15} style={styles.tag}>
@@ -116,6 +122,8 @@ const useStyles = themedStyles(({ colors, tints, fonts, radii }) => ({
     color: colors.ink,
   },
   blank: { fontFamily: fonts.regular, fontSize: 11.5 },
+  beforeUnit: { paddingRight: 18 },
+  unit: { position: 'absolute', right: 7, bottom: 11, pointerEvents: 'none' },
   tagLine: { position: 'absolute', left: -8, right: -8, bottom: -7, alignItems: 'center', pointerEvents: 'none' },
   tag: { paddingHorizontal: 4, borderRadius: 6, overflow: 'hidden', backgroundColor: colors.surface },
   tick: { position: 'absolute', top: -6, right: -6, borderRadius: 8, backgroundColor: colors.surface },
