@@ -9,25 +9,27 @@ import HomeBar from './frame/HomeBar';
 import OfflineBanner from './frame/OfflineBanner';
 import RefusedBanner from './frame/RefusedBanner';
 
-const Banners = ({ offlineNote }) =>
+const Banners = ({ offlineNote, refusal }) =>
   useIsFocused() && (
     <>
       <OfflineBanner note={offlineNote} />
-      <RefusedBanner />
+      {refusal ?? <RefusedBanner />}
     </>
   );
 
 /**
  * The frame of every signed-in screen. With a `title` its bar leads back and holds `actions`; with none it is
  * the box's bar. The content scrolls unless it is `fixed`, for a screen that brings its own list. A `steady`
- * page has its banners at the foot, where their coming and going moves nothing.
+ * page has its banners at the foot, where their coming and going moves nothing. A `refusal` that the screen
+ * asks about takes the place of the usual banner.
  */
-const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, children }) => {
+const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, refusal, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { left, right, bottom } = useSafeAreaInsets();
   const hasTabBar = Boolean(useMe().box);
+  const banners = <Banners offlineNote={offlineNote} refusal={refusal} />;
   return (
     <View style={[styles.page, { paddingLeft: left, paddingRight: right, paddingBottom: hasTabBar ? 0 : bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -42,11 +44,11 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, c
             {actions}
           </AppBar>
         )}
-        {!steady && <Banners offlineNote={offlineNote} />}
+        {!steady && banners}
         <View style={styles.page}>
           <AfterFirstFrame>{fixed ? children : <Scroller onRefresh={onRefresh}>{children}</Scroller>}</AfterFirstFrame>
         </View>
-        {steady && <Banners offlineNote={offlineNote} />}
+        {steady && banners}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

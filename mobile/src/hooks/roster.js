@@ -1,5 +1,6 @@
 import { keepPlaces, withChanges } from '@kettlehour/rules/coaching/roster';
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { isMembershipRefusal } from '@kettlehour/rules/memberships';
 import { showsWith } from '@kettlehour/rules/parts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useFocusEffect } from '@react-navigation/native';
@@ -79,6 +80,9 @@ export const rowOfPart = (part, row) => {
   return { ...row, result, isResultSynced: !scoreIn(row.waiting), refusedScore: scoreIn(row.refused) };
 };
 
+/** An outbox entry that was refused because no membership pays. The coach is asked what to do, so it is no failure. */
+export const isUnpaidWalkIn = ({ data, code }) => Boolean(data?.isWalkIn) && isMembershipRefusal(code);
+
 const useKeptPlaces = (rows) => {
   const [placed, setPlaced] = useState({ from: undefined, rows: [] });
   if (placed.from !== rows) setPlaced({ from: rows, rows: keepPlaces(placed.rows, rows ?? []) });
@@ -88,7 +92,7 @@ const useKeptPlaces = (rows) => {
 const useRefusalToasts = (writes) => {
   const told = useRef(null);
   useEffect(() => {
-    const refused = writes.filter(({ state }) => state === 'refused');
+    const refused = writes.filter((write) => write.state === 'refused' && !isUnpaidWalkIn(write));
     const news = told.current && refused.find(({ id }) => !told.current.includes(id));
     if (news) toast.failure(i18n.t('common.sync.refusedBecause', { reason: news.reason }));
     told.current = refused.map(({ id }) => id);

@@ -14,9 +14,9 @@ const isToastUrgent = () => {
 
 /**
  * Tells how the queued writes with these `ids` fare: saved on this phone for now, then why one was refused, or `done`
- * once the server has taken them all.
+ * once the server has taken them all. `explains` picks the refusals that the screen itself tells of.
  */
-export const reportQueued = (ids, done) => {
+export const reportQueued = (ids, done, explains) => {
   const onPhone = i18n.t('common.sync.onPhone');
   const timeout = setTimeout(() => toast.info(onPhone), onlineManager.isOnline() ? USUAL_ANSWER_MS : 0);
 
@@ -27,6 +27,7 @@ export const reportQueued = (ids, done) => {
     stop();
     clearTimeout(timeout);
     if (useMessages.getState().toast?.message === onPhone) toast.hide();
+    if (refused && explains?.(refused)) return;
     if (refused) toast.failure(i18n.t('common.sync.refusedBecause', { reason: refused.reason }));
     // With none left, they were discarded or their owner signed out.
     else if (done && writes.length > 0 && !isToastUrgent()) toast.success(done);

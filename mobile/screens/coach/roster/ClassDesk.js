@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Segments } from '../../../components';
 import { useDraft } from '../../../src/hooks/drafts';
+import { useRefusedWrites } from '../../../src/hooks/outbox';
 import { usePeopleOnDevice } from '../../../src/hooks/people';
-import { rowOfPart } from '../../../src/hooks/roster';
+import { isUnpaidWalkIn, rowOfPart } from '../../../src/hooks/roster';
 import { classTitle } from '../../../src/utils/classText';
 import PartChips from '../../common/classes/PartChips';
 import Page from '../../common/Page';
@@ -16,6 +17,7 @@ import OptionsSheet from './OptionsSheet';
 import PostBar from './PostBar';
 import RosterList from './RosterList';
 import ScoreBar from './ScoreBar';
+import UnpaidWalkIn from './UnpaidWalkIn';
 import useMove from './useMove';
 import useScoredPart from './useScoredPart';
 import useScoring from './useScoring';
@@ -38,6 +40,7 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
   const rows = roster.map((row) => rowOfPart(part, row));
   const scoring = useScoring(part, rows, draft);
   const move = useMove(session, rows, scoring);
+  const unpaid = useRefusedWrites().find((write) => isUnpaidWalkIn(write) && write.data.sessionId === session.id);
   usePeopleOnDevice();
 
   const open = (name, userId) => {
@@ -73,6 +76,7 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
       }
       steady
       offlineNote={t('coach.roster.offline')}
+      refusal={unpaid && <UnpaidWalkIn key={unpaid.id} write={unpaid} move={move} />}
       onRefresh={onRefresh}
       footer={view === 'roster' && <Bar desk={desk} />}
     >

@@ -13,7 +13,6 @@ import PartChips from '../../common/classes/PartChips';
 import { partParams } from '../../common/classes/partParams';
 import { checkInAllQuestion } from './moveQuestion';
 import RosterRow from './RosterRow';
-import UnpaidWalkIns from './UnpaidWalkIns';
 
 const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
 
@@ -73,7 +72,6 @@ const RosterList = ({ desk }) => {
           onPress={() => openScreen('TimerSetup', partParams(part))}
         />
       </Row>
-      <UnpaidWalkIns desk={desk} />
       {rows.length === 0 ? (
         <Empty
           icon="account-group-outline"

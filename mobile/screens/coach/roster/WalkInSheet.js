@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, Panel, SearchBox, Sheet, Text } from '../../../components';
 import { usePeopleSearch } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
+import { isUnpaidWalkIn } from '../../../src/hooks/roster';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import PersonRow from '../../common/people/PersonRow';
 import GuestRow from './GuestRow';
@@ -21,7 +22,7 @@ const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
     const writeId = await move({ athlete }, 'checked_in', { owing });
     if (!writeId) return;
     onClose();
-    reportQueued([writeId], t('coach.walkIn.added', { name: athlete.name }));
+    reportQueued([writeId], t('coach.walkIn.added', { name: athlete.name }), isUnpaidWalkIn);
   };
 
   const handleChoose = async ({ id, name, photoUrl, planName, pausedUntil }) => {
