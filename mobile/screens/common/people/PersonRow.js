@@ -1,6 +1,6 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { useTranslation } from 'react-i18next';
-import { Avatar, PanelRow, StatusPill } from '../../../components';
+import { Avatar, PanelRow, StatusPill, useIsNarrow } from '../../../components';
 import { formatDateAs } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
@@ -20,6 +20,7 @@ const MembershipPill = ({ person }) => {
 /** One of the box's people. `detail` replaces their plan, and other props go to the PanelRow. */
 const PersonRow = ({ person, detail, ...row }) => {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow(360);
   const { planName, classesLeft } = person;
   const plan = joinWithDots(
     person.guest && t('people.guest.title'),
@@ -27,7 +28,7 @@ const PersonRow = ({ person, detail, ...row }) => {
     classesLeft && t('memberships.left', { left: classesLeft }),
   );
   return (
-    <PanelRow lead={<Avatar person={person} />} title={person.name} detail={detail ?? plan} {...row}>
+    <PanelRow lead={!isNarrow && <Avatar person={person} />} title={person.name} detail={detail ?? plan} {...row}>
       <MembershipPill person={person} />
     </PanelRow>
   );

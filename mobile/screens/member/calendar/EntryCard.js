@@ -1,7 +1,7 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Row, StatusPill } from '../../../components';
+import { Column, Row, StatusPill } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useWeeklyClassIds } from '../../../src/hooks/weekly';
@@ -27,13 +27,17 @@ const EntryCard = ({ entry }) => {
       session={entry}
       timeZone={entry.box.timeZone}
       tone={look.tone}
-      side={<StatusPill {...look} />}
+      side={
+        <Column gap={6}>
+          <StatusPill {...look} />
+          {isWeekly && <StatusPill icon="repeat" title={t('weekly.mark')} />}
+        </Column>
+      }
       onPress={() => navigation.navigate('ClassDetail', { sessionId: entry.id })}
     >
-      {(isWeekly || place !== '') && (
-        <Row wrap gap={6}>
-          {isWeekly && <StatusPill icon="repeat" title={t('weekly.mark')} />}
-          {place !== '' && <StatusPill icon="map-marker-outline" title={place} />}
+      {place !== '' && (
+        <Row wrap>
+          <StatusPill icon="map-marker-outline" title={place} />
         </Row>
       )}
       {(offers.cancel || offers.checkIn) && <EntryActions entry={entry} offers={offers} />}

@@ -3,7 +3,7 @@ import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { amountOf } from '@kettlehour/rules/sets';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, Row, Text } from '../../../components';
+import { Icon, Row, Text } from '../../../components';
 import { useMyHistory } from '../../../src/hooks/logbook';
 import { useMe } from '../../../src/hooks/me';
 import { formatDate } from '../../../src/utils/dateText';
@@ -14,16 +14,16 @@ import { formatAmount, kindReached } from '../../../src/utils/progressText';
 const Line = ({ icon, tone, title, detail }) => (
   <Row gap={6} style={styles.line}>
     <Icon name={icon} size={16} tone={tone} />
-    <Column grow gap={0}>
-      <Text variant="label" tone={tone}>
+    <Row wrap gap={6} style={styles.words}>
+      <Text variant="label" tone={tone} style={styles.shrinks}>
         {title}
       </Text>
       {detail && (
-        <Text variant="meta" tone="inkSoft">
+        <Text variant="meta" tone="inkSoft" style={styles.shrinks}>
           {detail}
         </Text>
       )}
-    </Column>
+    </Row>
   </Row>
 );
 
@@ -80,6 +80,10 @@ const WorkoutBest = ({ workout, sessionId }) => {
   );
 };
 
-const styles = StyleSheet.create({ line: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  words: { flex: 1, rowGap: 0, alignItems: 'baseline' },
+  shrinks: { flexShrink: 1 },
+});
 
 export default WorkoutBest;

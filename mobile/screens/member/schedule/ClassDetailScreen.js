@@ -55,8 +55,8 @@ const ClassDetailScreen = ({ route }) => {
         {() => (
           <>
             <ClassHero session={session} status={statusPillOf(session, offers, now)} isOver={offers.isOver} />
-            {session.slot && !offers.isOver && <WeeklySwitch session={session} week={week.data} />}
             <ClassWorkouts session={session} />
+            {session.slot && !offers.isOver && <WeeklySwitch session={session} week={week.data} />}
             <ClassReviewCard session={session} />
             <CoachCard coach={session.coach} />
             <Attendees attendees={session.attendees} isOver={offers.isOver} />
