@@ -82,7 +82,7 @@ const WorkoutBest = ({ workout, sessionId }) => {
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
-  words: { flex: 1, rowGap: 0, alignItems: 'baseline' },
+  words: { flex: 1, rowGap: 0, alignItems: 'baseline', justifyContent: 'space-between' },
   shrinks: { flexShrink: 1 },
 });
 

@@ -39,9 +39,7 @@ const ChosenWorkout = ({ title, description, linked, workoutId, onPart, onRemove
           style={styles.remove}
         />
       </Callout>
-      {parts.length > 1 && (
-        <Chips scroll label={t('timer.setup.part')} options={parts} value={workoutId} onChange={onPart} />
-      )}
+      {parts.length > 1 && <Chips label={t('timer.setup.part')} options={parts} value={workoutId} onChange={onPart} />}
     </>
   );
 };
