@@ -44,13 +44,15 @@ export const postResult = async (call) => {
   return saveResult(tx, { sessionId, userId, actorId: user.id, workoutId, ignoreCap, score: body });
 };
 
-export const removeResult = async ({ tx, box, user, params: { id: sessionId, userId }, body }) => {
+export const removeResult = async ({ tx, box, user, params: { id: sessionId, userId }, query, body }) => {
   checkMayEnterFor(userId, user, box);
+  // Many clients send no body with a DELETE.
+  const partId = body.workoutId ?? query.workoutId;
   const [session, found] = await Promise.all([
     findClass(tx, sessionId),
-    findLoggedResult(tx, { sessionId, userId, workoutId: body.workoutId }),
+    findLoggedResult(tx, { sessionId, userId, workoutId: partId }),
   ]);
-  const workoutId = body.workoutId ?? session.workoutId;
+  const workoutId = partId ?? session.workoutId;
   const refusal =
     partRefusal(session, workoutId) ??
     removalRefusal({ logged: found?.logged, from: body.from, athleteName: userId !== user.id && found?.athleteName });

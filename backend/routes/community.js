@@ -1,6 +1,6 @@
 import { month } from '@kettlehour/rules/inputs/calendar';
 import { changesInput } from '@kettlehour/rules/inputs/changes';
-import { boardsQuery, leaderboardQuery, reviewInput } from '@kettlehour/rules/inputs/community';
+import { boardsQuery, partQuery, reviewInput } from '@kettlehour/rules/inputs/community';
 import { id, instant } from '@kettlehour/rules/inputs/fields';
 import { giveCheer, showFeed, takeCheerBack } from '../controllers/feed.js';
 import { showBoards, showLeaderboard } from '../controllers/leaderboards.js';
@@ -13,7 +13,7 @@ const classMember = member('classes', 'class');
 const cardMember = member('feed_items', 'card');
 
 export default {
-  'GET /classes/:id/leaderboard': { access: classMember, query: leaderboardQuery, handle: showLeaderboard },
+  'GET /classes/:id/leaderboard': { access: classMember, query: partQuery, handle: showLeaderboard },
   'GET /boxes/:id/boards': { access: member(), query: boardsQuery, handle: showBoards },
   'GET /boxes/:id/feed': { access: member(), query: pageQuery(instant(), id()), handle: showFeed },
   'PUT /feed-items/:id/cheer': { access: cardMember, handle: giveCheer },

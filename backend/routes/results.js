@@ -1,3 +1,4 @@
+import { partQuery } from '@kettlehour/rules/inputs/community';
 import { resultInput, resultRemovalInput } from '@kettlehour/rules/inputs/results';
 import { checkResultReplay, lockResultBox, postResult, removeResult, showMyBest } from '../controllers/results.js';
 import { member, signedIn } from '../middleware/access.js';
@@ -12,6 +13,7 @@ export default {
   },
   'DELETE /classes/:id/results/:userId': {
     access: member('classes', 'class'),
+    query: partQuery,
     body: resultRemovalInput,
     keyed: true,
     handle: removeResult,

@@ -51,6 +51,14 @@ describeContract('Parts', (backend) => {
     assert.deepEqual([await placeIn(a), await placeIn(b)], [null, 1]);
   });
 
+  it('deletes the result of the part that the query names, and keeps the main one', async () => {
+    const { gym, ann, a, b, path, log, board } = await trainingDay();
+    await log(ann, a, 200);
+    await log(ann, b, 300);
+    await gym.admin.delete(`${path}/results/${ann.id}?workoutId=${a}`);
+    assert.deepEqual([await board(a), await board(b)], [[], ['Ann 300']]);
+  });
+
   it('takes the last scored part as the main one, and no result for an unscored one', async () => {
     const { gym, ann, a, b, change, log } = await trainingDay();
     const unscored = { title: 'Stretch', format: 'untimed', scoreType: 'none' };

@@ -10,6 +10,6 @@ export const reviewInput = z.object({
   text: optional(paragraph(1000)).transform((text) => text ?? ''),
 });
 
-export const leaderboardQuery = z.object({ workoutId: optional(id('a workout')) });
+export const partQuery = z.object({ workoutId: optional(id('a workout')) });
 
 export const boardsQuery = z.object({ date: date() });

@@ -3,7 +3,7 @@ import { byId } from '@kettlehour/rules/booking/decide';
 import { setStatus } from '@kettlehour/rules/booking/staff';
 import { isSameScore, removalRefusal } from '@kettlehour/rules/coaching/roster';
 import { EVENTS } from '@kettlehour/rules/events';
-import { boardsQuery, leaderboardQuery } from '@kettlehour/rules/inputs/community';
+import { boardsQuery, partQuery } from '@kettlehour/rules/inputs/community';
 import { anyScoreInput, resultInput, resultRemovalInput, scoreInput } from '@kettlehour/rules/inputs/results';
 import { boardFor, summaryFor, withMyNote } from '@kettlehour/rules/leaderboard';
 import { notFound, parseInput } from '@kettlehour/rules/refusal';
@@ -86,12 +86,13 @@ export const postResult = (call) => {
 };
 
 const removeResult = (call) => {
-  const { world, user, params, body } = call;
+  const { world, user, params, query, body } = call;
   const box = boxToEnterIn(call, params.id, params.userId);
-  const logged = resultOf(world, { sessionId: params.id, userId: params.userId, workoutId: body.workoutId });
+  const workoutId = body.workoutId ?? query.workoutId;
+  const logged = resultOf(world, { sessionId: params.id, userId: params.userId, workoutId });
   const athleteName = params.userId !== user.id && personOf(world, params.userId).name;
   const refusal =
-    partRefusal(byId(world.classes, params.id), body.workoutId) ?? removalRefusal({ ...body, logged, athleteName });
+    partRefusal(byId(world.classes, params.id), workoutId) ?? removalRefusal({ ...body, logged, athleteName });
   if (refusal) throw refusal;
   if (logged) clearClassScores(world, logged);
   world.results = world.results.filter((result) => result !== logged);
@@ -129,10 +130,15 @@ const showMyBest = ({ world, user, params }) => {
 
 export default {
   'POST /results': { body: resultInput, handle: postResult },
-  'DELETE /classes/:id/results/:userId': { body: resultRemovalInput, keyed: true, handle: removeResult },
+  'DELETE /classes/:id/results/:userId': {
+    query: partQuery,
+    body: resultRemovalInput,
+    keyed: true,
+    handle: removeResult,
+  },
   'GET /classes/:id/leaderboard': {
     access: member('classes', 'class'),
-    query: leaderboardQuery,
+    query: partQuery,
     handle: showLeaderboard,
   },
   'GET /boxes/:id/boards': { access: member(), query: boardsQuery, handle: showBoards },
