@@ -24,6 +24,7 @@ export const REQUEST = {
   endedOn: null,
   renewsId: null,
   wasRequested: false,
+  soldAt: null,
   reminderDismissed: false,
 };
 
