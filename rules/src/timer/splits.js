@@ -3,7 +3,7 @@ import { blocksOf, counterOf, isOpenStep, isWork, stepsOf } from './plan.js';
 // The first release's sessions, which a phone may still hold, have no `splitSteps` or `roundReps`.
 
 /** A session's splits as { index, sec, step }. Only those of Intervals have a step. */
-export const splitsIn = (session) => {
+const splitsIn = (session) => {
   const { splits, splitSteps = [] } = session;
   const steps = splitSteps.length > 0 ? stepsOf(session) : [];
   return splits.map((sec, index) => ({ index, sec, step: steps[splitSteps[index]] }));

@@ -1,5 +1,5 @@
 import { classCountText } from '../../words.js';
-import { classAt, formatDate, sentences } from './phrases.js';
+import { describeClass, formatDate, sentences } from './phrases.js';
 
 const CHEERED = { pr: 'PR', podium: 'podium', checkin: 'check-in', champion: 'month' };
 
@@ -30,7 +30,7 @@ const describeReopening = ({ bookings, coached }) =>
 export const BOX_WORDS = {
   announcement: {
     title: (data, { personName, timeZone }) =>
-      data.sessionId ? `${personName} about ${classAt(data, timeZone)}` : `Message from ${personName}`,
+      data.sessionId ? `${personName} about ${describeClass(data, timeZone)}` : `Message from ${personName}`,
     body: ({ text }) => text,
     next: 'A reply to this e-mail does not reach the sender.',
   },
@@ -68,7 +68,7 @@ export const BOX_WORDS = {
   },
   podium: {
     title: () => 'You made the podium',
-    body: (data, { timeZone }) => `${['First', 'Second', 'Third'][data.rank - 1]} in ${classAt(data, timeZone)}.`,
+    body: (data, { timeZone }) => `${['First', 'Second', 'Third'][data.rank - 1]} in ${describeClass(data, timeZone)}.`,
   },
   champion: {
     title: ({ won }) => (won ? "You're Athlete of the Month" : 'New Athlete of the Month'),

@@ -1,6 +1,6 @@
 import { dateIn, timeIn } from '../../time.js';
 import { classCountText } from '../../words.js';
-import { classAt, dayOf, when } from './phrases.js';
+import { dayOf, describeClass, when } from './phrases.js';
 
 const newStart = ({ start, previousStart }, timeZone) =>
   dateIn(start, timeZone) === dateIn(previousStart, timeZone) ? timeIn(start, timeZone) : when(start, timeZone);
@@ -11,7 +11,7 @@ const describeChange = ({ type, start, previousType, previousStart, durationMin 
     previousType && `is now ${type}`,
     durationMin && `now lasts ${durationMin} min`,
   ];
-  const was = classAt({ type: previousType ?? type, start: previousStart ?? start }, timeZone);
+  const was = describeClass({ type: previousType ?? type, start: previousStart ?? start }, timeZone);
   return `${was} ${news.filter(Boolean).join(' and ')}.`;
 };
 
@@ -34,7 +34,7 @@ export const CLASS_WORDS = {
   waitlist_promoted: {
     title: () => "You're off the waitlist",
     many: (count) => `You're off ${count} waitlists`,
-    body: (data, { timeZone }) => `You have a spot in ${classAt(data, timeZone)}.`,
+    body: (data, { timeZone }) => `You have a spot in ${describeClass(data, timeZone)}.`,
     next: 'If you cannot make it, cancel in the app so that the next person gets the spot.',
   },
   class_reminder: {
@@ -45,7 +45,7 @@ export const CLASS_WORDS = {
   class_cancelled: {
     title: () => 'Class cancelled',
     many: (count) => `${count} classes cancelled`,
-    body: (data, { timeZone }) => `${classAt(data, timeZone)} will not take place.`,
+    body: (data, { timeZone }) => `${describeClass(data, timeZone)} will not take place.`,
     next: 'Nothing is taken from your membership. Open the schedule in the app to book another class.',
   },
   class_moved: {
@@ -63,24 +63,25 @@ export const CLASS_WORDS = {
   class_coach_changed: {
     title: () => 'New coach',
     many: (count) => `New coach for ${count} classes`,
-    body: (data, { timeZone, personName }) => `${personName} now coaches ${classAt(data, timeZone)}.`,
+    body: (data, { timeZone, personName }) => `${personName} now coaches ${describeClass(data, timeZone)}.`,
   },
   booking_cancelled: {
     title: () => 'Booking cancelled',
     many: (count) => `${count} bookings cancelled`,
-    body: (data, { timeZone }) => `You are no longer in ${classAt(data, timeZone)}: ${CANCEL_REASONS[data.reason]}.`,
+    body: (data, { timeZone }) =>
+      `You are no longer in ${describeClass(data, timeZone)}: ${CANCEL_REASONS[data.reason]}.`,
     next: 'Open the app to book another class, or ask at the front desk.',
   },
   coaching_assigned: {
     title: () => 'A class for you to coach',
     many: (count) => `${count} classes for you to coach`,
-    body: (data, { timeZone }) => `You now coach ${classAt(data, timeZone)}.`,
+    body: (data, { timeZone }) => `You now coach ${describeClass(data, timeZone)}.`,
     next: SEE_YOUR_CLASSES,
   },
   coaching_unassigned: {
     title: () => 'Your class has a new coach',
     many: (count) => `${count} of your classes have a new coach`,
-    body: (data, { timeZone }) => `You no longer coach ${classAt(data, timeZone)}.`,
+    body: (data, { timeZone }) => `You no longer coach ${describeClass(data, timeZone)}.`,
     next: SEE_YOUR_CLASSES,
   },
   coaching_changed: {
@@ -92,7 +93,7 @@ export const CLASS_WORDS = {
   coaching_cancelled: {
     title: () => 'Your class is cancelled',
     many: (count) => `${count} of your classes are cancelled`,
-    body: (data, { timeZone }) => `${classAt(data, timeZone)} will not take place.`,
+    body: (data, { timeZone }) => `${describeClass(data, timeZone)} will not take place.`,
     next: SEE_YOUR_CLASSES,
   },
   classes_reassigned: {

@@ -7,6 +7,6 @@ export const dayOf = (instant, timeZone) => formatDate(dateIn(instant, timeZone)
 
 export const when = (instant, timeZone) => `${dayOf(instant, timeZone)} at ${timeIn(instant, timeZone)}`;
 
-export const classAt = ({ type, start }, timeZone) => `${type} on ${when(start, timeZone)}`;
+export const describeClass = ({ type, start }, timeZone) => `${type} on ${when(start, timeZone)}`;
 
 export const sentences = (...parts) => parts.filter(Boolean).join(' ');

@@ -1,6 +1,6 @@
 import { groupBy } from '../../lists.js';
 import { weekdayText } from '../../words.js';
-import { classAt } from './phrases.js';
+import { describeClass } from './phrases.js';
 
 const listOf = (words) => [words.slice(0, -1).join(', '), words[words.length - 1]].filter(Boolean).join(' and ');
 
@@ -20,19 +20,19 @@ export const WEEKLY_WORDS = {
   weekly_refused: {
     title: () => 'Weekly class not booked',
     many: (count) => `${count} weekly classes not booked`,
-    body: (data, { timeZone }) => `${data.reason}. ${classAt(data, timeZone)} is not booked.`,
+    body: (data, { timeZone }) => `${data.reason}. ${describeClass(data, timeZone)} is not booked.`,
     next: `It is booked by itself once that changes, and so are later weeks. ${SEE_YOUR_WEEKLY}`,
   },
   weekly_waitlisted: {
     title: () => 'Weekly class is full',
     many: (count) => `${count} weekly classes are full`,
-    body: (data, { timeZone }) => `You are on the waitlist for ${classAt(data, timeZone)}.`,
+    body: (data, { timeZone }) => `You are on the waitlist for ${describeClass(data, timeZone)}.`,
     next: `You move up by yourself when a spot opens. ${SEE_YOUR_WEEKLY}`,
   },
   weekly_booked: {
     title: () => 'Weekly class booked after all',
     many: (count) => `${count} weekly classes booked after all`,
-    body: (data, { timeZone }) => `You have a spot in ${classAt(data, timeZone)}.`,
+    body: (data, { timeZone }) => `You have a spot in ${describeClass(data, timeZone)}.`,
     next: 'If you cannot make it, cancel in the app so that someone else gets the spot.',
   },
   weekly_ending: {
