@@ -43,12 +43,6 @@ test('admins see the month and who is slipping, and share the mark of whom they 
   await button(small, 'Undo: Zoë Cruz').click();
   await expect(button(page, 'Contacted: Zoë Cruz')).toBeVisible();
 
-  await button(page, 'Call: Zoë Cruz').click();
-  await field(page, 'Phone').fill('+44 (0)20 7946 0000');
-  await checkScreen(page, 'reports-phone');
-  await button(page, 'Save and call').click();
-  await expect.poll(async () => (await readSlipping(gym))[0].phone).toBe('+44 (0)20 7946 0000');
-
   await button(page, 'Previous month').click();
   await expect(page.getByLabel('Days closed: 2 in Feb, 0 in Jan')).toBeVisible();
   await checkScreen(page, 'reports-earlier');
@@ -57,6 +51,13 @@ test('admins see the month and who is slipping, and share the mark of whom they 
   await tab(page, 'Whole box').click();
   await expect(text(page, 'Show-up rate')).toBeVisible();
   await checkScreen(page, 'reports-show-up');
+
+  // Last, because the browser's own question about the call covers the page.
+  await button(small, 'Call: Zoë Cruz').click();
+  await field(small, 'Phone').fill('+44 (0)20 7946 0000');
+  await checkScreen(small, 'reports-phone');
+  await button(small, 'Save and call').click();
+  await expect.poll(async () => (await readSlipping(gym))[0].phone).toBe('+44 (0)20 7946 0000');
 });
 
 test('each export arrives as a file that a spreadsheet reads with its accents', async ({ server, openApp }) => {

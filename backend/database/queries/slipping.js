@@ -1,6 +1,7 @@
 import { slippingWindow } from '@kettlehour/rules/reports/slipping';
 import { dateIn, startOfDay } from '@kettlehour/rules/time';
 import { person, photoUrl } from '../people.js';
+import { staffIdsOf } from './boxPeople.js';
 
 /**
  * What the rules' `findSlipping` takes. Nobody with more than half as many recent visits as earlier ones can be
@@ -11,7 +12,7 @@ export const listHabits = async (db, { id: boxId, timeZone }, today) => {
   const [habit, recent] = [habitFrom, recentFrom].map((date) => startOfDay(date, timeZone));
   const people = await db.all`
     SELECT user_id AS id, visits - recent_visits AS habit_visits, recent_visits, pauses,
-      nullif(greatest(least(joined_at, first_visit), ${habit}), ${habit}) AS since,
+      CASE WHEN joined_at IS NOT NULL THEN least(joined_at, first_visit) END AS since,
       (SELECT json_agg(json_build_object('from', from_date, 'to', to_date)) FROM away_ranges
         WHERE user_id = habits.user_id AND to_date >= ${habitFrom}) AS away
     FROM (
@@ -20,15 +21,15 @@ export const listHabits = async (db, { id: boxId, timeZone }, today) => {
       FROM bookings WHERE box_id = ${boxId} AND status = 'checked_in' AND starts_at BETWEEN ${habit} AND 'infinity'
       GROUP BY user_id
     ) habits
-    CROSS JOIN LATERAL (
-      SELECT joined_at FROM box_members WHERE box_id = ${boxId} AND user_id = habits.user_id AND role = 'member' OFFSET 0
-    ) member
+    LEFT JOIN (
+      SELECT user_id, joined_at FROM box_members WHERE box_id = ${boxId} AND joined_at BETWEEN ${habit} AND 'infinity'
+    ) newcomers USING (user_id)
     LEFT JOIN (
       SELECT user_id, jsonb_agg(pauses) AS pauses FROM memberships
       WHERE box_id = ${boxId} AND pauses <> '[]' AND coalesce(end_date, 'infinity') >= ${habitFrom} AND ended_on IS NULL
       GROUP BY user_id
     ) paused USING (user_id)
-    WHERE 3 * recent_visits <= visits`;
+    WHERE 3 * recent_visits <= visits AND user_id NOT IN (${staffIdsOf(boxId)})`;
   return people.map(({ id, habitVisits, recentVisits, since, pauses, away }) => ({
     id,
     habitVisits,

@@ -24,11 +24,17 @@ const lastDayHeld = (membership) => {
   return end ? last : earlier(last, addDays(usedOn ?? membership.start, IDLE_PASS_DAYS));
 };
 
+const spanOf = (membership) => {
+  const { start, memberFrom } = membership;
+  const to = lastDayHeld(membership);
+  return isForVisitors(membership) || to < start ? null : { from: earlier(start, memberFrom), to };
+};
+
 /** The unbroken runs of days, `{ from, to }` in order, on which the holder of these memberships was a member. */
 export const spellsOf = (memberships) => {
   const spans = memberships
-    .filter((membership) => !isForVisitors(membership) && lastDayHeld(membership) >= membership.start)
-    .map((membership) => ({ from: earlier(membership.start, membership.memberFrom), to: lastDayHeld(membership) }))
+    .map(spanOf)
+    .filter(Boolean)
     .sort((one, other) => compareText(one.from, other.from));
   const spells = [];
   for (const span of spans) {
