@@ -5,10 +5,11 @@ import { SCORED_TYPES } from '@kettlehour/rules/scoreTypes';
 import { addDays, dateIn, instantAt } from '@kettlehour/rules/time';
 import { refreshDemo } from '../../dev/demo.js';
 import { NORTHSIDE } from '../../dev/seeds/gym/boxes.js';
-import { JON, MAYA } from '../../dev/seeds/gym/people.js';
+import { ALEX, JON, MAYA } from '../../dev/seeds/gym/people.js';
 import { book, readSchedule } from '../../test/support/classes.js';
 import { createClient } from '../../test/support/client.js';
 import { lastingToken } from '../../test/support/people.js';
+import { readReport, readSlipping } from '../../test/support/reports.js';
 import { startTestServer } from '../../test/support/server.js';
 
 const server = await startTestServer();
@@ -43,6 +44,11 @@ for (const [when, today, time] of [
     for (const division of ['women', 'men']) assert.notDeepEqual(await recordsOf(division), []);
     const records = await recordsOf('');
     for (const name of ['Fran', 'Back Squat']) assert.ok(records.some(({ movement }) => movement.name === name));
+
+    const gym = { box: NORTHSIDE, admin: await signedIn(ALEX) };
+    const { current } = await readReport(gym, '2027-02');
+    assert.ok(current.active > 0 && current.plansSold > 0 && current.visits > 0);
+    assert.notDeepEqual(await readSlipping(gym), []);
 
     assert.ok(tomorrow.some(({ workoutIds }) => workoutIds.length > 1));
     const logged = await server.db.all`

@@ -42,6 +42,13 @@ const LEFT_OUT = {
   coach_notes: "for the box's staff only",
 };
 
+// Secrets, and what only serves to sync or to link rows.
+const UNEXPORTED = {
+  timer_sessions: ['lastSessionId'],
+  logbook_entries: ['originId', 'sessionId', 'workoutId', 'outdone', 'version', 'importKey'],
+  email_codes: ['userId', 'codeHash', 'tries'],
+};
+
 const server = await startTestServer();
 after(server.stop);
 
@@ -144,6 +151,16 @@ test("an export has something in every section, and nobody else's details and no
     [data.formerEmails[0].email, data.user.email, data.pendingEmails[0].email],
     [person.email, email, next],
   );
+  for (const [section, { table }] of Object.entries(PERSONAL_TABLES)) {
+    const sameTable = Object.keys(PERSONAL_TABLES).filter((other) => PERSONAL_TABLES[other].table === table);
+    const exported = Object.assign({}, ...sameTable.map((other) => data[other][0]));
+    const stored = await server.db.one`SELECT * FROM ${identifier(table)} LIMIT 1`;
+    assert.deepEqual(
+      Object.keys(stored).filter((column) => !(column in exported)),
+      UNEXPORTED[table] ?? [],
+      section,
+    );
+  }
   assert.match(data.photo, /^data:image\/jpeg;base64,/);
   assert.doesNotMatch(JSON.stringify(data), new RegExp(`argon2|Hash"|${bo.email}`));
 });

@@ -1,7 +1,8 @@
 import { jsonList, sql } from '../sql.js';
 
-const CLASSES_A_PAGE = 25;
-const MEMBERSHIPS_A_PAGE = 300;
+// As parameters, the planner would take these for a tenth of the table, and start workers for every page.
+const CLASSES_A_PAGE = sql`10`;
+const MEMBERSHIPS_A_PAGE = sql`100`;
 
 /** Joins who row `own` is about. A box sees the addresses only of those who still belong to it. */
 const WITH_PERSON = sql`LEFT JOIN LATERAL (
