@@ -142,11 +142,18 @@ test('a row gives nothing to an account or to one of two namesakes, and names a 
 test('a later file adds the renewal, and not the period that is there', () => {
   const box = openBox();
   box.take([PERIOD_HEADER, 'Al,Pass,,2027-01-01,2027-04-01,,5']);
-  box.take([PERIOD_HEADER, 'Al,Pass,,2027-04-01,2027-07-01,,10', 'Al,Pass,,2027-01-01,2027-04-08,,3']);
+  const later = box.take([PERIOD_HEADER, 'Al,Pass,,2027-04-01,2027-07-01,,10', 'Al,Pass,,2027-01-01,2027-04-08,,3']);
+  assert.deepEqual(linesOf(later.warnings), [3]);
   assert.deepEqual(
     box.memberships.map(({ classesLeft }) => classesLeft),
     [5, 10],
   );
+});
+
+test('someone who cancelled and came back gets the new membership', () => {
+  const box = openBox();
+  box.take([PERIOD_HEADER, 'Al,3x a week,cancelled,2026-09-01,2027-08-31,2026-12-01']);
+  assert.equal(box.take([PERIOD_HEADER, 'Al,3x a week,active,2027-02-20']).memberships, 1);
 });
 
 test('whatever the rows, every person is accounted for, every membership is sound, and a repeat adds nothing', () => {

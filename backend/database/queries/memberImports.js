@@ -7,7 +7,7 @@ export const listKnownPeople = (db, boxId) => db.all`
   WHERE m.box_id = ${boxId} ORDER BY m.user_id`;
 
 export const listHeldMemberships = (db, boxId, userIds) => db.all`
-  SELECT user_id, plan_id, name, start_date AS start, end_date AS end, import_key
+  SELECT user_id, plan_id, name, start_date AS start, end_date AS end, ended_on, import_key
   FROM unnest(${userIds}::uuid[]) person, LATERAL (SELECT * FROM memberships WHERE user_id = person OFFSET 0) m
   WHERE box_id = ${boxId} AND status <> 'pending' ORDER BY start_date, id`;
 

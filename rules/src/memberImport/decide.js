@@ -10,6 +10,13 @@ const refusalFor = ({ match, isUnsure, details: { name } }) => {
   return match?.hasAccount ? [`${name} has an account here`, 'Grant this on their page'] : undefined;
 };
 
+/** An import changes no membership, so a row that says something else of one is pointed out. */
+const keepHeld = ({ membership: row }, held) => {
+  const isSame =
+    row.importKey === held.importKey || ['start', 'end'].every((day) => !row[day] || row[day] === held[day]);
+  return isSame ? {} : { warning: `They have ${held.name} at that time already, and its dates stay as they are` };
+};
+
 /** A row's outcome has the reason that it is `skipped`, or a `warning`, and the `period` of a membership to add. */
 const decideRow = ({ line, membership: row }, person, { targets, periodOf, fills, today }) => {
   const target = targets.get(row.planKey);
@@ -51,7 +58,7 @@ export const importDecider = (people, { plans, today, newId }, choices) => {
     const outcomes = person.rows.map((row) => ({
       line: row.line,
       isPast: row.membership && isOver(row.membership, today),
-      ...(row.membership && !there.has(row) && decideRow(row, person, context)),
+      ...(row.membership && (there.has(row) ? keepHeld(row, there.get(row)) : decideRow(row, person, context))),
     }));
     checkQuota('memberships', own.length + outcomes.filter(({ period }) => period).length);
     const isTaken = outcomes.some(({ skipped }) => !skipped);

@@ -41,18 +41,22 @@ export const matchPeople = (people, known) => {
 };
 
 const isSamePeriod = (row, held, today) =>
-  (row.start ?? (row.end < today ? row.end : today)) <= lastDay(held) &&
+  (row.start ?? (row.end < today ? row.end : today)) <= (held.endedOn ?? lastDay(held)) &&
   held.start <= lastDay(row) &&
   // A renewal can start on the day that the period before it ends.
   (row.start === held.start || row.start !== held.end);
 
 /**
- * Those of a person's `rows` that one of their memberships stands for: it came from such a row, or is of that plan
- * at that time. `planIdOf` takes a row's membership.
+ * A Map from some of a person's `rows` to their membership that stands for it: one that came from such a row, or is
+ * of that plan at that time. `planIdOf` takes a row's membership.
  */
 export const heldRows = (rows, memberships, { planIdOf, today }) => {
   const byKey = groupBy(memberships, ({ importKey }) => importKey);
-  const held = new Set(rows.filter(({ membership }) => membership && byKey.get(membership.importKey)?.pop()));
+  const held = new Map();
+  for (const row of rows) {
+    const imported = row.membership && byKey.get(row.membership.importKey)?.pop();
+    if (imported) held.set(row, imported);
+  }
   const others = [...byKey.values()].flat();
   for (const row of rows.filter((each) => each.membership && !held.has(each))) {
     const { membership } = row;
@@ -60,9 +64,7 @@ export const heldRows = (rows, memberships, { planIdOf, today }) => {
     const index = others.findIndex(
       (each) => (each.planId === planId || each.name === membership.plan) && isSamePeriod(membership, each, today),
     );
-    if (index < 0) continue;
-    others.splice(index, 1);
-    held.add(row);
+    if (index >= 0) held.set(row, others.splice(index, 1)[0]);
   }
   return held;
 };
