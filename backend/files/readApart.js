@@ -9,15 +9,20 @@ import pLimit from 'p-limit';
 const MOST_WAITING = 20;
 // These keep its heap close to what it holds, and leave the other cores to the server.
 const SMALL_HEAP = ['--max-old-space-size=256', '--max-semi-space-size=2', '--optimize-for-size', '--single-threaded'];
-const PROCESS = { encoding: 'buffer', maxBuffer: 4 * MAX_FILE_BYTES, timeout: 40_000 };
+const PROCESS = { encoding: 'buffer', maxBuffer: 4 * MAX_FILE_BYTES, timeout: 50_000 };
 
 const inTurn = pLimit(1);
+
+// Node aborts a process whose heap is full.
+const failureOf = (error) => {
+  if (error.killed) return new Refusal(429, 'busy', 'That file took too long to read. Try again, or split it');
+  return error.signal ? fileTooLarge() : error;
+};
 
 const run = async (script, input) => {
   const running = promisify(execFile)(process.execPath, [...SMALL_HEAP, fileURLToPath(script)], PROCESS);
   running.child.stdin.on('error', () => {}).end(JSON.stringify(input));
-  // A signal means that it ran out of its memory or its time.
-  const { stdout } = await running.catch((error) => Promise.reject(error.signal ? fileTooLarge() : error));
+  const { stdout } = await running.catch((error) => Promise.reject(failureOf(error)));
   const lines = [];
   for (let start = 0, end; (end = stdout.indexOf('\n', start)) >= 0; start = end + 1) {
     lines.push(JSON.parse(stdout.toString('utf8', start, end)));
