@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { addGuest, addPerson, changeDetails } from '../../test/support/addedPeople.js';
+import { addGuest, addPerson, changeDetails, invite } from '../../test/support/addedPeople.js';
 import { at, createClass, lineUpOf } from '../../test/support/classes.js';
 import { readRoster } from '../../test/support/coaching.js';
 import { createScoredClass, namesOnBoard, rankingLines, readFeed } from '../../test/support/community.js';
@@ -17,7 +17,7 @@ test('thousands are added at once, and a family shares its address', async () =>
   const family = { email: 'home@example.com', phone: '555 0100', memberSince: '2019-05-01', veteran: true };
   const people = Array.from({ length: 5000 }, (_, index) => ({ name: `Person ${index}`, ...family }));
   const ids = await server.write((tx) => addPeople(tx, box.id, people), [box.id]);
-  const added = (await admin.get(`/boxes/${box.id}/members`)).items.filter(({ hasAccount }) => !hasAccount);
+  const added = (await admin.get(`/boxes/${box.id}/members`)).items.filter(({ noAccount }) => noAccount);
   assert.equal(added.length, 5000);
   const { name, email, phone, memberSince, veteran } = added.find(({ id }) => id === ids[7]);
   assert.deepEqual({ name, email, phone, memberSince, veteran }, people[7]);
@@ -95,4 +95,18 @@ test('they go for good when they are removed, or with their box', async () => {
   await admin.post(`/boxes/${box.id}/close`, { name: box.name });
   await server.runDueJobs();
   assert.equal(await countAdded(gym), 0);
+});
+
+test('a list of people has only the details that apply, and contacts only for admins', async () => {
+  const gym = await server.createGym();
+  const nora = await addPerson(gym, 'Nora', { email: 'nora@example.com', phone: '555 0100', memberSince: '2020-01-06' });
+  await invite(gym, nora);
+  const extrasSeenBy = async (viewer) => {
+    const { items } = await viewer.get(`/boxes/${gym.box.id}/members`);
+    const [added, usual] = [nora, gym.member].map((person) => items.find(({ id }) => id === person.id));
+    return Object.fromEntries(Object.entries(added).filter(([field]) => !(field in usual)));
+  };
+  const standing = { noAccount: true, veteran: true, memberSince: '2020-01-06' };
+  assert.deepEqual(await extrasSeenBy(gym.coach), standing);
+  assert.deepEqual(await extrasSeenBy(gym.admin), { ...standing, phone: '555 0100', invitedAt: nora.joinedAt });
 });

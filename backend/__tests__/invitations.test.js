@@ -78,7 +78,7 @@ test('withdrawing it, or changing the address, voids an invitation and its waiti
   const [withdrawn, moved] = [await inviteAccount(gym, nora, 'One'), await inviteAccount(gym, nora, 'Two')];
   await withdrawInvitation(gym, withdrawn.person);
   assert.ok((await changeDetails(gym, moved.person, { email: nora.email, name: 'Too' })).invitedAt);
-  assert.equal((await changeDetails(gym, moved.person, { email: gym.member.email })).invitedAt, null);
+  assert.equal((await changeDetails(gym, moved.person, { email: gym.member.email })).invitedAt, undefined);
   for (const invitation of [withdrawn, moved]) await assert.rejects(accept(nora, invitation), { status: 404 });
   assert.deepEqual([await mailTo(nora), await mailTo(gym.member), await invitationsOf(gym.member)], [[], [], []]);
 });

@@ -19,7 +19,7 @@ beforeEach(async () => {
 });
 
 const readBox = async (path) => (await gym.admin.get(`/boxes/${gym.box.id}/${path}`)).items;
-const listAdded = async () => (await readBox('members')).filter(({ hasAccount }) => !hasAccount);
+const listAdded = async () => (await readBox('members')).filter(({ noAccount }) => noAccount);
 const summaries = async () =>
   (await listAdded()).map(({ name, email, planName, classesLeft, end }) => [name, email, planName, classesLeft, end]);
 

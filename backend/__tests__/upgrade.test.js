@@ -205,7 +205,7 @@ test('everyone has an account, and someone who is added can be merged into one',
   const { email, answer } = RELEASED_ANSWERS.reads.find((read) => read.path.includes('/schedule'));
   const gym = { admin: await signIn(email), box: { id: answer.items[0].boxId } };
   const { items } = await gym.admin.get(`/boxes/${gym.box.id}/members`);
-  assert.ok(items.every(({ hasAccount, guest }) => hasAccount && !guest));
+  assert.ok(items.every(({ noAccount, guest }) => !noAccount && !guest));
   const added = await addPerson(gym, 'Nora', { phone: '555 0100' });
   assert.equal((await merge(gym, added, items[0])).phone, '555 0100');
 });

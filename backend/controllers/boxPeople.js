@@ -48,8 +48,8 @@ export const showLapsedPeople = async ({ db, box, query, now }) => {
 export const showPerson = ({ db, box, params, now }) => readPerson(db, box, params.userId, now);
 
 export const changeRole = async ({ tx, box, params: { userId }, body: { role, successorId } }) => {
-  const { role: previous, name, hasAccount } = await requirePerson(tx, box.id, userId);
-  if (isStaff(role) && !hasAccount) throw ruleRefusal('no_account', `${name} needs an account first. Invite them`);
+  const { role: previous, name, noAccount } = await requirePerson(tx, box.id, userId);
+  if (isStaff(role) && noAccount) throw ruleRefusal('no_account', `${name} needs an account first. Invite them`);
   if (previous === 'admin' && role !== 'admin') {
     if (successorId) await handOver(tx, box, userId, successorId);
     await checkNotLastAdmin(tx, box, userId);
@@ -63,12 +63,12 @@ export const changeRole = async ({ tx, box, params: { userId }, body: { role, su
 };
 
 export const removePerson = async ({ tx, box, user, params: { userId }, body }) => {
-  const { hasAccount } = await requirePerson(tx, box.id, userId);
+  const { noAccount } = await requirePerson(tx, box.id, userId);
   const bookings = await removeFromBox(tx, box, userId);
   if (body.replaceJoinCode) await issueJoinCode(tx, box.id);
-  if (!hasAccount) await deleteUser(tx, userId);
+  if (noAccount) await deleteUser(tx, userId);
   // An admin who removes themselves has only left.
-  if (!hasAccount || userId === user.id) return;
+  if (noAccount || userId === user.id) return;
   await insertRemoval(tx, { boxId: box.id, userId, removedAt: tx.now });
   const data = { boxName: box.name, bookings };
   await sendNotice(tx, { userIds: [userId], boxId: null, kind: 'removed_from_box', data });

@@ -10,7 +10,7 @@ const REPEAT_WINDOW_MS = 10 * MINUTE_MS;
 
 export const isSameName = (one, other) => searchKey(one) === searchKey(other);
 
-export const isUninvited = ({ hasAccount, email, invitedAt }) => hasAccount === false && Boolean(email) && !invitedAt;
+export const isUninvited = ({ noAccount, email, invitedAt }) => Boolean(noAccount && email) && !invitedAt;
 
 export const wasJustInvited = ({ invitedAt }, now) =>
   Boolean(invitedAt) && epochMs(now) - epochMs(invitedAt) < REPEAT_WINDOW_MS;

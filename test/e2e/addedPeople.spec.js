@@ -50,7 +50,7 @@ test('an admin adds and invites a member, who signs up and joins with no code', 
   const { items } = await gym.admin.get(`/boxes/${gym.box.id}/members`);
   await grantPlan(
     gym,
-    items.find(({ hasAccount }) => !hasAccount),
+    items.find(({ noAccount }) => noAccount),
     PASS,
     { classesLeft: 6 },
   );

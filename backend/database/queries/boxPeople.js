@@ -6,11 +6,17 @@ import { hasWordsSql, suitsTrigrams } from '../search.js';
 import { sql } from '../sql.js';
 import { isLiveSql } from './memberships.js';
 
-/** User `u`, who belongs as `m`. */
+/** User `u`, who belongs as `m`. What most people lack is in `details`, and left out of a long list by `flattened`. */
 const personFields = (withEmail) => sql`
-  u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, iso(m.joined_at) AS joined_at, m.member_since,
-  u.email IS NOT NULL AS has_account, m.is_guest AS guest, m.is_veteran AS veteran
-  ${withEmail ? sql`, coalesce(u.email, m.contact_email) AS email, m.contact_phone AS phone, m.invited_at` : sql``}`;
+  u.id, u.name, ${photoUrl('u')} AS photo_url, m.role, iso(m.joined_at) AS joined_at,
+  ${withEmail ? sql`coalesce(u.email, m.contact_email) AS email,` : sql``}
+  CASE WHEN u.email IS NULL OR m.is_veteran OR m.member_since IS NOT NULL OR m.contact_phone IS NOT NULL
+    THEN json_strip_nulls(json_build_object(
+      'noAccount', nullif(u.email IS NULL, false), 'guest', nullif(m.is_guest, false),
+      'veteran', nullif(m.is_veteran, false), 'memberSince', m.member_since
+      ${withEmail ? sql`, 'phone', m.contact_phone, 'invitedAt', iso(m.invited_at)` : sql``})) END AS details`;
+
+const flattened = (person) => person && Object.assign(person, person.details, { details: undefined });
 
 export const staffIdsOf = (boxId) => sql`SELECT user_id FROM box_members WHERE box_id = ${boxId} AND role <> 'member'`;
 
@@ -34,7 +40,10 @@ export const listCurrentPeople = async (db, box, { since, withEmail }) => {
     SELECT ${personFields(withEmail)}
     FROM box_members m, LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
     WHERE m.box_id = ${box.id} AND m.user_id = ANY (${currentIds(box, since)})`;
-  return people.sort((one, other) => compareText(one.name, other.name)).sort(byName);
+  return people
+    .map(flattened)
+    .sort((one, other) => compareText(one.name, other.name))
+    .sort(byName);
 };
 
 /** Members `m` with their users `u`. The index finds a search's few matches first, and each is then looked up. */
@@ -52,15 +61,21 @@ const membersMatching = (boxId, search, withEmail) => {
  * The latest to join come first. Only someone who may see addresses can search by one.
  * The array stops the planner from sizing its hash of the current people for the box's whole history.
  */
-export const listLapsedPeople = (db, box, { since, withEmail, search, cursor }, size) => db.all`
-  SELECT ${personFields(withEmail)} FROM ${membersMatching(box.id, search, withEmail)}
-  WHERE m.user_id NOT IN (SELECT unnest(${currentIds(box, since)}))
-    ${cursor ? sql`AND (m.joined_at, m.user_id) < (${cursor[0]}, ${cursor[1]})` : sql``}
-  ORDER BY m.joined_at DESC, m.user_id DESC LIMIT ${size + 1}`;
+export const listLapsedPeople = async (db, box, { since, withEmail, search, cursor }, size) => {
+  const people = await db.all`
+    SELECT ${personFields(withEmail)} FROM ${membersMatching(box.id, search, withEmail)}
+    WHERE m.user_id NOT IN (SELECT unnest(${currentIds(box, since)}))
+      ${cursor ? sql`AND (m.joined_at, m.user_id) < (${cursor[0]}, ${cursor[1]})` : sql``}
+    ORDER BY m.joined_at DESC, m.user_id DESC LIMIT ${size + 1}`;
+  return people.map(flattened);
+};
 
-export const findPerson = (db, boxId, userId) => db.one`
-  SELECT ${personFields(true)} FROM box_members m JOIN users u ON u.id = m.user_id
-  WHERE m.box_id = ${boxId} AND m.user_id = ${userId}`;
+export const findPerson = async (db, boxId, userId) => {
+  const person = await db.one`
+    SELECT ${personFields(true)} FROM box_members m JOIN users u ON u.id = m.user_id
+    WHERE m.box_id = ${boxId} AND m.user_id = ${userId}`;
+  return flattened(person);
+};
 
 /** Requests and live memberships, of everyone or of `userId`. */
 export const listCurrentMemberships = (db, boxId, today, userId) => {

@@ -15,7 +15,7 @@ const Preview = ({ from, into, onBack }) => {
   const { user, box } = useMe();
   const query = useMergeImpact(from, into);
   const merge = useMerge(from, into);
-  const isTold = into.hasAccount && into.id !== user.id;
+  const isTold = !into.noAccount && into.id !== user.id;
 
   // The screen beneath is that of the person who is now gone.
   const handleMerge = async ({ token }) => (await merge.run(token)) && navigation.pop(2);
@@ -29,7 +29,7 @@ const Preview = ({ from, into, onBack }) => {
         <PanelRow
           lead={<Avatar person={into} />}
           title={into.name}
-          detail={into.hasAccount ? into.email : t('noAccount')}
+          detail={into.noAccount ? t('noAccount') : into.email}
         >
           <StatusPill tone="positive" title={t('stays')} />
         </PanelRow>

@@ -31,7 +31,6 @@ const Details = ({ person }) => {
   const [removing, setRemoving] = useState(false);
   const [editing, setEditing] = useState(false);
   const isMe = person.id === user.id;
-  const isAdded = person.hasAccount === false;
 
   return (
     <>
@@ -65,7 +64,7 @@ const Details = ({ person }) => {
         />
       </Panel>
       <PersonMemberships userId={person.id} />
-      {isAdded ? (
+      {person.noAccount ? (
         <NoAccount person={person} onEdit={() => setEditing(true)} />
       ) : (
         <RoleChoice person={person} isMe={isMe} />

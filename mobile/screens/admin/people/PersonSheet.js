@@ -37,7 +37,7 @@ const PersonSheet = ({ person, onAdded, onImport, onClose }) => {
           {t('people.form.hint')}
         </Text>
       )}
-      {!person?.hasAccount && (
+      {(!person || person.noAccount) && (
         <>
           <TextField
             form={form}

@@ -11,7 +11,7 @@ const RemoveSheet = ({ person, onRemoved, onClose }) => {
 
   return (
     <Sheet title={t('removeTitle', { name: person.name })} onClose={onClose}>
-      {person.hasAccount === false ? (
+      {person.noAccount ? (
         <Text tone="inkSoft">{t('removeForGood')}</Text>
       ) : (
         <>

@@ -17,7 +17,7 @@ const SuccessorField = ({ form, name, boxId }) => {
   const { user } = useMe();
   const candidatesIn = (people) =>
     people
-      .filter(({ id, hasAccount }) => id !== user.id && hasAccount !== false)
+      .filter(({ id, noAccount }) => id !== user.id && !noAccount)
       .sort((a, b) => isStaff(b.role) - isStaff(a.role));
   const handlePick = (person) => {
     setPicking(false);
