@@ -31,6 +31,7 @@ test('a guest owes, has a result, and shows on no board, card, record or ranking
   const guest = await addGuest(gym, session);
   await gym.coach.put(`/classes/${session.id}/results/${guest.id}`, { score: { scoreSec: 200, rx: true } });
   assert.equal(guest.booking.owing, true);
+  assert.equal((await gym.admin.get(`/boxes/${gym.box.id}/overview`)).members, 3);
   assert.equal((await readRoster(gym, session))[0].result.scoreSec, 200);
   assert.deepEqual([await namesOnBoard(gym.member, session), await rankingLines(gym)], [[], []]);
   const seen = [await readFeed(gym, gym.member), await gym.member.get(`/boxes/${gym.box.id}/records`)];
@@ -99,7 +100,11 @@ test('they go for good when they are removed, or with their box', async () => {
 
 test('a list of people has only the details that apply, and contacts only for admins', async () => {
   const gym = await server.createGym();
-  const nora = await addPerson(gym, 'Nora', { email: 'nora@example.com', phone: '555 0100', memberSince: '2020-01-06' });
+  const nora = await addPerson(gym, 'Nora', {
+    email: 'nora@example.com',
+    phone: '555 0100',
+    memberSince: '2020-01-06',
+  });
   await invite(gym, nora);
   const extrasSeenBy = async (viewer) => {
     const { items } = await viewer.get(`/boxes/${gym.box.id}/members`);
@@ -109,4 +114,15 @@ test('a list of people has only the details that apply, and contacts only for ad
   const standing = { noAccount: true, veteran: true, memberSince: '2020-01-06' };
   assert.deepEqual(await extrasSeenBy(gym.coach), standing);
   assert.deepEqual(await extrasSeenBy(gym.admin), { ...standing, phone: '555 0100', invitedAt: nora.joinedAt });
+});
+
+test('staff learn whom a change does not reach, and only an admin their phone', async () => {
+  const gym = await server.createGym();
+  const [nora, session] = await Promise.all([addPerson(gym, 'Nora', { phone: '555 0100' }), createClass(gym)]);
+  for (const person of [nora, gym.member]) await letInOwing(gym, person, session);
+  const [named, path] = [{ id: nora.id, name: 'Nora' }, `/classes/${session.id}`];
+  assert.deepEqual(await gym.coach.get(`${path}/announcement-reach`), { people: 1, muted: 0, untold: [named] });
+  const { people, untold, token } = await gym.admin.post(`${path}/change-impact`, { start: at('19:00') });
+  assert.deepEqual([people, untold], [1, [{ ...named, phone: '555 0100' }]]);
+  assert.equal((await gym.admin.patch(path, { start: at('19:00'), impactToken: token })).start, at('19:00'));
 });

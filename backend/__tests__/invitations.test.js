@@ -10,6 +10,7 @@ import {
   invitationsOf,
   invite,
   inviteAccount,
+  merge,
   withdrawInvitation,
 } from '../../test/support/addedPeople.js';
 import { balanceOf } from '../../test/support/classes.js';
@@ -86,6 +87,7 @@ test('withdrawing it, or changing the address, voids an invitation and its waiti
 test('one account does not take over two of a family, and a removed one stays out', async () => {
   const [own, child] = [await inviteAccount(gym, nora), await inviteAccount(gym, nora, 'Tom Berg')];
   await accept(nora, own);
+  await merge(gym, await addPerson(gym, 'Nora B.'), nora);
   assert.equal((await nora.get(`/invitations/${child.id}`)).joinedAs, 'Nora Berg');
   await assert.rejects(accept(nora, child), { code: 'other_person' });
   await gym.admin.delete(`/boxes/${gym.box.id}/members/${nora.id}`);

@@ -1,3 +1,4 @@
+import { withUntold } from '@kettlehour/rules/addedPeople';
 import {
   repeatedIn,
   requireMayTakeDown,
@@ -6,7 +7,9 @@ import {
 } from '@kettlehour/rules/announcements';
 import { currentSince } from '@kettlehour/rules/boxPeople';
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { idsOf } from '@kettlehour/rules/lists';
 import { dateIn } from '@kettlehour/rules/time';
+import { listUntold } from '../database/queries/addedPeople.js';
 import {
   findAnnouncement,
   listAudience,
@@ -22,8 +25,9 @@ const todayOf = ({ box, now }) => dateIn(now, box.timeZone);
 const audienceOf = async (db, call, sessionId) => {
   const since = currentSince(todayOf(call));
   const everyone = await listAudience(db, { box: call.box, since, sessionId, senderId: call.user.id });
-  const userIds = everyone.flatMap(({ id, listens }) => (listens ? id : []));
-  return { userIds, reach: { people: userIds.length, muted: everyone.length - userIds.length } };
+  const accounts = everyone.filter(({ hasAccount }) => hasAccount);
+  const userIds = idsOf(accounts.filter(({ listens }) => listens));
+  return { everyone, userIds, reach: { people: userIds.length, muted: accounts.length - userIds.length } };
 };
 
 const announceChange = (tx, { boxId, sessionId }) =>
@@ -52,7 +56,10 @@ export const sendToClass = (call) => send(call, call.params.id);
 
 export const showBoxReach = async (call) => (await audienceOf(call.db, call)).reach;
 
-export const showClassReach = async (call) => (await audienceOf(call.db, call, call.params.id)).reach;
+export const showClassReach = async (call) => {
+  const { everyone, reach } = await audienceOf(call.db, call, call.params.id);
+  return withUntold(reach, await listUntold(call.db, call.box, idsOf(everyone)));
+};
 
 export const showBoxAnnouncements = async (call) => ({
   items: await listBoxAnnouncements(call.db, call.box.id, todayOf(call)),

@@ -8,9 +8,10 @@ import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { mayDuplicate, requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { startSeries } from '@kettlehour/rules/series/fill';
-import { impactOf } from '@kettlehour/rules/series/impact';
+import { affectedMemberIds, impactOf } from '@kettlehour/rules/series/impact';
 import { slotDate } from '@kettlehour/rules/series/slots';
 import { partsEditOf, resultImpactOf } from '@kettlehour/rules/workoutChanges';
+import { listUntold } from '../database/queries/addedPeople.js';
 import { findClass, findHistory, listSeriesClasses } from '../database/queries/classes.js';
 import { deleteClassReviews } from '../database/queries/reviews.js';
 import { findSeries } from '../database/queries/series.js';
@@ -147,7 +148,8 @@ const decideDeletion = async (db, call) => {
 const describe = async (db, { box, body = {}, now }, decision) => {
   const timetable = mayDuplicate(body) ? await loadTimetable(db, box.id, now) : undefined;
   const weeklies = await listWeeklyInPlan(db, box.id, decision.plan);
-  return withToken(impactOf({ ...decision, timetable, weeklies }, box.timeZone));
+  const untold = await listUntold(db, box, affectedMemberIds({ ...decision, weeklies }));
+  return withToken(impactOf({ ...decision, timetable, weeklies, untold }, box.timeZone));
 };
 
 const store = async (tx, { plan, outcome }) => {

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { withUntold } from '@kettlehour/rules/addedPeople';
 import { closureImpact, hasSameDays, LISTED_PAST_DAYS, requireNotOver } from '@kettlehour/rules/closures';
 import { idsOf } from '@kettlehour/rules/lists';
 import { requireAgreed } from '@kettlehour/rules/previews';
 import { checkQuota } from '@kettlehour/rules/quotas';
 import { addDays, dateIn } from '@kettlehour/rules/time';
 import { weeklyAffectedBy } from '@kettlehour/rules/weekly/news';
+import { listUntold } from '../database/queries/addedPeople.js';
 import { findClosure, listClosures, listNamesAndPhotos } from '../database/queries/closures.js';
 import { listWeeklyOfOthers } from '../database/queries/weeklyBookings.js';
 import { withToken } from '../secrets.js';
@@ -21,7 +23,9 @@ const decideOn = ({ tx, box, user, body, now }) => {
 const describe = async ({ tx, box, body }, plan) => {
   const weeklies = await listWeeklyOfOthers(tx, box.id, idsOf(plan.affected));
   const affected = [...plan.affected, ...weeklyAffectedBy(weeklies, body)];
-  return withToken(closureImpact({ ...plan, affected }, await listNamesAndPhotos(tx, idsOf(affected))));
+  const userIds = idsOf(affected);
+  const [people, untold] = await Promise.all([listNamesAndPhotos(tx, userIds), listUntold(tx, box, userIds)]);
+  return withToken(withUntold(closureImpact({ ...plan, affected }, people), untold));
 };
 
 export const showClosures = async (call) => ({ items: await listRecent(call.db, call) });

@@ -55,3 +55,15 @@ test("a family's second invitation can only be declined", async () => {
   await screen.findByText('You have joined as Mia Tanaka');
   expect(screen.queryByRole('button', { name: 'Yes, join' })).toBeNull();
 });
+
+test('ending the membership of someone without an account does not say that they are told', async () => {
+  const gym = await createGym();
+  const path = `/boxes/${gym.box.id}/members`;
+  const nora = await gym.admin.api.send({ method: 'POST', path, body: { name: 'Nora Berg' } });
+  gym.world.memberships[0].userId = nora.id;
+  await openApp(gym, { person: gym.admin, open: ['AdminPerson', { userId: nora.id }] });
+  await tap(/^10-Class Pass/);
+  await tap('End now');
+  expect(screen.getByText(/They have no account, so tell them yourself/)).toBeOnTheScreen();
+  expect(screen.queryByText(/is told/)).toBeNull();
+});

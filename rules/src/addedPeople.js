@@ -36,10 +36,10 @@ export const memberSinceOf = ({ memberSince, joinedAt, guest, veteran }, timeZon
 
 /**
  * What the box knows of `into` once `from` is part of them. An account keeps the name and address that a member was
- * added under, by which an import knows them again.
+ * first added under, by which an import knows them again and the rest of their family is not taken for them.
  */
 export const mergedDetails = (from, into, timeZone) => {
-  const takesContact = into.hasAccount && !(from.guest && into.contactName);
+  const takesContact = into.hasAccount && !into.contactEmail && !(from.guest && into.contactName);
   const since = memberSinceOf(from, timeZone);
   return {
     contactName: takesContact ? from.name : into.contactName,
@@ -50,3 +50,6 @@ export const mergedDetails = (from, into, timeZone) => {
     guest: from.guest && into.guest,
   };
 };
+
+/** An answer about who is told names those who cannot be, if there are any. */
+export const withUntold = (answer, untold) => (untold.length > 0 ? { ...answer, untold } : answer);

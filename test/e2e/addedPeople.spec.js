@@ -1,9 +1,11 @@
-import { codeIn } from '../support/accounts.js';
-import { addGuest, addPerson, invitationsOf, inviteAccount } from '../support/addedPeople.js';
+import { codeIn, unprove } from '../support/accounts.js';
+import { addGuest, addPerson, invitationsOf, inviteAccount, merge } from '../support/addedPeople.js';
 import { at, createClass, gymWith, lineUpOf } from '../support/classes.js';
 import { createScoredClass, logResult } from '../support/community.js';
 import { grantPlan, PASS } from '../support/memberships.js';
-import { button, checkScreen, expect, field, row, tab, test, text } from './support/index.js';
+import { letInOwing } from '../support/renewals.js';
+import { button, checkScreen, classCard, expect, field, row, tab, test, text } from './support/index.js';
+import { pick } from './support/pickers.js';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Montgomery';
 const SMALL = { viewport: { width: 320, height: 640 } };
@@ -141,4 +143,61 @@ test('an admin merges someone into a member, and renames and removes a guest', a
   await button(page, 'Remove from the box').click();
   await button(page, 'Remove').click();
   await expect(text(page, 'Gus Fielding was removed')).toBeVisible();
+});
+
+test('an admin confirms their own address before inviting', async ({ server, openApp }) => {
+  const gym = await server.createGym();
+  await addPerson(gym, 'Ben Ito', { email: 'ben@example.com' });
+  await unprove(server, gym.admin);
+  const page = await openPeople(openApp, gym, SMALL);
+  await row(page, 'Invite 1 person').click();
+  await expect(page.getByRole('dialog')).toContainText('Confirm your own address first');
+  await checkScreen(page, 'invite-unproved-320');
+  await button(page, 'Send code').click();
+  const codeMail = () => server.mail.find(({ to, subject }) => to === gym.admin.email && subject.includes('code'));
+  await expect.poll(codeMail).toBeDefined();
+  await field(page, 'Six-digit code').fill(codeIn(codeMail()));
+  await expect(field(page, 'Six-digit code')).toBeHidden();
+  await row(page, 'Invite 1 person').click();
+  await button(page, 'Send').click();
+  await expect(text(page, 'Invitation sent')).toBeVisible();
+});
+
+test('an admin sees whom to call before moving a class or messaging it', async ({ server, openApp }) => {
+  const gym = await server.createGym();
+  const session = await createClass(gym);
+  await addGuest(gym, session);
+  for (const person of [gym.member, await addPerson(gym, LONG_NAME, { phone: '+47 555 01 100' })]) {
+    await letInOwing(gym, person, session);
+  }
+  const page = await openApp(gym.admin, { mode: 'coach', ...SMALL });
+  await tab(page, 'Admin').click();
+  await row(page, 'Classes').click();
+  await classCard(page, '18:00 WOD').click();
+  await pick(page, 'Start time', '19:00');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('1 person is affected and will be told.');
+  await expect(button(page, `Call ${LONG_NAME}`)).toBeVisible();
+  await checkScreen(page, 'untold-move-320');
+
+  const coach = await openApp(gym.coach, { mode: 'coach' });
+  await row(coach, 'Open roster').click();
+  await button(coach, 'Class options').click();
+  await row(coach, 'Message the class').click();
+  await expect(text(coach, '2 people have no account, and are not told.')).toBeVisible();
+  await checkScreen(coach, 'untold-message');
+});
+
+test('a member is told why a carried result is not on the board', async ({ server, openApp }) => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  await ann.patch(`/boxes/${gym.box.id}/me`, { leaderboardOptIn: true });
+  const session = await createScoredClass(gym, []);
+  const guest = await addGuest(gym, session);
+  await gym.coach.put(`/classes/${session.id}/results/${guest.id}`, { score: { scoreSec: 310, rx: true } });
+  await merge(gym, guest, ann);
+  const page = await openApp(ann);
+  await page.getByRole('button', { name: /05:15/ }).first().click();
+  await button(page, 'Leaderboard').click();
+  await expect(page.getByText('so it is not on the public board')).toBeVisible();
+  await checkScreen(page, 'carried-result');
 });

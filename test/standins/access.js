@@ -1,4 +1,5 @@
 import { byId } from '@kettlehour/rules/booking/decide';
+import { byName } from '@kettlehour/rules/lists';
 import { forbidden, notFound } from '@kettlehour/rules/refusal';
 import { isStaff } from '@kettlehour/rules/roles';
 
@@ -31,3 +32,13 @@ export const member = guard(() => true);
 export const staff = guard(isStaff);
 
 export const admin = guard((role) => role === 'admin');
+
+export const untoldAmong = ({ world, box }, userIds) =>
+  world.users
+    .filter(({ id, email }) => !email && userIds.includes(id))
+    .map(({ id, name }) => ({
+      id,
+      name,
+      ...(box.role === 'admin' && { phone: memberOf(world, box.id, id).phone ?? null }),
+    }))
+    .sort(byName);

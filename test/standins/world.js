@@ -15,6 +15,7 @@ import logbookImports from './routes/logbookImports.js';
 import memberImports from './routes/memberImports.js';
 import memberships from './routes/memberships.js';
 import pauses from './routes/pauses.js';
+import people from './routes/people.js';
 import programming from './routes/programming.js';
 import progress from './routes/progress.js';
 import renewals from './routes/renewals.js';
@@ -42,6 +43,7 @@ const ROUTES = {
   ...memberImports,
   ...memberships,
   ...pauses,
+  ...people,
   ...programming,
   ...progress,
   ...renewals,

@@ -18,6 +18,7 @@ ALTER TABLE box_members
   -- They trained here before the box kept its records in the app.
   ADD is_veteran boolean NOT NULL DEFAULT false,
   ADD is_guest boolean NOT NULL DEFAULT false;
+CREATE INDEX guests_by_box ON box_members (box_id) WHERE is_guest;
 
 -- An invitation is to contact_email. That it was declined is kept from the box, since it takes an account to decline.
 ALTER TABLE box_members ADD invitation_id uuid, ADD invited_at timestamptz, ADD declined_at timestamptz;

@@ -1,5 +1,6 @@
+import { byName } from '@kettlehour/rules/lists';
 import { searchable } from '@kettlehour/rules/search';
-import { assigned } from '../sql.js';
+import { assigned, sql } from '../sql.js';
 
 const withKeys = (person) => ({
   ...person,
@@ -37,3 +38,12 @@ export const updateDetails = (db, boxId, userId, { name, email, phone, veteran, 
 
 export const deleteAddedPerson = (db, boxId, userId) =>
   db.run`DELETE FROM users WHERE id = ${userId} AND owner_box_id = ${boxId}`;
+
+/** Those of `userIds` whom no notice reaches, by name. An admin gets their phone numbers. */
+export const listUntold = async (db, box, userIds) => {
+  const people = await db.all`
+    SELECT u.id, u.name ${box.role === 'admin' ? sql`, m.contact_phone AS phone` : sql``}
+    FROM users u JOIN box_members m ON m.box_id = u.owner_box_id AND m.user_id = u.id
+    WHERE u.id = ANY(${userIds}) AND u.owner_box_id = ${box.id}`;
+  return people.sort(byName);
+};

@@ -41,9 +41,8 @@ const amongMembers = (boxId, userIds) =>
 export const listAudience = (db, { box, since, sessionId, senderId }) => {
   const booked = sql`ARRAY(SELECT user_id FROM bookings WHERE session_id = ${sessionId} AND status <> 'cancelled')`;
   return db.all`
-    SELECT m.user_id AS id, ${wants(sql`m.user_id`, 'announcements')} AS listens
-    ${amongMembers(box.id, sessionId ? booked : currentIds(box, since))} AND m.user_id <> ${senderId}
-      AND ${hasAccount(sql`m.user_id`)}`;
+    SELECT m.user_id AS id, ${wants(sql`m.user_id`, 'announcements')} AS listens, ${hasAccount(sql`m.user_id`)} AS has_account
+    ${amongMembers(box.id, sessionId ? booked : currentIds(box, since))} AND m.user_id <> ${senderId}`;
 };
 
 export const listStillMembers = (db, boxId, userIds) => db.all`SELECT m.user_id AS id ${amongMembers(boxId, userIds)}`;

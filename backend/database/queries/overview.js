@@ -3,7 +3,8 @@ import { owedBookings } from './renewals.js';
 /** `week` holds the instants round the seven box dates from today. Seats are those of the 168 hours up to `now`. */
 export const findOverview = (db, boxId, now, week) => db.one`
   SELECT people.*, seats.*,
-    (SELECT count(*) FROM box_members WHERE box_id = ${boxId}) AS members,
+    (SELECT count(*) FROM box_members WHERE box_id = ${boxId})
+      - (SELECT count(*) FROM box_members WHERE box_id = ${boxId} AND is_guest) AS members,
     (SELECT count(*) FROM plans WHERE box_id = ${boxId} AND NOT archived) AS plans,
     (SELECT count(*) FROM ${owedBookings(boxId)}) AS owing,
     (SELECT count(*) FROM classes

@@ -16,6 +16,14 @@ const useCurrentPeople = (boxId) => useRead(queryKeys.people(boxId), (api) => ap
 /** The chosen box's people who have not lapsed, for staff. */
 export const usePeople = () => useCurrentPeople(useMe().box.id);
 
+export const usePeopleWithoutAccount = () => usePeople().data?.filter(({ noAccount }) => noAccount) ?? [];
+
+/** Asks the list on the phone without watching it, which on a roster would read it again for every check-in. */
+export const useHasNoAccount = (boxId) => {
+  const queryClient = useQueryClient();
+  return (userId) => queryClient.getQueryData(queryKeys.people(boxId))?.find(({ id }) => id === userId)?.noAccount;
+};
+
 /** Keeps them on the phone for walk-ins offline. Check-ins keep changing the list, so it is read once a minute at most. */
 export const usePeopleOnDevice = () => {
   const { api } = useServices();

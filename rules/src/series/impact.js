@@ -1,3 +1,4 @@
+import { withUntold } from '../addedPeople.js';
 import { hasEnded, hasStarted } from '../classTimes.js';
 import { countOpen } from '../closures.js';
 import { differs } from '../edits.js';
@@ -66,14 +67,26 @@ const laterRuns = ({ previous, series, move }) => {
   return [...had.flatMap(runsOfOld), ...has.flatMap(runsOfNew)];
 };
 
-const countTold = (notices) => new Set(notices.flatMap(({ userIds }) => userIds)).size;
+const recipientsOf = (notices) => [...new Set(notices.flatMap(({ userIds }) => userIds))];
+
+const isForCoach = ({ kind }) => kind.startsWith('coaching_');
+
+export const affectedMemberIds = ({ plan, outcome, weeklies = [] }) =>
+  recipientsOf([
+    ...outcome.notices.filter((notice) => !isForCoach(notice)),
+    { userIds: weeklyMembersToTell(weeklies, plan) },
+  ]);
 
 /**
  * What an admin sees before confirming. It is read off the very `plan` and `outcome` that would be stored.
  * `timetable` is what the box has now, for a change that may make duplicates. `results` and `podium` are from
- * `resultImpactOf`. `weeklies` are the weekly bookings of the plan's series.
+ * `resultImpactOf`. `weeklies` are the weekly bookings of the plan's series, and `untold` the affected members who
+ * have no account.
  */
-export const impactOf = ({ plan, outcome, timetable, results = 0, podium = false, weeklies = [] }, timeZone) => {
+export const impactOf = (
+  { plan, outcome, timetable, results = 0, podium = false, weeklies, untold = [] },
+  timeZone,
+) => {
   const { answer, notices, changes, now } = outcome;
   const { added = [], previous, series } = plan;
   const moves = answer.edited.filter(({ before, session }) => before.start !== session.start);
@@ -83,15 +96,11 @@ export const impactOf = ({ plan, outcome, timetable, results = 0, podium = false
   ]);
   const later = series ? laterRuns(plan) : [];
   const isAltered = ({ before, session }) => before.start !== session.start || differences(before, session).length > 0;
-  const isForCoach = ({ kind }) => kind.startsWith('coaching_');
-  return {
+  const impact = {
     classes: countOpen([...answer.edited.filter(isAltered).map(({ session }) => session), ...answer.removed]),
     added: countOpen(added),
-    people: countTold([
-      ...notices.filter((notice) => !isForCoach(notice)),
-      { userIds: weeklyMembersToTell(weeklies, plan) },
-    ]),
-    coaches: countTold(notices.filter(isForCoach)),
+    people: affectedMemberIds({ plan, outcome, weeklies }).length - untold.length,
+    coaches: recipientsOf(notices.filter(isForCoach)).length,
     cancellations: changes.filter(({ to }) => to === 'cancelled').length,
     results,
     podium,
@@ -104,4 +113,5 @@ export const impactOf = ({ plan, outcome, timetable, results = 0, podium = false
       .sort(),
     duplicates: timetable ? duplicatesOf({ ...plan, edited: answer.edited }, timetable, timeZone) : [],
   };
+  return withUntold(impact, untold);
 };

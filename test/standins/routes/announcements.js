@@ -1,3 +1,4 @@
+import { withUntold } from '@kettlehour/rules/addedPeople';
 import {
   isOnSchedule,
   LISTED_DAYS,
@@ -10,7 +11,7 @@ import { byId } from '@kettlehour/rules/booking/decide';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { boxAnnouncementInput, classAnnouncementInput } from '@kettlehour/rules/inputs/announcements';
 import { addDays, dateIn, DAY_MS, epochMs } from '@kettlehour/rules/time';
-import { admin, member, personOf, staff } from '../access.js';
+import { admin, member, personOf, staff, untoldAmong } from '../access.js';
 
 const sentIn = ({ world, box }) => world.announcements.filter(({ boxId }) => boxId === box.id);
 
@@ -25,19 +26,24 @@ const showBoxAnnouncements = (call) => {
   return { items: standing(call, null).filter(isListed) };
 };
 
-const reachAmong = (rows, { user }) => ({ people: rows.filter(({ userId }) => userId !== user.id).length, muted: 0 });
+const audienceAmong = (rows, call) => {
+  const userIds = rows.map(({ userId }) => userId).filter((id) => id !== call.user.id);
+  const untold = untoldAmong(call, userIds);
+  return { reach: { people: userIds.length - untold.length, muted: 0 }, untold };
+};
 
-const showBoxReach = (call) =>
-  reachAmong(
-    call.world.members.filter(({ boxId }) => boxId === call.box.id),
-    call,
-  );
+const showBoxReach = (call) => {
+  const members = call.world.members.filter(({ boxId }) => boxId === call.box.id);
+  return audienceAmong(members, call).reach;
+};
 
-const showClassReach = (call) =>
-  reachAmong(
-    call.world.bookings.filter(({ sessionId, status }) => sessionId === call.params.id && status !== 'cancelled'),
-    call,
+const showClassReach = (call) => {
+  const booked = call.world.bookings.filter(
+    ({ sessionId, status }) => sessionId === call.params.id && status !== 'cancelled',
   );
+  const { reach, untold } = audienceAmong(booked, call);
+  return withUntold(reach, untold);
+};
 
 const send = (call, sessionId) => {
   const { world, box, user, body, now } = call;

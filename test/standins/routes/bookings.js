@@ -4,7 +4,7 @@ import { setAthleteStatus, setStatus, walkIn } from '@kettlehour/rules/booking/s
 import { cancelInput, statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
 import { member, staff } from '../access.js';
 import { runChange } from '../bookingSteps.js';
-import { admit } from './boxes.js';
+import { addWithoutAccount } from './people.js';
 
 const onClass = (guard, step, body) => ({
   access: guard('classes', 'class'),
@@ -25,11 +25,8 @@ const onBooking = (guard, step, body) => ({
 const walkIns = onClass(staff, walkIn, walkInInput);
 
 const addWalkIn = (call) => {
-  const { world, box, body } = call;
-  if (body.guestName && !byId(world.users, body.userId)) {
-    world.users.push({ id: body.userId, name: body.guestName, photoUrl: null });
-    admit(world, box.id, body.userId, 'member');
-  }
+  const { userId: id, guestName: name } = call.body;
+  if (name && !byId(call.world.users, id)) addWithoutAccount(call, { id, name, guest: true });
   return walkIns.handle(call);
 };
 

@@ -26,7 +26,7 @@ const NEWCOMER = {
 };
 
 export const admit = (world, boxId, userId, role) => {
-  if (!memberOf(world, boxId, userId)) world.members.push({ boxId, userId, role, ...NEWCOMER });
+  if (!memberOf(world, boxId, userId)) world.members.push({ boxId, userId, role, joinedAt: world.now(), ...NEWCOMER });
   return boxFor(world, memberOf(world, boxId, userId));
 };
 
@@ -44,7 +44,7 @@ const joinBox = ({ world, user, body }) => {
 
 const setOptIns = ({ world, user, box, body }) => {
   const answered = body.leaderboardOptIn !== undefined && { optInAsked: true };
-  const { specialty, bio, ...boxMember } = Object.assign(memberOf(world, box.id, user.id), body, answered);
+  const { specialty, bio, joinedAt, ...boxMember } = Object.assign(memberOf(world, box.id, user.id), body, answered);
   if (Object.values(body).includes(false)) world.announce({ box: box.id }, EVENTS.withdrawn, { boxId: box.id });
   world.changed({ box: box.id }, SUBJECTS.leaderboard);
   return boxMember;

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { withUntold } from '@kettlehour/rules/addedPeople';
 import { closeClasses } from '@kettlehour/rules/booking/classChanges';
 import { byId, decide } from '@kettlehour/rules/booking/decide';
 import {
@@ -18,7 +19,7 @@ import { compareText } from '@kettlehour/rules/lists';
 import { requireAgreed } from '@kettlehour/rules/previews';
 import { addDays, dateIn } from '@kettlehour/rules/time';
 import { weeklyAffectedBy } from '@kettlehour/rules/weekly/news';
-import { admin, member, personOf } from '../access.js';
+import { admin, member, personOf, untoldAmong } from '../access.js';
 import { runChange, stateOf } from '../bookingSteps.js';
 import { weeklyWhere } from '../weeklyUpkeep.js';
 
@@ -46,7 +47,11 @@ const planClosing = (call) => {
   const weeklies = weeklyWhere(world, (each) => each.boxId === box.id && !each.stoppedBy && !byId(booked, each.userId));
   const affected = [...booked, ...weeklyAffectedBy(weeklies, body)];
   const people = affected.map(({ id }) => personOf(world, id));
-  const impact = closureImpact({ closing, staying, affected }, people);
+  const untold = untoldAmong(
+    call,
+    affected.map(({ id }) => id),
+  );
+  const impact = withUntold(closureImpact({ closing, staying, affected }, people), untold);
   return { closing, step, impact: { ...impact, token: hash('sha256', JSON.stringify(impact)) } };
 };
 

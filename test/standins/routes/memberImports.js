@@ -11,17 +11,19 @@ import { searchable } from '@kettlehour/rules/search';
 import { admin } from '../access.js';
 import { tableIn } from '../files.js';
 import { REQUEST, todayOf } from './memberships.js';
+import { addWithoutAccount } from './people.js';
 
 const knownPerson = (world, { userId, ...known }) => {
   const { id, name, email } = byId(world.users, userId);
   return { ...known, id, nameKey: searchable(name), email, hasAccount: Boolean(email) };
 };
 
-const storeImport = ({ world, box: { id: boxId }, now }, decided) => {
+const storeImport = (call, decided) => {
+  const { world, now } = call;
+  const boxId = call.box.id;
   for (const plan of newPlansOf(decided)) world.plans.push({ ...plan, boxId, archived: false });
   for (const { id, details, importKey } of decided.filter(({ isNew }) => isNew)) {
-    world.users.push({ id, name: details.name, email: null, photoUrl: null, token: null });
-    world.members.push({ boxId, userId: id, role: 'member', contactEmail: details.email, importKeys: [importKey] });
+    addWithoutAccount(call, { ...details, id, importKeys: [importKey] });
   }
   for (const { sold, ...membership } of decided.flatMap((person) => membershipsToAdd(person, world.newId))) {
     world.memberships.push({ ...REQUEST, ...sold, ...membership, boxId, createdAt: now });

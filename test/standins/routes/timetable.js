@@ -27,12 +27,12 @@ import { requireDayAsSeen } from '@kettlehour/rules/programming';
 import { requireNoDuplicates } from '@kettlehour/rules/series/duplicates';
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { fillSeries, startSeries } from '@kettlehour/rules/series/fill';
-import { impactOf } from '@kettlehour/rules/series/impact';
+import { affectedMemberIds, impactOf } from '@kettlehour/rules/series/impact';
 import { isAmong, slotDate, weeklyTimeOf, weeklyTimesOf } from '@kettlehour/rules/series/slots';
 import { dateIn } from '@kettlehour/rules/time';
 import { searchKey } from '@kettlehour/rules/typed';
 import { partsEditOf, resultImpactOf } from '@kettlehour/rules/workoutChanges';
-import { admin, memberOf, staff } from '../access.js';
+import { admin, memberOf, staff, untoldAmong } from '../access.js';
 import { bookingsOf, runChange, stateOf } from '../bookingSteps.js';
 import { followSeries, weeklyWhere } from '../weeklyUpkeep.js';
 import { detailOf } from './classes.js';
@@ -142,7 +142,9 @@ const describe = (call, plan) => {
   requireOpenDays(movedIn(outcome), closuresOf(call), atOf(call));
   const onResults = checkResults(call, outcome);
   const weeklies = weeklyWhere(call.world, ({ boxId }) => boxId === call.box.id);
-  const impact = impactOf({ plan, outcome, weeklies, ...onResults, timetable: timetableOf(call) }, call.box.timeZone);
+  const change = { plan, outcome, weeklies, ...onResults };
+  const untold = untoldAmong(call, affectedMemberIds(change));
+  const impact = impactOf({ ...change, untold, timetable: timetableOf(call) }, call.box.timeZone);
   return { ...impact, token: hash('sha256', JSON.stringify(impact)) };
 };
 

@@ -16,6 +16,7 @@ import { useChangeBox } from '../../../src/hooks/admin';
 import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMe, useMeQuery } from '../../../src/hooks/me';
+import { usePeopleWithoutAccount } from '../../../src/hooks/people';
 import Page from '../../common/Page';
 import PinField from './PinField';
 
@@ -38,11 +39,12 @@ const BoxDetailsScreen = ({ navigation }) => {
   const { box } = useMe();
   useReadAgain(useMeQuery());
   const change = useChangeBox();
+  const hasUntold = usePeopleWithoutAccount().length > 0;
 
   const confirmZone = (city) =>
     confirm({
       title: t('admin.box.zoneTitle', { city }),
-      message: t('admin.box.zoneMessage', { city }),
+      message: t('admin.box.zoneMessage', { city, context: hasUntold ? 'untold' : undefined }),
       yes: t('admin.box.zoneYes'),
       kind: 'main',
     });

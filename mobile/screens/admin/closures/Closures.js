@@ -3,18 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Loaded, Panel, PanelRow } from '../../../components';
 import { useClosures, useReopen } from '../../../src/hooks/closures';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { usePeopleWithoutAccount } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
 import { formatDays } from '../../../src/utils/dateText';
 
 const ClosureRow = ({ closure, coming }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'closures.reopen' });
   const reopen = useReopen();
+  const hasUntold = usePeopleWithoutAccount().length > 0;
   const days = formatDays(closure);
   const overlaps = coming.some((other) => other.id !== closure.id && sharesDays(other, closure));
   const confirm = useConfirm(overlaps);
 
   const handleReopen = async () => {
-    const message = t('message', { context: overlaps ? 'overlaps' : undefined });
+    const message = [t('message'), hasUntold && t('untold'), overlaps && t('overlaps')].filter(Boolean).join(' ');
     if (await confirm({ title: t('title', { days }), message, yes: t('yes'), kind: 'main' })) reopen.run(closure);
   };
 

@@ -33,22 +33,25 @@ const Affected = ({ people }) => (
   </Column>
 );
 
-export const confirmClosing = (closure, { classes, staying, cancellations, affected }, isAgain) =>
-  confirm({
+export const confirmClosing = (closure, { classes, staying, cancellations, affected, untold }, isAgain) => {
+  const untoldIds = new Set(untold?.map(({ id }) => id));
+  const told = affected.filter(({ id }) => !untoldIds.has(id));
+  return confirm({
     title: say('title', { days: formatDays(closure) }),
     message: [
       say('classes', { count: classes }),
       sayIfAny('staying', staying),
       cancellations > 0 && i18n.t('admin.impact.cancellations', { count: cancellations }),
-      say('told', { count: affected.length }),
+      (told.length > 0 || !untold) && say('told', { count: told.length }),
     ]
       .filter(Boolean)
       .join('\n'),
     details: (isAgain || affected.length > 0) && (
-      <ImpactList isAgain={isAgain}>
-        <Affected people={affected} />
+      <ImpactList isAgain={isAgain} untold={untold}>
+        {told.length > 0 && <Affected people={told} />}
       </ImpactList>
     ),
     yes: say(closure.from === closure.to ? 'yesDay' : 'yesDays'),
     no: i18n.t('admin.impact.no'),
   });
+};

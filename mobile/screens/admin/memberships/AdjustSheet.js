@@ -16,7 +16,7 @@ import PauseForm, { usePauseForm } from './PauseForm';
 import PeriodFields from './PeriodFields';
 
 /** `memberships` are all that this member has. */
-const AdjustSheet = ({ membership, memberships, onOpenDetail, onClose }) => {
+const AdjustSheet = ({ membership, memberships, noAccount, onOpenDetail, onClose }) => {
   const { t } = useTranslation();
   const today = useBoxToday();
   const { id, name, status, start, end, classesLeft, reserved } = membership;
@@ -26,7 +26,7 @@ const AdjustSheet = ({ membership, memberships, onOpenDetail, onClose }) => {
   const ending = useEnd(id);
   const confirm = useConfirm(status, reserved);
   const [pausing, setPausing] = useState(false);
-  const pauseForm = usePauseForm(membership, onClose);
+  const pauseForm = usePauseForm(membership, noAccount, onClose);
 
   const current = { start, end, note: '', ...(counted && { classesLeft: String(classesLeft) }) };
   const save = ({ note, ...period }) => {
@@ -44,7 +44,7 @@ const AdjustSheet = ({ membership, memberships, onOpenDetail, onClose }) => {
   const handleEnd = async () => {
     const question = {
       title: t('memberships.manage.endTitle', { name }),
-      message: t('memberships.manage.endMessage', { count: reserved }),
+      message: t('memberships.manage.endMessage', { count: reserved, context: noAccount && 'untold' }),
       yes: t('memberships.manage.endYes'),
     };
     if ((await confirm(question)) && (await ending.run())) onClose();
@@ -60,12 +60,12 @@ const AdjustSheet = ({ membership, memberships, onOpenDetail, onClose }) => {
   return (
     <Sheet title={name} dirty={form.dirty} onClose={onClose}>
       {openPauses(membership, today).map((pause) => (
-        <OpenPause key={pause.id} membershipId={id} pause={pause} disabled={form.dirty} />
+        <OpenPause key={pause.id} membershipId={id} pause={pause} noAccount={noAccount} disabled={form.dirty} />
       ))}
       <PeriodFields
         form={form}
         counted={counted}
-        isTold={isLive(membership, today)}
+        isTold={!noAccount && isLive(membership, today)}
         balanceHint={reserved > 0 ? t('memberships.manage.reservedHint', { count: reserved }) : undefined}
       />
       {effects.length > 0 && (

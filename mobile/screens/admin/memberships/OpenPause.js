@@ -6,10 +6,10 @@ import PauseCallout from '../../common/memberships/PauseCallout';
 import { useConfirmedPause } from './useConfirmedPause';
 
 /** A pause that is running or still to come, for an admin to end. */
-const OpenPause = ({ membershipId, pause, disabled }) => {
+const OpenPause = ({ membershipId, pause, noAccount, disabled }) => {
   const { t } = useTranslation();
   const writes = useEndPause(membershipId);
-  const endPause = useConfirmedPause('end', writes);
+  const endPause = useConfirmedPause('end', writes, noAccount);
   const handleEnd = () => endPause({ pauseId: pause.id }).catch((error) => reportFailure(error, handleEnd));
   return (
     <PauseCallout pause={pause} icon={null}>

@@ -7,9 +7,9 @@ import { useBoxToday } from '../../../src/hooks/me';
 import { usePause } from '../../../src/hooks/memberships';
 import { useConfirmedPause } from './useConfirmedPause';
 
-export const usePauseForm = (membership, onDone) => {
+export const usePauseForm = (membership, noAccount, onDone) => {
   const [, nearestDay] = [membership.start, useBoxToday(), lastDay(membership)].sort();
-  const pause = useConfirmedPause('add', usePause(membership.id));
+  const pause = useConfirmedPause('add', usePause(membership.id), noAccount);
   const blank = { from: nearestDay, to: '', note: '' };
   return useInputForm(pauseInput, blank, async (values) => (await pause(values)) && onDone());
 };

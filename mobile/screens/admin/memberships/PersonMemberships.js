@@ -12,7 +12,7 @@ import RequestCard from './RequestCard';
 const PAST_SHOWN = 2;
 
 /** One person's memberships, for an admin to answer, grant, adjust and end. */
-const PersonMemberships = ({ userId }) => {
+const PersonMemberships = ({ userId, noAccount }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const memberships = usePersonMemberships(userId);
@@ -80,6 +80,7 @@ const PersonMemberships = ({ userId }) => {
         <AdjustSheet
           membership={adjusting}
           memberships={memberships.data}
+          noAccount={noAccount}
           onOpenDetail={() => openDetail(adjusting)}
           onClose={() => setAdjustingId(null)}
         />

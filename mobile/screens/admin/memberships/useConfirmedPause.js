@@ -8,7 +8,7 @@ import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
 import PausedBookings from './PausedBookings';
 
 /** Gives a function that shows what it would do to `add` or `end` a pause, and does it if the admin agrees. */
-export const useConfirmedPause = (action, writes) => {
+export const useConfirmedPause = (action, writes, noAccount) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'memberships' });
   const { box } = useMe();
   const confirm = useConfirm();
@@ -19,7 +19,7 @@ export const useConfirmedPause = (action, writes) => {
       const sentences = [
         end && t('pause.newEnd', { day: formatDate(end) }),
         renewals.length > 0 && t('manage.renewalMoves', { count: renewals.length, dates: datesText(renewals[0]) }),
-        t('pause.bookings', { count: bookings.length }),
+        t('pause.bookings', { count: bookings.length, context: noAccount && 'untold' }),
       ];
       return confirm({
         title: t(`pause.${action}Title`, { count: pauseLength(impact) }),

@@ -63,7 +63,7 @@ const Details = ({ person }) => {
           onPress={() => navigation.navigate('Athlete', { userId: person.id })}
         />
       </Panel>
-      <PersonMemberships userId={person.id} />
+      <PersonMemberships userId={person.id} noAccount={person.noAccount} />
       {person.noAccount ? (
         <NoAccount person={person} onEdit={() => setEditing(true)} />
       ) : (

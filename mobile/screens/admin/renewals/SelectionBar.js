@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Link, Row, toast } from '../../../components';
+import { usePeopleWithoutAccount } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
 import { totalOf } from './renewalText';
 
@@ -11,6 +12,7 @@ const SelectionBar = ({ due, tickedIds, onTick }) => {
   const unticked = due.payable.filter((row) => due.rows.includes(row) && !ticked.includes(row));
   const count = ticked.length;
   const total = totalOf(ticked);
+  const hasUntold = usePeopleWithoutAccount().some(({ id }) => ticked.some(({ member }) => member.id === id));
   const confirm = useConfirm(count, total);
 
   // It stops at a failure, and whoever is left stays ticked.
@@ -33,7 +35,7 @@ const SelectionBar = ({ due, tickedIds, onTick }) => {
     if (
       !(await confirm({
         title,
-        message: t('renewals.several.message', { total }),
+        message: t('renewals.several.message', { total, context: hasUntold ? 'untold' : undefined }),
         yes: t('renewals.paid'),
         kind: 'main',
       }))

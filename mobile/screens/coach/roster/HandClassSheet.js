@@ -7,6 +7,7 @@ import { reportFailure } from '../../../src/hooks/server';
 import { useChangeClass } from '../../../src/hooks/timetable';
 import { firstNameOf } from '../../../src/utils/personText';
 import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
+import ImpactList from '../../common/classes/ImpactList';
 
 const HandClassSheet = ({ desk: { session }, onClose }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'coach.handOver' });
@@ -20,6 +21,7 @@ const HandClassSheet = ({ desk: { session }, onClose }) => {
       confirm({
         title: t('question', { name: colleague.name }),
         message: t('told', { name: firstNameOf(colleague), count: impact.people }),
+        details: impact.untold && <ImpactList untold={impact.untold} />,
         yes: t('yes'),
         kind: 'main',
       });

@@ -25,7 +25,7 @@ const aboutRemoval = (session, row) => ({
   message: [
     say(row.status === 'checked_in' ? 'remove.undoesCheckIn' : 'remove.losesPlace'),
     aboutResults('remove.deletesResult', session, row),
-    say(isToldOfRemoval(row, session, Date.now()) ? 'remove.told' : 'remove.untold'),
+    say(!row.noAccount && isToldOfRemoval(row, session, Date.now()) ? 'remove.told' : 'remove.untold'),
   ]
     .filter(Boolean)
     .join(' '),

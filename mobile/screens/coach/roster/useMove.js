@@ -2,6 +2,7 @@ import { needsSpot, resultsOf } from '@kettlehour/rules/coaching/roster';
 import { differs } from '@kettlehour/rules/edits';
 import { partOf } from '@kettlehour/rules/parts';
 import { useState } from 'react';
+import { useHasNoAccount } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore, queueStatus } from '../../../src/hooks/roster';
 import { formatResults } from '../coachText';
@@ -21,6 +22,7 @@ const losesSpot = ({ hasAddedSpot, status, waiting }) => hasAddedSpot && status 
  */
 const useMove = (session, rows, scoring) => {
   const [askedAbout, setAskedAbout] = useState(null);
+  const hasNoAccount = useHasNoAccount(session.boxId);
   const capacity = session.capacity - rows.filter(losesSpot).length;
   const isFull = needsSpot(rows, capacity, { status: 'checked_in' });
   const confirm = useConfirm(isFull, Boolean(askedAbout?.status) && hasChanged(session, askedAbout, rows));
@@ -46,7 +48,7 @@ const useMove = (session, rows, scoring) => {
       // By the time it arrives, it may cost a booking that the coach was never asked about.
       tentative: status === 'checked_in' && !row.checkInCancels,
     };
-    const question = !isAgreed && moveQuestion(session, row, change);
+    const question = !isAgreed && moveQuestion(session, { ...row, noAccount: hasNoAccount(row.athlete.id) }, change);
     if (question && !(await ask(row, question))) return false;
     if (scoring.active?.row.userId === row.athlete.id) scoring.finish();
     if (status === 'cancelled') dropScores(row);

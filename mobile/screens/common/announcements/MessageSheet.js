@@ -10,6 +10,14 @@ import { DateField, Loaded, Panel, Sheet, SubmitButton, Text, TextField, ToggleR
 import { useReach, useSendAnnouncement } from '../../../src/hooks/announcements';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
+import { usePeopleWithoutAccount } from '../../../src/hooks/people';
+import Untold from '../people/Untold';
+
+const UntoldInBox = () => {
+  const { t } = useTranslation();
+  const count = usePeopleWithoutAccount().length;
+  return count > 0 && ` ${t('people.untold.count', { count })}`;
+};
 
 const MessageSheet = ({ audience, onClose, children }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'announcements' });
@@ -53,11 +61,14 @@ const MessageSheet = ({ audience, onClose, children }) => {
         />
       </Panel>
       <Loaded query={reach} rows={1}>
-        {({ people, muted }) => (
+        {({ people, muted, untold }) => (
           <>
             <Text variant="detail" tone="inkSoft">
-              {t(`${to}.who`)} {muted > 0 && t('form.muted', { count: muted })}
+              {t(`${to}.who`)}
+              {muted > 0 && ` ${t('form.muted', { count: muted })}`}
+              {to === 'box' && <UntoldInBox />}
             </Text>
+            {untold && <Untold people={untold} />}
             <SubmitButton
               form={form}
               title={t(people === 0 ? `${to}.nobody` : 'form.send', { count: people })}

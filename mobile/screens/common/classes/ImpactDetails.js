@@ -32,7 +32,7 @@ const ImpactDetails = ({ impact, today, isAgain }) => {
   };
 
   return (
-    <ImpactList isAgain={isAgain}>
+    <ImpactList isAgain={isAgain} untold={impact.untold}>
       {WARNINGS.filter((name) => impact[name].length > 0).map(renderWarning)}
       {impact.lines.map((line, index) => (
         <ImpactLine key={index} {...MARKS[line.action]} {...describeLine(line, impact.fields, today)} />

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Callout, Column } from '../../../components';
+import Untold from '../people/Untold';
 
 /** The details of a confirmation. `isAgain` says that the admin has agreed to an impact that was overtaken. */
-const ImpactList = ({ isAgain, children }) => {
+const ImpactList = ({ isAgain, untold, children }) => {
   const { t } = useTranslation();
   return (
     <Column gap={14} style={styles.list}>
       {isAgain && (
         <Callout icon="autorenew" title={t('admin.impact.again.title')} detail={t('admin.impact.again.detail')} />
       )}
+      {untold && <Untold people={untold} />}
       {children}
     </Column>
   );

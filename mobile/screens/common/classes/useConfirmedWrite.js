@@ -6,16 +6,17 @@ import ImpactDetails from './ImpactDetails';
 
 const say = (key, values) => i18n.t(`admin.impact.${key}`, values);
 
-const concernsNobody = ({ people, coaches, cancellations, results, podium, intoPast, duplicates }) =>
-  !podium && people + coaches + cancellations + results + intoPast.length + duplicates.length === 0;
+const concernsNobody = ({ people, untold, coaches, cancellations, results, podium, intoPast, duplicates }) =>
+  !podium && !untold && people + coaches + cancellations + results + intoPast.length + duplicates.length === 0;
 
 const questionOf = (action, impact) => {
   const { classes, added, laterWeeks, people, coaches, cancellations, results, podium, intoPast, lines } = impact;
+  const hasMembers = people + cancellations > 0 || Boolean(impact.untold);
   const sentences = [
     results > 0 && say('results', { count: results }),
     podium && say('podium'),
-    (people > 0 || (cancellations + results === 0 && !podium)) && say('people', { count: people }),
-    people + cancellations > 0 && say('cancellations', { count: cancellations }),
+    (people > 0 || (!hasMembers && results === 0 && !podium)) && say('people', { count: people }),
+    hasMembers && say('cancellations', { count: cancellations }),
     coaches > 0 && say('coaches', { count: coaches }),
   ];
   return {
