@@ -46,11 +46,12 @@ const storePeople = async ({ tx, box, user }, people, today) => {
   const added = stored.filter(({ isNew }) => isNew);
   const memberships = people.flatMap((person) => membershipsToAdd(person, newId));
   await addPeople(tx, box.id, added);
-  await markImported(tx, box.id, stored);
-  await insertImportedMemberships(tx, box.id, memberships, user.id);
-  for (const userId of await listIdsWithOpenBookings(tx, knownIdsOf(people), tx.now)) {
-    await recheckBookings(tx, { boxId: box.id, userId });
-  }
+  const [bookedIds] = await Promise.all([
+    listIdsWithOpenBookings(tx, knownIdsOf(people), tx.now),
+    markImported(tx, box.id, stored),
+    insertImportedMemberships(tx, box.id, memberships, user.id),
+  ]);
+  for (const userId of bookedIds) await recheckBookings(tx, { boxId: box.id, userId });
 };
 
 const storeImport = async (call, { people, plans, today }) => {
