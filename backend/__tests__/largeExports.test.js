@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { fillLogs } from '../../test/support/fullLogs.js';
 import { startTestServer } from '../../test/support/server.js';
@@ -32,5 +34,11 @@ test('an export that fails halfway is cut off, so it cannot pass for a whole one
   await server.db.run`ALTER TABLE body_metrics RENAME TO out_of_reach`;
   t.after(() => server.db.run`ALTER TABLE out_of_reach RENAME TO body_metrics`);
   await assert.rejects((await startExport()).text(), { message: 'terminated' });
+
+  // Without chunks, an ordinary close would be the end of the file.
+  const { port, hostname } = new URL(server.url);
+  const proxy = connect(port, hostname);
+  proxy.write(`GET /api/me/export HTTP/1.0\r\nAuthorization: Bearer ${person.token}\r\n\r\n`);
+  await assert.rejects(text(proxy), { code: 'ECONNRESET' });
   assert.equal((await person.get('/me')).user.id, person.id);
 });

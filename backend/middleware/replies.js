@@ -23,12 +23,14 @@ export const replyOf = (answer) => {
   return answer === undefined ? { status: 204, body: null } : { status: 200, body: JSON.stringify(answer) };
 };
 
-// A stream that fails cuts the connection, so that half an answer never passes for a whole one.
-const sendStream = (body, response) =>
-  pipeline(body, response).catch((error) => {
+// Half an answer must not pass for a whole one. To a proxy that speaks HTTP/1.0, only a reset tells them apart.
+const sendStream = (body, response) => {
+  body.once('error', () => response.req.socket.resetAndDestroy());
+  return pipeline(body, response).catch((error) => {
     const hasCallerLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (!hasCallerLeft) throw error;
   });
+};
 
 export const sendReply = (response, { status, body, headers, isReplay }) => {
   response.status(status).setHeader('Cache-Control', 'no-store');
