@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import { addPerson, merge, previewMerge } from '../../test/support/addedPeople.js';
 import { addAthlete, at, MONDAY } from '../../test/support/classes.js';
 import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { fileForm } from '../../test/support/files.js';
-import { createPlan, grantPlan, PASS } from '../../test/support/memberships.js';
+import { createPlan, grantPlan, PASS, pause } from '../../test/support/memberships.js';
 import {
   contactedPath,
   memberCounts,
@@ -106,4 +107,40 @@ test('days away that are over still excuse, and a mark outlives the admin who ma
   );
   assert.ok((await stopped.get('/me/export')).boxes[0].contactedAt);
   await assert.rejects(gym.admin.put(contactedPath(gym, await server.signUp())), { status: 404 });
+});
+
+test('a merge keeps the habit and the mark', async () => {
+  const gym = await server.createGym();
+  const added = await addPerson(gym);
+  await grantPlan(gym, added, YEARLY);
+  await trainTwelveWeeks(gym, server.clock, MONDAY, (week) => (week < 9 ? [added] : []));
+  const mark = await gym.admin.put(contactedPath(gym, added));
+
+  const account = await server.addMember(gym.box);
+  await merge(gym, added, account, (await previewMerge(gym, added, account)).token);
+  assert.deepEqual(
+    (await readSlipping(gym)).map(({ id, usual, contacted }) => [id, usual, contacted]),
+    [[account.id, 2, mark]],
+  );
+});
+
+test('a pass that was imported empty makes no member, and so no lapse', async () => {
+  const gym = await server.createGym();
+  await createPlan(gym, PASS);
+  const file = `Name,Plan,Start,End,Classes left
+    Ann,10-Class Pass,2027-01-05,2027-04-04,0
+    Bo,10-Class Pass,2027-01-05,2027-04-04,2`;
+  await gym.admin.post(`/boxes/${gym.box.id}/member-imports`, fileForm(file));
+  server.clock.set(at('12:00', '2027-03-10'));
+  assert.deepEqual(await memberCounts(gym), [1, 0, 0]);
+});
+
+test("a deleted account's memberships keep no pause, and no id that was theirs", async () => {
+  const gym = await server.createGym();
+  const ann = await addAthlete(server, gym, { name: 'Ann Vale', plan: YEARLY });
+  await pause(gym, ann.membership, '2027-03-08', '2027-03-12');
+  await deleteAccount(ann);
+  const kept = await server.db.all`SELECT * FROM kept_memberships WHERE box_id = ${gym.box.id}`;
+  assert.equal(kept.length, 1);
+  assert.doesNotMatch(JSON.stringify(kept), new RegExp(`Vale|2027-03-08|${ann.id}|${ann.membership.id}`));
 });

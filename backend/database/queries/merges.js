@@ -39,9 +39,12 @@ export const findHoldings = (db, { fromId, intoId }, { now, today }) => db.one`
 export const CARRIED = {
   // Its other columns are the rules' `mergedDetails`.
   'box_members.user_id': ({ boxId, fromId, intoId }) => sql`
-    UPDATE box_members
-    SET import_keys = import_keys || (SELECT import_keys FROM box_members WHERE box_id = ${boxId} AND user_id = ${fromId})
-    WHERE box_id = ${boxId} AND user_id = ${intoId}`,
+    UPDATE box_members m SET import_keys = m.import_keys || added.import_keys,
+      contacted_at = greatest(m.contacted_at, added.contacted_at),
+      contacted_by = CASE greatest(m.contacted_at, added.contacted_at)
+        WHEN m.contacted_at THEN m.contacted_by ELSE added.contacted_by END
+    FROM box_members added
+    WHERE m.box_id = ${boxId} AND m.user_id = ${intoId} AND added.box_id = ${boxId} AND added.user_id = ${fromId}`,
   'memberships.user_id': ({ fromId, intoId }) =>
     sql`UPDATE memberships SET user_id = ${intoId} WHERE user_id = ${fromId}`,
   'bookings.user_id': ({ fromId, intoId, carriedIds }) => sql`

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LONGEST_GAP_DAYS } from '@kettlehour/rules/reports/members';
 import { addDays, dateIn } from '@kettlehour/rules/time';
-import { person } from '../people.js';
+import { personWith } from '../people.js';
 import { jsonList, sql } from '../sql.js';
 
 /** Joins the `veteran` who holds membership `m`, if they got it within a month of being added. */
@@ -12,8 +12,10 @@ const withVeteran = (boxId) => sql`
 const MEMBER_FROM = sql`
   CASE WHEN import_key IS NOT NULL OR veteran.user_id IS NOT NULL THEN coalesce(member_since, 'epoch') END`;
 
-const USED_AT = sql`CASE WHEN classes_left = 0 OR end_date IS NULL
-  THEN (SELECT at FROM membership_ledger WHERE membership_id = m.id ORDER BY position DESC LIMIT 1) END`;
+// A pass that was imported empty ran out before the box's records began.
+const USED_AT = sql`CASE WHEN classes_left = 0 OR end_date IS NULL THEN (
+  SELECT CASE WHEN reason = 'imported' AND balance = 0 THEN 'epoch' ELSE at END
+  FROM membership_ledger WHERE membership_id = m.id ORDER BY position DESC LIMIT 1) END`;
 
 const TERMS = sql`duration_days, class_count, classes_left, once_per_person, ended_on`;
 const SPAN = sql`${TERMS}, start_date AS start, end_date AS end`;
@@ -74,7 +76,7 @@ export const sumPeriod = (db, boxId, { starts, ends }) => {
           UNION ALL SELECT currency, price_minor FROM kept_memberships WHERE ${isSold}
         ) sold GROUP BY currency`)} AS sales,
       ${jsonList(sql`
-        SELECT (SELECT ${person('u')} FROM users u WHERE u.id = coach_id) AS coach, count(*) AS classes
+        SELECT ${personWith(sql`coach_id`)} AS coach, count(*) AS classes
         FROM classes WHERE ${hasStarted} AND NOT closed GROUP BY coach_id`)} AS coaches,
       (SELECT count(*) FROM bookings WHERE ${hasStarted} AND status = 'checked_in') AS visits`;
 };

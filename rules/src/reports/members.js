@@ -1,7 +1,7 @@
 import { compareText, groupBy } from '../lists.js';
 import { lastDay, pauseOn } from '../memberships.js';
 import { isDropIn } from '../renewalsDue.js';
-import { addDays, daysBetween } from '../time.js';
+import { addDays, daysBetween, includesDay } from '../time.js';
 
 // Who counts as a member, and when. A membership here also has its `holderId`, `usedOn` (the day on which a pass's
 // balance last changed), and `memberFrom` if its holder was a member before the box's records began.
@@ -45,7 +45,7 @@ export const spellsOf = (memberships) => {
   return spells;
 };
 
-export const includesDay = (spans, date) => spans.some(({ from, to }) => from <= date && date <= to);
+export const anyIncludes = (spans, date) => spans.some((span) => includesDay(span, date));
 
 /**
  * For each period of days, how many were members on its last day, and how many `joined` and `lapsed` in it. The first
@@ -59,9 +59,9 @@ export const countMembers = (memberships, periods) => {
     const counts = { active: 0, paused: 0, joined: 0, lapsed: 0 };
     allSpells.forEach((spells, index) => {
       if (!spells.some((spell) => spell.from <= to && spell.to >= dayBefore)) return;
-      const isActive = includesDay(spells, to);
+      const isActive = anyIncludes(spells, to);
       counts[isActive ? 'active' : 'lapsed'] += 1;
-      if (!includesDay(spells, dayBefore)) counts.joined += 1;
+      if (!anyIncludes(spells, dayBefore)) counts.joined += 1;
       if (isActive && people[index].some((membership) => pauseOn(membership, to))) counts.paused += 1;
     });
     return counts;

@@ -1,4 +1,4 @@
-import { byName, compareText } from '../lists.js';
+import { byName, compareText, sumOf } from '../lists.js';
 import { badInput } from '../refusal.js';
 import {
   addDays,
@@ -14,7 +14,7 @@ import {
   startOfDay,
   timeIn,
 } from '../time.js';
-import { includesDay } from './members.js';
+import { anyIncludes } from './members.js';
 
 const wholeMonth = (month, timeZone) => {
   const { from, to } = monthRange(month);
@@ -39,8 +39,6 @@ export const periodsOf = (month, now, timeZone) => {
   return [soFar, { ...previous, to, ends: minuteAfter(instantAt(to, timeIn(now, timeZone), timeZone)) }];
 };
 
-const sumOf = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
-
 const byClasses = (one, other) =>
   other.classes - one.classes || !one.coach - !other.coach || byName(one.coach, other.coach);
 
@@ -48,12 +46,12 @@ export const periodView = ({ from, to }, { members, sales, coaches, visits, clos
   from,
   to,
   ...members,
-  plansSold: sumOf(sales, 'count'),
+  plansSold: sumOf(sales, ({ count }) => count),
   sales: [...sales].sort((one, other) => other.count - one.count || compareText(one.currency, other.currency)),
   visits,
-  classes: sumOf(coaches, 'classes'),
+  classes: sumOf(coaches, ({ classes }) => classes),
   coaches: [...coaches].sort(byClasses),
-  closedDays: datesFrom(from, daysBetween(from, to) + 1).filter((date) => includesDay(closures, date)).length,
+  closedDays: datesFrom(from, daysBetween(from, to) + 1).filter((date) => anyIncludes(closures, date)).length,
 });
 
 /** A grant that started earlier is carried over, and was sold then. */

@@ -1,7 +1,7 @@
 import { byName, groupBy } from '../lists.js';
 import { rounded } from '../progress/units.js';
 import { addDays, datesFrom } from '../time.js';
-import { includesDay, spellsOf } from './members.js';
+import { anyIncludes, spellsOf } from './members.js';
 
 const RECENT_DAYS = 21;
 const HABIT_DAYS = 63;
@@ -27,15 +27,15 @@ const perWeek = (visits, days) => (7 * visits) / days;
 export const findSlipping = (people, closures, today) => {
   const { habitFrom, recentFrom } = slippingWindow(today);
   const openDays = [datesFrom(habitFrom, HABIT_DAYS), datesFrom(recentFrom, RECENT_DAYS)].map((dates) =>
-    dates.filter((date) => !includesDay(closures, date)),
+    dates.filter((date) => !anyIncludes(closures, date)),
   );
   return people.flatMap(({ id, habitVisits, recentVisits, since, breaks }) => {
     const [habitDays, recentDays] = openDays.map((dates) =>
       since <= habitFrom && breaks.length === 0
         ? dates.length
-        : dates.filter((date) => date >= since && !includesDay(breaks, date)).length,
+        : dates.filter((date) => date >= since && !anyIncludes(breaks, date)).length,
     );
-    if (includesDay(breaks, today) || habitDays < FEWEST_HABIT_DAYS || recentDays < FEWEST_RECENT_DAYS) return [];
+    if (anyIncludes(breaks, today) || habitDays < FEWEST_HABIT_DAYS || recentDays < FEWEST_RECENT_DAYS) return [];
     const usual = perWeek(habitVisits, habitDays);
     if (usual < FEWEST_A_WEEK || 2 * recentVisits * habitDays > habitVisits * recentDays) return [];
     return [{ id, usual: rounded(usual, 1), lately: rounded(perWeek(recentVisits, recentDays), 1) }];
@@ -59,7 +59,7 @@ export const slippingList = (slipping, { contacts, memberships }, today) => {
   const rates = new Map(slipping.map((person) => [person.id, person]));
   const held = groupBy(memberships, ({ holderId }) => holderId);
   return contacts
-    .filter(({ id }) => rates.has(id) && includesDay(spellsOf(held.get(id) ?? []), today))
+    .filter(({ id }) => rates.has(id) && anyIncludes(spellsOf(held.get(id) ?? []), today))
     .map((contact) => ({ ...contact, ...rates.get(contact.id), contacted: holdingMark(contact.contacted, today) }))
     .sort(byNeed(today));
 };
