@@ -4,6 +4,7 @@ import Papa from 'papaparse';
 import { addAthlete, at, bookAll, createClass, createWorkout } from '../../test/support/classes.js';
 import { MONDAY_MORNING } from '../../test/support/clock.js';
 import { logResult, setAttendance } from '../../test/support/community.js';
+import { importMembers } from '../../test/support/memberImports.js';
 import { PASS, requestPlan } from '../../test/support/memberships.js';
 import { BACK_SQUAT } from '../../test/support/parts.js';
 import { letInOwing } from '../../test/support/renewals.js';
@@ -15,11 +16,11 @@ beforeEach(() => server.clock.set(MONDAY_MORNING));
 
 const pathOf = ({ box }, name) => `/boxes/${box.id}/exports/${name}.csv`;
 
-const readRows = async (gym, name) =>
-  Papa.parse(await gym.admin.get(pathOf(gym, name)), { header: true, skipEmptyLines: true }).data;
+const readRows = async (gym, name, query = '') =>
+  Papa.parse(await gym.admin.get(pathOf(gym, name) + query), { header: true, skipEmptyLines: true }).data;
 
-const readLines = async (gym, name, headings) =>
-  (await readRows(gym, name)).map((row) => headings.map((heading) => row[heading]).join('|'));
+const readLines = async (gym, name, headings, query) =>
+  (await readRows(gym, name, query)).map((row) => headings.map((heading) => row[heading]).join('|'));
 
 test("a file is UTF-8 with its mark, and users' text is no formula, with either separator", async () => {
   const gym = await server.createGym();
@@ -166,4 +167,32 @@ test('pages lose and repeat nothing, though their rows share a date', async () =
   assert.deepEqual(countsOf(await readLines(gym, 'memberships', ['Plan'])), [701, 701]);
   assert.deepEqual(countsOf(await readLines(gym, 'attendance', ['Class'])), [60, 60]);
   assert.deepEqual(await readRows(gym, 'results'), []);
+});
+
+test('members come once each and by name, over several pages', async () => {
+  const gym = await server.createGym();
+  const names = Array.from({ length: 250 }, (_, index) => `${index % 2 ? 'Zoë' : 'zoe'} ${100 + index}`);
+  await importMembers(gym, ['Name', ...names.toReversed()].join('\n'));
+  assert.deepEqual((await readLines(gym, 'members', ['Name'])).slice(3), names);
+});
+
+test("one year of classes runs from the box's midnight", async () => {
+  const gym = await server.createGym({ timeZone: 'America/New_York' });
+  for (const time of ['03:00', '05:00']) {
+    server.clock.set(at('02:00', '2028-01-01'));
+    const session = await createClass(gym, {
+      start: at(time, '2028-01-01'),
+      workoutIds: [(await createWorkout(gym)).id],
+    });
+    server.clock.set(session.start);
+    await letInOwing(gym, gym.member, session);
+    await logResult(gym.member, session, { scoreSec: 300 });
+  }
+  for (const name of ['attendance', 'results']) {
+    const dates = await Promise.all(
+      ['?year=2027', '?year=2028', ''].map((query) => readLines(gym, name, ['Date'], query)),
+    );
+    assert.deepEqual(dates, [['2027-12-31'], ['2028-01-01'], ['2027-12-31', '2028-01-01']]);
+  }
+  await assert.rejects(readRows(gym, 'results', '?year=27'), { status: 400 });
 });

@@ -11,14 +11,19 @@ import {
   rowOfMembership,
   rowsOfClass,
 } from '@kettlehour/rules/reports/columns';
-import { dateIn } from '@kettlehour/rules/time';
-import { listAttendancePage, listMembershipsPage, listResultsPage } from '../database/queries/boxExports.js';
-import { listMemberRows } from '../database/queries/memberImports.js';
+import { dateIn, startOfDay } from '@kettlehour/rules/time';
+import {
+  listAttendancePage,
+  listMemberIdsByName,
+  listMembershipsPage,
+  listMembersPage,
+  listResultsPage,
+} from '../database/queries/boxExports.js';
 import { writeCsv } from '../files/writeCsv.js';
 import { fileResponse } from '../middleware/replies.js';
 import { inTurn } from '../services/exports.js';
 
-const MEMBERS_PER_PAGE = 500;
+const MEMBERS_A_PAGE = 100;
 
 /** `readPages(call)` yields lists of rows, and the first row has the headings. */
 const csvExport = (name, readPages) => (call) =>
@@ -28,39 +33,44 @@ const csvExport = (name, readPages) => (call) =>
     { 'Content-Disposition': `attachment; filename="${name}.csv"` },
   );
 
-/** `listPage(db, boxId, last)` gives the records that follow `last`. */
-async function* pagesOf(listPage, { db, box }) {
-  let page = await inTurn(listPage, db, box.id);
+/** `listPage(db, scope, last)` gives the records that follow `last`. */
+async function* pagesOf(listPage, db, scope) {
+  let page = await inTurn(listPage, db, scope);
   while (page.length > 0) {
     yield page;
-    page = await inTurn(listPage, db, box.id, page.at(-1));
+    page = await inTurn(listPage, db, scope, page.at(-1));
   }
 }
 
 export const exportMembers = csvExport('members', async function* ({ db, box: { id, timeZone }, now }) {
   const today = dateIn(now, timeZone);
   yield [Object.values(OWN_HEADINGS)];
-  for (const rows of chunksOf(await inTurn(listMemberRows, db, id, today), MEMBERS_PER_PAGE)) {
+  for (const userIds of chunksOf(await inTurn(listMemberIdsByName, db, id), MEMBERS_A_PAGE)) {
+    const rows = await inTurn(listMembersPage, db, id, userIds, today);
     yield rows.map((row) => memberCells(row, { timeZone, today }));
   }
 });
 
-export const exportMemberships = csvExport('memberships', async function* (call) {
+export const exportMemberships = csvExport('memberships', async function* ({ db, box, now }) {
   yield [headingsOf(MEMBERSHIPS)];
-  for await (const memberships of pagesOf(listMembershipsPage, call)) {
-    yield memberships.map((each) => cellsOf(MEMBERSHIPS, rowOfMembership(each, call.now, call.box.timeZone)));
+  for await (const memberships of pagesOf(listMembershipsPage, db, { boxId: box.id })) {
+    yield memberships.map((each) => cellsOf(MEMBERSHIPS, rowOfMembership(each, now, box.timeZone)));
   }
 });
 
-async function* readClasses(columns, listPage, call) {
+const instantsOf = (year, timeZone) => ({
+  starts: startOfDay(`${year}-01-01`, timeZone),
+  ends: startOfDay(`${year + 1}-01-01`, timeZone),
+});
+
+async function* readClasses(columns, listPage, { db, box, query: { year }, now }) {
+  const scope = { boxId: box.id, now, ...(year && instantsOf(year, box.timeZone)) };
   yield [headingsOf(columns)];
-  for await (const classes of pagesOf(listPage, call)) {
-    yield classes.flatMap((session) => rowsOfClass(session, call.box.timeZone)).map((row) => cellsOf(columns, row));
+  for await (const classes of pagesOf(listPage, db, scope)) {
+    yield classes.flatMap((session) => rowsOfClass(session, box.timeZone)).map((row) => cellsOf(columns, row));
   }
 }
 
-export const exportAttendance = csvExport('attendance', (call) =>
-  readClasses(ATTENDANCE, (db, boxId, last) => listAttendancePage(db, boxId, last, call.now), call),
-);
+export const exportAttendance = csvExport('attendance', (call) => readClasses(ATTENDANCE, listAttendancePage, call));
 
 export const exportResults = csvExport('results', (call) => readClasses(RESULTS, listResultsPage, call));

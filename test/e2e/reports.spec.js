@@ -47,6 +47,13 @@ test('admins see the month and who is slipping, and share the mark of whom they 
   await expect(page.getByLabel('Days closed: 2 in Feb, 0 in Jan')).toBeVisible();
   await checkScreen(page, 'reports-earlier');
 
+  await button(page, 'Export').click();
+  await page.getByRole('combobox', { name: 'Year' }).selectOption('2026');
+  await checkScreen(page, 'reports-export-year');
+  const [download] = await Promise.all([page.waitForEvent('download'), text(page, 'Attendance').click()]);
+  expect(download.suggestedFilename()).toBe('forgefitness-attendance-2026.csv');
+  expect((await readFile(await download.path(), 'utf8')).match(/^\d{4}/gm)).toEqual(Array(12).fill('2026'));
+
   await tab(page, 'Analytics').click();
   await tab(page, 'Whole box').click();
   await expect(text(page, 'Show-up rate')).toBeVisible();

@@ -1,4 +1,5 @@
 import { jsonList, sql } from '../sql.js';
+import { isUnexpiredSql } from './memberships.js';
 
 // As parameters, the planner would take these for a tenth of the table, and start workers for every page.
 const CLASSES_A_PAGE = sql`10`;
@@ -10,8 +11,31 @@ const WITH_PERSON = sql`LEFT JOIN LATERAL (
     SELECT coalesce(u.email, contact_email) FROM box_members WHERE box_id = own.box_id AND user_id = u.id) AS email
   FROM users u WHERE id = own.user_id OFFSET 0) person ON true`;
 
+export const listMemberIdsByName = async (db, boxId) =>
+  (
+    await db.one`
+      SELECT to_json(ARRAY(
+        SELECT user_id FROM box_members WHERE box_id = ${boxId}
+        ORDER BY (SELECT name_key FROM users WHERE id = user_id), user_id)) AS ids`
+  ).ids;
+
+/** Each of `userIds` in their order, once for each membership that has not run out. */
+export const listMembersPage = (db, boxId, userIds, today) => db.all`
+  SELECT u.id, u.name, coalesce(u.email, m.contact_email) AS email, m.contact_phone AS phone, m.role, m.joined_at,
+    m.member_since, m.is_guest AS guest, m.is_veteran AS veteran, held.*
+  FROM unnest(${userIds}::uuid[]) WITH ORDINALITY wanted (id, place)
+  CROSS JOIN LATERAL (SELECT * FROM box_members WHERE box_id = ${boxId} AND user_id = wanted.id OFFSET 0) m
+  CROSS JOIN LATERAL (SELECT * FROM users WHERE id = wanted.id OFFSET 0) u
+  LEFT JOIN LATERAL (
+    SELECT name AS plan, start_date AS start, end_date AS end, classes_left, pauses, price_minor, currency,
+      duration_days, duration_months, class_count, classes_per_week, class_types, once_per_person
+    FROM (SELECT * FROM memberships WHERE user_id = wanted.id OFFSET 0) own
+    WHERE box_id = ${boxId} AND ${isUnexpiredSql(today)} AND (end_date IS NOT NULL OR classes_left > 0)
+  ) held ON true
+  ORDER BY wanted.place, held.start, held.end`;
+
 /** By first day, and so without requests. */
-export const listMembershipsPage = (db, boxId, last) => {
+export const listMembershipsPage = (db, { boxId }, last) => {
   const shared = sql`id, box_id, name AS plan, price_minor, currency, sold_at, class_count, classes_left,
     start_date AS start, end_date AS end, ended_on`;
   const page = sql`
@@ -25,19 +49,21 @@ export const listMembershipsPage = (db, boxId, last) => {
     ) own ${WITH_PERSON} ORDER BY start, id`;
 };
 
-const listClassPage = (db, boxId, last, rows) => db.all`
+/** Classes from the instant `starts`, and before `ends`. */
+const listClassPage = (db, { boxId, starts = '-infinity', ends = 'infinity' }, last, rows) => db.all`
   SELECT id, starts_at AS start, type, (SELECT name FROM users WHERE id = c.coach_id) AS coach,
     ${jsonList(rows)} AS rows
   FROM (
     SELECT * FROM classes WHERE box_id = ${boxId} AND NOT closed
-      ${last ? sql`AND starts_at >= ${last.start} AND (starts_at, id) > (${last.start}, ${last.id})` : sql``}
+      AND starts_at >= ${last?.start ?? starts} AND starts_at < ${ends}
+      ${last ? sql`AND (starts_at, id) > (${last.start}, ${last.id})` : sql``}
     ORDER BY starts_at, id LIMIT ${CLASSES_A_PAGE}) c
   ORDER BY starts_at, id`;
 
-export const listAttendancePage = (db, boxId, last, now) =>
+export const listAttendancePage = (db, { now, ...scope }, last) =>
   listClassPage(
     db,
-    boxId,
+    scope,
     last,
     sql`
       SELECT user_id AS "userId", person.*, status, debt, membership_id AS "membershipId",
@@ -48,10 +74,10 @@ export const listAttendancePage = (db, boxId, last, now) =>
   );
 
 /** An absence hides a result, here as everywhere. */
-export const listResultsPage = (db, boxId, last) =>
+export const listResultsPage = (db, scope, last) =>
   listClassPage(
     db,
-    boxId,
+    scope,
     last,
     sql`
       SELECT user_id AS "userId", person.*, array_position(c.workout_ids, own.workout_id) AS part,

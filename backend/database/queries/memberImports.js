@@ -1,5 +1,4 @@
-import { byName, groupBy } from '@kettlehour/rules/lists';
-import { isUnexpiredSql } from './memberships.js';
+import { groupBy } from '@kettlehour/rules/lists';
 
 export const listKnownPeople = (db, boxId) => db.all`
   SELECT u.id, u.name_key, u.email, u.email IS NOT NULL AS has_account, m.contact_name, m.contact_email, m.import_keys
@@ -51,20 +50,4 @@ export const insertImportedMemberships = (tx, boxId, memberships, adminId) => {
       RETURNING id, classes_left, created_at)
     INSERT INTO membership_ledger (membership_id, at, reason, change, balance, by_user_id)
     SELECT id, created_at, 'imported', classes_left, classes_left, ${adminId} FROM stored WHERE classes_left IS NOT NULL`;
-};
-
-/** Everyone by name, once for each membership that has not run out. */
-export const listMemberRows = async (db, boxId, today) => {
-  const rows = await db.all`
-    SELECT u.id, u.name, coalesce(u.email, m.contact_email) AS email, m.contact_phone AS phone, m.role, m.joined_at,
-      m.member_since, m.is_guest AS guest, m.is_veteran AS veteran, held.*
-    FROM box_members m CROSS JOIN LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
-    LEFT JOIN LATERAL (
-      SELECT name AS plan, start_date AS start, end_date AS end, classes_left, pauses, price_minor, currency,
-        duration_days, duration_months, class_count, classes_per_week, class_types, once_per_person
-      FROM (SELECT * FROM memberships WHERE user_id = m.user_id OFFSET 0) own
-      WHERE box_id = m.box_id AND ${isUnexpiredSql(today)} AND (end_date IS NOT NULL OR classes_left > 0)
-    ) held ON true
-    WHERE m.box_id = ${boxId} ORDER BY u.name_key, held.start, held.end`;
-  return rows.sort(byName);
 };

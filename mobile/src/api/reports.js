@@ -8,6 +8,6 @@ export default (http) => ({
   slipping: (boxId) => http.list(`/boxes/${boxId}/slipping`),
   setContacted: (boxId, userId) => http.put(contactedPath(boxId, userId)),
   undoContacted: (boxId, userId) => http.delete(contactedPath(boxId, userId)),
-  exportFile: (boxId, name, separator) =>
-    http.getCsv(`/boxes/${boxId}/exports/${name}.csv`, { separator }).then(withByteOrderMark),
+  exportFile: (boxId, name, params) =>
+    http.getCsv(`/boxes/${boxId}/exports/${name}.csv`, params).then(withByteOrderMark),
 });

@@ -32,15 +32,15 @@ export const useSetContacted = ({ id }) => {
   });
 };
 
-/** Takes an export's `name` and `separator`, and opens the share sheet with its file. */
+/** Takes an export's `name`, `separator` and perhaps `year`, and opens the share sheet with its file. */
 export const useBoxExport = () => {
   const { box } = useMe();
   const today = useBoxToday();
   const { share } = useServices();
-  return useWrite(async (api, { name, separator }) =>
+  return useWrite(async (api, { name, separator, year }) =>
     share({
-      csv: await api.reports.exportFile(box.id, name, separator),
-      fileName: `${[headingKey(box.name).slice(0, 40), name, today].filter(Boolean).join('-')}.csv`,
+      csv: await api.reports.exportFile(box.id, name, { separator, year }),
+      fileName: `${[headingKey(box.name).slice(0, 40), name, year ?? today].filter(Boolean).join('-')}.csv`,
     }),
   );
 };
