@@ -144,3 +144,20 @@ test("a deleted account's memberships keep no pause, and no id that was theirs",
   assert.equal(kept.length, 1);
   assert.doesNotMatch(JSON.stringify(kept), new RegExp(`Vale|2027-03-08|${ann.id}|${ann.membership.id}`));
 });
+
+test('a veteran who is merged into an older account has still not joined', async () => {
+  const gym = await server.createGym();
+  server.clock.set(at('12:00', '2027-04-20'));
+  const veteran = await addPerson(gym, 'Mia', { memberSince: '2020-01-06' });
+  await grantPlan(gym, veteran, YEARLY);
+  await merge(gym, veteran, gym.member, (await previewMerge(gym, veteran, gym.member)).token);
+  assert.deepEqual(await memberCounts(gym), [1, 0, 0]);
+});
+
+test('someone who is added with a plan and removed on one day has bought nothing', async () => {
+  const gym = await server.createGym();
+  const mistaken = await addPerson(gym);
+  await grantPlan(gym, mistaken);
+  await gym.admin.delete(`/boxes/${gym.box.id}/members/${mistaken.id}`, {});
+  assert.equal((await readReport(gym)).current.plansSold, 0);
+});

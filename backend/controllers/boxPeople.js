@@ -13,6 +13,7 @@ import {
 import { deleteRequestNotices } from '../database/queries/memberships.js';
 import { deleteUser } from '../database/queries/profiles.js';
 import { deleteRemoval, insertRemoval, listRemovedPeople } from '../database/queries/removedMembers.js';
+import { voidUnusedSales } from '../database/queries/reports.js';
 import { pageOf } from '../paging.js';
 import { checkNotLastAdmin, handOver, readPerson, removeFromBox, requirePerson } from '../services/boxMembers.js';
 import { reassignClasses } from '../services/classChanges.js';
@@ -65,6 +66,7 @@ export const changeRole = async ({ tx, box, params: { userId }, body: { role, su
 export const removePerson = async ({ tx, box, user, params: { userId }, body }) => {
   const { noAccount } = await requirePerson(tx, box.id, userId);
   const bookings = await removeFromBox(tx, box, userId);
+  await voidUnusedSales(tx, box, userId);
   if (body.replaceJoinCode) await issueJoinCode(tx, box.id);
   if (noAccount) await deleteUser(tx, userId);
   // An admin who removes themselves has only left.

@@ -4,7 +4,7 @@ import { asRequested, asSold, requireFirstTime } from '@kettlehour/rules/planRul
 import { ruleRefusal } from '@kettlehour/rules/refusal';
 import { membershipView } from '@kettlehour/rules/renewals';
 import { grantSoldAt } from '@kettlehour/rules/reports/month';
-import { dateIn, startOfDay } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import { listAdminIds } from '../database/queries/boxMembers.js';
 import {
   deleteMembership,
@@ -13,7 +13,7 @@ import {
   listPending,
   updateMembership,
 } from '../database/queries/memberships.js';
-import { voidUnusedSale } from '../database/queries/reports.js';
+import { voidUnusedSales } from '../database/queries/reports.js';
 import {
   afterActivation,
   afterMembershipChanged,
@@ -108,7 +108,7 @@ export const endMembership = async (call) => {
   const today = dateIn(call.now, call.box.timeZone);
   const membership = checkSold(membershipView(await requireMembership(call.tx, call.params.id), today));
   await updateMembership(call.tx, membership, { status: 'expired', endedOn: today });
-  await voidUnusedSale(call.tx, membership.id, startOfDay(today, call.box.timeZone));
+  await voidUnusedSales(call.tx, call.box, membership.userId);
   if (isLive(membership, today)) await notifyOfMembership(call, [membership.userId], 'membership_ended', membership);
   return afterMembershipChanged(call, membership);
 };

@@ -48,4 +48,7 @@ CREATE INDEX kept_memberships_by_end ON kept_memberships (box_id, coalesce(ended
 -- When an admin last reached out to a member who was slipping.
 ALTER TABLE box_members ADD contacted_at timestamptz, ADD contacted_by uuid REFERENCES users ON DELETE SET NULL;
 CREATE INDEX box_members_by_contacter ON box_members (contacted_by) WHERE contacted_by IS NOT NULL;
+
+-- After a merge, when the box had added the person who became part of this one.
+ALTER TABLE box_members ADD added_at timestamptz;
 CREATE INDEX box_veterans ON box_members (box_id) WHERE is_veteran OR member_since IS NOT NULL;

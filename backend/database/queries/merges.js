@@ -40,6 +40,7 @@ export const CARRIED = {
   // Its other columns are the rules' `mergedDetails`.
   'box_members.user_id': ({ boxId, fromId, intoId }) => sql`
     UPDATE box_members m SET import_keys = m.import_keys || added.import_keys,
+      added_at = CASE WHEN added.is_guest THEN m.added_at ELSE coalesce(added.added_at, added.joined_at) END,
       contacted_at = greatest(m.contacted_at, added.contacted_at),
       contacted_by = CASE greatest(m.contacted_at, added.contacted_at)
         WHEN m.contacted_at THEN m.contacted_by ELSE added.contacted_by END

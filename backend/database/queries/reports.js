@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { LONGEST_GAP_DAYS } from '@kettlehour/rules/reports/members';
-import { addDays, dateIn } from '@kettlehour/rules/time';
+import { addDays, dateIn, startOfDay } from '@kettlehour/rules/time';
 import { personWith } from '../people.js';
 import { jsonList, sql } from '../sql.js';
 
 /** Joins the `veteran` who holds membership `m`, if they got it within a month of being added. */
 const withVeteran = (boxId) => sql`
   LEFT JOIN box_members veteran ON veteran.box_id = ${boxId} AND veteran.user_id = m.user_id
-    AND (is_veteran OR member_since IS NOT NULL) AND m.created_at < joined_at + interval '30 days'`;
+    AND (is_veteran OR member_since IS NOT NULL) AND m.created_at < coalesce(added_at, joined_at) + interval '30 days'`;
 
 const MEMBER_FROM = sql`
   CASE WHEN import_key IS NOT NULL OR veteran.user_id IS NOT NULL THEN coalesce(member_since, 'epoch') END`;
@@ -59,11 +59,15 @@ export const keepMembershipsSql = (userId) => sql`
     ${MEMBER_FROM}, ${USED_AT}
   FROM memberships m ${withVeteran(sql`m.box_id`)} WHERE m.user_id = ${userId} AND status <> 'pending'`;
 
-/** A membership that was sold `since` then and has paid for no check-in was a mistake. */
-export const voidUnusedSale = (db, id, since) => db.run`
-  UPDATE memberships SET sold_at = NULL
-  WHERE id = ${id} AND greatest(sold_at, created_at) >= ${since}
-    AND NOT EXISTS (SELECT FROM bookings WHERE membership_id = ${id} AND status = 'checked_in')`;
+/** A membership that was sold and ended today, and has paid for no check-in, was a mistake. */
+export const voidUnusedSales = (tx, { id: boxId, timeZone }, userId) => {
+  const today = dateIn(tx.now, timeZone);
+  return tx.run`
+    UPDATE memberships m SET sold_at = NULL
+    WHERE box_id = ${boxId} AND user_id = ${userId} AND ended_on = ${today}
+      AND greatest(sold_at, created_at) >= ${startOfDay(today, timeZone)}
+      AND NOT EXISTS (SELECT FROM bookings WHERE membership_id = m.id AND status = 'checked_in')`;
+};
 
 export const sumPeriod = (db, boxId, { starts, ends }) => {
   const isSold = sql`box_id = ${boxId} AND sold_at >= ${starts} AND sold_at < ${ends}`;
