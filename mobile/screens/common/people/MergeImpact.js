@@ -38,7 +38,9 @@ const MergeImpact = ({ impact, keeper, timeZone }) => {
   return (
     <>
       {FIGURES.some((name) => impact[name] > 0) && (
-        <FigureTiles figures={FIGURES.map((name) => ({ value: impact[name], label: say(name, { count: impact[name] }) }))} />
+        <FigureTiles
+          figures={FIGURES.map((name) => ({ value: impact[name], label: say(name, { count: impact[name] }) }))}
+        />
       )}
       {rows.length > 0 && (
         <Panel>
