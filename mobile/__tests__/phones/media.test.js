@@ -45,6 +45,14 @@ describe('files', () => {
     });
   });
 
+  test('a name that is no path, as a cloud drive allows, stays out of the copy', async () => {
+    pick.mockResolvedValue([{ uri: 'content://drive/1', name: 'Members 1/2/2027.csv' }]);
+    keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/import' }]);
+
+    expect((await files.pick()).name).toBe('Members 1/2/2027.csv');
+    expect(keepLocalCopy.mock.lastCall[0].files[0].fileName).not.toContain('/');
+  });
+
   test('one that cannot be copied is unavailable', async () => {
     keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No network' }]);
     expect(await files.pick()).toEqual({ outcome: 'unavailable' });
