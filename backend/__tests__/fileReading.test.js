@@ -17,6 +17,10 @@ test('separators, encodings, line ends and letter case make no difference', asyn
     ...['\r\n', '\r'].map((end) => text.replaceAll('\n', end)),
     `\ufeff${text}`,
     Buffer.from(`\ufeff${text}`, 'utf16le'),
+    Buffer.from(`\ufeff${text}`, 'utf16le').swap16(),
+    Buffer.from(text, 'utf16le'),
+    Buffer.from(text, 'utf16le').swap16(),
+    '\ufeff"Name","Classes left"\n"Zoë Núñez",8',
     Buffer.from(text, 'latin1'),
     ' NAME , classes_left\n"Zoë Núñez", 8',
   ];
@@ -25,6 +29,24 @@ test('separators, encodings, line ends and letter case make no difference', asyn
     assert.deepEqual([header.known, rows], [2, [{ line: 2, cells: ['Zoë Núñez', '8'] }]]);
   }
   assert.deepEqual(await rowsIn(Buffer.from('Name\nO\x92Neill', 'latin1')), [[2, 'O’Neill']]);
+});
+
+test('another code page is refused by its line, and Western names are not', async () => {
+  const fileOf = (name) => Buffer.from(`Name\r\nZoë\r\n${name}`, 'latin1');
+  for (const name of ['Ma³gorzata', 'Dvoøák', 'Petroviæ', 'Yýlmaz', 'Èâàí', 'Íßêïò', 'JosÃ©']) {
+    await assert.rejects(read(fileOf(name)), { status: 400, message: /^Line 3 has letters .* UTF-8/ }, name);
+  }
+  for (const name of [
+    'Þórður Eyþór Guðný',
+    'Väinö Määttä',
+    'Søren Ærø',
+    'Hélène Ève',
+    'Mª Conceição',
+    '£10 for 5 m³',
+  ]) {
+    assert.deepEqual((await rowsIn(fileOf(name)))[1], [3, name]);
+  }
+  assert.deepEqual(await rowsIn('Name\nИван Małgorzata 李 💪'), [[2, 'Иван Małgorzata 李 💪']]);
 });
 
 test('a title, column numbers, empty rows, a repeated header and totals are left out, and lines keep their numbers', async () => {

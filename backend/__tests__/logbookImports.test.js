@@ -4,8 +4,14 @@ import { formatScore } from '@kettlehour/rules/scores';
 import { formatSets } from '@kettlehour/rules/sets';
 import Papa from 'papaparse';
 import { addRivals, feedLines, readMonth } from '../../test/support/community.js';
-import { workbook } from '../../test/support/files.js';
-import { exportOf, importLogbook, longExport, undoLatestImport } from '../../test/support/logbookImports.js';
+import { fileForm, workbook } from '../../test/support/files.js';
+import {
+  exportOf,
+  importLogbook,
+  latestImport,
+  longExport,
+  undoLatestImport,
+} from '../../test/support/logbookImports.js';
 import { logEntry } from '../../test/support/progress.js';
 import { startTestServer } from '../../test/support/server.js';
 
@@ -88,6 +94,17 @@ for (const [app, lines] of Object.entries(LOGS)) {
     }
   });
 }
+
+test('a file keeps its name, also as a phone sends it', async () => {
+  for (const [sent, name] of [
+    ['Zo%C3%AB%20log.csv', 'Zoë log.csv'],
+    ['100% log.csv', '100% log.csv'],
+  ]) {
+    await ann.post('/me/logbook-imports', fileForm(exportOf('hevy'), {}, sent));
+    assert.equal((await latestImport(ann)).fileName, name);
+    await undoLatestImport(ann);
+  }
+});
 
 test('one file that is sent twice at once is added once', async () => {
   const answers = await Promise.all([importLogbook(ann), importLogbook(ann)]);

@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import { chunksOf } from '@kettlehour/rules/lists';
 import { planImport } from '@kettlehour/rules/logbook/imports/plan';
 import { notFound } from '@kettlehour/rules/refusal';
@@ -17,7 +18,7 @@ import { latestToday } from '../services/personalLogs.js';
 import { rescore } from '../services/prs.js';
 import { requireRoom } from '../services/quotas.js';
 
-const READER = new URL('../files/logbookProcess.js', import.meta.url);
+const READER = new URL('../files/logbookReader.js', import.meta.url);
 const ENTRIES_PER_STATEMENT = 500;
 const LONGEST_NAME = 100;
 
@@ -38,7 +39,11 @@ export const importLogbook = async ({ tx, user: { id: userId }, file, body, logb
   await requireRoom(tx, 'logbookImports', { userId });
   if (body.preview) return answer;
 
-  const fileName = file.originalname.replace(/\p{Cc}/gu, '').slice(0, LONGEST_NAME);
+  // React Native sends a file's name percent-encoded.
+  const fileName = querystring
+    .unescape(file.originalname)
+    .replace(/\p{Cc}/gu, '')
+    .slice(0, LONGEST_NAME);
   const { id: importId } = await insertImport(tx, { userId, app, fileName, added, createdAt: tx.now });
   for (const entries of chunksOf(fresh, ENTRIES_PER_STATEMENT)) {
     await insertImportedEntries(tx, { userId, importId }, entries);

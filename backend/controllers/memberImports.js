@@ -22,7 +22,7 @@ import { addPeople } from '../services/addedPeople.js';
 import { recheckBookings } from '../services/bookings.js';
 import { announceToStaff } from '../services/events.js';
 
-const READER = new URL('../files/membersProcess.js', import.meta.url);
+const READER = new URL('../files/membersReader.js', import.meta.url);
 // Between statements, the process answers everyone else.
 const PEOPLE_PER_STATEMENT = 100;
 

@@ -21,14 +21,11 @@ const cellText = (value) => {
   return String(typeof value === 'number' ? Number(value.toPrecision(15)) : (value ?? ''));
 };
 
-/** It can be read whole only once: rows are let go as they are taken, to keep memory low. */
-const sourceOf =
-  ({ data }) =>
-  (take, { topOnly } = {}) =>
-    data.every((cells, index) => {
-      if (!topOnly) data[index] = null;
-      return take(index + 1, cells.map(cellText));
-    });
+/** Rows wait as JSON: their cells take several times the memory, and hold on to the sheet's whole XML. */
+const sourceOf = ({ data: rows }) => {
+  rows.forEach((cells, index) => (rows[index] = JSON.stringify(cells.map(cellText))));
+  return (take) => rows.every((row, index) => take(index + 1, JSON.parse(row)));
+};
 
 /** The sheets of a workbook, for `openTable`. */
 export const excelSources = async (bytes) => {

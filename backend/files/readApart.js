@@ -6,9 +6,16 @@ import { fileTooLarge, MAX_FILE_BYTES } from '@kettlehour/rules/files/limits';
 import { badInput, Refusal } from '@kettlehour/rules/refusal';
 import pLimit from 'p-limit';
 
+const SCRIPT = fileURLToPath(new URL('readingProcess.js', import.meta.url));
 const MOST_WAITING = 20;
 // These keep its heap close to what it holds, and leave the other cores to the server.
-const SMALL_HEAP = ['--max-old-space-size=256', '--max-semi-space-size=2', '--optimize-for-size', '--single-threaded'];
+const SMALL_HEAP = [
+  '--max-old-space-size=256',
+  '--max-semi-space-size=2',
+  '--optimize-for-size',
+  '--no-allocation-site-pretenuring',
+  '--single-threaded',
+];
 const PROCESS = { encoding: 'buffer', maxBuffer: 4 * MAX_FILE_BYTES, timeout: 50_000 };
 
 const inTurn = pLimit(1);
@@ -19,8 +26,8 @@ const failureOf = (error) => {
   return error.signal ? fileTooLarge() : error;
 };
 
-const run = async (script, input) => {
-  const running = promisify(execFile)(process.execPath, [...SMALL_HEAP, fileURLToPath(script)], PROCESS);
+const run = async (input) => {
+  const running = promisify(execFile)(process.execPath, [...SMALL_HEAP, SCRIPT], PROCESS);
   running.child.stdin.on('error', () => {}).end(JSON.stringify(input));
   const { stdout } = await running.catch((error) => Promise.reject(failureOf(error)));
   const lines = [];
@@ -35,13 +42,13 @@ const run = async (script, input) => {
 
 /**
  * Reads an upload in a process of its own, which leaves the event loop free and gives its memory back.
- * The `script` answers through `answerWith`.
+ * `reader` is the URL of a module whose `read(sources, options)` gives an object with `rows`, or throws a Refusal.
  */
-export const readApart = (script, file, options) => {
+export const readApart = (reader, file, options) => {
   if (!file) throw badInput({ file: 'Choose a CSV or Excel file' });
   if (inTurn.pendingCount >= MOST_WAITING) {
     const refusal = new Refusal(429, 'busy', 'Many files are being read just now. Try again in a moment');
     throw Object.assign(refusal, { retryAfterSec: 5 });
   }
-  return inTurn(run, script, { path: file.path, options });
+  return inTurn(run, { reader, path: file.path, options });
 };

@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { pickedFile } from '../../test/standins/files';
 import { createGym, openApp, tap } from './support';
 
-const STRONG = `Date,Exercise Name,Weight,Reps
+const STRONG = `Date,Exercise Name,Weight,Reps,Set Order
 03/04/2026 18:05,Squat (Barbell),225,5
+03/04/2026 18:05,Squat (Barbell),0,0,Rest Timer
 03/04/2026 18:05,Leg Press,300,10
 03/04/2026 18:05,Leg Press,lots,10`;
 
@@ -28,6 +29,7 @@ test('an import asks what the file leaves open, stores nothing until it is confi
   await answerQuestions();
   await see('3 Apr 2026');
   await see('"lots" is not a weight');
+  await see(/1 rest timer is not kept/);
   expect(gym.world.logbookImports).toEqual([]);
 
   await tap('Import 2 entries');

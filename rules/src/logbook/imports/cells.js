@@ -1,10 +1,13 @@
+import { memoised } from '../../files/memoised.js';
 import { isAmbiguousNumber, readNumber } from '../../typed.js';
 
 // Figures in the cells of an export. Its column tells what "1.250" means. Each gives undefined for any other text.
 
-export const decimalIn = (text) => (isAmbiguousNumber(text) ? Number(text.replace(',', '.')) : readNumber(text));
+export const decimalIn = memoised((text) =>
+  isAmbiguousNumber(text) ? Number(text.replace(',', '.')) : readNumber(text),
+);
 
-export const countIn = (text) => readNumber(isAmbiguousNumber(text) ? text.replace(/[.,]/, '') : text);
+export const countIn = memoised((text) => readNumber(isAmbiguousNumber(text) ? text.replace(/[.,]/, '') : text));
 
 const UNIT = /(?:(kgs?|кг)|lbs?)\W*$/i;
 

@@ -1,4 +1,4 @@
-import { readSetRows } from './setRows.js';
+import { SET_ROWS } from './setRows.js';
 
 // The type of a set does not matter: one that was taken to failure still had its reps.
 export const hevy = {
@@ -15,5 +15,5 @@ export const hevy = {
     workoutNote: ['description'],
   },
   needs: ['date', 'exercise', 'load', 'reps'],
-  read: readSetRows,
+  ...SET_ROWS,
 };

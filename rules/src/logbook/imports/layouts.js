@@ -12,6 +12,7 @@ import { sugarwod } from './sugarwod.js';
  * needs                    the fields that it is known by
  * orders, isRow            the fields by position, for headings in another language, and a test that a row fits them
  * dateOrder                where the app has only one
+ * rowsAtATime              the fewest that `read` needs to see together, where an entry has several
  * read(rows, file)         gives drafts: { lines, date, title, figures?, scoreText, rx, note }, and what
  *                          `movementMatcher` takes, or { lines, reason }. `file` has the `headings` and `askUnit()`.
  */

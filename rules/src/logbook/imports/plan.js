@@ -23,7 +23,7 @@ export const addKeys = (entries, digest) => {
 };
 
 /** The entries that are `fresh` to a log that has the `knownKeys`, and the `answer` that tells of them. */
-export const planImport = ({ app, entries, skipped }, knownKeys, movements) => {
+export const planImport = ({ app, entries, skipped, restTimers }, knownKeys, movements) => {
   const known = new Set(knownKeys);
   const fresh = entries.filter(({ key }) => !known.has(key));
   const byMovement = groupBy(fresh, ({ movementId }) => movementId);
@@ -32,6 +32,7 @@ export const planImport = ({ app, entries, skipped }, knownKeys, movements) => {
     added: fresh.length,
     alreadyThere: entries.length - fresh.length,
     skipped,
+    restTimers,
     from: fresh[0]?.date ?? null,
     to: fresh[fresh.length - 1]?.date ?? null,
     movements: movements

@@ -8,14 +8,13 @@ import { scoreFrom } from '../../scores.js';
 import { fieldsFromWorkout } from '../matching.js';
 import { recognise } from './layouts.js';
 import { movementMatcher } from './names.js';
+import { REST_TIMER } from './setRows.js';
 
 const LONGEST = [
   ['title', 'title', 300],
   ['scoreText', 'result', 2000],
   ['note', 'note', 5000],
 ];
-
-const ROWS_AT_A_TIME = 1000;
 
 const FIGURES = Object.fromEntries(SCORED_TYPES.map((type) => [type, z.object(SCORE_TYPES[type].input({}, {}))]));
 
@@ -70,7 +69,7 @@ const readRows = (table, { layout, rowOf }, { movements, askUnit }) => {
   };
   table.eachRow((cells) => {
     const row = rowOf(cells);
-    if (rows.length >= ROWS_AT_A_TIME && row.date !== rows[rows.length - 1].date) readWaiting();
+    if (rows.length >= (layout.rowsAtATime ?? 1) && row.date !== rows[rows.length - 1].date) readWaiting();
     rows.push(row);
   });
   readWaiting();
@@ -88,6 +87,7 @@ const settleDates = (dates, dateOrder, open) => {
 
 /**
  * Another app's export, from its `openTable`: the `app`, its `entries` oldest first, and each row that is `skipped`.
+ * `restTimers` are only counted: a list of thousands would bury the rows that have a mistake.
  * `unit` and `dateOrder` count only where the file does not tell.
  */
 export const readLogbook = (table, { movements, today, unit, dateOrder }) => {
@@ -108,9 +108,11 @@ export const readLogbook = (table, { movements, today, unit, dateOrder }) => {
     if (reason) skipped.push(...lines.map((line) => ({ line, reason })));
     else entries.push(Object.assign(entry, { date: dateOf(entry.date) }));
   }
+  const faulty = skipped.filter(({ reason }) => reason !== REST_TIMER);
   return {
     app: known.layout.app,
     entries: entries.sort((one, other) => compareText(one.date, other.date)),
-    skipped: skipped.sort((one, other) => one.line - other.line),
+    skipped: faulty.sort((one, other) => one.line - other.line),
+    restTimers: skipped.length - faulty.length,
   };
 };

@@ -8,6 +8,8 @@ import { countIn, decimalIn, loadIn, unitIn } from './cells.js';
 
 // Strong and Hevy have a row for each set. The sets of one exercise in one workout make an entry.
 
+export const REST_TIMER = 'A rest timer is no set';
+
 const FIGURES = { load: 'weight', reps: 'rep count', distance: 'distance', seconds: 'time' };
 
 const figuresIn = (row) => ({
@@ -27,7 +29,7 @@ const readRow = (row, { headings, askUnit }) => {
   // Strong names rows that are no set in the phone's language, and sets by a figure or a letter.
   const isRest = !set.load && !set.reps && /\p{L}{2}/u.test(row.order ?? '');
   if (isRest || !Object.values(set).some(Boolean)) {
-    return { row, reason: !row.note && (isRest ? 'A rest timer is no set' : 'This set is empty') };
+    return { row, reason: !row.note && (isRest ? REST_TIMER : 'This set is empty') };
   }
   if (set.load) set.unit = unitIn(row.load) ?? unitIn(row.unit ?? '') ?? unitIn(headings.load) ?? askUnit();
   set.length = row.distanceUnit || /(km|miles|meters)\W*$/i.exec(headings.distance)?.[1].toLowerCase();
@@ -86,7 +88,7 @@ const draftsOf = (workout) => {
     .map((exercise, index) => draftOf(exercise, index === 0 ? notes : []));
 };
 
-export const readSetRows = (rows, file) => {
+const readSetRows = (rows, file) => {
   const read = rows.map((row) => readRow(row, file));
   const kept = read.filter(({ reason }) => !reason);
   const workouts = groupBy(kept, ({ row }) => `${row.date} ${row.workout}`.toLowerCase());
@@ -95,3 +97,5 @@ export const readSetRows = (rows, file) => {
     ...read.flatMap(({ row, reason }) => (reason ? { lines: [row.line], reason } : [])),
   ];
 };
+
+export const SET_ROWS = { rowsAtATime: 1000, read: readSetRows };

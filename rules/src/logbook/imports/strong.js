@@ -1,4 +1,4 @@
-import { readSetRows } from './setRows.js';
+import { SET_ROWS } from './setRows.js';
 
 const SET = ['date', 'workout', null, 'exercise', 'order', 'load', 'reps'];
 const REST = ['distance', 'seconds', 'note', 'workoutNote'];
@@ -26,5 +26,5 @@ export const strong = {
     [null, ...SET, null, ...REST],
   ],
   isRow: ({ date, order, load, reps }) => /\d:\d\d/.test(date) && /^\d[\d.,]*$/.test(order + load + reps),
-  read: readSetRows,
+  ...SET_ROWS,
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { memoised } from '../../files/memoised.js';
 import { headingKey } from '../../files/table.js';
 import { readDuration } from '../../typed.js';
 import { countIn, decimalIn, isRx, loadIn, unitIn } from './cells.js';
@@ -44,9 +45,11 @@ const SCORES = new Map([
 
 const MEASURES = ['meters', 'feet', 'inches', 'points'];
 
+const typeKey = memoised(headingKey);
+
 const draftOf = (row, askUnit) => {
   const { line, date, title, lift, note } = row;
-  const type = headingKey(row.type);
+  const type = typeKey(row.type);
   const shown = row.shown || (SCORES.has(type) || MEASURES.includes(type) ? row.raw : '');
   return {
     lines: [line],

@@ -1,5 +1,3 @@
-import { groupBy } from '@kettlehour/rules/lists';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureTiles, Heading, Panel, PanelRow, Text } from '../../../../components';
 import { formatDate } from '../../../../src/utils/dateText';
@@ -8,14 +6,9 @@ import SkippedRows from '../../../common/files/SkippedRows';
 
 const NAMED_MOVEMENTS = 4;
 
-// Thousands of rest timers must not bury the one row that has a mistake.
-const rarestFirst = (rows) =>
-  [...groupBy(rows, ({ reason }) => reason).values()].sort((one, other) => one.length - other.length).flat();
-
 /** What an import will add, where it will go, and what it leaves out. */
-const ImportPreview = ({ preview: { added, alreadyThere, skipped, from, to, movements } }) => {
+const ImportPreview = ({ preview: { added, alreadyThere, skipped, restTimers, from, to, movements } }) => {
   const { t } = useTranslation();
-  const leftOut = useMemo(() => rarestFirst(skipped), [skipped]);
   const figure = (count) => t('progress.import.figure', { count });
   const figures = Object.entries({ added, alreadyThere, skipped: skipped.length }).map(([name, count]) => ({
     value: figure(count),
@@ -53,8 +46,9 @@ const ImportPreview = ({ preview: { added, alreadyThere, skipped, from, to, move
       )}
       <Text variant="detail" tone="inkSoft">
         {t(added > 0 ? 'progress.import.terms' : 'progress.import.nothing')}
+        {restTimers > 0 && ` ${t('progress.import.restTimers', { count: restTimers })}`}
       </Text>
-      <SkippedRows rows={leftOut} />
+      <SkippedRows rows={skipped} />
     </>
   );
 };

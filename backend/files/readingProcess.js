@@ -1,3 +1,5 @@
+// The other end of `readApart`.
+
 import { readFile } from 'node:fs/promises';
 import { json } from 'node:stream/consumers';
 import { chunksOf } from '@kettlehour/rules/lists';
@@ -12,15 +14,15 @@ const print = (value) => new Promise((done) => process.stdout.write(`${JSON.stri
 /** An upload is deleted when its sender hangs up. */
 const bytesAt = (path) => readFile(path).catch(() => Promise.reject(badInput({ file: 'Send the file again' })));
 
-/** The other end of `readApart`. `read(sources, options)` gives an object with `rows`, or throws a Refusal. */
-export const answerWith = async (read) => {
-  const { path, options } = await json(process.stdin);
-  try {
-    const { rows, ...answer } = read(await bytesAt(path).then(sourcesOf), options);
-    await print({ answer });
-    for (const chunk of chunksOf(rows, ROWS_PER_LINE)) await print(chunk);
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    await print({ refusal: { ...error, message: error.message } });
-  }
-};
+const { reader, path, options } = await json(process.stdin);
+try {
+  const sources = await bytesAt(path).then(sourcesOf);
+  // Only now, so that the rules take up the memory that unpacking has left behind.
+  const { read } = await import(reader);
+  const { rows, ...answer } = read(sources, options);
+  await print({ answer });
+  for (const chunk of chunksOf(rows, ROWS_PER_LINE)) await print(chunk);
+} catch (error) {
+  if (!(error instanceof Refusal)) throw error;
+  await print({ refusal: { ...error, message: error.message } });
+}

@@ -1,9 +1,8 @@
 import { tableOf } from '@kettlehour/rules/files/table';
 import { MEMBER_HEADINGS } from '@kettlehour/rules/memberImport/columns';
 import { readMembers } from '@kettlehour/rules/memberImport/file';
-import { answerWith } from './answerWith.js';
 
-await answerWith((sources, choices) => {
+export const read = (sources, choices) => {
   const { people, ...file } = readMembers(tableOf(sources, { headings: MEMBER_HEADINGS }), choices);
   return { ...file, rows: people };
-});
+};
