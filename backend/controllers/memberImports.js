@@ -1,4 +1,5 @@
 import { randomUUID as newId } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { membershipsByPerson } from '@kettlehour/rules/boxPeople';
 import { SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
 import { chunksOf } from '@kettlehour/rules/lists';
@@ -42,13 +43,13 @@ const decideAll = async ({ tx, box }, people, decide) => {
 };
 
 const storePeople = async ({ tx, box, user }, people, today) => {
-  const stored = people.map((person) => personToStore(person, today));
-  const added = stored.filter(({ isNew }) => isNew);
+  const toStore = (person) => personToStore(person, today);
+  const [added, known] = [people.filter(({ isNew }) => isNew), people.filter(({ isNew }) => !isNew)];
+  await addPeople(tx, box.id, added.map(toStore));
   const memberships = people.flatMap((person) => membershipsToAdd(person, newId));
-  await addPeople(tx, box.id, added);
   const [bookedIds] = await Promise.all([
-    listIdsWithOpenBookings(tx, knownIdsOf(people), tx.now),
-    markImported(tx, box.id, stored),
+    listIdsWithOpenBookings(tx, knownIdsOf(known), tx.now),
+    markImported(tx, box.id, known.map(toStore)),
     insertImportedMemberships(tx, box.id, memberships, user.id),
   ]);
   for (const userId of bookedIds) await recheckBookings(tx, { boxId: box.id, userId });
@@ -67,8 +68,10 @@ export const importMembers = async (call) => {
   const today = dateIn(now, box.timeZone);
   const [known, plans] = await Promise.all([listKnownPeople(tx, box.id), listPlansWithSales(tx, box.id, today)]);
   const people = matchPeople(members.rows, known);
+  await nextTurn();
   const decided = await decideAll(call, people, importDecider(people, { plans, today, newId }, body));
   const newPlans = newPlansOf(decided);
+  await nextTurn();
   const report = withToken(importReport(members, decided));
   checkQuota('members', known.length + report.added);
   checkQuota('plans', plans.length + newPlans.length);

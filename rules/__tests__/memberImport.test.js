@@ -18,22 +18,19 @@ const PLANS = [
   { id: 'trial', name: 'Trial', durationDays: 7, oncePerPerson: true },
 ];
 
-const tableFrom = (lines, known = 1) => {
-  const [header, ...rows] = lines.map((text, index) => ({ line: index + 1, cells: text.split(',') }));
-  return { header: { ...header, known }, above: [], rows };
-};
+const sourcesOf = (lines) => [(take) => lines.every((text, index) => take(index + 1, text.split(',')))];
 
 const openBox = (known = [], memberships = []) => {
   let lastId = 0;
   const newId = () => `id${(lastId += 1)}`;
   const take = (lines, choices = {}) => {
-    const file = readMembers(tableFrom(lines), choices);
+    const file = readMembers(sourcesOf(lines), choices);
     const [people, held] = [matchPeople(file.people, known), membershipsByPerson(memberships)];
     const decide = importDecider(people, { plans: PLANS, today: TODAY, newId }, choices);
     const decided = people.map((person) => decide(person, held.get(person.match?.id)));
     for (const person of decided.filter(({ isNew }) => isNew)) {
-      const { email, importKey, ...stored } = personToStore(person, TODAY);
-      known.push({ ...stored, nameKey: person.nameKey, contactEmail: email, importKeys: [importKey] });
+      const { email, ...stored } = personToStore(person, TODAY);
+      known.push({ ...stored, nameKey: searchable(stored.name), contactEmail: email });
     }
     memberships.push(...decided.flatMap((person) => membershipsToAdd(person, newId)));
     return importReport(file, decided);
@@ -41,7 +38,7 @@ const openBox = (known = [], memberships = []) => {
   return { known, memberships, take };
 };
 
-const namesIn = (...lines) => readMembers(tableFrom(lines), {}).people.map(({ details }) => details.name);
+const namesIn = (...lines) => readMembers(sourcesOf(lines), {}).people.map(({ details }) => details.name);
 const linesOf = (list) => list.map(({ line }) => line);
 
 test('names come from one column or two, whatever else is called a name', () => {
@@ -52,10 +49,10 @@ test('names come from one column or two, whatever else is called a name', () => 
 });
 
 test('unknown headings are refused until columns are assigned, and a first row of data is not lost', () => {
-  const table = tableFrom(['Sam Lee,sam@example.com', 'Jo Day,'], 0);
-  assert.throws(() => readMembers(table, {}), { status: 400 });
-  assert.equal(readMembers(table, { columns: { name: 0, email: 1 } }).people.length, 2);
-  const guessed = readMembers(tableFrom(['Wer', 'Sam Lee'], 0), { columns: { name: 0 } });
+  const sources = sourcesOf(['Sam Lee,sam@example.com', 'Jo Day,']);
+  assert.throws(() => readMembers(sources, {}), { status: 400 });
+  assert.equal(readMembers(sources, { columns: { name: 0, email: 1 } }).people.length, 2);
+  const guessed = readMembers(sourcesOf(['Wer', 'Sam Lee']), { columns: { name: 0 } });
   assert.deepEqual(guessed.warnings, [{ line: 1, reason: 'It is taken for the headings' }]);
 });
 

@@ -19,11 +19,11 @@ export const listIdsWithOpenBookings = async (db, userIds, now) =>
 
 /** Of someone who was there already, it fills in only what the box did not know. */
 export const markImported = (db, boxId, people) => db.run`
-  UPDATE box_members SET import_keys = ARRAY(SELECT DISTINCT unnest(import_keys || "importKey")),
+  UPDATE box_members SET import_keys = ARRAY(SELECT DISTINCT unnest(import_keys || "importKeys")),
     contact_phone = coalesce(contact_phone, phone), member_since = coalesce(member_since, "memberSince"),
     is_veteran = is_veteran OR veteran, is_guest = is_guest AND guest
   FROM json_to_recordset(${JSON.stringify(people)}) AS person (
-    id uuid, "importKey" text, phone text, "memberSince" date, veteran boolean, guest boolean)
+    id uuid, "importKeys" text[], phone text, "memberSince" date, veteran boolean, guest boolean)
   WHERE box_id = ${boxId} AND user_id = ANY(${people.map(({ id }) => id)}) AND user_id = person.id`;
 
 /** With the first line of each balance's ledger. */

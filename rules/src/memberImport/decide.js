@@ -43,6 +43,19 @@ const decideRow = ({ line, membership: row }, person, { targets, periodOf, fills
   return { target, sold, period, pauses: row.pauses, assumed, warning };
 };
 
+// All of one shape, which keeps the passes over 30,000 of them short.
+const outcomeOf = (line, isPast, { skipped, warning, target, sold, period, pauses, assumed }) => ({
+  line,
+  isPast,
+  skipped,
+  warning,
+  target,
+  sold,
+  period,
+  pauses,
+  assumed,
+});
+
 /**
  * Gives a function from one of the matched `people` and their `own` memberships to what the import does for them:
  * whether they are `isNew`, and the `outcomes` of their rows. `choices` are the admin's `plans` and `fills`.
@@ -55,33 +68,38 @@ export const importDecider = (people, { plans, today, newId }, choices) => {
 
   return (person, own = []) => {
     const there = heldRows(person.rows, own, { planIdOf, today });
-    const outcomes = person.rows.map((row) => ({
-      line: row.line,
-      isPast: row.membership && isOver(row.membership, today),
-      ...(row.membership && (there.has(row) ? keepHeld(row, there.get(row)) : decideRow(row, person, context))),
-    }));
+    const outcomes = person.rows.map((row) => {
+      const { line, membership } = row;
+      if (!membership) return outcomeOf(line, false, {});
+      const outcome = there.has(row) ? keepHeld(row, there.get(row)) : decideRow(row, person, context);
+      return outcomeOf(line, isOver(membership, today), outcome);
+    });
     checkQuota('memberships', own.length + outcomes.filter(({ period }) => period).length);
     const isTaken = outcomes.some(({ skipped }) => !skipped);
-    return { ...person, id: person.match?.id ?? newId(), isTaken, isNew: isTaken && !person.match, outcomes };
+    return { id: person.match?.id ?? newId(), isTaken, isNew: isTaken && !person.match, outcomes, ...person };
   };
 };
 
 export const additionsOf = ({ outcomes }) => outcomes.filter(({ period }) => period);
 
 /** Those that someone gets a membership of. */
-export const newPlansOf = (decided) =>
-  [...new Set(decided.flatMap(additionsOf).map(({ target }) => target))]
-    .filter(({ outcome }) => outcome === 'created')
-    .map(({ plan }) => plan);
+export const newPlansOf = (decided) => {
+  const additions = decided.flatMap((person) =>
+    additionsOf(person).filter(({ target }) => target.outcome === 'created'),
+  );
+  return [...new Set(additions.map(({ target }) => target.plan))];
+};
 
 /** Whoever a file brings has trained here before, unless it says otherwise. */
-export const personToStore = ({ id, isNew, importKey, details }, today) => ({
-  ...details,
+export const personToStore = ({ id, importKey, details: { name, email, phone, guest, memberSince } }, today) => ({
   id,
-  isNew,
-  importKey,
-  memberSince: details.memberSince > today ? today : details.memberSince,
-  veteran: !details.guest && !(details.memberSince >= today),
+  name,
+  email,
+  phone,
+  guest,
+  memberSince: memberSince > today ? today : memberSince,
+  veteran: !guest && !(memberSince >= today),
+  importKeys: [importKey],
 });
 
 /** Each has its plan as it was `sold`, which many share. */

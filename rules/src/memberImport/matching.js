@@ -19,25 +19,39 @@ const WAYS = [
   ['contact', contactsOf],
 ];
 
+const indexBy = (members, keysOf) => {
+  const index = new Map();
+  for (const member of members) {
+    for (const key of keysOf(member)) {
+      if (!index.has(key)) index.set(key, [member]);
+      else if (index.get(key).at(-1) !== member) index.get(key).push(member);
+    }
+  }
+  return index;
+};
+
 /**
  * A file's `people`, each with the `match` that they have among the box's `known` people. One who could be any of
  * several `isUnsure`, and a new one who shares only a name with somebody `hasNamesake`.
  */
 export const matchPeople = (people, known) => {
-  const matched = people.map((person) => ({ ...person }));
-  const taken = new Set();
+  const [matches, taken] = [new Map(), new Set()];
   for (const [way, keysOf] of WAYS) {
-    const entries = known.flatMap((member) => [...new Set(keysOf(member))].map((key) => ({ key, member })));
-    const byKey = groupBy(entries, ({ key }) => key);
-    for (const person of matched.filter((each) => !each.match && byKey.has(each[way]))) {
+    const byKey = indexBy(known, keysOf);
+    for (const person of people.filter((each) => !matches.has(each) && byKey.has(each[way]))) {
       // Two people of one file may since have been merged into one.
-      const found = byKey.get(person[way]).filter(({ member }) => way !== 'contact' || !taken.has(member));
-      Object.assign(person, { match: found[0]?.member, isUnsure: found.length > 1 });
-      taken.add(person.match);
+      const found = byKey.get(person[way]).filter((member) => way !== 'contact' || !taken.has(member));
+      matches.set(person, found);
+      taken.add(found[0]);
     }
   }
   const otherNames = new Set(known.filter((member) => !taken.has(member)).map(({ nameKey }) => nameKey));
-  return matched.map((each) => Object.assign(each, { hasNamesake: !each.match && otherNames.has(each.nameKey) }));
+  return people.map((person) => {
+    const { details, rows, importKey, nameKey } = person;
+    const [match, another] = matches.get(person) ?? [];
+    const hasNamesake = !match && otherNames.has(nameKey);
+    return { details, rows, importKey, match, isUnsure: Boolean(another), hasNamesake };
+  });
 };
 
 const isSamePeriod = (row, held, today) =>

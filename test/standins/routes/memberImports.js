@@ -1,15 +1,14 @@
 import { byId } from '@kettlehour/rules/booking/decide';
 import { membershipsByPerson } from '@kettlehour/rules/boxPeople';
 import { memberImportInput } from '@kettlehour/rules/inputs/memberImports';
-import { MEMBER_HEADINGS } from '@kettlehour/rules/memberImport/columns';
 import { importDecider, membershipsToAdd, newPlansOf } from '@kettlehour/rules/memberImport/decide';
 import { readMembers } from '@kettlehour/rules/memberImport/file';
 import { matchPeople } from '@kettlehour/rules/memberImport/matching';
 import { importReport } from '@kettlehour/rules/memberImport/report';
 import { requireAgreed } from '@kettlehour/rules/previews';
 import { searchable } from '@kettlehour/rules/search';
+import { csvSources } from '../../../backend/files/csvSources.js';
 import { admin } from '../access.js';
-import { tableIn } from '../files.js';
 import { REQUEST, todayOf } from './memberships.js';
 import { addWithoutAccount } from './people.js';
 
@@ -33,7 +32,7 @@ const storeImport = (call, decided) => {
 const importMembers = (call) => {
   const { world, box, body, file } = call;
   const ofBox = (table) => world[table].filter(({ boxId }) => boxId === box.id);
-  const members = readMembers(tableIn(file, MEMBER_HEADINGS), body);
+  const members = readMembers(csvSources(file.upload), body);
   const known = ofBox('members').map((member) => knownPerson(world, member));
   const held = membershipsByPerson(ofBox('memberships').filter(({ status }) => status !== 'pending'));
   const people = matchPeople(members.people, known);
