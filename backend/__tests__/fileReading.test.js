@@ -1,13 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { tableOf } from '@kettlehour/rules/files/table';
+import { openTable } from '@kettlehour/rules/files/table';
 import { zipSync } from 'fflate';
 import { workbook } from '../../test/support/files.js';
 import { sourcesOf } from '../files/sourcesOf.js';
 
 const headings = ['name', 'email', 'classesleft'];
 
-const read = async (content) => tableOf(await sourcesOf(Buffer.from(content)), { headings });
+const read = async (content) => {
+  const { header, top, eachRow } = openTable(await sourcesOf(Buffer.from(content)), { headings });
+  const rows = [];
+  eachRow((row) => rows.push(row));
+  return { header, above: top.filter(({ line }) => line < header.line), rows };
+};
 const rowsIn = async (content) => (await read(content)).rows.map(({ line, cells }) => [line, ...cells]);
 
 test('separators, encodings, line ends and letter case make no difference', async () => {

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import { isUninvited } from '@kettlehour/rules/addedPeople';
 import { isNewcomer } from '@kettlehour/rules/boxPeople';
 import { QUOTAS } from '@kettlehour/rules/quotas';
 import { accept, addGuest, changeDetails, invitationsOf, invite, merge } from '../../test/support/addedPeople.js';
 import { createClass, MONDAY } from '../../test/support/classes.js';
 import { workbook } from '../../test/support/files.js';
 import { countsOf, importMembers, MINDBODY, SPREADSHEET, TEAMUP, WODIFY } from '../../test/support/memberImports.js';
-import { createPlan, MONTHLY, PASS } from '../../test/support/memberships.js';
+import { createPlan, grantPlan, MONTHLY, PASS } from '../../test/support/memberships.js';
 import { startTestServer } from '../../test/support/server.js';
 
 const server = await startTestServer();
@@ -95,6 +96,47 @@ test('a row gives nothing to an account, and says nothing of one outside the box
   assert.deepEqual([warnings, { ...shown[0], ...people[2] }], [[], shown[1]]);
   assert.deepEqual(await readBox(`members/${gym.member.id}/memberships`), []);
   assert.deepEqual((await outsider.get('/me')).boxes, []);
+});
+
+test('former members have lapsed unless they left lately, and are not invited until they hold a plan', async () => {
+  const rows = [
+    `Al,al@example.com,${MONTHLY.name},expired,2025-01-01,2025-06-30,`,
+    'Bo,bo@example.com,,Inactive,,,',
+    'Cy,cy@example.com,Gold,cancelled,,,',
+  ];
+  const namesOf = (people) => people.map(({ name }) => name).sort();
+  assert.equal((await importMembers(gym, TEAMUP + rows.join('\n'))).former, 4);
+  const lapsed = await readBox('lapsed-members');
+  assert.deepEqual(namesOf(lapsed), ['Al', 'Bo', 'Cy']);
+  assert.deepEqual(namesOf(await listAdded()), ['Mira Nair', 'Ravi Nair', 'Zoë Brandt']);
+
+  const empty = { admin: gym.admin, box: await server.createBox(gym.admin) };
+  assert.equal((await importMembers(empty, await gym.admin.get(`/boxes/${gym.box.id}/exports/members.csv`))).former, 3);
+
+  await grantPlan(gym, lapsed[0]);
+  assert.deepEqual(namesOf((await listAdded()).filter(isUninvited)), [lapsed[0].name, 'Ravi Nair', 'Zoë Brandt']);
+  assert.deepEqual(await gym.admin.post(`/boxes/${gym.box.id}/invitations`), { sent: 3, waiting: 0 });
+});
+
+test('a later file does not change a balance, and says so', async () => {
+  await importMembers(gym, SPREADSHEET);
+  assert.deepEqual((await importMembers(gym, SPREADSHEET)).warnings, []);
+  assert.deepEqual((await importMembers(gym, SPREADSHEET.replace(',7,', ',0,'))).warnings, [
+    { line: 3, reason: `Their ${PASS.name} keeps its balance of 7, not the file's 0` },
+  ]);
+});
+
+test('a removed account stays out, under its own name or the one in the file, until it is let back', async () => {
+  const file = `${SPREADSHEET}${gym.coach.name},${gym.coach.email}`;
+  await importMembers(gym, file);
+  await merge(gym, (await listAdded())[0], gym.member);
+  for (const { id } of [gym.member, gym.coach]) await gym.admin.delete(`/boxes/${gym.box.id}/members/${id}`);
+  const again = await importMembers(gym, file);
+  assert.deepEqual(countsOf(again), [0, 2, 0, 2]);
+  assert.deepEqual(again.skipped[0], { line: 3, reason: 'Ravi Nair was removed from the box. Let them back first' });
+
+  await gym.admin.delete(`/boxes/${gym.box.id}/removed-members/${gym.member.id}`);
+  assert.deepEqual(countsOf(await importMembers(gym, file)), [1, 2, 1, 1]);
 });
 
 test('a file that cannot be taken whole stores nothing', async (t) => {

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { currentSince } from '@kettlehour/rules/boxPeople';
 import { chunksOf } from '@kettlehour/rules/lists';
 import { OWN_HEADINGS } from '@kettlehour/rules/memberImport/columns';
 import { memberCells } from '@kettlehour/rules/memberImport/exported';
@@ -19,6 +20,7 @@ import {
   listMembersPage,
   listResultsPage,
 } from '../database/queries/boxExports.js';
+import { listCurrentIds } from '../database/queries/boxPeople.js';
 import { writeCsv } from '../files/writeCsv.js';
 import { fileResponse } from '../middleware/replies.js';
 import { inTurn } from '../services/exports.js';
@@ -42,12 +44,14 @@ async function* pagesOf(listPage, db, scope) {
   }
 }
 
-export const exportMembers = csvExport('members', async function* ({ db, box: { id, timeZone }, now }) {
+export const exportMembers = csvExport('members', async function* ({ db, box, now }) {
+  const { id, timeZone } = box;
   const today = dateIn(now, timeZone);
   yield [Object.values(OWN_HEADINGS)];
+  const currentIds = new Set(await inTurn(listCurrentIds, db, box, currentSince(today)));
   for (const userIds of chunksOf(await inTurn(listMemberIdsByName, db, id), MEMBERS_A_PAGE)) {
     const rows = await inTurn(listMembersPage, db, id, userIds, today);
-    yield rows.map((row) => memberCells(row, { timeZone, today }));
+    yield rows.map((row) => memberCells(row, { timeZone, today, currentIds }));
   }
 });
 

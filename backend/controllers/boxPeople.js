@@ -65,13 +65,14 @@ export const changeRole = async ({ tx, box, params: { userId }, body: { role, su
 
 export const removePerson = async ({ tx, box, user, params: { userId }, body }) => {
   const { noAccount } = await requirePerson(tx, box.id, userId);
+  // An admin who removes themselves has only left.
+  const isShutOut = !noAccount && userId !== user.id;
+  if (isShutOut) await insertRemoval(tx, box.id, userId, tx.now);
   const bookings = await removeFromBox(tx, box, userId);
   await voidUnusedSales(tx, box, userId);
   if (body.replaceJoinCode) await issueJoinCode(tx, box.id);
   if (noAccount) await deleteUser(tx, userId);
-  // An admin who removes themselves has only left.
-  if (noAccount || userId === user.id) return;
-  await insertRemoval(tx, { boxId: box.id, userId, removedAt: tx.now });
+  if (!isShutOut) return;
   const data = { boxName: box.name, bookings };
   await sendNotice(tx, { userIds: [userId], boxId: null, kind: 'removed_from_box', data });
 };

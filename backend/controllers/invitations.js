@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { invitationsLeft, isSameName, wasJustInvited } from '@kettlehour/rules/addedPeople';
-import { currentSince } from '@kettlehour/rules/boxPeople';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { Refusal, ruleRefusal } from '@kettlehour/rules/refusal';
 import { dateIn } from '@kettlehour/rules/time';
@@ -46,7 +45,7 @@ const invite = async ({ tx, box, user, now }, whom) => {
   return { sent: sent.length, waiting: dueIds.length - sent.length };
 };
 
-export const inviteAll = (call) => invite(call, { since: currentSince(dateIn(call.now, call.box.timeZone)) });
+export const inviteAll = (call) => invite(call, { today: dateIn(call.now, call.box.timeZone) });
 
 export const invitePerson = async (call) => {
   const { id, name, contactEmail } = await requireAddedPerson(call.tx, call.box.id, call.params.userId);

@@ -14,6 +14,7 @@ import {
   listHeldMemberships,
   listIdsWithOpenBookings,
   listKnownPeople,
+  listRemovedAccounts,
   markImported,
 } from '../database/queries/memberImports.js';
 import { insertPlan, listPlansWithSales } from '../database/queries/plans.js';
@@ -66,8 +67,12 @@ const storeImport = async (call, { people, plans, today }) => {
 export const importMembers = async (call) => {
   const { tx, box, body, members, now } = call;
   const today = dateIn(now, box.timeZone);
-  const [known, plans] = await Promise.all([listKnownPeople(tx, box.id), listPlansWithSales(tx, box.id, today)]);
-  const people = matchPeople(members.rows, known);
+  const [known, removed, plans] = await Promise.all([
+    listKnownPeople(tx, box.id),
+    listRemovedAccounts(tx, box.id),
+    listPlansWithSales(tx, box.id, today),
+  ]);
+  const people = matchPeople(members.rows, known, removed);
   await nextTurn();
   const decided = await decideAll(call, people, importDecider(people, { plans, today, newId }, body));
   const newPlans = newPlansOf(decided);

@@ -4,7 +4,7 @@ import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { findDetails, insertPeople } from '../database/queries/addedPeople.js';
 import { requireRoom } from './quotas.js';
 
-/** Adds people without an account, each `{ name, id?, email?, phone?, memberSince?, veteran?, guest? }`. Gives their ids. */
+/** Adds people without an account, each with a `name` and any of what `insertPeople` stores. Gives their ids. */
 export const addPeople = async (tx, boxId, people) => {
   await requireRoom(tx, 'members', { boxId }, people.length);
   const added = people.map((person) => ({ ...person, id: person.id ?? randomUUID() }));

@@ -94,6 +94,9 @@ const PERIOD_HEADER = 'Name,Plan,Status,Start,End,Cancelled date,Classes left';
 const PERIODS = [
   ['ilimitado mes,active,2024-01-31', '2027-03-30', null, null, ['end']],
   ['3x a week,,2027-01-01', '2027-03-01', null, null, ['end']],
+  ['3x a week,,2027-01-01,No Expiration', '2027-03-01', null, null, ['end']],
+  ['3x a week,,2027-01-01,12/31/9999', '2027-03-01', null, null, ['end']],
+  ['3x a week,upgraded,2026-01-01', '2026-01-30', null, null, []],
   ['Trial,,2027-01-01', '2027-01-07', null, null, ['end']],
   ['Pass', '2027-05-29', 10, null, ['classesLeft', 'end']],
   ['Pass,,2026-01-01', '2026-03-31', 0, null, ['end']],

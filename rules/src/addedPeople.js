@@ -10,7 +10,9 @@ const REPEAT_WINDOW_MS = 10 * MINUTE_MS;
 
 export const isSameName = (one, other) => searchKey(one) === searchKey(other);
 
-export const isUninvited = ({ noAccount, email, invitedAt }) => Boolean(noAccount && email) && !invitedAt;
+/** Whom inviting everyone reaches. A `former` member is left in peace until they hold a plan again. */
+export const isUninvited = ({ noAccount, email, invitedAt, former, planName }) =>
+  Boolean(noAccount && email) && !invitedAt && !(former && !planName);
 
 export const wasJustInvited = ({ invitedAt }, now) =>
   Boolean(invitedAt) && epochMs(now) - epochMs(invitedAt) < REPEAT_WINDOW_MS;

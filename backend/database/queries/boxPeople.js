@@ -13,7 +13,7 @@ const personFields = (withEmail) => sql`
   CASE WHEN u.email IS NULL OR m.is_veteran OR m.member_since IS NOT NULL OR m.contact_phone IS NOT NULL
     THEN json_strip_nulls(json_build_object(
       'noAccount', nullif(u.email IS NULL, false), 'guest', nullif(m.is_guest, false),
-      'veteran', nullif(m.is_veteran, false), 'memberSince', m.member_since
+      'veteran', nullif(m.is_veteran, false), 'former', nullif(m.is_former, false), 'memberSince', m.member_since
       ${withEmail ? sql`, 'phone', m.contact_phone, 'invitedAt', iso(m.invited_at)` : sql``})) END AS details`;
 
 const flattened = (person) => person && Object.assign(person, person.details, { details: undefined });
@@ -27,12 +27,16 @@ export const currentIds = (box, since) => {
   return sql`ARRAY(
     ${staffIdsOf(box.id)}
     UNION SELECT user_id FROM box_members WHERE box_id = ${box.id} AND joined_at BETWEEN ${from} AND 'infinity'
+      AND NOT is_former
     UNION ${holders} AND status = 'pending'
     UNION ${holders} AND status = 'active' AND end_date BETWEEN ${since} AND 'infinity'
     UNION ${holders} AND ended_on >= ${since}
     UNION ${holders} AND status = 'active' AND end_date IS NULL
       AND (classes_left > 0 OR (SELECT max(at) FROM membership_ledger WHERE membership_id = pass.id) >= ${from}))`;
 };
+
+export const listCurrentIds = async (db, box, since) =>
+  (await db.one`SELECT to_json(${currentIds(box, since)}) AS ids`).ids;
 
 /** By name. A plain sort brings the rows nearly into order, which spares the collator most of its comparisons. */
 export const listCurrentPeople = async (db, box, { since, withEmail }) => {

@@ -1,11 +1,17 @@
+import { currentSince } from '@kettlehour/rules/boxPeople';
 import { inserted, sql } from '../sql.js';
 import { currentIds } from './boxPeople.js';
+import { isLiveSql } from './memberships.js';
+
+const isUninvitedSql = (box, today) => sql`
+  m.invited_at IS NULL AND u.id IN (SELECT unnest(${currentIds(box, currentSince(today))}))
+  AND (NOT m.is_former OR EXISTS (SELECT FROM memberships WHERE user_id = u.id AND ${isLiveSql(today)} OFFSET 0))`;
 
 /** Of `userIds`, or else of the box's current people who have no invitation. Oldest first. */
-export const listInvitable = (db, box, { userIds, since }) => db.all`
+export const listInvitable = (db, box, { userIds, today }) => db.all`
   SELECT u.id, m.invited_at FROM users u JOIN box_members m ON m.box_id = ${box.id} AND m.user_id = u.id
   WHERE u.owner_box_id = ${box.id} AND m.contact_email IS NOT NULL
-    AND ${userIds ? sql`u.id = ANY(${userIds})` : sql`m.invited_at IS NULL AND u.id IN (SELECT unnest(${currentIds(box, since)}))`}
+    AND ${userIds ? sql`u.id = ANY(${userIds})` : isUninvitedSql(box, today)}
   ORDER BY m.joined_at, u.name, u.id`;
 
 /** The box's and the sender's, in the last 24 hours. */

@@ -5,8 +5,12 @@ export const listKnownPeople = (db, boxId) => db.all`
   FROM box_members m, LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
   WHERE m.box_id = ${boxId} ORDER BY m.user_id`;
 
+export const listRemovedAccounts = (db, boxId) => db.all`
+  SELECT u.id, u.name_key, u.email, r.import_keys FROM removed_members r JOIN users u ON u.id = r.user_id
+  WHERE r.box_id = ${boxId}`;
+
 export const listHeldMemberships = (db, boxId, userIds) => db.all`
-  SELECT user_id, plan_id, name, start_date AS start, end_date AS end, ended_on, import_key
+  SELECT user_id, plan_id, name, start_date AS start, end_date AS end, ended_on, classes_left, import_key
   FROM unnest(${userIds}::uuid[]) person, LATERAL (SELECT * FROM memberships WHERE user_id = person OFFSET 0) m
   WHERE box_id = ${boxId} AND status <> 'pending' ORDER BY start_date, id`;
 
@@ -21,9 +25,9 @@ export const listIdsWithOpenBookings = async (db, userIds, now) =>
 export const markImported = (db, boxId, people) => db.run`
   UPDATE box_members SET import_keys = ARRAY(SELECT DISTINCT unnest(import_keys || "importKeys")),
     contact_phone = coalesce(contact_phone, phone), member_since = coalesce(member_since, "memberSince"),
-    is_veteran = is_veteran OR veteran, is_guest = is_guest AND guest
+    is_veteran = is_veteran OR veteran, is_guest = is_guest AND guest, is_former = former AND import_keys IS NOT NULL
   FROM json_to_recordset(${JSON.stringify(people)}) AS person (
-    id uuid, "importKeys" text[], phone text, "memberSince" date, veteran boolean, guest boolean)
+    id uuid, "importKeys" text[], phone text, "memberSince" date, veteran boolean, guest boolean, former boolean)
   WHERE box_id = ${boxId} AND user_id = ANY(${people.map(({ id }) => id)}) AND user_id = person.id`;
 
 /** With the first line of each balance's ledger. */

@@ -1,7 +1,10 @@
 import { photoUrl } from '../people.js';
-import { inserted, sql } from '../sql.js';
+import { sql } from '../sql.js';
 
-export const insertRemoval = (db, removal) => db.run`INSERT INTO removed_members ${inserted(removal)}`;
+/** Of someone who still belongs. */
+export const insertRemoval = (db, boxId, userId, now) => db.run`
+  INSERT INTO removed_members (box_id, user_id, import_keys, removed_at)
+  SELECT box_id, user_id, import_keys, ${now} FROM box_members WHERE box_id = ${boxId} AND user_id = ${userId}`;
 
 export const deleteRemoval = (db, boxId, userId) => db.run`
   DELETE FROM removed_members WHERE box_id = ${boxId} AND user_id = ${userId}`;

@@ -87,11 +87,3 @@ export const openTable = (sources, { headings }) => {
   const { line, cells, known, top } = header;
   return { header: { line, cells, known }, top, eachRow };
 };
-
-/** The same table whole: its `header`, the rows `above` that, and its `rows`. */
-export const tableOf = (sources, options) => {
-  const { header, top, eachRow } = openTable(sources, options);
-  const rows = [];
-  eachRow((row) => rows.push(row));
-  return { header, above: top.filter(({ line }) => line < header.line), rows };
-};

@@ -12,6 +12,7 @@ export const OWN_HEADINGS = {
   classesLeft: 'Classes left',
   pauses: 'Paused days',
   role: 'Role',
+  lapsed: 'Lapsed',
   price: 'Plan price',
   currency: 'Plan currency',
   durationDays: 'Plan days',

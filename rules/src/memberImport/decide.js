@@ -5,16 +5,24 @@ import { heldRows } from './matching.js';
 import { hasDates, isOver, periodReader } from './periods.js';
 import { planTargets, unknownPlanReason } from './plans.js';
 
+const wasRemoved = ({ name }) => `${name} was removed from the box. Let them back first`;
+
 const refusalFor = ({ match, isUnsure, details: { name } }) => {
   if (isUnsure) return [`Several people here are called ${name}`, "Grant this on the right one's page"];
   return match?.hasAccount ? [`${name} has an account here`, 'Grant this on their page'] : undefined;
 };
 
 /** An import changes no membership, so a row that says something else of one is pointed out. */
-const keepHeld = ({ membership: row }, held) => {
-  const isSame =
+const keepHeld = ({ membership: row }, held, today) => {
+  const hasSameDates =
     row.importKey === held.importKey || ['start', 'end'].every((day) => !row[day] || row[day] === held[day]);
-  return isSame ? {} : { warning: `They have ${held.name} at that time already, and its dates stay as they are` };
+  const hasSameBalance =
+    held.classesLeft === null || (row.classesLeft ?? held.classesLeft) === held.classesLeft || isOver(row, today);
+  const warnings = [
+    !hasSameDates && `They have ${held.name} at that time already, and its dates stay as they are`,
+    !hasSameBalance && `Their ${held.name} keeps its balance of ${held.classesLeft}, not the file's ${row.classesLeft}`,
+  ];
+  return { warning: warnings.filter(Boolean).join('. ') };
 };
 
 /** A row's outcome has the reason that it is `skipped`, or a `warning`, and the `period` of a membership to add. */
@@ -58,7 +66,8 @@ const outcomeOf = (line, isPast, { skipped, warning, target, sold, period, pause
 
 /**
  * Gives a function from one of the matched `people` and their `own` memberships to what the import does for them:
- * whether they are `isNew`, and the `outcomes` of their rows. `choices` are the admin's `plans` and `fills`.
+ * whether they are `isNew` or `isFormer`, and the `outcomes` of their rows.
+ * `choices` are the admin's `plans` and `fills`.
  */
 export const importDecider = (people, { plans, today, newId }, choices) => {
   const memberships = people.flatMap(({ rows }) => rows.map(({ membership }) => membership)).filter(Boolean);
@@ -69,14 +78,16 @@ export const importDecider = (people, { plans, today, newId }, choices) => {
   return (person, own = []) => {
     const there = heldRows(person.rows, own, { planIdOf, today });
     const outcomes = person.rows.map((row) => {
-      const { line, membership } = row;
-      if (!membership) return outcomeOf(line, false, {});
-      const outcome = there.has(row) ? keepHeld(row, there.get(row)) : decideRow(row, person, context);
+      const { line, membership, hasLeft } = row;
+      if (person.isRemoved) return outcomeOf(line, false, { skipped: wasRemoved(person.details) });
+      if (!membership) return outcomeOf(line, hasLeft, {});
+      const outcome = there.has(row) ? keepHeld(row, there.get(row), today) : decideRow(row, person, context);
       return outcomeOf(line, isOver(membership, today), outcome);
     });
     checkQuota('memberships', own.length + outcomes.filter(({ period }) => period).length);
     const isTaken = outcomes.some(({ skipped }) => !skipped);
-    return { id: person.match?.id ?? newId(), isTaken, isNew: isTaken && !person.match, outcomes, ...person };
+    const isFormer = outcomes.every(({ isPast }) => isPast);
+    return { id: person.match?.id ?? newId(), isTaken, isFormer, isNew: isTaken && !person.match, outcomes, ...person };
   };
 };
 
@@ -91,7 +102,10 @@ export const newPlansOf = (decided) => {
 };
 
 /** Whoever a file brings has trained here before, unless it says otherwise. */
-export const personToStore = ({ id, importKey, details: { name, email, phone, guest, memberSince } }, today) => ({
+export const personToStore = (
+  { id, importKey, isFormer, details: { name, email, phone, guest, memberSince } },
+  today,
+) => ({
   id,
   name,
   email,
@@ -99,6 +113,7 @@ export const personToStore = ({ id, importKey, details: { name, email, phone, gu
   guest,
   memberSince: memberSince > today ? today : memberSince,
   veteran: !guest && !(memberSince >= today),
+  former: isFormer,
   importKeys: [importKey],
 });
 

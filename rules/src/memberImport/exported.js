@@ -10,12 +10,13 @@ const FIELDS = Object.keys(OWN_HEADINGS);
 const priceCell = (text) => (isAmbiguousNumber(String(Number(text))) ? text : Number(text));
 
 /** A row of our own members file: a person, with one of their memberships or none. `rowReader` reads it back. */
-export const memberCells = (row, { timeZone, today }) => {
+export const memberCells = (row, { timeZone, today, currentIds }) => {
   const cells = {
     ...row,
     ownId: row.id,
     memberSince: memberSinceOf(row, timeZone),
     role: row.guest ? 'guest' : row.role,
+    lapsed: currentIds.has(row.id) ? null : 'yes',
     pauses: openPauses(row, today)
       .map(({ from, to }) => `${from} to ${to}`)
       .join('\n'),

@@ -54,9 +54,9 @@ const splitNamesakes = (rows) => {
 /** Only our own file is trusted to mean two memberships by two equal rows. */
 const withoutRepeats = (rows, skipped) => {
   const firstLines = new Map();
-  return rows.filter(({ line, membership }) => {
+  return rows.filter(({ line, membership, hasLeft }) => {
     const { importKey, classesLeft, status, cancelledOn, sold } = membership ?? {};
-    const key = [importKey, classesLeft, status, cancelledOn].join();
+    const key = [importKey, classesLeft, status, cancelledOn, hasLeft].join();
     const isRepeat = firstLines.has(key) && !sold;
     if (isRepeat) skipped.push({ line, reason: `It repeats line ${firstLines.get(key)}` });
     else firstLines.set(key, line);
@@ -76,13 +76,13 @@ const peopleIn = (rows, skipped) =>
         contact,
         ownId,
         importKey: `${contact} ${tag}`,
-        rows: withoutRepeats(own, skipped).map(({ line, membership }) => ({ line, membership })),
+        rows: withoutRepeats(own, skipped).map(({ line, membership, hasLeft }) => ({ line, membership, hasLeft })),
       };
     }),
   );
 
 /**
- * The `people` in a file's `sources`, each with their `details` and their `rows`, as { line, membership? }.
+ * The `people` in a file's `sources`, each with their `details` and their `rows`, as { line, membership?, hasLeft? }.
  * `skipped` and `warnings` are lists of { line, reason }.
  */
 export const readMembers = (sources, { columns: assigned, dateOrder }) => {
@@ -103,9 +103,9 @@ export const readMembers = (sources, { columns: assigned, dateOrder }) => {
   const warnings = table.guessed ? [{ line: table.guessed.line, reason: 'It is taken for the headings' }] : [];
   for (const row of rows) {
     const { line } = row;
-    const { problem, person, membership, warnings: doubts = [] } = readRow((field) => cellOf(row, field));
+    const { problem, person, membership, hasLeft, warnings: doubts = [] } = readRow((field) => cellOf(row, field));
     if (problem) skipped.push({ line, reason: problem });
-    else read.push({ line, person, membership });
+    else read.push({ line, person, membership, hasLeft });
     warnings.push(...doubts.map((reason) => ({ line, reason })));
   }
 

@@ -32,9 +32,10 @@ const indexBy = (members, keysOf) => {
 
 /**
  * A file's `people`, each with the `match` that they have among the box's `known` people. One who could be any of
- * several `isUnsure`, and a new one who shares only a name with somebody `hasNamesake`.
+ * several `isUnsure`, and a new one who shares only a name with somebody `hasNamesake`. One who is only among
+ * the `removed` `isRemoved`.
  */
-export const matchPeople = (people, known) => {
+export const matchPeople = (people, known, removed = []) => {
   const [matches, taken] = [new Map(), new Set()];
   for (const [way, keysOf] of WAYS) {
     const byKey = indexBy(known, keysOf);
@@ -46,11 +47,13 @@ export const matchPeople = (people, known) => {
     }
   }
   const otherNames = new Set(known.filter((member) => !taken.has(member)).map(({ nameKey }) => nameKey));
+  const removedBy = WAYS.map(([way, keysOf]) => [way, indexBy(removed, keysOf)]);
   return people.map((person) => {
     const { details, rows, importKey, nameKey } = person;
     const [match, another] = matches.get(person) ?? [];
     const hasNamesake = !match && otherNames.has(nameKey);
-    return { details, rows, importKey, match, isUnsure: Boolean(another), hasNamesake };
+    const isRemoved = !match && removedBy.some(([way, byKey]) => byKey.has(person[way]));
+    return { details, rows, importKey, match, isUnsure: Boolean(another), hasNamesake, isRemoved };
   });
 };
 

@@ -71,6 +71,7 @@ export const importReport = (file, decided) => {
   return {
     added: decided.filter(({ isNew }) => isNew).length,
     alreadyThere: decided.filter(({ isTaken, isNew }) => isTaken && !isNew).length,
+    former: decided.filter(({ isNew, isFormer }) => isNew && isFormer).length,
     memberships: outcomes.filter(({ period }) => period).length,
     skipped: inOrder([...file.skipped, ...reasons(outcomes, 'skipped')]),
     warnings: warningsOf(file, decided, outcomes),

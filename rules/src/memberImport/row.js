@@ -16,12 +16,16 @@ const PHONE = phone();
 const OWN_ID = id();
 const BALANCE = whole(0, MAX_CLASSES);
 
+const YES = /^yes$/i;
 const NOTHING = /^([-–—?∞]+|n\/?a|none|null|never|ongoing|no (e-?mail|phone|plan|membership|expiry))$/i;
+
+// Programs write a year far ahead for a membership that has no end.
+const NO_END = /^(unlimited|indefinite|open([ -]ended)?|no (end|expiration)( date)?)$|\b9999\b/i;
 
 const STATUSES = Object.entries({
   active: /^(activ[eoa]|aktiv|actif|current|paid|upcoming|future)$/,
   cancelled: /^(cancell?ed|terminated|ended|inactiv[eoa]|inaktiv|former|left|exmember|gekundigt|cancelad[oa]|baja)$/,
-  expired: /^(expired?|completed?|finished|lapsed|usedup|abgelaufen|caducad[oa])$/,
+  expired: /^(expired?|completed?|finished|lapsed|usedup|(up|down)graded|abgelaufen|caducad[oa])$/,
 });
 
 const NAME_FIELDS = ['name', 'firstName', 'lastName'];
@@ -58,7 +62,7 @@ const readSold = (cell) =>
     ...Object.fromEntries(PLAN_FIELDS.map((field) => [field, cell(field)])),
     name: cell('plan'),
     classTypes: cell('classTypes') && cell('classTypes').split('\n'),
-    oncePerPerson: /^yes$/i.test(cell('oncePerPerson')),
+    oncePerPerson: YES.test(cell('oncePerPerson')),
     listed: false,
   }).data;
 
@@ -112,8 +116,8 @@ const readPerson = (cell, dateOf) => {
 };
 
 /**
- * Gives a function from a row's `cell` to its `person`, its `membership` if it has one, and its `warnings`; or else
- * to the `problem` that keeps it out.
+ * Gives a function from a row's `cell` to its `person`, its `membership` or whether the person `hasLeft`, and its
+ * `warnings`; or else to the `problem` that keeps it out.
  */
 export const rowReader = (dateOf) => {
   const byCells = (fields, read) => {
@@ -123,11 +127,13 @@ export const rowReader = (dateOf) => {
   const [personOf, soldOf] = [byCells(PERSON_FIELDS, readPerson), byCells(SOLD_FIELDS, readSold)];
   const [planOf, balanceOf, statusOf] = [readPlanName, readBalance, readStatus].map(memoised);
 
+  const endOf = (text) => dateOf(text) ?? (NO_END.test(text) ? null : undefined);
+
   return (cell) => {
     const person = personOf(cell);
     const { faults, strictly, loosely } = cellReader(cell);
     const plan = strictly('plan', planOf, "a plan's name") ?? { name: '', key: '' };
-    const [start, end] = [strictly('start', dateOf, 'a date'), strictly('end', dateOf, 'a date')];
+    const [start, end] = [strictly('start', dateOf, 'a date'), strictly('end', endOf, 'a date')];
     const membership = {
       plan: plan.name,
       planKey: plan.key,
@@ -144,6 +150,8 @@ export const rowReader = (dateOf) => {
     if (problem) return { problem };
     const holdsOne = plan.name || end || membership.classesLeft > 0;
     const warnings = [...(person.warnings ?? []), ...(faults.warnings ?? [])];
-    return { person, membership: holdsOne ? membership : undefined, warnings };
+    if (holdsOne) return { person, membership, warnings };
+    const hasLeft = ['cancelled', 'expired'].includes(membership.status) || YES.test(cell('lapsed'));
+    return { person, hasLeft, warnings };
   };
 };

@@ -32,6 +32,13 @@ const ImportPreview = ({ flow }) => {
               detail={found.map((field) => t(`memberImport.fields.${field}`)).join(', ')}
               {...assign}
             />
+            {preview.former > 0 && (
+              <PanelRow
+                icon="account-clock-outline"
+                title={t('memberImport.former', { count: preview.former })}
+                detail={t('memberImport.formerHint')}
+              />
+            )}
           </Panel>
           <PlanNames flow={flow} />
           <MissingValues flow={flow} field="classesLeft" />
