@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { pickedFile } from '../../test/standins/files';
 import { MONTHLY } from '../../test/support/memberships';
 import { createGym, openApp, tap, type } from './support';
@@ -54,4 +54,10 @@ test('an import that another admin made first is checked again, and a cut networ
   await tap('Check again');
   expect(screen.getByLabelText('Already here: 1')).toBeVisible();
   expect(imported()).toHaveLength(1);
+});
+
+test('the preview counts former members', async () => {
+  await openWith('Name,Status\nZoë Brandt,Active\nRavi Nair,Cancelled');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Import 2 people' })).toBeEnabled());
+  expect(screen.getByText('1 is a former member')).toBeVisible();
 });
