@@ -81,6 +81,14 @@ test('rounds keep their reps when a spreadsheet has rewritten the raw value', ()
   assert.deepEqual([rounds, reps], [12, 10]);
 });
 
+test('seconds with three decimals are not taken for thousands', () => {
+  const header = ['date', 'title', 'best_result_raw', 'best_result_display', 'score_type'];
+  for (const [raw, shown, seconds] of [['83.250', '1:23', 83.3], ['1,250', '', 1250], ['14,400', '240:00', 14_400]]) {
+    assert.equal(entryIn(header, 'Run', raw, shown).score.scoreSec, seconds);
+  }
+  assert.equal(entryIn([...HEVY, 'duration_seconds'], 'Plank', '', '', '60.000').score.scoreSec, 60);
+});
+
 test('Strong is known in another language, and with a workout number and long decimals', () => {
   const german = 'Datum,Workout-Name,Dauer,Übung,Satz,Gewicht,Wiederh.,Entfernung,Sekunden,Notizen,Workout-Notizen,RPE';
   const numbered = 'Nr;Fecha;Nombre;Duración;Ejercicio;Serie;Peso (kg);Rep.;RPE;Distancia;Segundos;Notas;Otras notas';

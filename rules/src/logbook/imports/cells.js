@@ -9,6 +9,9 @@ export const decimalIn = memoised((text) =>
 
 export const countIn = memoised((text) => readNumber(isAmbiguousNumber(text) ? text.replace(/[.,]/, '') : text));
 
+/** "1,250" is 20:50 and "83.250" is 1:23, since nothing is logged that takes a second or a day. */
+export const secondsIn = (text) => (/^\d[.,]/.test(text) ? countIn(text) : decimalIn(text));
+
 const UNIT = /(?:(kgs?|кг)|lbs?)\W*$/i;
 
 /** That a cell or a heading ends with. */

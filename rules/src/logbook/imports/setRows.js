@@ -4,7 +4,7 @@ import { rounded } from '../../progress/units.js';
 import { SCORE_UNITS } from '../../scoreTypes.js';
 import { MAX_SET_REPS, MAX_SETS } from '../../sets.js';
 import { formatTime } from '../../typed.js';
-import { countIn, decimalIn, loadIn, unitIn } from './cells.js';
+import { decimalIn, loadIn, secondsIn, unitIn } from './cells.js';
 
 // Strong and Hevy have a row for each set. The sets of one exercise in one workout make an entry.
 
@@ -16,7 +16,7 @@ const figuresIn = (row) => ({
   load: loadIn(row.load).load,
   reps: decimalIn(row.reps),
   distance: decimalIn(row.distance),
-  seconds: countIn(row.seconds),
+  seconds: secondsIn(row.seconds),
 });
 
 const isRepCount = (reps = 0) => Number.isInteger(reps) && reps >= 0 && reps <= MAX_SET_REPS;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { memoised } from '../../files/memoised.js';
 import { headingKey } from '../../files/table.js';
 import { readDuration } from '../../typed.js';
-import { countIn, decimalIn, isRx, loadIn, unitIn } from './cells.js';
+import { countIn, decimalIn, isRx, loadIn, secondsIn, unitIn } from './cells.js';
 
 const setDetails = z.array(z.object({ load: z.unknown().optional(), success: z.unknown().optional() }));
 
@@ -31,7 +31,10 @@ const roundsOf = ({ raw, shown }) => {
   return rounds ? { rounds, reps } : { rounds: Math.floor(value), reps: Math.round((value % 1) * 1000) };
 };
 
-const timeOf = ({ raw, shown }) => ({ scoreType: 'time', scoreSec: raw ? countIn(raw) : readDuration(shown) });
+const timeOf = ({ raw, shown }) => {
+  const shownSec = readDuration(shown);
+  return { scoreType: 'time', scoreSec: raw && countIn(raw) !== shownSec ? secondsIn(raw) : shownSec };
+};
 
 const SCORES = new Map([
   ['', timeOf],
