@@ -128,6 +128,14 @@ test('this week’s imported PR earns nothing, and is the mark to beat', async (
   assert.deepEqual(await feedLines(gym), ['pr Ann 125']);
 });
 
+test('a lift of unknown reps is only a max weight, so a lighter single that beats the last one is a PR', async () => {
+  await importLogbook(ann, exportOf('sugarwod'), inKg);
+  await logEntry(ann, { value: 90, date: '2027-02-01' });
+  await logEntry(ann, { value: 100 });
+  await logEntry(ann, { value: 110, kind: 'max_weight' });
+  assert.deepEqual(await feedLines(gym), ['pr Ann 100']);
+});
+
 test('a first entry gets no card from a lighter history that comes in after it', async () => {
   await logEntry(ann, { value: 125 });
   await importLogbook(ann, squats(['2026-01-05', 100]));

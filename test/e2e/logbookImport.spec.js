@@ -34,7 +34,10 @@ test('two logbooks are previewed and imported, and one is undone', async ({ serv
   await page.setViewportSize({ width: 320, height: 700 });
   await tab(page, 'Log').click();
   await button(page, 'Import a logbook').click();
-  await choose(page, 'Choose a file', exportPath('hevy'));
+  await choose(page, 'Choose a file', exportPath('strong'));
+  await page.getByRole('radio', { name: 'Kilograms' }).click();
+  await expect(page.getByText(/1 rest timer is not kept/)).toBeVisible();
+  await check('5-rests');
   await choose(page, 'Change the file', csv('beyond_the_whiteboard_export_2026_04.csv', exportOf('btwb')));
   await expect(text(page, 'From btwb')).toBeVisible();
   await check('5-narrow');
