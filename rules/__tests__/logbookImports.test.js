@@ -83,7 +83,11 @@ test('rounds keep their reps when a spreadsheet has rewritten the raw value', ()
 
 test('seconds with three decimals are not taken for thousands', () => {
   const header = ['date', 'title', 'best_result_raw', 'best_result_display', 'score_type'];
-  for (const [raw, shown, seconds] of [['83.250', '1:23', 83.3], ['1,250', '', 1250], ['14,400', '240:00', 14_400]]) {
+  for (const [raw, shown, seconds] of [
+    ['83.250', '1:23', 83.3],
+    ['1,250', '', 1250],
+    ['14,400', '240:00', 14_400],
+  ]) {
     assert.equal(entryIn(header, 'Run', raw, shown).score.scoreSec, seconds);
   }
   assert.equal(entryIn([...HEVY, 'duration_seconds'], 'Plank', '', '', '60.000').score.scoreSec, 60);
