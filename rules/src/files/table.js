@@ -20,8 +20,11 @@ const cleanCell = (text) =>
     .trim()
     .replace(/^'(?='*[=+\-@])/, '');
 
+// Most cells are plain, and need only trimming.
+const NOT_PLAIN = /[^\n -~]|'/;
+
 const rowOf = (line, cells) => {
-  const cleaned = cells.slice(0, MOST_COLUMNS).map(cleanCell);
+  const cleaned = cells.slice(0, MOST_COLUMNS).map((cell) => (NOT_PLAIN.test(cell) ? cleanCell(cell) : cell.trim()));
   return cleaned.some(Boolean) ? { line, cells: cleaned } : undefined;
 };
 

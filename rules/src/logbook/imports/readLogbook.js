@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { dateReader } from '../../files/dates.js';
+import { memoised } from '../../files/memoised.js';
+import { liftedSet, listOfSets } from '../../inputs/figures.js';
 import { compareText } from '../../lists.js';
 import { rounded } from '../../progress/units.js';
 import { badInput } from '../../refusal.js';
@@ -18,10 +20,22 @@ const LONGEST = [
 
 const FIGURES = Object.fromEntries(SCORED_TYPES.map((type) => [type, z.object(SCORE_TYPES[type].input({}, {}))]));
 
+// A log has few different sets, so each is checked and held once.
+const checkedSet = memoised((_key, set) => liftedSet.safeParse(set).data);
+const checkedSets = listOfSets(z.custom(Boolean));
+
+const liftOf = (sets, rx) => {
+  const { data } = checkedSets.safeParse(
+    sets.map((set) => checkedSet(`${set.reps} ${set.load} ${set.unit} ${set.failed}`, set)),
+  );
+  return data ? scoreFrom({ scoreType: 'load', rx, sets: data }) : null;
+};
+
 /** Null where the figures are no score of ours, which leaves the entry with the words of its score. */
 const scoreOf = ({ figures, rx }) => {
   if (!figures) return null;
-  const { scoreType, scoreSec } = figures;
+  const { scoreType, scoreSec, sets } = figures;
+  if (sets) return liftOf(sets, rx);
   const { data } = FIGURES[scoreType].safeParse({ ...figures, scoreSec: scoreSec && rounded(scoreSec, 1) });
   return data ? scoreFrom({ ...data, scoreType, rx }) : null;
 };
