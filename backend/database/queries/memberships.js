@@ -15,18 +15,21 @@ const membershipFields = sql`m.id, m.box_id, m.user_id, m.plan_id, m.name, m.pri
   m.created_at, m.renews_id, m.reminder_dismissed_at IS NOT NULL AS reminder_dismissed`;
 
 /** The rules' `isUnexpired` and `isLive`, for a row of `memberships`. */
-export const isUnexpiredSql = (today) => sql`(status = 'active' AND (end_date >= ${today} OR end_date IS NULL))`;
+export const isUnexpiredSql = (today) =>
+  sql`(status = 'active' AND (end_date BETWEEN ${today} AND 'infinity' OR end_date IS NULL))`;
 export const isLiveSql = (today) => sql`(${isUnexpiredSql(today)} AND classes_left IS DISTINCT FROM 0)`;
 
 /** All that one member holds or has held in a box, newest first. Their `weeks` begin with this one. */
 export const listMemberships = async (db, { id: boxId, timeZone }, userId, now) => {
-  const weekStart = startOfDay(mondayOf(dateIn(now, timeZone)), timeZone);
+  const monday = mondayOf(dateIn(now, timeZone));
+  const isRecent = sql`coalesce(m.end_date, 'infinity') >= ${addDays(monday, -7)}`;
   const memberships = await db.all`
     SELECT ${membershipFields},
-      (SELECT count(*) FROM bookings b WHERE b.membership_id = m.id AND ${reservesClassSql(now)}) AS reserved,
+      (SELECT count(*) FROM bookings b
+        WHERE ${isRecent} AND b.membership_id = m.id AND ${reservesClassSql(now)}) AS reserved,
       CASE WHEN m.classes_per_week IS NOT NULL THEN ARRAY(
         SELECT iso(b.starts_at) FROM bookings b
-        WHERE b.membership_id = m.id AND b.starts_at >= ${weekStart}
+        WHERE ${isRecent} AND b.membership_id = m.id AND b.starts_at >= ${startOfDay(monday, timeZone)}
           AND (b.status = 'checked_in' OR ${reservesClassSql(now)})) END AS starts
     FROM memberships m WHERE m.user_id = ${userId} AND m.box_id = ${boxId}
     ORDER BY m.created_at DESC, m.start_date DESC, m.id`;

@@ -20,7 +20,6 @@ export const listRenewalCandidates = async (db, { id: boxId, timeZone }, today) 
   const active = sql`FROM memberships own WHERE box_id = ${boxId} AND status = 'active'`;
   const isLow = sql`classes_left <= ${REMIND_AT_CLASSES} AND class_count > ${REMIND_AT_CLASSES}`;
   const usedAt = sql`(SELECT at FROM membership_ledger WHERE membership_id = own.id ORDER BY position DESC LIMIT 1)`;
-  const others = sql`FROM memberships WHERE user_id = own.user_id AND box_id = own.box_id AND id <> own.id`;
   const candidates = await db.all`
     SELECT id, plan_id, status, end_date AS end, classes_left, class_count, pauses, created_at, member,
       CASE WHEN end_date IS NULL THEN ${usedAt} END AS used_at,
@@ -30,17 +29,17 @@ export const listRenewalCandidates = async (db, { id: boxId, timeZone }, today) 
         SELECT plan_id AS "planId", status, start_date AS start, end_date AS end, classes_left AS "classesLeft",
           class_count AS "classCount", iso(created_at) AS "createdAt", renews_id AS "renewsId", name,
           price_minor AS "priceMinor", currency
-        ${others} AND coalesce(end_date, 'infinity') >= ${since}`)} AS others
-    FROM (
-      SELECT * FROM (
-        SELECT * ${active} AND end_date BETWEEN ${since} AND 'infinity' AND (end_date <= ${soon} OR ${isLow})
-        UNION ALL SELECT * ${active} AND end_date IS NULL AND ${isLow} AND ${usedAt} >= ${startOfDay(since, timeZone)}
-      ) own
-      WHERE NOT EXISTS (
-        SELECT ${others} AND plan_id = own.plan_id AND status = 'active' AND end_date > own.end_date
-          AND classes_left IS DISTINCT FROM 0 OFFSET 0)
-      OFFSET 0
-    ) own ${WITH_MEMBER}`;
+        FROM memberships WHERE user_id = own.user_id AND box_id = own.box_id AND id <> own.id
+          AND coalesce(end_date, 'infinity') >= ${since}`)} AS others
+    FROM memberships own ${WITH_MEMBER}
+    WHERE id = ANY(ARRAY(
+      SELECT id FROM (
+        SELECT id, end_date, classes_left, class_count,
+          max(end_date) FILTER (WHERE classes_left IS DISTINCT FROM 0) OVER (PARTITION BY user_id, plan_id) AS last_end
+        ${active} AND end_date BETWEEN ${since} AND 'infinity'
+      ) recent WHERE (end_date <= ${soon} OR ${isLow}) AND (last_end > end_date) IS NOT TRUE
+      UNION ALL
+      SELECT id ${active} AND end_date IS NULL AND ${isLow} AND ${usedAt} >= ${startOfDay(since, timeZone)}))`;
   return candidates.map((each) => Object.assign(each, { usedOn: each.usedAt && dateIn(each.usedAt, timeZone) }));
 };
 
