@@ -1,4 +1,5 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
+import { MAX_CAPACITY } from '@kettlehour/rules/inputs/classes';
 import { dateIn } from '@kettlehour/rules/time';
 import { isWeekOf } from '@kettlehour/rules/weekly/periods';
 import { isInReach } from '@kettlehour/rules/weekly/reach';
@@ -19,7 +20,7 @@ import {
 import { applyChange, planChange, runChange } from './bookingChanges.js';
 import { sendNotice } from './notices.js';
 
-const WEEKLIES_PER_STEP = 25;
+const WEEKLIES_PER_STEP = 15;
 
 const valuesOf = (rows, field) => [...new Set(rows.map((row) => row[field]))];
 
@@ -68,12 +69,13 @@ export const bookNow = async (tx, { boxId, actorId }, weeklies) => {
 
 /**
  * `runChange` for a step that takes a seat. At midnight a tap can come before the job does, so the class's weekly
- * members are booked first. Nearly always none is due, and asking shares the round trip of the state.
+ * members are booked first, as many as any class has seats for. Nearly always none is due, and asking shares the round
+ * trip of the state.
  */
 export const runAfterWeekly = async (tx, scope, step) => {
   const { boxId, sessionIds } = scope;
   const [isAnyDue, outcome] = await Promise.all([hasDue(tx, boxId), planChange(tx, scope, step)]);
-  const ahead = isAnyDue ? await listDueFor(tx, boxId, sessionIds) : [];
+  const ahead = isAnyDue ? await listDueFor(tx, boxId, sessionIds, MAX_CAPACITY) : [];
   if (ahead.length === 0) return applyChange(tx, outcome);
   await bookAll(tx, { boxId }, ahead);
   return runChange(tx, scope, step);

@@ -37,8 +37,8 @@ export const listWeeklyFor = (db, boxId, sessionIds) =>
 
 export const listDue = (tx, boxId, most) => list(tx, sql`w.box_id = ${boxId} AND ${isDue(tx.now)}`, sql`LIMIT ${most}`);
 
-export const listDueFor = (tx, boxId, sessionIds) =>
-  list(tx, sql`w.box_id = ${boxId} AND ${isDue(tx.now)} AND ${isForAny(sessionIds)}`);
+export const listDueFor = (tx, boxId, sessionIds, most = null) =>
+  list(tx, sql`w.box_id = ${boxId} AND ${isDue(tx.now)} AND ${isForAny(sessionIds)}`, sql`LIMIT ${most}`);
 
 export const hasDue = async (tx, boxId) =>
   Boolean(await tx.one`SELECT FROM weekly_bookings w WHERE w.box_id = ${boxId} AND ${isDue(tx.now)} LIMIT 1`);
