@@ -32,7 +32,10 @@ export const todayOf = ({ now, box }) => dateIn(now, box.timeZone);
 
 export const heldBy = (call, userId) => membershipsFor(withLookups(stateOf(call)), { userId }).reverse();
 
-const viewOf = (call, { id, userId }) => membershipView(byId(heldBy(call, userId), id), todayOf(call));
+const viewOf = (call, { id, userId }) => {
+  const { soldAt, wasRequested, ...answered } = byId(heldBy(call, userId), id);
+  return membershipView(answered, todayOf(call));
+};
 
 const plansOf = ({ world, box }) => world.plans.filter(({ boxId }) => boxId === box.id);
 
