@@ -82,8 +82,9 @@ test('a phone that updates offline keeps its timer, draft, schedule and logs', a
   await expect(field(page, 'Time for Eva Sol')).toHaveValue('6:21');
   await expect(field(page, 'Time for Li Wen')).toHaveValue('5:07');
   await expect(row(page, 'Jon Park')).toContainText('Absent');
-  await expect(text(page, '1 change was not saved')).toBeVisible();
+  await expect(button(page, 'Let in as owing')).toBeVisible();
   await tab(page, 'Athletes').click();
+  await expect(text(page, '1 change was not saved')).toBeVisible();
   await row(page, 'Ben Ito').click();
   await expect(text(page, 'Wrist is fine again')).toBeVisible();
   await tab(page, 'Analytics').click();
