@@ -3,7 +3,9 @@ import { createPlan, grantPlan } from '../../../test/support/memberships.js';
 import { letInOwing, renew } from '../../../test/support/renewals.js';
 
 const held = (gym) => grantPlan(gym, gym.member);
-const owed = async (gym) => ({ id: (await letInOwing(gym, gym.member, await createClass(gym))).id });
+const owed = async (gym) => ({
+  id: (await letInOwing(gym, await gym.server.addMember(gym.box), await createClass(gym))).id,
+});
 
 export default {
   'GET /boxes/:id/renewals': { allow: 'admin' },

@@ -1,11 +1,11 @@
-import { createSeries, MONDAY } from '../../../test/support/classes.js';
-import { bookWeekly, classOn, day } from '../../../test/support/weekly.js';
+import { createSeries, readSchedule } from '../../../test/support/classes.js';
+import { bookWeekly, day } from '../../../test/support/weekly.js';
 
 const AWAY = { from: day(3), to: day(9) };
 
 const recurringClass = async (gym) => {
-  await createSeries(gym, { weekdays: [1, 3], until: day(21) });
-  return classOn(gym, MONDAY);
+  const series = await createSeries(gym, { type: gym.member.id, weekdays: [1, 3], until: day(21) });
+  return (await readSchedule(gym, gym.admin)).find(({ seriesId }) => seriesId === series.id);
 };
 
 export default {
