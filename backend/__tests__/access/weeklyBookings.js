@@ -3,6 +3,7 @@ import { bookWeekly, day } from '../../../test/support/weekly.js';
 
 const AWAY = { from: day(3), to: day(9) };
 
+// The benchmark repeats this in one box, so each series gets a type of its own.
 const recurringClass = async (gym) => {
   const series = await createSeries(gym, { type: gym.member.id, weekdays: [1, 3], until: day(21) });
   return (await readSchedule(gym, gym.admin)).find(({ seriesId }) => seriesId === series.id);

@@ -22,6 +22,7 @@ export const isLiveSql = (today) => sql`(${isUnexpiredSql(today)} AND classes_le
 /** All that one member holds or has held in a box, newest first. Their `weeks` begin with this one. */
 export const listMemberships = async (db, { id: boxId, timeZone }, userId, now) => {
   const monday = mondayOf(dateIn(now, timeZone));
+  // One that ended earlier pays for nothing this week, which spares a veteran's list most of its look-ups.
   const isRecent = sql`coalesce(m.end_date, 'infinity') >= ${addDays(monday, -7)}`;
   const memberships = await db.all`
     SELECT ${membershipFields},
