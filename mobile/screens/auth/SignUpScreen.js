@@ -6,6 +6,7 @@ import { useInputForm } from '../../src/hooks/forms';
 import EmailField from '../common/EmailField';
 import NewPassword from '../common/NewPassword';
 import AuthPage from './AuthPage';
+import TermsNote from './TermsNote';
 
 const SignUpScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ const SignUpScreen = ({ navigation, route }) => {
       <EmailField form={form} next="password" />
       <NewPassword form={form} label={t('auth.password')} />
       <SubmitButton form={form} title={t('auth.signUp.action')} />
+      <TermsNote />
     </AuthPage>
   );
 };

@@ -12,6 +12,7 @@ import coach from './en/coach.json';
 import common from './en/common.json';
 import community from './en/community.json';
 import files from './en/files.json';
+import legal from './en/legal.json';
 import memberImport from './en/memberImport.json';
 import memberships from './en/memberships.json';
 import notifications from './en/notifications.json';
@@ -40,6 +41,7 @@ const translation = {
   common,
   community,
   files,
+  legal,
   memberImport,
   memberships,
   notifications,

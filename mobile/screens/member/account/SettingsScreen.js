@@ -6,6 +6,7 @@ import { useMe } from '../../../src/hooks/me';
 import NotificationSettings from '../../common/notifications/NotificationSettings';
 import Page from '../../common/Page';
 import DisplaySettings from './DisplaySettings';
+import LegalSettings from './LegalSettings';
 import PrivacySettings from './PrivacySettings';
 
 const SettingsScreen = ({ navigation }) => {
@@ -20,6 +21,7 @@ const SettingsScreen = ({ navigation }) => {
       <NotificationSettings />
       {box && <PrivacySettings />}
       <DisplaySettings />
+      <LegalSettings />
       <Heading variant="caps" title={t('account.settings.account')} />
       <Panel>
         <PanelRow
