@@ -1,3 +1,4 @@
+import { DEFAULT_FORMATS } from '@kettlehour/rules/formats';
 import { addDays } from '@kettlehour/rules/time';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
@@ -9,7 +10,7 @@ import { ServicesContext } from '../src/services/ServicesContext';
 
 const SIZE = { width: 280, height: 132 };
 const point = (day, value) => ({ date: addDays('2026-01-01', day), value });
-const renderMail = (points, more) => layOutTrend({ points, scale: 'decimal', ...SIZE, ...more });
+const renderMail = (points, more) => layOutTrend({ points, scale: 'decimal', ...SIZE, ...more }, DEFAULT_FORMATS);
 const labels = (ticks) => ticks.map(({ label }) => label);
 
 const LINES = {

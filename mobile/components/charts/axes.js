@@ -1,7 +1,7 @@
+import { formatShortMonth, formatYear } from '@kettlehour/rules/formats';
 import { rounded } from '@kettlehour/rules/progress/units';
 import { addDays, addMonths, daysBetween, monthOf } from '@kettlehour/rules/time';
 import { formatDuration } from '@kettlehour/rules/typed';
-import { formatDateAs } from '../../src/utils/dateText';
 
 const MOST_GAPS = 4;
 const WHOLE_STEPS = [1, 10, 100, 1000, 10_000].flatMap((size) => [size, 2 * size, 5 * size]);
@@ -37,13 +37,13 @@ export const valueTicks = (values, scale) => {
 const monthNumber = (date) => date.slice(0, 4) * 12 + (date.slice(5, 7) - 1);
 
 /** At most `most` days, months or years between two dates. January is named by its year. */
-export const dateTicks = (from, to, most) => {
+export const dateTicks = (from, to, most, formats) => {
   const days = daysBetween(from, to);
   const dayStep = [1, 2, 4, 7, 14, 21].find((step) => days / step < most);
   if (dayStep && days < 62) {
     return countTo(Math.floor(days / dayStep) + 1)
       .map((index) => addDays(from, index * dayStep))
-      .map((date) => ({ date, label: formatDateAs(date, 'D MMM') }));
+      .map((date) => ({ date, label: formats.dayMonth(date) }));
   }
   const months = monthNumber(to) - monthNumber(from) + 1;
   const monthStep = [1, 2, 3, 4, 6, 12, 24, 60, 120, 240].find((step) => months / step <= most) ?? 1200;
@@ -51,5 +51,5 @@ export const dateTicks = (from, to, most) => {
     .filter((index) => (monthNumber(from) + index) % monthStep === 0)
     .map((index) => `${addMonths(monthOf(from), index)}-01`)
     .filter((date) => date >= from)
-    .map((date) => ({ date, label: formatDateAs(date, date.endsWith('01-01') ? 'YYYY' : 'MMM') }));
+    .map((date) => ({ date, label: date.endsWith('01-01') ? formatYear(date) : formatShortMonth(date) }));
 };

@@ -25,7 +25,7 @@ const thinned = (spots, width) => {
 };
 
 /** Places `points` ({date, value}, oldest first, at least one) and both axes, in pixels from the top left. */
-export const layOutTrend = ({ points, from, to, scale, width, height }) => {
+export const layOutTrend = ({ points, from, to, scale, width, height }, formats) => {
   const start = from ?? points[0].date;
   const end = to ?? points[points.length - 1].date;
   const times = timesOf(points, start);
@@ -39,7 +39,7 @@ export const layOutTrend = ({ points, from, to, scale, width, height }) => {
   const yOf = (value) => ((high - value) / (high - low)) * height;
 
   const spots = points.map((point, index) => ({ point, x: xOf(times[index]), y: yOf(point.value) }));
-  const dates = dateTicks(start, end, Math.max(2, Math.floor(width / DATE_LABEL_ROOM)));
+  const dates = dateTicks(start, end, Math.max(2, Math.floor(width / DATE_LABEL_ROOM)), formats);
   return {
     spots: thinned(spots, width),
     showDots: points.length <= width / DOT_ROOM,

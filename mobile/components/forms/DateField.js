@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { useFormats } from '../../src/i18n/formats';
 import { useServices } from '../../src/services/ServicesContext';
-import { formatDate, phoneDate } from '../../src/utils/dateText';
+import { phoneDate } from '../../src/utils/dateText';
 import Field from './Field';
 import PickerBox from './PickerBox';
 
 /** Holds YYYY-MM-DD, or HH:mm when `mode` is time. An `optional` one can be cleared to null. */
 const DateField = ({ form, name, label, hint, placeholder, mode = 'date', min, max, optional }) => {
+  const formats = useFormats();
   const { DatePicker } = useServices().views;
   const { field, fieldState } = useController({ control: form.control, name });
   const [picking, setPicking] = useState(false);
@@ -21,7 +23,7 @@ const DateField = ({ form, name, label, hint, placeholder, mode = 'date', min, m
       <PickerBox
         label={label}
         icon={isDate ? 'calendar-outline' : 'clock-outline'}
-        text={value && isDate ? formatDate(value) : value}
+        text={value && (isDate ? formats.date(value) : formats.time(value))}
         placeholder={placeholder}
         invalid={fieldState.invalid}
         onPress={() => setPicking(true)}

@@ -1,8 +1,9 @@
-import { timeIn, timeZoneNames, zoneCity } from '@kettlehour/rules/time';
+import { timeZoneNames, zoneCity } from '@kettlehour/rules/time';
 import { matchesSearch } from '@kettlehour/rules/search';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../src/i18n/formats';
 import Text from '../basics/Text';
 import Sheet from '../overlays/Sheet';
 import Empty from '../states/Empty';
@@ -16,6 +17,7 @@ const MOST_SHOWN = 20;
 
 const ZoneSheet = ({ title, current, onPick, onClose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const [query, setQuery] = useState('');
   const zones = query.trim() ? timeZoneNames().filter((zone) => matchesSearch(zone, query)) : [current];
   return (
@@ -25,7 +27,7 @@ const ZoneSheet = ({ title, current, onPick, onClose }) => {
         {zones.slice(0, MOST_SHOWN).map((zone) => (
           <PanelRow key={zone} title={zoneCity(zone)} detail={zone.split('/')[0]} onPress={() => onPick(zone)}>
             <Text variant="figure" size={20}>
-              {timeIn(Date.now(), zone)}
+              {formats.timeIn(Date.now(), zone)}
             </Text>
           </PanelRow>
         ))}

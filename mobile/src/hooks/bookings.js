@@ -1,11 +1,11 @@
 import { isContested } from '@kettlehour/rules/classOffers';
 import { hasStarted } from '@kettlehour/rules/classTimes';
 import { isMembershipRefusal } from '@kettlehour/rules/memberships';
-import { timeIn } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isUnanswered } from '../api/failures';
+import { useFormats } from '../i18n/formats';
 import { MY_BOOKING_SUBJECTS, patchClass } from '../services/liveUpdates';
 import { watchBookingAction } from '../services/lostReplies';
 import { toast } from '../stores/messages';
@@ -16,13 +16,14 @@ import { reportFailure, useOnline, useWrite } from './server';
 /** What a member does with one class. `buttonFor(action)` gives the props of that action's button. */
 export const useBookingActions = (session, timeZone) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const queryClient = useQueryClient();
   const online = useOnline();
   const openAt = useOpenAt();
   const confirm = useConfirm(session.myBooking?.id, session.myBooking?.status, session.start);
   const [pending, setPending] = useState(null);
   const { send } = useWrite((api, call) => call(api.bookings), { refreshes: MY_BOOKING_SUBJECTS });
-  const time = timeIn(session.start, timeZone);
+  const time = formats.timeIn(session.start, timeZone);
 
   const showBooking = (sessionId, myBooking) =>
     patchClass(queryClient, sessionId, (shown) => ({ ...shown, myBooking }));
@@ -65,7 +66,7 @@ export const useBookingActions = (session, timeZone) => {
       (bookings) => bookings.switchTo(old.myBooking.id, session.id, old.myBooking.status),
       () => {
         showBooking(old.id, null);
-        toast.success(t('schedule.told.switched', { from: timeIn(old.start, timeZone), to: time }));
+        toast.success(t('schedule.told.switched', { from: formats.timeIn(old.start, timeZone), to: time }));
       },
     );
 

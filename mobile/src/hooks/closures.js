@@ -2,6 +2,7 @@ import { closureOn } from '@kettlehour/rules/closures';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import i18n from '../i18n';
+import { useFormats } from '../i18n/formats';
 import { toast } from '../stores/messages';
 import { formatDays } from '../utils/dateText';
 import { useMe } from './me';
@@ -20,12 +21,13 @@ export const useClosureOn = (boxId) => {
 
 /** Both take `{from, to, reason}`. */
 export const useCloseDays = () => {
+  const formats = useFormats();
   const { box } = useMe();
   return {
     preview: useWrite((api, body) => api.closures.impact(box.id, body)),
     write: useWrite((api, body) => api.closures.create(box.id, body), {
       refreshes,
-      onDone: (closure) => toast.success(i18n.t('closures.done', { days: formatDays(closure) })),
+      onDone: (closure) => toast.success(i18n.t('closures.done', { days: formatDays(closure, formats) })),
     }),
   };
 };

@@ -20,7 +20,7 @@ import { useRead, useWrite } from './server';
 // Only the roster is read again after each write. The rest can wait until the coach leaves it.
 const ROSTER_ALTERS = [...MY_BOOKING_SUBJECTS, SUBJECTS.people, SUBJECTS.analytics, SUBJECTS.admin];
 
-const queueChange = (session, change, { kind, words, mends, call }) =>
+const queueChange = (session, change, { kind, words, mends, call }, formats) =>
   queueWrite({
     kind,
     record: `seat/${session.id}/${change.athlete.id}`,
@@ -28,7 +28,7 @@ const queueChange = (session, change, { kind, words, mends, call }) =>
     title: i18n.t('coach.roster.queued', {
       name: change.athlete.name,
       change: words,
-      title: classAtTime(session, session.timeZone),
+      title: classAtTime(session, session.timeZone, formats),
     }),
     data: { sessionId: session.id, words, ...change },
     refreshes: [queryKeys.roster(session.id)],
@@ -37,7 +37,7 @@ const queueChange = (session, change, { kind, words, mends, call }) =>
   });
 
 /** Moves a row to `status`. A row with no status is a new walk-in, and has no `id` until that has synced. */
-export const queueStatus = (session, { id, athlete, status: from }, { status, addSpot, tentative, owing }) =>
+export const queueStatus = (session, { id, athlete, status: from }, { status, addSpot, tentative, owing }, formats) =>
   queueChange(
     session,
     { athlete, status, isWalkIn: !from },
@@ -51,10 +51,11 @@ export const queueStatus = (session, { id, athlete, status: from }, { status, ad
         return id ? coaching.setStatus(id, body) : coaching.setAthleteStatus(session.id, athlete.id, body);
       },
     },
+    formats,
   );
 
 /** Posts a row's `score` for a class's `partOf`, or deletes its result when that is null. */
-export const queueScore = (part, { athlete, results }, score) => {
+export const queueScore = (part, { athlete, results }, score, formats) => {
   const { id, workoutId, workoutIds, workoutTitle } = part;
   const seen = { workoutId, from: results[workoutId] ?? null };
   return queueChange(
@@ -70,6 +71,7 @@ export const queueScore = (part, { athlete, results }, score) => {
       call: (api) =>
         score ? api.coaching.postResult(id, athlete.id, { score, ...seen }) : api.results.remove(id, athlete.id, seen),
     },
+    formats,
   );
 };
 

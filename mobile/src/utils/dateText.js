@@ -1,30 +1,15 @@
-import { addDays, daysBetween, epochMs, MINUTE_MS, monthOf, offsetMinutes, zoneCity } from '@kettlehour/rules/time';
+import { daysBetween, epochMs, MINUTE_MS, offsetMinutes, zoneCity } from '@kettlehour/rules/time';
 import moment from 'moment';
 import i18n from '../i18n';
 
-/** Read as UTC, so that no phone's zone moves a YYYY-MM-DD date. */
-export const formatDateAs = (date, pattern) => moment.utc(epochMs(date)).format(pattern);
-
-export const formatDay = (date) => formatDateAs(date, 'dddd D MMMM');
-export const formatShortDay = (date) => formatDateAs(date, 'ddd D MMM');
-export const formatDate = (date) => formatDateAs(date, 'D MMM YYYY');
-export const formatMonth = (month) => formatDateAs(month, 'MMMM YYYY');
-
 /** One day or a range, with the year where that is not this one. A line breaks only between its days. */
-export const formatDays = ({ from, to }) => {
-  const isThisYear = to.startsWith(moment().format('YYYY'));
-  const last = formatDateAs(to, isThisYear ? 'ddd D MMM' : 'ddd D MMM YYYY');
-  return (from === to ? [last] : [formatShortDay(from), last]).map((day) => day.replace(/ /g, '\u00a0')).join(' – ');
+export const formatDays = ({ from, to }, formats) => {
+  const last = to.startsWith(moment().year()) ? formats.shortDay(to) : formats.dayAndYear(to);
+  return (from === to ? [last] : [formats.shortDay(from), last]).map((day) => day.replace(/ /g, '\u00a0')).join(' – ');
 };
 
 export const phoneDate = (instant) => moment(instant).format('YYYY-MM-DD');
 export const phoneTime = (instant) => moment(instant).format('HH:mm');
-
-/** "1 – 7 Mar" or "29 Mar – 4 Apr". */
-export const formatWeek = (monday) => {
-  const sunday = addDays(monday, 6);
-  return `${formatDateAs(monday, monthOf(monday) === monthOf(sunday) ? 'D' : 'D MMM')} – ${formatDateAs(sunday, 'D MMM')}`;
-};
 
 const NEAR_DAYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 
@@ -34,14 +19,14 @@ export const nearDay = (date, today) => {
   return key && i18n.t(key);
 };
 
-export const formatSince = (instant, now) => {
+export const formatSince = (instant, now, formats) => {
   const minutes = Math.floor((now - epochMs(instant)) / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return i18n.t('common.since.now');
   if (hours < 1) return i18n.t('common.since.minutes', { count: minutes });
   if (hours < 24) return i18n.t('common.since.hours', { count: hours });
   if (hours < 24 * 7) return i18n.t('common.since.days', { count: Math.floor(hours / 24) });
-  return formatDate(phoneDate(instant));
+  return formats.date(phoneDate(instant));
 };
 
 /** The zone's city when its clocks differ from the phone's at that instant; otherwise undefined. */

@@ -1,6 +1,5 @@
 import { dateIn } from '@kettlehour/rules/time';
 import i18n from '../i18n';
-import { formatDate } from './dateText';
 
 /** A name's words, without what is in brackets or has no letters: "Sam Roy (Coach) 🔥" has two. */
 const wordsOf = (name) => name.replace(/[([（].*?([)\]）]|$)/g, ' ').match(/\p{L}\S*/gu) ?? [];
@@ -20,9 +19,9 @@ export const monogramOf = ({ name }) => {
     .toUpperCase();
 };
 
-export const sinceText = ({ memberSince, joinedAt, guest, veteran }, timeZone) =>
+export const sinceText = ({ memberSince, joinedAt, guest, veteran }, timeZone, formats) =>
   memberSince
-    ? i18n.t('people.since', { date: formatDate(memberSince) })
+    ? i18n.t('people.since', { date: formats.date(memberSince) })
     : i18n.t(guest || veteran ? 'people.addedOn' : 'admin.person.joined', {
-        date: formatDate(dateIn(joinedAt, timeZone)),
+        date: formats.date(dateIn(joinedAt, timeZone)),
       });

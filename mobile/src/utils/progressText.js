@@ -4,7 +4,6 @@ import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { SCORE_UNITS } from '@kettlehour/rules/scoreTypes';
 import { formatTime } from '@kettlehour/rules/typed';
 import i18n from '../i18n';
-import { formatDate } from './dateText';
 
 export const CATEGORY_LOOKS = {
   barbell: { icon: 'weight-lifter', tone: 'brand' },
@@ -50,7 +49,7 @@ export const describePr = ({ kind, value, unit, margin }, weightUnit) => {
 /** A set is named after the reps that it reached, also where it stands as the best for fewer. */
 export const kindReached = ({ kind, reps }) => (reps && kind !== 'max_weight' ? repKindOf(reps) : kind);
 
-export const summariseEntry = (name, entry) =>
-  i18n.t('progress.entry.summary', { name, amount: formatAmount(entry), date: formatDate(entry.date) });
+export const summariseEntry = (name, entry, formats) =>
+  i18n.t('progress.entry.summary', { name, amount: formatAmount(entry), date: formats.date(entry.date) });
 
 export const measureName = ({ kind, label }) => label ?? i18n.t(`progress.body.kinds.${kind}`);

@@ -1,8 +1,7 @@
+import { shortWeekdayName, weekdayName } from '@kettlehour/rules/formats';
 import { groupBy } from '@kettlehour/rules/lists';
 import { slotDate, slotTime } from '@kettlehour/rules/series/slots';
-import moment from 'moment';
 import i18n from '../i18n';
-import { formatDate, formatShortDay } from './dateText';
 
 const say = (key, values) => i18n.t(`admin.series.${key}`, values);
 
@@ -11,23 +10,23 @@ export const listOf = (words) =>
 
 const formatWeekdays = (weekdays) => {
   const [first, last] = [weekdays[0], weekdays[weekdays.length - 1]];
-  if (first === last) return say('weekday', { weekday: moment.weekdays(first % 7) });
-  const names = weekdays.map((weekday) => moment.weekdaysShort(weekday % 7));
+  if (first === last) return say('weekday', { weekday: weekdayName(first) });
+  const names = weekdays.map(shortWeekdayName);
   const isRange = names.length > 2 && last - first === names.length - 1;
   return isRange ? say('range', { first: names[0], last: names[names.length - 1] }) : listOf(names);
 };
 
 /** "Tuesdays at 18:00", or "Mon–Fri at 07:00 and 18:00". */
-export const formatWeekly = ({ weekdays, times }) =>
-  say('at', { days: formatWeekdays(weekdays), times: listOf(times) });
+export const formatWeekly = ({ weekdays, times }, formats) =>
+  say('at', { days: formatWeekdays(weekdays), times: listOf(times.map(formats.time)) });
 
 /** A line of an impact as `when`, its `outcome` and, for more than one day, its `dates`. */
-export const describeLine = (line, fields, today) => {
+export const describeLine = (line, fields, today, formats) => {
   const { action, times, from, until, except, newDate, newTime } = line;
-  const dayOf = (date) => (date.slice(0, 4) === today.slice(0, 4) ? formatShortDay(date) : formatDate(date));
-  const dayAt = (date, dayTimes) => say('at', { days: dayOf(date), times: listOf(dayTimes) });
+  const dayOf = (date) => (date.slice(0, 4) === today.slice(0, 4) ? formats.shortDay(date) : formats.date(date));
+  const dayAt = (date, dayTimes) => say('at', { days: dayOf(date), times: listOf(dayTimes.map(formats.time)) });
   const outcome = say(`outcomes.${action}`, {
-    to: newDate ? dayAt(newDate, [newTime]) : newTime,
+    to: newDate ? dayAt(newDate, [newTime]) : newTime && formats.time(newTime),
     fields: action === 'change' && listOf(fields.map((field) => say(`fields.${field}`))),
   });
   if (from === until) return { when: dayAt(from, times), outcome };
@@ -37,5 +36,5 @@ export const describeLine = (line, fields, today) => {
     slots.length === times.length ? dayOf(date) : dayAt(date, slots.map(slotTime)),
   );
   const dates = gaps.length > 0 ? say('except', { span, gaps: gaps.join('; ') }) : span;
-  return { when: formatWeekly(line), outcome, dates };
+  return { when: formatWeekly(line, formats), outcome, dates };
 };

@@ -17,6 +17,7 @@ import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMe, useMeQuery } from '../../../src/hooks/me';
 import { usePeopleWithoutAccount } from '../../../src/hooks/people';
+import { useFormats } from '../../../src/i18n/formats';
 import Page from '../../common/Page';
 import PinField from './PinField';
 
@@ -36,6 +37,7 @@ const valuesOf = (box) => ({
 
 const BoxDetailsScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { box } = useMe();
   useReadAgain(useMeQuery());
   const change = useChangeBox();
@@ -44,7 +46,11 @@ const BoxDetailsScreen = ({ navigation }) => {
   const confirmZone = (city) =>
     confirm({
       title: t('admin.box.zoneTitle', { city }),
-      message: t('admin.box.zoneMessage', { city, context: hasUntold ? 'untold' : undefined }),
+      message: t('admin.box.zoneMessage', {
+        city,
+        time: formats.time('18:00'),
+        context: hasUntold ? 'untold' : undefined,
+      }),
       yes: t('admin.box.zoneYes'),
       kind: 'main',
     });

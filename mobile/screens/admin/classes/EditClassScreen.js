@@ -1,4 +1,5 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
+import { formatWeekday } from '@kettlehour/rules/formats';
 import { classFormInput } from '@kettlehour/rules/inputs/classes';
 import { changeToParts, namesParts } from '@kettlehour/rules/parts';
 import { editToMatch } from '@kettlehour/rules/series/edits';
@@ -13,7 +14,7 @@ import { useNow } from '../../../src/hooks/clock';
 import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useChangeClass } from '../../../src/hooks/timetable';
-import { formatDateAs, formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import Page from '../../common/Page';
 import ClassFields from './ClassFields';
 import DeleteClassRow from './DeleteClassRow';
@@ -38,19 +39,20 @@ const valuesOf = (session, scope) => {
   };
 };
 
-const wordsFor = (slot) => ({
-  day: formatShortDay(slotDate(slot)),
-  weekday: formatDateAs(slotDate(slot), 'dddd'),
-  time: slotTime(slot),
+const wordsFor = (slot, formats) => ({
+  day: formats.shortDay(slotDate(slot)),
+  weekday: formatWeekday(slotDate(slot)),
+  time: formats.time(slotTime(slot)),
 });
 
 const EditForm = ({ session }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { slot, timeZone } = session;
   const isPast = hasEnded(session, useNow());
   const finished = isPast && session.attendedCount > 0;
   // The following classes are named by this one's slot, wherever it has been moved.
-  const weekly = slot && !finished ? wordsFor(slot) : undefined;
+  const weekly = slot && !finished ? wordsFor(slot, formats) : undefined;
 
   const [chosenScope, setScope] = useState('this');
   const [chosenOnly, setOnly] = useState();
@@ -77,7 +79,7 @@ const EditForm = ({ session }) => {
 
   return (
     <Page
-      title={t('admin.classForm.edit', wordsFor(slotAt(session.start, timeZone)))}
+      title={t('admin.classForm.edit', wordsFor(slotAt(session.start, timeZone), formats))}
       footer={<SubmitButton form={form} {...submit} />}
     >
       {isPast && (

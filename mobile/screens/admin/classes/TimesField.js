@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, Chips, Field } from '../../../components';
+import { useFormats } from '../../../src/i18n/formats';
 import { useServices } from '../../../src/services/ServicesContext';
 
 const USUAL_TIMES = ['06:00', '07:00', '08:00', '09:00', '10:00', '12:00', '16:00', '17:00', '18:00', '19:00'];
@@ -11,6 +12,7 @@ const inOrder = (times) => [...new Set(times)].sort();
 /** A series' start times: the usual hours take one tap, and any other the picker. `move` is a time being moved. */
 const TimesField = ({ form, hint, move }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { DatePicker } = useServices().views;
   const { field, fieldState } = useController({ control: form.control, name: 'times' });
   // A time that is turned off keeps its chip, so that a slip takes one tap to undo.
@@ -27,7 +29,10 @@ const TimesField = ({ form, hint, move }) => {
     setPicking(false);
     handleChange([...field.value, time]);
   };
-  const titleOf = (time) => (time === move?.from && time !== move.to ? t('admin.classForm.moved', move) : time);
+  const titleOf = (time) =>
+    time === move?.from && time !== move.to
+      ? t('admin.classForm.moved', { from: formats.time(time), to: formats.time(move.to) })
+      : formats.time(time);
 
   return (
     <Field ref={field.ref} label={label} hint={hint} error={fieldState.error?.message}>

@@ -1,3 +1,4 @@
+import { formatShortWeekday, formatWeekday } from '@kettlehour/rules/formats';
 import { datesFrom, mondayOf, weekdayOf } from '@kettlehour/rules/time';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 import { Field, Tap, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { themedStyles } from '../../../src/theme';
-import { formatDateAs } from '../../../src/utils/dateText';
 import WeekRow from '../../common/classes/WeekRow';
 
 const WeekdaysField = ({ form }) => {
@@ -23,7 +23,7 @@ const WeekdaysField = ({ form }) => {
         key={weekday}
         role="checkbox"
         aria-checked={chosen}
-        label={formatDateAs(date, 'dddd')}
+        label={formatWeekday(date)}
         onPress={() =>
           field.onChange(chosen ? field.value.filter((kept) => kept !== weekday) : [...field.value, weekday].sort())
         }
@@ -31,7 +31,7 @@ const WeekdaysField = ({ form }) => {
       >
         <View style={[styles.day, chosen && styles.chosen]}>
           <Text variant="label" size={12} tone={chosen ? 'onFill' : 'ink'} maxFontSizeMultiplier={1.2}>
-            {formatDateAs(date, 'ddd')}
+            {formatShortWeekday(date)}
           </Text>
         </View>
       </Tap>

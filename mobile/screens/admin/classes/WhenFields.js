@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, FieldPair } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatWeekly } from '../../../src/utils/seriesText';
 import TimesField from './TimesField';
 import WeekdaysField from './WeekdaysField';
@@ -10,6 +11,7 @@ import WeekdaysField from './WeekdaysField';
 /** When the classes of the form's `scope` take place. With `only`, their days and time are already chosen. */
 const WhenFields = ({ form, scope, only, session }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = useBoxToday();
   const [from, start] = useWatch({ control: form.control, name: ['from', 'start'] });
 
@@ -38,7 +40,9 @@ const WhenFields = ({ form, scope, only, session }) => {
   }
   if (scope === 'following') {
     const time = slotTime(session.slot);
-    const lacking = session.series.except.map((gap) => formatWeekly({ weekdays: [gap.weekday], times: [gap.time] }));
+    const lacking = session.series.except.map((gap) =>
+      formatWeekly({ weekdays: [gap.weekday], times: [gap.time] }, formats),
+    );
     const hint = t('admin.classForm.dropHint', { count: lacking.length, lacking: lacking.join(', ') });
     return (
       <>
@@ -46,7 +50,7 @@ const WhenFields = ({ form, scope, only, session }) => {
           form={form}
           name="start"
           mode="time"
-          label={t('admin.classForm.move', { time })}
+          label={t('admin.classForm.move', { time: formats.time(time) })}
           hint={t('admin.classForm.moveHint')}
         />
         {!only && <WeekdaysField form={form} />}

@@ -5,13 +5,15 @@ import { useClosures, useReopen } from '../../../src/hooks/closures';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { usePeopleWithoutAccount } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatDays } from '../../../src/utils/dateText';
 
 const ClosureRow = ({ closure, coming }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'closures.reopen' });
+  const formats = useFormats();
   const reopen = useReopen();
   const hasUntold = usePeopleWithoutAccount().length > 0;
-  const days = formatDays(closure);
+  const days = formatDays(closure, formats);
   const overlaps = coming.some((other) => other.id !== closure.id && sharesDays(other, closure));
   const confirm = useConfirm(overlaps);
 

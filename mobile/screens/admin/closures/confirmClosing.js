@@ -33,11 +33,11 @@ const Affected = ({ people }) => (
   </Column>
 );
 
-export const confirmClosing = (closure, { classes, staying, cancellations, affected, untold }, isAgain) => {
+export const confirmClosing = (closure, { classes, staying, cancellations, affected, untold }, isAgain, formats) => {
   const untoldIds = new Set(untold?.map(({ id }) => id));
   const told = affected.filter(({ id }) => !untoldIds.has(id));
   return confirm({
-    title: say('title', { days: formatDays(closure) }),
+    title: say('title', { days: formatDays(closure, formats) }),
     message: [
       say('classes', { count: classes }),
       sayIfAny('staying', staying),

@@ -1,20 +1,22 @@
+import { formatWeekday } from '@kettlehour/rules/formats';
 import { daysBetween } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
-import { formatDateAs, formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 
 /** The ways into the admin area. They work before the `overview` has loaded, without their figures. */
 const Areas = ({ overview }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { navigate } = useNavigation();
   const today = useBoxToday();
 
   const planning = ({ plannedThrough: last }) => {
     if (!last) return t('admin.home.unplanned');
     if (last === today) return t('admin.home.plannedToday');
-    const day = daysBetween(today, last) < 7 ? formatDateAs(last, 'dddd') : formatShortDay(last);
+    const day = daysBetween(today, last) < 7 ? formatWeekday(last) : formats.shortDay(last);
     return t('admin.home.planned', { day });
   };
   const staffing = ({ coaches, admins }) =>

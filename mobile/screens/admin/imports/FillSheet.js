@@ -3,15 +3,16 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField, Heading, Sheet, SubmitButton, TextField } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import FirstRows from '../../common/files/FirstRows';
 
 const BalanceField = ({ usual, ...field }) => <TextField keyboard="whole" placeholder={usual?.toString()} {...field} />;
 
-const EndField = ({ usual, next, ...field }) => (
-  <DateField optional placeholder={usual && formatDate(usual)} {...field} />
-);
+const EndField = ({ usual, next, ...field }) => {
+  const formats = useFormats();
+  return <DateField optional placeholder={usual && formats.date(usual)} {...field} />;
+};
 
 const FIELDS = { classesLeft: BalanceField, end: EndField };
 

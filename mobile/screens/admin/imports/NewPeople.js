@@ -2,13 +2,14 @@ import { isUnexpired } from '@kettlehour/rules/memberships';
 import { useTranslation } from 'react-i18next';
 import { Heading, PanelRow, StatusPill } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import FirstRows from '../../common/files/FirstRows';
 
 /** Who is added or gets a membership. */
 const NewPeople = ({ people, isWhole }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = useBoxToday();
   if (people.length === 0) return null;
 
@@ -17,7 +18,7 @@ const NewPeople = ({ people, isWhole }) => {
     joinWithDots(
       name,
       classesLeft !== null && say('left', { count: classesLeft }),
-      end && say('until', { day: formatDate(end) }),
+      end && say('until', { day: formats.date(end) }),
     );
 
   const renderPerson = ({ name, email, isNew, memberships }, index) => {

@@ -10,6 +10,7 @@ import { useReadAgain } from '../../../src/hooks/freshness';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useAdjust, useEnd, usePersonMemberships } from '../../../src/hooks/memberships';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useFormats } from '../../../src/i18n/formats';
 import { datesText } from '../../../src/utils/membershipText';
 import OpenPause from './OpenPause';
 import PauseForm, { usePauseForm } from './PauseForm';
@@ -18,6 +19,7 @@ import PeriodFields from './PeriodFields';
 /** `memberships` are all that this member has. */
 const AdjustSheet = ({ membership, memberships, noAccount, onOpenDetail, onClose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = useBoxToday();
   const { id, name, status, start, end, classesLeft, reserved } = membership;
   const counted = isCounted(membership);
@@ -37,7 +39,7 @@ const AdjustSheet = ({ membership, memberships, noAccount, onOpenDetail, onClose
   const renewals = movedRenewals(membership, form.watch('end'), memberships, today);
   const effects = [
     renewals.length > 0 &&
-      t('memberships.manage.renewalMoves', { count: renewals.length, dates: datesText(renewals[0]) }),
+      t('memberships.manage.renewalMoves', { count: renewals.length, dates: datesText(renewals[0], formats) }),
     reserved > 0 && t('memberships.manage.shrinkHint'),
   ].filter(Boolean);
 

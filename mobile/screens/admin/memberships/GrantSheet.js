@@ -8,7 +8,7 @@ import { useInputForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useGrant } from '../../../src/hooks/memberships';
 import { useGrantablePlans } from '../../../src/hooks/plans';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import NoPlans from './NoPlans';
 import PeriodFields from './PeriodFields';
@@ -17,6 +17,7 @@ const BLANK = { planId: '', start: null, end: null, classesLeft: '', note: '' };
 
 const GrantSheet = ({ userId, memberships, onClose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const navigation = useNavigation();
   const today = useBoxToday();
   const plans = useGrantablePlans();
@@ -52,7 +53,7 @@ const GrantSheet = ({ userId, memberships, onClose }) => {
         {plan && <PeriodFields form={form} counted={plan.classCount !== null} usual={usual} />}
         {last < today && (
           <Text variant="detail" tone="waiting">
-            {t('memberships.manage.alreadyOver', { day: formatDate(last) })}
+            {t('memberships.manage.alreadyOver', { day: formats.date(last) })}
           </Text>
         )}
         <SubmitButton form={form} title={t('memberships.manage.grantAction')} />

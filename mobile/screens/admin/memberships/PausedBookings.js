@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../src/i18n/formats';
 import { classOnDay } from '../../../src/utils/classText';
 import ImpactLine from '../../common/classes/ImpactLine';
 import ImpactList from '../../common/classes/ImpactList';
@@ -6,6 +7,7 @@ import ImpactList from '../../common/classes/ImpactList';
 /** The bookings that a pause, or its end, would move to another membership or cancel. */
 const PausedBookings = ({ bookings, timeZone, isAgain }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   if (bookings.length === 0 && !isAgain) return null;
   return (
     <ImpactList isAgain={isAgain}>
@@ -14,7 +16,7 @@ const PausedBookings = ({ bookings, timeZone, isAgain }) => {
           key={sessionId}
           icon={movesTo ? 'ticket-outline' : 'calendar-remove-outline'}
           tone={movesTo ? 'highlight' : 'danger'}
-          when={classOnDay(session, timeZone)}
+          when={classOnDay(session, timeZone, formats)}
           outcome={movesTo ? t('memberships.pause.movesTo', { name: movesTo }) : t('memberships.pause.cancelled')}
         />
       ))}

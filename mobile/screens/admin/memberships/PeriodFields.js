@@ -1,24 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { DateField, TextField } from '../../../components';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 
 /** A membership's dates, and its balance where it is `counted`. `usual` is what an empty field stands for. */
 const PeriodFields = ({ form, counted, usual, balanceHint, isTold }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   return (
     <>
       <DateField
         form={form}
         name="start"
         label={t('memberships.detail.start')}
-        placeholder={usual && formatDate(usual.start)}
+        placeholder={usual && formats.date(usual.start)}
         optional={Boolean(usual)}
       />
       <DateField
         form={form}
         name="end"
         label={t('memberships.detail.end')}
-        placeholder={usual?.end ? formatDate(usual.end) : t('memberships.noExpiry')}
+        placeholder={usual?.end ? formats.date(usual.end) : t('memberships.noExpiry')}
         optional={Boolean(usual) || counted}
       />
       {counted && (

@@ -4,6 +4,7 @@ import { ActionButton, Avatar, Card, Icon, PanelRow, Row, Text } from '../../../
 import { useNow } from '../../../src/hooks/clock';
 import { useActivate, useDecline } from '../../../src/hooks/memberships';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatSince } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { PENDING_ICON } from '../../common/memberships/membershipLook';
@@ -12,12 +13,13 @@ import Price from '../../common/memberships/Price';
 /** A pending membership, headed by its `member` if it names one. `onActivate` gets a promise of whether it worked. */
 const RequestCard = ({ request, activated, onActivate }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const confirm = useConfirm(activated);
   const now = useNow();
   const activate = useActivate();
   const decline = useDecline();
   const { member, name, createdAt } = request;
-  const asked = t('memberships.requests.asked', { when: formatSince(createdAt, now) });
+  const asked = t('memberships.requests.asked', { when: formatSince(createdAt, now, formats) });
   const head = member
     ? { lead: <Avatar person={member} size={44} />, title: member.name, detail: `${name}\n${asked}` }
     : { icon: PENDING_ICON, tone: 'waiting', title: name, detail: asked };

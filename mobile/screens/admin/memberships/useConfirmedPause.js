@@ -2,7 +2,7 @@ import { pauseLength } from '@kettlehour/rules/pauses';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { datesText } from '../../../src/utils/membershipText';
 import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
 import PausedBookings from './PausedBookings';
@@ -10,6 +10,7 @@ import PausedBookings from './PausedBookings';
 /** Gives a function that shows what it would do to `add` or `end` a pause, and does it if the admin agrees. */
 export const useConfirmedPause = (action, writes, noAccount) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'memberships' });
+  const formats = useFormats();
   const { box } = useMe();
   const confirm = useConfirm();
 
@@ -17,8 +18,9 @@ export const useConfirmedPause = (action, writes, noAccount) => {
     writeIfAgreed(writes, input, (impact, isAgain) => {
       const { end, renewals, bookings } = impact;
       const sentences = [
-        end && t('pause.newEnd', { day: formatDate(end) }),
-        renewals.length > 0 && t('manage.renewalMoves', { count: renewals.length, dates: datesText(renewals[0]) }),
+        end && t('pause.newEnd', { day: formats.date(end) }),
+        renewals.length > 0 &&
+          t('manage.renewalMoves', { count: renewals.length, dates: datesText(renewals[0], formats) }),
         t('pause.bookings', { count: bookings.length, context: noAccount && 'untold' }),
       ];
       return confirm({

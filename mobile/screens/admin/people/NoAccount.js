@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Card, Column, Heading, Panel, PanelRow, Row, Text } from '../../../components';
 import { useWithdrawInvitation } from '../../../src/hooks/addedPeople';
 import { useMe } from '../../../src/hooks/me';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import useInviting from './useInviting';
 
 /** The two ways in which someone who was added comes to an account. */
 const NoAccount = ({ person, onEdit }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'people' });
+  const formats = useFormats();
   const navigation = useNavigation();
   const { timeZone } = useMe().box;
   const { id, name, email, invitedAt } = person;
@@ -28,7 +29,7 @@ const NoAccount = ({ person, onEdit }) => {
       {invitedAt && (
         <Card tone="highlight">
           <Column gap={1}>
-            <Text variant="cardTitle">{t('invite.sentOn', { date: formatDate(dateIn(invitedAt, timeZone)) })}</Text>
+            <Text variant="cardTitle">{t('invite.sentOn', { date: formats.date(dateIn(invitedAt, timeZone)) })}</Text>
             <Text variant="detail" tone="inkSoft">
               {t('invite.waiting')}
             </Text>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Chips, IconButton } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useIsNewcomer, usePeople } from '../../../src/hooks/people';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import Page from '../../common/Page';
 import PeopleList from '../../common/people/PeopleList';
 import InviteAll from './InviteAll';
@@ -14,6 +14,7 @@ import PersonSheet from './PersonSheet';
 
 const PeopleScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { timeZone } = useMe().box;
   const isNewcomer = useIsNewcomer();
   const people = usePeople().data ?? [];
@@ -30,7 +31,7 @@ const PeopleScreen = ({ navigation, route: { params } }) => {
     new: {
       keep: isNewcomer,
       order: byLatestJoined,
-      describe: ({ joinedAt }) => t('admin.person.joined', { date: formatShortDay(dateIn(joinedAt, timeZone)) }),
+      describe: ({ joinedAt }) => t('admin.person.joined', { date: formats.shortDay(dateIn(joinedAt, timeZone)) }),
     },
     staff: { keep: ({ role }) => isStaff(role) },
     expiring: { keep: ({ expiring }) => expiring },

@@ -16,6 +16,7 @@ import {
 } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { usePerson } from '../../../src/hooks/people';
+import { useFormats } from '../../../src/i18n/formats';
 import { sinceText } from '../../../src/utils/personText';
 import Page from '../../common/Page';
 import PersonMemberships from '../memberships/PersonMemberships';
@@ -26,6 +27,7 @@ import RoleChoice from './RoleChoice';
 
 const Details = ({ person }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const navigation = useNavigation();
   const { user, box } = useMe();
   const [removing, setRemoving] = useState(false);
@@ -45,7 +47,7 @@ const Details = ({ person }) => {
               </Text>
             ))}
             <Text variant="meta" tone="inkFaint">
-              {sinceText(person, box.timeZone)}
+              {sinceText(person, box.timeZone, formats)}
             </Text>
           </Column>
           <IconButton

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Avatar, Empty, Loaded, LongList, PanelRow, PanelSlice, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useLetBack, useRemovedPeople } from '../../../src/hooks/people';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import Page from '../../common/Page';
 
 const RemovedRow = ({ person }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'admin.removed' });
+  const formats = useFormats();
   const { box } = useMe();
   const letBack = useLetBack();
   return (
@@ -20,7 +21,7 @@ const RemovedRow = ({ person }) => {
             {person.email}
           </Text>
           <Text variant="meta" tone="inkFaint">
-            {t('on', { date: formatDate(dateIn(person.removedAt, box.timeZone)) })}
+            {t('on', { date: formats.date(dateIn(person.removedAt, box.timeZone)) })}
           </Text>
         </>
       }

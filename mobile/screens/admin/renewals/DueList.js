@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Heading, LongList, Panel, PanelSlice, SearchBox } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { classOnDay } from '../../../src/utils/classText';
 import DeskRow from './DeskRow';
 import DueRow from './DueRow';
@@ -11,6 +12,7 @@ const SEARCH_FROM = 8;
 
 const DueList = ({ due, owing, tickedIds, onTick, onRefresh }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { box } = useMe();
   const [settlingId, setSettlingId] = useState(null);
   const settling = owing.find(({ id }) => id === settlingId);
@@ -18,12 +20,15 @@ const DueList = ({ due, owing, tickedIds, onTick, onRefresh }) => {
     onTick(tickedIds.includes(id) ? tickedIds.filter((each) => each !== id) : [...tickedIds, id]);
 
   const renderVisit = (visit) => (
-    <DeskRow key={visit.id} member={visit.member} what={classOnDay(visit, box.timeZone)}>
+    <DeskRow key={visit.id} member={visit.member} what={classOnDay(visit, box.timeZone, formats)}>
       <ActionButton
         small
         kind="soft"
         title={t('renewals.owing.settle')}
-        label={t('renewals.owing.settleLabel', { name: visit.member.name, visit: classOnDay(visit, box.timeZone) })}
+        label={t('renewals.owing.settleLabel', {
+          name: visit.member.name,
+          visit: classOnDay(visit, box.timeZone, formats),
+        })}
         onPress={() => setSettlingId(visit.id)}
       />
     </DeskRow>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Icon, toast } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { reportFailure } from '../../../src/hooks/server';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { periodText } from '../../../src/utils/membershipText';
 import DeskRow from './DeskRow';
@@ -13,13 +13,14 @@ import UndoButton from './UndoButton';
 /** `onTick` is given while several are being ticked. */
 const DueRow = ({ row, due, isTicked, onTick }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const navigation = useNavigation();
   const today = useBoxToday();
   const { member, end, classesLeft, renewal, isRenewable, isRequested, isBusy } = row;
   const names = { name: member.name, plan: row.name };
 
   if (renewal) {
-    const when = renewal.end ? t('renewals.until', { day: formatDate(renewal.end) }) : t('renewals.renewed');
+    const when = renewal.end ? t('renewals.until', { day: formats.date(renewal.end) }) : t('renewals.renewed');
     return (
       <DeskRow member={member} what={planAndPrice(renewal)} when={when} tone="positive">
         {!onTick && <UndoButton renewal={renewal} member={member} onDone={() => due.forget(row)} />}
@@ -32,7 +33,7 @@ const DueRow = ({ row, due, isTicked, onTick }) => {
     member,
     what: isRenewable ? planAndPrice(row) : row.name,
     when: joinWithDots(
-      end && periodText({ phase: hasEnded ? 'expired' : 'active', end }, today),
+      end && periodText({ phase: hasEnded ? 'expired' : 'active', end }, today, formats),
       !hasEnded && classesLeft !== null && t('memberships.left', { left: classesLeft }),
       isRequested && t('renewals.requested'),
     ),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, LongList, PanelSlice, Text } from '../../../components';
 import { usePaidRenewals } from '../../../src/hooks/renewals';
+import { useFormats } from '../../../src/i18n/formats';
 import { datesText } from '../../../src/utils/membershipText';
 import DeskRow from './DeskRow';
 import { planAndPrice } from './renewalText';
@@ -8,6 +9,7 @@ import UndoButton from './UndoButton';
 
 const RenewedList = () => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const query = usePaidRenewals();
   const hint = t('renewals.renewedHint');
   return (
@@ -27,7 +29,7 @@ const RenewedList = () => {
           onRefresh={query.refetch}
           renderItem={({ item, index }) => (
             <PanelSlice first={index === 0} last={index === renewals.length - 1}>
-              <DeskRow member={item.member} what={planAndPrice(item)} when={datesText(item)} tone="positive">
+              <DeskRow member={item.member} what={planAndPrice(item)} when={datesText(item, formats)} tone="positive">
                 <UndoButton key={item.id} renewal={item} member={item.member} />
               </DeskRow>
             </PanelSlice>

@@ -10,11 +10,13 @@ import { usePersonMemberships } from '../../../src/hooks/memberships';
 import { useAllPlans } from '../../../src/hooks/plans';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useSettle, useWaive } from '../../../src/hooks/renewals';
+import { useFormats } from '../../../src/i18n/formats';
 import { classOnDay } from '../../../src/utils/classText';
 import PlanRow from '../../common/memberships/PlanRow';
 
 const SettleSheet = ({ visit, onClose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { box } = useMe();
   const today = useBoxToday();
   const { name } = visit.member;
@@ -76,7 +78,7 @@ const SettleSheet = ({ visit, onClose }) => {
 
   return (
     <Sheet title={name} onClose={onClose}>
-      <Text tone="inkSoft">{classOnDay(visit, box.timeZone)}</Text>
+      <Text tone="inkSoft">{classOnDay(visit, box.timeZone, formats)}</Text>
       <Loaded query={held} rows={2}>
         {(memberships) => (
           <Loaded query={plans} rows={2}>

@@ -1,7 +1,8 @@
+import { formatMonthName } from '@kettlehour/rules/formats';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroCard, Row, StatusPill, Text } from '../../../components';
-import { formatDateAs } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 
 const TRENDS = {
   1: { icon: 'trending-up', words: 'up' },
@@ -11,12 +12,13 @@ const TRENDS = {
 
 const ActiveMembers = ({ current: { to, active, paused, joined, lapsed }, previous, isOver }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const change = joined - lapsed;
   const { icon, words } = TRENDS[Math.sign(change)];
   return (
     <HeroCard accessible role="group" style={styles.card}>
       <Text variant="caps" tone="onHeroSoft">
-        {t(isOver ? 'reports.month.activeOn' : 'reports.month.active', { day: formatDateAs(to, 'D MMM') })}
+        {t(isOver ? 'reports.month.activeOn' : 'reports.month.active', { day: formats.dayMonth(to) })}
       </Text>
       <Row wrap>
         <Text variant="figure" tone="onHero" size={52} style={styles.count}>
@@ -26,7 +28,7 @@ const ActiveMembers = ({ current: { to, active, paused, joined, lapsed }, previo
         {paused > 0 && <StatusPill tone="onHero" icon="pause" title={t('reports.month.paused', { count: paused })} />}
       </Row>
       <Text variant="detail" tone="onHeroSoft">
-        {t('reports.month.before', { count: active - change, month: formatDateAs(previous.from, 'MMMM') })}
+        {t('reports.month.before', { count: active - change, month: formatMonthName(previous.from) })}
       </Text>
     </HeroCard>
   );

@@ -1,8 +1,8 @@
+import { formatMonth } from '@kettlehour/rules/formats';
 import { addMonths } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, Text } from '../../../components';
-import { formatMonth } from '../../../src/utils/dateText';
 
 const MonthBar = ({ month, first, last, onChange }) => {
   const { t } = useTranslation();

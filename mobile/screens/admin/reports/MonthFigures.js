@@ -1,6 +1,7 @@
+import { formatShortMonth } from '@kettlehour/rules/formats';
 import { formatPrice } from '@kettlehour/rules/prices';
 import { useTranslation } from 'react-i18next';
-import { formatDateAs } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { nameOf } from '../../../src/utils/personText';
 import ActiveMembers from './ActiveMembers';
 import Comparison from './Comparison';
@@ -10,7 +11,7 @@ const formatCount = (count) => count.toLocaleString('en');
 // The row names the currency, which leaves its columns to the digits.
 const formatAmount = (priceMinor, currency) => formatPrice({ priceMinor, currency }).replace(/^\D+/, '');
 
-const daysSoFar = ({ from, to }) => (from === to ? '' : '1–') + formatDateAs(to, 'D MMM');
+const daysSoFar = ({ from, to }, formats) => formats.range(from, to, '–');
 
 /** What either period lists, as `[key, its entry in each]`. */
 const paired = (lists, keyOf) =>
@@ -21,8 +22,9 @@ const paired = (lists, keyOf) =>
 
 const MonthFigures = ({ current, previous, isOver }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const periods = [current, previous];
-  const days = periods.map((period) => (isOver ? formatDateAs(period.from, 'MMM') : daysSoFar(period)));
+  const days = periods.map((period) => (isOver ? formatShortMonth(period.from) : daysSoFar(period, formats)));
 
   const counted = (key) => ({
     key,

@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, Row, useIsNarrow } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useSetContacted } from '../../../src/hooks/reports';
+import { useFormats } from '../../../src/i18n/formats';
 import { callUrl, mailUrl } from '../../../src/utils/contactUrls';
-import { formatDateAs } from '../../../src/utils/dateText';
 import { openLink } from '../../../src/utils/openLink';
 import { firstNameOf } from '../../../src/utils/personText';
 import DeskRow from '../renewals/DeskRow';
@@ -17,6 +17,7 @@ const call = (phone) => openLink(callUrl(phone));
 
 const SlippingRow = ({ member }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { navigate } = useNavigation();
   const today = useBoxToday();
   const isNarrow = useIsNarrow();
@@ -35,7 +36,7 @@ const SlippingRow = ({ member }) => {
   };
   const contactedText = ({ date, by }) =>
     t(date === today ? 'reports.slipping.contactedToday' : 'reports.slipping.contactedOn', {
-      day: formatDateAs(date, 'D MMM'),
+      day: formats.dayMonth(date),
       name: firstNameOf(by),
     });
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Chips, Empty, FigureTiles, Heading, Loaded, TrendGraph } from '../../../components';
 import { useAnalytics, useWrittenReviews } from '../../../src/hooks/analytics';
 import { useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { useCoachView } from '../../../src/stores/coaching';
-import { formatDateAs } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
 import { formatPercent } from '../coachText';
 import WhoseSegments from '../WhoseSegments';
@@ -17,10 +17,11 @@ const REVIEWS_SHOWN = 3;
 
 const Trend = ({ weeks }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const points = weeks
     .filter(({ attendance }) => attendance !== null)
     .map(({ to, attendance }) => ({ date: to, value: attendance }));
-  const describe = ({ date, value }) => t('coach.analytics.trendPoint', { value, date: formatDateAs(date, 'D MMM') });
+  const describe = ({ date, value }) => t('coach.analytics.trendPoint', { value, date: formats.dayMonth(date) });
   return (
     <ChartCard title={t('coach.analytics.trend')} hint={t('coach.analytics.trendHint')}>
       <TrendGraph

@@ -1,10 +1,11 @@
+import { formatShortWeekday, formatWeekday } from '@kettlehour/rules/formats';
 import { datesFrom, mondayOf } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { themedStyles } from '../../../src/theme';
-import { formatDateAs } from '../../../src/utils/dateText';
 import ChartCard from './ChartCard';
 
 const SHADES = [
@@ -14,13 +15,12 @@ const SHADES = [
   { from: 80, shade: 'full', tone: 'onFill' },
 ];
 
-const formatHour = (hour) => `${String(hour).padStart(2, '0')}:00`;
-
 const Label = (text) => <Text variant="meta" size={11} tone="inkFaint" maxFontSizeMultiplier={1.15} {...text} />;
 
 /** A heat map of `slots` ({weekday, hour, fill}), with a row for each hour in which classes start. */
 const FillGrid = ({ slots }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = useStyles();
   const days = datesFrom(mondayOf(useBoxToday()), 7);
 
@@ -35,8 +35,8 @@ const FillGrid = ({ slots }) => {
     }
     const { shade, tone } = SHADES.filter(({ from }) => slot.fill >= from).pop();
     const label = t('coach.analytics.heatCell', {
-      day: formatDateAs(day, 'dddd'),
-      time: formatHour(hour),
+      day: formatWeekday(day),
+      time: formats.hour(hour),
       value: slot.fill,
     });
     return (
@@ -55,14 +55,14 @@ const FillGrid = ({ slots }) => {
           <View style={styles.hour} />
           {days.map((day) => (
             <Label key={day} grow center>
-              {formatDateAs(day, 'ddd')}
+              {formatShortWeekday(day)}
             </Label>
           ))}
         </Row>
         {[...new Set(slots.map(({ hour }) => hour))].map((hour) => (
           <Row key={hour} gap={3}>
             <Label aria-hidden style={styles.hour}>
-              {formatHour(hour)}
+              {formats.hour(hour)}
             </Label>
             {days.map((day, index) => renderCell(hour, day, index))}
           </Row>

@@ -1,13 +1,14 @@
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Row, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { firstNameOf, nameOf } from '../../../src/utils/personText';
 import Stars from '../../common/results/Stars';
 
 const ReviewCard = ({ review: { athlete, coach, session, stars, text } }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { timeZone } = useMe().box;
   return (
     <Card>
@@ -21,8 +22,8 @@ const ReviewCard = ({ review: { athlete, coach, session, stars, text } }) => {
       <Text>{text}</Text>
       <Text variant="meta" tone="inkFaint">
         {t('coach.reviews.about', {
-          day: formatShortDay(dateIn(session.start, timeZone)),
-          time: timeIn(session.start, timeZone),
+          day: formats.shortDay(dateIn(session.start, timeZone)),
+          time: formats.timeIn(session.start, timeZone),
           type: session.type,
           coach: firstNameOf(coach),
         })}

@@ -5,6 +5,7 @@ import { useAthlete } from '../../../src/hooks/analytics';
 import { useLeaveGuard } from '../../../src/hooks/forms';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { usePeople } from '../../../src/hooks/people';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { sinceText } from '../../../src/utils/personText';
 import Page from '../../common/Page';
@@ -15,13 +16,14 @@ import WeekBars from './WeekBars';
 
 const Record = ({ record }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { timeZone } = useMe().box;
   const today = useBoxToday();
   const { athlete, lastVisit, checkIns, attendance, missed } = record;
   const listed = usePeople().data?.find(({ id }) => id === athlete.id);
   const pad = useNotePad(athlete);
   useLeaveGuard(pad.form);
-  const facts = [lastVisit && formatLastVisit(lastVisit, today), sinceText(record, timeZone)];
+  const facts = [lastVisit && formatLastVisit(lastVisit, today), sinceText(record, timeZone, formats)];
 
   return (
     <>

@@ -7,6 +7,7 @@ import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import { useNotes } from '../../../src/hooks/notes';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatSince } from '../../../src/utils/dateText';
 import { firstNameOf } from '../../../src/utils/personText';
 import SyncPill from '../../common/SyncPill';
@@ -23,6 +24,7 @@ export const useNotePad = (athlete, known) => {
 
 const Note = ({ note, onDelete }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const confirm = useConfirm();
   const { user, box } = useMe();
   const now = useNow();
@@ -35,7 +37,7 @@ const Note = ({ note, onDelete }) => {
       <Row gap={6}>
         <Avatar person={note.coach} size={22} />
         <Text variant="meta" tone="inkFaint" lines={1} grow>
-          {`${firstNameOf(note.coach)} · ${formatSince(note.at, now)}`}
+          {`${firstNameOf(note.coach)} · ${formatSince(note.at, now, formats)}`}
         </Text>
         <SyncPill entry={note.entry} />
         {(note.coachId === user.id || box.role === 'admin') && (

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Heading, Panel, PanelRow, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
 import ResultDetails from '../../common/results/ResultDetails';
 
 const RecentResults = ({ results }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const navigation = useNavigation();
   const { user, box } = useMe();
   return (
@@ -32,7 +33,7 @@ const RecentResults = ({ results }) => {
             detail={
               <ResultDetails
                 result={score}
-                lead={`${formatShortDay(dateIn(start, box.timeZone))} · ${formatRx(score)}`}
+                lead={`${formats.shortDay(dateIn(start, box.timeZone))} · ${formatRx(score)}`}
               />
             }
             chevron={false}

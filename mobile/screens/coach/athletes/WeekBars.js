@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row, Text } from '../../../components';
+import { useFormats } from '../../../src/i18n/formats';
 import { themedStyles } from '../../../src/theme';
-import { formatDateAs } from '../../../src/utils/dateText';
 import ChartCard from '../analytics/ChartCard';
 
 const HEIGHT = 56;
@@ -11,6 +11,7 @@ const LEAST_TOP = 4;
 
 const WeekBars = ({ weeks }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = useStyles();
   const counts = weeks.map(({ checkIns }) => checkIns);
   const top = Math.max(LEAST_TOP, ...counts);
@@ -29,7 +30,7 @@ const WeekBars = ({ weeks }) => {
         </Row>
         <Row>
           <Text variant="meta" size={11} tone="inkFaint" grow>
-            {formatDateAs(weeks[0].from, 'D MMM')}
+            {formats.dayMonth(weeks[0].from)}
           </Text>
           <Text variant="meta" size={11} tone="inkFaint">
             {t('common.today')}

@@ -1,5 +1,5 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Column, Empty, Heading, Loaded, Row, useIsNarrow } from '../../../components';
@@ -7,8 +7,9 @@ import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useOpenDrafts } from '../../../src/hooks/drafts';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { useCoachView } from '../../../src/stores/coaching';
-import { formatShortDay, nearDay } from '../../../src/utils/dateText';
+import { nearDay } from '../../../src/utils/dateText';
 import ClosedDay from '../../common/classes/ClosedDay';
 import DayStrip from '../../common/classes/DayStrip';
 import ZoneNote from '../../common/classes/ZoneNote';
@@ -19,6 +20,7 @@ import NextClass from './NextClass';
 
 const CoachClassesScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { box, user } = useMe();
   const now = useNow();
   const isNarrow = useIsNarrow();
@@ -112,8 +114,8 @@ const CoachClassesScreen = ({ navigation }) => {
           icon="playlist-edit"
           title={t('coach.classes.resume')}
           detail={t('coach.classes.draftOf', {
-            day: nearDay(dateOf(draft), today) ?? formatShortDay(dateOf(draft)),
-            time: timeIn(draft.start, box.timeZone),
+            day: nearDay(dateOf(draft), today) ?? formats.shortDay(dateOf(draft)),
+            time: formats.timeIn(draft.start, box.timeZone),
             type: draft.type,
             count: draft.count,
           })}

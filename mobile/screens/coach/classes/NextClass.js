@@ -1,5 +1,5 @@
 import { classEnd, hasStarted } from '@kettlehour/rules/classTimes';
-import { dateIn, epochMs, MINUTE_MS, timeIn } from '@kettlehour/rules/time';
+import { dateIn, epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,9 +9,10 @@ import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { usePeopleOnDevice } from '../../../src/hooks/people';
 import { useRosterQuery } from '../../../src/hooks/roster';
+import { useFormats } from '../../../src/i18n/formats';
 import { openScreen } from '../../../src/stores/place';
 import { classTitle } from '../../../src/utils/classText';
-import { formatShortDay, nearDay } from '../../../src/utils/dateText';
+import { nearDay } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { nameOf } from '../../../src/utils/personText';
 
@@ -20,6 +21,7 @@ const COUNTDOWN_MIN = 90;
 /** The class that is on now, or else the next one. `listed` is that class as the schedule has it. */
 const NextClass = ({ listed, draft }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const navigation = useNavigation();
   const { timeZone } = useMe().box;
   const now = useNow();
@@ -36,7 +38,7 @@ const NextClass = ({ listed, draft }) => {
   const when =
     isOn || minutes <= COUNTDOWN_MIN
       ? t(isOn ? 'coach.classes.endsIn' : 'coach.classes.startsIn', { count: minutes })
-      : (nearDay(date, today) ?? formatShortDay(date));
+      : (nearDay(date, today) ?? formats.shortDay(date));
   const counts = [
     t('schedule.class.taken', { taken: capacity - spotsLeft, count: capacity }),
     attendedCount > 0 && t('coach.classes.checkedIn', { count: attendedCount }),
@@ -53,7 +55,7 @@ const NextClass = ({ listed, draft }) => {
       </Row>
       <Row gap={12}>
         <Text variant="figure" size={44} tone="onHero">
-          {timeIn(start, timeZone)}
+          {formats.timeIn(start, timeZone)}
         </Text>
         <Column grow>
           <Text variant="section" tone="onHero" lines={2}>

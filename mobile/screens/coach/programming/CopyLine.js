@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PanelRow, Text } from '../../../components';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const markOf = ({ changed, replaced, same, kept }) => {
@@ -11,6 +11,7 @@ const markOf = ({ changed, replaced, same, kept }) => {
 
 /** What a copy does to one day's classes of one type. */
 const CopyLine = ({ line }) => {
+  const formats = useFormats();
   const { date, type, titles, replaced, changed, same, kept } = line;
   const { t } = useTranslation();
   const outcomes = [
@@ -23,7 +24,7 @@ const CopyLine = ({ line }) => {
   return (
     <PanelRow
       {...markOf(line)}
-      title={joinWithDots(formatShortDay(date), type)}
+      title={joinWithDots(formats.shortDay(date), type)}
       detail={
         <>
           <Text variant="detail" tone="inkSoft">

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Empty, Heading, Loaded, Panel } from '../../../components';
 import { useCopyProgramming } from '../../../src/hooks/programming';
-import { formatShortDay, formatWeek } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import DayStrip from '../../common/classes/DayStrip';
 import Page from '../../common/Page';
 import CopyLine from './CopyLine';
 import WeekBar from './WeekBar';
 
 const SPANS = {
-  1: { context: 'day', Chooser: DayStrip, format: formatShortDay },
-  7: { context: 'week', Chooser: WeekBar, format: formatWeek },
+  1: { context: 'day', Chooser: DayStrip, format: 'shortDay' },
+  7: { context: 'week', Chooser: WeekBar, format: 'week' },
 };
 
 /** Copies the day or the week (`days`) that starts at `from`, after showing what that would do. */
@@ -18,6 +18,7 @@ const CopyScreen = ({ navigation, route: { params } }) => {
   const { from, days } = params;
   const { context, Chooser, format } = SPANS[days];
   const { t } = useTranslation();
+  const formats = useFormats();
   const [to, setTo] = useState(params.to);
   const { preview, run, busy } = useCopyProgramming({ from, to, days });
   const count = preview.data?.classes ?? 0;
@@ -42,7 +43,7 @@ const CopyScreen = ({ navigation, route: { params } }) => {
 
   return (
     <Page
-      title={t('programming.copy.title', { days: format(from) })}
+      title={t('programming.copy.title', { days: formats[format](from) })}
       footer={
         <ActionButton
           title={t('programming.copy.confirm', { count })}

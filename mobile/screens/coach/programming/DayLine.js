@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PanelRow, Spinner, Text } from '../../../components';
 import { useSetDayWorkout } from '../../../src/hooks/timetable';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import PartsSheet from '../../common/classes/PartsSheet';
 import PlannedPart from './PlannedPart';
 
 /** One day's classes of one type, with their usual parts, and any others that some of them have. */
 const DayLine = ({ line: { date, type, classes: count, versions }, week: { workouts, deletedIds }, hasLibrary }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { navigate } = useNavigation();
   const { run, busy } = useSetDayWorkout();
   // While the sheet is open: the parts as they were when it opened.
@@ -63,7 +64,7 @@ const DayLine = ({ line: { date, type, classes: count, versions }, week: { worko
           {others.map((version) => (
             <Text key={[version.workoutId, ...version.workoutIds].join()} variant="detail" tone="inkSoft">
               {t('programming.other', {
-                times: version.times.join(', '),
+                times: version.times.map(formats.time).join(', '),
                 titles: partsOf(version)
                   .map(({ title }) => title)
                   .join(', '),
@@ -81,7 +82,7 @@ const DayLine = ({ line: { date, type, classes: count, versions }, week: { worko
           onClose={() => setSeenIds(null)}
         >
           <Text variant="detail" tone="inkSoft">
-            {t('programming.goesOn', { count, type, day: formatShortDay(date) })}
+            {t('programming.goesOn', { count, type, day: formats.shortDay(date) })}
           </Text>
         </PartsSheet>
       )}

@@ -5,13 +5,14 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty, Heading, Loaded, Panel } from '../../../components';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
-import { formatDay, formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import DayLine from './DayLine';
 
 /** Each day that has classes, with a line for each type of them. */
 const Week = ({ query, monday, hasLibrary }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { navigate } = useNavigation();
   const { box } = useMe();
   const today = useBoxToday();
@@ -20,16 +21,16 @@ const Week = ({ query, monday, hasLibrary }) => {
     <Fragment key={date}>
       <Heading
         variant="caps"
-        title={joinWithDots(formatShortDay(date), date === today && t('common.today'))}
+        title={joinWithDots(formats.shortDay(date), date === today && t('common.today'))}
         link={
           lines.some(({ versions }) => versions.length > 0) && {
             title: t('programming.copyDay'),
-            label: t('programming.copy.title', { days: formatDay(date) }),
+            label: t('programming.copy.title', { days: formats.day(date) }),
             onPress: () => navigate('CopyProgramming', { from: date, to: addDays(date, 1), days: 1 }),
           }
         }
       />
-      <Panel role="group" aria-label={formatDay(date)}>
+      <Panel role="group" aria-label={formats.day(date)}>
         {lines.map((line) => (
           <DayLine key={line.type} line={line} week={query.data} hasLibrary={hasLibrary} />
         ))}

@@ -1,4 +1,3 @@
-import { timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Segments } from '../../../components';
@@ -6,6 +5,7 @@ import { useDraft } from '../../../src/hooks/drafts';
 import { useRefusedWrites } from '../../../src/hooks/outbox';
 import { usePeopleOnDevice } from '../../../src/hooks/people';
 import { isUnpaidWalkIn, rowOfPart } from '../../../src/hooks/roster';
+import { useFormats } from '../../../src/i18n/formats';
 import { classTitle } from '../../../src/utils/classText';
 import PartChips from '../../common/classes/PartChips';
 import Page from '../../common/Page';
@@ -33,6 +33,7 @@ const SHEETS = {
 /** A class whose roster has loaded. All that it shows shares one `desk`, whose `rows` have the results of one `part`. */
 const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const [chosenView, setView] = useState('roster');
   const [sheet, setSheet] = useState(null);
   const draft = useDraft(session);
@@ -67,7 +68,7 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
 
   return (
     <Page
-      title={`${timeIn(session.start, session.timeZone)} ${classTitle(session)}`}
+      title={`${formats.timeIn(session.start, session.timeZone)} ${classTitle(session)}`}
       actions={
         <Row gap={0}>
           <IconButton icon="account-plus-outline" label={t('coach.walkIn.title')} onPress={() => open('walkIn')} />

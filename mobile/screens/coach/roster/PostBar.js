@@ -1,14 +1,15 @@
 import { checkInOpensAt } from '@kettlehour/rules/classTimes';
 import { isScored } from '@kettlehour/rules/scores';
-import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Icon, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
+import { useFormats } from '../../../src/i18n/formats';
 
 /** Where the coach's work stands, and the step that follows. */
 const PostBar = ({ desk: { session, part, rows, scoring, open, choosePart } }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const opensAt = checkInOpensAt(session);
   const isOpen = useNow() >= opensAt;
   const count = scoring.unpostedCount;
@@ -23,7 +24,11 @@ const PostBar = ({ desk: { session, part, rows, scoring, open, choosePart } }) =
     if (!isScored(part.workout)) return ['dumbbell', 'inkSoft', t('coach.workout.unscored')];
     if (otherPart) return ['pencil-outline', 'waiting', t('coach.draft.otherPart', { title: otherPart.title })];
     if (!isOpen)
-      return ['clock-outline', 'inkSoft', t('coach.scores.opensAt', { time: timeIn(opensAt, session.timeZone) })];
+      return [
+        'clock-outline',
+        'inkSoft',
+        t('coach.scores.opensAt', { time: formats.timeIn(opensAt, session.timeZone) }),
+      ];
     if (count > 0)
       return [
         'content-save-check-outline',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, PanelRow } from '../../../components';
 import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore, rowOfPart } from '../../../src/hooks/roster';
+import { useFormats } from '../../../src/i18n/formats';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import ResultDetails from '../../common/results/ResultDetails';
@@ -10,13 +11,14 @@ import { formatResult } from '../coachText';
 /** An athlete's result for one part, which can be deleted. */
 const PostedResult = ({ part, row }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { result, isResultSynced } = rowOfPart(part, row);
   const confirm = useConfirm(formatResult(result));
   const partName = part.workoutIds.length > 1 && part.workoutTitle;
 
   const handleDelete = async () => {
     if (await confirm({ title: t('results.entry.deleteTitle'), yes: t('common.delete') }))
-      reportQueued([queueScore(part, row, null)]);
+      reportQueued([queueScore(part, row, null, formats)]);
   };
 
   return (

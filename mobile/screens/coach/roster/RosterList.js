@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, FigureTiles, Heading, Panel, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useFormats } from '../../../src/i18n/formats';
 import { openScreen } from '../../../src/stores/place';
 import { reportQueued } from '../../../src/stores/reportQueued';
-import { formatDay } from '../../../src/utils/dateText';
 import PartChips from '../../common/classes/PartChips';
 import { partParams } from '../../common/classes/partParams';
 import { checkInAllQuestion } from './moveQuestion';
@@ -18,6 +18,7 @@ const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
 
 const RosterList = ({ desk }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { session, part, rows, scoring, move, open, choosePart } = desk;
   const today = useBoxToday();
   const date = dateIn(session.start, session.timeZone);
@@ -41,7 +42,7 @@ const RosterList = ({ desk }) => {
   };
 
   const handleCheckInAll = async () => {
-    const question = checkInAllQuestion(session, expected);
+    const question = checkInAllQuestion(session, expected, formats);
     if (question && !(await confirm(question))) return;
     const ids = await Promise.all(expected.map((row) => move(row, 'checked_in', { isAgreed: true })));
     reportQueued(ids, t('coach.roster.checkedInAll', { count: expected.length }));
@@ -49,7 +50,7 @@ const RosterList = ({ desk }) => {
 
   return (
     <>
-      {date !== today && <Heading variant="caps" title={formatDay(date)} />}
+      {date !== today && <Heading variant="caps" title={formats.day(date)} />}
       <FigureTiles
         figures={COUNTED.map((status) => ({ value: tally[status], label: t(`coach.statuses.${status}`) }))}
       />

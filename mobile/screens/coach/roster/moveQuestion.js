@@ -1,19 +1,18 @@
 import { isToldOfRemoval } from '@kettlehour/rules/booking/staff';
 import { checkInOpensAt } from '@kettlehour/rules/classTimes';
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import i18n from '../../../src/i18n';
-import { formatDay } from '../../../src/utils/dateText';
 import { formatResults } from '../coachText';
 
 const say = (key, values) => i18n.t(`coach.roster.${key}`, values);
 
-const whenIs = ({ start }, { timeZone }) => ({
-  day: formatDay(dateIn(start, timeZone)),
-  time: timeIn(start, timeZone),
+const whenIs = ({ start }, { timeZone }, formats) => ({
+  day: formats.day(dateIn(start, timeZone)),
+  time: formats.timeIn(start, timeZone),
 });
 
-const describeLoss = (session, { athlete, checkInCancels }) =>
-  say(`late.${checkInCancels.status}`, { name: athlete.name, ...whenIs(checkInCancels, session) });
+const describeLoss = (session, { athlete, checkInCancels }, formats) =>
+  say(`late.${checkInCancels.status}`, { name: athlete.name, ...whenIs(checkInCancels, session, formats) });
 
 const aboutResults = (key, session, row) => {
   const results = formatResults(row, session);
@@ -33,10 +32,10 @@ const aboutRemoval = (session, row) => ({
 });
 
 /** What a coach is asked before a row moves to `status`; undefined for the usual tap. */
-export const moveQuestion = (session, row, { status, addSpot }) => {
+export const moveQuestion = (session, row, { status, addSpot }, formats) => {
   const { name } = row.athlete;
   if (status === 'cancelled') return aboutRemoval(session, row);
-  const loss = status === 'checked_in' && row.checkInCancels && describeLoss(session, row);
+  const loss = status === 'checked_in' && row.checkInCancels && describeLoss(session, row, formats);
   if (addSpot) {
     const message = [say('fullMessage', { name }), loss].filter(Boolean).join(' ');
     return { title: say('fullTitle'), message, yes: say('addSpot'), kind: 'main' };
@@ -52,13 +51,13 @@ export const moveQuestion = (session, row, { status, addSpot }) => {
 };
 
 /** The same for Check in all. */
-export const checkInAllQuestion = (session, rows) => {
+export const checkInAllQuestion = (session, rows, formats) => {
   const count = rows.length;
   if (Date.now() < checkInOpensAt(session)) {
-    const message = say('early.message', whenIs(session, session));
+    const message = say('early.message', whenIs(session, session, formats));
     return { title: say('early.title', { count }), message, yes: say('early.yes'), kind: 'main' };
   }
-  const losses = rows.filter(({ checkInCancels }) => checkInCancels).map((row) => describeLoss(session, row));
+  const losses = rows.filter(({ checkInCancels }) => checkInCancels).map((row) => describeLoss(session, row, formats));
   if (losses.length === 0) return undefined;
   return { title: say('late.titleAll', { count }), message: losses.join('\n\n'), yes: say('late.yes') };
 };

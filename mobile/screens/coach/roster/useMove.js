@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useHasNoAccount } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore, queueStatus } from '../../../src/hooks/roster';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatResults } from '../coachText';
 import { moveQuestion } from './moveQuestion';
 
@@ -21,6 +22,7 @@ const losesSpot = ({ hasAddedSpot, status, waiting }) => hasAddedSpot && status 
  * With `isAgreed` the caller has asked already.
  */
 const useMove = (session, rows, scoring) => {
+  const formats = useFormats();
   const [askedAbout, setAskedAbout] = useState(null);
   const hasNoAccount = useHasNoAccount(session.boxId);
   const capacity = session.capacity - rows.filter(losesSpot).length;
@@ -35,7 +37,7 @@ const useMove = (session, rows, scoring) => {
   };
 
   const dropScores = (row) => {
-    for (const { workout } of resultsOf(row, session)) queueScore(partOf(session, workout.id), row, null);
+    for (const { workout } of resultsOf(row, session)) queueScore(partOf(session, workout.id), row, null, formats);
     const typed = scoring.draft.entries.filter(({ userId, values }) => userId === row.userId && values);
     if (typed.length > 0) scoring.draft.clear(typed);
   };
@@ -48,11 +50,12 @@ const useMove = (session, rows, scoring) => {
       // By the time it arrives, it may cost a booking that the coach was never asked about.
       tentative: status === 'checked_in' && !row.checkInCancels,
     };
-    const question = !isAgreed && moveQuestion(session, { ...row, noAccount: hasNoAccount(row.athlete.id) }, change);
+    const question =
+      !isAgreed && moveQuestion(session, { ...row, noAccount: hasNoAccount(row.athlete.id) }, change, formats);
     if (question && !(await ask(row, question))) return false;
     if (scoring.active?.row.userId === row.athlete.id) scoring.finish();
     if (status === 'cancelled') dropScores(row);
-    return queueStatus(session, row, change);
+    return queueStatus(session, row, change, formats);
   };
 };
 

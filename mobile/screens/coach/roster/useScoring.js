@@ -9,6 +9,7 @@ import { Keyboard } from 'react-native';
 import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore } from '../../../src/hooks/roster';
+import { useFormats } from '../../../src/i18n/formats';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatResult } from '../coachText';
 
@@ -28,6 +29,7 @@ const lineOf = (row, entries, { workout, workoutIds }, unit) => {
 /** The results of one part: a line for each checked-in athlete, the `active` one being typed, and posting them. */
 const useScoring = (part, rows, draft) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const confirm = useConfirm(rows.flatMap(({ result }) => (result ? formatResult(result) : [])));
   const entries = draft.entries.filter(({ workoutId, values }) => values && showsWith(part, workoutId));
   const inputs = useRef(new Map());
@@ -91,7 +93,7 @@ const useScoring = (part, rows, draft) => {
     const unreadable = unposted.find(({ problem }) => problem);
     if (unreadable) focus(unreadable);
     if (unreadable || !(await mayReplace())) return;
-    const ids = unposted.map(({ row, score }) => queueScore(part, row, score));
+    const ids = unposted.map(({ row, score }) => queueScore(part, row, score, formats));
     draft.clear(entries.filter(hasLine));
     reportQueued(ids, t('coach.scores.sent', { count: unposted.length }));
   };

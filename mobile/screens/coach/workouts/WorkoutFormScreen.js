@@ -5,7 +5,7 @@ import { useWorkout } from '../../../src/hooks/classes';
 import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useSetDayWorkout, useWorkoutWrites } from '../../../src/hooks/timetable';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
 import Page from '../../common/Page';
 import Benchmarks from './Benchmarks';
@@ -18,6 +18,7 @@ import { workoutValues } from './workoutValues';
  */
 const WorkoutFormScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { date, putOn } = params;
   const { data: workout = params.workout, error } = useWorkout(params.workout?.id);
   const confirm = useConfirm(workout?.title, isGone(error));
@@ -84,7 +85,7 @@ const WorkoutFormScreen = ({ route: { params } }) => {
         <>
           {putOn && !workout && (
             <Text variant="detail" tone="inkSoft" center>
-              {t('admin.workoutForm.goesOn', { type: putOn.type, day: formatShortDay(putOn.date) })}
+              {t('admin.workoutForm.goesOn', { type: putOn.type, day: formats.shortDay(putOn.date) })}
             </Text>
           )}
           <SubmitButton form={form} title={t(workout ? 'common.save' : 'admin.workoutForm.create')} />

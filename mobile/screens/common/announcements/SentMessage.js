@@ -6,10 +6,12 @@ import { useTakeDown } from '../../../src/hooks/announcements';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
-import { formatShortDay, formatSince } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
+import { formatSince } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const SentMessage = ({ announcement }) => {
+  const formats = useFormats();
   const { id, text, author, createdAt, until, email } = announcement;
   const { t } = useTranslation(undefined, { keyPrefix: 'announcements' });
   const { user, box } = useMe();
@@ -32,7 +34,7 @@ const SentMessage = ({ announcement }) => {
             {author.name}
           </Text>
           <Text variant="meta" tone="inkFaint">
-            {joinWithDots(formatSince(createdAt, now), email && t('mailed'))}
+            {joinWithDots(formatSince(createdAt, now, formats), email && t('mailed'))}
           </Text>
         </Column>
         {mayTakeDown(announcement, { id: user.id, role: box.role }) && (
@@ -42,7 +44,7 @@ const SentMessage = ({ announcement }) => {
       <Text>{text}</Text>
       {isOnSchedule(announcement, today) && (
         <Row>
-          <StatusPill tone="highlight" title={t('shownUntil', { day: formatShortDay(until) })} />
+          <StatusPill tone="highlight" title={t('shownUntil', { day: formats.shortDay(until) })} />
         </Row>
       )}
     </Card>

@@ -1,9 +1,9 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
-import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Meter, Row, Tap, Text, useIsNarrow } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
+import { useFormats } from '../../../src/i18n/formats';
 import { classTitle } from '../../../src/utils/classText';
 import { nameOf } from '../../../src/utils/personText';
 
@@ -29,7 +29,8 @@ const Seats = ({ session }) => {
 /** A class in a list. `side` sits at its right, `children` beneath, and `detail` replaces the coach's name. */
 const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), side, onPress, children }) => {
   const { t } = useTranslation();
-  const time = timeIn(session.start, timeZone);
+  const formats = useFormats();
+  const time = formats.timeIn(session.start, timeZone);
   // Large text leaves no room for the time beside the title.
   const isStacked = useIsNarrow(280);
   const When = isStacked ? Row : Column;

@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Callout, Empty } from '../../../components';
 import { useClosureOn } from '../../../src/hooks/closures';
 import { useMe } from '../../../src/hooks/me';
-import { formatDays, formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
+import { formatDays } from '../../../src/utils/dateText';
 
 /** Wraps a day's list. If the day is closed, its reason stands above the classes that stay, or in place of none. */
 const ClosedDay = ({ date, isEmpty, onGoTo, action, children }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const closureOn = useClosureOn(useMe().box.id);
   const closure = closureOn(date);
   if (!closure) return children;
 
-  const title = t('closures.closedOn', { days: formatDays(closure) });
+  const title = t('closures.closedOn', { days: formatDays(closure, formats) });
   if (!isEmpty) {
     return (
       <>
@@ -23,7 +25,7 @@ const ClosedDay = ({ date, isEmpty, onGoTo, action, children }) => {
   }
   let opensOn = date;
   while (closureOn(opensOn)) opensOn = addDays(closureOn(opensOn).to, 1);
-  const wayOn = { title: t('schedule.empty.next', { day: formatShortDay(opensOn) }), onPress: () => onGoTo(opensOn) };
+  const wayOn = { title: t('schedule.empty.next', { day: formats.shortDay(opensOn) }), onPress: () => onGoTo(opensOn) };
   return <Empty icon="door-closed" tone="waiting" title={title} hint={closure.reason} action={action ?? wayOn} />;
 };
 

@@ -1,17 +1,19 @@
+import { formatDayNumber, formatMonth, formatShortWeekday } from '@kettlehour/rules/formats';
 import { addDays, datesFrom, mondayOf } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, SwipePages, Tap, Text } from '../../../components';
 import { useClosureOn } from '../../../src/hooks/closures';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { themedStyles, useTheme } from '../../../src/theme';
-import { formatDateAs, formatDay, formatMonth } from '../../../src/utils/dateText';
 import WeekHeading from './WeekHeading';
 import WeekRow from './WeekRow';
 
 /** One week of the box's days. `dots` maps a date to the tones of its marks. */
 const DayStrip = ({ date, onChange, dots = {} }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = useStyles();
   const { colors } = useTheme();
   const today = useBoxToday();
@@ -31,12 +33,12 @@ const DayStrip = ({ date, onChange, dots = {} }) => {
                 key={day}
                 role="radio"
                 aria-checked={chosen}
-                label={isClosed ? `${formatDay(day)}, ${t('closures.closed')}` : formatDay(day)}
+                label={isClosed ? `${formats.day(day)}, ${t('closures.closed')}` : formats.day(day)}
                 onPress={() => onChange(day)}
                 style={[styles.day, day === today && styles.today, chosen && styles.chosen]}
               >
                 <Text variant="meta" tone={tone || 'inkFaint'} maxFontSizeMultiplier={1.3}>
-                  {formatDateAs(day, 'ddd')}
+                  {formatShortWeekday(day)}
                 </Text>
                 <Text
                   variant="section"
@@ -44,7 +46,7 @@ const DayStrip = ({ date, onChange, dots = {} }) => {
                   maxFontSizeMultiplier={1.3}
                   style={isClosed && styles.closed}
                 >
-                  {formatDateAs(day, 'D')}
+                  {formatDayNumber(day)}
                 </Text>
                 <Row gap={3} style={styles.dots}>
                   {dots[day]?.slice(0, 3).map((dot, index) => (

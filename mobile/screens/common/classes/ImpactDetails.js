@@ -1,7 +1,7 @@
 import { slotDate, slotTime } from '@kettlehour/rules/series/slots';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { describeLine } from '../../../src/utils/seriesText';
 import ImpactLine from './ImpactLine';
 import ImpactList from './ImpactList';
@@ -17,10 +17,15 @@ const WARNINGS = ['intoPast', 'duplicates'];
 
 const ImpactDetails = ({ impact, today, isAgain }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
 
   const renderWarning = (name) => {
     const [first] = impact[name];
-    const when = { day: formatShortDay(slotDate(first)), time: slotTime(first), count: impact[name].length };
+    const when = {
+      day: formats.shortDay(slotDate(first)),
+      time: formats.time(slotTime(first)),
+      count: impact[name].length,
+    };
     return (
       <Callout
         key={name}
@@ -35,7 +40,7 @@ const ImpactDetails = ({ impact, today, isAgain }) => {
     <ImpactList isAgain={isAgain} untold={impact.untold}>
       {WARNINGS.filter((name) => impact[name].length > 0).map(renderWarning)}
       {impact.lines.map((line, index) => (
-        <ImpactLine key={index} {...MARKS[line.action]} {...describeLine(line, impact.fields, today)} />
+        <ImpactLine key={index} {...MARKS[line.action]} {...describeLine(line, impact.fields, today, formats)} />
       ))}
     </ImpactList>
   );

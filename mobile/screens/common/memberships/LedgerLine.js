@@ -1,8 +1,8 @@
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, PanelRow, Text } from '../../../components';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { datesText } from '../../../src/utils/membershipText';
 import { PAUSE_ICON } from './membershipLook';
@@ -20,16 +20,18 @@ const LOOKS = {
 
 const LedgerLine = ({ line: { at, reason, change, balance, dates, pause, note, by, session }, holderId, timeZone }) => {
   const { t } = useTranslation();
-  const dayOf = (instant) => formatDate(dateIn(instant, timeZone));
-  const when = `${dayOf(at)}, ${timeIn(at, timeZone)}`;
+  const formats = useFormats();
+  const dayOf = (instant) => formats.date(dateIn(instant, timeZone));
+  const when = `${dayOf(at)}, ${formats.timeIn(at, timeZone)}`;
   const why = joinWithDots(
     session?.type,
     session && dayOf(session.start) !== dayOf(at) && dayOf(session.start),
     note,
     by && by.id !== holderId && t('memberships.ledger.by', { name: by.name }),
   );
-  const days = pause && t(`memberships.ledger.${reason}`, { dates: datesText({ start: pause.from, end: pause.to }) });
-  const dateText = (date) => (date ? formatDate(date) : t('memberships.noExpiry'));
+  const days =
+    pause && t(`memberships.ledger.${reason}`, { dates: datesText({ start: pause.from, end: pause.to }, formats) });
+  const dateText = (date) => (date ? formats.date(date) : t('memberships.noExpiry'));
   const moves = ['start', 'end']
     .filter((edge) => dates && dates.from[edge] !== dates.to[edge])
     .map((edge) =>

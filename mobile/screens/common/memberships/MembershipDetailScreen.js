@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, FigureTiles, Heading, Loaded, LongList, PanelSlice, Text } from '../../../components';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useLedger } from '../../../src/hooks/memberships';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import Page from '../Page';
 import Facts from './Facts';
 import LedgerLine from './LedgerLine';
@@ -25,12 +25,15 @@ const figuresOf = (membership, lines, t) => {
 
 const Summary = ({ membership, lines }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = useBoxToday();
   const { name, start, end, endedOn, terms } = membership;
   const labelled = (values) =>
     Object.entries(values).map(([key, value]) => ({ label: t(`memberships.detail.${key}`), value }));
   const figures = figuresOf(membership, lines, t);
-  const until = endedOn ? { endedOn: formatDate(endedOn) } : { end: end ? formatDate(end) : t('memberships.noExpiry') };
+  const until = endedOn
+    ? { endedOn: formats.date(endedOn) }
+    : { end: end ? formats.date(end) : t('memberships.noExpiry') };
 
   return (
     <>
@@ -43,7 +46,7 @@ const Summary = ({ membership, lines }) => {
       {figures && <FigureTiles figures={labelled(figures)} />}
       <Facts
         facts={[
-          ...labelled({ start: formatDate(start), ...until, price: <Price of={membership} size={22} /> }),
+          ...labelled({ start: formats.date(start), ...until, price: <Price of={membership} size={22} /> }),
           ...ruleFacts(membership),
         ]}
       />

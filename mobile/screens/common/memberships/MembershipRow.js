@@ -1,5 +1,6 @@
 import { PanelRow } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { balanceText, periodText, weekText } from '../../../src/utils/membershipText';
 import { PENDING_ICON, phaseTone, planIcon } from './membershipLook';
@@ -7,13 +8,14 @@ import PhasePill from './PhasePill';
 
 /** A `bare` one leaves out its pill, to make room for a button beside it. */
 const MembershipRow = ({ membership, bare, ...row }) => {
+  const formats = useFormats();
   const today = useBoxToday();
   return (
     <PanelRow
       icon={membership.phase === 'pending' ? PENDING_ICON : planIcon(membership)}
       tone={phaseTone(membership)}
       title={membership.name}
-      detail={joinWithDots(balanceText(membership), weekText(membership), periodText(membership, today))}
+      detail={joinWithDots(balanceText(membership), weekText(membership), periodText(membership, today, formats))}
       chevron={false}
       {...row}
     >

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile, PanelRow, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { themedStyles } from '../../../src/theme';
 import { phoneTime } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
@@ -9,6 +10,7 @@ import { subjectOf } from './subjects';
 
 const InboxRow = ({ notice, onPress }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = useStyles();
   const { boxes } = useMe();
   const { icon, tone } = subjectOf(notice);
@@ -23,7 +25,7 @@ const InboxRow = ({ notice, onPress }) => {
             {notice.body}
           </Text>
           <Text variant="meta" tone="inkFaint" lines={1} style={styles.when}>
-            {joinWithDots(phoneTime(notice.createdAt), boxName)}
+            {joinWithDots(formats.time(phoneTime(notice.createdAt)), boxName)}
           </Text>
         </>
       }

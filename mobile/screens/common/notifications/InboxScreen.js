@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Empty, Link, Loaded, LongList, PanelSlice, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useInbox, useMarkRead, useUnreadCount } from '../../../src/hooks/notifications';
-import { formatDay, nearDay, phoneDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
+import { nearDay, phoneDate } from '../../../src/utils/dateText';
 import Page from '../Page';
 import InboxRow from './InboxRow';
 import { useOpenNotification } from './subjects';
@@ -18,6 +19,7 @@ const inDayGroups = (notices) => {
 
 const InboxScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = phoneDate(useNow());
   const inbox = useInbox();
   const unreadCount = useUnreadCount();
@@ -28,7 +30,7 @@ const InboxScreen = ({ navigation }) => {
     <>
       {first && (
         <Text role="heading" variant="caps" tone="inkFaint" style={[styles.day, index > 0 && styles.apart]}>
-          {nearDay(day, today) ?? formatDay(day)}
+          {nearDay(day, today) ?? formats.day(day)}
         </Text>
       )}
       <PanelSlice first={first} last={last}>

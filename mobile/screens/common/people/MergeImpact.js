@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FigureTiles, Panel, PanelRow } from '../../../components';
+import { useFormats } from '../../../src/i18n/formats';
 import { classOnDay } from '../../../src/utils/classText';
-import { formatDate } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const FIGURES = ['visits', 'results', 'bookings'];
@@ -9,6 +9,7 @@ const FIGURES = ['visits', 'results', 'bookings'];
 /** What a merge or a take-over gives to `keeper`, and what it drops. */
 const MergeImpact = ({ impact, keeper, timeZone }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const say = (key, values) => t(`people.impact.${key}`, values);
   const { memberships, owing, dropped, doubledResults } = impact;
 
@@ -19,13 +20,13 @@ const MergeImpact = ({ impact, keeper, timeZone }) => {
       title: name,
       detail: joinWithDots(
         classesLeft && t('memberships.left', { left: classesLeft }),
-        end && t('memberships.ends', { day: formatDate(end) }),
+        end && t('memberships.ends', { day: formats.date(end) }),
       ),
     })),
     owing > 0 && { icon: 'cash-clock', title: say('owing', { count: owing }) },
     ...dropped.map(({ reason, refunded, ...session }) => ({
       icon: 'calendar-remove-outline',
-      title: classOnDay(session, timeZone),
+      title: classOnDay(session, timeZone, formats),
       detail: refunded ? `${say(reason)} ${say('refunded')}` : say(reason),
     })),
     doubledResults > 0 && {

@@ -1,11 +1,12 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { useTranslation } from 'react-i18next';
 import { Avatar, PanelRow, StatusPill, useIsNarrow } from '../../../components';
-import { formatDateAs } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const MembershipPill = ({ person }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   if (isStaff(person.role)) return <StatusPill tone="brand" title={t(`common.roles.${person.role}`)} />;
   if (person.lapsed) return <StatusPill tone="inkSoft" title={t('admin.people.lapsed')} />;
   if (person.requested) return <StatusPill tone="waiting" title={t('admin.people.requested')} />;
@@ -13,7 +14,7 @@ const MembershipPill = ({ person }) => {
   if (!person.expiring) return null;
   const title = person.classesLeft
     ? t('admin.people.expiring')
-    : t('memberships.ends', { day: formatDateAs(person.end, 'D MMM') });
+    : t('memberships.ends', { day: formats.dayMonth(person.end) });
   return <StatusPill tone="waiting" title={title} />;
 };
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Column, Icon, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { themedStyles } from '../../../src/theme';
 import { classAtTime } from '../../../src/utils/classText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
@@ -35,11 +36,14 @@ const Leader = ({ row, isMine }) => {
 /** A workout with its top three of the day, and my row. */
 const BoardCard = ({ board: { workout, classes, resultCount, leaders, mine }, onPress }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = useStyles();
   const now = useNow();
   const { user, box } = useMe();
   const when =
-    classes.length > 1 ? t('boards.classes', { count: classes.length }) : classAtTime(classes[0], box.timeZone);
+    classes.length > 1
+      ? t('boards.classes', { count: classes.length })
+      : classAtTime(classes[0], box.timeZone, formats);
   const isLive = classes.some((session) => isCheckInOpen(session, now));
   const rows = [...leaders.filter(({ userId }) => userId !== user.id), ...(mine ? [mine] : [])];
   rows.sort((one, other) => one.rank - other.rank);

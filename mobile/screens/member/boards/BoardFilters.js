@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dropdown, Link, Row, Text, toast } from '../../../components';
 import { useMe, useSetOptIns } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { classAtTime } from '../../../src/utils/classText';
 
 const DivisionOffer = ({ division }) => {
@@ -23,6 +24,7 @@ const DivisionOffer = ({ division }) => {
 /** Filters by division, and by class if there are several `classes`. `children` end their line. */
 const BoardFilters = ({ classes = [], filter, onChange, children }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { box } = useMe();
   const { division, sessionId } = filter;
 
@@ -36,7 +38,10 @@ const BoardFilters = ({ classes = [], filter, onChange, children }) => {
     />
   );
   const divisionOptions = DIVISIONS.map((value) => ({ value, title: t(`common.divisions.${value}`) }));
-  const classOptions = classes.map((session) => ({ value: session.id, title: classAtTime(session, box.timeZone) }));
+  const classOptions = classes.map((session) => ({
+    value: session.id,
+    title: classAtTime(session, box.timeZone, formats),
+  }));
   // The chosen class stays in the list when its last result goes, so that there is a way back.
   if (sessionId && !classes.some(({ id }) => id === sessionId)) {
     classOptions.push({ value: sessionId, title: t('boards.filters.sessionId.one') });

@@ -4,7 +4,7 @@ import { Empty, Link, Loaded, LongList, useIsNarrow } from '../../../components'
 import { useDayBoard } from '../../../src/hooks/boards';
 import { useMe } from '../../../src/hooks/me';
 import { useOnline } from '../../../src/hooks/server';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import Page from '../../common/Page';
 import BoardRow from '../results/BoardRow';
@@ -16,6 +16,7 @@ import WaitingResults from './WaitingResults';
 
 /** One workout's results from all the classes of `date`. */
 const DayBoardScreen = ({ navigation, route }) => {
+  const formats = useFormats();
   const { date, workoutId, division, sessionId } = route.params;
   const filter = { division, sessionId };
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ const DayBoardScreen = ({ navigation, route }) => {
   return (
     <Page
       fixed
-      title={joinWithDots(workout?.title, formatShortDay(date))}
+      title={joinWithDots(workout?.title, formats.shortDay(date))}
       actions={online && !isNarrow && <LivePill style={styles.live} />}
     >
       <LongList

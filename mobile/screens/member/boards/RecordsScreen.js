@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Column, Empty, Heading, Loaded, Panel, PanelRow, Text, useIsNarrow } from '../../../components';
 import { useRecords } from '../../../src/hooks/boards';
 import { useMe } from '../../../src/hooks/me';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatScore } from '../../../src/utils/scoreText';
 import Page from '../../common/Page';
 import Figure from '../results/Figure';
@@ -14,6 +14,7 @@ import BoardFilters from './BoardFilters';
 
 const RecordRow = ({ record: { movement, athlete, date, score } }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const isNarrow = useIsNarrow();
   const { user } = useMe();
   const isMine = athlete.id === user.id;
@@ -23,7 +24,7 @@ const RecordRow = ({ record: { movement, athlete, date, score } }) => {
     <PanelRow
       accessible
       role="group"
-      aria-label={[movement.name, figure, holder, formatDate(date)].join(', ')}
+      aria-label={[movement.name, figure, holder, formats.date(date)].join(', ')}
       lead={!isNarrow && <Avatar person={athlete} size={38} />}
       title={movement.name}
       detail={holder}
@@ -31,7 +32,7 @@ const RecordRow = ({ record: { movement, athlete, date, score } }) => {
       <Column style={styles.score}>
         <Figure text={figure} tone={isMine ? 'highlight' : 'ink'} />
         <Text variant="meta" tone="inkSoft">
-          {formatDate(date)}
+          {formats.date(date)}
         </Text>
       </Column>
     </PanelRow>

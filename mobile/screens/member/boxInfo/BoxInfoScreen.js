@@ -1,10 +1,10 @@
-import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Heading, HeroCard, Loaded, Mark, Panel, PanelRow, Text } from '../../../components';
 import { useBoxInfo } from '../../../src/hooks/account';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { useServices } from '../../../src/services/ServicesContext';
 import { themedStyles } from '../../../src/theme';
 import { foreignZone } from '../../../src/utils/dateText';
@@ -15,6 +15,7 @@ import { contactLinks, hasLocation } from './contactLinks';
 
 const BoxInfoScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = useStyles();
   const { BoxMap } = useServices().views;
   const { box } = useMe();
@@ -37,7 +38,7 @@ const BoxInfoScreen = ({ navigation }) => {
           )}
           {city && (
             <Text variant="label" tone="onHeroSoft">
-              {t('boxInfo.localTime', { time: timeIn(now, box.timeZone), city })}
+              {t('boxInfo.localTime', { time: formats.timeIn(now, box.timeZone), city })}
             </Text>
           )}
         </Column>

@@ -5,6 +5,7 @@ import { Heading, Loaded, Panel, PanelRow } from '../../../components';
 import { useCalendarMonth } from '../../../src/hooks/calendar';
 import { useClosureOn } from '../../../src/hooks/closures';
 import { useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { openScreen } from '../../../src/stores/place';
 import ClosedNote from './ClosedNote';
 import EntryCard from './EntryCard';
@@ -12,6 +13,7 @@ import { dayTitle } from './entryText';
 
 const ChosenDay = ({ date, today, onChoose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { query, entries } = useCalendarMonth(monthOf(date));
   const { box, boxes } = useMe();
   const isOpen = !useClosureOn(box.id)(date);
@@ -20,7 +22,7 @@ const ChosenDay = ({ date, today, onChoose }) => {
   return (
     <>
       <Heading
-        title={dayTitle(date, today)}
+        title={dayTitle(date, today, formats)}
         link={date !== today && { title: t('common.today'), onPress: () => onChoose(today) }}
       />
       {boxes.map((each) => (

@@ -1,9 +1,9 @@
 import { MARKS } from '@kettlehour/rules/calendar';
+import { formatMonth } from '@kettlehour/rules/formats';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Card, IconButton, Row, SwipePages, Text } from '../../../components';
 import { themedStyles } from '../../../src/theme';
-import { formatMonth } from '../../../src/utils/dateText';
 import DayMark from './DayMark';
 import MonthGrid from './MonthGrid';
 

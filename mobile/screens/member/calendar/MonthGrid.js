@@ -1,4 +1,5 @@
 import { MARKS, weeksOf } from '@kettlehour/rules/calendar';
+import { formatMonth, formatWeekday } from '@kettlehour/rules/formats';
 import { datesFrom, mondayOf } from '@kettlehour/rules/time';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
@@ -6,24 +7,25 @@ import { Row, Tap, Text } from '../../../components';
 import { useClosureOn } from '../../../src/hooks/closures';
 import { useMe } from '../../../src/hooks/me';
 import i18n from '../../../src/i18n';
+import { useFormats } from '../../../src/i18n/formats';
 import { themedStyles } from '../../../src/theme';
-import { formatDateAs, formatDay, formatMonth } from '../../../src/utils/dateText';
 import DayMark from './DayMark';
 
-const describeDay = (date, marks, isClosed) => {
+const describeDay = (date, marks, isClosed, formats) => {
   const counts = MARKS.filter((mark) => marks.includes(mark)).map((mark) =>
     i18n.t(`calendar.counts.${mark}`, { count: marks.filter((other) => other === mark).length }),
   );
-  return [formatDay(date), ...(isClosed ? [i18n.t('closures.closed')] : []), ...counts].join(', ');
+  return [formats.day(date), ...(isClosed ? [i18n.t('closures.closed')] : []), ...counts].join(', ');
 };
 
 const DayCell = ({ date, marks = [], isToday, isChosen, isClosed, onChoose }) => {
+  const formats = useFormats();
   const styles = useStyles();
   return (
     <Tap
       role="radio"
       aria-checked={isChosen}
-      label={describeDay(date, marks, isClosed)}
+      label={describeDay(date, marks, isClosed, formats)}
       onPress={() => onChoose(date)}
       style={styles.cell}
     >
@@ -64,7 +66,7 @@ const MonthGrid = ({ month, entries, today, chosen, onChoose }) => {
       <Row aria-hidden gap={0} style={styles.weekdays}>
         {datesFrom(mondayOf(today), 7).map((date) => (
           <Text key={date} variant="pill" tone="inkFaint" center grow>
-            {formatDateAs(date, 'dd')[0]}
+            {formatWeekday(date)[0]}
           </Text>
         ))}
       </Row>

@@ -1,4 +1,4 @@
-import { timeIn } from '@kettlehour/rules/time';
+import { formatDayNumber, formatShortMonth, formatShortWeekday, formatWeekday } from '@kettlehour/rules/formats';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +8,8 @@ import { useUpcoming } from '../../../src/hooks/calendar';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useWeeklyClassIds } from '../../../src/hooks/weekly';
+import { useFormats } from '../../../src/i18n/formats';
 import { classTitle } from '../../../src/utils/classText';
-import { formatDateAs } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { bookingLook } from '../../common/classes/bookingLook';
 import { placeOf } from './entryText';
@@ -19,21 +19,22 @@ const SHOWN = 3;
 const DateBlock = ({ date }) => (
   <Column style={styles.date}>
     <Text variant="caps" tone="inkFaint">
-      {formatDateAs(date, 'MMM')}
+      {formatShortMonth(date)}
     </Text>
     <Text variant="figure" size={24}>
-      {formatDateAs(date, 'D')}
+      {formatDayNumber(date)}
     </Text>
   </Column>
 );
 
 const NextUp = () => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const navigation = useNavigation();
   const now = useNow();
   const { box } = useMe();
   const { entries } = useUpcoming();
-  const dayPattern = useIsNarrow() ? 'ddd' : 'dddd';
+  const weekdayText = useIsNarrow() ? formatShortWeekday : formatWeekday;
   const weeklyIds = useWeeklyClassIds();
   if (entries.length === 0) return null;
   const all = {
@@ -45,7 +46,7 @@ const NextUp = () => {
       <Heading title={t('calendar.upcoming.title')} link={entries.length > 1 && all} />
       <Panel>
         {entries.slice(0, SHOWN).map((entry) => {
-          const once = `${formatDateAs(entry.date, dayPattern)} ${timeIn(entry.start, entry.box.timeZone)}`;
+          const once = `${weekdayText(entry.date)} ${formats.timeIn(entry.start, entry.box.timeZone)}`;
           const when = joinWithDots(once, weeklyIds.includes(entry.id) && t('weekly.mark'));
           return (
             <PanelRow

@@ -1,10 +1,10 @@
+import { formatShortWeekday, formatWeekday } from '@kettlehour/rules/formats';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Icon, IconTile, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { themedStyles } from '../../../src/theme';
-import { formatDateAs } from '../../../src/utils/dateText';
 
 const ICONS = { trained: 'check-bold', skipped: 'minus', rest: 'weather-night' };
 
@@ -38,7 +38,7 @@ const StreakSummary = ({ streak: { current, longest, week } }) => {
             key={date}
             accessible
             role="img"
-            aria-label={t(`calendar.streak.states.${state}`, { day: formatDateAs(date, 'dddd') })}
+            aria-label={t(`calendar.streak.states.${state}`, { day: formatWeekday(date) })}
             gap={4}
             style={styles.day}
           >
@@ -48,7 +48,7 @@ const StreakSummary = ({ streak: { current, longest, week } }) => {
               )}
             </View>
             <Text variant="pill" tone={date === today ? 'highlight' : 'inkFaint'} maxFontSizeMultiplier={1.2}>
-              {formatDateAs(date, 'ddd')}
+              {formatShortWeekday(date)}
             </Text>
           </Column>
         ))}

@@ -1,12 +1,11 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
-import { timeIn } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, Sheet, StatusPill, Text } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
-import { formatDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import ClassCard from '../../common/classes/ClassCard';
 import SwitchButton from '../schedule/SwitchButton';
 
@@ -27,6 +26,7 @@ const Target = ({ session, entry, onPress }) => {
 /** The other classes of an entry's day. It closes with the entry, once that has been switched away. */
 const SwitchSheet = ({ entry, onClose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const now = useNow();
   const navigation = useNavigation();
   const { box, date } = entry;
@@ -37,7 +37,7 @@ const SwitchSheet = ({ entry, onClose }) => {
     navigation.navigate('ClassDetail', { sessionId: session.id });
   };
   return (
-    <Sheet title={t('schedule.switching.from', { time: timeIn(entry.start, box.timeZone) })} onClose={onClose}>
+    <Sheet title={t('schedule.switching.from', { time: formats.timeIn(entry.start, box.timeZone) })} onClose={onClose}>
       <Loaded query={week} rows={2}>
         {() =>
           targets.length === 0 ? (
@@ -48,7 +48,7 @@ const SwitchSheet = ({ entry, onClose }) => {
             />
           ) : (
             <>
-              <Text tone="inkSoft">{t('calendar.switching.hint', { day: formatDay(date) })}</Text>
+              <Text tone="inkSoft">{t('calendar.switching.hint', { day: formats.day(date) })}</Text>
               {targets.map((session) => (
                 <Target key={session.id} session={session} entry={entry} onPress={() => handleOpen(session)} />
               ))}

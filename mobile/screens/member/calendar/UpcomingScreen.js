@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Empty, Heading, Loaded, LongList } from '../../../components';
 import { useUpcoming } from '../../../src/hooks/calendar';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { openScreen } from '../../../src/stores/place';
 import Page from '../../common/Page';
 import EntryCard from './EntryCard';
@@ -9,13 +10,14 @@ import { dayTitle } from './entryText';
 
 const UpcomingScreen = () => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = useBoxToday();
   const { query, entries } = useUpcoming();
 
   // The list reuses its rows, and the key keeps one class's open sheet or busy button from passing to the next.
   const renderEntry = ({ item, index }) => (
     <Column gap={10}>
-      {item.date !== entries[index - 1]?.date && <Heading title={dayTitle(item.date, today)} />}
+      {item.date !== entries[index - 1]?.date && <Heading title={dayTitle(item.date, today, formats)} />}
       <EntryCard key={item.id} entry={item} />
     </Column>
   );

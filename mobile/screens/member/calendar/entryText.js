@@ -1,9 +1,9 @@
 import i18n from '../../../src/i18n';
-import { foreignZone, formatDay, nearDay } from '../../../src/utils/dateText';
+import { foreignZone, nearDay } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 /** "Today, Tuesday 12 January". */
-export const dayTitle = (date, today) => [nearDay(date, today), formatDay(date)].filter(Boolean).join(', ');
+export const dayTitle = (date, today, formats) => [nearDay(date, today), formats.day(date)].filter(Boolean).join(', ');
 
 /** The box of a class outside the chosen one, and its zone when the phone's clock differs; otherwise empty. */
 export const placeOf = ({ box, start }, chosenBox) => {

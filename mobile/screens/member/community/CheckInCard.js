@@ -1,18 +1,19 @@
-import { timeIn } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Faces, Panel, PanelRow, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatSince } from '../../../src/utils/dateText';
 import { firstNameOf } from '../../../src/utils/personText';
 
 const CheckInCard = ({ card }) => {
+  const formats = useFormats();
   const { sessionId, type, start, coach, count, faces } = card.payload;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const title = `${timeIn(start, useMe().box.timeZone)} ${type}`;
-  const since = formatSince(card.at, useNow());
+  const title = `${formats.timeIn(start, useMe().box.timeZone)} ${type}`;
+  const since = formatSince(card.at, useNow(), formats);
   return (
     <Panel>
       <PanelRow

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Column, Icon, Row, Tap, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { themedStyles, useTheme } from '../../../src/theme';
 import { formatSince } from '../../../src/utils/dateText';
 import Figure from '../results/Figure';
@@ -23,11 +24,13 @@ const Caption = ({ title, detail }) => (
 /** One athlete's PR, podium or month. */
 const FeatCard = ({ card }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = useStyles();
   const { tints } = useTheme();
   const navigation = useNavigation();
-  const since = formatSince(card.at, useNow());
-  const { icon, tone, title, detail, figure, opens } = FEATS[card.kind](card.payload, useMe(), card.athlete);
+  const since = formatSince(card.at, useNow(), formats);
+  const reader = { ...useMe(), formats };
+  const { icon, tone, title, detail, figure, opens } = FEATS[card.kind](card.payload, reader, card.athlete);
   const Frame = opens ? Tap : Row;
   return (
     <Card role="group" aria-label={`${card.athlete.name}, ${title}`}>

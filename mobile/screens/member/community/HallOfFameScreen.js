@@ -1,9 +1,9 @@
+import { formatMonth } from '@kettlehour/rules/formats';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Empty, Loaded, LongList, PanelRow, PanelSlice, Text } from '../../../components';
 import { useHallOfFame } from '../../../src/hooks/community';
 import { useMe } from '../../../src/hooks/me';
-import { formatMonth } from '../../../src/utils/dateText';
 import { nameOf } from '../../../src/utils/personText';
 import Page from '../../common/Page';
 import ChampionHero from './ChampionHero';

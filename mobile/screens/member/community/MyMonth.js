@@ -1,9 +1,9 @@
+import { formatMonthName } from '@kettlehour/rules/formats';
 import { POINTS } from '@kettlehour/rules/monthlyRanking';
 import { daysBetween, monthRange } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { Column, FigureTiles, Heading, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
-import { formatDateAs } from '../../../src/utils/dateText';
 import { formatRank } from '../../../src/utils/scoreText';
 
 const PARTS = Object.keys(POINTS);
@@ -18,7 +18,7 @@ const MyMonth = ({ month, mine, rankedCount }) => {
   ];
   return (
     <>
-      <Heading title={t('community.month.yours', { month: formatDateAs(month, 'MMMM') })}>
+      <Heading title={t('community.month.yours', { month: formatMonthName(month) })}>
         <Text variant="meta" tone="inkFaint">
           {t('community.month.daysLeft', { count: daysLeft })}
         </Text>

@@ -1,13 +1,13 @@
+import { formatMonthName } from '@kettlehour/rules/formats';
 import { POINTS } from '@kettlehour/rules/monthlyRanking';
 import i18n from '../../../src/i18n';
 import { classAtTime } from '../../../src/utils/classText';
-import { formatDateAs } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { CATEGORY_LOOKS, describePr } from '../../../src/utils/progressText';
 import { formatPlace, formatRx, formatScore } from '../../../src/utils/scoreText';
 import { medalTone } from '../results/RankMark';
 
-export const championTitle = (month) => i18n.t('community.month.champion', { month: formatDateAs(month, 'MMMM') });
+export const championTitle = (month) => i18n.t('community.month.champion', { month: formatMonthName(month) });
 
 /** "18 check-ins · 6 podiums · 2 PRs" */
 const formatTally = (tally) =>
@@ -23,11 +23,11 @@ export const FEATS = {
     const title = i18n.t(`community.feed.pr.${pr.kind}`, { name: movement.name });
     return { ...CATEGORY_LOOKS[movement.category], title, detail: margin, figure: value };
   },
-  podium: ({ sessionId, type, start, place, workoutTitle, score }, { box, user }) => ({
+  podium: ({ sessionId, type, start, place, workoutTitle, score }, { box, user, formats }) => ({
     icon: 'trophy',
     tone: medalTone(place),
     title: i18n.t('community.feed.placeIn', { place: formatPlace(place), title: workoutTitle }),
-    detail: joinWithDots(classAtTime({ type, start }, box.timeZone), formatRx(score)),
+    detail: joinWithDots(classAtTime({ type, start }, box.timeZone, formats), formatRx(score)),
     figure: formatScore(score, user.weightUnit),
     opens: ['Leaderboard', { sessionId }],
   }),

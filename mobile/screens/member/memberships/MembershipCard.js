@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Card, Column, HeroCard, Meter, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { pauseText, periodText, typesText, weekText } from '../../../src/utils/membershipText';
 import PhasePill from '../../common/memberships/PhasePill';
@@ -45,13 +46,18 @@ const headlineOf = (membership, t) => {
 /** A membership that can be used today. `renewal` is open, requested, or absent where it cannot be renewed. */
 const MembershipCard = ({ membership, hero, renewal, onOpen }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = useBoxToday();
   const { Frame, ...look } = hero ? HERO : PLAIN;
   const { name, reserved } = membership;
   const counted = isCounted(membership);
   const { figure, words, share } = headlineOf(membership, t);
   const [pause] = openPauses(membership, today);
-  const limits = joinWithDots(counted && weekText(membership), typesText(membership), pause && pauseText(pause, today));
+  const limits = joinWithDots(
+    counted && weekText(membership),
+    typesText(membership),
+    pause && pauseText(pause, today, formats),
+  );
   const action = t(counted ? 'memberships.card.usage' : 'memberships.card.details');
 
   return (
@@ -75,7 +81,7 @@ const MembershipCard = ({ membership, hero, renewal, onOpen }) => {
           <Text variant="detail" tone={look.soft}>
             {joinWithDots(
               counted && reserved > 0 && t('memberships.reserved', { count: reserved }),
-              periodText(membership, today),
+              periodText(membership, today, formats),
             )}
           </Text>
         </Column>

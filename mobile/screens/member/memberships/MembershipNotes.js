@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useMyMemberships } from '../../../src/hooks/memberships';
+import { useFormats } from '../../../src/i18n/formats';
 import { pauseText } from '../../../src/utils/membershipText';
 import { PAUSE_ICON, planIcon } from '../../common/memberships/membershipLook';
 
@@ -13,6 +14,7 @@ const NEAR_WEEKS = ['this', 'next'];
 /** What my memberships allow on a day of the schedule: how much of its week is used, or that one is paused. */
 const MembershipNotes = ({ date }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = useBoxToday();
   const mine = useMyMemberships().data ?? [];
   const weeksAhead = daysBetween(mondayOf(today), mondayOf(date)) / 7;
@@ -20,7 +22,7 @@ const MembershipNotes = ({ date }) => {
 
   const noteOn = (membership) => {
     const pause = pauseOn(membership, date);
-    if (pause) return { icon: PAUSE_ICON, words: pauseText(pause, today) };
+    if (pause) return { icon: PAUSE_ICON, words: pauseText(pause, today, formats) };
     if (!hasWeeklyLimit(membership) || !isValidOn(membership, date)) return null;
     const count = { used: usedInWeek(membership, date), limit: membership.classesPerWeek };
     return { icon: planIcon(membership), words: t(`memberships.week.${NEAR_WEEKS[weeksAhead] ?? 'that'}`, count) };

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { ActionButton, HeroCard, Icon, Text } from '../../../components';
+import { useFormats } from '../../../src/i18n/formats';
 import { themedStyles, useTheme } from '../../../src/theme';
-import { formatDate } from '../../../src/utils/dateText';
 import { formatAmount, formatChange } from '../../../src/utils/progressText';
 
 const GOLDEN_ANGLE = 2.4;
@@ -47,11 +47,12 @@ const Trophy = () => {
 /** A new best with its margin, in the unit that it was typed in. */
 const Celebration = ({ pr, onDone }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = useStyles();
   const { beaten, unit } = pr;
   const title = t('progress.celebration.title', { kind: t(`progress.kinds.${pr.kind}`) });
   const margin = formatChange(changeIn(beaten, pr, unit), unit, pr.kind);
-  const before = { best: formatAmount({ value: valueIn(beaten, unit), unit }), date: formatDate(beaten.date) };
+  const before = { best: formatAmount({ value: valueIn(beaten, unit), unit }), date: formats.date(beaten.date) };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${margin}`);

@@ -2,7 +2,7 @@ import { changeIn } from '@kettlehour/rules/progress/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, StatusPill, Text } from '../../../components';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatChange } from '../../../src/utils/progressText';
 
 const ARROWS = { '-1': 'trending-down', 0: 'trending-neutral', 1: 'trending-up' };
@@ -10,13 +10,14 @@ const ARROWS = { '-1': 'trending-down', 0: 'trending-neutral', 1: 'trending-up' 
 /** The change between two entries; nothing when there are not two. */
 const Change = ({ from, to, unit, tone }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   if (!from || from === to) return null;
   const change = changeIn(from, to, unit);
   return (
     <Column gap={3} style={styles.change}>
       <StatusPill tone={tone} icon={ARROWS[Math.sign(change)]} title={formatChange(change, unit, to.kind)} />
       <Text variant="meta" size={11} tone="inkFaint">
-        {t('progress.change.since', { date: formatDate(from.date) })}
+        {t('progress.change.since', { date: formats.date(from.date) })}
       </Text>
     </Column>
   );

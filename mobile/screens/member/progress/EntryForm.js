@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import { usePhoneToday } from '../../../src/hooks/progress';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useFormats } from '../../../src/i18n/formats';
 import { removeRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { themedStyles } from '../../../src/theme';
@@ -23,6 +24,7 @@ const KEYBOARDS = { reps: 'whole', m: 'whole', cal: 'whole', bpm: 'whole' };
 /** The value, unit, date and buttons of an `entry` in the `log` of `name`. `children` are more fields. */
 const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onClose, children }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const confirm = useConfirm(entry.value, entry.date);
   const styles = useStyles();
   const today = usePhoneToday();
@@ -45,7 +47,7 @@ const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onCl
   );
 
   const handleDelete = async () => {
-    const title = summariseEntry(name, entry);
+    const title = summariseEntry(name, entry, formats);
     if (!(await confirm({ title: t('progress.entry.deleteTitle'), message: title, yes: t('common.delete') }))) return;
     onClose();
     const writeId = removeRow(log, entry, t('progress.entry.removal', { title }));

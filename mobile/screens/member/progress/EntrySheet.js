@@ -11,6 +11,7 @@ import { Field, Segments, Sheet, TextField } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import { usePhoneToday, useReadLogAgain } from '../../../src/hooks/progress';
+import { useFormats } from '../../../src/i18n/formats';
 import { LOGS, saveRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatAmount, formatValue, summariseEntry } from '../../../src/utils/progressText';
@@ -34,6 +35,7 @@ const standingPr = (entries, entryId) => {
 /** Adds to a movement's log, or edits an `entry` that has an id. A new best turns the sheet into its celebration. */
 const EntrySheet = ({ movement, entry: opened, onSaved, onClose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { weightUnit } = useMe().user;
   const today = usePhoneToday();
   const { entries } = movement;
@@ -45,7 +47,7 @@ const EntrySheet = ({ movement, entry: opened, onSaved, onClose }) => {
   const handleSave = (_changes, fields) => {
     refuseFuture(fields, today);
     const saved = { id, ...fields };
-    const writeId = saveRow(LOGS.entries, saved, summariseEntry(movement.name, saved));
+    const writeId = saveRow(LOGS.entries, saved, summariseEntry(movement.name, saved, formats));
     onSaved(saved);
     const best = !entry.id && standingPr([...entries, saved], id);
     if (best) {

@@ -3,12 +3,13 @@ import { changeIn } from '@kettlehour/rules/progress/units';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, Empty, HeroCard, Row, StatusPill, Text } from '../../../components';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatAmount, formatChange, kindReached } from '../../../src/utils/progressText';
 
 /** The newest PR, or the newest baseline while there is none. */
 const LatestBest = ({ movements, onLog, onImport }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const action = { title: t('progress.list.log'), icon: 'plus', onPress: onLog };
   const newestOf = (marksOf) =>
     inDateOrder(
@@ -33,7 +34,7 @@ const LatestBest = ({ movements, onLog, onImport }) => {
     <HeroCard>
       <Row wrap style={styles.spread}>
         <Text variant="caps" tone="onHeroSoft">
-          {t(gain ? 'progress.list.latestPr' : 'progress.list.toBeat', { date: formatDate(latest.date) })}
+          {t(gain ? 'progress.list.latestPr' : 'progress.list.toBeat', { date: formats.date(latest.date) })}
         </Text>
         {gain && <StatusPill tone="onHero" icon="trophy-outline" title={gain} />}
       </Row>

@@ -15,7 +15,7 @@ import {
   Tap,
   Text,
 } from '../../../components';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatAmount } from '../../../src/utils/progressText';
 import Page from '../../common/Page';
 import SyncPill from '../../common/SyncPill';
@@ -27,9 +27,10 @@ const plainRow = (entry) => ({ amount: entry });
 
 const EntryRow = ({ entry, unit, amount, figure = formatAmount(amount), caption, isPr, onPress }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const isConverted = amount && amount.unit !== unit && dimensionOf(amount.unit) === dimensionOf(unit);
   const converted = isConverted && formatAmount({ value: valueIn(amount, unit), unit });
-  const date = formatDate(entry.date);
+  const date = formats.date(entry.date);
   const mark = isPr && t('progress.entry.pr');
   const unsynced = entry.write && entry.write.state !== 'sent' && t(`common.sync.${entry.write.state}`);
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Column, Heading, PanelRow, PanelSlice, Text, useIsNarrow } from '../../../components';
-import { formatDateAs } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { describeEntry, entryTitle } from '../../../src/utils/logbookText';
 import { CATEGORY_LOOKS } from '../../../src/utils/progressText';
 import SyncPill from '../../common/SyncPill';
@@ -9,6 +9,7 @@ const WORKOUT_LOOK = { icon: 'dumbbell', tone: 'inkSoft' };
 
 /** An entry of the Log. The `first` of a day carries its date. */
 const LogRow = ({ entry, movement, first, last, onPress }) => {
+  const formats = useFormats();
   const isNarrow = useIsNarrow();
   const name = entryTitle(entry, movement);
   const { figure, caption } = describeEntry(entry, { name });
@@ -25,7 +26,7 @@ const LogRow = ({ entry, movement, first, last, onPress }) => {
   );
   return (
     <Column gap={10} style={last && styles.last}>
-      {first && <Heading variant="caps" title={formatDateAs(entry.date, 'ddd D MMM YYYY')} />}
+      {first && <Heading variant="caps" title={formats.dayAndYear(entry.date)} />}
       <PanelSlice first={first} last={last}>
         <PanelRow {...(!isNarrow && look)} title={name} detail={detail} chevron={false} onPress={onPress}>
           <Text variant="figure" size={24} lines={2} style={styles.figure}>

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, IconButton, IconTile, Row, Sparkline, Tap, Text } from '../../../components';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatAmount, MEASURE_LOOKS, measureName } from '../../../src/utils/progressText';
 import SyncPill from '../../common/SyncPill';
 import Change from './Change';
@@ -10,6 +10,7 @@ import { pointsOf } from './TrendCard';
 
 const MeasureCard = ({ measure, onOpen, onAdd }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { kind, readings, unit } = measure;
   const { icon, tone } = MEASURE_LOOKS[kind];
   const name = measureName(measure);
@@ -23,7 +24,7 @@ const MeasureCard = ({ measure, onOpen, onAdd }) => {
           <Column grow gap={1} style={styles.words}>
             <Text variant="cardTitle">{name}</Text>
             <Text variant="meta" tone="inkSoft">
-              {latest ? formatDate(latest.date) : t('progress.entry.none')}
+              {latest ? formats.date(latest.date) : t('progress.entry.none')}
             </Text>
             <SyncPill entry={latest?.write} />
           </Column>

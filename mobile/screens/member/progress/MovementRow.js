@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Heading, PanelRow, PanelSlice, Text } from '../../../components';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { CATEGORY_LOOKS, formatAmount, kindReached } from '../../../src/utils/progressText';
 import SyncPill from '../../common/SyncPill';
@@ -9,6 +9,7 @@ import SyncPill from '../../common/SyncPill';
 /** A movement with its best. The `first` of a category carries the heading. */
 const MovementRow = ({ movement: { name, category, best, write }, first, last, onPress }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const detail = (
     <Column gap={3} style={styles.detail}>
       {best && (
@@ -16,7 +17,7 @@ const MovementRow = ({ movement: { name, category, best, write }, first, last, o
           {joinWithDots(
             t(`progress.kinds.${kindReached(best)}`),
             best.scaled && t('results.score.scaled'),
-            formatDate(best.date),
+            formats.date(best.date),
           )}
         </Text>
       )}

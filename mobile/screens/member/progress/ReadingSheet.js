@@ -8,6 +8,7 @@ import { v4 as newId } from 'uuid';
 import { Sheet, TextField } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
 import { usePhoneToday, useReadLogAgain } from '../../../src/hooks/progress';
+import { useFormats } from '../../../src/i18n/formats';
 import { LOGS, saveRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatValue, measureName, summariseEntry } from '../../../src/utils/progressText';
@@ -18,6 +19,7 @@ export const NEW_MEASURE = { kind: 'other', label: '', unit: 'cm' };
 /** Adds to a body `measure` or to NEW_MEASURE, or edits a `reading` that has an id. */
 const ReadingSheet = ({ measure, reading = {}, onClose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = usePhoneToday();
   const [id] = useState(() => reading.id ?? newId());
   useReadLogAgain(LOGS.readings, Boolean(reading.id));
@@ -28,7 +30,7 @@ const ReadingSheet = ({ measure, reading = {}, onClose }) => {
   const handleSave = (_changes, typed) => {
     const fields = isNew ? parseInput(bodyMetricInput, { ...typed, kind: kindNamed(typed) }) : typed;
     refuseFuture(fields, today);
-    const writeId = saveRow(LOGS.readings, { id, ...fields }, summariseEntry(measureName(fields), fields));
+    const writeId = saveRow(LOGS.readings, { id, ...fields }, summariseEntry(measureName(fields), fields, formats));
     reportQueued([writeId], t('progress.entry.saved'));
   };
   const form = useEditForm(

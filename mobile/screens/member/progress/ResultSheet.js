@@ -4,9 +4,9 @@ import { ActionButton, Column, Sheet, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useOpenAt } from '../../../src/hooks/place';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useFormats } from '../../../src/i18n/formats';
 import { LOGS, removeRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
-import { formatDate } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { describeEntry, entryTitle } from '../../../src/utils/logbookText';
 import ResultDetails from '../../common/results/ResultDetails';
@@ -14,13 +14,14 @@ import ResultDetails from '../../common/results/ResultDetails';
 /** An entry that was not typed. It is changed where its result is, or deleted here once that is out of reach. */
 const ResultSheet = ({ entry, onClose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const navigation = useNavigation();
   const openAt = useOpenAt();
   const confirm = useConfirm();
   const { source, boxId, sessionId } = entry;
   const box = useMe().boxes.find(({ id }) => id === boxId);
   const name = entryTitle(entry);
-  const date = formatDate(entry.date);
+  const date = formats.date(entry.date);
   const { figure, caption } = describeEntry(entry, { name });
 
   const handleOpen = () => {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Chips, Column, Row, Text, TrendGraph } from '../../../components';
 import { usePhoneToday } from '../../../src/hooks/progress';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatAmount } from '../../../src/utils/progressText';
 import Change from './Change';
@@ -20,6 +20,7 @@ export const pointsOf = (log, unit) =>
 /** A log's graph under its latest entry, or under its best when it is `ranked`. */
 const TrendCard = ({ log, unit, ranked, tone }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = usePhoneToday();
   const [range, setRange] = useState('all');
   const from = RANGE_DAYS[range] && addDays(today, -RANGE_DAYS[range]);
@@ -31,14 +32,14 @@ const TrendCard = ({ log, unit, ranked, tone }) => {
   // A best is measured against the one that stood before the range's first PR.
   const start = ranked ? shown.find(({ beaten }) => beaten)?.beaten : shown[0];
   const describe = ({ date, value, apart }) =>
-    joinWithDots(formatAmount({ value, unit }), apart && t('results.score.scaled'), formatDate(date));
+    joinWithDots(formatAmount({ value, unit }), apart && t('results.score.scaled'), formats.date(date));
   const [first, last] = [points[0], points[points.length - 1]].map((point) => point && describe(point));
 
   return (
     <Card style={styles.card}>
       <Column gap={2}>
         <Text variant="caps" tone="inkFaint">
-          {t(`progress.trend.${ranked ? bestTitle : 'latest'}`, { date: formatDate(lead.date) })}
+          {t(`progress.trend.${ranked ? bestTitle : 'latest'}`, { date: formats.date(lead.date) })}
         </Text>
         <Row wrap style={styles.figures}>
           <Text variant="figure" size={46}>

@@ -1,6 +1,7 @@
+import { formatShortWeekday } from '@kettlehour/rules/formats';
 import { POINTS } from '@kettlehour/rules/monthlyRanking';
 import { partAfter } from '@kettlehour/rules/parts';
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ import { usePart } from '../../../src/hooks/classes';
 import { useBoxOf } from '../../../src/hooks/me';
 import { useLeaderboard } from '../../../src/hooks/results';
 import { useOnline } from '../../../src/hooks/server';
-import { formatDateAs, formatDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import PartChips from '../../common/classes/PartChips';
 import { partParams } from '../../common/classes/partParams';
 import Page from '../../common/Page';
@@ -37,6 +38,7 @@ import ResultPrompt from './ResultPrompt';
 const VIEWS = ['ranking', 'podium'];
 
 const LeaderboardScreen = ({ navigation, route }) => {
+  const formats = useFormats();
   const { sessionId, workoutId } = route.params;
   const { t } = useTranslation();
   const online = useOnline();
@@ -107,7 +109,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
       <Empty icon="trophy-outline" title={t('results.board.noPodium')} hint={t('results.board.noPodiumHint')} />
     ) : (
       <>
-        <Podium title={workout.title} detail={formatDay(date)} rows={podium} />
+        <Podium title={workout.title} detail={formats.day(date)} rows={podium} />
         <ActionButton title={t('results.board.sharePodium')} {...shareButton('podium')} />
         <Text variant="meta" tone="inkFaint" center>
           {t('results.board.podiumNote', { points: POINTS.podiums })}
@@ -118,7 +120,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
   return (
     <Page
       fixed
-      title={`${workout.title} · ${formatDateAs(date, 'ddd')} ${timeIn(start, box.timeZone)}`}
+      title={`${workout.title} · ${formatShortWeekday(date)} ${formats.timeIn(start, box.timeZone)}`}
       actions={
         <>
           {online && !isNarrow && <LivePill />}

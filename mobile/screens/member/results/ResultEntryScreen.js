@@ -8,6 +8,7 @@ import { useNow } from '../../../src/hooks/clock';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMyHistory } from '../../../src/hooks/logbook';
 import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/hooks/results';
+import { useFormats } from '../../../src/i18n/formats';
 import { celebrateIfPr } from '../../../src/stores/newResult';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { queueSession } from '../../../src/stores/timerSessions';
@@ -22,6 +23,7 @@ import CheckInNote from './CheckInNote';
 
 /** My result for a class. Saving links the `timed` session to it, which keeps the score if the class cannot. */
 const ResultEntryScreen = ({ navigation, route }) => {
+  const formats = useFormats();
   const { sessionId, workoutId, timed } = route.params;
   const { t } = useTranslation();
   const now = useNow();
@@ -81,7 +83,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
     <ResultForm
       key={JSON.stringify([route.params, workout.scoreType])}
       heading={workout.title}
-      detail={classOnDay(session, timeZone)}
+      detail={classOnDay(session, timeZone, formats)}
       workout={workout}
       saved={mine}
       history={history}

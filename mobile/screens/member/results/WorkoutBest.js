@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../../../components';
 import { useMyHistory } from '../../../src/hooks/logbook';
 import { useMe } from '../../../src/hooks/me';
-import { formatDate } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatAttempt } from '../../../src/utils/logbookText';
 import { formatAmount, kindReached } from '../../../src/utils/progressText';
@@ -27,11 +27,12 @@ const Line = ({ icon, tone, title, detail }) => (
   </Row>
 );
 
-const whenOf = ({ date, note }) => joinWithDots(formatDate(date), note);
+const whenOf = ({ date, note }, formats) => joinWithDots(formats.date(date), note);
 
 /** My weights for a workout's percentages, my last attempt outside the class `sessionId`, and my best. */
 const WorkoutBest = ({ workout, sessionId }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { weightUnit } = useMe().user;
   const history = useMyHistory(workout, sessionId);
   if (!history) return null;
@@ -72,10 +73,10 @@ const WorkoutBest = ({ workout, sessionId }) => {
           icon="history"
           tone="inkSoft"
           title={t('progress.retest.last', { score: attempt(last) })}
-          detail={whenOf(last)}
+          detail={whenOf(last, formats)}
         />
       )}
-      {best && <Line icon="medal-outline" tone="highlight" title={bestTitle()} detail={whenOf(best)} />}
+      {best && <Line icon="medal-outline" tone="highlight" title={bestTitle()} detail={whenOf(best, formats)} />}
     </>
   );
 };

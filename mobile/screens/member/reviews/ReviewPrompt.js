@@ -5,12 +5,14 @@ import { Callout, Icon, IconButton, Link } from '../../../components';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useReviewPrompt } from '../../../src/hooks/reviews';
 import { useOnline } from '../../../src/hooks/server';
-import { formatShortDay, nearDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
+import { nearDay } from '../../../src/utils/dateText';
 import { firstNameOf } from '../../../src/utils/personText';
 import SwipeAway from '../banners/SwipeAway';
 
 const ReviewPrompt = ({ onRate, onAnswered }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { box } = useMe();
   const today = useBoxToday();
   const online = useOnline();
@@ -24,7 +26,7 @@ const ReviewPrompt = ({ onRate, onAnswered }) => {
 
   const describe = ({ type, start, coach }) => {
     const date = dateIn(start, box.timeZone);
-    const title = `${nearDay(date, today) ?? formatShortDay(date)} · ${type}`;
+    const title = `${nearDay(date, today) ?? formats.shortDay(date)} · ${type}`;
     return t('community.feed.classWith', { title, coach: firstNameOf(coach) });
   };
 

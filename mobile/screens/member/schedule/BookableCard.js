@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Faces, Row, StatusPill } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
 import { useNow } from '../../../src/hooks/clock';
+import { useFormats } from '../../../src/i18n/formats';
 import ClassCard from '../../common/classes/ClassCard';
 import { statusPillOf } from './statusPill';
 import SwitchButton from './SwitchButton';
@@ -11,11 +12,12 @@ import SwitchNote from './SwitchNote';
 
 const BookableCard = ({ session, sameDay, box }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const navigation = useNavigation();
   const now = useNow();
   const actions = useBookingActions(session, box.timeZone);
   const offers = offersFor(session, { sameDay, box, now });
-  const status = statusPillOf(session, offers, now);
+  const status = statusPillOf(session, offers, now, formats);
   const card = {
     session,
     timeZone: box.timeZone,

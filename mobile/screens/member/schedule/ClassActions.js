@@ -1,14 +1,15 @@
 import { checkInOpensAt, hasStarted } from '@kettlehour/rules/classTimes';
-import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Row, Text } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
 import { useNow } from '../../../src/hooks/clock';
+import { useFormats } from '../../../src/i18n/formats';
 import SwitchButton from './SwitchButton';
 import SwitchNote from './SwitchNote';
 
 const ClassActions = ({ session, offers }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { timeZone, myBooking, spotsLeft, waitlistCount } = session;
   const now = useNow();
   const actions = useBookingActions(session, timeZone);
@@ -18,7 +19,7 @@ const ClassActions = ({ session, offers }) => {
     (myBooking?.status === 'waitlisted' && hasStarted(session, now) && t('schedule.class.waitlistStopped')) ||
     (myBooking?.status === 'booked' &&
       !offers.checkIn &&
-      t('schedule.class.checkInOpens', { time: timeIn(checkInOpensAt(session), timeZone) }));
+      t('schedule.class.checkInOpens', { time: formats.timeIn(checkInOpensAt(session), timeZone) }));
   return (
     <>
       {note && (

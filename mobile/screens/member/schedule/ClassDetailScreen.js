@@ -6,6 +6,7 @@ import { useClass, useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxOf, useMe } from '../../../src/hooks/me';
 import { useOpenAt } from '../../../src/hooks/place';
+import { useFormats } from '../../../src/i18n/formats';
 import Page from '../../common/Page';
 import ClassReviewCard from '../reviews/ClassReviewCard';
 import WeeklySwitch from '../weekly/WeeklySwitch';
@@ -34,6 +35,7 @@ const CancelledClass = () => {
 
 const ClassDetailScreen = ({ route }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const me = useMe();
   const now = useNow();
   const query = useClass(route.params.sessionId);
@@ -54,7 +56,7 @@ const ClassDetailScreen = ({ route }) => {
       <Loaded query={query}>
         {() => (
           <>
-            <ClassHero session={session} status={statusPillOf(session, offers, now)} isOver={offers.isOver} />
+            <ClassHero session={session} status={statusPillOf(session, offers, now, formats)} isOver={offers.isOver} />
             <ClassWorkouts session={session} />
             {session.slot && !offers.isOver && <WeeklySwitch session={session} week={week.data} />}
             <ClassReviewCard session={session} />

@@ -1,12 +1,14 @@
 import { classEnd } from '@kettlehour/rules/classTimes';
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroCard, Row, StatusPill, Text } from '../../../components';
-import { foreignZone, formatDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
+import { foreignZone } from '../../../src/utils/dateText';
 
 const ClassHero = ({ session, status, isOver }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { start, timeZone, capacity, spotsLeft, attendedCount } = session;
   const city = foreignZone(start, timeZone);
   const seats = isOver
@@ -17,12 +19,12 @@ const ClassHero = ({ session, status, isOver }) => {
     <HeroCard style={styles.hero}>
       <Row style={styles.top}>
         <Text variant="caps" tone="onHeroSoft" grow>
-          {formatDay(dateIn(start, timeZone))}
+          {formats.day(dateIn(start, timeZone))}
         </Text>
         {pill && <StatusPill {...pill} tone="onHero" />}
       </Row>
       <Text variant="figure" size={44} tone="onHero" allowFontScaling={false}>
-        {`${timeIn(start, timeZone)} – ${timeIn(classEnd(session), timeZone)}`}
+        {`${formats.timeIn(start, timeZone)} – ${formats.timeIn(classEnd(session), timeZone)}`}
       </Text>
       <Text variant="action" tone="onHero">{`${session.type} · ${seats}`}</Text>
       {city && (

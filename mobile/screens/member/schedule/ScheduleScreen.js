@@ -5,8 +5,9 @@ import { Deferred, Empty, Loaded } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useFormats } from '../../../src/i18n/formats';
 import { openScreen } from '../../../src/stores/place';
-import { formatShortDay, phoneDate, phoneTime } from '../../../src/utils/dateText';
+import { phoneDate, phoneTime } from '../../../src/utils/dateText';
 import { bookingLook } from '../../common/classes/bookingLook';
 import ClosedDay from '../../common/classes/ClosedDay';
 import DayStrip from '../../common/classes/DayStrip';
@@ -26,11 +27,12 @@ const dotsOf = (sessions, timeZone, now) => {
   return dots;
 };
 
-const savedWhen = (savedAt, now) =>
-  phoneDate(savedAt) === phoneDate(now) ? phoneTime(savedAt) : formatShortDay(phoneDate(savedAt));
+const savedWhen = (savedAt, now, formats) =>
+  phoneDate(savedAt) === phoneDate(now) ? formats.time(phoneTime(savedAt)) : formats.shortDay(phoneDate(savedAt));
 
 const ScheduleScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { box } = useMe();
   const now = useNow();
   const today = useBoxToday();
@@ -45,7 +47,7 @@ const ScheduleScreen = ({ route: { params } }) => {
 
   const wayOn = () => {
     const next = sessions.map(({ start }) => dateIn(start, box.timeZone)).find((other) => other > date);
-    if (next) return { title: t('schedule.empty.next', { day: formatShortDay(next) }), onPress: () => setDate(next) };
+    if (next) return { title: t('schedule.empty.next', { day: formats.shortDay(next) }), onPress: () => setDate(next) };
     if (box.role === 'admin') {
       return { title: t('schedule.empty.add'), onPress: () => openScreen('AdminHome', undefined, { mode: 'coach' }) };
     }
@@ -80,7 +82,7 @@ const ScheduleScreen = ({ route: { params } }) => {
   return (
     <Page
       onRefresh={week.refetch}
-      offlineNote={week.data && t('schedule.offline', { when: savedWhen(week.dataUpdatedAt, now) })}
+      offlineNote={week.data && t('schedule.offline', { when: savedWhen(week.dataUpdatedAt, now, formats) })}
     >
       <ScheduleBanner />
       <DayStrip date={date} onChange={setDate} dots={dotsOf(sessions, box.timeZone, now)} />

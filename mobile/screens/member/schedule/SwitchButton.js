@@ -1,16 +1,17 @@
 import { isContested, isPlainSwitch } from '@kettlehour/rules/classOffers';
-import { timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Card, Row, Sheet, StatusPill, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
+import { useFormats } from '../../../src/i18n/formats';
 import { classTitle } from '../../../src/utils/classText';
 import { bookingLook } from '../../common/classes/bookingLook';
 
 const Source = ({ source, timeZone, onChoose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const look = bookingLook(source, useNow());
-  const time = timeIn(source.start, timeZone);
+  const time = formats.timeIn(source.start, timeZone);
   const loss =
     source.myBooking.status === 'waitlisted'
       ? t('schedule.switching.losesPlace')
@@ -34,6 +35,7 @@ const Source = ({ source, timeZone, onChoose }) => {
 /** One tap for a plain switch. Otherwise it asks, and the question closes when one of the `sources` changes. */
 const SwitchButton = ({ session, sources, timeZone, actions, ...button }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const facts = sources.map(({ start, myBooking }) => [start, myBooking.id, myBooking.status]).join();
   const [askedAbout, setAskedAbout] = useState(null);
   if (askedAbout && askedAbout !== facts) setAskedAbout(null);
@@ -53,7 +55,7 @@ const SwitchButton = ({ session, sources, timeZone, actions, ...button }) => {
       />
       {askedAbout && (
         <Sheet
-          title={t('schedule.switching.title', { time: timeIn(session.start, timeZone) })}
+          title={t('schedule.switching.title', { time: formats.timeIn(session.start, timeZone) })}
           onClose={() => setAskedAbout(null)}
         >
           {sources.length > 1 && <Text tone="inkSoft">{t('schedule.switching.which')}</Text>}

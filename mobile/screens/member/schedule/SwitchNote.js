@@ -1,17 +1,18 @@
-import { timeIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';
+import { useFormats } from '../../../src/i18n/formats';
 
 /** Says what "Switch here" gives up. */
 const SwitchNote = ({ sources, timeZone, center }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const [{ start, myBooking }] = sources;
   return (
     <Text variant="meta" tone="inkFaint" center={center}>
       {sources.length > 1
         ? t('schedule.switching.givesUp.oneOf', { count: sources.length })
         : t(`schedule.switching.givesUp.${myBooking.status}`, {
-            time: timeIn(start, timeZone),
+            time: formats.timeIn(start, timeZone),
             place: myBooking.waitPos,
           })}
     </Text>

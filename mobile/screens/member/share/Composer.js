@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton, Empty, Row, Segments, toast } from '../../../components';
+import { useFormats } from '../../../src/i18n/formats';
 import { useServices } from '../../../src/services/ServicesContext';
 import Page from '../../common/Page';
 import { cardContent, stylesOf } from './cardContent';
@@ -42,6 +43,7 @@ const PhotoButtons = ({ photo }) => {
 /** The `subject` holds a class's `podium` and `result`, or a month's `champion`. Nothing is sent while it `isChecking`. */
 const Composer = ({ subject, firstStyle, isChecking }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { capture, share, crashReports } = useServices();
   const { bottom } = useSafeAreaInsets();
   const offered = stylesOf(subject);
@@ -60,7 +62,7 @@ const Composer = ({ subject, firstStyle, isChecking }) => {
   }
 
   const style = offered.includes(chosenStyle) ? chosenStyle : offered[0];
-  const content = cardContent(style, subject);
+  const content = cardContent(style, subject, formats);
 
   const handleShare = async () => {
     setSending(true);

@@ -1,7 +1,7 @@
+import { formatMonth } from '@kettlehour/rules/formats';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
 import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import i18n from '../../../src/i18n';
-import { formatDate, formatMonth } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { nameOf } from '../../../src/utils/personText';
 import { formatPlace, formatRx, formatRank } from '../../../src/utils/scoreText';
@@ -17,9 +17,13 @@ const noteOf = (description) => {
   return note.length > NOTE_LENGTH ? `${note.slice(0, NOTE_LENGTH).replace(UNFINISHED_END, '')}…` : note;
 };
 
-const classHeading = ({ boxName, workout, date }) => ({ boxName, title: workout.title, when: formatDate(date) });
+const classHeading = ({ boxName, workout, date }, formats) => ({
+  boxName,
+  title: workout.title,
+  when: formats.date(date),
+});
 
-const podiumCard = (subject) => {
+const podiumCard = (subject, formats) => {
   const places = subject.podium.map(({ athlete, score, rx }, index) => ({
     athlete,
     score,
@@ -30,7 +34,7 @@ const podiumCard = (subject) => {
     division: subject.podium.every((row) => row.rx) ? null : formatRx({ rx }),
   }));
   const summary = places.map(({ place, name, score }) => `${formatPlace(place)} ${name} ${score}`).join(', ');
-  return { ...classHeading(subject), places, summary };
+  return { ...classHeading(subject, formats), places, summary };
 };
 
 const withFeat = (heading, { athlete, figure, figureLabel, facts, ...rest }) => ({
@@ -41,10 +45,10 @@ const withFeat = (heading, { athlete, figure, figureLabel, facts, ...rest }) => 
 
 const fact = (key, value, phrase = value) => ({ label: t(`labels.${key}`), value: String(value), phrase });
 
-const resultCard = (subject) => {
+const resultCard = (subject, formats) => {
   const { workout } = subject;
   const { athlete, score, rx, band, place, outOf } = subject.result;
-  return withFeat(classHeading(subject), {
+  return withFeat(classHeading(subject, formats), {
     athlete,
     figure: score,
     figureLabel: SCORE_TYPES[workout.scoreType].title,
@@ -78,4 +82,4 @@ export const stylesOf = ({ podium, result, champion }) =>
   [podium?.length > 0 && 'podium', result && 'result', champion?.athlete && 'champion'].filter(Boolean);
 
 /** A card's words: a heading and a spoken summary, with either a podium's `places` or one athlete's `feat`. */
-export const cardContent = (style, subject) => CARDS[style](subject);
+export const cardContent = (style, subject, formats) => CARDS[style](subject, formats);

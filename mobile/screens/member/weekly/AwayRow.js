@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Link, PanelRow, toast } from '../../../components';
 import { useOnline } from '../../../src/hooks/server';
 import { useRemoveAway } from '../../../src/hooks/weekly';
+import { useFormats } from '../../../src/i18n/formats';
 import { formatDays } from '../../../src/utils/dateText';
 
 const AwayRow = ({ away }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'weekly.away' });
+  const formats = useFormats();
   const online = useOnline();
   const removal = useRemoveAway(() => toast.success(t('removed')));
-  const range = formatDays(away);
+  const range = formatDays(away, formats);
   return (
     <PanelRow icon="bag-suitcase-outline" tone="inkSoft" title={t('row')} detail={range}>
       <Link

@@ -7,11 +7,13 @@ import { Callout, Sheet, SubmitButton, Text, toast } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useAddAway } from '../../../src/hooks/weekly';
+import { useFormats } from '../../../src/i18n/formats';
 import DayRangeFields from '../../common/DayRangeFields';
 import { listDays } from './weeklyText';
 
 const AwaySheet = ({ items, onClose }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'weekly.away' });
+  const formats = useFormats();
   const now = useNow();
   const { send } = useAddAway(({ cancelled }) => {
     onClose();
@@ -29,7 +31,7 @@ const AwaySheet = ({ items, onClose }) => {
         <Callout
           icon="calendar-remove-outline"
           title={t('cancels', { count: classes.length })}
-          detail={t('cancelsHint', { days: listDays(classes) })}
+          detail={t('cancelsHint', { days: listDays(classes, formats) })}
         />
       )}
       <SubmitButton form={form} title={t('save')} />

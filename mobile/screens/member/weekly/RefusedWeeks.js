@@ -3,16 +3,18 @@ import { groupBy } from '@kettlehour/rules/lists';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
+import { useFormats } from '../../../src/i18n/formats';
 import { listDays } from './weeklyText';
 
 /** A line for each reason why classes of these weekly bookings are not booked. */
 const RefusedWeeks = ({ group }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const now = useNow();
   const refused = group.flatMap((weekly) => weekly.refused).filter((session) => !hasStarted(session, now));
   return [...groupBy(refused, ({ message }) => message)].map(([reason, classes]) => (
     <Text key={reason} variant="detail" tone="waiting">
-      {t('weekly.refused', { days: listDays(classes), reason })}
+      {t('weekly.refused', { days: listDays(classes, formats), reason })}
     </Text>
   ));
 };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Field, Sheet, Text, toast } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useStopWeekly } from '../../../src/hooks/weekly';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import WeekdayChips from './WeekdayChips';
 import { groupTime, listDays } from './weeklyText';
@@ -11,6 +12,7 @@ import { groupTime, listDays } from './weeklyText';
 /** Stops some days of a `group` of weekly bookings, at first those of `weekdays`. */
 const StopSheet = ({ group, weekdays, onClose }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'weekly.stop' });
+  const formats = useFormats();
   const now = useNow();
   const [ticked, setTicked] = useState(weekdays);
   const stop = useStopWeekly(() => {
@@ -27,7 +29,7 @@ const StopSheet = ({ group, weekdays, onClose }) => {
   const chosen = group.filter(({ weekday }) => ticked.includes(weekday));
   const classes = chosen.flatMap(({ booked }) => booked).filter((session) => !hasStarted(session, now));
   const count = classes.length;
-  const outcome = count > 0 ? t('booked', { days: listDays(classes) }) : t('noneBooked');
+  const outcome = count > 0 ? t('booked', { days: listDays(classes, formats) }) : t('noneBooked');
 
   const buttonFor = (booked) => ({
     title: t(booked, { count }),
@@ -38,7 +40,7 @@ const StopSheet = ({ group, weekdays, onClose }) => {
 
   return (
     <Sheet title={t('title')} onClose={onClose}>
-      <Text variant="cardTitle">{joinWithDots(group[0].type, groupTime(group))}</Text>
+      <Text variant="cardTitle">{joinWithDots(group[0].type, groupTime(group, formats))}</Text>
       {days.length > 1 && (
         <Field label={t('days')}>
           <WeekdayChips label={t('days')} weekdays={days} value={ticked} onChange={setTicked} />

@@ -1,9 +1,9 @@
-import moment from 'moment';
+import { shortWeekdayName } from '@kettlehour/rules/formats';
 import { Chips } from '../../../components';
 
 /** Several of `weekdays`, where 1 is Monday. */
 const WeekdayChips = ({ weekdays, ...chips }) => (
-  <Chips options={weekdays.map((value) => ({ value, title: moment.weekdaysShort(value % 7) }))} {...chips} />
+  <Chips options={weekdays.map((value) => ({ value, title: shortWeekdayName(value) }))} {...chips} />
 );
 
 export default WeekdayChips;

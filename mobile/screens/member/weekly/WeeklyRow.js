@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Link, PanelRow, Text } from '../../../components';
 import { useBoxOf, useMe } from '../../../src/hooks/me';
 import { useOnline } from '../../../src/hooks/server';
-import { formatShortDay } from '../../../src/utils/dateText';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import RefusedWeeks from './RefusedWeeks';
 import StopSheet from './StopSheet';
@@ -11,14 +11,15 @@ import { groupTime } from './weeklyText';
 
 const WeeklyRow = ({ group }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'weekly' });
+  const formats = useFormats();
   const me = useMe();
   const box = useBoxOf(group[0]);
   const online = useOnline();
   const [stopping, setStopping] = useState(false);
   const [{ type }] = group;
-  const when = groupTime(group);
+  const when = groupTime(group, formats);
   const ends = group.map(({ endsOn }) => endsOn).sort();
-  const lastClass = ends.every(Boolean) && t('lastClass', { day: formatShortDay(ends[ends.length - 1]) });
+  const lastClass = ends.every(Boolean) && t('lastClass', { day: formats.shortDay(ends[ends.length - 1]) });
 
   const detail = (
     <>

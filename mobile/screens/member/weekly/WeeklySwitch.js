@@ -8,6 +8,7 @@ import { Column, Panel, Row, Spinner, Text, toast, ToggleRow } from '../../../co
 import { useBoxOf } from '../../../src/hooks/me';
 import { useOnline } from '../../../src/hooks/server';
 import { useStartWeekly, useWeekly } from '../../../src/hooks/weekly';
+import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import RefusedWeeks from './RefusedWeeks';
 import StopSheet from './StopSheet';
@@ -17,6 +18,7 @@ import { groupTime } from './weeklyText';
 /** On a recurring class: one switch, and once that is on, the same class on other weekdays. */
 const WeeklySwitch = ({ session, week = [] }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'weekly' });
+  const formats = useFormats();
   const online = useOnline();
   const box = useBoxOf(session);
   const { data } = useWeekly();
@@ -34,7 +36,7 @@ const WeeklySwitch = ({ session, week = [] }) => {
       counted('refused', weekly.refused),
     );
     const tell = weekly.refused.length > 0 ? toast.info : toast.success;
-    tell(t('started.title', { when: groupTime([weekly]) }), undefined, detail || t('started.none'));
+    tell(t('started.title', { when: groupTime([weekly], formats) }), undefined, detail || t('started.none'));
   });
 
   const handleDays = (ticked) => {
@@ -46,7 +48,7 @@ const WeeklySwitch = ({ session, week = [] }) => {
   const detail = (
     <>
       <Text variant="detail" tone="inkSoft">
-        {t(own ? 'ahead' : 'fromNowOn', { when: groupTime([weeklyTime]), count: reachOf(box) })}
+        {t(own ? 'ahead' : 'fromNowOn', { when: groupTime([weeklyTime], formats), count: reachOf(box) })}
       </Text>
       <RefusedWeeks group={group} />
     </>

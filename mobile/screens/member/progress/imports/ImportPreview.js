@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FigureTiles, Heading, Panel, PanelRow, Text } from '../../../../components';
-import { formatDate } from '../../../../src/utils/dateText';
+import { useFormats } from '../../../../src/i18n/formats';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import SkippedRows from '../../../common/files/SkippedRows';
 
@@ -9,6 +9,7 @@ const NAMED_MOVEMENTS = 4;
 /** What an import will add, where it will go, and what it leaves out. */
 const ImportPreview = ({ preview: { added, alreadyThere, skipped, restTimers, from, to, movements } }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const figure = (count) => t('progress.import.figure', { count });
   const figures = Object.entries({ added, alreadyThere, skipped: skipped.length }).map(([name, count]) => ({
     value: figure(count),
@@ -32,7 +33,7 @@ const ImportPreview = ({ preview: { added, alreadyThere, skipped, restTimers, fr
       <FigureTiles figures={figures} />
       {added > 0 && (
         <>
-          <Heading variant="caps" title={[...new Set([from, to])].map(formatDate).join(' – ')} />
+          <Heading variant="caps" title={[...new Set([from, to])].map(formats.date).join(' – ')} />
           <Panel>
             {renderPlace(
               'movements',

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, Heading, Panel, PanelRow, toast } from '../../../../components';
 import { useLogbookImports, useUndoImport } from '../../../../src/hooks/logbookImports';
 import { useConfirm } from '../../../../src/hooks/questions';
-import { formatDate, phoneDate } from '../../../../src/utils/dateText';
+import { useFormats } from '../../../../src/i18n/formats';
+import { phoneDate } from '../../../../src/utils/dateText';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 
 const PastImport = ({ id, app, fileName, added: count, createdAt }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const confirm = useConfirm();
   const undo = useUndoImport(() => toast.success(t('progress.import.undone')));
   const handleUndo = async () => {
@@ -17,7 +19,7 @@ const PastImport = ({ id, app, fileName, added: count, createdAt }) => {
     };
     if (await confirm(question)) undo.run(id);
   };
-  const detail = joinWithDots(fileName, formatDate(phoneDate(createdAt)));
+  const detail = joinWithDots(fileName, formats.date(phoneDate(createdAt)));
   return (
     <PanelRow title={t('progress.import.entriesFrom', { count, app })} detail={detail}>
       <ActionButton

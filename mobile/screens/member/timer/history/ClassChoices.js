@@ -1,11 +1,12 @@
 import { isScored } from '@kettlehour/rules/scores';
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { Heading, Panel, PanelRow } from '../../../../components';
 import { useClass, useSchedule } from '../../../../src/hooks/classes';
 import { useNow } from '../../../../src/hooks/clock';
 import { useMe } from '../../../../src/hooks/me';
 import { myResultRefusal } from '../../../../src/hooks/timer';
+import { useFormats } from '../../../../src/i18n/formats';
 import { classTitle } from '../../../../src/utils/classText';
 
 /** A class is one choice, or one for each of its scored parts once those are known. */
@@ -31,6 +32,7 @@ const ClassParts = ({ session, time, onChoose }) => {
 /** My classes on the day of `at` that take a result. */
 const ClassChoices = ({ at, onChoose }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { box } = useMe();
   const now = useNow();
   const classes = useSchedule(box, dateIn(at, box.timeZone)).day.filter((session) => !myResultRefusal(session, now));
@@ -39,7 +41,12 @@ const ClassChoices = ({ at, onChoose }) => {
     <>
       <Heading variant="caps" title={t('timer.result.link')} />
       {classes.map((session) => (
-        <ClassParts key={session.id} session={session} time={timeIn(session.start, box.timeZone)} onChoose={onChoose} />
+        <ClassParts
+          key={session.id}
+          session={session}
+          time={formats.timeIn(session.start, box.timeZone)}
+          onChoose={onChoose}
+        />
       ))}
     </>
   );

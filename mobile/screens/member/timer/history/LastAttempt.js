@@ -2,8 +2,8 @@ import { changeFrom } from '@kettlehour/rules/timer/attempts';
 import { scoreOfSession } from '@kettlehour/rules/timer/history';
 import { useTranslation } from 'react-i18next';
 import { Column, Row, StatusPill, Text } from '../../../../components';
+import { useFormats } from '../../../../src/i18n/formats';
 import { themedStyles } from '../../../../src/theme';
-import { formatDate } from '../../../../src/utils/dateText';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../../src/utils/scoreText';
 
@@ -15,6 +15,7 @@ const LOOKS = {
 
 const LastAttempt = ({ session, last }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const styles = useStyles();
   const [score, before] = [session, last].map(scoreOfSession);
   const change = score && changeFrom(before, score);
@@ -27,7 +28,7 @@ const LastAttempt = ({ session, last }) => {
       <Column grow gap={1}>
         <Text variant="label">{t('timer.last.title', { score: formatScore(before) })}</Text>
         <Text variant="meta" tone="inkSoft">
-          {joinWithDots(formatDate(last.date), formatRx(before))}
+          {joinWithDots(formats.date(last.date), formatRx(before))}
         </Text>
       </Column>
       {change && <StatusPill {...LOOKS[change.outcome]} title={wordsOf(change)} />}

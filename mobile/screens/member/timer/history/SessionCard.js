@@ -3,6 +3,7 @@ import { formatDuration } from '@kettlehour/rules/typed';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, PanelRow, StatusPill, Text } from '../../../../components';
+import { useFormats } from '../../../../src/i18n/formats';
 import { phoneTime } from '../../../../src/utils/dateText';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../../src/utils/scoreText';
@@ -13,6 +14,7 @@ import SessionDetail from './SessionDetail';
 
 const SessionCard = ({ session, history, isOpen, onToggle }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const entry = history.entryOf(session);
   const isBest = history.bestIds.has(session.id);
   const score = scoreOfSession(session);
@@ -21,7 +23,7 @@ const SessionCard = ({ session, history, isOpen, onToggle }) => {
     session.roundsDone > 0 && t('timer.rounds', { count: session.roundsDone, context: lapContext(session) });
   const kind = session.title ? modeName(session.mode) : t('timer.solo');
   const facts = [
-    phoneTime(session.at),
+    formats.time(phoneTime(session.at)),
     session.sessionId ? t('timer.history.inClass') : kind,
     score ? formatRx(score) : rounds,
   ];

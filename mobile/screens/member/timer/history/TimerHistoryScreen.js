@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Chips, Empty, FigureTiles, Heading, Loaded, LongList } from '../../../../components';
 import { useNow } from '../../../../src/hooks/clock';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
+import { useFormats } from '../../../../src/i18n/formats';
 import { openScreen } from '../../../../src/stores/place';
-import { formatDate, formatDay, nearDay, phoneDate } from '../../../../src/utils/dateText';
+import { nearDay, phoneDate } from '../../../../src/utils/dateText';
 import { modeName } from '../../../../src/utils/timerText';
 import Page from '../../../common/Page';
 import SessionCard from './SessionCard';
@@ -18,8 +19,8 @@ const withDays = (sessions) =>
 
 const rowType = ({ day }) => (day ? 'day' : 'session');
 
-const dayTitle = (date, today) =>
-  nearDay(date, today) ?? (date.slice(0, 4) === today.slice(0, 4) ? formatDay(date) : formatDate(date));
+const dayTitle = (date, today, formats) =>
+  nearDay(date, today) ?? (date.slice(0, 4) === today.slice(0, 4) ? formats.day(date) : formats.date(date));
 
 const hoursAndMinutes = (seconds) =>
   `${Math.floor(seconds / 3600)}:${String(Math.floor(seconds / 60) % 60).padStart(2, '0')}`;
@@ -39,6 +40,7 @@ const Totals = ({ history: { query, count, seconds, bestIds } }) => {
 
 const TimerHistoryScreen = () => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const today = phoneDate(useNow());
   const [mode, setMode] = useState();
   const [toggledId, setToggledId] = useState();
@@ -49,7 +51,7 @@ const TimerHistoryScreen = () => {
 
   const renderRow = ({ item }) =>
     item.day ? (
-      <Heading variant="caps" title={dayTitle(item.day, today)} />
+      <Heading variant="caps" title={dayTitle(item.day, today, formats)} />
     ) : (
       <SessionCard
         session={item}

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../../components';
 import { useReadAgain } from '../../../../src/hooks/freshness';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
+import { useFormats } from '../../../../src/i18n/formats';
 import { celebrateIfPr } from '../../../../src/stores/newResult';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
-import { formatShortDay } from '../../../../src/utils/dateText';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { timerName } from '../../../../src/utils/timerText';
 import ResultForm from '../../../common/results/ResultForm';
@@ -22,6 +22,7 @@ import ResultNotes from './ResultNotes';
 /** Result entry for a solo `session`. `reason` says why its class would not take the result. */
 const TimerResultScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { session: opened, reason } = route.params;
   const { sessions, query } = useTimerHistory();
   useReadAgain(query);
@@ -52,7 +53,7 @@ const TimerResultScreen = ({ navigation, route }) => {
     <ResultForm
       key={`${session.id}/${session.elapsedSec}/${workout.scoreType}`}
       heading={timerName(session)}
-      detail={joinWithDots(t('timer.solo'), formatShortDay(session.date), formatDuration(session.elapsedSec))}
+      detail={joinWithDots(t('timer.solo'), formats.shortDay(session.date), formatDuration(session.elapsedSec))}
       workout={workout}
       saved={saved}
       prefill={

@@ -1,17 +1,18 @@
-import { dateIn, timeIn } from '@kettlehour/rules/time';
+import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Callout, Chips, IconButton, Text } from '../../../../components';
-import { formatShortDay } from '../../../../src/utils/dateText';
+import { useFormats } from '../../../../src/i18n/formats';
 
 /** The workout that the next run is named after, and the class that it is linked to. */
 const ChosenWorkout = ({ title, description, linked, workoutId, onPart, onRemove }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const origin = linked
     ? t('timer.setup.linked', {
         type: linked.type,
-        day: formatShortDay(dateIn(linked.start, linked.timeZone)),
-        time: timeIn(linked.start, linked.timeZone),
+        day: formats.shortDay(dateIn(linked.start, linked.timeZone)),
+        time: formats.timeIn(linked.start, linked.timeZone),
       })
     : t('timer.setup.named');
   const detail = (

@@ -1,5 +1,4 @@
 import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
-import { timeIn } from '@kettlehour/rules/time';
 import { recentTimers, withText } from '@kettlehour/rules/timer/history';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -8,6 +7,7 @@ import { useSchedule } from '../../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../../src/hooks/me';
 import { useSavedTimers } from '../../../../src/hooks/savedTimers';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
+import { useFormats } from '../../../../src/i18n/formats';
 import { themedStyles } from '../../../../src/theme';
 import { timerName } from '../../../../src/utils/timerText';
 
@@ -34,12 +34,13 @@ const Shelf = ({ title, children }) => {
 /** Timers that one tap sets up: my classes of today, recent sessions, my saved timers and the benchmarks. */
 const QuickTimers = ({ onClass, onTimer, onWorkout }) => {
   const { t } = useTranslation();
+  const formats = useFormats();
   const { box } = useMe();
   const { day } = useSchedule(box, useBoxToday());
   const classes = day.filter(({ myBooking, workoutId }) => workoutId && myBooking);
   const titleOf = ({ start, workoutTitle }) =>
     classes.length > 1
-      ? `${timeIn(start, box.timeZone)} ${workoutTitle}`
+      ? `${formats.timeIn(start, box.timeZone)} ${workoutTitle}`
       : t('timer.setup.todays', { title: workoutTitle });
   const saved = useSavedTimers();
   const unsaved = useTimerHistory().sessions.filter(({ title }) => !saved.some((timer) => timer.title === title));
