@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard, MessageLayer, TapGuard } from './components';
 import SignedIn from './navigation/SignedIn';
 import SignedOut from './navigation/SignedOut';
+import StorageGuard from './screens/auth/StorageGuard';
 import UnreadableScreen from './screens/auth/UnreadableScreen';
 import './src/i18n';
 import { ServicesContext } from './src/services/ServicesContext';
@@ -35,7 +36,9 @@ const App = ({ services }) => {
           <SafeAreaProvider>
             <StatusBar barStyle={theme.dark || !userId ? 'light-content' : 'dark-content'} />
             <TapGuard>
-              <CrashGuard>{opened && <Screens userId={userId} />}</CrashGuard>
+              <CrashGuard>
+                <StorageGuard>{opened && <Screens userId={userId} />}</StorageGuard>
+              </CrashGuard>
               <MessageLayer />
             </TapGuard>
           </SafeAreaProvider>

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@kettlehour/rules/time';
 import { useAccount } from '../stores/account';
-import { readKeys, removeKeys } from '../utils/storageKeys';
+import { readUnder, removeUnder } from '../utils/storageKeys';
 import { upgrade, versionOf } from '../utils/versions';
 import { CACHE_MIGRATIONS } from './cacheMigrations';
 
@@ -12,7 +12,7 @@ const cachePrefix = (userId) => `cache/${userId}/`;
 export const logbookPrefix = (userId) => `logbook/${userId}/`;
 
 const forgetCache = (storage, userId) =>
-  Promise.all([cachePrefix, logbookPrefix].map((prefixOf) => removeKeys(storage, prefixOf(userId))));
+  Promise.all([cachePrefix, logbookPrefix].map((prefixOf) => removeUnder(storage, prefixOf(userId))));
 
 const migrationsOf = ({ queryKey: [subject] }) => CACHE_MIGRATIONS[subject] ?? [];
 
@@ -40,8 +40,9 @@ export const cacheOnDevice = (storage, userId) => {
 
   const persister = {
     restoreClient: async () => {
-      const saved = Object.entries(await readKeys(storage, prefix)).map(([key, text]) => [key, deserialize(text)]);
-      await Promise.all(saved.map(([key, query]) => query || storage.removeItem(key)));
+      const saved = Object.entries(await readUnder(storage, prefix)).map(([key, text]) => [key, deserialize(text)]);
+      // The library erases the whole cache if this function throws.
+      await Promise.allSettled(saved.map(([key, query]) => query || storage.removeItem(key)));
       const queries = saved.flatMap(([, query]) => query ?? []);
       savedAt = stamps(queries);
       return { timestamp: Date.now(), buster: '', clientState: { queries, mutations: [] } };

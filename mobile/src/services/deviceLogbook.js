@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import { createStore } from 'zustand';
 import { useAccount } from '../stores/account';
 import { createPacer } from '../utils/createPacer';
+import { readKeys } from '../utils/storageKeys';
 import { logbookPrefix } from './deviceCache';
 import { changeSection, sectionOf } from './logbookPages';
 
@@ -34,7 +35,10 @@ export const createDeviceLogbook = (storage, userId) => {
   const load = async (keys) => {
     const missing = keys.filter((key) => !pages.getState()[key]);
     if (missing.length > 0) {
-      const texts = await storage.getMany(missing.map((key) => prefix + key));
+      const texts = await readKeys(
+        storage,
+        missing.map((key) => prefix + key),
+      );
       isDamaged ||= missing.some((key) => !texts[prefix + key]);
       const read = Object.fromEntries(missing.map((key) => [key, JSON.parse(texts[prefix + key] ?? '[]')]));
       pages.setState((loaded) => ({ ...read, ...loaded }));

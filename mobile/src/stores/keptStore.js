@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { readKeys, removeKeys } from '../utils/storageKeys';
+import { readUnder, removeKeys, removeUnder } from '../utils/storageKeys';
 import { upgrade, versionOf } from '../utils/versions';
 
 const PREFIX = 'store/';
@@ -59,17 +59,17 @@ export const showStoresOf = (id) => {
   for (const store of stores) store.persist.rehydrate();
 };
 
-export const eraseStoresOf = (id) => removeKeys(disk, `${PREFIX}${id}/`);
+export const eraseStoresOf = (id) => removeUnder(disk, `${PREFIX}${id}/`);
 
 export const discardUnreadable = async () => {
   const keys = Object.keys(useUnreadable.getState());
-  await disk.removeMany(keys);
+  await removeKeys(disk, keys);
   for (const key of keys) delete kept[key];
   showStoresOf(personId);
 };
 
 export const openStores = async (storage) => {
-  kept = await readKeys(storage, PREFIX);
+  kept = await readUnder(storage, PREFIX);
   disk = storage;
   showStoresOf(null);
 };
