@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { isCheckInOpen } from '@kettlehour/rules/classTimes';
 import { SCORED_TYPES } from '@kettlehour/rules/scoreTypes';
-import { addDays, dateIn, instantAt } from '@kettlehour/rules/time';
+import { addDays, dateIn, instantAt, timeIn } from '@kettlehour/rules/time';
 import { refreshDemo } from '../../dev/demo.js';
 import { NORTHSIDE } from '../../dev/seeds/gym/boxes.js';
 import { ALEX, JON, MAYA } from '../../dev/seeds/gym/people.js';
@@ -17,9 +17,20 @@ after(server.stop);
 
 const signedIn = async ({ id }) => createClient(server.url, await lastingToken(server.db, id));
 
+test('a demo gym that is started at night holds no class at night', async () => {
+  const { timeZone } = NORTHSIDE;
+  for (const night of [instantAt('2027-02-28', '23:50', timeZone), instantAt('2027-03-01', '03:40', timeZone)]) {
+    server.clock.set(night);
+    await refreshDemo(server.write);
+  }
+  const classes = await readSchedule({ box: NORTHSIDE }, await signedIn(MAYA), '2027-02-28', '2027-03-01');
+  const times = classes.map(({ start }) => timeIn(start, timeZone)).sort();
+  assert.deepEqual([times[0], times.at(-1)], ['06:00', '20:30']);
+});
+
 for (const [when, today, time] of [
-  ['when seeded at night', '2027-03-01', '03:10'],
-  ['ten weeks later, just before midnight', '2027-05-08', '23:50'],
+  ['between its classes', '2027-03-01', '09:10'],
+  ['ten weeks later, on a Saturday evening', '2027-05-08', '19:50'],
 ]) {
   test(`the demo gym has something to check into, switch and book ${when}`, async () => {
     const now = instantAt(today, time, NORTHSIDE.timeZone);

@@ -2,7 +2,7 @@ import { checkInOpensAt, isCheckInOpen } from '@kettlehour/rules/classTimes';
 import { usualMain } from '@kettlehour/rules/parts';
 import { startSeries } from '@kettlehour/rules/series/fill';
 import { slotDate } from '@kettlehour/rules/series/slots';
-import { addDays, dateIn, epochMs, MINUTE_MS } from '@kettlehour/rules/time';
+import { addDays, dateIn, epochMs, MINUTE_MS, timeIn } from '@kettlehour/rules/time';
 import { listMovements } from '../../backend/database/queries/movements.js';
 import { insertWorkout } from '../../backend/database/queries/workouts.js';
 import { extendSeriesOf, saveSeries } from '../../backend/services/series.js';
@@ -15,6 +15,7 @@ import { workoutIdOf, WORKOUTS } from './gym/workouts.js';
 const PROGRAMMED_DAYS = 14;
 const QUARTER_MS = 15 * MINUTE_MS;
 const HOUR_MS = 60 * MINUTE_MS;
+const [FIRST_START, LAST_START] = ['06:00', '21:00'];
 
 export const seed = async ({ tx, now }) => {
   for (const box of BOXES) {
@@ -53,7 +54,7 @@ const programme = async (tx, box, now) => {
   );
 };
 
-/** Whatever the hour, some class is open for check-in until the next top-up. */
+/** While the gym is open, some class is open for check-in until the next top-up. */
 const ensureClassNow = async (tx, box, now) => {
   const nextTopUp = epochMs(now) + HOUR_MS;
   const nearby = await tx.all`
@@ -67,6 +68,9 @@ const ensureClassNow = async (tx, box, now) => {
   const startMs = [2, 1, 0]
     .map((quarters) => lastQuarter + quarters * QUARTER_MS)
     .find((ms) => dateIn(ms, box.timeZone) === today);
+  const time = timeIn(startMs, box.timeZone);
+  if (time < FIRST_START || time > LAST_START) return;
+
   const [start, end] = [startMs, lastQuarter + 2 * QUARTER_MS + HOUR_MS].map((ms) => new Date(ms).toISOString());
   const [workoutId, workoutIds] = idsOf(partsOfDay(box, 'WOD', today));
   await tx.run`
