@@ -11,3 +11,7 @@ test.each([
 ])('%s has the initials %s and is called %s', (name, monogram, firstName) => {
   expect([monogramOf({ name }), firstNameOf({ name })]).toEqual([monogram, firstName]);
 });
+
+test('a face that another overlaps has one initial, and a flag stays whole', () => {
+  expect(['Wilma Moss', '🇧🇷'].map((name) => monogramOf({ name }, 1))).toEqual(['W', '🇧🇷']);
+});

@@ -6,8 +6,8 @@ import { monogramOf } from '../../src/utils/personText';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
 
-/** A null `person` is a former member. The monogram stays under the photo, for when that cannot load. */
-const Avatar = ({ person, size = 40, style }) => {
+/** A null `person` is a former member. Their `initials` stay under the photo, for when that cannot load. */
+const Avatar = ({ person, size = 40, initials = 2, style }) => {
   const { colors, faceColors } = useTheme();
   const { serverUrl } = useServices();
   const backgroundColor = person
@@ -20,7 +20,7 @@ const Avatar = ({ person, size = 40, style }) => {
     >
       {person ? (
         <Text variant="action" tone="onHero" size={Math.round(size * 0.36)} allowFontScaling={false}>
-          {monogramOf(person)}
+          {monogramOf(person, initials)}
         </Text>
       ) : (
         <Icon name="account-outline" size={size * 0.55} tone="onHero" />

@@ -8,12 +8,13 @@ export const nameOf = (person) => person?.name ?? i18n.t('common.formerMember');
 
 export const firstNameOf = (person) => (person && wordsOf(person.name)[0]) ?? nameOf(person);
 
-export const monogramOf = ({ name }) => {
+export const monogramOf = ({ name }, initials = 2) => {
   const words = wordsOf(name);
   // A flag is two characters.
   if (words.length === 0) return (name.match(/\p{L}/u) ?? name.match(/\p{Regional_Indicator}{2}|./u))[0].toUpperCase();
   const ends = words.length > 1 ? [words[0], words[words.length - 1]] : words;
   return ends
+    .slice(0, initials)
     .map((word) => Array.from(word)[0])
     .join('')
     .toUpperCase();
