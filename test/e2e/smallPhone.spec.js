@@ -1,4 +1,5 @@
-import { button, expect, row, tab, test } from './support/index.js';
+import { createClass } from '../support/classes.js';
+import { button, expect, row, tab, test, text } from './support/index.js';
 
 const SMALL = { viewport: { width: 320, height: 568 } };
 
@@ -19,6 +20,19 @@ test('on a small phone, days stay wide enough and a mistake scrolls into view', 
   expect(await widthOf(page.getByRole('checkbox', { name: 'Tuesday' }))).toBeGreaterThanOrEqual(44);
   await button(page, 'Create classes').click();
   await expect(page.getByRole('alert')).toBeInViewport();
+});
+
+test('a long coach name leaves both filters whole', async ({ server, openApp }) => {
+  const gym = await server.createGym();
+  const name = 'Maximiliane-Charlotte Featherstonehaugh';
+  const coach = await server.addMember(gym.box, { name, role: 'coach' });
+  await createClass(gym, { coachId: coach.id });
+  const page = await openApp(gym.member, SMALL);
+  await page.getByLabel('Filter by coach').selectOption(name);
+  for (const words of ['Maximiliane-Charlotte', 'All classes']) {
+    const isCut = await text(page, words).evaluate((chip) => chip.scrollWidth > chip.clientWidth);
+    expect(isCut, words).toBe(false);
+  }
 });
 
 test('a long list is where it was left after Back', async ({ server, openApp }) => {

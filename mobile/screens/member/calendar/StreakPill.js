@@ -29,6 +29,8 @@ const StreakPill = () => {
   );
 };
 
-const styles = StyleSheet.create({ target: { minWidth: 44, minHeight: 44, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  target: { minWidth: 44, minHeight: 44, marginLeft: 'auto', justifyContent: 'center' },
+});
 
 export default StreakPill;
