@@ -2,9 +2,11 @@ import { View } from 'react-native';
 import { themedStyles } from '../../src/theme';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
+import useIsNarrow from '../basics/useIsNarrow';
 
 const Segments = ({ label, options, value, onChange, style }) => {
   const styles = useStyles();
+  const isCrowded = useIsNarrow(280);
   return (
     <View role="tablist" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -15,7 +17,7 @@ const Segments = ({ label, options, value, onChange, style }) => {
             role="tab"
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isCrowded ? styles.fitted : styles.equal]}
           >
             <View style={[styles.segment, selected && styles.selected]}>
               <Text variant="label" tone={selected ? 'onFill' : 'inkSoft'} center maxFontSizeMultiplier={1.3}>
@@ -37,7 +39,9 @@ const useStyles = themedStyles(({ colors, radii }) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
-  target: { flex: 1, minHeight: 44, padding: 3 },
+  target: { minHeight: 44, padding: 3 },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: 9 },
   selected: { backgroundColor: colors.highlight },
 }));

@@ -3,14 +3,17 @@ import Column from '../basics/Column';
 import Icon from '../basics/Icon';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
+import useIsNarrow from '../basics/useIsNarrow';
 import IconTile from '../marks/IconTile';
 
 /** An `icon` or any `lead`, a title over a `detail` (text or a node), then `children` at the end. */
 const PanelRow = ({ icon, tone, lead, title, detail, chevron = true, style, children, ...rest }) => {
+  // Large text needs the icon's room.
+  const isCrowded = useIsNarrow(260);
   const Frame = rest.onPress ? Tap : View;
   return (
     <Frame style={[styles.row, style]} {...rest}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : lead}
+      {icon && !isCrowded ? <IconTile icon={icon} tone={tone} /> : lead}
       <Column grow gap={1}>
         <Text variant="cardTitle" tone={tone === 'danger' ? tone : 'ink'} lines={3}>
           {title}

@@ -8,7 +8,7 @@ const WeekHeading = ({ title, onToday, onTurn, style }) => {
 
   return (
     <Row gap={0} style={style}>
-      <Text role="heading" variant="section" grow>
+      <Text role="heading" variant="section" grow maxFontSizeMultiplier={1.1}>
         {title}
       </Text>
       {onToday && <Link title={t('common.today')} onPress={onToday} style={styles.today} />}

@@ -40,9 +40,9 @@ const MyRank = ({ mine, count, workout: written, onEdit }) => {
           style={styles.edit}
         />
       </Row>
-      <Row>
+      <Row wrap style={styles.score}>
         <Figure text={formatScore(mine)} size={46} tone="onHero" />
-        <Column grow>
+        <Column style={styles.band}>
           <Text variant="section" tone="onHero" style={styles.end}>
             {bands ? joinWithDots(bandName(mine.band), !mine.rx && formatRx(mine)) : formatRx(mine)}
           </Text>
@@ -73,6 +73,8 @@ const MyRank = ({ mine, count, workout: written, onEdit }) => {
 
 const styles = StyleSheet.create({
   card: { gap: 2 },
+  score: { rowGap: 0 },
+  band: { flexGrow: 1, flexShrink: 1 },
   meter: { marginTop: 4 },
   edit: { margin: -14 },
   end: { textAlign: 'right' },

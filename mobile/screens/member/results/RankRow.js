@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, PanelRow, PanelSlice } from '../../../components';
+import { Avatar, PanelRow, PanelSlice, useIsNarrow } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { themedStyles } from '../../../src/theme';
 import { formatPlace } from '../../../src/utils/scoreText';
@@ -9,6 +9,7 @@ import RankMark from './RankMark';
 const RankRow = ({ row: { rank, place, athlete }, count, spoken, detail, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCrowded = useIsNarrow(280);
   const isMine = athlete.id === useMe().user.id;
   const name = isMine ? t('common.you') : athlete.name;
   return (
@@ -20,7 +21,7 @@ const RankRow = ({ row: { rank, place, athlete }, count, spoken, detail, childre
         lead={
           <>
             <RankMark rank={rank} place={place} />
-            <Avatar person={athlete} size={38} />
+            {!isCrowded && <Avatar person={athlete} size={38} />}
           </>
         }
         title={name}

@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Card, Heading, Panel, PanelRow, StatusPill, Text } from '../../../components';
+import { Avatar, Card, Heading, Panel, PanelRow, StatusPill, Text, useIsNarrow } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { firstNameOf, nameOf } from '../../../src/utils/personText';
-
-const FACES_ACROSS = 5;
 
 const Attendees = ({ attendees, isOver }) => {
   const { t } = useTranslation();
   const { user } = useMe();
   const [listed, setListed] = useState(false);
+  const across = useIsNarrow(260) ? 3 : 5;
   const words = isOver ? 'schedule.people.attended' : 'schedule.people.booked';
   const isMe = ({ person }) => person?.id === user.id;
   const named = (attendee, name) => (isMe(attendee) ? t('common.you') : name(attendee.person));
@@ -46,8 +45,8 @@ const Attendees = ({ attendees, isOver }) => {
         <Panel>{seated.map(renderRow)}</Panel>
       ) : (
         <Card style={styles.faces}>
-          {seated.slice(0, FACES_ACROSS).map((attendee) => (
-            <View key={attendee.bookingId} style={styles.face}>
+          {seated.slice(0, across).map((attendee) => (
+            <View key={attendee.bookingId} style={[styles.face, { width: `${100 / across}%` }]}>
               <Avatar person={attendee.person} size={44} />
               <Text variant="meta" tone="inkSoft" lines={1}>
                 {named(attendee, firstNameOf)}
@@ -69,7 +68,7 @@ const Attendees = ({ attendees, isOver }) => {
 
 const styles = StyleSheet.create({
   faces: { flexDirection: 'row', gap: 0 },
-  face: { width: `${100 / FACES_ACROSS}%`, alignItems: 'center', gap: 4 },
+  face: { alignItems: 'center', gap: 4 },
 });
 
 export default Attendees;

@@ -26,7 +26,14 @@ const ModeGrid = ({ value, onChange }) => {
           >
             <View style={[styles.tile, selected && styles.selected]}>
               <Icon name={MODE_ICONS[mode]} size={26} tone={tone} />
-              <Text variant="action" size={isNarrow ? 11 : 12} tone={tone} lines={1} adjustsFontSizeToFit>
+              <Text
+                variant="action"
+                size={isNarrow ? 11 : 12}
+                tone={tone}
+                lines={1}
+                maxFontSizeMultiplier={1.3}
+                adjustsFontSizeToFit
+              >
                 {modeName(mode)}
               </Text>
             </View>
