@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { PACKAGES, ROOT, SCRATCH, reactNative, readText, run } from './tools.js';
@@ -21,6 +21,17 @@ const isTooling = (file) =>
     ? /\/(@notifee|react-native-web|html2canvas-pro)\//.test(file)
     : /(^|\/)(dev|test|__tests__|bench)\//.test(file);
 
+const [included, excluded] = readText('android/app/build.gradle')
+  .match(/bundleSources = fileTree\("..\/..\/.."\) {\s+include (.+)\s+exclude (.+)[^]+inputs.files\(bundleSources\)/)
+  .slice(1)
+  .map((paths) => JSON.parse(`[${paths}]`));
+
+const isWatchedByGradle = (file) => {
+  const input = file.includes('node_modules/') ? 'package-lock.json' : file;
+  const isUnder = (start) => input.startsWith(start);
+  return included.some(isUnder) && !excluded.some(isUnder);
+};
+
 for (const platform of ['android', 'ios']) {
   test(`the ${platform} release bundle`, async (t) => {
     const bundle = path.join(SCRATCH, `${platform}.js`);
@@ -39,6 +50,12 @@ for (const platform of ['android', 'ios']) {
     });
 
     await t.test('holds no dev or test code and no notifee', () => assert.deepEqual(files.filter(isTooling), []));
+
+    await t.test('is made only of files whose change makes Gradle bundle again', () => {
+      const onDisk = files.filter((file) => existsSync(path.join(ROOT, file)));
+      const unwatched = [...onDisk, 'mobile/.env'].filter((file) => !isWatchedByGradle(file));
+      assert.deepEqual(unwatched, []);
+    });
 
     await t.test('holds no test login', () => {
       const leaked = loginWords.filter((word) => code.includes(word));
