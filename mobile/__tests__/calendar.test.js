@@ -1,5 +1,6 @@
 import { Refusal } from '@kettlehour/rules/refusal';
 import { screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 import { createGym, openApp, pass, tap } from './support';
 import { calendarAnswers } from './support/calendar';
 
@@ -58,6 +59,33 @@ test('a month that fails to load says so, and does not read as empty', async () 
   gym.world.routes['GET /calendar'].handle = () => ({ items: [] });
   await tap('Retry');
   expect(screen.getByText('Nothing booked')).toBeOnTheScreen();
+});
+
+describe('a calendar link', () => {
+  const openLinkOn = async (platform) => {
+    await openCalendar({ 'GET /me/calendar-link': { id: 'mine', url: 'https://gym.example.com/classes.ics' } });
+    Platform.OS = platform;
+    await tap(/Add to my calendar app/);
+  };
+
+  afterEach(() => {
+    Platform.OS = 'ios';
+  });
+
+  test('opens in an iPhone’s calendar', async () => {
+    Linking.openURL.mockResolvedValue();
+    await openLinkOn('ios');
+    await tap('Open in calendar app');
+    expect(Linking.openURL).toHaveBeenCalledWith('webcal://gym.example.com/classes.ics');
+  });
+
+  test('is offered to copy on Android, with the way into Google Calendar', async () => {
+    await openLinkOn('android');
+    expect(screen.getByRole('button', { name: 'Copy or share link' })).toBeOnTheScreen();
+    expect(screen.getByText('Google Calendar adds links on its website')).toBeOnTheScreen();
+    expect(screen.getByText(/take hours to show a change/)).toBeOnTheScreen();
+    expect(screen.queryByText('Open in calendar app')).toBeNull();
+  });
 });
 
 test('a link that another phone made can be replaced here, and then shared', async () => {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { ActionButton, Callout, Card, Loaded, Row, Sheet, Text, toast } from '../../../components';
 import { useCalendarLink } from '../../../src/hooks/calendar';
 import { useConfirm } from '../../../src/hooks/questions';
@@ -8,6 +8,8 @@ import { useServices } from '../../../src/services/ServicesContext';
 const Address = ({ url }) => {
   const { t } = useTranslation();
   const { share } = useServices();
+  // Android's calendars open no webcal link.
+  const canOpen = Platform.OS === 'ios';
   const handleOpen = () =>
     Linking.openURL(url.replace(/^https?/, 'webcal')).catch(() => toast.failure(t('calendar.link.noApp')));
   const handleShare = () => share({ message: url }).catch(() => toast.failure(t('calendar.link.notShared')));
@@ -21,8 +23,16 @@ const Address = ({ url }) => {
           {url}
         </Text>
       </Card>
-      <ActionButton icon="calendar-export" title={t('calendar.link.open')} onPress={handleOpen} />
-      <ActionButton kind="soft" icon="share-variant-outline" title={t('calendar.link.share')} onPress={handleShare} />
+      {canOpen && <ActionButton icon="calendar-export" title={t('calendar.link.open')} onPress={handleOpen} />}
+      <ActionButton
+        kind={canOpen ? 'soft' : 'main'}
+        icon="share-variant-outline"
+        title={t('calendar.link.share')}
+        onPress={handleShare}
+      />
+      {!canOpen && (
+        <Callout tone="brand" icon="laptop" title={t('calendar.link.google')} detail={t('calendar.link.googleHint')} />
+      )}
     </>
   );
 };
