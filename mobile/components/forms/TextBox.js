@@ -15,10 +15,13 @@ const KEYBOARDS = {
   phone: { inputMode: 'tel' },
   whole: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
-  // The number pads have no colon or minus sign.
+  // For figures among letters, spaces or signs. Android shows its full keyboard, so a plain number takes a pad above.
   punctuated: { ...verbatim, keyboardType: 'numbers-and-punctuation' },
   search: { ...verbatim, inputMode: 'search' },
 };
+
+// An iPhone lifts a field over the keyboard by its nearest scroller, which must not be the field itself.
+const GROWING = { scrollEnabled: false };
 
 /** A text input outside a form. `keyboard` is a key of KEYBOARDS; `button` holds an IconButton's props. */
 const TextBox = ({ label, icon, unit, button, keyboard, invalid, onFocus, onBlur, style, inputStyle, ...input }) => {
@@ -40,6 +43,7 @@ const TextBox = ({ label, icon, unit, button, keyboard, invalid, onFocus, onBlur
         onFocus={track(true, onFocus)}
         onBlur={track(false, onBlur)}
         style={[styles.input, input.multiline && styles.multiline, inputStyle]}
+        {...(input.multiline && GROWING)}
         {...KEYBOARDS[keyboard]}
         {...input}
       />
