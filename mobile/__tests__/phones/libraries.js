@@ -17,6 +17,7 @@ jest.mock('react-native-background-actions', () => {
       isRunning = true;
     }),
     stop: jest.fn(async () => {
+      await Promise.resolve();
       isRunning = false;
     }),
   };

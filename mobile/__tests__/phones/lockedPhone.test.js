@@ -76,6 +76,24 @@ describe('a locked phone', () => {
     expect(ForegroundService.start).toHaveBeenCalledTimes(1);
   });
 
+  test('a service that Android refused is asked for again when the app is next visible', async () => {
+    ForegroundService.start.mockRejectedValueOnce(new Error('Not allowed'));
+    await startAndLock('android');
+    expect(ForegroundService.isRunning()).toBe(false);
+
+    turnApp('active');
+    expect(ForegroundService.isRunning()).toBe(true);
+  });
+
+  test('a run that goes on while the last service is still stopping gets a new one', async () => {
+    runOn('android');
+    await start();
+    stopTicker();
+    stopTicker = startTicker({ background, cues: createCues() });
+
+    expect(ForegroundService.start).toHaveBeenCalledTimes(2);
+  });
+
   test('an iPhone loops from the start until the horn has rung out, with no service', async () => {
     await startAndLock('ios');
     expect(soundOf('quiet').setNumberOfLoops).toHaveBeenCalledWith(-1);
@@ -109,9 +127,11 @@ describe('a locked phone', () => {
     silence();
     await pass(2000);
     expect(soundOf('quiet').isPlaying).toBe(false);
+    expect(soundOf('quiet').setNumberOfLoops).toHaveBeenLastCalledWith(0);
 
     restore();
     await pass(1000);
+    expect(soundOf('quiet').setNumberOfLoops).toHaveBeenLastCalledWith(-1);
     expect(soundOf('quiet').isPlaying).toBe(true);
   });
 
@@ -124,6 +144,7 @@ describe('a locked phone', () => {
     expect(ForegroundService.stop).not.toHaveBeenCalled();
 
     stopTicker();
+    await pass(0);
     expect(soundOf('rest').release).toHaveBeenCalledTimes(1);
     expect(ForegroundService.isRunning()).toBe(false);
   });

@@ -6,9 +6,13 @@ import { lightColors } from '../../theme/palette';
 
 const untilStopped = () => new Promise(() => {});
 
+// The library's `isRunning()` lags behind both start and stop.
+let hasService = false;
+
 // Android mutes a hidden app that has no foreground service, and lets only a visible app start one.
 const startService = () => {
-  if (AppState.currentState !== 'active' || ForegroundService.isRunning()) return;
+  if (AppState.currentState !== 'active' || hasService) return;
+  hasService = true;
   ForegroundService.start(untilStopped, {
     taskName: 'timer',
     taskTitle: i18n.t('timer.service.title'),
@@ -16,7 +20,7 @@ const startService = () => {
     taskIcon: { name: 'notification_mark', type: 'drawable' },
     color: lightColors.brand,
     foregroundServiceType: ['mediaPlayback'],
-  });
+  }).catch(() => (hasService = false));
 };
 
 let appStateListener;
@@ -37,6 +41,7 @@ export const background = {
     BackgroundTimer.stop();
     if (Platform.OS !== 'android') return;
     appStateListener.remove();
+    hasService = false;
     ForegroundService.stop();
   },
 };

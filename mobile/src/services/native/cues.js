@@ -30,7 +30,6 @@ export const createCues = () => {
     await Promise.all(
       names.map((name) => new Promise((done) => sounds.set(name, new Sound(`${name}.wav`, Sound.MAIN_BUNDLE, done)))),
     );
-    sounds.get(QUIET)?.setNumberOfLoops(-1);
   };
 
   const routeToSpeaker = (wanted) => {
@@ -62,8 +61,10 @@ export const createCues = () => {
     holdAudio: (wanted) => {
       isHeld = wanted;
       const loop = sounds.get(QUIET);
+      // The library resumes it after a call or a change of headphones. In a pause it must then end by itself.
+      loop?.setNumberOfLoops(wanted ? -1 : 0);
       if (!wanted) return loop?.pause();
-      // A call or unplugged headphones pause it. Only the player knows: `isPlaying()` turns false when any cue ends.
+      // A call pauses it. Only the player knows: `isPlaying()` turns false when any cue ends.
       return loop?.getCurrentTime((_, isPlaying) => isHeld && !isPlaying && loop.play());
     },
     close: () => {
