@@ -1,6 +1,6 @@
 import { runOn } from './libraries';
 import { keepLocalCopy, pick } from '@react-native-documents/picker';
-import { PixelRatio } from 'react-native';
+import { PixelRatio, Share as TextShare } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
@@ -18,6 +18,15 @@ describe('photos', () => {
       uri: 'file:///a.jpg',
       upload: { uri: 'file:///a.jpg', name: 'a.jpg', type: 'image/jpeg' },
     });
+  });
+
+  test('a second tap opens no second picker until the first has answered', async () => {
+    launchCamera.mockResolvedValue({ didCancel: true });
+    await Promise.all([photos.pick('camera'), photos.pick('camera')]);
+    expect(launchCamera).toHaveBeenCalledTimes(1);
+
+    await photos.pick('camera');
+    expect(launchCamera).toHaveBeenCalledTimes(2);
   });
 
   test.each([
@@ -51,6 +60,19 @@ describe('files', () => {
 
     expect((await files.pick()).name).toBe('Members 1/2/2027.csv');
     expect(keepLocalCopy.mock.lastCall[0].files[0].fileName).not.toContain('/');
+  });
+
+  test('one that is too large to send is not copied', async () => {
+    pick.mockResolvedValue([{ uri: 'content://media/3', name: 'lift.mp4', size: 2e9 }]);
+
+    expect(await files.pick()).toEqual({ outcome: 'picked', name: 'lift.mp4', size: 2e9 });
+    expect(keepLocalCopy).not.toHaveBeenCalled();
+  });
+
+  test('one of no bytes, which Android will not copy, is empty', async () => {
+    pick.mockResolvedValue([{ uri: 'content://drive/2', name: 'members.csv', size: 0 }]);
+    keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'No data was copied' }]);
+    expect(await files.pick()).toEqual({ outcome: 'empty' });
   });
 
   test('one that cannot be copied is unavailable', async () => {
@@ -110,7 +132,19 @@ describe('share', () => {
     });
   });
 
-  test('cancelling is no error', async () => {
+  test.each([
+    ['sharedAction', true],
+    ['dismissedAction', false],
+  ])('an iPhone shares words through React Native, whose %s is %s', async (action, isShared) => {
+    jest.spyOn(TextShare, 'share').mockResolvedValue({ action });
+
+    expect(await share({ message: 'Join us' })).toBe(isShared);
+    expect(TextShare.share).toHaveBeenCalledWith({ message: 'Join us' });
+    expect(Share.open).not.toHaveBeenCalled();
+  });
+
+  test('cancelling is no error on Android', async () => {
+    runOn('android');
     Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
 
     expect(await share({ message: 'Join us' })).toBe(false);

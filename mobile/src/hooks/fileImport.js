@@ -36,7 +36,7 @@ export const useFileImport = (upload, options) => {
 
   const pick = async () => {
     const { outcome, ...file } = await files.pick();
-    if (outcome === 'unavailable') toast.failure(i18n.t('files.unavailable'));
+    if (outcome === 'unavailable' || outcome === 'empty') toast.failure(i18n.t(`files.${outcome}`));
     // The id tells a repeat of this import from that of another file with the same name.
     if (outcome === 'picked') await take('preview', { file: { ...file, id: newId() }, choices: {} });
   };

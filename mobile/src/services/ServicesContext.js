@@ -54,7 +54,7 @@ import { createContext, useContext } from 'react';
  * @property {object} [upload] For FormData.append.
  *
  * @typedef {object} PickedFile
- * @property {'picked' | 'cancelled' | 'unavailable'} outcome
+ * @property {'picked' | 'cancelled' | 'empty' | 'unavailable'} outcome
  * @property {string} [name]
  * @property {number} [size] In bytes, where it is known.
  * @property {object} [upload] For FormData.append.

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Platform, Share as TextShare } from 'react-native';
 import Share from 'react-native-share';
 
 // btoa takes one byte a character, so the text becomes its UTF-8 bytes first.
@@ -23,6 +23,9 @@ const attachText = (text, type, fileName) => ({
 });
 
 export const share = async ({ message, image, json, csv, fileName }) => {
+  // On an iPhone the library can also close the sheet that a link is shared from, behind React's back.
+  if (Platform.OS === 'ios' && !fileName) return (await TextShare.share({ message })).action === TextShare.sharedAction;
+
   const { success } = await Share.open({
     failOnCancel: false,
     ...(message && { message }),
