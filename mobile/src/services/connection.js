@@ -20,15 +20,27 @@ export const keepConnected = ({ api, realtime }, queryClient) => {
     return () => clearInterval(interval);
   };
 
+  let lastNetwork;
+  const followNetwork = ({ isConnected, type, details }) => {
+    if (isConnected === false) return onlineManager.setOnline(false);
+    const network = `${type} ${details?.ipAddress}`;
+    // A socket on the old network hears nothing, and takes 45 s to find that out.
+    if (lastNetwork && network !== lastNetwork) {
+      realtime.disconnect();
+      realtime.connect();
+    }
+    lastNetwork = network;
+    return onlineManager.isOnline() || probe();
+  };
+
+  // The app may have come back while nothing here was listening.
+  focusManager.setFocused(AppState.currentState !== 'background');
   const appState = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   const stops = [
     () => appState.remove(),
-    NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected === false) onlineManager.setOnline(false);
-      else if (!onlineManager.isOnline()) probe();
-    }),
+    NetInfo.addEventListener(followNetwork),
     onlineManager.subscribe((online) => online && realtime.connect()),
-    focusManager.subscribe((isInForeground) => isInForeground || expireEverything(queryClient)),
+    focusManager.subscribe((isInForeground) => (isInForeground ? realtime.connect() : expireEverything(queryClient))),
     subscribeToEvents(realtime, queryClient),
     realtime.on('connect', () => {
       live = true;
