@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import plist from 'plist';
-import { MOBILE, readText } from './tools.js';
+import { MOBILE, ROOT, readText } from './tools.js';
 
 const APP = 'ios/Kettlehour';
 const info = plist.parse(readText(APP, 'Info.plist'));
@@ -48,4 +48,19 @@ test('the app delegate holds the window for libraries, and nothing that a scene 
 test('the Podfile raises every pod target to the oldest iOS that React Native supports', () => {
   const [, afterInstall] = readText('ios/Podfile').split('react_native_post_install');
   assert.match(afterInstall, /pods_project\.targets\.each.+min_ios_version_supported.+_DEPLOYMENT_TARGET'\] = /s);
+});
+
+test('the privacy manifest declares what the manual tells an operator to declare', () => {
+  const [table] = readText(ROOT, 'docs/phones.md').match(/^\| Collected.+?(?=\n\n)/ms);
+  const rows = table.split('\n').slice(2);
+  const inManual = rows.flatMap((row) => {
+    const labels = row.split('|')[2].replaceAll(' ', '').toLowerCase().split(',');
+    return labels.map((label) => ({ label, isLinked: row !== rows.at(-1), tracks: false }));
+  });
+  const declared = plist.parse(readText(APP, 'PrivacyInfo.xcprivacy')).NSPrivacyCollectedDataTypes.map((type) => ({
+    label: type.NSPrivacyCollectedDataType.replace('NSPrivacyCollectedDataType', '').toLowerCase(),
+    isLinked: type.NSPrivacyCollectedDataTypeLinked,
+    tracks: type.NSPrivacyCollectedDataTypeTracking,
+  }));
+  assert.deepEqual(declared, inManual);
 });
