@@ -27,6 +27,8 @@ test('sign-up tidies the name and address, and signs in', async () => {
     emailProved: false,
     photoUrl: null,
     weightUnit: 'kg',
+    clock: '24h',
+    dateOrder: 'day_first',
     createdAt: clock.now(),
   });
   assert.deepEqual(await me(login), { user: login.user, boxes: [] });

@@ -36,10 +36,10 @@ test('a pause and its early end are told, listed under Usage and exported', asyn
     [
       ['Booking cancelled: You are no longer in WOD on Wed 10 Mar at 18:00: your membership is paused then.'],
       [
-        'Membership paused: 3× a Week is paused from 10 March to 19 March. It now ends on 10 April 2027. Your renewal now starts on 11 April. Reason: Sore knee',
+        'Membership paused: 3× a Week is paused from 10 Mar to 19 Mar. It now ends on 10 Apr 2027. Your renewal now starts on 11 Apr. Reason: Sore knee',
       ],
       [
-        'Pause ended: 3× a Week is no longer paused from 14 March to 19 March. It now ends on 4 April 2027. Your renewal now starts on 5 April.',
+        'Pause ended: 3× a Week is no longer paused from 14 Mar to 19 Mar. It now ends on 4 Apr 2027. Your renewal now starts on 5 Apr.',
       ],
     ],
   );

@@ -38,7 +38,7 @@ test('after a date edit, months count from the day after the new end', async () 
 test('a trial stays spent after leaving and rejoining, and its reminder does not ask for a renewal', async () => {
   const { gym, ann, askAgain } = await annWith({ ...MONTHLY, name: 'Trial', durationDays: 7, oncePerPerson: true });
   await server.runJob('renewalReminders');
-  assert.deepEqual(await inboxOf(ann, 'trial_ending'), ['Time to choose a plan: Trial ends on Sunday 7 March.']);
+  assert.deepEqual(await inboxOf(ann, 'trial_ending'), ['Time to choose a plan: Trial ends on Sun 7 Mar.']);
   await ann.post(`/boxes/${gym.box.id}/leave`, {});
   await server.join(gym.box, ann);
   await assert.rejects(askAgain(), { status: 409, code: 'once_per_person' });

@@ -53,7 +53,7 @@ test('ordinary weeks are no news, a reason is told once for all weekdays, and ag
   assert.deepEqual(await newsFor(ann), []);
   await passMidnights(7, 14);
   assert.deepEqual(await newsFor(ann), [
-    'Weekly class not booked: Your membership does not cover classes after 20 March. WOD on Mon 22 Mar at 18:00 is not booked.',
+    'Weekly class not booked: Your membership does not cover classes after 20 Mar. WOD on Mon 22 Mar at 18:00 is not booked.',
   ]);
   assert.equal(server.mail.filter(({ to }) => to === ann.email).length, 1);
 

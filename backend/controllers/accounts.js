@@ -16,7 +16,8 @@ export const checkSignUp = ({ limits, network, body }) =>
   });
 
 export const signUp = async ({ tx, body, passwordHash, now }) => {
-  const user = await insertUser(tx, { name: body.name, email: body.email, passwordHash, createdAt: now });
+  const { password, ...account } = body;
+  const user = await insertUser(tx, { ...account, passwordHash, createdAt: now });
   if (!user) throw ruleRefusal('email_taken', EMAIL_TAKEN, { email: EMAIL_TAKEN });
   return openLogin(tx, user);
 };

@@ -1,3 +1,4 @@
+import { formatsFor } from '@kettlehour/rules/formats';
 import { id } from '@kettlehour/rules/inputs/fields';
 import { notFound, signedOut } from '@kettlehour/rules/refusal';
 import { findCaller } from '../database/queries/access.js';
@@ -35,6 +36,7 @@ export const authenticate =
       const caller = await findCaller(db, { tokenHash: digest(tokenOf(request)), now: call.now, row, keyHash });
       if (!caller) throw signedOut();
       Object.assign(call, { user: { id: caller.userId, loginId: caller.loginId }, box: caller.box, keyHash });
+      call.formats = formatsFor(caller);
       const storedReply = await checkCaller(route, { ...call, db, storedReply: caller.storedReply });
       if (storedReply) return sendReply(response, storedReply);
       const rate = route.rate ?? (isRead(request) ? null : 'writes');

@@ -26,5 +26,5 @@ export const errorHandler = (log) => (error, request, response, _next) => {
   if (!refusal) log.error({ err: error, method: request.method, route: request.route?.path }, 'A request failed');
   if (response.headersSent) return;
   if (refusal?.retryAfterSec) response.set('Retry-After', refusal.retryAfterSec);
-  sendReply(response, replyOf(refusal ?? failureRefusal(error)));
+  sendReply(response, replyOf(refusal ?? failureRefusal(error), response.locals.call?.formats));
 };

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { Refusal } from '@kettlehour/rules/refusal';
+import { DEFAULT_FORMATS } from '@kettlehour/rules/formats';
+import { Refusal, wordRefusal } from '@kettlehour/rules/refusal';
 
 class FileResponse {
   constructor(body, headers) {
@@ -12,13 +13,13 @@ class FileResponse {
 /** What a controller returns to answer with something other than JSON, or with a stream. */
 export const fileResponse = (type, body, headers) => new FileResponse(body, { 'Content-Type': type, ...headers });
 
-const refusalReply = ({ status, code, message, fields }) => ({
-  status,
-  body: JSON.stringify({ error: { code, message, fields } }),
-});
+const refusalReply = (refusal, formats) => {
+  const { status, code, phrase } = refusal;
+  return { status, body: JSON.stringify({ error: { code, ...wordRefusal(refusal, formats), phrase } }) };
+};
 
-export const replyOf = (answer) => {
-  if (answer instanceof Refusal) return refusalReply(answer);
+export const replyOf = (answer, formats = DEFAULT_FORMATS) => {
+  if (answer instanceof Refusal) return refusalReply(answer, formats);
   if (answer instanceof FileResponse) return { status: 200, ...answer };
   return answer === undefined ? { status: 204, body: null } : { status: 200, body: JSON.stringify(answer) };
 };

@@ -28,7 +28,7 @@ export const runWrite = async (tx, route, calls) => {
   const checked = await recheckCallers(tx, route, calls);
   const open = checked.filter(({ reply }) => !reply);
   const answers = open.length > 0 ? await runController(tx, route, open) : [];
-  const answered = open.map((call, index) => ({ ...call, reply: replyOf(answers[index]) }));
+  const answered = open.map((call, index) => ({ ...call, reply: replyOf(answers[index], call.formats) }));
   storeReplies(tx, answered);
   return checked.map((call) => call.reply ?? answered[open.indexOf(call)].reply);
 };
@@ -36,7 +36,8 @@ export const runWrite = async (tx, route, calls) => {
 /** After a rollback, a rule's refusal is stored like a success, and a copy that lost a race gives the winner's reply. */
 export const replyAfterFailure = async ({ db }, route, call, error) => {
   if (!call.keyHash) throw error;
-  if (error instanceof Refusal && error.status === 409) await insertReplyIfNew(db, { ...call, reply: replyOf(error) });
+  if (error instanceof Refusal && error.status === 409)
+    await insertReplyIfNew(db, { ...call, reply: replyOf(error, call.formats) });
   const storedReply = await findReply(db, call.user.id, call.keyHash);
   if (!storedReply) throw error;
   return checkCaller(route, { ...call, db, storedReply });

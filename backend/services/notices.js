@@ -1,5 +1,6 @@
 import { hasStarted } from '@kettlehour/rules/classTimes';
 import { EVENTS } from '@kettlehour/rules/events';
+import { formatsFor } from '@kettlehour/rules/formats';
 import { NOTICE_KINDS } from '@kettlehour/rules/notices/kinds';
 import { mailText, noticeText } from '@kettlehour/rules/notices/wording';
 import { PRIORITY } from '../database/jobPriorities.js';
@@ -7,9 +8,10 @@ import { findNotification, hasMoved, insertNotifications } from '../database/que
 import { sendMail } from '../mail/send.js';
 
 export const inboxItem = (notice) => {
-  const { id, boxId, kind, createdAt, read } = notice;
+  const { id, boxId, kind, timeZone, personName, createdAt, read } = notice;
   const { others = [], ...data } = notice.data;
-  return { id, boxId, kind, ...noticeText(notice), data, count: others.length + 1, createdAt, read };
+  const words = noticeText(notice, formatsFor(notice.reader));
+  return { id, boxId, kind, ...words, data, count: others.length + 1, timeZone, personName, createdAt, read };
 };
 
 /** Makes the inbox rows, socket events and mail jobs of a notice, which all stand or fall with the transaction. */
@@ -19,9 +21,7 @@ export const sendNotice = async (tx, { userIds, boxId, kind, data, key, isMailAs
   const personId = data.coachId ?? data.userId;
   const rows = await insertNotifications(tx, { userIds, boxId, personId, kind, data, key, toggle, now: tx.now });
   if (rows.length === 0) return;
-  // The words are the same for everyone.
-  const item = inboxItem(rows[0]);
-  for (const { id, userId } of rows) tx.announce({ user: userId }, EVENTS.notification, { ...item, id });
+  for (const row of rows) tx.announce({ user: row.userId }, EVENTS.notification, inboxItem(row));
 
   const isMailed = ({ hasDevice }) => ({ always: true, noDevice: !hasDevice, ifAsked: isMailAsked })[mail];
   const payloads = rows.filter(isMailed).map(({ id }) => ({ id }));
@@ -37,7 +37,7 @@ export const mailNotification = async ({ payload, now, ...context }) => {
   const notice = await findNotification(context.db, payload.id);
   if (!notice || (await isOutdated(context.db, notice, now))) return;
   await sendMail(context, notice.userId, {
-    ...mailText(notice),
+    ...mailText(notice, formatsFor(notice.reader)),
     id: notice.id,
     toggle: NOTICE_KINDS[notice.kind].toggle,
     allowance: notice.kind === 'waitlist_promoted' ? 'promotions' : undefined,

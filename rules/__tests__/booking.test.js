@@ -43,7 +43,7 @@ test("booking opens at midnight in the box's zone", () => {
   desk.now = at('22:59');
   assert.throws(() => desk.book('Ann', session), {
     code: 'booking_not_open',
-    message: 'Booking opens on Tuesday 2 March',
+    message: 'Booking opens on Tue 2 Mar',
   });
   desk.now = at('23:00');
   assert.equal(desk.book('Ann', session).status, 'booked');

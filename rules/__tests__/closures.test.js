@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { affectedBy, closureOn, noticesFor, splitAtToday } from '../src/closures.js';
+import { DEFAULT_FORMATS } from '../src/formats.js';
 import { noticeText } from '../src/notices/wording.js';
 import { addDays, datesFrom, daysBetween } from '../src/time.js';
 
@@ -21,7 +22,7 @@ test('both ends are closed, and a closure within another gives its own days thei
 
 test('a reason keeps its own last mark', () => {
   const bodyOf = (reason) =>
-    noticeText({ kind: 'closure', data: { from: day(0), to: day(0), reason, bookings: 1 } }).body;
+    noticeText({ kind: 'closure', data: { from: day(0), to: day(0), reason, bookings: 1 } }, DEFAULT_FORMATS).body;
   assert.equal(bodyOf('Easter'), 'Easter. Your booking is cancelled, at no cost.');
   assert.equal(bodyOf('Snow!'), 'Snow! Your booking is cancelled, at no cost.');
 });

@@ -81,8 +81,8 @@ describe('paying', () => {
     const why = (fields, name) => membershipRefusal([held('a', fields)], { date: TODAY }, name).message;
     assert.equal(why({ status: 'pending' }), 'You have no active membership');
     assert.equal(why({ classesLeft: 1, reserved: 1 }), 'Your remaining classes are all reserved');
-    assert.equal(why({ start: day(2) }), 'Your membership starts on 12 April');
-    assert.equal(why({ end: day(-1) }), 'Your membership does not cover classes after 9 April');
+    assert.equal(why({ start: day(2) }), 'Your membership starts on 12 Apr');
+    assert.equal(why({ end: day(-1) }), 'Your membership does not cover classes after 9 Apr');
     assert.equal(why({ classesLeft: 0 }, 'Ana Cruz'), 'Ana Cruz has no classes left');
   });
 });

@@ -1,17 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { DEFAULT_FORMATS, formatsFor } from '../src/formats.js';
 import { bundleNotices } from '../src/notices/bundles.js';
 import { NOTICE_KINDS } from '../src/notices/kinds.js';
 import { localReminders } from '../src/notices/reminders.js';
-import { mailText, noticeText } from '../src/notices/wording.js';
+import { mailText, noticeText, rewordItem } from '../src/notices/wording.js';
 import { addDays } from '../src/time.js';
 
+const AMERICAN = formatsFor({ clock: '12h', dateOrder: 'month_first' });
 const WOD = { sessionId: 'a', type: 'WOD', start: '2027-01-31T19:00:00.000Z' };
 const inSydney = (kind, data) => ({ kind, data, boxName: 'Harbour', timeZone: 'Australia/Sydney', personName: 'Jon' });
-const bodyOf = (kind, data) => noticeText(inSydney(kind, data)).body;
+const bodyOf = (kind, data) => noticeText(inSydney(kind, data), DEFAULT_FORMATS).body;
 
-test('every kind has words, and every mailed one a whole letter', () => {
+test('every kind has words in either form and one style, and every mailed one a whole letter', () => {
   const plan = {
     planName: 'Pass',
     end: '2027-03-01',
@@ -35,13 +37,30 @@ test('every kind has words, and every mailed one a whole letter', () => {
   };
   for (const [kind, { mail }] of Object.entries(NOTICE_KINDS)) {
     const notice = inSydney(kind, data);
-    const texts = [...Object.values(noticeText(notice)), ...(mail ? mailText(notice).paragraphs : [])];
-    for (const text of texts) assert.doesNotMatch(text, /^$|undefined|null|NaN|Invalid|_|2027-/, kind);
+    const textsIn = (formats) => [
+      ...Object.values(noticeText(notice, formats)),
+      ...(mail ? mailText(notice, formats).paragraphs.concat(mailText(notice, formats).figure ?? []) : []),
+    ];
+    const [usual, american] = [DEFAULT_FORMATS, AMERICAN].map(textsIn);
+    for (const text of [...usual, ...american]) {
+      assert.doesNotMatch(text, /^$|undefined|null|NaN|Invalid|_|2027-|February|March/, kind);
+    }
+    for (const text of usual) assert.doesNotMatch(text, /[AP]M|(Feb|Mar) \d\d?\b/, kind);
+    for (const text of american) assert.doesNotMatch(text, /:\d\d(?! [AP]M)|\d (Feb|Mar)/, kind);
   }
 });
 
 test("days and times are the box's", () => {
   assert.equal(bodyOf('waitlist_promoted', WOD), 'You have a spot in WOD on Mon 1 Feb at 06:00.');
+});
+
+test('a phone words an inbox item again, unless it is from an older or a newer server', () => {
+  const item = { ...inSydney('class_cancelled', WOD), count: 3, title: 'Sent', body: 'As sent' };
+  const { title, body } = rewordItem(item, AMERICAN);
+  assert.equal(title, '3 classes cancelled');
+  assert.equal(body, 'WOD on Mon, Feb 1 at 6:00 AM will not take place. This also affects 2 classes after it.');
+  assert.equal(rewordItem({ ...item, timeZone: undefined }, AMERICAN).body, 'As sent');
+  assert.equal(rewordItem({ ...item, kind: 'shoe_lent' }, AMERICAN).body, 'As sent');
 });
 
 test('a move says what changed: the time, the day or the length', () => {
@@ -53,13 +72,13 @@ test('a move says what changed: the time, the day or the length', () => {
 
 test('a renewal names whichever is running out', () => {
   const renewal = (data) => bodyOf('renewal', { planName: 'Pass', end: '2027-04-30', ...data });
-  assert.equal(renewal({ daysLeft: 7, classesLeft: 1 }), 'Pass ends on Friday 30 April.');
+  assert.equal(renewal({ daysLeft: 7, classesLeft: 1 }), 'Pass ends on Fri 30 Apr.');
   assert.equal(renewal({ daysLeft: 8, classesLeft: 1 }), 'Pass has 1 class left.');
   assert.equal(renewal({ end: null, daysLeft: null, classesLeft: 0 }), 'Pass has no classes left.');
 });
 
 test('a long bundle lists its first classes and counts the rest', () => {
-  const letter = mailText(inSydney('class_cancelled', { ...WOD, others: Array(39).fill(WOD) }));
+  const letter = mailText(inSydney('class_cancelled', { ...WOD, others: Array(39).fill(WOD) }), DEFAULT_FORMATS);
   assert.equal(letter.subject, '40 classes cancelled · Harbour');
   assert.equal(letter.paragraphs.at(-2), 'This also affects 28 classes after these.');
 });
@@ -94,10 +113,10 @@ test('bundling tells each person of the same classes, once for each kind and rea
 test('a phone reminds of seats an hour ahead, also across a clock change, and holds no more than it can', () => {
   const box = { id: 'box', timeZone: 'America/New_York' };
   const session = (status) => ({ id: 'a', type: 'WOD', start: '2027-03-14T07:30:00.000Z', box, myBooking: { status } });
-  const reminders = localReminders(['waitlisted', 'booked', 'checked_in'].map(session));
+  const reminders = localReminders(['waitlisted', 'booked', 'checked_in'].map(session), DEFAULT_FORMATS);
   assert.deepEqual(
     reminders.map(({ title, at }) => [title, new Date(at).toISOString()]),
     [['WOD starts at 03:30', '2027-03-14T06:30:00.000Z']],
   );
-  assert.equal(localReminders(Array(90).fill(session('booked'))).length, 40);
+  assert.equal(localReminders(Array(90).fill(session('booked')), DEFAULT_FORMATS).length, 40);
 });

@@ -1,8 +1,8 @@
-import moment from 'moment-timezone';
 import { timetableEvents } from './booking/events.js';
 import { hasStarted } from './classTimes.js';
 import { changedEvents, SUBJECTS } from './events.js';
 import { byName, groupBy, sumOf } from './lists.js';
+import { phrase } from './phrases.js';
 import { badInput, ruleRefusal } from './refusal.js';
 import { addDays, dateIn, includesDay } from './time.js';
 
@@ -30,10 +30,10 @@ export const requireOpenDays = (sessions, closures, { now, timeZone }) => {
   for (const session of sessions) {
     const closure = !session.closed && !hasStarted(session, now) && closureOver(closures, session, timeZone);
     if (!closure) continue;
-    const day = moment.tz(session.start, timeZone).format('dddd D MMMM');
+    const shortDay = dateIn(session.start, timeZone);
     throw ruleRefusal(
       'day_closed',
-      `The box is closed on ${day} (${closure.reason}). Choose another day, or reopen it`,
+      phrase`The box is closed on ${{ shortDay }} (${closure.reason}). Choose another day, or reopen it`,
     );
   }
 };

@@ -1,9 +1,10 @@
 import { END_BEFORE_START } from './inputs/memberships.js';
 import { compareText } from './lists.js';
+import { phrase, spanPhrase } from './phrases.js';
 import { coversType, hasWeeklyLimit, usedInWeek } from './planRules.js';
 import { badInput, ruleRefusal } from './refusal.js';
 import { addDays, addMonths, dayInMonth, daysBetween, includesDay, monthOf } from './time.js';
-import { classCountText, dayAndMonth, spanText } from './words.js';
+import { classCountText } from './words.js';
 
 /**
  * @typedef {object} Membership
@@ -93,7 +94,10 @@ export const membershipRefusal = (memberships, { date, type }, athleteName) => {
   }
   if (covering.length > 0) return ruleRefusal('membership_reserved', `${whose} remaining classes are all reserved`);
   if (fitting.length > 0) {
-    return ruleRefusal('membership_paused', `${whose} membership is paused ${spanText(pauseOn(fitting[0], date))}`);
+    return ruleRefusal(
+      'membership_paused',
+      phrase`${whose} membership is paused ${spanPhrase(pauseOn(fitting[0], date))}`,
+    );
   }
   if (running.length > 0) {
     const types = [...new Set(running.flatMap(({ classTypes }) => classTypes))].join(', ');
@@ -101,14 +105,15 @@ export const membershipRefusal = (memberships, { date, type }, athleteName) => {
   }
 
   const [nextStart] = unspent.flatMap(({ start }) => (start > date ? [start] : [])).sort();
-  if (nextStart) return ruleRefusal('membership_dates', `${whose} membership starts on ${dayAndMonth(nextStart)}`);
+  if (nextStart)
+    return ruleRefusal('membership_dates', phrase`${whose} membership starts on ${{ dayMonth: nextStart }}`);
   if (memberships.some((membership) => runsOn(membership, date))) {
     return ruleRefusal('membership_used_up', `${has} no classes left`);
   }
 
   const lastEnd = unspent.map(lastDay).sort().pop();
   return lastEnd
-    ? ruleRefusal('membership_dates', `${whose} membership does not cover classes after ${dayAndMonth(lastEnd)}`)
+    ? ruleRefusal('membership_dates', phrase`${whose} membership does not cover classes after ${{ dayMonth: lastEnd }}`)
     : ruleRefusal('membership_none', `${has} no active membership`);
 };
 

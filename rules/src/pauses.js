@@ -1,9 +1,9 @@
 import { compareText } from './lists.js';
 import { isCounted, lastDay, movedRenewals } from './memberships.js';
+import { phrase, spanPhrase } from './phrases.js';
 import { checkQuota } from './quotas.js';
 import { badInput, notFound, ruleRefusal } from './refusal.js';
 import { addDays, daysBetween, includesDay, sharesDays } from './time.js';
-import { dayAndMonth, spanText } from './words.js';
 
 // A pause is { id, from, to, note }, with both days included. Adding or ending one gives the `days` in question as
 // { from, to }, and the memberships that are `changed`: the paused one, then the renewals behind it.
@@ -20,7 +20,7 @@ export const requirePausesInside = (memberships, today) => {
       ({ from, to }) => from < membership.start || to >= lastDay(membership),
     );
     if (lost) {
-      const message = `The pause ${spanText(lost)} would fall outside its membership. End that pause first`;
+      const message = phrase`The pause ${spanPhrase(lost)} would fall outside its membership. End that pause first`;
       throw ruleRefusal('pause_in_the_way', message);
     }
   }
@@ -55,21 +55,22 @@ const ofSamePlan = ({ planId }, memberships) =>
 /** `memberships` are all the member's, and `checkInDates` the days on which this plan paid for a check-in. */
 export const addPause = (membership, pause, { memberships, checkInDates, today }) => {
   const { from, to } = pause;
-  if (from < membership.start) throw badInput({ from: `The membership starts on ${dayAndMonth(membership.start)}` });
+  if (from < membership.start)
+    throw badInput({ from: phrase`The membership starts on ${{ dayMonth: membership.start }}` });
   if (from > lastDay(membership))
-    throw badInput({ from: `The membership's last day is ${dayAndMonth(membership.end)}` });
+    throw badInput({ from: phrase`The membership's last day is ${{ dayMonth: membership.end }}` });
 
   const ofPlan = ofSamePlan(membership, memberships);
   // Passes of one plan run side by side, so each has pauses of its own.
   const others = (isCounted(membership) ? [membership] : ofPlan).flatMap(({ pauses }) => pauses);
   const clash = others.find((other) => sharesDays(other, pause));
-  if (clash) throw ruleRefusal('pause_overlap', `It is already paused ${spanText(clash)}`);
+  if (clash) throw ruleRefusal('pause_overlap', phrase`It is already paused ${spanPhrase(clash)}`);
   const attended = checkInDates
     .filter((date) => includesDay(pause, date))
     .sort()
     .pop();
   if (attended)
-    throw ruleRefusal('pause_covers_check_in', `A pause cannot cover the check-in on ${dayAndMonth(attended)}`);
+    throw ruleRefusal('pause_covers_check_in', phrase`A pause cannot cover the check-in on ${{ dayMonth: attended }}`);
 
   const pauses = [...membership.pauses, pause].sort((a, b) => compareText(a.from, b.from));
   checkQuota('pauses', pauses.length);

@@ -1,13 +1,31 @@
-/** A "no" whose message is fit to show. `fields` maps an input's path to its own message. */
+import { DEFAULT_FORMATS } from './formats.js';
+import { wordPhrase } from './phrases.js';
+
+const textOf = (words) => (Array.isArray(words) ? wordPhrase(words, DEFAULT_FORMATS) : words);
+
+const mapFields = (fields, change) =>
+  fields && Object.fromEntries(Object.entries(fields).map(([path, words]) => [path, change(words)]));
+
+/**
+ * A "no" whose message is fit to show. `fields` maps an input's path to its own message. A message that names a date
+ * or a time is given as a phrase.
+ */
 export class Refusal extends Error {
   constructor(status, code, message, fields) {
-    super(message);
+    super(textOf(message));
     this.name = 'Refusal';
     this.status = status;
     this.code = code;
-    this.fields = fields;
+    this.fields = mapFields(fields, textOf);
+    this.phrase = Array.isArray(message) ? message : undefined;
   }
 }
+
+/** A refusal's `message` and `fields` for one reader. */
+export const wordRefusal = ({ message, fields, phrase }, formats) => {
+  const worded = phrase ? wordPhrase(phrase, formats) : message;
+  return { message: worded, fields: mapFields(fields, (text) => (text === message ? worded : text)) };
+};
 
 export const badInput = (fields) => new Refusal(400, 'bad_input', Object.values(fields)[0], fields);
 

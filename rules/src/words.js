@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import { weekdayName } from './formats.js';
 
 // Pieces of refusals, notices and scores.
 
@@ -8,10 +8,4 @@ export const countText = (count, one, many = `${one}s`) => `${count} ${count ===
 export const classCountText = (count) => countText(count, 'class', 'classes');
 
 /** "Mondays", from 1. */
-export const weekdayText = (weekday) => `${moment.weekdays(weekday % 7)}s`;
-
-/** "19 March" */
-export const dayAndMonth = (date) => moment.utc(date).format('D MMMM');
-
-export const spanText = ({ from, to }) =>
-  from === to ? `on ${dayAndMonth(from)}` : `from ${dayAndMonth(from)} to ${dayAndMonth(to)}`;
+export const weekdayText = (weekday) => `${weekdayName(weekday)}s`;

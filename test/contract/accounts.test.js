@@ -17,6 +17,8 @@ describeContract('Accounts, boxes and memberships', (backend) => {
         emailProved: false,
         photoUrl: null,
         weightUnit: 'kg',
+        clock: '24h',
+        dateOrder: 'day_first',
         createdAt: backend.clock.now(),
       },
       boxes: [],

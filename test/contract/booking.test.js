@@ -150,7 +150,7 @@ describeContract('Booking', (backend) => {
     const { id } = await book(ann, await createClass(gym, { start: at('05:31'), capacity: 1 }));
     const checkIn = (person) => person.post(`/bookings/${id}/check-in`);
 
-    await assert.rejects(checkIn(ann), { code: 'check_in_closed', message: 'Check-in opens at 05:01 on 1 March' });
+    await assert.rejects(checkIn(ann), { code: 'check_in_closed', message: 'Check-in opens at 05:01 on 1 Mar' });
     backend.clock.set(at('05:01'));
     await assert.rejects(checkIn(bo), { status: 403 });
     for (const person of [ann, ann, gym.admin]) assert.equal((await checkIn(person)).status, 'checked_in');

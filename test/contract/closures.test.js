@@ -167,7 +167,7 @@ describeContract('Closures', (backend) => {
     const session = await createClass(gym);
     await closeDays(gym, day(1));
     const start = at('18:00', day(1));
-    const refusal = { code: 'day_closed', message: /closed on Tuesday 2 March \(Easter\)/ };
+    const refusal = { code: 'day_closed', message: /closed on Tue 2 Mar \(Easter\)/ };
     await assert.rejects(createClass(gym, { start }), refusal);
     await assert.rejects(gym.admin.post(`/classes/${session.id}/change-impact`, { start }), refusal);
     await assert.rejects(gym.admin.patch(`/classes/${session.id}`, { start }), refusal);

@@ -25,7 +25,7 @@ describeContract('Pauses', (backend) => {
     assert.deepEqual([membership.end, (await pause(gym, membership, ...AWAY)).end], ['2027-03-31', '2027-04-10']);
     await assert.rejects(book(ann, await classOn('2027-03-15')), {
       code: 'membership_paused',
-      message: 'Your membership is paused from 10 March to 19 March',
+      message: 'Your membership is paused from 10 Mar to 19 Mar',
     });
     for (const date of ['2027-03-09', '2027-03-20', '2027-04-10']) await book(ann, await classOn(date));
     const { start, end } = await gym.admin.post(`/memberships/${request.id}/activate`);
@@ -100,10 +100,10 @@ describeContract('Pauses', (backend) => {
     await assert.rejects(pause(gym, membership, '2027-03-19', '2027-03-25'), { status: 409, code: 'pause_overlap' });
     await assert.rejects(pause(gym, membership, MONDAY, MONDAY), { status: 409, code: 'pause_covers_check_in' });
     await assert.rejects(pause(gym, membership, '2027-02-20', '2027-02-28'), {
-      fields: { from: 'The membership starts on 1 March' },
+      fields: { from: 'The membership starts on 1 Mar' },
     });
     await assert.rejects(pause(gym, membership, '2027-04-11', '2027-04-12'), {
-      fields: { from: "The membership's last day is 10 April" },
+      fields: { from: "The membership's last day is 10 Apr" },
     });
     await assert.rejects(pause(gym, membership, '2027-03-25', '2027-03-24'), { status: 400 });
     assert.equal((await pause(gym, membership, '2027-04-10', '2027-04-29')).end, '2027-04-30');

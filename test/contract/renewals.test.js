@@ -153,7 +153,7 @@ describeContract('Renewals due', (backend) => {
     await book(ann, await createClass(gym, { start: at('18:00', '2027-03-05') }));
     const visit = await letInOwing(gym, ann, await createClass(gym));
     await assert.rejects(settle(gym, visit, { id: planId }), {
-      message: 'Another Unlimited Monthly would only start on 1 April',
+      message: 'Another Unlimited Monthly would only start on 1 Apr',
     });
     await settle(gym, visit, await createPlan(gym, DROP_IN));
     assert.deepEqual(await gym.owing(), []);

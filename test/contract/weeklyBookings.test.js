@@ -122,7 +122,7 @@ describeContract('Weekly bookings', (backend) => {
     const { items } = await bookWeekly(ann, first);
     assert.deepEqual(
       items[0].refused.map(({ message }) => message),
-      ['Overlaps your 18:30 class', 'Your membership does not cover classes after 10 March'],
+      ['Overlaps your 18:30 class', 'Your membership does not cover classes after 10 Mar'],
     );
     await backend.enrol(gym, ann, MONTHLY);
     await backend.runJobs();

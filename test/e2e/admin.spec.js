@@ -24,7 +24,7 @@ test('an admin sees who is affected before moving or deleting booked classes', a
   await classCard(page, '18:00 WOD').click();
   await field(page, 'Capacity').fill('1');
   await button(page, 'Save').click();
-  await expect(page.getByText('2 spots are taken on 1 March at 18:00')).toBeVisible();
+  await expect(page.getByText('2 spots are taken on 1 Mar at 18:00')).toBeVisible();
   await checkScreen(page, 'admin-edit-class');
   await field(page, 'Capacity').fill('3');
   await tab(page, 'This and following').click();

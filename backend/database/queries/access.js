@@ -33,10 +33,10 @@ const storedReply = (userId, keyHash) => sql`(
 
 /** All that admits a request, in one statement. */
 export const findCaller = (db, { tokenHash, now, row, keyHash }) => db.one`
-  SELECT l.user_id, l.id AS login_id,
+  SELECT l.user_id, l.id AS login_id, u.clock, u.date_order,
     ${row ? boxAccess(sql`l.user_id`, row) : sql`NULL`} AS box,
     ${keyHash ? storedReply(sql`l.user_id`, keyHash) : sql`NULL`} AS stored_reply
-  FROM login_tokens t JOIN logins l ON l.id = t.login_id
+  FROM login_tokens t JOIN logins l ON l.id = t.login_id JOIN users u ON u.id = l.user_id
   WHERE t.token_hash = ${tokenHash} AND t.token_expires_at > ${now}`;
 
 export const findReply = async (db, userId, keyHash) =>

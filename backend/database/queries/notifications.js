@@ -13,7 +13,8 @@ const NOTICE = sql`
   n.id, n.arrival, n.user_id, n.box_id, n.kind, n.data, iso(n.created_at) AS created_at, n.read_at IS NOT NULL AS read,
   (SELECT name FROM boxes WHERE id = n.box_id) AS box_name,
   (SELECT time_zone FROM boxes WHERE id = n.box_id) AS time_zone,
-  (SELECT name FROM users WHERE id = n.person_id) AS person_name`;
+  (SELECT name FROM users WHERE id = n.person_id) AS person_name,
+  (SELECT json_build_object('clock', clock, 'dateOrder', date_order) FROM users WHERE id = n.user_id) AS reader`;
 
 /** Gives the new rows: none for someone with no account, whose `toggle` is off, or who was told of that `key` before. */
 export const insertNotifications = (db, { userIds, boxId, personId, kind, data, key, toggle, now }) => db.all`

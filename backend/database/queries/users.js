@@ -2,7 +2,9 @@ import { searchable } from '@kettlehour/rules/search';
 import { photoUrl } from '../people.js';
 import { assigned, inserted, sql } from '../sql.js';
 
-const userFields = sql`u.id, u.name, u.email, u.email_proved, ${photoUrl('u')} AS photo_url, u.weight_unit, u.created_at`;
+const userFields = sql`
+  u.id, u.name, u.email, u.email_proved, ${photoUrl('u')} AS photo_url,
+  u.weight_unit, u.clock, u.date_order, u.created_at`;
 
 const withKeys = (user) => ({
   ...user,

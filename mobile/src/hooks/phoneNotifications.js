@@ -1,5 +1,6 @@
 import { localReminders } from '@kettlehour/rules/notices/reminders';
 import { useEffect, useState } from 'react';
+import { useFormats } from '../i18n/formats';
 import { createPhoneNotifications } from '../services/phoneNotifications';
 import { useServices } from '../services/ServicesContext';
 import { useAccount } from '../stores/account';
@@ -23,6 +24,7 @@ export const usePhoneNotifications = () => {
   const { push, crashReports } = useServices();
   const [phone] = useState(() => push && createPhoneNotifications(push, crashReports.record));
   const { permission, ask } = usePushPermission();
+  const formats = useFormats();
   const { query, entries } = useUpcoming();
   const wantsReminders = useNotificationPrefs().prefs?.classReminder;
   const isAllowed = permission === 'granted';
@@ -37,8 +39,8 @@ export const usePhoneNotifications = () => {
   }, [isTimeToAsk, ask]);
 
   useEffect(() => {
-    if (isKnown) phone.setReminders(isAllowed && wantsReminders ? localReminders(entries) : []);
-  }, [phone, isKnown, isAllowed, wantsReminders, entries]);
+    if (isKnown) phone.setReminders(isAllowed && wantsReminders ? localReminders(entries, formats) : []);
+  }, [phone, isKnown, isAllowed, wantsReminders, entries, formats]);
 
   useEffect(() => useAccount.subscribe(({ userId }) => userId || phone?.withdrawAll()), [phone]);
 

@@ -21,8 +21,9 @@ export const createPhoneNotifications = (push, onFailure) => {
       for (const id of useHanded.getState().reminders) if (!ids.includes(id)) withdraw(id);
       useHanded.setState({ reminders: ids });
       for (const reminder of reminders) {
-        if (reminder.at <= Date.now() || scheduled.get(reminder.id) === reminder.title) continue;
-        scheduled.set(reminder.id, reminder.title);
+        const words = reminder.title + reminder.body;
+        if (reminder.at <= Date.now() || scheduled.get(reminder.id) === words) continue;
+        scheduled.set(reminder.id, words);
         push.schedule(reminder).catch(onFailure);
       }
     },

@@ -1,8 +1,8 @@
-import moment from 'moment-timezone';
 import { hasEnded, hasStarted } from '../classTimes.js';
 import { userIdsOf } from '../lists.js';
+import { phrase } from '../phrases.js';
 import { forbidden, notFound, ruleRefusal } from '../refusal.js';
-import { epochMs, mondayOf } from '../time.js';
+import { epochMs, mondayOf, timeIn } from '../time.js';
 import { isRetimed, isRetyped, tellOfAddition, tellOfEdit, tellOfRemoval } from './classNotices.js';
 import { reassignReservations } from './coverage.js';
 import { clashesOf, classDate, limitedPlanIdOf, overlapFor } from './eligibility.js';
@@ -40,8 +40,8 @@ const applyEdit = (state, { id, ...fields }) => {
 
   const taken = seatsTaken(session);
   if (session.capacity < before.capacity && session.capacity < taken) {
-    const when = moment.tz(before.start, state.box.timeZone).format('D MMMM [at] HH:mm');
-    const message = `${taken} spots are taken on ${when}, so the capacity cannot go below that`;
+    const when = phrase`${{ dayMonth: classDate(state, before) }} at ${{ time: timeIn(before.start, state.box.timeZone) }}`;
+    const message = phrase`${taken} spots are taken on ${when}, so the capacity cannot go below that`;
     throw ruleRefusal('capacity_below_seats', message, { capacity: message });
   }
   if (isRetimed({ before, session }) && tookPlace(before, state.now)) {

@@ -1,8 +1,8 @@
 import { activation, payingMembership } from '../memberships.js';
+import { phrase } from '../phrases.js';
 import { coversType } from '../planRules.js';
 import { ruleRefusal } from '../refusal.js';
 import { dateIn } from '../time.js';
-import { dayAndMonth } from '../words.js';
 import { chargeOf, claimOf, membershipsFor } from './eligibility.js';
 import { bookingById, membershipById, personById } from './lookups.js';
 import { moveTo } from './moves.js';
@@ -21,7 +21,7 @@ export const saleRefusal = (plan, memberships, { date, type }) => {
   if (!coversType(plan, type)) return ruleRefusal('membership_class_type', `${plan.name} does not cover ${type}`);
   const { start } = activation({ ...plan, planId: plan.id }, memberships, date);
   return start > date
-    ? ruleRefusal('membership_dates', `Another ${plan.name} would only start on ${dayAndMonth(start)}`)
+    ? ruleRefusal('membership_dates', phrase`Another ${plan.name} would only start on ${{ dayMonth: start }}`)
     : null;
 };
 

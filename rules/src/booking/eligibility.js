@@ -1,5 +1,6 @@
 import { classEnd, hasEnded, overlaps } from '../classTimes.js';
 import { membershipRefusal, payingMembership } from '../memberships.js';
+import { phrase } from '../phrases.js';
 import { hasWeeklyLimit, usesByWeek } from '../planRules.js';
 import { checkQuota } from '../quotas.js';
 import { ruleRefusal } from '../refusal.js';
@@ -94,5 +95,5 @@ export const requireFreeTime = (state, claim) => {
   const elsewhere = clash.box.id === state.box.id ? '' : ` at ${clash.box.name}`;
   const time = timeIn(clash.start, clash.box.timeZone);
   const zone = time === timeIn(clash.start, state.box.timeZone) ? '' : ` (${zoneCity(clash.box.timeZone)} time)`;
-  throw ruleRefusal('overlap', `Overlaps your ${time} class${elsewhere}${zone}`);
+  throw ruleRefusal('overlap', phrase`Overlaps your ${{ time }} class${elsewhere}${zone}`);
 };

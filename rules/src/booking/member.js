@@ -1,5 +1,5 @@
-import moment from 'moment-timezone';
 import { bookingOpensOn, checkInOpensAt, hasEnded, hasStarted, isCheckInOpen } from '../classTimes.js';
+import { phrase } from '../phrases.js';
 import { checkQuota } from '../quotas.js';
 import { forbidden, notFound, Refusal, ruleRefusal } from '../refusal.js';
 import { isStaff } from '../roles.js';
@@ -29,17 +29,19 @@ const requireOpen = (booking) => {
   if (!isOpen(booking)) throw ruleRefusal('booking_closed', CLOSED[booking.status]);
 };
 
+const startOf = (state, { start }) => ({ time: timeIn(start, state.box.timeZone) });
+
 const requireNotStarted = (state, session) => {
   if (!hasStarted(session, state.now)) return;
-  throw ruleRefusal('class_started', `The ${timeIn(session.start, state.box.timeZone)} class has already started`);
+  throw ruleRefusal('class_started', phrase`The ${startOf(state, session)} class has already started`);
 };
 
 /** `from` is the status that the member saw. Giving up a waitlist place must not cost the seat that it has become. */
 const requireReleasable = (state, booking, from) => {
   requireOpen(booking);
   if (from === 'waitlisted' && booking.status === 'booked') {
-    const time = timeIn(booking.start, state.box.timeZone);
-    throw ruleRefusal('already_promoted', `A spot just opened, so you are now booked for the ${time} class`);
+    const time = startOf(state, booking);
+    throw ruleRefusal('already_promoted', phrase`A spot just opened, so you are now booked for the ${time} class`);
   }
   if (booking.status === 'booked') requireNotStarted(state, booking);
 };
@@ -55,7 +57,7 @@ const requireBookable = (state, claim) => {
   }
   const opensOn = bookingOpensOn(session, state.box);
   if (opensOn && opensOn > dateIn(state.now, state.box.timeZone)) {
-    throw ruleRefusal('booking_not_open', `Booking opens on ${moment.utc(opensOn).format('dddd D MMMM')}`);
+    throw ruleRefusal('booking_not_open', phrase`Booking opens on ${{ shortDay: opensOn }}`);
   }
   requireFreeTime(state, claim);
   return requirePayer(state, claim);
@@ -108,10 +110,10 @@ export const switchClass = (state, { bookingId, sessionId, from }) => {
   const payer = requireBookable(state, { ...claim, ignoring: old });
   if (spotsLeft(session) === 0) {
     const couldWait = !overlapFor(state, claim) && payerFor(state, claim);
-    const [wanted, kept] = [session, old].map(({ start }) => timeIn(start, state.box.timeZone));
+    const [wanted, kept] = [session, old].map((each) => startOf(state, each));
     throw ruleRefusal(
       couldWait ? 'class_full' : 'class_full_no_waitlist',
-      `The ${wanted} class is full. You keep your ${kept} ${old.status === 'booked' ? 'spot' : 'waitlist place'}`,
+      phrase`The ${wanted} class is full. You keep your ${kept} ${old.status === 'booked' ? 'spot' : 'waitlist place'}`,
     );
   }
 
@@ -133,11 +135,13 @@ export const checkIn = (state, { bookingId, role }) => {
   if (booking.status === 'waitlisted')
     throw ruleRefusal('no_seat', 'You are on the waitlist. Ask your coach for a spot');
   if (!isCheckInOpen(booking, state.now)) {
-    const opens = moment.tz(checkInOpensAt(booking), state.box.timeZone).format('HH:mm [on] D MMMM');
+    const [time, dayMonth] = [timeIn, dateIn].map((read) => read(checkInOpensAt(booking), state.box.timeZone));
     const isLate = hasEnded(booking, state.now);
     throw ruleRefusal(
       'check_in_closed',
-      isLate ? 'This class has ended. Ask your coach to check you in' : `Check-in opens at ${opens}`,
+      isLate
+        ? 'This class has ended. Ask your coach to check you in'
+        : phrase`Check-in opens at ${{ time }} on ${{ dayMonth }}`,
     );
   }
   const claim = { session: sessionOf(state, booking), userId: booking.userId, ignoring: booking };

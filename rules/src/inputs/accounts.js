@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { CLOCKS, DATE_ORDERS } from '../formats.js';
 import { tidyNumber } from '../typed.js';
-import { email, line } from './fields.js';
+import { email, line, oneOf } from './fields.js';
 
 export const personName = () => line('your name', 80);
 
@@ -19,7 +20,18 @@ const mailedCode = () =>
     .overwrite((text) => tidyNumber(text).replace(/[\s\p{Dash}]/gu, ''))
     .regex(/^\d{6}$/, CODE_SHAPE);
 
-export const signUpInput = z.object({ name: personName(), email: email(), password: newPassword() });
+export const preferenceFields = {
+  weightUnit: oneOf(['kg', 'lb'], 'kg or lb').optional(),
+  clock: oneOf(CLOCKS, '24h or 12h').optional(),
+  dateOrder: oneOf(DATE_ORDERS, 'day_first or month_first').optional(),
+};
+
+export const signUpInput = z.object({
+  name: personName(),
+  email: email(),
+  password: newPassword(),
+  ...preferenceFields,
+});
 
 export const signInInput = z.object({ email: email(), password: knownPassword() });
 

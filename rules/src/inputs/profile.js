@@ -1,15 +1,12 @@
 import { z } from 'zod';
 import { searchKey } from '../typed.js';
-import { knownPassword, personName } from './accounts.js';
-import { id, line, oneOf, optional, paragraph } from './fields.js';
+import { knownPassword, personName, preferenceFields } from './accounts.js';
+import { id, line, optional, paragraph } from './fields.js';
 
 export const MAX_BIO = 300;
 export const MAX_PHOTO_MB = 12;
 
-export const profileInput = z.object({
-  name: personName().optional(),
-  weightUnit: oneOf(['kg', 'lb'], 'kg or lb').optional(),
-});
+export const profileInput = z.object({ name: personName().optional(), ...preferenceFields });
 
 export const coachProfileInput = z.object({
   specialty: optional(line('a specialty', 60)).transform((text) => text ?? ''),

@@ -13,12 +13,12 @@ export const reminderTime = ({ start }) => epochMs(start) - REMINDER_LEAD_MIN * 
 export const reminderKey = ({ sessionId, start }) => `reminder/${sessionId}/${epochMs(start)}`;
 
 /** What a phone hands its PushGateway for upcoming classes, each of which has its `box`. */
-export const localReminders = (sessions) =>
+export const localReminders = (sessions, formats) =>
   sessions
     .filter(({ myBooking }) => myBooking.status === 'booked')
     .slice(0, MOST_ON_A_PHONE)
     .map(({ id, type, start, box }) => {
       const notice = { kind: 'class_reminder', boxId: box.id, data: { sessionId: id, type, start } };
-      const words = noticeText({ ...notice, timeZone: box.timeZone });
+      const words = noticeText({ ...notice, timeZone: box.timeZone }, formats);
       return { id: reminderKey(notice.data), at: reminderTime({ start }), ...words, data: notice };
     });

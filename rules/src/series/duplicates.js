@@ -1,10 +1,10 @@
-import moment from 'moment-timezone';
 import { groupBy } from '../lists.js';
+import { phrase } from '../phrases.js';
 import { ruleRefusal } from '../refusal.js';
 import { addDays } from '../time.js';
 import { searchKey } from '../typed.js';
 import { slotsBetween } from './fill.js';
-import { slotAt, slotDate, weeklyKey, weeklyTimeOf, weeklyTimesOf } from './slots.js';
+import { slotAt, slotDate, slotTime, weeklyKey, weeklyTimeOf, weeklyTimesOf } from './slots.js';
 
 // A timetable is a box's upcoming { classes, series }. Two classes of one type at one time are duplicates.
 
@@ -65,7 +65,7 @@ export const duplicatesOf = (plan, timetable, timeZone) => {
 export const requireNoDuplicates = (plan, timetable, timeZone) => {
   const [first, ...more] = duplicatesOf(plan, timetable, timeZone);
   if (!first) return;
-  const when = moment.utc(first).format('ddd D MMM [at] HH:mm');
+  const when = phrase`${{ shortDay: slotDate(first) }} at ${{ time: slotTime(first) }}`;
   const others = more.length > 0 ? `, and at ${more.length} more of these times` : '';
-  throw ruleRefusal('duplicate_classes', `${plan.added[0].type} is already on the schedule on ${when}${others}`);
+  throw ruleRefusal('duplicate_classes', phrase`${plan.added[0].type} is already on the schedule on ${when}${others}`);
 };

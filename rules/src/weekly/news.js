@@ -2,6 +2,7 @@ import { notify } from '../booking/decide.js';
 import { classDate } from '../booking/eligibility.js';
 import { closingNotices } from '../closures.js';
 import { groupBy } from '../lists.js';
+import { phrase } from '../phrases.js';
 import { nextWeekday } from '../series/lines.js';
 import { slotDate, slotStart, slotTime } from '../series/slots.js';
 import { addDays } from '../time.js';
@@ -59,11 +60,16 @@ const tellOfWeek = (state, week, isNew) => {
   const { weekly, session, booking, refusal, closure, isJustCancelled } = week;
   const tell = (kind, detail) => notify(state, [weekly.userId], kind, session, detail);
   if (refusal && !closure) {
-    const { code, message } = refusal;
+    const tellWhy = (lead) =>
+      tell('weekly_refused', {
+        code: refusal.code,
+        reason: lead + refusal.message,
+        ...(refusal.phrase && { phrase: phrase`${lead}${refusal.phrase}` }),
+      });
     const wasClosed = weekly.refusals.some((each) => each.sessionId === session.id && each.code === 'day_closed');
-    if (wasClosed) tell('weekly_refused', { code, reason: `The box is open after all. ${message}` });
+    if (wasClosed) tellWhy('The box is open after all. ');
     // Whatever cancelled a booking has said why.
-    else if (isNew && !isJustCancelled) tell('weekly_refused', { code, reason: message });
+    else if (isNew && !isJustCancelled) tellWhy('');
   }
   if (!booking) return;
 

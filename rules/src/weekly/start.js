@@ -1,4 +1,5 @@
 import { idsOf } from '../lists.js';
+import { phrase } from '../phrases.js';
 import { isSameType } from '../planRules.js';
 import { checkQuota } from '../quotas.js';
 import { forbidden, ruleRefusal } from '../refusal.js';
@@ -26,8 +27,8 @@ const classOn = (weekday, session, upcoming) => {
     .filter((other) => isOwn(other) || isSameType(other.type, session.type))
     .sort((a, b) => isOwn(b) - isOwn(a) || distanceTo(a) - distanceTo(b));
   if (nearest) return nearest;
-  const when = `${weekdayText(weekday)} at ${slotTime(session.slot)}`;
-  throw ruleRefusal('not_recurring', `${session.type} is not on the schedule on ${when}`);
+  const when = phrase`${weekdayText(weekday)} at ${{ time: slotTime(session.slot) }}`;
+  throw ruleRefusal('not_recurring', phrase`${session.type} is not on the schedule on ${when}`);
 };
 
 /**

@@ -42,7 +42,7 @@ const releaseTimes = (state, userId) =>
 
 const afterWeeks = (state, weekly, { upcoming, weeks, reachedThrough }) => {
   const refusals = weeks.flatMap(({ session: { id: sessionId, start }, refusal }) =>
-    refusal ? { sessionId, start, code: refusal.code, message: refusal.message } : [],
+    refusal ? { sessionId, start, code: refusal.code, message: refusal.message, phrase: refusal.phrase } : [],
   );
   const next = upcoming[weeks.length];
   const last = isEnding(weekly, state) ? upcoming[upcoming.length - 1] : undefined;

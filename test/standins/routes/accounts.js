@@ -16,10 +16,12 @@ const signUp = ({ world, body, now }) => {
   const id = world.newId();
   const user = {
     id,
-    ...body,
     emailProved: false,
     photoUrl: null,
     weightUnit: 'kg',
+    clock: '24h',
+    dateOrder: 'day_first',
+    ...body,
     createdAt: now,
     token: `token-${id}`,
   };

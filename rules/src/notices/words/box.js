@@ -1,5 +1,6 @@
+import { formatMonth } from '../../formats.js';
 import { classCountText } from '../../words.js';
-import { describeClass, formatDate, sentences } from './phrases.js';
+import { describeClass, sentences } from './phrases.js';
 
 const CHEERED = { pr: 'PR', podium: 'podium', checkin: 'check-in', champion: 'month' };
 
@@ -8,8 +9,8 @@ const describeRemoval = ({ bookings }) => {
   return `An admin removed you. ${bookings > 0 ? cancelled : ''}Any membership you had there has ended.`;
 };
 
-const onDays = ({ from, to }) => {
-  const [first, last] = [from, to].map((date) => formatDate(date, 'ddd D MMM'));
+const onDays = ({ from, to }, formats) => {
+  const [first, last] = [from, to].map(formats.shortDay);
   return from === to ? `on ${first}` : `from ${first} to ${last}`;
 };
 
@@ -29,18 +30,20 @@ const describeReopening = ({ bookings, coached }) =>
 
 export const BOX_WORDS = {
   announcement: {
-    title: (data, { personName, timeZone }) =>
-      data.sessionId ? `${personName} about ${describeClass(data, timeZone)}` : `Message from ${personName}`,
+    title: (data, notice) =>
+      data.sessionId
+        ? `${notice.personName} about ${describeClass(data, notice)}`
+        : `Message from ${notice.personName}`,
     body: ({ text }) => text,
     next: 'A reply to this e-mail does not reach the sender.',
   },
   closure: {
-    title: (data) => `Closed ${onDays(data)}`,
+    title: (data, { formats }) => `Closed ${onDays(data, formats)}`,
     body: describeClosure,
     next: 'The schedule in the app shows when the box is open again.',
   },
   reopened: {
-    title: (data) => `Classes are back ${onDays(data)}`,
+    title: (data, { formats }) => `Classes are back ${onDays(data, formats)}`,
     body: describeReopening,
     next: 'The classes are on the schedule in the app.',
   },
@@ -68,13 +71,13 @@ export const BOX_WORDS = {
   },
   podium: {
     title: () => 'You made the podium',
-    body: (data, { timeZone }) => `${['First', 'Second', 'Third'][data.rank - 1]} in ${describeClass(data, timeZone)}.`,
+    body: (data, notice) => `${['First', 'Second', 'Third'][data.rank - 1]} in ${describeClass(data, notice)}.`,
   },
   champion: {
     title: ({ won }) => (won ? "You're Athlete of the Month" : 'New Athlete of the Month'),
     body: ({ month, won }) =>
       won
-        ? `You won ${formatDate(month, 'MMMM YYYY')}. Your champion card is ready to share.`
-        : `${formatDate(month, 'MMMM YYYY')} has its champion. See who joins the hall of fame.`,
+        ? `You won ${formatMonth(month)}. Your champion card is ready to share.`
+        : `${formatMonth(month)} has its champion. See who joins the hall of fame.`,
   },
 };

@@ -1,22 +1,24 @@
-import { dateIn, timeIn } from '../../time.js';
+import { dateIn } from '../../time.js';
 import { classCountText } from '../../words.js';
-import { dayOf, describeClass, when } from './phrases.js';
+import { dayOf, describeClass, timeOf, when } from './phrases.js';
 
-const newStart = ({ start, previousStart }, timeZone) =>
-  dateIn(start, timeZone) === dateIn(previousStart, timeZone) ? timeIn(start, timeZone) : when(start, timeZone);
+const newStart = ({ start, previousStart }, notice) =>
+  dateIn(start, notice.timeZone) === dateIn(previousStart, notice.timeZone)
+    ? timeOf(start, notice)
+    : when(start, notice);
 
-const describeChange = ({ type, start, previousType, previousStart, durationMin }, timeZone) => {
+const describeChange = ({ type, start, previousType, previousStart, durationMin }, notice) => {
   const news = [
-    previousStart && `has moved to ${newStart({ start, previousStart }, timeZone)}`,
+    previousStart && `has moved to ${newStart({ start, previousStart }, notice)}`,
     previousType && `is now ${type}`,
     durationMin && `now lasts ${durationMin} min`,
   ];
-  const was = describeClass({ type: previousType ?? type, start: previousStart ?? start }, timeZone);
+  const was = describeClass({ type: previousType ?? type, start: previousStart ?? start }, notice);
   return `${was} ${news.filter(Boolean).join(' and ')}.`;
 };
 
-const describeMove = ({ type, start, previousStart, durationMin }, timeZone) =>
-  describeChange({ type, start, ...(start === previousStart ? { durationMin } : { previousStart }) }, timeZone);
+const describeMove = ({ type, start, previousStart, durationMin }, notice) =>
+  describeChange({ type, start, ...(start === previousStart ? { durationMin } : { previousStart }) }, notice);
 
 const SEE_YOUR_CLASSES = 'Your classes are in the app, under Classes in coach mode.';
 
@@ -34,70 +36,69 @@ export const CLASS_WORDS = {
   waitlist_promoted: {
     title: () => "You're off the waitlist",
     many: (count) => `You're off ${count} waitlists`,
-    body: (data, { timeZone }) => `You have a spot in ${describeClass(data, timeZone)}.`,
+    body: (data, notice) => `You have a spot in ${describeClass(data, notice)}.`,
     next: 'If you cannot make it, cancel in the app so that the next person gets the spot.',
   },
   class_reminder: {
-    title: ({ type, start }, { timeZone }) => `${type} starts at ${timeIn(start, timeZone)}`,
-    body: ({ start }, { timeZone }) => `You're booked for ${dayOf(start, timeZone)}. See you on the floor.`,
+    title: ({ type, start }, notice) => `${type} starts at ${timeOf(start, notice)}`,
+    body: ({ start }, notice) => `You're booked for ${dayOf(start, notice)}. See you on the floor.`,
     next: 'Check in from the app when you arrive. If you cannot make it, cancel so that someone else gets the spot.',
   },
   class_cancelled: {
     title: () => 'Class cancelled',
     many: (count) => `${count} classes cancelled`,
-    body: (data, { timeZone }) => `${describeClass(data, timeZone)} will not take place.`,
+    body: (data, notice) => `${describeClass(data, notice)} will not take place.`,
     next: 'Nothing is taken from your membership. Open the schedule in the app to book another class.',
   },
   class_moved: {
     title: () => 'Class time changed',
     many: (count) => `${count} class times changed`,
-    body: (data, { timeZone }) => describeMove(data, timeZone),
+    body: (data, notice) => describeMove(data, notice),
     next: 'You keep your place. If the new time does not suit you, switch or cancel in the app.',
   },
   class_type_changed: {
     title: () => 'Class type changed',
     many: (count) => `New type for ${count} classes`,
-    body: (data, { timeZone }) => describeChange(data, timeZone),
+    body: (data, notice) => describeChange(data, notice),
     next: 'You keep your place. If it does not suit you, switch or cancel in the app.',
   },
   class_coach_changed: {
     title: () => 'New coach',
     many: (count) => `New coach for ${count} classes`,
-    body: (data, { timeZone, personName }) => `${personName} now coaches ${describeClass(data, timeZone)}.`,
+    body: (data, notice) => `${notice.personName} now coaches ${describeClass(data, notice)}.`,
   },
   booking_cancelled: {
     title: () => 'Booking cancelled',
     many: (count) => `${count} bookings cancelled`,
-    body: (data, { timeZone }) =>
-      `You are no longer in ${describeClass(data, timeZone)}: ${CANCEL_REASONS[data.reason]}.`,
+    body: (data, notice) => `You are no longer in ${describeClass(data, notice)}: ${CANCEL_REASONS[data.reason]}.`,
     next: 'Open the app to book another class, or ask at the front desk.',
   },
   coaching_assigned: {
     title: () => 'A class for you to coach',
     many: (count) => `${count} classes for you to coach`,
-    body: (data, { timeZone }) => `You now coach ${describeClass(data, timeZone)}.`,
+    body: (data, notice) => `You now coach ${describeClass(data, notice)}.`,
     next: SEE_YOUR_CLASSES,
   },
   coaching_unassigned: {
     title: () => 'Your class has a new coach',
     many: (count) => `${count} of your classes have a new coach`,
-    body: (data, { timeZone }) => `You no longer coach ${describeClass(data, timeZone)}.`,
+    body: (data, notice) => `You no longer coach ${describeClass(data, notice)}.`,
     next: SEE_YOUR_CLASSES,
   },
   coaching_changed: {
     title: () => 'Your class has changed',
     many: (count) => `${count} of your classes have changed`,
-    body: (data, { timeZone }) => describeChange(data, timeZone),
+    body: (data, notice) => describeChange(data, notice),
     next: SEE_YOUR_CLASSES,
   },
   coaching_cancelled: {
     title: () => 'Your class is cancelled',
     many: (count) => `${count} of your classes are cancelled`,
-    body: (data, { timeZone }) => `${describeClass(data, timeZone)} will not take place.`,
+    body: (data, notice) => `${describeClass(data, notice)} will not take place.`,
     next: SEE_YOUR_CLASSES,
   },
   classes_reassigned: {
     title: ({ count }) => `${classCountText(count)} passed to you`,
-    body: ({ start }, { timeZone }) => `A coach has stepped down. You first stand in on ${when(start, timeZone)}.`,
+    body: ({ start }, notice) => `A coach has stepped down. You first stand in on ${when(start, notice)}.`,
   },
 };

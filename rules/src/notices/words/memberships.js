@@ -1,32 +1,33 @@
+import { spanPhrase, wordPhrase } from '../../phrases.js';
 import { REMIND_AT_DAYS } from '../../renewals.js';
-import { classCountText, spanText } from '../../words.js';
-import { formatDate, sentences } from './phrases.js';
+import { classCountText } from '../../words.js';
+import { sentences } from './phrases.js';
 
 const describeBalance = (classesLeft) => `${classesLeft === 0 ? 'no classes' : classCountText(classesLeft)} left`;
 
-const describeRenewal = ({ planName, end, daysLeft, classesLeft }) => {
-  if (daysLeft != null && daysLeft <= REMIND_AT_DAYS) return `${planName} ends on ${formatDate(end, 'dddd D MMMM')}.`;
+const describeRenewal = ({ planName, end, daysLeft, classesLeft }, { formats }) => {
+  if (daysLeft != null && daysLeft <= REMIND_AT_DAYS) return `${planName} ends on ${formats.shortDay(end)}.`;
   return `${planName} has ${describeBalance(classesLeft)}.`;
 };
 
-const describeActivation = ({ planName, start, end }) =>
-  `${planName} is valid from ${formatDate(start, 'D MMM')}${end ? ` to ${formatDate(end, 'D MMM YYYY')}` : ''}.`;
+const describeActivation = ({ planName, start, end }, { formats }) =>
+  `${planName} is valid from ${formats.dayMonth(start)}${end ? ` to ${formats.date(end)}` : ''}.`;
 
-const describeAdjustment = ({ classesLeft, renewalStart, note, ...period }) =>
+const describeAdjustment = ({ classesLeft, renewalStart, note, ...period }, { formats }) =>
   sentences(
-    describeActivation(period),
+    describeActivation(period, { formats }),
     classesLeft != null && `It has ${describeBalance(classesLeft)}.`,
-    renewalStart && `Your renewal now starts on ${formatDate(renewalStart, 'D MMM')}.`,
+    renewalStart && `Your renewal now starts on ${formats.dayMonth(renewalStart)}.`,
     note && `Reason: ${note}`,
   );
 
 const describePause =
   (state) =>
-  ({ planName, pause, end, renewalStart, note }) =>
+  ({ planName, pause, end, renewalStart, note }, { formats }) =>
     sentences(
-      `${planName} is ${state} ${spanText(pause)}.`,
-      end && `It now ends on ${formatDate(end, 'D MMMM YYYY')}.`,
-      renewalStart && `Your renewal now starts on ${formatDate(renewalStart, 'D MMMM')}.`,
+      `${planName} is ${state} ${wordPhrase(spanPhrase(pause), formats)}.`,
+      end && `It now ends on ${formats.date(end)}.`,
+      renewalStart && `Your renewal now starts on ${formats.dayMonth(renewalStart)}.`,
       note && `Reason: ${note}`,
     );
 

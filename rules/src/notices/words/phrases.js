@@ -1,12 +1,11 @@
-import moment from 'moment-timezone';
-import { dateIn, timeIn } from '../../time.js';
+import { dateIn } from '../../time.js';
 
-export const formatDate = (date, pattern) => moment.utc(Date.parse(date)).format(pattern);
+export const dayOf = (instant, { timeZone, formats }) => formats.shortDay(dateIn(instant, timeZone));
 
-export const dayOf = (instant, timeZone) => formatDate(dateIn(instant, timeZone), 'ddd D MMM');
+export const timeOf = (instant, { timeZone, formats }) => formats.timeIn(instant, timeZone);
 
-export const when = (instant, timeZone) => `${dayOf(instant, timeZone)} at ${timeIn(instant, timeZone)}`;
+export const when = (instant, notice) => `${dayOf(instant, notice)} at ${timeOf(instant, notice)}`;
 
-export const describeClass = ({ type, start }, timeZone) => `${type} on ${when(start, timeZone)}`;
+export const describeClass = ({ type, start }, notice) => `${type} on ${when(start, notice)}`;
 
 export const sentences = (...parts) => parts.filter(Boolean).join(' ');
