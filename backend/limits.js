@@ -32,6 +32,7 @@ export const RATES = {
   photos: { points: 30, duration: QUARTER_HOUR, things: 'photos' },
   exports: { points: 30, duration: QUARTER_HOUR, things: 'exports' },
   imports: { points: 120, duration: QUARTER_HOUR, things: 'files' },
+  blocks: { points: 120, duration: QUARTER_HOUR, things: 'blocks' },
 };
 
 /** An IPv6 subscriber holds a whole /64, so that is what counts as one network. */

@@ -36,10 +36,12 @@ const LEFT_BEHIND = {
   ],
   'only an account has these': [
     'away_ranges.user_id',
+    'blocked_people.user_id',
     'body_metrics.user_id',
     'calendar_links.user_id',
     'cheers.user_id',
     'email_codes.user_id',
+    'flag_senders.user_id',
     'former_emails.user_id',
     'idempotency_keys.user_id',
     'kept_training_days.user_id',

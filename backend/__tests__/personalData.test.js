@@ -18,6 +18,7 @@ import { saveDraft, typedTime, writeNote } from '../../test/support/coaching.js'
 import { runClass } from '../../test/support/community.js';
 import { importLogbook } from '../../test/support/logbookImports.js';
 import { grantPlan, requestPlan } from '../../test/support/memberships.js';
+import { block, flag } from '../../test/support/moderation.js';
 import { anyPhotoForm } from '../../test/support/photos.js';
 import { addMovement, logEntry, logReading } from '../../test/support/progress.js';
 import { saveTimer } from '../../test/support/savedTimers.js';
@@ -40,6 +41,7 @@ const LEFT_OUT = {
   class_series: "the box's timetable",
   draft_entries: "a coach's unposted typing",
   coach_notes: "for the box's staff only",
+  flags: "for the box's admins only",
 };
 
 // Secrets, and what only serves to sync or to link rows.
@@ -97,6 +99,9 @@ const addRegular = async (name) => {
   await saveDraft(person, past, typedTime(bo, '6:40'));
   const { items: cards } = await person.get(`/boxes/${box.id}/feed`);
   await person.put(`/feed-items/${cards.find(({ kind }) => kind === 'checkin').id}/cheer`);
+  await flag(gym, person, gym.member, { kind: 'name', note: `${name} finds it rude` });
+  await flag(gym, gym.member, person, { kind: 'photo', note: `That is not ${name}` });
+  await Promise.all([block(person, gym.member), block(gym.member, person)]);
   server.clock.set(at('09:00', '2027-04-01'));
   await server.runJob('closeMonths');
   return { person, bo, past, next };

@@ -12,6 +12,8 @@ import { overhear } from '../../test/support/events.js';
 import { importLogbook, undoLatestImport } from '../../test/support/logbookImports.js';
 import { importMembers } from '../../test/support/memberImports.js';
 import { grantPlan, pause, requestPlan, THREE_A_WEEK } from '../../test/support/memberships.js';
+import { block, closeFlag, flag, readFlags, removeFlagged, unblock } from '../../test/support/moderation.js';
+import { anyPhotoForm } from '../../test/support/photos.js';
 import { addMovement, logEntry } from '../../test/support/progress.js';
 import { letInOwing, renew, settle, undoRenewal } from '../../test/support/renewals.js';
 import { startTestServer } from '../../test/support/server.js';
@@ -36,6 +38,7 @@ const MEMBER_READS = [
   [queryKeys.announcements(box.id), `${boxPath}/announcements`],
   [queryKeys.weeklyBookings(), '/weekly-bookings'],
   [queryKeys.calendarLink(), '/me/calendar-link'],
+  [queryKeys.blockedPeople(), '/me/blocked-people'],
   [queryKeys.streak('UTC'), '/streak?timeZone=UTC'],
   [queryKeys.leaderboard(past.id), `/classes/${past.id}/leaderboard`],
   [queryKeys.class(past.id), `/classes/${past.id}`],
@@ -74,6 +77,7 @@ const ADMIN_READS = [
   [queryKeys.paidRenewals(box.id), `${boxPath}/renewals/paid`],
   [queryKeys.monthReport(box.id, '2027-03'), `${boxPath}/month-report`],
   [queryKeys.slipping(box.id), `${boxPath}/slipping`],
+  [queryKeys.flags(box.id), `${boxPath}/flags`],
   [queryKeys.allPlans(box.id), `${boxPath}/plans/all`],
   [queryKeys.membershipRequests(box.id), `${boxPath}/membership-requests`],
   [queryKeys.memberships(box.id, ann.id), `${boxPath}/members/${ann.id}/memberships`],
@@ -110,7 +114,17 @@ const walkIn = ({ id }) => coach.post(`/classes/${past.id}/walk-ins`, { userId: 
 
 test("every read that one morning's changes alter is told to the phone that shows it", async () => {
   await follow(() => walkIn(bo));
+  const review = await bo.put(`/classes/${past.id}/review`, { stars: 1, text: 'Rubbish' });
+  await follow(() => admin.delete(`${boxPath}/reviews/${review.id}`));
   await follow(() => bo.put(`/classes/${past.id}/review`, { stars: 4, text: 'Good pacing' }));
+  for (const change of [block, unblock]) await follow(() => change(bo, ann));
+  for (const change of [block, unblock]) await follow(() => change(ann, bo));
+  await bo.put('/me/photo', await anyPhotoForm());
+  for (const end of [closeFlag, removeFlagged]) {
+    await follow(() => flag(gym, ann, bo, { kind: 'photo' }));
+    await follow(async () => end(gym, (await readFlags(gym))[0]));
+  }
+  await flag(gym, ann, bo, { kind: 'name' });
   await follow(() => requestPlan(gym, bo));
   await follow(() => bo.patch('/me', { name: 'Bob' }));
   await follow(() => bo.delete('/me', { password: bo.password, boxes: [] }));

@@ -3,11 +3,11 @@ import { dayBoardFor, dayBoardsFor } from '@kettlehour/rules/dayBoards';
 import { listBoardEntriesBetween } from '../database/queries/leaderboards.js';
 import { findProgramming } from '../database/queries/programming.js';
 
-const findDay = async ({ db, box, query: { date, workoutId } }) => {
+const findDay = async ({ db, box, user, query: { date, workoutId } }) => {
   const period = startsWithin(date, date, box.timeZone);
   const [programming, results] = await Promise.all([
     findProgramming(db, box.id, period),
-    listBoardEntriesBetween(db, box.id, period, workoutId),
+    listBoardEntriesBetween(db, box.id, period, { workoutId, viewerId: user.id }),
   ]);
   return { ...programming, results };
 };

@@ -14,7 +14,7 @@ export const showFeed = async ({ db, box, user, query: { cursor }, now }) => {
 const changeCheer =
   (change) =>
   async ({ tx, box, user, params, now }) => {
-    const card = await lockCard(tx, params.id, now);
+    const card = await lockCard(tx, params.id, user.id, now);
     if (!card) throw notFound('card');
     await change(tx, { card, boxId: box.id, userId: user.id });
     tx.changed({ box: box.id }, SUBJECTS.feed);

@@ -4,10 +4,10 @@ import { addDays, dateIn } from '@kettlehour/rules/time';
 import { listCurrentMemberships } from '../database/queries/boxPeople.js';
 import { findOverview } from '../database/queries/overview.js';
 
-export const showOverview = async ({ db, box, now }) => {
+export const showOverview = async ({ db, box, user, now }) => {
   const today = dateIn(now, box.timeZone);
   const [{ lastPlanned, ...figures }, memberships] = await Promise.all([
-    findOverview(db, box.id, now, startsWithin(today, addDays(today, 6), box.timeZone)),
+    findOverview(db, { boxId: box.id, adminId: user.id }, now, startsWithin(today, addDays(today, 6), box.timeZone)),
     listCurrentMemberships(db, box.id, today),
   ]);
   return {

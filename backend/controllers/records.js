@@ -2,8 +2,8 @@ import { sortRecords } from '@kettlehour/rules/records';
 import { dateIn } from '@kettlehour/rules/time';
 import { listRecords } from '../database/queries/records.js';
 
-export const showRecords = async ({ db, box, query }) => {
-  const records = await listRecords(db, box.id, query.division);
+export const showRecords = async ({ db, box, user, query }) => {
+  const records = await listRecords(db, { boxId: box.id, viewerId: user.id, division: query.division });
   return {
     items: sortRecords(records).map(({ start, ...record }) => ({ ...record, date: dateIn(start, box.timeZone) })),
   };

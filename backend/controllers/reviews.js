@@ -2,11 +2,18 @@ import { reviewRefusal } from '@kettlehour/rules/afterClass';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { withChanges } from '@kettlehour/rules/inputs/changes';
 import { reviewInput } from '@kettlehour/rules/inputs/community';
-import { notFound } from '@kettlehour/rules/refusal';
+import { notFound, ruleRefusal } from '@kettlehour/rules/refusal';
 import { DAY_MS, epochMs } from '@kettlehour/rules/time';
 import { listStaffIds } from '../database/queries/boxPeople.js';
 import { findSeat } from '../database/queries/results.js';
-import { deleteReview, findClassToReview, findReview, upsertReview } from '../database/queries/reviews.js';
+import {
+  deleteBoxReview,
+  deleteReview,
+  findClassToReview,
+  findReview,
+  upsertReview,
+} from '../database/queries/reviews.js';
+import { sendNotice } from '../services/notices.js';
 
 const PROMPTED_FOR_MS = 2 * DAY_MS;
 
@@ -37,6 +44,15 @@ export const changeReview = async (call) => {
 export const removeReview = async ({ tx, box, user, params }) => {
   await deleteReview(tx, params.id, user.id);
   await announceReview(tx, box, user);
+};
+
+export const takeReviewDown = async ({ tx, box, user, params, body }) => {
+  const review = await deleteBoxReview(tx, box.id, params.reviewId);
+  if (!review) return;
+  const { userId, text, ...data } = review;
+  if ((body.seen ?? text) !== text) throw ruleRefusal('changed_since', 'That review has been changed. Read it again');
+  if (userId !== user.id) await sendNotice(tx, { userIds: [userId], boxId: box.id, kind: 'review_removed', data });
+  await announceReview(tx, box, { id: userId });
 };
 
 export const showReviewPrompt = async ({ db, box, user, now }) => {

@@ -12,3 +12,10 @@ export const person = (alias) => {
 export const personWith = (userId) => sql`(SELECT ${person('u')} FROM users u WHERE u.id = ${userId})`;
 
 export const hasAccount = (userId) => sql`(SELECT email IS NOT NULL FROM users WHERE id = ${userId})`;
+
+/** Whom the viewer has blocked, and who has blocked them. A statement reads this once, not for each row. */
+export const idsHiddenFrom = (viewerId) => sql`ARRAY(
+  SELECT blocked_id FROM blocked_people WHERE user_id = ${viewerId}
+  UNION ALL SELECT user_id FROM blocked_people WHERE blocked_id = ${viewerId})`;
+
+export const isHiddenFrom = (viewerId, userId) => sql`((${userId} = ANY(${idsHiddenFrom(viewerId)})) IS TRUE)`;

@@ -16,6 +16,7 @@ import health from './health.js';
 import leaving from './leaving.js';
 import memberImports from './memberImports.js';
 import memberships from './memberships.js';
+import moderation from './moderation.js';
 import notifications from './notifications.js';
 import overview from './overview.js';
 import plans from './plans.js';
@@ -49,6 +50,7 @@ export const routes = {
   ...leaving,
   ...memberImports,
   ...memberships,
+  ...moderation,
   ...notifications,
   ...overview,
   ...plans,

@@ -32,6 +32,7 @@ test('every kind has words in either form and one style, and every mailed one a 
     ...closure,
     text: 'Bring a rope',
     itemKind: 'pr',
+    flagKind: 'photo',
     rank: 2,
     month: '2027-01',
   };

@@ -1,9 +1,10 @@
 import { isInDivision } from './divisions.js';
-import { boardFor, summaryFor } from './leaderboard.js';
+import { boardFor, summaryFor, visibleTo } from './leaderboard.js';
 import { compareScores, isScored } from './scores.js';
 
 // A `day` has its `classes` in order of start, their `workouts`, and their `results` as a class's board takes them.
 // A `filter` may name a `division` and a class, as `sessionId`.
+// Hidden results are left out before anything is counted or offered, so that no card and no filter gives one away.
 
 /** Each athlete's better result, or their earlier of two equal ones. The order of entry is kept. */
 const bestOfEach = (results) => {
@@ -14,9 +15,6 @@ const bestOfEach = (results) => {
   }
   return results.filter((result) => bests.get(result.userId) === result);
 };
-
-// Before anything is counted or offered, so that no card and no filter gives a hidden result away.
-const visibleTo = (viewerId, results) => results.filter(({ isPublic, userId }) => isPublic || userId === viewerId);
 
 const rankedIn = (results, { division, sessionId }) =>
   bestOfEach(results.filter((row) => isInDivision(row, division) && (!sessionId || row.sessionId === sessionId)));

@@ -10,7 +10,7 @@ export const EVENTS = {
   leaderboard: 'leaderboard:update',
   /** Box room: { boxId } */
   feed: 'feed:new',
-  /** Box room, when someone opts out or leaves: { boxId } */
+  /** Box room, when someone opts out or leaves or a card is removed; and both people of a block: { boxId } */
   withdrawn: 'athlete:withdrawn',
   /** Its addressee: the inbox row */
   notification: 'notification:new',

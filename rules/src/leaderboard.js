@@ -12,12 +12,16 @@ export const podiumOf = (results) =>
     .sort(compareScores)
     .slice(0, PODIUM_SIZE);
 
-/** What one viewer sees: the public results and their own. `place` is a row's step on the podium, if it has one. */
+/** The public results and the viewer's own. One whose `athlete` is null is hidden from this viewer by a block. */
+export const visibleTo = (viewerId, results) =>
+  results.filter(({ isPublic, userId, athlete }) => (isPublic && athlete !== null) || userId === viewerId);
+
+/** What one viewer sees. `place` is a row's step on the podium, which is the same for everyone. */
 export const boardFor = (viewerId, results, workout, { hasPodium = true } = {}) => {
-  const shown = results.filter(({ isPublic, userId }) => isPublic || userId === viewerId).sort(compareScores);
-  const podium = hasPodium ? podiumOf(shown) : [];
+  const ranked = [...results].sort(compareScores);
+  const podium = hasPodium ? podiumOf(ranked) : [];
   // A spread with keys after it is several times slower, which shows on a long board.
-  const items = shown.map((result, index) =>
+  const items = visibleTo(viewerId, ranked).map((result, index) =>
     Object.assign({}, result, {
       rank: index + 1,
       place: podium.indexOf(result) + 1 || null,

@@ -12,6 +12,7 @@ export const queryKeys = {
   paidRenewals: (boxId) => [SUBJECTS.admin, boxId, 'paidRenewals'],
   monthReport: (boxId, month) => [SUBJECTS.admin, boxId, 'month', month],
   slipping: (boxId) => [SUBJECTS.admin, boxId, 'slipping'],
+  flags: (boxId) => [SUBJECTS.admin, boxId, 'flags'],
   programming: (boxId, monday) => [SUBJECTS.admin, boxId, 'programming', monday],
   copyImpact: (boxId, copy) => [SUBJECTS.admin, boxId, 'copy', copy],
 
@@ -66,6 +67,7 @@ export const queryKeys = {
   removedPeople: (boxId) => [SUBJECTS.people, boxId, 'removed'],
   mergeImpact: (boxId, fromId, intoId) => [SUBJECTS.people, boxId, 'merge', fromId, intoId],
   invitation: (id) => [SUBJECTS.people, 'invitation', id],
+  blockedPeople: () => [SUBJECTS.people, 'blocked'],
   handOvers: () => [SUBJECTS.people, 'handOvers'],
 
   roster: (sessionId) => [SUBJECTS.roster, sessionId],

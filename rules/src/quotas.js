@@ -22,6 +22,8 @@ export const QUOTAS = {
   memberships: quota(5000, (n) => `One person can have ${n} memberships in a box. Extend one instead`),
   pauses: quota(50, (n) => `A membership can have ${n} pauses. Change its last day instead`),
   notes: quota(500, (n) => `An athlete can have ${n} notes. Delete one to add another`),
+  flags: quota(50, (n) => `You have ${n} reports waiting for this box's admins. Ask them to look at those first`),
+  blockedPeople: quota(500, (n) => `You can block ${n} people. Unblock one in Settings to block another`),
   timerSessions: ownLog(20_000, 'timer sessions'),
   savedTimers: ownLog(100, 'timers'),
   movements: ownLog(300, 'movements of your own'),

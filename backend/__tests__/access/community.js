@@ -27,6 +27,12 @@ const onReview = async (gym) => {
   return { params: { id }, body };
 };
 
+const onMembersReview = async (gym) => {
+  const { id } = await finishedClass(gym);
+  const review = await gym.member.put(`/classes/${id}/review`, { stars: 1, text: 'Rubbish' });
+  return { params: { reviewId: review.id }, body: { seen: review.text } };
+};
+
 export default {
   'POST /results': {
     allow: 'member',
@@ -66,5 +72,6 @@ export default {
   'PUT /classes/:id/review': { allow: 'member', request: onReview },
   'PATCH /classes/:id/review': { allow: 'member', request: onReview },
   'DELETE /classes/:id/review': { allow: 'member', request: onClass },
+  'DELETE /boxes/:id/reviews/:reviewId': { allow: 'admin', request: onMembersReview },
   'GET /boxes/:id/review-prompt': { allow: 'member' },
 };

@@ -96,4 +96,6 @@ const insertPrCards = (db, userId, entryIds) => db.all`
 export const postPrCards = async (tx, userId, entryIds) =>
   (await Promise.all([passOnPrCards(tx, userId, entryIds), insertPrCards(tx, userId, entryIds)])).pop();
 
+export const markCardRemoved = (db, id) => db.one`UPDATE feed_items SET removed = true WHERE id = ${id} RETURNING kind`;
+
 export const insertCard = (db, card) => db.run`INSERT INTO feed_items ${inserted(card)}`;

@@ -1,4 +1,4 @@
-import { personWith } from '../people.js';
+import { isHiddenFrom, personWith } from '../people.js';
 import { sql } from '../sql.js';
 import { isResultFor, partOrMain, SCORE_COLUMNS } from './results.js';
 import { WORKOUT } from './workouts.js';
@@ -12,31 +12,31 @@ export const onBoard = (which) => sql`
 
 export const IS_PUBLIC = sql`m.leaderboard_opt_in AND NOT r.is_carried`;
 
-const ENTRY = sql`r.session_id, r.workout_id, r.user_id, ${SCORE_COLUMNS}, ${IS_PUBLIC} AS is_public,
-  m.division, ${personWith(sql`r.user_id`)} AS athlete`;
+const entryFor = (viewerId) => sql`r.session_id, r.workout_id, r.user_id, ${SCORE_COLUMNS}, ${IS_PUBLIC} AS is_public,
+  m.division, CASE WHEN NOT ${isHiddenFrom(viewerId, sql`r.user_id`)} THEN ${personWith(sql`r.user_id`)} END AS athlete`;
 
-const boardEntries = (which, workoutId) => sql`
-  SELECT ${ENTRY} FROM ${onBoard(which)}
+const boardEntries = (which, { workoutId, viewerId }) => sql`
+  SELECT ${entryFor(viewerId)} FROM ${onBoard(which)}
     AND r.workout_id = (SELECT ${partOrMain(workoutId)} FROM classes c WHERE c.id = r.session_id)
   ORDER BY r.arrival`;
 
 /** Hidden results too: the rules decide who sees what. */
-export const listBoardEntries = (db, sessionId, workoutId) =>
-  db.all`${boardEntries(sql`r.session_id = ${sessionId}`, workoutId)}`;
+export const listBoardEntries = (db, sessionId, { workoutId, viewerId }) =>
+  db.all`${boardEntries(sql`r.session_id = ${sessionId}`, { workoutId, viewerId })}`;
 
 /** Of each class's main workout. */
-export const listBoardEntriesByClass = async (db, sessionIds) => {
+export const listBoardEntriesByClass = async (db, sessionIds, viewerId) => {
   const byClass = new Map(sessionIds.map((id) => [id, []]));
-  const rows = await db.all`${boardEntries(sql`r.session_id = ANY(${sessionIds})`)}`;
+  const rows = await db.all`${boardEntries(sql`r.session_id = ANY(${sessionIds})`, { viewerId })}`;
   for (const row of rows) byClass.get(row.sessionId).push(row);
   return byClass;
 };
 
 /** Of every part, or of one. */
-export const listBoardEntriesBetween = (db, boxId, { from, before }, workoutId) => {
+export const listBoardEntriesBetween = (db, boxId, { from, before }, { workoutId, viewerId }) => {
   const classIds = sql`SELECT id FROM classes WHERE box_id = ${boxId} AND starts_at >= ${from} AND starts_at < ${before}`;
   return db.all`
-    SELECT ${ENTRY} FROM ${onBoard(sql`r.session_id = ANY(ARRAY(${classIds}))`)}
+    SELECT ${entryFor(viewerId)} FROM ${onBoard(sql`r.session_id = ANY(ARRAY(${classIds}))`)}
       ${workoutId ? sql`AND ${isResultFor(workoutId)}` : sql``}
     ORDER BY r.arrival`;
 };

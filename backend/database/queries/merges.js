@@ -59,6 +59,12 @@ export const CARRIED = {
     UPDATE draft_entries d SET athlete_id = ${intoId} WHERE box_id = ${boxId} AND athlete_id = ${fromId} AND NOT EXISTS (
       SELECT FROM draft_entries WHERE session_id = d.session_id AND coach_id = d.coach_id AND athlete_id = ${intoId}
         AND workout_id IS NOT DISTINCT FROM d.workout_id)`,
+  'blocked_people.blocked_id': ({ fromId, intoId }) => sql`
+    UPDATE blocked_people b SET blocked_id = ${intoId} WHERE blocked_id = ${fromId} AND user_id <> ${intoId}
+      AND NOT EXISTS (SELECT FROM blocked_people WHERE user_id = b.user_id AND blocked_id = ${intoId})`,
+  'flags.person_id': ({ boxId, fromId, intoId }) => sql`
+    UPDATE flags f SET person_id = ${intoId} WHERE box_id = ${boxId} AND person_id = ${fromId} AND NOT EXISTS (
+      SELECT FROM flags WHERE box_id = f.box_id AND person_id = ${intoId} AND kind = f.kind AND target = f.target)`,
 };
 
 export const carryRows = (tx, merge) => {

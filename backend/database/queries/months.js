@@ -1,4 +1,4 @@
-import { person, photoUrl } from '../people.js';
+import { isHiddenFrom, person, photoUrl } from '../people.js';
 import { inserted, sql } from '../sql.js';
 import { boxesWithDates } from './boxDates.js';
 
@@ -21,6 +21,7 @@ const tallies = ({ boxId, viewerId, month, from, before }) => sql`
       SELECT user_id, monthly_opt_in, joined_at FROM box_members WHERE box_id = ${boxId} AND user_id = tally.user_id
         AND (monthly_opt_in OR user_id = ${viewerId}) OFFSET 0) m,
     LATERAL (SELECT name, photo_id FROM users WHERE id = m.user_id OFFSET 0) u
+  WHERE NOT ${isHiddenFrom(viewerId, sql`m.user_id`)}
   ORDER BY m.joined_at, m.user_id`;
 
 // Hundreds of people cost less to shape here than as JSON in the statement.
@@ -45,6 +46,7 @@ export const listChampions = (db, { boxId, viewerId, month, cursor, limit = 1 })
   WHERE c.box_id = ${boxId} ${month ? sql`AND c.month = ${month}` : sql``}
     ${cursor ? sql`AND c.month < ${cursor[0]}` : sql``}
     AND c.points > 0 AND (m.monthly_opt_in IS NOT false OR m.user_id = ${viewerId})
+    AND NOT ${isHiddenFrom(viewerId, sql`m.user_id`)}
   ORDER BY c.month DESC LIMIT ${limit}`;
 
 /** The boxes for which `monthsToClose` has any. */

@@ -1,12 +1,17 @@
 import { REMINDER_LEAD_MIN } from '@kettlehour/rules/notices/reminders';
 import { epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { isClosed } from '../closed.js';
+import { isHiddenFrom } from '../people.js';
 import { sql } from '../sql.js';
 import { wants } from './notificationPrefs.js';
 
 const MOST_COUNTED = 100;
 
 const IS_SHOWN = sql`NOT ${isClosed(sql`n.box_id`)}`;
+
+// A block hides cheers. What staff say about the box and its classes still arrives.
+const inboxOf = (userId) => sql`notifications n
+  WHERE n.user_id = ${userId} AND ${IS_SHOWN} AND NOT (n.kind = 'cheer' AND ${isHiddenFrom(userId, sql`n.person_id`)})`;
 
 // What the wording needs of notification `n`.
 const NOTICE = sql`
@@ -32,14 +37,12 @@ export const findNotification = (db, id) =>
   db.one`SELECT ${NOTICE} FROM notifications n WHERE n.id = ${id} AND ${IS_SHOWN}`;
 
 export const listNotifications = (db, userId, cursor, size) => db.all`
-  SELECT ${NOTICE} FROM notifications n
-  WHERE n.user_id = ${userId} AND ${IS_SHOWN}
+  SELECT ${NOTICE} FROM ${inboxOf(userId)}
     ${cursor ? sql`AND (n.created_at, n.arrival) < (${cursor[0]}, ${cursor[1]})` : sql``}
   ORDER BY n.created_at DESC, n.arrival DESC LIMIT ${size + 1}`;
 
 export const countUnread = (db, userId) => db.one`
-  SELECT count(*) FROM (
-    SELECT FROM notifications n WHERE user_id = ${userId} AND read_at IS NULL AND ${IS_SHOWN} LIMIT ${MOST_COUNTED}) n`;
+  SELECT count(*) FROM (SELECT FROM ${inboxOf(userId)} AND read_at IS NULL LIMIT ${MOST_COUNTED}) n`;
 
 export const markRead = (db, userId, id, now) => db.run`
   UPDATE notifications SET read_at = coalesce(read_at, ${now}) WHERE id = ${id} AND user_id = ${userId}`;

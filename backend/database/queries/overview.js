@@ -1,12 +1,14 @@
+import { flagsFor } from './flags.js';
 import { owedBookings } from './renewals.js';
 
 /** `week` holds the instants round the seven box dates from today. Seats are those of the 168 hours up to `now`. */
-export const findOverview = (db, boxId, now, week) => db.one`
+export const findOverview = (db, { boxId, adminId }, now, week) => db.one`
   SELECT people.*, seats.*,
     (SELECT count(*) FROM box_members WHERE box_id = ${boxId})
       - (SELECT count(*) FROM box_members WHERE box_id = ${boxId} AND is_guest) AS members,
     (SELECT count(*) FROM plans WHERE box_id = ${boxId} AND NOT archived) AS plans,
     (SELECT count(*) FROM ${owedBookings(boxId)}) AS owing,
+    (SELECT count(*) FROM ${flagsFor({ boxId, adminId })}) AS flags,
     (SELECT count(*) FROM classes
       WHERE box_id = ${boxId} AND starts_at >= ${week.from} AND starts_at < ${week.before} AND NOT closed) AS weekly_classes,
     EXISTS (SELECT FROM classes WHERE box_id = ${boxId}) AS has_classes,

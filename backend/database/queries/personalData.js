@@ -72,6 +72,13 @@ export const PERSONAL_TABLES = {
     pagedBy: 'item_id',
     boxId: sql`(SELECT box_id FROM feed_items WHERE id = t.item_id)`,
   },
+  blockedPeople: { table: 'blocked_people', order: 'created_at' },
+  flagsSent: {
+    table: 'flag_senders',
+    order: 'created_at',
+    boxId: sql`(SELECT box_id FROM flags WHERE id = t.flag_id)`,
+    named: sql`(SELECT json_build_object('kind', kind, 'name', name) FROM flags WHERE id = t.flag_id) AS about`,
+  },
   monthsWon: { table: 'closed_months', order: 'month', boxId, named: box },
   announcementsSent: { table: 'announcements', order: 'arrival', pagedBy: 'id', boxId, named: sql`${box}, ${session}` },
   notifications: { table: 'notifications', order: 'created_at', pagedBy: 'id', boxId },

@@ -11,8 +11,10 @@ export const deletePhoto = (db, userId) => db.run`
   WITH owner AS (UPDATE users SET photo_id = NULL WHERE id = ${userId} RETURNING id)
   DELETE FROM photos USING owner WHERE user_id = owner.id`;
 
+/** Someone's photo, or the copy that a flag keeps. */
 export const findPhoto = (db, photoId) => db.one`
-  SELECT p.jpeg FROM users u JOIN photos p ON p.user_id = u.id WHERE u.photo_id = ${photoId}`;
+  SELECT p.jpeg FROM users u JOIN photos p ON p.user_id = u.id WHERE u.photo_id = ${photoId}
+  UNION ALL SELECT jpeg FROM flags WHERE photo_id = ${photoId} LIMIT 1`;
 
 export const updateCoachProfile = (db, boxId, userId, { specialty, bio }) => db.one`
   UPDATE box_members SET specialty = ${specialty}, bio = ${bio} WHERE box_id = ${boxId} AND user_id = ${userId}

@@ -13,6 +13,9 @@ const COUNTED = {
     sql`memberships WHERE user_id = ${userId} AND box_id = ${boxId} AND status = 'pending'`,
   memberships: ({ boxId, userId }) => sql`memberships WHERE user_id = ${userId} AND box_id = ${boxId}`,
   notes: ({ boxId, userId }) => sql`coach_notes WHERE athlete_id = ${userId} AND box_id = ${boxId}`,
+  flags: ({ boxId, userId }) =>
+    sql`flag_senders WHERE user_id = ${userId} AND (SELECT box_id FROM flags WHERE id = flag_id) = ${boxId}`,
+  blockedPeople: ({ userId }) => sql`blocked_people WHERE user_id = ${userId}`,
   timerSessions: ({ userId }) => sql`timer_sessions WHERE user_id = ${userId}`,
   savedTimers: ({ userId }) => sql`saved_timers WHERE user_id = ${userId}`,
   movements: ({ userId }) => sql`movements WHERE user_id = ${userId}`,

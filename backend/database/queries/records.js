@@ -1,4 +1,4 @@
-import { personWith } from '../people.js';
+import { isHiddenFrom, personWith } from '../people.js';
 import { jsonList, sql } from '../sql.js';
 import { IS_PUBLIC, onBoard } from './leaderboards.js';
 import { SCORE, SCORE_COLUMNS } from './results.js';
@@ -47,7 +47,7 @@ const firstBest = (boxId, after) => sql`
  * Of a division or of everyone. It steps through the index from each movement and division to the next, so a longer
  * history costs nothing.
  */
-export const listRecords = (db, boxId, division) => db.all`
+export const listRecords = (db, { boxId, viewerId, division }) => db.all`
   WITH RECURSIVE leader AS (
     (${firstBest(boxId, sql``)})
     UNION ALL SELECT next.* FROM leader,
@@ -60,7 +60,7 @@ export const listRecords = (db, boxId, division) => db.all`
     ORDER BY movement_id, standing, starts_at, arrival) best,
     LATERAL (
       SELECT ${SCORE} AS score, ${personWith(sql`r.user_id`)} AS athlete
-      FROM results r WHERE r.id = best.result_id OFFSET 0) r`;
+      FROM results r WHERE r.id = best.result_id AND NOT ${isHiddenFrom(viewerId, sql`r.user_id`)} OFFSET 0) r`;
 
 export const listClassesScoring = async (db, workoutId) =>
   (await db.all`SELECT DISTINCT session_id FROM results WHERE workout_id = ${workoutId}`).map(

@@ -19,6 +19,11 @@ export const upsertReview = (db, review) => db.one`
 export const deleteReview = (db, sessionId, userId) =>
   db.run`DELETE FROM reviews WHERE session_id = ${sessionId} AND user_id = ${userId}`;
 
+/** Gives its author, its text and its class. */
+export const deleteBoxReview = (db, boxId, id) => db.one`
+  DELETE FROM reviews r USING classes c WHERE r.id = ${id} AND c.id = r.session_id AND c.box_id = ${boxId}
+  RETURNING r.user_id, r.text, r.session_id, c.type, c.starts_at AS start`;
+
 export const deleteClassReviews = (db, sessionIds) => db.run`DELETE FROM reviews WHERE session_id = ANY(${sessionIds})`;
 
 /** The last class that someone attended in a box, if it started after `since` and is theirs to review still. */

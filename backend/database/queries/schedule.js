@@ -1,4 +1,4 @@
-import { personWith, photoUrl } from '../people.js';
+import { idsHiddenFrom, isHiddenFrom, personWith, photoUrl } from '../people.js';
 import { sql } from '../sql.js';
 import { CLASS_BOOKINGS, TALLY } from './bookings.js';
 import { SERIES } from './series.js';
@@ -11,6 +11,7 @@ const classColumns = (viewerId) => sql`
   to_json(ARRAY(
     SELECT ${personWith(sql`b.user_id`)} FROM bookings b
     WHERE b.session_id = c.id AND b.status IN ('booked', 'checked_in') AND b.user_id IS NOT NULL
+      AND NOT ${isHiddenFrom(viewerId, sql`b.user_id`)}
     ORDER BY b.arrival LIMIT 3)) AS faces,
   (SELECT json_build_object(
       'id', mine.id, 'sessionId', c.id, 'status', mine.status,
@@ -26,6 +27,7 @@ export const listSchedule = (db, { boxId, viewerId, from, before, limit }) => db
 
 export const findClassDetail = (db, id, viewerId) => db.one`
   SELECT ${classColumns(viewerId)}, c.slot, ${CLASS_BOOKINGS} AS bookings,
+    to_json(${idsHiddenFrom(viewerId)}) AS hidden_ids,
     (SELECT json_build_object(
         'id', u.id, 'name', u.name, 'photoUrl', ${photoUrl('u')},
         'specialty', coalesce(m.specialty, ''), 'bio', coalesce(m.bio, ''))

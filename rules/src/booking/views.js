@@ -35,15 +35,12 @@ export const classView = (session, now) => {
   };
 };
 
-/** Each of `bookings` has its `athlete`. Members see who is in, and nothing of who pays. */
-export const classDetailView = ({ bookings, ...session }, now) => ({
+/** Each of `bookings` has its `athlete`. Members see who is in, but for `hiddenIds`, and nothing of who pays. */
+export const classDetailView = ({ bookings, hiddenIds = [], ...session }, now) => ({
   ...classView(session, now),
   slot: session.slot,
   workout: session.parts.find(({ id }) => id === session.workoutId) ?? null,
-  attendees: withWaitPositions(session, bookings, now).map(({ id, athlete, status, waitPos }) => ({
-    bookingId: id,
-    person: athlete,
-    status,
-    waitPos,
-  })),
+  attendees: withWaitPositions(session, bookings, now)
+    .filter(({ userId }) => !hiddenIds.includes(userId))
+    .map(({ id, athlete, status, waitPos }) => ({ bookingId: id, person: athlete, status, waitPos })),
 });

@@ -4,6 +4,7 @@ import { classCountText } from '../words.js';
 import { BOX_WORDS } from './words/box.js';
 import { CLASS_WORDS } from './words/classes.js';
 import { MEMBERSHIP_WORDS } from './words/memberships.js';
+import { MODERATION_WORDS } from './words/moderation.js';
 import { WEEKLY_WORDS } from './words/weekly.js';
 
 // A notice here is { kind, data, boxName, timeZone, personName }. It may be read days later, so none says "today".
@@ -12,7 +13,7 @@ const MOST_LISTED = 12;
 
 // By kind, a `title` and a `body`, which take the data, then the notice with its reader's `formats`.
 // `many` is the title of a bundle, and `next` is the e-mail's last paragraph.
-const WORDS = { ...CLASS_WORDS, ...WEEKLY_WORDS, ...MEMBERSHIP_WORDS, ...BOX_WORDS };
+const WORDS = { ...CLASS_WORDS, ...WEEKLY_WORDS, ...MEMBERSHIP_WORDS, ...BOX_WORDS, ...MODERATION_WORDS };
 
 const titleAndBody = (notice, more) => {
   const words = WORDS[notice.kind];
