@@ -52,6 +52,13 @@ test.each(DESIGNS)('%s draws the podium and my result', async (design) => {
   expect(screen.queryByText('Eva Sol')).toBeNull();
 });
 
+test('a podium whose winner is hidden by a block promotes nobody', async () => {
+  const { items } = ANSWERS['GET /classes/:id/leaderboard'];
+  await openComposer(FRAN, { 'GET /classes/:id/leaderboard': { mine, items: items.slice(1) } });
+  expectOnCard('Jon Park');
+  expect(screen.getByRole('img', { name: /2nd Jon Park/ })).toBeOnTheScreen();
+});
+
 test.each(DESIGNS)('%s draws the champion, with no style to choose', async (design) => {
   await openComposer(CHAMPION);
   await tap(design, { role: 'radio' });

@@ -1,6 +1,7 @@
 import { useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { dismissQuestion } from '../components';
+import PersonMenu from '../screens/member/moderation/PersonMenu';
 import NewPr from '../screens/member/progress/NewPr';
 import { useMe } from '../src/hooks/me';
 import { useDestination } from '../src/stores/place';
@@ -41,6 +42,7 @@ const BoxNavigator = () => {
     <ThemedContainer ref={navigation} onReady={() => setReady(true)}>
       <Stack {...(me.box ? WITH_BOX : WITHOUT_BOX)} />
       <NewPr />
+      <PersonMenu />
     </ThemedContainer>
   );
 };

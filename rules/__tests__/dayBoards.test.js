@@ -88,6 +88,21 @@ const anyResults = fc
   .map((rows) => rows.map((row) => result(...row)));
 const anyFilter = fc.record({ division: fc.constantFrom('women', 'men'), sessionId: anyClass }, { requiredKeys: [] });
 
+test("a block takes a person's row off a class's board, and nobody else's place", () => {
+  fc.assert(
+    fc.property(anyone, anyone, anyResults, (viewerId, blockedId, results) => {
+      fc.pre(viewerId !== blockedId);
+      const withBlock = results.map((row) => (row.userId === blockedId ? { ...row, athlete: null } : row));
+      const others = boardFor(viewerId, results, FRAN).items.filter(({ userId }) => userId !== blockedId);
+      assert.deepEqual(
+        boardFor(viewerId, withBlock, FRAN).items,
+        others.map((row, index) => ({ ...row, rank: index + 1 })),
+      );
+    }),
+    SEEDED,
+  );
+});
+
 test("someone else's hidden result changes nothing that a viewer is given", () => {
   fc.assert(
     fc.property(anyone, anyResults, anyFilter, (viewerId, results, filter) => {

@@ -43,7 +43,7 @@ test("a member follows the day's board, joins a division and finds its records",
   await expect(page.getByText('Banded')).toHaveCount(0);
   await checkScreen(page, 'day-board');
   await filterBy(page, 'Division', 'Women');
-  await expect(group(page, `1st, ${LONG_NAME}, 3:50, Rx, Elite`)).toBeVisible();
+  await expect(row(page, `1st, ${LONG_NAME}, 3:50, Rx, Elite`)).toBeVisible();
   await checkScreen(page, 'day-board-division');
   await button(page, 'Rank me under Women').click();
   await expect(group(page, '2nd, You, 4:50')).toBeVisible();
@@ -62,9 +62,9 @@ test("a member follows the day's board, joins a division and finds its records",
   await button(page, 'Back').click();
 
   await button(page, 'Records').click();
-  await expect(group(page, /^Back Squat, .*Bo Lund/)).toBeVisible();
+  await expect(row(page, 'Back Squat, .*Bo Lund')).toBeVisible();
   await filterBy(page, 'Division', 'Women');
-  await expect(group(page, `Fran, 3:50, ${LONG_NAME}`)).toBeVisible();
+  await expect(row(page, `Fran, 3:50, ${LONG_NAME}`)).toBeVisible();
   await checkScreen(page, 'records');
   await setOptIns(gym, max, false);
   await expect(group(page, 'Fran, 4:50, You')).toBeVisible();

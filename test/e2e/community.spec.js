@@ -6,6 +6,7 @@ import { button, checkScreen, expect, field, tab, test, text } from './support/i
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villalobos';
 
 const row = (page, name) => page.getByRole('group', { name });
+const rival = (page, name) => page.getByRole('button', { name });
 
 const openClass = (page) => page.getByRole('button', { name: /05:15/ }).first().click();
 
@@ -40,14 +41,14 @@ test('Acceptance 6: Opt-out privacy', async ({ server, openApp }) => {
 
   await button(bosPhone, 'Log your result').click();
   await enterTime(bosPhone, '5:07');
-  await expect(row(annsPhone, '2nd, Bo Lund, 5:07')).toBeVisible();
+  await expect(rival(annsPhone, '2nd, Bo Lund, 5:07')).toBeVisible();
   await expect(text(annsPhone, 'Only you can see this')).toBeVisible();
   await checkScreen(annsPhone, 'leaderboard-private');
   await expect(text(bosPhone, 'You · 1st of 1')).toBeVisible();
   await expect(bosPhone.getByText(/Ann Cruz|2:41/)).toHaveCount(0);
 
   await button(annsPhone, 'Opt in').click();
-  await expect(row(bosPhone, '1st, Ann Cruz, 2:41, Rx, Elite')).toBeVisible();
+  await expect(rival(bosPhone, '1st, Ann Cruz, 2:41, Rx, Elite')).toBeVisible();
 });
 
 test('Acceptance 7: Band and gap', async ({ server, openApp }) => {
@@ -66,10 +67,10 @@ test('Acceptance 7: Band and gap', async ({ server, openApp }) => {
 
   await expect(row(page, '2nd, You, 5:50, Rx, Advanced')).toBeVisible();
   await expect(text(page, '50 s to Elite')).toBeVisible();
-  await expect(row(page, '3rd, Ola Kern, Capped + 81, Rx, In-Development')).toBeVisible();
+  await expect(rival(page, '3rd, Ola Kern, Capped + 81, Rx, In-Development')).toBeVisible();
   await checkScreen(page, 'leaderboard');
   await tab(page, 'Podium').click();
-  await expect(row(page, `1st, ${LONG_NAME}, 2:41`)).toBeVisible();
+  await expect(rival(page, `1st, ${LONG_NAME}, 2:41`)).toBeVisible();
   await checkScreen(page, 'podium');
   await button(page, 'Back').click();
   await expect(text(page, 'Your best 5:50 · Rx')).toBeVisible();

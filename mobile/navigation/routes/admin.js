@@ -3,6 +3,7 @@ import ClassesScreen from '../../screens/admin/classes/ClassesScreen';
 import EditClassScreen from '../../screens/admin/classes/EditClassScreen';
 import NewClassesScreen from '../../screens/admin/classes/NewClassesScreen';
 import ClosuresScreen from '../../screens/admin/closures/ClosuresScreen';
+import FlagsScreen from '../../screens/admin/flags/FlagsScreen';
 import AdminHomeScreen from '../../screens/admin/home/AdminHomeScreen';
 import MergeScreen from '../../screens/admin/people/MergeScreen';
 import PeopleScreen from '../../screens/admin/people/PeopleScreen';
@@ -21,6 +22,7 @@ export const screens = {
   AdminMerge: MergeScreen,
   AdminRemoved: RemovedScreen,
   AdminClosures: ClosuresScreen,
+  AdminFlags: FlagsScreen,
   AdminBox: BoxDetailsScreen,
   AdminReports: ReportsScreen,
   AdminExport: ExportScreen,

@@ -12,6 +12,7 @@ import closures from './closures';
 import coaching from './coaching';
 import community from './community';
 import memberships from './memberships';
+import moderation from './moderation';
 import notifications from './notifications';
 import programming from './programming';
 import progress from './progress';
@@ -37,6 +38,7 @@ const RESOURCES = {
   coaching,
   community,
   memberships,
+  moderation,
   notifications,
   programming,
   progress,

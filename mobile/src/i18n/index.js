@@ -15,6 +15,7 @@ import files from './en/files.json';
 import legal from './en/legal.json';
 import memberImport from './en/memberImport.json';
 import memberships from './en/memberships.json';
+import moderation from './en/moderation.json';
 import notifications from './en/notifications.json';
 import people from './en/people.json';
 import programming from './en/programming.json';
@@ -44,6 +45,7 @@ const translation = {
   legal,
   memberImport,
   memberships,
+  moderation,
   notifications,
   people,
   programming,

@@ -34,5 +34,7 @@ export const formatGap = (gap, workout, weightUnit) =>
 /** "1st", "12th" or "23rd". */
 export const formatPlace = (place) => moment.localeData().ordinal(place);
 
+export const medalTone = (place) => ['gold', 'silver', 'bronze'][place - 1];
+
 /** "2nd of 14". */
 export const formatRank = (place, count) => i18n.t('results.card.rank', { place: formatPlace(place), count });

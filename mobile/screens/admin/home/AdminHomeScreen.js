@@ -34,6 +34,14 @@ const AdminHomeScreen = ({ navigation }) => {
                 { value: overview.expiring, label: t('admin.home.expiring') },
               ]}
             />
+            {overview.flags > 0 && (
+              <Callout
+                icon="flag-outline"
+                title={t('moderation.flags.waiting', { count: overview.flags })}
+                detail={t('moderation.flags.waitingHint')}
+                onPress={() => navigation.navigate('AdminFlags')}
+              />
+            )}
             {overview.requests > 0 && (
               <Callout
                 icon="cash-clock"

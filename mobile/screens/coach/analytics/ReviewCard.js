@@ -5,11 +5,13 @@ import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
 import { firstNameOf, nameOf } from '../../../src/utils/personText';
 import Stars from '../../common/results/Stars';
+import RemoveReviewButton from './RemoveReviewButton';
 
-const ReviewCard = ({ review: { athlete, coach, session, stars, text } }) => {
+const ReviewCard = ({ review }) => {
+  const { athlete, coach, session, stars, text } = review;
   const { t } = useTranslation();
   const formats = useFormats();
-  const { timeZone } = useMe().box;
+  const { timeZone, role } = useMe().box;
   return (
     <Card>
       <Row>
@@ -20,14 +22,17 @@ const ReviewCard = ({ review: { athlete, coach, session, stars, text } }) => {
         <Stars value={stars} />
       </Row>
       <Text>{text}</Text>
-      <Text variant="meta" tone="inkFaint">
-        {t('coach.reviews.about', {
-          day: formats.shortDay(dateIn(session.start, timeZone)),
-          time: formats.timeIn(session.start, timeZone),
-          type: session.type,
-          coach: firstNameOf(coach),
-        })}
-      </Text>
+      <Row>
+        <Text variant="meta" tone="inkFaint" grow>
+          {t('coach.reviews.about', {
+            day: formats.shortDay(dateIn(session.start, timeZone)),
+            time: formats.timeIn(session.start, timeZone),
+            type: session.type,
+            coach: firstNameOf(coach),
+          })}
+        </Text>
+        {role === 'admin' && <RemoveReviewButton key={review.id} review={review} />}
+      </Row>
     </Card>
   );
 };

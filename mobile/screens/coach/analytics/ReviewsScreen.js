@@ -16,7 +16,7 @@ const ReviewsScreen = () => {
             data={reviews}
             pages={query}
             onRefresh={query.refetch}
-            // Its cards hold no control, so a keyboard scrolls the list itself.
+            // A coach's cards hold no control, so a keyboard scrolls the list itself.
             tabIndex={0}
             empty={<Empty icon="star-outline" title={t('coach.reviews.none')} hint={t('coach.reviews.noneHint')} />}
             renderItem={({ item }) => <ReviewCard review={item} />}

@@ -5,6 +5,7 @@ import { useSignOut } from '../../../src/hooks/auth';
 import { useMe } from '../../../src/hooks/me';
 import NotificationSettings from '../../common/notifications/NotificationSettings';
 import Page from '../../common/Page';
+import BlockedSettings from '../moderation/BlockedSettings';
 import DisplaySettings from './DisplaySettings';
 import LegalSettings from './LegalSettings';
 import PrivacySettings from './PrivacySettings';
@@ -20,6 +21,7 @@ const SettingsScreen = ({ navigation }) => {
     <Page title={t('account.settings.title')}>
       <NotificationSettings />
       {box && <PrivacySettings />}
+      <BlockedSettings />
       <DisplaySettings />
       <LegalSettings />
       <Heading variant="caps" title={t('account.settings.account')} />

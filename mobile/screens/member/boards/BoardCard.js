@@ -8,7 +8,7 @@ import { themedStyles } from '../../../src/theme';
 import { classAtTime } from '../../../src/utils/classText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
-import Figure from '../results/Figure';
+import Figure from '../../common/results/Figure';
 import LivePill from '../results/LivePill';
 import RankMark from '../results/RankMark';
 

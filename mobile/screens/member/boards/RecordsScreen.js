@@ -7,9 +7,10 @@ import { Avatar, Column, Empty, Heading, Loaded, Panel, PanelRow, Text, useIsNar
 import { useRecords } from '../../../src/hooks/boards';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { personMenuOpener } from '../../../src/stores/personMenu';
 import { formatScore } from '../../../src/utils/scoreText';
 import Page from '../../common/Page';
-import Figure from '../results/Figure';
+import Figure from '../../common/results/Figure';
 import BoardFilters from './BoardFilters';
 
 const RecordRow = ({ record: { movement, athlete, date, score } }) => {
@@ -23,11 +24,13 @@ const RecordRow = ({ record: { movement, athlete, date, score } }) => {
   return (
     <PanelRow
       accessible
-      role="group"
+      role={isMine ? 'group' : 'button'}
       aria-label={[movement.name, figure, holder, formats.date(date)].join(', ')}
       lead={!isNarrow && <Avatar person={athlete} size={38} />}
       title={movement.name}
       detail={holder}
+      chevron={false}
+      onPress={personMenuOpener(athlete, user)}
     >
       <Column style={styles.score}>
         <Figure text={figure} tone={isMine ? 'highlight' : 'ink'} />

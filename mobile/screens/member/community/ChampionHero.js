@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, Column, HeroCard, Row, Text } from '../../../components';
+import { Column, HeroCard, Row, Text } from '../../../components';
 import { themedStyles } from '../../../src/theme';
 import { nameOf } from '../../../src/utils/personText';
-import { championTitle } from './feats';
+import { championTitle } from '../../common/feed/feats';
+import ChampionFace from './ChampionFace';
 import ShareChampion from './ShareChampion';
 
 const ChampionHero = ({ champion }) => {
@@ -11,7 +12,7 @@ const ChampionHero = ({ champion }) => {
   return (
     <HeroCard>
       <Row gap={14}>
-        <Avatar person={champion.athlete} size={60} style={styles.face} />
+        <ChampionFace person={champion.athlete} size={60} style={styles.face} />
         <Column grow>
           <Text variant="caps" tone="onHeroSoft">
             {championTitle(champion.month)}

@@ -1,58 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Card, Column, Icon, Row, Tap, Text } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Card, Row, Tap } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
-import { themedStyles, useTheme } from '../../../src/theme';
+import { personMenuOpener } from '../../../src/stores/personMenu';
 import { formatSince } from '../../../src/utils/dateText';
-import Figure from '../results/Figure';
+import Caption from '../../common/feed/Caption';
+import Feat from '../../common/feed/Feat';
+import { FEATS } from '../../common/feed/feats';
 import CheerButton from './CheerButton';
-import { FEATS } from './feats';
-
-const Caption = ({ title, detail }) => (
-  <Column grow>
-    <Text variant="cardTitle" lines={2}>
-      {title}
-    </Text>
-    <Text variant="detail" tone="inkSoft">
-      {detail}
-    </Text>
-  </Column>
-);
 
 /** One athlete's PR, podium or month. */
 const FeatCard = ({ card }) => {
   const { t } = useTranslation();
   const formats = useFormats();
-  const styles = useStyles();
-  const { tints } = useTheme();
   const navigation = useNavigation();
   const since = formatSince(card.at, useNow(), formats);
   const reader = { ...useMe(), formats };
-  const { icon, tone, title, detail, figure, opens } = FEATS[card.kind](card.payload, reader, card.athlete);
-  const Frame = opens ? Tap : Row;
+  const { opens, ...feat } = FEATS[card.kind](card.payload, reader, card.athlete);
+  const openMenu = personMenuOpener(card.athlete, reader.user, { cardId: card.id });
+  const Athlete = openMenu ? Tap : View;
   return (
-    <Card role="group" aria-label={`${card.athlete.name}, ${title}`}>
+    <Card role="group" aria-label={`${card.athlete.name}, ${feat.title}`}>
       <Row gap={10}>
-        <Avatar person={card.athlete} />
-        <Caption title={card.athlete.name} detail={`${t(`community.feed.kinds.${card.kind}`)} · ${since}`} />
+        <Athlete onPress={openMenu} style={styles.athlete}>
+          <Avatar person={card.athlete} />
+          <Caption title={card.athlete.name} detail={`${t(`community.feed.kinds.${card.kind}`)} · ${since}`} />
+        </Athlete>
         <CheerButton card={card} />
       </Row>
-      <Frame
-        onPress={opens && (() => navigation.navigate(...opens))}
-        style={[styles.feat, { backgroundColor: tints[tone].soft }]}
-      >
-        <Icon name={icon} tone={tone} size={28} />
-        <Caption title={title} detail={detail} />
-        <Figure text={figure} size={32} />
-      </Frame>
+      <Feat {...feat} onPress={opens && (() => navigation.navigate(...opens))} />
     </Card>
   );
 };
 
-const useStyles = themedStyles(({ radii }) => ({
-  feat: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12, borderRadius: radii.tile },
-}));
+const styles = StyleSheet.create({
+  athlete: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 44 },
+});
 
 export default FeatCard;

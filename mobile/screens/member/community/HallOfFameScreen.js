@@ -1,11 +1,12 @@
 import { formatMonth } from '@kettlehour/rules/formats';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar, Empty, Loaded, LongList, PanelRow, PanelSlice, Text } from '../../../components';
+import { Empty, Loaded, LongList, PanelRow, PanelSlice, Text } from '../../../components';
 import { useHallOfFame } from '../../../src/hooks/community';
 import { useMe } from '../../../src/hooks/me';
 import { nameOf } from '../../../src/utils/personText';
 import Page from '../../common/Page';
+import ChampionFace from './ChampionFace';
 import ChampionHero from './ChampionHero';
 import ShareChampion from './ShareChampion';
 
@@ -16,7 +17,11 @@ const HallOfFameScreen = () => {
 
   const renderChampion = ({ item, index }) => (
     <PanelSlice first={index === 0} last={index === earlier.length - 1}>
-      <PanelRow lead={<Avatar person={item.athlete} />} title={nameOf(item.athlete)} detail={formatMonth(item.month)}>
+      <PanelRow
+        lead={<ChampionFace person={item.athlete} />}
+        title={nameOf(item.athlete)}
+        detail={formatMonth(item.month)}
+      >
         <Text variant="figure">{item.points}</Text>
         <ShareChampion
           champion={item}

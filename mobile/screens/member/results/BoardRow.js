@@ -5,10 +5,10 @@ import { useMe } from '../../../src/hooks/me';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
+import Figure from '../../common/results/Figure';
 import RankRow from './RankRow';
-import Figure from './Figure';
 
-const BoardRow = ({ row, count, workout }) => {
+const BoardRow = ({ row, count, workout, boxId }) => {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow(360);
   const score = formatScore(row, useMe().user.weightUnit);
@@ -19,6 +19,7 @@ const BoardRow = ({ row, count, workout }) => {
     <RankRow
       row={row}
       count={count}
+      boxId={boxId}
       spoken={[score, formatRx(row), row.band && t(`common.bands.${row.band}`), division]}
       detail={
         <Row wrap gap={6} style={styles.detail}>

@@ -132,7 +132,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
         joined
         data={view === 'ranking' ? items : []}
         keyExtractor={({ userId }) => userId}
-        renderItem={({ item }) => <BoardRow row={item} count={items.length} workout={workout} />}
+        renderItem={({ item }) => <BoardRow row={item} count={items.length} workout={workout} boxId={box.id} />}
         onRefresh={query.refetch}
         header={
           <>

@@ -7,7 +7,7 @@ import { Column, HeroCard, IconButton, Meter, Row, Text } from '../../../compone
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatGap, formatPlace, formatRx, formatScore, formatThreshold } from '../../../src/utils/scoreText';
 import ResultDetails from '../../common/results/ResultDetails';
-import Figure from './Figure';
+import Figure from '../../common/results/Figure';
 
 const MyRank = ({ mine, count, workout: written, onEdit }) => {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { formatRank, formatRx, formatScore } from '../../../src/utils/scoreText'
 import { partParams } from '../../common/classes/partParams';
 import BandPill from '../../common/results/BandPill';
 import SyncPill from '../../common/SyncPill';
-import Figure from './Figure';
+import Figure from '../../common/results/Figure';
 
 /** My row of a `board`, which opens to be edited. */
 const MyResult = ({ session, board: { mine, items }, unsynced }) => {

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { Avatar, Column, HeroCard, Icon, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { themedStyles, useTheme } from '../../../src/theme';
-import { formatPlace, formatRx, formatScore } from '../../../src/utils/scoreText';
-import { medalTone } from './RankMark';
-import Figure from './Figure';
+import { formatPlace, formatRx, formatScore, medalTone } from '../../../src/utils/scoreText';
+import Figure from '../../common/results/Figure';
 
 const STEPS = [
   { place: 2, height: 112, face: 56 },
@@ -64,7 +63,7 @@ const Podium = ({ title, detail, rows }) => {
       </Text>
       <View style={styles.steps}>
         {STEPS.map((step) => (
-          <Step key={step.place} {...step} row={rows[step.place - 1]} />
+          <Step key={step.place} {...step} row={rows.find(({ place }) => place === step.place)} />
         ))}
       </View>
     </HeroCard>

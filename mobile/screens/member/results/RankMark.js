@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../../components';
-
-export const medalTone = (place) => ['gold', 'silver', 'bronze'][place - 1];
+import { medalTone } from '../../../src/utils/scoreText';
 
 /** A trophy where the `rank` is a `place` on the podium, and otherwise the number. */
 const RankMark = ({ rank, place, size = 22 }) => (

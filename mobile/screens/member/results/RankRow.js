@@ -1,22 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar, PanelRow, PanelSlice, useIsNarrow } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { personMenuOpener } from '../../../src/stores/personMenu';
 import { themedStyles } from '../../../src/theme';
 import { formatPlace } from '../../../src/utils/scoreText';
 import RankMark from './RankMark';
 
 /** One athlete in a ranking of `count`. `spoken` lists what a screen reader says after their place and name. */
-const RankRow = ({ row: { rank, place, athlete }, count, spoken, detail, children }) => {
+const RankRow = ({ row: { rank, place, athlete }, count, boxId, spoken, detail, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCrowded = useIsNarrow(280);
-  const isMine = athlete.id === useMe().user.id;
+  const { user } = useMe();
+  const isMine = athlete.id === user.id;
   const name = isMine ? t('common.you') : athlete.name;
   return (
     <PanelSlice first={rank === 1} last={rank === count}>
       <PanelRow
         accessible
-        role="group"
+        role={isMine ? 'group' : 'button'}
         aria-label={[formatPlace(rank), name, ...spoken].filter(Boolean).join(', ')}
         lead={
           <>
@@ -26,6 +28,8 @@ const RankRow = ({ row: { rank, place, athlete }, count, spoken, detail, childre
         }
         title={name}
         detail={detail}
+        chevron={false}
+        onPress={personMenuOpener(athlete, user, { boxId })}
         style={isMine && styles.mine}
       >
         {children}

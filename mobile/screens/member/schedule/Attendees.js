@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Heading, Panel, PanelRow, StatusPill, Text, useIsNarrow } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { personMenuOpener } from '../../../src/stores/personMenu';
 import { firstNameOf, nameOf } from '../../../src/utils/personText';
 
-const Attendees = ({ attendees, isOver }) => {
+const Attendees = ({ attendees, boxId, isOver }) => {
   const { t } = useTranslation();
   const { user } = useMe();
   const [listed, setListed] = useState(false);
@@ -23,6 +24,8 @@ const Attendees = ({ attendees, isOver }) => {
       key={attendee.bookingId}
       lead={<Avatar person={attendee.person} size={36} />}
       title={named(attendee, nameOf)}
+      chevron={false}
+      onPress={personMenuOpener(attendee.person, user, { boxId })}
     >
       {attendee.waitPos && (
         <StatusPill tone="waiting" title={t('schedule.people.place', { place: attendee.waitPos })} />

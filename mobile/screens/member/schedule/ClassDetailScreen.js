@@ -60,8 +60,8 @@ const ClassDetailScreen = ({ route }) => {
             <ClassWorkouts session={session} />
             {session.slot && !offers.isOver && <WeeklySwitch session={session} week={week.data} />}
             <ClassReviewCard session={session} />
-            <CoachCard coach={session.coach} />
-            <Attendees attendees={session.attendees} isOver={offers.isOver} />
+            <CoachCard coach={session.coach} boxId={box.id} />
+            <Attendees attendees={session.attendees} boxId={box.id} isOver={offers.isOver} />
           </>
         )}
       </Loaded>

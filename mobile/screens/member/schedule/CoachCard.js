@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Column, Row, StatusPill, Text } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
+import { personMenuOpener } from '../../../src/stores/personMenu';
 import { nameOf } from '../../../src/utils/personText';
 
-const CoachCard = ({ coach }) => {
+const CoachCard = ({ coach, boxId }) => {
   const { t } = useTranslation();
+  const { user } = useMe();
   return (
-    <Card>
+    <Card onPress={personMenuOpener(coach, user, { boxId })}>
       <Row gap={12}>
         <Avatar person={coach} size={50} />
         <Column grow gap={4}>

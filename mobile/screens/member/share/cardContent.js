@@ -4,8 +4,7 @@ import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import i18n from '../../../src/i18n';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { nameOf } from '../../../src/utils/personText';
-import { formatPlace, formatRx, formatRank } from '../../../src/utils/scoreText';
-import { medalTone } from '../results/RankMark';
+import { formatPlace, formatRx, formatRank, medalTone } from '../../../src/utils/scoreText';
 
 const NOTE_LENGTH = 90;
 const UNFINISHED_END = /( ·|,)[^·,]{0,24}$| \S*$/;
@@ -24,12 +23,12 @@ const classHeading = ({ boxName, workout, date }, formats) => ({
 });
 
 const podiumCard = (subject, formats) => {
-  const places = subject.podium.map(({ athlete, score, rx }, index) => ({
+  const places = subject.podium.map(({ athlete, score, rx, place }) => ({
     athlete,
     score,
     name: nameOf(athlete),
-    place: index + 1,
-    medal: medalTone(index + 1),
+    place,
+    medal: medalTone(place),
     // Without it, a faster scaled score below an Rx one would look like a mistake.
     division: subject.podium.every((row) => row.rx) ? null : formatRx({ rx }),
   }));

@@ -11,7 +11,7 @@ export const classSubject = ({ session, board: { items, mine }, box, user }) => 
   workout: session.workout,
   podium: items
     .filter(({ place }) => place && session.workoutId === session.mainId)
-    .map((row) => lineOf(row, user.weightUnit)),
+    .map((row) => ({ ...lineOf(row, user.weightUnit), place: row.place })),
   result: mine && {
     ...lineOf(mine),
     band: mine.band && i18n.t(`common.bands.${mine.band}`),

@@ -8,7 +8,7 @@ import { Headline, Label, Sentence } from './lettering';
 const DIAL = 380;
 const STEP_WIDTH = 148;
 const STEP_HEIGHTS = { full: [230, 170, 125], compact: [104, 80, 62] };
-const LEFT_TO_RIGHT = [1, 0, 2];
+const LEFT_TO_RIGHT = [2, 1, 3];
 
 const ticks = (count, length) =>
   Array.from({ length: count }, (_, index) => {
@@ -58,7 +58,9 @@ const Step = ({ athlete, name, score, division, place, medal, compact }) => {
 
 const Podium = ({ places, compact }) => (
   <Row style={useStyles().podium}>
-    {LEFT_TO_RIGHT.map((index) => places[index] && <Step key={index} compact={compact} {...places[index]} />)}
+    {LEFT_TO_RIGHT.flatMap((step) => places.filter(({ place }) => place === step)).map((line) => (
+      <Step key={line.place} compact={compact} {...line} />
+    ))}
   </Row>
 );
 

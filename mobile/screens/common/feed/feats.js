@@ -4,8 +4,7 @@ import i18n from '../../../src/i18n';
 import { classAtTime } from '../../../src/utils/classText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { CATEGORY_LOOKS, describePr } from '../../../src/utils/progressText';
-import { formatPlace, formatRx, formatScore } from '../../../src/utils/scoreText';
-import { medalTone } from '../results/RankMark';
+import { formatPlace, formatRx, formatScore, medalTone } from '../../../src/utils/scoreText';
 
 export const championTitle = (month) => i18n.t('community.month.champion', { month: formatMonthName(month) });
 

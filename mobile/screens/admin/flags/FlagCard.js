@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActionButton, Avatar, Card, PanelRow, Row, Text } from '../../../components';
+import { useNow } from '../../../src/hooks/clock';
+import { useMe } from '../../../src/hooks/me';
+import { useDismissFlag, useRemoveFlagged } from '../../../src/hooks/moderation';
+import { useFormats } from '../../../src/i18n/formats';
+import { formatSince } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
+import Feat from '../../common/feed/Feat';
+import { FEATS } from '../../common/feed/feats';
+
+const FlagCard = ({ flag }) => {
+  const { kind, person, card, count, notes, isCurrent } = flag;
+  const { t } = useTranslation(undefined, { keyPrefix: 'moderation' });
+  const { navigate } = useNavigation();
+  const formats = useFormats();
+  const reader = { ...useMe(), formats };
+  const since = formatSince(flag.createdAt, useNow(), formats);
+  const dismissal = useDismissFlag(flag);
+  const removal = useRemoveFlagged(flag);
+  const what = t(`flags.kinds.${kind}`);
+
+  return (
+    <Card role="group" aria-label={`${person.name}, ${what}`}>
+      <PanelRow
+        lead={<Avatar person={person} size={kind === 'photo' ? 96 : 44} />}
+        title={person.name}
+        detail={joinWithDots(what, count > 1 && t('flags.count', { count }), since)}
+        onPress={() => navigate('AdminPerson', { userId: person.id })}
+        style={styles.head}
+      />
+      {card && <Feat {...FEATS[card.kind](card.payload, reader, person)} />}
+      {notes.map((note, index) => (
+        <Text key={index}>{t('flags.note', { note })}</Text>
+      ))}
+      {!isCurrent && (
+        <Text variant="label" tone="positive">
+          {t(`flags.changed.${kind}`)}
+        </Text>
+      )}
+      <Row>
+        <ActionButton
+          small
+          grow
+          kind="plain"
+          title={t('dismiss.action')}
+          busy={dismissal.busy}
+          disabled={removal.busy}
+          onPress={dismissal.ask}
+        />
+        {isCurrent && kind !== 'name' && (
+          <ActionButton
+            small
+            grow
+            kind="danger"
+            title={t(`remove.${kind}.action`)}
+            busy={removal.busy}
+            disabled={dismissal.busy}
+            onPress={removal.ask}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ head: { minHeight: 44, paddingHorizontal: 0, paddingVertical: 0 } });
+
+export default FlagCard;

@@ -1,0 +1,24 @@
+import { Icon, Row, Tap } from '../../../components';
+import { themedStyles, useTheme } from '../../../src/theme';
+import Figure from '../results/Figure';
+import Caption from './Caption';
+
+/** Draws one of FEATS. */
+const Feat = ({ icon, tone, title, detail, figure, onPress }) => {
+  const styles = useStyles();
+  const { tints } = useTheme();
+  const Frame = onPress ? Tap : Row;
+  return (
+    <Frame onPress={onPress} style={[styles.feat, { backgroundColor: tints[tone].soft }]}>
+      <Icon name={icon} tone={tone} size={28} />
+      <Caption title={title} detail={detail} />
+      <Figure text={figure} size={32} />
+    </Frame>
+  );
+};
+
+const useStyles = themedStyles(({ radii }) => ({
+  feat: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12, borderRadius: radii.tile },
+}));
+
+export default Feat;
