@@ -25,16 +25,22 @@ const FlagCard = ({ flag }) => {
   return (
     <Card role="group" aria-label={`${person.name}, ${what}`}>
       <PanelRow
-        lead={<Avatar person={person} size={kind === 'photo' ? 96 : 44} />}
+        lead={<Avatar person={person} size={44} />}
         title={person.name}
         detail={joinWithDots(what, count > 1 && t('flags.count', { count }), since)}
         onPress={() => navigate('AdminPerson', { userId: person.id })}
         style={styles.head}
       />
+      {kind === 'photo' && <Avatar person={person} size={180} style={styles.photo} />}
       {card && <Feat {...FEATS[card.kind](card.payload, reader, person)} />}
       {notes.map((note, index) => (
         <Text key={index}>{t('flags.note', { note })}</Text>
       ))}
+      {isCurrent && kind === 'name' && (
+        <Text variant="detail" tone="inkSoft">
+          {t('flags.theirName')}
+        </Text>
+      )}
       {!isCurrent && (
         <Text variant="label" tone="positive">
           {t(`flags.changed.${kind}`)}
@@ -66,6 +72,9 @@ const FlagCard = ({ flag }) => {
   );
 };
 
-const styles = StyleSheet.create({ head: { minHeight: 44, paddingHorizontal: 0, paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  head: { minHeight: 44, paddingHorizontal: 0, paddingVertical: 0 },
+  photo: { alignSelf: 'center' },
+});
 
 export default FlagCard;
