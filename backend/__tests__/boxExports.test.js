@@ -159,7 +159,8 @@ test('pages lose and repeat nothing, though their rows share a date', async () =
   await server.db.run`
     WITH held AS (
       INSERT INTO classes (box_id, type, starts_at, ends_at, capacity)
-      SELECT ${gym.box.id}, number, ${at('01:00')}, ${at('02:00')}, 1 FROM generate_series(1, 60) number RETURNING *)
+      SELECT ${gym.box.id}, number, ${at('01:00')}::timestamptz + number % 4 * interval '1 minute', ${at('02:00')}, 1
+      FROM generate_series(1, 60) number RETURNING *)
     INSERT INTO bookings (session_id, box_id, starts_at, ends_at, status, created_at)
     SELECT id, box_id, starts_at, ends_at, 'checked_in', starts_at FROM held`;
 

@@ -2,7 +2,7 @@ import { jsonList, sql } from '../sql.js';
 import { isUnexpiredSql } from './memberships.js';
 
 // As parameters, the planner would take these for a tenth of the table, and start workers for every page.
-const CLASSES_A_PAGE = sql`10`;
+const CLASSES_A_PAGE = sql`20`;
 const MEMBERSHIPS_A_PAGE = sql`100`;
 
 /** Joins who row `own` is about. A box sees the addresses only of those who still belong to it. */
@@ -29,8 +29,10 @@ export const listMembersPage = (db, boxId, userIds, today) => db.all`
   LEFT JOIN LATERAL (
     SELECT name AS plan, start_date AS start, end_date AS end, classes_left, pauses, price_minor, currency,
       duration_days, duration_months, class_count, classes_per_week, class_types, once_per_person
-    FROM (SELECT * FROM memberships WHERE user_id = wanted.id OFFSET 0) own
-    WHERE box_id = ${boxId} AND ${isUnexpiredSql(today)} AND (end_date IS NOT NULL OR classes_left > 0)
+    FROM (
+      SELECT * FROM memberships
+      WHERE user_id = wanted.id AND box_id = ${boxId} AND coalesce(end_date, 'infinity') >= ${today} OFFSET 0) own
+    WHERE ${isUnexpiredSql(today)} AND (end_date IS NOT NULL OR classes_left > 0)
   ) held ON true
   ORDER BY wanted.place, held.start, held.end`;
 
@@ -49,15 +51,17 @@ export const listMembershipsPage = (db, { boxId }, last) => {
     ) own ${WITH_PERSON} ORDER BY start, id`;
 };
 
-/** Classes from the instant `starts`, and before `ends`. */
+/**
+ * Classes from the instant `starts`, and before `ends`. A page takes all that start with its last one: cut by id, which
+ * the index lacks, each page would sort the rest of the box's history.
+ */
 const listClassPage = (db, { boxId, starts = '-infinity', ends = 'infinity' }, last, rows) => db.all`
   SELECT id, starts_at AS start, type, (SELECT name FROM users WHERE id = c.coach_id) AS coach,
     ${jsonList(rows)} AS rows
   FROM (
     SELECT * FROM classes WHERE box_id = ${boxId} AND NOT closed
-      AND starts_at >= ${last?.start ?? starts} AND starts_at < ${ends}
-      ${last ? sql`AND (starts_at, id) > (${last.start}, ${last.id})` : sql``}
-    ORDER BY starts_at, id LIMIT ${CLASSES_A_PAGE}) c
+      AND ${last ? sql`starts_at > ${last.start}` : sql`starts_at >= ${starts}`} AND starts_at < ${ends}
+    ORDER BY starts_at FETCH FIRST ${CLASSES_A_PAGE} ROWS WITH TIES) c
   ORDER BY starts_at, id`;
 
 export const listAttendancePage = (db, { now, ...scope }, last) =>

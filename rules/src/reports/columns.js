@@ -16,7 +16,7 @@ export const cellsOf = (columns, row) => columns.map(([, cellOf]) => cellOf(row)
 
 export const rowsOfClass = ({ start, type, coach, rows }, timeZone) => {
   const session = { date: dateIn(start, timeZone), time: timeIn(start, timeZone), type, coach };
-  return rows.map((row) => ({ ...row, session }));
+  return rows.map((row) => Object.assign(row, { session }));
 };
 
 export const rowOfMembership = (membership, now, timeZone) => ({
