@@ -3,14 +3,18 @@ import { after, test } from 'node:test';
 import { reservesClass } from '@kettlehour/rules/booking/seats';
 import { classEnd } from '@kettlehour/rules/classTimes';
 import { isLive, isUnexpired } from '@kettlehour/rules/memberships';
+import { countMembers } from '@kettlehour/rules/reports/members';
+import { periodsOf } from '@kettlehour/rules/reports/month';
 import { addDays, dateIn, epochMs, MINUTE_MS, timeIn, timeZoneNames } from '@kettlehour/rules/time';
 import fc from 'fast-check';
 import { MONDAY } from '../../test/support/classes.js';
+import { createPlan } from '../../test/support/memberships.js';
 import { startTestServer } from '../../test/support/server.js';
 import { localTime } from '../database/localTime.js';
 import { reservesClassSql } from '../database/queries/bookings.js';
 import { isLiveSql, isUnexpiredSql } from '../database/queries/memberships.js';
-import { sql } from '../database/sql.js';
+import { findMembersAround } from '../database/queries/reports.js';
+import { inserted, sql } from '../database/sql.js';
 
 // Where SQL repeats a rule for speed, the two must agree.
 
@@ -50,6 +54,43 @@ test('a booking that reserves a class', () => {
       WHERE ${reservesClassSql(iso(now))}`;
     assert.equal(count === 1, reservesClass(booking, iso(now)));
   });
+});
+
+test("a steady member of a month's report", async () => {
+  const gym = await server.createGym();
+  const { id: planId, name, priceMinor, currency } = await createPlan(gym);
+  const sold = { boxId: gym.box.id, userId: gym.member.id, planId, name, priceMinor, currency, createdAt: MONDAY };
+  const periods = periodsOf('2027-02', '2027-02-20T12:00Z', 'UTC');
+  const anyDay = (min, max) => fc.noBias(fc.integer({ min, max })).map((days) => addDays('2027-01-01', days));
+  const rarely = (arbitrary, usual = null) => fc.oneof({ arbitrary: fc.constant(usual), weight: 6 }, arbitrary);
+  const anyMembership = fc.record({
+    days: fc.tuple(anyDay(-60, 35), anyDay(20, 110)).map((days) => days.toSorted()),
+    durationDays: rarely(fc.constantFrom(7, 8), 30),
+    classCount: rarely(fc.constantFrom(2, 3)),
+    oncePerPerson: rarely(fc.constant(true), false),
+    endedOn: rarely(anyDay(0, 55)),
+    pauses: rarely(fc.constant([{ from: '2027-02-15', to: '2027-02-25' }]), []),
+    usedOn: rarely(anyDay(0, 55)),
+  });
+  const store = async ({ days: [start, end], usedOn, pauses, ...terms }) => {
+    const balance = usedOn ? { classCount: 10, classesLeft: 0 } : { classesLeft: terms.classCount };
+    const row = { ...sold, ...terms, ...balance, status: terms.endedOn ? 'expired' : 'active' };
+    const columns = { ...row, startDate: start, endDate: end, pauses: JSON.stringify(pauses) };
+    const { id } = await db.one`INSERT INTO memberships ${inserted(columns)} RETURNING id`;
+    const lastUse = { membershipId: id, at: usedOn, reason: 'check_in', change: -1, balance: 0 };
+    if (usedOn) await db.run`INSERT INTO membership_ledger ${inserted(lastUse)}`;
+    return { ...row, start, end, usedOn, pauses };
+  };
+
+  let steadyRuns = 0;
+  await holdsFor(fc.array(anyMembership, { minLength: 1, maxLength: 2 }), async (held) => {
+    await db.run`DELETE FROM memberships`;
+    const all = await Promise.all(held.map(store));
+    const { steady, memberships } = await findMembersAround(db, gym.box, periods);
+    steadyRuns += steady;
+    assert.deepEqual(countMembers(memberships, periods, steady), countMembers(all, periods));
+  });
+  assert.ok(steadyRuns > 50);
 });
 
 test('the wall clock, in every zone that a box can choose', () =>

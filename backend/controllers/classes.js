@@ -117,12 +117,13 @@ const requireHistoryKept = (outcome, { scoredIds, reviewedIds }) => {
 const decideOn = async (db, call, plan) => {
   const { box, user, now } = call;
   await requireClassRoom({ ...db, now }, box, plan);
-  const [outcome, history] = await Promise.all([
+  const [outcome, history, weeklies] = await Promise.all([
     planClassChanges({ ...db, now }, { ...plan, boxId: box.id, actorId: user.id }),
     findHistory(db, changedIdsOf(plan)),
+    listWeeklyInPlan(db, box.id, plan),
   ]);
   requireHistoryKept(outcome, history);
-  return { plan, outcome, ...(await checkResults(db, call, outcome)) };
+  return { plan, outcome, weeklies, ...(await checkResults(db, call, outcome)) };
 };
 
 const decideEdit = async (call) => {
@@ -147,9 +148,8 @@ const decideDeletion = async (db, call) => {
 
 const describe = async (db, { box, body = {}, now }, decision) => {
   const timetable = mayDuplicate(body) ? await loadTimetable(db, box.id, now) : undefined;
-  const weeklies = await listWeeklyInPlan(db, box.id, decision.plan);
-  const untold = await listUntold(db, box, affectedMemberIds({ ...decision, weeklies }));
-  return withToken(impactOf({ ...decision, timetable, weeklies, untold }, box.timeZone));
+  const untold = await listUntold(db, box, affectedMemberIds(decision));
+  return withToken(impactOf({ ...decision, timetable, untold }, box.timeZone));
 };
 
 const store = async (tx, { plan, outcome }) => {

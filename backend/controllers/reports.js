@@ -5,7 +5,7 @@ import { periodsOf, periodView } from '@kettlehour/rules/reports/month';
 import { findSlipping, holdingMark, slippingList, slippingWindow } from '@kettlehour/rules/reports/slipping';
 import { dateIn, monthOf } from '@kettlehour/rules/time';
 import { listClosures } from '../database/queries/closures.js';
-import { findOpening, listMembershipsAround, listMembershipsOf, sumPeriod } from '../database/queries/reports.js';
+import { findMembersAround, findOpening, listMembershipsOf, sumPeriod } from '../database/queries/reports.js';
 import { listContacts, listHabits, saveContacted } from '../database/queries/slipping.js';
 import { announceToStaff } from '../services/events.js';
 
@@ -13,13 +13,13 @@ export const showMonthReport = async ({ db, box, query, now }) => {
   const month = query.month ?? monthOf(dateIn(now, box.timeZone));
   const periods = periodsOf(month, now, box.timeZone);
   const days = { from: periods[1].from, to: periods[0].to };
-  const [memberships, closures, opening, ...sums] = await Promise.all([
-    listMembershipsAround(db, box, days),
+  const [{ steady, memberships }, closures, opening, ...sums] = await Promise.all([
+    findMembersAround(db, box, periods),
     listClosures(db, box.id, days),
     findOpening(db, box.id),
     ...periods.map((period) => sumPeriod(db, box.id, period)),
   ]);
-  const [current, previous] = countMembers(memberships, periods).map((members, index) =>
+  const [current, previous] = countMembers(memberships, periods, steady).map((members, index) =>
     periodView(periods[index], { members, closures, ...sums[index] }),
   );
   return { month, firstMonth: monthOf(dateIn(opening, box.timeZone)), current, previous };

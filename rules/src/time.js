@@ -20,7 +20,8 @@ export const offsetMinutes = (instant, timeZone) => 0 - moment.tz.zone(timeZone)
 
 /** The instants at which a zone's clock `changes` in a period, and its `offsets` in minutes before, between and after. */
 export const zoneOffsets = (timeZone, { from, before }) => {
-  const changes = moment.tz.zone(timeZone).untils.filter((ms) => ms > epochMs(from) && ms < epochMs(before));
+  const [fromMs, beforeMs] = [from, before].map(epochMs);
+  const changes = moment.tz.zone(timeZone).untils.filter((ms) => ms > fromMs && ms < beforeMs);
   return { changes, offsets: [from, ...changes].map((instant) => offsetMinutes(instant, timeZone)) };
 };
 

@@ -1,6 +1,6 @@
 import { startsWithin } from '@kettlehour/rules/classTimes';
-import { userIdsOf } from '@kettlehour/rules/lists';
-import { usesByWeek } from '@kettlehour/rules/planRules';
+import { groupBy, userIdsOf } from '@kettlehour/rules/lists';
+import { hasWeeklyLimit, usesByWeek } from '@kettlehour/rules/planRules';
 import { REMIND_AT_CLASSES, REMIND_AT_DAYS } from '@kettlehour/rules/renewals';
 import { addDays, dateIn, mondayOf, startOfDay } from '@kettlehour/rules/time';
 import { person } from '../people.js';
@@ -35,10 +35,14 @@ export const listMemberships = async (db, { id: boxId, timeZone }, userId, now) 
     FROM memberships m WHERE m.user_id = ${userId} AND m.box_id = ${boxId}
     ORDER BY m.created_at DESC, m.start_date DESC, m.id`;
   const uses = memberships.flatMap(({ id, starts }) => starts?.map((start) => ({ membershipId: id, start })) ?? []);
-  return memberships.map(({ starts, ...membership }) => ({
-    ...membership,
-    weeks: usesByWeek(membership, { memberships, uses, timeZone }),
-  }));
+  // A plan's memberships share their weeks, so each plan's are counted once.
+  const byPlan = groupBy(memberships.filter(hasWeeklyLimit), ({ planId }) => planId);
+  const weeks = new Map(
+    Array.from(byPlan, ([id, [first]]) => [id, usesByWeek(first, { memberships, uses, timeZone })]),
+  );
+  return memberships.map(({ starts, ...membership }) =>
+    Object.assign(membership, { weeks: hasWeeklyLimit(membership) ? weeks.get(membership.planId) : null }),
+  );
 };
 
 /** The days from `from` to `to` on which a member's memberships of one plan paid for a check-in. */

@@ -19,6 +19,7 @@ export const listRenewalCandidates = async (db, { id: boxId, timeZone }, today) 
   const [since, soon] = [dueSince(today), addDays(today, REMIND_AT_DAYS)];
   const active = sql`FROM memberships own WHERE box_id = ${boxId} AND status = 'active'`;
   const isLow = sql`classes_left <= ${REMIND_AT_CLASSES} AND class_count > ${REMIND_AT_CLASSES}`;
+  const lastEnd = sql`coalesce(max(end_date) FILTER (WHERE classes_left IS DISTINCT FROM 0), ${since})`;
   const usedAt = sql`(SELECT at FROM membership_ledger WHERE membership_id = own.id ORDER BY position DESC LIMIT 1)`;
   const candidates = await db.all`
     SELECT id, plan_id, status, end_date AS end, classes_left, class_count, pauses, created_at, member,
@@ -34,10 +35,13 @@ export const listRenewalCandidates = async (db, { id: boxId, timeZone }, today) 
     FROM memberships own ${WITH_MEMBER}
     WHERE id = ANY(ARRAY(
       SELECT id FROM (
-        SELECT id, end_date, classes_left, class_count,
-          max(end_date) FILTER (WHERE classes_left IS DISTINCT FROM 0) OVER (PARTITION BY user_id, plan_id) AS last_end
-        ${active} AND end_date BETWEEN ${since} AND 'infinity'
-      ) recent WHERE (end_date <= ${soon} OR ${isLow}) AND (last_end > end_date) IS NOT TRUE
+        SELECT user_id, plan_id, ${lastEnd} AS last_end ${active} AND end_date BETWEEN ${since} AND 'infinity'
+        GROUP BY user_id, plan_id HAVING ${lastEnd} <= ${soon} OR bool_or(${isLow})
+      ) held, LATERAL (
+        SELECT * FROM memberships
+        WHERE user_id = held.user_id AND box_id = ${boxId} AND coalesce(end_date, 'infinity') >= last_end OFFSET 0) own
+      WHERE own.plan_id = held.plan_id AND status = 'active' AND end_date IS NOT NULL
+        AND (end_date <= ${soon} OR ${isLow})
       UNION ALL
       SELECT id ${active} AND end_date IS NULL AND ${isLow} AND ${usedAt} >= ${startOfDay(since, timeZone)}))`;
   return candidates.map((each) => Object.assign(each, { usedOn: each.usedAt && dateIn(each.usedAt, timeZone) }));

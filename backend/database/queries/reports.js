@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { LONGEST_GAP_DAYS } from '@kettlehour/rules/reports/members';
+import { REMIND_AT_CLASSES } from '@kettlehour/rules/renewals';
+import { LONGEST_GAP_DAYS, LONGEST_VISIT_DAYS } from '@kettlehour/rules/reports/members';
 import { addDays, dateIn, startOfDay } from '@kettlehour/rules/time';
 import { personWith } from '../people.js';
 import { jsonList, sql } from '../sql.js';
@@ -20,34 +21,53 @@ const USED_AT = sql`CASE WHEN classes_left = 0 OR end_date IS NULL THEN (
 const TERMS = sql`duration_days, class_count, classes_left, once_per_person, ended_on`;
 const SPAN = sql`${TERMS}, start_date AS start, end_date AS end`;
 
-const heldMemberships = (boxId, since) => sql`
+/** Those of the person whose id is `wanted`. */
+const heldMemberships = (boxId, since) => sql`LATERAL (
   SELECT m.user_id AS holder_id, ${SPAN}, ${MEMBER_FROM} AS member_from, ${USED_AT} AS used_at,
     nullif(pauses, '[]') AS pauses
   FROM memberships m ${withVeteran(boxId)}
-  WHERE m.box_id = ${boxId} AND status IN ('active', 'expired')
-    AND (end_date BETWEEN ${since} AND 'infinity' OR end_date IS NULL)`;
+  WHERE m.user_id = wanted AND m.box_id = ${boxId} AND coalesce(end_date, 'infinity') >= ${since}
+    AND status <> 'pending' OFFSET 0)`;
+
+/** The rules are sure to count every day of such a membership. */
+const IS_PLAIN = sql`(
+  once_per_person OR duration_days <= ${LONGEST_VISIT_DAYS} OR class_count <= ${REMIND_AT_CLASSES} OR classes_left = 0
+  OR ended_on IS NOT NULL) IS NOT TRUE`;
 
 const withUsedOn = (memberships, timeZone) =>
   memberships.map((each) => Object.assign(each, { usedOn: each.usedAt && dateIn(each.usedAt, timeZone) }));
 
-/** All that the rules need to tell who was a member on the days `from` to `to`, and on the day before. */
-export const listMembershipsAround = async (db, { id: boxId, timeZone }, { from, to }) => {
-  const [since, until] = [addDays(from, -LONGEST_GAP_DAYS - 1), addDays(to, LONGEST_GAP_DAYS)];
+/**
+ * What the rules' `countMembers` takes. Most people have no pause, and a plain membership on the eve and the last day
+ * of both periods. They are only counted, as `steady`, and the rules decide on the `memberships` of the rest.
+ */
+export const findMembersAround = async (db, { id: boxId, timeZone }, [current, previous]) => {
+  const [since, until] = [addDays(previous.from, -LONGEST_GAP_DAYS - 1), addDays(current.to, LONGEST_GAP_DAYS)];
+  const holdsOn = (date) => sql`bool_or(${date} BETWEEN start_date AND end_date AND ${IS_PLAIN})`;
+  const holdsThrough = ({ from, to }) => sql`${holdsOn(addDays(from, -1))} AND ${holdsOn(to)}`;
+  const { steady, otherIds } = await db.one`
+    SELECT count(*) FILTER (WHERE is_steady) AS steady,
+      array_agg(user_id) FILTER (WHERE is_steady IS NOT TRUE) AS other_ids
+    FROM (
+      SELECT user_id, bool_and(pauses = '[]') AND ${holdsThrough(previous)} AND ${holdsThrough(current)} AS is_steady
+      FROM memberships WHERE box_id = ${boxId} AND status IN ('active', 'expired')
+        AND (end_date BETWEEN ${since} AND 'infinity' OR end_date IS NULL)
+      GROUP BY user_id) holders`;
   const memberships = await db.all`
     SELECT * FROM (
-      ${heldMemberships(boxId, since)}
+      SELECT own.* FROM unnest(${otherIds}::uuid[]) wanted, ${heldMemberships(boxId, since)} own
       UNION ALL
       SELECT holder_id, ${SPAN}, member_from, used_at, NULL FROM kept_memberships
       WHERE box_id = ${boxId} AND coalesce(ended_on, end_date) >= ${since}
     ) held WHERE least(start, member_from) <= ${until}`;
-  return withUsedOn(memberships, timeZone);
+  return { steady, memberships: withUsedOn(memberships, timeZone) };
 };
 
-/** The same for some people and today. */
+/** All that the rules need to tell which of these people are members today. */
 export const listMembershipsOf = async (db, { id: boxId, timeZone }, userIds, today) => {
   const memberships = await db.all`
     SELECT held.* FROM unnest(${userIds}::uuid[]) wanted,
-      LATERAL (${heldMemberships(boxId, addDays(today, -LONGEST_GAP_DAYS))} AND m.user_id = wanted OFFSET 0) held`;
+      ${heldMemberships(boxId, addDays(today, -LONGEST_GAP_DAYS))} held`;
   return withUsedOn(memberships, timeZone);
 };
 

@@ -10,7 +10,7 @@ import { addDays, daysBetween, includesDay } from '../time.js';
 export const LONGEST_GAP_DAYS = 14;
 
 const IDLE_PASS_DAYS = 90;
-const LONGEST_VISIT_DAYS = 7;
+export const LONGEST_VISIT_DAYS = 7;
 
 const isForVisitors = (membership) =>
   membership.oncePerPerson || isDropIn(membership) || (membership.durationDays ?? Infinity) <= LONGEST_VISIT_DAYS;
@@ -49,14 +49,14 @@ export const anyIncludes = (spans, date) => spans.some((span) => includesDay(spa
 
 /**
  * For each period of days, how many were members on its last day, and how many `joined` and `lapsed` in it. The first
- * is the count of the day before it, plus the second, less the third.
+ * is the count of the day before it, plus the second, less the third. `steady` more were members on all those days.
  */
-export const countMembers = (memberships, periods) => {
+export const countMembers = (memberships, periods, steady = 0) => {
   const people = [...groupBy(memberships, ({ holderId }) => holderId).values()];
   const allSpells = people.map(spellsOf);
   return periods.map(({ from, to }) => {
     const dayBefore = addDays(from, -1);
-    const counts = { active: 0, paused: 0, joined: 0, lapsed: 0 };
+    const counts = { active: steady, paused: 0, joined: 0, lapsed: 0 };
     allSpells.forEach((spells, index) => {
       if (!spells.some((spell) => spell.from <= to && spell.to >= dayBefore)) return;
       const isActive = anyIncludes(spells, to);
