@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { Server } from 'socket.io';
 import { startTestServer } from '../../test/support/server.js';
 import { until } from '../../test/support/until.js';
+import { createPool } from '../database/pool.js';
+import { createSharedAdapter } from '../realtime/adapter.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -40,6 +43,21 @@ test('a member hears their box, their class and what is meant for them', async (
   assert.deepEqual(socket.answers, [{ ok: true }, { ok: true }]);
   const words = [await firstWord(gym, gym.member, socket), await socket.next('word'), await socket.next('word')];
   assert.deepEqual(words.sort(), ['box', 'class', 'person']);
+});
+
+test("a write's answer and its events carry one mark, and a replay carries none", async () => {
+  const gym = await gymWithClass();
+  const socket = await inRooms(gym, gym.member);
+  const path = `/boxes/${gym.box.id}/closures`;
+  const close = (date) =>
+    gym.admin.send('POST', path, { from: date, to: date, reason: 'Repairs' }, { 'Idempotency-Key': date });
+  const marks = [];
+  for (const date of ['2027-03-08', '2027-03-09', '2027-03-09'])
+    marks.push((await close(date)).headers.get('Commit-Mark'));
+
+  const [process, count] = marks[0].split(':');
+  assert.deepEqual(marks, [marks[0], `${process}:${Number(count) + 1}`, null]);
+  await until(() => socket.heard.some(({ payload, mark }) => payload.subject === 'closures' && mark === marks[1]));
 });
 
 test("another box's admin is not let in", async () => {
@@ -85,6 +103,18 @@ test('a burst of availability is thinned to its newest', async () => {
   await socket.next('word');
   assert.equal((await socket.next('availability')).version, 5);
   assert.equal(socket.heard.length, 2);
+});
+
+test("another process's events arrive at every size round the limit of NOTIFY", async (t) => {
+  const person = await server.signUp();
+  const socket = await server.connect(person);
+  const pool = createPool({ databaseUrl: server.databaseUrl, poolSize: 2 }, console);
+  const other = new Server({ adapter: createSharedAdapter(pool, console, () => {}) });
+  t.after(() => Promise.all([other.sockets.adapter.close(), pool.end()]));
+  const words = Array.from({ length: 200 }, (_, index) => 'x'.repeat(8000 - index));
+  for (const word of words) other.serverSideEmit('events', JSON.stringify([[[`user:${person.id}`], 'word', word]]));
+
+  for (const word of words) assert.equal(await socket.next('word', (heard) => heard === word), word);
 });
 
 test('a large event does not stay in the database', async () => {

@@ -1,5 +1,6 @@
 import { changedEvents } from '@kettlehour/rules/events';
 import { createQueues } from '../queues.js';
+import { countCommit } from './commits.js';
 import { PRIORITY } from './jobPriorities.js';
 import { createDb } from './sql.js';
 
@@ -89,6 +90,7 @@ export const createWriter = ({ pool, clock, realtime }) => {
         return run(tries + 1);
       });
     const outcome = await (inLockOrder.length > 0 ? boxQueues.run(inLockOrder[0], run) : run());
+    countCommit();
     await Promise.all(afterCommit.map((effect) => effect()));
     return outcome;
   };

@@ -1,4 +1,5 @@
 import { parseInput } from '@kettlehour/rules/refusal';
+import { lastCommit } from '../database/commits.js';
 import { networkOf } from '../limits.js';
 import { isRead } from './admission.js';
 import { writeInBatches } from './batches.js';
@@ -32,6 +33,9 @@ export const dispatch = (context, route) => {
 
   return async (request, response) => {
     const answer = isRead(request) ? answerRead : answerWrite;
-    await sendReply(response, await answer(withInput(route, request, { ...response.locals.call, settings }), request));
+    const reply = await answer(withInput(route, request, { ...response.locals.call, settings }), request);
+    // A replay may be of another process's commit.
+    if (!isRead(request) && !reply.isReplay) response.setHeader('Commit-Mark', lastCommit());
+    await sendReply(response, reply);
   };
 };

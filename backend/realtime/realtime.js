@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { EVENTS, SUBJECTS } from '@kettlehour/rules/events';
 import { MINUTE_MS } from '@kettlehour/rules/time';
 import { Server } from 'socket.io';
+import { lastCommit } from '../database/commits.js';
 import { createSharedAdapter } from './adapter.js';
 import { batchEvents } from './batches.js';
 import { serveConnections } from './connections.js';
@@ -31,7 +32,7 @@ export const createRealtime = async (context) => {
   });
 
   const emitHere = (batch) => {
-    for (const [rooms, event, payload] of batch) io.local.to(rooms).emit(event, payload);
+    for (const [rooms, ...message] of batch) io.local.to(rooms).emit(...message);
   };
   io.on('events', (json) => emitHere(JSON.parse(json)));
   // Each message to the other processes costs a statement, so a whole batch is one. The adapter packs a large
@@ -44,7 +45,7 @@ export const createRealtime = async (context) => {
   const announce = (audience, event, payload) => {
     const rooms = roomsOf(audience);
     // To Socket.IO, no rooms means everybody.
-    if (rooms.length > 0) addToBatch(rooms, event, payload);
+    if (rooms.length > 0) addToBatch(rooms, event, payload, lastCommit());
   };
 
   return {

@@ -1,11 +1,12 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { MINUTE_MS } from '@kettlehour/rules/time';
-import { focusManager, InfiniteQueryObserver } from '@tanstack/react-query';
+import { focusManager, InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { at } from '../../test/support/classes';
+import { hearOfChange } from '../src/api/commits';
 import { createQueryClient } from '../src/services/queryCache';
-import { createRefreshQueue, refreshQueries } from '../src/services/refresh';
+import { createRefreshQueue, refreshAfterWrite, refreshQueries } from '../src/services/refresh';
 import { createGym, openApp, pass, tap } from './support';
 import { calendarAnswers } from './support/calendar';
 
@@ -188,4 +189,39 @@ test.each([
 
 test('a misspelt subject throws', () => {
   expect(() => refreshQueries(createQueryClient(), [SUBJECTS.shedule])).toThrow('not one of SUBJECTS');
+});
+
+describe('a read that is slow', () => {
+  const queryKey = queryKeys.upcoming();
+  const answer = (mark) => (queryClient) => {
+    hearOfChange(mark);
+    refreshAfterWrite(queryClient, [queryKey]);
+  };
+  const event = (mark) => (_queryClient, queue) => queue.add([queryKey], mark);
+  afterEach(() => hearOfChange(undefined));
+
+  test.each([
+    ["my write's answer and then its event", [answer('a:5'), event('a:5')], 1],
+    ["my write's event and then its answer", [event('a:5'), answer('a:5')], 1],
+    ['two events of one change', [event('a:5'), event('a:5')], 1],
+    ['my write and an earlier change', [answer('a:10'), event('a:9')], 1],
+    ['my write and a later change', [answer('a:9'), event('a:10')], 2],
+    ['a change and my later write', [event('a:5'), answer('a:6')], 2],
+    ["my write and another process's change", [answer('a:5'), event('b:1')], 2],
+    ['a change and my unanswered write', [event('a:5'), answer(undefined)], 2],
+    ['my write and an event with no mark', [answer('a:5'), event(undefined)], 2],
+  ])('after %s', async (_name, steps, count) => {
+    const queryClient = createQueryClient();
+    const queryFn = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 150, [])));
+    const unsubscribe = new QueryObserver(queryClient, { queryKey, queryFn, initialData: [] }).subscribe(() => {});
+    const queue = createRefreshQueue(queryClient);
+    for (const step of steps) {
+      step(queryClient, queue);
+      await pass(50);
+    }
+    await settle();
+    expect(queryFn).toHaveBeenCalledTimes(count);
+    unsubscribe();
+    queue.stop();
+  });
 });

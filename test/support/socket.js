@@ -5,7 +5,7 @@ export const connectSocket = async (url, token) => {
   const socket = io(url, { auth: { token }, transports: ['websocket'], reconnection: false, forceNew: true });
   const heard = [];
   const taken = new Set();
-  socket.onAny((event, payload) => heard.push({ event, payload }));
+  socket.onAny((event, payload, mark) => heard.push({ event, payload, mark }));
   const closed = new Promise((resolve) => socket.once('disconnect', resolve));
   await new Promise((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
 

@@ -2,6 +2,7 @@ import { Refusal, signedOut } from '@kettlehour/rules/refusal';
 import { onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { atMostOnce } from './atMostOnce';
+import { hearOfChange } from './commits';
 import { noAnswer } from './failures';
 
 const TIMEOUT_MS = 15_000;
@@ -51,6 +52,7 @@ export const createClient = (serverUrl, account, adapter) => {
       () => null,
     );
     clearTimeout(timeout);
+    if (method !== 'GET') hearOfChange(answer?.headers['commit-mark']);
 
     if (!answer || !isOurs(answer, isCsv)) {
       // Once a later call has been answered, this one says nothing about the network.

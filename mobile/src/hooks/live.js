@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { keepConnected } from '../services/connection';
-import { refreshQueries } from '../services/refresh';
+import { refreshAfterWrite } from '../services/refresh';
 import { useServices } from '../services/ServicesContext';
 import { syncOutbox } from '../services/sync';
 
@@ -18,7 +18,7 @@ export const useServerConnection = () => {
   useEffect(() => {
     const stops = [
       keepConnected(services, queryClient),
-      syncOutbox(services.api, ({ refreshes }) => refreshQueries(queryClient, refreshes)),
+      syncOutbox(services.api, ({ refreshes }) => refreshAfterWrite(queryClient, refreshes)),
     ];
     return () => stops.forEach((stop) => stop());
   }, [services, queryClient]);

@@ -4,7 +4,7 @@ import { useSyncExternalStore } from 'react';
 import { isRetryable, isUnanswered } from '../api/failures';
 import i18n from '../i18n';
 import { watchWrite } from '../services/lostReplies';
-import { refreshQueries } from '../services/refresh';
+import { refreshAfterWrite } from '../services/refresh';
 import { useServices } from '../services/ServicesContext';
 import { toast } from '../stores/messages';
 import { useWhileInView } from './inView';
@@ -70,7 +70,7 @@ export const useWrite = (write, { refreshes = [], onDone, isShownBy } = {}) => {
   } = useMutation({
     mutationFn: (variables) => write(api, variables),
     onSuccess: (answer, variables) => void onDone?.(answer, variables),
-    onSettled: () => void refreshQueries(queryClient, refreshes),
+    onSettled: () => void refreshAfterWrite(queryClient, refreshes),
   });
   const run = (variables) => {
     const unlessLanded = isShownBy && watchWrite(queryClient, refreshes, (rows) => isShownBy(rows, variables));

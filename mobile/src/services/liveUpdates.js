@@ -46,9 +46,11 @@ const forgetSavedBoards = (queryClient, payload) => {
 export const subscribeToEvents = (realtime, queryClient) => {
   const queue = createRefreshQueue(queryClient);
   const stops = [
-    realtime.on(EVENTS.availability, (payload) => queue.add(applyAvailability(queryClient, payload))),
+    realtime.on(EVENTS.availability, (payload, mark) => queue.add(applyAvailability(queryClient, payload), mark)),
     realtime.on(EVENTS.withdrawn, (payload) => forgetSavedBoards(queryClient, payload)),
-    ...Object.entries(STALE_KEYS).map(([event, keysOf]) => realtime.on(event, (payload) => queue.add(keysOf(payload)))),
+    ...Object.entries(STALE_KEYS).map(([event, keysOf]) =>
+      realtime.on(event, (payload, mark) => queue.add(keysOf(payload), mark)),
+    ),
     queue.stop,
   ];
   return () => stops.forEach((stop) => stop());

@@ -1,14 +1,19 @@
 import { requireSubject } from '@kettlehour/rules/events';
+import { hearOfChange, includesMark, lastCommit } from '../api/commits';
 
 const GATHER_MS = 20;
 
-const refreshKey = async (queryClient, queryKey) => {
+/** For each query, the last commit that the phone had heard of when its latest read began. */
+const heardBefore = new WeakMap();
+
+const refreshKey = async (queryClient, queryKey, predicate) => {
   // Invalidating does not restart a first load or a read ahead, and their answers may predate the change.
   const underWay = queryClient
     .getQueryCache()
-    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .findAll({ queryKey, predicate, fetchStatus: 'fetching' })
     .filter((query) => query.state.data === undefined || !query.isActive());
-  await Promise.allSettled([queryClient.invalidateQueries({ queryKey }), ...underWay.map(({ promise }) => promise)]);
+  const reading = queryClient.invalidateQueries({ queryKey, predicate });
+  await Promise.allSettled([reading, ...underWay.map(({ promise }) => promise)]);
   await queryClient.invalidateQueries({ predicate: (query) => underWay.includes(query) });
 };
 
@@ -18,8 +23,15 @@ const asKey = (subjectOrKey) => {
 };
 
 /** Reads again the queries under these subjects and keys. */
-export const refreshQueries = (queryClient, subjectsAndKeys) =>
-  Promise.all(subjectsAndKeys.map(asKey).map((queryKey) => refreshKey(queryClient, queryKey)));
+export const refreshQueries = (queryClient, subjectsAndKeys, predicate) =>
+  Promise.all(subjectsAndKeys.map(asKey).map((queryKey) => refreshKey(queryClient, queryKey, predicate)));
+
+const isCatchingUp = (query) =>
+  query.state.fetchStatus === 'fetching' && lastCommit() && heardBefore.get(query) === lastCommit();
+
+/** The same as a write ends. Its events may have come first, and the reads that they set off are left to finish. */
+export const refreshAfterWrite = (queryClient, subjectsAndKeys) =>
+  refreshQueries(queryClient, subjectsAndKeys, (query) => !isCatchingUp(query));
 
 export const refreshEverything = (queryClient) => refreshKey(queryClient, []);
 
@@ -31,7 +43,7 @@ export const pollQueries = (queryClient) =>
 export const expireEverything = (queryClient) => queryClient.invalidateQueries({ refetchType: 'none' });
 
 /**
- * `add(keys)` refreshes the queries under those keys. The events of one change cost each query one read, and those
+ * `add(keys, mark)` refreshes the queries under those keys. The events of one change cost each query one read, and those
  * that come during a read cost one more after it, so a burst never starves a slow link.
  */
 export const createRefreshQueue = (queryClient) => {
@@ -49,13 +61,17 @@ export const createRefreshQueue = (queryClient) => {
 
   const unsubscribe = cache.subscribe(({ query, action }) => {
     // A read that starts after the event already holds its change, unless it only adds a page.
-    if (action?.type === 'fetch' && !action.meta?.fetchMore) waiting.delete(query);
-    else if (action && waiting.has(query)) flushSoon();
+    if (action?.type === 'fetch' && !action.meta?.fetchMore) {
+      waiting.delete(query);
+      heardBefore.set(query, lastCommit());
+    } else if (action && waiting.has(query)) flushSoon();
   });
 
   return {
-    add: (keys) => {
-      for (const query of keys.flatMap((queryKey) => cache.findAll({ queryKey }))) waiting.add(query);
+    add: (keys, mark) => {
+      hearOfChange(mark);
+      const queries = keys.flatMap((queryKey) => cache.findAll({ queryKey }));
+      for (const query of queries) if (!includesMark(heardBefore.get(query), mark)) waiting.add(query);
       flushSoon();
     },
     stop: () => {
