@@ -10,7 +10,7 @@ const NATIVE_ONLY = [
   '@react-native-firebase/',
   '@react-native-community/datetimepicker',
   'react-native-(background-(actions|timer)|gifted-charts|image-picker|incall-manager|linear-gradient)',
-  'react-native-(maps|modal-datetime-picker|share|sound|view-shot)',
+  'react-native-(localize|maps|modal-datetime-picker|share|sound|view-shot)',
 ];
 
 const folder = (names, message) => ({ regex: `^\\..*/(${names})(/|$)`, message });

@@ -7,7 +7,9 @@ import SignedIn from './navigation/SignedIn';
 import SignedOut from './navigation/SignedOut';
 import StorageGuard from './screens/auth/StorageGuard';
 import UnreadableScreen from './screens/auth/UnreadableScreen';
+import { useChosenFormats } from './src/hooks/formats';
 import './src/i18n';
+import { FormatsContext } from './src/i18n/formats';
 import { ServicesContext } from './src/services/ServicesContext';
 import { restoreAccount, useAccount } from './src/stores/account';
 import { useAppearance } from './src/stores/appearance';
@@ -24,6 +26,7 @@ const App = ({ services }) => {
   const userId = useAccount((account) => account.userId);
   const systemTheme = useColorScheme();
   const theme = themes[useAppearance().theme] ?? themes[systemTheme] ?? themes.light;
+  const formats = useChosenFormats(services.readLocale);
 
   useEffect(() => {
     restoreAccount(services.storage).then(() => setOpened(true));
@@ -32,17 +35,19 @@ const App = ({ services }) => {
   return (
     <ServicesContext value={services}>
       <ThemeContext value={theme}>
-        <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.canvas }}>
-          <SafeAreaProvider>
-            <StatusBar barStyle={theme.dark || !userId ? 'light-content' : 'dark-content'} />
-            <TapGuard>
-              <CrashGuard>
-                <StorageGuard>{opened && <Screens userId={userId} />}</StorageGuard>
-              </CrashGuard>
-              <MessageLayer />
-            </TapGuard>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <FormatsContext value={formats}>
+          <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.canvas }}>
+            <SafeAreaProvider>
+              <StatusBar barStyle={theme.dark || !userId ? 'light-content' : 'dark-content'} />
+              <TapGuard>
+                <CrashGuard>
+                  <StorageGuard>{opened && <Screens userId={userId} />}</StorageGuard>
+                </CrashGuard>
+                <MessageLayer />
+              </TapGuard>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </FormatsContext>
       </ThemeContext>
     </ServicesContext>
   );

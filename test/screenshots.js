@@ -53,7 +53,11 @@ const corners = Buffer.from(
 );
 
 const shoot = async ({ person = MAYA, mode, colorScheme, steps }) => {
-  const context = await browser.newContext({ viewport: { width: WIDTH, height: HEIGHT }, colorScheme });
+  const context = await browser.newContext({
+    viewport: { width: WIDTH, height: HEIGHT },
+    locale: 'en-GB',
+    colorScheme,
+  });
   await context.clock.install({ time: evening });
   await signInDevice(context, { id: person.id, token: await lastingToken(server.db, person.id) }, { mode });
   const page = await context.newPage();

@@ -7,6 +7,7 @@ import OpeningScreen from '../screens/auth/OpeningScreen';
 import NotificationRelay from '../screens/common/notifications/NotificationRelay';
 import TimerKeeper from '../screens/member/timer/TimerKeeper';
 import { useMyClassesOnDevice } from '../src/hooks/calendar';
+import { useFormatsOnAccount } from '../src/hooks/formats';
 import { useRoom, useServerConnection } from '../src/hooks/live';
 import { MeContext, useMeQuery } from '../src/hooks/me';
 import { useProgressOnDevice } from '../src/hooks/progress';
@@ -34,6 +35,7 @@ const Person = () => {
   }, [meQuery.data, place]);
 
   useServerConnection();
+  useFormatsOnAccount(meQuery);
   useProgressOnDevice();
   useSavedTimersOnDevice();
   useEffect(() => toast.hide, []);

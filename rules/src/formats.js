@@ -28,14 +28,11 @@ const twelfthOf = (hour) => hour % 12 || 12;
 const periodOf = (hour) => (hour < 12 ? 'AM' : 'PM');
 
 const clockFormats = (is24Hour) => {
-  const timeParts = (value) => {
+  const time = (value) => {
     const hour = Number(value.slice(0, 2));
-    return is24Hour ? [value] : [twelfthOf(hour) + value.slice(2), periodOf(hour)];
+    return is24Hour ? value : `${twelfthOf(hour)}${value.slice(2)} ${periodOf(hour)}`;
   };
-  const time = (value) => timeParts(value).join(' ');
   return {
-    /** ["18:00"] or ["6:00", "PM"], for a figure whose period is set smaller. */
-    timeParts,
     /** "18:00" or "6:00 PM" */
     time,
     timeIn: (instant, timeZone) => time(timeIn(instant, timeZone)),

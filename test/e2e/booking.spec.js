@@ -8,28 +8,30 @@ const gymWith = async (server, ...names) => {
 
 const openClass = (page, time) => classCard(page, time).getByRole('button', { name: time }).click();
 
-test('Acceptance 1: Capacity limit', async ({ server, openApp }) => {
+test('Acceptance 1: Capacity limit', async ({ server, openApp, byLocale }) => {
+  const six = byLocale('18:00', '6:00 PM');
   const [gym, ann, bo] = await gymWith(server, 'Ann Ames', 'Bo Berg');
   await createClass(gym, { capacity: 1 });
   const [annsPhone, bosPhone] = await Promise.all([openApp(ann), openApp(bo)]);
-  await expect(classCard(bosPhone, '18:00')).toContainText('1 spot left');
+  await expect(classCard(bosPhone, six)).toContainText('1 spot left');
 
   await button(annsPhone, 'Book').click();
-  await expect(classCard(annsPhone, '18:00')).toContainText('Booked');
-  await expect(classCard(bosPhone, '18:00')).toContainText('Full');
+  await expect(classCard(annsPhone, six)).toContainText('Booked');
+  await expect(classCard(bosPhone, six)).toContainText('Full');
   await button(bosPhone, 'Book').click();
-  await expect(classCard(bosPhone, '18:00')).toContainText('Waitlist #1');
-  await expect(classCard(annsPhone, '18:00')).toContainText('Full · 1 waiting');
+  await expect(classCard(bosPhone, six)).toContainText('Waitlist #1');
+  await expect(classCard(annsPhone, six)).toContainText('Full · 1 waiting');
 
-  await openClass(annsPhone, '18:00');
+  await openClass(annsPhone, six);
   await expect(text(annsPhone, 'Bo Berg')).toBeVisible();
   await button(annsPhone, 'Cancel booking').click();
   await checkScreen(annsPhone, 'give-up-seat');
   await button(annsPhone.getByRole('dialog'), 'Cancel booking').click();
-  await expect(classCard(bosPhone, '18:00')).toContainText('Booked');
+  await expect(classCard(bosPhone, six)).toContainText('Booked');
 });
 
-test('Acceptance 3: Class switch', async ({ server, openApp }) => {
+test('Acceptance 3: Class switch', async ({ server, openApp, byLocale }) => {
+  const [seven, six] = byLocale(['07:00', '18:00'], ['7:00 AM', '6:00 PM']);
   const [gym, ann, ...others] = await gymWith(
     server,
     'Ann Ames',
@@ -43,20 +45,20 @@ test('Acceptance 3: Class switch', async ({ server, openApp }) => {
   await bookAll(others, await createClass(gym, { start: at('12:15'), type: 'Olympic Lifting', capacity: 1 }));
   await book(ann, morning);
   const page = await openApp(ann);
-  await expect(classCard(page, '07:00')).toContainText('Booked');
+  await expect(classCard(page, seven)).toContainText('Booked');
   await tab(page, 'Calendar').click();
   await tab(page, 'Schedule').click();
-  await expect(classCard(page, '18:00')).toContainText('Switching gives up your 07:00 spot.');
+  await expect(classCard(page, six)).toContainText(`Switching gives up your ${seven} spot.`);
   await checkScreen(page, 'schedule');
 
-  await button(classCard(page, '18:00'), 'Switch here').click();
-  await expect(page.getByRole('alert')).toHaveText(/Switched from 07:00 to 18:00/);
-  await expect(classCard(page, '18:00')).toContainText('Booked');
-  await expect(classCard(page, '07:00')).toContainText('16 spots left');
+  await button(classCard(page, six), 'Switch here').click();
+  await expect(page.getByRole('alert')).toContainText(`Switched from ${seven} to ${six}`);
+  await expect(classCard(page, six)).toContainText('Booked');
+  await expect(classCard(page, seven)).toContainText('16 spots left');
   expect(await lineUpOf(gym, morning)).toEqual([]);
   expect(await lineUpOf(gym, evening)).toContain('Ann Ames booked');
 
-  await openClass(page, '18:00');
+  await openClass(page, six);
   await expect(text(page, 'WOD · 3 of 16 spots taken')).toBeVisible();
   await checkScreen(page, 'class');
 });

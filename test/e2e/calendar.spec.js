@@ -6,7 +6,7 @@ const day = (page, name) => page.getByRole('radio', { name, exact: true });
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
 
-test('Acceptance 9: Sunday streak', async ({ server, openApp }) => {
+test('Acceptance 9: Sunday streak', async ({ server, openApp, byLocale }) => {
   server.clock.set(at('08:45', '2027-02-27'));
   const gym = await server.createGym();
   const athlete = await addAthlete(server, gym);
@@ -22,7 +22,7 @@ test('Acceptance 9: Sunday streak', async ({ server, openApp }) => {
   await checkScreen(page, 'calendar-check-in');
   await button(page, 'Check in').click();
   await expect(figure(page, 'Day streak: 2')).toBeVisible();
-  await expect(day(page, 'Monday 1 March, 1 attended')).toBeVisible();
+  await expect(day(page, `${byLocale('Monday 1 March', 'Monday, March 1')}, 1 attended`)).toBeVisible();
 
   await tab(page, 'Schedule').click();
   await button(page, '2-day streak').click();

@@ -8,7 +8,11 @@ const LONG_NAME = 'Maximiliana Featherstonehaugh-Villalobos';
 const row = (page, name) => page.getByRole('group', { name });
 const rival = (page, name) => page.getByRole('button', { name });
 
-const openClass = (page) => page.getByRole('button', { name: /05:15/ }).first().click();
+const openClass = (page) =>
+  page
+    .getByRole('button', { name: /05:15|5:15 AM/ })
+    .first()
+    .click();
 
 const openBoard = async (page) => {
   await openClass(page);

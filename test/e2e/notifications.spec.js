@@ -14,7 +14,8 @@ const noteNotifications = () => {
   };
 };
 
-test('Acceptance 2: Waitlist promotion', async ({ server, openApp }) => {
+test('Acceptance 2: Waitlist promotion', async ({ server, openApp, byLocale }) => {
+  const [monday, six] = byLocale(['Mon 1 Mar', '18:00'], ['Mon, Mar 1', '6:00 PM']);
   const gym = await server.createGym();
   const [ann, bo] = [
     await addAthlete(server, gym, { name: 'Ann Ito' }),
@@ -25,16 +26,16 @@ test('Acceptance 2: Waitlist promotion', async ({ server, openApp }) => {
   await b.addInitScript(noteNotifications);
   await b.reload();
   await button(b, 'Book').click();
-  await expect(classCard(b, '18:00 WOD')).toContainText('Waitlist #1');
+  await expect(classCard(b, `${six} WOD`)).toContainText('Waitlist #1');
 
-  await text(a, '18:00').click();
+  await text(a, six).click();
   await button(a, 'Cancel booking').click();
   await button(a.getByRole('dialog'), 'Cancel booking').click();
 
   await expect
     .poll(() => b.evaluate(() => window.shown.map(({ words }) => words)))
-    .toEqual(["You're off the waitlist: You have a spot in WOD on Mon 1 Mar at 18:00."]);
-  await expect(classCard(b, '18:00 WOD')).toContainText('Booked');
+    .toEqual([`You're off the waitlist: You have a spot in WOD on ${monday} at ${six}.`]);
+  await expect(classCard(b, `${six} WOD`)).toContainText('Booked');
   await b.evaluate(() => window.shown[0].onclick());
   await expect(button(b, 'Cancel booking')).toBeVisible();
 });

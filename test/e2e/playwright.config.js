@@ -10,4 +10,8 @@ export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 20_000 },
   use: { actionTimeout: 20_000, launchOptions: { executablePath: chromiumPath() } },
+  projects: [
+    { name: '24h', use: { locale: 'en-GB' } },
+    { name: '12h', use: { locale: 'en-US' }, grep: /Acceptance/ },
+  ],
 });

@@ -38,7 +38,7 @@ test('Acceptance 4: Tabata run', async ({ server, openApp }) => {
   await expect(field(page, 'Total reps')).toHaveValue('40');
 });
 
-test('Acceptance 5: AMRAP prefill', async ({ server, openApp }) => {
+test('Acceptance 5: AMRAP prefill', async ({ server, openApp, byLocale }) => {
   const gym = await server.createGym();
   const athlete = await addAthlete(server, gym);
   const workout = await createWorkout(gym, { title: 'Cindy' });
@@ -51,7 +51,7 @@ test('Acceptance 5: AMRAP prefill', async ({ server, openApp }) => {
     .first()
     .click();
   await button(page, 'Start timer').click();
-  await expect(text(page, 'Linked to WOD, Mon 1 Mar 05:15')).toBeVisible();
+  await expect(text(page, `Linked to WOD, ${byLocale('Mon 1 Mar 05:15', 'Mon, Mar 1 5:15 AM')}`)).toBeVisible();
   await expect(field(page, 'Length')).toHaveValue('20:00');
   await checkScreen(page, 'timer-linked');
   const goTo = await startHeld(page);

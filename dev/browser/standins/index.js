@@ -5,6 +5,7 @@ import { cues } from './cues.js';
 import DatePicker from './DatePicker.js';
 import { files } from './files.js';
 import Gradient from './Gradient.js';
+import { readLocale } from './locale.js';
 import { photos } from './photos.js';
 import { push } from './push.js';
 import { rendererProps } from './rendererProps.js';
@@ -19,6 +20,7 @@ export const browserServices = {
   files,
   capture,
   share,
+  readLocale,
   crashReports,
   rendererProps,
   views: { Gradient, DatePicker, TrendLine },

@@ -1,8 +1,10 @@
 import { runOn } from './libraries';
+import { formatsFor } from '@kettlehour/rules/formats';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { Path } from 'react-native-svg';
+import { FormatsContext } from '../../src/i18n/formats';
 import { createAdapters } from '../../src/services/native';
 
 const { BoxMap, DatePicker, Gradient, TrendLine } = createAdapters().views;
@@ -71,6 +73,19 @@ describe('the date picker', () => {
     fireEvent.press(screen.getByText('Confirm'));
 
     expect(onPick).toHaveBeenCalledWith('2027-03-31');
+  });
+
+  test.each([
+    ['24h', { is24Hour: true, locale: 'en_GB' }],
+    ['12h', { is24Hour: false, locale: 'en_US' }],
+  ])("has the app's %s clock, whatever the phone's", (clock, props) => {
+    render(
+      <FormatsContext value={formatsFor({ clock })}>
+        <DatePicker mode="time" title="When" value="18:00" />
+      </FormatsContext>,
+    );
+
+    expect(screen.UNSAFE_getByType(DateTimePicker).props).toMatchObject(props);
   });
 
   test('can be cancelled', () => {

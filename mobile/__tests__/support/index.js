@@ -6,6 +6,7 @@ import App from '../../App';
 import { PAUSE_MS } from '../../components/taps/createTapGuard';
 import { createApi } from '../../src/api';
 import { noAnswer } from '../../src/api/failures';
+import { inOwnFormats } from '../../src/services/inOwnFormats';
 import { setAccount, restoreAccount, useAccount } from '../../src/stores/account';
 import { openScreen, usePlace } from '../../src/stores/place';
 import { createRecorders } from './recorders';
@@ -66,7 +67,7 @@ export const openApp = async (
   const realtime = world.realtimeWith(token);
   const services = {
     serverUrl: '',
-    api: createApi(request),
+    api: createApi(inOwnFormats(request)),
     realtime,
     storage: AsyncStorage,
     ...createRecorders(),

@@ -25,6 +25,7 @@ export const createRecorders = () => ({
   files: { pick: jest.fn(async () => ({ outcome: 'cancelled' })) },
   capture: jest.fn(async () => 'data:image/png;base64,'),
   share: jest.fn(async () => true),
+  readLocale: () => ({ language: 'en', country: 'GB', uses24HourClock: true, usesMetricSystem: true }),
   crashReports: { record: jest.fn() },
   views: { Gradient, TrendLine, DatePicker },
 });

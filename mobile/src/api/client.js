@@ -62,8 +62,8 @@ export const createClient = (serverUrl, account, adapter) => {
     lastAnswered = Math.max(lastAnswered, number);
     onlineManager.setOnline(true);
     if (answer.status < 400) return { body: answer.data, isReplay: Boolean(answer.headers['idempotent-replayed']) };
-    const { code, message, fields } = answer.data.error;
-    throw new Refusal(answer.status, code, message, fields);
+    const { code, message, fields, phrase } = answer.data.error;
+    throw Object.assign(new Refusal(answer.status, code, message, fields), { phrase });
   };
 
   const renew = async () => {

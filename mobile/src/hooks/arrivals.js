@@ -1,11 +1,14 @@
 import { EVENTS } from '@kettlehour/rules/events';
+import { rewordItem } from '@kettlehour/rules/notices/wording';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useFormats } from '../i18n/formats';
 import { useServices } from '../services/ServicesContext';
 import { useInbox } from './notifications';
 
 /** Calls `onArrival` once for each notification that comes while the app is open, also if the socket missed it. */
 export const useNewNotifications = (onArrival) => {
   const { realtime } = useServices();
+  const formats = useFormats();
   const { data: inbox, isFetchedAfterMount } = useInbox();
   const known = useRef(new Set());
   const newestAtLaunch = useRef(null);
@@ -13,7 +16,7 @@ export const useNewNotifications = (onArrival) => {
   const handleNotice = useEffectEvent((notice) => {
     if (known.current.has(notice.id)) return;
     known.current.add(notice.id);
-    onArrival(notice);
+    onArrival(rewordItem(notice, formats));
   });
 
   useEffect(() => realtime.on(EVENTS.notification, (notice) => handleNotice(notice)), [realtime]);

@@ -1,3 +1,4 @@
+import { preferencesOf } from '@kettlehour/rules/phoneLocale';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../services/ServicesContext';
 import { setAccount, clearAccount, useAccount } from '../stores/account';
@@ -6,11 +7,12 @@ import { confirm } from '../stores/messages';
 import { useOutbox } from '../stores/outbox';
 
 export const useSignIn = () => {
-  const { auth } = useServices().api;
+  const { api, readLocale } = useServices();
+  const { auth } = api;
   const entering = (call) => async (input) => setAccount(await call(input));
   return {
     signIn: entering(auth.signIn),
-    signUp: entering(auth.signUp),
+    signUp: entering((input) => auth.signUp({ ...input, ...preferencesOf(readLocale()) })),
     redeemCode: entering(auth.redeemCode),
     requestCode: auth.requestCode,
   };

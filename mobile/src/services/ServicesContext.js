@@ -19,6 +19,7 @@ import { createContext, useContext } from 'react';
  *   Opens the system share sheet. `image` (a PNG data URI), `json` or `csv` goes as the file `fileName`, extension
  *   included. False when the person cancels.
  * @property {{record: (error: Error) => void}} crashReports
+ * @property {() => {language: string, country: string, uses24HourClock: boolean, usesMetricSystem: boolean}} readLocale
  * @property {Views} views
  * @property {{tabs, tabStack, sidewaysSwipe, inputThatKeepsFocus}} [rendererProps] More props for those parts, where
  *   the renderer is not a phone's.

@@ -28,14 +28,18 @@ export const test = base.extend({
     await use(preview);
   },
 
+  /** `byLocale(british, american)` picks the words to expect, in a test that runs in both forms. */
+  byLocale: ({ locale }, use) => use((british, american) => (locale === 'en-US' ? american : british)),
+
   /** `openApp(person?, {mode, boxId, isCut, ...browser options})` is a new phone whose clock starts at the server's. */
-  openApp: async ({ browser, server }, use) => {
+  openApp: async ({ browser, server, locale }, use) => {
     const contexts = [];
     const complaints = [];
     await use(async (person, { mode, boxId, isCut, ...options } = {}) => {
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         timezoneId: 'UTC',
+        locale,
         ...options,
       });
       contexts.push(context);

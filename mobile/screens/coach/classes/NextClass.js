@@ -15,6 +15,7 @@ import { classTitle } from '../../../src/utils/classText';
 import { nearDay } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { nameOf } from '../../../src/utils/personText';
+import TimeFigure from '../../common/classes/TimeFigure';
 
 const COUNTDOWN_MIN = 90;
 
@@ -54,9 +55,7 @@ const NextClass = ({ listed, draft }) => {
         <StatusPill tone="onHero" title={when} />
       </Row>
       <Row gap={12}>
-        <Text variant="figure" size={44} tone="onHero">
-          {formats.timeIn(start, timeZone)}
-        </Text>
+        <TimeFigure start={start} timeZone={timeZone} size={44} tone="onHero" />
         <Column grow>
           <Text variant="section" tone="onHero" lines={2}>
             {classTitle(session)}

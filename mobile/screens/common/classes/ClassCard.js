@@ -6,6 +6,7 @@ import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
 import { classTitle } from '../../../src/utils/classText';
 import { nameOf } from '../../../src/utils/personText';
+import TimeFigure from './TimeFigure';
 
 const Seats = ({ session }) => {
   const { t } = useTranslation();
@@ -38,8 +39,8 @@ const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), si
     <Card role="group" aria-label={`${time} ${session.type}`} tone={tone} style={styles.card}>
       <Row gap={6}>
         <Tap onPress={onPress} style={isStacked ? styles.stack : styles.summary}>
-          <When style={styles.when}>
-            <Text variant="figure">{time}</Text>
+          <When style={formats.clock === '12h' ? styles.whenWithPeriod : styles.when}>
+            <TimeFigure start={session.start} timeZone={timeZone} />
             <Text variant="meta" tone="inkFaint">
               {t('common.minutes', { count: session.durationMin })}
             </Text>
@@ -66,6 +67,7 @@ const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   stack: { flex: 1 },
   when: { minWidth: 62 },
+  whenWithPeriod: { minWidth: 76 },
   meter: { flex: 1, minWidth: 14, maxWidth: 44 },
   shrinks: { flexShrink: 1 },
 });

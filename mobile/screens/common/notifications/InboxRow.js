@@ -1,3 +1,4 @@
+import { rewordItem } from '@kettlehour/rules/notices/wording';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile, PanelRow, Text } from '../../../components';
@@ -13,16 +14,17 @@ const InboxRow = ({ notice, onPress }) => {
   const formats = useFormats();
   const styles = useStyles();
   const { boxes } = useMe();
+  const { title, body } = rewordItem(notice, formats);
   const { icon, tone } = subjectOf(notice);
   const boxName = boxes.length > 1 && boxes.find(({ id }) => id === notice.boxId)?.name;
   return (
     <PanelRow
       lead={<IconTile icon={icon} tone={tone} />}
-      title={notice.title}
+      title={title}
       detail={
         <>
           <Text variant="detail" tone="inkSoft">
-            {notice.body}
+            {body}
           </Text>
           <Text variant="meta" tone="inkFaint" lines={1} style={styles.when}>
             {joinWithDots(formats.time(phoneTime(notice.createdAt)), boxName)}

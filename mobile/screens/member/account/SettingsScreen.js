@@ -7,6 +7,7 @@ import NotificationSettings from '../../common/notifications/NotificationSetting
 import Page from '../../common/Page';
 import BlockedSettings from '../moderation/BlockedSettings';
 import DisplaySettings from './DisplaySettings';
+import FormatSettings from './FormatSettings';
 import LegalSettings from './LegalSettings';
 import PrivacySettings from './PrivacySettings';
 
@@ -23,6 +24,7 @@ const SettingsScreen = ({ navigation }) => {
       {box && <PrivacySettings />}
       <BlockedSettings />
       <DisplaySettings />
+      <FormatSettings />
       <LegalSettings />
       <Heading variant="caps" title={t('account.settings.account')} />
       <Panel>

@@ -2,13 +2,15 @@ import { classEnd } from '@kettlehour/rules/classTimes';
 import { dateIn } from '@kettlehour/rules/time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { HeroCard, Row, StatusPill, Text } from '../../../components';
+import { HeroCard, Row, StatusPill, Text, useIsNarrow } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
 import { foreignZone } from '../../../src/utils/dateText';
+import TimeFigure from '../../common/classes/TimeFigure';
 
 const ClassHero = ({ session, status, isOver }) => {
   const { t } = useTranslation();
   const formats = useFormats();
+  const isTight = useIsNarrow() && formats.clock === '12h';
   const { start, timeZone, capacity, spotsLeft, attendedCount } = session;
   const city = foreignZone(start, timeZone);
   const seats = isOver
@@ -23,9 +25,14 @@ const ClassHero = ({ session, status, isOver }) => {
         </Text>
         {pill && <StatusPill {...pill} tone="onHero" />}
       </Row>
-      <Text variant="figure" size={44} tone="onHero" allowFontScaling={false}>
-        {`${formats.timeIn(start, timeZone)} – ${formats.timeIn(classEnd(session), timeZone)}`}
-      </Text>
+      <TimeFigure
+        start={start}
+        end={classEnd(session)}
+        timeZone={timeZone}
+        size={isTight ? 36 : 44}
+        tone="onHero"
+        allowFontScaling={false}
+      />
       <Text variant="action" tone="onHero">{`${session.type} · ${seats}`}</Text>
       {city && (
         <Text variant="meta" tone="onHeroSoft">

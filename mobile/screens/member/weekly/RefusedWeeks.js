@@ -1,5 +1,6 @@
 import { hasStarted } from '@kettlehour/rules/classTimes';
 import { groupBy } from '@kettlehour/rules/lists';
+import { wordRefusal } from '@kettlehour/rules/refusal';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
@@ -12,7 +13,7 @@ const RefusedWeeks = ({ group }) => {
   const formats = useFormats();
   const now = useNow();
   const refused = group.flatMap((weekly) => weekly.refused).filter((session) => !hasStarted(session, now));
-  return [...groupBy(refused, ({ message }) => message)].map(([reason, classes]) => (
+  return [...groupBy(refused, (week) => wordRefusal(week, formats).message)].map(([reason, classes]) => (
     <Text key={reason} variant="detail" tone="waiting">
       {t('weekly.refused', { days: listDays(classes, formats), reason })}
     </Text>

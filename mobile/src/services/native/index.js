@@ -7,6 +7,7 @@ import { createCues } from './cues';
 import DatePicker from './DatePicker';
 import { files } from './files';
 import Gradient from './Gradient';
+import { readLocale } from './locale';
 import { photos } from './photos';
 import { share } from './share';
 import TrendLine from './TrendLine';
@@ -21,6 +22,7 @@ export const createAdapters = () => ({
   files,
   capture,
   share,
+  readLocale,
   crashReports: startCrashReports(),
   views: { Gradient, DatePicker, TrendLine, ...(canShowMap() && { BoxMap }) },
 });

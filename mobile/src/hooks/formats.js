@@ -1,0 +1,43 @@
+import { formatsFor } from '@kettlehour/rules/formats';
+import { preferencesOf } from '@kettlehour/rules/phoneLocale';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { AppState } from 'react-native';
+import { isUnanswered } from '../api/failures';
+import { useFormats } from '../i18n/formats';
+import { chosenFormats, useFormatChoices, usePhonePreferences } from '../stores/formats';
+import { useEditProfile } from './account';
+import { useOnline } from './server';
+
+/** The value of FormatsContext. A phone announces no change of its settings, so they are read on each return. */
+export const useChosenFormats = (readLocale) => {
+  useLayoutEffect(() => {
+    const read = () => usePhonePreferences.setState(preferencesOf(readLocale()));
+    read();
+    const listener = AppState.addEventListener('change', (state) => state === 'active' && read());
+    return () => listener.remove();
+  }, [readLocale]);
+
+  const choices = useFormatChoices();
+  return usePhonePreferences((phone) => chosenFormats(choices, phone));
+};
+
+/**
+ * Gives the account this phone's formats, for its e-mail: once for each launch and each change on this phone. A change
+ * of the account is never answered, or two phones would undo each other without end.
+ */
+export const useFormatsOnAccount = ({ data, isFetchedAfterMount, isError }) => {
+  const formats = useFormats();
+  const online = useOnline();
+  const { send, busy } = useEditProfile();
+  const settled = useRef(null);
+  const user = isFetchedAfterMount && !isError && data?.user;
+
+  useEffect(() => {
+    if (!user || !online || busy || settled.current === formats) return;
+    settled.current = formats;
+    if (formatsFor(user) === formats) return;
+    send({ clock: formats.clock, dateOrder: formats.dateOrder }).catch((error) => {
+      if (isUnanswered(error)) settled.current = null;
+    });
+  }, [user, online, busy, formats, send]);
+};
