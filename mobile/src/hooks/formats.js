@@ -1,17 +1,16 @@
 import { formatsFor } from '@kettlehour/rules/formats';
-import { preferencesOf } from '@kettlehour/rules/phoneLocale';
 import { useEffect, useLayoutEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { isUnanswered } from '../api/failures';
 import { useFormats } from '../i18n/formats';
-import { chosenFormats, useFormatChoices, usePhonePreferences } from '../stores/formats';
+import { chosenFormats, followLocale, useFormatChoices, usePhonePreferences } from '../stores/formats';
 import { useEditProfile } from './account';
 import { useOnline } from './server';
 
 /** The value of FormatsContext. A phone announces no change of its settings, so they are read on each return. */
 export const useChosenFormats = (readLocale) => {
   useLayoutEffect(() => {
-    const read = () => usePhonePreferences.setState(preferencesOf(readLocale()));
+    const read = () => followLocale(readLocale());
     read();
     const listener = AppState.addEventListener('change', (state) => state === 'active' && read());
     return () => listener.remove();

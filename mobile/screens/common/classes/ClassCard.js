@@ -34,13 +34,15 @@ const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), si
   const time = formats.timeIn(session.start, timeZone);
   // Large text leaves no room for the time beside the title.
   const isStacked = useIsNarrow(280);
+  const isNarrow = useIsNarrow();
+  const hasPeriod = formats.clock === '12h';
   const When = isStacked ? Row : Column;
   return (
     <Card role="group" aria-label={`${time} ${session.type}`} tone={tone} style={styles.card}>
       <Row gap={6}>
         <Tap onPress={onPress} style={isStacked ? styles.stack : styles.summary}>
-          <When style={formats.clock === '12h' ? styles.whenWithPeriod : styles.when}>
-            <TimeFigure start={session.start} timeZone={timeZone} />
+          <When style={hasPeriod && !isNarrow ? styles.whenWithPeriod : styles.when}>
+            <TimeFigure start={session.start} timeZone={timeZone} size={hasPeriod && isNarrow ? 21 : undefined} />
             <Text variant="meta" tone="inkFaint">
               {t('common.minutes', { count: session.durationMin })}
             </Text>
