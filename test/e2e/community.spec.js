@@ -74,7 +74,7 @@ test('Acceptance 7: Band and gap', async ({ server, openApp }) => {
   await expect(rival(page, '3rd, Ola Kern, Capped + 81, Rx, In-Development')).toBeVisible();
   await checkScreen(page, 'leaderboard');
   await tab(page, 'Podium').click();
-  await expect(rival(page, `1st, ${LONG_NAME}, 2:41`)).toBeVisible();
+  await expect(row(page, `1st, ${LONG_NAME}, 2:41`)).toBeVisible();
   await checkScreen(page, 'podium');
   await button(page, 'Back').click();
   await expect(text(page, 'Your best 5:50 · Rx')).toBeVisible();
