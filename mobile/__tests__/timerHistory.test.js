@@ -25,7 +25,14 @@ test('sessions are grouped by day, and a filter narrows the list and the totals,
   await app.cutNetwork();
   await tap('For Time', { role: 'radio' });
   expect(screen.queryByText('AMRAP 12')).toBeNull();
-  for (const total of ['Sessions: 2', 'Minutes: 7:48', 'Best: 1']) expect(screen.getByLabelText(total)).toBeVisible();
+  for (const total of ['Sessions: 2', 'Minutes: 8', 'Best: 1']) expect(screen.getByLabelText(total)).toBeVisible();
+});
+
+test('a long total reads as a number of hours', async () => {
+  await openHistory(
+    await gymWith(timedSession('Murph', 2700, '2027-02-28'), timedSession('Murph', 2640, '2027-02-21')),
+  );
+  expect(screen.getByLabelText('Hours: 1.5')).toBeVisible();
 });
 
 test('a mode’s older sessions are found, and a deleted one stays gone while their pages reload', async () => {
@@ -55,6 +62,7 @@ test('a session that is deleted offline goes at once, and from the server later'
   await tap('Delete session');
   await tap('Delete');
   expect(screen.getByText('No sessions yet')).toBeVisible();
+  expect(screen.queryByLabelText('Sessions: 0')).toBeNull();
   expect(gym.world.timerSessions).toHaveLength(1);
 
   await app.restoreNetwork();

@@ -1,5 +1,4 @@
 import { TIMER_MODES } from '@kettlehour/rules/timer/modes';
-import { formatDuration } from '@kettlehour/rules/typed';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, Empty, FigureTiles, Heading, Loaded, LongList } from '../../../../components';
@@ -22,16 +21,18 @@ const rowType = ({ day }) => (day ? 'day' : 'session');
 const dayTitle = (date, today, formats) =>
   nearDay(date, today) ?? (date.slice(0, 4) === today.slice(0, 4) ? formats.day(date) : formats.date(date));
 
-const hoursAndMinutes = (seconds) =>
-  `${Math.floor(seconds / 3600)}:${String(Math.floor(seconds / 60) % 60).padStart(2, '0')}`;
+/** In one unit, because "12:13" reads as a time of day. */
+const timeSpent = (seconds) => {
+  const minutes = Math.ceil(seconds / 60);
+  return minutes < 60 ? [minutes, 'minutes'] : [Math.round(minutes / 6) / 10, 'hours'];
+};
 
 const Totals = ({ history: { query, count, seconds, bestIds } }) => {
   const { t } = useTranslation();
+  const [spent, unit] = timeSpent(seconds);
   const figures = [
     { value: count, label: t('timer.history.sessions', { count }) },
-    seconds < 3600
-      ? { value: formatDuration(seconds), label: t('timer.history.minutes') }
-      : { value: hoursAndMinutes(seconds), label: t('timer.history.hours') },
+    { value: spent, label: t(`timer.history.${unit}`, { count: spent }) },
     { value: bestIds.size, label: t('timer.history.bests', { count: bestIds.size }) },
   ];
   // Until the server has answered once, this phone's own sessions may be only a part.
@@ -47,6 +48,7 @@ const TimerHistoryScreen = () => {
   const history = useTimerHistory({ mode, goesBack: true });
   const rows = useMemo(() => withDays(history.sessions), [history.sessions]);
   const openId = toggledId === undefined ? history.sessions[0]?.id : toggledId;
+  const isUnused = !mode && Boolean(history.query.data) && rows.length === 0;
   const modes = [{ title: t('timer.history.all') }, ...TIMER_MODES.map((value) => ({ value, title: modeName(value) }))];
 
   const renderRow = ({ item }) =>
@@ -88,10 +90,12 @@ const TimerHistoryScreen = () => {
           Promise.all([history.query, history.pages].map((read) => read.refetch({ cancelRefetch: false })))
         }
         header={
-          <>
-            <Totals history={history} />
-            <Chips scroll label={t('timer.setup.mode')} options={modes} value={mode} onChange={setMode} />
-          </>
+          isUnused ? null : (
+            <>
+              <Totals history={history} />
+              <Chips scroll label={t('timer.setup.mode')} options={modes} value={mode} onChange={setMode} />
+            </>
+          )
         }
         empty={<Loaded query={history.pages}>{renderEmpty}</Loaded>}
       />
