@@ -9,7 +9,7 @@ const ChipFace = ({ title, icon, endIcon, selected, ...rest }) => {
   return (
     <Row gap={3} style={[styles.chip, endIcon && styles.tightEnd, selected && styles.selected]} {...rest}>
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Text variant="label" tone={tone} lines={1} style={styles.title}>
+      <Text variant="label" tone={tone} lines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </Text>
       {endIcon && <Icon name={endIcon} size={16} tone={tone} />}

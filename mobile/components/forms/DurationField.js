@@ -50,7 +50,7 @@ const DurationField = ({ form, name, label, hint, tenths, inline, last, autoFocu
 
   return (
     <Field label={!isInline && label} hint={hint} error={fieldState.error?.message}>
-      <FieldPair>
+      <FieldPair short>
         {isInline && (
           <Text variant="label" tone="inkSoft" style={styles.inline}>
             {label}

@@ -1,12 +1,18 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Column from '../basics/Column';
+import useIsNarrow from '../basics/useIsNarrow';
 
-/** Fields side by side, which stay level when one shows an error. */
-const FieldPair = ({ children }) => (
-  <View style={styles.pair}>{Children.map(children, (field) => field && <Column grow>{field}</Column>)}</View>
-);
+/** Fields side by side, which stay level when one shows an error. Large text stacks all but `short` ones. */
+const FieldPair = ({ short, children }) => {
+  const isStacked = useIsNarrow(260) && !short;
+  return (
+    <View style={isStacked ? styles.stack : styles.pair}>
+      {Children.map(children, (field) => field && <Column grow={!isStacked}>{field}</Column>)}
+    </View>
+  );
+};
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: 10 } });
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: 10 }, stack: { gap: 10 } });
 
 export default FieldPair;

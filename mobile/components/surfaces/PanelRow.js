@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import Column from '../basics/Column';
 import Icon from '../basics/Icon';
+import Row from '../basics/Row';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
 import useIsNarrow from '../basics/useIsNarrow';
 import IconTile from '../marks/IconTile';
 
-/** An `icon` or any `lead`, a title over a `detail` (text or a node), then `children` at the end. */
-const PanelRow = ({ icon, tone, lead, title, detail, chevron = true, style, children, ...rest }) => {
-  // Large text needs the icon's room.
+/** An `icon` or any `lead`, a title over a `detail` (text or a node), then a `pill` and `children` at the end. */
+const PanelRow = ({ icon, tone, lead, title, detail, pill, chevron = true, style, children, ...rest }) => {
+  // Large text needs the room of the icon and the pill.
   const isCrowded = useIsNarrow(260);
   const Frame = rest.onPress ? Tap : View;
   return (
@@ -25,7 +26,9 @@ const PanelRow = ({ icon, tone, lead, title, detail, chevron = true, style, chil
               </Text>
             )
           : detail}
+        {isCrowded && pill && <Row>{pill}</Row>}
       </Column>
+      {!isCrowded && pill}
       {children}
       {rest.onPress && chevron && <Icon name="chevron-right" />}
     </Frame>

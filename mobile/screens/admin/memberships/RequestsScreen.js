@@ -38,7 +38,9 @@ const RequestsScreen = () => {
     }
     const header = (
       <>
-        <Text tone="inkSoft">{t('memberships.requests.hint')}</Text>
+        <Text variant="detail" tone="inkSoft">
+          {t('memberships.requests.hint')}
+        </Text>
         {(all.length >= SEARCH_FROM || query !== '') && (
           <SearchBox label={t('memberships.requests.search')} value={query} onChange={setQuery} />
         )}

@@ -34,7 +34,7 @@ const Comparison = ({ title, days: [currentDays, previousDays], rows }) => {
           aria-label={t('reports.month.rowLabel', { title: name, current, previous, currentDays, previousDays })}
           style={styles.row}
         >
-          <Text grow lines={3} style={styles.name}>
+          <Text grow lines={3} maxFontSizeMultiplier={1.3} style={styles.name}>
             {name}
           </Text>
           <Figure text={current} tone="highlight" />

@@ -41,7 +41,7 @@ const FillGrid = ({ slots }) => {
     });
     return (
       <View key={day} accessible role="img" aria-label={label} style={[styles.cell, styles[shade]]}>
-        <Text variant="figure" size={16} tone={tone}>
+        <Text variant="figure" size={16} tone={tone} maxFontSizeMultiplier={1}>
           {slot.fill}
         </Text>
       </View>
@@ -81,7 +81,7 @@ const FillGrid = ({ slots }) => {
 };
 
 const useStyles = themedStyles(({ colors, tints }) => ({
-  hour: { width: 38 },
+  hour: { width: 42 },
   cell: { flex: 1, height: 30, borderRadius: 7, alignItems: 'center', justifyContent: 'center' },
   none: { width: 4, height: 4, borderRadius: 2, backgroundColor: colors.line },
   faint: { backgroundColor: tints.brand.wash },

@@ -8,7 +8,7 @@ const ShareBars = ({ parts, total }) =>
   parts.map(({ title, count, tone }) => (
     <Column key={title} accessible role="group" aria-label={`${title}: ${count}`} gap={3}>
       <Row>
-        <Text variant="label" grow>
+        <Text variant="label" grow maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         <Text variant="meta" tone="inkFaint">

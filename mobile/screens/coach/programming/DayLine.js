@@ -45,7 +45,7 @@ const DayLine = ({ line: { date, type, classes: count, versions }, week: { worko
         {busy ? (
           <Spinner />
         ) : (
-          <Text variant="action" tone="highlight">
+          <Text variant="action" tone="highlight" maxFontSizeMultiplier={1.3}>
             {t(set > 0 ? 'admin.workouts.change' : 'common.choose')}
           </Text>
         )}

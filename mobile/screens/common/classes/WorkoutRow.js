@@ -12,11 +12,8 @@ const WorkoutRow = ({ workout: { title, description, format, sets }, ...row }) =
       {summary}
     </Text>
   );
-  return (
-    <PanelRow title={title} detail={work} {...row}>
-      <StatusPill tone="brand" title={t(`common.formats.${format}`)} />
-    </PanelRow>
-  );
+  const pill = <StatusPill tone="brand" title={t(`common.formats.${format}`)} />;
+  return <PanelRow title={title} detail={work} pill={pill} {...row} />;
 };
 
 export default WorkoutRow;

@@ -17,10 +17,9 @@ const MembershipRow = ({ membership, bare, ...row }) => {
       title={membership.name}
       detail={joinWithDots(balanceText(membership), weekText(membership), periodText(membership, today, formats))}
       chevron={false}
+      pill={!bare && <PhasePill membership={membership} />}
       {...row}
-    >
-      {!bare && <PhasePill membership={membership} />}
-    </PanelRow>
+    />
   );
 };
 

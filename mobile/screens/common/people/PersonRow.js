@@ -29,9 +29,13 @@ const PersonRow = ({ person, detail, ...row }) => {
     classesLeft && t('memberships.left', { left: classesLeft }),
   );
   return (
-    <PanelRow lead={!isNarrow && <Avatar person={person} />} title={person.name} detail={detail ?? plan} {...row}>
-      <MembershipPill person={person} />
-    </PanelRow>
+    <PanelRow
+      lead={!isNarrow && <Avatar person={person} />}
+      title={person.name}
+      detail={detail ?? plan}
+      pill={<MembershipPill person={person} />}
+      {...row}
+    />
   );
 };
 

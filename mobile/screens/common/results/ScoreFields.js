@@ -23,7 +23,7 @@ const ScoreFields = ({ form, workout, likelyLoads }) => {
     if (name === 'rounds') {
       const hint = repsPerRound ? t('results.fields.perRound', { count: repsPerRound }) : undefined;
       return (
-        <FieldPair>
+        <FieldPair short>
           <TextField {...figure} name="rounds" label={t('results.fields.rounds')} hint={hint} next="reps" />
           <TextField {...figure} name="reps" label={t('results.fields.extraReps')} />
         </FieldPair>

@@ -66,7 +66,7 @@ const ProfilePhoto = () => {
 const useStyles = themedStyles(({ colors }) => ({
   badge: {
     position: 'absolute',
-    right: -4,
+    right: -10,
     bottom: -4,
     width: 36,
     height: 36,

@@ -50,7 +50,7 @@ const BoardFilters = ({ classes = [], filter, onChange, children }) => {
 
   return (
     <>
-      <Row gap={6} style={styles.line}>
+      <Row wrap gap={6} style={styles.line}>
         {dropdown('division', divisionOptions)}
         <Row style={styles.rest}>{hasClasses && dropdown('sessionId', classOptions)}</Row>
         {children}
@@ -60,6 +60,6 @@ const BoardFilters = ({ classes = [], filter, onChange, children }) => {
   );
 };
 
-const styles = StyleSheet.create({ line: { marginVertical: -4 }, rest: { flex: 1 } });
+const styles = StyleSheet.create({ line: { rowGap: 0, marginVertical: -4 }, rest: { flexGrow: 1, flexShrink: 1 } });
 
 export default BoardFilters;

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Faces, Panel, PanelRow, Text } from '../../../components';
+import { Faces, Panel, PanelRow, Text, useIsNarrow } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
 import { formatSince } from '../../../src/utils/dateText';
+import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { firstNameOf } from '../../../src/utils/personText';
 
 const CheckInCard = ({ card }) => {
@@ -12,6 +13,7 @@ const CheckInCard = ({ card }) => {
   const { sessionId, type, start, coach, count, faces } = card.payload;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const title = `${formats.timeIn(start, useMe().box.timeZone)} ${type}`;
   const since = formatSince(card.at, useNow(), formats);
   return (
@@ -19,13 +21,15 @@ const CheckInCard = ({ card }) => {
       <PanelRow
         lead={<Faces people={faces} />}
         title={t('community.feed.checkedIn', { count })}
-        detail={t('community.feed.classWith', { title, coach: firstNameOf(coach) })}
+        detail={joinWithDots(t('community.feed.classWith', { title, coach: firstNameOf(coach) }), isNarrow && since)}
         onPress={() => navigation.navigate('ClassDetail', { sessionId })}
         chevron={false}
       >
-        <Text variant="meta" tone="inkFaint">
-          {since}
-        </Text>
+        {!isNarrow && (
+          <Text variant="meta" tone="inkFaint">
+            {since}
+          </Text>
+        )}
       </PanelRow>
     </Panel>
   );

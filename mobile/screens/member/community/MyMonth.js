@@ -32,7 +32,7 @@ const MyMonth = ({ month, mine, rankedCount }) => {
         />
         <Row>
           {notes.map((note) => (
-            <Text key={note} variant="meta" tone="inkFaint" center grow>
+            <Text key={note} variant="meta" tone="inkFaint" center grow maxFontSizeMultiplier={1.2}>
               {note}
             </Text>
           ))}

@@ -2,7 +2,7 @@ import { isCounted } from '@kettlehour/rules/memberships';
 import { isEndingSoon, isUnusedDropIn } from '@kettlehour/rules/renewals';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Icon, IconButton, Link, Text } from '../../../components';
+import { Card, Column, Icon, IconButton, Link, Text, useIsNarrow } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import SwipeAway from '../banners/SwipeAway';
 
@@ -16,13 +16,14 @@ const Reminder = ({ membership, action, onDismiss }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'memberships.reminder' });
   const today = useBoxToday();
   const { name, daysLeft, classesLeft } = membership;
+  const isCrowded = useIsNarrow(260);
   const isDropIn = isUnusedDropIn(membership);
   const tone = isDropIn ? 'highlight' : 'waiting';
 
   return (
     <SwipeAway onGone={onDismiss}>
       <Card tone={tone} role="group" aria-label={t('label')} style={styles.card}>
-        <Icon name={isDropIn ? 'ticket-outline' : 'clock-alert-outline'} size={24} tone={tone} />
+        {!isCrowded && <Icon name={isDropIn ? 'ticket-outline' : 'clock-alert-outline'} size={24} tone={tone} />}
         <Column grow gap={1} style={styles.words}>
           <Text variant="cardTitle">
             {isDropIn ? name : t(titleKey(membership, today), { name, count: daysLeft ?? 0 })}

@@ -16,13 +16,13 @@ const Change = ({ from, to, unit, tone }) => {
   return (
     <Column gap={3} style={styles.change}>
       <StatusPill tone={tone} icon={ARROWS[Math.sign(change)]} title={formatChange(change, unit, to.kind)} />
-      <Text variant="meta" size={11} tone="inkFaint">
+      <Text variant="meta" size={11} tone="inkFaint" maxFontSizeMultiplier={1.3}>
         {t('progress.change.since', { date: formats.date(from.date) })}
       </Text>
     </Column>
   );
 };
 
-const styles = StyleSheet.create({ change: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ change: { marginLeft: 'auto', alignItems: 'flex-end' } });
 
 export default Change;
