@@ -6,4 +6,7 @@ const useIsNarrow = (needed = 350) => {
   return width / fontScale < needed;
 };
 
+/** Large text leaves a row no room for more than its words. */
+export const useIsCrowded = () => useIsNarrow(280);
+
 export default useIsNarrow;

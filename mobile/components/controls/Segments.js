@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import { themedStyles } from '../../src/theme';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
-import useIsNarrow from '../basics/useIsNarrow';
+import { useIsCrowded } from '../basics/useIsNarrow';
 
 const Segments = ({ label, options, value, onChange, style }) => {
   const styles = useStyles();
-  const isCrowded = useIsNarrow(280);
+  const isCrowded = useIsCrowded();
   return (
     <View role="tablist" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {

@@ -5,8 +5,8 @@ import Link from '../controls/Link';
 
 /** Heads a page (`variant` title), a section, or a group (caps). `link` is {title, onPress}. */
 const Heading = ({ title, variant = 'section', link, children }) => (
-  <Row style={variant !== 'title' && styles.apart}>
-    <Text role="heading" variant={variant} tone={variant === 'caps' ? 'inkFaint' : 'ink'} grow>
+  <Row wrap={variant === 'title'} style={variant !== 'title' && styles.apart}>
+    <Text role="heading" variant={variant} tone={variant === 'caps' ? 'inkFaint' : 'ink'} style={styles.title}>
       {title}
     </Text>
     {link && <Link style={styles.link} {...link} />}
@@ -14,6 +14,10 @@ const Heading = ({ title, variant = 'section', link, children }) => (
   </Row>
 );
 
-const styles = StyleSheet.create({ apart: { marginTop: 8 }, link: { marginVertical: -11 } });
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexShrink: 1 },
+  apart: { marginTop: 8 },
+  link: { marginVertical: -11 },
+});
 
 export default Heading;

@@ -4,13 +4,13 @@ import Icon from '../basics/Icon';
 import Row from '../basics/Row';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
-import useIsNarrow from '../basics/useIsNarrow';
+import { useIsCrowded } from '../basics/useIsNarrow';
 import IconTile from '../marks/IconTile';
 
 /** An `icon` or any `lead`, a title over a `detail` (text or a node), then a `pill` and `children` at the end. */
 const PanelRow = ({ icon, tone, lead, title, detail, pill, chevron = true, style, children, ...rest }) => {
   // Large text needs the room of the icon and the pill.
-  const isCrowded = useIsNarrow(260);
+  const isCrowded = useIsCrowded();
   const Frame = rest.onPress ? Tap : View;
   return (
     <Frame style={[styles.row, style]} {...rest}>

@@ -34,7 +34,7 @@ const RowFace = ({ row }) => {
       {!isNarrow && <Avatar person={athlete} />}
       <Column grow gap={2} style={styles.words}>
         <Row gap={5}>
-          <Text variant="cardTitle" tone={status === 'cancelled' ? 'inkFaint' : 'ink'} lines={1} style={styles.shrinks}>
+          <Text variant="cardTitle" tone={status === 'cancelled' ? 'inkFaint' : 'ink'} lines={2} style={styles.shrinks}>
             {nameOf(athlete)}
           </Text>
           {waiting.length > 0 && (

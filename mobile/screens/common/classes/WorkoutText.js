@@ -27,7 +27,7 @@ const WorkoutText = ({ workout, children }) => {
 
   return (
     <>
-      <Row wrap gap={6}>
+      <Row wrap={format !== 'untimed'} gap={6}>
         <Text role="heading" variant="section" style={styles.title}>
           {title}
         </Text>
@@ -49,6 +49,6 @@ const WorkoutText = ({ workout, children }) => {
   );
 };
 
-const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 }, pills: { flexShrink: 1 } });
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1 }, pills: { maxWidth: '100%' } });
 
 export default WorkoutText;

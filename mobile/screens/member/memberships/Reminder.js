@@ -2,7 +2,7 @@ import { isCounted } from '@kettlehour/rules/memberships';
 import { isEndingSoon, isUnusedDropIn } from '@kettlehour/rules/renewals';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Column, Icon, IconButton, Link, Text, useIsNarrow } from '../../../components';
+import { Card, Column, Icon, IconButton, Link, Text, useIsCrowded } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import SwipeAway from '../banners/SwipeAway';
 
@@ -16,7 +16,7 @@ const Reminder = ({ membership, action, onDismiss }) => {
   const { t } = useTranslation(undefined, { keyPrefix: 'memberships.reminder' });
   const today = useBoxToday();
   const { name, daysLeft, classesLeft } = membership;
-  const isCrowded = useIsNarrow(260);
+  const isCrowded = useIsCrowded();
   const isDropIn = isUnusedDropIn(membership);
   const tone = isDropIn ? 'highlight' : 'waiting';
 

@@ -12,7 +12,9 @@ const Swatch = ({ design, title, chosen }) => {
     <Row gap={4} style={useStyles().swatch}>
       {Ground && <Ground {...LARGEST_SWATCH} />}
       {chosen && <Icon name="check-circle" size={16} tone="brand" />}
-      <Text variant="action">{title}</Text>
+      <Text variant="action" maxFontSizeMultiplier={1.2}>
+        {title}
+      </Text>
     </Row>
   );
 };
