@@ -1,4 +1,4 @@
-import { Icon, Row, Tap } from '../../../components';
+import { Icon, Row, Tap, useIsCrowded } from '../../../components';
 import { themedStyles, useTheme } from '../../../src/theme';
 import Figure from '../results/Figure';
 import Caption from './Caption';
@@ -7,10 +7,11 @@ import Caption from './Caption';
 const Feat = ({ icon, tone, title, detail, figure, onPress }) => {
   const styles = useStyles();
   const { tints } = useTheme();
+  const isCrowded = useIsCrowded();
   const Frame = onPress ? Tap : Row;
   return (
     <Frame onPress={onPress} style={[styles.feat, { backgroundColor: tints[tone].soft }]}>
-      <Icon name={icon} tone={tone} size={28} />
+      {!isCrowded && <Icon name={icon} tone={tone} size={28} />}
       <Caption title={title} detail={detail} />
       <Figure text={figure} size={32} />
     </Frame>
