@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { styleVariants } from '../../src/theme';
 
-const Column = ({ gap = 0, grow, style, ...rest }) => <View style={[{ gap }, grow && styles.grow, style]} {...rest} />;
+const Column = ({ gap = 0, grow, style, ...rest }) => <View style={[columnStyle(gap, grow), style]} {...rest} />;
 
-const styles = StyleSheet.create({ grow: { flex: 1 } });
+const columnStyle = styleVariants((gap, grow) => ({ gap, ...(grow && { flex: 1 }) }));
 
 export default Column;

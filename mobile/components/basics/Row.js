@@ -1,9 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { styleVariants } from '../../src/theme';
 
-const Row = ({ gap = 8, wrap, style, ...rest }) => (
-  <View style={[styles.row, { gap }, wrap && styles.wrap, style]} {...rest} />
-);
+const Row = ({ gap = 8, wrap, style, ...rest }) => <View style={[rowStyle(gap, wrap), style]} {...rest} />;
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center' }, wrap: { flexWrap: 'wrap' } });
+const rowStyle = styleVariants((gap, wrap) => ({
+  flexDirection: 'row',
+  alignItems: 'center',
+  columnGap: gap,
+  ...(wrap && { flexWrap: 'wrap', rowGap: gap }),
+}));
 
 export default Row;

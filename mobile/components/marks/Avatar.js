@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useServices } from '../../src/services/ServicesContext';
-import { useTheme } from '../../src/theme';
+import { styleVariants, useTheme } from '../../src/theme';
 import { monogramOf } from '../../src/utils/personText';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
@@ -16,7 +16,7 @@ const Avatar = ({ person, size = 40, initials = 2, style }) => {
   return (
     <View
       aria-hidden
-      style={[styles.face, { width: size, height: size, borderRadius: size / 2, backgroundColor }, style]}
+      style={[faceStyle(size, backgroundColor), style]}
     >
       {person ? (
         <Text variant="action" tone="onHero" size={Math.round(size * 0.36)} allowFontScaling={false}>
@@ -30,6 +30,14 @@ const Avatar = ({ person, size = 40, initials = 2, style }) => {
   );
 };
 
-const styles = StyleSheet.create({ face: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } });
+const faceStyle = styleVariants((size, backgroundColor) => ({
+  width: size,
+  height: size,
+  alignItems: 'center',
+  justifyContent: 'center',
+  overflow: 'hidden',
+  borderRadius: size / 2,
+  backgroundColor,
+}));
 
 export default memo(Avatar);

@@ -20,6 +20,10 @@ const Cell = ({ index, onLayout, ...view }) => {
 
 const idOf = (item) => item.id;
 
+const UNPINNED = { disabled: true };
+// Left alone, it draws and measures its first rows two at a time.
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 16 };
+
 /** A FlashList with the page's spacing. `pages` is the infinite query to go on with; `joined` rows have no gaps. */
 const LongList = ({ ref, header, empty, pages, joined, onRefresh, ...rest }) => {
   const styles = useStyles();
@@ -31,7 +35,8 @@ const LongList = ({ ref, header, empty, pages, joined, onRefresh, ...rest }) => 
         ref={list}
         keyExtractor={idOf}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={UNPINNED}
+        overrideProps={A_SCREENFUL_AT_ONCE}
         contentContainerStyle={styles.content}
         refreshControl={usePullToRefresh(onRefresh)}
         CellRendererComponent={Cell}

@@ -43,3 +43,13 @@ export const themedStyles = (describe) => {
   };
   return useStyles;
 };
+
+/** Gives a function from a few plain values to their style, which is built once, so that drawing only looks it up. */
+export const styleVariants = (describe) => {
+  const built = new Map();
+  return (...values) => {
+    const key = values.join();
+    if (!built.has(key)) built.set(key, StyleSheet.create({ style: describe(...values) }).style);
+    return built.get(key);
+  };
+};
