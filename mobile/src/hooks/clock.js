@@ -2,20 +2,33 @@ import { MINUTE_MS } from '@kettlehour/rules/time';
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+// One timer for all, so that a new minute is one redraw.
+const listeners = new Set();
+let timeout;
+
+const waitForNextMinute = () => {
+  clearTimeout(timeout);
+  if (listeners.size > 0) timeout = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+};
+
+const tick = () => {
+  listeners.forEach((notify) => notify());
+  waitForNextMinute();
+};
+
+// Timers sleep while the app is in the background.
+focusManager.subscribe(tick);
+
 const onEachMinute = (notify) => {
-  let timeout;
-  const tick = () => {
-    notify();
-    timeout = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
-  };
-  tick();
-  // Timers sleep while the app is in the background.
-  const stopWatching = focusManager.subscribe(notify);
+  listeners.add(notify);
+  if (listeners.size === 1) tick();
   return () => {
-    clearTimeout(timeout);
-    stopWatching();
+    listeners.delete(notify);
+    if (listeners.size === 0) clearTimeout(timeout);
   };
 };
 
+const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+
 /** The current minute, in epoch milliseconds. */
-export const useNow = () => useSyncExternalStore(onEachMinute, () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS);
+export const useNow = () => useSyncExternalStore(onEachMinute, thisMinute);
