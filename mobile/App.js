@@ -8,8 +8,8 @@ import SignedOut from './navigation/SignedOut';
 import StorageGuard from './screens/auth/StorageGuard';
 import UnreadableScreen from './screens/auth/UnreadableScreen';
 import { useChosenFormats } from './src/hooks/formats';
-import './src/i18n';
 import { FormatsContext } from './src/i18n/formats';
+import { WordsProvider } from './src/i18n/words';
 import { ServicesContext } from './src/services/ServicesContext';
 import { restoreAccount, useAccount } from './src/stores/account';
 import { useAppearance } from './src/stores/appearance';
@@ -35,19 +35,21 @@ const App = ({ services }) => {
   return (
     <ServicesContext value={services}>
       <ThemeContext value={theme}>
-        <FormatsContext value={formats}>
-          <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.canvas }}>
-            <SafeAreaProvider>
-              <StatusBar barStyle={theme.dark || !userId ? 'light-content' : 'dark-content'} />
-              <TapGuard>
-                <CrashGuard>
-                  <StorageGuard>{opened && <Screens userId={userId} />}</StorageGuard>
-                </CrashGuard>
-                <MessageLayer />
-              </TapGuard>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
-        </FormatsContext>
+        <WordsProvider>
+          <FormatsContext value={formats}>
+            <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.canvas }}>
+              <SafeAreaProvider>
+                <StatusBar barStyle={theme.dark || !userId ? 'light-content' : 'dark-content'} />
+                <TapGuard>
+                  <CrashGuard>
+                    <StorageGuard>{opened && <Screens userId={userId} />}</StorageGuard>
+                  </CrashGuard>
+                  <MessageLayer />
+                </TapGuard>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </FormatsContext>
+        </WordsProvider>
       </ThemeContext>
     </ServicesContext>
   );

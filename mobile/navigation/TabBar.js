@@ -1,12 +1,12 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Icon, Tap, Text } from '../components';
 import RunningBar from '../screens/member/timer/RunningBar';
+import { useWords } from '../src/i18n/words';
 import { themedStyles } from '../src/theme';
 
 const TabButton = ({ name, root, icon, routeKey, selected, navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const isNarrow = useWindowDimensions().width < 350;
   const tone = selected ? 'highlight' : 'inkFaint';

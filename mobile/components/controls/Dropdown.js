@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { useWords } from '../../src/i18n/words';
 import { themedStyles } from '../../src/theme';
 import Tap from '../basics/Tap';
 import Sheet from '../overlays/Sheet';
@@ -10,7 +10,7 @@ import ChipFace from './ChipFace';
 
 /** The system's own list of `options` ({value, title}), behind `children`, or a chip with the choice or a `title`. */
 const Dropdown = ({ label, options, value, onChange, title, icon, selected, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const [wheelOpen, setWheelOpen] = useState(false);
   const chosen = options.find((option) => option.value === value) ?? options[0];

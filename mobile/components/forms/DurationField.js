@@ -1,8 +1,8 @@
 import { joinDuration, splitDuration } from '@kettlehour/rules/timeEntry';
 import { useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useWords } from '../../src/i18n/words';
 import Text from '../basics/Text';
 import useIsNarrow from '../basics/useIsNarrow';
 import Field from './Field';
@@ -14,7 +14,7 @@ import TextBox from './TextBox';
  * key. The return key submits from the `last` field. An `inline` label stands beside the boxes where there is room.
  */
 const DurationField = ({ form, name, label, hint, tenths, inline, last, autoFocus, ...box }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { field, fieldState } = useController({ control: form.control, name });
   const isInline = !useIsNarrow() && inline;
   const secondsBox = useRef(null);

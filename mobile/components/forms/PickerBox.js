@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWords } from '../../src/i18n/words';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
 import useIsNarrow from '../basics/useIsNarrow';
@@ -8,7 +8,7 @@ import FieldBox from './FieldBox';
 
 /** Looks like a field, and opens a picker. */
 const PickerBox = ({ label, icon, text, placeholder, invalid, onPress, onClear }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isNarrow = useIsNarrow();
   const shown = text ?? placeholder ?? t('common.choose');
   return (

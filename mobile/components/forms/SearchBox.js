@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../src/i18n/words';
 import TextBox from './TextBox';
 
 const SearchBox = ({ label, value, onChange, ...rest }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const clear = { icon: 'close-circle', label: t('common.clearSearch'), onPress: () => onChange('') };
   return (
     <TextBox

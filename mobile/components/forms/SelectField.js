@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../src/i18n/words';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
 import Dropdown from '../controls/Dropdown';
@@ -7,7 +7,7 @@ import Field from './Field';
 import FieldBox from './FieldBox';
 
 const SelectField = ({ form, name, label, hint, icon, options }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { field, fieldState } = useController({ control: form.control, name });
   const chosen = options.find((option) => option.value === field.value);
   const unchosen = { value: field.value, title: t('common.choose') };

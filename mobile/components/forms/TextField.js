@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../src/i18n/words';
 import Field from './Field';
 import TextBox from './TextBox';
 
 /** A TextBox bound to a form. The return key moves to the field named `next`, or submits from the `last` one. */
 const TextField = ({ form, name, label, hint, next, last, ...box }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { field, fieldState } = useController({ control: form.control, name });
   const [revealed, setRevealed] = useState(false);
   const secret = box.keyboard === 'password' && {

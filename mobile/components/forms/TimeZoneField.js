@@ -2,8 +2,8 @@ import { timeZoneNames, zoneCity } from '@kettlehour/rules/time';
 import { matchesSearch } from '@kettlehour/rules/search';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../src/i18n/formats';
+import { useWords } from '../../src/i18n/words';
 import Text from '../basics/Text';
 import Sheet from '../overlays/Sheet';
 import Empty from '../states/Empty';
@@ -16,7 +16,7 @@ import SearchBox from './SearchBox';
 const MOST_SHOWN = 20;
 
 const ZoneSheet = ({ title, current, onPick, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const [query, setQuery] = useState('');
   const zones = query.trim() ? timeZoneNames().filter((zone) => matchesSearch(zone, query)) : [current];

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useWords } from '../../src/i18n/words';
 import { themedStyles } from '../../src/theme';
 import Row from '../basics/Row';
 import Text from '../basics/Text';
 import ActionButton from '../controls/ActionButton';
 
 const Dialog = ({ title, message, details, yes, no, kind = 'danger', answer }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   return (
     <SafeAreaView style={[StyleSheet.absoluteFill, styles.scrim]}>

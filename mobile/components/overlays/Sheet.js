@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useId } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../../src/i18n/words';
 import { confirmDiscard, dismissQuestion, useMessages, useUnsavedEdits } from '../../src/stores/messages';
 import { themedStyles } from '../../src/theme';
 import Row from '../basics/Row';
@@ -24,7 +24,7 @@ const Ground = ({ style }) => <View style={[style, useStyles().ground]} />;
 
 /** Open while mounted. A `dirty` one asks before closing; a `tall` one keeps its height as its content changes. */
 const Sheet = ({ title, dirty, tall, onClose, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const layerId = useId();

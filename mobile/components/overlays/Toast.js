@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../../src/i18n/words';
 import { toast } from '../../src/stores/messages';
 import { themedStyles } from '../../src/theme';
 import Column from '../basics/Column';
@@ -19,7 +19,7 @@ const GAP = 6;
 /** It keeps clear of the way back: below the app's bar, and above a sheet. */
 const Toast = ({ shown, inSheet }) => {
   const { tone, icon, message, action, detail } = shown;
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const top = useSafeAreaInsets().top + (inSheet ? 0 : APP_BAR_HEIGHT) + GAP;
   const lift = useSharedValue(-2 * GAP);

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
+import { useWords } from '../../src/i18n/words';
 import { useServices } from '../../src/services/ServicesContext';
 import Empty from './Empty';
 
 const Crashed = ({ resetErrorBoundary }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View style={styles.page}>
       <Empty

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../src/i18n/words';
 import Empty from './Empty';
 import Skeleton from './Skeleton';
 
@@ -7,7 +7,7 @@ export const isGone = (error) => [403, 404].includes(error?.status);
 
 /** Calls `children` with a query's data, or shows why there is none. Other props go to the Skeleton. */
 const Loaded = ({ query, children, ...skeleton }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   if (isGone(query.error)) return <Empty icon="eye-off-outline" tone="inkSoft" title={query.error.message} />;
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '../../src/i18n/words';
 import { themedStyles } from '../../src/theme';
 import Column from '../basics/Column';
 import Card from '../surfaces/Card';
@@ -9,7 +9,7 @@ import Card from '../surfaces/Card';
 const QUICK_MS = 150;
 
 const Skeleton = ({ rows = 4, padded }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const [isSlow, setSlow] = useState(false);
   useEffect(() => {

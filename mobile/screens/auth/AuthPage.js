@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HeroCard, IconButton, Link, Mark, Row, Text } from '../../components';
+import { useWords } from '../../src/i18n/words';
 import { themedStyles } from '../../src/theme';
 
 /** The frame of the signed-out screens. The `first` shows the whole brand; `other` is {question, title, onPress}. */
 const AuthPage = ({ title, first, other, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();

@@ -1,16 +1,16 @@
 import { requestCodeInput } from '@kettlehour/rules/inputs/accounts';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SubmitButton, Text } from '../../components';
 import { useSignIn } from '../../src/hooks/auth';
 import { useInputForm } from '../../src/hooks/forms';
+import { useWords } from '../../src/i18n/words';
 import EmailField from '../common/EmailField';
 import AuthPage from './AuthPage';
 import RedeemCode from './RedeemCode';
 
 /** `purpose` is signIn or reset. */
 const CodeScreen = ({ route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { requestCode } = useSignIn();
   const [sentTo, setSentTo] = useState(null);
   const form = useInputForm(requestCodeInput, { email: params.email }, async ({ email }) => {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { confirm, Link } from '../../components';
+import { useWords } from '../../src/i18n/words';
 
 /** The way past saved data that cannot be opened. */
 const DiscardLink = ({ onDiscard }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const handlePress = async () => {
     const question = {
       title: t('common.unreadable.discardTitle'),

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Link, Loaded } from '../../components';
 import { useSignOut } from '../../src/hooks/auth';
+import { useWords } from '../../src/i18n/words';
 
 /** Shown between signing in and knowing the person's boxes. */
 const OpeningScreen = ({ query }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { signOut } = useSignOut();
   return (
     <SafeAreaView style={styles.page}>

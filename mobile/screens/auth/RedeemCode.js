@@ -1,9 +1,9 @@
 import { redeemCodeInput, signUpInput } from '@kettlehour/rules/inputs/accounts';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Callout, SubmitButton, Text } from '../../components';
 import { useSignIn } from '../../src/hooks/auth';
 import { useInputForm } from '../../src/hooks/forms';
+import { useWords } from '../../src/i18n/words';
 import CodeBoxes from '../common/CodeBoxes';
 import CodeLinks from '../common/CodeLinks';
 import NewPassword from '../common/NewPassword';
@@ -12,7 +12,7 @@ const codeAlone = redeemCodeInput.omit({ password: true });
 const codeAndPassword = codeAlone.extend({ password: signUpInput.shape.password });
 
 const RedeemCode = ({ email, purpose, onChangeAddress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { redeemCode, requestCode } = useSignIn();
   const [whyPassword, setWhyPassword] = useState(null);
   const setsPassword = purpose === 'reset' || whyPassword !== null;

@@ -1,15 +1,15 @@
 import { signInInput } from '@kettlehour/rules/inputs/accounts';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Callout, Link, SubmitButton, TextField } from '../../components';
 import { useSignIn } from '../../src/hooks/auth';
 import { useInputForm } from '../../src/hooks/forms';
+import { useWords } from '../../src/i18n/words';
 import { useForcedSignOut } from '../../src/stores/account';
 import EmailField from '../common/EmailField';
 import AuthPage from './AuthPage';
 
 const SignInScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { reason } = useForcedSignOut();
   const form = useInputForm(signInInput, { email: '', password: '' }, useSignIn().signIn);
   const open = (screen, params) => () => navigation.navigate(screen, { email: form.getValues('email'), ...params });

@@ -1,15 +1,15 @@
 import { signUpInput } from '@kettlehour/rules/inputs/accounts';
-import { useTranslation } from 'react-i18next';
 import { SubmitButton, TextField } from '../../components';
 import { useSignIn } from '../../src/hooks/auth';
 import { useInputForm } from '../../src/hooks/forms';
+import { useWords } from '../../src/i18n/words';
 import EmailField from '../common/EmailField';
 import NewPassword from '../common/NewPassword';
 import AuthPage from './AuthPage';
 import TermsNote from './TermsNote';
 
 const SignUpScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const form = useInputForm(signUpInput, { name: '', email: route.params.email, password: '' }, useSignIn().signUp);
   return (
     <AuthPage

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Empty } from '../../components';
+import { useWords } from '../../src/i18n/words';
 import { useServices } from '../../src/services/ServicesContext';
 import { useFailedReads } from '../../src/utils/storageKeys';
 import DiscardLink from './DiscardLink';
 
 const Failure = ({ reads }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { crashReports } = useServices();
   const [{ error }] = reads;
   useEffect(() => void crashReports.record(error), [error, crashReports]);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Link, Row, Text } from '../../components';
 import { usePageLinks } from '../../src/hooks/webPages';
+import { useWords } from '../../src/i18n/words';
 
 const TermsNote = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const linkTo = usePageLinks();
   return (
     <View>

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Empty } from '../../components';
+import { useWords } from '../../src/i18n/words';
 import { useServices } from '../../src/services/ServicesContext';
 import { discardUnreadable, useUnreadable } from '../../src/stores/keptStore';
 import DiscardLink from './DiscardLink';
 
 /** Takes the app's place while the phone holds a store that this version cannot read. */
 const UnreadableScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { crashReports } = useServices();
   const errors = useUnreadable();
   useEffect(() => Object.values(errors).forEach((error) => crashReports.record(error)), [errors, crashReports]);

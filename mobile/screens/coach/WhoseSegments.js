@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Segments } from '../../components';
+import { useWords } from '../../src/i18n/words';
 
 const WhoseSegments = (segments) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const options = ['mine', 'all'].map((value) => ({ value, title: t(`coach.whose.${value}`) }));
   return <Segments label={t('coach.whose.label')} options={options} {...segments} />;
 };

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Field, FieldBox, Row, Text } from '../../components';
+import { useWords } from '../../src/i18n/words';
 
 const DIGITS = 6;
 
 /** Six boxes drawn under one unseen input, so that pasting and the keyboard's own suggestion work. */
 const CodeBoxes = ({ form, onFilled }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
   const [focused, setFocused] = useState(false);
   const cursor = Math.min(field.value.length, DIGITS - 1);

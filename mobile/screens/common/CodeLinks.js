@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Link, Row, Text, toast } from '../../components';
+import { useWords } from '../../src/i18n/words';
 
 const RESEND_SEC = 60;
 
 const Resend = ({ onResend }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [sentAt, setSentAt] = useState(Date.now);
   const [now, setNow] = useState(sentAt);
   const wait = RESEND_SEC - Math.max(0, Math.round((now - sentAt) / 1000));
@@ -37,7 +37,7 @@ const Resend = ({ onResend }) => {
 
 /** The two ways on when a code has not arrived. */
 const CodeLinks = ({ onResend, onChangeAddress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Row wrap style={styles.links}>
       <Resend onResend={onResend} />

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { DateField, FieldPair } from '../../components';
 import { useBoxToday } from '../../src/hooks/me';
+import { useWords } from '../../src/i18n/words';
 
 /** A form's `from` and `to`, today or later. One day takes one pick. */
 const DayRangeFields = ({ form }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'common.dayRange' });
+  const t = useWords('common.dayRange');
   const today = useBoxToday();
   const { control, getValues, setValue } = form;
   const from = useWatch({ control, name: 'from' });

@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AfterFirstFrame, AppBar, IconButton, Scroller, Text } from '../../components';
 import { useMe } from '../../src/hooks/me';
+import { useWords } from '../../src/i18n/words';
 import { themedStyles } from '../../src/theme';
 import HomeBar from './frame/HomeBar';
 import OfflineBanner from './frame/OfflineBanner';
@@ -24,7 +24,7 @@ const Banners = ({ offlineNote, refusal }) =>
  * asks about takes the place of the usual banner.
  */
 const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, refusal, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const navigation = useNavigation();
   const { left, right, bottom } = useSafeAreaInsets();

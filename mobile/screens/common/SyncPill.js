@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../../components';
+import { useWords } from '../../src/i18n/words';
 
 const LOOKS = {
   waiting: { icon: 'cloud-upload-outline', tone: 'waiting' },
@@ -8,7 +8,7 @@ const LOOKS = {
 
 /** Says that an outbox entry is waiting or was refused; nothing once it is sent. */
 const SyncPill = ({ entry }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const look = LOOKS[entry?.state];
   return look ? <StatusPill title={t(`common.sync.${entry.state}`)} {...look} /> : null;
 };

@@ -1,5 +1,5 @@
 import { preferencesOf } from '@kettlehour/rules/phoneLocale';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../i18n/words';
 import { useServices } from '../services/ServicesContext';
 import { setAccount, clearAccount, useAccount } from '../stores/account';
 import { eraseStoresOf } from '../stores/keptStore';
@@ -19,7 +19,7 @@ export const useSignIn = () => {
 };
 
 export const useSignOut = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { api } = useServices();
 
   const signOut = async () => {

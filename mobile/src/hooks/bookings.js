@@ -3,9 +3,9 @@ import { hasStarted } from '@kettlehour/rules/classTimes';
 import { isMembershipRefusal } from '@kettlehour/rules/memberships';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isUnanswered } from '../api/failures';
 import { useFormats } from '../i18n/formats';
+import { useWords } from '../i18n/words';
 import { MY_BOOKING_SUBJECTS, patchClass } from '../services/liveUpdates';
 import { watchBookingAction } from '../services/lostReplies';
 import { toast } from '../stores/messages';
@@ -15,7 +15,7 @@ import { reportFailure, useOnline, useWrite } from './server';
 
 /** What a member does with one class. `buttonFor(action)` gives the props of that action's button. */
 export const useBookingActions = (session, timeZone) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const queryClient = useQueryClient();
   const online = useOnline();

@@ -1,7 +1,6 @@
 import { formatCoordinates } from '@kettlehour/rules/coordinates';
 import { boxFormInput } from '@kettlehour/rules/inputs/boxes';
 import { zoneCity } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   ActionButton,
@@ -18,6 +17,7 @@ import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMe, useMeQuery } from '../../../src/hooks/me';
 import { usePeopleWithoutAccount } from '../../../src/hooks/people';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import PinField from './PinField';
 
@@ -36,7 +36,7 @@ const valuesOf = (box) => ({
 });
 
 const BoxDetailsScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { box } = useMe();
   useReadAgain(useMeQuery());

@@ -1,13 +1,13 @@
 import { readCoordinates } from '@kettlehour/rules/coordinates';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { useServices } from '../../../src/services/ServicesContext';
 import { themedStyles } from '../../../src/theme';
 
 /** The box's coordinates, over a map on which a wrong pin shows before it is saved. */
 const PinField = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const { BoxMap } = useServices().views;
   const [name, location] = useWatch({ control: form.control, name: ['name', 'location'] });

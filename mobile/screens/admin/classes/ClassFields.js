@@ -1,9 +1,9 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FieldPair, SelectField, TextField } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { usePeople } from '../../../src/hooks/people';
+import { useWords } from '../../../src/i18n/words';
 import ZoneNote from '../../common/classes/ZoneNote';
 import TypeField from './TypeField';
 import WhenFields from './WhenFields';
@@ -11,7 +11,7 @@ import WorkoutField from './WorkoutField';
 
 /** The class form's fields. `session` is the class being edited, and a `finished` one keeps its time. */
 const ClassFields = ({ form, scope, only, session, finished }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user, box } = useMe();
   const date = useWatch({ control: form.control, name: 'date' });
   const staff = usePeople().data?.filter(({ role }) => isStaff(role)) ?? [user];

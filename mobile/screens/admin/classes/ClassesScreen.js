@@ -1,8 +1,8 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Icon, Loaded } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { nameOf } from '../../../src/utils/personText';
 import ClassCard from '../../common/classes/ClassCard';
@@ -12,7 +12,7 @@ import ZoneNote from '../../common/classes/ZoneNote';
 import Page from '../../common/Page';
 
 const ClassesScreen = ({ navigation, route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const today = useBoxToday();
   const date = params?.date ?? today;

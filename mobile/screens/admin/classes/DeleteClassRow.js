@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { PanelRow, Spinner } from '../../../components';
 import { reportFailure } from '../../../src/hooks/server';
 import { useDeleteClass } from '../../../src/hooks/timetable';
+import { useWords } from '../../../src/i18n/words';
 import { useConfirmedWrite } from '../../common/classes/useConfirmedWrite';
 
 const DeleteClassRow = ({ sessionId, reach, onDeleted, ...row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const calls = useDeleteClass(sessionId);
   const remove = useConfirmedWrite('delete', calls);
   const busy = calls.preview.busy || calls.write.busy;

@@ -6,7 +6,6 @@ import { editToMatch } from '@kettlehour/rules/series/edits';
 import { isMovedAlone, slotAt, slotDate, slotTime } from '@kettlehour/rules/series/slots';
 import { dateIn, timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Callout, Loaded, Panel, SubmitButton } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
@@ -15,6 +14,7 @@ import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useChangeClass } from '../../../src/hooks/timetable';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import ClassFields from './ClassFields';
 import DeleteClassRow from './DeleteClassRow';
@@ -46,7 +46,7 @@ const wordsFor = (slot, formats) => ({
 });
 
 const EditForm = ({ session }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { slot, timeZone } = session;
   const isPast = hasEnded(session, useNow());
@@ -120,7 +120,7 @@ const EditForm = ({ session }) => {
 };
 
 const EditClassScreen = ({ route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const query = useClass(params.sessionId);
   useReadAgain(query);
   if (query.data) return <EditForm session={query.data} />;

@@ -2,11 +2,11 @@ import { classFormInput } from '@kettlehour/rules/inputs/classes';
 import { NO_PARTS } from '@kettlehour/rules/parts';
 import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../../components';
 import { useInputForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useCreateClasses } from '../../../src/hooks/timetable';
+import { useWords } from '../../../src/i18n/words';
 import { confirm } from '../../../src/stores/messages';
 import Page from '../../common/Page';
 import ClassFields from './ClassFields';
@@ -24,7 +24,7 @@ const USUAL = {
 };
 
 const NewClassesScreen = ({ navigation, route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user, box } = useMe();
   const today = useBoxToday();
   const date = params?.date ?? today;

@@ -1,6 +1,6 @@
 import { canNarrow, reachedTimes } from '@kettlehour/rules/series/split';
-import { useTranslation } from 'react-i18next';
 import { Chips, Field } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 /** The values of `only` that reach different classes from this one, widest first. Undefined is the whole series. */
 export const waysToNarrow = ({ series, slot }) => {
@@ -11,7 +11,7 @@ export const waysToNarrow = ({ series, slot }) => {
 
 /** Narrows "this and following" to one time, or to one weekday and time. `when` words the class's slot. */
 const ReachChoice = ({ session, when, value, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const ways = waysToNarrow(session);
   if (ways.length === 1) return null;
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Segments } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const ScopeChoice = ({ scopes, ...choice }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const options = scopes.map((scope) => ({ value: scope, title: t(`admin.classForm.scopes.${scope}`) }));
   return <Segments label={t('admin.classForm.scope')} options={options} {...choice} />;
 };

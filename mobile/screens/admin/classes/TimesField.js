@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Chip, Chips, Field } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { useServices } from '../../../src/services/ServicesContext';
 
 const USUAL_TIMES = ['06:00', '07:00', '08:00', '09:00', '10:00', '12:00', '16:00', '17:00', '18:00', '19:00'];
@@ -11,7 +11,7 @@ const inOrder = (times) => [...new Set(times)].sort();
 
 /** A series' start times: the usual hours take one tap, and any other the picker. `move` is a time being moved. */
 const TimesField = ({ form, hint, move }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { DatePicker } = useServices().views;
   const { field, fieldState } = useController({ control: form.control, name: 'times' });

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Chips, Column, TextField } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { useClassTypes } from './useClassTypes';
 
 /** Any text, with this week's types and the usual ones a tap away, so that one type keeps one spelling. */
 const TypeField = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const types = useClassTypes();
   const typed = useWatch({ control: form.control, name: 'type' });
 

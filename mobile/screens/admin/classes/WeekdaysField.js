@@ -1,15 +1,15 @@
 import { formatShortWeekday, formatWeekday } from '@kettlehour/rules/formats';
 import { datesFrom, mondayOf, weekdayOf } from '@kettlehour/rules/time';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Field, Tap, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import WeekRow from '../../common/classes/WeekRow';
 
 const WeekdaysField = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const week = datesFrom(mondayOf(useBoxToday()), 7);
   const { field, fieldState } = useController({ control: form.control, name: 'weekdays' });

@@ -1,16 +1,16 @@
 import { slotDate, slotTime } from '@kettlehour/rules/series/slots';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { DateField, FieldPair } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatWeekly } from '../../../src/utils/seriesText';
 import TimesField from './TimesField';
 import WeekdaysField from './WeekdaysField';
 
 /** When the classes of the form's `scope` take place. With `only`, their days and time are already chosen. */
 const WhenFields = ({ form, scope, only, session }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = useBoxToday();
   const [from, start] = useWatch({ control: form.control, name: ['from', 'start'] });

@@ -1,15 +1,15 @@
 import { differs } from '@kettlehour/rules/edits';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Field, PickerBox } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { partsTitle } from '../../../src/utils/classText';
 import PartsChanged from '../../common/classes/PartsChanged';
 import PartsSheet from '../../common/classes/PartsSheet';
 
 /** Sets the form's `workoutIds` and `workoutId`, and keeps the `parts` beside them to show. */
 const WorkoutField = ({ form, session }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { control } = form;
   const list = useController({ control, name: 'workoutIds' });
   const main = useController({ control, name: 'workoutId' });

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Empty, Loaded } from '../../../components';
 import { useAnnouncements } from '../../../src/hooks/announcements';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import SentMessage from '../../common/announcements/SentMessage';
 
 const BoxMessages = () => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'announcements.box' });
+  const t = useWords('announcements.box');
   return (
     <Loaded query={useAnnouncements({ boxId: useMe().box.id })} rows={2}>
       {(sent) =>

@@ -1,15 +1,15 @@
 import { closureInput } from '@kettlehour/rules/inputs/closures';
-import { useTranslation } from 'react-i18next';
 import { Sheet, SubmitButton, TextField } from '../../../components';
 import { useCloseDays } from '../../../src/hooks/closures';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
 import DayRangeFields from '../../common/DayRangeFields';
 import { confirmClosing } from './confirmClosing';
 
 const ClosureSheet = ({ onClose }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'closures.form' });
+  const t = useWords('closures.form');
   const formats = useFormats();
   const calls = useCloseDays();
   const form = useInputForm(closureInput, { from: '', to: '', reason: '' }, async (closure) => {

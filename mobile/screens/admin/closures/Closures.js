@@ -1,15 +1,15 @@
 import { sharesDays } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Loaded, Panel, PanelRow } from '../../../components';
 import { useClosures, useReopen } from '../../../src/hooks/closures';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { usePeopleWithoutAccount } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatDays } from '../../../src/utils/dateText';
 
 const ClosureRow = ({ closure, coming }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'closures.reopen' });
+  const t = useWords('closures.reopen');
   const formats = useFormats();
   const reopen = useReopen();
   const hasUntold = usePeopleWithoutAccount().length > 0;
@@ -37,7 +37,7 @@ const ClosureRow = ({ closure, coming }) => {
 };
 
 const Closures = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const today = useBoxToday();
   const query = useClosures(useMe().box.id);
   const coming = query.data?.filter(({ to }) => to >= today);

@@ -1,9 +1,9 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Segments } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { refreshQueries } from '../../../src/services/refresh';
 import MessageSheet from '../../common/announcements/MessageSheet';
 import Page from '../../common/Page';
@@ -12,7 +12,7 @@ import Closures from './Closures';
 import ClosureSheet from './ClosureSheet';
 
 const ClosuresScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const queryClient = useQueryClient();
   const [view, setView] = useState('closures');

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Avatar, Card, PanelRow, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useDismissFlag, useRemoveFlagged } from '../../../src/hooks/moderation';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatSince } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import Feat from '../../common/feed/Feat';
@@ -13,7 +13,7 @@ import { FEATS } from '../../common/feed/feats';
 
 const FlagCard = ({ flag }) => {
   const { kind, person, card, count, notes, isCurrent } = flag;
-  const { t } = useTranslation(undefined, { keyPrefix: 'moderation' });
+  const t = useWords('moderation');
   const { navigate } = useNavigation();
   const formats = useFormats();
   const reader = { ...useMe(), formats };

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, LongList, Text } from '../../../components';
 import { useFlags } from '../../../src/hooks/moderation';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import FlagCard from './FlagCard';
 
@@ -8,7 +8,7 @@ import FlagCard from './FlagCard';
 const renderFlag = ({ item }) => <FlagCard key={item.id} flag={item} />;
 
 const FlagsScreen = () => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'moderation.flags' });
+  const t = useWords('moderation.flags');
   const query = useFlags();
   const flags = query.data ?? [];
   return (

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Callout, FigureTiles, Heading, Loaded } from '../../../components';
 import { useOverview } from '../../../src/hooks/admin';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import Areas from './Areas';
 import Checklist from './Checklist';
@@ -11,7 +11,7 @@ import useJoinCode from './useJoinCode';
 const shareFilled = ({ seats, seatsTaken }) => (seats > 0 ? `${Math.round((100 * seatsTaken) / seats)}%` : null);
 
 const AdminHomeScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const query = useOverview();
   const { code, invite, replace } = useJoinCode();
 

@@ -1,14 +1,14 @@
 import { formatWeekday } from '@kettlehour/rules/formats';
 import { daysBetween } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 
 /** The ways into the admin area. They work before the `overview` has loaded, without their figures. */
 const Areas = ({ overview }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { navigate } = useNavigation();
   const today = useBoxToday();

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Heading, Meter, Panel, PanelRow, StatusPill, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 /** What a new box needs before its first booking. It goes once every step is done. */
 const Checklist = ({ overview, onInvite }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { navigate } = useNavigation();
   const steps = [
     { name: 'plan', done: overview.plans > 0, onPress: () => navigate('AdminPlanForm') },

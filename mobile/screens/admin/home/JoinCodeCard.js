@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, HeroCard, Text, useIsNarrow } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const JoinCodeCard = ({ code, onInvite }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isNarrow = useIsNarrow(360);
   return (
     <HeroCard role="group" aria-label={t('admin.code.title')} style={styles.card}>

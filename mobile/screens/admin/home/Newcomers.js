@@ -1,14 +1,14 @@
 import { byLatestJoined, NEWCOMER_DAYS } from '@kettlehour/rules/boxPeople';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Faces, Panel, PanelRow } from '../../../components';
 import { useIsNewcomer, usePeople } from '../../../src/hooks/people';
+import { useWords } from '../../../src/i18n/words';
 import { firstNameOf } from '../../../src/utils/personText';
 
 const FACES = 3;
 
 const Newcomers = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const isNewcomer = useIsNewcomer();
   const newcomers = (usePeople().data ?? []).filter(isNewcomer).sort(byLatestJoined);

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components';
 import { useReplaceJoinCode } from '../../../src/hooks/admin';
 import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import { useServices } from '../../../src/services/ServicesContext';
 
 /** The box's `code` in two groups of four, with the ways to pass it on and to replace it. */
 const useJoinCode = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { share } = useServices();
   const { box } = useMe();
   const confirm = useConfirm(box.joinCode);

@@ -1,10 +1,10 @@
 import { columnsFormInput } from '@kettlehour/rules/inputs/memberImports';
-import { useTranslation } from 'react-i18next';
 import { SelectField, Sheet, SubmitButton } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
+import { useWords } from '../../../src/i18n/words';
 
 const ColumnsSheet = ({ preview: { headings, columns }, onSave, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const form = useInputForm(columnsFormInput, columns, (assigned) => {
     onSave(assigned);
     onClose();

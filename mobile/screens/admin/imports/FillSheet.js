@@ -1,9 +1,9 @@
 import { fillFormInput } from '@kettlehour/rules/inputs/memberImports';
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DateField, Heading, Sheet, SubmitButton, TextField } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import FirstRows from '../../common/files/FirstRows';
 
@@ -18,7 +18,7 @@ const FIELDS = { classesLeft: BalanceField, end: EndField };
 
 /** The values of one `field` for the rows in which it is `missing`. `filled` and `onSave` have them by line. */
 const FillSheet = ({ field, missing, filled, onSave, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   // A preview that arrives meanwhile must not move what was typed to another person.
   const [rows] = useState(missing);
   const values = { all: '', each: rows.map(({ line }) => filled[line] ?? '') };

@@ -1,9 +1,9 @@
 import { hasNames } from '@kettlehour/rules/memberImport/columns';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Panel, PanelRow, Text, toast } from '../../../components';
 import { useLeaveGuard } from '../../../src/hooks/forms';
 import { useMemberImport } from '../../../src/hooks/memberImport';
+import { useWords } from '../../../src/i18n/words';
 import ChosenFile from '../../common/files/ChosenFile';
 import Page from '../../common/Page';
 import ImportPreview from './ImportPreview';
@@ -14,7 +14,7 @@ const countText = (t, key, { added, memberships }) =>
   t(`memberImport.${key}.${added > 0 ? 'people' : 'memberships'}`, { count: added || memberships });
 
 const Intro = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <>
       <Empty icon="account-multiple-plus-outline" title={t('memberImport.intro')} hint={t('memberImport.introHint')} />
@@ -33,7 +33,7 @@ const Intro = () => {
 };
 
 const ImportMembersScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isDone = useRef(false);
   const flow = useMemberImport((answer) => {
     toast.success(countText(t, 'done', answer));

@@ -1,7 +1,7 @@
 import { hasNames } from '@kettlehour/rules/memberImport/columns';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Callout, FigureTiles, Panel, PanelRow } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import SkippedRows from '../../common/files/SkippedRows';
 import ColumnsSheet from './ColumnsSheet';
 import MissingValues from './MissingValues';
@@ -11,7 +11,7 @@ import PlanNames from './PlanNames';
 const FIGURES = ['added', 'memberships', 'alreadyThere'];
 
 const ImportPreview = ({ flow }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { preview } = flow;
   const { columns, warnings } = preview;
   const [isAssigning, setAssigning] = useState(false);

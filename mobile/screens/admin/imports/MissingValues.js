@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import FillSheet from './FillSheet';
 
 const ICONS = { classesLeft: 'ticket-outline', end: 'calendar-end-outline' };
 
 /** Says how many rows lack a balance or a last day, and leads to filling them in. */
 const MissingValues = ({ flow, field }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [isOpen, setOpen] = useState(false);
   const rows = flow.preview.missing[field];
   const { fills } = flow.choices;

@@ -1,14 +1,14 @@
 import { isUnexpired } from '@kettlehour/rules/memberships';
-import { useTranslation } from 'react-i18next';
 import { Heading, PanelRow, StatusPill } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import FirstRows from '../../common/files/FirstRows';
 
 /** Who is added or gets a membership. */
 const NewPeople = ({ people, isWhole }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = useBoxToday();
   if (people.length === 0) return null;

@@ -1,16 +1,16 @@
 import { planFormInput } from '@kettlehour/rules/inputs/memberships';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Link, Loaded, Panel, Sheet, SubmitButton, Text } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import PlanRow from '../../common/memberships/PlanRow';
 import PlanFields from '../memberships/PlanFields';
 import { planValues } from '../memberships/planValues';
 
 /** What a file's plan `name` stands for: one of the `plans` (a query), a new one, or none. */
 const PlanChoiceSheet = ({ name, drafted, plans, onChoose, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const [isCreating, setCreating] = useState(plans.data?.length === 0);
   const values = { ...planValues(drafted, plans.data, box), name: drafted?.name ?? name };

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading, PanelRow, StatusPill } from '../../../components';
 import { useGrantablePlans } from '../../../src/hooks/plans';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import FirstRows from '../../common/files/FirstRows';
 import PlanChoiceSheet from './PlanChoiceSheet';
 
 /** Each plan name of the file, with what it stands for. */
 const PlanNames = ({ flow }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const plans = useGrantablePlans();
   const [asked, setAsked] = useState();
   const choices = flow.choices.plans ?? [];

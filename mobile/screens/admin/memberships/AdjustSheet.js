@@ -3,7 +3,6 @@ import { isCounted, isLive, movedRenewals } from '@kettlehour/rules/memberships'
 import { openPauses } from '@kettlehour/rules/pauses';
 import { badInput } from '@kettlehour/rules/refusal';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Row, Sheet, SubmitButton, Text } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
@@ -11,6 +10,7 @@ import { useBoxToday } from '../../../src/hooks/me';
 import { useAdjust, useEnd, usePersonMemberships } from '../../../src/hooks/memberships';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { datesText } from '../../../src/utils/membershipText';
 import OpenPause from './OpenPause';
 import PauseForm, { usePauseForm } from './PauseForm';
@@ -18,7 +18,7 @@ import PeriodFields from './PeriodFields';
 
 /** `memberships` are all that this member has. */
 const AdjustSheet = ({ membership, memberships, noAccount, onOpenDetail, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = useBoxToday();
   const { id, name, status, start, end, classesLeft, reserved } = membership;

@@ -2,13 +2,13 @@ import { grantInput } from '@kettlehour/rules/inputs/memberships';
 import { lastDay, usualGrant } from '@kettlehour/rules/memberships';
 import { formatPrice } from '@kettlehour/rules/prices';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Loaded, SelectField, Sheet, SubmitButton, Text } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useGrant } from '../../../src/hooks/memberships';
 import { useGrantablePlans } from '../../../src/hooks/plans';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import NoPlans from './NoPlans';
 import PeriodFields from './PeriodFields';
@@ -16,7 +16,7 @@ import PeriodFields from './PeriodFields';
 const BLANK = { planId: '', start: null, end: null, classesLeft: '', note: '' };
 
 const GrantSheet = ({ userId, memberships, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
   const today = useBoxToday();

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Empty } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const NoPlans = ({ onAdd }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Empty
       icon="ticket-outline"

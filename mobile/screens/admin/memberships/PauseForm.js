@@ -1,10 +1,10 @@
 import { pauseInput } from '@kettlehour/rules/inputs/memberships';
 import { lastDay } from '@kettlehour/rules/memberships';
-import { useTranslation } from 'react-i18next';
 import { DateField, SubmitButton, Text, TextField } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
 import { usePause } from '../../../src/hooks/memberships';
+import { useWords } from '../../../src/i18n/words';
 import { useConfirmedPause } from './useConfirmedPause';
 
 export const usePauseForm = (membership, noAccount, onDone) => {
@@ -15,7 +15,7 @@ export const usePauseForm = (membership, noAccount, onDone) => {
 };
 
 const PauseForm = ({ form, membership: { start, end } }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'memberships' });
+  const t = useWords('memberships');
   return (
     <>
       <Text variant="detail" tone="inkSoft">

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { classOnDay } from '../../../src/utils/classText';
 import ImpactLine from '../../common/classes/ImpactLine';
 import ImpactList from '../../common/classes/ImpactList';
 
 /** The bookings that a pause, or its end, would move to another membership or cancel. */
 const PausedBookings = ({ bookings, timeZone, isAgain }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   if (bookings.length === 0 && !isAgain) return null;
   return (

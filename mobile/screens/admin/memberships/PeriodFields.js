@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { DateField, TextField } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 
 /** A membership's dates, and its balance where it is `counted`. `usual` is what an empty field stands for. */
 const PeriodFields = ({ form, counted, usual, balanceHint, isTold }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   return (
     <>

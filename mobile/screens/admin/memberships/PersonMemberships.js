@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading, Link, Loaded, Panel, PanelRow } from '../../../components';
 import { usePersonMemberships } from '../../../src/hooks/memberships';
+import { useWords } from '../../../src/i18n/words';
 import { isPast } from '../../common/memberships/membershipLook';
 import MembershipRow from '../../common/memberships/MembershipRow';
 import AdjustSheet from './AdjustSheet';
@@ -13,7 +13,7 @@ const PAST_SHOWN = 2;
 
 /** One person's memberships, for an admin to answer, grant, adjust and end. */
 const PersonMemberships = ({ userId, noAccount }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const memberships = usePersonMemberships(userId);
   const [granting, setGranting] = useState(false);

@@ -1,6 +1,6 @@
 import { CURRENCIES } from '@kettlehour/rules/prices';
-import { useTranslation } from 'react-i18next';
 import { Chips, Field, FieldPair, SelectField, TextField } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import PlanRuleFields from './PlanRuleFields';
 
 const TEMPLATES = {
@@ -15,7 +15,7 @@ const UNITS = ['durationMonths', 'durationDays'];
 const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, title: code }));
 
 const Templates = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const label = t('memberships.planForm.startFrom');
   const nameOf = (key) => t(`memberships.planForm.templates.${key}`);
   const values = form.watch();
@@ -41,7 +41,7 @@ const Templates = ({ form }) => {
 };
 
 const PlanFields = ({ form, isNew }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <>
       {isNew && <Templates form={form} />}

@@ -1,17 +1,17 @@
 import { planFormInput } from '@kettlehour/rules/inputs/memberships';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, SubmitButton, Text } from '../../../components';
 import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMe } from '../../../src/hooks/me';
 import { useAllPlans, usePlanWrites } from '../../../src/hooks/plans';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import PlanFields from './PlanFields';
 import { planValues } from './planValues';
 
 const PlanFormScreen = ({ navigation, route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const plans = useAllPlans();
   useReadAgain(plans);

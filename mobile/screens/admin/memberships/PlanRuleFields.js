@@ -2,14 +2,14 @@ import { distinctTypes, isSameType } from '@kettlehour/rules/planRules';
 import { addDays } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, Panel, PanelRow, Icon, ToggleRow } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { useClassTypes } from '../classes/useClassTypes';
 
 const TypesField = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   // A new timetable, or one after a closure, may not begin until next week.
   const nextWeek = useSchedule(useMe().box, addDays(useBoxToday(), 7)).week.data ?? [];
   const saved = form.formState.defaultValues.classTypes;
@@ -26,7 +26,7 @@ const TypesField = ({ form }) => {
 };
 
 const RuleToggle = ({ form, name }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { field } = useController({ control: form.control, name });
   return (
     <ToggleRow
@@ -40,7 +40,7 @@ const RuleToggle = ({ form, name }) => {
 
 /** The rules that few plans have. They stay folded away until asked for, unless this plan has one. */
 const PlanRuleFields = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [isAskedFor, setIsAskedFor] = useState(false);
   const { classTypes, oncePerPerson, listed } = form.formState.defaultValues;
 

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Heading, Loaded, Panel } from '../../../components';
 import { useAllPlans } from '../../../src/hooks/plans';
+import { useWords } from '../../../src/i18n/words';
 import PlanRow from '../../common/memberships/PlanRow';
 import Page from '../../common/Page';
 import NoPlans from './NoPlans';
 
 const PlansScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const plans = useAllPlans();
   const openForm = (plan) => navigation.navigate('AdminPlanForm', { plan });
 

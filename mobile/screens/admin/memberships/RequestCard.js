@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Avatar, Card, Icon, PanelRow, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useActivate, useDecline } from '../../../src/hooks/memberships';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatSince } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { PENDING_ICON } from '../../common/memberships/membershipLook';
@@ -12,7 +12,7 @@ import Price from '../../common/memberships/Price';
 
 /** A pending membership, headed by its `member` if it names one. `onActivate` gets a promise of whether it worked. */
 const RequestCard = ({ request, activated, onActivate }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const confirm = useConfirm(activated);
   const now = useNow();

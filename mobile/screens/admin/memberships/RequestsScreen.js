@@ -1,8 +1,8 @@
 import { matchesSearch } from '@kettlehour/rules/search';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, LongList, SearchBox, Text } from '../../../components';
 import { useRequests } from '../../../src/hooks/memberships';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import RequestCard from './RequestCard';
 
@@ -11,7 +11,7 @@ const SEARCH_FROM = 6;
 const oldestFirst = (a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);
 
 const RequestsScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const requests = useRequests();
   const [query, setQuery] = useState('');
   // An activated request keeps its place for this visit: a double tap must not reach the next, unpaid one.

@@ -1,15 +1,15 @@
 import { pauseLength } from '@kettlehour/rules/pauses';
-import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { datesText } from '../../../src/utils/membershipText';
 import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
 import PausedBookings from './PausedBookings';
 
 /** Gives a function that shows what it would do to `add` or `end` a pause, and does it if the admin agrees. */
 export const useConfirmedPause = (action, writes, noAccount) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'memberships' });
+  const t = useWords('memberships');
   const formats = useFormats();
   const { box } = useMe();
   const confirm = useConfirm();

@@ -1,15 +1,15 @@
 import { stepDownInput } from '@kettlehour/rules/inputs/boxes';
-import { useTranslation } from 'react-i18next';
 import { Link, Loaded, Sheet, SubmitButton, Text } from '../../../components';
 import { useHandOvers } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import { useSetRole } from '../../../src/hooks/people';
+import { useWords } from '../../../src/i18n/words';
 import SuccessorField from '../../common/people/SuccessorField';
 
 /** The last admin takes a lesser `role` by naming the next one, or closes the box. */
 const HandOverSheet = ({ role, onCloseBox, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user, box } = useMe();
   const form = useInputForm(stepDownInput, { role, successorId: '' }, useSetRole(user).send);
   const handOvers = useHandOvers();

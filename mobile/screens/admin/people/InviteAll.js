@@ -1,10 +1,10 @@
 import { DAILY_INVITATIONS, isUninvited } from '@kettlehour/rules/addedPeople';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import useInviting from './useInviting';
 
 const InviteAll = ({ people }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'people.invite' });
+  const t = useWords('people.invite');
   const count = people.filter(isUninvited).length;
   const { start, busy, sheet } = useInviting({
     title: t('askAll', { count: Math.min(count, DAILY_INVITATIONS) }),

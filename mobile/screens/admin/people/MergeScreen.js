@@ -1,16 +1,16 @@
 import { searchWords } from '@kettlehour/rules/search';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Avatar, Heading, Link, Loaded, Panel, PanelRow, StatusPill, Text } from '../../../components';
 import { useMerge, useMergeImpact } from '../../../src/hooks/addedPeople';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import MergeImpact from '../../common/people/MergeImpact';
 import PersonPicker from '../../common/people/PersonPicker';
 
 const Preview = ({ from, into, onBack }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'people.merge' });
+  const t = useWords('people.merge');
   const navigation = useNavigation();
   const { user, box } = useMe();
   const query = useMergeImpact(from, into);
@@ -51,7 +51,7 @@ const Preview = ({ from, into, onBack }) => {
 };
 
 const MergeScreen = ({ route }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'people.merge' });
+  const t = useWords('people.merge');
   const { box } = useMe();
   const { from } = route.params;
   const [into, setInto] = useState(null);

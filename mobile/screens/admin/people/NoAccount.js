@@ -1,15 +1,15 @@
 import { dateIn } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Card, Column, Heading, Panel, PanelRow, Row, Text } from '../../../components';
 import { useWithdrawInvitation } from '../../../src/hooks/addedPeople';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import useInviting from './useInviting';
 
 /** The two ways in which someone who was added comes to an account. */
 const NoAccount = ({ person, onEdit }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'people' });
+  const t = useWords('people');
   const formats = useFormats();
   const navigation = useNavigation();
   const { timeZone } = useMe().box;

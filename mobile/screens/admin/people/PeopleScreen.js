@@ -2,18 +2,18 @@ import { byLatestJoined } from '@kettlehour/rules/boxPeople';
 import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chips, IconButton } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useIsNewcomer, usePeople } from '../../../src/hooks/people';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import PeopleList from '../../common/people/PeopleList';
 import InviteAll from './InviteAll';
 import PersonSheet from './PersonSheet';
 
 const PeopleScreen = ({ navigation, route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { timeZone } = useMe().box;
   const isNewcomer = useIsNewcomer();

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   ActionButton,
@@ -18,6 +17,7 @@ import {
 import { useMe } from '../../../src/hooks/me';
 import { usePerson } from '../../../src/hooks/people';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { sinceText } from '../../../src/utils/personText';
 import Page from '../../common/Page';
 import PersonMemberships from '../memberships/PersonMemberships';
@@ -27,7 +27,7 @@ import RemoveSheet from './RemoveSheet';
 import RoleChoice from './RoleChoice';
 
 const Details = ({ person }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
   const { user, box } = useMe();
@@ -89,7 +89,7 @@ const Details = ({ person }) => {
 };
 
 const PersonScreen = ({ navigation, route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const query = usePerson(params.userId);
   return (
     <Page

@@ -2,12 +2,12 @@ import { isSameName } from '@kettlehour/rules/addedPeople';
 import { personInput } from '@kettlehour/rules/inputs/people';
 import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { DateField, Link, Sheet, SubmitButton, Text, TextField } from '../../../components';
 import { useSavePerson } from '../../../src/hooks/addedPeople';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
 import { usePeople } from '../../../src/hooks/people';
+import { useWords } from '../../../src/i18n/words';
 import EmailField from '../../common/EmailField';
 
 const valuesOf = ({ name, email, phone, memberSince = null } = {}) => ({
@@ -19,7 +19,7 @@ const valuesOf = ({ name, email, phone, memberSince = null } = {}) => ({
 
 /** Adds a member who has no account, or edits what the box knows of `person`. */
 const PersonSheet = ({ person, onAdded, onImport, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const today = useBoxToday();
   const saving = useSavePerson(person);
   const form = useEditForm(personInput, valuesOf(person), {

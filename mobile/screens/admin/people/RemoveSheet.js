@@ -1,11 +1,11 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Panel, Sheet, Text, ToggleRow } from '../../../components';
 import { useRemovePerson } from '../../../src/hooks/people';
+import { useWords } from '../../../src/i18n/words';
 
 const RemoveSheet = ({ person, onRemoved, onClose }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'admin.person' });
+  const t = useWords('admin.person');
   const removal = useRemovePerson(person);
   const [replaceJoinCode, setReplaceJoinCode] = useState(false);
 

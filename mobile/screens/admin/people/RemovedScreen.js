@@ -1,13 +1,13 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Avatar, Empty, Loaded, LongList, PanelRow, PanelSlice, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useLetBack, useRemovedPeople } from '../../../src/hooks/people';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 
 const RemovedRow = ({ person }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'admin.removed' });
+  const t = useWords('admin.removed');
   const formats = useFormats();
   const { box } = useMe();
   const letBack = useLetBack();
@@ -39,7 +39,7 @@ const RemovedRow = ({ person }) => {
 };
 
 const RemovedScreen = () => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'admin.removed' });
+  const t = useWords('admin.removed');
   const removed = useRemovedPeople();
   return (
     <Page fixed title={t('title')}>

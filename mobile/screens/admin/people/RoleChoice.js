@@ -1,14 +1,14 @@
 import { ROLES } from '@kettlehour/rules/roles';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Field, Heading, Segments } from '../../../components';
 import { usePeople, useSetRole } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import HandOverSheet from './HandOverSheet';
 
 const RoleChoice = ({ person, isMe }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const setRole = useSetRole(person);
   const hasOtherAdmin = usePeople().data?.some(({ id, role }) => role === 'admin' && id !== person.id);

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRequestEmailCode } from '../../../src/hooks/account';
 import { useInvite } from '../../../src/hooks/addedPeople';
 import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import EmailSheet from '../../common/email/EmailSheet';
 
 /** `start` asks the `question`, then invites `person` or everyone. An admin whose address is not proved gets a `sheet`. */
 const useInviting = (question, person) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'people.invite' });
+  const t = useWords('people.invite');
   const { email, emailProved } = useMe().user;
   const confirm = useConfirm(question);
   const invite = useInvite(person);

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, Heading, LongList, Panel, PanelSlice, SearchBox } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { classOnDay } from '../../../src/utils/classText';
 import DeskRow from './DeskRow';
 import DueRow from './DueRow';
@@ -11,7 +11,7 @@ import SettleSheet from './SettleSheet';
 const SEARCH_FROM = 8;
 
 const DueList = ({ due, owing, tickedIds, onTick, onRefresh }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { box } = useMe();
   const [settlingId, setSettlingId] = useState(null);

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Icon, toast } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { reportFailure } from '../../../src/hooks/server';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { periodText } from '../../../src/utils/membershipText';
 import DeskRow from './DeskRow';
@@ -12,7 +12,7 @@ import UndoButton from './UndoButton';
 
 /** `onTick` is given while several are being ticked. */
 const DueRow = ({ row, due, isTicked, onTick }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
   const today = useBoxToday();

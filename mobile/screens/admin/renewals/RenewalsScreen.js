@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Link, Loaded, Segments } from '../../../components';
 import { useRenewalsDue } from '../../../src/hooks/renewals';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import Page from '../../common/Page';
 import DueList from './DueList';
@@ -10,7 +10,7 @@ import SelectionBar from './SelectionBar';
 import useDueRows from './useDueRows';
 
 const RenewalsScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const query = useRenewalsDue();
   const due = useDueRows(query.data?.items);

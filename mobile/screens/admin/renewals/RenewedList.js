@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, LongList, PanelSlice, Text } from '../../../components';
 import { usePaidRenewals } from '../../../src/hooks/renewals';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { datesText } from '../../../src/utils/membershipText';
 import DeskRow from './DeskRow';
 import { planAndPrice } from './renewalText';
 import UndoButton from './UndoButton';
 
 const RenewedList = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const query = usePaidRenewals();
   const hint = t('renewals.renewedHint');

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Link, Row, toast } from '../../../components';
 import { usePeopleWithoutAccount } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import { totalOf } from './renewalText';
 
 const SelectionBar = ({ due, tickedIds, onTick }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [isBusy, setIsBusy] = useState(false);
   const ticked = due.payable.filter(({ id }) => tickedIds.includes(id));
   const unticked = due.payable.filter((row) => due.rows.includes(row) && !ticked.includes(row));

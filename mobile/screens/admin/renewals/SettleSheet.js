@@ -3,7 +3,6 @@ import { isSpentTrial } from '@kettlehour/rules/planRules';
 import { formatPrice } from '@kettlehour/rules/prices';
 import { requestFor } from '@kettlehour/rules/renewalsDue';
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Heading, Loaded, Panel, Sheet, Spinner, Text } from '../../../components';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { usePersonMemberships } from '../../../src/hooks/memberships';
@@ -11,11 +10,12 @@ import { useAllPlans } from '../../../src/hooks/plans';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useSettle, useWaive } from '../../../src/hooks/renewals';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { classOnDay } from '../../../src/utils/classText';
 import PlanRow from '../../common/memberships/PlanRow';
 
 const SettleSheet = ({ visit, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { box } = useMe();
   const today = useBoxToday();

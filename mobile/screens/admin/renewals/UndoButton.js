@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components';
 import { useUndoRenewal } from '../../../src/hooks/renewals';
+import { useWords } from '../../../src/i18n/words';
 
 const UndoButton = ({ renewal: { id, name }, member, onDone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const undo = useUndoRenewal(onDone);
   return (
     <ActionButton

@@ -1,8 +1,8 @@
 import { formatMonthName } from '@kettlehour/rules/formats';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroCard, Row, StatusPill, Text } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 
 const TRENDS = {
   1: { icon: 'trending-up', words: 'up' },
@@ -11,7 +11,7 @@ const TRENDS = {
 };
 
 const ActiveMembers = ({ current: { to, active, paused, joined, lapsed }, previous, isOver }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const change = joined - lapsed;
   const { icon, words } = TRENDS[Math.sign(change)];

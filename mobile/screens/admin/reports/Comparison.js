@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Panel, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const LONG_FIGURE = 7;
 
@@ -12,7 +12,7 @@ const Figure = ({ text, tone }) => (
 
 /** A table of two periods, which are named by `days`. A row has a `title` and the two `figures` as text. */
 const Comparison = ({ title, days: [currentDays, previousDays], rows }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Panel>
       <Row gap={4} style={styles.row}>

@@ -1,9 +1,9 @@
 import { monthOf } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Dropdown, Heading, Icon, Panel, PanelRow, Segments, Spinner, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useBoxExport, useMonthReport } from '../../../src/hooks/reports';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 
 const PEOPLE_FILES = [
@@ -27,7 +27,7 @@ const useBoxYears = () => {
 };
 
 const ExportScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [separator, setSeparator] = useState(likelySeparator);
   const [year, setYear] = useState();
   const years = useBoxYears();

@@ -1,11 +1,11 @@
 import { formatMonth } from '@kettlehour/rules/formats';
 import { addMonths } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const MonthBar = ({ month, first, last, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const turn = (count) => () => onChange(addMonths(month, count));
   return (
     <Row gap={0} style={styles.bar}>

@@ -1,7 +1,7 @@
 import { formatShortMonth } from '@kettlehour/rules/formats';
 import { formatPrice } from '@kettlehour/rules/prices';
-import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { nameOf } from '../../../src/utils/personText';
 import ActiveMembers from './ActiveMembers';
 import Comparison from './Comparison';
@@ -21,7 +21,7 @@ const paired = (lists, keyOf) =>
   ]);
 
 const MonthFigures = ({ current, previous, isOver }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const periods = [current, previous];
   const days = periods.map((period) => (isOver ? formatShortMonth(period.from) : daysSoFar(period, formats)));

@@ -1,12 +1,12 @@
 import { phoneInput } from '@kettlehour/rules/inputs/reports';
-import { useTranslation } from 'react-i18next';
 import { Sheet, SubmitButton, Text, TextField } from '../../../components';
 import { useSavePerson } from '../../../src/hooks/addedPeople';
 import { useInputForm } from '../../../src/hooks/forms';
+import { useWords } from '../../../src/i18n/words';
 
 /** Asks for the number of someone who is to be called. */
 const PhoneSheet = ({ member, onSaved, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const saving = useSavePerson(member);
   const form = useInputForm(phoneInput, { phone: '' }, async (details) => {
     const { phone } = await saving.send(details);

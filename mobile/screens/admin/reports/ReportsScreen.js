@@ -1,17 +1,17 @@
 import { monthOf } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Heading, Link, Loaded, LongList, Panel, PanelRow, PanelSlice, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useMonthReport, useSlipping } from '../../../src/hooks/reports';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import MonthBar from './MonthBar';
 import MonthFigures from './MonthFigures';
 import SlippingRow from './SlippingRow';
 
 const NobodySlipping = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Panel>
       <PanelRow
@@ -25,7 +25,7 @@ const NobodySlipping = () => {
 };
 
 const ReportsScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const thisMonth = monthOf(useBoxToday());
   const [month, setMonth] = useState(thisMonth);
   const report = useMonthReport(month);

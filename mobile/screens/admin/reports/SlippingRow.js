@@ -1,12 +1,12 @@
 import { daysBetween } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Row, useIsNarrow } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useSetContacted } from '../../../src/hooks/reports';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { callUrl, mailUrl } from '../../../src/utils/contactUrls';
 import { openLink } from '../../../src/utils/openLink';
 import { firstNameOf } from '../../../src/utils/personText';
@@ -16,7 +16,7 @@ import PhoneSheet from './PhoneSheet';
 const call = (phone) => openLink(callUrl(phone));
 
 const SlippingRow = ({ member }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { navigate } = useNavigation();
   const today = useBoxToday();

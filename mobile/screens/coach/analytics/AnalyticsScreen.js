@@ -1,9 +1,9 @@
 import { PERIOD_WEEKS } from '@kettlehour/rules/coaching/analytics';
-import { useTranslation } from 'react-i18next';
 import { Chips, Empty, FigureTiles, Heading, Loaded, TrendGraph } from '../../../components';
 import { useAnalytics, useWrittenReviews } from '../../../src/hooks/analytics';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { useCoachView } from '../../../src/stores/coaching';
 import Page from '../../common/Page';
 import { formatPercent } from '../coachText';
@@ -16,7 +16,7 @@ import ReviewCard from './ReviewCard';
 const REVIEWS_SHOWN = 3;
 
 const Trend = ({ weeks }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const points = weeks
     .filter(({ attendance }) => attendance !== null)
@@ -38,7 +38,7 @@ const Trend = ({ weeks }) => {
 };
 
 const AnalyticsScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const { analytics: whose, weeks } = useCoachView();
   const query = useAnalytics(whose, weeks);

@@ -1,8 +1,8 @@
 import { classFigures, ratingOf } from '@kettlehour/rules/coaching/analytics';
-import { useTranslation } from 'react-i18next';
 import { FigureTiles, Loaded, Panel, PanelRow, Text } from '../../../components';
 import { useClassReviews } from '../../../src/hooks/analytics';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { formatScore } from '../../../src/utils/scoreText';
 import { BAND_TONES } from '../../common/results/BandPill';
 import { formatPercent } from '../coachText';
@@ -14,7 +14,7 @@ import ShareBars from './ShareBars';
 const SEAT_TONES = { checked_in: 'positive', booked: 'highlight', absent: 'danger' };
 
 const ClassReviews = ({ sessionId }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Loaded query={useClassReviews(sessionId)} rows={1}>
       {(reviews) => (
@@ -29,7 +29,7 @@ const ClassReviews = ({ sessionId }) => {
 
 /** Worked out from the roster on the phone, so it follows each tap, offline too. */
 const ClassAnalytics = ({ session, rows }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user, box } = useMe();
   const { tally, expected, attendance, resultCount, cappedCount, averages, bands } = classFigures(
     rows,

@@ -1,10 +1,10 @@
 import { formatShortWeekday, formatWeekday } from '@kettlehour/rules/formats';
 import { datesFrom, mondayOf } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import ChartCard from './ChartCard';
 
@@ -19,7 +19,7 @@ const Label = (text) => <Text variant="meta" size={11} tone="inkFaint" maxFontSi
 
 /** A heat map of `slots` ({weekday, hour, fill}), with a row for each hour in which classes start. */
 const FillGrid = ({ slots }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const styles = useStyles();
   const days = datesFrom(mondayOf(useBoxToday()), 7);

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Meter, Panel, PanelRow, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import Stars from '../../common/results/Stars';
 import ChartCard from './ChartCard';
 
 const RatingCard = ({ title, rating: { count, average, spread } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   if (count === 0) {
     return (
       <Panel>

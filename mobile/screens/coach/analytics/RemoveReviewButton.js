@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components';
 import { useTakeReviewDown } from '../../../src/hooks/moderation';
+import { useWords } from '../../../src/i18n/words';
 
 const RemoveReviewButton = ({ review }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { ask, busy } = useTakeReviewDown(review);
   return (
     <IconButton

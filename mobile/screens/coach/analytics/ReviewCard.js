@@ -1,15 +1,15 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Row, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { firstNameOf, nameOf } from '../../../src/utils/personText';
 import Stars from '../../common/results/Stars';
 import RemoveReviewButton from './RemoveReviewButton';
 
 const ReviewCard = ({ review }) => {
   const { athlete, coach, session, stars, text } = review;
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { timeZone, role } = useMe().box;
   return (

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, LongList } from '../../../components';
 import { useWrittenReviews } from '../../../src/hooks/analytics';
+import { useWords } from '../../../src/i18n/words';
 import { useCoachView } from '../../../src/stores/coaching';
 import Page from '../../common/Page';
 import ReviewCard from './ReviewCard';
 
 const ReviewsScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const query = useWrittenReviews(useCoachView().analytics);
   return (
     <Page fixed title={t('coach.reviews.title')}>

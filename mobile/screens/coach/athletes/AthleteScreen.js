@@ -1,11 +1,11 @@
 import { isAway } from '@kettlehour/rules/coaching/analytics';
-import { useTranslation } from 'react-i18next';
 import { Avatar, Callout, Column, FigureTiles, Heading, Loaded, Row, Text } from '../../../components';
 import { useAthlete } from '../../../src/hooks/analytics';
 import { useLeaveGuard } from '../../../src/hooks/forms';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { usePeople } from '../../../src/hooks/people';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { sinceText } from '../../../src/utils/personText';
 import Page from '../../common/Page';
@@ -15,7 +15,7 @@ import RecentResults from './RecentResults';
 import WeekBars from './WeekBars';
 
 const Record = ({ record }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { timeZone } = useMe().box;
   const today = useBoxToday();
@@ -57,7 +57,7 @@ const Record = ({ record }) => {
 };
 
 const AthleteScreen = ({ route }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const query = useAthlete(route.params.userId);
   return (
     <Page title={t('coach.athlete.title')} onRefresh={query.refetch}>

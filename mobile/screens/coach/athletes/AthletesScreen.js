@@ -1,16 +1,16 @@
 import { isAway } from '@kettlehour/rules/coaching/analytics';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chips, Heading, Loaded, Text } from '../../../components';
 import { useVisitors } from '../../../src/hooks/analytics';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { usePeople } from '../../../src/hooks/people';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import PeopleList from '../../common/people/PeopleList';
 import { formatLastVisit } from '../coachText';
 
 const AthleteList = ({ visitors, onRefresh, onChoose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { timeZone } = useMe().box;
   const today = useBoxToday();
   const people = usePeople().data;

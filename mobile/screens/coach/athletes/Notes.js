@@ -1,5 +1,4 @@
 import { noteTextInput } from '@kettlehour/rules/inputs/coaching';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Column, Heading, IconButton, Panel, Row, SubmitButton, Text, TextField } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
@@ -8,6 +7,7 @@ import { useMe } from '../../../src/hooks/me';
 import { useNotes } from '../../../src/hooks/notes';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatSince } from '../../../src/utils/dateText';
 import { firstNameOf } from '../../../src/utils/personText';
 import SyncPill from '../../common/SyncPill';
@@ -23,7 +23,7 @@ export const useNotePad = (athlete, known) => {
 };
 
 const Note = ({ note, onDelete }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const confirm = useConfirm();
   const { user, box } = useMe();
@@ -56,7 +56,7 @@ const Note = ({ note, onDelete }) => {
 };
 
 const Notes = ({ pad: { query, notes, form, remove } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <>
       <Heading title={t('coach.notes.title')} />

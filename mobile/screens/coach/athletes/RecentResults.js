@@ -1,16 +1,16 @@
 import { dateIn } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Heading, Panel, PanelRow, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
 import ResultDetails from '../../common/results/ResultDetails';
 
 const RecentResults = ({ results }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
   const { user, box } = useMe();

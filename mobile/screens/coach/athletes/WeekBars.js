@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row, Text } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import ChartCard from '../analytics/ChartCard';
 
@@ -10,7 +10,7 @@ const HEIGHT = 56;
 const LEAST_TOP = 4;
 
 const WeekBars = ({ weeks }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const styles = useStyles();
   const counts = weeks.map(({ checkIns }) => checkIns);

@@ -1,13 +1,13 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Column, Empty, Heading, Loaded, Row, useIsNarrow } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useOpenDrafts } from '../../../src/hooks/drafts';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { useCoachView } from '../../../src/stores/coaching';
 import { nearDay } from '../../../src/utils/dateText';
 import ClosedDay from '../../common/classes/ClosedDay';
@@ -19,7 +19,7 @@ import CoachedCard from './CoachedCard';
 import NextClass from './NextClass';
 
 const CoachClassesScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { box, user } = useMe();
   const now = useNow();

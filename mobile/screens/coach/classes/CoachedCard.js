@@ -1,14 +1,14 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, Tap, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import ClassCard from '../../common/classes/ClassCard';
 
 const CoachedCard = ({ session, draft }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const { capacity, spotsLeft } = session;
   const taken = capacity - spotsLeft;

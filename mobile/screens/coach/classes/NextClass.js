@@ -1,7 +1,6 @@
 import { classEnd, hasStarted } from '@kettlehour/rules/classTimes';
 import { dateIn, epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, HeroCard, Meter, Row, StatusPill, Text } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
@@ -10,6 +9,7 @@ import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { usePeopleOnDevice } from '../../../src/hooks/people';
 import { useRosterQuery } from '../../../src/hooks/roster';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import { classTitle } from '../../../src/utils/classText';
 import { nearDay } from '../../../src/utils/dateText';
@@ -21,7 +21,7 @@ const COUNTDOWN_MIN = 90;
 
 /** The class that is on now, or else the next one. `listed` is that class as the schedule has it. */
 const NextClass = ({ listed, draft }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
   const { timeZone } = useMe().box;

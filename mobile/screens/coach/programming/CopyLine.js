@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { PanelRow, Text } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const markOf = ({ changed, replaced, same, kept }) => {
@@ -13,7 +13,7 @@ const markOf = ({ changed, replaced, same, kept }) => {
 const CopyLine = ({ line }) => {
   const formats = useFormats();
   const { date, type, titles, replaced, changed, same, kept } = line;
-  const { t } = useTranslation();
+  const t = useWords();
   const outcomes = [
     changed > 0 && ['positive', t('programming.copy.changed', { count: changed })],
     replaced.length > 0 && ['waiting', t('programming.copy.replaces', { titles: replaced.join(', ') })],

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Empty, Heading, Loaded, Panel } from '../../../components';
 import { useCopyProgramming } from '../../../src/hooks/programming';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import DayStrip from '../../common/classes/DayStrip';
 import Page from '../../common/Page';
 import CopyLine from './CopyLine';
@@ -17,7 +17,7 @@ const SPANS = {
 const CopyScreen = ({ navigation, route: { params } }) => {
   const { from, days } = params;
   const { context, Chooser, format } = SPANS[days];
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const [to, setTo] = useState(params.to);
   const { preview, run, busy } = useCopyProgramming({ from, to, days });

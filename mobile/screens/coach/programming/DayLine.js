@@ -1,17 +1,17 @@
 import { NO_PARTS } from '@kettlehour/rules/parts';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PanelRow, Spinner, Text } from '../../../components';
 import { useSetDayWorkout } from '../../../src/hooks/timetable';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import PartsSheet from '../../common/classes/PartsSheet';
 import PlannedPart from './PlannedPart';
 
 /** One day's classes of one type, with their usual parts, and any others that some of them have. */
 const DayLine = ({ line: { date, type, classes: count, versions }, week: { workouts, deletedIds }, hasLibrary }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { navigate } = useNavigation();
   const { run, busy } = useSetDayWorkout();

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, LongList, PanelSlice, SearchBox } from '../../../components';
 import { useWorkouts } from '../../../src/hooks/classes';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import WorkoutRow from '../../common/classes/WorkoutRow';
 
 const Library = ({ header, hasLibrary }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { navigate } = useNavigation();
   const [search, setSearch] = useState('');
   const found = useWorkouts(useMe().box.id, search.trim());

@@ -1,11 +1,11 @@
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
-import { useTranslation } from 'react-i18next';
 import { Column, StatusPill, Tap, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const PlannedPart = ({ workout: { title, format, sets, description }, isMain, ...tap }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const kind = sets ? formatPlannedSets(sets) : t(`common.formats.${format}`);
   return (
     <Tap label={t('programming.edit', { title })} style={useStyles().part} {...tap}>

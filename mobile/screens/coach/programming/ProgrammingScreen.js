@@ -1,11 +1,11 @@
 import { addDays, mondayOf } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Link, Segments } from '../../../components';
 import { useWorkouts } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useProgramming } from '../../../src/hooks/programming';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import Library from './Library';
 import Week from './Week';
@@ -14,7 +14,7 @@ import WeekBar from './WeekBar';
 const VIEWS = ['week', 'library'];
 
 const ProgrammingScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const today = useBoxToday();
   const [view, setView] = useState('week');

@@ -2,16 +2,16 @@ import { groupBy } from '@kettlehour/rules/lists';
 import { addDays } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, Heading, Loaded, Panel } from '../../../components';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import DayLine from './DayLine';
 
 /** Each day that has classes, with a line for each type of them. */
 const Week = ({ query, monday, hasLibrary }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { navigate } = useNavigation();
   const { box } = useMe();

@@ -1,8 +1,8 @@
 import { resultsOf } from '@kettlehour/rules/coaching/roster';
 import { partOf } from '@kettlehour/rules/parts';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, confirmDiscard, Panel, PanelRow, Segments, Sheet } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { discardWrite } from '../../../src/stores/outbox';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
@@ -13,7 +13,7 @@ const SEAT_STATUSES = ['booked', 'checked_in', 'absent'];
 
 /** One row of the roster in full: what was refused, its status and result, and the notes. */
 const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const row = rows.find((listed) => listed.userId === userId);
   const { athlete, status, refused, firstClass, classesLeft, latestNote } = row;

@@ -1,15 +1,15 @@
 import { classInput } from '@kettlehour/rules/inputs/classes';
-import { useTranslation } from 'react-i18next';
 import { Sheet, SubmitButton, TextField, toast } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useUpdateClass } from '../../../src/hooks/roster';
+import { useWords } from '../../../src/i18n/words';
 
 const capacityInput = classInput.pick({ capacity: true });
 
 const CapacitySheet = ({ desk: { session }, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   useReadAgain(useClass(session.id));
   const tune = useUpdateClass(session.id);
   const form = useEditForm(

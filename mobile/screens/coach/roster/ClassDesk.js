@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Segments } from '../../../components';
 import { useDraft } from '../../../src/hooks/drafts';
 import { useRefusedWrites } from '../../../src/hooks/outbox';
 import { usePeopleOnDevice } from '../../../src/hooks/people';
 import { isUnpaidWalkIn, rowOfPart } from '../../../src/hooks/roster';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { classTitle } from '../../../src/utils/classText';
 import PartChips from '../../common/classes/PartChips';
 import Page from '../../common/Page';
@@ -32,7 +32,7 @@ const SHEETS = {
 
 /** A class whose roster has loaded. All that it shows shares one `desk`, whose `rows` have the results of one `part`. */
 const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const [chosenView, setView] = useState('roster');
   const [sheet, setSheet] = useState(null);

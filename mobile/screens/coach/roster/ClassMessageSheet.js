@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Heading } from '../../../components';
 import { useAnnouncements } from '../../../src/hooks/announcements';
+import { useWords } from '../../../src/i18n/words';
 import MessageSheet from '../../common/announcements/MessageSheet';
 import SentMessage from '../../common/announcements/SentMessage';
 
 const ClassMessageSheet = ({ desk: { session }, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const audience = { sessionId: session.id };
   const { data: sent = [] } = useAnnouncements(audience);
   return (

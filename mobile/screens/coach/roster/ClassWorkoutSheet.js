@@ -2,16 +2,16 @@ import { changedFields } from '@kettlehour/rules/edits';
 import { changeToParts, namesParts } from '@kettlehour/rules/parts';
 import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Panel, toast, ToggleRow } from '../../../components';
 import { reportFailure } from '../../../src/hooks/server';
 import { useChangeClass, useSetDayWorkout } from '../../../src/hooks/timetable';
+import { useWords } from '../../../src/i18n/words';
 import { partsTitle } from '../../../src/utils/classText';
 import PartsSheet from '../../common/classes/PartsSheet';
 import { useConfirmedWrite } from '../../common/classes/useConfirmedWrite';
 
 const ClassWorkoutSheet = ({ desk: { session }, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [wholeDay, setWholeDay] = useState(false);
   const tell = ({ parts }) =>
     toast.success(t(`coach.workout.${parts.length > 0 ? 'chosen' : 'cleared'}`, { title: partsTitle(parts) }));

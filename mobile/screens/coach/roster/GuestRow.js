@@ -1,11 +1,11 @@
 import { personInput } from '@kettlehour/rules/inputs/people';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { Field, Panel, PanelRow } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const GuestRow = ({ typed, onAdd }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   // One id, so that a double tap adds one guest.
   const [id] = useState(() => newId());
   const { data: name, error } = personInput.shape.name.safeParse(typed);

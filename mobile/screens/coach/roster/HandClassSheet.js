@@ -1,16 +1,16 @@
 import { isStaff } from '@kettlehour/rules/roles';
-import { useTranslation } from 'react-i18next';
 import { Avatar, Empty, Loaded, Panel, PanelRow, Sheet, Text, toast } from '../../../components';
 import { usePeople } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
 import { reportFailure } from '../../../src/hooks/server';
 import { useChangeClass } from '../../../src/hooks/timetable';
+import { useWords } from '../../../src/i18n/words';
 import { firstNameOf } from '../../../src/utils/personText';
 import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
 import ImpactList from '../../common/classes/ImpactList';
 
 const HandClassSheet = ({ desk: { session }, onClose }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'coach.handOver' });
+  const t = useWords('coach.handOver');
   const people = usePeople();
   const confirm = useConfirm(session.coachId);
   const calls = useChangeClass(session.id, ({ coach }) => toast.success(t('done', { name: coach.name })));

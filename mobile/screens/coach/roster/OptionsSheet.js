@@ -3,11 +3,11 @@ import { openEntries } from '@kettlehour/rules/coaching/drafts';
 import { isScored } from '@kettlehour/rules/scores';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow, Sheet } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import { partsTitle } from '../../../src/utils/classText';
 import { partParams } from '../../common/classes/partParams';
 import CapacitySheet from './CapacitySheet';
@@ -24,7 +24,7 @@ const EDITORS = {
 
 const OptionsSheet = ({ desk, onClose }) => {
   const { session, part, scoring } = desk;
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const { user } = useMe();
   const now = useNow();

@@ -1,14 +1,14 @@
 import { checkInOpensAt } from '@kettlehour/rules/classTimes';
 import { isScored } from '@kettlehour/rules/scores';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Icon, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 
 /** Where the coach's work stands, and the step that follows. */
 const PostBar = ({ desk: { session, part, rows, scoring, open, choosePart } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const opensAt = checkInOpensAt(session);
   const isOpen = useNow() >= opensAt;

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton, PanelRow } from '../../../components';
 import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore, rowOfPart } from '../../../src/hooks/roster';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import ResultDetails from '../../common/results/ResultDetails';
@@ -10,7 +10,7 @@ import { formatResult } from '../coachText';
 
 /** An athlete's result for one part, which can be deleted. */
 const PostedResult = ({ part, row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { result, isResultSynced } = rowOfPart(part, row);
   const confirm = useConfirm(formatResult(result));

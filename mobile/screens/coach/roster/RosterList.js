@@ -2,11 +2,11 @@ import { tallyOf } from '@kettlehour/rules/booking/seats';
 import { rowKey } from '@kettlehour/rules/coaching/roster';
 import { dateIn } from '@kettlehour/rules/time';
 import { useLayoutEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, FigureTiles, Heading, Panel, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import PartChips from '../../common/classes/PartChips';
@@ -17,7 +17,7 @@ import RosterRow from './RosterRow';
 const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
 
 const RosterList = ({ desk }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { session, part, rows, scoring, move, open, choosePart } = desk;
   const today = useBoxToday();

@@ -1,9 +1,9 @@
 import { NEXT_STATUS } from '@kettlehour/rules/coaching/roster';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row, Tap } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { nameOf } from '../../../src/utils/personText';
 import RowFace from './RowFace';
 import RowNote from './RowNote';
@@ -11,7 +11,7 @@ import ScoreBox from './ScoreBox';
 
 /** Its height is the same in every state, so a change never shifts the rows below. */
 const RosterRow = ({ row, scoreBox, deskRef }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { athlete, status, latestNote } = row;
   const name = nameOf(athlete);
   const next = athlete && NEXT_STATUS[status];

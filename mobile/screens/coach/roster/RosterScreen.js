@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { isGone, Loaded } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
 import { useRoster } from '../../../src/hooks/roster';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import ClassDesk from './ClassDesk';
 
 const isMissing = ({ data, error }) => !data || isGone(error);
 
 const Roster = ({ sessionId, workoutId }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const session = useClass(sessionId);
   const { query, rows } = useRoster(sessionId, session.data?.workoutId);
   const missing = [query, session].find(isMissing);

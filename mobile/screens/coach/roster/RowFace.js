@@ -1,8 +1,8 @@
 import { isOwed } from '@kettlehour/rules/booking/seats';
 import { isPassLow } from '@kettlehour/rules/renewals';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Column, Icon, Row, StatusPill, Text, useIsNarrow } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { nameOf } from '../../../src/utils/personText';
 
 export const WIDTH_WITH_AVATAR = 375;
@@ -24,7 +24,7 @@ const markOf = (row, t) => {
 };
 
 const RowFace = ({ row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isNarrow = useIsNarrow(WIDTH_WITH_AVATAR);
   const { athlete, status, firstClass, waiting, refused } = row;
   const { tone, icon } = LOOKS[status];

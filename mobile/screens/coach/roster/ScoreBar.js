@@ -1,14 +1,14 @@
 import { figuresOf, offersCapped } from '@kettlehour/rules/scoreEntry';
 import { LOAD_UNITS } from '@kettlehour/rules/sets';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Chip, Chips, Column, Link, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { rxOptions } from '../../../src/utils/scoreText';
 import { formatResult } from '../coachText';
 
 /** Sits on the keyboard while a result is typed. */
 const ScoreBar = ({ desk: { part, scoring } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { active, following, isTyping } = scoring;
   const { row, values, score, problem } = active;
   const { workout } = part;

@@ -2,9 +2,9 @@ import { MAX_FIGURE_LENGTH } from '@kettlehour/rules/inputs/coaching';
 import { draftTime, figuresOf, shownTime, typedValues } from '@kettlehour/rules/scoreEntry';
 import { formatScore, isVoid } from '@kettlehour/rules/scores';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { Icon, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { useRendererProps } from '../../../src/services/ServicesContext';
 import { themedStyles, useTheme } from '../../../src/theme';
 
@@ -18,7 +18,7 @@ const tagOf = (t, { capped, rx }, score) => {
 
 /** An athlete's result, typed in their row. */
 const ScoreBox = ({ line, workout, isActive, isTyping, deskRef }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const rendererProps = useRendererProps('inputThatKeepsFocus');

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { discardWrite } from '../../../src/stores/outbox';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { themedStyles } from '../../../src/theme';
 
 /** Asks about a walk-in whose `write` the server refused, because no membership pays for this class. */
 const UnpaidWalkIn = ({ write: { id, data, reason }, move }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const { athlete } = data;
 

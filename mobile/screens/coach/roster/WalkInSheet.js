@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, Panel, SearchBox, Sheet, Text } from '../../../components';
 import { usePeopleSearch } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
 import { isUnpaidWalkIn } from '../../../src/hooks/roster';
+import { useWords } from '../../../src/i18n/words';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import PersonRow from '../../common/people/PersonRow';
 import GuestRow from './GuestRow';
@@ -11,7 +11,7 @@ import GuestRow from './GuestRow';
 const MOST_SHOWN = 25;
 
 const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const confirm = useConfirm();
   const [query, setQuery] = useState('');
   const isSearch = query.trim() !== '';

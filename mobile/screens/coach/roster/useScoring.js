@@ -4,12 +4,12 @@ import { showsWith } from '@kettlehour/rules/parts';
 import { readEntry, readStray, typedValues } from '@kettlehour/rules/scoreEntry';
 import { isScored } from '@kettlehour/rules/scores';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
 import { queueScore } from '../../../src/hooks/roster';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatResult } from '../coachText';
 
@@ -28,7 +28,7 @@ const lineOf = (row, entries, { workout, workoutIds }, unit) => {
 
 /** The results of one part: a line for each checked-in athlete, the `active` one being typed, and posting them. */
 const useScoring = (part, rows, draft) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const confirm = useConfirm(rows.flatMap(({ result }) => (result ? formatResult(result) : [])));
   const entries = draft.entries.filter(({ workoutId, values }) => values && showsWith(part, workoutId));

@@ -3,16 +3,16 @@ import { THRESHOLD_BANDS } from '@kettlehour/rules/scores';
 import { LOAD_UNITS } from '@kettlehour/rules/sets';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChoiceField, Column, DurationField, Field, FieldPair, Link, Row, Text, TextField } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { LOAD_UNIT_OPTIONS } from '../../../src/utils/scoreText';
 import { formBandUnit } from './workoutValues';
 
 /** The two thresholds under the form's `name`. */
 const Thresholds = ({ form, name, unit, whose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const fieldOf = (band) => ({ form, name: `${name}.${band}`, label: joinWithDots(whose, t(`common.bands.${band}`)) });
   if (unit === 'seconds') {
     return (
@@ -34,7 +34,7 @@ const Thresholds = ({ form, name, unit, whose }) => {
 };
 
 const DivisionBands = ({ form, unit }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Field hint={t('admin.workoutForm.divisionBandsHint')}>
       <Column gap={12}>
@@ -53,7 +53,7 @@ const DivisionBands = ({ form, unit }) => {
 };
 
 const BandFields = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [scoreType, bandUnit, divisionBands] = useWatch({
     control: form.control,
     name: ['scoreType', 'bandUnit', 'divisionBands'],

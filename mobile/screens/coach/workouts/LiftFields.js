@@ -3,12 +3,12 @@ import { matchesMovement, sortMovements } from '@kettlehour/rules/progress/movem
 import { isScoredBySets } from '@kettlehour/rules/scores';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Empty, Field, Loaded, Panel, PanelRow, PickerBox, SearchBox, Sheet, TextField } from '../../../components';
 import { useMovements } from '../../../src/hooks/progress';
+import { useWords } from '../../../src/i18n/words';
 
 const LiftSheet = ({ query, scoreType, onPick, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [search, setSearch] = useState('');
   const isOffered = (movement) =>
     !movement.own &&
@@ -39,7 +39,7 @@ const LiftSheet = ({ query, scoreType, onPick, onClose }) => {
 
 /** A lift's movement, which also titles the workout until it has a title of its own, and its sets. */
 const LiftFields = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const query = useMovements();
   const { field, fieldState } = useController({ control: form.control, name: 'movementId' });
   const [scoreType, typedSets] = useWatch({ control: form.control, name: ['scoreType', 'sets'] });

@@ -1,15 +1,15 @@
 import { scoreTypesOf, USUAL_SCORES } from '@kettlehour/rules/inputs/workouts';
 import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chips, Dropdown, Field, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const optionOf = (value) => ({ value, title: SCORE_TYPES[value].title });
 
 /** A chip for each usual way to score the `format`, and the rest behind More. */
 const ScoreTypeField = ({ form, format, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { field, fieldState } = useController({ control: form.control, name: 'scoreType' });
   const { value } = field;
   const label = t('admin.workoutForm.scoreType');

@@ -7,9 +7,9 @@ import {
 } from '@kettlehour/rules/inputs/workouts';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Chips, DurationField, Field, FieldPair, TextField } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import BandFields from './BandFields';
 import IntervalFields from './IntervalFields';
 import LiftFields from './LiftFields';
@@ -19,7 +19,7 @@ import { formBandUnit, workoutValues } from './workoutValues';
 const TABATA = { workSec: '20', restSec: '10', rounds: '8' };
 
 const WorkoutFields = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { weightUnit } = useMe().user;
   const [format, scoreType] = useWatch({ control: form.control, name: ['format', 'scoreType'] });
   const lastPlan = useRef(null);

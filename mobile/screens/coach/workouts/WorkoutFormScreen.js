@@ -1,11 +1,11 @@
 import { workoutFormInput } from '@kettlehour/rules/inputs/workouts';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, isGone, SubmitButton, Text } from '../../../components';
 import { useWorkout } from '../../../src/hooks/classes';
 import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useSetDayWorkout, useWorkoutWrites } from '../../../src/hooks/timetable';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
 import Page from '../../common/Page';
 import Benchmarks from './Benchmarks';
@@ -17,7 +17,7 @@ import { workoutValues } from './workoutValues';
  * null where the new one goes.
  */
 const WorkoutFormScreen = ({ route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { date, putOn } = params;
   const { data: workout = params.workout, error } = useWorkout(params.workout?.id);

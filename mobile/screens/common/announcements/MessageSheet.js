@@ -5,22 +5,22 @@ import {
   MAX_ANNOUNCEMENT_LENGTH,
 } from '@kettlehour/rules/inputs/announcements';
 import { addDays } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { DateField, Loaded, Panel, Sheet, SubmitButton, Text, TextField, ToggleRow } from '../../../components';
 import { useReach, useSendAnnouncement } from '../../../src/hooks/announcements';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useBoxToday } from '../../../src/hooks/me';
 import { usePeopleWithoutAccount } from '../../../src/hooks/people';
+import { useWords } from '../../../src/i18n/words';
 import Untold from '../people/Untold';
 
 const UntoldInBox = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const count = usePeopleWithoutAccount().length;
   return count > 0 && ` ${t('people.untold.count', { count })}`;
 };
 
 const MessageSheet = ({ audience, onClose, children }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'announcements' });
+  const t = useWords('announcements');
   const today = useBoxToday();
   const to = audience.sessionId ? 'class' : 'box';
   const reach = useReach(audience);

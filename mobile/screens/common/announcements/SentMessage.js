@@ -1,5 +1,4 @@
 import { isOnSchedule, mayTakeDown } from '@kettlehour/rules/announcements';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Column, Link, Row, StatusPill, Text } from '../../../components';
 import { useTakeDown } from '../../../src/hooks/announcements';
@@ -7,13 +6,14 @@ import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatSince } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const SentMessage = ({ announcement }) => {
   const formats = useFormats();
   const { id, text, author, createdAt, until, email } = announcement;
-  const { t } = useTranslation(undefined, { keyPrefix: 'announcements' });
+  const t = useWords('announcements');
   const { user, box } = useMe();
   const now = useNow();
   const today = useBoxToday();

@@ -1,15 +1,15 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Meter, Row, Tap, Text, useIsNarrow } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { classTitle } from '../../../src/utils/classText';
 import { nameOf } from '../../../src/utils/personText';
 import TimeFigure from './TimeFigure';
 
 const Seats = ({ session }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { capacity, spotsLeft, waitlistCount, attendedCount } = session;
   const isOver = hasEnded(session, useNow());
   const left = t(spotsLeft > 0 ? 'schedule.spotsLeft' : 'schedule.full', { count: spotsLeft || waitlistCount });
@@ -29,7 +29,7 @@ const Seats = ({ session }) => {
 
 /** A class in a list. `side` sits at its right, `children` beneath, and `detail` replaces the coach's name. */
 const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), side, onPress, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const time = formats.timeIn(session.start, timeZone);
   // Large text leaves no room for the time beside the title.

@@ -1,14 +1,14 @@
 import { addDays } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { Callout, Empty } from '../../../components';
 import { useClosureOn } from '../../../src/hooks/closures';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatDays } from '../../../src/utils/dateText';
 
 /** Wraps a day's list. If the day is closed, its reason stands above the classes that stay, or in place of none. */
 const ClosedDay = ({ date, isEmpty, onGoTo, action, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const closureOn = useClosureOn(useMe().box.id);
   const closure = closureOn(date);

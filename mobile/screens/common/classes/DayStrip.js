@@ -1,18 +1,18 @@
 import { formatDayNumber, formatMonth, formatShortWeekday } from '@kettlehour/rules/formats';
 import { addDays, datesFrom, mondayOf } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Row, SwipePages, Tap, Text } from '../../../components';
 import { useClosureOn } from '../../../src/hooks/closures';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles, useTheme } from '../../../src/theme';
 import WeekHeading from './WeekHeading';
 import WeekRow from './WeekRow';
 
 /** One week of the box's days. `dots` maps a date to the tones of its marks. */
 const DayStrip = ({ date, onChange, dots = {} }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const styles = useStyles();
   const { colors } = useTheme();

@@ -1,7 +1,7 @@
 import { slotDate, slotTime } from '@kettlehour/rules/series/slots';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { describeLine } from '../../../src/utils/seriesText';
 import ImpactLine from './ImpactLine';
 import ImpactList from './ImpactList';
@@ -16,7 +16,7 @@ const MARKS = {
 const WARNINGS = ['intoPast', 'duplicates'];
 
 const ImpactDetails = ({ impact, today, isAgain }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
 
   const renderWarning = (name) => {

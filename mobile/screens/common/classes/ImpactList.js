@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Callout, Column } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import Untold from '../people/Untold';
 
 /** The details of a confirmation. `isAgain` says that the admin has agreed to an impact that was overtaken. */
 const ImpactList = ({ isAgain, untold, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Column gap={14} style={styles.list}>
       {isAgain && (

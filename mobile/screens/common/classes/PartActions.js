@@ -1,12 +1,12 @@
 import { isScored } from '@kettlehour/rules/scores';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Row } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import { partParams } from './partParams';
 
 const PartActions = ({ part, mayLog }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { navigate } = useNavigation();
   const { workout, workoutIds } = part;
   const isSingle = workoutIds.length === 1;

@@ -1,8 +1,8 @@
 import { withBandsOf } from '@kettlehour/rules/divisions';
 import { isScored } from '@kettlehour/rules/scores';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, IconButton, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import PartActions from './PartActions';
@@ -11,7 +11,7 @@ import WorkoutText from './WorkoutText';
 
 /** A class's `partOf`, over any `children` and its `actions`. A warm-up among others needs no row of them. */
 const PartCard = ({ part, division, actions, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { workout, workoutIds, mainId } = part;
   const isMain = workout.id === mainId;
   const isBrief = workoutIds.length > 1 && !isScored(workout);

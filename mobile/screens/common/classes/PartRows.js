@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Panel, PanelRow, Row } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const movedUp = (parts, place) => [
@@ -11,7 +11,7 @@ const movedUp = (parts, place) => [
 ];
 
 const PartRows = ({ parts, mainId, onChange, onMain, onReplace }) => {
-  const { t } = useTranslation();
+  const t = useWords();
 
   const renderPart = (part, place) => {
     const { id, title, format } = part;

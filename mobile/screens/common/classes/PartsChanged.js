@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { partsTitle } from '../../../src/utils/classText';
 
 /** Tells whoever is editing that someone else has saved these `parts` meanwhile. */
 const PartsChanged = ({ parts }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Callout
       tone="waiting"

@@ -1,8 +1,8 @@
 import { differs } from '@kettlehour/rules/edits';
 import { MAX_PARTS, usualMain } from '@kettlehour/rules/parts';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Row, Sheet, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import PartRows from './PartRows';
 import PartsChanged from './PartsChanged';
 import WorkoutChoices from './WorkoutChoices';
@@ -20,7 +20,7 @@ const choiceOf = ({ parts, pinnedId }) => ({
  * offers a new workout, and gets the `workoutIds` so far with a null in its place, and any pinned `workoutId`.
  */
 const PartsSheet = ({ parts: saved, mainId, onSave, onWrite, onClose, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const current = { parts: saved, pinnedId: usualMain(saved)?.id === mainId ? null : mainId };
   const [edited, setEdited] = useState(null);
   // The place in the list that a workout is being chosen for.

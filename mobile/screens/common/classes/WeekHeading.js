@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Link, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 /** `onTurn` gets -1 or 1 week. The way back to today shows only with `onToday`. */
 const WeekHeading = ({ title, onToday, onTurn, style }) => {
-  const { t } = useTranslation();
+  const t = useWords();
 
   return (
     <Row gap={0} style={style}>

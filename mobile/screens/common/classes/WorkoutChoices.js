@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, Icon, Link, Loaded, Panel, PanelRow, SearchBox } from '../../../components';
 import { useWorkouts } from '../../../src/hooks/classes';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import WorkoutRow from './WorkoutRow';
 
 /** The box's workouts, less those that are `taken`. `onPick` gets one, or with `offersNone` perhaps null. */
 const WorkoutChoices = ({ chosenId, taken = [], offersNone, onPick }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [search, setSearch] = useState('');
   const found = useWorkouts(useMe().box.id, search.trim());
 

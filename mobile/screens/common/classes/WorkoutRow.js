@@ -1,11 +1,11 @@
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
-import { useTranslation } from 'react-i18next';
 import { PanelRow, StatusPill, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 /** A workout in a list. Other props go to the PanelRow. */
 const WorkoutRow = ({ workout: { title, description, format, sets }, ...row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const summary = joinWithDots(sets && formatPlannedSets(sets), ...description.split('\n'));
   const work = Boolean(summary) && (
     <Text variant="detail" tone="inkSoft" lines={1}>

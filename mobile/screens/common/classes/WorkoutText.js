@@ -4,16 +4,16 @@ import { THRESHOLD_BANDS } from '@kettlehour/rules/scores';
 import { timerForWorkout } from '@kettlehour/rules/timer/modes';
 import { settingsOfPlan } from '@kettlehour/rules/timer/plan';
 import { formatDuration } from '@kettlehour/rules/typed';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LinkedText, Row, StatusPill, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatThreshold } from '../../../src/utils/scoreText';
 import { planText, timerFormat } from '../../../src/utils/timerText';
 
 /** A workout as it stands on the whiteboard. Any `children` end its title's row. */
 const WorkoutText = ({ workout, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { title, format, capSec, sets, blocks, description, bands, divisionBands } = workout;
   const cap = capSec && formatDuration(capSec);
   const timer = timerForWorkout(workout);

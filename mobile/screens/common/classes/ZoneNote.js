@@ -1,11 +1,11 @@
 import { instantAt } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { foreignZone } from '../../../src/utils/dateText';
 
 /** Names the box's zone on a day when the phone's clock differs from it. */
 const ZoneNote = ({ date, timeZone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const city = foreignZone(instantAt(date, '12:00', timeZone), timeZone);
   if (!city) return null;
   return (

@@ -1,13 +1,13 @@
 import { confirmEmailInput } from '@kettlehour/rules/inputs/accounts';
-import { useTranslation } from 'react-i18next';
 import { SubmitButton, Text } from '../../../components';
 import { useConfirmEmail } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
+import { useWords } from '../../../src/i18n/words';
 import CodeBoxes from '../CodeBoxes';
 import CodeLinks from '../CodeLinks';
 
 const EmailCode = ({ email, onResend, onChangeAddress, onDone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const confirming = useConfirmEmail();
   const form = useInputForm(confirmEmailInput, { email, code: '' }, (values) => confirming.send(values).then(onDone));
 

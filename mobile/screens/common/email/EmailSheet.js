@@ -1,15 +1,15 @@
 import { changeEmailInput } from '@kettlehour/rules/inputs/accounts';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Link, Sheet, SubmitButton, Text, TextField } from '../../../components';
 import { useRequestEmailCode } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import EmailField from '../EmailField';
 import EmailCode from './EmailCode';
 
 const Unconfirmed = ({ email, request, onChangeAddress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <>
       <Callout icon="email-alert-outline" title={t('account.email.unconfirmed')} detail={email} />
@@ -21,7 +21,7 @@ const Unconfirmed = ({ email, request, onChangeAddress }) => {
 };
 
 const NewAddress = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <>
       <Text tone="inkSoft">{t('account.email.howToChange')}</Text>
@@ -42,7 +42,7 @@ const NewAddress = ({ form }) => {
 
 /** Confirms the account's address, or moves the account to a new one. Both end with a code. */
 const EmailSheet = ({ isCodeSent, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { email, emailProved } = useMe().user;
   const [isChanging, setIsChanging] = useState(emailProved !== false);
   const [sent, setSent] = useState(isCodeSent ? { email } : null);

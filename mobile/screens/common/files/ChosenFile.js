@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Callout, Card, Link, PanelRow } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import FileQuestion, { QUESTIONS } from './FileQuestion';
 import UploadProgress from './UploadProgress';
 
 /** The file of a `useFileImport` flow, with its progress, its failure and the questions that it raises. */
 const ChosenFile = ({ flow, detail }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { file, choices, error, busy } = flow;
   const isAsked = (name) => Boolean(error?.fields?.[name]);
   const questions = Object.keys(QUESTIONS).filter((name) => choices[name] || isAsked(name));

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Link, Panel } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const MORE = 50;
 
 /** The `first` few of a file's `rows` in a `Frame`, with a link to more. */
 const FirstRows = ({ rows, renderRow, first = 5, Frame = Panel }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [shown, setShown] = useState(first);
   return (
     <>

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Heading, PanelRow } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import FirstRows from './FirstRows';
 
 /** The rows of a file that will not be imported, or under another `title` not whole: `{line, reason}`. */
 const SkippedRows = ({ rows, title }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   if (rows.length === 0) return null;
   return (
     <>

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Column, Meter, Row, Spinner, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 /** How much of a file is `sent`, and then that the server is at work on it. */
 const UploadProgress = ({ step, sent }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Column gap={6}>
       <Meter share={sent} />

@@ -1,11 +1,11 @@
 import { zoneCity } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Icon, Panel, PanelRow, Sheet } from '../../../components';
 import { useMe, useMoveTo } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 
 const BoxSheet = ({ onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const { boxes, box: current } = useMe();
   const moveTo = useMoveTo();

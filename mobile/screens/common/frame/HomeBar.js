@@ -1,15 +1,15 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppBar, Avatar, Icon, StatusPill, Tap, Text } from '../../../components';
 import { useMe, useMoveTo } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import InboxBell from '../notifications/InboxBell';
 import BoxSheet from './BoxSheet';
 
 const HomeBar = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const { user, box, mode } = useMe();
   const moveTo = useMoveTo();

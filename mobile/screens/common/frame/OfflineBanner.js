@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from '../../../components';
 import { useOnline } from '../../../src/hooks/server';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 
 const OfflineBanner = ({ note }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   if (useOnline()) return null;
   return (

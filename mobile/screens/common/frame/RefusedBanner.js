@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Icon, Panel, PanelRow, Sheet, Tap, Text } from '../../../components';
 import { useRefusedWrites } from '../../../src/hooks/outbox';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import { discardWrite } from '../../../src/stores/outbox';
 import { themedStyles } from '../../../src/theme';
 
 const Refusals = ({ entries }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const confirm = useConfirm();
   const styles = useStyles();
   const [open, setOpen] = useState(false);

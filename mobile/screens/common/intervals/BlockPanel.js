@@ -1,7 +1,7 @@
 import { BLOCK_ROUNDS } from '@kettlehour/rules/timer/modes';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Link, Panel, PanelRow, Row } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import ListTools from './ListTools';
 import Mistake from './Mistake';
 import { stepValues } from './blockValues';
@@ -14,7 +14,7 @@ import ToolsButton from './ToolsButton';
  * `onType` and `onChange` get the changed fields, and `mistakeAt` the path of one.
  */
 const BlockPanel = ({ block: { rounds, steps }, name, tools, mistakeAt, onTools, onType, onChange, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const toggleTools = (wanted) => onTools(tools === wanted ? undefined : wanted);
   const withStep = (index, changes) => ({
     steps: steps.map((step, place) => (place === index ? { ...step, ...changes } : step)),

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Tap, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 /** Moves, duplicates or removes item `index`. `onChange` gets the new list, and where a moved item now is. */
 const ListTools = ({ list, index, name, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const others = list.filter((_, place) => place !== index);
   const putIn = (items, place) => [...items.slice(0, place), list[index], ...items.slice(place)];
   const moveTo = (place) => onChange(putIn(others, place), place);

@@ -1,8 +1,8 @@
 import { blocksInput } from '@kettlehour/rules/inputs/blocks';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, Field, Row } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { blockName } from '../../../src/utils/timerText';
 import BlockPanel from './BlockPanel';
 import ListTools from './ListTools';
@@ -10,7 +10,7 @@ import { blockValues } from './blockValues';
 
 /** Edits a form's `blocks`. `onSettled` follows each change, and the end of typing. */
 const PlanEditor = ({ form, onSettled }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { field, fieldState } = useController({ control: form.control, name: 'blocks' });
   const { value: blocks, ref } = field;
   const [open, setOpen] = useState({});

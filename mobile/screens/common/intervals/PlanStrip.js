@@ -2,9 +2,9 @@ import { sumOf } from '@kettlehour/rules/lists';
 import { MODES } from '@kettlehour/rules/timer/modes';
 import { isOpenStep, phasesOf, plannedSec, stepsOf } from '@kettlehour/rules/timer/plan';
 import { formatDuration } from '@kettlehour/rules/typed';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { useTheme } from '../../../src/theme';
 import { PHASE_TONES } from './phaseTones';
 
@@ -49,7 +49,7 @@ const totalOf = (timer, t) => {
 
 /** The phases and the total of a `timer`, which is missing while its form has a mistake. */
 const PlanStrip = ({ timer, about }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { colors } = useTheme();
   const { cap, leadIn } = timer?.config ?? {};
   return (

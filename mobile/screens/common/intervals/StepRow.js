@@ -1,8 +1,8 @@
 import { PLAN_LIMITS } from '@kettlehour/rules/timer/plan';
 import { formatDuration, readDuration } from '@kettlehour/rules/typed';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chips, IconTile, Row, Tap, TextBox } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import FigureBox from './FigureBox';
 import Mistake from './Mistake';
@@ -13,7 +13,7 @@ const USUAL_TIMES = [30, 60, 300].map((seconds) => formatDuration(seconds));
 
 /** One step, `name`d for screen readers. `onType` follows each key and `onChange` all else. `children` are its tools. */
 const StepRow = ({ step, name, mistake, hasTools, onToggleTools, onType, onChange, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const isRest = step.kind === 'rest';
   const times = [

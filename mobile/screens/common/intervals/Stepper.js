@@ -1,13 +1,13 @@
 import { readSetting } from '@kettlehour/rules/inputs/timer';
 import { stepSetting } from '@kettlehour/rules/timer/modes';
-import { useTranslation } from 'react-i18next';
 import { IconButton, Row } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import FigureBox from './FigureBox';
 import { settingText } from './blockValues';
 
 /** The `typed` text of a timer's setting. `onSettle(text, value)` follows each step and the end of typing. */
 const Stepper = ({ setting, label, typed, onSettle, ...box }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const value = readSetting(setting, typed) ?? null;
 
   const stepper = (direction) => {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const ToolsButton = ({ name, isOpen, onPress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <IconButton
       icon={isOpen ? 'chevron-up' : 'dots-vertical'}

@@ -1,8 +1,8 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, PanelRow, Text } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { datesText } from '../../../src/utils/membershipText';
 import { PAUSE_ICON } from './membershipLook';
@@ -19,7 +19,7 @@ const LOOKS = {
 };
 
 const LedgerLine = ({ line: { at, reason, change, balance, dates, pause, note, by, session }, holderId, timeZone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const dayOf = (instant) => formats.date(dateIn(instant, timeZone));
   const when = `${dayOf(at)}, ${formats.timeIn(at, timeZone)}`;

@@ -1,10 +1,10 @@
 import { isCounted } from '@kettlehour/rules/memberships';
 import { openPauses } from '@kettlehour/rules/pauses';
-import { useTranslation } from 'react-i18next';
 import { Card, FigureTiles, Heading, Loaded, LongList, PanelSlice, Text } from '../../../components';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useLedger } from '../../../src/hooks/memberships';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../Page';
 import Facts from './Facts';
 import LedgerLine from './LedgerLine';
@@ -24,7 +24,7 @@ const figuresOf = (membership, lines, t) => {
 };
 
 const Summary = ({ membership, lines }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = useBoxToday();
   const { name, start, end, endedOn, terms } = membership;
@@ -69,7 +69,7 @@ const Summary = ({ membership, lines }) => {
 };
 
 const MembershipDetailScreen = ({ route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const ledger = useLedger(params.membershipId);
 

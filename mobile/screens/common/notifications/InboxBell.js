@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Text } from '../../../components';
 import { useUnreadCount } from '../../../src/hooks/notifications';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 
 const InboxBell = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const navigation = useNavigation();
   const count = useUnreadCount();

@@ -1,16 +1,16 @@
 import { rewordItem } from '@kettlehour/rules/notices/wording';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile, PanelRow, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import { phoneTime } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { subjectOf } from './subjects';
 
 const InboxRow = ({ notice, onPress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const styles = useStyles();
   const { boxes } = useMe();

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Empty, Link, Loaded, LongList, PanelSlice, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useInbox, useMarkRead, useUnreadCount } from '../../../src/hooks/notifications';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { nearDay, phoneDate } from '../../../src/utils/dateText';
 import Page from '../Page';
 import InboxRow from './InboxRow';
@@ -18,7 +18,7 @@ const inDayGroups = (notices) => {
 };
 
 const InboxScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = phoneDate(useNow());
   const inbox = useInbox();

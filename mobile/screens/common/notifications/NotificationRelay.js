@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toast } from '../../../components';
 import { useNewNotifications } from '../../../src/hooks/arrivals';
 import { useMe } from '../../../src/hooks/me';
 import { usePhoneNotifications } from '../../../src/hooks/phoneNotifications';
+import { useWords } from '../../../src/i18n/words';
 import { useServices } from '../../../src/services/ServicesContext';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { subjectOf, useOpenNotification } from './subjects';
 
 /** Hands each new notification to the PushGateway, or to a toast where the phone may show none. */
 const NotificationRelay = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { push } = useServices();
   const { box, boxes } = useMe();
   const showOnPhone = usePhoneNotifications();

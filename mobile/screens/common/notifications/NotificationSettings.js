@@ -1,8 +1,8 @@
 import { TOGGLES } from '@kettlehour/rules/notices/kinds';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Callout, Heading, Loaded, Panel, Text, toast, ToggleRow } from '../../../components';
 import { useNotificationPrefs, usePushPermission } from '../../../src/hooks/notifications';
+import { useWords } from '../../../src/i18n/words';
 
 const ICONS = {
   classReminder: 'alarm',
@@ -13,7 +13,7 @@ const ICONS = {
 };
 
 const NotificationSettings = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { query, prefs, change } = useNotificationPrefs();
   const { permission, ask } = usePushPermission();
   const wordsOf = (name) => ({

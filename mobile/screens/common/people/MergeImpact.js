@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { FigureTiles, Panel, PanelRow } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { classOnDay } from '../../../src/utils/classText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
@@ -8,7 +8,7 @@ const FIGURES = ['visits', 'results', 'bookings'];
 
 /** What a merge or a take-over gives to `keeper`, and what it drops. */
 const MergeImpact = ({ impact, keeper, timeZone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const say = (key, values) => t(`people.impact.${key}`, values);
   const { memberships, owing, dropped, doubledResults } = impact;

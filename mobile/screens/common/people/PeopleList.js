@@ -1,9 +1,9 @@
 import { searchKey } from '@kettlehour/rules/typed';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded, LongList, PanelSlice, SearchBox } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { usePeopleSearch } from '../../../src/hooks/people';
+import { useWords } from '../../../src/i18n/words';
 import PersonRow from './PersonRow';
 import SearchOutcome from './SearchOutcome';
 
@@ -13,7 +13,7 @@ import SearchOutcome from './SearchOutcome';
  * Lapsed members are there in a search, or `withLapsed`.
  */
 const PeopleList = ({ header, filters, keep = () => true, order, withLapsed, describe, onRefresh, onChoose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const [query, setQuery] = useState('');
   const isSearch = searchKey(query) !== '';

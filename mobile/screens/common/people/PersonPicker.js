@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Loaded, Panel, SearchBox, Text } from '../../../components';
 import { usePeopleSearch } from '../../../src/hooks/people';
+import { useWords } from '../../../src/i18n/words';
 import PersonRow from './PersonRow';
 import SearchOutcome from './SearchOutcome';
 
@@ -9,7 +9,7 @@ const MOST_SHOWN = 5;
 
 /** Searches the box's people. `narrow` gives those of the found who may be picked, in order. */
 const PersonPicker = ({ boxId, narrow, onPick }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [query, setQuery] = useState('');
   const { current, lapsed, found } = usePeopleSearch(boxId, query, { withLapsed: true });
   const others = narrow(found);

@@ -1,11 +1,11 @@
 import { isStaff } from '@kettlehour/rules/roles';
-import { useTranslation } from 'react-i18next';
 import { Avatar, PanelRow, StatusPill, useIsNarrow } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 
 const MembershipPill = ({ person }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   if (isStaff(person.role)) return <StatusPill tone="brand" title={t(`common.roles.${person.role}`)} />;
   if (person.lapsed) return <StatusPill tone="inkSoft" title={t('admin.people.lapsed')} />;
@@ -20,7 +20,7 @@ const MembershipPill = ({ person }) => {
 
 /** One of the box's people. `detail` replaces their plan, and other props go to the PanelRow. */
 const PersonRow = ({ person, detail, ...row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isNarrow = useIsNarrow(360);
   const { planName, classesLeft } = person;
   const plan = joinWithDots(

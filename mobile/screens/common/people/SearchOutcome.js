@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Empty, Link, Spinner, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 /** Ends a list of people. It never says that there is nobody while the `lapsed` are still to be heard of. */
 const SearchOutcome = ({ lapsed, isSearch, isEmpty }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isUnanswered = lapsed && (lapsed.data === undefined || lapsed.isPlaceholderData);
 
   if (isUnanswered && (lapsed.isPaused || lapsed.error)) {

@@ -1,14 +1,14 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Field, PickerBox } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import PersonPicker from './PersonPicker';
 
 /** Picks the next admin of `boxId` from anyone else in it who has an account, staff first. */
 const SuccessorField = ({ form, name, boxId }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   // The chosen name goes with this field, so the id must not stay behind in the form.
   const { field, fieldState } = useController({ control: form.control, name, shouldUnregister: true });
   const [chosen, setChosen] = useState(null);

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { Card, Column, IconButton, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { callUrl } from '../../../src/utils/contactUrls';
 import { openLink } from '../../../src/utils/openLink';
 
 /** Whom staff must tell themselves, since they have no account. */
 const Untold = ({ people }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'people.untold' });
+  const t = useWords('people.untold');
   return (
     <Card tone="waiting">
       <Column gap={1}>

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StatusPill } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 export const BAND_TONES = { elite: 'brand', advanced: 'highlight', in_development: 'inkSoft' };
 
 const BandPill = ({ band }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return band ? <StatusPill tone={BAND_TONES[band]} title={t(`common.bands.${band}`)} /> : null;
 };
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Link, TextField } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 /** Folded away until there is a note, or one is wanted. */
 const NoteField = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const note = useWatch({ control: form.control, name: 'note' });
   const [isOpen, setOpen] = useState(false);
   if (!isOpen && note !== '') setOpen(true);

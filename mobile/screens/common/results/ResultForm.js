@@ -3,12 +3,12 @@ import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
 import { typedValues } from '@kettlehour/rules/scoreEntry';
 import { isScoredBySets } from '@kettlehour/rules/scores';
 import { liftValues, likelyLoads } from '@kettlehour/rules/setEntry';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, HeroCard, IconButton, SubmitButton, Text, toast } from '../../../components';
 import { useEditForm, useLeaveGuard } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../Page';
 import ScoreFields from './ScoreFields';
 
@@ -17,7 +17,7 @@ import ScoreFields from './ScoreFields';
  * fields, and `children` go beside them. A new lift starts from my `history` with the workout.
  */
 const ResultForm = ({ heading, detail, workout, saved, prefill, history, onSave, onDone, onDelete, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { weightUnit: unit } = useMe().user;
   const isLift = isScoredBySets(workout);
   const planned = ((workout.sets && history?.sets) ?? workout.sets ?? [{ reps: 1 }]).map((set) => ({ unit, ...set }));

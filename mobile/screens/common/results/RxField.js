@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { rxOptions } from '../../../src/utils/scoreText';
 
 const RxField = ({ form, hint }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <ChoiceField
       segmented

@@ -1,7 +1,7 @@
 import { figuresOf, offersCapped } from '@kettlehour/rules/scoreEntry';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, Column, DurationField, FieldPair, TextField, useIsNarrow } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import NoteField from './NoteField';
 import RxField from './RxField';
@@ -9,7 +9,7 @@ import SetFields from './SetFields';
 
 /** The fields of a form that is checked by `scoreFormInput(workout)`. */
 const ScoreFields = ({ form, workout, likelyLoads }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const capped = useWatch({ control: form.control, name: 'capped' });

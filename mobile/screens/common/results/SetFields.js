@@ -11,15 +11,15 @@ import {
 import { MAX_SETS } from '@kettlehour/rules/sets';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chips, Column, Field, Link, Row, Segments } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { LOAD_UNIT_OPTIONS } from '../../../src/utils/scoreText';
 import SetRow, { SetHeadings } from './SetRow';
 
 /** A lift's sets, under the weights that are `likely`: see `liftValues` and `likelyLoads`. */
 const SetFields = ({ form, likely }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { field, fieldState } = useController({ control: form.control, name: 'sets' });
   const { value: lift, onChange } = field;
   const rows = shownRows(lift);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Row, Text, TextBox } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 
 export const SetHeadings = ({ isNumbered }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   return (
     <Row aria-hidden gap={6}>
@@ -20,7 +20,7 @@ export const SetHeadings = ({ isNumbered }) => {
 
 /** One set, or the top one if it has no `number`. `wrong` names its field with a mistake; the rest is for the weight. */
 const SetRow = ({ row, number, wrong, onChange, ...weight }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const labelOf = (field) =>
     t(`results.sets.${field}`, { set: t(`results.sets.${number ? 'set' : 'top'}`, { number }) });

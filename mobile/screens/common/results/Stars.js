@@ -1,12 +1,12 @@
 import { MAX_STARS } from '@kettlehour/rules/inputs/community';
-import { useTranslation } from 'react-i18next';
 import { Icon, IconButton, Row } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const STARS = Array.from({ length: MAX_STARS }, (_, index) => index + 1);
 
 /** A rating, in whole or half stars. With `onChange` and a `label`, each star is a button. */
 const Stars = ({ value, size = 16, label, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const iconOf = (star) => (star - value === 0.5 && 'star-half-full') || (star <= value ? 'star' : 'star-outline');
   const toneOf = (star) => (star - value < 1 ? 'gold' : 'inkFaint');
   if (!onChange) {

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card, ChoiceField, Column, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import SuccessorField from '../../common/people/SuccessorField';
 import BoxNameField from './BoxNameField';
 
@@ -13,7 +13,7 @@ export const undecidedFate = ({ id, hasOthers }) => ({
 
 /** The last admin's choice for one box, held at `index` of the form's `boxes`. */
 const BoxFate = ({ form, index, box }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const at = `boxes.${index}`;
   const way = useWatch({ control: form.control, name: `${at}.way` });
   const { hasOthers } = box;

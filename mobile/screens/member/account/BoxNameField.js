@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const BoxNameField = ({ box, ...field }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <TextField
       label={t('account.fate.typeName')}

@@ -1,15 +1,15 @@
 import { closeBoxInput } from '@kettlehour/rules/inputs/profile';
-import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../../components';
 import { useLeaveBox } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import BoxNameField from './BoxNameField';
 import Consequences from './Consequences';
 
 const CloseBoxScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const form = useInputForm(closeBoxInput, { name: '' }, useLeaveBox().send);
 

@@ -1,13 +1,13 @@
 import { coachProfileInput, MAX_BIO } from '@kettlehour/rules/inputs/profile';
-import { useTranslation } from 'react-i18next';
 import { Loaded, Sheet, SubmitButton, Text, TextField } from '../../../components';
 import { useBoxInfo, useEditCoachProfile } from '../../../src/hooks/account';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 
 const CoachProfileSheet = ({ onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user, box } = useMe();
   const info = useBoxInfo();
   useReadAgain(info);

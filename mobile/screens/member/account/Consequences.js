@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Column, Heading, Panel, PanelRow, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const LOOKS = {
   lost: { icon: 'close-circle-outline', tone: 'danger' },
@@ -9,7 +9,7 @@ const LOOKS = {
 
 /** What a `step` (leave, close or delete) takes away and what it keeps. */
 const Consequences = ({ step, name }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <>
       <Column gap={4}>

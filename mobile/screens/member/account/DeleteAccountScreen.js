@@ -1,14 +1,14 @@
 import { boxFatesInput, deleteAccountInput } from '@kettlehour/rules/inputs/profile';
-import { useTranslation } from 'react-i18next';
 import { Loaded, SubmitButton, TextField } from '../../../components';
 import { useDeleteAccount, useHandOvers } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import BoxFate, { undecidedFate } from './BoxFate';
 import Consequences from './Consequences';
 
 const DeleteForm = ({ handOvers }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const schema = deleteAccountInput.extend(boxFatesInput(handOvers).shape);
   const form = useInputForm(schema, { boxes: handOvers.map(undecidedFate), password: '' }, useDeleteAccount().send);
 
@@ -31,7 +31,7 @@ const DeleteForm = ({ handOvers }) => {
 };
 
 const DeleteAccountScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const handOvers = useHandOvers();
 
   return (

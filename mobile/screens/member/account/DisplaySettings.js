@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Card, Heading } from '../../../components';
 import { useEditProfile } from '../../../src/hooks/account';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { useAppearance } from '../../../src/stores/appearance';
 import Choice from './Choice';
 
 const DisplaySettings = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user } = useMe();
   const { theme } = useAppearance();
   const { run, busy, input } = useEditProfile();

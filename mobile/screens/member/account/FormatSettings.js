@@ -1,7 +1,7 @@
 import { DATE_ORDERS, formatsFor } from '@kettlehour/rules/formats';
-import { useTranslation } from 'react-i18next';
 import { Card, Heading } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { chooseFormats, useFormatChoices } from '../../../src/stores/formats';
 import Choice from './Choice';
 
@@ -12,7 +12,7 @@ const ORDER_TITLES = Object.fromEntries(
 );
 
 const FormatSettings = () => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'account.formats' });
+  const t = useWords('account.formats');
   const formats = useFormats();
   const choices = useFormatChoices();
 

@@ -1,16 +1,16 @@
 import { boxFatesInput } from '@kettlehour/rules/inputs/profile';
-import { useTranslation } from 'react-i18next';
 import { Loaded, SubmitButton } from '../../../components';
 import { useLeaveBox, useHandOvers } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import BoxFate, { undecidedFate } from './BoxFate';
 import Consequences from './Consequences';
 
 /** `handOver` is given when the box has no other admin. */
 const LeaveForm = ({ box, handOver }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const depart = useLeaveBox();
   const undecided = handOver ? [handOver] : [];
   const form = useInputForm(boxFatesInput(undecided), { boxes: undecided.map(undecidedFate) }, ({ boxes }) =>
@@ -28,7 +28,7 @@ const LeaveForm = ({ box, handOver }) => {
 };
 
 const LeaveBoxScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const handOvers = useHandOvers();
   const handOver = handOvers.data?.find(({ id }) => id === box.id);

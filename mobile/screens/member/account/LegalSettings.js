@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Heading, Icon, Panel, PanelRow } from '../../../components';
 import { usePageLinks } from '../../../src/hooks/webPages';
+import { useWords } from '../../../src/i18n/words';
 
 const ICONS = {
   privacy: 'shield-lock-outline',
@@ -9,7 +9,7 @@ const ICONS = {
 };
 
 const LegalSettings = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const linkTo = usePageLinks();
   return (
     <>

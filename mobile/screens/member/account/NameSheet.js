@@ -1,13 +1,13 @@
 import { profileInput } from '@kettlehour/rules/inputs/profile';
-import { useTranslation } from 'react-i18next';
 import { Sheet, SubmitButton, TextField } from '../../../components';
 import { useEditProfile } from '../../../src/hooks/account';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMe, useMeQuery } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 
 const NameSheet = ({ onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { name } = useMe().user;
   useReadAgain(useMeQuery());
   const edit = useEditProfile();

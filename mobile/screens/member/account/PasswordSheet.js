@@ -1,12 +1,12 @@
 import { changePasswordInput } from '@kettlehour/rules/inputs/accounts';
-import { useTranslation } from 'react-i18next';
 import { Sheet, SubmitButton, TextField } from '../../../components';
 import { useChangePassword } from '../../../src/hooks/account';
 import { useInputForm } from '../../../src/hooks/forms';
+import { useWords } from '../../../src/i18n/words';
 import NewPassword from '../../common/NewPassword';
 
 const PasswordSheet = ({ onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const change = useChangePassword();
   const form = useInputForm(changePasswordInput, { currentPassword: '', password: '' }, (values) =>
     change.send(values).then(onClose),

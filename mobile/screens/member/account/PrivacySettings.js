@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Card, Heading, Panel, ToggleRow } from '../../../components';
 import { useMe, useSetOptIns } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import Choice from './Choice';
 
 const OptIn = ({ name, ...look }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const { run, busy, input } = useSetOptIns();
   return (
@@ -19,7 +19,7 @@ const OptIn = ({ name, ...look }) => {
 };
 
 const Division = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const { run, busy, input } = useSetOptIns();
   return (
@@ -34,7 +34,7 @@ const Division = () => {
 };
 
 const PrivacySettings = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   return (
     <>

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { Avatar, Icon, Panel, PanelRow, Sheet, Spinner, Tap, Text, toast } from '../../../components';
 import { useSetPhoto } from '../../../src/hooks/account';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { useServices } from '../../../src/services/ServicesContext';
 import { themedStyles } from '../../../src/theme';
 
 const ProfilePhoto = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const { photos } = useServices();
   const { user } = useMe();

@@ -1,11 +1,11 @@
 import { byPayingOrder } from '@kettlehour/rules/memberships';
 import { isStaff } from '@kettlehour/rules/roles';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Heading, Panel, PanelRow, StatusPill, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useMyMemberships } from '../../../src/hooks/memberships';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { balanceText, weekText } from '../../../src/utils/membershipText';
 import Page from '../../common/Page';
@@ -18,7 +18,7 @@ import ProfilePhoto from './ProfilePhoto';
 const SHEETS = { name: NameSheet, email: EmailSheet, password: PasswordSheet, coach: CoachProfileSheet };
 
 const MembershipsRow = ({ onPress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const memberships = useMyMemberships().data ?? [];
   const [inUse] = memberships.filter(({ phase }) => phase === 'active' || phase === 'expiring').sort(byPayingOrder);
   const detail = inUse
@@ -28,7 +28,7 @@ const MembershipsRow = ({ onPress }) => {
 };
 
 const EmailRow = ({ user, onPress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const detail = (
     <Column gap={4}>
       <Text variant="detail" tone="inkSoft" lines={1}>
@@ -43,7 +43,7 @@ const EmailRow = ({ user, onPress }) => {
 };
 
 const ProfileScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user, box } = useMe();
   const [editing, setEditing] = useState(null);
   const EditSheet = SHEETS[editing];

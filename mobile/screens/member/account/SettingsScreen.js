@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Heading, Panel, PanelRow, Spinner } from '../../../components';
 import { useExport } from '../../../src/hooks/account';
 import { useSignOut } from '../../../src/hooks/auth';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import NotificationSettings from '../../common/notifications/NotificationSettings';
 import Page from '../../common/Page';
 import BlockedSettings from '../moderation/BlockedSettings';
@@ -12,7 +12,7 @@ import LegalSettings from './LegalSettings';
 import PrivacySettings from './PrivacySettings';
 
 const SettingsScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user, box } = useMe();
   const { signOut } = useSignOut();
   const exporting = useExport();

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, IconButton, Tap, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { firstNameOf } from '../../../src/utils/personText';
 import SwipeAway from './SwipeAway';
 
 /** A long message leaves room for the classes until it is tapped. */
 const AnnouncementBanner = ({ announcement: { text, author }, onDismiss }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'announcements.banner' });
+  const t = useWords('announcements.banner');
   const [isWhole, setWhole] = useState(false);
   return (
     <SwipeAway onGone={onDismiss}>

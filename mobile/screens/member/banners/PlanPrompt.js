@@ -1,14 +1,14 @@
 import { isLive } from '@kettlehour/rules/memberships';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useMyMemberships } from '../../../src/hooks/memberships';
+import { useWords } from '../../../src/i18n/words';
 import { PENDING_ICON } from '../../common/memberships/membershipLook';
 
 /** Leads someone who cannot book yet to the plans. For anyone else, it leaves its place to `otherwise`. */
 const PlanPrompt = ({ otherwise }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const { box } = useMe();
   const today = useBoxToday();

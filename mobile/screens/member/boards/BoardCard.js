@@ -1,9 +1,9 @@
 import { isCheckInOpen } from '@kettlehour/rules/classTimes';
-import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Column, Icon, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import { classAtTime } from '../../../src/utils/classText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
@@ -13,7 +13,7 @@ import LivePill from '../results/LivePill';
 import RankMark from '../results/RankMark';
 
 const Leader = ({ row, isMine }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { weightUnit } = useMe().user;
   const tone = isMine ? 'highlight' : 'ink';
   return (
@@ -35,7 +35,7 @@ const Leader = ({ row, isMine }) => {
 
 /** A workout with its top three of the day, and my row. */
 const BoardCard = ({ board: { workout, classes, resultCount, leaders, mine }, onPress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const styles = useStyles();
   const now = useNow();

@@ -1,13 +1,13 @@
 import { DIVISIONS } from '@kettlehour/rules/divisions';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dropdown, Link, Row, Text, toast } from '../../../components';
 import { useMe, useSetOptIns } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { classAtTime } from '../../../src/utils/classText';
 
 const DivisionOffer = ({ division }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { run, busy } = useSetOptIns();
   const name = t(`common.divisions.${division}`);
   const handleJoin = async () => (await run({ division })) && toast.success(t('boards.joined', { name }));
@@ -23,7 +23,7 @@ const DivisionOffer = ({ division }) => {
 
 /** Filters by division, and by class if there are several `classes`. `children` end their line. */
 const BoardFilters = ({ classes = [], filter, onChange, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { box } = useMe();
   const { division, sessionId } = filter;

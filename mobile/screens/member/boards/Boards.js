@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, Link, Loaded, LongList } from '../../../components';
 import { useDayBoards } from '../../../src/hooks/boards';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import DayStrip from '../../common/classes/DayStrip';
 import ZoneNote from '../../common/classes/ZoneNote';
 import BoardCard from './BoardCard';
@@ -11,7 +11,7 @@ import BoardFilters from './BoardFilters';
 import WaitingResults from './WaitingResults';
 
 const Boards = ({ listStyle }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { navigate } = useNavigation();
   const { box } = useMe();
   const today = useBoxToday();

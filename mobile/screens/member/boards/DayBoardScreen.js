@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Empty, Link, Loaded, LongList, useIsNarrow } from '../../../components';
 import { useDayBoard } from '../../../src/hooks/boards';
 import { useMe } from '../../../src/hooks/me';
 import { useOnline } from '../../../src/hooks/server';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import Page from '../../common/Page';
 import BoardRow from '../results/BoardRow';
@@ -19,7 +19,7 @@ const DayBoardScreen = ({ navigation, route }) => {
   const formats = useFormats();
   const { date, workoutId, division, sessionId } = route.params;
   const filter = { division, sessionId };
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const online = useOnline();
   const isNarrow = useIsNarrow();

@@ -1,12 +1,12 @@
 import { groupBy } from '@kettlehour/rules/lists';
 import { isLiftRecord } from '@kettlehour/rules/records';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Column, Empty, Heading, Loaded, Panel, PanelRow, Text, useIsNarrow } from '../../../components';
 import { useRecords } from '../../../src/hooks/boards';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { personMenuOpener } from '../../../src/stores/personMenu';
 import { formatScore } from '../../../src/utils/scoreText';
 import Page from '../../common/Page';
@@ -14,7 +14,7 @@ import Figure from '../../common/results/Figure';
 import BoardFilters from './BoardFilters';
 
 const RecordRow = ({ record: { movement, athlete, date, score } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const isNarrow = useIsNarrow();
   const { user } = useMe();
@@ -44,7 +44,7 @@ const RecordRow = ({ record: { movement, athlete, date, score } }) => {
 
 const RecordsScreen = ({ navigation, route }) => {
   const filter = { division: route.params?.division };
-  const { t } = useTranslation();
+  const t = useWords();
   const { query } = useRecords(useMe().box.id, filter);
 
   const renderGroup = ([group, records]) => (

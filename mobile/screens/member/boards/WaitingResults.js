@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useUnsynced } from '../../../src/hooks/outbox';
+import { useWords } from '../../../src/i18n/words';
 
 /** My results of `date` that the day's `query` cannot hold yet. Each leads to its class's board, which shows it. */
 const WaitingResults = ({ date, query }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { navigate } = useNavigation();
   const { box } = useMe();
   const isOfDay = (data) => (data.date ?? date) === date && (data.boxId ?? box.id) === box.id;

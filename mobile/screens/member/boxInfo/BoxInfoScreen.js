@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Heading, HeroCard, Loaded, Mark, Panel, PanelRow, Text } from '../../../components';
 import { useBoxInfo } from '../../../src/hooks/account';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { useServices } from '../../../src/services/ServicesContext';
 import { themedStyles } from '../../../src/theme';
 import { foreignZone } from '../../../src/utils/dateText';
@@ -14,7 +14,7 @@ import CoachCard from '../schedule/CoachCard';
 import { contactLinks, hasLocation } from './contactLinks';
 
 const BoxInfoScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const styles = useStyles();
   const { BoxMap } = useServices().views;

@@ -1,10 +1,10 @@
 import { boxInput, joinBoxInput } from '@kettlehour/rules/inputs/boxes';
 import { canonicalZone } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Heading, Row, SubmitButton, Text, TextField, TimeZoneField } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useCreateBox, useJoinBox, useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { firstNameOf } from '../../../src/utils/personText';
 import Page from '../../common/Page';
 import RunningBar from '../timer/RunningBar';
@@ -17,7 +17,7 @@ const ICONS = { join: 'account-group-outline', create: 'store-plus-outline' };
 const phoneZone = () => canonicalZone(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? 'UTC';
 
 const AddBoxScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user, box } = useMe();
   const [way, setWay] = useState('join');
   const joining = useInputForm(joinBoxInput, { code: '' }, useJoinBox().send);

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow, Text } from '../../../components';
 import { useRequestEmailCode } from '../../../src/hooks/account';
 import { useMe, useMeQuery } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import EmailSheet from '../../common/email/EmailSheet';
 
 /** Whether an address has an invitation is told only to someone who has proved it. */
 const FindInvitation = () => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'people.invitation' });
+  const t = useWords('people.invitation');
   const { user, invitations } = useMe();
   const { isFetching } = useMeQuery();
   const [stage, setStage] = useState('offered');

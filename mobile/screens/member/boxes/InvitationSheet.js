@@ -1,12 +1,12 @@
 import { isSameName } from '@kettlehour/rules/addedPeople';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Link, Loaded, Sheet, Text } from '../../../components';
 import { useAnswerInvitation, useInvitation } from '../../../src/hooks/addedPeople';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import MergeImpact from '../../common/people/MergeImpact';
 
 const InvitationSheet = ({ invitation, onClose }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'people.invitation' });
+  const t = useWords('people.invitation');
   const { user } = useMe();
   const query = useInvitation(invitation);
   const { accept, decline } = useAnswerInvitation(invitation);

@@ -1,13 +1,13 @@
 import { isSameName } from '@kettlehour/rules/addedPeople';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import InvitationSheet from './InvitationSheet';
 
 /** At `most` so many of the open invitations, those in my own name first. */
 const Invitations = ({ most }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'people.invitation' });
+  const t = useWords('people.invitation');
   const { user, invitations } = useMe();
   const inOrder = [...invitations].sort((a, b) => isSameName(b.name, user.name) - isSameName(a.name, user.name));
   const [openId, setOpenId] = useState(null);

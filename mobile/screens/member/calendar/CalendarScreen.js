@@ -1,9 +1,9 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card, Heading, Panel, PanelRow } from '../../../components';
 import { useStreak } from '../../../src/hooks/calendar';
+import { useWords } from '../../../src/i18n/words';
 import { refreshQueries } from '../../../src/services/refresh';
 import Page from '../../common/Page';
 import MyWeekly from '../weekly/MyWeekly';
@@ -13,7 +13,7 @@ import StreakSummary from './StreakSummary';
 import SubscribeSheet from './SubscribeSheet';
 
 const CalendarScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const queryClient = useQueryClient();
   const streak = useStreak();
   const [subscribing, setSubscribing] = useState(false);

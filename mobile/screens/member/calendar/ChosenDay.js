@@ -1,18 +1,18 @@
 import { monthOf } from '@kettlehour/rules/time';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading, Loaded, Panel, PanelRow } from '../../../components';
 import { useCalendarMonth } from '../../../src/hooks/calendar';
 import { useClosureOn } from '../../../src/hooks/closures';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import ClosedNote from './ClosedNote';
 import EntryCard from './EntryCard';
 import { dayTitle } from './entryText';
 
 const ChosenDay = ({ date, today, onChoose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { query, entries } = useCalendarMonth(monthOf(date));
   const { box, boxes } = useMe();

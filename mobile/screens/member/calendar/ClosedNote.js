@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { useClosureOn } from '../../../src/hooks/closures';
+import { useWords } from '../../../src/i18n/words';
 
 const ClosedNote = ({ box, date }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const closure = useClosureOn(box.id)(date);
   return (
     closure && (

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Row } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
+import { useWords } from '../../../src/i18n/words';
 import SwitchSheet from './SwitchSheet';
 
 const EntryActions = ({ entry, offers }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [switching, setSwitching] = useState(false);
   const { cancel, checkIn, buttonFor } = useBookingActions(entry, entry.box.timeZone);
   const button = (action) => ({ small: true, grow: true, ...buttonFor(action) });

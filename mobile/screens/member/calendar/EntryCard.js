@@ -1,10 +1,10 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Column, Row, StatusPill } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useWeeklyClassIds } from '../../../src/hooks/weekly';
+import { useWords } from '../../../src/i18n/words';
 import { bookingLook } from '../../common/classes/bookingLook';
 import ClassCard from '../../common/classes/ClassCard';
 import EntryActions from './EntryActions';
@@ -13,7 +13,7 @@ import { placeOf } from './entryText';
 
 /** One of my classes, with all that I can do about it. */
 const EntryCard = ({ entry }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const now = useNow();
   const navigation = useNavigation();
   const place = placeOf(entry, useMe().box);

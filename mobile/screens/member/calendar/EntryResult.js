@@ -1,15 +1,15 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
 import { hasStarted } from '@kettlehour/rules/classTimes';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Icon, StatusPill, Tap, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 
 /** My score, which leads to the board; or, once the class is under way, the way to log one. */
 const EntryResult = ({ entry }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const now = useNow();
   const navigation = useNavigation();

@@ -1,14 +1,14 @@
 import { MARKS } from '@kettlehour/rules/calendar';
 import { formatMonth } from '@kettlehour/rules/formats';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Card, IconButton, Row, SwipePages, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import DayMark from './DayMark';
 import MonthGrid from './MonthGrid';
 
 const MonthCard = ({ month, onTurn, ...grid }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   // Inside the page's margins, a day would be narrower than a thumb.
   const isSmall = useWindowDimensions().width < 350;

@@ -1,15 +1,15 @@
 import { addMonths, monthOf } from '@kettlehour/rules/time';
 import { useCallback, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FigureTiles } from '../../../components';
 import { useCalendarMonth, useNeighbourMonths } from '../../../src/hooks/calendar';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import ChosenDay from './ChosenDay';
 import MonthCard from './MonthCard';
 
 /** The month's figures, its grid and the chosen day. */
 const MyMonth = ({ streak }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const today = useBoxToday();
   // Empty while it follows today, so that midnight moves it on.
   const [picked, setPicked] = useState({});

@@ -1,7 +1,6 @@
 import { formatDayNumber, formatShortMonth, formatShortWeekday, formatWeekday } from '@kettlehour/rules/formats';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Heading, Panel, PanelRow, StatusPill, Text, useIsNarrow } from '../../../components';
 import { useUpcoming } from '../../../src/hooks/calendar';
@@ -9,6 +8,7 @@ import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useWeeklyClassIds } from '../../../src/hooks/weekly';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { classTitle } from '../../../src/utils/classText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { bookingLook } from '../../common/classes/bookingLook';
@@ -28,7 +28,7 @@ const DateBlock = ({ date }) => (
 );
 
 const NextUp = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
   const now = useNow();

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Sheet, StatusPill, Tap, Text, useIsNarrow } from '../../../components';
 import { useStreak } from '../../../src/hooks/calendar';
+import { useWords } from '../../../src/i18n/words';
 import StreakSummary from './StreakSummary';
 
 const StreakPill = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const streak = useStreak();
   const [open, setOpen] = useState(false);
   const isNarrow = useIsNarrow(385);

@@ -1,15 +1,15 @@
 import { formatShortWeekday, formatWeekday } from '@kettlehour/rules/formats';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Icon, IconTile, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 
 const ICONS = { trained: 'check-bold', skipped: 'minus', rest: 'weather-night' };
 
 const StreakSummary = ({ streak: { current, longest, week } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const today = useBoxToday();
   const todayState = today === week[6].date ? 'rest' : week.find(({ date }) => date === today).state;

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { ActionButton, Callout, Card, Loaded, Row, Sheet, Text, toast } from '../../../components';
 import { useCalendarLink } from '../../../src/hooks/calendar';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import { useServices } from '../../../src/services/ServicesContext';
 
 const Address = ({ url }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { share } = useServices();
   // Android's calendars open no webcal link.
   const canOpen = Platform.OS === 'ios';
@@ -39,7 +39,7 @@ const Address = ({ url }) => {
 
 /** Both ways of ending a link ask first, since the calendars that use it stop for good. */
 const EndButton = ({ way, write, kind }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const words = `calendar.link.${way}`;
   const confirm = useConfirm();
   const handlePress = async () => {
@@ -50,7 +50,7 @@ const EndButton = ({ way, write, kind }) => {
 };
 
 const SubscribeSheet = ({ onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { query, replace, remove } = useCalendarLink();
   return (
     <Sheet title={t('calendar.link.title')} onClose={onClose}>

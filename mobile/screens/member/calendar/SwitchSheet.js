@@ -1,16 +1,16 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Empty, Loaded, Sheet, StatusPill, Text } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import ClassCard from '../../common/classes/ClassCard';
 import SwitchButton from '../schedule/SwitchButton';
 
 const Target = ({ session, entry, onPress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { timeZone } = entry.box;
   const actions = useBookingActions(session, timeZone);
   const button = { small: true, icon: null, title: t('calendar.switching.open'), label: t('schedule.switchHere') };
@@ -25,7 +25,7 @@ const Target = ({ session, entry, onPress }) => {
 
 /** The other classes of an entry's day. It closes with the entry, once that has been switched away. */
 const SwitchSheet = ({ entry, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const now = useNow();
   const navigation = useNavigation();

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { Column, Empty, Heading, Loaded, LongList } from '../../../components';
 import { useUpcoming } from '../../../src/hooks/calendar';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import Page from '../../common/Page';
 import EntryCard from './EntryCard';
 import { dayTitle } from './entryText';
 
 const UpcomingScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = useBoxToday();
   const { query, entries } = useUpcoming();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Column, HeroCard, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import { nameOf } from '../../../src/utils/personText';
 import { championTitle } from '../../common/feed/feats';
@@ -7,7 +7,7 @@ import ChampionFace from './ChampionFace';
 import ShareChampion from './ShareChampion';
 
 const ChampionHero = ({ champion }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   return (
     <HeroCard>

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Faces, Panel, PanelRow, Text, useIsNarrow } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatSince } from '../../../src/utils/dateText';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { firstNameOf } from '../../../src/utils/personText';
@@ -11,7 +11,7 @@ import { firstNameOf } from '../../../src/utils/personText';
 const CheckInCard = ({ card }) => {
   const formats = useFormats();
   const { sessionId, type, start, coach, count, faces } = card.payload;
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const title = `${formats.timeIn(start, useMe().box.timeZone)} ${type}`;

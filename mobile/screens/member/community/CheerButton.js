@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components';
 import { useCheer } from '../../../src/hooks/community';
+import { useWords } from '../../../src/i18n/words';
 
 const CheerButton = ({ card }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { cheers, cheered, toggle } = useCheer(card);
   return (
     <Chip

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Segments } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import Page from '../../common/Page';
 import Boards from '../boards/Boards';
@@ -9,7 +9,7 @@ import Month from './Month';
 const TABS = { feed: Feed, boards: Boards, month: Month };
 
 const CommunityScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const tab = route.params?.tab ?? 'feed';
   const Content = TABS[tab];

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Row, Tap } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { personMenuOpener } from '../../../src/stores/personMenu';
 import { formatSince } from '../../../src/utils/dateText';
 import Caption from '../../common/feed/Caption';
@@ -14,7 +14,7 @@ import CheerButton from './CheerButton';
 
 /** One athlete's PR, podium or month. */
 const FeatCard = ({ card }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
   const since = formatSince(card.at, useNow(), formats);

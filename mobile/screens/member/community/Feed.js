@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, Column, Empty, Loaded, LongList } from '../../../components';
 import { useFeed } from '../../../src/hooks/community';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import CheckInCard from './CheckInCard';
 import FeatCard from './FeatCard';
@@ -13,7 +13,7 @@ const READING_FROM_PX = 24;
 const renderCard = ({ item }) => (item.kind === 'checkin' ? <CheckInCard card={item} /> : <FeatCard card={item} />);
 
 const Feed = ({ listStyle }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const feed = useFeed(useMe().box.id);
   const list = useRef(null);
   const cards = feed.data ?? [];

@@ -1,9 +1,9 @@
 import { formatMonth } from '@kettlehour/rules/formats';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Empty, Loaded, LongList, PanelRow, PanelSlice, Text } from '../../../components';
 import { useHallOfFame } from '../../../src/hooks/community';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { nameOf } from '../../../src/utils/personText';
 import Page from '../../common/Page';
 import ChampionFace from './ChampionFace';
@@ -11,7 +11,7 @@ import ChampionHero from './ChampionHero';
 import ShareChampion from './ShareChampion';
 
 const HallOfFameScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const query = useHallOfFame(useMe().box.id);
   const [latest, ...earlier] = query.data ?? [];
 

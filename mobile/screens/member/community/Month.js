@@ -1,17 +1,17 @@
 import { POINTS } from '@kettlehour/rules/monthlyRanking';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Empty, Heading, Loaded, LongList, Meter, Text } from '../../../components';
 import { useMonth } from '../../../src/hooks/community';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import RankRow from '../results/RankRow';
 import ChampionHero from './ChampionHero';
 import MonthOptIns from './MonthOptIns';
 import MyMonth from './MyMonth';
 
 const Month = ({ listStyle }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const { user, box } = useMe();
   const query = useMonth(box.id);

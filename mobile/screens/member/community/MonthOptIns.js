@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import OptInSheet from '../results/OptInSheet';
 import PrivateNote from '../results/PrivateNote';
 
 /** Offers the month, and then the leaderboard, without which no podium earns points. */
 const MonthOptIns = () => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'community.month' });
+  const t = useWords('community.month');
   const { box } = useMe();
   const [hasJoined, setHasJoined] = useState(false);
   return (

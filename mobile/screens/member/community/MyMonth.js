@@ -1,16 +1,16 @@
 import { formatMonthName } from '@kettlehour/rules/formats';
 import { POINTS } from '@kettlehour/rules/monthlyRanking';
 import { daysBetween, monthRange } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { Column, FigureTiles, Heading, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { formatRank } from '../../../src/utils/scoreText';
 
 const PARTS = Object.keys(POINTS);
 
 /** My month in numbers. Under each tile stands what it adds to the points. */
 const MyMonth = ({ month, mine, rankedCount }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const daysLeft = Math.max(0, daysBetween(useBoxToday(), monthRange(month).to));
   const notes = [
     ...PARTS.map((part) => t('community.month.sum', { each: POINTS[part], points: mine[part] * POINTS[part] })),

@@ -1,11 +1,11 @@
 import { isCounted } from '@kettlehour/rules/memberships';
 import { openPauses } from '@kettlehour/rules/pauses';
 import { daysBetween } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Card, Column, HeroCard, Meter, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { pauseText, periodText, typesText, weekText } from '../../../src/utils/membershipText';
 import PhasePill from '../../common/memberships/PhasePill';
@@ -45,7 +45,7 @@ const headlineOf = (membership, t) => {
 
 /** A membership that can be used today. `renewal` is open, requested, or absent where it cannot be renewed. */
 const MembershipCard = ({ membership, hero, renewal, onOpen }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = useBoxToday();
   const { Frame, ...look } = hero ? HERO : PLAIN;

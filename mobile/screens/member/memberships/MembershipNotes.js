@@ -1,11 +1,11 @@
 import { isValidOn, pauseOn } from '@kettlehour/rules/memberships';
 import { hasWeeklyLimit, usedInWeek } from '@kettlehour/rules/planRules';
 import { daysBetween, mondayOf } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { Icon, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useMyMemberships } from '../../../src/hooks/memberships';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { pauseText } from '../../../src/utils/membershipText';
 import { PAUSE_ICON, planIcon } from '../../common/memberships/membershipLook';
 
@@ -13,7 +13,7 @@ const NEAR_WEEKS = ['this', 'next'];
 
 /** What my memberships allow on a day of the schedule: how much of its week is used, or that one is paused. */
 const MembershipNotes = ({ date }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = useBoxToday();
   const mine = useMyMemberships().data ?? [];

@@ -1,11 +1,11 @@
 import { byPayingOrder } from '@kettlehour/rules/memberships';
 import { withoutSpentTrials } from '@kettlehour/rules/planRules';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Empty, Heading, Loaded, Panel } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useMyMemberships } from '../../../src/hooks/memberships';
 import { usePlans } from '../../../src/hooks/plans';
+import { useWords } from '../../../src/i18n/words';
 import { isPast } from '../../common/memberships/membershipLook';
 import MembershipRow from '../../common/memberships/MembershipRow';
 import PlanRow from '../../common/memberships/PlanRow';
@@ -17,7 +17,7 @@ import PlanSheet from './PlanSheet';
 import RenewalBanner from './RenewalBanner';
 
 const MembershipsScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box, boxes } = useMe();
   const mine = useMyMemberships();
   const plans = usePlans();

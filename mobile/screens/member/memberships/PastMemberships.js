@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Heading, Panel, Row } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import MembershipRow from '../../common/memberships/MembershipRow';
 import ReEnrollButton from './ReEnrollButton';
 
@@ -9,7 +9,7 @@ const FIRST_SHOWN = 3;
 
 /** `past` is newest first. The latest of each plan in `lapsedPlanIds` offers Re-enroll. */
 const PastMemberships = ({ past, lapsedPlanIds, onOpen }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [showsAll, setShowsAll] = useState(false);
   if (past.length === 0) return null;
 

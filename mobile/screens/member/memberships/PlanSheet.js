@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Column, Sheet, Text } from '../../../components';
 import { useRequestPlan, useWithdraw } from '../../../src/hooks/memberships';
+import { useWords } from '../../../src/i18n/words';
 import { lengthText } from '../../../src/utils/membershipText';
 import Facts from '../../common/memberships/Facts';
 import { PENDING_ICON } from '../../common/memberships/membershipLook';
@@ -9,7 +9,7 @@ import { ruleFacts } from '../../common/memberships/ruleFacts';
 
 /** A plan's price and terms. With a `pending` request it shows them as they were when that was made. */
 const PlanSheet = ({ plan, pending, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const request = useRequestPlan();
   const withdraw = useWithdraw();
   const offer = pending ?? plan;

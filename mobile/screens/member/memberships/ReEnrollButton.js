@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components';
 import { useRequestPlan } from '../../../src/hooks/memberships';
+import { useWords } from '../../../src/i18n/words';
 
 const ReEnrollButton = ({ membership: { planId, name }, ...button }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const request = useRequestPlan();
   return (
     <ActionButton

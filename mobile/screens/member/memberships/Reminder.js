@@ -1,9 +1,9 @@
 import { isCounted } from '@kettlehour/rules/memberships';
 import { isEndingSoon, isUnusedDropIn } from '@kettlehour/rules/renewals';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Icon, IconButton, Link, Text, useIsCrowded } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import SwipeAway from '../banners/SwipeAway';
 
 const titleKey = (membership, today) => {
@@ -13,7 +13,7 @@ const titleKey = (membership, today) => {
 
 /** `action` holds the props of its link. */
 const Reminder = ({ membership, action, onDismiss }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'memberships.reminder' });
+  const t = useWords('memberships.reminder');
   const today = useBoxToday();
   const { name, daysLeft, classesLeft } = membership;
   const isCrowded = useIsCrowded();

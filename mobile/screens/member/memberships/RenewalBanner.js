@@ -1,14 +1,14 @@
 import { withoutSpentTrials } from '@kettlehour/rules/planRules';
 import { isUnusedDropIn } from '@kettlehour/rules/renewals';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { queueDismissal, useMyMemberships, useReminder, useRequestPlan } from '../../../src/hooks/memberships';
 import { usePlans } from '../../../src/hooks/plans';
+import { useWords } from '../../../src/i18n/words';
 import Reminder from './Reminder';
 
 /** The most urgent renewal reminder. With none, it leaves its place to `otherwise`. */
 const RenewalBanner = ({ otherwise, onAnswered }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const mine = useMyMemberships();
   const plans = usePlans();

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Empty, Heading, IconTile, Row, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { usePlans } from '../../../src/hooks/plans';
+import { useWords } from '../../../src/i18n/words';
 import { planIcon } from '../../common/memberships/membershipLook';
 import Page from '../../common/Page';
 
@@ -22,7 +22,7 @@ const Clause = ({ text }) => {
 };
 
 const TermsScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const plans = (usePlans().data ?? []).filter(({ terms }) => terms !== '');
 

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Avatar, Empty, Loaded, LongList, PanelRow, PanelSlice, Text } from '../../../components';
 import { useBlockedPeople, useUnblock } from '../../../src/hooks/moderation';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { phoneDate } from '../../../src/utils/dateText';
 import Page from '../../common/Page';
 
 const BlockedRow = ({ person }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'moderation' });
+  const t = useWords('moderation');
   const date = useFormats().date(phoneDate(person.blockedAt));
   const { ask, busy } = useUnblock(person);
   return (
@@ -24,7 +24,7 @@ const BlockedRow = ({ person }) => {
 };
 
 const BlockedPeopleScreen = () => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'moderation.blocked' });
+  const t = useWords('moderation.blocked');
   const query = useBlockedPeople();
   const people = query.data ?? [];
   return (

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const BlockedSettings = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { navigate } = useNavigation();
   return (
     <Panel>

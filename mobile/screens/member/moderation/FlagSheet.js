@@ -1,12 +1,12 @@
 import { FLAG_KINDS, flagForm } from '@kettlehour/rules/inputs/moderation';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField, Sheet, SubmitButton, TextField } from '../../../components';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useSendFlag } from '../../../src/hooks/moderation';
+import { useWords } from '../../../src/i18n/words';
 import { firstNameOf } from '../../../src/utils/personText';
 
 const FlagSheet = ({ person, cardId, boxId, onClose }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'moderation.report' });
+  const t = useWords('moderation.report');
   const sendFlag = useSendFlag(boxId);
   const shown = { card: cardId, photo: person.photoUrl, name: person.name };
   const kinds = FLAG_KINDS.filter((kind) => shown[kind]);

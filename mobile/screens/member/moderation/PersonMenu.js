@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Panel, PanelRow, Sheet, Spinner } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useBlock, useBlockedPeople, useUnblock } from '../../../src/hooks/moderation';
+import { useWords } from '../../../src/i18n/words';
 import { closePersonMenu, usePersonMenu } from '../../../src/stores/personMenu';
 import FlagSheet from './FlagSheet';
 
 // A blocked coach still shows on their classes.
 const BlockRow = ({ person }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isBlocked = useBlockedPeople().data?.some(({ id }) => id === person.id);
   const way = isBlocked ? 'unblock' : 'block';
   const { ask, busy } = { block: useBlock(person), unblock: useUnblock(person) }[way];
@@ -30,7 +30,7 @@ const BlockRow = ({ person }) => {
 };
 
 const Menu = ({ person, cardId, boxId }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { box } = useMe();
   const [isReporting, setReporting] = useState(false);
   return (

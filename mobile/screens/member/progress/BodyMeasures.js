@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Scroller, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import MeasureCard from './MeasureCard';
 import ReadingSheet, { NEW_MEASURE } from './ReadingSheet';
 import UnitOffer from './UnitOffer';
 
 const BodyMeasures = ({ measures, onRefresh }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const [adding, setAdding] = useState(null);
   const weights = measures.find(({ kind }) => kind === 'weight').readings;

@@ -1,10 +1,10 @@
 import { changeIn, valueIn } from '@kettlehour/rules/progress/units';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { ActionButton, HeroCard, Icon, Text } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles, useTheme } from '../../../src/theme';
 import { formatAmount, formatChange } from '../../../src/utils/progressText';
 
@@ -46,7 +46,7 @@ const Trophy = () => {
 
 /** A new best with its margin, in the unit that it was typed in. */
 const Celebration = ({ pr, onDone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const styles = useStyles();
   const { beaten, unit } = pr;

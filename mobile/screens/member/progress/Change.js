@@ -1,15 +1,15 @@
 import { changeIn } from '@kettlehour/rules/progress/units';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, StatusPill, Text } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatChange } from '../../../src/utils/progressText';
 
 const ARROWS = { '-1': 'trending-down', 0: 'trending-neutral', 1: 'trending-up' };
 
 /** The change between two entries; nothing when there are not two. */
 const Change = ({ from, to, unit, tone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   if (!from || from === to) return null;
   const change = changeIn(from, to, unit);

@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../../components';
 import { useMovements } from '../../../src/hooks/progress';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import MovementList from './MovementList';
 
 const ChooseMovementScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const handleOpen = useCallback(
     (movementId) => navigation.replace('Movement', { movementId, adding: true }),
     [navigation],

@@ -1,5 +1,4 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   ActionButton,
@@ -14,6 +13,7 @@ import {
 import { usePhoneToday } from '../../../src/hooks/progress';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { removeRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { themedStyles } from '../../../src/theme';
@@ -23,7 +23,7 @@ const KEYBOARDS = { reps: 'whole', m: 'whole', cal: 'whole', bpm: 'whole' };
 
 /** The value, unit, date and buttons of an `entry` in the `log` of `name`. `children` are more fields. */
 const EntryForm = ({ form, log, name, entry, label, hint, units, autoFocus, onClose, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const confirm = useConfirm(entry.value, entry.date);
   const styles = useStyles();

@@ -5,13 +5,13 @@ import { bestOf, markPrs, prsOf } from '@kettlehour/rules/progress/prs';
 import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { Field, Segments, Sheet, TextField } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useMe } from '../../../src/hooks/me';
 import { usePhoneToday, useReadLogAgain } from '../../../src/hooks/progress';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { LOGS, saveRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatAmount, formatValue, summariseEntry } from '../../../src/utils/progressText';
@@ -34,7 +34,7 @@ const standingPr = (entries, entryId) => {
 
 /** Adds to a movement's log, or edits an `entry` that has an id. A new best turns the sheet into its celebration. */
 const EntrySheet = ({ movement, entry: opened, onSaved, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { weightUnit } = useMe().user;
   const today = usePhoneToday();

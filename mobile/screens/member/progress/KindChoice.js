@@ -1,12 +1,12 @@
 import { offeredAs } from '@kettlehour/rules/progress/kinds';
-import { useTranslation } from 'react-i18next';
 import { Chips, Segments } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const MOST_SEGMENTS = 4;
 
 /** One of a movement's `kinds`, where it has several. */
 const KindChoice = ({ kinds, kind, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   if (kinds.length < 2) return null;
   const Choice = kinds.length > MOST_SEGMENTS ? Chips : Segments;
   const options = kinds.map((value) => ({ value, title: t(`progress.kinds.${value}`) }));

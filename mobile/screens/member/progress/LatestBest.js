@@ -1,14 +1,14 @@
 import { inDateOrder } from '@kettlehour/rules/progress/logs';
 import { changeIn } from '@kettlehour/rules/progress/units';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, Empty, HeroCard, Row, StatusPill, Text } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatAmount, formatChange, kindReached } from '../../../src/utils/progressText';
 
 /** The newest PR, or the newest baseline while there is none. */
 const LatestBest = ({ movements, onLog, onImport }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const action = { title: t('progress.list.log'), icon: 'plus', onPress: onLog };
   const newestOf = (marksOf) =>

@@ -1,7 +1,7 @@
 import { useCallback, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Empty, Link, Loaded, LongList, Row, SearchBox } from '../../../components';
 import { useLogRows } from '../../../src/hooks/logRows';
+import { useWords } from '../../../src/i18n/words';
 import LogRow from './LogRow';
 import ResultSheet from './ResultSheet';
 
@@ -9,7 +9,7 @@ const NO_ROWS = [];
 
 /** Every entry by date. One of a movement opens that movement. */
 const LogList = ({ onOpen, onLog, onImport }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [typed, setTyped] = useState('');
   const [opened, setOpened] = useState(null);
   const search = useDeferredValue(typed.trim());

@@ -1,6 +1,5 @@
 import { dimensionOf, valueIn } from '@kettlehour/rules/progress/units';
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   ActionButton,
@@ -16,6 +15,7 @@ import {
   Text,
 } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatAmount } from '../../../src/utils/progressText';
 import Page from '../../common/Page';
 import SyncPill from '../../common/SyncPill';
@@ -26,7 +26,7 @@ const BAR_LETTERS = 18;
 const plainRow = (entry) => ({ amount: entry });
 
 const EntryRow = ({ entry, unit, amount, figure = formatAmount(amount), caption, isPr, onPress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const isConverted = amount && amount.unit !== unit && dimensionOf(amount.unit) === dimensionOf(unit);
   const converted = isConverted && formatAmount({ value: valueIn(amount, unit), unit });
@@ -80,7 +80,7 @@ const EntryRow = ({ entry, unit, amount, figure = formatAmount(amount), caption,
  * `onOpen` gets an entry, or {} for a new one. `rowOf(entry)` gives its `amount`, `figure`, `caption` and `isPr`.
  */
 const LogPage = ({ title, log, unit, rowOf = plainRow, emptyHint, onOpen, onRefresh, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const newestFirst = useMemo(() => [...log].reverse(), [log]);
   const renderEntry = useCallback(
     ({ item, index }) => (

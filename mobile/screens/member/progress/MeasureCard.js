@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, IconButton, IconTile, Row, Sparkline, Tap, Text } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatAmount, MEASURE_LOOKS, measureName } from '../../../src/utils/progressText';
 import SyncPill from '../../common/SyncPill';
 import Change from './Change';
 import { pointsOf } from './TrendCard';
 
 const MeasureCard = ({ measure, onOpen, onAdd }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { kind, readings, unit } = measure;
   const { icon, tone } = MEASURE_LOOKS[kind];

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading } from '../../../components';
 import { useMeasures } from '../../../src/hooks/progress';
+import { useWords } from '../../../src/i18n/words';
 import { MEASURE_LOOKS, measureName } from '../../../src/utils/progressText';
 import LogPage from './LogPage';
 import MissingLog from './MissingLog';
@@ -11,7 +11,7 @@ import TrendCard from './TrendCard';
 import UnitOffer from './UnitOffer';
 
 const MeasureScreen = ({ navigation, route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const measures = useMeasures();
   const measure = measures.data?.find(({ key }) => key === params.measureKey);
   const [reading, setReading] = useState(null);

@@ -1,12 +1,12 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 
 /** Stands in for a movement or measure that is still loading, and leaves one that was deleted. */
 const MissingLog = ({ query }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const isDeleted = query.data !== undefined;
   useFocusEffect(

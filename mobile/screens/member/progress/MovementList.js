@@ -1,8 +1,8 @@
 import { matchesMovement, MOVEMENT_ORDERS, sortMovements } from '@kettlehour/rules/progress/movements';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Chips, Dropdown, Empty, LongList, Row, SearchBox } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import MovementRow from './MovementRow';
 import MovementSheet from './MovementSheet';
 
@@ -16,7 +16,7 @@ const inGroups = (movements) =>
 
 /** Movements by category. `intro` makes way during a search. When `choosing`, all show, the logged ones first. */
 const MovementList = ({ movements, intro, choosing, onOpen, onRefresh }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState(choosing ? 'all' : 'logged');
   const [order, setOrder] = useState(choosing ? 'date' : 'name');

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Heading, PanelRow, PanelSlice, Text } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { CATEGORY_LOOKS, formatAmount, kindReached } from '../../../src/utils/progressText';
 import SyncPill from '../../common/SyncPill';
 
 /** A movement with its best. The `first` of a category carries the heading. */
 const MovementRow = ({ movement: { name, category, best, write }, first, last, onPress }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const detail = (
     <Column gap={3} style={styles.detail}>

@@ -1,10 +1,10 @@
 import { offeredAs, unitFor } from '@kettlehour/rules/progress/kinds';
 import { bestOf } from '@kettlehour/rules/progress/prs';
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useMovement } from '../../../src/hooks/progress';
+import { useWords } from '../../../src/i18n/words';
 import { describeEntry } from '../../../src/utils/logbookText';
 import { kindReached } from '../../../src/utils/progressText';
 import EntrySheet from './EntrySheet';
@@ -22,7 +22,7 @@ import UnitOffer from './UnitOffer';
 const graphOf = (marks = []) => marks.filter((mark) => mark.leads || kindReached(mark) === mark.kind);
 
 const History = ({ movement, adding, onRefresh }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { weightUnit } = useMe().user;
   const { logs, prs, entries } = movement;
   const [chosenKind, setKind] = useState(movement.best ? kindReached(movement.best) : movement.kinds[0]);

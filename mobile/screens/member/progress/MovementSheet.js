@@ -2,19 +2,19 @@ import { movementInput } from '@kettlehour/rules/inputs/progress';
 import { MOVEMENT_KINDS } from '@kettlehour/rules/progress/kinds';
 import { CATEGORIES, isSameName } from '@kettlehour/rules/progress/movements';
 import { badInput } from '@kettlehour/rules/refusal';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { ActionButton, ChoiceField, Sheet, SubmitButton, TextField } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useLogbook } from '../../../src/hooks/logbook';
 import { useReadLogAgain } from '../../../src/hooks/progress';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import { LOGS, removeRow, saveRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 
 /** Edits the person's own `movement`, or adds one, starting from `name`. */
 const MovementSheet = ({ movement, name, onAdded, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { movements } = useLogbook();
   const start = movement ?? { name, category: 'barbell', kinds: ['1rm'] };
   const entryCount = movement?.entries.filter(({ source }) => source === 'typed').length;

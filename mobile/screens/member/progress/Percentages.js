@@ -1,9 +1,9 @@
 import { loadAtPercent } from '@kettlehour/rules/progress/prs';
 import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, FigureTiles, Heading } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { formatAmount } from '../../../src/utils/progressText';
 
 const USUAL = [[60, 70, 80, 90]];
@@ -15,7 +15,7 @@ const ALL = [
 
 /** In the unit of `max`, like the headline above them, and also in the usual unit where that is the other one. */
 const Percentages = ({ max }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const usual = inPreferredUnit(max, useMe().user.weightUnit);
   const [whole, setWhole] = useState(false);
   const link = {

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Loaded, Segments } from '../../../components';
 import { useMeasures, useMovements } from '../../../src/hooks/progress';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import Page from '../../common/Page';
 import BodyMeasures from './BodyMeasures';
@@ -10,7 +10,7 @@ import LogList from './LogList';
 import MovementList from './MovementList';
 
 const ProgressScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const [tab, setTab] = useState('movements');
   const movements = useMovements();

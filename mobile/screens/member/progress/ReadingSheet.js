@@ -3,12 +3,12 @@ import { kindNamed } from '@kettlehour/rules/progress/body';
 import { dimensionOf } from '@kettlehour/rules/progress/units';
 import { parseInput } from '@kettlehour/rules/refusal';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { Sheet, TextField } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
 import { usePhoneToday, useReadLogAgain } from '../../../src/hooks/progress';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { LOGS, saveRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { formatValue, measureName, summariseEntry } from '../../../src/utils/progressText';
@@ -18,7 +18,7 @@ export const NEW_MEASURE = { kind: 'other', label: '', unit: 'cm' };
 
 /** Adds to a body `measure` or to NEW_MEASURE, or edits a `reading` that has an id. */
 const ReadingSheet = ({ measure, reading = {}, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = usePhoneToday();
   const [id] = useState(() => reading.id ?? newId());

@@ -1,16 +1,16 @@
 import { measureRenameInput } from '@kettlehour/rules/inputs/progress';
 import { kindNamed, measureKey } from '@kettlehour/rules/progress/body';
-import { useTranslation } from 'react-i18next';
 import { Sheet, SubmitButton, TextField } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useConfirm } from '../../../src/hooks/questions';
+import { useWords } from '../../../src/i18n/words';
 import { renameMeasure } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { measureName } from '../../../src/utils/progressText';
 
 /** Renames one of the `measures` with all its readings. `onRenamed` gets its new key. */
 const RenameSheet = ({ measures, measure: { key, label, unit, readings }, onRenamed, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const count = readings.length;
   const confirm = useConfirm(count);
 

@@ -1,12 +1,12 @@
 import { REP_KINDS } from '@kettlehour/rules/progress/kinds';
 import { bestOf } from '@kettlehour/rules/progress/prs';
 import { valueIn } from '@kettlehour/rules/progress/units';
-import { useTranslation } from 'react-i18next';
 import { FigureTiles, Heading } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 /** A lift's best at each rep count. The chosen `kind` has the graph. */
 const RepBests = ({ logs, unit, kind, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const figures = REP_KINDS.map((repKind) => {
     const best = bestOf(logs[repKind]?.filter(({ scaled }) => !scaled) ?? []);
     return {

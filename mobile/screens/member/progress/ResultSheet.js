@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, Sheet, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useOpenAt } from '../../../src/hooks/place';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { LOGS, removeRow } from '../../../src/stores/progress';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
@@ -13,7 +13,7 @@ import ResultDetails from '../../common/results/ResultDetails';
 
 /** An entry that was not typed. It is changed where its result is, or deleted here once that is out of reach. */
 const ResultSheet = ({ entry, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
   const openAt = useOpenAt();

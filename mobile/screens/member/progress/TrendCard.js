@@ -2,11 +2,11 @@ import { bestOf } from '@kettlehour/rules/progress/prs';
 import { valueIn } from '@kettlehour/rules/progress/units';
 import { addDays } from '@kettlehour/rules/time';
 import { memo, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Chips, Column, Row, Text, TrendGraph } from '../../../components';
 import { usePhoneToday } from '../../../src/hooks/progress';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatAmount } from '../../../src/utils/progressText';
 import Change from './Change';
@@ -19,7 +19,7 @@ export const pointsOf = (log, unit) =>
 
 /** A log's graph under its latest entry, or under its best when it is `ranked`. */
 const TrendCard = ({ log, unit, ranked, tone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = usePhoneToday();
   const [range, setRange] = useState('all');

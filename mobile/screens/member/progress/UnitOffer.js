@@ -1,12 +1,12 @@
 import { dimensionOf } from '@kettlehour/rules/progress/units';
-import { useTranslation } from 'react-i18next';
 import { Link, Row, Text, toast } from '../../../components';
 import { useEditProfile } from '../../../src/hooks/account';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 
 /** Offers to make the unit of the `latest` entry the setting, where it is the other weight. */
 const UnitOffer = ({ latest }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { weightUnit } = useMe().user;
   const { run, busy } = useEditProfile();
   const unit = latest?.unit;

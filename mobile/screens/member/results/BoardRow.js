@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row, Text, useIsNarrow } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
@@ -9,7 +9,7 @@ import Figure from '../../common/results/Figure';
 import RankRow from './RankRow';
 
 const BoardRow = ({ row, count, workout, boxId }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isNarrow = useIsNarrow(360);
   const score = formatScore(row, useMe().user.weightUnit);
   // It explains a band that is higher than those of better scores.

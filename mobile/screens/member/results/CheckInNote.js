@@ -1,10 +1,10 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { covers, freeClasses, hasRoomInWeek } from '@kettlehour/rules/memberships';
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMyMemberships } from '../../../src/hooks/memberships';
+import { useWords } from '../../../src/i18n/words';
 
 const lateCostOf = (covering, date) => {
   const free = covering.filter((each) => freeClasses(each) > 0);
@@ -14,7 +14,7 @@ const lateCostOf = (covering, date) => {
 
 /** What the check-in that comes with a result costs. A late one takes its class back from a newer booking. */
 const CheckInNote = ({ session }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isLate = hasEnded(session, useNow());
   const date = dateIn(session.start, session.timeZone);
   const covering = (useMyMemberships().data ?? []).filter(

@@ -4,7 +4,6 @@ import { partAfter } from '@kettlehour/rules/parts';
 import { dateIn } from '@kettlehour/rules/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   Empty,
@@ -22,6 +21,7 @@ import { useBoxOf } from '../../../src/hooks/me';
 import { useLeaderboard } from '../../../src/hooks/results';
 import { useOnline } from '../../../src/hooks/server';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import PartChips from '../../common/classes/PartChips';
 import { partParams } from '../../common/classes/partParams';
 import Page from '../../common/Page';
@@ -40,7 +40,7 @@ const VIEWS = ['ranking', 'podium'];
 const LeaderboardScreen = ({ navigation, route }) => {
   const formats = useFormats();
   const { sessionId, workoutId } = route.params;
-  const { t } = useTranslation();
+  const t = useWords();
   const online = useOnline();
   const isNarrow = useIsNarrow();
   const focused = useIsFocused();

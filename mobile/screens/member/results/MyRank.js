@@ -1,16 +1,16 @@
 import { withBandsOf } from '@kettlehour/rules/divisions';
 import { bandAbove, bandProgress, isVoid } from '@kettlehour/rules/scores';
 import { topSetOf } from '@kettlehour/rules/sets';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, HeroCard, IconButton, Meter, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatGap, formatPlace, formatRx, formatScore, formatThreshold } from '../../../src/utils/scoreText';
 import ResultDetails from '../../common/results/ResultDetails';
 import Figure from '../../common/results/Figure';
 
 const MyRank = ({ mine, count, workout: written, onEdit }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const workout = withBandsOf(written, mine.division);
   const { bands } = workout;
   // My lift reads in the unit that I logged it in.

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow, Row, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatRank, formatRx, formatScore } from '../../../src/utils/scoreText';
 import { partParams } from '../../common/classes/partParams';
@@ -10,7 +10,7 @@ import Figure from '../../common/results/Figure';
 
 /** My row of a `board`, which opens to be edited. */
 const MyResult = ({ session, board: { mine, items }, unsynced }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const score = formatScore(mine);
   return (

@@ -1,14 +1,14 @@
 import { isScored } from '@kettlehour/rules/scores';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Panel, PanelRow } from '../../../components';
 import { useLeaderboard } from '../../../src/hooks/results';
+import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import { partParams } from '../../common/classes/partParams';
 
 /** Offers the `part` that follows one with my result, until it has a result too. */
 const NextPart = ({ part }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { navigate } = useNavigation();
   const { board } = useLeaderboard(part.id, part);
   const { workout } = part;

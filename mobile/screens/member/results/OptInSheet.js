@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Panel, Sheet, Text, ToggleRow } from '../../../components';
 import { usePrOf } from '../../../src/hooks/logbook';
 import { useSetOptIns } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { useNewResult } from '../../../src/stores/newResult';
 
 // An iPhone may not open one sheet as another closes.
@@ -23,7 +23,7 @@ const useIsCelebrating = () => {
 
 /** The question that follows someone's first result in a box, or their joining the month. Closing it is a no. */
 const OptInSheet = ({ box }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const setOptIns = useSetOptIns(box);
   // Undefined until its switch is touched, so that an answer leaves the month as it is.
   const [monthlyOptIn, setMonthlyOptIn] = useState();

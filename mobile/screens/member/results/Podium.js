@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Column, HeroCard, Icon, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { themedStyles, useTheme } from '../../../src/theme';
 import { formatPlace, formatRx, formatScore, medalTone } from '../../../src/utils/scoreText';
 import Figure from '../../common/results/Figure';
@@ -16,7 +16,7 @@ const STEPS = [
 const nameLines = ({ name }) => name.split(/ (.+)/, 2);
 
 const Step = ({ place, height, face, row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const medal = useTheme().colors[medalTone(place)];
   const { weightUnit } = useMe().user;

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Callout, Icon } from '../../../components';
 import { useSetOptIns } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 
 /** Shown while `optIn`, one of the box's two, is off. */
 const PrivateNote = ({ box, optIn, title, hint, onJoined }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const setOptIns = useSetOptIns(box);
   if (box[optIn]) return null;
   return (

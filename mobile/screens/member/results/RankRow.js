@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar, PanelRow, PanelSlice, useIsNarrow } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { personMenuOpener } from '../../../src/stores/personMenu';
 import { themedStyles } from '../../../src/theme';
 import { formatPlace } from '../../../src/utils/scoreText';
@@ -8,7 +8,7 @@ import RankMark from './RankMark';
 
 /** One athlete in a ranking of `count`. `spoken` lists what a screen reader says after their place and name. */
 const RankRow = ({ row: { rank, place, athlete }, count, boxId, spoken, detail, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const isCrowded = useIsNarrow(280);
   const { user } = useMe();

@@ -1,7 +1,6 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
 import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { prefillOf } from '@kettlehour/rules/timer/sessions';
-import { useTranslation } from 'react-i18next';
 import { Callout, Empty, isGone, Loaded, Skeleton } from '../../../components';
 import { usePart } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
@@ -9,6 +8,7 @@ import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMyHistory } from '../../../src/hooks/logbook';
 import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/hooks/results';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { celebrateIfPr } from '../../../src/stores/newResult';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { queueSession } from '../../../src/stores/timerSessions';
@@ -25,7 +25,7 @@ import CheckInNote from './CheckInNote';
 const ResultEntryScreen = ({ navigation, route }) => {
   const formats = useFormats();
   const { sessionId, workoutId, timed } = route.params;
-  const { t } = useTranslation();
+  const t = useWords();
   const now = useNow();
   const classQuery = usePart(sessionId, workoutId);
   const session = classQuery.data;

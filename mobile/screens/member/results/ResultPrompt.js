@@ -1,13 +1,13 @@
 import { resultRefusal } from '@kettlehour/rules/afterClass';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
+import { useWords } from '../../../src/i18n/words';
 import { partParams } from '../../common/classes/partParams';
 
 /** Leads to Result entry where my result was refused, or where I could log one and have not. */
 const ResultPrompt = ({ session, mine, unsynced }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const navigation = useNavigation();
   const now = useNow();
   const onPress = () => navigation.navigate('ResultEntry', partParams(session));

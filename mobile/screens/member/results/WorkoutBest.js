@@ -1,12 +1,12 @@
 import { scoreOf } from '@kettlehour/rules/logbook/marks';
 import { inPreferredUnit } from '@kettlehour/rules/progress/units';
 import { amountOf } from '@kettlehour/rules/sets';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../../../components';
 import { useMyHistory } from '../../../src/hooks/logbook';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { formatAttempt } from '../../../src/utils/logbookText';
 import { formatAmount, kindReached } from '../../../src/utils/progressText';
@@ -31,7 +31,7 @@ const whenOf = ({ date, note }, formats) => joinWithDots(formats.date(date), not
 
 /** My weights for a workout's percentages, my last attempt outside the class `sessionId`, and my best. */
 const WorkoutBest = ({ workout, sessionId }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { weightUnit } = useMe().user;
   const history = useMyHistory(workout, sessionId);

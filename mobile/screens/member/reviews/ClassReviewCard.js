@@ -1,19 +1,19 @@
 import { reviewRefusal } from '@kettlehour/rules/afterClass';
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, Panel, PanelRow, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useMyReview } from '../../../src/hooks/reviews';
+import { useWords } from '../../../src/i18n/words';
 import { firstNameOf } from '../../../src/utils/personText';
 import Stars from '../../common/results/Stars';
 import DeleteReviewButton from './DeleteReviewButton';
 import ReviewSheet from './ReviewSheet';
 
 const Invitation = ({ coach, onRate }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Card style={styles.invitation}>
       <Text variant="cardTitle">{t('community.review.rate')}</Text>
@@ -28,7 +28,7 @@ const Invitation = ({ coach, onRate }) => {
 };
 
 const ReviewRow = ({ review, ...row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <PanelRow
       title={t('community.review.mine')}
@@ -48,7 +48,7 @@ const ReviewRow = ({ review, ...row }) => {
 };
 
 const MyReview = ({ session, now }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isCoach = useMe().user.id === session.coach?.id;
   const { data } = useMyReview(session.id);
   const [sheet, setSheet] = useState(null);

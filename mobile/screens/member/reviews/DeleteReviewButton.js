@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../components';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useRemoveReview } from '../../../src/hooks/reviews';
+import { useWords } from '../../../src/i18n/words';
 
 const DeleteReviewButton = ({ sessionId, onDeleted }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const confirm = useConfirm();
   const removal = useRemoveReview(sessionId);
   const handleDelete = async () => {

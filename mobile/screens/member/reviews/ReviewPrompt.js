@@ -1,17 +1,17 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Callout, Icon, IconButton, Link } from '../../../components';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useReviewPrompt } from '../../../src/hooks/reviews';
 import { useOnline } from '../../../src/hooks/server';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { nearDay } from '../../../src/utils/dateText';
 import { firstNameOf } from '../../../src/utils/personText';
 import SwipeAway from '../banners/SwipeAway';
 
 const ReviewPrompt = ({ onRate, onAnswered }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { box } = useMe();
   const today = useBoxToday();

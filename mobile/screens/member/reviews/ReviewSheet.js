@@ -1,17 +1,17 @@
 import { reviewInput } from '@kettlehour/rules/inputs/community';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Field, Sheet, SubmitButton, TextField, toast } from '../../../components';
 import { useEditForm } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useMyReview, useSaveReview } from '../../../src/hooks/reviews';
+import { useWords } from '../../../src/i18n/words';
 import { nameOf } from '../../../src/utils/personText';
 import Stars from '../../common/results/Stars';
 import DeleteReviewButton from './DeleteReviewButton';
 
 /** Edits my review of a class. A new one may start from `stars`. */
 const ReviewSheet = ({ session, stars = 0, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const query = useMyReview(session.id);
   useReadAgain(query);
   const review = query.data?.review;

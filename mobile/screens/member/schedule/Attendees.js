@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, Heading, Panel, PanelRow, StatusPill, Text, useIsNarrow } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { personMenuOpener } from '../../../src/stores/personMenu';
 import { firstNameOf, nameOf } from '../../../src/utils/personText';
 
 const Attendees = ({ attendees, boxId, isOver }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user } = useMe();
   const [listed, setListed] = useState(false);
   const across = useIsNarrow(260) ? 3 : 5;

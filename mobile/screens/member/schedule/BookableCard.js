@@ -1,17 +1,17 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Faces, Row, StatusPill } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
 import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import ClassCard from '../../common/classes/ClassCard';
 import { statusPillOf } from './statusPill';
 import SwitchButton from './SwitchButton';
 import SwitchNote from './SwitchNote';
 
 const BookableCard = ({ session, sameDay, box }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
   const now = useNow();

@@ -1,14 +1,14 @@
 import { checkInOpensAt, hasStarted } from '@kettlehour/rules/classTimes';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Row, Text } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
 import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import SwitchButton from './SwitchButton';
 import SwitchNote from './SwitchNote';
 
 const ClassActions = ({ session, offers }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { timeZone, myBooking, spotsLeft, waitlistCount } = session;
   const now = useNow();

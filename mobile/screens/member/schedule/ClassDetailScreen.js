@@ -1,12 +1,12 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { Empty, isGone, Loaded } from '../../../components';
 import { useClass, useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxOf, useMe } from '../../../src/hooks/me';
 import { useOpenAt } from '../../../src/hooks/place';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import ClassReviewCard from '../reviews/ClassReviewCard';
 import WeeklySwitch from '../weekly/WeeklySwitch';
@@ -18,7 +18,7 @@ import CoachCard from './CoachCard';
 import { statusPillOf } from './statusPill';
 
 const CancelledClass = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const openAt = useOpenAt();
   return (
     <Page title={t('schedule.class.title')}>
@@ -34,7 +34,7 @@ const CancelledClass = () => {
 };
 
 const ClassDetailScreen = ({ route }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const me = useMe();
   const now = useNow();

@@ -1,14 +1,14 @@
 import { classEnd } from '@kettlehour/rules/classTimes';
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroCard, Row, StatusPill, Text, useIsNarrow } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { foreignZone } from '../../../src/utils/dateText';
 import TimeFigure from '../../common/classes/TimeFigure';
 
 const ClassHero = ({ session, status, isOver }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const isTight = useIsNarrow() && formats.clock === '12h';
   const { start, timeZone, capacity, spotsLeft, attendedCount } = session;

@@ -1,8 +1,8 @@
 import { partOf } from '@kettlehour/rules/parts';
 import { isScored } from '@kettlehour/rules/scores';
-import { useTranslation } from 'react-i18next';
 import { Panel, PanelRow } from '../../../components';
 import { useBoxOf } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import PartCard from '../../common/classes/PartCard';
 import ClassResultCard from '../results/ClassResultCard';
 import WorkoutBest from '../results/WorkoutBest';
@@ -10,7 +10,7 @@ import PartResult from './PartResult';
 
 /** A card for each part. My result follows a class's only workout, and sits in the card of one among several. */
 const ClassWorkouts = ({ session }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { division } = useBoxOf(session);
   const { parts, myBooking } = session;
   if (parts.length === 0) {

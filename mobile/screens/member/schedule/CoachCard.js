@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Column, Row, StatusPill, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { useWords } from '../../../src/i18n/words';
 import { personMenuOpener } from '../../../src/stores/personMenu';
 import { nameOf } from '../../../src/utils/personText';
 
 const CoachCard = ({ coach, boxId }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { user } = useMe();
   return (
     <Card onPress={personMenuOpener(coach, user, { boxId })}>

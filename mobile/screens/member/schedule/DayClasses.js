@@ -1,13 +1,13 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Link } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import BookableCard from './BookableCard';
 
 /** Late in the day, finished classes fold away but for the last, so that what can be booked is in view. */
 const DayClasses = ({ shown, sameDay, box }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   // Fixed when the day opens, so that cards do not move under a finger as a class ends.
   const [foldedAt, setFoldedAt] = useState(Date.now);
   const earlier = shown.findIndex((session) => !hasEnded(session, foldedAt)) - 1;

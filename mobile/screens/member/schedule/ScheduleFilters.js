@@ -1,7 +1,7 @@
 import { compareNames } from '@kettlehour/rules/lists';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dropdown, Row } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { firstNameOf, nameOf } from '../../../src/utils/personText';
 import StreakPill from '../calendar/StreakPill';
 
@@ -15,7 +15,7 @@ export const passesFilters = (session, filters) =>
   Object.entries(filters).every(([facet, chosen]) => !chosen || FACETS[facet](session).value === chosen.value);
 
 const ScheduleFilters = ({ sessions, filters, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Row wrap gap={6} style={styles.line}>
       {Object.entries(FACETS).map(([facet, optionOf]) => {

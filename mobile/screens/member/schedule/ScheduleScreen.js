@@ -1,11 +1,11 @@
 import { addDays, dateIn, mondayOf } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Deferred, Empty, Loaded } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import { phoneDate, phoneTime } from '../../../src/utils/dateText';
 import { bookingLook } from '../../common/classes/bookingLook';
@@ -31,7 +31,7 @@ const savedWhen = (savedAt, now, formats) =>
   phoneDate(savedAt) === phoneDate(now) ? formats.time(phoneTime(savedAt)) : formats.shortDay(phoneDate(savedAt));
 
 const ScheduleScreen = ({ route: { params } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { box } = useMe();
   const now = useNow();

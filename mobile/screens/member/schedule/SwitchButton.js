@@ -1,14 +1,14 @@
 import { isContested, isPlainSwitch } from '@kettlehour/rules/classOffers';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Card, Row, Sheet, StatusPill, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { classTitle } from '../../../src/utils/classText';
 import { bookingLook } from '../../common/classes/bookingLook';
 
 const Source = ({ source, timeZone, onChoose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const look = bookingLook(source, useNow());
   const time = formats.timeIn(source.start, timeZone);
@@ -34,7 +34,7 @@ const Source = ({ source, timeZone, onChoose }) => {
 
 /** One tap for a plain switch. Otherwise it asks, and the question closes when one of the `sources` changes. */
 const SwitchButton = ({ session, sources, timeZone, actions, ...button }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const facts = sources.map(({ start, myBooking }) => [start, myBooking.id, myBooking.status]).join();
   const [askedAbout, setAskedAbout] = useState(null);

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 
 /** Says what "Switch here" gives up. */
 const SwitchNote = ({ sources, timeZone, center }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const [{ start, myBooking }] = sources;
   return (

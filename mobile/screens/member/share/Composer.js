@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton, Empty, Row, Segments, toast } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { useServices } from '../../../src/services/ServicesContext';
 import Page from '../../common/Page';
 import { cardContent, stylesOf } from './cardContent';
@@ -15,7 +15,7 @@ import useCardPhoto from './useCardPhoto';
 const SOURCE_ICONS = { gallery: 'image-outline', camera: 'camera-outline' };
 
 const PhotoButtons = ({ photo }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   if (photo.image) {
     return (
       <ActionButton small kind="plain" icon="image-off-outline" title={t('share.removePhoto')} onPress={photo.remove} />
@@ -42,7 +42,7 @@ const PhotoButtons = ({ photo }) => {
 
 /** The `subject` holds a class's `podium` and `result`, or a month's `champion`. Nothing is sent while it `isChecking`. */
 const Composer = ({ subject, firstStyle, isChecking }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { capture, share, crashReports } = useServices();
   const { bottom } = useSafeAreaInsets();

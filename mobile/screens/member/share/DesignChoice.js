@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Icon, Row, Tap, Text } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { ThemeContext, themedStyles } from '../../../src/theme';
 import { cardThemes } from '../../../src/theme/shareCards';
 import { DESIGNS } from './designs';
@@ -20,7 +20,7 @@ const Swatch = ({ design, title, chosen }) => {
 };
 
 const DesignChoice = ({ value, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={t('share.design')}>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Mark, Row } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { ThemeContext } from '../../../src/theme';
 import { cardThemes } from '../../../src/theme/shareCards';
 import { CARD_MARGIN, CARD_SIZE } from './cardSize';
@@ -13,7 +13,7 @@ const LONG_BOX_NAME = 32;
 
 /** `photo` is an image that fills its parent. With one, the words draw back to the top and bottom. */
 const ShareCard = ({ ref, design, content, photo }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [opening, setOpening] = useState({ y: 0, height: 0 });
   const { Ground, Print, Podium, Feat, centered } = DESIGNS[design];
   const { boxName, title, when, places, feat } = content;

@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { Loaded } from '../../../components';
 import { usePart } from '../../../src/hooks/classes';
 import { useHallOfFame } from '../../../src/hooks/community';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useBoxOf, useMe } from '../../../src/hooks/me';
 import { useLeaderboard } from '../../../src/hooks/results';
+import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import { classSubject } from './classSubject';
 import Composer from './Composer';
 
 const ClassComposer = ({ sessionId, workoutId, style }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const classQuery = usePart(sessionId, workoutId);
   const session = classQuery.data;
   const { user } = useMe();

@@ -1,12 +1,12 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import { toast } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 import { useServices } from '../../../src/services/ServicesContext';
 
 /** The card's optional photo. A source that the person has denied leaves `sources`. */
 const useCardPhoto = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { photos } = useServices();
   const [sources, setSources] = useState(['gallery', 'camera']);
   const [uri, setUri] = useState(null);

@@ -1,11 +1,11 @@
 import { isPaused, pause, resume } from '@kettlehour/rules/timer/engine';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Icon, IconButton, Row, Tap, Text } from '../../../components';
 import { useRun, useRunState } from '../../../src/hooks/timer';
+import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import { changeRun, dropRun } from '../../../src/stores/timer';
 import { useTheme } from '../../../src/theme';
@@ -19,7 +19,7 @@ const BarClock = ({ run }) => (
 );
 
 const Bar = ({ run }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { colors } = useTheme();
   const { left, right } = useSafeAreaInsets();
   const { phase } = useRunState(run, 'phase');

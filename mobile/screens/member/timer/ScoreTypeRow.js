@@ -1,10 +1,10 @@
 import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Dropdown, PanelRow, useIsNarrow } from '../../../components';
+import { useWords } from '../../../src/i18n/words';
 
 const ScoreTypeRow = ({ types, value, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const label = t('timer.settings.scoreType');
   const options = types.map((type) => ({ value: type, title: SCORE_TYPES[type].title }));
   return (

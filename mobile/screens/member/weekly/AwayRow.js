@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { Link, PanelRow, toast } from '../../../components';
 import { useOnline } from '../../../src/hooks/server';
 import { useRemoveAway } from '../../../src/hooks/weekly';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { formatDays } from '../../../src/utils/dateText';
 
 const AwayRow = ({ away }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'weekly.away' });
+  const t = useWords('weekly.away');
   const formats = useFormats();
   const online = useOnline();
   const removal = useRemoveAway(() => toast.success(t('removed')));

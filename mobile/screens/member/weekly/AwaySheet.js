@@ -2,17 +2,17 @@ import { hasStarted } from '@kettlehour/rules/classTimes';
 import { awayInput } from '@kettlehour/rules/inputs/weekly';
 import { bookedWithin } from '@kettlehour/rules/weekly/views';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Callout, Sheet, SubmitButton, Text, toast } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useInputForm } from '../../../src/hooks/forms';
 import { useAddAway } from '../../../src/hooks/weekly';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import DayRangeFields from '../../common/DayRangeFields';
 import { listDays } from './weeklyText';
 
 const AwaySheet = ({ items, onClose }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'weekly.away' });
+  const t = useWords('weekly.away');
   const formats = useFormats();
   const now = useNow();
   const { send } = useAddAway(({ cancelled }) => {

@@ -1,17 +1,17 @@
 import { weeklyGroups } from '@kettlehour/rules/weekly/offers';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading, Panel } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useOnline } from '../../../src/hooks/server';
 import { useWeekly } from '../../../src/hooks/weekly';
+import { useWords } from '../../../src/i18n/words';
 import AwayRow from './AwayRow';
 import AwaySheet from './AwaySheet';
 import WeeklyRow from './WeeklyRow';
 
 /** My weekly classes and days away, on the calendar. Someone who has no weekly class sees nothing. */
 const MyWeekly = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const today = useBoxToday();
   const online = useOnline();
   const { items = [], away = [] } = useWeekly().data ?? {};

@@ -1,15 +1,15 @@
 import { hasStarted } from '@kettlehour/rules/classTimes';
 import { groupBy } from '@kettlehour/rules/lists';
 import { wordRefusal } from '@kettlehour/rules/refusal';
-import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { listDays } from './weeklyText';
 
 /** A line for each reason why classes of these weekly bookings are not booked. */
 const RefusedWeeks = ({ group }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const now = useNow();
   const refused = group.flatMap((weekly) => weekly.refused).filter((session) => !hasStarted(session, now));

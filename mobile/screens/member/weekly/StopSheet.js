@@ -1,17 +1,17 @@
 import { hasStarted } from '@kettlehour/rules/classTimes';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Field, Sheet, Text, toast } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useStopWeekly } from '../../../src/hooks/weekly';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import WeekdayChips from './WeekdayChips';
 import { groupTime, listDays } from './weeklyText';
 
 /** Stops some days of a `group` of weekly bookings, at first those of `weekdays`. */
 const StopSheet = ({ group, weekdays, onClose }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'weekly.stop' });
+  const t = useWords('weekly.stop');
   const formats = useFormats();
   const now = useNow();
   const [ticked, setTicked] = useState(weekdays);

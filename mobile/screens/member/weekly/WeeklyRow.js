@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Link, PanelRow, Text } from '../../../components';
 import { useBoxOf, useMe } from '../../../src/hooks/me';
 import { useOnline } from '../../../src/hooks/server';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import RefusedWeeks from './RefusedWeeks';
 import StopSheet from './StopSheet';
 import { groupTime } from './weeklyText';
 
 const WeeklyRow = ({ group }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'weekly' });
+  const t = useWords('weekly');
   const formats = useFormats();
   const me = useMe();
   const box = useBoxOf(group[0]);

@@ -2,13 +2,13 @@ import { weeklyTimeOf } from '@kettlehour/rules/series/slots';
 import { weeklyOffers } from '@kettlehour/rules/weekly/offers';
 import { reachOf } from '@kettlehour/rules/weekly/reach';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Panel, Row, Spinner, Text, toast, ToggleRow } from '../../../components';
 import { useBoxOf } from '../../../src/hooks/me';
 import { useOnline } from '../../../src/hooks/server';
 import { useStartWeekly, useWeekly } from '../../../src/hooks/weekly';
 import { useFormats } from '../../../src/i18n/formats';
+import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import RefusedWeeks from './RefusedWeeks';
 import StopSheet from './StopSheet';
@@ -17,7 +17,7 @@ import { groupTime } from './weeklyText';
 
 /** On a recurring class: one switch, and once that is on, the same class on other weekdays. */
 const WeeklySwitch = ({ session, week = [] }) => {
-  const { t } = useTranslation(undefined, { keyPrefix: 'weekly' });
+  const t = useWords('weekly');
   const formats = useFormats();
   const online = useOnline();
   const box = useBoxOf(session);

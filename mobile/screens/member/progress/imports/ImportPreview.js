@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { FigureTiles, Heading, Panel, PanelRow, Text } from '../../../../components';
 import { useFormats } from '../../../../src/i18n/formats';
+import { useWords } from '../../../../src/i18n/words';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import SkippedRows from '../../../common/files/SkippedRows';
 
@@ -8,7 +8,7 @@ const NAMED_MOVEMENTS = 4;
 
 /** What an import will add, where it will go, and what it leaves out. */
 const ImportPreview = ({ preview: { added, alreadyThere, skipped, restTimers, from, to, movements } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const figure = (count) => t('progress.import.figure', { count });
   const figures = Object.entries({ added, alreadyThere, skipped: skipped.length }).map(([name, count]) => ({

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Empty, toast } from '../../../../components';
 import { useLogbookImport } from '../../../../src/hooks/logbookImports';
+import { useWords } from '../../../../src/i18n/words';
 import ChosenFile from '../../../common/files/ChosenFile';
 import Page from '../../../common/Page';
 import ImportPreview from './ImportPreview';
 import PastImports from './PastImports';
 
 const LogbookImportScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const flow = useLogbookImport(({ added }) => {
     toast.success(t('progress.import.done', { count: added }));
     if (navigation.isFocused()) navigation.goBack();

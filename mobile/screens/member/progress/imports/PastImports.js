@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Heading, Panel, PanelRow, toast } from '../../../../components';
 import { useLogbookImports, useUndoImport } from '../../../../src/hooks/logbookImports';
 import { useConfirm } from '../../../../src/hooks/questions';
 import { useFormats } from '../../../../src/i18n/formats';
+import { useWords } from '../../../../src/i18n/words';
 import { phoneDate } from '../../../../src/utils/dateText';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 
 const PastImport = ({ id, app, fileName, added: count, createdAt }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const confirm = useConfirm();
   const undo = useUndoImport(() => toast.success(t('progress.import.undone')));
@@ -35,7 +35,7 @@ const PastImport = ({ id, app, fileName, added: count, createdAt }) => {
 };
 
 const PastImports = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { data: imports = [] } = useLogbookImports();
   if (imports.length === 0) return null;
   return (

@@ -1,12 +1,12 @@
 import { isScored } from '@kettlehour/rules/scores';
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { Heading, Panel, PanelRow } from '../../../../components';
 import { useClass, useSchedule } from '../../../../src/hooks/classes';
 import { useNow } from '../../../../src/hooks/clock';
 import { useMe } from '../../../../src/hooks/me';
 import { myResultRefusal } from '../../../../src/hooks/timer';
 import { useFormats } from '../../../../src/i18n/formats';
+import { useWords } from '../../../../src/i18n/words';
 import { classTitle } from '../../../../src/utils/classText';
 
 /** A class is one choice, or one for each of its scored parts once those are known. */
@@ -31,7 +31,7 @@ const ClassParts = ({ session, time, onChoose }) => {
 
 /** My classes on the day of `at` that take a result. */
 const ClassChoices = ({ at, onChoose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { box } = useMe();
   const now = useNow();

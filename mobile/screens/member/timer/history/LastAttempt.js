@@ -1,8 +1,8 @@
 import { changeFrom } from '@kettlehour/rules/timer/attempts';
 import { scoreOfSession } from '@kettlehour/rules/timer/history';
-import { useTranslation } from 'react-i18next';
 import { Column, Row, StatusPill, Text } from '../../../../components';
 import { useFormats } from '../../../../src/i18n/formats';
+import { useWords } from '../../../../src/i18n/words';
 import { themedStyles } from '../../../../src/theme';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../../src/utils/scoreText';
@@ -14,7 +14,7 @@ const LOOKS = {
 };
 
 const LastAttempt = ({ session, last }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const styles = useStyles();
   const [score, before] = [session, last].map(scoreOfSession);

@@ -1,12 +1,12 @@
 import { timerNameInput } from '@kettlehour/rules/inputs/timer';
 import { canHaveBest } from '@kettlehour/rules/timer/sessions';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PanelRow, Sheet, SubmitButton, TextField } from '../../../../components';
 import { useEditForm } from '../../../../src/hooks/forms';
+import { useWords } from '../../../../src/i18n/words';
 
 const NameSheet = ({ title, onSave, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const form = useEditForm(timerNameInput, { title: title ?? '' }, { save: (named) => onSave(named), onDone: onClose });
   return (
     <Sheet title={t('timer.result.addName')} dirty={form.dirty} onClose={onClose}>
@@ -18,7 +18,7 @@ const NameSheet = ({ title, onSave, onClose }) => {
 
 const NameRow = ({ session, onSave }) => {
   const { title } = session;
-  const { t } = useTranslation();
+  const t = useWords();
   const [open, setOpen] = useState(false);
   return (
     <>

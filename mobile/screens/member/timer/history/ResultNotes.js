@@ -1,11 +1,11 @@
 import { isCapped, isCutShort, roundsTappedOf } from '@kettlehour/rules/timer/sessions';
 import { formatDuration } from '@kettlehour/rules/typed';
-import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 
 /** What the result form says of its timer `session`. `reason` is why its class will not take the result. */
 const ResultNotes = ({ session, reason }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { result, elapsedSec } = session;
   return (
     <>

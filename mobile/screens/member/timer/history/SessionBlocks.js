@@ -3,15 +3,15 @@ import { scoreTypeOfSession } from '@kettlehour/rules/timer/sessions';
 import { blocksIn, isWorkSplit } from '@kettlehour/rules/timer/splits';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Column, Text } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { blockName, repsText, splitNames, stepText } from '../../../../src/utils/timerText';
 import Bars from './Bars';
 
 /** The splits and the reps of each round, under each block of a plan. */
 const SessionBlocks = ({ session }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const blocks = blocksIn(session);
   const names = splitNames(session);
   const bestOf = scoreTypeOfSession(session) === 'hold' ? Math.max : Math.min;

@@ -1,9 +1,9 @@
 import { scoreOfSession } from '@kettlehour/rules/timer/history';
 import { formatDuration } from '@kettlehour/rules/typed';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Column, PanelRow, StatusPill, Text } from '../../../../components';
 import { useFormats } from '../../../../src/i18n/formats';
+import { useWords } from '../../../../src/i18n/words';
 import { phoneTime } from '../../../../src/utils/dateText';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { formatRx, formatScore } from '../../../../src/utils/scoreText';
@@ -13,7 +13,7 @@ import { MODE_ICONS } from '../looks';
 import SessionDetail from './SessionDetail';
 
 const SessionCard = ({ session, history, isOpen, onToggle }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const entry = history.entryOf(session);
   const isBest = history.bestIds.has(session.id);

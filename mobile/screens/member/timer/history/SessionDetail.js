@@ -6,12 +6,12 @@ import { workSplitSecOf } from '@kettlehour/rules/timer/splits';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionButton, Column, IconButton, Link, Row, Text, useIsNarrow } from '../../../../components';
 import { useConfirm } from '../../../../src/hooks/questions';
 import { useSavedTimers } from '../../../../src/hooks/savedTimers';
 import { startTimer, useResultRoute } from '../../../../src/hooks/timer';
 import { useLastAttempt } from '../../../../src/hooks/timerHistory';
+import { useWords } from '../../../../src/i18n/words';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { themedStyles } from '../../../../src/theme';
@@ -41,7 +41,7 @@ const factsOf = (session, t) => {
 
 /** The open part of a session's card. `entry` is its unsynced outbox entry. */
 const SessionDetail = ({ session, entry, history }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const confirm = useConfirm(Boolean(session.classResult));
   const styles = useStyles();
   const navigation = useNavigation();

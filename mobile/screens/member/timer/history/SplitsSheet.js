@@ -1,17 +1,17 @@
 import { scoreOfSession } from '@kettlehour/rules/timer/history';
 import { runsIntoNext, withoutSplit } from '@kettlehour/rules/timer/splits';
 import { formatDuration } from '@kettlehour/rules/typed';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, Panel, PanelRow, Sheet, Text } from '../../../../components';
 import { useConfirm } from '../../../../src/hooks/questions';
+import { useWords } from '../../../../src/i18n/words';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
 import { splitNames } from '../../../../src/utils/timerText';
 
 /** Every split beside that of the `last` attempt, with a way to remove a stray one. */
 const SplitsSheet = ({ session, last, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const confirm = useConfirm(session.splits, session.title, session.sessionId, session.result);
   const names = splitNames(session);
 

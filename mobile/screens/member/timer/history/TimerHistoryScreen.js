@@ -1,10 +1,10 @@
 import { TIMER_MODES } from '@kettlehour/rules/timer/modes';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chips, Empty, FigureTiles, Heading, Loaded, LongList } from '../../../../components';
 import { useNow } from '../../../../src/hooks/clock';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
 import { useFormats } from '../../../../src/i18n/formats';
+import { useWords } from '../../../../src/i18n/words';
 import { openScreen } from '../../../../src/stores/place';
 import { nearDay, phoneDate } from '../../../../src/utils/dateText';
 import { modeName } from '../../../../src/utils/timerText';
@@ -28,7 +28,7 @@ const timeSpent = (seconds) => {
 };
 
 const Totals = ({ history: { query, count, seconds, bestIds } }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [spent, unit] = timeSpent(seconds);
   const figures = [
     { value: count, label: t('timer.history.sessions', { count }) },
@@ -40,7 +40,7 @@ const Totals = ({ history: { query, count, seconds, bestIds } }) => {
 };
 
 const TimerHistoryScreen = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const today = phoneDate(useNow());
   const [mode, setMode] = useState();

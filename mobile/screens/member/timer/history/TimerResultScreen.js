@@ -3,11 +3,11 @@ import { SCORED_TYPES } from '@kettlehour/rules/scoreTypes';
 import { prefillOf, soloWorkoutOf } from '@kettlehour/rules/timer/sessions';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Panel } from '../../../../components';
 import { useReadAgain } from '../../../../src/hooks/freshness';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
 import { useFormats } from '../../../../src/i18n/formats';
+import { useWords } from '../../../../src/i18n/words';
 import { celebrateIfPr } from '../../../../src/stores/newResult';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
@@ -21,7 +21,7 @@ import ResultNotes from './ResultNotes';
 
 /** Result entry for a solo `session`. `reason` says why its class would not take the result. */
 const TimerResultScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { session: opened, reason } = route.params;
   const { sessions, query } = useTimerHistory();

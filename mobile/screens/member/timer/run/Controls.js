@@ -1,7 +1,7 @@
 import { isPaused, pause, resume } from '@kettlehour/rules/timer/engine';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { confirm, Icon, Row, Tap, Text } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import { changeRun } from '../../../../src/stores/timer';
 import { themedStyles } from '../../../../src/theme';
 
@@ -22,7 +22,7 @@ const Control = ({ icon, title, compact, onPress }) => {
 };
 
 const Controls = ({ run, phase, compact, onFinish, onDiscard }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const paused = isPaused(run);
   const hasBegun = phase !== 'lead_in';

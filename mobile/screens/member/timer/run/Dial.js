@@ -2,10 +2,10 @@ import { isPaused } from '@kettlehour/rules/timer/engine';
 import { isCapped } from '@kettlehour/rules/timer/sessions';
 import { formatDuration } from '@kettlehour/rules/typed';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Meter, Text } from '../../../../components';
 import { useRunState } from '../../../../src/hooks/timer';
+import { useWords } from '../../../../src/i18n/words';
 import { sessionOfRun } from '../../../../src/stores/timer';
 import { stepName } from '../../../../src/utils/timerText';
 import { clockNote } from './clockNote';
@@ -58,7 +58,7 @@ const Clock = ({ run, width, height, wide }) => {
 
 /** The step's name over the clock, both as large as the free space allows. */
 const Dial = ({ run, phase, step, wide }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [{ width, height }, setSpace] = useState({ width: 280, height: 280 });
   const state = (isPaused(run) && 'paused') || (run.finishedAt && isCapped(sessionOfRun(run)) && 'capped') || phase;
   const word = state === step.kind ? stepName(step) : t(`timer.phases.${state}`);

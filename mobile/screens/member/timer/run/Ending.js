@@ -1,11 +1,11 @@
 import { partAfter } from '@kettlehour/rules/parts';
 import { reopen, runState } from '@kettlehour/rules/timer/engine';
 import { countsReps } from '@kettlehour/rules/timer/plan';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, confirm, Icon, Row, Text } from '../../../../components';
 import { useUnsentWrite } from '../../../../src/hooks/outbox';
 import { useLinkedPart, useRunState } from '../../../../src/hooks/timer';
+import { useWords } from '../../../../src/i18n/words';
 import { openScreen } from '../../../../src/stores/place';
 import { reopenRun } from '../../../../src/stores/timer';
 import { sessionRecord } from '../../../../src/stores/timerSessions';
@@ -21,7 +21,7 @@ const SAVE_STATES = {
 };
 
 const Ending = ({ run, phase, step, narrow, onOpenRounds, onLogResult, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { roundsDone } = useRunState(run, 'roundsDone');
   const { icon, words } = SAVE_STATES[useUnsentWrite(sessionRecord(run.id))?.state ?? 'sent'];
   const part = useLinkedPart()(run);

@@ -1,8 +1,8 @@
 import { canUndoIn } from '@kettlehour/rules/timer/engine';
 import { blocksOf, placeOfBlock } from '@kettlehour/rules/timer/plan';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, Row, Text } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import { themedStyles } from '../../../../src/theme';
 import { placeInPlan } from './placeInPlan';
 import Tally from './Tally';
@@ -10,7 +10,7 @@ import UndoButton from './UndoButton';
 
 /** How far through its plan the clock has come. */
 const Progress = ({ run, phase, step, narrow, compact }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const { unit, number, count } = placeInPlan(run, step);
   const blocks = blocksOf(run);

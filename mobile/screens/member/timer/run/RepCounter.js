@@ -1,14 +1,14 @@
 import { repsOf, setReps } from '@kettlehour/rules/timer/engine';
 import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
-import { useTranslation } from 'react-i18next';
 import { Column, Icon, Row, Tap, Text } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import { changeRun } from '../../../../src/stores/timer';
 import { themedStyles } from '../../../../src/theme';
 import { repsText } from '../../../../src/utils/timerText';
 
 /** The reps or calories of the round in hand, and the way to those of every round. */
 const RepCounter = ({ run, phase, step: { planRound }, inBar, cramped, onOpenRounds }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const context = scoreTypeOfTimer(run);
   const reps = run.roundReps[planRound] ?? 0;

@@ -1,9 +1,9 @@
 import { canUndoIn, isPaused, takesTaps, tapRound } from '@kettlehour/rules/timer/engine';
 import { isOpenStep } from '@kettlehour/rules/timer/plan';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tap, Text } from '../../../../components';
 import { useRunState } from '../../../../src/hooks/timer';
+import { useWords } from '../../../../src/i18n/words';
 import { changeRun } from '../../../../src/stores/timer';
 import { themedStyles } from '../../../../src/theme';
 import { lapContext } from '../../../../src/utils/timerText';
@@ -16,7 +16,7 @@ export const padHeight = (compact) => (compact ? 60 : 108);
 
 /** The large target that counts a round or ends an open step, with undo at its edge. */
 const RoundPad = ({ run, phase, step, narrow, compact, cramped }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const { roundsDone, next } = useRunState(run, 'roundsDone', 'next');
   const context = lapContext(run);

@@ -1,16 +1,16 @@
 import { roundRepsInput } from '@kettlehour/rules/inputs/timer';
 import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sheet, SubmitButton, TextField } from '../../../../components';
 import { useEditForm } from '../../../../src/hooks/forms';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
+import { useWords } from '../../../../src/i18n/words';
 import { keepRoundReps } from '../../../../src/stores/timer';
 
 /** Types the reps or calories of every round so far. The round in hand comes first. */
 const RoundRepsSheet = ({ run, step, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { sessions } = useTimerHistory();
   const context = scoreTypeOfTimer(run);
   // No field is added under the thumb when the next round starts.

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { IconButton, Row, Text } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import { useTimerSettings } from '../../../../src/stores/timer';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { timerFormat, timerName } from '../../../../src/utils/timerText';
 
 const RunHeader = ({ run, isDone, showsText, onToggleText, onLeave }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const muted = useTimerSettings((settings) => settings.muted);
   return (
     <Row gap={2}>

@@ -3,11 +3,11 @@ import { finish } from '@kettlehour/rules/timer/engine';
 import { scoreTypeOfTimer } from '@kettlehour/rules/timer/modes';
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Column, Row, toast } from '../../../../components';
 import { useResultRoute, useRun, useRunState } from '../../../../src/hooks/timer';
+import { useWords } from '../../../../src/i18n/words';
 import { openScreen } from '../../../../src/stores/place';
 import { changeRun, dropRun, liveRun, reopenRun, sessionOfRun, useRunStore } from '../../../../src/stores/timer';
 import { useTheme } from '../../../../src/theme';
@@ -21,7 +21,7 @@ import RunHeader from './RunHeader';
 import Whiteboard from './Whiteboard';
 
 const Run = ({ run, navigation }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const { phase, step } = useRunState(run, 'phase', 'step');

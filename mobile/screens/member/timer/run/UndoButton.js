@@ -1,13 +1,13 @@
 import { undoRound } from '@kettlehour/rules/timer/engine';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import { changeRun } from '../../../../src/stores/timer';
 import { lapContext } from '../../../../src/utils/timerText';
 
 /** Takes back the last tap. It sits at the left edge of its parent. */
 const UndoButton = ({ run, tone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <IconButton
       icon="undo"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Text } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import { themedStyles } from '../../../../src/theme';
 
 const SIZES = [56, 48, 42, 36, 32, 28, 25];
@@ -28,7 +28,7 @@ const fit = (lines, { width, height }) => {
 
 /** The workout's text, as large as fits. A long one scrolls. */
 const Whiteboard = ({ text }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const [space, setSpace] = useState({ width: 280, height: 200 });
   const lines = text.split('\n');

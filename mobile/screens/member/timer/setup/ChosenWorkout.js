@@ -1,12 +1,12 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Callout, Chips, IconButton, Text } from '../../../../components';
 import { useFormats } from '../../../../src/i18n/formats';
+import { useWords } from '../../../../src/i18n/words';
 
 /** The workout that the next run is named after, and the class that it is linked to. */
 const ChosenWorkout = ({ title, description, linked, workoutId, onPart, onRemove }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const origin = linked
     ? t('timer.setup.linked', {

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Callout, Skeleton } from '../../../../components';
 import { useClass } from '../../../../src/hooks/classes';
 import { useReadAgain } from '../../../../src/hooks/freshness';
+import { useWords } from '../../../../src/i18n/words';
 
 /** Hands a part, by default the main one, and its class to `onLoaded` whenever it changes. Stands in for a missing one. */
 const ClassLoader = ({ sessionId, workoutId, onLoaded, onChecked }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const query = useClass(sessionId);
   const { data, isFetching } = query;
   const isChecking = useReadAgain(query);

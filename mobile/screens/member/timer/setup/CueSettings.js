@@ -1,12 +1,12 @@
 import { OPTIONAL_CUES } from '@kettlehour/rules/timer/cues';
-import { useTranslation } from 'react-i18next';
 import { Heading, Panel, ToggleRow } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import { useTimerSettings } from '../../../../src/stores/timer';
 
 const ICONS = { halfway: 'circle-half-full', ten: 'timer-10' };
 
 const CueSettings = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { muted, speaker, ...wanted } = useTimerSettings();
   return (
     <>

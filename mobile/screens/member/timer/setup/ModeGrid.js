@@ -1,13 +1,13 @@
 import { TIMER_MODES } from '@kettlehour/rules/timer/modes';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tap, Text, useIsNarrow } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import { themedStyles } from '../../../../src/theme';
 import { modeName } from '../../../../src/utils/timerText';
 import { MODE_ICONS } from '../looks';
 
 const ModeGrid = ({ value, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const width = useIsNarrow(310) ? '33.33%' : '25%';

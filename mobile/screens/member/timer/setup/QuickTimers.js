@@ -1,6 +1,5 @@
 import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
 import { recentTimers, withText } from '@kettlehour/rules/timer/history';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Chip, Column, Heading } from '../../../../components';
 import { useSchedule } from '../../../../src/hooks/classes';
@@ -8,6 +7,7 @@ import { useBoxToday, useMe } from '../../../../src/hooks/me';
 import { useSavedTimers } from '../../../../src/hooks/savedTimers';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
 import { useFormats } from '../../../../src/i18n/formats';
+import { useWords } from '../../../../src/i18n/words';
 import { themedStyles } from '../../../../src/theme';
 import { timerName } from '../../../../src/utils/timerText';
 
@@ -33,7 +33,7 @@ const Shelf = ({ title, children }) => {
 
 /** Timers that one tap sets up: my classes of today, recent sessions, my saved timers and the benchmarks. */
 const QuickTimers = ({ onClass, onTimer, onWorkout }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const formats = useFormats();
   const { box } = useMe();
   const { day } = useSchedule(box, useBoxToday());

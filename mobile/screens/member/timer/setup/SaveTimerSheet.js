@@ -1,18 +1,18 @@
 import { savedTimerWordsInput } from '@kettlehour/rules/inputs/savedTimers';
 import { checkQuota } from '@kettlehour/rules/quotas';
 import { searchKey } from '@kettlehour/rules/typed';
-import { useTranslation } from 'react-i18next';
 import { v4 as newId } from 'uuid';
 import { ActionButton, Sheet, SubmitButton, Text, TextField } from '../../../../components';
 import { useInputForm } from '../../../../src/hooks/forms';
 import { useConfirm } from '../../../../src/hooks/questions';
 import { queueSavedTimer, queueTimerRemoval, useSavedTimers } from '../../../../src/hooks/savedTimers';
+import { useWords } from '../../../../src/i18n/words';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { timerFormat } from '../../../../src/utils/timerText';
 
 /** Keeps the `timer` that is set up. One with a `savedId` can also be renamed or deleted. */
 const SaveTimerSheet = ({ timer: { savedId, mode, config, title, description }, onSaved, onDeleted, onClose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const timers = useSavedTimers();
   const opened = timers.find(({ id }) => id === savedId);
   // Two phones that were offline may each have saved a timer under one name.

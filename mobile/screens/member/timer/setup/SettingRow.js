@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconTile, PanelRow, useIsNarrow } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import Mistake from '../../../common/intervals/Mistake';
 import { settingText } from '../../../common/intervals/blockValues';
 import Stepper from '../../../common/intervals/Stepper';
@@ -18,7 +18,7 @@ const LOOKS = {
 
 /** One setting, stepped or typed. `onSettled` follows each step and the end of typing. */
 const SettingRow = ({ form, setting, onSettled }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isNarrow = useIsNarrow();
   const { field, fieldState } = useController({ control: form.control, name: setting.name });
   const label = t(`timer.settings.${setting.label}`);

@@ -4,8 +4,8 @@ import { blocksOf, counterOf, settingsOfPlan } from '@kettlehour/rules/timer/pla
 import { readDuration } from '@kettlehour/rules/typed';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { confirm, Panel, PanelRow, useIsNarrow } from '../../../../components';
+import { useWords } from '../../../../src/i18n/words';
 import { planText } from '../../../../src/utils/timerText';
 import PlanEditor from '../../../common/intervals/PlanEditor';
 import PlanStrip from '../../../common/intervals/PlanStrip';
@@ -32,7 +32,7 @@ const aboutOf = (mode, timer, t) => {
 
 /** A mode's settings over the strip of what they give. Those of Intervals open into blocks, folded for a `title`. */
 const TimerFields = ({ form, schema, mode, title, onSettled }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const isNarrow = useIsNarrow();
   const values = useWatch({ control: form.control });
   const { data: config } = schema.safeParse(values);

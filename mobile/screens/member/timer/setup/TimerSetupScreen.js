@@ -2,11 +2,11 @@ import { timerSettingsInput } from '@kettlehour/rules/inputs/timer';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
 import { configFor, modeForWorkout, timerForWorkout } from '@kettlehour/rules/timer/modes';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { ActionButton, Heading, IconButton, Row, Scroller } from '../../../../components';
 import { useInputForm } from '../../../../src/hooks/forms';
 import { startTimer } from '../../../../src/hooks/timer';
+import { useWords } from '../../../../src/i18n/words';
 import { rememberTimer, useRunStore, useTimerSettings, withoutWorkout } from '../../../../src/stores/timer';
 import Page from '../../../common/Page';
 import ChosenWorkout from './ChosenWorkout';
@@ -30,7 +30,7 @@ const follow = (sessionId, workoutId) => (before) => ({
 });
 
 const TimerSetupScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [chosen, setChosen] = useState(() => lastTimerOf(useTimerSettings.getState().mode));
   const [followedClass, setFollowedClass] = useState(null);
   const [saving, setSaving] = useState(null);
