@@ -39,6 +39,7 @@ export { default as StatusPill } from './marks/StatusPill';
 export { default as MessageLayer } from './overlays/MessageLayer';
 export { default as Sheet } from './overlays/Sheet';
 export { default as AfterFirstFrame } from './states/AfterFirstFrame';
+export { default as BelowTheFold } from './states/BelowTheFold';
 export { default as CrashGuard } from './states/CrashGuard';
 export { default as Deferred } from './states/Deferred';
 export { default as Empty } from './states/Empty';

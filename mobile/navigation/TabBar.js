@@ -4,6 +4,7 @@ import { Icon, Tap, Text } from '../components';
 import RunningBar from '../screens/member/timer/RunningBar';
 import { useWords } from '../src/i18n/words';
 import { themedStyles } from '../src/theme';
+import useTabsAhead from './useTabsAhead';
 
 const TabButton = ({ name, root, icon, routeKey, selected, navigation }) => {
   const t = useWords();
@@ -37,6 +38,7 @@ const Tab = memo(TabButton);
 
 const TabBar = ({ tabs, state, navigation, insets }) => {
   const styles = useStyles();
+  useTabsAhead(navigation);
   return (
     <View>
       <RunningBar />

@@ -1,12 +1,13 @@
+import { MINUTE_MS } from '@kettlehour/rules/time';
 import { NavigationContext } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useContext, useEffect, useEffectEvent } from 'react';
 
-const isOutdated = ({ state }) => state.isInvalidated || state.data === undefined;
+const isOutdated = (query) => query.isStaleByTime(Math.max(query.options.staleTime, 5 * MINUTE_MS));
 
 /**
  * Gives a query's options, changed so that it reads only while its screen is in view and catches up on coming back.
- * One that is `inBackground`, or outside every screen, always reads.
+ * One that is `inBackground`, or outside every screen, always reads. A tab that is made ready reads what it lacks.
  */
 export const useWhileInView = ({ inBackground, ...options }) => {
   const queryClient = useQueryClient();
@@ -23,5 +24,5 @@ export const useWhileInView = ({ inBackground, ...options }) => {
   useEffect(() => navigation?.addListener('focus', () => catchUp()), [navigation]);
 
   if (inBackground || !navigation) return options;
-  return { ...options, enabled: () => enabled && navigation.isFocused() };
+  return { ...options, enabled: ({ state }) => enabled && (state.status === 'pending' || navigation.isFocused()) };
 };
