@@ -122,11 +122,11 @@ export default [
     message: 'What controllers share belongs in services/.',
   }),
   restrict(['backend/jobs/**/*.js'], noApp, onlyBelow('routes|controllers|middleware')),
-  restrict(['backend/{services,mail}/**/*.js'], noApp, onlyBelow('routes|jobs|controllers|middleware')),
+  restrict(['backend/{services,mail,pages}/**/*.js'], noApp, onlyBelow('routes|jobs|controllers|middleware')),
   restrict(['backend/database/**/*.js'], noApp, onlyBelow('routes|jobs|controllers|middleware|services')),
   {
     ...forbid(['backend/**/*.js'], 'SQL lives in database/.', [
-      'TaggedTemplateExpression',
+      'TaggedTemplateExpression[tag.name!="html"]',
       'CallExpression[callee.property.name="query"]',
     ]),
     ignores: ['backend/database/**', 'backend/__tests__/**'],

@@ -8,6 +8,7 @@ import { authenticate } from './middleware/authenticate.js';
 import { readBody } from './middleware/body.js';
 import { dispatch } from './middleware/dispatch.js';
 import { errorHandler } from './middleware/errors.js';
+import { failurePage, pageHeaders, pageSteps } from './middleware/pages.js';
 
 // A path can hold a secret, such as a calendar link, so the log names the route instead.
 const describeRequest = (request, response, { responseTime }) => ({
@@ -26,15 +27,26 @@ const logRequests = (logger) =>
     customErrorObject: (request, response, _error, entry) => describeRequest(request, response, entry),
   });
 
-export const createApp = (context, routes) => {
+// For slow gym wifi. Small answers fit in a packet or two as they are.
+const compress = compression({ threshold: '2kb' });
+
+const servePages = (app, context, pages) => {
+  const firstSteps = [logRequests(context.log), pageHeaders, compress];
+  for (const [signature, route] of Object.entries(pages)) {
+    const [method, path] = signature.split(' ');
+    app[method.toLowerCase()](path, firstSteps, pageSteps(context, route));
+  }
+  app.use(errorHandler(context.log, failurePage));
+};
+
+export const createApp = (context, routes, pages) => {
   const app = express();
   const admission = createAdmission();
   app.disable('x-powered-by');
   app.set('trust proxy', context.settings.trustedProxies);
   app.use('/api', admission.enter);
   app.use('/api', logRequests(context.log), helmet({ crossOriginResourcePolicy: { policy: 'same-site' } }));
-  // For slow gym wifi. Small answers fit in a packet or two as they are.
-  app.use('/api', compression({ threshold: '2kb' }));
+  app.use('/api', compress);
   for (const [signature, route] of Object.entries(routes)) {
     const [method, path] = signature.split(' ');
     if (!route.access) throw new Error(`${signature} does not say who may call it`);
@@ -43,5 +55,6 @@ export const createApp = (context, routes) => {
   }
   app.use('/api', (_request, _response, next) => next(notFound('address')));
   app.use('/api', errorHandler(context.log));
+  servePages(app, context, pages);
   return app;
 };

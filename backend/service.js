@@ -7,6 +7,7 @@ import { jobs } from './jobs/index.js';
 import { createLimits } from './limits.js';
 import { createRealtime } from './realtime/realtime.js';
 import { routes } from './routes/index.js';
+import { pages } from './routes/pages.js';
 import { startWorker } from './worker.js';
 
 const STOP_GRACE_MS = 8000;
@@ -27,7 +28,7 @@ export const createService = async ({ pool, mailer, clock, log, settings, extraR
   const realtime = await createRealtime({ pool, db, clock, log });
   const write = createWriter({ pool, clock, realtime });
   const context = { db, write, limits: createLimits(pool), mailer, clock, log, settings };
-  const app = createApp(context, { ...routes, ...extraRoutes });
+  const app = createApp(context, { ...routes, ...extraRoutes }, pages);
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
   const webSockets = trackWebSockets(httpServer);
   realtime.attach(httpServer);

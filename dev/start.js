@@ -20,6 +20,7 @@ const settings = {
   host: '127.0.0.1',
   port: Number(process.env.PORT || 3000),
   trustedProxies: 0,
+  operator: { name: 'Kettlehour demo', contact: 'hello@example.com' },
 };
 const log = createLog('warn');
 

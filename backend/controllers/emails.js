@@ -7,7 +7,7 @@ import {
   lockEmail,
   saveEmailRequest,
 } from '../database/queries/emails.js';
-import { deleteCode } from '../database/queries/signInCodes.js';
+import { deleteCodes } from '../database/queries/signInCodes.js';
 import { findCredentials, findUser, lockUserWithPassword, updateUser } from '../database/queries/users.js';
 import { matchesSecret } from '../secrets.js';
 import { codeExpiry, enqueueCode, MAX_CODE_TRIES, wrongCode } from '../services/codes.js';
@@ -60,7 +60,7 @@ export const checkEmailCode = ({ db, limits, network, now, user, body: { email, 
 const moveAccount = async (tx, userId, former, email) => {
   if (await findCredentials(tx, email)) throw ruleRefusal('email_taken', 'That address has an account of its own now');
   await updateUser(tx, userId, { email, unsubscribeToken: randomUUID() });
-  await deleteCode(tx, userId);
+  await deleteCodes(tx, userId);
   await tx.enqueue('mailFormerEmail', await insertFormerEmail(tx, { userId, ...former, changedAt: tx.now }));
 };
 

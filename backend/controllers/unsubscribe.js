@@ -2,8 +2,8 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { TOGGLES } from '@kettlehour/rules/notices/kinds';
 import { z } from 'zod';
 import { findSubscriber, savePrefs } from '../database/queries/notificationPrefs.js';
-import { renderPage } from '../mail/page.js';
-import { fileResponse } from '../middleware/replies.js';
+import { pageResponse } from '../middleware/replies.js';
+import { renderMessage } from '../pages/layout.js';
 
 const WORDS = {
   classReminder: { name: 'Class reminders', effect: 'No reminder will come before your classes.' },
@@ -43,7 +43,7 @@ const wordsFor = ({ isOn }, { name, effect }) => ({
   button: isOn && 'Turn off',
 });
 
-const pageOf = (words) => fileResponse('text/html; charset=utf-8', renderPage(words));
+const pageOf = (words) => pageResponse(renderMessage(words));
 
 const pageFor = (subscriber, toggle) => pageOf(subscriber ? wordsFor(subscriber, WORDS[toggle]) : DEAD_LINK);
 

@@ -21,10 +21,14 @@ const failureRefusal = (error) => {
   return serverError();
 };
 
-export const errorHandler = (log) => (error, request, response, _next) => {
-  const refusal = requestRefusal(error);
-  if (!refusal) log.error({ err: error, method: request.method, route: request.route?.path }, 'A request failed');
-  if (response.headersSent) return;
-  if (refusal?.retryAfterSec) response.set('Retry-After', refusal.retryAfterSec);
-  sendReply(response, replyOf(refusal ?? failureRefusal(error), response.locals.call?.formats));
-};
+/** `answerTo(refusal, request, response)` can give something else in place of the refusal's JSON. */
+export const errorHandler =
+  (log, answerTo = (refusal) => refusal) =>
+  async (error, request, response, _next) => {
+    const refusal = requestRefusal(error);
+    if (!refusal) log.error({ err: error, method: request.method, route: request.route?.path }, 'A request failed');
+    if (response.headersSent) return;
+    if (refusal?.retryAfterSec) response.set('Retry-After', refusal.retryAfterSec);
+    const answer = await answerTo(refusal ?? failureRefusal(error), request, response);
+    sendReply(response, replyOf(answer, response.locals.call?.formats));
+  };

@@ -4,7 +4,8 @@ import { DEFAULT_FORMATS } from '@kettlehour/rules/formats';
 import { Refusal, wordRefusal } from '@kettlehour/rules/refusal';
 
 class FileResponse {
-  constructor(body, headers) {
+  constructor(body, headers, status = 200) {
+    this.status = status;
     this.body = body;
     this.headers = headers;
   }
@@ -13,6 +14,12 @@ class FileResponse {
 /** What a controller returns to answer with something other than JSON, or with a stream. */
 export const fileResponse = (type, body, headers) => new FileResponse(body, { 'Content-Type': type, ...headers });
 
+export const pageResponse = (page, status) =>
+  new FileResponse(page, { 'Content-Type': 'text/html; charset=utf-8' }, status);
+
+/** The answer to a form, after which a reload sends nothing again. */
+export const seeOther = (path) => new FileResponse(null, { Location: path }, 303);
+
 const refusalReply = (refusal, formats) => {
   const { status, code, phrase } = refusal;
   return { status, body: JSON.stringify({ error: { code, ...wordRefusal(refusal, formats), phrase } }) };
@@ -20,7 +27,7 @@ const refusalReply = (refusal, formats) => {
 
 export const replyOf = (answer, formats = DEFAULT_FORMATS) => {
   if (answer instanceof Refusal) return refusalReply(answer, formats);
-  if (answer instanceof FileResponse) return { status: 200, ...answer };
+  if (answer instanceof FileResponse) return answer;
   return answer === undefined ? { status: 204, body: null } : { status: 200, body: JSON.stringify(answer) };
 };
 

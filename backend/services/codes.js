@@ -20,13 +20,13 @@ export const enqueueCode = (tx, job, userId) =>
 export const isTooLate = ({ payload, now }) => epochMs(payload.expiresAt) <= epochMs(now);
 
 /** A code is made as it is sent, so it never rests in the job queue and a late mail still has its full time. */
-export const makeCode = async (now, purpose) => {
+export const makeCode = async (now, use) => {
   const code = newSignInCode();
   const letter = {
     subject: 'Your Kettlehour code',
     heading: 'Here is your code',
     figure: code,
-    paragraphs: [`Enter it in the app to ${purpose}. It works once, for ${CODE_MINUTES} minutes.`],
+    paragraphs: [`Enter it ${use}. It works once, for ${CODE_MINUTES} minutes.`],
     footer: 'If you did not ask for a code, you can ignore this message. Never pass the code on.',
   };
   return { letter, codeHash: await hashSecret(code), expiresAt: codeExpiry(now) };

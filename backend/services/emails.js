@@ -31,7 +31,7 @@ export const mailEmailCode = async (context) => {
   if (!request || isTooLate(context)) return;
   const { email, isTaken } = request;
   if (isTaken) return deliver(context, email, TAKEN);
-  const { letter, ...code } = await makeCode(now, 'confirm this address');
+  const { letter, ...code } = await makeCode(now, 'in the app to confirm this address');
   if (await saveEmailCode(db, { userId: payload.userId, email, ...code })) await deliver(context, email, letter);
 };
 

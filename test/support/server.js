@@ -26,7 +26,7 @@ export const startTestServer = async ({
 } = {}) => {
   const database = await createTestDatabase();
   const defaults = { databaseUrl: database.url, poolSize: 5, host: '127.0.0.1', port: 0, trustedProxies: 'loopback' };
-  const settings = { ...defaults, ...options.settings };
+  const settings = { ...defaults, operator: { name: 'Forge Apps', contact: 'hello@example.com' }, ...options.settings };
   const pool = createPool(settings, log);
   const mail = [];
   const mailer = { send: async (message) => void mail.push(message) };

@@ -25,6 +25,14 @@ export const listSoleAdminBoxes = async (db, userId) => {
   return boxes.sort(byName);
 };
 
+/** Who could take a box over from `adminId`, staff first. */
+export const listSuccessors = async (db, boxId, adminId) => {
+  const people = await db.all`
+    SELECT u.id, u.name, u.email, m.role <> 'member' AS is_staff FROM box_members m JOIN users u ON u.id = m.user_id
+    WHERE m.box_id = ${boxId} AND m.user_id <> ${adminId} AND u.email IS NOT NULL`;
+  return people.sort((a, b) => b.isStaff - a.isStaff || byName(a, b));
+};
+
 /** False for someone who does not belong to the box, or has no account. */
 export const makeAdmin = async (db, boxId, userId) =>
   (await db.run`

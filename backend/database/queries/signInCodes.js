@@ -2,11 +2,13 @@ import { inserted } from '../sql.js';
 
 export const replaceCode = (db, code) => db.run`
   INSERT INTO sign_in_codes ${inserted(code)}
-  ON CONFLICT (user_id) DO UPDATE SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`;
+  ON CONFLICT (user_id, purpose) DO UPDATE
+  SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, tries = 0`;
 
-export const countCodeAttempt = (db, { email, now, maxTries }) => db.one`
+export const countCodeAttempt = (db, { email, purpose, now, maxTries }) => db.one`
   UPDATE sign_in_codes c SET tries = tries + 1 FROM users u
-  WHERE u.id = c.user_id AND u.email = ${email} AND c.expires_at > ${now} AND c.tries < ${maxTries}
+  WHERE u.id = c.user_id AND u.email = ${email} AND c.purpose = ${purpose}
+    AND c.expires_at > ${now} AND c.tries < ${maxTries}
   RETURNING c.user_id, c.code_hash, u.email_proved`;
 
 export const refundCodeAttempt = (db, { userId, codeHash }) => db.run`
@@ -16,4 +18,4 @@ export const refundCodeAttempt = (db, { userId, codeHash }) => db.run`
 export const consumeCode = async (db, { userId, codeHash }) =>
   (await db.run`DELETE FROM sign_in_codes WHERE user_id = ${userId} AND code_hash = ${codeHash}`) === 1;
 
-export const deleteCode = (db, userId) => db.run`DELETE FROM sign_in_codes WHERE user_id = ${userId}`;
+export const deleteCodes = (db, userId) => db.run`DELETE FROM sign_in_codes WHERE user_id = ${userId}`;

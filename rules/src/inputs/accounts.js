@@ -41,6 +41,18 @@ export const requestCodeInput = z.object({ email: email() });
 
 export const redeemCodeInput = z.object({ email: email(), code: mailedCode(), password: newPassword().nullish() });
 
+const requestId = () => z.guid('That form is incomplete. Send it again');
+
+/** `formerId` is the request that asks for a new code. */
+export const requestDeletionInput = z.object({
+  email: email(),
+  requestId: requestId(),
+  formerId: requestId().optional(),
+});
+
+/** Its other fields say what becomes of each box that has no other admin. */
+export const confirmDeletionInput = z.object({ code: mailedCode() }).catchall(z.string('Send each field once'));
+
 export const changePasswordInput = z.object({ currentPassword: knownPassword(), password: newPassword() });
 
 export const changeEmailInput = z.object({ email: email(), password: knownPassword() });
