@@ -1,11 +1,11 @@
-import { signedOut } from '@kettlehour/rules/refusal';
+import { ACCOUNT_DELETED, signedOut } from '@kettlehour/rules/refusal';
 import { deleteLogin, extendLogin, findRevokeReason, retireEarlierTokens } from '../database/queries/logins.js';
 import { digest } from '../secrets.js';
 import { issueTokens, loginExpiry } from '../services/logins.js';
 
 const WHY_SIGNED_OUT = {
   password_changed: 'Your password was changed on another device. Sign in with the new one',
-  account_deleted: 'This account has been deleted',
+  account_deleted: ACCOUNT_DELETED,
   expired: 'Your sign-in on this device has expired. Sign in again',
 };
 

@@ -101,6 +101,6 @@ export const renderDeleted = () =>
     heading: 'Your account is deleted',
     paragraphs: [
       'Your personal data is erased, your bookings are cancelled, and your phones are signed out.',
-      'Remove the app from them to clear what it kept there. You are welcome back with a new account at any time.',
+      'The app erases what it kept on a phone the next time it connects. You are welcome back with a new account at any time.',
     ],
   });

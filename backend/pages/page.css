@@ -188,6 +188,7 @@ button {
   height: 52px;
   margin-top: 6px;
   padding-inline: 14px;
+  text-overflow: ellipsis;
   border: 1px solid var(--ink-faint);
   border-radius: 14px;
   background: var(--field);

@@ -32,7 +32,7 @@ const SEEN_BY = {
   'Members of your box':
     'Your name and photo, the classes that you are booked in or attended, and your cheers. They see your scores, division, podiums and new PRs only with the leaderboard opt-in, and your points only with the monthly one. Both start off. After a block, neither of you sees the other’s cards, cheers or bookings.',
   'Its coaches':
-    'Also your attendance, whether a membership covers a class, your class results and their notes, and the staff’s notes, whatever your opt-ins and blocks. A coach reads your reviews of their classes.',
+    'Also your attendance, your plan and what is left of it, your class results and their notes, and the staff’s notes, whatever your opt-ins and blocks. A coach reads your reviews of their classes.',
   'Its admins':
     'Also your e-mail address, phone number, memberships and all reviews. They get reports, without the sender’s name. They can export the box’s members, memberships, attendance and results, and are responsible for those files.',
   'Nobody at your box': 'Your body measures, your timer history and the rest of your logbook.',
@@ -65,7 +65,7 @@ const KEPT = {
   'Logs and backups':
     'Kettlehour’s log holds the kind, time and outcome of each request, and not who made it. The systems that host it may log IP addresses. Deleted data can remain in a backup until that backup is replaced.',
   'On your phone':
-    'Copies of your screens, so that the app works offline, until you sign out. Changes and drafts that have not been sent wait there for your next sign-in.',
+    'Copies of your screens, so that the app works offline, until you sign out. Changes and drafts that have not been sent wait there for your next sign-in, and are erased if you delete your account while that phone is signed in.',
 };
 
 export const renderPrivacy = (operator) =>

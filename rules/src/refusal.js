@@ -31,6 +31,9 @@ export const badInput = (fields) => new Refusal(400, 'bad_input', Object.values(
 
 export const signedOut = (message = 'Sign in to continue') => new Refusal(401, 'signed_out', message);
 
+/** Why a device was signed out, on which it also erases what it kept for the person. */
+export const ACCOUNT_DELETED = 'This account has been deleted';
+
 export const forbidden = (message = 'You do not have access to this') => new Refusal(403, 'forbidden', message);
 
 // To those who had it on their schedule, a deleted class is a cancelled one. A booking goes only with its class.

@@ -1,4 +1,4 @@
-import { codeIn } from '../support/accounts.js';
+import { codeIn, signIn } from '../support/accounts.js';
 import { button, checkScreen, expect, field, row, test, text } from './support/index.js';
 
 const heading = (page) => page.getByRole('heading', { level: 1 });
@@ -47,14 +47,17 @@ test('sign-up opens the terms and the privacy policy, and keeps what was typed',
   await expect(field(app, 'Name')).toHaveValue('Ida Berg');
 });
 
-test('the last admin deletes their account on the web, which signs their phone out', async ({ server, openApp }) => {
+test('the last admin deletes their account on the web, which clears their phone', async ({ server, openApp }) => {
   const { box, admin, coach } = await server.createGym();
   await server.createBox(admin, { name: 'The Garage' });
-  const app = await openApp(admin, { boxId: box.id });
+  const app = await openApp({ ...admin, ...(await signIn(server, admin)) }, { boxId: box.id });
   await button(app, 'Profile and settings').click();
   await row(app, 'Settings').click();
   await row(app, 'Delete account').scrollIntoViewIfNeeded();
   await checkScreen(app, 'settings-legal');
+
+  const keptKeys = () => app.evaluate((id) => Object.keys(localStorage).filter((key) => key.includes(id)), admin.id);
+  expect((await keptKeys()).join()).toContain(`store/${admin.id}/`);
 
   const page = await follow(app, 'How deletion works');
   await askForCode(page, 'ada.example.com');
@@ -76,6 +79,7 @@ test('the last admin deletes their account on the web, which signs their phone o
   await checkPage(page, 'deleted');
 
   await expect(text(app, 'This account has been deleted')).toBeVisible();
+  await expect.poll(keptKeys).toEqual([]);
   expect((await coach.get('/me')).boxes[0].role).toBe('admin');
 });
 

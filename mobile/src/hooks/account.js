@@ -4,9 +4,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import i18n from '../i18n';
 import { eraseLostAccess } from '../services/lostAccess';
 import { useServices } from '../services/ServicesContext';
+import { eraseAccount } from '../stores/account';
 import { toast } from '../stores/messages';
 import { phoneDate } from '../utils/dateText';
-import { useSignOut } from './auth';
 import { useMe } from './me';
 import { useRead, useWrite } from './server';
 
@@ -96,6 +96,5 @@ export const useLeaveBox = () => {
 
 export const useDeleteAccount = () => {
   const { user } = useMe();
-  const { eraseAccount } = useSignOut();
   return useWrite((api, body) => api.account.remove(body), { onDone: () => eraseAccount(user.id) });
 };

@@ -2,7 +2,6 @@ import { preferencesOf } from '@kettlehour/rules/phoneLocale';
 import { useWords } from '../i18n/words';
 import { useServices } from '../services/ServicesContext';
 import { setAccount, clearAccount, useAccount } from '../stores/account';
-import { eraseStoresOf } from '../stores/keptStore';
 import { confirm } from '../stores/messages';
 import { useOutbox } from '../stores/outbox';
 
@@ -36,11 +35,5 @@ export const useSignOut = () => {
     await Promise.allSettled([api.auth.signOut(refreshToken)]);
   };
 
-  /** For a deleted account: nothing of it stays on the phone. */
-  const eraseAccount = async (userId) => {
-    clearAccount();
-    await eraseStoresOf(userId);
-  };
-
-  return { signOut, eraseAccount };
+  return { signOut };
 };

@@ -1,4 +1,5 @@
-import { deviceStore, openStores, showStoresOf } from './keptStore';
+import { ACCOUNT_DELETED } from '@kettlehour/rules/refusal';
+import { deviceStore, eraseStoresOf, openStores, showStoresOf } from './keptStore';
 
 const NOBODY = { userId: null, token: null, refreshToken: null };
 
@@ -23,12 +24,19 @@ export const clearAccount = () => {
   showStoresOf(null);
 };
 
+/** For a deleted account: nothing of it stays on the phone. */
+export const eraseAccount = async (userId) => {
+  clearAccount();
+  await eraseStoresOf(userId);
+};
+
 /** The sign-in, as the API client takes it. */
 export const storedAccount = {
   get: useAccount.getState,
   setTokens: ({ token, refreshToken }) => useAccount.setState({ token, refreshToken }),
   clear: (reason) => {
     useForcedSignOut.setState({ reason });
-    clearAccount();
+    if (reason === ACCOUNT_DELETED) eraseAccount(useAccount.getState().userId);
+    else clearAccount();
   },
 };
