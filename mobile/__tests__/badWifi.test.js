@@ -1,4 +1,5 @@
 import { needsSpot, withChanges } from '@kettlehour/rules/coaching/roster';
+import { DEFAULT_FORMATS } from '@kettlehour/rules/formats';
 import { partOf } from '@kettlehour/rules/parts';
 import { Refusal } from '@kettlehour/rules/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -60,11 +61,11 @@ const takeStep = (session, rows, athlete, { status, result }) => {
   const isWalkIn = !row.status;
   if (isWalkIn || status) {
     const move = { from: row.status, status: isWalkIn ? 'checked_in' : status };
-    queueStatus(session, row, { ...move, addSpot: needsSpot(rows, CAPACITY, move) });
+    queueStatus(session, row, { ...move, addSpot: needsSpot(rows, CAPACITY, move) }, DEFAULT_FORMATS);
     return withChanges(rows, [{ athlete, status: move.status, isWalkIn }]);
   }
   if (status || row.status !== 'checked_in' || !(result ?? row.results[session.workoutId])) return rows;
-  queueScore(partOf(session), row, result);
+  queueScore(partOf(session), row, result, DEFAULT_FORMATS);
   return withChanges(rows, [{ athlete, workoutId: session.workoutId, result }]);
 };
 
