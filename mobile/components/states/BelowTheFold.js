@@ -1,10 +1,10 @@
-import { startTransition, useEffect, useState } from 'react';
+import { Children, startTransition, useEffect, useState } from 'react';
 
-/** Mounts its children once the rest of the screen shows. Only for what starts beneath the edge of the screen. */
-const BelowTheFold = ({ children }) => {
+/** Mounts the children `after` the first few once the rest of the screen shows. They must start beneath its edge. */
+const BelowTheFold = ({ after = 0, children }) => {
   const [isDue, setDue] = useState(false);
   useEffect(() => startTransition(() => setDue(true)), []);
-  return isDue && children;
+  return Children.toArray(children).slice(0, isDue ? undefined : after);
 };
 
 export default BelowTheFold;

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { themedStyles } from '../../src/theme';
 
 /** One row's share of a panel, for lists that draw their rows one by one. */
-const PanelSlice = ({ first, last, children }) => {
+const PanelSlice = ({ first, last, children, ...rest }) => {
   const styles = useStyles();
   return (
-    <View style={[styles.slice, first && styles.first, last && styles.last]}>
+    <View style={[styles.slice, first && styles.first, last && styles.last]} {...rest}>
       {!first && <View style={styles.hairline} />}
       {children}
     </View>

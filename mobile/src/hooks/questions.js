@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useCallback, useEffect, useId } from 'react';
 import { confirm, dismissQuestion, useMessages } from '../stores/messages';
 
 /** A `confirm` whose question closes, as a no, when one of the `facts` behind it changes or the asker unmounts. */
@@ -11,5 +11,5 @@ export const useConfirm = (...facts) => {
     },
     [askerId, premise],
   );
-  return (question) => confirm({ ...question, askerId });
+  return useCallback((question) => confirm({ ...question, askerId }), [askerId]);
 };
