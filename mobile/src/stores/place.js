@@ -7,7 +7,7 @@ export const usePlace = personStore('place', { boxId: null, mode: 'member' });
 export const useDestination = create(() => ({ route: null }));
 
 /** Opens a screen or tab from anywhere, after moving to `place` ({boxId?, mode?}). */
-export const openScreen = (name, params, place = {}) => {
-  usePlace.setState(place);
+export const openScreen = (name, params, place) => {
+  if (place) usePlace.setState(place);
   useDestination.setState({ route: { name, params } });
 };
