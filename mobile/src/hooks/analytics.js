@@ -1,7 +1,9 @@
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMe } from './me';
-import { useOnline, usePagedRead, useRead } from './server';
+import { notesRead } from './notes';
+import { useReadAhead } from './readAhead';
+import { ON_EACH_OPENING, useOnline, usePagedRead, useRead } from './server';
 
 const byUser = (visitors) => Object.fromEntries(visitors.map((visitor) => [visitor.userId, visitor]));
 
@@ -11,11 +13,20 @@ export const useVisitors = () => {
   return useRead(queryKeys.visitors(box.id), (api) => api.coaching.visitors(box.id), { select: byUser });
 };
 
-export const useAthlete = (userId) => {
+const athleteRead = (boxId, userId) => [
+  queryKeys.athlete(boxId, userId),
+  (api) => api.coaching.athlete(boxId, userId),
+  ON_EACH_OPENING,
+];
+
+export const useAthlete = (userId) => useRead(...athleteRead(useMe().box.id, userId));
+
+/** Gives a function that starts what an athlete's screen reads. */
+export const useAthleteAhead = () => {
+  'use memo';
   const { box } = useMe();
-  return useRead(queryKeys.athlete(box.id, userId), (api) => api.coaching.athlete(box.id, userId), {
-    staleTime: 0,
-  });
+  const readAhead = useReadAhead();
+  return ({ id }) => [athleteRead, notesRead].forEach((readOf) => readAhead(...readOf(box.id, id)));
 };
 
 export const useAnalytics = (whose, weeks) => {

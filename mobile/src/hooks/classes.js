@@ -33,10 +33,12 @@ export const useSchedule = (box, date) => {
   return { week, day };
 };
 
+export const classRead = (sessionId) => [queryKeys.class(sessionId), (api) => api.classes.get(sessionId)];
+
 /** One class with its coach, workout and attendees, kept live. */
 export const useClass = (sessionId, options) => {
   useRoom('class', sessionId);
-  return useRead(queryKeys.class(sessionId), (api) => api.classes.get(sessionId), options);
+  return useRead(...classRead(sessionId), options);
 };
 
 /** The same as its `partOf`. */

@@ -4,7 +4,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
 import { draftRecord, keepDraftEdits, sendDraftEdits, useDraftEdits } from '../stores/coaching';
 import { useUnsentWrite, useUnsynced } from './outbox';
-import { useRead } from './server';
+import { ON_EACH_OPENING, useRead } from './server';
 
 const AUTOSAVE_MS = 5000;
 
@@ -22,16 +22,25 @@ const autosave = () => {
 
 /** This device's edits that `query` does not hold yet. They are sent every 5 s, and on leaving the screen or the app. */
 const useOwnEdits = (query) => {
+  'use memo';
   useFocusEffect(autosave);
-  return [...useUnsynced('draft', query).map(({ data }) => data), ...Object.values(useDraftEdits().edits)];
+  const queued = useUnsynced('draft', query);
+  const { edits } = useDraftEdits();
+  return [...queued.map(({ data }) => data), ...Object.values(edits)];
 };
 
 const entriesIn = (drafts, sessionId) =>
   drafts.filter(({ session }) => session.id === sessionId).flatMap(({ entries }) => entries);
 
+export const draftRead = (sessionId) => [
+  queryKeys.draft(sessionId),
+  (api) => api.coaching.draft(sessionId),
+  ON_EACH_OPENING,
+];
+
 /** My draft for a class. `edit` takes a list of {userId, workoutId, values}, and `clear` one of entries. */
 export const useDraft = (session) => {
-  const query = useRead(queryKeys.draft(session.id), (api) => api.coaching.draft(session.id), { staleTime: 0 });
+  const query = useRead(...draftRead(session.id));
   const entries = draftEntriesOf(session, query.data?.data.entries ?? [], entriesIn(useOwnEdits(query), session.id));
   const edit = (changes) =>
     keepDraftEdits(
@@ -49,6 +58,7 @@ export const useDraft = (session) => {
 
 /** My classes that have results typed but not posted, each with their `count`. */
 export const useOpenDrafts = (boxId) => {
+  'use memo';
   const query = useRead(queryKeys.openDrafts(boxId), (api) => api.coaching.openDrafts(boxId));
   const drafts = [...(query.data ?? []), ...useOwnEdits(query)].filter(({ session }) => session.boxId === boxId);
   return [...new Map(drafts.map(({ session }) => [session.id, session])).values()]

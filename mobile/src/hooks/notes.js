@@ -8,10 +8,15 @@ import { useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useRead } from './server';
 
+export const notesRead = (boxId, userId) => [
+  queryKeys.notes(boxId, userId),
+  (api) => api.coaching.notes(boxId, userId),
+];
+
 /** The staff's notes on an athlete, newest first. `known` stands in for them until they have been read. */
 export const useNotes = (athlete, known = []) => {
   const { box, user } = useMe();
-  const query = useRead(queryKeys.notes(box.id, athlete.id), (api) => api.coaching.notes(box.id, athlete.id));
+  const query = useRead(...notesRead(box.id, athlete.id));
   const unsynced = useUnsynced('note', query).filter(
     ({ data }) => data.boxId === box.id && data.athleteId === athlete.id,
   );

@@ -75,8 +75,12 @@ export const usePeopleSearch = (boxId, text, { withLapsed }) => {
     (api, cursor) => api.boxes.lapsedPeople(boxId, wanted, cursor),
     { enabled: withLapsed, placeholderData: keepPreviousData, meta: { keep: false } },
   );
-  const keys = useMemo(() => new Map(current.data?.map((person) => [person.id, keysOf(person)])), [current.data]);
-  const onPhone = current.data?.filter(({ id }) => matches(keys.get(id))) ?? [];
+  const isSearch = wanted !== '';
+  const keys = useMemo(
+    () => new Map(current.data?.map((person) => [person.id, isSearch && keysOf(person)])),
+    [current.data, isSearch],
+  );
+  const onPhone = current.data?.filter(({ id }) => !isSearch || matches(keys.get(id))) ?? [];
   // The pages may be those of the last search, or older than someone's return.
   const onServer = lapsed.data?.filter((person) => !keys.has(person.id) && matches(keysOf(person))) ?? [];
   return withLapsed ? { current, lapsed, found: [...onPhone, ...onServer] } : { current, found: onPhone };

@@ -5,8 +5,19 @@ import { useMe } from './me';
 import { UNCACHED, useRead, useWrite } from './server';
 import { SHOWING_CLASSES } from './timetable';
 
-export const useProgramming = (boxId, monday) =>
-  useRead(queryKeys.programming(boxId, monday), (api) => api.programming.week(boxId, monday));
+export const programmingRead = (boxId, monday) => [
+  queryKeys.programming(boxId, monday),
+  (api) => api.programming.week(boxId, monday),
+];
+
+export const useProgramming = (boxId, monday) => useRead(...programmingRead(boxId, monday));
+
+// It is kept just long enough to be read ahead.
+export const copyImpactRead = (boxId, copy) => [
+  queryKeys.copyImpact(boxId, copy),
+  (api) => api.programming.copyImpact(boxId, copy),
+  { enabled: copy.from !== copy.to, ...UNCACHED, gcTime: 1000 },
+];
 
 const tellCopied = ({ classes: count }) =>
   toast[count > 0 ? 'success' : 'info'](i18n.t('programming.copy.done', { count }));
@@ -14,10 +25,7 @@ const tellCopied = ({ classes: count }) =>
 /** The live `preview` of a `copy` ({from, to, days}). `run` does what it shows, or nothing. */
 export const useCopyProgramming = (copy) => {
   const { box } = useMe();
-  const preview = useRead(queryKeys.copyImpact(box.id, copy), (api) => api.programming.copyImpact(box.id, copy), {
-    enabled: copy.from !== copy.to,
-    ...UNCACHED,
-  });
+  const preview = useRead(...copyImpactRead(box.id, copy));
   const { run, busy } = useWrite((api, agreed) => api.programming.copy(box.id, agreed), {
     refreshes: SHOWING_CLASSES,
     onDone: tellCopied,

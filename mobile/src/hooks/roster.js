@@ -4,7 +4,7 @@ import { isMembershipRefusal } from '@kettlehour/rules/memberships';
 import { showsWith } from '@kettlehour/rules/parts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useFocusEffect } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { replaceEqualDeep, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import i18n from '../i18n';
 import { MY_BOOKING_SUBJECTS } from '../services/liveUpdates';
@@ -14,8 +14,11 @@ import { classGroup, queueWrite } from '../stores/outbox';
 import { classAtTime } from '../utils/classText';
 import { joinWithDots } from '../utils/joinWithDots';
 import { formatScore } from '../utils/scoreText';
+import { classRead } from './classes';
+import { draftRead } from './drafts';
 import { useUnsynced } from './outbox';
-import { useRead, useWrite } from './server';
+import { useReadAhead } from './readAhead';
+import { ON_EACH_OPENING, useRead, useWrite } from './server';
 
 // Only the roster is read again after each write. The rest can wait until the coach leaves it.
 const ROSTER_ALTERS = [...MY_BOOKING_SUBJECTS, SUBJECTS.people, SUBJECTS.analytics, SUBJECTS.admin];
@@ -85,10 +88,19 @@ export const rowOfPart = (part, row) => {
 /** An outbox entry that was refused because no membership pays. The coach is asked what to do, so it is no failure. */
 export const isUnpaidWalkIn = ({ data, code }) => Boolean(data?.isWalkIn) && isMembershipRefusal(code);
 
-const useKeptPlaces = (rows) => {
-  const [placed, setPlaced] = useState({ from: undefined, rows: [] });
-  if (placed.from !== rows) setPlaced({ from: rows, rows: keepPlaces(placed.rows, rows ?? []) });
-  return placed.rows;
+const withWrites = (row, writes) => {
+  const inState = (wanted) => writes.filter(({ data, state }) => data.athlete.id === row.userId && state === wanted);
+  return { ...row, waiting: inState('waiting'), refused: inState('refused') };
+};
+
+/** The `rows` that the `writes` led to, in their places. What has not changed stays the same object. */
+const useKeptRows = (rows, writes) => {
+  const [kept, setKept] = useState({ from: undefined, rows: [] });
+  if (kept.from !== rows) {
+    const placed = keepPlaces(kept.rows, rows ?? []).map((row) => withWrites(row, writes));
+    setKept({ from: rows, rows: replaceEqualDeep(kept.rows, placed) });
+  }
+  return kept.rows;
 };
 
 const useRefusalToasts = (writes) => {
@@ -106,8 +118,19 @@ const useRefreshOnLeaving = () => {
   useFocusEffect(useCallback(() => () => void refreshQueries(queryClient, ROSTER_ALTERS), [queryClient]));
 };
 
-export const useRosterQuery = (sessionId, options) =>
-  useRead(queryKeys.roster(sessionId), (api) => api.coaching.roster(sessionId), { staleTime: 0, ...options });
+const rosterRead = (sessionId, options) => [
+  queryKeys.roster(sessionId),
+  (api) => api.coaching.roster(sessionId),
+  { ...ON_EACH_OPENING, ...options },
+];
+
+export const useRosterQuery = (sessionId, options) => useRead(...rosterRead(sessionId, options));
+
+/** Gives a function that starts all that a class's roster screen reads. */
+export const useRosterAhead = (sessionId) => {
+  const readAhead = useReadAhead();
+  return () => [rosterRead, classRead, draftRead].forEach((readOf) => readAhead(...readOf(sessionId)));
+};
 
 /** Takes a change to a class that needs no question, such as its `capacity`. */
 export const useUpdateClass = (sessionId) =>
@@ -134,16 +157,5 @@ export const useRoster = (sessionId, mainId) => {
   }, [query.data, writes, mainId]);
   useRefusalToasts(writes);
   useRefreshOnLeaving();
-
-  const placed = useKeptPlaces(current);
-  const rows = useMemo(() => {
-    const writesOf = (row, wanted) =>
-      writes.filter(({ data, state }) => data.athlete.id === row.userId && state === wanted);
-    return placed.map((row) => ({
-      ...row,
-      waiting: writesOf(row, 'waiting'),
-      refused: writesOf(row, 'refused'),
-    }));
-  }, [placed, writes]);
-  return { query, rows };
+  return { query, rows: useKeptRows(current, writes) };
 };

@@ -29,6 +29,9 @@ export const UNWATCHED = {
   enabled: ({ state }) => Date.now() - state.dataUpdatedAt > 5 * MINUTE_MS,
 };
 
+/** Options for a read that is made again whenever its screen opens, unless the press that opens it has read ahead. */
+export const ON_EACH_OPENING = { staleTime: 1000 };
+
 /** Options for a read that is forgotten as soon as no screen shows it. */
 export const UNCACHED = { gcTime: 0, meta: { keep: false } };
 

@@ -40,7 +40,8 @@ const Trend = ({ weeks }) => {
 const AnalyticsScreen = ({ navigation }) => {
   const t = useWords();
   const { box } = useMe();
-  const { analytics: whose, weeks } = useCoachView();
+  const whose = useCoachView((view) => view.analytics);
+  const weeks = useCoachView((view) => view.weeks);
   const query = useAnalytics(whose, weeks);
   const reviews = useWrittenReviews(whose);
   const readsAllRatings = box.role === 'admin' && whose === 'all';

@@ -14,6 +14,12 @@ import Notes, { useNotePad } from './Notes';
 import RecentResults from './RecentResults';
 import WeekBars from './WeekBars';
 
+const GuardedNotes = ({ athlete }) => {
+  const pad = useNotePad(athlete);
+  useLeaveGuard(pad.form);
+  return <Notes pad={pad} />;
+};
+
 const Record = ({ record }) => {
   const t = useWords();
   const formats = useFormats();
@@ -21,8 +27,6 @@ const Record = ({ record }) => {
   const today = useBoxToday();
   const { athlete, lastVisit, checkIns, attendance, missed } = record;
   const listed = usePeople().data?.find(({ id }) => id === athlete.id);
-  const pad = useNotePad(athlete);
-  useLeaveGuard(pad.form);
   const facts = [lastVisit && formatLastVisit(lastVisit, today), sinceText(record, timeZone, formats)];
 
   return (
@@ -50,7 +54,7 @@ const Record = ({ record }) => {
         ]}
       />
       {checkIns > 0 && <WeekBars weeks={record.weeks} />}
-      <Notes pad={pad} />
+      <GuardedNotes athlete={athlete} />
       <RecentResults results={record.results} />
     </>
   );

@@ -1,11 +1,14 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
-import { dateIn } from '@kettlehour/rules/time';
+import { groupBy } from '@kettlehour/rules/lists';
+import { dateIn, mondayOf } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { ActionButton, Callout, Column, Empty, Heading, Loaded, Row, useIsNarrow } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useOpenDrafts } from '../../../src/hooks/drafts';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { programmingRead } from '../../../src/hooks/programming';
+import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 import { useCoachView } from '../../../src/stores/coaching';
@@ -18,20 +21,23 @@ import WhoseSegments from '../WhoseSegments';
 import CoachedCard from './CoachedCard';
 import NextClass from './NextClass';
 
+const setWhose = (classes) => useCoachView.setState({ classes });
+
 const CoachClassesScreen = ({ navigation }) => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
   const { box, user } = useMe();
   const now = useNow();
   const isNarrow = useIsNarrow();
   const today = useBoxToday();
-  const whose = useCoachView().classes;
-  const setWhose = (classes) => useCoachView.setState({ classes });
+  const whose = useCoachView(({ classes }) => classes);
   const [picked, setPicked] = useState(null);
   const date = picked ?? today;
   const setDate = (chosen) => setPicked(chosen === today ? null : chosen);
   const { week, day } = useSchedule(box, date);
   const drafts = useOpenDrafts(box.id);
+  const readAhead = useReadAhead();
 
   const dateOf = ({ start }) => dateIn(start, box.timeZone);
   const isShown = ({ coachId }) => whose === 'all' || coachId === user.id;
@@ -41,10 +47,9 @@ const CoachClassesScreen = ({ navigation }) => {
   const draftOf = (session) => drafts.find(({ id }) => id === session.id);
   const draftsElsewhere = drafts.filter(({ id }) => ![next, ...listed].some((session) => session?.id === id));
 
-  const dots = {};
-  for (const session of inWeek.filter(({ coachId }) => coachId === user.id)) {
-    (dots[dateOf(session)] ??= []).push(draftOf(session) ? 'waiting' : 'highlight');
-  }
+  const coached = week.data?.filter(({ coachId }) => coachId === user.id) ?? [];
+  const toneOf = (session) => (draftOf(session) ? 'waiting' : 'highlight');
+  const dots = Object.fromEntries([...groupBy(coached, dateOf)].map(([on, sessions]) => [on, sessions.map(toneOf)]));
 
   const renderCards = (sessions, title) =>
     sessions.length > 0 && (
@@ -103,6 +108,7 @@ const CoachClassesScreen = ({ navigation }) => {
           kind="soft"
           icon={!isNarrow && 'dumbbell'}
           title={t('admin.workouts.title')}
+          onPressIn={() => readAhead(...programmingRead(box.id, mondayOf(date)))}
           onPress={() => navigation.navigate('Programming', { date })}
         />
       </Row>

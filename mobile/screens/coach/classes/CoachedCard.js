@@ -1,9 +1,11 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Icon, Tap, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
+import { useRosterAhead } from '../../../src/hooks/roster';
 import { useWords } from '../../../src/i18n/words';
 import ClassCard from '../../common/classes/ClassCard';
 
@@ -13,18 +15,21 @@ const CoachedCard = ({ session, draft }) => {
   const { capacity, spotsLeft } = session;
   const taken = capacity - spotsLeft;
   const isOver = hasEnded(session, useNow());
-  const handleOpen = () => navigation.navigate('Roster', { sessionId: session.id });
+  const opener = {
+    onPressIn: useRosterAhead(session.id),
+    onPress: () => navigation.navigate('Roster', { sessionId: session.id }),
+  };
   return (
     <ClassCard
       session={session}
       timeZone={useMe().box.timeZone}
       tone={draft && 'waiting'}
-      onPress={handleOpen}
+      {...opener}
       side={
         isOver ? (
           <Icon name="chevron-right" />
         ) : (
-          <Tap label={t('schedule.class.taken', { taken, count: capacity })} onPress={handleOpen} style={styles.count}>
+          <Tap label={t('schedule.class.taken', { taken, count: capacity })} {...opener} style={styles.count}>
             <Text variant="figure" tone="highlight">
               {taken}
             </Text>
@@ -36,7 +41,7 @@ const CoachedCard = ({ session, draft }) => {
       }
     >
       {draft && (
-        <Tap onPress={handleOpen} style={styles.resume}>
+        <Tap {...opener} style={styles.resume}>
           <Icon name="playlist-edit" size={22} tone="waiting" />
           <Column grow>
             <Text variant="action" tone="waiting">
@@ -58,4 +63,4 @@ const styles = StyleSheet.create({
   resume: { minHeight: 44, marginVertical: -4, flexDirection: 'row', alignItems: 'center', gap: 10 },
 });
 
-export default CoachedCard;
+export default memo(CoachedCard);

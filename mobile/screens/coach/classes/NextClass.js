@@ -1,13 +1,14 @@
 import { classEnd, hasStarted } from '@kettlehour/rules/classTimes';
 import { dateIn, epochMs, MINUTE_MS } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Column, HeroCard, Meter, Row, StatusPill, Text } from '../../../components';
 import { useClass } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { usePeopleOnDevice } from '../../../src/hooks/people';
-import { useRosterQuery } from '../../../src/hooks/roster';
+import { useRosterAhead, useRosterQuery } from '../../../src/hooks/roster';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
@@ -29,8 +30,9 @@ const NextClass = ({ listed, draft }) => {
   const today = useBoxToday();
   // These reads put the roster and its walk-in list on the phone before the coach walks onto the floor.
   const session = useClass(listed.id, { inBackground: true }).data ?? listed;
-  useRosterQuery(listed.id, { inBackground: true });
+  useRosterQuery(listed.id, { inBackground: true, notifyOnChangeProps: [] });
   usePeopleOnDevice();
+  const readRoster = useRosterAhead(listed.id);
 
   const { id: sessionId, start, capacity, spotsLeft, attendedCount, waitlistCount } = session;
   const date = dateIn(start, timeZone);
@@ -75,6 +77,7 @@ const NextClass = ({ listed, draft }) => {
           grow
           kind="onHero"
           title={t(draft ? 'coach.classes.resume' : 'coach.classes.openRoster')}
+          onPressIn={readRoster}
           onPress={() => navigation.navigate('Roster', { sessionId })}
         />
         <ActionButton
@@ -92,4 +95,4 @@ const NextClass = ({ listed, draft }) => {
 
 const styles = StyleSheet.create({ actions: { marginTop: 4 } });
 
-export default NextClass;
+export default memo(NextClass);

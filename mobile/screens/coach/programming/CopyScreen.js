@@ -33,7 +33,7 @@ const CopyScreen = ({ navigation, route: { params } }) => {
         <Callout icon="trash-can-outline" title={t('programming.copy.deleted')} detail={deleted.join(', ')} />
       )}
       {lines.length === 0 && <Empty icon="content-copy" title={t('programming.copy.nothing')} />}
-      <Panel>
+      <Panel screenful={9}>
         {lines.map((line) => (
           <CopyLine key={line.date + line.type} line={line} />
         ))}

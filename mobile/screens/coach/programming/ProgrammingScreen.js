@@ -1,10 +1,11 @@
 import { addDays, mondayOf } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Link, Segments } from '../../../components';
+import { ActionButton, Link, Loaded, Segments } from '../../../components';
 import { useWorkouts } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
-import { useProgramming } from '../../../src/hooks/programming';
+import { copyImpactRead, useProgramming } from '../../../src/hooks/programming';
+import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import Library from './Library';
@@ -14,7 +15,9 @@ import WeekBar from './WeekBar';
 const VIEWS = ['week', 'library'];
 
 const ProgrammingScreen = ({ navigation, route }) => {
+  'use memo';
   const t = useWords();
+  const readAhead = useReadAhead();
   const { box } = useMe();
   const today = useBoxToday();
   const [view, setView] = useState('week');
@@ -25,10 +28,12 @@ const ProgrammingScreen = ({ navigation, route }) => {
   const lines = week.data?.items ?? [];
   const isPlanned = lines.some(({ versions }) => versions.length > 0);
   const from = isPlanned ? monday : addDays(monday, -7);
+  const copy = { from, to: addDays(from, 7), days: 7 };
   const copyLink = view === 'week' && hasLibrary && lines.length > 0 && (
     <Link
       title={t(isPlanned ? 'programming.copyWeek' : 'programming.copyLastWeek')}
-      onPress={() => navigation.navigate('CopyProgramming', { from, to: addDays(from, 7), days: 7 })}
+      onPressIn={() => readAhead(...copyImpactRead(box.id, copy))}
+      onPress={() => navigation.navigate('CopyProgramming', copy)}
       style={styles.copy}
     />
   );
@@ -61,7 +66,9 @@ const ProgrammingScreen = ({ navigation, route }) => {
         <>
           {views}
           <WeekBar date={monday} onChange={(date) => navigation.setParams({ date })} />
-          <Week query={week} monday={monday} hasLibrary={hasLibrary} />
+          <Loaded query={week}>
+            {(planned) => <Week key={monday} week={planned} monday={monday} hasLibrary={hasLibrary} />}
+          </Loaded>
         </>
       )}
     </Page>

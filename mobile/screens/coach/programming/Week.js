@@ -1,16 +1,30 @@
 import { groupBy } from '@kettlehour/rules/lists';
 import { addDays } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
-import { Empty, Heading, Loaded, Panel } from '../../../components';
+import { Fragment, memo } from 'react';
+import { BelowTheFold, Empty, Heading, Panel } from '../../../components';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import DayLine from './DayLine';
 
+// The room for days on a tall phone, and the least heights of what fills it.
+const ROOM = 640;
+const HEIGHTS = { heading: 44, line: 58, part: 50 };
+
+const countDaysInView = (days) => {
+  let top = 0;
+  return days.filter(([, lines]) => {
+    const isInView = top < ROOM;
+    const parts = lines.flatMap(({ versions }) => versions[0]?.workoutIds ?? []);
+    top += HEIGHTS.heading + lines.length * HEIGHTS.line + parts.length * HEIGHTS.part;
+    return isInView;
+  }).length;
+};
+
 /** Each day that has classes, with a line for each type of them. */
-const Week = ({ query, monday, hasLibrary }) => {
+const Week = ({ week, monday, hasLibrary }) => {
   const t = useWords();
   const formats = useFormats();
   const { navigate } = useNavigation();
@@ -32,31 +46,29 @@ const Week = ({ query, monday, hasLibrary }) => {
       />
       <Panel role="group" aria-label={formats.day(date)}>
         {lines.map((line) => (
-          <DayLine key={line.type} line={line} week={query.data} hasLibrary={hasLibrary} />
+          <DayLine key={line.type} line={line} week={week} hasLibrary={hasLibrary} />
         ))}
       </Panel>
     </Fragment>
   );
 
-  const renderWeek = ({ items }) =>
-    items.length > 0 ? (
-      [...groupBy(items, ({ date }) => date)].map(renderDay)
-    ) : (
-      <Empty
-        icon="calendar-blank-outline"
-        title={t('programming.noClasses')}
-        hint={t('programming.noClassesHint')}
-        action={
-          box.role === 'admin' && {
-            title: t('schedule.empty.add'),
-            kind: 'soft',
-            onPress: () => navigate('AdminClasses', { date: monday }),
-          }
+  const days = [...groupBy(week.items, ({ date }) => date)];
+  return days.length > 0 ? (
+    <BelowTheFold after={countDaysInView(days)}>{days.map(renderDay)}</BelowTheFold>
+  ) : (
+    <Empty
+      icon="calendar-blank-outline"
+      title={t('programming.noClasses')}
+      hint={t('programming.noClassesHint')}
+      action={
+        box.role === 'admin' && {
+          title: t('schedule.empty.add'),
+          kind: 'soft',
+          onPress: () => navigate('AdminClasses', { date: monday }),
         }
-      />
-    );
-
-  return <Loaded query={query}>{renderWeek}</Loaded>;
+      }
+    />
+  );
 };
 
-export default Week;
+export default memo(Week);

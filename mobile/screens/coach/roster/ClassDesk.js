@@ -32,6 +32,7 @@ const SHEETS = {
 
 /** A class whose roster has loaded. All that it shows shares one `desk`, whose `rows` have the results of one `part`. */
 const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
   const [chosenView, setView] = useState('roster');
@@ -44,24 +45,26 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
   const unpaid = useRefusedWrites().find((write) => isUnpaidWalkIn(write) && write.data.sessionId === session.id);
   usePeopleOnDevice();
 
+  const { finish } = scoring;
   const open = (name, userId) => {
-    scoring.finish();
+    finish();
     setSheet({ name, userId });
   };
   const handleView = (chosen) => {
-    scoring.finish();
+    finish();
     setView(chosen);
   };
   const choosePart = (workoutId) => {
-    scoring.finish();
+    finish();
     setPartId(workoutId);
   };
+  const hasBriefing = Boolean(session.workout);
   const views = [
     { value: 'roster', title: t('coach.roster.title') },
-    session.workout && { value: 'briefing', title: t('coach.roster.briefing') },
+    hasBriefing && { value: 'briefing', title: t('coach.roster.briefing') },
     { value: 'analytics', title: t('common.tabs.Analytics') },
   ].filter(Boolean);
-  const view = views.some(({ value }) => value === chosenView) ? chosenView : 'roster';
+  const view = chosenView === 'briefing' && !hasBriefing ? 'roster' : chosenView;
   const desk = { session, part, rows, scoring, move, open, choosePart };
   const OpenSheet = SHEETS[sheet?.name];
   const Bar = scoring.active ? ScoreBar : PostBar;

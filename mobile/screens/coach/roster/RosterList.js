@@ -2,7 +2,7 @@ import { tallyOf } from '@kettlehour/rules/booking/seats';
 import { rowKey } from '@kettlehour/rules/coaching/roster';
 import { dateIn } from '@kettlehour/rules/time';
 import { useLayoutEffect, useRef } from 'react';
-import { ActionButton, Empty, FigureTiles, Heading, Panel, Row, Text } from '../../../components';
+import { ActionButton, BelowTheFold, Column, Empty, FigureTiles, Heading, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
 import { useFormats } from '../../../src/i18n/formats';
@@ -15,6 +15,7 @@ import { checkInAllQuestion } from './moveQuestion';
 import RosterRow from './RosterRow';
 
 const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
+const ROWS_IN_VIEW = 9;
 
 const RosterList = ({ desk }) => {
   const t = useWords();
@@ -83,11 +84,20 @@ const RosterList = ({ desk }) => {
       ) : (
         <>
           <PartChips part={part} onChange={choosePart} />
-          <Panel>
-            {rows.map((row) => (
-              <RosterRow key={rowKey(row)} row={row} scoreBox={scoreBoxOf(row)} deskRef={deskRef} />
-            ))}
-          </Panel>
+          <Column>
+            <BelowTheFold after={ROWS_IN_VIEW}>
+              {rows.map((row, index) => (
+                <RosterRow
+                  key={rowKey(row)}
+                  row={row}
+                  first={index === 0}
+                  last={index === rows.length - 1}
+                  scoreBox={scoreBoxOf(row)}
+                  deskRef={deskRef}
+                />
+              ))}
+            </BelowTheFold>
+          </Column>
           <Text variant="meta" tone="inkFaint" center>
             {t('coach.roster.hint')}
           </Text>

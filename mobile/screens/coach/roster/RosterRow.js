@@ -2,7 +2,7 @@ import { NEXT_STATUS } from '@kettlehour/rules/coaching/roster';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, IconButton, Row, Tap } from '../../../components';
+import { IconButton, PanelSlice, Row, Tap } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
 import { nameOf } from '../../../src/utils/personText';
 import RowFace from './RowFace';
@@ -10,7 +10,8 @@ import RowNote from './RowNote';
 import ScoreBox from './ScoreBox';
 
 /** Its height is the same in every state, so a change never shifts the rows below. */
-const RosterRow = ({ row, scoreBox, deskRef }) => {
+const RosterRow = ({ row, first, last, scoreBox, deskRef }) => {
+  'use memo';
   const t = useWords();
   const { athlete, status, latestNote } = row;
   const name = nameOf(athlete);
@@ -18,7 +19,7 @@ const RosterRow = ({ row, scoreBox, deskRef }) => {
   const moveTo = (target) => deskRef.current.move(row, target);
   const Face = next ? Tap : Row;
   return (
-    <Column role="group" aria-label={name}>
+    <PanelSlice role="group" aria-label={name} first={first} last={last}>
       <Row gap={0}>
         <Face onPress={next ? () => moveTo(next) : undefined} style={styles.face}>
           <RowFace row={row} />
@@ -45,7 +46,7 @@ const RosterRow = ({ row, scoreBox, deskRef }) => {
         )}
       </Row>
       {latestNote && <RowNote note={latestNote} />}
-    </Column>
+    </PanelSlice>
   );
 };
 

@@ -8,9 +8,12 @@ import ClassDesk from './ClassDesk';
 const isMissing = ({ data, error }) => !data || isGone(error);
 
 const Roster = ({ sessionId, workoutId }) => {
+  'use memo';
   const t = useWords();
   const session = useClass(sessionId);
   const { query, rows } = useRoster(sessionId, session.data?.workoutId);
+  const { refetch: readRoster } = query;
+  const { refetch: readClass } = session;
   const missing = [query, session].find(isMissing);
   if (missing) {
     return (
@@ -25,7 +28,7 @@ const Roster = ({ sessionId, workoutId }) => {
       firstPartId={workoutId}
       session={session.data}
       rows={rows}
-      onRefresh={() => Promise.all([query.refetch(), session.refetch()])}
+      onRefresh={() => Promise.all([readRoster(), readClass()])}
     />
   );
 };

@@ -20,7 +20,7 @@ const markOf = (row, t) => {
   if (row.waitPos) return t('schedule.people.place', { place: row.waitPos });
   if (isOwed(row)) return t('renewals.owing.title');
   if (row.firstClass) return t('coach.roster.firstClass');
-  return isPassLow(row) ? t('coach.roster.classesLeft', { count: row.classesLeft }) : '';
+  return isPassLow(row) ? t('coach.roster.classesLeft', { count: row.classesLeft }) : null;
 };
 
 const RowFace = ({ row }) => {
@@ -29,6 +29,7 @@ const RowFace = ({ row }) => {
   const { athlete, status, firstClass, waiting, refused } = row;
   const { tone, icon } = LOOKS[status];
   const hasLongMark = firstClass || refused.length > 0;
+  const mark = markOf(row, t);
   return (
     <>
       {!isNarrow && <Avatar person={athlete} />}
@@ -45,15 +46,17 @@ const RowFace = ({ row }) => {
         </Row>
         <Row gap={6}>
           <StatusPill title={t(`coach.statuses.${status}`)} tone={tone} icon={!hasLongMark && icon} />
-          <Text
-            variant="meta"
-            size={isNarrow ? 11 : undefined}
-            tone={refused.length > 0 ? 'danger' : 'inkSoft'}
-            lines={1}
-            grow
-          >
-            {markOf(row, t)}
-          </Text>
+          {mark && (
+            <Text
+              variant="meta"
+              size={isNarrow ? 11 : undefined}
+              tone={refused.length > 0 ? 'danger' : 'inkSoft'}
+              lines={1}
+              grow
+            >
+              {mark}
+            </Text>
+          )}
         </Row>
       </Column>
     </>

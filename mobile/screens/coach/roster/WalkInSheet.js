@@ -50,7 +50,7 @@ const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
     }
     return (
       <>
-        <Panel>
+        <Panel screenful={12}>
           {found.slice(0, MOST_SHOWN).map((person) => (
             <PersonRow key={person.id} person={person} chevron={false} onPress={() => handleChoose(person)} />
           ))}

@@ -3,7 +3,7 @@ import { isSameScore } from '@kettlehour/rules/coaching/roster';
 import { showsWith } from '@kettlehour/rules/parts';
 import { readEntry, readStray, typedValues } from '@kettlehour/rules/scoreEntry';
 import { isScored } from '@kettlehour/rules/scores';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useMe } from '../../../src/hooks/me';
 import { useConfirm } from '../../../src/hooks/questions';
@@ -61,10 +61,10 @@ const useScoring = (part, rows, draft) => {
     activate(line, place);
     inputs.current.get(`${line.row.userId}/${place}`)?.focus();
   };
-  const finish = () => {
+  const finish = useCallback(() => {
     setCursor(null);
     Keyboard.dismiss();
-  };
+  }, []);
 
   const advance = () => {
     const target = active?.problem ? active : following;

@@ -28,7 +28,7 @@ const Seats = ({ session }) => {
 };
 
 /** A class in a list. `side` sits at its right, `children` beneath, and `detail` replaces the coach's name. */
-const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), side, onPress, children }) => {
+const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), side, onPress, onPressIn, children }) => {
   const t = useWords();
   const formats = useFormats();
   const time = formats.timeIn(session.start, timeZone);
@@ -40,7 +40,7 @@ const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), si
   return (
     <Card role="group" aria-label={`${time} ${session.type}`} tone={tone} style={styles.card}>
       <Row gap={6}>
-        <Tap onPress={onPress} style={isStacked ? styles.stack : styles.summary}>
+        <Tap onPress={onPress} onPressIn={onPressIn} style={isStacked ? styles.stack : styles.summary}>
           <When style={hasPeriod && !isNarrow ? styles.whenWithPeriod : styles.when}>
             <TimeFigure start={session.start} timeZone={timeZone} size={hasPeriod && isNarrow ? 21 : undefined} />
             <Text variant="meta" tone="inkFaint">
