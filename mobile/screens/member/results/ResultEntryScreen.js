@@ -4,7 +4,7 @@ import { prefillOf } from '@kettlehour/rules/timer/sessions';
 import { Callout, Empty, isGone, Loaded, Skeleton } from '../../../components';
 import { usePart } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
-import { useReadAgain } from '../../../src/hooks/freshness';
+import { useIsReadingAgain } from '../../../src/hooks/freshness';
 import { useMyHistory } from '../../../src/hooks/logbook';
 import { queueResult, queueResultRemoval, useLeaderboard } from '../../../src/hooks/results';
 import { useFormats } from '../../../src/i18n/formats';
@@ -31,7 +31,7 @@ const ResultEntryScreen = ({ navigation, route }) => {
   const session = classQuery.data;
   const { query, board, unsynced } = useLeaderboard(sessionId, session);
   const history = useMyHistory(session?.workout, sessionId);
-  const isChecking = useReadAgain(query);
+  const isChecking = useIsReadingAgain(query);
   const status = session?.myBooking?.status;
   const refusal =
     timed && isGone(classQuery.error)

@@ -1,7 +1,7 @@
 import { Loaded } from '../../../components';
 import { usePart } from '../../../src/hooks/classes';
 import { useHallOfFame } from '../../../src/hooks/community';
-import { useReadAgain } from '../../../src/hooks/freshness';
+import { useIsReadingAgain } from '../../../src/hooks/freshness';
 import { useBoxOf, useMe } from '../../../src/hooks/me';
 import { useLeaderboard } from '../../../src/hooks/results';
 import { useWords } from '../../../src/i18n/words';
@@ -16,7 +16,7 @@ const ClassComposer = ({ sessionId, workoutId, style }) => {
   const { user } = useMe();
   const box = useBoxOf(session);
   const { query, board } = useLeaderboard(sessionId, session);
-  const isChecking = useReadAgain(query);
+  const isChecking = useIsReadingAgain(query);
   if (session && board) {
     return (
       <Composer subject={classSubject({ session, board, box, user })} firstStyle={style} isChecking={isChecking} />
@@ -32,7 +32,7 @@ const ClassComposer = ({ sessionId, workoutId, style }) => {
 const ChampionComposer = ({ champion: tapped }) => {
   const { box } = useMe();
   const hall = useHallOfFame(box.id);
-  const isChecking = useReadAgain(hall);
+  const isChecking = useIsReadingAgain(hall);
   const { month } = tapped;
   const champion = hall.data?.find((other) => other.month === month) ?? tapped;
   return <Composer subject={{ boxName: box.name, month, champion }} isChecking={isChecking} />;

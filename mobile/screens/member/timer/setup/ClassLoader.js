@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Callout, Skeleton } from '../../../../components';
 import { useClass } from '../../../../src/hooks/classes';
-import { useReadAgain } from '../../../../src/hooks/freshness';
+import { useIsReadingAgain } from '../../../../src/hooks/freshness';
 import { useWords } from '../../../../src/i18n/words';
 
 /** Hands a part, by default the main one, and its class to `onLoaded` whenever it changes. Stands in for a missing one. */
@@ -9,7 +9,7 @@ const ClassLoader = ({ sessionId, workoutId, onLoaded, onChecked }) => {
   const t = useWords();
   const query = useClass(sessionId);
   const { data, isFetching } = query;
-  const isChecking = useReadAgain(query);
+  const isChecking = useIsReadingAgain(query);
   const workout = workoutId ? data?.parts.find(({ id }) => id === workoutId) : data?.workout;
 
   const handOver = useEffectEvent(() => data && onLoaded(workout, data));
