@@ -13,22 +13,27 @@ import { useUnsynced } from './outbox';
 import { useRead, useWrite } from './server';
 
 // A list that was saved on the phone days ago still counts down.
-const useMembershipsOf = (userId, read) => {
-  const { box } = useMe();
+const useMemberships = (queryKey, read) => {
   const today = useBoxToday();
   const select = useCallback((memberships) => memberships.map((each) => membershipView(each, today)), [today]);
-  return useRead(queryKeys.memberships(box.id, userId), (api) => read(api.memberships, box.id), { select });
+  return useRead(queryKey, read, { select });
 };
 
-export const useMyMemberships = () => useMembershipsOf(useMe().user.id, (calls, boxId) => calls.mine(boxId));
-
-export const usePersonMemberships = (userId) =>
-  useMembershipsOf(userId, (calls, boxId) => calls.ofPerson(boxId, userId));
-
-export const useRequests = () => {
-  const { box } = useMe();
-  return useRead(queryKeys.membershipRequests(box.id), (api) => api.memberships.requests(box.id));
+export const useMyMemberships = () => {
+  const { box, user } = useMe();
+  return useMemberships(queryKeys.memberships(box.id, user.id), (api) => api.memberships.mine(box.id));
 };
+
+export const personMembershipsRead = (boxId, userId) => [
+  queryKeys.memberships(boxId, userId),
+  (api) => api.memberships.ofPerson(boxId, userId),
+];
+
+export const usePersonMemberships = (userId) => useMemberships(...personMembershipsRead(useMe().box.id, userId));
+
+export const requestsRead = (boxId) => [queryKeys.membershipRequests(boxId), (api) => api.memberships.requests(boxId)];
+
+export const useRequests = () => useRead(...requestsRead(useMe().box.id));
 
 export const useLedger = (id) => useRead(queryKeys.ledger(id), (api) => api.memberships.ledger(id));
 

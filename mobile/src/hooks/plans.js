@@ -13,11 +13,10 @@ export const usePlans = () => {
   return useRead(queryKeys.plans(box.id), (api) => api.memberships.plans(box.id));
 };
 
+export const allPlansRead = (boxId) => [queryKeys.allPlans(boxId), (api) => api.memberships.allPlans(boxId)];
+
 /** For admins: unlisted and archived plans too, each with its `holders`. */
-export const useAllPlans = (options) => {
-  const { box } = useMe();
-  return useRead(queryKeys.allPlans(box.id), (api) => api.memberships.allPlans(box.id), options);
-};
+export const useAllPlans = (options) => useRead(...allPlansRead(useMe().box.id), options);
 
 const unarchived = (plans) => plans.filter(({ archived }) => !archived);
 

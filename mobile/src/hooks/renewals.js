@@ -6,10 +6,9 @@ import { useMe } from './me';
 import { useConfirm } from './questions';
 import { reportFailure, useRead, useWrite } from './server';
 
-export const useRenewalsDue = () => {
-  const { box } = useMe();
-  return useRead(queryKeys.renewalsDue(box.id), (api) => api.renewals.due(box.id));
-};
+export const renewalsDueRead = (boxId) => [queryKeys.renewalsDue(boxId), (api) => api.renewals.due(boxId)];
+
+export const useRenewalsDue = () => useRead(...renewalsDueRead(useMe().box.id));
 
 export const usePaidRenewals = () => {
   const { box } = useMe();

@@ -5,18 +5,20 @@ import { useServices } from '../services/ServicesContext';
 import { useBoxToday, useMe } from './me';
 import { useOnline, useRead, useWrite } from './server';
 
-export const useMonthReport = (month) => {
-  const { box } = useMe();
-  return useRead(queryKeys.monthReport(box.id, month), (api) => api.reports.month(box.id, month), {
+export const monthReportRead = (boxId, month) => [
+  queryKeys.monthReport(boxId, month),
+  (api) => api.reports.month(boxId, month),
+];
+
+export const useMonthReport = (month) =>
+  useRead(...monthReportRead(useMe().box.id, month), {
     // Offline, another month's figures would stay under this one's name.
     placeholderData: useOnline() ? keepPreviousData : undefined,
   });
-};
 
-export const useSlipping = () => {
-  const { box } = useMe();
-  return useRead(queryKeys.slipping(box.id), (api) => api.reports.slipping(box.id));
-};
+export const slippingRead = (boxId) => [queryKeys.slipping(boxId), (api) => api.reports.slipping(boxId)];
+
+export const useSlipping = () => useRead(...slippingRead(useMe().box.id));
 
 /** Marks a slipping member as contacted, given true, or takes that back. */
 export const useSetContacted = ({ id }) => {

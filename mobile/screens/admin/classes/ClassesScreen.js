@@ -1,7 +1,8 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { ActionButton, Empty, Icon, Loaded } from '../../../components';
-import { useSchedule } from '../../../src/hooks/classes';
+import { ActionButton, BelowTheFold, Empty, Icon, Loaded } from '../../../components';
+import { classRead, useSchedule } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { nameOf } from '../../../src/utils/personText';
@@ -15,6 +16,7 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
   const t = useWords();
   const { box } = useMe();
   const today = useBoxToday();
+  const readAhead = useReadAhead();
   const date = params?.date ?? today;
   const { week, day } = useSchedule(box, date);
   const dots = Object.fromEntries((week.data ?? []).map(({ start }) => [dateIn(start, box.timeZone), ['highlight']]));
@@ -27,6 +29,7 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
       session={session}
       timeZone={box.timeZone}
       detail={joinWithDots(t(session.seriesId ? 'admin.classes.weekly' : 'admin.classes.once'), nameOf(session.coach))}
+      onPressIn={() => readAhead(...classRead(session.id))}
       onPress={() => navigation.navigate('AdminEditClass', { sessionId: session.id })}
       side={<Icon name="chevron-right" />}
     />
@@ -50,7 +53,7 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
         {() => (
           <ClosedDay date={date} isEmpty={day.length === 0} action={toClosures}>
             {day.length > 0 ? (
-              day.map(renderClass)
+              <BelowTheFold after={7}>{day.map(renderClass)}</BelowTheFold>
             ) : (
               <Empty icon="calendar-blank-outline" title={t('admin.classes.none')} hint={t('admin.classes.noneHint')} />
             )}

@@ -1,5 +1,8 @@
 import { Callout, FigureTiles, Heading, Loaded } from '../../../components';
 import { useOverview } from '../../../src/hooks/admin';
+import { useMe } from '../../../src/hooks/me';
+import { requestsRead } from '../../../src/hooks/memberships';
+import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import Areas from './Areas';
@@ -12,7 +15,9 @@ const shareFilled = ({ seats, seatsTaken }) => (seats > 0 ? `${Math.round((100 *
 
 const AdminHomeScreen = ({ navigation }) => {
   const t = useWords();
+  const { box } = useMe();
   const query = useOverview();
+  const readAhead = useReadAhead();
   const { code, invite, replace } = useJoinCode();
 
   return (
@@ -47,6 +52,7 @@ const AdminHomeScreen = ({ navigation }) => {
                 icon="cash-clock"
                 title={t('admin.home.requests', { count: overview.requests })}
                 detail={t('admin.home.requestsHint')}
+                onPressIn={() => readAhead(...requestsRead(box.id))}
                 onPress={() => navigation.navigate('AdminRequests')}
               />
             )}

@@ -1,8 +1,12 @@
 import { formatWeekday } from '@kettlehour/rules/formats';
-import { daysBetween } from '@kettlehour/rules/time';
+import { daysBetween, monthOf } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { Panel, PanelRow } from '../../../components';
-import { useBoxToday } from '../../../src/hooks/me';
+import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { allPlansRead } from '../../../src/hooks/plans';
+import { useReadAhead } from '../../../src/hooks/readAhead';
+import { renewalsDueRead } from '../../../src/hooks/renewals';
+import { monthReportRead, slippingRead } from '../../../src/hooks/reports';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 
@@ -11,7 +15,14 @@ const Areas = ({ overview }) => {
   const t = useWords();
   const formats = useFormats();
   const { navigate } = useNavigation();
+  const { box } = useMe();
   const today = useBoxToday();
+  const readAhead = useReadAhead();
+
+  const readReports = () => {
+    readAhead(...monthReportRead(box.id, monthOf(today)));
+    readAhead(...slippingRead(box.id));
+  };
 
   const planning = ({ plannedThrough: last }) => {
     if (!last) return t('admin.home.unplanned');
@@ -42,12 +53,14 @@ const Areas = ({ overview }) => {
         tone="positive"
         title={t('memberships.plans.title')}
         detail={overview && t('admin.home.plans', { count: overview.plans })}
+        onPressIn={() => readAhead(...allPlansRead(box.id))}
         onPress={() => navigate('AdminPlans')}
       />
       <PanelRow
         icon="autorenew"
         title={t('renewals.title')}
         detail={overview?.owing > 0 ? t('renewals.owing.count', { count: overview.owing }) : t('renewals.homeHint')}
+        onPressIn={() => readAhead(...renewalsDueRead(box.id))}
         onPress={() => navigate('AdminRenewals')}
       />
       <PanelRow
@@ -62,6 +75,7 @@ const Areas = ({ overview }) => {
         tone="positive"
         title={t('reports.title')}
         detail={t('reports.homeHint')}
+        onPressIn={readReports}
         onPress={() => navigate('AdminReports')}
       />
       <PanelRow

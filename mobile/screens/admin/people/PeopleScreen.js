@@ -4,27 +4,27 @@ import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { Chips, IconButton } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
+import { personMembershipsRead } from '../../../src/hooks/memberships';
 import { useIsNewcomer, usePeople } from '../../../src/hooks/people';
+import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import PeopleList from '../../common/people/PeopleList';
+import AddMember from './AddMember';
 import InviteAll from './InviteAll';
-import PersonSheet from './PersonSheet';
 
 const PeopleScreen = ({ navigation, route: { params } }) => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
-  const { timeZone } = useMe().box;
+  const { id: boxId, timeZone } = useMe().box;
+  const readAhead = useReadAhead();
   const isNewcomer = useIsNewcomer();
   const people = usePeople().data ?? [];
   const [filter, setFilter] = useState(params?.filter ?? 'current');
-  const [isAdding, setAdding] = useState(false);
+  const readPerson = ({ id }) => readAhead(...personMembershipsRead(boxId, id));
   const openPerson = ({ id }) => navigation.navigate('AdminPerson', { userId: id });
-  const openImport = () => {
-    setAdding(false);
-    navigation.navigate('AdminImportMembers');
-  };
 
   const lists = {
     current: { keep: () => true },
@@ -54,12 +54,7 @@ const PeopleScreen = ({ navigation, route: { params } }) => {
             label={t('admin.removed.title')}
             onPress={() => navigation.navigate('AdminRemoved')}
           />
-          <IconButton
-            icon="account-plus-outline"
-            tone="brand"
-            label={t('people.form.add')}
-            onPress={() => setAdding(true)}
-          />
+          <AddMember onAdded={openPerson} />
         </>
       }
     >
@@ -67,9 +62,9 @@ const PeopleScreen = ({ navigation, route: { params } }) => {
         header={<InviteAll people={people} />}
         filters={<Chips scroll label={t('admin.people.show')} options={options} value={filter} onChange={setFilter} />}
         {...lists[filter]}
+        onPressIn={readPerson}
         onChoose={openPerson}
       />
-      {isAdding && <PersonSheet onAdded={openPerson} onImport={openImport} onClose={() => setAdding(false)} />}
     </Page>
   );
 };

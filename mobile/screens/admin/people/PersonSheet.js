@@ -17,6 +17,24 @@ const valuesOf = ({ name, email, phone, memberSince = null } = {}) => ({
   memberSince,
 });
 
+const NameField = ({ form, personId, isSaving }) => {
+  const t = useWords();
+  const people = usePeople().data;
+  const typed = useDeferredValue(useWatch({ control: form.control, name: 'name' }));
+  const hasNamesake = typed !== '' && people?.some(({ id, name }) => id !== personId && isSameName(name, typed));
+  return (
+    <TextField
+      form={form}
+      name="name"
+      label={t('people.form.name')}
+      hint={hasNamesake && !isSaving ? t('people.form.namesake') : undefined}
+      icon="account-outline"
+      keyboard="name"
+      next="email"
+    />
+  );
+};
+
 /** Adds a member who has no account, or edits what the box knows of `person`. */
 const PersonSheet = ({ person, onAdded, onImport, onClose }) => {
   const t = useWords();
@@ -27,8 +45,6 @@ const PersonSheet = ({ person, onAdded, onImport, onClose }) => {
     save: (changes) => saving.send(changes).then(onAdded),
     onDone: onClose,
   });
-  const typed = useDeferredValue(useWatch({ control: form.control, name: 'name' }));
-  const hasNamesake = usePeople().data?.some(({ id, name }) => id !== person?.id && isSameName(name, typed));
 
   return (
     <Sheet title={t(person ? 'people.form.edit' : 'people.form.add')} dirty={form.dirty} onClose={onClose}>
@@ -39,15 +55,7 @@ const PersonSheet = ({ person, onAdded, onImport, onClose }) => {
       )}
       {(!person || person.noAccount) && (
         <>
-          <TextField
-            form={form}
-            name="name"
-            label={t('people.form.name')}
-            hint={hasNamesake && !saving.busy ? t('people.form.namesake') : undefined}
-            icon="account-outline"
-            keyboard="name"
-            next="email"
-          />
+          <NameField form={form} personId={person?.id} isSaving={saving.busy} />
           <EmailField
             form={form}
             label={t('people.form.email')}

@@ -42,7 +42,7 @@ const DueList = ({ due, owing, tickedIds, onTick, onRefresh }) => {
       {owing.length > 0 && !tickedIds && due.search === '' && (
         <>
           <Heading variant="caps" title={t('renewals.owing.count', { count: owing.length })} />
-          <Panel>{owing.map(renderVisit)}</Panel>
+          <Panel screenful={10}>{owing.map(renderVisit)}</Panel>
           {due.count > 0 && <Heading variant="caps" title={t('memberships.title')} />}
         </>
       )}
