@@ -41,7 +41,6 @@ export { default as Sheet } from './overlays/Sheet';
 export { default as AfterFirstFrame } from './states/AfterFirstFrame';
 export { default as BelowTheFold } from './states/BelowTheFold';
 export { default as CrashGuard } from './states/CrashGuard';
-export { default as Deferred } from './states/Deferred';
 export { default as Empty } from './states/Empty';
 export { isGone, default as Loaded } from './states/Loaded';
 export { default as Skeleton } from './states/Skeleton';

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { themedStyles } from '../../src/theme';
 import Icon from '../basics/Icon';
-import Row from '../basics/Row';
 import Spinner from '../basics/Spinner';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
 import useIsNarrow from '../basics/useIsNarrow';
+import memoControl from '../taps/memoControl';
 
 const TEXT_TONES = {
   main: 'onFill',
@@ -31,19 +31,17 @@ const ActionButton = ({ title, label = title, icon, kind = 'main', small, grow, 
       style={[styles.button, styles[kind], small && styles.small, grow && styles.grow, busy && styles.busy, style]}
       {...rest}
     >
-      <Row gap={6} style={[styles.content, busy && styles.hidden]}>
-        {icon && !isCrowded && <Icon name={icon} size={small ? 18 : 20} tone={tone} />}
-        <Text
-          variant="action"
-          size={small ? 14 : 16}
-          tone={tone}
-          center
-          maxFontSizeMultiplier={grow || small ? 1.3 : 1.6}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      </Row>
+      {icon && !isCrowded && <Icon name={icon} size={small ? 18 : 20} tone={tone} style={busy && styles.hidden} />}
+      <Text
+        variant="action"
+        size={small ? 14 : 16}
+        tone={tone}
+        center
+        maxFontSizeMultiplier={grow || small ? 1.3 : 1.6}
+        style={busy ? [styles.title, styles.hidden] : styles.title}
+      >
+        {title}
+      </Text>
       {busy && <Spinner tone={tone} style={StyleSheet.absoluteFill} />}
     </Tap>
   );
@@ -55,12 +53,14 @@ const useStyles = themedStyles(({ colors, tints, radii }) => ({
     paddingHorizontal: 12,
     paddingVertical: 4,
     borderRadius: radii.card,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
+    gap: 6,
   },
   small: { minHeight: 44, minWidth: 66, borderRadius: radii.button },
   grow: { flex: 1, alignSelf: 'stretch', paddingHorizontal: 6 },
   busy: { opacity: 1 },
-  content: { justifyContent: 'center' },
   hidden: { opacity: 0 },
   title: { flexShrink: 1 },
   main: { backgroundColor: colors.brand },
@@ -71,4 +71,4 @@ const useStyles = themedStyles(({ colors, tints, radii }) => ({
   glass: { backgroundColor: colors.heroGlass },
 }));
 
-export default ActionButton;
+export default memoControl(ActionButton);

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Tap from '../basics/Tap';
+import memoControl from '../taps/memoControl';
 import ChipFace from './ChipFace';
 
 const Chip = ({ title, icon, endIcon, selected, ...rest }) => (
@@ -10,4 +11,4 @@ const Chip = ({ title, icon, endIcon, selected, ...rest }) => (
 
 const styles = StyleSheet.create({ target: { minHeight: 44, maxWidth: '100%', justifyContent: 'center' } });
 
-export default Chip;
+export default memoControl(Chip);

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Icon from '../basics/Icon';
 import Tap from '../basics/Tap';
+import memoControl from '../taps/memoControl';
 
 const IconButton = ({ icon, size = 24, tone = 'ink', style, children, ...rest }) => (
   <Tap style={[styles.button, style]} {...rest}>
@@ -11,4 +12,4 @@ const IconButton = ({ icon, size = 24, tone = 'ink', style, children, ...rest })
 
 const styles = StyleSheet.create({ button: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' } });
 
-export default IconButton;
+export default memoControl(IconButton);

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Tap from '../basics/Tap';
 import Text from '../basics/Text';
+import memoControl from '../taps/memoControl';
 
 const Link = ({ title, tone = 'highlight', style, ...rest }) => (
   <Tap meaning={title} style={[styles.link, style]} {...rest}>
@@ -12,4 +13,4 @@ const Link = ({ title, tone = 'highlight', style, ...rest }) => (
 
 const styles = StyleSheet.create({ link: { minHeight: 44, minWidth: 44, justifyContent: 'center' } });
 
-export default Link;
+export default memoControl(Link);

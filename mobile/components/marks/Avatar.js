@@ -14,10 +14,7 @@ const Avatar = ({ person, size = 40, initials = 2, style }) => {
     ? faceColors[parseInt(person.id.slice(-6), 16) % faceColors.length]
     : colors.phaseLeadIn;
   return (
-    <View
-      aria-hidden
-      style={[faceStyle(size, backgroundColor), style]}
-    >
+    <View aria-hidden style={[faceStyle(size, backgroundColor), style]}>
       {person ? (
         <Text variant="action" tone="onHero" size={Math.round(size * 0.36)} allowFontScaling={false}>
           {monogramOf(person, initials)}
@@ -25,7 +22,9 @@ const Avatar = ({ person, size = 40, initials = 2, style }) => {
       ) : (
         <Icon name="account-outline" size={size * 0.55} tone="onHero" />
       )}
-      {person?.photoUrl && <Image source={{ uri: serverUrl + person.photoUrl }} style={StyleSheet.absoluteFill} />}
+      {person?.photoUrl && (
+        <Image key={person.photoUrl} source={{ uri: serverUrl + person.photoUrl }} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 };

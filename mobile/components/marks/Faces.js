@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { themedStyles } from '../../src/theme';
 import Row from '../basics/Row';
 import Avatar from './Avatar';
@@ -8,13 +9,7 @@ const Faces = ({ people }) => {
   return (
     <Row gap={0}>
       {people.map((person, index) => (
-        <Avatar
-          key={person?.id ?? index}
-          person={person}
-          size={28}
-          initials={1}
-          style={[styles.face, index > 0 && styles.tucked]}
-        />
+        <Avatar key={index} person={person} size={28} initials={1} style={[styles.face, index > 0 && styles.tucked]} />
       ))}
     </Row>
   );
@@ -25,4 +20,4 @@ const useStyles = themedStyles(({ colors }) => ({
   tucked: { marginLeft: -8 },
 }));
 
-export default Faces;
+export default memo(Faces);

@@ -24,6 +24,7 @@ const Ground = ({ style }) => <View style={[style, useStyles().ground]} />;
 
 /** Open while mounted. A `dirty` one asks before closing; a `tall` one keeps its height as its content changes. */
 const Sheet = ({ title, dirty, tall, onClose, children }) => {
+  'use memo';
   const t = useWords();
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();

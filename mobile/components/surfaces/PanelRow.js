@@ -6,6 +6,7 @@ import Tap from '../basics/Tap';
 import Text from '../basics/Text';
 import { useIsCrowded } from '../basics/useIsNarrow';
 import IconTile from '../marks/IconTile';
+import memoControl from '../taps/memoControl';
 
 /** An `icon` or any `lead`, a title over a `detail` (text or a node), then a `pill` and `children` at the end. */
 const PanelRow = ({ icon, tone, lead, title, detail, pill, chevron = true, style, children, ...rest }) => {
@@ -46,4 +47,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default PanelRow;
+export default memoControl(PanelRow);

@@ -45,11 +45,11 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, r
           </AppBar>
         )}
         {!steady && banners}
-        <View style={styles.page}>
-          <AfterFirstFrame>{fixed ? children : <Scroller onRefresh={onRefresh}>{children}</Scroller>}</AfterFirstFrame>
-        </View>
-        {steady && banners}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <AfterFirstFrame>
+          <View style={styles.page}>{fixed ? children : <Scroller onRefresh={onRefresh}>{children}</Scroller>}</View>
+          {steady && banners}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </AfterFirstFrame>
       </KeyboardAvoidingView>
     </View>
   );

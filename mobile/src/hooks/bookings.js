@@ -21,7 +21,10 @@ export const useBookingActions = (session, timeZone) => {
   const online = useOnline();
   const openAt = useOpenAt();
   const confirm = useConfirm(session.myBooking?.id, session.myBooking?.status, session.start);
-  const [pending, setPending] = useState(null);
+  // By class, since a card moves on to another day's class.
+  const [underWay, setUnderWay] = useState({});
+  const pending = underWay[session.id] ?? null;
+  const setPending = (action) => setUnderWay((all) => ({ ...all, [session.id]: action }));
   const { send } = useWrite((api, call) => call(api.bookings), { refreshes: MY_BOOKING_SUBJECTS });
   const time = formats.timeIn(session.start, timeZone);
 

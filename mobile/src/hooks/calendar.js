@@ -5,17 +5,17 @@ import { streaksOn, trainingWeek } from '@kettlehour/rules/streaks';
 import { addMonths, dateIn, DAY_MS, epochMs, monthOf } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useServices } from '../services/ServicesContext';
 import { phoneDate } from '../utils/dateText';
+import { classRead } from './classes';
 import { useNow } from './clock';
 import { useBoxToday, useMe } from './me';
+import { useReadAhead } from './readAhead';
 import { useRead, useWrite } from './server';
 
 const FETCHED_AHEAD = [1, -1, 2, -2];
 const LINK = queryKeys.calendarLink();
 
-const fetchMonthAhead = (queryClient, api, month) =>
-  queryClient.prefetchQuery({ queryKey: queryKeys.calendarMonth(month), queryFn: () => api.calendar.month(month) });
+const monthRead = (month) => [queryKeys.calendarMonth(month), (api) => api.calendar.month(month)];
 
 /** A query's classes as `entries`, each with its `box`, its `date` there and its `mark`. */
 const useEntries = (query) => {
@@ -34,17 +34,16 @@ const useEntries = (query) => {
 
 /** My classes of a month, in all my boxes. */
 export const useCalendarMonth = (month) => {
-  const query = useRead(queryKeys.calendarMonth(month), (api) => api.calendar.month(month));
+  const query = useRead(...monthRead(month));
   return { query, entries: useEntries(query) };
 };
 
 /** Fetches the two months on each side before they are asked for. */
 export const useNeighbourMonths = (month) => {
-  const { api } = useServices();
-  const queryClient = useQueryClient();
+  const readAhead = useReadAhead();
   useEffect(() => {
-    for (const step of FETCHED_AHEAD) fetchMonthAhead(queryClient, api, addMonths(month, step));
-  }, [api, queryClient, month]);
+    for (const step of FETCHED_AHEAD) readAhead(...monthRead(addMonths(month, step)));
+  }, [readAhead, month]);
 };
 
 const useUpcomingRead = () => useRead(queryKeys.upcoming(), (api) => api.calendar.upcoming());
@@ -59,21 +58,18 @@ export const useUpcoming = () => {
 
 /** Keeps this month and my classes of the next 24 hours on the phone, so that their timers and results work offline. */
 export const useMyClassesOnDevice = () => {
-  const { api } = useServices();
-  const queryClient = useQueryClient();
+  const readAhead = useReadAhead();
   const now = useNow();
   const month = monthOf(phoneDate(now));
   const { data: upcoming, dataUpdatedAt } = useUpcomingRead();
   const soon = upcoming?.filter(({ start }) => epochMs(start) - now < DAY_MS);
-  const readAhead = useEffectEvent(() => {
+  const keepOnDevice = useEffectEvent(() => {
     if (!soon) return;
-    fetchMonthAhead(queryClient, api, month);
-    for (const { id } of soon) {
-      queryClient.prefetchQuery({ queryKey: queryKeys.class(id), queryFn: () => api.classes.get(id) });
-    }
+    readAhead(...monthRead(month));
+    for (const { id } of soon) readAhead(...classRead(id));
   });
   // New counts leave `dataUpdatedAt` as it is, so a classmate's booking or check-in costs no read.
-  useEffect(() => readAhead(), [month, dataUpdatedAt, soon?.length]);
+  useEffect(() => keepOnDevice(), [month, dataUpdatedAt, soon?.length]);
 };
 
 /** `{current, longest, week}`, or undefined until it is known. It is counted here so that it stays true offline. */

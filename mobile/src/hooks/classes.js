@@ -1,39 +1,51 @@
 import { partOf } from '@kettlehour/rules/parts';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { addDays, dateIn, mondayOf } from '@kettlehour/rules/time';
-import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
-import { useServices } from '../services/ServicesContext';
 import { useRoom } from './live';
+import { useReadAhead } from './readAhead';
 import { UNCACHED, usePagedRead, useRead } from './server';
 
-const readWeek = (api, boxId, monday) => api.classes.schedule(boxId, monday, addDays(monday, 6));
+const NONE = [];
 
-/** The `week` query round a box date, and that `day`'s classes. The weeks on both sides are fetched ahead. */
+const weekRead = (boxId, monday) => [
+  queryKeys.scheduleWeek(boxId, monday),
+  (api) => api.classes.schedule(boxId, monday, addDays(monday, 6)),
+];
+
+export const classRead = (sessionId) => [queryKeys.class(sessionId), (api) => api.classes.get(sessionId)];
+
+/** The `week` query round a box date, its `sessions`, and that `day`'s. The weeks on both sides are read ahead. */
 export const useSchedule = (box, date) => {
-  const { api } = useServices();
-  const queryClient = useQueryClient();
+  const readAhead = useReadAhead();
   const monday = mondayOf(date);
-  const week = useRead(queryKeys.scheduleWeek(box.id, monday), () => readWeek(api, box.id, monday));
+  const week = useRead(...weekRead(box.id, monday));
+  const sessions = week.data ?? NONE;
 
   useEffect(() => {
     if (!week.isSuccess) return;
-    for (const other of [addDays(monday, 7), addDays(monday, -7)]) {
-      queryClient.prefetchQuery({
-        queryKey: queryKeys.scheduleWeek(box.id, other),
-        queryFn: () => readWeek(api, box.id, other),
-      });
-    }
-  }, [api, queryClient, box.id, monday, week.isSuccess]);
+    for (const days of [7, -7]) readAhead(...weekRead(box.id, addDays(monday, days)));
+  }, [readAhead, box.id, monday, week.isSuccess]);
 
   const day = useMemo(
-    () => week.data?.filter(({ start }) => dateIn(start, box.timeZone) === date) ?? [],
-    [week.data, box.timeZone, date],
+    () => sessions.filter(({ start }) => dateIn(start, box.timeZone) === date),
+    [sessions, box.timeZone, date],
   );
-  return { week, day };
+  return { week, sessions, day };
 };
 
-export const classRead = (sessionId) => [queryKeys.class(sessionId), (api) => api.classes.get(sessionId)];
+/** The props of a control that opens a class. Its read starts as the finger comes down. */
+export const useClassOpener = (sessionId) => {
+  'use memo';
+  const navigation = useNavigation();
+  const readAhead = useReadAhead();
+  return {
+    onPressIn: () => readAhead(...classRead(sessionId)),
+    onPress: () => navigation.navigate('ClassDetail', { sessionId }),
+  };
+};
 
 /** One class with its coach, workout and attendees, kept live. */
 export const useClass = (sessionId, options) => {

@@ -30,5 +30,5 @@ const onEachMinute = (notify) => {
 
 const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 
-/** The current minute, in epoch milliseconds. */
-export const useNow = () => useSyncExternalStore(onEachMinute, thisMinute);
+/** The current minute, in epoch milliseconds. With `select`, a plain value made from it, which redraws only as it changes. */
+export const useNow = (select = Number) => useSyncExternalStore(onEachMinute, () => select(thisMinute()));

@@ -41,7 +41,10 @@ export const useBoxOf = (session) => {
 };
 
 /** Today's date at the chosen box. */
-export const useBoxToday = () => dateIn(useNow(), useMe().box.timeZone);
+export const useBoxToday = () => {
+  const { timeZone } = useMe().box;
+  return useNow((now) => dateIn(now, timeZone));
+};
 
 /** Moves to `place` ({boxId?, mode?}), which closes every screen. Resolves to false if unsaved edits are kept instead. */
 export const useMoveTo = () => {

@@ -9,9 +9,10 @@ import { nameOf } from '../../../src/utils/personText';
 import TimeFigure from './TimeFigure';
 
 const Seats = ({ session }) => {
+  'use memo';
   const t = useWords();
   const { capacity, spotsLeft, waitlistCount, attendedCount } = session;
-  const isOver = hasEnded(session, useNow());
+  const isOver = useNow((now) => hasEnded(session, now));
   const left = t(spotsLeft > 0 ? 'schedule.spotsLeft' : 'schedule.full', { count: spotsLeft || waitlistCount });
   return (
     <Row gap={6}>
@@ -28,7 +29,8 @@ const Seats = ({ session }) => {
 };
 
 /** A class in a list. `side` sits at its right, `children` beneath, and `detail` replaces the coach's name. */
-const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), side, onPress, onPressIn, children }) => {
+const ClassCard = ({ session, timeZone, tone, detail, side, onPressIn, onPress, children }) => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
   const time = formats.timeIn(session.start, timeZone);
@@ -40,7 +42,7 @@ const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), si
   return (
     <Card role="group" aria-label={`${time} ${session.type}`} tone={tone} style={styles.card}>
       <Row gap={6}>
-        <Tap onPress={onPress} onPressIn={onPressIn} style={isStacked ? styles.stack : styles.summary}>
+        <Tap onPressIn={onPressIn} onPress={onPress} style={isStacked ? styles.stack : styles.summary}>
           <When style={hasPeriod && !isNarrow ? styles.whenWithPeriod : styles.when}>
             <TimeFigure start={session.start} timeZone={timeZone} size={hasPeriod && isNarrow ? 21 : undefined} />
             <Text variant="meta" tone="inkFaint">
@@ -52,7 +54,7 @@ const ClassCard = ({ session, timeZone, tone, detail = nameOf(session.coach), si
               {classTitle(session)}
             </Text>
             <Text variant="detail" tone="inkSoft" lines={1}>
-              {detail}
+              {detail ?? nameOf(session.coach)}
             </Text>
             <Seats session={session} />
           </Column>

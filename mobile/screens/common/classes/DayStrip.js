@@ -1,21 +1,52 @@
 import { formatDayNumber, formatMonth, formatShortWeekday } from '@kettlehour/rules/formats';
 import { addDays, datesFrom, mondayOf } from '@kettlehour/rules/time';
 import { View } from 'react-native';
-import { Row, SwipePages, Tap, Text } from '../../../components';
+import { SwipePages, Tap, Text } from '../../../components';
 import { useClosureOn } from '../../../src/hooks/closures';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 import { themedStyles, useTheme } from '../../../src/theme';
+import { deepMemo } from '../../../src/utils/deepMemo';
 import WeekHeading from './WeekHeading';
 import WeekRow from './WeekRow';
 
-/** One week of the box's days. `dots` maps a date to the tones of its marks. */
-const DayStrip = ({ date, onChange, dots = {} }) => {
+const DayButton = ({ day, dots, isChosen, isToday, isClosed, onChoose }) => {
   const t = useWords();
   const formats = useFormats();
   const styles = useStyles();
   const { colors } = useTheme();
+  const tone = (isChosen && 'onFill') || (isToday && 'highlight') || (isClosed && 'inkFaint');
+  return (
+    <Tap
+      role="radio"
+      aria-checked={isChosen}
+      label={isClosed ? `${formats.day(day)}, ${t('closures.closed')}` : formats.day(day)}
+      onPress={() => onChoose(day)}
+      style={[styles.day, isToday && styles.today, isChosen && styles.chosen]}
+    >
+      <Text variant="meta" tone={tone || 'inkFaint'} maxFontSizeMultiplier={1.3}>
+        {formatShortWeekday(day)}
+      </Text>
+      <Text variant="section" tone={tone || 'ink'} maxFontSizeMultiplier={1.3} style={isClosed && styles.closed}>
+        {formatDayNumber(day)}
+      </Text>
+      <View style={styles.dots}>
+        {dots?.slice(0, 3).map((dot, index) => (
+          <View key={index} style={[styles.dot, { backgroundColor: colors[isChosen ? 'onFill' : dot] }]} />
+        ))}
+      </View>
+    </Tap>
+  );
+};
+
+const Day = deepMemo(DayButton);
+
+/** One week of the box's days. `dots` maps a date to the tones of its marks. */
+const DayStrip = ({ date, onChange, dots }) => {
+  'use memo';
+  const t = useWords();
+  const styles = useStyles();
   const today = useBoxToday();
   const closureOn = useClosureOn(useMe().box.id);
   const handleTurn = (step) => onChange(addDays(date, 7 * step));
@@ -24,38 +55,17 @@ const DayStrip = ({ date, onChange, dots = {} }) => {
       <WeekHeading title={formatMonth(date)} onToday={date !== today && (() => onChange(today))} onTurn={handleTurn} />
       <SwipePages onTurn={handleTurn}>
         <WeekRow role="radiogroup" aria-label={t('schedule.day')}>
-          {datesFrom(mondayOf(date), 7).map((day) => {
-            const chosen = day === date;
-            const isClosed = Boolean(closureOn(day));
-            const tone = (chosen && 'onFill') || (day === today && 'highlight') || (isClosed && 'inkFaint');
-            return (
-              <Tap
-                key={day}
-                role="radio"
-                aria-checked={chosen}
-                label={isClosed ? `${formats.day(day)}, ${t('closures.closed')}` : formats.day(day)}
-                onPress={() => onChange(day)}
-                style={[styles.day, day === today && styles.today, chosen && styles.chosen]}
-              >
-                <Text variant="meta" tone={tone || 'inkFaint'} maxFontSizeMultiplier={1.3}>
-                  {formatShortWeekday(day)}
-                </Text>
-                <Text
-                  variant="section"
-                  tone={tone || 'ink'}
-                  maxFontSizeMultiplier={1.3}
-                  style={isClosed && styles.closed}
-                >
-                  {formatDayNumber(day)}
-                </Text>
-                <Row gap={3} style={styles.dots}>
-                  {dots[day]?.slice(0, 3).map((dot, index) => (
-                    <View key={index} style={[styles.dot, { backgroundColor: colors[chosen ? 'onFill' : dot] }]} />
-                  ))}
-                </Row>
-              </Tap>
-            );
-          })}
+          {datesFrom(mondayOf(date), 7).map((day, weekday) => (
+            <Day
+              key={weekday}
+              day={day}
+              dots={dots?.[day]}
+              isChosen={day === date}
+              isToday={day === today}
+              isClosed={Boolean(closureOn(day))}
+              onChoose={onChange}
+            />
+          ))}
         </WeekRow>
       </SwipePages>
     </View>
@@ -75,7 +85,7 @@ const useStyles = themedStyles(({ colors, tints, radii }) => ({
   today: { borderColor: tints.highlight.edge },
   chosen: { backgroundColor: colors.highlight, borderColor: colors.highlight },
   closed: { textDecorationLine: 'line-through' },
-  dots: { height: 7 },
+  dots: { height: 7, flexDirection: 'row', alignItems: 'center', gap: 3 },
   dot: { width: 5, height: 5, borderRadius: 3 },
 }));
 

@@ -9,6 +9,7 @@ import InboxBell from '../notifications/InboxBell';
 import BoxSheet from './BoxSheet';
 
 const HomeBar = () => {
+  'use memo';
   const t = useWords();
   const navigation = useNavigation();
   const { user, box, mode } = useMe();

@@ -13,6 +13,7 @@ import StreakSummary from './StreakSummary';
 import SubscribeSheet from './SubscribeSheet';
 
 const CalendarScreen = () => {
+  'use memo';
   const t = useWords();
   const queryClient = useQueryClient();
   const streak = useStreak();

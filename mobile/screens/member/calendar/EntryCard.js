@@ -1,6 +1,6 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
-import { useNavigation } from '@react-navigation/native';
 import { Column, Row, StatusPill } from '../../../components';
+import { useClassOpener } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useWeeklyClassIds } from '../../../src/hooks/weekly';
@@ -15,7 +15,7 @@ import { placeOf } from './entryText';
 const EntryCard = ({ entry }) => {
   const t = useWords();
   const now = useNow();
-  const navigation = useNavigation();
+  const opener = useClassOpener(entry.id);
   const place = placeOf(entry, useMe().box);
   const isWeekly = useWeeklyClassIds().includes(entry.id);
   const look = bookingLook(entry, now);
@@ -33,7 +33,7 @@ const EntryCard = ({ entry }) => {
           {isWeekly && <StatusPill icon="repeat" title={t('weekly.mark')} />}
         </Column>
       }
-      onPress={() => navigation.navigate('ClassDetail', { sessionId: entry.id })}
+      {...opener}
     >
       {place !== '' && (
         <Row wrap>

@@ -28,6 +28,7 @@ const DateBlock = ({ date }) => (
 );
 
 const NextUp = () => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();

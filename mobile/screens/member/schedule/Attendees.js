@@ -7,6 +7,7 @@ import { personMenuOpener } from '../../../src/stores/personMenu';
 import { firstNameOf, nameOf } from '../../../src/utils/personText';
 
 const Attendees = ({ attendees, boxId, isOver }) => {
+  'use memo';
   const t = useWords();
   const { user } = useMe();
   const [listed, setListed] = useState(false);

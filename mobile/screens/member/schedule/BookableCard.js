@@ -1,28 +1,27 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
-import { useNavigation } from '@react-navigation/native';
 import { ActionButton, Faces, Row, StatusPill } from '../../../components';
 import { useBookingActions } from '../../../src/hooks/bookings';
+import { useClassOpener } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
+import { deepMemo } from '../../../src/utils/deepMemo';
 import ClassCard from '../../common/classes/ClassCard';
 import { statusPillOf } from './statusPill';
 import SwitchButton from './SwitchButton';
 import SwitchNote from './SwitchNote';
 
-const BookableCard = ({ session, sameDay, box }) => {
+/** `mine` are my classes of the same day. */
+const BookableCard = ({ session, mine, box }) => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
-  const navigation = useNavigation();
   const now = useNow();
   const actions = useBookingActions(session, box.timeZone);
-  const offers = offersFor(session, { sameDay, box, now });
+  const opener = useClassOpener(session.id);
+  const offers = offersFor(session, { sameDay: mine, box, now });
   const status = statusPillOf(session, offers, now, formats);
-  const card = {
-    session,
-    timeZone: box.timeZone,
-    onPress: () => navigation.navigate('ClassDetail', { sessionId: session.id }),
-  };
+  const card = { session, timeZone: box.timeZone, ...opener };
   const book = { small: true, title: t('schedule.book'), onPress: actions.book, ...actions.buttonFor('book') };
 
   if (status) return <ClassCard {...card} tone={status.tone} side={<StatusPill {...status} />} />;
@@ -47,4 +46,4 @@ const BookableCard = ({ session, sameDay, box }) => {
   );
 };
 
-export default BookableCard;
+export default deepMemo(BookableCard);

@@ -1,6 +1,7 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { dateIn } from '@kettlehour/rules/time';
-import { Empty, isGone, Loaded } from '../../../components';
+import { Fragment } from 'react';
+import { BelowTheFold, Empty, isGone, Loaded } from '../../../components';
 import { useClass, useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxOf, useMe } from '../../../src/hooks/me';
@@ -16,6 +17,8 @@ import ClassHero from './ClassHero';
 import ClassWorkouts from './ClassWorkouts';
 import CoachCard from './CoachCard';
 import { statusPillOf } from './statusPill';
+
+const PARTS_THAT_FILL_A_SCREEN = 3;
 
 const CancelledClass = () => {
   const t = useWords();
@@ -34,6 +37,7 @@ const CancelledClass = () => {
 };
 
 const ClassDetailScreen = ({ route }) => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
   const me = useMe();
@@ -44,6 +48,7 @@ const ClassDetailScreen = ({ route }) => {
   const { week, day } = useSchedule(box, dateIn(session?.start ?? now, box.timeZone));
   const offers = session && offersFor(session, { sameDay: day, box, now });
   const hasActions = offers && (offers.book || offers.cancel || offers.checkIn);
+  const AfterWorkouts = session?.parts.length >= PARTS_THAT_FILL_A_SCREEN ? BelowTheFold : Fragment;
   if (query.error?.code === 'not_found') return <CancelledClass />;
 
   return (
@@ -58,10 +63,12 @@ const ClassDetailScreen = ({ route }) => {
           <>
             <ClassHero session={session} status={statusPillOf(session, offers, now, formats)} isOver={offers.isOver} />
             <ClassWorkouts session={session} />
-            {session.slot && !offers.isOver && <WeeklySwitch session={session} week={week.data} />}
-            <ClassReviewCard session={session} />
-            <CoachCard coach={session.coach} boxId={box.id} />
-            <Attendees attendees={session.attendees} boxId={box.id} isOver={offers.isOver} />
+            <AfterWorkouts>
+              {session.slot && !offers.isOver && <WeeklySwitch session={session} week={week.data} />}
+              <ClassReviewCard session={session} />
+              <CoachCard coach={session.coach} boxId={box.id} />
+              <Attendees attendees={session.attendees} boxId={box.id} isOver={offers.isOver} />
+            </AfterWorkouts>
           </>
         )}
       </Loaded>

@@ -10,6 +10,7 @@ import PartResult from './PartResult';
 
 /** A card for each part. My result follows a class's only workout, and sits in the card of one among several. */
 const ClassWorkouts = ({ session }) => {
+  'use memo';
   const t = useWords();
   const { division } = useBoxOf(session);
   const { parts, myBooking } = session;

@@ -2,6 +2,7 @@ import { compareNames } from '@kettlehour/rules/lists';
 import { StyleSheet } from 'react-native';
 import { Dropdown, Row } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
+import { deepMemo } from '../../../src/utils/deepMemo';
 import { firstNameOf, nameOf } from '../../../src/utils/personText';
 import StreakPill from '../calendar/StreakPill';
 
@@ -14,28 +15,44 @@ const FACETS = {
 export const passesFilters = (session, filters) =>
   Object.entries(filters).every(([facet, chosen]) => !chosen || FACETS[facet](session).value === chosen.value);
 
-const ScheduleFilters = ({ sessions, filters, onChange }) => {
-  const t = useWords();
+// The choice stays in the list through weeks that do not have it.
+const optionsOf = (facet, sessions, chosen) => {
+  const found = [...sessions.map(FACETS[facet]), ...(chosen ? [chosen] : [])];
+  const byValue = new Map(found.map((option) => [option.value, option]));
+  return [...byValue.values()].sort((one, other) => compareNames(one.title, other.title));
+};
+
+const FacetChoice = ({ facet, options, chosen, setFilters }) => {
+  const t = useWords(`schedule.filters.${facet}`);
+  const handleChange = (picked) =>
+    setFilters((filters) => ({ ...filters, [facet]: options.find(({ value }) => value === picked) }));
+  return (
+    <Dropdown
+      label={t('label')}
+      options={[{ value: '', title: t('all') }, ...options]}
+      value={chosen?.value ?? ''}
+      title={chosen?.chip}
+      selected={Boolean(chosen)}
+      onChange={handleChange}
+    />
+  );
+};
+
+const Facet = deepMemo(FacetChoice);
+
+const ScheduleFilters = ({ sessions, filters, setFilters }) => {
+  'use memo';
   return (
     <Row wrap gap={6} style={styles.line}>
-      {Object.entries(FACETS).map(([facet, optionOf]) => {
-        const chosen = filters[facet];
-        // The choice stays in the list through weeks that do not have it.
-        const found = [...sessions.map(optionOf), ...(chosen ? [chosen] : [])];
-        const byValue = new Map(found.map((option) => [option.value, option]));
-        const options = [...byValue.values()].sort((one, other) => compareNames(one.title, other.title));
-        return (
-          <Dropdown
-            key={facet}
-            label={t(`schedule.filters.${facet}.label`)}
-            options={[{ value: '', title: t(`schedule.filters.${facet}.all`) }, ...options]}
-            value={chosen?.value ?? ''}
-            title={chosen?.chip}
-            selected={Boolean(chosen)}
-            onChange={(value) => onChange({ ...filters, [facet]: byValue.get(value) })}
-          />
-        );
-      })}
+      {Object.keys(FACETS).map((facet) => (
+        <Facet
+          key={facet}
+          facet={facet}
+          options={optionsOf(facet, sessions, filters[facet])}
+          chosen={filters[facet]}
+          setFilters={setFilters}
+        />
+      ))}
       <StreakPill />
     </Row>
   );
