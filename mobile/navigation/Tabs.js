@@ -13,12 +13,11 @@ const OPTIONS = { headerShown: false };
 const Tabs = () => {
   const tabs = tabsFor(useMe());
   const tabsProps = useRendererProps('tabs');
-  const stackProps = useRendererProps('tabStack');
   return (
     <Navigator screenOptions={OPTIONS} tabBar={(bar) => <TabBar tabs={tabs} {...bar} />} {...tabsProps}>
       {tabs.map(({ name, root }) => (
         <Screen key={name} name={name}>
-          {() => <Stack screens={screens} first={root} {...stackProps} />}
+          {() => <Stack screens={screens} first={root} />}
         </Screen>
       ))}
     </Navigator>

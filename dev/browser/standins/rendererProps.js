@@ -5,7 +5,7 @@ const keepsScreens = { detachInactiveScreens: false };
 
 export const rendererProps = {
   tabs: keepsScreens,
-  tabStack: { ...keepsScreens, screenLayout: ({ children }) => <Scene>{children}</Scene> },
+  stack: { ...keepsScreens, screenLayout: ({ children }) => <Scene>{children}</Scene> },
   // Without it, a page does not scroll from a touch that starts on something swipeable.
   sidewaysSwipe: { touchAction: 'pan-y' },
   // react-native-web knows submitBehavior only by this older name.

@@ -20,6 +20,8 @@ const Cell = ({ index, onLayout, ...view }) => {
 
 const idOf = (item) => item.id;
 
+// As on a phone by default.
+const DRAWN_AHEAD = 250;
 const UNPINNED = { disabled: true };
 // Left alone, it draws and measures its first rows two at a time.
 const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 16 };
@@ -36,6 +38,7 @@ const LongList = ({ ref, header, empty, pages, joined, onRefresh, ...rest }) => 
         keyExtractor={idOf}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={UNPINNED}
+        drawDistance={DRAWN_AHEAD}
         overrideProps={A_SCREENFUL_AT_ONCE}
         contentContainerStyle={styles.content}
         refreshControl={usePullToRefresh(onRefresh)}

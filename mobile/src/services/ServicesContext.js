@@ -21,7 +21,7 @@ import { createContext, useContext } from 'react';
  * @property {{record: (error: Error) => void}} crashReports
  * @property {() => {language: string, country: string, uses24HourClock: boolean, usesMetricSystem: boolean}} readLocale
  * @property {Views} views
- * @property {{tabs, tabStack, sidewaysSwipe, inputThatKeepsFocus}} [rendererProps] More props for those parts, where
+ * @property {{tabs, stack, sidewaysSwipe, inputThatKeepsFocus}} [rendererProps] More props for those parts, where
  *   the renderer is not a phone's.
  *
  * @typedef {object} PushGateway

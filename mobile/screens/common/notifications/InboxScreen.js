@@ -18,9 +18,10 @@ const inDayGroups = (notices) => {
 };
 
 const InboxScreen = ({ navigation }) => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
-  const today = phoneDate(useNow());
+  const today = useNow(phoneDate);
   const inbox = useInbox();
   const unreadCount = useUnreadCount();
   const { readAll } = useMarkRead();

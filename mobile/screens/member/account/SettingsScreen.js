@@ -1,4 +1,4 @@
-import { Heading, Panel, PanelRow, Spinner } from '../../../components';
+import { BelowTheFold, Heading, Panel, PanelRow, Spinner } from '../../../components';
 import { useExport } from '../../../src/hooks/account';
 import { useSignOut } from '../../../src/hooks/auth';
 import { useMe } from '../../../src/hooks/me';
@@ -25,41 +25,45 @@ const SettingsScreen = ({ navigation }) => {
       <BlockedSettings />
       <DisplaySettings />
       <FormatSettings />
-      <LegalSettings />
-      <Heading variant="caps" title={t('account.settings.account')} />
-      <Panel>
-        <PanelRow
-          icon="tray-arrow-down"
-          tone="positive"
-          title={t('account.settings.export')}
-          detail={t('account.settings.exportHint')}
-          chevron={false}
-          disabled={exporting.busy}
-          onPress={() => exporting.run()}
-        >
-          {exporting.busy && <Spinner />}
-        </PanelRow>
-        <PanelRow
-          icon="logout"
-          tone="inkSoft"
-          title={t('account.settings.signOut')}
-          label={t('account.settings.signOut')}
-          detail={user.email}
-          chevron={false}
-          onPress={signOut}
-        />
-      </Panel>
-      <Panel>
-        {box && <PanelRow icon="exit-run" title={t('account.leave.row', { name: box.name })} {...wayOut('LeaveBox')} />}
-        {box?.role === 'admin' && (
+      <BelowTheFold>
+        <LegalSettings />
+        <Heading variant="caps" title={t('account.settings.account')} />
+        <Panel>
           <PanelRow
-            icon="store-off-outline"
-            title={t('account.close.row', { name: box.name })}
-            {...wayOut('CloseBox')}
+            icon="tray-arrow-down"
+            tone="positive"
+            title={t('account.settings.export')}
+            detail={t('account.settings.exportHint')}
+            chevron={false}
+            disabled={exporting.busy}
+            onPress={() => exporting.run()}
+          >
+            {exporting.busy && <Spinner />}
+          </PanelRow>
+          <PanelRow
+            icon="logout"
+            tone="inkSoft"
+            title={t('account.settings.signOut')}
+            label={t('account.settings.signOut')}
+            detail={user.email}
+            chevron={false}
+            onPress={signOut}
           />
-        )}
-        <PanelRow icon="trash-can-outline" title={t('account.delete.title')} {...wayOut('DeleteAccount')} />
-      </Panel>
+        </Panel>
+        <Panel>
+          {box && (
+            <PanelRow icon="exit-run" title={t('account.leave.row', { name: box.name })} {...wayOut('LeaveBox')} />
+          )}
+          {box?.role === 'admin' && (
+            <PanelRow
+              icon="store-off-outline"
+              title={t('account.close.row', { name: box.name })}
+              {...wayOut('CloseBox')}
+            />
+          )}
+          <PanelRow icon="trash-can-outline" title={t('account.delete.title')} {...wayOut('DeleteAccount')} />
+        </Panel>
+      </BelowTheFold>
     </Page>
   );
 };

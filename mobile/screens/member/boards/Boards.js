@@ -11,6 +11,7 @@ import BoardFilters from './BoardFilters';
 import WaitingResults from './WaitingResults';
 
 const Boards = ({ listStyle }) => {
+  'use memo';
   const t = useWords();
   const { navigate } = useNavigation();
   const { box } = useMe();

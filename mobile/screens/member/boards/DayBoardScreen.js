@@ -16,6 +16,7 @@ import WaitingResults from './WaitingResults';
 
 /** One workout's results from all the classes of `date`. */
 const DayBoardScreen = ({ navigation, route }) => {
+  'use memo';
   const formats = useFormats();
   const { date, workoutId, division, sessionId } = route.params;
   const filter = { division, sessionId };

@@ -13,6 +13,8 @@ import Page from '../../common/Page';
 import Figure from '../../common/results/Figure';
 import BoardFilters from './BoardFilters';
 
+const SCREENFUL = 11;
+
 const RecordRow = ({ record: { movement, athlete, date, score } }) => {
   const t = useWords();
   const formats = useFormats();
@@ -47,10 +49,10 @@ const RecordsScreen = ({ navigation, route }) => {
   const t = useWords();
   const { query } = useRecords(useMe().box.id, filter);
 
-  const renderGroup = ([group, records]) => (
+  const renderGroup = ([group, records], index, groups) => (
     <Fragment key={group}>
       <Heading variant="caps" title={t(`boards.records.${group}`)} />
-      <Panel>
+      <Panel screenful={Math.max(1, SCREENFUL - (index && groups[0][1].length))}>
         {records.map((record) => (
           <RecordRow key={record.movement.id} record={record} />
         ))}

@@ -15,7 +15,7 @@ const CheckInCard = ({ card }) => {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const title = `${formats.timeIn(start, useMe().box.timeZone)} ${type}`;
-  const since = formatSince(card.at, useNow(), formats);
+  const since = useNow((now) => formatSince(card.at, now, formats));
   return (
     <Panel>
       <PanelRow

@@ -1,4 +1,6 @@
+import { useDeferredValue } from 'react';
 import { Segments } from '../../../components';
+import { useParamState } from '../../../src/hooks/paramState';
 import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import Page from '../../common/Page';
@@ -8,18 +10,20 @@ import Month from './Month';
 
 const TABS = { feed: Feed, boards: Boards, month: Month };
 
-const CommunityScreen = ({ navigation, route }) => {
+const CommunityScreen = ({ route }) => {
+  'use memo';
   const t = useWords();
   const styles = useStyles();
-  const tab = route.params?.tab ?? 'feed';
-  const Content = TABS[tab];
+  const [tab = 'feed', setTab] = useParamState(route.params, 'tab');
+  // The segments answer a tap first.
+  const Content = TABS[useDeferredValue(tab)];
   return (
     <Page fixed>
       <Segments
         label={t('community.views')}
         options={Object.keys(TABS).map((value) => ({ value, title: t(`community.tabs.${value}`) }))}
         value={tab}
-        onChange={(chosen) => navigation.setParams({ tab: chosen })}
+        onChange={setTab}
         style={styles.tabs}
       />
       <Content listStyle={styles.list} />

@@ -17,7 +17,7 @@ const FeatCard = ({ card }) => {
   const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
-  const since = formatSince(card.at, useNow(), formats);
+  const since = useNow((now) => formatSince(card.at, now, formats));
   const reader = { ...useMe(), formats };
   const { opens, ...feat } = FEATS[card.kind](card.payload, reader, card.athlete);
   const openMenu = personMenuOpener(card.athlete, reader.user, { cardId: card.id });

@@ -13,6 +13,7 @@ const READING_FROM_PX = 24;
 const renderCard = ({ item }) => (item.kind === 'checkin' ? <CheckInCard card={item} /> : <FeatCard card={item} />);
 
 const Feed = ({ listStyle }) => {
+  'use memo';
   const t = useWords();
   const feed = useFeed(useMe().box.id);
   const list = useRef(null);

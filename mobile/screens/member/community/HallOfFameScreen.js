@@ -11,6 +11,7 @@ import ChampionHero from './ChampionHero';
 import ShareChampion from './ShareChampion';
 
 const HallOfFameScreen = () => {
+  'use memo';
   const t = useWords();
   const query = useHallOfFame(useMe().box.id);
   const [latest, ...earlier] = query.data ?? [];

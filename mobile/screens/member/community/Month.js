@@ -11,6 +11,7 @@ import MonthOptIns from './MonthOptIns';
 import MyMonth from './MyMonth';
 
 const Month = ({ listStyle }) => {
+  'use memo';
   const t = useWords();
   const navigation = useNavigation();
   const { user, box } = useMe();

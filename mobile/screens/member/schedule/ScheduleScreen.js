@@ -1,8 +1,9 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useParamState } from '../../../src/hooks/paramState';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 import { phoneDate, phoneTime } from '../../../src/utils/dateText';
@@ -31,10 +32,9 @@ const ScheduleScreen = ({ route: { params } }) => {
   const { box } = useMe();
   const now = useNow();
   const today = useBoxToday();
-  // A day picked here holds until another screen sends new params.
-  const [picked, setPicked] = useState(null);
-  const date = (picked && picked.params === params ? picked.date : params?.date) ?? today;
-  const setDate = (day) => setPicked({ params, date: day === today ? undefined : day });
+  const [picked, setPicked] = useParamState(params, 'date');
+  const date = picked ?? today;
+  const setDate = (day) => setPicked(day === today ? undefined : day);
   // The strip answers a tap first, and the day's cards follow.
   const listedDate = useDeferredValue(date);
   const { week, sessions } = useSchedule(box, date);
