@@ -13,6 +13,7 @@ const LONG_BOX_NAME = 32;
 
 /** `photo` is an image that fills its parent. With one, the words draw back to the top and bottom. */
 const ShareCard = ({ ref, design, content, photo }) => {
+  'use memo';
   const t = useWords();
   const [opening, setOpening] = useState({ y: 0, height: 0 });
   const { Ground, Print, Podium, Feat, centered } = DESIGNS[design];
