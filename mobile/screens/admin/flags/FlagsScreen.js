@@ -18,7 +18,13 @@ const FlagsScreen = () => {
         pages={query}
         renderItem={renderFlag}
         onRefresh={query.refetch}
-        header={flags.length > 0 ? <Text tone="inkSoft">{t('hint')}</Text> : null}
+        header={
+          flags.length > 0 ? (
+            <Text variant="detail" tone="inkSoft">
+              {t('hint')}
+            </Text>
+          ) : null
+        }
         empty={
           <Loaded query={query}>
             {() => <Empty icon="check-all" tone="positive" title={t('empty')} hint={t('emptyHint')} />}

@@ -16,7 +16,7 @@ const ReviewCard = ({ review }) => {
     <Card>
       <Row>
         <Avatar person={athlete} size={30} />
-        <Text variant="cardTitle" lines={1} grow>
+        <Text variant="cardTitle" lines={2} grow>
           {nameOf(athlete)}
         </Text>
         <Stars value={stars} />

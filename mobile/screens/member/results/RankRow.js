@@ -1,4 +1,4 @@
-import { Avatar, PanelRow, PanelSlice, useIsNarrow } from '../../../components';
+import { Avatar, PanelRow, PanelSlice, useIsCrowded } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useWords } from '../../../src/i18n/words';
 import { personMenuOpener } from '../../../src/stores/personMenu';
@@ -10,7 +10,7 @@ import RankMark from './RankMark';
 const RankRow = ({ row: { rank, place, athlete }, count, boxId, spoken, detail, children }) => {
   const t = useWords();
   const styles = useStyles();
-  const isCrowded = useIsNarrow(280);
+  const isCrowded = useIsCrowded();
   const { user } = useMe();
   const isMine = athlete.id === user.id;
   const name = isMine ? t('common.you') : athlete.name;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Card, Heading, Panel, PanelRow, StatusPill, Text, useIsNarrow } from '../../../components';
+import { Avatar, Card, Heading, Panel, PanelRow, StatusPill, Text, useIsCrowded } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useWords } from '../../../src/i18n/words';
 import { personMenuOpener } from '../../../src/stores/personMenu';
@@ -11,7 +11,7 @@ const Attendees = ({ attendees, boxId, isOver }) => {
   const t = useWords();
   const { user } = useMe();
   const [listed, setListed] = useState(false);
-  const across = useIsNarrow(260) ? 3 : 5;
+  const across = useIsCrowded() ? 3 : 5;
   const words = isOver ? 'schedule.people.attended' : 'schedule.people.booked';
   const isMe = ({ person }) => person?.id === user.id;
   const named = (attendee, name) => (isMe(attendee) ? t('common.you') : name(attendee.person));
