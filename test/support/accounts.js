@@ -8,18 +8,22 @@ export const signIn = async (server, { email, password }) => {
 
 export const codeIn = (message) => /\b\d{6}\b/.exec(message.text)[0];
 
+// Other jobs that were due may mail the same person afterwards.
+const lastCodeTo = async (server, email) => {
+  await server.runDueJobs();
+  return codeIn(server.mail.findLast(({ to, subject }) => to === email && subject.includes('code')));
+};
+
 export const mailedCode = async (server, email) => {
   await server.stranger.post('/auth/request-code', { email });
-  await server.runDueJobs();
-  return codeIn(server.mail.findLast(({ to }) => to === email));
+  return lastCodeTo(server, email);
 };
 
 /** The code that proves `email` to a signed-in person: their own address, or one to move to. */
 export const addressCode = async (server, person, email = person.email) => {
   if (email === person.email) await person.post('/me/email/request-code');
   else await person.post('/me/email/request-change', { email, password: person.password });
-  await server.runDueJobs();
-  return codeIn(server.mail.findLast(({ to }) => to === email));
+  return lastCodeTo(server, email);
 };
 
 /** As after a sign-up. The helpers make people whose address is proved. */
