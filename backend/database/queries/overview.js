@@ -1,11 +1,14 @@
 import { flagsFor } from './flags.js';
 import { owedBookings } from './renewals.js';
 
+/** It grows with a box's age, so it runs beside the overview's other figures. */
+export const countBoxMembers = (db, boxId) => db.one`
+  SELECT (SELECT count(*) FROM box_members WHERE box_id = ${boxId})
+    - (SELECT count(*) FROM box_members WHERE box_id = ${boxId} AND is_guest) AS members`;
+
 /** `week` holds the instants round the seven box dates from today. Seats are those of the 168 hours up to `now`. */
 export const findOverview = (db, { boxId, adminId }, now, week) => db.one`
   SELECT people.*, seats.*,
-    (SELECT count(*) FROM box_members WHERE box_id = ${boxId})
-      - (SELECT count(*) FROM box_members WHERE box_id = ${boxId} AND is_guest) AS members,
     (SELECT count(*) FROM plans WHERE box_id = ${boxId} AND NOT archived) AS plans,
     (SELECT count(*) FROM ${owedBookings(boxId)}) AS owing,
     (SELECT count(*) FROM ${flagsFor({ boxId, adminId })}) AS flags,
