@@ -5,9 +5,9 @@ const HEIGHT = 56;
 
 /** A TrendGraph's line alone, for a card that says its figures in words. */
 const Sparkline = (trend) => {
-  const { line, onLayout } = useTrend({ ...trend, height: HEIGHT });
+  const { line, measured } = useTrend({ ...trend, height: HEIGHT });
   return (
-    <View aria-hidden onLayout={onLayout} style={styles.plot}>
+    <View aria-hidden {...measured} style={styles.plot}>
       <View style={StyleSheet.absoluteFill}>{line}</View>
     </View>
   );

@@ -39,7 +39,7 @@ const Readout = ({ spot, width, tone, words }) => {
  */
 const TrendGraph = ({ label, describe, empty, apartLabel, tone = 'brand', ...trend }) => {
   const styles = useStyles();
-  const { layout, line, width, onLayout } = useTrend({ ...trend, tone, height: HEIGHT });
+  const { layout, line, width, measured } = useTrend({ ...trend, tone, height: HEIGHT });
   const [touched, setTouched] = useState(null);
   const shown = layout?.spots.find(({ point }) => point.date === touched?.date && point.value === touched.value);
   const apart = layout?.spots.filter(({ point }) => point.apart) ?? [];
@@ -52,7 +52,7 @@ const TrendGraph = ({ label, describe, empty, apartLabel, tone = 'brand', ...tre
       accessible
       role="img"
       aria-label={trend.points.length > 0 ? label : empty}
-      onLayout={onLayout}
+      {...measured}
       onStartShouldSetResponder={() => true}
       onResponderGrant={handleTouch}
       onResponderMove={handleTouch}

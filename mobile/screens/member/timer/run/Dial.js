@@ -1,9 +1,8 @@
 import { isPaused } from '@kettlehour/rules/timer/engine';
 import { isCapped } from '@kettlehour/rules/timer/sessions';
 import { formatDuration } from '@kettlehour/rules/typed';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Meter, Text } from '../../../../components';
+import { Meter, Text, useSize } from '../../../../components';
 import { useRunState } from '../../../../src/hooks/timer';
 import { useWords } from '../../../../src/i18n/words';
 import { sessionOfRun } from '../../../../src/stores/timer';
@@ -59,7 +58,7 @@ const Clock = ({ run, width, height, wide }) => {
 /** The step's name over the clock, both as large as the free space allows. */
 const Dial = ({ run, phase, step, wide }) => {
   const t = useWords();
-  const [{ width, height }, setSpace] = useState({ width: 280, height: 280 });
+  const [{ width, height }, measured] = useSize({ width: 280, height: 280 });
   const state = (isPaused(run) && 'paused') || (run.finishedAt && isCapped(sessionOfRun(run)) && 'capped') || phase;
   const word = state === step.kind ? stepName(step) : t(`timer.phases.${state}`);
   // The heading's room is the same for every step. A long name shrinks in it, and then takes two lines.
@@ -67,7 +66,7 @@ const Dial = ({ run, phase, step, wide }) => {
   const room = Math.max(fullSize * 1.2, run.config.blocks ? SMALLEST_HEADING * 2.4 : 0);
   const wordSize = Math.min(fullSize, Math.max(Math.floor(width / word.length / CAPITAL_WIDTH), SMALLEST_HEADING));
   return (
-    <View onLayout={({ nativeEvent: { layout } }) => layout.height > 100 && setSpace(layout)} style={styles.space}>
+    <View {...measured} style={styles.space}>
       <View style={[StyleSheet.absoluteFill, styles.dial]}>
         <View style={[styles.centre, { height: room }]}>
           <Text
