@@ -3,7 +3,7 @@ import { entrySearch, newestFirst } from '@kettlehour/rules/logbook/entries';
 import { useMemo, useState } from 'react';
 import { withUnsynced } from '../utils/unsyncedEntries';
 import { useLogbook, usePages } from './logbook';
-import { asQuery } from './personalLogs';
+import { useAsQuery } from './personalLogs';
 
 const FIRST_PAGES = 12;
 const ROWS_AT_A_TIME = 12;
@@ -53,7 +53,7 @@ export const useLogRows = (search) => {
   }
 
   return {
-    ...asQuery(sections && (rows.length > 0 || !unread) ? rows : undefined, queries),
+    ...useAsQuery(sections && (rows.length > 0 || !unread) ? rows : undefined, queries),
     hasNextPage: Boolean(unread),
     fetchNextPage: () => setAsked({ ...reach, rowCount: rows.length + ROWS_AT_A_TIME }),
   };

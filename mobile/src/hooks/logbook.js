@@ -3,7 +3,9 @@ import { marksOf } from '@kettlehour/rules/logbook/marks';
 import { movementOf } from '@kettlehour/rules/logbook/matching';
 import { historyFor } from '@kettlehour/rules/logbook/retest';
 import { markPrs, prsOf } from '@kettlehour/rules/progress/prs';
-import { useContext, useEffect, useMemo } from 'react';
+import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useContext, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { LogbookContext } from '../services/deviceLogbook';
@@ -14,11 +16,9 @@ import { changesOf, keyOf, LOGBOOK_WRITES, withUnsynced } from '../utils/unsynce
 import { useMe } from './me';
 import { useUnsynced } from './outbox';
 import { useLog, useLogRead } from './personalLogs';
+import { useSteady } from './steady';
 
 const OWN_MOVEMENT = { own: true, aliases: [], description: '' };
-
-/** The same array for as long as it has the same items. */
-const useSteady = (list) => useShallow((same) => same)(list);
 
 /** The `movements`, the `sections` of the logbook's index, its `unsynced` changes, and the `queries` behind them. */
 export const useLogbook = () => {
@@ -38,6 +38,16 @@ export const usePages = (pageKeys) => {
   return useStore(
     pages,
     useShallow((loaded) => keys.map((key) => loaded[key])),
+  );
+};
+
+/** Gives a function that reads a section from the disk before its screen opens. */
+export const useReadSectionAhead = () => {
+  const { load } = useContext(LogbookContext);
+  const queryClient = useQueryClient();
+  return useCallback(
+    (name) => load(pageKeysOf(queryClient.getQueryData(queryKeys.progressLog(LOGS.entries.name))?.sections[name])),
+    [load, queryClient],
   );
 };
 

@@ -6,6 +6,7 @@ import { LogbookContext } from '../services/deviceLogbook';
 import { LOGS, writeKindOf } from '../stores/progress';
 import { useUnsynced } from './outbox';
 import { useRead } from './server';
+import { useSteady } from './steady';
 
 // Android limits the size of a stored value, so fields that no screen shows are left behind.
 const slim = ({ userId, ...row }) => row;
@@ -41,10 +42,13 @@ export const useLog = (log, defaults) => {
   return [rows, query];
 };
 
-/** `data` that is made from `queries`, as `Loaded` takes it. */
-export const asQuery = (data, queries) => ({
-  data,
-  error: queries.find(({ error, data: own }) => error && own === undefined)?.error,
-  isPaused: queries.some(({ isPaused, data: own }) => isPaused && own === undefined),
-  refetch: () => Promise.all(queries.map((query) => query.refetch())),
-});
+/** `data` that is made from `queries`, as `Loaded` takes it. A read that changes nothing leaves it the same object. */
+export const useAsQuery = (data, queries) => {
+  const error = queries.find((query) => query.error && query.data === undefined)?.error;
+  const isPaused = queries.some((query) => query.isPaused && query.data === undefined);
+  const reads = useSteady(queries.map(({ refetch }) => refetch));
+  return useMemo(
+    () => ({ data, error, isPaused, refetch: () => Promise.all(reads.map((read) => read())) }),
+    [data, error, isPaused, reads],
+  );
+};

@@ -9,8 +9,9 @@ import { useNow } from './clock';
 import { useReadAgain } from './freshness';
 import { useEntries, useLogbook } from './logbook';
 import { useMe } from './me';
-import { asQuery, useLog, useLogRead } from './personalLogs';
+import { useAsQuery, useLog, useLogRead } from './personalLogs';
 import { UNWATCHED } from './server';
+import { useSteady } from './steady';
 
 /** Keeps all of Progress on the phone, so that it works offline before its tab was ever opened. */
 export const useProgressOnDevice = () => {
@@ -29,21 +30,22 @@ export const useReadLogAgain = (log, isEditing) => useReadAgain(useLogRead(log),
 export const useMovements = () => {
   const logbook = useLogbook();
   const { movements, sections, unsynced, queries } = logbook;
-  const changedIds = useMemo(() => [...new Set(unsynced.flatMap(({ movementId }) => movementId ?? []))], [unsynced]);
-  const changed = useEntries(logbook, changedIds);
+  const changedIds = useSteady([...new Set(unsynced.flatMap(({ movementId }) => movementId ?? []))]);
+  const changed = useSteady(useEntries(logbook, changedIds));
+  const indexes = useSteady(sections && movements.map(({ id }) => sections[id]));
   const data = useMemo(() => {
-    if (!movements || !sections) return undefined;
+    if (!indexes) return undefined;
     const entriesOf = groupBy(changed ?? [], ({ movementId }) => movementId);
-    return movements.map((movement) => {
-      const { marks = [], pages = [] } = sections[movement.id] ?? {};
+    return movements.map((movement, place) => {
+      const { marks = [], pages = [] } = indexes[place] ?? {};
       const entries = changed && changedIds.includes(movement.id) && (entriesOf.get(movement.id) ?? []);
       const isLogged = entries ? entries.length > 0 : pages.some(({ latest }) => latest);
       const marked = withMarks(movement, entries ? entries.flatMap(marksOf) : marks);
       const write = movement.write ?? entriesOf.get(movement.id)?.find(({ id }) => id === marked.best?.id)?.write;
       return { ...marked, isLogged, write };
     });
-  }, [movements, sections, changed, changedIds]);
-  return asQuery(data, queries);
+  }, [movements, indexes, changed, changedIds]);
+  return useAsQuery(data, queries);
 };
 
 /** Reads as a query of one movement with all its `entries` and marks, or of null once it is deleted. */
@@ -55,7 +57,7 @@ export const useMovement = (movementId) => {
     () => entries && (movement ? { ...withMarks(movement, entries.flatMap(marksOf)), entries } : null),
     [movement, entries],
   );
-  return asQuery(data, logbook.queries);
+  return useAsQuery(data, logbook.queries);
 };
 
 /** Reads as a query of the body measures: see `measuresOf`. */
@@ -63,7 +65,7 @@ export const useMeasures = () => {
   const { weightUnit } = useMe().user;
   const [readings, query] = useLog(LOGS.readings);
   const data = useMemo(() => readings && measuresOf(readings, weightUnit), [readings, weightUnit]);
-  return asQuery(data, [query]);
+  return useAsQuery(data, [query]);
 };
 
 /** A personal log follows the phone's calendar, not a box's. */

@@ -7,6 +7,7 @@ import ReadingSheet, { NEW_MEASURE } from './ReadingSheet';
 import UnitOffer from './UnitOffer';
 
 const BodyMeasures = ({ measures, onRefresh }) => {
+  'use memo';
   const t = useWords();
   const navigation = useNavigation();
   const [adding, setAdding] = useState(null);

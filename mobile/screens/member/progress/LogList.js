@@ -1,5 +1,6 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 import { Column, Empty, Link, Loaded, LongList, Row, SearchBox } from '../../../components';
+import { useReadImportsAhead } from '../../../src/hooks/logbookImports';
 import { useLogRows } from '../../../src/hooks/logRows';
 import { useWords } from '../../../src/i18n/words';
 import LogRow from './LogRow';
@@ -14,6 +15,7 @@ const LogList = ({ onOpen, onLog, onImport }) => {
   const [opened, setOpened] = useState(null);
   const search = useDeferredValue(typed.trim());
   const rows = useLogRows(search);
+  const readImports = useReadImportsAhead();
 
   const renderRow = useCallback(
     ({ item: { id, ...row } }) => (
@@ -43,7 +45,12 @@ const LogList = ({ onOpen, onLog, onImport }) => {
             <Column grow>
               <SearchBox label={t('progress.log.search')} value={typed} onChange={setTyped} maxLength={60} />
             </Column>
-            <Link title={t('progress.import.open')} label={t('progress.import.title')} onPress={onImport} />
+            <Link
+              title={t('progress.import.open')}
+              label={t('progress.import.title')}
+              onPressIn={readImports}
+              onPress={onImport}
+            />
           </Row>
         }
         renderItem={renderRow}

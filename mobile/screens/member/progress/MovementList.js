@@ -2,6 +2,7 @@ import { matchesMovement, MOVEMENT_ORDERS, sortMovements } from '@kettlehour/rul
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Chips, Dropdown, Empty, LongList, Row, SearchBox } from '../../../components';
+import { useReadSectionAhead } from '../../../src/hooks/logbook';
 import { useWords } from '../../../src/i18n/words';
 import MovementRow from './MovementRow';
 import MovementSheet from './MovementSheet';
@@ -17,6 +18,7 @@ const inGroups = (movements) =>
 /** Movements by category. `intro` makes way during a search. When `choosing`, all show, the logged ones first. */
 const MovementList = ({ movements, intro, choosing, onOpen, onRefresh }) => {
   const t = useWords();
+  const readAhead = useReadSectionAhead();
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState(choosing ? 'all' : 'logged');
   const [order, setOrder] = useState(choosing ? 'date' : 'name');
@@ -32,8 +34,8 @@ const MovementList = ({ movements, intro, choosing, onOpen, onRefresh }) => {
   );
 
   const renderRow = useCallback(
-    ({ item: { id, ...row } }) => <MovementRow {...row} onPress={() => onOpen(id)} />,
-    [onOpen],
+    ({ item: { id, ...row } }) => <MovementRow {...row} onPressIn={() => readAhead(id)} onPress={() => onOpen(id)} />,
+    [readAhead, onOpen],
   );
 
   const optionsOf = (group, values) => values.map((value) => ({ value, title: t(`progress.list.${group}.${value}`) }));

@@ -7,7 +7,7 @@ import { CATEGORY_LOOKS, formatAmount, kindReached } from '../../../src/utils/pr
 import SyncPill from '../../common/SyncPill';
 
 /** A movement with its best. The `first` of a category carries the heading. */
-const MovementRow = ({ movement: { name, category, best, write }, first, last, onPress }) => {
+const MovementRow = ({ movement: { name, category, best, write }, first, last, ...tap }) => {
   const t = useWords();
   const formats = useFormats();
   const detail = (
@@ -28,7 +28,7 @@ const MovementRow = ({ movement: { name, category, best, write }, first, last, o
     <Column gap={10} style={last && styles.last}>
       {first && <Heading variant="caps" title={t(`progress.categories.${category}`)} />}
       <PanelSlice first={first} last={last}>
-        <PanelRow {...CATEGORY_LOOKS[category]} title={name} detail={detail} chevron={!best} onPress={onPress}>
+        <PanelRow {...CATEGORY_LOOKS[category]} title={name} detail={detail} chevron={!best} {...tap}>
           {best && (
             <Text variant="figure" size={24}>
               {formatAmount(best)}

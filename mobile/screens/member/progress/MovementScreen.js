@@ -1,6 +1,6 @@
 import { offeredAs, unitFor } from '@kettlehour/rules/progress/kinds';
 import { bestOf } from '@kettlehour/rules/progress/prs';
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Heading, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useMovement } from '../../../src/hooks/progress';
@@ -22,6 +22,7 @@ import UnitOffer from './UnitOffer';
 const graphOf = (marks = []) => marks.filter((mark) => mark.leads || kindReached(mark) === mark.kind);
 
 const History = ({ movement, adding, onRefresh }) => {
+  'use memo';
   const t = useWords();
   const { weightUnit } = useMe().user;
   const { logs, prs, entries } = movement;
@@ -31,17 +32,14 @@ const History = ({ movement, adding, onRefresh }) => {
 
   const kind = movement.kinds.includes(offeredAs(chosenKind)) ? chosenKind : movement.kinds[0];
   const tab = offeredAs(kind);
-  const log = useMemo(() => graphOf(logs[kind]), [logs, kind]);
+  const log = graphOf(logs[kind]);
   const best = bestOf(log);
   const max = tab === '1rm' ? bestOf(logs['1rm'] ?? []) : undefined;
   const hint = t(`progress.kindHints.${tab}`);
-  const rowOf = useCallback(
-    (shown) => ({
-      ...describeEntry(shown, { name: movement.name, kind }),
-      isPr: prs.some(({ id }) => id === shown.id),
-    }),
-    [movement.name, kind, prs],
-  );
+  const rowOf = (shown) => ({
+    ...describeEntry(shown, { name: movement.name, kind }),
+    isPr: prs.some(({ id }) => id === shown.id),
+  });
   const isResult = entry?.id && entry.source !== 'typed';
 
   return (

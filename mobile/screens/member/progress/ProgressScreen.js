@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Column, Loaded, Segments } from '../../../components';
 import { useMeasures, useMovements } from '../../../src/hooks/progress';
 import { useWords } from '../../../src/i18n/words';
@@ -10,13 +10,16 @@ import LogList from './LogList';
 import MovementList from './MovementList';
 
 const ProgressScreen = ({ navigation }) => {
+  'use memo';
   const t = useWords();
   const styles = useStyles();
   const [tab, setTab] = useState('movements');
-  const movements = useMovements();
+  const shown = useDeferredValue(tab);
+  // Entries are saved on other screens, which answer first.
+  const movements = useDeferredValue(useMovements());
   const measures = useMeasures();
   const options = ['movements', 'log', 'body'].map((value) => ({ value, title: t(`progress.tabs.${value}`) }));
-  const handleOpen = useCallback((movementId) => navigation.navigate('Movement', { movementId }), [navigation]);
+  const handleOpen = (movementId) => navigation.navigate('Movement', { movementId });
   const handleLog = () => navigation.navigate('ChooseMovement');
   const handleImport = () => navigation.navigate('LogbookImport');
 
@@ -35,11 +38,11 @@ const ProgressScreen = ({ navigation }) => {
       <Column style={styles.tabs}>
         <Segments label={t('progress.title')} options={options} value={tab} onChange={setTab} />
       </Column>
-      {tab === 'log' ? (
+      {shown === 'log' ? (
         <LogList onOpen={handleOpen} onLog={handleLog} onImport={handleImport} />
       ) : (
-        <Loaded padded query={tab === 'body' ? measures : movements}>
-          {tab === 'body' ? renderBody : renderMovements}
+        <Loaded padded query={shown === 'body' ? measures : movements}>
+          {shown === 'body' ? renderBody : renderMovements}
         </Loaded>
       )}
     </Page>
