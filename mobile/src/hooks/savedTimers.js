@@ -30,9 +30,11 @@ export const useSavedTimersOnDevice = () => void useSavedTimersRead(UNWATCHED);
 
 /** By name, with this phone's changes laid over them. */
 export const useSavedTimers = () => {
+  'use memo';
   const query = useSavedTimersRead();
+  const writes = useUnsynced(KIND, query);
   const timers = new Map(query.data?.map((timer) => [timer.id, timer]));
-  for (const { data } of useUnsynced(KIND, query)) {
+  for (const { data } of writes) {
     if (data.isRemoved) timers.delete(data.timer.id);
     else timers.set(data.timer.id, data.timer);
   }

@@ -1,10 +1,13 @@
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { lastAttemptBefore } from '@kettlehour/rules/timer/attempts';
 import { historyOf, isSamePart, newestFirst } from '@kettlehour/rules/timer/history';
-import { useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { TIMER_WRITE } from '../stores/timerSessions';
 import { useUnsynced } from './outbox';
+import { useReadAhead } from './readAhead';
 import { usePagedRead, useRead } from './server';
+import { useSteady } from './steady';
 
 const KEPT = { keep: true };
 const NO_SUMMARY = { totals: [], leaders: [] };
@@ -31,11 +34,12 @@ const changesIn = (entries) => {
 /**
  * The history of one `mode` or of all, with the outbox laid over it: see `historyOf`. `query` reads the latest
  * sessions, which are filtered on the phone, and `pages` the ones before them, if `goesBack`.
- * `entryOf` gives a session's unsynced outbox entry.
+ * It `isPartial` when there are any such. `entryOf` gives a session's unsynced outbox entry.
  */
 export const useTimerHistory = ({ mode, goesBack = false } = {}) => {
   const query = useRead(queryKeys.latestTimerSessions(), readLatest, { meta: KEPT });
-  const hasOlder = goesBack && Boolean(query.data?.nextCursor);
+  const isPartial = Boolean(query.data?.nextCursor);
+  const hasOlder = goesBack && isPartial;
   const older = usePagedRead(
     queryKeys.olderTimerSessions(mode),
     (api, cursor) => api.timerSessions.page(mode, cursor),
@@ -47,33 +51,57 @@ export const useTimerHistory = ({ mode, goesBack = false } = {}) => {
   const unsynced = useUnsyncedFor(query);
   const unsyncedOlder = useUnsyncedFor(older);
 
-  const history = useMemo(() => {
-    const { items = [], summary = NO_SUMMARY } = query.data ?? {};
+  const joined = useMemo(() => {
+    const { items = [] } = query.data ?? {};
+    if (!hasOlder) return items;
     // The older pages can lag behind, so they first catch up with what the latest read already holds.
     const caughtUp = historyOf({
       stored: older.data ?? [],
       summary: NO_SUMMARY,
       ...changesIn(unsyncedOlder.filter((entry) => !unsynced.includes(entry))),
     });
-    const rest = caughtUp.sessions.filter((session) => hasOlder && newestFirst(items[items.length - 1], session) < 0);
+    return [...items, ...caughtUp.sessions.filter((session) => newestFirst(items[items.length - 1], session) < 0)];
+  }, [query.data, older.data, hasOlder, unsynced, unsyncedOlder]);
+  const stored = useSteady(joined);
+  const summary = query.data?.summary ?? NO_SUMMARY;
+
+  const history = useMemo(() => {
     const unsent = unsynced.filter(({ state }) => state !== 'sent');
     return {
-      ...historyOf({ stored: [...items, ...rest], summary, mode, ...changesIn(unsynced) }),
+      ...historyOf({ stored, summary, mode, ...changesIn(unsynced) }),
       entryOf: (session) => unsent.find(({ data }) => data.session?.id === session.id || isSamePart(data, session)),
     };
-  }, [query.data, older.data, hasOlder, unsynced, unsyncedOlder, mode]);
+  }, [stored, summary, unsynced, mode]);
 
-  return { ...history, query, pages: hasOlder ? older : query };
+  return { ...history, isPartial, query, pages: hasOlder ? older : query };
 };
 
+const attemptsRead = (workoutKey) => [
+  queryKeys.timerAttempts(workoutKey),
+  (api) => api.timerSessions.attempts(workoutKey),
+];
+
+const mayLackAttempt = (session, { sessions, isPartial }) =>
+  Boolean(session?.workoutKey && isPartial && !lastAttemptBefore(session, sessions));
+
 /** The attempt before a session of that `history`. The server is asked only if it may be among those not loaded. */
-export const useLastAttempt = (session, { sessions, query }) => {
-  const { workoutKey } = session;
-  const loaded = lastAttemptBefore(session, sessions);
-  const enabled = Boolean(workoutKey && !loaded && query.data?.nextCursor);
-  const { data } = useRead(queryKeys.timerAttempts(workoutKey), (api) => api.timerSessions.attempts(workoutKey), {
-    enabled,
-  });
+export const useLastAttempt = (session, history) => {
+  const { sessions } = history;
+  const enabled = mayLackAttempt(session, history);
+  const { data } = useRead(...attemptsRead(session.workoutKey), { enabled });
   const isNotLoaded = (other) => newestFirst(sessions[sessions.length - 1], other) < 0;
-  return enabled && data ? lastAttemptBefore(session, data.items.filter(isNotLoaded)) : loaded;
+  return lastAttemptBefore(session, enabled && data ? data.items.filter(isNotLoaded) : sessions);
+};
+
+/** For the screen that leads to the history, which opens on its newest session and the attempt before that. */
+export const useReadHistoryAhead = () => {
+  const readAhead = useReadAhead();
+  const history = useTimerHistory();
+  const [newest] = history.sessions;
+  const workoutKey = mayLackAttempt(newest, history) && newest.workoutKey;
+  useFocusEffect(
+    useCallback(() => {
+      if (workoutKey) readAhead(...attemptsRead(workoutKey));
+    }, [readAhead, workoutKey]),
+  );
 };

@@ -1,5 +1,6 @@
 import { scoreOfSession } from '@kettlehour/rules/timer/history';
 import { formatDuration } from '@kettlehour/rules/typed';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Column, PanelRow, StatusPill, Text } from '../../../../components';
 import { useFormats } from '../../../../src/i18n/formats';
@@ -10,13 +11,12 @@ import { formatRx, formatScore } from '../../../../src/utils/scoreText';
 import { lapContext, modeName, timerName } from '../../../../src/utils/timerText';
 import SyncPill from '../../../common/SyncPill';
 import { MODE_ICONS } from '../looks';
-import SessionDetail from './SessionDetail';
 
-const SessionCard = ({ session, history, isOpen, onToggle }) => {
+/** `entry` is its unsynced outbox entry, and `children` are its open part. `onOpen` gets its id, or null to close it. */
+const SessionCard = ({ session, entry, isBest, onOpen, children }) => {
   const t = useWords();
   const formats = useFormats();
-  const entry = history.entryOf(session);
-  const isBest = history.bestIds.has(session.id);
+  const isOpen = Boolean(children);
   const score = scoreOfSession(session);
   const figure = score ? formatScore(score) : formatDuration(session.elapsedSec);
   const rounds =
@@ -35,7 +35,7 @@ const SessionCard = ({ session, history, isOpen, onToggle }) => {
         detail={joinWithDots(...facts)}
         chevron={false}
         aria-expanded={isOpen}
-        onPress={onToggle}
+        onPress={() => onOpen(isOpen ? null : session.id)}
         style={styles.row}
       >
         <Column gap={2} style={styles.end}>
@@ -46,7 +46,7 @@ const SessionCard = ({ session, history, isOpen, onToggle }) => {
           <SyncPill entry={entry} />
         </Column>
       </PanelRow>
-      {isOpen && <SessionDetail key={session.id} session={session} entry={entry} history={history} />}
+      {children}
     </Card>
   );
 };
@@ -57,4 +57,4 @@ const styles = StyleSheet.create({
   end: { alignItems: 'flex-end' },
 });
 
-export default SessionCard;
+export default memo(SessionCard);

@@ -1,5 +1,5 @@
 import { TIMER_MODES } from '@kettlehour/rules/timer/modes';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Chips, Empty, FigureTiles, Heading, Loaded, LongList } from '../../../../components';
 import { useNow } from '../../../../src/hooks/clock';
 import { useTimerHistory } from '../../../../src/hooks/timerHistory';
@@ -10,6 +10,7 @@ import { nearDay, phoneDate } from '../../../../src/utils/dateText';
 import { modeName } from '../../../../src/utils/timerText';
 import Page from '../../../common/Page';
 import SessionCard from './SessionCard';
+import SessionDetail from './SessionDetail';
 
 const withDays = (sessions) =>
   sessions.flatMap((session, index) =>
@@ -27,40 +28,42 @@ const timeSpent = (seconds) => {
   return minutes < 60 ? [minutes, 'minutes'] : [Math.round(minutes / 6) / 10, 'hours'];
 };
 
-const Totals = ({ history: { query, count, seconds, bestIds } }) => {
+const Totals = ({ count, seconds, bests, isKnown }) => {
   const t = useWords();
   const [spent, unit] = timeSpent(seconds);
   const figures = [
     { value: count, label: t('timer.history.sessions', { count }) },
     { value: spent, label: t(`timer.history.${unit}`, { count: spent }) },
-    { value: bestIds.size, label: t('timer.history.bests', { count: bestIds.size }) },
+    { value: bests, label: t('timer.history.bests', { count: bests }) },
   ];
   // Until the server has answered once, this phone's own sessions may be only a part.
-  return <FigureTiles figures={query.data ? figures : figures.map(({ label }) => ({ label }))} />;
+  return <FigureTiles figures={isKnown ? figures : figures.map(({ label }) => ({ label }))} />;
 };
 
 const TimerHistoryScreen = () => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
   const today = phoneDate(useNow());
   const [mode, setMode] = useState();
   const [toggledId, setToggledId] = useState();
   const history = useTimerHistory({ mode, goesBack: true });
-  const rows = useMemo(() => withDays(history.sessions), [history.sessions]);
-  const openId = toggledId === undefined ? history.sessions[0]?.id : toggledId;
-  const isUnused = !mode && Boolean(history.query.data) && rows.length === 0;
+  const { sessions, isPartial, entryOf, bestIds, count, seconds, query, pages } = history;
+  const rows = withDays(sessions);
+  const openId = toggledId === undefined ? sessions[0]?.id : toggledId;
+  const isKnown = query.data !== undefined;
+  const isUnused = !mode && isKnown && sessions.length === 0;
   const modes = [{ title: t('timer.history.all') }, ...TIMER_MODES.map((value) => ({ value, title: modeName(value) }))];
 
   const renderRow = ({ item }) =>
     item.day ? (
       <Heading variant="caps" title={dayTitle(item.day, today, formats)} />
     ) : (
-      <SessionCard
-        session={item}
-        history={history}
-        isOpen={item.id === openId}
-        onToggle={() => setToggledId(item.id === openId ? null : item.id)}
-      />
+      <SessionCard session={item} entry={entryOf(item)} isBest={bestIds.has(item.id)} onOpen={setToggledId}>
+        {item.id === openId && (
+          <SessionDetail key={item.id} session={item} entry={entryOf(item)} history={{ sessions, isPartial }} />
+        )}
+      </SessionCard>
     );
 
   const renderEmpty = () =>
@@ -79,25 +82,23 @@ const TimerHistoryScreen = () => {
       />
     );
 
+  const header = (
+    <>
+      <Totals count={count} seconds={seconds} bests={bestIds.size} isKnown={isKnown} />
+      <Chips scroll label={t('timer.setup.mode')} options={modes} value={mode} onChange={setMode} />
+    </>
+  );
+
   return (
     <Page fixed title={t('timer.history.title')} offlineNote={t('timer.history.offline')}>
       <LongList
         data={rows}
         renderItem={renderRow}
         getItemType={rowType}
-        pages={history.pages}
-        onRefresh={() =>
-          Promise.all([history.query, history.pages].map((read) => read.refetch({ cancelRefetch: false })))
-        }
-        header={
-          isUnused ? null : (
-            <>
-              <Totals history={history} />
-              <Chips scroll label={t('timer.setup.mode')} options={modes} value={mode} onChange={setMode} />
-            </>
-          )
-        }
-        empty={<Loaded query={history.pages}>{renderEmpty}</Loaded>}
+        pages={pages}
+        onRefresh={() => Promise.all([query, pages].map((read) => read.refetch({ cancelRefetch: false })))}
+        header={isUnused ? null : header}
+        empty={<Loaded query={pages}>{renderEmpty}</Loaded>}
       />
     </Page>
   );

@@ -1,4 +1,6 @@
 import { OPTIONAL_CUES } from '@kettlehour/rules/timer/cues';
+import { memo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { Heading, Panel, ToggleRow } from '../../../../components';
 import { useWords } from '../../../../src/i18n/words';
 import { useTimerSettings } from '../../../../src/stores/timer';
@@ -7,7 +9,7 @@ const ICONS = { halfway: 'circle-half-full', ten: 'timer-10' };
 
 const CueSettings = () => {
   const t = useWords();
-  const { muted, speaker, ...wanted } = useTimerSettings();
+  const { muted, speaker, ...wanted } = useTimerSettings(useShallow(({ mode, configs, ...cues }) => cues));
   return (
     <>
       <Heading variant="caps" title={t('timer.setup.cues')} />
@@ -41,4 +43,4 @@ const CueSettings = () => {
   );
 };
 
-export default CueSettings;
+export default memo(CueSettings);

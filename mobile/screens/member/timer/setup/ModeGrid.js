@@ -6,40 +6,45 @@ import { themedStyles } from '../../../../src/theme';
 import { modeName } from '../../../../src/utils/timerText';
 import { MODE_ICONS } from '../looks';
 
-const ModeGrid = ({ value, onChange }) => {
-  const t = useWords();
+const ModeTile = ({ mode, selected, onChoose }) => {
+  'use memo';
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const width = useIsNarrow(310) ? '33.33%' : '25%';
+  const tone = selected ? 'onFill' : 'ink';
+  return (
+    <Tap
+      role="radio"
+      aria-checked={selected}
+      onPress={() => selected || onChoose(mode)}
+      style={[styles.cell, { width }]}
+    >
+      <View style={[styles.tile, selected && styles.selected]}>
+        <Icon name={MODE_ICONS[mode]} size={26} tone={tone} />
+        <Text
+          variant="action"
+          size={isNarrow ? 11 : 12}
+          tone={tone}
+          lines={1}
+          maxFontSizeMultiplier={1.3}
+          adjustsFontSizeToFit
+        >
+          {modeName(mode)}
+        </Text>
+      </View>
+    </Tap>
+  );
+};
+
+const ModeGrid = ({ value, onChange }) => {
+  'use memo';
+  const t = useWords();
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t('timer.setup.mode')} style={styles.grid}>
-      {TIMER_MODES.map((mode) => {
-        const selected = mode === value;
-        const tone = selected ? 'onFill' : 'ink';
-        return (
-          <Tap
-            key={mode}
-            role="radio"
-            aria-checked={selected}
-            onPress={() => selected || onChange(mode)}
-            style={[styles.cell, { width }]}
-          >
-            <View style={[styles.tile, selected && styles.selected]}>
-              <Icon name={MODE_ICONS[mode]} size={26} tone={tone} />
-              <Text
-                variant="action"
-                size={isNarrow ? 11 : 12}
-                tone={tone}
-                lines={1}
-                maxFontSizeMultiplier={1.3}
-                adjustsFontSizeToFit
-              >
-                {modeName(mode)}
-              </Text>
-            </View>
-          </Tap>
-        );
-      })}
+      {TIMER_MODES.map((mode) => (
+        <ModeTile key={mode} mode={mode} selected={mode === value} onChoose={onChange} />
+      ))}
     </View>
   );
 };

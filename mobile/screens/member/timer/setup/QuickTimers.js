@@ -1,5 +1,6 @@
 import { BENCHMARKS } from '@kettlehour/rules/benchmarks';
 import { recentTimers, withText } from '@kettlehour/rules/timer/history';
+import { useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 import { Chip, Column, Heading } from '../../../../components';
 import { useSchedule } from '../../../../src/hooks/classes';
@@ -33,17 +34,19 @@ const Shelf = ({ title, children }) => {
 
 /** Timers that one tap sets up: my classes of today, recent sessions, my saved timers and the benchmarks. */
 const QuickTimers = ({ onClass, onTimer, onWorkout }) => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
   const { box } = useMe();
   const { day } = useSchedule(box, useBoxToday());
+  const saved = useSavedTimers();
+  const sessions = useDeferredValue(useTimerHistory().sessions);
   const classes = day.filter(({ myBooking, workoutId }) => workoutId && myBooking);
   const titleOf = ({ start, workoutTitle }) =>
     classes.length > 1
       ? `${formats.timeIn(start, box.timeZone)} ${workoutTitle}`
       : t('timer.setup.todays', { title: workoutTitle });
-  const saved = useSavedTimers();
-  const unsaved = useTimerHistory().sessions.filter(({ title }) => !saved.some((timer) => timer.title === title));
+  const unsaved = sessions.filter(({ title }) => !saved.some((timer) => timer.title === title));
   const recent = recentTimers(unsaved, RECENT_COUNT);
   return (
     <>

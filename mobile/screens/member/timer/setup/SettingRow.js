@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { IconTile, PanelRow, useIsNarrow } from '../../../../components';
@@ -23,10 +24,11 @@ const SettingRow = ({ form, setting, onSettled }) => {
   const { field, fieldState } = useController({ control: form.control, name: setting.name });
   const label = t(`timer.settings.${setting.label}`);
 
+  const show = (text) => text === form.getValues(setting.name) || field.onChange(text);
   const settle = async (text, clean) => {
-    field.onChange(text);
+    show(text);
     if (!(await form.trigger(setting.name)) || form.getValues(setting.name) !== text) return;
-    field.onChange(settingText(setting, clean));
+    show(settingText(setting, clean));
     onSettled();
   };
 
@@ -50,4 +52,4 @@ const SettingRow = ({ form, setting, onSettled }) => {
 
 const styles = StyleSheet.create({ row: { paddingVertical: 6, paddingRight: 6 } });
 
-export default SettingRow;
+export default memo(SettingRow);

@@ -1,9 +1,9 @@
 import { timerSettingsInput } from '@kettlehour/rules/inputs/timer';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
 import { configFor, modeForWorkout, timerForWorkout } from '@kettlehour/rules/timer/modes';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { ActionButton, Heading, IconButton, Row, Scroller } from '../../../../components';
+import { ActionButton, IconButton, Row, Scroller } from '../../../../components';
 import { useInputForm } from '../../../../src/hooks/forms';
 import { startTimer } from '../../../../src/hooks/timer';
 import { useWords } from '../../../../src/i18n/words';
@@ -15,6 +15,7 @@ import CueSettings from './CueSettings';
 import ModeGrid from './ModeGrid';
 import QuickTimers from './QuickTimers';
 import SaveTimerSheet from './SaveTimerSheet';
+import SetupHeading from './SetupHeading';
 import TimerFields, { textsOf } from './TimerFields';
 
 const lastTimerOf = (mode) => ({ mode, config: configFor(mode, useTimerSettings.getState().configs[mode]) });
@@ -41,24 +42,33 @@ const TimerSetupScreen = ({ navigation, route }) => {
   const form = useInputForm(schema, textsOf(chosen), async (config) => {
     Keyboard.dismiss();
     const timer = { mode, config, title, description, sessionId: linked?.id, workoutId };
-    if (await startTimer(timer)) choose({ ...chosen, config });
+    if (await startTimer(timer)) startTransition(() => choose({ ...chosen, config }));
   });
 
-  const choose = (timer) => {
-    setChosen(timer);
-    if (!timer.linked) setFollowedClass(null);
-    rememberTimer(timer);
-    form.reset(textsOf(timer));
-    scroller.current?.scrollTo({ y: 0 });
-  };
+  const { reset } = form;
+  const choose = useCallback(
+    (timer) => {
+      setChosen(timer);
+      if (!timer.linked) setFollowedClass(null);
+      rememberTimer(timer);
+      reset(textsOf(timer));
+      scroller.current?.scrollTo({ y: 0 });
+    },
+    [reset],
+  );
 
-  const chooseWorkout = (workout, session) =>
-    choose({
-      ...timerForWorkout(workout, lastTimerOf(modeForWorkout(workout)).config.leadIn),
-      description: textOf(workout),
-      linked: session,
-      workoutId: workout.id,
-    });
+  const chooseMode = useCallback((other) => choose(lastTimerOf(other)), [choose]);
+  const chooseClass = useCallback((id) => setFollowedClass(follow(id)), []);
+  const chooseWorkout = useCallback(
+    (workout, session) =>
+      choose({
+        ...timerForWorkout(workout, lastTimerOf(modeForWorkout(workout)).config.leadIn),
+        description: textOf(workout),
+        linked: session,
+        workoutId: workout.id,
+      }),
+    [choose],
+  );
 
   const dropWorkout = () => {
     setChosen({ mode, config: chosen.config });
@@ -117,15 +127,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
       }
     >
       <Scroller ref={scroller}>
-        <Heading variant="title" title={t('timer.setup.title')}>
-          <ActionButton
-            small
-            kind="soft"
-            icon="history"
-            title={t('timer.setup.history')}
-            onPress={() => navigation.navigate('TimerHistory')}
-          />
-        </Heading>
+        <SetupHeading />
         {followedClass && (
           <ClassLoader
             key={followedClass.key}
@@ -138,9 +140,9 @@ const TimerSetupScreen = ({ navigation, route }) => {
         {title && (
           <ChosenWorkout {...chosen} onPart={(id) => setFollowedClass(follow(linked.id, id))} onRemove={handleRemove} />
         )}
-        <ModeGrid value={mode} onChange={(other) => choose(lastTimerOf(other))} />
+        <ModeGrid value={mode} onChange={chooseMode} />
         <TimerFields form={form} schema={schema} mode={mode} title={title} onSettled={handleSettled} />
-        <QuickTimers onClass={(id) => setFollowedClass(follow(id))} onTimer={choose} onWorkout={chooseWorkout} />
+        <QuickTimers onClass={chooseClass} onTimer={choose} onWorkout={chooseWorkout} />
         <CueSettings />
       </Scroller>
       {saving && (
