@@ -22,6 +22,7 @@ const COUNTDOWN_MIN = 90;
 
 /** The class that is on now, or else the next one. `listed` is that class as the schedule has it. */
 const NextClass = ({ listed, draft }) => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();

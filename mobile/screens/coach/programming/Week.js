@@ -10,7 +10,7 @@ import { joinWithDots } from '../../../src/utils/joinWithDots';
 import DayLine from './DayLine';
 
 // The room for days on a tall phone, and the least heights of what fills it.
-const ROOM = 640;
+const ROOM = 760;
 const HEIGHTS = { heading: 44, line: 58, part: 50 };
 
 const countDaysInView = (days) => {

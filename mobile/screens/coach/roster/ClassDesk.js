@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { Activity, useState } from 'react';
 import { IconButton, Row, Segments } from '../../../components';
 import { useDraft } from '../../../src/hooks/drafts';
+import { notesRead } from '../../../src/hooks/notes';
 import { useRefusedWrites } from '../../../src/hooks/outbox';
 import { usePeopleOnDevice } from '../../../src/hooks/people';
+import { useReadAhead } from '../../../src/hooks/readAhead';
 import { isUnpaidWalkIn, rowOfPart } from '../../../src/hooks/roster';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
@@ -44,6 +46,8 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
   const move = useMove(session, rows, scoring);
   const unpaid = useRefusedWrites().find((write) => isUnpaidWalkIn(write) && write.data.sessionId === session.id);
   usePeopleOnDevice();
+  const readAhead = useReadAhead();
+  const readNotes = (userId) => readAhead(...notesRead(session.boxId, userId));
 
   const { finish } = scoring;
   const open = (name, userId) => {
@@ -65,7 +69,7 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
     { value: 'analytics', title: t('common.tabs.Analytics') },
   ].filter(Boolean);
   const view = chosenView === 'briefing' && !hasBriefing ? 'roster' : chosenView;
-  const desk = { session, part, rows, scoring, move, open, choosePart };
+  const desk = { session, part, rows, scoring, move, open, choosePart, readNotes };
   const OpenSheet = SHEETS[sheet?.name];
   const Bar = scoring.active ? ScoreBar : PostBar;
 
@@ -85,7 +89,9 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
       footer={view === 'roster' && <Bar desk={desk} />}
     >
       <Segments label={t('coach.roster.view')} value={view} onChange={handleView} options={views} />
-      {view === 'roster' && <RosterList desk={desk} />}
+      <Activity mode={view === 'roster' ? 'visible' : 'hidden'}>
+        <RosterList desk={desk} />
+      </Activity>
       {view === 'briefing' && <Briefing session={session} />}
       {view === 'analytics' && (
         <>

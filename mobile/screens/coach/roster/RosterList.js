@@ -18,6 +18,7 @@ const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
 const ROWS_IN_VIEW = 9;
 
 const RosterList = ({ desk }) => {
+  'use memo';
   const t = useWords();
   const formats = useFormats();
   const { session, part, rows, scoring, move, open, choosePart } = desk;

@@ -40,6 +40,7 @@ const RosterRow = ({ row, first, last, scoreBox, deskRef }) => {
             size={22}
             tone={latestNote ? 'brand' : 'inkSoft'}
             label={t(latestNote ? 'coach.roster.readNotes' : 'coach.roster.addNote', { name })}
+            onPressIn={() => deskRef.current.readNotes(athlete.id)}
             onPress={() => deskRef.current.open('athlete', athlete.id)}
             style={styles.last}
           />

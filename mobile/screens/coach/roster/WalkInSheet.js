@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Empty, Loaded, Panel, SearchBox, Sheet, Text } from '../../../components';
 import { usePeopleSearch } from '../../../src/hooks/people';
 import { useConfirm } from '../../../src/hooks/questions';
@@ -10,7 +10,14 @@ import GuestRow from './GuestRow';
 
 const MOST_SHOWN = 25;
 
+const PersonChoice = ({ person, onChoose }) => (
+  <PersonRow person={person} chevron={false} onPress={() => onChoose(person)} />
+);
+
+const WalkInRow = memo(PersonChoice);
+
 const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
+  'use memo';
   const t = useWords();
   const confirm = useConfirm();
   const [query, setQuery] = useState('');
@@ -52,7 +59,7 @@ const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
       <>
         <Panel screenful={12}>
           {found.slice(0, MOST_SHOWN).map((person) => (
-            <PersonRow key={person.id} person={person} chevron={false} onPress={() => handleChoose(person)} />
+            <WalkInRow key={person.id} person={person} onChoose={handleChoose} />
           ))}
         </Panel>
         {found.length > MOST_SHOWN && (
