@@ -24,6 +24,7 @@ const RosterList = ({ desk }) => {
   const { session, part, rows, scoring, move, open, choosePart } = desk;
   const today = useBoxToday();
   const date = dateIn(session.start, session.timeZone);
+  const isEmpty = rows.length === 0;
   const tally = tallyOf(rows);
   const expected = rows.filter(({ athlete, status }) => athlete && status === 'booked');
   const confirm = useConfirm(
@@ -75,7 +76,8 @@ const RosterList = ({ desk }) => {
           onPress={() => openScreen('TimerSetup', partParams(part))}
         />
       </Row>
-      {rows.length === 0 ? (
+      {!isEmpty && <PartChips part={part} onChange={choosePart} />}
+      {isEmpty ? (
         <Empty
           icon="account-group-outline"
           title={t('coach.roster.empty')}
@@ -84,7 +86,6 @@ const RosterList = ({ desk }) => {
         />
       ) : (
         <>
-          <PartChips part={part} onChange={choosePart} />
           <Column>
             <BelowTheFold after={ROWS_IN_VIEW}>
               {rows.map((row, index) => (
