@@ -1,9 +1,8 @@
 import { NEXT_STATUS } from '@kettlehour/rules/coaching/roster';
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, PanelSlice, Row, Tap } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
+import { deepMemo } from '../../../src/utils/deepMemo';
 import { nameOf } from '../../../src/utils/personText';
 import RowFace from './RowFace';
 import RowNote from './RowNote';
@@ -65,4 +64,4 @@ const styles = StyleSheet.create({
 });
 
 // A tap or a keystroke draws only the row that it changed.
-export default memo(RosterRow, (before, after) => replaceEqualDeep(before, after) === before);
+export default deepMemo(RosterRow);
