@@ -64,9 +64,11 @@ export const useWorkouts = (boxId, search = '') =>
     ...(search && { meta: { keep: false } }),
   });
 
-export const useWorkout = (workoutId) =>
-  useRead(queryKeys.workout(workoutId), (api) => api.classes.workout(workoutId), {
-    enabled: Boolean(workoutId),
+export const useWorkout = (listed) =>
+  useRead(queryKeys.workout(listed?.id), (api) => api.classes.workout(listed.id), {
+    enabled: Boolean(listed),
+    initialData: listed,
+    initialDataUpdatedAt: 0,
     // The list's copy opens the form, and may be newer than one left over from its last opening.
     ...UNCACHED,
   });

@@ -7,20 +7,14 @@ import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
+import { countInView } from '../countInView';
 import DayLine from './DayLine';
 
-// The room for days on a tall phone, and the least heights of what fills it.
-const ROOM = 760;
-const HEIGHTS = { heading: 44, line: 58, part: 50 };
+const HEIGHTS = { room: 640, heading: 44, line: 58, part: 50 };
 
-const countDaysInView = (days) => {
-  let top = 0;
-  return days.filter(([, lines]) => {
-    const isInView = top < ROOM;
-    const parts = lines.flatMap(({ versions }) => versions[0]?.workoutIds ?? []);
-    top += HEIGHTS.heading + lines.length * HEIGHTS.line + parts.length * HEIGHTS.part;
-    return isInView;
-  }).length;
+const heightOf = ([, lines]) => {
+  const parts = lines.flatMap(({ versions }) => versions[0]?.workoutIds ?? []);
+  return HEIGHTS.heading + lines.length * HEIGHTS.line + parts.length * HEIGHTS.part;
 };
 
 /** Each day that has classes, with a line for each type of them. */
@@ -54,7 +48,7 @@ const Week = ({ week, monday, hasLibrary }) => {
 
   const days = [...groupBy(week.items, ({ date }) => date)];
   return days.length > 0 ? (
-    <BelowTheFold after={countDaysInView(days)}>{days.map(renderDay)}</BelowTheFold>
+    <BelowTheFold after={countInView(days.map(heightOf), HEIGHTS.room)}>{days.map(renderDay)}</BelowTheFold>
   ) : (
     <Empty
       icon="calendar-blank-outline"

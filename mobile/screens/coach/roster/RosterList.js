@@ -11,11 +11,14 @@ import { openScreen } from '../../../src/stores/place';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import PartChips from '../../common/classes/PartChips';
 import { partParams } from '../../common/classes/partParams';
+import { countInView } from '../countInView';
 import { checkInAllQuestion } from './moveQuestion';
 import RosterRow from './RosterRow';
 
 const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
-const ROWS_IN_VIEW = 9;
+const HEIGHTS = { room: 520, row: 65, withNote: 91 };
+
+const heightOf = ({ latestNote }) => (latestNote ? HEIGHTS.withNote : HEIGHTS.row);
 
 const RosterList = ({ desk }) => {
   'use memo';
@@ -87,7 +90,7 @@ const RosterList = ({ desk }) => {
       ) : (
         <>
           <Column>
-            <BelowTheFold after={ROWS_IN_VIEW}>
+            <BelowTheFold after={countInView(rows.map(heightOf), HEIGHTS.room)}>
               {rows.map((row, index) => (
                 <RosterRow
                   key={rowKey(row)}

@@ -20,7 +20,7 @@ const WorkoutFormScreen = ({ route: { params } }) => {
   const t = useWords();
   const formats = useFormats();
   const { date, putOn } = params;
-  const { data: workout = params.workout, error } = useWorkout(params.workout?.id);
+  const { data: workout, error } = useWorkout(params.workout);
   const confirm = useConfirm(workout?.title, isGone(error));
   const { preview, save, saveForDay, remove } = useWorkoutWrites(workout?.id);
   const setDayWorkout = useSetDayWorkout();
