@@ -2,11 +2,13 @@ import { useShallow } from 'zustand/react/shallow';
 import { useOutbox } from '../stores/outbox';
 
 /** The outbox entries of one or more kinds that a query's data does not hold yet, in order: lay them over it. */
-export const useUnsynced = (kinds, { dataUpdatedAt }) =>
+export const useUnsynced = (kinds, query) =>
   useOutbox(
     useShallow(({ entries }) =>
       entries.filter(
-        (entry) => [kinds].flat().includes(entry.kind) && (entry.state !== 'sent' || entry.sentAt > dataUpdatedAt),
+        // Once `dataUpdatedAt` has been looked at, every read redraws, also one that changes nothing.
+        (entry) =>
+          [kinds].flat().includes(entry.kind) && (entry.state !== 'sent' || entry.sentAt > query.dataUpdatedAt),
       ),
     ),
   );

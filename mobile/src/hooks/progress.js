@@ -69,4 +69,4 @@ export const useMeasures = () => {
 };
 
 /** A personal log follows the phone's calendar, not a box's. */
-export const usePhoneToday = () => phoneDate(useNow());
+export const usePhoneToday = () => useNow(phoneDate);

@@ -44,7 +44,7 @@ const TimerHistoryScreen = () => {
   'use memo';
   const t = useWords();
   const formats = useFormats();
-  const today = phoneDate(useNow());
+  const today = useNow(phoneDate);
   const [mode, setMode] = useState();
   const [toggledId, setToggledId] = useState();
   const history = useTimerHistory({ mode, goesBack: true });
