@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { memo } from 'react';
 import { useRendererProps } from '../src/services/ServicesContext';
 
 const { Navigator, Screen } = createStackNavigator();
@@ -14,4 +15,4 @@ const Stack = ({ screens, first }) => (
   </Navigator>
 );
 
-export default Stack;
+export default memo(Stack);
