@@ -5,7 +5,7 @@ import { createDeviceLogbook } from '../src/services/deviceLogbook';
 import { clearAccount } from '../src/stores/account';
 import { createGym, openApp, pass, tap } from './support';
 
-const FAILURE = /read this phone's storage/;
+const FAILURE = /storage could not be read/;
 
 const everything = async () => AsyncStorage.getMany(await AsyncStorage.getAllKeys());
 
