@@ -3,6 +3,8 @@ import { checkInOpensAt, hasEnded } from './classTimes.js';
 import { ruleRefusal } from './refusal.js';
 import { epochMs } from './time.js';
 
+export const MAX_STARS = 5;
+
 // Who may log a result or write a review. `status` is that of their booking; each gives the refusal, or nothing.
 
 export const partRefusal = (session, workoutId) =>

@@ -1,10 +1,11 @@
-import { END_BEFORE_START } from './inputs/memberships.js';
 import { compareText } from './lists.js';
 import { phrase, spanPhrase } from './phrases.js';
 import { coversType, hasWeeklyLimit, usedInWeek } from './planRules.js';
 import { badInput, ruleRefusal } from './refusal.js';
 import { addDays, addMonths, dayInMonth, daysBetween, includesDay, monthOf } from './time.js';
 import { classCountText } from './words.js';
+
+export const END_BEFORE_START = 'The last day cannot be before the first';
 
 /**
  * @typedef {object} Membership

@@ -5,15 +5,7 @@ import { SCORE_TYPES } from './scoreTypes.js';
 import { topSetOf, withTopSet } from './sets.js';
 import { withColons } from './timeEntry.js';
 import { formatDuration, formatTime, isBareNumber, readDuration } from './typed.js';
-
-// A score that is being typed has `values`: each figure as text, with `capped`, `rx` and a load's `unit`.
-
-const FIGURES = ['rounds', 'scoreSec', 'reps', 'load', 'calories', 'meters'];
-
-// An entry may lack the figures that its type does not use.
-const isTyped = (values, figures) => figures.some((figure) => values?.[figure]?.trim());
-
-export const hasTypedFigure = (values) => isTyped(values, FIGURES);
+import { FIGURES, isTyped } from './typedFigures.js';
 
 /** The figures that a score needs, in the order of typing. Of a lift, a coach types the top `load`. */
 export const figuresOf = ({ scoreType }, { capped }) => {

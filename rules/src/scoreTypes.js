@@ -1,16 +1,3 @@
-import {
-  anyLoad,
-  atCap,
-  bandCount,
-  bandTime,
-  clockTime,
-  extraReps,
-  finishTime,
-  liftedSets,
-  meters,
-  roundCount,
-  total,
-} from './inputs/figures.js';
 import { magnitudeOf, valueIn } from './progress/units.js';
 import { amountOf, massOf, topSetOf } from './sets.js';
 import { formatTime } from './typed.js';
@@ -28,9 +15,8 @@ export const SCORE_UNITS = {
 };
 
 /** A type that is one figure, of which more is better. */
-const mostOf = (field, unit, schema) => ({
+const mostOf = (field, unit) => ({
   fields: [field],
-  input: () => ({ [field]: schema }),
   compare: (one, other) => other[field] - one[field],
   unitOf: () => unit,
   valueOf: (score) => score[field],
@@ -41,15 +27,13 @@ const mostOf = (field, unit, schema) => ({
 const loadUnitOf = ({ bandUnit }) => bandUnit ?? 'kg';
 
 /**
- * Every way to score a workout.
+ * Every way to score a workout. Their schemas are in inputs/figures.js, which the app need not build to show a score.
  *
  * title                       its name
  * fields                      the figures of a score that it uses
- * input(workout, typed)       their schemas
  * isVoid(score)               whether nothing was achieved that could rank
  * compare(one, other)         sorts the better first, whether Rx or not
  * unitOf(workout)             the one of SCORE_UNITS that its bands and gaps are in
- * threshold                   the schema of a band's figure
  * better                      the words for a better one
  * valueOf(score, workout)     the score as one number in that unit, or null if it has none
  * lowerWins                   whether less of that number is better
@@ -60,11 +44,8 @@ export const SCORE_TYPES = {
   time: {
     title: 'Time',
     fields: ['scoreSec', 'capped', 'reps'],
-    input: ({ capSec, ignoreCap }, { capped }) =>
-      capped ? { capped: atCap(ignoreCap || capSec > 0), reps: total } : { scoreSec: finishTime(capSec) },
     compare: (one, other) => one.capped - other.capped || one.scoreSec - other.scoreSec || other.reps - one.reps,
     unitOf: () => 'seconds',
-    threshold: bandTime,
     better: 'faster',
     valueOf: ({ scoreSec }) => scoreSec,
     lowerWins: true,
@@ -74,11 +55,9 @@ export const SCORE_TYPES = {
   rounds_reps: {
     title: 'Rounds + reps',
     fields: ['rounds', 'reps'],
-    input: ({ repsPerRound }) => ({ rounds: roundCount, reps: extraReps(repsPerRound) }),
     compare: (one, other) => other.rounds - one.rounds || other.reps - one.reps,
     // Rounds cannot be turned into reps without the length of one.
     unitOf: ({ repsPerRound }) => (repsPerRound ? 'reps' : 'rounds'),
-    threshold: bandCount,
     better: 'more reps',
     // As in the order, extra reps never make up a round, also in a result that is older than the round's length.
     valueOf: ({ rounds, reps }, { repsPerRound }) =>
@@ -89,15 +68,13 @@ export const SCORE_TYPES = {
         : { rounds: value, reps: 0 },
     text: ({ rounds, reps }) => `${rounds} + ${reps}`,
   },
-  reps: { title: 'Reps', threshold: bandCount, better: 'more reps', ...mostOf('reps', 'reps', total) },
+  reps: { title: 'Reps', better: 'more reps', ...mostOf('reps', 'reps') },
   load: {
     title: 'Load',
     fields: ['sets'],
-    input: () => ({ sets: liftedSets }),
     isVoid: ({ sets }) => sets.every(({ failed }) => failed),
     compare: (one, other) => massOf(topSetOf(other.sets)) - massOf(topSetOf(one.sets)),
     unitOf: loadUnitOf,
-    threshold: anyLoad,
     better: 'heavier',
     valueOf: ({ sets }, workout) =>
       massOf(topSetOf(sets)) / magnitudeOf({ value: 1, unit: loadUnitOf(workout) }) || null,
@@ -108,16 +85,17 @@ export const SCORE_TYPES = {
       return top ? SCORE_UNITS[unit].text(valueIn(amountOf(top), unit)) : 'No lift';
     },
   },
-  calories: {
-    title: 'Calories',
-    threshold: bandCount,
-    better: 'more calories',
-    ...mostOf('calories', 'calories', total),
-  },
-  distance: { title: 'Distance', threshold: meters(1), better: 'further', ...mostOf('meters', 'meters', meters(0)) },
-  hold: { title: 'Hold', threshold: bandTime, better: 'longer', ...mostOf('scoreSec', 'seconds', clockTime) },
+  calories: { title: 'Calories', better: 'more calories', ...mostOf('calories', 'calories') },
+  distance: { title: 'Distance', better: 'further', ...mostOf('meters', 'meters') },
+  hold: { title: 'Hold', better: 'longer', ...mostOf('scoreSec', 'seconds') },
   none: { title: 'No score', fields: [] },
 };
 
 /** The types that a score can have. */
 export const SCORED_TYPES = Object.keys(SCORE_TYPES).filter((type) => SCORE_TYPES[type].fields.length > 0);
+
+// Several types have reps, so only another figure tells one from the rest.
+const isImpliedBy = (sent) => (type) => type !== 'reps' && sent[SCORE_TYPES[type].fields[0]] != null;
+
+/** A call may leave a score's type out, as the first release did. Its figures then settle it, once, on the way in. */
+export const impliedType = (sent) => (sent.capped === true ? 'time' : (SCORED_TYPES.find(isImpliedBy(sent)) ?? 'reps'));

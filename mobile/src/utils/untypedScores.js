@@ -1,5 +1,5 @@
-import { impliedType } from '@kettlehour/rules/inputs/results';
 import { scoreFrom } from '@kettlehour/rules/scores';
+import { impliedType } from '@kettlehour/rules/scoreTypes';
 
 // A draft has the same fields, as text.
 const isUntypedScore = (value) =>

@@ -1,6 +1,6 @@
+import { MAX_STARS } from '../afterClass.js';
 import { tallyOf } from '../booking/seats.js';
 import { withBandsOf } from '../divisions.js';
-import { MAX_STARS } from '../inputs/community.js';
 import { sumOf } from '../lists.js';
 import { rounded } from '../progress/units.js';
 import { bandOf, BANDS, bandUnitOf, scoreValue } from '../scores.js';

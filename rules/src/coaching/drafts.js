@@ -1,5 +1,5 @@
-import { hasTypedFigure } from '../scoreEntry.js';
 import { epochMs } from '../time.js';
+import { hasTypedFigure } from '../typedFigures.js';
 
 // A draft has one entry per athlete and workout: { userId, workoutId, values, editedAt }. `values` is a score as typed, or
 // null once it has been posted or discarded. That null is kept, so that a late copy cannot bring the score back.

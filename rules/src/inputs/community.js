@@ -1,7 +1,6 @@
 import { z } from 'zod';
+import { MAX_STARS } from '../afterClass.js';
 import { date, id, optional, paragraph } from './fields.js';
-
-export const MAX_STARS = 5;
 
 const STARS = `Choose 1 to ${MAX_STARS} stars`;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { END_BEFORE_START } from '../memberships.js';
 import { distinctTypes } from '../planRules.js';
 import { CURRENCIES, readPrice } from '../prices.js';
 import { classType } from './classes.js';
@@ -85,8 +86,6 @@ export const withOneLength = (changes) => ({
 export const requestInput = z.object({ planId: id('a plan') });
 
 const note = optional(line('a note', 200));
-
-export const END_BEFORE_START = 'The last day cannot be before the first';
 
 const inOrder = [({ start, end }) => !start || !end || start <= end, { path: ['end'], error: END_BEFORE_START }];
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { scoreFrom } from '../scores.js';
-import { SCORE_TYPES, SCORED_TYPES } from '../scoreTypes.js';
+import { impliedType, SCORE_TYPES, SCORED_TYPES } from '../scoreTypes.js';
 import { typedSets } from '../setEntry.js';
 import { flag, id, oneOf, optional, paragraph } from './fields.js';
+import { FIGURES_BY_TYPE } from './figures.js';
 
 const MAX_RESULT_NOTE_LENGTH = 500;
 
@@ -16,7 +17,7 @@ const readScore = (typed, workout, context) => {
     const message = `This workout is scored by ${SCORE_TYPES[scoreType].title.toLowerCase()}. Enter the score again`;
     context.addIssue({ code: 'custom', path: ['scoreType'], message });
   }
-  const fields = { ...SCORE_TYPES[scoreType].input(workout, typed), ...common };
+  const fields = { ...FIGURES_BY_TYPE[scoreType].input(workout, typed), ...common };
   const { data, error } = z.object(fields).safeParse(typed, { jitless: true });
   for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
   // Rounds as text are a form's hidden field. As a number they were meant, and "18 + 12" must not be kept as 12 reps.
@@ -34,12 +35,6 @@ export const scoreInput = (workout) => typedScore.transform((typed, context) => 
 /** The same from the Result entry page, whose `sets` are a lift as it is being typed. */
 export const scoreFormInput = (workout) =>
   z.preprocess((values) => ({ ...values, sets: typedSets(values.sets) }), scoreInput(workout));
-
-// Several types have reps, so only another figure tells one from the rest.
-const isImpliedBy = (sent) => (type) => type !== 'reps' && sent[SCORE_TYPES[type].fields[0]] != null;
-
-/** A call may leave a score's type out, as the first release did. Its figures then settle it, once, on the way in. */
-export const impliedType = (sent) => (sent.capped === true ? 'time' : (SCORED_TYPES.find(isImpliedBy(sent)) ?? 'reps'));
 
 const readAnyScore = (typed, context) =>
   readScore(typed, { scoreType: typed.scoreType ?? impliedType(typed), ignoreCap: true }, context);

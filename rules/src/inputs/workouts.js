@@ -6,7 +6,7 @@ import { SCORE_TYPES } from '../scoreTypes.js';
 import { LOAD_UNITS, MAX_SET_REPS } from '../sets.js';
 import { blocksInput } from './blocks.js';
 import { decimal, duration, id, isBlank, line, oneOf, optional, paragraph, whole } from './fields.js';
-import { listOfSets, MAX_WORKOUT_SEC } from './figures.js';
+import { FIGURES_BY_TYPE, listOfSets, MAX_WORKOUT_SEC } from './figures.js';
 
 /** How each format is mostly scored, the commonest way first. */
 export const USUAL_SCORES = {
@@ -90,7 +90,8 @@ const shared = {
 };
 
 const bandsFor = (scoreType) => {
-  const { threshold, better, lowerWins } = SCORE_TYPES[scoreType];
+  const { better, lowerWins } = SCORE_TYPES[scoreType];
+  const { threshold } = FIGURES_BY_TYPE[scoreType];
   if (!threshold) return orNoBands(z.null('A workout with no score has no bands'));
   const isOrdered = ({ elite, advanced }) => (lowerWins ? elite < advanced : elite > advanced);
   return orNoBands(

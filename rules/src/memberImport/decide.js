@@ -1,5 +1,4 @@
-import { END_BEFORE_START } from '../inputs/memberships.js';
-import { lastDay } from '../memberships.js';
+import { END_BEFORE_START, lastDay } from '../memberships.js';
 import { checkQuota } from '../quotas.js';
 import { heldRows } from './matching.js';
 import { hasDates, isOver, periodReader } from './periods.js';

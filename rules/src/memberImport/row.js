@@ -1,7 +1,8 @@
 import { memoised } from '../files/memoised.js';
 import { headingKey } from '../files/table.js';
 import { email, id, line, phone, whole } from '../inputs/fields.js';
-import { END_BEFORE_START, MAX_CLASSES, pauseInput, planInput } from '../inputs/memberships.js';
+import { MAX_CLASSES, pauseInput, planInput } from '../inputs/memberships.js';
+import { END_BEFORE_START } from '../memberships.js';
 import { QUOTAS } from '../quotas.js';
 import { searchable } from '../search.js';
 import { contactKey } from './matching.js';

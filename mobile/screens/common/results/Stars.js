@@ -1,4 +1,4 @@
-import { MAX_STARS } from '@kettlehour/rules/inputs/community';
+import { MAX_STARS } from '@kettlehour/rules/afterClass';
 import { Icon, IconButton, Row } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
 

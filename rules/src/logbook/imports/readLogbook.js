@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { dateReader } from '../../files/dates.js';
 import { memoised } from '../../files/memoised.js';
-import { liftedSet, listOfSets } from '../../inputs/figures.js';
+import { FIGURES_BY_TYPE, liftedSet, listOfSets } from '../../inputs/figures.js';
 import { compareText } from '../../lists.js';
 import { rounded } from '../../progress/units.js';
 import { badInput } from '../../refusal.js';
-import { SCORE_TYPES, SCORED_TYPES } from '../../scoreTypes.js';
+import { SCORED_TYPES } from '../../scoreTypes.js';
 import { scoreFrom } from '../../scores.js';
 import { fieldsFromWorkout } from '../matching.js';
 import { recognise } from './layouts.js';
@@ -18,7 +18,7 @@ const LONGEST = [
   ['note', 'note', 5000],
 ];
 
-const FIGURES = Object.fromEntries(SCORED_TYPES.map((type) => [type, z.object(SCORE_TYPES[type].input({}, {}))]));
+const FIGURES = Object.fromEntries(SCORED_TYPES.map((type) => [type, z.object(FIGURES_BY_TYPE[type].input({}, {}))]));
 
 // A log has few different sets, so each is checked and held once.
 const checkedSet = memoised((_key, set) => liftedSet.safeParse(set).data);
