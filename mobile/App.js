@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard, MessageLayer, TapGuard } from './components';
 import SignedIn from './navigation/SignedIn';
-import SignedOut from './navigation/SignedOut';
 import StorageGuard from './screens/auth/StorageGuard';
 import UnreadableScreen from './screens/auth/UnreadableScreen';
 import { useChosenFormats } from './src/hooks/formats';
@@ -15,6 +14,9 @@ import { restoreAccount, useAccount } from './src/stores/account';
 import { useAppearance } from './src/stores/appearance';
 import { useUnreadable } from './src/stores/keptStore';
 import { ThemeContext, themes } from './src/theme';
+import { onDemand } from './src/utils/onDemand';
+
+const SignedOut = onDemand(() => import('./navigation/SignedOut'));
 
 const Screens = ({ userId }) => {
   if (useUnreadable((errors) => Object.keys(errors).length > 0)) return <UnreadableScreen />;

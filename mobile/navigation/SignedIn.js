@@ -17,12 +17,28 @@ import { createDeviceLogbook, LogbookContext } from '../src/services/deviceLogbo
 import { createQueryClient } from '../src/services/queryCache';
 import { useServices } from '../src/services/ServicesContext';
 import { usePlace } from '../src/stores/place';
+import { loadAllWhileIdle } from '../src/utils/onDemand';
+import { whenIdle } from '../src/utils/whenIdle';
 import BoxNavigator from './BoxNavigator';
 
 // The calendar shows every box, so the app listens to all of them.
 const BoxRoom = ({ id }) => useRoom('box', id);
 
-const MyClassesOnDevice = () => useMyClassesOnDevice();
+const ServerConnection = () => useServerConnection();
+
+const ReadAhead = () => {
+  useMyClassesOnDevice();
+  useProgressOnDevice();
+  useSavedTimersOnDevice();
+  useEffect(() => void loadAllWhileIdle(), []);
+};
+
+/** For work that the first screen need not wait for. */
+const useIsSettled = () => {
+  const [isSettled, setSettled] = useState(false);
+  useEffect(() => void whenIdle().then(() => setSettled(true)), []);
+  return isSettled;
+};
 
 const Person = () => {
   const meQuery = useMeQuery();
@@ -34,23 +50,27 @@ const Person = () => {
     return { user, boxes, invitations, box, mode: box && isStaff(box.role) ? place.mode : 'member' };
   }, [meQuery.data, place]);
 
-  useServerConnection();
+  const isSettled = useIsSettled();
   useFormatsOnAccount(meQuery);
-  useProgressOnDevice();
-  useSavedTimersOnDevice();
   useEffect(() => toast.hide, []);
 
-  if (!me) return <OpeningScreen query={meQuery} />;
   return (
-    <MeContext value={me}>
-      <BoxNavigator key={`${me.box?.id}/${me.mode === 'coach' ? me.box.role : me.mode}`} />
-      {me.boxes.map(({ id }) => (
-        <BoxRoom key={id} id={id} />
-      ))}
-      <MyClassesOnDevice />
-      <NotificationRelay />
-      <TimerKeeper />
-    </MeContext>
+    <>
+      {me ? (
+        <MeContext value={me}>
+          <BoxNavigator key={`${me.box?.id}/${me.mode === 'coach' ? me.box.role : me.mode}`} />
+          {me.boxes.map(({ id }) => (
+            <BoxRoom key={id} id={id} />
+          ))}
+          {isSettled && <ReadAhead />}
+          {isSettled && <NotificationRelay />}
+          <TimerKeeper />
+        </MeContext>
+      ) : (
+        <OpeningScreen query={meQuery} />
+      )}
+      {isSettled && <ServerConnection />}
+    </>
   );
 };
 

@@ -1,17 +1,11 @@
-import CloseBoxScreen from '../../screens/member/account/CloseBoxScreen';
-import DeleteAccountScreen from '../../screens/member/account/DeleteAccountScreen';
-import LeaveBoxScreen from '../../screens/member/account/LeaveBoxScreen';
-import ProfileScreen from '../../screens/member/account/ProfileScreen';
-import SettingsScreen from '../../screens/member/account/SettingsScreen';
-import BoxInfoScreen from '../../screens/member/boxInfo/BoxInfoScreen';
-import BlockedPeopleScreen from '../../screens/member/moderation/BlockedPeopleScreen';
+import { onDemand } from '../../src/utils/onDemand';
 
 export const screens = {
-  Profile: ProfileScreen,
-  Settings: SettingsScreen,
-  BlockedPeople: BlockedPeopleScreen,
-  BoxInfo: BoxInfoScreen,
-  LeaveBox: LeaveBoxScreen,
-  CloseBox: CloseBoxScreen,
-  DeleteAccount: DeleteAccountScreen,
+  Profile: onDemand(() => import('../../screens/member/account/ProfileScreen')),
+  Settings: onDemand(() => import('../../screens/member/account/SettingsScreen')),
+  BlockedPeople: onDemand(() => import('../../screens/member/moderation/BlockedPeopleScreen')),
+  BoxInfo: onDemand(() => import('../../screens/member/boxInfo/BoxInfoScreen')),
+  LeaveBox: onDemand(() => import('../../screens/member/account/LeaveBoxScreen')),
+  CloseBox: onDemand(() => import('../../screens/member/account/CloseBoxScreen')),
+  DeleteAccount: onDemand(() => import('../../screens/member/account/DeleteAccountScreen')),
 };

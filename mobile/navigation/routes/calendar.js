@@ -1,5 +1,7 @@
-import InboxScreen from '../../screens/common/notifications/InboxScreen';
-import CalendarScreen from '../../screens/member/calendar/CalendarScreen';
-import UpcomingScreen from '../../screens/member/calendar/UpcomingScreen';
+import { onDemand } from '../../src/utils/onDemand';
 
-export const screens = { Calendar: CalendarScreen, Upcoming: UpcomingScreen, Inbox: InboxScreen };
+export const screens = {
+  Calendar: onDemand(() => import('../../screens/member/calendar/CalendarScreen')),
+  Upcoming: onDemand(() => import('../../screens/member/calendar/UpcomingScreen')),
+  Inbox: onDemand(() => import('../../screens/common/notifications/InboxScreen')),
+};

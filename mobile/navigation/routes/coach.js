@@ -1,21 +1,13 @@
-import AnalyticsScreen from '../../screens/coach/analytics/AnalyticsScreen';
-import ReviewsScreen from '../../screens/coach/analytics/ReviewsScreen';
-import AthleteScreen from '../../screens/coach/athletes/AthleteScreen';
-import AthletesScreen from '../../screens/coach/athletes/AthletesScreen';
-import CoachClassesScreen from '../../screens/coach/classes/CoachClassesScreen';
-import CopyScreen from '../../screens/coach/programming/CopyScreen';
-import ProgrammingScreen from '../../screens/coach/programming/ProgrammingScreen';
-import RosterScreen from '../../screens/coach/roster/RosterScreen';
-import WorkoutFormScreen from '../../screens/coach/workouts/WorkoutFormScreen';
+import { onDemand } from '../../src/utils/onDemand';
 
 export const screens = {
-  CoachClasses: CoachClassesScreen,
-  Roster: RosterScreen,
-  Programming: ProgrammingScreen,
-  CopyProgramming: CopyScreen,
-  WorkoutForm: WorkoutFormScreen,
-  Athletes: AthletesScreen,
-  Athlete: AthleteScreen,
-  Analytics: AnalyticsScreen,
-  Reviews: ReviewsScreen,
+  CoachClasses: onDemand(() => import('../../screens/coach/classes/CoachClassesScreen')),
+  Roster: onDemand(() => import('../../screens/coach/roster/RosterScreen')),
+  Programming: onDemand(() => import('../../screens/coach/programming/ProgrammingScreen')),
+  CopyProgramming: onDemand(() => import('../../screens/coach/programming/CopyScreen')),
+  WorkoutForm: onDemand(() => import('../../screens/coach/workouts/WorkoutFormScreen')),
+  Athletes: onDemand(() => import('../../screens/coach/athletes/AthletesScreen')),
+  Athlete: onDemand(() => import('../../screens/coach/athletes/AthleteScreen')),
+  Analytics: onDemand(() => import('../../screens/coach/analytics/AnalyticsScreen')),
+  Reviews: onDemand(() => import('../../screens/coach/analytics/ReviewsScreen')),
 };

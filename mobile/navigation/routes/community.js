@@ -1,15 +1,10 @@
-import DayBoardScreen from '../../screens/member/boards/DayBoardScreen';
-import RecordsScreen from '../../screens/member/boards/RecordsScreen';
-import CommunityScreen from '../../screens/member/community/CommunityScreen';
-import HallOfFameScreen from '../../screens/member/community/HallOfFameScreen';
-import LeaderboardScreen from '../../screens/member/results/LeaderboardScreen';
-import ResultEntryScreen from '../../screens/member/results/ResultEntryScreen';
+import { onDemand } from '../../src/utils/onDemand';
 
 export const screens = {
-  Community: CommunityScreen,
-  DayBoard: DayBoardScreen,
-  Records: RecordsScreen,
-  HallOfFame: HallOfFameScreen,
-  Leaderboard: LeaderboardScreen,
-  ResultEntry: ResultEntryScreen,
+  Community: onDemand(() => import('../../screens/member/community/CommunityScreen')),
+  DayBoard: onDemand(() => import('../../screens/member/boards/DayBoardScreen')),
+  Records: onDemand(() => import('../../screens/member/boards/RecordsScreen')),
+  HallOfFame: onDemand(() => import('../../screens/member/community/HallOfFameScreen')),
+  Leaderboard: onDemand(() => import('../../screens/member/results/LeaderboardScreen')),
+  ResultEntry: onDemand(() => import('../../screens/member/results/ResultEntryScreen')),
 };

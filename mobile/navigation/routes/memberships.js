@@ -1,19 +1,12 @@
-import ImportMembersScreen from '../../screens/admin/imports/ImportMembersScreen';
-import PlanFormScreen from '../../screens/admin/memberships/PlanFormScreen';
-import PlansScreen from '../../screens/admin/memberships/PlansScreen';
-import RequestsScreen from '../../screens/admin/memberships/RequestsScreen';
-import RenewalsScreen from '../../screens/admin/renewals/RenewalsScreen';
-import MembershipDetailScreen from '../../screens/common/memberships/MembershipDetailScreen';
-import MembershipsScreen from '../../screens/member/memberships/MembershipsScreen';
-import TermsScreen from '../../screens/member/memberships/TermsScreen';
+import { onDemand } from '../../src/utils/onDemand';
 
 export const screens = {
-  Memberships: MembershipsScreen,
-  MembershipDetail: MembershipDetailScreen,
-  Terms: TermsScreen,
-  AdminPlans: PlansScreen,
-  AdminPlanForm: PlanFormScreen,
-  AdminRequests: RequestsScreen,
-  AdminRenewals: RenewalsScreen,
-  AdminImportMembers: ImportMembersScreen,
+  Memberships: onDemand(() => import('../../screens/member/memberships/MembershipsScreen')),
+  MembershipDetail: onDemand(() => import('../../screens/common/memberships/MembershipDetailScreen')),
+  Terms: onDemand(() => import('../../screens/member/memberships/TermsScreen')),
+  AdminPlans: onDemand(() => import('../../screens/admin/memberships/PlansScreen')),
+  AdminPlanForm: onDemand(() => import('../../screens/admin/memberships/PlanFormScreen')),
+  AdminRequests: onDemand(() => import('../../screens/admin/memberships/RequestsScreen')),
+  AdminRenewals: onDemand(() => import('../../screens/admin/renewals/RenewalsScreen')),
+  AdminImportMembers: onDemand(() => import('../../screens/admin/imports/ImportMembersScreen')),
 };

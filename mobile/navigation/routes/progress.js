@@ -1,13 +1,9 @@
-import ChooseMovementScreen from '../../screens/member/progress/ChooseMovementScreen';
-import LogbookImportScreen from '../../screens/member/progress/imports/LogbookImportScreen';
-import MeasureScreen from '../../screens/member/progress/MeasureScreen';
-import MovementScreen from '../../screens/member/progress/MovementScreen';
-import ProgressScreen from '../../screens/member/progress/ProgressScreen';
+import { onDemand } from '../../src/utils/onDemand';
 
 export const screens = {
-  Progress: ProgressScreen,
-  ChooseMovement: ChooseMovementScreen,
-  Movement: MovementScreen,
-  Measure: MeasureScreen,
-  LogbookImport: LogbookImportScreen,
+  Progress: onDemand(() => import('../../screens/member/progress/ProgressScreen')),
+  ChooseMovement: onDemand(() => import('../../screens/member/progress/ChooseMovementScreen')),
+  Movement: onDemand(() => import('../../screens/member/progress/MovementScreen')),
+  Measure: onDemand(() => import('../../screens/member/progress/MeasureScreen')),
+  LogbookImport: onDemand(() => import('../../screens/member/progress/imports/LogbookImportScreen')),
 };

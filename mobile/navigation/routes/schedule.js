@@ -1,5 +1,8 @@
-import AddBoxScreen from '../../screens/member/boxes/AddBoxScreen';
-import ClassDetailScreen from '../../screens/member/schedule/ClassDetailScreen';
 import ScheduleScreen from '../../screens/member/schedule/ScheduleScreen';
+import { onDemand } from '../../src/utils/onDemand';
 
-export const screens = { Schedule: ScheduleScreen, ClassDetail: ClassDetailScreen, AddBox: AddBoxScreen };
+export const screens = {
+  Schedule: ScheduleScreen,
+  ClassDetail: onDemand(() => import('../../screens/member/schedule/ClassDetailScreen')),
+  AddBox: onDemand(() => import('../../screens/member/boxes/AddBoxScreen')),
+};

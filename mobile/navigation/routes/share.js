@@ -1,3 +1,3 @@
-import ShareComposerScreen from '../../screens/member/share/ShareComposerScreen';
+import { onDemand } from '../../src/utils/onDemand';
 
-export const fullScreens = { ShareComposer: ShareComposerScreen };
+export const fullScreens = { ShareComposer: onDemand(() => import('../../screens/member/share/ShareComposerScreen')) };

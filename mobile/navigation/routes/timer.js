@@ -1,12 +1,9 @@
-import TimerHistoryScreen from '../../screens/member/timer/history/TimerHistoryScreen';
-import TimerResultScreen from '../../screens/member/timer/history/TimerResultScreen';
-import TimerRunScreen from '../../screens/member/timer/run/TimerRunScreen';
-import TimerSetupScreen from '../../screens/member/timer/setup/TimerSetupScreen';
+import { onDemand } from '../../src/utils/onDemand';
 
 export const screens = {
-  TimerSetup: TimerSetupScreen,
-  TimerHistory: TimerHistoryScreen,
-  TimerResult: TimerResultScreen,
+  TimerSetup: onDemand(() => import('../../screens/member/timer/setup/TimerSetupScreen')),
+  TimerHistory: onDemand(() => import('../../screens/member/timer/history/TimerHistoryScreen')),
+  TimerResult: onDemand(() => import('../../screens/member/timer/history/TimerResultScreen')),
 };
 
-export const fullScreens = { TimerRun: TimerRunScreen };
+export const fullScreens = { TimerRun: onDemand(() => import('../../screens/member/timer/run/TimerRunScreen')) };

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { useScheduleAnnouncement } from '../../../src/hooks/announcements';
 import { useMe } from '../../../src/hooks/me';
+import { onDemand } from '../../../src/utils/onDemand';
 import Invitations from '../boxes/Invitations';
 import RenewalBanner from '../memberships/RenewalBanner';
 import ReviewPrompt from '../reviews/ReviewPrompt';
-import ReviewSheet from '../reviews/ReviewSheet';
 import AnnouncementBanner from './AnnouncementBanner';
 import BannerSlot from './BannerSlot';
 import PlanPrompt from './PlanPrompt';
+
+const ReviewSheet = onDemand(() => import('../reviews/ReviewSheet'));
 
 /** An invitation, a renewal, an announcement, the plan prompt, which cannot be dismissed, or the review prompt. */
 const ScheduleBanner = () => {

@@ -1,0 +1,31 @@
+import { useLayoutEffect, useState } from 'react';
+import { create } from 'zustand';
+import { whenIdle } from './whenIdle';
+
+const unloaded = new Set();
+
+/**
+ * The component of `() => import(…)`, whose code stays out of the launch. Unlike `lazy`, it never suspends, so once
+ * `loadAllWhileIdle` has run it draws in its first render.
+ */
+export const onDemand = (importCode) => {
+  const useCode = create(() => ({}));
+  const load = async () => {
+    useCode.setState({ Component: (await importCode()).default });
+    unloaded.delete(load);
+  };
+  unloaded.add(load);
+
+  return function OnDemand(props) {
+    const Component = useCode((code) => code.Component);
+    const [error, setError] = useState(null);
+    useLayoutEffect(() => void (Component || load().catch(setError)), [Component]);
+    if (error) throw error;
+    return Component && <Component {...props} />;
+  };
+};
+
+/** One piece at a time, in the order of declaring. One that fails is tried again when it is opened. */
+export const loadAllWhileIdle = async () => {
+  for (const load of unloaded) await Promise.allSettled([whenIdle().then(load)]);
+};
