@@ -1,6 +1,9 @@
+import { DAY_MS } from '@kettlehour/rules/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import App from '../App';
+import { createDeviceCache } from '../src/services/deviceCache';
 import { createDeviceLogbook } from '../src/services/deviceLogbook';
 import { clearAccount } from '../src/stores/account';
 import { createGym, openApp, pass, tap } from './support';
@@ -8,6 +11,13 @@ import { createGym, openApp, pass, tap } from './support';
 const FAILURE = /storage could not be read/;
 
 const everything = async () => AsyncStorage.getMany(await AsyncStorage.getAllKeys());
+
+const cacheRead = async (person, queryKey, dataUpdatedAt = Date.now()) => {
+  const queryHash = JSON.stringify(queryKey);
+  const key = `cache/${person.id}/${queryHash}`;
+  await AsyncStorage.setItem(key, JSON.stringify({ queryKey, queryHash, state: { data: {}, dataUpdatedAt } }));
+  return key;
+};
 
 /** AsyncStorage, but for the calls that `fails(call, keys)`. */
 const storageThat = (fails) => {
@@ -19,8 +29,8 @@ const storageThat = (fails) => {
 };
 
 /** Uses the app, and closes it with no signal. */
-const openAndClose = async () => {
-  const app = await openApp(await createGym());
+const openAndClose = async (gym) => {
+  const app = await openApp(gym);
   await screen.findByText('March 2027');
   await app.cutNetwork();
   screen.unmount();
@@ -33,11 +43,7 @@ describe('with more keys than an older Android takes in one call', () => {
 
   test('the app opens, and signing out clears them all', async () => {
     const gym = await createGym();
-    for (const number of numbers) {
-      const queryKey = ['class', number];
-      const query = { queryKey, queryHash: JSON.stringify(queryKey), state: { data: {}, dataUpdatedAt: Date.now() } };
-      await AsyncStorage.setItem(`cache/${gym.member.id}/${query.queryHash}`, JSON.stringify(query));
-    }
+    for (const number of numbers) await cacheRead(gym.member, ['class', number]);
     const cached = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('cache/'));
     await openApp(gym, { storage });
     expect(await screen.findByText('March 2027')).toBeOnTheScreen();
@@ -61,7 +67,7 @@ test.each([
   ['the stores', (_call, keys) => keys?.[0].startsWith('store/')],
   ['the cache', (_call, keys) => keys?.[0].startsWith('cache/')],
 ])('a failed read of %s is told and changes nothing, and Retry opens the app offline', async (_what, fails) => {
-  const app = await openAndClose();
+  const app = await openAndClose(await createGym());
   const saved = await everything();
   let isBroken = true;
   render(<App services={{ ...app, storage: storageThat((...call) => isBroken && fails(...call)) }} />);
@@ -77,7 +83,7 @@ test.each([
 });
 
 test('a value that can never be read may be discarded, and the rest stays', async () => {
-  const app = await openAndClose();
+  const app = await openAndClose(await createGym());
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.setItem('store/device/huge', '{}');
   let isRemoved = false;
@@ -91,4 +97,34 @@ test('a value that can never be read may be discarded, and the rest stays', asyn
   await tap('Discard');
   expect(await screen.findByText('March 2027')).toBeOnTheScreen();
   expect(await AsyncStorage.getAllKeys()).toEqual(keys);
+});
+
+test('boards are restored after the schedule, and a read past its 45 days leaves the phone', async () => {
+  const ann = { id: 'ann' };
+  const kept = [await cacheRead(ann, ['schedule', 'box']), await cacheRead(ann, ['leaderboard', 'class'])];
+  await cacheRead(ann, ['leaderboard', 'old'], Date.now() - 46 * DAY_MS);
+  const client = new QueryClient();
+  const cache = createDeviceCache(client, AsyncStorage, ann.id);
+  await cache.restoreFirst();
+  expect(client.getQueriesData({})).toEqual([[['schedule', 'box'], {}]]);
+
+  await Promise.all([cache.restoreRest(), pass(1)]);
+  expect(client.getQueryData(['leaderboard', 'class'])).toEqual({});
+  expect(await AsyncStorage.getAllKeys()).toEqual(kept);
+});
+
+test('a role that was lost while the app was closed also takes the reads that are restored late', async () => {
+  const gym = await createGym();
+  const app = await openAndClose(gym);
+  const meKey = `cache/${gym.member.id}/["me"]`;
+  await AsyncStorage.setItem(meKey, (await AsyncStorage.getItem(meKey)).replace('"role":"member"', '"role":"coach"'));
+  const roster = await cacheRead(gym.member, ['roster', 'class']);
+  await app.restoreNetwork();
+  onlineManager.setOnline(true);
+
+  render(<App services={app} />);
+  await screen.findByText('March 2027');
+  await pass(1000);
+  expect(await AsyncStorage.getItem(meKey)).toContain('"role":"member"');
+  expect(await AsyncStorage.getItem(roster)).toBeNull();
 });

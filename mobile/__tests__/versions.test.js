@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClient } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
-import { cacheOnDevice } from '../src/services/deviceCache';
+import { createDeviceCache } from '../src/services/deviceCache';
+import { useAccount } from '../src/stores/account';
 import { deviceStore, openStores, useUnreadable } from '../src/stores/keptStore';
 import { createGym, openApp, tap } from './support';
 
@@ -63,7 +65,7 @@ test("the app asks for an update rather than empty a newer version's outbox, unl
 test('cached reads are migrated by subject, once, and only those that cannot be are dropped', async () => {
   const save = (queryKey, data, version) => {
     const queryHash = String(queryKey);
-    const query = { queryKey, queryHash, state: { data, dataUpdatedAt: 1 }, version };
+    const query = { queryKey, queryHash, state: { data, dataUpdatedAt: Date.now() }, version };
     return AsyncStorage.setItem(`cache/mia/${queryHash}`, JSON.stringify(query));
   };
   await save(['shoes', 'old'], [42]);
@@ -74,18 +76,26 @@ test('cached reads are migrated by subject, once, and only those that cannot be 
   await save(['chalk'], null);
   await AsyncStorage.setItem('cache/mia/torn', '{"query');
 
-  const { persister } = cacheOnDevice(AsyncStorage, 'mia');
   const restore = async () => {
-    const { queries } = (await persister.restoreClient()).clientState;
+    const client = new QueryClient();
+    const cache = createDeviceCache(client, AsyncStorage, 'mia');
+    await cache.restoreFirst();
+    const queries = client.getQueryCache().getAll();
     expect(Object.fromEntries(queries.map(({ queryHash, state }) => [queryHash, state.data]))).toEqual({
       'shoes,old': { boxId: 'old', pairs: [{ size: 42 }] },
       'shoes,recent': { boxId: 'recent', pairs: [{ size: 38 }] },
       chalk: null,
     });
-    return queries;
+    return { cache, queries };
   };
-  const queries = (await restore()).map((query) => ({ ...query, state: { ...query.state, dataUpdatedAt: 2 } }));
+  const { cache, queries } = await restore();
   expect(await AsyncStorage.getAllKeys()).toHaveLength(3);
-  await persister.persistClient({ clientState: { queries } });
+
+  await openStores(AsyncStorage);
+  useAccount.setState({ userId: 'mia' });
+  const stop = cache.keepSaved();
+  for (const query of queries) query.setState({ dataUpdatedAt: Date.now() + 1 });
+  stop();
+  expect(JSON.parse(await AsyncStorage.getItem('cache/mia/shoes,old')).version).toBe(3);
   await restore();
 });

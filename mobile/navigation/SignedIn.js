@@ -1,7 +1,6 @@
 import { isStaff } from '@kettlehour/rules/roles';
-import { useIsRestoring } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect, useMemo, useState } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useContext, useEffect, useMemo, useState } from 'react';
 import { toast } from '../components';
 import OpeningScreen from '../screens/auth/OpeningScreen';
 import NotificationRelay from '../screens/common/notifications/NotificationRelay';
@@ -12,7 +11,7 @@ import { useRoom, useServerConnection } from '../src/hooks/live';
 import { MeContext, useMeQuery } from '../src/hooks/me';
 import { useProgressOnDevice } from '../src/hooks/progress';
 import { useSavedTimersOnDevice } from '../src/hooks/savedTimers';
-import { cacheOnDevice, forgetCacheAtSignOut } from '../src/services/deviceCache';
+import { createDeviceCache, DeviceCacheContext } from '../src/services/deviceCache';
 import { createDeviceLogbook, LogbookContext } from '../src/services/deviceLogbook';
 import { createQueryClient } from '../src/services/queryCache';
 import { useServices } from '../src/services/ServicesContext';
@@ -33,10 +32,13 @@ const ReadAhead = () => {
   useEffect(() => void loadAllWhileIdle(), []);
 };
 
-/** For work that the first screen need not wait for. */
+/** True once the first screen is drawn, and every cached read is in memory, where events can reach it. */
 const useIsSettled = () => {
+  const { restoreRest } = useContext(DeviceCacheContext);
   const [isSettled, setSettled] = useState(false);
-  useEffect(() => void whenIdle().then(() => setSettled(true)), []);
+  useEffect(() => {
+    Promise.all([whenIdle(), restoreRest()]).then(() => setSettled(true));
+  }, [restoreRest]);
   return isSettled;
 };
 
@@ -74,20 +76,23 @@ const Person = () => {
   );
 };
 
-const Restored = () => (useIsRestoring() ? null : <Person />);
-
 /** Each person has a cache of their own, so a late reply for one cannot reach the next. */
 const SignedIn = ({ userId }) => {
   const { storage } = useServices();
-  const [cache] = useState(() => ({ client: createQueryClient(), persistOptions: cacheOnDevice(storage, userId) }));
+  const [client] = useState(createQueryClient);
+  const [cache] = useState(() => createDeviceCache(client, storage, userId));
   const [logbook] = useState(() => createDeviceLogbook(storage, userId));
-  useEffect(() => forgetCacheAtSignOut(storage, userId), [storage, userId]);
+  const [isRestored, setRestored] = useState(false);
+  useEffect(() => {
+    cache.restoreFirst().then(() => setRestored(true));
+    return cache.keepSaved();
+  }, [cache]);
   return (
-    <PersistQueryClientProvider {...cache}>
-      <LogbookContext value={logbook}>
-        <Restored />
-      </LogbookContext>
-    </PersistQueryClientProvider>
+    <QueryClientProvider client={client}>
+      <DeviceCacheContext value={cache}>
+        <LogbookContext value={logbook}>{isRestored && <Person />}</LogbookContext>
+      </DeviceCacheContext>
+    </QueryClientProvider>
   );
 };
 

@@ -4,6 +4,7 @@ import { dateIn } from '@kettlehour/rules/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import i18n from '../i18n';
+import { DeviceCacheContext } from '../services/deviceCache';
 import { eraseLostAccess } from '../services/lostAccess';
 import { confirmCloseAll, toast } from '../stores/messages';
 import { openScreen, usePlace } from '../stores/place';
@@ -23,8 +24,11 @@ const tellLosses = ({ lost, unsent }, boxes) => {
 
 export const useMeQuery = () => {
   const queryClient = useQueryClient();
+  const deviceCache = useContext(DeviceCacheContext);
   const read = async (api) => {
     const me = await api.auth.me();
+    // A read that was still on the disk would escape being erased.
+    await deviceCache.restoreRest();
     tellLosses(eraseLostAccess(queryClient, me.boxes), me.boxes);
     return me;
   };

@@ -1,14 +1,33 @@
+import { SUBJECTS } from '@kettlehour/rules/events';
+import { chunksOf } from '@kettlehour/rules/lists';
 import { DAY_MS } from '@kettlehour/rules/time';
+import { dehydrateQuery, hydrate } from '@tanstack/react-query';
+import { createContext } from 'react';
 import { useAccount } from '../stores/account';
-import { readUnder, removeUnder } from '../utils/storageKeys';
+import { listKeys, readKeys, removeUnder } from '../utils/storageKeys';
 import { upgrade, versionOf } from '../utils/versions';
+import { whenIdle } from '../utils/whenIdle';
 import { CACHE_MIGRATIONS } from './cacheMigrations';
 
 const KEPT_MS = 45 * DAY_MS;
+const READS_PER_IDLE = 40;
+
+// These make up most of a well-used phone's cache, and no first screen shows them.
+const RESTORED_LATER = [
+  SUBJECTS.analytics,
+  SUBJECTS.feed,
+  SUBJECTS.leaderboard,
+  SUBJECTS.month,
+  SUBJECTS.people,
+  SUBJECTS.roster,
+];
+
+/** Holds the signed-in person's `createDeviceCache`. */
+export const DeviceCacheContext = createContext(null);
 
 const cachePrefix = (userId) => `cache/${userId}/`;
 
-/** Apart from the cache, all of which is read at launch. */
+/** Apart from the cache, all of which is read into memory. */
 export const logbookPrefix = (userId) => `logbook/${userId}/`;
 
 const forgetCache = (storage, userId) =>
@@ -32,40 +51,61 @@ const deserialize = (text) => {
   }
 };
 
-/** A key per query: Android limits the size of one value, and a change rewrites only its own read. */
-export const cacheOnDevice = (storage, userId) => {
-  const prefix = cachePrefix(userId);
-  let savedAt = new Map();
-  const stamps = (queries) => new Map(queries.map(({ queryHash, state }) => [queryHash, state.dataUpdatedAt]));
+const isKept = ({ state, meta }) =>
+  state.data !== undefined && (meta?.keep ?? state.dataUpdatedAt > Date.now() - KEPT_MS);
 
-  const persister = {
-    restoreClient: async () => {
-      const saved = Object.entries(await readUnder(storage, prefix)).map(([key, text]) => [key, deserialize(text)]);
-      // The library erases the whole cache if this function throws.
-      await Promise.allSettled(saved.map(([key, query]) => query || storage.removeItem(key)));
-      const queries = saved.flatMap(([, query]) => query ?? []);
-      savedAt = stamps(queries);
-      return { timestamp: Date.now(), buster: '', clientState: { queries, mutations: [] } };
-    },
-    persistClient: async ({ clientState: { queries } }) => {
-      if (useAccount.getState().userId !== userId) return;
-      const before = savedAt;
-      savedAt = stamps(queries);
-      const saves = queries
-        .filter(({ queryHash }) => before.get(queryHash) !== savedAt.get(queryHash))
-        .map((query) => storage.setItem(prefix + query.queryHash, serialize(query)));
-      const dropped = [...before.keys()].filter((hash) => !savedAt.has(hash));
-      await Promise.all([...saves, ...dropped.map((hash) => storage.removeItem(prefix + hash))]);
-    },
-    removeClient: () => forgetCache(storage, userId),
+/** A key per query: Android limits the size of one value, and a change rewrites only its own read. */
+export const createDeviceCache = (queryClient, storage, userId) => {
+  const prefix = cachePrefix(userId);
+  const savedAt = new Map();
+  let laterKeys = [];
+  let restoringRest;
+
+  const save = ({ query: { queryHash } }) => {
+    if (useAccount.getState().userId !== userId) return;
+    const key = prefix + queryHash;
+    // Not the event's own query, which may have been removed.
+    const query = queryClient.getQueryCache().get(queryHash);
+    const stamp = query && isKept(query) ? query.state.dataUpdatedAt : undefined;
+    if (savedAt.get(key) === stamp) return;
+    savedAt.set(key, stamp);
+    const saving =
+      stamp === undefined ? storage.removeItem(key) : storage.setItem(key, serialize(dehydrateQuery(query)));
+    // A full phone still works online.
+    saving.catch(() => {});
   };
 
-  const shouldDehydrateQuery = ({ state, meta }) =>
-    state.data !== undefined && (meta?.keep ?? state.dataUpdatedAt > Date.now() - KEPT_MS);
+  const restore = async (keys) => {
+    for (const [key, text] of Object.entries(await readKeys(storage, keys))) {
+      if (savedAt.has(key)) continue;
+      const query = deserialize(text);
+      if (query) {
+        savedAt.set(key, query.state.dataUpdatedAt);
+        hydrate(queryClient, { queries: [query] });
+      }
+      if (!query || !isKept(query)) storage.removeItem(key).catch(() => {});
+    }
+  };
 
-  return { persister, dehydrateOptions: { shouldDehydrateQuery } };
+  const restoreFirst = async () => {
+    const keys = await listKeys(storage, prefix);
+    const isLater = (key) => RESTORED_LATER.some((subject) => key.startsWith(`${prefix}["${subject}"`));
+    laterKeys = keys.filter(isLater);
+    await restore(keys.filter((key) => !isLater(key)));
+  };
+
+  const restoreWhileIdle = async () => {
+    for (const keys of chunksOf(laterKeys, READS_PER_IDLE)) await whenIdle().then(() => restore(keys));
+  };
+
+  /** Saves each change, and erases everything when the sign-in ends, by choice or not. Returns the stop. */
+  const keepSaved = () => {
+    const stops = [
+      queryClient.getQueryCache().subscribe(save),
+      useAccount.subscribe((account) => account.userId !== userId && forgetCache(storage, userId)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  };
+
+  return { restoreFirst, restoreRest: () => (restoringRest ??= restoreWhileIdle()), keepSaved };
 };
-
-/** Erases the person's reads when their sign-in ends, by their own choice or not. Returns the stop. */
-export const forgetCacheAtSignOut = (storage, userId) =>
-  useAccount.subscribe((account) => account.userId !== userId && forgetCache(storage, userId));

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { readUnder, removeKeys, removeUnder } from '../utils/storageKeys';
+import { listKeys, readKeys, removeKeys, removeUnder } from '../utils/storageKeys';
 import { upgrade, versionOf } from '../utils/versions';
 
 const PREFIX = 'store/';
@@ -69,7 +69,7 @@ export const discardUnreadable = async () => {
 };
 
 export const openStores = async (storage) => {
-  kept = await readUnder(storage, PREFIX);
+  kept = await readKeys(storage, await listKeys(storage, PREFIX));
   disk = storage;
   showStoresOf(null);
 };

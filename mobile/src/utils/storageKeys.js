@@ -39,9 +39,6 @@ export const readKeys = async (storage, keys, atOnce = KEYS_AT_ONCE) => {
   return { ...texts, ...(await readKeys(storage, unread, 1)) };
 };
 
-/** The same for every key that starts with `prefix`. */
-export const readUnder = (storage, prefix) =>
-  keysUnder(storage, prefix).then(
-    (keys) => readKeys(storage, keys),
-    (error) => untilAnswered(error).then(() => readUnder(storage, prefix)),
-  );
+/** The keys that start with `prefix`. A failure waits in the same way. */
+export const listKeys = (storage, prefix) =>
+  keysUnder(storage, prefix).catch((error) => untilAnswered(error).then(() => listKeys(storage, prefix)));
