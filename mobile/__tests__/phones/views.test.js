@@ -6,6 +6,9 @@ import LinearGradient from 'react-native-linear-gradient';
 import { Path } from 'react-native-svg';
 import { FormatsContext } from '../../src/i18n/formats';
 import { createAdapters } from '../../src/services/native';
+import { loadAllWhileIdle } from '../../src/utils/onDemand';
+
+beforeAll(loadAllWhileIdle);
 
 const { BoxMap, DatePicker, Gradient, TrendLine } = createAdapters().views;
 
