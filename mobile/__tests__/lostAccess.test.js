@@ -27,7 +27,7 @@ test.each(['member', null])("a coach's phone keeps no note or roster once their 
   await tap('Save note');
   const secretsKept = async () => {
     await pass(2000);
-    const stored = Object.values(await readKeys(AsyncStorage, '')).join();
+    const stored = Object.values(await readKeys(AsyncStorage, await AsyncStorage.getAllKeys())).join();
     return ['Old knee injury', 'Sore wrist', 'firstClass'].filter((words) => stored.includes(words));
   };
   expect(await secretsKept()).toHaveLength(3);
