@@ -5,7 +5,9 @@ import { useMe } from '../../../src/hooks/me';
 import { useBlock, useBlockedPeople, useUnblock } from '../../../src/hooks/moderation';
 import { useWords } from '../../../src/i18n/words';
 import { closePersonMenu, usePersonMenu } from '../../../src/stores/personMenu';
-import FlagSheet from './FlagSheet';
+import { onDemand } from '../../../src/utils/onDemand';
+
+const FlagSheet = onDemand(() => import('./FlagSheet'));
 
 // A blocked coach still shows on their classes.
 const BlockRow = ({ person }) => {
