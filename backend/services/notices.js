@@ -7,11 +7,13 @@ import { PRIORITY } from '../database/jobPriorities.js';
 import { findNotification, hasMoved, insertNotifications } from '../database/queries/notifications.js';
 import { sendMail } from '../mail/send.js';
 
+/** Worded only from what it carries, since each phone words it again. */
 export const inboxItem = (notice) => {
-  const { id, boxId, kind, timeZone, personName, createdAt, read } = notice;
+  const { id, boxId, kind, boxName, timeZone, personName, createdAt, read } = notice;
+  const item = { id, boxId, kind, boxName, timeZone, personName, createdAt, read };
   const { others = [], ...data } = notice.data;
-  const words = noticeText(notice, formatsFor(notice.reader));
-  return { id, boxId, kind, ...words, data, count: others.length + 1, timeZone, personName, createdAt, read };
+  const words = noticeText({ ...item, data: notice.data }, formatsFor(notice.reader));
+  return { ...item, ...words, data, count: others.length + 1 };
 };
 
 /** Makes the inbox rows, socket events and mail jobs of a notice, which all stand or fall with the transaction. */
