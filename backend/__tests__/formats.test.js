@@ -9,6 +9,7 @@ import {
   createSeries,
   gymWith,
   MONDAY,
+  readSchedule,
 } from '../../test/support/classes.js';
 import { inboxOf, mailOf } from '../../test/support/inbox.js';
 import { startTestServer } from '../../test/support/server.js';
@@ -48,6 +49,19 @@ test('each caller is refused in their own words, also in one batch and on a repe
   for (const headers of [{}, { 'Idempotency-Key': 'once' }, { 'Idempotency-Key': 'once' }]) {
     await assert.rejects(checkIn(headers), { message: 'Check-in opens at 5:30 PM on Mar 1' });
   }
+});
+
+test("a series takes times typed in 12 hours, and its field's refusal answers in them", async () => {
+  const gym = await server.createGym();
+  await gym.admin.patch('/me', AMERICAN);
+  await assert.rejects(createSeries(gym, { times: ['13:30 pm'] }), { message: 'Enter a time like 18:00 or 6:00 PM' });
+  await createSeries(gym, { times: ['12:30 PM', '6:30 pm'] });
+  const [lunch] = await readSchedule(gym, gym.admin);
+  const message = 'This series already has a class at 6:30 PM';
+  await assert.rejects(gym.admin.patch(`/classes/${lunch.id}`, { scope: 'following', start: at('18:30') }), {
+    message,
+    fields: { start: message },
+  });
 });
 
 test('a notice to a class is worded for each person, and the inbox follows a later change', async () => {

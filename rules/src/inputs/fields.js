@@ -108,7 +108,10 @@ export const scoreTime = (max) =>
   z.preprocess((value) => (typeof value === 'string' && isBareNumber(value) ? NaN : value), fineDuration(max));
 
 export const timeOfDay = () =>
-  fromText(readTimeOfDay, z.string('Choose a time').regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time like 18:00'));
+  fromText(
+    readTimeOfDay,
+    z.string('Choose a time').regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Enter a time like 18:00 or 6:00 PM'),
+  );
 
 export const date = () => z.iso.date('Choose a date').refine(isInEra, 'Choose a date between 1970 and 2199');
 

@@ -1,5 +1,6 @@
 import { hasEnded, hasStarted } from '../classTimes.js';
 import { changedFields } from '../edits.js';
+import { phrase } from '../phrases.js';
 import { badInput } from '../refusal.js';
 import { dateIn, timeIn } from '../time.js';
 import { classAt, horizonOf, SHARED_FIELDS, slotsBetween } from './fill.js';
@@ -55,7 +56,9 @@ const moveOf = (reach, start, timeZone) => {
   }
   const move = { from: slotTime(slot), to: timeIn(start, timeZone) };
   if (move.to === move.from) return undefined;
-  if (hasBothTimes(reach, move)) throw badInput({ start: `This series already has a class at ${move.to}` });
+  if (hasBothTimes(reach, move)) {
+    throw badInput({ start: phrase`This series already has a class at ${{ time: move.to }}` });
+  }
   return move;
 };
 
