@@ -30,6 +30,7 @@ const WAYS_ROUND = {
     /\btimeIn\b[^;]* from '@kettlehour\/rules\/time'/,
     "import { timeIn } from '@kettlehour/rules/time'",
     'mobile/screens/admin/classes/EditClassScreen.js',
+    'mobile/screens/member/schedule/DayClasses.js',
   ],
 };
 
