@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import moment from 'moment-timezone';
-import { DEFAULT_FORMATS, formatMonth, formatsFor } from '../src/formats.js';
+import { DEFAULT_FORMATS, formatMonth, formatsFor, keepTimesWhole } from '../src/formats.js';
 import { preferencesOf } from '../src/phoneLocale.js';
 import { phrase, spanPhrase, wordPhrase } from '../src/phrases.js';
 import { badInput, wordRefusal } from '../src/refusal.js';
@@ -24,6 +24,10 @@ test('midnight and noon are both 12', () => {
   assert.deepEqual(['00:00', '11:59', '12:30'].map(AMERICAN.time), ['12:00 AM', '11:59 AM', '12:30 PM']);
   assert.deepEqual([0, 6, 12, 23].map(AMERICAN.hour), ['12 AM', '6 AM', '12 PM', '11 PM']);
   assert.deepEqual([0, 18].map(DEFAULT_FORMATS.hour), ['00:00', '18:00']);
+});
+
+test('a drawn time keeps its AM or PM on its line', () => {
+  assert.equal(keepTimesWhole('12 AMRAP at 6 AM and 8:30 PM.'), '12 AMRAP at 6\u00a0AM and 8:30\u00a0PM.');
 });
 
 test('a range names a month once', () => {

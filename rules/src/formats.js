@@ -27,6 +27,9 @@ export const formatMonth = (month) => `${formatMonthName(month)} ${formatYear(mo
 const twelfthOf = (hour) => hour % 12 || 12;
 const periodOf = (hour) => (hour < 12 ? 'AM' : 'PM');
 
+/** For drawing: no line breaks inside "8:30 PM". What is sent or stored keeps its plain space. */
+export const keepTimesWhole = (text) => text.replace(/(\d) ([AP]M)\b/g, '$1\u00a0$2');
+
 const clockFormats = (is24Hour) => {
   const time = (value) => {
     const hour = Number(value.slice(0, 2));

@@ -41,7 +41,7 @@ test('two phones of one person each keep their own form, and write to the accoun
     await expect(text(page, `Overlaps your ${time} class`)).toBeVisible();
   }
   await gym.admin.delete(`/classes/${session.id}`);
-  await expect(text(american, 'WOD on Mon, Mar 1 at 6:00 PM will not take place.')).toBeVisible();
+  await expect(text(american, 'WOD on Mon, Mar 1 at 6:00 PM will not take place.')).toHaveText(/6:00\u00a0PM/);
   await expect(text(british, 'WOD on Mon 1 Mar at 18:00 will not take place.')).toBeVisible();
   expect((await mailOf(server, ann))[0].text).toContain('Mon, Mar 1 at 6:00 PM');
   expect(writes).toEqual([]);

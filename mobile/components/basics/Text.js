@@ -1,3 +1,4 @@
+import { keepTimesWhole } from '@kettlehour/rules/formats';
 import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { styleVariants, useTheme } from '../../src/theme';
@@ -6,7 +7,7 @@ import { type } from '../../src/theme/type';
 const LARGE_FACES = ['figure', 'title', 'sheetTitle'];
 
 /** `variant` names a face in theme/type.js and `tone` a colour. `grow` takes the free width of a row. */
-const Text = ({ variant = 'body', tone = 'ink', size, center, grow, lines, style, ...rest }) => {
+const Text = ({ variant = 'body', tone = 'ink', size, center, grow, lines, style, children, ...rest }) => {
   const face = faceStyle(variant, useTheme().colors[tone], size, center, grow);
   return (
     <NativeText
@@ -14,7 +15,9 @@ const Text = ({ variant = 'body', tone = 'ink', size, center, grow, lines, style
       maxFontSizeMultiplier={LARGE_FACES.includes(variant) ? 1.2 : 1.6}
       style={style ? [face, style] : face}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? keepTimesWhole(children) : children}
+    </NativeText>
   );
 };
 
