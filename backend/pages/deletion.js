@@ -59,8 +59,8 @@ export const renderAddressStep = ({ operator, requestId, email, refusal }) => {
         box. A backup holds your data until it is replaced.
       </p>
       <p>
-        No longer have that address, or did a box add you without an account? Contact ${operator.name}:
-        ${contactOf(operator)}.
+        If you no longer have that address, use the app, which asks only for your password. If a box added you without
+        an account, its admin can delete you. For other help, contact ${operator.name}: ${contactOf(operator)}.
       </p>
     `,
   });

@@ -6,7 +6,7 @@ const LAST_CHANGED = '9 January 2027';
 
 const IN_SHORT = [
   'There are no adverts and no tracking, and we do not sell your data.',
-  'Other members see your scores only if you turn that on. Nobody at your box sees your body measures.',
+  'Staff see your class results. Other members see your scores only if you turn that on. Nobody at your box sees your body measures.',
   'You can export your data, or delete your account, whenever you like.',
 ];
 
@@ -15,7 +15,7 @@ const STORED = {
     'Your name, e-mail address and settings: notifications, weight unit, 12- or 24-hour clock, and the order of day and month. The last three start from your phone’s. Passwords, codes and sign-in tokens are stored only as hashes.',
   Photo: 'If you add one, a small square copy, with its location and camera details removed.',
   'Your boxes':
-    'Your role, when you joined, your opt-ins, and your division (Women or Men) if you choose one. For staff, also the coach card, the classes coached and the messages sent.',
+    'Your role, when you joined, your opt-ins, and your division (Women or Men) if you choose one. For staff, also the coach card, the classes coached and the messages sent. For admins, the box’s street address and other contact details, which its members see.',
   Memberships:
     'Plans that you ask for or hold, with their prices, dates, balances and pauses, and visits that you owe for. The app takes no payments, and has no card or bank details.',
   Classes: 'Bookings, waitlist places, weekly bookings, days away, check-ins and absences.',
@@ -25,14 +25,14 @@ const STORED = {
   'Reports and blocks':
     'Whom you have blocked, with their name at that time. For a report: who sent it, their note, and a copy of the name, photo or card.',
   'What staff add':
-    'Coaches’ notes and draft scores, a phone number or contact address, when you became a member, when an admin last contacted you, and whether you were removed.',
+    'Coaches’ notes and draft scores, a phone number or e-mail address, when you became a member, when an admin last contacted you, and whether you were removed.',
 };
 
 const SEEN_BY = {
   'Members of your box':
     'Your name and photo, the classes that you are booked in or attended, and your cheers. They see your scores, division, podiums and new PRs only with the leaderboard opt-in, and your points only with the monthly one. Both start off. After a block, neither of you sees the other’s cards, cheers or bookings.',
   'Its coaches':
-    'Also your attendance, your plan and what is left of it, your class results and their notes, and the staff’s notes, whatever your opt-ins and blocks. A coach reads your reviews of their classes.',
+    'Also your attendance, your plan and what is left of it, your division, your class results and their notes, and the staff’s notes, whatever your opt-ins and blocks. A coach reads your reviews of their classes.',
   'Its admins':
     'Also your e-mail address, phone number, memberships and all reviews. They get reports, without the sender’s name. They can export the box’s members, memberships, attendance and results, and are responsible for those files.',
   'Nobody at your box': 'Your body measures, your timer history and the rest of your logbook.',
@@ -48,8 +48,9 @@ const SENT = {
   'Calendar link':
     'If you make one, anyone who has it, your calendar provider included, can read your classes of the last 90 days and those ahead. You can replace it or turn it off.',
   'Photo link':
-    'Your photo has a random address, which the app gives to people in your boxes. It opens without signing in, until the photo is replaced or removed.',
-  Sharing: 'A share card or an export goes only where you send it.',
+    'Your photo has a random address, which the app gives to people in your boxes. It opens without signing in, until the photo is replaced or removed. The copy in a report has its own, for the admins, as long as the report stays.',
+  Sharing:
+    'Your share cards and exports go only where you send them. If you have opted in, other members can share a podium or a champion’s card that shows you.',
 };
 
 const KEPT = {
@@ -57,7 +58,8 @@ const KEPT = {
     'Until you delete them. A box that you leave keeps your past attendance, results, memberships and reviews, and its notes. A box that closes loses all its records.',
   Inbox: '180 days, or until you leave that box.',
   'Days away': '12 weeks after they end.',
-  'Reports and blocks': 'A report until an admin has dealt with it, and a block until you lift it.',
+  'Reports and blocks':
+    'A report until an admin has dealt with it, or the person reported leaves the box. A block until you lift it, or either account is deleted.',
   'Sign-ins': 'Until you sign out, or leave a phone unused for 180 days.',
   'Imported files': 'Deleted as soon as they have been read.',
   'Short-lived records':
@@ -109,7 +111,7 @@ export const renderPrivacy = (operator) =>
         in a class that you attend, but on no board or feed. We write to you only when the box sends an invitation, and
         accepting one moves those records to your account.
       </p>
-      <p>To see or correct them, or to be deleted, ask the box or us.</p>
+      <p>To see or correct them, or to be deleted, ask the box. If it does not help, contact us.</p>
 
       <h2>How long it stays</h2>
       ${facts(KEPT)}

@@ -52,7 +52,7 @@ export const renderTerms = (operator) =>
         Block:
           'You can block a person. Neither of you then sees the other’s cards, cheers or bookings. Staff still see everyone on their rosters.',
         'What follows':
-          'Admins can remove a photo, a card or a review, and remove a person from the box. We may also remove content or delete an account that breaks these terms, without warning.',
+          'Admins can remove a photo, a card or a review, and remove and bar a person from the box, without warning.',
         'Tell us': html`If your box does not act, or the trouble is with its admin, contact us: ${contactOf(operator)}.`,
       })}
 
