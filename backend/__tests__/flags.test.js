@@ -55,7 +55,12 @@ test('reports of one thing make one flag and one notice, and name no sender', as
   const person = { id: bo.id, name: 'Bo', photoUrl: null };
   assert.deepEqual(shown, { kind: 'name', person, card: null, isCurrent: false, count: 2, notes: ['Rude in Swedish'] });
   assert.deepEqual([others, await countFlags(gym.admin)], [[], 1]);
-  assert.deepEqual(await inboxOf(gym.admin, 'flagged'), ['A name was reported: See it in Admin, under Flagged.']);
+  assert.deepEqual(await inboxOf(gym.admin, 'flagged'), [
+    'A name was reported: Deal with it within 24 hours, in Admin, under Flagged.',
+  ]);
+  const [letter, ...more] = (await mailOf(server, gym.admin)).filter(({ subject }) => subject.includes('reported'));
+  assert.deepEqual([letter.subject, more], ['A name was reported · Forge Fitness', []]);
+  assert.doesNotMatch(letter.text, /Ann|Swedish/);
   assert.deepEqual([await inboxOf(bo, 'flagged'), await inboxOf(gym.coach, 'flagged')], [[], []]);
 
   await assert.rejects(removeFlagged(gym, { id }), { code: 'not_removable' });

@@ -43,7 +43,7 @@ export const NOTICE_KINDS = {
   box_handed_over: {},
   removed_from_box: { mail: 'always', urgent: true },
   box_closed: { mail: 'always', urgent: true },
-  flagged: {},
+  flagged: { mail: 'always' },
   photo_removed: { mail: 'always' },
   card_removed: {},
   review_removed: {},

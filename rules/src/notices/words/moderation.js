@@ -6,7 +6,8 @@ const CARDS = { pr: 'PR', podium: 'podium', champion: 'Athlete of the Month' };
 export const MODERATION_WORDS = {
   flagged: {
     title: ({ flagKind }) => `A ${flagKind} was reported`,
-    body: () => 'See it in Admin, under Flagged.',
+    body: () => 'Deal with it within 24 hours, in Admin, under Flagged.',
+    next: 'Remove what breaks the terms of use, or dismiss the report.',
   },
   photo_removed: {
     title: () => 'Your photo was removed',
