@@ -1,5 +1,6 @@
 import { Refusal } from '@kettlehour/rules/refusal';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { openScreen } from '../src/stores/place';
 import { createGym, openApp, tap, type } from './support';
 
 const REX = { id: '00000000-0000-4000-8000-000000000009', name: 'Rex Vandal', photoUrl: '/api/photos/rex' };
@@ -67,6 +68,31 @@ test('a blocked person leaves what the phone has saved, even if nothing can be r
   await tap('Block');
   expect(screen.getByText('Bo Lund is blocked')).toBeOnTheScreen();
   expect(screen.queryByText('Bo Lund')).toBeNull();
+});
+
+test('their cards and cheers go too, from the open feed and the saved inbox', async () => {
+  const payload = { month: '2027-02', points: 2, checkIns: 1 };
+  const card = { id: 'card', kind: 'champion', at: NOW, athlete: REX, payload, cheers: 0 };
+  const cheer = (userId, body) => ({ id: userId, kind: 'cheer', data: { userId }, body, createdAt: NOW, read: true });
+  const app = await openApp(await createGym(), {
+    open: ['Inbox'],
+    answers: {
+      'GET /me/blocked-people': { items: [] },
+      'GET /boxes/:id/feed': { items: [card] },
+      'GET /notifications': { items: [cheer(REX.id, 'Rex Vandal cheered'), cheer('bo', 'Bo cheered')] },
+    },
+  });
+  expect(await screen.findByText('Rex Vandal cheered')).toBeOnTheScreen();
+  act(() => openScreen('Community'));
+  await tap(/^Rex Vandal/);
+  app.request.mockImplementation(({ method }) => (method === 'PUT' ? Promise.resolve() : new Promise(() => {})));
+  await tap(/^Block/);
+  await tap('Block');
+  expect(screen.queryByText('Rex Vandal')).toBeNull();
+
+  act(() => openScreen('Inbox'));
+  expect(await screen.findByText('Bo cheered')).toBeOnTheScreen();
+  expect(screen.queryByText('Rex Vandal cheered')).toBeNull();
 });
 
 test('an admin hears whom a removal affects, and why one was refused', async () => {

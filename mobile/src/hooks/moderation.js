@@ -18,9 +18,14 @@ const forgetPerson = (queryClient, userId) => {
       faces: session.faces.filter(({ id }) => id !== userId),
       ...(session.attendees && { attendees: session.attendees.filter(({ person }) => person?.id !== userId) }),
     };
+  const withoutCheers = (page) => ({
+    ...page,
+    items: page.items.filter(({ kind, data }) => kind !== 'cheer' || data.userId !== userId),
+  });
+  queryClient.setQueryData(queryKeys.inbox(), (inbox) => inbox && { ...inbox, pages: inbox.pages.map(withoutCheers) });
   queryClient.setQueriesData({ queryKey: [SUBJECTS.schedule] }, (week) => week?.map(without));
   queryClient.setQueriesData({ queryKey: [SUBJECTS.class] }, without);
-  for (const subject of BOARDS) queryClient.resetQueries({ queryKey: [subject], type: 'inactive' });
+  for (const subject of BOARDS) queryClient.resetQueries({ queryKey: [subject] });
 };
 
 /** A write about someone, which `ask` makes once the question under `words` is agreed to. It resolves to whether it was. */
