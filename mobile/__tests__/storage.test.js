@@ -82,6 +82,37 @@ test.each([
   expect(screen.queryByText(FAILURE)).toBeNull();
 });
 
+test('a value that an iPhone fails to read once, and then calls missing, is not taken for empty', async () => {
+  const app = await openAndClose(await createGym());
+  const saved = await everything();
+  const lost = 'store/device/account';
+  const getMany = jest.fn(async (keys) => ({
+    ...(await AsyncStorage.getMany(keys)),
+    ...(keys.includes(lost) && { [lost]: null }),
+  }));
+  getMany.mockRejectedValueOnce(new Error('Failed to read storage file.'));
+  render(<App services={{ ...app, storage: { ...AsyncStorage, getMany } }} />);
+  await tap('Retry');
+  expect(await screen.findByText(FAILURE)).toBeOnTheScreen();
+  expect(await everything()).toEqual(saved);
+
+  getMany.mockImplementation((keys) => AsyncStorage.getMany(keys));
+  await tap('Retry');
+  expect(await screen.findByText('March 2027')).toBeOnTheScreen();
+});
+
+test('discarding spares what can be read by then', async () => {
+  const app = await openAndClose(await createGym());
+  const keys = await AsyncStorage.getAllKeys();
+  let isBroken = true;
+  render(<App services={{ ...app, storage: storageThat((call) => isBroken && call === 'getMany') }} />);
+  await tap('Carry on without it');
+  isBroken = false;
+  await tap('Discard');
+  expect(await screen.findByText('March 2027')).toBeOnTheScreen();
+  expect(await AsyncStorage.getAllKeys()).toEqual(keys);
+});
+
 test('a value that can never be read may be discarded, and the rest stays', async () => {
   const app = await openAndClose(await createGym());
   const keys = await AsyncStorage.getAllKeys();

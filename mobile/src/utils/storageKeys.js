@@ -7,13 +7,13 @@ const KEYS_AT_ONCE = 500;
 /** The reads that wait for the person, each with its `error`, `retry()` and, if some keys are to blame, `discard()`. */
 export const useFailedReads = create(() => []);
 
-const untilAnswered = (error, discard) =>
+const untilAnswered = (error, canDiscard) =>
   new Promise((resolve) => {
-    const retry = () => {
-      useFailedReads.setState((reads) => reads.filter((read) => read.retry !== retry), true);
-      resolve();
+    const answer = (choice) => () => {
+      useFailedReads.setState((reads) => reads.filter((other) => other !== read), true);
+      resolve(choice);
     };
-    const read = { error, retry, discard: discard && (() => discard().then(retry, retry)) };
+    const read = { error, retry: answer('retry'), discard: canDiscard && answer('discard') };
     useFailedReads.setState((reads) => [...reads, read], true);
   });
 
@@ -24,19 +24,36 @@ export const removeKeys = (storage, keys) =>
 
 export const removeUnder = async (storage, prefix) => removeKeys(storage, await keysUnder(storage, prefix));
 
+const readInBatches = async (storage, keys, atOnce) => {
+  const outcomes = await Promise.allSettled(chunksOf(keys, atOnce).map((some) => storage.getMany(some)));
+  return {
+    texts: Object.assign({}, ...outcomes.map(({ value }) => value)),
+    failure: outcomes.find(({ status }) => status === 'rejected'),
+  };
+};
+
+// One bad value fails its whole batch, so keys are tried alone before any is blamed, and again before any is discarded.
+const readAfterFailure = async (storage, keys, error, choice) => {
+  const { texts } = await readInBatches(storage, keys, 1);
+  // An iPhone fails only once, and then gives null for that key until the app restarts.
+  const unread = keys.filter((key) => !texts[key]);
+  if (unread.length === 0) return texts;
+  if (choice === 'discard') {
+    await removeKeys(storage, unread).catch(() => {});
+    return texts;
+  }
+  return { ...texts, ...(await readAfterFailure(storage, unread, error, await untilAnswered(error, true))) };
+};
+
 /**
  * The texts by key. A failure never reaches the caller, who might take it for an empty phone and write over it:
  * the read waits in `useFailedReads` instead.
  */
-export const readKeys = async (storage, keys, atOnce = KEYS_AT_ONCE) => {
-  const batches = chunksOf(keys, atOnce);
-  const outcomes = await Promise.allSettled(batches.map((some) => storage.getMany(some)));
-  const texts = Object.assign({}, ...outcomes.map(({ value }) => value));
-  const unread = batches.filter((_some, index) => !outcomes[index].value).flat();
-  if (unread.length === 0) return texts;
-  // One bad value fails its whole batch, so keys are tried alone before any is blamed.
-  if (atOnce === 1) await untilAnswered(outcomes.find(({ value }) => !value).reason, () => removeKeys(storage, unread));
-  return { ...texts, ...(await readKeys(storage, unread, 1)) };
+export const readKeys = async (storage, keys) => {
+  const { texts, failure } = await readInBatches(storage, keys, KEYS_AT_ONCE);
+  if (!failure) return texts;
+  const unread = keys.filter((key) => !(key in texts));
+  return { ...texts, ...(await readAfterFailure(storage, unread, failure.reason)) };
 };
 
 /** The keys that start with `prefix`. A failure waits in the same way. */
