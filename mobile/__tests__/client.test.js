@@ -1,6 +1,7 @@
 import { notFound } from '@kettlehour/rules/refusal';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
+import { createApi } from '../src/api';
 import { createClient } from '../src/api/client';
 import { noAnswer } from '../src/api/failures';
 import { setAccount, restoreAccount, storedAccount, useAccount } from '../src/stores/account';
@@ -166,6 +167,16 @@ describe('an upload', () => {
     expect([failed.mock.calls, call.onProgress.mock.lastCall]).toEqual([[], [1]]);
     await jest.advanceTimersByTimeAsync(60_000);
     expect(failed.mock.lastCall).toMatchObject([{ code: 'timeout' }]);
+  });
+
+  test('of a photo gets as long', async () => {
+    const slowly = async ({ onUploadProgress }) => {
+      await jest.advanceTimersByTimeAsync(50_000);
+      onUploadProgress({ progress: 1 });
+      await jest.advanceTimersByTimeAsync(50_000);
+      return { status: 200, data: { photoUrl: '/photos/1' } };
+    };
+    expect(await createApi(clientOf(slowly)).account.setPhoto('jpeg')).toEqual({ photoUrl: '/photos/1' });
   });
 
   test('keeps its key for the same file only, and has none as a preview', async () => {

@@ -35,18 +35,22 @@ export const createClient = (serverUrl, account, adapter) => {
 
   const exchange = async ({ method, path, body, params, key, file, onProgress, isCsv }, token) => {
     const number = (lastStarted += 1);
+    const data = file ? formOf(body, file) : body;
+    const isUpload = data instanceof FormData;
     // Our own timer: on Android, axios reports its timeout as a lost network.
     const stop = new AbortController();
-    const startWaiting = () => setTimeout(() => stop.abort(), file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
+    const startWaiting = () => setTimeout(() => stop.abort(), isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
     let timeout = startWaiting();
     const keepWaiting = ({ progress }) => {
       clearTimeout(timeout);
       timeout = startWaiting();
       onProgress?.(progress ?? 0);
     };
-    const content = file
-      ? { data: formOf(body, file), onUploadProgress: keepWaiting }
-      : { data: body, ...(isCsv && { onDownloadProgress: keepWaiting }) };
+    const content = {
+      data,
+      ...(isUpload && { onUploadProgress: keepWaiting }),
+      ...(isCsv && { onDownloadProgress: keepWaiting }),
+    };
     const headers = { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': key };
     const answer = await http({ method, url: path, params, headers, signal: stop.signal, ...content }).catch(
       () => null,
