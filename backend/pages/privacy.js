@@ -67,7 +67,7 @@ const KEPT = {
   'Logs and backups':
     'Kettlehour’s log holds the kind, time and outcome of each request, and not who made it. The systems that host it may log IP addresses. Deleted data can remain in a backup until that backup is replaced.',
   'On your phone':
-    'Copies of your screens, so that the app works offline, until you sign out. Changes and drafts that have not been sent wait there for your next sign-in, and are erased if you delete your account while that phone is signed in.',
+    'Copies of your screens, so that the app works offline, until you sign out. Changes and drafts that have not been sent wait there for your next sign-in, and are erased if you delete your account while that phone is signed in. A copy of a file or photo that you pick or share stays in the app’s private cache until the phone clears it or you remove the app.',
 };
 
 export const renderPrivacy = (operator) =>
