@@ -109,7 +109,9 @@ describe('a profile photo', () => {
   });
 });
 
-test.each(['ios', 'android'])('a cancelled share on %s says nothing, and can be made again', async (platform) => {
+test.each(['ios', 'android'])('a cancelled share on %s says nothing, unlike a failed one', async (platform) => {
+  // A query by role passes over a toast, which is a group of accessible parts.
+  const toasts = () => screen.UNSAFE_queryAllByProps({ role: 'alert' }).length;
   answer('GET /me/export', () => ({ profile: { name: 'Mia Tanaka' } }));
   await signIn(gym.member, 'Settings');
   runOn(platform);
@@ -118,9 +120,11 @@ test.each(['ios', 'android'])('a cancelled share on %s says nothing, and can be 
     return { success: false, dismissedAction: true };
   });
   await tap(/Export my data/);
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(toasts()).toBe(0);
 
+  Share.open.mockRejectedValueOnce(new Error('No space'));
   await tap(/Export my data/);
+  expect(toasts()).toBeGreaterThan(0);
   expect(Share.open.mock.calls.map(([{ filenames }]) => filenames[0])).toEqual(
     Array(2).fill('kettlehour-2027-03-01.json'),
   );
