@@ -1,4 +1,5 @@
 import signOf from 'currency-symbol-map';
+import { memoised } from './files/memoised.js';
 import { isAmbiguousNumber, readNumber, tidyNumber } from './typed.js';
 
 // ISO 4217 by number of decimals. Intl is no source for these: phones and servers disagree on HUF, IDR and others.
@@ -35,11 +36,14 @@ export const priceAmount = ({ priceMinor, currency }) => priceMinor / minorPerMa
 const shownDecimals = (priceMinor, currency) =>
   priceMinor % minorPerMajor(currency) === 0 ? 0 : currencyDecimals(currency);
 
+// Making a format takes far longer than using one.
+const priceFormat = memoised((_key, style) => new Intl.NumberFormat('en', style));
+
 /** "€139", "€139.50", "¥12,000". */
 export const formatPrice = ({ priceMinor, currency }) => {
   const digits = shownDecimals(priceMinor, currency);
   const style = { style: 'currency', currency, minimumFractionDigits: digits, maximumFractionDigits: digits };
-  return priceAmount({ priceMinor, currency }).toLocaleString('en', style);
+  return priceFormat(currency + digits, style).format(priceAmount({ priceMinor, currency }));
 };
 
 /**

@@ -1,7 +1,8 @@
-import { isNewcomer } from '@kettlehour/rules/boxPeople';
+import { isNewcomer, NEWCOMER_DAYS } from '@kettlehour/rules/boxPeople';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { hasWords, searchable, searchWords } from '@kettlehour/rules/search';
+import { addDays } from '@kettlehour/rules/time';
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import i18n from '../i18n';
@@ -11,12 +12,13 @@ import { useNow } from './clock';
 import { useBoxToday, useMe } from './me';
 import { usePagedRead, useRead, useWrite } from './server';
 
-const useCurrentPeople = (boxId) => useRead(queryKeys.people(boxId), (api) => api.boxes.people(boxId));
+const useCurrentPeople = (boxId, options) =>
+  useRead(queryKeys.people(boxId), (api) => api.boxes.people(boxId), options);
 
 /** The chosen box's people who have not lapsed, for staff. */
-export const usePeople = () => useCurrentPeople(useMe().box.id);
+export const usePeople = (options) => useCurrentPeople(useMe().box.id, options);
 
-export const usePeopleWithoutAccount = () => usePeople().data?.filter(({ noAccount }) => noAccount) ?? [];
+export const usePeopleWithoutAccount = (options) => usePeople(options).data?.filter(({ noAccount }) => noAccount) ?? [];
 
 /** Asks the list on the phone without watching it, which on a roster would read it again for every check-in. */
 export const useHasNoAccount = (boxId) => {
@@ -41,9 +43,15 @@ export const usePeopleOnDevice = () => {
 
 /** Tells whether someone else has joined the chosen box lately. */
 export const useIsNewcomer = () => {
+  'use memo';
   const { user, box } = useMe();
   const today = useBoxToday();
-  return (person) => person.id !== user.id && isNewcomer(person, today, box.timeZone);
+  // Most joined too long ago in any time zone, and need no date worked out.
+  const earliest = addDays(today, -NEWCOMER_DAYS);
+  return (person) =>
+    (person.memberSince ?? person.joinedAt) >= earliest &&
+    person.id !== user.id &&
+    isNewcomer(person, today, box.timeZone);
 };
 
 /** Anyone in the chosen box, for admins. Only someone whom the current list lacks costs a request. */

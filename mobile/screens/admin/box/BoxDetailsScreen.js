@@ -41,7 +41,6 @@ const BoxDetailsScreen = ({ navigation }) => {
   const { box } = useMe();
   useReadAgain(useMeQuery());
   const change = useChangeBox();
-  const hasUntold = usePeopleWithoutAccount().length > 0;
 
   const confirmZone = (city) =>
     confirm({
@@ -63,6 +62,7 @@ const BoxDetailsScreen = ({ navigation }) => {
     onDone: navigation.goBack,
   });
   useLeaveGuard(form);
+  const hasUntold = usePeopleWithoutAccount({ enabled: form.dirty }).length > 0;
 
   const windows = [...new Set([null, ...WINDOW_DAYS, box.bookingWindowDays])].map((count) => ({
     value: count,

@@ -54,24 +54,29 @@ const ReportsScreen = ({ navigation }) => {
       title={t('reports.title')}
       actions={<Link title={t('reports.exports.title')} onPress={toExports} style={styles.action} />}
     >
-      <LongList
-        joined
-        data={rows}
-        header={header}
-        empty={
-          isCurrent ? (
-            <Loaded query={slipping} rows={1}>
-              {() => <NobodySlipping />}
-            </Loaded>
-          ) : null
-        }
-        onRefresh={() => Promise.all([report.refetch(), slipping.refetch()])}
-        renderItem={({ item, index }) => (
-          <PanelSlice first={index === 0} last={index === rows.length - 1}>
-            <SlippingRow key={item.id} member={item} />
-          </PanelSlice>
-        )}
-      />
+      {/* A list that is mounted before its figures would draw rows that they then push out of view. */}
+      {report.isLoading ? (
+        <Loaded query={report} padded />
+      ) : (
+        <LongList
+          joined
+          data={rows}
+          header={header}
+          empty={
+            isCurrent ? (
+              <Loaded query={slipping} rows={1}>
+                {() => <NobodySlipping />}
+              </Loaded>
+            ) : null
+          }
+          onRefresh={() => Promise.all([report.refetch(), slipping.refetch()])}
+          renderItem={({ item, index }) => (
+            <PanelSlice first={index === 0} last={index === rows.length - 1}>
+              <SlippingRow key={item.id} member={item} />
+            </PanelSlice>
+          )}
+        />
+      )}
     </Page>
   );
 };
