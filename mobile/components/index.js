@@ -18,6 +18,7 @@ export { default as IconButton } from './controls/IconButton';
 export { default as Link } from './controls/Link';
 export { default as Segments } from './controls/Segments';
 export { default as SwipePages } from './controls/SwipePages';
+export { default as useAnswerFirst } from './controls/useAnswerFirst';
 export { default as ChoiceField } from './forms/ChoiceField';
 export { default as DateField } from './forms/DateField';
 export { default as DurationField } from './forms/DurationField';

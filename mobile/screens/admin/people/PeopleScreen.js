@@ -2,7 +2,7 @@ import { byLatestJoined } from '@kettlehour/rules/boxPeople';
 import { isStaff } from '@kettlehour/rules/roles';
 import { dateIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
-import { Chips, IconButton } from '../../../components';
+import { Chips, IconButton, useAnswerFirst } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { personMembershipsRead } from '../../../src/hooks/memberships';
 import { useIsNewcomer, usePeople } from '../../../src/hooks/people';
@@ -13,6 +13,8 @@ import Page from '../../common/Page';
 import PeopleList from '../../common/people/PeopleList';
 import AddMember from './AddMember';
 import InviteAll from './InviteAll';
+
+const Filters = (chips) => <Chips scroll {...chips} {...useAnswerFirst(chips)} />;
 
 const PeopleScreen = ({ navigation, route: { params } }) => {
   'use memo';
@@ -60,7 +62,7 @@ const PeopleScreen = ({ navigation, route: { params } }) => {
     >
       <PeopleList
         header={<InviteAll people={people} />}
-        filters={<Chips scroll label={t('admin.people.show')} options={options} value={filter} onChange={setFilter} />}
+        filters={<Filters label={t('admin.people.show')} options={options} value={filter} onChange={setFilter} />}
         {...lists[filter]}
         onPressIn={readPerson}
         onChoose={openPerson}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Link, Loaded, Segments } from '../../../components';
+import { Link, Loaded, Segments, useAnswerFirst } from '../../../components';
 import { useRenewalsDue } from '../../../src/hooks/renewals';
 import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
@@ -8,6 +8,14 @@ import DueList from './DueList';
 import RenewedList from './RenewedList';
 import SelectionBar from './SelectionBar';
 import useDueRows from './useDueRows';
+
+const SelectLink = (choice) => {
+  const t = useWords();
+  const styles = useStyles();
+  const { value: isSelecting, onChange } = useAnswerFirst(choice);
+  const title = t(isSelecting ? 'common.cancel' : 'renewals.several.select');
+  return <Link title={title} style={styles.select} onPress={() => onChange(!isSelecting)} />;
+};
 
 const RenewalsScreen = () => {
   const t = useWords();
@@ -31,11 +39,7 @@ const RenewalsScreen = () => {
       fixed
       actions={
         canSelect && (
-          <Link
-            title={t(tickedIds ? 'common.cancel' : 'renewals.several.select')}
-            style={styles.select}
-            onPress={() => setTickedIds(tickedIds ? null : [])}
-          />
+          <SelectLink value={tickedIds !== null} onChange={(isSelecting) => setTickedIds(isSelecting ? [] : null)} />
         )
       }
       footer={tickedIds && <SelectionBar due={due} tickedIds={tickedIds} onTick={setTickedIds} />}

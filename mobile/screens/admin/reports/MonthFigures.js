@@ -1,5 +1,6 @@
 import { formatShortMonth } from '@kettlehour/rules/formats';
 import { formatPrice } from '@kettlehour/rules/prices';
+import { memo } from 'react';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 import { nameOf } from '../../../src/utils/personText';
@@ -56,4 +57,4 @@ const MonthFigures = ({ current, previous, isOver }) => {
   );
 };
 
-export default MonthFigures;
+export default memo(MonthFigures);
