@@ -1,0 +1,66 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { createGym, openApp, pass, tap } from './support';
+
+jest.unmock('../navigation/useTabsAhead');
+
+const readsOf = ({ request }, path) => request.mock.calls.filter(([call]) => call.path.endsWith(path)).length;
+
+const untilTabsAreReady = async () => {
+  for (let step = 0; step < 20; step += 1) await pass(100);
+};
+
+let gym;
+beforeEach(async () => {
+  gym = await createGym();
+});
+
+test('a tab is drawn and read before it is opened', async () => {
+  const phone = await openApp(gym);
+  await untilTabsAreReady();
+  expect(readsOf(phone, '/feed')).toBe(1);
+  expect(screen.queryByRole('tab', { name: 'Boards' })).toBeNull();
+  expect(screen.getByRole('tab', { name: 'Boards', includeHiddenElements: true })).toBeTruthy();
+});
+
+test('a tab that was made ready long ago reads again when it is opened', async () => {
+  const phone = await openApp(gym);
+  await untilTabsAreReady();
+  await pass(6 * 60_000);
+  expect(readsOf(phone, '/feed')).toBe(1);
+  await tap('Community', { role: 'tab' });
+  expect(readsOf(phone, '/feed')).toBe(2);
+});
+
+test('a class is read as the finger comes down, and not again as it opens', async () => {
+  const { id } = await gym.addClass('07:00');
+  const phone = await openApp(gym);
+  fireEvent(await screen.findByRole('button', { name: /07:00/ }), 'pressIn');
+  await pass(60);
+  expect(readsOf(phone, `/classes/${id}`)).toBe(1);
+  await tap(/07:00/);
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  expect(readsOf(phone, `/classes/${id}`)).toBe(1);
+});
+
+test("a card that moves on to another day's class leaves its booking behind", async () => {
+  const monday = await gym.addClass('07:00');
+  const tuesday = await gym.addClass('07:00', { start: '2027-03-02T07:00:00.000Z' });
+  const route = gym.world.routes['POST /classes/:id/bookings'];
+  const held = [];
+  const handle = (call) => new Promise((resolve) => held.push([call.params.id, () => resolve(route.handle(call))]));
+  gym.world.routes['POST /classes/:id/bookings'] = { ...route, handle };
+  await openApp(gym);
+
+  await tap('Book');
+  await tap('Tuesday 2 March', { role: 'radio' });
+  expect(screen.getByRole('button', { name: 'Book' })).not.toBeBusy();
+  await tap('Book');
+  expect(held.map(([id]) => id)).toEqual([monday.id, tuesday.id]);
+
+  const [[, answerMonday]] = held;
+  answerMonday();
+  await pass(100);
+  expect(screen.getByRole('button', { name: 'Book' })).toBeBusy();
+  await tap('Monday 1 March', { role: 'radio' });
+  expect(within(screen.getByLabelText('07:00 WOD')).getByText('Booked')).toBeOnTheScreen();
+});
