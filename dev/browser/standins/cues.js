@@ -28,8 +28,9 @@ export const cues = {
   open: async () => {
     keepScreenOn();
     document.addEventListener('visibilitychange', keepScreenOn);
-    if (mayMakeNoise()) output ??= new AudioContext();
     await Promise.all(Object.entries({ count, work, rest, horn, halfway, ten }).map(load));
+    // Last, since it holds up the page, which a phone's player does not.
+    if (mayMakeNoise()) output ??= new AudioContext();
   },
   play: (cue, { muted }) => {
     if (!mayMakeNoise()) return;

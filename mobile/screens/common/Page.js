@@ -29,6 +29,7 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, r
   const navigation = useNavigation();
   const { left, right, bottom } = useSafeAreaInsets();
   const hasTabBar = Boolean(useMe().box);
+  const opensTheApp = title === undefined && navigation.isFocused();
   const banners = <Banners offlineNote={offlineNote} refusal={refusal} />;
   return (
     <View style={[styles.page, { paddingLeft: left, paddingRight: right, paddingBottom: hasTabBar ? 0 : bottom }]}>
@@ -45,7 +46,7 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, r
           </AppBar>
         )}
         {!steady && banners}
-        <AfterFirstFrame>
+        <AfterFirstFrame unless={opensTheApp}>
           <View style={styles.page}>{fixed ? children : <Scroller onRefresh={onRefresh}>{children}</Scroller>}</View>
           {steady && banners}
           {footer && <View style={styles.footer}>{footer}</View>}

@@ -2,9 +2,11 @@ import { hasEnded } from '@kettlehour/rules/classTimes';
 import { timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Link } from '../../../components';
+import { BelowTheFold, Link } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
 import BookableCard from './BookableCard';
+
+const SCREENFUL = 6;
 
 /** The same on each day that has this class, so that a change of day updates its card and builds none. */
 const slotOf = (session, sameDay, timeZone) => {
@@ -33,9 +35,11 @@ const DayClasses = ({ date, shown, sameDay, box }) => {
           style={styles.fold}
         />
       )}
-      {shown.slice(isFolded ? earlier : 0).map((session) => (
-        <BookableCard key={slotOf(session, sameDay, box.timeZone)} session={session} mine={mine} box={box} />
-      ))}
+      <BelowTheFold after={SCREENFUL}>
+        {shown.slice(isFolded ? earlier : 0).map((session) => (
+          <BookableCard key={slotOf(session, sameDay, box.timeZone)} session={session} mine={mine} box={box} />
+        ))}
+      </BelowTheFold>
     </>
   );
 };
