@@ -114,7 +114,7 @@ test("an admin fills in the box's details, removes a member and hands the box ov
   await row(page, 'People and roles').click();
   await expect(row(page, 'Mia Tanaka')).toBeVisible();
   await checkScreen(page, 'admin-people');
-  await page.getByLabel('Search people').fill('odegard');
+  await page.getByRole('searchbox', { name: 'Search people' }).fill('odegard');
   await expect(row(page, 'Mia Tanaka')).toBeHidden();
   await row(page, name).click();
   await expect(row(page, '10-Class Pass')).toBeVisible();
@@ -158,7 +158,7 @@ test('lapsed members are found on request, to be given a plan, removed or handed
   const page = await openArea(openApp, gym, 'People and roles');
   const filter = (name) => page.getByRole('radio', { name });
   await expect(filter('Current · 1')).toBeVisible();
-  await page.getByLabel('Search people').fill('zoe sor');
+  await page.getByRole('searchbox', { name: 'Search people' }).fill('zoe sor');
   await row(page, 'Zoë Sørensen').click();
   await button(page, 'Grant').click();
   await page.getByRole('combobox', { name: 'Plan' }).selectOption({ index: 1 });
@@ -182,7 +182,7 @@ test('lapsed members are found on request, to be given a plan, removed or handed
 
   await filter('Current · 2').click();
   await page.cutNetwork();
-  await page.getByLabel('Search people').fill('lindq');
+  await page.getByRole('searchbox', { name: 'Search people' }).fill('lindq');
   await expect(text(page, 'Lapsed members show once you are back online.')).toBeVisible();
   await checkScreen(page, 'admin-people-offline');
   await row(page, admin.name).click();
