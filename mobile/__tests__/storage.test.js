@@ -144,6 +144,21 @@ test('boards are restored after the schedule, and a read past its 45 days leaves
   expect(await AsyncStorage.getAllKeys()).toEqual(kept);
 });
 
+test('a board that a screen asks for is restored at once, and never over a newer read', async () => {
+  const ann = { id: 'ann' };
+  const [asked, fresh] = ['asked', 'fresh'].map((id) => ['leaderboard', id]);
+  for (const queryKey of [asked, fresh]) await cacheRead(ann, queryKey, Date.now() - 1);
+  const client = new QueryClient();
+  const cache = createDeviceCache(client, AsyncStorage, ann.id);
+  await cache.restoreFirst();
+  const stop = cache.keepSaved();
+  client.prefetchQuery({ queryKey: asked, queryFn: () => new Promise(() => {}) });
+  client.setQueryData(fresh, 'newer');
+  await pass(1);
+  stop();
+  expect([asked, fresh].map((queryKey) => client.getQueryData(queryKey))).toEqual([{}, 'newer']);
+});
+
 test('a role that was lost while the app was closed also takes the reads that are restored late', async () => {
   const gym = await createGym();
   const app = await openAndClose(gym);

@@ -12,7 +12,7 @@ import { CACHE_MIGRATIONS } from './cacheMigrations';
 const KEPT_MS = 45 * DAY_MS;
 const READS_PER_IDLE = 40;
 
-// These make up most of a well-used phone's cache, and no first screen shows them.
+// These make up most of a well-used phone's cache. They wait until the app is idle, or a screen asks for one.
 const RESTORED_LATER = [
   SUBJECTS.analytics,
   SUBJECTS.feed,
@@ -98,10 +98,16 @@ export const createDeviceCache = (queryClient, storage, userId) => {
     for (const keys of chunksOf(laterKeys, READS_PER_IDLE)) await whenIdle().then(() => restore(keys));
   };
 
+  const restoreIfAsked = ({ type, query }) => {
+    const key = prefix + query.queryHash;
+    if (type === 'added' && !savedAt.has(key) && laterKeys.includes(key)) restore([key]);
+  };
+
   /** Saves each change, and erases everything when the sign-in ends, by choice or not. Returns the stop. */
   const keepSaved = () => {
     const stops = [
       queryClient.getQueryCache().subscribe(save),
+      queryClient.getQueryCache().subscribe(restoreIfAsked),
       useAccount.subscribe((account) => account.userId !== userId && forgetCache(storage, userId)),
     ];
     return () => stops.forEach((stop) => stop());
