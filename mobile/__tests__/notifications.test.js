@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { at } from '../../test/support/classes';
 import { openScreen } from '../src/stores/place';
+import { clearAccount } from '../src/stores/account';
 import { createGym, openApp, pass, tap } from './support';
 import { calendarAnswers } from './support/calendar';
 import { createRecorders } from './support/recorders';
@@ -86,6 +87,17 @@ test('a reminder for a booking that ended while the app was closed is withdrawn 
   await gym.member.api.bookings.cancel(booking.id);
   expect(heldBy(push)).toEqual([at('06:00')]);
   await openPhone({ push });
+  expect(heldBy(push)).toEqual([]);
+});
+
+test('reminders go with a sign-in that ends before the launch is idle', async () => {
+  const { push } = await openPhone();
+  screen.unmount();
+  const idle = jest.spyOn(globalThis, 'requestIdleCallback').mockImplementation(() => {});
+  await openPhone({ push });
+  idle.mockRestore();
+  expect(heldBy(push)).toEqual([at('06:00')]);
+  await elsewhere(clearAccount);
   expect(heldBy(push)).toEqual([]);
 });
 

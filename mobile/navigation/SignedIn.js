@@ -9,6 +9,7 @@ import { useMyClassesOnDevice } from '../src/hooks/calendar';
 import { useFormatsOnAccount } from '../src/hooks/formats';
 import { useRoom, useServerConnection } from '../src/hooks/live';
 import { MeContext, useMeQuery } from '../src/hooks/me';
+import { useWithdrawAtSignOut } from '../src/hooks/phoneNotifications';
 import { useProgressOnDevice } from '../src/hooks/progress';
 import { useSavedTimersOnDevice } from '../src/hooks/savedTimers';
 import { createDeviceCache, DeviceCacheContext } from '../src/services/deviceCache';
@@ -87,6 +88,7 @@ const SignedIn = ({ userId }) => {
     cache.restoreFirst().then(() => setRestored(true));
     return cache.keepSaved();
   }, [cache]);
+  useWithdrawAtSignOut();
   return (
     <QueryClientProvider client={client}>
       <DeviceCacheContext value={cache}>

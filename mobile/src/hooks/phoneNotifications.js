@@ -1,7 +1,7 @@
 import { localReminders } from '@kettlehour/rules/notices/reminders';
 import { useEffect, useState } from 'react';
 import { useFormats } from '../i18n/formats';
-import { createPhoneNotifications } from '../services/phoneNotifications';
+import { createPhoneNotifications, withdrawAll } from '../services/phoneNotifications';
 import { useServices } from '../services/ServicesContext';
 import { useAccount } from '../stores/account';
 import { useUpcoming } from './calendar';
@@ -42,7 +42,14 @@ export const usePhoneNotifications = () => {
     if (isKnown) phone.setReminders(isAllowed && wantsReminders ? localReminders(entries, formats) : []);
   }, [phone, isKnown, isAllowed, wantsReminders, entries, formats]);
 
-  useEffect(() => useAccount.subscribe(({ userId }) => userId || phone?.withdrawAll()), [phone]);
-
   return isAllowed ? phone.show : undefined;
+};
+
+/** Apart from the rest, which waits for idle: a launch's first answer can end the sign-in. */
+export const useWithdrawAtSignOut = () => {
+  const { push, crashReports } = useServices();
+  useEffect(
+    () => push && useAccount.subscribe(({ userId }) => userId || withdrawAll(push, crashReports.record)),
+    [push, crashReports],
+  );
 };

@@ -28,6 +28,7 @@ import { createContext, useContext } from 'react';
  * @property {() => Promise<{permission: Permission, token?: string}>} register Asks the person if it must.
  * @property {() => Promise<Permission>} permission Never asks.
  * @property {(handler: (data: object) => void) => () => void} onMessage Hears taps; returns the unsubscribe.
+ *   The app listens only once it is idle, so the gateway keeps the tap that launched it until then.
  * @property {(reminder: {id: string, title: string, body: string, at?: number, data: object}) => Promise<void>} schedule
  *   Shows it at `at` (epoch ms), or at once. A known id replaces the earlier one.
  * @property {(id: string) => Promise<void>} withdraw

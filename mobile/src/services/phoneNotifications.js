@@ -33,10 +33,12 @@ export const createPhoneNotifications = (push, onFailure) => {
       useHanded.setState(({ shown }) => ({ shown: [notice.id, ...shown].slice(0, SHOWN_KEPT) }));
       push.schedule({ id: notice.id, title, body, data: notice }).catch(onFailure);
     },
-    withdrawAll: () => {
-      const { reminders, shown } = useHanded.getState();
-      [...reminders, ...shown].forEach(withdraw);
-      useHanded.setState({ reminders: [], shown: [] });
-    },
   };
+};
+
+/** Takes back all that the gateway was handed, also in an earlier launch. */
+export const withdrawAll = (push, onFailure) => {
+  const { reminders, shown } = useHanded.getState();
+  for (const id of [...reminders, ...shown]) push.withdraw(id).catch(onFailure);
+  useHanded.setState({ reminders: [], shown: [] });
 };
