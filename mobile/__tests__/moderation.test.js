@@ -50,6 +50,16 @@ test('a report offers only what was shown, and keeps its note after a refusal', 
   expect(send.mock.calls[1][0].body).toEqual({ userId: bo.id, kind: 'name', seen: 'Bo Lund', note: 'Not his name' });
 });
 
+test('a class whose only booker is blocked still says that a spot is taken', async () => {
+  const gym = await createGym();
+  const bo = await gym.addMember('Bo Lund');
+  const { id: sessionId } = await gym.addClass('18:00');
+  await bo.api.bookings.book(sessionId);
+  const withoutBo = { ...(await gym.member.api.classes.get(sessionId)), attendees: [], faces: [] };
+  await openApp(gym, { open: ['ClassDetail', { sessionId }], answers: { 'GET /classes/:id': withoutBo } });
+  expect(await screen.findByText('1 spot is taken.')).toBeOnTheScreen();
+});
+
 test('a block says what it does first, and is not claimed while offline', async () => {
   const block = jest.fn();
   const { app } = await openMenu({ 'PUT /me/blocked-people/:userId': block });

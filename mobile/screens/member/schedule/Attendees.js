@@ -6,7 +6,7 @@ import { useWords } from '../../../src/i18n/words';
 import { personMenuOpener } from '../../../src/stores/personMenu';
 import { firstNameOf, nameOf } from '../../../src/utils/personText';
 
-const Attendees = ({ attendees, boxId, isOver }) => {
+const Attendees = ({ session: { attendees, boxId, capacity, spotsLeft, attendedCount }, isOver }) => {
   'use memo';
   const t = useWords();
   const { user } = useMe();
@@ -19,6 +19,8 @@ const Attendees = ({ attendees, boxId, isOver }) => {
     .filter(({ status }) => status === 'checked_in' || (status === 'booked' && !isOver))
     .sort((one, other) => isMe(other) - isMe(one));
   const waiting = attendees.filter(({ status }) => status === 'waitlisted' && !isOver);
+  // Someone who is blocked is not listed, but still holds a spot.
+  const count = isOver ? attendedCount : capacity - spotsLeft;
 
   const renderRow = (attendee) => (
     <PanelRow
@@ -57,7 +59,7 @@ const Attendees = ({ attendees, boxId, isOver }) => {
               </Text>
             </View>
           ))}
-          {seated.length === 0 && <Text tone="inkSoft">{t(`${words}.none`)}</Text>}
+          {seated.length === 0 && <Text tone="inkSoft">{t(`${words}.unnamed`, { count })}</Text>}
         </Card>
       )}
       {waiting.length > 0 && (

@@ -67,7 +67,7 @@ const ClassDetailScreen = ({ route }) => {
               {session.slot && !offers.isOver && <WeeklySwitch session={session} week={week.data} />}
               <ClassReviewCard session={session} />
               <CoachCard coach={session.coach} boxId={box.id} />
-              <Attendees attendees={session.attendees} boxId={box.id} isOver={offers.isOver} />
+              <Attendees session={session} isOver={offers.isOver} />
             </AfterWorkouts>
           </>
         )}
