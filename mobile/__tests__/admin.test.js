@@ -96,6 +96,19 @@ test('a home whose figures fail offers Retry and still leads to every area', asy
   expect(screen.getByText('0 of 3 done')).toBeOnTheScreen();
 });
 
+test.each([
+  ['2027-02-16T00:00:00.000Z', 'Mia joined'],
+  ['2027-02-15T23:59:00.000Z', 'No new members'],
+])('the row of newcomers holds its place until it knows of someone who joined at %s', async (joinedAt, title) => {
+  let answer;
+  const late = new Promise((resolve) => (answer = resolve));
+  await openAdmin(['AdminHome'], { 'GET /boxes/:id/members': () => late });
+  const row = await screen.findByRole('button', { name: /New members/ });
+  answer({ items: [people[0], { ...people[1], joinedAt }] });
+  await pass(100);
+  expect(row).toHaveTextContent(new RegExp(title));
+});
+
 test('a coach has no Admin tab', async () => {
   const me = await gym.admin.api.auth.me();
   await openAdmin(undefined, { 'GET /me': { ...me, boxes: [{ ...me.boxes[0], role: 'coach', joinCode: undefined }] } });
