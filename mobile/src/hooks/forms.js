@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { changedFields, withEdits } from '@kettlehour/rules/edits';
+import { changedFields, differs, withEdits } from '@kettlehour/rules/edits';
 import { Refusal } from '@kettlehour/rules/refusal';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
@@ -55,7 +55,7 @@ export const useEditForm = (schema, current, { isNew, save, onDone }) => {
   const { reset, getValues } = form;
   const followed = useRef(current);
   useEffect(() => {
-    if (JSON.stringify(current) === JSON.stringify(followed.current)) return;
+    if (!differs(current, followed.current)) return;
     const edited = withEdits(current, followed.current, getValues());
     const kept = { keepErrors: true, keepIsSubmitted: true, keepFieldsRef: true };
     followed.current = current;

@@ -42,7 +42,7 @@ export const usePages = (pageKeys) => {
 };
 
 /** Gives a function that reads a section from the disk before its screen opens. */
-export const useReadSectionAhead = () => {
+export const useSectionAhead = () => {
   const { load } = useContext(LogbookContext);
   const queryClient = useQueryClient();
   return useCallback(

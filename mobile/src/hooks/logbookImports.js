@@ -1,19 +1,13 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { useFileImport } from './fileImport';
-import { useReadAhead } from './readAhead';
 import { useRead, useWrite } from './server';
 
 const refreshes = [SUBJECTS.progress];
 
-const IMPORTS = [queryKeys.progressLog('imports'), (api) => api.progress.imports.list()];
+export const importsRead = () => [queryKeys.progressLog('imports'), (api) => api.progress.imports.list()];
 
-export const useLogbookImports = () => useRead(...IMPORTS);
-
-export const useReadImportsAhead = () => {
-  const readAhead = useReadAhead();
-  return () => readAhead(...IMPORTS);
-};
+export const useLogbookImports = () => useRead(...importsRead());
 
 export const useLogbookImport = (onDone) =>
   useFileImport((api, form) => api.progress.imports.upload(form), { refreshes, onDone });

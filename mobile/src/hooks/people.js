@@ -6,17 +6,16 @@ import { addDays } from '@kettlehour/rules/time';
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import i18n from '../i18n';
-import { useServices } from '../services/ServicesContext';
 import { toast } from '../stores/messages';
 import { useNow } from './clock';
 import { useBoxToday, useMe } from './me';
+import { useReadAhead } from './readAhead';
 import { usePagedRead, useRead, useWrite } from './server';
 
-const useCurrentPeople = (boxId, options) =>
-  useRead(queryKeys.people(boxId), (api) => api.boxes.people(boxId), options);
+const peopleRead = (boxId) => [queryKeys.people(boxId), (api) => api.boxes.people(boxId)];
 
 /** The chosen box's people who have not lapsed, for staff. */
-export const usePeople = (options) => useCurrentPeople(useMe().box.id, options);
+export const usePeople = (options) => useRead(...peopleRead(useMe().box.id), options);
 
 export const usePeopleWithoutAccount = (options) => usePeople(options).data?.filter(({ noAccount }) => noAccount) ?? [];
 
@@ -28,17 +27,10 @@ export const useHasNoAccount = (boxId) => {
 
 /** Keeps them on the phone for walk-ins offline. Check-ins keep changing the list, so it is read once a minute at most. */
 export const usePeopleOnDevice = () => {
-  const { api } = useServices();
-  const queryClient = useQueryClient();
+  const readAhead = useReadAhead();
   const { id } = useMe().box;
   const minute = useNow();
-  useEffect(() => {
-    queryClient.prefetchQuery({
-      queryKey: queryKeys.people(id),
-      queryFn: () => api.boxes.people(id),
-      staleTime: Infinity,
-    });
-  }, [api, queryClient, id, minute]);
+  useEffect(() => readAhead(...peopleRead(id), { staleTime: Infinity }), [readAhead, id, minute]);
 };
 
 /** Tells whether someone else has joined the chosen box lately. */
@@ -77,7 +69,7 @@ export const usePeopleSearch = (boxId, text, { withLapsed }) => {
   const wanted = words.join(' ');
   // An address must hold the search in one piece, or "Ana M" would find every Ana at a .com.
   const matches = ({ name, email }) => hasWords(name, words) || email.includes(words.join(''));
-  const current = useCurrentPeople(boxId);
+  const current = useRead(...peopleRead(boxId));
   const lapsed = usePagedRead(
     queryKeys.lapsedPeople(boxId, wanted),
     (api, cursor) => api.boxes.lapsedPeople(boxId, wanted, cursor),

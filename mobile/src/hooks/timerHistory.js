@@ -94,7 +94,7 @@ export const useLastAttempt = (session, history) => {
 };
 
 /** For the screen that leads to the history, which opens on its newest session and the attempt before that. */
-export const useReadHistoryAhead = () => {
+export const useHistoryAhead = () => {
   const readAhead = useReadAhead();
   const history = useTimerHistory();
   const [newest] = history.sessions;

@@ -2,6 +2,7 @@ import { dateIn } from '@kettlehour/rules/time';
 import { ActionButton, BelowTheFold, Empty, Icon, Loaded } from '../../../components';
 import { classRead, useSchedule } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useParamState } from '../../../src/hooks/paramState';
 import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
@@ -17,7 +18,7 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
   const { box } = useMe();
   const today = useBoxToday();
   const readAhead = useReadAhead();
-  const date = params?.date ?? today;
+  const [date = today, setDate] = useParamState(params, 'date');
   const { week, day } = useSchedule(box, date);
   const dots = Object.fromEntries((week.data ?? []).map(({ start }) => [dateIn(start, box.timeZone), ['highlight']]));
 
@@ -47,7 +48,7 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
         />
       }
     >
-      <DayStrip date={date} onChange={(picked) => navigation.setParams({ date: picked })} dots={dots} />
+      <DayStrip date={date} onChange={setDate} dots={dots} />
       <ZoneNote date={date} timeZone={box.timeZone} />
       <Loaded query={week}>
         {() => (

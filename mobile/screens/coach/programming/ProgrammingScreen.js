@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ActionButton, Link, Loaded, Segments } from '../../../components';
 import { useWorkouts } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useParamState } from '../../../src/hooks/paramState';
 import { copyImpactRead, useProgramming } from '../../../src/hooks/programming';
 import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useWords } from '../../../src/i18n/words';
@@ -21,7 +22,8 @@ const ProgrammingScreen = ({ navigation, route }) => {
   const { box } = useMe();
   const today = useBoxToday();
   const [view, setView] = useState('week');
-  const monday = mondayOf(route.params?.date ?? today);
+  const [date, setDate] = useParamState(route.params, 'date');
+  const monday = mondayOf(date ?? today);
   const week = useProgramming(box.id, monday);
   const hasLibrary = useWorkouts(box.id).data?.length !== 0;
 
@@ -65,7 +67,7 @@ const ProgrammingScreen = ({ navigation, route }) => {
       ) : (
         <>
           {views}
-          <WeekBar date={monday} onChange={(date) => navigation.setParams({ date })} />
+          <WeekBar date={monday} onChange={setDate} />
           <Loaded query={week}>
             {(planned) => <Week key={monday} week={planned} monday={monday} hasLibrary={hasLibrary} />}
           </Loaded>

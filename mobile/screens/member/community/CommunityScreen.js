@@ -1,5 +1,4 @@
-import { useDeferredValue } from 'react';
-import { Segments } from '../../../components';
+import { Segments, useAnswerFirst } from '../../../components';
 import { useParamState } from '../../../src/hooks/paramState';
 import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
@@ -15,15 +14,14 @@ const CommunityScreen = ({ route }) => {
   const t = useWords();
   const styles = useStyles();
   const [tab = 'feed', setTab] = useParamState(route.params, 'tab');
-  // The segments answer a tap first.
-  const Content = TABS[useDeferredValue(tab)];
+  const choice = useAnswerFirst({ value: tab, onChange: setTab });
+  const Content = TABS[tab];
   return (
     <Page fixed>
       <Segments
         label={t('community.views')}
         options={Object.keys(TABS).map((value) => ({ value, title: t(`community.tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
+        {...choice}
         style={styles.tabs}
       />
       <Content listStyle={styles.list} />

@@ -1,7 +1,8 @@
 import { useCallback, useDeferredValue, useState } from 'react';
 import { Column, Empty, Link, Loaded, LongList, Row, SearchBox } from '../../../components';
-import { useReadImportsAhead } from '../../../src/hooks/logbookImports';
+import { importsRead } from '../../../src/hooks/logbookImports';
 import { useLogRows } from '../../../src/hooks/logRows';
+import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useWords } from '../../../src/i18n/words';
 import LogRow from './LogRow';
 import ResultSheet from './ResultSheet';
@@ -15,7 +16,7 @@ const LogList = ({ onOpen, onLog, onImport }) => {
   const [opened, setOpened] = useState(null);
   const search = useDeferredValue(typed.trim());
   const rows = useLogRows(search);
-  const readImports = useReadImportsAhead();
+  const readAhead = useReadAhead();
 
   const renderRow = useCallback(
     ({ item: { id, ...row } }) => (
@@ -48,7 +49,7 @@ const LogList = ({ onOpen, onLog, onImport }) => {
             <Link
               title={t('progress.import.open')}
               label={t('progress.import.title')}
-              onPressIn={readImports}
+              onPressIn={() => readAhead(...importsRead())}
               onPress={onImport}
             />
           </Row>

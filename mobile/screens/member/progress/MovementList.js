@@ -2,7 +2,7 @@ import { matchesMovement, MOVEMENT_ORDERS, sortMovements } from '@kettlehour/rul
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Chips, Dropdown, Empty, LongList, Row, SearchBox } from '../../../components';
-import { useReadSectionAhead } from '../../../src/hooks/logbook';
+import { useSectionAhead } from '../../../src/hooks/logbook';
 import { useWords } from '../../../src/i18n/words';
 import MovementRow from './MovementRow';
 import MovementSheet from './MovementSheet';
@@ -18,7 +18,7 @@ const inGroups = (movements) =>
 /** Movements by category. `intro` makes way during a search. When `choosing`, all show, the logged ones first. */
 const MovementList = ({ movements, intro, choosing, onOpen, onRefresh }) => {
   const t = useWords();
-  const readAhead = useReadSectionAhead();
+  const readAhead = useSectionAhead();
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState(choosing ? 'all' : 'logged');
   const [order, setOrder] = useState(choosing ? 'date' : 'name');

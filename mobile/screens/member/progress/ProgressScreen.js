@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { Column, Loaded, Segments } from '../../../components';
+import { Column, Loaded, Segments, useAnswerFirst } from '../../../components';
 import { useMeasures, useMovements } from '../../../src/hooks/progress';
 import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
@@ -14,7 +14,7 @@ const ProgressScreen = ({ navigation }) => {
   const t = useWords();
   const styles = useStyles();
   const [tab, setTab] = useState('movements');
-  const shown = useDeferredValue(tab);
+  const choice = useAnswerFirst({ value: tab, onChange: setTab });
   // Entries are saved on other screens, which answer first.
   const movements = useDeferredValue(useMovements());
   const measures = useMeasures();
@@ -36,13 +36,13 @@ const ProgressScreen = ({ navigation }) => {
   return (
     <Page fixed offlineNote={t('progress.offline')}>
       <Column style={styles.tabs}>
-        <Segments label={t('progress.title')} options={options} value={tab} onChange={setTab} />
+        <Segments label={t('progress.title')} options={options} {...choice} />
       </Column>
-      {shown === 'log' ? (
+      {tab === 'log' ? (
         <LogList onOpen={handleOpen} onLog={handleLog} onImport={handleImport} />
       ) : (
-        <Loaded padded query={shown === 'body' ? measures : movements}>
-          {shown === 'body' ? renderBody : renderMovements}
+        <Loaded padded query={tab === 'body' ? measures : movements}>
+          {tab === 'body' ? renderBody : renderMovements}
         </Loaded>
       )}
     </Page>

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { ActionButton, Heading } from '../../../../components';
-import { useReadHistoryAhead } from '../../../../src/hooks/timerHistory';
+import { useHistoryAhead } from '../../../../src/hooks/timerHistory';
 import { useWords } from '../../../../src/i18n/words';
 
 const SetupHeading = () => {
   const t = useWords();
   const navigation = useNavigation();
-  useReadHistoryAhead();
+  useHistoryAhead();
   return (
     <Heading variant="title" title={t('timer.setup.title')}>
       <ActionButton
