@@ -51,6 +51,20 @@ test('someone who cancels keeps their place, and a newcomer goes last', async ()
   expect(rowOf('Ben Ito').getByText('Cancelled')).toBeOnTheScreen();
 });
 
+test('a roster under its briefing still saves its draft, and comes back up to date', async () => {
+  const { gym, bensBooking, drafted } = await openRoster();
+  await tap('Check in all');
+  await type('Time for Mia Tanaka', '5:07');
+  await tap('Briefing', { role: 'tab' });
+  await elsewhere(() => gym.admin.api.coaching.setStatus(bensBooking.id, { status: 'absent' }));
+  await pass(5000);
+  expect(await drafted()).toEqual(['5:07']);
+
+  await tap('Roster', { role: 'tab' });
+  expect(screen.getByLabelText('Time for Mia Tanaka')).toHaveDisplayValue('5:07');
+  expect(rowOf('Ben Ito').getByText('Absent')).toBeOnTheScreen();
+});
+
 test('the draft reaches the server within 5 s, and at once on leaving', async () => {
   const { drafted } = await openRoster();
   await tap('Check in all');

@@ -1,4 +1,5 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { openScreen } from '../src/stores/place';
 import { createGym, openApp, pass, tap } from './support';
 
 jest.unmock('../navigation/useTabsAhead');
@@ -29,6 +30,19 @@ test('a tab that was made ready long ago reads again when it is opened', async (
   expect(readsOf(phone, '/feed')).toBe(1);
   await tap('Community', { role: 'tab' });
   expect(readsOf(phone, '/feed')).toBe(2);
+});
+
+test('a view that was opened from outside outlasts the drawing of tabs, and overrules a later choice', async () => {
+  const toBoards = () => ['Community', { tab: 'boards' }];
+  await openApp(gym, { open: toBoards() });
+  await untilTabsAreReady();
+  expect(screen.getByRole('tab', { name: 'Boards' })).toBeSelected();
+
+  await tap('Feed', { role: 'tab' });
+  expect(screen.getByRole('tab', { name: 'Feed' })).toBeSelected();
+  act(() => openScreen(...toBoards()));
+  await pass(100);
+  expect(screen.getByRole('tab', { name: 'Boards' })).toBeSelected();
 });
 
 test('a class is read as the finger comes down, and not again as it opens', async () => {
