@@ -16,6 +16,7 @@ export { default as Chips } from './controls/Chips';
 export { default as Dropdown } from './controls/Dropdown';
 export { default as IconButton } from './controls/IconButton';
 export { default as Link } from './controls/Link';
+export { default as QuickSegments } from './controls/QuickSegments';
 export { default as Segments } from './controls/Segments';
 export { default as SwipePages } from './controls/SwipePages';
 export { default as useAnswerFirst } from './controls/useAnswerFirst';

@@ -1,7 +1,7 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { groupBy } from '@kettlehour/rules/lists';
 import { dateIn, mondayOf } from '@kettlehour/rules/time';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ActionButton, Callout, Column, Empty, Heading, Loaded, Row, useIsNarrow } from '../../../components';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
@@ -31,7 +31,9 @@ const CoachClassesScreen = ({ navigation }) => {
   const now = useNow();
   const isNarrow = useIsNarrow();
   const today = useBoxToday();
-  const whose = useCoachView(({ classes }) => classes);
+  const chosenWhose = useCoachView(({ classes }) => classes);
+  // The segments answer first. A store's change cannot wait, as QuickSegments would need.
+  const whose = useDeferredValue(chosenWhose);
   const [picked, setPicked] = useState(null);
   const date = picked ?? today;
   const setDate = (chosen) => setPicked(chosen === today ? null : chosen);
@@ -101,7 +103,7 @@ const CoachClassesScreen = ({ navigation }) => {
       <DayStrip date={date} dots={dots} onChange={setDate} />
       <Row>
         <Column grow>
-          <WhoseSegments value={whose} onChange={setWhose} />
+          <WhoseSegments value={chosenWhose} onChange={setWhose} />
         </Column>
         <ActionButton
           small

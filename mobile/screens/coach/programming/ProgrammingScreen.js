@@ -1,7 +1,7 @@
 import { addDays, mondayOf } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Link, Loaded, Segments } from '../../../components';
+import { ActionButton, Link, Loaded, QuickSegments } from '../../../components';
 import { useWorkouts } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useParamState } from '../../../src/hooks/paramState';
@@ -40,7 +40,7 @@ const ProgrammingScreen = ({ navigation, route }) => {
     />
   );
   const views = (
-    <Segments
+    <QuickSegments
       label={t('programming.views.label')}
       options={VIEWS.map((value) => ({ value, title: t(`programming.views.${value}`) }))}
       value={view}

@@ -1,5 +1,5 @@
 import { Activity, useState } from 'react';
-import { IconButton, Row, Segments } from '../../../components';
+import { IconButton, QuickSegments, Row } from '../../../components';
 import { useDraft } from '../../../src/hooks/drafts';
 import { notesRead } from '../../../src/hooks/notes';
 import { useRefusedWrites } from '../../../src/hooks/outbox';
@@ -88,7 +88,7 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
       onRefresh={onRefresh}
       footer={view === 'roster' && <Bar desk={desk} />}
     >
-      <Segments label={t('coach.roster.view')} value={view} onChange={handleView} options={views} />
+      <QuickSegments label={t('coach.roster.view')} value={view} onChange={handleView} options={views} />
       <Activity mode={view === 'roster' ? 'visible' : 'hidden'}>
         <RosterList desk={desk} />
       </Activity>

@@ -1,4 +1,4 @@
-import { Segments, useAnswerFirst } from '../../../components';
+import { QuickSegments } from '../../../components';
 import { useParamState } from '../../../src/hooks/paramState';
 import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
@@ -14,14 +14,14 @@ const CommunityScreen = ({ route }) => {
   const t = useWords();
   const styles = useStyles();
   const [tab = 'feed', setTab] = useParamState(route.params, 'tab');
-  const choice = useAnswerFirst({ value: tab, onChange: setTab });
   const Content = TABS[tab];
   return (
     <Page fixed>
-      <Segments
+      <QuickSegments
         label={t('community.views')}
         options={Object.keys(TABS).map((value) => ({ value, title: t(`community.tabs.${value}`) }))}
-        {...choice}
+        value={tab}
+        onChange={setTab}
         style={styles.tabs}
       />
       <Content listStyle={styles.list} />

@@ -1,5 +1,5 @@
 import { useDeferredValue, useState } from 'react';
-import { Column, Loaded, Segments, useAnswerFirst } from '../../../components';
+import { Column, Loaded, QuickSegments } from '../../../components';
 import { useMeasures, useMovements } from '../../../src/hooks/progress';
 import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
@@ -14,7 +14,6 @@ const ProgressScreen = ({ navigation }) => {
   const t = useWords();
   const styles = useStyles();
   const [tab, setTab] = useState('movements');
-  const choice = useAnswerFirst({ value: tab, onChange: setTab });
   // Entries are saved on other screens, which answer first.
   const movements = useDeferredValue(useMovements());
   const measures = useMeasures();
@@ -36,7 +35,7 @@ const ProgressScreen = ({ navigation }) => {
   return (
     <Page fixed offlineNote={t('progress.offline')}>
       <Column style={styles.tabs}>
-        <Segments label={t('progress.title')} options={options} {...choice} />
+        <QuickSegments label={t('progress.title')} options={options} value={tab} onChange={setTab} />
       </Column>
       {tab === 'log' ? (
         <LogList onOpen={handleOpen} onLog={handleLog} onImport={handleImport} />

@@ -11,8 +11,8 @@ import {
   isGone,
   Loaded,
   LongList,
+  QuickSegments,
   Row,
-  Segments,
   Text,
   useIsNarrow,
 } from '../../../components';
@@ -138,7 +138,7 @@ const LeaderboardScreen = ({ navigation, route }) => {
           <>
             {partChips}
             {isMain && (
-              <Segments
+              <QuickSegments
                 label={t('results.board.views')}
                 options={VIEWS.map((value) => ({ value, title: t(`results.board.${value}`) }))}
                 value={view}
