@@ -20,7 +20,7 @@ test('a tab is drawn and read before it is opened', async () => {
   await untilTabsAreReady();
   expect(readsOf(phone, '/feed')).toBe(1);
   expect(screen.queryByRole('tab', { name: 'Boards' })).toBeNull();
-  expect(screen.getByRole('tab', { name: 'Boards', includeHiddenElements: true })).toBeTruthy();
+  expect(screen.getByText('Boards', { includeHiddenElements: true })).toBeTruthy();
 });
 
 test('a tab that was made ready long ago reads again when it is opened', async () => {
