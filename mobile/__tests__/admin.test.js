@@ -85,13 +85,11 @@ test("the home shows a running box's figures, and shares its code only until it 
 });
 
 test('a home whose figures fail offers Retry and still leads to every area', async () => {
-  const overview = jest
-    .fn(() => NEW_BOX)
-    .mockImplementationOnce(() => {
-      throw noAnswer('timeout');
-    });
+  const overview = jest.fn(() => Promise.reject(noAnswer('timeout')));
   await openAdmin(['AdminHome'], { [OVERVIEW]: overview });
   expect(screen.getByText('People and roles')).toBeOnTheScreen();
+  await pass(100);
+  overview.mockResolvedValue(NEW_BOX);
   await tap('Retry');
   expect(screen.getByText('0 of 3 done')).toBeOnTheScreen();
 });
