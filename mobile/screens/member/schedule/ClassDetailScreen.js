@@ -1,6 +1,5 @@
 import { offersFor } from '@kettlehour/rules/classOffers';
 import { dateIn } from '@kettlehour/rules/time';
-import { Fragment } from 'react';
 import { BelowTheFold, Empty, isGone, Loaded } from '../../../components';
 import { useClass, useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
@@ -48,7 +47,6 @@ const ClassDetailScreen = ({ route }) => {
   const { week, day } = useSchedule(box, dateIn(session?.start ?? now, box.timeZone));
   const offers = session && offersFor(session, { sameDay: day, box, now });
   const hasActions = offers && (offers.book || offers.cancel || offers.checkIn);
-  const AfterWorkouts = session?.parts.length >= PARTS_THAT_FILL_A_SCREEN ? BelowTheFold : Fragment;
   if (query.error?.code === 'not_found') return <CancelledClass />;
 
   return (
@@ -63,12 +61,12 @@ const ClassDetailScreen = ({ route }) => {
           <>
             <ClassHero session={session} status={statusPillOf(session, offers, now, formats)} isOver={offers.isOver} />
             <ClassWorkouts session={session} />
-            <AfterWorkouts>
+            <BelowTheFold after={session.parts.length < PARTS_THAT_FILL_A_SCREEN ? Infinity : 0}>
               {session.slot && !offers.isOver && <WeeklySwitch session={session} week={week.data} />}
               <ClassReviewCard session={session} />
               <CoachCard coach={session.coach} boxId={box.id} />
               <Attendees session={session} isOver={offers.isOver} />
-            </AfterWorkouts>
+            </BelowTheFold>
           </>
         )}
       </Loaded>
