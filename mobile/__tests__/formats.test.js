@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { at } from '../../test/support/classes';
 import { openScreen } from '../src/stores/place';
@@ -83,7 +83,7 @@ test("a change of the phone's settings is followed on return", async () => {
   await comeBack();
   expect(await screen.findByLabelText('18:00 WOD')).toBeOnTheScreen();
   expect(push.schedule.mock.lastCall[0].title).toBe('WOD starts at 18:00');
-  expect(account()).toMatchObject({ clock: '24h', dateOrder: 'day_first' });
+  await waitFor(() => expect(account()).toMatchObject({ clock: '24h', dateOrder: 'day_first' }));
 });
 
 test('Settings overrule the phone, offline too, until they follow it again', async () => {

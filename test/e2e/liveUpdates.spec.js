@@ -1,6 +1,6 @@
 import { at, book, createClass, gymWith } from '../support/classes.js';
 import { setAttendance } from '../support/community.js';
-import { classCard, expect, tab, test } from './support/index.js';
+import { button, classCard, expect, tab, test } from './support/index.js';
 
 test('a booking made elsewhere shows at once, and a feed out of view waits to be shown', async ({
   server,
@@ -14,7 +14,8 @@ test('a booking made elsewhere shows at once, and a feed out of view waits to be
   await book(ann, session);
   await expect(classCard(page, '05:15')).toContainText('Booked');
 
-  await Promise.all([page.waitForResponse(/\/feed/), tab(page, 'Community').click()]);
+  await tab(page, 'Community').click();
+  await expect(button(page, 'Book a class')).toBeVisible();
   await tab(page, 'Schedule').click();
   const feedReads = [];
   page.on('request', (request) => request.url().includes('/feed') && feedReads.push(request));
