@@ -39,3 +39,28 @@ test('so is one that arrives while a search is still rendering the shorter list'
   await act(async () => screen.getByText('Search').props.onPress());
   expect(measurerOf('c')).not.toThrow();
 });
+
+test('a longer list that is still rendering leaves no gaps in the one that shows', async () => {
+  const never = new Promise(() => {});
+  const Slow = () => use(never);
+  const Growing = () => {
+    const [isLonger, setLonger] = useState(false);
+    const [mark, setMark] = useState('');
+    const [shorter] = useState([{ id: 'a' }]);
+    return (
+      <Suspense>
+        <Text onPress={() => startTransition(() => setLonger(true))}>Grow</Text>
+        <Text onPress={() => setMark('!')}>Mark</Text>
+        <LongList
+          data={isLonger ? [...shorter, { id: 'b' }] : shorter}
+          renderItem={({ item }) => <Text>{item.id + mark}</Text>}
+        />
+        {isLonger && <Slow />}
+      </Suspense>
+    );
+  };
+  render(<Growing />);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  for (const name of ['Grow', 'Mark']) await act(async () => screen.getByText(name).props.onPress());
+  expect(screen.getByText('a!')).toBeOnTheScreen();
+});

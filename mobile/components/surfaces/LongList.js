@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useContext, useImperativeHandle, useRef } from 'react';
+import { createContext, useContext, useImperativeHandle, useLayoutEffect, useReducer, useRef } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../src/theme';
 import Spinner from '../basics/Spinner';
@@ -9,13 +9,28 @@ const Gap = () => <View style={useStyles().gap} />;
 
 const ListContext = createContext(null);
 
-// FlashList throws when a row's size arrives after it has rendered a shorter list, even one that is not yet shown.
+// FlashList throws when a row's size arrives after it has rendered a shorter list.
 const Cell = ({ index, onLayout, ...view }) => {
   const list = useContext(ListContext);
   const handleLayout = (event) => {
     if (list.current?.getLayout(index)) onLayout(event);
   };
   return <View onLayout={handleLayout} {...view} />;
+};
+
+/**
+ * FlashList lays out new data as it renders, so a transition that React sets aside would leave it with rows that its
+ * data lacks. New data therefore reaches it only after the commit, still before the paint.
+ */
+const useCommitted = (rows) => {
+  const committed = useRef(rows);
+  const [, redraw] = useReducer((count) => count + 1, 0);
+  const isNew = rows.data !== committed.current.data;
+  useLayoutEffect(() => {
+    committed.current = rows;
+    if (isNew) redraw();
+  });
+  return isNew ? committed.current : rows;
 };
 
 const idOf = (item) => item.id;
@@ -27,9 +42,10 @@ const UNPINNED = { disabled: true };
 const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 16 };
 
 /** A FlashList with the page's spacing. `pages` is the infinite query to go on with; `joined` rows have no gaps. */
-const LongList = ({ ref, header, empty, pages, joined, onRefresh, ...rest }) => {
+const LongList = ({ ref, data, renderItem, header, empty, pages, joined, onRefresh, ...rest }) => {
   const styles = useStyles();
   const list = useRef(null);
+  const rows = useCommitted({ data, renderItem, ListEmptyComponent: empty });
   useImperativeHandle(ref, () => list.current);
   return (
     <ListContext value={list}>
@@ -45,9 +61,9 @@ const LongList = ({ ref, header, empty, pages, joined, onRefresh, ...rest }) => 
         CellRendererComponent={Cell}
         ItemSeparatorComponent={joined ? undefined : Gap}
         ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-        ListEmptyComponent={empty}
         ListFooterComponent={pages?.isFetchingNextPage ? <Spinner style={styles.content} /> : null}
         onEndReached={() => pages?.hasNextPage && pages.fetchNextPage({ cancelRefetch: false })}
+        {...rows}
         {...rest}
       />
     </ListContext>
