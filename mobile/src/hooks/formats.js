@@ -28,13 +28,15 @@ export const useFormatsOnAccount = ({ data, isFetchedAfterMount, isError }) => {
   const formats = useFormats();
   const online = useOnline();
   const { send, busy } = useEditProfile();
-  const settled = useRef(null);
+  const settled = useRef();
   const user = isFetchedAfterMount && !isError && data?.user;
 
   useEffect(() => {
     if (!user || !online || busy || settled.current === formats) return;
+    // After a write of its own, `user` may still be the account as it was before.
+    const isOnAccount = settled.current === undefined && formatsFor(user) === formats;
     settled.current = formats;
-    if (formatsFor(user) === formats) return;
+    if (isOnAccount) return;
     send({ clock: formats.clock, dateOrder: formats.dateOrder }).catch((error) => {
       if (isUnanswered(error)) settled.current = null;
     });
