@@ -1,5 +1,4 @@
 import { dateIn } from '@kettlehour/rules/time';
-import { useDeferredValue } from 'react';
 import { useSchedule } from '../../../src/hooks/classes';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
@@ -35,8 +34,6 @@ const ScheduleScreen = ({ route: { params } }) => {
   const [picked, setPicked] = useParamState(params, 'date');
   const date = picked ?? today;
   const setDate = (day) => setPicked(day === today ? undefined : day);
-  // The strip answers a tap first, and the day's cards follow.
-  const listedDate = useDeferredValue(date);
   const { week, sessions } = useSchedule(box, date);
 
   return (
@@ -46,7 +43,7 @@ const ScheduleScreen = ({ route: { params } }) => {
     >
       <ScheduleBanner />
       <DayStrip date={date} onChange={setDate} dots={dotsOf(sessions, box.timeZone, now)} />
-      <DaySchedule date={listedDate} onGoTo={setDate} />
+      <DaySchedule date={date} onGoTo={setDate} />
     </Page>
   );
 };
