@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@kettlehour/rules/time';
 import { NavigationContext } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useContext, useEffect, useEffectEvent } from 'react';
 
 const isOutdated = (query) => query.isStaleByTime(Math.max(query.options.staleTime, 5 * MINUTE_MS));
@@ -14,12 +14,12 @@ export const useWhileInView = ({ inBackground, ...options }) => {
   const navigation = useContext(NavigationContext);
   const { queryKey, enabled = true } = options;
 
-  const catchUp = useEffectEvent(() =>
-    queryClient.refetchQueries(
-      { queryKey, exact: true, type: 'active', predicate: isOutdated },
-      { cancelRefetch: false },
-    ),
-  );
+  const catchUp = useEffectEvent(() => {
+    // An `exact` filter would hash the key again for each of a well-used phone's hundreds of reads.
+    const hash = hashKey(queryKey);
+    const predicate = (query) => query.queryHash === hash && query.isActive() && isOutdated(query);
+    queryClient.refetchQueries({ predicate }, { cancelRefetch: false });
+  });
   // Not useIsFocused, which would redraw two whole screens at each change of tab.
   useEffect(() => navigation?.addListener('focus', () => catchUp()), [navigation]);
 
