@@ -7,19 +7,25 @@ import Toast from './Toast';
 
 const useLayers = create(() => ({ ids: [] }));
 
-export const useIsNewestLayer = (id) => useLayers(({ ids }) => ids[0] === id);
+// With no message to show, a sheet's coming and going redraws nothing.
+const useShowsMessage = (id, message) => useLayers(({ ids }) => Boolean(message) && ids[0] === id);
+
+export const useIsAsking = (id) => {
+  const question = useMessages((messages) => messages.question);
+  return useShowsMessage(id, question);
+};
 
 /** A sheet covers the app's own layer, so each has one more, and only the newest draws. */
 const MessageLayer = ({ id = 'app', inSheet }) => {
-  const isNewest = useIsNewestLayer(id);
   const { toast, question } = useMessages();
+  const isShown = useShowsMessage(id, toast ?? question);
 
   useEffect(() => {
     useLayers.setState(({ ids }) => ({ ids: [id, ...ids] }));
     return () => useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
 
-  if (!isNewest) return null;
+  if (!isShown) return null;
   return (
     <>
       {toast && <Toast shown={toast} inSheet={inSheet} />}

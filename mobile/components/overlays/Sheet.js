@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../src/i18n/words';
-import { confirmDiscard, dismissQuestion, useMessages, useUnsavedEdits } from '../../src/stores/messages';
+import { confirmDiscard, dismissQuestion, useUnsavedEdits } from '../../src/stores/messages';
 import { themedStyles } from '../../src/theme';
 import Row from '../basics/Row';
 import Tap from '../basics/Tap';
@@ -13,7 +13,7 @@ import Text from '../basics/Text';
 import IconButton from '../controls/IconButton';
 import AfterFirstFrame from '../states/AfterFirstFrame';
 import { InSheetContext } from '../taps/useTapPause';
-import MessageLayer, { useIsNewestLayer } from './MessageLayer';
+import MessageLayer, { useIsAsking } from './MessageLayer';
 import Overlay from './Overlay';
 
 const QUICK = { duration: 180 };
@@ -29,8 +29,7 @@ const Sheet = ({ title, dirty, tall, onClose, children }) => {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const layerId = useId();
-  const isOnTop = useIsNewestLayer(layerId);
-  const isAsking = useMessages(({ question }) => question !== null) && isOnTop;
+  const isAsking = useIsAsking(layerId);
   const isInView = useIsFocused();
   useUnsavedEdits(dirty);
   const handleClose = async () => {
