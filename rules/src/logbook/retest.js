@@ -4,8 +4,6 @@ import { inPreferredUnit } from '../progress/units.js';
 import { compareScores, isScoredBySets, isVoid } from '../scores.js';
 import { marksOf, scoreOf } from './marks.js';
 
-const rxMarksOf = (entries) => markPrs(entries.flatMap(marksOf).filter(({ scaled }) => !scaled));
-
 const bestsOf = (marked, kinds) =>
   kinds.flatMap((wanted) => bestOf(marked.filter(({ kind }) => kind === wanted)) ?? []);
 
@@ -31,13 +29,16 @@ export const historyFor = (workout, entries, { sessionId, weightUnit }) => {
   const fewestReps = planned.length > 0 ? Math.min(...planned.map(({ reps }) => reps)) : 1;
   const kinds = { load: [repKindOf(fewestReps), '1rm', 'max_weight'], rounds_reps: ['max_reps'], reps: ['max_reps'] };
 
-  const [mark] = bestsOf(rxMarksOf(entries), kinds[workout.scoreType] ?? []);
+  const rxMarks = entries.flatMap(marksOf).filter(({ scaled }) => !scaled);
+  const [mark] = bestsOf(markPrs(rxMarks), kinds[workout.scoreType] ?? []);
   const alike = entries.filter((entry) => scoreOf(entry)?.scoreType === workout.scoreType && !isVoid(scoreOf(entry)));
   const best = mark
     ? { ...entries.find(({ id }) => id === mark.id), ...(isScoredBySets(workout) && { mark }) }
     : alike.reduce((top, entry) => (compareScores(scoreOf(entry), scoreOf(top)) < 0 ? entry : top), alike[0]);
 
-  const max = planned.some(({ percent }) => percent) ? maxOf(rxMarksOf(others)) : undefined;
+  const otherIds = new Set(others.map(({ id }) => id));
+  const otherMarks = rxMarks.filter(({ id }) => otherIds.has(id));
+  const max = planned.some(({ percent }) => percent) ? maxOf(markPrs(otherMarks)) : undefined;
   const loadAt = (percent) => (max && percent ? loadAtPercent(inPreferredUnit(max, weightUnit), percent) : null);
   const sets = planned.map((set) => ({ ...set, load: loadAt(set.percent), unit: weightUnit }));
 
