@@ -1,4 +1,4 @@
-import { hasEnded } from '@kettlehour/rules/classTimes';
+import { hasEnded, hasStarted } from '@kettlehour/rules/classTimes';
 import { timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,7 +6,8 @@ import { BelowTheFold, Link } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
 import BookableCard from './BookableCard';
 
-const SCREENFUL = 6;
+// A card that offers a switch is nearly twice as tall.
+const SCREENFUL = { plain: 6, withSwitch: 4 };
 
 /** The same on each day that has this class, so that a change of day updates its card and builds none. */
 const slotOf = (session, sameDay, timeZone) => {
@@ -26,6 +27,7 @@ const DayClasses = ({ date, shown, sameDay, box }) => {
   const mine = sameDay.filter(({ myBooking }) => myBooking).map(withoutClassmates);
   const earlier = shown.findIndex((session) => !hasEnded(session, fold.at)) - 1;
   const isFolded = earlier > 1;
+  const maySwitch = mine.some((session) => !hasStarted(session, fold.at));
   return (
     <>
       {isFolded && (
@@ -35,7 +37,7 @@ const DayClasses = ({ date, shown, sameDay, box }) => {
           style={styles.fold}
         />
       )}
-      <BelowTheFold after={SCREENFUL}>
+      <BelowTheFold after={maySwitch ? SCREENFUL.withSwitch : SCREENFUL.plain} subject={date}>
         {shown.slice(isFolded ? earlier : 0).map((session) => (
           <BookableCard key={slotOf(session, sameDay, box.timeZone)} session={session} mine={mine} box={box} />
         ))}
