@@ -77,6 +77,24 @@ for (const [people, capacity] of [
   });
 }
 
+test('a rush on several classes shares commits, and each member gets the answer to their own call', async () => {
+  const [gym, ...athletes] = await crowdedGym(20);
+  const classes = await Promise.all(athletes.map(() => createClass(gym, { start: at('18:00', DAY) })));
+
+  const answers = await Promise.all([
+    ...athletes.map((athlete, index) => book(athlete, classes[index])),
+    orRefusal(book(gym.member, classes[0])),
+  ]);
+
+  assert.deepEqual(answers.pop(), { refused: 'membership_none' });
+  assert.deepEqual(
+    answers.map(({ userId, sessionId, status }) => [userId, sessionId, status]),
+    athletes.map(({ id }, index) => [id, classes[index].id, 'booked']),
+  );
+  const { count } = await server.db.one`SELECT count(DISTINCT xmin::text) FROM bookings WHERE box_id = ${gym.box.id}`;
+  assert.ok(count < athletes.length);
+});
+
 test('opposite switches leave everyone with exactly one seat', async () => {
   const [gym, ...athletes] = await crowdedGym(20);
   const classes = await Promise.all(

@@ -16,7 +16,7 @@ test("a job books for members under their box's lock, and under no other", async
   const [[gym, ...athletes], other] = await Promise.all([gymWith(server, ...NAMES), server.createGym()]);
   const session = await createClass(gym, { capacity: 1 });
   const bookFor = ({ id }, boxIds) =>
-    server.write((tx) => bookMembers(tx, { boxId: gym.box.id, sessionId: session.id, userIds: [id] }), boxIds);
+    server.write((tx) => bookMembers(tx, gym.box.id, [{ sessionId: session.id, userId: id }]), boxIds);
 
   for (const boxIds of [[], [other.box.id]]) {
     await Promise.all(athletes.map((athlete) => assert.rejects(bookFor(athlete, boxIds), NEEDS_LOCK)));

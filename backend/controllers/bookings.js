@@ -8,8 +8,10 @@ import { runChange, scopeOfBooking } from '../services/bookingChanges.js';
 import { bookMembers } from '../services/bookings.js';
 import { runAfterWeekly } from '../services/weeklyBookings.js';
 
-export const bookClass = ({ tx, box, users, params }) =>
-  bookMembers(tx, { boxId: box.id, sessionId: params.id, userIds: users.map(({ id }) => id) });
+export const bookClass = ({ tx, box, calls }) => {
+  const seats = calls.map(({ user, params }) => ({ sessionId: params.id, userId: user.id }));
+  return bookMembers(tx, box.id, seats);
+};
 
 const onAthlete =
   (step) =>

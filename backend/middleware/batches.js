@@ -3,16 +3,16 @@ import { pingDatabase } from '../database/queries/health.js';
 const MAX_BATCH = 50;
 
 /**
- * Calls on one row that arrive while the first of them waits for the box's lock share its transaction, in order of
+ * Calls on one box that arrive while the first of them waits for the box's lock share its transaction, in order of
  * arrival, so a rush waits for a few commits and not for hundreds. `work(tx, calls)` gives a reply for each.
  */
 export const writeInBatches = (write, work) => {
   const forming = new Map();
 
-  const openBatch = ({ boxIds, params }) => {
+  const openBatch = ({ boxIds, box }) => {
     const batch = { calls: [] };
-    const close = () => forming.get(params.id) === batch && forming.delete(params.id);
-    forming.set(params.id, batch);
+    const close = () => forming.get(box.id) === batch && forming.delete(box.id);
+    forming.set(box.id, batch);
     batch.replies = write(async (tx) => {
       // A first statement is answered only once the lock is won.
       await pingDatabase(tx);
@@ -23,7 +23,7 @@ export const writeInBatches = (write, work) => {
   };
 
   return async (call) => {
-    const open = forming.get(call.params.id);
+    const open = forming.get(call.box.id);
     const hasRoom = open && open.calls.length < MAX_BATCH && open.calls.every(({ user }) => user.id !== call.user.id);
     const batch = hasRoom ? open : openBatch(call);
     const place = batch.calls.push(call) - 1;

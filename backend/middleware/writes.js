@@ -12,7 +12,7 @@ const asReply = (error) => (error instanceof Refusal ? replyOf(error) : Promise.
 const recheckCallers = async (tx, route, calls) => {
   const { table } = route.access;
   if (!table) return calls;
-  const callers = await listCallers(tx, calls, { table, id: calls[0].params.id });
+  const callers = await listCallers(tx, calls, table);
   const recheck = async (call) => ({ ...call, reply: await checkCaller(route, { ...call, db: tx }).catch(asReply) });
   return Promise.all(calls.map((call, index) => recheck({ ...call, ...callers[index] })));
 };
@@ -20,7 +20,7 @@ const recheckCallers = async (tx, route, calls) => {
 const runController = async (tx, route, calls) => {
   const call = { ...calls[0], tx, now: tx.now };
   if (!route.handleBatch) return [await route.handle(call)];
-  return route.handleBatch({ ...call, users: calls.map(({ user }) => user) });
+  return route.handleBatch({ ...call, calls });
 };
 
 /** The inside of every write's transaction: access, then the controller, then the stored replies. Gives a reply each. */

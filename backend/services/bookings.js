@@ -2,17 +2,18 @@ import { previewCoverage, recheckCoverage, withdraw } from '@kettlehour/rules/bo
 import { settlePasses } from '@kettlehour/rules/booking/lateCheckIn';
 import { bookEach } from '@kettlehour/rules/booking/member';
 import { setStatus } from '@kettlehour/rules/booking/staff';
+import { userIdsOf } from '@kettlehour/rules/lists';
 import { findLiveBooking, listBookedClassIds } from '../database/queries/bookings.js';
 import { applyChange, planChange, runChange, scopeOfBooking } from './bookingChanges.js';
 import { runAfterWeekly } from './weeklyBookings.js';
 import { retryWeekly } from './weeklyUpkeep.js';
 
-/** Books one class for each of `userIds` in turn, and gives a booking or a `Refusal` for each. */
-export const bookMembers = (tx, { boxId, sessionId, userIds }) =>
+/** Books each of `seats`, `{ sessionId, userId }`, in turn, and gives a booking or a `Refusal` for each. */
+export const bookMembers = (tx, boxId, seats) => {
+  const scope = { boxId, userIds: userIdsOf(seats), sessionIds: seats.map(({ sessionId }) => sessionId) };
   // A new booking needs the class's tally and not its roster, so its cost does not grow during a rush.
-  runAfterWeekly(tx, { boxId, userIds, sessionIds: [sessionId], rosterIds: [], claimsTime: true }, (state) =>
-    bookEach(state, { sessionId, userIds }),
-  );
+  return runAfterWeekly(tx, { ...scope, rosterIds: [], claimsTime: true }, (state) => bookEach(state, seats));
+};
 
 /** Runs `step` on a member's bookings, and gives how many of them it cancelled. */
 const forMember =

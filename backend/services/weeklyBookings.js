@@ -68,17 +68,20 @@ export const bookNow = async (tx, { boxId, actorId }, weeklies) => {
 };
 
 /**
- * `runChange` for a step that takes a seat. At midnight a tap can come before the job does, so the class's weekly
+ * `runChange` for a step that takes a seat. At midnight a tap can come before the job does, so each class's weekly
  * members are booked first, as many as any class has seats for. Nearly always none is due, and asking shares the round
  * trip of the state.
  */
 export const runAfterWeekly = async (tx, scope, step) => {
   const { boxId, sessionIds } = scope;
   const [isAnyDue, outcome] = await Promise.all([hasDue(tx, boxId), planChange(tx, scope, step)]);
-  const ahead = isAnyDue ? await listDueFor(tx, boxId, sessionIds, MAX_CAPACITY) : [];
-  if (ahead.length === 0) return applyChange(tx, outcome);
-  await bookAll(tx, { boxId }, ahead);
-  return runChange(tx, scope, step);
+  let isOvertaken = false;
+  for (const sessionId of new Set(isAnyDue ? sessionIds : [])) {
+    const ahead = await listDueFor(tx, boxId, [sessionId], MAX_CAPACITY);
+    await bookAll(tx, { boxId }, ahead);
+    isOvertaken ||= ahead.length > 0;
+  }
+  return isOvertaken ? runChange(tx, scope, step) : applyChange(tx, outcome);
 };
 
 export const readMyWeekly = async (db, userId, now) => {

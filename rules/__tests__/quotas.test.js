@@ -24,6 +24,7 @@ test('a waitlist ends at place 1,000', () => {
   const desk = createDesk();
   const userIds = Array.from({ length: 1002 }, (_, index) => desk.addMembership(`Member ${index}`).userId);
   const { id: sessionId } = desk.addClass(at('18:00'), { capacity: 1 });
-  const { answer, bookings } = desk.run(null, bookEach, { sessionId, userIds });
+  const seats = userIds.map((userId) => ({ sessionId, userId }));
+  const { answer, bookings } = desk.run(null, bookEach, seats);
   assert.deepEqual([answer[1000].waitPos, answer[1001].code, bookings.length], [1000, 'quota_reached', 1001]);
 });

@@ -45,10 +45,13 @@ export const findReply = async (db, userId, keyHash) =>
 const keyColumns = (calls) =>
   sql`${calls.map(({ user }) => user.id)}::uuid[], ${calls.map(({ keyHash }) => keyHash)}::bytea[]`;
 
-/** The `box` and `storedReply` of each of `calls`, in their order. */
-export const listCallers = (db, calls, row) => db.all`
-  SELECT ${boxAccess(sql`asked.user_id`, row)} AS box, ${storedReply(sql`asked.user_id`, sql`asked.key_hash`)} AS stored_reply
-  FROM unnest(${keyColumns(calls)}) WITH ORDINALITY asked (user_id, key_hash, place) ORDER BY place`;
+/** The `box` and `storedReply` of each of `calls`, in their order. Their paths name rows of `table`. */
+export const listCallers = (db, calls, table) => db.all`
+  SELECT ${boxAccess(sql`asked.user_id`, { table, id: sql`asked.row_id` })} AS box,
+    ${storedReply(sql`asked.user_id`, sql`asked.key_hash`)} AS stored_reply
+  FROM unnest(${keyColumns(calls)}, ${calls.map(({ params }) => params.id)}::uuid[])
+    WITH ORDINALITY asked (user_id, key_hash, row_id, place)
+  ORDER BY place`;
 
 export const insertReplies = (db, calls, now, onConflict = sql``) => db.run`
   INSERT INTO idempotency_keys (user_id, key_hash, status, body, created_at)

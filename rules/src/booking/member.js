@@ -75,11 +75,11 @@ export const book = (state, { sessionId, userId }) => {
   return bookingView({ ...booking, waitPos: isFull ? session.tally.waitlisted : null });
 };
 
-/** Books one class for each of `userIds`. `book` refuses before it changes anything, so a refusal is just an answer. */
-export const bookEach = (state, { sessionId, userIds }) =>
-  userIds.map((userId) => {
+/** Books each of `seats` in turn. `book` refuses before it changes anything, so a refusal is just an answer. */
+export const bookEach = (state, seats) =>
+  seats.map((seat) => {
     try {
-      return book(state, { sessionId, userId });
+      return book(state, seat);
     } catch (error) {
       if (error instanceof Refusal) return error;
       throw error;

@@ -26,7 +26,7 @@ const bookWeek = (state, { weekly: { userId, refusals }, session }, { history, a
   const closure = session.closed && closureOn(closures, date);
   if (closure) return { closure, refusal: { code: 'day_closed', message: `The box is closed (${closure.reason})` } };
 
-  const [answer] = bookEach(state, { sessionId: session.id, userIds: [userId] });
+  const [answer] = bookEach(state, [{ sessionId: session.id, userId }]);
   if (!(answer instanceof Refusal)) return { booking: answer };
   // A move can bring two of a member's weekly bookings onto one class.
   if (answer.code === 'already_booked') return {};
