@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import { withoutEffects } from '@kettlehour/rules/booking/effects';
 import {
   addAthlete,
   at,
@@ -39,11 +40,11 @@ test('booking and cancelling leaves the same balance for the member and for staf
   assert.deepEqual([seenByStaff.classesLeft, seenByStaff.reserved], [3, 0]);
 });
 
-test('a retried booking gets the first answer and books once', async () => {
+test('a retried booking gets the first answer, less its effects, and books once', async () => {
   const [gym, ann] = await gymWith(server, 'Ann');
   const session = await createClass(gym);
   const send = () => ann.post(`/classes/${session.id}/bookings`, undefined, { 'Idempotency-Key': 'one-tap' });
-  const [first, second] = await Promise.all([send(), send()]);
+  const [first, second] = (await Promise.all([send(), send()])).map(withoutEffects);
   assert.deepEqual([second, await send()], [first, first]);
   assert.deepEqual(await lineUpOf(gym, session), ['Ann booked']);
 });

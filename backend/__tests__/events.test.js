@@ -54,13 +54,22 @@ test('a new class reaches the week and the boards of its own date', async () => 
   assert.deepEqual(staleOf(gym, ann, later), []);
 });
 
+test("a class's new time reaches the boards, and its new coach does not", async () => {
+  const [gym, ann] = await gymWith(server, 'Ann');
+  const { id } = await createClass(gym);
+  const staleAfter = async (edit) =>
+    staleOf(gym, ann, (await overhear(server, gym, [ann], () => gym.admin.patch(`/classes/${id}`, edit)))[0]);
+  assert.deepEqual(await staleAfter({ start: at('19:00') }), ['week', 'boards']);
+  assert.deepEqual(await staleAfter({ coachId: gym.admin.id }), ['week']);
+});
+
 test("a move names both dates, by the box's clock", async () => {
   const gym = await server.createGym({ timeZone: 'Pacific/Auckland' });
   const { id } = await createClass(gym, { start: at('18:00', '2027-03-07') });
   const move = () => gym.admin.patch(`/classes/${id}`, { start: at('18:00', '2027-03-16') });
   const [{ events }] = await overhear(server, gym, [gym.member], move);
-  assert.deepEqual(events.find(({ payload }) => payload.subject === 'schedule').payload, {
-    subject: 'schedule',
+  assert.deepEqual(events.find(({ payload }) => payload.subject === 'class').payload, {
+    subject: 'class',
     boxId: gym.box.id,
     sessionIds: [id],
     dates: ['2027-03-08', '2027-03-17'],

@@ -1,12 +1,14 @@
+import { withEffects } from '@kettlehour/rules/booking/effects';
 import { cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
 import { setAthleteStatus, setStatus, walkIn } from '@kettlehour/rules/booking/staff';
 import { notFound } from '@kettlehour/rules/refusal';
 import { findBooking, findLiveBooking } from '../database/queries/bookings.js';
 import { findUser } from '../database/queries/users.js';
 import { addPeople } from '../services/addedPeople.js';
-import { runChange, scopeOfBooking } from '../services/bookingChanges.js';
+import { applyChange, planChange, runChange, scopeOfBooking } from '../services/bookingChanges.js';
 import { bookMembers } from '../services/bookings.js';
-import { runAfterWeekly } from '../services/weeklyBookings.js';
+import { readClass } from '../services/classes.js';
+import { planAfterWeekly } from '../services/weeklyBookings.js';
 
 export const bookClass = ({ tx, box, calls }) => {
   const seats = calls.map(({ user, params }) => ({ sessionId: params.id, userId: user.id }));
@@ -32,21 +34,25 @@ export const addWalkIn = async (call) => {
 export const setRosterStatus = onAthlete(setAthleteStatus);
 
 const onBooking =
-  (step, { claimsTime, run = runChange } = {}) =>
-  async ({ tx, box, user, params, body }) => {
+  (step, { claimsTime, isStaffWork, plan = planChange } = {}) =>
+  async (call) => {
+    const { tx, box, user, params, body } = call;
     const booking = await findBooking(tx, params.id);
     if (!booking) throw notFound('booking');
     const scope = scopeOfBooking(booking, user.id);
     const sessionIds = scope.sessionIds.concat(body?.sessionId ?? []);
-    return run(tx, { ...scope, sessionIds, claimsTime }, (state) =>
+    const outcome = await plan(tx, { ...scope, sessionIds, claimsTime }, (state) =>
       step(state, { ...body, bookingId: booking.id, role: box.role }),
     );
+    const answer = await applyChange(tx, outcome);
+    if (isStaffWork || answer.userId !== user.id) return answer;
+    return withEffects(outcome, answer, await Promise.all(outcome.sessions.map(({ id }) => readClass(tx, id, call))));
   };
 
 export const cancelBooking = onBooking(cancel);
 
 export const checkInBooking = onBooking(checkIn);
 
-export const switchBooking = onBooking(switchClass, { claimsTime: true, run: runAfterWeekly });
+export const switchBooking = onBooking(switchClass, { claimsTime: true, plan: planAfterWeekly });
 
-export const setBookingStatus = onBooking(setStatus, { claimsTime: true });
+export const setBookingStatus = onBooking(setStatus, { claimsTime: true, isStaffWork: true });

@@ -28,8 +28,10 @@ export const runWrite = async (tx, route, calls) => {
   const checked = await recheckCallers(tx, route, calls);
   const open = checked.filter(({ reply }) => !reply);
   const answers = open.length > 0 ? await runController(tx, route, open) : [];
-  const answered = open.map((call, index) => ({ ...call, reply: replyOf(answers[index], call.formats) }));
-  storeReplies(tx, answered);
+  const withReplies = (list) => open.map((call, index) => ({ ...call, reply: replyOf(list[index], call.formats) }));
+  const replayed = (answer) => (answer instanceof Refusal ? answer : route.replayed(answer));
+  const answered = withReplies(answers);
+  storeReplies(tx, route.replayed ? withReplies(answers.map(replayed)) : answered);
   return checked.map((call) => call.reply ?? answered[open.indexOf(call)].reply);
 };
 

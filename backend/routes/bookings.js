@@ -1,3 +1,4 @@
+import { withoutEffects } from '@kettlehour/rules/booking/effects';
 import { cancelInput, statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
 import {
   addWalkIn,
@@ -10,13 +11,17 @@ import {
 } from '../controllers/bookings.js';
 import { member, staff } from '../middleware/access.js';
 
-const bookingMember = member('bookings', 'booking');
+const ownBooking = { access: member('bookings', 'booking'), replayed: withoutEffects };
 
 export default {
-  'POST /classes/:id/bookings': { access: member('classes', 'class'), handleBatch: bookClass },
-  'POST /bookings/:id/cancel': { access: bookingMember, body: cancelInput, handle: cancelBooking },
-  'POST /bookings/:id/switch': { access: bookingMember, body: switchInput, handle: switchBooking },
-  'POST /bookings/:id/check-in': { access: bookingMember, handle: checkInBooking },
+  'POST /classes/:id/bookings': {
+    access: member('classes', 'class'),
+    replayed: withoutEffects,
+    handleBatch: bookClass,
+  },
+  'POST /bookings/:id/cancel': { ...ownBooking, body: cancelInput, handle: cancelBooking },
+  'POST /bookings/:id/switch': { ...ownBooking, body: switchInput, handle: switchBooking },
+  'POST /bookings/:id/check-in': { ...ownBooking, handle: checkInBooking },
   'PUT /bookings/:id/status': {
     access: staff('bookings', 'booking'),
     body: statusInput,

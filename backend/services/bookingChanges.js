@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { decide } from '@kettlehour/rules/booking/decide';
-import { changesAttendance, eventsOf } from '@kettlehour/rules/booking/events';
+import { changesAttendance, eventsOf, relistedIdsOf } from '@kettlehour/rules/booking/events';
 import { SETTLE_AFTER_MIN } from '@kettlehour/rules/booking/lateCheckIn';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { userIdsOf } from '@kettlehour/rules/lists';
@@ -14,6 +14,7 @@ import { clearBooking } from '../database/queries/closedBoxes.js';
 import { syncCheckInCards } from '../database/queries/feedCards.js';
 import { followClassWorkouts, listScoredClassIds } from '../database/queries/results.js';
 import { followClassCoaches } from '../database/queries/reviews.js';
+import { listListings } from '../database/queries/schedule.js';
 import { followMainSwaps } from '../database/queries/timerSessions.js';
 import { withdrawReminders } from './classReminders.js';
 import { announceAll, announceBoards, announceFeed } from './events.js';
@@ -97,7 +98,8 @@ export const applyChange = async (tx, outcome) => {
   // Only now, because the steps above still read the classes.
   if (removedIds.length > 0) await deleteClasses(tx, removedIds);
   if (editedIds.length + removedIds.length > 0) await afterClassesChanged(tx, outcome);
-  announceAll(tx, eventsOf(outcome));
+  const relistedIds = relistedIdsOf(outcome);
+  announceAll(tx, eventsOf(outcome, relistedIds.length > 0 ? await listListings(tx, relistedIds) : []));
   return outcome.answer;
 };
 

@@ -1,18 +1,23 @@
 import { previewCoverage, recheckCoverage, withdraw } from '@kettlehour/rules/booking/coverage';
+import { withEffects } from '@kettlehour/rules/booking/effects';
 import { settlePasses } from '@kettlehour/rules/booking/lateCheckIn';
 import { bookEach } from '@kettlehour/rules/booking/member';
 import { setStatus } from '@kettlehour/rules/booking/staff';
 import { userIdsOf } from '@kettlehour/rules/lists';
+import { Refusal } from '@kettlehour/rules/refusal';
 import { findLiveBooking, listBookedClassIds } from '../database/queries/bookings.js';
 import { applyChange, planChange, runChange, scopeOfBooking } from './bookingChanges.js';
-import { runAfterWeekly } from './weeklyBookings.js';
+import { planAfterWeekly } from './weeklyBookings.js';
 import { retryWeekly } from './weeklyUpkeep.js';
 
 /** Books each of `seats`, `{ sessionId, userId }`, in turn, and gives a booking or a `Refusal` for each. */
-export const bookMembers = (tx, boxId, seats) => {
-  const scope = { boxId, userIds: userIdsOf(seats), sessionIds: seats.map(({ sessionId }) => sessionId) };
+export const bookMembers = async (tx, boxId, seats) => {
+  const sessionIds = seats.map(({ sessionId }) => sessionId);
+  const scope = { boxId, userIds: userIdsOf(seats), sessionIds, claimsTime: true };
   // A new booking needs the class's tally and not its roster, so its cost does not grow during a rush.
-  return runAfterWeekly(tx, { ...scope, rosterIds: [], claimsTime: true }, (state) => bookEach(state, seats));
+  const outcome = await planAfterWeekly(tx, { ...scope, rosterIds: [] }, (state) => bookEach(state, seats));
+  const answers = await applyChange(tx, outcome);
+  return answers.map((answer) => (answer instanceof Refusal ? answer : withEffects(outcome, answer)));
 };
 
 /** Runs `step` on a member's bookings, and gives how many of them it cancelled. */

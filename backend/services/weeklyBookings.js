@@ -17,7 +17,7 @@ import {
   loadWeekFacts,
   saveWeekly,
 } from '../database/queries/weeklyBookings.js';
-import { applyChange, planChange, runChange } from './bookingChanges.js';
+import { planChange, runChange } from './bookingChanges.js';
 import { sendNotice } from './notices.js';
 
 const WEEKLIES_PER_STEP = 15;
@@ -68,11 +68,11 @@ export const bookNow = async (tx, { boxId, actorId }, weeklies) => {
 };
 
 /**
- * `runChange` for a step that takes a seat. At midnight a tap can come before the job does, so each class's weekly
+ * `planChange` for a step that takes a seat. At midnight a tap can come before the job does, so each class's weekly
  * members are booked first, as many as any class has seats for. Nearly always none is due, and asking shares the round
  * trip of the state.
  */
-export const runAfterWeekly = async (tx, scope, step) => {
+export const planAfterWeekly = async (tx, scope, step) => {
   const { boxId, sessionIds } = scope;
   const [isAnyDue, outcome] = await Promise.all([hasDue(tx, boxId), planChange(tx, scope, step)]);
   let isOvertaken = false;
@@ -81,7 +81,7 @@ export const runAfterWeekly = async (tx, scope, step) => {
     await bookAll(tx, { boxId }, ahead);
     isOvertaken ||= ahead.length > 0;
   }
-  return isOvertaken ? runChange(tx, scope, step) : applyChange(tx, outcome);
+  return isOvertaken ? planChange(tx, scope, step) : outcome;
 };
 
 export const readMyWeekly = async (db, userId, now) => {

@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@kettlehour/rules/time';
 import { focusManager, InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { at } from '../../test/support/classes';
+import { THREE_A_WEEK } from '../../test/support/memberships';
 import { hearOfChange } from '../src/api/commits';
 import { createQueryClient } from '../src/services/queryCache';
 import { createRefreshQueue, refreshAfterWrite, refreshQueries } from '../src/services/refresh';
@@ -42,6 +43,7 @@ const openPhone = async (tabs, options) => {
 
 const elsewhere = (write) => () => act(write);
 const checkIn = elsewhere(() => gym.admin.api.coaching.setStatus(seat.id, { status: 'checked_in' }));
+const addClass = (time) => elsewhere(() => gym.addClass(time));
 const setCapacity = ({ id }, capacity) => elsewhere(() => gym.admin.api.classes.change(id, { capacity }));
 
 /** The server answers the phone's next call at once, but the reply waits for the function that this gives. */
@@ -88,10 +90,71 @@ test.each(['Schedule', 'Calendar', 'Community'])('a capacity edit 40 days away c
   expect(await phone.readsOf(setCapacity(faraway, 20))).toEqual([]);
 });
 
-test('a capacity edit in the week on screen costs one read', async () => {
+test('an edit in the week on screen shows in its place with no read', async () => {
+  await gym.addClass('07:00');
   const phone = await openPhone(['Calendar', 'Community', 'Schedule']);
-  expect(await phone.readsOf(setCapacity(session, 9))).toEqual(['/boxes/:id/schedule']);
+  const edit = elsewhere(() => gym.admin.api.classes.change(session.id, { capacity: 9, start: at('09:30') }));
+  expect(await phone.readsOf(edit)).toEqual([]);
   expect(screen.getByText(/^8 /)).toBeOnTheScreen();
+  expect(screen.getAllByText(/^\d\d:\d\d$/).map(({ props }) => props.children[0])).toEqual(['07:00', '09:30']);
+});
+
+test('an edit that overtakes a slow read is not undone by it', async () => {
+  const phone = await openPhone([]);
+  const release = delayNextReply(phone);
+  await phone.readsOf(addClass('07:00'));
+  await phone.readsOf(elsewhere(() => gym.admin.api.classes.change(session.id, { start: at('09:30') })));
+  expect(await phone.readsOf(release)).toEqual(['/boxes/:id/schedule']);
+  expect(screen.getByText('09:30')).toBeOnTheScreen();
+});
+
+test('an edit that arrives after a later one is read, not shown', async () => {
+  const phone = await openPhone([]);
+  const announce = jest.spyOn(gym.world, 'announce').mockImplementation(() => {});
+  await gym.admin.api.classes.change(session.id, { start: at('08:00') });
+  const late = [...announce.mock.calls];
+  announce.mockRestore();
+  await phone.readsOf(elsewhere(() => gym.admin.api.classes.change(session.id, { start: at('09:30') })));
+  await phone.readsOf(elsewhere(async () => late.forEach((event) => gym.world.announce(...event))));
+  expect(screen.getByText('09:30')).toBeOnTheScreen();
+});
+
+describe('my own booking', () => {
+  const FOR_OFFLINE = ['/calendar', '/calendar/upcoming', '/classes/:id'];
+  let person;
+  beforeEach(async () => {
+    person = await gym.addMember('Noor Haddad', THREE_A_WEEK);
+  });
+
+  test('shows from its answer, and so does a switch', async () => {
+    const phone = await openPhone([], { person, answers: calendarAnswers({ ...gym, member: person }) });
+    expect(await phone.readsOf(() => tap(/^Book/))).toEqual(FOR_OFFLINE);
+    expect(screen.getByText('1 of 3 this week')).toBeOnTheScreen();
+    await phone.readsOf(addClass('07:00'));
+    expect(await phone.readsOf(() => tap(/^Switch here/))).toEqual(FOR_OFFLINE);
+    expect(screen.getByText('B', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.getAllByText(/^15 /)).toHaveLength(2);
+  });
+
+  test('shows nothing before its answer, unless that is long in coming', async () => {
+    const phone = await openPhone([], { person });
+    delayNextReply(phone);
+    expect(await phone.readsOf(() => tap(/^Book/))).toEqual([]);
+    expect(screen.getByText(/^15 /)).toBeOnTheScreen();
+    await phone.readsOf(() => pass(1000));
+    expect(screen.getByText('1 of 3 this week')).toBeOnTheScreen();
+  });
+
+  test.each([0, 1000])('is not brought back by an answer that comes %i ms after it was cancelled', async (ms) => {
+    const phone = await openPhone([], { person });
+    const release = delayNextReply(phone);
+    await tap(/^Book/);
+    await act(() => person.api.bookings.cancel(gym.world.bookings.at(-1).id));
+    await phone.readsOf(() => pass(ms));
+    await phone.readsOf(release);
+    expect(screen.getByText('0 of 3 this week')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Book/ })).toBeOnTheScreen();
+  });
 });
 
 test('a booking made on another phone takes Book off the Schedule, and is kept for offline', async () => {
@@ -130,7 +193,7 @@ test("a coach's next roster stays fresh behind another tab", async () => {
 test('changes that come during a slow read cost one more read after it', async () => {
   const phone = await openPhone([]);
   const release = delayNextReply(phone);
-  await phone.readsOf(setCapacity(session, 10));
+  await phone.readsOf(addClass('07:00'));
   for (const capacity of [9, 8]) expect(await phone.readsOf(setCapacity(session, capacity))).toEqual([]);
   expect(await phone.readsOf(release)).toEqual(['/boxes/:id/schedule']);
   expect(screen.getByText(/^7 /)).toBeOnTheScreen();

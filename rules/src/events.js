@@ -1,6 +1,6 @@
 import { dateIn } from './time.js';
 
-/** What the server sends over the socket. No event holds a score or a name: listeners refetch. Dates are the box's. */
+/** What the server sends over the socket. No room hears a score or an athlete's name. Dates are the box's. */
 export const EVENTS = {
   /** Box and class rooms: { boxId, sessionId, date, capacity, spotsLeft, waitlistCount, attendedCount, version } */
   availability: 'availability',
@@ -14,7 +14,7 @@ export const EVENTS = {
   withdrawn: 'athlete:withdrawn',
   /** Its addressee: the inbox row */
   notification: 'notification:new',
-  /** Any room: { subject, boxId?, sessionIds?, dates?, userIds? }. A list that is left out stands for all. */
+  /** Any room: { subject, boxId?, sessionIds?, dates?, userIds?, versions?, listings? }. A missing list stands for all. */
   changed: 'changed',
 };
 
@@ -66,7 +66,7 @@ export const requireSubject = (subject) => {
 };
 
 // A change to a whole series names only its dates, which keeps the event small.
-const MOST_CLASSES_NAMED = 50;
+export const MOST_CLASSES_NAMED = 50;
 
 const distinct = (values) => [...new Set(values)];
 

@@ -26,7 +26,7 @@ describeContract('Booking', (backend) => {
     const [gym, ann, bo] = await gymWith('Ann', 'Bo');
     const workout = await createWorkout(gym);
     const session = await createClass(gym, { capacity: 1, workoutId: workout.id });
-    const [seat, place] = await bookAll([ann, bo], session);
+    const [seat, { effects, ...place }] = await bookAll([ann, bo], session);
     const [pass] = (await bo.get(`/boxes/${gym.box.id}/memberships`)).items;
 
     const myBooking = { id: place.id, sessionId: session.id, status: 'waitlisted', waitPos: 1 };

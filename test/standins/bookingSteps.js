@@ -1,10 +1,10 @@
 import { byId, decide } from '@kettlehour/rules/booking/decide';
-import { changesAttendance, eventsOf } from '@kettlehour/rules/booking/events';
+import { changesAttendance, eventsOf, relistedIdsOf } from '@kettlehour/rules/booking/events';
 import { tallyOf } from '@kettlehour/rules/booking/seats';
 import { bookingView } from '@kettlehour/rules/booking/views';
 import { EVENTS } from '@kettlehour/rules/events';
 import { isStaff } from '@kettlehour/rules/roles';
-import { memberOf } from './access.js';
+import { memberOf, personOf } from './access.js';
 import { followAbsences } from './weeklyUpkeep.js';
 
 export const bookingsOf = (world, session) => world.bookings.filter(({ sessionId }) => sessionId === session.id);
@@ -24,6 +24,12 @@ export const stateOf = ({ world, box, user, now }) => ({
   }),
   memberships: world.memberships.filter(({ boxId }) => boxId === box.id),
   people: world.users.map(({ id, name }) => ({ id, name, role: memberOf(world, box.id, id)?.role ?? null })),
+});
+
+export const listingOf = (world, { closed, slot, ...session }) => ({
+  ...session,
+  coach: personOf(world, session.coachId),
+  workoutTitle: byId(world.workouts, session.workoutId)?.title ?? null,
 });
 
 const store = (rows, row) => {
@@ -48,7 +54,9 @@ export const runChange = (call, step) => {
   const staffIds = world.members
     .filter((each) => each.boxId === call.box.id && isStaff(each.role))
     .map(({ userId }) => userId);
-  for (const event of eventsOf({ ...outcome, staffIds })) world.announce(...event);
+  const relisted = relistedIdsOf(outcome).map((id) => byId(world.classes, id));
+  const listings = relisted.filter(({ closed }) => !closed).map((session) => listingOf(world, session));
+  for (const event of eventsOf({ ...outcome, staffIds }, listings)) world.announce(...event);
   const { boxId, changes } = outcome;
   if (changes.some(changesAttendance)) world.announce({ box: boxId }, EVENTS.feed, { boxId });
   return outcome;

@@ -136,7 +136,7 @@ export const createWorld = ({ now = () => new Date().toISOString(), routes: extr
         }),
       );
       if (method !== 'GET') bookWeeklyClasses(world);
-      if (key && (method === 'POST' || route.keyed)) replies.set(key, reply);
+      if (key && (method === 'POST' || route.keyed)) replies.set(key, route.replayed?.(reply) ?? reply);
       return reply;
     };
 

@@ -4,10 +4,12 @@ import { CLASS_BOOKINGS, TALLY } from './bookings.js';
 import { SERIES } from './series.js';
 import { PARTS } from './workouts.js';
 
-const classColumns = (viewerId) => sql`
+const LISTING = sql`
   c.id, c.box_id, c.type, c.coach_id, iso(c.starts_at) AS start, c.duration_min, c.capacity, c.series_id, c.workout_id,
-  to_json(c.workout_ids) AS workout_ids, c.version, ${TALLY} AS tally,
-  (SELECT title FROM workouts WHERE id = c.workout_id) AS workout_title,
+  to_json(c.workout_ids) AS workout_ids, c.version, (SELECT title FROM workouts WHERE id = c.workout_id) AS workout_title`;
+
+const classColumns = (viewerId) => sql`
+  ${LISTING}, ${TALLY} AS tally,
   to_json(ARRAY(
     SELECT ${personWith(sql`b.user_id`)} FROM bookings b
     WHERE b.session_id = c.id AND b.status IN ('booked', 'checked_in') AND b.user_id IS NOT NULL
@@ -24,6 +26,10 @@ export const listSchedule = (db, { boxId, viewerId, from, before, limit }) => db
   SELECT ${classColumns(viewerId)}, ${personWith(sql`c.coach_id`)} AS coach
   FROM classes c WHERE c.box_id = ${boxId} AND c.starts_at >= ${from} AND c.starts_at < ${before} AND NOT c.closed
   ORDER BY c.starts_at, c.type, c.id LIMIT ${limit}`;
+
+/** What the schedule says of these classes to everyone in their box. */
+export const listListings = (db, ids) => db.all`
+  SELECT ${LISTING}, ${personWith(sql`c.coach_id`)} AS coach FROM classes c WHERE c.id = ANY(${ids}) AND NOT c.closed`;
 
 export const findClassDetail = (db, id, viewerId) => db.one`
   SELECT ${classColumns(viewerId)}, c.slot, ${CLASS_BOOKINGS} AS bookings,

@@ -1,22 +1,25 @@
 import { isContested } from '@kettlehour/rules/classOffers';
 import { hasStarted } from '@kettlehour/rules/classTimes';
 import { isMembershipRefusal } from '@kettlehour/rules/memberships';
-import { useQueryClient } from '@tanstack/react-query';
+import { dateIn } from '@kettlehour/rules/time';
+import { notifyManager, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { isUnanswered } from '../api/failures';
 import { useFormats } from '../i18n/formats';
 import { useWords } from '../i18n/words';
-import { MY_BOOKING_SUBJECTS, patchClass } from '../services/liveUpdates';
+import { awaitBookingAnswer } from '../services/bookingAnswers';
 import { watchBookingAction } from '../services/lostReplies';
+import { useServices } from '../services/ServicesContext';
 import { toast } from '../stores/messages';
 import { useOpenAt } from './place';
 import { useConfirm } from './questions';
-import { reportFailure, useOnline, useWrite } from './server';
+import { reportFailure, useOnline } from './server';
 
 /** What a member does with one class. `buttonFor(action)` gives the props of that action's button. */
 export const useBookingActions = (session, timeZone) => {
   const t = useWords();
   const formats = useFormats();
+  const { api } = useServices();
   const queryClient = useQueryClient();
   const online = useOnline();
   const openAt = useOpenAt();
@@ -25,11 +28,7 @@ export const useBookingActions = (session, timeZone) => {
   const [underWay, setUnderWay] = useState({});
   const pending = underWay[session.id] ?? null;
   const setPending = (action) => setUnderWay((all) => ({ ...all, [session.id]: action }));
-  const { send } = useWrite((api, call) => call(api.bookings), { refreshes: MY_BOOKING_SUBJECTS });
   const time = formats.timeIn(session.start, timeZone);
-
-  const showBooking = (sessionId, myBooking) =>
-    patchClass(queryClient, sessionId, (shown) => ({ ...shown, myBooking }));
 
   const wayOut = ({ code }) => {
     if (code === 'class_full') return { title: t('schedule.joinWaitlist'), onPress: book };
@@ -37,20 +36,28 @@ export const useBookingActions = (session, timeZone) => {
     return isMembershipRefusal(code) && { title: t('schedule.seePlans'), onPress: seePlans };
   };
 
-  const attempt = async (action, call, onDone) => {
+  const attempt = async (action, call, onDone, leftId) => {
     setPending(action);
     const unlessLanded = watchBookingAction(queryClient, session.id, action);
+    const answer = awaitBookingAnswer(queryClient, session.boxId, dateIn(session.start, timeZone));
     try {
-      const booking = await send(call);
-      showBooking(session.id, booking.status === 'cancelled' ? null : booking);
-      onDone(booking);
+      const booking = await call(api.bookings);
+      // The cache tells its readers in a later task. The toast and the button go with them, so all is drawn at once.
+      notifyManager.batch(() => {
+        answer.show(booking, leftId);
+        notifyManager.schedule(() => {
+          onDone(booking);
+          setPending(null);
+        });
+      });
     } catch (error) {
-      const report = () => reportFailure(error, () => attempt(action, call, onDone));
+      answer.fail();
+      setPending(null);
+      const report = () => reportFailure(error, () => attempt(action, call, onDone, leftId));
       if (wayOut(error)) toast.failure(error.message, wayOut(error));
       else if (isUnanswered(error)) unlessLanded(report);
       else report();
     }
-    setPending(null);
   };
 
   const book = () =>
@@ -67,10 +74,8 @@ export const useBookingActions = (session, timeZone) => {
     attempt(
       'switch',
       (bookings) => bookings.switchTo(old.myBooking.id, session.id, old.myBooking.status),
-      () => {
-        showBooking(old.id, null);
-        toast.success(t('schedule.told.switched', { from: formats.timeIn(old.start, timeZone), to: time }));
-      },
+      () => toast.success(t('schedule.told.switched', { from: formats.timeIn(old.start, timeZone), to: time })),
+      old.id,
     );
 
   const cancel = async () => {

@@ -7,10 +7,6 @@ const isOnlyAttendance = (session, counts) =>
   session.spotsLeft === counts.spotsLeft &&
   session.waitlistCount === counts.waitlistCount;
 
-// My own card also shows my place in the line and, on the schedule, who else is in.
-const showsMoreThanCounts = ({ myBooking }, isSchedule) =>
-  myBooking?.status === 'waitlisted' || (isSchedule && Boolean(myBooking));
-
 /**
  * Writes a class's new counts into the lists that hold it, so that a rush does not make every phone in the box fetch
  * the week again. Gives the keys of those that need a read even so.
@@ -34,7 +30,8 @@ export const applyAvailability = (queryClient, { boxId, sessionId, date, ...coun
     const patched = data.map((each) => (each === session ? { ...session, ...counts } : each));
     queryClient.setQueryData(queryKey, patched, { updatedAt });
     queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
-    if (showsMoreThanCounts(session, isSchedule) && !isOnlyAttendance(session, counts)) toRead.push(queryKey);
+    // My place in the line may have changed.
+    if (session.myBooking?.status === 'waitlisted' && !isOnlyAttendance(session, counts)) toRead.push(queryKey);
   }
   return toRead;
 };

@@ -33,6 +33,12 @@ const isCatchingUp = (query) =>
 export const refreshAfterWrite = (queryClient, subjectsAndKeys) =>
   refreshQueries(queryClient, subjectsAndKeys, (query) => !isCatchingUp(query));
 
+/** Changes a cached read. The cache takes that for a fresh one, and its screen would then not catch up on the rest. */
+export const patchQuery = (queryClient, queryKey, patch) => {
+  queryClient.setQueryData(queryKey, patch);
+  queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+};
+
 export const refreshEverything = (queryClient) => refreshKey(queryClient, []);
 
 /** Stands in for the events while the socket is down. What is only read ahead is left to go stale by its age. */

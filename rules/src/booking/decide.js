@@ -37,7 +37,7 @@ export const notify = (state, userIds, kind, session, detail) => {
 };
 
 /**
- * Runs `step(state)`. The outcome has its `answer` and only what changed; a new booking's `from` is null.
+ * Runs `step(state)`. The outcome has its `answer`, the `state` after it, and what changed; a new booking's `from` is null.
  * `formerSessions` are the edited and removed classes as they were. `editedBookings` are those, both before and after,
  * whose class now reads differently on a calendar. `missedBookings` share a membership with a changed one, so checking
  * them in may now cost something else.
@@ -84,6 +84,7 @@ export const decide = (loaded, step) => {
 
   return {
     answer,
+    state,
     now: loaded.now,
     actorId: loaded.actorId,
     boxId: loaded.box.id,

@@ -1,18 +1,13 @@
 import { hasEnded } from '../classTimes.js';
-import { aboutClasses, changedEvents, EVENTS, SHOWING_BALANCES, SUBJECTS } from '../events.js';
+import { differs } from '../edits.js';
+import { aboutClasses, changedEvents, EVENTS, MOST_CLASSES_NAMED, SHOWING_BALANCES, SUBJECTS } from '../events.js';
 import { userIdsOf } from '../lists.js';
 import { dateIn } from '../time.js';
-import { availabilityOf } from './seats.js';
+import { sessionById } from './lookups.js';
+import { countsOf } from './seats.js';
 
-const TIMETABLE_SUBJECTS = [
-  SUBJECTS.schedule,
-  SUBJECTS.class,
-  SUBJECTS.roster,
-  SUBJECTS.leaderboard,
-  SUBJECTS.admin,
-  SUBJECTS.analytics,
-  SUBJECTS.drafts,
-];
+const CLASS_SUBJECTS = [SUBJECTS.class, SUBJECTS.roster, SUBJECTS.admin, SUBJECTS.analytics, SUBJECTS.drafts];
+const TIMETABLE_SUBJECTS = [SUBJECTS.schedule, SUBJECTS.leaderboard, ...CLASS_SUBJECTS];
 
 /** The classes that `about` names were made, edited or deleted. */
 export const timetableEvents = (boxId, about) => changedEvents({ box: boxId }, TIMETABLE_SUBJECTS, about);
@@ -23,15 +18,7 @@ const availabilityEvents = ({ now, boxId, timeZone, sessions }) =>
   sessions.map((session) => [
     { box: boxId, class: session.id },
     EVENTS.availability,
-    {
-      boxId,
-      sessionId: session.id,
-      date: dateIn(session.start, timeZone),
-      capacity: session.capacity,
-      ...availabilityOf(session, now),
-      attendedCount: session.tally.checked_in,
-      version: session.version,
-    },
+    { boxId, sessionId: session.id, date: dateIn(session.start, timeZone), ...countsOf(session, now) },
   ]);
 
 const promotionEvents = ({ boxId, timeZone, notices }) =>
@@ -54,8 +41,9 @@ const subjectsOfBooking = (booking, now) => {
   ];
 };
 
-// Whoever asked is told too, since their other phones show the same schedule, calendar and reminders.
-const personalEvents = ({ now, boxId, timeZone, bookings, editedBookings }) => {
+// Whoever asked is told too, since their other phones show the same schedule, calendar and reminders. By the
+// classes' `versions`, the phone that asked knows the change for its own.
+const personalEvents = ({ now, boxId, timeZone, sessions, bookings, editedBookings }) => {
   const byUser = new Map();
   const add = ({ userId, sessionId, start }, subjects) => {
     if (!userId) return;
@@ -66,9 +54,12 @@ const personalEvents = ({ now, boxId, timeZone, bookings, editedBookings }) => {
   for (const booking of bookings) add(booking, subjectsOfBooking(booking, now));
   for (const booking of editedBookings) add(booking, [SUBJECTS.calendar]);
 
-  return [...byUser].flatMap(([user, { subjects, classes }]) =>
-    changedEvents({ user }, [...subjects], { boxId, ...aboutClasses(classes, timeZone) }),
-  );
+  const versionOf = new Map(sessions.map(({ id, version }) => [id, version]));
+  return [...byUser].flatMap(([user, { subjects, classes }]) => {
+    const about = aboutClasses(classes, timeZone);
+    const versions = about.sessionIds?.map((id) => versionOf.get(id) ?? null);
+    return changedEvents({ user }, [...subjects], { boxId, ...about, versions });
+  });
 };
 
 const isMarked = (status) => status === 'checked_in' || status === 'absent';
@@ -91,19 +82,38 @@ const missedEvents = ({ boxId, timeZone, staffIds, missedBookings }) => {
   return changedEvents({ user: staffIds }, [SUBJECTS.roster], { boxId, ...aboutClasses(classes, timeZone) });
 };
 
-const editEvents = ({ boxId, timeZone, sessions, editedIds, formerSessions }) => {
+/** The classes whose `listings`, the fields that are the same for every viewer, tell the whole of an outcome's edits. */
+export const relistedIdsOf = ({ editedIds, removedIds }) =>
+  removedIds.length === 0 && editedIds.length <= MOST_CLASSES_NAMED ? editedIds : [];
+
+const BOARD_FIELDS = ['type', 'start', 'durationMin', 'workoutId', 'workoutIds'];
+
+const altersBoards = ({ state, removedIds, formerSessions }) =>
+  removedIds.length > 0 ||
+  formerSessions.some((former) =>
+    BOARD_FIELDS.some((field) => differs(former[field], sessionById(state, former.id)[field])),
+  );
+
+const editEvents = (outcome, listed) => {
+  const { boxId, timeZone, sessions, editedIds, formerSessions } = outcome;
   if (formerSessions.length === 0) return [];
   const edited = new Set(editedIds);
   const classes = [...formerSessions, ...sessions.filter(({ id }) => edited.has(id))];
-  return timetableEvents(boxId, aboutClasses(classes, timeZone));
+  const about = aboutClasses(classes, timeZone);
+  const listings = listed.map((listing) => ({ ...listing, date: dateIn(listing.start, timeZone) }));
+  const isListed = listings.length === formerSessions.length;
+  return [
+    ...changedEvents({ box: boxId }, [SUBJECTS.schedule], { ...about, ...(isListed && { listings }) }),
+    ...changedEvents({ box: boxId }, CLASS_SUBJECTS.concat(altersBoards(outcome) ? SUBJECTS.leaderboard : []), about),
+  ];
 };
 
-/** For an outcome of `decide`, with its box's `staffIds`. */
-export const eventsOf = (outcome) => [
+/** For an outcome of `decide`, with its box's `staffIds`, and the `listings` of its `relistedIdsOf`. */
+export const eventsOf = (outcome, listings = []) => [
   ...availabilityEvents(outcome),
   ...promotionEvents(outcome),
   ...personalEvents(outcome),
   ...staffEvents(outcome),
   ...missedEvents(outcome),
-  ...editEvents(outcome),
+  ...editEvents(outcome, listings),
 ];

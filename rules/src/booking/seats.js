@@ -22,6 +22,14 @@ export const availabilityOf = (session, now) => ({
   waitlistCount: hasEnded(session, now) ? 0 : session.tally.waitlisted,
 });
 
+/** All of a class that a booking changes for everyone. */
+export const countsOf = (session, now) => ({
+  capacity: session.capacity,
+  ...availabilityOf(session, now),
+  attendedCount: session.tally.checked_in,
+  version: session.version,
+});
+
 export const isOpen = ({ status }) => status === 'booked' || status === 'waitlisted';
 
 /** A seat in a class that ended with no check-in. */

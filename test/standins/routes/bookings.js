@@ -1,25 +1,39 @@
 import { byId } from '@kettlehour/rules/booking/decide';
+import { withEffects, withoutEffects } from '@kettlehour/rules/booking/effects';
 import { book, cancel, checkIn, switchClass } from '@kettlehour/rules/booking/member';
 import { setAthleteStatus, setStatus, walkIn } from '@kettlehour/rules/booking/staff';
 import { cancelInput, statusInput, switchInput, walkInInput } from '@kettlehour/rules/inputs/bookings';
 import { member, staff } from '../access.js';
 import { runChange } from '../bookingSteps.js';
+import { detailOf } from './classes.js';
 import { addWithoutAccount } from './people.js';
+
+const answerOf = (guard, call, outcome, details) =>
+  guard === member && outcome.answer.userId === call.user.id
+    ? withEffects(outcome, outcome.answer, details)
+    : outcome.answer;
 
 const onClass = (guard, step, body) => ({
   access: guard('classes', 'class'),
   body,
-  handle: (call) =>
-    runChange(call, (state) =>
-      step(state, { userId: call.params.userId ?? call.user.id, ...call.body, sessionId: call.params.id }),
-    ).answer,
+  replayed: withoutEffects,
+  handle: (call) => {
+    const seat = { userId: call.params.userId ?? call.user.id, ...call.body, sessionId: call.params.id };
+    const outcome = runChange(call, (state) => step(state, seat));
+    return answerOf(guard, call, outcome);
+  },
 });
 
 const onBooking = (guard, step, body) => ({
   access: guard('bookings', 'booking'),
   body,
-  handle: (call) =>
-    runChange(call, (state) => step(state, { ...call.body, bookingId: call.params.id, role: call.box.role })).answer,
+  replayed: withoutEffects,
+  handle: (call) => {
+    const input = { ...call.body, bookingId: call.params.id, role: call.box.role };
+    const outcome = runChange(call, (state) => step(state, input));
+    const details = outcome.sessions.map(({ id }) => detailOf(call, id));
+    return answerOf(guard, call, outcome, details);
+  },
 });
 
 const walkIns = onClass(staff, walkIn, walkInInput);

@@ -6,7 +6,7 @@ import { scheduleInput } from '@kettlehour/rules/inputs/classes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
 import { matchesSearch } from '@kettlehour/rules/search';
 import { member, personOf, staff, memberOf } from '../access.js';
-import { bookingsOf } from '../bookingSteps.js';
+import { bookingsOf, listingOf } from '../bookingSteps.js';
 import { closuresOf } from './closures.js';
 
 const BLANK_WORKOUT = {
@@ -31,16 +31,15 @@ export const rosterOf = ({ world, now }, session) =>
 
 export const partsOf = (world, session) => session.workoutIds.map((id) => byId(world.workouts, id));
 
-const joined = (call, { closed, ...session }) => {
+const joined = (call, session) => {
   const { world, user } = call;
   const roster = rosterOf(call, session);
   const mine = roster.find(({ userId }) => userId === user.id);
   const seated = roster.filter(({ status }) => status === 'booked' || status === 'checked_in');
   return {
-    ...session,
+    ...listingOf(world, session),
+    slot: session.slot,
     tally: tallyOf(roster),
-    coach: personOf(world, session.coachId),
-    workoutTitle: byId(world.workouts, session.workoutId)?.title ?? null,
     faces: seated.slice(0, 3).map(({ athlete }) => athlete),
     myBooking: mine && { id: mine.id, sessionId: session.id, status: mine.status, waitPos: mine.waitPos },
   };
