@@ -9,12 +9,10 @@ import { mayDuplicate, requireNoDuplicates } from '@kettlehour/rules/series/dupl
 import { planDeletion, planEdit } from '@kettlehour/rules/series/edits';
 import { startSeries } from '@kettlehour/rules/series/fill';
 import { affectedMemberIds, impactOf } from '@kettlehour/rules/series/impact';
-import { slotDate } from '@kettlehour/rules/series/slots';
 import { partsEditOf, resultImpactOf } from '@kettlehour/rules/workoutChanges';
 import { listUntold } from '../database/queries/addedPeople.js';
-import { findClass, findHistory, listSeriesClasses } from '../database/queries/classes.js';
+import { findClass, findFollowing, findHistory } from '../database/queries/classes.js';
 import { deleteClassReviews } from '../database/queries/reviews.js';
-import { findSeries } from '../database/queries/series.js';
 import { findWorkout } from '../database/queries/workouts.js';
 import { withToken } from '../secrets.js';
 import { applyChange } from '../services/bookingChanges.js';
@@ -73,14 +71,9 @@ export const createSeries = async (call) => {
 
 /** The class and, where the scope reaches further, its series with the classes from that day on. */
 const loadReach = async (db, id, { scope }) => {
-  const anchor = await findClass(db, id);
-  if (!anchor) throw notFound('class');
-  if (scope === 'this' || !anchor.seriesId) return { anchor };
-  const [series, classes] = await Promise.all([
-    findSeries(db, anchor.seriesId),
-    listSeriesClasses(db, anchor.seriesId, slotDate(anchor.slot)),
-  ]);
-  return { anchor, series, classes };
+  const reach = scope === 'this' ? { anchor: await findClass(db, id) } : await findFollowing(db, id);
+  if (!reach?.anchor) throw notFound('class');
+  return reach.series ? reach : { anchor: reach.anchor };
 };
 
 /** Refuses an edit that would strand results, and says what else it does to them. */

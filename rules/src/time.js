@@ -32,6 +32,8 @@ export const dateIn = (instant, timeZone) => wallClock(instant, timeZone).slice(
 
 export const timeIn = (instant, timeZone) => wallClock(instant, timeZone).slice(11, 16);
 
+export const dateTimeIn = (instant, timeZone) => wallClock(instant, timeZone).slice(0, 16);
+
 /** A time that a clock change skips moves forward; one that it repeats takes the first. */
 export const instantAt = (date, time, timeZone) => {
   const wallMs = Date.parse(`${date}T${time}Z`);

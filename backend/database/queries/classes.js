@@ -1,14 +1,23 @@
-import { sql } from '../sql.js';
+import { jsonList, sql } from '../sql.js';
 import { REVIEW_COUNTS } from './reviews.js';
+import { SERIES } from './series.js';
 
 const CLASSES = sql`
-  SELECT id, type, coach_id, iso(starts_at) AS start, duration_min, capacity, workout_id, workout_ids, series_id, slot,
-    version, closed
+  SELECT id, type, coach_id AS "coachId", iso(starts_at) AS start, duration_min AS "durationMin", capacity,
+    workout_id AS "workoutId", workout_ids AS "workoutIds", series_id AS "seriesId", slot, version, closed
   FROM classes`;
 
-export const findClass = (db, id) => db.one`
+const classWith = (id) => sql`
   SELECT c.*, EXISTS (SELECT FROM bookings WHERE session_id = c.id AND status = 'checked_in') AS attended
   FROM (${CLASSES} WHERE id = ${id}) c`;
+
+export const findClass = (db, id) => db.one`${classWith(id)}`;
+
+/** A class as the `anchor`, any `series` that it is in, and the `classes` of that from its day on. */
+export const findFollowing = (db, id) => db.one`
+  SELECT to_json(anchor) AS anchor, (SELECT ${SERIES} FROM class_series s WHERE s.id = anchor."seriesId") AS series,
+    ${jsonList(sql`${CLASSES} WHERE series_id = anchor."seriesId" AND slot >= left(anchor.slot, 10) ORDER BY slot`)} AS classes
+  FROM (${classWith(id)}) anchor`;
 
 export const listClassesBetween = (db, boxId, { from, before, closed = false }) =>
   db.all`${CLASSES} WHERE box_id = ${boxId} AND starts_at >= ${from} AND starts_at < ${before} AND closed = ${closed}`;
@@ -25,9 +34,6 @@ export const findFutureIds = (db, { boxId, coachId }, now) => db.one`
 
 export const listClasses = (db, ids) =>
   db.all`SELECT c.* FROM unnest(${ids}::uuid[]) wanted (id), LATERAL (${CLASSES} WHERE id = wanted.id OFFSET 0) c`;
-
-export const listSeriesClasses = (db, seriesId, firstDate) =>
-  db.all`${CLASSES} WHERE series_id = ${seriesId} AND slot >= ${firstDate} ORDER BY slot`;
 
 export const insertClasses = (db, classes) => db.all`
   INSERT INTO classes (

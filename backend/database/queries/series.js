@@ -10,9 +10,6 @@ export const SERIES = sql`json_build_object(
 
 const UNFINISHED = sql`(s.until_date IS NULL OR s.until_date > s.filled_through)`;
 
-export const findSeries = async (db, id) =>
-  (await db.one`SELECT ${SERIES} AS series FROM class_series s WHERE s.id = ${id}`).series;
-
 /** The boxes with a series that ends short of its horizon, as `fillSeries` sees it. */
 export const listBoxesToExtend = async (db, now) => db.all`
   SELECT DISTINCT s.box_id FROM class_series s JOIN ${await boxesWithDates(db, now)} b ON b.id = s.box_id

@@ -1,4 +1,4 @@
-import { dateIn, instantAt, timeIn, weekdayOf } from '../time.js';
+import { dateTimeIn, instantAt, weekdayOf } from '../time.js';
 
 // A slot is a class's place in its series, as local date and time: '2027-03-08T06:00'. A class moved alone keeps it.
 // A weekly time is { weekday, time }. A series has each of its `times` on each of its `weekdays`, less those in `except`.
@@ -7,7 +7,7 @@ export const slotDate = (slot) => slot.slice(0, 10);
 
 export const slotTime = (slot) => slot.slice(11);
 
-export const slotAt = (instant, timeZone) => `${dateIn(instant, timeZone)}T${timeIn(instant, timeZone)}`;
+export const slotAt = dateTimeIn;
 
 export const slotStart = (slot, timeZone) => instantAt(slotDate(slot), slotTime(slot), timeZone);
 
