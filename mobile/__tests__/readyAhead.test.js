@@ -10,6 +10,13 @@ const untilTabsAreReady = async () => {
   for (let step = 0; step < 20; step += 1) await pass(100);
 };
 
+// A control that has just appeared is paused at first.
+const touch = async (name) => {
+  await pass(1000);
+  fireEvent(screen.getByRole('button', { name }), 'pressIn');
+  await pass(60);
+};
+
 let gym;
 beforeEach(async () => {
   gym = await createGym();
@@ -54,6 +61,25 @@ test('a class is read as the finger comes down, and not again as it opens', asyn
   await tap(/07:00/);
   expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
   expect(readsOf(phone, `/classes/${id}`)).toBe(1);
+});
+
+test('the boards and the month are read once Community is in view, and not again as they open', async () => {
+  const phone = await openApp(gym, { answers: { 'GET /boxes/:id/hall-of-fame': { items: [] } } });
+  const reads = () => ['/day-boards', '/month', '/records', '/hall-of-fame'].map((path) => readsOf(phone, path));
+  await untilTabsAreReady();
+  expect(reads()).toEqual([0, 0, 0, 0]);
+  await tap('Community', { role: 'tab' });
+  await pass(100);
+  expect(reads()).toEqual([1, 1, 0, 0]);
+
+  await tap('Boards', { role: 'tab' });
+  await touch('Records');
+  await tap('Month', { role: 'tab' });
+  await touch('Hall of fame');
+  expect(reads()).toEqual([1, 1, 1, 1]);
+  await tap('Hall of fame');
+  expect(screen.getByRole('heading', { name: 'Hall of fame' })).toBeOnTheScreen();
+  expect(reads()).toEqual([1, 1, 1, 1]);
 });
 
 test("a card that moves on to another day's class leaves its booking behind", async () => {

@@ -47,10 +47,9 @@ export const useConfirmEmail = () => {
   return useUserWrite(confirmEmail, [SUBJECTS.me]);
 };
 
-export const useBoxInfo = () => {
-  const { box } = useMe();
-  return useRead(queryKeys.boxInfo(box.id), (api) => api.account.boxInfo(box.id));
-};
+export const boxInfoRead = (boxId) => [queryKeys.boxInfo(boxId), (api) => api.account.boxInfo(boxId)];
+
+export const useBoxInfo = () => useRead(...boxInfoRead(useMe().box.id));
 
 export const useEditCoachProfile = () => {
   const { box } = useMe();

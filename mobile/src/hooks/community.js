@@ -1,6 +1,12 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { whenIdle } from '../utils/whenIdle';
+import { dayBoardsRead } from './boards';
+import { useBoxToday, useMe } from './me';
+import { useReadAhead } from './readAhead';
 import { usePagedRead, useRead, useWrite } from './server';
 
 export const useFeed = (boxId) =>
@@ -27,7 +33,34 @@ export const useCheer = (card) => {
   return { cheers, cheered, toggle };
 };
 
-export const useMonth = (boxId) => useRead(queryKeys.monthRanking(boxId), (api) => api.community.month(boxId));
+const monthRankingRead = (boxId) => [queryKeys.monthRanking(boxId), (api) => api.community.month(boxId)];
 
-export const useHallOfFame = (boxId) =>
-  usePagedRead(queryKeys.hallOfFame(boxId), (api, cursor) => api.community.hallOfFame(boxId, cursor));
+export const useMonth = (boxId) => useRead(...monthRankingRead(boxId));
+
+export const hallOfFameRead = (boxId) => [
+  queryKeys.hallOfFame(boxId),
+  (api, cursor) => api.community.hallOfFame(boxId, cursor),
+];
+
+export const useHallOfFame = (boxId) => usePagedRead(...hallOfFameRead(boxId));
+
+// Only what the phone lacks or an event has outdated, since the feed is often all that is wanted.
+const UNLESS_KNOWN = { staleTime: Infinity };
+
+/** Reads today's boards and the month as Community comes into view. Nothing watches them, so events cause no reads. */
+export const useRankingsAhead = () => {
+  const readAhead = useReadAhead();
+  const boxId = useMe().box.id;
+  const today = useBoxToday();
+  useFocusEffect(
+    useCallback(() => {
+      let isInView = true;
+      whenIdle().then(() => {
+        if (!isInView) return;
+        readAhead(...dayBoardsRead(boxId, today, {}), UNLESS_KNOWN);
+        readAhead(...monthRankingRead(boxId), UNLESS_KNOWN);
+      });
+      return () => void (isInView = false);
+    }, [readAhead, boxId, today]),
+  );
+};

@@ -35,7 +35,9 @@ export const requestsRead = (boxId) => [queryKeys.membershipRequests(boxId), (ap
 
 export const useRequests = () => useRead(...requestsRead(useMe().box.id));
 
-export const useLedger = (id) => useRead(queryKeys.ledger(id), (api) => api.memberships.ledger(id));
+export const ledgerRead = (id) => [queryKeys.ledger(id), (api) => api.memberships.ledger(id)];
+
+export const useLedger = (id) => useRead(...ledgerRead(id));
 
 /** The most urgent of my memberships, leaving out those whose dismissal is still on its way. */
 export const useReminder = (mine) => {

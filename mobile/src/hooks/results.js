@@ -46,6 +46,18 @@ export const queueResultRemoval = (session, mine) =>
     api.results.remove(session.id, mine.userId, { from: scoreFrom(mine), workoutId: session.workoutId }),
   );
 
+// The main board needs no id, so it loads beside its class.
+const partIdOf = (session) => (session?.workoutId === session?.mainId ? undefined : session.workoutId);
+
+/** With no `session`, it is that of the main workout. */
+export const leaderboardRead = (sessionId, session) => {
+  const partId = partIdOf(session);
+  return [
+    partId ? queryKeys.partBoard(sessionId, partId) : queryKeys.leaderboard(sessionId),
+    (api) => api.results.leaderboard(sessionId, partId),
+  ];
+};
+
 /**
  * A class's `board`, with my result that is still in the outbox laid over it, and that `unsynced` entry.
  * A refused one stays off the board. `session` may still be loading.
@@ -53,11 +65,9 @@ export const queueResultRemoval = (session, mine) =>
 export const useLeaderboard = (sessionId, session) => {
   const { user } = useMe();
   const { leaderboardOptIn: isPublic, division } = useBoxOf(session);
-  const { workout, workoutId, mainId } = session ?? {};
-  // The main board needs no id, so it loads beside its class.
-  const partId = workoutId === mainId ? undefined : workoutId;
-  const key = partId ? queryKeys.partBoard(sessionId, partId) : queryKeys.leaderboard(sessionId);
-  const query = useRead(key, (api) => api.results.leaderboard(sessionId, partId));
+  const workout = session?.workout;
+  const partId = partIdOf(session);
+  const query = useRead(...leaderboardRead(sessionId, session));
   const unsynced = useUnsynced('result', query)
     .filter(({ data }) => data.sessionId === sessionId && session && showsWith(session, data.workoutId))
     .pop();

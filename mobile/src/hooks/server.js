@@ -37,17 +37,17 @@ export const UNCACHED = { gcTime: 0, meta: { keep: false } };
 
 const joinPages = ({ pages }) => pages.flatMap((page) => page.items);
 
+export const pagedQuery = (api, queryKey, read) => ({
+  queryKey,
+  queryFn: ({ pageParam }) => read(api, pageParam ?? undefined),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+});
+
 /** A read of `{items, nextCursor}` pages, whose data is the items so far. */
 export const usePagedRead = (queryKey, read, options) => {
   const { api } = useServices();
-  const paging = useWhileInView({
-    queryKey,
-    queryFn: ({ pageParam }) => read(api, pageParam ?? undefined),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: joinPages,
-    ...options,
-  });
+  const paging = useWhileInView({ ...pagedQuery(api, queryKey, read), select: joinPages, ...options });
   return watchOutcome(useInfiniteQuery(paging));
 };
 

@@ -1,6 +1,8 @@
 import { isScored } from '@kettlehour/rules/scores';
 import { useNavigation } from '@react-navigation/native';
 import { ActionButton, Row } from '../../../components';
+import { useReadAhead } from '../../../src/hooks/readAhead';
+import { leaderboardRead } from '../../../src/hooks/results';
 import { useWords } from '../../../src/i18n/words';
 import { openScreen } from '../../../src/stores/place';
 import { partParams } from './partParams';
@@ -8,6 +10,7 @@ import { partParams } from './partParams';
 const PartActions = ({ part, mayLog }) => {
   const t = useWords();
   const { navigate } = useNavigation();
+  const readAhead = useReadAhead();
   const { workout, workoutIds } = part;
   const isSingle = workoutIds.length === 1;
   const [timer, board] = isSingle ? ['startTimer', 'leaderboard'] : ['timer', 'board'];
@@ -21,7 +24,12 @@ const PartActions = ({ part, mayLog }) => {
   return (
     <Row>
       <ActionButton {...button(timer, 'timer-outline', openScreen, 'TimerSetup')} />
-      {isScored(workout) && <ActionButton {...button(board, 'podium-gold', navigate, 'Leaderboard')} />}
+      {isScored(workout) && (
+        <ActionButton
+          {...button(board, 'podium-gold', navigate, 'Leaderboard')}
+          onPressIn={() => readAhead(...leaderboardRead(part.id, part))}
+        />
+      )}
       {mayLog && <ActionButton {...button('log', 'pencil-plus-outline', navigate, 'ResultEntry')} />}
     </Row>
   );

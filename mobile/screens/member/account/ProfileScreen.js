@@ -3,8 +3,10 @@ import { isStaff } from '@kettlehour/rules/roles';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Heading, Panel, PanelRow, StatusPill, Text } from '../../../components';
+import { boxInfoRead } from '../../../src/hooks/account';
 import { useMe } from '../../../src/hooks/me';
 import { useMyMemberships } from '../../../src/hooks/memberships';
+import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import { balanceText, weekText } from '../../../src/utils/membershipText';
@@ -45,6 +47,7 @@ const EmailRow = ({ user, onPress }) => {
 const ProfileScreen = ({ navigation }) => {
   const t = useWords();
   const { user, box } = useMe();
+  const readAhead = useReadAhead();
   const [editing, setEditing] = useState(null);
   const EditSheet = SHEETS[editing];
 
@@ -75,6 +78,7 @@ const ProfileScreen = ({ navigation }) => {
             tone="highlight"
             title={t('boxInfo.title')}
             detail={t('account.profile.boxInfoHint')}
+            onPressIn={() => readAhead(...boxInfoRead(box.id))}
             onPress={() => navigation.navigate('BoxInfo')}
           />
         )}

@@ -34,7 +34,7 @@ const Leader = ({ row, isMine }) => {
 };
 
 /** A workout with its top three of the day, and my row. */
-const BoardCard = ({ board: { workout, classes, resultCount, leaders, mine }, onPress }) => {
+const BoardCard = ({ board: { workout, classes, resultCount, leaders, mine }, ...tap }) => {
   const t = useWords();
   const formats = useFormats();
   const styles = useStyles();
@@ -48,7 +48,7 @@ const BoardCard = ({ board: { workout, classes, resultCount, leaders, mine }, on
   const rows = [...leaders.filter(({ userId }) => userId !== user.id), ...(mine ? [mine] : [])];
   rows.sort((one, other) => one.rank - other.rank);
   return (
-    <Card onPress={onPress}>
+    <Card {...tap}>
       <Row gap={12}>
         <Column grow>
           <Text variant="section" lines={2}>

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Empty, Link, Loaded, LongList } from '../../../components';
-import { useDayBoards } from '../../../src/hooks/boards';
+import { dayBoardRead, recordsRead, useDayBoards } from '../../../src/hooks/boards';
+import { classRead } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
+import { useReadAhead } from '../../../src/hooks/readAhead';
+import { leaderboardRead } from '../../../src/hooks/results';
 import { useWords } from '../../../src/i18n/words';
 import DayStrip from '../../common/classes/DayStrip';
 import ZoneNote from '../../common/classes/ZoneNote';
@@ -14,6 +17,7 @@ const Boards = ({ listStyle }) => {
   'use memo';
   const t = useWords();
   const { navigate } = useNavigation();
+  const readAhead = useReadAhead();
   const { box } = useMe();
   const today = useBoxToday();
   const [picked, setPicked] = useState(null);
@@ -27,24 +31,34 @@ const Boards = ({ listStyle }) => {
     setFilter({ division });
   };
 
+  const toClassBoard = (sessionId, workoutId) => ({
+    onPressIn: () => [classRead, leaderboardRead].forEach((readOf) => readAhead(...readOf(sessionId))),
+    onPress: () => navigate('Leaderboard', { sessionId, workoutId }),
+  });
+  const toDayBoard = (workoutId) => ({
+    onPressIn: () => readAhead(...dayBoardRead(box.id, date, workoutId, filter)),
+    onPress: () => navigate('DayBoard', { date, workoutId, ...filter }),
+  });
   // Everyone in one class is that class's own board, which has its podium too.
-  const open = ({ workout: { id: workoutId }, classes }) =>
-    classes.length === 1 && !division
-      ? navigate('Leaderboard', { sessionId: classes[0].id, workoutId })
-      : navigate('DayBoard', { date, workoutId, ...filter });
+  const wayTo = ({ workout, classes }) =>
+    classes.length === 1 && !division ? toClassBoard(classes[0].id, workout.id) : toDayBoard(workout.id);
 
   return (
     <LongList
       data={query.data?.items ?? []}
       keyExtractor={({ workout, classes }) => workout.id + classes[0].id}
-      renderItem={({ item }) => <BoardCard board={item} onPress={() => open(item)} />}
+      renderItem={({ item }) => <BoardCard board={item} {...wayTo(item)} />}
       onRefresh={query.refetch}
       contentContainerStyle={listStyle}
       header={
         <>
           <DayStrip date={date} onChange={handleDate} />
           <BoardFilters classes={scoredClasses} filter={filter} onChange={setFilter}>
-            <Link title={t('boards.records.link')} onPress={() => navigate('Records', { division })} />
+            <Link
+              title={t('boards.records.link')}
+              onPressIn={() => readAhead(...recordsRead(box.id, { division }))}
+              onPress={() => navigate('Records', { division })}
+            />
           </BoardFilters>
           <WaitingResults date={date} query={query} />
           <ZoneNote date={date} timeZone={box.timeZone} />

@@ -1,4 +1,5 @@
 import { QuickSegments } from '../../../components';
+import { useRankingsAhead } from '../../../src/hooks/community';
 import { useParamState } from '../../../src/hooks/paramState';
 import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
@@ -14,6 +15,7 @@ const CommunityScreen = ({ route }) => {
   const t = useWords();
   const styles = useStyles();
   const [tab = 'feed', setTab] = useParamState(route.params, 'tab');
+  useRankingsAhead();
   const Content = TABS[tab];
   return (
     <Page fixed>

@@ -2,8 +2,9 @@ import { POINTS } from '@kettlehour/rules/monthlyRanking';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Empty, Heading, Loaded, LongList, Meter, Text } from '../../../components';
-import { useMonth } from '../../../src/hooks/community';
+import { hallOfFameRead, useMonth } from '../../../src/hooks/community';
 import { useMe } from '../../../src/hooks/me';
+import { usePagedReadAhead } from '../../../src/hooks/readAhead';
 import { useWords } from '../../../src/i18n/words';
 import RankRow from '../results/RankRow';
 import ChampionHero from './ChampionHero';
@@ -15,6 +16,7 @@ const Month = ({ listStyle }) => {
   const t = useWords();
   const navigation = useNavigation();
   const { user, box } = useMe();
+  const readAhead = usePagedReadAhead();
   const query = useMonth(box.id);
   const { month, items = [], mine, champion } = query.data ?? {};
 
@@ -53,7 +55,11 @@ const Month = ({ listStyle }) => {
             <MonthOptIns />
             <Heading
               title={t('community.month.ranking')}
-              link={{ title: t('community.hall.title'), onPress: () => navigation.navigate('HallOfFame') }}
+              link={{
+                title: t('community.hall.title'),
+                onPressIn: () => readAhead(...hallOfFameRead(box.id)),
+                onPress: () => navigation.navigate('HallOfFame'),
+              }}
             />
           </>
         )

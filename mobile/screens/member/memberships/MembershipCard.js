@@ -4,6 +4,8 @@ import { daysBetween } from '@kettlehour/rules/time';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Card, Column, HeroCard, Meter, Row, Text } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
+import { ledgerRead } from '../../../src/hooks/memberships';
+import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
@@ -48,6 +50,7 @@ const MembershipCard = ({ membership, hero, renewal, onOpen }) => {
   const t = useWords();
   const formats = useFormats();
   const today = useBoxToday();
+  const readAhead = useReadAhead();
   const { Frame, ...look } = hero ? HERO : PLAIN;
   const { name, reserved } = membership;
   const counted = isCounted(membership);
@@ -103,6 +106,7 @@ const MembershipCard = ({ membership, hero, renewal, onOpen }) => {
           kind={look.second}
           title={action}
           label={t('memberships.card.open', { action, name })}
+          onPressIn={() => readAhead(...ledgerRead(membership.id))}
           onPress={onOpen}
         />
       </Row>
