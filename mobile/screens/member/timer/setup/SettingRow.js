@@ -17,12 +17,12 @@ const LOOKS = {
   leadIn: { icon: 'timer-sand', tone: 'inkSoft' },
 };
 
-/** One setting, stepped or typed. `onSettled` follows each step and the end of typing. */
-const SettingRow = ({ form, setting, onSettled }) => {
+/** One setting, stepped or typed. `look` names its label and icon. `onSettled` follows each step and the end of typing. */
+const SettingRow = ({ form, setting, look, onSettled }) => {
   const t = useWords();
   const isNarrow = useIsNarrow();
   const { field, fieldState } = useController({ control: form.control, name: setting.name });
-  const label = t(`timer.settings.${setting.label}`);
+  const label = t(`timer.settings.${look}`);
 
   const show = (text) => text === form.getValues(setting.name) || field.onChange(text);
   const settle = async (text, clean) => {
@@ -34,7 +34,7 @@ const SettingRow = ({ form, setting, onSettled }) => {
 
   return (
     <View>
-      <PanelRow lead={!isNarrow && <IconTile {...LOOKS[setting.label]} />} title={label} style={styles.row}>
+      <PanelRow lead={!isNarrow && <IconTile {...LOOKS[look]} />} title={label} style={styles.row}>
         <Stepper
           ref={field.ref}
           setting={setting}

@@ -2,7 +2,7 @@ import { SCORE_TYPES } from '@kettlehour/rules/scoreTypes';
 import { configFor, scoreTypeOfTimer, settingsOf } from '@kettlehour/rules/timer/modes';
 import { blocksOf, counterOf, settingsOfPlan } from '@kettlehour/rules/timer/plan';
 import { readDuration } from '@kettlehour/rules/typed';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { confirm, Panel, PanelRow, useIsNarrow } from '../../../../components';
 import { useWords } from '../../../../src/i18n/words';
@@ -68,7 +68,8 @@ const TimerFields = ({ form, schema, mode, title, onSettled }) => {
     <SettingRow
       key={setting.name}
       form={form}
-      setting={isEvery(setting) ? { ...setting, label: 'every' } : setting}
+      setting={setting}
+      look={isEvery(setting) ? 'every' : setting.label}
       onSettled={onSettled}
     />
   ));
@@ -120,4 +121,4 @@ const TimerFields = ({ form, schema, mode, title, onSettled }) => {
   );
 };
 
-export default TimerFields;
+export default memo(TimerFields);

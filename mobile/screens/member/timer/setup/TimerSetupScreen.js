@@ -1,10 +1,11 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { timerSettingsInput } from '@kettlehour/rules/inputs/timer';
 import { formatPlannedSets } from '@kettlehour/rules/plannedSets';
 import { configFor, modeForWorkout, timerForWorkout } from '@kettlehour/rules/timer/modes';
 import { startTransition, useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { ActionButton, IconButton, Row, Scroller } from '../../../../components';
-import { useInputForm } from '../../../../src/hooks/forms';
 import { startTimer } from '../../../../src/hooks/timer';
 import { useWords } from '../../../../src/i18n/words';
 import { rememberTimer, useRunStore, useTimerSettings, withoutWorkout } from '../../../../src/stores/timer';
@@ -39,11 +40,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
   const { mode, title, description, linked, workoutId } = chosen;
   const schema = useMemo(() => timerSettingsInput(mode), [mode]);
 
-  const form = useInputForm(schema, textsOf(chosen), async (config) => {
-    Keyboard.dismiss();
-    const timer = { mode, config, title, description, sessionId: linked?.id, workoutId };
-    if (await startTimer(timer)) startTransition(() => choose({ ...chosen, config }));
-  });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: textsOf(chosen) });
 
   const { reset } = form;
   const choose = useCallback(
@@ -86,16 +83,26 @@ const TimerSetupScreen = ({ navigation, route }) => {
   });
   useEffect(() => useRunStore.subscribe((state, before) => handleRun(state, before)), []);
 
-  const handleSave = () =>
-    form.submitTo((config) => {
-      Keyboard.dismiss();
-      setSaving({ ...chosen, config });
+  // Submitting redraws every field, so it is only used to show a mistake.
+  const withConfig = (act) => {
+    const { data: config } = schema.safeParse(form.getValues());
+    if (!config) return form.handleSubmit(act)();
+    Keyboard.dismiss();
+    return act(config);
+  };
+
+  const handleStart = () =>
+    withConfig(async (config) => {
+      const timer = { mode, config, title, description, sessionId: linked?.id, workoutId };
+      if (await startTimer(timer)) startTransition(() => choose({ ...chosen, config }));
     });
 
-  const handleSettled = () => {
+  const handleSave = () => withConfig((config) => setSaving({ ...chosen, config }));
+
+  const handleSettled = useCallback(() => {
     const { data: config } = schema.safeParse(form.getValues());
     if (config) rememberTimer({ mode, config, title });
-  };
+  }, [schema, form, mode, title]);
 
   useEffect(() => {
     if (!route.params?.sessionId) return;
@@ -121,7 +128,7 @@ const TimerSetupScreen = ({ navigation, route }) => {
             icon="play"
             title={t('timer.setup.start')}
             busy={followedClass?.isChecking}
-            onPress={form.submit}
+            onPress={handleStart}
           />
         </Row>
       }
