@@ -18,7 +18,8 @@ export const usePagedReadAhead = () => {
   const { api } = useServices();
   const queryClient = useQueryClient();
   return useCallback(
-    (queryKey, read) => void queryClient.prefetchInfiniteQuery(pagedQuery(api, queryKey, read)),
+    (queryKey, read, options) =>
+      void queryClient.prefetchInfiniteQuery({ ...pagedQuery(api, queryKey, read), ...options }),
     [api, queryClient],
   );
 };

@@ -5,7 +5,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { TIMER_WRITE } from '../stores/timerSessions';
 import { useUnsynced } from './outbox';
-import { useReadAhead } from './readAhead';
+import { usePagedReadAhead, useReadAhead } from './readAhead';
 import { usePagedRead, useRead } from './server';
 import { useSteady } from './steady';
 
@@ -17,6 +17,14 @@ const readLatest = async (api) => {
   const [page, summary] = await Promise.all([api.timerSessions.page(), api.timerSessions.summary()]);
   return { ...page, summary };
 };
+
+const latestRead = () => [queryKeys.latestTimerSessions(), readLatest, { meta: KEPT }];
+
+const olderRead = (mode, options) => [
+  queryKeys.olderTimerSessions(mode),
+  (api, cursor) => api.timerSessions.page(mode, cursor),
+  { meta: KEPT, ...options },
+];
 
 const useUnsyncedFor = (query) => {
   const writes = useUnsynced(TIMER_WRITE, query);
@@ -37,17 +45,10 @@ const changesIn = (entries) => {
  * It `isPartial` when there are any such. `entryOf` gives a session's unsynced outbox entry.
  */
 export const useTimerHistory = ({ mode, goesBack = false } = {}) => {
-  const query = useRead(queryKeys.latestTimerSessions(), readLatest, { meta: KEPT });
+  const query = useRead(...latestRead());
   const isPartial = Boolean(query.data?.nextCursor);
   const hasOlder = goesBack && isPartial;
-  const older = usePagedRead(
-    queryKeys.olderTimerSessions(mode),
-    (api, cursor) => api.timerSessions.page(mode, cursor),
-    {
-      enabled: hasOlder,
-      meta: KEPT,
-    },
-  );
+  const older = usePagedRead(...olderRead(mode, { enabled: hasOlder }));
   const unsynced = useUnsyncedFor(query);
   const unsyncedOlder = useUnsyncedFor(older);
 
@@ -93,9 +94,13 @@ export const useLastAttempt = (session, history) => {
   return lastAttemptBefore(session, enabled && data ? data.items.filter(isNotLoaded) : sessions);
 };
 
-/** For the screen that leads to the history, which opens on its newest session and the attempt before that. */
+/**
+ * For the screen that leads to the history, which opens on its newest session and the attempt before that.
+ * Gives a function that starts the history's own reads.
+ */
 export const useHistoryAhead = () => {
   const readAhead = useReadAhead();
+  const readPagesAhead = usePagedReadAhead();
   const history = useTimerHistory();
   const [newest] = history.sessions;
   const workoutKey = mayLackAttempt(newest, history) && newest.workoutKey;
@@ -104,4 +109,8 @@ export const useHistoryAhead = () => {
       if (workoutKey) readAhead(...attemptsRead(workoutKey));
     }, [readAhead, workoutKey]),
   );
+  return useCallback(() => {
+    readAhead(...latestRead());
+    if (history.isPartial) readPagesAhead(...olderRead());
+  }, [readAhead, readPagesAhead, history.isPartial]);
 };

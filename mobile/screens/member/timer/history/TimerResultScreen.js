@@ -11,6 +11,7 @@ import { useWords } from '../../../../src/i18n/words';
 import { celebrateIfPr } from '../../../../src/stores/newResult';
 import { reportQueued } from '../../../../src/stores/reportQueued';
 import { queueSession } from '../../../../src/stores/timerSessions';
+import { deepMemo } from '../../../../src/utils/deepMemo';
 import { joinWithDots } from '../../../../src/utils/joinWithDots';
 import { timerName } from '../../../../src/utils/timerText';
 import ResultForm from '../../../common/results/ResultForm';
@@ -19,14 +20,9 @@ import ClassChoices from './ClassChoices';
 import NameRow from './NameRow';
 import ResultNotes from './ResultNotes';
 
-/** Result entry for a solo `session`. `reason` says why its class would not take the result. */
-const TimerResultScreen = ({ navigation, route }) => {
+const SoloForm = ({ session, reason, navigation }) => {
   const t = useWords();
   const formats = useFormats();
-  const { session: opened, reason } = route.params;
-  const { sessions, query } = useTimerHistory();
-  useReadAgain(query);
-  const session = sessions.find(({ id }) => id === opened.id) ?? opened;
   const [chosenType, setChosenType] = useState();
   const workout = {
     ...soloWorkoutOf(session),
@@ -78,6 +74,18 @@ const TimerResultScreen = ({ navigation, route }) => {
       />
     </ResultForm>
   );
+};
+
+// The history changes several times as the run that has just ended is saved.
+const SteadyForm = deepMemo(SoloForm);
+
+/** Result entry for a solo `session`. `reason` says why its class would not take the result. */
+const TimerResultScreen = ({ navigation, route }) => {
+  const { session: opened, reason } = route.params;
+  const { sessions, query } = useTimerHistory();
+  useReadAgain(query);
+  const session = sessions.find(({ id }) => id === opened.id) ?? opened;
+  return <SteadyForm session={session} reason={reason} navigation={navigation} />;
 };
 
 export default TimerResultScreen;

@@ -55,8 +55,12 @@ const QuickTimers = ({ onClass, onTimer, onWorkout }) => {
           {classes.map((session) => (
             <Chip key={session.id} title={titleOf(session)} onPress={() => onClass(session.id)} />
           ))}
-          {recent.map((timer, index) => (
-            <Chip key={index} title={timerName(timer)} onPress={() => onTimer(withText(timer, saved))} />
+          {recent.map((timer) => (
+            <Chip
+              key={JSON.stringify(timer)}
+              title={timerName(timer)}
+              onPress={() => onTimer(withText(timer, saved))}
+            />
           ))}
         </Shelf>
       )}

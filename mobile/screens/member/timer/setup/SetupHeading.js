@@ -7,7 +7,7 @@ import { useWords } from '../../../../src/i18n/words';
 const SetupHeading = () => {
   const t = useWords();
   const navigation = useNavigation();
-  useHistoryAhead();
+  const readHistory = useHistoryAhead();
   return (
     <Heading variant="title" title={t('timer.setup.title')}>
       <ActionButton
@@ -15,6 +15,7 @@ const SetupHeading = () => {
         kind="soft"
         icon="history"
         title={t('timer.setup.history')}
+        onPressIn={readHistory}
         onPress={() => navigation.navigate('TimerHistory')}
       />
     </Heading>
