@@ -1,18 +1,16 @@
-import { useState } from 'react';
 import { View } from 'react-native';
+import { useSize } from '../../../components';
 import { themedStyles } from '../../../src/theme';
 import { CARD_SIZE } from './cardSize';
 
 /** Shows the full-size card shrunk to the free space, so the preview is the very view that is sent. */
 const CardPreview = ({ label, children }) => {
   const styles = useStyles();
-  const [scale, setScale] = useState(null);
-
-  const handleLayout = ({ nativeEvent: { layout } }) =>
-    setScale(Math.min(layout.width / CARD_SIZE.width, layout.height / CARD_SIZE.height));
+  const [{ width, height }, measured] = useSize();
+  const scale = Math.min(width / CARD_SIZE.width, height / CARD_SIZE.height);
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.stage} onLayout={handleLayout}>
+    <View accessible role="img" aria-label={label} style={styles.stage} {...measured}>
       <View style={[styles.card, scale ? { transform: [{ scale }] } : styles.unmeasured]}>
         {children}
         <View style={styles.edge} />

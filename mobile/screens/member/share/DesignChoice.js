@@ -20,6 +20,7 @@ const Swatch = ({ design, title, chosen }) => {
 };
 
 const DesignChoice = ({ value, onChange }) => {
+  'use memo';
   const t = useWords();
   const styles = useStyles();
   return (

@@ -4,6 +4,7 @@ import { Column, Mark, Row } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
 import { ThemeContext } from '../../../src/theme';
 import { cardThemes } from '../../../src/theme/shareCards';
+import { deepMemo } from '../../../src/utils/deepMemo';
 import { CARD_MARGIN, CARD_SIZE } from './cardSize';
 import { DESIGNS } from './designs';
 import { Headline, Label, Sentence } from './designs/lettering';
@@ -64,4 +65,4 @@ const styles = StyleSheet.create({
   signature: { marginTop: 24 },
 });
 
-export default ShareCard;
+export default deepMemo(ShareCard);
