@@ -23,9 +23,9 @@ const SettingsScreen = ({ navigation }) => {
       <NotificationSettings />
       {box && <PrivacySettings />}
       <BlockedSettings />
-      <DisplaySettings />
-      <FormatSettings />
-      <BelowTheFold>
+      <BelowTheFold after={box ? 0 : 2}>
+        <DisplaySettings />
+        <FormatSettings />
         <LegalSettings />
         <Heading variant="caps" title={t('account.settings.account')} />
         <Panel>

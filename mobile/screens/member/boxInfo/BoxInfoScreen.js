@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Column, Heading, HeroCard, Loaded, Mark, Panel, PanelRow, Text } from '../../../components';
+import { BelowTheFold, Column, Heading, HeroCard, Loaded, Mark, Panel, PanelRow, Text } from '../../../components';
 import { useBoxInfo } from '../../../src/hooks/account';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
@@ -12,6 +12,8 @@ import { openLink } from '../../../src/utils/openLink';
 import Page from '../../common/Page';
 import CoachCard from '../schedule/CoachCard';
 import { contactLinks, hasLocation } from './contactLinks';
+
+const SCREENFUL = 6;
 
 const BoxInfoScreen = ({ navigation }) => {
   const t = useWords();
@@ -78,7 +80,13 @@ const BoxInfoScreen = ({ navigation }) => {
       </Panel>
       <Heading title={t('boxInfo.instructors')} />
       <Loaded query={info} rows={3}>
-        {({ instructors }) => instructors.map((coach) => <CoachCard key={coach.id} coach={coach} />)}
+        {({ instructors }) => (
+          <BelowTheFold after={SCREENFUL}>
+            {instructors.map((coach) => (
+              <CoachCard key={coach.id} coach={coach} />
+            ))}
+          </BelowTheFold>
+        )}
       </Loaded>
     </Page>
   );
