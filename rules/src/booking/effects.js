@@ -5,8 +5,8 @@ import { countsOf } from './seats.js';
 
 const briefly = ({ id, sessionId, status, waitPos }) => ({ id, sessionId, status, waitPos });
 
-const balancesOf = (state, userId) => {
-  // The state holds only part of last week.
+/** What bookings change of a member's memberships. Their `weeks` begin with this one. */
+export const balancesOf = (state, userId) => {
   const thisMonday = mondayOf(dateIn(state.now, state.box.timeZone));
   const isCurrent = ([monday]) => monday >= thisMonday;
   return membershipsFor(state, { userId }).map(({ id, classesLeft, reserved, weeks }) => ({

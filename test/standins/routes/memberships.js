@@ -1,6 +1,6 @@
 import { recheckCoverage } from '@kettlehour/rules/booking/coverage';
 import { byId } from '@kettlehour/rules/booking/decide';
-import { membershipsFor } from '@kettlehour/rules/booking/eligibility';
+import { balancesOf } from '@kettlehour/rules/booking/effects';
 import { withLookups } from '@kettlehour/rules/booking/lookups';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { grantInput, planInput, requestInput } from '@kettlehour/rules/inputs/memberships';
@@ -30,7 +30,10 @@ export const REQUEST = {
 
 export const todayOf = ({ now, box }) => dateIn(now, box.timeZone);
 
-export const heldBy = (call, userId) => membershipsFor(withLookups(stateOf(call)), { userId }).reverse();
+export const heldBy = (call, userId) =>
+  balancesOf(withLookups(stateOf(call)), userId)
+    .map((balance) => ({ ...byId(call.world.memberships, balance.id), ...balance }))
+    .reverse();
 
 const viewOf = (call, { id, userId }) => {
   const { soldAt, wasRequested, ...answered } = byId(heldBy(call, userId), id);
