@@ -11,7 +11,10 @@ import ClassCard from '../../common/classes/ClassCard';
 import ClosedDay from '../../common/classes/ClosedDay';
 import DayStrip from '../../common/classes/DayStrip';
 import ZoneNote from '../../common/classes/ZoneNote';
+import { countInView } from '../../common/countInView';
 import Page from '../../common/Page';
+
+const HEIGHTS = { rest: 320, card: 92 };
 
 const ClassesScreen = ({ navigation, route: { params } }) => {
   const t = useWords();
@@ -21,6 +24,7 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
   const [date = today, setDate] = useParamState(params, 'date');
   const { week, day } = useSchedule(box, date);
   const dots = Object.fromEntries((week.data ?? []).map(({ start }) => [dateIn(start, box.timeZone), ['highlight']]));
+  const heights = day.map(() => HEIGHTS.card);
 
   const toClosures = { kind: 'soft', title: t('closures.title'), onPress: () => navigation.navigate('AdminClosures') };
 
@@ -54,7 +58,7 @@ const ClassesScreen = ({ navigation, route: { params } }) => {
         {() => (
           <ClosedDay date={date} isEmpty={day.length === 0} action={toClosures}>
             {day.length > 0 ? (
-              <BelowTheFold after={7}>{day.map(renderClass)}</BelowTheFold>
+              <BelowTheFold after={countInView(heights, HEIGHTS.rest)}>{day.map(renderClass)}</BelowTheFold>
             ) : (
               <Empty icon="calendar-blank-outline" title={t('admin.classes.none')} hint={t('admin.classes.noneHint')} />
             )}

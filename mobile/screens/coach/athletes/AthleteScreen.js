@@ -55,7 +55,7 @@ const Record = ({ record }) => {
       />
       {checkIns > 0 && <WeekBars weeks={record.weeks} />}
       <GuardedNotes athlete={athlete} />
-      <RecentResults results={record.results} />
+      <RecentResults results={record.results} isUnderChart={checkIns > 0} />
     </>
   );
 };

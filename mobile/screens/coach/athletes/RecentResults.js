@@ -8,16 +8,20 @@ import { useWords } from '../../../src/i18n/words';
 import { formatRx, formatScore } from '../../../src/utils/scoreText';
 import BandPill from '../../common/results/BandPill';
 import ResultDetails from '../../common/results/ResultDetails';
+import { countInView } from '../../common/countInView';
 
-const RecentResults = ({ results }) => {
+const HEIGHTS = { rest: 512, chart: 146, row: 61 };
+
+const RecentResults = ({ results, isUnderChart }) => {
   const t = useWords();
   const formats = useFormats();
   const navigation = useNavigation();
   const { user, box } = useMe();
+  const heights = results.map(() => HEIGHTS.row);
   return (
     <>
       <Heading title={t('coach.athlete.results')} />
-      <Panel>
+      <Panel screenful={countInView(heights, HEIGHTS.rest + (isUnderChart ? HEIGHTS.chart : 0))}>
         {results.length === 0 && (
           <PanelRow
             icon="podium-gold"

@@ -4,6 +4,7 @@ import { useCopyProgramming } from '../../../src/hooks/programming';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
 import DayStrip from '../../common/classes/DayStrip';
+import { countInView } from '../../common/countInView';
 import Page from '../../common/Page';
 import CopyLine from './CopyLine';
 import WeekBar from './WeekBar';
@@ -12,6 +13,10 @@ const SPANS = {
   1: { context: 'day', Chooser: DayStrip, format: 'shortDay' },
   7: { context: 'week', Chooser: WeekBar, format: 'week' },
 };
+
+const HEIGHTS = { rest: 287, line: 79, replacing: 98 };
+
+const heightOf = ({ replaced }) => (replaced.length > 0 ? HEIGHTS.replacing : HEIGHTS.line);
 
 /** Copies the day or the week (`days`) that starts at `from`, after showing what that would do. */
 const CopyScreen = ({ navigation, route: { params } }) => {
@@ -33,7 +38,7 @@ const CopyScreen = ({ navigation, route: { params } }) => {
         <Callout icon="trash-can-outline" title={t('programming.copy.deleted')} detail={deleted.join(', ')} />
       )}
       {lines.length === 0 && <Empty icon="content-copy" title={t('programming.copy.nothing')} />}
-      <Panel screenful={9}>
+      <Panel screenful={countInView(lines.map(heightOf), HEIGHTS.rest)}>
         {lines.map((line) => (
           <CopyLine key={line.date + line.type} line={line} />
         ))}

@@ -1,4 +1,4 @@
-import { Activity, useState } from 'react';
+import { Activity, useRef, useState } from 'react';
 import { IconButton, QuickSegments, Row } from '../../../components';
 import { useDraft } from '../../../src/hooks/drafts';
 import { notesRead } from '../../../src/hooks/notes';
@@ -12,10 +12,9 @@ import { classTitle } from '../../../src/utils/classText';
 import PartChips from '../../common/classes/PartChips';
 import Page from '../../common/Page';
 import ClassAnalytics from '../analytics/ClassAnalytics';
-import AthleteSheet from './AthleteSheet';
 import Briefing from './Briefing';
-import ClassWorkoutSheet from './ClassWorkoutSheet';
-import OptionsSheet from './OptionsSheet';
+import { DeskContext } from './DeskContext';
+import DeskSheet from './DeskSheet';
 import PostBar from './PostBar';
 import RosterList from './RosterList';
 import ScoreBar from './ScoreBar';
@@ -23,14 +22,6 @@ import UnpaidWalkIn from './UnpaidWalkIn';
 import useMove from './useMove';
 import useScoredPart from './useScoredPart';
 import useScoring from './useScoring';
-import WalkInSheet from './WalkInSheet';
-
-const SHEETS = {
-  athlete: AthleteSheet,
-  options: OptionsSheet,
-  walkIn: WalkInSheet,
-  workout: ClassWorkoutSheet,
-};
 
 /** A class whose roster has loaded. All that it shows shares one `desk`, whose `rows` have the results of one `part`. */
 const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
@@ -38,7 +29,7 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
   const t = useWords();
   const formats = useFormats();
   const [chosenView, setView] = useState('roster');
-  const [sheet, setSheet] = useState(null);
+  const sheetRef = useRef(null);
   const draft = useDraft(session);
   const [part, setPartId] = useScoredPart(session, draft, firstPartId);
   const rows = roster.map((row) => rowOfPart(part, row));
@@ -52,7 +43,7 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
   const { finish } = scoring;
   const open = (name, userId) => {
     finish();
-    setSheet({ name, userId });
+    sheetRef.current.open({ name, userId });
   };
   const handleView = (chosen) => {
     finish();
@@ -70,37 +61,43 @@ const ClassDesk = ({ session, firstPartId, rows: roster, onRefresh }) => {
   ].filter(Boolean);
   const view = chosenView === 'briefing' && !hasBriefing ? 'roster' : chosenView;
   const desk = { session, part, rows, scoring, move, open, choosePart, readNotes };
-  const OpenSheet = SHEETS[sheet?.name];
   const Bar = scoring.active ? ScoreBar : PostBar;
 
   return (
-    <Page
-      title={`${formats.timeIn(session.start, session.timeZone)} ${classTitle(session)}`}
-      actions={
-        <Row gap={0}>
-          <IconButton icon="account-plus-outline" label={t('coach.walkIn.title')} onPress={() => open('walkIn')} />
-          <IconButton icon="tune-variant" size={22} label={t('coach.options.title')} onPress={() => open('options')} />
-        </Row>
-      }
-      steady
-      offlineNote={t('coach.roster.offline')}
-      refusal={unpaid && <UnpaidWalkIn key={unpaid.id} write={unpaid} move={move} />}
-      onRefresh={onRefresh}
-      footer={view === 'roster' && <Bar desk={desk} />}
-    >
-      <QuickSegments label={t('coach.roster.view')} value={view} onChange={handleView} options={views} />
-      <Activity mode={view === 'roster' ? 'visible' : 'hidden'}>
-        <RosterList desk={desk} />
-      </Activity>
-      {view === 'briefing' && <Briefing session={session} />}
-      {view === 'analytics' && (
-        <>
-          <PartChips part={part} onChange={choosePart} />
-          <ClassAnalytics session={part} rows={rows} />
-        </>
-      )}
-      {OpenSheet && <OpenSheet desk={desk} userId={sheet.userId} onClose={() => setSheet(null)} />}
-    </Page>
+    <DeskContext value={desk}>
+      <Page
+        title={`${formats.timeIn(session.start, session.timeZone)} ${classTitle(session)}`}
+        actions={
+          <Row gap={0}>
+            <IconButton icon="account-plus-outline" label={t('coach.walkIn.title')} onPress={() => open('walkIn')} />
+            <IconButton
+              icon="tune-variant"
+              size={22}
+              label={t('coach.options.title')}
+              onPress={() => open('options')}
+            />
+          </Row>
+        }
+        steady
+        offlineNote={t('coach.roster.offline')}
+        refusal={unpaid && <UnpaidWalkIn key={unpaid.id} write={unpaid} move={move} />}
+        onRefresh={onRefresh}
+        footer={view === 'roster' && <Bar />}
+      >
+        <QuickSegments label={t('coach.roster.view')} value={view} onChange={handleView} options={views} />
+        <Activity mode={view === 'roster' ? 'visible' : 'hidden'}>
+          <RosterList />
+        </Activity>
+        {view === 'briefing' && <Briefing session={session} />}
+        {view === 'analytics' && (
+          <>
+            <PartChips part={part} onChange={choosePart} />
+            <ClassAnalytics session={part} rows={rows} />
+          </>
+        )}
+      </Page>
+      <DeskSheet ref={sheetRef} />
+    </DeskContext>
   );
 };
 

@@ -5,9 +5,11 @@ import { ActionButton, Icon, Row, Text } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
+import { useDesk } from './DeskContext';
 
 /** Where the coach's work stands, and the step that follows. */
-const PostBar = ({ desk: { session, part, rows, scoring, open, choosePart } }) => {
+const PostBar = () => {
+  const { session, part, rows, scoring, open, choosePart } = useDesk();
   const t = useWords();
   const formats = useFormats();
   const opensAt = checkInOpensAt(session);

@@ -1,5 +1,6 @@
 import { tallyOf } from '@kettlehour/rules/booking/seats';
 import { rowKey } from '@kettlehour/rules/coaching/roster';
+import { isScored } from '@kettlehour/rules/scores';
 import { dateIn } from '@kettlehour/rules/time';
 import { useLayoutEffect, useRef } from 'react';
 import { ActionButton, BelowTheFold, Column, Empty, FigureTiles, Heading, Row, Text } from '../../../components';
@@ -11,23 +12,26 @@ import { openScreen } from '../../../src/stores/place';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import PartChips from '../../common/classes/PartChips';
 import { partParams } from '../../common/classes/partParams';
-import { countInView } from '../countInView';
+import { countInView } from '../../common/countInView';
+import { useDesk } from './DeskContext';
 import { checkInAllQuestion } from './moveQuestion';
 import RosterRow from './RosterRow';
 
 const COUNTED = ['checked_in', 'booked', 'absent', 'waitlisted'];
-const HEIGHTS = { room: 520, row: 65, withNote: 91 };
+const HEIGHTS = { rest: 406, chips: 54, row: 65, withNote: 91 };
 
 const heightOf = ({ latestNote }) => (latestNote ? HEIGHTS.withNote : HEIGHTS.row);
 
-const RosterList = ({ desk }) => {
+const RosterList = () => {
   'use memo';
   const t = useWords();
   const formats = useFormats();
+  const desk = useDesk();
   const { session, part, rows, scoring, move, open, choosePart } = desk;
   const today = useBoxToday();
   const date = dateIn(session.start, session.timeZone);
   const isEmpty = rows.length === 0;
+  const taken = HEIGHTS.rest + (session.parts.filter(isScored).length > 1 ? HEIGHTS.chips : 0);
   const tally = tallyOf(rows);
   const expected = rows.filter(({ athlete, status }) => athlete && status === 'booked');
   const confirm = useConfirm(
@@ -90,7 +94,7 @@ const RosterList = ({ desk }) => {
       ) : (
         <>
           <Column>
-            <BelowTheFold after={countInView(rows.map(heightOf), HEIGHTS.room)}>
+            <BelowTheFold after={countInView(rows.map(heightOf), taken)}>
               {rows.map((row, index) => (
                 <RosterRow
                   key={rowKey(row)}

@@ -5,9 +5,11 @@ import { ActionButton, Chip, Chips, Column, Link, Row, Text } from '../../../com
 import { useWords } from '../../../src/i18n/words';
 import { rxOptions } from '../../../src/utils/scoreText';
 import { formatResult } from '../coachText';
+import { useDesk } from './DeskContext';
 
 /** Sits on the keyboard while a result is typed. */
-const ScoreBar = ({ desk: { part, scoring } }) => {
+const ScoreBar = () => {
+  const { part, scoring } = useDesk();
   const t = useWords();
   const { active, following, isTyping } = scoring;
   const { row, values, score, problem } = active;

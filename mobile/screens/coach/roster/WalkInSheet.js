@@ -5,10 +5,12 @@ import { useConfirm } from '../../../src/hooks/questions';
 import { isUnpaidWalkIn } from '../../../src/hooks/roster';
 import { useWords } from '../../../src/i18n/words';
 import { reportQueued } from '../../../src/stores/reportQueued';
+import { countInView } from '../../common/countInView';
 import PersonRow from '../../common/people/PersonRow';
 import GuestRow from './GuestRow';
 
 const MOST_SHOWN = 25;
+const HEIGHTS = { rest: 245, rows: Array(MOST_SHOWN).fill(61) };
 
 const PersonChoice = ({ person, onChoose }) => (
   <PersonRow person={person} chevron={false} onPress={() => onChoose(person)} />
@@ -57,7 +59,7 @@ const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
     }
     return (
       <>
-        <Panel screenful={12}>
+        <Panel screenful={countInView(HEIGHTS.rows, HEIGHTS.rest)}>
           {found.slice(0, MOST_SHOWN).map((person) => (
             <WalkInRow key={person.id} person={person} onChoose={handleChoose} />
           ))}
