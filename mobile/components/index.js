@@ -26,6 +26,7 @@ export { default as DurationField } from './forms/DurationField';
 export { default as Field } from './forms/Field';
 export { default as FieldBox } from './forms/FieldBox';
 export { default as FieldPair } from './forms/FieldPair';
+export { default as memoField } from './forms/memoField';
 export { default as PickerBox } from './forms/PickerBox';
 export { default as SearchBox } from './forms/SearchBox';
 export { default as SelectField } from './forms/SelectField';

@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import Chips from '../controls/Chips';
 import Segments from '../controls/Segments';
 import Field from './Field';
+import memoField from './memoField';
 
 /** Chips bound to a form, or Segments when `segmented`. */
 const ChoiceField = ({ form, name, label, hint, options, segmented }) => {
@@ -14,4 +15,4 @@ const ChoiceField = ({ form, name, label, hint, options, segmented }) => {
   );
 };
 
-export default ChoiceField;
+export default memoField(ChoiceField);

@@ -4,6 +4,7 @@ import { useFormats } from '../../src/i18n/formats';
 import { useServices } from '../../src/services/ServicesContext';
 import { phoneDate } from '../../src/utils/dateText';
 import Field from './Field';
+import memoField from './memoField';
 import PickerBox from './PickerBox';
 
 /** Holds YYYY-MM-DD, or HH:mm when `mode` is time. An `optional` one can be cleared to null. */
@@ -44,4 +45,4 @@ const DateField = ({ form, name, label, hint, placeholder, mode = 'date', min, m
   );
 };
 
-export default DateField;
+export default memoField(DateField);

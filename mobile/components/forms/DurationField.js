@@ -7,6 +7,7 @@ import Text from '../basics/Text';
 import useIsNarrow from '../basics/useIsNarrow';
 import Field from './Field';
 import FieldPair from './FieldPair';
+import memoField from './memoField';
 import TextBox from './TextBox';
 
 /**
@@ -79,4 +80,4 @@ const DurationField = ({ form, name, label, hint, tenths, inline, last, autoFocu
 
 const styles = StyleSheet.create({ inline: { marginVertical: 'auto' } });
 
-export default DurationField;
+export default memoField(DurationField);

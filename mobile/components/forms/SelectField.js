@@ -5,6 +5,7 @@ import Text from '../basics/Text';
 import Dropdown from '../controls/Dropdown';
 import Field from './Field';
 import FieldBox from './FieldBox';
+import memoField from './memoField';
 
 const SelectField = ({ form, name, label, hint, icon, options }) => {
   const t = useWords();
@@ -30,4 +31,4 @@ const SelectField = ({ form, name, label, hint, icon, options }) => {
   );
 };
 
-export default SelectField;
+export default memoField(SelectField);

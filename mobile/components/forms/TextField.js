@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useWords } from '../../src/i18n/words';
 import Field from './Field';
+import memoField from './memoField';
 import TextBox from './TextBox';
 
 /** A TextBox bound to a form. The return key moves to the field named `next`, or submits from the `last` one. */
@@ -35,4 +36,4 @@ const TextField = ({ form, name, label, hint, next, last, ...box }) => {
   );
 };
 
-export default TextField;
+export default memoField(TextField);

@@ -10,6 +10,7 @@ import Empty from '../states/Empty';
 import Panel from '../surfaces/Panel';
 import PanelRow from '../surfaces/PanelRow';
 import Field from './Field';
+import memoField from './memoField';
 import PickerBox from './PickerBox';
 import SearchBox from './SearchBox';
 
@@ -60,4 +61,4 @@ const TimeZoneField = ({ form, name, label, hint }) => {
   );
 };
 
-export default TimeZoneField;
+export default memoField(TimeZoneField);

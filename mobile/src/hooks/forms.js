@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { changedFields, differs, withEdits } from '@kettlehour/rules/edits';
 import { Refusal } from '@kettlehour/rules/refusal';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { get, useForm } from 'react-hook-form';
 import { confirmDiscard, useUnsavedEdits } from '../stores/messages';
 
@@ -35,8 +35,12 @@ export const useInputForm = (schema, defaultValues, save) => {
   };
 
   const submitTo = (saveValues) => form.handleSubmit((values) => handleValid(values, saveValues))();
+  // A field that was not redrawn still holds an earlier `submit`.
+  const latestSubmit = useRef(null);
+  useLayoutEffect(() => void (latestSubmit.current = () => submitTo(save)));
+  const submit = useCallback(() => latestSubmit.current(), []);
 
-  return { ...form, submit: () => submitTo(save), submitTo, dirty: form.formState.isDirty, saving };
+  return { ...form, submit, submitTo, dirty: form.formState.isDirty, saving };
 };
 
 /**

@@ -1,6 +1,6 @@
 import { isStaff } from '@kettlehour/rules/roles';
 import { useWatch } from 'react-hook-form';
-import { FieldPair, SelectField, TextField } from '../../../components';
+import { FieldPair, memoField, SelectField, TextField } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { usePeople } from '../../../src/hooks/people';
 import { useWords } from '../../../src/i18n/words';
@@ -53,4 +53,4 @@ const ClassFields = ({ form, scope, only, session, finished }) => {
   );
 };
 
-export default ClassFields;
+export default memoField(ClassFields);

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { Chips, Column, TextField } from '../../../components';
+import { Chips, Column, memoField, TextField } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
 import { useClassTypes } from './useClassTypes';
 
@@ -23,4 +23,4 @@ const TypeField = ({ form }) => {
   );
 };
 
-export default TypeField;
+export default memoField(TypeField);

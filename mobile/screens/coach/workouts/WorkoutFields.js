@@ -7,7 +7,7 @@ import {
 } from '@kettlehour/rules/inputs/workouts';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Chips, DurationField, Field, FieldPair, TextField } from '../../../components';
+import { Chips, DurationField, Field, FieldPair, memoField, TextField } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useWords } from '../../../src/i18n/words';
 import BandFields from './BandFields';
@@ -87,4 +87,4 @@ const WorkoutFields = ({ form }) => {
   );
 };
 
-export default WorkoutFields;
+export default memoField(WorkoutFields);
