@@ -7,6 +7,8 @@ import { queueWrite } from './outbox';
 /** Whose classes each tab shows, and over how many weeks. */
 export const useCoachView = personStore('coachView', { classes: 'mine', analytics: 'all', weeks: 4 });
 
+export const showClassesOf = (classes) => useCoachView.setState({ classes });
+
 /** What was typed since the last autosave, by class, as {session, entries}. Each keystroke is on the device at once. */
 export const useDraftEdits = personStore('draftEdits', { edits: {} });
 
