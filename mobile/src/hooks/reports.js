@@ -1,8 +1,12 @@
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { headingKey } from '@kettlehour/rules/files/table';
+import { addMonths } from '@kettlehour/rules/time';
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useServices } from '../services/ServicesContext';
+import { whenIdle } from '../utils/whenIdle';
 import { useBoxToday, useMe } from './me';
+import { useReadAhead } from './readAhead';
 import { useOnline, useRead, useWrite } from './server';
 
 export const monthReportRead = (boxId, month) => [
@@ -10,11 +14,20 @@ export const monthReportRead = (boxId, month) => [
   (api) => api.reports.month(boxId, month),
 ];
 
-export const useMonthReport = (month) =>
-  useRead(...monthReportRead(useMe().box.id, month), {
+/** The month before is read ahead. */
+export const useMonthReport = (month) => {
+  const { id: boxId } = useMe().box;
+  const readAhead = useReadAhead();
+  const report = useRead(...monthReportRead(boxId, month), {
     // Offline, another month's figures would stay under this one's name.
     placeholderData: useOnline() ? keepPreviousData : undefined,
   });
+  const hasEarlier = report.data?.month === month && month > report.data.firstMonth;
+  useEffect(() => {
+    if (hasEarlier) whenIdle().then(() => readAhead(...monthReportRead(boxId, addMonths(month, -1))));
+  }, [readAhead, boxId, month, hasEarlier]);
+  return report;
+};
 
 export const slippingRead = (boxId) => [queryKeys.slipping(boxId), (api) => api.reports.slipping(boxId)];
 

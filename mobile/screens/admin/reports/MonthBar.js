@@ -1,10 +1,11 @@
 import { formatMonth } from '@kettlehour/rules/formats';
 import { addMonths } from '@kettlehour/rules/time';
 import { StyleSheet } from 'react-native';
-import { IconButton, Row, Text } from '../../../components';
+import { IconButton, Row, Text, useAnswerFirst } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
 
-const MonthBar = ({ month, first, last, onChange }) => {
+const MonthBar = ({ first, last, ...choice }) => {
+  const { value: month, onChange } = useAnswerFirst(choice);
   const t = useWords();
   const turn = (count) => () => onChange(addMonths(month, count));
   return (

@@ -36,7 +36,7 @@ const ReportsScreen = ({ navigation }) => {
 
   const header = (
     <>
-      <MonthBar month={month} first={report.data?.firstMonth} last={thisMonth} onChange={setMonth} />
+      <MonthBar value={month} first={report.data?.firstMonth} last={thisMonth} onChange={setMonth} />
       <Loaded query={report}>{(figures) => <MonthFigures {...figures} isOver={figures.month < thisMonth} />}</Loaded>
       {isCurrent && <Heading title={t('reports.slipping.title')} />}
       {rows.length > 0 && (
