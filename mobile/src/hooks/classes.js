@@ -57,12 +57,23 @@ export const useClass = (sessionId, options) => {
 export const usePart = (sessionId, workoutId) =>
   useClass(sessionId, { select: useCallback((session) => partOf(session, workoutId), [workoutId]) });
 
+const workoutsRead = (boxId, search) => [
+  queryKeys.workouts(boxId, search),
+  (api, cursor) => api.classes.workouts(boxId, search, cursor),
+];
+
 /** The box's workouts, newest first, for staff. Searches are not kept on the phone. */
 export const useWorkouts = (boxId, search = '') =>
-  usePagedRead(queryKeys.workouts(boxId, search), (api, cursor) => api.classes.workouts(boxId, search, cursor), {
+  usePagedRead(...workoutsRead(boxId, search), {
     placeholderData: keepPreviousData,
     ...(search && { meta: { keep: false } }),
   });
+
+// Otherwise undefined, as before the answer, which then redraws nothing.
+const isEmpty = ({ pages }) => pages[0].items.length === 0 || undefined;
+
+/** True unless the box is known to have none. */
+export const useHasWorkouts = (boxId) => !usePagedRead(...workoutsRead(boxId, ''), { select: isEmpty }).data;
 
 export const useWorkout = (listed) =>
   useRead(queryKeys.workout(listed?.id), (api) => api.classes.workout(listed.id), {

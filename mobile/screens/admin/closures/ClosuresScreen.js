@@ -11,26 +11,35 @@ import BoxMessages from './BoxMessages';
 import Closures from './Closures';
 import ClosureSheet from './ClosureSheet';
 
-const ClosuresScreen = () => {
+const AddButton = ({ showsClosures }) => {
   const t = useWords();
   const { box } = useMe();
+  const [isAdding, setAdding] = useState(false);
+  const handleClose = () => setAdding(false);
+  return (
+    <>
+      <ActionButton
+        icon={showsClosures ? 'door-closed' : 'bullhorn-outline'}
+        title={t(showsClosures ? 'closures.form.title' : 'announcements.box.title')}
+        onPress={() => setAdding(true)}
+      />
+      {isAdding && showsClosures && <ClosureSheet onClose={handleClose} />}
+      {isAdding && !showsClosures && <MessageSheet audience={{ boxId: box.id }} onClose={handleClose} />}
+    </>
+  );
+};
+
+const ClosuresScreen = () => {
+  const t = useWords();
   const queryClient = useQueryClient();
   const [view, setView] = useState('closures');
-  const [isAdding, setAdding] = useState(false);
   const showsClosures = view === 'closures';
-  const handleClose = () => setAdding(false);
 
   return (
     <Page
       title={t('admin.closures.title')}
       onRefresh={() => refreshQueries(queryClient, [SUBJECTS.closures, SUBJECTS.announcements])}
-      footer={
-        <ActionButton
-          icon={showsClosures ? 'door-closed' : 'bullhorn-outline'}
-          title={t(showsClosures ? 'closures.form.title' : 'announcements.box.title')}
-          onPress={() => setAdding(true)}
-        />
-      }
+      footer={<AddButton showsClosures={showsClosures} />}
     >
       <Segments
         label={t('admin.closures.title')}
@@ -39,8 +48,6 @@ const ClosuresScreen = () => {
         options={['closures', 'announcements'].map((value) => ({ value, title: t(`${value}.title`) }))}
       />
       {showsClosures ? <Closures /> : <BoxMessages />}
-      {isAdding && showsClosures && <ClosureSheet onClose={handleClose} />}
-      {isAdding && !showsClosures && <MessageSheet audience={{ boxId: box.id }} onClose={handleClose} />}
     </Page>
   );
 };

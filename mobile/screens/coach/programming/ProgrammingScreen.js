@@ -2,7 +2,7 @@ import { addDays, mondayOf } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton, Link, Loaded, QuickSegments } from '../../../components';
-import { useWorkouts } from '../../../src/hooks/classes';
+import { useHasWorkouts } from '../../../src/hooks/classes';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useParamState } from '../../../src/hooks/paramState';
 import { copyImpactRead, useProgramming } from '../../../src/hooks/programming';
@@ -25,7 +25,7 @@ const ProgrammingScreen = ({ navigation, route }) => {
   const [date, setDate] = useParamState(route.params, 'date');
   const monday = mondayOf(date ?? today);
   const week = useProgramming(box.id, monday);
-  const hasLibrary = useWorkouts(box.id).data?.length !== 0;
+  const hasLibrary = useHasWorkouts(box.id);
 
   const lines = week.data?.items ?? [];
   const isPlanned = lines.some(({ versions }) => versions.length > 0);
