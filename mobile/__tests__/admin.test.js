@@ -94,17 +94,18 @@ test('a home whose figures fail offers Retry and still leads to every area', asy
   expect(screen.getByText('0 of 3 done')).toBeOnTheScreen();
 });
 
-test.each([
-  ['2027-02-16T00:00:00.000Z', 'Mia joined'],
-  ['2027-02-15T23:59:00.000Z', 'No new members'],
-])('the row of newcomers holds its place until it knows of someone who joined at %s', async (joinedAt, title) => {
+test('the home shows no row to tap until it has what stands above the rows', async () => {
   let answer;
   const late = new Promise((resolve) => (answer = resolve));
-  await openAdmin(['AdminHome'], { 'GET /boxes/:id/members': () => late });
-  const row = await screen.findByRole('button', { name: /New members/ });
-  answer({ items: [people[0], { ...people[1], joinedAt }] });
+  await openAdmin(['AdminHome'], { [OVERVIEW]: () => late });
+  expect(screen.getByText('Join code')).toBeOnTheScreen();
+  expect(screen.queryByText('People and roles')).toBeNull();
+
+  answer({ ...NEW_BOX, flags: 2 });
   await pass(100);
-  expect(row).toHaveTextContent(new RegExp(title));
+  for (const words of ['Open your box', '2 flagged', 'No requests waiting', 'People and roles']) {
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  }
 });
 
 test('a coach has no Admin tab', async () => {

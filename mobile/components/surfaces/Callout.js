@@ -11,7 +11,7 @@ const Callout = ({ tone = 'waiting', ...row }) => (
 
 const styles = StyleSheet.create({
   card: { padding: 0, paddingLeft: 0 },
-  row: { paddingLeft: 12, paddingVertical: 12 },
+  row: { paddingLeft: 12 },
 });
 
 export default Callout;

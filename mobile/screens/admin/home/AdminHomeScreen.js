@@ -1,34 +1,36 @@
-import { Callout, FigureTiles, Heading, Loaded } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { FigureTiles, Heading, Link, Loaded, StatusPill, Tap } from '../../../components';
 import { useOverview } from '../../../src/hooks/admin';
-import { useMe } from '../../../src/hooks/me';
-import { requestsRead } from '../../../src/hooks/memberships';
-import { useReadAhead } from '../../../src/hooks/readAhead';
 import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import Areas from './Areas';
 import Checklist from './Checklist';
 import JoinCodeCard from './JoinCodeCard';
 import Newcomers from './Newcomers';
+import Requests from './Requests';
 import useJoinCode from './useJoinCode';
 
 const shareFilled = ({ seats, seatsTaken }) => (seats > 0 ? `${Math.round((100 * seatsTaken) / seats)}%` : null);
 
 const AdminHomeScreen = ({ navigation }) => {
   const t = useWords();
-  const { box } = useMe();
   const query = useOverview();
-  const readAhead = useReadAhead();
   const { code, invite, replace } = useJoinCode();
+  // The first answer decides where the rows stand, so they wait for it unless it fails.
+  const hasRows = query.isFetched || query.isPaused;
 
   return (
     <Page onRefresh={query.refetch}>
-      <Heading
-        variant="title"
-        title={t('admin.home.title')}
-        link={{ title: t('admin.code.replace'), onPress: replace }}
-      />
+      <Heading variant="title" title={t('admin.home.title')}>
+        {query.data?.flags > 0 && (
+          <Tap onPress={() => navigation.navigate('AdminFlags')} style={styles.beside}>
+            <StatusPill tone="danger" title={t('moderation.flags.waiting', { count: query.data.flags })} />
+          </Tap>
+        )}
+        <Link title={t('admin.code.replace')} onPress={replace} style={styles.beside} />
+      </Heading>
       <JoinCodeCard code={code} onInvite={invite} />
-      <Loaded query={query} rows={1}>
+      <Loaded query={query} rows={hasRows ? 1 : 4}>
         {(overview) => (
           <>
             <Checklist overview={overview} onInvite={invite} />
@@ -39,30 +41,20 @@ const AdminHomeScreen = ({ navigation }) => {
                 { value: overview.expiring, label: t('admin.home.expiring') },
               ]}
             />
-            {overview.flags > 0 && (
-              <Callout
-                icon="flag-outline"
-                title={t('moderation.flags.waiting', { count: overview.flags })}
-                detail={t('moderation.flags.waitingHint')}
-                onPress={() => navigation.navigate('AdminFlags')}
-              />
-            )}
-            {overview.requests > 0 && (
-              <Callout
-                icon="cash-clock"
-                title={t('admin.home.requests', { count: overview.requests })}
-                detail={t('admin.home.requestsHint')}
-                onPressIn={() => readAhead(...requestsRead(box.id))}
-                onPress={() => navigation.navigate('AdminRequests')}
-              />
-            )}
+            <Requests count={overview.requests} />
           </>
         )}
       </Loaded>
-      <Newcomers />
-      <Areas overview={query.data} />
+      {hasRows && (
+        <>
+          <Areas overview={query.data} />
+          <Newcomers />
+        </>
+      )}
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ beside: { minHeight: 44, justifyContent: 'center', marginVertical: -11 } });
 
 export default AdminHomeScreen;
