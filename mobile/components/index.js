@@ -6,7 +6,7 @@ export { default as Row } from './basics/Row';
 export { default as Spinner } from './basics/Spinner';
 export { default as Tap } from './basics/Tap';
 export { default as Text } from './basics/Text';
-export { default as useIsNarrow, useIsCrowded } from './basics/useIsNarrow';
+export { default as useIsNarrow, useIsCrowded, useTextWidth } from './basics/useIsNarrow';
 export { default as useSize } from './basics/useSize';
 export { default as Sparkline } from './charts/Sparkline';
 export { default as TrendGraph } from './charts/TrendGraph';

@@ -1,10 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 
-/** A small phone, or a usual one with large system text. */
-const useIsNarrow = (needed = 350) => {
+/** The width of a screen that holds as much text at the usual size. */
+export const useTextWidth = () => {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < needed;
+  return width / fontScale;
 };
+
+/** A small phone, or a usual one with large system text. */
+const useIsNarrow = (needed = 350) => useTextWidth() < needed;
 
 /** Large text leaves a row no room for more than its words. */
 export const useIsCrowded = () => useIsNarrow(280);

@@ -13,6 +13,7 @@ const SearchBox = ({ label, value, onChange, ...rest }) => {
       value={value}
       onChangeText={onChange}
       button={value !== '' && clear}
+      maxFontSizeMultiplier={1.3}
       {...rest}
     />
   );

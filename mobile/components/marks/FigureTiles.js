@@ -4,6 +4,7 @@ import Tap from '../basics/Tap';
 import Text from '../basics/Text';
 import useIsNarrow from '../basics/useIsNarrow';
 
+const SMALL_LABEL = { size: 11, maxFontSizeMultiplier: 1.1 };
 const SMALL = { size: 19, maxFontSizeMultiplier: 1 };
 
 /** Equal tiles of `figures` ({value, label}). With `onPress` they are a choice, and one is `chosen`. */
@@ -27,7 +28,14 @@ const FigureTiles = ({ figures }) => {
           <Text variant="figure" tone="highlight" size={size} lines={1} {...(isCrowded && SMALL)}>
             {value ?? '–'}
           </Text>
-          <Text variant="meta" tone="inkFaint" size={figures.length > 3 ? 11 : 12} center maxFontSizeMultiplier={1.25}>
+          <Text
+            variant="meta"
+            tone="inkFaint"
+            size={12}
+            center
+            maxFontSizeMultiplier={1.25}
+            {...(figures.length > 3 && SMALL_LABEL)}
+          >
             {label}
           </Text>
         </Tile>

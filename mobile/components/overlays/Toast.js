@@ -8,6 +8,7 @@ import { themedStyles } from '../../src/theme';
 import Column from '../basics/Column';
 import Icon from '../basics/Icon';
 import Text from '../basics/Text';
+import { useIsCrowded } from '../basics/useIsNarrow';
 import IconButton from '../controls/IconButton';
 import Link from '../controls/Link';
 import { APP_BAR_HEIGHT } from '../surfaces/AppBar';
@@ -20,6 +21,7 @@ const GAP = 6;
 const Toast = ({ shown, inSheet }) => {
   const { tone, icon, message, action, detail } = shown;
   const t = useWords();
+  const isCrowded = useIsCrowded();
   const styles = useStyles();
   const top = useSafeAreaInsets().top + (inSheet ? 0 : APP_BAR_HEIGHT) + GAP;
   const lift = useSharedValue(-2 * GAP);
@@ -38,6 +40,8 @@ const Toast = ({ shown, inSheet }) => {
     action.onPress();
   };
 
+  const link = action && <Link title={action.title} onPress={handleAction} style={isCrowded && styles.beneath} />;
+
   return (
     <Animated.View role="alert" style={[styles.toast, !action && styles.untouchable, { top }, slide]}>
       <Icon name={icon} size={22} tone={tone} />
@@ -48,8 +52,9 @@ const Toast = ({ shown, inSheet }) => {
             {detail}
           </Text>
         )}
+        {isCrowded && link}
       </Column>
-      {action && <Link title={action.title} onPress={handleAction} />}
+      {!isCrowded && link}
       {action && (
         <IconButton
           icon="close"
@@ -81,6 +86,7 @@ const useStyles = themedStyles(({ colors, radii }) => ({
   },
   untouchable: { pointerEvents: 'none' },
   close: { marginHorizontal: -10 },
+  beneath: { alignSelf: 'flex-start', marginBottom: -10 },
   message: { paddingVertical: 15 },
 }));
 

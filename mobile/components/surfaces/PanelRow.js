@@ -8,14 +8,15 @@ import { useIsCrowded } from '../basics/useIsNarrow';
 import IconTile from '../marks/IconTile';
 import memoControl from '../taps/memoControl';
 
-/** An `icon` or any `lead`, a title over a `detail` (text or a node), then a `pill` and `children` at the end. */
-const PanelRow = ({ icon, tone, lead, title, detail, pill, chevron = true, style, children, ...rest }) => {
-  // Large text needs the room of the icon and the pill.
+/** A `lead`, an `icon` or other `picture`, a title over a `detail` (text or a node), then a `pill` and `children`. */
+const PanelRow = ({ icon, tone, lead, picture, title, detail, pill, chevron = true, style, children, ...rest }) => {
+  // Large text needs the room of the picture and the pill.
   const isCrowded = useIsCrowded();
   const Frame = rest.onPress ? Tap : View;
   return (
     <Frame style={[styles.row, style]} {...rest}>
-      {icon && !isCrowded ? <IconTile icon={icon} tone={tone} /> : lead}
+      {lead}
+      {!isCrowded && (icon ? <IconTile icon={icon} tone={tone} /> : picture)}
       <Column grow gap={1}>
         <Text variant="cardTitle" tone={tone === 'danger' ? tone : 'ink'} lines={3}>
           {title}

@@ -8,6 +8,15 @@ export const nameOf = (person) => person?.name ?? i18n.t('common.formerMember');
 
 export const firstNameOf = (person) => (person && wordsOf(person.name)[0]) ?? nameOf(person);
 
+/** The whole name if it fits two lines of so many `letters`, and otherwise "Alexandra F." */
+export const fittedNameOf = (person, letters) => {
+  const name = nameOf(person);
+  if (!person || (name.length < 2 * letters && name.split(/[\s-]/).every((word) => word.length <= letters)))
+    return name;
+  const words = wordsOf(name);
+  return words.length > 1 ? `${words[0]} ${Array.from(words[words.length - 1])[0]}.` : name;
+};
+
 export const monogramOf = ({ name }, initials = 2) => {
   const words = wordsOf(name);
   // A flag is two characters.

@@ -25,7 +25,7 @@ const FlagCard = ({ flag }) => {
   return (
     <Card role="group" aria-label={`${person.name}, ${what}`}>
       <PanelRow
-        lead={<Avatar person={person} size={44} />}
+        picture={<Avatar person={person} size={44} />}
         title={person.name}
         detail={joinWithDots(what, count > 1 && t('flags.count', { count }), since)}
         onPress={() => navigate('AdminPerson', { userId: person.id })}

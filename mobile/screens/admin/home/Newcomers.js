@@ -17,7 +17,7 @@ const Newcomers = () => {
   return (
     <Panel>
       <PanelRow
-        lead={<Faces people={newcomers.slice(0, FACES)} />}
+        picture={<Faces people={newcomers.slice(0, FACES)} />}
         title={t('admin.home.newcomers', { name: firstNameOf(newcomers[0]), count: newcomers.length - 1 })}
         detail={t('admin.home.newcomersHint', { days: NEWCOMER_DAYS })}
         onPress={() => navigation.navigate('AdminPeople', { filter: 'new' })}

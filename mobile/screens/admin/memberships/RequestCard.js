@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { ActionButton, Avatar, Card, Icon, PanelRow, Row, Text } from '../../../components';
+import { ActionButton, Avatar, Card, Icon, PanelRow, Row, Text, useIsNarrow } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useActivate, useDecline } from '../../../src/hooks/memberships';
 import { useConfirm } from '../../../src/hooks/questions';
@@ -13,6 +13,7 @@ import Price from '../../common/memberships/Price';
 /** A pending membership, headed by its `member` if it names one. `onActivate` gets a promise of whether it worked. */
 const RequestCard = ({ request, activated, onActivate }) => {
   const t = useWords();
+  const isNarrow = useIsNarrow();
   const formats = useFormats();
   const confirm = useConfirm(activated);
   const now = useNow();
@@ -21,7 +22,7 @@ const RequestCard = ({ request, activated, onActivate }) => {
   const { member, name, createdAt } = request;
   const asked = t('memberships.requests.asked', { when: formatSince(createdAt, now, formats) });
   const head = member
-    ? { lead: <Avatar person={member} size={44} />, title: member.name, detail: `${name}\n${asked}` }
+    ? { picture: !isNarrow && <Avatar person={member} size={44} />, title: member.name, detail: `${name}\n${asked}` }
     : { icon: PENDING_ICON, tone: 'waiting', title: name, detail: asked };
 
   const handleActivate = () => {

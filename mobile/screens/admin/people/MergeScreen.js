@@ -23,11 +23,11 @@ const Preview = ({ from, into, onBack }) => {
   return (
     <>
       <Panel>
-        <PanelRow lead={<Avatar person={from} />} title={from.name} detail={t('noAccount')}>
+        <PanelRow picture={<Avatar person={from} />} title={from.name} detail={t('noAccount')}>
           <StatusPill tone="inkSoft" title={t('goes')} />
         </PanelRow>
         <PanelRow
-          lead={<Avatar person={into} />}
+          picture={<Avatar person={into} />}
           title={into.name}
           detail={into.noAccount ? t('noAccount') : into.email}
         >

@@ -12,7 +12,7 @@ import {
   PanelRow,
   Row,
   Text,
-  useIsCrowded,
+  useIsNarrow,
 } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { usePerson } from '../../../src/hooks/people';
@@ -33,18 +33,18 @@ const Details = ({ person }) => {
   const { user, box } = useMe();
   const [removing, setRemoving] = useState(false);
   const [editing, setEditing] = useState(false);
-  const isCrowded = useIsCrowded();
+  const isNarrow = useIsNarrow();
   const isMe = person.id === user.id;
 
   return (
     <>
       <Panel>
         <Row gap={14} style={styles.head}>
-          {!isCrowded && <Avatar person={person} size={60} />}
+          {!isNarrow && <Avatar person={person} size={60} />}
           <Column grow gap={2}>
             <Text variant="section">{person.name}</Text>
             {[person.email, person.phone].filter(Boolean).map((contact) => (
-              <Text key={contact} variant="detail" tone="inkSoft" selectable maxFontSizeMultiplier={1.3}>
+              <Text key={contact} variant="detail" tone="inkSoft" selectable maxFontSizeMultiplier={1.15}>
                 {contact}
               </Text>
             ))}

@@ -13,7 +13,7 @@ const RemovedRow = ({ person }) => {
   const letBack = useLetBack();
   return (
     <PanelRow
-      lead={<Avatar person={person} />}
+      picture={<Avatar person={person} />}
       title={person.name}
       detail={
         <>

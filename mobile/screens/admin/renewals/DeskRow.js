@@ -17,7 +17,7 @@ const DeskRow = ({ member, what, when, tone, ...row }) => {
   );
   return (
     <PanelRow
-      lead={!isNarrow && <Avatar person={member} />}
+      picture={!isNarrow && <Avatar person={member} />}
       title={member.name}
       detail={detail}
       chevron={false}

@@ -3,7 +3,7 @@ import { formatPrice } from '@kettlehour/rules/prices';
 import { memo } from 'react';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
-import { nameOf } from '../../../src/utils/personText';
+import useFittedName from '../../common/people/useFittedName';
 import ActiveMembers from './ActiveMembers';
 import Comparison from './Comparison';
 
@@ -23,6 +23,7 @@ const paired = (lists, keyOf) =>
 
 const MonthFigures = ({ current, previous, isOver }) => {
   const t = useWords();
+  const fittedName = useFittedName(0.35);
   const formats = useFormats();
   const periods = [current, previous];
   const days = periods.map((period) => (isOver ? formatShortMonth(period.from) : daysSoFar(period, formats)));
@@ -40,7 +41,7 @@ const MonthFigures = ({ current, previous, isOver }) => {
   const closed = periods.some(({ closedDays }) => closedDays > 0) ? [counted('closedDays')] : [];
   const coaches = paired([current.coaches, previous.coaches], ({ coach }) => coach?.id ?? '').map(([key, counts]) => ({
     key,
-    title: nameOf(counts.find(Boolean).coach),
+    title: fittedName(counts.find(Boolean).coach),
     figures: counts.map((count) => formatCount(count?.classes ?? 0)),
   }));
 

@@ -32,6 +32,7 @@ const SlippingRow = ({ member }) => {
       title,
       label: t('reports.slipping.actionLabel', { action: title, name }),
       icon: !isNarrow && icon,
+      style: styles.action,
     };
   };
   const contactedText = ({ date, by }) =>
@@ -64,7 +65,6 @@ const SlippingRow = ({ member }) => {
           kind={contacted ? 'plain' : 'soft'}
           busy={setContacted.busy}
           onPress={() => setContacted.run(!contacted)}
-          style={styles.mark}
         />
       </Row>
       {isAskingPhone && <PhoneSheet member={member} onSaved={call} onClose={() => setAskingPhone(false)} />}
@@ -74,7 +74,7 @@ const SlippingRow = ({ member }) => {
 
 const styles = StyleSheet.create({
   actions: { paddingHorizontal: 14, paddingBottom: 12 },
-  mark: { marginLeft: 'auto' },
+  action: { flexGrow: 1 },
 });
 
 export default SlippingRow;

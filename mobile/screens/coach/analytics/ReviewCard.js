@@ -3,13 +3,15 @@ import { Avatar, Card, Row, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
-import { firstNameOf, nameOf } from '../../../src/utils/personText';
+import { firstNameOf } from '../../../src/utils/personText';
+import useFittedName from '../../common/people/useFittedName';
 import Stars from '../../common/results/Stars';
 import RemoveReviewButton from './RemoveReviewButton';
 
 const ReviewCard = ({ review }) => {
   const { athlete, coach, session, stars, text } = review;
   const t = useWords();
+  const fittedName = useFittedName();
   const formats = useFormats();
   const { timeZone, role } = useMe().box;
   return (
@@ -17,7 +19,7 @@ const ReviewCard = ({ review }) => {
       <Row>
         <Avatar person={athlete} size={30} />
         <Text variant="cardTitle" lines={2} grow>
-          {nameOf(athlete)}
+          {fittedName(athlete)}
         </Text>
         <Stars value={stars} />
       </Row>

@@ -60,7 +60,7 @@ const NextClass = ({ listed, draft }) => {
       <Row gap={12}>
         <TimeFigure start={start} timeZone={timeZone} size={44} tone="onHero" />
         <Column grow>
-          <Text variant="section" tone="onHero" lines={2}>
+          <Text variant="section" tone="onHero" lines={3} maxFontSizeMultiplier={1.2}>
             {classTitle(session)}
           </Text>
           <Text variant="detail" tone="onHeroSoft" lines={1}>

@@ -39,7 +39,7 @@ const HandClassSheet = ({ desk: { session }, onClose }) => {
         {colleagues.map((colleague) => (
           <PanelRow
             key={colleague.id}
-            lead={<Avatar person={colleague} />}
+            picture={<Avatar person={colleague} />}
             title={colleague.name}
             disabled={calls.preview.busy || calls.write.busy}
             onPress={() => handleChoose(colleague)}

@@ -1,7 +1,7 @@
 import { checkInOpensAt } from '@kettlehour/rules/classTimes';
 import { isScored } from '@kettlehour/rules/scores';
 import { StyleSheet } from 'react-native';
-import { ActionButton, Icon, Row, Text } from '../../../components';
+import { ActionButton, Icon, Row, Text, useIsCrowded } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
@@ -11,6 +11,7 @@ import { useDesk } from './DeskContext';
 const PostBar = () => {
   const { session, part, rows, scoring, open, choosePart } = useDesk();
   const t = useWords();
+  const isCrowded = useIsCrowded();
   const formats = useFormats();
   const opensAt = checkInOpensAt(session);
   const isOpen = useNow() >= opensAt;
@@ -63,10 +64,10 @@ const PostBar = () => {
   return (
     <Row>
       <Icon name={icon} tone={tone} />
-      <Text variant="meta" tone="inkSoft" grow>
+      <Text variant="meta" tone="inkSoft" grow maxFontSizeMultiplier={1.3}>
         {words}
       </Text>
-      {action && <ActionButton style={styles.button} {...action} />}
+      {action && <ActionButton small={isCrowded} style={styles.button} {...action} />}
     </Row>
   );
 };

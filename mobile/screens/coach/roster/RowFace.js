@@ -28,14 +28,20 @@ const RowFace = ({ row }) => {
   const isNarrow = useIsNarrow(WIDTH_WITH_AVATAR);
   const { athlete, status, firstClass, waiting, refused } = row;
   const { tone, icon } = LOOKS[status];
-  const hasLongMark = firstClass || refused.length > 0;
   const mark = markOf(row, t);
+  const isTight = firstClass || refused.length > 0 || (isNarrow && Boolean(mark));
   return (
     <>
       {!isNarrow && <Avatar person={athlete} />}
       <Column grow gap={2} style={styles.words}>
         <Row gap={5}>
-          <Text variant="cardTitle" tone={status === 'cancelled' ? 'inkFaint' : 'ink'} lines={2} style={styles.shrinks}>
+          <Text
+            variant="cardTitle"
+            tone={status === 'cancelled' ? 'inkFaint' : 'ink'}
+            lines={3}
+            maxFontSizeMultiplier={1.3}
+            style={styles.shrinks}
+          >
             {nameOf(athlete)}
           </Text>
           {waiting.length > 0 && (
@@ -45,7 +51,7 @@ const RowFace = ({ row }) => {
           )}
         </Row>
         <Row gap={6}>
-          <StatusPill title={t(`coach.statuses.${status}`)} tone={tone} icon={!hasLongMark && icon} />
+          <StatusPill title={t(`coach.statuses.${status}`)} tone={tone} icon={!isTight && icon} />
           {mark && (
             <Text
               variant="meta"
@@ -53,6 +59,7 @@ const RowFace = ({ row }) => {
               tone={refused.length > 0 ? 'danger' : 'inkSoft'}
               lines={1}
               grow
+              maxFontSizeMultiplier={1.15}
             >
               {mark}
             </Text>

@@ -15,7 +15,7 @@ const RowNote = ({ note }) => (
 );
 
 const styles = StyleSheet.create({
-  note: { marginTop: -2, paddingHorizontal: 14, paddingBottom: 10 },
+  note: { marginTop: -2, marginBottom: 10, paddingHorizontal: 14 },
   inset: { paddingLeft: 64 },
 });
 

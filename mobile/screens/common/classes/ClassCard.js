@@ -50,7 +50,7 @@ const ClassCard = ({ session, timeZone, tone, detail, side, onPressIn, onPress, 
             </Text>
           </When>
           <Column grow={!isStacked} gap={1}>
-            <Text variant="cardTitle" lines={2}>
+            <Text variant="cardTitle" lines={3}>
               {classTitle(session)}
             </Text>
             <Text variant="detail" tone="inkSoft" lines={1}>

@@ -13,13 +13,21 @@ const Feat = ({ icon, tone, title, detail, figure, onPress }) => {
     <Frame onPress={onPress} style={[styles.feat, { backgroundColor: tints[tone].soft }]}>
       {!isCrowded && <Icon name={icon} tone={tone} size={28} />}
       <Caption title={title} detail={detail} />
-      <Figure text={figure} size={32} />
+      <Figure text={figure} size={32} style={isCrowded && styles.beneath} />
     </Frame>
   );
 };
 
 const useStyles = themedStyles(({ radii }) => ({
-  feat: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: 12, borderRadius: radii.tile },
+  feat: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    padding: 12,
+    borderRadius: radii.tile,
+  },
+  beneath: { width: '100%' },
 }));
 
 export default Feat;

@@ -1,6 +1,6 @@
 import { rewordItem } from '@kettlehour/rules/notices/wording';
 import { View } from 'react-native';
-import { IconTile, PanelRow, Text } from '../../../components';
+import { PanelRow, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
@@ -19,7 +19,8 @@ const InboxRow = ({ notice, onPress }) => {
   const boxName = boxes.length > 1 && boxes.find(({ id }) => id === notice.boxId)?.name;
   return (
     <PanelRow
-      lead={<IconTile icon={icon} tone={tone} />}
+      icon={icon}
+      tone={tone}
       title={title}
       detail={
         <>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Empty, Link, Loaded, LongList, PanelSlice, Text } from '../../../components';
+import { Empty, IconButton, Link, Loaded, LongList, PanelSlice, Text, useIsCrowded } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useInbox, useMarkRead, useUnreadCount } from '../../../src/hooks/notifications';
 import { useFormats } from '../../../src/i18n/formats';
@@ -20,6 +20,7 @@ const inDayGroups = (notices) => {
 const InboxScreen = ({ navigation }) => {
   'use memo';
   const t = useWords();
+  const isCrowded = useIsCrowded();
   const formats = useFormats();
   const today = useNow(phoneDate);
   const inbox = useInbox();
@@ -40,6 +41,12 @@ const InboxScreen = ({ navigation }) => {
     </>
   );
 
+  const readAllButton = isCrowded ? (
+    <IconButton icon="check-all" tone="highlight" label={t('notifications.readAll')} onPress={readAll} />
+  ) : (
+    <Link title={t('notifications.readAll')} onPress={readAll} style={styles.readAll} />
+  );
+
   const empty = (
     <Empty
       icon="bell-outline"
@@ -50,11 +57,7 @@ const InboxScreen = ({ navigation }) => {
   );
 
   return (
-    <Page
-      fixed
-      title={t('notifications.title')}
-      actions={unreadCount > 0 && <Link title={t('notifications.readAll')} onPress={readAll} style={styles.readAll} />}
-    >
+    <Page fixed title={t('notifications.title')} actions={unreadCount > 0 && readAllButton}>
       <Loaded query={inbox} padded>
         {(notices) => (
           <LongList

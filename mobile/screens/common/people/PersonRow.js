@@ -30,10 +30,11 @@ const PersonRow = ({ person, detail, ...row }) => {
   );
   return (
     <PanelRow
-      lead={!isNarrow && <Avatar person={person} />}
+      picture={!isNarrow && <Avatar person={person} />}
       title={person.name}
       detail={detail ?? plan}
       pill={<MembershipPill person={person} />}
+      chevron={!isNarrow}
       {...row}
     />
   );

@@ -1,5 +1,5 @@
 import { isCheckInOpen } from '@kettlehour/rules/classTimes';
-import { Avatar, Card, Column, Icon, Row, Text } from '../../../components';
+import { Avatar, Card, Column, Icon, Row, Text, useIsCrowded } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
@@ -14,12 +14,13 @@ import RankMark from '../results/RankMark';
 
 const Leader = ({ row, isMine }) => {
   const t = useWords();
+  const isCrowded = useIsCrowded();
   const { weightUnit } = useMe().user;
   const tone = isMine ? 'highlight' : 'ink';
   return (
     <Row>
       <RankMark rank={row.rank} place={row.place} size={18} />
-      <Avatar person={row.athlete} size={26} />
+      {!isCrowded && <Avatar person={row.athlete} size={26} />}
       <Text variant="label" tone={tone} lines={1} grow>
         {isMine ? t('common.you') : row.athlete.name}
       </Text>

@@ -10,6 +10,7 @@ import { useWords } from '../../../src/i18n/words';
 import { personMenuOpener } from '../../../src/stores/personMenu';
 import { formatScore } from '../../../src/utils/scoreText';
 import Page from '../../common/Page';
+import useFittedName from '../../common/people/useFittedName';
 import Figure from '../../common/results/Figure';
 import BoardFilters from './BoardFilters';
 
@@ -19,6 +20,7 @@ const RecordRow = ({ record: { movement, athlete, date, score } }) => {
   const t = useWords();
   const formats = useFormats();
   const isNarrow = useIsNarrow();
+  const fittedName = useFittedName();
   const { user } = useMe();
   const isMine = athlete.id === user.id;
   const holder = isMine ? t('common.you') : athlete.name;
@@ -28,9 +30,9 @@ const RecordRow = ({ record: { movement, athlete, date, score } }) => {
       accessible
       role={isMine ? 'group' : 'button'}
       aria-label={[movement.name, figure, holder, formats.date(date)].join(', ')}
-      lead={!isNarrow && <Avatar person={athlete} size={38} />}
+      picture={!isNarrow && <Avatar person={athlete} size={38} />}
       title={movement.name}
-      detail={holder}
+      detail={isMine ? holder : fittedName(athlete)}
       chevron={false}
       onPress={personMenuOpener(athlete, user)}
     >

@@ -1,5 +1,16 @@
 import { View } from 'react-native';
-import { BelowTheFold, Column, Heading, HeroCard, Loaded, Mark, Panel, PanelRow, Text } from '../../../components';
+import {
+  BelowTheFold,
+  Column,
+  Heading,
+  HeroCard,
+  Loaded,
+  Mark,
+  Panel,
+  PanelRow,
+  Text,
+  useIsNarrow,
+} from '../../../components';
 import { useBoxInfo } from '../../../src/hooks/account';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
@@ -17,6 +28,7 @@ const SCREENFUL = 6;
 
 const BoxInfoScreen = ({ navigation }) => {
   const t = useWords();
+  const isNarrow = useIsNarrow();
   const formats = useFormats();
   const styles = useStyles();
   const { BoxMap } = useServices().views;
@@ -58,7 +70,12 @@ const BoxInfoScreen = ({ navigation }) => {
             role="link"
             {...look}
             title={t(`boxInfo.${way}`)}
-            detail={detail ?? t('boxInfo.openMaps')}
+            detail={
+              <Text variant="detail" tone="inkSoft" maxFontSizeMultiplier={1.3}>
+                {detail ?? t('boxInfo.openMaps')}
+              </Text>
+            }
+            chevron={!isNarrow}
             onPress={() => openLink(url)}
           />
         ))}

@@ -55,11 +55,10 @@ const NextUp = () => {
               lead={<DateBlock date={entry.date} />}
               title={classTitle(entry)}
               detail={[when, placeOf(entry, box)].filter(Boolean).join('\n')}
+              pill={<StatusPill {...bookingLook(entry, now)} />}
               chevron={false}
               onPress={() => navigation.navigate('ClassDetail', { sessionId: entry.id })}
-            >
-              <StatusPill {...bookingLook(entry, now)} />
-            </PanelRow>
+            />
           );
         })}
       </Panel>

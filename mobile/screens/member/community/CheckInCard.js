@@ -19,7 +19,7 @@ const CheckInCard = ({ card }) => {
   return (
     <Panel>
       <PanelRow
-        lead={<Faces people={faces} />}
+        picture={<Faces people={faces} />}
         title={t('community.feed.checkedIn', { count })}
         detail={joinWithDots(t('community.feed.classWith', { title, coach: firstNameOf(coach) }), isNarrow && since)}
         onPress={() => navigation.navigate('ClassDetail', { sessionId })}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Card, Row, Tap } from '../../../components';
+import { Avatar, Card, Row, Tap, useIsCrowded } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
@@ -10,11 +10,14 @@ import { formatSince } from '../../../src/utils/dateText';
 import Caption from '../../common/feed/Caption';
 import Feat from '../../common/feed/Feat';
 import { FEATS } from '../../common/feed/feats';
+import useFittedName from '../../common/people/useFittedName';
 import CheerButton from './CheerButton';
 
 /** One athlete's PR, podium or month. */
 const FeatCard = ({ card }) => {
   const t = useWords();
+  const isCrowded = useIsCrowded();
+  const fittedName = useFittedName();
   const formats = useFormats();
   const navigation = useNavigation();
   const since = useNow((now) => formatSince(card.at, now, formats));
@@ -22,12 +25,13 @@ const FeatCard = ({ card }) => {
   const { opens, ...feat } = FEATS[card.kind](card.payload, reader, card.athlete);
   const openMenu = personMenuOpener(card.athlete, reader.user, { cardId: card.id });
   const Athlete = openMenu ? Tap : View;
+  const detail = `${t(`community.feed.kinds.${card.kind}`)} · ${since}`;
   return (
     <Card role="group" aria-label={`${card.athlete.name}, ${feat.title}`}>
       <Row gap={10}>
-        <Athlete onPress={openMenu} style={styles.athlete}>
-          <Avatar person={card.athlete} />
-          <Caption title={card.athlete.name} detail={`${t(`community.feed.kinds.${card.kind}`)} · ${since}`} />
+        <Athlete label={`${card.athlete.name}, ${detail}`} onPress={openMenu} style={styles.athlete}>
+          {!isCrowded && <Avatar person={card.athlete} />}
+          <Caption title={fittedName(card.athlete)} detail={detail} />
         </Athlete>
         <CheerButton card={card} />
       </Row>

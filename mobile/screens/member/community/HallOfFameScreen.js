@@ -4,8 +4,8 @@ import { Empty, Loaded, LongList, PanelRow, PanelSlice, Text } from '../../../co
 import { useHallOfFame } from '../../../src/hooks/community';
 import { useMe } from '../../../src/hooks/me';
 import { useWords } from '../../../src/i18n/words';
-import { nameOf } from '../../../src/utils/personText';
 import Page from '../../common/Page';
+import useFittedName from '../../common/people/useFittedName';
 import ChampionFace from './ChampionFace';
 import ChampionHero from './ChampionHero';
 import ShareChampion from './ShareChampion';
@@ -13,14 +13,15 @@ import ShareChampion from './ShareChampion';
 const HallOfFameScreen = () => {
   'use memo';
   const t = useWords();
+  const fittedName = useFittedName();
   const query = useHallOfFame(useMe().box.id);
   const [latest, ...earlier] = query.data ?? [];
 
   const renderChampion = ({ item, index }) => (
     <PanelSlice first={index === 0} last={index === earlier.length - 1}>
       <PanelRow
-        lead={<ChampionFace person={item.athlete} />}
-        title={nameOf(item.athlete)}
+        picture={<ChampionFace person={item.athlete} />}
+        title={fittedName(item.athlete)}
         detail={formatMonth(item.month)}
       >
         <Text variant="figure">{item.points}</Text>

@@ -19,7 +19,7 @@ const MyMonth = ({ month, mine, rankedCount }) => {
   return (
     <>
       <Heading title={t('community.month.yours', { month: formatMonthName(month) })}>
-        <Text variant="meta" tone="inkFaint">
+        <Text variant="meta" tone="inkFaint" maxFontSizeMultiplier={1.2}>
           {t('community.month.daysLeft', { count: daysLeft })}
         </Text>
       </Heading>

@@ -25,10 +25,10 @@ const Reminder = ({ membership, action, onDismiss }) => {
       <Card tone={tone} role="group" aria-label={t('label')} style={styles.card}>
         {!isCrowded && <Icon name={isDropIn ? 'ticket-outline' : 'clock-alert-outline'} size={24} tone={tone} />}
         <Column grow gap={1} style={styles.words}>
-          <Text variant="cardTitle">
+          <Text variant="cardTitle" maxFontSizeMultiplier={1.3}>
             {isDropIn ? name : t(titleKey(membership, today), { name, count: daysLeft ?? 0 })}
           </Text>
-          <Text variant="detail" tone="inkSoft">
+          <Text variant="detail" tone="inkSoft" maxFontSizeMultiplier={1.3}>
             {isCounted(membership)
               ? t('classesLeft', { count: classesLeft })
               : t(membership.oncePerPerson ? 'choosePlan' : 'keepTraining')}

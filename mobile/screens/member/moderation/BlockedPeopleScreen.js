@@ -10,7 +10,7 @@ const BlockedRow = ({ person }) => {
   const date = useFormats().date(phoneDate(person.blockedAt));
   const { ask, busy } = useUnblock(person);
   return (
-    <PanelRow lead={<Avatar person={person} />} title={person.name} detail={t('blocked.since', { date })}>
+    <PanelRow picture={<Avatar person={person} />} title={person.name} detail={t('blocked.since', { date })}>
       <ActionButton
         small
         kind="soft"

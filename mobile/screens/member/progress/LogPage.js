@@ -13,6 +13,7 @@ import {
   StatusPill,
   Tap,
   Text,
+  useIsCrowded,
 } from '../../../components';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
@@ -81,6 +82,7 @@ const EntryRow = ({ entry, unit, amount, figure = formatAmount(amount), caption,
  */
 const LogPage = ({ title, log, unit, rowOf = plainRow, emptyHint, onOpen, onRefresh, children }) => {
   const t = useWords();
+  const isCrowded = useIsCrowded();
   const newestFirst = useMemo(() => [...log].reverse(), [log]);
   const renderEntry = useCallback(
     ({ item, index }) => (
@@ -91,7 +93,16 @@ const LogPage = ({ title, log, unit, rowOf = plainRow, emptyHint, onOpen, onRefr
     [log.length, unit, rowOf, onOpen],
   );
   const handleAdd = () => onOpen({});
-  const add = <ActionButton small icon="plus" title={t('progress.entry.add')} onPress={handleAdd} style={styles.add} />;
+  const add = (
+    <ActionButton
+      small
+      icon="plus"
+      title={t(isCrowded ? 'progress.entry.addShort' : 'progress.entry.add')}
+      label={t('progress.entry.add')}
+      onPress={handleAdd}
+      style={styles.add}
+    />
+  );
   return (
     <Page fixed title={title} actions={add} offlineNote={t('progress.offline')}>
       <LongList

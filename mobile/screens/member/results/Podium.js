@@ -4,6 +4,7 @@ import { useMe } from '../../../src/hooks/me';
 import { useWords } from '../../../src/i18n/words';
 import { themedStyles, useTheme } from '../../../src/theme';
 import { formatPlace, formatRx, formatScore, medalTone } from '../../../src/utils/scoreText';
+import useFittedName from '../../common/people/useFittedName';
 import Figure from '../../common/results/Figure';
 
 const STEPS = [
@@ -13,10 +14,11 @@ const STEPS = [
 ];
 
 // The first name over the rest, so that a narrow step breaks no word.
-const nameLines = ({ name }) => name.split(/ (.+)/, 2);
+const nameLines = (name) => name.split(/ (.+)/, 2);
 
 const Step = ({ place, height, face, row }) => {
   const t = useWords();
+  const fittedName = useFittedName(0.27);
   const styles = useStyles();
   const medal = useTheme().colors[medalTone(place)];
   const { weightUnit } = useMe().user;
@@ -26,13 +28,21 @@ const Step = ({ place, height, face, row }) => {
       {row ? (
         <>
           <Avatar person={row.athlete} size={face} style={[styles.face, { borderColor: medal }]} />
-          {nameLines(row.athlete).map((line, index) => (
-            <Text key={index} variant="action" tone="onHero" center lines={1} style={styles.name}>
+          {nameLines(fittedName(row.athlete)).map((line, index) => (
+            <Text
+              key={index}
+              variant="action"
+              tone="onHero"
+              center
+              lines={1}
+              maxFontSizeMultiplier={1.15}
+              style={styles.name}
+            >
               {line}
             </Text>
           ))}
           <Figure text={formatScore(row, weightUnit)} tone="onHero" center />
-          <Text variant="meta" tone="onHeroSoft">
+          <Text variant="meta" tone="onHeroSoft" maxFontSizeMultiplier={1.15}>
             {formatRx(row)}
           </Text>
         </>
@@ -75,7 +85,7 @@ const useStyles = themedStyles(({ colors }) => ({
   steps: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, marginTop: 16 },
   step: { alignItems: 'center' },
   face: { marginBottom: 4, borderWidth: 3 },
-  name: { alignSelf: 'stretch' },
+  name: { alignSelf: 'stretch', fontSize: 13 },
   block: {
     alignSelf: 'stretch',
     alignItems: 'center',

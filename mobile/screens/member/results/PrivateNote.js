@@ -10,7 +10,7 @@ const PrivateNote = ({ box, optIn, title, hint, onJoined }) => {
   return (
     <Callout
       tone="inkSoft"
-      lead={<Icon name="eye-off-outline" />}
+      picture={<Icon name="eye-off-outline" />}
       title={title ?? t('results.board.private')}
       detail={hint}
     >

@@ -4,13 +4,14 @@ import { useWords } from '../../../src/i18n/words';
 import { personMenuOpener } from '../../../src/stores/personMenu';
 import { themedStyles } from '../../../src/theme';
 import { formatPlace } from '../../../src/utils/scoreText';
+import useFittedName from '../../common/people/useFittedName';
 import RankMark from './RankMark';
 
 /** One athlete in a ranking of `count`. `spoken` lists what a screen reader says after their place and name. */
 const RankRow = ({ row: { rank, place, athlete }, count, boxId, spoken, detail, children }) => {
   const t = useWords();
   const styles = useStyles();
-  const isCrowded = useIsCrowded();
+  const fittedName = useFittedName(useIsCrowded() ? 0.39 : 0.33);
   const { user } = useMe();
   const isMine = athlete.id === user.id;
   const name = isMine ? t('common.you') : athlete.name;
@@ -20,13 +21,9 @@ const RankRow = ({ row: { rank, place, athlete }, count, boxId, spoken, detail, 
         accessible
         role={isMine ? 'group' : 'button'}
         aria-label={[formatPlace(rank), name, ...spoken].filter(Boolean).join(', ')}
-        lead={
-          <>
-            <RankMark rank={rank} place={place} />
-            {!isCrowded && <Avatar person={athlete} size={38} />}
-          </>
-        }
-        title={name}
+        lead={<RankMark rank={rank} place={place} />}
+        picture={<Avatar person={athlete} size={38} />}
+        title={isMine ? name : fittedName(athlete)}
         detail={detail}
         chevron={false}
         onPress={personMenuOpener(athlete, user, { boxId })}

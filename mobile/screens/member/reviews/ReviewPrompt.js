@@ -34,7 +34,7 @@ const ReviewPrompt = ({ onRate, onAnswered }) => {
     <SwipeAway key={session.id} onGone={handleDismiss}>
       <Callout
         tone="brand"
-        lead={<Icon name="star-outline" tone="brand" size={22} />}
+        picture={<Icon name="star-outline" tone="brand" size={22} />}
         title={t('community.review.prompt')}
         detail={describe(session)}
       >

@@ -25,7 +25,7 @@ const Attendees = ({ session: { attendees, boxId, capacity, spotsLeft, attendedC
   const renderRow = (attendee) => (
     <PanelRow
       key={attendee.bookingId}
-      lead={<Avatar person={attendee.person} size={36} />}
+      picture={<Avatar person={attendee.person} size={36} />}
       title={named(attendee, nameOf)}
       chevron={false}
       onPress={personMenuOpener(attendee.person, user, { boxId })}

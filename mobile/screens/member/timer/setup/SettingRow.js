@@ -34,7 +34,7 @@ const SettingRow = ({ form, setting, look, onSettled }) => {
 
   return (
     <View>
-      <PanelRow lead={!isNarrow && <IconTile {...LOOKS[look]} />} title={label} style={styles.row}>
+      <PanelRow picture={!isNarrow && <IconTile {...LOOKS[look]} />} title={label} style={styles.row}>
         <Stepper
           ref={field.ref}
           setting={setting}
