@@ -38,7 +38,7 @@ const RowFace = ({ row }) => {
           <Text
             variant="cardTitle"
             tone={status === 'cancelled' ? 'inkFaint' : 'ink'}
-            lines={3}
+            lines={2}
             maxFontSizeMultiplier={1.3}
             style={styles.shrinks}
           >
