@@ -1,11 +1,7 @@
-// Inlined, so that the timer sounds offline as it does on a phone.
-import count from '../../../mobile/assets/sounds/count.wav?inline';
-import halfway from '../../../mobile/assets/sounds/halfway.wav?inline';
-import horn from '../../../mobile/assets/sounds/horn.wav?inline';
-import rest from '../../../mobile/assets/sounds/rest.wav?inline';
-import ten from '../../../mobile/assets/sounds/ten.wav?inline';
-import work from '../../../mobile/assets/sounds/work.wav?inline';
 import { CUE_VIBRATIONS } from '../../../mobile/src/services/cuePatterns.js';
+import { loadLater } from '../../../mobile/src/utils/onDemand.js';
+
+const importSounds = loadLater(() => import('./sounds.js'));
 
 const sounds = {};
 let output;
@@ -28,7 +24,7 @@ export const cues = {
   open: async () => {
     keepScreenOn();
     document.addEventListener('visibilitychange', keepScreenOn);
-    await Promise.all(Object.entries({ count, work, rest, horn, halfway, ten }).map(load));
+    await Promise.all(Object.entries((await importSounds()).default).map(load));
     // Last, since it holds up the page, which a phone's player does not.
     if (mayMakeNoise()) output ??= new AudioContext();
   },
