@@ -41,7 +41,7 @@ export { default as IconTile } from './marks/IconTile';
 export { default as Meter } from './marks/Meter';
 export { default as StatusPill } from './marks/StatusPill';
 export { default as MessageLayer } from './overlays/MessageLayer';
-export { default as Sheet } from './overlays/Sheet';
+export { default as Sheet } from './overlays/SheetOnDemand';
 export { default as AfterFirstFrame } from './states/AfterFirstFrame';
 export { default as BelowTheFold } from './states/BelowTheFold';
 export { default as CrashGuard } from './states/CrashGuard';

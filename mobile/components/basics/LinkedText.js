@@ -5,13 +5,17 @@ import Text from './Text';
 
 const WEB_ADDRESS = /https?:\/\/|www\./i;
 
-const linkify = new LinkifyIt({ fuzzyLink: true });
+let linkify;
 
 // A bare "rest.no" is a missing space more often than an address.
 const isWebAddress = ({ raw }) => raw.search(WEB_ADDRESS) === 0;
 
-// Its first search compiles large patterns, which most texts have no need of.
-const linksIn = (text) => (WEB_ADDRESS.test(text) ? (linkify.match(text) ?? []) : []).filter(isWebAddress);
+// The library builds large patterns, which most texts have no need of.
+const linksIn = (text) => {
+  if (!WEB_ADDRESS.test(text)) return [];
+  linkify ??= new LinkifyIt({ fuzzyLink: true });
+  return (linkify.match(text) ?? []).filter(isWebAddress);
+};
 
 /** Someone's text, in which web addresses open. */
 const LinkedText = ({ children: text }) => {

@@ -1,4 +1,4 @@
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from 'react-native-svg';
 import { useTheme } from '../../src/theme';
 
 const Mark = ({ size, tone = 'onHero', handsTone = 'hero' }) => {

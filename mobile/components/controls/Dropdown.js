@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import { useWords } from '../../src/i18n/words';
 import { themedStyles } from '../../src/theme';
 import Tap from '../basics/Tap';
-import Sheet from '../overlays/Sheet';
+import Sheet from '../overlays/SheetOnDemand';
 import ActionButton from './ActionButton';
 import ChipFace from './ChipFace';
 

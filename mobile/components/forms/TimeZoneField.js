@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { useFormats } from '../../src/i18n/formats';
 import { useWords } from '../../src/i18n/words';
 import Text from '../basics/Text';
-import Sheet from '../overlays/Sheet';
+import Sheet from '../overlays/SheetOnDemand';
 import Empty from '../states/Empty';
 import Panel from '../surfaces/Panel';
 import PanelRow from '../surfaces/PanelRow';
