@@ -34,7 +34,7 @@ test('a member shares the public podium, then their own result over a photo', as
 
   await tab(page, 'Community').click();
   await tab(page, 'Boards').click();
-  await page.getByRole('button', { name: /05:15/ }).first().click();
+  await page.getByRole('button', { name: /05:15.* results/ }).click();
   await tab(page, 'Podium').click();
   await button(page, 'Share podium').first().click();
   await expect(preview).toHaveAccessibleName(/1st Eva Sol 2:41, 2nd Jon Park 2:58, 3rd Ben Ito 3:31$/);
