@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AfterFirstFrame, AppBar, IconButton, Scroller, Text } from '../../components';
@@ -17,6 +18,14 @@ const Banners = ({ offlineNote, refusal }) =>
     </>
   );
 
+const opened = new WeakSet();
+
+/** True for a page that takes the place of its screen's loading page, which has already answered the tap. */
+const useHasOpened = (screen) => {
+  useEffect(() => void opened.add(screen), [screen]);
+  return opened.has(screen);
+};
+
 /**
  * The frame of every signed-in screen. With a `title` its bar leads back and holds `actions`; with none it is
  * the box's bar. The content scrolls unless it is `fixed`, for a screen that brings its own list. A `steady`
@@ -30,6 +39,7 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, r
   const { left, right, bottom } = useSafeAreaInsets();
   const hasTabBar = Boolean(useMe().box);
   const opensTheApp = title === undefined && navigation.isFocused();
+  const hasOpened = useHasOpened(navigation);
   const banners = <Banners offlineNote={offlineNote} refusal={refusal} />;
   return (
     <View style={[styles.page, { paddingLeft: left, paddingRight: right, paddingBottom: hasTabBar ? 0 : bottom }]}>
@@ -46,7 +56,7 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, r
           </AppBar>
         )}
         {!steady && banners}
-        <AfterFirstFrame unless={opensTheApp}>
+        <AfterFirstFrame unless={opensTheApp || hasOpened}>
           <View style={styles.page}>{fixed ? children : <Scroller onRefresh={onRefresh}>{children}</Scroller>}</View>
           {steady && banners}
           {footer && <View style={styles.footer}>{footer}</View>}
