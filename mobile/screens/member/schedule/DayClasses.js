@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BelowTheFold, Link } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
+import { countInView } from '../../common/countInView';
 import BookableCard from './BookableCard';
 
-// A card that offers a switch is nearly twice as tall.
-const SCREENFUL = { plain: 6, withSwitch: 4 };
+const HEIGHTS = { rest: 290, card: 92, withSwitch: 172 };
 
 /** The same on each day that has this class, so that a change of day updates its card and builds none. */
 const slotOf = (session, sameDay, timeZone) => {
@@ -27,7 +27,10 @@ const DayClasses = ({ date, shown, sameDay, box }) => {
   const mine = sameDay.filter(({ myBooking }) => myBooking).map(withoutClassmates);
   const earlier = shown.findIndex((session) => !hasEnded(session, fold.at)) - 1;
   const isFolded = earlier > 1;
-  const maySwitch = mine.some((session) => !hasStarted(session, fold.at));
+  const listed = shown.slice(isFolded ? earlier : 0);
+  const isToCome = (session) => !hasStarted(session, fold.at);
+  const heightOf = (session) =>
+    !session.myBooking && isToCome(session) && mine.some(isToCome) ? HEIGHTS.withSwitch : HEIGHTS.card;
   return (
     <>
       {isFolded && (
@@ -37,8 +40,8 @@ const DayClasses = ({ date, shown, sameDay, box }) => {
           style={styles.fold}
         />
       )}
-      <BelowTheFold after={maySwitch ? SCREENFUL.withSwitch : SCREENFUL.plain} subject={date}>
-        {shown.slice(isFolded ? earlier : 0).map((session) => (
+      <BelowTheFold after={countInView(listed.map(heightOf), HEIGHTS.rest)} subject={date}>
+        {listed.map((session) => (
           <BookableCard key={slotOf(session, sameDay, box.timeZone)} session={session} mine={mine} box={box} />
         ))}
       </BelowTheFold>
