@@ -137,6 +137,28 @@ test("a coach's class timer ends on the roster", async () => {
   expect(await screen.findByRole('button', { name: 'Check in all' })).toBeOnTheScreen();
 });
 
+test('a run that the app reopened on gives way to its result, and Back does not return to it', async () => {
+  await openApp(gym, { open: ['TimerSetup'] });
+  await tap('Start');
+  await pass(12_000);
+  screen.unmount();
+
+  await openApp(gym);
+  await tap('Finish');
+  expect(screen.getByRole('button', { name: 'Save result' })).toBeOnTheScreen();
+  await tap('Back');
+  await pass(1000);
+  expect(screen.getByRole('radio', { name: /Monday 1 March/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('timer', { includeHiddenElements: true })).toBeNull();
+});
+
+test("a screen of the other mode opens in that mode's own tab", async () => {
+  await openAsCoach();
+  await act(async () => openScreen('Community', { tab: 'month' }, { mode: 'member' }));
+  await pass(50);
+  for (const name of ['Community', 'Month']) expect(await screen.findByRole('tab', { name })).toBeSelected();
+});
+
 test('a timer for a class with no workout says so', async () => {
   await gym.addClass('05:15');
   await openAsCoach();

@@ -1,10 +1,10 @@
-import { useNavigationContainerRef } from '@react-navigation/native';
+import { StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { dismissQuestion } from '../components';
 import PersonMenu from '../screens/member/moderation/PersonMenu';
 import NewPr from '../screens/member/progress/NewPr';
 import { useMe } from '../src/hooks/me';
-import { useDestination } from '../src/stores/place';
+import { useDestination, usePlace } from '../src/stores/place';
 import { fullScreens, screens } from './routes';
 import Stack from './Stack';
 import Tabs from './Tabs';
@@ -19,7 +19,13 @@ const goTo = (navigation, me, { name, params }) => {
   if (!me.box) return navigation.navigate(WITHOUT_BOX.first, undefined, { pop: true });
   const tabs = tabsFor(me);
   const ownTab = tabs.find(({ root }) => root === name);
-  const tab = ownTab ?? tabs[navigation.getRootState().routes[0].state?.index ?? 0];
+  const { key, index, routes } = navigation.getRootState();
+  if (!ownTab && index > 0) {
+    // Params that are handed down through the tabs would redraw every one of them, twice.
+    navigation.dispatch({ ...StackActions.popToTop(), target: key });
+    return navigation.navigate(name, params);
+  }
+  const tab = ownTab ?? tabs[routes[0].state?.index ?? 0];
   const inTab = ownTab ? { screen: name, params, pop: true } : { screen: name, params, initial: false };
   return navigation.navigate('Tabs', { screen: tab.name, params: inTab }, { pop: true });
 };
@@ -29,13 +35,19 @@ const BoxNavigator = () => {
   const me = useMe();
   const navigation = useNavigationContainerRef();
   const [ready, setReady] = useState(false);
-  const { route } = useDestination();
+  const place = usePlace();
 
   useEffect(() => {
-    if (!ready || !route) return;
-    useDestination.setState({ route: null });
-    goTo(navigation, me, route);
-  }, [ready, route, navigation, me]);
+    // Navigating within the tap draws the screen together with the tap's other changes. A new place is drawn
+    // first, since it may replace this navigator.
+    const follow = ({ route }) => {
+      if (!ready || !route || usePlace.getState() !== place) return;
+      useDestination.setState({ route: null });
+      goTo(navigation, me, route);
+    };
+    follow(useDestination.getState());
+    return useDestination.subscribe(follow);
+  }, [ready, place, navigation, me]);
   useEffect(() => dismissQuestion, []);
 
   return (
