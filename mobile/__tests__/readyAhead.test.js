@@ -63,6 +63,23 @@ test('a class is read as the finger comes down, and not again as it opens', asyn
   expect(readsOf(phone, `/classes/${id}`)).toBe(1);
 });
 
+test('a flick that scrolls the list does not read the class under the finger', async () => {
+  const { id } = await gym.addClass('07:00');
+  const phone = await openApp(gym);
+  const card = await screen.findByRole('button', { name: /07:00/ });
+  const restFor = async (ms) => {
+    const event = { persist: () => {}, nativeEvent: {}, currentTarget: { measure: () => {} } };
+    fireEvent(card, 'responderGrant', event);
+    await pass(ms);
+    fireEvent(card, 'responderTerminate', event);
+    await pass(200);
+  };
+  await restFor(30);
+  expect(readsOf(phone, `/classes/${id}`)).toBe(0);
+  await restFor(60);
+  expect(readsOf(phone, `/classes/${id}`)).toBe(1);
+});
+
 test('the boards and the month are read once Community is in view, and not again as they open', async () => {
   const phone = await openApp(gym, { answers: { 'GET /boxes/:id/hall-of-fame': { items: [] } } });
   const reads = () => ['/day-boards', '/month', '/records', '/hall-of-fame'].map((path) => readsOf(phone, path));
