@@ -1,4 +1,5 @@
-import { hasEnded, hasStarted } from '@kettlehour/rules/classTimes';
+import { offersFor } from '@kettlehour/rules/classOffers';
+import { hasEnded } from '@kettlehour/rules/classTimes';
 import { timeIn } from '@kettlehour/rules/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,9 +29,8 @@ const DayClasses = ({ date, shown, sameDay, box }) => {
   const earlier = shown.findIndex((session) => !hasEnded(session, fold.at)) - 1;
   const isFolded = earlier > 1;
   const listed = shown.slice(isFolded ? earlier : 0);
-  const isToCome = (session) => !hasStarted(session, fold.at);
   const heightOf = (session) =>
-    !session.myBooking && isToCome(session) && mine.some(isToCome) ? HEIGHTS.withSwitch : HEIGHTS.card;
+    offersFor(session, { sameDay: mine, box, now: fold.at }).switchFrom.length > 0 ? HEIGHTS.withSwitch : HEIGHTS.card;
   return (
     <>
       {isFolded && (
