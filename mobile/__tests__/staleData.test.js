@@ -222,6 +222,17 @@ describe('someone who opts out', () => {
     expect(screen.getByRole('img', { name: /1st Mia Tanaka 3:50$/ })).toBeOnTheScreen();
   });
 
+  test('is not on the boards that were read ahead', async () => {
+    const { app, optOut } = await openBoard();
+    await meanwhile(() => openScreen('Community'));
+    expect(app.request.mock.calls.some(([{ path }]) => path.endsWith('/day-boards'))).toBe(true);
+    await meanwhile(optOut);
+    stall(app);
+    await tap('Boards', { role: 'tab' });
+    expect(await screen.findByRole('button', { name: 'Records' })).toBeOnTheScreen();
+    expect(screen.queryByText('Eva Sol')).toBeNull();
+  });
+
   test('is not on a board that was saved before', async () => {
     const { app, sessionId, optOut } = await openBoard();
     expect(await screen.findByText('2:58')).toBeOnTheScreen();
