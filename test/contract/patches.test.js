@@ -4,6 +4,8 @@ import { at, book, bookAll, createClass, createWorkout, MONDAY, readSchedule } f
 import { THREE_A_WEEK } from '../support/memberships.js';
 import { describeContract } from './backends.js';
 
+const TUESDAY = '2027-03-02';
+
 /** Laying `patch` over its row must change nothing. */
 const assertHolds = (rows, patch) => {
   const row = rows.find(({ id }) => id === patch.id);
@@ -68,5 +70,21 @@ describeContract('What spares a phone a read', (backend) => {
     const { listings } = await socket.next('changed', (change) => change.listings);
     const [{ spotsLeft, waitlistCount, attendedCount, faces, myBooking, ...listed }] = await readSchedule(gym, ann);
     assert.deepEqual(listings, [{ ...listed, date: MONDAY }]);
+  });
+
+  it('a finished class that is moved ahead has no listing, since its waitlist places come back', async () => {
+    const [gym, ann, bo] = await gymWith('Ann', 'Bo');
+    const session = await createClass(gym, { start: at('05:05'), durationMin: 15, capacity: 1 });
+    await bookAll([bo, ann], session);
+    for (const person of [ann, gym.admin]) Object.assign(person, backend.clientFor(await backend.lastingToken(person)));
+    const socket = await backend.listen(ann, ['box', gym.box.id]);
+    backend.clock.set(at('05:21'));
+    const myStatus = async (date) => (await readSchedule(gym, ann, date))[0].myBooking?.status;
+    assert.equal(await myStatus(MONDAY), undefined);
+
+    await gym.admin.patch(`/classes/${session.id}`, { start: at('19:00', TUESDAY) });
+    const isTheMove = ({ subject, dates }) => subject === 'schedule' && dates?.includes(TUESDAY);
+    const { listings } = await socket.next('changed', isTheMove);
+    assert.deepEqual([await myStatus(TUESDAY), listings], ['waitlisted', undefined]);
   });
 });

@@ -82,9 +82,14 @@ const missedEvents = ({ boxId, timeZone, staffIds, missedBookings }) => {
   return changedEvents({ user: staffIds }, [SUBJECTS.roster], { boxId, ...aboutClasses(classes, timeZone) });
 };
 
-/** The classes whose `listings`, the fields that are the same for every viewer, tell the whole of an outcome's edits. */
-export const relistedIdsOf = ({ editedIds, removedIds }) =>
-  removedIds.length === 0 && editedIds.length <= MOST_CLASSES_NAMED ? editedIds : [];
+/**
+ * The classes whose `listings`, the fields that are the same for every viewer, tell the whole of an outcome's edits.
+ * They do not for a finished class, which gets its lapsed waitlist back if it is moved ahead.
+ */
+export const relistedIdsOf = ({ now, editedIds, removedIds, formerSessions }) => {
+  const isWhole = removedIds.length === 0 && !formerSessions.some((former) => hasEnded(former, now));
+  return isWhole && editedIds.length <= MOST_CLASSES_NAMED ? editedIds : [];
+};
 
 const BOARD_FIELDS = ['type', 'start', 'durationMin', 'workoutId', 'workoutIds'];
 
