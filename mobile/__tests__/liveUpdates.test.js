@@ -2,7 +2,7 @@ import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { MINUTE_MS } from '@kettlehour/rules/time';
 import { focusManager, InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { at } from '../../test/support/classes';
 import { THREE_A_WEEK } from '../../test/support/memberships';
 import { hearOfChange } from '../src/api/commits';
@@ -99,6 +99,13 @@ test('an edit in the week on screen shows in its place with no read', async () =
   expect(screen.getAllByText(/^\d\d:\d\d$/).map(({ props }) => props.children[0])).toEqual(['07:00', '09:30']);
 });
 
+test("an edit leaves classes of one time in the server's order", async () => {
+  for (const type of ['WOD', 'Weightlifting']) await gym.addClass('07:00', { type });
+  const phone = await openPhone([]);
+  await phone.readsOf(setCapacity(session, 9));
+  expect(screen.getAllByRole('button', { name: /^07:00/ })[1]).toHaveTextContent(/Weightlifting/);
+});
+
 test('an edit that overtakes a slow read is not undone by it', async () => {
   const phone = await openPhone([]);
   const release = delayNextReply(phone);
@@ -154,6 +161,37 @@ describe('my own booking', () => {
     await phone.readsOf(release);
     expect(screen.getByText('0 of 3 this week')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Book/ })).toBeOnTheScreen();
+  });
+});
+
+describe('the faces on a card that offers a switch', () => {
+  const face = (initial) => screen.queryByText(initial, { includeHiddenElements: true });
+  let cy;
+  let place;
+  beforeEach(async () => {
+    cy = await gym.addMember('Cy Cole');
+    place = await cy.api.bookings.book((await gym.addClass('07:00')).id);
+  });
+  const leave = elsewhere(() => cy.api.bookings.cancel(place.id));
+
+  test('are read when my booking brings them into view, and no sooner', async () => {
+    const phone = await openPhone([]);
+    expect(await phone.readsOf(leave)).toEqual([]);
+    await phone.readsOf(() => fireEvent.press(screen.getAllByRole('button', { name: /^Book/ })[0]));
+    expect(screen.getByRole('button', { name: /^Switch here/ })).toBeOnTheScreen();
+    expect(face('C')).toBeNull();
+  });
+
+  test('follow who leaves and joins, and cost no read once they are three', async () => {
+    await gym.member.api.bookings.book(session.id);
+    const others = await Promise.all(['Di Dunn', 'Ed Eng', 'Gus Gil', 'Hal Hay'].map((name) => gym.addMember(name)));
+    const join = ({ api }) => elsewhere(() => api.bookings.book(place.sessionId));
+    const phone = await openPhone([]);
+    await phone.readsOf(leave);
+    expect(face('C')).toBeNull();
+    for (const other of others.slice(0, 3)) expect(await phone.readsOf(join(other))).toEqual(['/boxes/:id/schedule']);
+    expect(face('G')).toBeOnTheScreen();
+    expect(await phone.readsOf(join(others[3]))).toEqual([]);
   });
 });
 

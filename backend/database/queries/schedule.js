@@ -25,7 +25,7 @@ const classColumns = (viewerId) => sql`
 export const listSchedule = (db, { boxId, viewerId, from, before, limit }) => db.all`
   SELECT ${classColumns(viewerId)}, ${personWith(sql`c.coach_id`)} AS coach
   FROM classes c WHERE c.box_id = ${boxId} AND c.starts_at >= ${from} AND c.starts_at < ${before} AND NOT c.closed
-  ORDER BY c.starts_at, c.type, c.id LIMIT ${limit}`;
+  ORDER BY c.starts_at, c.type COLLATE "C", c.id LIMIT ${limit}`;
 
 /** What the schedule says of these classes to everyone in their box. */
 export const listListings = (db, ids) => db.all`

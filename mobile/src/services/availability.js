@@ -1,6 +1,8 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { mondayOf, monthOf } from '@kettlehour/rules/time';
+import { noteFaceChange, takeOldFaces } from './faces';
+import { patchQuery } from './refresh';
 
 const isOnlyAttendance = (session, counts) =>
   session.attendedCount !== counts.attendedCount &&
@@ -28,10 +30,12 @@ export const applyAvailability = (queryClient, { boxId, sessionId, date, ...coun
 
     // The rest of the list is no newer for the patch.
     const patched = data.map((each) => (each === session ? { ...session, ...counts } : each));
-    queryClient.setQueryData(queryKey, patched, { updatedAt });
-    queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    patchQuery(queryClient, queryKey, patched, { updatedAt });
     // My place in the line may have changed.
     if (session.myBooking?.status === 'waitlisted' && !isOnlyAttendance(session, counts)) toRead.push(queryKey);
+    if (!isSchedule) continue;
+    noteFaceChange(queryClient, session, counts);
+    toRead.push(...takeOldFaces(queryClient, boxId, date));
   }
   return toRead;
 };

@@ -4,6 +4,7 @@ import { mondayOf } from '@kettlehour/rules/time';
 import { useAccount } from '../stores/account';
 import { patchClass } from './classCache';
 import { echoesOf } from './echoes';
+import { takeOldFaces } from './faces';
 import { MY_BOOKING_SUBJECTS } from './liveUpdates';
 import { patchQuery, refreshAfterWrite } from './refresh';
 
@@ -58,7 +59,8 @@ export const awaitBookingAnswer = (queryClient, boxId, date) => {
     for (const effect of classes) patchClass(queryClient, effect.id, (session) => withEffect(session, effect));
     patchQuery(queryClient, memberships, (mine) => mine?.map(withBalance));
     if (isWhole) echoes.noteAnswered(classes);
-    refresh(isWhole ? beyondEffects(answer) : MY_BOOKING_SUBJECTS);
+    const withOldFaces = takeOldFaces(queryClient, boxId, date);
+    refresh(isWhole ? [...beyondEffects(answer), ...withOldFaces] : MY_BOOKING_SUBJECTS);
   };
 
   return { show, fail: () => refresh(MY_BOOKING_SUBJECTS) };

@@ -1,5 +1,5 @@
 import { SUBJECTS } from '@kettlehour/rules/events';
-import { compareNames, compareText } from '@kettlehour/rules/lists';
+import { compareText } from '@kettlehour/rules/lists';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { mondayOf } from '@kettlehour/rules/time';
 import { addToCalendar } from './calendarCache';
@@ -23,7 +23,7 @@ export const patchClass = (queryClient, sessionId, change) => {
 };
 
 const inTimetableOrder = (one, other) =>
-  compareText(one.start, other.start) || compareNames(one.type, other.type) || compareText(one.id, other.id);
+  compareText(one.start, other.start) || compareText(one.type, other.type) || compareText(one.id, other.id);
 
 /** Undefined if a class comes into the week or leaves it, or has changed again since. */
 const withListings = (week, monday, listings) => {

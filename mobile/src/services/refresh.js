@@ -34,8 +34,8 @@ export const refreshAfterWrite = (queryClient, subjectsAndKeys) =>
   refreshQueries(queryClient, subjectsAndKeys, (query) => !isCatchingUp(query));
 
 /** Changes a cached read. The cache takes that for a fresh one, and its screen would then not catch up on the rest. */
-export const patchQuery = (queryClient, queryKey, patch) => {
-  queryClient.setQueryData(queryKey, patch);
+export const patchQuery = (queryClient, queryKey, patch, options) => {
+  queryClient.setQueryData(queryKey, patch, options);
   queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
 };
 

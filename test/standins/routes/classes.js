@@ -4,6 +4,7 @@ import { classDetailView, classView, withWaitPositions } from '@kettlehour/rules
 import { startsWithin } from '@kettlehour/rules/classTimes';
 import { scheduleInput } from '@kettlehour/rules/inputs/classes';
 import { workoutInput } from '@kettlehour/rules/inputs/workouts';
+import { compareText } from '@kettlehour/rules/lists';
 import { matchesSearch } from '@kettlehour/rules/search';
 import { member, personOf, staff, memberOf } from '../access.js';
 import { bookingsOf, listingOf } from '../bookingSteps.js';
@@ -62,7 +63,7 @@ const showSchedule = (call) => {
   const { from, before } = startsWithin(query.from, query.to, box.timeZone);
   const sessions = world.classes
     .filter(({ boxId, start, closed }) => boxId === box.id && !closed && start >= from && start < before)
-    .sort((a, b) => a.start.localeCompare(b.start) || a.type.localeCompare(b.type));
+    .sort((a, b) => compareText(a.start, b.start) || compareText(a.type, b.type));
   return { items: sessions.map((session) => classView(joined(call, session), now)), closures: closuresOf(call, query) };
 };
 
