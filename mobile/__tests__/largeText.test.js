@@ -23,6 +23,14 @@ test("large text takes a ranked athlete's face, and keeps their band", async () 
   expect(myRow().getByText('In-Development')).toBeVisible();
 });
 
+test("large text leaves the report's coaches their whole names", async () => {
+  const gym = await createGym();
+  await gym.addClass('03:00');
+  setFontScale(1.8);
+  await openApp(gym, { person: gym.admin, mode: 'coach', open: ['AdminReports'] });
+  expect(await screen.findByText('Ada Lindqvist')).toBeVisible();
+});
+
 test("a row's pill shows once at any text size", async () => {
   const gym = await createGym();
   await gym.addWorkout('Fran');

@@ -1,7 +1,18 @@
 import { searchWords } from '@kettlehour/rules/search';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ActionButton, Avatar, Heading, Link, Loaded, Panel, PanelRow, StatusPill, Text } from '../../../components';
+import {
+  ActionButton,
+  Avatar,
+  Heading,
+  Link,
+  Loaded,
+  Panel,
+  PanelRow,
+  StatusPill,
+  Text,
+  useIsNarrow,
+} from '../../../components';
 import { useMerge, useMergeImpact } from '../../../src/hooks/addedPeople';
 import { useMe } from '../../../src/hooks/me';
 import { useWords } from '../../../src/i18n/words';
@@ -11,6 +22,7 @@ import PersonPicker from '../../common/people/PersonPicker';
 
 const Preview = ({ from, into, onBack }) => {
   const t = useWords('people.merge');
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const { user, box } = useMe();
   const query = useMergeImpact(from, into);
@@ -23,16 +35,18 @@ const Preview = ({ from, into, onBack }) => {
   return (
     <>
       <Panel>
-        <PanelRow picture={<Avatar person={from} />} title={from.name} detail={t('noAccount')}>
-          <StatusPill tone="inkSoft" title={t('goes')} />
-        </PanelRow>
         <PanelRow
-          picture={<Avatar person={into} />}
+          picture={!isNarrow && <Avatar person={from} />}
+          title={from.name}
+          detail={t('noAccount')}
+          pill={<StatusPill tone="inkSoft" title={t('goes')} />}
+        />
+        <PanelRow
+          picture={!isNarrow && <Avatar person={into} />}
           title={into.name}
           detail={into.noAccount ? t('noAccount') : into.email}
-        >
-          <StatusPill tone="positive" title={t('stays')} />
-        </PanelRow>
+          pill={<StatusPill tone="positive" title={t('stays')} />}
+        />
       </Panel>
       <Loaded query={query} rows={2}>
         {(impact) => (

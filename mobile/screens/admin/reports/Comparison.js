@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Panel, Row, Text } from '../../../components';
+import { Panel, Row, Text, useIsCrowded } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
 
 const LONG_FIGURE = 7;
@@ -13,10 +13,11 @@ const Figure = ({ text, tone }) => (
 /** A table of two periods, which are named by `days`. A row has a `title` and the two `figures` as text. */
 const Comparison = ({ title, days: [currentDays, previousDays], rows }) => {
   const t = useWords();
+  const nameStyle = useIsCrowded() ? styles.above : styles.beside;
   return (
     <Panel>
       <Row gap={4} style={styles.row}>
-        <Text role="heading" variant="cardTitle" grow>
+        <Text role="heading" variant="cardTitle" style={nameStyle}>
           {title}
         </Text>
         {[currentDays, previousDays].map((days) => (
@@ -34,7 +35,7 @@ const Comparison = ({ title, days: [currentDays, previousDays], rows }) => {
           aria-label={t('reports.month.rowLabel', { title: name, current, previous, currentDays, previousDays })}
           style={styles.row}
         >
-          <Text grow lines={3} maxFontSizeMultiplier={1.3} style={styles.name}>
+          <Text maxFontSizeMultiplier={1.3} style={nameStyle}>
             {name}
           </Text>
           <Figure text={current} tone="highlight" />
@@ -46,8 +47,16 @@ const Comparison = ({ title, days: [currentDays, previousDays], rows }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { minHeight: 42, paddingHorizontal: 14, paddingVertical: 6 },
-  name: { minWidth: 0 },
+  row: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    minHeight: 42,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+  },
+  beside: { flex: 1, minWidth: 0 },
+  above: { width: '100%' },
   cell: { flexShrink: 0, width: '27%', textAlign: 'right' },
 });
 

@@ -3,7 +3,7 @@ import { formatPrice } from '@kettlehour/rules/prices';
 import { memo } from 'react';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
-import useFittedName from '../../common/people/useFittedName';
+import { nameOf } from '../../../src/utils/personText';
 import ActiveMembers from './ActiveMembers';
 import Comparison from './Comparison';
 
@@ -23,7 +23,6 @@ const paired = (lists, keyOf) =>
 
 const MonthFigures = ({ current, previous, isOver }) => {
   const t = useWords();
-  const fittedName = useFittedName(0.35);
   const formats = useFormats();
   const periods = [current, previous];
   const days = periods.map((period) => (isOver ? formatShortMonth(period.from) : daysSoFar(period, formats)));
@@ -41,7 +40,7 @@ const MonthFigures = ({ current, previous, isOver }) => {
   const closed = periods.some(({ closedDays }) => closedDays > 0) ? [counted('closedDays')] : [];
   const coaches = paired([current.coaches, previous.coaches], ({ coach }) => coach?.id ?? '').map(([key, counts]) => ({
     key,
-    title: fittedName(counts.find(Boolean).coach),
+    title: nameOf(counts.find(Boolean).coach),
     figures: counts.map((count) => formatCount(count?.classes ?? 0)),
   }));
 

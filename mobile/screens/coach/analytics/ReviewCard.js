@@ -1,26 +1,27 @@
 import { dateIn } from '@kettlehour/rules/time';
+import { StyleSheet } from 'react-native';
 import { Avatar, Card, Row, Text } from '../../../components';
 import { useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
 import { useWords } from '../../../src/i18n/words';
-import { firstNameOf } from '../../../src/utils/personText';
-import useFittedName from '../../common/people/useFittedName';
+import { firstNameOf, nameOf } from '../../../src/utils/personText';
 import Stars from '../../common/results/Stars';
 import RemoveReviewButton from './RemoveReviewButton';
 
 const ReviewCard = ({ review }) => {
   const { athlete, coach, session, stars, text } = review;
   const t = useWords();
-  const fittedName = useFittedName();
   const formats = useFormats();
   const { timeZone, role } = useMe().box;
   return (
     <Card>
-      <Row>
-        <Avatar person={athlete} size={30} />
-        <Text variant="cardTitle" lines={2} grow>
-          {fittedName(athlete)}
-        </Text>
+      <Row wrap style={styles.head}>
+        <Row style={styles.shrinks}>
+          <Avatar person={athlete} size={30} />
+          <Text variant="cardTitle" maxFontSizeMultiplier={1.3} style={styles.shrinks}>
+            {nameOf(athlete)}
+          </Text>
+        </Row>
         <Stars value={stars} />
       </Row>
       <Text>{text}</Text>
@@ -38,5 +39,7 @@ const ReviewCard = ({ review }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ head: { justifyContent: 'space-between' }, shrinks: { flexShrink: 1 } });
 
 export default ReviewCard;

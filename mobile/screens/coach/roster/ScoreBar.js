@@ -31,7 +31,7 @@ const ScoreBar = () => {
     <Column style={styles.bar}>
       <Row gap={12}>
         <Column grow>
-          <Text variant="cardTitle" lines={1}>
+          <Text variant="cardTitle" lines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.3}>
             {row.athlete.name}
           </Text>
           <Text role="status" variant="detail" tone={problem && !isTyping ? 'danger' : 'inkSoft'}>
