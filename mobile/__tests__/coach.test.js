@@ -65,6 +65,19 @@ test('a roster under its briefing still saves its draft, and comes back up to da
   expect(rowOf('Ben Ito').getByText('Absent')).toBeOnTheScreen();
 });
 
+test("an athlete's open sheet follows another coach's check-in, and keeps the note being typed", async () => {
+  const { gym, app, bensBooking } = await openRoster({ 'GET /boxes/:id/athletes/:userId/notes': { items: [] } });
+  await tap('Add a note on Ben Ito');
+  await type('New note', 'Left knee');
+  await elsewhere(() => gym.admin.api.coaching.setStatus(bensBooking.id, { status: 'checked_in' }));
+  expect(await screen.findByRole('tab', { name: 'Checked in', selected: true })).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Left knee')).toBeOnTheScreen();
+
+  await tap('Absent', { role: 'tab' });
+  const [{ body }] = app.request.mock.calls.find(([{ path }]) => path.endsWith('/status'));
+  expect(body).toMatchObject({ from: 'checked_in', status: 'absent' });
+});
+
 test('the draft reaches the server within 5 s, and at once on leaving', async () => {
   const { drafted } = await openRoster();
   await tap('Check in all');

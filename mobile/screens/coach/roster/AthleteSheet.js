@@ -7,12 +7,14 @@ import { discardWrite } from '../../../src/stores/outbox';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
 import Notes, { useNotePad } from '../athletes/Notes';
+import { useDesk } from './DeskContext';
 import PostedResult from './PostedResult';
 
 const SEAT_STATUSES = ['booked', 'checked_in', 'absent'];
 
 /** One row of the roster in full: what was refused, its status and result, and the notes. */
-const AthleteSheet = ({ desk: { session, rows, move }, userId, onClose }) => {
+const AthleteSheet = ({ userId, onClose }) => {
+  const { session, rows, move } = useDesk();
   const t = useWords();
   const navigation = useNavigation();
   const row = rows.find((listed) => listed.userId === userId);

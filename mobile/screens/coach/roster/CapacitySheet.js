@@ -5,10 +5,12 @@ import { useEditForm } from '../../../src/hooks/forms';
 import { useReadAgain } from '../../../src/hooks/freshness';
 import { useUpdateClass } from '../../../src/hooks/roster';
 import { useWords } from '../../../src/i18n/words';
+import { useDesk } from './DeskContext';
 
 const capacityInput = classInput.pick({ capacity: true });
 
-const CapacitySheet = ({ desk: { session }, onClose }) => {
+const CapacitySheet = ({ onClose }) => {
+  const { session } = useDesk();
   const t = useWords();
   useReadAgain(useClass(session.id));
   const tune = useUpdateClass(session.id);

@@ -3,8 +3,10 @@ import { useAnnouncements } from '../../../src/hooks/announcements';
 import { useWords } from '../../../src/i18n/words';
 import MessageSheet from '../../common/announcements/MessageSheet';
 import SentMessage from '../../common/announcements/SentMessage';
+import { useDesk } from './DeskContext';
 
-const ClassMessageSheet = ({ desk: { session }, onClose }) => {
+const ClassMessageSheet = ({ onClose }) => {
+  const { session } = useDesk();
   const t = useWords();
   const audience = { sessionId: session.id };
   const { data: sent = [] } = useAnnouncements(audience);

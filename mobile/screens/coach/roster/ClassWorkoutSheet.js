@@ -9,8 +9,10 @@ import { useWords } from '../../../src/i18n/words';
 import { partsTitle } from '../../../src/utils/classText';
 import PartsSheet from '../../common/classes/PartsSheet';
 import { useConfirmedWrite } from '../../common/classes/useConfirmedWrite';
+import { useDesk } from './DeskContext';
 
-const ClassWorkoutSheet = ({ desk: { session }, onClose }) => {
+const ClassWorkoutSheet = ({ onClose }) => {
+  const { session } = useDesk();
   const t = useWords();
   const [wholeDay, setWholeDay] = useState(false);
   const tell = ({ parts }) =>

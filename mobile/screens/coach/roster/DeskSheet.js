@@ -1,7 +1,6 @@
 import { useImperativeHandle, useState } from 'react';
 import AthleteSheet from './AthleteSheet';
 import ClassWorkoutSheet from './ClassWorkoutSheet';
-import { useDesk } from './DeskContext';
 import OptionsSheet from './OptionsSheet';
 import WalkInSheet from './WalkInSheet';
 
@@ -14,11 +13,10 @@ const SHEETS = {
 
 /** Its `ref` has `open({name, userId?})`, which redraws nothing beneath the sheet. */
 const DeskSheet = ({ ref }) => {
-  const desk = useDesk();
   const [sheet, setSheet] = useState(null);
   useImperativeHandle(ref, () => ({ open: setSheet }), []);
   const OpenSheet = SHEETS[sheet?.name];
-  return OpenSheet && <OpenSheet desk={desk} userId={sheet.userId} onClose={() => setSheet(null)} />;
+  return OpenSheet && <OpenSheet userId={sheet.userId} onClose={() => setSheet(null)} />;
 };
 
 export default DeskSheet;

@@ -8,8 +8,10 @@ import { useWords } from '../../../src/i18n/words';
 import { firstNameOf } from '../../../src/utils/personText';
 import { writeIfAgreed } from '../../../src/utils/writeIfAgreed';
 import ImpactList from '../../common/classes/ImpactList';
+import { useDesk } from './DeskContext';
 
-const HandClassSheet = ({ desk: { session }, onClose }) => {
+const HandClassSheet = ({ onClose }) => {
+  const { session } = useDesk();
   const t = useWords('coach.handOver');
   const people = usePeople();
   const confirm = useConfirm(session.coachId);

@@ -13,6 +13,7 @@ import { partParams } from '../../common/classes/partParams';
 import CapacitySheet from './CapacitySheet';
 import ClassMessageSheet from './ClassMessageSheet';
 import ClassWorkoutSheet from './ClassWorkoutSheet';
+import { useDesk } from './DeskContext';
 import HandClassSheet from './HandClassSheet';
 
 const EDITORS = {
@@ -22,8 +23,8 @@ const EDITORS = {
   coach: HandClassSheet,
 };
 
-const OptionsSheet = ({ desk, onClose }) => {
-  const { session, part, scoring } = desk;
+const OptionsSheet = ({ onClose }) => {
+  const { session, part, scoring } = useDesk();
   const t = useWords();
   const navigation = useNavigation();
   const { user } = useMe();
@@ -103,7 +104,7 @@ const OptionsSheet = ({ desk, onClose }) => {
           />
         )}
       </Panel>
-      {Editor && <Editor desk={desk} onClose={() => setEditing(null)} />}
+      {Editor && <Editor onClose={() => setEditing(null)} />}
     </Sheet>
   );
 };

@@ -7,6 +7,7 @@ import { useWords } from '../../../src/i18n/words';
 import { reportQueued } from '../../../src/stores/reportQueued';
 import { countInView } from '../../common/countInView';
 import PersonRow from '../../common/people/PersonRow';
+import { useDesk } from './DeskContext';
 import GuestRow from './GuestRow';
 
 const MOST_SHOWN = 25;
@@ -18,8 +19,9 @@ const PersonChoice = ({ person, onChoose }) => (
 
 const WalkInRow = memo(PersonChoice);
 
-const WalkInSheet = ({ desk: { session, rows, move }, onClose }) => {
+const WalkInSheet = ({ onClose }) => {
   'use memo';
+  const { session, rows, move } = useDesk();
   const t = useWords();
   const confirm = useConfirm();
   const [query, setQuery] = useState('');
