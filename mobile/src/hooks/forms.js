@@ -2,9 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { changedFields, differs, withEdits } from '@kettlehour/rules/edits';
 import { Refusal } from '@kettlehour/rules/refusal';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { get, useForm } from 'react-hook-form';
 import { confirmDiscard, useUnsavedEdits } from '../stores/messages';
+import { useSteadyHandler } from '../utils/useSteadyHandler';
 
 /**
  * A react-hook-form checked by a schema from rules. `submit` hands the clean values to `save`, and puts
@@ -36,9 +37,7 @@ export const useInputForm = (schema, defaultValues, save) => {
 
   const submitTo = (saveValues) => form.handleSubmit((values) => handleValid(values, saveValues))();
   // A field that was not redrawn still holds an earlier `submit`.
-  const latestSubmit = useRef(null);
-  useLayoutEffect(() => void (latestSubmit.current = () => submitTo(save)));
-  const submit = useCallback(() => latestSubmit.current(), []);
+  const submit = useSteadyHandler(() => submitTo(save));
 
   return { ...form, submit, submitTo, dirty: form.formState.isDirty, saving };
 };
