@@ -83,7 +83,7 @@ export default [
   },
   { files: ['mobile/__tests__/**/*.js', 'mobile/jest.setup.js'], languageOptions: { globals: globals.jest } },
   {
-    files: ['mobile/**/*.js', 'dev/browser/**/*.js'],
+    files: ['mobile/**/*.js', '{dev/browser,bench/bare}/**/*.js'],
     plugins: { react, 'react-hooks': reactHooks },
     languageOptions: { globals: globals['shared-node-browser'], parserOptions: { ecmaFeatures: { jsx: true } } },
     settings: { react: { version: 'detect' } },

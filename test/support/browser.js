@@ -3,11 +3,12 @@ import { fileURLToPath } from 'node:url';
 
 const inPreview = (path) => fileURLToPath(new URL(`../../dev/browser/${path}`, import.meta.url));
 
+export const PREVIEW_CONFIG = inPreview('vite.config.js');
 export const PREVIEW_DIST = inPreview('dist');
 
 export const buildPreview = async () => {
   const { build } = await import('vite');
-  await build({ configFile: inPreview('vite.config.js'), logLevel: 'error' });
+  await build({ configFile: PREVIEW_CONFIG, logLevel: 'error' });
 };
 
 export const chromiumPath = () =>
