@@ -162,6 +162,31 @@ describe('my own booking', () => {
     expect(screen.getByText('0 of 3 this week')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Book/ })).toBeOnTheScreen();
   });
+
+  const stallReads = ({ request }) => request.mockImplementation(() => new Promise(() => {}));
+
+  test('keeps the status that a later read has shown, when its answer comes at last', async () => {
+    const phone = await openPhone([], { person });
+    const release = delayNextReply(phone);
+    await tap(/^Book/);
+    await act(() => gym.admin.api.coaching.setStatus(gym.world.bookings.at(-1).id, { status: 'checked_in' }));
+    await phone.readsOf(() => pass(1000));
+    stallReads(phone);
+    await phone.readsOf(release);
+    expect(screen.getByText('Checked in')).toBeOnTheScreen();
+  });
+
+  test('shows from its answer though later counts came first', async () => {
+    const phone = await openPhone([], { person });
+    const release = delayNextReply(phone);
+    await tap(/^Book/);
+    stallReads(phone);
+    await phone.readsOf(elsewhere(() => gym.member.api.bookings.book(session.id)));
+    await phone.readsOf(() => pass(1000));
+    await phone.readsOf(release);
+    expect(screen.getByText('Booked')).toBeOnTheScreen();
+    expect(screen.getByText(/^13 /)).toBeOnTheScreen();
+  });
 });
 
 describe('the faces on a card that offers a switch', () => {

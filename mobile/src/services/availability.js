@@ -28,8 +28,9 @@ export const applyAvailability = (queryClient, { boxId, sessionId, date, ...coun
     if (fetchStatus === 'fetching' && (isSchedule || session)) toRead.push(queryKey);
     if (!session || session.version >= counts.version) continue;
 
-    // The rest of the list is no newer for the patch.
-    const patched = data.map((each) => (each === session ? { ...session, ...counts } : each));
+    // The rest of the list is no newer for the patch, and nor is the rest of the class.
+    const { readVersion = session.version } = session;
+    const patched = data.map((each) => (each === session ? { ...session, ...counts, readVersion } : each));
     patchQuery(queryClient, queryKey, patched, { updatedAt });
     // My place in the line may have changed.
     if (session.myBooking?.status === 'waitlisted' && !isOnlyAttendance(session, counts)) toRead.push(queryKey);

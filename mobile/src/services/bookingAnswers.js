@@ -8,11 +8,14 @@ import { takeOldFaces } from './faces';
 import { MY_BOOKING_SUBJECTS } from './liveUpdates';
 import { patchQuery, refreshAfterWrite } from './refresh';
 
-// A schedule, a calendar and a class's page each hold only some of the fields.
-const withEffect = (session, effect) =>
-  session.version > effect.version
-    ? { ...session, myBooking: effect.myBooking }
-    : { ...session, ...Object.fromEntries(Object.entries(effect).filter(([field]) => field in session)) };
+/** A later read knows my booking better than a slow answer does. A later event knows only the counts. */
+const withEffect = (session, effect) => {
+  const { version, readVersion = version } = session;
+  if (readVersion > effect.version) return session;
+  if (version > effect.version) return { ...session, myBooking: effect.myBooking };
+  // A schedule, a calendar and a class's page each hold only some of the fields.
+  return { ...session, ...Object.fromEntries(Object.entries(effect).filter(([field]) => field in session)) };
+};
 
 /** All that a replayed answer says of its classes. */
 const classesOf = (booking, leftId) => [
