@@ -10,12 +10,13 @@ beforeEach(async () => {
 
 const announce = (text, until = MONDAY) => gym.admin.api.announcements.send({ boxId: gym.box.id }, { text, until });
 
-const openSchedule = () =>
+const openSchedule = (answers) =>
   openApp(gym, {
     answers: {
       ...calendarAnswers(gym),
       'GET /boxes/:id/review-prompt': { session: { id: 'past', type: 'WOD', start: at('03:00'), coach: gym.admin } },
       'GET /classes/:id/review': { review: null },
+      ...answers,
     },
   });
 
@@ -49,6 +50,18 @@ test('one banner shows each visit: a renewal, then an announcement, then the rev
     await visitAgain();
   }
   expectOnly('Rate');
+});
+
+test('an invitation comes after a renewal, and before an announcement', async () => {
+  gym.world.memberships[0].classesLeft = 1;
+  await announce('New rowers');
+  const invitations = [{ id: gym.world.newId(), boxId: gym.box.id, boxName: gym.box.name, name: 'Tom Tanaka' }];
+  await openSchedule({ 'GET /me': { ...(await gym.member.api.auth.me()), invitations } });
+  expect(screen.queryByText(/invites you/)).toBeNull();
+  await tap('Dismiss reminder');
+  await visitAgain();
+  expect(screen.getByText(/invites you/)).toBeOnTheScreen();
+  expect(banners()).toHaveLength(0);
 });
 
 test('a member with no plan sees an announcement, and the way to the plans after it', async () => {

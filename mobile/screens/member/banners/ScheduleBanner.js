@@ -11,7 +11,7 @@ import PlanPrompt from './PlanPrompt';
 
 const ReviewSheet = onDemand(() => import('../reviews/ReviewSheet'));
 
-/** An invitation, a renewal, an announcement, the plan prompt, which cannot be dismissed, or the review prompt. */
+/** A renewal, an invitation, an announcement, the plan prompt, which cannot be dismissed, or the review prompt. */
 const ScheduleBanner = () => {
   const { announcement, isLoading, dismiss } = useScheduleAnnouncement();
   const isInvited = useMe().invitations.length > 0;
@@ -19,6 +19,7 @@ const ScheduleBanner = () => {
   const [rated, setRated] = useState(null);
 
   const renderLesser = (onAnswered) => {
+    if (isInvited) return <Invitations most={1} />;
     if (!announcement) {
       return <PlanPrompt otherwise={!isLoading && <ReviewPrompt onRate={setRated} onAnswered={onAnswered} />} />;
     }
@@ -32,13 +33,7 @@ const ScheduleBanner = () => {
   return (
     <>
       <BannerSlot>
-        {(onAnswered) =>
-          isInvited ? (
-            <Invitations most={1} />
-          ) : (
-            <RenewalBanner onAnswered={onAnswered} otherwise={renderLesser(onAnswered)} />
-          )
-        }
+        {(onAnswered) => <RenewalBanner onAnswered={onAnswered} otherwise={renderLesser(onAnswered)} />}
       </BannerSlot>
       {rated && <ReviewSheet session={rated} onClose={() => setRated(null)} />}
     </>
