@@ -108,6 +108,12 @@ test('the home shows no row to tap until it has what stands above the rows', asy
   }
 });
 
+test('a home whose figures stall leads to every area after a second', async () => {
+  await openAdmin(['AdminHome'], { [OVERVIEW]: () => new Promise(() => {}) });
+  await pass(1000);
+  expect(screen.getByText('People and roles')).toBeOnTheScreen();
+});
+
 test('a coach has no Admin tab', async () => {
   const me = await gym.admin.api.auth.me();
   await openAdmin(undefined, { 'GET /me': { ...me, boxes: [{ ...me.boxes[0], role: 'coach', joinCode: undefined }] } });

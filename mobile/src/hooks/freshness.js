@@ -3,6 +3,17 @@ import { useOnline } from './server';
 
 const STALLED_MS = 1000;
 
+/** True from the moment that a wait for the server has lasted too long to hold a screen back. */
+export const useHasStalled = (isWaiting) => {
+  const [hasStalled, setStalled] = useState(false);
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    const timeout = setTimeout(() => setStalled(true), STALLED_MS);
+    return () => clearTimeout(timeout);
+  }, [isWaiting]);
+  return hasStalled;
+};
+
 /** Reads `query` again as something that starts from it opens, however young its copy: an event may have been missed. */
 export const useReadAgain = ({ refetch }, enabled = true) =>
   useEffect(() => {
@@ -13,10 +24,7 @@ export const useReadAgain = ({ refetch }, enabled = true) =>
 export const useIsReadingAgain = ({ refetch }) => {
   const online = useOnline();
   const [isWaiting, setWaiting] = useState(true);
-  useEffect(() => {
-    const timeout = setTimeout(() => setWaiting(false), STALLED_MS);
-    refetch().then(() => setWaiting(false));
-    return () => clearTimeout(timeout);
-  }, [refetch]);
-  return online && isWaiting;
+  const hasStalled = useHasStalled(isWaiting);
+  useEffect(() => void refetch().then(() => setWaiting(false)), [refetch]);
+  return online && isWaiting && !hasStalled;
 };

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { FigureTiles, Heading, Link, Loaded, StatusPill, Tap } from '../../../components';
 import { useOverview } from '../../../src/hooks/admin';
+import { useHasStalled } from '../../../src/hooks/freshness';
 import { useWords } from '../../../src/i18n/words';
 import Page from '../../common/Page';
 import Areas from './Areas';
@@ -16,8 +17,9 @@ const AdminHomeScreen = ({ navigation }) => {
   const t = useWords();
   const query = useOverview();
   const { code, invite, replace } = useJoinCode();
-  // The first answer decides where the rows stand, so they wait for it unless it fails.
-  const hasRows = query.isFetched || query.isPaused;
+  // The first answer decides where the rows stand, so they wait for it unless it fails or stalls.
+  const isWaiting = !query.isFetched && !query.isPaused;
+  const hasRows = useHasStalled(isWaiting) || !isWaiting;
 
   return (
     <Page onRefresh={query.refetch}>
