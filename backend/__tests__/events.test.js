@@ -3,7 +3,8 @@ import { after, test } from 'node:test';
 import { changedEvents, EVENTS, SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { at, book, createClass, createWorkout, gymWith, MONDAY } from '../../test/support/classes.js';
-import { addRivals, createScoredClass, logResult, setAttendance, setOptIns } from '../../test/support/community.js';
+import { MONDAY_MORNING } from '../../test/support/clock.js';
+import { addRivals, logResult, runClass, setAttendance, setOptIns } from '../../test/support/community.js';
 import { overhear } from '../../test/support/events.js';
 import { startTestServer } from '../../test/support/server.js';
 import { batchEvents } from '../realtime/batches.js';
@@ -89,13 +90,19 @@ test("a workout's new title reaches the calendar of those who are booked", async
   );
 });
 
-test('a corrected score reaches the feed, though its place stays', async () => {
+test('a podium score reaches the feed only once its class is over, and then even if its place stays', async (t) => {
+  t.after(() => server.clock.set(MONDAY_MORNING));
   const gym = await server.createGym();
-  const [ann] = await addRivals(server, gym, 'Ann');
-  const session = await createScoredClass(gym, [ann], { start: at('05:15') });
-  await logResult(ann, session, { scoreSec: 300 });
-  const [heard] = await overhear(server, gym, [gym.member], () => logResult(ann, session, { scoreSec: 290 }));
-  assert.deepEqual(staleOf(gym, gym.member, heard), ['boards', 'feed']);
+  const [ann, bo] = await addRivals(server, gym, 'Ann', 'Bo');
+  const session = await runClass(gym, [ann, bo], [300, 400]);
+  const staleAfter = async (athlete, score) =>
+    staleOf(gym, gym.member, (await overhear(server, gym, [gym.member], () => logResult(athlete, session, score)))[0]);
+  assert.deepEqual(await staleAfter(ann, 290), ['boards']);
+  assert.deepEqual(await staleAfter(bo, 280), ['boards', 'month']);
+
+  server.clock.set(at('06:15'));
+  assert.deepEqual(await staleAfter(bo, 270), ['boards', 'feed']);
+  assert.deepEqual(await staleAfter(ann, 260), ['boards', 'feed', 'month']);
 });
 
 test("an adjusted pass reaches the staff's rosters, and no other member", async () => {

@@ -28,6 +28,9 @@ const cardsOf = (session, results) =>
     month: monthOf(dateIn(session.start, session.timeZone)),
   }));
 
+/** Whether the feed shows a card of this time. It errs early, since a change may commit a little after its `now`. */
+export const isRevealed = (at, now) => epochMs(at) <= epochMs(now) + MINUTE_MS;
+
 const enqueuePodiumJobs = async (tx, session) => {
   const { id: sessionId, boxId } = session;
   const [end, now] = [classEnd(session), epochMs(tx.now)];
@@ -59,11 +62,13 @@ export const syncPodiums = async (tx, { boxId, sessionIds, leaverId }) => {
   const staying = ({ id }) => entries.get(id).filter(({ userId }) => userId !== leaverId);
   const cards = classes.flatMap((session) => cardsOf(session, staying(session)));
   const changed = new Set((await replacePodiumCards(tx, boxId, sessionIds, cards)).map(({ sessionId }) => sessionId));
-  for (const session of classes.filter(({ id }) => changed.has(id))) await enqueuePodiumJobs(tx, session);
-  if (changed.size > 0) {
-    await correctNotices(tx, [...changed], cards);
-    announceFeed(tx, boxId);
-  }
+  if (changed.size === 0) return cards;
+  const changedClasses = classes.filter(({ id }) => changed.has(id));
+  for (const session of changedClasses) await enqueuePodiumJobs(tx, session);
+  await correctNotices(tx, [...changed], cards);
+  // The points count at once, while the cards wait for the end of the class.
+  if (changedClasses.some((session) => isRevealed(classEnd(session), tx.now))) announceFeed(tx, boxId);
+  else tx.changed({ box: boxId }, SUBJECTS.month);
   return cards;
 };
 

@@ -7,7 +7,7 @@ import { clearClassScores } from '../database/queries/timerSessions.js';
 import { checkInForResult } from './bookings.js';
 import { announceBoards, announceToStaff } from './events.js';
 import { logResults, unlog } from './logbook.js';
-import { syncPodiums } from './podiums.js';
+import { isRevealed, syncPodiums } from './podiums.js';
 
 const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
   const sessionIds = [sessionId];
@@ -17,7 +17,8 @@ const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
     announceToStaff(tx, { boxId, userIds: [userId] }, SUBJECTS.analytics),
   ]);
   // A podium card shows the score, which can change while the places stay.
-  if (podium.some((card) => card.userId === userId)) tx.changed({ box: boxId }, SUBJECTS.feed);
+  const card = podium.find((each) => each.userId === userId);
+  if (card && isRevealed(card.at, tx.now)) tx.changed({ box: boxId }, SUBJECTS.feed);
   tx.changed({ user: userId }, SUBJECTS.calendar, SUBJECTS.timerSessions, SUBJECTS.leaderboard);
 };
 
