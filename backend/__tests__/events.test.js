@@ -105,6 +105,15 @@ test('a podium score reaches the feed only once its class is over, and then even
   assert.deepEqual(await staleAfter(ann, 260), ['boards', 'feed', 'month']);
 });
 
+test("a private score reaches its athlete's boards and the staff's roster, and no other member", async () => {
+  const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
+  const session = await runClass(gym, [ann], [300]);
+  const [own, staff, other] = await overhear(server, gym, [ann, gym.coach, bo], () => logResult(ann, session, 290));
+  assert.ok(own.stales(queryKeys.leaderboard(session.id)));
+  assert.ok(staff.stales(queryKeys.roster(session.id)));
+  assert.deepEqual(other.events, []);
+});
+
 test("an adjusted pass reaches the staff's rosters, and no other member", async () => {
   const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
   const { sessionId, membershipId } = await book(ann, await createClass(gym));

@@ -2,7 +2,7 @@ import { timetableEvents } from '@kettlehour/rules/booking/events';
 import { aboutClasses, changedEvents, EVENTS, SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
 import { dateIn } from '@kettlehour/rules/time';
 import { listBookedUserIds } from '../database/queries/bookings.js';
-import { listStaffIds } from '../database/queries/boxPeople.js';
+import { isOnBoards, listStaffIds } from '../database/queries/boxPeople.js';
 import { listClassTimes } from '../database/queries/feedCards.js';
 import { listClassesWithWorkout } from '../database/queries/schedule.js';
 
@@ -36,11 +36,18 @@ export const announceFeed = (tx, boxId) => {
   tx.changed({ box: boxId }, SUBJECTS.month);
 };
 
-export const announceBoards = async (tx, sessionIds) => {
+/** To each class's box and room, unless it is for a smaller `audience`. */
+export const announceBoards = async (tx, sessionIds, audience) => {
   for (const { id: sessionId, boxId, start, timeZone } of await listClassTimes(tx, sessionIds)) {
     const date = dateIn(start, timeZone);
-    tx.announce({ box: boxId, class: sessionId }, EVENTS.leaderboard, { boxId, sessionId, date });
+    tx.announce(audience ?? { box: boxId, class: sessionId }, EVENTS.leaderboard, { boxId, sessionId, date });
   }
+};
+
+/** A result that is kept off the boards shows only to its athlete, and on the staff's rosters. */
+export const announceResult = async (tx, { boxId, sessionId, userId }) => {
+  const [isPublic, staffIds] = await Promise.all([isOnBoards(tx, boxId, userId), listStaffIds(tx, boxId)]);
+  await announceBoards(tx, [sessionId], isPublic ? undefined : { user: [userId, ...staffIds] });
 };
 
 export const announceWithdrawal = (tx, boxId) => tx.announce({ box: boxId }, EVENTS.withdrawn, { boxId });

@@ -5,15 +5,14 @@ import { notFound, parseInput } from '@kettlehour/rules/refusal';
 import { deleteResult, findSeat, upsertResult } from '../database/queries/results.js';
 import { clearClassScores } from '../database/queries/timerSessions.js';
 import { checkInForResult } from './bookings.js';
-import { announceBoards, announceToStaff } from './events.js';
+import { announceResult, announceToStaff } from './events.js';
 import { logResults, unlog } from './logbook.js';
 import { isRevealed, syncPodiums } from './podiums.js';
 
 const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
-  const sessionIds = [sessionId];
   const [podium] = await Promise.all([
-    syncPodiums(tx, { boxId, sessionIds }),
-    announceBoards(tx, sessionIds),
+    syncPodiums(tx, { boxId, sessionIds: [sessionId] }),
+    announceResult(tx, { boxId, sessionId, userId }),
     announceToStaff(tx, { boxId, userIds: [userId] }, SUBJECTS.analytics),
   ]);
   // A podium card shows the score, which can change while the places stay.
