@@ -14,7 +14,8 @@ import { createRecorders } from './recorders';
 export { createGym, PASSWORD } from './gym';
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(MONDAY_MORNING) });
+  // The preset's frames take no time, so a tap settles without moving the clock far.
+  jest.useFakeTimers({ now: new Date(MONDAY_MORNING), doNotFake: ['requestAnimationFrame', 'cancelAnimationFrame'] });
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

@@ -1,6 +1,18 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
+import { afterFrame } from '../../src/utils/afterFrame';
 
-/** Mounts its children just after what is round them, so that a screen or a sheet starts to open at once. */
-const AfterFirstFrame = ({ unless = false, children }) => useDeferredValue(true, unless) && children;
+/**
+ * Mounts its children just after what is round them, so that a screen or a sheet starts to open at once. Only those
+ * that are `unseen` mount in a transition, which gives way to taps but starts again at every other update.
+ */
+const AfterFirstFrame = ({ unless = false, unseen = false, children }) => {
+  const [isDue, setDue] = useState(unless);
+  useEffect(() => {
+    if (isDue) return;
+    if (unseen) startTransition(() => setDue(true));
+    else afterFrame(() => setDue(true));
+  }, [isDue, unseen]);
+  return isDue && children;
+};
 
 export default AfterFirstFrame;

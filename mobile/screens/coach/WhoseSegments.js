@@ -1,10 +1,10 @@
-import { Segments } from '../../components';
+import { QuickSegments } from '../../components';
 import { useWords } from '../../src/i18n/words';
 
 const WhoseSegments = (segments) => {
   const t = useWords();
   const options = ['mine', 'all'].map((value) => ({ value, title: t(`coach.whose.${value}`) }));
-  return <Segments label={t('coach.whose.label')} options={options} {...segments} />;
+  return <QuickSegments label={t('coach.whose.label')} options={options} {...segments} />;
 };
 
 export default WhoseSegments;

@@ -38,7 +38,8 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, r
   const navigation = useNavigation();
   const { left, right, bottom } = useSafeAreaInsets();
   const hasTabBar = Boolean(useMe().box);
-  const opensTheApp = title === undefined && navigation.isFocused();
+  const isInView = navigation.isFocused();
+  const opensTheApp = title === undefined && isInView;
   const hasOpened = useHasOpened(navigation);
   const banners = <Banners offlineNote={offlineNote} refusal={refusal} />;
   return (
@@ -56,7 +57,7 @@ const Page = ({ title, actions, footer, fixed, steady, onRefresh, offlineNote, r
           </AppBar>
         )}
         {!steady && banners}
-        <AfterFirstFrame unless={opensTheApp || hasOpened}>
+        <AfterFirstFrame unless={opensTheApp || hasOpened} unseen={!isInView}>
           <View style={styles.page}>{fixed ? children : <Scroller onRefresh={onRefresh}>{children}</Scroller>}</View>
           {steady && banners}
           {footer && <View style={styles.footer}>{footer}</View>}

@@ -1,7 +1,6 @@
 import { hasEnded } from '@kettlehour/rules/classTimes';
 import { dateIn } from '@kettlehour/rules/time';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { BelowTheFold, Callout, Empty, Heading, Loaded } from '../../../components';
 import { useNow } from '../../../src/hooks/clock';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
@@ -26,8 +25,7 @@ const CoachedDay = ({ date, week, day, drafts, onGoTo }) => {
   const { box, user } = useMe();
   const now = useNow();
   const today = useBoxToday();
-  // The segments answer first. A store's change cannot wait, as QuickSegments would need.
-  const whose = useDeferredValue(useCoachView(({ classes }) => classes));
+  const whose = useCoachView(({ classes }) => classes);
 
   const dateOf = ({ start }) => dateIn(start, box.timeZone);
   const isShown = ({ coachId }) => whose === 'all' || coachId === user.id;

@@ -1,7 +1,7 @@
 import { formatDayNumber, formatMonth, formatShortWeekday } from '@kettlehour/rules/formats';
 import { addDays, datesFrom, mondayOf } from '@kettlehour/rules/time';
 import { View } from 'react-native';
-import { SwipePages, Tap, Text } from '../../../components';
+import { SwipePages, Tap, Text, useAnswerFirst } from '../../../components';
 import { useClosureOn } from '../../../src/hooks/closures';
 import { useBoxToday, useMe } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
@@ -43,8 +43,9 @@ const DayButton = ({ day, dots, isChosen, isToday, isClosed, onChoose }) => {
 const Day = deepMemo(DayButton);
 
 /** One week of the box's days. `dots` maps a date to the tones of its marks. */
-const DayStrip = ({ date, onChange, dots }) => {
+const DayStrip = ({ date: value, onChange: onDate, dots }) => {
   'use memo';
+  const { value: date, onChange } = useAnswerFirst({ value, onChange: onDate });
   const t = useWords();
   const styles = useStyles();
   const today = useBoxToday();

@@ -2,20 +2,34 @@ import { isStaff } from '@kettlehour/rules/roles';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppBar, Avatar, Icon, StatusPill, Tap, Text } from '../../../components';
+import { AppBar, Avatar, Icon, StatusPill, Tap, Text, useAnswerFirst } from '../../../components';
 import { useMe, useMoveTo } from '../../../src/hooks/me';
 import { useWords } from '../../../src/i18n/words';
 import InboxBell from '../notifications/InboxBell';
 import BoxSheet from './BoxSheet';
 
+const ModeSwitch = () => {
+  const t = useWords();
+  const moveTo = useMoveTo();
+  const { value: mode, onChange } = useAnswerFirst({ value: useMe().mode, onChange: (to) => moveTo({ mode: to }) });
+  const otherMode = mode === 'coach' ? 'member' : 'coach';
+  return (
+    <Tap label={t(`common.bar.toMode.${otherMode}`)} onPress={() => onChange(otherMode)} style={styles.target}>
+      <StatusPill
+        icon="swap-horizontal"
+        tone={mode === 'coach' ? 'brand' : 'inkSoft'}
+        title={t(`common.roles.${mode}`)}
+      />
+    </Tap>
+  );
+};
+
 const HomeBar = () => {
   'use memo';
   const t = useWords();
   const navigation = useNavigation();
-  const { user, box, mode } = useMe();
-  const moveTo = useMoveTo();
+  const { user, box } = useMe();
   const [switching, setSwitching] = useState(false);
-  const otherMode = mode === 'coach' ? 'member' : 'coach';
   return (
     <AppBar>
       <Tap label={t('common.bar.profile')} onPress={() => navigation.navigate('Profile')} style={styles.target}>
@@ -33,19 +47,7 @@ const HomeBar = () => {
           {t('common.appName')}
         </Text>
       )}
-      {isStaff(box?.role) && (
-        <Tap
-          label={t(`common.bar.toMode.${otherMode}`)}
-          onPress={() => moveTo({ mode: otherMode })}
-          style={styles.target}
-        >
-          <StatusPill
-            icon="swap-horizontal"
-            tone={mode === 'coach' ? 'brand' : 'inkSoft'}
-            title={t(`common.roles.${mode}`)}
-          />
-        </Tap>
-      )}
+      {isStaff(box?.role) && <ModeSwitch />}
       <InboxBell />
       {switching && <BoxSheet onClose={() => setSwitching(false)} />}
     </AppBar>

@@ -1,28 +1,33 @@
 import { MARKS } from '@kettlehour/rules/calendar';
 import { formatMonth } from '@kettlehour/rules/formats';
+import { addMonths } from '@kettlehour/rules/time';
 import { useWindowDimensions } from 'react-native';
-import { Card, IconButton, Row, SwipePages, Text } from '../../../components';
+import { Card, IconButton, Row, SwipePages, Text, useAnswerFirst } from '../../../components';
 import { useWords } from '../../../src/i18n/words';
 import { themedStyles } from '../../../src/theme';
 import DayMark from './DayMark';
 import MonthGrid from './MonthGrid';
 
-const MonthCard = ({ month, onTurn, ...grid }) => {
+const MonthCard = ({ month, onMonth, chosen, onChoose, entries, today }) => {
+  'use memo';
   const t = useWords();
   const styles = useStyles();
+  const title = useAnswerFirst({ value: month, onChange: onMonth });
+  const day = useAnswerFirst({ value: chosen, onChange: onChoose });
+  const handleTurn = (step) => title.onChange(addMonths(title.value, step));
   // Inside the page's margins, a day would be narrower than a thumb.
   const isSmall = useWindowDimensions().width < 350;
   return (
     <Card style={[styles.card, isSmall && styles.edgeToEdge]}>
       <Row gap={0}>
-        <IconButton icon="chevron-left" label={t('calendar.previousMonth')} onPress={() => onTurn(-1)} />
+        <IconButton icon="chevron-left" label={t('calendar.previousMonth')} onPress={() => handleTurn(-1)} />
         <Text role="heading" aria-live="polite" variant="section" center grow>
-          {formatMonth(month)}
+          {formatMonth(title.value)}
         </Text>
-        <IconButton icon="chevron-right" label={t('calendar.nextMonth')} onPress={() => onTurn(1)} />
+        <IconButton icon="chevron-right" label={t('calendar.nextMonth')} onPress={() => handleTurn(1)} />
       </Row>
-      <SwipePages onTurn={onTurn}>
-        <MonthGrid month={month} {...grid} />
+      <SwipePages onTurn={handleTurn}>
+        <MonthGrid month={month} entries={entries} today={today} chosen={day.value} onChoose={day.onChange} />
       </SwipePages>
       <Row wrap style={styles.legend}>
         {MARKS.map((mark) => (

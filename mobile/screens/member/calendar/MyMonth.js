@@ -1,5 +1,5 @@
-import { addMonths, monthOf } from '@kettlehour/rules/time';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { monthOf } from '@kettlehour/rules/time';
+import { useState } from 'react';
 import { FigureTiles } from '../../../components';
 import { useCalendarMonth, useNeighbourMonths } from '../../../src/hooks/calendar';
 import { useBoxToday } from '../../../src/hooks/me';
@@ -16,15 +16,9 @@ const MyMonth = ({ streak }) => {
   const month = picked.month ?? monthOf(today);
   const { query, entries } = useCalendarMonth(month);
   const date = picked.date ?? (month === monthOf(today) ? today : (entries[0]?.date ?? `${month}-01`));
-  // The grid answers a tap first, and the day's cards follow.
-  const listedDate = useDeferredValue(date);
-  useNeighbourMonths(monthOf(listedDate));
+  useNeighbourMonths(month);
 
-  const handleChoose = useCallback(
-    (day) => setPicked(day === today ? {} : { month: monthOf(day), date: day }),
-    [today],
-  );
-  const handleTurn = (step) => setPicked({ month: addMonths(month, step) });
+  const handleChoose = (day) => setPicked(day === today ? {} : { month: monthOf(day), date: day });
 
   const figureOf = (mark) => ({
     label: t(`calendar.marks.${mark}`),
@@ -46,9 +40,9 @@ const MyMonth = ({ streak }) => {
         today={today}
         chosen={date}
         onChoose={handleChoose}
-        onTurn={handleTurn}
+        onMonth={(other) => setPicked({ month: other })}
       />
-      <ChosenDay date={listedDate} today={today} onChoose={handleChoose} />
+      <ChosenDay date={date} today={today} onChoose={handleChoose} />
     </>
   );
 };

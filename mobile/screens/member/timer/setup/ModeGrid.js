@@ -1,6 +1,6 @@
 import { TIMER_MODES } from '@kettlehour/rules/timer/modes';
 import { View } from 'react-native';
-import { Icon, Tap, Text, useIsNarrow } from '../../../../components';
+import { Icon, Tap, Text, useAnswerFirst, useIsNarrow } from '../../../../components';
 import { useWords } from '../../../../src/i18n/words';
 import { themedStyles } from '../../../../src/theme';
 import { modeName } from '../../../../src/utils/timerText';
@@ -36,8 +36,9 @@ const ModeTile = ({ mode, selected, onChoose }) => {
   );
 };
 
-const ModeGrid = ({ value, onChange }) => {
+const ModeGrid = (choice) => {
   'use memo';
+  const { value, onChange } = useAnswerFirst(choice);
   const t = useWords();
   const styles = useStyles();
   return (
