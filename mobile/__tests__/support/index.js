@@ -14,8 +14,7 @@ import { createRecorders } from './recorders';
 export { createGym, PASSWORD } from './gym';
 
 beforeEach(async () => {
-  // The preset's frames take no time, so a tap settles without moving the clock far.
-  jest.useFakeTimers({ now: new Date(MONDAY_MORNING), doNotFake: ['requestAnimationFrame', 'cancelAnimationFrame'] });
+  jest.useFakeTimers({ now: new Date(MONDAY_MORNING) });
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });

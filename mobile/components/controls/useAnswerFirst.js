@@ -1,17 +1,22 @@
-import { useState } from 'react';
-import { afterFrame } from '../../src/utils/afterFrame';
+import { useLayoutEffect, useState } from 'react';
 import { useSteadyHandler } from '../../src/utils/useSteadyHandler';
+import { useTapGuard } from '../taps/TapGuard';
 
 /**
- * Takes and gives the `value` and `onChange` of a control that redraws much, which then shows a choice one frame before
- * the rest does. A transition would leave the rest out of date, and open to taps, for as long as other updates came.
+ * Takes and gives the `value` and `onChange` of a control that redraws much, which then shows a choice just before the
+ * rest does. A timeout lets that frame be drawn. A transition would too, but starts again at every other update.
  */
 const useAnswerFirst = ({ value, onChange }) => {
+  const guard = useTapGuard();
   const [choice, setChoice] = useState(null);
+  // Until the rest has caught up, its buttons would act on the old value.
+  useLayoutEffect(() => (choice ? guard.hold() : undefined), [guard, choice]);
+
   const handleChange = useSteadyHandler((chosen) => {
-    setChoice({ chosen });
-    afterFrame(() => {
-      setChoice(null);
+    const made = { chosen };
+    setChoice(made);
+    setTimeout(() => {
+      setChoice((latest) => (latest === made ? null : latest));
       onChange(chosen);
     });
   });

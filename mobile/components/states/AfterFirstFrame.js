@@ -1,5 +1,4 @@
 import { startTransition, useEffect, useState } from 'react';
-import { afterFrame } from '../../src/utils/afterFrame';
 
 /**
  * Mounts its children just after what is round them, so that a screen or a sheet starts to open at once. Only those
@@ -8,9 +7,10 @@ import { afterFrame } from '../../src/utils/afterFrame';
 const AfterFirstFrame = ({ unless = false, unseen = false, children }) => {
   const [isDue, setDue] = useState(unless);
   useEffect(() => {
-    if (isDue) return;
-    if (unseen) startTransition(() => setDue(true));
-    else afterFrame(() => setDue(true));
+    if (isDue) return undefined;
+    const mount = () => setDue(true);
+    const timeout = setTimeout(() => (unseen ? startTransition(mount) : mount()));
+    return () => clearTimeout(timeout);
   }, [isDue, unseen]);
   return isDue && children;
 };

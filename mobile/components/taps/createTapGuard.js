@@ -9,6 +9,7 @@ const FOLLOW_MS = 1000;
 export const createTapGuard = () => {
   const controls = new Set();
   const pauses = new Map();
+  const holds = new Set();
   let lastTap = null;
   let isLookDue = false;
 
@@ -50,9 +51,15 @@ export const createTapGuard = () => {
 
   return {
     look,
+    /** Until the function that this gives is called, only the control that has just been tapped takes taps. */
+    hold: () => {
+      const hold = { open: isFollowing() && lastTap.control };
+      holds.add(hold);
+      return () => void holds.delete(hold);
+    },
     tapped: (control, y, act) => {
       // A busy phone can deliver the second tap before it has drawn the pause.
-      if (pauses.has(control)) return;
+      if (pauses.has(control) || [...holds].some(({ open }) => open !== control)) return;
       lastTap = { control, y, seen: new WeakSet([control]), followedUntil: Date.now() + FOLLOW_MS };
       setTimeout(look);
       act();

@@ -32,7 +32,7 @@ const AdminHomeScreen = ({ navigation }) => {
         <Link title={t('admin.code.replace')} onPress={replace} style={styles.beside} />
       </Heading>
       <JoinCodeCard code={code} onInvite={invite} />
-      <Loaded query={query} rows={hasRows ? 1 : 4}>
+      <Loaded query={query} rows={hasRows ? 2 : 4}>
         {(overview) => (
           <>
             <Checklist overview={overview} onInvite={invite} />

@@ -14,7 +14,12 @@ const ModeSwitch = () => {
   const { value: mode, onChange } = useAnswerFirst({ value: useMe().mode, onChange: (to) => moveTo({ mode: to }) });
   const otherMode = mode === 'coach' ? 'member' : 'coach';
   return (
-    <Tap label={t(`common.bar.toMode.${otherMode}`)} onPress={() => onChange(otherMode)} style={styles.target}>
+    <Tap
+      label={t(`common.bar.toMode.${otherMode}`)}
+      meaning={mode}
+      onPress={() => onChange(otherMode)}
+      style={styles.target}
+    >
       <StatusPill
         icon="swap-horizontal"
         tone={mode === 'coach' ? 'brand' : 'inkSoft'}

@@ -1,2 +1,0 @@
-/** Runs `work` once the next frame has been drawn. */
-export const afterFrame = (work) => void globalThis.requestAnimationFrame(() => setTimeout(work));
