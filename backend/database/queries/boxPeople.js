@@ -3,7 +3,7 @@ import { searchWords } from '@kettlehour/rules/search';
 import { startOfDay } from '@kettlehour/rules/time';
 import { photoUrl } from '../people.js';
 import { hasWordsSql, suitsTrigrams } from '../search.js';
-import { jsonList, sql } from '../sql.js';
+import { sql } from '../sql.js';
 import { isLiveSql } from './memberships.js';
 
 /** User `u`, who belongs as `m`. What most people lack is in `details`, and left out of a long list by `flattened`. */
@@ -60,10 +60,10 @@ export const listCurrentIds = async (db, box, since) =>
 
 /** By name. A plain sort brings the rows nearly into order, which spares the collator most of its comparisons. */
 export const listCurrentPeople = async (db, box, { since, withEmail }) => {
-  const { people } = await db.one`SELECT ${jsonList(sql`
+  const people = await db.all`
     SELECT ${personFields(withEmail)}
     FROM box_members m, LATERAL (SELECT * FROM users WHERE id = m.user_id OFFSET 0) u
-    WHERE m.box_id = ${box.id} AND m.user_id = ANY (${currentIds(box, since)})`)} AS people`;
+    WHERE m.box_id = ${box.id} AND m.user_id = ANY (${currentIds(box, since)})`;
   return people
     .map(flattened)
     .sort((one, other) => compareText(one.name, other.name))
