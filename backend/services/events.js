@@ -44,10 +44,11 @@ export const announceBoards = async (tx, sessionIds, audience) => {
   }
 };
 
-/** A result that is kept off the boards shows only to its athlete, and on the staff's rosters. */
+/** A result that is kept off the boards shows only to its athlete, and in the staff's rosters and analytics. */
 export const announceResult = async (tx, { boxId, sessionId, userId }) => {
   const [isPublic, staffIds] = await Promise.all([isOnBoards(tx, boxId, userId), listStaffIds(tx, boxId)]);
   await announceBoards(tx, [sessionId], isPublic ? undefined : { user: [userId, ...staffIds] });
+  announceAll(tx, changedEvents({ user: staffIds }, [SUBJECTS.analytics], { boxId, userIds: [userId] }));
 };
 
 export const announceWithdrawal = (tx, boxId) => tx.announce({ box: boxId }, EVENTS.withdrawn, { boxId });
