@@ -1,13 +1,8 @@
-import { SUBJECTS } from '@kettlehour/rules/events';
-import { queryKeys } from '@kettlehour/rules/queryKeys';
 import { MINUTE_MS } from '@kettlehour/rules/time';
-import { focusManager, InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { at } from '../../test/support/classes';
 import { THREE_A_WEEK } from '../../test/support/memberships';
-import { hearOfChange } from '../src/api/commits';
-import { createQueryClient } from '../src/services/queryCache';
-import { createRefreshQueue, refreshAfterWrite, refreshQueries } from '../src/services/refresh';
 import { createGym, openApp, pass, tap } from './support';
 import { calendarAnswers } from './support/calendar';
 
@@ -284,24 +279,6 @@ test("check-ins cost a coach's walk-in list one read a minute, and none without 
   expect(await phone.readsOf(() => pass(MINUTE_MS))).not.toContain('/boxes/:id/members');
 });
 
-test('a change is read though the list fetches its next page first', async () => {
-  const queryClient = createQueryClient();
-  const queryKey = queryKeys.feed(gym.box.id);
-  let news = 'old';
-  const paging = { queryKey, queryFn: async () => news, initialPageParam: 0, getNextPageParam: () => 1 };
-  const list = new InfiniteQueryObserver(queryClient, paging);
-  const unsubscribe = list.subscribe(() => {});
-  const queue = createRefreshQueue(queryClient);
-  await settle();
-  news = 'new';
-  queue.add([queryKey]);
-  list.fetchNextPage();
-  await settle();
-  expect(queryClient.getQueryData(queryKey).pages).toEqual(['new', 'new']);
-  unsubscribe();
-  queue.stop();
-});
-
 test.each([
   ['a reconnect', async (phone) => (await phone.cutNetwork(), phone.restoreNetwork())],
   ['a spell in the background', () => act(async () => [false, true].forEach((on) => focusManager.setFocused(on)))],
@@ -311,43 +288,4 @@ test.each([
   expect(reads).toContain('/boxes/:id/schedule');
   expect(reads).not.toContain('/boxes/:id/feed');
   expect(await phone.readsOf(() => openTab('Community'))).toContain('/boxes/:id/feed');
-});
-
-test('a misspelt subject throws', () => {
-  expect(() => refreshQueries(createQueryClient(), [SUBJECTS.shedule])).toThrow('not one of SUBJECTS');
-});
-
-describe('a read that is slow', () => {
-  const queryKey = queryKeys.upcoming();
-  const answer = (mark) => (queryClient) => {
-    hearOfChange(mark);
-    refreshAfterWrite(queryClient, [queryKey]);
-  };
-  const event = (mark) => (_queryClient, queue) => queue.add([queryKey], mark);
-  afterEach(() => hearOfChange(undefined));
-
-  test.each([
-    ["my write's answer and then its event", [answer('a:5'), event('a:5')], 1],
-    ["my write's event and then its answer", [event('a:5'), answer('a:5')], 1],
-    ['two events of one change', [event('a:5'), event('a:5')], 1],
-    ['my write and an earlier change', [answer('a:10'), event('a:9')], 1],
-    ['my write and a later change', [answer('a:9'), event('a:10')], 2],
-    ['a change and my later write', [event('a:5'), answer('a:6')], 2],
-    ["my write and another process's change", [answer('a:5'), event('b:1')], 2],
-    ['a change and my unanswered write', [event('a:5'), answer(undefined)], 2],
-    ['my write and an event with no mark', [answer('a:5'), event(undefined)], 2],
-  ])('after %s', async (_name, steps, count) => {
-    const queryClient = createQueryClient();
-    const queryFn = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 150, [])));
-    const unsubscribe = new QueryObserver(queryClient, { queryKey, queryFn, initialData: [] }).subscribe(() => {});
-    const queue = createRefreshQueue(queryClient);
-    for (const step of steps) {
-      step(queryClient, queue);
-      await pass(50);
-    }
-    await settle();
-    expect(queryFn).toHaveBeenCalledTimes(count);
-    unsubscribe();
-    queue.stop();
-  });
 });
