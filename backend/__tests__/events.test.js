@@ -114,6 +114,20 @@ test("a private score reaches its athlete's boards and the staff's roster, and n
   assert.deepEqual(other.events, []);
 });
 
+test("a change of attendance moves the box's boards only if the athlete's score is on them", async () => {
+  const [gym, hidden] = await gymWith(server, 'Ann');
+  const [shown] = await addRivals(server, gym, 'Bo');
+  const session = await runClass(gym, [hidden, shown], [300, 400]);
+  const whoReadsTheBoard = async (athlete) => {
+    const { myBooking } = await athlete.get(`/classes/${session.id}`);
+    const listeners = [athlete, gym.coach, gym.member];
+    const heard = await overhear(server, gym, listeners, () => setAttendance(gym, myBooking, 'absent'));
+    return heard.map(({ stales }) => stales(queryKeys.leaderboard(session.id)));
+  };
+  assert.deepEqual(await whoReadsTheBoard(hidden), [true, true, false]);
+  assert.deepEqual(await whoReadsTheBoard(shown), [true, true, true]);
+});
+
 test("an adjusted pass reaches the staff's rosters, and no other member", async () => {
   const [gym, ann, bo] = await gymWith(server, 'Ann', 'Bo');
   const { sessionId, membershipId } = await book(ann, await createClass(gym));

@@ -12,12 +12,12 @@ import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingSt
 import { deleteClasses } from '../database/queries/classes.js';
 import { clearBooking } from '../database/queries/closedBoxes.js';
 import { syncCheckInCards } from '../database/queries/feedCards.js';
-import { followClassWorkouts, listScoredClassIds } from '../database/queries/results.js';
+import { followClassWorkouts, listScoredSeats } from '../database/queries/results.js';
 import { followClassCoaches } from '../database/queries/reviews.js';
 import { listListings } from '../database/queries/schedule.js';
 import { followMainSwaps } from '../database/queries/timerSessions.js';
 import { withdrawReminders } from './classReminders.js';
-import { announceAll, announceBoards, announceFeed } from './events.js';
+import { announceAll, announceFeed, announceResults } from './events.js';
 import { logClassEdits, logResults } from './logbook.js';
 import { sendNotice } from './notices.js';
 import { syncPodiums } from './podiums.js';
@@ -44,18 +44,20 @@ export const planChange = async (tx, scope, step) => {
   return { ...decide({ ...loaded, bookings, actorId, now: tx.now, newId: randomUUID }, step), staffIds };
 };
 
+const sessionIdsOf = (seats) => [...new Set(seats.map(({ sessionId }) => sessionId))];
+
 const afterAttendanceChanged = async (tx, boxId, changes) => {
-  const sessionIds = [...new Set(changes.map(({ sessionId }) => sessionId))];
-  const userIds = userIdsOf(changes);
-  const [scoredIds] = await Promise.all([
-    listScoredClassIds(tx, sessionIds, userIds),
+  const sessionIds = sessionIdsOf(changes);
+  const [scored] = await Promise.all([
+    listScoredSeats(tx, sessionIds, userIdsOf(changes)),
     syncCheckInCards(tx, sessionIds, tx.now),
     syncPodiums(tx, { boxId, sessionIds }),
   ]);
   // A result is on the board and in the logbook only while its athlete is checked in.
-  if (scoredIds.length > 0) {
-    await announceBoards(tx, scoredIds);
-    await logResults(tx, { sessionIds: scoredIds, userIds });
+  if (scored.length > 0) {
+    const scope = { sessionIds: sessionIdsOf(scored), userIds: userIdsOf(scored) };
+    await announceResults(tx, { boxId, ...scope });
+    await logResults(tx, scope);
   }
   announceFeed(tx, boxId);
 };

@@ -2,7 +2,7 @@ import { timetableEvents } from '@kettlehour/rules/booking/events';
 import { aboutClasses, changedEvents, EVENTS, SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
 import { dateIn } from '@kettlehour/rules/time';
 import { listBookedUserIds } from '../database/queries/bookings.js';
-import { isOnBoards, listStaffIds } from '../database/queries/boxPeople.js';
+import { isAnyOnBoards, listStaffIds } from '../database/queries/boxPeople.js';
 import { listClassTimes } from '../database/queries/feedCards.js';
 import { listClassesWithWorkout } from '../database/queries/schedule.js';
 
@@ -36,19 +36,18 @@ export const announceFeed = (tx, boxId) => {
   tx.changed({ box: boxId }, SUBJECTS.month);
 };
 
-/** To each class's box and room, unless it is for a smaller `audience`. */
-export const announceBoards = async (tx, sessionIds, audience) => {
-  for (const { id: sessionId, boxId, start, timeZone } of await listClassTimes(tx, sessionIds)) {
-    const date = dateIn(start, timeZone);
-    tx.announce(audience ?? { box: boxId, class: sessionId }, EVENTS.leaderboard, { boxId, sessionId, date });
+/** Results that are kept off the boards show only to their athletes, and in the staff's rosters and analytics. */
+export const announceResults = async (tx, { boxId, sessionIds, userIds }) => {
+  const [isPublic, staffIds, classes] = await Promise.all([
+    isAnyOnBoards(tx, boxId, userIds),
+    listStaffIds(tx, boxId),
+    listClassTimes(tx, sessionIds),
+  ]);
+  for (const { id: sessionId, start, timeZone } of classes) {
+    const audience = isPublic ? { box: boxId, class: sessionId } : { user: [...userIds, ...staffIds] };
+    tx.announce(audience, EVENTS.leaderboard, { boxId, sessionId, date: dateIn(start, timeZone) });
   }
-};
-
-/** A result that is kept off the boards shows only to its athlete, and in the staff's rosters and analytics. */
-export const announceResult = async (tx, { boxId, sessionId, userId }) => {
-  const [isPublic, staffIds] = await Promise.all([isOnBoards(tx, boxId, userId), listStaffIds(tx, boxId)]);
-  await announceBoards(tx, [sessionId], isPublic ? undefined : { user: [userId, ...staffIds] });
-  announceAll(tx, changedEvents({ user: staffIds }, [SUBJECTS.analytics], { boxId, userIds: [userId] }));
+  announceAll(tx, changedEvents({ user: staffIds }, [SUBJECTS.analytics], { boxId, userIds }));
 };
 
 export const announceWithdrawal = (tx, boxId) => tx.announce({ box: boxId }, EVENTS.withdrawn, { boxId });

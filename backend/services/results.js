@@ -5,14 +5,14 @@ import { notFound, parseInput } from '@kettlehour/rules/refusal';
 import { deleteResult, findSeat, upsertResult } from '../database/queries/results.js';
 import { clearClassScores } from '../database/queries/timerSessions.js';
 import { checkInForResult } from './bookings.js';
-import { announceResult } from './events.js';
+import { announceResults } from './events.js';
 import { logResults, unlog } from './logbook.js';
 import { isRevealed, syncPodiums } from './podiums.js';
 
 const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
   const [podium] = await Promise.all([
     syncPodiums(tx, { boxId, sessionIds: [sessionId] }),
-    announceResult(tx, { boxId, sessionId, userId }),
+    announceResults(tx, { boxId, sessionIds: [sessionId], userIds: [userId] }),
   ]);
   // A podium card shows the score, which can change while the places stay.
   const card = podium.find((each) => each.userId === userId);
