@@ -16,8 +16,12 @@ const telling = (outcome) => ({
   onDone: () => toast.success(i18n.t(`announcements.${outcome}`)),
 });
 
-export const useAnnouncements = (audience) =>
-  useRead(queryKeys.announcements(idOf(audience)), (api) => api.announcements.list(audience));
+export const announcementsRead = (audience) => [
+  queryKeys.announcements(idOf(audience)),
+  (api) => api.announcements.list(audience),
+];
+
+export const useAnnouncements = (audience) => useRead(...announcementsRead(audience));
 
 export const useReach = (audience) =>
   useRead(queryKeys.announcementReach(idOf(audience)), (api) => api.announcements.reach(audience), UNCACHED);

@@ -72,11 +72,13 @@ export const useMyClassesOnDevice = () => {
   useEffect(() => keepOnDevice(), [month, dataUpdatedAt, soon?.length]);
 };
 
+export const streakRead = (timeZone) => [queryKeys.streak(timeZone), (api) => api.calendar.streak(timeZone)];
+
 /** `{current, longest, week}`, or undefined until it is known. It is counted here so that it stays true offline. */
 export const useStreak = () => {
   const { timeZone } = useMe().box;
   const today = useBoxToday();
-  const { data } = useRead(queryKeys.streak(timeZone), (api) => api.calendar.streak(timeZone));
+  const { data } = useRead(...streakRead(timeZone));
   return useMemo(() => {
     if (!data) return undefined;
     const { current, longest } = streaksOn(data.days, today);

@@ -19,9 +19,14 @@ const useMemberships = (queryKey, read) => {
   return useRead(queryKey, read, { select });
 };
 
+export const myMembershipsRead = (boxId, userId) => [
+  queryKeys.memberships(boxId, userId),
+  (api) => api.memberships.mine(boxId),
+];
+
 export const useMyMemberships = () => {
   const { box, user } = useMe();
-  return useMemberships(queryKeys.memberships(box.id, user.id), (api) => api.memberships.mine(box.id));
+  return useMemberships(...myMembershipsRead(box.id, user.id));
 };
 
 export const personMembershipsRead = (boxId, userId) => [

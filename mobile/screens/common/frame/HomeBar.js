@@ -2,32 +2,12 @@ import { isStaff } from '@kettlehour/rules/roles';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppBar, Avatar, Icon, StatusPill, Tap, Text, useAnswerFirst } from '../../../components';
-import { useMe, useMoveTo } from '../../../src/hooks/me';
+import { AppBar, Avatar, Icon, Tap, Text } from '../../../components';
+import { useMe } from '../../../src/hooks/me';
 import { useWords } from '../../../src/i18n/words';
 import InboxBell from '../notifications/InboxBell';
 import BoxSheet from './BoxSheet';
-
-const ModeSwitch = () => {
-  const t = useWords();
-  const moveTo = useMoveTo();
-  const { value: mode, onChange } = useAnswerFirst({ value: useMe().mode, onChange: (to) => moveTo({ mode: to }) });
-  const otherMode = mode === 'coach' ? 'member' : 'coach';
-  return (
-    <Tap
-      label={t(`common.bar.toMode.${otherMode}`)}
-      meaning={mode}
-      onPress={() => onChange(otherMode)}
-      style={styles.target}
-    >
-      <StatusPill
-        icon="swap-horizontal"
-        tone={mode === 'coach' ? 'brand' : 'inkSoft'}
-        title={t(`common.roles.${mode}`)}
-      />
-    </Tap>
-  );
-};
+import ModeSwitch from './ModeSwitch';
 
 const HomeBar = () => {
   'use memo';
@@ -52,7 +32,7 @@ const HomeBar = () => {
           {t('common.appName')}
         </Text>
       )}
-      {isStaff(box?.role) && <ModeSwitch />}
+      {isStaff(box?.role) && <ModeSwitch style={styles.target} />}
       <InboxBell />
       {switching && <BoxSheet onClose={() => setSwitching(false)} />}
     </AppBar>
