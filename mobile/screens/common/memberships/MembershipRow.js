@@ -1,4 +1,4 @@
-import { PanelRow } from '../../../components';
+import { PanelRow, useIsNarrow } from '../../../components';
 import { useBoxToday } from '../../../src/hooks/me';
 import { useFormats } from '../../../src/i18n/formats';
 import { joinWithDots } from '../../../src/utils/joinWithDots';
@@ -10,9 +10,11 @@ import PhasePill from './PhasePill';
 const MembershipRow = ({ membership, bare, ...row }) => {
   const formats = useFormats();
   const today = useBoxToday();
+  const isNarrow = useIsNarrow();
+  const icon = membership.phase === 'pending' ? PENDING_ICON : planIcon(membership);
   return (
     <PanelRow
-      icon={membership.phase === 'pending' ? PENDING_ICON : planIcon(membership)}
+      icon={isNarrow ? undefined : icon}
       tone={phaseTone(membership)}
       title={membership.name}
       detail={joinWithDots(balanceText(membership), weekText(membership), periodText(membership, today, formats))}
