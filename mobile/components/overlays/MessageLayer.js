@@ -4,6 +4,7 @@ import { dismissQuestion, useMessages } from '../../src/stores/messages';
 import Dialog from './Dialog';
 import Overlay from './Overlay';
 import Toast from './Toast';
+import useToastLife from './useToastLife';
 
 const useLayers = create(() => ({ ids: [] }));
 
@@ -19,6 +20,7 @@ export const useIsAsking = (id) => {
 const MessageLayer = ({ id = 'app', inSheet }) => {
   const { toast, question } = useMessages();
   const isShown = useShowsMessage(id, toast ?? question);
+  useToastLife(inSheet ? null : toast);
 
   useEffect(() => {
     useLayers.setState(({ ids }) => ({ ids: [id, ...ids] }));

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../src/i18n/words';
@@ -13,8 +12,6 @@ import IconButton from '../controls/IconButton';
 import Link from '../controls/Link';
 import { APP_BAR_HEIGHT } from '../surfaces/AppBar';
 
-const GLANCE_MS = 3000;
-const DECISION_MS = 8000;
 const GAP = 6;
 
 /** It keeps clear of the way back: below the app's bar, and above a sheet. */
@@ -29,11 +26,7 @@ const Toast = ({ shown, inSheet }) => {
 
   useEffect(() => {
     lift.value = withTiming(0, { duration: 160 });
-    AccessibilityInfo.announceForAccessibility([shown.message, shown.detail].filter(Boolean).join('. '));
-    const isGlance = !shown.action && !shown.detail && shown.tone !== 'danger';
-    const timeout = setTimeout(toast.hide, isGlance ? GLANCE_MS : DECISION_MS);
-    return () => clearTimeout(timeout);
-  }, [shown, lift]);
+  }, [lift]);
 
   const handleAction = () => {
     toast.hide();
