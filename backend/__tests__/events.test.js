@@ -2,9 +2,17 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { changedEvents, EVENTS, SUBJECTS } from '@kettlehour/rules/events';
 import { queryKeys } from '@kettlehour/rules/queryKeys';
+import { accept, inviteAccount } from '../../test/support/addedPeople.js';
 import { at, book, createClass, createWorkout, gymWith, MONDAY } from '../../test/support/classes.js';
 import { MONDAY_MORNING } from '../../test/support/clock.js';
-import { addRivals, logResult, runClass, setAttendance, setOptIns } from '../../test/support/community.js';
+import {
+  addRivals,
+  createScoredClass,
+  logResult,
+  runClass,
+  setAttendance,
+  setOptIns,
+} from '../../test/support/community.js';
 import { overhear } from '../../test/support/events.js';
 import { startTestServer } from '../../test/support/server.js';
 import { batchEvents } from '../realtime/batches.js';
@@ -126,6 +134,22 @@ test("a change of attendance moves the box's boards only if the athlete's score 
   };
   assert.deepEqual(await whoReadsTheBoard(hidden), [true, true, false]);
   assert.deepEqual(await whoReadsTheBoard(shown), [true, true, true]);
+});
+
+test('a result from before someone had an account stays private when they opt in', async () => {
+  const gym = await server.createGym();
+  const [session, nora] = await Promise.all([createScoredClass(gym, []), server.signUp('Nora')]);
+  const invitation = await inviteAccount(gym, nora, 'Nora Berg');
+  const userId = invitation.person.id;
+  await gym.coach.post(`/classes/${session.id}/walk-ins`, { userId, owing: true, status: 'checked_in' });
+  await gym.coach.put(`/classes/${session.id}/results/${userId}`, { score: { scoreSec: 300, rx: true } });
+  await accept(nora, invitation, {});
+  await setOptIns(gym, nora, true);
+
+  const remove = () => nora.delete(`/classes/${session.id}/results/${nora.id}`);
+  const [own, other] = await overhear(server, gym, [nora, gym.member], remove);
+  assert.ok(own.stales(queryKeys.leaderboard(session.id)));
+  assert.deepEqual(other.events, []);
 });
 
 test("an adjusted pass reaches the staff's rosters, and no other member", async () => {

@@ -12,7 +12,8 @@ import { loadState, lockUsers, saveOutcome } from '../database/queries/bookingSt
 import { deleteClasses } from '../database/queries/classes.js';
 import { clearBooking } from '../database/queries/closedBoxes.js';
 import { syncCheckInCards } from '../database/queries/feedCards.js';
-import { followClassWorkouts, listScoredSeats } from '../database/queries/results.js';
+import { listResultsByClass } from '../database/queries/leaderboards.js';
+import { followClassWorkouts } from '../database/queries/results.js';
 import { followClassCoaches } from '../database/queries/reviews.js';
 import { listListings } from '../database/queries/schedule.js';
 import { followMainSwaps } from '../database/queries/timerSessions.js';
@@ -44,20 +45,18 @@ export const planChange = async (tx, scope, step) => {
   return { ...decide({ ...loaded, bookings, actorId, now: tx.now, newId: randomUUID }, step), staffIds };
 };
 
-const sessionIdsOf = (seats) => [...new Set(seats.map(({ sessionId }) => sessionId))];
-
 const afterAttendanceChanged = async (tx, boxId, changes) => {
-  const sessionIds = sessionIdsOf(changes);
+  const sessionIds = [...new Set(changes.map(({ sessionId }) => sessionId))];
+  const userIds = userIdsOf(changes);
   const [scored] = await Promise.all([
-    listScoredSeats(tx, sessionIds, userIdsOf(changes)),
+    listResultsByClass(tx, sessionIds, userIds),
     syncCheckInCards(tx, sessionIds, tx.now),
     syncPodiums(tx, { boxId, sessionIds }),
   ]);
   // A result is on the board and in the logbook only while its athlete is checked in.
   if (scored.length > 0) {
-    const scope = { sessionIds: sessionIdsOf(scored), userIds: userIdsOf(scored) };
-    await announceResults(tx, { boxId, ...scope });
-    await logResults(tx, scope);
+    await announceResults(tx, boxId, scored);
+    await logResults(tx, { sessionIds: scored.map(({ sessionId }) => sessionId), userIds });
   }
   announceFeed(tx, boxId);
 };

@@ -2,7 +2,7 @@ import { timetableEvents } from '@kettlehour/rules/booking/events';
 import { aboutClasses, changedEvents, EVENTS, SHOWING_BALANCES, SUBJECTS } from '@kettlehour/rules/events';
 import { dateIn } from '@kettlehour/rules/time';
 import { listBookedUserIds } from '../database/queries/bookings.js';
-import { isAnyOnBoards, listStaffIds } from '../database/queries/boxPeople.js';
+import { listStaffIds } from '../database/queries/boxPeople.js';
 import { listClassTimes } from '../database/queries/feedCards.js';
 import { listClassesWithWorkout } from '../database/queries/schedule.js';
 
@@ -36,18 +36,16 @@ export const announceFeed = (tx, boxId) => {
   tx.changed({ box: boxId }, SUBJECTS.month);
 };
 
-/** Results that are kept off the boards show only to their athletes, and in the staff's rosters and analytics. */
-export const announceResults = async (tx, { boxId, sessionIds, userIds }) => {
-  const [isPublic, staffIds, classes] = await Promise.all([
-    isAnyOnBoards(tx, boxId, userIds),
-    listStaffIds(tx, boxId),
-    listClassTimes(tx, sessionIds),
-  ]);
+/** Takes `listResultsByClass`. A private result shows only to its athlete, and in the staff's rosters and analytics. */
+export const announceResults = async (tx, boxId, scored) => {
+  const byClass = new Map(scored.map((each) => [each.sessionId, each]));
+  const [staffIds, classes] = await Promise.all([listStaffIds(tx, boxId), listClassTimes(tx, [...byClass.keys()])]);
   for (const { id: sessionId, start, timeZone } of classes) {
+    const { isPublic, userIds } = byClass.get(sessionId);
     const audience = isPublic ? { box: boxId, class: sessionId } : { user: [...userIds, ...staffIds] };
     tx.announce(audience, EVENTS.leaderboard, { boxId, sessionId, date: dateIn(start, timeZone) });
+    announceAll(tx, changedEvents({ user: staffIds }, [SUBJECTS.analytics], { boxId, userIds }));
   }
-  announceAll(tx, changedEvents({ user: staffIds }, [SUBJECTS.analytics], { boxId, userIds }));
 };
 
 export const announceWithdrawal = (tx, boxId) => tx.announce({ box: boxId }, EVENTS.withdrawn, { boxId });

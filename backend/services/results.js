@@ -2,6 +2,7 @@ import { resultRefusal } from '@kettlehour/rules/afterClass';
 import { SUBJECTS } from '@kettlehour/rules/events';
 import { scoreInput } from '@kettlehour/rules/inputs/results';
 import { notFound, parseInput } from '@kettlehour/rules/refusal';
+import { listResultsByClass } from '../database/queries/leaderboards.js';
 import { deleteResult, findSeat, upsertResult } from '../database/queries/results.js';
 import { clearClassScores } from '../database/queries/timerSessions.js';
 import { checkInForResult } from './bookings.js';
@@ -9,10 +10,10 @@ import { announceResults } from './events.js';
 import { logResults, unlog } from './logbook.js';
 import { isRevealed, syncPodiums } from './podiums.js';
 
-const afterResultChanged = async (tx, { boxId, sessionId, userId }) => {
+const afterResultChanged = async (tx, { boxId, sessionId, userId }, scored) => {
   const [podium] = await Promise.all([
     syncPodiums(tx, { boxId, sessionIds: [sessionId] }),
-    announceResults(tx, { boxId, sessionIds: [sessionId], userIds: [userId] }),
+    announceResults(tx, boxId, scored),
   ]);
   // A podium card shows the score, which can change while the places stay.
   const card = podium.find((each) => each.userId === userId);
@@ -41,15 +42,19 @@ export const saveResult = async (tx, { sessionId, userId, actorId, workoutId, ig
     enteredBy: actorId,
     createdAt: tx.now,
   });
-  await logResults(tx, { sessionIds: [sessionId], workoutId: workout.id, userIds: [userId] });
-  await afterResultChanged(tx, { boxId, sessionId, userId });
+  const [scored] = await Promise.all([
+    listResultsByClass(tx, [sessionId], [userId]),
+    logResults(tx, { sessionIds: [sessionId], workoutId: workout.id, userIds: [userId] }),
+  ]);
+  await afterResultChanged(tx, { boxId, sessionId, userId }, scored);
   return result;
 };
 
 export const withdrawResult = async (tx, result) => {
+  const scored = await listResultsByClass(tx, [result.sessionId], [result.userId]);
   const deleted = await deleteResult(tx, result);
   if (!deleted) return;
   await unlog(tx, result.userId, deleted.id);
   tx.sendAhead(clearClassScores(tx, result));
-  await afterResultChanged(tx, result);
+  await afterResultChanged(tx, result, scored);
 };

@@ -120,11 +120,6 @@ export const listCurrentMemberships = (db, boxId, today, userId) => {
 export const findRole = async (db, boxId, userId) =>
   (await db.one`SELECT role FROM box_members WHERE box_id = ${boxId} AND user_id = ${userId}`)?.role;
 
-export const isAnyOnBoards = async (db, boxId, userIds) =>
-  Boolean(
-    await db.one`SELECT FROM box_members WHERE box_id = ${boxId} AND user_id = ANY(${userIds}) AND leaderboard_opt_in`,
-  );
-
 export const updateRole = (db, boxId, userId, role) => db.one`
   UPDATE box_members SET role = ${role} WHERE box_id = ${boxId} AND user_id = ${userId}
   RETURNING box_id, user_id, role`;

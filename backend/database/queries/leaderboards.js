@@ -60,3 +60,9 @@ export const listClassesScoredBy = async (db, boxId, userId) =>
   (await db.all`SELECT DISTINCT session_id FROM results WHERE user_id = ${userId} AND box_id = ${boxId}`).map(
     ({ sessionId }) => sessionId,
   );
+
+/** The classes in which these athletes have results, each with those `userIds` and whether any result `isPublic`. */
+export const listResultsByClass = (db, sessionIds, userIds) => db.all`
+  SELECT r.session_id, array_agg(DISTINCT r.user_id) AS user_ids, bool_or(${IS_PUBLIC}) AS is_public
+  FROM results r LEFT JOIN box_members m USING (box_id, user_id)
+  WHERE r.session_id = ANY(${sessionIds}) AND r.user_id = ANY(${userIds}) GROUP BY r.session_id`;

@@ -66,7 +66,3 @@ export const listWorkoutScores = (db, workoutId) => db.all`
 export const followClassWorkouts = (db, sessionIds) => db.run`
   UPDATE results r SET workout_id = c.workout_id FROM classes c
   WHERE c.id = r.session_id AND r.session_id = ANY(${sessionIds}) AND r.workout_id <> ALL(c.workout_ids)`;
-
-/** Which of these athletes has a result in which of these classes. */
-export const listScoredSeats = (db, sessionIds, userIds) => db.all`
-  SELECT DISTINCT session_id, user_id FROM results WHERE session_id = ANY(${sessionIds}) AND user_id = ANY(${userIds})`;
