@@ -9,6 +9,7 @@ import { useMyClassesOnDevice } from '../src/hooks/calendar';
 import { useFormatsOnAccount } from '../src/hooks/formats';
 import { useRoom, useServerConnection } from '../src/hooks/live';
 import { MeContext, useMeQuery } from '../src/hooks/me';
+import { useMemberModeAhead } from '../src/hooks/memberMode';
 import { useWithdrawAtSignOut } from '../src/hooks/phoneNotifications';
 import { useProgressOnDevice } from '../src/hooks/progress';
 import { useSavedTimersOnDevice } from '../src/hooks/savedTimers';
@@ -28,6 +29,7 @@ const ServerConnection = () => useServerConnection();
 
 const ReadAhead = () => {
   useMyClassesOnDevice();
+  useMemberModeAhead();
   useProgressOnDevice();
   useSavedTimersOnDevice();
   useEffect(() => void loadAllWhileIdle(), []);
