@@ -14,6 +14,11 @@ beforeEach(async () => {
 
 const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
 
+// The screen follows, a held tap is passed on, and the screen follows that.
+const catchUp = async () => {
+  for (let step = 0; step < 3; step += 1) await pass(30);
+};
+
 const openAndRest = async (options) => {
   await openApp(gym, options);
   await pass(1000);
@@ -26,21 +31,28 @@ test("Book does not book the old day's class under a newly chosen day", async ()
   press('Tuesday 2 March', 'radio');
   expect(screen.getByRole('radio', { name: 'Tuesday 2 March' })).toBeChecked();
   press('Book');
-  await pass(100);
+  await catchUp();
   expect(gym.world.bookings).toEqual([]);
 
   await tap('Book');
   expect(gym.world.bookings).toMatchObject([{ sessionId: tuesday.id }]);
 });
 
-test('Start does not run the old mode under a newly chosen one', async () => {
+test('a day that is corrected at once is the one that opens', async () => {
+  await gym.addClass('18:00', { start: at('18:00', '2027-03-03') });
+  await openAndRest();
+  press('Tuesday 2 March', 'radio');
+  press('Wednesday 3 March', 'radio');
+  await catchUp();
+  expect(screen.getByRole('radio', { name: 'Wednesday 3 March' })).toBeChecked();
+  expect(screen.getByLabelText('18:00 WOD')).toBeOnTheScreen();
+});
+
+test('Start waits for a newly chosen mode, and runs that one', async () => {
   await openAndRest({ open: ['TimerSetup'] });
   press('Tabata', 'radio');
   press('Start');
-  await pass(100);
-  expect(useRunStore.getState().run).toBeNull();
-
-  await tap('Start');
+  await catchUp();
   expect(useRunStore.getState().run.mode).toBe('tabata');
 });
 

@@ -55,3 +55,12 @@ test('seconds carry over into the minutes box of a PR', async ({ server, openApp
   await button(page, 'Save entry').click();
   await expect(button(page, '1 Mar 2027, 5:50')).toBeVisible();
 });
+
+test('Enter chooses a day and a tab', async ({ server, openApp }) => {
+  const page = await openApp((await server.createGym()).member);
+  const friday = page.getByRole('radio', { name: /^Friday/ });
+  await friday.press('Enter');
+  await expect(friday).toBeChecked();
+  await tab(page, 'Timer').press('Enter');
+  await expect(button(page, 'Start')).toBeVisible();
+});

@@ -9,7 +9,7 @@ const PRESS_DELAY_MS = 50;
  * tap, or its `meaning` changes there, it is disabled for a moment without looking so.
  */
 const Tap = ({ label, meaning, disabled, onPress, style, ...rest }) => {
-  const { ref, isPaused, handlePress } = useTapPause(meaning, onPress);
+  const { ref, isPaused, handlePress } = useTapPause(meaning, disabled ? undefined : onPress);
   return (
     <Pressable
       ref={ref}

@@ -11,6 +11,7 @@ export const createTapGuard = () => {
   const pauses = new Map();
   const holds = new Set();
   let lastTap = null;
+  let heldTap = null;
   let isLookDue = false;
 
   const pause = (control) => {
@@ -49,30 +50,45 @@ export const createTapGuard = () => {
     });
   };
 
+  const tapped = (control, y, act) => {
+    // A busy phone can deliver the second tap before it has drawn the pause.
+    if (pauses.has(control)) return;
+    heldTap = [...holds].some(({ open }) => open !== control) ? { control, y, act } : null;
+    if (heldTap) return;
+    lastTap = { control, y, seen: new WeakSet([control]), followedUntil: Date.now() + FOLLOW_MS };
+    setTimeout(look);
+    act();
+  };
+
+  const passHeldTap = () => heldTap && tapped(heldTap.control, heldTap.y, heldTap.act);
+
+  const dropHeldTap = (control) => {
+    if (heldTap?.control === control) heldTap = null;
+  };
+
   return {
     look,
-    /** Until the function that this gives is called, only the control that has just been tapped takes taps. */
+    tapped,
+    /** Until the function that this gives is called, a tap on another control waits. It is lost if that control goes. */
     hold: () => {
       const hold = { open: isFollowing() && lastTap.control };
       holds.add(hold);
-      return () => void holds.delete(hold);
-    },
-    tapped: (control, y, act) => {
-      // A busy phone can deliver the second tap before it has drawn the pause.
-      if (pauses.has(control) || [...holds].some(({ open }) => open !== control)) return;
-      lastTap = { control, y, seen: new WeakSet([control]), followedUntil: Date.now() + FOLLOW_MS };
-      setTimeout(look);
-      act();
+      return () => {
+        holds.delete(hold);
+        if (heldTap) setTimeout(passHeldTap);
+      };
     },
     /** The control is new, or now does something else. One that `slides` in may pass under any finger. */
     appeared: (control, { slides }) => {
       controls.add(control);
+      dropHeldTap(control);
       if (control === lastTap?.control || (isFollowing() && control.isAt(slides ? undefined : lastTap.y)))
         pause(control);
       lookAfterShift();
     },
     removed: (control) => {
       controls.delete(control);
+      dropHeldTap(control);
       // What takes its place is not laid out until React's commit is over.
       if (control === lastTap?.control) queueMicrotask(look);
       else lookAfterShift();

@@ -1,5 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useLayoutEffect, useRef, useState } from 'react';
+import { useSteadyHandler } from '../../src/utils/useSteadyHandler';
 import { useTapGuard } from './TapGuard';
 
 // How far a finger strays between two taps.
@@ -20,6 +21,7 @@ const useTapPause = (meaning, onPress) => {
   const screen = useContext(NavigationContext);
   const slides = useContext(InSheetContext);
   const ref = useRef(null);
+  const press = useSteadyHandler((event) => onPress?.(event));
   const [isPaused, setPaused] = useState(false);
   const [control] = useState(() => ({
     setPaused,
@@ -29,7 +31,8 @@ const useTapPause = (meaning, onPress) => {
   useLayoutEffect(() => guard.appeared(control, { slides }), [guard, control, slides, meaning]);
   useLayoutEffect(() => () => guard.removed(control), [guard, control]);
 
-  const handlePress = (event) => guard.tapped(control, event?.nativeEvent.pageY, () => onPress(event));
+  // A key's event has no place.
+  const handlePress = (event) => guard.tapped(control, event?.nativeEvent?.pageY, () => press(event));
   return { ref, isPaused, handlePress };
 };
 

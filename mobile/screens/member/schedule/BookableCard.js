@@ -22,7 +22,9 @@ const BookableCard = ({ session, mine, box }) => {
   const offers = offersFor(session, { sameDay: mine, box, now });
   const status = statusPillOf(session, offers, now, formats);
   const card = { session, timeZone: box.timeZone, ...opener };
-  const book = { small: true, title: t('schedule.book'), onPress: actions.book, ...actions.buttonFor('book') };
+  // A card moves on to another day's class, which a tap that was meant for the old one must not book.
+  const button = { small: true, meaning: session.id };
+  const book = { ...button, title: t('schedule.book'), onPress: actions.book, ...actions.buttonFor('book') };
 
   if (status) return <ClassCard {...card} tone={status.tone} side={<StatusPill {...status} />} />;
   if (offers.switchFrom.length === 0) {
@@ -32,7 +34,7 @@ const BookableCard = ({ session, mine, box }) => {
     <ClassCard {...card} side={<Faces people={session.faces} />}>
       <Row>
         <SwitchButton
-          small
+          {...button}
           grow
           session={session}
           sources={offers.switchFrom}
