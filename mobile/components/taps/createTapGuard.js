@@ -50,17 +50,20 @@ export const createTapGuard = () => {
     });
   };
 
-  const tapped = (control, y, act) => {
+  const follow = ({ control, y, act }) => {
     // A busy phone can deliver the second tap before it has drawn the pause.
     if (pauses.has(control)) return;
-    heldTap = [...holds].some(({ open }) => open !== control) ? { control, y, act } : null;
-    if (heldTap) return;
     lastTap = { control, y, seen: new WeakSet([control]), followedUntil: Date.now() + FOLLOW_MS };
     setTimeout(look);
     act();
   };
 
-  const passHeldTap = () => heldTap && tapped(heldTap.control, heldTap.y, heldTap.act);
+  const passHeldTap = () => {
+    if (!heldTap || holds.size > 0) return;
+    const tap = heldTap;
+    heldTap = null;
+    follow(tap);
+  };
 
   const dropHeldTap = (control) => {
     if (heldTap?.control === control) heldTap = null;
@@ -68,8 +71,13 @@ export const createTapGuard = () => {
 
   return {
     look,
-    tapped,
-    /** Until the function that this gives is called, a tap on another control waits. It is lost if that control goes. */
+    tapped: (control, y, act) => {
+      // It would overtake the held tap, and act on what that is about to change.
+      if (heldTap) return;
+      if ([...holds].some(({ open }) => open !== control)) heldTap = { control, y, act };
+      else follow({ control, y, act });
+    },
+    /** Until the function that this gives is called, one tap on another control waits, unless that control goes. */
     hold: () => {
       const hold = { open: isFollowing() && lastTap.control };
       holds.add(hold);
